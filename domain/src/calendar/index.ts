@@ -1,0 +1,6 @@
+export * from './dated';
+export * from './dates';
+export * from './durations';
+export * from './months';
+export * from './times';
+export * from './wall-clock';

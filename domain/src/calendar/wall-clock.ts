@@ -1,0 +1,82 @@
+import { addDays, fromEpochDay, toEpochDay, type DateRange, type LocalDate } from './dates';
+import { DAY, MINUTE, type Instant } from './durations';
+import { fromMinuteOfDay, toMinuteOfDay, type LocalTime } from './times';
+
+/** From `since` until the next entry, local time is `minutes` ahead of UTC. */
+export interface UtcOffset {
+  since: Instant;
+  minutes: number;
+}
+
+/** `startAt` is included and `endAt` is not. */
+export interface Span {
+  startAt: Instant;
+  endAt: Instant;
+}
+
+/**
+ * The clock on a company's wall. It works from a plain list of offsets rather than a zone's name,
+ * so a phone needs no zone database to agree with the server, and a report needs no date library
+ * call for each shift.
+ */
+export class WallClock {
+  /** @param offsets Oldest first. The first also covers all earlier time. */
+  constructor(readonly offsets: readonly UtcOffset[]) {}
+
+  offsetMinutesAt(instant: Instant): number {
+    let low = 0;
+    let high = this.offsets.length - 1;
+    while (low < high) {
+      const middle = (low + high + 1) >> 1;
+      if ((this.offsets[middle]?.since ?? Infinity) <= instant) low = middle;
+      else high = middle - 1;
+    }
+    return this.offsets[low]?.minutes ?? 0;
+  }
+
+  dateAt(instant: Instant): LocalDate {
+    return fromEpochDay(Math.floor(this.readingAt(instant) / DAY));
+  }
+
+  timeAt(instant: Instant): LocalTime {
+    return fromMinuteOfDay(Math.floor((this.readingAt(instant) % DAY) / MINUTE));
+  }
+
+  /** Each instant at which the clock shows this: none in a skipped hour, two in a repeated one. */
+  instantsOf(date: LocalDate, time: LocalTime): Instant[] {
+    const reading = readingOf(date, time);
+    const nearby = new Set([
+      this.offsetMinutesAt(reading - DAY),
+      this.offsetMinutesAt(reading + DAY),
+    ]);
+    return [...nearby]
+      .map((minutes) => reading - minutes * MINUTE)
+      .filter((instant) => this.readingAt(instant) === reading);
+  }
+
+  /** The first instant at which the clock shows this time or has jumped past it. */
+  instantOf(date: LocalDate, time: LocalTime): Instant {
+    const [first] = this.instantsOf(date, time);
+    if (first !== undefined) return first;
+    const reading = readingOf(date, time);
+    const jump = this.offsets.find(({ since, minutes }) => since + minutes * MINUTE > reading);
+    return jump?.since ?? reading;
+  }
+
+  startOf(date: LocalDate): Instant {
+    return this.instantOf(date, '00:00');
+  }
+
+  spanOf({ from, to }: DateRange): Span {
+    return { startAt: this.startOf(from), endAt: this.startOf(addDays(to, 1)) };
+  }
+
+  private readingAt(instant: Instant): number {
+    return instant + this.offsetMinutesAt(instant) * MINUTE;
+  }
+}
+
+/** What the clock shows, counted as though it were UTC. */
+function readingOf(date: LocalDate, time: LocalTime): number {
+  return toEpochDay(date) * DAY + toMinuteOfDay(time) * MINUTE;
+}

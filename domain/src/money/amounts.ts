@@ -1,0 +1,19 @@
+import Big from 'big.js';
+
+/** A decimal string, never a float. */
+export type Amount = string;
+
+/** Null, which stands for a missing rate, makes the whole sum missing. */
+export function sumAmounts(amounts: Iterable<Amount | null>): Amount | null {
+  let sum = new Big(0);
+  for (const amount of amounts) {
+    if (amount === null) return null;
+    sum = sum.plus(amount);
+  }
+  return sum.toFixed(2);
+}
+
+/** To two places, for display and files. Pay is always worked out from the minutes. */
+export function toHours(minutes: number): string {
+  return new Big(minutes).div(60).toFixed(2, Big.roundHalfUp);
+}

@@ -1,0 +1,3 @@
+export * from './history';
+export * from './punch-time';
+export * from './shift';

@@ -1,0 +1,12 @@
+import type { Instant } from '../calendar';
+
+export const PUNCH_KINDS = ['start', 'end', 'exit', 'break'] as const;
+export type PunchKind = (typeof PUNCH_KINDS)[number];
+
+/**
+ * When a punch happened on the server's clock. A phone is trusted only for how long the punch
+ * waited (`sentAt` less `at`), which is the same whatever its clock is set to.
+ */
+export function punchTime(arrivedAt: Instant, at: Instant, sentAt: Instant = arrivedAt): Instant {
+  return arrivedAt - Math.max(0, sentAt - at);
+}

@@ -1,0 +1,28 @@
+import { HOUR, MINUTE } from '../calendar';
+
+export const START_METHODS = ['qr', 'location', 'kiosk', 'manager'] as const;
+export const END_METHODS = ['qr', 'auto_exit', 'break', 'kiosk', 'manager', 'timeout'] as const;
+
+/** Stored as bits in this order, so a new flag goes last. */
+export const SHIFT_FLAGS = [
+  'sent_late',
+  'timed_out',
+  'ended_outside',
+  'mock_location',
+  'exit_unconfirmed',
+  'break_unconfirmed',
+  'offline_code',
+] as const;
+
+export type StartMethod = (typeof START_METHODS)[number];
+export type EndMethod = (typeof END_METHODS)[number];
+export type ShiftFlag = (typeof SHIFT_FLAGS)[number];
+
+/** A shift still open after this long is closed at this length. */
+export const MAX_OPEN_SHIFT = 16 * HOUR;
+/** A punch that waited longer than this is refused. */
+export const MAX_PUNCH_AGE = 12 * HOUR;
+/** A punch that waited longer than this flags its shift. */
+export const LATE_PUNCH_AGE = 2 * MINUTE;
+/** No correction makes a shift longer. Queries for a period rely on it to bound their search. */
+export const MAX_SHIFT_LENGTH = 72 * HOUR;
