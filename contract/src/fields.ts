@@ -1,0 +1,60 @@
+import { EARLIEST_DATE, LATEST_DATE } from '@attendance/domain/calendar';
+import * as z from 'zod';
+
+export const LANGUAGES = ['en', 'tr'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** Options for `refine`: an English message for programs, and a stable reason for the app to translate. */
+export function because(reason: string, message: string, path?: string[]): z.core.$ZodCustomParams {
+  return { error: message, params: { reason }, path };
+}
+
+const outOfRange = because(
+  'date_out_of_range',
+  `Use a date from ${EARLIEST_DATE} to ${LATEST_DATE}`,
+);
+const inRange = (value: string): boolean =>
+  value >= EARLIEST_DATE && value.slice(0, 10) <= LATEST_DATE;
+
+const text = (maxLength: number): z.ZodString =>
+  z.string().trim().normalize().min(1).max(maxLength);
+
+/** The kinds of value that routes are made of. */
+export const field = {
+  id: z.string().regex(/^[\w-]{1,64}$/, 'Not an id'),
+  instant: z.iso.datetime({ offset: true }).refine(inRange, outOfRange),
+  /** A reading of a phone's clock, which may be decades out. */
+  deviceInstant: z.iso.datetime({ offset: true }),
+  date: z.iso.date({ abort: true }).refine(inRange, outOfRange),
+  month: z
+    .string()
+    .regex(/^20\d\d-(0[1-9]|1[0-2])$/, { error: 'Write a month as YYYY-MM', abort: true }),
+  time: z
+    .string()
+    .regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: 'Write a time as HH:mm', abort: true }),
+  weekday: z.int().min(0).max(6),
+  /** An amount in a reply. */
+  money: z.string().regex(/^-?\d+\.\d\d$/),
+  email: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .normalize()
+    .max(254)
+    .regex(
+      /^[^\s\p{C}@"<>(),;:\\[\]]{1,64}@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u,
+      'Not an e-mail address',
+    ),
+  language: z.enum(LANGUAGES),
+  /** Text of any number of lines. */
+  text,
+  /** A name or a title. */
+  line: (maxLength: number): z.ZodString =>
+    text(maxLength).refine(
+      (value) => !/\p{Cc}/u.test(value),
+      because('one_line', 'Use one line of text'),
+    ),
+};
+
+export const personName = field.line(80);
+export const idParams = z.object({ id: field.id });

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import { field } from './fields';
+
+export const PAGE_SIZE = 50;
+
+export const pageQuery = z.object({ cursor: field.id.optional() });
+
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item> }> {
+  return z.object({ items: z.array(item) });
+}
+
+/** For lists that grow without end. Pass `nextCursor` back as `cursor` until it is null. */
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
