@@ -1,0 +1,166 @@
+CREATE TABLE `alerts` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin,
+	`shift_id` varchar(26) character set ascii collate ascii_bin,
+	`at` bigint NOT NULL,
+	`raised_at` bigint NOT NULL,
+	`details` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`needs_review` boolean NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `allowances` (
+	`key` varchar(128) character set ascii collate ascii_bin NOT NULL,
+	`spent` int NOT NULL,
+	`resets_at` bigint NOT NULL,
+	CONSTRAINT `allowances_key` PRIMARY KEY(`key`)
+);
+--> statement-breakpoint
+CREATE TABLE `session_revocations` (
+	`id` tinyint NOT NULL,
+	`count` bigint NOT NULL,
+	CONSTRAINT `session_revocations_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`token_hash` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`user_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`expires_at` bigint NOT NULL,
+	CONSTRAINT `sessions_token_hash` PRIMARY KEY(`token_hash`)
+);
+--> statement-breakpoint
+CREATE TABLE `sign_in_codes` (
+	`address_hash` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`code_hash` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`tries_left` tinyint NOT NULL,
+	`expires_at` bigint NOT NULL,
+	CONSTRAINT `sign_in_codes_address_hash` PRIMARY KEY(`address_hash`)
+);
+--> statement-breakpoint
+CREATE TABLE `users` (
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`email` varchar(254) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`display_name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`language` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`location_consent` boolean NOT NULL DEFAULT false,
+	`consent_changed_at` bigint,
+	`created_at` bigint NOT NULL,
+	CONSTRAINT `users_id` PRIMARY KEY(`id`),
+	CONSTRAINT `users_email_unique` UNIQUE(`email`)
+);
+--> statement-breakpoint
+CREATE TABLE `companies` (
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`time_zone` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`currency` varchar(3) character set ascii collate ascii_bin NOT NULL,
+	`invite_code` varchar(6) character set ascii collate ascii_bin,
+	`invite_expires_at` bigint,
+	`qr_mode` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`qr_secret` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`static_qr_token` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`allow_qr_without_location` boolean NOT NULL DEFAULT false,
+	`allow_breaks` boolean NOT NULL DEFAULT false,
+	`locked_through` date,
+	`created_at` bigint NOT NULL,
+	CONSTRAINT `companies_id` PRIMARY KEY(`id`),
+	CONSTRAINT `by_invite_code` UNIQUE(`invite_code`)
+);
+--> statement-breakpoint
+CREATE TABLE `employments` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`start_at` bigint NOT NULL,
+	`end_at` bigint,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`member_id`,`start_at`)
+);
+--> statement-breakpoint
+CREATE TABLE `members` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`user_id` varchar(26) character set ascii collate ascii_bin,
+	`display_name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`email` varchar(254) character set utf8mb4 collate utf8mb4_bin,
+	`payroll_id` varchar(64) character set utf8mb4 collate utf8mb4_bin,
+	`role` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`status` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`is_active` tinyint GENERATED ALWAYS AS (if(status = 'active', 1, null)) STORED,
+	`joined_at` bigint NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`),
+	CONSTRAINT `one_active_membership` UNIQUE(`user_id`,`is_active`)
+);
+--> statement-breakpoint
+CREATE TABLE `presence_pings` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`shift_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`inside_zone` boolean NOT NULL,
+	`at` bigint NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`shift_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `punches` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`arrived_at` bigint NOT NULL,
+	`outcome` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`,`member_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `shift_history` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`shift_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`revision` int NOT NULL,
+	`recorded_at` bigint NOT NULL,
+	`action` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`actor_kind` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`actor_id` varchar(26) character set ascii collate ascii_bin,
+	`reason` varchar(500) character set utf8mb4 collate utf8mb4_bin,
+	`start_at` bigint NOT NULL,
+	`end_at` bigint,
+	`start_method` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`end_method` varchar(32) character set ascii collate ascii_bin,
+	`flags` int NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`member_id`,`shift_id`,`revision`)
+);
+--> statement-breakpoint
+CREATE TABLE `shifts` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`zone_id` varchar(26) character set ascii collate ascii_bin,
+	`start_at` bigint NOT NULL,
+	`end_at` bigint,
+	`start_method` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`end_method` varchar(32) character set ascii collate ascii_bin,
+	`flags` int NOT NULL,
+	`needs_review` boolean NOT NULL,
+	`voided` boolean NOT NULL,
+	`revision` int NOT NULL,
+	`is_open` tinyint GENERATED ALWAYS AS (if(end_at is null and voided = 0, 1, null)) STORED,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`member_id`,`start_at`,`id`),
+	CONSTRAINT `by_id` UNIQUE(`company_id`,`id`),
+	CONSTRAINT `one_open_shift` UNIQUE(`company_id`,`is_open`,`member_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `zones` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`lat` double NOT NULL,
+	`lng` double NOT NULL,
+	`radius_m` smallint NOT NULL,
+	`archived` boolean NOT NULL DEFAULT false,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
+);
+--> statement-breakpoint
+CREATE INDEX `by_member` ON `alerts` (`company_id`,`member_id`);--> statement-breakpoint
+CREATE INDEX `by_review` ON `alerts` (`company_id`,`needs_review`);--> statement-breakpoint
+CREATE INDEX `by_user` ON `sessions` (`user_id`);--> statement-breakpoint
+CREATE INDEX `by_expiry` ON `sessions` (`expires_at`);--> statement-breakpoint
+CREATE INDEX `by_arrival` ON `punches` (`company_id`,`arrived_at`);--> statement-breakpoint
+CREATE INDEX `by_start` ON `shifts` (`company_id`,`start_at`);--> statement-breakpoint
+CREATE INDEX `by_review` ON `shifts` (`company_id`,`needs_review`);

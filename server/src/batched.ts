@@ -1,0 +1,45 @@
+interface Waiting<Item, Result> {
+  item: Item;
+  resolve: (result: Result | undefined) => void;
+  reject: (error: unknown) => void;
+}
+
+const MAX_BATCH = 100;
+
+/**
+ * Turns work on many items into a call for one. Calls made while a batch runs share the next, so
+ * round trips to the database stay level as load rises, and a lone call waits for nobody. No call
+ * joins a batch that has begun, so none gets an answer older than itself.
+ *
+ * @param run Returns a result for each item, in order.
+ */
+export function batched<Item, Result>(
+  run: (items: Item[]) => Promise<(Result | undefined)[]>,
+): (item: Item) => Promise<Result | undefined> {
+  const queue: Waiting<Item, Result>[] = [];
+  let running = false;
+
+  async function runNextBatch(): Promise<void> {
+    const batch = queue.splice(0, MAX_BATCH);
+    try {
+      const results = await run(batch.map(({ item }) => item));
+      batch.forEach(({ resolve }, index) => resolve(results[index]));
+    } catch (error) {
+      for (const { reject } of batch) reject(error);
+    }
+    running = false;
+    schedule();
+  }
+
+  function schedule(): void {
+    if (running || queue.length === 0) return;
+    running = true;
+    setImmediate(() => void runNextBatch());
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      queue.push({ item, resolve, reject });
+      schedule();
+    });
+}

@@ -1,0 +1,13 @@
+import { eq } from 'drizzle-orm';
+import { found } from '../refusal';
+import type { Queryable, Transaction } from './connection';
+import { companies, type CompanyRow } from './schema';
+
+export async function readCompany(db: Queryable, companyId: string): Promise<CompanyRow> {
+  return found(await db.select().from(companies).where(eq(companies.id, companyId)));
+}
+
+/** Changes to a company's terms take turns on this lock. Take it before any member's. Punches never do. */
+export async function lockCompany(tx: Transaction, companyId: string): Promise<CompanyRow> {
+  return found(await tx.select().from(companies).where(eq(companies.id, companyId)).for('update'));
+}

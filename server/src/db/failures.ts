@@ -1,0 +1,33 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+interface DriverError extends Error {
+  code?: string;
+  fatal?: boolean;
+}
+
+const PASSING_FAULTS = new Set([
+  'ER_CON_COUNT_ERROR',
+  'ER_LOCK_DEADLOCK',
+  'ER_LOCK_WAIT_TIMEOUT',
+  'ER_QUERY_INTERRUPTED',
+  'ER_SERVER_SHUTDOWN',
+]);
+
+export function driverErrorOf(error: unknown): DriverError | undefined {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof Error ? cause : undefined;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return driverErrorOf(error)?.code === 'ER_LOCK_DEADLOCK';
+}
+
+export function isDuplicateKey(error: unknown): boolean {
+  return driverErrorOf(error)?.code === 'ER_DUP_ENTRY';
+}
+
+/** The request was sound, and may succeed if it is sent again later. */
+export function isDatabaseAway(error: unknown): boolean {
+  const { fatal = false, code = '' } = driverErrorOf(error) ?? {};
+  return fatal || PASSING_FAULTS.has(code);
+}

@@ -1,0 +1,10 @@
+import type { Instant } from '@attendance/domain/calendar';
+import { monotonicFactory } from 'ulid';
+
+// Ids are no secrets, since every query is confined to the caller's company.
+const nextUlid = monotonicFactory(Math.random);
+
+/** Ids sort by time of creation, so they serve as cursors and new rows lie together. */
+export function newId(now: Instant): string {
+  return nextUlid(now);
+}

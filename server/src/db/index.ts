@@ -1,0 +1,7 @@
+export * from './company-row';
+export * from './connection';
+export * from './failures';
+export * from './ids';
+export * from './schema';
+export * from './transaction';
+export * from './upsert';

@@ -1,0 +1,42 @@
+import type { MemberStatus, Role } from '@attendance/contract';
+import { sql } from 'drizzle-orm';
+import { mysqlTable, primaryKey, tinyint, unique } from 'drizzle-orm/mysql-core';
+import { id, instant, keyword, unicode } from './columns';
+
+export const members = mysqlTable(
+  'members',
+  {
+    companyId: id().notNull(),
+    id: id().notNull(),
+    /** Null for someone with no account. */
+    userId: id(),
+    displayName: unicode({ length: 80 }).notNull(),
+    /** As a manager entered it, for offering the row to that account. */
+    email: unicode({ length: 254 }),
+    payrollId: unicode({ length: 64 }),
+    role: keyword().$type<Role>().notNull(),
+    status: keyword().$type<MemberStatus>().notNull(),
+    isActive: tinyint().generatedAlwaysAs(sql`if(status = 'active', 1, null)`, { mode: 'stored' }),
+    joinedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'pk', columns: [table.companyId, table.id] }),
+    unique('one_active_membership').on(table.userId, table.isActive),
+  ],
+);
+
+export type MemberRow = typeof members.$inferSelect;
+
+/** When each member was an active employee, which decides who has a row in a month's report. */
+export const employments = mysqlTable(
+  'employments',
+  {
+    companyId: id().notNull(),
+    memberId: id().notNull(),
+    startAt: instant().notNull(),
+    endAt: instant(),
+  },
+  (table) => [
+    primaryKey({ name: 'pk', columns: [table.companyId, table.memberId, table.startAt] }),
+  ],
+);

@@ -1,0 +1,29 @@
+import type { Readable } from 'node:stream';
+import type { ParsedInput, RouteName, RouteReply, Routes } from '@attendance/contract';
+import type { Callers } from './callers';
+import type { Services } from './services';
+
+export interface FileReply {
+  name: string;
+  content: string | Buffer | Readable;
+}
+
+/** Answers the contract's route of that name. Its caller is admitted and its input valid already. */
+export type UseCase<Name extends RouteName> = (
+  services: Services,
+  request: ParsedInput<Routes[Name]> & { caller: Callers[Routes[Name]['access']] },
+) => Promise<RouteReply<Routes[Name], FileReply>>;
+
+export type UseCases = { [Name in RouteName]: UseCase<Name> };
+
+/** Every server process runs every job, so a job must be safe to run twice at once. */
+export interface Job {
+  name: string;
+  everyMs: number;
+  run(services: Services): Promise<void>;
+}
+
+export interface Feature {
+  useCases?: Partial<UseCases>;
+  jobs?: Job[];
+}

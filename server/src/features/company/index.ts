@@ -1,0 +1,11 @@
+import type { Feature } from '../../feature';
+import { createCompany } from './create-company';
+import { getCompanyChoices } from './locale-choices';
+import { updateCompany } from './update-company';
+
+export const companyFeature: Feature = {
+  useCases: { getCompanyChoices, createCompany, updateCompany },
+};
+
+export { presentCompany } from './present-company';
+export { assertUnlocked } from './assert-unlocked';

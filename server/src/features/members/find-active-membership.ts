@@ -1,0 +1,34 @@
+import type { Role } from '@attendance/contract';
+import { and, eq, inArray } from 'drizzle-orm';
+import { batched } from '../../batched';
+import type { MemberKey } from '../../callers';
+import { members } from '../../db';
+import { perServer, type Services } from '../../services';
+
+interface Membership extends MemberKey {
+  role: Role;
+}
+
+const lookUp = perServer(({ db }) =>
+  batched<string, Membership>(async (userIds) => {
+    const rows = await db
+      .select({
+        userId: members.userId,
+        companyId: members.companyId,
+        memberId: members.id,
+        role: members.role,
+      })
+      .from(members)
+      .where(and(inArray(members.userId, userIds), eq(members.isActive, 1)));
+    const byUser = new Map(rows.map(({ userId, ...membership }) => [userId, membership]));
+    return userIds.map((userId) => byUser.get(userId));
+  }),
+);
+
+/** Read afresh each time, so that a removal or a demotion bites at once. */
+export function findActiveMembership(
+  services: Services,
+  userId: string,
+): Promise<Membership | undefined> {
+  return lookUp(services)(userId);
+}

@@ -1,0 +1,3 @@
+export { addMembers, lockUnattachedUser } from './add-members';
+export { findActiveMembership } from './find-active-membership';
+export { isMember, memberInView } from './member-in-view';

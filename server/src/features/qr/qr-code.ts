@@ -1,0 +1,35 @@
+import { randomBytes } from 'node:crypto';
+import type { QrCode } from '@attendance/contract';
+import { MINUTE, type Instant } from '@attendance/domain/calendar';
+import type { CompanyRow } from '../../db';
+import { Refusal } from '../../refusal';
+import { keyedHash, sameSecret } from '../../secrets';
+
+export function newStaticToken(): string {
+  return randomBytes(16).toString('hex');
+}
+
+function tokenAt(company: CompanyRow, instant: Instant): string {
+  if (company.qrMode === 'static') return company.staticQrToken;
+  return keyedHash(company.qrSecret, `${company.id}${Math.floor(instant / MINUTE)}`).slice(0, 16);
+}
+
+export function qrCodeAt(company: CompanyRow, now: Instant): QrCode {
+  return {
+    payload: `${company.id}.${tokenAt(company, now)}`,
+    mode: company.qrMode,
+    refreshInMs: company.qrMode === 'dynamic' ? MINUTE - (now % MINUTE) : null,
+  };
+}
+
+/** Judged at the time of the scan and not of its arrival, so that a scan made offline stays good. */
+export function assertValidQr(company: CompanyRow, payload: string, scannedAt: Instant): void {
+  const [, companyId, token] = /^([\w-]+)\.([\w-]{16,})$/.exec(payload) ?? [];
+  if (!token) throw new Refusal('qr_invalid');
+  if (companyId !== company.id) throw new Refusal('wrong_company');
+  if (
+    ![scannedAt, scannedAt - MINUTE].some((instant) => sameSecret(token, tokenAt(company, instant)))
+  ) {
+    throw new Refusal('qr_invalid');
+  }
+}

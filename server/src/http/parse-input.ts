@@ -1,0 +1,39 @@
+import type { Route } from '@attendance/contract';
+import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { invalidInput } from '../refusal';
+
+const MAX_ERRORS_NAMED = 20;
+
+export function parseInput(
+  route: Route,
+  request: FastifyRequest,
+): Record<'params' | 'query' | 'body', unknown> {
+  return {
+    params: parsePart('params', route.params, request.params),
+    query: parsePart('query', route.query, request.query),
+    body: route.upload
+      ? uploadedBytes(request.body)
+      : parsePart('body', route.body, request.body ?? {}),
+  };
+}
+
+function parsePart(part: string, schema: z.ZodType | undefined, value: unknown): unknown {
+  const result = schema?.safeParse(value);
+  if (!result?.error) return result?.data;
+  throw invalidInput(
+    ...result.error.issues.slice(0, MAX_ERRORS_NAMED).map((issue) => ({
+      field: issue.path.join('.') || part,
+      message: issue.message,
+      reason: issue.code === 'custom' ? issue.params?.reason : issue.code,
+    })),
+  );
+}
+
+function uploadedBytes(body: unknown): Uint8Array {
+  if (body instanceof Uint8Array) return body;
+  throw invalidInput({
+    field: 'body',
+    message: "Send the file's bytes as application/octet-stream",
+  });
+}

@@ -1,0 +1,11 @@
+export { createSmtpMailer } from './adapters/smtp-mailer';
+export { applyMigrations } from './apply-migrations';
+export { createServer, type Server } from './create-server';
+export { openDatabase, type Database } from './db';
+export { serveBrowserApp } from './http/serve-browser-app';
+export { createLog } from './log';
+export type * from './ports/mailer';
+export type * from './ports/push-sender';
+export type { Services } from './services';
+export { DEFAULT_MAP_STYLE_URL } from './settings';
+export { explainStartFailure } from './start-failure';

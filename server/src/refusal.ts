@@ -1,0 +1,28 @@
+import type { FieldError, ProblemCode } from '@attendance/contract';
+
+interface Particulars {
+  detail?: string;
+  errors?: FieldError[];
+  retryAfterMs?: number;
+}
+
+/** A deliberate "no". Thrown inside a transaction, it also rolls that back. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ProblemCode,
+    readonly particulars: Particulars = {},
+  ) {
+    super(code);
+  }
+}
+
+export function invalidInput(...errors: FieldError[]): Refusal {
+  const detail = errors.map(({ field, message }) => `${field}: ${message}`).join('; ');
+  return new Refusal('invalid_input', { detail, errors });
+}
+
+/** The first row of a query that was confined to the caller's company, or else a 404. */
+export function found<Row>([row]: readonly Row[]): Row {
+  if (row === undefined) throw new Refusal('not_found');
+  return row;
+}

@@ -1,0 +1,33 @@
+import type { Instant } from '@attendance/domain/calendar';
+import type { Logger } from 'pino';
+import type { Database } from './db';
+import type { Mailer } from './ports/mailer';
+import type { PushSender } from './ports/push-sender';
+
+export interface Services {
+  db: Database;
+  mailer: Mailer;
+  push: PushSender;
+  /** The only source of time. It may step either way. */
+  clock: () => Instant;
+  log: Logger;
+  /** Keys the hashes of addresses, sign-in codes and PINs. */
+  secret: string;
+  /** The MapLibre style that the zone editor draws. */
+  mapStyleUrl: string;
+}
+
+/** State that a feature keeps for as long as one server runs, such as a cache. */
+export function perServer<State>(
+  create: (services: Services) => State,
+): (services: Services) => State {
+  const states = new WeakMap<Services, State>();
+  return (services) => {
+    let state = states.get(services);
+    if (state === undefined) {
+      state = create(services);
+      states.set(services, state);
+    }
+    return state;
+  };
+}

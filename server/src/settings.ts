@@ -1,0 +1,36 @@
+import * as z from 'zod';
+
+export const DEFAULT_MAP_STYLE_URL = 'https://tiles.openfreemap.org/styles/liberty';
+
+const port = z.coerce.number().int().min(0).max(65535);
+
+/** Each description finishes the sentence "Set NAME to …". */
+export const serverSettings = z.object({
+  DATABASE_URL: z.url({ protocol: /^mysql$/ }).describe('mysql://user:password@host:port/database'),
+  APP_SECRET: z.string().min(32).describe('a random text of 32 characters or more'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: port.default(3000).describe('a port number'),
+  SMTP_HOST: z.string().describe("the mail server's host name"),
+  SMTP_PORT: port.describe("the mail server's port, usually 587 or 465"),
+  SMTP_FROM: z.string().describe('the address that sign-in codes come from'),
+  SMTP_USER: z.string().optional(),
+  SMTP_PASSWORD: z.string().optional(),
+  MAP_STYLE_URL: z.url().default(DEFAULT_MAP_STYLE_URL).describe("a MapLibre style's address"),
+  LOG_LEVEL: z
+    .enum(['info', 'warn', 'error', 'silent'])
+    .default('info')
+    .describe('info, warn, error or silent'),
+});
+
+export function readSettings<Shape extends Record<string, z.ZodType>>(
+  schema: z.ZodObject<Shape>,
+  environment: NodeJS.ProcessEnv,
+): z.output<z.ZodObject<Shape>> {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+  const names = new Set(result.error.issues.map(({ path }) => String(path[0])));
+  throw new Error(
+    `Set ${[...names].map((name) => `${name} to ${schema.shape[name]?.description}`).join('; ')}.`,
+  );
+}

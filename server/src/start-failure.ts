@@ -1,0 +1,24 @@
+import { driverErrorOf } from './db';
+
+const checkDatabase =
+  'MySQL does not answer: start it, or set DATABASE_URL to mysql://user:password@host:port/database.';
+const checkAccount =
+  'MySQL refused the account: set DATABASE_URL to mysql://user:password@host:port/database, with a user who may create and use that database.';
+
+const ADVICE: Record<string, string | undefined> = {
+  ECONNREFUSED: checkDatabase,
+  ETIMEDOUT: checkDatabase,
+  ENOTFOUND: 'A host name is unknown: check DATABASE_URL and HOST.',
+  ER_ACCESS_DENIED_ERROR: checkAccount,
+  ER_ACCESS_DENIED_NO_PASSWORD_ERROR: checkAccount,
+  ER_DBACCESS_DENIED_ERROR: checkAccount,
+  ER_BAD_DB_ERROR: 'The database in DATABASE_URL does not exist: create it first.',
+  EADDRINUSE: 'The port is taken: stop the program that has it, or set PORT to another.',
+  EADDRNOTAVAIL: 'This machine has no such address: set HOST to one of its own.',
+};
+
+/** One sentence that says what to do. */
+export function explainStartFailure(error: unknown): string {
+  const cause = driverErrorOf(error);
+  return ADVICE[cause?.code ?? ''] ?? cause?.message ?? String(error);
+}
