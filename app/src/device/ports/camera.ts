@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+
+export type Permission = 'not_asked' | 'granted' | 'denied' | 'blocked' | 'unavailable';
+
+export interface ScannerProps {
+  torch: boolean;
+  /** Called many times for one code. */
+  onCode: (payload: string) => void;
+  onReady: (camera: { hasTorch: boolean }) => void;
+  onFailure: () => void;
+}
+
+export interface Camera {
+  access(): Promise<Permission>;
+  requestAccess(): Promise<Permission>;
+  /** Fills its parent with the preview, and holds the camera for as long as it is mounted. */
+  Scanner: ComponentType<ScannerProps>;
+}

@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+import type { Camera } from './camera';
+import type { Files } from './files';
+import type { LocationService } from './location';
+import type { ZoneMapProps } from './map';
+import type { Notifications } from './notifications';
+import type { Signal, Unsubscribe } from './signal';
+import type { DurableStore, KeyValueStore } from './storage';
+
+export interface DeviceLocale {
+  /** BCP 47 tags, most preferred first. */
+  languageTags: readonly string[];
+  timeZone: string | null;
+  currency: string | null;
+}
+
+/** All that the app needs from a phone or a browser. An entry point builds one for `createApp`. */
+export interface Device {
+  /** With no trailing slash. */
+  apiUrl: string;
+  appVersion: string;
+  /** What links to the app start with, and the path under which its screens live (`/app` or empty). */
+  links: { prefixes: string[]; basePath: string };
+  now(): number;
+  randomUuid(): string;
+  locale(): DeviceLocale;
+  storage: DurableStore;
+  secrets: KeyValueStore;
+  online: Signal<boolean>;
+  foreground: Signal<boolean>;
+  location: LocationService;
+  camera: Camera;
+  notifications: Notifications;
+  files: Files;
+  /** Fills its parent. */
+  ZoneMap: ComponentType<ZoneMapProps>;
+  buzz(result: 'success' | 'failure'): void;
+  keepAwake(): Unsubscribe;
+  /** Null in a browser, which lets no page open its settings. */
+  openSettings: (() => Promise<void>) | null;
+}

@@ -1,0 +1,36 @@
+import type { Circle, Fix } from '@attendance/domain/zones';
+
+export type LocationAccess =
+  | 'not_asked'
+  /** Refused, but the system will ask again. */
+  | 'denied'
+  /** Refused, and only the system's settings can change that. */
+  | 'blocked'
+  | 'services_off'
+  | 'approximate'
+  | 'while_in_use'
+  | 'always';
+
+export interface WatchedZone extends Circle {
+  id: string;
+}
+
+/** `foreground` lasts only while the app or page is open. */
+export type WatchReach = 'background' | 'foreground';
+
+export interface LocationService {
+  /** Neither prompts nor reads a position. */
+  access(): Promise<LocationAccess>;
+  requestAccess(reach: WatchReach): Promise<LocationAccess>;
+  /** Never a cached fix. Null when none came in time. */
+  freshFix(timeLimitMs: number): Promise<Fix | null>;
+  /** Replaces any earlier watch. Zones come most important first, since iOS takes only 20. */
+  watch(zones: readonly WatchedZone[]): Promise<WatchReach>;
+  /** Safe to call with no watch running and no permission. */
+  stopWatching(): Promise<void>;
+  /**
+   * Sets the one listener for a possible exit, which is a hint to confirm and no proof. A
+   * background task stays alive until the listener's promise settles.
+   */
+  onPossibleExit(listener: () => Promise<void>): void;
+}

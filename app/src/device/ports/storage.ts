@@ -1,0 +1,12 @@
+export interface KeyValueStore {
+  get(key: string): Promise<string | null>;
+  /** Resolves once the value would survive the app being killed. */
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface DurableStore extends KeyValueStore {
+  keys(): Promise<string[]>;
+  /** Runs `work` while no other task or browser tab holds the lock of that name. */
+  exclusively<Result>(lock: string, work: () => Promise<Result>): Promise<Result>;
+}

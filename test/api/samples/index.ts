@@ -1,0 +1,18 @@
+import { routes } from '@attendance/contract';
+
+const samples = Object.assign(
+  {},
+  ...Object.values(import.meta.glob('./*.ts', { eager: true, import: 'default' })),
+);
+
+/**
+ * A valid input for a route in the given workplace. Each file here maps route names to
+ * `(workplace, server) => input`. A sample names the workplace's ids wherever the route takes one.
+ */
+export async function sampleInput(name, workplace, server) {
+  const { params, query, body, upload } = routes[name];
+  if (samples[name]) return samples[name](workplace, server);
+  if (params || body || upload || query?.safeParse({}).error)
+    throw new Error(`Add a sample input for ${name}`);
+  return {};
+}

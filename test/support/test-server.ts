@@ -1,0 +1,74 @@
+import {
+  applyMigrations,
+  createLog,
+  createServer,
+  openDatabase,
+  serveBrowserApp,
+  type Services,
+} from '@attendance/server';
+import { ApiCaller } from '../../dev/api-caller';
+import { createThrowAwayDatabase } from '../../dev/local-database';
+import { AdjustableClock } from '../../dev/stand-ins/adjustable-clock';
+import { RecordingMailer } from '../../dev/stand-ins/recording-mailer';
+import { RecordingPushSender } from '../../dev/stand-ins/recording-push-sender';
+
+export interface TestServerOptions {
+  /** Serves this browser build at /app/. */
+  appDirectory?: string;
+  /** Shares another server's database, as a second process would. */
+  databaseUrl?: string;
+  clock?: AdjustableClock;
+  mailbox?: RecordingMailer;
+  services?: Partial<Services>;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real server on a loopback port and a throw-away database. Its jobs run only when asked. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { clock = new AdjustableClock(), mailbox = new RecordingMailer() } = options;
+  const database = options.databaseUrl
+    ? { url: options.databaseUrl, drop: async () => {} }
+    : await createThrowAwayDatabase();
+  const db = openDatabase(database.url);
+  await applyMigrations(db);
+
+  const push = new RecordingPushSender();
+  const logLines: string[] = [];
+  const services: Services = {
+    db,
+    push,
+    mailer: mailbox,
+    clock: clock.now,
+    secret: 'a secret that only the tests ever use',
+    mapStyleUrl: 'data:application/json,{"version":8,"sources":{},"layers":[]}',
+    log: createLog('info', {
+      write(line) {
+        logLines.push(line);
+        if (process.env.SHOW_SERVER_LOG) process.stderr.write(line);
+      },
+    }),
+    ...options.services,
+  };
+  const server = createServer(services);
+  if (options.appDirectory) await serveBrowserApp(server.http, options.appDirectory);
+  const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
+
+  return {
+    ...server,
+    url,
+    databaseUrl: database.url,
+    db,
+    services,
+    clock,
+    mailbox,
+    push,
+    logLines,
+    nobody: new ApiCaller(url),
+    async close() {
+      await server.close();
+      await db.$client.end();
+      await database.drop();
+    },
+  };
+}
