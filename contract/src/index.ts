@@ -8,6 +8,7 @@ export * from './period';
 export * from './problem';
 export * from './route';
 export * from './wire';
+export * from './working-hours';
 export * from './routes/account';
 export * from './routes/alerts';
 export * from './routes/attendance';

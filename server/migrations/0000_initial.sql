@@ -92,6 +92,35 @@ CREATE TABLE `members` (
 	CONSTRAINT `one_active_membership` UNIQUE(`user_id`,`is_active`)
 );
 --> statement-breakpoint
+CREATE TABLE `schedule_exceptions` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`date` date NOT NULL,
+	`blocks` mediumtext character set utf8mb4 collate utf8mb4_bin,
+	`absence` varchar(32) character set ascii collate ascii_bin,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`member_id`,`date`)
+);
+--> statement-breakpoint
+CREATE TABLE `schedule_patterns` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`archived` boolean NOT NULL DEFAULT false,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `schedule_plans` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`scope` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`owner_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`from` date NOT NULL,
+	`to` date NOT NULL,
+	`cycle` mediumtext character set utf8mb4 collate utf8mb4_bin,
+	`pattern` mediumtext character set utf8mb4 collate utf8mb4_bin,
+	`is_first` boolean NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`scope`,`owner_id`,`from`)
+);
+--> statement-breakpoint
 CREATE TABLE `presence_pings` (
 	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
 	`shift_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
@@ -161,6 +190,8 @@ CREATE INDEX `by_member` ON `alerts` (`company_id`,`member_id`);--> statement-br
 CREATE INDEX `by_review` ON `alerts` (`company_id`,`needs_review`);--> statement-breakpoint
 CREATE INDEX `by_user` ON `sessions` (`user_id`);--> statement-breakpoint
 CREATE INDEX `by_expiry` ON `sessions` (`expires_at`);--> statement-breakpoint
+CREATE INDEX `by_date` ON `schedule_exceptions` (`company_id`,`date`);--> statement-breakpoint
+CREATE INDEX `by_end` ON `schedule_plans` (`company_id`,`scope`,`to`);--> statement-breakpoint
 CREATE INDEX `by_arrival` ON `punches` (`company_id`,`arrived_at`);--> statement-breakpoint
 CREATE INDEX `by_start` ON `shifts` (`company_id`,`start_at`);--> statement-breakpoint
 CREATE INDEX `by_review` ON `shifts` (`company_id`,`needs_review`);

@@ -1,4 +1,4 @@
-import type { LocalDate, LocalTime } from '../calendar';
+import { MINUTES_PER_DAY, toMinuteOfDay, type LocalDate, type LocalTime } from '../calendar';
 
 /** Scheduled work on one date. An end before the start falls on the next day. */
 export interface Block {
@@ -13,3 +13,23 @@ export interface Block {
  * array, so that work done for it can be shared among them.
  */
 export type BlocksOn = (date: LocalDate) => readonly Block[];
+
+/** Wall-clock minutes from the block's start until the clock next shows this time. */
+export function minutesInto({ start }: Block, time: LocalTime): number {
+  return (toMinuteOfDay(time) - toMinuteOfDay(start) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
+/** The blocks' wall-clock length, less their breaks. */
+export function scheduledMinutesOf(blocks: readonly Block[]): number {
+  let minutes = 0;
+  for (const block of blocks) {
+    const { start, end, breakStart = start, breakEnd = start } = block;
+    minutes +=
+      minutesInto(block, end) - (minutesInto(block, breakEnd) - minutesInto(block, breakStart));
+  }
+  return minutes;
+}
+
+export function earliestFirst(blocks: readonly Block[]): Block[] {
+  return [...blocks].sort((a, b) => toMinuteOfDay(a.start) - toMinuteOfDay(b.start));
+}

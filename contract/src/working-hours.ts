@@ -1,0 +1,60 @@
+import {
+  BLOCK_FAULTS,
+  faultsOfCycle,
+  type Cycle,
+  type CycleFault,
+} from '@attendance/domain/schedule';
+import * as z from 'zod';
+import { field } from './fields';
+
+export const MAX_BLOCKS_PER_DAY = 8;
+export const MAX_PATTERN_DAYS = 366;
+
+export const blockSchema = z.object({
+  start: field.time,
+  end: field.time,
+  breakStart: field.time.optional(),
+  breakEnd: field.time.optional(),
+});
+
+export const weekdayBlockSchema = z.object({ weekday: field.weekday, ...blockSchema.shape });
+
+const blocksOfDay = z.array(blockSchema).max(MAX_BLOCKS_PER_DAY, { abort: true });
+
+function refuseFaults(
+  context: z.RefinementCtx,
+  cycle: Cycle,
+  pathOf: (fault: CycleFault) => number[],
+): void {
+  for (const fault of faultsOfCycle(cycle)) {
+    context.addIssue({
+      code: 'custom',
+      message: BLOCK_FAULTS[fault.reason],
+      params: { reason: fault.reason },
+      path: [...pathOf(fault), fault.field],
+    });
+  }
+}
+
+/** One day's blocks; none is a day off. */
+export const dayInput = blocksOfDay.superRefine((blocks, context) =>
+  refuseFaults(context, [blocks, []], ({ index }) => [index]),
+);
+
+/** A weekday may come several times, and one left out is off. */
+export const weekInput = z
+  .array(weekdayBlockSchema)
+  .max(7 * MAX_BLOCKS_PER_DAY, { abort: true })
+  .superRefine((blocks, context) => {
+    const week = Array.from({ length: 7 }, (_, day) =>
+      blocks.map((block, place) => ({ ...block, place })).filter(({ weekday }) => weekday === day),
+    );
+    refuseFaults(context, week, ({ day, index }) => [week[day]?.[index]?.place ?? 0]);
+  });
+
+/** The blocks of each day of a pattern, in order. */
+export const cycleInput = z
+  .array(blocksOfDay)
+  .min(1)
+  .max(MAX_PATTERN_DAYS, { abort: true })
+  .superRefine((cycle, context) => refuseFaults(context, cycle, ({ day, index }) => [day, index]));

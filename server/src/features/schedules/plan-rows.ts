@@ -1,0 +1,69 @@
+import { addDays, LATEST_DATE, type LocalDate } from '@attendance/domain/calendar';
+import type { Plan, ScheduleScope } from '@attendance/domain/schedule';
+import { and, eq, gt, gte, inArray, lt, min, type SQL } from 'drizzle-orm';
+import {
+  overwriting,
+  schedulePlans,
+  type Queryable,
+  type SchedulePlanRow,
+  type Transaction,
+} from '../../db';
+
+export interface Owners {
+  companyId: string;
+  scope: ScheduleScope;
+  /** All of the scope's, if left out. */
+  ownerIds?: readonly string[];
+}
+
+export function ownedBy({ companyId, scope, ownerIds }: Owners): SQL | undefined {
+  return and(
+    eq(schedulePlans.companyId, companyId),
+    eq(schedulePlans.scope, scope),
+    ownerIds && inArray(schedulePlans.ownerId, ownerIds),
+  );
+}
+
+/** Oldest first. */
+export async function plansWhere(
+  db: Queryable,
+  ...conditions: (SQL | undefined)[]
+): Promise<SchedulePlanRow[]> {
+  const rows = await db
+    .select()
+    .from(schedulePlans)
+    .where(and(...conditions));
+  return rows.sort((a, b) => Number(a.from > b.from) - Number(a.from < b.from));
+}
+
+/** Gives each owner the plan from a date until their next row. A row of that very date is replaced. */
+export async function putPlans(
+  tx: Transaction,
+  owners: Required<Owners>,
+  from: LocalDate,
+  plan: Plan,
+): Promise<void> {
+  const { companyId, scope, ownerIds } = owners;
+  const isFirst = scope === 'company' && (await tx.$count(schedulePlans, ownedBy(owners))) === 0;
+  const later = await tx
+    .select({ ownerId: schedulePlans.ownerId, from: min(schedulePlans.from) })
+    .from(schedulePlans)
+    .where(and(ownedBy(owners), gt(schedulePlans.from, from)))
+    .groupBy(schedulePlans.ownerId);
+  const nextStarts = new Map(later.map((row) => [row.ownerId, row.from]));
+
+  await tx
+    .update(schedulePlans)
+    .set({ to: addDays(from, -1) })
+    .where(and(ownedBy(owners), lt(schedulePlans.from, from), gte(schedulePlans.to, from)));
+  await tx
+    .insert(schedulePlans)
+    .values(
+      ownerIds.map((ownerId) => {
+        const nextStart = nextStarts.get(ownerId);
+        const to = nextStart ? addDays(nextStart, -1) : LATEST_DATE;
+        return { companyId, scope, ownerId, from, to, isFirst, ...plan };
+      }),
+    )
+    .onDuplicateKeyUpdate(overwriting(schedulePlans, 'cycle', 'pattern'));
+}
