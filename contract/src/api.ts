@@ -12,6 +12,7 @@ import { invitesRoutes } from './routes/invites';
 import { kioskRoutes } from './routes/kiosk';
 import { meRoutes } from './routes/me';
 import { messagesRoutes } from './routes/messages';
+import { patternsRoutes } from './routes/patterns';
 import { payRulesRoutes } from './routes/pay-rules';
 import { periodLockRoutes } from './routes/period-lock';
 import { presenceRoutes } from './routes/presence';
@@ -21,6 +22,7 @@ import { qrRoutes } from './routes/qr';
 import { ratesRoutes } from './routes/rates';
 import { remindersRoutes } from './routes/reminders';
 import { reviewRoutes } from './routes/review';
+import { rotaRoutes } from './routes/rota';
 import { schedulesRoutes } from './routes/schedules';
 import { setupRoutes } from './routes/setup';
 import { shiftsRoutes } from './routes/shifts';
@@ -48,6 +50,7 @@ export const routes = {
   ...kioskRoutes,
   ...meRoutes,
   ...messagesRoutes,
+  ...patternsRoutes,
   ...payRulesRoutes,
   ...periodLockRoutes,
   ...presenceRoutes,
@@ -57,6 +60,7 @@ export const routes = {
   ...ratesRoutes,
   ...remindersRoutes,
   ...reviewRoutes,
+  ...rotaRoutes,
   ...schedulesRoutes,
   ...setupRoutes,
   ...shiftsRoutes,

@@ -116,7 +116,8 @@ CREATE TABLE `schedule_plans` (
 	`from` date NOT NULL,
 	`to` date NOT NULL,
 	`cycle` mediumtext character set utf8mb4 collate utf8mb4_bin,
-	`pattern` mediumtext character set utf8mb4 collate utf8mb4_bin,
+	`pattern_id` varchar(26) character set ascii collate ascii_bin,
+	`first_day` date,
 	`is_first` boolean NOT NULL,
 	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`scope`,`owner_id`,`from`)
 );

@@ -1,11 +1,9 @@
 import * as z from 'zod';
 import { because, field, idParams } from '../fields';
+import { listOf } from '../lists';
 import { defineRoutes } from '../route';
-import { weekInput } from '../working-hours';
+import { memberIdsInput, weekdayBlockSchema, weekInput } from '../working-hours';
 
-const MAX_MEMBERS_AT_ONCE = 10_000;
-
-const memberIds = z.array(field.id).min(1).max(MAX_MEMBERS_AT_ONCE);
 const patternPlace = z.object({ id: field.id, firstDay: field.date });
 /** Today in the company's zone, if left out. */
 const from = field.date.optional();
@@ -14,7 +12,7 @@ const from = field.date.optional();
 export const proposedScheduleSchema = z
   .object({
     from,
-    memberIds: memberIds.optional(),
+    memberIds: memberIdsInput.optional(),
     days: weekInput.nullish(),
     pattern: patternPlace.optional(),
   })
@@ -24,7 +22,27 @@ export const proposedScheduleSchema = z
     because('days_required', 'Give days, or for members a pattern instead', ['days']),
   );
 
+/** With neither `days` nor `pattern`, a member works the company's hours. */
+const datedSchedule = z.object({
+  from: field.date,
+  /** Null for the latest. */
+  to: field.date.nullable(),
+  coversEarlierDays: z.boolean(),
+  days: z.array(weekdayBlockSchema).nullable(),
+  pattern: patternPlace.extend({ name: z.string() }).nullable(),
+});
+
+export type DatedSchedule = z.output<typeof datedSchedule>;
+
 export const schedulesRoutes = defineRoutes({
+  listSchedules: {
+    method: 'GET',
+    path: '/schedule',
+    summary: "The company's weekly hours, or one member's own, with their dates, oldest first",
+    access: 'manager',
+    query: z.object({ memberId: field.id.optional() }),
+    reply: listOf(datedSchedule),
+  },
   setSchedule: {
     method: 'PUT',
     path: '/schedule',
@@ -40,6 +58,16 @@ export const schedulesRoutes = defineRoutes({
     access: 'manager',
     params: idParams,
     body: z.object({ from, days: weekInput.nullable() }),
+    refusals: ['period_locked'],
+  },
+  removeSchedule: {
+    method: 'DELETE',
+    path: '/schedule/:from',
+    summary:
+      "Take back the company's or a member's change of that date, so the hours before it run on",
+    access: 'manager',
+    params: z.object({ from: field.date }),
+    query: z.object({ memberId: field.id.optional() }),
     refusals: ['period_locked'],
   },
 });

@@ -1,4 +1,5 @@
 export * from './block';
+export * from './compare';
 export * from './cycle';
 export * from './faults';
 export * from './place-block';

@@ -19,7 +19,8 @@ export interface PatternPlace {
 /** A member with neither a cycle nor a pattern works the company's hours. */
 export interface Plan {
   cycle: Cycle | null;
-  pattern: PatternPlace | null;
+  patternId: string | null;
+  firstDay: LocalDate | null;
 }
 
 export interface DatedPlan extends Plan, Dated {
@@ -51,8 +52,12 @@ export interface ScheduleChange extends Dated {
   pattern?: PatternPlace;
 }
 
-export function planOf({ days, pattern }: ScheduleChange): Plan {
-  return { cycle: days ? toWeekCycle(days) : null, pattern: pattern ?? null };
+export function planOf({ days, pattern }: Partial<ScheduleChange>): Plan {
+  return {
+    cycle: days ? toWeekCycle(days) : null,
+    patternId: pattern?.id ?? null,
+    firstDay: pattern?.firstDay ?? null,
+  };
 }
 
 /** The row that covers the days before any of one owner's rows begins. */

@@ -8,6 +8,7 @@ import {
   type AbsenceKind,
   type DatedPlan,
   type DayException,
+  type Plan,
   type ScheduleChange,
   type ScheduleRecords,
 } from './records';
@@ -49,6 +50,11 @@ export class Schedules {
   readonly absenceOf = (memberId: string, date: LocalDate): AbsenceKind | null =>
     this.exceptionsByMember.get(memberId)?.get(date)?.absence ?? null;
 
+  /** Undefined for someone who has always worked the company's hours. */
+  ownPlanOf(memberId: string, date: LocalDate): Plan | undefined {
+    return inForceOn(this.plansByOwner.get(memberId) ?? [], date);
+  }
+
   hasDayChange(memberId: string, date: LocalDate): boolean {
     return Boolean(this.exceptionsByMember.get(memberId)?.get(date)?.blocks);
   }
@@ -62,9 +68,9 @@ export class Schedules {
     const ownPlans = this.plansByOwner.get(memberId) ?? [];
     return (date) => {
       const own = inForceOn(ownPlans, date);
-      const cycle = own?.cycle ?? this.cycleOf(own?.pattern?.id ?? WHOLE_COMPANY, date);
+      const cycle = own?.cycle ?? this.cycleOf(own?.patternId ?? WHOLE_COMPANY, date);
       if (!cycle) return DAY_OFF;
-      const daysIn = this.epochDay(date) - this.epochDay(own?.pattern?.firstDay ?? A_SUNDAY);
+      const daysIn = this.epochDay(date) - this.epochDay(own?.firstDay ?? A_SUNDAY);
       return this.shared(cycle[positionInCycle(cycle.length, daysIn)] ?? DAY_OFF);
     };
   }

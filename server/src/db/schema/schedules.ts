@@ -1,10 +1,4 @@
-import type {
-  AbsenceKind,
-  Block,
-  Cycle,
-  PatternPlace,
-  ScheduleScope,
-} from '@attendance/domain/schedule';
+import type { AbsenceKind, Block, Cycle, ScheduleScope } from '@attendance/domain/schedule';
 import { boolean, index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { id, json, keyword, localDate, unicode } from './columns';
 
@@ -19,7 +13,8 @@ export const schedulePlans = mysqlTable(
     /** The day before the owner's next row begins, so that reading today skips all history. */
     to: localDate().notNull(),
     cycle: json().$type<Cycle>(),
-    pattern: json().$type<PatternPlace>(),
+    patternId: id(),
+    firstDay: localDate(),
     isFirst: boolean().notNull(),
   },
   (table) => [

@@ -1,6 +1,29 @@
 import type { Feature } from '../../feature';
-import { setMemberSchedule, setSchedule } from './set-schedule';
+import { archivePattern } from './archive-pattern';
+import { changeDay, setAbsence } from './change-days';
+import { createPattern } from './create-pattern';
+import { getMySchedule, getRota } from './get-rota';
+import { listPatterns } from './list-patterns';
+import { listSchedules } from './list-schedules';
+import { assignPattern, removeSchedule, setMemberSchedule, setSchedule } from './set-schedule';
+import { updatePattern } from './update-pattern';
 
-export const schedulesFeature: Feature = { useCases: { setSchedule, setMemberSchedule } };
+export const schedulesFeature: Feature = {
+  useCases: {
+    listSchedules,
+    setSchedule,
+    setMemberSchedule,
+    removeSchedule,
+    listPatterns,
+    createPattern,
+    updatePattern,
+    archivePattern,
+    assignPattern,
+    getRota,
+    getMySchedule,
+    changeDay,
+    setAbsence,
+  },
+};
 
 export { loadSchedules } from './load-schedules';

@@ -1,5 +1,5 @@
 import { addDays, LATEST_DATE, type LocalDate } from '@attendance/domain/calendar';
-import type { Plan, ScheduleScope } from '@attendance/domain/schedule';
+import { WHOLE_COMPANY, type Plan, type ScheduleScope } from '@attendance/domain/schedule';
 import { and, eq, gt, gte, inArray, lt, min, type SQL } from 'drizzle-orm';
 import {
   overwriting,
@@ -8,12 +8,20 @@ import {
   type SchedulePlanRow,
   type Transaction,
 } from '../../db';
+import { found } from '../../refusal';
 
 export interface Owners {
   companyId: string;
   scope: ScheduleScope;
   /** All of the scope's, if left out. */
   ownerIds?: readonly string[];
+}
+
+/** The members named, or else the company. */
+export function ownersOf(companyId: string, memberIds?: readonly string[]): Required<Owners> {
+  return memberIds
+    ? { companyId, scope: 'member', ownerIds: memberIds }
+    : { companyId, scope: 'company', ownerIds: [WHOLE_COMPANY] };
 }
 
 export function ownedBy({ companyId, scope, ownerIds }: Owners): SQL | undefined {
@@ -65,5 +73,20 @@ export async function putPlans(
         return { companyId, scope, ownerId, from, to, isFirst, ...plan };
       }),
     )
-    .onDuplicateKeyUpdate(overwriting(schedulePlans, 'cycle', 'pattern'));
+    .onDuplicateKeyUpdate(overwriting(schedulePlans, 'cycle', 'patternId', 'firstDay'));
+}
+
+/** Takes out one owner's row. The row before it then runs on in its place. */
+export async function dropPlan(
+  tx: Transaction,
+  owner: Required<Owners>,
+  from: LocalDate,
+): Promise<void> {
+  const isRow = and(ownedBy(owner), eq(schedulePlans.from, from));
+  const { to } = found(await plansWhere(tx, isRow));
+  await tx.delete(schedulePlans).where(isRow);
+  await tx
+    .update(schedulePlans)
+    .set({ to })
+    .where(and(ownedBy(owner), eq(schedulePlans.to, addDays(from, -1))));
 }

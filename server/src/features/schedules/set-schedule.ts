@@ -1,41 +1,39 @@
-import { planOf, WHOLE_COMPANY, type ScheduleChange } from '@attendance/domain/schedule';
-import { wallClockOf } from '@attendance/domain/time-zones';
-import { inTransaction, lockCompany } from '../../db';
+import { planOf, type ScheduleChange } from '@attendance/domain/schedule';
+import type { MemberKey } from '../../callers';
 import type { UseCase } from '../../feature';
 import type { Services } from '../../services';
-import { assertUnlocked } from '../company';
-import { memberInView } from '../members';
-import { putPlans } from './plan-rows';
+import { changeSchedules } from './change-schedules';
+import { findPattern } from './pattern-rows';
+import { dropPlan, ownersOf, putPlans } from './plan-rows';
 
 export const setSchedule: UseCase<'setSchedule'> = (services, { caller, body }) =>
-  saveChange(services, caller.companyId, body);
+  saveWeek(services, caller, body);
 
-export const setMemberSchedule: UseCase<'setMemberSchedule'> = async (
+export const setMemberSchedule: UseCase<'setMemberSchedule'> = (
   services,
   { caller, params, body },
-) => {
-  await memberInView(services.db, caller, params.id);
-  await saveChange(services, caller.companyId, { ...body, memberIds: [params.id] });
+) => saveWeek(services, caller, { ...body, memberIds: [params.id] });
+
+export const assignPattern: UseCase<'assignPattern'> = (services, { caller, params, body }) =>
+  changeSchedules(services, caller, body, async (tx, { from }) => {
+    const { id } = await findPattern(tx, caller.companyId, params.id);
+    const plan = planOf({ pattern: { id, firstDay: body.firstDay ?? from } });
+    await putPlans(tx, ownersOf(caller.companyId, body.memberIds), from, plan);
+  });
+
+export const removeSchedule: UseCase<'removeSchedule'> = (services, { caller, params, query }) => {
+  const memberIds = query.memberId ? [query.memberId] : undefined;
+  return changeSchedules(services, caller, { memberIds, from: params.from }, (tx) =>
+    dropPlan(tx, ownersOf(caller.companyId, memberIds), params.from),
+  );
 };
 
-function saveChange(
-  { db, clock }: Services,
-  companyId: string,
+function saveWeek(
+  services: Services,
+  manager: MemberKey,
   change: Partial<ScheduleChange>,
 ): Promise<void> {
-  return inTransaction(db, async (tx) => {
-    const company = await lockCompany(tx, companyId);
-    const { memberIds, from = wallClockOf(company.timeZone).dateAt(clock()) } = change;
-    assertUnlocked(company, from);
-    await putPlans(
-      tx,
-      {
-        companyId,
-        scope: memberIds ? 'member' : 'company',
-        ownerIds: memberIds ?? [WHOLE_COMPANY],
-      },
-      from,
-      planOf({ ...change, from }),
-    );
-  });
+  return changeSchedules(services, manager, change, (tx, { from }) =>
+    putPlans(tx, ownersOf(manager.companyId, change.memberIds), from, planOf(change)),
+  );
 }

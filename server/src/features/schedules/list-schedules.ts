@@ -1,0 +1,30 @@
+import { LATEST_DATE } from '@attendance/domain/calendar';
+import { firstOf, toWeekdayBlocks } from '@attendance/domain/schedule';
+import type { UseCase } from '../../feature';
+import { memberInView } from '../members';
+import { patternNames } from './pattern-rows';
+import { ownedBy, ownersOf, plansWhere } from './plan-rows';
+
+export const listSchedules: UseCase<'listSchedules'> = async (
+  { db },
+  { caller, query: { memberId } },
+) => {
+  const { companyId } = await memberInView(db, caller, memberId);
+  const [plans, names] = await Promise.all([
+    plansWhere(db, ownedBy(ownersOf(companyId, memberId ? [memberId] : undefined))),
+    patternNames(db, companyId),
+  ]);
+  const first = memberId ? undefined : firstOf(plans);
+  return {
+    items: plans.map(({ from, to, cycle, patternId, firstDay }) => ({
+      from,
+      to: to === LATEST_DATE ? null : to,
+      coversEarlierDays: from === first?.from,
+      days: cycle && toWeekdayBlocks(cycle),
+      pattern:
+        patternId && firstDay
+          ? { id: patternId, name: names.get(patternId) ?? '', firstDay }
+          : null,
+    })),
+  };
+};
