@@ -1,0 +1,3 @@
+export * from './count-attendance';
+export * from './expected-days';
+export * from './standing';

@@ -1,0 +1,41 @@
+import { floorToMinute, MINUTE, type Instant, type Span } from '../calendar';
+import type { PlacedBlock } from '../schedule';
+import type { OpenSpan } from './expected-days';
+
+export function isDuring(span: Span, { startAt, endAt }: OpenSpan): boolean {
+  return startAt < span.endAt && (endAt ?? Infinity) > span.startAt;
+}
+
+/** Only the block's first shift can be late, so coming back from lunch never is. Shifts are oldest first. */
+export function minutesLate(
+  block: PlacedBlock,
+  shifts: readonly OpenSpan[],
+  graceMinutes: number,
+): number {
+  const first = shifts.find((shift) => isDuring(block, shift));
+  return first
+    ? minutesMissed(block, block.startAt, floorToMinute(first.startAt), graceMinutes)
+    : 0;
+}
+
+export function minutesEarly(
+  block: PlacedBlock,
+  shifts: readonly OpenSpan[],
+  graceMinutes: number,
+): number {
+  const leftAt = shifts.findLast((shift) => isDuring(block, shift))?.endAt;
+  return leftAt ? minutesMissed(block, floorToMinute(leftAt), block.endAt, graceMinutes) : 0;
+}
+
+function minutesMissed(
+  { unpaidBreak }: PlacedBlock,
+  from: Instant,
+  to: Instant,
+  graceMinutes: number,
+): number {
+  const unpaid = unpaidBreak
+    ? Math.max(0, Math.min(to, unpaidBreak.endAt) - Math.max(from, unpaidBreak.startAt))
+    : 0;
+  const minutes = (to - from - unpaid) / MINUTE;
+  return minutes > graceMinutes ? minutes : 0;
+}
