@@ -1,3 +1,10 @@
+CREATE TABLE `alert_reads` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`through_alert_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`member_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `alerts` (
 	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
 	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
@@ -7,6 +14,7 @@ CREATE TABLE `alerts` (
 	`at` bigint NOT NULL,
 	`raised_at` bigint NOT NULL,
 	`details` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`for_managers` boolean NOT NULL,
 	`needs_review` boolean NOT NULL,
 	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
 );
@@ -90,6 +98,79 @@ CREATE TABLE `members` (
 	`joined_at` bigint NOT NULL,
 	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`),
 	CONSTRAINT `one_active_membership` UNIQUE(`user_id`,`is_active`)
+);
+--> statement-breakpoint
+CREATE TABLE `announcement_reads` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`announcement_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`read_at` bigint NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`member_id`,`announcement_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `announcements` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`author_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`title` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`body` varchar(4000) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`created_at` bigint NOT NULL,
+	`read_count` int NOT NULL DEFAULT 0,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `issues` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`author_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`title` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`body` varchar(1000) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`created_at` bigint NOT NULL,
+	`status` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`updated_at` bigint NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `push_devices` (
+	`session_hash` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`user_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`platform` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`service` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`token` varchar(4096) character set ascii collate ascii_bin NOT NULL,
+	`token_hash` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	CONSTRAINT `push_devices_session_hash` PRIMARY KEY(`session_hash`),
+	CONSTRAINT `by_token` UNIQUE(`token_hash`)
+);
+--> statement-breakpoint
+CREATE TABLE `pushes` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`topic` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`subject_ids` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`subject_count` int NOT NULL,
+	`audience` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin,
+	`group_key` varchar(64) character set ascii collate ascii_bin,
+	`service` varchar(32) character set ascii collate ascii_bin,
+	`session_hash` varchar(64) character set ascii collate ascii_bin,
+	`attempts` tinyint NOT NULL DEFAULT 0,
+	`due_at` bigint NOT NULL DEFAULT 0,
+	`expires_at` bigint NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `reminder_choices` (
+	`user_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`is_on` boolean NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`user_id`,`kind`)
+);
+--> statement-breakpoint
+CREATE TABLE `reminder_rounds` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`done_through` bigint NOT NULL,
+	`next_at` bigint NOT NULL,
+	CONSTRAINT `reminder_rounds_company_id` PRIMARY KEY(`company_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `schedule_exceptions` (
@@ -187,10 +268,16 @@ CREATE TABLE `zones` (
 	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
 );
 --> statement-breakpoint
-CREATE INDEX `by_member` ON `alerts` (`company_id`,`member_id`);--> statement-breakpoint
+CREATE INDEX `by_member` ON `alerts` (`company_id`,`member_id`,`id`);--> statement-breakpoint
+CREATE INDEX `for_managers` ON `alerts` (`company_id`,`for_managers`,`id`);--> statement-breakpoint
 CREATE INDEX `by_review` ON `alerts` (`company_id`,`needs_review`);--> statement-breakpoint
 CREATE INDEX `by_user` ON `sessions` (`user_id`);--> statement-breakpoint
 CREATE INDEX `by_expiry` ON `sessions` (`expires_at`);--> statement-breakpoint
+CREATE INDEX `by_announcement` ON `announcement_reads` (`company_id`,`announcement_id`);--> statement-breakpoint
+CREATE INDEX `by_author` ON `issues` (`company_id`,`author_id`,`id`);--> statement-breakpoint
+CREATE INDEX `by_status` ON `issues` (`company_id`,`status`,`id`);--> statement-breakpoint
+CREATE INDEX `by_user` ON `push_devices` (`user_id`);--> statement-breakpoint
+CREATE INDEX `by_due` ON `pushes` (`service`,`due_at`,`id`);--> statement-breakpoint
 CREATE INDEX `by_date` ON `schedule_exceptions` (`company_id`,`date`);--> statement-breakpoint
 CREATE INDEX `by_end` ON `schedule_plans` (`company_id`,`scope`,`to`);--> statement-breakpoint
 CREATE INDEX `by_arrival` ON `punches` (`company_id`,`arrived_at`);--> statement-breakpoint

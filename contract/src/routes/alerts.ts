@@ -1,6 +1,7 @@
 import { PUNCH_KINDS } from '@attendance/domain/shifts';
 import * as z from 'zod';
-import { field } from '../fields';
+import { field, idParams } from '../fields';
+import { pageOf, pageQuery } from '../lists';
 import { defineRoutes } from '../route';
 
 export const ALERT_KINDS = [
@@ -27,7 +28,40 @@ export const alertDetailsSchema = z
   })
   .partial();
 
+const alertSchema = z.object({
+  id: field.id,
+  kind: z.enum(ALERT_KINDS),
+  /** Whom it is about; null for all employees. */
+  memberId: field.id.nullable(),
+  shiftId: field.id.nullable(),
+  at: field.instant,
+  raisedAt: field.instant,
+  details: alertDetailsSchema,
+  title: z.string(),
+  body: z.string(),
+  /** The screen of the app that it leads to. */
+  path: z.string(),
+  unread: z.boolean(),
+});
+
+export type Alert = z.output<typeof alertSchema>;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 export type AlertDetails = z.output<typeof alertDetailsSchema>;
 
-export const alertsRoutes = defineRoutes({});
+export const alertsRoutes = defineRoutes({
+  listAlerts: {
+    method: 'GET',
+    path: '/alerts',
+    summary: "The caller's own alerts and, for a manager, the team's, newest first",
+    access: 'member',
+    query: pageQuery.extend({ language: field.language.optional() }),
+    reply: pageOf(alertSchema),
+  },
+  markAlertsRead: {
+    method: 'POST',
+    path: '/alerts/:id/read',
+    summary: 'Mark an alert and all older ones as read',
+    access: 'member',
+    params: idParams,
+  },
+});

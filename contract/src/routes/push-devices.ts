@@ -1,3 +1,32 @@
+import * as z from 'zod';
 import { defineRoutes } from '../route';
 
-export const pushDevicesRoutes = defineRoutes({});
+export const MAX_PUSH_TOKEN_LENGTH = 4096;
+
+const pushDeviceSchema = z.object({
+  platform: z.enum(['android', 'ios', 'web']),
+  /** An FCM or APNs token, or a browser's push subscription as JSON. */
+  token: z
+    .string()
+    .max(MAX_PUSH_TOKEN_LENGTH)
+    .regex(/^[ -~]+$/, 'Not a push token'),
+});
+
+export type PushPlatform = z.output<typeof pushDeviceSchema>['platform'];
+
+export const pushDevicesRoutes = defineRoutes({
+  getWebPushKey: {
+    method: 'GET',
+    path: '/push/web-key',
+    summary: 'The public key that a browser subscribes with; null where Web Push is not set up',
+    access: 'user',
+    reply: z.object({ key: z.string().nullable() }),
+  },
+  registerPushDevice: {
+    method: 'PUT',
+    path: '/push/device',
+    summary: "Send the caller's pushes to this device for as long as this sign-in lasts",
+    access: 'user',
+    body: pushDeviceSchema,
+  },
+});

@@ -1,4 +1,4 @@
-export type PushPlatform = 'android' | 'ios' | 'web';
+import type { PushPlatform } from '@attendance/contract';
 
 export interface PushToken {
   platform: PushPlatform;
@@ -6,13 +6,18 @@ export interface PushToken {
   value: string;
 }
 
+/** A `reason` goes to the log, so it is a status or an error's name and never quotes the push. */
 export type PushOutcome =
   | { status: 'sent' }
   | { status: 'dead_token' }
+  | { status: 'not_configured' }
   | { status: 'retry'; reason: string; afterMs?: number }
   | { status: 'failed'; reason: string };
 
 export interface PushSender {
+  /** What browsers subscribe with, where Web Push is set up. */
+  readonly webPushKey?: string;
+  /** Makes one attempt, within a time limit. Trying again later is the caller's job. */
   send(
     token: PushToken,
     title: string,

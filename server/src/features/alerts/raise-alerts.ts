@@ -1,5 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { alerts, newId, type AlertRow, type Transaction } from '../../db';
+import { queuePushes, type NewPush } from '../push-outbox';
+import { isForManagers, OWN_DOING } from './audiences';
 
 export type NewAlert = Pick<
   AlertRow,
@@ -13,14 +15,24 @@ export async function raiseAlerts(
   now: Instant,
 ): Promise<void> {
   if (newAlerts.length === 0) return;
-  await tx
-    .insert(alerts)
-    .values(
-      newAlerts.map((alert) => ({
-        ...alert,
-        id: newId(now),
-        raisedAt: now,
-        needsReview: alert.kind === 'punch_refused',
-      })),
-    );
+  const rows = newAlerts.map((alert) => ({
+    ...alert,
+    id: newId(now),
+    raisedAt: now,
+    forManagers: isForManagers(alert.kind),
+    needsReview: alert.kind === 'punch_refused',
+  }));
+  await tx.insert(alerts).values(rows);
+  await queuePushes(tx, rows.flatMap(pushesOf), now);
+}
+
+function pushesOf({ companyId, id, kind, memberId, forManagers, details }: AlertRow): NewPush[] {
+  const push = { companyId, memberId, topic: 'alert' as const, subjectIds: [id] };
+  const pushes: NewPush[] = [];
+  if (kind !== OWN_DOING) pushes.push({ ...push, audience: memberId ? 'member' : 'employees' });
+  if (forManagers) {
+    const groupKey = kind === 'auto_exit' ? `${kind}:${details.zoneId ?? ''}` : kind;
+    pushes.push({ ...push, audience: 'other_managers', groupKey });
+  }
+  return pushes;
 }

@@ -1,0 +1,44 @@
+import { eq } from 'drizzle-orm';
+import { inTransaction, overwriting, pushDevices } from '../../db';
+import type { UseCase } from '../../feature';
+import { pushServiceOf } from '../../push-services';
+import { invalidInput } from '../../refusal';
+import { hashToken } from '../../secrets';
+
+export const getWebPushKey: UseCase<'getWebPushKey'> = async ({ push }) => ({
+  key: push.webPushKey ?? null,
+});
+
+export const registerPushDevice: UseCase<'registerPushDevice'> = async (
+  { db },
+  { caller: { sessionHash, userId }, body: { platform, token } },
+) => {
+  const service = pushServiceOf({ platform, value: token });
+  if (!service) {
+    throw invalidInput({
+      field: 'token',
+      reason: 'unknown_push_service',
+      message: 'Not the token or subscription of a known push service',
+    });
+  }
+
+  const tokenHash = hashToken(token);
+  await inTransaction(db, async (tx) => {
+    // Whoever had this device before gets nothing more on it.
+    await tx.delete(pushDevices).where(eq(pushDevices.tokenHash, tokenHash));
+    await tx
+      .insert(pushDevices)
+      .values({ sessionHash, userId, platform, service, token, tokenHash })
+      .onDuplicateKeyUpdate(
+        overwriting(
+          pushDevices,
+          'sessionHash',
+          'userId',
+          'platform',
+          'service',
+          'token',
+          'tokenHash',
+        ),
+      );
+  });
+};
