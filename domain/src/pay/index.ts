@@ -1,0 +1,7 @@
+export { PayCalendar } from './pay-calendar';
+export * from './pay-day';
+export * from './presets';
+export * from './rates';
+export * from './rules';
+export * from './totals';
+export { workOutPay } from './work-out-pay';

@@ -1,0 +1,37 @@
+import Big from 'big.js';
+import type { Amount } from '../money';
+
+export interface Totals {
+  workedMinutes: number;
+  overtimeMinutes: number;
+  /** The whole pay for the overtime minutes. Null where any of them has no rate. */
+  pay: Amount | null;
+  /** A shift that runs over several days is counted on the first of them in the range. */
+  shiftsToReview: number;
+}
+
+/** A running sum, for parts too many to keep. */
+export class Tally {
+  private workedMinutes = 0;
+  private overtimeMinutes = 0;
+  private shiftsToReview = 0;
+  private pay: Big | null = new Big(0);
+
+  add({ workedMinutes, overtimeMinutes, shiftsToReview, pay }: Totals): void {
+    this.workedMinutes += workedMinutes;
+    this.overtimeMinutes += overtimeMinutes;
+    this.shiftsToReview += shiftsToReview;
+    if (overtimeMinutes > 0) this.pay = pay === null ? null : this.pay && this.pay.plus(pay);
+  }
+
+  totals(): Totals {
+    const { workedMinutes, overtimeMinutes, shiftsToReview, pay } = this;
+    return { workedMinutes, overtimeMinutes, pay: pay && pay.toFixed(2), shiftsToReview };
+  }
+}
+
+export function sumTotals(parts: readonly Totals[]): Totals {
+  const tally = new Tally();
+  for (const part of parts) tally.add(part);
+  return tally.totals();
+}

@@ -1,0 +1,114 @@
+import type { Instant } from '../calendar';
+import { priceOf, sumAmounts } from '../money';
+import type { BlocksOn } from '../schedule';
+import { applyRules, type Standing } from './apply-rules';
+import { countShifts } from './count-shifts';
+import type { CalendarDay, PayCalendar } from './pay-calendar';
+import { weeklyMinutesOf, type PayDay, type PayLine, type PayShift } from './pay-day';
+import { rateOn, type Rate } from './rates';
+import { shareAmongDays, type DayWork, type LockedDays } from './share-among-days';
+import { minutesIn } from './spans';
+import { Timetable } from './timetable';
+
+export interface Person<Shift = PayShift> {
+  /** Earliest first, without voided ones. */
+  shifts: readonly Shift[];
+  blocksOn: BlocksOn;
+  /** In the order they were entered. */
+  rates: readonly Rate[];
+  locked?: LockedDays;
+}
+
+/**
+ * The one way from shifts to money: worked minutes, days, rule lines, amounts. It returns each
+ * date of the calendar's range that is not locked.
+ */
+export function workOutPay<Shift extends PayShift>(
+  calendar: PayCalendar,
+  { shifts, blocksOn, rates, locked }: Person<Shift>,
+): PayDay<Shift>[] {
+  const { range, shiftSpan } = calendar;
+  if (locked && locked.through >= range.to) return [];
+  const timetable = new Timetable(calendar, blocksOn);
+  const bearing = shifts.filter(
+    ({ startAt, endAt }) => startAt < shiftSpan.endAt && (endAt ?? startAt) >= shiftSpan.startAt,
+  );
+  const work = shareAmongDays(calendar, countShifts(timetable, bearing), locked);
+
+  const earlier: (PayDay | undefined)[] = [];
+  const days: PayDay<Shift>[] = [];
+  for (const day of calendar.countedDays) {
+    if (locked && day.date <= locked.through) {
+      earlier.push(locked.days.find(({ date }) => date === day.date));
+      continue;
+    }
+    const dayWork = work[day.index] ?? { shifts: [], worked: [], adjustments: [] };
+    const standing = standingOn(timetable, day, earlier);
+    const hourlyRate = rateOn(rates, day.date);
+    const lines = linesOf(day, applyRules(day, standing, dayWork.worked), hourlyRate);
+    const workedMinutes = minutesIn(dayWork.worked);
+    const overtimeMinutes = lines.reduce((sum, line) => sum + line.minutes, 0);
+    const payDay: PayDay<Shift> = {
+      date: day.date,
+      blocks: timetable.planOf(day).blocks,
+      holiday: day.holiday,
+      scheduledMinutes: standing.scheduledMinutes,
+      workedMinutes,
+      ordinaryMinutes: workedMinutes - overtimeMinutes,
+      overtimeMinutes,
+      hourlyRate,
+      pay: sumAmounts(lines.map((line) => line.amount)),
+      lines,
+      adjustments: dayWork.adjustments,
+      shifts: dayWork.shifts,
+      shiftsToReview: countNewToReview(dayWork.shifts, days.at(-1)?.shifts),
+      nightEndsAt: nightEndOf(timetable, day, work),
+    };
+    earlier.push(payDay);
+    if (day.date >= range.from) days.push(payDay);
+  }
+  return days;
+}
+
+function standingOn(
+  timetable: Timetable,
+  day: CalendarDay,
+  earlier: readonly (PayDay | undefined)[],
+): Standing {
+  const scheduledMinutes = timetable.scheduledMinutesOn(day);
+  const standing = { scheduledMinutes, weeklyMinutes: 0, daysWorked: 0 };
+  for (let daysAgo = 1; daysAgo <= day.daysIntoWeek; daysAgo++) {
+    const other = earlier.at(-daysAgo);
+    if (!other?.workedMinutes) continue;
+    standing.weeklyMinutes += weeklyMinutesOf(other);
+    standing.daysWorked++;
+  }
+  return standing;
+}
+
+function linesOf(day: CalendarDay, taken: readonly number[], rate: string | null): PayLine[] {
+  const lines: PayLine[] = [];
+  day.policy.rules.forEach((rule, index) => {
+    const minutes = taken[index];
+    if (!minutes) return;
+    lines.push({ rule, minutes, amount: rate === null ? null : priceOf(minutes, rate, rule.mult) });
+  });
+  return lines;
+}
+
+function countNewToReview(shifts: readonly PayShift[], dayBefore?: readonly PayShift[]): number {
+  return shifts.filter((shift) => shift.needsReview && !dayBefore?.includes(shift)).length;
+}
+
+function nightEndOf(
+  timetable: Timetable,
+  day: CalendarDay,
+  work: readonly (DayWork<PayShift> | undefined)[],
+): Instant | null {
+  if (day.policy.overnight === 'split') return null;
+  const blockEnd = timetable.planOf(day).placed.at(-1)?.endAt ?? -Infinity;
+  const lastOwnStart = work[day.index]?.shifts.at(-1)?.startAt ?? -Infinity;
+  const nextDaysStart = work[day.index + 1]?.shifts[0]?.startAt ?? Infinity;
+  const endsAt = Math.max(Math.min(blockEnd, nextDaysStart), lastOwnStart + 1);
+  return endsAt > day.endAt ? endsAt : null;
+}
