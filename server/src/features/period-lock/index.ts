@@ -1,3 +1,5 @@
 import type { Feature } from '../../feature';
+import { listLockChanges } from './list-lock-changes';
+import { setLock } from './set-lock';
 
-export const periodLockFeature: Feature = {};
+export const periodLockFeature: Feature = { useCases: { setLock, listLockChanges } };

@@ -1,3 +1,10 @@
 import type { Feature } from '../../feature';
+import { getReport } from './get-report';
+import { getTimesheet } from './get-timesheet';
 
-export const timesheetsFeature: Feature = {};
+export const timesheetsFeature: Feature = { useCases: { getTimesheet, getReport } };
+
+export { briefFiguresOf, figuresOf, figuresOfMember, readCompanyUpToDate } from './figures-of';
+export type { DayFigures, MemberFigures } from './member-figures';
+export { eraseLockedName, storeFigures } from './store-figures';
+export type { Supposition } from './terms';

@@ -1,0 +1,1 @@
+export { changeTermsFrom } from './change-terms';

@@ -1,0 +1,111 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { DateRange } from '@attendance/domain/calendar';
+import { readCompany, type CompanyRow, type Queryable } from '../../db';
+import { Refusal } from '../../refusal';
+import type { Services } from '../../services';
+import { loadSchedules } from '../schedules';
+import { closeOverdueShifts } from '../shifts';
+import type { MemberFigures } from './member-figures';
+import {
+  readBatch,
+  readBriefShifts,
+  readWholeShifts,
+  type BriefShift,
+  type MemberRecords,
+  type ShiftReader,
+} from './read-batch';
+import { readRoster } from './read-roster';
+import { reckonerFor } from './reckon';
+import { loadCalendar, type Supposition } from './terms';
+
+interface Scope {
+  /** These people, with a row for the range or without. Otherwise everyone who has one. */
+  memberIds?: readonly string[];
+  supposing?: Supposition;
+}
+
+/** A batch of this many person-days takes a few milliseconds, so punches never wait long behind one. */
+const DAYS_AT_ONCE = 4000;
+
+/** The company, once no shift of it, or of the member named, is open past its limit. */
+export async function readCompanyUpToDate(
+  services: Services,
+  companyId: string,
+  memberId?: string,
+): Promise<CompanyRow> {
+  const [company] = await Promise.all([
+    readCompany(services.db, companyId),
+    closeOverdueShifts(services, { companyId, memberId }),
+  ]);
+  return company;
+}
+
+/**
+ * Each person's figures for a range, by name: locked days as they were stored, and the rest
+ * worked out afresh. Memory stays level however many people and days there are.
+ */
+export function figuresOf(
+  db: Queryable,
+  company: CompanyRow,
+  range: DateRange,
+  scope: Scope = {},
+): AsyncGenerator<MemberFigures> {
+  return iterate(db, company, range, scope, readWholeShifts);
+}
+
+/** The same with less of each shift, which is much quicker to read. */
+export function briefFiguresOf(
+  db: Queryable,
+  company: CompanyRow,
+  range: DateRange,
+  scope: Scope = {},
+): AsyncGenerator<MemberFigures<BriefShift>> {
+  return iterate(db, company, range, scope, readBriefShifts);
+}
+
+export async function figuresOfMember(
+  db: Queryable,
+  company: CompanyRow,
+  range: DateRange,
+  memberId: string,
+): Promise<MemberFigures> {
+  for await (const figures of figuresOf(db, company, range, { memberIds: [memberId] }))
+    return figures;
+  throw new Refusal('not_found');
+}
+
+async function* iterate<Shift extends BriefShift>(
+  db: Queryable,
+  company: CompanyRow,
+  range: DateRange,
+  { memberIds, supposing = {} }: Scope,
+  readShifts: ShiftReader<Shift>,
+): AsyncGenerator<MemberFigures<Shift>> {
+  const [calendar, roster] = await Promise.all([
+    loadCalendar(db, company, range, supposing),
+    readRoster(db, company, range, memberIds),
+  ]);
+  const batchSize = Math.ceil(DAYS_AT_ONCE / (calendar.countedDays.length + 7));
+
+  function readAhead(): Promise<MemberRecords<Shift>[]> | null {
+    if (roster.length === 0) return null;
+    const reading = readBatch(db, company, calendar, roster.splice(0, batchSize), readShifts);
+    // Its failure is met when it is awaited, and by nobody if the caller stops early.
+    reading.catch(() => {});
+    return reading;
+  }
+
+  let reading = readAhead();
+  const schedules = await loadSchedules(db, company.id, calendar.reach, memberIds);
+  const reckon = reckonerFor(company, calendar, supposing.schedules?.(schedules) ?? schedules);
+  while (reading) {
+    const batch = await reading;
+    reading = readAhead();
+    await nextTurn();
+    for (const records of batch) {
+      records.rates = supposing.rates?.(records.rates) ?? records.rates;
+      const { figures, hasRow } = reckon(records);
+      if (hasRow || memberIds) yield figures;
+    }
+  }
+}

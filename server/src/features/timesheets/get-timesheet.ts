@@ -1,0 +1,56 @@
+import { rangeOf, type TimesheetDay } from '@attendance/contract';
+import type { WallClock } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { eq } from 'drizzle-orm';
+import { zones } from '../../db';
+import type { UseCase } from '../../feature';
+import { memberInView } from '../members';
+import { presentShift } from '../shifts';
+import { describePeriod } from './describe-period';
+import { figuresOfMember, readCompanyUpToDate } from './figures-of';
+import type { DayFigures } from './member-figures';
+
+export const getTimesheet: UseCase<'getTimesheet'> = async (services, { caller, query }) => {
+  const { db } = services;
+  const { companyId, memberId } = await memberInView(db, caller, query.memberId);
+  const company = await readCompanyUpToDate(services, companyId, memberId);
+  const range = rangeOf(query);
+  const [{ member, totals, days }, period, allZones] = await Promise.all([
+    figuresOfMember(db, company, range, memberId),
+    describePeriod(db, company, range),
+    db.select({ id: zones.id, name: zones.name }).from(zones).where(eq(zones.companyId, companyId)),
+  ]);
+
+  const zoneNames = new Map(allZones.map(({ id, name }) => [id, name]));
+  return {
+    ...period,
+    ...totals,
+    memberId,
+    employee: member.displayName,
+    payrollId: member.payrollId,
+    days: days.map((day) => presentDay(day, wallClockOf(company.timeZone), zoneNames)),
+  };
+};
+
+function presentDay(
+  day: DayFigures,
+  wallClock: WallClock,
+  zoneNames: ReadonlyMap<string | null, string>,
+): TimesheetDay {
+  return {
+    ...day,
+    shifts: day.shifts.map((shift) => ({
+      ...presentShift(shift),
+      zoneName: zoneNames.get(shift.zoneId) ?? null,
+    })),
+    adjustments: day.adjustments.map((adjustment) =>
+      adjustment.kind === 'break'
+        ? adjustment
+        : {
+            ...adjustment,
+            punched: wallClock.timeAt(adjustment.punchedAt),
+            counted: wallClock.timeAt(adjustment.countedAt),
+          },
+    ),
+  };
+}

@@ -1,0 +1,94 @@
+import { monthOf, rangeOfMonth, type DateRange } from '@attendance/domain/calendar';
+import type { PayShift } from '@attendance/domain/pay';
+import { and, between, eq, gte, inArray, type SQL } from 'drizzle-orm';
+import { lockedFigures, type CompanyRow, type Queryable, type StoredDay } from '../../db';
+import type { DayFigures } from './member-figures';
+
+export function lockedPartOf(
+  { lockedThrough }: CompanyRow,
+  { from, to }: DateRange,
+): DateRange | null {
+  if (!lockedThrough || lockedThrough < from) return null;
+  return { from, to: to < lockedThrough ? to : lockedThrough };
+}
+
+/** No row spans two months, which bounds the search however long the history. */
+export function storedDuring(
+  companyId: string,
+  { from, to }: DateRange,
+  memberIds?: readonly string[],
+): SQL | undefined {
+  return and(
+    eq(lockedFigures.companyId, companyId),
+    memberIds && inArray(lockedFigures.memberId, memberIds),
+    between(lockedFigures.from, rangeOfMonth(monthOf(from)).from, to),
+    gte(lockedFigures.to, from),
+  );
+}
+
+/** Each member's stored days in the locked part of the range. */
+export async function readStoredDays(
+  db: Queryable,
+  company: CompanyRow,
+  range: DateRange,
+  memberIds: readonly string[],
+): Promise<Map<string, StoredDay[]>> {
+  const daysOf = new Map<string, StoredDay[]>();
+  const part = lockedPartOf(company, range);
+  if (!part) return daysOf;
+  const rows = await db
+    .select({ memberId: lockedFigures.memberId, to: lockedFigures.to, days: lockedFigures.days })
+    .from(lockedFigures, { forceIndex: 'PRIMARY' })
+    .where(storedDuring(company.id, part, memberIds));
+  for (const { memberId, to, days } of rows) {
+    const wanted = days.filter(({ date }) => date >= part.from && date <= part.to && date <= to);
+    daysOf.set(memberId, wanted.concat(daysOf.get(memberId) ?? []));
+  }
+  return daysOf;
+}
+
+export function toStoredDay(day: DayFigures<PayShift>, hasRow: boolean): StoredDay {
+  const some = <Item>(list: readonly Item[]): Item[] | undefined =>
+    list.length > 0 ? [...list] : undefined;
+  return {
+    date: day.date,
+    hasRow: hasRow || undefined,
+    blocks: some(day.blocks),
+    holiday: day.holiday ?? undefined,
+    absence: day.absence ?? undefined,
+    scheduledMinutes: day.scheduledMinutes || undefined,
+    workedMinutes: day.workedMinutes || undefined,
+    overtimeMinutes: day.overtimeMinutes || undefined,
+    hourlyRate: day.hourlyRate ?? undefined,
+    pay: day.overtimeMinutes > 0 ? day.pay : undefined,
+    lines: some(day.lines),
+    adjustments: some(day.adjustments),
+    shifts: some(day.shifts.map(({ id }) => id)),
+    nightEndsAt: day.nightEndsAt ?? undefined,
+  };
+}
+
+export function fromStoredDay<Shift>(
+  day: StoredDay,
+  shiftsById: ReadonlyMap<string, Shift>,
+): DayFigures<Shift> {
+  const { workedMinutes = 0, overtimeMinutes = 0, pay = '0.00', shifts = [] } = day;
+  return {
+    date: day.date,
+    blocks: day.blocks ?? [],
+    holiday: day.holiday ?? null,
+    scheduledMinutes: day.scheduledMinutes ?? 0,
+    workedMinutes,
+    ordinaryMinutes: workedMinutes - overtimeMinutes,
+    overtimeMinutes,
+    hourlyRate: day.hourlyRate ?? null,
+    pay,
+    lines: day.lines ?? [],
+    adjustments: day.adjustments ?? [],
+    shifts: shifts.map((id) => shiftsById.get(id)).filter((shift) => shift !== undefined),
+    shiftsToReview: 0,
+    nightEndsAt: day.nightEndsAt ?? null,
+    absence: day.absence ?? null,
+    locked: true,
+  };
+}

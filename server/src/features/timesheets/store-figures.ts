@@ -1,0 +1,76 @@
+import { FORMER_EMPLOYEE } from '@attendance/contract';
+import { addDays, datesIn, type DateRange } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { and, eq, gte, inArray } from 'drizzle-orm';
+import type { MemberKey } from '../../callers';
+import { lockedFigures, type CompanyRow, type Transaction } from '../../db';
+import { briefFiguresOf } from './figures-of';
+import { storedDuring, toStoredDay } from './locked-days';
+import { monthPartsOf } from './month-parts';
+
+const ROWS_AT_ONCE = 50;
+
+/**
+ * Stores everyone's figures for days about to be locked, or those of the members named, in place
+ * of any that an earlier lock left. It returns the members whose overtime has no rate.
+ */
+export async function storeFigures(
+  tx: Transaction,
+  company: CompanyRow,
+  range: DateRange,
+  memberIds?: readonly string[],
+): Promise<Set<string>> {
+  await discardFrom(tx, company.id, range.from, memberIds);
+  const wallClock = wallClockOf(company.timeZone);
+  const withoutRate = new Set<string>();
+  const rows: (typeof lockedFigures.$inferInsert)[] = [];
+
+  for (const part of monthPartsOf(range)) {
+    const daySpans = datesIn(part).map((date) => wallClock.spanOf({ from: date, to: date }));
+    for await (const figures of briefFiguresOf(tx, company, part, { memberIds })) {
+      const { id: memberId, displayName, payrollId } = figures.member;
+      const wasThere = daySpans.map(figures.wasThereDuring);
+      const days = figures.days.map((day, index) =>
+        toStoredDay(day, wasThere[index] || day.shifts.length > 0),
+      );
+      if (figures.totals.pay === null) withoutRate.add(memberId);
+      if (days.some((day) => day.hasRow))
+        rows.push({ ...part, companyId: company.id, memberId, displayName, payrollId, days });
+      if (rows.length === ROWS_AT_ONCE) await tx.insert(lockedFigures).values(rows.splice(0));
+    }
+  }
+  if (rows.length > 0) await tx.insert(lockedFigures).values(rows);
+  return withoutRate;
+}
+
+/** The one change that locked figures allow. */
+export async function eraseLockedName(
+  tx: Transaction,
+  { companyId, memberId }: MemberKey,
+): Promise<void> {
+  await tx
+    .update(lockedFigures)
+    .set({ displayName: FORMER_EMPLOYEE, payrollId: null })
+    .where(and(eq(lockedFigures.companyId, companyId), eq(lockedFigures.memberId, memberId)));
+}
+
+async function discardFrom(
+  tx: Transaction,
+  companyId: string,
+  from: string,
+  memberIds?: readonly string[],
+): Promise<void> {
+  await tx
+    .delete(lockedFigures)
+    .where(
+      and(
+        eq(lockedFigures.companyId, companyId),
+        memberIds && inArray(lockedFigures.memberId, memberIds),
+        gte(lockedFigures.from, from),
+      ),
+    );
+  await tx
+    .update(lockedFigures)
+    .set({ to: addDays(from, -1) })
+    .where(storedDuring(companyId, { from, to: from }, memberIds));
+}

@@ -1,0 +1,33 @@
+import type { DateRange } from '@attendance/domain/calendar';
+import { PayCalendar, type DatedPolicy, type Holiday, type Rate } from '@attendance/domain/pay';
+import type { Schedules } from '@attendance/domain/schedule';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import type { CompanyRow, Queryable } from '../../db';
+import { loadHolidays } from '../holidays';
+import { loadPayPolicies } from '../pay-rules';
+
+/** Turns the stored terms into those to work with, to see what a change would do. */
+export interface Supposition {
+  policies?: (stored: DatedPolicy[]) => DatedPolicy[];
+  holidays?: (stored: Holiday[]) => Holiday[];
+  schedules?: (stored: Schedules) => Schedules;
+  rates?: (stored: Rate[]) => Rate[];
+}
+
+export async function loadCalendar(
+  db: Queryable,
+  company: CompanyRow,
+  range: DateRange,
+  supposing: Supposition,
+): Promise<PayCalendar> {
+  const [policies, holidays] = await Promise.all([
+    loadPayPolicies(db, company.id),
+    loadHolidays(db, company.id, range),
+  ]);
+  const terms = {
+    wallClock: wallClockOf(company.timeZone),
+    policies: supposing.policies?.(policies) ?? policies,
+    holidays: supposing.holidays?.(holidays) ?? holidays,
+  };
+  return new PayCalendar(terms, range);
+}
