@@ -77,6 +77,27 @@ CREATE TABLE `companies` (
 	CONSTRAINT `by_invite_code` UNIQUE(`invite_code`)
 );
 --> statement-breakpoint
+CREATE TABLE `lock_changes` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`at` bigint NOT NULL,
+	`manager_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`previous_through` date,
+	`through` date,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `locked_figures` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`from` date NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`to` date NOT NULL,
+	`display_name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`payroll_id` varchar(64) character set utf8mb4 collate utf8mb4_bin,
+	`days` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`member_id`,`from`)
+);
+--> statement-breakpoint
 CREATE TABLE `employments` (
 	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
 	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
@@ -129,6 +150,43 @@ CREATE TABLE `issues` (
 	`status` varchar(32) character set ascii collate ascii_bin NOT NULL,
 	`updated_at` bigint NOT NULL,
 	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `holidays` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`date` date NOT NULL,
+	`name` varchar(120) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`starts_at` varchar(5) character set ascii collate ascii_bin,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`date`)
+);
+--> statement-breakpoint
+CREATE TABLE `pay_policies` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`from` date NOT NULL,
+	`week_start` tinyint NOT NULL,
+	`overnight` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`grace_minutes` smallint NOT NULL,
+	`round_to_minutes` tinyint NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`from`)
+);
+--> statement-breakpoint
+CREATE TABLE `pay_rules` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`from` date NOT NULL,
+	`position` tinyint NOT NULL,
+	`kind` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`mult` decimal(3,2) NOT NULL,
+	`after_minutes` smallint,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`from`,`position`)
+);
+--> statement-breakpoint
+CREATE TABLE `rates` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`from` date NOT NULL,
+	`hourly_rate` decimal(14,4) NOT NULL,
+	`entry_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`member_id`,`from`)
 );
 --> statement-breakpoint
 CREATE TABLE `push_devices` (
@@ -273,6 +331,7 @@ CREATE INDEX `for_managers` ON `alerts` (`company_id`,`for_managers`,`id`);--> s
 CREATE INDEX `by_review` ON `alerts` (`company_id`,`needs_review`);--> statement-breakpoint
 CREATE INDEX `by_user` ON `sessions` (`user_id`);--> statement-breakpoint
 CREATE INDEX `by_expiry` ON `sessions` (`expires_at`);--> statement-breakpoint
+CREATE INDEX `by_date` ON `locked_figures` (`company_id`,`from`,`to`,`display_name`,`payroll_id`);--> statement-breakpoint
 CREATE INDEX `by_announcement` ON `announcement_reads` (`company_id`,`announcement_id`);--> statement-breakpoint
 CREATE INDEX `by_author` ON `issues` (`company_id`,`author_id`,`id`);--> statement-breakpoint
 CREATE INDEX `by_status` ON `issues` (`company_id`,`status`,`id`);--> statement-breakpoint
