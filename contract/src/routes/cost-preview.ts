@@ -1,3 +1,65 @@
+import * as z from 'zod';
+import { because, field } from '../fields';
 import { defineRoutes } from '../route';
+import { newHolidaysSchema } from './holidays';
+import { newPayPolicySchema } from './pay-rules';
+import { newRateSchema } from './rates';
+import { proposedScheduleSchema } from './schedules';
+import { totalsSchema } from './timesheets';
 
-export const costPreviewRoutes = defineRoutes({});
+export const proposedChangeSchema = z
+  .object({
+    rate: newRateSchema.extend({ memberId: field.id }),
+    schedule: proposedScheduleSchema,
+    holidays: newHolidaysSchema,
+    payRules: newPayPolicySchema,
+    removeRate: z.object({ memberId: field.id, from: field.date }),
+    removeHoliday: z.object({ date: field.date }),
+    removePayRules: z.object({ from: field.date }),
+  })
+  .partial()
+  .refine(
+    (change) => Object.values(change).filter(Boolean).length === 1,
+    because('one_change', 'Give exactly one change'),
+  );
+
+export type ProposedChange = z.input<typeof proposedChangeSchema>;
+
+const figures = totalsSchema.pick({ overtimeMinutes: true, pay: true });
+
+const comparison = z.object({
+  from: field.date,
+  to: field.date,
+  /** The sum of the rows' differences, without those that are missing. */
+  difference: field.money,
+  /** Those whose overtime or pay moves, the largest move first. */
+  rows: z.array(
+    z.object({
+      memberId: field.id,
+      employee: z.string(),
+      before: figures,
+      after: figures,
+      /** Null where the overtime would have no rate. */
+      difference: field.money.nullable(),
+    }),
+  ),
+});
+
+export type CostComparison = z.output<typeof comparison>;
+
+export const costPreviewRoutes = defineRoutes({
+  previewCost: {
+    method: 'POST',
+    path: '/cost-preview',
+    summary: 'What a change of rate, schedule, holidays or rules would do to pay; nothing is saved',
+    access: 'manager',
+    body: proposedChangeSchema,
+    reply: z.object({
+      /** The unlocked days up to today that it reaches, if any. */
+      unlocked: comparison.nullable(),
+      /** For lasting terms that begin after last month: that month, had they held throughout. */
+      lastMonth: comparison.nullable(),
+    }),
+    refusals: ['period_locked'],
+  },
+});

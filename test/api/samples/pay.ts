@@ -25,5 +25,8 @@ export default {
   proposeHolidays: () => ({ query: { country: 'TR', year: 2026 } }),
   getTimesheet: ({ employee }) => ({ query: { month: '2026-03', memberId: employee.memberId } }),
   getReport: () => ({ query: { month: '2026-03' } }),
+  previewCost: ({ employee: { memberId } }) => ({
+    body: { rate: { memberId, hourlyRate: '120' } },
+  }),
   setLock: () => ({ body: { through: '2026-02-28' } }),
 };

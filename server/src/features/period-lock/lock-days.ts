@@ -1,14 +1,9 @@
-import {
-  addDays,
-  monthOf,
-  rangeOfMonth,
-  type DateRange,
-  type LocalDate,
-} from '@attendance/domain/calendar';
+import { addDays, type DateRange, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, between, eq, min, sql } from 'drizzle-orm';
-import { employments, members, shifts, type CompanyRow, type Transaction } from '../../db';
+import { and, between, eq, sql } from 'drizzle-orm';
+import { members, shifts, type CompanyRow, type Transaction } from '../../db';
 import { storeFigures } from '../timesheets';
+import { firstUnlockedDate } from './first-unlocked-date';
 import { assertNothingInTheWay } from './obstacles';
 
 /** Further than this from a range, no unlocked shift can change its figures. */
@@ -34,22 +29,6 @@ export async function lockDays(
     for (const id of await storeFigures(tx, company, range, changed)) withoutRate.add(id);
   }
   await assertNothingInTheWay(tx, company, through, withoutRate.size);
-}
-
-/** For a first lock, the start of the first month that anyone has a row in. */
-async function firstUnlockedDate(tx: Transaction, company: CompanyRow): Promise<LocalDate> {
-  if (company.lockedThrough) return addDays(company.lockedThrough, 1);
-  const starts = [company.createdAt];
-  for (const table of [shifts, employments]) {
-    const [row] = await tx
-      .select({ startAt: min(table.startAt) })
-      .from(table)
-      .where(eq(table.companyId, company.id));
-    starts.push(row?.startAt ?? Infinity);
-  }
-  // A night kept whole may belong to the day before its start.
-  const dayBefore = addDays(wallClockOf(company.timeZone).dateAt(Math.min(...starts)), -1);
-  return rangeOfMonth(monthOf(dayBefore)).from;
 }
 
 /** For each member, a text that differs once their name, or any shift near the range, has changed. */

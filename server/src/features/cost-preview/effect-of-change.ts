@@ -1,0 +1,67 @@
+import type { ParsedInput, Routes } from '@attendance/contract';
+import { EARLIEST_DATE, type LocalDate } from '@attendance/domain/calendar';
+import { withRate } from '@attendance/domain/pay';
+import type { Supposition } from '../timesheets';
+
+export interface Effect {
+  /** The first date that the change names, and the last where it does not last. */
+  from: LocalDate;
+  to?: LocalDate;
+  memberIds?: string[];
+  onceSaved: Supposition;
+  /** For lasting terms: as though they had held since an earlier date. */
+  hadItHeldSince?: (date: LocalDate) => Supposition;
+}
+
+export function effectOf(
+  change: ParsedInput<Routes['previewCost']>['body'],
+  today: LocalDate,
+): Effect {
+  const { rate, removeRate, schedule, payRules, removePayRules, removeHoliday } = change;
+  if (rate) {
+    const { memberId, hourlyRate, from = today } = rate;
+    return {
+      from,
+      memberIds: [memberId],
+      onceSaved: { rates: (stored) => withRate(stored, { from, hourlyRate }) },
+      hadItHeldSince: (date) => ({ rates: () => [{ from: date, hourlyRate }] }),
+    };
+  }
+  if (removeRate) {
+    const { memberId, from } = removeRate;
+    return { from, memberIds: [memberId], onceSaved: { rates: (stored) => notFrom(from, stored) } };
+  }
+  if (schedule) {
+    const { memberIds, from = today } = schedule;
+    const since = (date: LocalDate): Supposition => ({
+      schedules: (stored) => stored.withChange({ ...schedule, from: date }),
+    });
+    return { from, memberIds, onceSaved: since(from), hadItHeldSince: since };
+  }
+  if (payRules) {
+    const { from = today } = payRules;
+    return {
+      from,
+      onceSaved: { policies: (stored) => [...notFrom(from, stored), { ...payRules, from }] },
+      hadItHeldSince: () => ({ policies: () => [{ ...payRules, from: EARLIEST_DATE }] }),
+    };
+  }
+  if (removePayRules) {
+    const { from } = removePayRules;
+    return { from, onceSaved: { policies: (stored) => notFrom(from, stored) } };
+  }
+
+  const added = change.holidays ?? [];
+  const dates = removeHoliday ? [removeHoliday.date] : added.map(({ date }) => date).sort();
+  return {
+    from: dates[0] ?? today,
+    to: dates.at(-1),
+    onceSaved: {
+      holidays: (stored) => [...stored.filter(({ date }) => !dates.includes(date)), ...added],
+    },
+  };
+}
+
+function notFrom<Row extends { from: LocalDate }>(date: LocalDate, rows: readonly Row[]): Row[] {
+  return rows.filter(({ from }) => from !== date);
+}
