@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import { defineRoutes } from '../route';
 
-export const MAX_PUSH_TOKEN_LENGTH = 4096;
+/** The Android channel that the app creates and the server sends to. */
+export const PUSH_CHANNEL_ID = 'alerts';
+
+const MAX_PUSH_TOKEN_LENGTH = 4096;
 
 const pushDeviceSchema = z.object({
   platform: z.enum(['android', 'ios', 'web']),

@@ -17,7 +17,7 @@ export type PushOutcome =
 export interface PushSender {
   /** What browsers subscribe with, where Web Push is set up. */
   readonly webPushKey?: string;
-  /** Makes one attempt, within a time limit. Trying again later is the caller's job. */
+  /** Makes one attempt, and rejects if the service cannot be reached or is silent for too long. */
   send(
     token: PushToken,
     title: string,

@@ -47,11 +47,17 @@ async function deliverBatch(services: Services, service: PushService): Promise<b
   return claimed.length === BATCH && attempts.every(({ outcome }) => outcome.status !== 'retry');
 }
 
-async function send({ push, log }: Services, { token, words }: Delivery): Promise<PushOutcome> {
+async function send({ push }: Services, { token, words }: Delivery): Promise<PushOutcome> {
   try {
     return await push.send(token, words.title, words.body, words.data);
   } catch (error) {
-    log.error({ error }, 'A push sender threw');
-    return { status: 'retry', reason: 'exception' };
+    return { status: 'retry', reason: kindOf(error) };
   }
+}
+
+/** Such as ECONNREFUSED or TimeoutError. An error's message may quote the token. */
+function kindOf(error: unknown): string {
+  if (!(error instanceof Error)) return typeof error;
+  if (error.cause instanceof Error) return kindOf(error.cause);
+  return 'code' in error && typeof error.code === 'string' ? error.code : error.name;
 }
