@@ -1,3 +1,9 @@
 import type { Feature } from '../../feature';
+import { getAttendance } from './get-attendance';
+import { getWeeklyForecast } from './get-weekly-forecast';
 
-export const attendanceFeature: Feature = {};
+export const attendanceFeature: Feature = { useCases: { getAttendance, getWeeklyForecast } };
+
+export { attendanceOf } from './get-attendance';
+export { loadExpectations } from './load-expectations';
+export { readPeople } from './read-people';

@@ -1,3 +1,6 @@
 import type { Feature } from '../../feature';
+import { getPresence } from './get-presence';
 
-export const presenceFeature: Feature = {};
+export const presenceFeature: Feature = { useCases: { getPresence } };
+
+export { takeRollCall, type RollCall } from './take-roll-call';

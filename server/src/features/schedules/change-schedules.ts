@@ -1,13 +1,12 @@
 import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
 import { comparingSchedules } from '@attendance/domain/schedule';
-import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
-import { inTransaction, lockCompany, members, type Transaction } from '../../db';
+import { members, type Transaction } from '../../db';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { raiseAlerts } from '../alerts';
-import { assertUnlocked } from '../company';
+import { changeTermsFrom } from '../terms';
 import { loadSchedules } from './load-schedules';
 
 /** How far into a change with no last day to look for people whose hours it moves. */
@@ -23,33 +22,28 @@ interface Reach {
 
 /** Every write to schedules runs in this: locked days are refused, and whoever's days move is told. */
 export function changeSchedules(
-  { db, clock }: Services,
+  services: Services,
   { companyId, memberId: managerId }: MemberKey,
-  reach: Reach,
-  write: (tx: Transaction, dates: { from: LocalDate; today: LocalDate }) => Promise<void>,
+  { memberIds, from: askedFrom, to }: Reach,
+  write: (tx: Transaction, from: LocalDate) => Promise<void>,
 ): Promise<void> {
-  return inTransaction(db, async (tx) => {
-    const company = await lockCompany(tx, companyId);
-    const now = clock();
-    const today = wallClockOf(company.timeZone).dateAt(now);
-    const { memberIds, from = today, to } = reach;
-
+  return changeTermsFrom(services, companyId, askedFrom, async (tx, from) => {
     const people = await tx
       .select({ id: members.id, userId: members.userId, status: members.status })
       .from(members)
       .where(and(eq(members.companyId, companyId), memberIds && inArray(members.id, memberIds)));
     if (memberIds && people.length < new Set(memberIds).size) throw new Refusal('not_found');
-    assertUnlocked(company, from);
 
     const range = { from, to: to ?? addDays(from, DAYS_COMPARED - 1) };
     const before = await loadSchedules(tx, companyId, range, memberIds);
-    await write(tx, { from, today });
+    await write(tx, from);
     const after = await loadSchedules(tx, companyId, range, memberIds);
 
     const hasMoved = comparingSchedules(before, after, datesIn(range));
     const told = people.filter(
       ({ id, userId, status }) => userId && status === 'active' && id !== managerId && hasMoved(id),
     );
+    const now = services.clock();
     await raiseAlerts(
       tx,
       told.map(({ id }) => ({

@@ -15,7 +15,7 @@ export const setMemberSchedule: UseCase<'setMemberSchedule'> = (
 ) => saveWeek(services, caller, { ...body, memberIds: [params.id] });
 
 export const assignPattern: UseCase<'assignPattern'> = (services, { caller, params, body }) =>
-  changeSchedules(services, caller, body, async (tx, { from }) => {
+  changeSchedules(services, caller, body, async (tx, from) => {
     const { id } = await findPattern(tx, caller.companyId, params.id);
     const plan = planOf({ pattern: { id, firstDay: body.firstDay ?? from } });
     await putPlans(tx, ownersOf(caller.companyId, body.memberIds), from, plan);
@@ -33,7 +33,7 @@ function saveWeek(
   manager: MemberKey,
   change: Partial<ScheduleChange>,
 ): Promise<void> {
-  return changeSchedules(services, manager, change, (tx, { from }) =>
+  return changeSchedules(services, manager, change, (tx, from) =>
     putPlans(tx, ownersOf(manager.companyId, change.memberIds), from, planOf(change)),
   );
 }

@@ -1,5 +1,6 @@
 import { EARLIEST_DATE } from '@attendance/domain/calendar';
-import { schedulePatterns } from '../../db';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { readCompany, schedulePatterns } from '../../db';
 import type { UseCase } from '../../feature';
 import { found, invalidInput, Refusal } from '../../refusal';
 import { changeSchedules } from './change-schedules';
@@ -8,7 +9,7 @@ import { findPattern, isPattern, patternAsOwner, putPatternDays } from './patter
 import { ownedBy, plansWhere } from './plan-rows';
 
 export const updatePattern: UseCase<'updatePattern'> = (services, { caller, params, body }) =>
-  changeSchedules(services, caller, body, async (tx, { from, today }) => {
+  changeSchedules(services, caller, body, async (tx, from) => {
     const { companyId, id } = await findPattern(tx, caller.companyId, params.id);
     const { name, days } = body;
     if (name) await tx.update(schedulePatterns).set({ name }).where(isPattern(companyId, id));
@@ -18,7 +19,8 @@ export const updatePattern: UseCase<'updatePattern'> = (services, { caller, para
     if (!(await usedPatterns(tx, companyId)).has(id))
       return putPatternDays(tx, pattern, EARLIEST_DATE, days);
 
-    if (from < today)
+    const { timeZone } = await readCompany(tx, companyId);
+    if (body.from && body.from < wallClockOf(timeZone).dateAt(services.clock()))
       throw invalidInput({
         field: 'from',
         reason: 'date_in_past',

@@ -1,0 +1,64 @@
+import type { Instant, LocalDate } from '../calendar';
+import { weeklyMinutesOf, workOutPay, type PayCalendar, type PayPolicy } from '../pay';
+import type { BlocksOn } from '../schedule';
+import type { ExpectedDay, OpenSpan } from './expected-days';
+
+interface WeekSoFar {
+  blocksOn: BlocksOn;
+  days: readonly ExpectedDay[];
+  /** Oldest first. */
+  shifts: readonly OpenSpan[];
+}
+
+export interface Forecast {
+  thresholdMinutes: number;
+  minutesSoFar: number;
+  minutesExpected: number;
+  passesOn: LocalDate;
+}
+
+/** Lowest first. */
+export function weeklyThresholdsOf({ rules }: PayPolicy): number[] {
+  return rules
+    .filter(({ kind }) => kind === 'weekly')
+    .map(({ afterMinutes = 0 }) => afterMinutes)
+    .sort((a, b) => a - b);
+}
+
+/**
+ * The next weekly threshold that someone will pass by working the rest of the week as scheduled.
+ * The pay rules themselves do the counting, so breaks and daily overtime come off as they will.
+ */
+export function forecastWeek(
+  week: PayCalendar,
+  thresholds: readonly number[],
+  { blocksOn, days, shifts }: WeekSoFar,
+  now: Instant,
+): Forecast | null {
+  function runningTotals(spans: readonly OpenSpan[]): { date: LocalDate; minutes: number }[] {
+    const supposed = spans.map(({ startAt, endAt }, index) => ({
+      id: String(index),
+      startAt,
+      endAt: endAt ?? Math.max(startAt, now),
+      needsReview: false,
+    }));
+    let minutes = 0;
+    return workOutPay(week, { shifts: supposed, blocksOn, rates: [] }).map((day) => {
+      minutes += weeklyMinutesOf(day);
+      return { date: day.date, minutes };
+    });
+  }
+
+  const stillToWork = days
+    .flatMap(({ due }) => due.filter(({ endAt }) => endAt > now))
+    .map(({ startAt, endAt }) => ({ startAt: Math.max(startAt, now), endAt }));
+  const minutesSoFar = runningTotals(shifts).at(-1)?.minutes ?? 0;
+  const thresholdMinutes = thresholds.find((threshold) => threshold >= minutesSoFar);
+  if (thresholdMinutes === undefined) return null;
+
+  const expected = runningTotals([...shifts, ...stillToWork]);
+  const passing = expected.find(({ minutes }) => minutes > thresholdMinutes);
+  if (!passing) return null;
+  const minutesExpected = (expected.at(-1) ?? passing).minutes;
+  return { thresholdMinutes, minutesSoFar, minutesExpected, passesOn: passing.date };
+}

@@ -1,0 +1,1 @@
+export default { getAttendance: () => ({ query: { month: '2026-03' } }) };
