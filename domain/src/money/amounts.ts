@@ -3,16 +3,6 @@ import Big from 'big.js';
 /** A decimal string, never a float. */
 export type Amount = string;
 
-/** Its division stops at the cent, rounding half up from the exact remainder. */
-const ToTheCent = Big();
-ToTheCent.DP = 2;
-ToTheCent.RM = Big.roundHalfUp;
-
-/** Dividing comes last: a third of an hour has no exact decimal, and its error can cost a cent. */
-export function priceOf(minutes: number, hourlyRate: Amount, mult: string): Amount {
-  return new ToTheCent(hourlyRate).times(mult).times(minutes).div(60).toFixed(2);
-}
-
 /** Two places, and up to two more where the rate has them. */
 export function toRate(decimal: string): Amount {
   return new Big(decimal).toFixed(4).replace(/0{1,2}$/, '');

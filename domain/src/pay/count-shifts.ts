@@ -6,6 +6,8 @@ import type { Timetable } from './timetable';
 /** A shift with the times that pay counts. An open one has no length. */
 export interface CountedShift<Shift = PayShift> extends Span {
   shift: Shift;
+  /** Its span had no shift come before it, so that its day never depends on another's. */
+  alone: Span;
   nearbyBlocks: DayBlock[];
   startAdjustment: Adjustment | null;
   endAdjustment: Adjustment | null;
@@ -40,9 +42,10 @@ function countShift<Shift extends PayShift>(
   const scheduledEnd = nearestWithin(graceMinutes, punchedOut, nearbyBlocks, 'endAt');
   const roundedStart = roundOnClock(calendar.wallClock, punchedIn, roundToMinutes);
   const roundedEnd = roundOnClock(calendar.wallClock, punchedOut, roundToMinutes);
+  const alone = { startAt: scheduledStart ?? roundedStart, endAt: scheduledEnd ?? roundedEnd };
   // Grace can draw two shifts to one scheduled time, or a short shift's start past its end.
-  const startAt = Math.max(scheduledStart ?? roundedStart, countedUntil);
-  const endAt = Math.max(scheduledEnd ?? roundedEnd, startAt);
+  const startAt = Math.max(alone.startAt, countedUntil);
+  const endAt = Math.max(alone.endAt, startAt);
 
   const startCause = scheduledStart === null && startAt === roundedStart ? 'rounding' : 'grace';
   const endCause = scheduledEnd === null && endAt === roundedEnd ? 'rounding' : 'grace';
@@ -50,6 +53,7 @@ function countShift<Shift extends PayShift>(
     startAt,
     endAt,
     shift,
+    alone,
     nearbyBlocks,
     startAdjustment: adjustment(startCause, 'start', punchedIn, startAt),
     endAdjustment: adjustment(endCause, 'end', punchedOut, endAt),

@@ -29,12 +29,13 @@ export function shareAmongDays<Shift extends PayShift>(
   const work: (DayWork<Shift> | undefined)[] = [];
 
   function give(day: CalendarDay, counted: CountedShift<Shift>, part: Span): void {
-    const dayWork = (work[day.index] ??= { shifts: [], worked: [], adjustments: [] });
     const { startAdjustment, endAdjustment } = counted;
     const worked = without(part, unpaidTime);
     const minutes = minutesIn(worked) - (part.endAt - part.startAt) / MINUTE;
-    dayWork.shifts.push(counted.shift);
-    dayWork.worked.push(...worked);
+    let dayWork = work[day.index];
+    dayWork?.shifts.push(counted.shift);
+    dayWork?.worked.push(...worked);
+    dayWork ??= work[day.index] = { shifts: [counted.shift], worked, adjustments: [] };
     if (startAdjustment && part.startAt === counted.startAt)
       dayWork.adjustments.push(startAdjustment);
     if (minutes < 0) dayWork.adjustments.push({ kind: 'break', minutes });
@@ -56,8 +57,11 @@ export function shareAmongDays<Shift extends PayShift>(
 }
 
 /** Null for a shift that is split at midnight. */
-function dayThatKeepsWhole(calendar: PayCalendar, counted: CountedShift): CalendarDay | null {
-  const { startAt, endAt, nearbyBlocks } = counted;
+function dayThatKeepsWhole(
+  calendar: PayCalendar,
+  { alone, nearbyBlocks }: CountedShift,
+): CalendarDay | null {
+  const { startAt, endAt } = alone;
   const startDay = calendar.dayAt(startAt);
   // An open shift has no length yet, and still belongs with the block that it started in.
   const span = { startAt, endAt: Math.max(endAt, startAt + MINUTE) };

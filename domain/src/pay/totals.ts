@@ -1,5 +1,4 @@
-import Big from 'big.js';
-import type { Amount } from '../money';
+import { fromCents, toCents, type Amount } from '../money';
 
 export interface Totals {
   workedMinutes: number;
@@ -15,18 +14,21 @@ export class Tally {
   private workedMinutes = 0;
   private overtimeMinutes = 0;
   private shiftsToReview = 0;
-  private pay: Big | null = new Big(0);
+  private cents = 0n;
+  private lacksRate = false;
 
   add({ workedMinutes, overtimeMinutes, shiftsToReview, pay }: Totals): void {
     this.workedMinutes += workedMinutes;
     this.overtimeMinutes += overtimeMinutes;
     this.shiftsToReview += shiftsToReview;
-    if (overtimeMinutes > 0) this.pay = pay === null ? null : this.pay && this.pay.plus(pay);
+    if (pay === null) this.lacksRate = true;
+    else if (overtimeMinutes > 0) this.cents += toCents(pay);
   }
 
   totals(): Totals {
-    const { workedMinutes, overtimeMinutes, shiftsToReview, pay } = this;
-    return { workedMinutes, overtimeMinutes, pay: pay && pay.toFixed(2), shiftsToReview };
+    const { workedMinutes, overtimeMinutes, shiftsToReview } = this;
+    const pay = this.lacksRate ? null : fromCents(this.cents);
+    return { workedMinutes, overtimeMinutes, pay, shiftsToReview };
   }
 }
 

@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar';
-import { priceOf, sumAmounts } from '../money';
+import { priceOf, sumAmounts, type Amount } from '../money';
 import type { BlocksOn } from '../schedule';
 import { applyRules, type Standing } from './apply-rules';
 import { countShifts } from './count-shifts';
@@ -57,7 +57,7 @@ export function workOutPay<Shift extends PayShift>(
       ordinaryMinutes: workedMinutes - overtimeMinutes,
       overtimeMinutes,
       hourlyRate,
-      pay: sumAmounts(lines.map((line) => line.amount)),
+      pay: payOf(lines),
       lines,
       adjustments: dayWork.adjustments,
       shifts: dayWork.shifts,
@@ -86,7 +86,7 @@ function standingOn(
   return standing;
 }
 
-function linesOf(day: CalendarDay, taken: readonly number[], rate: string | null): PayLine[] {
+function linesOf(day: CalendarDay, taken: readonly number[], rate: Amount | null): PayLine[] {
   const lines: PayLine[] = [];
   day.policy.rules.forEach((rule, index) => {
     const minutes = taken[index];
@@ -96,8 +96,15 @@ function linesOf(day: CalendarDay, taken: readonly number[], rate: string | null
   return lines;
 }
 
+function payOf(lines: readonly PayLine[]): Amount | null {
+  if (lines.length > 1) return sumAmounts(lines.map((line) => line.amount));
+  return lines[0] ? lines[0].amount : '0.00';
+}
+
 function countNewToReview(shifts: readonly PayShift[], dayBefore?: readonly PayShift[]): number {
-  return shifts.filter((shift) => shift.needsReview && !dayBefore?.includes(shift)).length;
+  let count = 0;
+  for (const shift of shifts) if (shift.needsReview && !dayBefore?.includes(shift)) count++;
+  return count;
 }
 
 function nightEndOf(

@@ -25,7 +25,7 @@ interface Scope {
 }
 
 /** A batch of this many person-days takes a few milliseconds, so punches never wait long behind one. */
-const DAYS_AT_ONCE = 4000;
+const DAYS_AT_ONCE = 2500;
 
 /** The company, once no shift of it, or of the member named, is open past its limit. */
 export async function readCompanyUpToDate(

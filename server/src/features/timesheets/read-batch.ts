@@ -1,5 +1,6 @@
 import type { PayCalendar, PayShift, Rate } from '@attendance/domain/pay';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import type { RowDataPacket } from 'mysql2';
 import {
   employments,
   shifts,
@@ -35,12 +36,22 @@ export const readWholeShifts: ShiftReader<ShiftRow> = (db, where) =>
     .where(where)
     .orderBy(companyId, memberId, startAt, id);
 
-export const readBriefShifts: ShiftReader<BriefShift> = (db, where) =>
-  db
+export const readBriefShifts: ShiftReader<BriefShift> = async (db, where) => {
+  const query = db
     .select({ memberId, id, startAt, endAt, needsReview })
     .from(shifts, { forceIndex: 'PRIMARY' })
     .where(where)
     .orderBy(companyId, memberId, startAt, id);
+  // Taken as the driver gives them, since drizzle's mapping of each field costs as much as the read.
+  const [rows] = await db.execute(query.getSQL());
+  return (rows as unknown as RowDataPacket[]).map((row) => ({
+    memberId: row.member_id,
+    id: row.id,
+    startAt: row.start_at,
+    endAt: row.end_at,
+    needsReview: row.needs_review === 1,
+  }));
+};
 
 export async function readBatch<Shift extends BriefShift>(
   db: Queryable,
