@@ -4,7 +4,7 @@ import type { ExpectedDay, OpenSpan } from './expected-days';
 import { isDuring, minutesEarly, minutesLate } from './punctuality';
 
 /** Someone who is not back by then has gone home. */
-export const LONGEST_BREAK = 4 * HOUR;
+const LONGEST_BREAK = 4 * HOUR;
 
 export const OFF_SHIFT_STATES = [
   'on_break',

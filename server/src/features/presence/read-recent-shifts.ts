@@ -1,6 +1,6 @@
-import type { Instant } from '@attendance/domain/calendar';
+import { DAY, type Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
-import { and, eq, gte, isNull, or } from 'drizzle-orm';
+import { and, eq, gte, or } from 'drizzle-orm';
 import { shifts, type Queryable, type ShiftRow } from '../../db';
 import { groupByMember } from '../../group-by-member';
 
@@ -9,11 +9,12 @@ const columns = { memberId, id, zoneId, startAt, endAt, startMethod, endMethod }
 
 export type RecentShift = Pick<ShiftRow, keyof typeof columns>;
 
-/** Each member's shifts that are open or ended since then, oldest first. Older history is never read. */
+/** Each member's shifts of today and of the last 24 hours, oldest first. No older row is read. */
 export function readRecentShifts(
   db: Queryable,
   companyId: string,
-  since: Instant,
+  midnight: Instant,
+  now: Instant,
 ): Promise<Map<string, RecentShift[]>> {
   return db
     .select(columns)
@@ -21,8 +22,8 @@ export function readRecentShifts(
     .where(
       and(
         eq(shifts.companyId, companyId),
-        gte(startAt, since - MAX_OPEN_SHIFT),
-        or(isNull(endAt), gte(endAt, since)),
+        gte(startAt, Math.min(now - DAY, midnight - MAX_OPEN_SHIFT)),
+        or(gte(startAt, now - DAY), gte(endAt, midnight)),
         eq(shifts.voided, false),
       ),
     )

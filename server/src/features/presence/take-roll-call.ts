@@ -1,4 +1,4 @@
-import { LONGEST_BREAK, type ExpectedDay } from '@attendance/domain/attendance';
+import type { ExpectedDay } from '@attendance/domain/attendance';
 import { addDays, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq } from 'drizzle-orm';
@@ -27,25 +27,16 @@ export async function takeRollCall(
   const wallClock = wallClockOf(company.timeZone);
   const today = wallClock.dateAt(now);
   const range = { from: addDays(today, -1), to: today };
-  const [{ schedules, daysOf }, active] = await Promise.all([
-    loadExpectations(db, company, range),
+  const [shiftsOf, active, { schedules, daysOf }] = await Promise.all([
+    readRecentShifts(db, company.id, wallClock.startOf(today), now),
     readPeople(db, company.id, wallClock.spanOf(range), eq(members.status, 'active')),
+    loadExpectations(db, company, range),
   ]);
-  const people: RollCall['people'] = active.map(({ id, displayName, employments }) => ({
+  const people = active.map(({ id, displayName, employments }) => ({
     id,
     displayName,
     days: daysOf(id, employments),
-    shifts: [],
+    shifts: shiftsOf.get(id) ?? [],
   }));
-
-  let since = Math.min(wallClock.startOf(today), now - LONGEST_BREAK);
-  for (const {
-    days: [yesterday],
-  } of people) {
-    const night = yesterday?.due.at(-1);
-    if (night && night.endAt > now) since = Math.min(since, night.startAt);
-  }
-  const shiftsOf = await readRecentShifts(db, company.id, since);
-  for (const person of people) person.shifts = shiftsOf.get(person.id) ?? [];
   return { hasSchedule: schedules.hasSchedule, people };
 }
