@@ -1,0 +1,6 @@
+export * from './fold-text';
+export * from './read-date';
+export * from './read-decimal';
+export * from './read-point';
+export * from './read-time';
+export type * from './reading';
