@@ -16,6 +16,8 @@ const outOfRange = because(
 const inRange = (value: string): boolean =>
   value >= EARLIEST_DATE && value.slice(0, 10) <= LATEST_DATE;
 
+const EMAIL = /^[^\s\p{C}@"<>(),;:\\[\]]{1,64}@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
+
 const text = (maxLength: number): z.ZodString =>
   z.string().trim().normalize().min(1).max(maxLength);
 
@@ -40,11 +42,9 @@ export const field = {
     .trim()
     .toLowerCase()
     .normalize()
+    .min(1)
     .max(254)
-    .regex(
-      /^[^\s\p{C}@"<>(),;:\\[\]]{1,64}@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u,
-      'Not an e-mail address',
-    ),
+    .refine((value) => EMAIL.test(value), because('not_an_email', 'Not an e-mail address')),
   language: z.enum(LANGUAGES),
   /** Text of any number of lines. */
   text,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { field, personName } from '../fields';
+import { because, field, personName } from '../fields';
 import { defineRoutes } from '../route';
 
 export const authRoutes = defineRoutes({
@@ -20,7 +20,7 @@ export const authRoutes = defineRoutes({
       code: z
         .string()
         .overwrite((code) => code.replace(/[\s-]/g, ''))
-        .regex(/^\d{6}$/, 'A code has six digits'),
+        .refine((code) => /^\d{6}$/.test(code), because('six_digits', 'A code has six digits')),
       displayName: personName.optional(),
       language: field.language.optional(),
     }),

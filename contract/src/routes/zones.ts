@@ -26,7 +26,7 @@ export const zonesRoutes = defineRoutes({
     path: '/zones',
     summary: 'The work zones in use',
     access: 'member',
-    reply: listOf(zoneSchema),
+    reply: listOf(zoneSchema).extend({ mapStyleUrl: z.string() }),
   },
   createZone: {
     method: 'POST',

@@ -1,4 +1,4 @@
-import { API_MARK_HEADER, routes, type Route } from '@attendance/contract';
+import { routes, SERVER_TIME_HEADER, type Route } from '@attendance/contract';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { FileReply, UseCases } from '../feature';
 import type { Services } from '../services';
@@ -28,7 +28,7 @@ export function serveApi(
       bodyLimit: route.upload?.maxBytes ?? MAX_JSON_BYTES,
       // Before the body is read, so that a stranger's upload costs nothing.
       onRequest: async (request, reply) => {
-        reply.header(API_MARK_HEADER, '1').header('cache-control', 'no-store');
+        reply.header(SERVER_TIME_HEADER, services.clock()).header('cache-control', 'no-store');
         request.setDecorator(
           'caller',
           await admitCaller(services, route.access, request.headers.authorization),

@@ -1,5 +1,11 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
-import { inTransaction, sessionRevocations, sessions, type Transaction } from '../../db';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import {
+  inTransaction,
+  pushDevices,
+  sessionRevocations,
+  sessions,
+  type Transaction,
+} from '../../db';
 import type { UseCase } from '../../feature';
 import type { Services } from '../../services';
 import { forgetCachedSessions } from './session-cache';
@@ -15,6 +21,13 @@ export async function endingSessions(
 ): Promise<void> {
   await inTransaction(services.db, async (tx) => {
     await work?.(tx);
+    const ending = tx.select({ hash: sessions.tokenHash }).from(sessions).where(which);
+    await tx.delete(pushDevices).where(
+      inArray(
+        pushDevices.sessionHash,
+        (await ending).map(({ hash }) => hash),
+      ),
+    );
     await tx.delete(sessions).where(which);
     await tx
       .insert(sessionRevocations)

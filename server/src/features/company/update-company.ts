@@ -21,7 +21,7 @@ export const updateCompany: UseCase<'updateCompany'> = (
         .from(shifts)
         .where(eq(shifts.companyId, companyId))
         .limit(1);
-      if (shift)
+      if (shift || company.lockedThrough)
         throw new Refusal('company_has_shifts', {
           detail: 'A new time zone or currency would change past figures.',
         });

@@ -2,7 +2,8 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { zones, type Queryable, type ZoneRow } from '../../db';
 import type { UseCase } from '../../feature';
 
-export const listZones: UseCase<'listZones'> = async ({ db }, { caller }) => ({
+export const listZones: UseCase<'listZones'> = async ({ db, mapStyleUrl }, { caller }) => ({
+  mapStyleUrl,
   items: await zonesInUse(db, [caller.companyId]),
 });
 

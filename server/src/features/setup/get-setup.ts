@@ -1,0 +1,25 @@
+import { eq } from 'drizzle-orm';
+import { employments, rates, schedulePlans } from '../../db';
+import type { UseCase } from '../../feature';
+import { zonesInUse } from '../zones';
+
+export const getSetup: UseCase<'getSetup'> = async ({ db }, { caller: { companyId } }) => {
+  async function hasAny(
+    table: typeof employments | typeof rates | typeof schedulePlans,
+  ): Promise<boolean> {
+    const rows = await db
+      .select({ companyId: table.companyId })
+      .from(table)
+      .where(eq(table.companyId, companyId))
+      .limit(1);
+    return rows.length > 0;
+  }
+
+  const [zones, hasSchedule, hasEmployees, hasRates] = await Promise.all([
+    zonesInUse(db, [companyId]),
+    hasAny(schedulePlans),
+    hasAny(employments),
+    hasAny(rates),
+  ]);
+  return { zones: zones.length, hasSchedule, hasEmployees, hasRates };
+};
