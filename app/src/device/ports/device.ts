@@ -21,6 +21,7 @@ export interface Device {
   appVersion: string;
   /** What links to the app start with, and the path under which its screens live (`/app` or empty). */
   links: { prefixes: string[]; basePath: string };
+  fetch(url: string, request: RequestInit): Promise<Response>;
   now(): number;
   randomUuid(): string;
   locale(): DeviceLocale;

@@ -1,0 +1,50 @@
+import {
+  routes,
+  toHttpRequest,
+  type AnyInput,
+  type Input,
+  type Reply,
+  type RouteName,
+} from '@attendance/contract';
+import { failedWith } from './api-error';
+import type { Connection } from './connection';
+import type { CacheEntry, ReplyCache } from './reply-cache';
+import type { Session } from './session';
+
+/** A route's input, which may be left out only where it has none. */
+export type InputArgs<Name extends RouteName> = keyof Input<Name> extends never
+  ? [input?: undefined]
+  : [input: Input<Name>];
+
+export interface Api {
+  call<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): Promise<Reply<Name>>;
+  /** Calls a route and keeps its reply, which every screen that shows it then draws. */
+  refresh<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): Promise<Reply<Name>>;
+  cached<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): CacheEntry<Reply<Name>>;
+}
+
+export function cacheKeyOf(name: RouteName, input: unknown): string {
+  return toHttpRequest(routes[name], input as AnyInput).path;
+}
+
+export function createApi(connection: Connection, session: Session, cache: ReplyCache): Api {
+  async function call(name: RouteName, input?: unknown): Promise<unknown> {
+    const token = session.get()?.token;
+    try {
+      return await connection.send(name, input, token);
+    } catch (error) {
+      if (token && failedWith(error, 'unauthenticated')) {
+        await session.restore();
+        if (session.get()?.token === token) await session.replace(null);
+      }
+      throw error;
+    }
+  }
+
+  return {
+    call,
+    refresh: (name: RouteName, input?: unknown) =>
+      cache.refresh(cacheKeyOf(name, input), () => call(name, input)),
+    cached: (name: RouteName, input?: unknown) => cache.entry(cacheKeyOf(name, input)),
+  } as Api;
+}

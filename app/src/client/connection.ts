@@ -1,0 +1,81 @@
+import {
+  APP_VERSION_HEADER,
+  readReply,
+  routes,
+  SERVER_TIME_HEADER,
+  toHttpRequest,
+  type AnyInput,
+  type Problem,
+  type ProblemCode,
+  type Route,
+  type RouteName,
+} from '@attendance/contract';
+import { MINUTE, SECOND } from '@attendance/domain/calendar';
+import type { Device, Signal } from '../device/ports';
+import { ApiError } from './api-error';
+import type { ServerClock } from './server-clock';
+import { createStore } from './store';
+
+export type ConnectionState = 'online' | 'offline' | 'update_required';
+
+export interface Connection {
+  state: Signal<ConnectionState>;
+  /** Rejects only with an `ApiError`. */
+  send(name: RouteName, input: unknown, token: string | undefined): Promise<unknown>;
+}
+
+const TIME_LIMIT = 10 * SECOND;
+const FILE_TIME_LIMIT = 5 * MINUTE;
+
+export function createConnection(device: Device, clock: ServerClock): Connection {
+  const state = createStore<ConnectionState>('online');
+  const followNetwork = (): void => state.set(device.online.get() ? 'online' : 'offline');
+  followNetwork();
+  device.online.subscribe(followNetwork);
+
+  async function exchange(
+    route: Route,
+    input: unknown,
+    token: string | undefined,
+    signal: AbortSignal,
+  ): Promise<unknown> {
+    const { path, ...request } = toHttpRequest(route, input as AnyInput, token);
+    request.headers[APP_VERSION_HEADER] = device.appVersion;
+    const response = await device.fetch(device.apiUrl + path, { ...request, signal });
+
+    const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
+    if (!serverTime) throw new Error('Something other than the API answered');
+    clock.adjustTo(serverTime);
+    state.set(response.status === 426 ? 'update_required' : 'online');
+    if (response.ok) return readReply(route, response);
+
+    const { code, errors }: Problem = await response.json();
+    throw new ApiError(
+      code as ProblemCode,
+      response.status,
+      errors,
+      Number(response.headers.get('retry-after')) * SECOND,
+    );
+  }
+
+  return {
+    state,
+    async send(name, input, token) {
+      const route: Route = routes[name];
+      const attempt = new AbortController();
+      const timer = setTimeout(
+        () => attempt.abort(),
+        route.download || route.upload ? FILE_TIME_LIMIT : TIME_LIMIT,
+      );
+      try {
+        return await exchange(route, input, token, attempt.signal);
+      } catch (error) {
+        if (error instanceof ApiError) throw error;
+        state.set('offline');
+        throw new ApiError('unreachable');
+      } finally {
+        clearTimeout(timer);
+      }
+    },
+  };
+}

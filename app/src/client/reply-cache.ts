@@ -1,0 +1,91 @@
+import type { Instant } from '@attendance/domain/calendar';
+import type { DurableStore, Signal } from '../device/ports';
+import { createStore, type Store } from './store';
+import { readJson } from './stored-json';
+
+export interface Cached<Data> {
+  data: Data;
+  fetchedAt: Instant;
+}
+
+export interface CacheEntry<Data> extends Signal<Cached<Data> | null> {
+  /** Resolves once what the device had stored is in place. */
+  restored: Promise<void>;
+}
+
+interface Slot extends Store<Cached<unknown> | null> {
+  restored: Promise<void>;
+  fetchesBegun: number;
+  fetchShown: number;
+}
+
+const PREFIX = 'cache:';
+const RECENT_KEYS = `${PREFIX}recent`;
+const MAX_STORED = 80;
+
+/** The API's latest replies, kept on the device so that screens open at once and offline. */
+export class ReplyCache {
+  private readonly slots = new Map<string, Slot>();
+
+  constructor(
+    private readonly storage: DurableStore,
+    private readonly now: () => Instant,
+  ) {}
+
+  entry(key: string): CacheEntry<unknown> {
+    return this.slot(key);
+  }
+
+  async refresh<Data>(key: string, fetch: () => Promise<Data>): Promise<Data> {
+    const slot = this.slot(key);
+    const turn = ++slot.fetchesBegun;
+    const data = await fetch();
+    // A slow reply must not replace a newer one, nor come back after the cache was cleared.
+    if (turn > slot.fetchShown) {
+      slot.fetchShown = turn;
+      const cached = { data, fetchedAt: this.now() };
+      slot.set(cached);
+      // With the disk full, the reply is still good until the app closes.
+      await this.store(key, cached).catch(() => undefined);
+    }
+    return data;
+  }
+
+  clear(): Promise<void> {
+    for (const slot of this.slots.values()) {
+      slot.fetchShown = ++slot.fetchesBegun;
+      slot.set(null);
+    }
+    return this.storage.exclusively(PREFIX, async () => {
+      const keys = (await this.storage.keys()).filter((key) => key.startsWith(PREFIX));
+      await Promise.all(keys.map((key) => this.storage.remove(key)));
+    });
+  }
+
+  private slot(key: string): Slot {
+    const known = this.slots.get(key);
+    if (known) return known;
+    const restored = readJson<Cached<unknown>>(this.storage, PREFIX + key).then((stored) => {
+      if (slot.fetchShown === 0) slot.set(stored);
+    });
+    const slot: Slot = {
+      ...createStore<Cached<unknown> | null>(null),
+      restored,
+      fetchesBegun: 0,
+      fetchShown: 0,
+    };
+    this.slots.set(key, slot);
+    return slot;
+  }
+
+  private store(key: string, cached: Cached<unknown>): Promise<void> {
+    return this.storage.exclusively(PREFIX, async () => {
+      const recent = [
+        ...new Set([key, ...((await readJson<string[]>(this.storage, RECENT_KEYS)) ?? [])]),
+      ];
+      await Promise.all(recent.splice(MAX_STORED).map((old) => this.storage.remove(PREFIX + old)));
+      await this.storage.set(RECENT_KEYS, JSON.stringify(recent));
+      await this.storage.set(PREFIX + key, JSON.stringify(cached));
+    });
+  }
+}

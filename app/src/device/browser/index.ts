@@ -1,0 +1,35 @@
+import { version } from '../../../package.json';
+import type { Device } from '../ports';
+import { camera } from './camera';
+import { files } from './files';
+import { keepAwake } from './keep-awake';
+import { locale } from './locale';
+import { createLocationService } from './location';
+import { notifications } from './notifications';
+import { foreground, online } from './signals';
+import { createBrowserStore } from './storage';
+import { ZoneMap } from './zone-map';
+
+export function createBrowserDevice(): Device {
+  return {
+    apiUrl: window.location.origin,
+    appVersion: version,
+    links: { prefixes: [], basePath: '/app' },
+    fetch: (url, request) => fetch(url, request),
+    now: () => Date.now(),
+    randomUuid: () => window.crypto.randomUUID(),
+    locale,
+    storage: createBrowserStore('attendance'),
+    secrets: createBrowserStore('attendance-secrets'),
+    online,
+    foreground,
+    location: createLocationService(),
+    camera,
+    notifications,
+    files,
+    ZoneMap,
+    buzz: (result) => navigator.vibrate?.(result === 'success' ? 60 : [80, 60, 80]),
+    keepAwake,
+    openSettings: null,
+  };
+}

@@ -1,0 +1,75 @@
+import { isClearOf, type Fix } from '@attendance/domain/zones';
+import type { LocationAccess, LocationService } from '../ports';
+
+const ACCESS: Record<PermissionState, LocationAccess> = {
+  prompt: 'not_asked',
+  denied: 'blocked',
+  granted: 'while_in_use',
+};
+const FRESH = { enableHighAccuracy: true, maximumAge: 0 };
+
+function toFix({ coords }: GeolocationPosition): Fix {
+  return { lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy };
+}
+
+export function createLocationService(): LocationService {
+  let watchId: number | undefined;
+  let onExit: (() => Promise<void>) | undefined;
+  // Safari goes on reporting "prompt" after the person has answered.
+  let answer: PermissionState = 'prompt';
+
+  async function access(): Promise<LocationAccess> {
+    const { state } = await navigator.permissions.query({ name: 'geolocation' });
+    return ACCESS[state === 'prompt' ? answer : state];
+  }
+
+  async function stopWatching(): Promise<void> {
+    if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
+    watchId = undefined;
+  }
+
+  return {
+    access,
+    stopWatching,
+
+    async requestAccess() {
+      if ((await access()) !== 'not_asked') return access();
+      // Asking for a position is the only way to prompt. With no time to find one, none is read.
+      answer = await new Promise((resolve) => {
+        navigator.geolocation.getCurrentPosition(
+          () => resolve('granted'),
+          (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
+          { timeout: 1 },
+        );
+      });
+      return access();
+    },
+
+    freshFix: (timeLimitMs) =>
+      new Promise((resolve) => {
+        // The browser's own limit does not run while it shows a prompt.
+        setTimeout(() => resolve(null), timeLimitMs);
+        navigator.geolocation.getCurrentPosition(
+          (position) => resolve(toFix(position)),
+          () => resolve(null),
+          { ...FRESH, timeout: timeLimitMs },
+        );
+      }),
+
+    async watch(zones) {
+      await stopWatching();
+      watchId = navigator.geolocation.watchPosition(
+        (position) => {
+          if (isClearOf(zones, toFix(position))) void onExit?.();
+        },
+        null,
+        FRESH,
+      );
+      return 'foreground';
+    },
+
+    onPossibleExit(listener) {
+      onExit = listener;
+    },
+  };
+}
