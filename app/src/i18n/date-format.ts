@@ -1,0 +1,58 @@
+import {
+  addDays,
+  type Instant,
+  type LocalDate,
+  type Month,
+  type WallClock,
+} from '@attendance/domain/calendar';
+
+export interface DateFormat {
+  /** "09:00" on the company's clock. */
+  time(instant: Instant | string): string;
+  /** "17 Mar, 09:00" on the company's clock. */
+  dateTime(instant: Instant | string): string;
+  /** "17 Mar 2026" */
+  date(date: LocalDate): string;
+  /** "17 Mar" */
+  dayOfMonth(date: LocalDate): string;
+  /** "Tue 17" */
+  day(date: LocalDate): string;
+  /** "Tuesday 17 March" */
+  longDay(date: LocalDate): string;
+  /** "March 2026" */
+  month(month: Month): string;
+  /** "March" */
+  monthName(month: Month): string;
+  /** 0 is Sunday. */
+  weekday(weekday: number, length?: 'long' | 'short'): string;
+}
+
+const A_SUNDAY = '2023-01-01';
+
+export function createDateFormat(locale: string, wallClock: WallClock): DateFormat {
+  // Dates are local already, so Intl is asked only for words and never about a zone.
+  function writer(options: Intl.DateTimeFormatOptions): (date: string) => string {
+    let intl: Intl.DateTimeFormat | undefined;
+    return (date) =>
+      (intl ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })).format(
+        Date.parse(date),
+      );
+  }
+
+  const dayOfMonth = writer({ day: 'numeric', month: 'short' });
+  const weekdays = { long: writer({ weekday: 'long' }), short: writer({ weekday: 'short' }) };
+  const time = (instant: Instant | string): string => wallClock.timeAt(new Date(instant).getTime());
+
+  return {
+    time,
+    dateTime: (instant) =>
+      `${dayOfMonth(wallClock.dateAt(new Date(instant).getTime()))}, ${time(instant)}`,
+    date: writer({ day: 'numeric', month: 'short', year: 'numeric' }),
+    dayOfMonth,
+    day: (date) => `${weekdays.short(date)} ${Number(date.slice(8))}`,
+    longDay: writer({ weekday: 'long', day: 'numeric', month: 'long' }),
+    month: writer({ month: 'long', year: 'numeric' }),
+    monthName: writer({ month: 'long' }),
+    weekday: (weekday, length = 'long') => weekdays[length](addDays(A_SUNDAY, weekday)),
+  };
+}

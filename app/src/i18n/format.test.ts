@@ -1,0 +1,35 @@
+import { readDate, readDecimal } from '@attendance/domain/typed';
+import { expect, it } from 'vitest';
+import { createFormat } from './format';
+
+const company = { currency: 'TRY', utcOffsets: [{ since: 0, minutes: 180 }] };
+const english = createFormat('en', ['en-GB'], company);
+const turkish = createFormat('tr', ['en-US'], company);
+
+it('writes money with every digit, beyond what a float holds', () => {
+  expect(english.money('90071992547409.93')).toBe('₺90,071,992,547,409.93');
+  expect(turkish.money('1325.5')).toBe('₺1.325,50');
+  expect(english.money('10.1250')).toBe('₺10.125');
+  expect(english.money('-4.00')).toBe('−₺4.00');
+});
+
+it("writes times on the company's clock", () => {
+  expect(english.dateTime('2026-03-16T21:30:00Z')).toBe('17 Mar, 00:30');
+});
+
+it('writes durations', () => {
+  expect([0, 60, 138].map(english.duration)).toEqual(['0 min', '1 h', '2 h 18 min']);
+  expect(turkish.hours(450)).toBe('7,50 sa');
+});
+
+it.each([english, turkish, createFormat('en', ['en-US'], company)])(
+  'fills fields with text that reads back the same (%#)',
+  (format) => {
+    for (const value of ['1250', '10.125', '0.5'])
+      expect(readDecimal(format.decimalToEdit(value))).toEqual({ value });
+    for (let month = 1; month <= 12; month++) {
+      const value = `2026-${String(month).padStart(2, '0')}-05`;
+      expect(readDate(format.date(value))).toEqual({ value });
+    }
+  },
+);

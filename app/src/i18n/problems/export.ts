@@ -1,0 +1,3 @@
+import { translated } from '../translated';
+
+export const exportProblems = translated({ en: {}, tr: {} });

@@ -1,0 +1,37 @@
+import type { Language } from '@attendance/contract';
+import { ApiError } from '../../client/api-error';
+import { correctionProblems } from './correction';
+import { doorProblems } from './door';
+import { exportProblems } from './export';
+import { generalProblems } from './general';
+import { messageProblems } from './message';
+import { payProblems } from './pay';
+import { punchProblems } from './punch';
+import { scheduleProblems } from './schedule';
+import { teamProblems } from './team';
+
+/** A sentence for each problem code, and for each reason that a field can be refused for. */
+function problemsIn(language: Language): Record<string, string | undefined> {
+  return {
+    ...generalProblems[language],
+    ...punchProblems[language],
+    ...payProblems[language],
+    ...scheduleProblems[language],
+    ...correctionProblems[language],
+    ...teamProblems[language],
+    ...doorProblems[language],
+    ...messageProblems[language],
+    ...exportProblems[language],
+  };
+}
+
+export function describeReason(language: Language, reason: string | undefined): string {
+  return problemsIn(language)[reason ?? ''] ?? generalProblems[language].invalid_input;
+}
+
+export function describeFailure(language: Language, error: unknown): string {
+  if (!(error instanceof ApiError)) return generalProblems[language].internal;
+  return (
+    problemsIn(language)[error.errors[0]?.reason ?? ''] ?? describeReason(language, error.code)
+  );
+}

@@ -1,0 +1,3 @@
+import { translated } from '../translated';
+
+export const messageProblems = translated({ en: {}, tr: {} });

@@ -1,0 +1,3 @@
+import { translated } from '../translated';
+
+export const payProblems = translated({ en: {}, tr: {} });

@@ -1,0 +1,3 @@
+import { translated } from '../translated';
+
+export const punchProblems = translated({ en: {}, tr: {} });

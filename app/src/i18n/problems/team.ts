@@ -1,0 +1,3 @@
+import { translated } from '../translated';
+
+export const teamProblems = translated({ en: {}, tr: {} });

@@ -1,0 +1,53 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { commonStrings, describeFailure, useFormat, useStrings } from '../i18n';
+import { EmptyState, Notice, Skeleton } from '../ui';
+import { useClient, useSignal } from './app-context';
+import { useToday } from './use-now';
+import type { Query } from './use-query';
+
+/** Stands in for data that has not come: a skeleton, or what went wrong and a way to try again. */
+export function Pending({ query }: { query: Query<unknown> }): ReactNode {
+  const t = useStrings(commonStrings);
+  const { language } = useFormat();
+  if (!query.error) return <Skeleton />;
+  return (
+    <EmptyState
+      icon={CloudOff}
+      tone="attention"
+      title={t.couldNotLoad}
+      body={describeFailure(language, query.error)}
+      action={{ label: t.tryAgain, onPress: query.reload }}
+    />
+  );
+}
+
+/** Says how old the data is, while it cannot be refreshed. */
+export function LastUpdated({ query: { updatedAt, error } }: { query: Query<unknown> }): ReactNode {
+  const t = useStrings(commonStrings);
+  const format = useFormat();
+  const today = useToday();
+  const connection = useSignal(useClient().connection);
+  if (!updatedAt || (!error && connection === 'online')) return null;
+  const when =
+    format.wallClock.dateAt(updatedAt) === today
+      ? format.time(updatedAt)
+      : format.dateTime(updatedAt);
+  return <Notice tone="neutral" icon={CloudOff} title={t.lastUpdated(when)} />;
+}
+
+export function Loaded<Data>({
+  query,
+  children,
+}: {
+  query: Query<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
+  if (query.data === undefined) return <Pending query={query} />;
+  return (
+    <>
+      <LastUpdated query={query} />
+      {children(query.data)}
+    </>
+  );
+}

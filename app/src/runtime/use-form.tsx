@@ -1,0 +1,133 @@
+import { toNestErrors } from '@hookform/resolvers';
+import { useRef, useState, type ReactNode } from 'react';
+import {
+  get,
+  useForm as useHookForm,
+  useWatch,
+  type DefaultValues,
+  type FieldError,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+import { ApiError } from '../client';
+import { describeFailure, describeIssue, describeReason, useFormat } from '../i18n';
+import { Notice } from '../ui';
+import { useAction } from './use-action';
+import { useLeaveGuard } from './use-leave-guard';
+
+const WHOLE_FORM = 'wholeForm';
+
+interface FormOptions<Typed extends FieldValues, Valid> {
+  schema: z.ZodType<Valid, Typed>;
+  defaults: NoInfer<Typed>;
+  save: (values: NoInfer<Valid>) => Promise<unknown>;
+  /** Where a refusal that names no field is shown. By default it goes to `<FormProblem>`. */
+  refusalField?: Path<NoInfer<Typed>>;
+  /** False for a form whose text is not worth a question before leaving. */
+  guarded?: boolean;
+}
+
+export interface FieldBinding<Value> {
+  value: Value;
+  error: string | undefined;
+  onChange: (value: Value) => void;
+  onSubmitEditing: () => void;
+}
+
+export interface Form<Typed extends FieldValues, Valid = unknown> extends Pick<
+  UseFormReturn<Typed, unknown, Valid>,
+  'control' | 'reset'
+> {
+  values: Typed;
+  /** Props for the control that edits one value: `<TextField {...form.field('name')} />`. */
+  field<Name extends Path<Typed>>(name: Name): FieldBinding<PathValue<Typed, Name>>;
+  submit: () => Promise<void>;
+  saving: boolean;
+  /** A failure that belongs to no one field. */
+  problem: string | undefined;
+}
+
+/** A form that is checked by the contract's own rules, and keeps its text through any failure. */
+export function useForm<Typed extends FieldValues, Valid>({
+  schema,
+  defaults,
+  save,
+  refusalField,
+  guarded = true,
+}: FormOptions<Typed, Valid>): Form<Typed, Valid> {
+  const { language } = useFormat();
+  const [problem, setProblem] = useState<string>();
+  const isSaving = useRef(false);
+
+  const form = useHookForm<Typed, unknown, Valid>({
+    defaultValues: defaults as DefaultValues<Typed>,
+    // Not `zodResolver`, which keeps each issue's English message and drops the reason we translate.
+    resolver(values, _, options) {
+      const result = schema.safeParse(values);
+      if (result.success) return { values: result.data, errors: {} };
+      const errors: FieldErrors = {};
+      for (const issue of result.error.issues) {
+        errors[issue.path.join('.') || WHOLE_FORM] ??= {
+          type: issue.code,
+          message: describeIssue(language, issue),
+        };
+      }
+      return { values: {}, errors: toNestErrors(errors, options) };
+    },
+  });
+  const { errors, isDirty, isSubmitted } = form.formState;
+  const values = useWatch({ control: form.control }) as Typed;
+  const errorAt = (name: string): string | undefined =>
+    (get(errors, name) as FieldError | undefined)?.message;
+  useLeaveGuard(guarded && isDirty, isSaving);
+
+  function showFailure(error: unknown): void {
+    const named =
+      error instanceof ApiError
+        ? error.errors.filter(({ field }) => typeof get(values, field) === 'string')
+        : [];
+    for (const { field, reason } of named)
+      form.setError(field as Path<Typed>, { message: describeReason(language, reason) });
+    if (named.length > 0) return;
+    if (refusalField) form.setError(refusalField, { message: describeFailure(language, error) });
+    else setProblem(describeFailure(language, error));
+  }
+
+  const saving = useAction(async (valid: Valid) => {
+    isSaving.current = true;
+    await save(valid).finally(() => (isSaving.current = false));
+    form.reset(form.getValues());
+  }, showFailure);
+
+  async function submit(): Promise<void> {
+    setProblem(undefined);
+    await form.handleSubmit((valid) => saving.run(valid))();
+  }
+
+  return {
+    control: form.control,
+    reset: form.reset,
+    values,
+    submit,
+    saving: saving.busy,
+    problem: problem ?? errorAt(WHOLE_FORM),
+    field: (name) => ({
+      value: get(values, name),
+      error: errorAt(name),
+      onSubmitEditing: () => void submit(),
+      onChange(value) {
+        form.setValue(name, value, { shouldDirty: true });
+        // All fields, since one rule may span several.
+        if (isSubmitted) void form.trigger();
+      },
+    }),
+  };
+}
+
+export function FormProblem({ form }: { form: { problem: string | undefined } }): ReactNode {
+  return form.problem ? <Notice tone="error" title={form.problem} /> : null;
+}

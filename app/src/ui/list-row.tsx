@@ -1,0 +1,44 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Icon, type Glyph } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import type { ColorName } from './theme';
+import { Touchable } from './touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: Glyph;
+  /** In place of an icon, such as an avatar. */
+  leading?: ReactNode;
+  /** Holds nothing tappable when the row itself is. */
+  trailing?: ReactNode;
+  color?: ColorName;
+  onPress?: () => unknown;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  color,
+  onPress,
+}: ListRowProps): ReactNode {
+  const row = (
+    <Row style={{ minHeight: 56, paddingVertical: 12 }}>
+      {icon ? <Icon glyph={icon} color={color ?? 'primary'} /> : leading}
+      <Column gap={0} grow>
+        <Text variant="strong" color={color}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Column>
+      {trailing}
+      {onPress && <Icon glyph={ChevronRight} color="muted" size={18} />}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{row}</Touchable> : row;
+}

@@ -1,0 +1,73 @@
+import { filterByText } from '@attendance/domain/typed';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { commonStrings, useStrings } from '../i18n';
+import { CheckRow } from './check-row';
+import type { ChoiceProps } from './choice';
+import { FieldFrame, useFieldBox } from './field-frame';
+import { Icon } from './icon';
+import { Divider } from './layout';
+import { Sheet } from './sheet';
+import { Text } from './text';
+import { SearchField } from './text-field';
+import { Touchable } from './touchable';
+
+const SEARCHABLE_FROM = 13;
+
+/** One of a list that opens in a sheet, with a search when it is long. */
+export function Select<Value>({
+  options,
+  value,
+  onChange,
+  ...frame
+}: ChoiceProps<Value>): ReactNode {
+  const t = useStrings(commonStrings);
+  const box = useFieldBox(frame.error);
+  const [search, setSearch] = useState<string | null>(null);
+  const chosen = options.find((option) => option.value === value)?.label ?? t.choose;
+  const isLong = options.length >= SEARCHABLE_FROM;
+
+  function choose(choice: Value): void {
+    setSearch(null);
+    onChange(choice);
+  }
+
+  return (
+    <FieldFrame {...frame}>
+      <Touchable
+        aria-label={`${frame.label}: ${chosen}`}
+        onPress={() => setSearch('')}
+        style={[box, { paddingHorizontal: 14, gap: 8 }]}
+      >
+        <Text style={{ flex: 1 }}>{chosen}</Text>
+        <Icon glyph={ChevronDown} color="muted" size={20} />
+      </Touchable>
+      {search !== null && (
+        <Sheet
+          title={frame.label}
+          onClose={() => setSearch(null)}
+          holds={isLong ? 'long-list' : 'list'}
+        >
+          {isLong && <SearchField value={search} onChange={setSearch} />}
+          <FlatList
+            data={filterByText(options, search, ({ label, hint = '' }) => `${label} ${hint}`)}
+            keyExtractor={(option) => String(option.value)}
+            keyboardShouldPersistTaps="handled"
+            ItemSeparatorComponent={Divider}
+            ListEmptyComponent={<Text color="muted">{t.nothingFound}</Text>}
+            renderItem={({ item }) => (
+              <CheckRow
+                role="radio"
+                label={item.label}
+                hint={item.hint}
+                value={item.value === value}
+                onChange={() => choose(item.value)}
+              />
+            )}
+          />
+        </Sheet>
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Card } from './layout';
+import { Text } from './text';
+import { useIsWide, type ColorName } from './theme';
+
+interface StatProps {
+  label: string;
+  value: string;
+  color?: ColorName;
+}
+
+/** One figure in a card. Several share a `<Row wrap>`. */
+export function Stat({ label, value, color }: StatProps): ReactNode {
+  return (
+    <Card
+      gap={0}
+      justify="space-between"
+      style={{ flexGrow: 1, flexBasis: 136, alignSelf: 'stretch' }}
+    >
+      <Text variant="caption">{label}</Text>
+      <Text variant={useIsWide() ? 'title' : 'figure'} color={color}>
+        {value}
+      </Text>
+    </Card>
+  );
+}

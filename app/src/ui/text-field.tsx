@@ -1,0 +1,88 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { commonStrings, useStrings } from '../i18n';
+import { IconButton } from './button';
+import { FieldFrame, useFieldBox, type FieldProps } from './field-frame';
+import { Icon } from './icon';
+import { FONT_FAMILY } from './text';
+import { RADIUS, TOUCH_SIZE, useColors } from './theme';
+
+export interface TextFieldProps
+  extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange'> {
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  onChange,
+  trailing,
+  style,
+  ...input
+}: TextFieldProps): ReactNode {
+  const colors = useColors();
+  return (
+    <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
+      <View style={useFieldBox(error)}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          onChangeText={onChange}
+          {...input}
+          onSubmitEditing={input.multiline ? undefined : input.onSubmitEditing}
+          style={[styles.input, input.multiline && styles.multiline, { color: colors.text }, style]}
+        />
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export function SearchField({
+  value,
+  onChange,
+}: Pick<TextFieldProps, 'value' | 'onChange'>): ReactNode {
+  const t = useStrings(commonStrings);
+  const trailing = value ? (
+    <IconButton label={t.clearSearch} icon={X} color="muted" onPress={() => onChange('')} />
+  ) : (
+    <View style={styles.searchIcon}>
+      <Icon glyph={Search} color="muted" size={20} />
+    </View>
+  );
+  return (
+    <TextField
+      label={t.search}
+      hideLabel
+      placeholder={t.search}
+      inputMode="search"
+      autoCorrect={false}
+      autoCapitalize="none"
+      value={value}
+      onChange={onChange}
+      trailing={trailing}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Safari on a phone zooms the page in on any smaller text.
+  input: {
+    flex: 1,
+    width: '100%',
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.control,
+    fontFamily: FONT_FAMILY,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 112, paddingVertical: 12, textAlignVertical: 'top' },
+  searchIcon: { paddingHorizontal: 14 },
+});

@@ -1,0 +1,65 @@
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+export const LIGHT_COLORS = {
+  background: '#F4F6F5',
+  card: '#FFFFFF',
+  text: '#12201D',
+  muted: '#55655F',
+  line: '#E1E7E4',
+  /** The edge of a control, which needs more contrast than a line between rows. */
+  outline: '#84938D',
+  primary: '#0B6E5F',
+  primarySoft: '#E0F1ED',
+  onPrimary: '#FFFFFF',
+  attention: '#A85200',
+  attentionSoft: '#FDF0DF',
+  attentionBar: '#F29D38',
+  error: '#B3261E',
+  errorSoft: '#FBEAE8',
+  scrim: 'rgba(14, 21, 19, 0.55)',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+const DARK_COLORS: Colors = {
+  background: '#0E1513',
+  card: '#18221F',
+  text: '#E8EFEC',
+  muted: '#9BAAA4',
+  line: '#293632',
+  outline: '#66766F',
+  primary: '#5CD3BC',
+  primarySoft: '#16372F',
+  onPrimary: '#0E1513',
+  attention: '#FFB866',
+  attentionSoft: '#3A2A14',
+  attentionBar: '#F29D38',
+  error: '#FFB4AB',
+  errorSoft: '#421D1A',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+};
+
+export const TONES = {
+  neutral: { ink: 'muted', ground: 'line' },
+  primary: { ink: 'primary', ground: 'primarySoft' },
+  attention: { ink: 'attention', ground: 'attentionSoft' },
+  error: { ink: 'error', ground: 'errorSoft' },
+} as const satisfies Record<string, { ink: ColorName; ground: ColorName }>;
+
+export type Tone = keyof typeof TONES;
+
+export const RADIUS = { card: 16, control: 12, round: 999 };
+export const TOUCH_SIZE = 48;
+export const GUTTER = 16;
+
+const WIDE_FROM = 900;
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
+
+/** Whether there is room for a side bar and tables. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= WIDE_FROM;
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped. It shows the press, and is a button unless given another role. */
+export function Touchable({
+  style,
+  onPress,
+  disabled,
+  role = 'button',
+  ...props
+}: TouchableProps): ReactNode {
+  // In a browser only buttons answer the space bar by themselves.
+  const keyboard = role !== 'button' && {
+    onKeyDown(event: { key?: string; preventDefault(): void }): void {
+      if (event.key !== ' ' || disabled) return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+  return (
+    <Pressable
+      {...props}
+      {...keyboard}
+      role={role}
+      disabled={disabled}
+      onPress={() => void onPress()}
+      style={({ pressed }) => [style, (pressed || disabled) && { opacity: 0.6 }]}
+    />
+  );
+}
