@@ -1,0 +1,20 @@
+:root {
+  color-scheme: light dark;
+  background: light-dark(#f4f6f5, #0e1513);
+  -webkit-font-smoothing: antialiased;
+}
+
+body {
+  margin: 0;
+}
+
+#root {
+  display: flex;
+  height: 100dvh;
+  overflow: hidden;
+}
+
+:focus-visible {
+  outline: 2px solid light-dark(#0b6e5f, #5cd3bc);
+  outline-offset: 1px;
+}

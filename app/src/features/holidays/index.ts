@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../runtime';
+
+declare module '../../runtime/screens' {
+  interface ScreenParams {
+    Holidays: undefined;
+  }
+}
+
+export const holidaysFeature: AppFeature = { screens: {} };

@@ -1,0 +1,3 @@
+import type { AppFeature } from '../../runtime';
+
+export const kioskFeature: AppFeature = { screens: {} };

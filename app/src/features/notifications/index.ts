@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../runtime';
+
+declare module '../../runtime/screens' {
+  interface ScreenParams {
+    Notifications: undefined;
+  }
+}
+
+export const notificationsFeature: AppFeature = { screens: {} };

@@ -1,0 +1,36 @@
+import { translated } from '../../i18n';
+
+export const strings = translated({
+  en: {
+    welcome: (name: string) => `Welcome, ${name}`,
+    question: "You aren't in a company yet. How will you use the app?",
+    join: 'Join with invite code',
+    joinHint: 'My manager gave me a six-character code.',
+    create: 'Create company',
+    createHint: 'I manage a workplace. Setting up takes about three minutes.',
+    inviteCode: 'Invite code',
+    inviteHint: 'Your manager finds it under Team.',
+    joinNow: 'Join',
+    companyName: 'Company name',
+    timeZone: 'Time zone',
+    timeZoneHint: 'Days and working hours follow this clock, wherever a phone is.',
+    currency: 'Currency',
+    currencyHint: "The time zone and currency can't change after the first shift.",
+  },
+  tr: {
+    welcome: (name: string) => `Hoş geldiniz, ${name}`,
+    question: 'Henüz bir şirkette değilsiniz. Uygulamayı nasıl kullanacaksınız?',
+    join: 'Davet koduyla katıl',
+    joinHint: 'Yöneticim bana altı karakterli bir kod verdi.',
+    create: 'Şirket oluştur',
+    createHint: 'Bir iş yerini yönetiyorum. Kurulum yaklaşık üç dakika sürer.',
+    inviteCode: 'Davet kodu',
+    inviteHint: 'Yöneticiniz kodu Ekip bölümünde bulur.',
+    joinNow: 'Katıl',
+    companyName: 'Şirket adı',
+    timeZone: 'Saat dilimi',
+    timeZoneHint: 'Telefon nerede olursa olsun, günler ve çalışma saatleri bu saate göredir.',
+    currency: 'Para birimi',
+    currencyHint: 'İlk vardiyadan sonra saat dilimi ve para birimi değiştirilemez.',
+  },
+});

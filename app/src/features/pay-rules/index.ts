@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../runtime';
+
+declare module '../../runtime/screens' {
+  interface ScreenParams {
+    PayRules: undefined;
+  }
+}
+
+export const payRulesFeature: AppFeature = { screens: {} };

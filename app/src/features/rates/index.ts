@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../runtime';
+
+declare module '../../runtime/screens' {
+  interface ScreenParams {
+    Rates: { memberId: string };
+  }
+}
+
+export const ratesFeature: AppFeature = { screens: {} };

@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../runtime';
+
+declare module '../../runtime/screens' {
+  interface ScreenParams {
+    Reports: { month?: string; from?: string; to?: string } | undefined;
+  }
+}
+
+export const reportsFeature: AppFeature = { screens: {} };

@@ -1,0 +1,30 @@
+import type { ComponentType, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createClient, createStore } from '../client';
+import type { Device } from '../device/ports';
+import { AppContext, useSignal } from '../runtime';
+import { Fetching } from './fetching';
+import { Root } from './root';
+
+/** The client starts here and not on the first render, because a background task renders nothing. */
+export function createApp(device: Device): ComponentType {
+  const client = createClient(device);
+  const services = { device, client };
+  const isReady = createStore(false);
+  void client.ready.finally(() => isReady.set(true));
+
+  return function App(): ReactNode {
+    const token = useSignal(client.session)?.token;
+    if (!useSignal(isReady)) return null;
+    return (
+      <AppContext value={services}>
+        <SafeAreaProvider>
+          {/* Keyed, so that no screen's state outlives the person it was for. */}
+          <Fetching key={token}>
+            <Root />
+          </Fetching>
+        </SafeAreaProvider>
+      </AppContext>
+    );
+  };
+}

@@ -1,0 +1,54 @@
+import { consentFeature } from '../features/consent';
+import { correctionsFeature } from '../features/corrections';
+import { displaysFeature } from '../features/displays';
+import { holidaysFeature } from '../features/holidays';
+import { inboxFeature } from '../features/inbox';
+import { kioskFeature } from '../features/kiosk';
+import { liveFeature } from '../features/live';
+import { messagesFeature } from '../features/messages';
+import { monthFeature } from '../features/month';
+import { notificationsFeature } from '../features/notifications';
+import { onboardingFeature } from '../features/onboarding';
+import { payRulesFeature } from '../features/pay-rules';
+import { ratesFeature } from '../features/rates';
+import { reportsFeature } from '../features/reports';
+import { reviewFeature } from '../features/review';
+import { scanFeature } from '../features/scan';
+import { schedulesFeature } from '../features/schedules';
+import { settingsFeature } from '../features/settings';
+import { setupFeature } from '../features/setup';
+import { showQrFeature } from '../features/show-qr';
+import { signInFeature } from '../features/sign-in';
+import { staffImportFeature } from '../features/staff-import';
+import { teamFeature } from '../features/team';
+import { todayFeature } from '../features/today';
+import { zonesFeature } from '../features/zones';
+import type { AppFeature } from '../runtime';
+
+export const features: AppFeature[] = [
+  consentFeature,
+  correctionsFeature,
+  displaysFeature,
+  holidaysFeature,
+  inboxFeature,
+  kioskFeature,
+  liveFeature,
+  messagesFeature,
+  monthFeature,
+  notificationsFeature,
+  onboardingFeature,
+  payRulesFeature,
+  ratesFeature,
+  reportsFeature,
+  reviewFeature,
+  scanFeature,
+  schedulesFeature,
+  settingsFeature,
+  setupFeature,
+  showQrFeature,
+  signInFeature,
+  staffImportFeature,
+  teamFeature,
+  todayFeature,
+  zonesFeature,
+];

@@ -1,0 +1,44 @@
+import { SECOND } from '@attendance/domain/calendar';
+import { useMemo, type ReactNode } from 'react';
+import { SWRConfig, type SWRConfiguration } from 'swr';
+import { failedWith } from '../client';
+import type { Signal, Unsubscribe } from '../device/ports';
+import { useClient, useDevice } from '../runtime';
+
+const LONGEST_RETRY_WAIT = 30 * SECOND;
+
+const whenTrue =
+  (signal: Signal<boolean>) =>
+  (callback: () => void): Unsubscribe =>
+    signal.subscribe(() => signal.get() && callback());
+
+/** Tells SWR when to fetch, in the device's terms rather than a browser window's. */
+export function Fetching({ children }: { children: ReactNode }): ReactNode {
+  const { online, foreground } = useDevice();
+  const { api } = useClient();
+
+  const configuration = useMemo<SWRConfiguration>(
+    () => ({
+      provider: () => new Map(),
+      isOnline: online.get,
+      isVisible: foreground.get,
+      initReconnect: whenTrue(online),
+      initFocus: whenTrue(foreground),
+      // A screen that comes back into view must show a change made a moment ago.
+      dedupingInterval: 0,
+      onErrorRetry(_error, _key, _configuration, revalidate, attempt) {
+        setTimeout(
+          () => void revalidate(attempt),
+          Math.min(2 ** attempt.retryCount * SECOND, LONGEST_RETRY_WAIT),
+        );
+      },
+      onError(error) {
+        // The person was removed or demoted, so their screens must change.
+        if (failedWith(error, 'forbidden')) api.refresh('getMe').catch(() => undefined);
+      },
+    }),
+    [api, online, foreground],
+  );
+
+  return <SWRConfig value={configuration}>{children}</SWRConfig>;
+}

@@ -1,0 +1,96 @@
+import type { Me } from '@attendance/contract';
+import { MINUTE } from '@attendance/domain/calendar';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, useColorScheme, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createFormat, FormatContext, type Format } from '../i18n';
+import {
+  MeContext,
+  Pending,
+  useClient,
+  useDevice,
+  useQuery,
+  useSignal,
+  type Audience,
+} from '../runtime';
+import { ConfirmProvider, GUTTER, ToastProvider, useColors } from '../ui';
+import { ConnectionBanner } from './connection-banner';
+import { Navigation } from './navigation';
+
+export function Root(): ReactNode {
+  const credential = useSignal(useClient().session);
+  const meQuery = useQuery('getMe', undefined, {
+    enabled: credential?.kind === 'user',
+    everyMs: 5 * MINUTE,
+  });
+  const me = useUnlessEqual(meQuery.data ?? null);
+  const format = useFormatFor(me);
+  const { background } = useColors();
+  const { top, left, right } = useSafeAreaInsets();
+  const barStyle = useColorScheme() === 'dark' ? 'light-content' : 'dark-content';
+
+  const audience: Audience | null =
+    credential?.kind === 'user'
+      ? me && (me.membership?.role ?? 'newcomer')
+      : (credential?.kind ?? 'visitor');
+
+  return (
+    <MeContext value={me}>
+      <FormatContext value={format}>
+        <ToastProvider>
+          <ConfirmProvider>
+            <StatusBar barStyle={barStyle} />
+            <KeyboardAvoidingView
+              behavior="padding"
+              style={{
+                flex: 1,
+                backgroundColor: background,
+                paddingTop: top,
+                paddingLeft: left,
+                paddingRight: right,
+              }}
+            >
+              {audience !== 'display' && <ConnectionBanner canPunch={Boolean(me?.membership)} />}
+              {audience ? (
+                <Navigation key={audience} audience={audience} />
+              ) : (
+                <View style={{ padding: GUTTER }}>
+                  <Pending query={meQuery} />
+                </View>
+              )}
+            </KeyboardAvoidingView>
+          </ConfirmProvider>
+        </ToastProvider>
+      </FormatContext>
+    </MeContext>
+  );
+}
+
+/** Keeps the same object while its content is the same, so that a refresh redraws no screen. */
+function useUnlessEqual(me: Me | null): Me | null {
+  const json = JSON.stringify(me);
+  return useMemo(() => JSON.parse(json), [json]);
+}
+
+function useFormatFor(me: Me | null): Format {
+  const device = useDevice();
+  const client = useClient();
+  const language = useSignal(client.language);
+  const isOnline = useSignal(client.connection) === 'online';
+
+  // The server writes pushes in the language it was last told.
+  const serverDiffers = me !== null && me.language !== language;
+  useEffect(() => {
+    if (!serverDiffers || !isOnline) return;
+    client.api
+      .call('updateMe', { body: { language } })
+      .then(() => client.api.refresh('getMe'))
+      .catch(() => undefined);
+  }, [client, language, serverDiffers, isOnline]);
+
+  const company = me?.company ?? null;
+  return useMemo(
+    () => createFormat(language, device.locale().languageTags, company),
+    [language, device, company],
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../i18n';
+import { useGo, type ScreenDefinition } from '../runtime';
+import { Icon, RADIUS, Text, Touchable, TOUCH_SIZE, useColors } from '../ui';
+import type { NamedScreen } from './screen-map';
+import { strings } from './strings';
+
+export interface TabsProps {
+  tabs: NamedScreen[];
+  current: string | undefined;
+}
+
+type Place = 'bar' | 'side';
+
+export function TabLinks({ tabs, current, place }: TabsProps & { place: Place }): ReactNode {
+  return tabs.map(
+    ({ name, path, tab }) =>
+      tab && <TabLink key={name} {...tab} path={path} isCurrent={name === current} place={place} />,
+  );
+}
+
+type TabLinkProps = NonNullable<ScreenDefinition['tab']> & {
+  path: string;
+  isCurrent: boolean;
+  place: Place;
+};
+
+const useNoBadge = (): number => 0;
+
+function TabLink({
+  icon,
+  label,
+  useBadge = useNoBadge,
+  path,
+  isCurrent,
+  place,
+}: TabLinkProps): ReactNode {
+  const t = useStrings(strings);
+  const name = useStrings(label);
+  const colors = useColors();
+  const go = useGo();
+  const count = useBadge();
+  const ink = isCurrent ? 'primary' : 'muted';
+  const isInBar = place === 'bar';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isCurrent}
+      aria-label={count > 0 ? t.withNew(name, count) : name}
+      onPress={() => go.toPath(path)}
+      style={[styles[place], isCurrent && !isInBar && { backgroundColor: colors.primarySoft }]}
+    >
+      <Icon glyph={icon} color={ink} size={isInBar ? 24 : 20} />
+      <Text
+        variant={isInBar ? 'tiny' : 'body'}
+        color={ink}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[isCurrent && styles.current, !isInBar && styles.sideLabel]}
+      >
+        {name}
+      </Text>
+      {count > 0 && (
+        <View
+          style={[styles.badge, isInBar && styles.overIcon, { backgroundColor: colors.attention }]}
+        >
+          <Text variant="tiny" color="onPrimary" maxFontSizeMultiplier={1.3} style={styles.current}>
+            {count > 99 ? '99+' : count}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexGrow: 1,
+    flexBasis: TOUCH_SIZE,
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: 9,
+    paddingBottom: 11,
+  },
+  side: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+  },
+  sideLabel: { flex: 1 },
+  current: { fontWeight: '600' },
+  badge: {
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: RADIUS.round,
+  },
+  overIcon: { position: 'absolute', top: 4, left: '56%' },
+});
