@@ -1,0 +1,118 @@
+import { readFile } from 'node:fs/promises';
+import axe from 'axe-core';
+import type { Locator, Page } from 'playwright-core';
+import { expect } from 'vitest';
+import type { Driver, Words } from '../driver';
+
+const TAPPABLE = 'button, [role=tab], [role=switch], [role=radio], [role=checkbox], [role=link]';
+
+export class BrowserDriver implements Driver {
+  constructor(
+    readonly page: Page,
+    readonly holdUpCode: (payload: string | null) => Promise<void>,
+  ) {}
+
+  /** An open sheet comes last on the page, and covers whatever else has the same words. */
+  private topmost(locator: Locator) {
+    return locator.filter({ visible: true }).last();
+  }
+
+  private text(words: Words) {
+    return this.topmost(this.page.getByText(words, { exact: true }));
+  }
+
+  /** A failure also says what the screen showed. */
+  private async explained<Result>(step: Promise<Result>) {
+    try {
+      return await step;
+    } catch (error) {
+      const shown = (await this.page.locator('body').innerText()).replace(/\n+/g, ' | ');
+      throw new Error(`${error.message.slice(0, 500)}\nOn screen: ${shown.slice(0, 1200)}`);
+    }
+  }
+
+  async tap(label: Words) {
+    const tappable = this.page.locator(TAPPABLE);
+    const labelled = tappable.and(this.page.getByLabel(label, { exact: true }));
+    const showing = tappable.filter({ has: this.page.getByText(label, { exact: true }) });
+    await this.explained(this.topmost(labelled.or(showing)).click());
+  }
+
+  async type(label: string, text: string) {
+    const field = this.page
+      .locator('input, textarea')
+      .and(this.page.getByLabel(label, { exact: true }));
+    await this.explained(this.topmost(field).fill(text));
+  }
+
+  async see(...texts: Words[]) {
+    for (const words of texts) await this.explained(this.text(words).waitFor());
+  }
+
+  async dontSee(words: Words) {
+    await this.explained(this.text(words).waitFor({ state: 'detached' }));
+  }
+
+  read(pattern: RegExp) {
+    return this.explained(this.text(pattern).innerText());
+  }
+
+  async standAt({ lat, lng, accuracy }) {
+    await this.page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy });
+    await this.page.context().grantPermissions(['geolocation']);
+  }
+
+  async denyLocation() {
+    await this.page.context().clearPermissions();
+    // Chromium denies whatever a grant leaves out.
+    await this.page.context().grantPermissions(['camera']);
+  }
+
+  async scan(button: Words, payload: string) {
+    await this.holdUpCode(payload);
+    await this.tap(button);
+  }
+
+  async takeFile(button: Words) {
+    const [download] = await Promise.all([
+      this.explained(this.page.waitForEvent('download')),
+      this.tap(button),
+    ]);
+    return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+  }
+
+  /** A headless page is never hidden, so this tells it that it is. */
+  async inBackground(meanwhile) {
+    const setHidden = (hidden) => {
+      Object.defineProperty(document, 'hidden', { value: hidden, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    };
+    await this.page.evaluate(setHidden, true);
+    await meanwhile();
+    await this.page.evaluate(setHidden, false);
+  }
+
+  async open(path: string) {
+    await this.page.goto(`/app${path}`);
+  }
+
+  setOffline(offline: boolean) {
+    return this.page.context().setOffline(offline);
+  }
+
+  /** Scans what is on screen against WCAG 2.2 AA. */
+  async expectAccessible() {
+    await this.page.evaluate(axe.source);
+    const { violations } = await this.page.evaluate(() =>
+      window.axe.run({
+        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+        resultTypes: ['violations'],
+      }),
+    );
+    expect(
+      violations.map(
+        ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`,
+      ),
+    ).toEqual([]);
+  }
+}

@@ -1,0 +1,68 @@
+import { expect, it } from 'vitest';
+import { metresBetween } from '@attendance/domain/zones';
+import { DEPO, metresFromDepo, openWorkplace } from '../support/workplace';
+import { stageForFile } from './browser/stage-for-file';
+
+const MAP_STYLE = 'http://127.0.0.1/map-style.json';
+const stage = await stageForFile({ services: { mapStyleUrl: MAP_STYLE } });
+
+async function openZones({ mapLoads }) {
+  const { manager } = await openWorkplace(stage.server);
+  const app = await stage.as(manager);
+  await app.page.route(MAP_STYLE, (route) =>
+    mapLoads ? route.fulfill({ json: { version: 8, sources: {}, layers: [] } }) : route.abort(),
+  );
+  await app.tap('Setup');
+  await app.see('1 zone');
+  await app.expectAccessible();
+  await app.tap('Zones');
+  return { app, zones: async () => (await manager.call('listZones')).items };
+}
+
+it('places a zone by a tap on the map, and then by where the manager stands', async () => {
+  const { app, zones } = await openZones({ mapLoads: true });
+  await app.tap('Add zone');
+  await app.page.getByLabel('Zoom in').waitFor();
+  await app.page.getByLabel('Map. Tap to place the zone.').click();
+  await app.type('Zone name', 'Ofis');
+  await app.expectAccessible();
+  await app.tap('Save zone');
+  await app.see('Ofis');
+  await app.expectAccessible();
+  expect(metresBetween((await zones())[1], DEPO)).toBeLessThan(10);
+
+  await app.standAt(metresFromDepo(500));
+  await app.tap('Ofis');
+  await app.tap('Use my position');
+  await expect
+    .poll(() => app.page.getByLabel('Latitude, longitude').inputValue())
+    .toBe('41.012697, 28.9784');
+});
+
+it('takes typed coordinates when the map fails, and asks before losing text or a zone', async () => {
+  const { app, zones } = await openZones({ mapLoads: false });
+  await app.tap('Add zone');
+  await app.see("The map couldn't load");
+  await app.type('Latitude, longitude', '39,9334 32,8597');
+  await app.type('Radius in metres', '20');
+  await app.tap('Save zone');
+  await app.see('Fill this in.', 'Use 50 or more.');
+
+  await app.tap('Back');
+  await app.see('Leave without saving?');
+  await app.expectAccessible();
+  await app.tap('Cancel');
+  await app.type('Zone name', 'Ankara');
+  await app.type('Radius in metres', '150');
+  await app.tap('Save zone');
+
+  await app.tap('Depo');
+  await app.tap('Delete zone');
+  await app.see('Delete Depo?');
+  await app.tap('Delete zone');
+  await app.see('150 m radius');
+  await app.dontSee('Depo');
+  expect(await zones()).toMatchObject([
+    { name: 'Ankara', lat: 39.9334, lng: 32.8597, radiusM: 150 },
+  ]);
+});
