@@ -20,6 +20,8 @@ export const pushDevices = mysqlTable(
 
 export type PushTopic = 'alert' | 'announcement' | 'issueReported' | 'issueUpdated' | ReminderKind;
 
+type Audience = 'member' | 'manager' | 'employees' | 'other_managers' | 'other_members';
+
 /**
  * The outbox. A push begins as one row for its whole audience, and a job turns that into a row for
  * each device. Its words are made only as it is sent, so it holds no name or text.
@@ -33,9 +35,7 @@ export const pushes = mysqlTable(
     /** Alerts, an announcement, an issue or members, by the topic: the first few of them. */
     subjectIds: json().$type<string[]>().notNull(),
     subjectCount: int().notNull(),
-    audience: keyword()
-      .$type<'member' | 'employees' | 'other_managers' | 'other_members'>()
-      .notNull(),
+    audience: keyword().$type<Audience>().notNull(),
     /** The one who gets it, or else the one who is left out. */
     memberId: id(),
     /** Pushes of a company that share it may be sent as one. */

@@ -2,12 +2,12 @@ import { SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, eq, inArray, or } from 'drizzle-orm';
 import { members, newId, pushes, type PushRow, type Transaction } from '../../db';
 import type { Job } from '../../feature';
+import { insertPushes } from '../push-outbox';
 import { claimPushes, companyIdsOf, isOneOf } from './claim-pushes';
 import { groupPushes } from './group-pushes';
 import { findRecipients, isInAudience, type Recipient } from './recipients';
 
 const BATCH = 500;
-const ROWS_PER_INSERT = 200;
 
 /** Turns each push for an audience into one for each of its devices. */
 export const addressPushesJob: Job = {
@@ -35,10 +35,7 @@ async function address(tx: Transaction, claimed: PushRow[], now: Instant): Promi
   );
 
   await tx.delete(pushes).where(isOneOf(claimed));
-  const rows = [...heldBack, ...addressed];
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await tx.insert(pushes).values(rows.slice(start, start + ROWS_PER_INSERT));
-  }
+  await insertPushes(tx, [...heldBack, ...addressed]);
 }
 
 /** Reads a whole company's devices only for a push that goes to a whole company. */
@@ -49,7 +46,7 @@ function findCandidates(tx: Transaction, ready: PushRow[], now: Instant): Promis
   const isCandidate = or(
     and(inArray(members.companyId, companyIdsOf(to('member'))), inArray(members.id, memberIds)),
     and(
-      inArray(members.companyId, companyIdsOf(to('other_managers'))),
+      inArray(members.companyId, companyIdsOf(to('manager', 'other_managers'))),
       eq(members.role, 'manager'),
     ),
     inArray(members.companyId, companyIdsOf(to('employees', 'other_members'))),

@@ -46,6 +46,7 @@ export function isInAudience(push: PushRow, { companyId, memberId, role }: Recip
   const isNamed = memberId === push.memberId;
   return {
     member: isNamed,
+    manager: isNamed && role === 'manager',
     employees: role === 'employee',
     other_managers: role === 'manager' && !isNamed,
     other_members: !isNamed,
