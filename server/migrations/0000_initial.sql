@@ -112,6 +112,9 @@ CREATE TABLE `members` (
 	`user_id` varchar(26) character set ascii collate ascii_bin,
 	`display_name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
 	`email` varchar(254) character set utf8mb4 collate utf8mb4_bin,
+	`claimed_at` bigint,
+	`linked_to` varchar(26) character set ascii collate ascii_bin,
+	`is_erased` boolean NOT NULL DEFAULT false,
 	`payroll_id` varchar(64) character set utf8mb4 collate utf8mb4_bin,
 	`role` varchar(32) character set ascii collate ascii_bin NOT NULL,
 	`status` varchar(32) character set ascii collate ascii_bin NOT NULL,
@@ -332,6 +335,7 @@ CREATE INDEX `by_review` ON `alerts` (`company_id`,`needs_review`);--> statement
 CREATE INDEX `by_user` ON `sessions` (`user_id`);--> statement-breakpoint
 CREATE INDEX `by_expiry` ON `sessions` (`expires_at`);--> statement-breakpoint
 CREATE INDEX `by_date` ON `locked_figures` (`company_id`,`from`,`to`,`display_name`,`payroll_id`);--> statement-breakpoint
+CREATE INDEX `by_email` ON `members` (`email`);--> statement-breakpoint
 CREATE INDEX `by_announcement` ON `announcement_reads` (`company_id`,`announcement_id`);--> statement-breakpoint
 CREATE INDEX `by_author` ON `issues` (`company_id`,`author_id`,`id`);--> statement-breakpoint
 CREATE INDEX `by_status` ON `issues` (`company_id`,`status`,`id`);--> statement-breakpoint

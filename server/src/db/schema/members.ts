@@ -1,6 +1,6 @@
 import type { MemberStatus, Role } from '@attendance/contract';
 import { sql } from 'drizzle-orm';
-import { mysqlTable, primaryKey, tinyint, unique } from 'drizzle-orm/mysql-core';
+import { boolean, index, mysqlTable, primaryKey, tinyint, unique } from 'drizzle-orm/mysql-core';
 import { id, instant, keyword, unicode } from './columns';
 
 export const members = mysqlTable(
@@ -13,6 +13,12 @@ export const members = mysqlTable(
     displayName: unicode({ length: 80 }).notNull(),
     /** As a manager entered it, for offering the row to that account. */
     email: unicode({ length: 254 }),
+    /** When that account asked for the row, while a manager has yet to confirm it. */
+    claimedAt: instant(),
+    /** The row that this one became part of. It stays only because locked figures may name it. */
+    linkedTo: id(),
+    /** Its account was deleted. */
+    isErased: boolean().notNull().default(false),
     payrollId: unicode({ length: 64 }),
     role: keyword().$type<Role>().notNull(),
     status: keyword().$type<MemberStatus>().notNull(),
@@ -22,6 +28,7 @@ export const members = mysqlTable(
   (table) => [
     primaryKey({ name: 'pk', columns: [table.companyId, table.id] }),
     unique('one_active_membership').on(table.userId, table.isActive),
+    index('by_email').on(table.email),
   ],
 );
 

@@ -1,3 +1,9 @@
 import type { Feature } from '../../feature';
+import { addMember } from './add-member';
+import { confirmTakeover } from './confirm-takeover';
+import { getMember, listMembers } from './list-members';
+import { leaveCompany, updateMember } from './update-member';
 
-export const teamFeature: Feature = {};
+export const teamFeature: Feature = {
+  useCases: { listMembers, getMember, addMember, updateMember, confirmTakeover, leaveCompany },
+};

@@ -1,0 +1,48 @@
+import type { Member } from '@attendance/contract';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { inArray } from 'drizzle-orm';
+import type { MemberKey } from '../../callers';
+import { members, readCompany } from '../../db';
+import type { UseCase } from '../../feature';
+import { found } from '../../refusal';
+import type { Services } from '../../services';
+import { ratesOn } from '../rates';
+import { readMembers, type TeamRow } from './read-members';
+
+const alphabet = new Intl.Collator('en', { numeric: true });
+
+export const listMembers: UseCase<'listMembers'> = async (services, { caller }) => {
+  const everyone = await presentMembers(services, caller.companyId);
+  return { items: everyone.sort((a, b) => alphabet.compare(a.displayName, b.displayName)) };
+};
+
+export const getMember: UseCase<'getMember'> = (services, { caller: { companyId }, params }) =>
+  presentMember(services, { companyId, memberId: params.id });
+
+export async function presentMember(services: Services, member: MemberKey): Promise<Member> {
+  return found(await presentMembers(services, member.companyId, [member.memberId]));
+}
+
+async function presentMembers(
+  { db, clock }: Services,
+  companyId: string,
+  ids?: string[],
+): Promise<Member[]> {
+  const { timeZone } = await readCompany(db, companyId);
+  const [rows, rates] = await Promise.all([
+    readMembers(db, companyId, ids && inArray(members.id, ids)),
+    ratesOn(db, companyId, wallClockOf(timeZone).dateAt(clock()), ids),
+  ]);
+  return rows.map((row) => ({
+    ...row,
+    email: row.accountEmail ?? row.email,
+    hourlyRate: rates.get(row.id) ?? null,
+    account: accountOf(row),
+  }));
+}
+
+function accountOf({ isErased, accountEmail, claimedAt }: TeamRow): Member['account'] {
+  if (isErased) return 'deleted';
+  if (accountEmail) return 'joined';
+  return claimedAt === null ? 'none' : 'claimed';
+}

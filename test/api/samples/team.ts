@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { openWorkplace } from '../../support/workplace';
+
+const ofEmployee = ({ employee }) => ({ params: { id: employee.memberId } });
+
+async function offerToEmployee({ employee: { email } }, server) {
+  const { manager } = await openWorkplace(server);
+  const { id } = await manager.call('addMember', { body: { displayName: 'Ayşe Kaya', email } });
+  return { params: { id } };
+}
+
+export default {
+  getMember: ofEmployee,
+  addMember: () => ({
+    body: { displayName: 'Hasan', email: `${randomUUID()}@example.com`, hourlyRate: '90' },
+  }),
+  updateMember: (workplace) => ({
+    ...ofEmployee(workplace),
+    body: { role: 'manager', payrollId: 'P-7' },
+  }),
+  confirmTakeover: ofEmployee,
+  acceptOffer: offerToEmployee,
+  declineOffer: offerToEmployee,
+};
