@@ -24,6 +24,8 @@ export const members = mysqlTable(
     status: keyword().$type<MemberStatus>().notNull(),
     isActive: tinyint().generatedAlwaysAs(sql`if(status = 'active', 1, null)`, { mode: 'stored' }),
     joinedAt: instant().notNull(),
+    /** Set where a night kept whole carries the member's last locked day past midnight. */
+    lockedUntil: instant(),
   },
   (table) => [
     primaryKey({ name: 'pk', columns: [table.companyId, table.id] }),

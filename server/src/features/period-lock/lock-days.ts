@@ -1,9 +1,11 @@
-import { addDays, type DateRange, type LocalDate } from '@attendance/domain/calendar';
+import { addDays, type DateRange, type Instant, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { members, shifts, type CompanyRow, type Transaction } from '../../db';
+import { invalidInput } from '../../refusal';
 import { storeFigures } from '../timesheets';
 import { firstUnlockedDate } from './first-unlocked-date';
+import { markLockedNights } from './locked-nights';
 import { assertNothingInTheWay } from './obstacles';
 
 /** Further than this from a range, no unlocked shift can change its figures. */
@@ -17,18 +19,28 @@ export async function lockDays(
   tx: Transaction,
   company: CompanyRow,
   through: LocalDate,
+  now: Instant,
 ): Promise<void> {
+  assertEnded(wallClockOf(company.timeZone).startOf(addDays(through, 1)), now);
   const range = { from: await firstUnlockedDate(tx, company), to: through };
   const before = await fingerprints(tx, company, range, { holding: false });
-  const withoutRate = await storeFigures(tx, company, range);
+  const stored = await storeFigures(tx, company, range);
 
   const after = await fingerprints(tx, company, range, { holding: true });
   const changed = [...after.keys()].filter((id) => after.get(id) !== before.get(id));
-  if (changed.length > 0) {
-    for (const id of changed) withoutRate.delete(id);
-    for (const id of await storeFigures(tx, company, range, changed)) withoutRate.add(id);
-  }
-  await assertNothingInTheWay(tx, company, through, withoutRate.size);
+  const redone = changed.length > 0 ? await storeFigures(tx, company, range, changed) : [];
+  const outcomes = new Map([...stored, ...redone]);
+
+  await markLockedNights(tx, company.id, outcomes);
+  const withoutRate = [...outcomes.values()].filter(({ lacksRate }) => lacksRate);
+  await assertNothingInTheWay(tx, company, through, withoutRate.length);
+  for (const { nightEndsAt } of outcomes.values()) assertEnded(nightEndsAt ?? now, now);
+}
+
+function assertEnded(endAt: Instant, now: Instant): void {
+  if (endAt <= now) return;
+  const message = 'Only days that have ended, their nights included, can be locked';
+  throw invalidInput({ field: 'through', reason: 'day_not_ended', message });
 }
 
 /** For each member, a text that differs once their name, or any shift near the range, has changed. */

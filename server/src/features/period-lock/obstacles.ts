@@ -1,8 +1,8 @@
 import type { FieldError, LockObstacle } from '@attendance/contract';
-import { addDays, type LocalDate } from '@attendance/domain/calendar';
+import { addDays, type Instant, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq, lt } from 'drizzle-orm';
-import { shifts, type CompanyRow, type Transaction } from '../../db';
+import { and, count, eq, lt, or, type SQL } from 'drizzle-orm';
+import { members, shifts, type CompanyRow, type Transaction } from '../../db';
 import { Refusal } from '../../refusal';
 
 export async function assertNothingInTheWay(
@@ -12,13 +12,8 @@ export async function assertNothingInTheWay(
   missingRates: number,
 ): Promise<void> {
   const endAt = wallClockOf(company.timeZone).startOf(addDays(through, 1));
-  const toBeLocked = and(
-    eq(shifts.companyId, company.id),
-    eq(shifts.voided, false),
-    lt(shifts.startAt, endAt),
-  );
-  const open = await tx.$count(shifts, and(toBeLocked, eq(shifts.isOpen, 1)));
-  const unreviewed = await tx.$count(shifts, and(toBeLocked, eq(shifts.needsReview, true)));
+  const open = await countShiftsToLock(tx, company.id, endAt, eq(shifts.isOpen, 1));
+  const unreviewed = await countShiftsToLock(tx, company.id, endAt, eq(shifts.needsReview, true));
 
   const errors = [
     ...obstacle('open_shifts', 'Shifts still open', open),
@@ -32,6 +27,27 @@ export async function assertNothingInTheWay(
   });
 }
 
-function obstacle(reason: LockObstacle, label: string, count: number): FieldError[] {
-  return count > 0 ? [{ field: 'through', reason, message: `${label}: ${count}` }] : [];
+async function countShiftsToLock(
+  tx: Transaction,
+  companyId: string,
+  endAt: Instant,
+  which: SQL,
+): Promise<number> {
+  const [row] = await tx
+    .select({ count: count() })
+    .from(shifts)
+    .innerJoin(members, and(eq(members.companyId, companyId), eq(members.id, shifts.memberId)))
+    .where(
+      and(
+        eq(shifts.companyId, companyId),
+        which,
+        eq(shifts.voided, false),
+        or(lt(shifts.startAt, endAt), lt(shifts.startAt, members.lockedUntil)),
+      ),
+    );
+  return row?.count ?? 0;
+}
+
+function obstacle(reason: LockObstacle, label: string, howMany: number): FieldError[] {
+  return howMany > 0 ? [{ field: 'through', reason, message: `${label}: ${howMany}` }] : [];
 }

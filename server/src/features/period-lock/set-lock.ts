@@ -1,10 +1,9 @@
-import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq } from 'drizzle-orm';
 import { companies, inTransaction, lockChanges, lockCompany, newId } from '../../db';
 import type { UseCase } from '../../feature';
-import { invalidInput } from '../../refusal';
 import { closeOverdueShifts } from '../shifts';
 import { lockDays } from './lock-days';
+import { unlockNightsAfter } from './locked-nights';
 
 export const setLock: UseCase<'setLock'> = async (services, { caller, body: { through } }) => {
   const { companyId, memberId: managerId } = caller;
@@ -16,13 +15,8 @@ export const setLock: UseCase<'setLock'> = async (services, { caller, body: { th
     const { lockedThrough: previousThrough } = company;
     if (through === previousThrough) return;
 
-    if (through && through > (previousThrough ?? '')) {
-      if (through >= wallClockOf(company.timeZone).dateAt(now)) {
-        const message = 'Only days that have ended can be locked';
-        throw invalidInput({ field: 'through', reason: 'day_not_ended', message });
-      }
-      await lockDays(tx, company, through);
-    }
+    if (through && through > (previousThrough ?? '')) await lockDays(tx, company, through, now);
+    else await unlockNightsAfter(tx, company, through);
     await tx.update(companies).set({ lockedThrough: through }).where(eq(companies.id, companyId));
     await tx
       .insert(lockChanges)

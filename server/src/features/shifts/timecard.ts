@@ -24,7 +24,7 @@ export interface Cause {
   reason?: string;
 }
 
-export type CardHolder = MemberKey & Pick<MemberRow, 'userId' | 'status'>;
+export type CardHolder = MemberKey & Pick<MemberRow, 'userId' | 'status' | 'lockedUntil'>;
 
 type NewShift = Pick<ShiftRow, 'zoneId' | 'startAt' | 'startMethod' | 'flags'> &
   Partial<Pick<ShiftRow, 'endAt' | 'endMethod'>>;
@@ -156,7 +156,10 @@ export class Timecard {
   }
 
   private assertUnlocked({ startAt }: ShiftRow): void {
-    if (!this.company.lockedThrough) return;
-    assertUnlocked(this.company, wallClockOf(this.company.timeZone).dateAt(startAt));
+    const { lockedThrough, timeZone } = this.company;
+    if (!lockedThrough) return;
+    const isOfLockedNight = startAt < (this.member.lockedUntil ?? -Infinity);
+    const date = isOfLockedNight ? lockedThrough : wallClockOf(timeZone).dateAt(startAt);
+    assertUnlocked(this.company, date);
   }
 }

@@ -29,6 +29,7 @@ export async function withTimecards<Result>(
       memberId: members.id,
       userId: members.userId,
       status: members.status,
+      lockedUntil: members.lockedUntil,
     })
     // A scan, which the optimiser prefers for a small table, would wait on other people's locks.
     .from(members, { forceIndex: 'PRIMARY' })

@@ -1,5 +1,11 @@
 import { FORMER_EMPLOYEE } from '@attendance/contract';
-import { addDays, datesIn, type DateRange } from '@attendance/domain/calendar';
+import {
+  addDays,
+  datesIn,
+  type DateRange,
+  type Instant,
+  type LocalDate,
+} from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq, gte, inArray } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
@@ -10,19 +16,25 @@ import { monthPartsOf } from './month-parts';
 
 const ROWS_AT_ONCE = 50;
 
+interface StoredOutcome {
+  lacksRate: boolean;
+  /** That of the range's last day. */
+  nightEndsAt: Instant | null;
+}
+
 /**
  * Stores everyone's figures for days about to be locked, or those of the members named, in place
- * of any that an earlier lock left. It returns the members whose overtime has no rate.
+ * of any that an earlier lock left.
  */
 export async function storeFigures(
   tx: Transaction,
   company: CompanyRow,
   range: DateRange,
   memberIds?: readonly string[],
-): Promise<Set<string>> {
+): Promise<Map<string, StoredOutcome>> {
   await discardFrom(tx, company.id, range.from, memberIds);
   const wallClock = wallClockOf(company.timeZone);
-  const withoutRate = new Set<string>();
+  const outcomes = new Map<string, StoredOutcome>();
   const rows: (typeof lockedFigures.$inferInsert)[] = [];
 
   for (const part of monthPartsOf(range)) {
@@ -33,14 +45,17 @@ export async function storeFigures(
       const days = figures.days.map((day, index) =>
         toStoredDay(day, wasThere[index] || day.shifts.length > 0),
       );
-      if (figures.totals.pay === null) withoutRate.add(memberId);
+      outcomes.set(memberId, {
+        lacksRate: outcomes.get(memberId)?.lacksRate || figures.totals.pay === null,
+        nightEndsAt: figures.days.at(-1)?.nightEndsAt ?? null,
+      });
       if (days.some((day) => day.hasRow))
         rows.push({ ...part, companyId: company.id, memberId, displayName, payrollId, days });
       if (rows.length === ROWS_AT_ONCE) await tx.insert(lockedFigures).values(rows.splice(0));
     }
   }
   if (rows.length > 0) await tx.insert(lockedFigures).values(rows);
-  return withoutRate;
+  return outcomes;
 }
 
 /** The one change that locked figures allow. */
@@ -57,7 +72,7 @@ export async function eraseLockedName(
 async function discardFrom(
   tx: Transaction,
   companyId: string,
-  from: string,
+  from: LocalDate,
   memberIds?: readonly string[],
 ): Promise<void> {
   await tx
