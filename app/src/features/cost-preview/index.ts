@@ -1,0 +1,1 @@
+export { CostPreview } from './cost-preview';
