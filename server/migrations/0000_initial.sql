@@ -120,6 +120,7 @@ CREATE TABLE `members` (
 	`status` varchar(32) character set ascii collate ascii_bin NOT NULL,
 	`is_active` tinyint GENERATED ALWAYS AS (if(status = 'active', 1, null)) STORED,
 	`joined_at` bigint NOT NULL,
+	`locked_until` bigint,
 	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`),
 	CONSTRAINT `one_active_membership` UNIQUE(`user_id`,`is_active`)
 );
