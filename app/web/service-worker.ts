@@ -4,6 +4,7 @@ import {
   precacheAndRoute,
 } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { handlePushes } from './push-handlers';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -14,3 +15,4 @@ cleanupOutdatedCaches();
 registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
 
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
+handlePushes();

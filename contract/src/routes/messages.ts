@@ -5,13 +5,10 @@ import { defineRoutes } from '../route';
 
 export const ISSUE_STATUSES = ['open', 'in_progress', 'resolved'] as const;
 
-export const MAX_MESSAGE_TITLE = 80;
-export const MAX_ISSUE_BODY = 1000;
-export const MAX_ANNOUNCEMENT_BODY = 4000;
 /** Counting stops here, since a badge shows no more than "99+". */
 export const MAX_UNREAD_COUNT = 100;
 
-const title = field.line(MAX_MESSAGE_TITLE);
+const title = field.line(80);
 const issueStatus = z.enum(ISSUE_STATUSES);
 
 const messageSchema = z.object({
@@ -56,7 +53,7 @@ export const messagesRoutes = defineRoutes({
     path: '/announcements',
     summary: 'Publish an announcement to the whole company',
     access: 'manager',
-    body: z.object({ title, body: field.text(MAX_ANNOUNCEMENT_BODY) }),
+    body: z.object({ title, body: field.text(4000) }),
     reply: announcementSchema,
   },
   deleteAnnouncement: {
@@ -92,7 +89,7 @@ export const messagesRoutes = defineRoutes({
     path: '/issues',
     summary: 'Report a problem to the managers',
     access: 'member',
-    body: z.object({ title, body: field.text(MAX_ISSUE_BODY) }),
+    body: z.object({ title, body: field.text(1000) }),
     reply: issueSchema,
   },
   setIssueStatus: {

@@ -1,9 +1,3 @@
 import type { AppFeature } from '../../runtime';
 
-declare module '../../runtime/screens' {
-  interface ScreenParams {
-    Inbox: undefined;
-  }
-}
-
 export const inboxFeature: AppFeature = { screens: {} };

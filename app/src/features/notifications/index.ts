@@ -1,4 +1,5 @@
-import type { AppFeature } from '../../runtime';
+import { lazyScreen, MEMBERS, type AppFeature } from '../../runtime';
+import { PushCompanion } from './push-companion';
 
 declare module '../../runtime/screens' {
   interface ScreenParams {
@@ -6,4 +7,15 @@ declare module '../../runtime/screens' {
   }
 }
 
-export const notificationsFeature: AppFeature = { screens: {} };
+export const notificationsFeature: AppFeature = {
+  screens: {
+    Notifications: {
+      path: 'notifications',
+      audiences: MEMBERS,
+      component: lazyScreen(() => import('./notifications-screen')),
+    },
+  },
+  Companion: PushCompanion,
+};
+
+export { NotificationsOffer } from './notifications-offer';

@@ -14,12 +14,12 @@ const TEXTS: Record<Language, AlertTexts> = { en, tr };
 
 /** @param isOwn Whether the reader is the person whom the alert is about. */
 export function wordAlert(alert: NamedAlert, language: Language, isOwn: boolean): AlertWords {
-  const { kind, memberId } = alert;
+  const { kind, shiftId } = alert;
   const texts = TEXTS[language];
   const title = texts.title[kind];
   const facts = factsOf(alert, texts);
   if (kind === OWN_DOING || (!isOwn && isForManagers(kind))) {
-    const path = kind === 'auto_exit' ? `/timesheet/${memberId}?date=${dateOf(alert)}` : '/review';
+    const path = kind === 'auto_exit' ? `/shifts/${shiftId}` : '/review';
     return { title, body: texts.ofOne[kind](facts), path };
   }
   return { title, body: texts.own[kind](facts), path: ownPathOf(alert) };
@@ -45,7 +45,7 @@ export function wordAlertGroup(
 function ownPathOf(alert: NamedAlert): string {
   if (alert.kind === 'schedule_changed') return '/my-schedule';
   if (alert.kind === 'auto_exit' || alert.kind === 'punch_refused') return '/today';
-  return `/month?date=${dateOf(alert)}`;
+  return alert.shiftId ? `/shifts/${alert.shiftId}` : `/month?date=${dateOf(alert)}`;
 }
 
 function dateOf({ details, shiftStartAt, at, timeZone }: NamedAlert): LocalDate {
