@@ -19,6 +19,7 @@ export * from './sheet';
 export * from './skeleton';
 export * from './stat';
 export * from './stepper';
+export * from './table-screen';
 export * from './text-field';
 export * from './text';
 export * from './theme';

@@ -1,0 +1,99 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { translated, useStrings } from '../i18n';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { TOUCH_SIZE } from './theme';
+import { Touchable } from './touchable';
+
+export interface TableColumn<Item> {
+  title: string;
+  /** A string is drawn as plain text. Several elements stand side by side. */
+  render: (item: Item) => ReactNode;
+  /** Its share of the width; 1 by default. */
+  share?: number;
+  align?: 'right';
+  /** Lets a tap on the title put the largest first. */
+  sizeOf?: (item: Item) => number;
+}
+
+const strings = translated({
+  en: { largestFirst: (column: string) => `${column}: largest first` },
+  tr: { largestFirst: (column: string) => `${column}: büyükten küçüğe` },
+});
+
+function cellOf({ share = 1, align }: Pick<TableColumn<never>, 'share' | 'align'>): ViewStyle[] {
+  return [styles.cell, { flex: share, justifyContent: align ? 'flex-end' : 'flex-start' }];
+}
+
+interface TableHeaderProps<Item> {
+  columns: readonly TableColumn<Item>[];
+  sortedBy: string | null;
+  onSort: (title: string | null) => void;
+}
+
+export function TableHeader<Item>({
+  columns,
+  sortedBy,
+  onSort,
+}: TableHeaderProps<Item>): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Row>
+      {columns.map((column) => {
+        const { title, align, sizeOf } = column;
+        const isSorted = title === sortedBy;
+        const label = (
+          <Text variant="label" color={isSorted ? 'primary' : 'muted'} align={align}>
+            {title}
+          </Text>
+        );
+        return sizeOf ? (
+          <Touchable
+            key={title}
+            role="switch"
+            aria-checked={isSorted}
+            aria-label={t.largestFirst(title)}
+            onPress={() => onSort(isSorted ? null : title)}
+            style={cellOf(column)}
+          >
+            {isSorted && <Icon glyph={ArrowDown} color="primary" size={14} />}
+            {label}
+          </Touchable>
+        ) : (
+          <View key={title} style={cellOf(column)}>
+            {label}
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+export function TableRow<Item>({
+  columns,
+  item,
+}: {
+  columns: readonly TableColumn<Item>[];
+  item: Item;
+}): ReactNode {
+  return (
+    <Row style={styles.row}>
+      {columns.map((column) => {
+        const content = column.render(item);
+        return (
+          <View key={column.title} style={cellOf(column)}>
+            {typeof content === 'string' ? <Text align={column.align}>{content}</Text> : content}
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 4 },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: 8, minWidth: 0, minHeight: TOUCH_SIZE },
+});
