@@ -1,3 +1,37 @@
+import { MAX_REQUESTS } from '@attendance/contract';
+import { HOUR } from '@attendance/domain/calendar';
+import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
 import { translated } from '../translated';
 
-export const correctionProblems = translated({ en: {}, tr: {} });
+export const correctionProblems = translated({
+  en: {
+    overlap: 'That overlaps another shift. One may end exactly when the next starts.',
+    in_future: "That time hasn't come yet.",
+    empty_shift: 'The end is the same as the start.',
+    shift_too_long: `A shift can last ${MAX_SHIFT_LENGTH / HOUR} hours at most.`,
+    skipped_time: "The clocks went forward past that time, so it didn't happen on that day.",
+    repeated_time: 'That time came twice on that day. Choose which one you mean.',
+    shift_voided: 'This shift has been voided.',
+    nothing_to_ask: 'Those are the times that the shift has already. Change the start or the end.',
+    no_gap: 'There is no gap after an automatic check-out to ask for.',
+    over_a_year: 'That was over a year ago. Ask for a missing shift instead.',
+    too_many_requests: `You have ${MAX_REQUESTS} requests waiting or sent in the last day. Talk to your manager first.`,
+    request_closed: 'That request has already been decided or withdrawn.',
+    times_needed: 'Nothing tells the other end of this shift. Enter its times.',
+  },
+  tr: {
+    overlap: 'Başka bir vardiyayla çakışıyor. Biri, diğerinin başladığı anda bitebilir.',
+    in_future: 'O saat henüz gelmedi.',
+    empty_shift: 'Bitiş, başlangıçla aynı.',
+    shift_too_long: `Bir vardiya en çok ${MAX_SHIFT_LENGTH / HOUR} saat sürebilir.`,
+    skipped_time: 'O gün saatler ileri alındığı için bu saat hiç yaşanmadı.',
+    repeated_time: 'O gün bu saat iki kez yaşandı. Hangisini kastettiğinizi seçin.',
+    shift_voided: 'Bu vardiya iptal edilmiş.',
+    nothing_to_ask: 'Vardiyanın saatleri zaten böyle. Başlangıcı ya da bitişi değiştirin.',
+    no_gap: 'Otomatik çıkıştan sonra talep edilecek bir boşluk yok.',
+    over_a_year: 'Üzerinden bir yıldan fazla geçmiş. Bunun yerine eksik vardiya talebi gönderin.',
+    too_many_requests: `Bekleyen veya son bir günde gönderilmiş ${MAX_REQUESTS} talebiniz var. Önce yöneticinizle konuşun.`,
+    request_closed: 'Bu talep zaten sonuçlanmış ya da geri çekilmiş.',
+    times_needed: 'Bu vardiyanın diğer ucu belli değil. Saatlerini girin.',
+  },
+});

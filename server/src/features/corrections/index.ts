@@ -1,3 +1,27 @@
 import type { Feature } from '../../feature';
+import { addShift, correctShift, voidShift } from './change-shifts';
+import { createRequest } from './create-request';
+import { approveRequest, declineRequest, withdrawRequest } from './decide-request';
+import { getShift } from './get-shift';
+import { listRequests } from './list-requests';
 
-export const correctionsFeature: Feature = {};
+export const correctionsFeature: Feature = {
+  useCases: {
+    getShift,
+    addShift,
+    correctShift,
+    voidShift,
+    createRequest,
+    listRequests,
+    withdrawRequest,
+    approveRequest,
+    declineRequest,
+  },
+};
+
+export { fixForRequest } from './fix-for-request';
+export { gatherEvidence, type Occasion } from './gather-evidence';
+export { isoOrNull, presentRequest } from './list-requests';
+export { mend } from './mend';
+export { countOpenRequestsBefore, isOpenRefusal, isOpenRequest, loosePunch } from './open-matters';
+export { requestKioskPunch } from './request-punch';

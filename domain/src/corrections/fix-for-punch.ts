@@ -1,0 +1,62 @@
+import type { Instant } from '../calendar';
+import { MAX_OPEN_SHIFT } from '../shifts';
+import {
+  blockStartedAt,
+  EARLIEST_ARRIVAL,
+  fixOf,
+  SAME_ATTEMPT,
+  type Evidence,
+  type Fix,
+  type KnownShift,
+  type LoosePunch,
+} from './fix';
+
+/** What the timesheet would most likely say had the punch counted. Null where nothing tells. */
+export function fixForPunch({ edge, at }: LoosePunch, evidence: Evidence): Fix | null {
+  return edge === 'start' ? fixForStart(at, evidence) : fixForEnd(at, evidence);
+}
+
+function fixForStart(at: Instant, { shifts, blocks, punches, now }: Evidence): Fix | null {
+  const next = shifts.find(({ endAt }) => (endAt ?? Infinity) > at);
+  if (next && next.startAt <= at) return fixOf(next, 'recorded');
+
+  const latestEnd = Math.min(at + MAX_OPEN_SHIFT, next?.startAt ?? Infinity);
+  const end = punches.find((punch) => punch.edge === 'end' && punch.at > at);
+  if (end && end.at <= latestEnd) return newShift(at, end.at, 'punched');
+
+  const block = blockStartedAt(at, blocks);
+  if (next && next.startAt < (block?.endAt ?? at + EARLIEST_ARRIVAL))
+    return fixOf(next, 'punched', { startAt: at });
+  if (block && block.endAt <= now) return newShift(at, block.endAt, 'scheduled');
+  return now < latestEnd ? newShift(at, null, 'punched') : null;
+}
+
+function fixForEnd(at: Instant, { shifts, blocks, punches }: Evidence): Fix | null {
+  const last = shifts.findLast(({ startAt }) => startAt <= at);
+  const lastEnd = last ? (last.endAt ?? Infinity) : -Infinity;
+  if (last && at <= lastEnd + SAME_ATTEMPT)
+    return wasEndedByPerson(last) ? fixOf(last, 'recorded') : fixOf(last, 'punched', { endAt: at });
+
+  const couldStart = (startAt: Instant): boolean =>
+    startAt >= Math.max(lastEnd, at - MAX_OPEN_SHIFT) && startAt < at;
+  const endBefore = punches.findLast(
+    (punch) => punch.edge === 'end' && punch.at < at - SAME_ATTEMPT,
+  );
+  const start = punches.find(
+    (punch) => punch.edge === 'start' && couldStart(punch.at) && punch.at >= (endBefore?.at ?? 0),
+  );
+  if (start) return newShift(start.at, at, 'punched');
+  if (last?.endMethod === 'auto_exit' && at - last.startAt <= MAX_OPEN_SHIFT)
+    return fixOf(last, 'punched', { endAt: at });
+
+  const block = blocks.findLast(({ startAt }) => couldStart(startAt));
+  return block ? newShift(block.startAt, at, 'scheduled') : null;
+}
+
+function wasEndedByPerson({ endMethod }: KnownShift): boolean {
+  return endMethod !== null && endMethod !== 'timeout' && endMethod !== 'auto_exit';
+}
+
+function newShift(startAt: Instant, endAt: Instant | null, basis: Fix['basis']): Fix {
+  return { shiftId: null, startAt, endAt, basis };
+}

@@ -1,0 +1,3 @@
+export * from './fix';
+export * from './fix-for-punch';
+export * from './fix-for-shift';

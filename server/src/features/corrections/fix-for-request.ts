@@ -1,0 +1,34 @@
+import type { Instant } from '@attendance/domain/calendar';
+import { fixForPunch, fixOf, type Evidence, type Fix } from '@attendance/domain/corrections';
+import type { MemberKey } from '../../callers';
+import { readCompany, type RequestRow, type ShiftRow, type Transaction } from '../../db';
+import { gatherEvidence } from './gather-evidence';
+import { punchOf } from './open-matters';
+
+/**
+ * What approving would do now. A punch is judged afresh, since its other half may have come in
+ * after it. Null where a manager must give the times.
+ */
+export function fixForRequest(
+  request: RequestRow,
+  shift: ShiftRow | null,
+  evidence: Evidence,
+): Fix | null {
+  const { startAt, endAt } = request;
+  const punch = punchOf(request);
+  if (punch) return fixForPunch(punch, evidence);
+  if (shift && !shift.voided)
+    return fixOf(shift, 'asked', { startAt: startAt ?? undefined, endAt: endAt ?? undefined });
+  return startAt && endAt ? { shiftId: null, startAt, endAt, basis: 'asked' } : null;
+}
+
+export async function evidenceAround(
+  tx: Transaction,
+  { companyId, memberId }: MemberKey,
+  at: Instant,
+  now: Instant,
+): Promise<Evidence> {
+  const occasion = { memberId, at };
+  const evidenceFor = await gatherEvidence(tx, await readCompany(tx, companyId), [occasion], now);
+  return evidenceFor(occasion);
+}

@@ -1,0 +1,71 @@
+import type { Instant } from '@attendance/domain/calendar';
+import type { ShiftFlag } from '@attendance/domain/shifts';
+import type { ShiftRow } from '../../db';
+import { invalidInput, Refusal } from '../../refusal';
+import type { Timecard } from '../shifts';
+
+/** A time that is left out stays as it is stored. */
+export type Mending =
+  | { shiftId: null; startAt: Instant; endAt: Instant | null }
+  | { shiftId: string; startAt?: Instant | null; endAt?: Instant | null };
+
+const DOUBTS_ABOUT_THE_END: readonly ShiftFlag[] = [
+  'timed_out',
+  'ended_outside',
+  'exit_unconfirmed',
+  'break_unconfirmed',
+];
+
+/** Adds or changes a shift on a manager's word, which also reviews it. */
+export function mend(
+  card: Timecard,
+  mending: Mending,
+  managerId: string,
+  reason?: string,
+): { shift: ShiftRow; hasNewTimes: boolean } {
+  const cause = { actor: { kind: 'member' as const, id: managerId }, reason };
+  if (mending.shiftId === null) {
+    const { startAt, endAt } = mending;
+    assertPast(mending, card.now);
+    if (startAt === endAt) {
+      const message = 'The end is the same as the start';
+      throw invalidInput({ field: 'endAt', reason: 'empty_shift', message });
+    }
+    const endMethod = endAt === null ? null : 'manager';
+    const shift = card.add(
+      { zoneId: null, startAt, endAt, startMethod: 'manager', endMethod, flags: [] },
+      { ...cause, action: 'added' },
+    );
+    return { shift, hasNewTimes: true };
+  }
+
+  const stored = shiftOn(card, mending.shiftId);
+  const changes = changesTo(stored, mending);
+  assertPast(changes, card.now);
+  const hasNewTimes = Object.keys(changes).length > 0;
+  const action = hasNewTimes ? 'corrected' : 'reviewed';
+  const shift = card.change(stored, { ...changes, needsReview: false }, { ...cause, action });
+  return { shift, hasNewTimes };
+}
+
+/** For a shift that is known to be the member's and within the card's reach. */
+export function shiftOn(card: Timecard, shiftId: string): ShiftRow {
+  const shift = card.shifts.find(({ id }) => id === shiftId);
+  if (!shift) throw new Refusal('shift_voided');
+  return shift;
+}
+
+function changesTo(stored: ShiftRow, { startAt, endAt }: Mending): Partial<ShiftRow> {
+  const flags = stored.flags.filter((flag) => !DOUBTS_ABOUT_THE_END.includes(flag));
+  return {
+    ...(startAt && startAt !== stored.startAt && { startAt, startMethod: 'manager' }),
+    ...(endAt && endAt !== stored.endAt && { endAt, endMethod: 'manager', flags }),
+  };
+}
+
+function assertPast(times: Pick<Mending, 'startAt' | 'endAt'>, now: Instant): void {
+  for (const field of ['startAt', 'endAt'] as const) {
+    if ((times[field] ?? now) > now)
+      throw invalidInput({ field, reason: 'in_future', message: 'That time has not come yet' });
+  }
+}

@@ -1,0 +1,63 @@
+import type { NewRequest, ShiftRequest } from '@attendance/contract';
+import { DAY } from '@attendance/domain/calendar';
+import { fixForPunch, type LoosePunch } from '@attendance/domain/corrections';
+import { punchTime } from '@attendance/domain/shifts';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { and, eq } from 'drizzle-orm';
+import type { MemberKey } from '../../callers';
+import { alerts, readCompany } from '../../db';
+import { invalidInput } from '../../refusal';
+import type { Services } from '../../services';
+import { assertUnlocked } from '../company';
+import { fileRequest, type Ask, type Asking } from './file-request';
+import { evidenceAround } from './fix-for-request';
+import { earliestOf } from './given-times';
+import { isOpenRefusal, loosePunch } from './open-matters';
+import { settleRefusals } from './settle-answered';
+
+const OLDEST_PUNCH = 365 * DAY;
+
+/** A name picked at a kiosk that was offline, so that no PIN was checked. */
+export function requestKioskPunch(
+  services: Services,
+  member: MemberKey,
+  { id, ...punch }: LoosePunch & { id: string },
+): Promise<ShiftRequest> {
+  return fileRequest(services, member, { kind: 'kiosk_punch', id }, (asking) =>
+    askForPunch(asking, punch),
+  );
+}
+
+/** The request takes the place of the refusal in the review list. */
+export async function askForRefusedPunch(
+  asking: Asking,
+  { punchId, punch, at, sentAt }: Extract<NewRequest, { kind: 'refused_punch' }>,
+): Promise<Ask> {
+  const { tx, member, now } = asking;
+  const refusals = await tx
+    .select()
+    .from(alerts)
+    .where(and(isOpenRefusal(member.companyId), eq(alerts.memberId, member.memberId)));
+  const refusal = refusals.find(({ details }) => details.punchId === punchId);
+  if (refusal) await settleRefusals(tx, member, eq(alerts.id, refusal.id));
+  const happenedAt =
+    refusal?.at ?? punchTime(now, Date.parse(at), sentAt ? Date.parse(sentAt) : undefined);
+  return askForPunch(asking, loosePunch(punch, happenedAt));
+}
+
+async function askForPunch({ tx, member, now }: Asking, punch: LoosePunch): Promise<Ask> {
+  if (now - punch.at > OLDEST_PUNCH)
+    throw invalidInput({ field: 'at', reason: 'over_a_year', message: 'That is over a year ago' });
+  const company = await readCompany(tx, member.companyId);
+  const fix = fixForPunch(punch, await evidenceAround(tx, member, punch.at, now));
+  const at = earliestOf(punch.at, fix?.startAt);
+  assertUnlocked(company, wallClockOf(company.timeZone).dateAt(at));
+  return {
+    at,
+    shiftId: fix?.shiftId,
+    startAt: fix?.startAt,
+    endAt: fix?.endAt,
+    punchEdge: punch.edge,
+    punchAt: punch.at,
+  };
+}
