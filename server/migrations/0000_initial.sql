@@ -235,6 +235,29 @@ CREATE TABLE `reminder_rounds` (
 	CONSTRAINT `reminder_rounds_company_id` PRIMARY KEY(`company_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `shift_requests` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`client_key` varchar(64) character set ascii collate ascii_bin,
+	`kind` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`status` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`shift_id` varchar(26) character set ascii collate ascii_bin,
+	`at` bigint NOT NULL,
+	`start_at` bigint,
+	`end_at` bigint,
+	`punch_edge` varchar(32) character set ascii collate ascii_bin,
+	`punch_at` bigint,
+	`reason` varchar(500) character set utf8mb4 collate utf8mb4_bin,
+	`created_at` bigint NOT NULL,
+	`decided_at` bigint,
+	`decider_id` varchar(26) character set ascii collate ascii_bin,
+	`note` varchar(500) character set utf8mb4 collate utf8mb4_bin,
+	`shift_revision` int,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`),
+	CONSTRAINT `once` UNIQUE(`company_id`,`client_key`,`member_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `schedule_exceptions` (
 	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
 	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
@@ -342,6 +365,9 @@ CREATE INDEX `by_author` ON `issues` (`company_id`,`author_id`,`id`);--> stateme
 CREATE INDEX `by_status` ON `issues` (`company_id`,`status`,`id`);--> statement-breakpoint
 CREATE INDEX `by_user` ON `push_devices` (`user_id`);--> statement-breakpoint
 CREATE INDEX `by_due` ON `pushes` (`service`,`due_at`,`id`);--> statement-breakpoint
+CREATE INDEX `by_member` ON `shift_requests` (`company_id`,`member_id`,`id`);--> statement-breakpoint
+CREATE INDEX `by_status` ON `shift_requests` (`company_id`,`status`,`at`);--> statement-breakpoint
+CREATE INDEX `by_shift` ON `shift_requests` (`company_id`,`shift_id`);--> statement-breakpoint
 CREATE INDEX `by_date` ON `schedule_exceptions` (`company_id`,`date`);--> statement-breakpoint
 CREATE INDEX `by_end` ON `schedule_plans` (`company_id`,`scope`,`to`);--> statement-breakpoint
 CREATE INDEX `by_arrival` ON `punches` (`company_id`,`arrived_at`);--> statement-breakpoint
