@@ -48,3 +48,16 @@ export function presetOf(rules: readonly PayRule[]): PresetName | undefined {
     list.map(({ kind, afterMinutes = 0 }) => `${kind} ${afterMinutes}`).join();
   return PRESET_NAMES.find((name) => outline(PRESETS[name].rules) === outline(rules));
 }
+
+/** Whether three multipliers say all there is to it: for weekdays, weekends and holidays. */
+export function isPlainStandard({
+  rules,
+  overnight,
+  graceMinutes,
+  roundToMinutes,
+}: PayPolicy): boolean {
+  const multOf = (kind: RuleKind): string | undefined =>
+    rules.find((rule) => rule.kind === kind)?.mult;
+  const countsPlainly = overnight === 'split' && graceMinutes === 0 && roundToMinutes === 0;
+  return countsPlainly && presetOf(rules) === 'standard' && multOf('weekend') === multOf('day_off');
+}

@@ -53,3 +53,10 @@ export function policyOn(policies: readonly DatedPolicy[], date: LocalDate): Dat
 export function hasThreshold(kind: RuleKind): boolean {
   return THRESHOLD_RULE_KINDS.some((other) => other === kind);
 }
+
+/** Whether an earlier rule of its kind begins no later, and so leaves it no minute. */
+export function isOvershadowed(rule: PayRule, earlier: readonly PayRule[]): boolean {
+  return earlier.some(
+    ({ kind, afterMinutes = 0 }) => kind === rule.kind && afterMinutes <= (rule.afterMinutes ?? 0),
+  );
+}

@@ -3,12 +3,12 @@ import { filterByText } from '@attendance/domain/typed';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useFormat, useStrings, type Format } from '../../i18n';
-import { Button, Column, Divider, Row, SearchField, Sheet, Text } from '../../ui';
+import { Button, Column, Divider, ListRow, SearchField, Sheet, Text } from '../../ui';
 import { strings } from './strings';
 
 const SHOWN_AT_FIRST = 3;
 
-const signed = (format: Format, amount: string): string =>
+export const signed = (format: Format, amount: string): string =>
   (Number(amount) > 0 ? '+' : '') + format.money(amount);
 
 export function Comparison({
@@ -58,12 +58,10 @@ function Move({ employee, before, after, difference }: CostComparison['rows'][nu
     (hoursMove ? ` (${format.hours(overtimeMinutes)})` : '');
 
   return (
-    <Column gap={0} style={{ paddingVertical: 8 }}>
-      <Row wrap justify="space-between" gap={0}>
-        <Text variant="strong">{format.person(employee)}</Text>
-        {difference !== null && <Text variant="strong">{signed(format, difference)}</Text>}
-      </Row>
-      <Text variant="caption">{`${describe(before)} → ${describe(after)}`}</Text>
-    </Column>
+    <ListRow
+      title={format.person(employee)}
+      subtitle={`${describe(before)} → ${describe(after)}`}
+      trailing={difference !== null && <Text variant="strong">{signed(format, difference)}</Text>}
+    />
   );
 }

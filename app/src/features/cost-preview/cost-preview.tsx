@@ -1,15 +1,24 @@
-import type { ProposedChange, Reply } from '@attendance/contract';
-import { monthOf } from '@attendance/domain/calendar';
-import type { ReactNode } from 'react';
+import type { ProposedChange } from '@attendance/contract';
+import Coins from 'lucide-react-native/icons/coins';
+import { useState, type ReactNode } from 'react';
 import { describeFailure, useFormat, useStrings } from '../../i18n';
-import { Card, Divider, Heading, Text } from '../../ui';
-import { Comparison } from './comparison';
+import { Card, Heading, Notice, Sheet, Text } from '../../ui';
+import { signed } from './comparison';
+import { Cost, movesIn } from './cost';
 import { strings } from './strings';
 import { useCostPreview } from './use-cost-preview';
 
-/** What a form's change would do to pay. Give it nothing while the form is incomplete. */
-export function CostPreview({ change }: { change: ProposedChange | null | undefined }): ReactNode {
-  return change ? <CostCard change={change} /> : null;
+interface CostPreviewProps {
+  /** Nothing while the form is incomplete. */
+  change: ProposedChange | null | undefined;
+  /** One line that opens to the rest, to sit above a long form's Save where it cannot be missed. */
+  brief?: boolean;
+}
+
+/** What a form's change would do to pay. */
+export function CostPreview({ change, brief }: CostPreviewProps): ReactNode {
+  if (!change) return null;
+  return brief ? <CostLine change={change} /> : <CostCard change={change} />;
 }
 
 function CostCard({ change }: { change: ProposedChange }): ReactNode {
@@ -20,7 +29,7 @@ function CostCard({ change }: { change: ProposedChange }): ReactNode {
     <Card>
       <Heading>{t.title}</Heading>
       {cost ? (
-        <Cost {...cost} />
+        <Cost cost={cost} />
       ) : (
         <Text color={error ? 'error' : 'muted'}>
           {error ? describeFailure(language, error) : t.working}
@@ -30,22 +39,32 @@ function CostCard({ change }: { change: ProposedChange }): ReactNode {
   );
 }
 
-function Cost({ unlocked, lastMonth }: Reply<'previewCost'>): ReactNode {
+function CostLine({ change }: { change: ProposedChange }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const days = [...new Set(unlocked ? [unlocked.from, unlocked.to] : [])];
+  const { cost, error } = useCostPreview(change);
+  const [isOpen, setIsOpen] = useState(false);
+  const { unlocked, lastMonth } = cost ? movesIn(format, cost) : {};
+  const move = unlocked ?? lastMonth;
+
+  if (!cost || !move) {
+    const waiting = error ? describeFailure(format.language, error) : t.working;
+    return (
+      <Notice tone="neutral" icon={Coins} title={t.title} body={cost ? t.nothingMoves : waiting} />
+    );
+  }
   return (
     <>
-      {unlocked?.rows.length ? (
-        <Comparison title={t.unlocked(days.map(format.date).join(' – '))} {...unlocked} />
-      ) : (
-        <Text color="muted">{t.nothingMoves}</Text>
-      )}
-      {lastMonth && lastMonth.rows.length > 0 && (
-        <>
-          <Divider />
-          <Comparison title={t.lastMonth(format.month(monthOf(lastMonth.from)))} {...lastMonth} />
-        </>
+      <Notice
+        icon={Coins}
+        title={t.inBrief(signed(format, move.difference), move.rows.length)}
+        body={move.title}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t.title} onClose={() => setIsOpen(false)}>
+          <Cost cost={cost} />
+        </Sheet>
       )}
     </>
   );

@@ -8,6 +8,8 @@ export const strings = translated({
     lastMonth: (month: string) => `Had it applied in ${month}`,
     nothingMoves: "Nobody's pay so far changes.",
     people: (count: number) => `Overtime pay of ${plural(count, 'person', 'people')}`,
+    inBrief: (amount: string, count: number) =>
+      `${amount} for ${plural(count, 'person', 'people')}`,
     noRate: 'No rate',
     showAll: (count: number) => `Show all ${count} people`,
   },
@@ -18,6 +20,7 @@ export const strings = translated({
     lastMonth: (month: string) => `${month} için geçerli olsaydı`,
     nothingMoves: 'Kimsenin bugüne kadarki ödemesi değişmiyor.',
     people: (count: number) => `${count} kişinin fazla mesai ücreti`,
+    inBrief: (amount: string, count: number) => `${count} kişi için ${amount}`,
     noRate: 'Ücret yok',
     showAll: (count: number) => `${count} kişinin tümünü göster`,
   },

@@ -1,0 +1,17 @@
+import { EARLIEST_DATE, type Dated } from '@attendance/domain/calendar';
+import { useFormat, useStrings } from '../../i18n';
+import { strings } from './strings';
+
+export interface Term extends Dated {
+  coversEarlier?: boolean;
+}
+
+/** Says since when a term holds. */
+export function useSince(): (term: Term) => string {
+  const t = useStrings(strings);
+  const format = useFormat();
+  return ({ from, coversEarlier }) => {
+    if (from === EARLIEST_DATE) return t.fromTheStart;
+    return (coversEarlier ? t.fromAndEarlier : t.from)(format.date(from));
+  };
+}
