@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { openWorkplace } from '../../support/workplace';
 
 const ofEmployee = ({ employee }) => ({ params: { id: employee.memberId } });
+const staffList = () => ({ body: Buffer.from('Name,Hourly rate\nHasan,90\n') });
 
 async function offerToEmployee({ employee: { email } }, server) {
   const { manager } = await openWorkplace(server);
@@ -19,6 +20,8 @@ export default {
     body: { role: 'manager', payrollId: 'P-7' },
   }),
   confirmTakeover: ofEmployee,
+  importMembers: staffList,
+  previewImport: staffList,
   acceptOffer: offerToEmployee,
   declineOffer: offerToEmployee,
 };

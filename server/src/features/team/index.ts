@@ -7,3 +7,6 @@ import { leaveCompany, updateMember } from './update-member';
 export const teamFeature: Feature = {
   useCases: { listMembers, getMember, addMember, updateMember, confirmTakeover, leaveCompany },
 };
+
+export { assertRoomFor } from './add-member';
+export { readMembers, type TeamRow } from './read-members';

@@ -1,0 +1,56 @@
+import { members, newId, overwriting, type Transaction } from '../../db';
+import type { UseCase } from '../../feature';
+import { addMembers } from '../members';
+import { putRates } from '../rates';
+import { changeTermsFrom } from '../terms';
+import { inTurns } from './in-turns';
+import { planImport, type PlannedRow } from './plan-import';
+import { readStaffList } from './read-staff-list';
+
+export const importMembers: UseCase<'importMembers'> = async (services, { caller, body }) => {
+  const { companyId } = caller;
+  const list = await readStaffList(body);
+
+  return changeTermsFrom(services, companyId, undefined, async (tx, from) => {
+    const now = services.clock();
+    const { rows, counts } = await planImport(tx, companyId, list, from);
+    await inTurns(rows, async (slice) => {
+      const people = slice.map((row) => ({ ...row, companyId, id: row.member?.id ?? newId(now) }));
+      const added = people
+        .filter(({ member }) => !member)
+        .map((person) => ({ ...person, role: 'employee' as const }));
+      const newRates = people.flatMap(({ id: memberId, hourlyRate, member, before }) =>
+        hourlyRate && (!member || 'hourlyRate' in before)
+          ? { companyId, memberId, from, hourlyRate }
+          : [],
+      );
+      if (added.length > 0) await addMembers(tx, added, now);
+      await putRates(tx, newRates, now);
+    });
+    await updateDetails(tx, companyId, rows);
+    return counts;
+  });
+};
+
+/** A changed member cannot punch until the commit, so this goes last, with its statements made ready first. */
+async function updateDetails(
+  tx: Transaction,
+  companyId: string,
+  rows: PlannedRow[],
+): Promise<void> {
+  const takeDetails = overwriting(members, 'displayName', 'email', 'payrollId', 'claimedAt');
+  const statements: { execute(): Promise<unknown> }[] = [];
+  await inTurns(rows, (slice) => {
+    const changed = slice.flatMap(({ member, before, displayName, email, payrollId }) => {
+      if (!member || Object.keys(before).every((detail) => detail === 'hourlyRate')) return [];
+      const newAddress = 'email' in before && { email, claimedAt: null };
+      // The row exists, so `joinedAt` only completes the statement.
+      return { ...member, companyId, displayName, payrollId, ...newAddress, joinedAt: 0 };
+    });
+    if (changed.length > 0)
+      statements.push(
+        tx.insert(members).values(changed).onDuplicateKeyUpdate(takeDetails).prepare(),
+      );
+  });
+  for (const statement of statements) await statement.execute();
+}
