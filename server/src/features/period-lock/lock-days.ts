@@ -32,8 +32,7 @@ export async function lockDays(
   const outcomes = new Map([...stored, ...redone]);
 
   await markLockedNights(tx, company.id, outcomes);
-  const withoutRate = [...outcomes.values()].filter(({ lacksRate }) => lacksRate);
-  await assertNothingInTheWay(tx, company, through, withoutRate.length);
+  await assertNothingInTheWay(tx, company, through, [...outcomes.values()]);
   for (const { nightEndsAt } of outcomes.values()) assertEnded(nightEndsAt ?? now, now);
 }
 

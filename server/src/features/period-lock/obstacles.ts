@@ -4,20 +4,29 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, count, eq, lt, or, type SQL } from 'drizzle-orm';
 import { members, shifts, type CompanyRow, type Transaction } from '../../db';
 import { Refusal } from '../../refusal';
+import { countOpenRequestsBefore } from '../corrections';
+import type { StoredOutcome } from '../timesheets';
 
 export async function assertNothingInTheWay(
   tx: Transaction,
   company: CompanyRow,
   through: LocalDate,
-  missingRates: number,
+  people: readonly StoredOutcome[],
 ): Promise<void> {
   const endAt = wallClockOf(company.timeZone).startOf(addDays(through, 1));
   const open = await countShiftsToLock(tx, company.id, endAt, eq(shifts.isOpen, 1));
   const unreviewed = await countShiftsToLock(tx, company.id, endAt, eq(shifts.needsReview, true));
+  const lastNightEnd = people.reduce(
+    (end, { nightEndsAt }) => Math.max(end, nightEndsAt ?? end),
+    endAt,
+  );
+  const requests = await countOpenRequestsBefore(tx, company.id, lastNightEnd);
+  const missingRates = people.filter(({ lacksRate }) => lacksRate).length;
 
   const errors = [
     ...obstacle('open_shifts', 'Shifts still open', open),
     ...obstacle('unreviewed_shifts', 'Shifts to review', unreviewed),
+    ...obstacle('open_requests', 'Requests to answer', requests),
     ...obstacle('missing_rates', 'People with overtime and no rate', missingRates),
   ];
   if (errors.length === 0) return;

@@ -6,6 +6,6 @@ export const timesheetsFeature: Feature = { useCases: { getTimesheet, getReport 
 
 export { briefFiguresOf, figuresOf, figuresOfMember, readCompanyUpToDate } from './figures-of';
 export type { DayFigures, MemberFigures } from './member-figures';
-export { eraseLockedName, storeFigures } from './store-figures';
+export { eraseLockedName, storeFigures, type StoredOutcome } from './store-figures';
 export { supposeShifts } from './suppose-shifts';
 export type { Supposition } from './terms';

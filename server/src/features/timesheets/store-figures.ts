@@ -16,7 +16,7 @@ import { monthPartsOf } from './month-parts';
 
 const ROWS_AT_ONCE = 50;
 
-interface StoredOutcome {
+export interface StoredOutcome {
   lacksRate: boolean;
   /** That of the range's last day. */
   nightEndsAt: Instant | null;
