@@ -2,7 +2,6 @@ import { consentFeature } from '../features/consent';
 import { correctionsFeature } from '../features/corrections';
 import { displaysFeature } from '../features/displays';
 import { holidaysFeature } from '../features/holidays';
-import { inboxFeature } from '../features/inbox';
 import { kioskFeature } from '../features/kiosk';
 import { liveFeature } from '../features/live';
 import { messagesFeature } from '../features/messages';
@@ -30,7 +29,6 @@ export const features: AppFeature[] = [
   correctionsFeature,
   displaysFeature,
   holidaysFeature,
-  inboxFeature,
   kioskFeature,
   liveFeature,
   messagesFeature,

@@ -4,7 +4,6 @@ import { correctionProblems } from './correction';
 import { doorProblems } from './door';
 import { exportProblems } from './export';
 import { generalProblems } from './general';
-import { messageProblems } from './message';
 import { payProblems } from './pay';
 import { punchProblems } from './punch';
 import { scheduleProblems } from './schedule';
@@ -20,7 +19,6 @@ function problemsIn(language: Language): Record<string, string | undefined> {
     ...correctionProblems[language],
     ...teamProblems[language],
     ...doorProblems[language],
-    ...messageProblems[language],
     ...exportProblems[language],
   };
 }

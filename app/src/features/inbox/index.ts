@@ -1,3 +1,0 @@
-import type { AppFeature } from '../../runtime';
-
-export const inboxFeature: AppFeature = { screens: {} };

@@ -1,3 +1,0 @@
-import { translated } from '../translated';
-
-export const messageProblems = translated({ en: {}, tr: {} });
