@@ -7,5 +7,5 @@ export { createLog } from './log';
 export type * from './ports/mailer';
 export type * from './ports/push-sender';
 export type { Services } from './services';
-export { DEFAULT_MAP_STYLE_URL } from './settings';
+export { readSettings, serverSettings } from './settings';
 export { explainStartFailure } from './start-failure';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const DEFAULT_MAP_STYLE_URL = 'https://tiles.openfreemap.org/styles/liberty';
+const DEFAULT_MAP_STYLE_URL = 'https://tiles.openfreemap.org/styles/liberty';
 
 const port = z.coerce.number().int().min(0).max(65535);
 

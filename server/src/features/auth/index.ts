@@ -8,3 +8,4 @@ export const authFeature: Feature = { useCases: { requestCode, verifyCode, signO
 export { findSession } from './session-cache';
 export { endingSessions } from './sign-out';
 export { hashAddress } from './sign-in-code';
+export { openSession } from './open-session';

@@ -1,11 +1,11 @@
-import { DAY, toIso } from '@attendance/domain/calendar';
+import { DAY } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
-import { newId, sessions, signInCodes, users } from '../../db';
+import { newId, signInCodes, users } from '../../db';
 import type { UseCase } from '../../feature';
 import { Refusal } from '../../refusal';
-import { hashToken, randomToken, sameSecret } from '../../secrets';
+import { sameSecret } from '../../secrets';
 import { limitFailures } from '../allowances';
-import { SESSION_LIFETIME } from './session-cache';
+import { openSession } from './open-session';
 import { hashAddress, hashCode } from './sign-in-code';
 
 export const verifyCode: UseCase<'verifyCode'> = (services, { body }) => {
@@ -37,10 +37,7 @@ export const verifyCode: UseCase<'verifyCode'> = (services, { body }) => {
       await tx.insert(users).values({ id: userId, email, displayName, language, createdAt: now });
     }
 
-    const token = randomToken();
-    const expiresAt = now + SESSION_LIFETIME;
     await tx.delete(signInCodes).where(ofAddress);
-    await tx.insert(sessions).values({ tokenHash: hashToken(token), userId, expiresAt });
-    return { token, userId, expiresAt: toIso(expiresAt) };
+    return openSession(tx, userId, now);
   });
 };

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import type { Device } from '../../app/src/device/ports';
+import { useSignal } from '../../app/src/runtime';
+import './panel.css';
+import { become, serverState } from './server-state';
+import { place, PLACES } from './stand-in-location';
+import { localNotifications } from './stand-in-notifications';
+
+const hasRoomBeside = matchMedia('(min-width: 1200px)').matches;
+
+/** Lets a laptop play the phone. */
+export function Panel({ device }: { device: Device }): ReactNode {
+  const { accounts, userId, mails, pushes } = useSignal(serverState);
+  const currentPlace = useSignal(place);
+  const notifications = [...useSignal(localNotifications), ...pushes];
+
+  return (
+    <details open={hasRoomBeside}>
+      <summary>Dev</summary>
+      <h2>Be</h2>
+      {accounts.map(({ id, displayName, role, company }) => (
+        <button key={id} aria-pressed={id === userId} onClick={() => become(device, id)}>
+          {displayName} <small>{role ? `${role}, ${company}` : 'no company'}</small>
+        </button>
+      ))}
+      <button aria-pressed={!userId} onClick={() => become(device, null)}>
+        Someone new
+      </button>
+
+      <h2>Stand</h2>
+      {PLACES.map((each) => (
+        <button key={each} aria-pressed={each === currentPlace} onClick={() => place.set(each)}>
+          {each}
+        </button>
+      ))}
+      <small>To scan, open the scanner: it offers the current code.</small>
+
+      <Messages heading="Mails" messages={mails.map(({ subject, to }) => ({ title: subject, body: to }))} />
+      <Messages heading="Pushes" messages={notifications} />
+    </details>
+  );
+}
+
+function Messages({ heading, messages }: { heading: string; messages: { title: string; body: string }[] }): ReactNode {
+  return (
+    <>
+      <h2>{heading}</h2>
+      {messages.length === 0 && <small>None yet.</small>}
+      {messages.map(({ title, body }, index) => (
+        <p key={index}>
+          {title} <small>{body}</small>
+        </p>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { SECOND } from '@attendance/domain/calendar';
+import { ReplyCache } from '../../app/src/client/reply-cache';
+import { createSession, type Session } from '../../app/src/client/session';
+import { createStore } from '../../app/src/client/store';
+import type { Device } from '../../app/src/device/ports';
+import type { PanelState } from '../panel-state';
+
+export const serverState = createStore<PanelState & { userId?: string }>({ accounts: [], zones: [], qrPayload: null, mails: [], pushes: [] });
+
+function storedSession(device: Device): Session {
+  return createSession(device.secrets, new ReplyCache(device.storage, device.now));
+}
+
+export async function followServer(device: Device): Promise<void> {
+  const session = storedSession(device);
+  await session.restore();
+  const credential = session.get();
+  const userId = credential?.kind === 'user' ? credential.userId : '';
+  // The server is away for a moment after each edit.
+  const response = await fetch(`/dev/state?userId=${userId}`).catch(() => undefined);
+  if (response?.ok) serverState.set({ ...(await response.json()), userId });
+  setTimeout(() => void followServer(device), SECOND);
+}
+
+export async function become(device: Device, userId: string | null): Promise<void> {
+  const opened = userId && (await fetch(`/dev/sessions/${userId}`, { method: 'POST' }));
+  await storedSession(device).replace(opened ? { kind: 'user', ...(await opened.json()) } : null);
+  window.location.assign('/app/');
+}
