@@ -1,4 +1,10 @@
-import { applyMigrations, createLog, createServer, openDatabase, type Services } from '@attendance/server';
+import {
+  applyMigrations,
+  createLog,
+  createServer,
+  openDatabase,
+  type Services,
+} from '@attendance/server';
 import { users } from '../server/src/db';
 import { createDemoCompany } from './demo/create-demo-company';
 import { servePanel } from './serve-panel';

@@ -13,16 +13,30 @@ import type { RecordingPushSender } from './stand-ins/recording-push-sender';
 const MOST_LISTED = 6;
 
 /** What the panel beside the app needs: to be anyone, and to see what the stand-ins recorded. */
-export function servePanel({ http }: Server, services: Services, { mailer, push }: { mailer: RecordingMailer; push: RecordingPushSender }): void {
+export function servePanel(
+  { http }: Server,
+  services: Services,
+  { mailer, push }: { mailer: RecordingMailer; push: RecordingPushSender },
+): void {
   const { db, clock } = services;
 
   const listAccounts = () =>
     db
-      .select({ id: users.id, displayName: users.displayName, role: members.role, company: companies.name })
+      .select({
+        id: users.id,
+        displayName: users.displayName,
+        role: members.role,
+        company: companies.name,
+      })
       .from(users)
       .leftJoin(members, and(eq(members.userId, users.id), eq(members.isActive, 1)))
       .leftJoin(companies, eq(companies.id, members.companyId))
-      .where(or(notLike(users.email, `%@${DEMO_DOMAIN}`), inArray(users.email, [DEMO_MANAGER.email, DEMO_EMPLOYEE.email])))
+      .where(
+        or(
+          notLike(users.email, `%@${DEMO_DOMAIN}`),
+          inArray(users.email, [DEMO_MANAGER.email, DEMO_EMPLOYEE.email]),
+        ),
+      )
       .orderBy(notLike(users.email, `%@${DEMO_DOMAIN}`), desc(users.id))
       .limit(MOST_LISTED);
 
@@ -32,17 +46,22 @@ export function servePanel({ http }: Server, services: Services, { mailer, push 
       if (!/^(127\.|::1$|::ffff:127\.)/.test(request.ip)) await reply.status(403).send();
     });
 
-    panel.post<{ Params: { userId: string } }>('/dev/sessions/:userId', ({ params }) => openSession(db, params.userId, clock()));
+    panel.post<{ Params: { userId: string } }>('/dev/sessions/:userId', ({ params }) =>
+      openSession(db, params.userId, clock()),
+    );
 
-    panel.get<{ Querystring: { userId: string } }>('/dev/state', async ({ query }): Promise<PanelState> => {
-      const companyId = (await findActiveMembership(services, query.userId))?.companyId;
-      return {
-        accounts: await listAccounts(),
-        zones: companyId ? await zonesInUse(db, [companyId]) : [],
-        qrPayload: companyId ? qrCodeAt(await readCompany(db, companyId), clock()).payload : null,
-        mails: mailer.sent.slice(-MOST_LISTED).reverse(),
-        pushes: push.sent.slice(-MOST_LISTED).reverse(),
-      };
-    });
+    panel.get<{ Querystring: { userId: string } }>(
+      '/dev/state',
+      async ({ query }): Promise<PanelState> => {
+        const companyId = (await findActiveMembership(services, query.userId))?.companyId;
+        return {
+          accounts: await listAccounts(),
+          zones: companyId ? await zonesInUse(db, [companyId]) : [],
+          qrPayload: companyId ? qrCodeAt(await readCompany(db, companyId), clock()).payload : null,
+          mails: mailer.sent.slice(-MOST_LISTED).reverse(),
+          pushes: push.sent.slice(-MOST_LISTED).reverse(),
+        };
+      },
+    );
   });
 }

@@ -9,7 +9,16 @@ export interface DevSettings {
 }
 
 export function readDevSettings(): DevSettings {
-  const database = decodeURIComponent(configuredDatabaseUrl().pathname.slice(1)) || 'attendance_dev';
-  const settings = readSettings(serverSettings.pick({ HOST: true, PORT: true, MAP_STYLE_URL: true }), process.env);
-  return { database, host: settings.HOST, port: settings.PORT, mapStyleUrl: settings.MAP_STYLE_URL };
+  const database =
+    decodeURIComponent(configuredDatabaseUrl().pathname.slice(1)) || 'attendance_dev';
+  const settings = readSettings(
+    serverSettings.pick({ HOST: true, PORT: true, MAP_STYLE_URL: true }),
+    process.env,
+  );
+  return {
+    database,
+    host: settings.HOST,
+    port: settings.PORT,
+    mapStyleUrl: settings.MAP_STYLE_URL,
+  };
 }

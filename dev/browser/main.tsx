@@ -7,7 +7,12 @@ import { standInCamera } from './stand-in-camera';
 import { standInLocation } from './stand-in-location';
 import { standInNotifications } from './stand-in-notifications';
 
-const device = { ...createBrowserDevice(), camera: standInCamera, location: standInLocation, notifications: standInNotifications };
+const device = {
+  ...createBrowserDevice(),
+  camera: standInCamera,
+  location: standInLocation,
+  notifications: standInNotifications,
+};
 
 await followServer(device);
 mountInBrowser(device);

@@ -35,13 +35,22 @@ export function Panel({ device }: { device: Device }): ReactNode {
       ))}
       <small>To scan, open the scanner: it offers the current code.</small>
 
-      <Messages heading="Mails" messages={mails.map(({ subject, to }) => ({ title: subject, body: to }))} />
+      <Messages
+        heading="Mails"
+        messages={mails.map(({ subject, to }) => ({ title: subject, body: to }))}
+      />
       <Messages heading="Pushes" messages={notifications} />
     </details>
   );
 }
 
-function Messages({ heading, messages }: { heading: string; messages: { title: string; body: string }[] }): ReactNode {
+function Messages({
+  heading,
+  messages,
+}: {
+  heading: string;
+  messages: { title: string; body: string }[];
+}): ReactNode {
   return (
     <>
       <h2>{heading}</h2>

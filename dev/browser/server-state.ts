@@ -5,7 +5,13 @@ import { createStore } from '../../app/src/client/store';
 import type { Device } from '../../app/src/device/ports';
 import type { PanelState } from '../panel-state';
 
-export const serverState = createStore<PanelState & { userId?: string }>({ accounts: [], zones: [], qrPayload: null, mails: [], pushes: [] });
+export const serverState = createStore<PanelState & { userId?: string }>({
+  accounts: [],
+  zones: [],
+  qrPayload: null,
+  mails: [],
+  pushes: [],
+});
 
 function storedSession(device: Device): Session {
   return createSession(device.secrets, new ReplyCache(device.storage, device.now));

@@ -7,9 +7,15 @@ function Scanner({ onCode, onReady }: ScannerProps): ReactNode {
   useEffect(() => reportReady(), []);
   return (
     <div className="stand-in-camera">
-      <button onClick={() => onCode(serverState.get().qrPayload ?? '')}>Scan the current code</button>
+      <button onClick={() => onCode(serverState.get().qrPayload ?? '')}>
+        Scan the current code
+      </button>
     </div>
   );
 }
 
-export const standInCamera: Camera = { access: async () => 'granted', requestAccess: async () => 'granted', Scanner };
+export const standInCamera: Camera = {
+  access: async () => 'granted',
+  requestAccess: async () => 'granted',
+  Scanner,
+};

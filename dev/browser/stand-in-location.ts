@@ -13,7 +13,8 @@ let watched: readonly WatchedZone[] | null = null;
 let onExit: (() => Promise<void>) | undefined;
 
 function currentFix(): Fix {
-  const [{ lat, lng, radiusM } = { lat: 41.0082, lng: 28.9784, radiusM: 100 }] = serverState.get().zones;
+  const [{ lat, lng, radiusM } = { lat: 41.0082, lng: 28.9784, radiusM: 100 }] =
+    serverState.get().zones;
   const metresNorth = place.get() === 'Outside the zone' ? radiusM + METRES_OUTSIDE : 0;
   return { lat: lat + metresNorth / METRES_PER_DEGREE, lng, accuracy: 10 };
 }
@@ -24,7 +25,8 @@ place.subscribe(() => {
   document.dispatchEvent(new Event('visibilitychange'));
 });
 
-const access = async (): Promise<LocationAccess> => (place.get() === 'No permission' ? 'blocked' : 'always');
+const access = async (): Promise<LocationAccess> =>
+  place.get() === 'No permission' ? 'blocked' : 'always';
 
 export const standInLocation: LocationService = {
   access,

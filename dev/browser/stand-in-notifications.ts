@@ -8,8 +8,12 @@ export const standInNotifications: Notifications = {
   access: async () => 'granted',
   requestAccess: async () => 'granted',
   // One for each page load, so that the manager still gets pushes while you play the employee.
-  address: async () => ({ platform: 'android', token: `laptop-${Math.round(performance.timeOrigin)}` }),
+  address: async () => ({
+    platform: 'android',
+    token: `laptop-${Math.round(performance.timeOrigin)}`,
+  }),
   onAddressChange: () => () => undefined,
   onOpen: () => () => undefined,
-  show: async (title, body) => localNotifications.set([{ title, body }, ...localNotifications.get()]),
+  show: async (title, body) =>
+    localNotifications.set([{ title, body }, ...localNotifications.get()]),
 };

@@ -25,18 +25,22 @@ export async function createDemoCompany(services: Services): Promise<void> {
 
   clock.set(wallClock.startOf(range.from));
   const manager = await signUp(DEMO_MANAGER);
-  await manager.call('createCompany', { body: { name: 'Galata Mobilya', timeZone, currency: 'TRY' } });
+  await manager.call('createCompany', {
+    body: { name: 'Galata Mobilya', timeZone, currency: 'TRY' },
+  });
   await manager.call('updateCompany', { body: { allowBreaks: true } });
   for (const body of DEMO_ZONES) await manager.call('createZone', { body });
-  await manager.call('setSchedule', { body: { days: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, start: '09:00', end: '17:00' })) } });
+  await manager.call('setSchedule', {
+    body: { days: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, start: '09:00', end: '17:00' })) },
+  });
   await manager.call('addHoliday', { body: { date: holiday, name: "Founders' Day" } });
 
   const phones = new Map<DemoPerson, ApiCaller>();
   for (const person of DEMO_STAFF) {
     const phone = await signUp(person);
-    const { memberId } = await phone.call('joinCompany', { body: await manager.call('getInvite') });
-    await phone.call('updateMe', { body: { locationConsent: true } });
-    await manager.call('setRate', { params: { id: memberId }, body: person });
+    await phone.call('joinCompany', { body: await manager.call('getInvite') });
+    const { membership } = await phone.call('updateMe', { body: { locationConsent: true } });
+    await manager.call('setRate', { params: { id: membership?.id ?? '' }, body: person });
     phones.set(person, phone);
   }
 
@@ -46,12 +50,29 @@ export async function createDemoCompany(services: Services): Promise<void> {
   }
 
   clock.set(now - 2 * HOUR);
-  await manager.call('publishAnnouncement', { body: { title: 'Stocktake on Saturday', body: 'We count the depot from 09:00 to 13:00. Tell me if you can come: it is paid at the weekend rate.' } });
-  await phones.get(DEMO_EMPLOYEE)?.call('reportIssue', { body: { title: 'The light at the depot gate is out', body: 'It is hard to scan the code after dark.' } });
+  await manager.call('publishAnnouncement', {
+    body: {
+      title: 'Stocktake on Saturday',
+      body: 'We count the depot from 09:00 to 13:00. Tell me if you can come: it is paid at the weekend rate.',
+    },
+  });
+  await phones
+    .get(DEMO_EMPLOYEE)
+    ?.call('reportIssue', {
+      body: {
+        title: 'The light at the depot gate is out',
+        body: 'It is hard to scan the code after dark.',
+      },
+    });
   await server.close();
 }
 
-async function punch(phone: ApiCaller, manager: ApiCaller, { person, how }: PlannedPunch, at: string): Promise<unknown> {
+async function punch(
+  phone: ApiCaller,
+  manager: ApiCaller,
+  { person, how }: PlannedPunch,
+  at: string,
+): Promise<unknown> {
   const { lat, lng } = DEMO_ZONES[DEMO_STAFF.indexOf(person) < 3 ? 0 : 1];
   const fix = { lat, lng, accuracy: 15 };
   const qrPayload = how.endsWith('qr') ? (await manager.call('getCurrentQr')).payload : '';

@@ -4,7 +4,11 @@ import { sessions, type Queryable } from '../../db';
 import { hashToken, randomToken } from '../../secrets';
 import { SESSION_LIFETIME } from './session-cache';
 
-export async function openSession(db: Queryable, userId: string, now: Instant): Promise<Reply<'verifyCode'>> {
+export async function openSession(
+  db: Queryable,
+  userId: string,
+  now: Instant,
+): Promise<Reply<'verifyCode'>> {
   const token = randomToken();
   const expiresAt = now + SESSION_LIFETIME;
   await db.insert(sessions).values({ tokenHash: hashToken(token), userId, expiresAt });
