@@ -1,0 +1,117 @@
+import { SECOND } from '@attendance/domain/calendar';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Radio from 'lucide-react-native/icons/radio';
+import { useMemo, useState, type ReactNode } from 'react';
+import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { LastUpdated, Pending, useGo, useQuery } from '../../runtime';
+import {
+  Button,
+  Choice,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  Row,
+  SearchField,
+  Text,
+} from '../../ui';
+import { NotificationsOffer } from '../notifications';
+import { SetupChecklist } from '../setup';
+import { GroupHeading } from './group-heading';
+import { LiveNotices } from './live-notices';
+import { FILTERS, groupsOf, rowsOf, type Filter, type Person } from './live-rows';
+import { PersonRow } from './person-row';
+import { PersonSheet } from './person-sheet';
+import { strings } from './strings';
+
+const REFRESH_EVERY = 30 * SECOND;
+const SEARCHABLE_FROM = 16;
+
+export default function LiveScreen(): ReactNode {
+  const t = { ...useStrings(commonStrings), ...useStrings(strings) };
+  const format = useFormat();
+  const go = useGo();
+  const presence = useQuery('getPresence', undefined, { everyMs: REFRESH_EVERY });
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+  const [opened, setOpened] = useState<Person | null>(null);
+
+  const { data, updatedAt } = presence;
+  const groups = useMemo(() => (data ? groupsOf(data) : []), [data]);
+  const rows = useMemo(() => rowsOf(groups, filter, search), [groups, filter, search]);
+  const people = groups.flatMap((group) => group.people);
+  const onShift = people.length - (data?.offShift.length ?? 0);
+  const isNarrowed = search !== '' || filter !== 'all';
+  const filters = (Object.keys(FILTERS) as Filter[]).map((value) => ({
+    value,
+    label:
+      value === 'all'
+        ? t.filters.all
+        : `${t.filters[value]} ${format.decimal(people.filter(FILTERS[value]).length)}`,
+  }));
+
+  return (
+    <>
+      <ListScreen
+        title={t.live}
+        eyebrow={updatedAt ? t.summary(format.decimal(onShift), format.time(updatedAt)) : undefined}
+        actions={
+          <Row gap={0}>
+            <Button
+              label={t.myDay}
+              icon={Clock}
+              look="soft"
+              compact
+              onPress={() => go.to('Today')}
+            />
+            <IconButton
+              label={t.myMonth}
+              icon={CalendarDays}
+              color="primary"
+              onPress={() => go.to('Month')}
+            />
+          </Row>
+        }
+        above={
+          <>
+            <LastUpdated query={presence} />
+            <LiveNotices lacksSchedule={data?.hasSchedule === false} />
+            {onShift === 0 && <SetupChecklist />}
+            {!data && <Pending query={presence} />}
+            {data && onShift === 0 && (
+              <EmptyState icon={Radio} title={t.nobodyTitle} body={t.nobodyBody} />
+            )}
+            {(isNarrowed || people.length >= SEARCHABLE_FROM) && (
+              <>
+                <SearchField value={search} onChange={setSearch} />
+                <Choice
+                  label={t.show}
+                  hideLabel
+                  options={filters}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              </>
+            )}
+          </>
+        }
+        items={rows}
+        keyOf={({ group, person }) => person?.id ?? group.key}
+        groupOf={({ group }) => group.key}
+        renderItem={({ group, person }) =>
+          person ? <PersonRow person={person} onOpen={setOpened} /> : <GroupHeading group={group} />
+        }
+        empty={isNarrowed && <Text color="muted">{t.nothingFound}</Text>}
+        below={
+          onShift > 0 && (
+            <>
+              <NotificationsOffer />
+              <SetupChecklist />
+            </>
+          )
+        }
+      />
+      {opened && <PersonSheet person={opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+}
