@@ -30,8 +30,8 @@ describe("the company's hours", () => {
     expect(await week('2020-01-06')).toBe('09:00 09:00 09:00 09:00 09:00 off off');
     expect(await week()).toBe('09:00 09:00 09:00 08:00 08:00 off off');
     expect((await manager.call('listSchedules', { query: {} })).items).toMatchObject([
-      { from: '2026-03-17', to: '2026-03-18', coversEarlierDays: true, days: weekOfHours() },
-      { from: '2026-03-19', to: null, coversEarlierDays: false },
+      { from: '2026-03-19', to: null, coversEarlier: false },
+      { from: '2026-03-17', to: '2026-03-18', coversEarlier: true, days: weekOfHours() },
     ]);
   });
 

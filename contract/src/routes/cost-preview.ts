@@ -14,6 +14,7 @@ export const proposedChangeSchema = z
     holidays: newHolidaysSchema,
     payRules: newPayPolicySchema,
     removeRate: z.object({ memberId: field.id, from: field.date }),
+    removeSchedule: z.object({ memberId: field.id.optional(), from: field.date }),
     removeHoliday: z.object({ date: field.date }),
     removePayRules: z.object({ from: field.date }),
   })

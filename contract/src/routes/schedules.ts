@@ -27,7 +27,7 @@ const datedSchedule = z.object({
   from: field.date,
   /** Null for the latest. */
   to: field.date.nullable(),
-  coversEarlierDays: z.boolean(),
+  coversEarlier: z.boolean(),
   days: z.array(weekdayBlockSchema).nullable(),
   pattern: patternPlace.extend({ name: z.string() }).nullable(),
 });
@@ -38,7 +38,7 @@ export const schedulesRoutes = defineRoutes({
   listSchedules: {
     method: 'GET',
     path: '/schedule',
-    summary: "The company's weekly hours, or one member's own, with their dates, oldest first",
+    summary: "The company's weekly hours, or one member's own, with their dates, latest first",
     access: 'manager',
     query: z.object({ memberId: field.id.optional() }),
     reply: listOf(datedSchedule),

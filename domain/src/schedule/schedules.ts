@@ -64,6 +64,14 @@ export class Schedules {
     return new Schedules({ ...this.records, plans: plansAfter(this.records.plans, change) });
   }
 
+  /** As they would be once a member's row of that date, or the company's, was removed. */
+  withoutPlan(from: LocalDate, ownerId: string = WHOLE_COMPANY): Schedules {
+    const plans = this.records.plans.filter(
+      (plan) => plan.ownerId !== ownerId || plan.from !== from,
+    );
+    return new Schedules({ ...this.records, plans });
+  }
+
   private usualBlocksOf(memberId: string): BlocksOn {
     const ownPlans = this.plansByOwner.get(memberId) ?? [];
     return (date) => {

@@ -1,3 +1,31 @@
+import { MAX_PATTERNS } from '@attendance/contract';
 import { translated } from '../translated';
 
-export const scheduleProblems = translated({ en: {}, tr: {} });
+export const scheduleProblems = translated({
+  en: {
+    equal_times: "The end can't be the same as the start.",
+    break_incomplete: 'A break needs a start and an end.',
+    break_outside_block: 'The break must lie inside these hours.',
+    blocks_overlap: 'These hours overlap other working hours.',
+    overlaps_other_day: 'These hours overlap those of the day before or after.',
+    days_required: 'Enter the hours, or choose a pattern.',
+    date_in_past: 'Choose today or later. Past days keep the hours they had.',
+    too_many_patterns: `A company can have ${MAX_PATTERNS} patterns. Delete one first.`,
+    pattern_length_fixed:
+      "A pattern's length can't change once people have been given it. Add a new pattern instead.",
+    pattern_in_use: 'People still follow this pattern. Give them other hours first.',
+  },
+  tr: {
+    equal_times: 'Bitiş, başlangıçla aynı olamaz.',
+    break_incomplete: 'Molanın başlangıcı da bitişi de gerekli.',
+    break_outside_block: 'Mola bu saatlerin içinde olmalı.',
+    blocks_overlap: 'Bu saatler başka çalışma saatleriyle çakışıyor.',
+    overlaps_other_day: 'Bu saatler önceki ya da sonraki günün saatleriyle çakışıyor.',
+    days_required: 'Saatleri girin veya bir düzen seçin.',
+    date_in_past: 'Bugünü ya da sonrasını seçin. Geçmiş günlerin saatleri değişmez.',
+    too_many_patterns: `Bir şirketin en çok ${MAX_PATTERNS} vardiya düzeni olabilir. Önce birini silin.`,
+    pattern_length_fixed:
+      'Çalışanlara atanmış bir düzenin uzunluğu değiştirilemez. Yeni bir düzen ekleyin.',
+    pattern_in_use: 'Bu düzende hâlâ çalışanlar var. Önce onlara başka saatler atayın.',
+  },
+});

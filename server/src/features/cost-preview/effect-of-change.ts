@@ -38,6 +38,14 @@ export function effectOf(
     });
     return { from, memberIds, onceSaved: since(from), hadItHeldSince: since };
   }
+  if (change.removeSchedule) {
+    const { memberId, from } = change.removeSchedule;
+    return {
+      from,
+      memberIds: memberId ? [memberId] : undefined,
+      onceSaved: { schedules: (stored) => stored.withoutPlan(from, memberId) },
+    };
+  }
   if (payRules) {
     const { from = today } = payRules;
     return {

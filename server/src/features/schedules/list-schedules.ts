@@ -16,10 +16,10 @@ export const listSchedules: UseCase<'listSchedules'> = async (
   ]);
   const first = memberId ? undefined : firstOf(plans);
   return {
-    items: plans.map(({ from, to, cycle, patternId, firstDay }) => ({
+    items: plans.reverse().map(({ from, to, cycle, patternId, firstDay }) => ({
       from,
       to: to === LATEST_DATE ? null : to,
-      coversEarlierDays: from === first?.from,
+      coversEarlier: from === first?.from,
       days: cycle && toWeekdayBlocks(cycle),
       pattern:
         patternId && firstDay

@@ -1,0 +1,142 @@
+import type { DatedSchedule, Pattern } from '@attendance/contract';
+import { EARLIEST_DATE } from '@attendance/domain/calendar';
+import type { WeekdayBlock } from '@attendance/domain/schedule';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useFormat, useStrings } from '../../../i18n';
+import { FormProblem, useClient, useForm, useGo, useToday } from '../../../runtime';
+import { Button, Card, Choice, Notice, Screen, Text, useToast } from '../../../ui';
+import { CostPreview } from '../../cost-preview';
+import { RemoveTerm, StartOfTerm, TermHistory } from '../../dated-terms';
+import { DaysEditor } from '../days/days-editor';
+import { describeWeeklyHours } from '../days/describe-days';
+import { toMondayFirst } from '../days/monday-first';
+import { placeOn } from '../patterns/starting-places';
+import { PatternFields } from './pattern-fields';
+import { strings } from './strings';
+import { hoursSchema, sourceOf, SOURCES, SUGGESTED_WEEK } from './typed-hours';
+
+interface HoursFormProps {
+  /** Without one, the hours are the company's. */
+  member: { id: string; displayName: string } | undefined;
+  entries: DatedSchedule[];
+  /** The entry that the form opens with. */
+  shown: DatedSchedule | undefined;
+  correcting: DatedSchedule | undefined;
+  companyWeek: WeekdayBlock[] | undefined;
+  patterns: Pattern[];
+}
+
+export function HoursForm({
+  member,
+  entries,
+  shown,
+  correcting,
+  companyWeek,
+  patterns,
+}: HoursFormProps): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const { api } = useClient();
+  const go = useGo();
+  const toast = useToast();
+  const today = useToday();
+  const memberId = member?.id;
+  const opensOn = correcting?.from ?? today;
+  const followed = patterns.find(({ id }) => id === shown?.pattern?.id);
+  const schema = hoursSchema(patterns);
+
+  const form = useForm({
+    schema,
+    defaults: {
+      source: member ? sourceOf(shown) : 'own',
+      week: toMondayFirst(shown?.days ?? companyWeek ?? SUGGESTED_WEEK),
+      patternId: shown?.pattern?.id ?? patterns[0]?.id ?? '',
+      place:
+        followed && shown?.pattern ? placeOn(followed.days, shown.pattern.firstDay, opensOn) : 0,
+      from: opensOn,
+    },
+    async save({ from, days, pattern }) {
+      if (!memberId) await api.call('setSchedule', { body: { from, days: days ?? [] } });
+      else if (!pattern)
+        await api.call('setMemberSchedule', { params: { id: memberId }, body: { from, days } });
+      else
+        await api.call('assignPattern', {
+          params: { id: pattern.id },
+          body: { memberIds: [memberId], from, firstDay: pattern.firstDay },
+        });
+      toast(t.saved);
+      go.back();
+    },
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const isSuggestion = !member && !shown;
+  const hours = isDirty || isSuggestion ? schema.safeParse(form.values).data : undefined;
+  const { source } = form.values;
+
+  const titleOf = ({ pattern, days }: DatedSchedule): string =>
+    pattern?.name ?? (days ? describeWeeklyHours(format, toMondayFirst(days)) : t.sources.company);
+  const sources = SOURCES.filter((value) => value !== 'pattern' || patterns.length > 0);
+
+  return (
+    <Screen
+      title={t.title}
+      eyebrow={member && format.person(member.displayName)}
+      footer={
+        <>
+          <CostPreview
+            brief
+            change={hours && { schedule: { ...hours, memberIds: member && [member.id] } }}
+          />
+          <FormProblem form={form} />
+          <Button label={t.save} busy={form.saving} onPress={form.submit} />
+        </>
+      }
+    >
+      {isSuggestion && !isDirty && <Text color="muted">{t.suggestion}</Text>}
+      {member && (
+        <Choice
+          label={t.works}
+          hideLabel
+          options={sources.map((value) => ({ value, label: t.sources[value] }))}
+          {...form.field('source')}
+        />
+      )}
+      {!isSuggestion && (
+        <Card>
+          {/* A member's first entry, unlike the company's, leaves earlier days alone. */}
+          <StartOfTerm
+            field={form.field('from')}
+            terms={[...entries, { from: EARLIEST_DATE }]}
+            correcting={correcting}
+          />
+        </Card>
+      )}
+      {source === 'own' && <DaysEditor {...form.field('week')} />}
+      {source === 'pattern' && <PatternFields form={form} patterns={patterns} />}
+      {source === 'company' &&
+        (companyWeek ? (
+          <DaysEditor value={toMondayFirst(companyWeek)} />
+        ) : (
+          <Notice title={t.noCompanyHours} onPress={() => go.to('WorkingHours')} />
+        ))}
+      {correcting ? (
+        <RemoveTerm
+          label={t.remove}
+          consequence={t.removeBody}
+          change={{ removeSchedule: { memberId, from: opensOn } }}
+          remove={() => {
+            form.reset();
+            return api.call('removeSchedule', { params: { from: opensOn }, query: { memberId } });
+          }}
+        />
+      ) : (
+        <TermHistory
+          terms={entries}
+          titleOf={titleOf}
+          onCorrect={({ from }) => go.to('CorrectHours', { from, memberId })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { translated } from '../../../i18n';
+
+export const strings = translated({
+  en: {
+    title: 'Working hours',
+    works: 'Works',
+    sources: { company: 'Company hours', own: 'Own week', pattern: 'Pattern' },
+    suggestion: 'A suggestion, not saved yet. Tap a day to change it.',
+    noCompanyHours: 'The company has no working hours yet',
+    save: 'Save hours',
+    saved: 'Hours saved',
+    remove: 'Remove this entry',
+    removeBody: 'The hours that held before it will run on in its place.',
+  },
+  tr: {
+    title: 'Çalışma saatleri',
+    works: 'Çalışma şekli',
+    sources: { company: 'Şirket saatleri', own: 'Kendi haftası', pattern: 'Düzen' },
+    suggestion: 'Bu bir öneri, henüz kaydedilmedi. Değiştirmek için bir güne dokunun.',
+    noCompanyHours: 'Şirketin çalışma saatleri henüz girilmedi',
+    save: 'Saatleri kaydet',
+    saved: 'Saatler kaydedildi',
+    remove: 'Bu kaydı sil',
+    removeBody: 'Yerine, ondan önceki saatler geçerli olur.',
+  },
+});

@@ -1,0 +1,117 @@
+import { MAX_PATTERN_DAYS, routes, type Pattern } from '@attendance/contract';
+import { addDays } from '@attendance/domain/calendar';
+import type { Cycle } from '@attendance/domain/schedule';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import { useStrings } from '../../../i18n';
+import {
+  FormProblem,
+  typed,
+  useAction,
+  useClient,
+  useForm,
+  useGo,
+  useToday,
+} from '../../../runtime';
+import { Button, Card, DateField, Screen, TextField, useConfirm } from '../../../ui';
+import { DaysEditor } from '../days/days-editor';
+import { patternStrings } from './strings';
+
+export type PatternDraft = Pick<Pattern, 'name' | 'days'> & Partial<Pattern>;
+
+const schema = z.object({
+  name: routes.createPattern.body.shape.name,
+  dayCount: typed.number.pipe(z.int().min(1).max(MAX_PATTERN_DAYS)),
+  days: z.custom<Cycle>(),
+  from: typed.date,
+});
+
+const resized = (days: Cycle, length: number): Cycle =>
+  Array.from({ length }, (_, index) => days[index] ?? []);
+
+export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
+  const t = useStrings(patternStrings);
+  const { api } = useClient();
+  const go = useGo();
+  const confirm = useConfirm();
+  const today = useToday();
+  const { id, everUsed } = pattern;
+
+  const form = useForm({
+    schema,
+    defaults: {
+      name: pattern.name,
+      dayCount: String(pattern.days.length),
+      days: pattern.days,
+      from: pattern.changesOn ?? addDays(today, 1),
+    },
+    async save({ name, dayCount, from, ...edited }) {
+      const days = resized(edited.days, dayCount);
+      if (id) {
+        const isRenameOnly =
+          !pattern.changesOn && JSON.stringify(days) === JSON.stringify(pattern.days);
+        await api.call('updatePattern', {
+          params: { id },
+          body: isRenameOnly ? { name } : { name, days, from },
+        });
+        return go.back();
+      }
+      const created = await api.call('createPattern', { body: { name, days } });
+      await api.refresh('listPatterns');
+      go.instead('AssignPattern', { patternId: created.id });
+    },
+  });
+
+  const archive = useAction(async (patternId: string) => {
+    const question = { title: t.deleteTitle(pattern.name), body: t.deleteBody, action: t.delete };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    form.reset();
+    await api.call('archivePattern', { params: { id: patternId } });
+    go.back();
+  });
+
+  const days = form.field('days');
+  const dayCount = schema.shape.dayCount.safeParse(form.values.dayCount).data ?? days.value.length;
+
+  return (
+    <Screen
+      title={id ? t.edit : t.add}
+      footer={
+        <>
+          <FormProblem form={form} />
+          <Button label={t.save} busy={form.saving} onPress={form.submit} />
+        </>
+      }
+    >
+      <Card gap={16}>
+        <TextField label={t.name} {...form.field('name')} />
+        {everUsed ? (
+          <DateField
+            label={t.changesFrom}
+            hint={t.changesFromHint}
+            today={today}
+            {...form.field('from')}
+          />
+        ) : (
+          <TextField label={t.length} inputMode="numeric" {...form.field('dayCount')} />
+        )}
+      </Card>
+      {/* Days past the typed length are kept, so that typing "14" by way of "1" loses nothing. */}
+      <DaysEditor
+        value={resized(days.value, dayCount)}
+        onChange={(shown) => days.onChange([...shown, ...days.value.slice(dayCount)])}
+      />
+      {id && (
+        <Button
+          label={t.delete}
+          icon={Trash}
+          look="danger"
+          compact
+          busy={archive.busy}
+          onPress={() => archive.run(id)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { addDays, datesIn, weekOf } from '@attendance/domain/calendar';
+import { field } from '@attendance/contract';
+import { policyOn } from '@attendance/domain/pay';
+import { filterByText, sortByText } from '@attendance/domain/typed';
+import Sun from 'lucide-react-native/icons/sun';
+import { useMemo, useState, type ReactNode } from 'react';
+import { commonStrings, useFormat, useStrings } from '../../../i18n';
+import { LastUpdated, Pending, useParams, useQuery, useToday } from '../../../runtime';
+import { Column, ListScreen, Notice, SearchField, Stepper, Text } from '../../../ui';
+import { MemberDaySheet } from './member-day-sheet';
+import { RotaHeader, RotaRow, type MemberDay } from './rota-row';
+import { strings } from './strings';
+import { useHolidayNames } from './use-holiday-names';
+
+const SEARCHABLE_FROM = 9;
+
+export default function RotaScreen(): ReactNode {
+  const t = { ...useStrings(commonStrings), ...useStrings(strings) };
+  const format = useFormat();
+  const today = useToday();
+  const holidayOn = useHolidayNames();
+  const [params, setParams] = useParams<'Rota'>();
+  const [search, setSearch] = useState('');
+  const [opened, setOpened] = useState<MemberDay | null>(null);
+
+  const { weekStart } = policyOn(useQuery('listPayRules').data?.items ?? [], today);
+  const week = weekOf(field.date.safeParse(params.date).data ?? today, weekStart);
+  const dates = datesIn(week);
+  const rota = useQuery('getRota', { query: { from: week.from } });
+  const { members, distinctDays = [] } = rota.data ?? {};
+  const byName = useMemo(
+    () => sortByText(members ?? [], (member) => member.displayName),
+    [members],
+  );
+  const holidays = dates.filter(holidayOn).map((date) => `${format.day(date)}: ${holidayOn(date)}`);
+
+  return (
+    <>
+      <ListScreen
+        title={t.rota}
+        width="full"
+        actions={
+          <>
+            <Stepper
+              value={`${format.dayOfMonth(week.from)} – ${format.dayOfMonth(week.to)}`}
+              previousLabel={t.previousWeek}
+              nextLabel={t.nextWeek}
+              onStep={(step) => setParams({ date: addDays(week.from, 7 * step) })}
+            />
+            {(search !== '' || byName.length >= SEARCHABLE_FROM) && (
+              <Column style={{ width: '100%' }}>
+                <SearchField value={search} onChange={setSearch} />
+              </Column>
+            )}
+            <RotaHeader dates={dates} today={today} />
+          </>
+        }
+        above={
+          <>
+            <LastUpdated query={rota} />
+            {holidays.length > 0 && <Notice icon={Sun} title={holidays.join('\n')} />}
+          </>
+        }
+        items={filterByText(
+          byName,
+          search,
+          ({ displayName, patternName }) => `${displayName} ${patternName ?? ''}`,
+        )}
+        keyOf={({ id }) => id}
+        renderItem={(member) => (
+          <RotaRow
+            member={member}
+            from={week.from}
+            distinctDays={distinctDays}
+            onOpen={setOpened}
+          />
+        )}
+        empty={members ? <Text color="muted">{t.nothingFound}</Text> : <Pending query={rota} />}
+        below={members && <Text variant="caption">{t.hint}</Text>}
+      />
+      {opened && <MemberDaySheet day={opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { expect, it } from 'vitest';
+import { startsInWeek } from '../support/rota';
+import { weekOfHours } from '../support/working-hours';
+import { openWorkplace } from '../support/workplace';
+import { DESK, stageForFile } from './browser/stage-for-file';
+
+const stage = await stageForFile();
+const NEXT_MONDAY = '2026-03-23';
+
+it('sets up a six-day workshop with an unpaid lunch, then changes and corrects its hours', async () => {
+  const { manager, employee } = await openWorkplace(stage.server);
+  const app = await stage.as(manager);
+  await app.tap('Set the working hours');
+  await app.tap('Monday');
+  await app.type('Start', '8');
+  await app.type('End', '8.00');
+  await app.tap('Done');
+  await app.see("The end can't be the same as the start.");
+  await app.type('End', '16.30');
+  await app.tap('Add an unpaid break');
+  await app.tap('Every 09:00–17:00 day');
+  await app.tap('Sat');
+  await app.expectAccessible();
+  await app.tap('Done');
+  await app.see('45 h a week');
+  await app.expectAccessible();
+  await app.tap('Save hours');
+
+  await app.tap('Setup');
+  await app.tap('Working hours');
+  await app.type('Change from', '1 Apr 2026');
+  await app.tap('Saturday');
+  await app.tap('Day off');
+  await app.tap('Done');
+  await app.tap('Save hours');
+
+  await app.tap('Working hours');
+  await app.tap('From 17 Mar 2026, and earlier days');
+  await app.see('Correcting a mistake');
+  await app.tap('Friday');
+  await app.type('Start', '7:30');
+  await app.tap('Done');
+  await app.tap('Save hours');
+  await app.see('History');
+  expect(await startsInWeek(manager, employee, '2026-02-02')).toBe(
+    '08:00 08:00 08:00 08:00 07:30 08:00 off',
+  );
+  expect(await startsInWeek(manager, employee, '2026-04-06')).toBe(
+    '08:00 08:00 08:00 08:00 08:00 off off',
+  );
+});
+
+it("gives a café's part-timer their own week, changes a day and marks leave, as they then see", async () => {
+  const { manager, employee } = await openWorkplace(stage.server);
+  await manager.call('setSchedule', { body: { days: weekOfHours() } });
+  const app = await stage.as(manager);
+  await app.open('/rota');
+  await app.tap('Ayşe');
+  await app.tap('Own week');
+  await app.tap('Wednesday');
+  await app.type('End', '11am');
+  await app.tap('Add more hours');
+  await app.type('Start 2', '4pm');
+  await app.type('End 2', '6pm');
+  await app.tap('Every 09:00–17:00 day');
+  await app.tap('Done');
+  await app.expectAccessible();
+  await app.tap('Save hours');
+  await app.see('24 h · Own week');
+
+  await app.tap('Ayşe, Sat 21: Day off');
+  await app.tap('Hours');
+  await app.type('End', '14');
+  await app.tap('Save');
+  await app.tap(/^Ayşe, Thu 19/);
+  await app.tap('Leave');
+  await app.type('Last day', '20 Mar 2026');
+  await app.expectAccessible();
+  await app.tap('Save');
+  await app.see('21 h · Own week');
+  await app.expectAccessible();
+
+  const phone = await stage.as(employee);
+  await phone.open('/my-schedule');
+  await phone.see('09:00–11:00, 16:00–18:00', 'Leave', '09:00–14:00', 'Changed for this day');
+  await phone.expectAccessible();
+});
+
+it("rotates a factory's three crews through one pattern", async () => {
+  const { manager, employee, hire } = await openWorkplace(stage.server);
+  const crews = [employee, await hire('Can'), await hire('Elif')];
+  const app = await stage.as(manager, DESK);
+  await app.open('/setup/patterns');
+  await app.tap('Add pattern');
+  await app.tap('Three crews');
+  await app.see('40 h a week on average');
+  await app.expectAccessible();
+  await app.tap('Save pattern');
+  for (const [index, { displayName }] of crews.entries()) {
+    await app.tap(/^They begin with/);
+    await app.tap(new RegExp(`^Week ${index + 1} `));
+    await app.tap(displayName);
+    await app.tap('Give to 1 person');
+    await app.see(new RegExp(`^Now: Week ${index + 1} `));
+  }
+  await app.expectAccessible();
+  await app.tap('Back');
+  await app.see('21 days · 40 h a week on average');
+  await app.expectAccessible();
+
+  expect(await Promise.all(crews.map((crew) => startsInWeek(manager, crew, NEXT_MONDAY)))).toEqual([
+    '14:00 14:00 14:00 14:00 14:00 off off',
+    '22:00 22:00 22:00 22:00 22:00 off off',
+    '06:00 06:00 06:00 06:00 06:00 off off',
+  ]);
+});
