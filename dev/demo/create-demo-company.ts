@@ -56,14 +56,12 @@ export async function createDemoCompany(services: Services): Promise<void> {
       body: 'We count the depot from 09:00 to 13:00. Tell me if you can come: it is paid at the weekend rate.',
     },
   });
-  await phones
-    .get(DEMO_EMPLOYEE)
-    ?.call('reportIssue', {
-      body: {
-        title: 'The light at the depot gate is out',
-        body: 'It is hard to scan the code after dark.',
-      },
-    });
+  await phones.get(DEMO_EMPLOYEE)?.call('reportIssue', {
+    body: {
+      title: 'The light at the depot gate is out',
+      body: 'It is hard to scan the code after dark.',
+    },
+  });
   await server.close();
 }
 

@@ -21,6 +21,11 @@ export interface Api {
   /** Calls a route and keeps its reply, which every screen that shows it then draws. */
   refresh<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): Promise<Reply<Name>>;
   cached<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): CacheEntry<Reply<Name>>;
+  /** Changes a kept reply to what the server would now answer. */
+  amend<Name extends 'getMe' | 'getToday'>(
+    name: Name,
+    change: (reply: Reply<Name>) => Reply<Name>,
+  ): Promise<void>;
 }
 
 export function cacheKeyOf(name: RouteName, input: unknown): string {
@@ -46,5 +51,7 @@ export function createApi(connection: Connection, session: Session, cache: Reply
     refresh: (name: RouteName, input?: unknown) =>
       cache.refresh(cacheKeyOf(name, input), () => call(name, input)),
     cached: (name: RouteName, input?: unknown) => cache.entry(cacheKeyOf(name, input)),
+    amend: (name: RouteName, change: (reply: unknown) => unknown) =>
+      cache.amend(cacheKeyOf(name, undefined), change),
   } as Api;
 }

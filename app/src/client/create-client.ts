@@ -1,41 +1,79 @@
-import type { Instant } from '@attendance/domain/calendar';
 import type { Device, Signal } from '../device/ports';
-import { createApi, type Api } from './api';
+import { cacheKeyOf, createApi } from './api';
 import { createConnection, type ConnectionState } from './connection';
 import { createLanguageSetting, type LanguageSetting } from './language';
+import { enqueue, stampNow, type Parts } from './parts';
+import { createPunchClock, type PunchClock } from './punch-clock';
+import { createQueue } from './queue/queue';
+import { createSender } from './queue/sender';
+import { createRefusals, type Refusals } from './refusals';
 import { ReplyCache } from './reply-cache';
 import { createServerClock } from './server-clock';
-import { createSession, type Session } from './session';
+import { createSession, userIdOf, type Session } from './session';
+import { createZoneWatch, type ZoneWatch } from './watch/zone-watch';
+import { followWork } from './work';
 
 /** All of the app that runs without a screen, as it must in a background task. */
-export interface Client {
+export interface Client extends Omit<Parts, 'device'> {
   /** Resolves once what the device had stored is loaded. It needs no network. */
   ready: Promise<void>;
-  api: Api;
   session: Session;
   connection: Signal<ConnectionState>;
   language: LanguageSetting;
-  /** The server's time, as near as the device knows it. */
-  now(): Instant;
+  punch: PunchClock;
+  refusals: Refusals;
+  watch: ZoneWatch;
+  /** Takes effect on this device at once, and reaches the server behind earlier punches. */
+  setConsent(granted: boolean): Promise<void>;
 }
+
+/** A punch and the zone watch rely on these replies when there is no network. */
+const ALWAYS_KEPT = ['getMe', 'getToday'] as const;
 
 export function createClient(device: Device): Client {
   const clock = createServerClock(device);
-  const cache = new ReplyCache(device.storage, clock.now);
+  const cache = new ReplyCache(
+    device.storage,
+    clock.now,
+    ALWAYS_KEPT.map((name) => cacheKeyOf(name, undefined)),
+  );
   const session = createSession(device.secrets, cache);
   const connection = createConnection(device, clock);
   const api = createApi(connection, session, cache);
   const language = createLanguageSetting(device);
+  const queue = createQueue(device.storage, session);
+  const sender = createSender(device, api, session, queue);
+  const work = followWork(api, session, queue);
+  const parts = { device, api, queue, sender, work, language, now: clock.now };
 
   async function restore(): Promise<void> {
     await Promise.all([
       clock.restore(),
-      session.restore(),
+      session.restore().then(queue.reload),
       language.restore(),
-      api.cached('getMe').restored,
+      ...ALWAYS_KEPT.map((name) => api.cached(name).restored),
     ]);
-    device.foreground.subscribe(() => void session.restore());
+    session.subscribe(() => void queue.reload().then(sender.flush));
+    device.foreground.subscribe(() => void session.restore().then(sender.flush));
+    connection.state.subscribe(() => connection.state.get() === 'online' && void sender.flush());
+    void sender.flush();
   }
 
-  return { ready: restore(), api, session, connection: connection.state, language, now: clock.now };
+  const ready = restore();
+  const watch = createZoneWatch(parts, ready);
+
+  return {
+    ...parts,
+    ready,
+    session,
+    connection: connection.state,
+    punch: createPunchClock(parts),
+    refusals: createRefusals(parts),
+    watch,
+    async setConsent(granted) {
+      const userId = userIdOf(session);
+      if (userId) await enqueue(parts, userId, { ...stampNow(parts), kind: 'consent', granted });
+      await watch.reconcile();
+    },
+  };
 }

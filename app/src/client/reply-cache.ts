@@ -30,6 +30,8 @@ export class ReplyCache {
   constructor(
     private readonly storage: DurableStore,
     private readonly now: () => Instant,
+    /** Keys that never make room for others. */
+    private readonly pinned: readonly string[] = [],
   ) {}
 
   entry(key: string): CacheEntry<unknown> {
@@ -41,14 +43,24 @@ export class ReplyCache {
     const turn = ++slot.fetchesBegun;
     const data = await fetch();
     // A slow reply must not replace a newer one, nor come back after the cache was cleared.
-    if (turn > slot.fetchShown) {
-      slot.fetchShown = turn;
-      const cached = { data, fetchedAt: this.now() };
-      slot.set(cached);
-      // With the disk full, the reply is still good until the app closes.
-      await this.store(key, cached).catch(() => undefined);
-    }
+    if (turn > slot.fetchShown) await this.show(key, turn, { data, fetchedAt: this.now() });
     return data;
+  }
+
+  /** A reply that is already on its way may predate the change, and is dropped. */
+  async amend(key: string, change: (data: unknown) => unknown): Promise<void> {
+    const slot = this.slot(key);
+    const cached = slot.get();
+    if (cached) await this.show(key, ++slot.fetchesBegun, { ...cached, data: change(cached.data) });
+  }
+
+  /** Takes up a reply that another browser tab has stored. */
+  async adopt(storageKey: string): Promise<void> {
+    const slot = storageKey.startsWith(PREFIX) && this.slots.get(storageKey.slice(PREFIX.length));
+    if (!slot) return;
+    const shown = slot.fetchShown;
+    const stored = await readJson<Cached<unknown>>(this.storage, storageKey);
+    if (stored && slot.fetchShown === shown) slot.set(stored);
   }
 
   clear(): Promise<void> {
@@ -78,10 +90,22 @@ export class ReplyCache {
     return slot;
   }
 
+  private async show(key: string, turn: number, cached: Cached<unknown>): Promise<void> {
+    const slot = this.slot(key);
+    slot.fetchShown = turn;
+    slot.set(cached);
+    // With the disk full, the reply is still good until the app closes.
+    await this.store(key, cached).catch(() => undefined);
+  }
+
   private store(key: string, cached: Cached<unknown>): Promise<void> {
     return this.storage.exclusively(PREFIX, async () => {
       const recent = [
-        ...new Set([key, ...((await readJson<string[]>(this.storage, RECENT_KEYS)) ?? [])]),
+        ...new Set([
+          ...this.pinned,
+          key,
+          ...((await readJson<string[]>(this.storage, RECENT_KEYS)) ?? []),
+        ]),
       ];
       await Promise.all(recent.splice(MAX_STORED).map((old) => this.storage.remove(PREFIX + old)));
       await this.storage.set(RECENT_KEYS, JSON.stringify(recent));

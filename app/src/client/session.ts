@@ -15,6 +15,11 @@ export interface Session extends Signal<Credential | null> {
 
 const STORAGE_KEY = 'credential';
 
+export function userIdOf(session: Session): string | null {
+  const credential = session.get();
+  return credential?.kind === 'user' ? credential.userId : null;
+}
+
 export function createSession(secrets: KeyValueStore, cache: ReplyCache): Session {
   const current = createStore<Credential | null>(null);
   return {

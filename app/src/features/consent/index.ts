@@ -1,4 +1,4 @@
-import type { AppFeature } from '../../runtime';
+import { lazyScreen, SIGNED_IN, type AppFeature } from '../../runtime';
 
 declare module '../../runtime/screens' {
   interface ScreenParams {
@@ -6,4 +6,16 @@ declare module '../../runtime/screens' {
   }
 }
 
-export const consentFeature: AppFeature = { screens: {} };
+export const consentFeature: AppFeature = {
+  screens: {
+    Consent: {
+      path: 'location',
+      audiences: SIGNED_IN,
+      component: lazyScreen(() => import('./consent-screen')),
+    },
+  },
+};
+
+export { ConsentSwitch } from './consent-switch';
+export { useConsent } from './use-consent';
+export { useLocationHelp } from './use-location-help';

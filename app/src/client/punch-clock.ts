@@ -1,0 +1,118 @@
+import { SECOND } from '@attendance/domain/calendar';
+import { readQrPayload } from '@attendance/domain/qr-payload';
+import { isClearOf, zoneAt, type Fix } from '@attendance/domain/zones';
+import type { FailureCode } from './api-error';
+import { knownShifts, openShiftOf } from './known-shifts';
+import { canLocate } from './location-access';
+import { enqueue, stampNow, type Parts } from './parts';
+import type { Entry, Punch, Stamp } from './queue/entries';
+import { keepUnsent } from './refusals';
+import { refreshWork, type Work } from './work';
+
+export type Obstacle = FailureCode | 'sign_in_unverified' | 'no_fix';
+
+/** Either the punch is in the queue, or nothing is. */
+export type Attempt = { saved: Punch } | { obstacle: Obstacle };
+
+export interface PunchClock {
+  /** By location, unless a code was scanned. */
+  start(qrPayload?: string): Promise<Attempt>;
+  /** A start by location after an automatic check-out, which also asks for the time between. */
+  resume(): Promise<Attempt>;
+  end(qrPayload: string): Promise<Attempt>;
+  takeBreak(): Promise<Attempt>;
+}
+
+/** A punch that counts without a fix waits less long for one. */
+const FIX_TIME_LIMITS = { needed: 15 * SECOND, optional: 4 * SECOND };
+
+/**
+ * The server judges every punch. What it is sure to refuse is also turned away here, since with
+ * no network the person would otherwise work all day on a start that never counted.
+ */
+export function createPunchClock(parts: Parts): PunchClock {
+  const { device, api, work } = parts;
+  const zoneOf = (fix: Fix): string | null =>
+    zoneAt(work.get()?.today?.zones ?? [], fix)?.id ?? null;
+
+  function verifiedWork(): Work | null {
+    const current = work.get();
+    return current && parts.now() < Date.parse(current.me.sessionExpiresAt) ? current : null;
+  }
+
+  async function attempt(
+    qrPayload: string | undefined,
+    make: (stamp: Stamp, current: Work) => Promise<Attempt>,
+  ): Promise<Attempt> {
+    // Before any waiting, because a dynamic code is judged at this time.
+    const stamp = stampNow(parts);
+    if (!verifiedWork()) await refreshWork(api);
+    const current = verifiedWork();
+    if (!current) return { obstacle: 'sign_in_unverified' };
+
+    if (qrPayload !== undefined) {
+      const code = readQrPayload(qrPayload);
+      if (!code) return { obstacle: 'qr_invalid' };
+      if (code.companyId !== current.me.company?.id) return { obstacle: 'wrong_company' };
+    }
+    return make(stamp, current);
+  }
+
+  async function save({ me }: Work, saved: Punch, ...following: Entry[]): Promise<Attempt> {
+    await enqueue(parts, me.id, saved, ...following);
+    return { saved };
+  }
+
+  async function mayLocate({ consent }: Work): Promise<boolean> {
+    return consent && canLocate(await device.location.access());
+  }
+
+  /** Undefined where no fix settles it either way. */
+  async function isInsideZone(current: Work): Promise<boolean | undefined> {
+    const zones = current.today?.zones ?? [];
+    const isOnShift = openShiftOf(knownShifts(current, parts.now())) !== undefined;
+    if (!isOnShift || zones.length === 0 || !(await mayLocate(current))) return undefined;
+    const fix = await device.location.freshFix(FIX_TIME_LIMITS.optional);
+    if (!fix) return undefined;
+    if (isClearOf(zones, fix)) return false;
+    return zoneAt(zones, fix) && !fix.mocked ? true : undefined;
+  }
+
+  const start = (qrPayload: string | undefined, asksForGap: boolean): Promise<Attempt> =>
+    attempt(qrPayload, async (stamp, current) => {
+      const needsZone = !qrPayload || !current.me.company?.allowQrWithoutLocation;
+      const isLocating = await mayLocate(current);
+      const timeLimit = FIX_TIME_LIMITS[needsZone ? 'needed' : 'optional'];
+      const fix = (isLocating && (await device.location.freshFix(timeLimit))) || undefined;
+      if (needsZone && !fix) return { obstacle: isLocating ? 'no_fix' : 'location_required' };
+
+      // The zone may be newer than what this device knows.
+      if (needsZone && fix && !zoneOf(fix)) await refreshWork(api);
+      const zoneId = fix ? zoneOf(fix) : null;
+      const punch: Punch = { ...stamp, kind: 'start', qrPayload, fix, zoneId };
+      if (needsZone && !zoneId) {
+        await keepUnsent(parts, current.me.id, punch, 'outside_zone');
+        return { obstacle: 'outside_zone' };
+      }
+      if (!asksForGap) return save(current, punch);
+      return save(current, punch, { ...stampNow(parts), kind: 'gap', punchId: punch.id });
+    });
+
+  return {
+    start: (qrPayload) => start(qrPayload, false),
+    resume: () => start(undefined, true),
+    end: (qrPayload) =>
+      attempt(qrPayload, async (stamp, current) =>
+        save(current, {
+          ...stamp,
+          kind: 'end',
+          qrPayload,
+          insideZone: await isInsideZone(current),
+        }),
+      ),
+    takeBreak: () =>
+      attempt(undefined, async (stamp, current) =>
+        save(current, { ...stamp, kind: 'break', insideZone: await isInsideZone(current) }),
+      ),
+  };
+}

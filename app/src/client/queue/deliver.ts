@@ -1,0 +1,57 @@
+import type { Shift } from '@attendance/contract';
+import { toIso, type Instant } from '@attendance/domain/calendar';
+import type { Api } from '../api';
+import type { Entry } from './entries';
+
+/**
+ * Sends one entry and writes its effect into the cached replies, so that the effect stays on
+ * screen once the entry has left the queue, even if the network is gone again by then.
+ */
+export async function deliver(api: Api, entry: Entry, deviceNow: Instant): Promise<void> {
+  const sent = { id: entry.id, at: toIso(entry.at), sentAt: toIso(deviceNow) };
+
+  switch (entry.kind) {
+    case 'start': {
+      const { qrPayload, fix } = entry;
+      const method = qrPayload ? 'qr' : 'location';
+      return keep(
+        api,
+        await api.call('startShift', { body: { ...sent, ...fix, method, qrPayload } }),
+      );
+    }
+    case 'end': {
+      const { qrPayload, insideZone } = entry;
+      return keep(api, await api.call('endShift', { body: { ...sent, qrPayload, insideZone } }));
+    }
+    case 'break': {
+      const { insideZone } = entry;
+      return keep(api, await api.call('takeBreak', { body: { ...sent, insideZone } }));
+    }
+    case 'exit': {
+      const { unconfirmed } = entry;
+      return keep(api, await api.call('exitZone', { body: { ...sent, unconfirmed } }));
+    }
+    case 'consent': {
+      const changed = await api.call('updateMe', { body: { locationConsent: entry.granted } });
+      return api.amend('getMe', (me) => (me.id === changed.id ? changed : me));
+    }
+    case 'correction': {
+      const { punchId, punch } = entry;
+      await api.call('createRequest', { body: { ...sent, kind: 'refused_punch', punchId, punch } });
+      return;
+    }
+    case 'gap':
+      await api.call('createRequest', { body: { kind: 'gap', punchId: entry.punchId } });
+  }
+}
+
+function keep(api: Api, shift: Shift): Promise<void> {
+  return api.amend('getToday', (today) => {
+    if (today.memberId !== shift.memberId) return today;
+    const shifts = [...today.shifts.filter(({ id }) => id !== shift.id), shift];
+    return {
+      ...today,
+      shifts: shifts.sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt)),
+    };
+  });
+}

@@ -1,0 +1,48 @@
+import type { Instant } from '@attendance/domain/calendar';
+import type { Fix } from '@attendance/domain/zones';
+import type { FailureCode } from '../api-error';
+
+export interface Stamp {
+  id: string;
+  /** By the device's own clock, right or wrong. The server compares it only with `sentAt`. */
+  at: Instant;
+  /** The same moment by the server's clock, as near as the device knew. It is shown, never sent. */
+  happenedAt: Instant;
+}
+
+export type Punch = Stamp &
+  (
+    | { kind: 'start'; qrPayload?: string; fix?: Fix; zoneId: string | null }
+    | { kind: 'end'; qrPayload: string; insideZone?: boolean }
+    | { kind: 'break'; insideZone?: boolean }
+    | { kind: 'exit'; unconfirmed: boolean }
+  );
+
+/** Punches, and whatever else must not overtake them. */
+export type Entry =
+  | Punch
+  | (Stamp &
+      (
+        | { kind: 'consent'; granted: boolean }
+        | { kind: 'correction'; punchId: string; punch: 'start' | 'end' | 'break' }
+        | { kind: 'gap'; punchId: string }
+      ));
+
+export interface Refused extends Stamp {
+  kind: Entry['kind'];
+  reason: FailureCode;
+}
+
+/** Stored as JSON. A change of shape needs a new version in the key, and a move from the old key. */
+export interface QueueContents {
+  /** Oldest first. */
+  waiting: Entry[];
+  refused: Refused[];
+}
+
+export const queueKeyOf = (userId: string): string => `queue:v1:${userId}`;
+
+/** Keeps neither the fix nor the code. */
+export function toRefused({ id, kind, at, happenedAt }: Entry, reason: FailureCode): Refused {
+  return { id, kind, at, happenedAt, reason };
+}

@@ -1,0 +1,63 @@
+import { MINUTE } from '@attendance/domain/calendar';
+import type { FailureCode } from './api-error';
+import type { Parts } from './parts';
+import { toRefused, type Entry, type Punch, type Refused } from './queue/entries';
+
+export interface Refusals {
+  dismiss(refusal: Refused): Promise<void>;
+  /** Asks a manager to count the punch after all, and takes the refusal away. */
+  askForCorrection(refusal: Refused): Promise<void>;
+}
+
+const ASKED_AS: Partial<Record<Entry['kind'], 'start' | 'end' | 'break'>> = {
+  start: 'start',
+  end: 'end',
+  exit: 'end',
+  break: 'break',
+};
+const SAME_TRY_WITHIN = 15 * MINUTE;
+
+export function isCorrectable({ kind, reason }: Refused): boolean {
+  const hadEndedAlready = kind === 'exit' && reason === 'not_on_shift';
+  return (
+    kind in ASKED_AS && !hadEndedAlready && reason !== 'forbidden' && reason !== 'period_locked'
+  );
+}
+
+/** Shows a punch that was turned away on the device. Of several tries, the first one's time counts. */
+export function keepUnsent(
+  { queue }: Parts,
+  userId: string,
+  punch: Punch,
+  reason: FailureCode,
+): Promise<void> {
+  const isSameTry = (earlier: Refused): boolean =>
+    earlier.reason === reason && Math.abs(punch.at - earlier.at) < SAME_TRY_WITHIN;
+  return queue.change(userId, ({ refused }) =>
+    refused.some(isSameTry) ? {} : { refused: [...refused, toRefused(punch, reason)] },
+  );
+}
+
+export function createRefusals({ device, queue, sender }: Parts): Refusals {
+  async function replace({ id }: Refused, entries: Entry[]): Promise<void> {
+    const { userId } = queue.get();
+    if (!userId) return;
+    await queue.change(userId, ({ waiting, refused }) => ({
+      waiting: [...waiting, ...entries],
+      refused: refused.filter((other) => other.id !== id),
+    }));
+  }
+
+  return {
+    dismiss: (refusal) => replace(refusal, []),
+    async askForCorrection(refusal) {
+      const { id: punchId, kind, at, happenedAt } = refusal;
+      const punch = ASKED_AS[kind];
+      if (!punch) return;
+      await replace(refusal, [
+        { id: device.randomUuid(), at, happenedAt, kind: 'correction', punchId, punch },
+      ]);
+      void sender.flush();
+    },
+  };
+}

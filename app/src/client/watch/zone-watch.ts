@@ -1,0 +1,117 @@
+import { MINUTE, SECOND } from '@attendance/domain/calendar';
+import { isClearOf, zoneAt } from '@attendance/domain/zones';
+import type { LocationAccess, Signal, WatchReach } from '../../device/ports';
+import { stampNow, type Parts } from '../parts';
+import type { Stamp } from '../queue/entries';
+import { createStore } from '../store';
+import { refreshWork } from '../work';
+import { Fence } from './fence';
+import { reportExit } from './report-exit';
+import { planWatch, type WatchPlan, type WhyNoWatch } from './watch-plan';
+
+export type WatchState = WatchReach | WhyNoWatch | 'failed';
+
+export interface ZoneWatch {
+  state: Signal<WatchState>;
+  /** Null without consent, when the system is not even asked. */
+  access: Signal<LocationAccess | null>;
+  /** Makes the system's watch agree with the shift, the consent and the permission. */
+  reconcile(): Promise<unknown>;
+}
+
+const FIX_TIME_LIMIT = 8 * SECOND;
+const PING_EVERY = 5 * MINUTE;
+/** Someone found outside after this long unwatched may have left at any time in between. */
+const UNWATCHED_AFTER = 3 * PING_EVERY;
+
+export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatch {
+  const { device, api, work } = parts;
+  const { location, storage } = device;
+  const state = createStore<WatchState>('off_shift');
+  const access = createStore<LocationAccess | null>(null);
+  const fence = new Fence(device);
+  /** Only while a watch is wanted. Its times are the device's. */
+  let round: { timer: ReturnType<typeof setInterval>; lookedAt: number; seenAt: number } | null =
+    null;
+  let confirming: Promise<void> | undefined;
+
+  const reconcile = (): Promise<WatchPlan | null> =>
+    storage.exclusively('watch', async () => {
+      await restored;
+      try {
+        access.set(work.get()?.consent ? await location.access() : null);
+        const plan = planWatch(work.get(), access.get(), parts.now());
+        if (typeof plan === 'string') return await stop(plan);
+        const startedAt = device.now() - (parts.now() - plan.shiftStartAt);
+        round ??= { timer: setInterval(pingIfDue, MINUTE), lookedAt: startedAt, seenAt: startedAt };
+        // An exit that was reported must still be confirmed, though arming again fails.
+        state.set(await fence.arm(plan, access.get()).catch(() => 'failed' as const));
+        return plan;
+      } catch {
+        state.set('failed');
+        return null;
+      }
+    });
+
+  async function stop(why: WhyNoWatch): Promise<null> {
+    clearInterval(round?.timer);
+    round = null;
+    state.set(why);
+    await fence.disarm();
+    return null;
+  }
+
+  /** One fresh fix decides. Only after a reported exit does the lack of one end the shift. */
+  async function look(cause: 'reported_exit' | 'ping', stamp: Stamp): Promise<void> {
+    if (!(await reconcile())) return;
+    const fix = await location.freshFix(FIX_TIME_LIMIT);
+    // The shift, the consent or the permission may have gone while the fix was taken.
+    const plan = await reconcile();
+    if (!plan || !round) return;
+
+    if (fix ? isClearOf(plan.zones, fix) : cause === 'reported_exit') {
+      const wasWatched =
+        (cause === 'reported_exit' && state.get() === 'background') ||
+        stamp.at - round.seenAt < UNWATCHED_AFTER;
+      const exit = { ...stamp, kind: 'exit', unconfirmed: !fix || !wasWatched } as const;
+      return reportExit(parts, plan.work.me, await fence.zoneOf(plan), exit);
+    }
+    if (!fix) return;
+
+    round.seenAt = stamp.at;
+    if (cause === 'reported_exit') {
+      await fence.noteFalseExit(plan, fix);
+      await reconcile();
+    }
+    // A ping is news only now, so it is never queued. A refusal means that this device is behind.
+    if (zoneAt(plan.zones, fix) && plan.work.waiting.length === 0)
+      api.call('pingPresence', { body: { insideZone: true } }).catch(() => refreshWork(api));
+  }
+
+  /** In turn with other tabs too, so that one exit is queued once. */
+  async function lookInTurn(cause: 'reported_exit' | 'ping'): Promise<void> {
+    await restored;
+    const stamp = stampNow(parts);
+    await storage.exclusively('look', async () => {
+      await parts.queue.reload();
+      await look(cause, stamp);
+    });
+  }
+
+  async function pingIfDue(): Promise<void> {
+    await reconcile();
+    if (!round || confirming || !device.foreground.get()) return;
+    if (Math.abs(device.now() - round.lookedAt) < PING_EVERY) return;
+    round.lookedAt = device.now();
+    await lookInTurn('ping');
+  }
+
+  location.onPossibleExit(
+    () => (confirming ??= lookInTurn('reported_exit').finally(() => (confirming = undefined))),
+  );
+  work.subscribe(() => void reconcile());
+  device.foreground.subscribe(() => void pingIfDue());
+  void pingIfDue();
+
+  return { state, access, reconcile };
+}

@@ -1,0 +1,3 @@
+export * from './headline';
+export * from './timeline';
+export * from './workday';

@@ -1,0 +1,104 @@
+import {
+  floorToMinute,
+  HOUR,
+  MINUTE,
+  type Instant,
+  type LocalDate,
+  type Span,
+  type WallClock,
+} from '../calendar';
+import type { AbsenceKind } from '../schedule';
+import type { EndMethod } from '../shifts';
+
+export interface KnownShift {
+  startAt: Instant;
+  endAt: Instant | null;
+  endMethod: EndMethod | null;
+  zoneId: string | null;
+}
+
+export interface PlannedDay {
+  date: LocalDate;
+  blocks: Span[];
+  holidayName: string | null;
+  absence: AbsenceKind | null;
+}
+
+export interface Workday extends PlannedDay {
+  /** Oldest first. */
+  shifts: KnownShift[];
+}
+
+/** A shift this close to a block was worked for that block. */
+const NEAR_BLOCK = 2 * HOUR;
+/** For this long after a shift, the person may still come back to it. */
+const STILL_AT_WORK = 4 * HOUR;
+
+/** In whole minutes, as pay counts it. */
+export function workedSpan({ startAt, endAt }: KnownShift, now: Instant): Span {
+  return { startAt: floorToMinute(startAt), endAt: floorToMinute(endAt ?? Math.max(startAt, now)) };
+}
+
+export function minutesWorked(
+  shifts: readonly KnownShift[],
+  now: Instant,
+  since = -Infinity,
+): number {
+  return shifts
+    .map((shift) => sharedTime(workedSpan(shift, now), { startAt: since, endAt: Infinity }))
+    .reduce((minutes, time) => minutes + Math.max(0, time) / MINUTE, 0);
+}
+
+/** Negative for spans that are apart, by the time between them. */
+function sharedTime(a: Span, b: Span): number {
+  return Math.min(a.endAt, b.endAt) - Math.max(a.startAt, b.startAt);
+}
+
+export function nearestBlock<Block extends Span>(
+  blocks: readonly Block[],
+  span: Span,
+): Block | undefined {
+  return [...blocks].sort((a, b) => sharedTime(b, span) - sharedTime(a, span))[0];
+}
+
+/** The latest shift, if it ended so lately that the person may not have gone home. */
+export function justEnded(shifts: readonly KnownShift[], now: Instant): (KnownShift & Span) | null {
+  const latest = shifts.at(-1);
+  return latest?.endAt && now - latest.endAt < STILL_AT_WORK
+    ? { ...latest, endAt: latest.endAt }
+    : null;
+}
+
+/** The day that a person is living, which on a night shift is not the calendar's. */
+export function workdayAt(
+  days: readonly PlannedDay[],
+  shifts: readonly KnownShift[],
+  wallClock: WallClock,
+  now: Instant,
+): Workday {
+  const blocks = days.flatMap((day) => day.blocks.map((block) => ({ ...block, date: day.date })));
+
+  function dateOf(shift: KnownShift): LocalDate {
+    const span = workedSpan(shift, now);
+    const block = nearestBlock(blocks, span);
+    return block && sharedTime(block, span) > -NEAR_BLOCK
+      ? block.date
+      : wallClock.dateAt(shift.startAt);
+  }
+
+  function currentDate(): LocalDate {
+    const latest = shifts.at(-1);
+    if (latest?.endAt === null) return dateOf(latest);
+    const running = blocks.find(({ startAt, endAt }) => startAt <= now && now < endAt);
+    if (running) return running.date;
+    const ended = justEnded(shifts, now);
+    return ended ? dateOf(ended) : wallClock.dateAt(now);
+  }
+
+  const date = currentDate();
+  const planned = days.find((day) => day.date === date);
+  return {
+    ...(planned ?? { date, blocks: [], holidayName: null, absence: null }),
+    shifts: shifts.filter((shift) => dateOf(shift) === date),
+  };
+}
