@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useStrings } from '../../i18n';
+import { Pending, useClient, useMembership, useParams, useQuery } from '../../runtime';
+import { Screen } from '../../ui';
+import { formStrings } from './form-strings';
+import { TimesForm } from './times-form';
+
+export default function CorrectShiftScreen(): ReactNode {
+  const t = useStrings(formStrings);
+  const { api } = useClient();
+  const { isManager } = useMembership();
+  const [{ shiftId }] = useParams<'CorrectShift'>();
+  const params = { id: shiftId };
+  const query = useQuery('getShift', { params });
+  const words = isManager
+    ? { title: t.correct, action: t.saveCorrection, done: t.corrected }
+    : { title: t.askCorrection, action: t.send, done: t.sent };
+
+  if (!query.data) {
+    return (
+      <Screen title={words.title}>
+        <Pending query={query} />
+      </Screen>
+    );
+  }
+  const { startAt, endAt, employee } = query.data;
+  return (
+    <TimesForm
+      // The times shown first may be from the cache.
+      key={`${shiftId} ${startAt} ${endAt}`}
+      words={words}
+      employee={isManager ? employee : undefined}
+      shift={query.data}
+      save={(body) =>
+        isManager
+          ? api.call('correctShift', { params, body })
+          : api.call('createRequest', { body: { ...body, kind: 'correction', shiftId } })
+      }
+    />
+  );
+}

@@ -1,0 +1,134 @@
+import type { Shift } from '@attendance/contract';
+import type { Instant, Span } from '@attendance/domain/calendar';
+import type { Placing } from '@attendance/domain/corrections';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactNode } from 'react';
+import { describeReason, useFormat, useStrings } from '../../i18n';
+import { FormProblem, useForm, useGo, useToday } from '../../runtime';
+import { Button, Card, Choice, Column, DateField, Notice, Row, Screen, Text, TextField, TimeField, useToast } from '../../ui';
+import { formStrings } from './form-strings';
+import { placeTyped, timesSchema, type GivenTimes } from './times-schema';
+import { useShiftWords } from './use-shift-words';
+
+interface TimesFormProps {
+  words: { title: string; action: string; done: string };
+  /** Whose shift it is, where that is not the reader. */
+  employee?: string;
+  /** The times to start from. Without them, both must be typed. */
+  shift?: Pick<Shift, 'startAt' | 'endAt'> | null;
+  filledIn?: { date: string; start?: string; end?: string };
+  save: (given: GivenTimes) => Promise<unknown>;
+}
+
+/** A screen for typing a shift's times on the company's clock, and why. */
+export function TimesForm({ words, employee, shift, filledIn, save }: TimesFormProps): ReactNode {
+  const t = useStrings(formStrings);
+  const { wallClock, time, person } = useFormat();
+  const go = useGo();
+  const toast = useToast();
+  // Held as first shown: were the shift to change meanwhile, untouched text would look edited.
+  const [stored] = useState(() =>
+    shift
+      ? { startAt: Date.parse(shift.startAt), endAt: shift.endAt ? Date.parse(shift.endAt) : null }
+      : undefined,
+  );
+
+  const form = useForm({
+    schema: timesSchema(wallClock, stored),
+    defaults: {
+      date: stored ? wallClock.dateAt(stored.startAt) : (filledIn?.date ?? ''),
+      startAt: stored ? time(stored.startAt) : (filledIn?.start ?? ''),
+      endAt: stored?.endAt ? time(stored.endAt) : (filledIn?.end ?? ''),
+      startPick: null,
+      endPick: null,
+      reason: '',
+    },
+    async save(given) {
+      await save(given);
+      toast(words.done);
+      go.back();
+    },
+  });
+  const { startAt, endAt } = placeTyped(wallClock, form.values, stored);
+
+  return (
+    <Screen
+      title={words.title}
+      eyebrow={employee && person(employee)}
+      footer={
+        <>
+          <FormProblem form={form} />
+          <Button label={words.action} busy={form.saving} onPress={form.submit} />
+        </>
+      }
+    >
+      <Card gap={16}>
+        <DateField label={t.date} today={useToday()} {...form.field('date')} />
+        <Row align="flex-start">
+          <Column grow>
+            <TimeField label={t.start} {...form.field('startAt')} />
+          </Column>
+          <Column grow>
+            <TimeField label={t.end} {...form.field('endAt')} />
+          </Column>
+        </Row>
+        <WhichTime placing={startAt} onPick={form.field('startPick').onChange} />
+        <WhichTime placing={endAt} onPick={form.field('endPick').onChange} />
+        {startAt?.instant && endAt?.instant ? (
+          <Length startAt={startAt.instant} endAt={endAt.instant} />
+        ) : null}
+        {stored?.endAt === null && !endAt && <Text variant="caption">{t.stillRunning}</Text>}
+      </Card>
+      <Card>
+        <TextField label={t.reason} hint={t.reasonHint} {...form.field('reason')} />
+        <Choice
+          label={t.commonReasons}
+          hideLabel
+          options={t.reasons.map((reason) => ({ value: reason, label: reason }))}
+          value={form.values.reason}
+          onChange={form.field('reason').onChange}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+function WhichTime({
+  placing,
+  onPick,
+}: {
+  placing: Placing | undefined;
+  onPick: (instant: Instant | null) => void;
+}): ReactNode {
+  const t = useStrings(formStrings);
+  const { time } = useFormat();
+  const [first, second] = placing?.candidates ?? [];
+  if (!first || !second) return null;
+  return (
+    <Choice
+      label={t.which(time(first))}
+      options={[
+        { value: first, label: t.first(time(first)) },
+        { value: second, label: t.second(time(second)) },
+      ]}
+      value={placing?.instant ?? null}
+      onChange={onPick}
+    />
+  );
+}
+
+function Length(span: Span): ReactNode {
+  const t = useStrings(formStrings);
+  const { wallClock, longDay, language } = useFormat();
+  const words = useShiftWords();
+  if (span.endAt < span.startAt) return <Notice title={describeReason(language, 'end_before_start')} />;
+  const lastDate = wallClock.dateAt(span.endAt);
+  return (
+    <Notice
+      tone="primary"
+      icon={Clock}
+      title={t.lasts(words.length(span))}
+      body={lastDate === wallClock.dateAt(span.startAt) ? undefined : t.endsOn(longDay(lastDate))}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReviewItem } from '@attendance/contract';
+import { filterByText } from '@attendance/domain/typed';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactNode } from 'react';
+import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { LastUpdated, Pending, useGo, useQuery } from '../../runtime';
+import { EmptyState, ListScreen, Notice, SearchField, useIsWide } from '../../ui';
+import { AcceptTogether } from './accept-together';
+import { ItemCard } from './item-card';
+import { strings, type Outcome } from './strings';
+
+interface Entry {
+  item: ReviewItem;
+  outcome?: Outcome;
+}
+
+const SEARCHABLE_FROM = 8;
+
+/** A shift that was accepted while it ran may come back once it has ended. */
+const keyOf = ({ item }: Entry): string =>
+  item.kind === 'shift' ? `${item.id} ${item.shift.endAt}` : item.id;
+
+const timeOf = ({ item }: Entry): number => ('at' in item ? Date.parse(item.at) : Number.MAX_VALUE);
+
+export default function ReviewScreen(): ReactNode {
+  const t = useStrings(strings);
+  const { nothingFound } = useStrings(commonStrings);
+  const { person } = useFormat();
+  const go = useGo();
+  const isWide = useIsWide();
+  const review = useQuery('getReview');
+  const [search, setSearch] = useState('');
+  // They keep their places, to show what was done and to lead to the shift after a slip.
+  const [decided, setDecided] = useState<Entry[]>([]);
+
+  const { items = [], hasMore = false } = review.data ?? {};
+  const decidedKeys = new Set(decided.map(keyOf));
+  const waiting = items.map((item): Entry => ({ item })).filter((entry) => !decidedKeys.has(keyOf(entry)));
+  const entries = [...decided, ...waiting].sort((a, b) => timeOf(a) - timeOf(b));
+  const shown = filterByText(entries, search, ({ item }) => person(item.employee));
+
+  return (
+    <ListScreen
+      title={t.review}
+      eyebrow={waiting.length > 0 ? t.left(`${waiting.length}${hasMore ? '+' : ''}`) : undefined}
+      width="full"
+      above={
+        <>
+          {review.data ? <LastUpdated query={review} /> : <Pending query={review} />}
+          {review.data && waiting.length === 0 && (
+            <EmptyState
+              icon={CircleCheck}
+              title={t.emptyTitle}
+              body={t.emptyBody}
+              action={{ label: t.openReports, onPress: () => go.to('Reports') }}
+            />
+          )}
+          {(entries.length >= SEARCHABLE_FROM || search !== '') && <SearchField value={search} onChange={setSearch} />}
+          <AcceptTogether items={shown.flatMap(({ item, outcome }) => (outcome ? [] : item))} />
+        </>
+      }
+      items={shown}
+      keyOf={keyOf}
+      groupOf={isWide ? undefined : keyOf}
+      renderItem={({ item, outcome }) => (
+        <ItemCard
+          item={item}
+          outcome={outcome}
+          onDecided={(decision) => setDecided((earlier) => [...earlier, { item, outcome: decision }])}
+        />
+      )}
+      empty={search !== '' && <Notice tone="neutral" title={nothingFound} />}
+      below={hasMore && <Notice tone="neutral" title={t.more} />}
+    />
+  );
+}
