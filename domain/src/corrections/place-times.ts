@@ -38,7 +38,11 @@ export function placeEnd(
   stored?: ShiftTimes,
 ): Placing {
   const storedEnd = stored?.endAt;
-  if (storedEnd && wallClock.timeAt(storedEnd) === time && wallClock.dateAt(stored.startAt) === date)
+  if (
+    storedEnd &&
+    wallClock.timeAt(storedEnd) === time &&
+    wallClock.dateAt(stored.startAt) === date
+  )
     return choose(wallClock.instantsOf(wallClock.dateAt(storedEnd), time), picked, storedEnd);
 
   const sameDay = wallClock.instantsOf(date, time).filter((instant) => instant > startAt);

@@ -54,11 +54,22 @@ export function RequestRow({ request, linksToShift }: RequestRowProps): ReactNod
       {(status === 'open' || shiftId !== null) && (
         <Row wrap gap={8}>
           {shiftId !== null && (
-            <Button label={t.openShift} look="soft" compact onPress={() => go.to('Shift', { shiftId })} />
+            <Button
+              label={t.openShift}
+              look="soft"
+              compact
+              onPress={() => go.to('Shift', { shiftId })}
+            />
           )}
           {status === 'open' &&
             (isOwn ? (
-              <Button label={t.withdraw} look="soft" compact busy={withdraw.busy} onPress={withdraw.run} />
+              <Button
+                label={t.withdraw}
+                look="soft"
+                compact
+                busy={withdraw.busy}
+                onPress={withdraw.run}
+              />
             ) : (
               <Button label={t.decide} look="soft" compact onPress={() => go.to('Review')} />
             ))}

@@ -42,7 +42,12 @@ export const requestStrings = translated({
     withdrawBody: 'Saatleriniz olduğu gibi kalır; talep yöneticilerin listesinden kalkar.',
     openShift: 'Vardiyayı gör',
     decide: 'İnceleme ekranında karar ver',
-    status: { open: 'Bekliyor', approved: 'Onaylandı', declined: 'Reddedildi', withdrawn: 'Geri çekildi' },
+    status: {
+      open: 'Bekliyor',
+      approved: 'Onaylandı',
+      declined: 'Reddedildi',
+      withdrawn: 'Geri çekildi',
+    },
     kind: {
       correction: 'Düzeltme',
       missing_shift: 'Eksik vardiya',

@@ -35,8 +35,12 @@ export default function RequestsScreen(): ReactNode {
       }
       below={
         <>
-          {nextCursor ? <Button label={t.older} look="soft" compact onPress={() => setCursor(nextCursor)} /> : null}
-          {cursor ? <Button label={t.newest} look="plain" compact onPress={() => setCursor(undefined)} /> : null}
+          {nextCursor ? (
+            <Button label={t.older} look="soft" compact onPress={() => setCursor(nextCursor)} />
+          ) : null}
+          {cursor ? (
+            <Button label={t.newest} look="plain" compact onPress={() => setCursor(undefined)} />
+          ) : null}
         </>
       }
     />

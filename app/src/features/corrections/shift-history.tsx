@@ -37,7 +37,9 @@ function Entry({ entry, before }: { entry: HistoryEntry; before?: HistoryEntry }
     };
     if (!before.endAt && action === 'ended') return [words.times(entry)];
     return [
-      before.startAt === entry.startAt ? [] : t.startChange(when(before.startAt), when(entry.startAt)),
+      before.startAt === entry.startAt
+        ? []
+        : t.startChange(when(before.startAt), when(entry.startAt)),
       before.endAt === entry.endAt ? [] : t.endChange(when(before.endAt), when(entry.endAt)),
     ].flat();
   }

@@ -4,7 +4,15 @@ import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
-import { Loaded, useAction, useClient, useGo, useMembership, useParams, useQuery } from '../../runtime';
+import {
+  Loaded,
+  useAction,
+  useClient,
+  useGo,
+  useMembership,
+  useParams,
+  useQuery,
+} from '../../runtime';
 import { Button, Heading, ListCard, Screen } from '../../ui';
 import { formStrings } from './form-strings';
 import { ReasonSheet } from './reason-sheet';
@@ -62,7 +70,13 @@ function MainActions({ shift: { id, needsReview } }: { shift: ShiftDetails }): R
   return (
     <>
       {isManager && needsReview && (
-        <Button label={label} icon={Check} look="soft" busy={accepting.busy} onPress={accepting.run} />
+        <Button
+          label={label}
+          icon={Check}
+          look="soft"
+          busy={accepting.busy}
+          onPress={accepting.run}
+        />
       )}
       <Button
         label={isManager ? t.correct : t.askCorrection}

@@ -14,7 +14,8 @@ export const shiftStrings = translated({
     accept: 'Accept as it is',
     acceptedReason: 'Checked and accepted',
     void: 'Void shift',
-    voidBody: "Its hours and pay are taken off the timesheet. This can't be undone; the history stays.",
+    voidBody:
+      "Its hours and pay are taken off the timesheet. This can't be undone; the history stays.",
     requests: 'Requests',
     history: 'History',
     server: 'Automatic',

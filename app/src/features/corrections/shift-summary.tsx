@@ -39,10 +39,17 @@ export function ShiftSummary({ shift }: { shift: ShiftDetails }): ReactNode {
             {[words.length({ startAt, endAt }), zoneName].filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        {(isVoided || locked) && <Text variant="caption">{isVoided ? t.voidedNote : t.lockedNote}</Text>}
+        {(isVoided || locked) && (
+          <Text variant="caption">{isVoided ? t.voidedNote : t.lockedNote}</Text>
+        )}
       </Card>
       {flags.map((flag) => (
-        <Notice key={flag} icon={Flag} tone={needsReview ? 'attention' : 'neutral'} {...flagWords[flag]} />
+        <Notice
+          key={flag}
+          icon={Flag}
+          tone={needsReview ? 'attention' : 'neutral'}
+          {...flagWords[flag]}
+        />
       ))}
     </>
   );

@@ -5,7 +5,20 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { describeReason, useFormat, useStrings } from '../../i18n';
 import { FormProblem, useForm, useGo, useToday } from '../../runtime';
-import { Button, Card, Choice, Column, DateField, Notice, Row, Screen, Text, TextField, TimeField, useToast } from '../../ui';
+import {
+  Button,
+  Card,
+  Choice,
+  Column,
+  DateField,
+  Notice,
+  Row,
+  Screen,
+  Text,
+  TextField,
+  TimeField,
+  useToast,
+} from '../../ui';
 import { formStrings } from './form-strings';
 import { placeTyped, timesSchema, type GivenTimes } from './times-schema';
 import { useShiftWords } from './use-shift-words';
@@ -121,7 +134,8 @@ function Length(span: Span): ReactNode {
   const t = useStrings(formStrings);
   const { wallClock, longDay, language } = useFormat();
   const words = useShiftWords();
-  if (span.endAt < span.startAt) return <Notice title={describeReason(language, 'end_before_start')} />;
+  if (span.endAt < span.startAt)
+    return <Notice title={describeReason(language, 'end_before_start')} />;
   const lastDate = wallClock.dateAt(span.endAt);
   return (
     <Notice

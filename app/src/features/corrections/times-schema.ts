@@ -1,6 +1,11 @@
 import { reasonSchema } from '@attendance/contract';
 import { toIso, type Instant, type WallClock } from '@attendance/domain/calendar';
-import { placeEnd, placeStart, type Placing, type ShiftTimes } from '@attendance/domain/corrections';
+import {
+  placeEnd,
+  placeStart,
+  type Placing,
+  type ShiftTimes,
+} from '@attendance/domain/corrections';
 import * as z from 'zod';
 import { typed } from '../../runtime';
 
@@ -28,7 +33,9 @@ export function placeTyped(
   stored?: ShiftTimes,
 ): { startAt?: Placing; endAt?: Placing } {
   const date = typed.date.safeParse(values.date).data;
-  const [start, end] = [values.startAt, values.endAt].map((text) => typed.time.safeParse(text).data);
+  const [start, end] = [values.startAt, values.endAt].map(
+    (text) => typed.time.safeParse(text).data,
+  );
   if (!date || !start) return {};
   const startAt = placeStart(wallClock, { date, time: start, picked: values.startPick }, stored);
   if (!end || !startAt.instant) return { startAt };

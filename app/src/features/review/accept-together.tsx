@@ -9,7 +9,10 @@ import { strings } from './strings';
 
 /** One with a likelier end is left out, since accepting it might cost someone hours. */
 const isHarmless = (item: ReviewItem): boolean =>
-  item.kind === 'shift' && item.shift.endAt !== null && item.earns.overtimeMinutes <= 0 && !item.fix;
+  item.kind === 'shift' &&
+  item.shift.endAt !== null &&
+  item.earns.overtimeMinutes <= 0 &&
+  !item.fix;
 
 export function AcceptTogether({ items }: { items: readonly ReviewItem[] }): ReactNode {
   const t = useStrings(strings);
@@ -31,7 +34,13 @@ export function AcceptTogether({ items }: { items: readonly ReviewItem[] }): Rea
         <Text variant="heading">{t.harmless(shiftIds.length)}</Text>
         <Text color="muted">{t.harmlessBody}</Text>
       </Column>
-      <Button label={t.acceptAll(shiftIds.length)} icon={CheckCheck} compact busy={accepting.busy} onPress={accepting.run} />
+      <Button
+        label={t.acceptAll(shiftIds.length)}
+        icon={CheckCheck}
+        compact
+        busy={accepting.busy}
+        onPress={accepting.run}
+      />
     </Card>
   );
 }

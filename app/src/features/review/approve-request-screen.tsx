@@ -16,7 +16,11 @@ export default function ApproveRequestScreen(): ReactNode {
   if (item?.kind !== 'request') {
     return (
       <Screen title={t.approveTitle}>
-        {review.data ? <Notice title={describeReason(language, 'request_closed')} /> : <Pending query={review} />}
+        {review.data ? (
+          <Notice title={describeReason(language, 'request_closed')} />
+        ) : (
+          <Pending query={review} />
+        )}
       </Screen>
     );
   }
@@ -26,7 +30,10 @@ export default function ApproveRequestScreen(): ReactNode {
       words={{ title: t.approveTitle, action: t.approve, done: t.outcome.approved }}
       employee={item.employee}
       shift={item.fix}
-      filledIn={{ date: wallClock.dateAt(Date.parse(item.at)), ...(punch && { [punch.edge]: time(punch.at) }) }}
+      filledIn={{
+        date: wallClock.dateAt(Date.parse(item.at)),
+        ...(punch && { [punch.edge]: time(punch.at) }),
+      }}
       save={({ reason, ...times }) =>
         api.call('approveRequest', { params: { id: requestId }, body: { ...times, note: reason } })
       }

@@ -65,12 +65,19 @@ function Person({ item, outcome }: Omit<ItemCardProps, 'onDecided'>): ReactNode 
       title={name}
       subtitle={at && words.day(at)}
       trailing={
-        outcome ? <Pill label={t.outcome[outcome]} /> : <Pill label={t.kind[item.kind]} tone="attention" />
+        outcome ? (
+          <Pill label={t.outcome[outcome]} />
+        ) : (
+          <Pill label={t.kind[item.kind]} tone="attention" />
+        )
       }
       onPress={() =>
         shiftId
           ? go.to('Shift', { shiftId })
-          : go.to('Timesheet', { memberId: item.memberId, date: at && wallClock.dateAt(Date.parse(at)) })
+          : go.to('Timesheet', {
+              memberId: item.memberId,
+              date: at && wallClock.dateAt(Date.parse(at)),
+            })
       }
     />
   );

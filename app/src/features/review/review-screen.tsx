@@ -35,7 +35,9 @@ export default function ReviewScreen(): ReactNode {
 
   const { items = [], hasMore = false } = review.data ?? {};
   const decidedKeys = new Set(decided.map(keyOf));
-  const waiting = items.map((item): Entry => ({ item })).filter((entry) => !decidedKeys.has(keyOf(entry)));
+  const waiting = items
+    .map((item): Entry => ({ item }))
+    .filter((entry) => !decidedKeys.has(keyOf(entry)));
   const entries = [...decided, ...waiting].sort((a, b) => timeOf(a) - timeOf(b));
   const shown = filterByText(entries, search, ({ item }) => person(item.employee));
 
@@ -55,7 +57,9 @@ export default function ReviewScreen(): ReactNode {
               action={{ label: t.openReports, onPress: () => go.to('Reports') }}
             />
           )}
-          {(entries.length >= SEARCHABLE_FROM || search !== '') && <SearchField value={search} onChange={setSearch} />}
+          {(entries.length >= SEARCHABLE_FROM || search !== '') && (
+            <SearchField value={search} onChange={setSearch} />
+          )}
           <AcceptTogether items={shown.flatMap(({ item, outcome }) => (outcome ? [] : item))} />
         </>
       }
@@ -66,7 +70,9 @@ export default function ReviewScreen(): ReactNode {
         <ItemCard
           item={item}
           outcome={outcome}
-          onDecided={(decision) => setDecided((earlier) => [...earlier, { item, outcome: decision }])}
+          onDecided={(decision) =>
+            setDecided((earlier) => [...earlier, { item, outcome: decision }])
+          }
         />
       )}
       empty={search !== '' && <Notice tone="neutral" title={nothingFound} />}

@@ -12,7 +12,12 @@ export const strings = translated({
     harmlessBody: 'Their times stay as they were recorded.',
     acceptAll: (count: number) => `Accept all ${count}`,
     acceptedAll: (count: number) => `${plural(count, 'shift', 'shifts')} accepted`,
-    kind: { request: 'Request', shift: 'Flagged', refused_punch: 'Refused', missing_rate: 'No rate' },
+    kind: {
+      request: 'Request',
+      shift: 'Flagged',
+      refused_punch: 'Refused',
+      missing_rate: 'No rate',
+    },
     asks: (what: string) => `Asks for: ${what}`,
     now: (times: string) => `Now ${times}`,
     refusal: {
@@ -49,7 +54,13 @@ export const strings = translated({
     enterTimes: 'Enter the times',
     dismiss: 'Dismiss',
     setRate: 'Set a rate',
-    outcome: { fixed: 'Corrected', accepted: 'Accepted', approved: 'Approved', declined: 'Declined', dismissed: 'Dismissed' },
+    outcome: {
+      fixed: 'Corrected',
+      accepted: 'Accepted',
+      approved: 'Approved',
+      declined: 'Declined',
+      dismissed: 'Dismissed',
+    },
   },
   tr: {
     review: 'İnceleme',
@@ -62,7 +73,12 @@ export const strings = translated({
     harmlessBody: 'Saatleri kaydedildiği gibi kalır.',
     acceptAll: (count: number) => `${count} vardiyayı onayla`,
     acceptedAll: (count: number) => `${count} vardiya onaylandı`,
-    kind: { request: 'Talep', shift: 'İşaretli', refused_punch: 'Geçersiz', missing_rate: 'Ücret yok' },
+    kind: {
+      request: 'Talep',
+      shift: 'İşaretli',
+      refused_punch: 'Geçersiz',
+      missing_rate: 'Ücret yok',
+    },
     asks: (what: string) => `İstenen: ${what}`,
     now: (times: string) => `Şu an ${times}`,
     refusal: {
@@ -99,7 +115,13 @@ export const strings = translated({
     enterTimes: 'Saatleri gir',
     dismiss: 'Yok say',
     setRate: 'Ücret gir',
-    outcome: { fixed: 'Düzeltildi', accepted: 'Onaylandı', approved: 'Onaylandı', declined: 'Reddedildi', dismissed: 'Yok sayıldı' },
+    outcome: {
+      fixed: 'Düzeltildi',
+      accepted: 'Onaylandı',
+      approved: 'Onaylandı',
+      declined: 'Reddedildi',
+      dismissed: 'Yok sayıldı',
+    },
   },
 });
 

@@ -31,13 +31,20 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
     const reason = itemWords.fix(fix);
     const choose = (): Promise<unknown> =>
       shift
-        ? api.call('correctShift', { params: { id: shift.id }, body: { ...newTimesOf(fix), reason } })
+        ? api.call('correctShift', {
+            params: { id: shift.id },
+            body: { ...newTimesOf(fix), reason },
+          })
         : api.call('addShift', { body: { memberId, startAt, endAt, reason } });
     return { label: reason, choose, outcome: 'fixed' };
   }
 
   function forShift({ fix, shift }: ItemOf<'shift'>): Options {
-    const asItIs: ReviewOption = { label: acceptLabel, choose: () => accept(id), outcome: 'accepted' };
+    const asItIs: ReviewOption = {
+      label: acceptLabel,
+      choose: () => accept(id),
+      outcome: 'accepted',
+    };
     const choose = (): void => go.to('CorrectShift', { shiftId: id });
     if (fix) return [applying(fix), asItIs, { label: t.otherTimes, choose }];
     if (shift.flags.includes('timed_out')) return [{ label: t.enterTimes, choose }, asItIs];
@@ -53,7 +60,11 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
     const choose = (): void =>
       fix?.shift
         ? go.to('CorrectShift', { shiftId: fix.shift.id })
-        : go.to('MissingShift', { memberId, date: wallClock.dateAt(Date.parse(at)), [edge]: time(at) });
+        : go.to('MissingShift', {
+            memberId,
+            date: wallClock.dateAt(Date.parse(at)),
+            [edge]: time(at),
+          });
     if (!fix) return [{ label: t.enterTimes, choose }, dismiss];
     const byHand = { label: t.otherTimes, choose };
     return fix.basis === 'recorded' ? [dismiss, byHand] : [applying(fix), dismiss, byHand];
