@@ -21,6 +21,8 @@ export const shiftRequests = mysqlTable(
     endAt: instant(),
     punchEdge: keyword().$type<ShiftEdge>(),
     punchAt: instant(),
+    /** The kiosk's. */
+    zoneId: id(),
     reason: unicode({ length: 500 }),
     createdAt: instant().notNull(),
     decidedAt: instant(),

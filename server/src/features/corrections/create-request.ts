@@ -1,76 +1,51 @@
-import type { NewRequest } from '@attendance/contract';
-import type { Instant } from '@attendance/domain/calendar';
-import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
-import { and, eq } from 'drizzle-orm';
-import { punches } from '../../db';
+import { MAX_REQUESTS } from '@attendance/contract';
+import { DAY } from '@attendance/domain/calendar';
+import { and, eq, gt, or } from 'drizzle-orm';
+import { inTransaction, shiftRequests, type RequestRow } from '../../db';
 import type { UseCase } from '../../feature';
 import { Refusal } from '../../refusal';
-import { shiftsDuring, withTimecard } from '../shifts';
-import { fileRequest, type Ask, type Asking } from './file-request';
-import { earliestOf, givenTimes } from './given-times';
-import { readShift } from './hold';
-import type { Mending } from './mend';
-import { askForRefusedPunch } from './request-punch';
+import { closeOverdueShifts } from '../shifts';
+import { fileRequest, type Ask } from './file-request';
+import { holdMember } from './hold';
+import { findRequests, presentRequest, showRequest } from './list-requests';
+import { workOutAsk } from './work-out-ask';
 
-type Body<Kind> = Extract<NewRequest, { kind: Kind }>;
+export const createRequest: UseCase<'createRequest'> = async (services, { caller, body }) => {
+  const { companyId, memberId } = caller;
+  const member = { companyId, memberId };
+  const clientId = 'punchId' in body ? body.punchId : body.id;
+  const clientKey = clientId && `${body.kind}:${clientId}`;
+  const isTheirs = eq(shiftRequests.memberId, memberId);
+  await closeOverdueShifts(services, member);
 
-export const createRequest: UseCase<'createRequest'> = (services, { caller, body }) => {
-  const id = 'punchId' in body ? body.punchId : body.id;
-  return fileRequest(services, caller, { kind: body.kind, id }, (asking) => {
-    if (body.kind === 'correction') return askForCorrection(asking, body);
-    if (body.kind === 'missing_shift') return askForMissingShift(asking, body);
-    return body.kind === 'gap' ? askForGap(asking, body) : askForRefusedPunch(asking, body);
+  return inTransaction(services.db, async (tx) => {
+    await holdMember(tx, member);
+    const [repeated] = clientKey
+      ? await findRequests(tx, companyId, and(isTheirs, eq(shiftRequests.clientKey, clientKey)))
+      : [];
+    if (repeated) return presentRequest(repeated);
+
+    const asking = { tx, member, now: services.clock() };
+    const counts = or(
+      eq(shiftRequests.status, 'open'),
+      gt(shiftRequests.createdAt, asking.now - DAY),
+    );
+    const counted = await tx
+      .select()
+      .from(shiftRequests)
+      .where(and(eq(shiftRequests.companyId, companyId), isTheirs, counts));
+    // Not `rate_limited`: the phone would retry that, and hold up the punches queued behind it.
+    if (counted.length >= MAX_REQUESTS) throw new Refusal('too_many_requests');
+
+    const ask = await workOutAsk(asking, body);
+    const twin = counted.find((request) => request.status === 'open' && asksTheSame(request, ask));
+    const id = twin?.id ?? (await fileRequest(asking, body.kind, { ...ask, clientKey }));
+    return showRequest(tx, { companyId, id });
   });
 };
 
-async function askForCorrection(asking: Asking, body: Body<'correction'>): Promise<Ask> {
-  const { tx, member } = asking;
-  const shift = await readShift(tx, member.companyId, body.shiftId);
-  if (shift.memberId !== member.memberId) throw new Refusal('forbidden');
-  const { startAt, endAt } = givenTimes(body);
-  const mending = {
-    shiftId: shift.id,
-    startAt: startAt === shift.startAt ? null : startAt,
-    endAt: endAt === shift.endAt ? null : endAt,
-  };
-  return askFor(asking, mending, earliestOf(shift.startAt, startAt), body.reason);
-}
-
-function askForMissingShift(asking: Asking, body: Body<'missing_shift'>): Promise<Ask> {
-  const [startAt, endAt] = [Date.parse(body.startAt), Date.parse(body.endAt)];
-  return askFor(asking, { shiftId: null, startAt, endAt }, startAt, body.reason);
-}
-
-/** Asks for the shift that an automatic check-out ended to run on until the start that followed. */
-async function askForGap(asking: Asking, { punchId }: Body<'gap'>): Promise<Ask> {
-  const { tx, member } = asking;
-  const [start] = await tx
-    .select({ outcome: punches.outcome })
-    .from(punches)
-    .where(
-      and(
-        eq(punches.companyId, member.companyId),
-        eq(punches.id, punchId),
-        eq(punches.memberId, member.memberId),
-      ),
-    );
-  if (!start || 'refusal' in start.outcome) throw new Refusal('no_gap');
-
-  const backAt = Date.parse(start.outcome.shift.startAt);
-  const before = await shiftsDuring(tx, member, {
-    startAt: backAt - MAX_OPEN_SHIFT,
-    endAt: backAt,
-  });
-  const cutShort = before.at(-1);
-  if (cutShort?.endMethod !== 'auto_exit' || cutShort.endAt === backAt) throw new Refusal('no_gap');
-  return askFor(asking, { shiftId: cutShort.id, endAt: backAt }, cutShort.startAt);
-}
-
-function askFor(
-  { tx, member, now }: Asking,
-  mending: Mending,
-  at: Instant,
-  reason?: string,
-): Promise<Ask> {
-  return withTimecard(tx, member, { now, since: at }, () => ({ ...mending, at, reason }));
+function asksTheSame(request: RequestRow, ask: Ask): boolean {
+  return (['shiftId', 'startAt', 'endAt', 'punchAt', 'reason'] as const).every(
+    (column) => request[column] === (ask[column] ?? null),
+  );
 }

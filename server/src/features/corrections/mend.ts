@@ -6,7 +6,7 @@ import type { Timecard } from '../shifts';
 
 /** A time that is left out stays as it is stored. */
 export type Mending =
-  | { shiftId: null; startAt: Instant; endAt: Instant | null }
+  | { shiftId: null; startAt: Instant; endAt: Instant | null; zoneId?: string | null }
   | { shiftId: string; startAt?: Instant | null; endAt?: Instant | null };
 
 const DOUBTS_ABOUT_THE_END: readonly ShiftFlag[] = [
@@ -25,7 +25,7 @@ export function mend(
 ): { shift: ShiftRow; hasNewTimes: boolean } {
   const cause = { actor: { kind: 'member' as const, id: managerId }, reason };
   if (mending.shiftId === null) {
-    const { startAt, endAt } = mending;
+    const { startAt, endAt, zoneId = null } = mending;
     assertPast(mending, card.now);
     if (startAt === endAt) {
       const message = 'The end is the same as the start';
@@ -33,7 +33,7 @@ export function mend(
     }
     const endMethod = endAt === null ? null : 'manager';
     const shift = card.add(
-      { zoneId: null, startAt, endAt, startMethod: 'manager', endMethod, flags: [] },
+      { zoneId, startAt, endAt, startMethod: 'manager', endMethod, flags: [] },
       { ...cause, action: 'added' },
     );
     return { shift, hasNewTimes: true };

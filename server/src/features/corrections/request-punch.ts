@@ -1,31 +1,60 @@
-import type { NewRequest, ShiftRequest } from '@attendance/contract';
-import { DAY } from '@attendance/domain/calendar';
-import { fixForPunch, type LoosePunch } from '@attendance/domain/corrections';
-import { punchTime } from '@attendance/domain/shifts';
+import type { NewRequest } from '@attendance/contract';
+import { DAY, type Instant } from '@attendance/domain/calendar';
+import { fixForPunch, type LoosePunch, type ShiftEdge } from '@attendance/domain/corrections';
+import { MAX_OPEN_SHIFT, punchTime } from '@attendance/domain/shifts';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq } from 'drizzle-orm';
+import { and, between, desc, eq } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
-import { alerts, readCompany } from '../../db';
+import { alerts, readCompany, shiftRequests, type Transaction } from '../../db';
 import { invalidInput } from '../../refusal';
-import type { Services } from '../../services';
 import { assertUnlocked } from '../company';
 import { fileRequest, type Ask, type Asking } from './file-request';
 import { evidenceAround } from './fix-for-request';
 import { earliestOf } from './given-times';
-import { isOpenRefusal, loosePunch } from './open-matters';
+import { isOpenRefusal, isOpenRequest, loosePunch } from './open-matters';
 import { settleRefusals } from './settle-answered';
 
 const OLDEST_PUNCH = 365 * DAY;
 
-/** A name picked at a kiosk that was offline, so that no PIN was checked. */
-export function requestKioskPunch(
-  services: Services,
-  member: MemberKey,
-  { id, ...punch }: LoosePunch & { id: string },
-): Promise<ShiftRequest> {
-  return fileRequest(services, member, { kind: 'kiosk_punch', id }, (asking) =>
-    askForPunch(asking, punch),
-  );
+/**
+ * A name picked at a kiosk that was offline, so that no PIN was checked. Hold the member's row. It
+ * is never refused, since nobody is there to be told: even one on a locked day reaches a manager.
+ */
+export async function fileKioskRequest(
+  tx: Transaction,
+  {
+    companyId,
+    memberId,
+    zoneId,
+    punch,
+    at,
+  }: MemberKey & { zoneId: string | null; punch: ShiftEdge; at: Instant },
+  now: Instant,
+): Promise<void> {
+  const asking = { tx, member: { companyId, memberId }, now };
+  await fileRequest(asking, 'kiosk_punch', { at, zoneId, punchEdge: punch, punchAt: at });
+}
+
+/** Whether the member is at work on a kiosk start that no manager has approved yet. */
+export async function hasUnfinishedKioskRequest(
+  tx: Transaction,
+  { companyId, memberId }: MemberKey,
+  at: Instant,
+): Promise<boolean> {
+  const [latest] = await tx
+    .select({ edge: shiftRequests.punchEdge })
+    .from(shiftRequests)
+    .where(
+      and(
+        isOpenRequest(companyId),
+        eq(shiftRequests.memberId, memberId),
+        eq(shiftRequests.kind, 'kiosk_punch'),
+        between(shiftRequests.at, at - MAX_OPEN_SHIFT, at),
+      ),
+    )
+    .orderBy(desc(shiftRequests.at), desc(shiftRequests.id))
+    .limit(1);
+  return latest?.edge === 'start';
 }
 
 /** The request takes the place of the refusal in the review list. */
@@ -52,12 +81,6 @@ async function askForPunch({ tx, member, now }: Asking, punch: LoosePunch): Prom
   const fix = fixForPunch(punch, await evidenceAround(tx, member, punch.at, now));
   const at = earliestOf(punch.at, fix?.startAt);
   assertUnlocked(company, wallClockOf(company.timeZone).dateAt(at));
-  return {
-    at,
-    shiftId: fix?.shiftId,
-    startAt: fix?.startAt,
-    endAt: fix?.endAt,
-    punchEdge: punch.edge,
-    punchAt: punch.at,
-  };
+  const { shiftId, startAt, endAt } = fix ?? {};
+  return { at, shiftId, startAt, endAt, punchEdge: punch.edge, punchAt: punch.at };
 }

@@ -1,3 +1,4 @@
+import type { ReviewItem } from '@attendance/contract';
 import type { UseCase } from '../../feature';
 import { closeOverdueShifts } from '../shifts';
 import { readCompanyUpToDate } from '../timesheets';
@@ -14,7 +15,7 @@ export const getReview: UseCase<'getReview'> = async (services, { caller: { comp
     findMissingRates(db, company, clock()),
   ]);
   return {
-    items: [...matters, ...missingRates.items],
+    items: [...withoutEchoes(matters), ...missingRates.items],
     hasMore: total > matters.length || missingRates.hasMore,
   };
 };
@@ -26,3 +27,17 @@ export const getReviewCounts: UseCase<'getReviewCounts'> = async (
   await closeOverdueShifts(services, { companyId });
   return countMatters(services.db, companyId);
 };
+
+/** Leaves out a loose punch whose fix an earlier item offers too, since one decision settles both. */
+function withoutEchoes(items: ReviewItem[]): ReviewItem[] {
+  const offered = new Set<string>();
+  return items.filter((item) => {
+    if (item.kind === 'missing_rate' || !item.fix) return true;
+    const fix = `${item.memberId} ${item.fix.startAt} ${item.fix.endAt}`;
+    const isLoosePunch =
+      item.kind === 'request' ? item.request.punch !== null : item.kind === 'refused_punch';
+    const isEcho = isLoosePunch && offered.has(fix);
+    offered.add(fix);
+    return !isEcho;
+  });
+}

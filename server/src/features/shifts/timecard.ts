@@ -95,6 +95,11 @@ export class Timecard {
     });
   }
 
+  /** A copy that is never saved, to learn whether a change would be refused. */
+  draft(): Timecard {
+    return new Timecard(this.member, this.company, this.shifts, this.now);
+  }
+
   unsavedShifts(): { added: ShiftRow[]; changed: ShiftRow[] } {
     const touched = [...this.current.values()].filter((shift) => !this.stored.includes(shift));
     const wasStored = ({ id }: ShiftRow): boolean => this.stored.some((shift) => shift.id === id);
