@@ -248,6 +248,7 @@ CREATE TABLE `shift_requests` (
 	`end_at` bigint,
 	`punch_edge` varchar(32) character set ascii collate ascii_bin,
 	`punch_at` bigint,
+	`zone_id` varchar(26) character set ascii collate ascii_bin,
 	`reason` varchar(500) character set utf8mb4 collate utf8mb4_bin,
 	`created_at` bigint NOT NULL,
 	`decided_at` bigint,
