@@ -107,6 +107,22 @@ it('unlocks on the record, and stores new figures at the next lock', async () =>
   ]);
 });
 
+it('forgets a stored shift that was moved to a later month while all was unlocked', async () => {
+  const { manager, addShift, shiftInput, lock, report } = await openPaidWorkplace(server);
+  const shift = await addShift('01-10T09:00', '01-10T10:00');
+  await lock('2026-02-28');
+  await lock(null);
+  await manager.call('correctShift', {
+    params: shift,
+    ...shiftInput('02-14T09:00', '02-14T10:00'),
+  });
+  await lock('2026-02-28');
+  expect([(await report('2026-01')).pay, (await report('2026-02')).pay]).toEqual([
+    '0.00',
+    '200.00',
+  ]);
+});
+
 it('counts locked days toward the rest of their week', async () => {
   const { manager, addShift, lock } = await openPaidWorkplace(server);
   await manager.call('setPayRules', { body: { ...PRESETS.us_federal, from: '2026-03-01' } });

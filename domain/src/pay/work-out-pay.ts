@@ -30,16 +30,19 @@ export function workOutPay<Shift extends PayShift>(
   const { range, shiftSpan } = calendar;
   if (locked && locked.through >= range.to) return [];
   const timetable = new Timetable(calendar, blocksOn);
+  const lastLockedStart = locked ? calendar.wallClock.startOf(locked.through) : -Infinity;
+  const since = Math.max(shiftSpan.startAt, lastLockedStart);
   const bearing = shifts.filter(
-    ({ startAt, endAt }) => startAt < shiftSpan.endAt && (endAt ?? startAt) >= shiftSpan.startAt,
+    ({ startAt, endAt }) => startAt < shiftSpan.endAt && (endAt ?? startAt) >= since,
   );
   const work = shareAmongDays(calendar, countShifts(timetable, bearing), locked);
 
+  const lockedOn = new Map(locked?.days.map((day) => [day.date, day]));
   const earlier: (PayDay | undefined)[] = [];
   const days: PayDay<Shift>[] = [];
   for (const day of calendar.countedDays) {
     if (locked && day.date <= locked.through) {
-      earlier.push(locked.days.find(({ date }) => date === day.date));
+      earlier.push(lockedOn.get(day.date));
       continue;
     }
     const dayWork = work[day.index] ?? { shifts: [], worked: [], adjustments: [] };

@@ -10,6 +10,8 @@ type Reckoner = <Shift extends PayShift>(
   records: MemberRecords<Shift>,
 ) => { figures: MemberFigures<Shift>; hasRow: boolean };
 
+const NO_SHIFTS = new Map<string, never>();
+
 /** Joins a person's locked days, as stored, to their other days, as the pay rules work them out. */
 export function reckonerFor(
   company: CompanyRow,
@@ -27,7 +29,7 @@ export function reckonerFor(
     const { member, shifts, rates, employments, storedDays } = records;
     const lockedDays = lockedDaysOf(records);
     const days = lockedDates.map(
-      (date) => lockedDays.get(date) ?? fromStoredDay<never>({ date }, new Map<string, never>()),
+      (date) => lockedDays.get(date) ?? fromStoredDay({ date }, NO_SHIFTS),
     );
 
     const locked = through ? { through, days: [...lockedDays.values()] } : undefined;

@@ -1,13 +1,7 @@
 import { FORMER_EMPLOYEE } from '@attendance/contract';
-import {
-  addDays,
-  datesIn,
-  type DateRange,
-  type Instant,
-  type LocalDate,
-} from '@attendance/domain/calendar';
+import { addDays, datesIn, type DateRange, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq, gte, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import { lockedFigures, type CompanyRow, type Transaction } from '../../db';
 import { briefFiguresOf } from './figures-of';
@@ -32,7 +26,7 @@ export async function storeFigures(
   range: DateRange,
   memberIds?: readonly string[],
 ): Promise<Map<string, StoredOutcome>> {
-  await discardFrom(tx, company.id, range.from, memberIds);
+  await discardUnlocked(tx, company, memberIds);
   const wallClock = wallClockOf(company.timeZone);
   const outcomes = new Map<string, StoredOutcome>();
   const rows: (typeof lockedFigures.$inferInsert)[] = [];
@@ -69,10 +63,9 @@ export async function eraseLockedName(
     .where(and(eq(lockedFigures.companyId, companyId), eq(lockedFigures.memberId, memberId)));
 }
 
-async function discardFrom(
+async function discardUnlocked(
   tx: Transaction,
-  companyId: string,
-  from: LocalDate,
+  { id: companyId, lockedThrough }: CompanyRow,
   memberIds?: readonly string[],
 ): Promise<void> {
   await tx
@@ -81,11 +74,13 @@ async function discardFrom(
       and(
         eq(lockedFigures.companyId, companyId),
         memberIds && inArray(lockedFigures.memberId, memberIds),
-        gte(lockedFigures.from, from),
+        lockedThrough ? gt(lockedFigures.from, lockedThrough) : undefined,
       ),
     );
+  if (!lockedThrough) return;
+  const dayAfter = addDays(lockedThrough, 1);
   await tx
     .update(lockedFigures)
-    .set({ to: addDays(from, -1) })
-    .where(storedDuring(companyId, { from, to: from }, memberIds));
+    .set({ to: lockedThrough })
+    .where(storedDuring(companyId, { from: dayAfter, to: dayAfter }, memberIds));
 }
