@@ -1,4 +1,4 @@
-import type { AppFeature } from '../../runtime';
+import { lazyScreen, type AppFeature } from '../../runtime';
 
 declare module '../../runtime/screens' {
   interface ScreenParams {
@@ -7,4 +7,21 @@ declare module '../../runtime/screens' {
   }
 }
 
-export const showQrFeature: AppFeature = { screens: {} };
+export const showQrFeature: AppFeature = {
+  screens: {
+    ShowQr: {
+      path: 'qr',
+      audiences: ['manager'],
+      fullScreen: true,
+      component: lazyScreen(() => import('./show-qr-screen')),
+    },
+    QrSettings: {
+      path: 'setup/qr',
+      audiences: ['manager'],
+      component: lazyScreen(() => import('./qr-settings-screen')),
+    },
+  },
+};
+
+export { QrStage } from './qr-stage';
+export { useSecond } from './use-second';

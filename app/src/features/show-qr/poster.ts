@@ -1,0 +1,32 @@
+import { qrSvg } from './qr-svg';
+
+interface Poster {
+  language: string;
+  company: string;
+  heading: string;
+  steps: string;
+  payload: string;
+}
+
+const asText = (text: string): string =>
+  text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
+
+/** One page, on A4 or Letter. */
+export function posterHtml({ language, company, heading, steps, payload }: Poster): string {
+  return `<!doctype html>
+<html lang="${language}">
+<meta charset="utf-8">
+<title>${asText(company)}</title>
+<style>
+  @page { size: portrait; margin: 18mm }
+  body { margin: 0; font: 16pt/1.3 system-ui, sans-serif; text-align: center; overflow-wrap: anywhere }
+  h1 { margin: 0; font-size: 32pt }
+  h2 { margin: 4mm 0 0; font-size: 22pt; font-weight: 500 }
+  svg { width: 150mm; max-width: 100% }
+</style>
+<h1>${asText(company)}</h1>
+<h2>${asText(heading)}</h2>
+${qrSvg(payload)}
+<p>${asText(steps)}</p>
+</html>`;
+}
