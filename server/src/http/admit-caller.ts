@@ -1,6 +1,7 @@
 import type { Access } from '@attendance/contract';
 import type { Callers } from '../callers';
 import { findSession } from '../features/auth';
+import { findDisplay } from '../features/displays';
 import { findActiveMembership } from '../features/members';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -13,8 +14,14 @@ export async function admitCaller(
   if (access === 'anyone') return null;
 
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
-  const user = token && (await findSession(services, token));
-  if (!user) throw new Refusal('unauthenticated');
+  if (!token) throw new Refusal('unauthenticated');
+
+  const user = await findSession(services, token);
+  if (!user) {
+    const display = await findDisplay(services.db, token);
+    if (display && access === 'display') return display;
+    throw new Refusal(display ? 'forbidden' : 'unauthenticated');
+  }
   if (access === 'user') return user;
 
   const membership = await findActiveMembership(services, user.userId);

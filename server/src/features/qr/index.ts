@@ -3,4 +3,4 @@ import { getCurrentQr, replaceStaticQr } from './show-qr';
 
 export const qrFeature: Feature = { useCases: { getCurrentQr, replaceStaticQr } };
 
-export { assertValidQr, newStaticToken } from './qr-code';
+export { assertValidQr, minutesAccepted, newStaticToken, qrCodeAt, rotatingToken } from './qr-code';

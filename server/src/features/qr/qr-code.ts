@@ -9,9 +9,19 @@ export function newStaticToken(): string {
   return randomBytes(16).toString('hex');
 }
 
+/** One minute's token in the series of that name. */
+export function rotatingToken(company: CompanyRow, series: string, instant: Instant): string {
+  return keyedHash(company.qrSecret, `${series}${Math.floor(instant / MINUTE)}`).slice(0, 16);
+}
+
+/** A scan may be of its own minute's code, or of the one before. */
+export function minutesAccepted(scannedAt: Instant): Instant[] {
+  return [scannedAt, scannedAt - MINUTE];
+}
+
 function tokenAt(company: CompanyRow, instant: Instant): string {
   if (company.qrMode === 'static') return company.staticQrToken;
-  return keyedHash(company.qrSecret, `${company.id}${Math.floor(instant / MINUTE)}`).slice(0, 16);
+  return rotatingToken(company, company.id, instant);
 }
 
 export function qrCodeAt(company: CompanyRow, now: Instant): QrCode {
@@ -28,7 +38,7 @@ export function assertValidQr(company: CompanyRow, payload: string, scannedAt: I
   if (!token) throw new Refusal('qr_invalid');
   if (companyId !== company.id) throw new Refusal('wrong_company');
   if (
-    ![scannedAt, scannedAt - MINUTE].some((instant) => sameSecret(token, tokenAt(company, instant)))
+    !minutesAccepted(scannedAt).some((instant) => sameSecret(token, tokenAt(company, instant)))
   ) {
     throw new Refusal('qr_invalid');
   }
