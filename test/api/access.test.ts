@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { ApiCaller } from '../../dev/api-caller';
 import { members } from '../../server/src/db';
 import { dumpDatabase } from '../support/database-dump';
+import { pairDisplay } from '../support/door';
 import { serverForFile } from '../support/server-for-file';
 import { openWorkplace } from '../support/workplace';
 import { sampleInput } from './samples';
@@ -11,6 +12,11 @@ import { sampleInput } from './samples';
 const server = await serverForFile();
 const idsIn = (text) => text.match(/\b[0-9A-Z]{26}\b/g) ?? [];
 const ADMITTED = [200, 204, 422];
+
+const kioskOf = (workplace) => pairDisplay(server, workplace, { kiosk: true });
+const formerPlace = await openWorkplace(server);
+const revoked = await kioskOf(formerPlace);
+await formerPlace.manager.call('revokeDisplay', { params: { id: revoked.id } });
 
 it.each(Object.entries(routes).filter(([, route]) => route.access !== 'anyone'))(
   '%s admits only the callers it declares',
@@ -21,27 +27,45 @@ it.each(Object.entries(routes).filter(([, route]) => route.access !== 'anyone'))
       .update(members)
       .set({ status: 'removed' })
       .where(eq(members.id, removed.memberId));
+    const display = await kioskOf(workplace);
     const input = await sampleInput(name, workplace, server);
     const statusFor = async (caller) => (await caller.send(name, input)).status;
     const before = await dumpDatabase(server.db, workplace.company.id);
 
     expect(await statusFor(server.nobody)).toBe(401);
     expect(await statusFor(new ApiCaller(server.url, 'made-up'))).toBe(401);
+    expect(await statusFor(revoked)).toBe(401);
     if (access !== 'user') expect(await statusFor(removed)).toBe(403);
-    if (access === 'manager') expect(await statusFor(workplace.employee)).toBe(403);
+    if (access === 'manager' || access === 'display')
+      expect(await statusFor(workplace.employee)).toBe(403);
+    expect(await statusFor(access === 'display' ? workplace.manager : display)).toBe(403);
 
-    const toRival = await rival.manager.send(name, input);
+    const toRival = await (access === 'display' ? await kioskOf(rival) : rival.manager).send(
+      name,
+      input,
+    );
     expect(toRival.status).toBeOneOf(idsIn(JSON.stringify(input)).length > 0 ? [404] : ADMITTED);
     expect(idsIn(await toRival.text()).filter((id) => before.includes(id))).toEqual([]);
     expect(await dumpDatabase(server.db, workplace.company.id)).toBe(before);
 
-    expect(
-      await statusFor(access === 'manager' ? workplace.manager : workplace.employee),
-    ).toBeOneOf(ADMITTED);
+    const admitted = { manager: workplace.manager, display }[access] ?? workplace.employee;
+    expect(await statusFor(admitted)).toBeOneOf(ADMITTED);
   },
 );
 
-it('lets strangers call only the routes that sign them in', () => {
-  const open = Object.values(routes).filter((route) => route.access === 'anyone');
-  expect(open.map((route) => route.path)).toEqual(['/auth/request-code', '/auth/verify-code']);
+const pathsFor = (access) =>
+  Object.values(routes).flatMap((route) => (route.access === access ? route.path : []));
+
+it('lets strangers only sign in or pair a display', () => {
+  expect(pathsFor('anyone')).toEqual(['/auth/request-code', '/auth/verify-code', '/door/pair']);
+});
+
+it('lets a display only show the code and take kiosk punches', () => {
+  expect(pathsFor('display')).toEqual([
+    '/door/check-in',
+    '/door/reserve-codes',
+    '/kiosk/people',
+    '/kiosk/punches',
+    '/kiosk/saved-punches',
+  ]);
 });

@@ -22,7 +22,13 @@ const pairingCode = z.object({ code: z.string(), expiresAt: field.instant });
 const doorSchema = z.object({
   name: z.string(),
   kiosk: z.boolean(),
-  company: companySchema.pick({ id: true, name: true, currency: true, qrMode: true, utcOffsets: true }),
+  company: companySchema.pick({
+    id: true,
+    name: true,
+    currency: true,
+    qrMode: true,
+    utcOffsets: true,
+  }),
   issuedAt: field.instant,
   /** The ordinary code in the minute of `issuedAt`, and in the one after. */
   payloads: z.array(z.string()),
@@ -76,7 +82,7 @@ export const displaysRoutes = defineRoutes({
   issuePairingCode: {
     method: 'POST',
     path: '/displays/:id/pairing-code',
-    summary: "A one-time code that makes a device this display, in place of any earlier device",
+    summary: 'A one-time code that makes a device this display, in place of any earlier device',
     access: 'manager',
     params: idParams,
     reply: pairingCode,

@@ -65,7 +65,7 @@ export const kioskRoutes = defineRoutes({
   listKioskPeople: {
     method: 'GET',
     path: '/kiosk/people',
-    summary: 'The active members who have a PIN, by name',
+    summary: 'The active members who have a PIN',
     access: 'display',
     reply: listOf(kioskPerson),
     refusals: ['kiosk_off'],
@@ -85,14 +85,16 @@ export const kioskRoutes = defineRoutes({
       'not_on_shift',
       'overlap',
       'period_locked',
+      'too_many_requests',
     ],
   },
   handInKioskPunch: {
     method: 'POST',
     path: '/kiosk/saved-punches',
-    summary: 'Make a request of a punch that was saved with no PIN, unless its id has counted already',
+    summary:
+      'Make a request of a punch that was saved with no PIN, unless its id has counted already',
     access: 'display',
     body: kioskPunch,
-    refusals: ['kiosk_off'],
+    refusals: ['kiosk_off', 'too_many_requests'],
   },
 });

@@ -1,17 +1,14 @@
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useStrings } from '../../i18n';
 import { LastUpdated, Pending, useDevice, useMembership, useQuery } from '../../runtime';
 import { Column, GUTTER, ScreenFrame, usePageStyle } from '../../ui';
 import { QrStage } from './qr-stage';
-import { strings } from './strings';
 import { useSecond } from './use-second';
 
 /** The server still takes the last minute's code, so it may stay while the next is on its way. */
 const HANDOVER = 5 * SECOND;
 
 export default function ShowQrScreen(): ReactNode {
-  const t = useStrings(strings);
   const device = useDevice();
   const { company } = useMembership();
   const now = useSecond();

@@ -10,7 +10,8 @@ export const checkInDisplay: UseCase<'checkInDisplay'> = ({ db, clock }, { calle
   inTransaction(db, async (tx) => {
     const display = await lockDisplay(tx, caller);
     const now = clock();
-    const contact = body.received && contactAfter(display, Math.min(Date.parse(body.received), now));
+    const contact =
+      body.received && contactAfter(display, Math.min(Date.parse(body.received), now));
     await tx
       .update(displays)
       .set({ ...contact, lastSeenAt: now })

@@ -16,12 +16,15 @@ export function contactAfter(before: Contact, receivedReplyOf: Instant): Contact
   const oldestInUse = receivedReplyOf - MAX_PUNCH_AGE - MINUTE;
   return {
     inContactUntil: Math.max(before.inContactUntil, covered + MINUTE),
-    outages: [...before.outages, gap].filter(({ from, until }) => until > Math.max(from, oldestInUse)),
+    outages: [...before.outages, gap].filter(
+      ({ from, until }) => until > Math.max(from, oldestInUse),
+    ),
   };
 }
 
 export function wasOutOfContact({ inContactUntil, outages }: Contact, instant: Instant): boolean {
   return (
-    instant >= inContactUntil || outages.some(({ from, until }) => from <= instant && instant < until)
+    instant >= inContactUntil ||
+    outages.some(({ from, until }) => from <= instant && instant < until)
   );
 }

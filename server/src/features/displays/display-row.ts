@@ -17,7 +17,10 @@ export async function lockDisplay(tx: Transaction, display: DisplayCaller): Prom
 }
 
 /** Never cached, so that revoking bites at once on every server process. */
-export async function findDisplay(db: Queryable, token: string): Promise<DisplayCaller | undefined> {
+export async function findDisplay(
+  db: Queryable,
+  token: string,
+): Promise<DisplayCaller | undefined> {
   const [display] = await db
     .select({ companyId: displays.companyId, displayId: displays.id })
     .from(displays)

@@ -3,7 +3,13 @@ import { and, eq, gt } from 'drizzle-orm';
 import { displays, sessions, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
 import { Refusal } from '../../refusal';
-import { hashToken, keyedHash, randomReadableCode, randomToken, tidyReadableCode } from '../../secrets';
+import {
+  hashToken,
+  keyedHash,
+  randomReadableCode,
+  randomToken,
+  tidyReadableCode,
+} from '../../secrets';
 import { endingSessions } from '../auth';
 import { isDisplay } from './display-row';
 
@@ -39,7 +45,12 @@ export const pairDisplay: UseCase<'pairDisplay'> = async (services, { body }) =>
   async function redeemCode(db: Queryable): Promise<void> {
     const [{ affectedRows }] = await db
       .update(displays)
-      .set({ tokenHash: hashToken(token), lastSeenAt: now, pairingCodeHash: null, pairingExpiresAt: null })
+      .set({
+        tokenHash: hashToken(token),
+        lastSeenAt: now,
+        pairingCodeHash: null,
+        pairingExpiresAt: null,
+      })
       .where(
         and(
           eq(displays.pairingCodeHash, hashCode(services.secret, body.code)),

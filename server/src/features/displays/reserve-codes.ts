@@ -37,12 +37,14 @@ export async function isGoodReserveCode(
   scannedAt: Instant,
 ): Promise<boolean> {
   const [, companyId, displayId, token] = /^(\w+)\.(\w{26})-(\w+)$/.exec(payload) ?? [];
-  if (!displayId || !token || companyId !== company.id || company.qrMode !== 'dynamic') return false;
+  if (!displayId || !token || companyId !== company.id || company.qrMode !== 'dynamic')
+    return false;
 
   const [display] = await db.select().from(displays).where(isDisplay({ companyId, displayId }));
   if (!display) return false;
   return minutesAccepted(scannedAt).some(
     (instant) =>
-      wasOutOfContact(display, instant) && sameSecret(token, reserveToken(company, display, instant)),
+      wasOutOfContact(display, instant) &&
+      sameSecret(token, reserveToken(company, display, instant)),
   );
 }

@@ -10,4 +10,5 @@ export const punchesFeature: Feature = {
 };
 
 export { assertOffShift, closeShift, openShift, shiftToClose } from './apply-punch';
+export type { Circumstances } from './punch';
 export { submitPunch } from './submit-punch';

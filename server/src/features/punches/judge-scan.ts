@@ -7,7 +7,8 @@ export async function judgeScan(
   { tx, card: { company }, punch }: Circumstances,
   payload: string,
 ): Promise<{ offline_code?: true }> {
-  if (await isGoodReserveCode(tx, company, payload, punch.happenedAt)) return { offline_code: true };
+  if (await isGoodReserveCode(tx, company, payload, punch.happenedAt))
+    return { offline_code: true };
   assertValidQr(company, payload, punch.happenedAt);
   return {};
 }

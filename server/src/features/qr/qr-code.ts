@@ -37,9 +37,7 @@ export function assertValidQr(company: CompanyRow, payload: string, scannedAt: I
   const [, companyId, token] = /^([\w-]+)\.([\w-]{16,})$/.exec(payload) ?? [];
   if (!token) throw new Refusal('qr_invalid');
   if (companyId !== company.id) throw new Refusal('wrong_company');
-  if (
-    !minutesAccepted(scannedAt).some((instant) => sameSecret(token, tokenAt(company, instant)))
-  ) {
+  if (!minutesAccepted(scannedAt).some((instant) => sameSecret(token, tokenAt(company, instant)))) {
     throw new Refusal('qr_invalid');
   }
 }
