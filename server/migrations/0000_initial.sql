@@ -77,6 +77,33 @@ CREATE TABLE `companies` (
 	CONSTRAINT `by_invite_code` UNIQUE(`invite_code`)
 );
 --> statement-breakpoint
+CREATE TABLE `displays` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`zone_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`kiosk` boolean NOT NULL,
+	`created_at` bigint NOT NULL,
+	`pairing_code_hash` varchar(64) character set ascii collate ascii_bin,
+	`pairing_expires_at` bigint,
+	`token_hash` varchar(64) character set ascii collate ascii_bin,
+	`last_seen_at` bigint,
+	`in_contact_until` bigint NOT NULL,
+	`outages` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`),
+	CONSTRAINT `by_pairing_code` UNIQUE(`pairing_code_hash`),
+	CONSTRAINT `by_token` UNIQUE(`token_hash`)
+);
+--> statement-breakpoint
+CREATE TABLE `kiosk_pins` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`salt` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`pin_hash` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`set_at` bigint NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`member_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `lock_changes` (
 	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
 	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
