@@ -31,6 +31,10 @@ export function mend(
       const message = 'The end is the same as the start';
       throw invalidInput({ field: 'endAt', reason: 'empty_shift', message });
     }
+    if (endAt === null && card.member.status !== 'active') {
+      const message = 'Someone who has left cannot be on shift';
+      throw invalidInput({ field: 'endAt', reason: 'leaver_on_shift', message });
+    }
     const endMethod = endAt === null ? null : 'manager';
     const shift = card.add(
       { zoneId, startAt, endAt, startMethod: 'manager', endMethod, flags: [] },
