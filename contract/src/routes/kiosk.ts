@@ -85,7 +85,6 @@ export const kioskRoutes = defineRoutes({
       'not_on_shift',
       'overlap',
       'period_locked',
-      'too_many_requests',
     ],
   },
   handInKioskPunch: {
@@ -95,6 +94,6 @@ export const kioskRoutes = defineRoutes({
       'Make a request of a punch that was saved with no PIN, unless its id has counted already',
     access: 'display',
     body: kioskPunch,
-    refusals: ['kiosk_off', 'too_many_requests'],
+    refusals: ['kiosk_off'],
   },
 });

@@ -1,4 +1,5 @@
 import { floorToMinute, MINUTE, toIso, type Instant } from '@attendance/domain/calendar';
+import { readQrPayload } from '@attendance/domain/qr-payload';
 import { displays, readCompany, type CompanyRow, type DisplayRow, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
 import { sameSecret } from '../../secrets';
@@ -36,7 +37,8 @@ export async function isGoodReserveCode(
   payload: string,
   scannedAt: Instant,
 ): Promise<boolean> {
-  const [, companyId, displayId, token] = /^(\w+)\.(\w{26})-(\w+)$/.exec(payload) ?? [];
+  const { companyId, token: bothParts = '' } = readQrPayload(payload) ?? {};
+  const [, displayId, token] = /^(.+)-(.+)$/.exec(bothParts) ?? [];
   if (!displayId || !token || companyId !== company.id || company.qrMode !== 'dynamic')
     return false;
 

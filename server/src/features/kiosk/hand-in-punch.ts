@@ -1,75 +1,56 @@
-import type { KioskPunch } from '@attendance/contract';
-import { toIso, type Instant } from '@attendance/domain/calendar';
+import { DAY } from '@attendance/domain/calendar';
 import { punchTime } from '@attendance/domain/shifts';
 import { and, eq } from 'drizzle-orm';
-import type { MemberKey } from '../../callers';
-import { alerts, inTransaction, members } from '../../db';
+import { inTransaction, punches, type PunchOutcome } from '../../db';
 import type { UseCase } from '../../feature';
-import { found, Refusal } from '../../refusal';
-import type { Services } from '../../services';
-import { raiseAlerts } from '../alerts';
-import { isOpenRefusal, requestKioskPunch } from '../corrections';
-import { isMember } from '../members';
-import { submitPunch } from '../punches';
+import { spend } from '../allowances';
+import { fileKioskRequest } from '../corrections';
+import { withTimecard } from '../shifts';
 import { readKiosk } from './read-kiosk';
 
-export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (services, { caller, body }) => {
-  const { db, clock } = services;
-  const sentAt = body.sentAt ? Date.parse(body.sentAt) : undefined;
-  const claimedAt = punchTime(clock(), Date.parse(body.at), sentAt);
-  const display = await readKiosk(db, caller);
-  // Any earlier, and the tablet's clock was changed while the punch waited.
-  const at = Math.max(claimedAt, display.createdAt);
-  const member = { companyId: caller.companyId, memberId: body.memberId };
-  found(await db.select({ id: members.id }).from(members).where(isMember(member)));
+const SAVED_PUNCHES_A_DAY = 30;
 
-  if (await hasCounted(services, member, body)) return;
-  try {
-    await requestKioskPunch(services, member, { id: body.id, edge: body.kind, at });
-  } catch (error) {
-    if (!(error instanceof Refusal && error.code === 'period_locked')) throw error;
-    await reportLockedDay(services, member, body, at);
-  }
-};
+/** Any other refusal was never seen by the person, who was told that a manager would decide. */
+const isTakenCareOf = (outcome: PunchOutcome): boolean =>
+  'shift' in outcome || outcome.refusal === 'sent_for_approval';
 
 /**
- * The display may have sent this punch with a PIN and heard nothing back. Submitting its id again
- * finds that outcome, or else spends the id, so that a copy still on its way cannot count as well.
+ * The display may also have sent this punch with a PIN, and heard nothing back. Both copies have
+ * one id and take the member's lock, so the first to arrive counts and the other finds its outcome.
  */
-async function hasCounted(
-  services: Services,
-  member: MemberKey,
-  { id, kind }: KioskPunch,
-): Promise<boolean> {
-  try {
-    await submitPunch(services, { kind, member, body: { id, at: toIso(services.clock()) } }, () => {
-      throw new Refusal('sent_for_approval');
-    });
-    return true;
-  } catch (error) {
-    if (error instanceof Refusal) return false;
-    throw error;
-  }
-}
+export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
+  { db, clock },
+  { caller, body },
+) => {
+  const now = clock();
+  const { companyId, zoneId, createdAt } = await readKiosk(db, caller);
+  const { id, memberId, kind } = body;
+  const member = { companyId, memberId };
+  const sentAt = body.sentAt ? Date.parse(body.sentAt) : undefined;
+  // Any earlier, and the tablet's clock was changed while the punch waited.
+  const at = Math.max(createdAt, punchTime(now, Date.parse(body.at), sentAt));
 
-/** The person left the door long ago, so only a manager can still be told. */
-function reportLockedDay(
-  { db, clock }: Services,
-  member: MemberKey,
-  { id, kind }: KioskPunch,
-  at: Instant,
-): Promise<void> {
-  return inTransaction(db, async (tx) => {
-    const reported = await tx
-      .select({ details: alerts.details })
-      .from(alerts)
-      .where(and(isOpenRefusal(member.companyId), eq(alerts.memberId, member.memberId)));
-    if (reported.some(({ details }) => details.punchId === id)) return;
-    const details = { punch: kind, punchId: id, refusal: 'period_locked' };
-    await raiseAlerts(
-      tx,
-      [{ ...member, kind: 'punch_refused', shiftId: null, at, details }],
-      clock(),
-    );
-  });
-}
+  await inTransaction(db, (tx) =>
+    withTimecard(tx, member, { now, since: now }, async () => {
+      const [known] = await tx
+        .select({ outcome: punches.outcome })
+        .from(punches)
+        .where(
+          and(eq(punches.companyId, companyId), eq(punches.id, id), eq(punches.memberId, memberId)),
+        );
+      if (known && isTakenCareOf(known.outcome)) return;
+
+      await spend(
+        tx,
+        { key: `saved-punches:${memberId}`, times: SAVED_PUNCHES_A_DAY, withinMs: DAY },
+        now,
+      );
+      await fileKioskRequest(tx, { ...member, zoneId, punch: kind, at }, now);
+      const set = { arrivedAt: now, outcome: { refusal: 'sent_for_approval' } } as const;
+      await tx
+        .insert(punches)
+        .values({ ...member, id, ...set })
+        .onDuplicateKeyUpdate({ set });
+    }),
+  );
+};

@@ -4,7 +4,7 @@ import { and, eq, gte } from 'drizzle-orm';
 import { shiftRequests } from '../../db';
 import type { UseCase } from '../../feature';
 import { Refusal } from '../../refusal';
-import { isOpenRequest, requestKioskPunch } from '../corrections';
+import { fileKioskRequest, isOpenRequest } from '../corrections';
 import {
   assertOffShift,
   closeShift,
@@ -25,19 +25,17 @@ export const punchAtKiosk: UseCase<'punchAtKiosk'> = async (services, { caller, 
   const at = services.clock();
   const actor = { kind: 'display', id: display.id } as const;
   const submission = { kind, member, actor, body: { id, at: toIso(at) } };
-  try {
-    return await submitPunch(services, submission, async (circumstances) => {
-      if (await restsOnUndecidedPunch(circumstances)) throw new Refusal('sent_for_approval');
-      if (kind === 'end') return closeShift(circumstances, shiftToClose(circumstances), 'kiosk');
-      assertOffShift(circumstances);
-      const zone = circumstances.zones.find((inUse) => inUse.id === display.zoneId);
-      return openShift(circumstances, 'kiosk', zone?.id ?? null);
-    });
-  } catch (error) {
-    if (error instanceof Refusal && error.code === 'sent_for_approval')
-      await requestKioskPunch(services, member, { id, edge: kind, at });
-    throw error;
-  }
+  return submitPunch(services, submission, async (circumstances) => {
+    const { zoneId } = display;
+    if (await restsOnUndecidedPunch(circumstances)) {
+      await fileKioskRequest(circumstances.tx, { ...member, zoneId, punch: kind, at }, at);
+      throw new Refusal('sent_for_approval');
+    }
+    if (kind === 'end') return closeShift(circumstances, shiftToClose(circumstances), 'kiosk');
+    assertOffShift(circumstances);
+    const isZoneInUse = circumstances.zones.some((zone) => zone.id === zoneId);
+    return openShift(circumstances, 'kiosk', isZoneInUse ? zoneId : null);
+  });
 };
 
 /**

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { QrCode } from '@attendance/contract';
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
+import { readQrPayload } from '@attendance/domain/qr-payload';
 import type { CompanyRow } from '../../db';
 import { Refusal } from '../../refusal';
 import { keyedHash, sameSecret } from '../../secrets';
@@ -34,7 +35,7 @@ export function qrCodeAt(company: CompanyRow, now: Instant): QrCode {
 
 /** Judged at the time of the scan and not of its arrival, so that a scan made offline stays good. */
 export function assertValidQr(company: CompanyRow, payload: string, scannedAt: Instant): void {
-  const [, companyId, token] = /^([\w-]+)\.([\w-]{16,})$/.exec(payload) ?? [];
+  const { companyId, token } = readQrPayload(payload) ?? {};
   if (!token) throw new Refusal('qr_invalid');
   if (companyId !== company.id) throw new Refusal('wrong_company');
   if (!minutesAccepted(scannedAt).some((instant) => sameSecret(token, tokenAt(company, instant)))) {
