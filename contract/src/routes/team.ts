@@ -77,6 +77,17 @@ export const teamRoutes = defineRoutes({
     reply: memberSchema,
     refusals: ['not_claimed', 'in_another_company'],
   },
+  linkMember: {
+    method: 'POST',
+    path: '/members/:id/link',
+    summary:
+      'Make one member of a row with no account and someone who joined under another address',
+    access: 'manager',
+    params: idParams,
+    body: z.object({ memberId: field.id }),
+    reply: memberSchema,
+    refusals: ['not_linkable', 'overlap', 'period_locked'],
+  },
   leaveCompany: {
     method: 'DELETE',
     path: '/me/membership',

@@ -5,6 +5,7 @@ export const SHIFT_ACTIONS = [
   'corrected',
   'reviewed',
   'voided',
+  'moved',
 ] as const;
 export const ACTOR_KINDS = ['member', 'display', 'server'] as const;
 

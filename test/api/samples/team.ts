@@ -20,6 +20,10 @@ export default {
     body: { role: 'manager', payrollId: 'P-7' },
   }),
   confirmTakeover: ofEmployee,
+  linkMember: async ({ manager, employee: { memberId } }) => {
+    const { id } = await manager.call('addMember', { body: { displayName: 'Ayşe Kaya' } });
+    return { params: { id }, body: { memberId } };
+  },
   importMembers: staffList,
   previewImport: staffList,
   acceptOffer: offerToEmployee,

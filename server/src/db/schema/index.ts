@@ -2,6 +2,7 @@
 export * from './alerts';
 export * from './auth';
 export * from './companies';
+export * from './deletions';
 export * from './displays';
 export * from './locks';
 export * from './members';

@@ -8,3 +8,4 @@ export const invitesFeature: Feature = {
 };
 
 export { issueInvite } from './issue-invite';
+export { listOffers } from './offers';

@@ -8,4 +8,5 @@ export { closeOverdueShifts } from './close-overdue-shifts';
 export { overlapping, shiftsDuring } from './list-shifts';
 export { presentShift } from './present-shift';
 export type { Actor, Cause, Timecard } from './timecard';
+export { transferShifts } from './transfer-shifts';
 export { withTimecard, withTimecards } from './with-timecards';

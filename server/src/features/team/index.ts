@@ -1,12 +1,22 @@
 import type { Feature } from '../../feature';
 import { addMember } from './add-member';
 import { confirmTakeover } from './confirm-takeover';
+import { linkMember } from './link-member';
 import { getMember, listMembers } from './list-members';
 import { leaveCompany, updateMember } from './update-member';
 
 export const teamFeature: Feature = {
-  useCases: { listMembers, getMember, addMember, updateMember, confirmTakeover, leaveCompany },
+  useCases: {
+    listMembers,
+    getMember,
+    addMember,
+    updateMember,
+    confirmTakeover,
+    linkMember,
+    leaveCompany,
+  },
 };
 
 export { assertRoomFor } from './add-member';
 export { readMembers, type TeamRow } from './read-members';
+export { changeStanding } from './change-standing';

@@ -1,0 +1,3 @@
+export { eraseAccount, eraseMember } from './erase-holdings';
+export { moveHoldings } from './move-holdings';
+export { readAccountHoldings, readMemberHoldings } from './read-holdings';

@@ -1,0 +1,19 @@
+import { sql } from 'drizzle-orm';
+import type { MemberKey } from '../../callers';
+import type { Transaction } from '../../db';
+import { isOwnedBy, MEMBER_HOLDINGS } from './holdings';
+
+/** Gives one member's records to another, apart from shifts, employments and locked figures. */
+export async function moveHoldings(tx: Transaction, from: MemberKey, to: MemberKey): Promise<void> {
+  for (const holding of MEMBER_HOLDINGS) {
+    const { table, owner, link } = holding;
+    if (link === 'elsewhere') continue;
+    const moving = isOwnedBy(holding, [from.memberId], from.companyId);
+    const isOutranked =
+      link === 'all_or_none' &&
+      (await tx.$count(table, isOwnedBy(holding, [to.memberId], to.companyId))) > 0;
+    if (!isOutranked)
+      await tx.execute(sql`update ignore ${table} set ${owner} = ${to.memberId} where ${moving}`);
+    await tx.delete(table).where(moving);
+  }
+}
