@@ -77,6 +77,12 @@ CREATE TABLE `companies` (
 	CONSTRAINT `by_invite_code` UNIQUE(`invite_code`)
 );
 --> statement-breakpoint
+CREATE TABLE `deleted_companies` (
+	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`deleted_at` bigint NOT NULL,
+	CONSTRAINT `deleted_companies_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `displays` (
 	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
 	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
