@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/mysql2';
 import { migrate } from 'drizzle-orm/mysql2/migrator';
 import type { RowDataPacket } from 'mysql2/promise';
-import type { Database } from './db';
+import { patientConnection, type Database } from './db';
 
 // The same path from src/ and from the bundle in dist/.
 const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -10,7 +10,7 @@ const WAIT_SECONDS = 600;
 
 /** Servers that start together take turns, and all but the first find nothing to do. */
 export async function applyMigrations(db: Database): Promise<void> {
-  const connection = await db.$client.getConnection();
+  const connection = await patientConnection(db);
   try {
     const [[turn]] = await connection.query<RowDataPacket[]>(
       "select get_lock(left(concat('migrate:', database()), 64), ?) as taken",

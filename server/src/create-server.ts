@@ -1,15 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { describeApi } from '@attendance/contract';
+import { MINUTE } from '@attendance/domain/calendar';
 import { sql } from 'drizzle-orm';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { Registry } from 'prom-client';
 import { features } from './features';
+import { observeRequests } from './http/observe-requests';
 import { sendProblem } from './http/send-problem';
 import { serveApi } from './http/serve-api';
 import { repeatJobs } from './job-runner';
 import { Refusal } from './refusal';
 import type { Services } from './services';
+import { httpSettings, type HttpSettings } from './settings';
 
 export interface Server {
   http: FastifyInstance;
+  metrics: Registry;
   /** Runs each background job once, in order. */
   runJobs(): Promise<void>;
   /** Keeps the background jobs running until `close`. */
@@ -18,18 +24,29 @@ export interface Server {
   close(): Promise<void>;
 }
 
-export function createServer(services: Services): Server {
+export function createServer(
+  services: Services,
+  settings: HttpSettings = httpSettings.parse({}),
+): Server {
   const http = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendProblem,
+    genReqId: () => randomUUID(),
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    requestTimeout: 2 * MINUTE,
+    // While it drains, a request on an open connection is answered rather than turned away.
+    return503OnClosing: false,
   });
+  const metrics = new Registry();
+  observeRequests(http, metrics);
   http.setErrorHandler(sendProblem);
   http.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });
 
-  serveApi(http, services, Object.assign({}, ...features.map((feature) => feature.useCases)));
+  const useCases = Object.assign({}, ...features.map((feature) => feature.useCases));
+  http.register(serveApi, { services, settings, useCases });
   for (const path of ['/', '/app']) http.get(path, (_, reply) => reply.redirect('/app/'));
   let description: object | undefined;
   http.get('/openapi.json', () => (description ??= describeApi()));
@@ -42,6 +59,7 @@ export function createServer(services: Services): Server {
   let stopJobs: (() => Promise<void>) | undefined;
   return {
     http,
+    metrics,
     async runJobs() {
       for (const job of jobs) await job.run(services);
     },
@@ -49,7 +67,10 @@ export function createServer(services: Services): Server {
       stopJobs = repeatJobs(services, jobs);
     },
     async close() {
+      // A connection that was busy when closing began would otherwise be kept alive for a minute.
+      const reaper = setInterval(() => http.server.closeIdleConnections(), 100);
       await Promise.all([http.close(), stopJobs?.()]);
+      clearInterval(reaper);
     },
   };
 }

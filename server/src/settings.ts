@@ -4,8 +4,25 @@ const DEFAULT_MAP_STYLE_URL = 'https://tiles.openfreemap.org/styles/liberty';
 
 const port = z.coerce.number().int().min(0).max(65535);
 
+export const httpSettings = z.object({
+  TRUSTED_PROXIES: z.string().optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/)
+    .default('1.0.0')
+    .describe('a version such as 1.2.0'),
+  REQUESTS_PER_MINUTE: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(30_000)
+    .describe('a whole number'),
+});
+
+export type HttpSettings = z.output<typeof httpSettings>;
+
 /** Each description finishes the sentence "Set NAME to …". */
-export const serverSettings = z.object({
+export const serverSettings = httpSettings.extend({
   DATABASE_URL: z.url({ protocol: /^mysql$/ }).describe('mysql://user:password@host:port/database'),
   APP_SECRET: z.string().min(32).describe('a random text of 32 characters or more'),
   HOST: z.string().default('127.0.0.1'),
@@ -16,6 +33,8 @@ export const serverSettings = z.object({
   SMTP_USER: z.string().optional(),
   SMTP_PASSWORD: z.string().optional(),
   MAP_STYLE_URL: z.url().default(DEFAULT_MAP_STYLE_URL).describe("a MapLibre style's address"),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional().describe('a port number'),
   LOG_LEVEL: z
     .enum(['info', 'warn', 'error', 'silent'])
     .default('info')

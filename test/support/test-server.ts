@@ -51,7 +51,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...options.services,
   };
   const server = createServer(services);
-  if (options.appDirectory) await serveBrowserApp(server.http, options.appDirectory);
+  if (options.appDirectory)
+    await serveBrowserApp(server.http, options.appDirectory, services.mapStyleUrl);
   const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
 
   return {

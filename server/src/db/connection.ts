@@ -1,22 +1,48 @@
+import type { Socket } from 'node:net';
+import { SECOND } from '@attendance/domain/calendar';
 import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
-import { createPool, type Pool } from 'mysql2/promise';
+import { createPool, type Pool, type PoolConnection } from 'mysql2/promise';
 
 export type Database = MySql2Database & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
+// Each is shorter than the app's 10 seconds, so that a caller hears 503 rather than nothing.
+const CONNECT_LIMIT = 3 * SECOND;
 const LOCK_WAIT_SECONDS = 4;
+const SILENCE_LIMIT = 8 * SECOND;
+
+const socketOf = (connection: object): Socket => (connection as { stream: Socket }).stream;
 
 export function openDatabase(url: string): Database {
-  // `trace` would capture a stack for every query, to be used only by those that fail.
-  const pool = createPool({ uri: url, connectionLimit: 16, connectTimeout: 3000, trace: false });
+  const pool = createPool({
+    uri: url,
+    connectionLimit: 16,
+    queueLimit: 5000,
+    connectTimeout: CONNECT_LIMIT,
+    // It would capture a stack for every query, to be used only by those that fail.
+    trace: false,
+  });
+
   pool.pool.on('connection', (connection) => {
     const dropOnFailure = (error: Error | null): void => {
-      if (error) connection.destroy();
+      if (error) socketOf(connection).destroy(error);
     };
     // A read made after taking a lock must see what the lock's last holder wrote.
     connection.query('set session transaction isolation level read committed', dropOnFailure);
     connection.query(`set session innodb_lock_wait_timeout = ${LOCK_WAIT_SECONDS}`, dropOnFailure);
+    socketOf(connection).on('timeout', () => dropOnFailure(new Error('MySQL stopped answering')));
   });
+  // drizzle passes on no time limit for a query, and a network that drops packets closes nothing.
+  pool.pool.on('acquire', (connection) => socketOf(connection).setTimeout(SILENCE_LIMIT));
+  pool.pool.on('release', (connection) => socketOf(connection).setTimeout(0));
+
   return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** A connection whose statements may take as long as they need. */
+export async function patientConnection(db: Database): Promise<PoolConnection> {
+  const patient = await db.$client.getConnection();
+  socketOf(patient.connection).setTimeout(0);
+  return patient;
 }

@@ -1,5 +1,6 @@
 export * from './company-row';
 export * from './connection';
+export * from './delete-in-batches';
 export * from './failures';
 export * from './ids';
 export * from './schema';

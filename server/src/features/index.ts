@@ -26,6 +26,7 @@ import { schedulesFeature } from './schedules';
 import { setupFeature } from './setup';
 import { shiftsFeature } from './shifts';
 import { staffImportFeature } from './staff-import';
+import { sweepFeature } from './sweep';
 import { teamFeature } from './team';
 import { timesheetsFeature } from './timesheets';
 import { todayFeature } from './today';
@@ -59,6 +60,7 @@ export const features: Feature[] = [
   setupFeature,
   shiftsFeature,
   staffImportFeature,
+  sweepFeature,
   teamFeature,
   timesheetsFeature,
   todayFeature,

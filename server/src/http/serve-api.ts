@@ -1,63 +1,79 @@
-import { routes, SERVER_TIME_HEADER, type Route } from '@attendance/contract';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import { APP_VERSION_HEADER, routes, SERVER_TIME_HEADER, type Route } from '@attendance/contract';
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { FileReply, UseCases } from '../feature';
+import { Refusal } from '../refusal';
 import type { Services } from '../services';
+import type { HttpSettings } from '../settings';
+import { acceptBodies, MAX_JSON_BYTES } from './accept-bodies';
 import { admitCaller } from './admit-caller';
+import { limitForEachCaller, limitForRoute } from './limit-rates';
 import { parseInput } from './parse-input';
 
 type AnyUseCase = (services: Services, request: object) => Promise<unknown>;
 
-const MAX_JSON_BYTES = 512 * 1024;
+const versionOrder = new Intl.Collator('en', { numeric: true });
+
+interface ApiOptions {
+  services: Services;
+  settings: HttpSettings;
+  useCases: Partial<UseCases>;
+}
 
 /** The one pipeline of every route: admit the caller, validate, run the use case, filter the reply. */
-export function serveApi(
-  http: FastifyInstance,
-  services: Services,
-  useCases: Partial<UseCases>,
-): void {
-  acceptBodies(http);
-  http.decorateRequest('caller', null);
+export async function serveApi(
+  api: FastifyInstance,
+  { services, settings, useCases }: ApiOptions,
+): Promise<void> {
+  acceptBodies(api);
+  api.decorateRequest('caller', null);
+  api.addHook('onRequest', (request, reply, done) => {
+    reply.headers({
+      [SERVER_TIME_HEADER]: services.clock(),
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+    });
+    done(
+      isOutdated(request, settings.MIN_APP_VERSION) ? new Refusal('update_required') : undefined,
+    );
+  });
+  await api.register(rateLimit, limitForEachCaller(settings.REQUESTS_PER_MINUTE));
+  await api.register(compress, {
+    encodings: ['gzip'],
+    threshold: 16 * 1024,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
 
   for (const [name, route] of Object.entries<Route>(routes)) {
     const answer = (useCases as Record<string, AnyUseCase>)[name];
     if (!answer) throw new Error(`No feature answers the route ${name}`);
 
-    http.route({
+    api.route({
       method: route.method,
       url: route.path,
       bodyLimit: route.upload?.maxBytes ?? MAX_JSON_BYTES,
+      config: { rateLimit: limitForRoute(route) },
       // Before the body is read, so that a stranger's upload costs nothing.
-      onRequest: async (request, reply) => {
-        reply.header(SERVER_TIME_HEADER, services.clock()).header('cache-control', 'no-store');
+      preParsing: async (request) => {
         request.setDecorator(
           'caller',
           await admitCaller(services, route.access, request.headers.authorization),
         );
       },
       handler: async (request, reply) => {
-        const caller = request.getDecorator('caller');
-        return sendResult(
-          reply,
-          route,
-          await answer(services, { ...parseInput(route, request), caller }),
-        );
+        const input = { ...parseInput(route, request), caller: request.getDecorator('caller') };
+        return sendResult(reply, route, await answer(services, input));
       },
     });
   }
 }
 
-function acceptBodies(http: FastifyInstance): void {
-  const parseJson = http.getDefaultJsonParser('error', 'error');
-  http.removeAllContentTypeParsers();
-  // Many clients name JSON on every call, with a body or without.
-  http.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
-  );
-  http.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, bytes, done) =>
-    done(null, bytes),
-  );
+/** A caller that names no version is a script, not the app. */
+function isOutdated({ headers }: FastifyRequest, minVersion: string): boolean {
+  const version = headers[APP_VERSION_HEADER];
+  return typeof version === 'string' && versionOrder.compare(version, minVersion) < 0;
 }
 
 function sendResult(reply: FastifyReply, route: Route, result: unknown): FastifyReply {

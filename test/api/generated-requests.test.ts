@@ -1,0 +1,139 @@
+import { routes } from '@attendance/contract';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import * as z from 'zod';
+import { workShift } from '../support/punches';
+import { serverForFile, TUESDAY_MORNING } from '../support/server-for-file';
+import { openWorkplace } from '../support/workplace';
+import { sampleInput } from './samples';
+
+const server = await serverForFile();
+const REQUESTS_PER_ROUTE = Number(process.env.GENERATED_REQUESTS ?? 30);
+
+const ODD_TEXT = [
+  '',
+  ' ',
+  'ş🌷',
+  "'; -- ?",
+  '\0',
+  '0',
+  '1.5',
+  '-1',
+  '9999999999.9999',
+  'constructor',
+  'x'.repeat(81),
+  'é'.repeat(1001),
+];
+const EDGES = {
+  date: ['2000-01-01', '2099-12-31', '2026-03-16', '2026-03-17', '2026-02-30', '9999-12-31'],
+  'date-time': [
+    '2000-01-01T00:00:00+14:00',
+    '2099-12-31T23:59:59.999999Z',
+    '0000-01-01T00:00:00Z',
+    '9999-12-31T23:59:59-12:00',
+    '2026-03-16T10:00:00Z',
+    TUESDAY_MORNING,
+  ],
+  patterned: [
+    '2000-01',
+    '2099-12',
+    '2026-03',
+    '2026-13',
+    '00:00',
+    '23:59',
+    '24:00',
+    'X'.repeat(64),
+    'TR',
+    'XXX',
+  ],
+};
+const wrongKind = fc.constantFrom(undefined, null, true, -1, 0.5, 1e300, 'text', [], [[]], {});
+
+/** Values that the schema allows, values at its edges and values just past them, around a valid sample. */
+function near(schema, sample) {
+  const kept =
+    sample === undefined
+      ? []
+      : [{ arbitrary: fc.constant(sample), weight: typeof sample === 'object' ? 4 : 24 }];
+  return fc.oneof({ arbitrary: ofShape(schema, sample), weight: 12 }, wrongKind, ...kept);
+}
+
+function ofShape(schema, sample) {
+  const {
+    type,
+    properties = {},
+    required = [],
+    items = {},
+    format,
+    pattern,
+    minimum = 0,
+    maximum = 2 ** 31,
+    maxLength = 64,
+  } = schema;
+  const variants = schema.anyOf ?? schema.oneOf;
+  if (variants) return fc.oneof(...variants.map((variant) => ofShape(variant, sample)));
+  if (schema.enum || 'const' in schema) return fc.constantFrom(...(schema.enum ?? [schema.const]));
+  if (type === 'object') {
+    const fields = Object.entries(properties).map(([name, field]) => [
+      name,
+      near(field, sample?.[name]),
+    ]);
+    const requiredKeys = Object.keys(properties).filter(
+      (name) => required.includes(name) || sample?.[name] !== undefined,
+    );
+    return fc
+      .record(Object.fromEntries(fields), { requiredKeys })
+      .chain((record) =>
+        fc
+          .subarray(Object.keys(record))
+          .map((some) =>
+            Object.fromEntries([...requiredKeys, ...some].map((name) => [name, record[name]])),
+          ),
+      );
+  }
+  if (type === 'array') return fc.array(near(items, sample?.[0]), { maxLength: 3 });
+  if (type === 'string')
+    return fc.constantFrom(
+      ...(EDGES[format] ?? [
+        ...(pattern ? EDGES.patterned : ODD_TEXT),
+        'İ'.repeat(Math.min(maxLength, 4000)),
+      ]),
+    );
+  if (type === 'number' || type === 'integer')
+    return fc.constantFrom(minimum, maximum, minimum + 1, maximum + 1);
+  return type === 'null' ? fc.constant(null) : fc.boolean();
+}
+
+const takesInput = ([, { params, query, body, upload }]) => params ?? query ?? body ?? upload;
+
+it.each(Object.entries(routes).filter(takesInput))(
+  '%s answers no request with a 5xx',
+  async (name, route) => {
+    const workplace = await openWorkplace(server);
+    await workShift(server, workplace, '2026-03-02T06:00:00Z', '2026-03-02T16:00:00Z');
+    server.clock.set(TUESDAY_MORNING);
+    const sample = await sampleInput(name, workplace, server);
+    const caller = route.access === 'anyone' ? server.nobody : workplace.manager;
+
+    const parts = ['params', 'query', 'body']
+      .filter((part) => route[part])
+      .map((part) => [part, ofShape(z.toJSONSchema(route[part], { io: 'input' }), sample[part])]);
+    if (route.upload)
+      parts.push([
+        'body',
+        fc.uint8Array({ maxLength: 40 }).map((junk) => Buffer.concat([sample.body, junk])),
+      ]);
+
+    for (const input of fc.sample(fc.record(Object.fromEntries(parts)), {
+      seed: 1,
+      numRuns: REQUESTS_PER_ROUTE,
+    })) {
+      const reply = await caller.send(name, input);
+      await reply.arrayBuffer();
+      expect(
+        reply.status,
+        `${JSON.stringify(input).slice(0, 400)} ${server.logLines.at(-2)?.slice(0, 500)}`,
+      ).toBeLessThan(500);
+    }
+  },
+);
