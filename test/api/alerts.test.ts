@@ -132,3 +132,14 @@ it("groups a manager's pushes when a crowd leaves, and still tells each leaver",
   ]);
   expect(await alertsOf(manager)).toHaveLength(7);
 });
+
+it('names the day of a shift that a manager added, and leads to it', async () => {
+  const { manager, employee } = await openWorkplace(server);
+  const times = { startAt: '2026-03-15T22:00:00+03:00', endAt: '2026-03-16T06:00:00+03:00' };
+  const { id } = await manager.call('addShift', {
+    body: { memberId: employee.memberId, ...times, reason: 'Dead phone' },
+  });
+  expect(await alertsOf(employee)).toMatchObject([
+    { body: 'A manager changed your hours for 15 March', path: `/shifts/${id}` },
+  ]);
+});

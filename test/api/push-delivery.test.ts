@@ -89,6 +89,7 @@ it('keeps no name or text in the outbox', async () => {
 it.each([
   ['the service calls it dead', ({ send }) => send.mockResolvedValueOnce({ status: 'dead_token' })],
   ['the phone gets a new one', ({ manager }) => phoneOf(server, manager)],
+  ['its owner signs out', ({ manager }) => manager.call('signOut')],
   ['its sign-in lapses', () => server.clock.advance(91 * DAY)],
 ])('erases a token when %s', async (_, happen) => {
   const scene = await withWaitingPush();

@@ -31,8 +31,8 @@ export const alertDetailsSchema = z
 const alertSchema = z.object({
   id: field.id,
   kind: z.enum(ALERT_KINDS),
-  /** Whom it is about; null for all employees. */
-  memberId: field.id.nullable(),
+  /** Whom it is about. */
+  memberId: field.id,
   shiftId: field.id.nullable(),
   at: field.instant,
   raisedAt: field.instant,

@@ -8,8 +8,8 @@ export const alerts = mysqlTable(
     companyId: id().notNull(),
     id: id().notNull(),
     kind: keyword().$type<AlertKind>().notNull(),
-    /** Whom it is about; null for all employees. */
-    memberId: id(),
+    /** Whom it is about. */
+    memberId: id().notNull(),
     shiftId: id(),
     /** When its cause happened, which for a late punch is well before it was raised. */
     at: instant().notNull(),

@@ -20,7 +20,7 @@ export const pushDevices = mysqlTable(
 
 export type PushTopic = 'alert' | 'announcement' | 'issueReported' | 'issueUpdated' | ReminderKind;
 
-type Audience = 'member' | 'manager' | 'employees' | 'other_managers' | 'other_members';
+type Audience = 'member' | 'manager' | 'other_managers' | 'other_members';
 
 /**
  * The outbox. A push begins as one row for its whole audience, and a job turns that into a row for

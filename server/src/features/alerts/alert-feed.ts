@@ -1,6 +1,6 @@
 import { MAX_UNREAD_COUNT, type Alert, type Language } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
-import { and, desc, eq, gt, gte, isNull, lt, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, ne, type SQL } from 'drizzle-orm';
 import type { MemberCaller } from '../../callers';
 import { alertReads, alerts, members, users, type Database } from '../../db';
 import { found } from '../../refusal';
@@ -8,9 +8,8 @@ import { OWN_DOING } from './audiences';
 import { readAlerts } from './read-alerts';
 import { wordAlert } from './word-alert';
 
-interface Reader extends MemberCaller {
+interface Reader {
   language: Language;
-  joinedAt: number;
   readThrough: string;
 }
 
@@ -21,7 +20,7 @@ export async function readAlertFeed(
   { cursor, language, limit }: { cursor?: string; language?: Language; limit: number },
 ): Promise<Alert[]> {
   const reader = await readerOf(db, caller);
-  const ids = await newestIds(db, reader, cursor ? lt(alerts.id, cursor) : undefined, limit);
+  const ids = await newestIds(db, caller, cursor ? lt(alerts.id, cursor) : undefined, limit);
   return (await readAlerts(db, [caller.companyId], ids)).reverse().map((alert) => ({
     ...alert,
     ...wordAlert(alert, language ?? reader.language, alert.memberId === caller.memberId),
@@ -33,16 +32,14 @@ export async function readAlertFeed(
 
 export async function countUnreadAlerts(db: Database, caller: MemberCaller): Promise<number> {
   const reader = await readerOf(db, caller);
-  return (await newestIds(db, reader, gt(alerts.id, reader.readThrough), MAX_UNREAD_COUNT)).length;
+  return (await newestIds(db, caller, gt(alerts.id, reader.readThrough), MAX_UNREAD_COUNT)).length;
 }
 
-async function readerOf(db: Database, caller: MemberCaller): Promise<Reader> {
-  const { companyId, memberId } = caller;
-  const { throughAlertId, ...person } = found(
+async function readerOf(db: Database, { companyId, memberId }: MemberCaller): Promise<Reader> {
+  const { language, throughAlertId } = found(
     await db
       .select({
         language: users.language,
-        joinedAt: members.joinedAt,
         throughAlertId: alertReads.throughAlertId,
       })
       .from(members)
@@ -53,13 +50,13 @@ async function readerOf(db: Database, caller: MemberCaller): Promise<Reader> {
       )
       .where(and(eq(members.companyId, companyId), eq(members.id, memberId))),
   );
-  return { ...caller, ...person, readThrough: throughAlertId ?? '' };
+  return { language, readThrough: throughAlertId ?? '' };
 }
 
 /** Each source is a short read of one index. Joined by OR, they would scan the company's history. */
 async function newestIds(
   db: Database,
-  { companyId, memberId, role, joinedAt }: Reader,
+  { companyId, memberId, role }: MemberCaller,
   within: SQL | undefined,
   limit: number,
 ): Promise<string[]> {
@@ -73,9 +70,7 @@ async function newestIds(
 
   const sources = await Promise.all([
     newest('by_member', eq(alerts.memberId, memberId), ne(alerts.kind, OWN_DOING)),
-    role === 'manager'
-      ? newest('for_managers', eq(alerts.forManagers, true))
-      : newest('by_member', isNull(alerts.memberId), gte(alerts.raisedAt, joinedAt)),
+    role === 'manager' ? newest('for_managers', eq(alerts.forManagers, true)) : [],
   ]);
   return [...new Set(sources.flat().map(({ id }) => id))].sort().slice(-limit);
 }

@@ -1,5 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { alerts, newId, type AlertRow, type Transaction } from '../../db';
+import { insertAll } from '../../db/insert-all';
 import { queuePushes, type NewPush } from '../push-outbox';
 import { isForManagers, OWN_DOING } from './audiences';
 
@@ -14,7 +15,6 @@ export async function raiseAlerts(
   newAlerts: readonly NewAlert[],
   now: Instant,
 ): Promise<void> {
-  if (newAlerts.length === 0) return;
   const rows = newAlerts.map((alert) => ({
     ...alert,
     id: newId(now),
@@ -22,14 +22,14 @@ export async function raiseAlerts(
     forManagers: isForManagers(alert.kind),
     needsReview: alert.kind === 'punch_refused',
   }));
-  await tx.insert(alerts).values(rows);
+  await insertAll(tx, alerts, rows);
   await queuePushes(tx, rows.flatMap(pushesOf), now);
 }
 
 function pushesOf({ companyId, id, kind, memberId, forManagers, details }: AlertRow): NewPush[] {
   const push = { companyId, memberId, topic: 'alert' as const, subjectIds: [id] };
   const pushes: NewPush[] = [];
-  if (kind !== OWN_DOING) pushes.push({ ...push, audience: memberId ? 'member' : 'employees' });
+  if (kind !== OWN_DOING) pushes.push({ ...push, audience: 'member' });
   if (forManagers) {
     const groupKey = kind === 'auto_exit' ? `${kind}:${details.zoneId ?? ''}` : kind;
     pushes.push({ ...push, audience: 'other_managers', groupKey });

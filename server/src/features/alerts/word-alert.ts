@@ -44,6 +44,7 @@ export function wordAlertGroup(
 
 function ownPathOf(alert: NamedAlert): string {
   if (alert.kind === 'schedule_changed') return '/my-schedule';
+  if (alert.kind === 'request_declined') return '/requests';
   if (alert.kind === 'auto_exit' || alert.kind === 'punch_refused') return '/today';
   return alert.shiftId ? `/shifts/${alert.shiftId}` : `/month?date=${dateOf(alert)}`;
 }

@@ -1,11 +1,11 @@
 import { SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, eq, inArray, or } from 'drizzle-orm';
 import { members, newId, pushes, type PushRow, type Transaction } from '../../db';
+import { insertAll } from '../../db/insert-all';
 import type { Job } from '../../feature';
-import { insertPushes } from '../push-outbox';
 import { claimPushes, companyIdsOf, isOneOf } from './claim-pushes';
 import { groupPushes } from './group-pushes';
-import { findRecipients, isInAudience, type Recipient } from './recipients';
+import { findRecipientsAmong, isInAudience, type Recipient } from './recipients';
 
 const BATCH = 500;
 
@@ -35,7 +35,7 @@ async function address(tx: Transaction, claimed: PushRow[], now: Instant): Promi
   );
 
   await tx.delete(pushes).where(isOneOf(claimed));
-  await insertPushes(tx, [...heldBack, ...addressed]);
+  await insertAll(tx, pushes, [...heldBack, ...addressed]);
 }
 
 /** Reads a whole company's devices only for a push that goes to a whole company. */
@@ -49,7 +49,7 @@ function findCandidates(tx: Transaction, ready: PushRow[], now: Instant): Promis
       inArray(members.companyId, companyIdsOf(to('manager', 'other_managers'))),
       eq(members.role, 'manager'),
     ),
-    inArray(members.companyId, companyIdsOf(to('employees', 'other_members'))),
+    inArray(members.companyId, companyIdsOf(to('other_members'))),
   );
-  return findRecipients(tx, isCandidate, now);
+  return findRecipientsAmong(tx, isCandidate, now);
 }

@@ -12,7 +12,7 @@ const BATCH = 100;
 /** A turn has an end, so that a server that is stopping does not wait for the whole outbox. */
 const BATCHES_A_TURN = 10;
 /** Longer than any send. If this process dies, another takes over its pushes after this long. */
-const LEASE = MINUTE;
+const LEASE = 2 * MINUTE;
 
 /** Each service has a job of its own, so one that hangs holds up no other. */
 export function deliverPushesJob(service: PushService): Job {

@@ -1,13 +1,12 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { inArray } from 'drizzle-orm';
-import { pushDevices, type Database, type PushRow, type PushTopic } from '../../db';
+import type { Database, PushRow, PushTopic } from '../../db';
 import type { PushToken } from '../../ports/push-sender';
 import { wordAlertPushes } from '../alerts';
 import { messageWordings } from '../messages';
 import type { PushWording, PushWords } from '../push-outbox';
 import { reminderWordings } from '../reminders';
 import { companyIdsOf } from './claim-pushes';
-import { findRecipients, isInAudience } from './recipients';
+import { findRecipientsOn, isInAudience } from './recipients';
 
 export interface Delivery {
   push: PushRow;
@@ -31,7 +30,7 @@ export async function prepareDeliveries(
   now: Instant,
 ): Promise<Delivery[]> {
   const sessionHashes = claimed.flatMap(({ sessionHash }) => sessionHash ?? []);
-  const recipients = await findRecipients(db, inArray(pushDevices.sessionHash, sessionHashes), now);
+  const recipients = await findRecipientsOn(db, sessionHashes, now);
 
   const deliveries: Delivery[] = [];
   for (const topic of new Set(claimed.map((push) => push.topic))) {

@@ -1,6 +1,6 @@
 import type { Language, Role } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import { members, pushDevices, sessions, users, type PushRow, type Queryable } from '../../db';
 import type { PushToken } from '../../ports/push-sender';
@@ -19,8 +19,28 @@ export function isLiveSessionOfDevice(now: Instant): SQL | undefined {
   return and(eq(sessions.tokenHash, pushDevices.sessionHash), gt(sessions.expiresAt, now));
 }
 
-export function findRecipients(
+/** @param which Names companies, and may narrow down their members. */
+export function findRecipientsAmong(
   db: Queryable,
+  which: SQL | undefined,
+  now: Instant,
+): Promise<Recipient[]> {
+  return findRecipients(db, 'PRIMARY', which, now);
+}
+
+export function findRecipientsOn(
+  db: Queryable,
+  sessionHashes: string[],
+  now: Instant,
+): Promise<Recipient[]> {
+  const which = inArray(pushDevices.sessionHash, sessionHashes);
+  return findRecipients(db, 'one_active_membership', which, now);
+}
+
+/** Left to choose its own way to the members, MariaDB begins by reading every session. */
+function findRecipients(
+  db: Queryable,
+  forceIndex: string,
   which: SQL | undefined,
   now: Instant,
 ): Promise<Recipient[]> {
@@ -34,7 +54,7 @@ export function findRecipients(
       service: pushDevices.service,
       token: { platform: pushDevices.platform, value: pushDevices.token },
     })
-    .from(members)
+    .from(members, { forceIndex })
     .innerJoin(pushDevices, eq(pushDevices.userId, members.userId))
     .innerJoin(sessions, isLiveSessionOfDevice(now))
     .innerJoin(users, eq(users.id, members.userId))
@@ -47,7 +67,6 @@ export function isInAudience(push: PushRow, { companyId, memberId, role }: Recip
   return {
     member: isNamed,
     manager: isNamed && role === 'manager',
-    employees: role === 'employee',
     other_managers: role === 'manager' && !isNamed,
     other_members: !isNamed,
   }[push.audience];

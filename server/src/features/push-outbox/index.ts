@@ -1,2 +1,2 @@
 export { listNames, type PushWording, type PushWords } from './push-wording';
-export { insertPushes, queuePushes, SUBJECTS_NAMED, type NewPush } from './queue-pushes';
+export { queuePushes, SUBJECTS_NAMED, type NewPush } from './queue-pushes';
