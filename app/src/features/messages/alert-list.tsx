@@ -11,11 +11,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { useClient, useGo, useMembership } from '../../runtime';
+import { useFeed } from '../../runtime/use-feed';
 import { Column, Icon, Row, Text, Touchable, type ColorName, type Glyph } from '../../ui';
 import { FeedScreen, type FeedFrame } from './feed-screen';
 import { strings } from './strings';
 import { UnreadDot } from './unread-dot';
-import { useFeed } from './use-feed';
 
 const ICONS: Record<AlertKind, { glyph: Glyph; color: ColorName }> = {
   auto_exit: { glyph: LogOut, color: 'primary' },

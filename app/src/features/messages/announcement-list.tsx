@@ -5,11 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { useAction, useClient, useMembership } from '../../runtime';
+import { useFeed } from '../../runtime/use-feed';
 import { Button, Row, Text, Touchable, useConfirm } from '../../ui';
 import { FeedScreen, type FeedFrame } from './feed-screen';
 import { strings } from './strings';
 import { UnreadDot } from './unread-dot';
-import { useFeed } from './use-feed';
 import { useUnreadCounts } from './use-unread-counts';
 
 export function AnnouncementList(frame: FeedFrame): ReactNode {

@@ -2,10 +2,10 @@ import { filterByText } from '@attendance/domain/typed';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
 import { LastUpdated, Pending } from '../../runtime';
+import type { Feed } from '../../runtime/use-feed';
 import { Button, EmptyState, ListScreen, SearchField, Text, type ScreenFrameProps } from '../../ui';
 import { NotificationsOffer } from '../notifications';
 import { strings } from './strings';
-import type { Feed } from './use-feed';
 
 /** What is around a list, and the same for all three. */
 export interface FeedFrame extends ScreenFrameProps {

@@ -3,10 +3,10 @@ import MessageSquareWarning from 'lucide-react-native/icons/message-square-warni
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { useAction, useClient, useMembership, useParams } from '../../runtime';
+import { useFeed } from '../../runtime/use-feed';
 import { Button, Column, Pill, Row, Select, Text, type Tone } from '../../ui';
 import { FeedScreen, type FeedFrame } from './feed-screen';
 import { strings } from './strings';
-import { useFeed } from './use-feed';
 
 const TONES: Record<IssueStatus, Tone> = {
   open: 'attention',

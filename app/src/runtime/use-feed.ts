@@ -2,10 +2,11 @@ import type { Input, Reply } from '@attendance/contract';
 import { SECOND } from '@attendance/domain/calendar';
 import { useEffect, useState } from 'react';
 import useSWRInfinite from 'swr/infinite';
-import type { InputArgs } from '../../client';
-import { useClient, useQuery, type Query } from '../../runtime';
+import type { InputArgs } from '../client';
+import { useClient } from './app-context';
+import { useQuery, type Query } from './use-query';
 
-type FeedName = 'listAnnouncements' | 'listIssues' | 'listAlerts';
+type FeedName = 'listAnnouncements' | 'listIssues' | 'listAlerts' | 'listLockChanges';
 
 interface Page<Item> {
   items: Item[];
@@ -21,6 +22,7 @@ export interface Feed<Item> {
   isLoadingOlder: boolean;
 }
 
+/** A paged list, newest first, that stays fresh however far it has been scrolled. */
 export function useFeed<Name extends FeedName>(
   name: Name,
   { query }: Input<Name> & { query: object },
