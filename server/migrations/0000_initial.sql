@@ -9,7 +9,7 @@ CREATE TABLE `alerts` (
 	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
 	`id` varchar(26) character set ascii collate ascii_bin NOT NULL,
 	`kind` varchar(32) character set ascii collate ascii_bin NOT NULL,
-	`member_id` varchar(26) character set ascii collate ascii_bin,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
 	`shift_id` varchar(26) character set ascii collate ascii_bin,
 	`at` bigint NOT NULL,
 	`raised_at` bigint NOT NULL,
