@@ -3,8 +3,9 @@ import { MIN_RADIUS_M, type Point } from '@attendance/domain/zones';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { useAction, useDevice, useGo, useMe } from '../../runtime';
+import { useAction, useDevice, useGo } from '../../runtime';
 import { Button, useToast } from '../../ui';
+import { useConsent } from '../consent';
 import { strings } from './strings';
 
 const FIX_TIME_LIMIT = 15 * SECOND;
@@ -12,7 +13,7 @@ const FIX_TIME_LIMIT = 15 * SECOND;
 export function MyPositionButton({ onFound }: { onFound: (point: Point) => void }): ReactNode {
   const t = useStrings(strings);
   const { location } = useDevice();
-  const { locationConsent } = useMe();
+  const locationConsent = useConsent();
   const go = useGo();
   const toast = useToast();
 

@@ -1,0 +1,18 @@
+FROM node:24-slim AS build
+WORKDIR /srv/attendance
+COPY . .
+RUN npm ci --ignore-scripts && npm run build \
+  && rm -rf node_modules */node_modules \
+  && npm ci --ignore-scripts --omit=dev --workspace server
+
+FROM node:24-slim
+WORKDIR /srv/attendance
+ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000
+COPY --from=build /srv/attendance/node_modules node_modules
+COPY --from=build /srv/attendance/server server
+COPY --from=build /srv/attendance/app/dist/browser app/dist/browser
+USER node
+EXPOSE 3000
+HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then((reply) => process.exit(reply.ok ? 0 : 1))"]
+# Not through npm, so that SIGTERM reaches the server itself.
+CMD ["node", "server/dist/main.js"]
