@@ -18,7 +18,7 @@ it('sets up a six-day workshop with an unpaid lunch, then changes and corrects i
   await app.see("The end can't be the same as the start.");
   await app.type('End', '16.30');
   await app.tap('Add an unpaid break');
-  await app.tap('Every 09:00–17:00 day');
+  await app.tap('Select all 09:00–17:00 days');
   await app.tap('Sat');
   await app.expectAccessible();
   await app.tap('Done');
@@ -62,7 +62,7 @@ it("gives a café's part-timer their own week, changes a day and marks leave, as
   await app.tap('Add more hours');
   await app.type('Start 2', '4pm');
   await app.type('End 2', '6pm');
-  await app.tap('Every 09:00–17:00 day');
+  await app.tap('Select all 09:00–17:00 days');
   await app.tap('Done');
   await app.expectAccessible();
   await app.tap('Save hours');

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { companies } from '../../server/src/db';
+import { workShift } from '../support/punches';
 import { scheduleAlertsOf, startsInWeek } from '../support/rota';
 import { serverForFile } from '../support/server-for-file';
 import { NINE_TO_FIVE, weekOfHours } from '../support/working-hours';
@@ -150,6 +151,17 @@ describe('single days', () => {
       { date: '2026-03-20', blocks: [NIGHT], absence: null, changed: true },
     ]);
   });
+});
+
+it('shows what removing an entry would do to pay', async () => {
+  const workplace = await openWithHours();
+  const { manager, params } = workplace;
+  await manager.call('setRate', { params, body: { hourlyRate: '100' } });
+  await manager.call('setMemberSchedule', { params, body: startingAt('13:00') });
+  await workShift(server, workplace, '2026-03-17T09:00:00+03:00', '2026-03-17T17:00:00+03:00');
+
+  const body = { removeSchedule: { memberId: params.id, from: '2026-03-17' } };
+  expect((await manager.call('previewCost', { body })).unlocked.difference).toBe('-600.00');
 });
 
 it('tells only those whose days moved', async () => {

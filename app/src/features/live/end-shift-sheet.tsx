@@ -1,34 +1,14 @@
 import { routes, type PersonOnShift } from '@attendance/contract';
-import {
-  floorToMinute,
-  toIso,
-  type Instant,
-  type LocalTime,
-  type WallClock,
-} from '@attendance/domain/calendar';
+import { toIso } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { useFormat, useStrings } from '../../i18n';
 import { FormProblem, typed, useClient, useForm } from '../../runtime';
 import { Button, Sheet, TextField, TimeField, useToast } from '../../ui';
+import { instantInShift } from './instant-in-shift';
 import { strings } from './strings';
 
 const schema = z.object({ endAt: typed.time, reason: routes.correctShift.body.shape.reason });
-
-/** The moment in the shift when the clock showed this time. Any other time is today's, for the server to refuse. */
-function instantInShift(
-  wallClock: WallClock,
-  time: LocalTime,
-  startAt: Instant,
-  now: Instant,
-): Instant {
-  const today = wallClock.dateAt(now);
-  const inShift = [wallClock.dateAt(startAt), today]
-    .flatMap((date) => wallClock.instantsOf(date, time))
-    .findLast((instant) => instant >= floorToMinute(startAt) && instant <= now);
-  // In the minute that the shift began, that minute's first second is before its start.
-  return inShift === undefined ? wallClock.instantOf(today, time) : Math.max(inShift, startAt + 1);
-}
 
 interface EndShiftSheetProps {
   person: PersonOnShift;

@@ -1,6 +1,5 @@
 import { SECOND } from '@attendance/domain/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Clock from 'lucide-react-native/icons/clock';
 import Radio from 'lucide-react-native/icons/radio';
 import { useMemo, useState, type ReactNode } from 'react';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
@@ -57,13 +56,7 @@ export default function LiveScreen(): ReactNode {
         eyebrow={updatedAt ? t.summary(format.decimal(onShift), format.time(updatedAt)) : undefined}
         actions={
           <Row gap={0}>
-            <Button
-              label={t.myDay}
-              icon={Clock}
-              look="soft"
-              compact
-              onPress={() => go.to('Today')}
-            />
+            <Button label={t.myDay} look="soft" compact onPress={() => go.to('Today')} />
             <IconButton
               label={t.myMonth}
               icon={CalendarDays}

@@ -10,7 +10,7 @@ export function describeStanding(format: Format, person: Person): string | undef
   if ('shiftId' in person)
     return `${t.since(format.time(person.since))} · ${t.methods[person.method]}`;
   if (!person.since) return undefined;
-  return (person.state === 'not_arrived' ? t.dueAt : t.since)(format.time(person.since));
+  return (person.state === 'not_arrived' ? t.dueAt : t.leftAt)(format.time(person.since));
 }
 
 interface PersonRowProps {

@@ -37,7 +37,7 @@ export default function WeeklyForecastScreen(): ReactNode {
       renderItem={({ displayName, thresholdMinutes, minutesSoFar, minutesExpected, passesOn }) => (
         <ListRow
           title={displayName}
-          subtitle={`${t.passes(format.duration(thresholdMinutes), format.weekday(weekdayOf(passesOn)))} · ${t.soFar(format.duration(minutesSoFar))}`}
+          subtitle={`${t.passes(format.duration(thresholdMinutes), format.weekday(weekdayOf(passesOn)))}\n${t.soFar(format.duration(minutesSoFar))}`}
           trailing={
             <Pill
               tone="attention"

@@ -5,7 +5,7 @@ export const strings = translated({
     title: 'Working hours',
     works: 'Works',
     sources: { company: 'Company hours', own: 'Own week', pattern: 'Pattern' },
-    suggestion: 'A suggestion, not saved yet. Tap a day to change it.',
+    suggestion: 'These hours are a suggestion until you save them. Tap a day to change it.',
     noCompanyHours: 'The company has no working hours yet',
     save: 'Save hours',
     saved: 'Hours saved',

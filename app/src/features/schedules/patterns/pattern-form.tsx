@@ -23,7 +23,7 @@ export type PatternDraft = Pick<Pattern, 'name' | 'days'> & Partial<Pattern>;
 const schema = z.object({
   name: routes.createPattern.body.shape.name,
   dayCount: typed.number.pipe(z.int().min(1).max(MAX_PATTERN_DAYS)),
-  days: z.custom<Cycle>(),
+  cycle: z.custom<Cycle>(),
   from: typed.date,
 });
 
@@ -43,11 +43,11 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
     defaults: {
       name: pattern.name,
       dayCount: String(pattern.days.length),
-      days: pattern.days,
+      cycle: pattern.days,
       from: pattern.changesOn ?? addDays(today, 1),
     },
-    async save({ name, dayCount, from, ...edited }) {
-      const days = resized(edited.days, dayCount);
+    async save({ name, dayCount, from, cycle }) {
+      const days = resized(cycle, dayCount);
       if (id) {
         const isRenameOnly =
           !pattern.changesOn && JSON.stringify(days) === JSON.stringify(pattern.days);
@@ -71,7 +71,7 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
     go.back();
   });
 
-  const days = form.field('days');
+  const days = form.field('cycle');
   const dayCount = schema.shape.dayCount.safeParse(form.values.dayCount).data ?? days.value.length;
 
   return (

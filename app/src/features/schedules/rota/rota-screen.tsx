@@ -2,15 +2,14 @@ import { addDays, datesIn, weekOf } from '@attendance/domain/calendar';
 import { field } from '@attendance/contract';
 import { policyOn } from '@attendance/domain/pay';
 import { filterByText, sortByText } from '@attendance/domain/typed';
-import Sun from 'lucide-react-native/icons/sun';
 import { useMemo, useState, type ReactNode } from 'react';
 import { commonStrings, useFormat, useStrings } from '../../../i18n';
 import { LastUpdated, Pending, useParams, useQuery, useToday } from '../../../runtime';
-import { Column, ListScreen, Notice, SearchField, Stepper, Text } from '../../../ui';
+import { Column, ListScreen, SearchField, Stepper, Text } from '../../../ui';
 import { MemberDaySheet } from './member-day-sheet';
-import { RotaHeader, RotaRow, type MemberDay } from './rota-row';
+import { RotaHeader } from './rota-header';
+import { RotaRow, type MemberDay } from './rota-row';
 import { strings } from './strings';
-import { useHolidayNames } from './use-holiday-names';
 
 const SEARCHABLE_FROM = 9;
 
@@ -18,21 +17,18 @@ export default function RotaScreen(): ReactNode {
   const t = { ...useStrings(commonStrings), ...useStrings(strings) };
   const format = useFormat();
   const today = useToday();
-  const holidayOn = useHolidayNames();
   const [params, setParams] = useParams<'Rota'>();
   const [search, setSearch] = useState('');
   const [opened, setOpened] = useState<MemberDay | null>(null);
 
   const { weekStart } = policyOn(useQuery('listPayRules').data?.items ?? [], today);
   const week = weekOf(field.date.safeParse(params.date).data ?? today, weekStart);
-  const dates = datesIn(week);
   const rota = useQuery('getRota', { query: { from: week.from } });
   const { members, distinctDays = [] } = rota.data ?? {};
   const byName = useMemo(
     () => sortByText(members ?? [], (member) => member.displayName),
     [members],
   );
-  const holidays = dates.filter(holidayOn).map((date) => `${format.day(date)}: ${holidayOn(date)}`);
 
   return (
     <>
@@ -52,15 +48,10 @@ export default function RotaScreen(): ReactNode {
                 <SearchField value={search} onChange={setSearch} />
               </Column>
             )}
-            <RotaHeader dates={dates} today={today} />
+            <RotaHeader dates={datesIn(week)} today={today} />
           </>
         }
-        above={
-          <>
-            <LastUpdated query={rota} />
-            {holidays.length > 0 && <Notice icon={Sun} title={holidays.join('\n')} />}
-          </>
-        }
+        above={<LastUpdated query={rota} />}
         items={filterByText(
           byName,
           search,
