@@ -11,10 +11,9 @@ const displayDetails = z.object({ name: field.line(80), zoneId: field.id, kiosk:
 const displaySchema = displayDetails.extend({
   id: field.id,
   zoneName: z.string(),
-  /** Null until a device is paired. */
+  /** Both are null until a device is paired. */
+  pairedAt: field.instant.nullable(),
   lastSeenAt: field.instant.nullable(),
-  /** It has a pairing code that has not been used. */
-  awaitsPairing: z.boolean(),
 });
 
 const pairingCode = z.object({ code: z.string(), expiresAt: field.instant });

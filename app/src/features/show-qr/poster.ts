@@ -1,3 +1,4 @@
+import escapeHtml from 'escape-html';
 import { qrSvg } from './qr-svg';
 
 interface Poster {
@@ -8,15 +9,12 @@ interface Poster {
   payload: string;
 }
 
-const asText = (text: string): string =>
-  text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
-
 /** One page, on A4 or Letter. */
 export function posterHtml({ language, company, heading, steps, payload }: Poster): string {
   return `<!doctype html>
 <html lang="${language}">
 <meta charset="utf-8">
-<title>${asText(company)}</title>
+<title>${escapeHtml(company)}</title>
 <style>
   @page { size: portrait; margin: 18mm }
   body { margin: 0; font: 16pt/1.3 system-ui, sans-serif; text-align: center; overflow-wrap: anywhere }
@@ -24,9 +22,9 @@ export function posterHtml({ language, company, heading, steps, payload }: Poste
   h2 { margin: 4mm 0 0; font-size: 22pt; font-weight: 500 }
   svg { width: 150mm; max-width: 100% }
 </style>
-<h1>${asText(company)}</h1>
-<h2>${asText(heading)}</h2>
+<h1>${escapeHtml(company)}</h1>
+<h2>${escapeHtml(heading)}</h2>
 ${qrSvg(payload)}
-<p>${asText(steps)}</p>
+<p>${escapeHtml(steps)}</p>
 </html>`;
 }

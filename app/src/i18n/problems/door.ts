@@ -9,8 +9,6 @@ export const doorProblems = translated({
     kiosk_off: 'A manager has turned this kiosk off.',
     not_a_pin: `Enter ${PIN_LENGTH} digits.`,
     pin_wrong: 'Wrong PIN. Try again.',
-    sent_for_approval:
-      'An earlier punch of yours is waiting for a manager, so this one waits with it.',
   },
   tr: {
     too_many_displays: `Bir şirketin en çok ${MAX_DISPLAYS} ekranı olabilir. Önce birini kaldırın.`,
@@ -19,7 +17,5 @@ export const doorProblems = translated({
     kiosk_off: 'Bir yönetici bu kiosku kapattı.',
     not_a_pin: `${PIN_LENGTH} rakam girin.`,
     pin_wrong: 'PIN yanlış. Yeniden deneyin.',
-    sent_for_approval:
-      'Önceki kaydınız yönetici onayı bekliyor; bu kayıt da onunla birlikte onaylanacak.',
   },
 });

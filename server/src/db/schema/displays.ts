@@ -15,6 +15,7 @@ export const displays = mysqlTable(
     pairingExpiresAt: instant(),
     /** Null until a device is paired. */
     tokenHash: digest().unique('by_token'),
+    pairedAt: instant(),
     lastSeenAt: instant(),
     /** The end of the last minute for which it is known to hold the ordinary code. */
     inContactUntil: instant().notNull(),

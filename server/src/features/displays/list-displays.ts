@@ -15,7 +15,7 @@ export const listDisplays: UseCase<'listDisplays'> = async ({ db }, { caller }) 
       ...display,
       zoneName,
       lastSeenAt: display.lastSeenAt === null ? null : toIso(display.lastSeenAt),
-      awaitsPairing: display.pairingCodeHash !== null,
+      pairedAt: display.pairedAt === null ? null : toIso(display.pairedAt),
     })),
   };
 };

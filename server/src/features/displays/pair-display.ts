@@ -47,6 +47,7 @@ export const pairDisplay: UseCase<'pairDisplay'> = async (services, { body }) =>
       .update(displays)
       .set({
         tokenHash: hashToken(token),
+        pairedAt: now,
         lastSeenAt: now,
         pairingCodeHash: null,
         pairingExpiresAt: null,

@@ -1,0 +1,116 @@
+import type { Display } from '@attendance/contract';
+import { SECOND, type Instant } from '@attendance/domain/calendar';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Link from 'lucide-react-native/icons/link';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState, type ReactNode } from 'react';
+import { useStrings } from '../../i18n';
+import { Loaded, useAction, useClient, useGo, useParams, useQuery } from '../../runtime';
+import {
+  Button,
+  Card,
+  ListCard,
+  ListRow,
+  Notice,
+  Pill,
+  Screen,
+  Text,
+  Toggle,
+  useConfirm,
+} from '../../ui';
+import { DisplaySheet } from './display-sheet';
+import { PairingCard } from './pairing-card';
+import { strings } from './strings';
+import { useContact } from './use-contact';
+
+export default function DisplayScreen(): ReactNode {
+  const t = useStrings(strings);
+  const [{ displayId }] = useParams<'Display'>();
+  const query = useQuery('listDisplays', undefined, { everyMs: 3 * SECOND });
+  const display = query.data?.items.find(({ id }) => id === displayId);
+
+  return (
+    <Screen title={display?.name ?? t.displays}>
+      <Loaded query={query}>
+        {() =>
+          display ? (
+            <Details display={display} fetchedAt={query.updatedAt} />
+          ) : (
+            <Notice tone="neutral" title={t.revoked} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Details({ display, fetchedAt }: { display: Display; fetchedAt?: Instant }): ReactNode {
+  const t = useStrings(strings);
+  const { api } = useClient();
+  const go = useGo();
+  const confirm = useConfirm();
+  const { status, lastHeard } = useContact(fetchedAt)(display);
+  const [isEditing, setIsEditing] = useState(false);
+  const [pairingToReplace, setPairingToReplace] = useState<Display['pairedAt']>(null);
+  const isPairing = display.pairedAt === pairingToReplace;
+  const params = { id: display.id };
+
+  const setKiosk = useAction((kiosk: boolean) =>
+    api.call('updateDisplay', { params, body: { kiosk } }),
+  );
+  const revoke = useAction(async () => {
+    if (!(await confirm({ ...t.revokeQuestion(display.name), destructive: true }))) return;
+    await api.call('revokeDisplay', { params });
+    go.back();
+  });
+
+  return (
+    <>
+      {isPairing ? (
+        <PairingCard displayId={display.id} />
+      ) : (
+        <Card align="flex-start" gap={8}>
+          <Pill {...status} dot />
+          <Text variant="figure">{lastHeard}</Text>
+        </Card>
+      )}
+      <ListCard>
+        <Toggle
+          label={t.kiosk}
+          hint={t.kioskHint}
+          value={display.kiosk}
+          disabled={setKiosk.busy}
+          onChange={setKiosk.run}
+        />
+        {display.kiosk && (
+          <ListRow icon={KeyRound} {...t.pins} onPress={() => go.to('KioskPins')} />
+        )}
+      </ListCard>
+      <ListCard>
+        <ListRow
+          icon={MapPin}
+          title={t.nameAndZone}
+          subtitle={`${display.name} · ${display.zoneName}`}
+          onPress={() => setIsEditing(true)}
+        />
+        {!isPairing && (
+          <ListRow
+            icon={Link}
+            {...t.pairAnother}
+            onPress={() => setPairingToReplace(display.pairedAt)}
+          />
+        )}
+      </ListCard>
+      <Button
+        label={t.revoke}
+        icon={Unlink}
+        look="danger"
+        compact
+        busy={revoke.busy}
+        onPress={revoke.run}
+      />
+      {isEditing && <DisplaySheet display={display} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}

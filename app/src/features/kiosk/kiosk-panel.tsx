@@ -1,0 +1,74 @@
+import type { KioskPerson, Reply } from '@attendance/contract';
+import { SECOND } from '@attendance/domain/calendar';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { commonStrings, useStrings } from '../../i18n';
+import { Pending, type Query } from '../../runtime';
+import { Card, Heading, IconButton, Row } from '../../ui';
+import type { Kiosk } from './kiosk';
+import { NameStep } from './name-step';
+import { PinStep } from './pin-step';
+import { Receipt, type ReceiptProps } from './receipt';
+import { strings } from './strings';
+
+/** So that nobody finds the last person's name, or half their PIN. */
+const IDLE_LIMIT = 30 * SECOND;
+
+interface KioskPanelProps {
+  kiosk: Kiosk;
+  people: Query<Reply<'listKioskPeople'>>;
+  isOnline: boolean;
+  onClose: () => void;
+}
+
+export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps): ReactNode {
+  const t = useStrings(strings);
+  const common = useStrings(commonStrings);
+  const [search, setSearch] = useState('');
+  const [person, setPerson] = useState<KioskPerson | null>(null);
+  const [receipt, setReceipt] = useState<ReceiptProps['punch'] | null>(null);
+  const [touches, setTouches] = useState(0);
+
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const timer = setTimeout(() => close(), IDLE_LIMIT);
+    return () => clearTimeout(timer);
+  }, [search, person, receipt, touches]);
+
+  function startOver(): void {
+    setSearch('');
+    setPerson(null);
+    setReceipt(null);
+  }
+
+  if (person && receipt) return <Receipt person={person} punch={receipt} onDone={startOver} />;
+  return (
+    <Card grow onTouchStart={() => setTouches(touches + 1)}>
+      <Row justify="space-between">
+        <Heading variant="figure">{person?.displayName ?? t.findYourName}</Heading>
+        <IconButton
+          label={person ? t.notMe : common.close}
+          icon={X}
+          color="muted"
+          onPress={person ? startOver : onClose}
+        />
+      </Row>
+      {person && (
+        <PinStep
+          asksForPin={isOnline}
+          punch={(kind, pin) => kiosk.punch(person.id, kind, pin)}
+          onTaken={setReceipt}
+        />
+      )}
+      {!person && people.data && (
+        <NameStep
+          people={people.data.items}
+          search={search}
+          onSearch={setSearch}
+          onPick={setPerson}
+        />
+      )}
+      {!people.data && <Pending query={people} />}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Reply } from '@attendance/contract';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../i18n';
+import { Loaded, useAction, useDevice, useQuery } from '../../runtime';
+import { Button, ListRow, ListScreen, Notice, Screen, Text } from '../../ui';
+import { DrawPinsCard } from './draw-pins-card';
+import { pinSlipsHtml } from './pin-slips';
+import { pinStrings } from './pin-strings';
+import { sortByName } from './sort-by-name';
+import { strings } from './strings';
+
+export default function PinsScreen(): ReactNode {
+  const t = useStrings(pinStrings);
+  const { idEnds } = useStrings(strings);
+  const { language } = useFormat();
+  const { files } = useDevice();
+  const pins = useQuery('listPins', { query: {} });
+  const [drawn, setDrawn] = useState<Reply<'drawPins'>['items']>([]);
+  const print = useAction(() => files.print(pinSlipsHtml(drawn, language)));
+
+  if (drawn.length === 0)
+    return (
+      <Screen title={t.pins}>
+        <Loaded query={pins}>
+          {({ items }) => (
+            <DrawPinsCard
+              members={items}
+              onDrawn={(people) => setDrawn(sortByName(people, language))}
+            />
+          )}
+        </Loaded>
+      </Screen>
+    );
+
+  return (
+    <ListScreen
+      title={t.pins}
+      above={<Notice title={t.made(drawn.length)} body={t.madeHint} />}
+      items={drawn}
+      keyOf={({ id }) => id}
+      renderItem={({ displayName, hint, pin }) => (
+        <ListRow
+          title={displayName}
+          subtitle={hint && idEnds(hint)}
+          trailing={<Text variant="figure">{pin}</Text>}
+        />
+      )}
+      footer={<Button label={t.print} icon={Printer} busy={print.busy} onPress={print.run} />}
+    />
+  );
+}
