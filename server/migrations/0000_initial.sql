@@ -93,6 +93,7 @@ CREATE TABLE `displays` (
 	`pairing_code_hash` varchar(64) character set ascii collate ascii_bin,
 	`pairing_expires_at` bigint,
 	`token_hash` varchar(64) character set ascii collate ascii_bin,
+	`paired_at` bigint,
 	`last_seen_at` bigint,
 	`in_contact_until` bigint NOT NULL,
 	`outages` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
