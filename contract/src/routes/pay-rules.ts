@@ -12,7 +12,7 @@ import { listOf } from '../lists';
 import { defineRoutes } from '../route';
 
 export const MAX_PAY_RULES = 20;
-export const MAX_GRACE_MINUTES = 120;
+const MAX_GRACE_MINUTES = 120;
 
 export const multiplierSchema = z
   .string()

@@ -1,9 +1,9 @@
 import { EARLIEST_DATE, inForceOn, type Dated, type LocalDate } from '../calendar';
 
 /** These look at the day and its schedule. */
-export const DAY_RULE_KINDS = ['holiday', 'weekend', 'day_off', 'beyond_schedule'] as const;
+const DAY_RULE_KINDS = ['holiday', 'weekend', 'day_off', 'beyond_schedule'] as const;
 /** These begin once `afterMinutes` are worked. */
-export const THRESHOLD_RULE_KINDS = ['daily', 'seventh_day', 'weekly'] as const;
+const THRESHOLD_RULE_KINDS = ['daily', 'seventh_day', 'weekly'] as const;
 export const RULE_KINDS = [...DAY_RULE_KINDS, ...THRESHOLD_RULE_KINDS] as const;
 export const OVERNIGHT_MODES = ['split', 'whole'] as const;
 export const ROUNDING_STEPS = [0, 5, 6, 10, 15] as const;
