@@ -4,6 +4,7 @@ export * from './calendar';
 export * from './check-row';
 export * from './choice';
 export * from './confirm';
+export * from './daily-chart';
 export * from './empty-state';
 export * from './field-frame';
 export * from './icon';

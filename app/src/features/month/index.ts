@@ -1,10 +1,26 @@
-import type { AppFeature } from '../../runtime';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { lazyScreen, MEMBERS, type AppFeature } from '../../runtime';
 
 declare module '../../runtime/screens' {
   interface ScreenParams {
+    /** With a `date`, that day comes first, unfolded. */
     Month: { month?: string; date?: string } | undefined;
     Timesheet: { memberId: string; month?: string; from?: string; to?: string; date?: string };
   }
 }
 
-export const monthFeature: AppFeature = { screens: {} };
+export const monthFeature: AppFeature = {
+  screens: {
+    Month: {
+      path: 'month',
+      audiences: MEMBERS,
+      component: lazyScreen(() => import('./month-screen')),
+      tab: { icon: CalendarDays, label: { en: 'Month', tr: 'Ay' } },
+    },
+    Timesheet: {
+      path: 'timesheet/:memberId',
+      audiences: ['manager'],
+      component: lazyScreen(() => import('./timesheet-screen')),
+    },
+  },
+};

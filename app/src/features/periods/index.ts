@@ -1,0 +1,3 @@
+export { LockedNotice, NoScheduleNotice } from './notices';
+export { PeriodPicker } from './period-picker';
+export { usePeriod, type ShownPeriod } from './use-period';
