@@ -1,9 +1,25 @@
-import type { AppFeature } from '../../runtime';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { lazyScreen, type AppFeature } from '../../runtime';
 
 declare module '../../runtime/screens' {
   interface ScreenParams {
     Reports: { month?: string; from?: string; to?: string } | undefined;
+    LockHistory: undefined;
   }
 }
 
-export const reportsFeature: AppFeature = { screens: {} };
+export const reportsFeature: AppFeature = {
+  screens: {
+    Reports: {
+      path: 'reports',
+      audiences: ['manager'],
+      component: lazyScreen(() => import('./reports-screen')),
+      tab: { icon: ChartColumn, label: { en: 'Reports', tr: 'Raporlar' } },
+    },
+    LockHistory: {
+      path: 'reports/locks',
+      audiences: ['manager'],
+      component: lazyScreen(() => import('./lock/history-screen')),
+    },
+  },
+};

@@ -67,11 +67,11 @@ export const en = {
   flags: {
     sent_late: 'Sent late',
     timed_out: 'Closed after 16 hours',
-    ended_outside: 'Ended outside a zone',
+    ended_outside: 'Ended outside the zone',
     mock_location: 'Simulated location',
-    exit_unconfirmed: 'Exit not confirmed',
-    break_unconfirmed: 'Break not confirmed',
-    offline_code: 'Code of an offline display',
+    exit_unconfirmed: 'Unconfirmed check-out',
+    break_unconfirmed: 'Unconfirmed break',
+    offline_code: 'Code from an offline display',
   } satisfies Record<ShiftFlag, string>,
 };
 

@@ -60,12 +60,12 @@ export const tr: Words = {
     timeout: '16 saat sınırı',
   },
   flags: {
-    sent_late: 'Geç gönderildi',
+    sent_late: 'Geç iletildi',
     timed_out: '16 saat sonra kapatıldı',
     ended_outside: 'Bölge dışında bitirildi',
     mock_location: 'Sahte konum',
-    exit_unconfirmed: 'Çıkış doğrulanamadı',
-    break_unconfirmed: 'Mola doğrulanamadı',
-    offline_code: 'Çevrimdışı ekranın kodu',
+    exit_unconfirmed: 'Doğrulanmamış çıkış',
+    break_unconfirmed: 'Doğrulanmamış mola',
+    offline_code: 'Çevrimdışı ekrandan kod',
   },
 };

@@ -1,0 +1,45 @@
+import type { LockChange } from '@attendance/contract';
+import { addDays } from '@attendance/domain/calendar';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { LastUpdated, Pending, useQuery } from '../../../runtime';
+import { EmptyState, ListRow, ListScreen } from '../../../ui';
+import { lockStrings } from './strings';
+
+export default function LockHistoryScreen(): ReactNode {
+  const t = useStrings(lockStrings);
+  const format = useFormat();
+  const newest = useQuery('listLockChanges', { query: {} });
+
+  function describe({ action, through }: LockChange): string {
+    if (!through) return t.unlockedAll;
+    return action === 'locked'
+      ? t.lockedThrough(format.date(through))
+      : t.unlockedFrom(format.date(addDays(through, 1)));
+  }
+
+  return (
+    <ListScreen
+      title={t.history}
+      above={<LastUpdated query={newest} />}
+      items={newest.data?.items ?? []}
+      keyOf={(change) => change.id}
+      renderItem={(change) => (
+        <ListRow
+          icon={change.action === 'locked' ? Lock : LockOpen}
+          title={describe(change)}
+          subtitle={`${format.person(change.by)} · ${format.dateTime(change.at)}`}
+        />
+      )}
+      empty={
+        newest.data ? (
+          <EmptyState icon={Lock} title={t.emptyTitle} body={t.emptyBody} />
+        ) : (
+          <Pending query={newest} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { failedWith } from '../../../client';
+import {
+  commonStrings,
+  describeFailure,
+  describeReason,
+  useFormat,
+  useStrings,
+} from '../../../i18n';
+import { useAction, useClient, useGo } from '../../../runtime';
+import { Button, Notice, Sheet, Text, useToast } from '../../../ui';
+import { lockStrings } from './strings';
+import type { LockMove } from './use-lock-moves';
+
+/** Asks before the lock moves, and says what is in its way. */
+export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => void }): ReactNode {
+  const t = useStrings(lockStrings);
+  const { cancel } = useStrings(commonStrings);
+  const { language } = useFormat();
+  const { api } = useClient();
+  const go = useGo();
+  const toast = useToast();
+  const [failure, setFailure] = useState<unknown>(null);
+
+  const moving = useAction(async () => {
+    setFailure(null);
+    await api.call('setLock', { body: { through: move.through } });
+    toast(t.done[move.kind]);
+    onClose();
+  }, setFailure);
+
+  function seeTo(obstacle: string | undefined): void {
+    onClose();
+    go.to(obstacle === 'open_shifts' ? 'Live' : 'Review');
+  }
+
+  return (
+    <Sheet
+      title={move.label}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={t[move.kind]}
+            look={move.kind === 'lock' ? 'primary' : 'danger'}
+            busy={moving.busy}
+            onPress={moving.run}
+          />
+          <Button label={cancel} look="plain" onPress={onClose} />
+        </>
+      }
+    >
+      <Text>{move.consequence}</Text>
+      {failedWith(failure, 'needs_review') ? (
+        <>
+          <Text variant="strong" role="alert">
+            {t.inTheWay}
+          </Text>
+          {failure.errors.map(({ reason }) => (
+            <Notice
+              key={reason}
+              title={describeReason(language, reason)}
+              onPress={() => seeTo(reason)}
+            />
+          ))}
+        </>
+      ) : (
+        failure !== null && <Notice tone="error" title={describeFailure(language, failure)} />
+      )}
+    </Sheet>
+  );
+}
