@@ -6,6 +6,5 @@ export { readJson } from './stored-json';
 export { knownShifts, openShiftOf } from './known-shifts';
 export { canLocate } from './location-access';
 export type { Attempt } from './punch-clock';
-export type { Entry, Punch, Refused } from './queue/entries';
+export { isPunch, type Entry, type Refused } from './queue/entries';
 export { isCorrectable } from './refusals';
-export type { Work } from './work';

@@ -1,7 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
 import type { KnownShift } from '@attendance/domain/workday';
-import type { Entry } from './queue/entries';
+import { isPunch, type Punch } from './queue/entries';
 import type { Work } from './work';
 
 const END_METHODS = { end: 'qr', break: 'break', exit: 'auto_exit' } as const;
@@ -14,16 +14,15 @@ export function knownShifts({ today, waiting }: Work, now: Instant): KnownShift[
     endMethod,
     zoneId,
   }));
-  return closeOverdue(waiting.reduce(withEntry, stored), now);
+  return closeOverdue(waiting.filter(isPunch).reduce(withPunch, stored), now);
 }
 
 export function openShiftOf(shifts: readonly KnownShift[]): KnownShift | undefined {
   return shifts.findLast(({ endAt }) => endAt === null);
 }
 
-function withEntry(before: KnownShift[], entry: Entry): KnownShift[] {
-  const { kind, happenedAt } = entry;
-  if (kind === 'consent' || kind === 'correction' || kind === 'gap') return before;
+function withPunch(before: KnownShift[], punch: Punch): KnownShift[] {
+  const { kind, happenedAt } = punch;
   const shifts = closeOverdue(before, happenedAt);
   const open = openShiftOf(shifts);
 
@@ -31,7 +30,7 @@ function withEntry(before: KnownShift[], entry: Entry): KnownShift[] {
   if (kind === 'start')
     return open
       ? shifts
-      : [...shifts, { startAt: happenedAt, endAt: null, endMethod: null, zoneId: entry.zoneId }];
+      : [...shifts, { startAt: happenedAt, endAt: null, endMethod: null, zoneId: punch.zoneId }];
   return shifts.map((shift) =>
     shift === open
       ? { ...shift, endAt: Math.max(happenedAt, shift.startAt), endMethod: END_METHODS[kind] }

@@ -1,4 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
+import { PUNCH_KINDS } from '@attendance/domain/shifts';
 import type { Fix } from '@attendance/domain/zones';
 import type { FailureCode } from '../api-error';
 
@@ -41,6 +42,10 @@ export interface QueueContents {
 }
 
 export const queueKeyOf = (userId: string): string => `queue:v1:${userId}`;
+
+export function isPunch(entry: Entry): entry is Punch {
+  return PUNCH_KINDS.some((kind) => kind === entry.kind);
+}
 
 /** Keeps neither the fix nor the code. */
 export function toRefused({ id, kind, at, happenedAt }: Entry, reason: FailureCode): Refused {

@@ -12,6 +12,8 @@ import type { Queue } from './queue';
 export interface Sender {
   /** Sends what waits, in order, until an entry gets no verdict. It never rejects. */
   flush(): Promise<void>;
+  /** Waits for the latest flush, and starts none. */
+  current(): Promise<void>;
   /** Whether the latest attempt ended with no verdict. */
   isHeldUp: Signal<boolean>;
 }
@@ -31,7 +33,8 @@ export function createSender(device: Device, api: Api, session: Session, queue: 
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let isToldToWait = false;
-  let nextTurn: Promise<void> | undefined;
+  let isTurnBooked = false;
+  let latestTurn = Promise.resolve();
 
   async function verdictOn(entry: Entry): Promise<FailureCode | null> {
     try {
@@ -94,13 +97,14 @@ export function createSender(device: Device, api: Api, session: Session, queue: 
 
   /** Calls made while one turn runs share the next, so they cannot pile up behind a dead network. */
   function flush(): Promise<void> {
-    return (nextTurn ??= Promise.resolve().then(() =>
-      device.storage.exclusively('sender', () => {
-        nextTurn = undefined;
-        return sendAll();
-      }),
-    ));
+    if (isTurnBooked) return latestTurn;
+    isTurnBooked = true;
+    latestTurn = device.storage.exclusively('sender', () => {
+      isTurnBooked = false;
+      return sendAll();
+    });
+    return latestTurn;
   }
 
-  return { flush, isHeldUp };
+  return { flush, current: () => latestTurn, isHeldUp };
 }

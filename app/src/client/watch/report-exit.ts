@@ -23,7 +23,7 @@ export async function reportExit(parts: Parts, me: Me, zone: Zone, exit: Punch):
   await enqueue(parts, me.id, exit);
   await new Promise<void>((resolve) => {
     const timer = setTimeout(resolve, exit.at + TASK_TIME_LIMIT - device.now());
-    void sender.flush().then(() => {
+    void sender.current().then(() => {
       clearTimeout(timer);
       resolve();
     });

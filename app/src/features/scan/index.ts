@@ -1,9 +1,19 @@
-import type { AppFeature } from '../../runtime';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { lazyScreen, MEMBERS, type AppFeature } from '../../runtime';
 
 declare module '../../runtime/screens' {
   interface ScreenParams {
-    Scan: undefined;
+    Scan: { to?: 'start' | 'end' } | undefined;
   }
 }
 
-export const scanFeature: AppFeature = { screens: {} };
+export const scanFeature: AppFeature = {
+  screens: {
+    Scan: {
+      path: 'scan',
+      audiences: MEMBERS,
+      component: lazyScreen(() => import('./scan-screen')),
+      tab: { icon: ScanLine, label: { en: 'Scan', tr: 'Okut' } },
+    },
+  },
+};

@@ -1,4 +1,6 @@
-import type { AppFeature } from '../../runtime';
+import Clock from 'lucide-react-native/icons/clock';
+import { lazyScreen, MEMBERS, type AppFeature } from '../../runtime';
+import { WatchCompanion } from './watch-companion';
 
 declare module '../../runtime/screens' {
   interface ScreenParams {
@@ -6,4 +8,17 @@ declare module '../../runtime/screens' {
   }
 }
 
-export const todayFeature: AppFeature = { screens: {} };
+export const todayFeature: AppFeature = {
+  screens: {
+    Today: {
+      path: 'today',
+      audiences: MEMBERS,
+      component: lazyScreen(() => import('./today-screen')),
+      tab: { icon: Clock, label: { en: 'Today', tr: 'Bugün' } },
+    },
+  },
+  Companion: WatchCompanion,
+};
+
+export { useAnnounce } from './use-announce';
+export { useWork, type WorkInView } from './use-work';

@@ -1,0 +1,20 @@
+import { MINUTE } from '@attendance/domain/calendar';
+import { metresFromDepo, openWorkplace } from '../../support/workplace';
+import type { Scenario } from '../driver';
+
+export default {
+  title: '5. A dynamic code that is 3 minutes old is refused, and the current one is accepted',
+  async run(stage) {
+    const { employee, currentQr } = await openWorkplace(stage.server);
+    const oldCode = await currentQr();
+    stage.server.clock.advance(3 * MINUTE);
+
+    const app = await stage.as(employee);
+    await app.standAt(metresFromDepo(40));
+    await app.scan('Scan QR to start', oldCode);
+    await app.see('Start at 09:03 was refused', /^That code has expired/, 'Not on shift');
+
+    await app.scan('Scan QR to start', await currentQr());
+    await app.see('Shift started at 09:03', 'On shift · Depo');
+  },
+} satisfies Scenario;
