@@ -23,7 +23,12 @@ it('opens cold with no network, scans, and sends the punch on reconnecting', asy
   await app.scan('Scan QR to start', await currentQr());
   await app.see(/^Shift started at 09:0.\. Saved on this device/);
   await app.open('/today');
-  await app.see('Offline. Scans are saved on this device.', 'On shift · Depo', /^Start at 09:0. is waiting$/, /Connect before 21:0.\.$/);
+  await app.see(
+    'Offline. Scans are saved on this device.',
+    'On shift · Depo',
+    /^Start at 09:0. is waiting$/,
+    /Connect before 21:0.\.$/,
+  );
   await app.expectAccessible();
   expect(await shiftsOf(employee)).toEqual([]);
 

@@ -10,7 +10,14 @@ export default {
 
     const desk = await stage.as(manager);
     await desk.tap('Setup');
-    //ZONE
+    await desk.tap('Zones');
+    await desk.tap('Add zone');
+    await desk.type('Zone name', 'Depo');
+    await desk.type('Latitude, longitude', `${DEPO.lat}, ${DEPO.lng}`);
+    await desk.type('Radius in metres', '100');
+    await desk.tap('Save zone');
+    await desk.dontSee('Save zone');
+    assert.equal((await manager.call('listZones')).items[0]?.radiusM, 100);
 
     const app = await stage.as(employee);
     await app.standAt(metresFromDepo(300));

@@ -8,7 +8,7 @@ export default {
     const { manager, employee } = await openWorkplace(stage.server);
     await manager.call('setSchedule', { body: { days: weekOfHours() } });
     await employee.call('updateMe', { body: { locationConsent: false } });
-    stage.server.clock.set('2026-03-17T09:04:00+03:00');
+    stage.server.clock.set('2026-03-17T09:04:30+03:00');
 
     const app = await stage.as(employee);
     await app.standAt(metresFromDepo(40));

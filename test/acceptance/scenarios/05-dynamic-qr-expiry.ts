@@ -1,4 +1,3 @@
-import { MINUTE } from '@attendance/domain/calendar';
 import { metresFromDepo, openWorkplace } from '../../support/workplace';
 import type { Scenario } from '../driver';
 
@@ -6,8 +5,9 @@ export default {
   title: '5. A dynamic code that is 3 minutes old is refused, and the current one is accepted',
   async run(stage) {
     const { employee, currentQr } = await openWorkplace(stage.server);
+    stage.server.clock.set('2026-03-17T09:00:20+03:00');
     const oldCode = await currentQr();
-    stage.server.clock.advance(3 * MINUTE);
+    stage.server.clock.set('2026-03-17T09:03:20+03:00');
 
     const app = await stage.as(employee);
     await app.standAt(metresFromDepo(40));

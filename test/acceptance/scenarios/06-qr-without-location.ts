@@ -6,6 +6,7 @@ export default {
   title: '6. With location denied, a QR start works only where the company allows it',
   async run(stage) {
     const { manager, employee, hire, currentQr } = await openWorkplace(stage.server);
+    stage.server.clock.set('2026-03-17T09:00:30+03:00');
 
     await manager.call('updateCompany', { body: { allowQrWithoutLocation: true } });
     const allowed = await stage.as(employee);

@@ -8,6 +8,7 @@ export default {
   title: '7. Leaving the zone with the app in the background ends the shift and tells the manager',
   async run(stage) {
     const { manager, employee } = await openWorkplace(stage.server);
+    stage.server.clock.set('2026-03-17T09:00:30+03:00');
     const managersPhone = await phoneOf(stage.server, manager);
 
     const app = await stage.as(employee);

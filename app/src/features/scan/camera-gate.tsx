@@ -32,10 +32,24 @@ export function CameraGate({ onScan }: { onScan: (payload: string) => unknown })
       return <Viewfinder onScan={onScan} onFailure={() => setAccess('unavailable')} />;
     case 'not_asked':
     case 'denied':
-      return <EmptyState icon={Camera} title={t.cameraNeeded} body={t.cameraWhy} action={{ label: t.allowCamera, look: 'primary', onPress: ask }} />;
+      return (
+        <EmptyState
+          icon={Camera}
+          title={t.cameraNeeded}
+          body={t.cameraWhy}
+          action={{ label: t.allowCamera, look: 'primary', onPress: ask }}
+        />
+      );
     case 'blocked':
-      if (!openSettings) return <EmptyState {...obstacle} body={t.cameraBlockedInBrowser} action={retry} />;
-      return <EmptyState {...obstacle} body={t.cameraBlocked} action={{ label: t.openSettings, onPress: openSettings }} />;
+      if (!openSettings)
+        return <EmptyState {...obstacle} body={t.cameraBlockedInBrowser} action={retry} />;
+      return (
+        <EmptyState
+          {...obstacle}
+          body={t.cameraBlocked}
+          action={{ label: t.openSettings, onPress: openSettings }}
+        />
+      );
     case 'unavailable':
       return <EmptyState {...obstacle} title={t.noCamera} body={t.noCameraBody} action={retry} />;
   }

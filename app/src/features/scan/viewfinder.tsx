@@ -36,7 +36,12 @@ export function Viewfinder({ onScan, onFailure }: ViewfinderProps): ReactNode {
     <>
       <View style={styles.window}>
         {isScanning && (
-          <camera.Scanner torch={torch} onCode={onCode} onReady={(ready) => setHasTorch(ready.hasTorch)} onFailure={onFailure} />
+          <camera.Scanner
+            torch={torch}
+            onCode={onCode}
+            onReady={(ready) => setHasTorch(ready.hasTorch)}
+            onFailure={onFailure}
+          />
         )}
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.centred]}>
           <View style={[styles.target, styles.centred]}>
@@ -44,11 +49,20 @@ export function Viewfinder({ onScan, onFailure }: ViewfinderProps): ReactNode {
           </View>
         </View>
       </View>
-      <Text aria-live="polite" align="center" color={status === 'foreignCode' ? 'attention' : 'muted'}>
+      <Text
+        aria-live="polite"
+        align="center"
+        color={status === 'foreignCode' ? 'attention' : 'muted'}
+      >
         {t[status]}
       </Text>
       {hasTorch && isScanning && (
-        <Button label={torch ? t.torchOff : t.torchOn} icon={torch ? FlashlightOff : Flashlight} look="soft" onPress={() => setTorch(!torch)} />
+        <Button
+          label={torch ? t.torchOff : t.torchOn}
+          icon={torch ? FlashlightOff : Flashlight}
+          look="soft"
+          onPress={() => setTorch(!torch)}
+        />
       )}
     </>
   );
@@ -56,7 +70,14 @@ export function Viewfinder({ onScan, onFailure }: ViewfinderProps): ReactNode {
 
 // What is drawn over a camera's picture is the same in light and dark.
 const styles = StyleSheet.create({
-  window: { flexGrow: 1, minHeight: 260, maxHeight: 560, borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: LIGHT_COLORS.text },
+  window: {
+    flexGrow: 1,
+    minHeight: 260,
+    maxHeight: 560,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+    backgroundColor: LIGHT_COLORS.text,
+  },
   centred: { alignItems: 'center', justifyContent: 'center' },
   target: {
     width: 224,

@@ -34,7 +34,9 @@ export function CutShortCard({ today, shifts, now }: CutShortCardProps): ReactNo
         color="attention"
         title={t.autoExit(format.time(ended.endAt))}
         body={t.autoExitBody}
-        actions={[canLocate(access) && { label: t.stillHere, busy: resume.busy, onPress: resume.run }]}
+        actions={[
+          canLocate(access) && { label: t.stillHere, busy: resume.busy, onPress: resume.run },
+        ]}
       />
     );
 
@@ -46,7 +48,9 @@ export function CutShortCard({ today, shifts, now }: CutShortCardProps): ReactNo
       color="attention"
       title={t.timedOut}
       body={t.timedOutBody}
-      actions={[{ label: t.askForCorrection, onPress: () => go.to('CorrectShift', { shiftId: latest.id }) }]}
+      actions={[
+        { label: t.askForCorrection, onPress: () => go.to('CorrectShift', { shiftId: latest.id }) },
+      ]}
     />
   );
 }

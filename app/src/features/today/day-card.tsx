@@ -33,8 +33,12 @@ export function DayCard({ day, zones, now }: DayCardProps): ReactNode {
       <Row wrap gap={8}>
         {shift && <Pill dot label={zone ? `${t.onShift} · ${zone.name}` : t.onShift} />}
         {headline.kind === 'on_break' && <Pill dot tone="attention" label={t.onBreak} />}
-        {!shift && headline.kind !== 'on_break' && <Pill tone={headline.kind === 'remaining' ? 'attention' : 'neutral'} label={t.offShift} />}
-        {dayKind && dayKind !== headline.kind && <Pill tone="neutral" label={t.headlines[dayKind]} />}
+        {!shift && headline.kind !== 'on_break' && (
+          <Pill tone={headline.kind === 'remaining' ? 'attention' : 'neutral'} label={t.offShift} />
+        )}
+        {dayKind && dayKind !== headline.kind && (
+          <Pill tone="neutral" label={t.headlines[dayKind]} />
+        )}
         {day.holidayName && <Pill tone="attention" label={day.holidayName} />}
         {isSending && <Text variant="caption">{t.sending}</Text>}
       </Row>

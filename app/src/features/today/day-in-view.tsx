@@ -1,6 +1,11 @@
 import type { Today } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
-import { minutesWorked, workdayAt, type KnownShift, type PlannedDay } from '@attendance/domain/workday';
+import {
+  minutesWorked,
+  workdayAt,
+  type KnownShift,
+  type PlannedDay,
+} from '@attendance/domain/workday';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Row, Stat } from '../../ui';
@@ -19,7 +24,10 @@ interface DayInViewProps {
 function plannedDaysOf({ days }: Today): PlannedDay[] {
   return days.map((day) => ({
     ...day,
-    blocks: day.blocks.map(({ startAt, endAt }) => ({ startAt: Date.parse(startAt), endAt: Date.parse(endAt) })),
+    blocks: day.blocks.map(({ startAt, endAt }) => ({
+      startAt: Date.parse(startAt),
+      endAt: Date.parse(endAt),
+    })),
   }));
 }
 
@@ -35,7 +43,11 @@ export function DayInView({ today, shifts, now }: DayInViewProps): ReactNode {
       <CutShortCard today={today} shifts={shifts} now={now} />
       <Row wrap>
         <Stat label={t.workedToday} value={format.duration(minutesWorked(day.shifts, now))} />
-        <Stat label={t.monthPay(format.monthName(month))} value={pay === null ? t.noRate : format.money(pay)} color="attention" />
+        <Stat
+          label={t.monthPay(format.monthName(month))}
+          value={pay === null ? t.noRate : format.money(pay)}
+          color="attention"
+        />
       </Row>
       <WatchCard hasZones={today.zones.length > 0} />
     </>

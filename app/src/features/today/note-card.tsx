@@ -1,5 +1,15 @@
 import type { ReactNode } from 'react';
-import { Button, Card, Column, Icon, Row, Text, type ButtonProps, type ColorName, type Glyph } from '../../ui';
+import {
+  Button,
+  Card,
+  Column,
+  Icon,
+  Row,
+  Text,
+  type ButtonProps,
+  type ColorName,
+  type Glyph,
+} from '../../ui';
 
 interface NoteCardProps {
   icon: Glyph;

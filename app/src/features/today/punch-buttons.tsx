@@ -9,7 +9,13 @@ import { Button } from '../../ui';
 import { strings } from './strings';
 import { usePunch } from './use-punch';
 
-export function StartButtons({ hasZones, isOnBreak }: { hasZones: boolean; isOnBreak: boolean }): ReactNode {
+export function StartButtons({
+  hasZones,
+  isOnBreak,
+}: {
+  hasZones: boolean;
+  isOnBreak: boolean;
+}): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
   const { punch, watch } = useClient();
@@ -17,8 +23,21 @@ export function StartButtons({ hasZones, isOnBreak }: { hasZones: boolean; isOnB
   const start = usePunch(punch.start);
   return (
     <>
-      <Button label={t.scanToStart} icon={ScanLine} look={byLocation ? 'soft' : 'primary'} disabled={start.busy} onPress={() => go.to('Scan', { to: 'start' })} />
-      {byLocation && <Button label={isOnBreak ? t.backFromBreak : t.startWithLocation} icon={MapPin} busy={start.busy} onPress={start.run} />}
+      <Button
+        label={t.scanToStart}
+        icon={ScanLine}
+        look={byLocation ? 'soft' : 'primary'}
+        disabled={start.busy}
+        onPress={() => go.to('Scan', { to: 'start' })}
+      />
+      {byLocation && (
+        <Button
+          label={isOnBreak ? t.backFromBreak : t.startWithLocation}
+          icon={MapPin}
+          busy={start.busy}
+          onPress={start.run}
+        />
+      )}
     </>
   );
 }
@@ -30,8 +49,21 @@ export function EndButtons(): ReactNode {
   const pause = usePunch(useClient().punch.takeBreak);
   return (
     <>
-      {company.allowBreaks && <Button label={t.takeBreak} icon={Coffee} look="soft" busy={pause.busy} onPress={pause.run} />}
-      <Button label={t.scanToEnd} icon={ScanLine} disabled={pause.busy} onPress={() => go.to('Scan', { to: 'end' })} />
+      {company.allowBreaks && (
+        <Button
+          label={t.takeBreak}
+          icon={Coffee}
+          look="soft"
+          busy={pause.busy}
+          onPress={pause.run}
+        />
+      )}
+      <Button
+        label={t.scanToEnd}
+        icon={ScanLine}
+        disabled={pause.busy}
+        onPress={() => go.to('Scan', { to: 'end' })}
+      />
     </>
   );
 }

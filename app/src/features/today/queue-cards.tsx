@@ -30,7 +30,8 @@ export function QueueCards(): ReactNode {
 function useWhen(): (instant: Instant) => string {
   const format = useFormat();
   const today = useToday();
-  return (instant) => (format.wallClock.dateAt(instant) === today ? format.time(instant) : format.dateTime(instant));
+  return (instant) =>
+    format.wallClock.dateAt(instant) === today ? format.time(instant) : format.dateTime(instant);
 }
 
 function WaitingCard({ entry }: { entry: Entry }): ReactNode {

@@ -34,7 +34,8 @@ export const strings = translated({
     scanToEnd: 'Scan QR to end',
     takeBreak: 'Take a break',
     autoExit: (time: string) => `Checked out automatically at ${time}`,
-    autoExitBody: 'Your device left the work zone. If you never left, start again and your manager is asked to count the time between.',
+    autoExitBody:
+      'Your device left the work zone. If you never left, start again and your manager is asked to count the time between.',
     stillHere: "I'm still here",
     timedOut: 'Your last shift was closed after 16 hours',
     timedOutBody: 'It was never ended. Tell your manager when you left.',
@@ -83,7 +84,8 @@ export const strings = translated({
     scanToEnd: 'QR okutup bitir',
     takeBreak: 'Mola ver',
     autoExit: (time: string) => `Otomatik çıkış yapıldı: ${time}`,
-    autoExitBody: 'Cihazınız çalışma bölgesinden çıktı. Ayrılmadıysanız yeniden başlayın; aradaki süre yöneticinizin onayına gider.',
+    autoExitBody:
+      'Cihazınız çalışma bölgesinden çıktı. Ayrılmadıysanız yeniden başlayın; aradaki süre yöneticinizin onayına gider.',
     stillHere: 'Hâlâ buradayım',
     timedOut: 'Son vardiyanız 16 saat sonra kapatıldı',
     timedOutBody: 'Çıkış yapılmamış. Ne zaman ayrıldığınızı yöneticinize bildirin.',

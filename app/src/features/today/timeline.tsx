@@ -1,5 +1,10 @@
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
-import { expectedAndActual, stretchesOf, type Stretch, type Workday } from '@attendance/domain/workday';
+import {
+  expectedAndActual,
+  stretchesOf,
+  type Stretch,
+  type Workday,
+} from '@attendance/domain/workday';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useStrings } from '../../i18n';
@@ -24,7 +29,13 @@ export function Timeline({ day, now }: { day: Workday; now: Instant }): ReactNod
     <>
       <View aria-hidden style={[styles.bar, { backgroundColor: colors.line }]}>
         {stretchesOf(day, now).map(({ startAt, endAt, kind }) => (
-          <View key={startAt} style={{ flex: (endAt - startAt) / MINUTE, backgroundColor: colors[STRETCH_COLORS[kind]] }} />
+          <View
+            key={startAt}
+            style={{
+              flex: (endAt - startAt) / MINUTE,
+              backgroundColor: colors[STRETCH_COLORS[kind]],
+            }}
+          />
         ))}
       </View>
       {rows.map(({ expected, startedAt, endedAt }, index) => (
@@ -34,9 +45,15 @@ export function Timeline({ day, now }: { day: Workday; now: Instant }): ReactNod
             <Text variant="strong">{startedAt ? t.started(time(startedAt)) : t.notStarted}</Text>
           </Column>
           <Column gap={0} grow>
-            {expected && <Text variant="caption" align="right">{t.expected(time(expected.endAt))}</Text>}
+            {expected && (
+              <Text variant="caption" align="right">
+                {t.expected(time(expected.endAt))}
+              </Text>
+            )}
             {startedAt !== null && (
-              <Text variant="strong" align="right">{endedAt ? t.ended(time(endedAt)) : t.notEnded}</Text>
+              <Text variant="strong" align="right">
+                {endedAt ? t.ended(time(endedAt)) : t.notEnded}
+              </Text>
             )}
           </Column>
         </Row>

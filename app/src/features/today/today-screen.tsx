@@ -21,14 +21,24 @@ export default function TodayScreen(): ReactNode {
 
   // Until it is known whether a shift is open, either button could be the wrong one.
   const startButtons = today && (
-    <StartButtons hasZones={today.zones.length > 0} isOnBreak={justEnded(shifts, now)?.endMethod === 'break'} />
+    <StartButtons
+      hasZones={today.zones.length > 0}
+      isOnBreak={justEnded(shifts, now)?.endMethod === 'break'}
+    />
   );
 
   return (
     <Screen
       title={t.title}
       eyebrow={`${format.longDay(date)} · ${company.name}`}
-      actions={<IconButton label={t.mySchedule} icon={CalendarDays} color="primary" onPress={() => go.to('MySchedule')} />}
+      actions={
+        <IconButton
+          label={t.mySchedule}
+          icon={CalendarDays}
+          color="primary"
+          onPress={() => go.to('MySchedule')}
+        />
+      }
       footer={openShift ? <EndButtons /> : startButtons}
     >
       {today ? (

@@ -1,4 +1,4 @@
-import type { Attempt } from '../../client';
+import { knownShifts, type Attempt } from '../../client';
 import { describeReason, translated, useFormat, useStrings } from '../../i18n';
 import { useClient, useDevice } from '../../runtime';
 import { useToast } from '../../ui';
@@ -24,7 +24,7 @@ export function useAnnounce(): (attempt: Attempt) => Promise<void> {
   const format = useFormat();
   const toast = useToast();
   const device = useDevice();
-  const { queue, sender, connection } = useClient();
+  const { queue, sender, connection, work } = useClient();
 
   function tellRefusal(reason: string): void {
     device.buzz('failure');
@@ -40,7 +40,11 @@ export function useAnnounce(): (attempt: Attempt) => Promise<void> {
     const refusal = refused.find((entry) => entry.id === id);
     if (refusal) return tellRefusal(refusal.reason);
 
-    const result = t[kind === 'exit' ? 'end' : kind](format.time(happenedAt));
+    // The server's time for it may fall in another minute than the device's guess.
+    const current = work.get();
+    const shift = current && knownShifts(current, happenedAt).at(-1);
+    const at = (kind === 'start' ? shift?.startAt : shift?.endAt) ?? happenedAt;
+    const result = t[kind === 'exit' ? 'end' : kind](format.time(at));
     device.buzz('success');
     if (waiting.some((entry) => entry.id === id)) toast(t.unsent(result), 'attention');
     else toast(result);

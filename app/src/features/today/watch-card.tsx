@@ -30,12 +30,20 @@ export function WatchCard({ hasZones }: { hasZones: boolean }): ReactNode {
       if (!help) return <NoteCard {...on} body={t.watchOnPage} />;
       return <NoteCard {...off} title={t.watchInApp} body={help.body} actions={[help.action]} />;
     case 'no_permission':
-      return help && <NoteCard {...off} body={`${help.title}. ${help.body}`} actions={[help.action]} />;
+      return (
+        help && <NoteCard {...off} body={`${help.title}. ${help.body}`} actions={[help.action]} />
+      );
     case 'no_consent':
       return <NoteCard {...off} body={t.whyOff[state]} actions={[help?.action]} />;
     case 'no_zone':
       return <NoteCard {...off} body={t.whyOff[state]} />;
     case 'failed':
-      return <NoteCard {...off} body={t.whyOff[state]} actions={[{ label: tryAgain, onPress: watch.reconcile }]} />;
+      return (
+        <NoteCard
+          {...off}
+          body={t.whyOff[state]}
+          actions={[{ label: tryAgain, onPress: watch.reconcile }]}
+        />
+      );
   }
 }
