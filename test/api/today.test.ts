@@ -12,7 +12,12 @@ it("gives the caller's own recent shifts, the zones and the month's pay", async 
   await manager.call('setSchedule', { body: { days: weekOfHours() } });
   await manager.call('setRate', { params: { id: employee.memberId }, body: { hourlyRate: '100' } });
   await workShift(server, workplace, '2026-03-17T09:00+03:00', '2026-03-17T19:00+03:00');
-  const yesterdays = await workShift(server, workplace, '2026-03-18T09:00+03:00', '2026-03-18T17:00+03:00');
+  const yesterdays = await workShift(
+    server,
+    workplace,
+    '2026-03-18T09:00+03:00',
+    '2026-03-18T17:00+03:00',
+  );
   server.clock.set('2026-03-19T09:00+03:00');
   const open = await employee.call('startShift', locationStart(server));
   await manager.call('startShift', locationStart(server));
@@ -30,9 +35,17 @@ it('plans two weeks ahead, with nights, half holidays and leave', async () => {
   const { manager, employee } = await openWorkplace(server);
   const id = employee.memberId;
   await manager.call('setSchedule', { body: { days: weekOfHours() } });
-  await manager.call('changeDay', { params: { id, date: '2026-03-17' }, body: { blocks: [{ start: '22:00', end: '06:00' }] } });
-  await manager.call('setAbsence', { params: { id }, body: { from: '2026-03-18', to: '2026-03-18', kind: 'leave' } });
-  await manager.call('addHoliday', { body: { date: '2026-03-19', name: 'Arife', startsAt: '13:00' } });
+  await manager.call('changeDay', {
+    params: { id, date: '2026-03-17' },
+    body: { blocks: [{ start: '22:00', end: '06:00' }] },
+  });
+  await manager.call('setAbsence', {
+    params: { id },
+    body: { from: '2026-03-18', to: '2026-03-18', kind: 'leave' },
+  });
+  await manager.call('addHoliday', {
+    body: { date: '2026-03-19', name: 'Arife', startsAt: '13:00' },
+  });
   await manager.call('addHoliday', { body: { date: '2026-03-20', name: 'Bayram' } });
 
   const { days } = await employee.call('getToday');

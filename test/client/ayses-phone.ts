@@ -42,17 +42,31 @@ export async function aysesPhone(changes: Partial<Me> = {}) {
     memberId: 'm_ayse',
     shifts: [],
     days: [],
-    zones: [{ ...DEPO, id: 'depo' }, { ...office, id: 'office' }],
+    zones: [
+      { ...DEPO, id: 'depo' },
+      { ...office, id: 'office' },
+    ],
     month: { month: '2026-03', pay: '0.00' },
   };
 
   function started({ id, at, lat, method }): Shift {
     const zoneId = lat ? 'depo' : null;
     const open = { state: 'open', endAt: null, endMethod: null, needsReview: false } as const;
-    today.shifts.push({ ...open, id, memberId: 'm_ayse', zoneId, startAt: at, startMethod: method, flags: [] });
+    today.shifts.push({
+      ...open,
+      id,
+      memberId: 'm_ayse',
+      zoneId,
+      startAt: at,
+      startMethod: method,
+      flags: [],
+    });
     return today.shifts.at(-1)!;
   }
-  const endedBy = (endMethod) => ({ at }) => Object.assign(today.shifts.at(-1)!, { state: 'closed', endAt: at, endMethod });
+  const endedBy =
+    (endMethod) =>
+    ({ at }) =>
+      Object.assign(today.shifts.at(-1)!, { state: 'closed', endAt: at, endMethod });
 
   const api = new InMemoryApi({
     getMe: () => me,

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { Fix } from '@attendance/domain/zones';
 import { createClient, createStore, type Client } from '../../app/src/client';
 import { refreshWork } from '../../app/src/client/work';
-import type { Device, DurableStore, LocationAccess, LocationService } from '../../app/src/device/ports';
+import type {
+  Device,
+  DurableStore,
+  LocationAccess,
+  LocationService,
+} from '../../app/src/device/ports';
 
 /** A phone with no screen. What it stores, and the zone that its system watches, outlast the app. */
 export class StandInPhone {
@@ -42,7 +47,10 @@ export class StandInPhone {
     const storage = whileAlive(storeOn(this.disk));
     this.client = createClient({
       ...whileAlive({
-        fetch: (url, request) => (this.online.get() ? this.fetch(url, request) : Promise.reject(new TypeError('No network'))),
+        fetch: (url, request) =>
+          this.online.get()
+            ? this.fetch(url, request)
+            : Promise.reject(new TypeError('No network')),
       }),
       apiUrl: this.apiUrl,
       appVersion: '1.0.0',
@@ -73,7 +81,10 @@ export class StandInPhone {
     return {
       access: noted('access', () => this.access),
       requestAccess: noted('requestAccess', () => this.access),
-      freshFix: noted('freshFix', (limitMs) => this.position ?? new Promise((resolve) => setTimeout(resolve, limitMs, null))),
+      freshFix: noted(
+        'freshFix',
+        (limitMs) => this.position ?? new Promise((resolve) => setTimeout(resolve, limitMs, null)),
+      ),
       watch: noted('watch', (zones) => {
         this.watchedZoneIds = zones.map(({ id }) => id);
         return this.access === 'always' ? 'background' : 'foreground';

@@ -20,7 +20,9 @@ it('confirms, queues and sends an exit that wakes a closed app', async () => {
   void phone.launch({ inBackground: true });
   await Promise.all([phone.reportExit(), phone.reportExit()]);
 
-  expect(sentTo('exitZone')).toMatchObject([{ at: '2026-03-17T14:42:00.000Z', unconfirmed: false }]);
+  expect(sentTo('exitZone')).toMatchObject([
+    { at: '2026-03-17T14:42:00.000Z', unconfirmed: false },
+  ]);
   expect(phone.watchedZoneIds).toEqual([]);
   expect(phone.notifications).toEqual([]);
 });
@@ -113,4 +115,15 @@ it('flags an exit that it finds only on being opened, since the time is not know
   await phone.launch();
   await pass();
   expect(sentTo('exitZone')).toMatchObject([{ unconfirmed: true }]);
+});
+
+it('takes a new fix when the app was suspended while it waited for one', async () => {
+  const { phone, sentTo } = await onShift();
+  phone.position = null;
+  void phone.reportExit();
+  await pass(SECOND);
+  vi.setSystemTime(Date.now() + 3 * HOUR);
+  phone.position = metresFromDepo(20);
+  await pass(MINUTE);
+  expect(sentTo('exitZone')).toEqual([]);
 });

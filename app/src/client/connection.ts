@@ -12,7 +12,7 @@ import {
 } from '@attendance/contract';
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import type { Device, Signal } from '../device/ports';
-import { ApiError } from './api-error';
+import { ApiError, type FailureCode } from './api-error';
 import type { ServerClock } from './server-clock';
 import { createStore } from './store';
 
@@ -26,6 +26,10 @@ export interface Connection {
 
 const TIME_LIMIT = 10 * SECOND;
 const FILE_TIME_LIMIT = 5 * MINUTE;
+const STATE_AFTER: Partial<Record<FailureCode, ConnectionState>> = {
+  unreachable: 'offline',
+  update_required: 'update_required',
+};
 
 export function createConnection(device: Device, clock: ServerClock): Connection {
   const state = createStore<ConnectionState>('online');
@@ -46,7 +50,6 @@ export function createConnection(device: Device, clock: ServerClock): Connection
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
     if (!serverTime) throw new Error('Something other than the API answered');
     clock.adjustTo(serverTime);
-    state.set(response.status === 426 ? 'update_required' : 'online');
     if (response.ok) return readReply(route, response);
 
     const { code, errors }: Problem = await response.json();
@@ -68,11 +71,13 @@ export function createConnection(device: Device, clock: ServerClock): Connection
         route.download || route.upload ? FILE_TIME_LIMIT : TIME_LIMIT,
       );
       try {
-        return await exchange(route, input, token, attempt.signal);
+        const reply = await exchange(route, input, token, attempt.signal);
+        state.set('online');
+        return reply;
       } catch (error) {
-        if (error instanceof ApiError) throw error;
-        state.set('offline');
-        throw new ApiError('unreachable');
+        const failure = error instanceof ApiError ? error : new ApiError('unreachable');
+        state.set(STATE_AFTER[failure.code] ?? 'online');
+        throw failure;
       } finally {
         clearTimeout(timer);
       }

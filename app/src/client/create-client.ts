@@ -56,7 +56,14 @@ export function createClient(device: Device): Client {
     session.subscribe(() => void queue.reload().then(sender.flush));
     device.foreground.subscribe(() => void session.restore().then(sender.flush));
     connection.state.subscribe(() => connection.state.get() === 'online' && void sender.flush());
+    device.storage.onChangeElsewhere?.((key) => void followOtherTab(key));
     void sender.flush();
+  }
+
+  async function followOtherTab(changedKey: string): Promise<void> {
+    await session.restore();
+    await cache.adopt(changedKey);
+    await queue.reload();
   }
 
   const ready = restore();

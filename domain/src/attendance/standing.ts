@@ -1,10 +1,8 @@
-import { floorToMinute, HOUR, MINUTE, type Instant } from '../calendar';
+import { floorToMinute, MINUTE, type Instant } from '../calendar';
 import type { EndMethod } from '../shifts';
+import { LONGEST_BREAK } from '../workday';
 import type { ExpectedDay, OpenSpan } from './expected-days';
 import { isDuring, minutesEarly, minutesLate } from './punctuality';
-
-/** Someone who is not back by then has gone home. */
-const LONGEST_BREAK = 4 * HOUR;
 
 export const OFF_SHIFT_STATES = [
   'on_break',

@@ -12,10 +12,13 @@ function at(time) {
 }
 
 function spansOf(text) {
-  return text.split(' ').filter(Boolean).map((span) => {
-    const [start, end, endMethod = 'qr'] = span.split('-');
-    return { startAt: at(start), endAt: end ? at(end) : null, endMethod: end ? endMethod : null };
-  });
+  return text
+    .split(' ')
+    .filter(Boolean)
+    .map((span) => {
+      const [start, end, endMethod = 'qr'] = span.split('-');
+      return { startAt: at(start), endAt: end ? at(end) : null, endMethod: end ? endMethod : null };
+    });
 }
 
 function dayOf(blocks, shifts, now, marks = {}) {
@@ -62,8 +65,17 @@ it('expects nobody on leave or on a holiday', () => {
 
 it('lays the work over each block', () => {
   const day = dayOf('9-12 16-20', '8:30-10-break 10:15-12 16:10-', '17');
-  expect(stretchesOf(day, at('17')).map(({ kind, endAt }) => `${kind} to ${wallClock.timeAt(endAt)}`)).toEqual([
-    'extra to 09:00', 'worked to 10:00', 'planned to 10:15', 'worked to 12:00', 'free to 16:00', 'planned to 16:10', 'worked to 17:00', 'planned to 20:00',
+  expect(
+    stretchesOf(day, at('17')).map(({ kind, endAt }) => `${kind} to ${wallClock.timeAt(endAt)}`),
+  ).toEqual([
+    'extra to 09:00',
+    'worked to 10:00',
+    'planned to 10:15',
+    'worked to 12:00',
+    'free to 16:00',
+    'planned to 16:10',
+    'worked to 17:00',
+    'planned to 20:00',
   ]);
   expect(expectedAndActual(day, at('17'))).toMatchObject([
     { startedAt: at('8:30'), endedAt: at('12') },

@@ -31,8 +31,8 @@ export interface Workday extends PlannedDay {
 
 /** A shift this close to a block was worked for that block. */
 const NEAR_BLOCK = 2 * HOUR;
-/** For this long after a shift, the person may still come back to it. */
-const STILL_AT_WORK = 4 * HOUR;
+/** Someone who is not back this long after a shift has gone home. */
+export const LONGEST_BREAK = 4 * HOUR;
 
 /** In whole minutes, as pay counts it. */
 export function workedSpan({ startAt, endAt }: KnownShift, now: Instant): Span {
@@ -64,7 +64,7 @@ export function nearestBlock<Block extends Span>(
 /** The latest shift, if it ended so lately that the person may not have gone home. */
 export function justEnded(shifts: readonly KnownShift[], now: Instant): (KnownShift & Span) | null {
   const latest = shifts.at(-1);
-  return latest?.endAt && now - latest.endAt < STILL_AT_WORK
+  return latest?.endAt && now - latest.endAt < LONGEST_BREAK
     ? { ...latest, endAt: latest.endAt }
     : null;
 }

@@ -19,6 +19,8 @@ export interface ZoneWatch {
   reconcile(): Promise<unknown>;
 }
 
+type Cause = 'reported_exit' | 'ping';
+
 const FIX_TIME_LIMIT = 8 * SECOND;
 const PING_EVERY = 5 * MINUTE;
 /** Someone found outside after this long unwatched may have left at any time in between. */
@@ -62,9 +64,11 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
   }
 
   /** One fresh fix decides. Only after a reported exit does the lack of one end the shift. */
-  async function look(cause: 'reported_exit' | 'ping', stamp: Stamp): Promise<void> {
+  async function look(cause: Cause, stamp: Stamp): Promise<void> {
     if (!(await reconcile())) return;
     const fix = await location.freshFix(FIX_TIME_LIMIT);
+    // The app was suspended meanwhile, so the fix, or its lack, says nothing of the stamped time.
+    if (device.now() - stamp.at > MINUTE) return look(cause, stampNow(parts));
     // The shift, the consent or the permission may have gone while the fix was taken.
     const plan = await reconcile();
     if (!plan || !round) return;
@@ -89,7 +93,7 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
   }
 
   /** In turn with other tabs too, so that one exit is queued once. */
-  async function lookInTurn(cause: 'reported_exit' | 'ping'): Promise<void> {
+  async function lookInTurn(cause: Cause): Promise<void> {
     await restored;
     const stamp = stampNow(parts);
     await storage.exclusively('look', async () => {
@@ -109,6 +113,7 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
   location.onPossibleExit(
     () => (confirming ??= lookInTurn('reported_exit').finally(() => (confirming = undefined))),
   );
+  location.onAccessChange?.(() => void reconcile());
   work.subscribe(() => void reconcile());
   device.foreground.subscribe(() => void pingIfDue());
   void pingIfDue();

@@ -8,6 +8,9 @@ const ACCESS: Record<PermissionState, LocationAccess> = {
 };
 const FRESH = { enableHighAccuracy: true, maximumAge: 0 };
 
+const permission = (): Promise<PermissionStatus> =>
+  navigator.permissions.query({ name: 'geolocation' });
+
 function toFix({ coords }: GeolocationPosition): Fix {
   return { lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy };
 }
@@ -19,7 +22,7 @@ export function createLocationService(): LocationService {
   let answer: PermissionState = 'prompt';
 
   async function access(): Promise<LocationAccess> {
-    const { state } = await navigator.permissions.query({ name: 'geolocation' });
+    const { state } = await permission();
     return ACCESS[state === 'prompt' ? answer : state];
   }
 
@@ -66,6 +69,10 @@ export function createLocationService(): LocationService {
         FRESH,
       );
       return 'foreground';
+    },
+
+    onAccessChange(listener) {
+      void permission().then((status) => status.addEventListener('change', () => listener()));
     },
 
     onPossibleExit(listener) {

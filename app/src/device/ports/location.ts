@@ -22,6 +22,8 @@ export interface LocationService {
   /** Neither prompts nor reads a position. */
   access(): Promise<LocationAccess>;
   requestAccess(reach: WatchReach): Promise<LocationAccess>;
+  /** Only where permission can change while the app stays in view. */
+  onAccessChange?(listener: () => void): void;
   /** Never a cached fix. Null when none came in time. */
   freshFix(timeLimitMs: number): Promise<Fix | null>;
   /** Replaces any earlier watch. Zones come most important first, since iOS takes only 20. */

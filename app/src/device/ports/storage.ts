@@ -9,4 +9,6 @@ export interface DurableStore extends KeyValueStore {
   keys(): Promise<string[]>;
   /** Runs `work` while no other task or browser tab holds the lock of that name. */
   exclusively<Result>(lock: string, work: () => Promise<Result>): Promise<Result>;
+  /** Only where other browser tabs share the store. */
+  onChangeElsewhere?(listener: (key: string) => void): void;
 }
