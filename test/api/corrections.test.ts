@@ -173,7 +173,9 @@ it('lets one of several racing additions through, and loses neither of two racin
   const replies = await Promise.all(
     Array.from({ length: 6 }, () => manager.send('addShift', monday)),
   );
-  expect(replies.map(({ status }) => status).sort()).toEqual([200, 422, 422, 422, 422, 422]);
+  expect(replies.map(({ status }) => status).sort((a, b) => a - b)).toEqual([
+    200, 422, 422, 422, 422, 422,
+  ]);
 
   const shift = await replies.find(({ ok }) => ok).json();
   const times = { startAt: march(16, '08:00'), endAt: march(16, '18:00') };

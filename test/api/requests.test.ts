@@ -182,7 +182,7 @@ it('never lets both a lock and a request about its days succeed', async () => {
       manager.send('setLock', { body: { through: march(day, '12:00').slice(0, 10) } }),
       employee.send('createRequest', missing(day)),
     ]);
-    expect([lock.status, request.status].sort()).toEqual([200, 422]);
+    expect([lock.status, request.status].sort((a, b) => a - b)).toEqual([200, 422]);
     if (request.ok) await manager.call('approveRequest', about(await request.json()));
   }
 });

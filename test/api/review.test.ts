@@ -93,6 +93,26 @@ it('makes one decision of a start and an end that both came too late', async () 
   ]);
 });
 
+it('shows a flagged shift within the request about it, until that is declined', async () => {
+  const { manager, employee, start, items } = await open();
+  const { id: shiftId } = await start(march(9, '09:00'));
+  const { id } = await employee.call('createRequest', {
+    body: { kind: 'correction', shiftId, endAt: march(9, '18:00'), reason },
+  });
+  expect(await items()).toMatchObject([
+    { id, fix: { shift: { flags: ['timed_out'] }, effect: { pay: '-900.00' } } },
+  ]);
+  await manager.call('declineRequest', { params: { id }, body: { note: 'You left at five' } });
+  expect(await items()).toMatchObject([{ id: shiftId }]);
+});
+
+it('offers no fix on a locked day', async () => {
+  const { manager, endWithoutStart, items } = await open();
+  await endWithoutStart(march(12, '17:00'));
+  await manager.call('setLock', { body: { through: '2026-03-15' } });
+  expect(await items()).toMatchObject([{ kind: 'refused_punch', locked: true, fix: null }]);
+});
+
 it('accepts together only closed shifts that earn no overtime, and each only once', async () => {
   const { manager, employee, hire, start, flagged, items } = await open();
   const harmless = [await flagged(12, '17:00'), await flagged(12, '16:00', await hire('Can'))];

@@ -17,7 +17,7 @@ const effect = z.object({
 
 const fix = z.object({
   /** Null for a new shift. */
-  shift: shiftSchema.pick({ id: true, startAt: true, endAt: true }).nullable(),
+  shift: shiftSchema.pick({ id: true, startAt: true, endAt: true, flags: true }).nullable(),
   startAt: field.instant,
   endAt: field.instant.nullable(),
   basis: z.enum(FIX_BASES),
@@ -25,7 +25,12 @@ const fix = z.object({
 });
 
 const about = z.object({ id: field.id, memberId: field.id, employee: z.string() });
-const occasion = about.extend({ at: field.instant, fix: fix.nullable() });
+const occasion = about.extend({
+  at: field.instant,
+  /** Its day is locked, so there is no fix. */
+  locked: z.boolean(),
+  fix: fix.nullable(),
+});
 
 const reviewItem = z.discriminatedUnion('kind', [
   occasion.extend({ kind: z.literal('request'), request: requestSchema }),

@@ -1,18 +1,16 @@
 import type { ReviewItem } from '@attendance/contract';
+import { SHIFT_FLAGS } from '@attendance/domain/shifts';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
 import { useAction, useClient } from '../../runtime';
 import { Button, Card, Column, Text, useIsWide, useToast } from '../../ui';
-import { useAcceptShift } from '../corrections';
+import { flagStrings, useAcceptShift } from '../corrections';
 import { strings } from './strings';
 
-/** One with a likelier end is left out, since accepting it might cost someone hours. */
-const isHarmless = (item: ReviewItem): boolean =>
-  item.kind === 'shift' &&
-  item.shift.endAt !== null &&
-  item.earns.overtimeMinutes <= 0 &&
-  !item.fix;
+/** One whose end is probably wrong is left out, whatever it earns. */
+const isHarmless = ({ shift, earns, fix }: Extract<ReviewItem, { kind: 'shift' }>): boolean =>
+  shift.endAt !== null && earns.overtimeMinutes <= 0 && !fix && !shift.flags.includes('timed_out');
 
 export function AcceptTogether({ items }: { items: readonly ReviewItem[] }): ReactNode {
   const t = useStrings(strings);
@@ -20,7 +18,15 @@ export function AcceptTogether({ items }: { items: readonly ReviewItem[] }): Rea
   const toast = useToast();
   const isWide = useIsWide();
   const { reason } = useAcceptShift();
-  const shiftIds = items.filter(isHarmless).map(({ id }) => id);
+  const flagWords = useStrings(flagStrings);
+  const shifts = items.flatMap((item) =>
+    item.kind === 'shift' && isHarmless(item) ? item.shift : [],
+  );
+  const shiftIds = shifts.map(({ id }) => id);
+  const tally = SHIFT_FLAGS.flatMap((flag) => {
+    const count = shifts.filter(({ flags }) => flags.includes(flag)).length;
+    return count > 0 ? `${flagWords[flag].title}: ${count}` : [];
+  });
 
   const accepting = useAction(async () => {
     const { accepted } = await api.call('acceptShifts', { body: { shiftIds, reason } });
@@ -32,7 +38,7 @@ export function AcceptTogether({ items }: { items: readonly ReviewItem[] }): Rea
     <Card style={isWide && { flexDirection: 'row', alignItems: 'center' }}>
       <Column gap={2} grow={isWide}>
         <Text variant="heading">{t.harmless(shiftIds.length)}</Text>
-        <Text color="muted">{t.harmlessBody}</Text>
+        <Text color="muted">{tally.join(' · ')}</Text>
       </Column>
       <Button
         label={t.acceptAll(shiftIds.length)}

@@ -15,6 +15,7 @@ interface ItemCardProps {
 }
 
 export function ItemCard({ item, outcome, onDecided }: ItemCardProps): ReactNode {
+  const t = useStrings(strings);
   const { title, lines } = useItemWords().story(item);
   const isWide = useIsWide();
   const person = <Person item={item} outcome={outcome} />;
@@ -23,7 +24,10 @@ export function ItemCard({ item, outcome, onDecided }: ItemCardProps): ReactNode
   const actions = <ItemActions item={item} onDecided={onDecided} />;
   const story = (
     <Column gap={2}>
-      <Text variant="strong">{title}</Text>
+      <Row wrap gap={8}>
+        <Pill label={t.kind[item.kind]} tone="attention" />
+        <Text variant="strong">{title}</Text>
+      </Row>
       {lines.map((line) => (
         <Text key={line} color="muted">
           {line}
@@ -64,13 +68,7 @@ function Person({ item, outcome }: Omit<ItemCardProps, 'onDecided'>): ReactNode 
       leading={<Avatar name={name} />}
       title={name}
       subtitle={at && words.day(at)}
-      trailing={
-        outcome ? (
-          <Pill label={t.outcome[outcome]} />
-        ) : (
-          <Pill label={t.kind[item.kind]} tone="attention" />
-        )
-      }
+      trailing={outcome && <Pill label={t.outcome[outcome]} />}
       onPress={() =>
         shiftId
           ? go.to('Shift', { shiftId })

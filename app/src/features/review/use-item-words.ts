@@ -1,5 +1,6 @@
 import type { PayEffect, ReviewFix, ReviewItem } from '@attendance/contract';
-import { useFormat, useStrings } from '../../i18n';
+import type { ShiftFlag } from '@attendance/domain/shifts';
+import { describeReason, useFormat, useStrings } from '../../i18n';
 import { flagStrings, useShiftWords } from '../corrections';
 import { strings } from './strings';
 
@@ -8,7 +9,7 @@ interface ItemWords {
   story(item: ReviewItem): { title: string; lines: string[] };
   /** "End at 17:00, as scheduled" */
   fix(fix: ReviewFix): string;
-  /** "Hours −8 h, overtime pay −₺1,200.00" */
+  /** "8 h less, ₺1,200.00 less overtime pay" */
   cost(fix: ReviewFix): string;
 }
 
@@ -24,41 +25,57 @@ export function useItemWords(): ItemWords {
     return pay ? t.earns(format.money(pay), length) : t.unpriced(length);
   }
 
-  function tell(item: ReviewItem): [title: string, ...lines: (string | null | undefined)[]] {
+  const flagTitles = (flags: ShiftFlag[]): string[] => flags.map((flag) => flagWords[flag].title);
+
+  function tell(
+    item: ReviewItem,
+  ): [title: string, ...lines: (string | false | null | undefined)[]] {
     if (item.kind === 'missing_rate') return [t.unpriced(format.duration(item.overtimeMinutes))];
     if (item.kind === 'shift') {
-      const flags = item.shift.flags.map((flag) => flagWords[flag].title);
-      return [flags.join(' · '), words.times(item.shift), item.shift.endAt && earnings(item.earns)];
+      const { shift, earns } = item;
+      return [
+        flagTitles(shift.flags).join(' · '),
+        words.times(shift),
+        shift.endAt && earnings(earns),
+      ];
     }
-    const present = item.fix?.shift && t.now(words.times(item.fix.shift));
+    const { fix, locked } = item;
+    const present =
+      fix?.shift && [t.now(words.times(fix.shift)), ...flagTitles(fix.shift.flags)].join(' · ');
+    const caveat = locked
+      ? describeReason(format.language, 'period_locked')
+      : fix?.basis === 'scheduled' && t.otherFromSchedule;
     if (item.kind === 'refused_punch')
-      return [words.edge(item.edge, item.at), t.refusal[item.refusal], present];
+      return [words.edge(item.edge, item.at), t.refusal[item.refusal], present, caveat];
     const { request } = item;
     const quoted = request.reason && `“${request.reason}”`;
-    return [words.kindOf(request), present, t.asks(words.askOf(request)), quoted];
+    return [words.kindOf(request), present, t.asks(words.askOf(request)), quoted, caveat];
   }
 
-  function change({ shift, startAt, endAt }: ReviewFix): string {
-    if (!endAt || (shift && shift.startAt !== startAt)) return words.edge('start', startAt);
-    return shift ? words.edge('end', endAt) : t.addTimes(words.times({ startAt, endAt }));
+  function label({ shift, startAt, endAt, basis }: ReviewFix): string {
+    if (!shift && endAt) return t.addTimes(words.times({ startAt, endAt }));
+    const change =
+      endAt && shift?.startAt === startAt ? words.edge('end', endAt) : words.edge('start', startAt);
+    return basis === 'scheduled' ? t.asScheduled(change) : t.asPunched(change);
   }
 
   function payChange(pay: string | null): string {
     if (pay === null) return t.noRate;
-    if (pay === '0.00') return t.samePay;
-    return t.pay(`${pay.startsWith('-') ? '' : '+'}${format.money(pay)}`);
+    return pay === '0.00'
+      ? t.samePay
+      : t.pay(format.money(pay.replace('-', '')), pay.startsWith('-'));
   }
 
   return {
     story(item) {
       const [title, ...lines] = tell(item);
-      return { title, lines: lines.flatMap((line) => line ?? []) };
+      return { title, lines: lines.flatMap((line) => line || []) };
     },
-    fix: (fix) => (fix.basis === 'scheduled' ? t.asScheduled : t.asPunched)(change(fix)),
+    fix: label,
     cost({ basis, effect: { workedMinutes, pay } }) {
       if (basis === 'recorded') return t.recorded;
-      const worked = `${workedMinutes < 0 ? '−' : '+'}${format.duration(Math.abs(workedMinutes))}`;
-      return `${t.worked(worked)}, ${payChange(pay)}`;
+      const worked = t.worked(format.duration(Math.abs(workedMinutes)), workedMinutes < 0);
+      return `${worked}, ${payChange(pay)}`;
     },
   };
 }

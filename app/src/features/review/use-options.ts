@@ -28,7 +28,8 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
 
   function applying(fix: ReviewFix): ReviewOption {
     const { shift, startAt, endAt } = fix;
-    const reason = itemWords.fix(fix);
+    const label = itemWords.fix(fix);
+    const reason = item.kind === 'refused_punch' ? t.punchReason : label;
     const choose = (): Promise<unknown> =>
       shift
         ? api.call('correctShift', {
@@ -36,7 +37,7 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
             body: { ...newTimesOf(fix), reason },
           })
         : api.call('addShift', { body: { memberId, startAt, endAt, reason } });
-    return { label: reason, choose, outcome: 'fixed' };
+    return { label, choose, outcome: 'fixed' };
   }
 
   function forShift({ fix, shift }: ItemOf<'shift'>): Options {

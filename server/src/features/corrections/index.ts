@@ -24,4 +24,4 @@ export { gatherEvidence, type Occasion } from './gather-evidence';
 export { isoOrNull, presentRequest } from './list-requests';
 export { mend } from './mend';
 export { countOpenRequestsBefore, isOpenRefusal, isOpenRequest, loosePunch } from './open-matters';
-export { fileKioskRequest, hasUnfinishedKioskRequest } from './request-punch';
+export { fileKioskRequest } from './request-punch';

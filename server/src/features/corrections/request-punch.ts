@@ -1,17 +1,17 @@
 import type { NewRequest } from '@attendance/contract';
 import { DAY, type Instant } from '@attendance/domain/calendar';
 import { fixForPunch, type LoosePunch, type ShiftEdge } from '@attendance/domain/corrections';
-import { MAX_OPEN_SHIFT, punchTime } from '@attendance/domain/shifts';
+import { punchTime } from '@attendance/domain/shifts';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, between, desc, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
-import { alerts, readCompany, shiftRequests, type Transaction } from '../../db';
+import { alerts, readCompany, type Transaction } from '../../db';
 import { invalidInput } from '../../refusal';
 import { assertUnlocked } from '../company';
 import { fileRequest, type Ask, type Asking } from './file-request';
 import { evidenceAround } from './fix-for-request';
 import { earliestOf } from './given-times';
-import { isOpenRefusal, isOpenRequest, loosePunch } from './open-matters';
+import { isOpenRefusal, loosePunch } from './open-matters';
 import { settleRefusals } from './settle-answered';
 
 const OLDEST_PUNCH = 365 * DAY;
@@ -33,28 +33,6 @@ export async function fileKioskRequest(
 ): Promise<void> {
   const asking = { tx, member: { companyId, memberId }, now };
   await fileRequest(asking, 'kiosk_punch', { at, zoneId, punchEdge: punch, punchAt: at });
-}
-
-/** Whether the member is at work on a kiosk start that no manager has approved yet. */
-export async function hasUnfinishedKioskRequest(
-  tx: Transaction,
-  { companyId, memberId }: MemberKey,
-  at: Instant,
-): Promise<boolean> {
-  const [latest] = await tx
-    .select({ edge: shiftRequests.punchEdge })
-    .from(shiftRequests)
-    .where(
-      and(
-        isOpenRequest(companyId),
-        eq(shiftRequests.memberId, memberId),
-        eq(shiftRequests.kind, 'kiosk_punch'),
-        between(shiftRequests.at, at - MAX_OPEN_SHIFT, at),
-      ),
-    )
-    .orderBy(desc(shiftRequests.at), desc(shiftRequests.id))
-    .limit(1);
-  return latest?.edge === 'start';
 }
 
 /** The request takes the place of the refusal in the review list. */

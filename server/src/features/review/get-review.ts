@@ -1,10 +1,10 @@
-import type { ReviewItem } from '@attendance/contract';
 import type { UseCase } from '../../feature';
 import { closeOverdueShifts } from '../shifts';
 import { readCompanyUpToDate } from '../timesheets';
 import { findMissingRates } from './find-missing-rates';
 import { countMatters, readMatters } from './read-matters';
 import { weighMatters } from './weigh-matters';
+import { withoutEchoes } from './without-echoes';
 
 export const getReview: UseCase<'getReview'> = async (services, { caller: { companyId } }) => {
   const { db, clock } = services;
@@ -27,17 +27,3 @@ export const getReviewCounts: UseCase<'getReviewCounts'> = async (
   await closeOverdueShifts(services, { companyId });
   return countMatters(services.db, companyId);
 };
-
-/** Leaves out a loose punch whose fix an earlier item offers too, since one decision settles both. */
-function withoutEchoes(items: ReviewItem[]): ReviewItem[] {
-  const offered = new Set<string>();
-  return items.filter((item) => {
-    if (item.kind === 'missing_rate' || !item.fix) return true;
-    const fix = `${item.memberId} ${item.fix.startAt} ${item.fix.endAt}`;
-    const isLoosePunch =
-      item.kind === 'request' ? item.request.punch !== null : item.kind === 'refused_punch';
-    const isEcho = isLoosePunch && offered.has(fix);
-    offered.add(fix);
-    return !isEcho;
-  });
-}

@@ -1,6 +1,7 @@
 import type { ReviewItem } from '@attendance/contract';
 import { DAY, toIso, type Instant } from '@attendance/domain/calendar';
 import { fixForPunch, fixForShift, type Evidence, type Fix } from '@attendance/domain/corrections';
+import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '../../db';
 import {
   fixForRequest,
@@ -23,12 +24,14 @@ export async function weighMatters(
   matters: readonly Matter[],
   now: Instant,
 ): Promise<ReviewItem[]> {
+  const isLocked = ({ at }: Matter): boolean =>
+    wallClockOf(company.timeZone).dateAt(at) <= (company.lockedThrough ?? '');
   const items: ReviewItem[] = [];
   for (const batch of batchesOf(matters)) {
     const evidenceFor = await gatherEvidence(db, company, batch, now);
     const cases = batch.map((matter) => {
       const evidence = evidenceFor(matter);
-      const fix = likelyFix(matter, evidence);
+      const fix = isLocked(matter) ? null : likelyFix(matter, evidence);
       const own = 'shift' in matter ? matter.shift : null;
       const fixed = [own, ...evidence.shifts].find((shift) => shift?.id === fix?.shiftId);
       return { matter, fix, fixed, touched: [fix, fixed, own].flatMap((times) => times ?? []) };
@@ -42,11 +45,16 @@ export async function weighMatters(
     for (const { matter, fix, fixed } of cases) {
       const priced = fix && {
         ...presentTimes(fix),
-        shift: fixed ? { id: fixed.id, ...presentTimes(fixed) } : null,
+        shift: fixed ? { id: fixed.id, flags: [...fixed.flags], ...presentTimes(fixed) } : null,
         basis: fix.basis,
         effect: prices.ofFix(matter.memberId, fix),
       };
-      items.push({ ...presentMatter(matter, prices), at: toIso(matter.at), fix: priced });
+      items.push({
+        ...presentMatter(matter, prices),
+        at: toIso(matter.at),
+        locked: isLocked(matter),
+        fix: priced,
+      });
     }
   }
   return items;
@@ -77,7 +85,7 @@ function presentTimes(times: Pick<Fix, 'startAt' | 'endAt'>): {
 }
 
 type Particulars<Item = ReviewItem> = Item extends { fix: unknown }
-  ? Omit<Item, 'at' | 'fix'>
+  ? Omit<Item, 'at' | 'locked' | 'fix'>
   : never;
 
 function presentMatter(matter: Matter, prices: Prices): Particulars {
