@@ -1,4 +1,4 @@
-import type { AppFeature } from '../../runtime';
+import { lazyScreen, type AppFeature } from '../../runtime';
 
 declare module '../../runtime/screens' {
   interface ScreenParams {
@@ -6,4 +6,12 @@ declare module '../../runtime/screens' {
   }
 }
 
-export const staffImportFeature: AppFeature = { screens: {} };
+export const staffImportFeature: AppFeature = {
+  screens: {
+    StaffImport: {
+      path: 'team/import',
+      audiences: ['manager'],
+      component: lazyScreen(() => import('./import-screen')),
+    },
+  },
+};

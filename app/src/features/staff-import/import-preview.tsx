@@ -1,0 +1,108 @@
+import { STAFF_DETAILS, type ImportedRow, type StaffDetail } from '@attendance/contract';
+import { filterByText } from '@attendance/domain/typed';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { useAction, useClient, useGo } from '../../runtime';
+import {
+  Button,
+  ListRow,
+  Notice,
+  Pill,
+  Row,
+  SearchField,
+  Stat,
+  TableScreen,
+  Text,
+  useIsWide,
+  useToast,
+  type ButtonProps,
+} from '../../ui';
+import { strings } from './strings';
+import type { StaffFile } from './use-staff-file';
+
+/** Changes to people already there come first, since they most need a look. */
+const OUTCOMES = ['updated', 'added', 'unchanged'] as const;
+const TONES = { updated: 'attention', added: 'primary', unchanged: 'neutral' } as const;
+const SHARES = { displayName: 2, email: 2.4, hourlyRate: 1.6, payrollId: 1 };
+const SEARCHABLE_FROM = 13;
+
+interface ImportPreviewProps {
+  file: StaffFile & { kind: 'good' };
+  choosing: ButtonProps;
+}
+
+export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode {
+  const t = { ...useStrings(commonStrings), ...useStrings(strings) };
+  const format = useFormat();
+  const { api } = useClient();
+  const go = useGo();
+  const toast = useToast();
+  const isWide = useIsWide();
+  const { preview } = file;
+  const [search, setSearch] = useState('');
+  const words = useDeferredValue(search);
+  const rows = useMemo(() => {
+    const found = filterByText(preview.rows, words, ({ displayName }) => displayName);
+    return OUTCOMES.flatMap((outcome) => found.filter((row) => row.outcome === outcome));
+  }, [preview, words]);
+
+  const apply = useAction(async () => {
+    const { added, updated } = await api.call('importMembers', { body: file.bytes });
+    toast(t.done(added, updated));
+    go.to('Team');
+  });
+
+  /** "old → new" where it changes. */
+  const describe = (row: ImportedRow, detail: StaffDetail): string =>
+    [row.before[detail], row[detail]]
+      .flatMap((value) => value ?? [])
+      .map((value) => (detail === 'hourlyRate' ? format.money(value) : value))
+      .join(' → ');
+  const outcomeOf = ({ outcome, staysRemoved }: ImportedRow): ReactNode => (
+    <Pill label={staysRemoved ? t.staysRemoved : t.outcomes[outcome]} tone={TONES[outcome]} />
+  );
+
+  const count = preview.added + preview.updated;
+  const buttons = (
+    <>
+      <Button {...choosing} look="soft" compact />
+      {count > 0 && <Button label={t.apply(count)} compact={isWide} busy={apply.busy} onPress={apply.run} />}
+    </>
+  );
+
+  return (
+    <TableScreen
+      title={t.title}
+      eyebrow={file.name}
+      actions={isWide && <Row gap={8}>{buttons}</Row>}
+      footer={!isWide && buttons}
+      above={
+        <>
+          <Row align="stretch" gap={8}>
+            {OUTCOMES.map((outcome) => (
+              <Stat key={outcome} label={t.outcomes[outcome]} value={format.decimal(preview[outcome])} />
+            ))}
+          </Row>
+          {count === 0 && <Notice tone="primary" title={t.nothingNew} />}
+          {preview.ignoredColumns.length > 0 && <Notice title={t.ignored(preview.ignoredColumns.join(', '))} />}
+          {(preview.rows.length >= SEARCHABLE_FROM || search !== '') && <SearchField value={search} onChange={setSearch} />}
+        </>
+      }
+      empty={<Text color="muted">{t.nothingFound}</Text>}
+      items={rows}
+      keyOf={({ row }) => String(row)}
+      columns={[
+        ...STAFF_DETAILS.map((detail) => ({
+          title: t.details[detail],
+          share: SHARES[detail],
+          render: (row: ImportedRow) => describe(row, detail),
+        })),
+        { title: '', share: 1.2, align: 'right', render: outcomeOf },
+      ]}
+      renderCompact={(row) => {
+        const [name = '', ...others] = STAFF_DETAILS.map((detail) => describe(row, detail));
+        return <ListRow title={name} subtitle={others.filter(Boolean).join(' · ')} trailing={outcomeOf(row)} />;
+      }}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { Member } from '@attendance/contract';
+import type { ComponentProps, ReactNode } from 'react';
+import { useFormat, useStrings } from '../../i18n';
+import { useGo } from '../../runtime';
+import { Avatar, ListRow, TableScreen, Text, type TableColumn } from '../../ui';
+import { markOf, MemberMark, MemberRate } from './member-marks';
+import { strings } from './strings';
+
+type TeamTableProps = Omit<
+  ComponentProps<typeof TableScreen<Member>>,
+  'keyOf' | 'columns' | 'renderCompact' | 'onOpen'
+>;
+
+export function TeamTable(screen: TeamTableProps): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const go = useGo();
+
+  const columns: TableColumn<Member>[] = [
+    {
+      title: t.name,
+      share: 3,
+      render: (member) => (
+        <>
+          <Avatar name={format.person(member.displayName)} />
+          <Text variant="strong">{format.person(member.displayName)}</Text>
+          <MemberMark member={member} />
+        </>
+      ),
+    },
+    { title: t.email, share: 2.4, render: ({ email }) => email },
+    { title: t.payrollId, render: ({ payrollId }) => payrollId },
+    { title: t.rate, share: 1.2, align: 'right', render: (member) => <MemberRate member={member} /> },
+  ];
+
+  function renderCompact(member: Member): ReactNode {
+    const name = format.person(member.displayName);
+    const mark = markOf(member);
+    return (
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={[member.payrollId, mark && t.marks[mark]].filter(Boolean).join(' · ')}
+        trailing={<MemberRate member={member} />}
+      />
+    );
+  }
+
+  return (
+    <TableScreen
+      {...screen}
+      keyOf={({ id }) => id}
+      columns={columns}
+      renderCompact={renderCompact}
+      onOpen={({ id }) => go.to('Member', { memberId: id })}
+    />
+  );
+}
