@@ -66,7 +66,9 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
   const buttons = (
     <>
       <Button {...choosing} look="soft" compact />
-      {count > 0 && <Button label={t.apply(count)} compact={isWide} busy={apply.busy} onPress={apply.run} />}
+      {count > 0 && (
+        <Button label={t.apply(count)} compact={isWide} busy={apply.busy} onPress={apply.run} />
+      )}
     </>
   );
 
@@ -80,12 +82,20 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
         <>
           <Row align="stretch" gap={8}>
             {OUTCOMES.map((outcome) => (
-              <Stat key={outcome} label={t.outcomes[outcome]} value={format.decimal(preview[outcome])} />
+              <Stat
+                key={outcome}
+                label={t.outcomes[outcome]}
+                value={format.decimal(preview[outcome])}
+              />
             ))}
           </Row>
           {count === 0 && <Notice tone="primary" title={t.nothingNew} />}
-          {preview.ignoredColumns.length > 0 && <Notice title={t.ignored(preview.ignoredColumns.join(', '))} />}
-          {(preview.rows.length >= SEARCHABLE_FROM || search !== '') && <SearchField value={search} onChange={setSearch} />}
+          {preview.ignoredColumns.length > 0 && (
+            <Notice title={t.ignored(preview.ignoredColumns.join(', '))} />
+          )}
+          {(preview.rows.length >= SEARCHABLE_FROM || search !== '') && (
+            <SearchField value={search} onChange={setSearch} />
+          )}
         </>
       }
       empty={<Text color="muted">{t.nothingFound}</Text>}
@@ -101,7 +111,13 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
       ]}
       renderCompact={(row) => {
         const [name = '', ...others] = STAFF_DETAILS.map((detail) => describe(row, detail));
-        return <ListRow title={name} subtitle={others.filter(Boolean).join(' · ')} trailing={outcomeOf(row)} />;
+        return (
+          <ListRow
+            title={name}
+            subtitle={others.filter(Boolean).join(' · ')}
+            trailing={outcomeOf(row)}
+          />
+        );
       }}
     />
   );

@@ -5,7 +5,16 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { describeReason, useFormat, useStrings } from '../../i18n';
 import { useAction, useClient, useDevice } from '../../runtime';
-import { Button, EmptyState, Heading, ListCard, ListRow, ListScreen, Notice, Screen } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  Heading,
+  ListCard,
+  ListRow,
+  ListScreen,
+  Notice,
+  Screen,
+} from '../../ui';
 import { ImportPreview } from './import-preview';
 import { strings } from './strings';
 import { useStaffFile } from './use-staff-file';
@@ -33,7 +42,9 @@ export default function ImportScreen(): ReactNode {
     return (
       <ListScreen
         {...frame}
-        above={<Notice tone="error" title={t.problems(file.problems.length)} body={t.problemsHint} />}
+        above={
+          <Notice tone="error" title={t.problems(file.problems.length)} body={t.problemsHint} />
+        }
         items={[...file.problems.entries()]}
         keyOf={([index]) => String(index)}
         renderItem={([, { row = 0, field, reason }]) => (

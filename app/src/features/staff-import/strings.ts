@@ -5,10 +5,16 @@ export const strings = translated({
   en: {
     title: 'Import staff',
     intro: 'Bring your staff list',
-    introBody: 'An Excel, CSV or TSV file with a row for each person. You see what would change before anything is saved.',
+    introBody:
+      'An Excel, CSV or TSV file with a row for each person. You see what would change before anything is saved.',
     template: 'Get the template',
     columns: 'Columns, in any order',
-    details: { displayName: 'Name', email: 'E-mail', hourlyRate: 'Hourly rate', payrollId: 'Payroll id' },
+    details: {
+      displayName: 'Name',
+      email: 'E-mail',
+      hourlyRate: 'Hourly rate',
+      payrollId: 'Payroll id',
+    },
     detailHints: {
       displayName: 'The only one that is needed',
       email: 'Lets them join without an invite code',
@@ -31,10 +37,16 @@ export const strings = translated({
   tr: {
     title: 'Personeli içe aktar',
     intro: 'Personel listenizi yükleyin',
-    introBody: 'Her kişi için bir satır içeren Excel, CSV veya TSV dosyası. Kaydetmeden önce neyin değişeceğini görürsünüz.',
+    introBody:
+      'Her kişi için bir satır içeren Excel, CSV veya TSV dosyası. Kaydetmeden önce neyin değişeceğini görürsünüz.',
     template: 'Şablonu indir',
     columns: 'Sütunlar (sırası önemli değil)',
-    details: { displayName: 'Ad Soyad', email: 'E-posta', hourlyRate: 'Saatlik Ücret', payrollId: 'Sicil No' },
+    details: {
+      displayName: 'Ad Soyad',
+      email: 'E-posta',
+      hourlyRate: 'Saatlik Ücret',
+      payrollId: 'Sicil No',
+    },
     detailHints: {
       displayName: 'Zorunlu olan tek sütun',
       email: 'Davet kodu olmadan katılmalarını sağlar',
@@ -45,7 +57,8 @@ export const strings = translated({
     chooseAgain: 'Başka dosya seç',
     tooLarge: `Dosya en çok ${IMPORT_LIMITS.megabytes} MB olabilir.`,
     problems: (count: number) => `Düzeltilmesi gereken ${count} sorun var`,
-    problemsHint: 'Hiçbir şey aktarılmadı. Bunları dosyada düzeltip kaydedin, sonra dosyayı yeniden seçin.',
+    problemsHint:
+      'Hiçbir şey aktarılmadı. Bunları dosyada düzeltip kaydedin, sonra dosyayı yeniden seçin.',
     place: (row: number, column: string) => `${row}. satır · ${column}`,
     outcomes: { added: 'Yeni', updated: 'Değişen', unchanged: 'Aynı' },
     staysRemoved: 'Çıkarılmış kalır',

@@ -32,7 +32,8 @@ export function useStaffFile(): [StaffFile | undefined, Action<[]>] {
   const [file, setFile] = useState<StaffFile>();
 
   async function judge(picked: PickedFile): Promise<Verdict> {
-    if (picked.size > routes.previewImport.upload.maxBytes) return { kind: 'unread', why: t.tooLarge };
+    if (picked.size > routes.previewImport.upload.maxBytes)
+      return { kind: 'unread', why: t.tooLarge };
     try {
       const bytes = await picked.read();
       return { kind: 'good', bytes, preview: await api.call('previewImport', { body: bytes }) };

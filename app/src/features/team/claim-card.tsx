@@ -17,7 +17,13 @@ export function ClaimCard({ member }: { member: Member }): ReactNode {
       <Text>{t.claimBody(member.email ?? '')}</Text>
       <Row wrap gap={8}>
         <Button label={t.confirmClaim} compact busy={accept.busy} onPress={accept.run} />
-        <Button label={t.refuseClaim} look="danger" compact busy={refuse.busy} onPress={refuse.run} />
+        <Button
+          label={t.refuseClaim}
+          look="danger"
+          compact
+          busy={refuse.busy}
+          onPress={refuse.run}
+        />
       </Row>
     </Card>
   );

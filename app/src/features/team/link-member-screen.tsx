@@ -8,7 +8,8 @@ import { memberStrings } from './member-strings';
 import { useMatching } from './members';
 import { WithMember } from './with-member';
 
-const hasJoined = ({ account, status }: Member): boolean => account === 'joined' && status === 'active';
+const hasJoined = ({ account, status }: Member): boolean =>
+  account === 'joined' && status === 'active';
 
 export default function LinkMemberScreen(): ReactNode {
   return <WithMember>{(member) => <AccountPicker listed={member} />}</WithMember>;

@@ -38,11 +38,18 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
       title={member ? t.details : t.add}
       eyebrow={member?.displayName}
       width="narrow"
-      footer={<Button label={member ? t.save : t.addNow} busy={form.saving} onPress={form.submit} />}
+      footer={
+        <Button label={member ? t.save : t.addNow} busy={form.saving} onPress={form.submit} />
+      }
     >
       {!member && <Text color="muted">{t.addHint}</Text>}
       <Card gap={16}>
-        <TextField label={t.name} autoCapitalize="words" autoFocus={!member} {...form.field('displayName')} />
+        <TextField
+          label={t.name}
+          autoCapitalize="words"
+          autoFocus={!member}
+          {...form.field('displayName')}
+        />
         {!hasAccount && (
           <TextField
             label={t.email}
@@ -55,7 +62,12 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
           />
         )}
         {!member && (
-          <TextField label={t.rate} hint={t.optional} inputMode="decimal" {...form.field('hourlyRate')} />
+          <TextField
+            label={t.rate}
+            hint={t.optional}
+            inputMode="decimal"
+            {...form.field('hourlyRate')}
+          />
         )}
         <TextField
           label={t.payrollId}

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { LastUpdated, useGo } from '../../runtime';
 import { ListCard, ListRow, Screen, Text } from '../../ui';
+import { KioskPinRow } from '../kiosk';
 import { ClaimCard } from './claim-card';
 import { MemberAccess } from './member-access';
 import { MemberMark, MemberRate } from './member-marks';
@@ -62,6 +63,7 @@ function MemberRecords({ member }: { member: Member }): ReactNode {
           onPress={() => go.to('MemberSchedule', params)}
         />
       )}
+      {isActive && <KioskPinRow memberId={member.id} />}
       {member.account !== 'deleted' && (
         <ListRow
           icon={IdCard}

@@ -34,7 +34,7 @@ export const memberStrings = translated({
       remove: {
         action: 'Remove from company',
         title: (name: string) => `Remove ${name}?`,
-        body: "They lose access at once, an open shift ends now, and the invite code changes. Their past shifts stay in reports.",
+        body: 'They lose access at once, an open shift ends now, and the invite code changes. Their past shifts stay in reports.',
       },
       restore: {
         action: 'Restore',
@@ -46,7 +46,8 @@ export const memberStrings = translated({
     linkHint: 'If they joined under another address and are listed twice',
     linkQuestion: (name: string) => `Which of these is ${name}?`,
     linkTitle: (name: string, email: string) => `Link ${name} to ${email}?`,
-    linkBody: "The two records become one, and that account sees all its shifts and pay. This can't be undone.",
+    linkBody:
+      "The two records become one, and that account sees all its shifts and pay. This can't be undone.",
     linkNow: 'Link',
     linked: 'The records are now one',
     linkOverlap: 'Their shifts overlap. Correct or void one of each pair first.',
@@ -97,7 +98,8 @@ export const memberStrings = translated({
     linkHint: 'Başka bir adresle katıldıysa ve listede iki kez görünüyorsa',
     linkQuestion: (name: string) => `${name} bunlardan hangisi?`,
     linkTitle: (name: string, email: string) => `${name}, ${email} ile birleştirilsin mi?`,
-    linkBody: 'İki kayıt tek kayıt olur; o hesap tüm vardiyaları ve ücreti görür. Bu işlem geri alınamaz.',
+    linkBody:
+      'İki kayıt tek kayıt olur; o hesap tüm vardiyaları ve ücreti görür. Bu işlem geri alınamaz.',
     linkNow: 'Birleştir',
     linked: 'Kayıtlar birleştirildi',
     linkOverlap: 'Vardiyaları çakışıyor. Önce çakışanları düzeltin veya iptal edin.',

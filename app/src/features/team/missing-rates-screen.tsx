@@ -3,8 +3,25 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import * as z from 'zod';
 import { commonStrings, useStrings } from '../../i18n';
-import { FormProblem, Pending, useClient, useForm, useGo, useMembership, useQuery } from '../../runtime';
-import { Button, Column, EmptyState, ListRow, ListScreen, Text, TextField, useToast } from '../../ui';
+import {
+  FormProblem,
+  Pending,
+  useClient,
+  useForm,
+  useGo,
+  useMembership,
+  useQuery,
+} from '../../runtime';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ListRow,
+  ListScreen,
+  Text,
+  TextField,
+  useToast,
+} from '../../ui';
 import { memberFields } from './member-fields';
 import { lacksRate } from './members';
 import { strings } from './strings';
@@ -48,7 +65,11 @@ export default function MissingRatesScreen(): ReactNode {
   const footer = (
     <>
       <FormProblem form={{ problem }} />
-      <Button label={(form.saving && progress) || t.saveRates} busy={form.saving} onPress={form.submit} />
+      <Button
+        label={(form.saving && progress) || t.saveRates}
+        busy={form.saving}
+        onPress={form.submit}
+      />
     </>
   );
 

@@ -45,7 +45,7 @@ export const strings = translated({
     saveRates: 'Save rates',
     savingRates: (done: number, all: number) => `Saving ${done} of ${all}`,
     allRated: 'Everyone has a rate',
-    allRatedHint: "To change one, open that person in Team.",
+    allRatedHint: 'To change one, open that person in Team.',
   },
   tr: {
     title: 'Ekip',
@@ -62,7 +62,8 @@ export const strings = translated({
     renewTitle: 'Davet kodu değiştirilsin mi?',
     renewBody: 'Şimdiki kod artık çalışmaz. Katılmış olanlar ekipte kalır.',
     nobody: 'Henüz çalışan yok',
-    nobodyHint: 'Davet kodunu paylaşın, kişileri adıyla ekleyin veya personel listenizi içe aktarın.',
+    nobodyHint:
+      'Davet kodunu paylaşın, kişileri adıyla ekleyin veya personel listenizi içe aktarın.',
     show: 'Göster',
     filters: { active: 'Aktif', claimed: 'Onay bekleyen', removed: 'Çıkarılan' },
     claimBy: (name: string) => `${name} onayınızı bekliyor`,
@@ -82,7 +83,8 @@ export const strings = translated({
     },
     optional: 'İsteğe bağlı.',
     emailHint: 'İsteğe bağlı. Bu kayıt, bu adresle giriş yapan kişiye önerilir.',
-    addHint: 'Çizelgede ve raporlarda hemen yer alır; kiosku kullanmak için telefonu olması gerekmez.',
+    addHint:
+      'Çizelgede ve raporlarda hemen yer alır; kiosku kullanmak için telefonu olması gerekmez.',
     addNow: 'Ekle',
     added: (name: string) => `${name} eklendi`,
     missingRates: 'Eksik ücretler',

@@ -8,7 +8,17 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
 import { Loaded, useGo, useQuery } from '../../runtime';
-import { Button, Choice, EmptyState, IconButton, Notice, Row, SearchField, Text, useIsWide } from '../../ui';
+import {
+  Button,
+  Choice,
+  EmptyState,
+  IconButton,
+  Notice,
+  Row,
+  SearchField,
+  Text,
+  useIsWide,
+} from '../../ui';
 import { InviteCard } from './invite-card';
 import { lacksRate, useMatching } from './members';
 import { strings } from './strings';
@@ -48,18 +58,27 @@ export default function TeamScreen(): ReactNode {
         <Notice
           icon={UserCheck}
           title={hasOneClaim ? t.claimBy(claim.displayName) : t.claims(countOf('claimed'))}
-          onPress={() => (hasOneClaim ? go.to('Member', { memberId: claim.id }) : setFilter('claimed'))}
+          onPress={() =>
+            hasOneClaim ? go.to('Member', { memberId: claim.id }) : setFilter('claimed')
+          }
         />
       )}
       {unrated > 0 && (
-        <Notice icon={Coins} title={t.lackingRates(unrated)} onPress={() => go.to('MissingRates')} />
+        <Notice
+          icon={Coins}
+          title={t.lackingRates(unrated)}
+          onPress={() => go.to('MissingRates')}
+        />
       )}
       {everyone.length === 1 && <EmptyState icon={Users} title={t.nobody} body={t.nobodyHint} />}
       {filters.length > 1 && (
         <Choice
           label={t.show}
           hideLabel
-          options={filters.map((value) => ({ value, label: `${t.filters[value]} (${countOf(value)})` }))}
+          options={filters.map((value) => ({
+            value,
+            label: `${t.filters[value]} (${countOf(value)})`,
+          }))}
           value={filter}
           onChange={setFilter}
         />
@@ -91,7 +110,13 @@ function TeamActions(): ReactNode {
       ) : (
         <IconButton {...importing} color="primary" />
       )}
-      <Button label={t.add} icon={UserPlus} look="soft" compact onPress={() => go.to('AddMember')} />
+      <Button
+        label={t.add}
+        icon={UserPlus}
+        look="soft"
+        compact
+        onPress={() => go.to('AddMember')}
+      />
     </Row>
   );
 }

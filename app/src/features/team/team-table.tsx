@@ -30,7 +30,12 @@ export function TeamTable(screen: TeamTableProps): ReactNode {
     },
     { title: t.email, share: 2.4, render: ({ email }) => email },
     { title: t.payrollId, render: ({ payrollId }) => payrollId },
-    { title: t.rate, share: 1.2, align: 'right', render: (member) => <MemberRate member={member} /> },
+    {
+      title: t.rate,
+      share: 1.2,
+      align: 'right',
+      render: (member) => <MemberRate member={member} />,
+    },
   ];
 
   function renderCompact(member: Member): ReactNode {

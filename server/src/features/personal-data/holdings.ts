@@ -47,6 +47,7 @@ const TREATMENTS: {
   announcementReads: { owner: 'memberId', erase: 'rows' },
   issues: { owner: 'authorId', erase: 'rows' },
   pushes: { owner: 'memberId', erase: 'nothing', secrets: ['sessionHash', 'subjectIds'] },
+  kioskPins: { owner: 'memberId', erase: 'rows', secrets: ['salt', 'pinHash'] },
 
   // Keyed hashes and counts, which expire.
   signInCodes: null,
@@ -56,6 +57,7 @@ const TREATMENTS: {
 
   companies: null,
   deletedCompanies: null,
+  displays: null,
   holidays: null,
   payPolicies: null,
   payRules: null,
