@@ -2,7 +2,7 @@ import type { Instant } from '../calendar';
 import type { ExpectedDay, OpenSpan } from './expected-days';
 import { isDuring, minutesEarly, minutesLate } from './punctuality';
 
-export interface AttendanceCounts {
+interface AttendanceCounts {
   lateArrivals: number;
   earlyLeaves: number;
   absences: number;

@@ -32,7 +32,7 @@ export interface ExpectedDay {
   due: readonly PlacedBlock[];
 }
 
-export interface Expectations {
+interface Expectations {
   wallClock: WallClock;
   schedules: Schedules;
   holidays: readonly { date: LocalDate; startsAt?: LocalTime | null }[];

@@ -10,7 +10,7 @@ interface WeekSoFar {
   shifts: readonly OpenSpan[];
 }
 
-export interface Forecast {
+interface Forecast {
   thresholdMinutes: number;
   minutesSoFar: number;
   minutesExpected: number;

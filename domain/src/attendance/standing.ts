@@ -12,7 +12,7 @@ export const OFF_SHIFT_STATES = [
   'sick',
 ] as const;
 
-export interface OffShift {
+interface OffShift {
   state: (typeof OFF_SHIFT_STATES)[number];
   /** When they left or were due. Null for leave and sickness. */
   since: Instant | null;

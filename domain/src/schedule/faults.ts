@@ -9,7 +9,7 @@ export const BLOCK_FAULTS = {
   blocks_overlap: 'These hours overlap other working hours',
 } as const;
 
-export interface BlockFault {
+interface BlockFault {
   reason: keyof typeof BLOCK_FAULTS;
   field: keyof Block;
 }

@@ -4,7 +4,7 @@ import type { Format } from '../../../i18n';
 import { placeOn, startingPlacesOf } from './starting-places';
 import { patternStrings } from './strings';
 
-export interface Crew {
+interface Crew {
   /** Where they are in the pattern today, or will join it. */
   label: string;
   members: Pattern['members'];
