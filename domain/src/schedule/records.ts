@@ -40,7 +40,7 @@ export interface DayException {
 }
 
 export interface ScheduleRecords {
-  /** Each owner's are oldest first. */
+  /** The company's are oldest first. */
   plans: readonly DatedPlan[];
   exceptions: readonly DayException[];
 }

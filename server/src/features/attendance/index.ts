@@ -4,6 +4,5 @@ import { getWeeklyForecast } from './get-weekly-forecast';
 
 export const attendanceFeature: Feature = { useCases: { getAttendance, getWeeklyForecast } };
 
-export { attendanceOf } from './get-attendance';
 export { loadExpectations } from './load-expectations';
 export { readPeople } from './read-people';

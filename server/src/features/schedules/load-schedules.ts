@@ -22,12 +22,17 @@ export async function loadSchedules(
       eq(schedulePlans.companyId, companyId),
       inArray(schedulePlans.scope, ['company', 'pattern']),
     ),
-    plansWhere(
-      db,
-      ownedBy({ companyId, scope: 'member', ownerIds: memberIds }),
-      gte(schedulePlans.to, from),
-      lte(schedulePlans.from, to),
-    ),
+    // Left to itself, MariaDB reads everyone's whole history by the primary key.
+    db
+      .select()
+      .from(schedulePlans, { forceIndex: memberIds ? 'PRIMARY' : 'by_end' })
+      .where(
+        and(
+          ownedBy({ companyId, scope: 'member', ownerIds: memberIds }),
+          gte(schedulePlans.to, from),
+          lte(schedulePlans.from, to),
+        ),
+      ),
     db
       .select({ memberId, date, blocks, absence })
       .from(scheduleExceptions)
