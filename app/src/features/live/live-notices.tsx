@@ -1,11 +1,11 @@
 import { MINUTE } from '@attendance/domain/calendar';
-import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
 import { useGo, useQuery } from '../../runtime';
 import { Notice } from '../../ui';
+import { NoScheduleNotice } from '../periods';
 import { strings } from './strings';
 
 /** What a manager should see to, each leading to where it is done. */
@@ -27,14 +27,7 @@ export function LiveNotices({ lacksSchedule }: { lacksSchedule: boolean }): Reac
           onPress={() => go.to('WeeklyForecast')}
         />
       )}
-      {lacksSchedule && (
-        <Notice
-          icon={Clock}
-          title={t.noScheduleTitle}
-          body={t.noScheduleBody}
-          onPress={() => go.to('WorkingHours')}
-        />
-      )}
+      {lacksSchedule && <NoScheduleNotice />}
     </>
   );
 }

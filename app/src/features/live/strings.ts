@@ -27,8 +27,6 @@ export const strings = translated({
     pingInside: (time: string) => `Inside a zone at ${time}`,
     pingOutside: (time: string) => `Outside the zones at ${time}`,
     toReview: (count: number) => `${plural(count, 'item needs', 'items need')} review`,
-    noScheduleTitle: 'Every hour counts as overtime',
-    noScheduleBody: "Set the company's working hours to put that right.",
     nearThreshold: (count: number) =>
       `${plural(count, 'person is', 'people are')} heading into weekly overtime`,
     forecast: 'Weekly overtime',
@@ -75,8 +73,6 @@ export const strings = translated({
     pingInside: (time: string) => `Son kontrol ${time}: bölge içinde`,
     pingOutside: (time: string) => `Son kontrol ${time}: bölge dışında`,
     toReview: (count: number) => `${count} kayıt inceleme bekliyor`,
-    noScheduleTitle: 'Her saat fazla mesai sayılıyor',
-    noScheduleBody: 'Düzeltmek için şirketin çalışma saatlerini girin.',
     nearThreshold: (count: number) => `${count} kişi haftalık sınırı aşmak üzere`,
     forecast: 'Haftalık fazla mesai',
     forecastHint:
