@@ -1,12 +1,18 @@
+import { SECOND } from '@attendance/domain/calendar';
 import type { Circle } from '@attendance/domain/zones';
 import { circle } from '@turf/circle';
 import type { Feature, FeatureCollection, Polygon } from 'geojson';
+import type { LayerSpecification } from 'maplibre-gl';
 import type { ZoneMapProps } from './ports';
 
 type Zones = Pick<ZoneMapProps, 'zone' | 'otherZones'>;
 
 /** West, south, east, north. */
 export type Bounds = [number, number, number, number];
+
+export const ZONES_SOURCE = 'zones';
+export const MAP_PADDING = 48;
+export const MAP_LOAD_TIME_LIMIT = 15 * SECOND;
 
 function outlineOf({ lat, lng, radiusM }: Circle, opacity: number): Feature<Polygon> {
   return circle([lng, lat], radiusM, { units: 'meters', properties: { opacity } });
@@ -23,6 +29,32 @@ export function shapesOf({ zone, otherZones }: Zones): FeatureCollection {
     });
   }
   return { type: 'FeatureCollection', features };
+}
+
+export function layersIn(color: string): LayerSpecification[] {
+  const source = ZONES_SOURCE;
+  return [
+    {
+      id: 'zone-area',
+      source,
+      type: 'fill',
+      filter: ['has', 'opacity'],
+      paint: { 'fill-color': color, 'fill-opacity': ['get', 'opacity'] },
+    },
+    { id: 'zone-edge', source, type: 'line', paint: { 'line-color': color, 'line-width': 2 } },
+    {
+      id: 'zone-pin',
+      source,
+      type: 'circle',
+      filter: ['!', ['has', 'opacity']],
+      paint: {
+        'circle-color': color,
+        'circle-radius': 7,
+        'circle-stroke-color': 'white',
+        'circle-stroke-width': 3,
+      },
+    },
+  ];
 }
 
 /** The zone being placed, or else the company's others. */

@@ -1,16 +1,19 @@
-import { SECOND } from '@attendance/domain/calendar';
 import { Map as MapLibre, NavigationControl, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import type { ZoneMapProps } from '../ports';
-import { boundsOf, shapesOf } from '../zone-shapes';
+import {
+  boundsOf,
+  layersIn,
+  MAP_LOAD_TIME_LIMIT,
+  MAP_PADDING,
+  shapesOf,
+  ZONES_SOURCE,
+} from '../zone-shapes';
 
 export interface OpenMap {
   show(zones: Pick<ZoneMapProps, 'zone' | 'otherZones'>): void;
 }
-
-const LOAD_TIME_LIMIT = 15 * SECOND;
-const source = 'zones';
 
 setWorkerUrl(workerUrl);
 
@@ -35,35 +38,12 @@ export async function openMap(
   await new Promise((resolve, reject) => {
     map.on('style.load', resolve);
     map.on('error', reject);
-    setTimeout(reject, LOAD_TIME_LIMIT);
+    setTimeout(reject, MAP_LOAD_TIME_LIMIT);
   });
 
   map.addControl(new NavigationControl({ showCompass: false }));
-  map.addSource(source, { type: 'geojson', data: shapesOf({ zone: null, otherZones: [] }) });
-  map.addLayer({
-    id: 'zone-area',
-    source,
-    type: 'fill',
-    paint: { 'fill-color': color, 'fill-opacity': ['number', ['get', 'opacity'], 0] },
-  });
-  map.addLayer({
-    id: 'zone-edge',
-    source,
-    type: 'line',
-    paint: { 'line-color': color, 'line-width': 2 },
-  });
-  map.addLayer({
-    id: 'zone-pin',
-    source,
-    type: 'circle',
-    filter: ['==', ['geometry-type'], 'Point'],
-    paint: {
-      'circle-color': color,
-      'circle-radius': 7,
-      'circle-stroke-color': 'white',
-      'circle-stroke-width': 3,
-    },
-  });
+  map.addSource(ZONES_SOURCE, { type: 'geojson', data: shapesOf({ zone: null, otherZones: [] }) });
+  for (const layer of layersIn(color)) map.addLayer(layer);
   map.on('click', ({ lngLat }) => onPlace(lngLat.wrap()));
 
   let shown: string | undefined;
@@ -71,10 +51,14 @@ export async function openMap(
     show(zones) {
       // Otherwise typing the zone's name would undo the manager's own panning.
       if (closing.aborted || JSON.stringify(zones) === shown) return;
-      void map.getSource<GeoJSONSource>(source)?.setData(shapesOf(zones));
+      void map.getSource<GeoJSONSource>(ZONES_SOURCE)?.setData(shapesOf(zones));
       const bounds = boundsOf(zones);
       if (bounds)
-        map.fitBounds(bounds, { padding: 48, animate: shown !== undefined, maxDuration: 800 });
+        map.fitBounds(bounds, {
+          padding: MAP_PADDING,
+          animate: shown !== undefined,
+          maxDuration: 800,
+        });
       shown = JSON.stringify(zones);
     },
   };

@@ -1,0 +1,27 @@
+import { VisionCamera, type PermissionStatus } from 'react-native-vision-camera';
+import type { Camera, Permission } from '../ports';
+import { findCamera, Scanner } from './scanner';
+
+const ACCESS: Record<PermissionStatus, Permission> = {
+  'not-determined': 'not_asked',
+  authorized: 'granted',
+  denied: 'blocked',
+  restricted: 'blocked',
+};
+
+async function access(): Promise<Permission> {
+  const permission = ACCESS[VisionCamera.cameraPermissionStatus];
+  return permission === 'blocked' || (await findCamera()) ? permission : 'unavailable';
+}
+
+export const camera: Camera = {
+  Scanner,
+  access,
+
+  async requestAccess() {
+    await VisionCamera.requestCameraPermission();
+    const answer = await access();
+    // After a refusal that Android will let the app follow up, the library says "not determined".
+    return answer === 'not_asked' ? 'denied' : answer;
+  },
+};

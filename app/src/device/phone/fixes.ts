@@ -1,0 +1,53 @@
+import { SECOND } from '@attendance/domain/calendar';
+import { MAX_FIX_ERROR_M, type Fix } from '@attendance/domain/zones';
+import { Accuracy, watchPositionAsync, type LocationOptions } from 'expo-location';
+import { Platform } from 'react-native';
+import type { Unsubscribe } from '../ports';
+
+/** What Wi-Fi gives indoors, where waiting would bring nothing better. */
+const SHARP_ENOUGH_M = 35;
+const WAIT_FOR_SHARPER = 2 * SECOND;
+
+export function followFixes(
+  pace: Pick<LocationOptions, 'timeInterval' | 'distanceInterval'>,
+  onFix: (fix: Fix) => void,
+  onFailure?: () => void,
+): Unsubscribe {
+  const since = Date.now() - SECOND;
+  const starting = watchPositionAsync(
+    { ...pace, accuracy: Accuracy.High, mayShowUserSettingsDialog: false },
+    ({ coords: { latitude, longitude, accuracy }, timestamp, mocked }) => {
+      // iOS opens with its last known position. Android does not, and may stamp a fix with the
+      // satellites' time, which a phone with a wrong clock would take for the past.
+      if (Platform.OS === 'ios' && timestamp < since) return;
+      if (accuracy !== null && accuracy >= 0)
+        onFix({ lat: latitude, lng: longitude, accuracy, mocked });
+    },
+    onFailure,
+  ).catch(() => onFailure?.());
+  return () => void starting.then((subscription) => subscription?.remove());
+}
+
+/**
+ * `getCurrentPositionAsync` cannot be stopped, and yields nothing until it is content or gives up.
+ * Indoors that outlasts the background task, and with no fix a false exit would end the shift.
+ */
+export function freshFix(timeLimitMs: number): Promise<Fix | null> {
+  return new Promise((resolve) => {
+    let best: Fix | null = null;
+    const timers = [setTimeout(finish, timeLimitMs)];
+    const stop = followFixes({ timeInterval: SECOND, distanceInterval: 0 }, consider, finish);
+
+    function consider(fix: Fix): void {
+      if (!best || fix.accuracy <= best.accuracy) best = fix;
+      if (fix.accuracy <= SHARP_ENOUGH_M) finish();
+      else if (fix.accuracy <= MAX_FIX_ERROR_M) timers.push(setTimeout(finish, WAIT_FOR_SHARPER));
+    }
+
+    function finish(): void {
+      for (const timer of timers) clearTimeout(timer);
+      stop();
+      resolve(best);
+    }
+  });
+}

@@ -1,0 +1,84 @@
+import { PUSH_CHANNEL_ID } from '@attendance/contract';
+import Constants from 'expo-constants';
+import * as System from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { NotificationData, Notifications, Permission } from '../ports';
+import { locale } from './locale';
+import { permissionOf } from './permission';
+
+const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+
+/** Android 13 prompts only an app that has a channel. */
+async function createChannel(): Promise<void> {
+  if (platform !== 'android') return;
+  await System.setNotificationChannelAsync(PUSH_CHANNEL_ID, {
+    // It is shown in the system's settings, so it follows the phone's language and not the app's.
+    name: locale().languageTags[0]?.startsWith('tr')
+      ? 'Vardiyalar ve mesajlar'
+      : 'Shifts and messages',
+    importance: System.AndroidImportance.HIGH,
+  });
+}
+
+const access = async (): Promise<Permission> => permissionOf(await System.getPermissionsAsync());
+
+export function createNotifications(): Notifications {
+  let knownToken: unknown;
+
+  System.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    access,
+
+    async requestAccess() {
+      await createChannel();
+      return permissionOf(await System.requestPermissionsAsync());
+    },
+
+    async address() {
+      if (platform === 'android' && !Constants.expoConfig?.extra?.hasFirebase) return null;
+      await createChannel();
+      const { data: token } = await System.getDevicePushTokenAsync();
+      knownToken = token;
+      return { platform, token };
+    },
+
+    onAddressChange(listener) {
+      // Asking for the token fires this event too, so a listener that asks would never rest.
+      const subscription = System.addPushTokenListener(({ data: token }) => {
+        if (token === knownToken) return;
+        knownToken = token;
+        listener();
+      });
+      return () => subscription.remove();
+    },
+
+    onOpen(listener) {
+      function open({ notification }: System.NotificationResponse): void {
+        // Or the next person to sign in would be taken there as well.
+        System.clearLastNotificationResponse();
+        listener((notification.request.content.data ?? {}) as NotificationData);
+      }
+      const subscription = System.addNotificationResponseReceivedListener(open);
+      const launchedBy = System.getLastNotificationResponse();
+      if (launchedBy) open(launchedBy);
+      return () => subscription.remove();
+    },
+
+    async show(title, body, data) {
+      if ((await access()) !== 'granted') return;
+      await createChannel();
+      await System.scheduleNotificationAsync({
+        content: { title, body, data, sound: true },
+        trigger: platform === 'android' ? { channelId: PUSH_CHANNEL_ID } : null,
+      });
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera, getDefaultCameraDevice, type CameraDevice } from 'react-native-vision-camera';
+import {
+  useBarcodeScannerOutput,
+  type TargetBarcodeFormat,
+} from 'react-native-vision-camera-barcode-scanner';
+import type { ScannerProps } from '../ports';
+
+/** One array for good, because the library rebuilds the camera's session for each new one. */
+const FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+
+export async function findCamera(): Promise<CameraDevice | undefined> {
+  return (await getDefaultCameraDevice('back')) ?? getDefaultCameraDevice('front');
+}
+
+/** The library's own `CodeScanner` has no torch, and throws until it has found a camera. */
+export function Scanner({ torch, onCode, onReady, onFailure }: ScannerProps): ReactNode {
+  const [device, setDevice] = useState<CameraDevice>();
+  const onNoCamera = useEffectEvent(onFailure);
+  const output = useBarcodeScannerOutput({
+    barcodeFormats: FORMATS,
+    onBarcodeScanned(codes) {
+      for (const { rawValue } of codes) if (rawValue) onCode(rawValue);
+    },
+    // One frame could not be read, and the next is on its way.
+    onError: () => undefined,
+  });
+
+  useEffect(() => {
+    findCamera().then(
+      (found) => (found ? setDevice(found) : onNoCamera()),
+      () => onNoCamera(),
+    );
+  }, []);
+
+  // Setting the torch, even to off, is an error on Android until the camera has opened.
+  const [torchMode, setTorchMode] = useState<'on' | 'off'>();
+  if (torch !== (torchMode === 'on')) setTorchMode(torch ? 'on' : 'off');
+
+  if (!device) return null;
+  return (
+    <Camera
+      style={StyleSheet.absoluteFill}
+      isActive
+      device={device}
+      outputs={[output]}
+      torchMode={device.hasTorch ? torchMode : undefined}
+      // Android's quicker preview ignores rounded corners and screen transitions.
+      implementationMode="compatible"
+      onStarted={() => onReady({ hasTorch: device.hasTorch })}
+      onError={() => onFailure()}
+    />
+  );
+}
