@@ -24,6 +24,7 @@ async function busyEmployee() {
     body: { payrollId: mark, email: `${mark}@work.example` },
   });
   await manager.call('setRate', { params, body: { hourlyRate: '100' } });
+  await manager.call('drawPins', { body: { memberIds: [employee.memberId] } });
 
   const { id } = await addShiftOn(manager, employee.memberId, '2026-02-10');
   await manager.call('correctShift', { params: { id }, body: { reason: mark } });

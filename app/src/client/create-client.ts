@@ -10,6 +10,7 @@ import { createRefusals, type Refusals } from './refusals';
 import { ReplyCache } from './reply-cache';
 import { createServerClock } from './server-clock';
 import { createSession, userIdOf, type Session } from './session';
+import { createSignOut } from './sign-out';
 import { createZoneWatch, type ZoneWatch } from './watch/zone-watch';
 import { followWork } from './work';
 
@@ -23,6 +24,7 @@ export interface Client extends Omit<Parts, 'device'> {
   punch: PunchClock;
   refusals: Refusals;
   watch: ZoneWatch;
+  signOut(): Promise<void>;
   /** Takes effect on this device at once, and reaches the server behind earlier punches. */
   setConsent(granted: boolean): Promise<void>;
 }
@@ -77,6 +79,7 @@ export function createClient(device: Device): Client {
     punch: createPunchClock(parts),
     refusals: createRefusals(parts),
     watch,
+    signOut: createSignOut(device, connection, session),
     async setConsent(granted) {
       const userId = userIdOf(session);
       if (userId) await enqueue(parts, userId, { ...stampNow(parts), kind: 'consent', granted });

@@ -15,6 +15,9 @@ export default {
     await app.tap('TRY');
     await app.tap('Create company');
 
+    await app.see('Nobody on shift');
+    await app.tap('Team');
+    await app.see('No employees yet', 'Invite code', /^[A-Z0-9]{6}$/);
     await app.tap('Setup');
     await app.see('No zones yet');
   },

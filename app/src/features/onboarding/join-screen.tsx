@@ -1,17 +1,21 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { useClient, useForm } from '../../runtime';
+import { useClient, useForm, useGo } from '../../runtime';
 import { Button, Card, Screen, TextField } from '../../ui';
 import { strings } from './strings';
 
 export default function JoinScreen(): ReactNode {
   const t = useStrings(strings);
   const { api } = useClient();
+  const go = useGo();
   const form = useForm({
     schema: routes.joinCompany.body,
     defaults: { code: '' },
-    save: (body) => api.call('joinCompany', { body }),
+    async save(body) {
+      const { memberId } = await api.call('joinCompany', { body });
+      if (memberId === null) go.back();
+    },
     refusalField: 'code',
     guarded: false,
   });

@@ -83,7 +83,9 @@ export default function TeamScreen(): ReactNode {
           onChange={setFilter}
         />
       )}
-      {everyone.length >= SEARCHABLE_FROM && <SearchField value={search} onChange={setSearch} />}
+      {(everyone.length >= SEARCHABLE_FROM || search !== '') && (
+        <SearchField value={search} onChange={setSearch} />
+      )}
     </>
   );
 

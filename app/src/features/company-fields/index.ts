@@ -1,0 +1,1 @@
+export { CompanyFields } from './company-fields';

@@ -1,0 +1,30 @@
+import { routes } from '@attendance/contract';
+import type { ReactNode } from 'react';
+import { commonStrings, useStrings } from '../../i18n';
+import { FormProblem, useClient, useForm, useGo, useMembership } from '../../runtime';
+import { Button, Screen } from '../../ui';
+import { CompanyFields } from '../company-fields';
+import { strings } from './strings';
+
+export default function EditCompanyScreen(): ReactNode {
+  const t = { ...useStrings(commonStrings), ...useStrings(strings) };
+  const { api } = useClient();
+  const { name, timeZone, currency } = useMembership().company;
+  const go = useGo();
+  const form = useForm({
+    schema: routes.createCompany.body,
+    defaults: { name, timeZone, currency },
+    save: (body) => api.call('updateCompany', { body }).then(go.back),
+  });
+
+  return (
+    <Screen
+      title={t.company}
+      width="narrow"
+      footer={<Button label={t.save} busy={form.saving} onPress={form.submit} />}
+    >
+      <CompanyFields field={form.field} />
+      <FormProblem form={form} />
+    </Screen>
+  );
+}
