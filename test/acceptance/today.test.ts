@@ -1,3 +1,4 @@
+import { SECOND } from '@attendance/domain/calendar';
 import { expect, it } from 'vitest';
 import { locationStart, punch } from '../support/punches';
 import { weekOfHours } from '../support/working-hours';
@@ -50,6 +51,7 @@ it('counts overtime, takes a break, comes back, and ends from the Scan tab', asy
   await app.see('+42 min', 'overtime', '8 h 42 min', 'Automatic check-out is on');
   await app.tap('Take a break');
   await app.see('Break started at 17:42', 'On a break');
+  server.clock.advance(10 * SECOND);
   await app.tap('Back from break');
   await app.see('Shift started at 17:42');
 
@@ -57,6 +59,7 @@ it('counts overtime, takes a break, comes back, and ends from the Scan tab', asy
   await app.see('Scan to end', /^That isn't a workplace code/);
   await app.expectAccessible();
   await app.tap('Today');
+  server.clock.advance(10 * SECOND);
   await app.scan('Scan', await currentQr());
   await app.see('Shift ended at 17:42', 'Ended 17:42', '₺105.00');
   expect(await shiftsOf(employee)).toMatchObject([

@@ -1,5 +1,5 @@
 import { isClearOf, type Fix } from '@attendance/domain/zones';
-import type { LocationAccess, LocationService } from '../ports';
+import type { LocationAccess, LocationService, WatchedZone } from '../ports';
 
 const ACCESS: Record<PermissionState, LocationAccess> = {
   prompt: 'not_asked',
@@ -15,7 +15,21 @@ function toFix({ coords }: GeolocationPosition): Fix {
   return { lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy };
 }
 
+function readFix(timeLimitMs: number): Promise<Fix | null> {
+  return new Promise((resolve) => {
+    // The browser's own limit does not run while it shows a prompt.
+    setTimeout(() => resolve(null), timeLimitMs);
+    navigator.geolocation.getCurrentPosition(
+      (position) => resolve(toFix(position)),
+      () => resolve(null),
+      { ...FRESH, timeout: timeLimitMs },
+    );
+  });
+}
+
 export function createLocationService(): LocationService {
+  let watched: readonly WatchedZone[] = [];
+  let fixesUnderWay = 0;
   let watchId: number | undefined;
   let onExit: (() => Promise<void>) | undefined;
   // Safari goes on reporting "prompt" after the person has answered.
@@ -26,14 +40,22 @@ export function createLocationService(): LocationService {
     return ACCESS[state === 'prompt' ? answer : state];
   }
 
-  async function stopWatching(): Promise<void> {
+  /** Chromium gives no new fix to someone standing still while a watch runs, so the watch pauses for one. */
+  function syncWatch(): void {
     if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
     watchId = undefined;
+    if (watched.length === 0 || fixesUnderWay > 0) return;
+    watchId = navigator.geolocation.watchPosition(
+      (position) => {
+        if (isClearOf(watched, toFix(position))) void onExit?.();
+      },
+      null,
+      FRESH,
+    );
   }
 
   return {
     access,
-    stopWatching,
 
     async requestAccess() {
       if ((await access()) !== 'not_asked') return access();
@@ -48,27 +70,24 @@ export function createLocationService(): LocationService {
       return access();
     },
 
-    freshFix: (timeLimitMs) =>
-      new Promise((resolve) => {
-        // The browser's own limit does not run while it shows a prompt.
-        setTimeout(() => resolve(null), timeLimitMs);
-        navigator.geolocation.getCurrentPosition(
-          (position) => resolve(toFix(position)),
-          () => resolve(null),
-          { ...FRESH, timeout: timeLimitMs },
-        );
-      }),
+    async freshFix(timeLimitMs) {
+      fixesUnderWay++;
+      syncWatch();
+      const fix = await readFix(timeLimitMs);
+      fixesUnderWay--;
+      syncWatch();
+      return fix;
+    },
 
     async watch(zones) {
-      await stopWatching();
-      watchId = navigator.geolocation.watchPosition(
-        (position) => {
-          if (isClearOf(zones, toFix(position))) void onExit?.();
-        },
-        null,
-        FRESH,
-      );
+      watched = zones;
+      syncWatch();
       return 'foreground';
+    },
+
+    async stopWatching() {
+      watched = [];
+      syncWatch();
     },
 
     onAccessChange(listener) {
