@@ -1,8 +1,8 @@
 import type { Instant, Span } from '../calendar';
-import { nearestBlock, workedSpan, type Workday } from './workday';
+import { justEnded, nearestBlock, workedSpan, type KnownShift, type Workday } from './workday';
 
 export interface Stretch extends Span {
-  /** `extra` is work outside the blocks, and `free` is neither planned nor worked. */
+  /** `extra` is work outside the blocks, and `free` is the time off after one of them. */
   kind: 'worked' | 'extra' | 'planned' | 'free';
 }
 
@@ -25,20 +25,24 @@ export function stretchesOf({ blocks, shifts }: Workday, now: Instant): Stretch[
     const covers = (span: Span): boolean => span.startAt <= startAt && endAt <= span.endAt;
     const isPlanned = blocks.some(covers);
     if (worked.some(covers)) return [{ startAt, endAt, kind: isPlanned ? 'worked' : 'extra' }];
-    return [{ startAt, endAt, kind: isPlanned ? 'planned' : 'free' }];
+    const isAfterBlock = blocks.some((block) => block.endAt <= startAt);
+    return [{ startAt, endAt, kind: !isPlanned && isAfterBlock ? 'free' : 'planned' }];
   });
 }
 
 /** One for each block, or on a day with none, one for each shift. */
 export function expectedAndActual({ blocks, shifts }: Workday, now: Instant): ExpectedAndActual[] {
-  if (blocks.length === 0)
-    return shifts.map(({ startAt, endAt }) => ({
-      expected: null,
-      startedAt: startAt,
-      endedAt: endAt,
-    }));
-  return blocks.map((expected) => {
-    const own = shifts.filter((shift) => nearestBlock(blocks, workedSpan(shift, now)) === expected);
-    return { expected, startedAt: own[0]?.startAt ?? null, endedAt: own.at(-1)?.endAt ?? null };
+  const isOnBreak = justEnded(shifts, now)?.endMethod === 'break';
+  const rowOf = (expected: Span | null, own: KnownShift[]): ExpectedAndActual => ({
+    expected,
+    startedAt: own[0]?.startAt ?? null,
+    endedAt: isOnBreak && own.at(-1) === shifts.at(-1) ? null : (own.at(-1)?.endAt ?? null),
   });
+  if (blocks.length === 0) return shifts.map((shift) => rowOf(null, [shift]));
+  return blocks.map((block) =>
+    rowOf(
+      block,
+      shifts.filter((shift) => nearestBlock(blocks, workedSpan(shift, now)) === block),
+    ),
+  );
 }

@@ -1,4 +1,4 @@
-import { MINUTE, type Instant } from '@attendance/domain/calendar';
+import { MINUTE, type Instant, type Span } from '@attendance/domain/calendar';
 import {
   expectedAndActual,
   stretchesOf,
@@ -15,7 +15,7 @@ const STRETCH_COLORS: Record<Stretch['kind'], ColorName> = {
   worked: 'primary',
   extra: 'attentionBar',
   planned: 'line',
-  free: 'card',
+  free: 'line',
 };
 
 export function Timeline({ day, now }: { day: Workday; now: Instant }): ReactNode {
@@ -23,26 +23,33 @@ export function Timeline({ day, now }: { day: Workday; now: Instant }): ReactNod
   const { time } = useFormat();
   const colors = useColors();
   const rows = expectedAndActual(day, now);
-  if (rows.length === 0) return null;
+  const stretches = stretchesOf(day, now);
+  const noStart = (block: Span | null): string =>
+    block && block.endAt <= now ? t.headlines.missed : t.notStarted;
 
   return (
     <>
-      <View aria-hidden style={[styles.bar, { backgroundColor: colors.line }]}>
-        {stretchesOf(day, now).map(({ startAt, endAt, kind }) => (
-          <View
-            key={startAt}
-            style={{
-              flex: (endAt - startAt) / MINUTE,
-              backgroundColor: colors[STRETCH_COLORS[kind]],
-            }}
-          />
-        ))}
-      </View>
+      {stretches.length > 0 && (
+        <View aria-hidden style={styles.bar}>
+          {stretches.map(({ startAt, endAt, kind }) => (
+            <View
+              key={startAt}
+              style={{
+                flex: (endAt - startAt) / MINUTE,
+                height: kind === 'free' ? 2 : '100%',
+                backgroundColor: colors[STRETCH_COLORS[kind]],
+              }}
+            />
+          ))}
+        </View>
+      )}
       {rows.map(({ expected, startedAt, endedAt }, index) => (
         <Row key={index} align="flex-start">
           <Column gap={0} grow>
             {expected && <Text variant="caption">{t.expected(time(expected.startAt))}</Text>}
-            <Text variant="strong">{startedAt ? t.started(time(startedAt)) : t.notStarted}</Text>
+            <Text variant="strong">
+              {startedAt ? t.started(time(startedAt)) : noStart(expected)}
+            </Text>
           </Column>
           <Column gap={0} grow>
             {expected && (
@@ -63,5 +70,11 @@ export function Timeline({ day, now }: { day: Workday; now: Instant }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', height: 12, borderRadius: RADIUS.round, overflow: 'hidden' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: 12,
+    borderRadius: RADIUS.round,
+    overflow: 'hidden',
+  },
 });

@@ -1,8 +1,9 @@
+import { DAY } from '@attendance/domain/calendar';
 import { justEnded } from '@attendance/domain/workday';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
-import { Pending, useGo, useMembership, useToday } from '../../runtime';
+import { LastUpdated, Pending, useGo, useMembership, useToday } from '../../runtime';
 import { IconButton, Screen } from '../../ui';
 import { NotificationsOffer } from '../notifications';
 import { DayInView } from './day-in-view';
@@ -18,6 +19,7 @@ export default function TodayScreen(): ReactNode {
   const date = useToday();
   const { company } = useMembership();
   const { query, today, shifts, openShift, now } = useWork();
+  const isStale = now - (query.updatedAt ?? now) > DAY;
 
   // Until it is known whether a shift is open, either button could be the wrong one.
   const startButtons = today && (
@@ -41,6 +43,7 @@ export default function TodayScreen(): ReactNode {
       }
       footer={openShift ? <EndButtons /> : startButtons}
     >
+      {isStale && <LastUpdated query={query} />}
       {today ? (
         <DayInView today={today} shifts={shifts} now={now} />
       ) : (
