@@ -1,4 +1,4 @@
-import { monthOf, type LocalDate } from '@attendance/domain/calendar';
+import { monthOf, weekdayOf, type LocalDate } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { translated, useFormat, useStrings } from '../i18n';
@@ -59,7 +59,7 @@ export function DailyChart({ days }: { days: readonly ChartDay[] }): ReactNode {
   const isOneMonth = new Set(days.map(({ date }) => monthOf(date))).size === 1;
 
   function labelOf(date: LocalDate): string {
-    if (isShort) return format.day(date);
+    if (isShort) return format.weekday(weekdayOf(date), 'short');
     return isOneMonth ? String(Number(date.slice(8))) : format.dayOfMonth(date);
   }
 

@@ -24,11 +24,15 @@ export function DayDetails({ day, memberId }: { day: TimesheetDay; memberId: str
       {day.shifts.map((shift) => (
         <Fragment key={shift.id}>
           <Divider />
+          {shift.needsReview && (
+            <Text variant="label" color="attention" style={styles.flags}>
+              {shift.flags.map((flag) => flags[flag].title).join(' · ')}
+            </Text>
+          )}
           <Row wrap justify="space-between" style={styles.links}>
             <Touchable style={styles.link} onPress={() => go.to('Shift', { shiftId: shift.id })}>
-              <Text variant="caption" color={shift.needsReview ? 'attention' : 'text'}>
+              <Text variant="caption" color="text">
                 {day.shifts.length > 1 ? lineOf(shift) : t.history}
-                {shift.needsReview && shift.flags.map((flag) => ` · ${flags[flag].title}`)}
               </Text>
               <Icon glyph={ChevronRight} color="muted" size={14} />
             </Touchable>
@@ -63,6 +67,7 @@ function Remedy({ label, onPress }: { label: string; onPress: () => void }): Rea
 
 const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.control, paddingHorizontal: 12, marginBottom: 12 },
+  flags: { paddingTop: 10 },
   links: { rowGap: 0 },
   link: {
     minHeight: TOUCH_SIZE,

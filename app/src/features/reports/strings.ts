@@ -29,7 +29,7 @@ export const strings = translated({
     waitingInReview: (count: number) =>
       `${plural(count, 'item is', 'items are')} waiting in Review`,
     withoutRate: (count: number) =>
-      `${plural(count, 'person has', 'people have')} overtime but no hourly rate`,
+      `${plural(count, 'person has', 'people have')} overtime but no rate`,
     emptyTitle: 'Nobody worked here in these days',
     emptyBody: 'Choose other dates, or invite your employees from Team.',
     openTeam: 'Open Team',
@@ -56,9 +56,9 @@ export const strings = translated({
     absences: (count: number) => `${count} devamsızlık`,
     leaveDays: (count: number) => `${count} gün izinli`,
     sickDays: (count: number) => `${count} gün raporlu`,
-    reviewBeforePaying: (count: number) => `Ödemeden önce incelenmesi gereken ${count} vardiya var`,
+    reviewBeforePaying: (count: number) => `Ödemeden önce ${count} vardiyayı inceleyin`,
     waitingInReview: (count: number) => `${count} kayıt inceleme bekliyor`,
-    withoutRate: (count: number) => `Fazla mesaisi olan ${count} kişinin saatlik ücreti girilmemiş`,
+    withoutRate: (count: number) => `${count} kişinin saatlik ücreti girilmemiş`,
     emptyTitle: 'Bu günlerde çalışan yok',
     emptyBody: 'Başka tarihler seçin ya da Ekip ekranından çalışanlarınızı davet edin.',
     openTeam: 'Ekibi aç',
