@@ -4,14 +4,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../../i18n';
-import { LastUpdated, Pending, useQuery } from '../../../runtime';
+import { LastUpdated, Pending } from '../../../runtime';
+import { useFeed } from '../../../runtime/use-feed';
 import { EmptyState, ListRow, ListScreen } from '../../../ui';
 import { lockStrings } from './strings';
 
 export default function LockHistoryScreen(): ReactNode {
   const t = useStrings(lockStrings);
   const format = useFormat();
-  const newest = useQuery('listLockChanges', { query: {} });
+  const { newest, items, loadOlder } = useFeed('listLockChanges', { query: {} });
 
   function describe({ action, through }: LockChange): string {
     if (!through) return t.unlockedAll;
@@ -24,7 +25,7 @@ export default function LockHistoryScreen(): ReactNode {
     <ListScreen
       title={t.history}
       above={<LastUpdated query={newest} />}
-      items={newest.data?.items ?? []}
+      items={items}
       keyOf={(change) => change.id}
       renderItem={(change) => (
         <ListRow
@@ -33,6 +34,7 @@ export default function LockHistoryScreen(): ReactNode {
           subtitle={`${format.person(change.by)} · ${format.dateTime(change.at)}`}
         />
       )}
+      onEndReached={loadOlder}
       empty={
         newest.data ? (
           <EmptyState icon={Lock} title={t.emptyTitle} body={t.emptyBody} />
