@@ -20,5 +20,6 @@ export function sumAmounts(amounts: Iterable<Amount | null>): Amount | null {
 
 /** To two places, for display and files. Pay is always worked out from the minutes. */
 export function toHours(minutes: number): string {
-  return new Big(minutes).div(60).toFixed(2, Big.roundHalfUp);
+  // Whole minutes fall on thirds of a hundredth, never near a half, so a float rounds them truly.
+  return (minutes / 60).toFixed(2);
 }
