@@ -2,7 +2,12 @@ import { metresFromDepo, type Workplace } from '../support/workplace';
 import type { Stage } from './driver';
 
 /** On Tuesday 17 March, the employee starts by location and ends by QR. The app is left open. */
-export async function workToday(stage: Stage, { employee, currentQr }: Workplace, start: string, end: string) {
+export async function workToday(
+  stage: Stage,
+  { employee, currentQr }: Workplace,
+  start: string,
+  end: string,
+) {
   const { clock } = stage.server;
   clock.set(`2026-03-17T${start}:30+03:00`);
   const app = await stage.as(employee);

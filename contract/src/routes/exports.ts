@@ -1,10 +1,18 @@
+import { monthOf, rangeOfMonth, type DateRange } from '@attendance/domain/calendar';
 import { field } from '../fields';
-import { periodQuery } from '../period';
+import { periodQuery, type Period } from '../period';
 import { defineRoutes } from '../route';
 import { memberPeriodQuery } from './shifts';
 
 /** Active members × days: a little over a month of 5,000 people. */
 export const MAX_PRINTED_DAYS = 200_000;
+
+/** A range that is a whole month goes by that month, on a screen and in a file alike. */
+export function periodOf({ from, to }: DateRange): Period {
+  const month = monthOf(from);
+  const whole = rangeOfMonth(month);
+  return whole.from === from && whole.to === to ? { month } : { from, to };
+}
 
 const CSV = 'text/csv; charset=utf-8';
 const HTML = 'text/html; charset=utf-8';

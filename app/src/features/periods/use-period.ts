@@ -1,5 +1,5 @@
-import { periodQuery, rangeOf, type Period } from '@attendance/contract';
-import { monthOf, rangeOfMonth, type DateRange } from '@attendance/domain/calendar';
+import { periodOf, periodQuery, rangeOf, type Period } from '@attendance/contract';
+import { monthOf, type DateRange } from '@attendance/domain/calendar';
 import { useFormat } from '../../i18n';
 import { useToday } from '../../runtime';
 
@@ -8,12 +8,6 @@ export interface ShownPeriod extends DateRange {
   /** "March 2026", or "9 Mar – 15 Mar" */
   label: string;
   show: (range: DateRange) => void;
-}
-
-function toPeriod({ from, to }: DateRange): Period {
-  const month = monthOf(from);
-  const whole = rangeOfMonth(month);
-  return whole.from === from && whole.to === to ? { month } : { from, to };
 }
 
 /** The period in a screen's link. Failing that, the month of its `date`, or this month. */
@@ -38,6 +32,6 @@ export function usePeriod(
       ? format.month(query.month)
       : [from, to].map(isThisYear ? format.dayOfMonth : format.date).join(' – '),
     show: (range) =>
-      setParams({ month: undefined, from: undefined, to: undefined, ...toPeriod(range) }),
+      setParams({ month: undefined, from: undefined, to: undefined, ...periodOf(range) }),
   };
 }

@@ -13,6 +13,7 @@ import {
 } from '../timesheets';
 import { absentMinutesOf } from './absent-minutes';
 import { csvHeader, csvRows, type CsvRow } from './csv';
+import { inChunks } from './in-chunks';
 import { namePeriod } from './name-period';
 import { renderEach, streamFile } from './stream-file';
 
@@ -49,7 +50,7 @@ export const getPayrollCsv: UseCase<'getPayrollCsv'> = async (services, { caller
   }
   return {
     name: `payroll-${namePeriod(range)}.csv`,
-    content: streamFile(services, company.id, parts()),
+    content: streamFile(services, company.id, inChunks(parts())),
   };
 };
 

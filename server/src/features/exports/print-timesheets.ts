@@ -7,6 +7,7 @@ import { Refusal } from '../../refusal';
 import { memberInView } from '../members';
 import { briefFiguresOf, figuresOfMember } from '../timesheets';
 import { editionFor } from './edition';
+import { inChunks } from './in-chunks';
 import { namePeriod } from './name-period';
 import { DOCUMENT_END, documentStart } from './print/document';
 import { timesheetRenderer } from './print/timesheet';
@@ -43,6 +44,6 @@ export const printTimesheets: UseCase<'printTimesheets'> = async (services, { ca
   }
   return {
     name: `timesheets-${namePeriod(range)}.html`,
-    content: streamFile(services, company.id, parts()),
+    content: streamFile(services, company.id, inChunks(parts())),
   };
 };

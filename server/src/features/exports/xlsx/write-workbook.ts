@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
+import { inChunks } from '../in-chunks';
 import { packageFiles, type Tab } from './package-xml';
 import type { Sheet } from './sheet';
 import { rowXml, SHEET_END, sheetStart } from './sheet-xml';
@@ -55,7 +56,7 @@ async function addSheets(addFile: AddFile, sheets: Sheet[], maxRows: number): Pr
     for (let part = 0; part === 0 || !next.done; part++) {
       const path = `worksheets/sheet${tabs.length + 1}.xml`;
       tabs.splice(part, 0, { name: part === 0 ? name : `${name} ${part + 1}`, path });
-      await addFile(`xl/${path}`, fillTab());
+      await addFile(`xl/${path}`, inChunks(fillTab()));
     }
   }
   for (const [path, xml] of Object.entries(packageFiles(tabs))) await addFile(path, xml);
