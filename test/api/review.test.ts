@@ -106,6 +106,17 @@ it('shows a flagged shift within the request about it, until that is declined', 
   expect(await items()).toMatchObject([{ id: shiftId }]);
 });
 
+it('only counts the people without a rate once there are over a hundred with shifts', async () => {
+  const { manager } = await open();
+  const names = Array.from({ length: 102 }, (_, number) => `Packer ${number}`);
+  await manager.call('importMembers', { body: Buffer.from(['Name', ...names].join('\n')) });
+  const { items } = await manager.call('listMembers');
+  const times = { startAt: march(16, '09:00'), endAt: march(16, '18:00'), reason };
+  const working = items.filter(({ displayName }) => names.includes(displayName)).slice(1);
+  await Promise.all(working.map(({ id }) => manager.call('addShift', { body: { memberId: id, ...times } })));
+  expect(await manager.call('getReview')).toMatchObject({ items: [], unlistedWithoutRate: 101 });
+});
+
 it('offers no fix on a locked day', async () => {
   const { manager, endWithoutStart, items } = await open();
   await endWithoutStart(march(12, '17:00'));

@@ -33,7 +33,7 @@ export default function ReviewScreen(): ReactNode {
   // They keep their places, to show what was done and to lead to the shift after a slip.
   const [decided, setDecided] = useState<Entry[]>([]);
 
-  const { items = [], hasMore = false } = review.data ?? {};
+  const { items = [], hasMore = false, unlistedWithoutRate = 0 } = review.data ?? {};
   const decidedKeys = new Set(decided.map(keyOf));
   const waiting = items
     .map((item): Entry => ({ item }))
@@ -49,7 +49,8 @@ export default function ReviewScreen(): ReactNode {
       above={
         <>
           {review.data ? <LastUpdated query={review} /> : <Pending query={review} />}
-          {review.data && waiting.length === 0 && (
+          {unlistedWithoutRate > 0 && <Notice title={t.withoutRate(unlistedWithoutRate)} body={t.withoutRateBody} onPress={() => go.to('StaffImport')} />}
+          {review.data && waiting.length + unlistedWithoutRate === 0 && (
             <EmptyState
               icon={CircleCheck}
               title={t.emptyTitle}

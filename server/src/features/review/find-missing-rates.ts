@@ -1,37 +1,47 @@
-import { MAX_REVIEW_ITEMS, type ReviewItem } from '@attendance/contract';
+import type { ReviewItem } from '@attendance/contract';
 import { addDays, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq, notExists } from 'drizzle-orm';
-import { members, rates, type CompanyRow, type Queryable } from '../../db';
+import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm';
+import { members, rates, shifts, type CompanyRow, type Queryable } from '../../db';
 import { firstUnlockedDate } from '../period-lock';
+import { overlapping } from '../shifts';
 import { briefFiguresOf } from '../timesheets';
+
+/** More than this want a staff list, and finding their overtime would cost a whole report. */
+const MOST_TO_LIST = 100;
 
 /** People whose overtime on unlocked days has no price, by name. */
 export async function findMissingRates(
   db: Queryable,
   company: CompanyRow,
   now: Instant,
-): Promise<{ items: ReviewItem[]; hasMore: boolean }> {
+): Promise<{ items: ReviewItem[]; unlisted: number }> {
+  const wallClock = wallClockOf(company.timeZone);
+  // A night kept whole may belong to the day after its start.
+  const range = { from: await firstUnlockedDate(db, company), to: addDays(wallClock.dateAt(now), 1) };
+  if (range.from > range.to) return { items: [], unlisted: 0 };
+
   // A first rate covers all earlier days, so only someone with none at all can lack one.
-  const ownRates = db
+  const anyRate = db
     .select({ memberId: rates.memberId })
     .from(rates)
     .where(and(eq(rates.companyId, company.id), eq(rates.memberId, members.id)));
+  // With `exists` the optimiser may read every shift of the company; this stops at each one's first.
+  const aShift = db
+    .select({ id: shifts.id })
+    .from(shifts, { forceIndex: 'PRIMARY' })
+    .where(and(eq(shifts.companyId, company.id), eq(shifts.memberId, members.id), overlapping(wallClock.spanOf(range))))
+    .limit(1);
   const unrated = await db
     .select({ id: members.id })
     .from(members)
-    .where(and(eq(members.companyId, company.id), notExists(ownRates)));
+    .where(and(eq(members.companyId, company.id), notExists(anyRate), isNotNull(sql`${aShift}`)));
+  if (unrated.length === 0 || unrated.length > MOST_TO_LIST) return { items: [], unlisted: unrated.length };
 
   const items: ReviewItem[] = [];
-  const from = await firstUnlockedDate(db, company);
-  // A night kept whole may belong to the day after its start.
-  const to = addDays(wallClockOf(company.timeZone).dateAt(now), 1);
-  if (unrated.length === 0 || from > to) return { items, hasMore: false };
-
   const memberIds = unrated.map(({ id }) => id);
-  for await (const { member, totals } of briefFiguresOf(db, company, { from, to }, { memberIds })) {
+  for await (const { member, totals } of briefFiguresOf(db, company, range, { memberIds })) {
     if (totals.pay !== null) continue;
-    if (items.length === MAX_REVIEW_ITEMS) return { items, hasMore: true };
     items.push({
       kind: 'missing_rate',
       id: member.id,
@@ -40,5 +50,5 @@ export async function findMissingRates(
       overtimeMinutes: totals.overtimeMinutes,
     });
   }
-  return { items, hasMore: false };
+  return { items, unlisted: 0 };
 }

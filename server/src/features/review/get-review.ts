@@ -16,7 +16,8 @@ export const getReview: UseCase<'getReview'> = async (services, { caller: { comp
   ]);
   return {
     items: [...withoutEchoes(matters), ...missingRates.items],
-    hasMore: total > matters.length || missingRates.hasMore,
+    hasMore: total > matters.length,
+    unlistedWithoutRate: missingRates.unlisted,
   };
 };
 

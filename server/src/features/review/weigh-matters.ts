@@ -15,7 +15,7 @@ import { loadPrices, type Prices } from './load-prices';
 import type { Matter } from './read-matters';
 
 /** A batch takes a few milliseconds to work out, so punches never wait long behind one. */
-const BATCH = { matters: 100, lasting: 31 * DAY };
+const BATCH = { matters: 50, lasting: 31 * DAY };
 
 /** Gives each matter its likely fix and its cost, oldest first. */
 export async function weighMatters(
