@@ -41,16 +41,23 @@ it('takes times across both clock changes, keeps the untouched one, and voids wi
 
 it('shows an employee what became of each request', async () => {
   const { manager, employee } = await openWorkplace(stage.server);
-  const onDay = (day) => ({ startAt: `2026-03-${day}T06:00:00Z`, endAt: `2026-03-${day}T14:00:00Z`, reason });
-  const { id } = await manager.call('addShift', { body: { memberId: employee.memberId, ...onDay(16) } });
-  for (const day of [12, 13]) await employee.call('createRequest', { body: { kind: 'missing_shift', ...onDay(day) } });
+  const onDay = (day) => ({
+    startAt: `2026-03-${day}T06:00:00Z`,
+    endAt: `2026-03-${day}T14:00:00Z`,
+    reason,
+  });
+  const { id } = await manager.call('addShift', {
+    body: { memberId: employee.memberId, ...onDay(16) },
+  });
+  for (const day of [12, 13])
+    await employee.call('createRequest', { body: { kind: 'missing_shift', ...onDay(day) } });
 
   const desk = await stage.as(manager);
   await desk.open('/review');
   await desk.tap('Decline');
   await desk.type('Reason', 'We were closed');
   await desk.tap('Decline request');
-  await desk.see('1 to decide');
+  await desk.see('Declined');
   await desk.tap('Other times');
   await desk.type('End', '16:00');
   await desk.type('Reason', 'You left at four');

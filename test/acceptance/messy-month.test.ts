@@ -9,9 +9,23 @@ const { server } = stage;
 
 /** What truly happened: the day of March, the minutes worked, and the hourly rate in kuruş. */
 const TRUTH = {
-  Ayşe: [[3, 480, 10000], [10, 600, 10000], [18, 575, 12050], [24, 540, 12050]],
-  Can: [[5, 550, 9000], [14, 240, 9000], [19, 480, 9000], [20, 480, 9000], [26, 510, 9000]],
-  Elif: [[4, 570, 8000], [12, 300, 8000]],
+  Ayşe: [
+    [3, 480, 10000],
+    [10, 600, 10000],
+    [18, 575, 12050],
+    [24, 540, 12050],
+  ],
+  Can: [
+    [5, 550, 9000],
+    [14, 240, 9000],
+    [19, 480, 9000],
+    [20, 480, 9000],
+    [26, 510, 9000],
+  ],
+  Elif: [
+    [4, 570, 8000],
+    [12, 300, 8000],
+  ],
 };
 
 /** Eight hours on a weekday, then time and a half; double at the weekend; rounded each day. */
@@ -38,9 +52,19 @@ const lira = (amount) => `₺${Number(amount).toLocaleString('en', { minimumFrac
 
 async function liveThroughMarch() {
   server.clock.set(march(1, '12:00'));
-  const { manager, employee: ayse, hire, at, start, end, exit, endWithoutStart } = await openNineToFive(server);
+  const {
+    manager,
+    employee: ayse,
+    hire,
+    at,
+    start,
+    end,
+    exit,
+    endWithoutStart,
+  } = await openNineToFive(server);
   const [can, elif] = [await hire('Can'), await hire('Elif')];
-  const setRate = ({ memberId }, hourlyRate) => manager.call('setRate', { params: { id: memberId }, body: { hourlyRate } });
+  const setRate = ({ memberId }, hourlyRate) =>
+    manager.call('setRate', { params: { id: memberId }, body: { hourlyRate } });
   async function work(person, day, from, to, fields = {}) {
     await start(march(day, from), person, fields);
     await end(march(day, to), person);

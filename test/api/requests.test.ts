@@ -95,6 +95,8 @@ it('refuses at once what no manager could grant', async () => {
   expect((await employee.problem('createRequest', missing(17))).errors).toMatchObject([
     { reason: 'in_future' },
   ]);
+  const mistyped = missing(16, { startAt: '2016-03-16T06:00:00Z', endAt: '2016-03-16T14:00:00Z' });
+  expect((await employee.problem('createRequest', mistyped)).errors[0].reason).toBe('over_a_year');
   const ofAnother = correction(shift, { endAt: march(16, '18:00') });
   expect(await (await hire('Can')).refusal('createRequest', ofAnother)).toBe('forbidden');
 });

@@ -113,8 +113,23 @@ it('only counts the people without a rate once there are over a hundred with shi
   const { items } = await manager.call('listMembers');
   const times = { startAt: march(16, '09:00'), endAt: march(16, '18:00'), reason };
   const working = items.filter(({ displayName }) => names.includes(displayName)).slice(1);
-  await Promise.all(working.map(({ id }) => manager.call('addShift', { body: { memberId: id, ...times } })));
+  await Promise.all(
+    working.map(({ id }) => manager.call('addShift', { body: { memberId: id, ...times } })),
+  );
   expect(await manager.call('getReview')).toMatchObject({ items: [], unlistedWithoutRate: 101 });
+});
+
+it('still lists requests that later changes have overtaken', async () => {
+  const { manager, employee, flagged, items } = await open();
+  const { id: shiftId } = await flagged(9, '17:00');
+  const ask = (body) => employee.call('createRequest', { body: { ...body, reason } });
+  const friday = { startAt: march(13, '09:00'), endAt: march(13, '17:00') };
+  await ask({ kind: 'correction', shiftId, endAt: march(9, '18:00') });
+  const { id } = await ask({ kind: 'missing_shift', ...friday, endAt: march(13, '12:00') });
+  await manager.call('correctShift', { params: { id: shiftId }, body: { ...friday, reason } });
+
+  expect(await items()).toMatchObject([{ fix: null }, { id }]);
+  expect(await manager.refusal('approveRequest', { params: { id }, body: {} })).toBe('overlap');
 });
 
 it('offers no fix on a locked day', async () => {

@@ -61,9 +61,12 @@ export const reviewRoutes = defineRoutes({
     path: '/review',
     summary: 'What needs a decision, oldest first, each with its likely fix and what that costs',
     access: 'manager',
-    reply: z.object({ items: z.array(reviewItem), hasMore: z.boolean(),
-/** People with shifts and no rate, where there are too many of them to list. Otherwise 0. */
-unlistedWithoutRate: z.int() }),
+    reply: z.object({
+      items: z.array(reviewItem),
+      hasMore: z.boolean(),
+      /** People with shifts and no rate, where there are too many of them to list. Otherwise 0. */
+      unlistedWithoutRate: z.int(),
+    }),
   },
   getReviewCounts: {
     method: 'GET',

@@ -49,7 +49,13 @@ export default function ReviewScreen(): ReactNode {
       above={
         <>
           {review.data ? <LastUpdated query={review} /> : <Pending query={review} />}
-          {unlistedWithoutRate > 0 && <Notice title={t.withoutRate(unlistedWithoutRate)} body={t.withoutRateBody} onPress={() => go.to('StaffImport')} />}
+          {unlistedWithoutRate > 0 && (
+            <Notice
+              title={t.withoutRate(unlistedWithoutRate)}
+              body={t.withoutRateBody}
+              onPress={() => go.to('StaffImport')}
+            />
+          )}
           {review.data && waiting.length + unlistedWithoutRate === 0 && (
             <EmptyState
               icon={CircleCheck}

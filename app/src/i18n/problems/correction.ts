@@ -15,7 +15,7 @@ export const correctionProblems = translated({
     shift_voided: 'This shift has been voided.',
     nothing_to_ask: 'Those are the times that the shift has already. Change the start or the end.',
     no_gap: 'There is no gap after an automatic check-out to ask for.',
-    over_a_year: 'That was over a year ago. Ask for a missing shift instead.',
+    over_a_year: 'That is over a year ago. Check the date, or talk to your manager.',
     too_many_requests: `You have ${MAX_REQUESTS} requests waiting or sent in the last day. Talk to your manager first.`,
     request_closed: 'That request has already been decided or withdrawn.',
     times_needed: 'Nothing tells the other end of this shift. Enter its times.',
@@ -31,7 +31,8 @@ export const correctionProblems = translated({
     shift_voided: 'Bu vardiya iptal edilmiş.',
     nothing_to_ask: 'Vardiyanın saatleri zaten böyle. Başlangıcı ya da bitişi değiştirin.',
     no_gap: 'Otomatik çıkıştan sonra talep edilecek bir boşluk yok.',
-    over_a_year: 'Üzerinden bir yıldan fazla geçmiş. Bunun yerine eksik vardiya talebi gönderin.',
+    over_a_year:
+      'Üzerinden bir yıldan fazla geçmiş. Tarihi kontrol edin veya yöneticinizle konuşun.',
     too_many_requests: `Bekleyen veya son bir günde gönderilmiş ${MAX_REQUESTS} talebiniz var. Önce yöneticinizle konuşun.`,
     request_closed: 'Bu talep zaten sonuçlanmış ya da geri çekilmiş.',
     times_needed: 'Bu vardiyanın diğer ucu belli değil. Saatlerini girin.',

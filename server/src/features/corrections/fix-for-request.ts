@@ -1,5 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { fixForPunch, fixOf, type Evidence, type Fix } from '@attendance/domain/corrections';
+import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
 import type { MemberKey } from '../../callers';
 import { readCompany, type RequestRow, type ShiftRow, type Transaction } from '../../db';
 import { gatherEvidence } from './gather-evidence';
@@ -17,8 +18,12 @@ export function fixForRequest(
   const { startAt, endAt } = request;
   const punch = punchOf(request);
   if (punch) return fixForPunch(punch, evidence);
-  if (shift && !shift.voided)
-    return fixOf(shift, 'asked', { startAt: startAt ?? undefined, endAt: endAt ?? undefined });
+  if (shift && !shift.voided) {
+    const fix = fixOf(shift, 'asked', { startAt: startAt ?? undefined, endAt: endAt ?? undefined });
+    // The shift may have been moved since, away from the one time that was asked for.
+    const length = (fix.endAt ?? fix.startAt) - fix.startAt;
+    return length >= 0 && length <= MAX_SHIFT_LENGTH ? fix : null;
+  }
   return startAt && endAt ? { shiftId: null, startAt, endAt, basis: 'asked' } : null;
 }
 

@@ -1,20 +1,17 @@
 import type { NewRequest } from '@attendance/contract';
-import { DAY, type Instant } from '@attendance/domain/calendar';
+import type { Instant } from '@attendance/domain/calendar';
 import { fixForPunch, type LoosePunch, type ShiftEdge } from '@attendance/domain/corrections';
 import { punchTime } from '@attendance/domain/shifts';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import { alerts, readCompany, type Transaction } from '../../db';
-import { invalidInput } from '../../refusal';
 import { assertUnlocked } from '../company';
 import { fileRequest, type Ask, type Asking } from './file-request';
 import { evidenceAround } from './fix-for-request';
-import { earliestOf } from './given-times';
+import { assertWithinAYear, earliestOf } from './given-times';
 import { isOpenRefusal, loosePunch } from './open-matters';
 import { settleRefusals } from './settle-answered';
-
-const OLDEST_PUNCH = 365 * DAY;
 
 /**
  * A name picked at a kiosk that was offline, so that no PIN was checked. Hold the member's row. It
@@ -53,8 +50,7 @@ export async function askForRefusedPunch(
 }
 
 async function askForPunch({ tx, member, now }: Asking, punch: LoosePunch): Promise<Ask> {
-  if (now - punch.at > OLDEST_PUNCH)
-    throw invalidInput({ field: 'at', reason: 'over_a_year', message: 'That is over a year ago' });
+  assertWithinAYear(punch.at, now, 'at');
   const company = await readCompany(tx, member.companyId);
   const fix = fixForPunch(punch, await evidenceAround(tx, member, punch.at, now));
   const at = earliestOf(punch.at, fix?.startAt);

@@ -6,7 +6,7 @@ import { punches } from '../../db';
 import { Refusal } from '../../refusal';
 import { shiftsDuring, withTimecard } from '../shifts';
 import type { Ask, Asking } from './file-request';
-import { earliestOf, givenTimes } from './given-times';
+import { assertWithinAYear, earliestOf, givenTimes } from './given-times';
 import { readShift } from './hold';
 import { mend, type Mending } from './mend';
 import { askForRefusedPunch } from './request-punch';
@@ -70,6 +70,7 @@ function askFor(
   at: Instant,
   reason?: string,
 ): Promise<Ask> {
+  assertWithinAYear(at, now, 'startAt');
   return withTimecard(tx, member, { now, since: at }, (card) => {
     if (!mend(card.draft(), mending, member.memberId).hasNewTimes)
       throw new Refusal('nothing_to_ask');

@@ -18,7 +18,10 @@ export async function findMissingRates(
 ): Promise<{ items: ReviewItem[]; unlisted: number }> {
   const wallClock = wallClockOf(company.timeZone);
   // A night kept whole may belong to the day after its start.
-  const range = { from: await firstUnlockedDate(db, company), to: addDays(wallClock.dateAt(now), 1) };
+  const range = {
+    from: await firstUnlockedDate(db, company),
+    to: addDays(wallClock.dateAt(now), 1),
+  };
   if (range.from > range.to) return { items: [], unlisted: 0 };
 
   // A first rate covers all earlier days, so only someone with none at all can lack one.
@@ -30,13 +33,20 @@ export async function findMissingRates(
   const aShift = db
     .select({ id: shifts.id })
     .from(shifts, { forceIndex: 'PRIMARY' })
-    .where(and(eq(shifts.companyId, company.id), eq(shifts.memberId, members.id), overlapping(wallClock.spanOf(range))))
+    .where(
+      and(
+        eq(shifts.companyId, company.id),
+        eq(shifts.memberId, members.id),
+        overlapping(wallClock.spanOf(range)),
+      ),
+    )
     .limit(1);
   const unrated = await db
     .select({ id: members.id })
     .from(members)
     .where(and(eq(members.companyId, company.id), notExists(anyRate), isNotNull(sql`${aShift}`)));
-  if (unrated.length === 0 || unrated.length > MOST_TO_LIST) return { items: [], unlisted: unrated.length };
+  if (unrated.length === 0 || unrated.length > MOST_TO_LIST)
+    return { items: [], unlisted: unrated.length };
 
   const items: ReviewItem[] = [];
   const memberIds = unrated.map(({ id }) => id);
