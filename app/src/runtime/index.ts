@@ -4,6 +4,7 @@ export * from './loaded';
 export * from './screens';
 export * from './typed';
 export * from './use-action';
+export * from './use-feed';
 export * from './use-form';
 export * from './use-go';
 export * from './use-leave-guard';

@@ -3,6 +3,7 @@ export * from './connection';
 export * from './delete-in-batches';
 export * from './failures';
 export * from './ids';
+export * from './insert-all';
 export * from './schema';
 export * from './transaction';
 export * from './upsert';

@@ -8,6 +8,7 @@ import { serverForFile } from '../../support/server-for-file';
 import type { TestServerOptions } from '../../support/test-server';
 import { BrowserDriver } from './browser-driver';
 import { qrVideo } from './qr-video';
+import { signInByKeyboard } from './sign-in-by-keyboard';
 
 export const DESK = { viewport: { width: 1280, height: 832 } };
 
@@ -60,19 +61,9 @@ export async function stageForFile(options?: TestServerOptions) {
     return app;
   }
 
-  /** Signs in by keyboard, which works in either language. */
   async function as({ email }: { email: string }, device?: BrowserContextOptions) {
     const app = await freshInstall(device);
-    const [address, code] = ['email', 'one-time-code'].map((kind) =>
-      app.page.locator(`[autocomplete=${kind}]`),
-    );
-    await address.fill(email);
-    await address.press('Enter');
-    await code.waitFor();
-    await code.fill(server.mailbox.latestCodeFor(email));
-    await code.press('Enter');
-    await code.waitFor({ state: 'detached' });
-    await app.page.getByRole('main').filter({ hasNot: address }).waitFor();
+    await signInByKeyboard(app.page, server.mailbox, email);
     return app;
   }
 

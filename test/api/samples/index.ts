@@ -1,9 +1,10 @@
+import { readdirSync } from 'node:fs';
 import { routes } from '@attendance/contract';
 
-const samples = Object.assign(
-  {},
-  ...Object.values(import.meta.glob('./*.ts', { eager: true, import: 'default' })),
-);
+const samples = {};
+for (const file of readdirSync(import.meta.dirname).filter((name) => name !== 'index.ts')) {
+  Object.assign(samples, (await import(`${import.meta.dirname}/${file}`)).default);
+}
 
 /**
  * A valid input for a route in the given workplace. Each file here maps route names to
