@@ -17,6 +17,8 @@ export interface Route {
   reply?: z.ZodType;
   /** In place of `reply`: the media type of a file. */
   download?: string;
+  /** For a large company it may take longer than the ten seconds that the app usually waits. */
+  slow?: true;
   /** The codes of its own that it may answer with, as 422. */
   refusals?: readonly string[];
 }

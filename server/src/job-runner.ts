@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Job } from './feature';
 import type { Services } from './services';
@@ -6,6 +7,7 @@ import type { Services } from './services';
 export function repeatJobs(services: Services, jobs: readonly Job[]): () => Promise<void> {
   const stopping = new AbortController();
   const { signal } = stopping;
+  setMaxListeners(jobs.length, signal);
 
   async function repeat(job: Job): Promise<void> {
     while (!signal.aborted) {

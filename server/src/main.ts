@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { SECOND } from '@attendance/domain/calendar';
+import { destination } from 'pino';
 import { createPushSender } from './adapters/push';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { applyMigrations } from './apply-migrations';
@@ -15,7 +16,7 @@ const LONGEST_DRAIN = 25 * SECOND;
 
 async function start(): Promise<void> {
   const settings = readSettings(serverSettings, process.env);
-  const log = createLog(settings.LOG_LEVEL);
+  const log = createLog(settings.LOG_LEVEL, destination({ sync: false }));
   const db = openDatabase(settings.DATABASE_URL);
   await applyMigrations(db);
 

@@ -1,6 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
 import type { Logger } from 'pino';
 import type { Database } from './db';
+import { onceEach } from './once-each';
 import type { Mailer } from './ports/mailer';
 import type { PushSender } from './ports/push-sender';
 
@@ -21,13 +22,5 @@ export interface Services {
 export function perServer<State>(
   create: (services: Services) => State,
 ): (services: Services) => State {
-  const states = new WeakMap<Services, State>();
-  return (services) => {
-    let state = states.get(services);
-    if (state === undefined) {
-      state = create(services);
-      states.set(services, state);
-    }
-    return state;
-  };
+  return onceEach(create);
 }

@@ -25,7 +25,7 @@ export interface Connection {
 }
 
 const TIME_LIMIT = 10 * SECOND;
-const FILE_TIME_LIMIT = 5 * MINUTE;
+const LONG_TIME_LIMIT = 10 * MINUTE;
 const STATE_AFTER: Partial<Record<FailureCode, ConnectionState>> = {
   unreachable: 'offline',
   update_required: 'update_required',
@@ -68,7 +68,7 @@ export function createConnection(device: Device, clock: ServerClock): Connection
       const attempt = new AbortController();
       const timer = setTimeout(
         () => attempt.abort(),
-        route.download || route.upload ? FILE_TIME_LIMIT : TIME_LIMIT,
+        route.slow || route.download || route.upload ? LONG_TIME_LIMIT : TIME_LIMIT,
       );
       try {
         const reply = await exchange(route, input, token, attempt.signal);

@@ -20,5 +20,6 @@ export const accountRoutes = defineRoutes({
     path: '/company',
     summary: "Delete the company and all its records; its members' accounts stay",
     access: 'manager',
+    slow: true,
   },
 });

@@ -34,6 +34,7 @@ export const attendanceRoutes = defineRoutes({
     path: '/attendance',
     summary: "Each employee's late arrivals, early leaves, absences, leave and sick days",
     access: 'manager',
+    slow: true,
     query: periodQuery,
     reply: listOf(attendanceRow),
   },

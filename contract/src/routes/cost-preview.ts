@@ -54,6 +54,7 @@ export const costPreviewRoutes = defineRoutes({
     path: '/cost-preview',
     summary: 'What a change of rate, schedule, holidays or rules would do to pay; nothing is saved',
     access: 'manager',
+    slow: true,
     body: proposedChangeSchema,
     reply: z.object({
       /** The unlocked days up to today that it reaches, if any. */

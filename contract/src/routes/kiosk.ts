@@ -44,6 +44,7 @@ export const kioskRoutes = defineRoutes({
     path: '/pins',
     summary: 'Give each of these members a new random PIN, which only this reply shows',
     access: 'manager',
+    slow: true,
     body: z.object({ memberIds: z.array(field.id).min(1).max(MAX_PINS_AT_ONCE) }),
     reply: listOf(kioskPerson.extend({ pin: z.string() })),
   },

@@ -65,6 +65,7 @@ export const patternsRoutes = defineRoutes({
     summary:
       'Give a pattern to members from a date; it is at its first day on firstDay, or else on that date',
     access: 'manager',
+    slow: true,
     params: idParams,
     body: z.object({
       memberIds: memberIdsInput,

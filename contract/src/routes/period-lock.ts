@@ -26,6 +26,7 @@ export const periodLockRoutes = defineRoutes({
     path: '/lock',
     summary: 'Lock every day up to a date and store its figures; an earlier date, or null, unlocks',
     access: 'manager',
+    slow: true,
     body: lock,
     reply: lock,
     refusals: ['needs_review'],

@@ -82,6 +82,7 @@ export const timesheetsRoutes = defineRoutes({
     path: '/reports',
     summary: 'Totals for the company, for each person by name, and for each day',
     access: 'manager',
+    slow: true,
     query: periodQuery,
     reply: report,
   },

@@ -4,13 +4,15 @@ import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
 import { createPool, type Pool, type PoolConnection } from 'mysql2/promise';
 
 export type Database = MySql2Database & { $client: Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type Transaction = MySql2Database & { $client: PoolConnection };
 export type Queryable = Database | Transaction;
 
 // Each is shorter than the app's 10 seconds, so that a caller hears 503 rather than nothing.
 const CONNECT_LIMIT = 3 * SECOND;
 const LOCK_WAIT_SECONDS = 4;
 const SILENCE_LIMIT = 8 * SECOND;
+
+export const CASING = { casing: 'snake_case' } as const;
 
 const socketOf = (connection: object): Socket => (connection as { stream: Socket }).stream;
 
@@ -37,7 +39,13 @@ export function openDatabase(url: string): Database {
   pool.pool.on('acquire', (connection) => socketOf(connection).setTimeout(SILENCE_LIMIT));
   pool.pool.on('release', (connection) => socketOf(connection).setTimeout(0));
 
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzleOn(pool);
+}
+
+export function drizzleOn<Client extends Pool | PoolConnection>(
+  client: Client,
+): MySql2Database & { $client: Client } {
+  return Object.assign(drizzle(client, CASING), { $client: client });
 }
 
 /** A connection whose statements may take as long as they need. */

@@ -4,6 +4,7 @@ export * from './delete-in-batches';
 export * from './failures';
 export * from './ids';
 export * from './insert-all';
+export * from './prepared';
 export * from './schema';
 export * from './transaction';
 export * from './upsert';

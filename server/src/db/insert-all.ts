@@ -1,16 +1,46 @@
-import type { MySqlInsertValue, MySqlTable } from 'drizzle-orm/mysql-core';
-import type { Transaction } from './connection';
+import { getTableColumns, sql, type Column } from 'drizzle-orm';
+import { MySqlDialect, type MySqlTable } from 'drizzle-orm/mysql-core';
+import { raw } from 'mysql2';
+import { onceEach } from '../once-each';
+import { CASING, type Transaction } from './connection';
 
 /** Building a longer statement would keep punches waiting. */
 const ROWS_PER_INSERT = 200;
+const DEFAULT = raw('default');
 
-/** Inserts any number of rows, or none. */
+const dialect = new MySqlDialect(CASING);
+const nameOf = onceEach((column: Column) => dialect.sqlToQuery(sql`${column}`).sql);
+const writableColumnsOf = onceEach((table: MySqlTable) =>
+  Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated),
+);
+
+/**
+ * Inserts any number of rows, or none. They reach the driver as one value, because drizzle's
+ * `values()` spends longer on each field than MySQL does.
+ *
+ * @param overwrite The columns to change in a row whose key is taken. Without any, that is an error.
+ */
 export async function insertAll<Table extends MySqlTable>(
   tx: Transaction,
   table: Table,
-  rows: MySqlInsertValue<Table>[],
+  rows: readonly Table['$inferInsert'][],
+  overwrite: readonly Column[] = [],
 ): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = writableColumnsOf(table);
+  const names = sql.raw(columns.map(([, column]) => nameOf(column)).join());
+  const changes = overwrite.map(nameOf).map((name) => `${name} = values(${name})`);
+  const onDuplicate = sql.raw(
+    changes.length > 0 ? `on duplicate key update ${changes.join()}` : '',
+  );
+
+  const valuesOf = (row: Record<string, unknown>): unknown[] =>
+    columns.map(([key, column]) => {
+      if (row[key] === undefined) return DEFAULT;
+      return row[key] === null ? null : column.mapToDriverValue(row[key]);
+    });
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await tx.insert(table).values(rows.slice(start, start + ROWS_PER_INSERT));
+    const values = sql.param(rows.slice(start, start + ROWS_PER_INSERT).map(valuesOf));
+    await tx.execute(sql`insert into ${table} (${names}) values ${values} ${onDuplicate}`);
   }
 }

@@ -1,4 +1,6 @@
-import type { Database, Transaction } from './connection';
+import type { PoolConnection } from 'mysql2/promise';
+import { onceEach } from '../once-each';
+import { drizzleOn, type Database, type Transaction } from './connection';
 import { isDeadlock } from './failures';
 
 const MAX_ATTEMPTS = 4;
@@ -8,11 +10,27 @@ export async function inTransaction<Result>(
   db: Database,
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  for (let attempt = 1; ; attempt++) {
-    try {
-      return await db.transaction(work);
-    } catch (error) {
-      if (attempt === MAX_ATTEMPTS || !isDeadlock(error)) throw error;
+  const connection = await db.$client.getConnection();
+  try {
+    for (let attempt = 1; ; attempt++) {
+      try {
+        await connection.beginTransaction();
+        const result = await work(transactionOn(connection));
+        await connection.commit();
+        return result;
+      } catch (error) {
+        await connection.rollback().catch(() => connection.destroy());
+        if (attempt === MAX_ATTEMPTS || !isDeadlock(error)) throw error;
+      }
     }
+  } finally {
+    connection.release();
   }
+}
+
+const slotOf = onceEach((): { tx?: Transaction } => ({}));
+
+/** One for each connection, where drizzle's own would be new each time and lose its prepared queries. */
+function transactionOn(connection: PoolConnection): Transaction {
+  return (slotOf(connection.connection).tx ??= drizzleOn(connection));
 }

@@ -1,6 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { alerts, newId, type AlertRow, type Transaction } from '../../db';
-import { insertAll } from '../../db/insert-all';
+import { insertAll, alerts, newId, type AlertRow, type Transaction } from '../../db';
 import { queuePushes, type NewPush } from '../push-outbox';
 import { isForManagers, OWN_DOING } from './audiences';
 

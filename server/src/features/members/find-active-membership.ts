@@ -1,25 +1,29 @@
 import type { Role } from '@attendance/contract';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { batched } from '../../batched';
 import type { MemberKey } from '../../callers';
-import { members } from '../../db';
+import { inList, members, prepared } from '../../db';
 import { perServer, type Services } from '../../services';
 
 interface Membership extends MemberKey {
   role: Role;
 }
 
+const readMemberships = prepared((db) =>
+  db
+    .select({
+      userId: members.userId,
+      companyId: members.companyId,
+      memberId: members.id,
+      role: members.role,
+    })
+    .from(members)
+    .where(and(inList(members.userId, 'userIds'), eq(members.isActive, 1))),
+);
+
 const lookUp = perServer(({ db }) =>
   batched<string, Membership>(async (userIds) => {
-    const rows = await db
-      .select({
-        userId: members.userId,
-        companyId: members.companyId,
-        memberId: members.id,
-        role: members.role,
-      })
-      .from(members)
-      .where(and(inArray(members.userId, userIds), eq(members.isActive, 1)));
+    const rows = await readMemberships(db, { userIds });
     const byUser = new Map(rows.map(({ userId, ...membership }) => [userId, membership]));
     return userIds.map((userId) => byUser.get(userId));
   }),

@@ -1,11 +1,33 @@
 import { MAX_PUNCH_AGE } from '@attendance/domain/shifts';
-import { and, eq, inArray } from 'drizzle-orm';
-import { inTransaction, punches, users, type PunchOutcome, type Transaction } from '../../db';
+import { and, eq } from 'drizzle-orm';
+import {
+  inList,
+  insertAll,
+  inTransaction,
+  prepared,
+  punches,
+  users,
+  type PunchOutcome,
+  type Transaction,
+} from '../../db';
 import type { Services } from '../../services';
 import { withTimecards, type Timecard } from '../shifts';
 import { zonesInUse } from '../zones';
 import { judgePunch } from './judge-punch';
 import type { Punch } from './punch';
+
+const readPunches = prepared((db) =>
+  db
+    .select()
+    .from(punches)
+    .where(and(inList(punches.companyId, 'companyIds'), inList(punches.id, 'ids'))),
+);
+const readConsenting = prepared((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inList(users.id, 'userIds'), eq(users.locationConsent, true))),
+);
 
 const keyOf = ({ memberId, id }: Pick<Punch, 'memberId' | 'id'>): string => `${memberId}:${id}`;
 
@@ -33,12 +55,13 @@ async function settle(
   batch: Punch[],
   cards: Timecard[],
 ): Promise<(PunchOutcome | undefined)[]> {
-  const companyIds = [...new Set(batch.map((punch) => punch.companyId))];
-  const known = await readKnownOutcomes(tx, companyIds, batch);
-  const consenting = await readConsentingUsers(tx, cards);
-  const allZones = batch.some((punch) => punch.kind === 'start')
-    ? await zonesInUse(tx, companyIds)
-    : [];
+  const companyIds = batch.map((punch) => punch.companyId);
+  const [repeats, consenting, allZones] = await Promise.all([
+    readPunches(tx, { companyIds, ids: batch.flatMap((punch) => punch.id ?? []) }),
+    readConsenting(tx, { userIds: cards.flatMap(({ member }) => member.userId ?? []) }),
+    batch.some((punch) => punch.kind === 'start') ? zonesInUse(tx, companyIds) : [],
+  ]);
+  const known = new Map(repeats.map((row) => [keyOf(row), row.outcome]));
 
   const outcomes: (PunchOutcome | undefined)[] = [];
   const newRows: (typeof punches.$inferInsert)[] = [];
@@ -52,7 +75,7 @@ async function settle(
         punch,
         card,
         zones,
-        locationConsent: consenting.has(card.member.userId),
+        locationConsent: consenting.some(({ id }) => id === card.member.userId),
       });
       if (punch.id) {
         known.set(keyOf(punch), outcome);
@@ -68,31 +91,6 @@ async function settle(
     outcomes.push(outcome);
   }
 
-  if (newRows.length > 0) await tx.insert(punches).values(newRows);
+  await insertAll(tx, punches, newRows);
   return outcomes;
-}
-
-async function readKnownOutcomes(
-  tx: Transaction,
-  companyIds: string[],
-  batch: Punch[],
-): Promise<Map<string, PunchOutcome>> {
-  const ids = batch.flatMap((punch) => punch.id ?? []);
-  const rows = await tx
-    .select()
-    .from(punches)
-    .where(and(inArray(punches.companyId, companyIds), inArray(punches.id, ids)));
-  return new Map(rows.map((row) => [keyOf(row), row.outcome]));
-}
-
-async function readConsentingUsers(
-  tx: Transaction,
-  cards: Timecard[],
-): Promise<Set<string | null>> {
-  const userIds = cards.flatMap(({ member }) => member.userId ?? []);
-  const rows = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(and(inArray(users.id, userIds), eq(users.locationConsent, true)));
-  return new Set(rows.map(({ id }) => id));
 }

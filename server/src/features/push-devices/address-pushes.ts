@@ -1,7 +1,6 @@
 import { SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, eq, inArray, or } from 'drizzle-orm';
-import { members, newId, pushes, type PushRow, type Transaction } from '../../db';
-import { insertAll } from '../../db/insert-all';
+import { insertAll, members, newId, pushes, type PushRow, type Transaction } from '../../db';
 import type { Job } from '../../feature';
 import { claimPushes, companyIdsOf, isOneOf } from './claim-pushes';
 import { groupPushes } from './group-pushes';

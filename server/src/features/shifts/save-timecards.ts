@@ -1,7 +1,9 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { and, inArray } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import {
-  overwriting,
+  inList,
+  insertAll,
+  prepared,
   presencePings,
   shiftHistory,
   shifts,
@@ -11,17 +13,24 @@ import {
 import { raiseAlerts } from '../alerts';
 import type { Timecard } from './timecard';
 
-const takeNewState = overwriting(
-  shifts,
-  'zoneId',
-  'startAt',
-  'endAt',
-  'startMethod',
-  'endMethod',
-  'flags',
-  'needsReview',
-  'voided',
-  'revision',
+const CHANGEABLE = [
+  shifts.zoneId,
+  shifts.startAt,
+  shifts.endAt,
+  shifts.startMethod,
+  shifts.endMethod,
+  shifts.flags,
+  shifts.needsReview,
+  shifts.voided,
+  shifts.revision,
+];
+
+const deletePingsOf = prepared((db) =>
+  db
+    .delete(presencePings)
+    .where(
+      and(inList(presencePings.companyId, 'companyIds'), inList(presencePings.shiftId, 'shiftIds')),
+    ),
 );
 
 export async function saveTimecards(
@@ -36,10 +45,9 @@ export async function saveTimecards(
 
   // Changes go first, to close a shift before the next opens. New shifts are a plain insert, so
   // that a second open one breaks the unique key rather than overwriting the first.
-  if (changed.length > 0)
-    await tx.insert(shifts).values(changed).onDuplicateKeyUpdate(takeNewState);
-  if (added.length > 0) await tx.insert(shifts).values(added);
-  if (history.length > 0) await tx.insert(shiftHistory).values(history);
+  await insertAll(tx, shifts, changed, CHANGEABLE);
+  await insertAll(tx, shifts, added);
+  await insertAll(tx, shiftHistory, history);
   await deletePings(
     tx,
     changed.filter((shift) => shift.endAt !== null || shift.voided),
@@ -53,11 +61,8 @@ export async function saveTimecards(
 
 async function deletePings(tx: Transaction, ended: ShiftRow[]): Promise<void> {
   if (ended.length === 0) return;
-  const companyIds = [...new Set(ended.map((shift) => shift.companyId))];
-  const shiftIds = ended.map((shift) => shift.id);
-  await tx
-    .delete(presencePings)
-    .where(
-      and(inArray(presencePings.companyId, companyIds), inArray(presencePings.shiftId, shiftIds)),
-    );
+  await deletePingsOf(tx, {
+    companyIds: ended.map((shift) => shift.companyId),
+    shiftIds: ended.map((shift) => shift.id),
+  });
 }

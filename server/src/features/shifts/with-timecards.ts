@@ -1,11 +1,11 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
-import { and, eq, gte, inArray } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
-import { companies, members, shifts, type ShiftRow, type Transaction } from '../../db';
+import type { ShiftRow, Transaction } from '../../db';
 import { found } from '../../refusal';
 import { saveTimecards } from './save-timecards';
 import { Timecard } from './timecard';
+import { lockFreeMembers, lockMembers, readCompanies, readShifts } from './timecard-queries';
 
 interface Scope {
   now: Instant;
@@ -22,32 +22,18 @@ export async function withTimecards<Result>(
   { now, since, skipBusy }: Scope,
   work: (cards: Timecard[]) => Result | Promise<Result>,
 ): Promise<Result> {
-  const companyIds = [...new Set(keys.map((key) => key.companyId))];
-  const holders = await tx
-    .select({
-      companyId: members.companyId,
-      memberId: members.id,
-      userId: members.userId,
-      status: members.status,
-      lockedUntil: members.lockedUntil,
-    })
-    // A scan, which the optimiser prefers for a small table, would wait on other people's locks.
-    .from(members, { forceIndex: 'PRIMARY' })
-    .where(
-      and(
-        inArray(members.companyId, companyIds),
-        inArray(
-          members.id,
-          keys.map((key) => key.memberId),
-        ),
-      ),
-    )
-    .for('update', skipBusy ? { skipLocked: true } : {});
+  const ids = {
+    companyIds: keys.map((key) => key.companyId),
+    memberIds: keys.map((key) => key.memberId),
+  };
+  const holders = await (skipBusy ? lockFreeMembers : lockMembers)(tx, ids);
+  const [companyRows, shiftRows] = await Promise.all([
+    readCompanies(tx, ids),
+    readShifts(tx, { ...ids, since, earliestStart: since - MAX_SHIFT_LENGTH }),
+  ]);
 
-  const companyRows = await tx.select().from(companies).where(inArray(companies.id, companyIds));
   const shiftsOf = new Map(holders.map(({ memberId }): [string, ShiftRow[]] => [memberId, []]));
-  for (const shift of await readShifts(tx, companyIds, [...shiftsOf.keys()], since))
-    shiftsOf.get(shift.memberId)?.push(shift);
+  for (const shift of shiftRows) shiftsOf.get(shift.memberId)?.push(shift);
 
   const cards = holders.map((holder) => {
     const company = found(companyRows.filter(({ id }) => id === holder.companyId));
@@ -65,23 +51,4 @@ export function withTimecard<Result>(
   work: (card: Timecard) => Result | Promise<Result>,
 ): Promise<Result> {
   return withTimecards(tx, [member], scope, (cards) => work(found(cards)));
-}
-
-function readShifts(
-  tx: Transaction,
-  companyIds: string[],
-  memberIds: string[],
-  since: Instant,
-): Promise<ShiftRow[]> {
-  const ofMembers = and(inArray(shifts.companyId, companyIds), inArray(shifts.memberId, memberIds));
-  const closed = tx
-    .select()
-    .from(shifts, { forceIndex: 'PRIMARY' })
-    .where(and(ofMembers, gte(shifts.startAt, since - MAX_SHIFT_LENGTH), gte(shifts.endAt, since)));
-  // By its own key, since an open shift is of any age if no server ran to close it.
-  const open = tx
-    .select()
-    .from(shifts, { forceIndex: 'one_open_shift' })
-    .where(and(ofMembers, eq(shifts.isOpen, 1)));
-  return closed.unionAll(open);
 }

@@ -1,6 +1,14 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import { zones, type Queryable, type ZoneRow } from '../../db';
+import { and, eq } from 'drizzle-orm';
+import { inList, prepared, zones, type Queryable, type ZoneRow } from '../../db';
 import type { UseCase } from '../../feature';
+
+const readZones = prepared((db) =>
+  db
+    .select()
+    .from(zones)
+    .where(and(inList(zones.companyId, 'companyIds'), eq(zones.archived, false)))
+    .orderBy(zones.companyId, zones.id),
+);
 
 export const listZones: UseCase<'listZones'> = async ({ db, mapStyleUrl }, { caller }) => ({
   mapStyleUrl,
@@ -8,9 +16,5 @@ export const listZones: UseCase<'listZones'> = async ({ db, mapStyleUrl }, { cal
 });
 
 export function zonesInUse(db: Queryable, companyIds: string[]): Promise<ZoneRow[]> {
-  return db
-    .select()
-    .from(zones)
-    .where(and(inArray(zones.companyId, companyIds), eq(zones.archived, false)))
-    .orderBy(zones.companyId, zones.id);
+  return readZones(db, { companyIds });
 }
