@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { expect, it } from 'vitest';
 import { alertReads } from '../../server/src/db';
 import { dumpDatabase } from '../support/database-dump';
@@ -161,4 +162,10 @@ it('finishes deleting a large company in the background', async () => {
   await server.runJobs();
   expect(await dumpDatabase(server.db, company.id)).not.toContain(company.id);
   expect(await tablesHolding(company.id)).not.toContain('deleted_companies');
+});
+
+it('lists every table on the privacy page', async () => {
+  const page = await readFile(new URL('../../docs/privacy.md', import.meta.url), 'utf8');
+  const tables = Object.keys(JSON.parse(await dumpDatabase(server.db)));
+  expect(tables.filter((table) => !page.includes(`\`${table}\``))).toEqual([]);
 });

@@ -5,12 +5,13 @@ import { commonStrings, useFormat, useStrings } from '../../i18n';
 import { useAction, useClient, useGo } from '../../runtime';
 import {
   Button,
+  Card,
+  Column,
   ListRow,
   Notice,
   Pill,
   Row,
   SearchField,
-  Stat,
   TableScreen,
   Text,
   useIsWide,
@@ -80,15 +81,14 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
       footer={!isWide && buttons}
       above={
         <>
-          <Row align="stretch" gap={8}>
+          <Card><Row wrap>
             {OUTCOMES.map((outcome) => (
-              <Stat
-                key={outcome}
-                label={t.outcomes[outcome]}
-                value={format.decimal(preview[outcome])}
-              />
+              <Column key={outcome} gap={0} style={{ flexGrow: 1 }}>
+                <Text variant="caption">{t.outcomes[outcome]}</Text>
+                <Text variant="figure">{format.decimal(preview[outcome])}</Text>
+              </Column>
             ))}
-          </Row>
+          </Row></Card>
           {count === 0 && <Notice tone="primary" title={t.nothingNew} />}
           {preview.ignoredColumns.length > 0 && (
             <Notice title={t.ignored(preview.ignoredColumns.join(', '))} />
@@ -105,7 +105,7 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
         ...STAFF_DETAILS.map((detail) => ({
           title: t.details[detail],
           share: SHARES[detail],
-          render: (row: ImportedRow) => describe(row, detail),
+          render: (row: ImportedRow) => <Column grow><Text>{describe(row, detail)}</Text></Column>,
         })),
         { title: '', share: 1.2, align: 'right', render: outcomeOf },
       ]}

@@ -12,9 +12,9 @@ export const memberStrings = translated({
     deletedHint: 'Their shifts and rates stay, so that reports keep their totals.',
     claim: (name: string) => `Is this ${name}?`,
     claimBody: (email: string) =>
-      `Someone signed in as ${email} and asks for this record. They would see its shifts and pay.`,
+      `Someone signed in as ${email} and asks for this record. They would see its shifts and pay. Refusing takes the address off it.`,
     confirmClaim: 'Yes, confirm',
-    refuseClaim: 'No, remove the address',
+    refuseClaim: 'Not them',
     changes: {
       promote: {
         action: 'Make manager',
@@ -64,9 +64,9 @@ export const memberStrings = translated({
     deletedHint: 'Rapor toplamları değişmesin diye vardiyaları ve ücretleri saklanır.',
     claim: (name: string) => `${name} için onay gerekiyor`,
     claimBody: (email: string) =>
-      `${email} adresiyle giriş yapan biri bu kaydı istiyor. Onaylarsanız vardiyaları ve ücreti görür.`,
+      `${email} adresiyle giriş yapan biri bu kaydı istiyor. Onaylarsanız vardiyaları ve ücreti görür; reddederseniz adres kayıttan silinir.`,
     confirmClaim: 'Bu o, onayla',
-    refuseClaim: 'O değil, adresi sil',
+    refuseClaim: 'O değil',
     changes: {
       promote: {
         action: 'Yönetici yap',

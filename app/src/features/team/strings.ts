@@ -18,7 +18,7 @@ export const strings = translated({
     nobody: 'No employees yet',
     nobodyHint: 'Share the invite code, add people by name, or import your staff list.',
     show: 'Show',
-    filters: { active: 'Active', claimed: 'To confirm', removed: 'Removed' },
+    filters: { active: 'Active', removed: 'Removed' },
     claimBy: (name: string) => `${name} is waiting to be confirmed`,
     claims: (count: number) => `${count} people are waiting to be confirmed`,
     lackingRates: (count: number) => `${plural(count, 'person has', 'people have')} no hourly rate`,
@@ -65,7 +65,7 @@ export const strings = translated({
     nobodyHint:
       'Davet kodunu paylaşın, kişileri adıyla ekleyin veya personel listenizi içe aktarın.',
     show: 'Göster',
-    filters: { active: 'Aktif', claimed: 'Onay bekleyen', removed: 'Çıkarılan' },
+    filters: { active: 'Aktif', removed: 'Çıkarılan' },
     claimBy: (name: string) => `${name} onayınızı bekliyor`,
     claims: (count: number) => `${count} kişi onayınızı bekliyor`,
     lackingRates: (count: number) => `${count} kişinin saatlik ücreti eksik`,

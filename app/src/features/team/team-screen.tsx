@@ -11,6 +11,7 @@ import { Loaded, useGo, useQuery } from '../../runtime';
 import {
   Button,
   Choice,
+  Column,
   EmptyState,
   IconButton,
   Notice,
@@ -26,7 +27,6 @@ import { TeamTable } from './team-table';
 
 const FILTERS = {
   active: ({ status }: Member) => status === 'active',
-  claimed: ({ account }: Member) => account === 'claimed',
   removed: ({ status }: Member) => status === 'removed',
 };
 
@@ -46,9 +46,9 @@ export default function TeamScreen(): ReactNode {
   const countOf = (filter: Filter): number => everyone.filter(FILTERS[filter]).length;
   const filters = (Object.keys(FILTERS) as Filter[]).filter(countOf);
   const filter = filters.includes(chosenFilter) ? chosenFilter : 'active';
+  const options = filters.map((value) => ({ value, label: `${t.filters[value]} (${countOf(value)})` }));
   const shown = useMatching(query.data?.items, FILTERS[filter], search);
-  const claim = everyone.find(FILTERS.claimed);
-  const hasOneClaim = countOf('claimed') === 1;
+  const [claim, ...laterClaims] = everyone.filter(({ account }) => account === 'claimed');
   const unrated = everyone.filter(lacksRate).length;
 
   const overview = (): ReactNode => (
@@ -57,10 +57,8 @@ export default function TeamScreen(): ReactNode {
       {claim && (
         <Notice
           icon={UserCheck}
-          title={hasOneClaim ? t.claimBy(claim.displayName) : t.claims(countOf('claimed'))}
-          onPress={() =>
-            hasOneClaim ? go.to('Member', { memberId: claim.id }) : setFilter('claimed')
-          }
+          title={laterClaims.length > 0 ? t.claims(laterClaims.length + 1) : t.claimBy(claim.displayName)}
+          onPress={() => go.to('Member', { memberId: claim.id })}
         />
       )}
       {unrated > 0 && (
@@ -71,20 +69,17 @@ export default function TeamScreen(): ReactNode {
         />
       )}
       {everyone.length === 1 && <EmptyState icon={Users} title={t.nobody} body={t.nobodyHint} />}
-      {filters.length > 1 && (
-        <Choice
-          label={t.show}
-          hideLabel
-          options={filters.map((value) => ({
-            value,
-            label: `${t.filters[value]} (${countOf(value)})`,
-          }))}
-          value={filter}
-          onChange={setFilter}
-        />
-      )}
-      {(everyone.length >= SEARCHABLE_FROM || search !== '') && (
-        <SearchField value={search} onChange={setSearch} />
+      {(everyone.length >= SEARCHABLE_FROM || filters.length > 1 || search !== '') && (
+        <Row wrap gap={8}>
+          <Column style={{ flexGrow: 20, flexBasis: 260 }}>
+            <SearchField value={search} onChange={setSearch} />
+          </Column>
+          {filters.length > 1 && (
+            <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
+              <Choice label={t.show} hideLabel options={options} value={filter} onChange={setFilter} />
+            </Column>
+          )}
+        </Row>
       )}
     </>
   );

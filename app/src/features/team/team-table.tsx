@@ -2,7 +2,7 @@ import type { Member } from '@attendance/contract';
 import type { ComponentProps, ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { useGo } from '../../runtime';
-import { Avatar, ListRow, TableScreen, Text, type TableColumn } from '../../ui';
+import { Avatar, Column, ListRow, TableScreen, Text, type TableColumn } from '../../ui';
 import { markOf, MemberMark, MemberRate } from './member-marks';
 import { strings } from './strings';
 
@@ -24,12 +24,12 @@ export function TeamTable(screen: TeamTableProps): ReactNode {
         <>
           <Avatar name={format.person(member.displayName)} />
           <Text variant="strong">{format.person(member.displayName)}</Text>
-          <MemberMark member={member} />
+          <Column><MemberMark member={member} /></Column>
         </>
       ),
     },
-    { title: t.email, share: 2.4, render: ({ email }) => email },
-    { title: t.payrollId, render: ({ payrollId }) => payrollId },
+    { title: t.email, share: 2.4, render: ({ email }) => <Text numberOfLines={1}>{email}</Text> },
+    { title: t.payrollId, render: ({ payrollId }) => <Text numberOfLines={1}>{payrollId}</Text> },
     {
       title: t.rate,
       share: 1.2,

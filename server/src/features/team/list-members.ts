@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Member } from '@attendance/contract';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { inArray } from 'drizzle-orm';
@@ -13,7 +14,9 @@ const alphabet = new Intl.Collator('en', { numeric: true });
 
 export const listMembers: UseCase<'listMembers'> = async (services, { caller }) => {
   const everyone = await presentMembers(services, caller.companyId);
-  return { items: everyone.sort((a, b) => alphabet.compare(a.displayName, b.displayName)) };
+  everyone.sort((a, b) => alphabet.compare(a.displayName, b.displayName));
+  // With thousands of people, punches get a turn before the reply is checked and written.
+  return setImmediate({ items: everyone });
 };
 
 export const getMember: UseCase<'getMember'> = (services, { caller: { companyId }, params }) =>
@@ -34,7 +37,11 @@ async function presentMembers(
     ratesOn(db, companyId, wallClockOf(timeZone).dateAt(clock()), ids),
   ]);
   return rows.map((row) => ({
-    ...row,
+    id: row.id,
+    displayName: row.displayName,
+    role: row.role,
+    status: row.status,
+    payrollId: row.payrollId,
     email: row.accountEmail ?? row.email,
     hourlyRate: rates.get(row.id) ?? null,
     account: accountOf(row),
