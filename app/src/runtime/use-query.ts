@@ -63,5 +63,6 @@ export function useQuery<Name extends RouteName>(
 /** Fetches again all that is in view. Screens out of view catch up as they come back. */
 export function useRefreshAll(): () => Promise<unknown> {
   const { mutate } = useSWRConfig();
-  return useCallback(() => mutate(() => true), [mutate]);
+  // It rejects after an action that ended the session, when SWR's state has gone with the screens.
+  return useCallback(() => mutate(() => true).catch(() => undefined), [mutate]);
 }

@@ -81,14 +81,16 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
       footer={!isWide && buttons}
       above={
         <>
-          <Card><Row wrap>
-            {OUTCOMES.map((outcome) => (
-              <Column key={outcome} gap={0} style={{ flexGrow: 1 }}>
-                <Text variant="caption">{t.outcomes[outcome]}</Text>
-                <Text variant="figure">{format.decimal(preview[outcome])}</Text>
-              </Column>
-            ))}
-          </Row></Card>
+          <Card>
+            <Row wrap>
+              {OUTCOMES.map((outcome) => (
+                <Column key={outcome} gap={0} style={{ flexGrow: 1 }}>
+                  <Text variant="caption">{t.outcomes[outcome]}</Text>
+                  <Text variant="figure">{format.decimal(preview[outcome])}</Text>
+                </Column>
+              ))}
+            </Row>
+          </Card>
           {count === 0 && <Notice tone="primary" title={t.nothingNew} />}
           {preview.ignoredColumns.length > 0 && (
             <Notice title={t.ignored(preview.ignoredColumns.join(', '))} />
@@ -105,7 +107,11 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
         ...STAFF_DETAILS.map((detail) => ({
           title: t.details[detail],
           share: SHARES[detail],
-          render: (row: ImportedRow) => <Column grow><Text>{describe(row, detail)}</Text></Column>,
+          render: (row: ImportedRow) => (
+            <Column grow>
+              <Text>{describe(row, detail)}</Text>
+            </Column>
+          ),
         })),
         { title: '', share: 1.2, align: 'right', render: outcomeOf },
       ]}

@@ -46,7 +46,10 @@ export default function TeamScreen(): ReactNode {
   const countOf = (filter: Filter): number => everyone.filter(FILTERS[filter]).length;
   const filters = (Object.keys(FILTERS) as Filter[]).filter(countOf);
   const filter = filters.includes(chosenFilter) ? chosenFilter : 'active';
-  const options = filters.map((value) => ({ value, label: `${t.filters[value]} (${countOf(value)})` }));
+  const options = filters.map((value) => ({
+    value,
+    label: `${t.filters[value]} (${countOf(value)})`,
+  }));
   const shown = useMatching(query.data?.items, FILTERS[filter], search);
   const [claim, ...laterClaims] = everyone.filter(({ account }) => account === 'claimed');
   const unrated = everyone.filter(lacksRate).length;
@@ -57,7 +60,9 @@ export default function TeamScreen(): ReactNode {
       {claim && (
         <Notice
           icon={UserCheck}
-          title={laterClaims.length > 0 ? t.claims(laterClaims.length + 1) : t.claimBy(claim.displayName)}
+          title={
+            laterClaims.length > 0 ? t.claims(laterClaims.length + 1) : t.claimBy(claim.displayName)
+          }
           onPress={() => go.to('Member', { memberId: claim.id })}
         />
       )}
@@ -76,7 +81,13 @@ export default function TeamScreen(): ReactNode {
           </Column>
           {filters.length > 1 && (
             <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
-              <Choice label={t.show} hideLabel options={options} value={filter} onChange={setFilter} />
+              <Choice
+                label={t.show}
+                hideLabel
+                options={options}
+                value={filter}
+                onChange={setFilter}
+              />
             </Column>
           )}
         </Row>

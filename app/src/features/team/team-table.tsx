@@ -24,7 +24,9 @@ export function TeamTable(screen: TeamTableProps): ReactNode {
         <>
           <Avatar name={format.person(member.displayName)} />
           <Text variant="strong">{format.person(member.displayName)}</Text>
-          <Column><MemberMark member={member} /></Column>
+          <Column>
+            <MemberMark member={member} />
+          </Column>
         </>
       ),
     },
