@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '../../i18n';
 import { useAction, useClient } from '../../runtime';
-import { Button, Card, Choice, Column, Text, useConfirm } from '../../ui';
+import { Button, Card, CheckRow, Column, Heading, ListCard, Text, useConfirm } from '../../ui';
 import { pinStrings } from './pin-strings';
 
 const GROUPS = ['missing', 'everyone'] as const;
@@ -39,21 +39,27 @@ export function DrawPinsCard({ members, onDrawn }: DrawPinsCardProps): ReactNode
         </Column>
         <Text>{t.explanation}</Text>
       </Card>
-      <Card gap={16}>
-        <Choice
-          label={t.makeFor}
-          options={GROUPS.map((value) => ({ value, label: t.groups[value](groups[value].length) }))}
-          value={group}
-          onChange={setGroup}
-        />
-        <Button
-          label={t.make}
-          icon={KeyRound}
-          busy={draw.busy}
-          disabled={chosen.length === 0}
-          onPress={draw.run}
-        />
-      </Card>
+      <Column role="radiogroup" aria-label={t.makeFor}>
+        <Heading>{t.makeFor}</Heading>
+        <ListCard>
+          {GROUPS.map((each) => (
+            <CheckRow
+              key={each}
+              role="radio"
+              label={t.groups[each](groups[each].length)}
+              value={each === group}
+              onChange={() => setGroup(each)}
+            />
+          ))}
+        </ListCard>
+      </Column>
+      <Button
+        label={t.make}
+        icon={KeyRound}
+        busy={draw.busy}
+        disabled={chosen.length === 0}
+        onPress={draw.run}
+      />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Card, Heading, IconButton, Row } from '../../ui';
 import type { Kiosk } from './kiosk';
 import { NameStep } from './name-step';
 import { PinStep } from './pin-step';
-import { Receipt, type ReceiptProps } from './receipt';
+import { Receipt, type TakenPunch } from './receipt';
 import { strings } from './strings';
 
 /** So that nobody finds the last person's name, or half their PIN. */
@@ -26,7 +26,7 @@ export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps
   const common = useStrings(commonStrings);
   const [search, setSearch] = useState('');
   const [person, setPerson] = useState<KioskPerson | null>(null);
-  const [receipt, setReceipt] = useState<ReceiptProps['punch'] | null>(null);
+  const [receipt, setReceipt] = useState<TakenPunch | null>(null);
   const [touches, setTouches] = useState(0);
 
   const close = useEffectEvent(onClose);
@@ -41,7 +41,7 @@ export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps
     setReceipt(null);
   }
 
-  if (person && receipt) return <Receipt person={person} punch={receipt} onDone={startOver} />;
+  if (receipt) return <Receipt {...receipt} onNextPerson={startOver} onNobodyNext={onClose} />;
   return (
     <Card grow onTouchStart={() => setTouches(touches + 1)}>
       <Row justify="space-between">
@@ -54,11 +54,7 @@ export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps
         />
       </Row>
       {person && (
-        <PinStep
-          asksForPin={isOnline}
-          punch={(kind, pin) => kiosk.punch(person.id, kind, pin)}
-          onTaken={setReceipt}
-        />
+        <PinStep asksForPin={isOnline} kiosk={kiosk} person={person} onTaken={setReceipt} />
       )}
       {!person && people.data && (
         <NameStep

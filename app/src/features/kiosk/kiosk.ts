@@ -53,12 +53,11 @@ export function createKiosk(
     for (const punch of punches) {
       try {
         await api.call('handInKioskPunch', { body: { ...punch, sentAt: toIso(now()) } });
+        await forget(punch);
       } catch (error) {
+        // A refusal passes with time, or when the kiosk is turned on again, so the punch stays.
         if (!isRefusal(error)) throw error;
-        // Any other refusal passes with time, or when the kiosk is turned on again.
-        if (error.code !== 'not_found') continue;
       }
-      await forget(punch);
     }
   }
 

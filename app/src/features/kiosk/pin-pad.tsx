@@ -33,13 +33,13 @@ export function PinPad({ pin, onChange }: PinPadProps): ReactNode {
   const keyboard: object = { onKeyDown: ({ key = '' }: { key?: string }) => press(key) };
 
   return (
-    <View ref={takeFocus} tabIndex={-1} style={styles.pad} {...keyboard}>
-      <Row
+    <View style={styles.pad} {...keyboard}>
+      <View
+        ref={takeFocus}
+        tabIndex={-1}
         accessible
         role="img"
         aria-label={t.digitsTyped(pin.length, PIN_LENGTH)}
-        justify="center"
-        gap={16}
         style={styles.dots}
       >
         {Array.from({ length: PIN_LENGTH }, (_, place) => (
@@ -52,7 +52,7 @@ export function PinPad({ pin, onChange }: PinPadProps): ReactNode {
             ]}
           />
         ))}
-      </Row>
+      </View>
       {KEYS.map((keys) => (
         <Row key={keys.join()} gap={8} align="stretch" style={styles.keys}>
           {keys.map((key) =>
@@ -80,8 +80,14 @@ export function PinPad({ pin, onChange }: PinPadProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pad: { flexGrow: 1, justifyContent: 'center', gap: 8, outlineWidth: 0 },
-  dots: { paddingBottom: 12 },
+  pad: { flexGrow: 1, justifyContent: 'center', gap: 8 },
+  dots: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    gap: 16,
+    padding: 6,
+    borderRadius: RADIUS.round,
+  },
   dot: { width: 18, height: 18, borderWidth: 2, borderRadius: RADIUS.round },
   keys: { flexGrow: 1, minHeight: 48, maxHeight: 96 },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },

@@ -1,4 +1,4 @@
-import { PIN_LENGTH, type KioskPunch } from '@attendance/contract';
+import { PIN_LENGTH, type KioskPerson, type KioskPunch } from '@attendance/contract';
 import { MINUTE } from '@attendance/domain/calendar';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -9,9 +9,9 @@ import { ApiError, failedWith } from '../../client';
 import { describeFailure, useFormat, useStrings } from '../../i18n';
 import { useClient, useDevice } from '../../runtime';
 import { Button, Column, Notice, Row, Text } from '../../ui';
-import type { KioskOutcome } from './kiosk';
+import type { Kiosk, KioskOutcome } from './kiosk';
 import { PinPad } from './pin-pad';
-import type { ReceiptProps } from './receipt';
+import type { TakenPunch } from './receipt';
 import { strings } from './strings';
 
 const ACTIONS = [
@@ -21,12 +21,13 @@ const ACTIONS = [
 
 interface PinStepProps {
   asksForPin: boolean;
-  punch: (kind: KioskPunch['kind'], pin: string | null) => Promise<KioskOutcome>;
-  onTaken: (punch: ReceiptProps['punch']) => void;
+  kiosk: Kiosk;
+  person: KioskPerson;
+  onTaken: (punch: TakenPunch) => void;
 }
 
 /** The person says which they mean: a guess would turn one forgotten end into a day of wrong punches. */
-export function PinStep({ asksForPin, punch, onTaken }: PinStepProps): ReactNode {
+export function PinStep({ asksForPin, kiosk, person, onTaken }: PinStepProps): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const device = useDevice();
@@ -48,12 +49,12 @@ export function PinStep({ asksForPin, punch, onTaken }: PinStepProps): ReactNode
     const at = now();
     setSending(kind);
     setProblem(null);
-    const outcome = await punch(kind, asksForPin ? pin : null).catch(
-      (error: unknown): KioskOutcome => ({ is: 'refused', error }),
-    );
+    const outcome = await kiosk
+      .punch(person.id, kind, asksForPin ? pin : null)
+      .catch((error: unknown): KioskOutcome => ({ is: 'refused', error }));
     device.buzz(outcome.is === 'refused' ? 'failure' : 'success');
     setSending(null);
-    if (outcome.is !== 'refused') return onTaken({ kind, at, outcome });
+    if (outcome.is !== 'refused') return onTaken({ person, kind, at, outcome });
     if (!failedWith(outcome.error, 'already_on_shift')) setPin('');
     setProblem(explain(outcome.error));
   }
@@ -65,7 +66,8 @@ export function PinStep({ asksForPin, punch, onTaken }: PinStepProps): ReactNode
         {problem && <Notice tone="error" title={problem} />}
         {asksForPin && !problem && <Text color="muted">{t.typePin}</Text>}
         {asksForPin ? (
-          <PinPad pin={pin} onChange={setPin} />
+          // Keyed, so that after a refusal it takes the keyboard back from the button.
+          <PinPad key={problem} pin={pin} onChange={setPin} />
         ) : (
           <Notice icon={WifiOff} {...t.noPinOffline} />
         )}

@@ -13,23 +13,32 @@ const LOOKS = {
   waiting: { ...TONES.attention, glyph: Hourglass, shownMs: 10 * SECOND },
 };
 
-export interface ReceiptProps {
+export interface TakenPunch {
   person: KioskPerson;
-  punch: {
-    kind: KioskPunch['kind'];
-    at: Instant;
-    outcome: Exclude<KioskOutcome, { is: 'refused' }>;
-  };
-  onDone: () => void;
+  kind: KioskPunch['kind'];
+  at: Instant;
+  outcome: Exclude<KioskOutcome, { is: 'refused' }>;
 }
 
-export function Receipt({ person, punch: { kind, at, outcome }, onDone }: ReceiptProps): ReactNode {
+interface ReceiptProps extends TakenPunch {
+  onNextPerson: () => void;
+  onNobodyNext: () => void;
+}
+
+export function Receipt({
+  person,
+  kind,
+  at,
+  outcome,
+  onNextPerson,
+  onNobodyNext,
+}: ReceiptProps): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const colors = useColors();
   const { ink, ground, glyph, shownMs } = outcome.is === 'counted' ? LOOKS.counted : LOOKS.waiting;
 
-  const finish = useEffectEvent(onDone);
+  const finish = useEffectEvent(onNobodyNext);
   useEffect(() => {
     const timer = setTimeout(() => finish(), shownMs);
     return () => clearTimeout(timer);
@@ -56,7 +65,7 @@ export function Receipt({ person, punch: { kind, at, outcome }, onDone }: Receip
         </Text>
         <Text align="center">{body}</Text>
       </Column>
-      <Button label={t.next} onPress={onDone} />
+      <Button label={t.next} onPress={onNextPerson} />
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { Column, RADIUS, Text } from '../../ui';
 import { qrSvg } from './qr-svg';
 import { strings } from './strings';
 
-const CAPTION_ROOM = 44;
+const CAPTION_ROOM = 64;
 
 interface QrStageProps {
   payload: string;
@@ -35,11 +35,16 @@ export function QrStage({ payload, changesInMs }: QrStageProps): ReactNode {
         <View accessible role="img" aria-label={t.qrCode} style={styles.paper}>
           {drawing}
         </View>
-        <Text color="muted" align="center" maxFontSizeMultiplier={1.4}>
-          {changesInMs === null
-            ? t.scanToPunch
-            : t.changesIn(Math.max(1, Math.ceil(changesInMs / SECOND)))}
-        </Text>
+        <Column gap={0}>
+          <Text variant="heading" align="center" maxFontSizeMultiplier={1.1}>
+            {t.scanToPunch}
+          </Text>
+          {changesInMs !== null && (
+            <Text color="muted" align="center" maxFontSizeMultiplier={1.1}>
+              {t.changesIn(Math.max(1, Math.ceil(changesInMs / SECOND)))}
+            </Text>
+          )}
+        </Column>
       </Column>
     </Column>
   );

@@ -10,7 +10,6 @@ export const displays = mysqlTable(
     name: unicode({ length: 80 }).notNull(),
     zoneId: id().notNull(),
     kiosk: boolean().notNull(),
-    createdAt: instant().notNull(),
     pairingCodeHash: digest().unique('by_pairing_code'),
     pairingExpiresAt: instant(),
     /** Null until a device is paired. */

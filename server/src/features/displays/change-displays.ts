@@ -17,7 +17,7 @@ export const addDisplay: UseCase<'addDisplay'> = ({ db, clock }, { caller: { com
     const now = clock();
     const id = newId(now);
     const contact = { inContactUntil: floorToMinute(now), outages: [] };
-    await tx.insert(displays).values({ ...body, ...contact, companyId, id, createdAt: now });
+    await tx.insert(displays).values({ ...body, ...contact, companyId, id });
     return { id };
   });
 

@@ -1,10 +1,20 @@
 import { DAY } from '@attendance/domain/calendar';
 import { punchTime } from '@attendance/domain/shifts';
 import { and, eq } from 'drizzle-orm';
-import { inTransaction, punches, type PunchOutcome } from '../../db';
+import type { MemberKey } from '../../callers';
+import {
+  inTransaction,
+  members,
+  punches,
+  readCompany,
+  type PunchOutcome,
+  type Queryable,
+} from '../../db';
 import type { UseCase } from '../../feature';
+import { found } from '../../refusal';
 import { spend } from '../allowances';
 import { fileKioskRequest } from '../corrections';
+import { isMember } from '../members';
 import { withTimecard } from '../shifts';
 import { readKiosk } from './read-kiosk';
 
@@ -23,12 +33,14 @@ export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
   { caller, body },
 ) => {
   const now = clock();
-  const { companyId, zoneId, createdAt } = await readKiosk(db, caller);
-  const { id, memberId, kind } = body;
+  const { companyId, zoneId } = await readKiosk(db, caller);
+  const { id, kind } = body;
+  const memberId = await idToday(db, { companyId, memberId: body.memberId });
   const member = { companyId, memberId };
   const sentAt = body.sentAt ? Date.parse(body.sentAt) : undefined;
-  // Any earlier, and the tablet's clock was changed while the punch waited.
-  const at = Math.max(createdAt, punchTime(now, Date.parse(body.at), sentAt));
+  const claimedAt = punchTime(now, Date.parse(body.at), sentAt);
+  // Before the company existed means that the tablet's clock was changed while the punch waited.
+  const at = claimedAt < (await readCompany(db, companyId)).createdAt ? now : claimedAt;
 
   await inTransaction(db, (tx) =>
     withTimecard(tx, member, { now, since: now }, async () => {
@@ -54,3 +66,12 @@ export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
     }),
   );
 };
+
+/** A manager may have linked the person's row to another while the punch waited. */
+async function idToday(db: Queryable, member: MemberKey): Promise<string> {
+  const rows = await db
+    .select({ linkedTo: members.linkedTo })
+    .from(members)
+    .where(isMember(member));
+  return found(rows).linkedTo ?? member.memberId;
+}
