@@ -89,7 +89,6 @@ CREATE TABLE `displays` (
 	`name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
 	`zone_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
 	`kiosk` boolean NOT NULL,
-	`created_at` bigint NOT NULL,
 	`pairing_code_hash` varchar(64) character set ascii collate ascii_bin,
 	`pairing_expires_at` bigint,
 	`token_hash` varchar(64) character set ascii collate ascii_bin,
