@@ -93,6 +93,17 @@ describe('an end by QR code', () => {
   });
 });
 
+it('puts a late end up for review, though its late start was accepted', async () => {
+  await employee.call('endShift', await scan());
+  const delayedStart = locationStart(server);
+  clock.advance(HOUR);
+  const { id } = await employee.call('startShift', delayedStart);
+  await manager.call('correctShift', { params: { id }, body: { reason: 'No signal' } });
+  const delayedEnd = await scan();
+  clock.advance(HOUR);
+  expect((await employee.call('endShift', delayedEnd)).needsReview).toBe(true);
+});
+
 it('takes an exit only with consent', async () => {
   await employee.call('updateMe', { body: { locationConsent: false } });
   expect(await employee.refusal('exitZone', punch(server))).toBe('consent_required');

@@ -12,10 +12,11 @@ import type { Circumstances, Punch } from './punch';
 /** True raises a flag, false clears it, and one left out stays as it was. */
 type FlagChanges = Partial<Record<ShiftFlag, boolean>>;
 
+const isLate = (punch: Punch): boolean => punch.arrivedAt - punch.happenedAt > LATE_PUNCH_AGE;
+
 function flagsAfter(punch: Punch, before: readonly ShiftFlag[], changes: FlagChanges): ShiftFlag[] {
-  const isLate = punch.arrivedAt - punch.happenedAt > LATE_PUNCH_AGE;
   return SHIFT_FLAGS.filter(
-    (flag) => (flag === 'sent_late' && isLate) || (changes[flag] ?? before.includes(flag)),
+    (flag) => (flag === 'sent_late' && isLate(punch)) || (changes[flag] ?? before.includes(flag)),
   );
 }
 
@@ -67,6 +68,8 @@ export function closeShift(
   const changes = {
     endAt: Math.max(punch.happenedAt, shift.startAt),
     endMethod,
+    // Even if a manager has already accepted the same flag on its start.
+    ...(isLate(punch) && { needsReview: true }),
     flags: flagsAfter(punch, shift.flags, { timed_out: false, exit_unconfirmed: false, ...flags }),
   };
   return card.change(shift, changes, { action: 'ended', actor: punch.actor });
