@@ -1,8 +1,9 @@
-import { FORMER_EMPLOYEE, PAGE_SIZE, type ShiftRequest } from '@attendance/contract';
+import { FORMER_EMPLOYEE, type ShiftRequest } from '@attendance/contract';
 import { toIso, type Instant } from '@attendance/domain/calendar';
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import { members, shiftRequests, type Queryable, type RequestRow } from '../../db';
 import type { UseCase } from '../../feature';
+import { ROWS_FOR_A_PAGE, toPage } from '../../page';
 import { found } from '../../refusal';
 import { memberInView } from '../members';
 import { punchOf } from './open-matters';
@@ -19,9 +20,7 @@ export const listRequests: UseCase<'listRequests'> = async ({ db }, { caller, qu
     query.status && eq(shiftRequests.status, query.status),
     query.cursor ? lt(shiftRequests.id, query.cursor) : undefined,
   );
-  const rows = await findRequests(db, companyId, inView);
-  const items = rows.slice(0, PAGE_SIZE).map(presentRequest);
-  return { items, nextCursor: (rows.length > PAGE_SIZE && items.at(-1)?.id) || null };
+  return toPage((await findRequests(db, companyId, inView)).map(presentRequest));
 };
 
 /** Newest first: a page of them, and one more. */
@@ -39,7 +38,7 @@ export function findRequests(
     )
     .where(and(eq(shiftRequests.companyId, companyId), which))
     .orderBy(desc(shiftRequests.id))
-    .limit(PAGE_SIZE + 1);
+    .limit(ROWS_FOR_A_PAGE);
 }
 
 export async function showRequest(

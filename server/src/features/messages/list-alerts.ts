@@ -1,7 +1,7 @@
 import type { UseCase } from '../../feature';
+import { ROWS_FOR_A_PAGE, toPage } from '../../page';
 import { readAlertFeed } from '../alerts';
 import { closeOverdueShifts } from '../shifts';
-import { ROWS_FOR_A_PAGE, toPage } from './page';
 
 /** It lives here because shifts raise alerts, so `alerts` cannot call on shifts in turn. */
 export const listAlerts: UseCase<'listAlerts'> = async (services, { caller, query }) => {

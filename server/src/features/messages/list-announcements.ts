@@ -3,8 +3,8 @@ import { and, desc, eq, getTableColumns, lt, ne, notExists, sql, type SQL } from
 import type { MemberCaller, MemberKey } from '../../callers';
 import { announcementReads, announcements, members, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
+import { ROWS_FOR_A_PAGE, toPage } from '../../page';
 import { isAuthorOf, presentAuthorship } from './authorship';
-import { ROWS_FOR_A_PAGE, toPage } from './page';
 
 export const listAnnouncements: UseCase<'listAnnouncements'> = async (
   { db },

@@ -3,8 +3,8 @@ import { toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, getTableColumns, lt, type SQL } from 'drizzle-orm';
 import { issues, members, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
+import { ROWS_FOR_A_PAGE, toPage } from '../../page';
 import { isAuthorOf, presentAuthorship } from './authorship';
-import { ROWS_FOR_A_PAGE, toPage } from './page';
 
 export const listIssues: UseCase<'listIssues'> = async ({ db }, { caller, query }) => {
   const inView = and(

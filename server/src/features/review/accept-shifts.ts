@@ -1,14 +1,17 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { inTransaction, shifts } from '../../db';
+import { inTransaction, shifts, type ShiftRow } from '../../db';
 import type { UseCase } from '../../feature';
 import { Refusal } from '../../refusal';
+import type { Services } from '../../services';
 import { mend } from '../corrections';
 import { withTimecards } from '../shifts';
 import { readCompanyUpToDate } from '../timesheets';
 import { readFlaggedShifts } from './read-matters';
 import { weighMatters } from './weigh-matters';
 
-/** Shifts are priced before anyone is held, so one that has changed since is left for another look. */
+/** Their owners cannot punch while a transaction holds them. */
+const SHIFTS_AT_ONCE = 50;
+
 export const acceptShifts: UseCase<'acceptShifts'> = async (services, { caller, body }) => {
   const { db, clock } = services;
   const company = await readCompanyUpToDate(services, caller.companyId);
@@ -18,23 +21,43 @@ export const acceptShifts: UseCase<'acceptShifts'> = async (services, { caller, 
 
   const flagged = await readFlaggedShifts(db, company.id, isNamed);
   const items = await weighMatters(db, company, flagged, clock());
-  const harmless = flagged.filter(({ id, shift }) => {
-    const item = items.find((candidate) => candidate.id === id);
-    return shift.endAt !== null && item?.kind === 'shift' && item.earns.overtimeMinutes <= 0;
-  });
-  if (harmless.length === 0) return { accepted: 0 };
+  const withoutOvertime = new Set(
+    items.flatMap((item) =>
+      item.kind === 'shift' && item.earns.overtimeMinutes <= 0 ? item.id : [],
+    ),
+  );
+  const harmless = flagged
+    .map(({ shift }) => shift)
+    .filter(({ id, endAt }) => endAt !== null && withoutOvertime.has(id));
 
-  const pricedRevision = new Map(harmless.map(({ shift }) => [shift.id, shift.revision]));
-  const scope = { now: clock(), since: Math.min(...harmless.map(({ at }) => at)) };
-  const owners = harmless.map(({ shift }) => shift);
+  let accepted = 0;
+  while (harmless.length > 0) {
+    const batch = harmless.splice(0, SHIFTS_AT_ONCE);
+    accepted += await acceptUnchanged(services, batch, caller.memberId, body.reason);
+  }
+  return { accepted };
+};
+
+/** A shift that has changed since it was priced is left for another look. */
+function acceptUnchanged(
+  { db, clock }: Services,
+  priced: ShiftRow[],
+  managerId: string,
+  reason: string,
+): Promise<number> {
+  const revisionOf = new Map(priced.map(({ id, revision }) => [id, revision]));
+  const scope = { now: clock(), since: Math.min(...priced.map(({ startAt }) => startAt)) };
   return inTransaction(db, (tx) =>
-    withTimecards(tx, owners, scope, (cards) => {
-      const accepted = cards.flatMap((card) =>
-        card.shifts
-          .filter(({ id, revision }) => pricedRevision.get(id) === revision)
-          .map(({ id }) => mend(card, { shiftId: id }, caller.memberId, body.reason)),
-      );
-      return { accepted: accepted.length };
+    withTimecards(tx, priced, scope, (cards) => {
+      let accepted = 0;
+      for (const card of cards) {
+        for (const { id, revision } of card.shifts) {
+          if (revisionOf.get(id) !== revision) continue;
+          mend(card, { shiftId: id }, managerId, reason);
+          accepted++;
+        }
+      }
+      return accepted;
     }),
   );
-};
+}
