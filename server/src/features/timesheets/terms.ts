@@ -22,7 +22,8 @@ export async function loadCalendar(
 ): Promise<PayCalendar> {
   const [policies, holidays] = await Promise.all([
     loadPayPolicies(db, company.id),
-    loadHolidays(db, company.id, range),
+    // All of them, since one before the range takes its minutes out of the week's count.
+    loadHolidays(db, company.id),
   ]);
   const terms = {
     wallClock: wallClockOf(company.timeZone),
