@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { scripts } from '../package.json';
 import { ApiCaller } from './api-caller';
 
 export interface ServerProcess {
@@ -13,7 +14,7 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-const MAIN = `${import.meta.dirname}/../server/dist/main.js`;
+const NODE_ARGUMENTS = scripts.start.replace('exec node ', '').split(' ');
 const OUTPUT_KEPT = 64 * 1024;
 
 export async function freePort(): Promise<number> {
@@ -26,7 +27,8 @@ export async function freePort(): Promise<number> {
 
 /** Runs the built server as `npm start` does. Rejects with what it said, if it does not start. */
 export async function startServerProcess(settings: Record<string, string>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [MAIN], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+    cwd: `${import.meta.dirname}/..`,
     env: {
       APP_SECRET: 'a secret that only the tests ever use',
       PORT: '0',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Column, Divider } from './layout';
 import { ScreenFrame, usePageStyle, type ScreenFrameProps } from './screen-frame';
@@ -30,25 +30,16 @@ export function ListScreen<Item>({
   onEndReached,
   ...frame
 }: ListScreenProps<Item>): ReactNode {
-  const { card, line } = useColors();
-
   function renderRow({ item, index }: { item: Item; index: number }) {
     const sharesCard = (other: Item | undefined): boolean =>
       other !== undefined && groupOf(other) === groupOf(item);
-    const isFirst = !sharesCard(items[index - 1]);
-    const isLast = !sharesCard(items[index + 1]);
     return (
-      <View
-        style={[
-          styles.row,
-          { backgroundColor: card, borderColor: line },
-          isFirst && styles.first,
-          isLast && styles.last,
-        ]}
-      >
-        {!isFirst && <Divider />}
-        {renderItem(item)}
-      </View>
+      <MemoisedRow
+        item={item}
+        render={renderItem}
+        isFirst={!sharesCard(items[index - 1])}
+        isLast={!sharesCard(items[index + 1])}
+      />
     );
   }
 
@@ -59,7 +50,8 @@ export function ListScreen<Item>({
         data={items}
         keyExtractor={keyOf}
         renderItem={renderRow}
-        initialNumToRender={12}
+        initialNumToRender={8}
+        maxToRenderPerBatch={6}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         onEndReached={onEndReached}
@@ -77,6 +69,33 @@ export function ListScreen<Item>({
     </ScreenFrame>
   );
 }
+
+interface CardRowProps<Item> {
+  item: Item;
+  render: (item: Item) => ReactNode;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function CardRow<Item>({ item, render, isFirst, isLast }: CardRowProps<Item>): ReactNode {
+  const { card, line } = useColors();
+  return (
+    <View
+      style={[
+        styles.row,
+        { backgroundColor: card, borderColor: line },
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
+    >
+      {!isFirst && <Divider />}
+      {render(item)}
+    </View>
+  );
+}
+
+/** In a browser the list draws all its rows again each time that it scrolls. */
+const MemoisedRow = memo(CardRow) as typeof CardRow;
 
 const styles = StyleSheet.create({
   content: { paddingVertical: 4 },

@@ -6,5 +6,6 @@ export * from './ids';
 export * from './insert-all';
 export * from './prepared';
 export * from './schema';
+export * from './select-plain';
 export * from './transaction';
 export * from './upsert';

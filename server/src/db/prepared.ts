@@ -16,10 +16,12 @@ export function prepared<Result>(
   return (db, values) => queryOn(db).execute(values);
 }
 
-/** As `inArray`, for a placeholder that is given a list. */
-export function inList(column: Column, placeholder: string): SQL {
-  const encoder = {
-    mapToDriverValue: (list: string[]) => (list.length > 0 ? [...new Set(list)] : null),
-  };
-  return sql`${column} in (${sql.param(sql.placeholder(placeholder) as never, encoder)})`;
+const listEncoder = {
+  mapToDriverValue: (list: readonly string[]) => (list.length > 0 ? [...new Set(list)] : null),
+};
+
+/** As `inArray`, but the list is one value: quicker when it is long, and a placeholder can name it. */
+export function inList(column: Column, list: readonly string[] | string): SQL {
+  const value = typeof list === 'string' ? sql.placeholder(list) : list;
+  return sql`${column} in (${sql.param(value as never, listEncoder)})`;
 }

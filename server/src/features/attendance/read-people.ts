@@ -1,7 +1,7 @@
 import type { OpenSpan } from '@attendance/domain/attendance';
 import type { Span } from '@attendance/domain/calendar';
 import { and, eq, gt, isNull, lt, or, type SQL } from 'drizzle-orm';
-import { employments, members, type Queryable } from '../../db';
+import { employments, members, selectPlain, type Queryable } from '../../db';
 
 interface Person {
   id: string;
@@ -17,19 +17,23 @@ export async function readPeople(
   only?: SQL,
 ): Promise<Person[]> {
   const { startAt, endAt } = employments;
-  const rows = await db
-    .select({ id: members.id, displayName: members.displayName, startAt, endAt })
-    .from(members)
-    .leftJoin(
-      employments,
-      and(
-        eq(employments.companyId, companyId),
-        eq(employments.memberId, members.id),
-        lt(startAt, span.endAt),
-        or(isNull(endAt), gt(endAt, span.startAt)),
-      ),
-    )
-    .where(and(eq(members.companyId, companyId), only));
+  const rows = await selectPlain(
+    db,
+    { id: members.id, displayName: members.displayName, startAt, endAt },
+    (select) =>
+      select
+        .from(members)
+        .leftJoin(
+          employments,
+          and(
+            eq(employments.companyId, companyId),
+            eq(employments.memberId, members.id),
+            lt(startAt, span.endAt),
+            or(isNull(endAt), gt(endAt, span.startAt)),
+          ),
+        )
+        .where(and(eq(members.companyId, companyId), only)),
+  );
 
   const people = new Map<string, Person>();
   for (const row of rows) {

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND } from '@attendance/domain/calendar';
+import { giveWay } from '../../give-way';
 import { Refusal } from '../../refusal';
 import { perServer, type Services } from '../../services';
 
@@ -14,8 +14,8 @@ export async function* renderEach<Source, Part>(
   render: (source: Source) => Part,
 ): AsyncGenerator<Part> {
   for await (const source of sources) {
+    await giveWay();
     yield render(source);
-    await nextTurn();
   }
 }
 

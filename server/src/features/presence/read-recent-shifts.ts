@@ -1,7 +1,7 @@
 import { DAY, type Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
 import { and, eq, gte, or } from 'drizzle-orm';
-import { shifts, type Queryable, type ShiftRow } from '../../db';
+import { selectPlain, shifts, type Queryable, type ShiftRow } from '../../db';
 import { groupByMember } from '../../group-by-member';
 
 const { memberId, id, zoneId, startAt, endAt, startMethod, endMethod } = shifts;
@@ -16,17 +16,17 @@ export function readRecentShifts(
   midnight: Instant,
   now: Instant,
 ): Promise<Map<string, RecentShift[]>> {
-  return db
-    .select(columns)
-    .from(shifts, { forceIndex: 'by_start' })
-    .where(
-      and(
-        eq(shifts.companyId, companyId),
-        gte(startAt, Math.min(now - DAY, midnight - MAX_OPEN_SHIFT)),
-        or(gte(startAt, now - DAY), gte(endAt, midnight)),
-        eq(shifts.voided, false),
-      ),
-    )
-    .orderBy(startAt)
-    .then(groupByMember);
+  return selectPlain(db, columns, (select) =>
+    select
+      .from(shifts, { forceIndex: 'by_start' })
+      .where(
+        and(
+          eq(shifts.companyId, companyId),
+          gte(startAt, Math.min(now - DAY, midnight - MAX_OPEN_SHIFT)),
+          or(gte(startAt, now - DAY), gte(endAt, midnight)),
+          eq(shifts.voided, false),
+        ),
+      )
+      .orderBy(startAt),
+  ).then(groupByMember);
 }

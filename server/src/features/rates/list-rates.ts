@@ -1,8 +1,8 @@
 import type { LocalDate } from '@attendance/domain/calendar';
 import { toRate, type Amount } from '@attendance/domain/money';
 import { rateOn, type Rate } from '@attendance/domain/pay';
-import { and, eq, inArray } from 'drizzle-orm';
-import { members, rates, type Queryable } from '../../db';
+import { and, eq } from 'drizzle-orm';
+import { inList, members, rates, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
 import { groupByMember } from '../../group-by-member';
 import { found } from '../../refusal';
@@ -29,7 +29,7 @@ export async function loadRates(
   const rows = await db
     .select({ memberId: rates.memberId, from: rates.from, hourlyRate: rates.hourlyRate })
     .from(rates)
-    .where(and(eq(rates.companyId, companyId), memberIds && inArray(rates.memberId, memberIds)))
+    .where(and(eq(rates.companyId, companyId), memberIds && inList(rates.memberId, memberIds)))
     .orderBy(rates.entryId);
   for (const row of rows) row.hourlyRate = toRate(row.hourlyRate);
   return groupByMember(rows);

@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
+import { giveWay } from '../../give-way';
 
-const ITEMS_AT_ONCE = 250;
+const ITEMS_AT_ONCE = 100;
 
 /** Works through a long list a slice at a time, so that punches are answered in between. */
 export async function inTurns<Item>(
@@ -9,6 +9,6 @@ export async function inTurns<Item>(
 ): Promise<void> {
   for (let start = 0; start < items.length; start += ITEMS_AT_ONCE) {
     await work(items.slice(start, start + ITEMS_AT_ONCE));
-    await setImmediate();
+    await giveWay();
   }
 }

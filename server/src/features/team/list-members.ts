@@ -1,10 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Member } from '@attendance/contract';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { inArray } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import { members, readCompany } from '../../db';
 import type { UseCase } from '../../feature';
+import { giveWay } from '../../give-way';
 import { found } from '../../refusal';
 import type { Services } from '../../services';
 import { ratesOn } from '../rates';
@@ -16,7 +16,8 @@ export const listMembers: UseCase<'listMembers'> = async (services, { caller }) 
   const everyone = await presentMembers(services, caller.companyId);
   everyone.sort((a, b) => alphabet.compare(a.displayName, b.displayName));
   // With thousands of people, punches get a turn before the reply is checked and written.
-  return setImmediate({ items: everyone });
+  await giveWay();
+  return { items: everyone };
 };
 
 export const getMember: UseCase<'getMember'> = (services, { caller: { companyId }, params }) =>

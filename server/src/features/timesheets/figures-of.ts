@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { DateRange } from '@attendance/domain/calendar';
 import { readCompany, type CompanyRow, type Queryable } from '../../db';
+import { giveWay } from '../../give-way';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { loadSchedules } from '../schedules';
@@ -24,7 +24,7 @@ interface Scope {
   supposing?: Supposition;
 }
 
-/** A batch of this many person-days takes a few milliseconds, so punches never wait long behind one. */
+/** The rows for this many person-days are read in a few milliseconds, which a punch may have to wait. */
 const DAYS_AT_ONCE = 2500;
 
 /** The company, once no shift of it, or of the member named, is open past its limit. */
@@ -101,8 +101,8 @@ async function* iterate<Shift extends BriefShift>(
   while (reading) {
     const batch = await reading;
     reading = readAhead();
-    await nextTurn();
     for (const records of batch) {
+      await giveWay();
       records.rates = supposing.rates?.(records.rates) ?? records.rates;
       const { figures, hasRow } = reckon(records);
       if (hasRow || memberIds) yield figures;

@@ -1,8 +1,9 @@
 import type { PayCalendar, PayShift, Rate } from '@attendance/domain/pay';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import type { RowDataPacket } from 'mysql2';
+import { and, eq, type SQL } from 'drizzle-orm';
 import {
   employments,
+  inList,
+  selectPlain,
   shifts,
   type CompanyRow,
   type Queryable,
@@ -37,20 +38,13 @@ export const readWholeShifts: ShiftReader<ShiftRow> = (db, where) =>
     .orderBy(companyId, memberId, startAt, id);
 
 export const readBriefShifts: ShiftReader<BriefShift> = async (db, where) => {
-  const query = db
-    .select({ memberId, id, startAt, endAt, needsReview })
-    .from(shifts, { forceIndex: 'PRIMARY' })
-    .where(where)
-    .orderBy(companyId, memberId, startAt, id);
-  // Taken as the driver gives them, since drizzle's mapping of each field costs as much as the read.
-  const [rows] = await db.execute(query.getSQL());
-  return (rows as unknown as RowDataPacket[]).map((row) => ({
-    memberId: row.member_id,
-    id: row.id,
-    startAt: row.start_at,
-    endAt: row.end_at,
-    needsReview: row.needs_review === 1,
-  }));
+  const rows = await selectPlain(db, { memberId, id, startAt, endAt, needsReview }, (select) =>
+    select
+      .from(shifts, { forceIndex: 'PRIMARY' })
+      .where(where)
+      .orderBy(companyId, memberId, startAt, id),
+  );
+  return rows.map((row) => Object.assign(row, { needsReview: row.needsReview === 1 }));
 };
 
 export async function readBatch<Shift extends BriefShift>(
@@ -65,7 +59,7 @@ export async function readBatch<Shift extends BriefShift>(
   const [shiftsOf, ratesOf, employmentsOf, storedDaysOf] = await Promise.all([
     readShifts(
       db,
-      and(eq(companyId, company.id), inArray(memberId, ids), overlapping(shiftSpan)),
+      and(eq(companyId, company.id), inList(memberId, ids), overlapping(shiftSpan)),
     ).then(groupByMember),
     loadRates(db, company.id, ids),
     db
@@ -75,7 +69,7 @@ export async function readBatch<Shift extends BriefShift>(
         endAt: employments.endAt,
       })
       .from(employments)
-      .where(and(eq(employments.companyId, company.id), inArray(employments.memberId, ids)))
+      .where(and(eq(employments.companyId, company.id), inList(employments.memberId, ids)))
       .then(groupByMember),
     readStoredDays(db, company, isWhollyLocked ? range : reach, ids),
   ]);

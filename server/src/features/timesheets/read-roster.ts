@@ -1,6 +1,13 @@
 import { type DateRange } from '@attendance/domain/calendar';
-import { and, eq, inArray } from 'drizzle-orm';
-import { lockedFigures, members, type CompanyRow, type Queryable } from '../../db';
+import { and, eq } from 'drizzle-orm';
+import {
+  inList,
+  lockedFigures,
+  members,
+  selectPlain,
+  type CompanyRow,
+  type Queryable,
+} from '../../db';
 import { lockedPartOf, storedDuring } from './locked-days';
 import { monthPartsOf } from './month-parts';
 import type { ListedMember } from './member-figures';
@@ -14,10 +21,14 @@ export async function readRoster(
   range: DateRange,
   memberIds?: readonly string[],
 ): Promise<ListedMember[]> {
-  const current = await db
-    .select({ id: members.id, displayName: members.displayName, payrollId: members.payrollId })
-    .from(members)
-    .where(and(eq(members.companyId, company.id), memberIds && inArray(members.id, memberIds)));
+  const current = await selectPlain(
+    db,
+    { id: members.id, displayName: members.displayName, payrollId: members.payrollId },
+    (select) =>
+      select
+        .from(members)
+        .where(and(eq(members.companyId, company.id), memberIds && inList(members.id, memberIds))),
+  );
 
   const lockedPart = lockedPartOf(company, range);
   const isWhollyLocked = lockedPart?.to === range.to;

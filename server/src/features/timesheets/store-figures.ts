@@ -3,7 +3,7 @@ import { addDays, datesIn, type DateRange, type Instant } from '@attendance/doma
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
-import { lockedFigures, type CompanyRow, type Transaction } from '../../db';
+import { insertAll, lockedFigures, type CompanyRow, type Transaction } from '../../db';
 import { briefFiguresOf } from './figures-of';
 import { storedDuring, toStoredDay } from './locked-days';
 import { monthPartsOf } from './month-parts';
@@ -45,10 +45,10 @@ export async function storeFigures(
       });
       if (days.some((day) => day.hasRow))
         rows.push({ ...part, companyId: company.id, memberId, displayName, payrollId, days });
-      if (rows.length === ROWS_AT_ONCE) await tx.insert(lockedFigures).values(rows.splice(0));
+      if (rows.length === ROWS_AT_ONCE) await insertAll(tx, lockedFigures, rows.splice(0));
     }
   }
-  if (rows.length > 0) await tx.insert(lockedFigures).values(rows);
+  await insertAll(tx, lockedFigures, rows);
   return outcomes;
 }
 

@@ -1,14 +1,12 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { giveWay } from '../../../give-way';
 import { inChunks } from '../in-chunks';
 import { packageFiles, type Tab } from './package-xml';
 import type { Sheet } from './sheet';
 import { rowXml, SHEET_END, sheetStart } from './sheet-xml';
 
 const EXCEL_MAX_ROWS = 1_048_576;
-/** A punch waits for its turn again after each of its queries, so turns must be short. */
-const ROWS_AT_ONCE = 32;
 
 type AddFile = (path: string, xml: AsyncIterable<string> | string) => Promise<void>;
 
@@ -50,7 +48,7 @@ async function addSheets(addFile: AddFile, sheets: Sheet[], maxRows: number): Pr
         let xml = '';
         for (const row of next.value) {
           xml += rowXml(columns, row, ++count, isBold?.(row) ?? false);
-          if (count % ROWS_AT_ONCE === 0) await nextTurn();
+          await giveWay();
         }
         yield xml;
         next = await groups.next();

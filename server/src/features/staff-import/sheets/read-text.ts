@@ -1,8 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { IMPORT_LIMITS } from '@attendance/contract';
 import { parse } from 'csv-parse';
+import { giveWay } from '../../../give-way';
 import { isFilled, MAX_COLUMNS, refuseFile, type Sheet, type SheetRow } from './sheet';
 
 /** Tab comes first, so that in a list of names alone "Kaya, Ayşe" is one name. */
@@ -46,6 +46,8 @@ async function* rowsOf(bytes: Buffer, delimiter: string): AsyncGenerator<SheetRo
 }
 
 async function* piecesOf(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let start = 0; start < bytes.length; start += BYTES_AT_ONCE)
-    yield setImmediate(bytes.subarray(start, start + BYTES_AT_ONCE));
+  for (let start = 0; start < bytes.length; start += BYTES_AT_ONCE) {
+    yield bytes.subarray(start, start + BYTES_AT_ONCE);
+    await giveWay();
+  }
 }

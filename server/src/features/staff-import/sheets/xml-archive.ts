@@ -1,7 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import { IMPORT_LIMITS } from '@attendance/contract';
 import sax from 'sax';
 import yauzl from 'yauzl';
+import { giveWay } from '../../../give-way';
 import { refuseFile } from './sheet';
 
 const MAX_PARTS = 2000;
@@ -72,7 +72,7 @@ async function* elementsOf(
     parser.write(decoder.decode(piece, { stream: true }));
     if (parser.error) throw parser.error;
     yield* closed.splice(0);
-    await setImmediate();
+    await giveWay();
   }
   if (open.length > 0) throw new Error('Cut short');
 }
