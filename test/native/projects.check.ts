@@ -1,0 +1,61 @@
+import { cp, readdir } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { expect, it } from 'vitest';
+import { APP, expo, read, run, scratchFolder } from './tools';
+
+const SOURCES = ['app.config.ts', 'package.json', 'native'];
+const PROJECTS = ['android', 'ios'];
+/** Their bytes depend on the machine's image and compression libraries. */
+const IMAGE = /\.(png|webp)$/;
+
+/** Xcode's ids are random, so each is replaced by its place in the file. */
+function withStableIds(text) {
+  const ids = new Map();
+  return text.replace(/\b[0-9A-F]{24}\b/g, (id) => ids.get(id) ?? ids.set(id, ids.size).get(id));
+}
+
+it('has the native projects that `npm run generate:native` writes', async () => {
+  const copy = await scratchFolder();
+  for (const source of SOURCES)
+    await cp(join(APP, source), join(copy, source), { recursive: true });
+  await expo(['prebuild', '--no-install'], { cwd: copy });
+
+  const generated = (await readdir(copy, { recursive: true, withFileTypes: true }))
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => relative(copy, join(parentPath, name)))
+    .filter(
+      (path) => PROJECTS.includes(path.split('/')[0]) && !path.includes('project.xcworkspace'),
+    );
+  const committed = (await run('git', ['ls-files', ...PROJECTS])).trim().split('\n');
+
+  expect(new Set(committed)).toEqual(new Set(generated));
+  for (const path of generated.filter((each) => !IMAGE.test(each)))
+    expect(withStableIds(read(path)), path).toBe(withStableIds(read(copy, path)));
+});
+
+it('allows a release no cleartext and no backup', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  expect(manifest).toContain('android:usesCleartextTraffic="false"');
+  expect(manifest).toContain('android:allowBackup="false"');
+  expect(read('ios/ShiftAttendance/Info.plist')).not.toMatch(/NSAllows\w+<\/key>\s*<true/);
+  expect(read('ios/ShiftAttendance/Info-Debug.plist')).toMatch(/LocalNetworking<\/key>\s*<true/);
+});
+
+it('leaves the start of React Native to the scene, except when a geofence wakes the app', () => {
+  expect(read('ios/ShiftAttendance/AppDelegate.swift').match(/startReactNative\([^)]*\)/g)).toEqual(
+    ['startReactNative(withModuleName: "main", in: nil, launchOptions: nil)'],
+  );
+});
+
+it('explains on iOS the camera and location, in both languages, and nothing else', () => {
+  for (const file of [
+    'Info.plist',
+    'Supporting/en.lproj/InfoPlist.strings',
+    'Supporting/tr.lproj/InfoPlist.strings',
+  ]) {
+    expect(
+      new Set(read('ios/ShiftAttendance', file).match(/\w+(?=UsageDescription)/g)),
+      file,
+    ).toEqual(new Set(['NSCamera', 'NSLocationWhenInUse', 'NSLocationAlwaysAndWhenInUse']));
+  }
+});
