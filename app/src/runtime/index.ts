@@ -5,6 +5,7 @@ export * from './screens';
 export * from './typed';
 export * from './use-action';
 export * from './use-feed';
+export * from './use-back-button';
 export * from './use-form';
 export * from './use-go';
 export * from './use-leave-guard';

@@ -5,12 +5,16 @@ import { useStrings } from '../i18n';
 import { Row, useColors, useIsWide } from '../ui';
 import { strings } from './strings';
 import { TabLinks, type TabsProps } from './tab-link';
+import { useIsKeyboardOpen } from './use-is-keyboard-open';
 
 export function TabBar({ tabs, current }: TabsProps): ReactNode {
   const t = useStrings(strings);
   const { card, line } = useColors();
   const { bottom } = useSafeAreaInsets();
-  if (useIsWide() || !tabs[0]?.tab) return <View style={{ height: bottom }} />;
+  const isWide = useIsWide();
+  // It would ride on top of the keyboard, and take a small phone's last rows from the list.
+  if (useIsKeyboardOpen()) return null;
+  if (isWide || !tabs[0]?.tab) return <View style={{ height: bottom }} />;
 
   return (
     <View

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 import { commonStrings, useStrings } from '../i18n';
 import { Button } from './button';
+import { OverSheets } from './over-sheets';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -16,7 +17,6 @@ type Confirm = (question: Question) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm>(async () => false);
 
-/** Close any sheet before asking: iOS shows only one at a time. */
 export function useConfirm(): Confirm {
   return useContext(ConfirmContext);
 }
@@ -37,27 +37,28 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     setAsked(null);
   }
 
+  const dialog = asked && (
+    <Sheet
+      title={asked.title}
+      onClose={() => answer(false)}
+      footer={
+        <>
+          <Button
+            label={asked.action}
+            look={asked.destructive ? 'danger' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <Button label={t.cancel} look="plain" onPress={() => answer(false)} />
+        </>
+      }
+    >
+      <Text>{asked.body}</Text>
+    </Sheet>
+  );
+
   return (
     <ConfirmContext value={confirm}>
-      {children}
-      {asked && (
-        <Sheet
-          title={asked.title}
-          onClose={() => answer(false)}
-          footer={
-            <>
-              <Button
-                label={asked.action}
-                look={asked.destructive ? 'danger' : 'primary'}
-                onPress={() => answer(true)}
-              />
-              <Button label={t.cancel} look="plain" onPress={() => answer(false)} />
-            </>
-          }
-        >
-          <Text>{asked.body}</Text>
-        </Sheet>
-      )}
+      <OverSheets overlay={dialog}>{children}</OverSheets>
     </ConfirmContext>
   );
 }

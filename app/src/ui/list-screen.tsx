@@ -53,6 +53,8 @@ export function ListScreen<Item>({
         initialNumToRender={8}
         maxToRenderPerBatch={6}
         windowSize={7}
+        // Android would detach a field in the header while it is being typed in.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         onEndReached={onEndReached}
         contentContainerStyle={[usePageStyle(frame.width), styles.content]}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings, useStrings } from '../i18n';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { OverlaySlot } from './over-sheets';
 import { Heading } from './text';
 import { GUTTER, useColors, useIsWide } from './theme';
 
@@ -85,6 +86,7 @@ export function Sheet({
           )}
         </View>
       </KeyboardAvoidingView>
+      <OverlaySlot />
     </Modal>
   );
 }
