@@ -1,0 +1,40 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+const rootDir = `${__dirname}/../..`;
+/** Published as Flow, TypeScript or ES modules, none of which Jest runs as it is. */
+const UNCOMPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'lucide',
+  '@noble',
+];
+
+function project(platform, { watchPlugins: _, ...preset }) {
+  const babel = {
+    caller: { name: 'metro', bundler: 'jest', platform },
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  };
+  return {
+    ...preset,
+    rootDir,
+    roots: [__dirname],
+    testMatch: ['**/*.test.ts'],
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': ['babel-jest', babel],
+      '\\.mjs$': ['babel-jest', babel],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/babel-preset/'],
+  };
+}
+
+module.exports = {
+  projects: [project('ios', getIOSPreset()), project('android', getAndroidPreset())],
+  globalSetup: './server/start.cjs',
+  globalTeardown: './server/stop.cjs',
+  testTimeout: 300_000,
+  watchman: false,
+};

@@ -1,0 +1,53 @@
+import { randomBytes } from 'node:crypto';
+import { ANSWERS, nativeEvents } from './native-module';
+
+const newToken = () => randomBytes(32).toString('hex');
+
+/** The native half of expo-notifications, as its Swift and Kotlin behave. */
+export class NotificationSystem {
+  permission = 'not_asked';
+  answer = 'granted';
+  token = newToken();
+  channels = new Set();
+  shown = [];
+  private lastTap = null;
+
+  renewToken() {
+    this.token = newToken();
+    this.announceToken();
+  }
+
+  tap(data) {
+    this.lastTap = { notification: { request: { content: { data } } } };
+    nativeEvents.emit('onDidReceiveNotificationResponse', this.lastTap);
+  }
+
+  private announceToken() {
+    nativeEvents.emit('onDevicePushToken', { devicePushToken: this.token });
+  }
+
+  nativeModules = {
+    ExpoNotificationPermissionsModule: {
+      getPermissionsAsync: async () => ANSWERS[this.permission],
+      requestPermissionsAsync: async () => ANSWERS[(this.permission = this.answer)],
+    },
+    ExpoPushTokenManager: {
+      getDevicePushTokenAsync: async () => {
+        setTimeout(() => this.announceToken());
+        return this.token;
+      },
+    },
+    ExpoNotificationChannelManager: {
+      setNotificationChannelAsync: async (id) => this.channels.add(id),
+    },
+    ExpoNotificationScheduler: {
+      scheduleNotificationAsync: async (_id, content, trigger) =>
+        this.shown.push({ ...content, channel: trigger?.channelId }),
+    },
+    ExpoNotificationsEmitter: {
+      getLastNotificationResponse: () => this.lastTap,
+      clearLastNotificationResponse: () => (this.lastTap = null),
+    },
+    NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
+  };
+}
