@@ -50,6 +50,8 @@ function startProcess(phone, appState) {
   const { AppRegistry, AppState, Linking } = require('react-native');
   AppState.currentState = appState;
   AppState.addEventListener = Linking.addEventListener = addListener;
+  // First, because loading it installs Expo's own fetch.
+  require('expo');
   global.fetch = (...request) =>
     phone.isConnected
       ? nodeFetch(...request)
@@ -77,7 +79,7 @@ export function wakeInBackground(phone) {
 export function launch(phone) {
   const registerComponent = startProcess(phone, 'active');
   require('../../app/src/entries/phone');
-  const [, getRoot] = registerComponent.mock.calls.find(([name]) => name === 'main');
+  const [, getRoot] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
 
   const library = require('@testing-library/react-native/pure');
   library.configure({ asyncUtilTimeout: 60_000 });
@@ -94,8 +96,6 @@ export function launch(phone) {
     see: (text) => screen.findAllByText(text),
     tap: async (name) =>
       library.fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)),
-    type: async (label, text) =>
-      library.fireEvent.changeText(await screen.findByLabelText(label), text),
     openLink: (path) => nativeEvents.emit('url', { url: `shiftattendance://${path}` }),
     async propsOf(type) {
       await library.waitFor(() => expect(views(type).length).toBeGreaterThan(0));

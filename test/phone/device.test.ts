@@ -39,8 +39,10 @@ describe('notifications', () => {
 
   it('tells each permission state apart, and shows nothing until allowed', async () => {
     const { notifications } = deviceOn(phone);
-    for (const permission of ['not_asked', 'denied', 'blocked', 'granted']) {
-      phone.notifications.permission = permission;
+    expect(await notifications.access()).toBe('not_asked');
+    for (const permission of ['denied', 'blocked', 'granted']) {
+      phone.notifications.answer = permission;
+      expect(await notifications.requestAccess()).toBe(permission);
       expect(await notifications.access()).toBe(permission);
       await notifications.show(permission, 'Body', { path: '/today' });
     }

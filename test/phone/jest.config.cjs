@@ -11,7 +11,7 @@ const UNCOMPILED = [
   '@noble',
 ];
 
-function project(platform, { watchPlugins: _, ...preset }) {
+function project(platform, { watchPlugins: _notForAProject, ...preset }) {
   const babel = {
     caller: { name: 'metro', bundler: 'jest', platform },
     presets: ['babel-preset-expo'],
@@ -21,7 +21,7 @@ function project(platform, { watchPlugins: _, ...preset }) {
     ...preset,
     rootDir,
     roots: [__dirname],
-    testMatch: ['**/*.test.ts'],
+    testMatch: ['**/*.test.ts?(x)'],
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': ['babel-jest', babel],

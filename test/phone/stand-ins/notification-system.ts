@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { ANSWERS, nativeEvents } from './native-module';
+import { ANSWERS, IS_IOS, nativeEvents } from './native-module';
 
 const newToken = () => randomBytes(32).toString('hex');
 
 /** The native half of expo-notifications, as its Swift and Kotlin behave. */
 export class NotificationSystem {
-  permission = 'not_asked';
+  permission = IS_IOS ? 'not_asked' : 'denied';
   answer = 'granted';
   token = newToken();
   channels = new Set();
@@ -40,6 +40,8 @@ export class NotificationSystem {
     ExpoNotificationChannelManager: {
       setNotificationChannelAsync: async (id) => this.channels.add(id),
     },
+    ExpoNotificationChannelGroupManager: {},
+    ExpoTopicSubscriptionModule: {},
     ExpoNotificationScheduler: {
       scheduleNotificationAsync: async (_id, content, trigger) =>
         this.shown.push({ ...content, channel: trigger?.channelId }),

@@ -27,19 +27,20 @@ function keepAwake(): Unsubscribe {
 
 export function createPhoneDevice(): Device {
   const foreground = followForeground();
+  const storage = createDurableStore();
   return {
     ...readBuildSettings(),
     fetch: (url, request) => fetch(url, request),
     now: () => Date.now(),
     randomUuid: randomUUID,
     locale,
-    storage: createDurableStore(),
+    storage,
     secrets,
     online: followNetwork(foreground),
     foreground,
     location: createLocationService(foreground),
     camera,
-    notifications: createNotifications(),
+    notifications: createNotifications(storage),
     files,
     ZoneMap,
     buzz: (result) => void notificationAsync(HAPTICS[result]),

@@ -2,10 +2,11 @@ import { PUSH_CHANNEL_ID } from '@attendance/contract';
 import Constants from 'expo-constants';
 import * as System from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { NotificationData, Notifications, Permission } from '../ports';
+import type { KeyValueStore, NotificationData, Notifications, Permission } from '../ports';
 import { locale } from './locale';
 import { permissionOf } from './permission';
 
+const HAS_ASKED_KEY = 'asked-for-notifications';
 const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 
 /** Android 13 prompts only an app that has a channel. */
@@ -20,10 +21,14 @@ async function createChannel(): Promise<void> {
   });
 }
 
-const access = async (): Promise<Permission> => permissionOf(await System.getPermissionsAsync());
-
-export function createNotifications(): Notifications {
+export function createNotifications(storage: KeyValueStore): Notifications {
   let knownToken: unknown;
+
+  async function access(): Promise<Permission> {
+    const permission = permissionOf(await System.getPermissionsAsync());
+    // From Android 13 the library says "denied" before the first prompt as well.
+    return permission === 'denied' && !(await storage.get(HAS_ASKED_KEY)) ? 'not_asked' : permission;
+  }
 
   System.setNotificationHandler({
     handleNotification: async () => ({
@@ -39,6 +44,7 @@ export function createNotifications(): Notifications {
 
     async requestAccess() {
       await createChannel();
+      await storage.set(HAS_ASKED_KEY, 'true');
       return permissionOf(await System.requestPermissionsAsync());
     },
 
