@@ -27,7 +27,9 @@ export function createNotifications(storage: KeyValueStore): Notifications {
   async function access(): Promise<Permission> {
     const permission = permissionOf(await System.getPermissionsAsync());
     // From Android 13 the library says "denied" before the first prompt as well.
-    return permission === 'denied' && !(await storage.get(HAS_ASKED_KEY)) ? 'not_asked' : permission;
+    return permission === 'denied' && !(await storage.get(HAS_ASKED_KEY))
+      ? 'not_asked'
+      : permission;
   }
 
   System.setNotificationHandler({

@@ -35,8 +35,9 @@ export function Scanner({ torch, onCode, onReady, onFailure }: ScannerProps): Re
   }, []);
 
   // Setting the torch, even to off, is an error on Android until the camera has opened.
+  const [hasStarted, setHasStarted] = useState(false);
   const [torchMode, setTorchMode] = useState<'on' | 'off'>();
-  if (torch !== (torchMode === 'on')) setTorchMode(torch ? 'on' : 'off');
+  if (hasStarted && torch !== (torchMode === 'on')) setTorchMode(torch ? 'on' : 'off');
 
   if (!device) return null;
   return (
@@ -48,7 +49,10 @@ export function Scanner({ torch, onCode, onReady, onFailure }: ScannerProps): Re
       torchMode={device.hasTorch ? torchMode : undefined}
       // Android's quicker preview ignores rounded corners and screen transitions.
       implementationMode="compatible"
-      onStarted={() => onReady({ hasTorch: device.hasTorch })}
+      onStarted={() => {
+        setHasStarted(true);
+        onReady({ hasTorch: device.hasTorch });
+      }}
       onError={() => onFailure()}
     />
   );

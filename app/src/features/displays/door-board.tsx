@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../i18n';
-import { useQuery, useSignal } from '../../runtime';
+import { useBackButton, useQuery, useSignal } from '../../runtime';
 import { Button, Column, EmptyState, GUTTER, useIsWide } from '../../ui';
 import { KioskPanel, useKiosk } from '../kiosk';
 import { QrStage, useSecond } from '../show-qr';
@@ -44,6 +44,7 @@ export function DoorBoard({ door, clockErrorMs, isOnline }: DoorBoardProps): Rea
   const isSideBySide = width > height && width >= 640;
   const showsKiosk = door.kiosk && isKioskOpen;
   const payload = codeAt(door, reserve, now);
+  useBackButton(showsKiosk, () => setIsKioskOpen(false));
 
   function openKiosk(): void {
     setIsKioskOpen(true);
