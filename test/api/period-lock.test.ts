@@ -1,6 +1,7 @@
 import { PRESETS } from '@attendance/domain/pay';
 import { expect, it, vi } from 'vitest';
-import { inTransaction } from '../../server/src/db';
+import { inTransaction, readCompany } from '../../server/src/db';
+import { firstUnlockedDate } from '../../server/src/features/period-lock';
 import { withTimecard } from '../../server/src/features/shifts';
 import { inIstanbul, openPaidWorkplace } from '../support/paid-workplace';
 import { locationStart } from '../support/punches';
@@ -105,6 +106,18 @@ it('unlocks on the record, and stores new figures at the next lock', async () =>
     { action: 'unlocked', through: '2026-02-15' },
     { action: 'locked', previousThrough: null, through: '2026-03-10' },
   ]);
+});
+
+it('goes through no empty years after an unlock to a date long past', async () => {
+  const { company, addShift, lock, report } = await openPaidWorkplace(server);
+  await addShift('02-10T09:00', '02-10T18:00');
+  await lock('2026-02-28');
+  await lock('2001-01-01');
+  expect(await firstUnlockedDate(server.db, await readCompany(server.db, company.id))).toBe(
+    '2026-02-01',
+  );
+  await lock('2026-02-28');
+  expect((await report('2026-02')).pay).toBe('150.00');
 });
 
 it('forgets a stored shift that was moved to a later month while all was unlocked', async () => {

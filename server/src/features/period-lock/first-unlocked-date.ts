@@ -3,9 +3,8 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq, min } from 'drizzle-orm';
 import { employments, shifts, type CompanyRow, type Queryable } from '../../db';
 
-/** Before any lock, the start of the first month that anyone has a row in. */
+/** Never before the first month that anyone has a row in, however far back the lock was moved. */
 export async function firstUnlockedDate(db: Queryable, company: CompanyRow): Promise<LocalDate> {
-  if (company.lockedThrough) return addDays(company.lockedThrough, 1);
   const starts = [company.createdAt];
   for (const table of [shifts, employments]) {
     const [row] = await db
@@ -16,5 +15,7 @@ export async function firstUnlockedDate(db: Queryable, company: CompanyRow): Pro
   }
   // A night kept whole may belong to the day before its start.
   const dayBefore = addDays(wallClockOf(company.timeZone).dateAt(Math.min(...starts)), -1);
-  return rangeOfMonth(monthOf(dayBefore)).from;
+  const { from } = rangeOfMonth(monthOf(dayBefore));
+  const { lockedThrough } = company;
+  return lockedThrough && lockedThrough >= from ? addDays(lockedThrough, 1) : from;
 }
