@@ -9,6 +9,7 @@ import {
 } from '../../../i18n';
 import { useAction, useClient, useGo } from '../../../runtime';
 import { Button, Notice, Sheet, Text, useToast } from '../../../ui';
+import { RefusedPunchesNotice } from './refused-punches-notice';
 import { lockStrings } from './strings';
 import type { LockMove } from './use-lock-moves';
 
@@ -29,7 +30,7 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
     onClose();
   }, setFailure);
 
-  function seeTo(obstacle: string | undefined): void {
+  function seeTo(obstacle?: string): void {
     onClose();
     go.to(obstacle === 'open_shifts' ? 'Live' : 'Review');
   }
@@ -51,6 +52,9 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
       }
     >
       <Text>{move.consequence}</Text>
+      {move.kind === 'lock' && (
+        <RefusedPunchesNotice through={move.through} onPress={() => seeTo()} />
+      )}
       {failedWith(failure, 'needs_review') ? (
         <>
           <Text variant="strong" role="alert">
