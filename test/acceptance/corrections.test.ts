@@ -37,6 +37,11 @@ it('takes times across both clock changes, keeps the untouched one, and voids wi
     startAt,
     endAt: '2025-10-26T01:30:00.000Z',
   });
+
+  await app.open(`/timesheet/${employee.memberId}?month=2025-10`);
+  await app.tap('Sat 25');
+  await app.page.getByRole('button', { name: '22:00–Sun 02:30 · Voided', exact: true }).click();
+  await app.see('“Wrong person”');
 });
 
 it('shows an employee what became of each request', async () => {

@@ -119,8 +119,13 @@ it('takes a messy month through review, lock and export', async () => {
   await phone.see('1 waiting');
 
   const desk = await stage.as(manager, DESK);
+  await desk.see('7 items need review');
   await desk.tap('Reports');
   await desk.tap('Previous month');
+  await desk.tap('Lock March');
+  await desk.see('1 refused punch is still in Review');
+  await desk.tap('Cancel');
+  await desk.see('Review has 7 items in all.');
   await desk.tap('4 shifts need review before you pay');
   await desk.see('7 to decide', '8 h less, ₺1,050.00 less overtime pay');
   await desk.expectAccessible();

@@ -129,6 +129,11 @@ it('voids a shift, open or closed, which frees its hours and keeps its history',
   expect(await manager.refusal('correctShift', changing(shift))).toBe('shift_voided');
   await manager.call('addShift', monday);
   expect(await start(march(17, '08:30'))).toMatchObject({ state: 'open' });
+
+  const query = { from: '2026-03-16', to: '2026-03-16' };
+  expect((await employee.call('listVoidedShifts', { query })).items).toEqual([
+    { ...shift, state: 'voided' },
+  ]);
 });
 
 it("mends a leaver's shifts, and hides one person's shift from another", async () => {

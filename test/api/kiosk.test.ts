@@ -94,6 +94,7 @@ it('makes a request of a punch whose refusal nobody saw', async () => {
 });
 
 it('lets an end wait with a start that was saved offline', async () => {
+  await manager.call('setRate', { params: { id: memberId }, body: { hourlyRate: '100' } });
   await kiosk.call('handInKioskPunch', tap('start'));
   server.clock.advance(8 * HOUR);
   expect(await kiosk.refusal('punchAtKiosk', tap('end'))).toBe('sent_for_approval');

@@ -12,7 +12,17 @@ async function open() {
     await start(march(day, '09:00'), person, { mocked: true });
     return end(march(day, endTime), person);
   }
-  return { ...workplace, flagged, items: async () => (await manager.call('getReview')).items };
+  async function items() {
+    const review = await manager.call('getReview');
+    expect((await manager.call('getReviewCounts')).total).toBe(review.items.length);
+    return review.items;
+  }
+  /** Sent days late, and so refused. */
+  async function refused(route, at) {
+    const body = { method: 'qr', qrPayload: await workplace.currentQr(), at };
+    expect(await employee.refusal(route, { body })).toBe('too_old');
+  }
+  return { ...workplace, flagged, items, refused };
 }
 
 it('lists every kind of matter, oldest first, with its likely fix and its cost', async () => {
@@ -54,7 +64,8 @@ it('lists every kind of matter, oldest first, with its likely fix and its cost',
     shifts: 1,
     refusedPunches: 1,
     requests: 1,
-    total: 3,
+    missingRates: 1,
+    total: 4,
   });
 });
 
@@ -79,12 +90,9 @@ it('takes a refused punch off the list once it is dismissed or its hours are add
 });
 
 it('makes one decision of a start and an end that both came too late', async () => {
-  const { employee, currentQr, items } = await open();
-  const qrPayload = await currentQr();
-  await employee.refusal('startShift', {
-    body: { method: 'qr', qrPayload, at: march(13, '08:55') },
-  });
-  await employee.refusal('endShift', { body: { qrPayload, at: march(13, '17:30') } });
+  const { refused, items } = await open();
+  await refused('startShift', march(13, '08:55'));
+  await refused('endShift', march(13, '17:30'));
   expect(await items()).toMatchObject([
     {
       refusal: 'too_old',
@@ -104,6 +112,63 @@ it('shows a flagged shift within the request about it, until that is declined', 
   ]);
   await manager.call('declineRequest', { params: { id }, body: { note: 'You left at five' } });
   expect(await items()).toMatchObject([{ id: shiftId }]);
+});
+
+it('keeps a forgotten scan up for review when a request about its start is approved', async () => {
+  const { manager, employee, start, refused, items } = await open();
+  const { id: shiftId } = await start(march(9, '09:20'));
+  await refused('endShift', march(9, '18:30'));
+  const { id } = await employee.call('createRequest', {
+    body: { kind: 'correction', shiftId, startAt: march(9, '09:00'), reason },
+  });
+  expect(await items()).toMatchObject([{ id }, { id: shiftId }]);
+
+  await manager.call('approveRequest', { params: { id }, body: {} });
+  expect(await items()).toMatchObject([
+    { id: shiftId, fix: { startAt: march(9, '09:00'), endAt: march(9, '18:30') } },
+  ]);
+  expect(await manager.refusal('setLock', { body: { through: '2026-03-15' } })).toBe(
+    'needs_review',
+  );
+});
+
+it('offers a refused start only once the doubtful end of its shift is decided', async () => {
+  const { manager, start, refused, items } = await open();
+  const { id } = await start(march(9, '09:20'));
+  await refused('startShift', march(9, '08:55'));
+  expect(await items()).toMatchObject([{ id }]);
+
+  await manager.call('correctShift', {
+    params: { id },
+    body: { endAt: march(9, '17:00'), reason },
+  });
+  expect(await items()).toMatchObject([
+    { kind: 'refused_punch', fix: { startAt: march(9, '08:55'), endAt: march(9, '17:00') } },
+  ]);
+});
+
+it('tells of the running shifts that hold up a lock of yesterday', async () => {
+  const { manager, hire, start } = await open();
+  await start(march(16, '22:00'));
+  await start(march(17, '08:00'), await hire('Can'));
+  expect(await manager.call('getReview')).toMatchObject({ items: [], openSinceYesterday: 1 });
+});
+
+it('lets a manager decide all that someone left behind on deleting their account', async () => {
+  const { manager, hire, start, items } = await open();
+  const leaver = await hire('Can');
+  await start(march(9, '09:00'), leaver);
+  await leaver.call('createRequest', {
+    body: { kind: 'missing_shift', startAt: march(14, '10:00'), endAt: march(14, '13:00'), reason },
+  });
+  await leaver.call('deleteAccount');
+
+  const [shift, request, rate] = (await items()).map(({ id }) => ({ id }));
+  await manager.call('correctShift', { params: shift, body: { endAt: march(9, '17:00'), reason } });
+  await manager.call('approveRequest', { params: request, body: {} });
+  await manager.call('setRate', { params: rate, body: { hourlyRate: '80' } });
+  await manager.call('setLock', { body: { through: '2026-03-16' } });
+  expect((await manager.call('getReport', { query: { month: '2026-03' } })).pay).toBe('480.00');
 });
 
 it('only counts the people without a rate once there are over a hundred with shifts', async () => {
@@ -137,6 +202,18 @@ it('offers no fix on a locked day', async () => {
   await endWithoutStart(march(12, '17:00'));
   await manager.call('setLock', { body: { through: '2026-03-15' } });
   expect(await items()).toMatchObject([{ kind: 'refused_punch', locked: true, fix: null }]);
+});
+
+it('offers no fix for a morning punch that would change the locked night before', async () => {
+  const { manager, start, exit, refused, items } = await open();
+  await start(march(12, '22:00'));
+  await exit(march(13, '01:00'));
+  await manager.call('setLock', { body: { through: '2026-03-12' } });
+  await refused('endShift', march(13, '06:00'));
+  expect(await items()).toMatchObject([{ kind: 'refused_punch', locked: true, fix: null }]);
+
+  await manager.call('setLock', { body: { through: '2026-03-11' } });
+  expect(await items()).toMatchObject([{ locked: false, fix: { endAt: march(13, '06:00') } }]);
 });
 
 it('accepts together only closed shifts that earn no overtime, and each only once', async () => {

@@ -2,10 +2,10 @@ import { SHIFT_EDGES } from '@attendance/domain/corrections';
 import { ACTOR_KINDS, SHIFT_ACTIONS } from '@attendance/domain/shifts';
 import * as z from 'zod';
 import { field, idParams } from '../fields';
-import { pageOf, pageQuery } from '../lists';
+import { listOf, pageOf, pageQuery } from '../lists';
 import { defineRoutes } from '../route';
 import { punchSchema } from './punches';
-import { shiftSchema } from './shifts';
+import { memberPeriodQuery, shiftSchema } from './shifts';
 
 export const REQUEST_KINDS = [
   'correction',
@@ -133,6 +133,14 @@ export const correctionsRoutes = defineRoutes({
     body: z.object({ reason: reasonSchema }),
     reply: shiftSchema,
     refusals: ['period_locked', 'shift_voided'],
+  },
+  listVoidedShifts: {
+    method: 'GET',
+    path: '/voided-shifts',
+    summary: "One member's voided shifts that began in the period, oldest first",
+    access: 'member',
+    query: memberPeriodQuery,
+    reply: listOf(shiftSchema),
   },
   createRequest: {
     method: 'POST',

@@ -27,7 +27,7 @@ const fix = z.object({
 const about = z.object({ id: field.id, memberId: field.id, employee: z.string() });
 const occasion = about.extend({
   at: field.instant,
-  /** Its day is locked, so there is no fix. */
+  /** Its day, or that of the shift it would change, is locked, so there is no fix. */
   locked: z.boolean(),
   fix: fix.nullable(),
 });
@@ -47,6 +47,8 @@ const counts = z.object({
   shifts: z.int(),
   refusedPunches: z.int(),
   requests: z.int(),
+  missingRates: z.int(),
+  /** Includes what is beyond the list's limit. */
   total: z.int(),
 });
 
@@ -66,12 +68,14 @@ export const reviewRoutes = defineRoutes({
       hasMore: z.boolean(),
       /** People with shifts and no rate, where there are too many of them to list. Otherwise 0. */
       unlistedWithoutRate: z.int(),
+      /** Running shifts that began before today. They need no decision, but a lock waits for them. */
+      openSinceYesterday: z.int(),
     }),
   },
   getReviewCounts: {
     method: 'GET',
     path: '/review/counts',
-    summary: 'How many flagged shifts, refused punches and requests are waiting',
+    summary: 'How many items of each kind the review list has',
     access: 'manager',
     reply: counts,
   },

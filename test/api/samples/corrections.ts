@@ -24,6 +24,9 @@ export default {
   getShift: aboutAShift(),
   correctShift: aboutAShift({ reason }),
   voidShift: aboutAShift({ reason }),
+  listVoidedShifts: ({ employee }) => ({
+    query: { month: '2026-03', memberId: employee.memberId },
+  }),
   createRequest: async (workplace) => ({
     body: {
       kind: 'correction',

@@ -1,4 +1,3 @@
-import type { TimesheetDay } from '@attendance/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,10 +7,11 @@ import { Divider, Icon, RADIUS, Row, Text, TOUCH_SIZE, Touchable, useColors } fr
 import { flagStrings } from '../corrections';
 import { DayArithmetic } from './day-arithmetic';
 import { dayStrings } from './day-strings';
+import type { ListedDay } from './listed-days';
 import { useShiftLine } from './use-shift-line';
 
 /** An unfolded day: how its figures come about, and the way to put them right. */
-export function DayDetails({ day, memberId }: { day: TimesheetDay; memberId: string }): ReactNode {
+export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string }): ReactNode {
   const t = useStrings(dayStrings);
   const flags = useStrings(flagStrings);
   const go = useGo();
@@ -30,12 +30,10 @@ export function DayDetails({ day, memberId }: { day: TimesheetDay; memberId: str
             </Text>
           )}
           <Row wrap justify="space-between" style={styles.links}>
-            <Touchable style={styles.link} onPress={() => go.to('Shift', { shiftId: shift.id })}>
-              <Text variant="caption" color="text">
-                {day.shifts.length > 1 ? lineOf(shift) : t.history}
-              </Text>
-              <Icon glyph={ChevronRight} color="muted" size={14} />
-            </Touchable>
+            <ShiftLink
+              shiftId={shift.id}
+              label={day.shifts.length > 1 ? lineOf(shift) : t.history}
+            />
             {!day.locked && (
               <Remedy
                 label={isManager ? t.correct : t.askForCorrection}
@@ -45,6 +43,12 @@ export function DayDetails({ day, memberId }: { day: TimesheetDay; memberId: str
           </Row>
         </Fragment>
       ))}
+      {day.voidedShifts.map((shift) => (
+        <Fragment key={shift.id}>
+          <Divider />
+          <ShiftLink shiftId={shift.id} label={lineOf(shift)} />
+        </Fragment>
+      ))}
       {day.shifts.length === 0 && !day.locked && (
         <Remedy
           label={isManager ? t.addShift : t.askForCorrection}
@@ -52,6 +56,18 @@ export function DayDetails({ day, memberId }: { day: TimesheetDay; memberId: str
         />
       )}
     </View>
+  );
+}
+
+function ShiftLink({ shiftId, label }: { shiftId: string; label: string }): ReactNode {
+  const go = useGo();
+  return (
+    <Touchable style={styles.link} onPress={() => go.to('Shift', { shiftId })}>
+      <Text variant="caption" color="text">
+        {label}
+      </Text>
+      <Icon glyph={ChevronRight} color="muted" size={14} />
+    </Touchable>
   );
 }
 

@@ -1,4 +1,3 @@
-import type { TimesheetDay } from '@attendance/contract';
 import { monthOf, type DateRange } from '@attendance/domain/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -7,10 +6,11 @@ import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Column, Icon, Pill, Row, Text, Touchable } from '../../ui';
 import { dayStrings } from './day-strings';
+import type { ListedDay } from './listed-days';
 import { useShiftLine } from './use-shift-line';
 
 interface DayRowProps {
-  day: TimesheetDay;
+  day: ListedDay;
   range: DateRange;
   isOpen: boolean;
   onPress: () => void;
@@ -21,7 +21,8 @@ export function DayRow({ day, range, isOpen, onPress }: DayRowProps): ReactNode 
   const format = useFormat();
   const lineOf = useShiftLine(day.date);
   const nameDay = monthOf(range.from) === monthOf(range.to) ? format.day : format.longDay;
-  const lines = [day.holiday?.name, ...day.shifts.map(lineOf)].filter(Boolean);
+  const shifts = day.shifts.length > 0 ? day.shifts : day.voidedShifts;
+  const lines = [day.holiday?.name, ...shifts.map(lineOf)].filter(Boolean);
 
   return (
     <Touchable aria-expanded={isOpen} onPress={onPress}>

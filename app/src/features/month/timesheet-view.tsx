@@ -2,12 +2,12 @@ import type { Timesheet } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../i18n';
-import { LastUpdated, Pending, useToday, type Query } from '../../runtime';
+import { useFormat, useStrings } from '../../i18n';
+import { LastUpdated, Pending, useQuery, useToday, type Query } from '../../runtime';
 import { EmptyState, ListScreen, type ScreenFrameProps } from '../../ui';
 import { DayDetails } from './day-details';
 import { DayRow } from './day-row';
-import { listedDays } from './listed-days';
+import { listedDays, withVoidedShifts } from './listed-days';
 import { strings } from './strings';
 import { TimesheetLinks } from './timesheet-links';
 import { TimesheetSummary } from './timesheet-summary';
@@ -23,6 +23,13 @@ export function TimesheetView({ query, linkedDate, ...frame }: TimesheetViewProp
   const today = useToday();
   const [unfolded, setUnfolded] = useState<Record<LocalDate, boolean>>({});
   const timesheet = query.data;
+  const { memberId, from, to, days = [] } = timesheet ?? {};
+  const voided = useQuery(
+    'listVoidedShifts',
+    { query: { memberId, from, to } },
+    { enabled: Boolean(timesheet) },
+  );
+  const allDays = withVoidedShifts(days, voided.data?.items ?? [], useFormat().wallClock);
 
   return (
     <ListScreen
@@ -33,7 +40,7 @@ export function TimesheetView({ query, linkedDate, ...frame }: TimesheetViewProp
           {timesheet && <TimesheetSummary timesheet={timesheet} />}
         </>
       }
-      items={listedDays(timesheet?.days ?? [], today, linkedDate)}
+      items={listedDays(allDays, today, linkedDate)}
       keyOf={(day) => day.date}
       groupOf={(day) => day.date === linkedDate}
       renderItem={(day) => {

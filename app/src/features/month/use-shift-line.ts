@@ -1,10 +1,12 @@
-import type { TimesheetDay } from '@attendance/contract';
+import type { Shift } from '@attendance/contract';
 import { weekdayOf, type LocalDate } from '@attendance/domain/calendar';
 import { useFormat, useStrings } from '../../i18n';
 import { dayStrings } from './day-strings';
 
 /** "09:00–18:30 · Depo". A time that is not on `date` has its weekday. */
-export function useShiftLine(date: LocalDate): (shift: TimesheetDay['shifts'][number]) => string {
+export function useShiftLine(
+  date: LocalDate,
+): (shift: Shift & { zoneName?: string | null }) => string {
   const t = useStrings(dayStrings);
   const format = useFormat();
 
@@ -14,8 +16,9 @@ export function useShiftLine(date: LocalDate): (shift: TimesheetDay['shifts'][nu
     return weekday + format.time(instant);
   }
 
-  return ({ startAt, endAt, zoneName }) => {
+  return ({ startAt, endAt, state, zoneName }) => {
     const times = endAt ? `${time(startAt)}–${time(endAt)}` : t.since(time(startAt));
-    return zoneName ? `${times} · ${zoneName}` : times;
+    const note = state === 'voided' ? t.voided : zoneName;
+    return note ? `${times} · ${note}` : times;
   };
 }

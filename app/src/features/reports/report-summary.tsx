@@ -17,7 +17,7 @@ export const ReportSummary = memo(function ReportSummary({
   const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
-  const waiting = useQuery('getReviewCounts').data?.total ?? 0;
+  const { total: waiting = 0, missingRates = 0 } = useQuery('getReviewCounts').data ?? {};
   const priced = report.rows.flatMap((row) => row.pay ?? []);
   const unpriced = report.rows.length - priced.length;
   const pay = report.pay ?? (priced.length > 0 ? sumAmounts(priced) : null);
@@ -29,10 +29,11 @@ export const ReportSummary = memo(function ReportSummary({
         <Notice
           icon={Flag}
           title={t.reviewBeforePaying(report.shiftsToReview)}
+          body={waiting > report.shiftsToReview ? t.waitingInAll(waiting) : undefined}
           onPress={openReview}
         />
       ) : (
-        waiting > 0 && (
+        waiting > Math.min(missingRates, unpriced) && (
           <Notice icon={Flag} title={t.waitingInReview(waiting)} onPress={openReview} />
         )
       )}

@@ -26,6 +26,7 @@ export const strings = translated({
     sickDays: (count: number) => plural(count, 'sick day', 'sick days'),
     reviewBeforePaying: (count: number) =>
       `${plural(count, 'shift needs', 'shifts need')} review before you pay`,
+    waitingInAll: (count: number) => `Review has ${count} items in all.`,
     waitingInReview: (count: number) =>
       `${plural(count, 'item is', 'items are')} waiting in Review`,
     withoutRate: (count: number) =>
@@ -57,6 +58,7 @@ export const strings = translated({
     leaveDays: (count: number) => `${count} gün izinli`,
     sickDays: (count: number) => `${count} gün raporlu`,
     reviewBeforePaying: (count: number) => `Ödemeden önce ${count} vardiyayı inceleyin`,
+    waitingInAll: (count: number) => `İncelemede toplam ${count} kayıt var.`,
     waitingInReview: (count: number) => `${count} kayıt inceleme bekliyor`,
     withoutRate: (count: number) => `${count} kişinin saatlik ücreti girilmemiş`,
     emptyTitle: 'Bu günlerde çalışan yok',

@@ -33,7 +33,12 @@ export default function ReviewScreen(): ReactNode {
   // They keep their places, to show what was done and to lead to the shift after a slip.
   const [decided, setDecided] = useState<Entry[]>([]);
 
-  const { items = [], hasMore = false, unlistedWithoutRate = 0 } = review.data ?? {};
+  const {
+    items = [],
+    hasMore = false,
+    unlistedWithoutRate = 0,
+    openSinceYesterday = 0,
+  } = review.data ?? {};
   const decidedKeys = new Set(decided.map(keyOf));
   const waiting = items
     .map((item): Entry => ({ item }))
@@ -54,6 +59,14 @@ export default function ReviewScreen(): ReactNode {
               title={t.withoutRate(unlistedWithoutRate)}
               body={t.withoutRateBody}
               onPress={() => go.to('StaffImport')}
+            />
+          )}
+          {openSinceYesterday > 0 && (
+            <Notice
+              tone="neutral"
+              title={t.stillOpen(openSinceYesterday)}
+              body={t.stillOpenBody}
+              onPress={() => go.to('Live')}
             />
           )}
           {review.data && waiting.length + unlistedWithoutRate === 0 && (

@@ -52,7 +52,7 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
     return [asItIs, { label: t.otherTimes, choose }];
   }
 
-  function forPunch({ fix, edge, at }: ItemOf<'refused_punch'>): Options {
+  function forPunch({ fix, edge, at, locked }: ItemOf<'refused_punch'>): Options {
     const dismiss: ReviewOption = {
       label: t.dismiss,
       choose: () => api.call('dismissRefusedPunch', { params: { id } }),
@@ -66,14 +66,16 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
             date: wallClock.dateAt(Date.parse(at)),
             [edge]: time(at),
           });
+    if (locked) return [dismiss];
     if (!fix) return [{ label: t.enterTimes, choose }, dismiss];
     const byHand = { label: t.otherTimes, choose };
     return fix.basis === 'recorded' ? [dismiss, byHand] : [applying(fix), dismiss, byHand];
   }
 
-  function forRequest({ fix }: ItemOf<'request'>): Options {
+  function forRequest({ fix, locked }: ItemOf<'request'>): Options {
     const decline = { label: t.decline, choose: onDecline };
     const choose = (): void => go.to('ApproveRequest', { requestId: id });
+    if (locked) return [decline];
     if (!fix) return [{ label: t.enterTimes, choose }, decline];
     const approve: ReviewOption = {
       label: fix.basis === 'asked' ? t.approve : t.approveAs(shiftWords.times(fix)),

@@ -29,7 +29,11 @@ export const approveRequest: UseCase<'approveRequest'> = async (
     const asked = request.shiftId ? await readShift(tx, companyId, request.shiftId) : null;
     const evidence = await evidenceAround(tx, request, request.punchAt ?? request.at, now);
     const fix = fixForRequest(request, asked, evidence);
-    const mending = { ...mendingFor(fix, givenTimes(body)), zoneId: request.zoneId };
+    const mending = {
+      ...mendingFor(fix, givenTimes(body)),
+      zoneId: request.zoneId,
+      onlyWhatChanges: true,
+    };
     const since = earliestOf(request.at, asked?.startAt, fix?.startAt, mending.startAt);
     const { shift } = await withTimecard(tx, request, { now, since }, (card) =>
       mend(card, mending, managerId, body.note ?? request.reason ?? undefined),

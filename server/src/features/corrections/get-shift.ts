@@ -1,6 +1,5 @@
 import { FORMER_EMPLOYEE } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
-import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import {
   members,
@@ -18,6 +17,7 @@ import { found } from '../../refusal';
 import { isMember, memberInView } from '../members';
 import { closeOverdueShifts, presentShift } from '../shifts';
 import { readShift } from './hold';
+import { isLockedAt } from './is-locked-at';
 import { findRequests, isoOrNull, presentRequest } from './list-requests';
 
 export const getShift: UseCase<'getShift'> = async (services, { caller, params: { id } }) => {
@@ -26,7 +26,7 @@ export const getShift: UseCase<'getShift'> = async (services, { caller, params: 
   const stored = await readShift(db, companyId, id);
   await closeOverdueShifts(services, await memberInView(db, caller, stored.memberId));
 
-  const [{ timeZone, lockedThrough }, rows, history, requests] = await Promise.all([
+  const [company, rows, history, requests] = await Promise.all([
     readCompany(db, companyId),
     db
       .select({
@@ -47,10 +47,7 @@ export const getShift: UseCase<'getShift'> = async (services, { caller, params: 
   return {
     ...presentShift(shift),
     ...names,
-    locked:
-      lockedThrough !== null &&
-      (wallClockOf(timeZone).dateAt(shift.startAt) <= lockedThrough ||
-        shift.startAt < (lockedUntil ?? 0)),
+    locked: isLockedAt(company, { lockedUntil }, shift.startAt),
     history: history.map((entry) => ({
       ...entry,
       startAt: toIso(entry.startAt),

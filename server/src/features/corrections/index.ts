@@ -4,6 +4,7 @@ import { createRequest } from './create-request';
 import { approveRequest, declineRequest, withdrawRequest } from './decide-request';
 import { getShift } from './get-shift';
 import { listRequests } from './list-requests';
+import { listVoidedShifts } from './list-voided-shifts';
 
 export const correctionsFeature: Feature = {
   useCases: {
@@ -11,6 +12,7 @@ export const correctionsFeature: Feature = {
     addShift,
     correctShift,
     voidShift,
+    listVoidedShifts,
     createRequest,
     listRequests,
     withdrawRequest,
@@ -21,7 +23,8 @@ export const correctionsFeature: Feature = {
 
 export { fixForRequest } from './fix-for-request';
 export { gatherEvidence, type Occasion } from './gather-evidence';
+export { isLockedAt } from './is-locked-at';
 export { isoOrNull, presentRequest } from './list-requests';
-export { mend } from './mend';
+export { hasDoubtfulEnd, mend } from './mend';
 export { countOpenRequestsBefore, isOpenRefusal, isOpenRequest, loosePunch } from './open-matters';
 export { fileKioskRequest } from './request-punch';

@@ -7,7 +7,13 @@ import type { Timecard } from '../shifts';
 /** A time that is left out stays as it is stored. */
 export type Mending =
   | { shiftId: null; startAt: Instant; endAt: Instant | null; zoneId?: string | null }
-  | { shiftId: string; startAt?: Instant | null; endAt?: Instant | null };
+  | {
+      shiftId: string;
+      startAt?: Instant | null;
+      endAt?: Instant | null;
+      /** The manager vouches only for what changes, so a doubtful end stays up for review. */
+      onlyWhatChanges?: boolean;
+    };
 
 const DOUBTS_ABOUT_THE_END: readonly ShiftFlag[] = [
   'timed_out',
@@ -15,6 +21,10 @@ const DOUBTS_ABOUT_THE_END: readonly ShiftFlag[] = [
   'exit_unconfirmed',
   'break_unconfirmed',
 ];
+
+export function hasDoubtfulEnd({ flags }: Pick<ShiftRow, 'flags'>): boolean {
+  return flags.some((flag) => DOUBTS_ABOUT_THE_END.includes(flag));
+}
 
 /** Adds or changes a shift on a manager's word, which also reviews it. */
 export function mend(
@@ -48,7 +58,11 @@ export function mend(
   assertPast(changes, card.now);
   const hasNewTimes = Object.keys(changes).length > 0;
   const action = hasNewTimes ? 'corrected' : 'reviewed';
-  const shift = card.change(stored, { ...changes, needsReview: false }, { ...cause, action });
+  const needsReview =
+    Boolean(mending.onlyWhatChanges) &&
+    stored.needsReview &&
+    hasDoubtfulEnd({ ...stored, ...changes });
+  const shift = card.change(stored, { ...changes, needsReview }, { ...cause, action });
   return { shift, hasNewTimes };
 }
 

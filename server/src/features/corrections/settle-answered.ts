@@ -16,10 +16,12 @@ export async function settleAnsweredBy(
   now: Instant,
 ): Promise<void> {
   const { companyId, memberId, startAt, endAt } = shift;
+  // While the end is in doubt, a refused end is the best evidence of the true one.
+  const decidedUntil = shift.needsReview ? startAt : (endAt ?? startAt);
   await settleRefusals(
     tx,
     shift,
-    between(alerts.at, startAt - SAME_ATTEMPT, (endAt ?? startAt) + SAME_ATTEMPT),
+    between(alerts.at, startAt - SAME_ATTEMPT, decidedUntil + SAME_ATTEMPT),
   );
 
   const open = await tx

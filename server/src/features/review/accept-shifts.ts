@@ -6,8 +6,9 @@ import type { Services } from '../../services';
 import { mend } from '../corrections';
 import { withTimecards } from '../shifts';
 import { readCompanyUpToDate } from '../timesheets';
+import { findFixes } from './find-fixes';
+import { priceCases } from './price-cases';
 import { readFlaggedShifts } from './read-matters';
-import { weighMatters } from './weigh-matters';
 
 /** Their owners cannot punch while a transaction holds them. */
 const SHIFTS_AT_ONCE = 50;
@@ -20,7 +21,7 @@ export const acceptShifts: UseCase<'acceptShifts'> = async (services, { caller, 
   if (known < new Set(body.shiftIds).size) throw new Refusal('not_found');
 
   const flagged = await readFlaggedShifts(db, company.id, isNamed);
-  const items = await weighMatters(db, company, flagged, clock());
+  const items = await priceCases(db, company, await findFixes(db, company, flagged, clock()));
   const withoutOvertime = new Set(
     items.flatMap((item) =>
       item.kind === 'shift' && item.earns.overtimeMinutes <= 0 ? item.id : [],

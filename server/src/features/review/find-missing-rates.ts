@@ -10,12 +10,17 @@ import { briefFiguresOf } from '../timesheets';
 /** More than this want a staff list, and finding their overtime would cost a whole report. */
 const MOST_TO_LIST = 100;
 
+export interface MissingRates {
+  items: ReviewItem[];
+  unlisted: number;
+}
+
 /** People whose overtime on unlocked days has no price, by name. */
 export async function findMissingRates(
   db: Queryable,
   company: CompanyRow,
   now: Instant,
-): Promise<{ items: ReviewItem[]; unlisted: number }> {
+): Promise<MissingRates> {
   const wallClock = wallClockOf(company.timeZone);
   // A night kept whole may belong to the day after its start.
   const range = {

@@ -1,80 +1,46 @@
-import type { ReviewItem } from '@attendance/contract';
-import { DAY, toIso, type Instant } from '@attendance/domain/calendar';
-import { fixForPunch, fixForShift, type Evidence, type Fix } from '@attendance/domain/corrections';
-import { wallClockOf } from '@attendance/domain/time-zones';
+import type { ReviewFix, ReviewItem } from '@attendance/contract';
+import { toIso } from '@attendance/domain/calendar';
+import type { Fix } from '@attendance/domain/corrections';
 import type { CompanyRow, Queryable } from '../../db';
-import {
-  fixForRequest,
-  gatherEvidence,
-  isoOrNull,
-  loosePunch,
-  presentRequest,
-} from '../corrections';
+import { isoOrNull, loosePunch, presentRequest } from '../corrections';
 import { presentShift } from '../shifts';
+import type { Case } from './find-fixes';
+import { inBatches } from './in-batches';
 import { loadPrices, type Prices } from './load-prices';
 import type { Matter } from './read-matters';
 
-/** A batch takes a few milliseconds to work out, so punches never wait long behind one. */
-const BATCH = { matters: 50, lasting: 31 * DAY };
-
-/** Gives each matter its likely fix and its cost, oldest first. */
-export async function weighMatters(
+/** With what each flagged shift earns and each fix costs, oldest first. */
+export async function priceCases(
   db: Queryable,
   company: CompanyRow,
-  matters: readonly Matter[],
-  now: Instant,
+  cases: readonly Case[],
 ): Promise<ReviewItem[]> {
-  const isLocked = ({ at }: Matter): boolean =>
-    wallClockOf(company.timeZone).dateAt(at) <= (company.lockedThrough ?? '');
   const items: ReviewItem[] = [];
-  for (const batch of batchesOf(matters)) {
-    const evidenceFor = await gatherEvidence(db, company, batch, now);
-    const cases = batch.map((matter) => {
-      const evidence = evidenceFor(matter);
-      const fix = isLocked(matter) ? null : likelyFix(matter, evidence);
-      const own = 'shift' in matter ? matter.shift : null;
-      const fixed = [own, ...evidence.shifts].find((shift) => shift?.id === fix?.shiftId);
-      return { matter, fix, fixed, touched: [fix, fixed, own].flatMap((times) => times ?? []) };
-    });
-    const prices = await loadPrices(
-      db,
-      company,
-      batch,
-      cases.flatMap(({ touched }) => touched),
-    );
-    for (const { matter, fix, fixed } of cases) {
-      const priced = fix && {
-        ...presentTimes(fix),
-        shift: fixed ? { id: fixed.id, flags: [...fixed.flags], ...presentTimes(fixed) } : null,
-        basis: fix.basis,
-        effect: prices.ofFix(matter.memberId, fix),
-      };
+  for (const batch of inBatches(cases)) {
+    const touched = batch
+      .flatMap((item) => [item.fix, item.target, 'shift' in item ? item.shift : null])
+      .filter((times) => times !== null);
+    const prices = await loadPrices(db, company, batch, touched);
+    for (const item of batch) {
       items.push({
-        ...presentMatter(matter, prices),
-        at: toIso(matter.at),
-        locked: isLocked(matter),
-        fix: priced,
+        ...presentMatter(item, prices),
+        at: toIso(item.at),
+        locked: item.locked,
+        fix: presentFix(item, prices),
       });
     }
   }
   return items;
 }
 
-function batchesOf(matters: readonly Matter[]): Matter[][] {
-  const batches: [Matter, ...Matter[]][] = [];
-  for (const matter of [...matters].sort((a, b) => a.at - b.at)) {
-    const batch = batches.at(-1);
-    if (batch && batch.length < BATCH.matters && matter.at - batch[0].at < BATCH.lasting)
-      batch.push(matter);
-    else batches.push([matter]);
-  }
-  return batches;
-}
-
-function likelyFix(matter: Matter, evidence: Evidence): Fix | null {
-  if (matter.kind === 'shift') return fixForShift(matter.shift, evidence);
-  if (matter.kind === 'request') return fixForRequest(matter.request, matter.shift, evidence);
-  return fixForPunch(loosePunch(matter.details.punch, matter.at), evidence);
+function presentFix({ memberId, fix, target }: Case, prices: Prices): ReviewFix | null {
+  if (!fix) return null;
+  return {
+    ...presentTimes(fix),
+    shift: target && { id: target.id, flags: [...target.flags], ...presentTimes(target) },
+    basis: fix.basis,
+    effect: prices.ofFix(memberId, fix),
+  };
 }
 
 function presentTimes(times: Pick<Fix, 'startAt' | 'endAt'>): {

@@ -1,4 +1,4 @@
-import { MAX_REVIEW_ITEMS, type ReviewCounts } from '@attendance/contract';
+import { MAX_REVIEW_ITEMS } from '@attendance/contract';
 import { and, eq, type SQL } from 'drizzle-orm';
 import {
   alerts,
@@ -6,13 +6,14 @@ import {
   shiftRequests,
   shifts,
   type AlertRow,
+  type MemberRow,
   type Queryable,
   type RequestRow,
   type ShiftRow,
 } from '../../db';
 import { isOpenRefusal, isOpenRequest, type Occasion } from '../corrections';
 
-type About = Occasion & { id: string; employee: string };
+type About = Occasion & Pick<MemberRow, 'lockedUntil'> & { id: string; employee: string };
 
 export type FlaggedShift = About & { kind: 'shift'; shift: ShiftRow };
 
@@ -22,7 +23,11 @@ export type Matter =
   | (About & { kind: 'refused_punch'; details: AlertRow['details'] })
   | (About & { kind: 'request'; request: RequestRow; shift: ShiftRow | null });
 
-const person = { memberId: members.id, employee: members.displayName };
+const person = {
+  memberId: members.id,
+  employee: members.displayName,
+  lockedUntil: members.lockedUntil,
+};
 
 function isOwnerOf(table: typeof shifts | typeof alerts | typeof shiftRequests): SQL | undefined {
   return and(eq(members.companyId, table.companyId), eq(members.id, table.memberId));
@@ -32,13 +37,13 @@ function isFlagged(companyId: string): SQL | undefined {
   return and(eq(shifts.companyId, companyId), eq(shifts.needsReview, true));
 }
 
-export async function countMatters(db: Queryable, companyId: string): Promise<ReviewCounts> {
+export async function countMatters(db: Queryable, companyId: string): Promise<number> {
   const [flagged, refusedPunches, requests] = await Promise.all([
     db.$count(shifts, isFlagged(companyId)),
     db.$count(alerts, isOpenRefusal(companyId)),
     db.$count(shiftRequests, isOpenRequest(companyId)),
   ]);
-  return { shifts: flagged, refusedPunches, requests, total: flagged + refusedPunches + requests };
+  return flagged + refusedPunches + requests;
 }
 
 /** The oldest of each kind. */

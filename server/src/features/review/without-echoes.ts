@@ -1,19 +1,31 @@
-import type { ReviewItem } from '@attendance/contract';
+import { hasDoubtfulEnd } from '../corrections';
+import type { Case } from './find-fixes';
 
 /**
- * Leaves out what deciding another item may settle: a flagged shift that its owner has asked about,
- * and a loose punch whose fix is on offer already. Each comes back if that decision does not.
+ * Leaves out what deciding another item may settle or change: a flagged shift that its owner has
+ * asked about, a loose punch whose fix is on offer already, and one whose fix would pass a doubtful
+ * end unseen. Each comes back if that decision does not settle it.
  */
-export function withoutEchoes(items: readonly ReviewItem[]): ReviewItem[] {
-  const askedAbout = new Set(items.map((item) => item.kind === 'request' && item.fix?.shift?.id));
+export function withoutEchoes(cases: readonly Case[]): Case[] {
+  const doubtfulEnds = new Map(
+    cases.flatMap((item) =>
+      item.kind === 'shift' && hasDoubtfulEnd(item.shift) ? [[item.id, item.shift.endAt]] : [],
+    ),
+  );
+  const keepsDoubtfulEnd = ({ fix, target }: Case): boolean =>
+    target !== null && doubtfulEnds.get(target.id) === fix?.endAt;
+
+  const askedAbout = new Set(
+    cases.map((item) => item.kind === 'request' && !keepsDoubtfulEnd(item) && item.target?.id),
+  );
   const offered = new Set<string>();
-  return items.filter((item) => {
+  return cases.filter((item) => {
     if (askedAbout.has(item.id)) return false;
-    if (item.kind === 'missing_rate' || !item.fix) return true;
+    if (!item.fix) return true;
     const fix = `${item.memberId} ${item.fix.startAt} ${item.fix.endAt}`;
     const isLoosePunch =
-      item.kind === 'request' ? item.request.punch !== null : item.kind === 'refused_punch';
-    const isEcho = isLoosePunch && offered.has(fix);
+      item.kind === 'request' ? item.request.punchAt !== null : item.kind === 'refused_punch';
+    const isEcho = isLoosePunch && (offered.has(fix) || keepsDoubtfulEnd(item));
     offered.add(fix);
     return !isEcho;
   });
