@@ -148,6 +148,19 @@ it('turns away, offline too, what the server is sure to refuse', async () => {
   expect(queue.get()).toMatchObject({ waiting: [], refused: [{ reason: 'outside_zone' }] });
 });
 
+it.each([
+  [30 * SECOND, 0],
+  [10 * MINUTE, 1],
+])('after a start %i ms later, offers %i try from outside for correction', async (later, left) => {
+  const { phone } = await aysesPhone();
+  phone.position = metresFromDepo(300);
+  await phone.client.punch.start();
+  await pass(later);
+  phone.position = metresFromDepo(20);
+  await phone.client.punch.start();
+  expect(phone.client.queue.get().refused).toHaveLength(left);
+});
+
 it('starts in a zone that was added since the day was cached', async () => {
   const { phone, today } = await aysesPhone();
   phone.position = metresFromDepo(5000);

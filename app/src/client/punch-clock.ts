@@ -6,7 +6,7 @@ import { knownShifts, openShiftOf } from './known-shifts';
 import { canLocate } from './location-access';
 import { enqueue, stampNow, type Parts } from './parts';
 import type { Entry, Punch, Stamp } from './queue/entries';
-import { keepUnsent } from './refusals';
+import { forgetTryFromOutside, keepUnsent } from './refusals';
 import { refreshWork, type Work } from './work';
 
 export type Obstacle = FailureCode | 'sign_in_unverified' | 'no_fix';
@@ -94,6 +94,7 @@ export function createPunchClock(parts: Parts): PunchClock {
         await keepUnsent(parts, current.me.id, punch, 'outside_zone');
         return { obstacle: 'outside_zone' };
       }
+      await forgetTryFromOutside(parts, current.me.id, punch);
       if (!asksForGap) return save(current, punch);
       return save(current, punch, { ...stampNow(parts), kind: 'gap', punchId: punch.id });
     });

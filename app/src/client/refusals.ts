@@ -16,6 +16,7 @@ const ASKED_AS: Partial<Record<Entry['kind'], 'start' | 'end' | 'break'>> = {
   break: 'break',
 };
 const SAME_TRY_WITHIN = 15 * MINUTE;
+const NOTHING_LOST_WITHIN = MINUTE;
 
 export function isCorrectable({ kind, reason }: Refused): boolean {
   const hadEndedAlready = kind === 'exit' && reason === 'not_on_shift';
@@ -36,6 +37,20 @@ export function keepUnsent(
   return queue.change(userId, ({ refused }) =>
     refused.some(isSameTry) ? {} : { refused: [...refused, toRefused(punch, reason)] },
   );
+}
+
+/** After a start that succeeds moments later, the first try leaves no time to ask for. */
+export function forgetTryFromOutside(
+  { queue }: Parts,
+  userId: string,
+  start: Punch,
+): Promise<void> {
+  return queue.change(userId, ({ refused }) => ({
+    refused: refused.filter(
+      ({ reason, at }) =>
+        reason !== 'outside_zone' || Math.abs(start.at - at) >= NOTHING_LOST_WITHIN,
+    ),
+  }));
 }
 
 export function createRefusals({ device, queue, sender }: Parts): Refusals {
