@@ -11,6 +11,7 @@ const companyDetails = z.object({
     .string()
     .trim()
     .toUpperCase()
+    .min(1)
     .regex(/^[A-Z]{3}$/, 'Use a three-letter ISO 4217 code'),
 });
 
