@@ -1,3 +1,4 @@
+import { HOUR } from '@attendance/domain/calendar';
 import type { Server, Services } from '@attendance/server';
 import { and, desc, eq, inArray, notLike, or } from 'drizzle-orm';
 import { companies, members, readCompany, users } from '../server/src/db';
@@ -7,18 +8,25 @@ import { qrCodeAt } from '../server/src/features/qr/qr-code';
 import { zonesInUse } from '../server/src/features/zones';
 import { DEMO_DOMAIN, DEMO_EMPLOYEE, DEMO_MANAGER } from './demo/staff';
 import type { PanelState } from './panel-state';
+import type { AdjustableClock } from './stand-ins/adjustable-clock';
 import type { RecordingMailer } from './stand-ins/recording-mailer';
 import type { RecordingPushSender } from './stand-ins/recording-push-sender';
 
 const MOST_LISTED = 6;
 
-/** What the panel beside the app needs: to be anyone, and to see what the stand-ins recorded. */
+interface StandIns {
+  clock: AdjustableClock;
+  mailer: RecordingMailer;
+  push: RecordingPushSender;
+}
+
+/** What the panel beside the app needs: to be anyone, to let time pass, and to see what was sent. */
 export function servePanel(
   { http }: Server,
   services: Services,
-  { mailer, push }: { mailer: RecordingMailer; push: RecordingPushSender },
+  { clock, mailer, push }: StandIns,
 ): void {
-  const { db, clock } = services;
+  const { db } = services;
 
   const listAccounts = () =>
     db
@@ -47,7 +55,11 @@ export function servePanel(
     });
 
     panel.post<{ Params: { userId: string } }>('/dev/sessions/:userId', ({ params }) =>
-      openSession(db, params.userId, clock()),
+      openSession(db, params.userId, clock.now()),
+    );
+
+    panel.post<{ Params: { hours: string } }>('/dev/wait/:hours(^\\d+$)', async ({ params }) =>
+      clock.advance(Number(params.hours) * HOUR),
     );
 
     panel.get<{ Querystring: { userId: string } }>(
@@ -57,7 +69,9 @@ export function servePanel(
         return {
           accounts: await listAccounts(),
           zones: companyId ? await zonesInUse(db, [companyId]) : [],
-          qrPayload: companyId ? qrCodeAt(await readCompany(db, companyId), clock()).payload : null,
+          qrPayload: companyId
+            ? qrCodeAt(await readCompany(db, companyId), clock.now()).payload
+            : null,
           mails: mailer.sent.slice(-MOST_LISTED).reverse(),
           pushes: push.sent.slice(-MOST_LISTED).reverse(),
         };

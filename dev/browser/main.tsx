@@ -7,11 +7,12 @@ import { standInCamera } from './stand-in-camera';
 import { standInLocation } from './stand-in-location';
 import { standInNotifications } from './stand-in-notifications';
 
+const browser = createBrowserDevice();
 const device = {
-  ...createBrowserDevice(),
+  ...browser,
   camera: standInCamera,
   location: standInLocation,
-  notifications: standInNotifications,
+  notifications: standInNotifications(browser),
 };
 
 await followServer(device);

@@ -54,6 +54,14 @@
 #panel button {
   width: 100%;
 }
+#panel [role='group'] {
+  display: flex;
+  gap: 4px;
+}
+/* Above the frame that the app draws over the camera's picture. */
+.stand-in-camera button {
+  z-index: 1;
+}
 #panel button[aria-pressed='true'],
 .stand-in-camera button {
   background: #5a45b8;

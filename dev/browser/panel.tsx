@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Device } from '../../app/src/device/ports';
 import { useSignal } from '../../app/src/runtime';
 import './panel.css';
-import { become, serverState } from './server-state';
+import { become, serverState, wait } from './server-state';
 import { place, PLACES } from './stand-in-location';
 import { localNotifications } from './stand-in-notifications';
 
@@ -34,6 +34,16 @@ export function Panel({ device }: { device: Device }): ReactNode {
         </button>
       ))}
       <small>To scan, open the scanner: it offers the current code.</small>
+
+      <h2>Wait</h2>
+      <div role="group" aria-label="Wait">
+        {[1, 4, 10].map((hours) => (
+          <button key={hours} onClick={() => wait(hours)}>
+            {hours} h
+          </button>
+        ))}
+      </div>
+      <small>Moves the server's clock on, to earn overtime.</small>
 
       <Messages
         heading="Mails"

@@ -1,6 +1,6 @@
 import { SECOND } from '@attendance/domain/calendar';
 import { ReplyCache } from '../../app/src/client/reply-cache';
-import { createSession, type Session } from '../../app/src/client/session';
+import { createSession, userIdOf, type Session } from '../../app/src/client/session';
 import { createStore } from '../../app/src/client/store';
 import type { Device } from '../../app/src/device/ports';
 import type { PanelState } from '../panel-state';
@@ -17,11 +17,14 @@ function storedSession(device: Device): Session {
   return createSession(device.secrets, new ReplyCache(device.storage, device.now));
 }
 
-export async function followServer(device: Device): Promise<void> {
+export async function signedInUserId(device: Device): Promise<string> {
   const session = storedSession(device);
   await session.restore();
-  const credential = session.get();
-  const userId = credential?.kind === 'user' ? credential.userId : '';
+  return userIdOf(session) ?? '';
+}
+
+export async function followServer(device: Device): Promise<void> {
+  const userId = await signedInUserId(device);
   // The server is away for a moment after each edit.
   const response = await fetch(`/dev/state?userId=${userId}`).catch(() => undefined);
   if (response?.ok) serverState.set({ ...(await response.json()), userId });
@@ -32,4 +35,9 @@ export async function become(device: Device, userId: string | null): Promise<voi
   const opened = userId && (await fetch(`/dev/sessions/${userId}`, { method: 'POST' }));
   await storedSession(device).replace(opened ? { kind: 'user', ...(await opened.json()) } : null);
   window.location.assign('/app/');
+}
+
+export async function wait(hours: number): Promise<void> {
+  await fetch(`/dev/wait/${hours}`, { method: 'POST' });
+  window.location.reload();
 }

@@ -1,19 +1,20 @@
 import { createStore } from '../../app/src/client/store';
-import type { Notifications } from '../../app/src/device/ports';
+import type { Device, Notifications } from '../../app/src/device/ports';
+import { signedInUserId } from './server-state';
 
 /** Those that the app raised by itself, with no push. */
 export const localNotifications = createStore<{ title: string; body: string }[]>([]);
 
-export const standInNotifications: Notifications = {
+export const standInNotifications = (device: Device): Notifications => ({
   access: async () => 'granted',
   requestAccess: async () => 'granted',
-  // One for each page load, so that the manager still gets pushes while you play the employee.
+  // One for each person, so that the manager still gets pushes while you play the employee.
   address: async () => ({
     platform: 'android',
-    token: `laptop-${Math.round(performance.timeOrigin)}`,
+    token: `laptop-${await signedInUserId(device)}`,
   }),
   onAddressChange: () => () => undefined,
   onOpen: () => () => undefined,
   show: async (title, body) =>
     localNotifications.set([{ title, body }, ...localNotifications.get()]),
-};
+});

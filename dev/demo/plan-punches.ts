@@ -4,17 +4,18 @@ import {
   datesIn,
   MINUTE,
   weekdayOf,
-  type DateRange,
   type Instant,
   type LocalDate,
-  type WallClock,
 } from '@attendance/domain/calendar';
-import { DEMO_EMPLOYEE, DEMO_STAFF, type DemoPerson } from './staff';
+import type { DemoCalendar } from './calendar';
+import { DEMO_EMPLOYEE, DEMO_STAFF, GATE_PATTERN, type DemoPerson } from './staff';
 
 export interface PlannedPunch {
   person: DemoPerson;
   at: Instant;
-  how: 'start by location' | 'start by qr' | 'end by qr' | 'walk out';
+  kind: 'start' | 'end';
+  /** An end by location is a walk out of the zone. */
+  by: 'location' | 'qr' | 'kiosk';
 }
 
 /** From 0 to 1, and the same on every run. */
@@ -22,48 +23,63 @@ function chance(...about: string[]): number {
   return hash('sha256', about.join(), 'buffer').readUInt32BE() / 2 ** 32;
 }
 
-function planDay(wallClock: WallClock, person: DemoPerson, date: LocalDate): PlannedPunch[] {
-  const luck = (of: string): number => chance(person.email, date, of);
-  const isSaturday = weekdayOf(date) === 6;
-  const turnout = weekdayOf(date) === 0 ? 0 : isSaturday ? person.staysLate / 2 : 0.97;
-  if (luck('comes') >= turnout) return [];
+function hoursOn(
+  { today, holiday }: DemoCalendar,
+  person: DemoPerson,
+  date: LocalDate,
+  dayNumber: number,
+): { start: string; end: string } | undefined {
+  const { patternDay, absence, staysLate } = person;
+  if (patternDay !== undefined)
+    return GATE_PATTERN[(dayNumber + patternDay) % GATE_PATTERN.length]?.[0];
 
-  const startMinutes = luck('late') < 0.08 ? 10 + luck('start') * 25 : -luck('start') * 6;
-  const endMinutes = luck('stays') < person.staysLate ? 30 + luck('end') * 110 : luck('end') * 3;
+  const isAway =
+    absence && date >= addDays(today, absence.from) && date <= addDays(today, absence.to);
+  const isLeftToPlay = person === DEMO_EMPLOYEE && date === today;
+  if (isAway || isLeftToPlay || date === holiday || weekdayOf(date) === 0) return undefined;
+
+  const isSaturday = weekdayOf(date) === 6;
+  const comes = chance(person.email, date, 'comes') < (isSaturday ? staysLate / 2 : 0.98);
+  return comes ? { start: '09:00', end: isSaturday ? '13:00' : '17:00' } : undefined;
+}
+
+function planDay(
+  calendar: DemoCalendar,
+  person: DemoPerson,
+  date: LocalDate,
+  dayNumber: number,
+): PlannedPunch[] {
+  const hours = hoursOn(calendar, person, date, dayNumber);
+  if (!hours) return [];
+  const luck = (of: string): number => chance(person.email, date, of);
+  const after = (day: LocalDate, time: string, minutes: number): Instant =>
+    calendar.wallClock.instantOf(day, time) + Math.round(minutes * MINUTE);
+  const by = (isByLocation: boolean): PlannedPunch['by'] =>
+    person.usesKiosk ? 'kiosk' : isByLocation ? 'location' : 'qr';
+
+  const lateBy = luck('late') < 0.06 ? 10 + luck('start') * 25 : -luck('start') * 3;
+  const staysFor = luck('stays') < person.staysLate ? 30 + luck('end') * 110 : luck('end');
+  const endDate = hours.end < hours.start ? addDays(date, 1) : date;
   return [
-    {
-      person,
-      at: wallClock.instantOf(date, '09:00') + Math.round(startMinutes * MINUTE),
-      how: luck('method') < 0.5 ? 'start by qr' : 'start by location',
-    },
-    {
-      person,
-      at:
-        wallClock.instantOf(date, isSaturday ? '13:00' : '17:00') + Math.round(endMinutes * MINUTE),
-      how: luck('walks') < 0.03 ? 'walk out' : 'end by qr',
-    },
+    { person, kind: 'start', at: after(date, hours.start, lateBy), by: by(luck('method') < 0.5) },
+    { person, kind: 'end', at: after(endDate, hours.end, staysFor), by: by(luck('walks') < 0.03) },
   ];
 }
 
 /** Oldest first. One recent scan is forgotten, and the demo employee's today is left to be played. */
-export function planPunches(
-  wallClock: WallClock,
-  range: DateRange,
-  holiday: LocalDate,
-): PlannedPunch[] {
-  const workdays = datesIn(range).filter((date) => date !== holiday);
-  const punches = workdays
-    .flatMap((date) =>
-      DEMO_STAFF.filter((person) => person !== DEMO_EMPLOYEE || date < range.to).flatMap((person) =>
-        planDay(wallClock, person, date),
-      ),
+export function planPunches(calendar: DemoCalendar): PlannedPunch[] {
+  const { wallClock, firstDay, today, now } = calendar;
+  const punches = datesIn({ from: firstDay, to: today })
+    .flatMap((date, dayNumber) =>
+      DEMO_STAFF.flatMap((person) => planDay(calendar, person, date, dayNumber)),
     )
     .sort((a, b) => a.at - b.at);
   const forgotten = punches.findLast(
-    ({ at, how, person }) =>
-      how === 'end by qr' &&
+    ({ at, kind, person }) =>
+      kind === 'end' &&
       person !== DEMO_EMPLOYEE &&
-      at < wallClock.startOf(addDays(range.to, -1)),
+      person.patternDay === undefined &&
+      at < wallClock.startOf(addDays(today, -1)),
   );
-  return punches.filter((punch) => punch !== forgotten);
+  return punches.filter((punch) => punch !== forgotten && punch.at < now);
 }
