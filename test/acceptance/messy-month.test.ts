@@ -156,6 +156,10 @@ it('takes a messy month through review, lock and export', async () => {
   await setRate(ayse, '200');
   expect(textOf(await desk.takeFile('Share CSV'))).toBe(textOf(csv));
 
+  await desk.tap('Elif');
+  await desk.see('Thu 12', 'Tue 3');
+  await desk.dontSee('Fri 13');
+
   await phone.tap('Your requests');
   await phone.see('Approved');
   await phone.expectAccessible();

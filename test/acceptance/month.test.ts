@@ -32,7 +32,7 @@ it('explains a day from its punches to its last cent, and prints the month', asy
 
   const app = await stage.as(employee);
   await app.tap('Month');
-  await app.see('Owed for 4.33 h of overtime', '₺920.96');
+  await app.see('Owed for 4.33 h of overtime', '₺920.96', 'Tue 3');
   await app.tap('Mon 16');
   await app.see(
     '11 h 13 min on the clock',

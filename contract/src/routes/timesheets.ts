@@ -41,6 +41,8 @@ const timesheetDay = totalsSchema.extend({
   holiday: holidaySchema.nullable(),
   absence: z.enum(ABSENCE_KINDS).nullable(),
   locked: z.boolean(),
+  /** They were an employee, or worked, at some time that day. */
+  employed: z.boolean(),
   /** A shift that is split at midnight is listed on each of its days. */
   shifts: z.array(shiftSchema.extend({ zoneName: z.string().nullable() })),
 });

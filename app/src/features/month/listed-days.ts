@@ -20,19 +20,20 @@ export function withVoidedShifts(
 }
 
 /**
- * Newest first, after the day that a link named. A working day without a shift is listed from the
- * first shift on, so that a forgotten scan shows and the weeks before someone joined do not.
+ * Newest first, after the day that a link named. In a period with any shift, an employee's working
+ * days without one are listed too, so that a forgotten scan shows.
  */
 export function listedDays(
   days: readonly ListedDay[],
   today: LocalDate,
   linkedDate: LocalDate | undefined,
 ): ListedDay[] {
-  const firstWorked = days.find((day) => day.shifts.length > 0)?.date ?? today;
+  const hasWorked = days.some((day) => day.shifts.length > 0);
 
-  function isListed({ date, shifts, voidedShifts, scheduledMinutes, absence }: ListedDay): boolean {
-    if (shifts.length + voidedShifts.length > 0) return true;
-    return scheduledMinutes > 0 && (absence ? date <= today : date > firstWorked && date < today);
+  function isListed(day: ListedDay): boolean {
+    if (day.shifts.length + day.voidedShifts.length > 0) return true;
+    if (day.scheduledMinutes === 0) return false;
+    return day.absence ? day.date <= today : hasWorked && day.employed && day.date < today;
   }
 
   return [

@@ -15,12 +15,13 @@ export const getTimesheet: UseCase<'getTimesheet'> = async (services, { caller, 
   const { companyId, memberId } = await memberInView(db, caller, query.memberId);
   const company = await readCompanyUpToDate(services, companyId, memberId);
   const range = rangeOf(query);
-  const [{ member, totals, days }, period, allZones] = await Promise.all([
+  const [{ member, totals, days, wasThereDuring }, period, allZones] = await Promise.all([
     figuresOfMember(db, company, range, memberId),
     describePeriod(db, company, range),
     db.select({ id: zones.id, name: zones.name }).from(zones).where(eq(zones.companyId, companyId)),
   ]);
 
+  const wallClock = wallClockOf(company.timeZone);
   const zoneNames = new Map(allZones.map(({ id, name }) => [id, name]));
   return {
     ...period,
@@ -28,7 +29,10 @@ export const getTimesheet: UseCase<'getTimesheet'> = async (services, { caller, 
     memberId,
     employee: member.displayName,
     payrollId: member.payrollId,
-    days: days.map((day) => presentDay(day, wallClockOf(company.timeZone), zoneNames)),
+    days: days.map((day) => ({
+      ...presentDay(day, wallClock, zoneNames),
+      employed: wasThereDuring(wallClock.spanOf({ from: day.date, to: day.date })),
+    })),
   };
 };
 
@@ -36,7 +40,7 @@ function presentDay(
   day: DayFigures,
   wallClock: WallClock,
   zoneNames: ReadonlyMap<string | null, string>,
-): TimesheetDay {
+): Omit<TimesheetDay, 'employed'> {
   return {
     ...day,
     shifts: day.shifts.map((shift) => ({
