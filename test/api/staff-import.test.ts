@@ -61,6 +61,12 @@ it('matches by payroll id, else by address, else by name, and keeps what a cell 
   expect(await importing('İsmail Işık,,75,7')).toEqual(counts(0, 0, 1));
 });
 
+it('doubles nobody whose id has got its zeros back or changed its case', async () => {
+  const { importing, named } = await companyWith('Can,,,7', 'Elif,,,P1');
+  expect(await importing('Can,,,007', 'Elif,,,p1')).toEqual(counts(0, 1, 1));
+  expect(await named('Can')).toMatchObject([{ payrollId: '007' }]);
+});
+
 it('takes a namesake for someone new when an id or an address contradicts', async () => {
   const { importing } = await companyWith('Can,,,P1', 'Elif,elif@example.com,,');
   expect(await importing('Can,,,P2', 'Elif,other@example.com,,')).toEqual(counts(2, 0, 0));

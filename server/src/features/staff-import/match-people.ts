@@ -101,8 +101,8 @@ function couldBe({ payrollId, email }: ListedPerson, member: TeamRow): boolean {
 }
 
 /** Opening a CSV file in a spreadsheet and saving it again turns "007" into "7". */
-export function isSamePayrollId(listed: string, stored: string | null): boolean {
-  return listed === stored || listed === stored?.replace(/^0+/, '');
+export function isSamePayrollId(one: string, other: string): boolean {
+  return inAnyCase(one).replace(/^0+/, '') === inAnyCase(other).replace(/^0+/, '');
 }
 
 function addressesOf({ email, accountEmail }: TeamRow): string[] {

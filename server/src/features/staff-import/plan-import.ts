@@ -47,12 +47,11 @@ export async function planImport(
 function planUpdate(person: ListedPerson, member: TeamRow, hourlyRate: string | null): PlannedRow {
   const { displayName, payrollId } = member;
   const now = { displayName, payrollId, hourlyRate, email: member.accountEmail ?? member.email };
-  const keepsId = !person.payrollId || isSamePayrollId(person.payrollId, payrollId);
   const next = {
     displayName: person.payrollId || person.email ? person.displayName : displayName,
     email: member.accountEmail ?? person.email ?? member.email,
     hourlyRate: person.hourlyRate ?? hourlyRate,
-    payrollId: keepsId ? payrollId : person.payrollId,
+    payrollId: payrollIdAfter(payrollId, person.payrollId),
   };
   const changed = STAFF_DETAILS.filter((detail) => next[detail] !== now[detail]);
   return {
@@ -63,4 +62,10 @@ function planUpdate(person: ListedPerson, member: TeamRow, hourlyRate: string | 
     before: Object.fromEntries(changed.map((detail) => [detail, now[detail]])),
     staysRemoved: member.status === 'removed',
   };
+}
+
+/** Of two spellings of one id, the one that still has its zeros. */
+function payrollIdAfter(stored: string | null, listed: string | null): string | null {
+  if (!stored || !listed) return stored ?? listed;
+  return isSamePayrollId(stored, listed) && stored.length >= listed.length ? stored : listed;
 }
