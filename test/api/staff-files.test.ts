@@ -44,6 +44,12 @@ it.each(
       'Personel;;;\nMart 2026, Atölye;;;\n;;;\n SAATLİK  ÜCRET (TL) ;Sicil No;ADI SOYADI;e posta\n₺1.112,50;007;Ayşe\u00a0 Işık ;AYSE@example.com\n\n98,00;-;"Can Öz";\nToplam;2;;\n;;;\n',
     'first names and surnames apart':
       'sep=;\nAd;Soyad;E-posta;Saatlik Ücret;Personel No\nAyşe;Işık;ayse@example.com;1112,5;007\nCan;Öz;;98',
+    'a "#" for "number", and rows that hold only theirs':
+      '#,Employee #,First name,Last name,Email,Rate/hr\n1,007,Ayşe,Işık,ayse@example.com,1112.5\n2,,Can,Öz,,98\n3,,,,,\n4,,,,,',
+    'a gross rate, with its unit in wide brackets': CLEAN.replace(
+      'hourly_rate',
+      'Brüt Saat Ücreti （lira）',
+    ),
     'two lists pasted together': CLEAN.replace('Can', `${CLEAN.split('\n')[0]}\nCan`),
     'a million empty rows at the end': CLEAN + ',,,\n'.repeat(1_000_000),
     'a workbook with notes first': await workbook([
@@ -82,6 +88,54 @@ it.each(
 it('reads a list of names alone, commas and all', async () => {
   const people = await peopleIn('Name\nÖz, Can\nAli "Usta" Kaya');
   expect(people.map(([name]) => name)).toEqual(['Öz, Can', 'Ali "Usta" Kaya']);
+});
+
+it.each([
+  ['Ad;Soyad', 'Ali Can;Can', 'Ali Can Can'],
+  ['Name;Surname', 'Özge;Öz', 'Özge Öz'],
+  ['Ad Soyad;Soyad', 'Ayşe IŞIK;Işık', 'Ayşe IŞIK'],
+  ['Full name;First name;Last name', 'Smith, Jo;Jo;Smith', 'Smith, Jo'],
+])('gives a name under %s its surname once', async (header, row, name) => {
+  expect(await peopleIn(`${header}\n${row}`)).toEqual([[name, null, null, null]]);
+});
+
+it('drops the ".0" that an export adds to a whole id, and no other ending', async () => {
+  const people = await peopleIn('Name;Payroll id\nA;1001.0\nB;1002,0\nC;1003.10\nD;D4.0');
+  expect(people.map((person) => person[3])).toEqual(['1001', '1002', '1003.10', 'D4.0']);
+});
+
+it.each([
+  ['[$-809]"EMP-"0000', 7, 'EMP-0007'],
+  ['[$-41F]00000', 7, '00007'],
+  ['00\\-000', 123_456, '123-456'],
+  ['#,##0.00', 1001, '1001'],
+])('reads an id in the format %s as payroll knows it', async (format, value, id) => {
+  const file = await workbook([
+    ['Name', 'Payroll id'],
+    ['Can', { value, type: Number, format }],
+  ]);
+  expect(await peopleIn(file)).toEqual([['Can', null, null, id]]);
+});
+
+it.each([
+  ['[$₺-41F]#,##0.00', 30_000 / 225, '133.3333'],
+  ['[$£-809]#,##0.00', 12.21 * 1.035, '12.6374'],
+  ['0" TL/saat"', 98, '98.00'],
+])('reads a rate in the format %s to four places', async (format, value, rate) => {
+  const file = await workbook([
+    ['Name', 'Rate'],
+    ['Can', { value, type: Number, format }],
+  ]);
+  expect(await peopleIn(file)).toEqual([['Can', null, rate, null]]);
+});
+
+it('takes neither a garbled name nor the end of a code fence for a person', async () => {
+  const names = ['Ay?e', 'AyÅŸe', 'GÃ¼l', 'Ay\ufffde', 'JOÃO', 'Åsa Äijälä'];
+  const body = Buffer.from(['```csv', 'Name', ...names, '```'].join('\n'));
+  expect((await manager.problem('previewImport', { body })).errors).toMatchObject([
+    ...[3, 4, 5, 6].map((row) => ({ row, reason: 'garbled_text' })),
+    { row: 9, reason: 'name_missing' },
+  ]);
 });
 
 it("trusts a workbook's number, but not a date or an error in its place", async () => {

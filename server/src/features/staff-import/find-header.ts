@@ -14,7 +14,8 @@ export interface Header {
 const ROWS_SEARCHED = 50;
 const MAX_TITLE_LENGTH = 80;
 
-const WHOSE = '(employees?|staff|worker|calisan(in)?|personel(in)?|isci(nin)?)';
+const WHOSE = '(emp|employees?|staff|worker|calisan(in)?|personel(in)?|isci(nin)?)';
+const PER_HOUR = '(pay|(pay)?rate|wage)(per)?(hour|hr)';
 const titled = (words: string): RegExp => new RegExp(`^${WHOSE}?(${words})$`);
 
 /** Titles as `columnTitled` reduces them: plain letters only. */
@@ -29,7 +30,7 @@ const TITLES: [Column, RegExp][] = [
   [
     'hourlyRate',
     titled(
-      '(hourly(pay)?(rate|wage)?|(pay)?rate(perhour)?|saat(lik)?ucreti?)(tl|try|usd|eur|gbp)?',
+      `(gross|brut)?(hourly(pay)?(rate|wage)?|(pay)?rate|${PER_HOUR}|saat(lik)?(brut)?ucreti?)(tl|try|usd|eur|gbp)?`,
     ),
   ],
   [
@@ -39,7 +40,9 @@ const TITLES: [Column, RegExp][] = [
 ];
 
 function columnTitled(title: string): Column | undefined {
-  const letters = foldText(title).replace(/\(.*\)|[^a-z]/g, '');
+  const letters = foldText(title.normalize('NFKC'))
+    .replace('#', 'no')
+    .replace(/\(.*\)|[^a-z]/g, '');
   return TITLES.find(([, pattern]) => pattern.test(letters))?.[0];
 }
 

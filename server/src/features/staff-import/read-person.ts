@@ -7,7 +7,7 @@ import {
   type StaffDetail,
 } from '@attendance/contract';
 import { toRate } from '@attendance/domain/money';
-import { readDecimal } from '@attendance/domain/typed';
+import { foldText, readDecimal } from '@attendance/domain/typed';
 import type * as z from 'zod';
 import { nameColumnOf, type Column, type Header } from './find-header';
 import type { Problems, Reason } from './problems';
@@ -20,6 +20,8 @@ type Read = (text: string, cell?: Cell) => { value: string | null } | { reason: 
 const SPREADSHEET_ERROR = /(^| )#(N\/A|YOK|[\p{Lu}/0]+[!?]|##+)( |$)/u;
 /** How a spreadsheet saves a long id, having dropped most of its digits. */
 const SHORTENED_NUMBER = /^\d[.,]\d+E\+\d\d$/;
+/** What a wrong encoding leaves of "Ayşe": "Ay?e", "AyÅŸe" or a replacement character. */
+const LOST_LETTERS = /\ufffd|\?\p{L}|\p{L}\?|[ÃÄÅ][\u0080-\u00bfŒœŠšŸŽžƒˆ˜–—†‡‰€™]/u;
 /** What people type to say that there is nothing. */
 const NOTHING = /^[-–—]*$/;
 const NO_ID = /^(n\/a|none|yok)$/i;
@@ -42,7 +44,8 @@ const READERS: Record<StaffDetail, Read> = {
     return data ? { value: data } : { reason: 'not_an_email' };
   },
   hourlyRate(text, cell) {
-    const number = typeof cell === 'number' ? { value: text } : readDecimal(text);
+    // A formula such as =30000/225 has more places than anyone typed, or than a rate keeps.
+    const number = Number.isFinite(cell) ? { value: toRate(text) } : readDecimal(text);
     if ('reason' in number) return { reason: number.reason as Reason };
     const { data } = hourlyRateSchema.safeParse(number.value);
     return data ? { value: toRate(data) } : { reason: 'rate_format' };
@@ -67,17 +70,24 @@ export function readPerson(
   }
 
   const name = textOf(cells[nameColumnOf(header)]);
-  const surname = ` ${textOf(cellIn('surname'))}`;
+  const surname = textOf(cellIn('surname'));
+  // Beside a "Surname" column, "Name" may hold either the first name or the whole of it.
+  const isWhole =
+    header.columns.includes('displayName') && wordsOf(name).includes(wordsOf(surname));
   return {
     row,
-    displayName: read('displayName', name.endsWith(surname) ? name : name + surname) ?? '',
+    displayName: read('displayName', isWhole ? name : `${name} ${surname}`) ?? '',
     email: read('email'),
     hourlyRate: read('hourlyRate'),
     payrollId: read('payrollId'),
   };
 }
 
+function wordsOf(name: string): string {
+  return ` ${foldText(name.replaceAll(',', ' '))} `;
+}
+
 function damageTo(text: string): { reason: Reason } | undefined {
   if (SPREADSHEET_ERROR.test(text) || SHORTENED_NUMBER.test(text)) return { reason: 'cell_error' };
-  return text.includes('\ufffd') ? { reason: 'garbled_text' } : undefined;
+  return LOST_LETTERS.test(text) ? { reason: 'garbled_text' } : undefined;
 }

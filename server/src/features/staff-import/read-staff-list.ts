@@ -22,7 +22,8 @@ export async function readStaffList(file: Uint8Array): Promise<StaffList> {
   const people: ListedPerson[] = [];
   let count = 0;
   for await (const row of sheet.rows()) {
-    if (row.number <= header.row || repeatsHeader(row, header) || isTotal(row)) continue;
+    if (row.number <= header.row) continue;
+    if (repeatsHeader(row, header) || isTotal(row) || isOnlyNumbered(row, header)) continue;
     if (++count > IMPORT_LIMITS.people) throw refuseFile('too_many_rows');
     if (row.isBroken) problems.add(row.number, 'displayName', 'unclosed_quote');
     else if (sheet.isDelimited && row.cells.slice(titles.length).some(isFilled))
@@ -38,6 +39,12 @@ export async function readStaffList(file: Uint8Array): Promise<StaffList> {
 /** As where two lists were pasted together. */
 function repeatsHeader({ cells }: SheetRow, { titles }: Header): boolean {
   return titles.every((title, index) => title === textOf(cells[index]));
+}
+
+/** As where a "No" column was filled down further than the list goes. */
+function isOnlyNumbered({ cells }: SheetRow, { columns }: Header): boolean {
+  const [first, second] = cells.filter(isFilled);
+  return second === undefined && !columns[cells.indexOf(first)] && /^\d+\.?$/.test(textOf(first));
 }
 
 function isTotal({ cells }: SheetRow): boolean {

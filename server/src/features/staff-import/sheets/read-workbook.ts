@@ -1,12 +1,12 @@
 import { posix } from 'node:path';
-import { formatted, readNumberFormats } from './number-formats';
+import { readNumberFormats, type NumberFormat } from './number-formats';
 import { isFilled, MAX_COLUMNS, refuseFile, type Cell, type Sheet, type SheetRow } from './sheet';
 import { openXmlArchive, type XmlArchive, type XmlElement } from './xml-archive';
 
 interface Workbook {
   archive: XmlArchive;
   sharedTexts: string[];
-  formats: string[];
+  formats: (NumberFormat | undefined)[];
 }
 
 /**
@@ -79,7 +79,7 @@ function columnOf(address: string): number {
 function cellOf({ sharedTexts, formats }: Workbook, cell: XmlElement, stored: string): Cell {
   const { t: type = 'n', s: style = 0 } = cell.attributes;
   if (stored === '') return '';
-  if (type === 'n') return formatted(Number(stored), formats[Number(style)]);
+  if (type === 'n') return formats[Number(style)]?.(Number(stored)) ?? Number(stored);
   if (type === 'b') return stored === '1' ? 'TRUE' : 'FALSE';
   const text = type === 's' ? (sharedTexts[Number(stored)] ?? '') : stored;
   return text.replace(/_x([\dA-F]{4})_/g, (_, code: string) =>
