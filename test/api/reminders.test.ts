@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
+import { companies } from '../../server/src/db';
 import { locationStart, workShift } from '../support/punches';
 import { phoneOf } from '../support/pushes';
 import { serverForFile } from '../support/server-for-file';
@@ -92,6 +94,17 @@ it('recovers from a clock that was far ahead', async () => {
   expect(await titlesAfter(phone, at('12:00', '2026-04-30'), at('09:00'), at('09:10'))).toEqual([
     NOT_STARTED,
   ]);
+});
+
+it("holds up nobody else when one company's round fails, and tries that one again", async () => {
+  const [broken, sound] = [await workplaceOn(), await workplaceOn()];
+  const setTimeZone = (timeZone) =>
+    server.db.update(companies).set({ timeZone }).where(eq(companies.id, broken.company.id));
+  await setTimeZone('Europe/Nowhere');
+  expect(await titlesAfter(sound.phone, at('09:10'))).toEqual([NOT_STARTED]);
+  await setTimeZone('Europe/Istanbul');
+  expect(await titlesAfter(broken.phone)).toEqual([]);
+  expect(await titlesAfter(broken.phone, at('09:11'))).toEqual([NOT_STARTED]);
 });
 
 it('lets a person turn one reminder off and keep the others', async () => {

@@ -35,7 +35,9 @@ export const remindersJob: Job = {
         const first = { companyId: company.id, doneThrough: 0, nextAt: 0 };
         await db.insert(reminderRounds).ignore().values(first);
       }
-      await makeRound(services, company);
+      await makeRound(services, company).catch((error: unknown) =>
+        putOff(services, company.id, error),
+      );
     }
   },
 };
@@ -65,4 +67,17 @@ function makeRound(
       .set({ doneThrough: now, nextAt: Math.min(nextReminderAt, now + LONGEST_REST) })
       .where(isOfCompany);
   });
+}
+
+/** Left as the longest overdue, a company whose round fails would hold up every other for good. */
+async function putOff(
+  { db, clock, log }: Services,
+  companyId: string,
+  error: unknown,
+): Promise<void> {
+  log.error({ error, companyId }, 'A round of reminders failed');
+  await db
+    .update(reminderRounds)
+    .set({ nextAt: clock() + MINUTE })
+    .where(eq(reminderRounds.companyId, companyId));
 }
