@@ -27,7 +27,8 @@ async function importStaff(desk) {
 
 async function punchAtKiosk(door, name, pin, action, ...receipt) {
   await door.tap('No phone? Punch here');
-  await door.type('Search', name.slice(0, 3).toLowerCase());
+  if (action === 'Start shift') await door.tap(name[0]);
+  else await door.type('Search', name.slice(0, 3).toLowerCase());
   await door.tap(name);
   if (!pin) await door.see('No PIN while offline');
   for (const digit of pin ?? '') await door.tap(digit);

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
 import { Pending, type Query } from '../../runtime';
-import { Card, Heading, IconButton, Row } from '../../ui';
+import { Button, Card, Heading, IconButton, Row } from '../../ui';
 import type { Kiosk } from './kiosk';
 import { NameStep } from './name-step';
 import { PinStep } from './pin-step';
@@ -25,6 +25,7 @@ export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps
   const t = useStrings(strings);
   const common = useStrings(commonStrings);
   const [search, setSearch] = useState('');
+  const [pressed, setPressed] = useState<string[]>([]);
   const [person, setPerson] = useState<KioskPerson | null>(null);
   const [receipt, setReceipt] = useState<TakenPunch | null>(null);
   const [touches, setTouches] = useState(0);
@@ -33,10 +34,11 @@ export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps
   useEffect(() => {
     const timer = setTimeout(() => close(), IDLE_LIMIT);
     return () => clearTimeout(timer);
-  }, [search, person, receipt, touches]);
+  }, [search, pressed, person, receipt, touches]);
 
   function startOver(): void {
     setSearch('');
+    setPressed([]);
     setPerson(null);
     setReceipt(null);
   }
@@ -46,12 +48,11 @@ export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps
     <Card grow onTouchStart={() => setTouches(touches + 1)}>
       <Row justify="space-between">
         <Heading variant="figure">{person?.displayName ?? t.findYourName}</Heading>
-        <IconButton
-          label={person ? t.notMe : common.close}
-          icon={X}
-          color="muted"
-          onPress={person ? startOver : onClose}
-        />
+        {person || pressed.length > 0 ? (
+          <Button label={common.back} look="soft" compact onPress={startOver} />
+        ) : (
+          <IconButton label={common.close} icon={X} color="muted" onPress={onClose} />
+        )}
       </Row>
       {person && (
         <PinStep asksForPin={isOnline} kiosk={kiosk} person={person} onTaken={setReceipt} />
@@ -61,6 +62,8 @@ export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps
           people={people.data.items}
           search={search}
           onSearch={setSearch}
+          pressed={pressed}
+          onPressed={setPressed}
           onPick={setPerson}
         />
       )}

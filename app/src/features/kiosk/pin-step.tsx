@@ -64,7 +64,7 @@ export function PinStep({ asksForPin, kiosk, person, onTaken }: PinStepProps): R
     <>
       <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 12 }}>
         {problem && <Notice tone="error" title={problem} />}
-        {asksForPin && !problem && <Text color="muted">{t.typePin}</Text>}
+        {!problem && <Text>{asksForPin ? t.typePin : t.pressButton}</Text>}
         {asksForPin ? (
           // Keyed, so that after a refusal it takes the keyboard back from the button.
           <PinPad key={problem} pin={pin} onChange={setPin} />
@@ -74,7 +74,7 @@ export function PinStep({ asksForPin, kiosk, person, onTaken }: PinStepProps): R
       </ScrollView>
       <Row wrap gap={8}>
         {ACTIONS.map(({ kind, ...appearance }) => (
-          <Column key={kind} style={{ flexGrow: 1, flexBasis: 150 }}>
+          <Column key={kind} style={{ flexGrow: 1, flexBasis: 110 }}>
             <Button
               {...appearance}
               label={t.actions[kind]}

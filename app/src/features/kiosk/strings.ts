@@ -3,16 +3,17 @@ import { translated } from '../../i18n';
 export const strings = translated({
   en: {
     findYourName: 'Find your name',
+    press: { initial: 'Press the first letter of your name.', firstName: 'Press your first name.' },
     notListed: 'Not listed? Try fewer letters, or ask a manager for a PIN.',
     idEnds: (hint: string) => `Payroll id ends in ${hint}`,
-    notMe: 'Not me',
     typePin: 'Type your PIN, then start or end your shift.',
+    pressButton: 'Now press Start shift or End shift below.',
     digitsTyped: (count: number, all: number) => `${count} of ${all} digits typed`,
     erase: 'Erase a digit',
     actions: { start: 'Start shift', end: 'End shift' },
     noPinOffline: {
       title: 'No PIN while offline',
-      body: 'Your name and the time are saved here, and sent for a manager to approve when the connection is back.',
+      body: 'Your name and the time will be saved here, for a manager to approve when the connection is back.',
     },
     alreadyOnShift:
       'You are already on shift. If you forgot to end it, end it now and tell a manager.',
@@ -38,16 +39,17 @@ export const strings = translated({
   },
   tr: {
     findYourName: 'Adınızı bulun',
+    press: { initial: 'Adınızın ilk harfine basın.', firstName: 'Adınıza basın.' },
     notListed: 'Adınız yok mu? Daha az harfle deneyin ya da yöneticinizden PIN isteyin.',
     idEnds: (hint) => `Sicil numarasının sonu ${hint}`,
-    notMe: 'Ben değilim',
     typePin: 'PIN’inizi girin, ardından giriş ya da çıkış yapın.',
+    pressButton: 'Şimdi aşağıdaki Giriş yap ya da Çıkış yap düğmesine basın.',
     digitsTyped: (count, all) => `${all} rakamdan ${count} tanesi girildi`,
     erase: 'Son rakamı sil',
     actions: { start: 'Giriş yap', end: 'Çıkış yap' },
     noPinOffline: {
       title: 'Bağlantı yokken PIN sorulmaz',
-      body: 'Adınız ve saat burada saklanır, bağlantı gelince yönetici onayına gönderilir.',
+      body: 'Adınız ve saat burada saklanacak, bağlantı gelince yönetici onayına gönderilecek.',
     },
     alreadyOnShift:
       'Zaten vardiyadasınız. Çıkışı unuttuysanız şimdi yapın ve yöneticinize haber verin.',
