@@ -19,6 +19,18 @@ CREATE TABLE `alerts` (
 	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `locked_attendance` (
+	`company_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`date` date NOT NULL,
+	`member_id` varchar(26) character set ascii collate ascii_bin NOT NULL,
+	`late_arrivals` tinyint NOT NULL,
+	`early_leaves` tinyint NOT NULL,
+	`absences` tinyint NOT NULL,
+	`leave_days` tinyint NOT NULL,
+	`sick_days` tinyint NOT NULL,
+	CONSTRAINT `pk` PRIMARY KEY(`company_id`,`date`,`member_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `allowances` (
 	`key` varchar(128) character set ascii collate ascii_bin NOT NULL,
 	`spent` int NOT NULL,

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { openPaidWorkplace } from '../support/paid-workplace';
 import { locationStart, workShift } from '../support/punches';
 import { serverForFile } from '../support/server-for-file';
 import { weekOfHours } from '../support/working-hours';
@@ -50,6 +51,30 @@ it('counts a month, with no absence before joining, on a holiday or still to com
   expect(await manager.call('getAttendance', { query: { month: '2026-02' } })).toEqual({
     items: [],
   });
+});
+
+it('keeps the counts of locked days, whatever reaches back, until they are unlocked', async () => {
+  const { manager, addShift, lock } = await openPaidWorkplace(server, { days: null });
+  const setMondays = (start) =>
+    manager.call('setSchedule', { body: { days: weekOfHours({ start, end: '17:00' }, [1]) } });
+  async function lateAndAbsent(from, to) {
+    const { items } = await manager.call('getAttendance', { query: { from, to } });
+    return items.map(({ lateArrivals, absences }) => [lateArrivals, absences]);
+  }
+  await setMondays('09:00');
+  await addShift('02-23T09:30', '02-23T17:00');
+  await addShift('03-02T09:30', '03-02T17:00');
+  await lock('2026-02-28');
+
+  await setMondays('10:00');
+  expect(await lateAndAbsent('2026-02-01', '2026-02-28')).toEqual([[1, 3]]);
+  expect(await lateAndAbsent('2026-02-16', '2026-03-09')).toEqual([[1, 2]]);
+  expect(await lateAndAbsent('2026-02-24', '2026-02-25')).toEqual([[0, 0]]);
+
+  await lock('2026-02-22');
+  expect(await lateAndAbsent('2026-02-01', '2026-02-28')).toEqual([[0, 3]]);
+  await lock('2026-02-28');
+  expect(await lateAndAbsent('2026-02-01', '2026-02-28')).toEqual([[0, 3]]);
 });
 
 describe('the weekly forecast', () => {

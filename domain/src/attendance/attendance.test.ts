@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { Schedules } from '../schedule';
 import { wallClockOf } from '../time-zones';
-import { countAttendance, expectedDaysIn, minutesLateOnShift, whyOffShift } from '.';
+import { countAttendance, expectedDaysIn, minutesLateOnShift, sumAttendance, whyOffShift } from '.';
 
 const wallClock = wallClockOf('Europe/Istanbul');
 const DAYTIME = { start: '09:00', end: '18:00', breakStart: '12:00', breakEnd: '13:00' };
@@ -18,6 +18,8 @@ const span = (start, end?, endMethod = 'qr') => ({
   endAt: end ? at(end) : null,
   endMethod,
 });
+
+const countsOf = (days, shifts, now) => sumAttendance(countAttendance(days, shifts, now));
 
 function daysUntil(
   to,
@@ -74,7 +76,7 @@ describe('Tuesday', () => {
     ],
     ['the first of two blocks', { blocks: SPLIT }, [span('17 10:00', '17 14:00')], ['earlyLeaves']],
   ])('with %s', (_, terms, shifts, expected) => {
-    const counts = countAttendance(daysUntil('2026-03-18', terms), shifts, at('20 00:00'));
+    const counts = countsOf(daysUntil('2026-03-18', terms), shifts, at('20 00:00'));
     expect(Object.entries(counts).filter(([, count]) => count)).toEqual(
       expected.map((name) => [name, 1]),
     );
@@ -82,10 +84,8 @@ describe('Tuesday', () => {
 
   it('has no absence or early leave until its block has ended', () => {
     const days = daysUntil('2026-03-18', {});
-    expect(countAttendance(days, [], at('17 17:59')).absences).toBe(0);
-    expect(countAttendance(days, [span('17 09:00', '17 11:00')], at('17 17:59')).earlyLeaves).toBe(
-      0,
-    );
+    expect(countsOf(days, [], at('17 17:59')).absences).toBe(0);
+    expect(countsOf(days, [span('17 09:00', '17 11:00')], at('17 17:59')).earlyLeaves).toBe(0);
   });
 });
 

@@ -1,16 +1,17 @@
-import type { Instant } from '../calendar';
+import type { Instant, LocalDate } from '../calendar';
 import type { ExpectedDay, OpenSpan } from './expected-days';
 import { isDuring, minutesEarly, minutesLate } from './punctuality';
 
-interface AttendanceCounts {
-  lateArrivals: number;
-  earlyLeaves: number;
-  absences: number;
-  leaveDays: number;
-  sickDays: number;
-}
+const NO_COUNTS = { lateArrivals: 0, earlyLeaves: 0, absences: 0, leaveDays: 0, sickDays: 0 };
+
+export type AttendanceCounts = typeof NO_COUNTS;
+type DayCounts = AttendanceCounts & { date: LocalDate };
+
+const COUNT_NAMES = Object.keys(NO_COUNTS) as (keyof AttendanceCounts)[];
 
 /**
+ * The days that have anything to count.
+ *
  * @param days The period, with one day on either side. Those two are not counted: they tell which
  *   shifts belong to a neighbouring night.
  * @param shifts Oldest first.
@@ -19,15 +20,13 @@ export function countAttendance(
   days: readonly ExpectedDay[],
   shifts: readonly OpenSpan[],
   now: Instant,
-): AttendanceCounts {
-  const counts = { lateArrivals: 0, earlyLeaves: 0, absences: 0, leaveDays: 0, sickDays: 0 };
+): DayCounts[] {
+  const counted: DayCounts[] = [];
   let [oldest, newest] = [0, 0];
 
   for (const [index, day] of days.entries()) {
-    const [before, after] = [days[index - 1], days[index + 1]];
-    if (!before || !after || day.blocks.length === 0) continue;
-    if (day.absence) counts[day.absence === 'leave' ? 'leaveDays' : 'sickDays']++;
-    if (day.due.length === 0) continue;
+    const [before, after, date] = [days[index - 1], days[index + 1], day.blocks[0]?.date];
+    if (!before || !after || !date) continue;
 
     while ((shifts[oldest]?.endAt ?? Infinity) <= day.span.startAt) oldest++;
     while ((shifts[newest]?.startAt ?? Infinity) < after.span.endAt) newest++;
@@ -35,10 +34,19 @@ export function countAttendance(
       .slice(oldest, newest)
       .filter((shift) => belongsTo(day, [before, after], shift));
 
-    if (worked.length > 0) countPunctuality(counts, day, worked, now);
-    else if (day.due.every(({ endAt }) => endAt <= now)) counts.absences++;
+    const counts = { ...NO_COUNTS, date };
+    if (day.absence) counts[day.absence === 'leave' ? 'leaveDays' : 'sickDays']++;
+    else if (worked.length > 0) countPunctuality(counts, day, worked, now);
+    else if ((day.due.at(-1)?.endAt ?? Infinity) <= now) counts.absences++;
+    if (COUNT_NAMES.some((name) => counts[name] > 0)) counted.push(counts);
   }
-  return counts;
+  return counted;
+}
+
+export function sumAttendance(parts: readonly AttendanceCounts[]): AttendanceCounts {
+  const sums = { ...NO_COUNTS };
+  for (const part of parts) for (const name of COUNT_NAMES) sums[name] += part[name];
+  return sums;
 }
 
 function belongsTo(day: ExpectedDay, neighbours: readonly ExpectedDay[], shift: OpenSpan): boolean {

@@ -1,5 +1,6 @@
 // There are no foreign keys, so that the tables can be split by company across servers.
 export * from './alerts';
+export * from './attendance';
 export * from './auth';
 export * from './companies';
 export * from './deletions';

@@ -3,7 +3,7 @@ import { addDays, daysBetween, type DateRange } from '@attendance/domain/calenda
 import type { BlocksOn } from '@attendance/domain/schedule';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq, inArray } from 'drizzle-orm';
-import { shifts, type CompanyRow, type Queryable } from '../../db';
+import { members, shifts, type CompanyRow, type Queryable } from '../../db';
 import { groupByMember } from '../../group-by-member';
 import { overlapping } from '../shifts';
 import { loadExpectations } from './load-expectations';
@@ -21,17 +21,23 @@ interface Employee {
   shifts: OpenSpan[];
 }
 
-/** What was expected of everyone employed in a range, and the shifts that they worked. */
+/** What was expected of everyone employed in a range, or of those named, and their shifts. */
 export async function* employeesDuring(
   db: Queryable,
   company: CompanyRow,
   range: DateRange,
+  memberIds?: readonly string[],
 ): AsyncGenerator<Employee> {
   const wallClock = wallClockOf(company.timeZone);
   const reach = { from: addDays(range.from, -1), to: addDays(range.to, 1) };
   const [{ schedules, daysOf }, people] = await Promise.all([
     loadExpectations(db, company, reach),
-    readPeople(db, company.id, wallClock.spanOf(range)),
+    readPeople(
+      db,
+      company.id,
+      wallClock.spanOf(range),
+      memberIds && inArray(members.id, memberIds),
+    ),
   ]);
   const waiting = people.filter(({ employments }) => employments.length > 0);
   const batchSize = Math.ceil(DAYS_AT_ONCE / daysBetween(reach.from, reach.to));

@@ -3,6 +3,7 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { members, shifts, type CompanyRow, type Transaction } from '../../db';
 import { invalidInput } from '../../refusal';
+import { storeAttendance } from '../attendance';
 import { storeFigures } from '../timesheets';
 import { firstUnlockedDate } from './first-unlocked-date';
 import { markLockedNights } from './locked-nights';
@@ -25,10 +26,12 @@ export async function lockDays(
   const range = { from: await firstUnlockedDate(tx, company), to: through };
   const before = await fingerprints(tx, company, range, { holding: false });
   const stored = await storeFigures(tx, company, range);
+  await storeAttendance(tx, company, range, now);
 
   const after = await fingerprints(tx, company, range, { holding: true });
   const changed = [...after.keys()].filter((id) => after.get(id) !== before.get(id));
   const redone = changed.length > 0 ? await storeFigures(tx, company, range, changed) : [];
+  if (changed.length > 0) await storeAttendance(tx, company, range, now, changed);
   const outcomes = new Map([...stored, ...redone]);
 
   await markLockedNights(tx, company.id, outcomes);

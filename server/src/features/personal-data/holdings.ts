@@ -40,6 +40,7 @@ const TREATMENTS: {
   schedulePlans: { owner: 'ownerId', erase: 'nothing', link: 'all_or_none' },
   scheduleExceptions: { owner: 'memberId', erase: 'nothing' },
   lockedFigures: { owner: 'memberId', erase: 'nothing', link: 'elsewhere' },
+  lockedAttendance: { owner: 'memberId', erase: 'nothing', link: 'elsewhere' },
   lockChanges: { owner: 'managerId', erase: 'nothing' },
   alerts: { owner: 'memberId', erase: 'nothing' },
   alertReads: { owner: 'memberId', erase: 'rows' },

@@ -1,0 +1,63 @@
+import type { AttendanceRow } from '@attendance/contract';
+import { countAttendance } from '@attendance/domain/attendance';
+import type { DateRange, Instant } from '@attendance/domain/calendar';
+import { and, between, eq, gt, inArray, lte, sum } from 'drizzle-orm';
+import {
+  insertAll,
+  lockedAttendance,
+  type CompanyRow,
+  type Queryable,
+  type Transaction,
+} from '../../db';
+import { employeesDuring } from './employees-during';
+
+const ROWS_AT_ONCE = 500;
+
+const { companyId, memberId, date } = lockedAttendance;
+
+/** Stores the counts of days about to be locked, in place of any that an earlier lock left. */
+export async function storeAttendance(
+  tx: Transaction,
+  company: CompanyRow,
+  range: DateRange,
+  now: Instant,
+  memberIds?: readonly string[],
+): Promise<void> {
+  await tx
+    .delete(lockedAttendance)
+    .where(
+      and(
+        eq(companyId, company.id),
+        company.lockedThrough ? gt(date, company.lockedThrough) : undefined,
+        memberIds && inArray(memberId, memberIds),
+      ),
+    );
+  const rows: (typeof lockedAttendance.$inferInsert)[] = [];
+  for await (const employee of employeesDuring(tx, company, range, memberIds)) {
+    for (const day of countAttendance(employee.days, employee.shifts, now))
+      rows.push({ ...day, companyId: company.id, memberId: employee.memberId });
+    if (rows.length >= ROWS_AT_ONCE) await insertAll(tx, lockedAttendance, rows.splice(0));
+  }
+  await insertAll(tx, lockedAttendance, rows);
+}
+
+/** Each person's sums over the locked days of a range. */
+export async function readLockedAttendance(
+  db: Queryable,
+  { id, lockedThrough }: CompanyRow,
+  { from, to }: DateRange,
+): Promise<AttendanceRow[]> {
+  if (!lockedThrough) return [];
+  return db
+    .select({
+      memberId,
+      lateArrivals: sum(lockedAttendance.lateArrivals).mapWith(Number),
+      earlyLeaves: sum(lockedAttendance.earlyLeaves).mapWith(Number),
+      absences: sum(lockedAttendance.absences).mapWith(Number),
+      leaveDays: sum(lockedAttendance.leaveDays).mapWith(Number),
+      sickDays: sum(lockedAttendance.sickDays).mapWith(Number),
+    })
+    .from(lockedAttendance)
+    .where(and(eq(companyId, id), between(date, from, to), lte(date, lockedThrough)))
+    .groupBy(memberId);
+}
