@@ -1,3 +1,4 @@
+import { PRESETS } from '@attendance/domain/pay';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { companies } from '../../server/src/db';
@@ -209,4 +210,41 @@ it('refuses every change dated into locked days', async () => {
   })) {
     expect(await manager.refusal(name, input), name).toBe('period_locked');
   }
+});
+
+describe('the warning that every hour is overtime', () => {
+  async function warnedIn({ manager, employee }) {
+    const query = { month: '2026-03' };
+    const replies = {
+      live: await manager.call('getPresence'),
+      report: await manager.call('getReport', { query }),
+      month: await employee.call('getTimesheet', { query }),
+    };
+    return Object.keys(replies).filter((screen) => !replies[screen].hasSchedule);
+  }
+
+  it('lasts until each employee has hours of some kind', async () => {
+    const workplace = await openWorkplace(server);
+    const { manager, employee, hire } = workplace;
+    const can = await hire('Can');
+    const { id } = await manager.call('createPattern', { body: { name: 'Gece', days: [[NIGHT]] } });
+    expect(await warnedIn(workplace)).toEqual(['live', 'report', 'month']);
+
+    await manager.call('assignPattern', {
+      params: { id },
+      body: { memberIds: [employee.memberId] },
+    });
+    expect(await warnedIn(workplace)).toEqual(['live', 'report']);
+
+    const params = { id: can.memberId, date: MONDAY };
+    await manager.call('changeDay', { params, body: { blocks: [NIGHT] } });
+    expect(await warnedIn(workplace)).toEqual([]);
+  });
+
+  it('is not given under rules that pay nothing for a day off', async () => {
+    const workplace = await openWorkplace(server);
+    const body = { ...PRESETS.california, from: '2026-03-01' };
+    await workplace.manager.call('setPayRules', { body });
+    expect(await warnedIn(workplace)).toEqual([]);
+  });
 });

@@ -35,6 +35,7 @@ export const presenceRoutes = defineRoutes({
         z.object({ id: field.id.nullable(), name: z.string(), members: z.array(personOnShift) }),
       ),
       offShift: z.array(personOffShift),
+      /** False while missing hours make all of someone's work overtime. */
       hasSchedule: z.boolean(),
     }),
   },

@@ -21,9 +21,6 @@ const DAY_OFF: readonly Block[] = [];
  * week or pattern, then the company's week. Leave and sickness keep the day's blocks.
  */
 export class Schedules {
-  /** Whether the company has entered its working hours. */
-  readonly hasSchedule: boolean;
-
   private readonly plansByOwner = new Map<string, DatedPlan[]>();
   private readonly exceptionsByMember = new Map<string, Map<LocalDate, DayException>>();
   private readonly epochDays = new Map<LocalDate, number>();
@@ -34,7 +31,6 @@ export class Schedules {
     for (const plan of records.plans) kept(this.plansByOwner, plan.ownerId, () => []).push(plan);
     for (const day of records.exceptions)
       kept(this.exceptionsByMember, day.memberId, () => new Map()).set(day.date, day);
-    this.hasSchedule = this.plansByOwner.has(WHOLE_COMPANY);
   }
 
   readonly blocksOf = (memberId: string): BlocksOn => {

@@ -4,6 +4,7 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq } from 'drizzle-orm';
 import { members, type CompanyRow, type Queryable } from '../../db';
 import { loadExpectations, readPeople } from '../attendance';
+import { hasNeededHours } from '../schedules';
 import { readRecentShifts, type RecentShift } from './read-recent-shifts';
 
 export interface RollCall {
@@ -27,10 +28,11 @@ export async function takeRollCall(
   const wallClock = wallClockOf(company.timeZone);
   const today = wallClock.dateAt(now);
   const range = { from: addDays(today, -1), to: today };
-  const [shiftsOf, active, { schedules, daysOf }] = await Promise.all([
+  const [shiftsOf, active, { daysOf }, hasSchedule] = await Promise.all([
     readRecentShifts(db, company.id, wallClock.startOf(today), now),
     readPeople(db, company.id, wallClock.spanOf(range), eq(members.status, 'active')),
     loadExpectations(db, company, range),
+    hasNeededHours(db, company.id, { from: today, to: today }),
   ]);
   const people = active.map(({ id, displayName, employments }) => ({
     id,
@@ -38,5 +40,5 @@ export async function takeRollCall(
     days: daysOf(id, employments),
     shifts: shiftsOf.get(id) ?? [],
   }));
-  return { hasSchedule: schedules.hasSchedule, people };
+  return { hasSchedule, people };
 }

@@ -26,4 +26,5 @@ export const schedulesFeature: Feature = {
   },
 };
 
+export { hasNeededHours } from './has-needed-hours';
 export { loadSchedules } from './load-schedules';

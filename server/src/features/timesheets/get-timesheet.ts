@@ -17,7 +17,7 @@ export const getTimesheet: UseCase<'getTimesheet'> = async (services, { caller, 
   const range = rangeOf(query);
   const [{ member, totals, days, wasThereDuring }, period, allZones] = await Promise.all([
     figuresOfMember(db, company, range, memberId),
-    describePeriod(db, company, range),
+    describePeriod(db, company, range, memberId),
     db.select({ id: zones.id, name: zones.name }).from(zones).where(eq(zones.companyId, companyId)),
   ]);
 

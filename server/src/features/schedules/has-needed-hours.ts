@@ -1,0 +1,57 @@
+import { datesIn, type DateRange } from '@attendance/domain/calendar';
+import { policyOn } from '@attendance/domain/pay';
+import { and, eq, exists, isNotNull, or } from 'drizzle-orm';
+import { members, scheduleExceptions, schedulePlans, type Queryable } from '../../db';
+import { loadPayPolicies } from '../pay-rules';
+import { ownedBy, ownersOf } from './plan-rows';
+
+/**
+ * False while every hour of some employee, or of the member named, is day-off overtime because
+ * nobody has entered hours for them.
+ */
+export async function hasNeededHours(
+  db: Queryable,
+  companyId: string,
+  range: DateRange,
+  memberId?: string,
+): Promise<boolean> {
+  if ((await db.$count(schedulePlans, ownedBy(ownersOf(companyId)))) > 0) return true;
+
+  const policies = await loadPayPolicies(db, companyId);
+  const paysDaysOff = datesIn(range).some((date) =>
+    policyOn(policies, date).rules.some(({ kind }) => kind === 'day_off'),
+  );
+  return !paysDaysOff || allHaveOwnHours(db, companyId, memberId);
+}
+
+async function allHaveOwnHours(
+  db: Queryable,
+  companyId: string,
+  memberId?: string,
+): Promise<boolean> {
+  const isAsked = and(
+    eq(members.companyId, companyId),
+    memberId
+      ? eq(members.id, memberId)
+      : and(eq(members.status, 'active'), eq(members.role, 'employee')),
+  );
+  const ownPlans = db
+    .select()
+    .from(schedulePlans)
+    .where(and(ownedBy({ companyId, scope: 'member' }), eq(schedulePlans.ownerId, members.id)));
+  const dayChanges = db
+    .select()
+    .from(scheduleExceptions)
+    .where(
+      and(
+        eq(scheduleExceptions.companyId, companyId),
+        eq(scheduleExceptions.memberId, members.id),
+        isNotNull(scheduleExceptions.blocks),
+      ),
+    );
+  const [asked, withHours] = await Promise.all([
+    db.$count(members, isAsked),
+    db.$count(members, and(isAsked, or(exists(ownPlans), exists(dayChanges)))),
+  ]);
+  return withHours > 0 && withHours === asked;
+}
