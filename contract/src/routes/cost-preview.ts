@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { because, field } from '../fields';
 import { defineRoutes } from '../route';
+import { cycleInput, dayInput } from '../working-hours';
 import { newHolidaysSchema } from './holidays';
 import { newPayPolicySchema } from './pay-rules';
 import { newRateSchema } from './rates';
@@ -11,6 +12,8 @@ export const proposedChangeSchema = z
   .object({
     rate: newRateSchema.extend({ memberId: field.id }),
     schedule: proposedScheduleSchema,
+    day: z.object({ memberId: field.id, date: field.date, blocks: dayInput.nullable() }),
+    pattern: z.object({ id: field.id, days: cycleInput, from: field.date.optional() }),
     holidays: newHolidaysSchema,
     payRules: newPayPolicySchema,
     removeRate: z.object({ memberId: field.id, from: field.date }),
@@ -61,6 +64,8 @@ export const costPreviewRoutes = defineRoutes({
       unlocked: comparison.nullable(),
       /** For lasting terms that begin after last month: that month, had they held throughout. */
       lastMonth: comparison.nullable(),
+      /** For new hours: how many people's night before would still be running when they start. */
+      overlap: z.object({ date: field.date, people: z.int() }).nullable(),
     }),
     refusals: ['period_locked'],
   },

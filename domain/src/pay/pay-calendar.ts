@@ -12,7 +12,7 @@ import {
 } from '../calendar';
 import { MAX_SHIFT_LENGTH } from '../shifts';
 import type { Holiday } from './pay-day';
-import { policyOn, type DatedPolicy, type PayPolicy } from './rules';
+import { countsWeeks, policyOn, type DatedPolicy, type PayPolicy } from './rules';
 
 export interface CompanyTerms {
   wallClock: WallClock;
@@ -78,9 +78,9 @@ export class PayCalendar {
 function firstCountedDate(policies: readonly DatedPolicy[], { from, to }: DateRange): LocalDate {
   let first = from;
   for (let date = to; date >= first; date = addDays(date, -1)) {
-    const { rules, weekStart } = policyOn(policies, date);
-    if (!rules.some(({ kind }) => kind === 'weekly' || kind === 'seventh_day')) continue;
-    const week = weekOf(date, weekStart);
+    const policy = policyOn(policies, date);
+    if (!countsWeeks(policy)) continue;
+    const week = weekOf(date, policy.weekStart);
     if (week.from < first) first = week.from;
   }
   return first;

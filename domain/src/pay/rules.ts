@@ -54,6 +54,11 @@ export function hasThreshold(kind: RuleKind): boolean {
   return THRESHOLD_RULE_KINDS.some((other) => other === kind);
 }
 
+/** Whether a day's pay depends on the earlier days of its week. */
+export function countsWeeks({ rules }: PayPolicy): boolean {
+  return rules.some(({ kind }) => kind === 'weekly' || kind === 'seventh_day');
+}
+
 /** Whether an earlier rule of its kind begins no later, and so leaves it no minute. */
 export function isOvershadowed(rule: PayRule, earlier: readonly PayRule[]): boolean {
   return earlier.some(

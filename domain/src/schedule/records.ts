@@ -1,5 +1,5 @@
 import type { Dated, LocalDate } from '../calendar';
-import type { Block } from './block';
+import { earliestFirst, type Block } from './block';
 import { toWeekCycle, type Cycle, type WeekdayBlock } from './cycle';
 
 export const ABSENCE_KINDS = ['leave', 'sick'] as const;
@@ -58,6 +58,10 @@ export function planOf({ days, pattern }: Partial<ScheduleChange>): Plan {
     patternId: pattern?.id ?? null,
     firstDay: pattern?.firstDay ?? null,
   };
+}
+
+export function planOfCycle(days: Cycle): Plan {
+  return { cycle: days.map(earliestFirst), patternId: null, firstDay: null };
 }
 
 /** The row that covers the days before any of one owner's rows begins. */

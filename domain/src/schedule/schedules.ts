@@ -1,8 +1,9 @@
-import { inForceOn, toEpochDay, type LocalDate } from '../calendar';
+import { addDays, inForceOn, toEpochDay, type LocalDate } from '../calendar';
 import type { Block, BlocksOn } from './block';
 import { positionInCycle, type Cycle } from './cycle';
 import {
   firstOf,
+  planOfCycle,
   plansAfter,
   WHOLE_COMPANY,
   type AbsenceKind,
@@ -60,12 +61,37 @@ export class Schedules {
     return new Schedules({ ...this.records, plans: plansAfter(this.records.plans, change) });
   }
 
+  /** The same, had no later row of those it is for taken over. */
+  withLastingChange(change: ScheduleChange): Schedules {
+    const plans = this.plansUpTo(change.from, change.memberIds ?? [WHOLE_COMPANY]);
+    return new Schedules({ ...this.records, plans: plansAfter(plans, change) });
+  }
+
+  /** As they would be once the pattern had these days from the date on. */
+  withPatternDays(id: string, from: LocalDate, days: Cycle): Schedules {
+    const plans = this.plansUpTo(addDays(from, -1), [id]);
+    plans.push({ ...planOfCycle(days), scope: 'pattern', ownerId: id, from, isFirst: false });
+    return new Schedules({ ...this.records, plans });
+  }
+
+  /** As they would be once one person's day was changed. */
+  withDay(day: Omit<DayException, 'absence'>): Schedules {
+    const changed = { ...day, absence: this.absenceOf(day.memberId, day.date) };
+    return new Schedules({ ...this.records, exceptions: [...this.records.exceptions, changed] });
+  }
+
   /** As they would be once a member's row of that date, or the company's, was removed. */
   withoutPlan(from: LocalDate, ownerId: string = WHOLE_COMPANY): Schedules {
     const plans = this.records.plans.filter(
       (plan) => plan.ownerId !== ownerId || plan.from !== from,
     );
     return new Schedules({ ...this.records, plans });
+  }
+
+  /** All rows but these owners' that begin after the date. */
+  private plansUpTo(date: LocalDate, ownerIds: readonly string[]): DatedPlan[] {
+    const owners = new Set(ownerIds);
+    return this.records.plans.filter(({ ownerId, from }) => from <= date || !owners.has(ownerId));
   }
 
   private usualBlocksOf(memberId: string): BlocksOn {

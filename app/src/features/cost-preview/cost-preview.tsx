@@ -46,22 +46,32 @@ function CostLine({ change }: { change: ProposedChange }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { unlocked, lastMonth } = cost ? movesIn(format, cost) : {};
   const move = unlocked ?? lastMonth;
+  const waiting = error ? describeFailure(format.language, error) : t.working;
 
-  if (!cost || !move) {
-    const waiting = error ? describeFailure(format.language, error) : t.working;
-    return (
-      <Notice tone="neutral" icon={Coins} title={t.title} body={cost ? t.nothingMoves : waiting} />
-    );
-  }
   return (
     <>
-      <Notice
-        icon={Coins}
-        title={t.inBrief(signed(format, move.difference), move.rows.length)}
-        body={move.title}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+      {cost?.overlap && (
+        <Notice
+          title={t.overlap(format.date(cost.overlap.date), cost.overlap.people)}
+          body={t.overlapAdvice}
+        />
+      )}
+      {move ? (
+        <Notice
+          icon={Coins}
+          title={t.inBrief(signed(format, move.difference), move.rows.length)}
+          body={move.title}
+          onPress={() => setIsOpen(true)}
+        />
+      ) : (
+        <Notice
+          tone="neutral"
+          icon={Coins}
+          title={t.title}
+          body={cost ? t.nothingMoves : waiting}
+        />
+      )}
+      {cost && isOpen && (
         <Sheet title={t.title} onClose={() => setIsOpen(false)}>
           <Cost cost={cost} />
         </Sheet>

@@ -10,6 +10,9 @@ export const strings = translated({
     people: (count: number) => `Overtime pay of ${plural(count, 'person', 'people')}`,
     inBrief: (amount: string, count: number) =>
       `${amount} for ${plural(count, 'person', 'people')}`,
+    overlap: (date: string, count: number) =>
+      `On ${date}, ${plural(count, 'person', 'people')} would start before their night ends`,
+    overlapAdvice: 'Choose another date, or change that day on the rota.',
     noRate: 'No rate',
     showAll: (count: number) => `Show all ${count} people`,
   },
@@ -21,6 +24,9 @@ export const strings = translated({
     nothingMoves: 'Kimsenin bugüne kadarki ödemesi değişmiyor.',
     people: (count: number) => `${count} kişinin fazla mesai ücreti`,
     inBrief: (amount: string, count: number) => `${count} kişi için ${amount}`,
+    overlap: (date: string, count: number) =>
+      `${date} günü ${count} kişi gece vardiyası bitmeden işe başlıyor`,
+    overlapAdvice: 'Başka bir tarih seçin ya da o günü çizelgeden değiştirin.',
     noRate: 'Ücret yok',
     showAll: (count: number) => `${count} kişinin tümünü göster`,
   },

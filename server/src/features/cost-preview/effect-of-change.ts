@@ -8,6 +8,7 @@ export interface Effect {
   from: LocalDate;
   to?: LocalDate;
   memberIds?: string[];
+  patternId?: string;
   onceSaved: Supposition;
   /** For lasting terms: as though they had held since an earlier date. */
   hadItHeldSince?: (date: LocalDate) => Supposition;
@@ -17,7 +18,8 @@ export function effectOf(
   change: ParsedInput<Routes['previewCost']>['body'],
   today: LocalDate,
 ): Effect {
-  const { rate, removeRate, schedule, payRules, removePayRules, removeHoliday } = change;
+  const { rate, removeRate, schedule, pattern, day, payRules, removePayRules, removeHoliday } =
+    change;
   if (rate) {
     const { memberId, hourlyRate, from = today } = rate;
     return {
@@ -33,10 +35,30 @@ export function effectOf(
   }
   if (schedule) {
     const { memberIds, from = today } = schedule;
+    return {
+      from,
+      memberIds,
+      patternId: schedule.pattern?.id,
+      onceSaved: { schedules: (stored) => stored.withChange({ ...schedule, from }) },
+      hadItHeldSince: (date) => ({
+        schedules: (stored) => stored.withLastingChange({ ...schedule, from: date }),
+      }),
+    };
+  }
+  if (pattern) {
+    const { id, days, from = today } = pattern;
     const since = (date: LocalDate): Supposition => ({
-      schedules: (stored) => stored.withChange({ ...schedule, from: date }),
+      schedules: (stored) => stored.withPatternDays(id, date, days),
     });
-    return { from, memberIds, onceSaved: since(from), hadItHeldSince: since };
+    return { from, patternId: id, onceSaved: since(from), hadItHeldSince: since };
+  }
+  if (day) {
+    return {
+      from: day.date,
+      to: day.date,
+      memberIds: [day.memberId],
+      onceSaved: { schedules: (stored) => stored.withDay(day) },
+    };
   }
   if (change.removeSchedule) {
     const { memberId, from } = change.removeSchedule;

@@ -28,3 +28,4 @@ export const schedulesFeature: Feature = {
 
 export { hasNeededHours } from './has-needed-hours';
 export { loadSchedules } from './load-schedules';
+export { findPattern } from './pattern-rows';

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@attendance/domain/calendar';
-import { earliestFirst, type Cycle } from '@attendance/domain/schedule';
+import { planOfCycle, type Cycle } from '@attendance/domain/schedule';
 import { and, eq, gte, type SQL } from 'drizzle-orm';
 import { schedulePatterns, schedulePlans, type Queryable, type Transaction } from '../../db';
 import { found } from '../../refusal';
@@ -43,9 +43,5 @@ export async function putPatternDays(
   days: Cycle,
 ): Promise<void> {
   await tx.delete(schedulePlans).where(and(ownedBy(pattern), gte(schedulePlans.from, from)));
-  await putPlans(tx, pattern, from, {
-    cycle: days.map(earliestFirst),
-    patternId: null,
-    firstDay: null,
-  });
+  await putPlans(tx, pattern, from, planOfCycle(days));
 }

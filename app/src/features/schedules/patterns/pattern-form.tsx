@@ -15,6 +15,7 @@ import {
   useToday,
 } from '../../../runtime';
 import { Button, Card, DateField, Screen, TextField, useConfirm } from '../../../ui';
+import { CostPreview } from '../../cost-preview';
 import { DaysEditor } from '../days/days-editor';
 import { patternStrings } from './strings';
 
@@ -37,6 +38,8 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
   const confirm = useConfirm();
   const today = useToday();
   const { id, everUsed } = pattern;
+  const keepsHours = (days: Cycle): boolean =>
+    !pattern.changesOn && JSON.stringify(days) === JSON.stringify(pattern.days);
 
   const form = useForm({
     schema,
@@ -49,11 +52,9 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
     async save({ name, dayCount, from, cycle }) {
       const days = resized(cycle, dayCount);
       if (id) {
-        const isRenameOnly =
-          !pattern.changesOn && JSON.stringify(days) === JSON.stringify(pattern.days);
         await api.call('updatePattern', {
           params: { id },
-          body: isRenameOnly ? { name } : { name, days, from },
+          body: keepsHours(days) ? { name } : { name, days, from },
         });
         return go.back();
       }
@@ -73,12 +74,16 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
 
   const days = form.field('cycle');
   const dayCount = schema.shape.dayCount.safeParse(form.values.dayCount).data ?? days.value.length;
+  const from = typed.date.safeParse(form.values.from).data;
+  const edit =
+    id && everUsed && from && !keepsHours(days.value) ? { id, from, days: days.value } : null;
 
   return (
     <Screen
       title={id ? t.edit : t.add}
       footer={
         <>
+          <CostPreview brief change={edit && { pattern: edit }} />
           <FormProblem form={form} />
           <Button label={t.save} busy={form.saving} onPress={form.submit} />
         </>

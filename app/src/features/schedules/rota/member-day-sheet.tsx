@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { commonStrings, useFormat, useStrings } from '../../../i18n';
 import { FormProblem, typed, useClient, useForm, useToday } from '../../../runtime';
 import { Button, Choice, DateField, Sheet, Text } from '../../../ui';
+import { CostPreview } from '../../cost-preview';
 import { BlockFields } from '../days/block-fields';
 import { dayStrings } from '../days/strings';
 import { typedBlocks, USUAL_BLOCK } from '../days/typed-blocks';
@@ -25,6 +26,14 @@ const schema = z.preprocess(
   change,
 );
 
+/** Nothing where the day keeps the blocks that it has. */
+function newHoursOf(chosen: Change, current: readonly Block[]): { blocks: Block[] | null } | null {
+  if ('from' in chosen) return null;
+  if (chosen.kind === 'usual') return { blocks: null };
+  const blocks = chosen.kind === 'hours' ? chosen.blocks : [];
+  return sameBlocks(blocks, current) ? null : { blocks };
+}
+
 export function MemberDaySheet({
   day,
   onClose,
@@ -39,18 +48,15 @@ export function MemberDaySheet({
   const { member, date, blocks, absence, changed } = day;
   const params = { id: member.id, date };
 
-  async function saveBlocks(wanted: Block[] | null): Promise<void> {
-    if (!wanted || !sameBlocks(wanted, blocks))
-      await api.call('changeDay', { params, body: { blocks: wanted } });
+  async function save(chosen: Change): Promise<void> {
+    if ('from' in chosen) {
+      const kind = chosen.kind === 'unmark' ? null : chosen.kind;
+      return api.call('setAbsence', { params, body: { ...chosen, kind } });
+    }
+    const body = newHoursOf(chosen, blocks);
+    if (body) await api.call('changeDay', { params, body });
     if (absence)
       await api.call('setAbsence', { params, body: { from: date, to: date, kind: null } });
-  }
-
-  function save(chosen: Change): Promise<void> {
-    if (chosen.kind === 'hours') return saveBlocks(chosen.blocks);
-    if (!('from' in chosen)) return saveBlocks(chosen.kind === 'off' ? [] : null);
-    const kind = chosen.kind === 'unmark' ? null : chosen.kind;
-    return api.call('setAbsence', { params, body: { ...chosen, kind } });
   }
 
   const form = useForm({
@@ -69,6 +75,8 @@ export function MemberDaySheet({
   if (absence) kinds.push('unmark');
   else if (changed) kinds.push('usual');
   const { kind } = form.values;
+  const typedChange = date <= today ? schema.safeParse(form.values).data : undefined;
+  const hours = typedChange && newHoursOf(typedChange, blocks);
 
   return (
     <Sheet
@@ -76,6 +84,7 @@ export function MemberDaySheet({
       onClose={onClose}
       footer={
         <>
+          <CostPreview brief change={hours && { day: { ...hours, memberId: member.id, date } }} />
           <FormProblem form={form} />
           <Button label={t.save} busy={form.saving} onPress={form.submit} />
         </>
