@@ -6,6 +6,7 @@ import { DESK, stageForFile } from './browser/stage-for-file';
 
 const stage = await stageForFile();
 const NEXT_MONDAY = '2026-03-23';
+const WEEKEND_NOTICE = 'Hours on a Saturday or Sunday will be paid 2×';
 
 it('sets up a six-day workshop with an unpaid lunch, then changes and corrects its hours', async () => {
   const { manager, employee } = await openWorkplace(stage.server);
@@ -24,6 +25,13 @@ it('sets up a six-day workshop with an unpaid lunch, then changes and corrects i
   await app.tap('Done');
   await app.see('45 h a week');
   await app.expectAccessible();
+  await app.tap(WEEKEND_NOTICE);
+  await app.tap('More rules and presets');
+  await app.tap('Preset: Standard');
+  await app.tap('Türkiye, 45-hour week');
+  await app.tap('Save rules');
+  await app.see('45 h a week');
+  await app.dontSee(WEEKEND_NOTICE);
   await app.tap('Save hours');
 
   await app.tap('Setup');
@@ -90,10 +98,11 @@ it("rotates a factory's three crews through one pattern", async () => {
   const { manager, employee, hire } = await openWorkplace(stage.server);
   const crews = [employee, await hire('Can'), await hire('Elif')];
   const app = await stage.as(manager, DESK);
-  await app.open('/setup/patterns');
+  await app.tap('Set the working hours');
+  await app.tap('Our crews rotate');
   await app.tap('Add pattern');
   await app.tap('Three crews');
-  await app.see('40 h a week on average');
+  await app.see('40 h a week on average', WEEKEND_NOTICE);
   await app.expectAccessible();
   await app.tap('Save pattern');
   for (const [index, { displayName }] of crews.entries()) {

@@ -11,7 +11,9 @@ import { RemoveTerm, StartOfTerm, TermHistory } from '../../dated-terms';
 import { DaysEditor } from '../days/days-editor';
 import { describeWeeklyHours } from '../days/describe-days';
 import { toMondayFirst } from '../days/monday-first';
+import { WeekendNotice } from '../days/weekend-notice';
 import { placeOn } from '../patterns/starting-places';
+import { OtherHours } from './other-hours';
 import { PatternFields } from './pattern-fields';
 import { strings } from './strings';
 import { hoursSchema, sourceOf, SOURCES, SUGGESTED_WEEK } from './typed-hours';
@@ -112,7 +114,9 @@ export function HoursForm({
           />
         </Card>
       )}
+      {source === 'own' && <WeekendNotice days={form.values.week} from={form.values.from} />}
       {source === 'own' && <DaysEditor {...form.field('week')} />}
+      {isSuggestion && !isDirty && <OtherHours />}
       {source === 'pattern' && <PatternFields form={form} patterns={patterns} />}
       {source === 'company' &&
         (companyWeek ? (

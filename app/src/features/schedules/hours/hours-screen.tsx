@@ -29,14 +29,16 @@ export default function HoursScreen(): ReactNode {
   const currentOf = (rows: DatedSchedule[] = []): DatedSchedule | undefined =>
     inForceOn(rows, today) ?? rows.find(({ coversEarlier }) => coversEarlier);
   const shown = correcting ?? currentOf(entries);
+  const companyWeek = currentOf(company.data?.items)?.days ?? undefined;
   return (
     <HoursForm
-      key={JSON.stringify([memberId, shown])}
+      // All that it starts from, since the first answers may come from an older cache.
+      key={JSON.stringify([memberId, shown, companyWeek, patterns.data?.items[0]?.id])}
       member={member.data}
       entries={entries}
       shown={shown}
       correcting={correcting}
-      companyWeek={currentOf(company.data?.items)?.days ?? undefined}
+      companyWeek={companyWeek}
       patterns={patterns.data?.items ?? []}
     />
   );

@@ -17,6 +17,7 @@ import {
 import { Button, Card, DateField, Screen, TextField, useConfirm } from '../../../ui';
 import { CostPreview } from '../../cost-preview';
 import { DaysEditor } from '../days/days-editor';
+import { WeekendNotice } from '../days/weekend-notice';
 import { patternStrings } from './strings';
 
 export type PatternDraft = Pick<Pattern, 'name' | 'days'> & Partial<Pattern>;
@@ -102,6 +103,7 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
           <TextField label={t.length} inputMode="numeric" {...form.field('dayCount')} />
         )}
       </Card>
+      <WeekendNotice days={resized(days.value, dayCount)} from={form.values.from} />
       {/* Days past the typed length are kept, so that typing "14" by way of "1" loses nothing. */}
       <DaysEditor
         value={resized(days.value, dayCount)}
