@@ -114,8 +114,8 @@ it('adds a half day, deletes it, and picks public holidays', async () => {
   await app.tap('Türkiye');
   await app.tap('Thursday 1 January');
   await app.expectAccessible();
-  await app.tap('Add 15 holidays');
-  await app.see('15 holidays added', 'Thursday 23 April');
+  await app.tap('Add 16 holidays');
+  await app.see('16 holidays added', 'Thursday 23 April');
   await app.expectAccessible();
   expect((await manager.call('listHolidays', { query: {} })).items[0].date).toBe('2026-03-19');
 });

@@ -120,10 +120,14 @@ describe('holidays', () => {
 
     const turkish = await propose({ country: 'TR', language: 'tr' });
     expect(turkish.filter(({ name }) => name === 'Ramazan Bayramı')).toMatchObject([
-      { date: '2026-03-19', startsAt: '18:00' },
+      { date: '2026-03-19', startsAt: '13:00' },
       { date: '2026-03-20', startsAt: null },
       { date: '2026-03-21', startsAt: null },
       { date: '2026-03-22', startsAt: null },
+    ]);
+    expect(turkish.slice(-2)).toMatchObject([
+      { date: '2026-10-28', startsAt: '13:00' },
+      { date: '2026-10-29', startsAt: null },
     ]);
 
     const hasEpiphany = async (place) =>

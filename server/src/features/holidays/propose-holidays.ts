@@ -1,5 +1,5 @@
 import { field, MAX_HOLIDAY_NAME } from '@attendance/contract';
-import { datesIn, HOUR, toIso } from '@attendance/domain/calendar';
+import { addDays, datesIn, HOUR, toIso } from '@attendance/domain/calendar';
 import type { Holiday } from '@attendance/domain/pay';
 import type { default as Holidays, HolidaysTypes } from 'date-holidays';
 import type { UseCase } from '../../feature';
@@ -33,8 +33,9 @@ export const proposeHolidays: UseCase<'proposeHolidays'> = async (_, { query }) 
 
   // In UTC, its instants read as the place's own wall clock.
   almanac.init({ country, state: region }, { timezone: 'UTC', types: ['public'] });
+  const days = almanac.getHolidays(year, language).flatMap(daysOf);
   const byDate = new Map<string, Holiday>();
-  for (const day of almanac.getHolidays(year, language).flatMap(daysOf)) {
+  for (const day of country === 'TR' ? days.flatMap(withTurkishEve) : days) {
     if (byDate.get(day.date)?.startsAt !== null) byDate.set(day.date, day);
   }
   return {
@@ -59,6 +60,13 @@ function daysOf({ name, start, end }: HolidaysTypes.Holiday): Holiday[] {
     name: name.slice(0, MAX_HOLIDAY_NAME),
     startsAt: date === from && time !== '00:00' ? time : null,
   }));
+}
+
+/** Türkiye's eves are off from 13:00. The library starts the feasts' at sunset and lacks 28 October. */
+function withTurkishEve(day: Holiday): Holiday[] {
+  const startsAt = '13:00';
+  if (day.date.endsWith('-10-29')) return [{ ...day, date: addDays(day.date, -1), startsAt }, day];
+  return [day.startsAt ? { ...day, startsAt } : day];
 }
 
 function isWithinCalendar({ date }: Holiday): boolean {
