@@ -90,9 +90,17 @@ it('tells a raise from a correction, and removes a mistaken rate', async () => {
   await app.see('From 17 Mar 2026, and earlier days');
 });
 
-it('adds a half day, deletes it, and picks public holidays', async () => {
+it('prices a day off, adds a half day, deletes it, and picks public holidays', async () => {
   const { app, manager, pay } = await openAsManager();
   await app.tap('Setup');
+  await app.tap('Rota');
+  await app.tap('Previous week');
+  await app.tap(/^Ayşe, Tue 10/);
+  await app.tap('Off');
+  await app.see('+₺1,700.00 for 1 person');
+  await app.tap('Close');
+  await app.tap('Back');
+
   await app.tap('Holidays');
   await app.tap('Add holiday');
   await app.type('Holiday name', 'Şenlik');
