@@ -18,15 +18,27 @@ const inRange = (value: string): boolean =>
 
 const EMAIL = /^[^\s\p{C}@"<>(),;:\\[\]]{1,64}@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
 
+const anyInstant = z
+  .string()
+  // ISO 8601 lets the seconds be left out.
+  .overwrite((value) => value.replace(/T\d\d:\d\d(?!:)/, '$&:00'))
+  .check(
+    z.iso.datetime({
+      offset: true,
+      abort: true,
+      error: 'Write an instant with its offset, as 2026-03-17T09:00:00+03:00',
+    }),
+  );
+
 const text = (maxLength: number): z.ZodString =>
   z.string().trim().normalize().min(1).max(maxLength);
 
 /** The kinds of value that routes are made of. */
 export const field = {
   id: z.string().regex(/^[\w-]{1,64}$/, 'Not an id'),
-  instant: z.iso.datetime({ offset: true }).refine(inRange, outOfRange),
+  instant: anyInstant.refine(inRange, outOfRange),
   /** A reading of a phone's clock, which may be decades out. */
-  deviceInstant: z.iso.datetime({ offset: true }),
+  deviceInstant: anyInstant,
   date: z.iso.date({ abort: true }).refine(inRange, outOfRange),
   month: z
     .string()

@@ -132,6 +132,7 @@ describe('the time of a start', () => {
       30 * SECOND,
       [],
     ],
+    ['no seconds', () => ({ at: '2026-03-17T08:59+03:00' }), MINUTE, []],
     ['a time still to come', () => ({ at: ago(-HOUR) }), 0, []],
     ['a wait of two minutes', () => ({ at: ago(2 * MINUTE) }), 2 * MINUTE, []],
     ['a wait of twelve hours', () => ({ at: ago(12 * HOUR) }), 12 * HOUR, ['sent_late']],
