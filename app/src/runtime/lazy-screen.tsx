@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
 /**
  * A screen whose code a browser loads when it is first opened. `React.lazy` is not used because
@@ -11,7 +11,8 @@ export function lazyScreen(load: () => Promise<{ default: ComponentType }>): Com
     const [module, setModule] = useState(loaded);
     const [failure, setFailure] = useState<unknown>();
     useEffect(() => {
-      load().then((result) => setModule((loaded = result)), setFailure);
+      // As a transition, so that the tap is answered on screen before the new one is drawn.
+      load().then((result) => startTransition(() => setModule((loaded = result))), setFailure);
     }, []);
     if (failure) throw failure;
     return module ? <module.default /> : null;

@@ -1,7 +1,7 @@
 import type { Reply, RouteName } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect } from 'react';
 import useSWR, { useSWRConfig } from 'swr';
 import { cacheKeyOf, createStore, type InputArgs } from '../client';
 import { useClient, useSignal } from './app-context';
@@ -23,22 +23,6 @@ interface QueryOptions {
 
 const NOTHING = createStore(null);
 
-/** True outside any screen too, as in a tab's badge. */
-function useIsInView(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [
-        navigation?.addListener('focus', onChange),
-        navigation?.addListener('blur', onChange),
-      ];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
 /**
  * A route's cached reply, refreshed whenever its screen comes into view. SWR decides when to
  * fetch; the reply lives in the client's cache, where code outside React can read it too.
@@ -50,13 +34,24 @@ export function useQuery<Name extends RouteName>(
   const { everyMs, enabled = true } = (options ?? {}) as QueryOptions;
   const args = [input] as InputArgs<Name>;
   const { api } = useClient();
-  const isInView = useIsInView();
+  // Both are missing outside a screen, as in a tab's badge, which is always in view.
+  const navigation = useContext(NavigationContext);
+  const screen = useContext(NavigationRouteContext);
   const cached = useSignal(enabled ? api.cached(name, ...args) : NOTHING);
   const { error, mutate } = useSWR(
-    enabled && isInView ? cacheKeyOf(name, input) : null,
+    // With the screen in the key, one that is out of view cannot pause the same query on another.
+    enabled ? [cacheKeyOf(name, input), screen?.key] : null,
     () => api.refresh(name, ...args).then(() => true),
-    { refreshInterval: everyMs },
+    { refreshInterval: everyMs, isPaused: () => navigation?.isFocused() === false },
   );
+  useEffect(() => {
+    let hasLeft = navigation?.isFocused() === false;
+    const stops = [
+      navigation?.addListener('blur', () => (hasLeft = true)),
+      navigation?.addListener('focus', () => hasLeft && void mutate()),
+    ];
+    return () => stops.forEach((stop) => stop?.());
+  }, [navigation, mutate]);
   return { data: cached?.data, updatedAt: cached?.fetchedAt, error, reload: () => mutate() };
 }
 
