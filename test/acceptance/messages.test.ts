@@ -13,7 +13,8 @@ it('shows a published announcement as unread until the employee opens it', async
   const desk = await stage.as(manager);
   await desk.tap('Inbox');
   await desk.tap('New announcement');
-  await desk.type('Title', 'Closed on Friday');
+  const title = 'Closed'.padEnd(80, 'd');
+  await desk.type('Title', title);
   await desk.type('Message', '<b>Happy Bayram</b>');
   await desk.expectAccessible();
   await desk.tap('Publish');
@@ -24,7 +25,8 @@ it('shows a published announcement as unread until the employee opens it', async
   await app.see('<b>Happy Bayram</b>');
   expect(await unreadDots(app)).toBe(1);
   await app.expectAccessible();
-  await app.tap('Closed on Friday');
+  expect((await app.page.getByText(title).boundingBox()).width).toBeLessThan(390);
+  await app.tap(title);
   await expect.poll(() => unreadDots(app)).toBe(0);
   await app.page.getByRole('tab', { name: 'Messages', exact: true }).waitFor();
 });

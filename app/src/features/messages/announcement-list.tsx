@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { useAction, useClient, useMembership } from '../../runtime';
 import { useFeed } from '../../runtime/use-feed';
-import { Button, Row, Text, Touchable, useConfirm } from '../../ui';
+import { Button, Column, Row, Text, Touchable, useConfirm } from '../../ui';
 import { FeedScreen, type FeedFrame } from './feed-screen';
 import { strings } from './strings';
 import { UnreadDot } from './unread-dot';
@@ -81,8 +81,10 @@ function AnnouncementRow({
   return (
     <>
       <Touchable aria-expanded={isOpen} onPress={toggle} style={{ gap: 4, paddingVertical: 14 }}>
-        <Row justify="space-between">
-          <Text variant="strong">{title}</Text>
+        <Row>
+          <Column grow>
+            <Text variant="strong">{title}</Text>
+          </Column>
           {unread && <UnreadDot />}
         </Row>
         <Text numberOfLines={isOpen ? undefined : 2}>{body}</Text>
