@@ -36,7 +36,19 @@ it('explains each mistake on the way in, in the language of the device', async (
   await app.tap('Şirket oluştur');
   await app.see('Şirket adı');
   await app.page.reload();
+  await app.type('Şirket adı', 'Atölye');
+  await app.tap('Şirket oluştur');
+  await app.see('Bu alanı doldurun.');
   await app.tap(/^Para birimi/);
   await app.see('AED');
   await app.expectAccessible();
+});
+
+it('asks for HTTPS where the browser would withhold what a punch needs', async () => {
+  const app = await stage.freshInstall();
+  await app.page.addInitScript(() =>
+    Object.defineProperty(window, 'isSecureContext', { value: false }),
+  );
+  await app.page.reload();
+  await app.see(/^This app needs an https/);
 });

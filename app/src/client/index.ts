@@ -4,6 +4,7 @@ export { createClient, type Client } from './create-client';
 export { createStore } from './store';
 export { readJson } from './stored-json';
 export { knownShifts, openShiftOf } from './known-shifts';
+export { firstSpoken } from './language';
 export { canLocate } from './location-access';
 export type { Attempt } from './punch-clock';
 export { isPunch, type Entry, type Refused } from './queue/entries';

@@ -9,7 +9,7 @@ export interface LanguageSetting extends Signal<Language> {
 
 const STORAGE_KEY = 'language';
 
-function firstSpoken(tags: readonly (string | null)[]): Language {
+export function firstSpoken(tags: readonly (string | null)[]): Language {
   return (
     tags.flatMap((tag) => LANGUAGES.filter((language) => tag?.split('-')[0] === language))[0] ??
     'en'

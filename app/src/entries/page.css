@@ -14,6 +14,15 @@ body {
   overflow: hidden;
 }
 
+#needs-https {
+  max-width: 28em;
+  margin: auto;
+  padding: 24px;
+  font:
+    18px/1.5 'Inter Variable',
+    system-ui;
+}
+
 :focus-visible {
   outline: 2px solid light-dark(#0b6e5f, #5cd3bc);
   outline-offset: 1px;
