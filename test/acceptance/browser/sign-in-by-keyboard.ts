@@ -3,9 +3,8 @@ import type { RecordingMailer } from '../../../dev/stand-ins/recording-mailer';
 
 /** Works in either language. */
 export async function signInByKeyboard(page: Page, mailbox: RecordingMailer, email: string) {
-  const [address, code] = ['email', 'one-time-code'].map((kind) =>
-    page.locator(`[autocomplete=${kind}]`),
-  );
+  const address = page.locator('[autocomplete=email]');
+  const code = page.locator('[autocomplete=one-time-code]');
   await address.fill(email);
   await address.press('Enter');
   await code.waitFor();
