@@ -26,8 +26,11 @@ export async function freePort(): Promise<number> {
 }
 
 /** Runs the built server as `npm start` does. Rejects with what it said, if it does not start. */
-export async function startServerProcess(settings: Record<string, string>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+export async function startServerProcess(
+  settings: Record<string, string>,
+  nodeArguments: string[] = NODE_ARGUMENTS,
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: `${import.meta.dirname}/..`,
     env: {
       APP_SECRET: 'a secret that only the tests ever use',
