@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { failedWith } from '../../client';
 import { useFormat } from '../../i18n';
-import { useClient } from '../../runtime';
+import { useBackButton, useClient } from '../../runtime';
 import { AddressStep } from './address-step';
 import { CodeStep } from './code-step';
 import { NameStep } from './name-step';
@@ -33,6 +33,7 @@ export default function SignInScreen(): ReactNode {
   }
 
   const startOver = (): void => setStep('address');
+  useBackButton(step !== 'address', startOver);
   if (step === 'address') return <AddressStep email={email} onSubmit={requestCode} />;
   if (step === 'code')
     return (
