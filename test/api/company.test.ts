@@ -56,3 +56,12 @@ it('bounds a zone, and lets nobody start in an archived one', async () => {
   expect((await employee.call('listZones')).items).toEqual([]);
   expect(await employee.refusal('startShift', locationStart(server))).toBe('outside_zone');
 });
+
+it("ticks off a new company's working hours only once someone has them", async () => {
+  const { manager, employee } = await openWorkplace(server);
+  const days = [[{ start: '22:00', end: '06:00' }], []];
+  const params = await manager.call('createPattern', { body: { name: 'Nights', days } });
+  expect(await manager.call('getSetup')).toMatchObject({ hasSchedule: false });
+  await manager.call('assignPattern', { params, body: { memberIds: [employee.memberId] } });
+  expect(await manager.call('getSetup')).toMatchObject({ hasSchedule: true });
+});

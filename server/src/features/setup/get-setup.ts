@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { employments, rates, schedulePlans } from '../../db';
 import type { UseCase } from '../../feature';
 import { zonesInUse } from '../zones';
@@ -6,18 +6,19 @@ import { zonesInUse } from '../zones';
 export const getSetup: UseCase<'getSetup'> = async ({ db }, { caller: { companyId } }) => {
   async function hasAny(
     table: typeof employments | typeof rates | typeof schedulePlans,
+    which?: SQL,
   ): Promise<boolean> {
     const rows = await db
       .select({ companyId: table.companyId })
       .from(table)
-      .where(eq(table.companyId, companyId))
+      .where(and(eq(table.companyId, companyId), which))
       .limit(1);
     return rows.length > 0;
   }
 
   const [zones, hasSchedule, hasEmployees, hasRates] = await Promise.all([
     zonesInUse(db, [companyId]),
-    hasAny(schedulePlans),
+    hasAny(schedulePlans, ne(schedulePlans.scope, 'pattern')),
     hasAny(employments),
     hasAny(rates),
   ]);
