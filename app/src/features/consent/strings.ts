@@ -7,8 +7,8 @@ export const strings = translated({
     consentOff: 'Off: no one-tap start, no automatic check-out',
     withdrawn: 'Location is off. An open shift stays open until you scan.',
     turnOn: 'Turn on location',
-    allow: 'Allow location',
-    allowAlways: 'Allow all the time',
+    allow: 'Continue',
+    allowAlways: 'Change location access',
     openSettings: 'Open settings',
     checkAgain: 'Check again',
     noConsent: {
@@ -46,8 +46,8 @@ export const strings = translated({
     consentOff: 'Kapalı: tek dokunuşla giriş ve otomatik çıkış yok',
     withdrawn: 'Konum kapatıldı. Açık vardiya, siz QR okutana kadar sürer.',
     turnOn: 'Konumu aç',
-    allow: 'Konuma izin ver',
-    allowAlways: 'Her zaman izin ver',
+    allow: 'Devam et',
+    allowAlways: 'Konum erişimini değiştir',
     openSettings: 'Ayarları aç',
     checkAgain: 'Yeniden kontrol et',
     noConsent: {

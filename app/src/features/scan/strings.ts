@@ -22,7 +22,7 @@ export const strings = translated({
       'The camera only reads the QR code. Open the site settings beside the address bar and allow it.',
     noCamera: "The camera can't be used",
     noCameraBody: 'Close other apps that use it. If this device has none, scan with your phone.',
-    allowCamera: 'Allow camera',
+    allowCamera: 'Continue',
     openSettings: 'Open settings',
   },
   tr: {
@@ -47,7 +47,7 @@ export const strings = translated({
     noCamera: 'Kamera kullanılamıyor',
     noCameraBody:
       'Kamerayı kullanan diğer uygulamaları kapatın. Bu cihazda kamera yoksa telefonunuzla okutun.',
-    allowCamera: 'Kameraya izin ver',
+    allowCamera: 'Devam et',
     openSettings: 'Ayarları aç',
   },
 });
