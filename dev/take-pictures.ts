@@ -12,8 +12,7 @@ const DESK = { width: 1280, height: 860 };
 const server = await startTestServer({
   appDirectory: `${import.meta.dirname}/../app/dist/browser`,
 });
-// Grey edges on text compress better than coloured ones.
-const browser = await launchChromium(['--disable-lcd-text']);
+const browser = await launchChromium();
 
 async function appOf({ email }: DemoPerson, device?: BrowserContextOptions): Promise<Page> {
   const page = await browser.newPage({
