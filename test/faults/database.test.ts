@@ -41,18 +41,23 @@ function lockMember(tx, { workplace }, { memberId }) {
 it('lets a lock held too long delay only its own member, whose punch can be sent again', async () => {
   const site = await openSite();
   const server = await site.startServer();
-  const [held, free] = site.crew;
+  const [held, free] = site.crew.map(server.as);
   const scan = site.scan();
 
   await site.office.db.transaction(async (tx) => {
-    await lockMember(tx, site, held);
-    const replies = await Promise.all([
-      server.as(held).send('startShift', scan),
-      server.as(free).send('startShift', site.scan()),
-    ]);
-    expect(replies.map(({ status }) => status)).toEqual([503, 200]);
+    await lockMember(tx, site, site.crew[0]);
+    const statuses = [];
+    const note = ({ status }) => statuses.push(status);
+    // Of each kind, more than the server has connections.
+    const waiting = Array.from({ length: 20 }, () => [
+      held.send('startShift', scan).then(note),
+      held.send('pingPresence', { body: { insideZone: true } }).then(note),
+    ]).flat();
+    for (const route of ['startShift', 'endShift']) note(await free.send(route, site.scan()));
+    await Promise.all(waiting);
+    expect(statuses).toEqual([200, 200, ...waiting.map(() => 503)]);
   });
-  expect((await server.as(held).call('startShift', scan)).startAt).toBe(scan.body.at);
+  expect((await held.call('startShift', scan)).startAt).toBe(scan.body.at);
 });
 
 it('runs a transaction again after a real deadlock', async () => {

@@ -9,7 +9,7 @@ export type Queryable = Database | Transaction;
 
 // Each is shorter than the app's 10 seconds, so that a caller hears 503 rather than nothing.
 const CONNECT_LIMIT = 3 * SECOND;
-const LOCK_WAIT_SECONDS = 4;
+export const LOCK_WAIT_SECONDS = 4;
 const SILENCE_LIMIT = 8 * SECOND;
 
 export const CASING = { casing: 'snake_case' } as const;

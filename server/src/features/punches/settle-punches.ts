@@ -33,18 +33,17 @@ const keyOf = ({ memberId, id }: Pick<Punch, 'memberId' | 'id'>): string => `${m
 
 /**
  * Judges punches in order and stores each outcome with its effect, in one transaction. There is
- * no outcome for a member who was skipped or is no longer active.
+ * no outcome for a member whom another transaction holds.
  */
 export function settlePunches(
   { db, clock }: Services,
   batch: Punch[],
-  { skipBusy }: { skipBusy: boolean },
 ): Promise<(PunchOutcome | undefined)[]> {
   const since = Math.min(
     ...batch.map((punch) => Math.max(punch.happenedAt, punch.arrivedAt - MAX_PUNCH_AGE)),
   );
   return inTransaction(db, (tx) =>
-    withTimecards(tx, batch, { now: clock(), since, skipBusy }, (cards) =>
+    withTimecards(tx, batch, { now: clock(), since, skipBusy: true }, (cards) =>
       settle(tx, batch, cards),
     ),
   );
@@ -88,7 +87,7 @@ async function settle(
         });
       }
     }
-    outcomes.push(outcome);
+    outcomes.push(outcome ?? (card && { refusal: 'forbidden' }));
   }
 
   await insertAll(tx, punches, newRows);

@@ -9,6 +9,7 @@ import { perServer, type Services } from '../../services';
 import type { Actor } from '../shifts';
 import type { Judge, Punch } from './punch';
 import { settlePunches } from './settle-punches';
+import { untilFree } from './until-free';
 
 interface Submission {
   kind: PunchKind;
@@ -21,19 +22,20 @@ interface Submission {
 /** The app gives up on a request after this long. */
 const MAX_TRANSIT = 10 * SECOND;
 
-/**
- * Punches that arrive together share a transaction. One whose member is held elsewhere, or whose
- * batch met a fault of ours, comes back with no outcome, so that it holds up nobody else.
- */
 const settleTogether = perServer((services) =>
-  batched<Punch, PunchOutcome>((punches) =>
-    settlePunches(services, punches, { skipBusy: true }).catch((error: unknown) => {
-      if (isDatabaseAway(error)) throw error;
-      services.log.error({ error }, 'A batch of punches failed, so each is tried alone');
-      return [];
-    }),
-  ),
+  batched<Punch, PunchOutcome>((punches) => settlePunches(services, punches)),
 );
+
+/** Punches that arrive together share a transaction, but a fault of ours in one fails no other. */
+async function settle(services: Services, punch: Punch): Promise<PunchOutcome | undefined> {
+  try {
+    return await settleTogether(services)(punch);
+  } catch (error) {
+    if (isDatabaseAway(error)) throw error;
+    services.log.error({ error }, 'A batch of punches failed, so this one is tried alone');
+    return (await settlePunches(services, [punch]))[0];
+  }
+}
 
 /** Takes effect exactly once for an id, and answers only after the commit. */
 export async function submitPunch(
@@ -58,10 +60,7 @@ export async function submitPunch(
     judge,
   };
 
-  const outcome =
-    (await settleTogether(services)(punch)) ??
-    (await settlePunches(services, [punch], { skipBusy: false }))[0];
-  if (!outcome) throw new Refusal('forbidden');
+  const outcome = await untilFree(() => settle(services, punch));
   if ('refusal' in outcome) throw new Refusal(outcome.refusal);
   return outcome.shift;
 }
