@@ -1,3 +1,5 @@
+import { isDatabaseAway } from './db';
+
 interface Waiting<Item, Result> {
   item: Item;
   resolve: (result: Result | undefined) => void;
@@ -25,7 +27,9 @@ export function batched<Item, Result>(
       const results = await run(batch.map(({ item }) => item));
       batch.forEach(({ resolve }, index) => resolve(results[index]));
     } catch (error) {
-      for (const { reject } of batch) reject(error);
+      // Each later batch would wait as long again for the same answer, while the queue grew.
+      const behind = isDatabaseAway(error) ? queue.splice(0) : [];
+      for (const { reject } of [...batch, ...behind]) reject(error);
     }
     running = false;
     schedule();
