@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { routes } from '@attendance/contract';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import * as z from 'zod';
-import { workShift } from '../support/punches';
+import { pairDisplay } from '../support/door';
+import { locationStart, workShift } from '../support/punches';
 import { serverForFile, TUESDAY_MORNING } from '../support/server-for-file';
-import { openWorkplace } from '../support/workplace';
+import { openWorkplace, signUp } from '../support/workplace';
 import { sampleInput } from './samples';
 
 const server = await serverForFile();
@@ -104,36 +106,112 @@ function ofShape(schema, sample) {
   return type === 'null' ? fc.constant(null) : fc.boolean();
 }
 
+/** One request near the sample, the same for the same seed. */
+function generate(route, sample, seed) {
+  // With one id for all, every punch but the first would be answered as a repeat.
+  const valid = sample.body?.id
+    ? { ...sample, body: { ...sample.body, id: randomUUID() } }
+    : sample;
+  const parts = ['params', 'query', 'body']
+    .filter((part) => route[part])
+    .map((part) => [part, ofShape(z.toJSONSchema(route[part], { io: 'input' }), valid[part])]);
+  if (route.upload)
+    parts.push([
+      'body',
+      fc.uint8Array({ maxLength: 40 }).map((junk) => Buffer.concat([sample.body, junk])),
+    ]);
+  return fc.sample(fc.record(Object.fromEntries(parts)), { seed, numRuns: 1, unbiased: true })[0];
+}
+
+async function onShift({ manager, employee, currentQr }) {
+  await manager.call('updateCompany', { body: { allowBreaks: true } });
+  await employee.call('startShift', locationStart(server));
+  return { body: { qrPayload: await currentQr() } };
+}
+
+/** The caller, state and fields without which a route would refuse even its sample. */
+const PREPARATIONS = {
+  endShift: onShift,
+  exitZone: onShift,
+  takeBreak: onShift,
+  pingPresence: onShift,
+  createCompany: async () => ({ caller: await signUp(server, 'Can') }),
+  joinCompany: async ({ manager }) => ({
+    caller: await signUp(server, 'Can'),
+    body: await manager.call('getInvite'),
+  }),
+  async verifyCode({ employee: { email } }) {
+    await server.nobody.call('requestCode', { body: { email } });
+    return { body: { code: server.mailbox.latestCodeFor(email) } };
+  },
+  async pairDisplay(workplace) {
+    const { id } = await pairDisplay(server, workplace);
+    return { body: await workplace.manager.call('issuePairingCode', { params: { id } }) };
+  },
+  acceptOffer: ({ employee }) => employee.call('leaveCompany'),
+  async confirmTakeover({ manager }) {
+    const claimant = await signUp(server, 'Can');
+    const { email, displayName } = claimant;
+    const { id } = await manager.call('addMember', { body: { email, displayName } });
+    await manager.call('addShift', await sampleInput('addShift', { employee: { memberId: id } }));
+    await claimant.call('acceptOffer', { params: { id } });
+    return { params: { id } };
+  },
+};
+
+async function setScene(name, { access }) {
+  const workplace = await openWorkplace(server);
+  const { manager, employee } = workplace;
+  await manager.call('setRate', {
+    params: { id: employee.memberId },
+    body: { from: '2026-03-01', hourlyRate: '100' },
+  });
+  await workShift(server, workplace, '2026-03-02T06:00:00Z', '2026-03-02T16:00:00Z');
+  server.clock.set(TUESDAY_MORNING);
+  const admitted =
+    access === 'display'
+      ? await pairDisplay(server, workplace, { kiosk: true })
+      : ({ anyone: server.nobody, manager }[access] ?? employee);
+  const sample = await sampleInput(name, workplace, server);
+  const {
+    caller = admitted,
+    params = sample.params,
+    body,
+  } = (await PREPARATIONS[name]?.(workplace)) ?? {};
+  return {
+    caller,
+    sample: { ...sample, params, body: body ? { ...sample.body, ...body } : sample.body },
+  };
+}
+
 const takesInput = ([, { params, query, body, upload }]) => params ?? query ?? body ?? upload;
 
 it.each(Object.entries(routes).filter(takesInput))(
-  '%s answers no request with a 5xx',
+  '%s answers no request with a 5xx, and grants some',
   async (name, route) => {
-    const workplace = await openWorkplace(server);
-    await workShift(server, workplace, '2026-03-02T06:00:00Z', '2026-03-02T16:00:00Z');
-    server.clock.set(TUESDAY_MORNING);
-    const sample = await sampleInput(name, workplace, server);
-    const caller = route.access === 'anyone' ? server.nobody : workplace.manager;
+    let scene = await setScene(name, route);
+    const statuses = [];
 
-    const parts = ['params', 'query', 'body']
-      .filter((part) => route[part])
-      .map((part) => [part, ofShape(z.toJSONSchema(route[part], { io: 'input' }), sample[part])]);
-    if (route.upload)
-      parts.push([
-        'body',
-        fc.uint8Array({ maxLength: 40 }).map((junk) => Buffer.concat([sample.body, junk])),
-      ]);
-
-    for (const input of fc.sample(fc.record(Object.fromEntries(parts)), {
-      seed: 1,
-      numRuns: REQUESTS_PER_ROUTE,
-    })) {
-      const reply = await caller.send(name, input);
+    async function send(seed) {
+      const input = generate(route, scene.sample, seed);
+      const reply = await scene.caller.send(name, input);
       await reply.arrayBuffer();
       expect(
         reply.status,
         `${JSON.stringify(input).slice(0, 400)} ${server.logLines.at(-2)?.slice(0, 500)}`,
       ).toBeLessThan(500);
+      scene.isChanged ||= reply.ok && route.method !== 'GET';
+      statuses.push(reply.status);
+      return reply.status;
     }
+
+    for (let seed = 1; seed <= REQUESTS_PER_ROUTE; seed++) {
+      // An earlier request may have used up the sample, or removed the caller.
+      if ((await send(seed)) > 400 && scene.isChanged && (route.body ?? route.query)) {
+        scene = await setScene(name, route);
+        await send(seed);
+      }
+    }
+    expect(Math.min(...statuses), statuses.join()).toBeLessThan(300);
   },
 );
