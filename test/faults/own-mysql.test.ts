@@ -58,7 +58,7 @@ describe.runIf(MYSQL_BIN)('with a MySQL server of its own', () => {
   });
 
   it('keeps every acknowledged punch through a crash and restart of the database', async () => {
-    const site = await openSite(await createDatabase('crashing'));
+    const site = await openSite({ databaseUrl: await createDatabase('crashing') });
     const punching = site.keepPunching([await site.startServer()]);
     await punching.goesOn();
     await killMysql();
@@ -69,7 +69,9 @@ describe.runIf(MYSQL_BIN)('with a MySQL server of its own', () => {
   });
 
   it('restores a backup made as the operations guide says', async () => {
-    const { office, workplace } = await openSite(await createDatabase('attendance'));
+    const { office, workplace } = await openSite({
+      databaseUrl: await createDatabase('attendance'),
+    });
     const { manager, employee } = workplace;
     await employee.call('updateMe', { body: { displayName: 'Ayşe Işık 🌷' } });
     await manager.call('setRate', {

@@ -32,8 +32,7 @@ it('loses and doubles no punch when one server is killed and another is drained'
 });
 
 it('raises one alert for each overdue shift, however many servers notice it', async () => {
-  const { office, crew, scan, startServer, workplace } = await openSite();
-  office.clock.advance(-17 * HOUR);
+  const { office, crew, scan, startServer, workplace } = await openSite({ openedMsAgo: 17 * HOUR });
   await Promise.all(crew.map((person) => person.call('startShift', scan())));
 
   const servers = await Promise.all([startServer(), startServer()]);
@@ -61,6 +60,10 @@ it('takes punches while the mail server hangs, and finishes that request before 
   expect(metrics).toContain('_count{method="POST",route="/shifts/start",status="200"} 1');
 
   const stopping = server.stop('SIGTERM');
+  const isListening = () => fetch(`${server.url}/health`).then(Boolean, () => false);
+  await expect.poll(isListening).toBe(false);
+  // As npm does, when the signal went to its whole process group.
+  server.child.kill('SIGTERM');
   expect((await signingIn).status).toBe(503);
   expect(await stopping).toBe(0);
   expect(server.output()).not.toMatch(new RegExp(`ayse@|${site.crew[0].token}`));

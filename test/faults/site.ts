@@ -10,10 +10,11 @@ import { openWorkplace } from '../support/workplace';
 const CREW_SIZE = 8;
 
 /** A company with a crew, set up through an in-process server, for real server processes to serve. */
-export async function openSite(databaseUrl?: string) {
+export async function openSite({ databaseUrl, openedMsAgo = 0, ...details } = {}) {
   const office = await startTestServer({ databaseUrl });
   onTestFinished(() => office.close());
-  const workplace = await openWorkplace(office);
+  office.clock.advance(-openedMsAgo);
+  const workplace = await openWorkplace(office, details);
   await workplace.manager.call('updateCompany', {
     body: { qrMode: 'static', allowQrWithoutLocation: true },
   });
@@ -25,8 +26,11 @@ export async function openSite(databaseUrl?: string) {
     body: { id: randomUUID(), at: new Date().toISOString(), method: 'qr', qrPayload },
   });
 
-  async function startServer(settings = {}) {
-    const server = await startServerProcess({ DATABASE_URL: office.databaseUrl, ...settings });
+  async function startServer(settings = {}, nodeArguments?) {
+    const server = await startServerProcess(
+      { DATABASE_URL: office.databaseUrl, ...settings },
+      nodeArguments,
+    );
     onTestFinished(() => server.stop().then());
     return { ...server, as: ({ token }) => new ApiCaller(server.url, token) };
   }

@@ -1,0 +1,66 @@
+import { fileURLToPath } from 'node:url';
+import { SECOND } from '@attendance/domain/calendar';
+import { destination } from 'pino';
+import { createPushSender } from './adapters/push';
+import type { Transport } from './adapters/push/transport';
+import { createSmtpMailer } from './adapters/smtp-mailer';
+import { applyMigrations } from './apply-migrations';
+import { createServer } from './create-server';
+import { openDatabase } from './db';
+import { serveBrowserApp } from './http/serve-browser-app';
+import { serveMetrics } from './http/serve-metrics';
+import { createLog } from './log';
+import { readSettings, serverSettings } from './settings';
+
+const LONGEST_DRAIN = 25 * SECOND;
+
+/** Makes this process a server, set up from its environment, until a signal drains it. */
+export async function runServer(pushTransport: Transport): Promise<void> {
+  const settings = readSettings(serverSettings, process.env);
+  const log = createLog(settings.LOG_LEVEL, destination({ sync: false }));
+  const db = openDatabase(settings.DATABASE_URL);
+  await applyMigrations(db);
+
+  const server = createServer(
+    {
+      db,
+      log,
+      clock: Date.now,
+      secret: settings.APP_SECRET,
+      mapStyleUrl: settings.MAP_STYLE_URL,
+      push: await createPushSender(process.env, log, pushTransport),
+      mailer: createSmtpMailer({
+        host: settings.SMTP_HOST,
+        port: settings.SMTP_PORT,
+        from: settings.SMTP_FROM,
+        user: settings.SMTP_USER,
+        password: settings.SMTP_PASSWORD,
+      }),
+    },
+    settings,
+  );
+  await serveBrowserApp(
+    server.http,
+    fileURLToPath(new URL('../../app/dist/browser', import.meta.url)),
+    settings.MAP_STYLE_URL,
+  );
+  await server.http.listen({ host: settings.HOST, port: settings.PORT });
+  server.startJobs();
+  const { METRICS_HOST: host, METRICS_PORT: port } = settings;
+  const metrics =
+    port === undefined ? undefined : await serveMetrics(server.metrics, { host, port });
+
+  async function stop(): Promise<void> {
+    setTimeout(() => process.exit(1), LONGEST_DRAIN);
+    await Promise.all([server.close(), metrics?.close()]);
+    await db.$client.end();
+    // Push libraries keep their connections open.
+    process.exit(0);
+  }
+
+  // Ctrl-C and systemd signal npm as well, which passes it on, so the same signal comes twice.
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void (stopping ??= stop()));
+  }
+}
