@@ -1,11 +1,11 @@
-FROM node:24-slim AS build
+FROM node:26-slim AS build
 WORKDIR /srv/attendance
 COPY . .
 RUN npm ci --ignore-scripts && npm run build \
   && rm -rf node_modules */node_modules \
   && npm ci --ignore-scripts --omit=dev --workspace server
 
-FROM node:24-slim
+FROM node:26-slim
 WORKDIR /srv/attendance
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000
 COPY --from=build /srv/attendance/node_modules node_modules
