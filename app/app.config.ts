@@ -56,7 +56,6 @@ const config: ExpoConfig = {
         // Google Play allows no foreground service for geofencing.
         isAndroidForegroundServiceEnabled: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['expo-notifications', { icon: './native/images/notification-icon.png', color: BRAND }],

@@ -43,7 +43,10 @@ export const UNUSED_ANDROID_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-/** What iOS shows in its prompts. */
+/**
+ * What iOS shows in its prompts. The motion one is never shown: expo-location links that API, and
+ * App Store Connect refuses such a binary without a text for it.
+ */
 export const PURPOSES = {
   en: {
     NSCameraUsageDescription:
@@ -52,6 +55,7 @@ export const PURPOSES = {
       'Your location shows whether you are in a work zone when a shift starts and while it lasts. It is never stored.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Your shift ends by itself when you leave the work zone, even with the app closed. Location is used only during a shift and is never stored.',
+    NSMotionUsageDescription: 'This app neither asks for nor reads motion and fitness activity.',
   },
   tr: {
     NSCameraUsageDescription:
@@ -60,5 +64,6 @@ export const PURPOSES = {
       'Konumunuz, vardiya başlarken ve sürerken çalışma bölgesinde olup olmadığınızı anlamak için kullanılır. Hiçbir zaman saklanmaz.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Çalışma bölgesinden ayrıldığınızda, uygulama kapalı olsa bile vardiyanız kendiliğinden biter. Konum yalnızca vardiya sırasında kullanılır ve saklanmaz.',
+    NSMotionUsageDescription: 'Bu uygulama hareket ve fitness verilerinizi istemez ve okumaz.',
   },
 };

@@ -1,7 +1,7 @@
 import { withAppBuildGradle, withProjectBuildGradle, type ConfigPlugin } from 'expo/config-plugins';
-import { insertAfter } from './insert-after';
+import { appendOnce, insertAfter } from './edit-template';
 
-const OWN_SCRIPT = '\napply from: "../../native/builder-settings.gradle"\n';
+const OWN_SCRIPT = 'apply from: "../../native/builder-settings.gradle"\n';
 
 const withFirebasePlugin: ConfigPlugin = (config) =>
   withProjectBuildGradle(config, (mod) => {
@@ -15,7 +15,7 @@ const withFirebasePlugin: ConfigPlugin = (config) =>
 
 const withAndroidBuild: ConfigPlugin = (config) =>
   withAppBuildGradle(withFirebasePlugin(config), (mod) => {
-    if (!mod.modResults.contents.includes(OWN_SCRIPT)) mod.modResults.contents += OWN_SCRIPT;
+    mod.modResults.contents = appendOnce(mod.modResults.contents, OWN_SCRIPT);
     return mod;
   });
 

@@ -1,27 +1,22 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { withAppDelegate, type ConfigPlugin } from 'expo/config-plugins';
-import { insertAfter } from './insert-after';
+import { appendOnce, insertAfter } from './edit-template';
 
-const START_WITHOUT_A_SCENE = `
-
-    // React Native starts when a scene connects, and none does when a geofence relaunches the app.
-    // The launch options cannot tell that case apart, since an app with scenes is given none.
-    DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
-      guard self.window == nil, !CLLocationManager().monitoredRegions.isEmpty else { return }
-      let task = application.beginBackgroundTask(withName: "Zone exit", expirationHandler: nil)
-      DispatchQueue.main.asyncAfter(deadline: .now() + 20) { application.endBackgroundTask(task) }
-      factory.startReactNative(withModuleName: "main", in: nil, launchOptions: nil)
-    }`;
+const LINE_AFTER = {
+  'import ReactAppDependencyProvider': 'import CoreLocation',
+  'var reactNativeFactory: RCTReactNativeFactory?': '  var zoneExitWaker: ZoneExitWaker?',
+  'reactNativeFactory = factory': '    zoneExitWaker = ZoneExitWaker(factory: factory)',
+};
 
 const withIosBackgroundStart: ConfigPlugin = (config) =>
   withAppDelegate(config, (mod) => {
-    mod.modResults.contents = insertAfter(
-      insertAfter(
-        mod.modResults.contents,
-        'import ReactAppDependencyProvider',
-        '\nimport CoreLocation',
-      ),
-      'reactNativeFactory = factory',
-      START_WITHOUT_A_SCENE,
+    const delegate = mod.modResults;
+    for (const [anchor, line] of Object.entries(LINE_AFTER))
+      delegate.contents = insertAfter(delegate.contents, anchor, `\n${line}`);
+    delegate.contents = appendOnce(
+      delegate.contents,
+      readFileSync(join(mod.modRequest.projectRoot, 'native/ZoneExitWaker.swift'), 'utf8'),
     );
     return mod;
   });

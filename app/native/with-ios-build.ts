@@ -8,7 +8,7 @@ import {
   withXcodeProject,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import { insertAfter } from './insert-after';
+import { insertAfter } from './edit-template';
 
 const DEBUG_PLIST = 'Info-Debug.plist';
 

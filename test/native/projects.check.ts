@@ -1,7 +1,7 @@
 import { cp, readdir } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { expect, it } from 'vitest';
-import { APP, expo, read, run, scratchFolder } from './tools';
+import { APP, expo, read, ROOT, run, scratchFolder } from './tools';
 
 const SOURCES = ['app.config.ts', 'package.json', 'native'];
 const PROJECTS = ['android', 'ios'];
@@ -41,13 +41,19 @@ it('allows a release no cleartext and no backup', () => {
   expect(read('ios/ShiftAttendance/Info-Debug.plist')).toMatch(/LocalNetworking<\/key>\s*<true/);
 });
 
-it('leaves the start of React Native to the scene, except when a geofence wakes the app', () => {
-  expect(read('ios/ShiftAttendance/AppDelegate.swift').match(/startReactNative\([^)]*\)/g)).toEqual(
-    ['startReactNative(withModuleName: "main", in: nil, launchOptions: nil)'],
+it('leaves the screens to the scene, and starts only JavaScript for a geofence', () => {
+  const delegate = read('ios/ShiftAttendance/AppDelegate.swift');
+  expect(delegate.match(/startReactNative|initializeReactHost/g)).toEqual(['initializeReactHost']);
+  expect(delegate).toContain('zoneExitWaker = ZoneExitWaker(factory: factory)');
+
+  // No compiler is at hand to notice when React Native changes the method that the Swift calls.
+  const header = read(ROOT, 'node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory.h');
+  expect(/initializeReactHost[^;]+/.exec(header)[0].match(/\w+:/g).join('')).toBe(
+    'initializeReactHostWithLaunchOptions:bundleConfiguration:devMenuConfiguration:',
   );
 });
 
-it('explains on iOS the camera and location, in both languages, and nothing else', () => {
+it('has on iOS the purpose texts that an upload needs, in both languages, and no other', () => {
   for (const file of [
     'Info.plist',
     'Supporting/en.lproj/InfoPlist.strings',
@@ -56,6 +62,8 @@ it('explains on iOS the camera and location, in both languages, and nothing else
     expect(
       new Set(read('ios/ShiftAttendance', file).match(/\w+(?=UsageDescription)/g)),
       file,
-    ).toEqual(new Set(['NSCamera', 'NSLocationWhenInUse', 'NSLocationAlwaysAndWhenInUse']));
+    ).toEqual(
+      new Set(['NSCamera', 'NSLocationWhenInUse', 'NSLocationAlwaysAndWhenInUse', 'NSMotion']),
+    );
   }
 });

@@ -3,3 +3,7 @@ export function insertAfter(contents: string, anchor: string, addition: string):
   if (!contents.includes(anchor)) throw new Error(`The native template has no "${anchor}".`);
   return contents.includes(addition) ? contents : contents.replace(anchor, () => anchor + addition);
 }
+
+export function appendOnce(contents: string, addition: string): string {
+  return contents.includes(addition) ? contents : `${contents}\n${addition}`;
+}
