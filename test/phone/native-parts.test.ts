@@ -16,9 +16,9 @@ it('scans a code with the torch on, starts one shift and lets go of the camera',
   await app.until(async () => expect((await app.propsOf('CameraView')).torchMode).toBe('on'));
 
   const { payload } = await callerFor('manager').call('getCurrentQr');
-  const [scanner] = (await app.propsOf('CameraView')).outputs;
-  scanner.onBarcodeScanned([{ rawValue: undefined }, { rawValue: payload }]);
-  scanner.onBarcodeScanned([{ rawValue: payload }]);
+  const view = await app.propsOf('CameraView');
+  phone.camera.show(view, undefined, payload);
+  phone.camera.show(view, payload);
   await app.see(/^Shift started at/);
   expect((await callerFor('employee').call('getToday')).shifts).toMatchObject([
     { startMethod: 'qr' },

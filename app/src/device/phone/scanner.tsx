@@ -1,14 +1,8 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, getDefaultCameraDevice, type CameraDevice } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
 import type { ScannerProps } from '../ports';
-
-/** One array for good, because the library rebuilds the camera's session for each new one. */
-const FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+import { useQrOutput } from './use-qr-output';
 
 export async function findCamera(): Promise<CameraDevice | undefined> {
   return (await getDefaultCameraDevice('back')) ?? getDefaultCameraDevice('front');
@@ -18,14 +12,7 @@ export async function findCamera(): Promise<CameraDevice | undefined> {
 export function Scanner({ torch, onCode, onReady, onFailure }: ScannerProps): ReactNode {
   const [device, setDevice] = useState<CameraDevice>();
   const onNoCamera = useEffectEvent(onFailure);
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: FORMATS,
-    onBarcodeScanned(codes) {
-      for (const { rawValue } of codes) if (rawValue) onCode(rawValue);
-    },
-    // One frame could not be read, and the next is on its way.
-    onError: () => undefined,
-  });
+  const output = useQrOutput(onCode);
 
   useEffect(() => {
     findCamera().then(
