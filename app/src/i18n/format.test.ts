@@ -13,6 +13,17 @@ it('writes money with every digit, beyond what a float holds', () => {
   expect(english.money('-4.00')).toBe('−₺4.00');
 });
 
+it.each(['USD', 'CAD', 'EUR', 'GBP', 'BRL', 'INR', 'SEK', 'PLN', 'CHF', 'AED'])(
+  'writes %s as a full Intl would',
+  (currency) => {
+    const options = { style: 'currency', currency, currencyDisplay: 'narrowSymbol' };
+    for (const language of ['en', 'tr'])
+      expect(createFormat(language, [], { ...company, currency }).money('1325.50')).toBe(
+        new Intl.NumberFormat(language, options).format(1325.5),
+      );
+  },
+);
+
 it("writes times on the company's clock", () => {
   expect(english.dateTime('2026-03-16T21:30:00Z')).toBe('17 Mar, 00:30');
 });

@@ -2,6 +2,7 @@ import type { Language } from '@attendance/contract';
 import { toHours, type Amount } from '@attendance/domain/money';
 import Big from 'big.js';
 import { commonStrings } from './common-strings';
+import { moneyPrefixOf } from './currency-signs';
 
 export interface NumberFormat {
   /** "1.5", or with `places` "1.50". Digits are never dropped. */
@@ -26,14 +27,7 @@ const MARKS: Record<Language, { group: string; point: string }> = {
 export function createNumberFormat(language: Language, currency: string): NumberFormat {
   const { group, point } = MARKS[language];
   const { hourUnit, minuteUnit } = commonStrings[language];
-  // Hermes's Intl takes only floats, so Intl places the symbol and the digits are set in afterwards.
-  const moneyPattern = new Intl.NumberFormat(language, {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'narrowSymbol',
-    minimumFractionDigits: 0,
-    maximumFractionDigits: 0,
-  }).format(1);
+  const prefix = moneyPrefixOf(currency);
 
   function decimal(value: string | number, places = 0): string {
     const [whole = '', fraction = ''] = new Big(value).toFixed().split('.');
@@ -53,8 +47,7 @@ export function createNumberFormat(language: Language, currency: string): Number
         .replace(/\.\d{3}$/, '$&0')
         .replace('.', point),
     money: (amount) =>
-      (amount.startsWith('-') ? '−' : '') +
-      moneyPattern.replace('1', decimal(amount.replace('-', ''), 2)),
+      (amount.startsWith('-') ? '−' : '') + prefix + decimal(amount.replace('-', ''), 2),
     hourCount,
     hours: (minutes) => `${hourCount(minutes)} ${hourUnit}`,
     duration(total) {
