@@ -7,12 +7,16 @@ import type { ZoneMapProps } from './ports';
 
 type Zones = Pick<ZoneMapProps, 'zone' | 'otherZones'>;
 
-/** West, south, east, north. */
-export type Bounds = [number, number, number, number];
+interface MapView {
+  bounds: [west: number, south: number, east: number, north: number];
+  padding: Record<'top' | 'right' | 'bottom' | 'left', number>;
+  /** A map moves only when this changes, or typing a name would undo the manager's own panning. */
+  key: string;
+}
 
 export const ZONES_SOURCE = 'zones';
-export const MAP_PADDING = 48;
 export const MAP_LOAD_TIME_LIMIT = 15 * SECOND;
+const PADDING = { top: 48, right: 48, bottom: 48, left: 48 };
 
 function outlineOf({ lat, lng, radiusM }: Circle, opacity: number): Feature<Polygon> {
   return circle([lng, lat], radiusM, { units: 'meters', properties: { opacity } });
@@ -58,12 +62,18 @@ export function layersIn(color: string): LayerSpecification[] {
 }
 
 /** The zone being placed, or else the company's others. */
-export function boundsOf({ zone, otherZones }: Zones): Bounds | undefined {
+export function viewOf({ zone, otherZones }: Zones): MapView | undefined {
   const corners = (zone ? [zone] : otherZones).flatMap((each) =>
     outlineOf(each, 0).geometry.coordinates.flat(),
   );
   if (corners.length === 0) return undefined;
   const lngs = corners.map(([lng = 0]) => lng);
   const lats = corners.map(([, lat = 0]) => lat);
-  return [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)];
+  const bounds: MapView['bounds'] = [
+    Math.min(...lngs),
+    Math.min(...lats),
+    Math.max(...lngs),
+    Math.max(...lats),
+  ];
+  return { bounds, padding: PADDING, key: bounds.join() };
 }

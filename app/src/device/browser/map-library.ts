@@ -2,14 +2,7 @@ import { Map as MapLibre, NavigationControl, setWorkerUrl, type GeoJSONSource } 
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import type { ZoneMapProps } from '../ports';
-import {
-  boundsOf,
-  layersIn,
-  MAP_LOAD_TIME_LIMIT,
-  MAP_PADDING,
-  shapesOf,
-  ZONES_SOURCE,
-} from '../zone-shapes';
+import { layersIn, MAP_LOAD_TIME_LIMIT, shapesOf, viewOf, ZONES_SOURCE } from '../zone-shapes';
 
 export interface OpenMap {
   show(zones: Pick<ZoneMapProps, 'zone' | 'otherZones'>): void;
@@ -49,17 +42,16 @@ export async function openMap(
   let shown: string | undefined;
   return {
     show(zones) {
-      // Otherwise typing the zone's name would undo the manager's own panning.
-      if (closing.aborted || JSON.stringify(zones) === shown) return;
+      if (closing.aborted) return;
       void map.getSource<GeoJSONSource>(ZONES_SOURCE)?.setData(shapesOf(zones));
-      const bounds = boundsOf(zones);
-      if (bounds)
-        map.fitBounds(bounds, {
-          padding: MAP_PADDING,
-          animate: shown !== undefined,
-          maxDuration: 800,
-        });
-      shown = JSON.stringify(zones);
+      const view = viewOf(zones);
+      if (!view || view.key === shown) return;
+      map.fitBounds(view.bounds, {
+        padding: view.padding,
+        animate: shown !== undefined,
+        maxDuration: 800,
+      });
+      shown = view.key;
     },
   };
 }

@@ -8,16 +8,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { ZoneMapProps } from '../ports';
-import {
-  boundsOf,
-  layersIn,
-  MAP_LOAD_TIME_LIMIT,
-  MAP_PADDING,
-  shapesOf,
-  ZONES_SOURCE,
-} from '../zone-shapes';
-
-const padding = { top: MAP_PADDING, right: MAP_PADDING, bottom: MAP_PADDING, left: MAP_PADDING };
+import { layersIn, MAP_LOAD_TIME_LIMIT, shapesOf, viewOf, ZONES_SOURCE } from '../zone-shapes';
 
 export function ZoneMap({
   styleUrl,
@@ -29,8 +20,8 @@ export function ZoneMap({
 }: ZoneMapProps): ReactNode {
   const cameraRef = useRef<CameraRef>(null);
   const [hasLoaded, setHasLoaded] = useState(false);
-  const bounds = boundsOf(zones);
-  const [firstView] = useState(bounds && { bounds, padding });
+  const view = viewOf(zones);
+  const [firstView] = useState(view && { bounds: view.bounds, padding: view.padding });
 
   const giveUp = useEffectEvent(onFailure);
   useEffect(() => {
@@ -40,10 +31,11 @@ export function ZoneMap({
   }, [hasLoaded]);
 
   const showZone = useEffectEvent(() => {
-    if (bounds) cameraRef.current?.fitBounds(bounds, { padding, duration: 500, easing: 'ease' });
+    if (!view) return;
+    const { bounds, padding } = view;
+    cameraRef.current?.fitBounds(bounds, { padding, duration: 500, easing: 'ease' });
   });
-  // By value, or typing the zone's name would undo the manager's own panning.
-  const place = bounds?.join();
+  const place = view?.key;
   useEffect(() => {
     if (hasLoaded && place) showZone();
   }, [hasLoaded, place]);
