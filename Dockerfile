@@ -1,9 +1,10 @@
 FROM node:26-slim AS build
 WORKDIR /srv/attendance
 COPY . .
+# --legacy-peer-deps: drizzle has an optional peer that would bring in all of React Native.
 RUN npm ci --ignore-scripts && npm run build \
   && rm -rf node_modules */node_modules \
-  && npm ci --ignore-scripts --omit=dev --workspace server
+  && npm ci --ignore-scripts --omit=dev --legacy-peer-deps --workspace server
 
 FROM node:26-slim
 WORKDIR /srv/attendance
