@@ -23,7 +23,10 @@ export type HttpSettings = z.output<typeof httpSettings>;
 
 /** Each description finishes the sentence "Set NAME to …". */
 export const serverSettings = httpSettings.extend({
-  DATABASE_URL: z.url({ protocol: /^mysql$/ }).describe('mysql://user:password@host:port/database'),
+  DATABASE_URL: z
+    .url()
+    .regex(/^mysql:\/\/[^/]+\/[^?]/)
+    .describe('mysql://user:password@host:port/database'),
   APP_SECRET: z.string().min(32).describe('a random text of 32 characters or more'),
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(3000).describe('a port number'),

@@ -74,6 +74,9 @@ it('says in one sentence what to do when it cannot start', async () => {
   await expect(startServerProcess({ DATABASE_URL, APP_SECRET: 'short' })).rejects.toThrow(
     /^Set APP_SECRET to a random text of 32 characters or more\.\n$/,
   );
+  await expect(
+    startServerProcess({ DATABASE_URL: DATABASE_URL.replace('attendance', '') }),
+  ).rejects.toThrow(/^Set DATABASE_URL to .*\/database\.\n$/);
   await expect(startServerProcess({ DATABASE_URL })).rejects.toThrow(
     /^MySQL does not answer: .*\n$/,
   );
