@@ -6,7 +6,8 @@ services:
     stop_grace_period: 30s
     env_file: .env
     environment:
-      DATABASE_URL: mysql://attendance:${MYSQL_PASSWORD:?Set MYSQL_PASSWORD in .env}@mysql:3306/attendance
+      # MySQL's password exchange needs the option without TLS. The network is these two containers' own.
+      DATABASE_URL: mysql://attendance:${MYSQL_PASSWORD:?Set MYSQL_PASSWORD in .env}@mysql:3306/attendance?allowPublicKeyRetrieval=true
       HOST: 0.0.0.0
       PORT: 3000
     ports:

@@ -1,12 +1,12 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { ApiCaller } from '../../dev/api-caller';
-import { freePort } from '../../dev/server-process';
+import { freePort, startServerProcess } from '../../dev/server-process';
 import { dumpDatabase } from '../support/database-dump';
 import { workShift } from '../support/punches';
 import { startTestServer } from '../support/test-server';
@@ -66,6 +66,20 @@ describe.runIf(MYSQL_BIN)('with a MySQL server of its own', () => {
     await punching.goesOn();
     await punching.expectEachPunchOnce();
     expect(punching.statuses).toContain(503);
+  });
+
+  it('signs in with a password as compose.yaml does, and names the option that this needs', async () => {
+    const DATABASE_URL = (await createDatabase('guarded')).replace('root', 'guard:secret');
+    const account = "create user guard identified by 'secret'; grant all on guarded.* to guard";
+    await asClient('mysql', '-e', account);
+    const [, option] = /DATABASE_URL: .*\/attendance(\?.+)/.exec(
+      await readFile('compose.yaml', 'utf8'),
+    );
+
+    await expect(startServerProcess({ DATABASE_URL })).rejects.toThrow(option);
+    const server = await startServerProcess({ DATABASE_URL: DATABASE_URL + option });
+    onTestFinished(() => server.stop().then());
+    expect((await fetch(`${server.url}/health`)).status).toBe(200);
   });
 
   it('restores a backup made as the operations guide says', async () => {
