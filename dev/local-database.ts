@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { explainStartFailure } from '@attendance/server';
-import { createConnection } from 'mysql2/promise';
+import { explainStartFailure, openDatabase } from '@attendance/server';
 
 const LOCAL_MYSQL = 'mysql://root@127.0.0.1:3306/';
 
@@ -20,8 +19,8 @@ export function configuredDatabaseUrl(): URL {
 
 async function runOnServer(statement: string, database: string): Promise<void> {
   try {
-    const connection = await createConnection(urlOf(''));
-    await connection.query(statement, [database]).finally(() => connection.end());
+    const pool = openDatabase(urlOf('')).$client;
+    await pool.query(statement, [database]).finally(() => pool.end().catch(() => undefined));
   } catch (error) {
     throw new Error(explainStartFailure(error));
   }

@@ -13,7 +13,7 @@ const ADVICE: Record<string, string | undefined> = {
   ER_ACCESS_DENIED_NO_PASSWORD_ERROR: checkAccount,
   ER_DBACCESS_DENIED_ERROR: checkAccount,
   PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED:
-    'MySQL needs a safe way to take the password: end DATABASE_URL with ?ssl={"verifyIdentity":true}, or with ?allowPublicKeyRetrieval=true if it is on this machine.',
+    'MySQL needs a safe way to take the password: end DATABASE_URL with ?ssl={"verifyIdentity":true}, or with ?allowPublicKeyRetrieval=true on a private network.',
   ER_BAD_DB_ERROR: 'The database in DATABASE_URL does not exist: create it first.',
   EADDRINUSE: 'The port is taken: stop the program that has it, or set PORT to another.',
   EADDRNOTAVAIL: 'This machine has no such address: set HOST to one of its own.',

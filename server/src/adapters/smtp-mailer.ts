@@ -1,5 +1,6 @@
 import { SECOND } from '@attendance/domain/calendar';
 import { createTransport } from 'nodemailer';
+import { isLoopback } from '../is-loopback';
 import type { Mailer } from '../ports/mailer';
 
 export interface SmtpSettings {
@@ -11,19 +12,17 @@ export interface SmtpSettings {
 }
 
 const IMPLICIT_TLS_PORT = 465;
-const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i;
 /** Nodemailer's own limits are minutes long, and someone is waiting at the sign-in screen. */
 const TIME_LIMIT = 6 * SECOND;
 
 export function createSmtpMailer({ host, port, from, user, password }: SmtpSettings): Mailer {
-  const isLoopback = LOOPBACK.test(host);
   const transport = createTransport({
     host,
     port,
     secure: port === IMPLICIT_TLS_PORT,
-    requireTLS: !isLoopback,
+    requireTLS: !isLoopback(host),
     // A relay on this machine seldom has a certificate for its loopback name.
-    ignoreTLS: isLoopback,
+    ignoreTLS: isLoopback(host),
     auth: user ? { user, pass: password } : undefined,
     dnsTimeout: TIME_LIMIT,
     connectionTimeout: TIME_LIMIT,

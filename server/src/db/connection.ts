@@ -2,6 +2,7 @@ import type { Socket } from 'node:net';
 import { SECOND } from '@attendance/domain/calendar';
 import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
 import { createPool, type Pool, type PoolConnection } from 'mysql2/promise';
+import { isLoopback } from '../is-loopback';
 
 export type Database = MySql2Database & { $client: Pool };
 export type Transaction = MySql2Database & { $client: PoolConnection };
@@ -19,6 +20,9 @@ const socketOf = (connection: object): Socket => (connection as { stream: Socket
 export function openDatabase(url: string): Database {
   const pool = createPool({
     uri: url,
+    // MySQL 8 takes a password only over TLS or under its public key, which is safe to ask for
+    // where nobody can stand in between.
+    allowPublicKeyRetrieval: isLoopback(new URL(url).hostname),
     connectionLimit: 16,
     queueLimit: 5000,
     connectTimeout: CONNECT_LIMIT,
