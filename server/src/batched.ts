@@ -7,6 +7,8 @@ interface Waiting<Item, Result> {
 }
 
 const MAX_BATCH = 100;
+/** With this many waiting, a second batch uses the time that the first spends in the database. */
+const CROWD = 12;
 
 /**
  * Turns work on many items into a call for one. Calls made while a batch runs share the next, so
@@ -19,9 +21,11 @@ export function batched<Item, Result>(
   run: (items: Item[]) => Promise<(Result | undefined)[]>,
 ): (item: Item) => Promise<Result | undefined> {
   const queue: Waiting<Item, Result>[] = [];
-  let running = false;
+  let running = 0;
+  let isScheduled = false;
 
   async function runNextBatch(): Promise<void> {
+    isScheduled = false;
     const batch = queue.splice(0, MAX_BATCH);
     try {
       const results = await run(batch.map(({ item }) => item));
@@ -31,13 +35,15 @@ export function batched<Item, Result>(
       const behind = isDatabaseAway(error) ? queue.splice(0) : [];
       for (const { reject } of [...batch, ...behind]) reject(error);
     }
-    running = false;
+    running--;
     schedule();
   }
 
   function schedule(): void {
-    if (running || queue.length === 0) return;
-    running = true;
+    const isWorthIt = running === 0 ? queue.length > 0 : running === 1 && queue.length >= CROWD;
+    if (!isWorthIt || isScheduled) return;
+    running++;
+    isScheduled = true;
     setImmediate(() => void runNextBatch());
   }
 

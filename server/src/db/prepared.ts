@@ -8,7 +8,7 @@ interface Preparable<Result> {
   prepare(): { execute(values: Record<string, unknown>): Promise<Result> };
 }
 
-/** For the queries of every punch, whose SQL takes drizzle longer to write than MySQL to run. */
+/** For queries that run very often, whose SQL takes drizzle longer to write than MySQL to run. */
 export function prepared<Result>(
   build: (db: Queryable) => Preparable<Result>,
 ): (db: Queryable, values: Values) => Promise<Result> {

@@ -1,8 +1,9 @@
 import type { PayCalendar, PayShift, Rate } from '@attendance/domain/pay';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import {
   employments,
   inList,
+  prepared,
   selectPlain,
   shifts,
   type CompanyRow,
@@ -44,8 +45,30 @@ export const readBriefShifts: ShiftReader<BriefShift> = async (db, where) => {
       .where(where)
       .orderBy(companyId, memberId, startAt, id),
   );
-  return rows.map((row) => Object.assign(row, { needsReview: row.needsReview === 1 }));
+  return rows.map((row) => ({
+    memberId: row.memberId,
+    id: row.id,
+    startAt: row.startAt,
+    endAt: row.endAt,
+    needsReview: row.needsReview === 1,
+  }));
 };
+
+const readEmployments = prepared((db) =>
+  db
+    .select({
+      memberId: employments.memberId,
+      startAt: employments.startAt,
+      endAt: employments.endAt,
+    })
+    .from(employments)
+    .where(
+      and(
+        eq(employments.companyId, sql.placeholder('companyId')),
+        inList(employments.memberId, 'ids'),
+      ),
+    ),
+);
 
 export async function readBatch<Shift extends BriefShift>(
   db: Queryable,
@@ -62,15 +85,7 @@ export async function readBatch<Shift extends BriefShift>(
       and(eq(companyId, company.id), inList(memberId, ids), overlapping(shiftSpan)),
     ).then(groupByMember),
     loadRates(db, company.id, ids),
-    db
-      .select({
-        memberId: employments.memberId,
-        startAt: employments.startAt,
-        endAt: employments.endAt,
-      })
-      .from(employments)
-      .where(and(eq(employments.companyId, company.id), inList(employments.memberId, ids)))
-      .then(groupByMember),
+    readEmployments(db, { companyId: company.id, ids }).then(groupByMember),
     readStoredDays(db, company, isWhollyLocked ? range : reach, ids),
   ]);
   return batch.map((member) => ({
