@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createClient, createStore } from '../client';
 import type { Device } from '../device/ports';
 import { AppContext, useSignal } from '../runtime';
+import { ThemeProvider } from '../ui';
 import { Fetching } from './fetching';
 import { Root } from './root';
 
@@ -18,12 +19,14 @@ export function createApp(device: Device): ComponentType {
     if (!useSignal(isReady)) return null;
     return (
       <AppContext value={services}>
-        <SafeAreaProvider>
-          {/* Keyed, so that no screen's state outlives the person it was for. */}
-          <Fetching key={token}>
-            <Root />
-          </Fetching>
-        </SafeAreaProvider>
+        <ThemeProvider>
+          <SafeAreaProvider>
+            {/* Keyed, so that no screen's state outlives the person it was for. */}
+            <Fetching key={token}>
+              <Root />
+            </Fetching>
+          </SafeAreaProvider>
+        </ThemeProvider>
       </AppContext>
     );
   };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../i18n';
 import { useGo, type ScreenDefinition } from '../runtime';
@@ -14,14 +14,36 @@ export interface TabsProps {
 type Place = 'bar' | 'side';
 
 export function TabLinks({ tabs, current, place }: TabsProps & { place: Place }): ReactNode {
+  const go = useGo();
+  const [tapped, setTapped] = useState<string>();
+
+  // Drawing a screen can take a slow phone several frames, so the tab lights up in one of its own.
+  function open(name: string, path: string): void {
+    setTapped(name);
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        go.toPath(path);
+        setTapped(undefined);
+      }),
+    );
+  }
+
   return tabs.map(
     ({ name, path, tab }) =>
-      tab && <TabLink key={name} {...tab} path={path} isCurrent={name === current} place={place} />,
+      tab && (
+        <TabLink
+          key={name}
+          {...tab}
+          onPress={() => open(name, path)}
+          isCurrent={name === (tapped ?? current)}
+          place={place}
+        />
+      ),
   );
 }
 
 type TabLinkProps = NonNullable<ScreenDefinition['tab']> & {
-  path: string;
+  onPress: () => void;
   isCurrent: boolean;
   place: Place;
 };
@@ -32,14 +54,13 @@ function TabLink({
   icon,
   label,
   useBadge = useNoBadge,
-  path,
+  onPress,
   isCurrent,
   place,
 }: TabLinkProps): ReactNode {
   const t = useStrings(strings);
   const name = useStrings(label);
   const colors = useColors();
-  const go = useGo();
   const count = useBadge();
   const ink = isCurrent ? 'primary' : 'muted';
   const isInBar = place === 'bar';
@@ -49,7 +70,7 @@ function TabLink({
       role="tab"
       aria-selected={isCurrent}
       aria-label={count > 0 ? t.withNew(name, count) : name}
-      onPress={() => go.toPath(path)}
+      onPress={onPress}
       style={[styles[place], isCurrent && !isInBar && { backgroundColor: colors.primarySoft }]}
     >
       <Icon glyph={icon} color={ink} size={isInBar ? 24 : 20} />

@@ -24,6 +24,7 @@ export * from './table-screen';
 export * from './text-field';
 export * from './text';
 export * from './theme';
+export * from './theme-provider';
 export * from './tidy-fields';
 export * from './toast';
 export * from './toggle';

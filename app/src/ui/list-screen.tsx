@@ -51,8 +51,8 @@ export function ListScreen<Item>({
         keyExtractor={keyOf}
         renderItem={renderRow}
         initialNumToRender={8}
-        maxToRenderPerBatch={6}
-        windowSize={7}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         // Android would detach a field in the header while it is being typed in.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"

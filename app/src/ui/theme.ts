@@ -1,4 +1,4 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
 
 export const LIGHT_COLORS = {
   background: '#F4F6F5',
@@ -53,13 +53,13 @@ export const RADIUS = { card: 16, control: 12, round: 999 };
 export const TOUCH_SIZE = 48;
 export const GUTTER = 16;
 
-const WIDE_FROM = 900;
+export const ThemeContext = createContext({ isDark: false, isWide: false });
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useContext(ThemeContext).isDark ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** Whether there is room for a side bar and tables. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_FROM;
+  return useContext(ThemeContext).isWide;
 }
