@@ -4,6 +4,7 @@ import { punchTime, type PunchKind } from '@attendance/domain/shifts';
 import { batched } from '../../batched';
 import type { MemberKey } from '../../callers';
 import { isDatabaseAway, type PunchOutcome } from '../../db';
+import { urgently } from '../../give-way';
 import { Refusal } from '../../refusal';
 import { perServer, type Services } from '../../services';
 import type { Actor } from '../shifts';
@@ -23,7 +24,7 @@ interface Submission {
 const MAX_TRANSIT = 10 * SECOND;
 
 const settleTogether = perServer((services) =>
-  batched<Punch, PunchOutcome>((punches) => settlePunches(services, punches)),
+  batched<Punch, PunchOutcome>((punches) => urgently(() => settlePunches(services, punches))),
 );
 
 /** Punches that arrive together share a transaction, but a fault of ours in one fails no other. */
