@@ -55,7 +55,6 @@ const counts = z.object({
 export type PayEffect = z.output<typeof effect>;
 export type ReviewFix = z.output<typeof fix>;
 export type ReviewItem = z.output<typeof reviewItem>;
-export type ReviewCounts = z.output<typeof counts>;
 
 export const reviewRoutes = defineRoutes({
   getReview: {

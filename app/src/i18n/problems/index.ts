@@ -1,5 +1,5 @@
 import type { Language } from '@attendance/contract';
-import { ApiError } from '../../client/api-error';
+import { ApiError, type FailureCode } from '../../client/api-error';
 import { correctionProblems } from './correction';
 import { doorProblems } from './door';
 import { exportProblems } from './export';
@@ -9,8 +9,13 @@ import { punchProblems } from './punch';
 import { scheduleProblems } from './schedule';
 import { teamProblems } from './team';
 
+/** The kiosk shows the one left out as a success. */
+type Worded = Exclude<FailureCode, 'sent_for_approval'>;
+
 /** A sentence for each problem code, and for each reason that a field can be refused for. */
-function problemsIn(language: Language): Record<string, string | undefined> {
+function problemsIn(
+  language: Language,
+): Record<Worded, string> & Record<string, string | undefined> {
   return {
     ...generalProblems[language],
     ...punchProblems[language],
