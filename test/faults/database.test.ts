@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
-import { inTransaction, members } from '../../server/src/db';
+import { employments, members, shiftHistory, shifts } from '../../server/src/db';
 import { openSite } from './site';
 import { openUnreliableLink } from './unreliable-link';
 
@@ -60,17 +60,29 @@ it('lets a lock held too long delay only its own member, whose punch can be sent
   expect((await held.call('startShift', scan)).startAt).toBe(scan.body.at);
 });
 
-it('runs a transaction again after a real deadlock', async () => {
+it('takes a punch that MySQL first rolled back to end a deadlock', async () => {
   const site = await openSite();
-  let holding = 0;
-  const lockBoth = (first, second) =>
-    inTransaction(site.office.db, async (tx) => {
-      await lockMember(tx, site, first);
-      holding++;
-      await expect.poll(() => holding).toBeGreaterThan(1);
-      await lockMember(tx, site, second);
-    });
+  const { db } = site.office;
+  const [worker] = site.crew;
+  const phone = (await site.startServer()).as(worker);
+  const { id } = await phone.call('startShift', site.scan());
 
-  await Promise.all([lockBoth(site.crew[0], site.crew[1]), lockBoth(site.crew[1], site.crew[0])]);
-  expect(holding).toBe(3);
+  let ending: Promise<unknown>;
+  await db.transaction(async (tx) => {
+    // MySQL rolls back whichever side has changed less.
+    await tx.update(employments).set({ startAt: 1 });
+    await tx.select().from(shifts).where(eq(shifts.id, id)).for('update');
+    ending = phone.call('endShift', site.scan());
+    const freeRow = () =>
+      db
+        .select()
+        .from(members)
+        .where(eq(members.id, worker.memberId))
+        .for('update', { skipLocked: true });
+    await expect.poll(async () => await freeRow()).toEqual([]);
+    await lockMember(tx, site, worker);
+  });
+
+  expect(await ending).toMatchObject({ id, state: 'closed' });
+  expect(await db.$count(shiftHistory)).toBe(2);
 });
