@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { lazyScreen, MEMBERS, type AppFeature } from '../../runtime';
+import { MEMBERS, type AppFeature } from '../../runtime';
+import TodayScreen from './today-screen';
 import { WatchCompanion } from './watch-companion';
 
 declare module '../../runtime/screens' {
@@ -13,7 +14,8 @@ export const todayFeature: AppFeature = {
     Today: {
       path: 'today',
       audiences: MEMBERS,
-      component: lazyScreen(() => import('./today-screen')),
+      // Not loaded late, since it is what someone at the door is waiting for.
+      component: TodayScreen,
       tab: { icon: Clock, label: { en: 'Today', tr: 'Bugün' } },
     },
   },
