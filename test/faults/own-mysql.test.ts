@@ -68,18 +68,35 @@ describe.runIf(MYSQL_BIN)('with a MySQL server of its own', () => {
     expect(punching.statuses).toContain(503);
   });
 
+  async function createGuardedDatabase(name) {
+    const url = (await createDatabase(name)).replace('root', `${name}:secret`);
+    await asClient(
+      'mysql',
+      '-e',
+      `create user ${name} identified by 'secret'; grant all on ${name}.* to ${name}`,
+    );
+    return url;
+  }
+
+  async function expectHealthy(DATABASE_URL) {
+    const server = await startServerProcess({ DATABASE_URL });
+    onTestFinished(() => server.stop().then());
+    expect((await fetch(`${server.url}/health`)).status).toBe(200);
+  }
+
+  it('signs in with a password on loopback, with no option', async () => {
+    await expectHealthy(await createGuardedDatabase('nearby'));
+  });
+
   it('signs in with a password as compose.yaml does, and names the option that this needs', async () => {
-    const DATABASE_URL = (await createDatabase('guarded')).replace('root', 'guard:secret');
-    const account = "create user guard identified by 'secret'; grant all on guarded.* to guard";
-    await asClient('mysql', '-e', account);
+    // Still loopback, but in a spelling that the server takes for another machine.
+    const DATABASE_URL = (await createGuardedDatabase('guarded')).replace('127.0.0.1', '127.1');
     const [, option] = /DATABASE_URL: .*\/attendance(\?.+)/.exec(
       await readFile('compose.yaml', 'utf8'),
     );
 
     await expect(startServerProcess({ DATABASE_URL })).rejects.toThrow(option);
-    const server = await startServerProcess({ DATABASE_URL: DATABASE_URL + option });
-    onTestFinished(() => server.stop().then());
-    expect((await fetch(`${server.url}/health`)).status).toBe(200);
+    await expectHealthy(DATABASE_URL + option);
   });
 
   it('restores a backup made as the operations guide says', async () => {
