@@ -7,14 +7,13 @@ import type { UseCase } from '../../feature';
 import { giveWay } from '../../give-way';
 import { found } from '../../refusal';
 import type { Services } from '../../services';
+import { byName } from '../members';
 import { ratesOn } from '../rates';
 import { readMembers, type TeamRow } from './read-members';
 
-const alphabet = new Intl.Collator('en', { numeric: true });
-
 export const listMembers: UseCase<'listMembers'> = async (services, { caller }) => {
   const everyone = await presentMembers(services, caller.companyId);
-  everyone.sort((a, b) => alphabet.compare(a.displayName, b.displayName));
+  everyone.sort(byName);
   // With thousands of people, punches get a turn before the reply is checked and written.
   await giveWay();
   return { items: everyone };

@@ -8,11 +8,10 @@ import {
   type CompanyRow,
   type Queryable,
 } from '../../db';
+import { byName } from '../members';
 import { lockedPartOf, storedDuring } from './locked-days';
 import { monthPartsOf } from './month-parts';
 import type { ListedMember } from './member-figures';
-
-const alphabet = new Intl.Collator('en', { numeric: true });
 
 /** Everyone who might have a row for the range, or the members named, by name. */
 export async function readRoster(
@@ -44,7 +43,5 @@ export async function readRoster(
       if (isWhollyLocked || !roster.has(member.id)) roster.set(member.id, member);
     }
   }
-  return [...roster.values()].sort(
-    (a, b) => alphabet.compare(a.displayName, b.displayName) || (a.id < b.id ? -1 : 1),
-  );
+  return [...roster.values()].sort((a, b) => byName(a, b) || (a.id < b.id ? -1 : 1));
 }
