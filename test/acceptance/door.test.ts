@@ -53,6 +53,7 @@ it('switches to a static code, replaces it, and prints it as a poster', async ()
 
   const first = await currentQr();
   await app.tap('Replace the code');
+  await app.page.route('/qr/current', (route) => route.abort(), { times: 1 });
   await app.tap('Replace');
   await app.see('Code replaced. Print a new poster.');
   expect(await currentQr()).not.toBe(first);
@@ -115,7 +116,8 @@ it("turns a manager's own browser into a display that keeps nothing of them, unt
   await phone.tap('Front door');
   await phone.see('Offline', 'Last heard from 17 Mar, 09:00');
   await phone.tap('Revoke display');
-  await phone.tap('Revoke');
+  await phone.see('Revoke Front door?');
+  await phone.tap('Revoke display');
   await phone.see('No displays yet');
   await app.setOffline(false);
   await app.see('Send code');

@@ -123,3 +123,30 @@ it("rotates a factory's three crews through one pattern", async () => {
     '06:00 06:00 06:00 06:00 06:00 off off',
   ]);
 });
+
+it('adds a pattern once though the list cannot be refreshed, and keeps its edits when deleting fails', async () => {
+  const { manager } = await openWorkplace(stage.server);
+  const app = await stage.as(manager);
+  await app.open('/setup/pattern');
+  await app.tap('Part-time week');
+  await app.page.route('/patterns', (route) =>
+    route.request().method() === 'GET' ? route.abort() : route.continue(),
+  );
+  await app.tap('Save pattern');
+  await app.see('Give to people');
+  await app.page.unroute('/patterns');
+  await app.tap('Ayşe');
+  await app.tap('Give to 1 person');
+  await app.see(/^Now: Week 1/);
+
+  await app.open('/setup/patterns');
+  await app.tap('Edit pattern');
+  await app.type('Pattern name', 'Mornings');
+  await app.tap('Delete pattern');
+  await app.see('Delete Part-time week?');
+  await app.tap('Delete pattern');
+  await app.see(/^People still follow this pattern/);
+  await app.tap('Save pattern');
+  await app.see('Mornings');
+  expect((await manager.call('listPatterns')).items).toMatchObject([{ name: 'Mornings' }]);
+});

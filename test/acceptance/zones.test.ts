@@ -16,7 +16,7 @@ async function openZones({ mapLoads }) {
   await app.see('1 zone');
   await app.expectAccessible();
   await app.tap('Zones');
-  return { app, zones: async () => (await manager.call('listZones')).items };
+  return { app, manager, zones: async () => (await manager.call('listZones')).items };
 }
 
 it('places a zone by a tap on the map, and then by where the manager stands', async () => {
@@ -65,4 +65,28 @@ it('takes typed coordinates when the map fails, and asks before losing text or a
   expect(await zones()).toMatchObject([
     { name: 'Ankara', lat: 39.9334, lng: 32.8597, radiusM: 150 },
   ]);
+});
+
+it("replaces a cached zone in its form by a colleague's change, but never over typed text", async () => {
+  const { app, zones, manager } = await openZones({ mapLoads: false });
+  const [{ id }] = await zones();
+  const radius = () => app.page.getByLabel('Radius in metres').inputValue();
+  const change = (details) =>
+    manager.call('updateZone', { params: { id }, body: { ...DEPO, ...details } });
+  await app.see('100 m radius');
+
+  await change({ radiusM: 250 });
+  await app.open(`/setup/zone/${id}`);
+  await expect.poll(radius).toBe('250');
+
+  await app.type('Radius in metres', '300');
+  await change({ name: 'Ambar' });
+  await app.setOffline(true);
+  await app.setOffline(false);
+  await app.tap('Delete zone');
+  await app.see('Delete Ambar?');
+  expect(await radius()).toBe('300');
+
+  await app.tap('Delete zone');
+  await app.see('Nobody on shift');
 });

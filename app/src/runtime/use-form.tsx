@@ -1,5 +1,5 @@
 import { toNestErrors } from '@hookform/resolvers';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import {
   get,
   useForm as useHookForm,
@@ -10,7 +10,6 @@ import {
   type FieldValues,
   type Path,
   type PathValue,
-  type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
 import { ApiError } from '../client';
@@ -23,6 +22,7 @@ const WHOLE_FORM = 'wholeForm';
 
 interface FormOptions<Typed extends FieldValues, Valid> {
   schema: z.ZodType<Valid, Typed>;
+  /** They may first come from an old cache, so the form follows them until it is edited. */
   defaults: NoInfer<Typed>;
   save: (values: NoInfer<Valid>) => Promise<unknown>;
   /** Where a refusal that names no field is shown. By default it goes to `<FormProblem>`. */
@@ -38,17 +38,19 @@ export interface FieldBinding<Value> {
   onSubmitEditing: () => void;
 }
 
-export interface Form<Typed extends FieldValues, Valid = unknown> extends Pick<
-  UseFormReturn<Typed, unknown, Valid>,
-  'control' | 'reset'
-> {
+export interface Form<Typed extends FieldValues = FieldValues, Valid = unknown> {
   values: Typed;
+  isEdited: boolean;
+  /** What would be saved, if it is valid. */
+  read: () => Valid | undefined;
   /** Props for the control that edits one value: `<TextField {...form.field('name')} />`. */
   field<Name extends Path<Typed>>(name: Name): FieldBinding<PathValue<Typed, Name>>;
   submit: () => Promise<void>;
   saving: boolean;
   /** A failure that belongs to no one field. */
   problem: string | undefined;
+  /** From now on its screen can be left with no question. */
+  abandon: () => void;
 }
 
 /** A form that is checked by the contract's own rules, and keeps its text through any failure. */
@@ -61,7 +63,7 @@ export function useForm<Typed extends FieldValues, Valid>({
 }: FormOptions<Typed, Valid>): Form<Typed, Valid> {
   const { language } = useFormat();
   const [problem, setProblem] = useState<string>();
-  const isSaving = useRef(false);
+  const mayLeave = useRef(false);
 
   const form = useHookForm<Typed, unknown, Valid>({
     defaultValues: defaults as DefaultValues<Typed>,
@@ -83,7 +85,13 @@ export function useForm<Typed extends FieldValues, Valid>({
   const values = useWatch({ control: form.control }) as Typed;
   const errorAt = (name: string): string | undefined =>
     (get(errors, name) as FieldError | undefined)?.message;
-  useLeaveGuard(guarded && isDirty, isSaving);
+  useLeaveGuard(guarded && isDirty, mayLeave);
+
+  const latestDefaults = JSON.stringify(defaults);
+  const followDefaults = useEffectEvent(() => {
+    if (!isDirty && latestDefaults !== JSON.stringify(values)) form.reset(defaults);
+  });
+  useEffect(() => followDefaults(), [latestDefaults]);
 
   function showFailure(error: unknown): void {
     const named =
@@ -98,8 +106,8 @@ export function useForm<Typed extends FieldValues, Valid>({
   }
 
   const saving = useAction(async (valid: Valid) => {
-    isSaving.current = true;
-    await save(valid).finally(() => (isSaving.current = false));
+    mayLeave.current = true;
+    await save(valid).finally(() => (mayLeave.current = false));
     form.reset(form.getValues());
   }, showFailure);
 
@@ -109,12 +117,13 @@ export function useForm<Typed extends FieldValues, Valid>({
   }
 
   return {
-    control: form.control,
-    reset: form.reset,
     values,
+    isEdited: isDirty,
+    read: () => schema.safeParse(values).data,
     submit,
     saving: saving.busy,
     problem: problem ?? errorAt(WHOLE_FORM),
+    abandon: () => void (mayLeave.current = true),
     field: (name) => ({
       value: get(values, name),
       error: errorAt(name),

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { Pending, useClient, useMembership, useParams, useQuery } from '../../runtime';
-import { Screen } from '../../ui';
+import { MissingScreen, useClient, useMembership, useParams, useQuery } from '../../runtime';
 import { formStrings } from './form-strings';
 import { TimesForm } from './times-form';
 
@@ -16,13 +15,7 @@ export default function CorrectShiftScreen(): ReactNode {
     ? { title: t.correct, action: t.saveCorrection, done: t.corrected }
     : { title: t.askCorrection, action: t.send, done: t.sent };
 
-  if (!query.data) {
-    return (
-      <Screen title={words.title}>
-        <Pending query={query} />
-      </Screen>
-    );
-  }
+  if (!query.data) return <MissingScreen title={words.title} query={query} />;
   const { startAt, endAt, employee } = query.data;
   return (
     <TimesForm

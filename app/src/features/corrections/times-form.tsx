@@ -4,21 +4,8 @@ import type { Placing } from '@attendance/domain/corrections';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { describeReason, useFormat, useStrings } from '../../i18n';
-import { FormProblem, useForm, useGo, useToday } from '../../runtime';
-import {
-  Button,
-  Card,
-  Choice,
-  Column,
-  DateField,
-  Notice,
-  Row,
-  Screen,
-  Text,
-  TextField,
-  TimeField,
-  useToast,
-} from '../../ui';
+import { FormScreen, useFinish, useForm, useToday } from '../../runtime';
+import { Card, Choice, Column, DateField, Notice, Row, Text, TextField, TimeField } from '../../ui';
 import { formStrings } from './form-strings';
 import { placeTyped, timesSchema, type GivenTimes } from './times-schema';
 import { useShiftWords } from './use-shift-words';
@@ -37,8 +24,7 @@ interface TimesFormProps {
 export function TimesForm({ words, employee, shift, filledIn, save }: TimesFormProps): ReactNode {
   const t = useStrings(formStrings);
   const { wallClock, time, person } = useFormat();
-  const go = useGo();
-  const toast = useToast();
+  const finish = useFinish();
   // Held as first shown: were the shift to change meanwhile, untouched text would look edited.
   const [stored] = useState(() =>
     shift
@@ -58,22 +44,17 @@ export function TimesForm({ words, employee, shift, filledIn, save }: TimesFormP
     },
     async save(given) {
       await save(given);
-      toast(words.done);
-      go.back();
+      finish(words.done);
     },
   });
   const { startAt, endAt } = placeTyped(wallClock, form.values, stored);
 
   return (
-    <Screen
+    <FormScreen
       title={words.title}
       eyebrow={employee && person(employee)}
-      footer={
-        <>
-          <FormProblem form={form} />
-          <Button label={words.action} busy={form.saving} onPress={form.submit} />
-        </>
-      }
+      form={form}
+      submitLabel={words.action}
     >
       <Card gap={16}>
         <DateField label={t.date} today={useToday()} {...form.field('date')} />
@@ -102,7 +83,7 @@ export function TimesForm({ words, employee, shift, filledIn, save }: TimesFormP
           onChange={form.field('reason').onChange}
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,5 +1,4 @@
-export { RemoveTerm } from './remove-term';
+export { currentTerm } from './term';
 export { StartOfTerm } from './start-of-term';
 export { TermHistory } from './term-history';
-export { TermMissing } from './term-missing';
 export { useIsLocked } from './use-is-locked';

@@ -4,7 +4,8 @@ import { useFormat, useStrings } from '../../i18n';
 import { typed, useToday, type FieldBinding } from '../../runtime';
 import { DateField, Notice } from '../../ui';
 import { strings } from './strings';
-import { useSince, type Term } from './use-since';
+import type { Term } from './term';
+import { useSince } from './use-since';
 
 interface StartOfTermProps {
   field: FieldBinding<string>;

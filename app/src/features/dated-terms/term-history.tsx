@@ -1,11 +1,11 @@
-import { inForceOn } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
 import { useToday } from '../../runtime';
 import { Column, Heading, ListCard, ListRow, Pill, Text } from '../../ui';
 import { strings } from './strings';
+import { currentTerm, type Term } from './term';
 import { useIsLocked } from './use-is-locked';
-import { useSince, type Term } from './use-since';
+import { useSince } from './use-since';
 
 interface TermHistoryProps<Row> {
   terms: readonly Row[];
@@ -23,7 +23,7 @@ export function TermHistory<Row extends Term>({
   const since = useSince();
   const isLocked = useIsLocked();
   if (terms.length === 0) return null;
-  const current = inForceOn(terms, today) ?? terms.find((term) => term.coversEarlier);
+  const current = currentTerm(terms, today);
 
   function pillOf(term: Row): ReactNode {
     if (term === current) return <Pill label={t.current} />;

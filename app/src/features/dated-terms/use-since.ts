@@ -1,10 +1,7 @@
-import { EARLIEST_DATE, type Dated } from '@attendance/domain/calendar';
+import { EARLIEST_DATE } from '@attendance/domain/calendar';
 import { useFormat, useStrings } from '../../i18n';
 import { strings } from './strings';
-
-export interface Term extends Dated {
-  coversEarlier?: boolean;
-}
+import type { Term } from './term';
 
 /** Says since when a term holds. */
 export function useSince(): (term: Term) => string {

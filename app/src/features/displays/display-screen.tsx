@@ -3,22 +3,18 @@ import { SECOND, type Instant } from '@attendance/domain/calendar';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Link from 'lucide-react-native/icons/link';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { Loaded, useAction, useClient, useGo, useParams, useQuery } from '../../runtime';
 import {
-  Button,
-  Card,
-  ListCard,
-  ListRow,
-  Notice,
-  Pill,
-  Screen,
-  Text,
-  Toggle,
-  useConfirm,
-} from '../../ui';
+  Loaded,
+  RemoveButton,
+  useAction,
+  useClient,
+  useGo,
+  useParams,
+  useQuery,
+} from '../../runtime';
+import { Card, ListCard, ListRow, Notice, Pill, Screen, Text, Toggle } from '../../ui';
 import { DisplaySheet } from './display-sheet';
 import { PairingCard } from './pairing-card';
 import { strings } from './strings';
@@ -49,7 +45,6 @@ function Details({ display, fetchedAt }: { display: Display; fetchedAt?: Instant
   const t = useStrings(strings);
   const { api } = useClient();
   const go = useGo();
-  const confirm = useConfirm();
   const { status, lastHeard } = useContact(fetchedAt)(display);
   const [isEditing, setIsEditing] = useState(false);
   const [pairingToReplace, setPairingToReplace] = useState<Display['pairedAt']>(null);
@@ -59,11 +54,6 @@ function Details({ display, fetchedAt }: { display: Display; fetchedAt?: Instant
   const setKiosk = useAction((kiosk: boolean) =>
     api.call('updateDisplay', { params, body: { kiosk } }),
   );
-  const revoke = useAction(async () => {
-    if (!(await confirm({ ...t.revokeQuestion(display.name), destructive: true }))) return;
-    await api.call('revokeDisplay', { params });
-    go.back();
-  });
 
   return (
     <>
@@ -102,13 +92,11 @@ function Details({ display, fetchedAt }: { display: Display; fetchedAt?: Instant
           />
         )}
       </ListCard>
-      <Button
+      <RemoveButton
         label={t.revoke}
-        icon={Unlink}
-        look="danger"
-        compact
-        busy={revoke.busy}
-        onPress={revoke.run}
+        question={t.revokeTitle(display.name)}
+        consequence={t.revokeBody}
+        remove={() => api.call('revokeDisplay', { params })}
       />
       {isEditing && <DisplaySheet display={display} onClose={() => setIsEditing(false)} />}
     </>

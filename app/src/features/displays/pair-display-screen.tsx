@@ -1,8 +1,8 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { useClient, useForm, useParams, useSignal } from '../../runtime';
-import { Button, Card, Notice, Screen, Text, TextField } from '../../ui';
+import { FormScreen, useClient, useForm, useParams, useSignal } from '../../runtime';
+import { Card, Notice, Screen, Text, TextField } from '../../ui';
 import { strings } from './strings';
 
 const schema = routes.pairDisplay.body.pick({ code: true });
@@ -36,11 +36,7 @@ export default function PairDisplayScreen(): ReactNode {
       </Screen>
     );
   return (
-    <Screen
-      title={t.pairTitle}
-      width="narrow"
-      footer={<Button label={t.pair} busy={form.saving} onPress={form.submit} />}
-    >
+    <FormScreen title={t.pairTitle} width="narrow" form={form} submitLabel={t.pair}>
       <Card gap={16}>
         <Text>{t.pairExplanation}</Text>
         <TextField
@@ -54,6 +50,6 @@ export default function PairDisplayScreen(): ReactNode {
         />
       </Card>
       {user && <Notice {...t.signsYouOut} />}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -30,11 +30,9 @@ export const strings = translated({
       subtitle: 'It takes the place of the current one',
     },
     revoke: 'Revoke display',
-    revokeQuestion: (name: string) => ({
-      title: `Revoke ${name}?`,
-      body: 'It stops working at once, and its offline codes no longer count. Punches saved on it but not yet sent arrive only if you pair that device again.',
-      action: 'Revoke',
-    }),
+    revokeTitle: (name: string) => `Revoke ${name}?`,
+    revokeBody:
+      'It stops working at once, and its offline codes no longer count. Punches saved on it but not yet sent arrive only if you pair that device again.',
     revoked: 'This display has been revoked.',
     getCode: 'Get a pairing code',
     pairDevice: 'Pair the device',
@@ -82,11 +80,9 @@ export const strings = translated({
     pins: { title: 'Kiosk PIN’leri', subtitle: 'Topluca PIN oluşturun ve yazdırın' },
     pairAnother: { title: 'Başka cihaz eşleştir', subtitle: 'Şimdiki cihazın yerini alır' },
     revoke: 'Ekranı kaldır',
-    revokeQuestion: (name) => ({
-      title: `${name} kaldırılsın mı?`,
-      body: 'Ekran hemen devre dışı kalır, yedek kodları geçersiz olur. Üzerinde bekleyen kayıtlar ancak cihazı yeniden eşleştirirseniz gönderilir.',
-      action: 'Kaldır',
-    }),
+    revokeTitle: (name) => `${name} kaldırılsın mı?`,
+    revokeBody:
+      'Ekran hemen devre dışı kalır, yedek kodları geçersiz olur. Üzerinde bekleyen kayıtlar ancak cihazı yeniden eşleştirirseniz gönderilir.',
     revoked: 'Bu ekran kaldırıldı.',
     getCode: 'Eşleştirme kodu al',
     pairDevice: 'Cihazı eşleştirin',

@@ -3,10 +3,17 @@ import type { Holiday } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { useFormat, useStrings } from '../../i18n';
-import { FormProblem, typed, useClient, useForm, useGo, useToday } from '../../runtime';
-import { Button, Card, DateField, Screen, TextField, TimeField, Toggle, useToast } from '../../ui';
+import {
+  FormScreen,
+  RemoveButton,
+  typed,
+  useClient,
+  useFinish,
+  useForm,
+  useToday,
+} from '../../runtime';
+import { Card, DateField, TextField, TimeField, Toggle } from '../../ui';
 import { CostPreview } from '../cost-preview';
-import { RemoveTerm } from '../dated-terms';
 import { strings } from './strings';
 
 const USUAL_HALF_DAY_START = '13:00';
@@ -23,8 +30,7 @@ export function HolidayForm({ holiday, holidays }: HolidayFormProps): ReactNode 
   const t = useStrings(strings);
   const format = useFormat();
   const { api } = useClient();
-  const go = useGo();
-  const toast = useToast();
+  const finish = useFinish();
   const today = useToday();
 
   const form = useForm({
@@ -32,8 +38,7 @@ export function HolidayForm({ holiday, holidays }: HolidayFormProps): ReactNode 
     defaults: holiday ?? { name: '', date: today, startsAt: null },
     async save(body) {
       await api.call('addHoliday', { body });
-      toast(t.saved(format.date(body.date)));
-      go.back();
+      finish(t.saved(format.date(body.date)));
     },
   });
   const startsAt = form.field('startsAt');
@@ -41,15 +46,11 @@ export function HolidayForm({ holiday, holidays }: HolidayFormProps): ReactNode 
   const replaced = holidays.find(({ date }) => date === planned?.date);
 
   return (
-    <Screen
+    <FormScreen
       title={holiday ? t.edit : t.add}
       eyebrow={holiday && format.date(holiday.date)}
-      footer={
-        <>
-          <FormProblem form={form} />
-          <Button label={t.save} busy={form.saving} onPress={form.submit} />
-        </>
-      }
+      form={form}
+      submitLabel={t.save}
     >
       <Card>
         <TextField label={t.name} {...form.field('name')} />
@@ -74,16 +75,14 @@ export function HolidayForm({ holiday, holidays }: HolidayFormProps): ReactNode 
       {/* The name changes no pay, so typing it asks nothing new of the server. */}
       <CostPreview change={planned && { holidays: [{ ...planned, name: t.name }] }} />
       {holiday && (
-        <RemoveTerm
+        <RemoveButton
           label={t.remove}
           consequence={t.removeBody(format.date(holiday.date))}
-          change={{ removeHoliday: { date: holiday.date } }}
-          remove={() => {
-            form.reset();
-            return api.call('removeHoliday', { params: { date: holiday.date } });
-          }}
+          preview={<CostPreview change={{ removeHoliday: { date: holiday.date } }} />}
+          form={form}
+          remove={() => api.call('removeHoliday', { params: { date: holiday.date } })}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

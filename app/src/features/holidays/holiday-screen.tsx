@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { useParams, useQuery } from '../../runtime';
-import { TermMissing } from '../dated-terms';
+import { MissingScreen, useParams, useQuery } from '../../runtime';
 import { HolidayForm } from './holiday-form';
 import { strings } from './strings';
 
@@ -13,6 +12,6 @@ export default function HolidayScreen(): ReactNode {
   const holiday = holidays?.find((other) => other.date === date);
 
   if (!holidays || (date && !holiday))
-    return <TermMissing title={date ? t.edit : t.add} query={query} />;
+    return <MissingScreen title={date ? t.edit : t.add} query={query} />;
   return <HolidayForm key={date} holiday={holiday} holidays={holidays} />;
 }

@@ -2,8 +2,8 @@ import type { Holiday } from '@attendance/domain/pay';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
-import { Pending, useAction, useClient, useGo, useQuery } from '../../runtime';
-import { Button, CheckRow, EmptyState, ListRow, ListScreen, Pill, Text, useToast } from '../../ui';
+import { Pending, useAction, useClient, useFinish, useQuery } from '../../runtime';
+import { Button, CheckRow, EmptyState, ListRow, ListScreen, Pill, Text } from '../../ui';
 import { CostPreview } from '../cost-preview';
 import { useIsLocked } from '../dated-terms';
 import { PlaceCard, type Place } from './place-card';
@@ -15,8 +15,7 @@ export default function PublicHolidaysScreen(): ReactNode {
   const t = useStrings(strings);
   const { language } = useFormat();
   const { api } = useClient();
-  const go = useGo();
-  const toast = useToast();
+  const finish = useFinish();
   const year = useYear();
   const when = useWhen();
   const isLocked = useIsLocked();
@@ -24,7 +23,8 @@ export default function PublicHolidaysScreen(): ReactNode {
   const [unwanted, setUnwanted] = useState<string[]>([]);
 
   const hasPlace = place.country !== '';
-  const added = useQuery('listHolidays', { query: {} }).data?.items;
+  const own = useQuery('listHolidays', { query: {} });
+  const added = own.data?.items;
   const proposals = useQuery(
     'proposeHolidays',
     { query: { ...place, year, language } },
@@ -40,8 +40,7 @@ export default function PublicHolidaysScreen(): ReactNode {
   const holidays = items.filter((item) => !whyNotOffered(item) && !unwanted.includes(item.date));
   const adding = useAction(async () => {
     await api.call('addHolidays', { body: { holidays } });
-    toast(t.addedMany(holidays.length));
-    go.back();
+    finish(t.addedMany(holidays.length));
   });
 
   function renderItem(holiday: Holiday): ReactNode {
@@ -70,7 +69,7 @@ export default function PublicHolidaysScreen(): ReactNode {
   function renderEmpty(): ReactNode {
     if (!hasPlace)
       return <EmptyState icon={Globe} title={t.chooseCountry} body={t.chooseCountryBody} />;
-    if (!added || !proposals.data) return <Pending query={proposals} />;
+    if (!added || !proposals.data) return <Pending query={added ? proposals : own} />;
     return <EmptyState icon={Globe} title={t.emptyTitle(year)} body={t.noneKnown} />;
   }
 

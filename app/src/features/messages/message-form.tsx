@@ -1,8 +1,8 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { FormProblem, useClient, useForm } from '../../runtime';
-import { Button, Card, Screen, Text, TextField, useToast } from '../../ui';
+import { FormScreen, useClient, useForm } from '../../runtime';
+import { Card, Text, TextField, useToast } from '../../ui';
 import { strings } from './strings';
 
 interface MessageFormProps {
@@ -30,15 +30,7 @@ export function MessageForm({ route, words, onSent }: MessageFormProps): ReactNo
     `${form.values[name].length} / ${schema.shape[name].maxLength}`;
 
   return (
-    <Screen
-      title={words.title}
-      footer={
-        <>
-          <FormProblem form={form} />
-          <Button label={words.send} busy={form.saving} onPress={form.submit} />
-        </>
-      }
-    >
+    <FormScreen title={words.title} form={form} submitLabel={words.send}>
       <Card gap={16}>
         <TextField label={t.title} hint={lengthOf('title')} {...form.field('title')} />
         <TextField
@@ -50,6 +42,6 @@ export function MessageForm({ route, words, onSent }: MessageFormProps): ReactNo
         />
       </Card>
       <Text variant="caption">{words.note}</Text>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,8 +1,7 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { FormProblem, useClient, useDevice, useForm } from '../../runtime';
-import { Button, Screen } from '../../ui';
+import { FormScreen, useClient, useDevice, useForm } from '../../runtime';
 import { CompanyFields } from '../company-fields';
 import { strings } from './strings';
 
@@ -17,13 +16,8 @@ export default function CreateCompanyScreen(): ReactNode {
   });
 
   return (
-    <Screen
-      title={t.create}
-      width="narrow"
-      footer={<Button label={t.create} busy={form.saving} onPress={form.submit} />}
-    >
+    <FormScreen title={t.create} width="narrow" form={form} submitLabel={t.create}>
       <CompanyFields field={form.field} />
-      <FormProblem form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

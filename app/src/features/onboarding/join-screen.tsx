@@ -1,8 +1,8 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { useClient, useForm, useGo } from '../../runtime';
-import { Button, Card, Screen, TextField } from '../../ui';
+import { FormScreen, useClient, useForm, useGo } from '../../runtime';
+import { Card, TextField } from '../../ui';
 import { strings } from './strings';
 
 export default function JoinScreen(): ReactNode {
@@ -21,11 +21,7 @@ export default function JoinScreen(): ReactNode {
   });
 
   return (
-    <Screen
-      title={t.join}
-      width="narrow"
-      footer={<Button label={t.joinNow} busy={form.saving} onPress={form.submit} />}
-    >
+    <FormScreen title={t.join} width="narrow" form={form} submitLabel={t.joinNow}>
       <Card>
         <TextField
           label={t.inviteCode}
@@ -36,6 +32,6 @@ export default function JoinScreen(): ReactNode {
           {...form.field('code')}
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

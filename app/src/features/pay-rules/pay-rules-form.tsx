@@ -1,12 +1,11 @@
 import { FIRST_POLICY, isPlainStandard, presetOf, type DatedPolicy } from '@attendance/domain/pay';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useFormat, useStrings } from '../../i18n';
-import { FormProblem, useClient, useForm, useGo } from '../../runtime';
-import { Button, Card, ListCard, ListRow, Screen, useToast } from '../../ui';
+import { FormScreen, RemoveButton, useClient, useFinish, useForm, useGo } from '../../runtime';
+import { Card, ListCard, ListRow } from '../../ui';
 import { CostPreview } from '../cost-preview';
-import { RemoveTerm, StartOfTerm, TermHistory } from '../dated-terms';
+import { StartOfTerm, TermHistory } from '../dated-terms';
 import { CountingCard } from './counting-card';
 import { MultipliersCard } from './multipliers-card';
 import { PresetCard } from './preset-card';
@@ -25,20 +24,19 @@ export function PayRulesForm({ start, policies, correcting }: PayRulesFormProps)
   const format = useFormat();
   const { api } = useClient();
   const go = useGo();
-  const toast = useToast();
-  const [showsAll, setShowsAll] = useState(!isPlainStandard(start));
+  const finish = useFinish();
+  const [showsAll, setShowsAll] = useState(false);
+  if (!showsAll && !isPlainStandard(start)) setShowsAll(true);
 
   const form = useForm({
     schema: typedPolicy,
     defaults: toTypedPolicy(format, start),
     async save(body) {
       await api.call('setPayRules', { body });
-      toast(t.saved);
-      go.back();
+      finish(t.saved);
     },
   });
-  const { isDirty } = useFormState({ control: form.control });
-  const payRules = isDirty ? typedPolicy.safeParse(form.values).data : undefined;
+  const payRules = form.isEdited ? form.read() : undefined;
 
   function titleOf({ rules }: DatedPolicy): string {
     const preset = presetOf(rules);
@@ -47,15 +45,11 @@ export function PayRulesForm({ start, policies, correcting }: PayRulesFormProps)
   }
 
   return (
-    <Screen
+    <FormScreen
       title={t.title}
-      footer={
-        <>
-          <CostPreview brief change={payRules && { payRules }} />
-          <FormProblem form={form} />
-          <Button label={t.save} busy={form.saving} onPress={form.submit} />
-        </>
-      }
+      form={form}
+      submitLabel={t.save}
+      preview={<CostPreview brief change={payRules && { payRules }} />}
     >
       {showsAll ? (
         <>
@@ -87,16 +81,14 @@ export function PayRulesForm({ start, policies, correcting }: PayRulesFormProps)
         />
       )}
       {correcting && correcting.from !== FIRST_POLICY.from && (
-        <RemoveTerm
+        <RemoveButton
           label={t.remove}
           consequence={t.removeBody}
-          change={{ removePayRules: { from: correcting.from } }}
-          remove={() => {
-            form.reset();
-            return api.call('removePayRules', { params: { from: correcting.from } });
-          }}
+          preview={<CostPreview change={{ removePayRules: { from: correcting.from } }} />}
+          form={form}
+          remove={() => api.call('removePayRules', { params: { from: correcting.from } })}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

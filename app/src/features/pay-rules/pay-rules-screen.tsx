@@ -1,8 +1,7 @@
 import { policyOn } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { useParams, useQuery, useToday } from '../../runtime';
-import { TermMissing } from '../dated-terms';
+import { MissingScreen, useParams, useQuery, useToday } from '../../runtime';
 import { PayRulesForm } from './pay-rules-form';
 import { strings } from './strings';
 
@@ -14,12 +13,11 @@ export default function PayRulesScreen(): ReactNode {
   const policies = query.data?.items;
   const correcting = policies?.find((policy) => policy.from === from);
 
-  if (!policies || (from && !correcting)) return <TermMissing title={t.title} query={query} />;
-  const policy = correcting ?? policyOn(policies, today);
+  if (!policies || (from && !correcting)) return <MissingScreen title={t.title} query={query} />;
   return (
     <PayRulesForm
-      key={JSON.stringify(policy)}
-      start={correcting ?? { ...policy, from: today }}
+      key={from}
+      start={correcting ?? { ...policyOn(policies, today), from: today }}
       policies={policies}
       correcting={correcting}
     />

@@ -1,20 +1,21 @@
 import { hourlyRateSchema, type RateRow } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import * as z from 'zod';
 import { useFormat, useStrings } from '../../i18n';
 import {
-  FormProblem,
+  FormScreen,
+  RemoveButton,
   typed,
   useClient,
+  useFinish,
   useForm,
   useGo,
   useMembership,
   useToday,
 } from '../../runtime';
-import { Button, Card, Screen, TextField, useToast } from '../../ui';
+import { Card, TextField } from '../../ui';
 import { CostPreview } from '../cost-preview';
-import { RemoveTerm, StartOfTerm, TermHistory } from '../dated-terms';
+import { StartOfTerm, TermHistory } from '../dated-terms';
 import { strings } from './strings';
 
 const schema = z.object({ hourlyRate: typed.decimal.pipe(hourlyRateSchema), from: typed.date });
@@ -31,7 +32,7 @@ export function RateForm({ memberId, employee, rates, correcting }: RateFormProp
   const format = useFormat();
   const { api } = useClient();
   const go = useGo();
-  const toast = useToast();
+  const finish = useFinish();
   const today = useToday();
   const { currency } = useMembership().company;
 
@@ -43,24 +44,13 @@ export function RateForm({ memberId, employee, rates, correcting }: RateFormProp
     },
     async save(body) {
       await api.call('setRate', { params: { id: memberId }, body });
-      toast(t.saved);
-      go.back();
+      finish(t.saved);
     },
   });
-  const { isDirty } = useFormState({ control: form.control });
-  const rate = isDirty ? schema.safeParse(form.values).data : undefined;
+  const rate = form.isEdited ? form.read() : undefined;
 
   return (
-    <Screen
-      title={t.title}
-      eyebrow={format.person(employee)}
-      footer={
-        <>
-          <FormProblem form={form} />
-          <Button label={t.save} busy={form.saving} onPress={form.submit} />
-        </>
-      }
-    >
+    <FormScreen title={t.title} eyebrow={format.person(employee)} form={form} submitLabel={t.save}>
       <Card gap={16}>
         <TextField
           label={t.title}
@@ -72,14 +62,12 @@ export function RateForm({ memberId, employee, rates, correcting }: RateFormProp
       </Card>
       <CostPreview change={rate && { rate: { ...rate, memberId } }} />
       {correcting ? (
-        <RemoveTerm
+        <RemoveButton
           label={t.remove}
           consequence={t.removeBody}
-          change={{ removeRate: { memberId, from: correcting.from } }}
-          remove={() => {
-            form.reset();
-            return api.call('removeRate', { params: { id: memberId, from: correcting.from } });
-          }}
+          preview={<CostPreview change={{ removeRate: { memberId, from: correcting.from } }} />}
+          form={form}
+          remove={() => api.call('removeRate', { params: { id: memberId, from: correcting.from } })}
         />
       ) : (
         <TermHistory
@@ -88,6 +76,6 @@ export function RateForm({ memberId, employee, rates, correcting }: RateFormProp
           onCorrect={({ from }) => go.to('CorrectRate', { memberId, from })}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { useParams, useQuery } from '../../runtime';
-import { TermMissing } from '../dated-terms';
+import { MissingScreen, useParams, useQuery } from '../../runtime';
 import { RateForm } from './rate-form';
 import { strings } from './strings';
 
@@ -11,11 +10,11 @@ export default function RatesScreen(): ReactNode {
   const rates = useQuery('listRates', { params: { id: memberId } });
   const correcting = rates.data?.items.find((rate) => rate.from === from);
 
-  if (!rates.data || (from && !correcting)) return <TermMissing title={t.title} query={rates} />;
+  if (!rates.data || (from && !correcting)) return <MissingScreen title={t.title} query={rates} />;
   const { employee, items } = rates.data;
   return (
     <RateForm
-      key={`${memberId} ${correcting?.hourlyRate}`}
+      key={`${memberId} ${from}`}
       memberId={memberId}
       employee={employee}
       rates={items}

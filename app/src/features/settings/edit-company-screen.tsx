@@ -1,8 +1,7 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
-import { FormProblem, useClient, useForm, useGo, useMembership } from '../../runtime';
-import { Button, Screen } from '../../ui';
+import { FormScreen, useClient, useForm, useGo, useMembership } from '../../runtime';
 import { CompanyFields } from '../company-fields';
 import { strings } from './strings';
 
@@ -18,13 +17,8 @@ export default function EditCompanyScreen(): ReactNode {
   });
 
   return (
-    <Screen
-      title={t.company}
-      width="narrow"
-      footer={<Button label={t.save} busy={form.saving} onPress={form.submit} />}
-    >
+    <FormScreen title={t.company} width="narrow" form={form} submitLabel={t.save}>
       <CompanyFields field={form.field} />
-      <FormProblem form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -2,8 +2,8 @@ import { personName } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { commonStrings, useStrings } from '../../i18n';
-import { useClient, useForm, useGo, useMe } from '../../runtime';
-import { Button, Card, Screen, TextField } from '../../ui';
+import { FormScreen, useClient, useForm, useGo, useMe } from '../../runtime';
+import { Card, TextField } from '../../ui';
 import { strings } from './strings';
 
 const schema = z.object({ displayName: personName });
@@ -20,11 +20,7 @@ export default function EditNameScreen(): ReactNode {
   });
 
   return (
-    <Screen
-      title={t.name}
-      width="narrow"
-      footer={<Button label={t.save} busy={form.saving} onPress={form.submit} />}
-    >
+    <FormScreen title={t.name} width="narrow" form={form} submitLabel={t.save}>
       <Card>
         <TextField
           label={t.name}
@@ -35,6 +31,6 @@ export default function EditNameScreen(): ReactNode {
           {...form.field('displayName')}
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

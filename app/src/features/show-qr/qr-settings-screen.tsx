@@ -17,7 +17,7 @@ export default function QrSettingsScreen(): ReactNode {
 
   const change = useAction(async (body: Input<'updateCompany'>['body']) => {
     await api.call('updateCompany', { body });
-    await api.refresh('getCurrentQr');
+    await api.refresh('getCurrentQr').catch(() => undefined);
   });
 
   async function chooseMode(mode: Company['qrMode']): Promise<void> {

@@ -25,7 +25,7 @@ export function StaticCodeCard(): ReactNode {
   const replace = useAction(async () => {
     if (!(await confirm({ ...t.replaceQuestion, destructive: true }))) return;
     await api.call('replaceStaticQr');
-    await api.refresh('getCurrentQr');
+    await api.refresh('getCurrentQr').catch(() => undefined);
     toast(t.replaced);
   });
 

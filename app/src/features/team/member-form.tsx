@@ -1,8 +1,8 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
-import { FormProblem, useClient, useForm, useGo } from '../../runtime';
-import { Button, Card, Screen, Text, TextField, useToast } from '../../ui';
+import { FormScreen, useClient, useFinish, useForm } from '../../runtime';
+import { Card, Text, TextField } from '../../ui';
 import { memberFields } from './member-fields';
 import { memberStrings } from './member-strings';
 import { strings } from './strings';
@@ -11,8 +11,7 @@ import { strings } from './strings';
 export function MemberForm({ member }: { member?: Member }): ReactNode {
   const t = { ...useStrings(commonStrings), ...useStrings(strings), ...useStrings(memberStrings) };
   const { api } = useClient();
-  const go = useGo();
-  const toast = useToast();
+  const finish = useFinish();
   const hasAccount = member?.account === 'joined';
 
   const form = useForm({
@@ -28,19 +27,17 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
         const body = { ...details, email: hasAccount ? undefined : details.email };
         await api.call('updateMember', { params: { id: member.id }, body });
       } else await api.call('addMember', { body: { ...details, hourlyRate } });
-      toast(member ? t.saved : t.added(details.displayName));
-      go.back();
+      finish(member ? t.saved : t.added(details.displayName));
     },
   });
 
   return (
-    <Screen
+    <FormScreen
       title={member ? t.details : t.add}
       eyebrow={member?.displayName}
       width="narrow"
-      footer={
-        <Button label={member ? t.save : t.addNow} busy={form.saving} onPress={form.submit} />
-      }
+      form={form}
+      submitLabel={member ? t.save : t.addNow}
     >
       {!member && <Text color="muted">{t.addHint}</Text>}
       <Card gap={16}>
@@ -77,7 +74,6 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
           {...form.field('payrollId')}
         />
       </Card>
-      <FormProblem form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

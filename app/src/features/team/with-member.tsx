@@ -1,8 +1,7 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { Pending, useParams, useQuery, type Query } from '../../runtime';
-import { Screen } from '../../ui';
+import { MissingScreen, useParams, useQuery, type Query } from '../../runtime';
 import { strings } from './strings';
 
 interface WithMemberProps {
@@ -14,10 +13,5 @@ export function WithMember({ children }: WithMemberProps): ReactNode {
   const t = useStrings(strings);
   const [{ memberId }] = useParams<'Member'>();
   const query = useQuery('getMember', { params: { id: memberId } });
-  if (query.data) return children(query.data, query);
-  return (
-    <Screen title={t.title}>
-      <Pending query={query} />
-    </Screen>
-  );
+  return query.data ? children(query.data, query) : <MissingScreen title={t.title} query={query} />;
 }

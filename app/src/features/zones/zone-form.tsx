@@ -1,11 +1,10 @@
 import { zoneSchema, type Zone } from '@attendance/contract';
 import type { Point } from '@attendance/domain/zones';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { useStrings } from '../../i18n';
-import { FormProblem, typed, useAction, useClient, useForm, useGo } from '../../runtime';
-import { Button, Card, Screen, TextField, useConfirm } from '../../ui';
+import { FormScreen, RemoveButton, typed, useClient, useForm, useGo } from '../../runtime';
+import { Card, TextField } from '../../ui';
 import { MapCard } from './map-card';
 import { MyPositionButton } from './my-position-button';
 import { strings } from './strings';
@@ -32,7 +31,6 @@ export function ZoneForm({ zone, otherZones, mapStyleUrl }: ZoneFormProps): Reac
   const t = useStrings(strings);
   const { api } = useClient();
   const go = useGo();
-  const confirm = useConfirm();
 
   const form = useForm({
     schema,
@@ -50,35 +48,12 @@ export function ZoneForm({ zone, otherZones, mapStyleUrl }: ZoneFormProps): Reac
     },
   });
 
-  const archive = useAction(async ({ id, name }: Zone) => {
-    if (
-      !(await confirm({
-        title: t.deleteTitle(name),
-        body: t.deleteBody,
-        action: t.delete,
-        destructive: true,
-      }))
-    )
-      return;
-    form.reset();
-    await api.call('archiveZone', { params: { id } });
-    go.back();
-  });
-
   const centre = schema.shape.centre.safeParse(form.values.centre).data;
   const radiusM = schema.shape.radiusM.safeParse(form.values.radiusM).data ?? DEFAULT_RADIUS_M;
   const place = (point: Point): void => form.field('centre').onChange(writePoint(point));
 
   return (
-    <Screen
-      title={zone ? t.edit : t.add}
-      footer={
-        <>
-          <FormProblem form={form} />
-          <Button label={t.save} busy={form.saving} onPress={form.submit} />
-        </>
-      }
-    >
+    <FormScreen title={zone ? t.edit : t.add} form={form} submitLabel={t.save}>
       <MapCard
         styleUrl={mapStyleUrl}
         zone={centre ? { ...centre, radiusM } : null}
@@ -103,15 +78,14 @@ export function ZoneForm({ zone, otherZones, mapStyleUrl }: ZoneFormProps): Reac
         />
       </Card>
       {zone && (
-        <Button
+        <RemoveButton
           label={t.delete}
-          icon={Trash}
-          look="danger"
-          compact
-          busy={archive.busy}
-          onPress={() => archive.run(zone)}
+          question={t.deleteTitle(zone.name)}
+          consequence={t.deleteBody}
+          form={form}
+          remove={() => api.call('archiveZone', { params: { id: zone.id } })}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

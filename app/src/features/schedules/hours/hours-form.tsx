@@ -2,12 +2,19 @@ import type { DatedSchedule, Pattern } from '@attendance/contract';
 import { EARLIEST_DATE } from '@attendance/domain/calendar';
 import type { WeekdayBlock } from '@attendance/domain/schedule';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useFormat, useStrings } from '../../../i18n';
-import { FormProblem, useClient, useForm, useGo, useToday } from '../../../runtime';
-import { Button, Card, Choice, Notice, Screen, Text, useToast } from '../../../ui';
+import {
+  FormScreen,
+  RemoveButton,
+  useClient,
+  useFinish,
+  useForm,
+  useGo,
+  useToday,
+} from '../../../runtime';
+import { Card, Choice, Notice, Text } from '../../../ui';
 import { CostPreview } from '../../cost-preview';
-import { RemoveTerm, StartOfTerm, TermHistory } from '../../dated-terms';
+import { StartOfTerm, TermHistory } from '../../dated-terms';
 import { DaysEditor } from '../days/days-editor';
 import { describeWeeklyHours } from '../days/describe-days';
 import { toMondayFirst } from '../days/monday-first';
@@ -41,15 +48,14 @@ export function HoursForm({
   const format = useFormat();
   const { api } = useClient();
   const go = useGo();
-  const toast = useToast();
+  const finish = useFinish();
   const today = useToday();
   const memberId = member?.id;
   const opensOn = correcting?.from ?? today;
   const followed = patterns.find(({ id }) => id === shown?.pattern?.id);
-  const schema = hoursSchema(patterns);
 
   const form = useForm({
-    schema,
+    schema: hoursSchema(patterns),
     defaults: {
       source: member ? sourceOf(shown) : 'own',
       week: toMondayFirst(shown?.days ?? companyWeek ?? SUGGESTED_WEEK),
@@ -67,13 +73,11 @@ export function HoursForm({
           params: { id: pattern.id },
           body: { memberIds: [memberId], from, firstDay: pattern.firstDay },
         });
-      toast(t.saved);
-      go.back();
+      finish(t.saved);
     },
   });
-  const { isDirty } = useFormState({ control: form.control });
   const isSuggestion = !member && !shown;
-  const hours = isDirty || isSuggestion ? schema.safeParse(form.values).data : undefined;
+  const hours = form.isEdited || isSuggestion ? form.read() : undefined;
   const { source } = form.values;
 
   const titleOf = ({ pattern, days }: DatedSchedule): string =>
@@ -81,21 +85,19 @@ export function HoursForm({
   const sources = SOURCES.filter((value) => value !== 'pattern' || patterns.length > 0);
 
   return (
-    <Screen
+    <FormScreen
       title={t.title}
       eyebrow={member && format.person(member.displayName)}
-      footer={
-        <>
-          <CostPreview
-            brief
-            change={hours && { schedule: { ...hours, memberIds: member && [member.id] } }}
-          />
-          <FormProblem form={form} />
-          <Button label={t.save} busy={form.saving} onPress={form.submit} />
-        </>
+      form={form}
+      submitLabel={t.save}
+      preview={
+        <CostPreview
+          brief
+          change={hours && { schedule: { ...hours, memberIds: member && [member.id] } }}
+        />
       }
     >
-      {isSuggestion && !isDirty && <Text color="muted">{t.suggestion}</Text>}
+      {isSuggestion && !form.isEdited && <Text color="muted">{t.suggestion}</Text>}
       {member && (
         <Choice
           label={t.works}
@@ -116,7 +118,7 @@ export function HoursForm({
       )}
       {source === 'own' && <WeekendNotice days={form.values.week} from={form.values.from} />}
       {source === 'own' && <DaysEditor {...form.field('week')} />}
-      {isSuggestion && !isDirty && <OtherHours />}
+      {isSuggestion && !form.isEdited && <OtherHours />}
       {source === 'pattern' && <PatternFields form={form} patterns={patterns} />}
       {source === 'company' &&
         (companyWeek ? (
@@ -125,14 +127,14 @@ export function HoursForm({
           <Notice title={t.noCompanyHours} onPress={() => go.to('WorkingHours')} />
         ))}
       {correcting ? (
-        <RemoveTerm
+        <RemoveButton
           label={t.remove}
           consequence={t.removeBody}
-          change={{ removeSchedule: { memberId, from: opensOn } }}
-          remove={() => {
-            form.reset();
-            return api.call('removeSchedule', { params: { from: opensOn }, query: { memberId } });
-          }}
+          preview={<CostPreview change={{ removeSchedule: { memberId, from: opensOn } }} />}
+          form={form}
+          remove={() =>
+            api.call('removeSchedule', { params: { from: opensOn }, query: { memberId } })
+          }
         />
       ) : (
         <TermHistory
@@ -141,6 +143,6 @@ export function HoursForm({
           onCorrect={({ from }) => go.to('CorrectHours', { from, memberId })}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

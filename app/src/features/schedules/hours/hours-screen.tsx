@@ -1,9 +1,7 @@
-import type { DatedSchedule } from '@attendance/contract';
-import { inForceOn } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n';
-import { useParams, useQuery, useToday } from '../../../runtime';
-import { TermMissing } from '../../dated-terms';
+import { MissingScreen, useParams, useQuery, useToday } from '../../../runtime';
+import { currentTerm } from '../../dated-terms';
 import { HoursForm } from './hours-form';
 import { strings } from './strings';
 
@@ -24,16 +22,13 @@ export default function HoursScreen(): ReactNode {
   const entries = schedules.data?.items ?? [];
   const correcting = entries.find((entry) => entry.from === from);
   if (awaited || (from && !correcting))
-    return <TermMissing title={t.title} query={awaited ?? schedules} />;
+    return <MissingScreen title={t.title} query={awaited ?? schedules} />;
 
-  const currentOf = (rows: DatedSchedule[] = []): DatedSchedule | undefined =>
-    inForceOn(rows, today) ?? rows.find(({ coversEarlier }) => coversEarlier);
-  const shown = correcting ?? currentOf(entries);
-  const companyWeek = currentOf(company.data?.items)?.days ?? undefined;
+  const shown = correcting ?? currentTerm(entries, today);
+  const companyWeek = currentTerm(company.data?.items ?? [], today)?.days ?? undefined;
   return (
     <HoursForm
-      // All that it starts from, since the first answers may come from an older cache.
-      key={JSON.stringify([memberId, shown, companyWeek, patterns.data?.items[0]?.id])}
+      key={`${memberId} ${from}`}
       member={member.data}
       entries={entries}
       shown={shown}

@@ -1,20 +1,19 @@
 import { MAX_PATTERN_DAYS, routes, type Pattern } from '@attendance/contract';
 import { addDays } from '@attendance/domain/calendar';
 import type { Cycle } from '@attendance/domain/schedule';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { useStrings } from '../../../i18n';
 import {
-  FormProblem,
+  FormScreen,
+  RemoveButton,
   typed,
-  useAction,
   useClient,
   useForm,
   useGo,
   useToday,
 } from '../../../runtime';
-import { Button, Card, DateField, Screen, TextField, useConfirm } from '../../../ui';
+import { Card, DateField, TextField } from '../../../ui';
 import { CostPreview } from '../../cost-preview';
 import { DaysEditor } from '../days/days-editor';
 import { WeekendNotice } from '../days/weekend-notice';
@@ -36,7 +35,6 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
   const t = useStrings(patternStrings);
   const { api } = useClient();
   const go = useGo();
-  const confirm = useConfirm();
   const today = useToday();
   const { id, everUsed } = pattern;
   const keepsHours = (days: Cycle): boolean =>
@@ -60,17 +58,10 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
         return go.back();
       }
       const created = await api.call('createPattern', { body: { name, days } });
-      await api.refresh('listPatterns');
+      // It is saved whether or not this fails, and a second try would add another.
+      await api.refresh('listPatterns').catch(() => undefined);
       go.instead('AssignPattern', { patternId: created.id });
     },
-  });
-
-  const archive = useAction(async (patternId: string) => {
-    const question = { title: t.deleteTitle(pattern.name), body: t.deleteBody, action: t.delete };
-    if (!(await confirm({ ...question, destructive: true }))) return;
-    form.reset();
-    await api.call('archivePattern', { params: { id: patternId } });
-    go.back();
   });
 
   const days = form.field('cycle');
@@ -80,15 +71,11 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
     id && everUsed && from && !keepsHours(days.value) ? { id, from, days: days.value } : null;
 
   return (
-    <Screen
+    <FormScreen
       title={id ? t.edit : t.add}
-      footer={
-        <>
-          <CostPreview brief change={edit && { pattern: edit }} />
-          <FormProblem form={form} />
-          <Button label={t.save} busy={form.saving} onPress={form.submit} />
-        </>
-      }
+      form={form}
+      submitLabel={t.save}
+      preview={<CostPreview brief change={edit && { pattern: edit }} />}
     >
       <Card gap={16}>
         <TextField label={t.name} {...form.field('name')} />
@@ -110,15 +97,14 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
         onChange={(shown) => days.onChange([...shown, ...days.value.slice(dayCount)])}
       />
       {id && (
-        <Button
+        <RemoveButton
           label={t.delete}
-          icon={Trash}
-          look="danger"
-          compact
-          busy={archive.busy}
-          onPress={() => archive.run(id)}
+          question={t.deleteTitle(pattern.name)}
+          consequence={t.deleteBody}
+          form={form}
+          remove={() => api.call('archivePattern', { params: { id } })}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -16,9 +16,7 @@ export default function PatternScreen(): ReactNode {
   if (patternId)
     return (
       <WithPattern id={patternId} title={t.edit}>
-        {(pattern) => (
-          <PatternForm key={JSON.stringify([pattern.name, pattern.days])} pattern={pattern} />
-        )}
+        {(pattern) => <PatternForm key={patternId} pattern={pattern} />}
       </WithPattern>
     );
   if (draft) return <PatternForm pattern={draft} />;

@@ -1,7 +1,6 @@
 import type { Pattern } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useQuery } from '../../../runtime';
-import { TermMissing } from '../../dated-terms';
+import { MissingScreen, useQuery } from '../../../runtime';
 
 interface WithPatternProps {
   id: string;
@@ -13,5 +12,5 @@ interface WithPatternProps {
 export function WithPattern({ id, title, children }: WithPatternProps): ReactNode {
   const patterns = useQuery('listPatterns');
   const pattern = patterns.data?.items.find((other) => other.id === id);
-  return pattern ? children(pattern) : <TermMissing title={title} query={patterns} />;
+  return pattern ? children(pattern) : <MissingScreen title={title} query={patterns} />;
 }

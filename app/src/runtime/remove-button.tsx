@@ -1,21 +1,31 @@
-import type { ProposedChange } from '@attendance/contract';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { commonStrings, useStrings } from '../../i18n';
-import { useAction, useGo } from '../../runtime';
-import { Button, Sheet, Text } from '../../ui';
-import { CostPreview } from '../cost-preview';
+import { commonStrings, useStrings } from '../i18n';
+import { Button, Sheet, Text } from '../ui';
+import { useAction } from './use-action';
+import type { Form } from './use-form';
+import { useGo } from './use-go';
 
-interface RemoveTermProps {
+interface RemoveButtonProps {
   label: string;
-  /** What takes its place. */
+  question?: string;
   consequence: string;
-  change: ProposedChange;
+  /** Shown under the consequence. */
+  preview?: ReactNode;
+  /** The screen's form, whose text is kept if the removal fails. */
+  form?: Pick<Form, 'abandon'>;
   remove: () => Promise<unknown>;
 }
 
-/** Shows the cost and asks, then removes the term and leaves its screen. */
-export function RemoveTerm({ label, consequence, change, remove }: RemoveTermProps): ReactNode {
+/** Asks, removes the thing that a screen is about, and leaves that screen. */
+export function RemoveButton({
+  label,
+  question = label,
+  consequence,
+  preview,
+  form,
+  remove,
+}: RemoveButtonProps): ReactNode {
   const t = useStrings(commonStrings);
   const go = useGo();
   const [isAsking, setIsAsking] = useState(false);
@@ -23,6 +33,7 @@ export function RemoveTerm({ label, consequence, change, remove }: RemoveTermPro
   const removal = useAction(async () => {
     close();
     await remove();
+    form?.abandon();
     go.back();
   });
 
@@ -38,7 +49,7 @@ export function RemoveTerm({ label, consequence, change, remove }: RemoveTermPro
       />
       {isAsking && (
         <Sheet
-          title={label}
+          title={question}
           onClose={close}
           footer={
             <>
@@ -48,7 +59,7 @@ export function RemoveTerm({ label, consequence, change, remove }: RemoveTermPro
           }
         >
           <Text>{consequence}</Text>
-          <CostPreview change={change} />
+          {preview}
         </Sheet>
       )}
     </>
