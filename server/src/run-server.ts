@@ -7,6 +7,7 @@ import { createSmtpMailer } from './adapters/smtp-mailer';
 import { applyMigrations } from './apply-migrations';
 import { createServer } from './create-server';
 import { openDatabase } from './db';
+import { learnTimeZones } from './features/company';
 import { serveBrowserApp } from './http/serve-browser-app';
 import { serveMetrics } from './http/serve-metrics';
 import { createLog } from './log';
@@ -20,6 +21,7 @@ export async function runServer(pushTransport: Transport): Promise<void> {
   const log = createLog(settings.LOG_LEVEL, destination({ sync: false }));
   const db = openDatabase(settings.DATABASE_URL);
   await applyMigrations(db);
+  await learnTimeZones(db);
 
   const server = createServer(
     {

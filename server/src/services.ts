@@ -1,7 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
 import type { Logger } from 'pino';
 import type { Database } from './db';
-import { onceEach } from './once-each';
 import type { Mailer } from './ports/mailer';
 import type { PushSender } from './ports/push-sender';
 
@@ -16,11 +15,4 @@ export interface Services {
   secret: string;
   /** The MapLibre style that the zone editor draws. */
   mapStyleUrl: string;
-}
-
-/** State that a feature keeps for as long as one server runs, such as a cache. */
-export function perServer<State>(
-  create: (services: Services) => State,
-): (services: Services) => State {
-  return onceEach(create);
 }

@@ -16,7 +16,7 @@ export function periodOf({ from, to }: DateRange): Period {
 
 const CSV = 'text/csv; charset=utf-8';
 const HTML = 'text/html; charset=utf-8';
-const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+export const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /** By default the language of the caller's account. */
 const inLanguage = { language: field.language.optional() };

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { field } from '../fields';
 import { defineRoutes } from '../route';
+import { XLSX } from './exports';
 
 export const IMPORT_LIMITS = { people: 20_000, megabytes: 5, unpackedMegabytes: 32 } as const;
 
@@ -52,6 +53,6 @@ export const staffImportRoutes = defineRoutes({
     summary: 'An empty staff list to fill in',
     access: 'manager',
     query: z.object({ language: field.language.default('en') }),
-    download: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    download: XLSX,
   },
 });

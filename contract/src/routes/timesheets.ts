@@ -51,7 +51,6 @@ const periodFigures = totalsSchema.extend({
   from: field.date,
   to: field.date,
   currency: z.string(),
-  /** Until there is one, the standard rules make every hour overtime. */
   /** False while missing hours make all of someone's work overtime. */
   hasSchedule: z.boolean(),
   lockedThrough: field.date.nullable(),

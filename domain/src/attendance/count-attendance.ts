@@ -1,13 +1,19 @@
-import type { Instant, LocalDate } from '../calendar';
-import type { ExpectedDay, OpenSpan } from './expected-days';
-import { isDuring, minutesEarly, minutesLate } from './punctuality';
+import { isDuring, type Instant, type LocalDate, type OpenSpan } from '../calendar';
+import type { ExpectedDay } from './expected-days';
+import { minutesEarly, minutesLate } from './punctuality';
 
-const NO_COUNTS = { lateArrivals: 0, earlyLeaves: 0, absences: 0, leaveDays: 0, sickDays: 0 };
+const COUNT_NAMES = ['lateArrivals', 'earlyLeaves', 'absences', 'leaveDays', 'sickDays'] as const;
 
-export type AttendanceCounts = typeof NO_COUNTS;
+export type AttendanceCounts = Record<(typeof COUNT_NAMES)[number], number>;
 type DayCounts = AttendanceCounts & { date: LocalDate };
 
-const COUNT_NAMES = Object.keys(NO_COUNTS) as (keyof AttendanceCounts)[];
+const noCounts = (): AttendanceCounts => ({
+  lateArrivals: 0,
+  earlyLeaves: 0,
+  absences: 0,
+  leaveDays: 0,
+  sickDays: 0,
+});
 
 /**
  * The days that have anything to count.
@@ -34,17 +40,17 @@ export function countAttendance(
       .slice(oldest, newest)
       .filter((shift) => belongsTo(day, [before, after], shift));
 
-    const counts = { ...NO_COUNTS, date };
+    const counts = noCounts();
     if (day.absence) counts[day.absence === 'leave' ? 'leaveDays' : 'sickDays']++;
     else if (worked.length > 0) countPunctuality(counts, day, worked, now);
     else if ((day.due.at(-1)?.endAt ?? Infinity) <= now) counts.absences++;
-    if (COUNT_NAMES.some((name) => counts[name] > 0)) counted.push(counts);
+    if (COUNT_NAMES.some((name) => counts[name] > 0)) counted.push(Object.assign(counts, { date }));
   }
   return counted;
 }
 
 export function sumAttendance(parts: readonly AttendanceCounts[]): AttendanceCounts {
-  const sums = { ...NO_COUNTS };
+  const sums = noCounts();
   for (const part of parts) for (const name of COUNT_NAMES) sums[name] += part[name];
   return sums;
 }

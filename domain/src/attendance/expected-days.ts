@@ -2,9 +2,9 @@ import {
   addDays,
   datesIn,
   type DateRange,
-  type Instant,
   type LocalDate,
   type LocalTime,
+  type OpenSpan,
   type Span,
   type WallClock,
 } from '../calendar';
@@ -15,12 +15,6 @@ import {
   type PlacedBlock,
   type Schedules,
 } from '../schedule';
-
-/** A shift or an employment, which has no end while it lasts. */
-export interface OpenSpan {
-  startAt: Instant;
-  endAt: Instant | null;
-}
 
 export interface ExpectedDay {
   span: Span;

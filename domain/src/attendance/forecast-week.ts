@@ -1,7 +1,7 @@
-import type { Instant, LocalDate } from '../calendar';
+import type { Instant, LocalDate, OpenSpan } from '../calendar';
 import { weeklyMinutesOf, workOutPay, type PayCalendar, type PayPolicy } from '../pay';
 import type { BlocksOn } from '../schedule';
-import type { ExpectedDay, OpenSpan } from './expected-days';
+import type { ExpectedDay } from './expected-days';
 
 interface WeekSoFar {
   blocksOn: BlocksOn;

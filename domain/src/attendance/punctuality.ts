@@ -1,10 +1,12 @@
-import { floorToMinute, MINUTE, type Instant, type Span } from '../calendar';
+import {
+  floorToMinute,
+  isDuring,
+  MINUTE,
+  overlapOf,
+  type Instant,
+  type OpenSpan,
+} from '../calendar';
 import type { PlacedBlock } from '../schedule';
-import type { OpenSpan } from './expected-days';
-
-export function isDuring(span: Span, { startAt, endAt }: OpenSpan): boolean {
-  return startAt < span.endAt && (endAt ?? Infinity) > span.startAt;
-}
 
 /** Only the block's first shift can be late, so coming back from lunch never is. Shifts are oldest first. */
 export function minutesLate(
@@ -33,9 +35,7 @@ function minutesMissed(
   to: Instant,
   graceMinutes: number,
 ): number {
-  const unpaid = unpaidBreak
-    ? Math.max(0, Math.min(to, unpaidBreak.endAt) - Math.max(from, unpaidBreak.startAt))
-    : 0;
+  const unpaid = unpaidBreak ? overlapOf(unpaidBreak, { startAt: from, endAt: to }) : 0;
   const minutes = (to - from - unpaid) / MINUTE;
   return minutes > graceMinutes ? minutes : 0;
 }

@@ -1,8 +1,8 @@
-import { floorToMinute, MINUTE, type Instant } from '../calendar';
+import { floorToMinute, isDuring, MINUTE, type Instant, type OpenSpan } from '../calendar';
 import type { EndMethod } from '../shifts';
 import { LONGEST_BREAK } from '../workday';
-import type { ExpectedDay, OpenSpan } from './expected-days';
-import { isDuring, minutesEarly, minutesLate } from './punctuality';
+import type { ExpectedDay } from './expected-days';
+import { minutesEarly, minutesLate } from './punctuality';
 
 export const OFF_SHIFT_STATES = [
   'on_break',

@@ -15,3 +15,7 @@ export function floorToMinute(instant: Instant): Instant {
 export function toIso(instant: Instant): string {
   return new Date(instant).toISOString();
 }
+
+export function isoOrNull(instant: Instant | null): string | null {
+  return instant === null ? null : toIso(instant);
+}

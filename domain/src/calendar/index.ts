@@ -2,5 +2,6 @@ export * from './dated';
 export * from './dates';
 export * from './durations';
 export * from './months';
+export * from './spans';
 export * from './times';
 export * from './wall-clock';

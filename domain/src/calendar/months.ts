@@ -16,3 +16,11 @@ export function addMonths(month: Month, months: number): Month {
 export function rangeOfMonth(month: Month): DateRange {
   return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
+
+/** The range, cut wherever a month ends. */
+export function monthPartsOf({ from, to }: DateRange): DateRange[] {
+  if (from > to) return [];
+  const monthEnd = rangeOfMonth(monthOf(from)).to;
+  if (to <= monthEnd) return [{ from, to }];
+  return [{ from, to: monthEnd }, ...monthPartsOf({ from: addDays(monthEnd, 1), to })];
+}

@@ -1,17 +1,12 @@
 import { addDays, fromEpochDay, toEpochDay, type DateRange, type LocalDate } from './dates';
 import { DAY, MINUTE, type Instant } from './durations';
+import type { Span } from './spans';
 import { fromMinuteOfDay, toMinuteOfDay, type LocalTime } from './times';
 
 /** From `since` until the next entry, local time is `minutes` ahead of UTC. */
 export interface UtcOffset {
   since: Instant;
   minutes: number;
-}
-
-/** `startAt` is included and `endAt` is not. */
-export interface Span {
-  startAt: Instant;
-  endAt: Instant;
 }
 
 /**

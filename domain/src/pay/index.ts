@@ -3,6 +3,5 @@ export * from './pay-day';
 export * from './presets';
 export * from './rates';
 export * from './rules';
-export { overlapOf } from './spans';
 export * from './totals';
 export { workOutPay } from './work-out-pay';

@@ -1,8 +1,15 @@
-import { daysBetween, MINUTE, type LocalDate, type Span } from '../calendar';
+import {
+  daysBetween,
+  MINUTE,
+  minutesIn,
+  overlapOf,
+  without,
+  type LocalDate,
+  type Span,
+} from '../calendar';
 import type { CountedShift } from './count-shifts';
 import type { CalendarDay, PayCalendar } from './pay-calendar';
 import type { Adjustment, PayDay, PayShift } from './pay-day';
-import { minutesIn, overlapOf, without } from './spans';
 import { unpaidTimeOf } from './unpaid-breaks';
 
 export interface DayWork<Shift> {

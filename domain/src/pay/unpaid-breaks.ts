@@ -1,7 +1,6 @@
-import type { Span } from '../calendar';
+import { overlapOf, type Span } from '../calendar';
 import type { PlacedBlock } from '../schedule';
 import type { CountedShift } from './count-shifts';
-import { overlapOf } from './spans';
 
 /** The time on the clock that unpaid breaks take away. */
 export function unpaidTimeOf(shifts: readonly CountedShift[]): Span[] {

@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar';
+import { minutesIn, type Instant } from '../calendar';
 import { priceOf, sumAmounts, type Amount } from '../money';
 import type { BlocksOn } from '../schedule';
 import { applyRules, type Standing } from './apply-rules';
@@ -7,7 +7,6 @@ import type { CalendarDay, PayCalendar } from './pay-calendar';
 import { weeklyMinutesOf, type PayDay, type PayLine, type PayShift } from './pay-day';
 import { rateOn, type Rate } from './rates';
 import { shareAmongDays, type DayWork, type LockedDays } from './share-among-days';
-import { minutesIn } from './spans';
 import { Timetable } from './timetable';
 
 export interface Person<Shift = PayShift> {

@@ -1,10 +1,15 @@
 import { eq } from 'drizzle-orm';
 import { found } from '../refusal';
 import type { Queryable, Transaction } from './connection';
+import { inList, prepared, type Slots } from './prepared';
 import { companies, type CompanyRow } from './schema';
 
+export const readCompanies = prepared((db, { companyIds }: Slots<'companyIds'>) =>
+  db.select().from(companies).where(inList(companies.id, companyIds)),
+);
+
 export async function readCompany(db: Queryable, companyId: string): Promise<CompanyRow> {
-  return found(await db.select().from(companies).where(eq(companies.id, companyId)));
+  return found(await readCompanies(db, { companyIds: [companyId] }));
 }
 
 /** Changes to a company's terms take turns on this lock. Take it before any member's. Punches never do. */

@@ -8,4 +8,3 @@ export * from './prepared';
 export * from './schema';
 export * from './select-plain';
 export * from './transaction';
-export * from './upsert';

@@ -1,27 +1,49 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { onceEach } from '../once-each';
 import type { Queryable } from './connection';
 
-type Values = Record<string, string | number | readonly string[]>;
+/** The names of what a prepared query is given each time that it runs. */
+export type Slots<Name extends string, Optional extends string = never> = Record<
+  Name,
+  Placeholder
+> &
+  Partial<Record<Optional, Placeholder>>;
 
-interface Preparable<Result> {
-  prepare(): { execute(values: Record<string, unknown>): Promise<Result> };
+type Value = string | number | boolean | readonly string[];
+
+interface PreparedQuery<Result> {
+  execute(values: Record<string, unknown>): Promise<Result>;
 }
 
-/** For queries that run very often, whose SQL takes drizzle longer to write than MySQL to run. */
-export function prepared<Result>(
-  build: (db: Queryable) => Preparable<Result>,
-): (db: Queryable, values: Values) => Promise<Result> {
-  const queryOn = onceEach((db: Queryable) => build(db).prepare());
-  return (db, values) => queryOn(db).execute(values);
+export interface Preparable<Result> {
+  prepare(): PreparedQuery<Result>;
+}
+
+/**
+ * For queries that run often, whose SQL takes drizzle longer to write than MySQL to run. It is
+ * written once for each set of optional values, and `build` gets no slot for one that is left out.
+ */
+export function prepared<Given, Result>(
+  build: (db: Queryable, slots: Given) => Preparable<Result>,
+): (db: Queryable, values: { [Name in keyof Given]: Value }) => Promise<Result> {
+  const queriesOn = onceEach(() => new Map<string, PreparedQuery<Result>>());
+  return (db, values: Record<string, Value>) => {
+    const names = Object.keys(values).filter((name) => values[name] !== undefined);
+    let query = queriesOn(db).get(names.join());
+    if (!query) {
+      const slots = Object.fromEntries(names.map((name) => [name, sql.placeholder(name)]));
+      query = build(db, slots as Given).prepare();
+      queriesOn(db).set(names.join(), query);
+    }
+    return query.execute(values);
+  };
 }
 
 const listEncoder = {
   mapToDriverValue: (list: readonly string[]) => (list.length > 0 ? [...new Set(list)] : null),
 };
 
-/** As `inArray`, but the list is one value: quicker when it is long, and a placeholder can name it. */
-export function inList(column: Column, list: readonly string[] | string): SQL {
-  const value = typeof list === 'string' ? sql.placeholder(list) : list;
-  return sql`${column} in (${sql.param(value as never, listEncoder)})`;
+/** As `inArray`, but the list is one value: quicker when it is long, and it can be a slot. */
+export function inList(column: Column, list: readonly string[] | Placeholder): SQL {
+  return sql`${column} in (${sql.param(list as never, listEncoder)})`;
 }

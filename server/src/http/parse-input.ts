@@ -2,6 +2,7 @@ import type { Route } from '@attendance/contract';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { invalidInput } from '../refusal';
+import { compiled } from './compiled';
 
 const MAX_ERRORS_NAMED = 20;
 
@@ -19,7 +20,7 @@ export function parseInput(
 }
 
 function parsePart(part: string, schema: z.ZodType | undefined, value: unknown): unknown {
-  const result = schema?.safeParse(value);
+  const result = schema && compiled(schema).safeParse(value);
   if (!result?.error) return result?.data;
   throw invalidInput(
     ...result.error.issues.slice(0, MAX_ERRORS_NAMED).map((issue) => ({

@@ -8,6 +8,7 @@ import type { Services } from '../services';
 import type { HttpSettings } from '../settings';
 import { acceptBodies, MAX_JSON_BYTES } from './accept-bodies';
 import { admitCaller } from './admit-caller';
+import { compiled } from './compiled';
 import { limitForEachCaller, limitForRoute } from './limit-rates';
 import { parseInput } from './parse-input';
 
@@ -77,7 +78,7 @@ function isOutdated({ headers }: FastifyRequest, minVersion: string): boolean {
 }
 
 function sendResult(reply: FastifyReply, route: Route, result: unknown): FastifyReply {
-  if (route.reply) return reply.send(route.reply.parse(result));
+  if (route.reply) return reply.send(compiled(route.reply).parse(result));
   if (!route.download) return reply.status(204).send();
   const { name, content } = result as FileReply;
   return reply

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import {
   companies,
   deletedCompanies,
+  deleteInBatches,
   inTransaction,
   lockCompany,
   members,
@@ -11,7 +12,6 @@ import {
 import * as schema from '../../db/schema';
 import type { Job, UseCase } from '../../feature';
 
-const ROWS_AT_ONCE = 2000;
 /** All of a small company. The job does the rest of a large one, so that the caller need not wait. */
 const BATCHES_IN_THE_CALL = 10;
 const BATCHES_IN_A_JOB_TURN = 100;
@@ -45,16 +45,8 @@ export const purgeJob: Job = {
 
 /** Whether it got through every table before running out of full batches. */
 async function purge(db: Database, companyId: string, maxBatches: number): Promise<boolean> {
-  let batches = 0;
-  for (const table of COMPANY_TABLES) {
-    for (;;) {
-      const [{ affectedRows }] = await db
-        .delete(table)
-        .where(eq(table.companyId, companyId))
-        .limit(ROWS_AT_ONCE);
-      if (affectedRows < ROWS_AT_ONCE) break;
-      if (++batches === maxBatches) return false;
-    }
-  }
-  return true;
+  let left = maxBatches;
+  for (const table of COMPANY_TABLES)
+    left = await deleteInBatches(db, table, eq(table.companyId, companyId), left);
+  return left > 0;
 }

@@ -1,6 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { allowances, inTransaction, overwriting, type Queryable, type Transaction } from '../../db';
+import { allowances, insertAll, inTransaction, type Queryable, type Transaction } from '../../db';
 import { found, Refusal } from '../../refusal';
 import type { Services } from '../../services';
 
@@ -19,7 +19,7 @@ export async function spend(
   now: Instant,
 ): Promise<void> {
   const fresh = { key, spent: 0, resetsAt: now + withinMs };
-  await tx.insert(allowances).values(fresh).onDuplicateKeyUpdate(overwriting(allowances, 'key'));
+  await insertAll(tx, allowances, [fresh], [allowances.key]);
   const stored = found(await tx.select().from(allowances).where(eq(allowances.key, key)));
   const { spent, resetsAt } = stored.spent > 0 && stored.resetsAt > now ? stored : fresh;
   if (spent >= times) throw new Refusal('rate_limited', { retryAfterMs: resetsAt - now });

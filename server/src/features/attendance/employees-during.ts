@@ -1,15 +1,15 @@
-import type { ExpectedDay, OpenSpan } from '@attendance/domain/attendance';
-import { addDays, daysBetween, type DateRange } from '@attendance/domain/calendar';
+import type { ExpectedDay } from '@attendance/domain/attendance';
+import { addDays, daysBetween, type DateRange, type OpenSpan } from '@attendance/domain/calendar';
 import type { BlocksOn } from '@attendance/domain/schedule';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq, inArray } from 'drizzle-orm';
-import { members, shifts, type CompanyRow, type Queryable } from '../../db';
-import { groupByMember } from '../../group-by-member';
-import { overlapping } from '../shifts';
+import type { CompanyRow, Queryable } from '../../db';
+import { giveWay } from '../../give-way';
+import { groupByMember } from '../../group-by';
+import { readBriefShifts } from '../shifts';
 import { loadExpectations } from './load-expectations';
 import { readPeople } from './read-people';
 
-/** A batch of this many person-days takes a few milliseconds, so punches never wait long behind one. */
+/** The shifts of this many person-days are read in a few milliseconds, which a punch may have to wait. */
 const DAYS_AT_ONCE = 4000;
 
 interface Employee {
@@ -32,33 +32,18 @@ export async function* employeesDuring(
   const reach = { from: addDays(range.from, -1), to: addDays(range.to, 1) };
   const [{ schedules, daysOf }, people] = await Promise.all([
     loadExpectations(db, company, reach),
-    readPeople(
-      db,
-      company.id,
-      wallClock.spanOf(range),
-      memberIds && inArray(members.id, memberIds),
-    ),
+    readPeople(db, company.id, wallClock.spanOf(range), { memberIds }),
   ]);
   const waiting = people.filter(({ employments }) => employments.length > 0);
   const batchSize = Math.ceil(DAYS_AT_ONCE / daysBetween(reach.from, reach.to));
-  const { companyId, memberId, startAt, endAt } = shifts;
+  const which = { companyId: company.id, ...wallClock.spanOf(reach) };
 
   while (waiting.length > 0) {
     const batch = waiting.splice(0, batchSize);
     const ids = batch.map(({ id }) => id);
-    const shiftsOf = await db
-      .select({ memberId, startAt, endAt })
-      .from(shifts, { forceIndex: 'PRIMARY' })
-      .where(
-        and(
-          eq(companyId, company.id),
-          inArray(memberId, ids),
-          overlapping(wallClock.spanOf(reach)),
-        ),
-      )
-      .orderBy(companyId, memberId, startAt)
-      .then(groupByMember);
+    const shiftsOf = groupByMember(await readBriefShifts(db, { ...which, memberIds: ids }));
     for (const { id, displayName, employments } of batch) {
+      await giveWay();
       yield {
         memberId: id,
         displayName,

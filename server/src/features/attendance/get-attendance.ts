@@ -4,10 +4,10 @@ import {
   sumAttendance,
   type AttendanceCounts,
 } from '@attendance/domain/attendance';
-import { addDays } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { UseCase } from '../../feature';
-import { readCompanyUpToDate } from '../timesheets';
+import { lockedPartOf, unlockedPartOf } from '../company';
+import { readCompanyUpToDate } from '../shifts';
 import { employeesDuring } from './employees-during';
 import { readLockedAttendance } from './locked-attendance';
 import { readPeople } from './read-people';
@@ -15,22 +15,20 @@ import { readPeople } from './read-people';
 export const getAttendance: UseCase<'getAttendance'> = async (services, { caller, query }) => {
   const { db, clock } = services;
   const company = await readCompanyUpToDate(services, caller.companyId);
-  const { lockedThrough, timeZone } = company;
   const range = rangeOf(query);
-  const hasLockedDays = lockedThrough !== null && lockedThrough >= range.from;
-  const unlocked = hasLockedDays ? { ...range, from: addDays(lockedThrough, 1) } : range;
+  const [locked, unlocked] = [lockedPartOf(company, range), unlockedPartOf(company, range)];
 
   const countsOf = new Map<string, AttendanceCounts>();
   function add(memberId: string, parts: AttendanceCounts[]): void {
     countsOf.set(memberId, sumAttendance(parts.concat(countsOf.get(memberId) ?? [])));
   }
 
-  if (hasLockedDays) {
-    const people = await readPeople(db, company.id, wallClockOf(timeZone).spanOf(range));
+  if (locked) {
+    const people = await readPeople(db, company.id, wallClockOf(company.timeZone).spanOf(range));
     for (const { id, employments } of people) if (employments.length > 0) add(id, []);
-    for (const row of await readLockedAttendance(db, company, range)) add(row.memberId, [row]);
+    for (const row of await readLockedAttendance(db, company.id, locked)) add(row.memberId, [row]);
   }
-  if (unlocked.from <= unlocked.to) {
+  if (unlocked) {
     const now = clock();
     for await (const { memberId, days, shifts } of employeesDuring(db, company, unlocked))
       add(memberId, countAttendance(days, shifts, now));

@@ -6,7 +6,7 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import type { UseCase } from '../../feature';
 import { loadHolidays } from '../holidays';
 import { loadPayPolicies } from '../pay-rules';
-import { readCompanyUpToDate } from '../timesheets';
+import { readCompanyUpToDate } from '../shifts';
 import { employeesDuring } from './employees-during';
 
 export const getWeeklyForecast: UseCase<'getWeeklyForecast'> = async (services, { caller }) => {

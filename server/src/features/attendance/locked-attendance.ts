@@ -1,7 +1,7 @@
 import type { AttendanceRow } from '@attendance/contract';
 import { countAttendance } from '@attendance/domain/attendance';
 import type { DateRange, Instant } from '@attendance/domain/calendar';
-import { and, between, eq, gt, inArray, lte, sum } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, sum } from 'drizzle-orm';
 import {
   insertAll,
   lockedAttendance,
@@ -41,13 +41,12 @@ export async function storeAttendance(
   await insertAll(tx, lockedAttendance, rows);
 }
 
-/** Each person's sums over the locked days of a range. */
-export async function readLockedAttendance(
+/** Each person's sums over a range of locked days. */
+export function readLockedAttendance(
   db: Queryable,
-  { id, lockedThrough }: CompanyRow,
+  id: string,
   { from, to }: DateRange,
 ): Promise<AttendanceRow[]> {
-  if (!lockedThrough) return [];
   return db
     .select({
       memberId,
@@ -58,6 +57,6 @@ export async function readLockedAttendance(
       sickDays: sum(lockedAttendance.sickDays).mapWith(Number),
     })
     .from(lockedAttendance)
-    .where(and(eq(companyId, id), between(date, from, to), lte(date, lockedThrough)))
+    .where(and(eq(companyId, id), between(date, from, to)))
     .groupBy(memberId);
 }

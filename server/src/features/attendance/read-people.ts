@@ -1,7 +1,15 @@
-import type { OpenSpan } from '@attendance/domain/attendance';
-import type { Span } from '@attendance/domain/calendar';
-import { and, eq, gt, isNull, lt, or, type SQL } from 'drizzle-orm';
-import { employments, members, selectPlain, type Queryable } from '../../db';
+import type { MemberStatus } from '@attendance/contract';
+import type { OpenSpan, Span } from '@attendance/domain/calendar';
+import { and, eq, gt, isNull, lt, or } from 'drizzle-orm';
+import {
+  employments,
+  inList,
+  members,
+  prepared,
+  selectPlain,
+  type Queryable,
+  type Slots,
+} from '../../db';
 
 interface Person {
   id: string;
@@ -10,14 +18,10 @@ interface Person {
   employments: OpenSpan[];
 }
 
-export async function readPeople(
-  db: Queryable,
-  companyId: string,
-  span: Span,
-  only?: SQL,
-): Promise<Person[]> {
+const readRows = prepared((db, which: Slots<'companyId' | keyof Span, 'memberIds' | 'status'>) => {
+  const { companyId, memberIds, status } = which;
   const { startAt, endAt } = employments;
-  const rows = await selectPlain(
+  return selectPlain(
     db,
     { id: members.id, displayName: members.displayName, startAt, endAt },
     (select) =>
@@ -28,13 +32,27 @@ export async function readPeople(
           and(
             eq(employments.companyId, companyId),
             eq(employments.memberId, members.id),
-            lt(startAt, span.endAt),
-            or(isNull(endAt), gt(endAt, span.startAt)),
+            lt(startAt, which.endAt),
+            or(isNull(endAt), gt(endAt, which.startAt)),
           ),
         )
-        .where(and(eq(members.companyId, companyId), only)),
+        .where(
+          and(
+            eq(members.companyId, companyId),
+            memberIds && inList(members.id, memberIds),
+            status && eq(members.status, status),
+          ),
+        ),
   );
+});
 
+export async function readPeople(
+  db: Queryable,
+  companyId: string,
+  span: Span,
+  only: { memberIds?: readonly string[]; status?: MemberStatus } = {},
+): Promise<Person[]> {
+  const rows = await readRows(db, { companyId, ...span, ...only });
   const people = new Map<string, Person>();
   for (const row of rows) {
     const person = people.get(row.id) ?? {

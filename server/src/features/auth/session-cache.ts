@@ -4,8 +4,9 @@ import { LRUCache } from 'lru-cache';
 import { batched } from '../../batched';
 import type { UserCaller } from '../../callers';
 import { sessionRevocations, sessions } from '../../db';
+import { onceEach } from '../../once-each';
 import { hashToken } from '../../secrets';
-import { perServer, type Services } from '../../services';
+import type { Services } from '../../services';
 
 /** Counted from a session's last use. */
 export const SESSION_LIFETIME = 90 * DAY;
@@ -68,7 +69,7 @@ class SessionCache {
   });
 }
 
-const sessionCache = perServer((services) => new SessionCache(services));
+const sessionCache = onceEach((services: Services) => new SessionCache(services));
 
 export function findSession(services: Services, token: string): Promise<UserCaller | undefined> {
   return sessionCache(services).find(hashToken(token));

@@ -7,5 +7,6 @@ export const companyFeature: Feature = {
   useCases: { getCompanyChoices, createCompany, updateCompany },
 };
 
+export { learnTimeZones } from './learn-time-zones';
 export { presentCompany } from './present-company';
-export { assertUnlocked } from './assert-unlocked';
+export * from './locked-period';

@@ -2,11 +2,11 @@ import { addDays, datesIn, DAY, type Instant, type Span } from '@attendance/doma
 import type { Evidence } from '@attendance/domain/corrections';
 import { placeBlock } from '@attendance/domain/schedule';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq, inArray } from 'drizzle-orm';
-import { alerts, shiftRequests, shifts, type CompanyRow, type Queryable } from '../../db';
-import { groupByMember } from '../../group-by-member';
+import { and, inArray } from 'drizzle-orm';
+import { alerts, shiftRequests, type CompanyRow, type Queryable } from '../../db';
+import { groupByMember } from '../../group-by';
 import { loadSchedules } from '../schedules';
-import { overlapping } from '../shifts';
+import { readWholeShifts } from '../shifts';
 import { isOpenRefusal, isOpenRequest, loosePunch, punchOf } from './open-matters';
 
 /** Something that happened to a person at a time. */
@@ -28,21 +28,15 @@ export async function gatherEvidence(
   const [first, last] = [Math.min(...times), Math.max(...times)];
   const span: Span = { startAt: first - DAY, endAt: last + DAY };
   const range = { from: wallClock.dateAt(first), to: wallClock.dateAt(last) };
-  const { id, memberId, startAt, endAt, endMethod, flags } = shifts;
 
   const [schedules, shiftsOf, refusalsOf, requestsOf] = await Promise.all([
     loadSchedules(db, company.id, range, memberIds),
-    db
-      .select({ id, memberId, startAt, endAt, endMethod, flags })
-      .from(shifts, { forceIndex: 'PRIMARY' })
-      .where(and(eq(shifts.companyId, company.id), inArray(memberId, memberIds), overlapping(span)))
-      .orderBy(shifts.companyId, memberId, startAt)
-      .then(groupByMember),
+    readWholeShifts(db, { companyId: company.id, memberIds, ...span }).then(groupByMember),
     db
       .select({ memberId: alerts.memberId, at: alerts.at, details: alerts.details })
       .from(alerts, { forceIndex: 'by_review' })
       .where(and(isOpenRefusal(company.id), inArray(alerts.memberId, memberIds)))
-      .then((rows) => groupByMember(rows.map((row) => ({ ...row, memberId: row.memberId ?? '' })))),
+      .then(groupByMember),
     db
       .select()
       .from(shiftRequests)

@@ -1,5 +1,5 @@
 import { FORMER_EMPLOYEE } from '@attendance/contract';
-import { toIso } from '@attendance/domain/calendar';
+import { isoOrNull, toIso } from '@attendance/domain/calendar';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import {
   members,
@@ -15,10 +15,9 @@ import {
 import type { UseCase } from '../../feature';
 import { found } from '../../refusal';
 import { isMember, memberInView } from '../members';
-import { closeOverdueShifts, presentShift } from '../shifts';
+import { closeOverdueShifts, isLockedAt, presentShift } from '../shifts';
 import { readShift } from './hold';
-import { isLockedAt } from './is-locked-at';
-import { findRequests, isoOrNull, presentRequest } from './list-requests';
+import { findRequests, presentRequest } from './list-requests';
 
 export const getShift: UseCase<'getShift'> = async (services, { caller, params: { id } }) => {
   const { db } = services;

@@ -23,8 +23,7 @@ export const correctionsFeature: Feature = {
 
 export { fixForRequest } from './fix-for-request';
 export { gatherEvidence, type Occasion } from './gather-evidence';
-export { isLockedAt } from './is-locked-at';
-export { isoOrNull, presentRequest } from './list-requests';
+export { presentRequest } from './list-requests';
 export { hasDoubtfulEnd, mend } from './mend';
 export { countOpenRequestsBefore, isOpenRefusal, isOpenRequest, loosePunch } from './open-matters';
 export { fileKioskRequest } from './request-punch';

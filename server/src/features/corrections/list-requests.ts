@@ -1,5 +1,5 @@
 import { FORMER_EMPLOYEE, type ShiftRequest } from '@attendance/contract';
-import { toIso, type Instant } from '@attendance/domain/calendar';
+import { isoOrNull, toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import { members, shiftRequests, type Queryable, type RequestRow } from '../../db';
 import type { UseCase } from '../../feature';
@@ -67,8 +67,4 @@ export function presentRequest({ request, deciderName }: NamedRequest): ShiftReq
     decidedBy: request.deciderId && (deciderName ?? FORMER_EMPLOYEE),
     note,
   };
-}
-
-export function isoOrNull(instant: Instant | null): string | null {
-  return instant === null ? null : toIso(instant);
 }

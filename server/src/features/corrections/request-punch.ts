@@ -44,8 +44,7 @@ export async function askForRefusedPunch(
     .where(and(isOpenRefusal(member.companyId), eq(alerts.memberId, member.memberId)));
   const refusal = refusals.find(({ details }) => details.punchId === punchId);
   if (refusal) await settleRefusals(tx, member, eq(alerts.id, refusal.id));
-  const happenedAt =
-    refusal?.at ?? punchTime(now, Date.parse(at), sentAt ? Date.parse(sentAt) : undefined);
+  const happenedAt = refusal?.at ?? punchTime(now, { at, sentAt });
   return askForPunch(asking, loosePunch(punch, happenedAt));
 }
 

@@ -1,9 +1,8 @@
 import type { NewRequest } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
-import { and, eq } from 'drizzle-orm';
-import { punches } from '../../db';
 import { Refusal } from '../../refusal';
+import { outcomeOfPunch } from '../punches';
 import { shiftsDuring, withTimecard } from '../shifts';
 import type { Ask, Asking } from './file-request';
 import { assertWithinAYear, earliestOf, givenTimes } from './given-times';
@@ -41,19 +40,10 @@ function askForMissingShift(asking: Asking, body: Body<'missing_shift'>): Promis
 /** Asks for the shift that an automatic check-out ended to run on until the start that followed. */
 async function askForGap(asking: Asking, { punchId }: Body<'gap'>): Promise<Ask> {
   const { tx, member } = asking;
-  const [start] = await tx
-    .select({ outcome: punches.outcome })
-    .from(punches)
-    .where(
-      and(
-        eq(punches.companyId, member.companyId),
-        eq(punches.id, punchId),
-        eq(punches.memberId, member.memberId),
-      ),
-    );
-  if (!start || 'refusal' in start.outcome) throw new Refusal('no_gap');
+  const start = await outcomeOfPunch(tx, member, punchId);
+  if (!start || 'refusal' in start) throw new Refusal('no_gap');
 
-  const backAt = Date.parse(start.outcome.shift.startAt);
+  const backAt = Date.parse(start.shift.startAt);
   const before = await shiftsDuring(tx, member, {
     startAt: backAt - MAX_OPEN_SHIFT,
     endAt: backAt,

@@ -6,7 +6,7 @@ import type { UseCase } from '../../feature';
 import { Refusal } from '../../refusal';
 import { assertUnlocked } from '../company';
 import { findPattern } from '../schedules';
-import { readCompanyUpToDate } from '../timesheets';
+import { readCompanyUpToDate } from '../shifts';
 import { comparePay } from './compare-pay';
 import { daysReached } from './days-reached';
 import { effectOf } from './effect-of-change';

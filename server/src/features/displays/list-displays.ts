@@ -1,4 +1,4 @@
-import { toIso } from '@attendance/domain/calendar';
+import { isoOrNull } from '@attendance/domain/calendar';
 import { and, eq } from 'drizzle-orm';
 import { displays, zones } from '../../db';
 import type { UseCase } from '../../feature';
@@ -14,8 +14,8 @@ export const listDisplays: UseCase<'listDisplays'> = async ({ db }, { caller }) 
     items: rows.map(({ display, zoneName }) => ({
       ...display,
       zoneName,
-      lastSeenAt: display.lastSeenAt === null ? null : toIso(display.lastSeenAt),
-      pairedAt: display.pairedAt === null ? null : toIso(display.pairedAt),
+      lastSeenAt: isoOrNull(display.lastSeenAt),
+      pairedAt: isoOrNull(display.pairedAt),
     })),
   };
 };

@@ -1,5 +1,11 @@
-import { floorToMinute, MINUTE, type Span, type WallClock } from '@attendance/domain/calendar';
-import { overlapOf, type PayShift } from '@attendance/domain/pay';
+import {
+  floorToMinute,
+  MINUTE,
+  overlapOf,
+  type Span,
+  type WallClock,
+} from '@attendance/domain/calendar';
+import type { PayShift } from '@attendance/domain/pay';
 import { placeBlock, scheduledMinutesOf } from '@attendance/domain/schedule';
 import type { DayFigures } from '../timesheets';
 

@@ -6,7 +6,7 @@ import type { MemberCaller } from '../../callers';
 import { users, type CompanyRow, type Queryable } from '../../db';
 import { found } from '../../refusal';
 import type { Services } from '../../services';
-import { readCompanyUpToDate } from '../timesheets';
+import { readCompanyUpToDate } from '../shifts';
 import { en, type Words } from './words/en';
 import { tr } from './words/tr';
 

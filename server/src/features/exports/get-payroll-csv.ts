@@ -5,12 +5,8 @@ import type { PayRule, PayShift } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow } from '../../db';
 import type { UseCase } from '../../feature';
-import {
-  briefFiguresOf,
-  readCompanyUpToDate,
-  type DayFigures,
-  type MemberFigures,
-} from '../timesheets';
+import { readCompanyUpToDate } from '../shifts';
+import { briefFiguresOf, type DayFigures, type MemberFigures } from '../timesheets';
 import { absentMinutesOf } from './absent-minutes';
 import { csvHeader, csvRows, type CsvRow } from './csv';
 import { inChunks } from './in-chunks';

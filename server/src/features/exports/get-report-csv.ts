@@ -1,7 +1,8 @@
 import { rangeOf } from '@attendance/contract';
 import { toHours } from '@attendance/domain/money';
 import type { UseCase } from '../../feature';
-import { briefFiguresOf, readCompanyUpToDate } from '../timesheets';
+import { readCompanyUpToDate } from '../shifts';
+import { briefFiguresOf } from '../timesheets';
 import { csvHeader, csvRows } from './csv';
 import { namePeriod } from './name-period';
 

@@ -1,12 +1,13 @@
 import { Readable } from 'node:stream';
 import { SECOND } from '@attendance/domain/calendar';
 import { giveWay } from '../../give-way';
+import { onceEach } from '../../once-each';
 import { Refusal } from '../../refusal';
-import { perServer, type Services } from '../../services';
+import type { Services } from '../../services';
 
 const MAX_FILES_AT_ONCE = 4;
 
-const filesUnderWay = perServer(() => new Map<Readable, string>());
+const filesUnderWay = onceEach(() => new Map<Readable, string>());
 
 /** Renders each in turn, and lets waiting punches through between one and the next. */
 export async function* renderEach<Source, Part>(

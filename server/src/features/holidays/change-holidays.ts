@@ -1,6 +1,6 @@
 import type { Holiday } from '@attendance/domain/pay';
 import { and, eq } from 'drizzle-orm';
-import { holidays, overwriting } from '../../db';
+import { holidays, insertAll } from '../../db';
 import type { UseCase } from '../../feature';
 import type { Services } from '../../services';
 import { changeTermsFrom } from '../terms';
@@ -25,10 +25,8 @@ export const removeHoliday: UseCase<'removeHoliday'> = (
 
 function putHolidays(services: Services, companyId: string, added: Holiday[]): Promise<void> {
   const [earliest] = added.map(({ date }) => date).sort();
-  return changeTermsFrom(services, companyId, earliest, async (tx) => {
-    await tx
-      .insert(holidays)
-      .values(added.map((holiday) => ({ ...holiday, companyId })))
-      .onDuplicateKeyUpdate(overwriting(holidays, 'name', 'startsAt'));
-  });
+  const rows = added.map((holiday) => ({ ...holiday, companyId }));
+  return changeTermsFrom(services, companyId, earliest, (tx) =>
+    insertAll(tx, holidays, rows, [holidays.name, holidays.startsAt]),
+  );
 }

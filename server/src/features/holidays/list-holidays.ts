@@ -1,7 +1,7 @@
-import type { DateRange } from '@attendance/domain/calendar';
+import { EARLIEST_DATE, LATEST_DATE, type DateRange } from '@attendance/domain/calendar';
 import type { Holiday } from '@attendance/domain/pay';
 import { and, between, eq } from 'drizzle-orm';
-import { holidays, type Queryable } from '../../db';
+import { holidays, prepared, type Queryable, type Slots } from '../../db';
 import type { UseCase } from '../../feature';
 
 export const listHolidays: UseCase<'listHolidays'> = async (
@@ -12,15 +12,21 @@ export const listHolidays: UseCase<'listHolidays'> = async (
   return { items: await loadHolidays(db, caller.companyId, range) };
 };
 
+const readHolidays = prepared(
+  (db, { companyId, from, to }: Slots<'companyId' | keyof DateRange>) => {
+    const { date, name, startsAt } = holidays;
+    return db
+      .select({ date, name, startsAt })
+      .from(holidays)
+      .where(and(eq(holidays.companyId, companyId), between(date, from, to)))
+      .orderBy(date);
+  },
+);
+
 export function loadHolidays(
   db: Queryable,
   companyId: string,
-  range?: DateRange,
+  { from, to }: DateRange = { from: EARLIEST_DATE, to: LATEST_DATE },
 ): Promise<Holiday[]> {
-  const { date, name, startsAt } = holidays;
-  return db
-    .select({ date, name, startsAt })
-    .from(holidays)
-    .where(and(eq(holidays.companyId, companyId), range && between(date, range.from, range.to)))
-    .orderBy(date);
+  return readHolidays(db, { companyId, from, to });
 }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { PIN_LENGTH } from '@attendance/contract';
-import { inTransaction, kioskPins, overwriting, type Queryable } from '../../db';
+import { insertAll, inTransaction, kioskPins, type Transaction } from '../../db';
 import type { UseCase } from '../../feature';
 import { Refusal } from '../../refusal';
 import { randomToken } from '../../secrets';
@@ -9,12 +9,12 @@ import { memberInView } from '../members';
 import { hashPin, isPinOf } from './check-pin';
 import { readActivePeople, tellNamesakesApart } from './list-people';
 
-const ROWS_AT_ONCE = 500;
-
 export const setPin: UseCase<'setPin'> = async (services, { caller, params, body }) => {
   const [person] = await readActivePeople(services.db, caller.companyId, params.id);
   if (!person) throw new Refusal('not_found');
-  await storePins(services, services.db, caller.companyId, [{ id: person.id, pin: body.pin }]);
+  await inTransaction(services.db, (tx) =>
+    storePins(services, tx, caller.companyId, [{ id: person.id, pin: body.pin }]),
+  );
 };
 
 export const drawPins: UseCase<'drawPins'> = (services, { caller: { companyId }, body }) =>
@@ -24,8 +24,7 @@ export const drawPins: UseCase<'drawPins'> = (services, { caller: { companyId },
       .filter(({ id }) => wanted.has(id))
       .map((person) => ({ ...person, pin: randomPin() }));
     if (items.length < wanted.size) throw new Refusal('not_found');
-    for (let first = 0; first < items.length; first += ROWS_AT_ONCE)
-      await storePins(services, tx, companyId, items.slice(first, first + ROWS_AT_ONCE));
+    await storePins(services, tx, companyId, items);
     return { items };
   });
 
@@ -39,7 +38,7 @@ function randomPin(): string {
 
 async function storePins(
   { secret, clock }: Services,
-  db: Queryable,
+  tx: Transaction,
   companyId: string,
   pins: { id: string; pin: string }[],
 ): Promise<void> {
@@ -47,8 +46,5 @@ async function storePins(
     const salt = randomToken();
     return { companyId, memberId: id, salt, pinHash: hashPin(secret, salt, pin), setAt: clock() };
   });
-  await db
-    .insert(kioskPins)
-    .values(rows)
-    .onDuplicateKeyUpdate(overwriting(kioskPins, 'salt', 'pinHash', 'setAt'));
+  await insertAll(tx, kioskPins, rows, [kioskPins.salt, kioskPins.pinHash, kioskPins.setAt]);
 }

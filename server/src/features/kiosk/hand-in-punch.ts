@@ -1,6 +1,5 @@
 import { DAY } from '@attendance/domain/calendar';
 import { punchTime } from '@attendance/domain/shifts';
-import { and, eq } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import {
   inTransaction,
@@ -15,6 +14,7 @@ import { found } from '../../refusal';
 import { spend } from '../allowances';
 import { fileKioskRequest } from '../corrections';
 import { isMember } from '../members';
+import { outcomeOfPunch } from '../punches';
 import { withTimecard } from '../shifts';
 import { readKiosk } from './read-kiosk';
 
@@ -37,20 +37,14 @@ export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
   const { id, kind } = body;
   const memberId = await idToday(db, { companyId, memberId: body.memberId });
   const member = { companyId, memberId };
-  const sentAt = body.sentAt ? Date.parse(body.sentAt) : undefined;
-  const claimedAt = punchTime(now, Date.parse(body.at), sentAt);
+  const claimedAt = punchTime(now, body);
   // Before the company existed means that the tablet's clock was changed while the punch waited.
   const at = claimedAt < (await readCompany(db, companyId)).createdAt ? now : claimedAt;
 
   await inTransaction(db, (tx) =>
     withTimecard(tx, member, { now, since: now }, async () => {
-      const [known] = await tx
-        .select({ outcome: punches.outcome })
-        .from(punches)
-        .where(
-          and(eq(punches.companyId, companyId), eq(punches.id, id), eq(punches.memberId, memberId)),
-        );
-      if (known && isTakenCareOf(known.outcome)) return;
+      const known = await outcomeOfPunch(tx, member, id);
+      if (known && isTakenCareOf(known)) return;
 
       await spend(
         tx,

@@ -3,6 +3,7 @@ import { foldText } from '@attendance/domain/typed';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { kioskPins, members, type MemberRow, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
+import { groupBy } from '../../group-by';
 import { readKiosk } from './read-kiosk';
 
 type Person = Pick<MemberRow, 'id' | 'displayName' | 'payrollId'> & { hasPin: boolean };
@@ -40,11 +41,7 @@ export function readActivePeople(
 }
 
 export function tellNamesakesApart(people: Person[]): KioskPerson[] {
-  const bearers = new Map<string, Person[]>();
-  for (const person of people) {
-    const name = foldText(person.displayName);
-    if (!bearers.get(name)?.push(person)) bearers.set(name, [person]);
-  }
+  const bearers = groupBy(people, ({ displayName }) => foldText(displayName));
   return [...bearers.values()].flatMap((namesakes) =>
     namesakes.map(({ id, displayName, payrollId }) => ({
       id,

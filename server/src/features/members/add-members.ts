@@ -1,6 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { and, eq } from 'drizzle-orm';
-import { employments, members, users, type Transaction } from '../../db';
+import { employments, insertAll, members, users, type Transaction } from '../../db';
 import { Refusal } from '../../refusal';
 
 type NewMember = Omit<typeof members.$inferInsert, 'status' | 'joinedAt'>;
@@ -10,14 +10,16 @@ export async function addMembers(
   newMembers: NewMember[],
   now: Instant,
 ): Promise<void> {
-  await tx
-    .insert(members)
-    .values(newMembers.map((member) => ({ ...member, status: 'active' as const, joinedAt: now })));
-  const employees = newMembers.filter(({ role }) => role === 'employee');
-  if (employees.length === 0) return;
-  await tx
-    .insert(employments)
-    .values(employees.map(({ companyId, id }) => ({ companyId, memberId: id, startAt: now })));
+  const rows = newMembers.map((member) => ({
+    ...member,
+    status: 'active' as const,
+    joinedAt: now,
+  }));
+  const starts = newMembers
+    .filter(({ role }) => role === 'employee')
+    .map(({ companyId, id }) => ({ companyId, memberId: id, startAt: now }));
+  await insertAll(tx, members, rows);
+  await insertAll(tx, employments, starts);
 }
 
 /** For someone about to enter a company. The lock makes two attempts at once take turns. */

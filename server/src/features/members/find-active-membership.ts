@@ -2,14 +2,15 @@ import type { Role } from '@attendance/contract';
 import { and, eq } from 'drizzle-orm';
 import { batched } from '../../batched';
 import type { MemberKey } from '../../callers';
-import { inList, members, prepared } from '../../db';
-import { perServer, type Services } from '../../services';
+import { inList, members, prepared, type Slots } from '../../db';
+import { onceEach } from '../../once-each';
+import type { Services } from '../../services';
 
 interface Membership extends MemberKey {
   role: Role;
 }
 
-const readMemberships = prepared((db) =>
+const readMemberships = prepared((db, { userIds }: Slots<'userIds'>) =>
   db
     .select({
       userId: members.userId,
@@ -18,10 +19,10 @@ const readMemberships = prepared((db) =>
       role: members.role,
     })
     .from(members)
-    .where(and(inList(members.userId, 'userIds'), eq(members.isActive, 1))),
+    .where(and(inList(members.userId, userIds), eq(members.isActive, 1))),
 );
 
-const lookUp = perServer(({ db }) =>
+const lookUp = onceEach(({ db }: Services) =>
   batched<string, Membership>(async (userIds) => {
     const rows = await readMemberships(db, { userIds });
     const byUser = new Map(rows.map(({ userId, ...membership }) => [userId, membership]));

@@ -1,4 +1,4 @@
 export { addMembers, lockUnattachedUser } from './add-members';
 export { findActiveMembership } from './find-active-membership';
 export { isMember, memberInView } from './member-in-view';
-export { byName } from './by-name';
+export { sortByName } from './sort-by-name';

@@ -1,8 +1,9 @@
-import { FORMER_EMPLOYEE, PAGE_SIZE, type LockChange } from '@attendance/contract';
+import { FORMER_EMPLOYEE, type LockChange } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { lockChanges, members } from '../../db';
 import type { UseCase } from '../../feature';
+import { ROWS_FOR_A_PAGE, toPage } from '../../page';
 
 export const listLockChanges: UseCase<'listLockChanges'> = async (
   { db },
@@ -16,13 +17,13 @@ export const listLockChanges: UseCase<'listLockChanges'> = async (
       and(eq(lockChanges.companyId, companyId), cursor ? lt(lockChanges.id, cursor) : undefined),
     )
     .orderBy(desc(lockChanges.id))
-    .limit(PAGE_SIZE + 1);
+    .limit(ROWS_FOR_A_PAGE);
 
-  const items = rows.slice(0, PAGE_SIZE).map(({ change, by }): LockChange => ({
+  const items = rows.map(({ change, by }): LockChange => ({
     ...change,
     at: toIso(change.at),
     by: by ?? FORMER_EMPLOYEE,
     action: (change.through ?? '') > (change.previousThrough ?? '') ? 'locked' : 'unlocked',
   }));
-  return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+  return toPage(items);
 };

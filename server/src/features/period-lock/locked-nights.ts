@@ -1,6 +1,7 @@
 import type { Instant, LocalDate } from '@attendance/domain/calendar';
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
-import { members, type CompanyRow, type Transaction } from '../../db';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { inList, members, type CompanyRow, type Transaction } from '../../db';
+import { groupBy } from '../../group-by';
 import { briefFiguresOf } from '../timesheets';
 
 type LastLockedDays = Map<string, { nightEndsAt: Instant | null }>;
@@ -17,17 +18,13 @@ export async function markLockedNights(
     .set({ lockedUntil: null })
     .where(and(ofCompany, isNotNull(members.lockedUntil)));
 
-  const crews = new Map<Instant, string[]>();
-  for (const [memberId, { nightEndsAt }] of lastDays) {
-    if (nightEndsAt === null) continue;
-    if (!crews.has(nightEndsAt)) crews.set(nightEndsAt, []);
-    crews.get(nightEndsAt)?.push(memberId);
-  }
+  const crews = groupBy(lastDays.keys(), (memberId) => lastDays.get(memberId)?.nightEndsAt);
+  crews.delete(null);
   for (const [lockedUntil, ids] of crews)
     await tx
       .update(members)
       .set({ lockedUntil })
-      .where(and(ofCompany, inArray(members.id, ids)));
+      .where(and(ofCompany, inList(members.id, ids)));
 }
 
 export async function unlockNightsAfter(

@@ -1,8 +1,8 @@
 import type { ExpectedDay } from '@attendance/domain/attendance';
 import { addDays, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { eq } from 'drizzle-orm';
-import { members, type CompanyRow, type Queryable } from '../../db';
+import type { CompanyRow, Queryable } from '../../db';
+import { mapInTurns } from '../../in-turns';
 import { loadExpectations, readPeople } from '../attendance';
 import { hasNeededHours } from '../schedules';
 import { readRecentShifts, type RecentShift } from './read-recent-shifts';
@@ -30,11 +30,11 @@ export async function takeRollCall(
   const range = { from: addDays(today, -1), to: today };
   const [shiftsOf, active, { daysOf }, hasSchedule] = await Promise.all([
     readRecentShifts(db, company.id, wallClock.startOf(today), now),
-    readPeople(db, company.id, wallClock.spanOf(range), eq(members.status, 'active')),
+    readPeople(db, company.id, wallClock.spanOf(range), { status: 'active' }),
     loadExpectations(db, company, range),
     hasNeededHours(db, company.id, { from: today, to: today }),
   ]);
-  const people = active.map(({ id, displayName, employments }) => ({
+  const people = await mapInTurns(active, ({ id, displayName, employments }) => ({
     id,
     displayName,
     days: daysOf(id, employments),

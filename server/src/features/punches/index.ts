@@ -10,5 +10,6 @@ export const punchesFeature: Feature = {
 };
 
 export { assertOffShift, closeShift, openShift, shiftToClose } from './apply-punch';
+export { outcomeOfPunch } from './known-punches';
 export type { Circumstances } from './punch';
 export { submitPunch } from './submit-punch';

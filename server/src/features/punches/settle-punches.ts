@@ -8,25 +8,21 @@ import {
   punches,
   users,
   type PunchOutcome,
+  type Slots,
   type Transaction,
 } from '../../db';
 import type { Services } from '../../services';
 import { withTimecards, type Timecard } from '../shifts';
 import { zonesInUse } from '../zones';
 import { judgePunch } from './judge-punch';
+import { readPunches } from './known-punches';
 import type { Punch } from './punch';
 
-const readPunches = prepared((db) =>
-  db
-    .select()
-    .from(punches)
-    .where(and(inList(punches.companyId, 'companyIds'), inList(punches.id, 'ids'))),
-);
-const readConsenting = prepared((db) =>
+const readConsenting = prepared((db, { userIds }: Slots<'userIds'>) =>
   db
     .select({ id: users.id })
     .from(users)
-    .where(and(inList(users.id, 'userIds'), eq(users.locationConsent, true))),
+    .where(and(inList(users.id, userIds), eq(users.locationConsent, true))),
 );
 
 const keyOf = ({ memberId, id }: Pick<Punch, 'memberId' | 'id'>): string => `${memberId}:${id}`;

@@ -5,8 +5,9 @@ import { batched } from '../../batched';
 import type { MemberKey } from '../../callers';
 import { isDatabaseAway, type PunchOutcome } from '../../db';
 import { urgently } from '../../give-way';
+import { onceEach } from '../../once-each';
 import { Refusal } from '../../refusal';
-import { perServer, type Services } from '../../services';
+import type { Services } from '../../services';
 import type { Actor } from '../shifts';
 import type { Judge, Punch } from './punch';
 import { settlePunches } from './settle-punches';
@@ -23,7 +24,7 @@ interface Submission {
 /** The app gives up on a request after this long. */
 const MAX_TRANSIT = 10 * SECOND;
 
-const settleTogether = perServer((services) =>
+const settleTogether = onceEach((services: Services) =>
   batched<Punch, PunchOutcome>((punches) => urgently(() => settlePunches(services, punches))),
 );
 
@@ -52,11 +53,7 @@ export async function submitPunch(
     kind,
     actor: actor ?? { kind: 'member', id: member.memberId },
     arrivedAt,
-    happenedAt: punchTime(
-      arrivedAt,
-      Date.parse(body.at),
-      body.sentAt ? Date.parse(body.sentAt) : undefined,
-    ),
+    happenedAt: punchTime(arrivedAt, body),
     leewayMs: body.sentAt ? MAX_TRANSIT : 0,
     judge,
   };

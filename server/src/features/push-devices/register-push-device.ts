@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import { inTransaction, overwriting, pushDevices } from '../../db';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { insertAll, inTransaction, pushDevices } from '../../db';
 import type { UseCase } from '../../feature';
 import { pushServiceOf } from '../../push-services';
 import { invalidInput } from '../../refusal';
@@ -26,19 +26,7 @@ export const registerPushDevice: UseCase<'registerPushDevice'> = async (
   await inTransaction(db, async (tx) => {
     // Whoever had this device before gets nothing more on it.
     await tx.delete(pushDevices).where(eq(pushDevices.tokenHash, tokenHash));
-    await tx
-      .insert(pushDevices)
-      .values({ sessionHash, userId, platform, service, token, tokenHash })
-      .onDuplicateKeyUpdate(
-        overwriting(
-          pushDevices,
-          'sessionHash',
-          'userId',
-          'platform',
-          'service',
-          'token',
-          'tokenHash',
-        ),
-      );
+    const device = { sessionHash, userId, platform, service, token, tokenHash };
+    await insertAll(tx, pushDevices, [device], Object.values(getTableColumns(pushDevices)));
   });
 };

@@ -3,13 +3,11 @@ import { toRate } from '@attendance/domain/money';
 import type { Rate } from '@attendance/domain/pay';
 import { and, eq } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
-import { newId, overwriting, rates, type Transaction } from '../../db';
+import { insertAll, newId, rates, type Transaction } from '../../db';
 import type { UseCase } from '../../feature';
 import { Refusal } from '../../refusal';
-import { changeTermsFrom } from '../terms';
 import { memberInView } from '../members';
-
-const ROWS_AT_ONCE = 500;
+import { changeTermsFrom } from '../terms';
 
 export const setRate: UseCase<'setRate'> = (services, { caller, params, body }) =>
   changeTermsFrom(services, caller.companyId, body.from, async (tx, from) => {
@@ -30,16 +28,11 @@ export const removeRate: UseCase<'removeRate'> = (services, { caller: { companyI
   });
 
 /** Call it inside `changeTermsFrom`, which keeps rates out of locked days. */
-export async function putRates(
+export function putRates(
   tx: Transaction,
   newRates: readonly (MemberKey & Rate)[],
   now: Instant,
 ): Promise<void> {
-  for (let start = 0; start < newRates.length; start += ROWS_AT_ONCE) {
-    const rows = newRates.slice(start, start + ROWS_AT_ONCE);
-    await tx
-      .insert(rates)
-      .values(rows.map((rate) => ({ ...rate, entryId: newId(now) })))
-      .onDuplicateKeyUpdate(overwriting(rates, 'hourlyRate'));
-  }
+  const rows = newRates.map((rate) => ({ ...rate, entryId: newId(now) }));
+  return insertAll(tx, rates, rows, [rates.hourlyRate]);
 }

@@ -2,9 +2,9 @@ import type { LocalDate } from '@attendance/domain/calendar';
 import { toRate, type Amount } from '@attendance/domain/money';
 import { rateOn, type Rate } from '@attendance/domain/pay';
 import { and, eq } from 'drizzle-orm';
-import { inList, members, rates, type Queryable } from '../../db';
+import { inList, members, prepared, rates, type Queryable, type Slots } from '../../db';
 import type { UseCase } from '../../feature';
-import { groupByMember } from '../../group-by-member';
+import { groupByMember } from '../../group-by';
 import { found } from '../../refusal';
 import { isMember, memberInView } from '../members';
 
@@ -20,17 +20,21 @@ export const listRates: UseCase<'listRates'> = async ({ db }, { caller, params }
   return { ...found(names), items };
 };
 
+const readRates = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) =>
+  db
+    .select({ memberId: rates.memberId, from: rates.from, hourlyRate: rates.hourlyRate })
+    .from(rates)
+    .where(and(eq(rates.companyId, companyId), memberIds && inList(rates.memberId, memberIds)))
+    .orderBy(rates.entryId),
+);
+
 /** Everyone's rates, or those of the members named, each person's in the order they were entered. */
 export async function loadRates(
   db: Queryable,
   companyId: string,
   memberIds?: readonly string[],
 ): Promise<Map<string, Rate[]>> {
-  const rows = await db
-    .select({ memberId: rates.memberId, from: rates.from, hourlyRate: rates.hourlyRate })
-    .from(rates)
-    .where(and(eq(rates.companyId, companyId), memberIds && inList(rates.memberId, memberIds)))
-    .orderBy(rates.entryId);
+  const rows = await readRates(db, { companyId, memberIds });
   for (const row of rows) row.hourlyRate = toRate(row.hourlyRate);
   return groupByMember(rows);
 }

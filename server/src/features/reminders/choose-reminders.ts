@@ -1,6 +1,6 @@
 import { REMINDER_KINDS, type ReminderChoices } from '@attendance/contract';
 import { eq } from 'drizzle-orm';
-import { overwriting, reminderChoices } from '../../db';
+import { insertAll, inTransaction, reminderChoices } from '../../db';
 import type { UseCase } from '../../feature';
 
 const ALL_ON: ReminderChoices = { notStarted: true, stillOnShift: true, notArrivedDigest: true };
@@ -15,11 +15,8 @@ export const setReminders: UseCase<'setReminders'> = async (services, { caller, 
     const isOn = body[kind];
     return isOn === undefined ? [] : { userId: caller.userId, kind, isOn };
   });
-  if (rows.length > 0) {
-    await services.db
-      .insert(reminderChoices)
-      .values(rows)
-      .onDuplicateKeyUpdate(overwriting(reminderChoices, 'isOn'));
-  }
+  await inTransaction(services.db, (tx) =>
+    insertAll(tx, reminderChoices, rows, [reminderChoices.isOn]),
+  );
   return getReminders(services, { caller });
 };

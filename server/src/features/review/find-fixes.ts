@@ -1,7 +1,8 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { fixForPunch, fixForShift, type Evidence, type Fix } from '@attendance/domain/corrections';
 import type { CompanyRow, Queryable } from '../../db';
-import { fixForRequest, gatherEvidence, isLockedAt, loosePunch } from '../corrections';
+import { fixForRequest, gatherEvidence, loosePunch } from '../corrections';
+import { isLockedAt } from '../shifts';
 import { inBatches } from './in-batches';
 import type { Matter } from './read-matters';
 

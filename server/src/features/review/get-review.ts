@@ -4,7 +4,7 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq, lt } from 'drizzle-orm';
 import { shifts, type CompanyRow, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
-import { readCompanyUpToDate } from '../timesheets';
+import { readCompanyUpToDate } from '../shifts';
 import { findFixes, type Case } from './find-fixes';
 import { findMissingRates, type MissingRates } from './find-missing-rates';
 import { priceCases } from './price-cases';

@@ -1,8 +1,8 @@
 import type { ReviewFix, ReviewItem } from '@attendance/contract';
-import { toIso } from '@attendance/domain/calendar';
+import { isoOrNull, toIso } from '@attendance/domain/calendar';
 import type { Fix } from '@attendance/domain/corrections';
 import type { CompanyRow, Queryable } from '../../db';
-import { isoOrNull, loosePunch, presentRequest } from '../corrections';
+import { loosePunch, presentRequest } from '../corrections';
 import { presentShift } from '../shifts';
 import type { Case } from './find-fixes';
 import { inBatches } from './in-batches';

@@ -5,6 +5,8 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq } from 'drizzle-orm';
 import { members, readCompany } from '../../db';
 import type { UseCase } from '../../feature';
+import { mapInTurns } from '../../in-turns';
+import { onceEach } from '../../once-each';
 import { loadSchedules } from './load-schedules';
 import { patternNames } from './pattern-rows';
 
@@ -22,15 +24,16 @@ export const getRota: UseCase<'getRota'> = async ({ db }, { caller: { companyId 
 
   // Thousands of people share a handful of different days, so each is sent once.
   const distinctDays: RotaDay[] = [];
-  const places = new Map<string, number>();
+  const placesWith = onceEach(() => new Map<string, number>());
   function placeOf(day: RotaDay): number {
-    const key = JSON.stringify(day);
+    const places = placesWith(day.blocks);
+    const key = `${day.absence} ${day.changed}`;
     const place = places.get(key) ?? distinctDays.push(day) - 1;
     places.set(key, place);
     return place;
   }
 
-  const rows = people.map(({ id, displayName }) => {
+  const rows = await mapInTurns(people, ({ id, displayName }) => {
     const plan = schedules.ownPlanOf(id, week.to);
     return {
       id,

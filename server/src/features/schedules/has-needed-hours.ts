@@ -1,9 +1,24 @@
 import { datesIn, type DateRange } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
 import { and, eq, exists, isNotNull, or } from 'drizzle-orm';
-import { members, scheduleExceptions, schedulePlans, type Queryable } from '../../db';
+import {
+  members,
+  prepared,
+  scheduleExceptions,
+  schedulePlans,
+  type Queryable,
+  type Slots,
+} from '../../db';
 import { loadPayPolicies } from '../pay-rules';
-import { ownedBy, ownersOf } from './plan-rows';
+import { ownedBy } from './plan-rows';
+
+const readCompanyPlan = prepared((db, { companyId }: Slots<'companyId'>) =>
+  db
+    .select({ from: schedulePlans.from })
+    .from(schedulePlans)
+    .where(and(eq(schedulePlans.companyId, companyId), eq(schedulePlans.scope, 'company')))
+    .limit(1),
+);
 
 /**
  * False while every hour of some employee, or of the member named, is day-off overtime because
@@ -15,7 +30,7 @@ export async function hasNeededHours(
   range: DateRange,
   memberId?: string,
 ): Promise<boolean> {
-  if ((await db.$count(schedulePlans, ownedBy(ownersOf(companyId)))) > 0) return true;
+  if ((await readCompanyPlan(db, { companyId })).length > 0) return true;
 
   const policies = await loadPayPolicies(db, companyId);
   const paysDaysOff = datesIn(range).some((date) =>

@@ -1,8 +1,59 @@
 import { addDays, type DateRange } from '@attendance/domain/calendar';
 import { Schedules } from '@attendance/domain/schedule';
 import { and, between, eq, gte, inArray, lte } from 'drizzle-orm';
-import { scheduleExceptions, schedulePlans, type Queryable } from '../../db';
-import { ownedBy, plansWhere } from './plan-rows';
+import {
+  inList,
+  prepared,
+  scheduleExceptions,
+  schedulePlans,
+  type Queryable,
+  type Slots,
+} from '../../db';
+import { oldestFirst } from './plan-rows';
+
+type Which = Slots<'companyId' | keyof DateRange, 'memberIds'>;
+
+const readSharedPlans = prepared((db, { companyId }: Slots<'companyId'>) =>
+  db
+    .select()
+    .from(schedulePlans)
+    .where(
+      and(
+        eq(schedulePlans.companyId, companyId),
+        inArray(schedulePlans.scope, ['company', 'pattern']),
+      ),
+    ),
+);
+
+const readMemberPlans = prepared((db, { companyId, memberIds, from, to }: Which) =>
+  db
+    .select()
+    // Left to itself, MariaDB reads everyone's whole history by the primary key.
+    .from(schedulePlans, { forceIndex: memberIds ? 'PRIMARY' : 'by_end' })
+    .where(
+      and(
+        eq(schedulePlans.companyId, companyId),
+        eq(schedulePlans.scope, 'member'),
+        memberIds && inList(schedulePlans.ownerId, memberIds),
+        gte(schedulePlans.to, from),
+        lte(schedulePlans.from, to),
+      ),
+    ),
+);
+
+const readExceptions = prepared((db, { companyId, memberIds, from, to }: Which) => {
+  const { memberId, date, blocks, absence } = scheduleExceptions;
+  return db
+    .select({ memberId, date, blocks, absence })
+    .from(scheduleExceptions)
+    .where(
+      and(
+        eq(scheduleExceptions.companyId, companyId),
+        memberIds && inList(memberId, memberIds),
+        between(date, from, to),
+      ),
+    );
+});
 
 /**
  * Everyone's schedules, or those of the members named, in three queries. They are right for the
@@ -14,35 +65,11 @@ export async function loadSchedules(
   range: DateRange,
   memberIds?: readonly string[],
 ): Promise<Schedules> {
-  const [from, to] = [addDays(range.from, -1), addDays(range.to, 1)];
-  const { memberId, date, blocks, absence } = scheduleExceptions;
+  const which = { companyId, memberIds, from: addDays(range.from, -1), to: addDays(range.to, 1) };
   const [sharedPlans, memberPlans, exceptions] = await Promise.all([
-    plansWhere(
-      db,
-      eq(schedulePlans.companyId, companyId),
-      inArray(schedulePlans.scope, ['company', 'pattern']),
-    ),
-    // Left to itself, MariaDB reads everyone's whole history by the primary key.
-    db
-      .select()
-      .from(schedulePlans, { forceIndex: memberIds ? 'PRIMARY' : 'by_end' })
-      .where(
-        and(
-          ownedBy({ companyId, scope: 'member', ownerIds: memberIds }),
-          gte(schedulePlans.to, from),
-          lte(schedulePlans.from, to),
-        ),
-      ),
-    db
-      .select({ memberId, date, blocks, absence })
-      .from(scheduleExceptions)
-      .where(
-        and(
-          eq(scheduleExceptions.companyId, companyId),
-          memberIds && inArray(memberId, memberIds),
-          between(date, from, to),
-        ),
-      ),
+    readSharedPlans(db, { companyId }).then(oldestFirst),
+    readMemberPlans(db, which),
+    readExceptions(db, which),
   ]);
   return new Schedules({ plans: [...sharedPlans, ...memberPlans], exceptions });
 }

@@ -1,8 +1,9 @@
 import { addDays, LATEST_DATE, type LocalDate } from '@attendance/domain/calendar';
 import { WHOLE_COMPANY, type Plan, type ScheduleScope } from '@attendance/domain/schedule';
-import { and, eq, gt, gte, inArray, lt, min, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, min, type SQL } from 'drizzle-orm';
 import {
-  overwriting,
+  inList,
+  insertAll,
   schedulePlans,
   type Queryable,
   type SchedulePlanRow,
@@ -28,19 +29,19 @@ export function ownedBy({ companyId, scope, ownerIds }: Owners): SQL | undefined
   return and(
     eq(schedulePlans.companyId, companyId),
     eq(schedulePlans.scope, scope),
-    ownerIds && inArray(schedulePlans.ownerId, ownerIds),
+    ownerIds && inList(schedulePlans.ownerId, ownerIds),
   );
 }
 
 /** Oldest first. */
 export async function plansWhere(
   db: Queryable,
-  ...conditions: (SQL | undefined)[]
+  which: SQL | undefined,
 ): Promise<SchedulePlanRow[]> {
-  const rows = await db
-    .select()
-    .from(schedulePlans)
-    .where(and(...conditions));
+  return oldestFirst(await db.select().from(schedulePlans).where(which));
+}
+
+export function oldestFirst(rows: SchedulePlanRow[]): SchedulePlanRow[] {
   return rows.sort((a, b) => Number(a.from > b.from) - Number(a.from < b.from));
 }
 
@@ -64,16 +65,13 @@ export async function putPlans(
     .update(schedulePlans)
     .set({ to: addDays(from, -1) })
     .where(and(ownedBy(owners), lt(schedulePlans.from, from), gte(schedulePlans.to, from)));
-  await tx
-    .insert(schedulePlans)
-    .values(
-      ownerIds.map((ownerId) => {
-        const nextStart = nextStarts.get(ownerId);
-        const to = nextStart ? addDays(nextStart, -1) : LATEST_DATE;
-        return { companyId, scope, ownerId, from, to, isFirst, ...plan };
-      }),
-    )
-    .onDuplicateKeyUpdate(overwriting(schedulePlans, 'cycle', 'patternId', 'firstDay'));
+  const rows = ownerIds.map((ownerId) => {
+    const nextStart = nextStarts.get(ownerId);
+    const to = nextStart ? addDays(nextStart, -1) : LATEST_DATE;
+    return { companyId, scope, ownerId, from, to, isFirst, ...plan };
+  });
+  const { cycle, patternId, firstDay } = schedulePlans;
+  await insertAll(tx, schedulePlans, rows, [cycle, patternId, firstDay]);
 }
 
 /** Takes out one owner's row. The row before it then runs on in its place. */

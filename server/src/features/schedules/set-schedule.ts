@@ -6,9 +6,6 @@ import { changeSchedules } from './change-schedules';
 import { findPattern } from './pattern-rows';
 import { dropPlan, ownersOf, putPlans } from './plan-rows';
 
-/** Building one statement for thousands would keep punches waiting. */
-const MEMBERS_AT_ONCE = 250;
-
 export const setSchedule: UseCase<'setSchedule'> = (services, { caller, body }) =>
   saveWeek(services, caller, body);
 
@@ -21,14 +18,7 @@ export const assignPattern: UseCase<'assignPattern'> = (services, { caller, para
   changeSchedules(services, caller, body, async (tx, from) => {
     const { id } = await findPattern(tx, caller.companyId, params.id);
     const plan = planOf({ pattern: { id, firstDay: body.firstDay ?? from } });
-    const waiting = [...body.memberIds];
-    while (waiting.length > 0)
-      await putPlans(
-        tx,
-        ownersOf(caller.companyId, waiting.splice(0, MEMBERS_AT_ONCE)),
-        from,
-        plan,
-      );
+    await putPlans(tx, ownersOf(caller.companyId, body.memberIds), from, plan);
   });
 
 export const removeSchedule: UseCase<'removeSchedule'> = (services, { caller, params, query }) => {

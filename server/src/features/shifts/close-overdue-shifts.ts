@@ -2,7 +2,15 @@ import { MINUTE } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
-import { companies, inTransaction, shifts } from '../../db';
+import {
+  companies,
+  inTransaction,
+  prepared,
+  readCompany,
+  shifts,
+  type CompanyRow,
+  type Slots,
+} from '../../db';
 import type { Job } from '../../feature';
 import type { Services } from '../../services';
 import { withTimecards } from './with-timecards';
@@ -15,27 +23,45 @@ export const overdueShiftsJob: Job = {
   run: (services) => closeOverdueShifts(services, {}),
 };
 
+const findOverdue = prepared(
+  (db, { companyId, memberId, startedBy }: Slots<'startedBy', keyof MemberKey>) =>
+    db
+      .select({ companyId: shifts.companyId, memberId: shifts.memberId })
+      .from(shifts, { forceIndex: 'one_open_shift' })
+      .where(
+        and(
+          companyId
+            ? eq(shifts.companyId, companyId)
+            : inArray(shifts.companyId, db.select({ id: companies.id }).from(companies)),
+          eq(shifts.isOpen, 1),
+          memberId && eq(shifts.memberId, memberId),
+          lte(shifts.startAt, startedBy),
+        ),
+      )
+      .limit(BATCH),
+);
+
+/** The company, once no shift of it, or of the member named, is open past its limit. */
+export async function readCompanyUpToDate(
+  services: Services,
+  companyId: string,
+  memberId?: string,
+): Promise<CompanyRow> {
+  const [company] = await Promise.all([
+    readCompany(services.db, companyId),
+    closeOverdueShifts(services, { companyId, memberId }),
+  ]);
+  return company;
+}
+
 /** Call it before reading shifts, so that the 16-hour close never waits for the job's next turn. */
 export async function closeOverdueShifts(
   { db, clock }: Services,
   { companyId, memberId }: Partial<MemberKey>,
 ): Promise<void> {
   const now = clock();
-  const isOverdue = and(
-    companyId
-      ? eq(shifts.companyId, companyId)
-      : inArray(shifts.companyId, db.select({ id: companies.id }).from(companies)),
-    eq(shifts.isOpen, 1),
-    memberId ? eq(shifts.memberId, memberId) : undefined,
-    lte(shifts.startAt, now - MAX_OPEN_SHIFT),
-  );
-
   for (;;) {
-    const overdue = await db
-      .select({ companyId: shifts.companyId, memberId: shifts.memberId })
-      .from(shifts, { forceIndex: 'one_open_shift' })
-      .where(isOverdue)
-      .limit(BATCH);
+    const overdue = await findOverdue(db, { companyId, memberId, startedBy: now - MAX_OPEN_SHIFT });
     if (overdue.length === 0) return;
     // Opening a timecard is what closes its overdue shift.
     const opened = await inTransaction(db, (tx) =>

@@ -4,9 +4,10 @@ import { listShifts } from './list-shifts';
 
 export const shiftsFeature: Feature = { useCases: { listShifts }, jobs: [overdueShiftsJob] };
 
-export { closeOverdueShifts } from './close-overdue-shifts';
-export { overlapping, shiftsDuring } from './list-shifts';
+export { closeOverdueShifts, readCompanyUpToDate } from './close-overdue-shifts';
+export { isLockedAt } from './is-locked-at';
 export { presentShift } from './present-shift';
+export * from './read-shifts';
 export type { Actor, Cause, Timecard } from './timecard';
 export { transferShifts } from './transfer-shifts';
 export { withTimecard, withTimecards } from './with-timecards';

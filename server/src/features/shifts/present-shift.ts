@@ -1,10 +1,10 @@
 import type { Shift } from '@attendance/contract';
-import { toIso } from '@attendance/domain/calendar';
+import { isoOrNull, toIso } from '@attendance/domain/calendar';
 import type { ShiftRow } from '../../db';
 
 export function presentShift(shift: ShiftRow): Shift {
   const { id, memberId, zoneId, startMethod, endMethod, flags, needsReview } = shift;
-  const endAt = shift.endAt === null ? null : toIso(shift.endAt);
+  const endAt = isoOrNull(shift.endAt);
   const state = shift.voided ? 'voided' : endAt ? 'closed' : 'open';
   return {
     id,

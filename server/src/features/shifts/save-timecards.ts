@@ -8,6 +8,7 @@ import {
   shiftHistory,
   shifts,
   type ShiftRow,
+  type Slots,
   type Transaction,
 } from '../../db';
 import { raiseAlerts } from '../alerts';
@@ -25,11 +26,11 @@ const CHANGEABLE = [
   shifts.revision,
 ];
 
-const deletePingsOf = prepared((db) =>
+const deletePingsOf = prepared((db, { companyIds, shiftIds }: Slots<'companyIds' | 'shiftIds'>) =>
   db
     .delete(presencePings)
     .where(
-      and(inList(presencePings.companyId, 'companyIds'), inList(presencePings.shiftId, 'shiftIds')),
+      and(inList(presencePings.companyId, companyIds), inList(presencePings.shiftId, shiftIds)),
     ),
 );
 

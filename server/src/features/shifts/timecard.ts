@@ -6,12 +6,12 @@ import {
   type ActorKind,
   type ShiftAction,
 } from '@attendance/domain/shifts';
-import { wallClockOf } from '@attendance/domain/time-zones';
 import type { MemberKey } from '../../callers';
 import { newId, type CompanyRow, type HistoryRow, type MemberRow, type ShiftRow } from '../../db';
 import { invalidInput, Refusal } from '../../refusal';
 import type { NewAlert } from '../alerts';
-import { assertUnlocked } from '../company';
+import { periodLocked } from '../company';
+import { isLockedAt } from './is-locked-at';
 
 export interface Actor {
   kind: ActorKind;
@@ -161,10 +161,6 @@ export class Timecard {
   }
 
   private assertUnlocked({ startAt }: ShiftRow): void {
-    const { lockedThrough, timeZone } = this.company;
-    if (!lockedThrough) return;
-    const isOfLockedNight = startAt < (this.member.lockedUntil ?? -Infinity);
-    const date = isOfLockedNight ? lockedThrough : wallClockOf(timeZone).dateAt(startAt);
-    assertUnlocked(this.company, date);
+    if (isLockedAt(this.company, this.member, startAt)) throw periodLocked(this.company);
   }
 }

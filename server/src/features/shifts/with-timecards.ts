@@ -1,11 +1,11 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
 import type { MemberKey } from '../../callers';
-import type { ShiftRow, Transaction } from '../../db';
+import { readCompanies, type Transaction } from '../../db';
+import { groupByMember } from '../../group-by';
 import { found } from '../../refusal';
 import { saveTimecards } from './save-timecards';
 import { Timecard } from './timecard';
-import { lockFreeMembers, lockMembers, readCompanies, readShifts } from './timecard-queries';
+import { lockFreeMembers, lockMembers, readShiftsSince } from './timecard-queries';
 
 interface Scope {
   now: Instant;
@@ -27,13 +27,10 @@ export async function withTimecards<Result>(
     memberIds: keys.map((key) => key.memberId),
   };
   const holders = await (skipBusy ? lockFreeMembers : lockMembers)(tx, ids);
-  const [companyRows, shiftRows] = await Promise.all([
+  const [companyRows, shiftsOf] = await Promise.all([
     readCompanies(tx, ids),
-    readShifts(tx, { ...ids, since, earliestStart: since - MAX_SHIFT_LENGTH }),
+    readShiftsSince(tx, { ...ids, since }).then(groupByMember),
   ]);
-
-  const shiftsOf = new Map(holders.map(({ memberId }): [string, ShiftRow[]] => [memberId, []]));
-  for (const shift of shiftRows) shiftsOf.get(shift.memberId)?.push(shift);
 
   const cards = holders.map((holder) => {
     const company = found(companyRows.filter(({ id }) => id === holder.companyId));

@@ -1,9 +1,9 @@
-import { members, newId, overwriting, type Transaction } from '../../db';
+import { insertAll, members, newId, type Transaction } from '../../db';
 import type { UseCase } from '../../feature';
+import { inTurns } from '../../in-turns';
 import { addMembers } from '../members';
 import { putRates } from '../rates';
 import { changeTermsFrom } from '../terms';
-import { inTurns } from './in-turns';
 import { planImport, type PlannedRow } from './plan-import';
 import { readStaffList } from './read-staff-list';
 
@@ -24,7 +24,7 @@ export const importMembers: UseCase<'importMembers'> = async (services, { caller
           ? { companyId, memberId, from, hourlyRate }
           : [],
       );
-      if (added.length > 0) await addMembers(tx, added, now);
+      await addMembers(tx, added, now);
       await putRates(tx, newRates, now);
     });
     await updateDetails(tx, companyId, rows);
@@ -32,25 +32,14 @@ export const importMembers: UseCase<'importMembers'> = async (services, { caller
   });
 };
 
-/** A changed member cannot punch until the commit, so this goes last, with its statements made ready first. */
-async function updateDetails(
-  tx: Transaction,
-  companyId: string,
-  rows: PlannedRow[],
-): Promise<void> {
-  const takeDetails = overwriting(members, 'displayName', 'email', 'payrollId', 'claimedAt');
-  const statements: { execute(): Promise<unknown> }[] = [];
-  await inTurns(rows, (slice) => {
-    const changed = slice.flatMap(({ member, before, displayName, email, payrollId }) => {
-      if (!member || Object.keys(before).every((detail) => detail === 'hourlyRate')) return [];
-      const newAddress = 'email' in before && { email, claimedAt: null };
-      // The row exists, so `joinedAt` only completes the statement.
-      return { ...member, companyId, displayName, payrollId, ...newAddress, joinedAt: 0 };
-    });
-    if (changed.length > 0)
-      statements.push(
-        tx.insert(members).values(changed).onDuplicateKeyUpdate(takeDetails).prepare(),
-      );
+/** A changed member cannot punch until the commit, so this goes last, and in one go. */
+function updateDetails(tx: Transaction, companyId: string, rows: PlannedRow[]): Promise<void> {
+  const changed = rows.flatMap(({ member, before, displayName, email, payrollId }) => {
+    if (!member || Object.keys(before).every((detail) => detail === 'hourlyRate')) return [];
+    const newAddress = 'email' in before && { email, claimedAt: null };
+    // The row exists, so `joinedAt` only completes the statement.
+    return { ...member, companyId, displayName, payrollId, ...newAddress, joinedAt: 0 };
   });
-  for (const statement of statements) await statement.execute();
+  const { displayName, email, payrollId, claimedAt } = members;
+  return insertAll(tx, members, changed, [displayName, email, payrollId, claimedAt]);
 }

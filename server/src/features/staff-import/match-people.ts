@@ -1,6 +1,6 @@
 import { foldText } from '@attendance/domain/typed';
+import { inTurns } from '../../in-turns';
 import type { TeamRow } from '../team';
-import { inTurns } from './in-turns';
 import type { ListedPerson } from './read-person';
 import type { StaffList } from './read-staff-list';
 

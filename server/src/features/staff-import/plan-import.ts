@@ -1,9 +1,9 @@
 import { STAFF_DETAILS, type ImportedRow, type Reply } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
 import type { Queryable } from '../../db';
+import { inTurns } from '../../in-turns';
 import { ratesOn } from '../rates';
 import { assertRoomFor, readMembers, type TeamRow } from '../team';
-import { inTurns } from './in-turns';
 import { isSamePayrollId, matchPeople } from './match-people';
 import type { ListedPerson } from './read-person';
 import type { StaffList } from './read-staff-list';

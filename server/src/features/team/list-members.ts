@@ -4,20 +4,16 @@ import { inArray } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import { members, readCompany } from '../../db';
 import type { UseCase } from '../../feature';
-import { giveWay } from '../../give-way';
+import { mapInTurns } from '../../in-turns';
 import { found } from '../../refusal';
 import type { Services } from '../../services';
-import { byName } from '../members';
+import { sortByName } from '../members';
 import { ratesOn } from '../rates';
 import { readMembers, type TeamRow } from './read-members';
 
-export const listMembers: UseCase<'listMembers'> = async (services, { caller }) => {
-  const everyone = await presentMembers(services, caller.companyId);
-  everyone.sort(byName);
-  // With thousands of people, punches get a turn before the reply is checked and written.
-  await giveWay();
-  return { items: everyone };
-};
+export const listMembers: UseCase<'listMembers'> = async (services, { caller }) => ({
+  items: await sortByName(await presentMembers(services, caller.companyId)),
+});
 
 export const getMember: UseCase<'getMember'> = (services, { caller: { companyId }, params }) =>
   presentMember(services, { companyId, memberId: params.id });
@@ -36,7 +32,7 @@ async function presentMembers(
     readMembers(db, companyId, ids && inArray(members.id, ids)),
     ratesOn(db, companyId, wallClockOf(timeZone).dateAt(clock()), ids),
   ]);
-  return rows.map((row) => ({
+  return mapInTurns(rows, (row) => ({
     id: row.id,
     displayName: row.displayName,
     role: row.role,

@@ -1,19 +1,11 @@
 import type { DateRange } from '@attendance/domain/calendar';
-import { readCompany, type CompanyRow, type Queryable } from '../../db';
+import type { CompanyRow, Queryable } from '../../db';
 import { giveWay } from '../../give-way';
 import { Refusal } from '../../refusal';
-import type { Services } from '../../services';
 import { loadSchedules } from '../schedules';
-import { closeOverdueShifts } from '../shifts';
+import { readBriefShifts, readWholeShifts, type BriefShift, type ShiftReader } from '../shifts';
 import type { MemberFigures } from './member-figures';
-import {
-  readBatch,
-  readBriefShifts,
-  readWholeShifts,
-  type BriefShift,
-  type MemberRecords,
-  type ShiftReader,
-} from './read-batch';
+import { readBatch, type MemberRecords } from './read-batch';
 import { readRoster } from './read-roster';
 import { reckonerFor } from './reckon';
 import { loadCalendar, type Supposition } from './terms';
@@ -26,19 +18,6 @@ interface Scope {
 
 /** The rows for this many person-days are read in a few milliseconds, which a punch may have to wait. */
 const DAYS_AT_ONCE = 2500;
-
-/** The company, once no shift of it, or of the member named, is open past its limit. */
-export async function readCompanyUpToDate(
-  services: Services,
-  companyId: string,
-  memberId?: string,
-): Promise<CompanyRow> {
-  const [company] = await Promise.all([
-    readCompany(services.db, companyId),
-    closeOverdueShifts(services, { companyId, memberId }),
-  ]);
-  return company;
-}
 
 /**
  * Each person's figures for a range, by name: locked days as they were stored, and the rest

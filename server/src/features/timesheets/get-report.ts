@@ -2,8 +2,9 @@ import { rangeOf, type ReportRow } from '@attendance/contract';
 import { datesIn } from '@attendance/domain/calendar';
 import { sumTotals, Tally } from '@attendance/domain/pay';
 import type { UseCase } from '../../feature';
+import { readCompanyUpToDate } from '../shifts';
 import { describePeriod } from './describe-period';
-import { briefFiguresOf, readCompanyUpToDate } from './figures-of';
+import { briefFiguresOf } from './figures-of';
 
 export const getReport: UseCase<'getReport'> = async (services, { caller, query }) => {
   const { db } = services;

@@ -1,13 +1,12 @@
 import { rangeOf, type TimesheetDay } from '@attendance/contract';
 import type { WallClock } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { eq } from 'drizzle-orm';
-import { zones } from '../../db';
 import type { UseCase } from '../../feature';
 import { memberInView } from '../members';
-import { presentShift } from '../shifts';
+import { presentShift, readCompanyUpToDate } from '../shifts';
+import { zoneNamesOf } from '../zones';
 import { describePeriod } from './describe-period';
-import { figuresOfMember, readCompanyUpToDate } from './figures-of';
+import { figuresOfMember } from './figures-of';
 import type { DayFigures } from './member-figures';
 
 export const getTimesheet: UseCase<'getTimesheet'> = async (services, { caller, query }) => {
@@ -15,14 +14,14 @@ export const getTimesheet: UseCase<'getTimesheet'> = async (services, { caller, 
   const { companyId, memberId } = await memberInView(db, caller, query.memberId);
   const company = await readCompanyUpToDate(services, companyId, memberId);
   const range = rangeOf(query);
-  const [{ member, totals, days, wasThereDuring }, period, allZones] = await Promise.all([
+  const [{ member, totals, days, wasThereDuring }, period, zoneNames] = await Promise.all([
     figuresOfMember(db, company, range, memberId),
     describePeriod(db, company, range, memberId),
-    db.select({ id: zones.id, name: zones.name }).from(zones).where(eq(zones.companyId, companyId)),
+    zoneNamesOf(db, companyId),
   ]);
 
   const wallClock = wallClockOf(company.timeZone);
-  const zoneNames = new Map(allZones.map(({ id, name }) => [id, name]));
+
   return {
     ...period,
     ...totals,

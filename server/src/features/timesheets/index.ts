@@ -4,7 +4,7 @@ import { getTimesheet } from './get-timesheet';
 
 export const timesheetsFeature: Feature = { useCases: { getTimesheet, getReport } };
 
-export { briefFiguresOf, figuresOf, figuresOfMember, readCompanyUpToDate } from './figures-of';
+export { briefFiguresOf, figuresOf, figuresOfMember } from './figures-of';
 export type { DayFigures, MemberFigures } from './member-figures';
 export { eraseLockedName, storeFigures, type StoredOutcome } from './store-figures';
 export { supposeShifts } from './suppose-shifts';

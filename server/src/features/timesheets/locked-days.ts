@@ -1,16 +1,9 @@
 import { monthOf, rangeOfMonth, type DateRange } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
-import { and, between, eq, gte, inArray, type SQL } from 'drizzle-orm';
-import { lockedFigures, type CompanyRow, type Queryable, type StoredDay } from '../../db';
+import { and, between, eq, gte, type SQL } from 'drizzle-orm';
+import { inList, lockedFigures, type CompanyRow, type Queryable, type StoredDay } from '../../db';
+import { lockedPartOf } from '../company';
 import type { DayFigures } from './member-figures';
-
-export function lockedPartOf(
-  { lockedThrough }: CompanyRow,
-  { from, to }: DateRange,
-): DateRange | null {
-  if (!lockedThrough || lockedThrough < from) return null;
-  return { from, to: to < lockedThrough ? to : lockedThrough };
-}
 
 /** No row spans two months, which bounds the search however long the history. */
 export function storedDuring(
@@ -20,7 +13,7 @@ export function storedDuring(
 ): SQL | undefined {
   return and(
     eq(lockedFigures.companyId, companyId),
-    memberIds && inArray(lockedFigures.memberId, memberIds),
+    memberIds && inList(lockedFigures.memberId, memberIds),
     between(lockedFigures.from, rangeOfMonth(monthOf(from)).from, to),
     gte(lockedFigures.to, from),
   );

@@ -1,60 +1,32 @@
-import type { PayCalendar, PayShift, Rate } from '@attendance/domain/pay';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { OpenSpan } from '@attendance/domain/calendar';
+import type { PayCalendar, Rate } from '@attendance/domain/pay';
+import { and, eq } from 'drizzle-orm';
 import {
   employments,
   inList,
   prepared,
-  selectPlain,
-  shifts,
   type CompanyRow,
   type Queryable,
-  type ShiftRow,
+  type Slots,
   type StoredDay,
 } from '../../db';
-import { groupByMember } from '../../group-by-member';
+import { groupByMember } from '../../group-by';
+import { lockedPartOf } from '../company';
 import { loadRates } from '../rates';
-import { overlapping } from '../shifts';
-import { lockedPartOf, readStoredDays } from './locked-days';
+import type { BriefShift, ShiftReader } from '../shifts';
+import { readStoredDays } from './locked-days';
 import type { ListedMember } from './member-figures';
-
-export type BriefShift = PayShift & { memberId: string };
-export type ShiftReader<Shift> = (db: Queryable, where: SQL | undefined) => Promise<Shift[]>;
 
 /** All that is stored about one person that bears on a range, but for their schedule. */
 export interface MemberRecords<Shift> {
   member: ListedMember;
   shifts: Shift[];
   rates: Rate[];
-  employments: Pick<PayShift, 'startAt' | 'endAt'>[];
+  employments: OpenSpan[];
   storedDays: StoredDay[];
 }
 
-const { companyId, memberId, id, startAt, endAt, needsReview } = shifts;
-
-export const readWholeShifts: ShiftReader<ShiftRow> = (db, where) =>
-  db
-    .select()
-    .from(shifts, { forceIndex: 'PRIMARY' })
-    .where(where)
-    .orderBy(companyId, memberId, startAt, id);
-
-export const readBriefShifts: ShiftReader<BriefShift> = async (db, where) => {
-  const rows = await selectPlain(db, { memberId, id, startAt, endAt, needsReview }, (select) =>
-    select
-      .from(shifts, { forceIndex: 'PRIMARY' })
-      .where(where)
-      .orderBy(companyId, memberId, startAt, id),
-  );
-  return rows.map((row) => ({
-    memberId: row.memberId,
-    id: row.id,
-    startAt: row.startAt,
-    endAt: row.endAt,
-    needsReview: row.needsReview === 1,
-  }));
-};
-
-const readEmployments = prepared((db) =>
+const readEmployments = prepared((db, { companyId, memberIds }: Slots<'companyId' | 'memberIds'>) =>
   db
     .select({
       memberId: employments.memberId,
@@ -62,12 +34,7 @@ const readEmployments = prepared((db) =>
       endAt: employments.endAt,
     })
     .from(employments)
-    .where(
-      and(
-        eq(employments.companyId, sql.placeholder('companyId')),
-        inList(employments.memberId, 'ids'),
-      ),
-    ),
+    .where(and(eq(employments.companyId, companyId), inList(employments.memberId, memberIds))),
 );
 
 export async function readBatch<Shift extends BriefShift>(
@@ -77,16 +44,14 @@ export async function readBatch<Shift extends BriefShift>(
   batch: readonly ListedMember[],
   readShifts: ShiftReader<Shift>,
 ): Promise<MemberRecords<Shift>[]> {
-  const ids = batch.map((member) => member.id);
+  const memberIds = batch.map((member) => member.id);
+  const people = { companyId: company.id, memberIds };
   const isWhollyLocked = lockedPartOf(company, range)?.to === range.to;
   const [shiftsOf, ratesOf, employmentsOf, storedDaysOf] = await Promise.all([
-    readShifts(
-      db,
-      and(eq(companyId, company.id), inList(memberId, ids), overlapping(shiftSpan)),
-    ).then(groupByMember),
-    loadRates(db, company.id, ids),
-    readEmployments(db, { companyId: company.id, ids }).then(groupByMember),
-    readStoredDays(db, company, isWhollyLocked ? range : reach, ids),
+    readShifts(db, { ...people, ...shiftSpan }).then(groupByMember),
+    loadRates(db, company.id, memberIds),
+    readEmployments(db, people).then(groupByMember),
+    readStoredDays(db, company, isWhollyLocked ? range : reach, memberIds),
   ]);
   return batch.map((member) => ({
     member,

@@ -1,17 +1,28 @@
-import { type DateRange } from '@attendance/domain/calendar';
+import { monthPartsOf, type DateRange } from '@attendance/domain/calendar';
 import { and, eq } from 'drizzle-orm';
 import {
   inList,
   lockedFigures,
   members,
+  prepared,
   selectPlain,
   type CompanyRow,
   type Queryable,
+  type Slots,
 } from '../../db';
-import { byName } from '../members';
-import { lockedPartOf, storedDuring } from './locked-days';
-import { monthPartsOf } from './month-parts';
+import { lockedPartOf } from '../company';
+import { sortByName } from '../members';
+import { storedDuring } from './locked-days';
 import type { ListedMember } from './member-figures';
+
+const readNames = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) => {
+  const { id, displayName, payrollId } = members;
+  return selectPlain(db, { id, displayName, payrollId }, (select) =>
+    select
+      .from(members)
+      .where(and(eq(members.companyId, companyId), memberIds && inList(id, memberIds))),
+  );
+});
 
 /** Everyone who might have a row for the range, or the members named, by name. */
 export async function readRoster(
@@ -20,15 +31,7 @@ export async function readRoster(
   range: DateRange,
   memberIds?: readonly string[],
 ): Promise<ListedMember[]> {
-  const current = await selectPlain(
-    db,
-    { id: members.id, displayName: members.displayName, payrollId: members.payrollId },
-    (select) =>
-      select
-        .from(members)
-        .where(and(eq(members.companyId, company.id), memberIds && inList(members.id, memberIds))),
-  );
-
+  const current = await readNames(db, { companyId: company.id, memberIds });
   const lockedPart = lockedPartOf(company, range);
   const isWhollyLocked = lockedPart?.to === range.to;
   const roster = new Map(current.map((member) => [member.id, member]));
@@ -43,5 +46,5 @@ export async function readRoster(
       if (isWhollyLocked || !roster.has(member.id)) roster.set(member.id, member);
     }
   }
-  return [...roster.values()].sort((a, b) => byName(a, b) || (a.id < b.id ? -1 : 1));
+  return sortByName([...roster.values()]);
 }

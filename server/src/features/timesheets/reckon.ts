@@ -1,8 +1,9 @@
-import { addDays, datesIn, type Span } from '@attendance/domain/calendar';
+import { datesIn, isDuring, type Span } from '@attendance/domain/calendar';
 import { sumTotals, workOutPay, type PayCalendar, type PayShift } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedule';
 import type { CompanyRow } from '../../db';
-import { fromStoredDay, lockedPartOf } from './locked-days';
+import { lockedPartOf, unlockedPartOf } from '../company';
+import { fromStoredDay } from './locked-days';
 import type { DayFigures, MemberFigures } from './member-figures';
 import type { MemberRecords } from './read-batch';
 
@@ -22,8 +23,8 @@ export function reckonerFor(
   const { lockedThrough: through } = company;
   const lockedPart = lockedPartOf(company, range);
   const lockedDates = lockedPart ? datesIn(lockedPart) : [];
-  const from = addDays(range.from, lockedDates.length);
-  const unlockedSpan = from <= range.to ? wallClock.spanOf({ from, to: range.to }) : null;
+  const unlockedPart = unlockedPartOf(company, range);
+  const unlockedSpan = unlockedPart && wallClock.spanOf(unlockedPart);
 
   return (records) => {
     const { member, shifts, rates, employments, storedDays } = records;
@@ -40,8 +41,8 @@ export function reckonerFor(
     }
 
     const wasThereDuring = (span: Span): boolean =>
-      employments.some((time) => reachesInto(span, time)) ||
-      shifts.some((shift) => shift.endAt !== null && reachesInto(span, shift));
+      employments.some((time) => isDuring(span, time)) ||
+      shifts.some((shift) => shift.endAt !== null && isDuring(span, shift));
     const hasRow =
       (unlockedSpan !== null && wasThereDuring(unlockedSpan)) ||
       storedDays.some((day) => day.hasRow && day.date >= range.from) ||
@@ -57,8 +58,4 @@ function lockedDaysOf<Shift extends PayShift>({
   if (storedDays.length === 0) return new Map();
   const shiftsById = new Map(shifts.map((shift) => [shift.id, shift]));
   return new Map(storedDays.map((day) => [day.date, fromStoredDay(day, shiftsById)]));
-}
-
-function reachesInto(span: Span, { startAt, endAt }: Pick<PayShift, 'startAt' | 'endAt'>): boolean {
-  return startAt < span.endAt && (endAt ?? Infinity) > span.startAt;
 }

@@ -1,12 +1,17 @@
 import { FORMER_EMPLOYEE } from '@attendance/contract';
-import { addDays, datesIn, type DateRange, type Instant } from '@attendance/domain/calendar';
+import {
+  addDays,
+  datesIn,
+  monthPartsOf,
+  type DateRange,
+  type Instant,
+} from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import { insertAll, lockedFigures, type CompanyRow, type Transaction } from '../../db';
 import { briefFiguresOf } from './figures-of';
 import { storedDuring, toStoredDay } from './locked-days';
-import { monthPartsOf } from './month-parts';
 
 const ROWS_AT_ONCE = 50;
 

@@ -1,8 +1,8 @@
 import { addDays, monthOf, rangeOfMonth } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { UseCase } from '../../feature';
-import { presentShift, shiftsDuring } from '../shifts';
-import { figuresOfMember, readCompanyUpToDate } from '../timesheets';
+import { presentShift, readCompanyUpToDate, shiftsDuring } from '../shifts';
+import { figuresOfMember } from '../timesheets';
 import { zonesInUse } from '../zones';
 import { readPlannedDays } from './read-planned-days';
 

@@ -7,4 +7,4 @@ export const zonesFeature: Feature = {
   useCases: { listZones, createZone, updateZone, archiveZone },
 };
 
-export { zonesInUse } from './list-zones';
+export { everyZoneOf, zoneNamesOf, zonesInUse } from './list-zones';

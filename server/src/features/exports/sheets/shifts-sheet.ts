@@ -1,7 +1,7 @@
 import { floorToMinute, MINUTE, type Instant } from '@attendance/domain/calendar';
-import { eq } from 'drizzle-orm';
-import { zones, type Queryable, type ShiftRow } from '../../../db';
+import type { Queryable, ShiftRow } from '../../../db';
 import { figuresOf, type MemberFigures } from '../../timesheets';
+import { zoneNamesOf } from '../../zones';
 import type { Edition } from '../edition';
 import { renderEach } from '../stream-file';
 import type { Sheet } from '../xlsx/sheet';
@@ -13,8 +13,7 @@ interface ShiftLine extends PersonRow {
 
 export async function shiftsSheet(db: Queryable, edition: Edition): Promise<Sheet<ShiftLine>> {
   const { company, range, wallClock, words } = edition;
-  const allZones = await db.select().from(zones).where(eq(zones.companyId, company.id));
-  const zoneNames = new Map<string | null, string>(allZones.map(({ id, name }) => [id, name]));
+  const zoneNames = await zoneNamesOf(db, company.id);
 
   const onTheWall = (instant: Instant | null): number | null =>
     instant && floorToMinute(instant) + wallClock.offsetMinutesAt(instant) * MINUTE;

@@ -1,4 +1,20 @@
-import { MINUTE, type Span } from '../calendar';
+import { MINUTE, type Instant } from './durations';
+
+/** `startAt` is included and `endAt` is not. */
+export interface Span {
+  startAt: Instant;
+  endAt: Instant;
+}
+
+/** A shift or an employment, which has no end while it lasts. */
+export interface OpenSpan {
+  startAt: Instant;
+  endAt: Instant | null;
+}
+
+export function isDuring(span: Span, { startAt, endAt }: OpenSpan): boolean {
+  return startAt < span.endAt && (endAt ?? Infinity) > span.startAt;
+}
 
 /** In milliseconds. */
 export function overlapOf(a: Span, b: Span): number {
