@@ -16,3 +16,4 @@ export * from './use-leave-guard';
 export * from './use-me';
 export * from './use-now';
 export * from './use-query';
+export * from './use-second';

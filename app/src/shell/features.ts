@@ -1,14 +1,16 @@
 import { consentFeature } from '../features/consent';
 import { correctionsFeature } from '../features/corrections';
 import { displaysFeature } from '../features/displays';
+import { doorFeature } from '../features/door';
 import { holidaysFeature } from '../features/holidays';
-import { kioskFeature } from '../features/kiosk';
+import { kioskPinsFeature } from '../features/kiosk-pins';
 import { liveFeature } from '../features/live';
 import { messagesFeature } from '../features/messages';
 import { monthFeature } from '../features/month';
 import { notificationsFeature } from '../features/notifications';
 import { onboardingFeature } from '../features/onboarding';
 import { payRulesFeature } from '../features/pay-rules';
+import { qrFeature } from '../features/qr';
 import { ratesFeature } from '../features/rates';
 import { reportsFeature } from '../features/reports';
 import { reviewFeature } from '../features/review';
@@ -16,7 +18,6 @@ import { scanFeature } from '../features/scan';
 import { schedulesFeature } from '../features/schedules';
 import { settingsFeature } from '../features/settings';
 import { setupFeature } from '../features/setup';
-import { showQrFeature } from '../features/show-qr';
 import { signInFeature } from '../features/sign-in';
 import { staffImportFeature } from '../features/staff-import';
 import { teamFeature } from '../features/team';
@@ -28,14 +29,16 @@ export const features: AppFeature[] = [
   consentFeature,
   correctionsFeature,
   displaysFeature,
+  doorFeature,
   holidaysFeature,
-  kioskFeature,
+  kioskPinsFeature,
   liveFeature,
   messagesFeature,
   monthFeature,
   notificationsFeature,
   onboardingFeature,
   payRulesFeature,
+  qrFeature,
   ratesFeature,
   reportsFeature,
   reviewFeature,
@@ -43,7 +46,6 @@ export const features: AppFeature[] = [
   schedulesFeature,
   settingsFeature,
   setupFeature,
-  showQrFeature,
   signInFeature,
   staffImportFeature,
   teamFeature,

@@ -1,11 +1,9 @@
-import { lazyScreen, SIGNED_IN, type AppFeature } from '../../runtime';
+import { lazyScreen, type AppFeature } from '../../runtime';
 
 declare module '../../runtime/screens' {
   interface ScreenParams {
     Displays: undefined;
     Display: { displayId: string };
-    PairDisplay: { code?: string } | undefined;
-    Door: undefined;
   }
 }
 
@@ -20,16 +18,6 @@ export const displaysFeature: AppFeature = {
       path: 'setup/displays/:displayId',
       audiences: ['manager'],
       component: lazyScreen(() => import('./display-screen')),
-    },
-    PairDisplay: {
-      path: 'pair',
-      audiences: ['visitor', ...SIGNED_IN],
-      component: lazyScreen(() => import('./pair-display-screen')),
-    },
-    Door: {
-      path: 'door',
-      audiences: ['display'],
-      component: lazyScreen(() => import('./door-screen')),
     },
   },
 };

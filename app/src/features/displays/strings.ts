@@ -39,20 +39,6 @@ export const strings = translated({
     pairSteps: (address: string) => `On the tablet, open ${address} and type this code.`,
     worksUntil: (time: string) => `Works once, until ${time}`,
     useThisDevice: 'Use this device instead',
-    pairTitle: 'Pair a door display',
-    pairExplanation:
-      "This device will show your company's QR code at the door. It can't open anyone's hours or pay.",
-    pairingCode: 'Pairing code',
-    pairingCodeHint: 'A manager gets one in Setup, under Door displays.',
-    pair: 'Pair this device',
-    signsYouOut: {
-      title: 'Pairing signs you out here',
-      body: 'All that this device has kept of your account is erased.',
-    },
-    sendPunchesFirst: {
-      title: 'Your punches have not been sent yet',
-      body: 'Pairing would erase them. Connect this device, and wait here until they have gone.',
-    },
   },
   tr: {
     displays: 'Kapı ekranları',
@@ -89,19 +75,5 @@ export const strings = translated({
     pairSteps: (address) => `Tablette ${address} adresini açın ve bu kodu girin.`,
     worksUntil: (time) => `Tek kullanımlık. Son geçerlilik: ${time}`,
     useThisDevice: 'Bu cihazı kullan',
-    pairTitle: 'Kapı ekranı eşleştir',
-    pairExplanation:
-      'Bu cihaz kapıda şirketinizin QR kodunu gösterecek. Kimsenin saatlerine ya da ücretine erişemez.',
-    pairingCode: 'Eşleştirme kodu',
-    pairingCodeHint: 'Yönetici bu kodu Kurulum’daki Kapı ekranları sayfasından alır.',
-    pair: 'Bu cihazı eşleştir',
-    signsYouOut: {
-      title: 'Eşleştirince buradaki oturumunuz kapanır',
-      body: 'Hesabınızla ilgili bu cihazda saklanan her şey silinir.',
-    },
-    sendPunchesFirst: {
-      title: 'Giriş çıkış kayıtlarınız henüz gönderilmedi',
-      body: 'Eşleştirme bunları siler. Cihazı internete bağlayın ve gönderilmelerini bekleyin.',
-    },
   },
 });

@@ -1,5 +1,6 @@
 import type { KioskPerson, Language } from '@attendance/contract';
 
+/** In the language's own alphabet, which the kiosk's letter keys follow too. */
 export function sortByName<Person extends KioskPerson>(
   people: readonly Person[],
   language: Language,

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { LastUpdated, useGo } from '../../runtime';
 import { ListCard, ListRow, Screen, Text } from '../../ui';
-import { KioskPinRow } from '../kiosk';
+import { KioskPinRow } from '../kiosk-pins';
 import { ClaimCard } from './claim-card';
 import { MemberAccess } from './member-access';
 import { MemberMark, MemberRate } from './member-marks';

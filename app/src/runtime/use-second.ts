@@ -1,6 +1,6 @@
 import { SECOND, type Instant } from '@attendance/domain/calendar';
 import { useEffect, useReducer } from 'react';
-import { useClient, useDevice, useSignal } from '../../runtime';
+import { useClient, useDevice, useSignal } from './app-context';
 
 /** The server's time. The component is drawn again each second, and as the device wakes. */
 export function useSecond(): Instant {

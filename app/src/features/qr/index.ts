@@ -7,7 +7,7 @@ declare module '../../runtime/screens' {
   }
 }
 
-export const showQrFeature: AppFeature = {
+export const qrFeature: AppFeature = {
   screens: {
     ShowQr: {
       path: 'qr',
@@ -24,4 +24,3 @@ export const showQrFeature: AppFeature = {
 };
 
 export { QrStage } from './qr-stage';
-export { useSecond } from './use-second';

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useStrings } from '../../i18n';
 import { useAction, useClient } from '../../runtime';
 import { Button, Card, CheckRow, Column, Heading, ListCard, Text, useConfirm } from '../../ui';
-import { pinStrings } from './pin-strings';
+import { strings } from './strings';
 
 const GROUPS = ['missing', 'everyone'] as const;
 
@@ -14,7 +14,7 @@ interface DrawPinsCardProps {
 }
 
 export function DrawPinsCard({ members, onDrawn }: DrawPinsCardProps): ReactNode {
-  const t = useStrings(pinStrings);
+  const t = useStrings(strings);
   const { api } = useClient();
   const confirm = useConfirm();
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('missing');

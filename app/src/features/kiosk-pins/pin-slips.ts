@@ -1,10 +1,10 @@
 import type { Language, Reply } from '@attendance/contract';
 import escapeHtml from 'escape-html';
-import { pinStrings } from './pin-strings';
+import { strings } from './strings';
 
 /** Pages to cut up, so that each person sees only their own PIN. */
 export function pinSlipsHtml(people: Reply<'drawPins'>['items'], language: Language): string {
-  const t = pinStrings[language];
+  const t = strings[language];
   const slips = people.map(({ displayName, hint, pin }) => {
     const name = escapeHtml(hint ? `${displayName} (…${hint})` : displayName);
     return `<div><b>${name}</b><p>${pin}</p><small>${t.slipHint}</small></div>`;

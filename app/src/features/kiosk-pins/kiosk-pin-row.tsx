@@ -4,11 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { useStrings } from '../../i18n';
 import { useAction, useClient, useForm, useQuery } from '../../runtime';
 import { Button, ListRow, Sheet, TextField, useConfirm, useToast } from '../../ui';
-import { pinStrings } from './pin-strings';
+import { strings } from './strings';
 
 /** For an active member's page. */
 export function KioskPinRow({ memberId }: { memberId: string }): ReactNode {
-  const t = useStrings(pinStrings);
+  const t = useStrings(strings);
   const { api } = useClient();
   const confirm = useConfirm();
   const [isOpen, setIsOpen] = useState(false);
@@ -44,7 +44,7 @@ interface PinSheetProps {
 }
 
 function PinSheet({ memberId, onClose, children }: PinSheetProps): ReactNode {
-  const t = useStrings(pinStrings);
+  const t = useStrings(strings);
   const { api } = useClient();
   const toast = useToast();
   const form = useForm({

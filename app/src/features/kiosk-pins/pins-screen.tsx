@@ -4,15 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Loaded, useAction, useDevice, useQuery } from '../../runtime';
 import { Button, ListRow, ListScreen, Notice, Screen, Text } from '../../ui';
+import { kioskStrings, sortByName } from '../kiosk';
 import { DrawPinsCard } from './draw-pins-card';
 import { pinSlipsHtml } from './pin-slips';
-import { pinStrings } from './pin-strings';
-import { sortByName } from './sort-by-name';
 import { strings } from './strings';
 
 export default function PinsScreen(): ReactNode {
-  const t = useStrings(pinStrings);
-  const { idEnds } = useStrings(strings);
+  const t = useStrings(strings);
+  const { idEnds } = useStrings(kioskStrings);
   const { language } = useFormat();
   const { files } = useDevice();
   const pins = useQuery('listPins', { query: {} });

@@ -6,14 +6,14 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../i18n';
-import { useBackButton, useQuery, useSignal } from '../../runtime';
+import { useBackButton, useQuery, useSecond, useSignal } from '../../runtime';
 import { Button, Column, EmptyState, GUTTER, useIsWide } from '../../ui';
 import { KioskPanel, useKiosk } from '../kiosk';
-import { QrStage, useSecond } from '../show-qr';
+import { QrStage } from '../qr';
 import { codeAt, endOfReserve } from './code-at';
 import { DoorClock } from './door-clock';
 import { DoorNotice } from './door-notice';
-import { doorStrings } from './door-strings';
+import { strings } from './strings';
 
 interface DoorBoardProps {
   door: Door;
@@ -23,7 +23,7 @@ interface DoorBoardProps {
 }
 
 export function DoorBoard({ door, clockErrorMs, isOnline }: DoorBoardProps): ReactNode {
-  const t = useStrings(doorStrings);
+  const t = useStrings(strings);
   const now = useSecond() - clockErrorMs;
   const isDynamic = door.company.qrMode === 'dynamic';
   const reserve = useQuery('getReserveCodes', undefined, {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { useClient, useSignal } from '../../runtime';
 import { Notice } from '../../ui';
-import { doorStrings } from './door-strings';
+import { strings } from './strings';
 
 interface DoorNoticeProps {
   isOnline: boolean;
@@ -14,7 +14,7 @@ interface DoorNoticeProps {
 }
 
 export function DoorNotice({ isOnline, codesUntil, waiting }: DoorNoticeProps): ReactNode {
-  const t = useStrings(doorStrings);
+  const t = useStrings(strings);
   const format = useFormat();
   const isOutdated = useSignal(useClient().connection) === 'update_required';
   if (isOnline) return waiting > 0 && <Notice icon={CloudUpload} title={t.waiting(waiting)} />;

@@ -1,9 +1,8 @@
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { LastUpdated, Pending, useDevice, useMembership, useQuery } from '../../runtime';
+import { LastUpdated, Pending, useDevice, useMembership, useQuery, useSecond } from '../../runtime';
 import { Column, GUTTER, ScreenFrame, usePageStyle } from '../../ui';
 import { QrStage } from './qr-stage';
-import { useSecond } from './use-second';
 
 /** The server still takes the last minute's code, so it may stay while the next is on its way. */
 const HANDOVER = 5 * SECOND;

@@ -1,6 +1,6 @@
 import { plural, translated } from '../../i18n';
 
-export const pinStrings = translated({
+export const strings = translated({
   en: {
     kioskPin: 'Kiosk PIN',
     hasPin: 'Set. Change it here if it is forgotten or locked.',

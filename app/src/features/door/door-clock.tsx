@@ -6,10 +6,10 @@ import { useWindowDimensions } from 'react-native';
 import { useFormat, useStrings } from '../../i18n';
 import { useClient } from '../../runtime';
 import { Column, IconButton, Row, Text } from '../../ui';
-import { doorStrings } from './door-strings';
+import { strings } from './strings';
 
 export function DoorClock({ door, now }: { door: Door; now: Instant }): ReactNode {
-  const t = useStrings(doorStrings);
+  const t = useStrings(strings);
   const format = useFormat();
   const { language } = useClient();
   const { width, height } = useWindowDimensions();
