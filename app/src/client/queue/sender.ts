@@ -91,6 +91,7 @@ export function createSender(device: Device, api: Api, session: Session, queue: 
       if (settled > 0) void refreshWork(api);
     } catch (error) {
       isHeldUp.set(true);
+      device.storage.askToPersist?.();
       backOff(error);
     }
   }

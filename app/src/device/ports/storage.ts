@@ -9,6 +9,8 @@ export interface DurableStore extends KeyValueStore {
   keys(): Promise<string[]>;
   /** Runs `work` while no other task or browser tab holds the lock of that name. */
   exclusively<Result>(lock: string, work: () => Promise<Result>): Promise<Result>;
+  /** Only where a system short of space may clear the store. It can prompt, as Firefox does. */
+  askToPersist?(): void;
   /** Only where other browser tabs share the store. */
   onChangeElsewhere?(listener: (key: string) => void): void;
 }

@@ -18,6 +18,8 @@ export default function DoorScreen(): ReactNode {
   const { data: door, updatedAt } = query;
 
   useEffect(() => device.keepAwake(), [device]);
+  // Now, while whoever paired it is there to answer, rather than in the middle of an outage.
+  useEffect(() => device.storage.askToPersist?.(), [device]);
 
   const format = useMemo(
     () => createFormat(language, device.locale().languageTags, door?.company ?? null),
