@@ -9,7 +9,7 @@ export const place = createStore<(typeof PLACES)[number]>('Inside the zone');
 const METRES_PER_DEGREE = 111_195;
 const METRES_OUTSIDE = 200;
 
-let watched: readonly WatchedZone[] | null = null;
+let watched: WatchedZone | null = null;
 let onExit: (() => Promise<void>) | undefined;
 
 function currentFix(): Fix {
@@ -20,7 +20,7 @@ function currentFix(): Fix {
 }
 
 place.subscribe(() => {
-  if (watched && isClearOf(watched, currentFix())) void onExit?.();
+  if (watched && isClearOf([watched], currentFix())) void onExit?.();
   // The app looks at its permission again when it comes back from the system's settings.
   document.dispatchEvent(new Event('visibilitychange'));
 });
@@ -32,8 +32,8 @@ export const standInLocation: LocationService = {
   access,
   requestAccess: access,
   freshFix: async () => currentFix(),
-  async watch(zones) {
-    watched = zones;
+  async watch(zone) {
+    watched = zone;
     return 'background';
   },
   async stopWatching() {

@@ -85,8 +85,8 @@ export class StandInPhone {
         'freshFix',
         (limitMs) => this.position ?? new Promise((resolve) => setTimeout(resolve, limitMs, null)),
       ),
-      watch: noted('watch', (zones) => {
-        this.watchedZoneIds = zones.map(({ id }) => id);
+      watch: noted('watch', ({ id }) => {
+        this.watchedZoneIds = [id];
         return this.access === 'always' ? 'background' : 'foreground';
       }),
       stopWatching: async () => void (this.watchedZoneIds = []),

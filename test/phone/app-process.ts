@@ -8,7 +8,7 @@ export const nodeFetch = runInThisContext('fetch');
 let stops = [];
 
 /** Nothing of the app runs after this, as when the system kills its process. */
-export function terminate() {
+function terminate() {
   for (const stop of stops.reverse()) stop();
   stops = [];
   nativeEvents.removeAllListeners();

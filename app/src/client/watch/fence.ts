@@ -35,7 +35,7 @@ export class Fence {
 
     this.armed = null;
     this.mayBeRunning = true;
-    const reach = await this.device.location.watch([zone]);
+    const reach = await this.device.location.watch(zone);
     this.armed = { setting, reach, at: this.device.now() };
     return reach;
   }

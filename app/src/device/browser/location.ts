@@ -28,7 +28,7 @@ function readFix(timeLimitMs: number): Promise<Fix | null> {
 }
 
 export function createLocationService(): LocationService {
-  let watched: readonly WatchedZone[] = [];
+  let watched: WatchedZone | undefined;
   let fixesUnderWay = 0;
   let watchId: number | undefined;
   let onExit: (() => Promise<void>) | undefined;
@@ -44,10 +44,11 @@ export function createLocationService(): LocationService {
   function syncWatch(): void {
     if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
     watchId = undefined;
-    if (watched.length === 0 || fixesUnderWay > 0) return;
+    if (!watched || fixesUnderWay > 0) return;
+    const zones = [watched];
     watchId = navigator.geolocation.watchPosition(
       (position) => {
-        if (isClearOf(watched, toFix(position))) void onExit?.();
+        if (isClearOf(zones, toFix(position))) void onExit?.();
       },
       null,
       FRESH,
@@ -79,14 +80,14 @@ export function createLocationService(): LocationService {
       return fix;
     },
 
-    async watch(zones) {
-      watched = zones;
+    async watch(zone) {
+      watched = zone;
       syncWatch();
       return 'foreground';
     },
 
     async stopWatching() {
-      watched = [];
+      watched = undefined;
       syncWatch();
     },
 

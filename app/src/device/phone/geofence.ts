@@ -4,7 +4,6 @@ import type { WatchedZone } from '../ports';
 
 /** Phones keep this name across updates of the app. */
 const TASK = 'zone-exit';
-const MAX_REGIONS_ON_IOS = 20;
 /** A smaller fence fires on the drift of Wi-Fi positioning alone. */
 const MIN_FENCE_RADIUS_M = 100;
 
@@ -24,8 +23,8 @@ export async function reportPossibleExit(): Promise<void> {
   await onExit?.();
 }
 
-export function startGeofence(zones: readonly WatchedZone[]): Promise<void> {
-  const regions = zones.slice(0, MAX_REGIONS_ON_IOS).map(({ id, lat, lng, radiusM }) => ({
+export function startGeofence({ id, lat, lng, radiusM }: WatchedZone): Promise<void> {
+  const region = {
     identifier: id,
     latitude: lat,
     longitude: lng,
@@ -33,8 +32,8 @@ export function startGeofence(zones: readonly WatchedZone[]): Promise<void> {
     // On iOS the library drops an exit unless it has seen an entry since the last one.
     notifyOnEnter: true,
     notifyOnExit: true,
-  }));
-  return startGeofencingAsync(TASK, regions);
+  };
+  return startGeofencingAsync(TASK, [region]);
 }
 
 /** Not `stopGeofencingAsync`, which throws on Android once the permission has been withdrawn. */

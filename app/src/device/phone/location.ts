@@ -9,7 +9,7 @@ import { access, requestAccess } from './location-access';
 const WALKING_PACE = { timeInterval: 10 * SECOND, distanceInterval: 20 };
 
 export function createLocationService(foreground: Signal<boolean>): LocationService {
-  let watched: { zones: readonly WatchedZone[]; reach: WatchReach } | undefined;
+  let watched: { zone: WatchedZone; reach: WatchReach } | undefined;
   let stopFollowing: Unsubscribe | undefined;
 
   /** The only watch under "while in use", and minutes quicker than a geofence under "always". */
@@ -17,9 +17,9 @@ export function createLocationService(foreground: Signal<boolean>): LocationServ
     stopFollowing?.();
     stopFollowing = undefined;
     if (!watched || !foreground.get()) return;
-    const { zones } = watched;
+    const { zone } = watched;
     stopFollowing = followFixes(WALKING_PACE, (fix) => {
-      if (isClearOf(zones, fix)) void reportPossibleExit();
+      if (isClearOf([zone], fix)) void reportPossibleExit();
     });
   }
 
@@ -27,7 +27,7 @@ export function createLocationService(foreground: Signal<boolean>): LocationServ
     followWhileInView();
     // Android forgets its fences when location is switched off, and may fail to set one silently.
     if (Platform.OS === 'android' && foreground.get() && watched?.reach === 'background')
-      startGeofence(watched.zones).catch(() => undefined);
+      startGeofence(watched.zone).catch(() => undefined);
   });
 
   return {
@@ -36,11 +36,11 @@ export function createLocationService(foreground: Signal<boolean>): LocationServ
     freshFix,
     onPossibleExit,
 
-    async watch(zones) {
+    async watch(zone) {
       const reach = (await access()) === 'always' ? 'background' : 'foreground';
-      watched = { zones, reach };
+      watched = { zone, reach };
       followWhileInView();
-      await (reach === 'background' ? startGeofence(zones) : stopGeofence());
+      await (reach === 'background' ? startGeofence(zone) : stopGeofence());
       return reach;
     },
 

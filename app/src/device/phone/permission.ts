@@ -1,10 +1,7 @@
 import { PermissionStatus, type PermissionResponse } from 'expo';
-import type { Permission } from '../ports';
+import type { Withheld } from '../ports';
 
-export function permissionOf({
-  status,
-  canAskAgain,
-}: PermissionResponse): Exclude<Permission, 'unavailable'> {
+export function permissionOf({ status, canAskAgain }: PermissionResponse): Withheld | 'granted' {
   if (status === PermissionStatus.GRANTED) return 'granted';
   if (status === PermissionStatus.UNDETERMINED) return 'not_asked';
   return canAskAgain ? 'denied' : 'blocked';

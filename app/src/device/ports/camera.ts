@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
-
-export type Permission = 'not_asked' | 'granted' | 'denied' | 'blocked' | 'unavailable';
+import type { Permission } from './permission';
 
 export interface ScannerProps {
   torch: boolean;

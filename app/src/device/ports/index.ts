@@ -4,5 +4,6 @@ export type * from './files';
 export type * from './location';
 export type * from './map';
 export type * from './notifications';
+export type * from './permission';
 export type * from './signal';
 export type * from './storage';

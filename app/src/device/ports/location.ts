@@ -1,15 +1,7 @@
 import type { Circle, Fix } from '@attendance/domain/zones';
+import type { Withheld } from './permission';
 
-export type LocationAccess =
-  | 'not_asked'
-  /** Refused, but the system will ask again. */
-  | 'denied'
-  /** Refused, and only the system's settings can change that. */
-  | 'blocked'
-  | 'services_off'
-  | 'approximate'
-  | 'while_in_use'
-  | 'always';
+export type LocationAccess = Withheld | 'services_off' | 'approximate' | 'while_in_use' | 'always';
 
 export interface WatchedZone extends Circle {
   id: string;
@@ -26,8 +18,8 @@ export interface LocationService {
   onAccessChange?(listener: () => void): void;
   /** Never a cached fix. Null when none came in time. */
   freshFix(timeLimitMs: number): Promise<Fix | null>;
-  /** Replaces any earlier watch. Zones come most important first, since iOS takes only 20. */
-  watch(zones: readonly WatchedZone[]): Promise<WatchReach>;
+  /** Replaces any earlier watch. */
+  watch(zone: WatchedZone): Promise<WatchReach>;
   /** Safe to call with no watch running and no permission. */
   stopWatching(): Promise<void>;
   /**

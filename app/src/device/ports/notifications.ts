@@ -1,7 +1,7 @@
-import type { Permission } from './camera';
+import type { Permission } from './permission';
 import type { Unsubscribe } from './signal';
 
-export interface PushAddress {
+interface PushAddress {
   platform: 'android' | 'ios' | 'web';
   /** An FCM or APNs token, or a browser's push subscription as JSON. */
   token: string;
