@@ -150,3 +150,18 @@ it('adds a pattern once though the list cannot be refreshed, and keeps its edits
   await app.see('Mornings');
   expect((await manager.call('listPatterns')).items).toMatchObject([{ name: 'Mornings' }]);
 });
+
+it('warns that removing an entry would run a night into the next morning', async () => {
+  const { manager, employee } = await openWorkplace(stage.server);
+  const params = { id: employee.memberId, date: NEXT_MONDAY };
+  const setHours = (from, start) =>
+    manager.call('setSchedule', { body: { from, days: weekOfHours({ start, end: '17:00' }) } });
+  await setHours('2026-03-01', '05:00');
+  await setHours('2026-03-24', '09:00');
+  await manager.call('changeDay', { params, body: { blocks: [{ start: '22:00', end: '06:00' }] } });
+
+  const app = await stage.as(manager);
+  await app.open('/setup/hours/2026-03-24');
+  await app.tap('Remove this entry');
+  await app.see('On 24 Mar 2026, 1 person would start before their night ends');
+});

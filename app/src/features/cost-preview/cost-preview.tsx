@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { describeFailure, useFormat, useStrings } from '../../i18n';
 import { Card, Heading, Notice, Sheet, Text } from '../../ui';
 import { signed } from './comparison';
-import { Cost, movesIn } from './cost';
+import { Cost, movesIn, OverlapNotice } from './cost';
 import { strings } from './strings';
 import { useCostPreview } from './use-cost-preview';
 
@@ -28,6 +28,7 @@ function CostCard({ change }: { change: ProposedChange }): ReactNode {
   return (
     <Card>
       <Heading>{t.title}</Heading>
+      {cost && <OverlapNotice cost={cost} />}
       {cost ? (
         <Cost cost={cost} />
       ) : (
@@ -50,12 +51,7 @@ function CostLine({ change }: { change: ProposedChange }): ReactNode {
 
   return (
     <>
-      {cost?.overlap && (
-        <Notice
-          title={t.overlap(format.date(cost.overlap.date), cost.overlap.people)}
-          body={t.overlapAdvice}
-        />
-      )}
+      {cost && <OverlapNotice cost={cost} />}
       {move ? (
         <Notice
           icon={Coins}

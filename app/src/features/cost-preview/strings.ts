@@ -12,7 +12,7 @@ export const strings = translated({
       `${amount} for ${plural(count, 'person', 'people')}`,
     overlap: (date: string, count: number) =>
       `On ${date}, ${plural(count, 'person', 'people')} would start before their night ends`,
-    overlapAdvice: 'Choose another date, or change that day on the rota.',
+    overlapAdvice: 'If you go ahead, change that day on the rota.',
     noRate: 'No rate',
     showAll: (count: number) => `Show all ${count} people`,
   },
@@ -26,7 +26,7 @@ export const strings = translated({
     inBrief: (amount: string, count: number) => `${count} kişi için ${amount}`,
     overlap: (date: string, count: number) =>
       `${date} günü ${count} kişi gece vardiyası bitmeden işe başlıyor`,
-    overlapAdvice: 'Başka bir tarih seçin ya da o günü çizelgeden değiştirin.',
+    overlapAdvice: 'Devam ederseniz o günü çizelgeden değiştirin.',
     noRate: 'Ücret yok',
     showAll: (count: number) => `${count} kişinin tümünü göster`,
   },
