@@ -123,3 +123,20 @@ it("turns a manager's own browser into a display that keeps nothing of them, unt
   await app.see('Send code');
   await expect.poll(() => app.page.evaluate(everythingStored)).not.toContain('Ayşe');
 });
+
+it('asks before new PINs are left unprinted', async () => {
+  const { manager } = await openWorkplace(server);
+  const app = await stage.as(manager);
+  await app.open('/setup/pins');
+  await app.tap('Make PINs');
+  await app.see('2 new PINs, shown only this once');
+  await app.tap('Back');
+  await app.see('Leave without printing?');
+  await app.tap('Cancel');
+
+  const lastPin = await app.read(/^\d{4}$/);
+  await app.tap('Print slips');
+  expect(await app.page.frameLocator('iframe').locator('p').last().textContent()).toBe(lastPin);
+  await app.tap('Back');
+  await app.see('Nobody on shift');
+});

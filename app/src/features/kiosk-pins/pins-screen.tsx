@@ -1,9 +1,10 @@
 import type { Reply } from '@attendance/contract';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Loaded, useAction, useDevice, useQuery } from '../../runtime';
-import { Button, ListRow, ListScreen, Notice, Screen, Text } from '../../ui';
+import { Button, ListRow, ListScreen, Notice, Screen, Text, useConfirm } from '../../ui';
 import { kioskStrings, sortByName } from '../kiosk';
 import { DrawPinsCard } from './draw-pins-card';
 import { pinSlipsHtml } from './pin-slips';
@@ -14,9 +15,19 @@ export default function PinsScreen(): ReactNode {
   const { idEnds } = useStrings(kioskStrings);
   const { language } = useFormat();
   const { files } = useDevice();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
   const pins = useQuery('listPins', { query: {} });
   const [drawn, setDrawn] = useState<Reply<'drawPins'>['items']>([]);
-  const print = useAction(() => files.print(pinSlipsHtml(drawn, language)));
+  const [isPrinted, setIsPrinted] = useState(false);
+  const print = useAction(async () => {
+    await files.print(pinSlipsHtml(drawn, language));
+    setIsPrinted(true);
+  });
+
+  usePreventRemove(drawn.length > 0 && !isPrinted, async ({ data }) => {
+    if (await confirm({ ...t.leaveQuestion, destructive: true })) navigation.dispatch(data.action);
+  });
 
   if (drawn.length === 0)
     return (

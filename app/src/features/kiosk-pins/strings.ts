@@ -33,6 +33,11 @@ export const strings = translated({
     },
     made: (count: number) => `${plural(count, 'new PIN', 'new PINs')}, shown only this once`,
     madeHint: 'Print them before you leave this screen.',
+    leaveQuestion: {
+      title: 'Leave without printing?',
+      body: "These PINs already work, and can't be shown again.",
+      action: 'Leave',
+    },
     print: 'Print slips',
     slipHint: 'Your PIN for the tablet at the door. Keep it to yourself.',
   },
@@ -68,6 +73,11 @@ export const strings = translated({
     },
     made: (count) => `${count} yeni PIN, yalnızca bir kez gösterilir`,
     madeHint: 'Bu ekrandan çıkmadan önce yazdırın.',
+    leaveQuestion: {
+      title: 'Yazdırmadan çıkılsın mı?',
+      body: 'Bu PIN’ler artık geçerli ve bir daha gösterilemez.',
+      action: 'Yazdırmadan çık',
+    },
     print: 'Fişleri yazdır',
     slipHint: 'Kapıdaki tablet için PIN’iniz. Kimseyle paylaşmayın.',
   },
