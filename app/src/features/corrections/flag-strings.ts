@@ -21,7 +21,7 @@ export const flagStrings = translated<Record<ShiftFlag, { title: string; body: s
     },
     exit_unconfirmed: {
       title: 'Unconfirmed check-out',
-      body: 'The phone reported leaving the zone, but got no position to confirm it.',
+      body: 'No position confirmed the exit, or the app was closed and noticed it only later.',
     },
     break_unconfirmed: {
       title: 'Unconfirmed break',
@@ -51,7 +51,7 @@ export const flagStrings = translated<Record<ShiftFlag, { title: string; body: s
     },
     exit_unconfirmed: {
       title: 'Doğrulanmamış çıkış',
-      body: 'Telefon bölgeden çıkıldığını bildirdi, ancak bunu doğrulayacak konum alamadı.',
+      body: 'Çıkışı doğrulayan bir konum alınamadı ya da uygulama kapalıydı ve çıkışı sonradan fark etti.',
     },
     break_unconfirmed: {
       title: 'Doğrulanmamış mola',
