@@ -30,7 +30,7 @@ export function ZoneMap({
         ),
       );
     }
-    open().catch(() => onFailure());
+    open().catch(() => !closing.signal.aborted && onFailure());
     return () => closing.abort();
   }, [styleUrl, color, accessibilityLabel]);
 
