@@ -49,7 +49,7 @@ export async function startServerProcess(
       stream.setEncoding('utf8').on('data', (text: string) => {
         output =
           output.length > 2 * OUTPUT_KEPT ? output.slice(-OUTPUT_KEPT) + text : output + text;
-        const address = /listening at (http:[^"]+)/.exec(text)?.[1];
+        const address = /(?:listening at|Open) (http:\/\/[^"/]+)/.exec(text)?.[1];
         if (address) resolve(address);
       });
     }

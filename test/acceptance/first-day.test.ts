@@ -11,16 +11,8 @@ const STAFF = ['Can Demir', 'Elif Şahin', ...Array.from({ length: 198 }, (_, n)
 
 async function importStaff(desk) {
   await desk.open('/team/import');
-  const [chooser] = await Promise.all([
-    desk.page.waitForEvent('filechooser'),
-    desk.tap('Choose a file'),
-  ]);
   const rows = ['Ad Soyad;Saatlik Ücret', ...STAFF.map((name) => `${name};120,50`)];
-  await chooser.setFiles({
-    name: 'staff.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(rows.join('\n')),
-  });
+  await desk.giveFile('Choose a file', 'staff.csv', Buffer.from(rows.join('\n')));
   await desk.tap('Import 200 people');
   await desk.see('200 added, 0 changed');
 }

@@ -57,17 +57,8 @@ it('adds a person, fills in missing rates, links, removes and hands over', async
 it("names a staff list's problems, previews the mended one and imports it", async () => {
   const { manager } = await openWorkplace(stage.server);
   const app = await stage.as(manager, DESK);
-  async function choose(text, encoding = 'utf8') {
-    const [chooser] = await Promise.all([
-      app.page.waitForEvent('filechooser'),
-      app.tap(/^Choose a/),
-    ]);
-    await chooser.setFiles({
-      name: 'staff.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(text, encoding),
-    });
-  }
+  const choose = (text, encoding) =>
+    app.giveFile(/^Choose a/, 'staff.csv', Buffer.from(text, encoding));
   await app.tap('Team');
   await app.tap('Import');
   expect((await app.takeFile('Get the template')).name).toBe('staff-list.xlsx');

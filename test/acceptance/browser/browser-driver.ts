@@ -9,7 +9,7 @@ const TAPPABLE = 'button, [role=tab], [role=switch], [role=radio], [role=checkbo
 export class BrowserDriver implements Driver {
   constructor(
     readonly page: Page,
-    readonly holdUpCode: (payload: string | null) => Promise<void>,
+    readonly holdUpCode?: (payload: string | null) => Promise<void>,
   ) {}
 
   /** An open sheet comes last on the page, and covers whatever else has the same words. */
@@ -79,6 +79,11 @@ export class BrowserDriver implements Driver {
       this.tap(button),
     ]);
     return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+  }
+
+  async giveFile(button: Words, name: string, buffer: Buffer) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
+    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
   }
 
   /** A headless page is never hidden, so this tells it that it is. */
