@@ -84,3 +84,27 @@ it('shows an employee what became of each request', async () => {
   await phone.tap('See the shift');
   await phone.see('09:00–16:00', '7 h');
 });
+
+it("corrects from the latest times, and keeps what is typed and a colleague's change alike", async () => {
+  const { manager, employee } = await openWorkplace(stage.server);
+  const at = (time) => `2026-03-16T${time}:00.000Z`;
+  const params = await manager.call('addShift', {
+    body: { memberId: employee.memberId, startAt: at('06:00'), endAt: at('14:00'), reason },
+  });
+  const moveEnd = (time) =>
+    manager.call('correctShift', { params, body: { endAt: at(time), reason } });
+  const app = await stage.as(manager);
+  await app.open(`/shifts/${params.id}`);
+  await app.see('09:00–17:00');
+  await moveEnd('15:00');
+  await app.tap('Correct the times');
+  await app.see('Lasts 9 h');
+
+  await app.type('Start', '8:30');
+  await moveEnd('16:00');
+  await app.setOffline(true);
+  await Promise.all([app.page.waitForResponse(`/shifts/${params.id}`), app.setOffline(false)]);
+  await app.tap('Forgot to scan');
+  await app.tap('Save correction');
+  await app.see('08:30–19:00');
+});

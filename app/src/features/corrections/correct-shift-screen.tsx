@@ -16,13 +16,11 @@ export default function CorrectShiftScreen(): ReactNode {
     : { title: t.askCorrection, action: t.send, done: t.sent };
 
   if (!query.data) return <MissingScreen title={words.title} query={query} />;
-  const { startAt, endAt, employee } = query.data;
   return (
     <TimesForm
-      // The times shown first may be from the cache.
-      key={`${shiftId} ${startAt} ${endAt}`}
+      key={shiftId}
       words={words}
-      employee={isManager ? employee : undefined}
+      employee={isManager ? query.data.employee : undefined}
       shift={query.data}
       save={(body) =>
         isManager

@@ -25,12 +25,10 @@ export function TimesForm({ words, employee, shift, filledIn, save }: TimesFormP
   const t = useStrings(formStrings);
   const { wallClock, time, person } = useFormat();
   const finish = useFinish();
-  // Held as first shown: were the shift to change meanwhile, untouched text would look edited.
-  const [stored] = useState(() =>
-    shift
-      ? { startAt: Date.parse(shift.startAt), endAt: shift.endAt ? Date.parse(shift.endAt) : null }
-      : undefined,
-  );
+  const [shown, setShown] = useState(shift);
+  const stored = shown
+    ? { startAt: Date.parse(shown.startAt), endAt: shown.endAt ? Date.parse(shown.endAt) : null }
+    : undefined;
 
   const form = useForm({
     schema: timesSchema(wallClock, stored),
@@ -47,6 +45,8 @@ export function TimesForm({ words, employee, shift, filledIn, save }: TimesFormP
       finish(words.done);
     },
   });
+  // Once anything is typed the times are held, or an untouched one would look edited.
+  if (!form.isEdited && JSON.stringify(shift) !== JSON.stringify(shown)) setShown(shift);
   const { startAt, endAt } = placeTyped(wallClock, form.values, stored);
 
   return (
