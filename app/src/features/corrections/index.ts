@@ -15,29 +15,29 @@ export const correctionsFeature: AppFeature = {
     Shift: {
       path: 'shifts/:shiftId',
       audiences: MEMBERS,
-      component: lazyScreen(() => import('./shift-screen')),
+      component: lazyScreen(() => import('./shift/shift-screen')),
     },
     CorrectShift: {
       path: 'shifts/:shiftId/correct',
       audiences: MEMBERS,
-      component: lazyScreen(() => import('./correct-shift-screen')),
+      component: lazyScreen(() => import('./forms/correct-shift-screen')),
     },
     MissingShift: {
       path: 'missing-shift/:date',
       audiences: MEMBERS,
-      component: lazyScreen(() => import('./missing-shift-screen')),
+      component: lazyScreen(() => import('./forms/missing-shift-screen')),
     },
     Requests: {
       path: 'requests',
       audiences: MEMBERS,
-      component: lazyScreen(() => import('./requests-screen')),
+      component: lazyScreen(() => import('./requests/requests-screen')),
     },
   },
 };
 
-export { flagStrings } from './flag-strings';
-export { ReasonSheet } from './reason-sheet';
-export { RequestsLink } from './requests-link';
-export { TimesForm } from './times-form';
-export { useAcceptShift } from './use-accept-shift';
+export { flagStrings } from './shift/flag-strings';
+export { ReasonSheet } from './forms/reason-sheet';
+export { RequestsLink } from './requests/requests-link';
+export { TimesForm } from './forms/times-form';
+export { useAcceptShift } from './shift/use-accept-shift';
 export { useShiftWords } from './use-shift-words';

@@ -2,8 +2,8 @@ import type { Shift, ShiftRequest } from '@attendance/contract';
 import { daysBetween, floorToMinute, MINUTE, type Span } from '@attendance/domain/calendar';
 import type { ShiftEdge } from '@attendance/domain/corrections';
 import { useFormat, useStrings } from '../../i18n';
-import { requestStrings } from './request-strings';
-import { shiftStrings } from './shift-strings';
+import { requestStrings } from './requests/strings';
+import { shiftStrings } from './shift/strings';
 
 interface ShiftWords {
   /** "Monday 16 March" */

@@ -1,12 +1,12 @@
 import type { ShiftDetails } from '@attendance/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../i18n';
-import { useMinute } from '../../runtime';
-import { Card, Column, Notice, Pill, Row, Text } from '../../ui';
+import { useStrings } from '../../../i18n';
+import { useMinute } from '../../../runtime';
+import { Card, Column, Notice, Pill, Row, Text } from '../../../ui';
 import { flagStrings } from './flag-strings';
-import { shiftStrings } from './shift-strings';
-import { useShiftWords } from './use-shift-words';
+import { shiftStrings } from './strings';
+import { useShiftWords } from '../use-shift-words';
 
 export function ShiftSummary({ shift }: { shift: ShiftDetails }): ReactNode {
   const t = useStrings(shiftStrings);

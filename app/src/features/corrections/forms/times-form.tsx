@@ -3,12 +3,22 @@ import type { Instant, Span } from '@attendance/domain/calendar';
 import type { Placing } from '@attendance/domain/corrections';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { describeReason, useFormat, useStrings } from '../../i18n';
-import { FormScreen, useFinish, useForm, useToday } from '../../runtime';
-import { Card, Choice, Column, DateField, Notice, Row, Text, TextField, TimeField } from '../../ui';
-import { formStrings } from './form-strings';
+import { describeReason, useFormat, useStrings } from '../../../i18n';
+import { FormScreen, useFinish, useForm, useToday } from '../../../runtime';
+import {
+  Card,
+  Choice,
+  Column,
+  DateField,
+  Notice,
+  Row,
+  Text,
+  TextField,
+  TimeField,
+} from '../../../ui';
+import { formStrings } from './strings';
 import { placeTyped, timesSchema, type GivenTimes } from './times-schema';
-import { useShiftWords } from './use-shift-words';
+import { useShiftWords } from '../use-shift-words';
 
 interface TimesFormProps {
   words: { title: string; action: string; done: string };

@@ -1,6 +1,6 @@
-import { useStrings } from '../../i18n';
-import { useClient } from '../../runtime';
-import { shiftStrings } from './shift-strings';
+import { useStrings } from '../../../i18n';
+import { useClient } from '../../../runtime';
+import { shiftStrings } from './strings';
 
 /** Reviewing a shift without new times: its button's label, its reason, and the call. */
 export function useAcceptShift(): {

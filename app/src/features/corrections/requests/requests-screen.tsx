@@ -1,10 +1,10 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../i18n';
-import { LastUpdated, Pending, useGo, useQuery } from '../../runtime';
-import { Button, EmptyState, ListScreen } from '../../ui';
+import { useStrings } from '../../../i18n';
+import { LastUpdated, Pending, useGo, useQuery } from '../../../runtime';
+import { Button, EmptyState, ListScreen } from '../../../ui';
 import { RequestRow } from './request-row';
-import { requestStrings } from './request-strings';
+import { requestStrings } from './strings';
 
 export default function RequestsScreen(): ReactNode {
   const t = useStrings(requestStrings);

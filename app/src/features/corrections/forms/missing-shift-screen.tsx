@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useStrings } from '../../i18n';
-import { useClient, useMembership, useParams, useQuery } from '../../runtime';
-import { formStrings } from './form-strings';
+import { useStrings } from '../../../i18n';
+import { useClient, useMembership, useParams, useQuery } from '../../../runtime';
+import { formStrings } from './strings';
 import { TimesForm } from './times-form';
 import type { GivenTimes } from './times-schema';
 

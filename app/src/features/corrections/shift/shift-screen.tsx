@@ -3,7 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../i18n';
+import { useFormat, useStrings } from '../../../i18n';
 import {
   Loaded,
   useAction,
@@ -12,13 +12,13 @@ import {
   useMembership,
   useParams,
   useQuery,
-} from '../../runtime';
-import { Button, Heading, ListCard, Screen } from '../../ui';
-import { formStrings } from './form-strings';
-import { ReasonSheet } from './reason-sheet';
-import { RequestRow } from './request-row';
+} from '../../../runtime';
+import { Button, Heading, ListCard, Screen } from '../../../ui';
+import { formStrings } from '../forms/strings';
+import { ReasonSheet } from '../forms/reason-sheet';
+import { RequestRow } from '../requests/request-row';
 import { ShiftHistory } from './shift-history';
-import { shiftStrings } from './shift-strings';
+import { shiftStrings } from './strings';
 import { ShiftSummary } from './shift-summary';
 import { useAcceptShift } from './use-accept-shift';
 
