@@ -47,6 +47,7 @@ function Details({ display, fetchedAt }: { display: Display; fetchedAt?: Instant
   const go = useGo();
   const { status, lastHeard } = useContact(fetchedAt)(display);
   const [isEditing, setIsEditing] = useState(false);
+  // The code shows until `pairedAt` moves on from this, which for a new display is null.
   const [pairingToReplace, setPairingToReplace] = useState<Display['pairedAt']>(null);
   const isPairing = display.pairedAt === pairingToReplace;
   const params = { id: display.id };

@@ -18,6 +18,7 @@ import { StartOfTerm, TermHistory } from '../../dated-terms';
 import { DaysEditor } from '../days/days-editor';
 import { describeWeeklyHours } from '../days/describe-days';
 import { toMondayFirst } from '../days/monday-first';
+import { dayStrings } from '../days/strings';
 import { WeekendNotice } from '../days/weekend-notice';
 import { placeOn } from '../patterns/starting-places';
 import { OtherHours } from './other-hours';
@@ -44,7 +45,7 @@ export function HoursForm({
   companyWeek,
   patterns,
 }: HoursFormProps): ReactNode {
-  const t = useStrings(strings);
+  const t = { ...useStrings(dayStrings), ...useStrings(strings) };
   const format = useFormat();
   const { api } = useClient();
   const go = useGo();

@@ -4,9 +4,9 @@ import { useFormat, useStrings } from '../../../i18n';
 import type { Form } from '../../../runtime';
 import { Card, Select } from '../../../ui';
 import { describeWeeklyHours } from '../days/describe-days';
+import { dayStrings } from '../days/strings';
 import { startingPlacesOf } from '../patterns/starting-places';
 import { patternStrings } from '../patterns/strings';
-import { strings } from './strings';
 import type { TypedHours } from './typed-hours';
 
 interface PatternFieldsProps {
@@ -15,7 +15,7 @@ interface PatternFieldsProps {
 }
 
 export function PatternFields({ form, patterns }: PatternFieldsProps): ReactNode {
-  const { sources } = useStrings(strings);
+  const { sources } = useStrings(dayStrings);
   const { startsAt } = useStrings(patternStrings);
   const format = useFormat();
   const [patternId, place] = [form.field('patternId'), form.field('place')];

@@ -4,7 +4,6 @@ export const strings = translated({
   en: {
     title: 'Working hours',
     works: 'Works',
-    sources: { company: 'Company hours', own: 'Own week', pattern: 'Pattern' },
     suggestion: 'These hours are a suggestion until you save them. Tap a day to change it.',
     noCompanyHours: 'The company has no working hours yet',
     crewsRotate: 'Our crews rotate',
@@ -17,7 +16,6 @@ export const strings = translated({
   tr: {
     title: 'Çalışma saatleri',
     works: 'Çalışma şekli',
-    sources: { company: 'Şirket saatleri', own: 'Kendi haftası', pattern: 'Düzen' },
     suggestion: 'Bu bir öneri, henüz kaydedilmedi. Değiştirmek için bir güne dokunun.',
     noCompanyHours: 'Şirketin çalışma saatleri henüz girilmedi',
     crewsRotate: 'Dönüşümlü vardiyayla çalışıyoruz',

@@ -5,8 +5,8 @@ import { memo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '../../../i18n';
 import { useGo } from '../../../runtime';
 import { Text, TOUCH_SIZE, Touchable, useIsWide } from '../../../ui';
+import { dayStrings } from '../days/strings';
 import { RotaCell } from './rota-cell';
-import { strings } from './strings';
 import { WeekColumns } from './week-columns';
 
 export interface MemberDay extends RotaDay {
@@ -27,7 +27,7 @@ export const RotaRow = memo(function RotaRow({
   distinctDays,
   onOpen,
 }: RotaRowProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useStrings(dayStrings);
   const format = useFormat();
   const go = useGo();
   const isWide = useIsWide();
@@ -42,7 +42,7 @@ export const RotaRow = memo(function RotaRow({
       style={{ minHeight: TOUCH_SIZE, justifyContent: 'center' }}
     >
       <Text variant="strong">{member.displayName}</Text>
-      <Text variant="caption">{`${format.duration(minutes)} · ${member.patternName ?? t.follows[member.follows]}`}</Text>
+      <Text variant="caption">{`${format.duration(minutes)} · ${member.patternName ?? t.sources[member.follows]}`}</Text>
     </Touchable>
   );
 

@@ -9,7 +9,6 @@ export const strings = translated({
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
     hint: 'Tap a day to change it or to mark leave. Tap a name to change their usual hours.',
-    follows: { company: 'Company hours', own: 'Own week', pattern: 'Pattern' },
     kinds: {
       hours: 'Hours',
       off: 'Off',
@@ -34,7 +33,6 @@ export const strings = translated({
     previousWeek: 'Önceki hafta',
     nextWeek: 'Sonraki hafta',
     hint: 'Bir günü değiştirmek ya da izin girmek için o güne, olağan saatleri değiştirmek için ada dokunun.',
-    follows: { company: 'Şirket saatleri', own: 'Kendi haftası', pattern: 'Vardiya düzeni' },
     kinds: {
       hours: 'Saatler',
       off: 'Boş',
