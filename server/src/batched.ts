@@ -9,6 +9,8 @@ interface Waiting<Item, Result> {
 const MAX_BATCH = 100;
 /** With this many waiting, a second batch uses the time that the first spends in the database. */
 const CROWD = 12;
+/** In a rush, a batch that is still small waits this long to fill. */
+const FILLING_MS = 1;
 
 /**
  * Turns work on many items into a call for one. Calls made while a batch runs share the next, so
@@ -23,10 +25,12 @@ export function batched<Item, Result>(
   const queue: Waiting<Item, Result>[] = [];
   let running = 0;
   let isScheduled = false;
+  let isRush = false;
 
   async function runNextBatch(): Promise<void> {
     isScheduled = false;
     const batch = queue.splice(0, MAX_BATCH);
+    isRush = batch.length > 1;
     try {
       const results = await run(batch.map(({ item }) => item));
       batch.forEach(({ resolve }, index) => resolve(results[index]));
@@ -44,7 +48,8 @@ export function batched<Item, Result>(
     if (!isWorthIt || isScheduled) return;
     running++;
     isScheduled = true;
-    setImmediate(() => void runNextBatch());
+    if (isRush && queue.length < CROWD) setTimeout(() => void runNextBatch(), FILLING_MS);
+    else setImmediate(() => void runNextBatch());
   }
 
   return (item) =>

@@ -1,7 +1,8 @@
 import { createHmac } from 'node:crypto';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@attendance/domain/calendar';
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { readCompany } from '../../server/src/db';
+import { readCompany, users } from '../../server/src/db';
 import { dumpDatabase } from '../support/database-dump';
 import { locationStart, punch } from '../support/punches';
 import { serverForFile, TUESDAY_MORNING } from '../support/server-for-file';
@@ -49,6 +50,13 @@ describe('a start by location', () => {
     ['invalid_input', { lng: undefined }],
   ])('is refused as %s with %o', async (code, fields) => {
     expect(await employee.refusal('startShift', locationStart(server, fields))).toBe(code);
+  });
+
+  it('finds the consent of an account that is being changed', async () => {
+    await server.db.transaction(async (tx) => {
+      await tx.update(users).set({ language: 'tr' }).where(eq(users.id, employee.userId));
+      expect((await employee.call('startShift', locationStart(server))).state).toBe('open');
+    });
   });
 
   it('needs consent, as does any fix', async () => {

@@ -9,10 +9,13 @@ const ROWS_PER_INSERT = 200;
 const DEFAULT = raw('default');
 
 const dialect = new MySqlDialect(CASING);
-const nameOf = onceEach((column: Column) => dialect.sqlToQuery(sql`${column}`).sql);
-const writableColumnsOf = onceEach((table: MySqlTable) =>
-  Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated),
-);
+const nameOf = onceEach((named: Column | MySqlTable) => dialect.sqlToQuery(sql`${named}`).sql);
+
+const layoutOf = onceEach((table: MySqlTable) => {
+  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated);
+  const names = columns.map(([, column]) => nameOf(column));
+  return { columns, insert: `insert into ${nameOf(table)} (${names.join()}) values ?` };
+});
 
 /**
  * Inserts any number of rows, or none. They reach the driver as one value, because drizzle's
@@ -27,12 +30,10 @@ export async function insertAll<Table extends MySqlTable>(
   overwrite: readonly Column[] = [],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns = writableColumnsOf(table);
-  const names = sql.raw(columns.map(([, column]) => nameOf(column)).join());
+  const { columns, insert } = layoutOf(table);
   const changes = overwrite.map(nameOf).map((name) => `${name} = values(${name})`);
-  const onDuplicate = sql.raw(
-    changes.length > 0 ? `on duplicate key update ${changes.join()}` : '',
-  );
+  const statement =
+    changes.length > 0 ? `${insert} on duplicate key update ${changes.join()}` : insert;
 
   const valuesOf = (row: Record<string, unknown>): unknown[] =>
     columns.map(([key, column]) => {
@@ -40,7 +41,6 @@ export async function insertAll<Table extends MySqlTable>(
       return row[key] === null ? null : column.mapToDriverValue(row[key]);
     });
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const values = sql.param(rows.slice(start, start + ROWS_PER_INSERT).map(valuesOf));
-    await tx.execute(sql`insert into ${table} (${names}) values ${values} ${onDuplicate}`);
+    await tx.$client.query(statement, [rows.slice(start, start + ROWS_PER_INSERT).map(valuesOf)]);
   }
 }

@@ -26,6 +26,6 @@ export async function admitCaller(
 
   const membership = await findActiveMembership(services, user.userId);
   if (membership && (access === 'member' || access === membership.role))
-    return { ...user, ...membership };
+    return Object.assign({}, user, membership);
   throw new Refusal('forbidden');
 }

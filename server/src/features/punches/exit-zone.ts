@@ -5,9 +5,9 @@ import { submitPunch } from './submit-punch';
 
 export const exitZone: UseCase<'exitZone'> = (services, { caller, body }) =>
   submitPunch(services, { kind: 'exit', member: caller, body }, (circumstances) => {
-    const { card, punch, locationConsent } = circumstances;
+    const { card, punch } = circumstances;
     const running = shiftToClose(circumstances);
-    if (!locationConsent) throw new Refusal('consent_required');
+    if (!card.member.locationConsent) throw new Refusal('consent_required');
     const shift = closeShift(circumstances, running, 'auto_exit', {
       exit_unconfirmed: body.unconfirmed,
     });

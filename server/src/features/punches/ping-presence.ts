@@ -1,33 +1,45 @@
-import { and, eq } from 'drizzle-orm';
-import { inTransaction, presencePings, users, type Transaction } from '../../db';
+import { batched } from '../../batched';
+import type { MemberKey } from '../../callers';
+import { insertAll, inTransaction, presencePings } from '../../db';
 import type { UseCase } from '../../feature';
+import { onceEach } from '../../once-each';
 import { Refusal } from '../../refusal';
-import { withTimecards, type Timecard } from '../shifts';
+import type { Services } from '../../services';
+import { withTimecards } from '../shifts';
 import { untilFree } from './until-free';
 
-export const pingPresence: UseCase<'pingPresence'> = async ({ db, clock }, { caller, body }) => {
-  const now = clock();
+interface Ping extends MemberKey {
+  insideZone: boolean;
+}
 
-  async function record(tx: Transaction, { openShift }: Timecard): Promise<object> {
-    if (!openShift) throw new Refusal('not_on_shift');
-    const consents = await tx.$count(
-      users,
-      and(eq(users.id, caller.userId), eq(users.locationConsent, true)),
-    );
-    if (!consents) throw new Refusal('consent_required');
+type Outcome = 'recorded' | 'not_on_shift' | 'consent_required';
 
-    const set = { insideZone: body.insideZone, at: now };
-    return tx
-      .insert(presencePings)
-      .values({ companyId: caller.companyId, shiftId: openShift.id, ...set })
-      .onDuplicateKeyUpdate({ set });
-  }
+const recordTogether = onceEach((services: Services) =>
+  batched<Ping, Outcome>((pings) => recordPings(services, pings)),
+);
 
-  // Under the member's lock, so that no ping is written after its shift has closed.
-  const scope = { now, since: now, skipBusy: true };
-  await untilFree(() =>
-    inTransaction(db, (tx) =>
-      withTimecards(tx, [caller], scope, ([card]) => card && record(tx, card)),
-    ),
-  );
+export const pingPresence: UseCase<'pingPresence'> = async (services, { caller, body }) => {
+  const ping = { companyId: caller.companyId, memberId: caller.memberId, ...body };
+  const outcome = await untilFree(() => recordTogether(services)(ping));
+  if (outcome !== 'recorded') throw new Refusal(outcome);
 };
+
+/** Under the members' locks, so that no ping is written after its shift has closed. */
+function recordPings({ db, clock }: Services, pings: Ping[]): Promise<(Outcome | undefined)[]> {
+  const now = clock();
+  return inTransaction(db, (tx) =>
+    withTimecards(tx, pings, { now, since: now, skipBusy: true }, async (cards) => {
+      const rows: (typeof presencePings.$inferInsert)[] = [];
+      const outcomes = pings.map(({ companyId, memberId, insideZone }): Outcome | undefined => {
+        const card = cards.find(({ member }) => member.memberId === memberId);
+        if (!card) return undefined;
+        if (!card.openShift) return 'not_on_shift';
+        if (!card.member.locationConsent) return 'consent_required';
+        rows.push({ companyId, shiftId: card.openShift.id, insideZone, at: now });
+        return 'recorded';
+      });
+      await insertAll(tx, presencePings, rows, [presencePings.insideZone, presencePings.at]);
+      return outcomes;
+    }),
+  );
+}

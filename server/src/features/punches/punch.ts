@@ -22,7 +22,6 @@ export interface Circumstances {
   punch: Punch;
   card: Timecard;
   zones: ZoneRow[];
-  locationConsent: boolean;
 }
 
 /** Changes the card and returns the shift, or throws a refusal. */

@@ -1,29 +1,11 @@
 import { MAX_PUNCH_AGE } from '@attendance/domain/shifts';
-import { and, eq } from 'drizzle-orm';
-import {
-  inList,
-  insertAll,
-  inTransaction,
-  prepared,
-  punches,
-  users,
-  type PunchOutcome,
-  type Slots,
-  type Transaction,
-} from '../../db';
+import { insertAll, inTransaction, punches, type PunchOutcome, type Transaction } from '../../db';
 import type { Services } from '../../services';
 import { withTimecards, type Timecard } from '../shifts';
 import { zonesInUse } from '../zones';
 import { judgePunch } from './judge-punch';
 import { readPunches } from './known-punches';
 import type { Punch } from './punch';
-
-const readConsenting = prepared((db, { userIds }: Slots<'userIds'>) =>
-  db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(inList(users.id, userIds), eq(users.locationConsent, true))),
-);
 
 const keyOf = ({ memberId, id }: Pick<Punch, 'memberId' | 'id'>): string => `${memberId}:${id}`;
 
@@ -51,9 +33,8 @@ async function settle(
   cards: Timecard[],
 ): Promise<(PunchOutcome | undefined)[]> {
   const companyIds = batch.map((punch) => punch.companyId);
-  const [repeats, consenting, allZones] = await Promise.all([
+  const [repeats, allZones] = await Promise.all([
     readPunches(tx, { companyIds, ids: batch.flatMap((punch) => punch.id ?? []) }),
-    readConsenting(tx, { userIds: cards.flatMap(({ member }) => member.userId ?? []) }),
     batch.some((punch) => punch.kind === 'start') ? zonesInUse(tx, companyIds) : [],
   ]);
   const known = new Map(repeats.map((row) => [keyOf(row), row.outcome]));
@@ -65,13 +46,7 @@ async function settle(
     let outcome = known.get(keyOf(punch));
     if (!outcome && card?.member.status === 'active') {
       const zones = allZones.filter((zone) => zone.companyId === punch.companyId);
-      outcome = await judgePunch({
-        tx,
-        punch,
-        card,
-        zones,
-        locationConsent: consenting.some(({ id }) => id === card.member.userId),
-      });
+      outcome = await judgePunch({ tx, punch, card, zones });
       if (punch.id) {
         known.set(keyOf(punch), outcome);
         newRows.push({

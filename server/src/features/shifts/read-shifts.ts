@@ -1,7 +1,7 @@
 import type { Span } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
-import { and, eq, gt, gte, isNull, lt, or, sql, SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import {
   inList,

@@ -1,14 +1,20 @@
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
-import { and, eq, gte, sql } from 'drizzle-orm';
-import { inList, members, prepared, shifts, type Queryable, type Slots } from '../../db';
+import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { inList, members, prepared, shifts, users, type Queryable, type Slots } from '../../db';
 
 type Holders = Slots<'companyIds' | 'memberIds'>;
 
 const { companyId, id: memberId, userId, status, lockedUntil } = members;
 
+/** A subquery, because `for update` would lock a joined account too. */
+const consentOf = (db: Queryable): SQL<boolean> =>
+  sql`${db.select({ given: users.locationConsent }).from(users).where(eq(users.id, userId))}`.mapWith(
+    Boolean,
+  );
+
 const selectHolders = (db: Queryable, { companyIds, memberIds }: Holders) =>
   db
-    .select({ companyId, memberId, userId, status, lockedUntil })
+    .select({ companyId, memberId, userId, status, lockedUntil, locationConsent: consentOf(db) })
     // A scan, which the optimiser prefers for a small table, would wait on other people's locks.
     .from(members, { forceIndex: 'PRIMARY' })
     .where(and(inList(companyId, companyIds), inList(memberId, memberIds)));

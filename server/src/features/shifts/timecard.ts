@@ -24,7 +24,8 @@ export interface Cause {
   reason?: string;
 }
 
-export type CardHolder = MemberKey & Pick<MemberRow, 'userId' | 'status' | 'lockedUntil'>;
+export type CardHolder = MemberKey &
+  Pick<MemberRow, 'userId' | 'status' | 'lockedUntil'> & { locationConsent: boolean };
 
 type NewShift = Pick<ShiftRow, 'zoneId' | 'startAt' | 'startMethod' | 'flags'> &
   Partial<Pick<ShiftRow, 'endAt' | 'endMethod'>>;
