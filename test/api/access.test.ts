@@ -5,9 +5,9 @@ import { ApiCaller } from '../../dev/api-caller';
 import { members } from '../../server/src/db';
 import { dumpDatabase } from '../support/database-dump';
 import { pairDisplay } from '../support/door';
+import { sampleInput } from '../support/samples';
 import { serverForFile } from '../support/server-for-file';
 import { openWorkplace } from '../support/workplace';
-import { sampleInput } from './samples';
 
 const server = await serverForFile();
 const idsIn = (text) => text.match(/\b[0-9A-Z]{26}\b/g) ?? [];

@@ -3,11 +3,10 @@ import { routes } from '@attendance/contract';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import * as z from 'zod';
-import { pairDisplay } from '../support/door';
-import { locationStart, workShift } from '../support/punches';
+import { grantedCall } from '../support/granted-call';
+import { workShift } from '../support/punches';
 import { serverForFile, TUESDAY_MORNING } from '../support/server-for-file';
-import { openWorkplace, signUp } from '../support/workplace';
-import { sampleInput } from './samples';
+import { openWorkplace } from '../support/workplace';
 
 const server = await serverForFile();
 const REQUESTS_PER_ROUTE = Number(process.env.GENERATED_REQUESTS ?? 30);
@@ -123,43 +122,7 @@ function generate(route, sample, seed) {
   return fc.sample(fc.record(Object.fromEntries(parts)), { seed, numRuns: 1, unbiased: true })[0];
 }
 
-async function onShift({ manager, employee, currentQr }) {
-  await manager.call('updateCompany', { body: { allowBreaks: true } });
-  await employee.call('startShift', locationStart(server));
-  return { body: { qrPayload: await currentQr() } };
-}
-
-/** The caller, state and fields without which a route would refuse even its sample. */
-const PREPARATIONS = {
-  endShift: onShift,
-  exitZone: onShift,
-  takeBreak: onShift,
-  pingPresence: onShift,
-  createCompany: async () => ({ caller: await signUp(server, 'Can') }),
-  joinCompany: async ({ manager }) => ({
-    caller: await signUp(server, 'Can'),
-    body: await manager.call('getInvite'),
-  }),
-  async verifyCode({ employee: { email } }) {
-    await server.nobody.call('requestCode', { body: { email } });
-    return { body: { code: server.mailbox.latestCodeFor(email) } };
-  },
-  async pairDisplay(workplace) {
-    const { id } = await pairDisplay(server, workplace);
-    return { body: await workplace.manager.call('issuePairingCode', { params: { id } }) };
-  },
-  acceptOffer: ({ employee }) => employee.call('leaveCompany'),
-  async confirmTakeover({ manager }) {
-    const claimant = await signUp(server, 'Can');
-    const { email, displayName } = claimant;
-    const { id } = await manager.call('addMember', { body: { email, displayName } });
-    await manager.call('addShift', await sampleInput('addShift', { employee: { memberId: id } }));
-    await claimant.call('acceptOffer', { params: { id } });
-    return { params: { id } };
-  },
-};
-
-async function setScene(name, { access }) {
+async function setScene(name) {
   const workplace = await openWorkplace(server);
   const { manager, employee } = workplace;
   await manager.call('setRate', {
@@ -168,20 +131,7 @@ async function setScene(name, { access }) {
   });
   await workShift(server, workplace, '2026-03-02T06:00:00Z', '2026-03-02T16:00:00Z');
   server.clock.set(TUESDAY_MORNING);
-  const admitted =
-    access === 'display'
-      ? await pairDisplay(server, workplace, { kiosk: true })
-      : ({ anyone: server.nobody, manager }[access] ?? employee);
-  const sample = await sampleInput(name, workplace, server);
-  const {
-    caller = admitted,
-    params = sample.params,
-    body,
-  } = (await PREPARATIONS[name]?.(workplace)) ?? {};
-  return {
-    caller,
-    sample: { ...sample, params, body: body ? { ...sample.body, ...body } : sample.body },
-  };
+  return grantedCall(name, workplace, server);
 }
 
 const takesInput = ([, { params, query, body, upload }]) => params ?? query ?? body ?? upload;
@@ -189,7 +139,7 @@ const takesInput = ([, { params, query, body, upload }]) => params ?? query ?? b
 it.each(Object.entries(routes).filter(takesInput))(
   '%s answers no request with a 5xx, and grants some',
   async (name, route) => {
-    let scene = await setScene(name, route);
+    let scene = await setScene(name);
     const statuses = [];
 
     async function send(seed) {
@@ -208,7 +158,7 @@ it.each(Object.entries(routes).filter(takesInput))(
     for (let seed = 1; seed <= REQUESTS_PER_ROUTE; seed++) {
       // An earlier request may have used up the sample, or removed the caller.
       if ((await send(seed)) > 400 && scene.isChanged && (route.body ?? route.query)) {
-        scene = await setScene(name, route);
+        scene = await setScene(name);
         await send(seed);
       }
     }

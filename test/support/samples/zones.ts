@@ -1,4 +1,4 @@
-import { DEPO } from '../../support/workplace';
+import { DEPO } from '../workplace';
 
 export default {
   createZone: () => ({ body: DEPO }),

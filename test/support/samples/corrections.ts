@@ -1,4 +1,4 @@
-import { punch } from '../../support/punches';
+import { punch } from '../punches';
 
 const reason = 'The phone was dead';
 const monday = { startAt: '2026-03-16T09:00:00+03:00', endAt: '2026-03-16T17:00:00+03:00', reason };
@@ -42,6 +42,7 @@ export default {
   acceptShifts: async (workplace) => ({ body: { shiftIds: [await aShift(workplace)], reason } }),
   async dismissRefusedPunch({ employee, manager, currentQr }, server) {
     await employee.refusal('endShift', punch(server, { qrPayload: await currentQr() }));
-    return { params: { id: (await manager.call('getReview')).items[0].id } };
+    const { items } = await manager.call('getReview');
+    return { params: { id: items.find(({ kind }) => kind === 'refused_punch').id } };
   },
 };

@@ -1,4 +1,4 @@
-import { NINE_TO_FIVE, weekOfHours } from '../../support/working-hours';
+import { NINE_TO_FIVE, weekOfHours } from '../working-hours';
 
 const EVERY_OTHER_DAY = { name: 'Every other day', days: [[NINE_TO_FIVE], []] };
 const newPattern = (manager) => manager.call('createPattern', { body: EVERY_OTHER_DAY });

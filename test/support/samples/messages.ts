@@ -1,4 +1,4 @@
-import { punch } from '../../support/punches';
+import { punch } from '../punches';
 
 const body = { title: 'Broken heater', body: 'It is cold in the depot.' };
 

@@ -1,4 +1,4 @@
-import { givePin, kioskPunch, pairDisplay, PIN } from '../../support/door';
+import { givePin, kioskPunch, pairDisplay, PIN } from '../door';
 
 const ofDisplay = async (workplace, server) => ({
   params: { id: (await pairDisplay(server, workplace)).id },

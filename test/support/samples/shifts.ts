@@ -1,4 +1,4 @@
-import { locationStart, punch } from '../../support/punches';
+import { locationStart, punch } from '../punches';
 
 export default {
   startShift: (_, server) => locationStart(server),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { openWorkplace } from '../../support/workplace';
+import { openWorkplace } from '../workplace';
 
 const ofEmployee = ({ employee }) => ({ params: { id: employee.memberId } });
 const staffList = () => ({ body: Buffer.from('Name,Hourly rate\nHasan,90\n') });

@@ -1,0 +1,60 @@
+import { routes } from '@attendance/contract';
+import { pairDisplay } from './door';
+import { locationStart } from './punches';
+import { sampleInput } from './samples';
+import { signUp } from './workplace';
+
+async function onShift({ manager, employee, currentQr }, server) {
+  await manager.call('updateCompany', { body: { allowBreaks: true } });
+  await employee.call('startShift', locationStart(server));
+  return { body: { qrPayload: await currentQr() } };
+}
+
+/** The caller, state and fields without which a route would refuse even its sample. */
+const PREPARATIONS = {
+  endShift: onShift,
+  exitZone: onShift,
+  takeBreak: onShift,
+  pingPresence: onShift,
+  createCompany: async (_, server) => ({ caller: await signUp(server, 'Can') }),
+  joinCompany: async ({ manager }, server) => ({
+    caller: await signUp(server, 'Can'),
+    body: await manager.call('getInvite'),
+  }),
+  async verifyCode({ employee: { email } }, server) {
+    await server.nobody.call('requestCode', { body: { email } });
+    return { body: { code: server.mailbox.latestCodeFor(email) } };
+  },
+  async pairDisplay(workplace, server) {
+    const { id } = await pairDisplay(server, workplace);
+    return { body: await workplace.manager.call('issuePairingCode', { params: { id } }) };
+  },
+  acceptOffer: ({ employee }) => employee.call('leaveCompany'),
+  async confirmTakeover({ manager }, server) {
+    const claimant = await signUp(server, 'Can');
+    const { email, displayName } = claimant;
+    const { id } = await manager.call('addMember', { body: { email, displayName } });
+    await manager.call('addShift', await sampleInput('addShift', { employee: { memberId: id } }));
+    await claimant.call('acceptOffer', { params: { id } });
+    return { params: { id } };
+  },
+};
+
+/** A caller and an input that the route will grant, once. */
+export async function grantedCall(name, workplace, server) {
+  const { access } = routes[name];
+  const admitted =
+    access === 'display'
+      ? await pairDisplay(server, workplace, { kiosk: true })
+      : ({ anyone: server.nobody, manager: workplace.manager }[access] ?? workplace.employee);
+  const sample = await sampleInput(name, workplace, server);
+  const {
+    caller = admitted,
+    params = sample.params,
+    body,
+  } = (await PREPARATIONS[name]?.(workplace, server)) ?? {};
+  return {
+    caller,
+    sample: { ...sample, params, body: body ? { ...sample.body, ...body } : sample.body },
+  };
+}
