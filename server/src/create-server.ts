@@ -8,10 +8,10 @@ import { features } from './features';
 import { observeRequests } from './http/observe-requests';
 import { sendProblem } from './http/send-problem';
 import { serveApi } from './http/serve-api';
-import { repeatJobs } from './job-runner';
+import { repeatJobs } from './process/job-runner';
+import { httpSettings, type HttpSettings } from './process/settings';
 import { Refusal } from './refusal';
 import type { Services } from './services';
-import { httpSettings, type HttpSettings } from './settings';
 
 export interface Server {
   http: FastifyInstance;

@@ -1,6 +1,6 @@
 import { DIRECT } from './adapters/push/transport';
+import { explainStartFailure } from './process/start-failure';
 import { runServer } from './run-server';
-import { explainStartFailure } from './start-failure';
 
 runServer(DIRECT).catch((error: unknown) => {
   process.stderr.write(`${explainStartFailure(error)}\n`);

@@ -10,8 +10,8 @@ import { openDatabase } from './db';
 import { learnTimeZones } from './features/company';
 import { serveBrowserApp } from './http/serve-browser-app';
 import { serveMetrics } from './http/serve-metrics';
-import { createLog } from './log';
-import { readSettings, serverSettings } from './settings';
+import { createLog } from './process/log';
+import { readSettings, serverSettings } from './process/settings';
 
 const LONGEST_DRAIN = 25 * SECOND;
 

@@ -3,7 +3,7 @@ import { DAY } from '@attendance/domain/calendar';
 import { createServer } from '@attendance/server';
 import { describe, expect, it } from 'vitest';
 import { allowances, punches, sessions, signInCodes } from '../../server/src/db';
-import { httpSettings } from '../../server/src/settings';
+import { httpSettings } from '../../server/src/process/settings';
 import { locationStart } from '../support/punches';
 import { serverForFile } from '../support/server-for-file';
 import { openWorkplace } from '../support/workplace';

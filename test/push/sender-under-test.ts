@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { createPushSender } from '../../server/src/adapters/push';
-import { createLog } from '../../server/src/log';
+import { createLog } from '../../server/src/process/log';
 import { startLoopbackPushService } from './loopback-push-service';
 
 export const PUSH = {

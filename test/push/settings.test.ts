@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { createPushSender } from '../../server/src/adapters/push';
-import { createLog } from '../../server/src/log';
+import { createLog } from '../../server/src/process/log';
 import { temporaryFile } from './sender-under-test';
 
 it('names the services that are not set up, once', async () => {

@@ -1,6 +1,6 @@
 import { SECOND } from '@attendance/domain/calendar';
 import { createTransport } from 'nodemailer';
-import { isLoopback } from '../is-loopback';
+import { isLoopback } from '../lib/is-loopback';
 import type { Mailer } from '../ports/mailer';
 
 export interface SmtpSettings {

@@ -2,7 +2,7 @@ import type { Socket } from 'node:net';
 import { SECOND } from '@attendance/domain/calendar';
 import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
 import { createPool, type Pool, type PoolConnection } from 'mysql2/promise';
-import { isLoopback } from '../is-loopback';
+import { isLoopback } from '../lib/is-loopback';
 
 export type Database = MySql2Database & { $client: Pool };
 export type Transaction = MySql2Database & { $client: PoolConnection };

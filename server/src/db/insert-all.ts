@@ -1,7 +1,7 @@
 import { getTableColumns, sql, type Column } from 'drizzle-orm';
 import { MySqlDialect, type MySqlTable } from 'drizzle-orm/mysql-core';
 import { raw } from 'mysql2';
-import { onceEach } from '../once-each';
+import { onceEach } from '../lib/once-each';
 import { CASING, type Transaction } from './connection';
 
 /** Building a longer statement would keep punches waiting. */

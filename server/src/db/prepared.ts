@@ -1,5 +1,5 @@
 import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
-import { onceEach } from '../once-each';
+import { onceEach } from '../lib/once-each';
 import type { Queryable } from './connection';
 
 /** The names of what a prepared query is given each time that it runs. */

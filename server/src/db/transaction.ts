@@ -1,5 +1,5 @@
 import type { PoolConnection } from 'mysql2/promise';
-import { onceEach } from '../once-each';
+import { onceEach } from '../lib/once-each';
 import { drizzleOn, type Database, type Transaction } from './connection';
 import { isDeadlock } from './failures';
 

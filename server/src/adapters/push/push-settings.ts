@@ -1,7 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
-import { readSettings } from '../../settings';
+import { readSettings } from '../../process/settings';
 
 /** A path, read at start, so that a wrong one stops the server then rather than losing pushes later. */
 function file<Content>(parse: (text: string) => Content): z.ZodType<Content> {

@@ -1,6 +1,6 @@
 import { generateRequestDetails } from 'web-push';
 import type { PushSender } from '../../ports/push-sender';
-import { readSubscription } from '../../push-services';
+import { readSubscription } from '../../ports/push-services';
 import { outcomeOf, TIME_TO_LIVE_SECONDS } from './outcomes';
 import type { WebPushSettings } from './push-settings';
 import { fetchThrough, type Transport } from './transport';

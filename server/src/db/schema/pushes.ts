@@ -1,6 +1,6 @@
 import type { PushPlatform, ReminderKind } from '@attendance/contract';
 import { boolean, index, int, mysqlTable, primaryKey, tinyint } from 'drizzle-orm/mysql-core';
-import type { PushService } from '../../push-services';
+import type { PushService } from '../../ports/push-services';
 import { ascii, digest, id, instant, json, keyword } from './columns';
 
 /** A sign-in has at most one token, and a token belongs to one sign-in. */

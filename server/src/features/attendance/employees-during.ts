@@ -3,8 +3,8 @@ import { addDays, daysBetween, type DateRange, type OpenSpan } from '@attendance
 import type { BlocksOn } from '@attendance/domain/schedule';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '../../db';
-import { giveWay } from '../../give-way';
-import { groupByMember } from '../../group-by';
+import { groupByMember } from '../../lib/group-by';
+import { giveWay } from '../../pacing/give-way';
 import { readBriefShifts } from '../shifts';
 import { loadExpectations } from './load-expectations';
 import { readPeople } from './read-people';

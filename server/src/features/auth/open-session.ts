@@ -1,7 +1,7 @@
 import type { Reply } from '@attendance/contract';
 import { toIso, type Instant } from '@attendance/domain/calendar';
 import { sessions, type Queryable } from '../../db';
-import { hashToken, randomToken } from '../../secrets';
+import { hashToken, randomToken } from '../../lib/secrets';
 import { SESSION_LIFETIME } from './session-cache';
 
 export async function openSession(

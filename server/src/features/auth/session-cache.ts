@@ -1,11 +1,11 @@
 import { DAY, MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, gt, inArray } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { batched } from '../../batched';
 import type { UserCaller } from '../../callers';
 import { sessionRevocations, sessions } from '../../db';
-import { onceEach } from '../../once-each';
-import { hashToken } from '../../secrets';
+import { onceEach } from '../../lib/once-each';
+import { hashToken } from '../../lib/secrets';
+import { batched } from '../../pacing/batched';
 import type { Services } from '../../services';
 
 /** Counted from a session's last use. */

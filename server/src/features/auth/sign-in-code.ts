@@ -1,4 +1,4 @@
-import { keyedHash } from '../../secrets';
+import { keyedHash } from '../../lib/secrets';
 
 export const CODE_MINUTES = 10;
 export const TRIES_PER_CODE = 5;

@@ -1,6 +1,6 @@
 import { companies, inTransaction, newId, readCompany } from '../../db';
 import type { UseCase } from '../../feature';
-import { randomToken } from '../../secrets';
+import { randomToken } from '../../lib/secrets';
 import { addMembers, lockUnattachedUser } from '../members';
 import { newStaticToken } from '../qr';
 import { knownCurrency, knownTimeZone } from './locale-choices';

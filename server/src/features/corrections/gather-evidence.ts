@@ -4,7 +4,7 @@ import { placeBlock } from '@attendance/domain/schedule';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, inArray } from 'drizzle-orm';
 import { alerts, shiftRequests, type CompanyRow, type Queryable } from '../../db';
-import { groupByMember } from '../../group-by';
+import { groupByMember } from '../../lib/group-by';
 import { loadSchedules } from '../schedules';
 import { readWholeShifts } from '../shifts';
 import { isOpenRefusal, isOpenRequest, loosePunch, punchOf } from './open-matters';

@@ -3,7 +3,7 @@ import { isoOrNull, toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import { members, shiftRequests, type Queryable, type RequestRow } from '../../db';
 import type { UseCase } from '../../feature';
-import { ROWS_FOR_A_PAGE, toPage } from '../../page';
+import { ROWS_FOR_A_PAGE, toPage } from '../../lib/page';
 import { found } from '../../refusal';
 import { memberInView } from '../members';
 import { punchOf } from './open-matters';

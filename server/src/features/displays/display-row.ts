@@ -1,8 +1,8 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { DisplayCaller } from '../../callers';
 import { displays, type DisplayRow, type Queryable, type Transaction } from '../../db';
+import { hashToken } from '../../lib/secrets';
 import { found } from '../../refusal';
-import { hashToken } from '../../secrets';
 
 export function isDisplay({ companyId, displayId }: DisplayCaller): SQL | undefined {
   return and(eq(displays.companyId, companyId), eq(displays.id, displayId));

@@ -2,14 +2,14 @@ import { MINUTE, toIso } from '@attendance/domain/calendar';
 import { and, eq, gt } from 'drizzle-orm';
 import { displays, sessions, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
-import { Refusal } from '../../refusal';
 import {
   hashToken,
   keyedHash,
   randomReadableCode,
   randomToken,
   tidyReadableCode,
-} from '../../secrets';
+} from '../../lib/secrets';
+import { Refusal } from '../../refusal';
 import { endingSessions } from '../auth';
 import { isDisplay } from './display-row';
 

@@ -2,7 +2,7 @@ import { floorToMinute, MINUTE, toIso, type Instant } from '@attendance/domain/c
 import { readQrPayload } from '@attendance/domain/qr-payload';
 import { displays, readCompany, type CompanyRow, type DisplayRow, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
-import { sameSecret } from '../../secrets';
+import { sameSecret } from '../../lib/secrets';
 import { minutesAccepted, rotatingToken } from '../qr';
 import { wasOutOfContact } from './contact';
 import { isDisplay, readDisplay } from './display-row';

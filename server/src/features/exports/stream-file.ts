@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { SECOND } from '@attendance/domain/calendar';
-import { giveWay } from '../../give-way';
-import { onceEach } from '../../once-each';
+import { onceEach } from '../../lib/once-each';
+import { giveWay } from '../../pacing/give-way';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 

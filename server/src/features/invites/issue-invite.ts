@@ -3,7 +3,7 @@ import { DAY, toIso, type Instant } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
 import { companies, inTransaction, isDuplicateKey, lockCompany, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
-import { randomReadableCode } from '../../secrets';
+import { randomReadableCode } from '../../lib/secrets';
 
 const INVITE_LIFETIME = 7 * DAY;
 

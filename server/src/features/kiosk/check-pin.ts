@@ -2,8 +2,8 @@ import { DAY, MINUTE } from '@attendance/domain/calendar';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import { kioskPins } from '../../db';
+import { keyedHash, sameSecret } from '../../lib/secrets';
 import { found, Refusal } from '../../refusal';
-import { keyedHash, sameSecret } from '../../secrets';
 import type { Services } from '../../services';
 import { limitFailures, refund, spend, type Allowance } from '../allowances';
 

@@ -3,7 +3,7 @@ import { foldText } from '@attendance/domain/typed';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { kioskPins, members, type MemberRow, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
-import { groupBy } from '../../group-by';
+import { groupBy } from '../../lib/group-by';
 import { readKiosk } from './read-kiosk';
 
 type Person = Pick<MemberRow, 'id' | 'displayName' | 'payrollId'> & { hasPin: boolean };

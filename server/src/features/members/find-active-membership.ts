@@ -1,9 +1,9 @@
 import type { Role } from '@attendance/contract';
 import { and, eq } from 'drizzle-orm';
-import { batched } from '../../batched';
 import type { MemberKey } from '../../callers';
 import { inList, members, prepared, type Slots } from '../../db';
-import { onceEach } from '../../once-each';
+import { onceEach } from '../../lib/once-each';
+import { batched } from '../../pacing/batched';
 import type { Services } from '../../services';
 
 interface Membership extends MemberKey {

@@ -1,4 +1,4 @@
-import { sortInTurns } from '../../in-turns';
+import { sortInTurns } from '../../pacing/in-turns';
 
 const alphabet = new Intl.Collator('en', { numeric: true });
 

@@ -1,5 +1,5 @@
 import type { UseCase } from '../../feature';
-import { ROWS_FOR_A_PAGE, toPage } from '../../page';
+import { ROWS_FOR_A_PAGE, toPage } from '../../lib/page';
 import { readAlertFeed } from '../alerts';
 import { closeOverdueShifts } from '../shifts';
 

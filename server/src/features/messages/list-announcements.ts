@@ -3,7 +3,7 @@ import { and, desc, eq, getTableColumns, lt, ne, notExists, sql, type SQL } from
 import type { MemberCaller, MemberKey } from '../../callers';
 import { announcementReads, announcements, members, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
-import { ROWS_FOR_A_PAGE, toPage } from '../../page';
+import { ROWS_FOR_A_PAGE, toPage } from '../../lib/page';
 import { isAuthorOf, presentAuthorship } from './authorship';
 
 export const listAnnouncements: UseCase<'listAnnouncements'> = async (

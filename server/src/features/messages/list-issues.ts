@@ -3,7 +3,7 @@ import { toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, getTableColumns, lt, type SQL } from 'drizzle-orm';
 import { issues, members, type Queryable } from '../../db';
 import type { UseCase } from '../../feature';
-import { ROWS_FOR_A_PAGE, toPage } from '../../page';
+import { ROWS_FOR_A_PAGE, toPage } from '../../lib/page';
 import { isAuthorOf, presentAuthorship } from './authorship';
 
 export const listIssues: UseCase<'listIssues'> = async ({ db }, { caller, query }) => {

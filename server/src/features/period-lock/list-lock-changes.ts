@@ -3,7 +3,7 @@ import { toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { lockChanges, members } from '../../db';
 import type { UseCase } from '../../feature';
-import { ROWS_FOR_A_PAGE, toPage } from '../../page';
+import { ROWS_FOR_A_PAGE, toPage } from '../../lib/page';
 
 export const listLockChanges: UseCase<'listLockChanges'> = async (
   { db },

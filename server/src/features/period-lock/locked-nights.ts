@@ -1,7 +1,7 @@
 import type { Instant, LocalDate } from '@attendance/domain/calendar';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { inList, members, type CompanyRow, type Transaction } from '../../db';
-import { groupBy } from '../../group-by';
+import { groupBy } from '../../lib/group-by';
 import { briefFiguresOf } from '../timesheets';
 
 type LastLockedDays = Map<string, { nightEndsAt: Instant | null }>;

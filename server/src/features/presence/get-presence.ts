@@ -4,7 +4,7 @@ import { isoOrNull, toIso } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
 import { prepared, presencePings, selectPlain, type Slots } from '../../db';
 import type { UseCase } from '../../feature';
-import { mapInTurns } from '../../in-turns';
+import { mapInTurns } from '../../pacing/in-turns';
 import { readCompanyUpToDate } from '../shifts';
 import { everyZoneOf } from '../zones';
 import { takeRollCall, type RollCall } from './take-roll-call';

@@ -2,7 +2,7 @@ import { DAY, type Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
 import { and, eq, gte, or } from 'drizzle-orm';
 import { prepared, selectPlain, shifts, type Queryable, type ShiftRow, type Slots } from '../../db';
-import { groupByMember } from '../../group-by';
+import { groupByMember } from '../../lib/group-by';
 
 const { memberId, id, zoneId, startAt, endAt, startMethod, endMethod } = shifts;
 const columns = { memberId, id, zoneId, startAt, endAt, startMethod, endMethod };

@@ -2,7 +2,7 @@ import type { ExpectedDay } from '@attendance/domain/attendance';
 import { addDays, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '../../db';
-import { mapInTurns } from '../../in-turns';
+import { mapInTurns } from '../../pacing/in-turns';
 import { loadExpectations, readPeople } from '../attendance';
 import { hasNeededHours } from '../schedules';
 import { readRecentShifts, type RecentShift } from './read-recent-shifts';

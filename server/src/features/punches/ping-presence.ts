@@ -1,8 +1,8 @@
-import { batched } from '../../batched';
 import type { MemberKey } from '../../callers';
 import { insertAll, inTransaction, presencePings } from '../../db';
 import type { UseCase } from '../../feature';
-import { onceEach } from '../../once-each';
+import { onceEach } from '../../lib/once-each';
+import { batched } from '../../pacing/batched';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { withTimecards } from '../shifts';

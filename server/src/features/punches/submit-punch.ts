@@ -1,11 +1,11 @@
 import type { Shift } from '@attendance/contract';
 import { SECOND } from '@attendance/domain/calendar';
 import { punchTime, type PunchKind } from '@attendance/domain/shifts';
-import { batched } from '../../batched';
 import type { MemberKey } from '../../callers';
 import { isDatabaseAway, type PunchOutcome } from '../../db';
-import { urgently } from '../../give-way';
-import { onceEach } from '../../once-each';
+import { onceEach } from '../../lib/once-each';
+import { batched } from '../../pacing/batched';
+import { urgently } from '../../pacing/give-way';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import type { Actor } from '../shifts';

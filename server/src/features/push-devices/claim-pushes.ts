@@ -1,7 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { and, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
 import { inTransaction, pushes, type Database, type PushRow, type Transaction } from '../../db';
-import type { PushService } from '../../push-services';
+import type { PushService } from '../../ports/push-services';
 
 export function companyIdsOf(rows: readonly PushRow[]): string[] {
   return [...new Set(rows.map(({ companyId }) => companyId))];

@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import { pushes } from '../../db';
 import type { Job } from '../../feature';
 import type { PushOutcome } from '../../ports/push-sender';
-import type { PushService } from '../../push-services';
+import type { PushService } from '../../ports/push-services';
 import type { Services } from '../../services';
 import { claimPushes, isOneOf } from './claim-pushes';
 import { prepareDeliveries, type Delivery } from './prepare-deliveries';

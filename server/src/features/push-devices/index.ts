@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature';
-import { PUSH_SERVICES } from '../../push-services';
+import { PUSH_SERVICES } from '../../ports/push-services';
 import { addressPushesJob } from './address-pushes';
 import { deliverPushesJob } from './deliver-pushes';
 import { getWebPushKey, registerPushDevice } from './register-push-device';

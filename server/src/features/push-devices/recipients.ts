@@ -4,7 +4,7 @@ import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import { members, pushDevices, sessions, users, type PushRow, type Queryable } from '../../db';
 import type { PushToken } from '../../ports/push-sender';
-import type { PushService } from '../../push-services';
+import type { PushService } from '../../ports/push-services';
 
 /** A device on which an active member is signed in. */
 export interface Recipient extends MemberKey {

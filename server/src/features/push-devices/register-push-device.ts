@@ -1,9 +1,9 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import { insertAll, inTransaction, pushDevices } from '../../db';
 import type { UseCase } from '../../feature';
-import { pushServiceOf } from '../../push-services';
+import { hashToken } from '../../lib/secrets';
+import { pushServiceOf } from '../../ports/push-services';
 import { invalidInput } from '../../refusal';
-import { hashToken } from '../../secrets';
 
 export const getWebPushKey: UseCase<'getWebPushKey'> = async ({ push }) => ({
   key: push.webPushKey ?? null,

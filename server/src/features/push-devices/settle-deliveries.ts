@@ -1,8 +1,8 @@
 import { HOUR, SECOND } from '@attendance/domain/calendar';
 import { inArray } from 'drizzle-orm';
 import { pushDevices, pushes, type PushRow } from '../../db';
+import { hashToken } from '../../lib/secrets';
 import type { PushOutcome } from '../../ports/push-sender';
-import { hashToken } from '../../secrets';
 import type { Services } from '../../services';
 import { isOneOf } from './claim-pushes';
 import type { Delivery } from './prepare-deliveries';

@@ -3,8 +3,8 @@ import type { QrCode } from '@attendance/contract';
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
 import { readQrPayload } from '@attendance/domain/qr-payload';
 import type { CompanyRow } from '../../db';
+import { keyedHash, sameSecret } from '../../lib/secrets';
 import { Refusal } from '../../refusal';
-import { keyedHash, sameSecret } from '../../secrets';
 
 export function newStaticToken(): string {
   return randomBytes(16).toString('hex');

@@ -4,7 +4,7 @@ import { rateOn, type Rate } from '@attendance/domain/pay';
 import { and, eq } from 'drizzle-orm';
 import { inList, members, prepared, rates, type Queryable, type Slots } from '../../db';
 import type { UseCase } from '../../feature';
-import { groupByMember } from '../../group-by';
+import { groupByMember } from '../../lib/group-by';
 import { found } from '../../refusal';
 import { isMember, memberInView } from '../members';
 

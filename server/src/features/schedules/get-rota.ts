@@ -5,8 +5,8 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq } from 'drizzle-orm';
 import { members, readCompany } from '../../db';
 import type { UseCase } from '../../feature';
-import { mapInTurns } from '../../in-turns';
-import { onceEach } from '../../once-each';
+import { onceEach } from '../../lib/once-each';
+import { mapInTurns } from '../../pacing/in-turns';
 import { loadSchedules } from './load-schedules';
 import { patternNames } from './pattern-rows';
 

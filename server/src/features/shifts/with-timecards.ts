@@ -1,7 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
 import type { MemberKey } from '../../callers';
 import { readCompanies, type Transaction } from '../../db';
-import { groupByMember } from '../../group-by';
+import { groupByMember } from '../../lib/group-by';
 import { found } from '../../refusal';
 import { saveTimecards } from './save-timecards';
 import { Timecard } from './timecard';

@@ -1,6 +1,6 @@
 import { insertAll, members, newId, type Transaction } from '../../db';
 import type { UseCase } from '../../feature';
-import { inTurns } from '../../in-turns';
+import { inTurns } from '../../pacing/in-turns';
 import { addMembers } from '../members';
 import { putRates } from '../rates';
 import { changeTermsFrom } from '../terms';

@@ -1,5 +1,5 @@
 import { foldText } from '@attendance/domain/typed';
-import { inTurns } from '../../in-turns';
+import { inTurns } from '../../pacing/in-turns';
 import type { TeamRow } from '../team';
 import type { ListedPerson } from './read-person';
 import type { StaffList } from './read-staff-list';

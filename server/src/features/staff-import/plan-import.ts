@@ -1,7 +1,7 @@
 import { STAFF_DETAILS, type ImportedRow, type Reply } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
 import type { Queryable } from '../../db';
-import { inTurns } from '../../in-turns';
+import { inTurns } from '../../pacing/in-turns';
 import { ratesOn } from '../rates';
 import { assertRoomFor, readMembers, type TeamRow } from '../team';
 import { isSamePayrollId, matchPeople } from './match-people';

@@ -4,7 +4,7 @@ import { inArray } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import { members, readCompany } from '../../db';
 import type { UseCase } from '../../feature';
-import { mapInTurns } from '../../in-turns';
+import { mapInTurns } from '../../pacing/in-turns';
 import { found } from '../../refusal';
 import type { Services } from '../../services';
 import { sortByName } from '../members';

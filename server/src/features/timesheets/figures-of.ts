@@ -1,6 +1,6 @@
 import type { DateRange } from '@attendance/domain/calendar';
 import type { CompanyRow, Queryable } from '../../db';
-import { giveWay } from '../../give-way';
+import { giveWay } from '../../pacing/give-way';
 import { Refusal } from '../../refusal';
 import { loadSchedules } from '../schedules';
 import { readBriefShifts, readWholeShifts, type BriefShift, type ShiftReader } from '../shifts';

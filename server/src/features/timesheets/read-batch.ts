@@ -10,7 +10,7 @@ import {
   type Slots,
   type StoredDay,
 } from '../../db';
-import { groupByMember } from '../../group-by';
+import { groupByMember } from '../../lib/group-by';
 import { lockedPartOf } from '../company';
 import { loadRates } from '../rates';
 import type { BriefShift, ShiftReader } from '../shifts';

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
-import { giveWay } from '../../../give-way';
+import { giveWay } from '../../../pacing/give-way';
 import { inChunks } from '../in-chunks';
 import { packageFiles, type Tab } from './package-xml';
 import type { Sheet } from './sheet';

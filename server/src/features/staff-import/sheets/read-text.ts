@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { IMPORT_LIMITS } from '@attendance/contract';
 import { parse } from 'csv-parse';
-import { giveWay } from '../../../give-way';
+import { giveWay } from '../../../pacing/give-way';
 import { isFilled, MAX_COLUMNS, refuseFile, type Sheet, type SheetRow } from './sheet';
 
 /** Tab comes first, so that in a list of names alone "Kaya, Ayşe" is one name. */

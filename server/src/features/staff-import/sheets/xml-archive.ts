@@ -1,7 +1,7 @@
 import { IMPORT_LIMITS } from '@attendance/contract';
 import sax from 'sax';
 import yauzl from 'yauzl';
-import { giveWay } from '../../../give-way';
+import { giveWay } from '../../../pacing/give-way';
 import { refuseFile } from './sheet';
 
 const MAX_PARTS = 2000;

@@ -1,4 +1,4 @@
-import { driverErrorOf } from './db';
+import { driverErrorOf } from '../db';
 
 const checkDatabase =
   'MySQL does not answer: start it, or set DATABASE_URL to mysql://user:password@host:port/database.';

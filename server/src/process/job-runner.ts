@@ -1,7 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Job } from './feature';
-import type { Services } from './services';
+import type { Job } from '../feature';
+import type { Services } from '../services';
 
 /** Runs each job over and over. The function it returns stops them and waits for any under way. */
 export function repeatJobs(services: Services, jobs: readonly Job[]): () => Promise<void> {

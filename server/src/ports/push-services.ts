@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { PushToken } from './ports/push-sender';
+import type { PushToken } from './push-sender';
 
 export const PUSH_SERVICES = [
   'fcm',

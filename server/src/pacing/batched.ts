@@ -1,4 +1,4 @@
-import { isDatabaseAway } from './db';
+import { isDatabaseAway } from '../db';
 
 interface Waiting<Item, Result> {
   item: Item;

@@ -1,5 +1,5 @@
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
-import { driverErrorOf } from './db';
+import { driverErrorOf } from '../db';
 
 /**
  * An error's kind and where it was thrown, without its message: drizzle's and MySQL's quote the
