@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Column } from './layout';
+import { View } from 'react-native';
 import { Text } from './text';
-import { RADIUS, useColors } from './theme';
+import { RADIUS } from './theme';
+import { themedStyles } from './themed-styles';
 
 function initialsOf(name: string): string {
   const [first = '', ...others] = name.split(/\s+/).map((word) => Array.from(word)[0]);
@@ -9,17 +10,22 @@ function initialsOf(name: string): string {
 }
 
 export function Avatar({ name }: { name: string }): ReactNode {
-  const disc = {
-    width: 40,
-    height: 40,
-    borderRadius: RADIUS.round,
-    backgroundColor: useColors().primarySoft,
-  };
   return (
-    <Column aria-hidden align="center" justify="center" style={disc}>
+    <View aria-hidden style={useStyles().disc}>
       <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
         {initialsOf(name)}
       </Text>
-    </Column>
+    </View>
   );
 }
+
+const useStyles = themedStyles(({ primarySoft }) => ({
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: primarySoft,
+  },
+}));

@@ -1,10 +1,11 @@
 import { monthOf, weekdayOf, type LocalDate } from '@attendance/domain/calendar';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { translated, useFormat, useStrings } from '../i18n';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { useColors, useIsWide, type ColorName } from './theme';
+import { useIsWide, type ColorName } from './theme';
+import { useGrounds } from './themed-styles';
 
 interface ChartDay {
   date: LocalDate;
@@ -47,7 +48,11 @@ function isLabelled(index: number, count: number): boolean {
 }
 
 /** Hours worked on each day, with the overtime set apart on top. */
-export function DailyChart({ days }: { days: readonly ChartDay[] }): ReactNode {
+export const DailyChart = memo(function DailyChart({
+  days,
+}: {
+  days: readonly ChartDay[];
+}): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const isWide = useIsWide();
@@ -97,7 +102,7 @@ export function DailyChart({ days }: { days: readonly ChartDay[] }): ReactNode {
       </Row>
     </Column>
   );
-}
+});
 
 function Block({
   color,
@@ -108,11 +113,9 @@ function Block({
   height: number;
   width?: number;
 }): ReactNode {
-  const backgroundColor = useColors()[color];
+  const ground = useGrounds()[color];
   if (height === 0) return null;
-  return (
-    <View style={{ width, height: Math.max(3, height), borderRadius: 2.5, backgroundColor }} />
-  );
+  return <View style={[styles.block, ground, { width, height: Math.max(3, height) }]} />;
 }
 
 function Key({ color, label }: { color: ColorName; label: string }): ReactNode {
@@ -126,6 +129,7 @@ function Key({ color, label }: { color: ColorName; label: string }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { width: '100%', maxWidth: 56 },
+  block: { borderRadius: 2.5 },
   label: { width: 56 },
   roomForDates: { paddingHorizontal: 12 },
   legend: { rowGap: 0 },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -13,10 +13,14 @@ interface IconProps {
 }
 
 /** Decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ glyph: Drawing, color = 'text', size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  color = 'text',
+  size = 22,
+}: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <Drawing color={useColors()[color]} size={size} />
     </View>
   );
-}
+});

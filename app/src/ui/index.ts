@@ -25,6 +25,7 @@ export * from './text-field';
 export * from './text';
 export * from './theme';
 export * from './theme-provider';
+export * from './themed-styles';
 export * from './tidy-fields';
 export * from './toast';
 export * from './toggle';

@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { GUTTER, RADIUS, useColors } from './theme';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { GUTTER, RADIUS } from './theme';
+import { themedStyles } from './themed-styles';
 
 interface GroupProps extends ViewProps {
   gap?: number;
@@ -10,49 +11,39 @@ interface GroupProps extends ViewProps {
   grow?: boolean;
 }
 
-export function Column({ gap = 12, align, justify, grow, style, ...props }: GroupProps): ReactNode {
-  return (
-    <View
-      {...props}
-      style={[
-        { gap, alignItems: align, justifyContent: justify },
-        grow && { flex: 1, minWidth: 0 },
-        style,
-      ]}
-    />
-  );
+/** The few combinations that screens use, each as a style sheet that is made once. */
+const arrangements: Record<string, ViewStyle> = {};
+
+function arrange(
+  { gap = 12, align, justify, grow, style, ...props }: GroupProps,
+  look?: StyleProp<ViewStyle>,
+): ReactNode {
+  const arrangement = (arrangements[`${gap} ${align} ${justify}`] ??= StyleSheet.create({
+    group: { gap, alignItems: align, justifyContent: justify },
+  }).group);
+  return <View {...props} style={[arrangement, grow && styles.grow, look, style]} />;
 }
 
-export function Row({ wrap, style, ...props }: GroupProps & { wrap?: boolean }): ReactNode {
-  return (
-    <Column
-      align="center"
-      {...props}
-      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
-    />
-  );
+export function Column(props: GroupProps): ReactNode {
+  return arrange(props);
 }
 
-export function Card({ style, ...props }: GroupProps): ReactNode {
-  const { card, line } = useColors();
-  const surface = {
-    backgroundColor: card,
-    borderColor: line,
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
-    padding: GUTTER,
-  };
-  return <Column {...props} style={[surface, style]} />;
+export function Row({ wrap, ...props }: GroupProps & { wrap?: boolean }): ReactNode {
+  return arrange({ align: 'center', ...props }, [styles.row, wrap && styles.wrap]);
+}
+
+export function Card(props: GroupProps): ReactNode {
+  return arrange(props, useSurfaces().card);
 }
 
 export function Divider(): ReactNode {
-  return <View style={{ height: 1, backgroundColor: useColors().line }} />;
+  return <View style={useSurfaces().divider} />;
 }
 
 /** A few rows in one card, with a line between each. For many, use `ListScreen`. */
 export function ListCard({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Card gap={0} style={{ paddingVertical: 2 }}>
+    <Card gap={0} style={styles.listCard}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
           {index > 0 && <Divider />}
@@ -62,3 +53,21 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  listCard: { paddingVertical: 2 },
+});
+
+const useSurfaces = themedStyles(({ card, line }) => ({
+  card: {
+    backgroundColor: card,
+    borderColor: line,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    padding: GUTTER,
+  },
+  divider: { height: 1, backgroundColor: line },
+}));

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -18,6 +19,9 @@ export interface ListRowProps {
   onPress?: () => unknown;
 }
 
+/** Also for a row that is laid out by hand, so that it is as roomy as the others. */
+export const rowStyles = StyleSheet.create({ row: { minHeight: 56, paddingVertical: 12 } });
+
 export function ListRow({
   title,
   subtitle,
@@ -28,7 +32,7 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const row = (
-    <Row style={{ minHeight: 56, paddingVertical: 12 }}>
+    <Row style={rowStyles.row}>
       {icon ? <Icon glyph={icon} color={color ?? 'primary'} /> : leading}
       <Column gap={0} grow>
         <Text variant="strong" color={color}>

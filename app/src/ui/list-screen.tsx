@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { Column, Divider } from './layout';
 import { ScreenFrame, usePageStyle, type ScreenFrameProps } from './screen-frame';
-import { GUTTER, RADIUS, useColors } from './theme';
+import { GUTTER, RADIUS } from './theme';
+import { themedStyles } from './themed-styles';
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   items: readonly Item[];
@@ -57,6 +58,7 @@ export function ListScreen<Item>({
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         onEndReached={onEndReached}
+        style={styles.scroller}
         contentContainerStyle={[usePageStyle(frame.width), styles.content]}
         // The empty view leaves a gap above the list only when something stands over it.
         ListHeaderComponent={
@@ -80,16 +82,9 @@ interface CardRowProps<Item> {
 }
 
 function CardRow<Item>({ item, render, isFirst, isLast }: CardRowProps<Item>): ReactNode {
-  const { card, line } = useColors();
+  const { row, first, last } = useRowStyles();
   return (
-    <View
-      style={[
-        styles.row,
-        { backgroundColor: card, borderColor: line },
-        isFirst && styles.first,
-        isLast && styles.last,
-      ]}
-    >
+    <View style={[row, isFirst && first, isLast && last]}>
       {!isFirst && <Divider />}
       {render(item)}
     </View>
@@ -100,8 +95,20 @@ function CardRow<Item>({ item, render, isFirst, isLast }: CardRowProps<Item>): R
 const MemoisedRow = memo(CardRow) as typeof CardRow;
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: 4 },
-  row: { paddingHorizontal: GUTTER, borderLeftWidth: 1, borderRightWidth: 1 },
+  // In a flex box, a browser would lay out every row again whenever one is added.
+  scroller: Platform.select<object>({ web: { display: 'block' }, default: {} }),
+  content: { marginHorizontal: 'auto', paddingVertical: 4 },
+  empty: { marginBottom: 12 },
+});
+
+const useRowStyles = themedStyles(({ card, line }) => ({
+  row: {
+    backgroundColor: card,
+    borderColor: line,
+    paddingHorizontal: GUTTER,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: {
     marginBottom: 12,
@@ -109,5 +116,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  empty: { marginBottom: 12 },
-});
+}));

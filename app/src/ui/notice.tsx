@@ -2,10 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { GUTTER, RADIUS, TONES, TOUCH_SIZE, useColors, type Tone } from './theme';
+import { GUTTER, RADIUS, TONES, TOUCH_SIZE, type Tone } from './theme';
+import { useGrounds } from './themed-styles';
 import { Touchable } from './touchable';
 
 interface NoticeProps {
@@ -19,13 +21,7 @@ interface NoticeProps {
 
 export function Notice({ title, body, tone = 'attention', icon, onPress }: NoticeProps): ReactNode {
   const { ink, ground } = TONES[tone];
-  const surface = {
-    backgroundColor: useColors()[ground],
-    borderRadius: RADIUS.card,
-    minHeight: TOUCH_SIZE,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 12,
-  };
+  const surface = [styles.notice, useGrounds()[ground]];
   const notice = (
     <Row role={tone === 'error' ? 'alert' : undefined} style={surface}>
       <Icon glyph={icon ?? (tone === 'error' ? CircleAlert : Info)} color={ink} size={20} />
@@ -44,3 +40,12 @@ export function Notice({ title, body, tone = 'attention', icon, onPress }: Notic
   );
   return onPress ? <Touchable onPress={onPress}>{notice}</Touchable> : notice;
 }
+
+const styles = StyleSheet.create({
+  notice: {
+    borderRadius: RADIUS.card,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+  },
+});

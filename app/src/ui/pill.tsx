@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Row } from './layout';
+import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
-import { RADIUS, TONES, useColors, type Tone } from './theme';
+import { RADIUS, TONES, type Tone } from './theme';
+import { useGrounds } from './themed-styles';
 
 interface PillProps {
   label: string;
@@ -12,27 +12,27 @@ interface PillProps {
 }
 
 export function Pill({ label, tone = 'primary', dot }: PillProps): ReactNode {
-  const colors = useColors();
+  const grounds = useGrounds();
   const { ink, ground } = TONES[tone];
   return (
-    <Row
-      gap={6}
-      style={{
-        backgroundColor: colors[ground],
-        borderRadius: RADIUS.round,
-        paddingHorizontal: 10,
-        paddingVertical: 3,
-        flexShrink: 1,
-      }}
-    >
-      {dot && (
-        <View
-          style={{ width: 9, height: 9, borderRadius: RADIUS.round, backgroundColor: colors[ink] }}
-        />
-      )}
+    <View style={[styles.pill, grounds[ground]]}>
+      {dot && <View style={[styles.dot, grounds[ink]]} />}
       <Text variant="label" color={ink}>
         {label}
       </Text>
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 6,
+    borderRadius: RADIUS.round,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+  },
+  dot: { width: 9, height: 9, borderRadius: RADIUS.round },
+});

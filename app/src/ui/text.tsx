@@ -5,7 +5,8 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { useColors, type ColorName } from './theme';
+import type { ColorName } from './theme';
+import { useInks } from './themed-styles';
 
 /** Phones keep their system's typeface. */
 export const FONT_FAMILY = Platform.select({ web: '"Inter Variable", system-ui, sans-serif' });
@@ -25,6 +26,8 @@ const variants = StyleSheet.create({
 const styles = StyleSheet.create({
   text: { fontFamily: FONT_FAMILY, flexShrink: 1 },
   figures: { fontVariant: ['tabular-nums'] },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });
 
 export interface TextProps extends NativeTextProps {
@@ -34,8 +37,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactNode {
-  const ink =
-    useColors()[color ?? (variant === 'caption' || variant === 'tiny' ? 'muted' : 'text')];
+  const ink = useInks()[color ?? (variant === 'caption' || variant === 'tiny' ? 'muted' : 'text')];
   // Inter's tabular forms widen hyphens too, which would gap words such as "check-out".
   const isWords = typeof props.children === 'string' && /[a-z]-|-[a-z]/i.test(props.children);
   return (
@@ -45,7 +47,8 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
         styles.text,
         !isWords && styles.figures,
         variants[variant],
-        { color: ink, textAlign: align },
+        ink,
+        align && styles[align],
         style,
       ]}
     />

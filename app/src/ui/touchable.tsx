@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
@@ -29,7 +35,9 @@ export function Touchable({
       role={role}
       disabled={disabled}
       onPress={() => void onPress()}
-      style={({ pressed }) => [style, (pressed || disabled) && { opacity: 0.6 }]}
+      style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
     />
   );
 }
+
+const styles = StyleSheet.create({ dimmed: { opacity: 0.6 } });
