@@ -3,6 +3,7 @@ export * from './form-screen';
 export * from './lazy-screen';
 export * from './loaded';
 export * from './missing-screen';
+export * from './next-paint';
 export * from './remove-button';
 export * from './screens';
 export * from './typed';

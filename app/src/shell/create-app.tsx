@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createClient, createStore } from '../client';
 import type { Device } from '../device/ports';
 import { AppContext, useSignal } from '../runtime';
@@ -20,7 +20,7 @@ export function createApp(device: Device): ComponentType {
     return (
       <AppContext value={services}>
         <ThemeProvider>
-          <SafeAreaProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             {/* Keyed, so that no screen's state outlives the person it was for. */}
             <Fetching key={token}>
               <Root />

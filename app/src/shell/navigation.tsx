@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -10,14 +9,13 @@ import { GoContext, MEMBERS, useDevice, type Audience } from '../runtime';
 import { useColors } from '../ui';
 import { createGo } from './create-go';
 import { features } from './features';
+import { HomeTabs } from './home-tabs';
 import { linkingFor, type RootParams } from './linking';
-import { ScreenBoundary, TabBoundary } from './screen-boundary';
-import { HOME, screenMapFor } from './screen-map';
+import { ScreenBoundary } from './screen-boundary';
+import { HOME, screenMapFor, type ScreenMap } from './screen-map';
 import { BesideSideBar } from './side-bar';
-import { TabBar } from './tab-bar';
 
 const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 
 const APP_NAME = 'Shift Attendance';
 
@@ -34,51 +32,46 @@ export const Navigation = memo(function Navigation({
   const screens = useMemo(() => screenMapFor(audience), [audience]);
   const linking = useMemo(() => linkingFor(screens, links), [screens, links]);
   const go = useMemo(() => createGo(navigator, screens, linking), [navigator, screens, linking]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
 
   return (
     <GoContext value={go}>
       <NavigationContainer
         ref={navigator}
         linking={linking}
-        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+        theme={theme}
         documentTitle={{
           formatter: (options) => [options?.title, APP_NAME].filter(Boolean).join(' · '),
         }}
         onReady={() => setIsReady(true)}
       >
-        <Stack.Navigator
-          screenOptions={{ headerShown: false }}
-          layout={({ state, children }) => (
-            <BesideSideBar screens={screens} stack={state}>
-              {children}
-            </BesideSideBar>
-          )}
-          screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-        >
-          <Stack.Screen name={HOME}>
-            {() => (
-              <Tabs.Navigator
-                backBehavior="fullHistory"
-                screenOptions={{ headerShown: false }}
-                screenLayout={({ children }) => <TabBoundary>{children}</TabBoundary>}
-                tabBar={({ state }) => (
-                  <TabBar tabs={screens.home} current={state.routes[state.index]?.name} />
-                )}
-              >
-                {screens.home.map(({ name, component }) => (
-                  <Tabs.Screen key={name} name={name} component={component} />
-                ))}
-              </Tabs.Navigator>
-            )}
-          </Stack.Screen>
-          {screens.stacked.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
+        <ScreenStack screens={screens} />
       </NavigationContainer>
       {isReady &&
         MEMBERS.includes(audience) &&
         features.map(({ Companion }, index) => Companion && <Companion key={index} />)}
     </GoContext>
+  );
+});
+
+const ScreenStack = memo(function ScreenStack({ screens }: { screens: ScreenMap }): ReactNode {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => (
+        <BesideSideBar screens={screens} stack={state}>
+          {children}
+        </BesideSideBar>
+      )}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
+      <Stack.Screen name={HOME}>{() => <HomeTabs tabs={screens.home} />}</Stack.Screen>
+      {screens.stacked.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
   );
 });

@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../i18n';
-import { useGo, type ScreenDefinition } from '../runtime';
+import { nextPaint, useGo, type ScreenDefinition } from '../runtime';
 import { Icon, RADIUS, Text, Touchable, TOUCH_SIZE, useColors } from '../ui';
 import type { NamedScreen } from './screen-map';
 import { strings } from './strings';
@@ -15,18 +15,18 @@ type Place = 'bar' | 'side';
 
 export function TabLinks({ tabs, current, place }: TabsProps & { place: Place }): ReactNode {
   const go = useGo();
-  const [tapped, setTapped] = useState<string>();
+  const [tappedPath, setTappedPath] = useState<string>();
 
   // Drawing a screen can take a slow phone several frames, so the tab lights up in one of its own.
-  function open(name: string, path: string): void {
-    setTapped(name);
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        go.toPath(path);
-        setTapped(undefined);
-      }),
-    );
-  }
+  const open = useCallback(
+    async (path: string) => {
+      setTappedPath(path);
+      await nextPaint();
+      go.toPath(path);
+      setTappedPath(undefined);
+    },
+    [go],
+  );
 
   return tabs.map(
     ({ name, path, tab }) =>
@@ -34,8 +34,9 @@ export function TabLinks({ tabs, current, place }: TabsProps & { place: Place })
         <TabLink
           key={name}
           {...tab}
-          onPress={() => open(name, path)}
-          isCurrent={name === (tapped ?? current)}
+          path={path}
+          onOpen={open}
+          isCurrent={tappedPath ? path === tappedPath : name === current}
           place={place}
         />
       ),
@@ -43,18 +44,20 @@ export function TabLinks({ tabs, current, place }: TabsProps & { place: Place })
 }
 
 type TabLinkProps = NonNullable<ScreenDefinition['tab']> & {
-  onPress: () => void;
+  path: string;
+  onOpen: (path: string) => unknown;
   isCurrent: boolean;
   place: Place;
 };
 
 const useNoBadge = (): number => 0;
 
-function TabLink({
+const TabLink = memo(function TabLink({
   icon,
   label,
   useBadge = useNoBadge,
-  onPress,
+  path,
+  onOpen,
   isCurrent,
   place,
 }: TabLinkProps): ReactNode {
@@ -70,7 +73,7 @@ function TabLink({
       role="tab"
       aria-selected={isCurrent}
       aria-label={count > 0 ? t.withNew(name, count) : name}
-      onPress={onPress}
+      onPress={() => onOpen(path)}
       style={[styles[place], isCurrent && !isInBar && { backgroundColor: colors.primarySoft }]}
     >
       <Icon glyph={icon} color={ink} size={isInBar ? 24 : 20} />
@@ -94,7 +97,7 @@ function TabLink({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {
