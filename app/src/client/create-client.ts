@@ -41,7 +41,7 @@ export function createClient(device: Device): Client {
   );
   const session = createSession(device.secrets, cache);
   const connection = createConnection(device, clock);
-  const api = createApi(connection, session, cache);
+  const api = createApi(connection, session, cache, clock.now);
   const language = createLanguageSetting(device);
   const queue = createQueue(device.storage, session);
   const sender = createSender(device, api, session, queue);

@@ -1,4 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
+import isEqual from 'fast-deep-equal';
 import type { DurableStore, Signal } from '../device/ports';
 import { createStore, type Store } from './store';
 import { readJson } from './stored-json';
@@ -22,6 +23,12 @@ interface Slot extends Store<Cached<unknown> | null> {
 const PREFIX = 'cache:';
 const RECENT_KEYS = `${PREFIX}recent`;
 const MAX_STORED = 80;
+
+/** A reply that says nothing new keeps the old object, so nothing made from it is made again. */
+function update(slot: Slot, { data, fetchedAt }: Cached<unknown>): void {
+  const before = slot.get()?.data;
+  slot.set({ data: isEqual(before, data) ? before : data, fetchedAt });
+}
 
 /** The API's latest replies, kept on the device so that screens open at once and offline. */
 export class ReplyCache {
@@ -60,7 +67,7 @@ export class ReplyCache {
     if (!slot) return;
     const shown = slot.fetchShown;
     const stored = await readJson<Cached<unknown>>(this.storage, storageKey);
-    if (stored && slot.fetchShown === shown) slot.set(stored);
+    if (stored && slot.fetchShown === shown) update(slot, stored);
   }
 
   clear(): Promise<void> {
@@ -93,7 +100,7 @@ export class ReplyCache {
   private async show(key: string, turn: number, cached: Cached<unknown>): Promise<void> {
     const slot = this.slot(key);
     slot.fetchShown = turn;
-    slot.set(cached);
+    update(slot, cached);
     // With the disk full, the reply is still good until the app closes.
     await this.store(key, cached).catch(() => undefined);
   }

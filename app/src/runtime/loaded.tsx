@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { commonStrings, describeFailure, useFormat, useStrings } from '../i18n';
 import { EmptyState, Notice, Skeleton } from '../ui';
 import { useClient, useSignal } from './app-context';
-import { useToday } from './use-now';
-import type { Query } from './use-query';
+import { useWhen } from './use-now';
+import { useUpdatedAt, type Query } from './use-query';
 
 /** Stands in for data that has not come: a skeleton, or what went wrong and a way to try again. */
 export function Pending({ query }: { query: Query<unknown> }): ReactNode {
@@ -23,17 +23,13 @@ export function Pending({ query }: { query: Query<unknown> }): ReactNode {
 }
 
 /** Says how old the data is, while it cannot be refreshed. */
-export function LastUpdated({ query: { updatedAt, error } }: { query: Query<unknown> }): ReactNode {
+export function LastUpdated({ query }: { query: Query<unknown> }): ReactNode {
   const t = useStrings(commonStrings);
-  const format = useFormat();
-  const today = useToday();
+  const when = useWhen();
+  const updatedAt = useUpdatedAt(query);
   const connection = useSignal(useClient().connection);
-  if (!updatedAt || (!error && connection === 'online')) return null;
-  const when =
-    format.wallClock.dateAt(updatedAt) === today
-      ? format.time(updatedAt)
-      : format.dateTime(updatedAt);
-  return <Notice tone="neutral" icon={CloudOff} title={t.lastUpdated(when)} />;
+  if (!updatedAt || (!query.error && connection === 'online')) return null;
+  return <Notice tone="neutral" icon={CloudOff} title={t.lastUpdated(when(updatedAt))} />;
 }
 
 export function Loaded<Data>({

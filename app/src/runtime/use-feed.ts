@@ -49,7 +49,7 @@ export function useFeed<Name extends FeedName>(
     { keepPreviousData: true, persistSize: true, revalidateFirstPage: false },
   );
   // Older pages are refreshed along with the newest, so a change far down the list shows too.
-  useEffect(() => void mutate(), [mutate, newest.data]);
+  useEffect(() => newest.cached.subscribe(() => void mutate()), [mutate, newest.cached]);
 
   const pages = newest.data?.nextCursor ? [newest.data, ...data] : [newest.data ?? []].flat();
   // While they are, an item may be on two pages at once.

@@ -20,3 +20,11 @@ export function useToday(): LocalDate {
   const { wallClock } = useFormat();
   return useSyncExternalStore(everySecond, () => wallClock.dateAt(now()));
 }
+
+/** "09:00" for a time today, and "17 Mar, 09:00" for any other. */
+export function useWhen(): (instant: Instant) => string {
+  const format = useFormat();
+  const today = useToday();
+  return (instant) =>
+    format.wallClock.dateAt(instant) === today ? format.time(instant) : format.dateTime(instant);
+}

@@ -1,15 +1,18 @@
 import type { Reply, RouteName } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect } from 'react';
+import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
 import useSWR, { useSWRConfig } from 'swr';
 import { cacheKeyOf, createStore, type InputArgs } from '../client';
+import type { Signal } from '../device/ports';
 import { useClient, useSignal } from './app-context';
+import { nextPaint } from './next-paint';
 
 export interface Query<Data> {
   /** The latest reply, which may be from an earlier run of the app. */
   data: Data | undefined;
-  updatedAt: Instant | undefined;
+  /** For `useUpdatedAt`. */
+  cached: Signal<{ fetchedAt: Instant } | null>;
   /** Why the latest attempt failed. There may still be older data. */
   error: unknown;
   reload: () => Promise<unknown>;
@@ -37,12 +40,24 @@ export function useQuery<Name extends RouteName>(
   // Both are missing outside a screen, as in a tab's badge, which is always in view.
   const navigation = useContext(NavigationContext);
   const screen = useContext(NavigationRouteContext);
-  const cached = useSignal(enabled ? api.cached(name, ...args) : NOTHING);
+  const entry = enabled ? api.cached(name, ...args) : null;
+  const cached = entry ?? NOTHING;
+  const data = useSyncExternalStore(cached.subscribe, () => cached.get()?.data);
+
+  async function fetchIfNeeded(): Promise<true> {
+    const isInView = navigation?.isFocused() ?? true;
+    // Out of view, a screen fetches only what it would otherwise have to open without.
+    if (!isInView && (await entry?.restored.then(entry.get))) return true;
+    if (entry?.get()) await nextPaint();
+    await api.refreshTogether(name, ...args);
+    return true;
+  }
+
   const { error, mutate } = useSWR(
-    // With the screen in the key, one that is out of view cannot pause the same query on another.
+    // With the screen in the key, one that is out of view cannot hold back another's same query.
     enabled ? [cacheKeyOf(name, input), screen?.key] : null,
-    () => api.refresh(name, ...args).then(() => true),
-    { refreshInterval: everyMs, isPaused: () => navigation?.isFocused() === false },
+    fetchIfNeeded,
+    { refreshInterval: everyMs },
   );
   useEffect(() => {
     let hasLeft = navigation?.isFocused() === false;
@@ -52,7 +67,12 @@ export function useQuery<Name extends RouteName>(
     ];
     return () => stops.forEach((stop) => stop?.());
   }, [navigation, mutate]);
-  return { data: cached?.data, updatedAt: cached?.fetchedAt, error, reload: () => mutate() };
+  return { data, cached, error, reload: () => mutate() };
+}
+
+/** Apart from the query, so that a refresh that brings nothing new draws only what shows its time. */
+export function useUpdatedAt({ cached }: Query<unknown>): Instant | undefined {
+  return useSignal(cached)?.fetchedAt;
 }
 
 /** Fetches again all that is in view. Screens out of view catch up as they come back. */

@@ -23,7 +23,7 @@ export function Root(): ReactNode {
     enabled: credential?.kind === 'user',
     everyMs: 5 * MINUTE,
   });
-  const me = useUnlessEqual(meQuery.data ?? null);
+  const me = meQuery.data ?? null;
   const format = useFormatFor(me);
   const { background } = useColors();
   const { top, left, right } = useSafeAreaInsets();
@@ -64,12 +64,6 @@ export function Root(): ReactNode {
       </FormatContext>
     </MeContext>
   );
-}
-
-/** Keeps the same object while its content is the same, so that a refresh redraws no screen. */
-function useUnlessEqual(me: Me | null): Me | null {
-  const json = JSON.stringify(me);
-  return useMemo(() => JSON.parse(json), [json]);
 }
 
 function useFormatFor(me: Me | null): Format {

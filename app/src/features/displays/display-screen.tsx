@@ -13,6 +13,7 @@ import {
   useGo,
   useParams,
   useQuery,
+  useUpdatedAt,
 } from '../../runtime';
 import { Card, ListCard, ListRow, Notice, Pill, Screen, Text, Toggle } from '../../ui';
 import { DisplaySheet } from './display-sheet';
@@ -24,6 +25,7 @@ export default function DisplayScreen(): ReactNode {
   const t = useStrings(strings);
   const [{ displayId }] = useParams<'Display'>();
   const query = useQuery('listDisplays', undefined, { everyMs: 3 * SECOND });
+  const fetchedAt = useUpdatedAt(query);
   const display = query.data?.items.find(({ id }) => id === displayId);
 
   return (
@@ -31,7 +33,7 @@ export default function DisplayScreen(): ReactNode {
       <Loaded query={query}>
         {() =>
           display ? (
-            <Details display={display} fetchedAt={query.updatedAt} />
+            <Details display={display} fetchedAt={fetchedAt} />
           ) : (
             <Notice tone="neutral" title={t.revoked} />
           )

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { LastUpdated, Pending, useGo, useQuery } from '../../runtime';
+import { LastUpdated, Pending, useGo, useQuery, useUpdatedAt } from '../../runtime';
 import { Button, EmptyState, ListCard, ListRow, ListScreen, Pill } from '../../ui';
 import { DisplaySheet } from './display-sheet';
 import { strings } from './strings';
@@ -14,7 +14,7 @@ export default function DisplaysScreen(): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
   const query = useQuery('listDisplays', undefined, { everyMs: 30 * SECOND });
-  const contactOf = useContact(query.updatedAt);
+  const contactOf = useContact(useUpdatedAt(query));
   const [isAdding, setIsAdding] = useState(false);
   const displays = query.data?.items ?? [];
 

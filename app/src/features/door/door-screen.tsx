@@ -1,7 +1,7 @@
 import { SECOND } from '@attendance/domain/calendar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { createFormat, FormatContext, useFormat } from '../../i18n';
-import { Pending, useClient, useDevice, useQuery, useSignal } from '../../runtime';
+import { Pending, useClient, useDevice, useQuery, useSignal, useUpdatedAt } from '../../runtime';
 import { Column, GUTTER } from '../../ui';
 import { DoorBoard } from './door-board';
 
@@ -15,7 +15,8 @@ export default function DoorScreen(): ReactNode {
   const received = useSignal(api.cached('checkInDisplay', { body: {} }))?.data.issuedAt;
   const query = useQuery('checkInDisplay', { body: { received } }, { everyMs: CHECK_IN_EVERY });
   const isOnline = useSignal(connection) === 'online' && !query.error;
-  const { data: door, updatedAt } = query;
+  const door = query.data;
+  const updatedAt = useUpdatedAt(query);
 
   useEffect(() => device.keepAwake(), [device]);
   // Now, while whoever paired it is there to answer, rather than in the middle of an outage.

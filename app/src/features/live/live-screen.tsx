@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Radio from 'lucide-react-native/icons/radio';
 import { useMemo, useState, type ReactNode } from 'react';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
-import { LastUpdated, Pending, useGo, useQuery } from '../../runtime';
+import { LastUpdated, Pending, useGo, useQuery, useUpdatedAt } from '../../runtime';
 import {
   Button,
   Choice,
@@ -35,7 +35,8 @@ export default function LiveScreen(): ReactNode {
   const [filter, setFilter] = useState<Filter>('all');
   const [opened, setOpened] = useState<Person | null>(null);
 
-  const { data, updatedAt } = presence;
+  const { data } = presence;
+  const updatedAt = useUpdatedAt(presence);
   const groups = useMemo(() => (data ? groupsOf(data) : []), [data]);
   const rows = useMemo(() => rowsOf(groups, filter, search), [groups, filter, search]);
   const people = groups.flatMap((group) => group.people);

@@ -1,6 +1,14 @@
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { LastUpdated, Pending, useDevice, useMembership, useQuery, useSecond } from '../../runtime';
+import {
+  LastUpdated,
+  Pending,
+  useDevice,
+  useMembership,
+  useQuery,
+  useSecond,
+  useUpdatedAt,
+} from '../../runtime';
 import { Column, GUTTER, ScreenFrame, usePageStyle } from '../../ui';
 import { QrStage } from './qr-stage';
 
@@ -12,7 +20,8 @@ export default function ShowQrScreen(): ReactNode {
   const { company } = useMembership();
   const now = useSecond();
   const query = useQuery('getCurrentQr');
-  const { data: code, updatedAt = now } = query;
+  const code = query.data;
+  const updatedAt = useUpdatedAt(query);
   const refreshInMs = code?.refreshInMs ?? null;
 
   useEffect(() => device.keepAwake(), [device]);
@@ -22,9 +31,9 @@ export default function ShowQrScreen(): ReactNode {
   useEffect(() => {
     const timer = setTimeout(() => void reload(), refreshInMs ?? MINUTE);
     return () => clearTimeout(timer);
-  }, [code, refreshInMs]);
+  }, [updatedAt, refreshInMs]);
 
-  const changesInMs = refreshInMs === null ? null : updatedAt + refreshInMs - now;
+  const changesInMs = refreshInMs === null ? null : (updatedAt ?? now) + refreshInMs - now;
   const isCurrent = changesInMs === null || (changesInMs > -HANDOVER && changesInMs <= MINUTE);
 
   return (

@@ -1,11 +1,10 @@
-import type { Instant } from '@attendance/domain/calendar';
 import { MAX_PUNCH_AGE } from '@attendance/domain/shifts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { isCorrectable, isPunch, type Entry, type Refused } from '../../client';
 import { describeReason, useFormat, useStrings } from '../../i18n';
-import { useAction, useClient, useMinute, useSignal, useToday } from '../../runtime';
+import { useAction, useClient, useMinute, useSignal, useWhen } from '../../runtime';
 import { useToast } from '../../ui';
 import { NoteCard } from './note-card';
 import { queueStrings } from './queue-strings';
@@ -25,13 +24,6 @@ export function QueueCards(): ReactNode {
       {isHeldUp && waiting.map((entry) => <WaitingCard key={entry.id} entry={entry} />)}
     </>
   );
-}
-
-function useWhen(): (instant: Instant) => string {
-  const format = useFormat();
-  const today = useToday();
-  return (instant) =>
-    format.wallClock.dateAt(instant) === today ? format.time(instant) : format.dateTime(instant);
 }
 
 function WaitingCard({ entry }: { entry: Entry }): ReactNode {

@@ -3,7 +3,7 @@ import { justEnded } from '@attendance/domain/workday';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
-import { LastUpdated, Pending, useGo, useMembership, useToday } from '../../runtime';
+import { LastUpdated, Pending, useGo, useMembership, useToday, useUpdatedAt } from '../../runtime';
 import { IconButton, Screen } from '../../ui';
 import { NotificationsOffer } from '../notifications';
 import { DayInView } from './day-in-view';
@@ -19,7 +19,7 @@ export default function TodayScreen(): ReactNode {
   const date = useToday();
   const { company } = useMembership();
   const { query, today, shifts, openShift, now } = useWork();
-  const isStale = now - (query.updatedAt ?? now) > DAY;
+  const isStale = now - (useUpdatedAt(query) ?? now) > DAY;
 
   // Until it is known whether a shift is open, either button could be the wrong one.
   const startButtons = today && (
