@@ -114,6 +114,12 @@ it.each([
   ['an unconfirmed exit runs on as scheduled', doubtfulExit, {}, 'stored 9-17 scheduled'],
   ['unless the person came back', doubtfulExit, { shifts: [shift(12, 17)] }, null],
   ['or the day is not over', doubtfulExit, { now: at(12) }, null],
+  [
+    'an exit noticed only that night ends as scheduled',
+    shift(9, 22, 'auto_exit', ['exit_unconfirmed']),
+    {},
+    'stored 9-17 scheduled',
+  ],
   ['a late punch is believed', shift(9, 19, 'qr', ['sent_late']), {}, null],
 ])('%s', (_, flagged, known, fix) => {
   expect(told(fixForShift(flagged, evidence(known)))).toBe(fix);

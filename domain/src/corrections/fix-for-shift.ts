@@ -1,5 +1,12 @@
 import { floorToMinute, type Instant } from '../calendar';
+import type { ShiftFlag } from '../shifts';
 import { blockStartedAt, fixOf, type Evidence, type Fix, type KnownShift } from './fix';
+
+const MAY_HAVE_LEFT_EARLIER: readonly ShiftFlag[] = [
+  'timed_out',
+  'ended_outside',
+  'exit_unconfirmed',
+];
 
 /** A likelier end for a flagged shift. Null where its times are probably right, or nothing tells. */
 export function fixForShift(
@@ -18,7 +25,7 @@ export function fixForShift(
   const cameBack = shifts.some((other) => other.startAt > startAt && other.startAt < dueAt);
   const isLikelier =
     dueAt < floorToMinute(endAt)
-      ? flags.includes('timed_out') || flags.includes('ended_outside')
+      ? flags.some((flag) => MAY_HAVE_LEFT_EARLIER.includes(flag))
       : dueAt > endAt && flags.includes('exit_unconfirmed') && !cameBack;
   return isLikelier ? fixOf(shift, 'scheduled', { endAt: dueAt }) : null;
 }

@@ -10,6 +10,7 @@ const REASONS: Record<string, string | undefined> = {
   qr_invalid: 'the QR code was not valid',
   location_required: 'it came without a location',
   outside_zone: 'it was not made inside a work zone',
+  breaks_off: 'breaks were switched off',
   overlap: 'it overlaps another shift',
   period_locked: 'that day is locked',
 };

@@ -12,6 +12,7 @@ const REASONS: Record<string, string | undefined> = {
   qr_invalid: 'QR kod geçersizdi',
   location_required: 'konum bilgisi yoktu',
   outside_zone: 'çalışma bölgesinin dışında yapıldı',
+  breaks_off: 'mola özelliği kapalıydı',
   overlap: 'başka bir vardiyayla çakışıyor',
   period_locked: 'o gün kilitli',
 };
