@@ -47,12 +47,9 @@ export async function grantedCall(name, workplace, server) {
     access === 'display'
       ? await pairDisplay(server, workplace, { kiosk: true })
       : ({ anyone: server.nobody, manager: workplace.manager }[access] ?? workplace.employee);
+  const prepared = await PREPARATIONS[name]?.(workplace, server);
   const sample = await sampleInput(name, workplace, server);
-  const {
-    caller = admitted,
-    params = sample.params,
-    body,
-  } = (await PREPARATIONS[name]?.(workplace, server)) ?? {};
+  const { caller = admitted, params = sample.params, body } = prepared ?? {};
   return {
     caller,
     sample: { ...sample, params, body: body ? { ...sample.body, ...body } : sample.body },

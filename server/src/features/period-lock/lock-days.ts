@@ -1,7 +1,7 @@
 import { addDays, type DateRange, type Instant, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, between, eq, sql } from 'drizzle-orm';
-import { members, shifts, type CompanyRow, type Transaction } from '../../db';
+import { inList, members, shifts, type CompanyRow, type Transaction } from '../../db';
 import { invalidInput } from '../../refusal';
 import { storeAttendance } from '../attendance';
 import { storeFigures } from '../timesheets';
@@ -58,6 +58,7 @@ async function fingerprints(
     .where(eq(members.companyId, company.id));
   const names = await (holding ? everyone.for('update') : everyone);
 
+  const memberIds = names.map(({ id }) => id);
   const nearby = { from: addDays(from, -NEARBY_DAYS), to: addDays(to, NEARBY_DAYS) };
   const { startAt, endAt } = wallClockOf(company.timeZone).spanOf(nearby);
   const sums = await tx
@@ -65,8 +66,15 @@ async function fingerprints(
       id: shifts.memberId,
       sum: sql<string>`sum(crc32(concat(${shifts.id}, ${shifts.revision})))`,
     })
-    .from(shifts)
-    .where(and(eq(shifts.companyId, company.id), between(shifts.startAt, startAt, endAt)))
+    .from(shifts, { forceIndex: 'PRIMARY' })
+    .where(
+      and(
+        eq(shifts.companyId, company.id),
+        // With no members named, it would read the company's whole history.
+        inList(shifts.memberId, memberIds),
+        between(shifts.startAt, startAt, endAt),
+      ),
+    )
     .groupBy(shifts.memberId);
   const sumOf = new Map(sums.map(({ id, sum }) => [id, sum]));
   return new Map(names.map(({ id, displayName }) => [id, `${sumOf.get(id)} ${displayName}`]));

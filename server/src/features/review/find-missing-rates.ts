@@ -1,10 +1,9 @@
 import type { ReviewItem } from '@attendance/contract';
 import { addDays, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, notExists, sql } from 'drizzle-orm';
 import { members, rates, shifts, type CompanyRow, type Queryable } from '../../db';
 import { firstUnlockedDate } from '../period-lock';
-import { overlapping } from '../shifts';
 import { briefFiguresOf } from '../timesheets';
 
 /** More than this want a staff list, and finding their overtime would cost a whole report. */
@@ -34,22 +33,24 @@ export async function findMissingRates(
     .select({ memberId: rates.memberId })
     .from(rates)
     .where(and(eq(rates.companyId, company.id), eq(rates.memberId, members.id)));
-  // With `exists` the optimiser may read every shift of the company; this stops at each one's first.
-  const aShift = db
-    .select({ id: shifts.id })
+  // Only each one's latest shift is read. Asked for any in the range, MySQL begins at their oldest.
+  const lastAtWork = db
+    .select({ at: sql`coalesce(${shifts.endAt}, ${now})` })
     .from(shifts, { forceIndex: 'PRIMARY' })
     .where(
       and(
         eq(shifts.companyId, company.id),
         eq(shifts.memberId, members.id),
-        overlapping(wallClock.spanOf(range)),
+        eq(shifts.voided, false),
       ),
     )
+    .orderBy(desc(shifts.companyId), desc(shifts.memberId), desc(shifts.startAt))
     .limit(1);
+  const workedInRange = gt(sql`${lastAtWork}`, wallClock.startOf(range.from));
   const unrated = await db
     .select({ id: members.id })
     .from(members)
-    .where(and(eq(members.companyId, company.id), notExists(anyRate), isNotNull(sql`${aShift}`)));
+    .where(and(eq(members.companyId, company.id), notExists(anyRate), workedInRange));
   if (unrated.length === 0 || unrated.length > MOST_TO_LIST)
     return { items: [], unlisted: unrated.length };
 
