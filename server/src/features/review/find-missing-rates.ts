@@ -1,7 +1,7 @@
 import type { ReviewItem } from '@attendance/contract';
 import { addDays, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, desc, eq, gt, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, notExists, sql } from 'drizzle-orm';
 import { members, rates, shifts, type CompanyRow, type Queryable } from '../../db';
 import { firstUnlockedDate } from '../period-lock';
 import { briefFiguresOf } from '../timesheets';
@@ -46,11 +46,12 @@ export async function findMissingRates(
     )
     .orderBy(desc(shifts.companyId), desc(shifts.memberId), desc(shifts.startAt))
     .limit(1);
-  const workedInRange = gt(sql`${lastAtWork}`, wallClock.startOf(range.from));
-  const unrated = await db
-    .select({ id: members.id })
+  const withNoRate = await db
+    .select({ id: members.id, lastAtWork: sql`${lastAtWork}`.mapWith(Number) })
     .from(members)
-    .where(and(eq(members.companyId, company.id), notExists(anyRate), workedInRange));
+    .where(and(eq(members.companyId, company.id), notExists(anyRate)));
+  const unlockedAt = wallClock.startOf(range.from);
+  const unrated = withNoRate.filter((member) => member.lastAtWork > unlockedAt);
   if (unrated.length === 0 || unrated.length > MOST_TO_LIST)
     return { items: [], unlisted: unrated.length };
 
