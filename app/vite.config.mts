@@ -21,7 +21,7 @@ export default defineConfig({
       injectRegister: false,
       injectManifest: {
         rollupFormat: 'iife',
-        globPatterns: ['**/*.{html,js,css,svg}', '**/inter-latin-*.woff2'],
+        globPatterns: ['**/*.{html,js,css,svg}', '**/inter-cut-*.woff2'],
         // A map is of no use offline.
         globIgnores: ['**/map-library-*', '**/maplibre-*'],
       },
@@ -38,6 +38,6 @@ export default defineConfig({
         ],
       },
     }),
-    compression({ algorithms: ['gzip'] }),
+    compression({ algorithms: ['gzip', 'brotliCompress'] }),
   ],
 });

@@ -1,4 +1,3 @@
-import '@fontsource-variable/inter/index.css';
 import { createRoot } from 'react-dom/client';
 import { firstSpoken } from '../client';
 import type { Device } from '../device/ports';

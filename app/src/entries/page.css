@@ -1,3 +1,5 @@
+@import '../../web/fonts/inter.css';
+
 :root {
   color-scheme: light dark;
   background: light-dark(#f4f6f5, #0e1513);
