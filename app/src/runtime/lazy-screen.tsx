@@ -11,9 +11,10 @@ export function lazyScreen(load: () => Promise<{ default: ComponentType }>): Com
     const [module, setModule] = useState(loaded);
     const [failure, setFailure] = useState<unknown>();
     useEffect(() => {
+      if (module) return;
       // As a transition, so that the tap is answered on screen before the new one is drawn.
       load().then((result) => startTransition(() => setModule((loaded = result))), setFailure);
-    }, []);
+    }, [module]);
     if (failure) throw failure;
     return module ? <module.default /> : null;
   };

@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useClient } from '../runtime';
 import { ScreenBoundary } from './screen-boundary';
 import type { NamedScreen } from './screen-map';
 import { TabBar } from './tab-bar';
@@ -19,12 +20,7 @@ const Tabs = createBottomTabNavigator();
 const HEAD_START_MS = 500;
 
 export const HomeTabs = memo(function HomeTabs({ tabs }: { tabs: NamedScreen[] }): ReactNode {
-  const [lazy, setLazy] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setLazy(false)), HEAD_START_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const lazy = useHeadStart();
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"
@@ -38,6 +34,21 @@ export const HomeTabs = memo(function HomeTabs({ tabs }: { tabs: NamedScreen[] }
     </Tabs.Navigator>
   );
 });
+
+function useHeadStart(): boolean {
+  const { connection } = useClient();
+  const [isOn, setIsOn] = useState(true);
+  useEffect(() => {
+    if (!isOn) return undefined;
+    // Not offline, since a browser may never ask again for code that it once failed to load.
+    const timer = setInterval(
+      () => connection.get() === 'online' && startTransition(() => setIsOn(false)),
+      HEAD_START_MS,
+    );
+    return () => clearInterval(timer);
+  }, [connection, isOn]);
+  return isOn;
+}
 
 function layOutTab({ children }: { children: ReactNode }): ReactElement {
   return (

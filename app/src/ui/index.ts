@@ -15,6 +15,7 @@ export * from './notice';
 export * from './pill';
 export * from './screen-frame';
 export * from './screen';
+export * from './search';
 export * from './select';
 export * from './sheet';
 export * from './skeleton';

@@ -19,7 +19,8 @@ function arrange(
   look?: StyleProp<ViewStyle>,
 ): ReactNode {
   const arrangement = (arrangements[`${gap} ${align} ${justify}`] ??= StyleSheet.create({
-    group: { gap, alignItems: align, justifyContent: justify },
+    // Not `gap`, whose class in a browser might outrank a caller's `rowGap`.
+    group: { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify },
   }).group);
   return <View {...props} style={[arrangement, grow && styles.grow, look, style]} />;
 }

@@ -19,9 +19,6 @@ export interface ListRowProps {
   onPress?: () => unknown;
 }
 
-/** Also for a row that is laid out by hand, so that it is as roomy as the others. */
-export const rowStyles = StyleSheet.create({ row: { minHeight: 56, paddingVertical: 12 } });
-
 export function ListRow({
   title,
   subtitle,
@@ -32,7 +29,7 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const row = (
-    <Row style={rowStyles.row}>
+    <Row style={styles.row}>
       {icon ? <Icon glyph={icon} color={color ?? 'primary'} /> : leading}
       <Column gap={0} grow>
         <Text variant="strong" color={color}>
@@ -46,3 +43,5 @@ export function ListRow({
   );
   return onPress ? <Touchable onPress={onPress}>{row}</Touchable> : row;
 }
+
+const styles = StyleSheet.create({ row: { minHeight: 56, paddingVertical: 12 } });

@@ -8,6 +8,7 @@ import { themedStyles } from './themed-styles';
 interface ListScreenProps<Item> extends ScreenFrameProps {
   items: readonly Item[];
   keyOf: (item: Item) => string;
+  /** A row is drawn again only when its item or this function changes. */
   renderItem: (item: Item) => ReactNode;
   /** Neighbours in one group share a card. By default all do. */
   groupOf?: (item: Item) => unknown;

@@ -8,9 +8,9 @@ import type { ChoiceProps } from './choice';
 import { FieldFrame, useFieldBox } from './field-frame';
 import { Icon } from './icon';
 import { Divider } from './layout';
+import { NothingFound, SearchField } from './search';
 import { Sheet } from './sheet';
 import { Text } from './text';
-import { SearchField } from './text-field';
 import { Touchable } from './touchable';
 
 const SEARCHABLE_FROM = 13;
@@ -55,7 +55,7 @@ export function Select<Value>({
             keyExtractor={(option) => String(option.value)}
             keyboardShouldPersistTaps="handled"
             ItemSeparatorComponent={Divider}
-            ListEmptyComponent={<Text color="muted">{t.nothingFound}</Text>}
+            ListEmptyComponent={NothingFound}
             renderItem={({ item }) => (
               <CheckRow
                 role="radio"

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
 import { ListScreen } from './list-screen';
 import { TableHeader, TableRow, type TableColumn } from './table-rows';
 import { useIsWide } from './theme';
@@ -36,12 +36,15 @@ export function TableScreen<Item>({
     return [HEADER, ...(sizeOf ? [...items].sort((a, b) => sizeOf(b) - sizeOf(a)) : items)];
   }, [items, isWide, sizeOf]);
 
-  function renderRow(item: Item | typeof HEADER): ReactNode {
-    if (item === HEADER)
-      return <TableHeader columns={columns} sortedBy={sortedBy} onSort={setSortedBy} />;
-    const row = isWide ? <TableRow columns={columns} item={item} /> : renderCompact(item);
-    return onOpen ? <Touchable onPress={() => onOpen(item)}>{row}</Touchable> : row;
-  }
+  const renderRow = useCallback(
+    (item: Item | typeof HEADER): ReactNode => {
+      if (item === HEADER)
+        return <TableHeader columns={columns} sortedBy={sortedBy} onSort={setSortedBy} />;
+      const row = isWide ? <TableRow columns={columns} item={item} /> : renderCompact(item);
+      return onOpen ? <Touchable onPress={() => onOpen(item)}>{row}</Touchable> : row;
+    },
+    [columns, sortedBy, isWide, renderCompact, onOpen],
+  );
 
   return (
     <ListScreen

@@ -1,11 +1,6 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { commonStrings, useStrings } from '../i18n';
-import { IconButton } from './button';
 import { FieldFrame, useFieldBox, type FieldProps } from './field-frame';
-import { Icon } from './icon';
 import { FONT_FAMILY } from './text';
 import { RADIUS, TOUCH_SIZE, useColors } from './theme';
 
@@ -44,33 +39,6 @@ export function TextField({
   );
 }
 
-export function SearchField({
-  value,
-  onChange,
-}: Pick<TextFieldProps, 'value' | 'onChange'>): ReactNode {
-  const t = useStrings(commonStrings);
-  const trailing = value ? (
-    <IconButton label={t.clearSearch} icon={X} color="muted" onPress={() => onChange('')} />
-  ) : (
-    <View style={styles.searchIcon}>
-      <Icon glyph={Search} color="muted" size={20} />
-    </View>
-  );
-  return (
-    <TextField
-      label={t.search}
-      hideLabel
-      placeholder={t.search}
-      inputMode="search"
-      autoCorrect={false}
-      autoCapitalize="none"
-      value={value}
-      onChange={onChange}
-      trailing={trailing}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   // Safari on a phone zooms the page in on any smaller text.
   input: {
@@ -84,5 +52,4 @@ const styles = StyleSheet.create({
     fontSize: 16,
   },
   multiline: { minHeight: 112, paddingVertical: 12, textAlignVertical: 'top' },
-  searchIcon: { paddingHorizontal: 14 },
 });

@@ -13,7 +13,7 @@ export interface Group {
 }
 
 /** A group's heading has no person. */
-interface LiveRow {
+export interface LiveRow {
   group: Group;
   person?: Person;
 }

@@ -1,8 +1,8 @@
 import { SECOND } from '@attendance/domain/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Radio from 'lucide-react-native/icons/radio';
-import { useMemo, useState, type ReactNode } from 'react';
-import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../i18n';
 import { LastUpdated, Pending, useGo, useQuery, useUpdatedAt } from '../../runtime';
 import {
   Button,
@@ -10,15 +10,15 @@ import {
   EmptyState,
   IconButton,
   ListScreen,
+  NothingFound,
   Row,
-  SearchField,
-  Text,
+  useSearch,
 } from '../../ui';
 import { NotificationsOffer } from '../notifications';
 import { SetupChecklist } from '../setup';
 import { GroupHeading } from './group-heading';
 import { LiveNotices } from './live-notices';
-import { FILTERS, groupsOf, rowsOf, type Filter, type Person } from './live-rows';
+import { FILTERS, groupsOf, rowsOf, type Filter, type LiveRow, type Person } from './live-rows';
 import { PersonRow } from './person-row';
 import { PersonSheet } from './person-sheet';
 import { strings } from './strings';
@@ -27,21 +27,24 @@ const REFRESH_EVERY = 30 * SECOND;
 const SEARCHABLE_FROM = 16;
 
 export default function LiveScreen(): ReactNode {
-  const t = { ...useStrings(commonStrings), ...useStrings(strings) };
+  const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
   const presence = useQuery('getPresence', undefined, { everyMs: REFRESH_EVERY });
-  const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const [opened, setOpened] = useState<Person | null>(null);
 
   const { data } = presence;
   const updatedAt = useUpdatedAt(presence);
   const groups = useMemo(() => (data ? groupsOf(data) : []), [data]);
-  const rows = useMemo(() => rowsOf(groups, filter, search), [groups, filter, search]);
-  const people = groups.flatMap((group) => group.people);
+  const people = useMemo(() => groups.flatMap((group) => group.people), [groups]);
+  const search = useSearch(people.length, SEARCHABLE_FROM);
+  const rows = useMemo(
+    () => rowsOf(groups, filter, search.sought),
+    [groups, filter, search.sought],
+  );
   const onShift = people.length - (data?.offShift.length ?? 0);
-  const isNarrowed = search !== '' || filter !== 'all';
+  const isNarrowed = search.sought !== '' || filter !== 'all';
   const filters = (Object.keys(FILTERS) as Filter[]).map((value) => ({
     value,
     label:
@@ -49,6 +52,11 @@ export default function LiveScreen(): ReactNode {
         ? t.filters.all
         : `${t.filters[value]} ${format.decimal(people.filter(FILTERS[value]).length)}`,
   }));
+  const renderRow = useCallback(
+    ({ group, person }: LiveRow) =>
+      person ? <PersonRow person={person} onOpen={setOpened} /> : <GroupHeading group={group} />,
+    [],
+  );
 
   return (
     <>
@@ -75,27 +83,23 @@ export default function LiveScreen(): ReactNode {
             {data && onShift === 0 && (
               <EmptyState icon={Radio} title={t.nobodyTitle} body={t.nobodyBody} />
             )}
-            {(isNarrowed || people.length >= SEARCHABLE_FROM) && (
-              <>
-                <SearchField value={search} onChange={setSearch} />
-                <Choice
-                  label={t.show}
-                  hideLabel
-                  options={filters}
-                  value={filter}
-                  onChange={setFilter}
-                />
-              </>
+            {search.field}
+            {(search.field || isNarrowed) && (
+              <Choice
+                label={t.show}
+                hideLabel
+                options={filters}
+                value={filter}
+                onChange={setFilter}
+              />
             )}
           </>
         }
         items={rows}
         keyOf={({ group, person }) => person?.id ?? group.key}
         groupOf={({ group }) => group.key}
-        renderItem={({ group, person }) =>
-          person ? <PersonRow person={person} onOpen={setOpened} /> : <GroupHeading group={group} />
-        }
-        empty={isNarrowed && <Text color="muted">{t.nothingFound}</Text>}
+        renderItem={renderRow}
+        empty={isNarrowed && <NothingFound />}
         below={
           onShift > 0 && (
             <>

@@ -2,10 +2,19 @@ import { weekdayOf } from '@attendance/domain/calendar';
 import { filterByText } from '@attendance/domain/typed';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Loaded, useGo, useQuery } from '../../runtime';
-import { Button, EmptyState, ListRow, ListScreen, Pill, SearchField, Text } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  ListScreen,
+  NothingFound,
+  Pill,
+  Text,
+  useSearch,
+} from '../../ui';
 import { strings } from './strings';
 
 export default function WeeklyForecastScreen(): ReactNode {
@@ -13,7 +22,8 @@ export default function WeeklyForecastScreen(): ReactNode {
   const format = useFormat();
   const go = useGo();
   const forecast = useQuery('getWeeklyForecast');
-  const [search, setSearch] = useState('');
+  const nearing = forecast.data?.items ?? [];
+  const search = useSearch(nearing.length);
 
   return (
     <ListScreen
@@ -26,13 +36,13 @@ export default function WeeklyForecastScreen(): ReactNode {
             ) : (
               <>
                 <Text color="muted">{t.forecastHint}</Text>
-                <SearchField value={search} onChange={setSearch} />
+                {search.field}
               </>
             )
           }
         </Loaded>
       }
-      items={filterByText(forecast.data?.items ?? [], search, ({ displayName }) => displayName)}
+      items={filterByText(nearing, search.sought, ({ displayName }) => displayName)}
       keyOf={({ memberId }) => memberId}
       renderItem={({ displayName, thresholdMinutes, minutesSoFar, minutesExpected, passesOn }) => (
         <ListRow
@@ -46,6 +56,7 @@ export default function WeeklyForecastScreen(): ReactNode {
           }
         />
       )}
+      empty={nearing.length > 0 && <NothingFound />}
       footer={<Button label={t.openRota} icon={CalendarDays} onPress={() => go.to('Rota')} />}
     />
   );

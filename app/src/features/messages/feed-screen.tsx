@@ -1,9 +1,15 @@
 import { filterByText } from '@attendance/domain/typed';
-import { useState, type ComponentProps, type ReactNode } from 'react';
-import { commonStrings, useStrings } from '../../i18n';
-import { LastUpdated, Pending } from '../../runtime';
-import type { Feed } from '../../runtime/use-feed';
-import { Button, EmptyState, ListScreen, SearchField, Text, type ScreenFrameProps } from '../../ui';
+import type { ComponentProps, ReactNode } from 'react';
+import { useStrings } from '../../i18n';
+import { LastUpdated, Pending, type Feed } from '../../runtime';
+import {
+  Button,
+  EmptyState,
+  ListScreen,
+  NothingFound,
+  useSearch,
+  type ScreenFrameProps,
+} from '../../ui';
 import { NotificationsOffer } from '../notifications';
 import { strings } from './strings';
 
@@ -26,8 +32,6 @@ interface FeedScreenProps<Item> extends FeedFrame {
   empty: ComponentProps<typeof EmptyState>;
 }
 
-const SEARCHABLE_FROM = 10;
-
 const wordsOf = ({ title, body, authorName }: FeedItem): string =>
   [title, body, authorName].join(' ');
 
@@ -39,15 +43,13 @@ export function FeedScreen<Item extends FeedItem>({
   ...list
 }: FeedScreenProps<Item>): ReactNode {
   const t = useStrings(strings);
-  const { nothingFound } = useStrings(commonStrings);
-  const [search, setSearch] = useState('');
-  const nothing =
-    items.length > 0 ? <Text color="muted">{nothingFound}</Text> : <EmptyState {...empty} />;
+  const search = useSearch(items.length);
+  const nothing = items.length > 0 ? <NothingFound /> : <EmptyState {...empty} />;
 
   return (
     <ListScreen
       {...list}
-      items={filterByText(items, search, wordsOf)}
+      items={filterByText(items, search.sought, wordsOf)}
       keyOf={({ id }) => id}
       onEndReached={loadOlder}
       above={
@@ -55,9 +57,7 @@ export function FeedScreen<Item extends FeedItem>({
           {tabs}
           <LastUpdated query={newest} />
           {items.length > 0 && <NotificationsOffer />}
-          {(items.length >= SEARCHABLE_FROM || search !== '') && (
-            <SearchField value={search} onChange={setSearch} />
-          )}
+          {search.field}
           {tools}
         </>
       }

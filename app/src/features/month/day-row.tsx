@@ -1,8 +1,8 @@
-import { monthOf, type DateRange } from '@attendance/domain/calendar';
+import { monthOf, type DateRange, type LocalDate } from '@attendance/domain/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Column, Icon, Pill, Row, Text, Touchable } from '../../ui';
 import { dayStrings } from './day-strings';
@@ -13,10 +13,15 @@ interface DayRowProps {
   day: ListedDay;
   range: DateRange;
   isOpen: boolean;
-  onPress: () => void;
+  onUnfold: (date: LocalDate, isOpen: boolean) => void;
 }
 
-export function DayRow({ day, range, isOpen, onPress }: DayRowProps): ReactNode {
+export const DayRow = memo(function DayRow({
+  day,
+  range,
+  isOpen,
+  onUnfold,
+}: DayRowProps): ReactNode {
   const t = useStrings(dayStrings);
   const format = useFormat();
   const lineOf = useShiftLine(day.date);
@@ -25,7 +30,7 @@ export function DayRow({ day, range, isOpen, onPress }: DayRowProps): ReactNode 
   const lines = [day.holiday?.name, ...shifts.map(lineOf)].filter(Boolean);
 
   return (
-    <Touchable aria-expanded={isOpen} onPress={onPress}>
+    <Touchable aria-expanded={isOpen} onPress={() => onUnfold(day.date, !isOpen)}>
       <Row gap={8} style={{ minHeight: 56, paddingVertical: 12 }}>
         <Column gap={0} grow>
           <Row wrap gap={6}>
@@ -52,4 +57,4 @@ export function DayRow({ day, range, isOpen, onPress }: DayRowProps): ReactNode 
       </Row>
     </Touchable>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { Timesheet } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { LastUpdated, Pending, useQuery, useToday, type Query } from '../../runtime';
 import { EmptyState, ListScreen, type ScreenFrameProps } from '../../ui';
@@ -23,13 +23,21 @@ export function TimesheetView({ query, linkedDate, ...frame }: TimesheetViewProp
   const today = useToday();
   const [unfolded, setUnfolded] = useState<Record<LocalDate, boolean>>({});
   const timesheet = query.data;
-  const { memberId, from, to, days = [] } = timesheet ?? {};
+  const { memberId, from, to, days } = timesheet ?? {};
   const voided = useQuery(
     'listVoidedShifts',
     { query: { memberId, from, to } },
     { enabled: Boolean(timesheet) },
   );
-  const allDays = withVoidedShifts(days, voided.data?.items ?? [], useFormat().wallClock);
+  const { wallClock } = useFormat();
+  const allDays = useMemo(
+    () => withVoidedShifts(days ?? [], voided.data?.items ?? [], wallClock),
+    [days, voided.data, wallClock],
+  );
+  const unfold = useCallback(
+    (date: LocalDate, isOpen: boolean) => setUnfolded((others) => ({ ...others, [date]: isOpen })),
+    [],
+  );
 
   return (
     <ListScreen
@@ -48,12 +56,7 @@ export function TimesheetView({ query, linkedDate, ...frame }: TimesheetViewProp
         return (
           timesheet && (
             <>
-              <DayRow
-                day={day}
-                range={timesheet}
-                isOpen={isOpen}
-                onPress={() => setUnfolded({ ...unfolded, [day.date]: !isOpen })}
-              />
+              <DayRow day={day} range={timesheet} isOpen={isOpen} onUnfold={unfold} />
               {isOpen && <DayDetails day={day} memberId={timesheet.memberId} />}
             </>
           )

@@ -1,9 +1,9 @@
 import { filterByText } from '@attendance/domain/typed';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../i18n';
 import { LastUpdated, Pending, useGo, useParams, useQuery } from '../../runtime';
-import { EmptyState, Row, SearchField, TableScreen, Text, useIsWide } from '../../ui';
+import { EmptyState, NothingFound, Row, TableScreen, useIsWide, useSearch } from '../../ui';
 import { PeriodPicker, usePeriod } from '../periods';
 import { SharingProgress } from './files/sharing-progress';
 import { useSharing } from './files/use-sharing';
@@ -12,11 +12,10 @@ import { CompactRow, useReportColumns, type PersonRow } from './report-rows';
 import { ReportSummary } from './report-summary';
 import { strings } from './strings';
 
-const SEARCHABLE_FROM = 9;
+const renderCompact = (row: PersonRow): ReactNode => <CompactRow row={row} />;
 
 export default function ReportsScreen(): ReactNode {
   const t = useStrings(strings);
-  const { nothingFound } = useStrings(commonStrings);
   const { person } = useFormat();
   const go = useGo();
   const isWide = useIsWide();
@@ -29,8 +28,7 @@ export default function ReportsScreen(): ReactNode {
     { enabled: Boolean(report) },
   ).data;
   const sharing = useSharing(period.query);
-  const [search, setSearch] = useState('');
-  const sought = useDeferredValue(search);
+  const search = useSearch(report?.rows.length ?? 0);
 
   const everyone = useMemo((): PersonRow[] => {
     const counts = new Map(attendance?.items.map((row) => [row.memberId, row]));
@@ -41,13 +39,19 @@ export default function ReportsScreen(): ReactNode {
     }));
   }, [report, attendance, person]);
   const rows = useMemo(
-    () => filterByText(everyone, sought, (row) => `${row.employee} ${row.payrollId ?? ''}`),
-    [everyone, sought],
+    () => filterByText(everyone, search.sought, (row) => `${row.employee} ${row.payrollId ?? ''}`),
+    [everyone, search.sought],
+  );
+  const { month, from, to } = period.query;
+  const openTimesheet = useCallback(
+    ({ memberId }: PersonRow) =>
+      go.to('Timesheet', { memberId, ...(month ? { month } : { from, to }) }),
+    [go, month, from, to],
   );
 
   function renderEmpty(): ReactNode {
     if (!report) return <Pending query={query} />;
-    if (everyone.length > 0) return <Text color="muted">{nothingFound}</Text>;
+    if (everyone.length > 0) return <NothingFound />;
     return (
       <EmptyState
         icon={Users}
@@ -73,16 +77,14 @@ export default function ReportsScreen(): ReactNode {
         <>
           <LastUpdated query={query} />
           {report && <ReportSummary report={report} />}
-          {(everyone.length >= SEARCHABLE_FROM || search !== '') && (
-            <SearchField value={search} onChange={setSearch} />
-          )}
+          {search.field}
         </>
       }
       items={rows}
       keyOf={(row) => row.memberId}
       columns={useReportColumns()}
-      renderCompact={(row) => <CompactRow row={row} />}
-      onOpen={({ memberId }) => go.to('Timesheet', { memberId, ...period.query })}
+      renderCompact={renderCompact}
+      onOpen={openTimesheet}
       empty={renderEmpty()}
       footer={
         isWide ? (

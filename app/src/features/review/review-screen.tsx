@@ -2,9 +2,9 @@ import type { ReviewItem } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
-import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { useFormat, useStrings } from '../../i18n';
 import { LastUpdated, Pending, useGo, useQuery } from '../../runtime';
-import { EmptyState, ListScreen, Notice, SearchField, useIsWide } from '../../ui';
+import { EmptyState, ListScreen, NothingFound, Notice, useIsWide, useSearch } from '../../ui';
 import { AcceptTogether } from './accept-together';
 import { ItemCard } from './item-card';
 import { strings, type Outcome } from './strings';
@@ -14,8 +14,6 @@ interface Entry {
   outcome?: Outcome;
 }
 
-const SEARCHABLE_FROM = 8;
-
 /** A shift that was accepted while it ran may come back once it has ended. */
 const keyOf = ({ item }: Entry): string =>
   item.kind === 'shift' ? `${item.id} ${item.shift.endAt}` : item.id;
@@ -24,12 +22,10 @@ const timeOf = ({ item }: Entry): number => ('at' in item ? Date.parse(item.at) 
 
 export default function ReviewScreen(): ReactNode {
   const t = useStrings(strings);
-  const { nothingFound } = useStrings(commonStrings);
   const { person } = useFormat();
   const go = useGo();
   const isWide = useIsWide();
   const review = useQuery('getReview');
-  const [search, setSearch] = useState('');
   // They keep their places, to show what was done and to lead to the shift after a slip.
   const [decided, setDecided] = useState<Entry[]>([]);
 
@@ -44,7 +40,8 @@ export default function ReviewScreen(): ReactNode {
     .map((item): Entry => ({ item }))
     .filter((entry) => !decidedKeys.has(keyOf(entry)));
   const entries = [...decided, ...waiting].sort((a, b) => timeOf(a) - timeOf(b));
-  const shown = filterByText(entries, search, ({ item }) => person(item.employee));
+  const search = useSearch(entries.length);
+  const shown = filterByText(entries, search.sought, ({ item }) => person(item.employee));
 
   return (
     <ListScreen
@@ -77,9 +74,7 @@ export default function ReviewScreen(): ReactNode {
               action={{ label: t.openReports, onPress: () => go.to('Reports') }}
             />
           )}
-          {(entries.length >= SEARCHABLE_FROM || search !== '') && (
-            <SearchField value={search} onChange={setSearch} />
-          )}
+          {search.field}
           <AcceptTogether items={shown.flatMap(({ item, outcome }) => (outcome ? [] : item))} />
         </>
       }
@@ -95,7 +90,7 @@ export default function ReviewScreen(): ReactNode {
           }
         />
       )}
-      empty={search !== '' && <Notice tone="neutral" title={nothingFound} />}
+      empty={entries.length > 0 && <NothingFound />}
       below={hasMore && <Notice tone="neutral" title={t.more} />}
     />
   );

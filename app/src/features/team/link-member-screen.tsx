@@ -1,9 +1,18 @@
 import type { Member } from '@attendance/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { failedWith } from '../../client';
-import { commonStrings, describeFailure, useFormat, useStrings } from '../../i18n';
+import { describeFailure, useFormat, useStrings } from '../../i18n';
 import { Pending, useAction, useClient, useGo, useQuery } from '../../runtime';
-import { Avatar, ListRow, ListScreen, SearchField, Text, useConfirm, useToast } from '../../ui';
+import {
+  Avatar,
+  ListRow,
+  ListScreen,
+  NothingFound,
+  Text,
+  useConfirm,
+  useSearch,
+  useToast,
+} from '../../ui';
 import { memberStrings } from './member-strings';
 import { useMatching } from './members';
 import { WithMember } from './with-member';
@@ -16,14 +25,14 @@ export default function LinkMemberScreen(): ReactNode {
 }
 
 function AccountPicker({ listed }: { listed: Member }): ReactNode {
-  const t = { ...useStrings(commonStrings), ...useStrings(memberStrings) };
+  const t = useStrings(memberStrings);
   const { language } = useFormat();
   const { api } = useClient();
   const confirm = useConfirm();
   const toast = useToast();
   const go = useGo();
   const query = useQuery('listMembers');
-  const [search, setSearch] = useState('');
+  const search = useSearch(query.data?.items.length ?? 0);
 
   function explain(error: unknown): string {
     if (failedWith(error, 'overlap')) return t.linkOverlap;
@@ -47,12 +56,12 @@ function AccountPicker({ listed }: { listed: Member }): ReactNode {
       above={
         <>
           <Text color="muted">{t.linkQuestion(listed.displayName)}</Text>
-          <SearchField value={search} onChange={setSearch} />
+          {search.field}
         </>
       }
-      items={useMatching(query.data?.items, hasJoined, search)}
+      items={useMatching(query.data?.items, hasJoined, search.sought)}
       keyOf={({ id }) => id}
-      empty={query.data ? <Text color="muted">{t.nothingFound}</Text> : <Pending query={query} />}
+      empty={query.data ? <NothingFound /> : <Pending query={query} />}
       renderItem={(member) => (
         <ListRow
           leading={<Avatar name={member.displayName} />}

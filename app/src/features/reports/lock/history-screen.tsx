@@ -4,8 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '../../../i18n';
-import { LastUpdated, Pending } from '../../../runtime';
-import { useFeed } from '../../../runtime/use-feed';
+import { LastUpdated, Pending, useFeed } from '../../../runtime';
 import { EmptyState, ListRow, ListScreen } from '../../../ui';
 import { lockStrings } from './strings';
 
