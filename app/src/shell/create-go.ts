@@ -15,19 +15,22 @@ export function createGo(
   linking: Linking,
 ): Go {
   const isHome = (name: string | undefined): boolean => home.some((screen) => screen.name === name);
+  const isAtHome = (): boolean => isHome(navigator.getCurrentRoute()?.name);
 
   function to(name: string, params?: object): void {
+    // From tab to tab the stack is left out, which saves drawing it twice.
     // `pop` returns to a screen that is open already, rather than piling up a second.
-    const action = isHome(name)
-      ? CommonActions.navigate(HOME, { screen: name, params }, { pop: true })
-      : CommonActions.navigate(name, params, { pop: true });
+    const action =
+      isHome(name) && !isAtHome()
+        ? CommonActions.navigate(HOME, { screen: name, params }, { pop: true })
+        : CommonActions.navigate(name, params, { pop: true });
     navigator.dispatch(action);
   }
 
   return {
     to,
     instead(name: string, params?: object) {
-      if (isHome(name) || isHome(navigator.getCurrentRoute()?.name)) to(name, params);
+      if (isHome(name) || isAtHome()) to(name, params);
       else navigator.dispatch(StackActions.popTo(name, params));
     },
     toPath(path) {
