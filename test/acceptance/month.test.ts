@@ -77,3 +77,28 @@ it('marks a flagged shift, a missing rate and a missing schedule', async () => {
   await app.see('15 h × missing rate × 2', /Closed after 16 hours/);
   await app.dontSee('₺0.00');
 });
+
+it('has Month ready before it is opened, and fetches it again only once it is', async () => {
+  const { employee, addShift } = await openPaidWorkplace(server);
+  const app = await stage.as(employee);
+  const drawnAhead = app.page.getByText('No shifts in these days');
+  await drawnAhead.waitFor({ state: 'attached' });
+  expect(await drawnAhead.isVisible()).toBe(false);
+  await app.setOffline(true);
+  await app.tap('Month');
+  await app.see('No shifts in these days');
+  await app.page.goto('about:blank');
+  await app.setOffline(false);
+
+  await addShift('03-16T09:00', '03-16T19:00');
+  const requested: string[] = [];
+  app.page.on('request', (request) => requested.push(new URL(request.url()).pathname));
+  await app.open('/today');
+  await drawnAhead.waitFor({ state: 'attached' });
+  await app.tap('Settings');
+  await app.see('Sign out');
+  expect(requested).not.toContain('/timesheet');
+
+  await app.tap('Month');
+  await app.see('Mon 16');
+});
