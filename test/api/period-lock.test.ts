@@ -108,6 +108,18 @@ it('unlocks on the record, and stores new figures at the next lock', async () =>
   ]);
 });
 
+it('counts each day once when it is locked again in other steps', async () => {
+  const { addShift, setRate, lock, report } = await openPaidWorkplace(server);
+  for (const day of ['10', '17', '24']) await addShift(`02-${day}T09:00`, `02-${day}T18:00`);
+  for (const through of ['2026-02-15', '2026-02-28', null]) await lock(through);
+  await setRate({ hourlyRate: '200', from: '2026-02-05' });
+
+  for (const through of ['2026-02-12', '2026-02-20', '2026-02-28']) {
+    await lock(through);
+    expect((await report('2026-02')).pay).toBe('900.00');
+  }
+});
+
 it('goes through no empty years after an unlock to a date long past', async () => {
   const { company, addShift, lock, report } = await openPaidWorkplace(server);
   await addShift('02-10T09:00', '02-10T18:00');

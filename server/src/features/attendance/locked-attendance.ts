@@ -1,7 +1,7 @@
 import type { AttendanceRow } from '@attendance/contract';
 import { countAttendance } from '@attendance/domain/attendance';
 import type { DateRange, Instant } from '@attendance/domain/calendar';
-import { and, between, eq, gt, inArray, sum } from 'drizzle-orm';
+import { and, between, eq, sum } from 'drizzle-orm';
 import {
   insertAll,
   lockedAttendance,
@@ -15,7 +15,7 @@ const ROWS_AT_ONCE = 500;
 
 const { companyId, memberId, date } = lockedAttendance;
 
-/** Stores the counts of days about to be locked, in place of any that an earlier lock left. */
+/** Stores the counts of days about to be locked. */
 export async function storeAttendance(
   tx: Transaction,
   company: CompanyRow,
@@ -23,15 +23,6 @@ export async function storeAttendance(
   now: Instant,
   memberIds?: readonly string[],
 ): Promise<void> {
-  await tx
-    .delete(lockedAttendance)
-    .where(
-      and(
-        eq(companyId, company.id),
-        company.lockedThrough ? gt(date, company.lockedThrough) : undefined,
-        memberIds && inArray(memberId, memberIds),
-      ),
-    );
   const rows: (typeof lockedAttendance.$inferInsert)[] = [];
   for await (const employee of employeesDuring(tx, company, range, memberIds)) {
     for (const day of countAttendance(employee.days, employee.shifts, now))

@@ -4,7 +4,8 @@ import { and, between, eq, sql } from 'drizzle-orm';
 import { inList, members, shifts, type CompanyRow, type Transaction } from '../../db';
 import { invalidInput } from '../../refusal';
 import { storeAttendance } from '../attendance';
-import { storeFigures } from '../timesheets';
+import { storeFigures, type StoredOutcome } from '../timesheets';
+import { discardUnlocked } from './discard-unlocked';
 import { firstUnlockedDate } from './first-unlocked-date';
 import { markLockedNights } from './locked-nights';
 import { assertNothingInTheWay } from './obstacles';
@@ -24,14 +25,18 @@ export async function lockDays(
 ): Promise<void> {
   assertEnded(wallClockOf(company.timeZone).startOf(addDays(through, 1)), now);
   const range = { from: await firstUnlockedDate(tx, company), to: through };
+  async function store(memberIds?: string[]): Promise<Map<string, StoredOutcome>> {
+    await discardUnlocked(tx, company, range, memberIds);
+    await storeAttendance(tx, company, range, now, memberIds);
+    return storeFigures(tx, company, range, memberIds);
+  }
+
   const before = await fingerprints(tx, company, range, { holding: false });
-  const stored = await storeFigures(tx, company, range);
-  await storeAttendance(tx, company, range, now);
+  const stored = await store();
 
   const after = await fingerprints(tx, company, range, { holding: true });
   const changed = [...after.keys()].filter((id) => after.get(id) !== before.get(id));
-  const redone = changed.length > 0 ? await storeFigures(tx, company, range, changed) : [];
-  if (changed.length > 0) await storeAttendance(tx, company, range, now, changed);
+  const redone = changed.length > 0 ? await store(changed) : [];
   const outcomes = new Map([...stored, ...redone]);
 
   await markLockedNights(tx, company.id, outcomes);

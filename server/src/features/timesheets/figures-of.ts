@@ -66,7 +66,7 @@ async function* iterate<Shift extends BriefShift>(
   ]);
   const batchSize = Math.ceil(DAYS_AT_ONCE / (calendar.countedDays.length + 7));
 
-  function readAhead(): Promise<MemberRecords<Shift>[]> | null {
+  function readAhead(): Promise<Iterable<MemberRecords<Shift>>> | null {
     if (roster.length === 0) return null;
     const reading = readBatch(db, company, calendar, roster.splice(0, batchSize), readShifts);
     // Its failure is met when it is awaited, and by nobody if the caller stops early.

@@ -1,7 +1,8 @@
 import { monthOf, rangeOfMonth, type DateRange } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
-import { and, between, eq, gte, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, sql, type SQL } from 'drizzle-orm';
 import { inList, lockedFigures, type CompanyRow, type Queryable, type StoredDay } from '../../db';
+import { groupByMember } from '../../lib/group-by';
 import { lockedPartOf } from '../company';
 import type { DayFigures } from './member-figures';
 
@@ -19,25 +20,31 @@ export function storedDuring(
   );
 }
 
-/** Each member's stored days in the locked part of the range. */
+/** A member's stored days in the locked part of the range. They are large, so each is parsed only when wanted. */
 export async function readStoredDays(
   db: Queryable,
   company: CompanyRow,
   range: DateRange,
   memberIds: readonly string[],
-): Promise<Map<string, StoredDay[]>> {
-  const daysOf = new Map<string, StoredDay[]>();
+): Promise<(memberId: string) => StoredDay[]> {
   const part = lockedPartOf(company, range);
-  if (!part) return daysOf;
-  const rows = await db
-    .select({ memberId: lockedFigures.memberId, to: lockedFigures.to, days: lockedFigures.days })
+  if (!part) return () => [];
+
+  const rowsOf = await db
+    .select({
+      memberId: lockedFigures.memberId,
+      to: lockedFigures.to,
+      json: sql<string>`${lockedFigures.days}`,
+    })
     .from(lockedFigures, { forceIndex: 'PRIMARY' })
-    .where(storedDuring(company.id, part, memberIds));
-  for (const { memberId, to, days } of rows) {
-    const wanted = days.filter(({ date }) => date >= part.from && date <= part.to && date <= to);
-    daysOf.set(memberId, wanted.concat(daysOf.get(memberId) ?? []));
-  }
-  return daysOf;
+    .where(storedDuring(company.id, part, memberIds))
+    .then(groupByMember);
+  return (memberId) =>
+    (rowsOf.get(memberId) ?? []).flatMap(({ to, json }) =>
+      (JSON.parse(json) as StoredDay[]).filter(
+        ({ date }) => date >= part.from && date <= part.to && date <= to,
+      ),
+    );
 }
 
 export function toStoredDay(day: DayFigures<PayShift>, hasRow: boolean): StoredDay {

@@ -43,7 +43,7 @@ export async function readBatch<Shift extends BriefShift>(
   { range, reach, shiftSpan }: PayCalendar,
   batch: readonly ListedMember[],
   readShifts: ShiftReader<Shift>,
-): Promise<MemberRecords<Shift>[]> {
+): Promise<Iterable<MemberRecords<Shift>>> {
   const memberIds = batch.map((member) => member.id);
   const people = { companyId: company.id, memberIds };
   const isWhollyLocked = lockedPartOf(company, range)?.to === range.to;
@@ -53,11 +53,16 @@ export async function readBatch<Shift extends BriefShift>(
     readEmployments(db, people).then(groupByMember),
     readStoredDays(db, company, isWhollyLocked ? range : reach, memberIds),
   ]);
-  return batch.map((member) => ({
-    member,
-    shifts: shiftsOf.get(member.id) ?? [],
-    rates: ratesOf.get(member.id) ?? [],
-    employments: employmentsOf.get(member.id) ?? [],
-    storedDays: storedDaysOf.get(member.id) ?? [],
-  }));
+  function* records(): Generator<MemberRecords<Shift>> {
+    for (const member of batch) {
+      yield {
+        member,
+        shifts: shiftsOf.get(member.id) ?? [],
+        rates: ratesOf.get(member.id) ?? [],
+        employments: employmentsOf.get(member.id) ?? [],
+        storedDays: storedDaysOf(member.id),
+      };
+    }
+  }
+  return records();
 }

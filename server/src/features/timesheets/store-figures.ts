@@ -7,7 +7,7 @@ import {
   type Instant,
 } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { MemberKey } from '../../callers';
 import { insertAll, lockedFigures, type CompanyRow, type Transaction } from '../../db';
 import { briefFiguresOf } from './figures-of';
@@ -21,17 +21,14 @@ export interface StoredOutcome {
   nightEndsAt: Instant | null;
 }
 
-/**
- * Stores everyone's figures for days about to be locked, or those of the members named, in place
- * of any that an earlier lock left.
- */
+/** Stores everyone's figures for days about to be locked, or those of the members named. */
 export async function storeFigures(
   tx: Transaction,
   company: CompanyRow,
   range: DateRange,
   memberIds?: readonly string[],
 ): Promise<Map<string, StoredOutcome>> {
-  await discardUnlocked(tx, company, memberIds);
+  await endAtTheLock(tx, company, memberIds);
   const wallClock = wallClockOf(company.timeZone);
   const outcomes = new Map<string, StoredOutcome>();
   const rows: (typeof lockedFigures.$inferInsert)[] = [];
@@ -68,20 +65,12 @@ export async function eraseLockedName(
     .where(and(eq(lockedFigures.companyId, companyId), eq(lockedFigures.memberId, memberId)));
 }
 
-async function discardUnlocked(
+/** Unlocking part of a month left rows that run on into days which are now stored anew. */
+async function endAtTheLock(
   tx: Transaction,
   { id: companyId, lockedThrough }: CompanyRow,
   memberIds?: readonly string[],
 ): Promise<void> {
-  await tx
-    .delete(lockedFigures)
-    .where(
-      and(
-        eq(lockedFigures.companyId, companyId),
-        memberIds && inArray(lockedFigures.memberId, memberIds),
-        lockedThrough ? gt(lockedFigures.from, lockedThrough) : undefined,
-      ),
-    );
   if (!lockedThrough) return;
   const dayAfter = addDays(lockedThrough, 1);
   await tx

@@ -31,7 +31,7 @@ export async function supposeShifts(
     loadSchedules(db, company.id, calendar.reach, memberIds),
   ]);
   const reckon = reckonerFor(company, calendar, schedules);
-  const recordsOf = new Map(batch.map((records) => [records.member.id, records]));
+  const recordsOf = new Map(Array.from(batch, (records) => [records.member.id, records]));
 
   return (memberId, suppose) => {
     const records = recordsOf.get(memberId);
