@@ -83,5 +83,5 @@ export interface DownloadedFile {
 export type Input<Name extends RouteName> = RouteInput<Routes[Name]>;
 export type Reply<Name extends RouteName> = RouteReply<Routes[Name], DownloadedFile>;
 
-export type RefusalCode = RefusalOf<Routes[RouteName]>;
+type RefusalCode = RefusalOf<Routes[RouteName]>;
 export type ProblemCode = GeneralProblemCode | RefusalCode;

@@ -4,7 +4,7 @@ import { field, idParams } from '../fields';
 import { pageOf, pageQuery } from '../lists';
 import { defineRoutes } from '../route';
 
-export const ALERT_KINDS = [
+const ALERT_KINDS = [
   'auto_exit',
   'timeout',
   'punch_refused',
@@ -16,7 +16,7 @@ export const ALERT_KINDS = [
 ] as const;
 
 /** Ids, dates and keywords alone: a name or free text here would outlive its owner's account. */
-export const alertDetailsSchema = z
+const alertDetailsSchema = z
   .object({
     zoneId: field.id,
     requestId: field.id,

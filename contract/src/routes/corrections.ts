@@ -7,14 +7,14 @@ import { defineRoutes } from '../route';
 import { punchSchema } from './punches';
 import { memberPeriodQuery, shiftSchema } from './shifts';
 
-export const REQUEST_KINDS = [
+const REQUEST_KINDS = [
   'correction',
   'missing_shift',
   'refused_punch',
   'gap',
   'kiosk_punch',
 ] as const;
-export const REQUEST_STATUSES = ['open', 'approved', 'declined', 'withdrawn'] as const;
+const REQUEST_STATUSES = ['open', 'approved', 'declined', 'withdrawn'] as const;
 
 /** For one person, counting those that are open and those made in the last 24 hours. */
 export const MAX_REQUESTS = 100;

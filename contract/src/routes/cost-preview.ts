@@ -8,7 +8,7 @@ import { newRateSchema } from './rates';
 import { proposedScheduleSchema } from './schedules';
 import { totalsSchema } from './timesheets';
 
-export const proposedChangeSchema = z
+const proposedChangeSchema = z
   .object({
     rate: newRateSchema.extend({ memberId: field.id }),
     schedule: proposedScheduleSchema,

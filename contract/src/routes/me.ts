@@ -4,7 +4,7 @@ import { MEMBER_STATUSES, ROLES } from '../membership';
 import { defineRoutes } from '../route';
 import { companySchema } from './company';
 
-export const meSchema = z.object({
+const meSchema = z.object({
   id: field.id,
   email: z.string(),
   displayName: z.string(),

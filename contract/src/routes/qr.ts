@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { defineRoutes } from '../route';
 import { QR_MODES } from './company';
 
-export const qrCodeSchema = z.object({
+const qrCodeSchema = z.object({
   payload: z.string(),
   mode: z.enum(QR_MODES),
   /** Until the server's next minute; null for a static code. */

@@ -8,6 +8,6 @@ export { closeOverdueShifts, readCompanyUpToDate } from './close-overdue-shifts'
 export { isLockedAt } from './is-locked-at';
 export { presentShift } from './present-shift';
 export * from './read-shifts';
-export type { Actor, Cause, Timecard } from './timecard';
+export type { Actor, Timecard } from './timecard';
 export { transferShifts } from './transfer-shifts';
 export { withTimecard, withTimecards } from './with-timecards';

@@ -15,7 +15,7 @@ import {
 
 export type BriefShift = PayShift & { memberId: string };
 
-/** The members' shifts with any part inside the span, each person's oldest first. */
+/** The members' shifts that count, open or closed, with any part inside the span, each person's oldest first. */
 export type ShiftReader<Shift> = (
   db: Queryable,
   which: Span & { companyId: string; memberIds: readonly string[] },
@@ -26,18 +26,15 @@ type Which = Slots<'companyId' | 'memberIds' | keyof Span>;
 const { companyId, memberId, id, startAt, endAt, needsReview } = shifts;
 const AS_ON_DISK = [companyId, memberId, startAt, id];
 
-/** Shifts that count, open or closed, with any part inside the span. */
-export function overlapping(span: Span | Slots<keyof Span>): SQL | undefined {
-  return and(
-    eq(shifts.voided, false),
-    gte(startAt, sql`${span.startAt} - ${MAX_SHIFT_LENGTH}`),
-    lt(startAt, span.endAt),
-    or(isNull(endAt), gt(endAt, span.startAt), gte(startAt, span.startAt)),
-  );
-}
-
 function isWanted(which: Which): SQL | undefined {
-  return and(eq(companyId, which.companyId), inList(memberId, which.memberIds), overlapping(which));
+  return and(
+    eq(companyId, which.companyId),
+    inList(memberId, which.memberIds),
+    eq(shifts.voided, false),
+    gte(startAt, sql`${which.startAt} - ${MAX_SHIFT_LENGTH}`),
+    lt(startAt, which.endAt),
+    or(isNull(endAt), gt(endAt, which.startAt), gte(startAt, which.startAt)),
+  );
 }
 
 export const readWholeShifts: ShiftReader<ShiftRow> = prepared((db, which: Which) =>
