@@ -62,6 +62,7 @@ export class StandInPhone {
       online: this.online,
       foreground: this.foreground,
       location: whileAlive(this.locationService()),
+      files: {},
       notifications: { show: async (_title, body) => void this.notifications.push(body) },
     } as Device);
     return this.client.ready;

@@ -121,6 +121,24 @@ it('hands the share sheet a real file, and keeps only the latest', async () => {
   expect([...(await march.bytes())]).toEqual([...bytes]);
 });
 
+it('erases shared and picked files when their user signs out', async () => {
+  const shared = [];
+  phone.nativeModules.ExpoSharing = { shareAsync: async (uri) => shared.push(uri) };
+  const device = deviceOn(phone);
+  const { Directory, File, Paths } = require('expo-file-system');
+  const { ready, session } = require('../../app/src/client').createClient(device);
+  await ready;
+  await session.replace({ kind: 'user', userId: 'meral', token: 'hers' });
+  await device.files.share({ name: 'march.csv', mediaType: 'text/csv', bytes: Uint8Array.of(1) });
+  new Directory(Paths.cache, 'DocumentPicker').create();
+  const copies = [new File(Paths.cache, 'DocumentPicker', 'staff.csv'), new File(shared[0])];
+  copies[0].create();
+  expect(copies.map(({ exists }) => exists)).toEqual([true, true]);
+
+  await session.replace(null);
+  expect(copies.map(({ exists }) => exists)).toEqual([false, false]);
+});
+
 it('gives a lock to one holder at a time, also after one fails', async () => {
   const { storage } = deviceOn(phone);
   const steps = [];

@@ -55,6 +55,7 @@ export function createClient(device: Device): Client {
       language.restore(),
       ...ALWAYS_KEPT.map((name) => api.cached(name).restored),
     ]);
+    session.subscribe(() => session.get() ?? device.files.eraseCopies?.().catch(() => undefined));
     session.subscribe(() => void queue.reload().then(sender.flush));
     device.foreground.subscribe(() => void session.restore().then(sender.flush));
     connection.state.subscribe(() => connection.state.get() === 'online' && void sender.flush());

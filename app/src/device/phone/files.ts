@@ -5,12 +5,21 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Files } from '../ports';
 
+const SHARED = 'shared';
+/** Where expo-document-picker copies a file to, on both systems. */
+const PICKED = 'DocumentPicker';
+
+function erased(name: string): Directory {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+  return folder;
+}
+
 export const files: Files = {
   async share({ name, mediaType, bytes }) {
     // The app that receives a file may read it after the sheet has closed, so each share clears
     // the one before.
-    const folder = new Directory(Paths.cache, 'shared');
-    if (folder.exists) folder.delete();
+    const folder = erased(SHARED);
     folder.create();
     const file = new File(folder, name);
     file.create();
@@ -28,6 +37,10 @@ export const files: Files = {
     if (!assets?.[0]) return null;
     const file = new File(assets[0].uri);
     return { name: assets[0].name, size: file.size, read: () => file.bytes() };
+  },
+
+  async eraseCopies() {
+    [SHARED, PICKED].forEach(erased);
   },
 
   async print(html) {

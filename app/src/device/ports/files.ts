@@ -12,6 +12,8 @@ export interface Files {
   /** The share sheet, or the clipboard where there is none. */
   shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
   pick(mediaTypes: readonly string[]): Promise<PickedFile | null>;
+  /** Erases the copies that sharing and picking left with the app, where they leave any. */
+  eraseCopies?(): Promise<void>;
   /** Opens the print dialog on a self-contained page. */
   print(html: string): Promise<void>;
 }
