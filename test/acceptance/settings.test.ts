@@ -22,6 +22,7 @@ it('renames, downloads the data, changes language and leaves the company', async
 
   await app.tap('Türkçe');
   await app.tap('Şirketten ayrıl');
+  expect(await app.page.getAttribute('html', 'lang')).toBe('tr');
   await app.see('Vazgeç');
   await app.tap('Şirketten ayrıl');
   await app.dontSee('Şirket');

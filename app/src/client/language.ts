@@ -20,6 +20,10 @@ export function firstSpoken(tags: readonly (string | null)[]): Language {
 export function createLanguageSetting(device: Device): LanguageSetting {
   const { languageTags } = device.locale();
   const language = createStore(firstSpoken(languageTags));
+  const declare = (): void => device.declareLanguage?.(language.get());
+  language.subscribe(declare);
+  declare();
+
   return {
     get: language.get,
     subscribe: language.subscribe,

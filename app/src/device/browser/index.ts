@@ -19,6 +19,7 @@ export function createBrowserDevice(): Device {
     now: () => Date.now(),
     randomUuid: () => window.crypto.randomUUID(),
     locale,
+    declareLanguage: (tag) => void (document.documentElement.lang = tag),
     storage: createBrowserStore('attendance'),
     secrets: createBrowserStore('attendance-secrets'),
     online,

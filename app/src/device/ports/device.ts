@@ -25,6 +25,8 @@ export interface Device {
   now(): number;
   randomUuid(): string;
   locale(): DeviceLocale;
+  /** For a browser, whose screen readers and translation go by the page's language. */
+  declareLanguage?(tag: string): void;
   storage: DurableStore;
   secrets: KeyValueStore;
   online: Signal<boolean>;
