@@ -1,4 +1,5 @@
 import type { Alert, AlertKind } from '@attendance/contract';
+import { useIsFocused } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -35,14 +36,15 @@ export function AlertList(frame: FeedFrame): ReactNode {
   const feed = useFeed('listAlerts', { query: { language } });
 
   // Seeing the list is reading it. The dots stay until its next refresh, to show what was new.
+  const isInView = useIsFocused();
   const [newest] = feed.items;
   useEffect(() => {
-    if (!newest?.unread) return;
+    if (!isInView || !newest?.unread) return;
     api
       .call('markAlertsRead', { params: { id: newest.id } })
       .then(() => api.refresh('getUnreadCounts'))
       .catch(() => undefined);
-  }, [api, newest]);
+  }, [api, newest, isInView]);
 
   return (
     <FeedScreen
