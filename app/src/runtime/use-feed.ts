@@ -6,7 +6,8 @@ import type { InputArgs } from '../client';
 import { useClient } from './app-context';
 import { useQuery, type Query } from './use-query';
 
-type FeedName = 'listAnnouncements' | 'listIssues' | 'listAlerts' | 'listLockChanges';
+type FeedName =
+  'listAnnouncements' | 'listIssues' | 'listAlerts' | 'listLockChanges' | 'listRequests';
 
 interface Page<Item> {
   items: Item[];

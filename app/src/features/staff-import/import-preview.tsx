@@ -1,20 +1,21 @@
 import { STAFF_DETAILS, type ImportedRow, type StaffDetail } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { useMemo, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../i18n';
 import { useAction, useClient, useGo } from '../../runtime';
 import {
   Button,
   Card,
   Column,
   ListRow,
+  NothingFound,
   Notice,
   Pill,
   Row,
-  SearchField,
   TableScreen,
   Text,
   useIsWide,
+  useSearch,
   useToast,
   type ButtonProps,
 } from '../../ui';
@@ -25,7 +26,6 @@ import type { StaffFile } from './use-staff-file';
 const OUTCOMES = ['updated', 'added', 'unchanged'] as const;
 const TONES = { updated: 'attention', added: 'primary', unchanged: 'neutral' } as const;
 const SHARES = { displayName: 2, email: 2.4, hourlyRate: 1.6, payrollId: 1 };
-const SEARCHABLE_FROM = 13;
 
 interface ImportPreviewProps {
   file: StaffFile & { kind: 'good' };
@@ -33,19 +33,18 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode {
-  const t = { ...useStrings(commonStrings), ...useStrings(strings) };
+  const t = useStrings(strings);
   const format = useFormat();
   const { api } = useClient();
   const go = useGo();
   const toast = useToast();
   const isWide = useIsWide();
   const { preview } = file;
-  const [search, setSearch] = useState('');
-  const words = useDeferredValue(search);
+  const search = useSearch(preview.rows.length);
   const rows = useMemo(() => {
-    const found = filterByText(preview.rows, words, ({ displayName }) => displayName);
+    const found = filterByText(preview.rows, search.sought, ({ displayName }) => displayName);
     return OUTCOMES.flatMap((outcome) => found.filter((row) => row.outcome === outcome));
-  }, [preview, words]);
+  }, [preview, search.sought]);
 
   const apply = useAction(async () => {
     const { added, updated } = await api.call('importMembers', { body: file.bytes });
@@ -95,12 +94,10 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
           {preview.ignoredColumns.length > 0 && (
             <Notice title={t.ignored(preview.ignoredColumns.join(', '))} />
           )}
-          {(preview.rows.length >= SEARCHABLE_FROM || search !== '') && (
-            <SearchField value={search} onChange={setSearch} />
-          )}
+          {search.field}
         </>
       }
-      empty={<Text color="muted">{t.nothingFound}</Text>}
+      empty={<NothingFound />}
       items={rows}
       keyOf={({ row }) => String(row)}
       columns={[

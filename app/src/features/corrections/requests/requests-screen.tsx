@@ -1,28 +1,25 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n';
-import { LastUpdated, Pending, useGo, useQuery } from '../../../runtime';
-import { Button, EmptyState, ListScreen } from '../../../ui';
+import { LastUpdated, Pending, useFeed, useGo } from '../../../runtime';
+import { EmptyState, ListScreen } from '../../../ui';
 import { RequestRow } from './request-row';
 import { requestStrings } from './strings';
 
 export default function RequestsScreen(): ReactNode {
   const t = useStrings(requestStrings);
   const go = useGo();
-  const [cursor, setCursor] = useState<string>();
-  const page = useQuery('listRequests', { query: { cursor } });
-  const nextCursor = page.data?.nextCursor;
+  const { newest, items, loadOlder } = useFeed('listRequests', { query: {} });
 
   return (
     <ListScreen
-      key={cursor}
       title={t.yourRequests}
-      above={<LastUpdated query={page} />}
-      items={page.data?.items ?? []}
+      above={<LastUpdated query={newest} />}
+      items={items}
       keyOf={({ id }) => id}
       renderItem={(request) => <RequestRow request={request} linksToShift />}
       empty={
-        page.data ? (
+        newest.data ? (
           <EmptyState
             icon={PencilLine}
             title={t.emptyTitle}
@@ -30,19 +27,10 @@ export default function RequestsScreen(): ReactNode {
             action={{ label: t.openMonth, onPress: () => go.to('Month') }}
           />
         ) : (
-          <Pending query={page} />
+          <Pending query={newest} />
         )
       }
-      below={
-        <>
-          {nextCursor ? (
-            <Button label={t.older} look="soft" compact onPress={() => setCursor(nextCursor)} />
-          ) : null}
-          {cursor ? (
-            <Button label={t.newest} look="plain" compact onPress={() => setCursor(undefined)} />
-          ) : null}
-        </>
-      }
+      onEndReached={loadOlder}
     />
   );
 }

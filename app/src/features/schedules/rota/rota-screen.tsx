@@ -3,22 +3,19 @@ import { field } from '@attendance/contract';
 import { policyOn } from '@attendance/domain/pay';
 import { filterByText, sortByText } from '@attendance/domain/typed';
 import { useMemo, useState, type ReactNode } from 'react';
-import { commonStrings, useFormat, useStrings } from '../../../i18n';
+import { useFormat, useStrings } from '../../../i18n';
 import { LastUpdated, Pending, useParams, useQuery, useToday } from '../../../runtime';
-import { Column, ListScreen, SearchField, Stepper, Text } from '../../../ui';
+import { Column, ListScreen, NothingFound, Stepper, Text, useSearch } from '../../../ui';
 import { MemberDaySheet } from './member-day-sheet';
 import { RotaHeader } from './rota-header';
 import { RotaRow, type MemberDay } from './rota-row';
 import { strings } from './strings';
 
-const SEARCHABLE_FROM = 9;
-
 export default function RotaScreen(): ReactNode {
-  const t = { ...useStrings(commonStrings), ...useStrings(strings) };
+  const t = useStrings(strings);
   const format = useFormat();
   const today = useToday();
   const [params, setParams] = useParams<'Rota'>();
-  const [search, setSearch] = useState('');
   const [opened, setOpened] = useState<MemberDay | null>(null);
 
   const { weekStart } = policyOn(useQuery('listPayRules').data?.items ?? [], today);
@@ -29,6 +26,7 @@ export default function RotaScreen(): ReactNode {
     () => sortByText(members ?? [], (member) => member.displayName),
     [members],
   );
+  const search = useSearch(byName.length);
 
   return (
     <>
@@ -43,18 +41,14 @@ export default function RotaScreen(): ReactNode {
               nextLabel={t.nextWeek}
               onStep={(step) => setParams({ date: addDays(week.from, 7 * step) })}
             />
-            {(search !== '' || byName.length >= SEARCHABLE_FROM) && (
-              <Column style={{ width: '100%' }}>
-                <SearchField value={search} onChange={setSearch} />
-              </Column>
-            )}
+            {search.field && <Column style={{ width: '100%' }}>{search.field}</Column>}
             <RotaHeader dates={datesIn(week)} today={today} />
           </>
         }
         above={<LastUpdated query={rota} />}
         items={filterByText(
           byName,
-          search,
+          search.sought,
           ({ displayName, patternName }) => `${displayName} ${patternName ?? ''}`,
         )}
         keyOf={({ id }) => id}
@@ -66,7 +60,7 @@ export default function RotaScreen(): ReactNode {
             onOpen={setOpened}
           />
         )}
-        empty={members ? <Text color="muted">{t.nothingFound}</Text> : <Pending query={rota} />}
+        empty={members ? <NothingFound /> : <Pending query={rota} />}
         below={members && <Text variant="caption">{t.hint}</Text>}
       />
       {opened && <MemberDaySheet day={opened} onClose={() => setOpened(null)} />}
