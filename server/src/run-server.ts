@@ -17,6 +17,8 @@ const LONGEST_DRAIN = 25 * SECOND;
 
 /** Makes this process a server, set up from its environment, until a signal drains it. */
 export async function runServer(pushTransport: Transport): Promise<void> {
+  // From the first, since a signal that nobody hears would end the process in mid-migration.
+  const toldToStop = hearStopSignal();
   const settings = readSettings(serverSettings, process.env);
   const log = createLog(settings.LOG_LEVEL, destination({ sync: false }));
   const db = openDatabase(settings.DATABASE_URL);
@@ -46,23 +48,25 @@ export async function runServer(pushTransport: Transport): Promise<void> {
     fileURLToPath(new URL('../../app/dist/browser', import.meta.url)),
     settings.MAP_STYLE_URL,
   );
-  await server.http.listen({ host: settings.HOST, port: settings.PORT });
-  server.startJobs();
   const { METRICS_HOST: host, METRICS_PORT: port } = settings;
   const metrics =
     port === undefined ? undefined : await serveMetrics(server.metrics, { host, port });
+  await server.http.listen({ host: settings.HOST, port: settings.PORT });
+  server.startJobs();
 
-  async function stop(): Promise<void> {
-    setTimeout(() => process.exit(1), LONGEST_DRAIN);
+  void toldToStop.then(async () => {
     await Promise.all([server.close(), metrics?.close()]);
     await db.$client.end();
     // Push libraries keep their connections open.
     process.exit(0);
-  }
+  });
+}
 
-  // Ctrl-C and systemd signal npm as well, which passes it on, so the same signal comes twice.
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void (stopping ??= stop()));
-  }
+/** Resolves at the first signal, after which the process has `LONGEST_DRAIN` left. */
+async function hearStopSignal(): Promise<void> {
+  await new Promise((resolve) => {
+    // Not `once`: Ctrl-C and systemd signal npm as well, which passes it on, so it comes twice.
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
+  });
+  setTimeout(() => process.exit(1), LONGEST_DRAIN);
 }

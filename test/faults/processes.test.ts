@@ -1,22 +1,49 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { HOUR } from '@attendance/domain/calendar';
 import { expect, it, onTestFinished } from 'vitest';
 import { createThrowAwayDatabase } from '../../dev/local-database';
 import { freePort, startServerProcess } from '../../dev/server-process';
-import { alerts } from '../../server/src/db';
+import { alerts, openDatabase } from '../../server/src/db';
 import { openSite } from './site';
 import { openUnreliableLink } from './unreliable-link';
 
+async function openEmptyDatabase() {
+  const { url, drop } = await createThrowAwayDatabase();
+  const pool = openDatabase(url).$client;
+  onTestFinished(() => pool.end().then(drop));
+  return { DATABASE_URL: url, pool };
+}
+
 it('migrates an empty database once when two servers start at the same moment', async () => {
-  const database = await createThrowAwayDatabase();
-  onTestFinished(() => database.drop());
-  const servers = await Promise.all(
-    [1, 2].map(() => startServerProcess({ DATABASE_URL: database.url })),
-  );
+  const { DATABASE_URL } = await openEmptyDatabase();
+  const servers = await Promise.all([1, 2].map(() => startServerProcess({ DATABASE_URL })));
   for (const server of servers) {
     expect((await fetch(`${server.url}/health`)).status).toBe(200);
     expect(server.output().match(/Push is not configured/g)).toHaveLength(1);
     expect(await server.stop('SIGTERM')).toBe(0);
   }
+});
+
+it('finishes a migration before it stops, so that it can start again', async () => {
+  const { DATABASE_URL, pool } = await openEmptyDatabase();
+  const mail = {
+    SMTP_HOST: '127.0.0.1',
+    SMTP_PORT: String(await freePort()),
+    SMTP_FROM: 'codes@example.com',
+  };
+  const env = { DATABASE_URL, APP_SECRET: 'x'.repeat(32), PORT: '0', ...mail };
+  const starting = spawn(process.execPath, ['server/dist/main.js'], { env, stdio: 'ignore' });
+  onTestFinished(() => void starting.kill('SIGKILL'));
+  const exit = once(starting, 'exit');
+
+  const countTables = async () => (await pool.query('show tables'))[0].length;
+  await expect.poll(countTables, { interval: 1 }).toBeGreaterThan(1);
+  starting.kill('SIGTERM');
+  await exit;
+
+  const restarted = await startServerProcess(env);
+  expect([starting.exitCode, await restarted.stop('SIGTERM')]).toEqual([0, 0]);
 });
 
 it('loses and doubles no punch when one server is killed and another is drained', async () => {
@@ -80,4 +107,24 @@ it('says in one sentence what to do when it cannot start', async () => {
   await expect(startServerProcess({ DATABASE_URL })).rejects.toThrow(
     /^MySQL does not answer: .*\n$/,
   );
+  await expect(
+    startServerProcess({ DATABASE_URL: DATABASE_URL.replace('nobody', 'nobody:100%') }),
+  ).rejects.toThrow(/^Percent-encode the password in DATABASE_URL.*\n$/);
+});
+
+it('says what to do about half a migration', async () => {
+  const { DATABASE_URL, pool } = await openEmptyDatabase();
+  await pool.query('create table companies (id int primary key)');
+  await expect(startServerProcess({ DATABASE_URL })).rejects.toThrow(
+    /^A migration was cut short: restore the backup .*\n$/,
+  );
+});
+
+it('names the metrics port when a port is taken', async () => {
+  const { DATABASE_URL } = await openEmptyDatabase();
+  const holder = await openUnreliableLink();
+  onTestFinished(() => holder.close());
+  await expect(
+    startServerProcess({ DATABASE_URL, METRICS_PORT: String(holder.port) }),
+  ).rejects.toThrow(/^A port is taken: .*METRICS_PORT/m);
 });

@@ -4,23 +4,30 @@ const checkDatabase =
   'MySQL does not answer: start it, or set DATABASE_URL to mysql://user:password@host:port/database.';
 const checkAccount =
   'MySQL refused the account: set DATABASE_URL to mysql://user:password@host:port/database, with a user who may create and use that database.';
+const startOver =
+  'A migration was cut short: restore the backup or, if this was the first start, use a new database.';
 
 const ADVICE: Record<string, string | undefined> = {
   ECONNREFUSED: checkDatabase,
   ETIMEDOUT: checkDatabase,
-  ENOTFOUND: 'A host name is unknown: check DATABASE_URL and HOST.',
+  ENOTFOUND: 'A host name is unknown: check DATABASE_URL, HOST and METRICS_HOST.',
   ER_ACCESS_DENIED_ERROR: checkAccount,
   ER_ACCESS_DENIED_NO_PASSWORD_ERROR: checkAccount,
   ER_DBACCESS_DENIED_ERROR: checkAccount,
   PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED:
     'MySQL needs a safe way to take the password: end DATABASE_URL with ?ssl={"verifyIdentity":true}, or with ?allowPublicKeyRetrieval=true on a private network.',
   ER_BAD_DB_ERROR: 'The database in DATABASE_URL does not exist: create it first.',
-  EADDRINUSE: 'The port is taken: stop the program that has it, or set PORT to another.',
-  EADDRNOTAVAIL: 'This machine has no such address: set HOST to one of its own.',
+  ER_TABLE_EXISTS_ERROR: startOver,
+  ER_DUP_FIELDNAME: startOver,
+  ER_DUP_KEYNAME: startOver,
+  URIError: 'Percent-encode the password in DATABASE_URL, writing a % as %25.',
+  EADDRINUSE: 'A port is taken: stop the program that has it, or change PORT or METRICS_PORT.',
+  EADDRNOTAVAIL:
+    'This machine has no such address: set HOST, and any METRICS_HOST, to one of its own.',
 };
 
 /** One sentence that says what to do. */
 export function explainStartFailure(error: unknown): string {
   const cause = driverErrorOf(error);
-  return ADVICE[cause?.code ?? ''] ?? cause?.message ?? String(error);
+  return ADVICE[cause?.code ?? cause?.name ?? ''] ?? cause?.message ?? String(error);
 }
