@@ -30,7 +30,8 @@ async function appOf({ email }: DemoPerson, device?: BrowserContextOptions): Pro
   return page;
 }
 
-const see = (page: Page, words: string) => page.getByText(words).last().waitFor();
+const see = (page: Page, words: string) =>
+  page.getByText(words).filter({ visible: true }).last().waitFor();
 
 async function screen(page: Page, path: string, words: string): Promise<Buffer> {
   await page.goto(path, { waitUntil: 'networkidle' });
