@@ -1,8 +1,8 @@
 import { MAX_UNREAD_COUNT, type Alert, type Language } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
-import { and, desc, eq, gt, lt, ne, type SQL } from 'drizzle-orm';
-import type { MemberCaller } from '../../callers';
-import { alertReads, alerts, members, users, type Database } from '../../db';
+import { and, desc, eq, gt, lt, ne } from 'drizzle-orm';
+import type { MemberCaller, MemberKey } from '../../callers';
+import { alertReads, alerts, members, prepared, users, type Database, type Slots } from '../../db';
 import { found } from '../../refusal';
 import { OWN_DOING } from './audiences';
 import { readAlerts } from './read-alerts';
@@ -13,6 +13,47 @@ interface Reader {
   readThrough: string;
 }
 
+const readReader = prepared((db, { companyId, memberId }: Slots<keyof MemberKey>) =>
+  db
+    .select({ language: users.language, throughAlertId: alertReads.throughAlertId })
+    .from(members)
+    .innerJoin(users, eq(users.id, members.userId))
+    .leftJoin(
+      alertReads,
+      and(eq(alertReads.companyId, companyId), eq(alertReads.memberId, memberId)),
+    )
+    .where(and(eq(members.companyId, companyId), eq(members.id, memberId))),
+);
+
+/** Those of the member named, or else those for managers. */
+const readNewest = prepared(
+  (
+    db,
+    {
+      companyId,
+      memberId,
+      before,
+      after,
+      limit,
+    }: Slots<'companyId' | 'limit', 'memberId' | 'before' | 'after'>,
+  ) =>
+    db
+      .select({ id: alerts.id })
+      .from(alerts, { forceIndex: memberId ? 'by_member' : 'for_managers' })
+      .where(
+        and(
+          eq(alerts.companyId, companyId),
+          memberId
+            ? and(eq(alerts.memberId, memberId), ne(alerts.kind, OWN_DOING))
+            : eq(alerts.forManagers, true),
+          before && lt(alerts.id, before),
+          after && gt(alerts.id, after),
+        ),
+      )
+      .orderBy(desc(alerts.id))
+      .limit(limit),
+);
+
 /** The caller's alerts, newest first. */
 export async function readAlertFeed(
   db: Database,
@@ -20,7 +61,7 @@ export async function readAlertFeed(
   { cursor, language, limit }: { cursor?: string; language?: Language; limit: number },
 ): Promise<Alert[]> {
   const reader = await readerOf(db, caller);
-  const ids = await newestIds(db, caller, cursor ? lt(alerts.id, cursor) : undefined, limit);
+  const ids = await newestIds(db, caller, { before: cursor, limit });
   return (await readAlerts(db, [caller.companyId], ids)).reverse().map((alert) => ({
     ...alert,
     ...wordAlert(alert, language ?? reader.language, alert.memberId === caller.memberId),
@@ -32,24 +73,12 @@ export async function readAlertFeed(
 
 export async function countUnreadAlerts(db: Database, caller: MemberCaller): Promise<number> {
   const reader = await readerOf(db, caller);
-  return (await newestIds(db, caller, gt(alerts.id, reader.readThrough), MAX_UNREAD_COUNT)).length;
+  return (await newestIds(db, caller, { after: reader.readThrough, limit: MAX_UNREAD_COUNT }))
+    .length;
 }
 
 async function readerOf(db: Database, { companyId, memberId }: MemberCaller): Promise<Reader> {
-  const { language, throughAlertId } = found(
-    await db
-      .select({
-        language: users.language,
-        throughAlertId: alertReads.throughAlertId,
-      })
-      .from(members)
-      .innerJoin(users, eq(users.id, members.userId))
-      .leftJoin(
-        alertReads,
-        and(eq(alertReads.companyId, companyId), eq(alertReads.memberId, memberId)),
-      )
-      .where(and(eq(members.companyId, companyId), eq(members.id, memberId))),
-  );
+  const { language, throughAlertId } = found(await readReader(db, { companyId, memberId }));
   return { language, readThrough: throughAlertId ?? '' };
 }
 
@@ -57,20 +86,11 @@ async function readerOf(db: Database, { companyId, memberId }: MemberCaller): Pr
 async function newestIds(
   db: Database,
   { companyId, memberId, role }: MemberCaller,
-  within: SQL | undefined,
-  limit: number,
+  within: { before?: string; after?: string; limit: number },
 ): Promise<string[]> {
-  const newest = (forceIndex: string, ...source: SQL[]): Promise<{ id: string }[]> =>
-    db
-      .select({ id: alerts.id })
-      .from(alerts, { forceIndex })
-      .where(and(eq(alerts.companyId, companyId), ...source, within))
-      .orderBy(desc(alerts.id))
-      .limit(limit);
-
   const sources = await Promise.all([
-    newest('by_member', eq(alerts.memberId, memberId), ne(alerts.kind, OWN_DOING)),
-    role === 'manager' ? newest('for_managers', eq(alerts.forManagers, true)) : [],
+    readNewest(db, { companyId, memberId, ...within }),
+    role === 'manager' ? readNewest(db, { companyId, ...within }) : [],
   ]);
   return [...new Set(sources.flat().map(({ id }) => id))].sort().slice(-limit);
 }

@@ -1,23 +1,32 @@
 import { MAX_UNREAD_COUNT } from '@attendance/contract';
-import { and, eq, type SQL } from 'drizzle-orm';
-import { announcements, issues } from '../../db';
+import { and, eq } from 'drizzle-orm';
+import type { MemberKey } from '../../callers';
+import { announcements, issues, prepared, type Slots } from '../../db';
 import type { UseCase } from '../../feature';
 import { countUnreadAlerts } from '../alerts';
 import { isUnreadBy } from './list-announcements';
 
-export const getUnreadCounts: UseCase<'getUnreadCounts'> = async ({ db }, { caller }) => {
-  async function count(table: typeof announcements | typeof issues, which: SQL): Promise<number> {
-    const rows = await db
-      .select({ id: table.id })
-      .from(table)
-      .where(and(eq(table.companyId, caller.companyId), which))
-      .limit(MAX_UNREAD_COUNT);
-    return rows.length;
-  }
+const readUnreadAnnouncements = prepared((db, reader: Slots<keyof MemberKey>) =>
+  db
+    .select({ id: announcements.id })
+    .from(announcements)
+    .where(and(eq(announcements.companyId, reader.companyId), isUnreadBy(db, reader)))
+    .limit(MAX_UNREAD_COUNT),
+);
 
+const readOpenIssues = prepared((db, { companyId }: Slots<'companyId'>) =>
+  db
+    .select({ id: issues.id })
+    .from(issues)
+    .where(and(eq(issues.companyId, companyId), eq(issues.status, 'open')))
+    .limit(MAX_UNREAD_COUNT),
+);
+
+export const getUnreadCounts: UseCase<'getUnreadCounts'> = async ({ db }, { caller }) => {
+  const { companyId, memberId, role } = caller;
   return {
-    announcements: await count(announcements, isUnreadBy(db, caller)),
+    announcements: (await readUnreadAnnouncements(db, { companyId, memberId })).length,
     alerts: await countUnreadAlerts(db, caller),
-    issues: caller.role === 'manager' ? await count(issues, eq(issues.status, 'open')) : 0,
+    issues: role === 'manager' ? (await readOpenIssues(db, { companyId })).length : 0,
   };
 };

@@ -1,7 +1,7 @@
 import type { Announcement } from '@attendance/contract';
 import { and, desc, eq, getTableColumns, lt, ne, notExists, sql, type SQL } from 'drizzle-orm';
 import type { MemberCaller, MemberKey } from '../../callers';
-import { announcementReads, announcements, members, type Queryable } from '../../db';
+import { announcementReads, announcements, members, type Queryable, type Slots } from '../../db';
 import type { UseCase } from '../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../lib/page';
 import { isAuthorOf, presentAuthorship } from './authorship';
@@ -11,7 +11,10 @@ export const listAnnouncements: UseCase<'listAnnouncements'> = async (
   { caller, query: { cursor } },
 ) => toPage(await findAnnouncements(db, caller, cursor ? lt(announcements.id, cursor) : undefined));
 
-export function isUnreadBy(db: Queryable, { companyId, memberId }: MemberKey): SQL {
+export function isUnreadBy(
+  db: Queryable,
+  { companyId, memberId }: MemberKey | Slots<keyof MemberKey>,
+): SQL {
   const mark = db
     .select({ readAt: announcementReads.readAt })
     .from(announcementReads)
