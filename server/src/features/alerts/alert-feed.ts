@@ -92,5 +92,5 @@ async function newestIds(
     readNewest(db, { companyId, memberId, ...within }),
     role === 'manager' ? readNewest(db, { companyId, ...within }) : [],
   ]);
-  return [...new Set(sources.flat().map(({ id }) => id))].sort().slice(-limit);
+  return [...new Set(sources.flat().map(({ id }) => id))].sort().slice(-within.limit);
 }
