@@ -102,8 +102,7 @@ it("corrects from the latest times, and keeps what is typed and a colleague's ch
 
   await app.type('Start', '8:30');
   await moveEnd('16:00');
-  await app.setOffline(true);
-  await Promise.all([app.page.waitForResponse(`/shifts/${params.id}`), app.setOffline(false)]);
+  await app.refetch(`/shifts/${params.id}`);
   await app.tap('Forgot to scan');
   await app.tap('Save correction');
   await app.see('08:30–19:00');

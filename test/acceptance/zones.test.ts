@@ -81,8 +81,7 @@ it("replaces a cached zone in its form by a colleague's change, but never over t
 
   await app.type('Radius in metres', '300');
   await change({ name: 'Ambar' });
-  await app.setOffline(true);
-  await Promise.all([app.page.waitForResponse('**/zones'), app.setOffline(false)]);
+  await app.refetch('/zones');
   await app.tap('Delete zone');
   await app.see('Delete Ambar?');
   expect(await radius()).toBe('300');

@@ -105,6 +105,18 @@ export class BrowserDriver implements Driver {
     return this.page.context().setOffline(offline);
   }
 
+  /** Reconnects until the app fetches this again, which it does not straight after it last did. */
+  async refetch(url: string) {
+    let isAnswered = false;
+    const answer = this.page.waitForResponse(url).finally(() => (isAnswered = true));
+    while (!isAnswered) {
+      await this.setOffline(true);
+      await this.setOffline(false);
+      await Promise.race([answer, this.page.waitForTimeout(1000)]);
+    }
+    await answer;
+  }
+
   /** Scans what is on screen against WCAG 2.2 AA. */
   async expectAccessible() {
     await this.page.evaluate(axe.source);
