@@ -1,4 +1,5 @@
 import { IMPORT_LIMITS } from '@attendance/contract';
+import { giveWay } from '../../pacing/give-way';
 import { findHeader, type Header } from './find-header';
 import { Problems } from './problems';
 import { readPerson, type ListedPerson } from './read-person';
@@ -22,6 +23,8 @@ export async function readStaffList(file: Uint8Array): Promise<StaffList> {
   const people: ListedPerson[] = [];
   let count = 0;
   for await (const row of sheet.rows()) {
+    // The parser reads ahead, so a thousand rows may be ready at once.
+    await giveWay();
     if (row.number <= header.row) continue;
     if (repeatsHeader(row, header) || isTotal(row) || isOnlyNumbered(row, header)) continue;
     if (++count > IMPORT_LIMITS.people) throw refuseFile('too_many_rows');
