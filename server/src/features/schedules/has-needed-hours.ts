@@ -16,7 +16,7 @@ const readCompanyPlan = prepared((db, { companyId }: Slots<'companyId'>) =>
   db
     .select({ from: schedulePlans.from })
     .from(schedulePlans)
-    .where(and(eq(schedulePlans.companyId, companyId), eq(schedulePlans.scope, 'company')))
+    .where(ownedBy({ companyId, scope: 'company' }))
     .limit(1),
 );
 

@@ -9,7 +9,7 @@ import {
   type Queryable,
   type Slots,
 } from '../../db';
-import { oldestFirst } from './plan-rows';
+import { oldestFirst, ownedBy } from './plan-rows';
 
 type Which = Slots<'companyId' | keyof DateRange, 'memberIds'>;
 
@@ -32,9 +32,7 @@ const readMemberPlans = prepared((db, { companyId, memberIds, from, to }: Which)
     .from(schedulePlans, { forceIndex: memberIds ? 'PRIMARY' : 'by_end' })
     .where(
       and(
-        eq(schedulePlans.companyId, companyId),
-        eq(schedulePlans.scope, 'member'),
-        memberIds && inList(schedulePlans.ownerId, memberIds),
+        ownedBy({ companyId, scope: 'member', ownerIds: memberIds }),
         gte(schedulePlans.to, from),
         lte(schedulePlans.from, to),
       ),

@@ -7,6 +7,7 @@ import {
   schedulePlans,
   type Queryable,
   type SchedulePlanRow,
+  type Slots,
   type Transaction,
 } from '../../db';
 import { found } from '../../refusal';
@@ -25,7 +26,11 @@ export function ownersOf(companyId: string, memberIds?: readonly string[]): Requ
     : { companyId, scope: 'company', ownerIds: [WHOLE_COMPANY] };
 }
 
-export function ownedBy({ companyId, scope, ownerIds }: Owners): SQL | undefined {
+export function ownedBy({
+  companyId,
+  scope,
+  ownerIds,
+}: Owners | (Slots<'companyId', 'ownerIds'> & Pick<Owners, 'scope'>)): SQL | undefined {
   return and(
     eq(schedulePlans.companyId, companyId),
     eq(schedulePlans.scope, scope),
