@@ -17,7 +17,7 @@ const LONGEST_DRAIN = 25 * SECOND;
 
 /** Makes this process a server, set up from its environment, until a signal drains it. */
 export async function runServer(pushTransport: Transport): Promise<void> {
-  // From the first, since a signal that nobody hears would end the process in mid-migration.
+  // From the first, so that a migration under way is finished.
   const toldToStop = hearStopSignal();
   const settings = readSettings(serverSettings, process.env);
   const log = createLog(settings.LOG_LEVEL, destination({ sync: false }));

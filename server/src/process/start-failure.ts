@@ -4,8 +4,6 @@ const checkDatabase =
   'MySQL does not answer: start it, or set DATABASE_URL to mysql://user:password@host:port/database.';
 const checkAccount =
   'MySQL refused the account: set DATABASE_URL to mysql://user:password@host:port/database, with a user who may create and use that database.';
-const startOver =
-  'A migration was cut short: restore the backup or, if this was the first start, use a new database.';
 
 const ADVICE: Record<string, string | undefined> = {
   ECONNREFUSED: checkDatabase,
@@ -17,9 +15,8 @@ const ADVICE: Record<string, string | undefined> = {
   PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED:
     'MySQL needs a safe way to take the password: end DATABASE_URL with ?ssl={"verifyIdentity":true}, or with ?allowPublicKeyRetrieval=true on a private network.',
   ER_BAD_DB_ERROR: 'The database in DATABASE_URL does not exist: create it first.',
-  ER_TABLE_EXISTS_ERROR: startOver,
-  ER_DUP_FIELDNAME: startOver,
-  ER_DUP_KEYNAME: startOver,
+  ER_TABLE_EXISTS_ERROR:
+    'The database has a table that is in the way: set DATABASE_URL to a database of its own.',
   URIError: 'Percent-encode the password in DATABASE_URL, writing a % as %25.',
   EADDRINUSE: 'A port is taken: stop the program that has it, or change PORT or METRICS_PORT.',
   EADDRNOTAVAIL:
