@@ -1,6 +1,20 @@
 const shipped = '^(domain|contract|server|app)/src/';
 const unitTest = '\\.test\\.tsx?$';
 
+/** Each may import only from those before it. */
+const GROUPS = [
+  'identity',
+  'company',
+  'messaging',
+  'terms',
+  'scheduling',
+  'clock',
+  'payroll',
+  'people',
+  'overview',
+];
+const grouped = '(server/src/features|server/src/db/schema|contract/src/routes)';
+
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 const source = (path) => ({ path, pathNot: unitTest });
 
@@ -8,7 +22,11 @@ module.exports = {
   forbidden: [
     forbid('no-cycles', {}, { circular: true }),
     {
-      ...forbid('no-cycles-between-features', { path: '/features/[^/]+$' }, { circular: true }),
+      ...forbid(
+        'no-cycles-between-features',
+        { path: '/features/[^/]+/[^/]+$' },
+        { circular: true },
+      ),
       scope: 'folder',
     },
     forbid('shipped-code-has-no-stand-ins', source(shipped), { path: '^(dev|test|bench)/' }),
@@ -23,9 +41,19 @@ module.exports = {
       path: '^domain/src/time-zones/',
       reachable: true,
     }),
-    forbid('features-meet-at-their-index', source('^(server|app)/src/features/([^/]+)/'), {
+    ...GROUPS.slice(0, -1).map((group, place) =>
+      forbid(`${group}-imports-only-earlier-groups`, source(`^${grouped}/${group}/`), {
+        path: `^${grouped}/(${GROUPS.slice(place + 1).join('|')})/`,
+      }),
+    ),
+    forbid(
+      'every-feature-is-in-a-group',
+      {},
+      { path: `^(${grouped}|app/src/features)/(?!(index|columns)\\.ts|(${GROUPS.join('|')})/)` },
+    ),
+    forbid('features-meet-at-their-index', source('^(server|app)/src/features/([^/]+/[^/]+)/'), {
       path: '^$1/src/features/',
-      pathNot: ['^$1/src/features/$2/', '^$1/src/features/[^/]+/index\\.ts$'],
+      pathNot: ['^$1/src/features/$2/', '^$1/src/features/[^/]+/[^/]+/index\\.ts$'],
     }),
     forbid('lower-layers-know-no-screens', source('^app/src/(client|device|runtime|ui|i18n)/'), {
       path: '^app/src/(features|shell|entries)/',

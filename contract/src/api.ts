@@ -1,74 +1,72 @@
-import { accountRoutes } from './routes/account';
-import { alertsRoutes } from './routes/alerts';
-import { attendanceRoutes } from './routes/attendance';
-import { authRoutes } from './routes/auth';
-import { companyRoutes } from './routes/company';
-import { correctionsRoutes } from './routes/corrections';
-import { costPreviewRoutes } from './routes/cost-preview';
-import { displaysRoutes } from './routes/displays';
-import { exportsRoutes } from './routes/exports';
-import { holidaysRoutes } from './routes/holidays';
-import { invitesRoutes } from './routes/invites';
-import { kioskRoutes } from './routes/kiosk';
-import { meRoutes } from './routes/me';
-import { messagesRoutes } from './routes/messages';
-import { patternsRoutes } from './routes/patterns';
-import { payRulesRoutes } from './routes/pay-rules';
-import { periodLockRoutes } from './routes/period-lock';
-import { presenceRoutes } from './routes/presence';
-import { punchesRoutes } from './routes/punches';
-import { pushDevicesRoutes } from './routes/push-devices';
-import { qrRoutes } from './routes/qr';
-import { ratesRoutes } from './routes/rates';
-import { remindersRoutes } from './routes/reminders';
-import { reviewRoutes } from './routes/review';
-import { rotaRoutes } from './routes/rota';
-import { schedulesRoutes } from './routes/schedules';
-import { setupRoutes } from './routes/setup';
-import { shiftsRoutes } from './routes/shifts';
-import { staffImportRoutes } from './routes/staff-import';
-import { teamRoutes } from './routes/team';
-import { timesheetsRoutes } from './routes/timesheets';
-import { todayRoutes } from './routes/today';
-import { zonesRoutes } from './routes/zones';
 import type { GeneralProblemCode } from './problem';
 import type { RefusalOf, RouteInput, RouteReply } from './route';
+import { attendanceRoutes } from './routes/clock/attendance';
+import { correctionsRoutes } from './routes/clock/corrections';
+import { displaysRoutes } from './routes/clock/displays';
+import { kioskRoutes } from './routes/clock/kiosk';
+import { punchesRoutes } from './routes/clock/punches';
+import { remindersRoutes } from './routes/clock/reminders';
+import { shiftsRoutes } from './routes/clock/shifts';
+import { invitesRoutes } from './routes/company/invites';
+import { profileRoutes } from './routes/company/profile';
+import { qrRoutes } from './routes/company/qr';
+import { zonesRoutes } from './routes/company/zones';
+import { signInRoutes } from './routes/identity/sign-in';
+import { alertsRoutes } from './routes/messaging/alerts';
+import { messagesRoutes } from './routes/messaging/messages';
+import { pushesRoutes } from './routes/messaging/pushes';
+import { liveRoutes } from './routes/overview/live';
+import { setupRoutes } from './routes/overview/setup';
+import { todayRoutes } from './routes/overview/today';
+import { costPreviewRoutes } from './routes/payroll/cost-preview';
+import { exportsRoutes } from './routes/payroll/exports';
+import { lockRoutes } from './routes/payroll/lock';
+import { reviewRoutes } from './routes/payroll/review';
+import { timesheetsRoutes } from './routes/payroll/timesheets';
+import { accountRoutes } from './routes/people/account';
+import { membersRoutes } from './routes/people/members';
+import { staffImportRoutes } from './routes/people/staff-import';
+import { hoursRoutes } from './routes/scheduling/hours';
+import { patternsRoutes } from './routes/scheduling/patterns';
+import { rotaRoutes } from './routes/scheduling/rota';
+import { holidaysRoutes } from './routes/terms/holidays';
+import { payRulesRoutes } from './routes/terms/pay-rules';
+import { ratesRoutes } from './routes/terms/rates';
 
 /** The whole API. The server's validation, the app's client and OpenAPI are all made from it. */
 export const routes = {
-  ...accountRoutes,
-  ...alertsRoutes,
-  ...attendanceRoutes,
-  ...authRoutes,
-  ...companyRoutes,
-  ...correctionsRoutes,
-  ...costPreviewRoutes,
-  ...displaysRoutes,
-  ...exportsRoutes,
-  ...holidaysRoutes,
+  ...signInRoutes,
+  ...profileRoutes,
   ...invitesRoutes,
-  ...kioskRoutes,
-  ...meRoutes,
-  ...messagesRoutes,
-  ...patternsRoutes,
-  ...payRulesRoutes,
-  ...periodLockRoutes,
-  ...presenceRoutes,
-  ...punchesRoutes,
-  ...pushDevicesRoutes,
-  ...qrRoutes,
-  ...ratesRoutes,
-  ...remindersRoutes,
-  ...reviewRoutes,
-  ...rotaRoutes,
-  ...schedulesRoutes,
-  ...setupRoutes,
-  ...shiftsRoutes,
-  ...staffImportRoutes,
-  ...teamRoutes,
-  ...timesheetsRoutes,
-  ...todayRoutes,
   ...zonesRoutes,
+  ...qrRoutes,
+  ...pushesRoutes,
+  ...alertsRoutes,
+  ...messagesRoutes,
+  ...ratesRoutes,
+  ...payRulesRoutes,
+  ...holidaysRoutes,
+  ...hoursRoutes,
+  ...patternsRoutes,
+  ...rotaRoutes,
+  ...shiftsRoutes,
+  ...displaysRoutes,
+  ...punchesRoutes,
+  ...correctionsRoutes,
+  ...kioskRoutes,
+  ...attendanceRoutes,
+  ...remindersRoutes,
+  ...timesheetsRoutes,
+  ...lockRoutes,
+  ...reviewRoutes,
+  ...costPreviewRoutes,
+  ...exportsRoutes,
+  ...membersRoutes,
+  ...staffImportRoutes,
+  ...accountRoutes,
+  ...todayRoutes,
+  ...liveRoutes,
+  ...setupRoutes,
 };
 
 export type Routes = typeof routes;

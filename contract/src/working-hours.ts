@@ -3,7 +3,7 @@ import {
   faultsOfCycle,
   type Cycle,
   type CycleFault,
-} from '@attendance/domain/schedule';
+} from '@attendance/domain/schedules';
 import * as z from 'zod';
 import { field } from './fields';
 

@@ -1,4 +1,4 @@
-import { isClearOf, type Fix } from '@attendance/domain/zones';
+import { isClearOf, type LocationFix } from '@attendance/domain/zones';
 import { createStore } from '../../app/src/client/store';
 import type { LocationAccess, LocationService, WatchedZone } from '../../app/src/device/ports';
 import { serverState } from './server-state';
@@ -12,7 +12,7 @@ const METRES_OUTSIDE = 200;
 let watched: WatchedZone | null = null;
 let onExit: (() => Promise<void>) | undefined;
 
-function currentFix(): Fix {
+function currentFix(): LocationFix {
   const [{ lat, lng, radiusM } = { lat: 41.0082, lng: 28.9784, radiusM: 100 }] =
     serverState.get().zones;
   const metresNorth = place.get() === 'Outside the zone' ? radiusM + METRES_OUTSIDE : 0;

@@ -4,7 +4,7 @@ import { MINUTE } from '@attendance/domain/calendar';
 import { sql } from 'drizzle-orm';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { Registry } from 'prom-client';
-import { features } from './features';
+import { features, useCases } from './features';
 import { observeRequests } from './http/observe-requests';
 import { sendProblem } from './http/send-problem';
 import { serveApi } from './http/serve-api';
@@ -45,7 +45,6 @@ export function createServer(
     throw new Refusal('not_found');
   });
 
-  const useCases = Object.assign({}, ...features.map((feature) => feature.useCases));
   http.register(serveApi, { services, settings, useCases });
   for (const path of ['/', '/app']) http.get(path, (_, reply) => reply.redirect('/app/'));
   let description: object | undefined;

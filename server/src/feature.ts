@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { ParsedInput, RouteName, RouteReply, Routes } from '@attendance/contract';
+import type { Access, ParsedInput, RouteName, RouteReply, Routes } from '@attendance/contract';
 import type { Callers } from './callers';
 import type { Services } from './services';
 
@@ -15,6 +15,11 @@ export type UseCase<Name extends RouteName> = (
 ) => Promise<RouteReply<Routes[Name], FileReply>>;
 
 export type UseCases = { [Name in RouteName]: UseCase<Name> };
+
+export type AnyUseCase = (
+  services: Services,
+  request: { caller: Callers[Access] },
+) => Promise<unknown>;
 
 /** Every server process runs every job, so a job must be safe to run twice at once. */
 export interface Job {

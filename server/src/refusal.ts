@@ -1,6 +1,6 @@
 import type { FieldError, ProblemCode } from '@attendance/contract';
 
-interface Particulars {
+interface RefusalDetails {
   detail?: string;
   errors?: FieldError[];
   retryAfterMs?: number;
@@ -10,7 +10,7 @@ interface Particulars {
 export class Refusal extends Error {
   constructor(
     readonly code: ProblemCode,
-    readonly particulars: Particulars = {},
+    readonly details: RefusalDetails = {},
   ) {
     super(code);
   }

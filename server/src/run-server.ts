@@ -7,7 +7,7 @@ import { createSmtpMailer } from './adapters/smtp-mailer';
 import { applyMigrations } from './apply-migrations';
 import { createServer } from './create-server';
 import { openDatabase } from './db';
-import { learnTimeZones } from './features/company';
+import { learnTimeZones } from './features/company/profile';
 import { serveBrowserApp } from './http/serve-browser-app';
 import { serveMetrics } from './http/serve-metrics';
 import { createLog } from './process/log';

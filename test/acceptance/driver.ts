@@ -1,4 +1,4 @@
-import type { Fix } from '@attendance/domain/zones';
+import type { LocationFix } from '@attendance/domain/zones';
 import type { TestServer } from '../support/test-server';
 
 /** A string is the whole text. */
@@ -12,7 +12,7 @@ export interface Driver {
   dontSee(text: Words): Promise<void>;
   read(pattern: RegExp): Promise<string>;
   /** Also gives the system's permission for location. */
-  standAt(fix: Fix): Promise<void>;
+  standAt(fix: LocationFix): Promise<void>;
   denyLocation(): Promise<void>;
   /** Holds a QR code before the camera, and taps what opens the scanner. */
   scan(button: Words, payload: string): Promise<void>;

@@ -54,7 +54,7 @@ it('adds a person, fills in missing rates, links, removes and hands over', async
   ]);
 });
 
-it("names a staff list's problems, previews the mended one and imports it", async () => {
+it("names a staff list's problems, previews the corrected one and imports it", async () => {
   const { manager } = await openWorkplace(stage.server);
   const app = await stage.as(manager, DESK);
   const choose = (text, encoding) =>

@@ -2,7 +2,7 @@ import { APP_VERSION_HEADER, routes, SERVER_TIME_HEADER } from '@attendance/cont
 import { DAY } from '@attendance/domain/calendar';
 import { createServer } from '@attendance/server';
 import { describe, expect, it } from 'vitest';
-import { allowances, punches, sessions, signInCodes } from '../../server/src/db';
+import { rateLimits, punches, sessions, signInCodes } from '../../server/src/db';
 import { httpSettings } from '../../server/src/process/settings';
 import { locationStart } from '../support/punches';
 import { serverForFile } from '../support/server-for-file';
@@ -89,7 +89,7 @@ describe('the sweep', () => {
       server.clock.advance(days * DAY);
       await server.runJobs();
       return Promise.all(
-        [signInCodes, allowances, punches, sessions].map(
+        [signInCodes, rateLimits, punches, sessions].map(
           async (table) => (await server.db.$count(table)) > 0,
         ),
       );

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Fix } from '@attendance/domain/zones';
+import type { LocationFix } from '@attendance/domain/zones';
 import { createClient, createStore, type Client } from '../../app/src/client';
 import { refreshWork } from '../../app/src/client/work';
 import type {
@@ -18,7 +18,7 @@ export class StandInPhone {
   watchedZoneIds: string[] = [];
   access: LocationAccess = 'always';
   /** With none, a fix takes all the time that it is allowed. */
-  position: Fix | null = null;
+  position: LocationFix | null = null;
   online = createStore(true);
   foreground = createStore(true);
   client!: Client;

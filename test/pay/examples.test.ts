@@ -1,6 +1,6 @@
 import { EARLIEST_DATE } from '@attendance/domain/calendar';
 import { presetOf, PRESETS, STANDARD_POLICY, sumTotals } from '@attendance/domain/pay';
-import { toWeekCycle } from '@attendance/domain/schedule';
+import { toWeekCycle } from '@attendance/domain/schedules';
 import { expect, it } from 'vitest';
 import payCases from '../support/pay-cases.json';
 import { weekOfHours } from '../support/working-hours';

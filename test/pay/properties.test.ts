@@ -23,7 +23,7 @@ const withSettings = (month, settings) => ({
 const punchedMinutes = ({ shifts }) =>
   sum(shifts, ({ startAt, endAt }) => (floorToMinute(endAt) - floorToMinute(startAt)) / MINUTE);
 
-it('agrees with a reckoning of every minute', () => {
+it('agrees with a calculation of every minute', () => {
   holds(randomMonth, (month) => {
     expect(figures(payDays(month))).toEqual(payMinuteByMinute(month));
   });

@@ -1,6 +1,6 @@
 import { addDays, fromMinuteOfDay, HOUR, MINUTE } from '@attendance/domain/calendar';
 import { OVERNIGHT_MODES, PRESETS, ROUNDING_STEPS } from '@attendance/domain/pay';
-import { faultsOfCycle } from '@attendance/domain/schedule';
+import { faultsOfCycle } from '@attendance/domain/schedules';
 import fc from 'fast-check';
 import { toShifts } from './pipeline';
 

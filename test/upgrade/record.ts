@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { HOUR } from '@attendance/domain/calendar';
-import { createKiosk } from '../../app/src/features/kiosk/kiosk';
+import { createKiosk } from '../../app/src/features/clock/kiosk/kiosk';
 import { StandInPhone } from '../client/stand-in-phone';
 import { startTestServer } from '../support/test-server';
 import { metresFromDepo } from '../support/workplace';

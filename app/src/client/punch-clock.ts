@@ -1,6 +1,6 @@
 import { SECOND } from '@attendance/domain/calendar';
-import { readQrPayload } from '@attendance/domain/qr-payload';
-import { isClearOf, zoneAt, type Fix } from '@attendance/domain/zones';
+import { readQrPayload } from '@attendance/domain/punches';
+import { isClearOf, zoneAt, type LocationFix } from '@attendance/domain/zones';
 import type { FailureCode } from './api-error';
 import { knownShifts, openShiftOf } from './known-shifts';
 import { canLocate } from './location-access';
@@ -32,7 +32,7 @@ const FIX_TIME_LIMITS = { needed: 15 * SECOND, optional: 4 * SECOND };
  */
 export function createPunchClock(parts: Parts): PunchClock {
   const { device, api, work } = parts;
-  const zoneOf = (fix: Fix): string | null =>
+  const zoneOf = (fix: LocationFix): string | null =>
     zoneAt(work.get()?.today?.zones ?? [], fix)?.id ?? null;
 
   function verifiedWork(): Work | null {

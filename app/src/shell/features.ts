@@ -1,54 +1,60 @@
-import { consentFeature } from '../features/consent';
-import { correctionsFeature } from '../features/corrections';
-import { displaysFeature } from '../features/displays';
-import { doorFeature } from '../features/door';
-import { holidaysFeature } from '../features/holidays';
-import { kioskPinsFeature } from '../features/kiosk-pins';
-import { liveFeature } from '../features/live';
-import { messagesFeature } from '../features/messages';
-import { monthFeature } from '../features/month';
-import { notificationsFeature } from '../features/notifications';
-import { onboardingFeature } from '../features/onboarding';
-import { payRulesFeature } from '../features/pay-rules';
-import { qrFeature } from '../features/qr';
-import { ratesFeature } from '../features/rates';
-import { reportsFeature } from '../features/reports';
-import { reviewFeature } from '../features/review';
-import { scanFeature } from '../features/scan';
-import { schedulesFeature } from '../features/schedules';
-import { settingsFeature } from '../features/settings';
-import { setupFeature } from '../features/setup';
-import { signInFeature } from '../features/sign-in';
-import { staffImportFeature } from '../features/staff-import';
-import { teamFeature } from '../features/team';
-import { todayFeature } from '../features/today';
-import { zonesFeature } from '../features/zones';
+import { consentFeature } from '../features/clock/consent';
+import { correctionsFeature } from '../features/clock/corrections';
+import { displaysFeature } from '../features/clock/displays';
+import { doorFeature } from '../features/clock/door';
+import { kioskPinsFeature } from '../features/clock/kiosk-pins';
+import { punchesFeature } from '../features/clock/punches';
+import { onboardingFeature } from '../features/company/onboarding';
+import { qrFeature } from '../features/company/qr';
+import { zonesFeature } from '../features/company/zones';
+import { signInFeature } from '../features/identity/sign-in';
+import { messagesFeature } from '../features/messaging/messages';
+import { pushesFeature } from '../features/messaging/pushes';
+import { liveFeature } from '../features/overview/live';
+import { setupFeature } from '../features/overview/setup';
+import { todayFeature } from '../features/overview/today';
+import { lockFeature } from '../features/payroll/lock';
+import { reportsFeature } from '../features/payroll/reports';
+import { reviewFeature } from '../features/payroll/review';
+import { timesheetsFeature } from '../features/payroll/timesheets';
+import { accountFeature } from '../features/people/account';
+import { membersFeature } from '../features/people/members';
+import { staffImportFeature } from '../features/people/staff-import';
+import { hoursFeature } from '../features/scheduling/hours';
+import { patternsFeature } from '../features/scheduling/patterns';
+import { rotaFeature } from '../features/scheduling/rota';
+import { holidaysFeature } from '../features/terms/holidays';
+import { payRulesFeature } from '../features/terms/pay-rules';
+import { ratesFeature } from '../features/terms/rates';
 import type { AppFeature } from '../runtime';
 
 export const features: AppFeature[] = [
+  signInFeature,
+  onboardingFeature,
+  zonesFeature,
+  qrFeature,
+  pushesFeature,
+  messagesFeature,
+  ratesFeature,
+  payRulesFeature,
+  holidaysFeature,
+  hoursFeature,
+  patternsFeature,
+  rotaFeature,
   consentFeature,
+  punchesFeature,
   correctionsFeature,
   displaysFeature,
   doorFeature,
-  holidaysFeature,
   kioskPinsFeature,
-  liveFeature,
-  messagesFeature,
-  monthFeature,
-  notificationsFeature,
-  onboardingFeature,
-  payRulesFeature,
-  qrFeature,
-  ratesFeature,
+  timesheetsFeature,
   reportsFeature,
+  lockFeature,
   reviewFeature,
-  scanFeature,
-  schedulesFeature,
-  settingsFeature,
-  setupFeature,
-  signInFeature,
+  membersFeature,
   staffImportFeature,
-  teamFeature,
+  accountFeature,
   todayFeature,
-  zonesFeature,
+  liveFeature,
+  setupFeature,
 ];

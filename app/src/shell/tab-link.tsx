@@ -11,9 +11,9 @@ export interface TabsProps {
   current: string | undefined;
 }
 
-type Place = 'bar' | 'side';
+type TabPlace = 'bar' | 'side';
 
-export function TabLinks({ tabs, current, place }: TabsProps & { place: Place }): ReactNode {
+export function TabLinks({ tabs, current, place }: TabsProps & { place: TabPlace }): ReactNode {
   const go = useGo();
   const [tappedPath, setTappedPath] = useState<string>();
 
@@ -47,7 +47,7 @@ type TabLinkProps = NonNullable<ScreenDefinition['tab']> & {
   path: string;
   onOpen: (path: string) => unknown;
   isCurrent: boolean;
-  place: Place;
+  place: TabPlace;
 };
 
 const useNoBadge = (): number => 0;

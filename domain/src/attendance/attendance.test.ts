@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { Schedules } from '../schedule';
+import { Schedules } from '../schedules';
 import { wallClockOf } from '../time-zones';
-import { countAttendance, expectedDaysIn, minutesLateOnShift, sumAttendance, whyOffShift } from '.';
+import { countAttendance, sumAttendance } from './count-attendance';
+import { minutesLateOnShift, whyOffShift } from './current-status';
+import { expectedDaysIn } from './expected-days';
 
 const wallClock = wallClockOf('Europe/Istanbul');
 const DAYTIME = { start: '09:00', end: '18:00', breakStart: '12:00', breakEnd: '13:00' };

@@ -14,7 +14,7 @@ import {
   type Block,
   type PlacedBlock,
   type Schedules,
-} from '../schedule';
+} from '../schedules';
 
 export interface ExpectedDay {
   span: Span;

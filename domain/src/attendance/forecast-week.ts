@@ -1,6 +1,6 @@
 import type { Instant, LocalDate, OpenSpan } from '../calendar';
-import { weeklyMinutesOf, workOutPay, type PayCalendar, type PayPolicy } from '../pay';
-import type { BlocksOn } from '../schedule';
+import { weeklyMinutesOf, calculatePay, type PayCalendar, type PayPolicy } from '../pay';
+import type { BlocksOn } from '../schedules';
 import type { ExpectedDay } from './expected-days';
 
 interface WeekSoFar {
@@ -36,14 +36,14 @@ export function forecastWeek(
   now: Instant,
 ): Forecast | null {
   function runningTotals(spans: readonly OpenSpan[]): { date: LocalDate; minutes: number }[] {
-    const supposed = spans.map(({ startAt, endAt }, index) => ({
+    const planned = spans.map(({ startAt, endAt }, index) => ({
       id: String(index),
       startAt,
       endAt: endAt ?? Math.max(startAt, now),
       needsReview: false,
     }));
     let minutes = 0;
-    return workOutPay(week, { shifts: supposed, blocksOn, rates: [] }).map((day) => {
+    return calculatePay(week, { shifts: planned, blocksOn, rates: [] }).map((day) => {
       minutes += weeklyMinutesOf(day);
       return { date: day.date, minutes };
     });

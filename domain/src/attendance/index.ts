@@ -1,4 +1,4 @@
 export * from './count-attendance';
 export * from './expected-days';
 export * from './forecast-week';
-export * from './standing';
+export * from './current-status';

@@ -6,7 +6,7 @@ import {
   type Instant,
   type OpenSpan,
 } from '../calendar';
-import type { PlacedBlock } from '../schedule';
+import type { PlacedBlock } from '../schedules';
 
 /** Only the block's first shift can be late, so coming back from lunch never is. Shifts are oldest first. */
 export function minutesLate(

@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR } from '../calendar';
 import { wallClockOf } from '../time-zones';
-import { fixForPunch, fixForShift, placeEnd, placeStart } from '.';
+import { fixForPunch } from './fix-for-punch';
+import { fixForShift } from './fix-for-shift';
+import { placeEnd, placeStart } from './place-times';
 
 const MIDNIGHT = Date.parse('2026-03-16T00:00Z');
 const at = (hour) => (hour === null ? null : MIDNIGHT + hour * HOUR);

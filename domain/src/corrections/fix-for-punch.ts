@@ -6,17 +6,17 @@ import {
   fixOf,
   SAME_ATTEMPT,
   type Evidence,
-  type Fix,
-  type KnownShift,
+  type SuggestedFix,
+  type RecordedShift,
   type LoosePunch,
 } from './fix';
 
 /** What the timesheet would most likely say had the punch counted. Null where nothing tells. */
-export function fixForPunch({ edge, at }: LoosePunch, evidence: Evidence): Fix | null {
+export function fixForPunch({ edge, at }: LoosePunch, evidence: Evidence): SuggestedFix | null {
   return edge === 'start' ? fixForStart(at, evidence) : fixForEnd(at, evidence);
 }
 
-function fixForStart(at: Instant, { shifts, blocks, punches, now }: Evidence): Fix | null {
+function fixForStart(at: Instant, { shifts, blocks, punches, now }: Evidence): SuggestedFix | null {
   const next = shifts.find(({ endAt }) => (endAt ?? Infinity) > at);
   if (next && next.startAt <= at) return fixOf(next, 'recorded');
 
@@ -31,7 +31,7 @@ function fixForStart(at: Instant, { shifts, blocks, punches, now }: Evidence): F
   return now < latestEnd ? newShift(at, null, 'punched') : null;
 }
 
-function fixForEnd(at: Instant, { shifts, blocks, punches }: Evidence): Fix | null {
+function fixForEnd(at: Instant, { shifts, blocks, punches }: Evidence): SuggestedFix | null {
   const last = shifts.findLast(({ startAt }) => startAt <= at);
   const lastEnd = last ? (last.endAt ?? Infinity) : -Infinity;
   if (last && at <= lastEnd + SAME_ATTEMPT)
@@ -53,10 +53,14 @@ function fixForEnd(at: Instant, { shifts, blocks, punches }: Evidence): Fix | nu
   return block ? newShift(block.startAt, at, 'scheduled') : null;
 }
 
-function wasEndedByPerson({ endMethod }: KnownShift): boolean {
+function wasEndedByPerson({ endMethod }: RecordedShift): boolean {
   return endMethod !== null && endMethod !== 'timeout' && endMethod !== 'auto_exit';
 }
 
-function newShift(startAt: Instant, endAt: Instant | null, basis: Fix['basis']): Fix {
+function newShift(
+  startAt: Instant,
+  endAt: Instant | null,
+  basis: SuggestedFix['basis'],
+): SuggestedFix {
   return { shiftId: null, startAt, endAt, basis };
 }

@@ -1,6 +1,6 @@
 import { floorToMinute, type Instant } from '../calendar';
 import type { ShiftFlag } from '../shifts';
-import { blockStartedAt, fixOf, type Evidence, type Fix, type KnownShift } from './fix';
+import { blockStartedAt, fixOf, type Evidence, type SuggestedFix, type RecordedShift } from './fix';
 
 const MAY_HAVE_LEFT_EARLIER: readonly ShiftFlag[] = [
   'timed_out',
@@ -10,9 +10,9 @@ const MAY_HAVE_LEFT_EARLIER: readonly ShiftFlag[] = [
 
 /** A likelier end for a flagged shift. Null where its times are probably right, or nothing tells. */
 export function fixForShift(
-  shift: KnownShift,
+  shift: RecordedShift,
   { shifts, blocks, punches, now }: Evidence,
-): Fix | null {
+): SuggestedFix | null {
   const { startAt, endAt, flags } = shift;
   if (endAt === null) return null;
 

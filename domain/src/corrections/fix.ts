@@ -5,7 +5,7 @@ import type { EndMethod, ShiftFlag } from '../shifts';
 export const FIX_BASES = ['asked', 'punched', 'scheduled', 'recorded'] as const;
 
 /** A shift as it probably should be: a stored one with these times, or a new one. */
-export interface Fix {
+export interface SuggestedFix {
   shiftId: string | null;
   startAt: Instant;
   /** Null while the person is still at work. */
@@ -13,7 +13,7 @@ export interface Fix {
   basis: (typeof FIX_BASES)[number];
 }
 
-export interface KnownShift {
+export interface RecordedShift {
   id: string;
   startAt: Instant;
   endAt: Instant | null;
@@ -32,7 +32,7 @@ export interface LoosePunch {
 
 /** What is known of one person around the time in question. Each list is earliest first. */
 export interface Evidence {
-  shifts: readonly KnownShift[];
+  shifts: readonly RecordedShift[];
   blocks: readonly Span[];
   punches: readonly LoosePunch[];
   now: Instant;
@@ -48,9 +48,9 @@ export function blockStartedAt(at: Instant, blocks: readonly Span[]): Span | und
 }
 
 export function fixOf(
-  { id, startAt, endAt }: KnownShift,
-  basis: Fix['basis'],
+  { id, startAt, endAt }: RecordedShift,
+  basis: SuggestedFix['basis'],
   times: Partial<Span> = {},
-): Fix {
+): SuggestedFix {
   return { shiftId: id, startAt: times.startAt ?? startAt, endAt: times.endAt ?? endAt, basis };
 }

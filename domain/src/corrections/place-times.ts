@@ -6,9 +6,9 @@ import {
   type LocalTime,
   type WallClock,
 } from '../calendar';
-import type { KnownShift } from './fix';
+import type { RecordedShift } from './fix';
 
-export type ShiftTimes = Pick<KnownShift, 'startAt' | 'endAt'>;
+export type ShiftTimes = Pick<RecordedShift, 'startAt' | 'endAt'>;
 
 /** What a time on the company's clock may mean. */
 export interface Placing {

@@ -3,7 +3,7 @@ import type { CalendarDay } from './pay-calendar';
 import type { PayRule } from './rules';
 
 /** What the rules ask of a day, beside the calendar. */
-export interface Standing {
+export interface DayContext {
   scheduledMinutes: number;
   /** What the week's earlier days added toward a weekly threshold. */
   weeklyMinutes: number;
@@ -11,7 +11,7 @@ export interface Standing {
   daysWorked: number;
 }
 
-interface Progress extends Standing {
+interface Progress extends DayContext {
   at: Instant;
   workedMinutes: number;
 }
@@ -22,11 +22,11 @@ interface Progress extends Standing {
  */
 export function applyRules(
   day: CalendarDay,
-  standing: Standing,
+  context: DayContext,
   worked: readonly Span[],
 ): number[] {
   const { rules } = day.policy;
-  const { scheduledMinutes, weeklyMinutes, daysWorked } = standing;
+  const { scheduledMinutes, weeklyMinutes, daysWorked } = context;
   const taken = rules.map(() => 0);
   const progress = { scheduledMinutes, weeklyMinutes, daysWorked, at: 0, workedMinutes: 0 };
 

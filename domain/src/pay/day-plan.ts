@@ -5,7 +5,7 @@ import {
   scheduledMinutesOf,
   type Block,
   type PlacedBlock,
-} from '../schedule';
+} from '../schedules';
 import type { CalendarDay } from './pay-calendar';
 
 export interface DayBlock extends PlacedBlock {

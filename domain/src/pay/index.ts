@@ -4,4 +4,4 @@ export * from './presets';
 export * from './rates';
 export * from './rules';
 export * from './totals';
-export { workOutPay } from './work-out-pay';
+export { calculatePay } from './calculate-pay';

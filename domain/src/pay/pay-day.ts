@@ -1,6 +1,6 @@
 import type { Instant, LocalDate, LocalTime } from '../calendar';
 import type { Amount } from '../money';
-import type { Block } from '../schedule';
+import type { Block } from '../schedules';
 import type { PayRule } from './rules';
 import type { Totals } from './totals';
 

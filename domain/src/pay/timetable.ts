@@ -1,5 +1,5 @@
 import type { Span } from '../calendar';
-import type { BlocksOn } from '../schedule';
+import type { BlocksOn } from '../schedules';
 import { planOfDay, type DayBlock, type DayPlan } from './day-plan';
 import type { CalendarDay, PayCalendar } from './pay-calendar';
 

@@ -1,5 +1,5 @@
 import { overlapOf, type Span } from '../calendar';
-import type { PlacedBlock } from '../schedule';
+import type { PlacedBlock } from '../schedules';
 import type { CountedShift } from './count-shifts';
 
 /** The time on the clock that unpaid breaks take away. */

@@ -1,3 +1,2 @@
 export * from './history';
-export * from './punch-time';
 export * from './shift';

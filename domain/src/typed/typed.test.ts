@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { filterByText, readDate, readDecimal, readPoint, readTime } from '.';
+import { filterByText } from './fold-text';
+import { readDate } from './read-date';
+import { readDecimal } from './read-decimal';
+import { readPoint } from './read-point';
+import { readTime } from './read-time';
 
 const ISTANBUL = { value: { lat: 41.0082, lng: 28.9784 } };
 

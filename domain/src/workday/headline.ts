@@ -1,5 +1,5 @@
 import { floorToMinute, MINUTE, type Instant } from '../calendar';
-import type { AbsenceKind } from '../schedule';
+import type { AbsenceKind } from '../schedules';
 import { justEnded, minutesWorked, type KnownShift, type Workday } from './workday';
 
 /** The one big answer on Today: a length of time, or what kind of day it is. */

@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
 import { MINUTE, WallClock } from '../calendar';
-import { expectedAndActual, headlineOf, stretchesOf, workdayAt } from '.';
+import { headlineOf } from './headline';
+import { expectedAndActual, stretchesOf } from './timeline';
+import { workdayAt } from './workday';
 
 const [MONDAY, TUESDAY] = ['2026-03-16', '2026-03-17'];
 const wallClock = new WallClock([]);

@@ -7,7 +7,7 @@ import {
   type Span,
   type WallClock,
 } from '../calendar';
-import type { AbsenceKind } from '../schedule';
+import type { AbsenceKind } from '../schedules';
 import type { EndMethod } from '../shifts';
 
 export interface KnownShift {

@@ -9,7 +9,7 @@ export interface Circle extends Point {
   radiusM: number;
 }
 
-export interface Fix extends Point {
+export interface LocationFix extends Point {
   /** The radius of the circle of error, in metres. */
   accuracy: number;
   mocked?: boolean;
@@ -24,7 +24,10 @@ export function metresBetween(a: Point, b: Point): number {
 }
 
 /** The zone that a fix proves someone to be in. Where zones overlap, the nearest centre wins. */
-export function zoneAt<Zone extends Circle>(zones: readonly Zone[], fix: Fix): Zone | undefined {
+export function zoneAt<Zone extends Circle>(
+  zones: readonly Zone[],
+  fix: LocationFix,
+): Zone | undefined {
   if (fix.accuracy > MAX_FIX_ERROR_M) return undefined;
   return zones
     .map((zone) => ({ zone, metres: metresBetween(zone, fix) }))
@@ -33,6 +36,6 @@ export function zoneAt<Zone extends Circle>(zones: readonly Zone[], fix: Fix): Z
 }
 
 /** Whether a fix proves that someone has left: its whole circle of error is clear of every zone. */
-export function isClearOf(zones: readonly Circle[], fix: Fix): boolean {
+export function isClearOf(zones: readonly Circle[], fix: LocationFix): boolean {
   return zones.every((zone) => metresBetween(zone, fix) > zone.radiusM + fix.accuracy);
 }

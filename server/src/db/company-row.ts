@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { found } from '../refusal';
 import type { Queryable, Transaction } from './connection';
 import { inList, prepared, type Slots } from './prepared';
-import { companies, type CompanyRow } from './schema';
+import { companies, type CompanyRow } from './schema/company/companies';
 
 export const readCompanies = prepared((db, { companyIds }: Slots<'companyIds'>) =>
   db.select().from(companies).where(inList(companies.id, companyIds)),

@@ -1,68 +1,82 @@
-import type { Feature } from '../feature';
-import { accountFeature } from './account';
-import { alertsFeature } from './alerts';
-import { attendanceFeature } from './attendance';
-import { authFeature } from './auth';
-import { companyFeature } from './company';
-import { correctionsFeature } from './corrections';
-import { costPreviewFeature } from './cost-preview';
-import { displaysFeature } from './displays';
-import { exportsFeature } from './exports';
-import { holidaysFeature } from './holidays';
-import { invitesFeature } from './invites';
-import { kioskFeature } from './kiosk';
-import { meFeature } from './me';
-import { messagesFeature } from './messages';
-import { payRulesFeature } from './pay-rules';
-import { periodLockFeature } from './period-lock';
-import { presenceFeature } from './presence';
-import { punchesFeature } from './punches';
-import { pushDevicesFeature } from './push-devices';
-import { qrFeature } from './qr';
-import { ratesFeature } from './rates';
-import { remindersFeature } from './reminders';
-import { reviewFeature } from './review';
-import { schedulesFeature } from './schedules';
-import { setupFeature } from './setup';
-import { shiftsFeature } from './shifts';
-import { staffImportFeature } from './staff-import';
-import { sweepFeature } from './sweep';
-import { teamFeature } from './team';
-import { timesheetsFeature } from './timesheets';
-import { todayFeature } from './today';
-import { zonesFeature } from './zones';
+import type { AnyUseCase, Feature } from '../feature';
+import { attendanceFeature } from './clock/attendance';
+import { correctionsFeature } from './clock/corrections';
+import { displaysFeature } from './clock/displays';
+import { kioskFeature } from './clock/kiosk';
+import { punchesFeature } from './clock/punches';
+import { reminderRenderers, remindersFeature } from './clock/reminders';
+import { requestsFeature } from './clock/requests';
+import { closingOverdueShifts, shiftsFeature } from './clock/shifts';
+import { invitesFeature } from './company/invites';
+import { profileFeature } from './company/profile';
+import { qrFeature } from './company/qr';
+import { zonesFeature } from './company/zones';
+import { signInFeature } from './identity/sign-in';
+import { alertsFeature, renderAlertPushes } from './messaging/alerts';
+import { messageRenderers, messagesFeature } from './messaging/messages';
+import { pushesFeature } from './messaging/pushes';
+import { liveFeature } from './overview/live';
+import { setupFeature } from './overview/setup';
+import { todayFeature } from './overview/today';
+import { costPreviewFeature } from './payroll/cost-preview';
+import { exportsFeature } from './payroll/exports';
+import { lockFeature } from './payroll/lock';
+import { reportsFeature } from './payroll/reports';
+import { reviewFeature } from './payroll/review';
+import { timesheetsFeature } from './payroll/timesheets';
+import { accountFeature } from './people/account';
+import { membersFeature } from './people/members';
+import { staffImportFeature } from './people/staff-import';
+import { hoursFeature } from './scheduling/hours';
+import { patternsFeature } from './scheduling/patterns';
+import { rotaFeature } from './scheduling/rota';
+import { holidaysFeature } from './terms/holidays';
+import { payRulesFeature } from './terms/pay-rules';
+import { ratesFeature } from './terms/rates';
 
 export const features: Feature[] = [
-  accountFeature,
-  alertsFeature,
-  attendanceFeature,
-  authFeature,
-  companyFeature,
-  correctionsFeature,
-  costPreviewFeature,
-  displaysFeature,
-  exportsFeature,
-  holidaysFeature,
+  signInFeature,
+  profileFeature,
   invitesFeature,
-  kioskFeature,
-  meFeature,
-  messagesFeature,
-  payRulesFeature,
-  periodLockFeature,
-  presenceFeature,
-  punchesFeature,
-  pushDevicesFeature,
-  qrFeature,
-  ratesFeature,
-  remindersFeature,
-  reviewFeature,
-  schedulesFeature,
-  setupFeature,
-  shiftsFeature,
-  staffImportFeature,
-  sweepFeature,
-  teamFeature,
-  timesheetsFeature,
-  todayFeature,
   zonesFeature,
+  qrFeature,
+  pushesFeature({ alert: renderAlertPushes, ...messageRenderers, ...reminderRenderers }),
+  alertsFeature,
+  messagesFeature,
+  ratesFeature,
+  payRulesFeature,
+  holidaysFeature,
+  hoursFeature,
+  patternsFeature,
+  rotaFeature,
+  shiftsFeature,
+  requestsFeature,
+  displaysFeature,
+  punchesFeature,
+  correctionsFeature,
+  kioskFeature,
+  attendanceFeature,
+  remindersFeature,
+  timesheetsFeature,
+  reportsFeature,
+  lockFeature,
+  reviewFeature,
+  costPreviewFeature,
+  exportsFeature,
+  membersFeature,
+  staffImportFeature,
+  accountFeature,
+  todayFeature,
+  liveFeature,
+  setupFeature,
 ];
+
+/** By route name. A punch closes its own member's overdue shift, in its transaction. */
+export const useCases = new Map(
+  features.flatMap((feature) =>
+    Object.entries((feature.useCases ?? {}) as Record<string, AnyUseCase>).map(
+      ([name, useCase]) =>
+        [name, feature === punchesFeature ? useCase : closingOverdueShifts(useCase)] as const,
+    ),
+  ),
+);

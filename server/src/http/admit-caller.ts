@@ -1,8 +1,8 @@
 import type { Access } from '@attendance/contract';
 import type { Callers } from '../callers';
-import { findSession } from '../features/auth';
-import { findDisplay } from '../features/displays';
-import { findActiveMembership } from '../features/members';
+import { findSession } from '../features/identity/sign-in';
+import { findDisplay } from '../features/clock/displays';
+import { findActiveMembership } from '../features/company/memberships';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 

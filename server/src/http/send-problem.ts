@@ -12,8 +12,8 @@ import { invalidInput, Refusal } from '../refusal';
 const statuses: Record<string, number | undefined> = GENERAL_PROBLEMS;
 
 export function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, particulars } = toRefusal(error);
-  const { retryAfterMs, ...explanation } = particulars;
+  const { code, details } = toRefusal(error);
+  const { retryAfterMs, ...explanation } = details;
   const status = statuses[code] ?? REFUSAL_STATUS;
   if (status >= 500) request.log.error({ error }, 'A request failed');
   if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / SECOND));

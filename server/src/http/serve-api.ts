@@ -1,8 +1,15 @@
-import { APP_VERSION_HEADER, routes, SERVER_TIME_HEADER, type Route } from '@attendance/contract';
+import {
+  APP_VERSION_HEADER,
+  routes,
+  SERVER_TIME_HEADER,
+  type Access,
+  type Route,
+} from '@attendance/contract';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { FileReply, UseCases } from '../feature';
+import type { Callers } from '../callers';
+import type { AnyUseCase, FileReply } from '../feature';
 import type { HttpSettings } from '../process/settings';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -12,14 +19,12 @@ import { compiled } from './compiled';
 import { limitForEachCaller, limitForRoute } from './limit-rates';
 import { parseInput } from './parse-input';
 
-type AnyUseCase = (services: Services, request: object) => Promise<unknown>;
-
 const versionOrder = new Intl.Collator('en', { numeric: true });
 
 interface ApiOptions {
   services: Services;
   settings: HttpSettings;
-  useCases: Partial<UseCases>;
+  useCases: ReadonlyMap<string, AnyUseCase>;
 }
 
 /** The one pipeline of every route: admit the caller, validate, run the use case, filter the reply. */
@@ -48,7 +53,7 @@ export async function serveApi(
   });
 
   for (const [name, route] of Object.entries<Route>(routes)) {
-    const answer = (useCases as Record<string, AnyUseCase>)[name];
+    const answer = useCases.get(name);
     if (!answer) throw new Error(`No feature answers the route ${name}`);
 
     api.route({
@@ -64,7 +69,8 @@ export async function serveApi(
         );
       },
       handler: async (request, reply) => {
-        const input = { ...parseInput(route, request), caller: request.getDecorator('caller') };
+        const caller = request.getDecorator<Callers[Access]>('caller');
+        const input = { ...parseInput(route, request), caller };
         return sendResult(reply, route, await answer(services, input));
       },
     });

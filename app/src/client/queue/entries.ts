@@ -1,6 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { PUNCH_KINDS } from '@attendance/domain/shifts';
-import type { Fix } from '@attendance/domain/zones';
+import { PUNCH_KINDS } from '@attendance/domain/punches';
+import type { LocationFix } from '@attendance/domain/zones';
 import type { FailureCode } from '../api-error';
 
 export interface Stamp {
@@ -13,7 +13,7 @@ export interface Stamp {
 
 export type Punch = Stamp &
   (
-    | { kind: 'start'; qrPayload?: string; fix?: Fix; zoneId: string | null }
+    | { kind: 'start'; qrPayload?: string; fix?: LocationFix; zoneId: string | null }
     | { kind: 'end'; qrPayload: string; insideZone?: boolean }
     | { kind: 'break'; insideZone?: boolean }
     | { kind: 'exit'; unconfirmed: boolean }

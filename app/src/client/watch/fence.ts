@@ -1,14 +1,14 @@
 import type { Zone } from '@attendance/contract';
 import { MINUTE } from '@attendance/domain/calendar';
-import { metresBetween, zoneAt, type Fix } from '@attendance/domain/zones';
+import { metresBetween, zoneAt, type LocationFix } from '@attendance/domain/zones';
 import type { Device, LocationAccess, WatchReach } from '../../device/ports';
 import type { WatchPlan } from './watch-plan';
 
 /** The zone walked to since the shift began, which a restarted app must go on watching. */
 const WALKED_TO_KEY = 'watched-zone';
-/** An exit reported this soon after arming may be no more than an echo of the arming. */
-const ECHO_WITHIN = 10 * MINUTE;
-const MAX_VAGUE_ECHOES = 3;
+/** An exit reported this soon after arming may have been caused by the arming. */
+const ARMING_EXIT_WITHIN = 10 * MINUTE;
+const MAX_VAGUE_ARMING_EXITS = 3;
 
 /**
  * The system's watch. It is set on the one zone that the person is in, because a phone reports an
@@ -18,7 +18,7 @@ export class Fence {
   private armed: { setting: string; reach: WatchReach; at: number } | null = null;
   /** An earlier run of the app may have left a watch behind. */
   private mayBeRunning = true;
-  private echoes = 0;
+  private armingExits = 0;
 
   constructor(private readonly device: Device) {}
 
@@ -43,22 +43,23 @@ export class Fence {
   async disarm(): Promise<void> {
     if (!this.mayBeRunning) return;
     this.armed = null;
-    this.echoes = 0;
+    this.armingExits = 0;
     await this.device.location.stopWatching();
     await this.device.storage.remove(WALKED_TO_KEY);
     this.mayBeRunning = false;
   }
 
   /** After a false exit the system takes the person to be outside, and would miss the true one. */
-  async noteFalseExit({ zones }: WatchPlan, fix: Fix): Promise<void> {
+  async noteFalseExit({ zones }: WatchPlan, fix: LocationFix): Promise<void> {
     const inside = zoneAt(zones, fix);
     const toEdge = (zone: Zone): number => metresBetween(zone, fix) - zone.radiusM;
     const nearest = inside ?? zones.reduce((a, b) => (toEdge(b) < toEdge(a) ? b : a));
     await this.device.storage.set(WALKED_TO_KEY, nearest.id);
 
-    // Arming again after every echo would never end.
-    const isEcho = this.armed !== null && this.device.now() - this.armed.at < ECHO_WITHIN;
-    this.echoes = isEcho ? this.echoes + 1 : 0;
-    if (this.echoes <= (inside ? 1 : MAX_VAGUE_ECHOES)) this.armed = null;
+    // Arming again after each of those would never end.
+    const followsArming =
+      this.armed !== null && this.device.now() - this.armed.at < ARMING_EXIT_WITHIN;
+    this.armingExits = followsArming ? this.armingExits + 1 : 0;
+    if (this.armingExits <= (inside ? 1 : MAX_VAGUE_ARMING_EXITS)) this.armed = null;
   }
 }

@@ -19,7 +19,7 @@ export interface ZoneWatch {
   reconcile(): Promise<unknown>;
 }
 
-type Cause = 'reported_exit' | 'ping';
+type LookTrigger = 'reported_exit' | 'ping';
 
 const FIX_TIME_LIMIT = 8 * SECOND;
 const PING_EVERY = 5 * MINUTE;
@@ -64,7 +64,7 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
   }
 
   /** One fresh fix decides. Only after a reported exit does the lack of one end the shift. */
-  async function look(cause: Cause, stamp: Stamp): Promise<void> {
+  async function look(cause: LookTrigger, stamp: Stamp): Promise<void> {
     if (!(await reconcile())) return;
     const fix = await location.freshFix(FIX_TIME_LIMIT);
     // The app was suspended meanwhile, so the fix, or its lack, says nothing of the stamped time.
@@ -93,7 +93,7 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
   }
 
   /** In turn with other tabs too, so that one exit is queued once. */
-  async function lookInTurn(cause: Cause): Promise<void> {
+  async function lookInTurn(cause: LookTrigger): Promise<void> {
     await restored;
     const stamp = stampNow(parts);
     await storage.exclusively('look', async () => {

@@ -1,4 +1,4 @@
-import { isClearOf, type Fix } from '@attendance/domain/zones';
+import { isClearOf, type LocationFix } from '@attendance/domain/zones';
 import type { LocationAccess, LocationService, WatchedZone } from '../ports';
 
 const ACCESS: Record<PermissionState, LocationAccess> = {
@@ -11,11 +11,11 @@ const FRESH = { enableHighAccuracy: true, maximumAge: 0 };
 const permission = (): Promise<PermissionStatus> =>
   navigator.permissions.query({ name: 'geolocation' });
 
-function toFix({ coords }: GeolocationPosition): Fix {
+function toFix({ coords }: GeolocationPosition): LocationFix {
   return { lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy };
 }
 
-function readFix(timeLimitMs: number): Promise<Fix | null> {
+function readFix(timeLimitMs: number): Promise<LocationFix | null> {
   return new Promise((resolve) => {
     // The browser's own limit does not run while it shows a prompt.
     setTimeout(() => resolve(null), timeLimitMs);

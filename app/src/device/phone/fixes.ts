@@ -1,5 +1,5 @@
 import { SECOND } from '@attendance/domain/calendar';
-import { MAX_FIX_ERROR_M, type Fix } from '@attendance/domain/zones';
+import { MAX_FIX_ERROR_M, type LocationFix } from '@attendance/domain/zones';
 import { Accuracy, watchPositionAsync, type LocationOptions } from 'expo-location';
 import { Platform } from 'react-native';
 import type { Unsubscribe } from '../ports';
@@ -10,7 +10,7 @@ const WAIT_FOR_SHARPER = 2 * SECOND;
 
 export function followFixes(
   pace: Pick<LocationOptions, 'timeInterval' | 'distanceInterval'>,
-  onFix: (fix: Fix) => void,
+  onFix: (fix: LocationFix) => void,
   onFailure?: () => void,
 ): Unsubscribe {
   const since = Date.now() - SECOND;
@@ -32,13 +32,13 @@ export function followFixes(
  * `getCurrentPositionAsync` cannot be stopped, and yields nothing until it is content or gives up.
  * Indoors that outlasts the background task, and with no fix a false exit would end the shift.
  */
-export function freshFix(timeLimitMs: number): Promise<Fix | null> {
+export function freshFix(timeLimitMs: number): Promise<LocationFix | null> {
   return new Promise((resolve) => {
-    let best: Fix | null = null;
+    let best: LocationFix | null = null;
     const timers = [setTimeout(finish, timeLimitMs)];
     const stop = followFixes({ timeInterval: SECOND, distanceInterval: 0 }, consider, finish);
 
-    function consider(fix: Fix): void {
+    function consider(fix: LocationFix): void {
       if (!best || fix.accuracy <= best.accuracy) best = fix;
       if (fix.accuracy <= SHARP_ENOUGH_M) finish();
       else if (fix.accuracy <= MAX_FIX_ERROR_M) timers.push(setTimeout(finish, WAIT_FOR_SHARPER));

@@ -1,4 +1,4 @@
-import type { Circle, Fix } from '@attendance/domain/zones';
+import type { Circle, LocationFix } from '@attendance/domain/zones';
 import type { Withheld } from './permission';
 
 export type LocationAccess = Withheld | 'services_off' | 'approximate' | 'while_in_use' | 'always';
@@ -17,7 +17,7 @@ export interface LocationService {
   /** Only where permission can change while the app stays in view. */
   onAccessChange?(listener: () => void): void;
   /** Never a cached fix. Null when none came in time. */
-  freshFix(timeLimitMs: number): Promise<Fix | null>;
+  freshFix(timeLimitMs: number): Promise<LocationFix | null>;
   /** Replaces any earlier watch. */
   watch(zone: WatchedZone): Promise<WatchReach>;
   /** Safe to call with no watch running and no permission. */

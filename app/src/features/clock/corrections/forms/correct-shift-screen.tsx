@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../../i18n';
+import { MissingScreen, useClient, useMembership, useParams, useQuery } from '../../../../runtime';
+import { formStrings } from './strings';
+import { TimesForm } from './times-form';
+
+export default function CorrectShiftScreen(): ReactNode {
+  const t = useStrings(formStrings);
+  const { api } = useClient();
+  const { isManager } = useMembership();
+  const [{ shiftId }] = useParams<'CorrectShift'>();
+  const params = { id: shiftId };
+  const query = useQuery('getShift', { params });
+  const labels = isManager
+    ? { title: t.correct, action: t.saveCorrection, done: t.corrected }
+    : { title: t.askCorrection, action: t.send, done: t.sent };
+
+  if (!query.data) return <MissingScreen title={labels.title} query={query} />;
+  return (
+    <TimesForm
+      key={shiftId}
+      labels={labels}
+      employee={isManager ? query.data.employee : undefined}
+      shift={query.data}
+      save={(body) =>
+        isManager
+          ? api.call('correctShift', { params, body })
+          : api.call('createRequest', { body: { ...body, kind: 'correction', shiftId } })
+      }
+    />
+  );
+}

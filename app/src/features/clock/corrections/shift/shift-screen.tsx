@@ -1,0 +1,106 @@
+import type { ShiftDetails } from '@attendance/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useState, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../../i18n';
+import {
+  Loaded,
+  useAction,
+  useClient,
+  useGo,
+  useMembership,
+  useParams,
+  useQuery,
+} from '../../../../runtime';
+import { Button, Heading, ListCard, Screen } from '../../../../ui';
+import { formStrings } from '../forms/strings';
+import { ReasonSheet } from '../forms/reason-sheet';
+import { RequestRow } from '../requests/request-row';
+import { ShiftHistory } from './shift-history';
+import { shiftStrings } from './strings';
+import { ShiftSummary } from './shift-summary';
+import { useAcceptShift } from './use-accept-shift';
+
+export default function ShiftScreen(): ReactNode {
+  const t = useStrings(shiftStrings);
+  const format = useFormat();
+  const { isManager } = useMembership();
+  const [{ shiftId }] = useParams<'Shift'>();
+  const query = useQuery('getShift', { params: { id: shiftId } });
+  const { data } = query;
+  const canChange = data !== undefined && !data.locked && data.state !== 'voided';
+
+  return (
+    <Screen
+      title={t.shift}
+      eyebrow={isManager && data ? format.person(data.employee) : undefined}
+      footer={canChange && <MainActions shift={data} />}
+    >
+      <Loaded query={query}>
+        {(shift) => (
+          <>
+            <ShiftSummary shift={shift} />
+            {shift.requests.length > 0 && (
+              <>
+                <Heading>{t.requests}</Heading>
+                <ListCard>
+                  {shift.requests.map((request) => (
+                    <RequestRow key={request.id} request={request} />
+                  ))}
+                </ListCard>
+              </>
+            )}
+            <Heading>{t.history}</Heading>
+            <ShiftHistory history={shift.history} />
+            {isManager && canChange && <VoidButton shiftId={shiftId} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function MainActions({ shift: { id, needsReview } }: { shift: ShiftDetails }): ReactNode {
+  const t = useStrings(formStrings);
+  const go = useGo();
+  const { isManager } = useMembership();
+  const { label, accept } = useAcceptShift();
+  const accepting = useAction(() => accept(id));
+  return (
+    <>
+      {isManager && needsReview && (
+        <Button
+          label={label}
+          icon={Check}
+          look="soft"
+          busy={accepting.busy}
+          onPress={accepting.run}
+        />
+      )}
+      <Button
+        label={isManager ? t.correct : t.askCorrection}
+        icon={PencilLine}
+        onPress={() => go.to('CorrectShift', { shiftId: id })}
+      />
+    </>
+  );
+}
+
+function VoidButton({ shiftId }: { shiftId: string }): ReactNode {
+  const t = useStrings(shiftStrings);
+  const { api } = useClient();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button label={t.void} icon={Ban} look="danger" compact onPress={() => setIsAsking(true)} />
+      <ReasonSheet
+        isOpen={isAsking}
+        action={t.void}
+        body={t.voidBody}
+        save={(reason) => api.call('voidShift', { params: { id: shiftId }, body: { reason } })}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import type { Door } from '@attendance/contract';
+import { MINUTE } from '@attendance/domain/calendar';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '../../../i18n';
+import { useBackButton, useQuery, useSecond, useSignal } from '../../../runtime';
+import { Button, Column, EmptyState, GUTTER, useIsWide } from '../../../ui';
+import { KioskPanel, useKiosk } from '../kiosk';
+import { QrStage } from '../../company/qr';
+import { codeAt, endOfReserve } from './code-at';
+import { DoorClock } from './door-clock';
+import { DoorNotice } from './door-notice';
+import { strings } from './strings';
+
+interface DoorBoardProps {
+  door: Door;
+  /** The app lets its clock be some seconds out, which here would show a code before it is good. */
+  clockErrorMs: number;
+  isOnline: boolean;
+}
+
+export function DoorBoard({ door, clockErrorMs, isOnline }: DoorBoardProps): ReactNode {
+  const t = useStrings(strings);
+  const now = useSecond() - clockErrorMs;
+  const isDynamic = door.company.qrMode === 'dynamic';
+  const reserve = useQuery('getReserveCodes', undefined, {
+    enabled: isDynamic,
+    everyMs: 10 * MINUTE,
+  }).data;
+  const people = useQuery('listKioskPeople', undefined, {
+    enabled: door.kiosk,
+    everyMs: 5 * MINUTE,
+  });
+  const kiosk = useKiosk(door);
+  const waiting = useSignal(kiosk.waiting);
+  const [isKioskOpen, setIsKioskOpen] = useState(false);
+
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const margin = useIsWide() ? 2 * GUTTER : GUTTER;
+  const isSideBySide = width > height && width >= 640;
+  const showsKiosk = door.kiosk && isKioskOpen;
+  const payload = codeAt(door, reserve, now);
+  useBackButton(showsKiosk, () => setIsKioskOpen(false));
+
+  function openKiosk(): void {
+    setIsKioskOpen(true);
+    void people.reload();
+  }
+
+  const code = payload ? (
+    <QrStage payload={payload} changesInMs={isDynamic ? MINUTE - (now % MINUTE) : null} />
+  ) : (
+    <Column grow justify="center">
+      {!isOnline && (
+        <EmptyState
+          icon={WifiOff}
+          tone="attention"
+          title={t.ranOut}
+          body={t.ranOutAdvice(door.kiosk)}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <Column
+      role="main"
+      grow
+      gap={margin}
+      style={{
+        flexDirection: isSideBySide ? 'row' : 'column',
+        padding: margin,
+        paddingBottom: margin + bottom,
+      }}
+    >
+      <Column
+        grow
+        justify="space-between"
+        style={isSideBySide && { maxWidth: Math.max(420, width / 3) }}
+      >
+        {showsKiosk ? (
+          <KioskPanel
+            kiosk={kiosk}
+            people={people}
+            isOnline={isOnline}
+            onClose={() => setIsKioskOpen(false)}
+          />
+        ) : (
+          <>
+            <DoorClock door={door} now={now} />
+            {!isSideBySide && code}
+            <Column>
+              <DoorNotice
+                isOnline={isOnline}
+                codesUntil={payload && reserve ? endOfReserve(reserve) : null}
+                waiting={waiting}
+              />
+              {door.kiosk && <Button label={t.openKiosk} icon={KeyRound} onPress={openKiosk} />}
+            </Column>
+          </>
+        )}
+      </Column>
+      {isSideBySide && code}
+    </Column>
+  );
+}

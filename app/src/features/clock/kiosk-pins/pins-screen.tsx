@@ -1,0 +1,62 @@
+import type { Reply } from '@attendance/contract';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { Loaded, useAction, useDevice, useQuery } from '../../../runtime';
+import { Button, ListRow, ListScreen, Notice, Screen, Text, useConfirm } from '../../../ui';
+import { kioskStrings, sortByName } from '../kiosk';
+import { DrawPinsCard } from './draw-pins-card';
+import { pinSlipsHtml } from './pin-slips';
+import { strings } from './strings';
+
+export default function PinsScreen(): ReactNode {
+  const t = useStrings(strings);
+  const { idEnds } = useStrings(kioskStrings);
+  const { language } = useFormat();
+  const { files } = useDevice();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const pins = useQuery('listPins', { query: {} });
+  const [drawn, setDrawn] = useState<Reply<'drawPins'>['items']>([]);
+  const [isPrinted, setIsPrinted] = useState(false);
+  const print = useAction(async () => {
+    await files.print(pinSlipsHtml(drawn, language));
+    setIsPrinted(true);
+  });
+
+  usePreventRemove(drawn.length > 0 && !isPrinted, async ({ data }) => {
+    if (await confirm({ ...t.leaveQuestion, destructive: true })) navigation.dispatch(data.action);
+  });
+
+  if (drawn.length === 0)
+    return (
+      <Screen title={t.pins}>
+        <Loaded query={pins}>
+          {({ items }) => (
+            <DrawPinsCard
+              members={items}
+              onDrawn={(people) => setDrawn(sortByName(people, language))}
+            />
+          )}
+        </Loaded>
+      </Screen>
+    );
+
+  return (
+    <ListScreen
+      title={t.pins}
+      above={<Notice title={t.made(drawn.length)} body={t.madeHint} />}
+      items={drawn}
+      keyOf={({ id }) => id}
+      renderItem={({ displayName, hint, pin }) => (
+        <ListRow
+          title={displayName}
+          subtitle={hint && idEnds(hint)}
+          trailing={<Text variant="figure">{pin}</Text>}
+        />
+      )}
+      footer={<Button label={t.print} icon={Printer} busy={print.busy} onPress={print.run} />}
+    />
+  );
+}

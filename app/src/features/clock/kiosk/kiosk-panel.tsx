@@ -1,0 +1,73 @@
+import type { KioskPerson, Reply } from '@attendance/contract';
+import { SECOND } from '@attendance/domain/calendar';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { commonStrings, useStrings } from '../../../i18n';
+import { Pending, type Query } from '../../../runtime';
+import { Button, Card, Heading, IconButton, Row } from '../../../ui';
+import type { Kiosk } from './kiosk';
+import { NameStep } from './name-step';
+import { PinStep } from './pin-step';
+import { Receipt, type TakenPunch } from './receipt';
+import { strings } from './strings';
+
+/** So that nobody finds the last person's name, or half their PIN. */
+const IDLE_LIMIT = 30 * SECOND;
+
+interface KioskPanelProps {
+  kiosk: Kiosk;
+  people: Query<Reply<'listKioskPeople'>>;
+  isOnline: boolean;
+  onClose: () => void;
+}
+
+export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps): ReactNode {
+  const t = useStrings(strings);
+  const common = useStrings(commonStrings);
+  const [search, setSearch] = useState('');
+  const [pressed, setPressed] = useState<string[]>([]);
+  const [person, setPerson] = useState<KioskPerson | null>(null);
+  const [receipt, setReceipt] = useState<TakenPunch | null>(null);
+  const [touches, setTouches] = useState(0);
+
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const timer = setTimeout(() => close(), IDLE_LIMIT);
+    return () => clearTimeout(timer);
+  }, [search, pressed, person, receipt, touches]);
+
+  function startOver(): void {
+    setSearch('');
+    setPressed([]);
+    setPerson(null);
+    setReceipt(null);
+  }
+
+  if (receipt) return <Receipt {...receipt} onNextPerson={startOver} onNobodyNext={onClose} />;
+  return (
+    <Card grow onTouchStart={() => setTouches(touches + 1)}>
+      <Row justify="space-between">
+        <Heading variant="figure">{person?.displayName ?? t.findYourName}</Heading>
+        {person || pressed.length > 0 ? (
+          <Button label={common.back} look="soft" compact onPress={startOver} />
+        ) : (
+          <IconButton label={common.close} icon={X} color="muted" onPress={onClose} />
+        )}
+      </Row>
+      {person && (
+        <PinStep asksForPin={isOnline} kiosk={kiosk} person={person} onTaken={setReceipt} />
+      )}
+      {!person && people.data && (
+        <NameStep
+          people={people.data.items}
+          search={search}
+          onSearch={setSearch}
+          pressed={pressed}
+          onPressed={setPressed}
+          onPick={setPerson}
+        />
+      )}
+      {!people.data && <Pending query={people} />}
+    </Card>
+  );
+}

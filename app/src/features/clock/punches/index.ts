@@ -1,0 +1,19 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { lazyScreen, MEMBERS, type AppFeature } from '../../../runtime';
+
+declare module '../../../runtime/screens' {
+  interface ScreenParams {
+    Scan: { to?: 'start' | 'end' } | undefined;
+  }
+}
+
+export const punchesFeature: AppFeature = {
+  screens: {
+    Scan: {
+      path: 'scan',
+      audiences: MEMBERS,
+      component: lazyScreen(() => import('./scan-screen')),
+      tab: { icon: ScanLine, label: { en: 'Scan', tr: 'Okut' } },
+    },
+  },
+};

@@ -1,0 +1,37 @@
+import { routes } from '@attendance/contract';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n';
+import { FormScreen, useClient, useForm, useGo } from '../../../runtime';
+import { Card, TextField } from '../../../ui';
+import { strings } from './strings';
+
+export default function JoinScreen(): ReactNode {
+  const t = useStrings(strings);
+  const { api } = useClient();
+  const go = useGo();
+  const form = useForm({
+    schema: routes.joinCompany.body,
+    defaults: { code: '' },
+    async save(body) {
+      const { memberId } = await api.call('joinCompany', { body });
+      if (memberId === null) go.back();
+    },
+    refusalField: 'code',
+    guarded: false,
+  });
+
+  return (
+    <FormScreen title={t.join} width="narrow" form={form} submitLabel={t.joinNow}>
+      <Card>
+        <TextField
+          label={t.inviteCode}
+          hint={t.inviteHint}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoFocus
+          {...form.field('code')}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import { translated } from '../../../i18n';
+
+export const strings = translated({
+  en: {
+    welcome: (name: string) => `Welcome, ${name}`,
+    question: "You aren't in a company yet. How will you use the app?",
+    join: 'Join with invite code',
+    joinHint: 'My manager gave me a six-character code.',
+    create: 'Create company',
+    createHint: 'I manage a workplace. Setting up takes about three minutes.',
+    inviteCode: 'Invite code',
+    inviteHint: 'Your manager finds it under Team.',
+    joinNow: 'Join',
+    settings: 'Settings',
+    offer: (name: string) => `A manager added you to this company as ${name}.`,
+    accept: 'Accept and join',
+    decline: 'Decline',
+    declineTitle: 'Decline this offer?',
+    declineBody: 'Your address is taken off their list. You could still join with an invite code.',
+    waiting: 'Waiting for a manager',
+    waitingBody:
+      'Your record already has shifts, so a manager must confirm that it is you. They find it under Team.',
+  },
+  tr: {
+    welcome: (name: string) => `Hoş geldiniz, ${name}`,
+    question: 'Henüz bir şirkette değilsiniz. Uygulamayı nasıl kullanacaksınız?',
+    join: 'Davet koduyla katıl',
+    joinHint: 'Yöneticim bana altı karakterli bir kod verdi.',
+    create: 'Şirket oluştur',
+    createHint: 'Bir iş yerini yönetiyorum. Kurulum yaklaşık üç dakika sürer.',
+    inviteCode: 'Davet kodu',
+    inviteHint: 'Yöneticiniz kodu Ekip bölümünde bulur.',
+    joinNow: 'Katıl',
+    settings: 'Ayarlar',
+    offer: (name: string) => `Bir yönetici sizi bu şirkete ${name} adıyla ekledi.`,
+    accept: 'Kabul et ve katıl',
+    decline: 'Reddet',
+    declineTitle: 'Davet reddedilsin mi?',
+    declineBody:
+      'Adresiniz şirketin listesinden silinir. Daha sonra davet koduyla yine katılabilirsiniz.',
+    waiting: 'Yönetici onayı bekleniyor',
+    waitingBody:
+      'Kaydınızda vardiyalar olduğu için bir yöneticinin sizi onaylaması gerekiyor. İsteğiniz Ekip bölümünde görünür.',
+  },
+});

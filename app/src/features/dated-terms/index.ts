@@ -1,4 +1,0 @@
-export { currentTerm } from './term';
-export { StartOfTerm } from './start-of-term';
-export { TermHistory } from './term-history';
-export { useIsLocked } from './use-is-locked';

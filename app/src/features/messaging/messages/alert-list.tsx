@@ -1,0 +1,80 @@
+import type { Alert, AlertKind } from '@attendance/contract';
+import { useIsFocused } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { useClient, useFeed, useGo, useMembership } from '../../../runtime';
+import { Column, Icon, Row, Text, Touchable, type ColorName, type Glyph } from '../../../ui';
+import { FeedScreen, type FeedFrame } from './feed-screen';
+import { strings } from './strings';
+import { UnreadDot } from './unread-dot';
+
+const ICONS: Record<AlertKind, { glyph: Glyph; color: ColorName }> = {
+  auto_exit: { glyph: LogOut, color: 'primary' },
+  timeout: { glyph: TimerOff, color: 'attention' },
+  punch_refused: { glyph: TriangleAlert, color: 'attention' },
+  shift_changed: { glyph: Pencil, color: 'primary' },
+  request_made: { glyph: Pencil, color: 'attention' },
+  request_approved: { glyph: CircleCheck, color: 'primary' },
+  request_declined: { glyph: CircleX, color: 'error' },
+  schedule_changed: { glyph: CalendarClock, color: 'primary' },
+};
+
+export function AlertList(frame: FeedFrame): ReactNode {
+  const t = useStrings(strings);
+  const { api } = useClient();
+  const { isManager } = useMembership();
+  const { language } = useFormat();
+  const feed = useFeed('listAlerts', { query: { language } });
+
+  // Seeing the list is reading it. The dots stay until its next refresh, to show what was new.
+  const isInView = useIsFocused();
+  const [newest] = feed.items;
+  useEffect(() => {
+    if (!isInView || !newest?.unread) return;
+    api
+      .call('markAlertsRead', { params: { id: newest.id } })
+      .then(() => api.refresh('getUnreadCounts'))
+      .catch(() => undefined);
+  }, [api, newest, isInView]);
+
+  return (
+    <FeedScreen
+      {...frame}
+      feed={feed}
+      renderItem={(alert) => <AlertRow {...alert} />}
+      empty={{
+        icon: Bell,
+        title: t.noAlerts,
+        body: isManager ? t.noAlertsForManager : t.noAlertsForEmployee,
+      }}
+    />
+  );
+}
+
+function AlertRow({ kind, title, body, raisedAt, unread, path }: Alert): ReactNode {
+  const format = useFormat();
+  const go = useGo();
+  return (
+    <Touchable onPress={() => go.toPath(path)}>
+      <Row style={{ paddingVertical: 12 }}>
+        <Icon {...ICONS[kind]} />
+        <Column gap={2} grow>
+          <Text variant="strong">{title}</Text>
+          <Text>{body}</Text>
+          <Text variant="caption">{format.dateTime(raisedAt)}</Text>
+        </Column>
+        {unread && <UnreadDot />}
+        <Icon glyph={ChevronRight} color="muted" size={18} />
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,47 @@
+import { routes } from '@attendance/contract';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n';
+import { FormScreen, useClient, useForm } from '../../../runtime';
+import { Card, Text, TextField, useToast } from '../../../ui';
+import { strings } from './strings';
+
+interface MessageFormProps {
+  route: 'reportIssue' | 'publishAnnouncement';
+  labels: { title: string; body: string; note: string; send: string; sent: string };
+  onSent: () => void;
+}
+
+export function MessageForm({ route, labels, onSent }: MessageFormProps): ReactNode {
+  const t = useStrings(strings);
+  const { api } = useClient();
+  const toast = useToast();
+  const schema = routes[route].body;
+
+  const form = useForm({
+    schema,
+    defaults: { title: '', body: '' },
+    async save(body) {
+      await api.call(route, { body });
+      toast(labels.sent);
+      onSent();
+    },
+  });
+  const lengthOf = (name: 'title' | 'body'): string =>
+    `${form.values[name].length} / ${schema.shape[name].maxLength}`;
+
+  return (
+    <FormScreen title={labels.title} form={form} submitLabel={labels.send}>
+      <Card gap={16}>
+        <TextField label={t.title} hint={lengthOf('title')} {...form.field('title')} />
+        <TextField
+          label={labels.body}
+          hint={lengthOf('body')}
+          multiline
+          style={{ minHeight: 168 }}
+          {...form.field('body')}
+        />
+      </Card>
+      <Text variant="caption">{labels.note}</Text>
+    </FormScreen>
+  );
+}

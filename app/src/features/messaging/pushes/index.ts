@@ -1,0 +1,21 @@
+import { lazyScreen, MEMBERS, type AppFeature } from '../../../runtime';
+import { PushCompanion } from './push-companion';
+
+declare module '../../../runtime/screens' {
+  interface ScreenParams {
+    Notifications: undefined;
+  }
+}
+
+export const pushesFeature: AppFeature = {
+  screens: {
+    Notifications: {
+      path: 'notifications',
+      audiences: MEMBERS,
+      component: lazyScreen(() => import('./notifications-screen')),
+    },
+  },
+  Companion: PushCompanion,
+};
+
+export { NotificationsOffer } from './notifications-offer';

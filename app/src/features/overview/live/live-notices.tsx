@@ -1,0 +1,33 @@
+import { MINUTE } from '@attendance/domain/calendar';
+import Flag from 'lucide-react-native/icons/flag';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n';
+import { useGo, useQuery } from '../../../runtime';
+import { Notice } from '../../../ui';
+import { NoScheduleNotice } from '../../payroll/periods';
+import { strings } from './strings';
+
+/** What a manager should see to, each leading to where it is done. */
+export function LiveNotices({ lacksSchedule }: { lacksSchedule: boolean }): ReactNode {
+  const t = useStrings(strings);
+  const go = useGo();
+  const toReview = useQuery('getReviewCounts', undefined, { everyMs: MINUTE }).data?.total ?? 0;
+  const nearing =
+    useQuery('getWeeklyForecast', undefined, { everyMs: 5 * MINUTE }).data?.items.length ?? 0;
+  return (
+    <>
+      {toReview > 0 && (
+        <Notice icon={Flag} title={t.toReview(toReview)} onPress={() => go.to('Review')} />
+      )}
+      {nearing > 0 && (
+        <Notice
+          icon={TrendingUp}
+          title={t.nearThreshold(nearing)}
+          onPress={() => go.to('WeeklyForecast')}
+        />
+      )}
+      {lacksSchedule && <NoScheduleNotice />}
+    </>
+  );
+}

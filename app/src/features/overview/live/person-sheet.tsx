@@ -1,0 +1,87 @@
+import type { AbsenceKind } from '@attendance/domain/schedules';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import type { ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { useAction, useClient, useGo } from '../../../runtime';
+import { Button, Column, Sheet, Text } from '../../../ui';
+import { EndShiftSheet } from './end-shift-sheet';
+import type { LivePerson } from './live-rows';
+import { describeStatus } from './person-row';
+import { strings } from './strings';
+
+export function PersonSheet({
+  person,
+  onClose,
+}: {
+  person: LivePerson;
+  onClose: () => void;
+}): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const go = useGo();
+  const { api } = useClient();
+  const status = describeStatus(format, person);
+  const ping = 'ping' in person && person.ping;
+
+  const mark = useAction(async (kind: AbsenceKind, dueAt: string) => {
+    const date = format.wallClock.dateAt(Date.parse(dueAt));
+    onClose();
+    await api.call('setAbsence', {
+      params: { id: person.id },
+      body: { from: date, to: date, kind },
+    });
+  });
+
+  function openTimesheet(): void {
+    onClose();
+    go.to('Timesheet', { memberId: person.id });
+  }
+
+  const details = (
+    <>
+      <Column gap={0}>
+        {status && <Text color="muted">{status}</Text>}
+        {ping && (
+          <Text color="muted">
+            {(ping.insideZone ? t.pingInside : t.pingOutside)(format.time(ping.at))}
+          </Text>
+        )}
+      </Column>
+      <Button label={t.timesheet} icon={CalendarDays} look="soft" compact onPress={openTimesheet} />
+    </>
+  );
+
+  if ('shiftId' in person)
+    return (
+      <EndShiftSheet person={person} onClose={onClose}>
+        {details}
+      </EndShiftSheet>
+    );
+
+  const dueAt = person.state === 'not_arrived' && person.since;
+  return (
+    <Sheet title={person.displayName} onClose={onClose}>
+      {details}
+      {dueAt && (
+        <>
+          <Button
+            label={t.markSick}
+            icon={Thermometer}
+            look="soft"
+            compact
+            onPress={() => mark.run('sick', dueAt)}
+          />
+          <Button
+            label={t.markLeave}
+            icon={TreePalm}
+            look="soft"
+            compact
+            onPress={() => mark.run('leave', dueAt)}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { lazyScreen, type AppFeature } from '../../../runtime';
+
+declare module '../../../runtime/screens' {
+  interface ScreenParams {
+    Setup: undefined;
+  }
+}
+
+export const setupFeature: AppFeature = {
+  screens: {
+    Setup: {
+      path: 'setup',
+      audiences: ['manager'],
+      component: lazyScreen(() => import('./setup-screen')),
+      tab: { icon: SlidersHorizontal, label: { en: 'Setup', tr: 'Kurulum' } },
+    },
+  },
+};
+
+export { SetupChecklist } from './setup-checklist';

@@ -1,0 +1,110 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Coins from 'lucide-react-native/icons/coins';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Sun from 'lucide-react-native/icons/sun';
+import Tablet from 'lucide-react-native/icons/tablet';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n';
+import { useAction, useClient, useGo, useMembership, useQuery } from '../../../runtime';
+import { Button, Heading, ListCard, ListRow, Screen, Toggle } from '../../../ui';
+import { SetupChecklist } from './setup-checklist';
+import { strings } from './strings';
+
+export default function SetupScreen(): ReactNode {
+  const t = useStrings(strings);
+  const go = useGo();
+  const { api } = useClient();
+  const { company } = useMembership();
+  const { data: setup } = useQuery('getSetup');
+  const allowBreaks = useAction((allow: boolean) =>
+    api.call('updateCompany', { body: { allowBreaks: allow } }),
+  );
+
+  return (
+    <Screen
+      title={t.title}
+      actions={
+        <Button
+          label={t.showQr}
+          icon={QrCode}
+          look="soft"
+          compact
+          onPress={() => go.to('ShowQr')}
+        />
+      }
+    >
+      <SetupChecklist />
+
+      <Heading>{t.clockingIn}</Heading>
+      <ListCard>
+        <ListRow
+          icon={MapPin}
+          title={t.zones}
+          subtitle={setup && t.zoneCount(setup.zones)}
+          onPress={() => go.to('Zones')}
+        />
+        <ListRow
+          icon={QrCode}
+          title={t.qr}
+          subtitle={t.qrModes[company.qrMode]}
+          onPress={() => go.to('QrSettings')}
+        />
+        <ListRow
+          icon={Tablet}
+          title={t.displays}
+          subtitle={t.displaysHint}
+          onPress={() => go.to('Displays')}
+        />
+        <Toggle
+          icon={Coffee}
+          label={t.breaks}
+          hint={t.breaksHint}
+          value={company.allowBreaks}
+          onChange={allowBreaks.run}
+        />
+      </ListCard>
+
+      <Heading>{t.hours}</Heading>
+      <ListCard>
+        <ListRow
+          icon={Clock}
+          title={t.workingHours}
+          subtitle={setup?.hasSchedule === false ? t.noSchedule : t.workingHoursHint}
+          onPress={() => go.to('WorkingHours')}
+        />
+        <ListRow
+          icon={CalendarDays}
+          title={t.rota}
+          subtitle={t.rotaHint}
+          onPress={() => go.to('Rota')}
+        />
+        <ListRow
+          icon={Repeat}
+          title={t.patterns}
+          subtitle={t.patternsHint}
+          onPress={() => go.to('Patterns')}
+        />
+      </ListCard>
+
+      <Heading>{t.pay}</Heading>
+      <ListCard>
+        <ListRow
+          icon={Coins}
+          title={t.payRules}
+          subtitle={t.payRulesHint}
+          onPress={() => go.to('PayRules')}
+        />
+        <ListRow
+          icon={Sun}
+          title={t.holidays}
+          subtitle={t.holidaysHint}
+          onPress={() => go.to('Holidays')}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Zone } from '@attendance/contract';
+import type { Instant } from '@attendance/domain/calendar';
+import { headlineOf, type Workday } from '@attendance/domain/workday';
+import type { ReactNode } from 'react';
+import { isPunch, openShiftOf } from '../../../client';
+import { useFormat, useStrings } from '../../../i18n';
+import { useClient, useSignal } from '../../../runtime';
+import { Card, Column, Pill, Row, Text } from '../../../ui';
+import { strings } from './strings';
+import { Timeline } from './timeline';
+
+interface DayCardProps {
+  day: Workday;
+  zones: Zone[];
+  now: Instant;
+}
+
+export function DayCard({ day, zones, now }: DayCardProps): ReactNode {
+  const t = useStrings(strings);
+  const { duration } = useFormat();
+  const { queue, sender } = useClient();
+  const isHeldUp = useSignal(sender.isHeldUp);
+  const isSending = useSignal(queue).waiting.some(isPunch) && !isHeldUp;
+
+  const headline = headlineOf(day, now);
+  const isOvertime = headline.kind === 'overtime';
+  const shift = openShiftOf(day.shifts);
+  const zone = zones.find(({ id }) => id === shift?.zoneId);
+  const dayKind = day.absence ?? (day.blocks.length === 0 && !day.holidayName ? 'day_off' : null);
+
+  return (
+    <Card>
+      <Row wrap gap={8}>
+        {shift && <Pill dot label={zone ? `${t.onShift} · ${zone.name}` : t.onShift} />}
+        {headline.kind === 'on_break' && <Pill dot tone="attention" label={t.onBreak} />}
+        {!shift && headline.kind !== 'on_break' && (
+          <Pill tone={headline.kind === 'remaining' ? 'attention' : 'neutral'} label={t.offShift} />
+        )}
+        {dayKind && dayKind !== headline.kind && (
+          <Pill tone="neutral" label={t.headlines[dayKind]} />
+        )}
+        {day.holidayName && <Pill tone="attention" label={day.holidayName} />}
+        {isSending && <Text variant="caption">{t.sending}</Text>}
+      </Row>
+      {'minutes' in headline ? (
+        <Column gap={0} accessible>
+          <Text variant="hero" color={isOvertime ? 'attention' : 'text'}>
+            {`${isOvertime ? '+' : ''}${duration(headline.minutes)}`}
+          </Text>
+          <Text variant="caption">{t.headlines[headline.kind]}</Text>
+        </Column>
+      ) : (
+        <Text variant="hero">{t.headlines[headline.kind]}</Text>
+      )}
+      <Timeline day={day} now={now} />
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { MEMBERS, type AppFeature } from '../../../runtime';
+import TodayScreen from './today-screen';
+import { WatchCompanion } from './watch-companion';
+
+declare module '../../../runtime/screens' {
+  interface ScreenParams {
+    Today: undefined;
+  }
+}
+
+export const todayFeature: AppFeature = {
+  screens: {
+    Today: {
+      path: 'today',
+      audiences: MEMBERS,
+      // Not loaded late, since it is what someone at the door is waiting for.
+      component: TodayScreen,
+      tab: { icon: Clock, label: { en: 'Today', tr: 'Bugün' } },
+    },
+  },
+  Companion: WatchCompanion,
+};
+
+export { useAnnounce } from './use-announce';
+export { useWork, type WorkInView } from './use-work';

@@ -1,0 +1,46 @@
+import { translated } from '../../../i18n';
+
+export const queueStrings = translated({
+  en: {
+    kinds: {
+      start: 'Start at',
+      end: 'End at',
+      break: 'Break at',
+      exit: 'Automatic check-out at',
+      consent: 'Consent change at',
+      correction: 'Correction for',
+      gap: 'Request for the time before',
+    },
+    waiting: (kind: string, when: string) => `${kind} ${when} is waiting`,
+    refused: (kind: string, when: string) => `${kind} ${when} was refused`,
+    sentWhenOnline: 'It is sent when you are back online.',
+    sentWhenServerAnswers: 'It is sent as soon as the server can take it.',
+    sentAfterUpdate: 'It is sent once you update the app.',
+    connectBefore: (when: string) => `Connect before ${when}.`,
+    countsUntil: (when: string) => `It counts if sent before ${when}.`,
+    overdue: 'It has waited over 12 hours, so your manager will be asked to confirm it.',
+    dismiss: 'Dismiss',
+    asked: 'Your manager is asked to count it',
+  },
+  tr: {
+    kinds: {
+      start: 'Giriş',
+      end: 'Çıkış',
+      break: 'Mola',
+      exit: 'Otomatik çıkış',
+      consent: 'Onay değişikliği',
+      correction: 'Düzeltme talebi',
+      gap: 'Aradaki süre talebi',
+    },
+    waiting: (kind: string, when: string) => `${kind} (${when}) bekliyor`,
+    refused: (kind: string, when: string) => `${kind} (${when}) reddedildi`,
+    sentWhenOnline: 'İnternete bağlandığınızda gönderilecek.',
+    sentWhenServerAnswers: 'Sunucu yanıt verir vermez gönderilecek.',
+    sentAfterUpdate: 'Uygulamayı güncellediğinizde gönderilecek.',
+    connectBefore: (when: string) => `Bağlanmak için son saat: ${when}.`,
+    countsUntil: (when: string) => `Son gönderim saati: ${when}.`,
+    overdue: '12 saatten uzun süredir beklediği için yöneticinizin onayına gidecek.',
+    dismiss: 'Kapat',
+    asked: 'Talebiniz yöneticinize iletiliyor',
+  },
+});

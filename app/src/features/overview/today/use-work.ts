@@ -1,0 +1,24 @@
+import type { Today } from '@attendance/contract';
+import { MINUTE, type Instant } from '@attendance/domain/calendar';
+import type { KnownShift } from '@attendance/domain/workday';
+import { knownShifts, openShiftOf } from '../../../client';
+import { useClient, useMinute, useQuery, useSignal, type Query } from '../../../runtime';
+
+export interface WorkInView {
+  query: Query<unknown>;
+  today: Today | null;
+  /** With the punches that still wait. */
+  shifts: KnownShift[];
+  openShift: KnownShift | undefined;
+  now: Instant;
+}
+
+export function useWork(): WorkInView {
+  const work = useSignal(useClient().work);
+  const now = useMinute();
+  const query = useQuery('getToday', undefined, { everyMs: MINUTE });
+  // The company's settings decide which punches are offered.
+  useQuery('getMe');
+  const shifts = work ? knownShifts(work, now) : [];
+  return { query, today: work?.today ?? null, shifts, openShift: openShiftOf(shifts), now };
+}

@@ -1,0 +1,33 @@
+import { plural, translated } from '../../../i18n';
+
+export const strings = translated({
+  en: {
+    title: 'What this does to pay',
+    working: 'Working it out…',
+    unlocked: (days: string) => `Unlocked days, ${days}`,
+    lastMonth: (month: string) => `Had it applied in ${month}`,
+    nothingMoves: "Nobody's pay so far changes.",
+    people: (count: number) => `Overtime pay of ${plural(count, 'person', 'people')}`,
+    inBrief: (amount: string, count: number) =>
+      `${amount} for ${plural(count, 'person', 'people')}`,
+    overlap: (date: string, count: number) =>
+      `On ${date}, ${plural(count, 'person', 'people')} would start before their night ends`,
+    overlapAdvice: 'If you go ahead, change that day on the rota.',
+    noRate: 'No rate',
+    showAll: (count: number) => `Show all ${count} people`,
+  },
+  tr: {
+    title: 'Ödemelere etkisi',
+    working: 'Hesaplanıyor…',
+    unlocked: (days: string) => `Kilitlenmemiş günler, ${days}`,
+    lastMonth: (month: string) => `${month} için geçerli olsaydı`,
+    nothingMoves: 'Kimsenin bugüne kadarki ödemesi değişmiyor.',
+    people: (count: number) => `${count} kişinin fazla mesai ücreti`,
+    inBrief: (amount: string, count: number) => `${count} kişi için ${amount}`,
+    overlap: (date: string, count: number) =>
+      `${date} günü ${count} kişi gece vardiyası bitmeden işe başlıyor`,
+    overlapAdvice: 'Devam ederseniz o günü çizelgeden değiştirin.',
+    noRate: 'Ücret yok',
+    showAll: (count: number) => `${count} kişinin tümünü göster`,
+  },
+});

@@ -1,0 +1,51 @@
+import { addDays, type LocalDate } from '@attendance/domain/calendar';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useFormat, useStrings } from '../../../i18n';
+import { useToday } from '../../../runtime';
+import type { Glyph } from '../../../ui';
+import type { ShownPeriod } from '../periods';
+import { lockStrings } from './strings';
+
+export interface LockMove {
+  kind: 'lock' | 'unlock';
+  /** The last locked day afterwards. */
+  through: LocalDate;
+  icon: Glyph;
+  label: string;
+  consequence: string;
+}
+
+/** Locking the period's days that have ended, and unlocking it, as far as each would change anything. */
+export function useLockMoves(
+  { query, from, to }: ShownPeriod,
+  lockedThrough: LocalDate | null,
+): LockMove[] {
+  const t = useStrings(lockStrings);
+  const format = useFormat();
+  const yesterday = addDays(useToday(), -1);
+  const through = to < yesterday ? to : yesterday;
+  const month = query.month && format.monthName(query.month);
+
+  const moves: LockMove[] = [];
+  if (through >= from && through > (lockedThrough ?? '')) {
+    moves.push({
+      kind: 'lock',
+      through,
+      icon: Lock,
+      label:
+        month && through === to ? t.lockMonth(month) : t.lockThrough(format.dayOfMonth(through)),
+      consequence: t.lockConsequence(format.date(through)),
+    });
+  }
+  if (lockedThrough && lockedThrough >= from) {
+    moves.push({
+      kind: 'unlock',
+      through: addDays(from, -1),
+      icon: LockOpen,
+      label: month ? t.unlockMonth(month) : t.unlockFrom(format.dayOfMonth(from)),
+      consequence: t.unlockConsequence(format.date(from), format.date(lockedThrough)),
+    });
+  }
+  return moves;
+}

@@ -1,0 +1,36 @@
+import { translated } from '../../../i18n';
+
+export const strings = translated({
+  en: {
+    chooseDates: 'Choose dates',
+    earlier: 'Previous period',
+    later: 'Next period',
+    thisWeek: 'This week',
+    lastWeek: 'Last week',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    show: 'Show these days',
+    noSchedule: 'Every hour counts as overtime',
+    setSchedule: 'That holds for anyone with no working hours. Set them to put it right.',
+    awaitSchedule: 'These figures will change once your manager sets the working hours.',
+    lockedThrough: (date: string) => `Locked for payroll through ${date}`,
+  },
+  tr: {
+    chooseDates: 'Tarih seç',
+    earlier: 'Önceki dönem',
+    later: 'Sonraki dönem',
+    thisWeek: 'Bu hafta',
+    lastWeek: 'Geçen hafta',
+    thisMonth: 'Bu ay',
+    lastMonth: 'Geçen ay',
+    firstDay: 'İlk gün',
+    lastDay: 'Son gün',
+    show: 'Bu günleri göster',
+    noSchedule: 'Her saat fazla mesai sayılıyor',
+    setSchedule: 'Çalışma saati girilmemiş herkes için geçerli. Düzeltmek için saatleri girin.',
+    awaitSchedule: 'Yöneticiniz çalışma saatlerini girince bu rakamlar değişecek.',
+    lockedThrough: (date: string) => `${date} sonuna kadar bordro için kilitli`,
+  },
+});

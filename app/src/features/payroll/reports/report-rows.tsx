@@ -1,0 +1,101 @@
+import type { AttendanceRow, ReportRow } from '@attendance/contract';
+import { useMemo, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { Avatar, Column, Pill, Row, Text, type TableColumn } from '../../../ui';
+import { strings } from './strings';
+
+export interface ReportLine extends ReportRow {
+  attendance: AttendanceRow | undefined;
+}
+
+const COUNTS = ['lateArrivals', 'earlyLeaves', 'absences', 'leaveDays', 'sickDays'] as const;
+
+export function useReportColumns(): TableColumn<ReportLine>[] {
+  const t = useStrings(strings);
+  const { hourCount } = useFormat();
+  return useMemo(() => {
+    const hours = (
+      title: string,
+      sizeOf: (row: ReportLine) => number,
+    ): TableColumn<ReportLine> => ({
+      title,
+      sizeOf,
+      align: 'right',
+      render: (row) => hourCount(sizeOf(row)),
+    });
+    return [
+      {
+        title: t.employee,
+        share: 2.6,
+        render: (row) => (
+          <>
+            <Avatar name={row.employee} />
+            <Column grow>
+              <Name row={row} />
+            </Column>
+          </>
+        ),
+      },
+      {
+        title: t.attendance,
+        share: 1.8,
+        render: (row) => <Attendance row={row} />,
+        sizeOf: ({ attendance: counts }) =>
+          counts ? counts.lateArrivals + counts.earlyLeaves + counts.absences : 0,
+      },
+      hours(t.workedHours, (row) => row.workedMinutes),
+      hours(t.overtimeHours, (row) => row.overtimeMinutes),
+      {
+        title: t.pay,
+        share: 1.1,
+        align: 'right',
+        render: (row) => <Pay row={row} />,
+        sizeOf: ({ pay }) => Number(pay ?? Number.MAX_VALUE),
+      },
+    ];
+  }, [t, hourCount]);
+}
+
+export function CompactRow({ row }: { row: ReportLine }): ReactNode {
+  const t = useStrings(strings);
+  const { hours } = useFormat();
+  return (
+    <Row align="flex-start" style={{ paddingVertical: 12 }}>
+      <Column gap={0} grow>
+        <Name row={row} />
+        <Text variant="caption">{t.hoursWorked(hours(row.workedMinutes))}</Text>
+        <Attendance row={row} />
+      </Column>
+      <Column gap={0} align="flex-end">
+        <Pay row={row} />
+        <Text variant="caption">{`+${hours(row.overtimeMinutes)}`}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+function Name({ row: { employee, shiftsToReview } }: { row: ReportLine }): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Row wrap gap={8} style={{ rowGap: 0 }}>
+      <Text variant="strong">{employee}</Text>
+      {shiftsToReview > 0 && <Pill tone="attention" label={t.toReview(shiftsToReview)} />}
+    </Row>
+  );
+}
+
+function Attendance({ row: { attendance } }: { row: ReportLine }): ReactNode {
+  const t = useStrings(strings);
+  const counts = COUNTS.flatMap((kind) => (attendance?.[kind] ? t[kind](attendance[kind]) : []));
+  return counts.length > 0 && <Text variant="caption">{counts.join(' · ')}</Text>;
+}
+
+function Pay({ row: { pay } }: { row: ReportLine }): ReactNode {
+  const t = useStrings(strings);
+  const { money } = useFormat();
+  return (
+    <Text variant="strong" align="right" color={pay === null ? 'attention' : 'text'}>
+      {pay === null ? t.rateMissing : money(pay)}
+    </Text>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Report } from '@attendance/contract';
+import { sumAmounts } from '@attendance/domain/money';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Flag from 'lucide-react-native/icons/flag';
+import { memo, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { useGo, useQuery } from '../../../runtime';
+import { Card, DailyChart, Notice, Row, Stat } from '../../../ui';
+import { LockedNotice, NoScheduleNotice } from '../periods';
+import { strings } from './strings';
+
+export const ReportSummary = memo(function ReportSummary({
+  report,
+}: {
+  report: Report;
+}): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const go = useGo();
+  const { total: waiting = 0, missingRates = 0 } = useQuery('getReviewCounts').data ?? {};
+  const priced = report.rows.flatMap((row) => row.pay ?? []);
+  const unpriced = report.rows.length - priced.length;
+  const pay = report.pay ?? (priced.length > 0 ? sumAmounts(priced) : null);
+  const openReview = (): void => go.to('Review');
+
+  return (
+    <>
+      {report.shiftsToReview > 0 ? (
+        <Notice
+          icon={Flag}
+          title={t.reviewBeforePaying(report.shiftsToReview)}
+          body={waiting > report.shiftsToReview ? t.waitingInAll(waiting) : undefined}
+          onPress={openReview}
+        />
+      ) : (
+        waiting > Math.min(missingRates, unpriced) && (
+          <Notice icon={Flag} title={t.waitingInReview(waiting)} onPress={openReview} />
+        )
+      )}
+      {unpriced > 0 && (
+        <Notice icon={Banknote} title={t.withoutRate(unpriced)} onPress={openReview} />
+      )}
+      {!report.hasSchedule && <NoScheduleNotice />}
+      <LockedNotice period={report} />
+      <Row wrap>
+        <Stat label={t.worked} value={format.hours(report.workedMinutes)} />
+        <Stat label={t.overtime} value={format.hours(report.overtimeMinutes)} />
+        <Stat
+          label={unpriced > 0 && pay !== null ? t.overtimePayWithout(unpriced) : t.overtimePay}
+          value={pay === null ? t.rateMissing : format.money(pay)}
+          color={unpriced > 0 ? 'attention' : undefined}
+        />
+      </Row>
+      {report.workedMinutes > 0 && (
+        <Card>
+          <DailyChart days={report.days} />
+        </Card>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,100 @@
+import { filterByText } from '@attendance/domain/typed';
+import Users from 'lucide-react-native/icons/users';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { LastUpdated, Pending, useGo, useParams, useQuery } from '../../../runtime';
+import { EmptyState, NothingFound, Row, TableScreen, useIsWide, useSearch } from '../../../ui';
+import { SharingProgress, useSharing } from '../exports';
+import { PeriodPicker, usePeriod } from '../periods';
+import { ReportActions } from './report-actions';
+import { CompactRow, useReportColumns, type ReportLine } from './report-rows';
+import { ReportSummary } from './report-summary';
+import { strings } from './strings';
+
+const renderCompact = (row: ReportLine): ReactNode => <CompactRow row={row} />;
+
+export default function ReportsScreen(): ReactNode {
+  const t = useStrings(strings);
+  const { person } = useFormat();
+  const go = useGo();
+  const isWide = useIsWide();
+  const period = usePeriod(...useParams<'Reports'>());
+  const query = useQuery('getReport', { query: period.query });
+  const report = query.data;
+  const attendance = useQuery(
+    'getAttendance',
+    { query: period.query },
+    { enabled: Boolean(report) },
+  ).data;
+  const sharing = useSharing(period.query);
+  const search = useSearch(report?.rows.length ?? 0);
+
+  const everyone = useMemo((): ReportLine[] => {
+    const counts = new Map(attendance?.items.map((row) => [row.memberId, row]));
+    return (report?.rows ?? []).map((row) => ({
+      ...row,
+      employee: person(row.employee),
+      attendance: counts.get(row.memberId),
+    }));
+  }, [report, attendance, person]);
+  const rows = useMemo(
+    () => filterByText(everyone, search.sought, (row) => `${row.employee} ${row.payrollId ?? ''}`),
+    [everyone, search.sought],
+  );
+  const { month, from, to } = period.query;
+  const openTimesheet = useCallback(
+    ({ memberId }: ReportLine) =>
+      go.to('Timesheet', { memberId, ...(month ? { month } : { from, to }) }),
+    [go, month, from, to],
+  );
+
+  function renderEmpty(): ReactNode {
+    if (!report) return <Pending query={query} />;
+    if (everyone.length > 0) return <NothingFound />;
+    return (
+      <EmptyState
+        icon={Users}
+        title={t.emptyTitle}
+        body={t.emptyBody}
+        action={{ label: t.openTeam, onPress: () => go.to('Team') }}
+      />
+    );
+  }
+
+  const actions = report && <ReportActions report={report} period={period} sharing={sharing} />;
+  const progress = sharing.underWay && <SharingProgress file={sharing.underWay} />;
+  return (
+    <TableScreen
+      title={t.reports}
+      actions={
+        <Row wrap justify="space-between" style={[{ maxWidth: '100%' }, isWide && { flexGrow: 1 }]}>
+          <PeriodPicker period={period} />
+          {isWide && actions}
+        </Row>
+      }
+      above={
+        <>
+          <LastUpdated query={query} />
+          {report && <ReportSummary report={report} />}
+          {search.field}
+        </>
+      }
+      items={rows}
+      keyOf={(row) => row.memberId}
+      columns={useReportColumns()}
+      renderCompact={renderCompact}
+      onOpen={openTimesheet}
+      empty={renderEmpty()}
+      footer={
+        isWide ? (
+          progress
+        ) : (
+          <>
+            {progress}
+            {actions}
+          </>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import type { PayEffect, ReviewFix, ReviewItem } from '@attendance/contract';
+import type { ShiftFlag } from '@attendance/domain/shifts';
+import { describeReason, useFormat, useStrings } from '../../../i18n';
+import { flagStrings, useShiftStrings } from '../../clock/corrections';
+import { strings } from './strings';
+
+interface ItemStrings {
+  /** What happened, and what else a manager needs to know of it. */
+  story(item: ReviewItem): { title: string; lines: string[] };
+  /** "End at 17:00, as scheduled" */
+  fix(fix: ReviewFix): string;
+  /** "8 h less, ₺1,200.00 less overtime pay" */
+  cost(fix: ReviewFix): string;
+}
+
+export function useItemStrings(): ItemStrings {
+  const t = useStrings(strings);
+  const flagLabels = useStrings(flagStrings);
+  const format = useFormat();
+  const describe = useShiftStrings();
+
+  function earnings({ overtimeMinutes, pay }: PayEffect): string {
+    if (overtimeMinutes <= 0) return t.earnsNone;
+    const length = format.duration(overtimeMinutes);
+    return pay ? t.earns(format.money(pay), length) : t.unpriced(length);
+  }
+
+  const flagTitles = (flags: ShiftFlag[]): string[] => flags.map((flag) => flagLabels[flag].title);
+
+  function tell(
+    item: ReviewItem,
+  ): [title: string, ...lines: (string | false | null | undefined)[]] {
+    if (item.kind === 'missing_rate') return [t.unpriced(format.duration(item.overtimeMinutes))];
+    if (item.kind === 'shift') {
+      const { shift, earns } = item;
+      return [
+        flagTitles(shift.flags).join(' · '),
+        describe.times(shift),
+        shift.endAt && earnings(earns),
+      ];
+    }
+    const { fix, locked } = item;
+    const present =
+      fix?.shift && [t.now(describe.times(fix.shift)), ...flagTitles(fix.shift.flags)].join(' · ');
+    const caveat = locked
+      ? describeReason(format.language, 'period_locked')
+      : fix?.basis === 'scheduled' && t.otherFromSchedule;
+    if (item.kind === 'refused_punch')
+      return [describe.edge(item.edge, item.at), t.refusal[item.refusal], present, caveat];
+    const { request } = item;
+    const quoted = request.reason && `“${request.reason}”`;
+    return [describe.kindOf(request), present, t.asks(describe.askOf(request)), quoted, caveat];
+  }
+
+  function label({ shift, startAt, endAt, basis }: ReviewFix): string {
+    if (!shift && endAt) return t.addTimes(describe.times({ startAt, endAt }));
+    const change =
+      endAt && shift?.startAt === startAt
+        ? describe.edge('end', endAt)
+        : describe.edge('start', startAt);
+    return basis === 'scheduled' ? t.asScheduled(change) : t.asPunched(change);
+  }
+
+  function payChange(pay: string | null): string {
+    if (pay === null) return t.noRate;
+    return pay === '0.00'
+      ? t.samePay
+      : t.pay(format.money(pay.replace('-', '')), pay.startsWith('-'));
+  }
+
+  return {
+    story(item) {
+      const [title, ...lines] = tell(item);
+      return { title, lines: lines.flatMap((line) => line || []) };
+    },
+    fix: label,
+    cost({ basis, effect: { workedMinutes, pay } }) {
+      if (basis === 'recorded') return t.recorded;
+      const worked = t.worked(format.duration(Math.abs(workedMinutes)), workedMinutes < 0);
+      return `${worked}, ${payChange(pay)}`;
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import type { Shift, TimesheetDay } from '@attendance/contract';
+import { floorToMinute, MINUTE } from '@attendance/domain/calendar';
+import type { ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { Column, Text } from '../../../ui';
+import { useRuleSentence } from '../../terms/pay-rules';
+import { dayStrings } from './day-strings';
+
+function lengthOf({ startAt, endAt }: Shift): number {
+  return (
+    (floorToMinute(Date.parse(endAt ?? startAt)) - floorToMinute(Date.parse(startAt))) / MINUTE
+  );
+}
+
+/** From the punches to the money. Every amount is the server's own line, never worked out again. */
+export function DayArithmetic({ day }: { day: TimesheetDay }): ReactNode {
+  const t = useStrings(dayStrings);
+  const { duration } = useFormat();
+  const { adjustments, shifts, workedMinutes, scheduledMinutes, holiday } = day;
+  const onTheClock = adjustments.reduce((sum, { minutes }) => sum - minutes, workedMinutes);
+  const isShared = shifts.reduce((sum, shift) => sum + lengthOf(shift), 0) !== onTheClock;
+
+  const steps = [
+    ...(adjustments.length > 0 ? [t.onTheClock(duration(onTheClock))] : []),
+    ...adjustments.map((step) => {
+      const cause =
+        step.kind === 'break'
+          ? t.unpaidBreak
+          : t[step.kind](t[step.edge], step.punched, step.counted);
+      return `${step.minutes < 0 ? '−' : '+'}${duration(Math.abs(step.minutes))} ${cause}`;
+    }),
+    scheduledMinutes > 0
+      ? t.workedOfScheduled(duration(workedMinutes), duration(scheduledMinutes))
+      : t.workedUnscheduled(duration(workedMinutes)),
+  ];
+  const notes = [
+    workedMinutes > 0 && day.lines.length === 0 && t.noOvertime,
+    holiday?.startsAt && t.holidayFrom(holiday.startsAt),
+    isShared && t.splitAtMidnight,
+    shifts.some((shift) => !shift.endAt) && t.countsOnceEnded,
+    day.locked && t.locked,
+  ].filter(Boolean);
+
+  return (
+    <Column gap={8} style={{ paddingVertical: 10 }}>
+      <Column gap={0}>
+        {steps.map((step, index) => (
+          <Text key={index} variant="caption" color="text">
+            {step}
+          </Text>
+        ))}
+      </Column>
+      {day.lines.map((line, index) => (
+        <PayLine key={index} line={line} hourlyRate={day.hourlyRate} />
+      ))}
+      {notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
+    </Column>
+  );
+}
+
+interface PayLineProps {
+  line: TimesheetDay['lines'][number];
+  hourlyRate: string | null;
+}
+
+function PayLine({ line: { rule, minutes, amount }, hourlyRate }: PayLineProps): ReactNode {
+  const t = useStrings(dayStrings);
+  const { duration, money, decimal } = useFormat();
+  const sentenceFor = useRuleSentence();
+  const product = [
+    duration(minutes),
+    hourlyRate ? money(hourlyRate) : t.missingRate,
+    decimal(rule.mult),
+  ].join(' × ');
+
+  return (
+    <Column gap={0}>
+      <Text variant="caption">{sentenceFor(rule)}</Text>
+      <Text variant="label">{amount ? `${product} = ${money(amount)}` : product}</Text>
+      {hourlyRate && minutes % 60 !== 0 ? (
+        <Text variant="caption">
+          {t.onCalculator(`${minutes} × ${decimal(hourlyRate)} × ${decimal(rule.mult)} ÷ 60`)}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}

@@ -1,0 +1,26 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { lazyScreen, MEMBERS, type AppFeature } from '../../../runtime';
+
+declare module '../../../runtime/screens' {
+  interface ScreenParams {
+    /** With a `date`, that day comes first, unfolded. */
+    Month: { month?: string; date?: string } | undefined;
+    Timesheet: { memberId: string; month?: string; from?: string; to?: string; date?: string };
+  }
+}
+
+export const timesheetsFeature: AppFeature = {
+  screens: {
+    Month: {
+      path: 'month',
+      audiences: MEMBERS,
+      component: lazyScreen(() => import('./own-timesheet-screen')),
+      tab: { icon: CalendarDays, label: { en: 'Month', tr: 'Ay' } },
+    },
+    Timesheet: {
+      path: 'timesheet/:memberId',
+      audiences: ['manager'],
+      component: lazyScreen(() => import('./timesheet-screen')),
+    },
+  },
+};

@@ -1,0 +1,49 @@
+import type { Timesheet } from '@attendance/contract';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Printer from 'lucide-react-native/icons/printer';
+import type { ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { useAction, useClient, useDevice, useGo, useMembership, useToday } from '../../../runtime';
+import { Button, Column, Row } from '../../../ui';
+import { strings } from './strings';
+
+export function TimesheetLinks({ timesheet }: { timesheet: Timesheet }): ReactNode {
+  const t = useStrings(strings);
+  const { language } = useFormat();
+  const { api } = useClient();
+  const { files } = useDevice();
+  const go = useGo();
+  const today = useToday();
+  const { isManager } = useMembership();
+  const { memberId, from, to, lockedThrough } = timesheet;
+  const lastDay = to < today ? to : today;
+
+  const printing = useAction(async () => {
+    const page = await api.call('printTimesheet', { query: { memberId, from, to, language } });
+    await files.print(new TextDecoder().decode(page.bytes));
+  });
+
+  return (
+    <Column style={{ paddingBottom: 12 }}>
+      <Row wrap justify="center" gap={0}>
+        {lastDay >= from && lastDay > (lockedThrough ?? '') && (
+          <Button
+            label={isManager ? t.addShift : t.askForShift}
+            icon={CalendarPlus}
+            look="plain"
+            compact
+            onPress={() => go.to('MissingShift', { date: lastDay, memberId })}
+          />
+        )}
+        <Button
+          label={t.print}
+          icon={Printer}
+          look="plain"
+          compact
+          busy={printing.busy}
+          onPress={printing.run}
+        />
+      </Row>
+    </Column>
+  );
+}

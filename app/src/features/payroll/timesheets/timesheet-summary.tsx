@@ -1,0 +1,53 @@
+import type { Timesheet } from '@attendance/contract';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { useGo, useMembership } from '../../../runtime';
+import { Card, Column, DailyChart, Notice, Text } from '../../../ui';
+import { RequestsLink } from '../../clock/corrections';
+import { LockedNotice, NoScheduleNotice } from '../periods';
+import { strings } from './strings';
+
+/** The most characters that fit a narrow phone in the largest type. */
+const HERO_LENGTH = 10;
+
+export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const go = useGo();
+  const { isManager, memberId: readerId } = useMembership();
+  const { memberId, pay, overtimeMinutes, workedMinutes, shiftsToReview } = timesheet;
+  const owed = pay === null ? t.rateMissing : format.money(pay);
+
+  return (
+    <>
+      <Card>
+        <Column gap={0}>
+          <Text variant="caption">{t.owedFor(format.hours(overtimeMinutes))}</Text>
+          <Text variant={owed.length > HERO_LENGTH ? 'title' : 'hero'}>{owed}</Text>
+          <Text variant="caption">{t.workedInAll(format.hours(workedMinutes))}</Text>
+        </Column>
+        {workedMinutes > 0 && <DailyChart days={timesheet.days} />}
+      </Card>
+      {pay === null && (
+        <Notice
+          icon={Banknote}
+          title={isManager ? t.setRate : t.askForRate}
+          onPress={isManager ? () => go.to('Rates', { memberId }) : undefined}
+        />
+      )}
+      {shiftsToReview > 0 && (
+        <Notice
+          icon={Flag}
+          title={t.waitingForReview(shiftsToReview)}
+          body={t.countedMeanwhile}
+          onPress={isManager ? () => go.to('Review') : undefined}
+        />
+      )}
+      {!timesheet.hasSchedule && <NoScheduleNotice />}
+      <LockedNotice period={timesheet} />
+      {memberId === readerId && <RequestsLink />}
+    </>
+  );
+}

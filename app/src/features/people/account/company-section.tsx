@@ -1,0 +1,49 @@
+import Building from 'lucide-react-native/icons/building';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n';
+import { useAction, useClient, useGo, useMembership } from '../../../runtime';
+import { Heading, ListCard, ListRow, useConfirm } from '../../../ui';
+import { strings } from './strings';
+import { useUnsentCount } from './use-unsent-count';
+
+export function CompanySection(): ReactNode {
+  const t = useStrings(strings);
+  const { api } = useClient();
+  const { company, isManager } = useMembership();
+  const go = useGo();
+  const confirm = useConfirm();
+  const unsent = useUnsentCount();
+
+  const leave = useAction(async () => {
+    const body = unsent > 0 ? `${t.unsent(unsent)}. ${t.unsentAreLost}` : t.leaveBody;
+    if (
+      await confirm({ title: t.leaveTitle(company.name), body, action: t.leave, destructive: true })
+    )
+      await api.call('leaveCompany');
+  });
+
+  return (
+    <>
+      <Heading>{t.company}</Heading>
+      <ListCard>
+        <ListRow
+          icon={Building}
+          title={company.name}
+          subtitle={`${company.timeZone.replaceAll('_', ' ')} · ${company.currency}`}
+          onPress={isManager ? () => go.to('EditCompany') : undefined}
+        />
+        <ListRow icon={DoorOpen} title={t.leave} onPress={leave.run} />
+        {isManager && (
+          <ListRow
+            icon={Trash}
+            color="error"
+            title={t.deleteCompany}
+            onPress={() => go.to('DeleteCompany')}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Member } from '@attendance/contract';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Link from 'lucide-react-native/icons/link';
+import Shield from 'lucide-react-native/icons/shield';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n';
+import { useAction, useClient, useGo, useMembership } from '../../../runtime';
+import { Heading, ListCard, ListRow, useConfirm } from '../../../ui';
+import { memberStrings } from './member-strings';
+
+const CHANGES = {
+  promote: { icon: Shield, body: { role: 'manager' } },
+  handOver: { icon: ArrowLeftRight, body: { role: 'manager' } },
+  demote: { icon: ShieldOff, body: { role: 'employee' } },
+  remove: { icon: UserMinus, body: { status: 'removed' } },
+  restore: { icon: UserCheck, body: { status: 'active' } },
+} as const;
+
+type AccessChange = keyof typeof CHANGES;
+
+function changesFor({ status, role, account }: Member): AccessChange[] {
+  if (status === 'removed') return ['restore'];
+  if (account !== 'joined') return ['remove'];
+  return role === 'manager' ? ['demote', 'remove'] : ['promote', 'handOver', 'remove'];
+}
+
+export function MemberAccess({ member }: { member: Member }): ReactNode {
+  const t = useStrings(memberStrings);
+  const { api } = useClient();
+  const { memberId: myId } = useMembership();
+  const confirm = useConfirm();
+  const go = useGo();
+
+  const apply = useAction(async (change: AccessChange) => {
+    const question = { ...t.changes[change], title: t.changes[change].title(member.displayName) };
+    if (!(await confirm({ ...question, destructive: change === 'remove' }))) return;
+    await api.call('updateMember', { params: { id: member.id }, body: CHANGES[change].body });
+    if (change === 'handOver')
+      await api.call('updateMember', { params: { id: myId }, body: CHANGES.demote.body });
+  });
+
+  return (
+    <>
+      <Heading>{t.access}</Heading>
+      <ListCard>
+        {member.status === 'active' && member.account !== 'joined' && (
+          <ListRow
+            icon={Link}
+            title={t.link}
+            subtitle={t.linkHint}
+            onPress={() => go.to('LinkMember', { memberId: member.id })}
+          />
+        )}
+        {changesFor(member).map((change) => (
+          <ListRow
+            key={change}
+            icon={CHANGES[change].icon}
+            color={change === 'remove' ? 'error' : undefined}
+            title={t.changes[change].action}
+            onPress={() => apply.run(change)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

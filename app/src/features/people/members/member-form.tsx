@@ -1,0 +1,79 @@
+import type { Member } from '@attendance/contract';
+import type { ReactNode } from 'react';
+import { commonStrings, useStrings } from '../../../i18n';
+import { FormScreen, useClient, useFinish, useForm } from '../../../runtime';
+import { Card, Text, TextField } from '../../../ui';
+import { memberFields } from './member-fields';
+import { memberStrings } from './member-strings';
+import { strings } from './strings';
+
+/** Edits a member's details, or with no member adds one. */
+export function MemberForm({ member }: { member?: Member }): ReactNode {
+  const t = { ...useStrings(commonStrings), ...useStrings(strings), ...useStrings(memberStrings) };
+  const { api } = useClient();
+  const finish = useFinish();
+  const hasAccount = member?.account === 'joined';
+
+  const form = useForm({
+    schema: memberFields,
+    defaults: {
+      displayName: member?.displayName ?? '',
+      email: member?.email ?? '',
+      payrollId: member?.payrollId ?? '',
+      hourlyRate: '',
+    },
+    async save({ hourlyRate, ...details }) {
+      if (member) {
+        const body = { ...details, email: hasAccount ? undefined : details.email };
+        await api.call('updateMember', { params: { id: member.id }, body });
+      } else await api.call('addMember', { body: { ...details, hourlyRate } });
+      finish(member ? t.saved : t.added(details.displayName));
+    },
+  });
+
+  return (
+    <FormScreen
+      title={member ? t.details : t.add}
+      eyebrow={member?.displayName}
+      width="narrow"
+      form={form}
+      submitLabel={member ? t.save : t.addNow}
+    >
+      {!member && <Text color="muted">{t.addHint}</Text>}
+      <Card gap={16}>
+        <TextField
+          label={t.name}
+          autoCapitalize="words"
+          autoFocus={!member}
+          {...form.field('displayName')}
+        />
+        {!hasAccount && (
+          <TextField
+            label={t.email}
+            hint={t.emailHint}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            {...form.field('email')}
+          />
+        )}
+        {!member && (
+          <TextField
+            label={t.rate}
+            hint={t.optional}
+            inputMode="decimal"
+            {...form.field('hourlyRate')}
+          />
+        )}
+        <TextField
+          label={t.payrollId}
+          hint={t.optional}
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...form.field('payrollId')}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

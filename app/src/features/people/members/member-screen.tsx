@@ -1,0 +1,77 @@
+import type { Member } from '@attendance/contract';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Coins from 'lucide-react-native/icons/coins';
+import IdCard from 'lucide-react-native/icons/id-card';
+import type { ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { LastUpdated, useGo } from '../../../runtime';
+import { ListCard, ListRow, Screen, Text } from '../../../ui';
+import { KioskPinRow } from '../../clock/kiosk-pins';
+import { ClaimCard } from './claim-card';
+import { MemberAccess } from './member-access';
+import { MemberMark, MemberRate } from './member-marks';
+import { memberStrings } from './member-strings';
+import { strings } from './strings';
+import { WithMember } from './with-member';
+
+export default function MemberScreen(): ReactNode {
+  const t = useStrings(memberStrings);
+  const format = useFormat();
+  return (
+    <WithMember>
+      {(member, query) => (
+        <Screen title={format.person(member.displayName)} actions={<MemberMark member={member} />}>
+          <LastUpdated query={query} />
+          {member.account === 'claimed' && <ClaimCard member={member} />}
+          <MemberRecords member={member} />
+          {member.account === 'deleted' ? (
+            <Text color="muted">{t.deletedHint}</Text>
+          ) : (
+            <MemberAccess member={member} />
+          )}
+        </Screen>
+      )}
+    </WithMember>
+  );
+}
+
+function MemberRecords({ member }: { member: Member }): ReactNode {
+  const t = { ...useStrings(strings), ...useStrings(memberStrings) };
+  const go = useGo();
+  const params = { memberId: member.id };
+  const isActive = member.status === 'active';
+  return (
+    <ListCard>
+      <ListRow
+        icon={Coins}
+        title={t.rate}
+        trailing={<MemberRate member={member} />}
+        onPress={() => go.to('Rates', params)}
+      />
+      <ListRow
+        icon={CalendarDays}
+        title={t.timesheet}
+        subtitle={t.timesheetHint}
+        onPress={() => go.to('Timesheet', params)}
+      />
+      {isActive && (
+        <ListRow
+          icon={Clock}
+          title={t.schedule}
+          subtitle={t.scheduleHint}
+          onPress={() => go.to('MemberSchedule', params)}
+        />
+      )}
+      {isActive && <KioskPinRow memberId={member.id} />}
+      {member.account !== 'deleted' && (
+        <ListRow
+          icon={IdCard}
+          title={t.details}
+          subtitle={[member.payrollId, member.email].filter(Boolean).join(' · ') || t.detailsHint}
+          onPress={() => go.to('EditMember', params)}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,93 @@
+import type { Member } from '@attendance/contract';
+import { SECOND } from '@attendance/domain/calendar';
+import FileUp from 'lucide-react-native/icons/file-up';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+import { useStrings } from '../../../i18n';
+import { Loaded, useGo, useQuery } from '../../../runtime';
+import {
+  Button,
+  Choice,
+  Column,
+  IconButton,
+  NothingFound,
+  Row,
+  useIsWide,
+  useSearch,
+} from '../../../ui';
+import { useMatching } from './members';
+import { strings } from './strings';
+import { MembersOverview } from './members-overview';
+import { MembersTable } from './members-table';
+
+const FILTERS = {
+  active: ({ status }: Member) => status === 'active',
+  removed: ({ status }: Member) => status === 'removed',
+};
+
+type MemberFilter = keyof typeof FILTERS;
+
+export default function MembersScreen(): ReactNode {
+  const t = useStrings(strings);
+  const query = useQuery('listMembers', undefined, { everyMs: 30 * SECOND });
+  const everyone = query.data?.items ?? [];
+  const search = useSearch(everyone.length);
+  const [chosenFilter, setFilter] = useState<MemberFilter>('active');
+
+  const active = everyone.filter(FILTERS.active).length;
+  const counts = { active, removed: everyone.length - active };
+  const filter = counts.removed > 0 ? chosenFilter : 'active';
+  const options = (Object.keys(FILTERS) as MemberFilter[]).map((value) => ({
+    value,
+    label: `${t.filters[value]} (${counts[value]})`,
+  }));
+
+  const tools = (search.field || counts.removed > 0) && (
+    <Row wrap gap={8}>
+      {search.field && <Column style={{ flexGrow: 20, flexBasis: 260 }}>{search.field}</Column>}
+      {counts.removed > 0 && (
+        <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
+          <Choice label={t.show} hideLabel options={options} value={filter} onChange={setFilter} />
+        </Column>
+      )}
+    </Row>
+  );
+
+  return (
+    <MembersTable
+      title={t.title}
+      eyebrow={query.data && t.headcount(active)}
+      actions={<TeamActions />}
+      items={useMatching(query.data?.items, FILTERS[filter], search.sought)}
+      above={
+        <>
+          <Loaded query={query}>{({ items }) => <MembersOverview everyone={items} />}</Loaded>
+          {tools}
+        </>
+      }
+      empty={query.data && <NothingFound />}
+    />
+  );
+}
+
+function TeamActions(): ReactNode {
+  const t = useStrings(strings);
+  const go = useGo();
+  const importing = { label: t.import, icon: FileUp, onPress: () => go.to('StaffImport') };
+  return (
+    <Row gap={8}>
+      {useIsWide() ? (
+        <Button {...importing} look="soft" compact />
+      ) : (
+        <IconButton {...importing} color="primary" />
+      )}
+      <Button
+        label={t.add}
+        icon={UserPlus}
+        look="soft"
+        compact
+        onPress={() => go.to('AddMember')}
+      />
+    </Row>
+  );
+}

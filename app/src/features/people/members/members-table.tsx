@@ -1,0 +1,74 @@
+import type { Member } from '@attendance/contract';
+import { useCallback, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { useGo } from '../../../runtime';
+import { Avatar, Column, ListRow, TableScreen, Text, type TableColumn } from '../../../ui';
+import { markOf, MemberMark, MemberRate } from './member-marks';
+import { strings } from './strings';
+
+type MembersTableProps = Omit<
+  ComponentProps<typeof TableScreen<Member>>,
+  'keyOf' | 'columns' | 'renderCompact' | 'onOpen'
+>;
+
+export function MembersTable(screen: MembersTableProps): ReactNode {
+  const go = useGo();
+  return (
+    <TableScreen
+      {...screen}
+      keyOf={({ id }) => id}
+      columns={useColumns()}
+      renderCompact={renderCompact}
+      onOpen={useCallback(({ id }: Member) => go.to('Member', { memberId: id }), [go])}
+    />
+  );
+}
+
+function useColumns(): TableColumn<Member>[] {
+  const t = useStrings(strings);
+  const format = useFormat();
+  return useMemo(
+    () => [
+      {
+        title: t.name,
+        share: 3,
+        render: (member) => (
+          <>
+            <Avatar name={format.person(member.displayName)} />
+            <Text variant="strong">{format.person(member.displayName)}</Text>
+            <Column>
+              <MemberMark member={member} />
+            </Column>
+          </>
+        ),
+      },
+      { title: t.email, share: 2.4, render: ({ email }) => <Text numberOfLines={1}>{email}</Text> },
+      { title: t.payrollId, render: ({ payrollId }) => <Text numberOfLines={1}>{payrollId}</Text> },
+      {
+        title: t.rate,
+        share: 1.2,
+        align: 'right',
+        render: (member) => <MemberRate member={member} />,
+      },
+    ],
+    [t, format],
+  );
+}
+
+function renderCompact(member: Member): ReactNode {
+  return <CompactRow member={member} />;
+}
+
+function CompactRow({ member }: { member: Member }): ReactNode {
+  const t = useStrings(strings);
+  const name = useFormat().person(member.displayName);
+  const mark = markOf(member);
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={[member.payrollId, mark && t.marks[mark]].filter(Boolean).join(' · ')}
+      trailing={<MemberRate member={member} />}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import { STAFF_DETAILS, type ImportedRow, type StaffDetail } from '@attendance/contract';
+import { filterByText } from '@attendance/domain/typed';
+import { useMemo, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { useAction, useClient, useGo } from '../../../runtime';
+import {
+  Button,
+  Card,
+  Column,
+  ListRow,
+  NothingFound,
+  Notice,
+  Pill,
+  Row,
+  TableScreen,
+  Text,
+  useIsWide,
+  useSearch,
+  useToast,
+  type ButtonProps,
+} from '../../../ui';
+import { strings } from './strings';
+import type { StaffFile } from './use-staff-file';
+
+/** Changes to people already there come first, since they most need a look. */
+const OUTCOMES = ['updated', 'added', 'unchanged'] as const;
+const TONES = { updated: 'attention', added: 'primary', unchanged: 'neutral' } as const;
+const SHARES = { displayName: 2, email: 2.4, hourlyRate: 1.6, payrollId: 1 };
+
+interface ImportPreviewProps {
+  file: StaffFile & { kind: 'good' };
+  choosing: ButtonProps;
+}
+
+export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const { api } = useClient();
+  const go = useGo();
+  const toast = useToast();
+  const isWide = useIsWide();
+  const { preview } = file;
+  const search = useSearch(preview.rows.length);
+  const rows = useMemo(() => {
+    const found = filterByText(preview.rows, search.sought, ({ displayName }) => displayName);
+    return OUTCOMES.flatMap((outcome) => found.filter((row) => row.outcome === outcome));
+  }, [preview, search.sought]);
+
+  const apply = useAction(async () => {
+    const { added, updated } = await api.call('importMembers', { body: file.bytes });
+    toast(t.done(added, updated));
+    go.to('Team');
+  });
+
+  /** "old → new" where it changes. */
+  const describe = (row: ImportedRow, detail: StaffDetail): string =>
+    [row.before[detail], row[detail]]
+      .flatMap((value) => value ?? [])
+      .map((value) => (detail === 'hourlyRate' ? format.money(value) : value))
+      .join(' → ');
+  const outcomeOf = ({ outcome, staysRemoved }: ImportedRow): ReactNode => (
+    <Pill label={staysRemoved ? t.staysRemoved : t.outcomes[outcome]} tone={TONES[outcome]} />
+  );
+
+  const count = preview.added + preview.updated;
+  const buttons = (
+    <>
+      <Button {...choosing} look="soft" compact />
+      {count > 0 && (
+        <Button label={t.apply(count)} compact={isWide} busy={apply.busy} onPress={apply.run} />
+      )}
+    </>
+  );
+
+  return (
+    <TableScreen
+      title={t.title}
+      eyebrow={file.name}
+      actions={isWide && <Row gap={8}>{buttons}</Row>}
+      footer={!isWide && buttons}
+      above={
+        <>
+          <Card>
+            <Row wrap>
+              {OUTCOMES.map((outcome) => (
+                <Column key={outcome} gap={0} style={{ flexGrow: 1 }}>
+                  <Text variant="caption">{t.outcomes[outcome]}</Text>
+                  <Text variant="figure">{format.decimal(preview[outcome])}</Text>
+                </Column>
+              ))}
+            </Row>
+          </Card>
+          {count === 0 && <Notice tone="primary" title={t.nothingNew} />}
+          {preview.ignoredColumns.length > 0 && (
+            <Notice title={t.ignored(preview.ignoredColumns.join(', '))} />
+          )}
+          {search.field}
+        </>
+      }
+      empty={<NothingFound />}
+      items={rows}
+      keyOf={({ row }) => String(row)}
+      columns={[
+        ...STAFF_DETAILS.map((detail) => ({
+          title: t.details[detail],
+          share: SHARES[detail],
+          render: (row: ImportedRow) => (
+            <Column grow>
+              <Text>{describe(row, detail)}</Text>
+            </Column>
+          ),
+        })),
+        { title: '', share: 1.2, align: 'right', render: outcomeOf },
+      ]}
+      renderCompact={(row) => {
+        const [name = '', ...others] = STAFF_DETAILS.map((detail) => describe(row, detail));
+        return (
+          <ListRow
+            title={name}
+            subtitle={others.filter(Boolean).join(' · ')}
+            trailing={outcomeOf(row)}
+          />
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import { ABSENCE_KINDS, sameBlocks, type Block } from '@attendance/domain/schedules';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import { commonStrings, useFormat, useStrings } from '../../../i18n';
+import { FormProblem, typed, useClient, useForm, useToday } from '../../../runtime';
+import { Button, Choice, DateField, Sheet, Text } from '../../../ui';
+import { CostPreview } from '../../payroll/cost-preview';
+import { BlockFields, dayStrings, typedBlocks, USUAL_BLOCK } from '../schedules';
+import type { MemberDay } from './rota-row';
+import { strings } from './strings';
+
+/** Each kind of change checks only its own fields. */
+const change = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('hours'), blocks: typedBlocks }),
+  z.object({ kind: z.enum(['off', 'usual']) }),
+  z.object({ kind: z.enum([...ABSENCE_KINDS, 'unmark']), from: typed.date, to: typed.date }),
+]);
+
+type DayChange = z.output<typeof change>;
+type Kind = DayChange['kind'];
+
+const schema = z.preprocess(
+  (values: { kind: Kind; blocks: Block[]; from: string; to: string }) => values,
+  change,
+);
+
+/** Nothing where the day keeps the blocks that it has. */
+function newHoursOf(
+  chosen: DayChange,
+  current: readonly Block[],
+): { blocks: Block[] | null } | null {
+  if ('from' in chosen) return null;
+  if (chosen.kind === 'usual') return { blocks: null };
+  const blocks = chosen.kind === 'hours' ? chosen.blocks : [];
+  return sameBlocks(blocks, current) ? null : { blocks };
+}
+
+export function MemberDaySheet({
+  day,
+  onClose,
+}: {
+  day: MemberDay;
+  onClose: () => void;
+}): ReactNode {
+  const t = { ...useStrings(commonStrings), ...useStrings(dayStrings), ...useStrings(strings) };
+  const format = useFormat();
+  const today = useToday();
+  const { api } = useClient();
+  const { member, date, blocks, absence, changed } = day;
+  const params = { id: member.id, date };
+
+  async function save(chosen: DayChange): Promise<void> {
+    if ('from' in chosen) {
+      const kind = chosen.kind === 'unmark' ? null : chosen.kind;
+      return api.call('setAbsence', { params, body: { ...chosen, kind } });
+    }
+    const body = newHoursOf(chosen, blocks);
+    if (body) await api.call('changeDay', { params, body });
+    if (absence)
+      await api.call('setAbsence', { params, body: { from: date, to: date, kind: null } });
+  }
+
+  const form = useForm({
+    schema,
+    defaults: {
+      kind: absence ?? (blocks.length > 0 ? 'hours' : 'off'),
+      blocks: blocks.length > 0 ? [...blocks] : [USUAL_BLOCK],
+      from: date,
+      to: date,
+    },
+    guarded: false,
+    save: (chosen) => save(chosen).then(onClose),
+  });
+
+  const kinds: Kind[] = ['hours', 'off', ...ABSENCE_KINDS];
+  if (absence) kinds.push('unmark');
+  else if (changed) kinds.push('usual');
+  const { kind } = form.values;
+  const typedChange = date <= today ? schema.safeParse(form.values).data : undefined;
+  const hours = typedChange && newHoursOf(typedChange, blocks);
+
+  return (
+    <Sheet
+      title={member.displayName}
+      onClose={onClose}
+      footer={
+        <>
+          <CostPreview brief change={hours && { day: { ...hours, memberId: member.id, date } }} />
+          <FormProblem form={form} />
+          <Button label={t.save} busy={form.saving} onPress={form.submit} />
+        </>
+      }
+    >
+      <Text color="muted">{format.longDay(date)}</Text>
+      <Choice
+        label={t.kindOfDay}
+        hideLabel
+        options={kinds.map((value) => ({ value, label: t.kinds[value] }))}
+        {...form.field('kind')}
+      />
+      {kind === 'hours' && <BlockFields blocks={form.field('blocks')} bindTime={form.field} />}
+      {(kind === 'leave' || kind === 'sick' || kind === 'unmark') && (
+        <>
+          <DateField label={t.firstDay} today={today} {...form.field('from')} />
+          <DateField
+            label={t.lastDay}
+            today={today}
+            hint={kind === 'unmark' ? undefined : t.absenceHint}
+            {...form.field('to')}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { weekdayOf } from '@attendance/domain/calendar';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { LastUpdated, Pending, useQuery, useToday } from '../../../runtime';
+import { EmptyState, ListScreen, Pill, Text } from '../../../ui';
+import { DayHours, mondayOf } from '../schedules';
+import { strings } from './strings';
+import { useHolidayNames } from './use-holiday-names';
+
+export default function MyScheduleScreen(): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const today = useToday();
+  const holidayOn = useHolidayNames();
+  const schedule = useQuery('getMySchedule');
+  const days = schedule.data?.days ?? [];
+  const hasPlans = days.some(({ blocks, absence }) => blocks.length > 0 || absence);
+
+  return (
+    <ListScreen
+      title={t.mySchedule}
+      eyebrow={t.nextTwoWeeks}
+      above={<LastUpdated query={schedule} />}
+      items={hasPlans ? days : []}
+      keyOf={({ date }) => date}
+      groupOf={({ date }) => mondayOf(date)}
+      renderItem={({ date, blocks, absence, changed }) => {
+        const weekday = date === today ? t.today : format.weekday(weekdayOf(date), 'short');
+        const notes = [holidayOn(date), changed && !absence && t.changed].filter(Boolean);
+        return (
+          <DayHours
+            name={`${weekday}, ${format.dayOfMonth(date)}`}
+            blocks={blocks}
+            instead={absence && <Pill tone="attention" label={t.kinds[absence]} />}
+          >
+            {notes.length > 0 && (
+              <Text variant="caption" color="attention">
+                {notes.join(' · ')}
+              </Text>
+            )}
+          </DayHours>
+        );
+      }}
+      empty={
+        schedule.data ? (
+          <EmptyState icon={CalendarDays} title={t.noHoursTitle} body={t.noHoursBody} />
+        ) : (
+          <Pending query={schedule} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { RotaDay } from '@attendance/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat, useStrings } from '../../../i18n';
+import { Text, TONES, TOUCH_SIZE, Touchable, useColors } from '../../../ui';
+import { describeHours } from '../schedules';
+import { strings } from './strings';
+
+const DAY_OFF = { ink: 'muted', ground: 'background' } as const;
+
+interface RotaCellProps {
+  /** Whose day it is and which, for a screen reader. */
+  name: string;
+  day: RotaDay;
+  isWide: boolean;
+  onPress: () => void;
+}
+
+export function RotaCell({
+  name,
+  day: { blocks, absence, changed },
+  isWide,
+  onPress,
+}: RotaCellProps): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const colors = useColors();
+  const usualTone = blocks.length > 0 ? TONES.primary : DAY_OFF;
+  const { ink, ground } = absence ? TONES.attention : usualTone;
+  const mark = absence && t.kinds[absence];
+  const times = blocks.map(({ start, end }) => `${start}${isWide ? '–' : '\n'}${end}`).join('\n');
+
+  return (
+    <Touchable
+      aria-label={`${name}: ${mark ?? describeHours(format, blocks)}${changed ? `. ${t.changed}` : ''}`}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        { backgroundColor: colors[ground], borderColor: colors[changed ? ink : ground] },
+      ]}
+    >
+      <Text variant={isWide ? 'caption' : 'tiny'} color={ink} align="center">
+        {mark ?? (times || t.kinds.off)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 8,
+  },
+});

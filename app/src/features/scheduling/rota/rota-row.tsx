@@ -1,0 +1,65 @@
+import type { RotaDay, RotaMember } from '@attendance/contract';
+import { addDays, type LocalDate } from '@attendance/domain/calendar';
+import { scheduledMinutesOf } from '@attendance/domain/schedules';
+import { memo, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { useGo } from '../../../runtime';
+import { Text, TOUCH_SIZE, Touchable, useIsWide } from '../../../ui';
+import { dayStrings } from '../schedules';
+import { RotaCell } from './rota-cell';
+import { WeekColumns } from './week-columns';
+
+export interface MemberDay extends RotaDay {
+  member: RotaMember;
+  date: LocalDate;
+}
+
+interface RotaRowProps {
+  member: RotaMember;
+  from: LocalDate;
+  distinctDays: RotaDay[];
+  onOpen: (day: MemberDay) => void;
+}
+
+export const RotaRow = memo(function RotaRow({
+  member,
+  from,
+  distinctDays,
+  onOpen,
+}: RotaRowProps): ReactNode {
+  const t = useStrings(dayStrings);
+  const format = useFormat();
+  const go = useGo();
+  const isWide = useIsWide();
+  const days = member.days.flatMap((place) => distinctDays[place] ?? []);
+  const minutes = scheduledMinutesOf(
+    days.flatMap(({ blocks, absence }) => (absence ? [] : blocks)),
+  );
+
+  const name = (
+    <Touchable
+      onPress={() => go.to('MemberSchedule', { memberId: member.id })}
+      style={{ minHeight: TOUCH_SIZE, justifyContent: 'center' }}
+    >
+      <Text variant="strong">{member.displayName}</Text>
+      <Text variant="caption">{`${format.duration(minutes)} · ${member.patternName ?? t.sources[member.follows]}`}</Text>
+    </Touchable>
+  );
+
+  return (
+    <WeekColumns first={name}>
+      {days.map((day, index) => {
+        const date = addDays(from, index);
+        return (
+          <RotaCell
+            key={date}
+            name={`${member.displayName}, ${format.day(date)}`}
+            day={day}
+            isWide={isWide}
+            onPress={() => onOpen({ ...day, member, date })}
+          />
+        );
+      })}
+    </WeekColumns>
+  );
+});

@@ -1,0 +1,46 @@
+import { scheduledMinutesOf, type Block, type Cycle } from '@attendance/domain/schedules';
+import type { Format } from '../../../i18n';
+import { dayStrings } from './strings';
+
+/** "10:00–14:00, 18:00–22:00", or "Day off". */
+export function describeHours({ language }: Format, blocks: readonly Block[]): string {
+  return blocks.map(({ start, end }) => `${start}–${end}`).join(', ') || dayStrings[language].off;
+}
+
+export function describeBreaks({ language }: Format, blocks: readonly Block[]): string | undefined {
+  const times = blocks.flatMap(({ breakStart, breakEnd }) =>
+    breakStart ? `${breakStart}–${breakEnd}` : [],
+  );
+  return times.length > 0 ? dayStrings[language].breakOf(times.join(', ')) : undefined;
+}
+
+export function describeWeeklyHours(format: Format, days: Cycle): string {
+  const t = dayStrings[format.language];
+  const hours = format.duration(Math.round((scheduledMinutesOf(days.flat()) * 7) / days.length));
+  return days.length === 7 ? t.aWeek(hours) : t.onAverage(hours);
+}
+
+/** On screen, anything made of whole weeks starts on a Monday. */
+export function isWholeWeeks(days: Cycle): boolean {
+  return days.length % 7 === 0;
+}
+
+export function nameDay(
+  format: Format,
+  days: Cycle,
+  index: number,
+): { short: string; long: string; full: string } {
+  const t = dayStrings[format.language];
+  if (!isWholeWeeks(days))
+    return { short: String(index + 1), long: t.day(index + 1), full: t.day(index + 1) };
+  const weekday = (index + 1) % 7;
+  const long = format.weekday(weekday);
+  const full = days.length > 7 ? `${t.week(Math.floor(index / 7) + 1)}, ${long}` : long;
+  return { short: format.weekday(weekday, 'short'), long, full };
+}
+
+/** The days' places, seven to a row. */
+export function inRowsOfSeven(days: Cycle): number[][] {
+  const places = [...days.keys()];
+  return places.filter((place) => place % 7 === 0).map((first) => places.slice(first, first + 7));
+}

@@ -1,0 +1,4 @@
+export { StartOfTerm } from './start-of-term';
+export { currentTerm } from './term';
+export { TermHistory } from './term-history';
+export { useIsLocked } from './use-is-locked';

@@ -1,0 +1,100 @@
+import type { Holiday } from '@attendance/domain/pay';
+import Globe from 'lucide-react-native/icons/globe';
+import { useState, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { Pending, useAction, useClient, useFinish, useQuery } from '../../../runtime';
+import { Button, CheckRow, EmptyState, ListRow, ListScreen, Pill, Text } from '../../../ui';
+import { CostPreview } from '../../payroll/cost-preview';
+import { useIsLocked } from '../dated-terms';
+import { PlaceCard, type Place } from './place-card';
+import { strings } from './strings';
+import { useWhen } from './use-when';
+import { useYear, YearPicker } from './year-picker';
+
+export default function PublicHolidaysScreen(): ReactNode {
+  const t = useStrings(strings);
+  const { language } = useFormat();
+  const { api } = useClient();
+  const finish = useFinish();
+  const year = useYear();
+  const when = useWhen();
+  const isLocked = useIsLocked();
+  const [place, setPlace] = useState<Place>({ country: '' });
+  const [unwanted, setUnwanted] = useState<string[]>([]);
+
+  const hasPlace = place.country !== '';
+  const own = useQuery('listHolidays', { query: {} });
+  const added = own.data?.items;
+  const proposals = useQuery(
+    'proposeHolidays',
+    { query: { ...place, year, language } },
+    { enabled: hasPlace },
+  );
+  const items = (added && proposals.data?.items) ?? [];
+
+  function whyNotOffered({ date }: Holiday): string | null {
+    if (added?.some((holiday) => holiday.date === date)) return t.alreadyAdded;
+    return isLocked(date) ? t.locked : null;
+  }
+
+  const holidays = items.filter((item) => !whyNotOffered(item) && !unwanted.includes(item.date));
+  const adding = useAction(async () => {
+    await api.call('addHolidays', { body: { holidays } });
+    finish(t.addedMany(holidays.length));
+  });
+
+  function renderItem(holiday: Holiday): ReactNode {
+    const { name, date } = holiday;
+    const reason = whyNotOffered(holiday);
+    if (reason)
+      return (
+        <ListRow
+          title={name}
+          subtitle={when(holiday)}
+          trailing={<Pill label={reason} tone="neutral" />}
+        />
+      );
+    return (
+      <CheckRow
+        label={name}
+        hint={when(holiday)}
+        value={!unwanted.includes(date)}
+        onChange={(isWanted) =>
+          setUnwanted(isWanted ? unwanted.filter((other) => other !== date) : [...unwanted, date])
+        }
+      />
+    );
+  }
+
+  function renderEmpty(): ReactNode {
+    if (!hasPlace)
+      return <EmptyState icon={Globe} title={t.chooseCountry} body={t.chooseCountryBody} />;
+    if (!added || !proposals.data) return <Pending query={added ? proposals : own} />;
+    return <EmptyState icon={Globe} title={t.emptyTitle(year)} body={t.noneKnown} />;
+  }
+
+  return (
+    <ListScreen
+      title={t.publicHolidays}
+      actions={<YearPicker />}
+      above={
+        <>
+          <PlaceCard place={place} onChange={setPlace} />
+          {items.length > 0 && <Text variant="caption">{`${t.checkList} ${t.credit}`}</Text>}
+        </>
+      }
+      items={items}
+      keyOf={(holiday) => holiday.date}
+      renderItem={renderItem}
+      empty={renderEmpty()}
+      footer={
+        holidays.length > 0 && (
+          <>
+            <CostPreview brief change={{ holidays }} />
+            <Button label={t.addMany(holidays.length)} busy={adding.busy} onPress={adding.run} />
+          </>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { lazyScreen, type AppFeature } from '../../../runtime';
+
+declare module '../../../runtime/screens' {
+  interface ScreenParams {
+    PayRules: undefined;
+    CorrectPayRules: { from: string };
+  }
+}
+
+const component = lazyScreen(() => import('./pay-rules-screen'));
+
+export const payRulesFeature: AppFeature = {
+  screens: {
+    PayRules: { path: 'setup/pay-rules', audiences: ['manager'], component },
+    CorrectPayRules: { path: 'setup/pay-rules/:from', audiences: ['manager'], component },
+  },
+};
+
+export { useRuleSentence } from './use-rule-sentence';

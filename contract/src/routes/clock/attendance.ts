@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { field } from '../../fields';
+import { listOf } from '../../lists';
+import { periodQuery } from '../../period';
+import { defineRoutes } from '../../route';
+
+const attendanceRow = z.object({
+  memberId: field.id,
+  lateArrivals: z.int(),
+  earlyLeaves: z.int(),
+  absences: z.int(),
+  /** Working days alone: days off and holidays inside a leave are not counted. */
+  leaveDays: z.int(),
+  sickDays: z.int(),
+});
+
+const weeklyForecast = z.object({
+  memberId: field.id,
+  displayName: z.string(),
+  thresholdMinutes: z.int(),
+  /** What counts toward the threshold up to now, an open shift included. */
+  minutesSoFar: z.int(),
+  /** The same by the end of the week, if the rest is worked as scheduled. */
+  minutesExpected: z.int(),
+  passesOn: field.date,
+});
+
+export type AttendanceRow = z.output<typeof attendanceRow>;
+export type WeeklyForecast = z.output<typeof weeklyForecast>;
+
+export const attendanceRoutes = defineRoutes({
+  getAttendance: {
+    method: 'GET',
+    path: '/attendance',
+    summary: "Each employee's late arrivals, early leaves, absences, leave and sick days",
+    access: 'manager',
+    slow: true,
+    query: periodQuery,
+    reply: listOf(attendanceRow),
+  },
+  getWeeklyForecast: {
+    method: 'GET',
+    path: '/attendance/weekly-forecast',
+    summary: "Who will pass a weekly overtime threshold if they work this week's remaining hours",
+    access: 'manager',
+    reply: listOf(weeklyForecast),
+  },
+});

@@ -1,0 +1,100 @@
+import * as z from 'zod';
+import { because, field, idParams } from '../../fields';
+import { listOf } from '../../lists';
+import { defineRoutes } from '../../route';
+import { punchSchema } from './punches';
+import { shiftSchema } from './shifts';
+
+export const PIN_LENGTH = 4;
+export const MAX_PINS_AT_ONCE = 10_000;
+
+const pin = z
+  .string()
+  .trim()
+  .refine(
+    (value) => value.length === PIN_LENGTH && /^\d+$/.test(value),
+    because('not_a_pin', `A PIN has ${PIN_LENGTH} digits`),
+  );
+
+const kioskPunch = punchSchema
+  .required({ id: true })
+  .extend({ memberId: field.id, kind: z.enum(['start', 'end']) });
+
+const kioskPerson = z.object({
+  id: field.id,
+  displayName: z.string(),
+  /** The end of the payroll id, only where two people share a name. */
+  hint: z.string().optional(),
+});
+
+export type KioskPunch = z.output<typeof kioskPunch>;
+export type KioskPerson = z.output<typeof kioskPerson>;
+
+export const kioskRoutes = defineRoutes({
+  listPins: {
+    method: 'GET',
+    path: '/pins',
+    summary: 'The active members, and whether each has a kiosk PIN',
+    access: 'manager',
+    query: z.object({ memberId: field.id.optional() }),
+    reply: listOf(z.object({ memberId: field.id, hasPin: z.boolean() })),
+  },
+  drawPins: {
+    method: 'POST',
+    path: '/pins',
+    summary: 'Give each of these members a new random PIN, which only this reply shows',
+    access: 'manager',
+    slow: true,
+    body: z.object({ memberIds: z.array(field.id).min(1).max(MAX_PINS_AT_ONCE) }),
+    reply: listOf(kioskPerson.extend({ pin: z.string() })),
+  },
+  setPin: {
+    method: 'PUT',
+    path: '/members/:id/pin',
+    summary: "Set or reset a member's kiosk PIN, which also forgets their wrong tries",
+    access: 'manager',
+    params: idParams,
+    body: z.object({ pin }),
+  },
+  removePin: {
+    method: 'DELETE',
+    path: '/members/:id/pin',
+    summary: 'Take a member off the kiosks',
+    access: 'manager',
+    params: idParams,
+  },
+  listKioskPeople: {
+    method: 'GET',
+    path: '/kiosk/people',
+    summary: 'The active members who have a PIN',
+    access: 'display',
+    reply: listOf(kioskPerson),
+    refusals: ['kiosk_off'],
+  },
+  punchAtKiosk: {
+    method: 'POST',
+    path: '/kiosk/punches',
+    summary: "Start or end a member's shift now, with their PIN",
+    access: 'display',
+    body: kioskPunch.omit({ at: true, sentAt: true }).extend({ pin }),
+    reply: shiftSchema.pick({ startAt: true, endAt: true }),
+    refusals: [
+      'kiosk_off',
+      'pin_wrong',
+      'sent_for_approval',
+      'already_on_shift',
+      'not_on_shift',
+      'overlap',
+      'period_locked',
+    ],
+  },
+  handInKioskPunch: {
+    method: 'POST',
+    path: '/kiosk/saved-punches',
+    summary:
+      'Make a request of a punch that was saved with no PIN, unless its id has counted already',
+    access: 'display',
+    body: kioskPunch,
+    refusals: ['kiosk_off'],
+  },
+});

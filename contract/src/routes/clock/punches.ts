@@ -1,0 +1,87 @@
+import * as z from 'zod';
+import { because, field } from '../../fields';
+import { defineRoutes } from '../../route';
+import { shiftSchema } from './shifts';
+import { pointSchema } from '../company/zones';
+
+export const punchSchema = z.object({
+  /** Sending the same id again gets the first outcome. */
+  id: z.guid().toLowerCase().optional(),
+  at: field.deviceInstant,
+  /** The phone's clock at this attempt. The server uses only the time between the two. */
+  sentAt: field.deviceInstant.optional(),
+});
+
+/** Room for anything that a QR code can hold, so that a foreign code is refused by name. */
+const qrPayload = z.string().trim().max(8000);
+
+const startBody = punchSchema
+  .extend({
+    method: z.enum(['qr', 'location']),
+    qrPayload: qrPayload.optional(),
+    ...pointSchema.partial().shape,
+    accuracy: z.number().min(0).optional(),
+    mocked: z.boolean().optional(),
+  })
+  .refine(
+    ({ lat, lng, accuracy }) => typeof lat === typeof lng && typeof lng === typeof accuracy,
+    because('half_a_fix', 'Give lat, lng and accuracy together, or none of them', ['lat']),
+  );
+
+export const punchesRoutes = defineRoutes({
+  startShift: {
+    method: 'POST',
+    path: '/shifts/start',
+    summary: 'Start a shift by QR code or by location',
+    access: 'member',
+    body: startBody,
+    reply: shiftSchema,
+    refusals: [
+      'too_old',
+      'already_on_shift',
+      'consent_required',
+      'wrong_company',
+      'qr_invalid',
+      'location_required',
+      'outside_zone',
+      'overlap',
+      'period_locked',
+    ],
+  },
+  endShift: {
+    method: 'POST',
+    path: '/shifts/end',
+    summary: 'End a shift by QR code',
+    access: 'member',
+    body: punchSchema.extend({ qrPayload, insideZone: z.boolean().optional() }),
+    reply: shiftSchema,
+    refusals: ['too_old', 'wrong_company', 'qr_invalid', 'not_on_shift', 'period_locked'],
+  },
+  exitZone: {
+    method: 'POST',
+    path: '/shifts/exit',
+    summary: 'End a shift because the phone left the work zones',
+    access: 'member',
+    body: punchSchema.extend({ unconfirmed: z.boolean().optional() }),
+    reply: shiftSchema,
+    refusals: ['too_old', 'not_on_shift', 'consent_required', 'period_locked'],
+  },
+  takeBreak: {
+    method: 'POST',
+    path: '/shifts/break',
+    summary: 'End a shift for a break; coming back is an ordinary start',
+    access: 'member',
+    body: punchSchema.extend({ insideZone: z.boolean().optional() }),
+    reply: shiftSchema,
+    refusals: ['too_old', 'not_on_shift', 'breaks_off', 'period_locked'],
+  },
+  pingPresence: {
+    method: 'POST',
+    path: '/shifts/ping',
+    summary:
+      'Say whether the phone is inside a zone; only the latest is kept, until the shift closes',
+    access: 'member',
+    body: z.object({ insideZone: z.boolean() }),
+    refusals: ['not_on_shift', 'consent_required'],
+  },
+});

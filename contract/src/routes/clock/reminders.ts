@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { defineRoutes } from '../../route';
+
+const reminderChoices = z.object({
+  /** The caller's shift has begun without them. */
+  notStarted: z.boolean(),
+  /** The caller is on shift after its scheduled end. */
+  stillOnShift: z.boolean(),
+  /** For a manager: who has not arrived. */
+  notArrivedDigest: z.boolean(),
+});
+
+export const REMINDER_KINDS = reminderChoices.keyof().options;
+
+export type ReminderChoices = z.output<typeof reminderChoices>;
+export type ReminderKind = keyof ReminderChoices;
+
+/** How long after the scheduled start or end each reminder goes out. */
+export const REMINDER_DELAY_MINUTES: Record<ReminderKind, number> = {
+  notStarted: 10,
+  stillOnShift: 15,
+  notArrivedDigest: 20,
+};
+
+export const remindersRoutes = defineRoutes({
+  getReminders: {
+    method: 'GET',
+    path: '/me/reminders',
+    summary: 'Which reminders the caller gets',
+    access: 'user',
+    reply: reminderChoices,
+  },
+  setReminders: {
+    method: 'PATCH',
+    path: '/me/reminders',
+    summary: 'Turn reminders on or off',
+    access: 'user',
+    body: reminderChoices.partial(),
+    reply: reminderChoices,
+  },
+});

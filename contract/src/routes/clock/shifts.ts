@@ -1,0 +1,36 @@
+import { END_METHODS, SHIFT_FLAGS, START_METHODS } from '@attendance/domain/shifts';
+import * as z from 'zod';
+import { field } from '../../fields';
+import { listOf } from '../../lists';
+import { periodQuery } from '../../period';
+import { defineRoutes } from '../../route';
+
+export const shiftSchema = z.object({
+  id: field.id,
+  memberId: field.id,
+  zoneId: field.id.nullable(),
+  startAt: field.instant,
+  endAt: field.instant.nullable(),
+  startMethod: z.enum(START_METHODS),
+  endMethod: z.enum(END_METHODS).nullable(),
+  state: z.enum(['open', 'closed', 'voided']),
+  flags: z.array(z.enum(SHIFT_FLAGS)),
+  /** It has a flag that no manager has looked at yet. */
+  needsReview: z.boolean(),
+});
+
+export type Shift = z.output<typeof shiftSchema>;
+
+/** One member's period: the caller's own, unless a manager names someone else. */
+export const memberPeriodQuery = periodQuery.safeExtend({ memberId: field.id.optional() });
+
+export const shiftsRoutes = defineRoutes({
+  listShifts: {
+    method: 'GET',
+    path: '/shifts',
+    summary: "One member's shifts that overlap a period, oldest first, without voided ones",
+    access: 'member',
+    query: memberPeriodQuery,
+    reply: listOf(shiftSchema),
+  },
+});

@@ -1,0 +1,56 @@
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '@attendance/domain/zones';
+import * as z from 'zod';
+import { field, idParams } from '../../fields';
+import { listOf } from '../../lists';
+import { defineRoutes } from '../../route';
+
+export const MAX_ZONES = 200;
+
+export const pointSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+
+const zoneDetails = pointSchema.extend({
+  name: field.line(80),
+  radiusM: z.int().min(MIN_RADIUS_M).max(MAX_RADIUS_M),
+});
+
+export const zoneSchema = zoneDetails.extend({ id: field.id });
+
+export type Zone = z.output<typeof zoneSchema>;
+
+export const zonesRoutes = defineRoutes({
+  listZones: {
+    method: 'GET',
+    path: '/zones',
+    summary: 'The work zones in use',
+    access: 'member',
+    reply: listOf(zoneSchema).extend({ mapStyleUrl: z.string() }),
+  },
+  createZone: {
+    method: 'POST',
+    path: '/zones',
+    summary: 'Add a work zone',
+    access: 'manager',
+    body: zoneDetails,
+    reply: zoneSchema,
+    refusals: ['too_many_zones'],
+  },
+  updateZone: {
+    method: 'PATCH',
+    path: '/zones/:id',
+    summary: 'Rename, move or resize a zone',
+    access: 'manager',
+    params: idParams,
+    body: zoneDetails.partial(),
+    reply: zoneSchema,
+  },
+  archiveZone: {
+    method: 'DELETE',
+    path: '/zones/:id',
+    summary: 'Take a zone out of use; past shifts keep its name',
+    access: 'manager',
+    params: idParams,
+  },
+});

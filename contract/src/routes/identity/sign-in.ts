@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { because, field, personName } from '../../fields';
+import { defineRoutes } from '../../route';
+
+export const signInRoutes = defineRoutes({
+  requestCode: {
+    method: 'POST',
+    path: '/auth/request-code',
+    summary: 'Mail a one-time code to an address, whether or not it has an account',
+    access: 'anyone',
+    body: z.object({ email: field.email, language: field.language.optional() }),
+  },
+  verifyCode: {
+    method: 'POST',
+    path: '/auth/verify-code',
+    summary: 'Trade a code for a session; with a name, sign up an unknown address',
+    access: 'anyone',
+    body: z.object({
+      email: field.email,
+      code: z
+        .string()
+        .overwrite((code) => code.replace(/[\s-]/g, ''))
+        .refine((code) => /^\d{6}$/.test(code), because('six_digits', 'A code has six digits')),
+      displayName: personName.optional(),
+      language: field.language.optional(),
+    }),
+    reply: z.object({ token: z.string(), userId: field.id, expiresAt: field.instant }),
+    refusals: ['code_invalid', 'no_account'],
+  },
+  signOut: { method: 'POST', path: '/auth/sign-out', summary: 'End this session', access: 'user' },
+});

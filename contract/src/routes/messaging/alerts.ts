@@ -1,0 +1,67 @@
+import { PUNCH_KINDS } from '@attendance/domain/punches';
+import * as z from 'zod';
+import { field, idParams } from '../../fields';
+import { pageOf, pageQuery } from '../../lists';
+import { defineRoutes } from '../../route';
+
+const ALERT_KINDS = [
+  'auto_exit',
+  'timeout',
+  'punch_refused',
+  'shift_changed',
+  'request_made',
+  'request_approved',
+  'request_declined',
+  'schedule_changed',
+] as const;
+
+/** Ids, dates and keywords alone: a name or free text here would outlive its owner's account. */
+const alertDetailsSchema = z
+  .object({
+    zoneId: field.id,
+    requestId: field.id,
+    punch: z.enum(PUNCH_KINDS),
+    punchId: z.string(),
+    refusal: z.string(),
+    from: field.date,
+    to: field.date,
+  })
+  .partial();
+
+const alertSchema = z.object({
+  id: field.id,
+  kind: z.enum(ALERT_KINDS),
+  /** Whom it is about. */
+  memberId: field.id,
+  shiftId: field.id.nullable(),
+  at: field.instant,
+  raisedAt: field.instant,
+  details: alertDetailsSchema,
+  title: z.string(),
+  body: z.string(),
+  /** The screen of the app that it leads to. */
+  path: z.string(),
+  unread: z.boolean(),
+});
+
+export type Alert = z.output<typeof alertSchema>;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+export type AlertDetails = z.output<typeof alertDetailsSchema>;
+
+export const alertsRoutes = defineRoutes({
+  listAlerts: {
+    method: 'GET',
+    path: '/alerts',
+    summary: "The caller's own alerts and, for a manager, the team's, newest first",
+    access: 'member',
+    query: pageQuery.extend({ language: field.language.optional() }),
+    reply: pageOf(alertSchema),
+  },
+  markAlertsRead: {
+    method: 'POST',
+    path: '/alerts/:id/read',
+    summary: 'Mark an alert and all older ones as read',
+    access: 'member',
+    params: idParams,
+  },
+});

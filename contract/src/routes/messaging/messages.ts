@@ -1,0 +1,104 @@
+import * as z from 'zod';
+import { field, idParams } from '../../fields';
+import { pageOf, pageQuery } from '../../lists';
+import { defineRoutes } from '../../route';
+
+export const ISSUE_STATUSES = ['open', 'in_progress', 'resolved'] as const;
+
+/** Counting stops here, since a badge shows no more than "99+". */
+export const MAX_UNREAD_COUNT = 100;
+
+const title = field.line(80);
+const issueStatus = z.enum(ISSUE_STATUSES);
+
+const messageSchema = z.object({
+  id: field.id,
+  title: z.string(),
+  body: z.string(),
+  authorId: field.id,
+  authorName: z.string(),
+  createdAt: field.instant,
+});
+
+const announcementSchema = messageSchema.extend({
+  unread: z.boolean(),
+  /** How many people have read it. Null unless the caller is a manager. */
+  readCount: z.int().nullable(),
+});
+
+const issueSchema = messageSchema.extend({ status: issueStatus, updatedAt: field.instant });
+
+export type Announcement = z.output<typeof announcementSchema>;
+export type Issue = z.output<typeof issueSchema>;
+export type IssueStatus = Issue['status'];
+
+export const messagesRoutes = defineRoutes({
+  getUnreadCounts: {
+    method: 'GET',
+    path: '/unread',
+    summary: 'How many announcements, alerts and, for a manager, open issues await the caller',
+    access: 'member',
+    reply: z.object({ announcements: z.int(), alerts: z.int(), issues: z.int() }),
+  },
+  listAnnouncements: {
+    method: 'GET',
+    path: '/announcements',
+    summary: "The company's announcements, newest first",
+    access: 'member',
+    query: pageQuery,
+    reply: pageOf(announcementSchema),
+  },
+  publishAnnouncement: {
+    method: 'POST',
+    path: '/announcements',
+    summary: 'Publish an announcement to the whole company',
+    access: 'manager',
+    body: z.object({ title, body: field.text(4000) }),
+    reply: announcementSchema,
+  },
+  deleteAnnouncement: {
+    method: 'DELETE',
+    path: '/announcements/:id',
+    summary: 'Take an announcement down',
+    access: 'manager',
+    params: idParams,
+  },
+  markAnnouncementRead: {
+    method: 'POST',
+    path: '/announcements/:id/read',
+    summary: 'Mark an announcement as read',
+    access: 'member',
+    params: idParams,
+  },
+  markAllAnnouncementsRead: {
+    method: 'POST',
+    path: '/announcements/read',
+    summary: 'Mark every announcement as read',
+    access: 'member',
+  },
+  listIssues: {
+    method: 'GET',
+    path: '/issues',
+    summary: "The caller's own issues or, for a manager, everyone's, newest first",
+    access: 'member',
+    query: pageQuery.extend({ status: issueStatus.optional() }),
+    reply: pageOf(issueSchema),
+  },
+  reportIssue: {
+    method: 'POST',
+    path: '/issues',
+    summary: 'Report a problem to the managers',
+    access: 'member',
+    body: z.object({ title, body: field.text(1000) }),
+    reply: issueSchema,
+  },
+  setIssueStatus: {
+    method: 'PATCH',
+    path: '/issues/:id',
+    summary: "Change an issue's status, and tell its author",
+    access: 'manager',
+    params: idParams,
+    body: z.object({ status: issueStatus }),
+    reply: issueSchema,
+  },
+});

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { defineRoutes } from '../../route';
+
+export const setupRoutes = defineRoutes({
+  getSetup: {
+    method: 'GET',
+    path: '/setup',
+    summary: 'How far the company has been set up',
+    access: 'manager',
+    reply: z.object({
+      zones: z.int(),
+      hasSchedule: z.boolean(),
+      hasEmployees: z.boolean(),
+      hasRates: z.boolean(),
+    }),
+  },
+});

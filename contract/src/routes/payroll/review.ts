@@ -1,0 +1,99 @@
+import { FIX_BASES, SHIFT_EDGES } from '@attendance/domain/corrections';
+import * as z from 'zod';
+import { field, idParams } from '../../fields';
+import { defineRoutes } from '../../route';
+import { reasonSchema, requestSchema } from '../clock/corrections';
+import { shiftSchema } from '../clock/shifts';
+
+/** Of each kind. The rest move up as these are decided. */
+export const MAX_REVIEW_ITEMS = 250;
+
+/** A difference in one person's totals. `pay` is null where they have no rate. */
+const effect = z.object({
+  workedMinutes: z.int(),
+  overtimeMinutes: z.int(),
+  pay: field.money.nullable(),
+});
+
+const fix = z.object({
+  /** Null for a new shift. */
+  shift: shiftSchema.pick({ id: true, startAt: true, endAt: true, flags: true }).nullable(),
+  startAt: field.instant,
+  endAt: field.instant.nullable(),
+  basis: z.enum(FIX_BASES),
+  effect,
+});
+
+const about = z.object({ id: field.id, memberId: field.id, employee: z.string() });
+const occasion = about.extend({
+  at: field.instant,
+  /** Its day, or that of the shift it would change, is locked, so there is no fix. */
+  locked: z.boolean(),
+  fix: fix.nullable(),
+});
+
+const reviewItem = z.discriminatedUnion('kind', [
+  occasion.extend({ kind: z.literal('request'), request: requestSchema }),
+  occasion.extend({ kind: z.literal('shift'), shift: shiftSchema, earns: effect }),
+  occasion.extend({
+    kind: z.literal('refused_punch'),
+    edge: z.enum(SHIFT_EDGES),
+    refusal: z.string(),
+  }),
+  about.extend({ kind: z.literal('missing_rate'), overtimeMinutes: z.int() }),
+]);
+
+const counts = z.object({
+  shifts: z.int(),
+  refusedPunches: z.int(),
+  requests: z.int(),
+  missingRates: z.int(),
+  /** Includes what is beyond the list's limit. */
+  total: z.int(),
+});
+
+export type PayEffect = z.output<typeof effect>;
+export type ReviewFix = z.output<typeof fix>;
+export type ReviewItem = z.output<typeof reviewItem>;
+
+export const reviewRoutes = defineRoutes({
+  getReview: {
+    method: 'GET',
+    path: '/review',
+    summary: 'What needs a decision, oldest first, each with its likely fix and what that costs',
+    access: 'manager',
+    reply: z.object({
+      items: z.array(reviewItem),
+      hasMore: z.boolean(),
+      /** People with shifts and no rate, where there are too many of them to list. Otherwise 0. */
+      unlistedWithoutRate: z.int(),
+      /** Running shifts that began before today. They need no decision, but a lock waits for them. */
+      openSinceYesterday: z.int(),
+    }),
+  },
+  getReviewCounts: {
+    method: 'GET',
+    path: '/review/counts',
+    summary: 'How many items of each kind the review list has',
+    access: 'manager',
+    reply: counts,
+  },
+  acceptShifts: {
+    method: 'POST',
+    path: '/review/accept',
+    summary: 'Review flagged shifts as they stand, leaving any that is open or earns overtime',
+    access: 'manager',
+    body: z.object({
+      shiftIds: z.array(field.id).min(1).max(MAX_REVIEW_ITEMS),
+      reason: reasonSchema,
+    }),
+    reply: z.object({ accepted: z.int() }),
+  },
+  dismissRefusedPunch: {
+    method: 'POST',
+    path: '/review/refused-punches/:id/dismiss',
+    summary: 'Take a refused punch off the list without changing any hours',
+    access: 'manager',
+    params: idParams,
+  },
+});

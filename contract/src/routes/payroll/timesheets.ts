@@ -1,0 +1,91 @@
+import { ABSENCE_KINDS } from '@attendance/domain/schedules';
+import * as z from 'zod';
+import { field } from '../../fields';
+import { periodQuery } from '../../period';
+import { defineRoutes } from '../../route';
+import { holidaySchema } from '../terms/holidays';
+import { payRuleSchema } from '../terms/pay-rules';
+import { memberPeriodQuery, shiftSchema } from '../clock/shifts';
+
+export const totalsSchema = z.object({
+  workedMinutes: z.int(),
+  overtimeMinutes: z.int(),
+  /** The whole pay for the overtime minutes. Null where any of them has no rate. */
+  pay: field.money.nullable(),
+  /** A shift that runs over several days is counted on the first of them in the period. */
+  shiftsToReview: z.int(),
+});
+
+/** `minutes` is what it did to the worked time: negative where it took some away. */
+const adjustment = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('break'), minutes: z.int() }),
+  z.object({
+    kind: z.enum(['grace', 'rounding']),
+    minutes: z.int(),
+    edge: z.enum(['start', 'end']),
+    punched: field.time,
+    counted: field.time,
+  }),
+]);
+
+const timesheetDay = totalsSchema.extend({
+  date: field.date,
+  scheduledMinutes: z.int(),
+  ordinaryMinutes: z.int(),
+  hourlyRate: z.string().nullable(),
+  /** Each amount is minutes × the day's rate × the rule's multiplier ÷ 60. */
+  lines: z.array(
+    z.object({ rule: payRuleSchema, minutes: z.int(), amount: field.money.nullable() }),
+  ),
+  adjustments: z.array(adjustment),
+  holiday: holidaySchema.nullable(),
+  absence: z.enum(ABSENCE_KINDS).nullable(),
+  locked: z.boolean(),
+  /** They were an employee, or worked, at some time that day. */
+  employed: z.boolean(),
+  /** A shift that is split at midnight is listed on each of its days. */
+  shifts: z.array(shiftSchema.extend({ zoneName: z.string().nullable() })),
+});
+
+const periodFigures = totalsSchema.extend({
+  from: field.date,
+  to: field.date,
+  currency: z.string(),
+  /** False while missing hours make all of someone's work overtime. */
+  hasSchedule: z.boolean(),
+  lockedThrough: field.date.nullable(),
+});
+
+const person = { memberId: field.id, employee: z.string(), payrollId: z.string().nullable() };
+
+const timesheet = periodFigures.extend({ ...person, days: z.array(timesheetDay) });
+const reportRow = totalsSchema.extend(person);
+const report = periodFigures.extend({
+  rows: z.array(reportRow),
+  days: z.array(totalsSchema.extend({ date: field.date })),
+});
+
+export type TimesheetDay = z.output<typeof timesheetDay>;
+export type Timesheet = z.output<typeof timesheet>;
+export type ReportRow = z.output<typeof reportRow>;
+export type Report = z.output<typeof report>;
+
+export const timesheetsRoutes = defineRoutes({
+  getTimesheet: {
+    method: 'GET',
+    path: '/timesheet',
+    summary: "One member's totals, and every day of the period with its shifts and arithmetic",
+    access: 'member',
+    query: memberPeriodQuery,
+    reply: timesheet,
+  },
+  getReport: {
+    method: 'GET',
+    path: '/reports',
+    summary: 'Totals for the company, for each person by name, and for each day',
+    access: 'manager',
+    slow: true,
+    query: periodQuery,
+    reply: report,
+  },
+});

@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import { field, personName } from '../../fields';
+import { MEMBER_STATUSES, ROLES } from '../../membership';
+import { defineRoutes } from '../../route';
+import { companySchema } from '../company/profile';
+
+const meSchema = z.object({
+  id: field.id,
+  email: z.string(),
+  displayName: z.string(),
+  language: field.language,
+  locationConsent: z.boolean(),
+  consentChangedAt: field.instant.nullable(),
+  sessionExpiresAt: field.instant,
+  membership: z
+    .object({ id: field.id, role: z.enum(ROLES), status: z.enum(MEMBER_STATUSES) })
+    .nullable(),
+  company: companySchema.nullable(),
+});
+
+export type Me = z.output<typeof meSchema>;
+
+export const accountRoutes = defineRoutes({
+  getMe: {
+    method: 'GET',
+    path: '/me',
+    summary: 'The caller, with their active membership and its company',
+    access: 'user',
+    reply: meSchema,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the name or language, or give or withdraw consent to location',
+    access: 'user',
+    body: z
+      .object({ displayName: personName, language: field.language, locationConsent: z.boolean() })
+      .partial(),
+    reply: meSchema,
+  },
+  downloadMyData: {
+    method: 'GET',
+    path: '/me/data',
+    summary: 'All that is held on the caller, in every company they have been in',
+    access: 'user',
+    download: 'application/json',
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete the account; its shifts and rates stay in reports as "Former employee"',
+    access: 'user',
+    refusals: ['sole_manager'],
+  },
+  deleteCompany: {
+    method: 'DELETE',
+    path: '/company',
+    summary: "Delete the company and all its records; its members' accounts stay",
+    access: 'manager',
+    slow: true,
+  },
+});

@@ -1,0 +1,98 @@
+import * as z from 'zod';
+import { field, idParams, personName } from '../../fields';
+import { listOf } from '../../lists';
+import { MEMBER_STATUSES, ROLES } from '../../membership';
+import { defineRoutes } from '../../route';
+import { hourlyRateSchema } from '../terms/rates';
+
+/** Removed people count too. */
+export const MAX_MEMBERS = 50_000;
+
+export const payrollIdSchema = field.line(64);
+
+const memberSchema = z.object({
+  id: field.id,
+  displayName: z.string(),
+  role: z.enum(ROLES),
+  status: z.enum(MEMBER_STATUSES),
+  /** The rate in force today. */
+  hourlyRate: z.string().nullable(),
+  /** Their account's address, or else the one that a manager entered. */
+  email: z.string().nullable(),
+  payrollId: z.string().nullable(),
+  /** `claimed`: someone signed in with `email` and waits for a manager to confirm it. */
+  account: z.enum(['none', 'claimed', 'joined', 'deleted']),
+});
+
+export type Member = z.output<typeof memberSchema>;
+
+const memberDetails = z.object({
+  displayName: personName,
+  email: field.email.nullish(),
+  payrollId: payrollIdSchema.nullish(),
+});
+
+export const membersRoutes = defineRoutes({
+  listMembers: {
+    method: 'GET',
+    path: '/members',
+    summary: 'Everyone in the company, removed people too, by name',
+    access: 'manager',
+    reply: listOf(memberSchema),
+  },
+  getMember: {
+    method: 'GET',
+    path: '/members/:id',
+    summary: 'One member',
+    access: 'manager',
+    params: idParams,
+    reply: memberSchema,
+  },
+  addMember: {
+    method: 'POST',
+    path: '/members',
+    summary: 'Add an employee who has no account',
+    access: 'manager',
+    body: memberDetails.extend({ hourlyRate: hourlyRateSchema.nullish() }),
+    reply: memberSchema,
+    refusals: ['too_many_members'],
+  },
+  updateMember: {
+    method: 'PATCH',
+    path: '/members/:id',
+    summary:
+      'Promote, demote, remove, restore or edit a member; without a role, they are restored as an employee',
+    access: 'manager',
+    params: idParams,
+    body: memberDetails.extend({ role: z.enum(ROLES), status: z.enum(MEMBER_STATUSES) }).partial(),
+    reply: memberSchema,
+    refusals: ['sole_manager', 'account_required', 'account_deleted', 'in_another_company'],
+  },
+  confirmTakeover: {
+    method: 'POST',
+    path: '/members/:id/takeover',
+    summary: 'Give a row to the account that claimed it; to refuse, change or clear its address',
+    access: 'manager',
+    params: idParams,
+    reply: memberSchema,
+    refusals: ['not_claimed', 'in_another_company'],
+  },
+  linkMember: {
+    method: 'POST',
+    path: '/members/:id/link',
+    summary:
+      'Make one member of a row with no account and someone who joined under another address',
+    access: 'manager',
+    params: idParams,
+    body: z.object({ memberId: field.id }),
+    reply: memberSchema,
+    refusals: ['not_linkable', 'overlap', 'period_locked'],
+  },
+  leaveCompany: {
+    method: 'DELETE',
+    path: '/me/membership',
+    summary: 'Leave the company',
+    access: 'member',
+    refusals: ['sole_manager'],
+  },
+});

@@ -1,0 +1,77 @@
+import * as z from 'zod';
+import { field, idParams } from '../../fields';
+import { listOf } from '../../lists';
+import { defineRoutes } from '../../route';
+import { blockSchema, cycleInput, memberIdsInput } from '../../working-hours';
+
+export const MAX_PATTERNS = 100;
+
+const patternDetails = z.object({ name: field.line(80), days: cycleInput });
+
+const patternSchema = z.object({
+  id: field.id,
+  name: z.string(),
+  /** As last edited. */
+  days: z.array(z.array(blockSchema)),
+  /** When those days take over, if that is still to come. */
+  changesOn: field.date.nullable(),
+  /** Once someone has been given it, its length is fixed and its edits have dates. */
+  everUsed: z.boolean(),
+  /** Who follows it now, or will. */
+  members: z.array(
+    z.object({ id: field.id, displayName: z.string(), from: field.date, firstDay: field.date }),
+  ),
+});
+
+export type Pattern = z.output<typeof patternSchema>;
+
+export const patternsRoutes = defineRoutes({
+  listPatterns: {
+    method: 'GET',
+    path: '/patterns',
+    summary: 'The repeating patterns, and who follows each',
+    access: 'manager',
+    reply: listOf(patternSchema),
+  },
+  createPattern: {
+    method: 'POST',
+    path: '/patterns',
+    summary: 'Add a pattern that repeats over any number of days',
+    access: 'manager',
+    body: patternDetails,
+    reply: z.object({ id: field.id }),
+    refusals: ['too_many_patterns'],
+  },
+  updatePattern: {
+    method: 'PATCH',
+    path: '/patterns/:id',
+    summary: 'Rename a pattern, or change its hours from today or a later date',
+    access: 'manager',
+    params: idParams,
+    body: patternDetails.extend({ from: field.date }).partial(),
+    refusals: ['pattern_length_fixed'],
+  },
+  archivePattern: {
+    method: 'DELETE',
+    path: '/patterns/:id',
+    summary: 'Take a pattern out of use; past days keep its hours',
+    access: 'manager',
+    params: idParams,
+    refusals: ['pattern_in_use'],
+  },
+  assignPattern: {
+    method: 'POST',
+    path: '/patterns/:id/members',
+    summary:
+      'Give a pattern to members from a date; it is at its first day on firstDay, or else on that date',
+    access: 'manager',
+    slow: true,
+    params: idParams,
+    body: z.object({
+      memberIds: memberIdsInput,
+      from: field.date.optional(),
+      firstDay: field.date.optional(),
+    }),
+    refusals: ['period_locked'],
+  },
+});

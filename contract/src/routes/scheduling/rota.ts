@@ -1,0 +1,70 @@
+import { ABSENCE_KINDS } from '@attendance/domain/schedules';
+import * as z from 'zod';
+import { field, idParams } from '../../fields';
+import { periodQuery } from '../../period';
+import { defineRoutes } from '../../route';
+import { blockSchema, dayInput } from '../../working-hours';
+
+export const MY_SCHEDULE_DAYS = 14;
+
+const absenceKind = z.enum(ABSENCE_KINDS).nullable();
+
+const rotaDay = z.object({
+  blocks: z.array(blockSchema).readonly(),
+  absence: absenceKind,
+  /** A one-day change has replaced the usual blocks. */
+  changed: z.boolean(),
+});
+
+const rotaMember = z.object({
+  id: field.id,
+  displayName: z.string(),
+  /** What they follow on the week's last day. */
+  follows: z.enum(['company', 'own', 'pattern']),
+  patternName: z.string().nullable(),
+  /** For each date, a place in `distinctDays`. */
+  days: z.array(z.int()),
+});
+
+export type RotaDay = z.output<typeof rotaDay>;
+export type RotaMember = z.output<typeof rotaMember>;
+
+export const rotaRoutes = defineRoutes({
+  getRota: {
+    method: 'GET',
+    path: '/rota',
+    summary: "Every active member's hours on seven days",
+    access: 'manager',
+    query: z.object({ from: field.date }),
+    reply: z.object({
+      from: field.date,
+      distinctDays: z.array(rotaDay),
+      members: z.array(rotaMember),
+    }),
+  },
+  getMySchedule: {
+    method: 'GET',
+    path: '/me/schedule',
+    summary: "The caller's hours for two weeks from today",
+    access: 'member',
+    reply: z.object({ days: z.array(rotaDay.extend({ date: field.date })) }),
+  },
+  changeDay: {
+    method: 'PUT',
+    path: '/members/:id/days/:date',
+    summary: "Change a member's hours on one day: no blocks is a day off, and null the usual hours",
+    access: 'manager',
+    params: idParams.extend({ date: field.date }),
+    body: z.object({ blocks: dayInput.nullable() }),
+    refusals: ['period_locked'],
+  },
+  setAbsence: {
+    method: 'PUT',
+    path: '/members/:id/absence',
+    summary: 'Mark leave or sickness on a range of days, or with null take the marks off',
+    access: 'manager',
+    params: idParams,
+    body: periodQuery.safeExtend({ kind: absenceKind }),
+    refusals: ['period_locked'],
+  },
+});

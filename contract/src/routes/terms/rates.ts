@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { because, field, idParams } from '../../fields';
+import { listOf } from '../../lists';
+import { defineRoutes } from '../../route';
+
+export const hourlyRateSchema = z
+  .string()
+  .refine(
+    (value) => /^\d{1,10}(\.\d{1,4})?$/.test(value),
+    because('rate_format', 'Write a rate such as "12.50": not negative, with at most 4 places'),
+  );
+
+export const newRateSchema = z.object({
+  hourlyRate: hourlyRateSchema,
+  from: field.date.optional(),
+});
+
+const rateSchema = z.object({
+  from: field.date,
+  hourlyRate: z.string(),
+  /** It was entered first, so it also holds on the days before every rate's `from`. */
+  coversEarlier: z.boolean(),
+});
+
+export type RateRow = z.output<typeof rateSchema>;
+
+export const ratesRoutes = defineRoutes({
+  listRates: {
+    method: 'GET',
+    path: '/members/:id/rates',
+    summary: "A member's hourly rates, latest first; another member's need a manager",
+    access: 'member',
+    params: idParams,
+    reply: listOf(rateSchema).extend({ employee: z.string() }),
+  },
+  setRate: {
+    method: 'PUT',
+    path: '/members/:id/rate',
+    summary: 'Set an hourly rate from a date, today by default, replacing one of the same date',
+    access: 'manager',
+    params: idParams,
+    body: newRateSchema,
+    reply: rateSchema.omit({ coversEarlier: true }),
+    refusals: ['period_locked'],
+  },
+  removeRate: {
+    method: 'DELETE',
+    path: '/members/:id/rates/:from',
+    summary: 'Remove a rate that was entered by mistake',
+    access: 'manager',
+    params: idParams.extend({ from: field.date }),
+    refusals: ['period_locked'],
+  },
+});

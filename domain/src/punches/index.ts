@@ -1,0 +1,2 @@
+export * from './punch-time';
+export * from './qr-payload';

@@ -1,0 +1,39 @@
+import type { Instant } from '@attendance/domain/calendar';
+import { boolean, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { digest, id, instant, json, unicode } from '../columns';
+
+export const displays = mysqlTable(
+  'displays',
+  {
+    companyId: id().notNull(),
+    id: id().notNull(),
+    name: unicode({ length: 80 }).notNull(),
+    zoneId: id().notNull(),
+    kiosk: boolean().notNull(),
+    pairingCodeHash: digest().unique('by_pairing_code'),
+    pairingExpiresAt: instant(),
+    /** Null until a device is paired. */
+    tokenHash: digest().unique('by_token'),
+    pairedAt: instant(),
+    lastSeenAt: instant(),
+    /** The end of the last minute for which it is known to hold the ordinary code. */
+    inContactUntil: instant().notNull(),
+    /** The whole minutes before that in which it did not, as far back as a punch can be late. */
+    outages: json().$type<{ from: Instant; until: Instant }[]>().notNull(),
+  },
+  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.id] })],
+);
+
+export type DisplayRow = typeof displays.$inferSelect;
+
+export const kioskPins = mysqlTable(
+  'kiosk_pins',
+  {
+    companyId: id().notNull(),
+    memberId: id().notNull(),
+    salt: digest().notNull(),
+    pinHash: digest().notNull(),
+    setAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.memberId] })],
+);

@@ -1,0 +1,51 @@
+import type { MemberStatus, Role } from '@attendance/contract';
+import { sql } from 'drizzle-orm';
+import { boolean, index, mysqlTable, primaryKey, tinyint, unique } from 'drizzle-orm/mysql-core';
+import { id, instant, keyword, unicode } from '../columns';
+
+export const members = mysqlTable(
+  'members',
+  {
+    companyId: id().notNull(),
+    id: id().notNull(),
+    /** Null for someone with no account. */
+    userId: id(),
+    displayName: unicode({ length: 80 }).notNull(),
+    /** As a manager entered it, for offering the row to that account. */
+    email: unicode({ length: 254 }),
+    /** When that account asked for the row, while a manager has yet to confirm it. */
+    claimedAt: instant(),
+    /** The row that this one became part of. It stays only because locked figures may name it. */
+    linkedTo: id(),
+    /** Its account was deleted. */
+    isErased: boolean().notNull().default(false),
+    payrollId: unicode({ length: 64 }),
+    role: keyword().$type<Role>().notNull(),
+    status: keyword().$type<MemberStatus>().notNull(),
+    isActive: tinyint().generatedAlwaysAs(sql`if(status = 'active', 1, null)`, { mode: 'stored' }),
+    joinedAt: instant().notNull(),
+    /** Set where a night kept whole carries the member's last locked day past midnight. */
+    lockedUntil: instant(),
+  },
+  (table) => [
+    primaryKey({ name: 'pk', columns: [table.companyId, table.id] }),
+    unique('one_active_membership').on(table.userId, table.isActive),
+    index('by_email').on(table.email),
+  ],
+);
+
+export type MemberRow = typeof members.$inferSelect;
+
+/** When each member was an active employee, which decides who has a row in a month's report. */
+export const employments = mysqlTable(
+  'employments',
+  {
+    companyId: id().notNull(),
+    memberId: id().notNull(),
+    startAt: instant().notNull(),
+    endAt: instant(),
+  },
+  (table) => [
+    primaryKey({ name: 'pk', columns: [table.companyId, table.memberId, table.startAt] }),
+  ],
+);

@@ -1,0 +1,18 @@
+import { boolean, double, mysqlTable, primaryKey, smallint } from 'drizzle-orm/mysql-core';
+import { id, unicode } from '../columns';
+
+export const zones = mysqlTable(
+  'zones',
+  {
+    companyId: id().notNull(),
+    id: id().notNull(),
+    name: unicode({ length: 80 }).notNull(),
+    lat: double().notNull(),
+    lng: double().notNull(),
+    radiusM: smallint().notNull(),
+    archived: boolean().notNull().default(false),
+  },
+  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.id] })],
+);
+
+export type ZoneRow = typeof zones.$inferSelect;

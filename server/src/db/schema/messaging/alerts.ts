@@ -1,0 +1,36 @@
+import type { AlertDetails, AlertKind } from '@attendance/contract';
+import { boolean, index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { id, instant, json, keyword } from '../columns';
+
+export const alerts = mysqlTable(
+  'alerts',
+  {
+    companyId: id().notNull(),
+    id: id().notNull(),
+    kind: keyword().$type<AlertKind>().notNull(),
+    /** Whom it is about. */
+    memberId: id().notNull(),
+    shiftId: id(),
+    /** When its cause happened, which for a late punch is well before it was raised. */
+    at: instant().notNull(),
+    raisedAt: instant().notNull(),
+    details: json().$type<AlertDetails>().notNull(),
+    forManagers: boolean().notNull(),
+    /** A refused punch that no manager has dealt with yet. */
+    needsReview: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'pk', columns: [table.companyId, table.id] }),
+    index('by_member').on(table.companyId, table.memberId, table.id),
+    index('for_managers').on(table.companyId, table.forManagers, table.id),
+    index('by_review').on(table.companyId, table.needsReview),
+  ],
+);
+
+export type AlertRow = typeof alerts.$inferSelect;
+
+export const alertReads = mysqlTable(
+  'alert_reads',
+  { companyId: id().notNull(), memberId: id().notNull(), throughAlertId: id().notNull() },
+  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.memberId] })],
+);

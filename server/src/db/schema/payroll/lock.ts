@@ -1,0 +1,43 @@
+import type { PayDay } from '@attendance/domain/pay';
+import type { AbsenceKind } from '@attendance/domain/schedules';
+import { index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { id, instant, json, localDate, unicode } from '../columns';
+
+/** A field that is left out was zero or empty. Every later release must go on reading this shape. */
+export type StoredDay = Pick<PayDay, 'date'> &
+  Partial<PayDay<string> & { absence: AbsenceKind | null; hasRow: boolean }>;
+
+/**
+ * One person's figures for the part of a month that one lock added. Unlocking leaves the rows for
+ * the next lock to replace, so that a report under way never finds them gone.
+ */
+export const lockedFigures = mysqlTable(
+  'locked_figures',
+  {
+    companyId: id().notNull(),
+    from: localDate().notNull(),
+    memberId: id().notNull(),
+    /** Days after it, or after the company's `lockedThrough`, no longer count. */
+    to: localDate().notNull(),
+    displayName: unicode({ length: 80 }).notNull(),
+    payrollId: unicode({ length: 64 }),
+    days: json().$type<StoredDay[]>().notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'pk', columns: [table.companyId, table.memberId, table.from] }),
+    index('by_date').on(table.companyId, table.from, table.to, table.displayName, table.payrollId),
+  ],
+);
+
+export const lockChanges = mysqlTable(
+  'lock_changes',
+  {
+    companyId: id().notNull(),
+    id: id().notNull(),
+    at: instant().notNull(),
+    managerId: id().notNull(),
+    previousThrough: localDate(),
+    through: localDate(),
+  },
+  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.id] })],
+);

@@ -1,0 +1,53 @@
+import type { AbsenceKind, Block, Cycle, ScheduleScope } from '@attendance/domain/schedules';
+import { boolean, index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { id, json, keyword, localDate, unicode } from '../columns';
+
+/** The dated hours of a company, of its patterns and of its members. */
+export const schedulePlans = mysqlTable(
+  'schedule_plans',
+  {
+    companyId: id().notNull(),
+    scope: keyword().$type<ScheduleScope>().notNull(),
+    ownerId: id().notNull(),
+    from: localDate().notNull(),
+    /** The day before the owner's next row begins, so that reading today skips all history. */
+    to: localDate().notNull(),
+    cycle: json().$type<Cycle>(),
+    patternId: id(),
+    firstDay: localDate(),
+    isFirst: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'pk', columns: [table.companyId, table.scope, table.ownerId, table.from] }),
+    index('by_end').on(table.companyId, table.scope, table.to),
+  ],
+);
+
+export type SchedulePlanRow = typeof schedulePlans.$inferSelect;
+
+export const schedulePatterns = mysqlTable(
+  'schedule_patterns',
+  {
+    companyId: id().notNull(),
+    id: id().notNull(),
+    name: unicode({ length: 80 }).notNull(),
+    archived: boolean().notNull().default(false),
+  },
+  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.id] })],
+);
+
+/** One-day changes, leave and sickness. */
+export const scheduleExceptions = mysqlTable(
+  'schedule_exceptions',
+  {
+    companyId: id().notNull(),
+    memberId: id().notNull(),
+    date: localDate().notNull(),
+    blocks: json().$type<Block[]>(),
+    absence: keyword().$type<AbsenceKind>(),
+  },
+  (table) => [
+    primaryKey({ name: 'pk', columns: [table.companyId, table.memberId, table.date] }),
+    index('by_date').on(table.companyId, table.date),
+  ],
+);

@@ -1,1 +1,0 @@
-export { limitFailures, refund, spend, type Allowance } from './allowance';

@@ -1,0 +1,36 @@
+import { rangeOf } from '@attendance/contract';
+import {
+  countAttendance,
+  sumAttendance,
+  type AttendanceCounts,
+} from '@attendance/domain/attendance';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { readCompany } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { lockedPartOf, unlockedPartOf } from '../../company/profile';
+import { employeesDuring } from './employees-during';
+import { readLockedAttendance } from './locked-attendance';
+import { readPeople } from './read-people';
+
+export const getAttendance: UseCase<'getAttendance'> = async ({ db, clock }, { caller, query }) => {
+  const company = await readCompany(db, caller.companyId);
+  const range = rangeOf(query);
+  const [locked, unlocked] = [lockedPartOf(company, range), unlockedPartOf(company, range)];
+
+  const countsOf = new Map<string, AttendanceCounts>();
+  function add(memberId: string, parts: AttendanceCounts[]): void {
+    countsOf.set(memberId, sumAttendance(parts.concat(countsOf.get(memberId) ?? [])));
+  }
+
+  if (locked) {
+    const people = await readPeople(db, company.id, wallClockOf(company.timeZone).spanOf(range));
+    for (const { id, employments } of people) if (employments.length > 0) add(id, []);
+    for (const row of await readLockedAttendance(db, company.id, locked)) add(row.memberId, [row]);
+  }
+  if (unlocked) {
+    const now = clock();
+    for await (const { memberId, days, shifts } of employeesDuring(db, company, unlocked))
+      add(memberId, countAttendance(days, shifts, now));
+  }
+  return { items: [...countsOf].map(([memberId, counts]) => ({ memberId, ...counts })) };
+};

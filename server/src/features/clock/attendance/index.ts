@@ -1,0 +1,8 @@
+import type { Feature } from '../../../feature';
+import { getAttendance } from './get-attendance';
+import { getWeeklyForecast } from './get-weekly-forecast';
+
+export const attendanceFeature: Feature = { useCases: { getAttendance, getWeeklyForecast } };
+
+export { storeAttendance } from './locked-attendance';
+export { readCurrentAttendance, type CurrentAttendance } from './read-current-attendance';

@@ -1,0 +1,28 @@
+import { expectedDaysIn, type ExpectedDaysOf } from '@attendance/domain/attendance';
+import { addDays, type DateRange } from '@attendance/domain/calendar';
+import { policyOn } from '@attendance/domain/pay';
+import type { Schedules } from '@attendance/domain/schedules';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import type { CompanyRow, Queryable } from '../../../db';
+import { loadHolidays } from '../../terms/holidays';
+import { loadPayPolicies } from '../../terms/pay-rules';
+import { loadSchedules } from '../../scheduling/schedules';
+
+export async function loadExpectations(
+  db: Queryable,
+  company: Pick<CompanyRow, 'id' | 'timeZone'>,
+  range: DateRange,
+): Promise<{ schedules: Schedules; daysOf: ExpectedDaysOf }> {
+  const [schedules, holidays, policies] = await Promise.all([
+    loadSchedules(db, company.id, range),
+    loadHolidays(db, company.id, { from: range.from, to: addDays(range.to, 1) }),
+    loadPayPolicies(db, company.id),
+  ]);
+  const daysOf = expectedDaysIn(range, {
+    wallClock: wallClockOf(company.timeZone),
+    schedules,
+    holidays,
+    graceMinutesOn: (date) => policyOn(policies, date).graceMinutes,
+  });
+  return { schedules, daysOf };
+}

@@ -1,0 +1,45 @@
+import { DAY, type Instant } from '@attendance/domain/calendar';
+import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
+import { and, eq, gte, or } from 'drizzle-orm';
+import {
+  prepared,
+  selectPlain,
+  shifts,
+  type Queryable,
+  type ShiftRow,
+  type Slots,
+} from '../../../db';
+import { groupByMember } from '../../../lib/group-by';
+
+const { memberId, id, zoneId, startAt, endAt, startMethod, endMethod } = shifts;
+const columns = { memberId, id, zoneId, startAt, endAt, startMethod, endMethod };
+
+export type RecentShift = Pick<ShiftRow, keyof typeof columns>;
+
+const readRows = prepared((db, which: Slots<'companyId' | 'earliest' | 'dayAgo' | 'midnight'>) =>
+  selectPlain(db, columns, (select) =>
+    select
+      .from(shifts, { forceIndex: 'by_start' })
+      .where(
+        and(
+          eq(shifts.companyId, which.companyId),
+          gte(startAt, which.earliest),
+          or(gte(startAt, which.dayAgo), gte(endAt, which.midnight)),
+          eq(shifts.voided, false),
+        ),
+      )
+      .orderBy(startAt),
+  ),
+);
+
+/** Each member's shifts of today and of the last 24 hours, oldest first. No older row is read. */
+export function readRecentShifts(
+  db: Queryable,
+  companyId: string,
+  midnight: Instant,
+  now: Instant,
+): Promise<Map<string, RecentShift[]>> {
+  const dayAgo = now - DAY;
+  const earliest = Math.min(dayAgo, midnight - MAX_OPEN_SHIFT);
+  return readRows(db, { companyId, earliest, dayAgo, midnight }).then(groupByMember);
+}

@@ -1,0 +1,89 @@
+import type { Instant } from '@attendance/domain/calendar';
+import type { ShiftFlag } from '@attendance/domain/shifts';
+import type { ShiftRow } from '../../../db';
+import { invalidInput, Refusal } from '../../../refusal';
+import type { Timecard } from '../shifts';
+
+/** A time that is left out stays as it is stored. */
+export type Correction =
+  | { shiftId: null; startAt: Instant; endAt: Instant | null; zoneId?: string | null }
+  | {
+      shiftId: string;
+      startAt?: Instant | null;
+      endAt?: Instant | null;
+      /** The manager vouches only for what changes, so a doubtful end stays up for review. */
+      onlyWhatChanges?: boolean;
+    };
+
+const DOUBTS_ABOUT_THE_END: readonly ShiftFlag[] = [
+  'timed_out',
+  'ended_outside',
+  'exit_unconfirmed',
+  'break_unconfirmed',
+];
+
+export function hasDoubtfulEnd({ flags }: Pick<ShiftRow, 'flags'>): boolean {
+  return flags.some((flag) => DOUBTS_ABOUT_THE_END.includes(flag));
+}
+
+/** Adds or changes a shift on a manager's word, which also reviews it. */
+export function applyCorrection(
+  card: Timecard,
+  correction: Correction,
+  managerId: string,
+  reason?: string,
+): { shift: ShiftRow; hasNewTimes: boolean } {
+  const cause = { actor: { kind: 'member' as const, id: managerId }, reason };
+  if (correction.shiftId === null) {
+    const { startAt, endAt, zoneId = null } = correction;
+    assertPast(correction, card.now);
+    if (startAt === endAt) {
+      const message = 'The end is the same as the start';
+      throw invalidInput({ field: 'endAt', reason: 'empty_shift', message });
+    }
+    if (endAt === null && card.member.status !== 'active') {
+      const message = 'Someone who has left cannot be on shift';
+      throw invalidInput({ field: 'endAt', reason: 'leaver_on_shift', message });
+    }
+    const endMethod = endAt === null ? null : 'manager';
+    const shift = card.add(
+      { zoneId, startAt, endAt, startMethod: 'manager', endMethod, flags: [] },
+      { ...cause, action: 'added' },
+    );
+    return { shift, hasNewTimes: true };
+  }
+
+  const stored = shiftOn(card, correction.shiftId);
+  const changes = changesTo(stored, correction);
+  assertPast(changes, card.now);
+  const hasNewTimes = Object.keys(changes).length > 0;
+  const action = hasNewTimes ? 'corrected' : 'reviewed';
+  const needsReview =
+    Boolean(correction.onlyWhatChanges) &&
+    stored.needsReview &&
+    hasDoubtfulEnd({ ...stored, ...changes });
+  const shift = card.change(stored, { ...changes, needsReview }, { ...cause, action });
+  return { shift, hasNewTimes };
+}
+
+/** For a shift that is known to be the member's and within the card's reach. */
+export function shiftOn(card: Timecard, shiftId: string): ShiftRow {
+  const shift = card.shifts.find(({ id }) => id === shiftId);
+  if (!shift) throw new Refusal('shift_voided');
+  return shift;
+}
+
+function changesTo(stored: ShiftRow, { startAt, endAt }: Correction): Partial<ShiftRow> {
+  const flags = stored.flags.filter((flag) => !DOUBTS_ABOUT_THE_END.includes(flag));
+  return {
+    ...(startAt && startAt !== stored.startAt && { startAt, startMethod: 'manager' }),
+    ...(endAt && endAt !== stored.endAt && { endAt, endMethod: 'manager', flags }),
+  };
+}
+
+function assertPast(times: Pick<Correction, 'startAt' | 'endAt'>, now: Instant): void {
+  for (const field of ['startAt', 'endAt'] as const) {
+    if ((times[field] ?? now) > now)
+      throw invalidInput({ field, reason: 'in_future', message: 'That time has not come yet' });
+  }
+}

@@ -1,0 +1,44 @@
+import type { Instant } from '@attendance/domain/calendar';
+import {
+  fixForPunch,
+  fixOf,
+  type Evidence,
+  type SuggestedFix,
+} from '@attendance/domain/corrections';
+import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
+import type { MemberKey } from '../../../callers';
+import { readCompany, type RequestRow, type ShiftRow, type Transaction } from '../../../db';
+import { punchOf } from '../requests';
+import { gatherEvidence } from './gather-evidence';
+
+/**
+ * What approving would do now. A punch is judged afresh, since its other half may have come in
+ * after it. Null where a manager must give the times.
+ */
+export function fixForRequest(
+  request: RequestRow,
+  shift: ShiftRow | null,
+  evidence: Evidence,
+): SuggestedFix | null {
+  const { startAt, endAt } = request;
+  const punch = punchOf(request);
+  if (punch) return fixForPunch(punch, evidence);
+  if (shift && !shift.voided) {
+    const fix = fixOf(shift, 'asked', { startAt: startAt ?? undefined, endAt: endAt ?? undefined });
+    // The shift may have been moved since, away from the one time that was asked for.
+    const length = (fix.endAt ?? fix.startAt) - fix.startAt;
+    return length >= 0 && length <= MAX_SHIFT_LENGTH ? fix : null;
+  }
+  return startAt && endAt ? { shiftId: null, startAt, endAt, basis: 'asked' } : null;
+}
+
+export async function evidenceAround(
+  tx: Transaction,
+  { companyId, memberId }: MemberKey,
+  at: Instant,
+  now: Instant,
+): Promise<Evidence> {
+  const event = { memberId, at };
+  const evidenceFor = await gatherEvidence(tx, await readCompany(tx, companyId), [event], now);
+  return evidenceFor(event);
+}

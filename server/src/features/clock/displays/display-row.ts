@@ -1,0 +1,29 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { DisplayCaller } from '../../../callers';
+import { displays, type DisplayRow, type Queryable, type Transaction } from '../../../db';
+import { hashToken } from '../../../lib/secrets';
+import { found } from '../../../refusal';
+
+export function isDisplay({ companyId, displayId }: DisplayCaller): SQL | undefined {
+  return and(eq(displays.companyId, companyId), eq(displays.id, displayId));
+}
+
+export async function readDisplay(db: Queryable, display: DisplayCaller): Promise<DisplayRow> {
+  return found(await db.select().from(displays).where(isDisplay(display)));
+}
+
+export async function lockDisplay(tx: Transaction, display: DisplayCaller): Promise<DisplayRow> {
+  return found(await tx.select().from(displays).where(isDisplay(display)).for('update'));
+}
+
+/** Never cached, so that revoking bites at once on every server process. */
+export async function findDisplay(
+  db: Queryable,
+  token: string,
+): Promise<DisplayCaller | undefined> {
+  const [display] = await db
+    .select({ companyId: displays.companyId, displayId: displays.id })
+    .from(displays)
+    .where(eq(displays.tokenHash, hashToken(token)));
+  return display;
+}

@@ -1,0 +1,10 @@
+import type { DisplayCaller } from '../../../callers';
+import type { DisplayRow, Queryable } from '../../../db';
+import { Refusal } from '../../../refusal';
+import { readDisplay } from '../displays';
+
+export async function readKiosk(db: Queryable, caller: DisplayCaller): Promise<DisplayRow> {
+  const display = await readDisplay(db, caller);
+  if (!display.kiosk) throw new Refusal('kiosk_off');
+  return display;
+}

@@ -1,0 +1,47 @@
+import { REMINDER_DELAY_MINUTES, REMINDER_KINDS, type ReminderKind } from '@attendance/contract';
+import { MINUTE, type Instant, type Span } from '@attendance/domain/calendar';
+import type { CurrentAttendance } from '../attendance';
+
+type PersonToday = CurrentAttendance['people'][number];
+
+export interface DueReminders {
+  /** The members whom each kind is about. */
+  about: Record<ReminderKind, string[]>;
+  /** When the next may fall due, as the schedules stand. */
+  nextAt: Instant;
+}
+
+/** The reminders whose time came after `since` and by `now`, and whose cause still holds. */
+export function dueReminders(people: PersonToday[], since: Instant, now: Instant): DueReminders {
+  const about: DueReminders['about'] = { notStarted: [], stillOnShift: [], notArrivedDigest: [] };
+  let nextAt = Infinity;
+  for (const person of people) {
+    const blocks = person.days.flatMap(({ due }) => due);
+    for (const kind of REMINDER_KINDS) {
+      const isAboutEnd = kind === 'stillOnShift';
+      for (const block of blocks) {
+        const at =
+          (isAboutEnd ? block.endAt : block.startAt) + REMINDER_DELAY_MINUTES[kind] * MINUTE;
+        if (at > now) nextAt = Math.min(nextAt, at);
+        if (at <= since || at > now) continue;
+        const holds = isAboutEnd
+          ? staysOn(person, block, blocks, now)
+          : isMissing(person, block, now);
+        if (holds) about[kind].push(person.id);
+      }
+    }
+  }
+  return { about, nextAt };
+}
+
+function isMissing({ shifts }: PersonToday, block: Span, now: Instant): boolean {
+  return now < block.endAt && shifts.every(({ endAt }) => (endAt ?? Infinity) <= block.startAt);
+}
+
+/** A shift that began after the block, or that has run into the next one, was not forgotten. */
+function staysOn({ shifts }: PersonToday, block: Span, blocks: Span[], now: Instant): boolean {
+  return (
+    shifts.some(({ startAt, endAt }) => endAt === null && startAt < block.endAt) &&
+    !blocks.some(({ startAt, endAt }) => startAt <= now && now < endAt)
+  );
+}

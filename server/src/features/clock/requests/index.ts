@@ -1,0 +1,14 @@
+import type { Feature } from '../../../feature';
+import { listRequests } from './list-requests';
+
+export const requestsFeature: Feature = { useCases: { listRequests } };
+
+export { fileRequest, type RequestDraft, type Requester } from './file-request';
+export { findRequests, presentRequest, showRequest } from './list-requests';
+export {
+  countOpenRequestsBefore,
+  isOpenRefusal,
+  isOpenRequest,
+  loosePunch,
+  punchOf,
+} from './open-requests';

@@ -1,0 +1,70 @@
+import { FORMER_EMPLOYEE, type ShiftRequest } from '@attendance/contract';
+import { isoOrNull, toIso } from '@attendance/domain/calendar';
+import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
+import { members, shiftRequests, type Queryable, type RequestRow } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
+import { found } from '../../../refusal';
+import { memberInView } from '../../company/memberships';
+import { punchOf } from './open-requests';
+
+interface NamedRequest {
+  request: RequestRow;
+  deciderName?: string | null;
+}
+
+export const listRequests: UseCase<'listRequests'> = async ({ db }, { caller, query }) => {
+  const { companyId, memberId } = await memberInView(db, caller, query.memberId);
+  const inView = and(
+    eq(shiftRequests.memberId, memberId),
+    query.status && eq(shiftRequests.status, query.status),
+    query.cursor ? lt(shiftRequests.id, query.cursor) : undefined,
+  );
+  return toPage((await findRequests(db, companyId, inView)).map(presentRequest));
+};
+
+/** Newest first: a page of them, and one more. */
+export function findRequests(
+  db: Queryable,
+  companyId: string,
+  which: SQL | undefined,
+): Promise<NamedRequest[]> {
+  return db
+    .select({ request: shiftRequests, deciderName: members.displayName })
+    .from(shiftRequests)
+    .leftJoin(
+      members,
+      and(eq(members.companyId, companyId), eq(members.id, shiftRequests.deciderId)),
+    )
+    .where(and(eq(shiftRequests.companyId, companyId), which))
+    .orderBy(desc(shiftRequests.id))
+    .limit(ROWS_FOR_A_PAGE);
+}
+
+export async function showRequest(
+  db: Queryable,
+  { companyId, id }: Pick<RequestRow, 'companyId' | 'id'>,
+): Promise<ShiftRequest> {
+  return presentRequest(found(await findRequests(db, companyId, eq(shiftRequests.id, id))));
+}
+
+export function presentRequest({ request, deciderName }: NamedRequest): ShiftRequest {
+  const { id, memberId, kind, status, shiftId, reason, note } = request;
+  const punch = punchOf(request);
+  return {
+    id,
+    memberId,
+    kind,
+    status,
+    shiftId,
+    at: toIso(request.at),
+    startAt: isoOrNull(request.startAt),
+    endAt: isoOrNull(request.endAt),
+    punch: punch && { edge: punch.edge, at: toIso(punch.at) },
+    reason,
+    createdAt: toIso(request.createdAt),
+    decidedAt: isoOrNull(request.decidedAt),
+    decidedBy: request.deciderId && (deciderName ?? FORMER_EMPLOYEE),
+    note,
+  };
+}

@@ -1,0 +1,19 @@
+import type { Feature } from '../../../feature';
+import { overdueShiftsJob } from './close-overdue-shifts';
+import { listShifts } from './list-shifts';
+
+export const shiftsFeature: Feature = { useCases: { listShifts }, jobs: [overdueShiftsJob] };
+
+export { closingOverdueShifts } from './close-overdue-shifts';
+export { isLockedAt } from './is-locked-at';
+export { presentShift } from './present-shift';
+export {
+  readBriefShifts,
+  readWholeShifts,
+  shiftsDuring,
+  type BriefShift,
+  type ShiftReader,
+} from './read-shifts';
+export { Timecard, type Actor } from './timecard';
+export { transferShifts } from './transfer-shifts';
+export { withTimecard, withTimecards } from './with-timecards';

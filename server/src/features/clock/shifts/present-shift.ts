@@ -1,0 +1,21 @@
+import type { Shift } from '@attendance/contract';
+import { isoOrNull, toIso } from '@attendance/domain/calendar';
+import type { ShiftRow } from '../../../db';
+
+export function presentShift(shift: ShiftRow): Shift {
+  const { id, memberId, zoneId, startMethod, endMethod, flags, needsReview } = shift;
+  const endAt = isoOrNull(shift.endAt);
+  const state = shift.voided ? 'voided' : endAt ? 'closed' : 'open';
+  return {
+    id,
+    memberId,
+    zoneId,
+    startAt: toIso(shift.startAt),
+    endAt,
+    startMethod,
+    endMethod,
+    state,
+    flags,
+    needsReview,
+  };
+}

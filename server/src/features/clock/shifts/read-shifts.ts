@@ -1,0 +1,73 @@
+import type { Span } from '@attendance/domain/calendar';
+import type { PayShift } from '@attendance/domain/pay';
+import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
+import { and, eq, gt, gte, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import type { MemberKey } from '../../../callers';
+import {
+  inList,
+  prepared,
+  selectPlain,
+  shifts,
+  type Queryable,
+  type ShiftRow,
+  type Slots,
+} from '../../../db';
+
+export type BriefShift = PayShift & { memberId: string };
+
+/** The members' shifts that count, open or closed, with any part inside the span, each person's oldest first. */
+export type ShiftReader<Shift> = (
+  db: Queryable,
+  which: Span & { companyId: string; memberIds: readonly string[] },
+) => Promise<Shift[]>;
+
+type ShiftSlots = Slots<'companyId' | 'memberIds' | keyof Span>;
+
+const { companyId, memberId, id, startAt, endAt, needsReview } = shifts;
+const AS_ON_DISK = [companyId, memberId, startAt, id];
+
+function isWanted(which: ShiftSlots): SQL | undefined {
+  return and(
+    eq(companyId, which.companyId),
+    inList(memberId, which.memberIds),
+    eq(shifts.voided, false),
+    gte(startAt, sql`${which.startAt} - ${MAX_SHIFT_LENGTH}`),
+    lt(startAt, which.endAt),
+    or(isNull(endAt), gt(endAt, which.startAt), gte(startAt, which.startAt)),
+  );
+}
+
+export const readWholeShifts: ShiftReader<ShiftRow> = prepared((db, which: ShiftSlots) =>
+  db
+    .select()
+    .from(shifts, { forceIndex: 'PRIMARY' })
+    .where(isWanted(which))
+    .orderBy(...AS_ON_DISK),
+);
+
+const readBriefRows = prepared((db, which: ShiftSlots) =>
+  selectPlain(db, { memberId, id, startAt, endAt, needsReview }, (select) =>
+    select
+      .from(shifts, { forceIndex: 'PRIMARY' })
+      .where(isWanted(which))
+      .orderBy(...AS_ON_DISK),
+  ),
+);
+
+/** Only what pay and attendance need, which is much quicker to read. */
+export const readBriefShifts: ShiftReader<BriefShift> = async (db, which) =>
+  (await readBriefRows(db, which)).map((row) => ({
+    memberId: row.memberId,
+    id: row.id,
+    startAt: row.startAt,
+    endAt: row.endAt,
+    needsReview: row.needsReview === 1,
+  }));
+
+export function shiftsDuring(db: Queryable, member: MemberKey, span: Span): Promise<ShiftRow[]> {
+  return readWholeShifts(db, {
+    companyId: member.companyId,
+    memberIds: [member.memberId],
+    ...span,
+  });
+}

@@ -1,0 +1,51 @@
+import type { Instant } from '@attendance/domain/calendar';
+import type { MemberKey } from '../../../callers';
+import { readCompanies, type Transaction } from '../../../db';
+import { groupByMember } from '../../../lib/group-by';
+import { found } from '../../../refusal';
+import { saveTimecards } from './save-timecards';
+import { Timecard } from './timecard';
+import { lockFreeMembers, lockMembers, readShiftsSince } from './timecard-queries';
+
+interface TimecardScope {
+  now: Instant;
+  /** The earliest time that the work will touch. A card holds the shifts that had not ended before it. */
+  since: Instant;
+  /** Leave out members whom another transaction holds, rather than wait for them. */
+  skipBusy?: boolean;
+}
+
+/** The one write path for shifts: locks the members, lets `work` change their cards, and saves them. */
+export async function withTimecards<Result>(
+  tx: Transaction,
+  keys: readonly MemberKey[],
+  { now, since, skipBusy }: TimecardScope,
+  work: (cards: Timecard[]) => Result | Promise<Result>,
+): Promise<Result> {
+  const ids = {
+    companyIds: keys.map((key) => key.companyId),
+    memberIds: keys.map((key) => key.memberId),
+  };
+  const holders = await (skipBusy ? lockFreeMembers : lockMembers)(tx, ids);
+  const [companyRows, shiftsOf] = await Promise.all([
+    readCompanies(tx, ids),
+    readShiftsSince(tx, { ...ids, since }).then(groupByMember),
+  ]);
+
+  const cards = holders.map((holder) => {
+    const company = found(companyRows.filter(({ id }) => id === holder.companyId));
+    return new Timecard(holder, company, shiftsOf.get(holder.memberId) ?? [], now);
+  });
+  const result = await work(cards);
+  await saveTimecards(tx, cards, now);
+  return result;
+}
+
+export function withTimecard<Result>(
+  tx: Transaction,
+  member: MemberKey,
+  scope: Omit<TimecardScope, 'skipBusy'>,
+  work: (card: Timecard) => Result | Promise<Result>,
+): Promise<Result> {
+  return withTimecards(tx, [member], scope, (cards) => work(found(cards)));
+}

@@ -1,0 +1,36 @@
+import type { Instant } from '@attendance/domain/calendar';
+import { and, eq } from 'drizzle-orm';
+import { employments, insertAll, members, users, type Transaction } from '../../../db';
+import { Refusal } from '../../../refusal';
+
+type NewMember = Omit<typeof members.$inferInsert, 'status' | 'joinedAt'>;
+
+export async function addMembers(
+  tx: Transaction,
+  newMembers: NewMember[],
+  now: Instant,
+): Promise<void> {
+  const rows = newMembers.map((member) => ({
+    ...member,
+    status: 'active' as const,
+    joinedAt: now,
+  }));
+  const starts = newMembers
+    .filter(({ role }) => role === 'employee')
+    .map(({ companyId, id }) => ({ companyId, memberId: id, startAt: now }));
+  await insertAll(tx, members, rows);
+  await insertAll(tx, employments, starts);
+}
+
+/** For someone about to enter a company. The lock makes two attempts at once take turns. */
+export async function lockUnattachedUser(
+  tx: Transaction,
+  userId: string,
+): Promise<typeof users.$inferSelect> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('update');
+  if (!user) throw new Refusal('unauthenticated');
+  if (await tx.$count(members, and(eq(members.userId, userId), eq(members.isActive, 1)))) {
+    throw new Refusal('already_member');
+  }
+  return user;
+}

@@ -1,0 +1,39 @@
+import type { Role } from '@attendance/contract';
+import { and, eq } from 'drizzle-orm';
+import type { MemberKey } from '../../../callers';
+import { inList, members, prepared, type Slots } from '../../../db';
+import { onceEach } from '../../../lib/once-each';
+import { batched } from '../../../pacing/batched';
+import type { Services } from '../../../services';
+
+interface Membership extends MemberKey {
+  role: Role;
+}
+
+const readMemberships = prepared((db, { userIds }: Slots<'userIds'>) =>
+  db
+    .select({
+      userId: members.userId,
+      companyId: members.companyId,
+      memberId: members.id,
+      role: members.role,
+    })
+    .from(members)
+    .where(and(inList(members.userId, userIds), eq(members.isActive, 1))),
+);
+
+const lookUp = onceEach(({ db }: Services) =>
+  batched<string, Membership>(async (userIds) => {
+    const rows = await readMemberships(db, { userIds });
+    const byUser = new Map(rows.map(({ userId, ...membership }) => [userId, membership]));
+    return userIds.map((userId) => byUser.get(userId));
+  }),
+);
+
+/** Read afresh each time, so that a removal or a demotion bites at once. */
+export function findActiveMembership(
+  services: Services,
+  userId: string,
+): Promise<Membership | undefined> {
+  return lookUp(services)(userId);
+}

@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import { companies, inTransaction, lockCompany, shifts } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { Refusal } from '../../../refusal';
+import { knownCurrency, knownTimeZone } from './locale-choices';
+import { presentCompany } from './present-company';
+
+export const updateCompany: UseCase<'updateCompany'> = (
+  { db, clock },
+  { caller: { companyId }, body },
+) =>
+  inTransaction(db, async (tx) => {
+    const company = await lockCompany(tx, companyId);
+    const timeZone = body.timeZone ? knownTimeZone(body.timeZone) : company.timeZone;
+    const currency = body.currency ? knownCurrency(body.currency) : company.currency;
+
+    // Another zone would move past minutes to other days, and another currency would relabel past pay.
+    if (timeZone !== company.timeZone || currency !== company.currency) {
+      const [shift] = await tx
+        .select({ id: shifts.id })
+        .from(shifts)
+        .where(eq(shifts.companyId, companyId))
+        .limit(1);
+      if (shift || company.lockedThrough)
+        throw new Refusal('company_has_shifts', {
+          detail: 'A new time zone or currency would change past figures.',
+        });
+    }
+
+    const changes = { ...body, timeZone, currency };
+    await tx.update(companies).set(changes).where(eq(companies.id, companyId));
+    return presentCompany({ ...company, ...changes }, clock());
+  });

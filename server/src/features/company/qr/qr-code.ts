@@ -1,0 +1,44 @@
+import { randomBytes } from 'node:crypto';
+import type { QrCode } from '@attendance/contract';
+import { MINUTE, type Instant } from '@attendance/domain/calendar';
+import { readQrPayload } from '@attendance/domain/punches';
+import type { CompanyRow } from '../../../db';
+import { keyedHash, sameSecret } from '../../../lib/secrets';
+import { Refusal } from '../../../refusal';
+
+export function newStaticToken(): string {
+  return randomBytes(16).toString('hex');
+}
+
+/** One minute's token in the series of that name. */
+export function rotatingToken(company: CompanyRow, series: string, instant: Instant): string {
+  return keyedHash(company.qrSecret, `${series}${Math.floor(instant / MINUTE)}`).slice(0, 16);
+}
+
+/** A scan may be of its own minute's code, or of the one before. */
+export function minutesAccepted(scannedAt: Instant): Instant[] {
+  return [scannedAt, scannedAt - MINUTE];
+}
+
+function tokenAt(company: CompanyRow, instant: Instant): string {
+  if (company.qrMode === 'static') return company.staticQrToken;
+  return rotatingToken(company, company.id, instant);
+}
+
+export function qrCodeAt(company: CompanyRow, now: Instant): QrCode {
+  return {
+    payload: `${company.id}.${tokenAt(company, now)}`,
+    mode: company.qrMode,
+    refreshInMs: company.qrMode === 'dynamic' ? MINUTE - (now % MINUTE) : null,
+  };
+}
+
+/** Judged at the time of the scan and not of its arrival, so that a scan made offline stays good. */
+export function assertValidQr(company: CompanyRow, payload: string, scannedAt: Instant): void {
+  const { companyId, token } = readQrPayload(payload) ?? {};
+  if (!token) throw new Refusal('qr_invalid');
+  if (companyId !== company.id) throw new Refusal('wrong_company');
+  if (!minutesAccepted(scannedAt).some((instant) => sameSecret(token, tokenAt(company, instant)))) {
+    throw new Refusal('qr_invalid');
+  }
+}

@@ -1,0 +1,15 @@
+import { eq } from 'drizzle-orm';
+import { companies, readCompany } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { newStaticToken, qrCodeAt } from './qr-code';
+
+export const getCurrentQr: UseCase<'getCurrentQr'> = async ({ db, clock }, { caller }) =>
+  qrCodeAt(await readCompany(db, caller.companyId), clock());
+
+export const replaceStaticQr: UseCase<'replaceStaticQr'> = async (services, { caller }) => {
+  await services.db
+    .update(companies)
+    .set({ staticQrToken: newStaticToken() })
+    .where(eq(companies.id, caller.companyId));
+  return getCurrentQr(services, { caller });
+};

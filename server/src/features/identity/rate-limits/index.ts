@@ -1,0 +1,1 @@
+export { limitFailures, refund, spend, type RateLimit } from './rate-limit';

@@ -1,0 +1,43 @@
+import { DAY } from '@attendance/domain/calendar';
+import { eq } from 'drizzle-orm';
+import { newId, signInCodes, users } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { sameSecret } from '../../../lib/secrets';
+import { Refusal } from '../../../refusal';
+import { limitFailures } from '../rate-limits';
+import { openSession } from './open-session';
+import { hashAddress, hashCode } from './sign-in-code';
+
+export const verifyCode: UseCase<'verifyCode'> = (services, { body }) => {
+  const { email, code, displayName, language = 'en' } = body;
+  const addressHash = hashAddress(services.secret, email);
+  const ofAddress = eq(signInCodes.addressHash, addressHash);
+  const failures = { key: `code-failures:${addressHash}`, times: 20, withinMs: DAY };
+
+  return limitFailures(services, failures, async (tx) => {
+    const now = services.clock();
+    const [sent] = await tx.select().from(signInCodes).where(ofAddress).for('update');
+    if (!sent || sent.triesLeft === 0 || sent.expiresAt <= now) return new Refusal('code_invalid');
+    if (!sameSecret(sent.codeHash, hashCode(services.secret, email, code))) {
+      await tx
+        .update(signInCodes)
+        .set({ triesLeft: sent.triesLeft - 1 })
+        .where(ofAddress);
+      return new Refusal('code_invalid');
+    }
+
+    const [known] = await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.email, email))
+      .for('update');
+    const userId = known?.id ?? newId(now);
+    if (!known) {
+      if (!displayName) throw new Refusal('no_account');
+      await tx.insert(users).values({ id: userId, email, displayName, language, createdAt: now });
+    }
+
+    await tx.delete(signInCodes).where(ofAddress);
+    return openSession(tx, userId, now);
+  });
+};

@@ -1,0 +1,52 @@
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import {
+  alerts,
+  companies,
+  members,
+  shifts,
+  zones,
+  type AlertRow,
+  type Database,
+} from '../../../db';
+
+/** An alert with the names behind its ids, as they are now. */
+export interface NamedAlert extends AlertRow {
+  memberName: string | null;
+  zoneName: string | undefined;
+  shiftStartAt: number | null;
+  timeZone: string;
+}
+
+/** Oldest first. */
+export async function readAlerts(
+  db: Database,
+  companyIds: string[],
+  ids: string[],
+): Promise<NamedAlert[]> {
+  const rows = await db
+    .select({
+      ...getTableColumns(alerts),
+      memberName: members.displayName,
+      shiftStartAt: shifts.startAt,
+      timeZone: companies.timeZone,
+    })
+    .from(alerts)
+    .innerJoin(companies, eq(companies.id, alerts.companyId))
+    .leftJoin(
+      members,
+      and(eq(members.companyId, alerts.companyId), eq(members.id, alerts.memberId)),
+    )
+    .leftJoin(shifts, and(eq(shifts.companyId, alerts.companyId), eq(shifts.id, alerts.shiftId)))
+    .where(and(inArray(alerts.companyId, companyIds), inArray(alerts.id, ids)))
+    .orderBy(alerts.id);
+
+  const zoneIds = rows.flatMap(({ details }) => details.zoneId ?? []);
+  const named = await db
+    .select({ id: zones.id, name: zones.name })
+    .from(zones)
+    .where(and(inArray(zones.companyId, companyIds), inArray(zones.id, zoneIds)));
+  return rows.map((row) => ({
+    ...row,
+    zoneName: named.find(({ id }) => id === row.details.zoneId)?.name,
+  }));
+}

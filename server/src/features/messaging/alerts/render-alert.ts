@@ -1,0 +1,74 @@
+import { FORMER_EMPLOYEE, type Alert, type Language } from '@attendance/contract';
+import { EARLIEST_DATE, type LocalDate } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { listNames } from '../pushes';
+import { isForManagers, OWN_DOING, type ManagersKind } from './audiences';
+import type { NamedAlert } from './read-alerts';
+import type { AlertFacts, AlertStrings } from './strings/alert-strings';
+import { en } from './strings/en';
+import { tr } from './strings/tr';
+
+type RenderedAlert = Pick<Alert, 'title' | 'body' | 'path'>;
+
+const STRINGS: Record<Language, AlertStrings> = { en, tr };
+
+/** @param isOwn Whether the reader is the person whom the alert is about. */
+export function renderAlert(alert: NamedAlert, language: Language, isOwn: boolean): RenderedAlert {
+  const { kind, shiftId } = alert;
+  const strings = STRINGS[language];
+  const title = strings.title[kind];
+  const facts = factsOf(alert, strings);
+  if (kind === OWN_DOING || (!isOwn && isForManagers(kind))) {
+    const path = kind === 'auto_exit' ? `/shifts/${shiftId}` : '/review';
+    return { title, body: strings.ofOne[kind](facts), path };
+  }
+  return { title, body: strings.own[kind](facts), path: ownPathOf(alert) };
+}
+
+/** One push for managers in place of `count` alerts of a kind, of which `named` are the first. */
+export function renderAlertGroup(
+  kind: ManagersKind,
+  named: [NamedAlert, ...NamedAlert[]],
+  count: number,
+  language: Language,
+): RenderedAlert {
+  const strings = STRINGS[language];
+  const people = new Map(named.map((alert) => [alert.memberId, nameOf(alert, strings)]));
+  const who = listNames([...people.values()], count - named.length + people.size, language);
+  return {
+    title: strings.ofMany[kind].title(count),
+    body: strings.ofMany[kind].body({ ...factsOf(named[0], strings), who }),
+    path: kind === 'auto_exit' ? '/inbox?show=alerts' : '/review',
+  };
+}
+
+function ownPathOf(alert: NamedAlert): string {
+  if (alert.kind === 'schedule_changed') return '/my-schedule';
+  if (alert.kind === 'request_declined') return '/requests';
+  if (alert.kind === 'auto_exit' || alert.kind === 'punch_refused') return '/today';
+  return alert.shiftId ? `/shifts/${alert.shiftId}` : `/month?date=${dateOf(alert)}`;
+}
+
+function dateOf({ details, shiftStartAt, at, timeZone }: NamedAlert): LocalDate {
+  return details.from ?? wallClockOf(timeZone).dateAt(shiftStartAt ?? at);
+}
+
+function nameOf({ memberName }: NamedAlert, strings: AlertStrings): string {
+  return memberName === null || memberName === FORMER_EMPLOYEE
+    ? strings.formerEmployee
+    : memberName;
+}
+
+function factsOf(alert: NamedAlert, strings: AlertStrings): AlertFacts {
+  const { from, to } = alert.details;
+  const spell = (date: LocalDate): string => strings.dayFormat.format(new Date(date));
+  return {
+    who: nameOf(alert, strings),
+    zone: alert.zoneName,
+    time: wallClockOf(alert.timeZone).timeAt(alert.at),
+    day: spell(dateOf(alert)),
+    lastDay: to && to !== from ? spell(to) : undefined,
+    // A first schedule is dated from the beginning of time, which is no date to tell anyone.
+    details: { ...alert.details, from: from === EARLIEST_DATE ? undefined : from },
+  };
+}

@@ -1,0 +1,25 @@
+import type { AlertDetails, AlertKind } from '@attendance/contract';
+import type { ManagersKind, OwnKind } from '../audiences';
+
+export interface AlertFacts {
+  /** One name, or a list of them. */
+  who: string;
+  zone: string | undefined;
+  time: string;
+  day: string;
+  /** The last day of a change that has one and lasts longer than a day. */
+  lastDay: string | undefined;
+  details: AlertDetails;
+}
+
+type Sentence = (facts: AlertFacts) => string;
+
+/** All that is said of alerts in one language, in pushes and in the app's lists alike. */
+export interface AlertStrings {
+  dayFormat: Intl.DateTimeFormat;
+  formerEmployee: string;
+  title: Record<AlertKind, string>;
+  own: Record<OwnKind, Sentence>;
+  ofOne: Record<ManagersKind, Sentence>;
+  ofMany: Record<ManagersKind, { title: (count: number) => string; body: Sentence }>;
+}

@@ -1,0 +1,79 @@
+import { FORMER_EMPLOYEE, type AlertDetails } from '@attendance/contract';
+import type { AlertFacts, AlertStrings } from './alert-strings';
+
+const REASONS: Record<string, string | undefined> = {
+  too_old: 'it arrived more than 12 hours late',
+  already_on_shift: 'a shift was already open',
+  not_on_shift: 'no shift was open',
+  consent_required: 'location consent was off',
+  wrong_company: "the QR code was another company's",
+  qr_invalid: 'the QR code was not valid',
+  location_required: 'it came without a location',
+  outside_zone: 'it was not made inside a work zone',
+  breaks_off: 'breaks were switched off',
+  overlap: 'it overlaps another shift',
+  period_locked: 'that day is locked',
+};
+
+const PUNCHES = { start: 'check-in', end: 'check-out', exit: 'check-out', break: 'break' };
+
+const place = (zone?: string): string => (zone ? `${zone} zone` : 'the work zone');
+
+function refused(time: string, { punch = 'start', refusal = '' }: AlertDetails): string {
+  const reason = REASONS[refusal];
+  return `${PUNCHES[punch]} at ${time} was refused${reason ? `: ${reason}` : ''}`;
+}
+
+function changedDays({ day, lastDay, details }: AlertFacts): string {
+  if (lastDay) return ` from ${day} to ${lastDay}`;
+  if (details.to) return ` for ${day}`;
+  return details.from ? ` from ${day} on` : '';
+}
+
+export const en: AlertStrings = {
+  dayFormat: new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'long', timeZone: 'UTC' }),
+  formerEmployee: FORMER_EMPLOYEE,
+  title: {
+    auto_exit: 'Shift ended',
+    timeout: 'Shift closed after 16 hours',
+    punch_refused: 'Punch refused',
+    shift_changed: 'Timesheet changed',
+    request_made: 'Correction requested',
+    request_approved: 'Request approved',
+    request_declined: 'Request declined',
+    schedule_changed: 'Schedule changed',
+  },
+  own: {
+    auto_exit: ({ zone, time }) => `You left ${place(zone)} at ${time}`,
+    timeout: ({ day }) => `You did not end your shift of ${day}. Ask for the right end time`,
+    punch_refused: ({ time, details }) => `Your ${refused(time, details)}`,
+    shift_changed: ({ day }) => `A manager changed your hours for ${day}`,
+    request_approved: ({ day }) => `Your hours for ${day} were corrected`,
+    request_declined: ({ day }) => `Your request for ${day} was declined`,
+    schedule_changed: (facts) => `Your working hours have changed${changedDays(facts)}`,
+  },
+  ofOne: {
+    auto_exit: ({ who, zone, time }) => `${who} left ${place(zone)} at ${time}`,
+    timeout: ({ who, day }) => `${who} did not end the shift of ${day}`,
+    punch_refused: ({ who, time, details }) => `${who}'s ${refused(time, details)}`,
+    request_made: ({ who, day }) => `${who} asked for a correction to ${day}`,
+  },
+  ofMany: {
+    auto_exit: {
+      title: (count) => `${count} shifts ended`,
+      body: ({ who, zone }) => `${who} left ${place(zone)}`,
+    },
+    timeout: {
+      title: (count) => `${count} shifts closed after 16 hours`,
+      body: ({ who }) => `${who} did not check out`,
+    },
+    punch_refused: {
+      title: (count) => `${count} punches refused`,
+      body: ({ who }) => `Check the hours of ${who}`,
+    },
+    request_made: {
+      title: (count) => `${count} corrections requested`,
+      body: ({ who }) => `${who} asked for corrections`,
+    },
+  },
+};

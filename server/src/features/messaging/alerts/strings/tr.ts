@@ -1,0 +1,81 @@
+import type { AlertDetails } from '@attendance/contract';
+import type { AlertFacts, AlertStrings } from './alert-strings';
+
+// A suffix depends on how its word is spoken, so no sentence here puts one on a name or a time.
+
+const REASONS: Record<string, string | undefined> = {
+  too_old: '12 saatten fazla gecikti',
+  already_on_shift: 'zaten açık bir vardiya vardı',
+  not_on_shift: 'açık vardiya yoktu',
+  consent_required: 'konum onayı kapalıydı',
+  wrong_company: 'QR kod başka bir şirkete aitti',
+  qr_invalid: 'QR kod geçersizdi',
+  location_required: 'konum bilgisi yoktu',
+  outside_zone: 'çalışma bölgesinin dışında yapıldı',
+  breaks_off: 'mola özelliği kapalıydı',
+  overlap: 'başka bir vardiyayla çakışıyor',
+  period_locked: 'o gün kilitli',
+};
+
+const PUNCHES = { start: 'giriş', end: 'çıkış', exit: 'çıkış', break: 'mola' };
+
+const fromPlace = (zone?: string): string => `${zone ?? 'çalışma'} bölgesinden`;
+
+function refused(time: string, { punch = 'start', refusal = '' }: AlertDetails): string {
+  const reason = REASONS[refusal];
+  return `${time} saatli ${PUNCHES[punch]} kaydı reddedildi${reason ? `: ${reason}` : ''}`;
+}
+
+function changedDays({ day, lastDay, details }: AlertFacts): string {
+  if (lastDay) return ` ${day} – ${lastDay} arası için`;
+  if (details.to) return ` ${day} için`;
+  return details.from ? ` ${day} tarihinden itibaren` : '';
+}
+
+export const tr: AlertStrings = {
+  dayFormat: new Intl.DateTimeFormat('tr', { day: 'numeric', month: 'long', timeZone: 'UTC' }),
+  formerEmployee: 'Eski çalışan',
+  title: {
+    auto_exit: 'Vardiya bitti',
+    timeout: 'Vardiya 16 saat sonra kapatıldı',
+    punch_refused: 'Kayıt reddedildi',
+    shift_changed: 'Puantajınız değişti',
+    request_made: 'Düzeltme talebi',
+    request_approved: 'Talebiniz onaylandı',
+    request_declined: 'Talebiniz reddedildi',
+    schedule_changed: 'Çalışma planı değişti',
+  },
+  own: {
+    auto_exit: ({ zone, time }) => `${time} itibarıyla ${fromPlace(zone)} ayrıldınız`,
+    timeout: ({ day }) => `${day} vardiyanızda çıkış yapmadınız. Doğru saat için düzeltme isteyin`,
+    punch_refused: ({ time, details }) => refused(time, details),
+    shift_changed: ({ day }) => `Yöneticiniz ${day} günündeki saatlerinizi değiştirdi`,
+    request_approved: ({ day }) => `${day} günündeki saatleriniz düzeltildi`,
+    request_declined: ({ day }) => `${day} için istediğiniz düzeltme kabul edilmedi`,
+    schedule_changed: (facts) => `Çalışma saatleriniz${changedDays(facts)} değişti`,
+  },
+  ofOne: {
+    auto_exit: ({ who, zone, time }) => `${who}, ${time} itibarıyla ${fromPlace(zone)} ayrıldı`,
+    timeout: ({ who, day }) => `${who}, ${day} vardiyasında çıkış yapmadı`,
+    punch_refused: ({ who, time, details }) => `${who} için ${refused(time, details)}`,
+    request_made: ({ who, day }) => `${who}, ${day} için düzeltme istedi`,
+  },
+  ofMany: {
+    auto_exit: {
+      title: (count) => `${count} vardiya bitti`,
+      body: ({ who, zone }) => `${who} ${fromPlace(zone)} ayrıldı`,
+    },
+    timeout: {
+      title: (count) => `${count} vardiya 16 saat sonra kapatıldı`,
+      body: ({ who }) => `${who} çıkış yapmadı`,
+    },
+    punch_refused: {
+      title: (count) => `${count} kayıt reddedildi`,
+      body: ({ who }) => `Saatlerini kontrol edin: ${who}`,
+    },
+    request_made: {
+      title: (count) => `${count} düzeltme talebi`,
+      body: ({ who }) => `${who} düzeltme istedi`,
+    },
+  },
+};

@@ -1,0 +1,32 @@
+import { MAX_UNREAD_COUNT } from '@attendance/contract';
+import { and, eq } from 'drizzle-orm';
+import type { MemberKey } from '../../../callers';
+import { announcements, issues, prepared, type Slots } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { countUnreadAlerts } from '../alerts';
+import { isUnreadBy } from './list-announcements';
+
+const readUnreadAnnouncements = prepared((db, reader: Slots<keyof MemberKey>) =>
+  db
+    .select({ id: announcements.id })
+    .from(announcements)
+    .where(and(eq(announcements.companyId, reader.companyId), isUnreadBy(db, reader)))
+    .limit(MAX_UNREAD_COUNT),
+);
+
+const readOpenIssues = prepared((db, { companyId }: Slots<'companyId'>) =>
+  db
+    .select({ id: issues.id })
+    .from(issues)
+    .where(and(eq(issues.companyId, companyId), eq(issues.status, 'open')))
+    .limit(MAX_UNREAD_COUNT),
+);
+
+export const getUnreadCounts: UseCase<'getUnreadCounts'> = async ({ db }, { caller }) => {
+  const { companyId, memberId, role } = caller;
+  return {
+    announcements: (await readUnreadAnnouncements(db, { companyId, memberId })).length,
+    alerts: await countUnreadAlerts(db, caller),
+    issues: role === 'manager' ? (await readOpenIssues(db, { companyId })).length : 0,
+  };
+};

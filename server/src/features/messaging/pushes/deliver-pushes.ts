@@ -1,0 +1,68 @@
+import { MINUTE, SECOND } from '@attendance/domain/calendar';
+import { pushes } from '../../../db';
+import type { Job } from '../../../feature';
+import type { PushOutcome } from '../../../ports/push-sender';
+import type { PushService } from '../../../ports/push-services';
+import type { Services } from '../../../services';
+import { claimPushes, isOneOf } from './claim-pushes';
+import { prepareDeliveries, type Delivery } from './prepare-deliveries';
+import type { PushRenderers } from './push-renderer';
+import { settleDeliveries } from './settle-deliveries';
+
+const BATCH = 100;
+/** A turn has an end, so that a server that is stopping does not wait for the whole outbox. */
+const BATCHES_A_TURN = 10;
+/** Longer than any send. If this process dies, another takes over its pushes after this long. */
+const LEASE = 2 * MINUTE;
+
+/** Each service has a job of its own, so one that hangs holds up no other. */
+export function deliverPushesJob(service: PushService, renderers: PushRenderers): Job {
+  return {
+    name: `deliver-pushes-${service}`,
+    everyMs: SECOND,
+    async run(services) {
+      for (let batch = 0; batch < BATCHES_A_TURN; batch++) {
+        if (!(await deliverBatch(services, service, renderers))) return;
+      }
+    },
+  };
+}
+
+/** @returns Whether to go straight on to another batch. */
+async function deliverBatch(
+  services: Services,
+  service: PushService,
+  renderers: PushRenderers,
+): Promise<boolean> {
+  const now = services.clock();
+  const claimed = await claimPushes(services.db, { service, now, limit: BATCH }, (tx, rows) =>
+    tx
+      .update(pushes)
+      .set({ dueAt: now + LEASE })
+      .where(isOneOf(rows)),
+  );
+  if (claimed.length === 0) return false;
+
+  // No transaction is open while a service is being waited for.
+  const deliveries = await prepareDeliveries(services.db, renderers, claimed, now);
+  const attempts = await Promise.all(
+    deliveries.map(async (delivery) => ({ ...delivery, outcome: await send(services, delivery) })),
+  );
+  await settleDeliveries(services, claimed, attempts);
+  return claimed.length === BATCH && attempts.every(({ outcome }) => outcome.status !== 'retry');
+}
+
+async function send({ push }: Services, { token, message }: Delivery): Promise<PushOutcome> {
+  try {
+    return await push.send(token, message.title, message.body, message.data);
+  } catch (error) {
+    return { status: 'retry', reason: kindOf(error) };
+  }
+}
+
+/** Such as ECONNREFUSED or TimeoutError. An error's message may quote the token. */
+function kindOf(error: unknown): string {
+  if (!(error instanceof Error)) return typeof error;
+  if (error.cause instanceof Error) return kindOf(error.cause);
+  return 'code' in error && typeof error.code === 'string' ? error.code : error.name;
+}

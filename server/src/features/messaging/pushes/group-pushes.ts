@@ -1,0 +1,44 @@
+import { MINUTE, type Instant } from '@attendance/domain/calendar';
+import type { PushRow, Transaction } from '../../../db';
+import { Refusal } from '../../../refusal';
+import { spend } from '../../identity/rate-limits';
+import { SUBJECTS_NAMED } from './queue-pushes';
+
+/** The first exits of a shift change are told at once. The crowd behind them is told together. */
+const PUSHES_OF_A_GROUP = { times: 2, withinMs: 2 * MINUTE };
+
+/** Merges the pushes of each group into one, and holds that back if the group has just had its turn. */
+export async function groupPushes(
+  tx: Transaction,
+  rows: PushRow[],
+  now: Instant,
+): Promise<{ ready: PushRow[]; heldBack: PushRow[] }> {
+  const ready = rows.filter(({ groupKey }) => !groupKey);
+  const groups = new Map<string, PushRow>();
+  for (const push of rows.filter(({ groupKey }) => groupKey)) {
+    const key = `pushes:${push.companyId}:${push.groupKey}`;
+    const earlier = groups.get(key);
+    groups.set(key, earlier ? merge(earlier, push) : push);
+  }
+
+  const heldBack: PushRow[] = [];
+  for (const [key, push] of groups) {
+    try {
+      await spend(tx, { key, ...PUSHES_OF_A_GROUP }, now);
+      ready.push(push);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      heldBack.push({ ...push, dueAt: now + (error.details.retryAfterMs ?? 0) });
+    }
+  }
+  return { ready, heldBack };
+}
+
+function merge(earlier: PushRow, later: PushRow): PushRow {
+  return {
+    ...earlier,
+    subjectIds: [...earlier.subjectIds, ...later.subjectIds].slice(0, SUBJECTS_NAMED),
+    subjectCount: earlier.subjectCount + later.subjectCount,
+    memberId: earlier.memberId === later.memberId ? earlier.memberId : null,
+  };
+}

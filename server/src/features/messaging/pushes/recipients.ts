@@ -1,0 +1,73 @@
+import type { Language, Role } from '@attendance/contract';
+import type { Instant } from '@attendance/domain/calendar';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import type { MemberKey } from '../../../callers';
+import { members, pushDevices, sessions, users, type PushRow, type Queryable } from '../../../db';
+import type { PushToken } from '../../../ports/push-sender';
+import type { PushService } from '../../../ports/push-services';
+
+/** A device on which an active member is signed in. */
+export interface Recipient extends MemberKey {
+  role: Role;
+  language: Language;
+  sessionHash: string;
+  service: PushService;
+  token: PushToken;
+}
+
+export function isLiveSessionOfDevice(now: Instant): SQL | undefined {
+  return and(eq(sessions.tokenHash, pushDevices.sessionHash), gt(sessions.expiresAt, now));
+}
+
+/** @param which Names companies, and may narrow down their members. */
+export function findRecipientsAmong(
+  db: Queryable,
+  which: SQL | undefined,
+  now: Instant,
+): Promise<Recipient[]> {
+  return findRecipients(db, 'PRIMARY', which, now);
+}
+
+export function findRecipientsOn(
+  db: Queryable,
+  sessionHashes: string[],
+  now: Instant,
+): Promise<Recipient[]> {
+  const which = inArray(pushDevices.sessionHash, sessionHashes);
+  return findRecipients(db, 'one_active_membership', which, now);
+}
+
+/** Left to choose its own way to the members, MariaDB begins by reading every session. */
+function findRecipients(
+  db: Queryable,
+  forceIndex: string,
+  which: SQL | undefined,
+  now: Instant,
+): Promise<Recipient[]> {
+  return db
+    .select({
+      companyId: members.companyId,
+      memberId: members.id,
+      role: members.role,
+      language: users.language,
+      sessionHash: pushDevices.sessionHash,
+      service: pushDevices.service,
+      token: { platform: pushDevices.platform, value: pushDevices.token },
+    })
+    .from(members, { forceIndex })
+    .innerJoin(pushDevices, eq(pushDevices.userId, members.userId))
+    .innerJoin(sessions, isLiveSessionOfDevice(now))
+    .innerJoin(users, eq(users.id, members.userId))
+    .where(and(eq(members.isActive, 1), which));
+}
+
+export function isInAudience(push: PushRow, { companyId, memberId, role }: Recipient): boolean {
+  if (companyId !== push.companyId) return false;
+  const isNamed = memberId === push.memberId;
+  return {
+    member: isNamed,
+    manager: isNamed && role === 'manager',
+    other_managers: role === 'manager' && !isNamed,
+    other_members: !isNamed,
+  }[push.audience];
+}

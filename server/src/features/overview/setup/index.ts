@@ -1,0 +1,4 @@
+import type { Feature } from '../../../feature';
+import { getSetup } from './get-setup';
+
+export const setupFeature: Feature = { useCases: { getSetup } };

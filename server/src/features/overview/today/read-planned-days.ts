@@ -1,0 +1,33 @@
+import type { Today } from '@attendance/contract';
+import { expectedDaysIn } from '@attendance/domain/attendance';
+import { addDays, toIso, type DateRange, type WallClock } from '@attendance/domain/calendar';
+import type { MemberKey } from '../../../callers';
+import type { Queryable } from '../../../db';
+import { loadHolidays } from '../../terms/holidays';
+import { loadSchedules } from '../../scheduling/schedules';
+
+export async function readPlannedDays(
+  db: Queryable,
+  { companyId, memberId }: MemberKey,
+  wallClock: WallClock,
+  range: DateRange,
+): Promise<Today['days']> {
+  const [schedules, holidays] = await Promise.all([
+    loadSchedules(db, companyId, range, [memberId]),
+    loadHolidays(db, companyId, { from: range.from, to: addDays(range.to, 1) }),
+  ]);
+  const daysOf = expectedDaysIn(range, { wallClock, schedules, holidays, graceMinutesOn: () => 0 });
+
+  return daysOf(memberId, []).map(({ span, blocks, absence }) => {
+    const date = wallClock.dateAt(span.startAt);
+    return {
+      date,
+      absence,
+      blocks: blocks.map(({ startAt, endAt }) => ({
+        startAt: toIso(startAt),
+        endAt: toIso(endAt),
+      })),
+      holidayName: holidays.find((holiday) => holiday.date === date)?.name ?? null,
+    };
+  });
+}

@@ -1,0 +1,41 @@
+import { addMonths, monthOf, rangeOfMonth } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { and, eq, inArray } from 'drizzle-orm';
+import { members, readCompany, type Queryable } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { Refusal } from '../../../refusal';
+import { assertUnlocked } from '../../company/profile';
+import { findPattern } from '../../scheduling/patterns';
+import { comparePay } from './compare-pay';
+import { daysReached } from './days-reached';
+import { effectOf } from './effect-of-change';
+import { findOverlap } from './find-overlap';
+
+export const previewCost: UseCase<'previewCost'> = async ({ db, clock }, { caller, body }) => {
+  const company = await readCompany(db, caller.companyId);
+  const today = wallClockOf(company.timeZone).dateAt(clock());
+  const effect = effectOf(body, today);
+  const { memberIds, patternId, onceSaved, hadItHeldSince } = effect;
+  if (memberIds) await assertMembers(db, company.id, memberIds);
+  if (patternId) await findPattern(db, company.id, patternId);
+  assertUnlocked(company, effect.from);
+
+  const overlap = await findOverlap(db, company.id, effect);
+  const days = await daysReached(db, company, effect, today);
+  const unlocked =
+    days.from <= days.to ? await comparePay(db, company, days, memberIds, onceSaved) : null;
+
+  const month = rangeOfMonth(addMonths(monthOf(today), -1));
+  if (!hadItHeldSince || days.from <= month.to) return { unlocked, lastMonth: null, overlap };
+  const neverLocked = { ...company, lockedThrough: null };
+  const lastMonth = await comparePay(db, neverLocked, month, memberIds, hadItHeldSince(month.from));
+  return { unlocked, lastMonth, overlap };
+};
+
+async function assertMembers(db: Queryable, companyId: string, ids: string[]): Promise<void> {
+  const known = await db.$count(
+    members,
+    and(eq(members.companyId, companyId), inArray(members.id, ids)),
+  );
+  if (known < new Set(ids).size) throw new Refusal('not_found');
+}

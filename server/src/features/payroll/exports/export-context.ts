@@ -1,0 +1,47 @@
+import { FORMER_EMPLOYEE, rangeOf, type Language, type Period } from '@attendance/contract';
+import type { DateRange, WallClock } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { eq } from 'drizzle-orm';
+import type { MemberCaller } from '../../../callers';
+import { readCompany, users, type CompanyRow, type Queryable } from '../../../db';
+import { found } from '../../../refusal';
+import type { Services } from '../../../services';
+import { en, type ExportStrings } from './strings/en';
+import { tr } from './strings/tr';
+
+const STRINGS: Record<Language, ExportStrings> = { en, tr };
+
+/** What a file for people to read is about, and the language that it speaks. */
+export interface ExportContext {
+  company: CompanyRow;
+  range: DateRange;
+  wallClock: WallClock;
+  language: Language;
+  strings: ExportStrings;
+  nameOf(member: { displayName: string }): string;
+}
+
+export async function exportContextFor(
+  services: Services,
+  caller: MemberCaller,
+  query: Period & { language?: Language },
+): Promise<ExportContext> {
+  const company = await readCompany(services.db, caller.companyId);
+  const language = query.language ?? (await languageOf(services.db, caller.userId));
+  const strings = STRINGS[language];
+  return {
+    company,
+    range: rangeOf(query),
+    wallClock: wallClockOf(company.timeZone),
+    language,
+    strings,
+    nameOf: ({ displayName }) =>
+      displayName === FORMER_EMPLOYEE ? strings.formerEmployee : displayName,
+  };
+}
+
+async function languageOf(db: Queryable, userId: string): Promise<Language> {
+  return found(
+    await db.select({ language: users.language }).from(users).where(eq(users.id, userId)),
+  ).language;
+}

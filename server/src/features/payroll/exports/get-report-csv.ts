@@ -1,0 +1,23 @@
+import { rangeOf } from '@attendance/contract';
+import { toHours } from '@attendance/domain/money';
+import { readCompany } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { briefFiguresOf } from '../figures';
+import { csvHeader, csvRows } from './csv';
+import { namePeriod } from './name-period';
+
+const COLUMNS = ['employee', 'month', 'worked_hours', 'overtime_hours', 'pay', 'currency'];
+
+/** At one short row for each person, the file is made whole before any of it is sent. */
+export const getReportCsv: UseCase<'getReportCsv'> = async (services, { caller, query }) => {
+  const company = await readCompany(services.db, caller.companyId);
+  const range = rangeOf(query);
+  const month = namePeriod(range, '/');
+
+  let content = csvHeader(COLUMNS);
+  for await (const { member, totals } of briefFiguresOf(services.db, company, range)) {
+    const hours = [totals.workedMinutes, totals.overtimeMinutes].map(toHours);
+    content += csvRows([[member.displayName, month, ...hours, totals.pay, company.currency]]);
+  }
+  return { name: `overtime-${namePeriod(range)}.csv`, content };
+};

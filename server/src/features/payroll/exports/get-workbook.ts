@@ -1,0 +1,33 @@
+import type { UseCase } from '../../../feature';
+import { briefFiguresOf } from '../figures';
+import { exportContextFor } from './export-context';
+import { namePeriod } from './name-period';
+import type { FiguresRow } from './sheets/columns';
+import { dayRowsOf, daysSheet } from './sheets/days-sheet';
+import { shiftsSheet } from './sheets/shifts-sheet';
+import { summarySheet, sumRows } from './sheets/summary-sheet';
+import { renderEach, streamFile } from './stream-file';
+import { writeWorkbook } from './xlsx/write-workbook';
+
+export const getWorkbook: UseCase<'getWorkbook'> = async (services, { caller, query }) => {
+  const context = await exportContextFor(services, caller, query);
+  const { company, range } = context;
+
+  // The summary is added up from the very rows of Days, so a correction meanwhile cannot part them.
+  const people: FiguresRow[] = [];
+  const days = renderEach(briefFiguresOf(services.db, company, range), (figures) => {
+    const rows = dayRowsOf(context, figures);
+    people.push(sumRows(figures.member, rows));
+    return rows;
+  });
+
+  const workbook = writeWorkbook([
+    summarySheet(context, people),
+    daysSheet(context, days),
+    await shiftsSheet(services.db, context),
+  ]);
+  return {
+    name: `attendance-${namePeriod(range)}.xlsx`,
+    content: streamFile(services, company.id, workbook),
+  };
+};

@@ -1,0 +1,49 @@
+import { MAX_PRINTED_DAYS } from '@attendance/contract';
+import { daysBetween } from '@attendance/domain/calendar';
+import { and, eq } from 'drizzle-orm';
+import { members } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { Refusal } from '../../../refusal';
+import { memberInView } from '../../company/memberships';
+import { briefFiguresOf, figuresOfMember } from '../figures';
+import { exportContextFor } from './export-context';
+import { inChunks } from './in-chunks';
+import { namePeriod } from './name-period';
+import { DOCUMENT_END, documentStart } from './print/document';
+import { timesheetRenderer } from './print/timesheet';
+import { renderEach, streamFile } from './stream-file';
+
+export const printTimesheet: UseCase<'printTimesheet'> = async (services, { caller, query }) => {
+  const { memberId } = await memberInView(services.db, caller, query.memberId);
+  const context = await exportContextFor(services, caller, query);
+  const figures = await figuresOfMember(services.db, context.company, context.range, memberId);
+  return {
+    name: `timesheet-${namePeriod(context.range)}.html`,
+    content: documentStart(context) + timesheetRenderer(context)(figures) + DOCUMENT_END,
+  };
+};
+
+export const printTimesheets: UseCase<'printTimesheets'> = async (services, { caller, query }) => {
+  const { db } = services;
+  const context = await exportContextFor(services, caller, query);
+  const { company, range } = context;
+
+  const people = await db.$count(
+    members,
+    and(eq(members.companyId, company.id), eq(members.status, 'active')),
+  );
+  if (people * (daysBetween(range.from, range.to) + 1) > MAX_PRINTED_DAYS) {
+    const detail = `People × days may be ${MAX_PRINTED_DAYS} at most. Ask for a shorter period.`;
+    throw new Refusal('too_many_pages', { detail });
+  }
+
+  async function* parts(): AsyncGenerator<string> {
+    yield documentStart(context);
+    yield* renderEach(briefFiguresOf(db, company, range), timesheetRenderer(context));
+    yield DOCUMENT_END;
+  }
+  return {
+    name: `timesheets-${namePeriod(range)}.html`,
+    content: streamFile(services, company.id, inChunks(parts())),
+  };
+};

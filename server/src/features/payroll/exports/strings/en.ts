@@ -1,0 +1,78 @@
+import type { Adjustment, RuleKind } from '@attendance/domain/pay';
+import type { AbsenceKind } from '@attendance/domain/schedules';
+import type { EndMethod, ShiftFlag, StartMethod } from '@attendance/domain/shifts';
+
+export const en = {
+  summary: 'Summary',
+  days: 'Days',
+  shifts: 'Shifts',
+  timesheet: 'Timesheet',
+  employee: 'Employee',
+  formerEmployee: 'Former employee',
+  payrollId: 'Payroll ID',
+  from: 'From',
+  to: 'To',
+  date: 'Date',
+  start: 'Start',
+  end: 'End',
+  scheduledHours: 'Scheduled hours',
+  workedHours: 'Worked hours',
+  ordinaryHours: 'Ordinary hours',
+  overtimeHours: 'Overtime hours',
+  leaveHours: 'Leave hours',
+  sickHours: 'Sick hours',
+  clockHours: 'Hours on the clock',
+  hourlyRate: 'Hourly rate',
+  pay: 'Overtime pay',
+  calculation: 'Calculation',
+  notes: 'Notes',
+  zone: 'Zone',
+  startedBy: 'Started by',
+  endedBy: 'Ended by',
+  shiftsToReview: 'Shifts to review',
+  notReviewed: 'Not reviewed',
+  rateMissing: 'Rate missing',
+  total: 'Total',
+  minuteUnit: 'min',
+  decimalMark: '.',
+  locked: 'Locked for payroll',
+  unlocked: 'Not locked: figures may still change',
+  howPayIsFound:
+    'Each line of overtime pay is rounded to two places. Ordinary wages are not included.',
+  employeeSignature: "Employee's signature and date",
+  managerSignature: "Manager's signature and date",
+  absences: { leave: 'Leave', sick: 'Sick' } satisfies Record<AbsenceKind, string>,
+  adjustments: { break: 'Unpaid break', grace: 'Grace', rounding: 'Rounding' } satisfies Record<
+    Adjustment['kind'],
+    string
+  >,
+  rules: {
+    holiday: 'Holiday',
+    weekend: 'Weekend',
+    day_off: 'Day off',
+    beyond_schedule: 'Beyond schedule',
+    daily: 'Daily',
+    seventh_day: 'Seventh day',
+    weekly: 'Weekly',
+  } satisfies Record<RuleKind, string>,
+  methods: {
+    qr: 'QR',
+    location: 'Location',
+    kiosk: 'Kiosk',
+    manager: 'Manager',
+    auto_exit: 'Leaving the zone',
+    break: 'Break',
+    timeout: '16-hour limit',
+  } satisfies Record<StartMethod | EndMethod, string>,
+  flags: {
+    sent_late: 'Sent late',
+    timed_out: 'Closed after 16 hours',
+    ended_outside: 'Ended outside the zone',
+    mock_location: 'Simulated location',
+    exit_unconfirmed: 'Unconfirmed check-out',
+    break_unconfirmed: 'Unconfirmed break',
+    offline_code: 'Code from an offline display',
+  } satisfies Record<ShiftFlag, string>,
+};
+
+export type ExportStrings = typeof en;

@@ -1,0 +1,21 @@
+import type { Span } from '@attendance/domain/calendar';
+import type { PayDay, Totals } from '@attendance/domain/pay';
+import type { AbsenceKind } from '@attendance/domain/schedules';
+import type { MemberRow, ShiftRow } from '../../../db';
+
+/** For a range that is wholly locked, the name and payroll id are as they were at the lock. */
+export type ListedMember = Pick<MemberRow, 'id' | 'displayName' | 'payrollId'>;
+
+export interface DayFigures<Shift = ShiftRow> extends PayDay<Shift> {
+  absence: AbsenceKind | null;
+  locked: boolean;
+}
+
+export interface MemberFigures<Shift = ShiftRow> {
+  member: ListedMember;
+  totals: Totals;
+  /** Every date of the range, in order. */
+  days: DayFigures<Shift>[];
+  /** Whether they were an employee, or on a shift, at some time in a part of the range. */
+  wasThereDuring: (span: Span) => boolean;
+}

@@ -1,0 +1,80 @@
+import { FORMER_EMPLOYEE } from '@attendance/contract';
+import {
+  addDays,
+  datesIn,
+  monthPartsOf,
+  type DateRange,
+  type Instant,
+} from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { and, eq } from 'drizzle-orm';
+import type { MemberKey } from '../../../callers';
+import { insertAll, lockedFigures, type CompanyRow, type Transaction } from '../../../db';
+import { briefFiguresOf } from './figures-of';
+import { storedDuring, toStoredDay } from './locked-days';
+
+const ROWS_AT_ONCE = 50;
+
+export interface StoredOutcome {
+  lacksRate: boolean;
+  /** That of the range's last day. */
+  nightEndsAt: Instant | null;
+}
+
+/** Stores everyone's figures for days about to be locked, or those of the members named. */
+export async function storeFigures(
+  tx: Transaction,
+  company: CompanyRow,
+  range: DateRange,
+  memberIds?: readonly string[],
+): Promise<Map<string, StoredOutcome>> {
+  await endAtTheLock(tx, company, memberIds);
+  const wallClock = wallClockOf(company.timeZone);
+  const outcomes = new Map<string, StoredOutcome>();
+  const rows: (typeof lockedFigures.$inferInsert)[] = [];
+
+  for (const part of monthPartsOf(range)) {
+    const daySpans = datesIn(part).map((date) => wallClock.spanOf({ from: date, to: date }));
+    for await (const figures of briefFiguresOf(tx, company, part, { memberIds })) {
+      const { id: memberId, displayName, payrollId } = figures.member;
+      const wasThere = daySpans.map(figures.wasThereDuring);
+      const days = figures.days.map((day, index) =>
+        toStoredDay(day, wasThere[index] || day.shifts.length > 0),
+      );
+      outcomes.set(memberId, {
+        lacksRate: outcomes.get(memberId)?.lacksRate || figures.totals.pay === null,
+        nightEndsAt: figures.days.at(-1)?.nightEndsAt ?? null,
+      });
+      if (days.some((day) => day.hasRow))
+        rows.push({ ...part, companyId: company.id, memberId, displayName, payrollId, days });
+      if (rows.length === ROWS_AT_ONCE) await insertAll(tx, lockedFigures, rows.splice(0));
+    }
+  }
+  await insertAll(tx, lockedFigures, rows);
+  return outcomes;
+}
+
+/** The one change that locked figures allow. */
+export async function eraseLockedName(
+  tx: Transaction,
+  { companyId, memberId }: MemberKey,
+): Promise<void> {
+  await tx
+    .update(lockedFigures)
+    .set({ displayName: FORMER_EMPLOYEE, payrollId: null })
+    .where(and(eq(lockedFigures.companyId, companyId), eq(lockedFigures.memberId, memberId)));
+}
+
+/** Unlocking part of a month left rows that run on into days which are now stored anew. */
+async function endAtTheLock(
+  tx: Transaction,
+  { id: companyId, lockedThrough }: CompanyRow,
+  memberIds?: readonly string[],
+): Promise<void> {
+  if (!lockedThrough) return;
+  const dayAfter = addDays(lockedThrough, 1);
+  await tx
+    .update(lockedFigures)
+    .set({ to: lockedThrough })
+    .where(storedDuring(companyId, { from: dayAfter, to: dayAfter }, memberIds));
+}

@@ -1,0 +1,86 @@
+import { addDays, type DateRange, type Instant, type LocalDate } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { and, between, eq, sql } from 'drizzle-orm';
+import { inList, members, shifts, type CompanyRow, type Transaction } from '../../../db';
+import { invalidInput } from '../../../refusal';
+import { storeAttendance } from '../../clock/attendance';
+import { storeFigures, type StoredOutcome } from '../figures';
+import { discardUnlocked } from './discard-unlocked';
+import { firstUnlockedDate } from './first-unlocked-date';
+import { markLockedNights } from './locked-nights';
+import { assertNothingInTheWay } from './obstacles';
+
+/** Further than this from a range, no unlocked shift can change its figures. */
+const NEARBY_DAYS = 4;
+
+/**
+ * Stores the figures without locking any member, so that punches go on meanwhile. It then holds
+ * them all until the commit, just long enough to redo those whose shifts changed in that time.
+ */
+export async function lockDays(
+  tx: Transaction,
+  company: CompanyRow,
+  through: LocalDate,
+  now: Instant,
+): Promise<void> {
+  assertEnded(wallClockOf(company.timeZone).startOf(addDays(through, 1)), now);
+  const range = { from: await firstUnlockedDate(tx, company), to: through };
+  async function store(memberIds?: string[]): Promise<Map<string, StoredOutcome>> {
+    await discardUnlocked(tx, company, range, memberIds);
+    await storeAttendance(tx, company, range, now, memberIds);
+    return storeFigures(tx, company, range, memberIds);
+  }
+
+  const before = await fingerprints(tx, company, range, { locking: false });
+  const stored = await store();
+
+  const after = await fingerprints(tx, company, range, { locking: true });
+  const changed = [...after.keys()].filter((id) => after.get(id) !== before.get(id));
+  const redone = changed.length > 0 ? await store(changed) : [];
+  const outcomes = new Map([...stored, ...redone]);
+
+  await markLockedNights(tx, company.id, outcomes);
+  await assertNothingInTheWay(tx, company, through, [...outcomes.values()]);
+  for (const { nightEndsAt } of outcomes.values()) assertEnded(nightEndsAt ?? now, now);
+}
+
+function assertEnded(endAt: Instant, now: Instant): void {
+  if (endAt <= now) return;
+  const message = 'Only days that have ended, their nights included, can be locked';
+  throw invalidInput({ field: 'through', reason: 'day_not_ended', message });
+}
+
+/** For each member, a text that differs once their name, or any shift near the range, has changed. */
+async function fingerprints(
+  tx: Transaction,
+  company: CompanyRow,
+  { from, to }: DateRange,
+  { locking }: { locking: boolean },
+): Promise<Map<string, string>> {
+  const everyone = tx
+    .select({ id: members.id, displayName: members.displayName })
+    .from(members, { forceIndex: 'PRIMARY' })
+    .where(eq(members.companyId, company.id));
+  const names = await (locking ? everyone.for('update') : everyone);
+
+  const memberIds = names.map(({ id }) => id);
+  const nearby = { from: addDays(from, -NEARBY_DAYS), to: addDays(to, NEARBY_DAYS) };
+  const { startAt, endAt } = wallClockOf(company.timeZone).spanOf(nearby);
+  const sums = await tx
+    .select({
+      id: shifts.memberId,
+      sum: sql<string>`sum(crc32(concat(${shifts.id}, ${shifts.revision})))`,
+    })
+    .from(shifts, { forceIndex: 'PRIMARY' })
+    .where(
+      and(
+        eq(shifts.companyId, company.id),
+        // With no members named, it would read the company's whole history.
+        inList(shifts.memberId, memberIds),
+        between(shifts.startAt, startAt, endAt),
+      ),
+    )
+    .groupBy(shifts.memberId);
+  const sumOf = new Map(sums.map(({ id, sum }) => [id, sum]));
+  return new Map(names.map(({ id, displayName }) => [id, `${sumOf.get(id)} ${displayName}`]));
+}

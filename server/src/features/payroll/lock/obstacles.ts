@@ -1,0 +1,62 @@
+import type { FieldError, LockObstacle } from '@attendance/contract';
+import { addDays, type Instant, type LocalDate } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { and, count, eq, lt, or, type SQL } from 'drizzle-orm';
+import { members, shifts, type CompanyRow, type Transaction } from '../../../db';
+import { Refusal } from '../../../refusal';
+import { countOpenRequestsBefore } from '../../clock/requests';
+import type { StoredOutcome } from '../figures';
+
+export async function assertNothingInTheWay(
+  tx: Transaction,
+  company: CompanyRow,
+  through: LocalDate,
+  people: readonly StoredOutcome[],
+): Promise<void> {
+  const endAt = wallClockOf(company.timeZone).startOf(addDays(through, 1));
+  const open = await countShiftsToLock(tx, company.id, endAt, eq(shifts.isOpen, 1));
+  const unreviewed = await countShiftsToLock(tx, company.id, endAt, eq(shifts.needsReview, true));
+  const lastNightEnd = people.reduce(
+    (end, { nightEndsAt }) => Math.max(end, nightEndsAt ?? end),
+    endAt,
+  );
+  const requests = await countOpenRequestsBefore(tx, company.id, lastNightEnd);
+  const missingRates = people.filter(({ lacksRate }) => lacksRate).length;
+
+  const errors = [
+    ...obstacle('open_shifts', 'Shifts still open', open),
+    ...obstacle('unreviewed_shifts', 'Shifts to review', unreviewed),
+    ...obstacle('open_requests', 'Requests to answer', requests),
+    ...obstacle('missing_rates', 'People with overtime and no rate', missingRates),
+  ];
+  if (errors.length === 0) return;
+  throw new Refusal('needs_review', {
+    errors,
+    detail: errors.map(({ message }) => message).join('; '),
+  });
+}
+
+async function countShiftsToLock(
+  tx: Transaction,
+  companyId: string,
+  endAt: Instant,
+  which: SQL,
+): Promise<number> {
+  const [row] = await tx
+    .select({ count: count() })
+    .from(shifts)
+    .innerJoin(members, and(eq(members.companyId, companyId), eq(members.id, shifts.memberId)))
+    .where(
+      and(
+        eq(shifts.companyId, companyId),
+        which,
+        eq(shifts.voided, false),
+        or(lt(shifts.startAt, endAt), lt(shifts.startAt, members.lockedUntil)),
+      ),
+    );
+  return row?.count ?? 0;
+}
+
+function obstacle(reason: LockObstacle, label: string, howMany: number): FieldError[] {
+  return howMany > 0 ? [{ field: 'through', reason, message: `${label}: ${howMany}` }] : [];
+}

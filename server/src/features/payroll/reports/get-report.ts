@@ -1,0 +1,22 @@
+import { rangeOf, type ReportRow } from '@attendance/contract';
+import { datesIn } from '@attendance/domain/calendar';
+import { sumTotals, Tally } from '@attendance/domain/pay';
+import { readCompany } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { briefFiguresOf, describePeriod } from '../figures';
+
+export const getReport: UseCase<'getReport'> = async ({ db }, { caller, query }) => {
+  const company = await readCompany(db, caller.companyId);
+  const range = rangeOf(query);
+
+  const rows: ReportRow[] = [];
+  const tallies = new Map(datesIn(range).map((date) => [date, new Tally()]));
+  for await (const { member, totals, days } of briefFiguresOf(db, company, range)) {
+    const { id: memberId, displayName: employee, payrollId } = member;
+    rows.push({ memberId, employee, payrollId, ...totals });
+    for (const day of days) tallies.get(day.date)?.add(day);
+  }
+
+  const days = [...tallies].map(([date, tally]) => ({ date, ...tally.totals() }));
+  return { ...(await describePeriod(db, company, range)), ...sumTotals(days), rows, days };
+};

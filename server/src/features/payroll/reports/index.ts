@@ -1,0 +1,4 @@
+import type { Feature } from '../../../feature';
+import { getReport } from './get-report';
+
+export const reportsFeature: Feature = { useCases: { getReport } };

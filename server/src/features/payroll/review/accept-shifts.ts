@@ -1,0 +1,63 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { inTransaction, readCompany, shifts, type ShiftRow } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { Refusal } from '../../../refusal';
+import type { Services } from '../../../services';
+import { applyCorrection } from '../../clock/corrections';
+import { withTimecards } from '../../clock/shifts';
+import { priceItems } from './price-items';
+import { readFlaggedShifts } from './read-open-items';
+import { suggestFixes } from './suggest-fixes';
+
+/** Their owners cannot punch while a transaction holds them. */
+const SHIFTS_AT_ONCE = 50;
+
+export const acceptShifts: UseCase<'acceptShifts'> = async (services, { caller, body }) => {
+  const { db, clock } = services;
+  const company = await readCompany(db, caller.companyId);
+  const isNamed = inArray(shifts.id, body.shiftIds);
+  const known = await db.$count(shifts, and(eq(shifts.companyId, company.id), isNamed));
+  if (known < new Set(body.shiftIds).size) throw new Refusal('not_found');
+
+  const flagged = await readFlaggedShifts(db, company.id, isNamed);
+  const items = await priceItems(db, company, await suggestFixes(db, company, flagged, clock()));
+  const withoutOvertime = new Set(
+    items.flatMap((item) =>
+      item.kind === 'shift' && item.earns.overtimeMinutes <= 0 ? item.id : [],
+    ),
+  );
+  const harmless = flagged
+    .map(({ shift }) => shift)
+    .filter(({ id, endAt }) => endAt !== null && withoutOvertime.has(id));
+
+  let accepted = 0;
+  while (harmless.length > 0) {
+    const batch = harmless.splice(0, SHIFTS_AT_ONCE);
+    accepted += await acceptUnchanged(services, batch, caller.memberId, body.reason);
+  }
+  return { accepted };
+};
+
+/** A shift that has changed since it was priced is left for another look. */
+function acceptUnchanged(
+  { db, clock }: Services,
+  priced: ShiftRow[],
+  managerId: string,
+  reason: string,
+): Promise<number> {
+  const revisionOf = new Map(priced.map(({ id, revision }) => [id, revision]));
+  const scope = { now: clock(), since: Math.min(...priced.map(({ startAt }) => startAt)) };
+  return inTransaction(db, (tx) =>
+    withTimecards(tx, priced, scope, (cards) => {
+      let accepted = 0;
+      for (const card of cards) {
+        for (const { id, revision } of card.shifts) {
+          if (revisionOf.get(id) !== revision) continue;
+          applyCorrection(card, { shiftId: id }, managerId, reason);
+          accepted++;
+        }
+      }
+      return accepted;
+    }),
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReviewItem } from '@attendance/contract';
+import type { Instant } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { and, eq, lt } from 'drizzle-orm';
+import { readCompany, shifts, type CompanyRow, type Queryable } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { findMissingRates, type MissingRates } from './find-missing-rates';
+import { priceItems } from './price-items';
+import { countOpenItems, readOpenItems } from './read-open-items';
+import { suggestFixes, type ItemWithFix } from './suggest-fixes';
+import { withoutDuplicates } from './without-duplicates';
+
+interface ReviewList {
+  open: ItemWithFix[];
+  /** How many items are beyond the list's limit. */
+  further: number;
+  missingRates: MissingRates;
+}
+
+export const getReview: UseCase<'getReview'> = async (services, { caller: { companyId } }) => {
+  const { db } = services;
+  const now = services.clock();
+  const company = await readCompany(db, companyId);
+  const { open, further, missingRates } = await readReviewList(db, company, now);
+  return {
+    items: [...(await priceItems(db, company, open)), ...missingRates.items],
+    hasMore: further > 0,
+    unlistedWithoutRate: missingRates.unlisted,
+    openSinceYesterday: await countOpenSinceYesterday(db, company, now),
+  };
+};
+
+export const getReviewCounts: UseCase<'getReviewCounts'> = async ({ db, clock }, { caller }) => {
+  const company = await readCompany(db, caller.companyId);
+  const { open, further, missingRates } = await readReviewList(db, company, clock());
+  const listed = [...open, ...missingRates.items];
+  const countOf = (kind: ReviewItem['kind']): number =>
+    listed.filter((item) => item.kind === kind).length;
+  return {
+    shifts: countOf('shift'),
+    refusedPunches: countOf('refused_punch'),
+    requests: countOf('request'),
+    missingRates: countOf('missing_rate'),
+    total: listed.length + further,
+  };
+};
+
+async function readReviewList(
+  db: Queryable,
+  company: CompanyRow,
+  now: Instant,
+): Promise<ReviewList> {
+  const [open, total, missingRates] = await Promise.all([
+    readOpenItems(db, company.id).then((items) => suggestFixes(db, company, items, now)),
+    countOpenItems(db, company.id),
+    findMissingRates(db, company, now),
+  ]);
+  return { open: withoutDuplicates(open), further: Math.max(0, total - open.length), missingRates };
+}
+
+function countOpenSinceYesterday(
+  db: Queryable,
+  company: CompanyRow,
+  now: Instant,
+): Promise<number> {
+  const wallClock = wallClockOf(company.timeZone);
+  const midnight = wallClock.startOf(wallClock.dateAt(now));
+  return db.$count(
+    shifts,
+    and(eq(shifts.companyId, company.id), eq(shifts.isOpen, 1), lt(shifts.startAt, midnight)),
+  );
+}

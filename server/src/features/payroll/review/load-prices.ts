@@ -1,0 +1,66 @@
+import type { PayEffect } from '@attendance/contract';
+import { addDays } from '@attendance/domain/calendar';
+import type { SuggestedFix } from '@attendance/domain/corrections';
+import type { Totals } from '@attendance/domain/pay';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import Big from 'big.js';
+import type { CompanyRow, Queryable } from '../../../db';
+import type { MemberEvent } from '../../clock/corrections';
+import { previewShifts } from '../figures';
+
+export interface Prices {
+  /** What a stored shift adds to the person's totals. */
+  ofShift(memberId: string, shiftId: string): PayEffect;
+  ofFix(memberId: string, fix: SuggestedFix): PayEffect;
+}
+
+/** Under a weekly rule, Monday's hours decide what Sunday's earn. */
+const DAYS_REACHED = 7;
+
+/** @param touched The times of every shift and fix that will be priced. */
+export async function loadPrices(
+  db: Queryable,
+  company: CompanyRow,
+  events: readonly MemberEvent[],
+  touched: readonly Pick<SuggestedFix, 'startAt' | 'endAt'>[],
+): Promise<Prices> {
+  const wallClock = wallClockOf(company.timeZone);
+  const instants = [
+    ...events.map(({ at }) => at),
+    ...touched.flatMap(({ startAt, endAt }) => [startAt, endAt ?? startAt]),
+  ];
+  const range = {
+    // A night kept whole may belong to the day before its start.
+    from: addDays(wallClock.dateAt(Math.min(...instants)), -1),
+    to: addDays(wallClock.dateAt(Math.max(...instants)), DAYS_REACHED),
+  };
+  const memberIds = [...new Set(events.map(({ memberId }) => memberId))];
+  const totalsIf = await previewShifts(db, company, range, memberIds);
+  const asStored = (memberId: string): Totals => totalsIf(memberId, (stored) => stored);
+
+  return {
+    ofShift: (memberId, shiftId) =>
+      difference(
+        totalsIf(memberId, (stored) => stored.filter(({ id }) => id !== shiftId)),
+        asStored(memberId),
+      ),
+    ofFix: (memberId, { shiftId, startAt, endAt }) =>
+      difference(
+        asStored(memberId),
+        totalsIf(memberId, (stored) => [
+          ...stored.filter(({ id }) => id !== shiftId),
+          { id: 'fixed', startAt, endAt, needsReview: false },
+        ]),
+      ),
+  };
+}
+
+function difference(before: Totals, after: Totals): PayEffect {
+  const overtimeMinutes = after.overtimeMinutes - before.overtimeMinutes;
+  const withoutRate = overtimeMinutes === 0 ? '0.00' : null;
+  return {
+    workedMinutes: after.workedMinutes - before.workedMinutes,
+    overtimeMinutes,
+    pay: before.pay && after.pay ? new Big(after.pay).minus(before.pay).toFixed(2) : withoutRate,
+  };
+}

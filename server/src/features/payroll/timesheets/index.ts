@@ -1,0 +1,4 @@
+import type { Feature } from '../../../feature';
+import { getTimesheet } from './get-timesheet';
+
+export const timesheetsFeature: Feature = { useCases: { getTimesheet } };

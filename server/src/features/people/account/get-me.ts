@@ -1,0 +1,29 @@
+import { isoOrNull, toIso } from '@attendance/domain/calendar';
+import { and, eq } from 'drizzle-orm';
+import { companies, members, prepared, users, type Slots } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { Refusal } from '../../../refusal';
+import { presentCompany } from '../../company/profile';
+
+const readAccount = prepared((db, { userId }: Slots<'userId'>) =>
+  db
+    .select({ user: users, membership: members, company: companies })
+    .from(users)
+    .leftJoin(members, and(eq(members.userId, users.id), eq(members.isActive, 1)))
+    .leftJoin(companies, eq(companies.id, members.companyId))
+    .where(eq(users.id, userId)),
+);
+
+export const getMe: UseCase<'getMe'> = async ({ db, clock }, { caller }) => {
+  const [row] = await readAccount(db, { userId: caller.userId });
+  if (!row) throw new Refusal('unauthenticated');
+
+  const { user, membership, company } = row;
+  return {
+    ...user,
+    consentChangedAt: isoOrNull(user.consentChangedAt),
+    sessionExpiresAt: toIso(caller.sessionExpiresAt),
+    membership,
+    company: company && presentCompany(company, clock()),
+  };
+};

@@ -1,0 +1,35 @@
+import { MAX_MEMBERS } from '@attendance/contract';
+import { eq } from 'drizzle-orm';
+import { members, newId, type Queryable } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { Refusal } from '../../../refusal';
+import { addMembers } from '../../company/memberships';
+import { putRates } from '../../terms/rates';
+import { changeTermsFrom } from '../../terms/dated-terms';
+import { assertDetailsFree } from './assert-details-free';
+import { presentMember } from './list-members';
+
+export const addMember: UseCase<'addMember'> = async (
+  services,
+  { caller: { companyId }, body },
+) => {
+  const { hourlyRate, ...details } = body;
+  const now = services.clock();
+  const member = { companyId, memberId: newId(now) };
+  await changeTermsFrom(services, companyId, undefined, async (tx, from) => {
+    await assertRoomFor(tx, companyId, 1);
+    await assertDetailsFree(tx, member, details);
+    await addMembers(tx, [{ ...details, companyId, id: member.memberId, role: 'employee' }], now);
+    if (hourlyRate) await putRates(tx, [{ ...member, from, hourlyRate }], now);
+  });
+  return presentMember(services, member);
+};
+
+export async function assertRoomFor(
+  db: Queryable,
+  companyId: string,
+  count: number,
+): Promise<void> {
+  if ((await db.$count(members, eq(members.companyId, companyId))) + count > MAX_MEMBERS)
+    throw new Refusal('too_many_members', { detail: `A company holds ${MAX_MEMBERS} people.` });
+}

@@ -1,0 +1,98 @@
+import type { Instant } from '@attendance/domain/calendar';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import type { MemberKey } from '../../../callers';
+import {
+  employments,
+  isDuplicateKey,
+  members,
+  type MemberRow,
+  type Transaction,
+} from '../../../db';
+import { Refusal } from '../../../refusal';
+import { issueInvite } from '../../company/invites';
+import { isMember } from '../../company/memberships';
+import { withTimecard } from '../../clock/shifts';
+
+type MembershipState = Pick<MemberRow, 'role' | 'status' | 'userId'>;
+
+export interface ChangeContext {
+  /** The member who makes the change. */
+  actorId: string;
+  now: Instant;
+}
+
+/** Changes a member's role, status or account, with all that follows. Lock the company and the member first. */
+export async function changeMembership(
+  tx: Transaction,
+  before: MemberRow,
+  changes: Partial<MembershipState>,
+  context: ChangeContext,
+): Promise<void> {
+  const member = { companyId: before.companyId, memberId: before.id };
+  const { role = before.role, status = before.status, userId = before.userId } = changes;
+  const after = { role, status, userId };
+
+  if (isActive('manager', after) && !userId) throw new Refusal('account_required');
+  if (isActive('manager', before) && !isActive('manager', after))
+    await assertAnotherManager(tx, member);
+  try {
+    await tx.update(members).set(after).where(isMember(member));
+  } catch (error) {
+    throw isDuplicateKey(error) ? new Refusal('in_another_company') : error;
+  }
+
+  if (isActive('employee', before) !== isActive('employee', after))
+    await (isActive('employee', after) ? startEmployment : endEmployment)(tx, member, context.now);
+  if (before.status === 'active' && status === 'removed') {
+    await endOpenShift(tx, member, context);
+    await issueInvite(tx, member.companyId, context.now);
+  }
+}
+
+function isActive(role: MembershipState['role'], state: MembershipState): boolean {
+  return state.status === 'active' && state.role === role;
+}
+
+async function assertAnotherManager(tx: Transaction, member: MemberKey): Promise<void> {
+  const isAnother = and(
+    eq(members.companyId, member.companyId),
+    ne(members.id, member.memberId),
+    eq(members.role, 'manager'),
+    eq(members.status, 'active'),
+  );
+  if ((await tx.$count(members, isAnother)) === 0) throw new Refusal('sole_manager');
+}
+
+async function startEmployment(tx: Transaction, member: MemberKey, now: Instant): Promise<void> {
+  await tx
+    .insert(employments)
+    .values({ ...member, startAt: now })
+    .onDuplicateKeyUpdate({ set: { endAt: null } });
+}
+
+async function endEmployment(tx: Transaction, member: MemberKey, now: Instant): Promise<void> {
+  await tx
+    .update(employments)
+    // Never an empty span, so that even the briefest stay has its row in the month's report.
+    .set({ endAt: sql`greatest(${employments.startAt} + 1, ${now})` })
+    .where(
+      and(
+        eq(employments.companyId, member.companyId),
+        eq(employments.memberId, member.memberId),
+        isNull(employments.endAt),
+      ),
+    );
+}
+
+function endOpenShift(tx: Transaction, member: MemberKey, context: ChangeContext): Promise<void> {
+  const { actorId, now } = context;
+  return withTimecard(tx, member, { now, since: now }, (card) => {
+    const shift = card.openShift;
+    if (!shift) return;
+    card.change(
+      shift,
+      { endAt: Math.max(now, shift.startAt), endMethod: 'manager' },
+      { action: 'ended', actor: { kind: 'member', id: actorId } },
+    );
+  });
+}

@@ -1,0 +1,22 @@
+import type { Feature } from '../../../feature';
+import { addMember } from './add-member';
+import { confirmTakeover } from './confirm-takeover';
+import { linkMember } from './link-member';
+import { getMember, listMembers } from './list-members';
+import { leaveCompany, updateMember } from './update-member';
+
+export const membersFeature: Feature = {
+  useCases: {
+    listMembers,
+    getMember,
+    addMember,
+    updateMember,
+    confirmTakeover,
+    linkMember,
+    leaveCompany,
+  },
+};
+
+export { assertRoomFor } from './add-member';
+export { changeMembership } from './change-membership';
+export { readMembers, type MemberDetails } from './read-members';

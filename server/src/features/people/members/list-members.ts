@@ -1,0 +1,51 @@
+import type { Member } from '@attendance/contract';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { inArray } from 'drizzle-orm';
+import type { MemberKey } from '../../../callers';
+import { members, readCompany } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { mapInTurns } from '../../../pacing/in-turns';
+import { found } from '../../../refusal';
+import type { Services } from '../../../services';
+import { sortByName } from '../../company/memberships';
+import { ratesOn } from '../../terms/rates';
+import { readMembers, type MemberDetails } from './read-members';
+
+export const listMembers: UseCase<'listMembers'> = async (services, { caller }) => ({
+  items: await sortByName(await presentMembers(services, caller.companyId)),
+});
+
+export const getMember: UseCase<'getMember'> = (services, { caller: { companyId }, params }) =>
+  presentMember(services, { companyId, memberId: params.id });
+
+export async function presentMember(services: Services, member: MemberKey): Promise<Member> {
+  return found(await presentMembers(services, member.companyId, [member.memberId]));
+}
+
+async function presentMembers(
+  { db, clock }: Services,
+  companyId: string,
+  ids?: string[],
+): Promise<Member[]> {
+  const { timeZone } = await readCompany(db, companyId);
+  const [rows, rates] = await Promise.all([
+    readMembers(db, companyId, ids && inArray(members.id, ids)),
+    ratesOn(db, companyId, wallClockOf(timeZone).dateAt(clock()), ids),
+  ]);
+  return mapInTurns(rows, (row) => ({
+    id: row.id,
+    displayName: row.displayName,
+    role: row.role,
+    status: row.status,
+    payrollId: row.payrollId,
+    email: row.accountEmail ?? row.email,
+    hourlyRate: rates.get(row.id) ?? null,
+    account: accountOf(row),
+  }));
+}
+
+function accountOf({ isErased, accountEmail, claimedAt }: MemberDetails): Member['account'] {
+  if (isErased) return 'deleted';
+  if (accountEmail) return 'joined';
+  return claimedAt === null ? 'none' : 'claimed';
+}

@@ -1,0 +1,33 @@
+import { FORMER_EMPLOYEE } from '@attendance/contract';
+import type { SQL } from 'drizzle-orm';
+import type { MemberKey } from '../../../callers';
+import { members, type Transaction } from '../../../db';
+import { isMember } from '../../company/memberships';
+import { eraseLockedName } from '../../payroll/figures';
+import { ACCOUNT_TABLES, isOwnedBy, MEMBER_TABLES, type PersonalTable } from './personal-tables';
+
+export async function eraseAccount(tx: Transaction, userId: string): Promise<void> {
+  for (const personal of ACCOUNT_TABLES) await erase(tx, personal, isOwnedBy(personal, [userId]));
+}
+
+export async function eraseMember(tx: Transaction, member: MemberKey): Promise<void> {
+  await tx
+    .update(members)
+    .set({ displayName: FORMER_EMPLOYEE, isErased: true })
+    .where(isMember(member));
+  await eraseLockedName(tx, member);
+  for (const personal of MEMBER_TABLES)
+    await erase(tx, personal, isOwnedBy(personal, [member.memberId], member.companyId));
+}
+
+async function erase(
+  tx: Transaction,
+  personal: PersonalTable,
+  theirs: SQL | undefined,
+): Promise<void> {
+  if (personal.erase === 'rows') await tx.delete(personal.table).where(theirs);
+  else if (personal.erase !== 'nothing') {
+    const emptied = Object.fromEntries(personal.erase.map((column) => [column, null]));
+    await tx.update(personal.table).set(emptied).where(theirs);
+  }
+}

@@ -1,0 +1,3 @@
+export { eraseAccount, eraseMember } from './erase-personal-data';
+export { movePersonalData } from './move-personal-data';
+export { readAccountData, readMemberData } from './read-personal-data';

@@ -1,0 +1,96 @@
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
+import * as schema from '../../../db/schema';
+
+type Schema = typeof schema;
+type TableName = {
+  [Name in keyof Schema]: Schema[Name] extends MySqlTable ? Name : never;
+}[keyof Schema];
+
+interface Treatment<Column> {
+  /** The column that says whose a row is: a member's id in a company's table, else an account's. */
+  owner: Column;
+  /** What deleting the account does: the rows go, they stay, or they stay with these columns emptied. */
+  erase: 'rows' | 'nothing' | Column[];
+  /** What linking two members does. By default rows move, and where both have one the kept member's wins. */
+  link?: 'all_or_none' | 'elsewhere';
+  /** Left out of the person's download. */
+  secrets?: Column[];
+}
+
+/**
+ * What every table holds on a person, or null for nothing. Erasure, the download and linking all
+ * work from this list, and a new table does not compile until it is here.
+ */
+const TREATMENTS: {
+  [Name in TableName]: Treatment<keyof Schema[Name]['$inferSelect']> | null;
+} = {
+  users: { owner: 'id', erase: 'rows' },
+  sessions: { owner: 'userId', erase: 'rows', secrets: ['tokenHash'] },
+  pushDevices: { owner: 'userId', erase: 'rows', secrets: ['sessionHash', 'token', 'tokenHash'] },
+  reminderChoices: { owner: 'userId', erase: 'rows' },
+
+  members: { owner: 'id', erase: ['userId', 'email', 'payrollId'], link: 'elsewhere' },
+  employments: { owner: 'memberId', erase: 'nothing', link: 'elsewhere' },
+  shifts: { owner: 'memberId', erase: 'nothing', link: 'elsewhere' },
+  shiftHistory: { owner: 'memberId', erase: ['reason'], link: 'elsewhere' },
+  shiftRequests: { owner: 'memberId', erase: ['reason', 'note'] },
+  punches: { owner: 'memberId', erase: 'nothing' },
+  rates: { owner: 'memberId', erase: 'nothing' },
+  schedulePlans: { owner: 'ownerId', erase: 'nothing', link: 'all_or_none' },
+  scheduleExceptions: { owner: 'memberId', erase: 'nothing' },
+  lockedFigures: { owner: 'memberId', erase: 'nothing', link: 'elsewhere' },
+  lockedAttendance: { owner: 'memberId', erase: 'nothing', link: 'elsewhere' },
+  lockChanges: { owner: 'managerId', erase: 'nothing' },
+  alerts: { owner: 'memberId', erase: 'nothing' },
+  alertReads: { owner: 'memberId', erase: 'rows' },
+  announcements: { owner: 'authorId', erase: 'nothing' },
+  announcementReads: { owner: 'memberId', erase: 'rows' },
+  issues: { owner: 'authorId', erase: 'rows' },
+  pushes: { owner: 'memberId', erase: 'nothing', secrets: ['sessionHash', 'subjectIds'] },
+  kioskPins: { owner: 'memberId', erase: 'rows', secrets: ['salt', 'pinHash'] },
+
+  // Keyed hashes and counts, which expire.
+  signInCodes: null,
+  rateLimits: null,
+  // Belongs to an open shift and goes when that ends. The download finds it by the shift.
+  presencePings: null,
+
+  companies: null,
+  deletedCompanies: null,
+  displays: null,
+  holidays: null,
+  payPolicies: null,
+  payRules: null,
+  reminderRounds: null,
+  schedulePatterns: null,
+  sessionRevocations: null,
+  zones: null,
+};
+
+type Table = MySqlTable & Record<string, MySqlColumn>;
+
+export interface PersonalTable extends Omit<Treatment<string>, 'owner'> {
+  name: string;
+  table: Table;
+  owner: MySqlColumn;
+}
+
+const tables = Object.entries(schema) as unknown as [TableName, Table][];
+
+const personalTables = tables.flatMap(([name, table]): PersonalTable[] => {
+  const treatment = TREATMENTS[name];
+  const owner = treatment && table[treatment.owner];
+  return owner ? [{ ...treatment, name, table, owner }] : [];
+});
+
+export const ACCOUNT_TABLES = personalTables.filter(({ table }) => !table.companyId);
+export const MEMBER_TABLES = personalTables.filter(({ table }) => table.companyId);
+
+export function isOwnedBy(
+  { table, owner }: PersonalTable,
+  ids: string[],
+  companyId?: string,
+): SQL | undefined {
+  return and(table.companyId && eq(table.companyId, companyId), inArray(owner, ids));
+}

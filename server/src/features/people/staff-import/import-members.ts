@@ -1,0 +1,45 @@
+import { insertAll, members, newId, type Transaction } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { inTurns } from '../../../pacing/in-turns';
+import { addMembers } from '../../company/memberships';
+import { putRates } from '../../terms/rates';
+import { changeTermsFrom } from '../../terms/dated-terms';
+import { planImport, type PlannedRow } from './plan-import';
+import { readStaffList } from './read-staff-list';
+
+export const importMembers: UseCase<'importMembers'> = async (services, { caller, body }) => {
+  const { companyId } = caller;
+  const list = await readStaffList(body);
+
+  return changeTermsFrom(services, companyId, undefined, async (tx, from) => {
+    const now = services.clock();
+    const { rows, counts } = await planImport(tx, companyId, list, from);
+    await inTurns(rows, async (slice) => {
+      const people = slice.map((row) => ({ ...row, companyId, id: row.member?.id ?? newId(now) }));
+      const added = people
+        .filter(({ member }) => !member)
+        .map((person) => ({ ...person, role: 'employee' as const }));
+      const newRates = people.flatMap(({ id: memberId, hourlyRate, member, before }) =>
+        hourlyRate && (!member || 'hourlyRate' in before)
+          ? { companyId, memberId, from, hourlyRate }
+          : [],
+      );
+      await addMembers(tx, added, now);
+      await putRates(tx, newRates, now);
+    });
+    await updateDetails(tx, companyId, rows);
+    return counts;
+  });
+};
+
+/** A changed member cannot punch until the commit, so this goes last, and in one go. */
+function updateDetails(tx: Transaction, companyId: string, rows: PlannedRow[]): Promise<void> {
+  const changed = rows.flatMap(({ member, before, displayName, email, payrollId }) => {
+    if (!member || Object.keys(before).every((detail) => detail === 'hourlyRate')) return [];
+    const newAddress = 'email' in before && { email, claimedAt: null };
+    // The row exists, so `joinedAt` only completes the statement.
+    return { ...member, companyId, displayName, payrollId, ...newAddress, joinedAt: 0 };
+  });
+  const { displayName, email, payrollId, claimedAt } = members;
+  return insertAll(tx, members, changed, [displayName, email, payrollId, claimedAt]);
+}

@@ -1,0 +1,127 @@
+import { foldText } from '@attendance/domain/typed';
+import { inTurns } from '../../../pacing/in-turns';
+import type { MemberDetails } from '../members';
+import type { ListedPerson } from './read-person';
+import type { StaffList } from './read-staff-list';
+
+type Matches = Map<ListedPerson, MemberDetails>;
+
+/** Past this many pairs of namesakes, a name is not worth matching by. */
+const MAX_NAMESAKE_PAIRS = 10_000;
+
+const inAnyCase = (name: string): string => name.replace(/[İIı]/g, 'i').toLowerCase();
+
+/** Which member each row is about: by payroll id, else by address, else by a name that leaves no doubt. */
+export async function matchPeople(list: StaffList, everyone: MemberDetails[]): Promise<Matches> {
+  const matches = await matchByIdOrAddress(list, everyone);
+  const inDoubt = new Set<ListedPerson>();
+  // "Ayse" is taken for "Ayşe" only once those who are spelled alike have found each other.
+  for (const spelling of [inAnyCase, foldText]) {
+    const taken = new Set(matches.values());
+    const free = await byName(
+      everyone.filter((member) => !taken.has(member) && !member.isErased),
+      spelling,
+    );
+    const unmatched = await byName(
+      list.people.filter((person) => person.displayName && !matches.has(person)),
+      spelling,
+    );
+    await inTurns([...unmatched], (groups) => {
+      for (const [name, people] of groups)
+        for (const person of matchNamesakes(people, free.get(name) ?? [], matches))
+          inDoubt.add(person);
+    });
+  }
+  for (const { row } of inDoubt) list.problems.add(row, 'displayName', 'ambiguous_name');
+  return matches;
+}
+
+async function matchByIdOrAddress(
+  { people, problems }: StaffList,
+  everyone: MemberDetails[],
+): Promise<Matches> {
+  const holders = {
+    payrollId: new Map<string, MemberDetails>(),
+    email: new Map<string, MemberDetails>(),
+  };
+  for (const member of everyone) {
+    if (member.payrollId) holders.payrollId.set(member.payrollId, member);
+    for (const email of addressesOf(member)) holders.email.set(email, member);
+  }
+
+  const matches: Matches = new Map();
+  const taken = new Set<MemberDetails | undefined>();
+  for (const key of ['payrollId', 'email'] as const) {
+    const seen = new Set<string>();
+    await inTurns(people, (slice) => {
+      for (const person of slice) {
+        const value = person[key];
+        if (!value) continue;
+        const [holder, known] = [holders[key].get(value), matches.get(person)];
+        if (seen.has(value) || (!known && taken.has(holder)))
+          problems.add(person.row, key, 'listed_twice');
+        else if (holder && known && holder !== known) problems.add(person.row, key, 'taken');
+        else if (holder) {
+          matches.set(person, holder);
+          taken.add(holder);
+        }
+        seen.add(value);
+      }
+    });
+  }
+  return matches;
+}
+
+/** Pairs the rows and members of one name that can only be each other, and returns the rows in doubt. */
+function matchNamesakes(
+  people: ListedPerson[],
+  members: MemberDetails[],
+  matches: Matches,
+): ListedPerson[] {
+  if (people.length * members.length > MAX_NAMESAKE_PAIRS) return people;
+  // Added as they are, the next import could not tell them apart.
+  const bare = people.filter(({ payrollId, email }) => !payrollId && !email);
+  if (new Set(bare.map(({ displayName }) => inAnyCase(displayName))).size < bare.length)
+    return bare;
+
+  return people.filter((person) => {
+    const possible = members.filter((member) => couldBe(person, member));
+    const active = possible.filter(({ status }) => status === 'active');
+    const [member, another] = active.length > 0 ? active : possible;
+    if (!member) return false;
+    if (another || people.some((rival) => rival !== person && couldBe(rival, member))) return true;
+    matches.set(person, member);
+    return false;
+  });
+}
+
+function couldBe({ payrollId, email }: ListedPerson, member: MemberDetails): boolean {
+  const addresses = addressesOf(member);
+  return (
+    (!payrollId || !member.payrollId || isSamePayrollId(payrollId, member.payrollId)) &&
+    (!email || addresses.length === 0 || addresses.includes(email))
+  );
+}
+
+/** Opening a CSV file in a spreadsheet and saving it again turns "007" into "7". */
+export function isSamePayrollId(one: string, other: string): boolean {
+  return inAnyCase(one).replace(/^0+/, '') === inAnyCase(other).replace(/^0+/, '');
+}
+
+function addressesOf({ email, accountEmail }: MemberDetails): string[] {
+  return [email, accountEmail].filter((address) => address !== null);
+}
+
+async function byName<Named extends { displayName: string }>(
+  everyone: Named[],
+  spelling: (name: string) => string,
+): Promise<Map<string, Named[]>> {
+  const groups = new Map<string, Named[]>();
+  await inTurns(everyone, (slice) => {
+    for (const named of slice) {
+      const name = spelling(named.displayName);
+      if (!groups.get(name)?.push(named)) groups.set(name, [named]);
+    }
+  });
+  return groups;
+}

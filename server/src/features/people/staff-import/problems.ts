@@ -1,0 +1,55 @@
+import type { FieldError, StaffDetail } from '@attendance/contract';
+import { Refusal } from '../../../refusal';
+import { nameColumnOf, type Header } from './find-header';
+
+const MESSAGES = {
+  column_twice: 'Another column means the same. Keep one of them.',
+  unclosed_quote: 'A quotation mark opens on this row and never closes.',
+  extra_cells: 'The row has more cells than the header. Put quotation marks around "12,50".',
+  cell_error:
+    'The spreadsheet made a date, an error or a rounded number of it. Type it in as text.',
+  garbled_text: 'Some letters were lost when the file was saved. Type them again.',
+  name_missing: 'The name is missing.',
+  text_too_long: 'A name has at most 80 characters, and a payroll id 64.',
+  one_line: 'Use one line of text.',
+  not_an_email: 'Not an e-mail address.',
+  not_a_number: 'Not a rate. Write one such as 12.50.',
+  ambiguous_number: 'The mark could mean thousands or decimals. Write 1250, or 1.25 or 1.2500.',
+  rate_format: 'A rate is not negative, and has at most 10 digits and 4 decimal places.',
+  listed_twice: 'An earlier row is about the same person.',
+  taken: 'Another member has it.',
+  ambiguous_name: 'Several people have this name. Give each a payroll id or an e-mail address.',
+};
+
+export type Reason = keyof typeof MESSAGES;
+
+const SPELLED_OUT = 10;
+
+/** Gathers all that is wrong with a list, so that one round of correcting is enough. */
+export class Problems {
+  private readonly errors: (FieldError & { row: number })[] = [];
+
+  constructor(private readonly header: Header) {}
+
+  add(row: number, column: StaffDetail | number, reason: Reason): void {
+    const field = this.header.titles[this.indexOf(column)] ?? '';
+    this.errors.push({ row, field, reason, message: MESSAGES[reason] });
+  }
+
+  assertNone(): void {
+    if (this.errors.length === 0) return;
+    const errors = this.errors.sort((a, b) => a.row - b.row);
+    const detail = errors
+      .slice(0, SPELLED_OUT)
+      .map(({ row, field, message }) => `Row ${row}, ${field}: ${message}`)
+      .join(' ');
+    throw new Refusal('invalid_input', { detail, errors });
+  }
+
+  private indexOf(column: StaffDetail | number): number {
+    if (typeof column === 'number') return column;
+    return column === 'displayName'
+      ? nameColumnOf(this.header)
+      : this.header.columns.indexOf(column);
+  }
+}

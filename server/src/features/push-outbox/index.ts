@@ -1,2 +1,0 @@
-export { listNames, type PushWording, type PushWords } from './push-wording';
-export { queuePushes, SUBJECTS_NAMED, type NewPush } from './queue-pushes';

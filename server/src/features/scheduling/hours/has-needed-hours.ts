@@ -1,0 +1,72 @@
+import { datesIn, type DateRange } from '@attendance/domain/calendar';
+import { policyOn } from '@attendance/domain/pay';
+import { and, eq, exists, isNotNull, or } from 'drizzle-orm';
+import {
+  members,
+  prepared,
+  scheduleExceptions,
+  schedulePlans,
+  type Queryable,
+  type Slots,
+} from '../../../db';
+import { loadPayPolicies } from '../../terms/pay-rules';
+import { ownedBy } from '../schedules';
+
+const readCompanyPlan = prepared((db, { companyId }: Slots<'companyId'>) =>
+  db
+    .select({ from: schedulePlans.from })
+    .from(schedulePlans)
+    .where(ownedBy({ companyId, scope: 'company' }))
+    .limit(1),
+);
+
+/**
+ * False while every hour of some employee, or of the member named, is day-off overtime because
+ * nobody has entered hours for them.
+ */
+export async function hasNeededHours(
+  db: Queryable,
+  companyId: string,
+  range: DateRange,
+  memberId?: string,
+): Promise<boolean> {
+  if ((await readCompanyPlan(db, { companyId })).length > 0) return true;
+
+  const policies = await loadPayPolicies(db, companyId);
+  const paysDaysOff = datesIn(range).some((date) =>
+    policyOn(policies, date).rules.some(({ kind }) => kind === 'day_off'),
+  );
+  return !paysDaysOff || allHaveOwnHours(db, companyId, memberId);
+}
+
+async function allHaveOwnHours(
+  db: Queryable,
+  companyId: string,
+  memberId?: string,
+): Promise<boolean> {
+  const isAsked = and(
+    eq(members.companyId, companyId),
+    memberId
+      ? eq(members.id, memberId)
+      : and(eq(members.status, 'active'), eq(members.role, 'employee')),
+  );
+  const ownPlans = db
+    .select()
+    .from(schedulePlans)
+    .where(and(ownedBy({ companyId, scope: 'member' }), eq(schedulePlans.ownerId, members.id)));
+  const dayChanges = db
+    .select()
+    .from(scheduleExceptions)
+    .where(
+      and(
+        eq(scheduleExceptions.companyId, companyId),
+        eq(scheduleExceptions.memberId, members.id),
+        isNotNull(scheduleExceptions.blocks),
+      ),
+    );
+  const [asked, withHours] = await Promise.all([
+    db.$count(members, isAsked),
+    db.$count(members, and(isAsked, or(exists(ownPlans), exists(dayChanges)))),
+  ]);
+  return withHours > 0 && withHours === asked;
+}

@@ -1,0 +1,9 @@
+import type { Feature } from '../../../feature';
+import { listSchedules } from './list-schedules';
+import { removeSchedule, setMemberSchedule, setSchedule } from './set-schedule';
+
+export const hoursFeature: Feature = {
+  useCases: { listSchedules, setSchedule, setMemberSchedule, removeSchedule },
+};
+
+export { hasNeededHours } from './has-needed-hours';

@@ -1,0 +1,30 @@
+import { LATEST_DATE } from '@attendance/domain/calendar';
+import { firstOf, toWeekdayBlocks } from '@attendance/domain/schedules';
+import type { UseCase } from '../../../feature';
+import { memberInView } from '../../company/memberships';
+import { patternNames } from '../patterns';
+import { ownedBy, ownersOf, plansWhere } from '../schedules';
+
+export const listSchedules: UseCase<'listSchedules'> = async (
+  { db },
+  { caller, query: { memberId } },
+) => {
+  const { companyId } = await memberInView(db, caller, memberId);
+  const [plans, names] = await Promise.all([
+    plansWhere(db, ownedBy(ownersOf(companyId, memberId ? [memberId] : undefined))),
+    patternNames(db, companyId),
+  ]);
+  const first = memberId ? undefined : firstOf(plans);
+  return {
+    items: plans.reverse().map(({ from, to, cycle, patternId, firstDay }) => ({
+      from,
+      to: to === LATEST_DATE ? null : to,
+      coversEarlier: from === first?.from,
+      days: cycle && toWeekdayBlocks(cycle),
+      pattern:
+        patternId && firstDay
+          ? { id: patternId, name: names.get(patternId) ?? '', firstDay }
+          : null,
+    })),
+  };
+};

@@ -1,0 +1,11 @@
+import { planOf } from '@attendance/domain/schedules';
+import type { UseCase } from '../../../feature';
+import { changeSchedules, ownersOf, putPlans } from '../schedules';
+import { findPattern } from './pattern-rows';
+
+export const assignPattern: UseCase<'assignPattern'> = (services, { caller, params, body }) =>
+  changeSchedules(services, caller, body, async (tx, from) => {
+    const { id } = await findPattern(tx, caller.companyId, params.id);
+    const plan = planOf({ pattern: { id, firstDay: body.firstDay ?? from } });
+    await putPlans(tx, ownersOf(caller.companyId, body.memberIds), from, plan);
+  });

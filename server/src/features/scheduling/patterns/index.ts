@@ -1,0 +1,12 @@
+import type { Feature } from '../../../feature';
+import { archivePattern } from './archive-pattern';
+import { assignPattern } from './assign-pattern';
+import { createPattern } from './create-pattern';
+import { listPatterns } from './list-patterns';
+import { updatePattern } from './update-pattern';
+
+export const patternsFeature: Feature = {
+  useCases: { listPatterns, createPattern, updatePattern, archivePattern, assignPattern },
+};
+
+export { findPattern, patternNames } from './pattern-rows';

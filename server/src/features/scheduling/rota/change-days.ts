@@ -1,0 +1,61 @@
+import { rangeOf } from '@attendance/contract';
+import { addDays, datesIn, type DateRange } from '@attendance/domain/calendar';
+import { earliestFirst, runsIntoNextDay, type DayException } from '@attendance/domain/schedules';
+import { and, between, eq, isNull } from 'drizzle-orm';
+import type { MemberKey } from '../../../callers';
+import { scheduleExceptions, type Transaction } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { invalidInput } from '../../../refusal';
+import { changeSchedules, loadSchedules } from '../schedules';
+
+export const changeDay: UseCase<'changeDay'> = (services, { caller, params, body }) => {
+  const { companyId } = caller;
+  const { id: memberId, date } = params;
+  const range = { from: date, to: date };
+  const blocks = body.blocks && earliestFirst(body.blocks);
+
+  return changeSchedules(services, caller, { ...range, memberIds: [memberId] }, async (tx) => {
+    await putExceptions(tx, { companyId, memberId }, range, { blocks });
+    const blocksOn = (await loadSchedules(tx, companyId, range, [memberId])).blocksOf(memberId);
+    const overlaps = [addDays(date, -1), date].some((day) =>
+      runsIntoNextDay(blocksOn(day), blocksOn(addDays(day, 1))),
+    );
+    if (overlaps)
+      throw invalidInput({
+        field: 'blocks',
+        reason: 'overlaps_other_day',
+        message: 'These hours overlap those of the day before or the day after',
+      });
+  });
+};
+
+export const setAbsence: UseCase<'setAbsence'> = (services, { caller, params, body }) => {
+  const range = rangeOf(body);
+  const member = { companyId: caller.companyId, memberId: params.id };
+  return changeSchedules(services, caller, { ...range, memberIds: [params.id] }, (tx) =>
+    putExceptions(tx, member, range, { absence: body.kind }),
+  );
+};
+
+async function putExceptions(
+  tx: Transaction,
+  { companyId, memberId }: MemberKey,
+  range: DateRange,
+  change: Pick<DayException, 'blocks'> | Pick<DayException, 'absence'>,
+): Promise<void> {
+  await tx
+    .insert(scheduleExceptions)
+    .values(datesIn(range).map((date) => ({ companyId, memberId, date, ...change })))
+    .onDuplicateKeyUpdate({ set: change });
+  await tx
+    .delete(scheduleExceptions)
+    .where(
+      and(
+        eq(scheduleExceptions.companyId, companyId),
+        eq(scheduleExceptions.memberId, memberId),
+        between(scheduleExceptions.date, range.from, range.to),
+        isNull(scheduleExceptions.blocks),
+        isNull(scheduleExceptions.absence),
+      ),
+    );
+}

@@ -1,0 +1,72 @@
+import { MY_SCHEDULE_DAYS, type RotaDay, type RotaMember } from '@attendance/contract';
+import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
+import type { Plan, Schedules } from '@attendance/domain/schedules';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { and, eq } from 'drizzle-orm';
+import { members, readCompany } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { onceEach } from '../../../lib/once-each';
+import { mapInTurns } from '../../../pacing/in-turns';
+import { patternNames } from '../patterns';
+import { loadSchedules } from '../schedules';
+
+export const getRota: UseCase<'getRota'> = async ({ db }, { caller: { companyId }, query }) => {
+  const week = { from: query.from, to: addDays(query.from, 6) };
+  const dates = datesIn(week);
+  const [schedules, names, people] = await Promise.all([
+    loadSchedules(db, companyId, week),
+    patternNames(db, companyId),
+    db
+      .select({ id: members.id, displayName: members.displayName })
+      .from(members)
+      .where(and(eq(members.companyId, companyId), eq(members.status, 'active'))),
+  ]);
+
+  // Thousands of people share a handful of different days, so each is sent once.
+  const distinctDays: RotaDay[] = [];
+  const placesWith = onceEach(() => new Map<string, number>());
+  function placeOf(day: RotaDay): number {
+    const places = placesWith(day.blocks);
+    const key = `${day.absence} ${day.changed}`;
+    const place = places.get(key) ?? distinctDays.push(day) - 1;
+    places.set(key, place);
+    return place;
+  }
+
+  const rows = await mapInTurns(people, ({ id, displayName }) => {
+    const plan = schedules.ownPlanOf(id, week.to);
+    return {
+      id,
+      displayName,
+      follows: sourceOf(plan),
+      patternName: names.get(plan?.patternId ?? '') ?? null,
+      days: dates.map((date) => placeOf(rotaDayOf(schedules, id, date))),
+    };
+  });
+  return { from: week.from, distinctDays, members: rows };
+};
+
+export const getMySchedule: UseCase<'getMySchedule'> = async (
+  { db, clock },
+  { caller: { companyId, memberId } },
+) => {
+  const from = wallClockOf((await readCompany(db, companyId)).timeZone).dateAt(clock());
+  const range = { from, to: addDays(from, MY_SCHEDULE_DAYS - 1) };
+  const schedules = await loadSchedules(db, companyId, range, [memberId]);
+  return {
+    days: datesIn(range).map((date) => ({ date, ...rotaDayOf(schedules, memberId, date) })),
+  };
+};
+
+function rotaDayOf(schedules: Schedules, memberId: string, date: LocalDate): RotaDay {
+  return {
+    blocks: schedules.blocksOf(memberId)(date),
+    absence: schedules.absenceOf(memberId, date),
+    changed: schedules.hasDayChange(memberId, date),
+  };
+}
+
+function sourceOf(plan: Plan | undefined): RotaMember['follows'] {
+  if (plan?.patternId) return 'pattern';
+  return plan?.cycle ? 'own' : 'company';
+}

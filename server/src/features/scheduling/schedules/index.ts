@@ -1,0 +1,3 @@
+export { changeSchedules } from './change-schedules';
+export { loadSchedules } from './load-schedules';
+export { dropPlan, ownedBy, ownersOf, plansWhere, putPlans, type Owners } from './plan-rows';

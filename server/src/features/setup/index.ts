@@ -1,4 +1,0 @@
-import type { Feature } from '../../feature';
-import { getSetup } from './get-setup';
-
-export const setupFeature: Feature = { useCases: { getSetup } };

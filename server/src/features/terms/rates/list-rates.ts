@@ -1,0 +1,51 @@
+import type { LocalDate } from '@attendance/domain/calendar';
+import { toRate, type Amount } from '@attendance/domain/money';
+import { rateOn, type Rate } from '@attendance/domain/pay';
+import { and, eq } from 'drizzle-orm';
+import { inList, members, prepared, rates, type Queryable, type Slots } from '../../../db';
+import type { UseCase } from '../../../feature';
+import { groupByMember } from '../../../lib/group-by';
+import { found } from '../../../refusal';
+import { isMember, memberInView } from '../../company/memberships';
+
+export const listRates: UseCase<'listRates'> = async ({ db }, { caller, params }) => {
+  const member = await memberInView(db, caller, params.id);
+  const [ratesOf, names] = await Promise.all([
+    loadRates(db, member.companyId, [member.memberId]),
+    db.select({ employee: members.displayName }).from(members).where(isMember(member)),
+  ]);
+  const items = (ratesOf.get(member.memberId) ?? [])
+    .map((rate, index) => ({ ...rate, coversEarlier: index === 0 }))
+    .sort((a, b) => b.from.localeCompare(a.from));
+  return { ...found(names), items };
+};
+
+const readRates = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) =>
+  db
+    .select({ memberId: rates.memberId, from: rates.from, hourlyRate: rates.hourlyRate })
+    .from(rates)
+    .where(and(eq(rates.companyId, companyId), memberIds && inList(rates.memberId, memberIds)))
+    .orderBy(rates.entryId),
+);
+
+/** Everyone's rates, or those of the members named, each person's in the order they were entered. */
+export async function loadRates(
+  db: Queryable,
+  companyId: string,
+  memberIds?: readonly string[],
+): Promise<Map<string, Rate[]>> {
+  const rows = await readRates(db, { companyId, memberIds });
+  for (const row of rows) row.hourlyRate = toRate(row.hourlyRate);
+  return groupByMember(rows);
+}
+
+/** The rate that each member has on a date. A member with none is not in the map. */
+export async function ratesOn(
+  db: Queryable,
+  companyId: string,
+  date: LocalDate,
+  memberIds?: readonly string[],
+): Promise<Map<string, Amount | null>> {
+  const ratesOf = await loadRates(db, companyId, memberIds);
+  return new Map([...ratesOf].map(([memberId, own]) => [memberId, rateOn(own, date)]));
+}

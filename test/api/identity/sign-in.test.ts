@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, HOUR, MINUTE, SECOND } from '@attendance/domain/calendar';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { ApiCaller } from '../../../dev/api-caller';
+import { dumpDatabase } from '../../support/database-dump';
+import { serverForFile } from '../../support/server-for-file';
+import { startTestServer } from '../../support/test-server';
+import { signUp } from '../../support/workplace';
+
+const server = await serverForFile();
+const { nobody, mailbox, clock } = server;
+
+async function mailCode(email = `${randomUUID()}@example.com`) {
+  await nobody.call('requestCode', { body: { email } });
+  const code = mailbox.latestCodeFor(email);
+  const wrong = code === '000000' ? '111111' : '000000';
+  return {
+    email,
+    code,
+    right: { body: { email, code, displayName: 'Ayşe' } },
+    wrong: { body: { email, code: wrong } },
+  };
+}
+
+describe('a sign-in code', () => {
+  it('signs up only with a name, and works once', async () => {
+    const { email, code, right } = await mailCode();
+    expect(mailbox.sent.at(-1).text).toContain(code);
+    expect(await nobody.refusal('verifyCode', { body: { email, code } })).toBe('no_account');
+    const statuses = await Promise.all(
+      [1, 2, 3].map(async () => (await nobody.send('verifyCode', right)).status),
+    );
+    expect(statuses.sort((a, b) => a - b)).toEqual([200, 422, 422]);
+  });
+
+  it('lasts ten minutes', async () => {
+    const { right } = await mailCode();
+    clock.advance(10 * MINUTE);
+    expect(await nobody.refusal('verifyCode', right)).toBe('code_invalid');
+  });
+
+  it.each([
+    [4, 200],
+    [5, 422],
+  ])('after %i wrong tries answers %i', async (tries, status) => {
+    const { right, wrong } = await mailCode();
+    await Promise.all(Array.from({ length: tries }, () => nobody.problem('verifyCode', wrong)));
+    expect((await nobody.send('verifyCode', right)).status).toBe(status);
+  });
+
+  it('is sent five times an hour, and guessed at twenty times a day', async () => {
+    const email = `${randomUUID()}@example.com`;
+    for (let sent = 0; sent < 5; sent++) {
+      const { wrong } = await mailCode(email);
+      for (let tried = 0; tried < 4; tried++)
+        expect(await nobody.refusal('verifyCode', wrong)).toBe('code_invalid');
+    }
+    const sixth = await nobody.send('requestCode', { body: { email } });
+    expect([sixth.status, sixth.headers.get('retry-after')]).toEqual([429, '3600']);
+
+    clock.advance(HOUR);
+    expect(await nobody.refusal('verifyCode', (await mailCode(email)).right)).toBe('rate_limited');
+    clock.advance(DAY);
+    expect(await nobody.call('verifyCode', (await mailCode(email)).right)).toHaveProperty('token');
+  });
+
+  it('that cannot be mailed is a 503, and its address stays out of the log', async () => {
+    const email = 'unlucky@example.com';
+    vi.spyOn(mailbox, 'send').mockRejectedValueOnce(new Error(`550 no mailbox ${email}`));
+    expect(await nobody.refusal('requestCode', { body: { email } })).toBe('unavailable');
+    expect(server.logLines.join() + (await dumpDatabase(server.db))).not.toContain(email);
+  });
+});
+
+it('takes an address in any letter case, but keeps ayse and ayşe apart', async () => {
+  const idOf = async (person) => (await person.call('getMe')).id;
+  const plain = await idOf(await signUp(server, 'A', 'ayse.isik@example.com'));
+  expect(await idOf(await signUp(server, 'B', 'ayşe.isik@example.com'))).not.toBe(plain);
+
+  const { code } = await mailCode('ayse.isik@example.com');
+  expect(
+    await nobody.call('verifyCode', { body: { email: ' AYSE.ISIK@Example.com ', code } }),
+  ).toMatchObject({ userId: plain });
+});
+
+describe('a session', () => {
+  it('is stored only as a hash, and lasts 90 days from its last use', async () => {
+    const person = await signUp(server, 'Ayşe');
+    expect(await dumpDatabase(server.db)).not.toContain(person.token);
+    for (const [days, status] of [
+      [89, 200],
+      [89, 200],
+      [90, 401],
+    ]) {
+      clock.advance(days * DAY);
+      expect((await person.send('getMe')).status).toBe(status);
+    }
+  });
+
+  it('ends at once on sign-out, and within two seconds on another server', async () => {
+    const other = await startTestServer({ databaseUrl: server.databaseUrl, clock });
+    onTestFinished(() => other.close());
+    const here = await signUp(server, 'Ayşe');
+    const there = new ApiCaller(other.url, here.token);
+    await Promise.all([here.call('getMe'), there.call('getMe')]);
+
+    await here.call('signOut');
+    expect(await here.refusal('getMe')).toBe('unauthenticated');
+    clock.advance(2 * SECOND);
+    expect(await there.refusal('getMe')).toBe('unauthenticated');
+  });
+});
