@@ -49,12 +49,22 @@ module.exports = {
     forbid(
       'every-feature-is-in-a-group',
       {},
-      { path: `^(${grouped}|app/src/features)/(?!(index|columns)\\.ts|(${GROUPS.join('|')})/)` },
+      {
+        path: `^(${grouped}|app/src/features)/(?!(index|all-features|columns)\\.ts|(${GROUPS.join('|')})/)`,
+      },
     ),
     forbid('features-meet-at-their-index', source('^(server|app)/src/features/([^/]+/[^/]+)/'), {
       path: '^$1/src/features/',
       pathNot: ['^$1/src/features/$2/', '^$1/src/features/[^/]+/[^/]+/index\\.ts$'],
     }),
+    forbid(
+      'only-readers-give-way-to-punches',
+      {
+        path: '^server/src/features/',
+        pathNot: '/(read-[^/]+|sort-by-name|write-workbook|submit-punch)\\.ts$',
+      },
+      { path: '^server/src/pacing/paced' },
+    ),
     forbid('lower-layers-know-no-screens', source('^app/src/(client|device|runtime|ui|i18n)/'), {
       path: '^app/src/(features|shell|entries)/',
     }),

@@ -4,7 +4,7 @@ import { MINUTE } from '@attendance/domain/calendar';
 import { sql } from 'drizzle-orm';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { Registry } from 'prom-client';
-import { features, useCases } from './features';
+import { jobs, useCases } from './features';
 import { observeRequests } from './http/observe-requests';
 import { sendProblem } from './http/send-problem';
 import { serveApi } from './http/serve-api';
@@ -54,7 +54,6 @@ export function createServer(
     return { status: 'ok' };
   });
 
-  const jobs = features.flatMap((feature) => feature.jobs ?? []);
   let stopJobs: (() => Promise<void>) | undefined;
   return {
     http,

@@ -6,7 +6,7 @@ interface RefusalDetails {
   retryAfterMs?: number;
 }
 
-/** A deliberate "no". Thrown inside a transaction, it also rolls that back. */
+/** A deliberate "no". It is always thrown, rolls back any transaction, and is caught only to be sent. */
 export class Refusal extends Error {
   constructor(
     readonly code: ProblemCode,
@@ -25,4 +25,9 @@ export function invalidInput(...errors: FieldError[]): Refusal {
 export function found<Row>([row]: readonly Row[]): Row {
   if (row === undefined) throw new Refusal('not_found');
   return row;
+}
+
+/** The same for an update or a deletion. */
+export function assertFound([{ affectedRows }]: [{ affectedRows: number }, unknown]): void {
+  if (affectedRows === 0) throw new Refusal('not_found');
 }

@@ -6,12 +6,12 @@ import { metresFromDepo, type Workplace } from './workplace';
 type Clocked = Pick<TestServer, 'clock'>;
 
 /** The input of a punch made now. */
-export function punch(server: Clocked, fields = {}) {
+export function punch<Fields>(server: Clocked, fields = {} as Fields) {
   return { body: { id: randomUUID(), at: server.clock.iso(), ...fields } };
 }
 
 export function locationStart(server: Clocked, fields = {}) {
-  return punch(server, { method: 'location', ...metresFromDepo(20), ...fields });
+  return punch(server, { method: 'location' as const, ...metresFromDepo(20), ...fields });
 }
 
 /** Moves the clock through a whole shift: a start by location, and an end by QR. */

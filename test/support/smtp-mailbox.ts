@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { RecordingMailer } from '../../dev/stand-ins/recording-mailer';
@@ -12,7 +13,9 @@ export async function startSmtpMailbox() {
     disableReverseLookup: true,
     closeTimeout: 1,
     async onData(stream, { envelope }, done) {
-      const { subject, text } = await PostalMime.parse(Buffer.concat(await stream.toArray()));
+      const { subject = '', text = '' } = await PostalMime.parse(
+        Buffer.concat(await stream.toArray()),
+      );
       await mailbox.send({ to: envelope.rcptTo[0].address, subject, text });
       done();
     },
@@ -21,7 +24,11 @@ export async function startSmtpMailbox() {
   await once(listener, 'listening');
   return {
     mailbox,
-    settings: { host: '127.0.0.1', port: listener.address().port, from: 'codes@example.com' },
-    close: () => new Promise((resolve) => smtp.close(resolve)),
+    settings: {
+      host: '127.0.0.1',
+      port: (listener.address() as AddressInfo).port,
+      from: 'codes@example.com',
+    },
+    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }

@@ -1,9 +1,8 @@
 // Run on a released commit, as `npx tsx test/upgrade/record.ts <folder>`, to keep what it stores.
-import { randomUUID } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { HOUR } from '@attendance/domain/calendar';
-import { createKiosk } from '../../app/src/features/clock/kiosk/kiosk';
+import { takePunch } from '../../app/src/features/clock/kiosk/take-punch';
 import { StandInPhone } from '../client/stand-in-phone';
 import { startTestServer } from '../support/test-server';
 import { metresFromDepo } from '../support/workplace';
@@ -13,7 +12,7 @@ import { liveTwoMonths } from './live-two-months';
 const folder = process.argv[2]!;
 const server = await startTestServer();
 server.clock.stop();
-const { company, manager, employee, kiosk, ipek, people, repeats } = await liveTwoMonths(server);
+const { manager, employee, kiosk, ipek, people, repeats } = await liveTwoMonths(server);
 
 /** One item to a line, so that the file is short and can still be searched. */
 function keep(name, items) {
@@ -83,13 +82,7 @@ async function devices() {
 
   phone.position = metresFromDepo(20);
   await phone.client.punch.start();
-  const storage = {
-    get: async (key) => tablet.disk.get(key) ?? null,
-    set: async (key, value) => void tablet.disk.set(key, value),
-    exclusively: (_, work) => work(),
-  };
-  const device = { storage, now: server.clock.now, randomUuid: randomUUID };
-  await createKiosk(device, tablet.client.api, company.id).punch(ipek.memberId, 'start', null);
+  await takePunch(tablet.client, ipek.memberId, 'start', null);
   server.clock.advance(2 * HOUR);
   await phone.client.punch.end((await manager.call('getCurrentQr')).payload);
   return [phone, tablet].map(({ disk }) => Object.fromEntries(disk));

@@ -18,3 +18,17 @@ export class ApiError extends Error {
 export function failedWith(error: unknown, code: FailureCode): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
+
+/** These say nothing about the request itself. */
+const NOT_VERDICTS = [401, 408, 426, 429];
+
+/** The same request would be refused again. */
+export function isRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError)) return false;
+  return error.status >= 400 && error.status < 500 && !NOT_VERDICTS.includes(error.status);
+}
+
+/** At a kiosk, a rate limit too is about one person, and must hold up nobody else. */
+export function isAboutThePerson(error: unknown): error is ApiError {
+  return isRefusal(error) || failedWith(error, 'rate_limited');
+}

@@ -4,12 +4,12 @@ import {
   type AnyInput,
   type Input,
   type Reply,
+  type Route,
   type RouteName,
 } from '@attendance/contract';
-import { SECOND, type Instant } from '@attendance/domain/calendar';
 import { failedWith } from './api-error';
 import type { Connection } from './connection';
-import type { CacheEntry, ReplyCache } from './reply-cache';
+import type { CacheEntry, CacheKey, ReplyCache } from './reply-cache';
 import type { Session } from './session';
 
 /** A route's input, which may be left out only where it has none. */
@@ -21,8 +21,7 @@ export interface Api {
   call<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): Promise<Reply<Name>>;
   /** Calls a route and keeps its reply, which every screen that shows it then draws. */
   refresh<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): Promise<Reply<Name>>;
-  /** Like `refresh`, but one request serves all who ask for the same thing at the same moment. */
-  refreshTogether<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): Promise<unknown>;
+
   cached<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): CacheEntry<Reply<Name>>;
   /** Changes a kept reply to what the server would now answer. */
   amend<Name extends 'getMe' | 'getToday'>(
@@ -31,21 +30,12 @@ export interface Api {
   ): Promise<void>;
 }
 
-export function cacheKeyOf(name: RouteName, input: unknown): string {
-  return toHttpRequest(routes[name], input as AnyInput).path;
+export function cacheKeyOf(name: RouteName, input?: unknown): CacheKey {
+  const route: Route = routes[name];
+  return { path: toHttpRequest(route, input as AnyInput).path, schema: route.reply };
 }
 
-const SAME_MOMENT = SECOND / 2;
-
-export function createApi(
-  connection: Connection,
-  session: Session,
-  cache: ReplyCache,
-  now: () => Instant,
-): Api {
-  const joinable = new Map<string, { sentAt: Instant; reply: Promise<unknown> }>();
-  session.subscribe(() => joinable.clear());
-
+export function createApi(connection: Connection, session: Session, cache: ReplyCache): Api {
   async function call(name: RouteName, input?: unknown): Promise<unknown> {
     const token = session.get()?.token;
     try {
@@ -56,31 +46,15 @@ export function createApi(
         if (session.get()?.token === token) await session.replace(null);
       }
       throw error;
-    } finally {
-      // A read that was sent before a write ended may not show it.
-      if (routes[name].method !== 'GET') joinable.clear();
     }
-  }
-
-  function refresh(name: RouteName, input?: unknown): Promise<unknown> {
-    return cache.refresh(cacheKeyOf(name, input), () => call(name, input));
-  }
-
-  function refreshTogether(name: RouteName, input?: unknown): Promise<unknown> {
-    const key = cacheKeyOf(name, input);
-    const underWay = joinable.get(key);
-    if (underWay && Math.abs(now() - underWay.sentAt) < SAME_MOMENT) return underWay.reply;
-    const reply = refresh(name, input).finally(() => joinable.delete(key));
-    joinable.set(key, { sentAt: now(), reply });
-    return reply;
   }
 
   return {
     call,
-    refresh,
-    refreshTogether,
+    refresh: (name: RouteName, input?: unknown) =>
+      cache.refresh(cacheKeyOf(name, input), () => call(name, input)),
     cached: (name: RouteName, input?: unknown) => cache.entry(cacheKeyOf(name, input)),
     amend: (name: RouteName, change: (reply: unknown) => unknown) =>
-      cache.amend(cacheKeyOf(name, undefined), change),
+      cache.amend(cacheKeyOf(name), change),
   } as Api;
 }

@@ -4,6 +4,7 @@ import { createConnection, type ConnectionState } from './connection';
 import { createLanguageSetting, type LanguageSetting } from './language';
 import { enqueue, stampNow, type Parts } from './parts';
 import { createPunchClock, type PunchClock } from './punch-clock';
+import { migrateKioskPunches } from './queue/migrate-kiosk-punches';
 import { createQueue } from './queue/queue';
 import { createSender } from './queue/sender';
 import { createRefusals, type Refusals } from './refusals';
@@ -15,7 +16,7 @@ import { createZoneWatch, type ZoneWatch } from './watch/zone-watch';
 import { followWork } from './work';
 
 /** All of the app that runs without a screen, as it must in a background task. */
-export interface Client extends Omit<Parts, 'device'> {
+export interface Client extends Parts {
   /** Resolves once what the device had stored is loaded. It needs no network. */
   ready: Promise<void>;
   session: Session;
@@ -30,33 +31,41 @@ export interface Client extends Omit<Parts, 'device'> {
 }
 
 /** A punch and the zone watch rely on these replies when there is no network. */
-const ALWAYS_KEPT = ['getMe', 'getToday'] as const;
+const ALWAYS_KEPT = ['getMe', 'getToday', 'checkInDisplay'] as const;
 
 export function createClient(device: Device): Client {
   const clock = createServerClock(device);
   const cache = new ReplyCache(
     device.storage,
     clock.now,
-    ALWAYS_KEPT.map((name) => cacheKeyOf(name, undefined)),
+    ALWAYS_KEPT.map((name) => cacheKeyOf(name).path),
   );
   const session = createSession(device.secrets, cache);
   const connection = createConnection(device, clock);
-  const api = createApi(connection, session, cache, clock.now);
+  const api = createApi(connection, session, cache);
   const language = createLanguageSetting(device);
-  const queue = createQueue(device.storage, session);
-  const sender = createSender(device, api, session, queue);
+  const door = api.cached('checkInDisplay', { body: {} });
+  // A kiosk's punches belong to its company, so that pairing it again loses none.
+  const queue = createQueue(device.storage, () => {
+    const companyId = session.get() && door.get()?.data.company.id;
+    return userIdOf(session) ?? (companyId ? `kiosk:${companyId}` : null);
+  });
+  const sender = createSender(device, api, queue);
   const work = followWork(api, session, queue);
   const parts = { device, api, queue, sender, work, language, now: clock.now };
 
   async function restore(): Promise<void> {
     await Promise.all([
       clock.restore(),
-      session.restore().then(queue.reload),
+      session.restore(),
+      migrateKioskPunches(device.storage, queue),
       language.restore(),
       ...ALWAYS_KEPT.map((name) => api.cached(name).restored),
     ]);
+    await queue.reload();
     session.subscribe(() => session.get() ?? device.files.eraseCopies?.().catch(() => undefined));
-    session.subscribe(() => void queue.reload().then(sender.flush));
+    for (const owner of [session, door])
+      owner.subscribe(() => void queue.reload().then(sender.flush));
     device.foreground.subscribe(() => void session.restore().then(sender.flush));
     connection.state.subscribe(() => connection.state.get() === 'online' && void sender.flush());
     device.storage.onChangeElsewhere?.((key) => void followOtherTab(key));

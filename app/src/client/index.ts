@@ -1,8 +1,8 @@
 export { cacheKeyOf, type Api, type InputArgs } from './api';
-export { ApiError, failedWith, type FailureCode } from './api-error';
+export { ApiError, failedWith, isAboutThePerson, isRefusal, type FailureCode } from './api-error';
 export { createClient, type Client } from './create-client';
 export { createStore } from './store';
-export { readJson } from './stored-json';
+export { enqueue, stampNow } from './parts';
 export { knownShifts, openShiftOf } from './known-shifts';
 export { firstSpoken } from './language';
 export { canLocate } from './location-access';

@@ -1,7 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
 import type { KnownShift } from '@attendance/domain/workday';
-import { isPunch, type Punch } from './queue/entries';
+import { isPunch, type QueuedPunch } from './queue/entries';
 import type { Work } from './work';
 
 const END_METHODS = { end: 'qr', break: 'break', exit: 'auto_exit' } as const;
@@ -21,7 +21,7 @@ export function openShiftOf(shifts: readonly KnownShift[]): KnownShift | undefin
   return shifts.findLast(({ endAt }) => endAt === null);
 }
 
-function withPunch(before: KnownShift[], punch: Punch): KnownShift[] {
+function withPunch(before: KnownShift[], punch: QueuedPunch): KnownShift[] {
   const { kind, happenedAt } = punch;
   const shifts = closeOverdue(before, happenedAt);
   const open = openShiftOf(shifts);

@@ -26,9 +26,9 @@ export function stampNow({ device, now }: Parts): Stamp {
 /** Resolves once the entries are saved, all or none. Sending goes on behind. */
 export async function enqueue(
   { queue, sender }: Parts,
-  userId: string,
+  ownerId: string,
   ...entries: Entry[]
 ): Promise<void> {
-  await queue.change(userId, ({ waiting }) => ({ waiting: [...waiting, ...entries] }));
+  await queue.change(ownerId, ({ waiting }) => ({ waiting: [...waiting, ...entries] }));
   void sender.flush();
 }

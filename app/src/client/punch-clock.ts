@@ -5,14 +5,14 @@ import type { FailureCode } from './api-error';
 import { knownShifts, openShiftOf } from './known-shifts';
 import { canLocate } from './location-access';
 import { enqueue, stampNow, type Parts } from './parts';
-import type { Entry, Punch, Stamp } from './queue/entries';
+import type { Entry, QueuedPunch, Stamp } from './queue/entries';
 import { forgetTryFromOutside, keepUnsent } from './refusals';
 import { refreshWork, type Work } from './work';
 
 export type Obstacle = FailureCode | 'sign_in_unverified' | 'no_fix';
 
 /** Either the punch is in the queue, or nothing is. */
-export type Attempt = { saved: Punch } | { obstacle: Obstacle };
+export type Attempt = { saved: QueuedPunch } | { obstacle: Obstacle };
 
 export interface PunchClock {
   /** By location, unless a code was scanned. */
@@ -58,7 +58,7 @@ export function createPunchClock(parts: Parts): PunchClock {
     return make(stamp, current);
   }
 
-  async function save({ me }: Work, saved: Punch, ...following: Entry[]): Promise<Attempt> {
+  async function save({ me }: Work, saved: QueuedPunch, ...following: Entry[]): Promise<Attempt> {
     await enqueue(parts, me.id, saved, ...following);
     return { saved };
   }
@@ -89,7 +89,7 @@ export function createPunchClock(parts: Parts): PunchClock {
       // The zone may be newer than what this device knows.
       if (needsZone && fix && !zoneOf(fix)) await refreshWork(api);
       const zoneId = fix ? zoneOf(fix) : null;
-      const punch: Punch = { ...stamp, kind: 'start', qrPayload, fix, zoneId };
+      const punch: QueuedPunch = { ...stamp, kind: 'start', qrPayload, fix, zoneId };
       if (needsZone && !zoneId) {
         await keepUnsent(parts, current.me.id, punch, 'outside_zone');
         return { obstacle: 'outside_zone' };

@@ -1,7 +1,7 @@
 import { MINUTE } from '@attendance/domain/calendar';
 import type { FailureCode } from './api-error';
 import type { Parts } from './parts';
-import { toRefused, type Entry, type Punch, type Refused } from './queue/entries';
+import { toRefused, type Entry, type QueuedPunch, type Refused } from './queue/entries';
 
 export interface Refusals {
   dismiss(refusal: Refused): Promise<void>;
@@ -29,7 +29,7 @@ export function isCorrectable({ kind, reason }: Refused): boolean {
 export function keepUnsent(
   { queue }: Parts,
   userId: string,
-  punch: Punch,
+  punch: QueuedPunch,
   reason: FailureCode,
 ): Promise<void> {
   const isSameTry = (earlier: Refused): boolean =>
@@ -43,7 +43,7 @@ export function keepUnsent(
 export function forgetTryFromOutside(
   { queue }: Parts,
   userId: string,
-  start: Punch,
+  start: QueuedPunch,
 ): Promise<void> {
   return queue.change(userId, ({ refused }) => ({
     refused: refused.filter(
@@ -55,9 +55,9 @@ export function forgetTryFromOutside(
 
 export function createRefusals({ device, queue, sender }: Parts): Refusals {
   async function replace({ id }: Refused, entries: Entry[]): Promise<void> {
-    const { userId } = queue.get();
-    if (!userId) return;
-    await queue.change(userId, ({ waiting, refused }) => ({
+    const { ownerId } = queue.get();
+    if (!ownerId) return;
+    await queue.change(ownerId, ({ waiting, refused }) => ({
       waiting: [...waiting, ...entries],
       refused: refused.filter((other) => other.id !== id),
     }));

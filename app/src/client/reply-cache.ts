@@ -1,3 +1,4 @@
+import type { Route } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import isEqual from 'fast-deep-equal';
 import type { DurableStore, Signal } from '../device/ports';
@@ -15,9 +16,16 @@ export interface CacheEntry<Data> extends Signal<Cached<Data> | null> {
 }
 
 interface Slot extends Store<Cached<unknown> | null> {
+  key: CacheKey;
   restored: Promise<void>;
   fetchesBegun: number;
   fetchShown: number;
+}
+
+/** Names a reply, and the schema that reads it back. */
+export interface CacheKey {
+  path: string;
+  schema?: Route['reply'];
 }
 
 const PREFIX = 'cache:';
@@ -41,24 +49,25 @@ export class ReplyCache {
     private readonly pinned: readonly string[] = [],
   ) {}
 
-  entry(key: string): CacheEntry<unknown> {
+  entry(key: CacheKey): CacheEntry<unknown> {
     return this.slot(key);
   }
 
-  async refresh<Data>(key: string, fetch: () => Promise<Data>): Promise<Data> {
+  async refresh<Data>(key: CacheKey, fetch: () => Promise<Data>): Promise<Data> {
     const slot = this.slot(key);
     const turn = ++slot.fetchesBegun;
     const data = await fetch();
     // A slow reply must not replace a newer one, nor come back after the cache was cleared.
-    if (turn > slot.fetchShown) await this.show(key, turn, { data, fetchedAt: this.now() });
+    if (turn > slot.fetchShown) await this.show(slot, turn, { data, fetchedAt: this.now() });
     return data;
   }
 
   /** A reply that is already on its way may predate the change, and is dropped. */
-  async amend(key: string, change: (data: unknown) => unknown): Promise<void> {
+  async amend(key: CacheKey, change: (data: unknown) => unknown): Promise<void> {
     const slot = this.slot(key);
     const cached = slot.get();
-    if (cached) await this.show(key, ++slot.fetchesBegun, { ...cached, data: change(cached.data) });
+    if (cached)
+      await this.show(slot, ++slot.fetchesBegun, { ...cached, data: change(cached.data) });
   }
 
   /** Takes up a reply that another browser tab has stored. */
@@ -66,7 +75,7 @@ export class ReplyCache {
     const slot = storageKey.startsWith(PREFIX) && this.slots.get(storageKey.slice(PREFIX.length));
     if (!slot) return;
     const shown = slot.fetchShown;
-    const stored = await readJson<Cached<unknown>>(this.storage, storageKey);
+    const stored = await this.read(slot.key);
     if (stored && slot.fetchShown === shown) update(slot, stored);
   }
 
@@ -81,28 +90,35 @@ export class ReplyCache {
     });
   }
 
-  private slot(key: string): Slot {
-    const known = this.slots.get(key);
+  /** Another version of the app may have stored it. What today's contract does not accept is dropped. */
+  private async read({ path, schema }: CacheKey): Promise<Cached<unknown> | null> {
+    const stored = await readJson<Cached<unknown>>(this.storage, PREFIX + path);
+    const data = stored && schema?.safeParse(stored.data).data;
+    return data ? { ...stored, data } : null;
+  }
+
+  private slot(key: CacheKey): Slot {
+    const known = this.slots.get(key.path);
     if (known) return known;
-    const restored = readJson<Cached<unknown>>(this.storage, PREFIX + key).then((stored) => {
+    const restored = this.read(key).then((stored) => {
       if (slot.fetchShown === 0) slot.set(stored);
     });
     const slot: Slot = {
       ...createStore<Cached<unknown> | null>(null),
+      key,
       restored,
       fetchesBegun: 0,
       fetchShown: 0,
     };
-    this.slots.set(key, slot);
+    this.slots.set(key.path, slot);
     return slot;
   }
 
-  private async show(key: string, turn: number, cached: Cached<unknown>): Promise<void> {
-    const slot = this.slot(key);
+  private async show(slot: Slot, turn: number, cached: Cached<unknown>): Promise<void> {
     slot.fetchShown = turn;
     update(slot, cached);
     // With the disk full, the reply is still good until the app closes.
-    await this.store(key, cached).catch(() => undefined);
+    await this.store(slot.key.path, cached).catch(() => undefined);
   }
 
   private store(key: string, cached: Cached<unknown>): Promise<void> {

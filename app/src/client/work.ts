@@ -23,8 +23,8 @@ export function followWork(api: Api, session: Session, queue: Queue): Signal<Wor
   function current(): Work | null {
     const me = cachedMe.get()?.data;
     const today = cachedToday.get()?.data;
-    const { userId, waiting } = queue.get();
-    if (!me || me.id !== userId || me.id !== userIdOf(session)) return null;
+    const { ownerId, waiting } = queue.get();
+    if (!me || me.id !== ownerId || me.id !== userIdOf(session)) return null;
     return {
       me,
       today: today && today.memberId === me.membership?.id ? today : null,

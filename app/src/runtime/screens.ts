@@ -2,6 +2,7 @@ import type { Role } from '@attendance/contract';
 import type { ComponentType } from 'react';
 import type { Translated } from '../i18n';
 import type { Glyph } from '../ui';
+import { lazyScreen } from './lazy-screen';
 
 /** Each screen's name and what it is opened with. A feature adds its own in its `index.ts`. */
 export interface ScreenParams {}
@@ -29,4 +30,14 @@ export interface AppFeature {
   screens: Partial<Record<ScreenName, ScreenDefinition>>;
   /** Mounted beside the screens for as long as a member is signed in. It may use `useGo`. */
   Companion?: ComponentType;
+}
+
+/** A screen whose code is loaded when it is first opened. */
+export function screenAt(
+  path: string,
+  audiences: Audience[],
+  load: () => Promise<{ default: ComponentType }>,
+  options?: Pick<ScreenDefinition, 'tab' | 'fullScreen'>,
+): ScreenDefinition {
+  return { path, audiences, component: lazyScreen(load), ...options };
 }

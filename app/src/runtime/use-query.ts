@@ -1,7 +1,14 @@
 import type { Reply, RouteName } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  startTransition,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import useSWR, { useSWRConfig } from 'swr';
 import { cacheKeyOf, createStore, type InputArgs } from '../client';
 import type { Signal } from '../device/ports';
@@ -27,8 +34,8 @@ interface QueryOptions {
 const NOTHING = createStore(null);
 
 /**
- * A route's cached reply, refreshed whenever its screen comes into view. SWR decides when to
- * fetch; the reply lives in the client's cache, where code outside React can read it too.
+ * A route's cached reply, refreshed whenever its screen comes into view. SWR times, joins and
+ * retries the fetches; the reply lives in the client's cache, where code outside React can read it too.
  */
 export function useQuery<Name extends RouteName>(
   name: Name,
@@ -37,37 +44,37 @@ export function useQuery<Name extends RouteName>(
   const { everyMs, enabled = true } = (options ?? {}) as QueryOptions;
   const args = [input] as InputArgs<Name>;
   const { api } = useClient();
-  // Both are missing outside a screen, as in a tab's badge, which is always in view.
-  const navigation = useContext(NavigationContext);
-  const screen = useContext(NavigationRouteContext);
+  const isInView = useIsInView();
   const entry = enabled ? api.cached(name, ...args) : null;
   const cached = entry ?? NOTHING;
   const data = useSyncExternalStore(cached.subscribe, () => cached.get()?.data);
 
   async function fetchIfNeeded(): Promise<true> {
-    const isInView = navigation?.isFocused() ?? true;
     // Out of view, a screen fetches only what it would otherwise have to open without.
     if (!isInView && (await entry?.restored.then(entry.get))) return true;
     if (entry?.get()) await nextPaint();
-    await api.refreshTogether(name, ...args);
+    await api.refresh(name, ...args);
     return true;
   }
 
-  const { error, mutate } = useSWR(
-    // With the screen in the key, one that is out of view cannot hold back another's same query.
-    enabled ? [cacheKeyOf(name, input), screen?.key] : null,
-    fetchIfNeeded,
-    { refreshInterval: everyMs },
-  );
+  const key = enabled && (isInView || data === undefined) ? cacheKeyOf(name, input).path : null;
+  const { error, mutate } = useSWR(key, fetchIfNeeded, { refreshInterval: everyMs });
+  return { data, cached, error, reload: () => mutate() };
+}
+
+/** True outside a screen too, as in a tab's badge. It changes as a transition, so no tap waits for it. */
+function useIsInView(): boolean {
+  const navigation = useContext(NavigationContext);
+  const [isInView, setIsInView] = useState(navigation?.isFocused() ?? true);
   useEffect(() => {
-    let hasLeft = navigation?.isFocused() === false;
+    const follow = (): void => startTransition(() => setIsInView(navigation?.isFocused() ?? true));
     const stops = [
-      navigation?.addListener('blur', () => (hasLeft = true)),
-      navigation?.addListener('focus', () => hasLeft && void mutate()),
+      navigation?.addListener('focus', follow),
+      navigation?.addListener('blur', follow),
     ];
     return () => stops.forEach((stop) => stop?.());
-  }, [navigation, mutate]);
-  return { data, cached, error, reload: () => mutate() };
+  }, [navigation]);
+  return isInView;
 }
 
 /** Apart from the query, so that a refresh that brings nothing new draws only what shows its time. */

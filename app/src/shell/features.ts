@@ -1,60 +1,28 @@
-import { consentFeature } from '../features/clock/consent';
-import { correctionsFeature } from '../features/clock/corrections';
-import { displaysFeature } from '../features/clock/displays';
-import { doorFeature } from '../features/clock/door';
-import { kioskPinsFeature } from '../features/clock/kiosk-pins';
-import { punchesFeature } from '../features/clock/punches';
-import { onboardingFeature } from '../features/company/onboarding';
-import { qrFeature } from '../features/company/qr';
-import { zonesFeature } from '../features/company/zones';
-import { signInFeature } from '../features/identity/sign-in';
-import { messagesFeature } from '../features/messaging/messages';
-import { pushesFeature } from '../features/messaging/pushes';
-import { liveFeature } from '../features/overview/live';
-import { setupFeature } from '../features/overview/setup';
-import { todayFeature } from '../features/overview/today';
-import { lockFeature } from '../features/payroll/lock';
-import { reportsFeature } from '../features/payroll/reports';
-import { reviewFeature } from '../features/payroll/review';
-import { timesheetsFeature } from '../features/payroll/timesheets';
-import { accountFeature } from '../features/people/account';
-import { membersFeature } from '../features/people/members';
-import { staffImportFeature } from '../features/people/staff-import';
-import { hoursFeature } from '../features/scheduling/hours';
-import { patternsFeature } from '../features/scheduling/patterns';
-import { rotaFeature } from '../features/scheduling/rota';
-import { holidaysFeature } from '../features/terms/holidays';
-import { payRulesFeature } from '../features/terms/pay-rules';
-import { ratesFeature } from '../features/terms/rates';
-import type { AppFeature } from '../runtime';
-
-export const features: AppFeature[] = [
-  signInFeature,
-  onboardingFeature,
-  zonesFeature,
-  qrFeature,
-  pushesFeature,
-  messagesFeature,
-  ratesFeature,
-  payRulesFeature,
-  holidaysFeature,
-  hoursFeature,
-  patternsFeature,
-  rotaFeature,
-  consentFeature,
-  punchesFeature,
-  correctionsFeature,
-  displaysFeature,
-  doorFeature,
-  kioskPinsFeature,
-  timesheetsFeature,
-  reportsFeature,
-  lockFeature,
-  reviewFeature,
-  membersFeature,
-  staffImportFeature,
-  accountFeature,
-  todayFeature,
-  liveFeature,
-  setupFeature,
-];
+export { consentFeature } from '../features/clock/consent';
+export { correctionsFeature } from '../features/clock/corrections';
+export { displaysFeature } from '../features/clock/displays';
+export { doorFeature } from '../features/clock/door';
+export { kioskPinsFeature } from '../features/clock/kiosk-pins';
+export { punchesFeature } from '../features/clock/punches';
+export { onboardingFeature } from '../features/company/onboarding';
+export { qrFeature } from '../features/company/qr';
+export { zonesFeature } from '../features/company/zones';
+export { signInFeature } from '../features/identity/sign-in';
+export { messagesFeature } from '../features/messaging/messages';
+export { pushesFeature } from '../features/messaging/pushes';
+export { liveFeature } from '../features/overview/live';
+export { setupFeature } from '../features/overview/setup';
+export { todayFeature } from '../features/overview/today';
+export { lockFeature } from '../features/payroll/lock';
+export { reportsFeature } from '../features/payroll/reports';
+export { reviewFeature } from '../features/payroll/review';
+export { timesheetsFeature } from '../features/payroll/timesheets';
+export { accountFeature } from '../features/people/account';
+export { membersFeature } from '../features/people/members';
+export { staffImportFeature } from '../features/people/staff-import';
+export { hoursFeature } from '../features/scheduling/hours';
+export { patternsFeature } from '../features/scheduling/patterns';
+export { rotaFeature } from '../features/scheduling/rota';
+export { holidaysFeature } from '../features/terms/holidays';
+export { payRulesFeature } from '../features/terms/pay-rules';
+export { ratesFeature } from '../features/terms/rates';

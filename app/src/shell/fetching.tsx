@@ -1,11 +1,8 @@
-import { SECOND } from '@attendance/domain/calendar';
 import { useMemo, type ReactNode } from 'react';
 import { SWRConfig, type SWRConfiguration } from 'swr';
-import { failedWith } from '../client';
+import { failedWith, isRefusal } from '../client';
 import type { Signal, Unsubscribe } from '../device/ports';
 import { useClient, useDevice } from '../runtime';
-
-const LONGEST_RETRY_WAIT = 30 * SECOND;
 
 const whenTrue =
   (signal: Signal<boolean>) =>
@@ -26,12 +23,9 @@ export function Fetching({ children }: { children: ReactNode }): ReactNode {
       initFocus: whenTrue(foreground),
       // A screen that comes back into view must show a change made a moment ago.
       dedupingInterval: 0,
-      onErrorRetry(_error, _key, _configuration, revalidate, attempt) {
-        setTimeout(
-          () => void revalidate(attempt),
-          Math.min(2 ** attempt.retryCount * SECOND, LONGEST_RETRY_WAIT),
-        );
-      },
+      shouldRetryOnError: (error) => !isRefusal(error),
+      // SWR doubles it eight times, to about a minute.
+      errorRetryInterval: 250,
       onError(error) {
         // The person was removed or demoted, so their screens must change.
         if (failedWith(error, 'forbidden')) api.refresh('getMe').catch(() => undefined);

@@ -8,7 +8,7 @@ import { memo, useMemo, useState, type ReactNode } from 'react';
 import { GoContext, MEMBERS, useDevice, type Audience } from '../runtime';
 import { useColors } from '../ui';
 import { createGo } from './create-go';
-import { features } from './features';
+import * as features from './features';
 import { HomeTabs } from './home-tabs';
 import { linkingFor, type RootParams } from './linking';
 import { ScreenBoundary } from './screen-boundary';
@@ -52,7 +52,9 @@ export const Navigation = memo(function Navigation({
       </NavigationContainer>
       {isReady &&
         MEMBERS.includes(audience) &&
-        features.map(({ Companion }, index) => Companion && <Companion key={index} />)}
+        Object.values(features).map(
+          ({ Companion }, index) => Companion && <Companion key={index} />,
+        )}
     </GoContext>
   );
 });

@@ -1,5 +1,5 @@
 import type { Audience, ScreenDefinition, ScreenName } from '../runtime';
-import { features } from './features';
+import * as features from './features';
 
 export interface NamedScreen extends ScreenDefinition {
   name: string;
@@ -24,7 +24,7 @@ const HOME_SCREENS: Record<Audience, ScreenName[]> = {
 };
 
 export function screenMapFor(audience: Audience): ScreenMap {
-  const screens = features
+  const screens = Object.values(features)
     .flatMap((feature) => Object.entries(feature.screens))
     .map(([name, screen]) => ({ name, ...screen }))
     .filter((screen) => screen.audiences.includes(audience));

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { Amount } from './amounts';
+import { fromCents, type Amount } from './amounts';
 
 /** A rate has at most four places and a multiplier two, so their product is whole in millionths. */
 const MILLIONTHS_PER_CENT = 10_000n;
@@ -13,19 +13,10 @@ let last = { hourlyRate: '', mult: '', millionths: 0n };
  * hour has no exact decimal, and its error can cost a cent.
  */
 export function priceOf(minutes: number, hourlyRate: Amount, mult: string): Amount {
-  if (last.hourlyRate !== hourlyRate || last.mult !== mult) {
-    const millionths = BigInt(new Big(hourlyRate).times(mult).times(1e6).toFixed());
-    last = { hourlyRate, mult, millionths };
-  }
+  if (last.hourlyRate !== hourlyRate || last.mult !== mult)
+    last = { hourlyRate, mult, millionths: scaled(hourlyRate, 4) * scaled(mult, 2) };
   return fromCents((last.millionths * BigInt(minutes) + DIVISOR / 2n) / DIVISOR);
 }
 
-/** For sums of very many prices, where big.js would spend most of its time parsing. */
-export function toCents(price: Amount): bigint {
-  return BigInt(price.slice(0, -3) + price.slice(-2));
-}
-
-export function fromCents(cents: bigint): Amount {
-  const digits = cents.toString().padStart(3, '0');
-  return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
-}
+const scaled = (decimal: string, places: number): bigint =>
+  BigInt(new Big(decimal).toFixed(places).replace('.', ''));

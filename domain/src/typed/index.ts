@@ -4,4 +4,4 @@ export * from './read-decimal';
 export * from './read-point';
 export * from './read-time';
 export type * from './reading';
-export * from './sort-by-text';
+export * from './name-order';

@@ -13,8 +13,6 @@ const CONNECT_LIMIT = 3 * SECOND;
 export const LOCK_WAIT_SECONDS = 4;
 const SILENCE_LIMIT = 8 * SECOND;
 
-export const CASING = { casing: 'snake_case' } as const;
-
 const socketOf = (connection: object): Socket => (connection as { stream: Socket }).stream;
 
 export function openDatabase(url: string): Database {
@@ -49,7 +47,7 @@ export function openDatabase(url: string): Database {
 export function drizzleOn<Client extends Pool | PoolConnection>(
   client: Client,
 ): MySql2Database & { $client: Client } {
-  return Object.assign(drizzle(client, CASING), { $client: client });
+  return Object.assign(drizzle(client, { casing: 'snake_case' }), { $client: client });
 }
 
 /** A connection whose statements may take as long as they need. */

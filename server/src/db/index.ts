@@ -4,7 +4,7 @@ export * from './delete-in-batches';
 export * from './failures';
 export * from './ids';
 export * from './insert-all';
+export * from './matching';
 export * from './prepared';
 export * from './schema';
-export * from './select-plain';
 export * from './transaction';

@@ -1,25 +1,29 @@
 import { getTableColumns, sql, type Column } from 'drizzle-orm';
-import { MySqlDialect, type MySqlTable } from 'drizzle-orm/mysql-core';
+import type { MySqlTable } from 'drizzle-orm/mysql-core';
 import { raw } from 'mysql2';
 import { onceEach } from '../lib/once-each';
-import { CASING, type Transaction } from './connection';
+import type { Transaction } from './connection';
+import { prepared, type Slots } from './prepared';
 
 /** Building a longer statement would keep punches waiting. */
 const ROWS_PER_INSERT = 200;
 const DEFAULT = raw('default');
 
-const dialect = new MySqlDialect(CASING);
-const nameOf = onceEach((named: Column | MySqlTable) => dialect.sqlToQuery(sql`${named}`).sql);
-
-const layoutOf = onceEach((table: MySqlTable) => {
-  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated);
-  const names = columns.map(([, column]) => nameOf(column));
-  return { columns, insert: `insert into ${nameOf(table)} (${names.join()}) values ?` };
-});
+const insertInto = onceEach((table: MySqlTable) =>
+  prepared((db, { rows, ...overwritten }: Slots<'rows', string>) => {
+    const insert = db.insert(table).select(sql`values ${rows}`);
+    const changes = Object.entries(getTableColumns(table))
+      .filter(([, column]) => overwritten[column.name])
+      .map(([key, column]) => [key, sql`values(${column})`]);
+    return changes.length > 0
+      ? insert.onDuplicateKeyUpdate({ set: Object.fromEntries(changes) })
+      : insert;
+  }),
+);
 
 /**
- * Inserts any number of rows, or none. They reach the driver as one value, because drizzle's
- * `values()` spends longer on each field than MySQL does.
+ * A prepared insert of any number of rows, or none. They reach the driver as one value, because
+ * drizzle's `values()` spends longer on each field than MySQL does.
  *
  * @param overwrite The columns to change in a row whose key is taken. Without any, that is an error.
  */
@@ -30,10 +34,8 @@ export async function insertAll<Table extends MySqlTable>(
   overwrite: readonly Column[] = [],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const { columns, insert } = layoutOf(table);
-  const changes = overwrite.map(nameOf).map((name) => `${name} = values(${name})`);
-  const statement =
-    changes.length > 0 ? `${insert} on duplicate key update ${changes.join()}` : insert;
+  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated);
+  const overwritten = Object.fromEntries(overwrite.map(({ name }) => [name, true]));
 
   const valuesOf = (row: Record<string, unknown>): unknown[] =>
     columns.map(([key, column]) => {
@@ -41,6 +43,7 @@ export async function insertAll<Table extends MySqlTable>(
       return row[key] === null ? null : column.mapToDriverValue(row[key]);
     });
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await tx.$client.query(statement, [rows.slice(start, start + ROWS_PER_INSERT).map(valuesOf)]);
+    const values = rows.slice(start, start + ROWS_PER_INSERT).map(valuesOf);
+    await insertInto(table)(tx, { ...overwritten, rows: values });
   }
 }

@@ -1,5 +1,3 @@
-import type { PoolConnection } from 'mysql2/promise';
-import { onceEach } from '../lib/once-each';
 import { drizzleOn, type Database, type Transaction } from './connection';
 import { isDeadlock } from './failures';
 
@@ -15,7 +13,7 @@ export async function inTransaction<Result>(
     for (let attempt = 1; ; attempt++) {
       try {
         await connection.beginTransaction();
-        const result = await work(transactionOn(connection));
+        const result = await work(drizzleOn(connection));
         await connection.commit();
         return result;
       } catch (error) {
@@ -26,11 +24,4 @@ export async function inTransaction<Result>(
   } finally {
     connection.release();
   }
-}
-
-const slotOf = onceEach((): { tx?: Transaction } => ({}));
-
-/** One for each connection, where drizzle's own would be new each time and lose its prepared queries. */
-function transactionOn(connection: PoolConnection): Transaction {
-  return (slotOf(connection.connection).tx ??= drizzleOn(connection));
 }

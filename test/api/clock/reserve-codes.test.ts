@@ -1,7 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '@attendance/domain/calendar';
 import { beforeEach, expect, it } from 'vitest';
-import { readCompany } from '../../../server/src/db';
-import { isGoodReserveCode } from '../../../server/src/features/clock/displays/reserve-codes';
+import { readDisplaysOfCodes } from '../../../server/src/features/clock/displays/reserve-codes';
 import { pairDisplay } from '../../support/door';
 import { locationStart, punch } from '../../support/punches';
 import { serverForFile } from '../../support/server-for-file';
@@ -120,7 +119,6 @@ it("calls another company's reserve code by its name", async () => {
 });
 
 it('needs no database to tell that an ordinary code is no reserve code', async () => {
-  const company = await readCompany(server.db, workplace.company.id);
-  const payload = await workplace.currentQr();
-  expect(await isGoodReserveCode(null, company, payload, server.clock.now())).toBe(false);
+  const scan = { companyId: workplace.company.id, qrPayload: await workplace.currentQr() };
+  expect(await readDisplaysOfCodes(null, [scan])).toEqual([]);
 });

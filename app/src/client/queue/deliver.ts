@@ -40,6 +40,10 @@ export async function deliver(api: Api, entry: Entry, deviceNow: Instant): Promi
       await api.call('createRequest', { body: { ...sent, kind: 'refused_punch', punchId, punch } });
       return;
     }
+    case 'kiosk': {
+      const { memberId, punch: kind } = entry;
+      return api.call('handInKioskPunch', { body: { ...sent, memberId, kind } });
+    }
     case 'gap':
       await api.call('createRequest', { body: { kind: 'gap', punchId: entry.punchId } });
   }

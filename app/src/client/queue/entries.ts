@@ -1,4 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
+import type { ShiftEdge } from '@attendance/domain/corrections';
 import { PUNCH_KINDS } from '@attendance/domain/punches';
 import type { LocationFix } from '@attendance/domain/zones';
 import type { FailureCode } from '../api-error';
@@ -11,7 +12,7 @@ export interface Stamp {
   happenedAt: Instant;
 }
 
-export type Punch = Stamp &
+export type QueuedPunch = Stamp &
   (
     | { kind: 'start'; qrPayload?: string; fix?: LocationFix; zoneId: string | null }
     | { kind: 'end'; qrPayload: string; insideZone?: boolean }
@@ -21,16 +22,17 @@ export type Punch = Stamp &
 
 /** Punches, and whatever else must not overtake them. */
 export type Entry =
-  | Punch
+  | QueuedPunch
   | (Stamp &
       (
         | { kind: 'consent'; granted: boolean }
         | { kind: 'correction'; punchId: string; punch: 'start' | 'end' | 'break' }
         | { kind: 'gap'; punchId: string }
+        | { kind: 'kiosk'; memberId: string; punch: ShiftEdge }
       ));
 
 export interface Refused extends Stamp {
-  kind: Entry['kind'];
+  kind: Exclude<Entry['kind'], 'kiosk'>;
   reason: FailureCode;
 }
 
@@ -41,13 +43,14 @@ export interface QueueContents {
   refused: Refused[];
 }
 
-export const queueKeyOf = (userId: string): string => `queue:v1:${userId}`;
+export const queueKeyOf = (ownerId: string): string => `queue:v1:${ownerId}`;
 
-export function isPunch(entry: Entry): entry is Punch {
+export function isPunch(entry: Entry): entry is QueuedPunch {
   return PUNCH_KINDS.some((kind) => kind === entry.kind);
 }
 
 /** Keeps neither the fix nor the code. */
-export function toRefused({ id, kind, at, happenedAt }: Entry, reason: FailureCode): Refused {
-  return { id, kind, at, happenedAt, reason };
+export function toRefused(entry: Entry, reason: FailureCode): Refused {
+  const { id, at, happenedAt } = entry;
+  return { id, kind: entry.kind === 'kiosk' ? entry.punch : entry.kind, at, happenedAt, reason };
 }

@@ -1,12 +1,11 @@
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import type { Device, Signal } from '../../device/ports';
 import type { Api } from '../api';
-import { ApiError, failedWith, type FailureCode } from '../api-error';
-import { userIdOf, type Session } from '../session';
+import { ApiError, failedWith, isAboutThePerson, isRefusal, type FailureCode } from '../api-error';
 import { createStore } from '../store';
 import { refreshWork } from '../work';
 import { deliver } from './deliver';
-import { toRefused, type Entry } from './entries';
+import type { Entry } from './entries';
 import type { Queue } from './queue';
 
 export interface Sender {
@@ -14,21 +13,17 @@ export interface Sender {
   flush(): Promise<void>;
   /** Waits for the latest flush, and starts none. */
   current(): Promise<void>;
+  /** The ids of entries to pass over, while they are being sent another way. */
+  withheld: Set<string>;
   /** Whether the latest attempt ended with no verdict. */
   isHeldUp: Signal<boolean>;
 }
 
 const FIRST_WAIT = 2 * SECOND;
 const LONGEST_WAIT = MINUTE;
-/** These say nothing about the entry itself. */
-const NOT_VERDICTS = [401, 408, 426, 429];
 
-function isRefusal(error: unknown): error is ApiError {
-  if (!(error instanceof ApiError)) return false;
-  return error.status >= 400 && error.status < 500 && !NOT_VERDICTS.includes(error.status);
-}
-
-export function createSender(device: Device, api: Api, session: Session, queue: Queue): Sender {
+export function createSender(device: Device, api: Api, queue: Queue): Sender {
+  const withheld = new Set<string>();
   const isHeldUp = createStore(false);
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -41,27 +36,21 @@ export function createSender(device: Device, api: Api, session: Session, queue: 
       await deliver(api, entry, device.now());
       return null;
     } catch (error) {
-      if (isRefusal(error)) return error.code;
+      if (isRefusal(error) || (entry.kind === 'kiosk' && isAboutThePerson(error)))
+        return error.code;
       throw error;
     }
   }
 
-  async function sendOldest(): Promise<boolean> {
-    const {
-      userId,
-      waiting: [entry],
-    } = await queue.reload();
+  async function sendOldest(kept: Set<string>): Promise<boolean> {
+    const { ownerId, waiting: all } = await queue.reload();
+    const entry = all.find(({ id }) => !withheld.has(id) && !kept.has(id));
     // Someone else may have signed in while storage was read.
-    if (!entry || !userId || userId !== userIdOf(session)) return false;
+    if (!entry || !ownerId || ownerId !== queue.currentOwnerId()) return false;
     const refusal = await verdictOn(entry);
-    await queue.change(userId, ({ waiting, refused }) => {
-      const wasErased = waiting[0]?.id !== entry.id;
-      if (wasErased) return {};
-      return {
-        waiting: waiting.slice(1),
-        refused: refusal ? [...refused, toRefused(entry, refusal)] : refused,
-      };
-    });
+    // Nobody at a kiosk would see the refusal, which passes with time or when it is turned on again.
+    if (refusal && entry.kind === 'kiosk') kept.add(entry.id);
+    else await queue.remove(ownerId, entry, refusal);
     return true;
   }
 
@@ -85,10 +74,11 @@ export function createSender(device: Device, api: Api, session: Session, queue: 
     clearTimeout(retry);
     try {
       let settled = 0;
-      while (await sendOldest()) settled++;
+      const kept = new Set<string>();
+      while (await sendOldest(kept)) settled++;
       failures = 0;
       isHeldUp.set(false);
-      if (settled > 0) void refreshWork(api);
+      if (settled > 0 && api.cached('getMe').get()) void refreshWork(api);
     } catch (error) {
       isHeldUp.set(true);
       device.storage.askToPersist?.();
@@ -107,5 +97,5 @@ export function createSender(device: Device, api: Api, session: Session, queue: 
     return latestTurn;
   }
 
-  return { flush, current: () => latestTurn, isHeldUp };
+  return { flush, current: () => latestTurn, isHeldUp, withheld };
 }

@@ -1,7 +1,7 @@
 import type { Language, Me, Zone } from '@attendance/contract';
 import { SECOND, WallClock } from '@attendance/domain/calendar';
 import { enqueue, type Parts } from '../parts';
-import type { Punch } from '../queue/entries';
+import type { QueuedPunch } from '../queue/entries';
 
 /** A background task is given about 15 seconds, counted from the exit event. */
 const TASK_TIME_LIMIT = 13 * SECOND;
@@ -18,7 +18,12 @@ const NOTICES: Record<Language, (zone: string, time: string) => [string, string]
 };
 
 /** The server pushes the news of an exit that it accepts, so the device tells only of one that waits. */
-export async function reportExit(parts: Parts, me: Me, zone: Zone, exit: Punch): Promise<void> {
+export async function reportExit(
+  parts: Parts,
+  me: Me,
+  zone: Zone,
+  exit: QueuedPunch,
+): Promise<void> {
   const { device, queue, sender, language } = parts;
   await enqueue(parts, me.id, exit);
   await new Promise<void>((resolve) => {

@@ -7,22 +7,22 @@ import { generalProblems } from './general';
 import { payProblems } from './pay';
 import { punchProblems } from './punch';
 import { scheduleProblems } from './schedule';
-import { teamProblems } from './team';
+import { memberProblems } from './members';
 
 /** The kiosk shows the one left out as a success. */
-type Worded = Exclude<FailureCode, 'sent_for_approval'>;
+type ShownCode = Exclude<FailureCode, 'sent_for_approval'>;
 
 /** A sentence for each problem code, and for each reason that a field can be refused for. */
 function problemsIn(
   language: Language,
-): Record<Worded, string> & Record<string, string | undefined> {
+): Record<ShownCode, string> & Record<string, string | undefined> {
   return {
     ...generalProblems[language],
     ...punchProblems[language],
     ...payProblems[language],
     ...scheduleProblems[language],
     ...correctionProblems[language],
-    ...teamProblems[language],
+    ...memberProblems[language],
     ...doorProblems[language],
     ...exportProblems[language],
   };

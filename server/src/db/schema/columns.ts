@@ -1,4 +1,11 @@
-import { bigint, customType, date } from 'drizzle-orm/mysql-core';
+import {
+  bigint,
+  customType,
+  date,
+  primaryKey,
+  type AnyMySqlColumn,
+  type PrimaryKeyBuilder,
+} from 'drizzle-orm/mysql-core';
 
 /** A TypeScript function for each kind of column, since drizzle's builders cannot be shared. */
 const kind = <Builder>(build: () => Builder): (() => Builder) => build;
@@ -28,3 +35,7 @@ export const keyword = kind(() => ascii({ length: 32 }));
 /** Epoch milliseconds: exact, free of the connection's zone, and quicker to read than DATETIME. */
 export const instant = kind(() => bigint({ mode: 'number' }));
 export const localDate = kind(() => date({ mode: 'string' }));
+
+/** Named, because drizzle's own name for it lists every column and can pass MySQL's limit. */
+export const keyedBy = (...columns: [AnyMySqlColumn, ...AnyMySqlColumn[]]): PrimaryKeyBuilder =>
+  primaryKey({ name: 'pk', columns });

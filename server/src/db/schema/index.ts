@@ -11,6 +11,7 @@ export * from './terms/pay-terms';
 export * from './scheduling/schedules';
 export * from './clock/attendance';
 export * from './clock/displays';
+export * from './clock/punches';
 export * from './clock/requests';
 export * from './clock/shifts';
 export * from './payroll/lock';

@@ -1,8 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useGo } from '../../../runtime';
-import { Toggle } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useGo } from '#runtime';
+import { Toggle } from '#ui';
 import { strings } from './strings';
 import { useConsent } from './use-consent';
 import { useWithdrawal } from './use-withdrawal';

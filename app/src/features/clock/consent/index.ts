@@ -1,4 +1,4 @@
-import { lazyScreen, SIGNED_IN, type AppFeature } from '../../../runtime';
+import { screenAt, SIGNED_IN, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -8,11 +8,7 @@ declare module '../../../runtime/screens' {
 
 export const consentFeature: AppFeature = {
   screens: {
-    Consent: {
-      path: 'location',
-      audiences: SIGNED_IN,
-      component: lazyScreen(() => import('./consent-screen')),
-    },
+    Consent: screenAt('location', SIGNED_IN, () => import('./consent-screen')),
   },
 };
 

@@ -1,4 +1,4 @@
-import { useClient, useSignal } from '../../../runtime';
+import { useClient, useSignal } from '#runtime';
 
 /** As it stands on this device, which may be ahead of the server. */
 export function useConsent(): boolean {

@@ -1,7 +1,7 @@
+import { useStrings } from '#i18n';
+import { useAction, useClient, useDevice, useGo, useSignal } from '#runtime';
+import type { ButtonProps } from '#ui';
 import type { WatchReach } from '../../../device/ports';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient, useDevice, useGo, useSignal } from '../../../runtime';
-import type { ButtonProps } from '../../../ui';
 import { strings } from './strings';
 import { useConsent } from './use-consent';
 
@@ -11,7 +11,7 @@ interface LocationHelp {
   action: ButtonProps;
 }
 
-/** What keeps location from working in full, and the button that corrects it. Null if nothing can be gained. */
+/** What keeps location from working in full, and the button that fixes it. Null if nothing can be gained. */
 export function useLocationHelp(): LocationHelp | null {
   const t = useStrings(strings);
   const go = useGo();

@@ -1,6 +1,6 @@
-import { useStrings } from '../../../i18n';
-import { useAction, useClient, type Action } from '../../../runtime';
-import { useToast } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient, type Action } from '#runtime';
+import { useToast } from '#ui';
 import { strings } from './strings';
 
 export function useWithdrawal(): Action<[]> {

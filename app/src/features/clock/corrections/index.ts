@@ -1,4 +1,4 @@
-import { lazyScreen, MEMBERS, type AppFeature } from '../../../runtime';
+import { MEMBERS, screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -12,26 +12,18 @@ declare module '../../../runtime/screens' {
 
 export const correctionsFeature: AppFeature = {
   screens: {
-    Shift: {
-      path: 'shifts/:shiftId',
-      audiences: MEMBERS,
-      component: lazyScreen(() => import('./shift/shift-screen')),
-    },
-    CorrectShift: {
-      path: 'shifts/:shiftId/correct',
-      audiences: MEMBERS,
-      component: lazyScreen(() => import('./forms/correct-shift-screen')),
-    },
-    MissingShift: {
-      path: 'missing-shift/:date',
-      audiences: MEMBERS,
-      component: lazyScreen(() => import('./forms/missing-shift-screen')),
-    },
-    Requests: {
-      path: 'requests',
-      audiences: MEMBERS,
-      component: lazyScreen(() => import('./requests/requests-screen')),
-    },
+    Shift: screenAt('shifts/:shiftId', MEMBERS, () => import('./shift/shift-screen')),
+    CorrectShift: screenAt(
+      'shifts/:shiftId/correct',
+      MEMBERS,
+      () => import('./forms/correct-shift-screen'),
+    ),
+    MissingShift: screenAt(
+      'missing-shift/:date',
+      MEMBERS,
+      () => import('./forms/missing-shift-screen'),
+    ),
+    Requests: screenAt('requests', MEMBERS, () => import('./requests/requests-screen')),
   },
 };
 

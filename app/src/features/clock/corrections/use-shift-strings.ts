@@ -1,7 +1,7 @@
 import type { Shift, ShiftRequest } from '@attendance/contract';
 import { daysBetween, floorToMinute, MINUTE, type Span } from '@attendance/domain/calendar';
 import type { ShiftEdge } from '@attendance/domain/corrections';
-import { useFormat, useStrings } from '../../../i18n';
+import { useFormat, useStrings } from '#i18n';
 import { requestStrings } from './requests/strings';
 import { shiftStrings } from './shift/strings';
 

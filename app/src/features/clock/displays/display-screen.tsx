@@ -4,7 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Link from 'lucide-react-native/icons/link';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
+import { useStrings } from '#i18n';
 import {
   Loaded,
   RemoveButton,
@@ -14,8 +14,8 @@ import {
   useParams,
   useQuery,
   useUpdatedAt,
-} from '../../../runtime';
-import { Card, ListCard, ListRow, Notice, Pill, Screen, Text, Toggle } from '../../../ui';
+} from '#runtime';
+import { Card, ListCard, ListRow, Notice, Pill, Screen, Text, Toggle } from '#ui';
 import { DisplaySheet } from './display-sheet';
 import { PairingCard } from './pairing-card';
 import { strings } from './strings';

@@ -1,9 +1,9 @@
 import { routes, type Display, type Zone } from '@attendance/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { commonStrings, useStrings } from '../../../i18n';
-import { FormProblem, Loaded, useClient, useForm, useGo, useQuery } from '../../../runtime';
-import { Button, EmptyState, Select, Sheet, TextField } from '../../../ui';
+import { commonStrings, useStrings } from '#i18n';
+import { FormProblem, Loaded, useClient, useForm, useGo, useQuery } from '#runtime';
+import { Button, EmptyState, Select, Sheet, TextField } from '#ui';
 import { strings } from './strings';
 
 const schema = routes.addDisplay.body.pick({ name: true, zoneId: true });

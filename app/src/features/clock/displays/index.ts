@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -9,15 +9,7 @@ declare module '../../../runtime/screens' {
 
 export const displaysFeature: AppFeature = {
   screens: {
-    Displays: {
-      path: 'setup/displays',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./displays-screen')),
-    },
-    Display: {
-      path: 'setup/displays/:displayId',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./display-screen')),
-    },
+    Displays: screenAt('setup/displays', ['manager'], () => import('./displays-screen')),
+    Display: screenAt('setup/displays/:displayId', ['manager'], () => import('./display-screen')),
   },
 };

@@ -1,8 +1,8 @@
 import type { PairingCode } from '@attendance/contract';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useDevice, useGo, useSecond } from '../../../runtime';
-import { Button, Card, Column, Heading, Text } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useDevice, useGo, useSecond } from '#runtime';
+import { Button, Card, Column, Heading, Text } from '#ui';
 import { strings } from './strings';
 
 export function PairingCard({ displayId }: { displayId: string }): ReactNode {

@@ -1,7 +1,7 @@
 import type { Display } from '@attendance/contract';
 import { SECOND, type Instant } from '@attendance/domain/calendar';
-import { useFormat, useStrings } from '../../../i18n';
-import type { Tone } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import type { Tone } from '#ui';
 import { strings } from './strings';
 
 const SILENT_AFTER = 90 * SECOND;

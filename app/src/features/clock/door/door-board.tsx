@@ -5,11 +5,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStrings } from '../../../i18n';
-import { useBackButton, useQuery, useSecond, useSignal } from '../../../runtime';
-import { Button, Column, EmptyState, GUTTER, useIsWide } from '../../../ui';
-import { KioskPanel, useKiosk } from '../kiosk';
+import { useStrings } from '#i18n';
+import { useBackButton, useClient, useQuery, useSecond, useSignal } from '#runtime';
+import { Button, Column, EmptyState, GUTTER, useIsWide } from '#ui';
 import { QrStage } from '../../company/qr';
+import { KioskPanel } from '../kiosk';
 import { codeAt, endOfReserve } from './code-at';
 import { DoorClock } from './door-clock';
 import { DoorNotice } from './door-notice';
@@ -34,8 +34,8 @@ export function DoorBoard({ door, clockErrorMs, isOnline }: DoorBoardProps): Rea
     enabled: door.kiosk,
     everyMs: 5 * MINUTE,
   });
-  const kiosk = useKiosk(door);
-  const waiting = useSignal(kiosk.waiting);
+
+  const waiting = useSignal(useClient().queue).waiting.length;
   const [isKioskOpen, setIsKioskOpen] = useState(false);
 
   const { width, height } = useWindowDimensions();
@@ -83,12 +83,7 @@ export function DoorBoard({ door, clockErrorMs, isOnline }: DoorBoardProps): Rea
         style={isSideBySide && { maxWidth: Math.max(420, width / 3) }}
       >
         {showsKiosk ? (
-          <KioskPanel
-            kiosk={kiosk}
-            people={people}
-            isOnline={isOnline}
-            onClose={() => setIsKioskOpen(false)}
-          />
+          <KioskPanel people={people} isOnline={isOnline} onClose={() => setIsKioskOpen(false)} />
         ) : (
           <>
             <DoorClock door={door} now={now} />

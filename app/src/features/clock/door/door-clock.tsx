@@ -3,9 +3,9 @@ import type { Instant } from '@attendance/domain/calendar';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useFormat, useStrings } from '../../../i18n';
-import { useClient } from '../../../runtime';
-import { Column, IconButton, Row, Text } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useClient } from '#runtime';
+import { Column, IconButton, Row, Text } from '#ui';
 import { strings } from './strings';
 
 export function DoorClock({ door, now }: { door: Door; now: Instant }): ReactNode {

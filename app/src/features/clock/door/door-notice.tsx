@@ -2,9 +2,9 @@ import type { Instant } from '@attendance/domain/calendar';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useClient, useSignal } from '../../../runtime';
-import { Notice } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useClient, useSignal } from '#runtime';
+import { Notice } from '#ui';
 import { strings } from './strings';
 
 interface DoorNoticeProps {

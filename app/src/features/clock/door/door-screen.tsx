@@ -1,8 +1,8 @@
 import { SECOND } from '@attendance/domain/calendar';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { createFormat, FormatContext, useFormat } from '../../../i18n';
-import { Pending, useClient, useDevice, useQuery, useSignal, useUpdatedAt } from '../../../runtime';
-import { Column, GUTTER } from '../../../ui';
+import { createFormat, FormatContext, useFormat } from '#i18n';
+import { Pending, useClient, useDevice, useQuery, useSignal, useUpdatedAt } from '#runtime';
+import { Column, GUTTER } from '#ui';
 import { DoorBoard } from './door-board';
 
 /** Often enough that each minute's code is fetched, and then confirmed, before that minute begins. */

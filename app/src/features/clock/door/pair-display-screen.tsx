@@ -1,8 +1,8 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { FormScreen, useClient, useForm, useParams, useSignal } from '../../../runtime';
-import { Card, Notice, Screen, Text, TextField } from '../../../ui';
+import { useStrings } from '#i18n';
+import { FormScreen, useClient, useForm, useParams, useSignal } from '#runtime';
+import { Card, Notice, Screen, Text, TextField } from '#ui';
 import { strings } from './strings';
 
 const schema = routes.pairDisplay.body.pick({ code: true });

@@ -1,9 +1,9 @@
 import { MAX_PINS_AT_ONCE, type Reply } from '@attendance/contract';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient } from '../../../runtime';
-import { Button, Card, CheckRow, Column, Heading, ListCard, Text, useConfirm } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient } from '#runtime';
+import { Button, Card, CheckRow, Column, Heading, ListCard, Text, useConfirm } from '#ui';
 import { strings } from './strings';
 
 const GROUPS = ['missing', 'everyone'] as const;

@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -8,11 +8,7 @@ declare module '../../../runtime/screens' {
 
 export const kioskPinsFeature: AppFeature = {
   screens: {
-    KioskPins: {
-      path: 'setup/pins',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./pins-screen')),
-    },
+    KioskPins: screenAt('setup/pins', ['manager'], () => import('./pins-screen')),
   },
 };
 

@@ -1,9 +1,9 @@
 import { routes } from '@attendance/contract';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient, useForm, useQuery } from '../../../runtime';
-import { Button, ListRow, Sheet, TextField, useConfirm, useToast } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient, useForm, useQuery } from '#runtime';
+import { Button, ListRow, Sheet, TextField, useConfirm, useToast } from '#ui';
 import { strings } from './strings';
 
 /** For an active member's page. */

@@ -1,11 +1,12 @@
 import type { Reply } from '@attendance/contract';
+import { byName } from '@attendance/domain/typed';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Loaded, useAction, useDevice, useQuery } from '../../../runtime';
-import { Button, ListRow, ListScreen, Notice, Screen, Text, useConfirm } from '../../../ui';
-import { kioskStrings, sortByName } from '../kiosk';
+import { useFormat, useStrings } from '#i18n';
+import { Loaded, useAction, useDevice, useQuery } from '#runtime';
+import { Button, ListRow, ListScreen, Notice, Screen, Text, useConfirm } from '#ui';
+import { kioskStrings } from '../kiosk';
 import { DrawPinsCard } from './draw-pins-card';
 import { pinSlipsHtml } from './pin-slips';
 import { strings } from './strings';
@@ -34,10 +35,7 @@ export default function PinsScreen(): ReactNode {
       <Screen title={t.pins}>
         <Loaded query={pins}>
           {({ items }) => (
-            <DrawPinsCard
-              members={items}
-              onDrawn={(people) => setDrawn(sortByName(people, language))}
-            />
+            <DrawPinsCard members={items} onDrawn={(people) => setDrawn(people.sort(byName()))} />
           )}
         </Loaded>
       </Screen>

@@ -2,10 +2,9 @@ import type { KioskPerson, Reply } from '@attendance/contract';
 import { SECOND } from '@attendance/domain/calendar';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { commonStrings, useStrings } from '../../../i18n';
-import { Pending, type Query } from '../../../runtime';
-import { Button, Card, Heading, IconButton, Row } from '../../../ui';
-import type { Kiosk } from './kiosk';
+import { commonStrings, useStrings } from '#i18n';
+import { Pending, type Query } from '#runtime';
+import { Button, Card, Heading, IconButton, Row } from '#ui';
 import { NameStep } from './name-step';
 import { PinStep } from './pin-step';
 import { Receipt, type TakenPunch } from './receipt';
@@ -15,13 +14,12 @@ import { strings } from './strings';
 const IDLE_LIMIT = 30 * SECOND;
 
 interface KioskPanelProps {
-  kiosk: Kiosk;
   people: Query<Reply<'listKioskPeople'>>;
   isOnline: boolean;
   onClose: () => void;
 }
 
-export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps): ReactNode {
+export function KioskPanel({ people, isOnline, onClose }: KioskPanelProps): ReactNode {
   const t = useStrings(strings);
   const common = useStrings(commonStrings);
   const [search, setSearch] = useState('');
@@ -54,9 +52,7 @@ export function KioskPanel({ kiosk, people, isOnline, onClose }: KioskPanelProps
           <IconButton label={common.close} icon={X} color="muted" onPress={onClose} />
         )}
       </Row>
-      {person && (
-        <PinStep asksForPin={isOnline} kiosk={kiosk} person={person} onTaken={setReceipt} />
-      )}
+      {person && <PinStep asksForPin={isOnline} person={person} onTaken={setReceipt} />}
       {!person && people.data && (
         <NameStep
           people={people.data.items}

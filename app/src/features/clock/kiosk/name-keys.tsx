@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useStrings } from '../../../i18n';
-import { RADIUS, Row, Text, Touchable, useColors } from '../../../ui';
+import { useStrings } from '#i18n';
+import { RADIUS, Row, Text, Touchable, useColors } from '#ui';
 import type { NameQuestion } from './narrow-names';
 import { strings } from './strings';
 

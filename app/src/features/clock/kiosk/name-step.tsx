@@ -1,12 +1,11 @@
 import type { KioskPerson } from '@attendance/contract';
-import { filterByText } from '@attendance/domain/typed';
+import { byName, filterByText } from '@attendance/domain/typed';
 import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { useFormat, useStrings } from '../../../i18n';
-import { Avatar, Divider, ListRow, SearchField, Text } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Avatar, Divider, ListRow, SearchField, Text } from '#ui';
 import { NameKeys } from './name-keys';
 import { narrowNames } from './narrow-names';
-import { sortByName } from './sort-by-name';
 import { strings } from './strings';
 
 interface NameStepProps {
@@ -30,7 +29,7 @@ export const NameStep = memo(function NameStep({
   const t = useStrings(strings);
   const { language } = useFormat();
   const sought = useDeferredValue(search);
-  const sorted = useMemo(() => sortByName(people, language), [people, language]);
+  const sorted = useMemo(() => [...people].sort(byName()), [people]);
   const { matches, question } = useMemo(
     () =>
       sought

@@ -1,4 +1,5 @@
 import type { KioskPerson, Language } from '@attendance/contract';
+import { ALPHABET } from '@attendance/domain/typed';
 
 /** As many as a small tablet shows without scrolling. */
 const NAMES_IN_VIEW = 6;
@@ -34,7 +35,7 @@ export function narrowNames(
     if (matches.length <= NAMES_IN_VIEW) break;
     const keyOf = ({ displayName }: KioskPerson): string =>
       pattern.exec(displayName.replace(SURNAME_FIRST, ''))?.[0].toLocaleUpperCase(language) ?? '';
-    const keys = [...new Set(matches.map(keyOf))].sort((a, b) => a.localeCompare(b, language));
+    const keys = [...new Set(matches.map(keyOf))].sort((a, b) => a.localeCompare(b, ALPHABET));
     if (keys.length === 1) continue;
     const answer = answers.shift();
     if (answer === undefined) return { matches, question: { part, keys } };

@@ -2,8 +2,8 @@ import { PIN_LENGTH } from '@attendance/contract';
 import Delete from 'lucide-react-native/icons/delete';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStrings } from '../../../i18n';
-import { Icon, RADIUS, Row, Text, Touchable, useColors } from '../../../ui';
+import { useStrings } from '#i18n';
+import { Icon, RADIUS, Row, Text, Touchable, useColors } from '#ui';
 import { strings } from './strings';
 
 const ERASE = 'Backspace';

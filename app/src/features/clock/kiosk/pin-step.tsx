@@ -5,14 +5,14 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { ApiError, failedWith } from '../../../client';
-import { describeFailure, useFormat, useStrings } from '../../../i18n';
-import { useClient, useDevice } from '../../../runtime';
-import { Button, Column, Notice, Row, Text } from '../../../ui';
-import type { Kiosk, KioskOutcome } from './kiosk';
+import { ApiError, failedWith } from '#client';
+import { describeFailure, useFormat, useStrings } from '#i18n';
+import { useClient, useDevice } from '#runtime';
+import { Button, Column, Notice, Row, Text } from '#ui';
 import { PinPad } from './pin-pad';
 import type { TakenPunch } from './receipt';
 import { strings } from './strings';
+import { takePunch, type KioskOutcome } from './take-punch';
 
 const ACTIONS = [
   { kind: 'start', icon: LogIn, look: 'primary' },
@@ -21,14 +21,15 @@ const ACTIONS = [
 
 interface PinStepProps {
   asksForPin: boolean;
-  kiosk: Kiosk;
+
   person: KioskPerson;
   onTaken: (punch: TakenPunch) => void;
 }
 
 /** The person says which they mean: a guess would turn one forgotten end into a day of wrong punches. */
-export function PinStep({ asksForPin, kiosk, person, onTaken }: PinStepProps): ReactNode {
+export function PinStep({ asksForPin, person, onTaken }: PinStepProps): ReactNode {
   const t = useStrings(strings);
+  const client = useClient();
   const format = useFormat();
   const device = useDevice();
   const { now } = useClient();
@@ -49,9 +50,9 @@ export function PinStep({ asksForPin, kiosk, person, onTaken }: PinStepProps): R
     const at = now();
     setSending(kind);
     setProblem(null);
-    const outcome = await kiosk
-      .punch(person.id, kind, asksForPin ? pin : null)
-      .catch((error: unknown): KioskOutcome => ({ is: 'refused', error }));
+    const outcome = await takePunch(client, person.id, kind, asksForPin ? pin : null).catch(
+      (error: unknown): KioskOutcome => ({ is: 'refused', error }),
+    );
     device.buzz(outcome.is === 'refused' ? 'failure' : 'success');
     setSending(null);
     if (outcome.is !== 'refused') return onTaken({ person, kind, at, outcome });

@@ -3,10 +3,10 @@ import { SECOND, type Instant } from '@attendance/domain/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Button, Card, Column, Icon, Text, TONES, useColors } from '../../../ui';
-import type { KioskOutcome } from './kiosk';
+import { useFormat, useStrings } from '#i18n';
+import { Button, Card, Column, Icon, Text, TONES, useColors } from '#ui';
 import { strings } from './strings';
+import type { KioskOutcome } from './take-punch';
 
 const LOOKS = {
   counted: { ...TONES.primary, glyph: CircleCheck, shownMs: 5 * SECOND },

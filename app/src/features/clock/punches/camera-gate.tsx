@@ -1,10 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState, type ReactNode } from 'react';
+import { commonStrings, useStrings } from '#i18n';
+import { useDevice, useSignal } from '#runtime';
+import { EmptyState } from '#ui';
 import type { Permission } from '../../../device/ports';
-import { commonStrings, useStrings } from '../../../i18n';
-import { useDevice, useSignal } from '../../../runtime';
-import { EmptyState } from '../../../ui';
 import { strings } from './strings';
 import { Viewfinder } from './viewfinder';
 

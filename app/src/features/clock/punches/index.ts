@@ -1,5 +1,5 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { lazyScreen, MEMBERS, type AppFeature } from '../../../runtime';
+import { MEMBERS, screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -9,11 +9,8 @@ declare module '../../../runtime/screens' {
 
 export const punchesFeature: AppFeature = {
   screens: {
-    Scan: {
-      path: 'scan',
-      audiences: MEMBERS,
-      component: lazyScreen(() => import('./scan-screen')),
+    Scan: screenAt('scan', MEMBERS, () => import('./scan-screen'), {
       tab: { icon: ScanLine, label: { en: 'Scan', tr: 'Okut' } },
-    },
+    }),
   },
 };

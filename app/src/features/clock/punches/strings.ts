@@ -1,4 +1,4 @@
-import { translated } from '../../../i18n';
+import { translated } from '#i18n';
 
 export const strings = translated({
   en: {

@@ -1,6 +1,6 @@
 import { justEnded } from '@attendance/domain/workday';
 import { useState } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
+import { useFormat, useStrings } from '#i18n';
 import type { WorkInView } from '../../overview/today';
 import { strings } from './strings';
 

@@ -3,9 +3,9 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useStrings } from '../../../i18n';
-import { useDevice, useSignal } from '../../../runtime';
-import { Button, LIGHT_COLORS, RADIUS, Text } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useDevice, useSignal } from '#runtime';
+import { Button, LIGHT_COLORS, RADIUS, Text } from '#ui';
 import { strings } from './strings';
 
 interface ViewfinderProps {

@@ -1,7 +1,7 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { FormScreen, useClient, useDevice, useForm } from '../../../runtime';
+import { useStrings } from '#i18n';
+import { FormScreen, useClient, useDevice, useForm } from '#runtime';
 import { CompanyFields } from '../profile';
 import { strings } from './strings';
 

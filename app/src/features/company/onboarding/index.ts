@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -10,20 +10,12 @@ declare module '../../../runtime/screens' {
 
 export const onboardingFeature: AppFeature = {
   screens: {
-    Welcome: {
-      path: 'welcome',
-      audiences: ['newcomer'],
-      component: lazyScreen(() => import('./welcome-screen')),
-    },
-    CreateCompany: {
-      path: 'create-company',
-      audiences: ['newcomer'],
-      component: lazyScreen(() => import('./create-company-screen')),
-    },
-    Join: {
-      path: 'join',
-      audiences: ['newcomer'],
-      component: lazyScreen(() => import('./join-screen')),
-    },
+    Welcome: screenAt('welcome', ['newcomer'], () => import('./welcome-screen')),
+    CreateCompany: screenAt(
+      'create-company',
+      ['newcomer'],
+      () => import('./create-company-screen'),
+    ),
+    Join: screenAt('join', ['newcomer'], () => import('./join-screen')),
   },
 };

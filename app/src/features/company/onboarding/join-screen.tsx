@@ -1,8 +1,8 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { FormScreen, useClient, useForm, useGo } from '../../../runtime';
-import { Card, TextField } from '../../../ui';
+import { useStrings } from '#i18n';
+import { FormScreen, useClient, useForm, useGo } from '#runtime';
+import { Card, TextField } from '#ui';
 import { strings } from './strings';
 
 export default function JoinScreen(): ReactNode {

@@ -1,8 +1,8 @@
 import type { Offer } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient } from '../../../runtime';
-import { Button, Card, Heading, Pill, Row, Text, useConfirm } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient } from '#runtime';
+import { Button, Card, Heading, Pill, Row, Text, useConfirm } from '#ui';
 import { strings } from './strings';
 
 export function OfferCard({ offer }: { offer: Offer }): ReactNode {

@@ -3,9 +3,9 @@ import Building from 'lucide-react-native/icons/building';
 import Settings from 'lucide-react-native/icons/settings';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useGo, useMe, useQuery } from '../../../runtime';
-import { ListCard, ListRow, Screen, Text } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useGo, useMe, useQuery } from '#runtime';
+import { ListCard, ListRow, Screen, Text } from '#ui';
 import { OfferCard } from './offer-card';
 import { strings } from './strings';
 

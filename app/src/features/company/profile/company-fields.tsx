@@ -1,8 +1,8 @@
 import type { Input } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { translated, useFormat, useStrings } from '../../../i18n';
-import { Loaded, useQuery, type Form } from '../../../runtime';
-import { Card, Select, TextField } from '../../../ui';
+import { translated, useFormat, useStrings } from '#i18n';
+import { Loaded, useQuery, type Form } from '#runtime';
+import { Card, Select, TextField } from '#ui';
 
 const strings = translated({
   en: {

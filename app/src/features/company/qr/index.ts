@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { lazyScreen, screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -15,11 +15,7 @@ export const qrFeature: AppFeature = {
       fullScreen: true,
       component: lazyScreen(() => import('./show-qr-screen')),
     },
-    QrSettings: {
-      path: 'setup/qr',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./qr-settings-screen')),
-    },
+    QrSettings: screenAt('setup/qr', ['manager'], () => import('./qr-settings-screen')),
   },
 };
 

@@ -2,18 +2,9 @@ import { QR_MODES, type Company, type Input } from '@attendance/contract';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient, useGo, useMembership } from '../../../runtime';
-import {
-  Button,
-  CheckRow,
-  Column,
-  ListCard,
-  Notice,
-  Screen,
-  Toggle,
-  useConfirm,
-} from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient, useGo, useMembership } from '#runtime';
+import { Button, CheckRow, Column, ListCard, Notice, Screen, Toggle, useConfirm } from '#ui';
 import { StaticCodeCard } from './static-code-card';
 import { strings } from './strings';
 

@@ -2,8 +2,8 @@ import { SECOND } from '@attendance/domain/calendar';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { useStrings } from '../../../i18n';
-import { Column, RADIUS, Text } from '../../../ui';
+import { useStrings } from '#i18n';
+import { Column, RADIUS, Text } from '#ui';
 import { qrSvg } from './qr-svg';
 import { strings } from './strings';
 

@@ -8,8 +8,8 @@ import {
   useQuery,
   useSecond,
   useUpdatedAt,
-} from '../../../runtime';
-import { Column, GUTTER, ScreenFrame, usePageStyle } from '../../../ui';
+} from '#runtime';
+import { Column, GUTTER, ScreenFrame, usePageStyle } from '#ui';
 import { QrStage } from './qr-stage';
 
 /** The server still takes the last minute's code, so it may stay while the next is on its way. */

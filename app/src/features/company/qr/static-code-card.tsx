@@ -1,9 +1,9 @@
 import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useDevice, useMembership } from '../../../runtime';
-import { ListCard, ListRow, useConfirm, useToast } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useDevice, useMembership } from '#runtime';
+import { ListCard, ListRow, useConfirm, useToast } from '#ui';
 import { posterHtml } from './poster';
 import { strings } from './strings';
 

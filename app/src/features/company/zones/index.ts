@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -10,15 +10,7 @@ declare module '../../../runtime/screens' {
 
 export const zonesFeature: AppFeature = {
   screens: {
-    Zones: {
-      path: 'setup/zones',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./zones-screen')),
-    },
-    Zone: {
-      path: 'setup/zone/:zoneId?',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./zone-screen')),
-    },
+    Zones: screenAt('setup/zones', ['manager'], () => import('./zones-screen')),
+    Zone: screenAt('setup/zone/:zoneId?', ['manager'], () => import('./zone-screen')),
   },
 };

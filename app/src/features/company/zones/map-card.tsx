@@ -1,9 +1,9 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
+import { useStrings } from '#i18n';
+import { useDevice } from '#runtime';
+import { Card, LIGHT_COLORS, Notice, useIsWide } from '#ui';
 import type { ZoneMapProps } from '../../../device/ports';
-import { useStrings } from '../../../i18n';
-import { useDevice } from '../../../runtime';
-import { Card, LIGHT_COLORS, Notice, useIsWide } from '../../../ui';
 import { strings } from './strings';
 
 export function MapCard(

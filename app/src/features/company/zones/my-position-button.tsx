@@ -2,9 +2,9 @@ import { SECOND } from '@attendance/domain/calendar';
 import { MIN_RADIUS_M, type Point } from '@attendance/domain/zones';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useDevice, useGo } from '../../../runtime';
-import { Button, useToast } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useDevice, useGo } from '#runtime';
+import { Button, useToast } from '#ui';
 import { useConsent } from '../../clock/consent';
 import { strings } from './strings';
 

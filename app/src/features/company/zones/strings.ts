@@ -1,5 +1,5 @@
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '@attendance/domain/zones';
-import { translated } from '../../../i18n';
+import { translated } from '#i18n';
 
 export const strings = translated({
   en: {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { MissingScreen, useParams, useQuery } from '../../../runtime';
+import { useStrings } from '#i18n';
+import { MissingScreen, useParams, useQuery } from '#runtime';
 import { strings } from './strings';
 import { ZoneForm } from './zone-form';
 

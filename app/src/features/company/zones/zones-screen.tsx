@@ -1,9 +1,9 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { LastUpdated, Pending, useGo, useQuery } from '../../../runtime';
-import { Button, EmptyState, ListRow, ListScreen } from '../../../ui';
+import { useStrings } from '#i18n';
+import { LastUpdated, Pending, useGo, useQuery } from '#runtime';
+import { Button, EmptyState, ListRow, ListScreen } from '#ui';
 import { strings } from './strings';
 
 export default function ZonesScreen(): ReactNode {

@@ -1,8 +1,8 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useForm, useGo } from '../../../runtime';
-import { Button, TextField } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useForm, useGo } from '#runtime';
+import { Button, TextField } from '#ui';
 import { Step, type StepProps } from './step';
 import { strings } from './strings';
 

@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -8,10 +8,6 @@ declare module '../../../runtime/screens' {
 
 export const signInFeature: AppFeature = {
   screens: {
-    SignIn: {
-      path: 'sign-in',
-      audiences: ['visitor'],
-      component: lazyScreen(() => import('./sign-in-screen')),
-    },
+    SignIn: screenAt('sign-in', ['visitor'], () => import('./sign-in-screen')),
   },
 };

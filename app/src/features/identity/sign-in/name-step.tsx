@@ -1,9 +1,9 @@
 import { personName } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { useStrings } from '../../../i18n';
-import { FormProblem, useForm } from '../../../runtime';
-import { Button, TextField } from '../../../ui';
+import { useStrings } from '#i18n';
+import { FormProblem, useForm } from '#runtime';
+import { Button, TextField } from '#ui';
 import { Step, type StepProps } from './step';
 import { strings } from './strings';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { failedWith } from '../../../client';
-import { useFormat } from '../../../i18n';
-import { useBackButton, useClient } from '../../../runtime';
+import { failedWith } from '#client';
+import { useFormat } from '#i18n';
+import { useBackButton, useClient } from '#runtime';
 import { AddressStep } from './address-step';
 import { CodeStep } from './code-step';
 import { NameStep } from './name-step';

@@ -1,17 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import {
-  Card,
-  Column,
-  Heading,
-  Icon,
-  RADIUS,
-  Screen,
-  Text,
-  useColors,
-  useIsWide,
-} from '../../../ui';
+import { useStrings } from '#i18n';
+import { Card, Column, Heading, Icon, RADIUS, Screen, Text, useColors, useIsWide } from '#ui';
 import { strings } from './strings';
 
 export interface StepProps {

@@ -1,7 +1,7 @@
 import { filterByText } from '@attendance/domain/typed';
 import type { ComponentProps, ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { LastUpdated, Pending, type Feed } from '../../../runtime';
+import { useStrings } from '#i18n';
+import { LastUpdated, Pending, type Feed } from '#runtime';
 import {
   Button,
   EmptyState,
@@ -9,7 +9,7 @@ import {
   NothingFound,
   useSearch,
   type ScreenFrameProps,
-} from '../../../ui';
+} from '#ui';
 import { NotificationsOffer } from '../pushes';
 import { strings } from './strings';
 

@@ -1,6 +1,6 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { lazyScreen, MEMBERS, type AppFeature } from '../../../runtime';
+import { lazyScreen, MEMBERS, screenAt, type AppFeature } from '#runtime';
 import { TAB_NAMES } from './tab-names';
 import { useUnreadTotal } from './use-unread-counts';
 
@@ -31,15 +31,15 @@ export const messagesFeature: AppFeature = {
       component: MessagesScreen,
       tab: { icon: Inbox, label: TAB_NAMES.manager, useBadge: useUnreadTotal },
     },
-    ReportIssue: {
-      path: 'messages/report-issue',
-      audiences: ['employee'],
-      component: lazyScreen(() => import('./report-issue-screen')),
-    },
-    NewAnnouncement: {
-      path: 'inbox/new-announcement',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./new-announcement-screen')),
-    },
+    ReportIssue: screenAt(
+      'messages/report-issue',
+      ['employee'],
+      () => import('./report-issue-screen'),
+    ),
+    NewAnnouncement: screenAt(
+      'inbox/new-announcement',
+      ['manager'],
+      () => import('./new-announcement-screen'),
+    ),
   },
 };

@@ -1,9 +1,9 @@
 import { ISSUE_STATUSES, type Issue, type IssueStatus } from '@attendance/contract';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useFeed, useMembership, useParams } from '../../../runtime';
-import { Button, Column, Pill, Row, Select, Text, type Tone } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useFeed, useMembership, useParams } from '#runtime';
+import { Button, Column, Pill, Row, Select, Text, type Tone } from '#ui';
 import { FeedScreen, type FeedFrame } from './feed-screen';
 import { strings } from './strings';
 

@@ -1,8 +1,8 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { FormScreen, useClient, useForm } from '../../../runtime';
-import { Card, Text, TextField, useToast } from '../../../ui';
+import { useStrings } from '#i18n';
+import { FormScreen, useClient, useForm } from '#runtime';
+import { Card, Text, TextField, useToast } from '#ui';
 import { strings } from './strings';
 
 interface MessageFormProps {

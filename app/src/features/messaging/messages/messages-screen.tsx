@@ -1,9 +1,9 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useGo, useMembership, useParams } from '../../../runtime';
-import { Button, useIsWide, type ButtonProps } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useGo, useMembership, useParams } from '#runtime';
+import { Button, useIsWide, type ButtonProps } from '#ui';
 import { AlertList } from './alert-list';
 import { AnnouncementList } from './announcement-list';
 import { IssueList } from './issue-list';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useGo } from '../../../runtime';
+import { useStrings } from '#i18n';
+import { useGo } from '#runtime';
 import { MessageForm } from './message-form';
 import { strings } from './strings';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStrings } from '../../../i18n';
-import { Row, Text, TOUCH_SIZE, Touchable, useColors } from '../../../ui';
+import { useStrings } from '#i18n';
+import { Row, Text, TOUCH_SIZE, Touchable, useColors } from '#ui';
 import { strings } from './strings';
 import { UnreadDot } from './unread-dot';
 import { useUnreadCounts, type Section } from './use-unread-counts';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStrings } from '../../../i18n';
-import { RADIUS, useColors } from '../../../ui';
+import { useStrings } from '#i18n';
+import { RADIUS, useColors } from '#ui';
 import { strings } from './strings';
 
 export function UnreadDot(): ReactNode {

@@ -1,6 +1,6 @@
 import type { Reply } from '@attendance/contract';
 import { MINUTE } from '@attendance/domain/calendar';
-import { useQuery } from '../../../runtime';
+import { useQuery } from '#runtime';
 
 type UnreadCounts = Reply<'getUnreadCounts'>;
 

@@ -1,4 +1,4 @@
-import type { Api } from '../../../client';
+import type { Api } from '#client';
 import type { Notifications, Permission } from '../../../device/ports';
 
 /** `not_set_up`: the server or this build of the app has no push service for this device. */

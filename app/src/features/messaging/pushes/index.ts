@@ -1,4 +1,4 @@
-import { lazyScreen, MEMBERS, type AppFeature } from '../../../runtime';
+import { MEMBERS, screenAt, type AppFeature } from '#runtime';
 import { PushCompanion } from './push-companion';
 
 declare module '../../../runtime/screens' {
@@ -9,11 +9,7 @@ declare module '../../../runtime/screens' {
 
 export const pushesFeature: AppFeature = {
   screens: {
-    Notifications: {
-      path: 'notifications',
-      audiences: MEMBERS,
-      component: lazyScreen(() => import('./notifications-screen')),
-    },
+    Notifications: screenAt('notifications', MEMBERS, () => import('./notifications-screen')),
   },
   Companion: PushCompanion,
 };

@@ -2,9 +2,9 @@ import { DAY } from '@attendance/domain/calendar';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import useSWR from 'swr';
-import { translated, useStrings } from '../../../i18n';
-import { useAction, useClient, useDevice, useMembership } from '../../../runtime';
-import { Button, Card, ListRow, Row } from '../../../ui';
+import { translated, useStrings } from '#i18n';
+import { useAction, useClient, useDevice, useMembership } from '#runtime';
+import { Button, Card, ListRow, Row } from '#ui';
 import { usePushes } from './use-pushes';
 
 const DECLINED_AT = 'notifications-declined-at';

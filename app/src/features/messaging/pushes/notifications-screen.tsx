@@ -1,8 +1,8 @@
 import type { ReminderKind } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { Loaded, useAction, useClient, useMembership, useQuery } from '../../../runtime';
-import { Heading, ListCard, Screen, Text, Toggle } from '../../../ui';
+import { useStrings } from '#i18n';
+import { Loaded, useAction, useClient, useMembership, useQuery } from '#runtime';
+import { Heading, ListCard, Screen, Text, Toggle } from '#ui';
 import { PushStatus } from './push-status';
 import { strings } from './strings';
 

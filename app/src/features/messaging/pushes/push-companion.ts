@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useDevice, useGo } from '../../../runtime';
+import { useDevice, useGo } from '#runtime';
 import { usePushes } from './use-pushes';
 
 /** Keeps this device registered for pushes, and opens the screen of one that is tapped. */

@@ -1,13 +1,13 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
-import { commonStrings, useStrings } from '../../../i18n';
-import { useDevice, useMembership } from '../../../runtime';
-import { EmptyState, Skeleton, type ButtonProps } from '../../../ui';
+import { commonStrings, useStrings } from '#i18n';
+import { useDevice, useMembership } from '#runtime';
+import { EmptyState, Skeleton, type ButtonProps } from '#ui';
 import { strings } from './strings';
 import { usePushes } from './use-pushes';
 
-/** Whether pushes reach this device and, if not, why and what would correct it. */
+/** Whether pushes reach this device and, if not, why and what would fix it. */
 export function PushStatus(): ReactNode {
   const t = useStrings(strings);
   const { tryAgain } = useStrings(commonStrings);

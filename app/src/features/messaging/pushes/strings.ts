@@ -1,5 +1,5 @@
 import { REMINDER_DELAY_MINUTES as DELAY } from '@attendance/contract';
-import { translated } from '../../../i18n';
+import { translated } from '#i18n';
 
 export const strings = translated({
   en: {

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import useSWR, { useSWRConfig, type Cache } from 'swr';
-import { useAction, useClient, useDevice, type Action } from '../../../runtime';
+import { useAction, useClient, useDevice, type Action } from '#runtime';
 import { pushConnector, type PushState } from './connect-pushes';
 
 interface Pushes {

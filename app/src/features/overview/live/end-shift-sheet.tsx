@@ -2,9 +2,9 @@ import { routes, type PersonOnShift } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { useFormat, useStrings } from '../../../i18n';
-import { FormProblem, typed, useClient, useForm } from '../../../runtime';
-import { Button, Sheet, TextField, TimeField, useToast } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { FormProblem, typed, useClient, useForm } from '#runtime';
+import { Button, Sheet, TextField, TimeField, useToast } from '#ui';
 import { instantInShift } from './instant-in-shift';
 import { strings } from './strings';
 

@@ -6,8 +6,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Heading, Icon, Pill, Row } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Heading, Icon, Pill, Row } from '#ui';
 import type { Group } from './live-rows';
 import { strings } from './strings';
 

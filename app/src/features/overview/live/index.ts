@@ -1,5 +1,5 @@
 import Radio from 'lucide-react-native/icons/radio';
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -10,16 +10,13 @@ declare module '../../../runtime/screens' {
 
 export const liveFeature: AppFeature = {
   screens: {
-    Live: {
-      path: 'live',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./live-screen')),
+    Live: screenAt('live', ['manager'], () => import('./live-screen'), {
       tab: { icon: Radio, label: { en: 'Live', tr: 'Canlı' } },
-    },
-    WeeklyForecast: {
-      path: 'live/overtime',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./weekly-forecast-screen')),
-    },
+    }),
+    WeeklyForecast: screenAt(
+      'live/overtime',
+      ['manager'],
+      () => import('./weekly-forecast-screen'),
+    ),
   },
 };

@@ -2,9 +2,9 @@ import { MINUTE } from '@attendance/domain/calendar';
 import Flag from 'lucide-react-native/icons/flag';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useGo, useQuery } from '../../../runtime';
-import { Notice } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useGo, useQuery } from '#runtime';
+import { Notice } from '#ui';
 import { NoScheduleNotice } from '../../payroll/periods';
 import { strings } from './strings';
 

@@ -1,6 +1,6 @@
 import type { PersonOffShift, PersonOnShift, Reply } from '@attendance/contract';
 import { OFF_SHIFT_STATES } from '@attendance/domain/attendance';
-import { filterByText, sortByText } from '@attendance/domain/typed';
+import { byName, filterByText } from '@attendance/domain/typed';
 
 export type LivePerson = PersonOnShift | PersonOffShift;
 
@@ -35,15 +35,12 @@ export function groupsOf({ zones, offShift }: Reply<'getPresence'>): Group[] {
       key: id ?? 'no_zone',
       kind: id ? 'zone' : 'no_zone',
       zoneName: name,
-      people: sortByText(members, nameOf),
+      people: [...members].sort(byName()),
     })),
     ...OFF_SHIFT_STATES.map((state) => ({
       key: state,
       kind: state,
-      people: sortByText(
-        offShift.filter((person) => person.state === state),
-        nameOf,
-      ),
+      people: offShift.filter((person) => person.state === state).sort(byName()),
     })),
   ];
 }

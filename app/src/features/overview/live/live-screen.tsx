@@ -2,8 +2,8 @@ import { SECOND } from '@attendance/domain/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Radio from 'lucide-react-native/icons/radio';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { LastUpdated, Pending, useGo, useQuery, useUpdatedAt } from '../../../runtime';
+import { useFormat, useStrings } from '#i18n';
+import { LastUpdated, Pending, useGo, useQuery, useUpdatedAt } from '#runtime';
 import {
   Button,
   Choice,
@@ -13,7 +13,7 @@ import {
   NothingFound,
   Row,
   useSearch,
-} from '../../../ui';
+} from '#ui';
 import { NotificationsOffer } from '../../messaging/pushes';
 import { SetupChecklist } from '../setup';
 import { GroupHeading } from './group-heading';
@@ -23,8 +23,8 @@ import {
   groupsOf,
   rowsOf,
   type LiveFilter,
-  type LiveRow,
   type LivePerson,
+  type LiveRow,
 } from './live-rows';
 import { PersonRow } from './person-row';
 import { PersonSheet } from './person-sheet';

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { useFormat, useStrings, type Format } from '../../../i18n';
-import { Avatar, Column, Pill, Row, Text, Touchable } from '../../../ui';
+import { useFormat, useStrings, type Format } from '#i18n';
+import { Avatar, Column, Pill, Row, Text, Touchable } from '#ui';
 import type { LivePerson } from './live-rows';
 import { strings } from './strings';
 

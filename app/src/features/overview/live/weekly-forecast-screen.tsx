@@ -3,18 +3,9 @@ import { filterByText } from '@attendance/domain/typed';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Loaded, useGo, useQuery } from '../../../runtime';
-import {
-  Button,
-  EmptyState,
-  ListRow,
-  ListScreen,
-  NothingFound,
-  Pill,
-  Text,
-  useSearch,
-} from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Loaded, useGo, useQuery } from '#runtime';
+import { Button, EmptyState, ListRow, ListScreen, NothingFound, Pill, Text, useSearch } from '#ui';
 import { strings } from './strings';
 
 export default function WeeklyForecastScreen(): ReactNode {

@@ -1,5 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -9,12 +9,9 @@ declare module '../../../runtime/screens' {
 
 export const setupFeature: AppFeature = {
   screens: {
-    Setup: {
-      path: 'setup',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./setup-screen')),
+    Setup: screenAt('setup', ['manager'], () => import('./setup-screen'), {
       tab: { icon: SlidersHorizontal, label: { en: 'Setup', tr: 'Kurulum' } },
-    },
+    }),
   },
 };
 

@@ -1,9 +1,9 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useGo, useQuery } from '../../../runtime';
-import { Heading, ListCard, ListRow, Pill, Row, Text } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useGo, useQuery } from '#runtime';
+import { Heading, ListCard, ListRow, Pill, Row, Text } from '#ui';
 import { strings } from './strings';
 
 /** What a new company still has to do. Once all is done it shows nothing. */

@@ -8,9 +8,9 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Sun from 'lucide-react-native/icons/sun';
 import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient, useGo, useMembership, useQuery } from '../../../runtime';
-import { Button, Heading, ListCard, ListRow, Screen, Toggle } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient, useGo, useMembership, useQuery } from '#runtime';
+import { Button, Heading, ListCard, ListRow, Screen, Toggle } from '#ui';
 import { SetupChecklist } from './setup-checklist';
 import { strings } from './strings';
 

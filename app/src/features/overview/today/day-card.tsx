@@ -2,10 +2,10 @@ import type { Zone } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { headlineOf, type Workday } from '@attendance/domain/workday';
 import type { ReactNode } from 'react';
-import { isPunch, openShiftOf } from '../../../client';
-import { useFormat, useStrings } from '../../../i18n';
-import { useClient, useSignal } from '../../../runtime';
-import { Card, Column, Pill, Row, Text } from '../../../ui';
+import { isPunch, openShiftOf } from '#client';
+import { useFormat, useStrings } from '#i18n';
+import { useClient, useSignal } from '#runtime';
+import { Card, Column, Pill, Row, Text } from '#ui';
 import { strings } from './strings';
 import { Timeline } from './timeline';
 

@@ -7,8 +7,8 @@ import {
   type PlannedDay,
 } from '@attendance/domain/workday';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Row, Stat } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Row, Stat } from '#ui';
 import { CutShortCard } from './cut-short-card';
 import { DayCard } from './day-card';
 import { QueueCards } from './queue-cards';

@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { MEMBERS, type AppFeature } from '../../../runtime';
+import { MEMBERS, type AppFeature } from '#runtime';
 import TodayScreen from './today-screen';
 import { WatchCompanion } from './watch-companion';
 

@@ -9,7 +9,7 @@ import {
   type ButtonProps,
   type ColorName,
   type Glyph,
-} from '../../../ui';
+} from '#ui';
 
 interface NoteCardProps {
   icon: Glyph;

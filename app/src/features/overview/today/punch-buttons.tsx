@@ -2,10 +2,10 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
-import { canLocate } from '../../../client';
-import { useStrings } from '../../../i18n';
-import { useClient, useGo, useMembership, useSignal } from '../../../runtime';
-import { Button } from '../../../ui';
+import { canLocate } from '#client';
+import { useStrings } from '#i18n';
+import { useClient, useGo, useMembership, useSignal } from '#runtime';
+import { Button } from '#ui';
 import { strings } from './strings';
 import { usePunch } from './use-punch';
 

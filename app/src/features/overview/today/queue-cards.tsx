@@ -2,10 +2,10 @@ import { MAX_PUNCH_AGE } from '@attendance/domain/shifts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { isCorrectable, isPunch, type Entry, type Refused } from '../../../client';
-import { describeReason, useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useMinute, useSignal, useWhen } from '../../../runtime';
-import { useToast } from '../../../ui';
+import { isCorrectable, isPunch, type Entry, type Refused } from '#client';
+import { describeReason, useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useMinute, useSignal, useWhen } from '#runtime';
+import { useToast } from '#ui';
 import { NoteCard } from './note-card';
 import { queueStrings } from './queue-strings';
 import { strings } from './strings';
@@ -40,7 +40,10 @@ function WaitingCard({ entry }: { entry: Entry }): ReactNode {
     <NoteCard
       icon={CloudUpload}
       color="attention"
-      title={t.waiting(t.kinds[entry.kind], when(entry.happenedAt))}
+      title={t.waiting(
+        t.kinds[entry.kind === 'kiosk' ? entry.punch : entry.kind],
+        when(entry.happenedAt),
+      )}
       body={isPunch(entry) ? `${sent} ${now < deadline ? limit(when(deadline)) : t.overdue}` : sent}
     />
   );

@@ -7,8 +7,8 @@ import {
 } from '@attendance/domain/workday';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormat, useStrings } from '../../../i18n';
-import { Column, RADIUS, Row, Text, useColors, type ColorName } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Column, RADIUS, Row, Text, useColors, type ColorName } from '#ui';
 import { strings } from './strings';
 
 const STRETCH_COLORS: Record<Stretch['kind'], ColorName> = {

@@ -2,16 +2,9 @@ import { DAY } from '@attendance/domain/calendar';
 import { justEnded } from '@attendance/domain/workday';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import {
-  LastUpdated,
-  Pending,
-  useGo,
-  useMembership,
-  useToday,
-  useUpdatedAt,
-} from '../../../runtime';
-import { IconButton, Screen } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { LastUpdated, Pending, useGo, useMembership, useToday, useUpdatedAt } from '#runtime';
+import { IconButton, Screen } from '#ui';
 import { NotificationsOffer } from '../../messaging/pushes';
 import { DayInView } from './day-in-view';
 import { EndButtons, StartButtons } from './punch-buttons';

@@ -1,7 +1,7 @@
-import { knownShifts, type Attempt } from '../../../client';
-import { describeReason, translated, useFormat, useStrings } from '../../../i18n';
-import { useClient, useDevice } from '../../../runtime';
-import { useToast } from '../../../ui';
+import { knownShifts, type Attempt } from '#client';
+import { describeReason, translated, useFormat, useStrings } from '#i18n';
+import { useClient, useDevice } from '#runtime';
+import { useToast } from '#ui';
 
 const results = translated({
   en: {

@@ -1,5 +1,5 @@
-import type { Attempt } from '../../../client';
-import { useAction, type Action } from '../../../runtime';
+import type { Attempt } from '#client';
+import { useAction, type Action } from '#runtime';
 import { useAnnounce } from './use-announce';
 
 /** Busy only until the punch is saved. Its result is told when it comes. */

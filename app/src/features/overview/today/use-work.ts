@@ -1,8 +1,8 @@
 import type { Today } from '@attendance/contract';
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
 import type { KnownShift } from '@attendance/domain/workday';
-import { knownShifts, openShiftOf } from '../../../client';
-import { useClient, useMinute, useQuery, useSignal, type Query } from '../../../runtime';
+import { knownShifts, openShiftOf } from '#client';
+import { useClient, useMinute, useQuery, useSignal, type Query } from '#runtime';
 
 export interface WorkInView {
   query: Query<unknown>;

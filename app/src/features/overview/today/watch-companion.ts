@@ -1,5 +1,5 @@
 import { MINUTE } from '@attendance/domain/calendar';
-import { useQuery } from '../../../runtime';
+import { useQuery } from '#runtime';
 
 /** A shift may start or end elsewhere while another screen is in view, and the zone watch must follow. */
 export function WatchCompanion(): null {

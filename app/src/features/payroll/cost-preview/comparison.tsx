@@ -2,8 +2,8 @@ import type { CostComparison } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { useFormat, useStrings, type Format } from '../../../i18n';
-import { Button, Column, Divider, ListRow, SearchField, Sheet, Text } from '../../../ui';
+import { useFormat, useStrings, type Format } from '#i18n';
+import { Button, Column, Divider, ListRow, SearchField, Sheet, Text } from '#ui';
 import { strings } from './strings';
 
 const SHOWN_AT_FIRST = 3;

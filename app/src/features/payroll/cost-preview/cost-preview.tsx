@@ -1,8 +1,8 @@
 import type { ProposedChange } from '@attendance/contract';
 import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactNode } from 'react';
-import { describeFailure, useFormat, useStrings } from '../../../i18n';
-import { Card, Heading, Notice, Sheet, Text } from '../../../ui';
+import { describeFailure, useFormat, useStrings } from '#i18n';
+import { Card, Heading, Notice, Sheet, Text } from '#ui';
 import { signed } from './comparison';
 import { Cost, movesIn, OverlapNotice } from './cost';
 import { strings } from './strings';

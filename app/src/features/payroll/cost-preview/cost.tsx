@@ -1,8 +1,8 @@
 import type { CostComparison, Reply } from '@attendance/contract';
 import { monthOf } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings, type Format } from '../../../i18n';
-import { Divider, Notice, Text } from '../../../ui';
+import { useFormat, useStrings, type Format } from '#i18n';
+import { Divider, Notice, Text } from '#ui';
 import { Comparison } from './comparison';
 import { strings } from './strings';
 

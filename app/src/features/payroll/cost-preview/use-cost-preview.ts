@@ -1,6 +1,6 @@
 import type { ProposedChange, Reply } from '@attendance/contract';
 import { useEffect, useState } from 'react';
-import { useClient } from '../../../runtime';
+import { useClient } from '#runtime';
 
 const TYPING_PAUSE_MS = 350;
 

@@ -1,8 +1,8 @@
 import { SECOND } from '@attendance/domain/calendar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStrings } from '../../../i18n';
-import { Notice } from '../../../ui';
+import { useStrings } from '#i18n';
+import { Notice } from '#ui';
 import { FILE_ICONS, type ReportFile } from './report-files';
 import { fileStrings } from './strings';
 

@@ -1,8 +1,8 @@
 import type { Period } from '@attendance/contract';
 import { useState } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useDevice } from '../../../runtime';
-import { useConfirm } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useDevice } from '#runtime';
+import { useConfirm } from '#ui';
 import type { ReportFile } from './report-files';
 import { fileStrings } from './strings';
 

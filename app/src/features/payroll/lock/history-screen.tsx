@@ -3,9 +3,9 @@ import { addDays } from '@attendance/domain/calendar';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { LastUpdated, Pending, useFeed } from '../../../runtime';
-import { EmptyState, ListRow, ListScreen } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { LastUpdated, Pending, useFeed } from '#runtime';
+import { EmptyState, ListRow, ListScreen } from '#ui';
 import { lockStrings } from './strings';
 
 export default function LockHistoryScreen(): ReactNode {

@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -8,11 +8,7 @@ declare module '../../../runtime/screens' {
 
 export const lockFeature: AppFeature = {
   screens: {
-    LockHistory: {
-      path: 'reports/locks',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./history-screen')),
-    },
+    LockHistory: screenAt('reports/locks', ['manager'], () => import('./history-screen')),
   },
 };
 

@@ -1,14 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { failedWith } from '../../../client';
-import {
-  commonStrings,
-  describeFailure,
-  describeReason,
-  useFormat,
-  useStrings,
-} from '../../../i18n';
-import { useAction, useClient, useGo } from '../../../runtime';
-import { Button, Notice, Sheet, Text, useToast } from '../../../ui';
+import { failedWith } from '#client';
+import { commonStrings, describeFailure, describeReason, useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useGo } from '#runtime';
+import { Button, Notice, Sheet, Text, useToast } from '#ui';
 import { RefusedPunchesNotice } from './refused-punches-notice';
 import { lockStrings } from './strings';
 import type { LockMove } from './use-lock-moves';

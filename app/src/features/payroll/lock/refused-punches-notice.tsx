@@ -1,8 +1,8 @@
 import type { LocalDate } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useQuery } from '../../../runtime';
-import { Notice } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useQuery } from '#runtime';
+import { Notice } from '#ui';
 import { lockStrings } from './strings';
 
 interface RefusedPunchesNoticeProps {

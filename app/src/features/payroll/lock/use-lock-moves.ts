@@ -1,9 +1,9 @@
 import { addDays, type LocalDate } from '@attendance/domain/calendar';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useFormat, useStrings } from '../../../i18n';
-import { useToday } from '../../../runtime';
-import type { Glyph } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useToday } from '#runtime';
+import type { Glyph } from '#ui';
 import type { ShownPeriod } from '../periods';
 import { lockStrings } from './strings';
 

@@ -2,9 +2,9 @@ import type { Report } from '@attendance/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useGo, useMembership } from '../../../runtime';
-import { Notice } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useGo, useMembership } from '#runtime';
+import { Notice } from '#ui';
 import { strings } from './strings';
 
 export function NoScheduleNotice(): ReactNode {

@@ -2,8 +2,8 @@ import { addDays, daysBetween, rangeOfMonth } from '@attendance/domain/calendar'
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStrings } from '../../../i18n';
-import { IconButton, MonthPicker, Row, Stepper } from '../../../ui';
+import { useStrings } from '#i18n';
+import { IconButton, MonthPicker, Row, Stepper } from '#ui';
 import { RangeSheet } from './range-sheet';
 import { strings } from './strings';
 import type { ShownPeriod } from './use-period';

@@ -11,9 +11,9 @@ import { policyOn } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import * as z from 'zod';
-import { useStrings } from '../../../i18n';
-import { typed, useForm, useQuery, useToday } from '../../../runtime';
-import { Button, DateField, Row, Sheet } from '../../../ui';
+import { useStrings } from '#i18n';
+import { typed, useForm, useQuery, useToday } from '#runtime';
+import { Button, DateField, Row, Sheet } from '#ui';
 import { strings } from './strings';
 import type { ShownPeriod } from './use-period';
 

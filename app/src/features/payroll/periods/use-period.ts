@@ -1,7 +1,7 @@
 import { periodOf, periodQuery, rangeOf, type Period } from '@attendance/contract';
 import { monthOf, type DateRange } from '@attendance/domain/calendar';
-import { useFormat } from '../../../i18n';
-import { useToday } from '../../../runtime';
+import { useFormat } from '#i18n';
+import { useToday } from '#runtime';
 
 export interface ShownPeriod extends DateRange {
   query: Period;

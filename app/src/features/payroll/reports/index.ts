@@ -1,5 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -9,11 +9,8 @@ declare module '../../../runtime/screens' {
 
 export const reportsFeature: AppFeature = {
   screens: {
-    Reports: {
-      path: 'reports',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./reports-screen')),
+    Reports: screenAt('reports', ['manager'], () => import('./reports-screen'), {
       tab: { icon: ChartColumn, label: { en: 'Reports', tr: 'Raporlar' } },
-    },
+    }),
   },
 };

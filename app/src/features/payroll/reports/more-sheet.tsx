@@ -1,8 +1,8 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useGo } from '../../../runtime';
-import { ListCard, ListRow, Sheet } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useGo } from '#runtime';
+import { ListCard, ListRow, Sheet } from '#ui';
 import { FILE_ICONS, fileStrings, type ReportFile } from '../exports';
 import { lockStrings, type LockMove } from '../lock';
 

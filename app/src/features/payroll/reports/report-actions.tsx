@@ -1,8 +1,8 @@
 import type { Report } from '@attendance/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { Button, Column, Row, useIsWide } from '../../../ui';
+import { useStrings } from '#i18n';
+import { Button, Column, Row, useIsWide } from '#ui';
 import { FILE_ICONS, type Sharing } from '../exports';
 import { LockSheet, useLockMoves, type LockMove } from '../lock';
 import type { ShownPeriod } from '../periods';

@@ -1,7 +1,7 @@
 import type { AttendanceRow, ReportRow } from '@attendance/contract';
 import { useMemo, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Avatar, Column, Pill, Row, Text, type TableColumn } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Avatar, Column, Pill, Row, Text, type TableColumn } from '#ui';
 import { strings } from './strings';
 
 export interface ReportLine extends ReportRow {

@@ -3,9 +3,9 @@ import { sumAmounts } from '@attendance/domain/money';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useGo, useQuery } from '../../../runtime';
-import { Card, DailyChart, Notice, Row, Stat } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useGo, useQuery } from '#runtime';
+import { Card, DailyChart, Notice, Row, Stat } from '#ui';
 import { LockedNotice, NoScheduleNotice } from '../periods';
 import { strings } from './strings';
 

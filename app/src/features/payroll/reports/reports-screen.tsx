@@ -1,9 +1,9 @@
 import { filterByText } from '@attendance/domain/typed';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { LastUpdated, Pending, useGo, useParams, useQuery } from '../../../runtime';
-import { EmptyState, NothingFound, Row, TableScreen, useIsWide, useSearch } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { LastUpdated, Pending, useGo, useParams, useQuery } from '#runtime';
+import { EmptyState, NothingFound, Row, TableScreen, useIsWide, useSearch } from '#ui';
 import { SharingProgress, useSharing } from '../exports';
 import { PeriodPicker, usePeriod } from '../periods';
 import { ReportActions } from './report-actions';

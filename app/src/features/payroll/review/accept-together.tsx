@@ -2,9 +2,9 @@ import type { ReviewItem } from '@attendance/contract';
 import { SHIFT_FLAGS } from '@attendance/domain/shifts';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient } from '../../../runtime';
-import { Button, Card, Column, Text, useIsWide, useToast } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient } from '#runtime';
+import { Button, Card, Column, Text, useIsWide, useToast } from '#ui';
 import { flagStrings, useAcceptShift } from '../../clock/corrections';
 import { strings } from './strings';
 

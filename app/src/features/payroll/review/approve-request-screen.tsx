@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { describeReason, useFormat, useStrings } from '../../../i18n';
-import { Pending, useClient, useParams, useQuery } from '../../../runtime';
-import { Notice, Screen } from '../../../ui';
+import { describeReason, useFormat, useStrings } from '#i18n';
+import { Pending, useClient, useParams, useQuery } from '#runtime';
+import { Notice, Screen } from '#ui';
 import { TimesForm } from '../../clock/corrections';
 import { strings } from './strings';
 

@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -9,15 +9,11 @@ declare module '../../../runtime/screens' {
 
 export const reviewFeature: AppFeature = {
   screens: {
-    Review: {
-      path: 'review',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./review-screen')),
-    },
-    ApproveRequest: {
-      path: 'review/requests/:requestId',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./approve-request-screen')),
-    },
+    Review: screenAt('review', ['manager'], () => import('./review-screen')),
+    ApproveRequest: screenAt(
+      'review/requests/:requestId',
+      ['manager'],
+      () => import('./approve-request-screen'),
+    ),
   },
 };

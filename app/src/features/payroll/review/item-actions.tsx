@@ -1,8 +1,8 @@
 import type { ReviewItem } from '@attendance/contract';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient } from '../../../runtime';
-import { Button, Column, Row, Text, type ButtonProps } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient } from '#runtime';
+import { Button, Column, Row, Text, type ButtonProps } from '#ui';
 import { ReasonSheet } from '../../clock/corrections';
 import { strings, type ReviewOutcome } from './strings';
 import { useItemStrings } from './use-item-strings';

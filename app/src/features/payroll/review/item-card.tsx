@@ -1,8 +1,8 @@
 import type { ReviewItem } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useGo } from '../../../runtime';
-import { Avatar, Column, ListRow, Pill, Row, Text, useIsWide } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useGo } from '#runtime';
+import { Avatar, Column, ListRow, Pill, Row, Text, useIsWide } from '#ui';
 import { useShiftStrings } from '../../clock/corrections';
 import { ItemActions } from './item-actions';
 import { strings, type ReviewOutcome } from './strings';

@@ -1,6 +1,6 @@
 import type { PayEffect, ReviewFix, ReviewItem } from '@attendance/contract';
 import type { ShiftFlag } from '@attendance/domain/shifts';
-import { describeReason, useFormat, useStrings } from '../../../i18n';
+import { describeReason, useFormat, useStrings } from '#i18n';
 import { flagStrings, useShiftStrings } from '../../clock/corrections';
 import { strings } from './strings';
 

@@ -1,6 +1,6 @@
 import type { ReviewFix, ReviewItem } from '@attendance/contract';
-import { useFormat, useStrings } from '../../../i18n';
-import { useClient, useGo } from '../../../runtime';
+import { useFormat, useStrings } from '#i18n';
+import { useClient, useGo } from '#runtime';
 import { useAcceptShift, useShiftStrings } from '../../clock/corrections';
 import { strings, type ReviewOutcome } from './strings';
 import { useItemStrings } from './use-item-strings';

@@ -1,8 +1,8 @@
 import type { Shift, TimesheetDay } from '@attendance/contract';
 import { floorToMinute, MINUTE } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Column, Text } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Column, Text } from '#ui';
 import { useRuleSentence } from '../../terms/pay-rules';
 import { dayStrings } from './day-strings';
 

@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStrings } from '../../../i18n';
-import { useGo, useMembership } from '../../../runtime';
-import { Divider, Icon, RADIUS, Row, Text, TOUCH_SIZE, Touchable, useColors } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useGo, useMembership } from '#runtime';
+import { Divider, Icon, RADIUS, Row, Text, TOUCH_SIZE, Touchable, useColors } from '#ui';
 import { flagStrings } from '../../clock/corrections';
 import { DayArithmetic } from './day-arithmetic';
 import { dayStrings } from './day-strings';

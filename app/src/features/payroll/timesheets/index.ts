@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { lazyScreen, MEMBERS, type AppFeature } from '../../../runtime';
+import { MEMBERS, screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -11,16 +11,9 @@ declare module '../../../runtime/screens' {
 
 export const timesheetsFeature: AppFeature = {
   screens: {
-    Month: {
-      path: 'month',
-      audiences: MEMBERS,
-      component: lazyScreen(() => import('./own-timesheet-screen')),
+    Month: screenAt('month', MEMBERS, () => import('./own-timesheet-screen'), {
       tab: { icon: CalendarDays, label: { en: 'Month', tr: 'Ay' } },
-    },
-    Timesheet: {
-      path: 'timesheet/:memberId',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./timesheet-screen')),
-    },
+    }),
+    Timesheet: screenAt('timesheet/:memberId', ['manager'], () => import('./timesheet-screen')),
   },
 };

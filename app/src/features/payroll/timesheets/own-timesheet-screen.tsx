@@ -1,8 +1,8 @@
 import { monthOf, rangeOfMonth } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useParams, useQuery } from '../../../runtime';
-import { MonthPicker } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useParams, useQuery } from '#runtime';
+import { MonthPicker } from '#ui';
 import { usePeriod } from '../periods';
 import { strings } from './strings';
 import { TimesheetView } from './timesheet-view';

@@ -2,9 +2,9 @@ import type { Timesheet } from '@attendance/contract';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useDevice, useGo, useMembership, useToday } from '../../../runtime';
-import { Button, Column, Row } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useDevice, useGo, useMembership, useToday } from '#runtime';
+import { Button, Column, Row } from '#ui';
 import { strings } from './strings';
 
 export function TimesheetLinks({ timesheet }: { timesheet: Timesheet }): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useParams, useQuery } from '../../../runtime';
+import { useFormat, useStrings } from '#i18n';
+import { useParams, useQuery } from '#runtime';
 import { PeriodPicker, usePeriod } from '../periods';
 import { strings } from './strings';
 import { TimesheetView } from './timesheet-view';

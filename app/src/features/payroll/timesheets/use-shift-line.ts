@@ -1,6 +1,6 @@
 import type { Shift } from '@attendance/contract';
 import { weekdayOf, type LocalDate } from '@attendance/domain/calendar';
-import { useFormat, useStrings } from '../../../i18n';
+import { useFormat, useStrings } from '#i18n';
 import { dayStrings } from './day-strings';
 
 /** "09:00–18:30 · Depo". A time that is not on `date` has its weekday. */

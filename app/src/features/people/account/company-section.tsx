@@ -2,9 +2,9 @@ import Building from 'lucide-react-native/icons/building';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient, useGo, useMembership } from '../../../runtime';
-import { Heading, ListCard, ListRow, useConfirm } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient, useGo, useMembership } from '#runtime';
+import { Heading, ListCard, ListRow, useConfirm } from '#ui';
 import { strings } from './strings';
 import { useUnsentCount } from './use-unsent-count';
 

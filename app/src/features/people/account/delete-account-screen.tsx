@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { failedWith } from '../../../client';
-import { describeFailure, useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useGo, useMe, useSignal } from '../../../runtime';
+import { failedWith } from '#client';
+import { describeFailure, useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useGo, useMe, useSignal } from '#runtime';
 import {
   Button,
   Card,
@@ -13,7 +13,7 @@ import {
   Text,
   useConfirm,
   useToast,
-} from '../../../ui';
+} from '#ui';
 import { signInFeature } from '../../identity/sign-in';
 import { DownloadRow } from './download-row';
 import { strings } from './strings';

@@ -1,9 +1,9 @@
 import { foldText } from '@attendance/domain/typed';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient, useGo, useMembership } from '../../../runtime';
-import { Button, Card, ListCard, ListRow, Notice, Screen, TextField, useToast } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient, useGo, useMembership } from '#runtime';
+import { Button, Card, ListCard, ListRow, Notice, Screen, TextField, useToast } from '#ui';
 import { strings } from './strings';
 
 export default function DeleteCompanyScreen(): ReactNode {

@@ -1,8 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { commonStrings, useStrings } from '../../../i18n';
-import { useAction, useClient, useDevice } from '../../../runtime';
-import { ListRow, Text } from '../../../ui';
+import { commonStrings, useStrings } from '#i18n';
+import { useAction, useClient, useDevice } from '#runtime';
+import { ListRow, Text } from '#ui';
 import { strings } from './strings';
 
 export function DownloadRow(): ReactNode {

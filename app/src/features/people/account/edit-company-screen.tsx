@@ -1,7 +1,7 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { commonStrings, useStrings } from '../../../i18n';
-import { FormScreen, useClient, useForm, useGo, useMembership } from '../../../runtime';
+import { commonStrings, useStrings } from '#i18n';
+import { FormScreen, useClient, useForm, useGo, useMembership } from '#runtime';
 import { CompanyFields } from '../../company/profile';
 import { strings } from './strings';
 

@@ -1,9 +1,9 @@
 import { personName } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { commonStrings, useStrings } from '../../../i18n';
-import { FormScreen, useClient, useForm, useGo, useMe } from '../../../runtime';
-import { Card, TextField } from '../../../ui';
+import { commonStrings, useStrings } from '#i18n';
+import { FormScreen, useClient, useForm, useGo, useMe } from '#runtime';
+import { Card, TextField } from '#ui';
 import { strings } from './strings';
 
 const schema = z.object({ displayName: personName });

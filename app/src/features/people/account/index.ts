@@ -1,5 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { lazyScreen, SIGNED_IN, type AppFeature } from '../../../runtime';
+import { screenAt, SIGNED_IN, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -14,37 +14,22 @@ declare module '../../../runtime/screens' {
 
 export const accountFeature: AppFeature = {
   screens: {
-    Settings: {
-      path: 'settings',
-      audiences: SIGNED_IN,
-      component: lazyScreen(() => import('./settings-screen')),
+    Settings: screenAt('settings', SIGNED_IN, () => import('./settings-screen'), {
       tab: { icon: Settings, label: { en: 'Settings', tr: 'Ayarlar' } },
-    },
-    EditName: {
-      path: 'settings/name',
-      audiences: SIGNED_IN,
-      component: lazyScreen(() => import('./edit-name-screen')),
-    },
-    EditCompany: {
-      path: 'settings/company',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./edit-company-screen')),
-    },
-    DeleteCompany: {
-      path: 'settings/delete-company',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./delete-company-screen')),
-    },
+    }),
+    EditName: screenAt('settings/name', SIGNED_IN, () => import('./edit-name-screen')),
+    EditCompany: screenAt('settings/company', ['manager'], () => import('./edit-company-screen')),
+    DeleteCompany: screenAt(
+      'settings/delete-company',
+      ['manager'],
+      () => import('./delete-company-screen'),
+    ),
     // Store listings link to these two, so their paths must not change.
-    DeleteAccount: {
-      path: 'delete-account',
-      audiences: ['visitor', ...SIGNED_IN],
-      component: lazyScreen(() => import('./delete-account-screen')),
-    },
-    Privacy: {
-      path: 'privacy',
-      audiences: ['visitor', ...SIGNED_IN],
-      component: lazyScreen(() => import('./privacy-screen')),
-    },
+    DeleteAccount: screenAt(
+      'delete-account',
+      ['visitor', ...SIGNED_IN],
+      () => import('./delete-account-screen'),
+    ),
+    Privacy: screenAt('privacy', ['visitor', ...SIGNED_IN], () => import('./privacy-screen')),
   },
 };

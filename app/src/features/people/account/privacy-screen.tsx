@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { translated, useStrings } from '../../../i18n';
-import { Card, Heading, Screen, Text } from '../../../ui';
+import { translated, useStrings } from '#i18n';
+import { Card, Heading, Screen, Text } from '#ui';
 import { strings } from './strings';
 
 const topics = translated({

@@ -1,4 +1,4 @@
-import { useClient, useSignal } from '../../../runtime';
+import { useClient, useSignal } from '#runtime';
 
 export function useUnsentCount(): number {
   return useSignal(useClient().queue).waiting.length;

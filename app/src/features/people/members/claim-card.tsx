@@ -1,8 +1,8 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient } from '../../../runtime';
-import { Button, Card, Heading, Row, Text } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient } from '#runtime';
+import { Button, Card, Heading, Row, Text } from '#ui';
 import { memberStrings } from './member-strings';
 
 export function ClaimCard({ member }: { member: Member }): ReactNode {

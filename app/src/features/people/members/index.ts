@@ -1,5 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -14,36 +14,21 @@ declare module '../../../runtime/screens' {
 
 export const membersFeature: AppFeature = {
   screens: {
-    Team: {
-      path: 'team',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./members-screen')),
+    Team: screenAt('team', ['manager'], () => import('./members-screen'), {
       tab: { icon: Users, label: { en: 'Team', tr: 'Ekip' } },
-    },
-    AddMember: {
-      path: 'team/add',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./add-member-screen')),
-    },
-    MissingRates: {
-      path: 'team/missing-rates',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./missing-rates-screen')),
-    },
-    Member: {
-      path: 'team/:memberId',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./member-screen')),
-    },
-    EditMember: {
-      path: 'team/:memberId/details',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./edit-member-screen')),
-    },
-    LinkMember: {
-      path: 'team/:memberId/link',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./link-member-screen')),
-    },
+    }),
+    AddMember: screenAt('team/add', ['manager'], () => import('./add-member-screen')),
+    MissingRates: screenAt(
+      'team/missing-rates',
+      ['manager'],
+      () => import('./missing-rates-screen'),
+    ),
+    Member: screenAt('team/:memberId', ['manager'], () => import('./member-screen')),
+    EditMember: screenAt(
+      'team/:memberId/details',
+      ['manager'],
+      () => import('./edit-member-screen'),
+    ),
+    LinkMember: screenAt('team/:memberId/link', ['manager'], () => import('./link-member-screen')),
   },
 };

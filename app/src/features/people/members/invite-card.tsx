@@ -1,9 +1,9 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useDevice, useMembership, useQuery } from '../../../runtime';
-import { Button, Card, Column, IconButton, Row, Text, useConfirm, useToast } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useDevice, useMembership, useQuery } from '#runtime';
+import { Button, Card, Column, IconButton, Row, Text, useConfirm, useToast } from '#ui';
 import { strings } from './strings';
 
 export function InviteCard(): ReactNode {

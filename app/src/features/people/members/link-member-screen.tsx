@@ -1,8 +1,8 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { failedWith } from '../../../client';
-import { describeFailure, useFormat, useStrings } from '../../../i18n';
-import { Pending, useAction, useClient, useGo, useQuery } from '../../../runtime';
+import { failedWith } from '#client';
+import { describeFailure, useFormat, useStrings } from '#i18n';
+import { Pending, useAction, useClient, useGo, useQuery } from '#runtime';
 import {
   Avatar,
   ListRow,
@@ -12,7 +12,7 @@ import {
   useConfirm,
   useSearch,
   useToast,
-} from '../../../ui';
+} from '#ui';
 import { memberStrings } from './member-strings';
 import { useMatching } from './members';
 import { WithMember } from './with-member';

@@ -6,9 +6,9 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useAction, useClient, useGo, useMembership } from '../../../runtime';
-import { Heading, ListCard, ListRow, useConfirm } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useAction, useClient, useGo, useMembership } from '#runtime';
+import { Heading, ListCard, ListRow, useConfirm } from '#ui';
 import { memberStrings } from './member-strings';
 
 const CHANGES = {

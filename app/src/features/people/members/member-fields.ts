@@ -1,6 +1,6 @@
 import { field, hourlyRateSchema, payrollIdSchema, personName } from '@attendance/contract';
 import * as z from 'zod';
-import { typed } from '../../../runtime';
+import { typed } from '#runtime';
 
 function orEmpty(schema: z.ZodType<string, string>): z.ZodType<string | null, string> {
   return z

@@ -1,8 +1,8 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { commonStrings, useStrings } from '../../../i18n';
-import { FormScreen, useClient, useFinish, useForm } from '../../../runtime';
-import { Card, Text, TextField } from '../../../ui';
+import { commonStrings, useStrings } from '#i18n';
+import { FormScreen, useClient, useFinish, useForm } from '#runtime';
+import { Card, Text, TextField } from '#ui';
 import { memberFields } from './member-fields';
 import { memberStrings } from './member-strings';
 import { strings } from './strings';

@@ -1,7 +1,7 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Pill, Text } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Pill, Text } from '#ui';
 import { lacksRate } from './members';
 import { strings } from './strings';
 

@@ -3,22 +3,13 @@ import { SECOND } from '@attendance/domain/calendar';
 import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { Loaded, useGo, useQuery } from '../../../runtime';
-import {
-  Button,
-  Choice,
-  Column,
-  IconButton,
-  NothingFound,
-  Row,
-  useIsWide,
-  useSearch,
-} from '../../../ui';
+import { useStrings } from '#i18n';
+import { Loaded, useGo, useQuery } from '#runtime';
+import { Button, Choice, Column, IconButton, NothingFound, Row, useIsWide, useSearch } from '#ui';
 import { useMatching } from './members';
-import { strings } from './strings';
 import { MembersOverview } from './members-overview';
 import { MembersTable } from './members-table';
+import { strings } from './strings';
 
 const FILTERS = {
   active: ({ status }: Member) => status === 'active',

@@ -1,8 +1,8 @@
 import type { Member } from '@attendance/contract';
 import { useCallback, useMemo, type ComponentProps, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useGo } from '../../../runtime';
-import { Avatar, Column, ListRow, TableScreen, Text, type TableColumn } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { useGo } from '#runtime';
+import { Avatar, Column, ListRow, TableScreen, Text, type TableColumn } from '#ui';
 import { markOf, MemberMark, MemberRate } from './member-marks';
 import { strings } from './strings';
 

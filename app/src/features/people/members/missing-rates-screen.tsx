@@ -2,26 +2,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import * as z from 'zod';
-import { commonStrings, useStrings } from '../../../i18n';
-import {
-  FormProblem,
-  Pending,
-  useClient,
-  useForm,
-  useGo,
-  useMembership,
-  useQuery,
-} from '../../../runtime';
-import {
-  Button,
-  Column,
-  EmptyState,
-  ListRow,
-  ListScreen,
-  Text,
-  TextField,
-  useToast,
-} from '../../../ui';
+import { commonStrings, useStrings } from '#i18n';
+import { FormProblem, Pending, useClient, useForm, useGo, useMembership, useQuery } from '#runtime';
+import { Button, Column, EmptyState, ListRow, ListScreen, Text, TextField, useToast } from '#ui';
 import { memberFields } from './member-fields';
 import { lacksRate } from './members';
 import { strings } from './strings';

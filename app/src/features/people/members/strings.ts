@@ -1,4 +1,4 @@
-import { plural, translated } from '../../../i18n';
+import { plural, translated } from '#i18n';
 
 export const strings = translated({
   en: {

@@ -1,7 +1,7 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { MissingScreen, useParams, useQuery, type Query } from '../../../runtime';
+import { useStrings } from '#i18n';
+import { MissingScreen, useParams, useQuery, type Query } from '#runtime';
 import { strings } from './strings';
 
 interface WithMemberProps {

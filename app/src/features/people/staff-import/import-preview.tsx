@@ -1,8 +1,8 @@
 import { STAFF_DETAILS, type ImportedRow, type StaffDetail } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import { useMemo, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useGo } from '../../../runtime';
+import { useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useGo } from '#runtime';
 import {
   Button,
   Card,
@@ -18,7 +18,7 @@ import {
   useSearch,
   useToast,
   type ButtonProps,
-} from '../../../ui';
+} from '#ui';
 import { strings } from './strings';
 import type { StaffFile } from './use-staff-file';
 

@@ -3,18 +3,9 @@ import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
-import { describeReason, useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useDevice } from '../../../runtime';
-import {
-  Button,
-  EmptyState,
-  Heading,
-  ListCard,
-  ListRow,
-  ListScreen,
-  Notice,
-  Screen,
-} from '../../../ui';
+import { describeReason, useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useDevice } from '#runtime';
+import { Button, EmptyState, Heading, ListCard, ListRow, ListScreen, Notice, Screen } from '#ui';
 import { ImportPreview } from './import-preview';
 import { strings } from './strings';
 import { useStaffFile } from './use-staff-file';

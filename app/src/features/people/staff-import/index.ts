@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -8,10 +8,6 @@ declare module '../../../runtime/screens' {
 
 export const staffImportFeature: AppFeature = {
   screens: {
-    StaffImport: {
-      path: 'team/import',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./import-screen')),
-    },
+    StaffImport: screenAt('team/import', ['manager'], () => import('./import-screen')),
   },
 };

@@ -1,5 +1,5 @@
 import { IMPORT_LIMITS } from '@attendance/contract';
-import { plural, translated } from '../../../i18n';
+import { plural, translated } from '#i18n';
 
 export const strings = translated({
   en: {

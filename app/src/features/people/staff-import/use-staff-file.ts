@@ -1,9 +1,9 @@
 import { routes, type FieldError, type Reply } from '@attendance/contract';
 import { useState } from 'react';
-import { failedWith } from '../../../client';
+import { failedWith } from '#client';
+import { describeFailure, useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useDevice, type Action } from '#runtime';
 import type { PickedFile } from '../../../device/ports';
-import { describeFailure, useFormat, useStrings } from '../../../i18n';
-import { useAction, useClient, useDevice, type Action } from '../../../runtime';
 import { strings } from './strings';
 
 type Verdict =

@@ -2,17 +2,9 @@ import type { DatedSchedule, Pattern } from '@attendance/contract';
 import { EARLIEST_DATE } from '@attendance/domain/calendar';
 import type { WeekdayBlock } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import {
-  FormScreen,
-  RemoveButton,
-  useClient,
-  useFinish,
-  useForm,
-  useGo,
-  useToday,
-} from '../../../runtime';
-import { Card, Choice, Notice, Text } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { FormScreen, RemoveButton, useClient, useFinish, useForm, useGo, useToday } from '#runtime';
+import { Card, Choice, Notice, Text } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { StartOfTerm, TermHistory } from '../../terms/dated-terms';
 import { placeOn } from '../patterns';

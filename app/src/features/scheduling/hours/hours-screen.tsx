@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { MissingScreen, useParams, useQuery, useToday } from '../../../runtime';
+import { useStrings } from '#i18n';
+import { MissingScreen, useParams, useQuery, useToday } from '#runtime';
 import { currentTerm } from '../../terms/dated-terms';
 import { HoursForm } from './hours-form';
 import { strings } from './strings';

@@ -1,9 +1,9 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useGo } from '../../../runtime';
-import { ListCard, ListRow } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useGo } from '#runtime';
+import { ListCard, ListRow } from '#ui';
 import { strings } from './strings';
 
 /** For a new company whose people do not all work the same week. */

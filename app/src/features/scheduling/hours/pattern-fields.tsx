@@ -1,8 +1,8 @@
 import type { Pattern } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import type { Form } from '../../../runtime';
-import { Card, Select } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import type { Form } from '#runtime';
+import { Card, Select } from '#ui';
 import { patternStrings, startingPlacesOf } from '../patterns';
 import { dayStrings, describeWeeklyHours } from '../schedules';
 import type { TypedHours } from './typed-hours';

@@ -2,7 +2,7 @@ import type { DatedSchedule, Pattern, RotaMember } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
 import type { Cycle, PatternPlace, WeekdayBlock } from '@attendance/domain/schedules';
 import * as z from 'zod';
-import { typed } from '../../../runtime';
+import { typed } from '#runtime';
 import { firstDayFor } from '../patterns';
 import { fromMondayFirst, USUAL_BLOCK } from '../schedules';
 

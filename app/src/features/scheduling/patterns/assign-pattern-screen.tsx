@@ -2,7 +2,7 @@ import type { Pattern } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import { useMemo, useState, type ReactNode } from 'react';
 import * as z from 'zod';
-import { commonStrings, useFormat, useStrings } from '../../../i18n';
+import { commonStrings, useFormat, useStrings } from '#i18n';
 import {
   FormProblem,
   Pending,
@@ -12,7 +12,7 @@ import {
   useParams,
   useQuery,
   useToday,
-} from '../../../runtime';
+} from '#runtime';
 import {
   Button,
   Card,
@@ -24,7 +24,7 @@ import {
   Select,
   Text,
   useToast,
-} from '../../../ui';
+} from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { crewsOf } from './crews';
 import { firstDayFor, startingPlacesOf } from './starting-places';

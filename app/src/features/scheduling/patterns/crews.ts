@@ -1,6 +1,6 @@
 import type { Pattern } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
-import type { Format } from '../../../i18n';
+import type { Format } from '#i18n';
 import { placeOn, startingPlacesOf } from './starting-places';
 import { patternStrings } from './strings';
 

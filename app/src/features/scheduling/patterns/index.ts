@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -11,21 +11,13 @@ declare module '../../../runtime/screens' {
 
 export const patternsFeature: AppFeature = {
   screens: {
-    Patterns: {
-      path: 'setup/patterns',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./patterns-screen')),
-    },
-    Pattern: {
-      path: 'setup/pattern/:patternId?',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./pattern-screen')),
-    },
-    AssignPattern: {
-      path: 'setup/patterns/:patternId/people',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./assign-pattern-screen')),
-    },
+    Patterns: screenAt('setup/patterns', ['manager'], () => import('./patterns-screen')),
+    Pattern: screenAt('setup/pattern/:patternId?', ['manager'], () => import('./pattern-screen')),
+    AssignPattern: screenAt(
+      'setup/patterns/:patternId/people',
+      ['manager'],
+      () => import('./assign-pattern-screen'),
+    ),
   },
 };
 

@@ -3,17 +3,9 @@ import { addDays } from '@attendance/domain/calendar';
 import type { Cycle } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { useStrings } from '../../../i18n';
-import {
-  FormScreen,
-  RemoveButton,
-  typed,
-  useClient,
-  useForm,
-  useGo,
-  useToday,
-} from '../../../runtime';
-import { Card, DateField, TextField } from '../../../ui';
+import { useStrings } from '#i18n';
+import { FormScreen, RemoveButton, typed, useClient, useForm, useGo, useToday } from '#runtime';
+import { Card, DateField, TextField } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { DaysEditor, WeekendNotice } from '../schedules';
 import { patternStrings } from './strings';

@@ -1,8 +1,8 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useParams } from '../../../runtime';
-import { ListCard, ListRow, Screen, Text } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useParams } from '#runtime';
+import { ListCard, ListRow, Screen, Text } from '#ui';
 import { PatternForm, type PatternDraft } from './pattern-form';
 import { patternStrings } from './strings';
 import { TEMPLATES } from './templates';

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { Loaded, useGo, useQuery } from '../../../runtime';
-import { Button, EmptyState, Screen } from '../../../ui';
+import { useStrings } from '#i18n';
+import { Loaded, useGo, useQuery } from '#runtime';
+import { Button, EmptyState, Screen } from '#ui';
 import { PatternCard } from './pattern-card';
 import { patternStrings } from './strings';
 

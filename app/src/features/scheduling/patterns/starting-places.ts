@@ -1,7 +1,7 @@
 import { addDays, daysBetween, type LocalDate } from '@attendance/domain/calendar';
 import { positionInCycle, type Cycle } from '@attendance/domain/schedules';
-import type { Format } from '../../../i18n';
-import type { Option } from '../../../ui';
+import type { Format } from '#i18n';
+import type { Option } from '#ui';
 import { dayStrings, describeHours, isWholeWeeks, mondayOf } from '../schedules';
 
 /** Where a crew can join a pattern: at any week if it is made of weeks, and otherwise at any day. */

@@ -1,6 +1,6 @@
 import type { Pattern } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { MissingScreen, useQuery } from '../../../runtime';
+import { MissingScreen, useQuery } from '#runtime';
 
 interface WithPatternProps {
   id: string;

@@ -1,4 +1,4 @@
-import { lazyScreen, MEMBERS, type AppFeature } from '../../../runtime';
+import { MEMBERS, screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -10,15 +10,7 @@ declare module '../../../runtime/screens' {
 
 export const rotaFeature: AppFeature = {
   screens: {
-    Rota: {
-      path: 'rota',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./rota-screen')),
-    },
-    MySchedule: {
-      path: 'my-schedule',
-      audiences: MEMBERS,
-      component: lazyScreen(() => import('./my-schedule-screen')),
-    },
+    Rota: screenAt('rota', ['manager'], () => import('./rota-screen')),
+    MySchedule: screenAt('my-schedule', MEMBERS, () => import('./my-schedule-screen')),
   },
 };

@@ -1,9 +1,9 @@
 import { ABSENCE_KINDS, sameBlocks, type Block } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { commonStrings, useFormat, useStrings } from '../../../i18n';
-import { FormProblem, typed, useClient, useForm, useToday } from '../../../runtime';
-import { Button, Choice, DateField, Sheet, Text } from '../../../ui';
+import { commonStrings, useFormat, useStrings } from '#i18n';
+import { FormProblem, typed, useClient, useForm, useToday } from '#runtime';
+import { Button, Choice, DateField, Sheet, Text } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { BlockFields, dayStrings, typedBlocks, USUAL_BLOCK } from '../schedules';
 import type { MemberDay } from './rota-row';

@@ -1,9 +1,9 @@
 import { weekdayOf } from '@attendance/domain/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { LastUpdated, Pending, useQuery, useToday } from '../../../runtime';
-import { EmptyState, ListScreen, Pill, Text } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { LastUpdated, Pending, useQuery, useToday } from '#runtime';
+import { EmptyState, ListScreen, Pill, Text } from '#ui';
 import { DayHours, mondayOf } from '../schedules';
 import { strings } from './strings';
 import { useHolidayNames } from './use-holiday-names';

@@ -1,8 +1,8 @@
 import type { RotaDay } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat, useStrings } from '../../../i18n';
-import { Text, TONES, TOUCH_SIZE, Touchable, useColors } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Text, TONES, TOUCH_SIZE, Touchable, useColors } from '#ui';
 import { describeHours } from '../schedules';
 import { strings } from './strings';
 

@@ -1,8 +1,8 @@
 import { weekdayOf, type LocalDate } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../../../i18n';
-import { Column, GUTTER, Text } from '../../../ui';
+import { useFormat } from '#i18n';
+import { Column, GUTTER, Text } from '#ui';
 import { useHolidayNames } from './use-holiday-names';
 import { WeekColumns } from './week-columns';
 

@@ -1,11 +1,11 @@
-import { addDays, datesIn, weekOf } from '@attendance/domain/calendar';
 import { field } from '@attendance/contract';
+import { addDays, datesIn, weekOf } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
-import { filterByText, sortByText } from '@attendance/domain/typed';
+import { byName, filterByText } from '@attendance/domain/typed';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { LastUpdated, Pending, useParams, useQuery, useToday } from '../../../runtime';
-import { Column, ListScreen, NothingFound, Stepper, Text, useSearch } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { LastUpdated, Pending, useParams, useQuery, useToday } from '#runtime';
+import { Column, ListScreen, NothingFound, Stepper, Text, useSearch } from '#ui';
 import { MemberDaySheet } from './member-day-sheet';
 import { RotaHeader } from './rota-header';
 import { RotaRow, type MemberDay } from './rota-row';
@@ -22,11 +22,8 @@ export default function RotaScreen(): ReactNode {
   const week = weekOf(field.date.safeParse(params.date).data ?? today, weekStart);
   const rota = useQuery('getRota', { query: { from: week.from } });
   const { members, distinctDays = [] } = rota.data ?? {};
-  const byName = useMemo(
-    () => sortByText(members ?? [], (member) => member.displayName),
-    [members],
-  );
-  const search = useSearch(byName.length);
+  const sorted = useMemo(() => [...(members ?? [])].sort(byName()), [members]);
+  const search = useSearch(sorted.length);
 
   return (
     <>
@@ -47,7 +44,7 @@ export default function RotaScreen(): ReactNode {
         }
         above={<LastUpdated query={rota} />}
         items={filterByText(
-          byName,
+          sorted,
           search.sought,
           ({ displayName, patternName }) => `${displayName} ${patternName ?? ''}`,
         )}

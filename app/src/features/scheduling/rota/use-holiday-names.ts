@@ -1,6 +1,6 @@
 import type { LocalDate } from '@attendance/domain/calendar';
-import { useStrings } from '../../../i18n';
-import { useQuery } from '../../../runtime';
+import { useStrings } from '#i18n';
+import { useQuery } from '#runtime';
 import { strings } from './strings';
 
 /** The name of a date's holiday, with its starting time if it is a half day. */

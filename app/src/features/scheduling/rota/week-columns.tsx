@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, Row, useIsWide } from '../../../ui';
+import { GUTTER, Row, useIsWide } from '#ui';
 
 interface WeekColumnsProps {
   /** Before the days on a desk, and above them on a phone. */

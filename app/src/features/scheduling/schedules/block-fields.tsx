@@ -4,9 +4,9 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import type { FieldBinding } from '../../../runtime';
-import { Button, Column, Divider, IconButton, Row, TimeField } from '../../../ui';
+import { useStrings } from '#i18n';
+import type { FieldBinding } from '#runtime';
+import { Button, Column, Divider, IconButton, Row, TimeField } from '#ui';
 import { dayStrings } from './strings';
 import { endsNextDay, likelyBreak } from './typed-blocks';
 

@@ -1,7 +1,7 @@
 import type { Cycle } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../../i18n';
+import { useFormat } from '#i18n';
 import {
   Column,
   FieldFrame,
@@ -12,7 +12,7 @@ import {
   Touchable,
   useColors,
   type FieldProps,
-} from '../../../ui';
+} from '#ui';
 import { nameDay } from './describe-days';
 
 interface DayChipsProps extends FieldProps<number[]> {

@@ -1,7 +1,7 @@
 import type { Block } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
-import { useFormat } from '../../../i18n';
-import { Column, Row, Text } from '../../../ui';
+import { useFormat } from '#i18n';
+import { Column, Row, Text } from '#ui';
 import { describeBreaks, describeHours } from './describe-days';
 
 interface DayHoursProps {

@@ -1,8 +1,8 @@
 import { faultsOfCycle, type Cycle } from '@attendance/domain/schedules';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Column, Heading, Icon, ListCard, Row, Text, Touchable } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Column, Heading, Icon, ListCard, Row, Text, Touchable } from '#ui';
 import { DayHours } from './day-hours';
 import { DaySheet } from './day-sheet';
 import { describeWeeklyHours, inRowsOfSeven, isWholeWeeks, nameDay } from './describe-days';

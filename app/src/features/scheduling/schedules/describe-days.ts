@@ -1,5 +1,5 @@
 import { scheduledMinutesOf, type Block, type Cycle } from '@attendance/domain/schedules';
-import type { Format } from '../../../i18n';
+import type { Format } from '#i18n';
 import { dayStrings } from './strings';
 
 /** "10:00–14:00, 18:00–22:00", or "Day off". */

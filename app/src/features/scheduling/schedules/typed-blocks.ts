@@ -2,7 +2,7 @@ import { dayInput } from '@attendance/contract';
 import { fromMinuteOfDay, toMinuteOfDay } from '@attendance/domain/calendar';
 import { earliestFirst, minutesInto, type Block } from '@attendance/domain/schedules';
 import * as z from 'zod';
-import { typed } from '../../../runtime';
+import { typed } from '#runtime';
 
 export const USUAL_BLOCK: Block = { start: '09:00', end: '17:00' };
 

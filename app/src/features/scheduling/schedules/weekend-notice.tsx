@@ -1,9 +1,9 @@
 import { policyOn, type PayPolicy } from '@attendance/domain/pay';
 import { runsIntoNextDay, type Cycle } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { typed, useGo, useQuery, useToday } from '../../../runtime';
-import { Notice } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { typed, useGo, useQuery, useToday } from '#runtime';
+import { Notice } from '#ui';
 import { isWholeWeeks } from './describe-days';
 import { dayStrings } from './strings';
 

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { typed, useToday, type FieldBinding } from '../../../runtime';
-import { DateField, Notice } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { typed, useToday, type FieldBinding } from '#runtime';
+import { DateField, Notice } from '#ui';
 import { strings } from './strings';
 import type { Term } from './term';
 import { useSince } from './use-since';

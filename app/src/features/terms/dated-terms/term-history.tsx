@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useToday } from '../../../runtime';
-import { Column, Heading, ListCard, ListRow, Pill, Text } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useToday } from '#runtime';
+import { Column, Heading, ListCard, ListRow, Pill, Text } from '#ui';
 import { strings } from './strings';
 import { currentTerm, type Term } from './term';
 import { useIsLocked } from './use-is-locked';

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@attendance/domain/calendar';
-import { useMembership } from '../../../runtime';
+import { useMembership } from '#runtime';
 
 export function useIsLocked(): (date: LocalDate) => boolean {
   const { lockedThrough } = useMembership().company;

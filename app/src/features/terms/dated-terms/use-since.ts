@@ -1,5 +1,5 @@
 import { EARLIEST_DATE } from '@attendance/domain/calendar';
-import { useFormat, useStrings } from '../../../i18n';
+import { useFormat, useStrings } from '#i18n';
 import { strings } from './strings';
 import type { Term } from './term';
 

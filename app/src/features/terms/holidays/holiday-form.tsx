@@ -2,17 +2,9 @@ import { newHolidaySchema } from '@attendance/contract';
 import type { Holiday } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { useFormat, useStrings } from '../../../i18n';
-import {
-  FormScreen,
-  RemoveButton,
-  typed,
-  useClient,
-  useFinish,
-  useForm,
-  useToday,
-} from '../../../runtime';
-import { Card, DateField, TextField, TimeField, Toggle } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { FormScreen, RemoveButton, typed, useClient, useFinish, useForm, useToday } from '#runtime';
+import { Card, DateField, TextField, TimeField, Toggle } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { strings } from './strings';
 

@@ -2,19 +2,19 @@ import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { LastUpdated, Pending, useGo, useQuery } from '../../../runtime';
-import { Button, EmptyState, ListRow, ListScreen, Pill } from '../../../ui';
+import { useStrings } from '#i18n';
+import { LastUpdated, Pending, useGo, useQuery } from '#runtime';
+import { Button, EmptyState, ListRow, ListScreen, Pill } from '#ui';
 import { useIsLocked } from '../dated-terms';
 import { strings } from './strings';
-import { useWhen } from './use-when';
+import { useHolidayDate } from './use-holiday-date';
 import { useYear, YearPicker } from './year-picker';
 
 export default function HolidaysScreen(): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
   const year = useYear();
-  const when = useWhen();
+  const when = useHolidayDate();
   const isLocked = useIsLocked();
   const holidays = useQuery('listHolidays', { query: {} });
 

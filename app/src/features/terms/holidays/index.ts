@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -11,20 +11,12 @@ declare module '../../../runtime/screens' {
 
 export const holidaysFeature: AppFeature = {
   screens: {
-    Holidays: {
-      path: 'setup/holidays',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./holidays-screen')),
-    },
-    Holiday: {
-      path: 'setup/holiday/:date?',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./holiday-screen')),
-    },
-    PublicHolidays: {
-      path: 'setup/public-holidays',
-      audiences: ['manager'],
-      component: lazyScreen(() => import('./public-holidays-screen')),
-    },
+    Holidays: screenAt('setup/holidays', ['manager'], () => import('./holidays-screen')),
+    Holiday: screenAt('setup/holiday/:date?', ['manager'], () => import('./holiday-screen')),
+    PublicHolidays: screenAt(
+      'setup/public-holidays',
+      ['manager'],
+      () => import('./public-holidays-screen'),
+    ),
   },
 };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Loaded, useQuery } from '../../../runtime';
-import { Card, Select, type Option } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Loaded, useQuery } from '#runtime';
+import { Card, Select, type Option } from '#ui';
 import { strings } from './strings';
 
 export interface Place {

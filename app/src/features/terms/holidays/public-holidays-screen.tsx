@@ -1,14 +1,14 @@
 import type { Holiday } from '@attendance/domain/pay';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Pending, useAction, useClient, useFinish, useQuery } from '../../../runtime';
-import { Button, CheckRow, EmptyState, ListRow, ListScreen, Pill, Text } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Pending, useAction, useClient, useFinish, useQuery } from '#runtime';
+import { Button, CheckRow, EmptyState, ListRow, ListScreen, Pill, Text } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { useIsLocked } from '../dated-terms';
 import { PlaceCard, type Place } from './place-card';
 import { strings } from './strings';
-import { useWhen } from './use-when';
+import { useHolidayDate } from './use-holiday-date';
 import { useYear, YearPicker } from './year-picker';
 
 export default function PublicHolidaysScreen(): ReactNode {
@@ -17,7 +17,7 @@ export default function PublicHolidaysScreen(): ReactNode {
   const { api } = useClient();
   const finish = useFinish();
   const year = useYear();
-  const when = useWhen();
+  const when = useHolidayDate();
   const isLocked = useIsLocked();
   const [place, setPlace] = useState<Place>({ country: '' });
   const [unwanted, setUnwanted] = useState<string[]>([]);

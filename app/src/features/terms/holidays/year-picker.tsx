@@ -1,8 +1,8 @@
 import { field } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { useParams, useToday } from '../../../runtime';
-import { Stepper } from '../../../ui';
+import { useStrings } from '#i18n';
+import { useParams, useToday } from '#runtime';
+import { Stepper } from '#ui';
 import { strings } from './strings';
 
 /** The year in the screen's link, or else this one. */

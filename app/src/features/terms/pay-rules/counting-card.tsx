@@ -1,7 +1,7 @@
 import { OVERNIGHT_MODES, ROUNDING_STEPS } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Card, Choice, Heading, Select, TextField } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Card, Choice, Heading, Select, TextField } from '#ui';
 import { strings } from './strings';
 import type { PolicyForm } from './typed-policy';
 

@@ -1,4 +1,4 @@
-import { lazyScreen, type AppFeature } from '../../../runtime';
+import { lazyScreen, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {

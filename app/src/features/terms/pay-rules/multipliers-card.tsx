@@ -1,8 +1,8 @@
 import type { RuleKind } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import type { FieldBinding } from '../../../runtime';
-import { Card, TextField } from '../../../ui';
+import { useStrings } from '#i18n';
+import type { FieldBinding } from '#runtime';
+import { Card, TextField } from '#ui';
 import { strings } from './strings';
 import type { PolicyForm } from './typed-policy';
 

@@ -1,9 +1,9 @@
 import { FIRST_POLICY, isPlainStandard, presetOf, type DatedPolicy } from '@attendance/domain/pay';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { FormScreen, RemoveButton, useClient, useFinish, useForm, useGo } from '../../../runtime';
-import { Card, ListCard, ListRow } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { FormScreen, RemoveButton, useClient, useFinish, useForm, useGo } from '#runtime';
+import { Card, ListCard, ListRow } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { StartOfTerm, TermHistory } from '../dated-terms';
 import { CountingCard } from './counting-card';

@@ -1,7 +1,7 @@
 import { policyOn } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { MissingScreen, useParams, useQuery, useToday } from '../../../runtime';
+import { useStrings } from '#i18n';
+import { MissingScreen, useParams, useQuery, useToday } from '#runtime';
 import { PayRulesForm } from './pay-rules-form';
 import { strings } from './strings';
 

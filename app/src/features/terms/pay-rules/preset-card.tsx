@@ -1,7 +1,7 @@
 import { PRESET_NAMES, presetOf, PRESETS, type PresetName } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
-import { Card, Select, type Option } from '../../../ui';
+import { useFormat, useStrings } from '#i18n';
+import { Card, Select, type Option } from '#ui';
 import { strings } from './strings';
 import { readRule, toTypedRule, type PolicyForm } from './typed-policy';
 import { useRuleSentence } from './use-rule-sentence';

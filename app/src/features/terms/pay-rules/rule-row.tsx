@@ -4,9 +4,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import type { FieldBinding } from '../../../runtime';
-import { Column, Icon, IconButton, ListRow, Row, Text, TextField, Touchable } from '../../../ui';
+import { useStrings } from '#i18n';
+import type { FieldBinding } from '#runtime';
+import { Column, Icon, IconButton, ListRow, Row, Text, TextField, Touchable } from '#ui';
 import { strings } from './strings';
 
 interface RuleRowProps {

@@ -2,8 +2,8 @@ import { because, multiplierSchema, newPayPolicySchema } from '@attendance/contr
 import { hasThreshold, RULE_KINDS, type DatedPolicy, type PayRule } from '@attendance/domain/pay';
 import Big from 'big.js';
 import * as z from 'zod';
-import type { Format } from '../../../i18n';
-import { typed, type Form } from '../../../runtime';
+import type { Format } from '#i18n';
+import { typed, type Form } from '#runtime';
 
 const { weekStart, overnight, graceMinutes, roundToMinutes, rules } = newPayPolicySchema.shape;
 

@@ -1,5 +1,5 @@
 import type { PayRule, RuleKind } from '@attendance/domain/pay';
-import { plural, translated, useStrings } from '../../../i18n';
+import { plural, translated, useStrings } from '#i18n';
 
 const hoursAndMinutes = (total: number): [number, number] => [Math.floor(total / 60), total % 60];
 

@@ -1,7 +1,7 @@
 import { hourlyRateSchema, type RateRow } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { useFormat, useStrings } from '../../../i18n';
+import { useFormat, useStrings } from '#i18n';
 import {
   FormScreen,
   RemoveButton,
@@ -12,8 +12,8 @@ import {
   useGo,
   useMembership,
   useToday,
-} from '../../../runtime';
-import { Card, TextField } from '../../../ui';
+} from '#runtime';
+import { Card, TextField } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { StartOfTerm, TermHistory } from '../dated-terms';
 import { strings } from './strings';

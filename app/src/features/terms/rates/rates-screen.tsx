@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
-import { MissingScreen, useParams, useQuery } from '../../../runtime';
+import { useStrings } from '#i18n';
+import { MissingScreen, useParams, useQuery } from '#runtime';
 import { RateForm } from './rate-form';
 import { strings } from './strings';
 

@@ -1,5 +1,5 @@
-import { mysqlTable, primaryKey, tinyint } from 'drizzle-orm/mysql-core';
-import { id, localDate } from '../columns';
+import { mysqlTable, tinyint } from 'drizzle-orm/mysql-core';
+import { id, keyedBy, localDate } from '../columns';
 
 /**
  * The counts of each locked day that has any. Unlocking leaves the rows for the next lock to
@@ -17,5 +17,5 @@ export const lockedAttendance = mysqlTable(
     leaveDays: tinyint().notNull(),
     sickDays: tinyint().notNull(),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.date, table.memberId] })],
+  (table) => [keyedBy(table.companyId, table.date, table.memberId)],
 );

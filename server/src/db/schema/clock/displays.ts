@@ -1,6 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { boolean, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
-import { digest, id, instant, json, unicode } from '../columns';
+import { boolean, mysqlTable } from 'drizzle-orm/mysql-core';
+import { digest, id, instant, json, keyedBy, unicode } from '../columns';
 
 export const displays = mysqlTable(
   'displays',
@@ -21,7 +21,7 @@ export const displays = mysqlTable(
     /** The whole minutes before that in which it did not, as far back as a punch can be late. */
     outages: json().$type<{ from: Instant; until: Instant }[]>().notNull(),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.id] })],
+  (table) => [keyedBy(table.companyId, table.id)],
 );
 
 export type DisplayRow = typeof displays.$inferSelect;
@@ -35,5 +35,5 @@ export const kioskPins = mysqlTable(
     pinHash: digest().notNull(),
     setAt: instant().notNull(),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.memberId] })],
+  (table) => [keyedBy(table.companyId, table.memberId)],
 );

@@ -1,7 +1,7 @@
 import type { ShiftRequest } from '@attendance/contract';
 import type { ShiftEdge } from '@attendance/domain/corrections';
-import { index, int, mysqlTable, primaryKey, unique } from 'drizzle-orm/mysql-core';
-import { ascii, id, instant, keyword, unicode } from '../columns';
+import { index, int, mysqlTable, unique } from 'drizzle-orm/mysql-core';
+import { ascii, id, instant, keyedBy, keyword, unicode } from '../columns';
 
 /** Rows change only while their member's row is locked. */
 export const shiftRequests = mysqlTable(
@@ -32,7 +32,7 @@ export const shiftRequests = mysqlTable(
     shiftRevision: int(),
   },
   (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.id] }),
+    keyedBy(table.companyId, table.id),
     unique('once').on(table.companyId, table.clientKey, table.memberId),
     index('by_member').on(table.companyId, table.memberId, table.id),
     index('by_status').on(table.companyId, table.status, table.at),

@@ -1,4 +1,3 @@
-import type { ProblemCode, Shift } from '@attendance/contract';
 import {
   SHIFT_FLAGS,
   type ActorKind,
@@ -14,11 +13,10 @@ import {
   index,
   int,
   mysqlTable,
-  primaryKey,
   tinyint,
   unique,
 } from 'drizzle-orm/mysql-core';
-import { ascii, id, instant, json, keyword, unicode } from '../columns';
+import { id, instant, keyedBy, keyword, unicode } from '../columns';
 
 const flagBits = customType<{ data: ShiftFlag[]; driverData: number }>({
   dataType: () => 'int',
@@ -52,7 +50,7 @@ export const shifts = mysqlTable(
   },
   (table) => [
     // Rows lie in this order on disk, so a person's month is one short read however long their history.
-    primaryKey({ name: 'pk', columns: [table.companyId, table.memberId, table.startAt, table.id] }),
+    keyedBy(table.companyId, table.memberId, table.startAt, table.id),
     unique('by_id').on(table.companyId, table.id),
     unique('one_open_shift').on(table.companyId, table.isOpen, table.memberId),
     index('by_start').on(table.companyId, table.startAt),
@@ -78,32 +76,10 @@ export const shiftHistory = mysqlTable(
     reason: unicode({ length: 500 }),
     ...shiftState(),
   },
-  (table) => [
-    primaryKey({
-      name: 'pk',
-      columns: [table.companyId, table.memberId, table.shiftId, table.revision],
-    }),
-  ],
+  (table) => [keyedBy(table.companyId, table.memberId, table.shiftId, table.revision)],
 );
 
 export type HistoryRow = typeof shiftHistory.$inferSelect;
-
-export type PunchOutcome = { shift: Shift } | { refusal: ProblemCode };
-
-export const punches = mysqlTable(
-  'punches',
-  {
-    companyId: id().notNull(),
-    memberId: id().notNull(),
-    id: ascii({ length: 36 }).notNull(),
-    arrivedAt: instant().notNull(),
-    outcome: json().$type<PunchOutcome>().notNull(),
-  },
-  (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.id, table.memberId] }),
-    index('by_arrival').on(table.companyId, table.arrivedAt),
-  ],
-);
 
 export const presencePings = mysqlTable(
   'presence_pings',
@@ -113,5 +89,5 @@ export const presencePings = mysqlTable(
     insideZone: boolean().notNull(),
     at: instant().notNull(),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.shiftId] })],
+  (table) => [keyedBy(table.companyId, table.shiftId)],
 );

@@ -1,7 +1,7 @@
 import type { MemberStatus, Role } from '@attendance/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, index, mysqlTable, primaryKey, tinyint, unique } from 'drizzle-orm/mysql-core';
-import { id, instant, keyword, unicode } from '../columns';
+import { boolean, index, mysqlTable, tinyint, unique } from 'drizzle-orm/mysql-core';
+import { id, instant, keyedBy, keyword, unicode } from '../columns';
 
 export const members = mysqlTable(
   'members',
@@ -28,7 +28,7 @@ export const members = mysqlTable(
     lockedUntil: instant(),
   },
   (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.id] }),
+    keyedBy(table.companyId, table.id),
     unique('one_active_membership').on(table.userId, table.isActive),
     index('by_email').on(table.email),
   ],
@@ -45,7 +45,5 @@ export const employments = mysqlTable(
     startAt: instant().notNull(),
     endAt: instant(),
   },
-  (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.memberId, table.startAt] }),
-  ],
+  (table) => [keyedBy(table.companyId, table.memberId, table.startAt)],
 );

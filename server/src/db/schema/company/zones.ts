@@ -1,5 +1,5 @@
-import { boolean, double, mysqlTable, primaryKey, smallint } from 'drizzle-orm/mysql-core';
-import { id, unicode } from '../columns';
+import { boolean, double, mysqlTable, smallint } from 'drizzle-orm/mysql-core';
+import { id, keyedBy, unicode } from '../columns';
 
 export const zones = mysqlTable(
   'zones',
@@ -12,7 +12,7 @@ export const zones = mysqlTable(
     radiusM: smallint().notNull(),
     archived: boolean().notNull().default(false),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.id] })],
+  (table) => [keyedBy(table.companyId, table.id)],
 );
 
 export type ZoneRow = typeof zones.$inferSelect;

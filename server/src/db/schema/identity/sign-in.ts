@@ -31,7 +31,7 @@ export const signInCodes = mysqlTable('sign_in_codes', {
   expiresAt: instant().notNull(),
 });
 
-export const rateLimits = mysqlTable('allowances', {
+export const rateLimits = mysqlTable('rate_limits', {
   key: ascii({ length: 128 }).primaryKey(),
   spent: int().notNull(),
   resetsAt: instant().notNull(),

@@ -1,6 +1,6 @@
 import type { AlertDetails, AlertKind } from '@attendance/contract';
-import { boolean, index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
-import { id, instant, json, keyword } from '../columns';
+import { boolean, index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { id, instant, json, keyedBy, keyword } from '../columns';
 
 export const alerts = mysqlTable(
   'alerts',
@@ -16,14 +16,11 @@ export const alerts = mysqlTable(
     raisedAt: instant().notNull(),
     details: json().$type<AlertDetails>().notNull(),
     forManagers: boolean().notNull(),
-    /** A refused punch that no manager has dealt with yet. */
-    needsReview: boolean().notNull(),
   },
   (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.id] }),
+    keyedBy(table.companyId, table.id),
     index('by_member').on(table.companyId, table.memberId, table.id),
     index('for_managers').on(table.companyId, table.forManagers, table.id),
-    index('by_review').on(table.companyId, table.needsReview),
   ],
 );
 
@@ -32,5 +29,5 @@ export type AlertRow = typeof alerts.$inferSelect;
 export const alertReads = mysqlTable(
   'alert_reads',
   { companyId: id().notNull(), memberId: id().notNull(), throughAlertId: id().notNull() },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.memberId] })],
+  (table) => [keyedBy(table.companyId, table.memberId)],
 );

@@ -1,6 +1,6 @@
 import type { IssueStatus } from '@attendance/contract';
-import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
-import { id, instant, keyword, unicode } from '../columns';
+import { index, int, mysqlTable } from 'drizzle-orm/mysql-core';
+import { id, instant, keyedBy, keyword, unicode } from '../columns';
 
 const message = (bodyLength: number) => ({
   companyId: id().notNull(),
@@ -19,7 +19,7 @@ export const announcements = mysqlTable(
     /** Kept here so that a page of announcements need not count thousands of marks for each. */
     readCount: int().notNull().default(0),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.id] })],
+  (table) => [keyedBy(table.companyId, table.id)],
 );
 
 export const announcementReads = mysqlTable(
@@ -31,7 +31,7 @@ export const announcementReads = mysqlTable(
     readAt: instant().notNull(),
   },
   (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.memberId, table.announcementId] }),
+    keyedBy(table.companyId, table.memberId, table.announcementId),
     index('by_announcement').on(table.companyId, table.announcementId),
   ],
 );
@@ -44,7 +44,7 @@ export const issues = mysqlTable(
     updatedAt: instant().notNull(),
   },
   (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.id] }),
+    keyedBy(table.companyId, table.id),
     index('by_author').on(table.companyId, table.authorId, table.id),
     index('by_status').on(table.companyId, table.status, table.id),
   ],

@@ -1,7 +1,7 @@
 import type { PushPlatform, ReminderKind } from '@attendance/contract';
-import { boolean, index, int, mysqlTable, primaryKey, tinyint } from 'drizzle-orm/mysql-core';
+import { boolean, index, int, mysqlTable, tinyint } from 'drizzle-orm/mysql-core';
 import type { PushService } from '../../../ports/push-services';
-import { ascii, digest, id, instant, json, keyword } from '../columns';
+import { ascii, digest, id, instant, json, keyedBy, keyword } from '../columns';
 
 /** A sign-in has at most one token, and a token belongs to one sign-in. */
 export const pushDevices = mysqlTable(
@@ -49,7 +49,7 @@ export const pushes = mysqlTable(
     expiresAt: instant().notNull(),
   },
   (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.id] }),
+    keyedBy(table.companyId, table.id),
     index('by_due').on(table.service, table.dueAt, table.id),
   ],
 );
@@ -64,7 +64,7 @@ export const reminderChoices = mysqlTable(
     kind: keyword().$type<ReminderKind>().notNull(),
     isOn: boolean().notNull(),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.userId, table.kind] })],
+  (table) => [keyedBy(table.userId, table.kind)],
 );
 
 export const reminderRounds = mysqlTable('reminder_rounds', {

@@ -1,7 +1,7 @@
 import type { PayDay } from '@attendance/domain/pay';
 import type { AbsenceKind } from '@attendance/domain/schedules';
-import { index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
-import { id, instant, json, localDate, unicode } from '../columns';
+import { index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { id, instant, json, keyedBy, keyword, localDate, unicode } from '../columns';
 
 /** A field that is left out was zero or empty. Every later release must go on reading this shape. */
 export type StoredDay = Pick<PayDay, 'date'> &
@@ -24,7 +24,7 @@ export const lockedFigures = mysqlTable(
     days: json().$type<StoredDay[]>().notNull(),
   },
   (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.memberId, table.from] }),
+    keyedBy(table.companyId, table.memberId, table.from),
     index('by_date').on(table.companyId, table.from, table.to, table.displayName, table.payrollId),
   ],
 );
@@ -38,6 +38,8 @@ export const lockChanges = mysqlTable(
     managerId: id().notNull(),
     previousThrough: localDate(),
     through: localDate(),
+    /** Of the names in the files of the days that it locked. The first locks had the English one. */
+    alphabet: keyword().notNull().default('en'),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.id] })],
+  (table) => [keyedBy(table.companyId, table.id)],
 );

@@ -1,6 +1,6 @@
 import type { AbsenceKind, Block, Cycle, ScheduleScope } from '@attendance/domain/schedules';
-import { boolean, index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
-import { id, json, keyword, localDate, unicode } from '../columns';
+import { boolean, index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { id, json, keyedBy, keyword, localDate, unicode } from '../columns';
 
 /** The dated hours of a company, of its patterns and of its members. */
 export const schedulePlans = mysqlTable(
@@ -18,7 +18,7 @@ export const schedulePlans = mysqlTable(
     isFirst: boolean().notNull(),
   },
   (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.scope, table.ownerId, table.from] }),
+    keyedBy(table.companyId, table.scope, table.ownerId, table.from),
     index('by_end').on(table.companyId, table.scope, table.to),
   ],
 );
@@ -33,7 +33,7 @@ export const schedulePatterns = mysqlTable(
     name: unicode({ length: 80 }).notNull(),
     archived: boolean().notNull().default(false),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.id] })],
+  (table) => [keyedBy(table.companyId, table.id)],
 );
 
 /** One-day changes, leave and sickness. */
@@ -47,7 +47,7 @@ export const scheduleExceptions = mysqlTable(
     absence: keyword().$type<AbsenceKind>(),
   },
   (table) => [
-    primaryKey({ name: 'pk', columns: [table.companyId, table.memberId, table.date] }),
+    keyedBy(table.companyId, table.memberId, table.date),
     index('by_date').on(table.companyId, table.date),
   ],
 );

@@ -1,6 +1,6 @@
 import type { PayPolicy, RuleKind } from '@attendance/domain/pay';
-import { decimal, mysqlTable, primaryKey, smallint, tinyint } from 'drizzle-orm/mysql-core';
-import { ascii, id, keyword, localDate, unicode } from '../columns';
+import { decimal, mysqlTable, smallint, tinyint } from 'drizzle-orm/mysql-core';
+import { ascii, id, keyedBy, keyword, localDate, unicode } from '../columns';
 
 export const rates = mysqlTable(
   'rates',
@@ -12,7 +12,7 @@ export const rates = mysqlTable(
     /** Sorts a member's rates as they were entered. A row that is replaced keeps its place. */
     entryId: id().notNull(),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.memberId, table.from] })],
+  (table) => [keyedBy(table.companyId, table.memberId, table.from)],
 );
 
 export const payPolicies = mysqlTable(
@@ -25,7 +25,7 @@ export const payPolicies = mysqlTable(
     graceMinutes: smallint().notNull(),
     roundToMinutes: tinyint().$type<PayPolicy['roundToMinutes']>().notNull(),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.from] })],
+  (table) => [keyedBy(table.companyId, table.from)],
 );
 
 export const payRules = mysqlTable(
@@ -39,7 +39,7 @@ export const payRules = mysqlTable(
     mult: decimal({ precision: 3, scale: 2 }).notNull(),
     afterMinutes: smallint(),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.from, table.position] })],
+  (table) => [keyedBy(table.companyId, table.from, table.position)],
 );
 
 export const holidays = mysqlTable(
@@ -50,5 +50,5 @@ export const holidays = mysqlTable(
     name: unicode({ length: 120 }).notNull(),
     startsAt: ascii({ length: 5 }),
   },
-  (table) => [primaryKey({ name: 'pk', columns: [table.companyId, table.date] })],
+  (table) => [keyedBy(table.companyId, table.date)],
 );

@@ -5,11 +5,11 @@ import {
   type AttendanceCounts,
 } from '@attendance/domain/attendance';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { lockedPartOf, unlockedPartOf } from '../../company/profile';
-import { employeesDuring } from './employees-during';
 import { readLockedAttendance } from './locked-attendance';
+import { employeesDuring } from './read-employees';
 import { readPeople } from './read-people';
 
 export const getAttendance: UseCase<'getAttendance'> = async ({ db, clock }, { caller, query }) => {

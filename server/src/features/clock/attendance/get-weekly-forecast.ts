@@ -3,11 +3,11 @@ import { forecastWeek, weeklyThresholdsOf } from '@attendance/domain/attendance'
 import { weekOf } from '@attendance/domain/calendar';
 import { PayCalendar, policyOn } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { loadHolidays } from '../../terms/holidays';
 import { loadPayPolicies } from '../../terms/pay-rules';
-import { employeesDuring } from './employees-during';
+import { employeesDuring } from './read-employees';
 
 export const getWeeklyForecast: UseCase<'getWeeklyForecast'> = async (
   { db, clock },

@@ -3,10 +3,10 @@ import { addDays, type DateRange } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import type { CompanyRow, Queryable } from '../../../db';
+import type { CompanyRow, Queryable } from '#db';
+import { loadSchedules } from '../../scheduling/schedules';
 import { loadHolidays } from '../../terms/holidays';
 import { loadPayPolicies } from '../../terms/pay-rules';
-import { loadSchedules } from '../../scheduling/schedules';
 
 export async function loadExpectations(
   db: Queryable,

@@ -8,8 +8,8 @@ import {
   type CompanyRow,
   type Queryable,
   type Transaction,
-} from '../../../db';
-import { employeesDuring } from './employees-during';
+} from '#db';
+import { employeesDuring } from './read-employees';
 
 const ROWS_AT_ONCE = 500;
 

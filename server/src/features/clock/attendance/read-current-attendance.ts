@@ -1,45 +1,35 @@
 import type { ExpectedDay } from '@attendance/domain/attendance';
 import { addDays, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import type { CompanyRow, Queryable } from '../../../db';
-import { mapInTurns } from '../../../pacing/in-turns';
-import { hasNeededHours } from '../../scheduling/hours';
+import type { CompanyRow, Queryable } from '#db';
+import { paced } from '../../../pacing/paced';
 import { loadExpectations } from './load-expectations';
 import { readPeople } from './read-people';
 import { readRecentShifts, type RecentShift } from './read-recent-shifts';
 
 export interface CurrentAttendance {
-  hasSchedule: boolean;
-  people: {
-    id: string;
-    displayName: string;
-    /** Yesterday and today. */
-    days: ExpectedDay[];
-    /** Oldest first, so an open one is last. */
-    shifts: RecentShift[];
-  }[];
+  id: string;
+  displayName: string;
+  /** Yesterday and today. */
+  days: ExpectedDay[];
+  /** Oldest first, so an open one is last. */
+  shifts: RecentShift[];
 }
 
 /** Every active member, with what is expected of them now and the shifts that bear on it. */
-export async function readCurrentAttendance(
+export async function* readCurrentAttendance(
   db: Queryable,
   company: Pick<CompanyRow, 'id' | 'timeZone'>,
   now: Instant,
-): Promise<CurrentAttendance> {
+): AsyncGenerator<CurrentAttendance> {
   const wallClock = wallClockOf(company.timeZone);
   const today = wallClock.dateAt(now);
   const range = { from: addDays(today, -1), to: today };
-  const [shiftsOf, active, { daysOf }, hasSchedule] = await Promise.all([
+  const [shiftsOf, active, { daysOf }] = await Promise.all([
     readRecentShifts(db, company.id, wallClock.startOf(today), now),
     readPeople(db, company.id, wallClock.spanOf(range), { status: 'active' }),
     loadExpectations(db, company, range),
-    hasNeededHours(db, company.id, { from: today, to: today }),
   ]);
-  const people = await mapInTurns(active, ({ id, displayName, employments }) => ({
-    id,
-    displayName,
-    days: daysOf(id, employments),
-    shifts: shiftsOf.get(id) ?? [],
-  }));
-  return { hasSchedule, people };
+  for await (const { id, displayName, employments } of paced(active))
+    yield { id, displayName, days: daysOf(id, employments), shifts: shiftsOf.get(id) ?? [] };
 }

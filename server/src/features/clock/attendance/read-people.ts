@@ -1,15 +1,7 @@
 import type { MemberStatus } from '@attendance/contract';
 import type { OpenSpan, Span } from '@attendance/domain/calendar';
 import { and, eq, gt, isNull, lt, or } from 'drizzle-orm';
-import {
-  employments,
-  inList,
-  members,
-  prepared,
-  selectPlain,
-  type Queryable,
-  type Slots,
-} from '../../../db';
+import { employments, inList, matching, members, prepared, type Queryable, type Slots } from '#db';
 
 interface EmployedPerson {
   id: string;
@@ -21,29 +13,25 @@ interface EmployedPerson {
 const readRows = prepared((db, which: Slots<'companyId' | keyof Span, 'memberIds' | 'status'>) => {
   const { companyId, memberIds, status } = which;
   const { startAt, endAt } = employments;
-  return selectPlain(
-    db,
-    { id: members.id, displayName: members.displayName, startAt, endAt },
-    (select) =>
-      select
-        .from(members)
-        .leftJoin(
-          employments,
-          and(
-            eq(employments.companyId, companyId),
-            eq(employments.memberId, members.id),
-            lt(startAt, which.endAt),
-            or(isNull(endAt), gt(endAt, which.startAt)),
-          ),
-        )
-        .where(
-          and(
-            eq(members.companyId, companyId),
-            memberIds && inList(members.id, memberIds),
-            status && eq(members.status, status),
-          ),
-        ),
-  );
+  return db
+    .select({ id: members.id, displayName: members.displayName, startAt, endAt })
+    .from(members)
+    .leftJoin(
+      employments,
+      matching(
+        employments,
+        { companyId, memberId: members.id },
+        lt(startAt, which.endAt),
+        or(isNull(endAt), gt(endAt, which.startAt)),
+      ),
+    )
+    .where(
+      and(
+        eq(members.companyId, companyId),
+        memberIds && inList(members.id, memberIds),
+        status && eq(members.status, status),
+      ),
+    );
 });
 
 export async function readPeople(

@@ -1,14 +1,7 @@
 import { DAY, type Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
-import { and, eq, gte, or } from 'drizzle-orm';
-import {
-  prepared,
-  selectPlain,
-  shifts,
-  type Queryable,
-  type ShiftRow,
-  type Slots,
-} from '../../../db';
+import { gte, or } from 'drizzle-orm';
+import { matching, prepared, shifts, type Queryable, type ShiftRow, type Slots } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 
 const { memberId, id, zoneId, startAt, endAt, startMethod, endMethod } = shifts;
@@ -17,19 +10,18 @@ const columns = { memberId, id, zoneId, startAt, endAt, startMethod, endMethod }
 export type RecentShift = Pick<ShiftRow, keyof typeof columns>;
 
 const readRows = prepared((db, which: Slots<'companyId' | 'earliest' | 'dayAgo' | 'midnight'>) =>
-  selectPlain(db, columns, (select) =>
-    select
-      .from(shifts, { forceIndex: 'by_start' })
-      .where(
-        and(
-          eq(shifts.companyId, which.companyId),
-          gte(startAt, which.earliest),
-          or(gte(startAt, which.dayAgo), gte(endAt, which.midnight)),
-          eq(shifts.voided, false),
-        ),
-      )
-      .orderBy(startAt),
-  ),
+  db
+    .select(columns)
+    .from(shifts, { forceIndex: 'by_start' })
+    .where(
+      matching(
+        shifts,
+        { companyId: which.companyId, voided: false },
+        gte(startAt, which.earliest),
+        or(gte(startAt, which.dayAgo), gte(endAt, which.midnight)),
+      ),
+    )
+    .orderBy(startAt),
 );
 
 /** Each member's shifts of today and of the last 24 hours, oldest first. No older row is read. */

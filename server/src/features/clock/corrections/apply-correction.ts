@@ -1,6 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
 import type { ShiftFlag } from '@attendance/domain/shifts';
-import type { ShiftRow } from '../../../db';
+import type { ShiftRow } from '#db';
 import { invalidInput, Refusal } from '../../../refusal';
 import type { Timecard } from '../shifts';
 

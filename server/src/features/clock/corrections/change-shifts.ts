@@ -1,13 +1,13 @@
 import type { Shift } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
+import { inTransaction, type ShiftRow, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { inTransaction, type ShiftRow, type Transaction } from '../../../db';
 import type { UseCase } from '../../../feature';
 import { presentShift, withTimecard, type Timecard } from '../shifts';
-import { earliestOf, givenTimes } from './given-times';
-import { holdShift } from './hold';
 import { applyCorrection, shiftOn, type Correction } from './apply-correction';
 import { closeAnsweredBy } from './close-answered';
+import { earliestOf, givenTimes } from './given-times';
+import { holdShift } from './hold';
 
 export const addShift: UseCase<'addShift'> = ({ db, clock }, { caller, body }) => {
   const member = { companyId: caller.companyId, memberId: body.memberId };

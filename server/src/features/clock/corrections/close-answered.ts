@@ -1,15 +1,9 @@
 import { floorToMinute, type Instant } from '@attendance/domain/calendar';
 import { SAME_ATTEMPT } from '@attendance/domain/corrections';
-import { and, between, eq, inArray, type SQL } from 'drizzle-orm';
-import type { MemberKey } from '../../../callers';
-import {
-  alerts,
-  shiftRequests,
-  type RequestRow,
-  type ShiftRow,
-  type Transaction,
-} from '../../../db';
-import { isOpenRefusal, isOpenRequest, punchOf } from '../requests';
+import { and, between, eq, inArray } from 'drizzle-orm';
+import { punches, shiftRequests, type RequestRow, type ShiftRow, type Transaction } from '#db';
+import { closeRefusedPunches } from '../punches';
+import { isOpenRequest, punchOf } from '../requests';
 
 /**
  * Once a manager has set a shift's times, the refused punches around it and the requests for those
@@ -27,7 +21,7 @@ export async function closeAnsweredBy(
   await closeRefusedPunches(
     tx,
     shift,
-    between(alerts.at, startAt - SAME_ATTEMPT, decidedUntil + SAME_ATTEMPT),
+    between(punches.happenedAt, startAt - SAME_ATTEMPT, decidedUntil + SAME_ATTEMPT),
   );
 
   const open = await tx
@@ -40,17 +34,6 @@ export async function closeAnsweredBy(
     .update(shiftRequests)
     .set({ status: 'approved', decidedAt: now, deciderId: managerId, shiftId: shift.id })
     .where(and(eq(shiftRequests.companyId, companyId), inArray(shiftRequests.id, ids)));
-}
-
-export async function closeRefusedPunches(
-  tx: Transaction,
-  { companyId, memberId }: MemberKey,
-  which: SQL,
-): Promise<void> {
-  await tx
-    .update(alerts)
-    .set({ needsReview: false })
-    .where(and(isOpenRefusal(companyId), eq(alerts.memberId, memberId), which));
 }
 
 function isGrantedBy(shift: ShiftRow, request: RequestRow): boolean {

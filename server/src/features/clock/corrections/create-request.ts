@@ -1,9 +1,10 @@
 import { MAX_REQUESTS } from '@attendance/contract';
 import { DAY } from '@attendance/domain/calendar';
 import { and, eq, gt, or } from 'drizzle-orm';
-import { inTransaction, shiftRequests, type RequestRow } from '../../../db';
+import { inTransaction, shiftRequests, type RequestRow } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
+import { lockMember } from '../../company/memberships';
 import {
   fileRequest,
   findRequests,
@@ -12,7 +13,6 @@ import {
   type RequestDraft,
 } from '../requests';
 import { draftRequest } from './draft-request';
-import { holdMember } from './hold';
 
 export const createRequest: UseCase<'createRequest'> = async (services, { caller, body }) => {
   const { companyId, memberId } = caller;
@@ -22,7 +22,7 @@ export const createRequest: UseCase<'createRequest'> = async (services, { caller
   const isTheirs = eq(shiftRequests.memberId, memberId);
 
   return inTransaction(services.db, async (tx) => {
-    await holdMember(tx, member);
+    await lockMember(tx, member);
     const [repeated] = clientKey
       ? await findRequests(tx, companyId, and(isTheirs, eq(shiftRequests.clientKey, clientKey)))
       : [];

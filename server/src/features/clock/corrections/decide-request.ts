@@ -1,9 +1,8 @@
 import type { ShiftRequest } from '@attendance/contract';
 import type { Instant, Span } from '@attendance/domain/calendar';
 import type { SuggestedFix } from '@attendance/domain/corrections';
-import { and, eq } from 'drizzle-orm';
+import { inTransaction, matching, shiftRequests, type RequestRow, type Transaction } from '#db';
 import type { MemberCaller } from '../../../callers';
-import { inTransaction, shiftRequests, type RequestRow, type Transaction } from '../../../db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
@@ -69,7 +68,7 @@ function closeRequest(
     await tx
       .update(shiftRequests)
       .set({ ...outcome, status, decidedAt: now, deciderId })
-      .where(and(eq(shiftRequests.companyId, companyId), eq(shiftRequests.id, id)));
+      .where(matching(shiftRequests, { companyId, id }));
     if (status !== 'withdrawn' && memberId !== callerId) {
       const about = { shiftId: outcome.shiftId ?? request.shiftId, at, details: { requestId: id } };
       await raiseAlerts(tx, [{ companyId, memberId, kind: `request_${status}`, ...about }], now);

@@ -49,7 +49,7 @@ async function askForGap(requester: Requester, { punchId }: Body<'gap'>): Promis
   const start = await outcomeOfPunch(tx, member, punchId);
   if (!start || 'refusal' in start) throw new Refusal('no_gap');
 
-  const backAt = Date.parse(start.shift.startAt);
+  const backAt = start.shift.startAt;
   const before = await shiftsDuring(tx, member, {
     startAt: backAt - MAX_OPEN_SHIFT,
     endAt: backAt,

@@ -6,8 +6,8 @@ import {
   type SuggestedFix,
 } from '@attendance/domain/corrections';
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
+import { readCompany, type RequestRow, type ShiftRow, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { readCompany, type RequestRow, type ShiftRow, type Transaction } from '../../../db';
 import { punchOf } from '../requests';
 import { gatherEvidence } from './gather-evidence';
 

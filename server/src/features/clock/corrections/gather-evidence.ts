@@ -3,10 +3,11 @@ import type { Evidence } from '@attendance/domain/corrections';
 import { placeBlock } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, inArray } from 'drizzle-orm';
-import { alerts, shiftRequests, type CompanyRow, type Queryable } from '../../../db';
+import { punches, shiftRequests, type CompanyRow, type Queryable } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { loadSchedules } from '../../scheduling/schedules';
-import { isOpenRefusal, isOpenRequest, loosePunch, punchOf } from '../requests';
+import { isOpenRefusal, loosePunch } from '../punches';
+import { isOpenRequest, punchOf } from '../requests';
 import { readWholeShifts } from '../shifts';
 
 /** Something that happened to a person at a time. */
@@ -33,9 +34,9 @@ export async function gatherEvidence(
     loadSchedules(db, company.id, range, memberIds),
     readWholeShifts(db, { companyId: company.id, memberIds, ...span }).then(groupByMember),
     db
-      .select({ memberId: alerts.memberId, at: alerts.at, details: alerts.details })
-      .from(alerts, { forceIndex: 'by_review' })
-      .where(and(isOpenRefusal(company.id), inArray(alerts.memberId, memberIds)))
+      .select({ memberId: punches.memberId, at: punches.happenedAt, kind: punches.kind })
+      .from(punches, { forceIndex: 'by_review' })
+      .where(and(isOpenRefusal(company.id), inArray(punches.memberId, memberIds)))
       .then(groupByMember),
     db
       .select()
@@ -55,7 +56,7 @@ export async function gatherEvidence(
         blocksOn(date).map((block) => placeBlock(wallClock, date, block)),
       ),
       punches: [
-        ...refused.map(({ details, at }) => loosePunch(details.punch, at)),
+        ...refused.map(({ kind, at }) => loosePunch(kind, at)),
         ...requested.flatMap((request) => punchOf(request) ?? []),
       ].sort((a, b) => a.at - b.at),
       now,

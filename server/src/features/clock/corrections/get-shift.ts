@@ -1,7 +1,8 @@
 import { FORMER_EMPLOYEE } from '@attendance/contract';
 import { isoOrNull, toIso } from '@attendance/domain/calendar';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import {
+  matching,
   members,
   readCompany,
   shiftHistory,
@@ -11,12 +12,12 @@ import {
   type HistoryRow,
   type Queryable,
   type ShiftRow,
-} from '../../../db';
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import { isMember, memberInView } from '../../company/memberships';
 import { findRequests, presentRequest } from '../requests';
-import { isLockedAt, presentShift } from '../shifts';
+import { lockedUntilFor, presentShift } from '../shifts';
 import { readShift } from './hold';
 
 export const getShift: UseCase<'getShift'> = async ({ db }, { caller, params: { id } }) => {
@@ -35,8 +36,8 @@ export const getShift: UseCase<'getShift'> = async ({ db }, { caller, params: { 
       })
       .from(shifts)
       .innerJoin(members, isMember(stored))
-      .leftJoin(zones, and(eq(zones.companyId, companyId), eq(zones.id, shifts.zoneId)))
-      .where(and(eq(shifts.companyId, companyId), eq(shifts.id, id))),
+      .leftJoin(zones, matching(zones, { companyId, id: shifts.zoneId }))
+      .where(matching(shifts, { companyId, id })),
     readHistory(db, stored),
     findRequests(db, companyId, eq(shiftRequests.shiftId, id)),
   ]);
@@ -45,7 +46,7 @@ export const getShift: UseCase<'getShift'> = async ({ db }, { caller, params: { 
   return {
     ...presentShift(shift),
     ...names,
-    locked: isLockedAt(company, { lockedUntil }, shift.startAt),
+    locked: shift.startAt < lockedUntilFor(company, { lockedUntil }),
     history: history.map((entry) => ({
       ...entry,
       startAt: toIso(entry.startAt),
@@ -65,13 +66,7 @@ function readHistory(
   return db
     .select({ ...getTableColumns(shiftHistory), actorName: members.displayName })
     .from(shiftHistory)
-    .leftJoin(members, and(eq(members.companyId, companyId), eq(members.id, shiftHistory.actorId)))
-    .where(
-      and(
-        eq(shiftHistory.companyId, companyId),
-        eq(shiftHistory.memberId, memberId),
-        eq(shiftHistory.shiftId, id),
-      ),
-    )
+    .leftJoin(members, matching(members, { companyId, id: shiftHistory.actorId }))
+    .where(matching(shiftHistory, { companyId, memberId, shiftId: id }))
     .orderBy(shiftHistory.revision);
 }

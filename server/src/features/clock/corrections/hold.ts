@@ -1,29 +1,18 @@
-import { and, eq } from 'drizzle-orm';
-import type { MemberKey } from '../../../callers';
 import {
-  members,
+  matching,
   shiftRequests,
   shifts,
   type Queryable,
   type RequestRow,
   type ShiftRow,
   type Transaction,
-} from '../../../db';
+} from '#db';
+import type { MemberKey } from '../../../callers';
 import { found } from '../../../refusal';
-import { isMember } from '../../company/memberships';
-
-/** Until the commit, nobody else changes the member's shifts or requests, or locks their days. */
-export async function holdMember(tx: Transaction, member: MemberKey): Promise<void> {
-  found(await tx.select({ id: members.id }).from(members).where(isMember(member)).for('update'));
-}
+import { lockMember } from '../../company/memberships';
 
 export async function readShift(db: Queryable, companyId: string, id: string): Promise<ShiftRow> {
-  return found(
-    await db
-      .select()
-      .from(shifts)
-      .where(and(eq(shifts.companyId, companyId), eq(shifts.id, id))),
-  );
+  return found(await db.select().from(shifts).where(matching(shifts, { companyId, id })));
 }
 
 export function holdShift(tx: Transaction, companyId: string, id: string): Promise<ShiftRow> {
@@ -31,7 +20,7 @@ export function holdShift(tx: Transaction, companyId: string, id: string): Promi
 }
 
 export function holdRequest(tx: Transaction, companyId: string, id: string): Promise<RequestRow> {
-  const isIt = and(eq(shiftRequests.companyId, companyId), eq(shiftRequests.id, id));
+  const isIt = matching(shiftRequests, { companyId, id });
   return holdOwnerOf(tx, async () => found(await tx.select().from(shiftRequests).where(isIt)));
 }
 
@@ -40,6 +29,6 @@ async function holdOwnerOf<Row extends MemberKey>(
   tx: Transaction,
   read: () => Promise<Row>,
 ): Promise<Row> {
-  await holdMember(tx, await read());
+  await lockMember(tx, await read());
   return read();
 }

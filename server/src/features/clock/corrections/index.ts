@@ -22,4 +22,3 @@ export const correctionsFeature: Feature = {
 export { applyCorrection, hasDoubtfulEnd } from './apply-correction';
 export { fixForRequest } from './fix-for-request';
 export { gatherEvidence, type MemberEvent } from './gather-evidence';
-export { fileKioskRequest } from './request-punch';

@@ -1,7 +1,7 @@
 import { rangeOf } from '@attendance/contract';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq, gte, lt } from 'drizzle-orm';
-import { readCompany, shifts } from '../../../db';
+import { gte, lt } from 'drizzle-orm';
+import { matching, readCompany, shifts } from '#db';
 import type { UseCase } from '../../../feature';
 import { memberInView } from '../../company/memberships';
 import { presentShift } from '../shifts';
@@ -14,12 +14,11 @@ export const listVoidedShifts: UseCase<'listVoidedShifts'> = async ({ db }, { ca
     .select()
     .from(shifts, { forceIndex: 'PRIMARY' })
     .where(
-      and(
-        eq(shifts.companyId, companyId),
-        eq(shifts.memberId, memberId),
+      matching(
+        shifts,
+        { companyId, memberId, voided: true },
         gte(shifts.startAt, startAt),
         lt(shifts.startAt, endAt),
-        eq(shifts.voided, true),
       ),
     )
     .orderBy(shifts.startAt, shifts.id);

@@ -1,9 +1,9 @@
 import { MAX_DISPLAYS } from '@attendance/contract';
 import { floorToMinute } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
-import { displays, inTransaction, lockCompany, newId, type Queryable } from '../../../db';
+import { displays, inTransaction, lockCompany, newId, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
-import { found, Refusal } from '../../../refusal';
+import { assertFound, found, Refusal } from '../../../refusal';
 import { zonesInUse } from '../../company/zones';
 import { isDisplay, lockDisplay } from './display-row';
 
@@ -31,10 +31,10 @@ export const updateDisplay: UseCase<'updateDisplay'> = ({ db }, { caller, params
   });
 
 export const revokeDisplay: UseCase<'revokeDisplay'> = async ({ db }, { caller, params }) => {
-  const [{ affectedRows }] = await db
+  await db
     .delete(displays)
-    .where(isDisplay({ companyId: caller.companyId, displayId: params.id }));
-  if (affectedRows === 0) throw new Refusal('not_found');
+    .where(isDisplay({ companyId: caller.companyId, displayId: params.id }))
+    .then(assertFound);
 };
 
 async function assertZoneInUse(db: Queryable, companyId: string, zoneId: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { MINUTE, toIso } from '@attendance/domain/calendar';
-import { displays, inTransaction, readCompany } from '../../../db';
+import { displays, inTransaction, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { presentCompany } from '../../company/profile';
 import { qrCodeAt } from '../../company/qr';

@@ -1,6 +1,6 @@
 import { floorToMinute, MINUTE, type Instant } from '@attendance/domain/calendar';
 import { MAX_PUNCH_AGE } from '@attendance/domain/shifts';
-import type { DisplayRow } from '../../../db';
+import type { DisplayRow } from '#db';
 
 type Contact = Pick<DisplayRow, 'inContactUntil' | 'outages'>;
 

@@ -1,11 +1,11 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
+import { displays, matching, type DisplayRow, type Queryable, type Transaction } from '#db';
 import type { DisplayCaller } from '../../../callers';
-import { displays, type DisplayRow, type Queryable, type Transaction } from '../../../db';
 import { hashToken } from '../../../lib/secrets';
 import { found } from '../../../refusal';
 
 export function isDisplay({ companyId, displayId }: DisplayCaller): SQL | undefined {
-  return and(eq(displays.companyId, companyId), eq(displays.id, displayId));
+  return matching(displays, { companyId, id: displayId });
 }
 
 export async function readDisplay(db: Queryable, display: DisplayCaller): Promise<DisplayRow> {

@@ -19,4 +19,4 @@ export const displaysFeature: Feature = {
 };
 
 export { findDisplay, readDisplay } from './display-row';
-export { isGoodReserveCode } from './reserve-codes';
+export { isGoodReserveCode, readDisplaysOfCodes } from './reserve-codes';

@@ -1,13 +1,13 @@
 import { isoOrNull } from '@attendance/domain/calendar';
-import { and, eq } from 'drizzle-orm';
-import { displays, zones } from '../../../db';
+import { eq } from 'drizzle-orm';
+import { displays, matching, zones } from '#db';
 import type { UseCase } from '../../../feature';
 
 export const listDisplays: UseCase<'listDisplays'> = async ({ db }, { caller }) => {
   const rows = await db
     .select({ display: displays, zoneName: zones.name })
     .from(displays)
-    .innerJoin(zones, and(eq(zones.companyId, displays.companyId), eq(zones.id, displays.zoneId)))
+    .innerJoin(zones, matching(zones, { companyId: displays.companyId, id: displays.zoneId }))
     .where(eq(displays.companyId, caller.companyId))
     .orderBy(displays.id);
   return {

@@ -1,6 +1,6 @@
 import { MINUTE, toIso } from '@attendance/domain/calendar';
 import { and, eq, gt } from 'drizzle-orm';
-import { displays, sessions, type Queryable } from '../../../db';
+import { displays, sessions, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import {
   hashToken,
@@ -9,7 +9,7 @@ import {
   randomToken,
   tidyReadableCode,
 } from '../../../lib/secrets';
-import { Refusal } from '../../../refusal';
+import { assertFound, Refusal } from '../../../refusal';
 import { endingSessions } from '../../identity/sign-in';
 import { isDisplay } from './display-row';
 
@@ -29,11 +29,11 @@ export const issuePairingCode: UseCase<'issuePairingCode'> = async (
 ) => {
   const code = randomReadableCode(CODE_LENGTH);
   const expiresAt = clock() + CODE_LIFETIME;
-  const [{ affectedRows }] = await db
+  await db
     .update(displays)
     .set({ pairingCodeHash: hashCode(secret, code), pairingExpiresAt: expiresAt })
-    .where(isDisplay({ companyId: caller.companyId, displayId: params.id }));
-  if (affectedRows === 0) throw new Refusal('not_found');
+    .where(isDisplay({ companyId: caller.companyId, displayId: params.id }))
+    .then(assertFound);
   const half = CODE_LENGTH / 2;
   return { code: `${code.slice(0, half)}-${code.slice(half)}`, expiresAt: toIso(expiresAt) };
 };

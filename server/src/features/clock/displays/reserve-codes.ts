@@ -1,12 +1,7 @@
 import { floorToMinute, MINUTE, toIso, type Instant } from '@attendance/domain/calendar';
 import { readQrPayload } from '@attendance/domain/punches';
-import {
-  displays,
-  readCompany,
-  type CompanyRow,
-  type DisplayRow,
-  type Queryable,
-} from '../../../db';
+import { or } from 'drizzle-orm';
+import { displays, readCompany, type CompanyRow, type DisplayRow, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { sameSecret } from '../../../lib/secrets';
 import { minutesAccepted, rotatingToken } from '../../company/qr';
@@ -36,20 +31,40 @@ export const getReserveCodes: UseCase<'getReserveCodes'> = async ({ db, clock },
   };
 };
 
-/** Any other kind of code is told by its shape, and costs no query. */
-export async function isGoodReserveCode(
-  db: Queryable,
-  company: CompanyRow,
-  payload: string,
-  scannedAt: Instant,
-): Promise<boolean> {
+function readReserveCode(
+  payload = '',
+): Partial<Record<'companyId' | 'displayId' | 'token', string>> {
   const { companyId, token: bothParts = '' } = readQrPayload(payload) ?? {};
   const [, displayId, token] = /^(.+)-(.+)$/.exec(bothParts) ?? [];
-  if (!displayId || !token || companyId !== company.id || company.qrMode !== 'dynamic')
-    return false;
+  return { companyId, displayId, token };
+}
 
-  const [display] = await db.select().from(displays).where(isDisplay({ companyId, displayId }));
-  if (!display) return false;
+/** Any other kind of code is told by its shape, and costs no query. */
+export async function readDisplaysOfCodes(
+  db: Queryable,
+  scans: readonly { companyId: string; qrPayload?: string }[],
+): Promise<DisplayRow[]> {
+  const named = scans.flatMap(({ companyId, qrPayload }) => {
+    const { displayId } = readReserveCode(qrPayload);
+    return displayId ? [isDisplay({ companyId, displayId })] : [];
+  });
+  return named.length > 0
+    ? db
+        .select()
+        .from(displays)
+        .where(or(...named))
+    : [];
+}
+
+export function isGoodReserveCode(
+  company: CompanyRow,
+  known: readonly DisplayRow[],
+  payload: string,
+  scannedAt: Instant,
+): boolean {
+  const { companyId, displayId, token } = readReserveCode(payload);
+  const display = known.find((row) => row.companyId === company.id && row.id === displayId);
+  if (!display || !token || companyId !== company.id || company.qrMode !== 'dynamic') return false;
   return minutesAccepted(scannedAt).some(
     (instant) =>
       wasOutOfContact(display, instant) &&

@@ -1,17 +1,17 @@
 import { randomInt } from 'node:crypto';
 import { PIN_LENGTH } from '@attendance/contract';
-import { insertAll, inTransaction, kioskPins, type Transaction } from '../../../db';
+import { insertAll, inTransaction, kioskPins, type Transaction } from '#db';
 import type { UseCase } from '../../../feature';
 import { randomToken } from '../../../lib/secrets';
-import { Refusal } from '../../../refusal';
+import { found, Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
 import { memberInView } from '../../company/memberships';
 import { hashPin, isPinOf } from './check-pin';
 import { readActivePeople, tellNamesakesApart } from './list-people';
 
 export const setPin: UseCase<'setPin'> = async (services, { caller, params, body }) => {
-  const [person] = await readActivePeople(services.db, caller.companyId, params.id);
-  if (!person) throw new Refusal('not_found');
+  const person = found(await readActivePeople(services.db, caller.companyId, params.id));
+
   await inTransaction(services.db, (tx) =>
     storePins(services, tx, caller.companyId, [{ id: person.id, pin: body.pin }]),
   );

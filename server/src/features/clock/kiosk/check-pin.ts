@@ -1,11 +1,11 @@
 import { DAY, MINUTE } from '@attendance/domain/calendar';
-import { and, eq, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { kioskPins, matching } from '#db';
 import type { MemberKey } from '../../../callers';
-import { kioskPins } from '../../../db';
 import { keyedHash, sameSecret } from '../../../lib/secrets';
 import { found, Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
-import { limitFailures, refund, spend, type RateLimit } from '../../identity/rate-limits';
+import { countOrRefuse, limitFailures, uncount, type RateLimit } from '../../identity/rate-limits';
 
 /** No slow hash could protect four digits. The server's secret does, as it is not in the database. */
 export function hashPin(secret: string, salt: string, pin: string): string {
@@ -13,7 +13,7 @@ export function hashPin(secret: string, salt: string, pin: string): string {
 }
 
 export function isPinOf({ companyId, memberId }: MemberKey): SQL | undefined {
-  return and(eq(kioskPins.companyId, companyId), eq(kioskPins.memberId, memberId));
+  return matching(kioskPins, { companyId, memberId });
 }
 
 /** Counted under the PIN's salt, so that a new PIN starts with a clean slate. */
@@ -31,11 +31,12 @@ export async function checkPin(
   pin: string,
 ): Promise<void> {
   const triesAtDisplay = { key: `kiosk-failures:${displayId}`, times: 30, withinMs: 5 * MINUTE };
-  await limitFailures(services, triesAtDisplay, async (tx) => {
+  const isRight = await limitFailures(services, triesAtDisplay, async (tx) => {
     const { salt, pinHash } = found(await tx.select().from(kioskPins).where(isPinOf(member)));
-    for (const tries of triesAtPin(salt)) await spend(tx, tries, services.clock());
-    if (!sameSecret(pinHash, hashPin(services.secret, salt, pin))) return new Refusal('pin_wrong');
-    for (const tries of triesAtPin(salt)) await refund(tx, tries);
-    return undefined;
+    for (const tries of triesAtPin(salt)) await countOrRefuse(tx, tries, services.clock());
+    if (!sameSecret(pinHash, hashPin(services.secret, salt, pin))) return null;
+    for (const tries of triesAtPin(salt)) await uncount(tx, tries);
+    return true;
   });
+  if (!isRight) throw new Refusal('pin_wrong');
 }

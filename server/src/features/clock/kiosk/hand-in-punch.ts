@@ -1,20 +1,13 @@
 import { DAY } from '@attendance/domain/calendar';
 import { punchTime } from '@attendance/domain/punches';
+import { insertAll, inTransaction, members, punches, readCompany, type Queryable } from '#db';
 import type { MemberKey } from '../../../callers';
-import {
-  inTransaction,
-  members,
-  punches,
-  readCompany,
-  type PunchOutcome,
-  type Queryable,
-} from '../../../db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import { isMember } from '../../company/memberships';
-import { spend } from '../../identity/rate-limits';
-import { fileKioskRequest } from '../corrections';
-import { outcomeOfPunch } from '../punches';
+import { countOrRefuse } from '../../identity/rate-limits';
+import { outcomeOfPunch, toPunchRow, type PunchOutcome, type ReceivedPunch } from '../punches';
+import { fileKioskRequest } from '../requests';
 import { withTimecard } from '../shifts';
 import { readKiosk } from './read-kiosk';
 
@@ -39,24 +32,30 @@ export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
   const member = { companyId, memberId };
   const claimedAt = punchTime(now, body);
   // Before the company existed means that the tablet's clock was changed while the punch waited.
-  const at = claimedAt < (await readCompany(db, companyId)).createdAt ? now : claimedAt;
+  const happenedAt = claimedAt < (await readCompany(db, companyId)).createdAt ? now : claimedAt;
+  const times = { happenedAt, arrivedAt: now, leewayMs: 0 };
+  const punch: ReceivedPunch = {
+    ...caller,
+    ...times,
+    memberId,
+    clientId: id,
+    kind,
+    method: 'kiosk',
+    zoneId,
+  };
 
   await inTransaction(db, (tx) =>
     withTimecard(tx, member, { now, since: now }, async () => {
       const known = await outcomeOfPunch(tx, member, id);
       if (known && isTakenCareOf(known)) return;
 
-      await spend(
+      await countOrRefuse(
         tx,
         { key: `saved-punches:${memberId}`, times: SAVED_PUNCHES_A_DAY, withinMs: DAY },
         now,
       );
-      await fileKioskRequest(tx, { ...member, zoneId, punch: kind, at }, now);
-      const set = { arrivedAt: now, outcome: { refusal: 'sent_for_approval' } } as const;
-      await tx
-        .insert(punches)
-        .values({ ...member, id, ...set })
-        .onDuplicateKeyUpdate({ set });
+      await fileKioskRequest(tx, punch);
+      await insertAll(tx, punches, [toPunchRow(punch, 'sent_for_approval')], [punches.verdict]);
     }),
   );
 };

@@ -1,7 +1,7 @@
 import type { KioskPerson } from '@attendance/contract';
 import { foldText } from '@attendance/domain/typed';
-import { and, eq, isNotNull } from 'drizzle-orm';
-import { kioskPins, members, type MemberRow, type Queryable } from '../../../db';
+import { eq, isNotNull } from 'drizzle-orm';
+import { kioskPins, matching, members, type MemberRow, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
 import { readKiosk } from './read-kiosk';
@@ -30,14 +30,8 @@ export function readActivePeople(
   return db
     .select({ id, displayName, payrollId, hasPin: isNotNull(kioskPins.memberId).mapWith(Boolean) })
     .from(members)
-    .leftJoin(kioskPins, and(eq(kioskPins.companyId, companyId), eq(kioskPins.memberId, id)))
-    .where(
-      and(
-        eq(members.companyId, companyId),
-        eq(members.status, 'active'),
-        onlyId ? eq(id, onlyId) : undefined,
-      ),
-    );
+    .leftJoin(kioskPins, matching(kioskPins, { companyId, memberId: id }))
+    .where(matching(members, { companyId, status: 'active' }, onlyId ? eq(id, onlyId) : undefined));
 }
 
 export function tellNamesakesApart(people: PinHolder[]): KioskPerson[] {

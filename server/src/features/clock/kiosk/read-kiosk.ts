@@ -1,5 +1,5 @@
+import type { DisplayRow, Queryable } from '#db';
 import type { DisplayCaller } from '../../../callers';
-import type { DisplayRow, Queryable } from '../../../db';
 import { Refusal } from '../../../refusal';
 import { readDisplay } from '../displays';
 

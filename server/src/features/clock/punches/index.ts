@@ -1,15 +1,11 @@
 import type { Feature } from '../../../feature';
-import { endShift } from './end-shift';
-import { exitZone } from './exit-zone';
+import { endShift, exitZone, startShift, takeBreak } from './phone-punches';
 import { pingPresence } from './ping-presence';
-import { startShift } from './start-shift';
-import { takeBreak } from './take-break';
 
 export const punchesFeature: Feature = {
   useCases: { startShift, endShift, exitZone, takeBreak, pingPresence },
 };
 
-export { assertOffShift, closeShift, openShift, shiftToClose } from './apply-punch';
-export { outcomeOfPunch } from './known-punches';
-export type { Circumstances } from './punch';
+export { outcomeOfPunch, toPunchRow, type PunchOutcome, type ReceivedPunch } from './punch-records';
+export { closeRefusedPunches, isOpenRefusal, loosePunch } from './refused-punches';
 export { submitPunch } from './submit-punch';

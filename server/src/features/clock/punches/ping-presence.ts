@@ -1,5 +1,5 @@
+import { insertAll, inTransaction, presencePings } from '#db';
 import type { MemberKey } from '../../../callers';
-import { insertAll, inTransaction, presencePings } from '../../../db';
 import type { UseCase } from '../../../feature';
 import { onceEach } from '../../../lib/once-each';
 import { batched } from '../../../pacing/batched';

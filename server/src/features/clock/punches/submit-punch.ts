@@ -1,64 +1,65 @@
 import type { Shift } from '@attendance/contract';
 import { SECOND } from '@attendance/domain/calendar';
-import { punchTime, type PunchKind } from '@attendance/domain/punches';
+import { punchTime, type PunchAction } from '@attendance/domain/punches';
+import { isDatabaseAway, type DisplayRow } from '#db';
 import type { MemberKey } from '../../../callers';
-import { isDatabaseAway, type PunchOutcome } from '../../../db';
 import { onceEach } from '../../../lib/once-each';
 import { batched } from '../../../pacing/batched';
-import { urgently } from '../../../pacing/give-way';
+import { urgently } from '../../../pacing/paced';
 import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
-import type { Actor } from '../shifts';
-import type { Judge, Punch } from './punch';
-import { settlePunches } from './settle-punches';
+import { presentShift } from '../shifts';
+import type { PunchOutcome, ReceivedPunch } from './punch-records';
+import { recordPunches } from './record-punches';
 import { untilFree } from './until-free';
 
 interface Submission {
-  kind: PunchKind;
-  member: MemberKey;
-  body: { id?: string; at: string; sentAt?: string };
-  /** The member, unless a display punches for them. */
-  actor?: Actor;
+  id?: string;
+  at: string;
+  sentAt?: string;
+  qrPayload?: string;
+  kiosk?: DisplayRow;
 }
 
 /** The app gives up on a request after this long. */
 const MAX_TRANSIT = 10 * SECOND;
 
-const settleTogether = onceEach((services: Services) =>
-  batched<Punch, PunchOutcome>((punches) => urgently(() => settlePunches(services, punches))),
+const recordTogether = onceEach((services: Services) =>
+  batched<ReceivedPunch, PunchOutcome>((batch) => urgently(() => recordPunches(services, batch))),
 );
-
-/** Punches that arrive together share a transaction, but a fault of ours in one fails no other. */
-async function settle(services: Services, punch: Punch): Promise<PunchOutcome | undefined> {
-  try {
-    return await settleTogether(services)(punch);
-  } catch (error) {
-    if (isDatabaseAway(error)) throw error;
-    services.log.error({ error }, 'A batch of punches failed, so this one is tried alone');
-    return (await settlePunches(services, [punch]))[0];
-  }
-}
 
 /** Takes effect exactly once for an id, and answers only after the commit. */
 export async function submitPunch(
   services: Services,
-  { kind, member, body, actor }: Submission,
-  judge: Judge,
+  { companyId, memberId }: MemberKey,
+  sent: Submission,
+  action: PunchAction,
 ): Promise<Shift> {
   const arrivedAt = services.clock();
-  const punch: Punch = {
-    companyId: member.companyId,
-    memberId: member.memberId,
-    id: body.id,
-    kind,
-    actor: actor ?? { kind: 'member', id: member.memberId },
+  const punch: ReceivedPunch = {
+    companyId,
+    memberId,
+    clientId: sent.id,
+    qrPayload: sent.qrPayload,
+    displayId: sent.kiosk?.id,
+    zoneId: sent.kiosk?.zoneId,
     arrivedAt,
-    happenedAt: punchTime(arrivedAt, body),
-    leewayMs: body.sentAt ? MAX_TRANSIT : 0,
-    judge,
+    happenedAt: punchTime(arrivedAt, sent),
+    leewayMs: sent.sentAt ? MAX_TRANSIT : 0,
+    ...action,
   };
-
-  const outcome = await untilFree(() => settle(services, punch));
+  const outcome = await untilFree(() => record(services, punch));
   if ('refusal' in outcome) throw new Refusal(outcome.refusal);
-  return outcome.shift;
+  return presentShift(outcome.shift);
+}
+
+/** Punches that arrive together share a transaction, but a fault of ours in one fails no other. */
+async function record(services: Services, punch: ReceivedPunch): Promise<PunchOutcome | undefined> {
+  try {
+    return await recordTogether(services)(punch);
+  } catch (error) {
+    if (isDatabaseAway(error)) throw error;
+    services.log.error({ error }, 'A batch of punches failed, so this one is tried alone');
+    return (await recordPunches(services, [punch]))[0];
+  }
 }

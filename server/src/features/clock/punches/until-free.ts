@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@attendance/domain/calendar';
-import { LOCK_WAIT_SECONDS } from '../../../db';
+import { LOCK_WAIT_SECONDS } from '#db';
 import { Refusal } from '../../../refusal';
 
 const FIRST_PAUSE_MS = 5;

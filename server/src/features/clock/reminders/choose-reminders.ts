@@ -1,6 +1,6 @@
 import { REMINDER_KINDS, type ReminderChoices } from '@attendance/contract';
 import { eq } from 'drizzle-orm';
-import { insertAll, inTransaction, reminderChoices } from '../../../db';
+import { insertAll, inTransaction, reminderChoices } from '#db';
 import type { UseCase } from '../../../feature';
 
 const ALL_ON: ReminderChoices = { notStarted: true, stillOnShift: true, notArrivedDigest: true };

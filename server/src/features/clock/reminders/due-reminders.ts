@@ -2,8 +2,6 @@ import { REMINDER_DELAY_MINUTES, REMINDER_KINDS, type ReminderKind } from '@atte
 import { MINUTE, type Instant, type Span } from '@attendance/domain/calendar';
 import type { CurrentAttendance } from '../attendance';
 
-type PersonToday = CurrentAttendance['people'][number];
-
 export interface DueReminders {
   /** The members whom each kind is about. */
   about: Record<ReminderKind, string[]>;
@@ -12,10 +10,14 @@ export interface DueReminders {
 }
 
 /** The reminders whose time came after `since` and by `now`, and whose cause still holds. */
-export function dueReminders(people: PersonToday[], since: Instant, now: Instant): DueReminders {
+export async function dueReminders(
+  people: AsyncIterable<CurrentAttendance>,
+  since: Instant,
+  now: Instant,
+): Promise<DueReminders> {
   const about: DueReminders['about'] = { notStarted: [], stillOnShift: [], notArrivedDigest: [] };
   let nextAt = Infinity;
-  for (const person of people) {
+  for await (const person of people) {
     const blocks = person.days.flatMap(({ due }) => due);
     for (const kind of REMINDER_KINDS) {
       const isAboutEnd = kind === 'stillOnShift';
@@ -34,12 +36,17 @@ export function dueReminders(people: PersonToday[], since: Instant, now: Instant
   return { about, nextAt };
 }
 
-function isMissing({ shifts }: PersonToday, block: Span, now: Instant): boolean {
+function isMissing({ shifts }: CurrentAttendance, block: Span, now: Instant): boolean {
   return now < block.endAt && shifts.every(({ endAt }) => (endAt ?? Infinity) <= block.startAt);
 }
 
 /** A shift that began after the block, or that has run into the next one, was not forgotten. */
-function staysOn({ shifts }: PersonToday, block: Span, blocks: Span[], now: Instant): boolean {
+function staysOn(
+  { shifts }: CurrentAttendance,
+  block: Span,
+  blocks: Span[],
+  now: Instant,
+): boolean {
   return (
     shifts.some(({ startAt, endAt }) => endAt === null && startAt < block.endAt) &&
     !blocks.some(({ startAt, endAt }) => startAt <= now && now < endAt)

@@ -1,14 +1,15 @@
 import type { ReminderKind } from '@attendance/contract';
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import {
+  matching,
   members,
   pushDevices,
   reminderChoices,
   type CompanyRow,
   type Transaction,
-} from '../../../db';
+} from '#db';
 import { queuePushes, type NewPush } from '../../messaging/pushes';
 import { loadHolidays } from '../../terms/holidays';
 import { readCurrentAttendance } from '../attendance';
@@ -26,8 +27,12 @@ export async function remindCompany(
   doneThrough: Instant,
   now: Instant,
 ): Promise<Instant> {
-  const { people } = await readCurrentAttendance(tx, company, now);
-  const { about, nextAt } = dueReminders(people, Math.max(doneThrough, now - SHELF_LIFE), now);
+  const people = readCurrentAttendance(tx, company, now);
+  const { about, nextAt } = await dueReminders(
+    people,
+    Math.max(doneThrough, now - SHELF_LIFE),
+    now,
+  );
   const isAnyDue = Object.values(about).some((ids) => ids.length > 0);
   if (isAnyDue && !(await isHoliday(tx, company, now)))
     await queuePushes(tx, await pushesFor(tx, company.id, about, now), now);
@@ -52,11 +57,8 @@ async function pushesFor(
     .selectDistinct({ id: members.id, role: members.role, turnedOff: reminderChoices.kind })
     .from(members)
     .innerJoin(pushDevices, eq(pushDevices.userId, members.userId))
-    .leftJoin(
-      reminderChoices,
-      and(eq(reminderChoices.userId, members.userId), eq(reminderChoices.isOn, false)),
-    )
-    .where(and(eq(members.companyId, companyId), eq(members.isActive, 1)));
+    .leftJoin(reminderChoices, matching(reminderChoices, { userId: members.userId, isOn: false }))
+    .where(matching(members, { companyId, isActive: 1 }));
   const roles = new Map(withDevices.map(({ id, role }) => [id, role]));
   const unwanted = new Set(withDevices.map(({ id, turnedOff }) => `${id}:${turnedOff}`));
 

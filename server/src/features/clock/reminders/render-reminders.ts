@@ -1,6 +1,6 @@
 import { REMINDER_DELAY_MINUTES, type Language, type ReminderKind } from '@attendance/contract';
 import { and, inArray } from 'drizzle-orm';
-import { members } from '../../../db';
+import { members } from '#db';
 import { listNames, type PushRenderer } from '../../messaging/pushes';
 
 type Text = { title: string; body: string };

@@ -1,7 +1,7 @@
 import { REMINDER_DELAY_MINUTES } from '@attendance/contract';
 import { DAY, MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, eq, exists, gt, isNull, lte, or, type SQL } from 'drizzle-orm';
-import { companies, inTransaction, members, pushDevices, reminderRounds } from '../../../db';
+import { companies, inTransaction, matching, members, pushDevices, reminderRounds } from '#db';
 import type { Job } from '../../../feature';
 import type { Services } from '../../../services';
 import { remindCompany } from './remind-company';
@@ -21,7 +21,7 @@ export const remindersJob: Job = {
       .select({ id: members.id })
       .from(members)
       .innerJoin(pushDevices, eq(pushDevices.userId, members.userId))
-      .where(and(eq(members.companyId, companies.id), eq(members.isActive, 1)));
+      .where(matching(members, { companyId: companies.id, isActive: 1 }));
     const waiting = await db
       .select({ id: companies.id, timeZone: companies.timeZone, nextAt: reminderRounds.nextAt })
       .from(companies)

@@ -1,6 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
+import type { Punch } from '@attendance/domain/punches';
+import { newId, shiftRequests, type RequestRow, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { newId, shiftRequests, type RequestRow, type Transaction } from '../../../db';
 import { raiseAlerts } from '../../messaging/alerts';
 
 export type RequestDraft = Pick<RequestRow, 'at'> &
@@ -31,4 +32,14 @@ export async function fileRequest(
   const about = { shiftId: ask.shiftId ?? null, at: ask.at, details: { requestId: id } };
   await raiseAlerts(tx, [{ ...member, ...about, kind: 'request_made' }], now);
   return id;
+}
+
+/**
+ * Hold the member's row. It is never refused, since nobody is there to be told: even one on a locked
+ * day reaches a manager.
+ */
+export async function fileKioskRequest(tx: Transaction, punch: Punch & MemberKey): Promise<void> {
+  const { companyId, memberId, zoneId, kind, happenedAt: at, arrivedAt: now } = punch;
+  const draft = { at, zoneId, punchEdge: kind === 'start' ? kind : 'end', punchAt: at } as const;
+  await fileRequest({ tx, member: { companyId, memberId }, now }, 'kiosk_punch', draft);
 }

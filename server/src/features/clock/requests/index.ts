@@ -3,12 +3,11 @@ import { listRequests } from './list-requests';
 
 export const requestsFeature: Feature = { useCases: { listRequests } };
 
-export { fileRequest, type RequestDraft, type Requester } from './file-request';
+export { fileKioskRequest, fileRequest, type RequestDraft, type Requester } from './file-request';
 export { findRequests, presentRequest, showRequest } from './list-requests';
 export {
   countOpenRequestsBefore,
-  isOpenRefusal,
   isOpenRequest,
-  loosePunch,
   punchOf,
+  readUndecidedKioskPunches,
 } from './open-requests';

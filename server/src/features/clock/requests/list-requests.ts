@@ -1,7 +1,7 @@
 import { FORMER_EMPLOYEE, type ShiftRequest } from '@attendance/contract';
 import { isoOrNull, toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
-import { members, shiftRequests, type Queryable, type RequestRow } from '../../../db';
+import { matching, members, shiftRequests, type Queryable, type RequestRow } from '#db';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 import { found } from '../../../refusal';
@@ -32,10 +32,7 @@ export function findRequests(
   return db
     .select({ request: shiftRequests, deciderName: members.displayName })
     .from(shiftRequests)
-    .leftJoin(
-      members,
-      and(eq(members.companyId, companyId), eq(members.id, shiftRequests.deciderId)),
-    )
+    .leftJoin(members, matching(members, { companyId, id: shiftRequests.deciderId }))
     .where(and(eq(shiftRequests.companyId, companyId), which))
     .orderBy(desc(shiftRequests.id))
     .limit(ROWS_FOR_A_PAGE);

@@ -1,20 +1,29 @@
 import type { Instant } from '@attendance/domain/calendar';
 import type { LoosePunch } from '@attendance/domain/corrections';
-import type { PunchKind } from '@attendance/domain/punches';
 import { and, count, eq, lt, or, type SQL } from 'drizzle-orm';
-import { alerts, shiftRequests, shifts, type Queryable, type RequestRow } from '../../../db';
+import { matching, shiftRequests, shifts, type Queryable, type RequestRow } from '#db';
+import type { MemberKey } from '../../../callers';
 
 export function isOpenRequest(companyId: string): SQL | undefined {
-  return and(eq(shiftRequests.companyId, companyId), eq(shiftRequests.status, 'open'));
+  return matching(shiftRequests, { companyId, status: 'open' });
 }
 
-/** The alert of a refused punch that nobody has dealt with. */
-export function isOpenRefusal(companyId: string): SQL | undefined {
-  return and(eq(alerts.companyId, companyId), eq(alerts.needsReview, true));
-}
-
-export function loosePunch(kind: PunchKind | undefined, at: Instant): LoosePunch {
-  return { edge: kind === 'start' ? 'start' : 'end', at };
+/** For each member who has one, the time of their latest kiosk punch that waits for a manager. */
+export async function readUndecidedKioskPunches(
+  db: Queryable,
+  people: readonly MemberKey[],
+): Promise<Map<string, Instant | null>> {
+  if (people.length === 0) return new Map();
+  const { memberId, punchAt, kind } = shiftRequests;
+  const isTheirs = people.map((person) =>
+    and(isOpenRequest(person.companyId), eq(memberId, person.memberId)),
+  );
+  const rows = await db
+    .select({ memberId, punchAt })
+    .from(shiftRequests)
+    .where(and(or(...isTheirs), eq(kind, 'kiosk_punch')))
+    .orderBy(punchAt);
+  return new Map(rows.map((row) => [row.memberId, row.punchAt]));
 }
 
 export function punchOf({ punchEdge, punchAt }: RequestRow): LoosePunch | null {
@@ -29,7 +38,7 @@ export async function countOpenRequestsBefore(
   const [row] = await db
     .select({ count: count() })
     .from(shiftRequests)
-    .leftJoin(shifts, and(eq(shifts.companyId, companyId), eq(shifts.id, shiftRequests.shiftId)))
+    .leftJoin(shifts, matching(shifts, { companyId, id: shiftRequests.shiftId }))
     .where(
       and(isOpenRequest(companyId), or(lt(shiftRequests.at, endAt), lt(shifts.startAt, endAt))),
     );

@@ -1,8 +1,8 @@
 import { MINUTE } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
 import { and, eq, inArray, lte } from 'drizzle-orm';
+import { companies, inTransaction, prepared, shifts, type Slots } from '#db';
 import type { MemberKey } from '../../../callers';
-import { companies, inTransaction, prepared, shifts, type Slots } from '../../../db';
 import type { AnyUseCase, Job } from '../../../feature';
 import type { Services } from '../../../services';
 import { withTimecards } from './with-timecards';

@@ -5,7 +5,7 @@ import { listShifts } from './list-shifts';
 export const shiftsFeature: Feature = { useCases: { listShifts }, jobs: [overdueShiftsJob] };
 
 export { closingOverdueShifts } from './close-overdue-shifts';
-export { isLockedAt } from './is-locked-at';
+export { lockedUntilFor } from './locked-until';
 export { presentShift } from './present-shift';
 export {
   readBriefShifts,
@@ -14,6 +14,7 @@ export {
   type BriefShift,
   type ShiftReader,
 } from './read-shifts';
+export { saveTimecards } from './save-timecards';
 export { Timecard, type Actor } from './timecard';
 export { transferShifts } from './transfer-shifts';
-export { withTimecard, withTimecards } from './with-timecards';
+export { loadTimecards, withTimecard, withTimecards } from './with-timecards';

@@ -1,6 +1,6 @@
 import { rangeOf } from '@attendance/contract';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { memberInView } from '../../company/memberships';
 import { presentShift } from './present-shift';

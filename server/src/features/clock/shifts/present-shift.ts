@@ -1,6 +1,6 @@
 import type { Shift } from '@attendance/contract';
 import { isoOrNull, toIso } from '@attendance/domain/calendar';
-import type { ShiftRow } from '../../../db';
+import type { ShiftRow } from '#db';
 
 export function presentShift(shift: ShiftRow): Shift {
   const { id, memberId, zoneId, startMethod, endMethod, flags, needsReview } = shift;

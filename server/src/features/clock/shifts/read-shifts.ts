@@ -2,16 +2,8 @@ import type { Span } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
 import { and, eq, gt, gte, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { inList, prepared, shifts, type Queryable, type ShiftRow, type Slots } from '#db';
 import type { MemberKey } from '../../../callers';
-import {
-  inList,
-  prepared,
-  selectPlain,
-  shifts,
-  type Queryable,
-  type ShiftRow,
-  type Slots,
-} from '../../../db';
 
 export type BriefShift = PayShift & { memberId: string };
 
@@ -45,24 +37,14 @@ export const readWholeShifts: ShiftReader<ShiftRow> = prepared((db, which: Shift
     .orderBy(...AS_ON_DISK),
 );
 
-const readBriefRows = prepared((db, which: ShiftSlots) =>
-  selectPlain(db, { memberId, id, startAt, endAt, needsReview }, (select) =>
-    select
-      .from(shifts, { forceIndex: 'PRIMARY' })
-      .where(isWanted(which))
-      .orderBy(...AS_ON_DISK),
-  ),
-);
-
 /** Only what pay and attendance need, which is much quicker to read. */
-export const readBriefShifts: ShiftReader<BriefShift> = async (db, which) =>
-  (await readBriefRows(db, which)).map((row) => ({
-    memberId: row.memberId,
-    id: row.id,
-    startAt: row.startAt,
-    endAt: row.endAt,
-    needsReview: row.needsReview === 1,
-  }));
+export const readBriefShifts: ShiftReader<BriefShift> = prepared((db, which: ShiftSlots) =>
+  db
+    .select({ memberId, id, startAt, endAt, needsReview })
+    .from(shifts, { forceIndex: 'PRIMARY' })
+    .where(isWanted(which))
+    .orderBy(...AS_ON_DISK),
+);
 
 export function shiftsDuring(db: Queryable, member: MemberKey, span: Span): Promise<ShiftRow[]> {
   return readWholeShifts(db, {

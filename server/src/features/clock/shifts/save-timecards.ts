@@ -10,7 +10,7 @@ import {
   type ShiftRow,
   type Slots,
   type Transaction,
-} from '../../../db';
+} from '#db';
 import { raiseAlerts } from '../../messaging/alerts';
 import type { Timecard } from './timecard';
 

@@ -1,16 +1,14 @@
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
 import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
-import { inList, members, prepared, shifts, users, type Queryable, type Slots } from '../../../db';
+import { inList, members, prepared, shifts, users, type Queryable, type Slots } from '#db';
 
 type Holders = Slots<'companyIds' | 'memberIds'>;
 
 const { companyId, id: memberId, userId, status, lockedUntil } = members;
 
 /** A subquery, because `for update` would lock a joined account too. */
-const consentOf = (db: Queryable): SQL<boolean> =>
-  sql`${db.select({ given: users.locationConsent }).from(users).where(eq(users.id, userId))}`.mapWith(
-    Boolean,
-  );
+const consentOf = (db: Queryable): SQL<0 | 1 | null> =>
+  sql`${db.select({ given: users.locationConsent }).from(users).where(eq(users.id, userId))}`;
 
 const selectHolders = (db: Queryable, { companyIds, memberIds }: Holders) =>
   db

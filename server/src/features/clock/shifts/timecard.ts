@@ -6,18 +6,12 @@ import {
   type ActorKind,
   type ShiftAction,
 } from '@attendance/domain/shifts';
+import { newId, type CompanyRow, type HistoryRow, type MemberRow, type ShiftRow } from '#db';
 import type { MemberKey } from '../../../callers';
-import {
-  newId,
-  type CompanyRow,
-  type HistoryRow,
-  type MemberRow,
-  type ShiftRow,
-} from '../../../db';
 import { invalidInput, Refusal } from '../../../refusal';
-import type { NewAlert } from '../../messaging/alerts';
 import { periodLocked } from '../../company/profile';
-import { isLockedAt } from './is-locked-at';
+import type { NewAlert } from '../../messaging/alerts';
+import { lockedUntilFor } from './locked-until';
 
 export interface Actor {
   kind: ActorKind;
@@ -31,7 +25,7 @@ export interface Cause {
 }
 
 export type CardHolder = MemberKey &
-  Pick<MemberRow, 'userId' | 'status' | 'lockedUntil'> & { locationConsent: boolean };
+  Pick<MemberRow, 'userId' | 'status' | 'lockedUntil'> & { locationConsent: 0 | 1 | null };
 
 type NewShift = Pick<ShiftRow, 'zoneId' | 'startAt' | 'startMethod' | 'flags'> &
   Partial<Pick<ShiftRow, 'endAt' | 'endMethod'>>;
@@ -168,6 +162,6 @@ export class Timecard {
   }
 
   private assertUnlocked({ startAt }: ShiftRow): void {
-    if (isLockedAt(this.company, this.member, startAt)) throw periodLocked(this.company);
+    if (startAt < lockedUntilFor(this.company, this.member)) throw periodLocked(this.company);
   }
 }

@@ -1,7 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { and, eq } from 'drizzle-orm';
+import { matching, shiftHistory, shifts, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { shiftHistory, shifts, type Transaction } from '../../../db';
 import { Refusal } from '../../../refusal';
 import type { Actor } from './timecard';
 import { withTimecard } from './with-timecards';
@@ -28,14 +28,12 @@ export async function transferShifts(
       );
 
     // The card saves them as new rows, so the old ones go first. It holds no voided shifts.
-    const ofSource = and(eq(shifts.companyId, from.companyId), eq(shifts.memberId, from.memberId));
+    const ofSource = matching(shifts, { companyId: from.companyId, memberId: from.memberId });
     await tx.delete(shifts).where(and(ofSource, eq(shifts.voided, false)));
     await tx.update(shifts).set({ memberId }).where(ofSource);
     await tx
       .update(shiftHistory)
       .set({ memberId })
-      .where(
-        and(eq(shiftHistory.companyId, from.companyId), eq(shiftHistory.memberId, from.memberId)),
-      );
+      .where(matching(shiftHistory, { companyId: from.companyId, memberId: from.memberId }));
   });
 }

@@ -1,6 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
+import { readCompanies, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { readCompanies, type Transaction } from '../../../db';
 import { groupByMember } from '../../../lib/group-by';
 import { found } from '../../../refusal';
 import { saveTimecards } from './save-timecards';
@@ -15,13 +15,12 @@ interface TimecardScope {
   skipBusy?: boolean;
 }
 
-/** The one write path for shifts: locks the members, lets `work` change their cards, and saves them. */
-export async function withTimecards<Result>(
+/** Locks the members and reads their shifts. Every change to a shift is made on such a card, and then saved. */
+export async function loadTimecards(
   tx: Transaction,
   keys: readonly MemberKey[],
   { now, since, skipBusy }: TimecardScope,
-  work: (cards: Timecard[]) => Result | Promise<Result>,
-): Promise<Result> {
+): Promise<Timecard[]> {
   const ids = {
     companyIds: keys.map((key) => key.companyId),
     memberIds: keys.map((key) => key.memberId),
@@ -32,12 +31,21 @@ export async function withTimecards<Result>(
     readShiftsSince(tx, { ...ids, since }).then(groupByMember),
   ]);
 
-  const cards = holders.map((holder) => {
+  return holders.map((holder) => {
     const company = found(companyRows.filter(({ id }) => id === holder.companyId));
     return new Timecard(holder, company, shiftsOf.get(holder.memberId) ?? [], now);
   });
+}
+
+export async function withTimecards<Result>(
+  tx: Transaction,
+  keys: readonly MemberKey[],
+  scope: TimecardScope,
+  work: (cards: Timecard[]) => Result | Promise<Result>,
+): Promise<Result> {
+  const cards = await loadTimecards(tx, keys, scope);
   const result = await work(cards);
-  await saveTimecards(tx, cards, now);
+  await saveTimecards(tx, cards, scope.now);
   return result;
 }
 

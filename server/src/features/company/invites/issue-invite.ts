@@ -1,7 +1,7 @@
 import type { Reply } from '@attendance/contract';
 import { DAY, toIso, type Instant } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
-import { companies, inTransaction, isDuplicateKey, lockCompany, type Queryable } from '../../../db';
+import { companies, inTransaction, isDuplicateKey, lockCompany, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { randomReadableCode } from '../../../lib/secrets';
 

@@ -1,18 +1,19 @@
 import type { Reply } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import type { MemberKey } from '../../../callers';
 import {
   companies,
   inTransaction,
+  matching,
   members,
   shifts,
   users,
   type Queryable,
   type Transaction,
-} from '../../../db';
+} from '#db';
+import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
-import { found, Refusal } from '../../../refusal';
+import { assertFound, found } from '../../../refusal';
 import { isMember, lockUnattachedUser } from '../memberships';
 
 export const listOffers: UseCase<'listOffers'> = async ({ db }, { caller }) => {
@@ -41,11 +42,11 @@ export const acceptOffer: UseCase<'acceptOffer'> = (
   });
 
 export const declineOffer: UseCase<'declineOffer'> = async ({ db }, { caller, params }) => {
-  const [{ affectedRows }] = await db
+  await db
     .update(members)
     .set({ email: null, claimedAt: null })
-    .where(and(isOfferedTo(db, caller.userId), eq(members.id, params.id)));
-  if (affectedRows === 0) throw new Refusal('not_found');
+    .where(and(isOfferedTo(db, caller.userId), eq(members.id, params.id)))
+    .then(assertFound);
 };
 
 /** A mistyped address must not show a stranger someone's pay, so a row with shifts is only claimed. */
@@ -60,7 +61,7 @@ export async function takeOver(
   const [shift] = await tx
     .select({ id: shifts.id })
     .from(shifts)
-    .where(and(eq(shifts.companyId, offer.companyId), eq(shifts.memberId, offer.memberId)))
+    .where(matching(shifts, { companyId: offer.companyId, memberId: offer.memberId }))
     .limit(1);
   await tx
     .update(members)

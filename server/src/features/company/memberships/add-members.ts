@@ -1,6 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { and, eq } from 'drizzle-orm';
-import { employments, insertAll, members, users, type Transaction } from '../../../db';
+import { eq } from 'drizzle-orm';
+import { employments, insertAll, matching, members, users, type Transaction } from '#db';
 import { Refusal } from '../../../refusal';
 
 type NewMember = Omit<typeof members.$inferInsert, 'status' | 'joinedAt'>;
@@ -29,7 +29,7 @@ export async function lockUnattachedUser(
 ): Promise<typeof users.$inferSelect> {
   const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('update');
   if (!user) throw new Refusal('unauthenticated');
-  if (await tx.$count(members, and(eq(members.userId, userId), eq(members.isActive, 1)))) {
+  if (await tx.$count(members, matching(members, { userId, isActive: 1 }))) {
     throw new Refusal('already_member');
   }
   return user;

@@ -1,7 +1,7 @@
 import type { Role } from '@attendance/contract';
 import { and, eq } from 'drizzle-orm';
+import { inList, members, prepared, type Slots } from '#db';
 import type { MemberKey } from '../../../callers';
-import { inList, members, prepared, type Slots } from '../../../db';
 import { onceEach } from '../../../lib/once-each';
 import { batched } from '../../../pacing/batched';
 import type { Services } from '../../../services';

@@ -1,13 +1,9 @@
-import { sortInTurns } from '../../../pacing/in-turns';
+import { byName, type NamedPerson } from '@attendance/domain/typed';
+import { sortPaced } from '../../../pacing/paced';
 
-const alphabet = new Intl.Collator('en', { numeric: true });
-
-/** The order of people in the team list and in every report, a locked one included. */
-export function sortByName<Person extends { id: string; displayName: string }>(
-  people: readonly Person[],
+export async function sortByName<Person extends NamedPerson>(
+  people: Person[],
+  alphabet?: string,
 ): Promise<Person[]> {
-  return sortInTurns(
-    people,
-    (a, b) => alphabet.compare(a.displayName, b.displayName) || (a.id < b.id ? -1 : 1),
-  );
+  return people.length > 1 ? sortPaced(people, byName(alphabet)) : people;
 }

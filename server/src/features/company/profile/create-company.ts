@@ -1,4 +1,4 @@
-import { companies, inTransaction, newId, readCompany } from '../../../db';
+import { companies, inTransaction, newId, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { randomToken } from '../../../lib/secrets';
 import { addMembers, lockUnattachedUser } from '../memberships';

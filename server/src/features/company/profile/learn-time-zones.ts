@@ -1,5 +1,5 @@
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { companies, type Queryable } from '../../../db';
+import { companies, type Queryable } from '#db';
 
 /** A zone's offsets take up to a tenth of a second to work out, which no punch should wait for. */
 export async function learnTimeZones(db: Queryable): Promise<void> {

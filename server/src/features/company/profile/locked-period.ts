@@ -1,5 +1,5 @@
 import { addDays, type DateRange, type LocalDate } from '@attendance/domain/calendar';
-import type { CompanyRow } from '../../../db';
+import type { CompanyRow } from '#db';
 import { Refusal } from '../../../refusal';
 
 export function periodLocked({ lockedThrough }: CompanyRow): Refusal {

@@ -1,7 +1,7 @@
 import type { Company } from '@attendance/contract';
 import { DAY, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import type { CompanyRow } from '../../../db';
+import type { CompanyRow } from '#db';
 
 const OFFSETS_AHEAD = 2 * 366 * DAY;
 

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { companies, inTransaction, lockCompany, shifts } from '../../../db';
+import { companies, inTransaction, lockCompany, shifts } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { knownCurrency, knownTimeZone } from './locale-choices';

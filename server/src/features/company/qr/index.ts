@@ -3,4 +3,4 @@ import { getCurrentQr, replaceStaticQr } from './show-qr';
 
 export const qrFeature: Feature = { useCases: { getCurrentQr, replaceStaticQr } };
 
-export { assertValidQr, minutesAccepted, newStaticToken, qrCodeAt, rotatingToken } from './qr-code';
+export { checkQr, minutesAccepted, newStaticToken, qrCodeAt, rotatingToken } from './qr-code';

@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { QrCode } from '@attendance/contract';
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
-import { readQrPayload } from '@attendance/domain/punches';
-import type { CompanyRow } from '../../../db';
+import { readQrPayload, type ScanVerdict } from '@attendance/domain/punches';
+import type { CompanyRow } from '#db';
 import { keyedHash, sameSecret } from '../../../lib/secrets';
-import { Refusal } from '../../../refusal';
 
 export function newStaticToken(): string {
   return randomBytes(16).toString('hex');
@@ -34,11 +33,12 @@ export function qrCodeAt(company: CompanyRow, now: Instant): QrCode {
 }
 
 /** Judged at the time of the scan and not of its arrival, so that a scan made offline stays good. */
-export function assertValidQr(company: CompanyRow, payload: string, scannedAt: Instant): void {
+export function checkQr(company: CompanyRow, payload: string, scannedAt: Instant): ScanVerdict {
   const { companyId, token } = readQrPayload(payload) ?? {};
-  if (!token) throw new Refusal('qr_invalid');
-  if (companyId !== company.id) throw new Refusal('wrong_company');
-  if (!minutesAccepted(scannedAt).some((instant) => sameSecret(token, tokenAt(company, instant)))) {
-    throw new Refusal('qr_invalid');
-  }
+  if (!token) return 'qr_invalid';
+  if (companyId !== company.id) return 'wrong_company';
+  const isCurrent = minutesAccepted(scannedAt).some((at) =>
+    sameSecret(token, tokenAt(company, at)),
+  );
+  return isCurrent ? 'valid' : 'qr_invalid';
 }

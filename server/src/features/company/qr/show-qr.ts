@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { companies, readCompany } from '../../../db';
+import { companies, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { newStaticToken, qrCodeAt } from './qr-code';
 

@@ -1,5 +1,4 @@
-import { and, eq } from 'drizzle-orm';
-import { inTransaction, zones, type Database, type ZoneRow } from '../../../db';
+import { inTransaction, matching, zones, type Database, type ZoneRow } from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 
@@ -16,7 +15,7 @@ function changeZone(
   id: string,
   changes: Partial<ZoneRow>,
 ): Promise<ZoneRow> {
-  const isZone = and(eq(zones.companyId, companyId), eq(zones.id, id), eq(zones.archived, false));
+  const isZone = matching(zones, { companyId, id, archived: false });
   return inTransaction(db, async (tx) => {
     const zone = {
       ...found(await tx.select().from(zones).where(isZone).for('update')),

@@ -1,5 +1,5 @@
 import { MAX_ZONES } from '@attendance/contract';
-import { inTransaction, lockCompany, newId, zones } from '../../../db';
+import { inTransaction, lockCompany, newId, zones } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { zonesInUse } from './list-zones';

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { inList, prepared, zones, type Queryable, type Slots, type ZoneRow } from '../../../db';
+import { inList, prepared, zones, type Queryable, type Slots, type ZoneRow } from '#db';
 import type { UseCase } from '../../../feature';
 
 const readZones = prepared((db, { companyIds, archived }: Slots<'companyIds', 'archived'>) =>

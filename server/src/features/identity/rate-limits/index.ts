@@ -1,1 +1,7 @@
-export { limitFailures, refund, spend, type RateLimit } from './rate-limit';
+export {
+  countIfAllowed,
+  countOrRefuse,
+  limitFailures,
+  uncount,
+  type RateLimit,
+} from './rate-limit';

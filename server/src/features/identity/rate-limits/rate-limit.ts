@@ -1,12 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import {
-  rateLimits,
-  insertAll,
-  inTransaction,
-  type Queryable,
-  type Transaction,
-} from '../../../db';
+import { insertAll, inTransaction, rateLimits, type Queryable, type Transaction } from '#db';
 import { found, Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
 
@@ -18,45 +12,50 @@ export interface RateLimit {
   withinMs: number;
 }
 
-/** Counts one more, or refuses with `rate_limited`. Others wait their turn until the commit. */
-export async function spend(
+/** Counts one more and returns 0, or else how long to wait. Others wait their turn until the commit. */
+export async function countIfAllowed(
   tx: Transaction,
   { key, times, withinMs }: RateLimit,
   now: Instant,
-): Promise<void> {
+): Promise<number> {
   const fresh = { key, spent: 0, resetsAt: now + withinMs };
   await insertAll(tx, rateLimits, [fresh], [rateLimits.key]);
   const stored = found(await tx.select().from(rateLimits).where(eq(rateLimits.key, key)));
   const { spent, resetsAt } = stored.spent > 0 && stored.resetsAt > now ? stored : fresh;
-  if (spent >= times) throw new Refusal('rate_limited', { retryAfterMs: resetsAt - now });
+  if (spent >= times) return resetsAt - now;
   await tx
     .update(rateLimits)
     .set({ spent: spent + 1, resetsAt })
     .where(eq(rateLimits.key, key));
+  return 0;
 }
 
-export async function refund(db: Queryable, { key }: RateLimit): Promise<void> {
+export async function countOrRefuse(
+  tx: Transaction,
+  limit: RateLimit,
+  now: Instant,
+): Promise<void> {
+  const retryAfterMs = await countIfAllowed(tx, limit, now);
+  if (retryAfterMs > 0) throw new Refusal('rate_limited', { retryAfterMs });
+}
+
+export async function uncount(db: Queryable, { key }: RateLimit): Promise<void> {
   await db
     .update(rateLimits)
     .set({ spent: sql`${rateLimits.spent} - 1` })
     .where(and(eq(rateLimits.key, key), gt(rateLimits.spent, 0)));
 }
 
-/**
- * Runs a guess at a secret in a transaction. A wrong guess *returns* its refusal, which is thrown
- * once the failure has been counted and committed.
- */
-export async function limitFailures<Result>(
+/** Runs a guess at a secret in a transaction. A wrong one returns null, and is counted. */
+export function limitFailures<Result>(
   { db, clock }: Services,
   limit: RateLimit,
-  guess: (tx: Transaction) => Promise<Result | Refusal>,
-): Promise<Result> {
-  const outcome = await inTransaction(db, async (tx) => {
-    await spend(tx, limit, clock());
+  guess: (tx: Transaction) => Promise<Result | null>,
+): Promise<Result | null> {
+  return inTransaction(db, async (tx) => {
+    await countOrRefuse(tx, limit, clock());
     const result = await guess(tx);
-    if (!(result instanceof Refusal)) await refund(tx, limit);
+    if (result !== null) await uncount(tx, limit);
     return result;
   });
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
 }

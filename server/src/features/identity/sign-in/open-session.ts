@@ -1,6 +1,6 @@
 import type { Reply } from '@attendance/contract';
 import { toIso, type Instant } from '@attendance/domain/calendar';
-import { sessions, type Queryable } from '../../../db';
+import { sessions, type Queryable } from '#db';
 import { hashToken, randomToken } from '../../../lib/secrets';
 import { SESSION_LIFETIME } from './session-cache';
 

@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { HOUR, MINUTE } from '@attendance/domain/calendar';
-import { inTransaction, signInCodes } from '../../../db';
+import { inTransaction, signInCodes } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { refund, spend } from '../rate-limits';
+import { countOrRefuse, uncount } from '../rate-limits';
 import { CODE_MINUTES, hashAddress, hashCode, TRIES_PER_CODE } from './sign-in-code';
 import { signInMail } from './sign-in-mail';
 
@@ -18,7 +18,7 @@ export const requestCode: UseCase<'requestCode'> = async (
   const code = String(randomInt(1_000_000)).padStart(6, '0');
 
   await inTransaction(db, async (tx) => {
-    await spend(tx, sends, clock());
+    await countOrRefuse(tx, sends, clock());
     const set = {
       codeHash: hashCode(secret, email, code),
       triesLeft: TRIES_PER_CODE,
@@ -34,7 +34,7 @@ export const requestCode: UseCase<'requestCode'> = async (
     await mailer.send({ to: email, ...signInMail[language](code) });
   } catch (error) {
     log.error({ error }, 'A sign-in code could not be mailed');
-    await refund(db, sends);
+    await uncount(db, sends);
     throw new Refusal('unavailable', { detail: 'The mail server did not take the message.' });
   }
 };

@@ -1,8 +1,8 @@
 import { DAY, MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, gt, inArray } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { sessionRevocations, sessions } from '#db';
 import type { UserCaller } from '../../../callers';
-import { sessionRevocations, sessions } from '../../../db';
 import { onceEach } from '../../../lib/once-each';
 import { hashToken } from '../../../lib/secrets';
 import { batched } from '../../../pacing/batched';

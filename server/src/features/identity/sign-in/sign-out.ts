@@ -1,11 +1,5 @@
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
-import {
-  inTransaction,
-  pushDevices,
-  sessionRevocations,
-  sessions,
-  type Transaction,
-} from '../../../db';
+import { inTransaction, pushDevices, sessionRevocations, sessions, type Transaction } from '#db';
 import type { UseCase } from '../../../feature';
 import type { Services } from '../../../services';
 import { forgetCachedSessions } from './session-cache';

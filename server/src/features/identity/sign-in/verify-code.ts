@@ -1,6 +1,6 @@
 import { DAY } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
-import { newId, signInCodes, users } from '../../../db';
+import { newId, signInCodes, users } from '#db';
 import type { UseCase } from '../../../feature';
 import { sameSecret } from '../../../lib/secrets';
 import { Refusal } from '../../../refusal';
@@ -8,22 +8,22 @@ import { limitFailures } from '../rate-limits';
 import { openSession } from './open-session';
 import { hashAddress, hashCode } from './sign-in-code';
 
-export const verifyCode: UseCase<'verifyCode'> = (services, { body }) => {
+export const verifyCode: UseCase<'verifyCode'> = async (services, { body }) => {
   const { email, code, displayName, language = 'en' } = body;
   const addressHash = hashAddress(services.secret, email);
   const ofAddress = eq(signInCodes.addressHash, addressHash);
   const failures = { key: `code-failures:${addressHash}`, times: 20, withinMs: DAY };
 
-  return limitFailures(services, failures, async (tx) => {
+  const session = await limitFailures(services, failures, async (tx) => {
     const now = services.clock();
     const [sent] = await tx.select().from(signInCodes).where(ofAddress).for('update');
-    if (!sent || sent.triesLeft === 0 || sent.expiresAt <= now) return new Refusal('code_invalid');
+    if (!sent || sent.triesLeft === 0 || sent.expiresAt <= now) return null;
     if (!sameSecret(sent.codeHash, hashCode(services.secret, email, code))) {
       await tx
         .update(signInCodes)
         .set({ triesLeft: sent.triesLeft - 1 })
         .where(ofAddress);
-      return new Refusal('code_invalid');
+      return null;
     }
 
     const [known] = await tx
@@ -40,4 +40,6 @@ export const verifyCode: UseCase<'verifyCode'> = (services, { body }) => {
     await tx.delete(signInCodes).where(ofAddress);
     return openSession(tx, userId, now);
   });
+  if (!session) throw new Refusal('code_invalid');
+  return session;
 };

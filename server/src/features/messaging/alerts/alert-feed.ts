@@ -1,16 +1,17 @@
 import { MAX_UNREAD_COUNT, type Language } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, gt, lt, ne } from 'drizzle-orm';
-import type { MemberCaller, MemberKey } from '../../../callers';
 import {
   alertReads,
   alerts,
+  matching,
   members,
   prepared,
   users,
   type Database,
   type Slots,
-} from '../../../db';
+} from '#db';
+import type { MemberCaller, MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 import { found } from '../../../refusal';
@@ -28,11 +29,8 @@ const readReader = prepared((db, { companyId, memberId }: Slots<keyof MemberKey>
     .select({ language: users.language, throughAlertId: alertReads.throughAlertId })
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
-    .leftJoin(
-      alertReads,
-      and(eq(alertReads.companyId, companyId), eq(alertReads.memberId, memberId)),
-    )
-    .where(and(eq(members.companyId, companyId), eq(members.id, memberId))),
+    .leftJoin(alertReads, matching(alertReads, { companyId, memberId }))
+    .where(matching(members, { companyId, id: memberId })),
 );
 
 /** Those of the member named, or else those for managers. */

@@ -1,5 +1,5 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { alertReads, alerts } from '../../../db';
+import { sql } from 'drizzle-orm';
+import { alertReads, alerts, matching } from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 
@@ -9,7 +9,7 @@ export const markAlertsRead: UseCase<'markAlertsRead'> = async ({ db }, { caller
     await db
       .select({ id: alerts.id })
       .from(alerts)
-      .where(and(eq(alerts.companyId, companyId), eq(alerts.id, params.id))),
+      .where(matching(alerts, { companyId, id: params.id })),
   );
   await db
     .insert(alertReads)

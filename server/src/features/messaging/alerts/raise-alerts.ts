@@ -1,5 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { insertAll, alerts, newId, type AlertRow, type Transaction } from '../../../db';
+import { alerts, insertAll, newId, type AlertRow, type Transaction } from '#db';
 import { queuePushes, type NewPush } from '../pushes';
 import { isForManagers, OWN_DOING } from './audiences';
 
@@ -19,7 +19,6 @@ export async function raiseAlerts(
     id: newId(now),
     raisedAt: now,
     forManagers: isForManagers(alert.kind),
-    needsReview: alert.kind === 'punch_refused',
   }));
   await insertAll(tx, alerts, rows);
   await queuePushes(tx, rows.flatMap(pushesOf), now);

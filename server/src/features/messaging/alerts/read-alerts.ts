@@ -2,12 +2,13 @@ import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import {
   alerts,
   companies,
+  matching,
   members,
   shifts,
   zones,
   type AlertRow,
   type Database,
-} from '../../../db';
+} from '#db';
 
 /** An alert with the names behind its ids, as they are now. */
 export interface NamedAlert extends AlertRow {
@@ -32,11 +33,8 @@ export async function readAlerts(
     })
     .from(alerts)
     .innerJoin(companies, eq(companies.id, alerts.companyId))
-    .leftJoin(
-      members,
-      and(eq(members.companyId, alerts.companyId), eq(members.id, alerts.memberId)),
-    )
-    .leftJoin(shifts, and(eq(shifts.companyId, alerts.companyId), eq(shifts.id, alerts.shiftId)))
+    .leftJoin(members, matching(members, { companyId: alerts.companyId, id: alerts.memberId }))
+    .leftJoin(shifts, matching(shifts, { companyId: alerts.companyId, id: alerts.shiftId }))
     .where(and(inArray(alerts.companyId, companyIds), inArray(alerts.id, ids)))
     .orderBy(alerts.id);
 

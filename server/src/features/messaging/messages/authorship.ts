@@ -1,14 +1,14 @@
 import { FORMER_EMPLOYEE } from '@attendance/contract';
 import { DAY, toIso, type Instant } from '@attendance/domain/calendar';
-import { and, eq, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { matching, members, newId, type announcements, type issues, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { members, newId, type announcements, type issues, type Transaction } from '../../../db';
-import { spend } from '../../identity/rate-limits';
+import { countOrRefuse } from '../../identity/rate-limits';
 
 const MESSAGES_A_DAY = 500;
 
 export function isAuthorOf(message: typeof announcements | typeof issues): SQL | undefined {
-  return and(eq(members.companyId, message.companyId), eq(members.id, message.authorId));
+  return matching(members, { companyId: message.companyId, id: message.authorId });
 }
 
 /** The columns that any new message starts with. It counts toward its author's daily limit. */
@@ -17,7 +17,11 @@ export async function beginMessage(
   { companyId, memberId }: MemberKey,
   now: Instant,
 ): Promise<{ companyId: string; id: string; authorId: string; createdAt: Instant }> {
-  await spend(tx, { key: `messages:${memberId}`, times: MESSAGES_A_DAY, withinMs: DAY }, now);
+  await countOrRefuse(
+    tx,
+    { key: `messages:${memberId}`, times: MESSAGES_A_DAY, withinMs: DAY },
+    now,
+  );
   return { companyId, id: newId(now), authorId: memberId, createdAt: now };
 }
 

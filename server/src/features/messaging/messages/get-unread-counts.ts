@@ -1,7 +1,7 @@
 import { MAX_UNREAD_COUNT } from '@attendance/contract';
 import { and, eq } from 'drizzle-orm';
+import { announcements, issues, matching, prepared, type Slots } from '#db';
 import type { MemberKey } from '../../../callers';
-import { announcements, issues, prepared, type Slots } from '../../../db';
 import type { UseCase } from '../../../feature';
 import { countUnreadAlerts } from '../alerts';
 import { isUnreadBy } from './list-announcements';
@@ -18,7 +18,7 @@ const readOpenIssues = prepared((db, { companyId }: Slots<'companyId'>) =>
   db
     .select({ id: issues.id })
     .from(issues)
-    .where(and(eq(issues.companyId, companyId), eq(issues.status, 'open')))
+    .where(matching(issues, { companyId, status: 'open' }))
     .limit(MAX_UNREAD_COUNT),
 );
 

@@ -1,7 +1,14 @@
 import type { Announcement } from '@attendance/contract';
 import { and, desc, eq, getTableColumns, lt, ne, notExists, sql, type SQL } from 'drizzle-orm';
+import {
+  announcementReads,
+  announcements,
+  matching,
+  members,
+  type Queryable,
+  type Slots,
+} from '#db';
 import type { MemberCaller, MemberKey } from '../../../callers';
-import { announcementReads, announcements, members, type Queryable, type Slots } from '../../../db';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 import { isAuthorOf, presentAuthorship } from './authorship';
@@ -18,13 +25,7 @@ export function isUnreadBy(
   const mark = db
     .select({ readAt: announcementReads.readAt })
     .from(announcementReads)
-    .where(
-      and(
-        eq(announcementReads.companyId, companyId),
-        eq(announcementReads.memberId, memberId),
-        eq(announcementReads.announcementId, announcements.id),
-      ),
-    );
+    .where(matching(announcementReads, { companyId, memberId, announcementId: announcements.id }));
   return sql`(${ne(announcements.authorId, memberId)} and ${notExists(mark)})`;
 }
 

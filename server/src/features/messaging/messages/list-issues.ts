@@ -1,7 +1,7 @@
 import type { Issue } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, getTableColumns, lt, type SQL } from 'drizzle-orm';
-import { issues, members, type Queryable } from '../../../db';
+import { issues, matching, members, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 import { isAuthorOf, presentAuthorship } from './authorship';
@@ -17,7 +17,7 @@ export const listIssues: UseCase<'listIssues'> = async ({ db }, { caller, query 
 };
 
 export function isIssue(companyId: string, id: string): SQL | undefined {
-  return and(eq(issues.companyId, companyId), eq(issues.id, id));
+  return matching(issues, { companyId, id });
 }
 
 export async function findIssues(

@@ -1,6 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import { announcementReads, announcements, matching } from '#db';
 import type { MemberKey } from '../../../callers';
-import { announcementReads, announcements } from '../../../db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
@@ -39,10 +39,7 @@ async function markRead(
   // Counted afresh after the commit, so that two marks at once neither hide nor double each other.
   const readCount = db.$count(
     announcementReads,
-    and(
-      eq(announcementReads.companyId, companyId),
-      eq(announcementReads.announcementId, announcements.id),
-    ),
+    matching(announcementReads, { companyId, announcementId: announcements.id }),
   );
   await db
     .update(announcements)

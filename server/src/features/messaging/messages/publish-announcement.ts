@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { announcements, inTransaction } from '../../../db';
+import { announcements, inTransaction } from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import { queuePushes } from '../pushes';

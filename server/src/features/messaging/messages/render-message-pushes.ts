@@ -1,7 +1,7 @@
 import type { Issue, IssueStatus, Language } from '@attendance/contract';
 import { and, inArray } from 'drizzle-orm';
-import { announcements, issues } from '../../../db';
-import type { PushRenderer, PushMessage } from '../pushes';
+import { announcements, issues } from '#db';
+import type { PushMessage, PushRenderer } from '../pushes';
 import { findIssues } from './list-issues';
 
 /** More than a lock screen shows, and far below the 4,096 bytes that a push may have. */

@@ -1,4 +1,4 @@
-import { inTransaction, issues } from '../../../db';
+import { inTransaction, issues } from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import { queuePushes } from '../pushes';

@@ -1,5 +1,5 @@
 import { and, ne } from 'drizzle-orm';
-import { inTransaction, issues } from '../../../db';
+import { inTransaction, issues } from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import { queuePushes } from '../pushes';

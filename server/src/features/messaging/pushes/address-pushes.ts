@@ -1,10 +1,10 @@
 import { SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, eq, inArray, or } from 'drizzle-orm';
-import { insertAll, members, newId, pushes, type PushRow, type Transaction } from '../../../db';
+import { insertAll, members, newId, pushes, type PushRow, type Transaction } from '#db';
 import type { Job } from '../../../feature';
 import { claimPushes, companyIdsOf, isOneOf } from './claim-pushes';
 import { groupPushes } from './group-pushes';
-import { findRecipientsAmong, isInAudience, type Recipient } from './recipients';
+import { findRecipients, isInAudience, type Recipient } from './recipients';
 
 const BATCH = 500;
 
@@ -50,5 +50,5 @@ function findCandidates(tx: Transaction, ready: PushRow[], now: Instant): Promis
     ),
     inArray(members.companyId, companyIdsOf(to('other_members'))),
   );
-  return findRecipientsAmong(tx, isCandidate, now);
+  return findRecipients(tx, 'PRIMARY', isCandidate, now);
 }

@@ -1,6 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { and, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
-import { inTransaction, pushes, type Database, type PushRow, type Transaction } from '../../../db';
+import { inTransaction, pushes, type Database, type PushRow, type Transaction } from '#db';
 import type { PushService } from '../../../ports/push-services';
 
 export function companyIdsOf(rows: readonly PushRow[]): string[] {

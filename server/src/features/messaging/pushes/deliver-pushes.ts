@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
-import { pushes } from '../../../db';
+import { pushes } from '#db';
 import type { Job } from '../../../feature';
 import type { PushOutcome } from '../../../ports/push-sender';
 import type { PushService } from '../../../ports/push-services';

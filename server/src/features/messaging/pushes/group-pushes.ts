@@ -1,7 +1,6 @@
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
-import type { PushRow, Transaction } from '../../../db';
-import { Refusal } from '../../../refusal';
-import { spend } from '../../identity/rate-limits';
+import type { PushRow, Transaction } from '#db';
+import { countIfAllowed } from '../../identity/rate-limits';
 import { SUBJECTS_NAMED } from './queue-pushes';
 
 /** The first exits of a shift change are told at once. The crowd behind them is told together. */
@@ -23,13 +22,9 @@ export async function groupPushes(
 
   const heldBack: PushRow[] = [];
   for (const [key, push] of groups) {
-    try {
-      await spend(tx, { key, ...PUSHES_OF_A_GROUP }, now);
-      ready.push(push);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      heldBack.push({ ...push, dueAt: now + (error.details.retryAfterMs ?? 0) });
-    }
+    const waitMs = await countIfAllowed(tx, { key, ...PUSHES_OF_A_GROUP }, now);
+    if (waitMs === 0) ready.push(push);
+    else heldBack.push({ ...push, dueAt: now + waitMs });
   }
   return { ready, heldBack };
 }

@@ -6,7 +6,7 @@ import type { PushRenderers } from './push-renderer';
 import { getWebPushKey, registerPushDevice } from './register-push-device';
 import { sweepPushDevicesJob } from './sweep-push-devices';
 
-export const pushesFeature = (renderers: PushRenderers): Feature => ({
+export const createPushesFeature = (renderers: PushRenderers): Feature => ({
   useCases: { getWebPushKey, registerPushDevice },
   jobs: [
     sweepPushDevicesJob,

@@ -1,9 +1,10 @@
 import type { Instant } from '@attendance/domain/calendar';
-import type { Database, PushRow } from '../../../db';
+import { inArray } from 'drizzle-orm';
+import { pushDevices, type Database, type PushRow } from '#db';
 import type { PushToken } from '../../../ports/push-sender';
 import { companyIdsOf } from './claim-pushes';
 import type { PushMessage, PushRenderers } from './push-renderer';
-import { findRecipientsOn, isInAudience } from './recipients';
+import { findRecipients, isInAudience } from './recipients';
 
 export interface Delivery {
   push: PushRow;
@@ -22,7 +23,8 @@ export async function prepareDeliveries(
   now: Instant,
 ): Promise<Delivery[]> {
   const sessionHashes = claimed.flatMap(({ sessionHash }) => sessionHash ?? []);
-  const recipients = await findRecipientsOn(db, sessionHashes, now);
+  const isAddressed = inArray(pushDevices.sessionHash, sessionHashes);
+  const recipients = await findRecipients(db, 'one_active_membership', isAddressed, now);
 
   const deliveries: Delivery[] = [];
   for (const topic of new Set(claimed.map((push) => push.topic))) {

@@ -1,5 +1,5 @@
 import type { Language } from '@attendance/contract';
-import type { Database, PushRow, PushTopic } from '../../../db';
+import type { Database, PushRow, PushTopic } from '#db';
 
 export interface PushMessage {
   title: string;

@@ -1,5 +1,5 @@
 import { DAY, type Instant } from '@attendance/domain/calendar';
-import { insertAll, newId, pushes, type PushRow, type Transaction } from '../../../db';
+import { insertAll, newId, pushes, type PushRow, type Transaction } from '#db';
 
 /** A push about many things names this many and counts the rest. */
 export const SUBJECTS_NAMED = 3;

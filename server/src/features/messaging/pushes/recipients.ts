@@ -1,8 +1,8 @@
 import type { Language, Role } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
-import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { members, pushDevices, sessions, users, type PushRow, type Queryable } from '#db';
 import type { MemberKey } from '../../../callers';
-import { members, pushDevices, sessions, users, type PushRow, type Queryable } from '../../../db';
 import type { PushToken } from '../../../ports/push-sender';
 import type { PushService } from '../../../ports/push-services';
 
@@ -19,28 +19,10 @@ export function isLiveSessionOfDevice(now: Instant): SQL | undefined {
   return and(eq(sessions.tokenHash, pushDevices.sessionHash), gt(sessions.expiresAt, now));
 }
 
-/** @param which Names companies, and may narrow down their members. */
-export function findRecipientsAmong(
+/** @param forceIndex The way to the members. Left to choose its own, MariaDB begins by reading every session. */
+export function findRecipients(
   db: Queryable,
-  which: SQL | undefined,
-  now: Instant,
-): Promise<Recipient[]> {
-  return findRecipients(db, 'PRIMARY', which, now);
-}
-
-export function findRecipientsOn(
-  db: Queryable,
-  sessionHashes: string[],
-  now: Instant,
-): Promise<Recipient[]> {
-  const which = inArray(pushDevices.sessionHash, sessionHashes);
-  return findRecipients(db, 'one_active_membership', which, now);
-}
-
-/** Left to choose its own way to the members, MariaDB begins by reading every session. */
-function findRecipients(
-  db: Queryable,
-  forceIndex: string,
+  forceIndex: 'PRIMARY' | 'one_active_membership',
   which: SQL | undefined,
   now: Instant,
 ): Promise<Recipient[]> {

@@ -1,5 +1,5 @@
 import { eq, getTableColumns } from 'drizzle-orm';
-import { insertAll, inTransaction, pushDevices } from '../../../db';
+import { insertAll, inTransaction, pushDevices } from '#db';
 import type { UseCase } from '../../../feature';
 import { hashToken } from '../../../lib/secrets';
 import { pushServiceOf } from '../../../ports/push-services';

@@ -1,6 +1,6 @@
 import { HOUR, SECOND } from '@attendance/domain/calendar';
 import { inArray } from 'drizzle-orm';
-import { pushDevices, pushes, type PushRow } from '../../../db';
+import { pushDevices, pushes, type PushRow } from '#db';
 import { hashToken } from '../../../lib/secrets';
 import type { PushOutcome } from '../../../ports/push-sender';
 import type { Services } from '../../../services';

@@ -1,6 +1,6 @@
 import { HOUR } from '@attendance/domain/calendar';
 import { notExists } from 'drizzle-orm';
-import { pushDevices, sessions } from '../../../db';
+import { pushDevices, sessions } from '#db';
 import type { Job } from '../../../feature';
 import { isLiveSessionOfDevice } from './recipients';
 

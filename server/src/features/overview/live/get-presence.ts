@@ -1,20 +1,22 @@
 import type { PersonOffShift, PersonOnShift } from '@attendance/contract';
 import { minutesLateOnShift, whyOffShift } from '@attendance/domain/attendance';
 import { isoOrNull, toIso } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq } from 'drizzle-orm';
-import { prepared, presencePings, readCompany, selectPlain, type Slots } from '../../../db';
+import { prepared, presencePings, readCompany, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
-import { mapInTurns } from '../../../pacing/in-turns';
-import { readCurrentAttendance, type CurrentAttendance } from '../../clock/attendance';
+import { readCurrentAttendance } from '../../clock/attendance';
 import { everyZoneOf } from '../../company/zones';
+import { hasNeededHours } from '../../scheduling/hours';
 
 const NO_ZONE = { id: null, name: 'No zone', archived: true };
 
 const readPings = prepared((db, { companyId }: Slots<'companyId'>) => {
   const { shiftId, insideZone, at } = presencePings;
-  return selectPlain(db, { shiftId, insideZone, at }, (select) =>
-    select.from(presencePings).where(eq(presencePings.companyId, companyId)),
-  );
+  return db
+    .select({ shiftId, insideZone, at })
+    .from(presencePings)
+    .where(eq(presencePings.companyId, companyId));
 });
 
 export const getPresence: UseCase<'getPresence'> = async (
@@ -22,8 +24,10 @@ export const getPresence: UseCase<'getPresence'> = async (
   { caller: { companyId } },
 ) => {
   const now = clock();
-  const [{ people, hasSchedule }, pings, zones] = await Promise.all([
-    readCompany(db, companyId).then((company) => readCurrentAttendance(db, company, now)),
+  const company = await readCompany(db, companyId);
+  const today = wallClockOf(company.timeZone).dateAt(now);
+  const [hasSchedule, pings, zones] = await Promise.all([
+    hasNeededHours(db, companyId, { from: today, to: today }),
     readPings(db, { companyId }),
     everyZoneOf(db, companyId),
   ]);
@@ -32,12 +36,12 @@ export const getPresence: UseCase<'getPresence'> = async (
   const placeById = new Map(places.map((place) => [place.id, place]));
   const offShift: PersonOffShift[] = [];
 
-  function list({ id, displayName, days, shifts }: CurrentAttendance['people'][number]): void {
+  for await (const { id, displayName, days, shifts } of readCurrentAttendance(db, company, now)) {
     const open = shifts.find(({ endAt }) => endAt === null);
     if (!open) {
       const why = whyOffShift(days, shifts, now);
       if (why) offShift.push({ id, displayName, state: why.state, since: isoOrNull(why.since) });
-      return;
+      continue;
     }
     const ping = pingOf.get(open.id);
     placeById.get(open.zoneId)?.members.push({
@@ -47,11 +51,10 @@ export const getPresence: UseCase<'getPresence'> = async (
       shiftId: open.id,
       method: open.startMethod,
       minutesLate: minutesLateOnShift(days, shifts, now),
-      ping: ping ? { insideZone: ping.insideZone === 1, at: toIso(ping.at) } : null,
+      ping: ping ? { insideZone: ping.insideZone, at: toIso(ping.at) } : null,
     });
   }
 
-  await mapInTurns(people, list);
   const shown = places.filter(({ archived, members }) => !archived || members.length > 0);
   return { zones: shown, offShift, hasSchedule };
 };

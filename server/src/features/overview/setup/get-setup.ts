@@ -1,5 +1,5 @@
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import { employments, rates, schedulePlans } from '../../../db';
+import { employments, rates, schedulePlans } from '#db';
 import type { UseCase } from '../../../feature';
 import { zonesInUse } from '../../company/zones';
 

@@ -1,6 +1,6 @@
 import { addDays, monthOf, rangeOfMonth } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { presentShift, shiftsDuring } from '../../clock/shifts';
 import { zonesInUse } from '../../company/zones';

@@ -1,10 +1,10 @@
 import type { Today } from '@attendance/contract';
 import { expectedDaysIn } from '@attendance/domain/attendance';
 import { addDays, toIso, type DateRange, type WallClock } from '@attendance/domain/calendar';
+import type { Queryable } from '#db';
 import type { MemberKey } from '../../../callers';
-import type { Queryable } from '../../../db';
-import { loadHolidays } from '../../terms/holidays';
 import { loadSchedules } from '../../scheduling/schedules';
+import { loadHolidays } from '../../terms/holidays';
 
 export async function readPlannedDays(
   db: Queryable,

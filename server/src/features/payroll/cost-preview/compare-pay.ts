@@ -1,9 +1,8 @@
 import type { CostComparison } from '@attendance/contract';
 import type { DateRange } from '@attendance/domain/calendar';
-import { sumAmounts } from '@attendance/domain/money';
+import { amountGained, sumAmounts } from '@attendance/domain/money';
 import { sumTotals, type Totals } from '@attendance/domain/pay';
-import Big from 'big.js';
-import type { CompanyRow, Queryable } from '../../../db';
+import type { CompanyRow, Queryable } from '#db';
 import { briefFiguresOf, type TermOverrides } from '../figures';
 
 const NOTHING = sumTotals([]);
@@ -27,7 +26,7 @@ export async function comparePay(
   const rows: CostComparison['rows'] = [];
   for (const [memberId, { employee, before, after }] of people) {
     if (before.pay === after.pay && before.overtimeMinutes === after.overtimeMinutes) continue;
-    const difference = after.pay && new Big(after.pay).minus(before.pay ?? 0).toFixed(2);
+    const difference = after.pay && amountGained(before.pay ?? '0.00', after.pay);
     rows.push({ memberId, employee, before, after, difference });
   }
   rows.sort((a, b) => Math.abs(Number(b.difference)) - Math.abs(Number(a.difference)));

@@ -9,11 +9,11 @@ import {
 } from '@attendance/domain/calendar';
 import { countsWeeks, policyOn, rateOn } from '@attendance/domain/pay';
 import { WHOLE_COMPANY } from '@attendance/domain/schedules';
-import type { CompanyRow, Queryable } from '../../../db';
-import { loadPayPolicies } from '../../terms/pay-rules';
-import { firstUnlockedDate } from '../lock';
-import { loadRates } from '../../terms/rates';
+import type { CompanyRow, Queryable } from '#db';
 import { loadSchedules } from '../../scheduling/schedules';
+import { loadPayPolicies } from '../../terms/pay-rules';
+import { loadRates } from '../../terms/rates';
+import { firstUnlockedDate } from '../lock';
 import type { Effect } from './effect-of-change';
 
 const later = (a: LocalDate, b: LocalDate): LocalDate => (a > b ? a : b);

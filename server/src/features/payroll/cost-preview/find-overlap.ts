@@ -1,8 +1,8 @@
 import type { Reply } from '@attendance/contract';
 import { addDays } from '@attendance/domain/calendar';
 import { runsIntoNextDay } from '@attendance/domain/schedules';
-import { and, eq, inArray } from 'drizzle-orm';
-import { members, type Queryable } from '../../../db';
+import type { Queryable } from '#db';
+import { readActiveMembers } from '../../company/memberships';
 import { loadSchedules } from '../../scheduling/schedules';
 import type { Effect } from './effect-of-change';
 
@@ -15,21 +15,12 @@ export async function findOverlap(
   if (!onceSaved.schedules) return null;
   const [stored, active] = await Promise.all([
     loadSchedules(db, companyId, { from: date, to: date }, memberIds),
-    db
-      .select({ id: members.id })
-      .from(members)
-      .where(
-        and(
-          eq(members.companyId, companyId),
-          eq(members.status, 'active'),
-          memberIds && inArray(members.id, memberIds),
-        ),
-      ),
+    readActiveMembers(db, companyId, memberIds),
   ]);
   const { blocksOf } = onceSaved.schedules(stored);
   const eve = addDays(date, -1);
-  const people = active
-    .map(({ id }) => blocksOf(id))
-    .filter((blocksOn) => runsIntoNextDay(blocksOn(eve), blocksOn(date))).length;
+  let people = 0;
+  for await (const { id } of active)
+    if (runsIntoNextDay(blocksOf(id)(eve), blocksOf(id)(date))) people++;
   return people > 0 ? { date, people } : null;
 }

@@ -1,9 +1,8 @@
 import { addMonths, monthOf, rangeOfMonth } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq, inArray } from 'drizzle-orm';
-import { members, readCompany, type Queryable } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
-import { Refusal } from '../../../refusal';
+import { assertMembers } from '../../company/memberships';
 import { assertUnlocked } from '../../company/profile';
 import { findPattern } from '../../scheduling/patterns';
 import { comparePay } from './compare-pay';
@@ -31,11 +30,3 @@ export const previewCost: UseCase<'previewCost'> = async ({ db, clock }, { calle
   const lastMonth = await comparePay(db, neverLocked, month, memberIds, hadItHeldSince(month.from));
   return { unlocked, lastMonth, overlap };
 };
-
-async function assertMembers(db: Queryable, companyId: string, ids: string[]): Promise<void> {
-  const known = await db.$count(
-    members,
-    and(eq(members.companyId, companyId), inArray(members.id, ids)),
-  );
-  if (known < new Set(ids).size) throw new Refusal('not_found');
-}

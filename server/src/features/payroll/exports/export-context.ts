@@ -2,8 +2,8 @@ import { FORMER_EMPLOYEE, rangeOf, type Language, type Period } from '@attendanc
 import type { DateRange, WallClock } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq } from 'drizzle-orm';
+import { readCompany, users, type CompanyRow } from '#db';
 import type { MemberCaller } from '../../../callers';
-import { readCompany, users, type CompanyRow, type Queryable } from '../../../db';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
 import { en, type ExportStrings } from './strings/en';
@@ -27,7 +27,8 @@ export async function exportContextFor(
   query: Period & { language?: Language },
 ): Promise<ExportContext> {
   const company = await readCompany(services.db, caller.companyId);
-  const language = query.language ?? (await languageOf(services.db, caller.userId));
+  const account = found(await services.db.select().from(users).where(eq(users.id, caller.userId)));
+  const language = query.language ?? account.language;
   const strings = STRINGS[language];
   return {
     company,
@@ -38,10 +39,4 @@ export async function exportContextFor(
     nameOf: ({ displayName }) =>
       displayName === FORMER_EMPLOYEE ? strings.formerEmployee : displayName,
   };
-}
-
-async function languageOf(db: Queryable, userId: string): Promise<Language> {
-  return found(
-    await db.select({ language: users.language }).from(users).where(eq(users.id, userId)),
-  ).language;
 }

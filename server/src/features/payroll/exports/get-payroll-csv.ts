@@ -3,7 +3,7 @@ import type { WallClock } from '@attendance/domain/calendar';
 import { priceOf, toHours, type Amount } from '@attendance/domain/money';
 import type { PayRule, PayShift } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany, type CompanyRow } from '../../../db';
+import { readCompany, type CompanyRow } from '#db';
 import type { UseCase } from '../../../feature';
 import { briefFiguresOf, type DayFigures, type MemberFigures } from '../figures';
 import { absentMinutesOf } from './absent-minutes';

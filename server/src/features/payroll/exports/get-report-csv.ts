@@ -1,6 +1,6 @@
 import { rangeOf } from '@attendance/contract';
 import { toHours } from '@attendance/domain/money';
-import { readCompany } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { briefFiguresOf } from '../figures';
 import { csvHeader, csvRows } from './csv';

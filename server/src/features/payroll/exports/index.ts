@@ -7,3 +7,5 @@ import { printTimesheet, printTimesheets } from './print-timesheets';
 export const exportsFeature: Feature = {
   useCases: { getReportCsv, getPayrollCsv, getWorkbook, printTimesheet, printTimesheets },
 };
+
+export { writeWorkbook } from './xlsx/write-workbook';

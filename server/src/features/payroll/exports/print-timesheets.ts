@@ -1,7 +1,6 @@
 import { MAX_PRINTED_DAYS } from '@attendance/contract';
 import { daysBetween } from '@attendance/domain/calendar';
-import { and, eq } from 'drizzle-orm';
-import { members } from '../../../db';
+import { matching, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { memberInView } from '../../company/memberships';
@@ -30,7 +29,7 @@ export const printTimesheets: UseCase<'printTimesheets'> = async (services, { ca
 
   const people = await db.$count(
     members,
-    and(eq(members.companyId, company.id), eq(members.status, 'active')),
+    matching(members, { companyId: company.id, status: 'active' }),
   );
   if (people * (daysBetween(range.from, range.to) + 1) > MAX_PRINTED_DAYS) {
     const detail = `People × days may be ${MAX_PRINTED_DAYS} at most. Ask for a shorter period.`;

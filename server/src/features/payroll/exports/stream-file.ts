@@ -1,7 +1,6 @@
 import { Readable } from 'node:stream';
 import { SECOND } from '@attendance/domain/calendar';
 import { onceEach } from '../../../lib/once-each';
-import { giveWay } from '../../../pacing/give-way';
 import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
 
@@ -9,15 +8,11 @@ const MAX_FILES_AT_ONCE = 4;
 
 const filesUnderWay = onceEach(() => new Map<Readable, string>());
 
-/** Renders each in turn, and lets waiting punches through between one and the next. */
 export async function* renderEach<Source, Part>(
   sources: AsyncIterable<Source>,
   render: (source: Source) => Part,
 ): AsyncGenerator<Part> {
-  for await (const source of sources) {
-    await giveWay();
-    yield render(source);
-  }
+  for await (const source of sources) yield render(source);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { datesIn, isDuring, type Span } from '@attendance/domain/calendar';
-import { sumTotals, calculatePay, type PayCalendar, type PayShift } from '@attendance/domain/pay';
+import { calculatePay, sumTotals, type PayCalendar, type PayShift } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
-import type { CompanyRow } from '../../../db';
+import type { CompanyRow } from '#db';
 import { lockedPartOf, unlockedPartOf } from '../../company/profile';
 import { fromStoredDay } from './locked-days';
 import type { DayFigures, MemberFigures } from './member-figures';

@@ -1,6 +1,6 @@
 import type { Report } from '@attendance/contract';
 import type { DateRange } from '@attendance/domain/calendar';
-import type { CompanyRow, Queryable } from '../../../db';
+import type { CompanyRow, Queryable } from '#db';
 import { hasNeededHours } from '../../scheduling/hours';
 
 export async function describePeriod(

@@ -2,7 +2,7 @@ import type { DateRange } from '@attendance/domain/calendar';
 import { PayCalendar, type DatedPolicy, type Holiday, type Rate } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import type { CompanyRow, Queryable } from '../../../db';
+import type { CompanyRow, Queryable } from '#db';
 import { loadHolidays } from '../../terms/holidays';
 import { loadPayPolicies } from '../../terms/pay-rules';
 

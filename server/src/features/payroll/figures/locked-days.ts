@@ -1,13 +1,7 @@
 import { monthOf, rangeOfMonth, type DateRange } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
 import { and, between, eq, gte, sql, type SQL } from 'drizzle-orm';
-import {
-  inList,
-  lockedFigures,
-  type CompanyRow,
-  type Queryable,
-  type StoredDay,
-} from '../../../db';
+import { inList, lockedFigures, type CompanyRow, type Queryable, type StoredDay } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { lockedPartOf } from '../../company/profile';
 import type { DayFigures } from './member-figures';

@@ -1,7 +1,7 @@
 import type { Span } from '@attendance/domain/calendar';
 import type { PayDay, Totals } from '@attendance/domain/pay';
 import type { AbsenceKind } from '@attendance/domain/schedules';
-import type { MemberRow, ShiftRow } from '../../../db';
+import type { MemberRow, ShiftRow } from '#db';
 
 /** For a range that is wholly locked, the name and payroll id are as they were at the lock. */
 export type ListedMember = Pick<MemberRow, 'id' | 'displayName' | 'payrollId'>;

@@ -1,13 +1,13 @@
 import type { DateRange } from '@attendance/domain/calendar';
 import type { PayShift, Totals } from '@attendance/domain/pay';
-import type { CompanyRow, Queryable } from '../../../db';
+import type { CompanyRow, Queryable } from '#db';
 import { Refusal } from '../../../refusal';
-import { loadSchedules } from '../../scheduling/schedules';
 import { readBriefShifts } from '../../clock/shifts';
-import { readBatch } from './read-batch';
-import { readRoster } from './read-roster';
+import { loadSchedules } from '../../scheduling/schedules';
 import { calculatorFor } from './calculate-figures';
 import { loadCalendar } from './load-calendar';
+import { readBatch, type MemberRecords } from './read-batch';
+import { readRoster } from './read-roster';
 
 /** A person's totals if their shifts were as `change` returns them. */
 export type TotalsPreview = (
@@ -31,7 +31,8 @@ export async function previewShifts(
     loadSchedules(db, company.id, calendar.reach, memberIds),
   ]);
   const calculate = calculatorFor(company, calendar, schedules);
-  const recordsOf = new Map(Array.from(batch, (records) => [records.member.id, records]));
+  const recordsOf = new Map<string, MemberRecords<PayShift>>();
+  for await (const records of batch) recordsOf.set(records.member.id, records);
 
   return (memberId, change) => {
     const records = recordsOf.get(memberId);

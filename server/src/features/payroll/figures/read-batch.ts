@@ -9,11 +9,12 @@ import {
   type Queryable,
   type Slots,
   type StoredDay,
-} from '../../../db';
+} from '#db';
 import { groupByMember } from '../../../lib/group-by';
+import { paced } from '../../../pacing/paced';
+import type { BriefShift, ShiftReader } from '../../clock/shifts';
 import { lockedPartOf } from '../../company/profile';
 import { loadRates } from '../../terms/rates';
-import type { BriefShift, ShiftReader } from '../../clock/shifts';
 import { readStoredDays } from './locked-days';
 import type { ListedMember } from './member-figures';
 
@@ -43,7 +44,7 @@ export async function readBatch<Shift extends BriefShift>(
   { range, reach, shiftSpan }: PayCalendar,
   batch: readonly ListedMember[],
   readShifts: ShiftReader<Shift>,
-): Promise<Iterable<MemberRecords<Shift>>> {
+): Promise<AsyncIterable<MemberRecords<Shift>>> {
   const memberIds = batch.map((member) => member.id);
   const people = { companyId: company.id, memberIds };
   const isWhollyLocked = lockedPartOf(company, range)?.to === range.to;
@@ -64,5 +65,5 @@ export async function readBatch<Shift extends BriefShift>(
       };
     }
   }
-  return records();
+  return paced(records());
 }

@@ -1,27 +1,26 @@
-import { monthPartsOf, type DateRange } from '@attendance/domain/calendar';
-import { and, eq } from 'drizzle-orm';
+import { monthPartsOf, type DateRange, type LocalDate } from '@attendance/domain/calendar';
+import { and, desc, eq, gte, isNull, lt, or } from 'drizzle-orm';
 import {
   inList,
+  lockChanges,
   lockedFigures,
   members,
   prepared,
-  selectPlain,
   type CompanyRow,
   type Queryable,
   type Slots,
-} from '../../../db';
-import { lockedPartOf } from '../../company/profile';
+} from '#db';
 import { sortByName } from '../../company/memberships';
+import { lockedPartOf } from '../../company/profile';
 import { storedDuring } from './locked-days';
 import type { ListedMember } from './member-figures';
 
 const readNames = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) => {
   const { id, displayName, payrollId } = members;
-  return selectPlain(db, { id, displayName, payrollId }, (select) =>
-    select
-      .from(members)
-      .where(and(eq(members.companyId, companyId), memberIds && inList(id, memberIds))),
-  );
+  return db
+    .select({ id, displayName, payrollId })
+    .from(members)
+    .where(and(eq(members.companyId, companyId), memberIds && inList(id, memberIds)));
 });
 
 /** Everyone who might have a row for the range, or the members named, by name. */
@@ -46,5 +45,22 @@ export async function readRoster(
       if (isWhollyLocked || !roster.has(member.id)) roster.set(member.id, member);
     }
   }
-  return sortByName([...roster.values()]);
+  const alphabet = isWhollyLocked ? await alphabetOfLock(db, company.id, range.to) : undefined;
+  return sortByName([...roster.values()], alphabet);
+}
+
+async function alphabetOfLock(
+  db: Queryable,
+  companyId: string,
+  date: LocalDate,
+): Promise<string | undefined> {
+  const { previousThrough, through, alphabet } = lockChanges;
+  const lockedIt = and(or(isNull(previousThrough), lt(previousThrough, date)), gte(through, date));
+  const [latest] = await db
+    .select({ alphabet })
+    .from(lockChanges)
+    .where(and(eq(lockChanges.companyId, companyId), lockedIt))
+    .orderBy(desc(lockChanges.id))
+    .limit(1);
+  return latest?.alphabet;
 }

@@ -7,9 +7,8 @@ import {
   type Instant,
 } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq } from 'drizzle-orm';
+import { insertAll, lockedFigures, matching, type CompanyRow, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { insertAll, lockedFigures, type CompanyRow, type Transaction } from '../../../db';
 import { briefFiguresOf } from './figures-of';
 import { storedDuring, toStoredDay } from './locked-days';
 
@@ -62,7 +61,7 @@ export async function eraseLockedName(
   await tx
     .update(lockedFigures)
     .set({ displayName: FORMER_EMPLOYEE, payrollId: null })
-    .where(and(eq(lockedFigures.companyId, companyId), eq(lockedFigures.memberId, memberId)));
+    .where(matching(lockedFigures, { companyId, memberId }));
 }
 
 /** Unlocking part of a month left rows that run on into days which are now stored anew. */

@@ -1,12 +1,6 @@
 import { monthPartsOf, type DateRange } from '@attendance/domain/calendar';
 import { and, between, eq, gt, lt } from 'drizzle-orm';
-import {
-  inList,
-  lockedAttendance,
-  lockedFigures,
-  type CompanyRow,
-  type Transaction,
-} from '../../../db';
+import { inList, lockedAttendance, lockedFigures, type CompanyRow, type Transaction } from '#db';
 
 const STORES = [
   { table: lockedFigures, date: lockedFigures.from },

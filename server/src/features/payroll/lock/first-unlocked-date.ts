@@ -1,7 +1,7 @@
 import { addDays, monthOf, rangeOfMonth, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq, min } from 'drizzle-orm';
-import { employments, shifts, type CompanyRow, type Queryable } from '../../../db';
+import { employments, shifts, type CompanyRow, type Queryable } from '#db';
 
 /** Never before the first month that anyone has a row in, however far back the lock was moved. */
 export async function firstUnlockedDate(db: Queryable, company: CompanyRow): Promise<LocalDate> {

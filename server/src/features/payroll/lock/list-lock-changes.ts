@@ -1,7 +1,7 @@
 import { FORMER_EMPLOYEE, type LockChange } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, lt } from 'drizzle-orm';
-import { lockChanges, members } from '../../../db';
+import { lockChanges, matching, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 
@@ -12,7 +12,7 @@ export const listLockChanges: UseCase<'listLockChanges'> = async (
   const rows = await db
     .select({ change: lockChanges, by: members.displayName })
     .from(lockChanges)
-    .leftJoin(members, and(eq(members.companyId, companyId), eq(members.id, lockChanges.managerId)))
+    .leftJoin(members, matching(members, { companyId, id: lockChanges.managerId }))
     .where(
       and(eq(lockChanges.companyId, companyId), cursor ? lt(lockChanges.id, cursor) : undefined),
     )

@@ -1,7 +1,7 @@
 import { addDays, type DateRange, type Instant, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, between, eq, sql } from 'drizzle-orm';
-import { inList, members, shifts, type CompanyRow, type Transaction } from '../../../db';
+import { inList, members, shifts, type CompanyRow, type Transaction } from '#db';
 import { invalidInput } from '../../../refusal';
 import { storeAttendance } from '../../clock/attendance';
 import { storeFigures, type StoredOutcome } from '../figures';

@@ -1,6 +1,6 @@
 import type { Instant, LocalDate } from '@attendance/domain/calendar';
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { inList, members, type CompanyRow, type Transaction } from '../../../db';
+import { inList, members, type CompanyRow, type Transaction } from '#db';
 import { groupBy } from '../../../lib/group-by';
 import { briefFiguresOf } from '../figures';
 

@@ -1,8 +1,8 @@
 import type { FieldError, LockObstacle } from '@attendance/contract';
 import { addDays, type Instant, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, count, eq, lt, or, type SQL } from 'drizzle-orm';
-import { members, shifts, type CompanyRow, type Transaction } from '../../../db';
+import { count, eq, lt, or, type SQL } from 'drizzle-orm';
+import { matching, members, shifts, type CompanyRow, type Transaction } from '#db';
 import { Refusal } from '../../../refusal';
 import { countOpenRequestsBefore } from '../../clock/requests';
 import type { StoredOutcome } from '../figures';
@@ -45,12 +45,12 @@ async function countShiftsToLock(
   const [row] = await tx
     .select({ count: count() })
     .from(shifts)
-    .innerJoin(members, and(eq(members.companyId, companyId), eq(members.id, shifts.memberId)))
+    .innerJoin(members, matching(members, { companyId, id: shifts.memberId }))
     .where(
-      and(
-        eq(shifts.companyId, companyId),
+      matching(
+        shifts,
+        { companyId, voided: false },
         which,
-        eq(shifts.voided, false),
         or(lt(shifts.startAt, endAt), lt(shifts.startAt, members.lockedUntil)),
       ),
     );

@@ -1,5 +1,6 @@
+import { ALPHABET } from '@attendance/domain/typed';
 import { eq } from 'drizzle-orm';
-import { companies, inTransaction, lockChanges, lockCompany, newId } from '../../../db';
+import { companies, inTransaction, lockChanges, lockCompany, newId } from '#db';
 import type { UseCase } from '../../../feature';
 import { lockDays } from './lock-days';
 import { unlockNightsAfter } from './locked-nights';
@@ -16,9 +17,15 @@ export const setLock: UseCase<'setLock'> = async (services, { caller, body: { th
     if (through && through > (previousThrough ?? '')) await lockDays(tx, company, through, now);
     else await unlockNightsAfter(tx, company, through);
     await tx.update(companies).set({ lockedThrough: through }).where(eq(companies.id, companyId));
-    await tx
-      .insert(lockChanges)
-      .values({ companyId, id: newId(now), at: now, managerId, previousThrough, through });
+    await tx.insert(lockChanges).values({
+      companyId,
+      id: newId(now),
+      at: now,
+      managerId,
+      previousThrough,
+      through,
+      alphabet: ALPHABET,
+    });
   });
   return { through };
 };

@@ -1,7 +1,7 @@
 import { rangeOf, type ReportRow } from '@attendance/contract';
 import { datesIn } from '@attendance/domain/calendar';
 import { sumTotals, Tally } from '@attendance/domain/pay';
-import { readCompany } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { briefFiguresOf, describePeriod } from '../figures';
 

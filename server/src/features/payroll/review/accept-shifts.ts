@@ -1,5 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { inTransaction, readCompany, shifts, type ShiftRow } from '../../../db';
+import { inTransaction, readCompany, shifts, type ShiftRow } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';

@@ -1,21 +1,17 @@
-import { and, eq } from 'drizzle-orm';
-import { alerts } from '../../../db';
+import { isNotNull } from 'drizzle-orm';
+import { matching, punches } from '#db';
 import type { UseCase } from '../../../feature';
-import { Refusal } from '../../../refusal';
+import { assertFound } from '../../../refusal';
 
 export const dismissRefusedPunch: UseCase<'dismissRefusedPunch'> = async (
   { db },
   { caller, params },
 ) => {
-  const [{ affectedRows }] = await db
-    .update(alerts)
-    .set({ needsReview: false })
+  await db
+    .update(punches)
+    .set({ review: 'closed' })
     .where(
-      and(
-        eq(alerts.companyId, caller.companyId),
-        eq(alerts.id, params.id),
-        eq(alerts.kind, 'punch_refused'),
-      ),
-    );
-  if (affectedRows === 0) throw new Refusal('not_found');
+      matching(punches, { companyId: caller.companyId, id: params.id }, isNotNull(punches.review)),
+    )
+    .then(assertFound);
 };

@@ -2,9 +2,9 @@ import type { ReviewItem } from '@attendance/contract';
 import { addDays, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, desc, eq, notExists, sql } from 'drizzle-orm';
-import { members, rates, shifts, type CompanyRow, type Queryable } from '../../../db';
-import { firstUnlockedDate } from '../lock';
+import { matching, members, rates, shifts, type CompanyRow, type Queryable } from '#db';
 import { briefFiguresOf } from '../figures';
+import { firstUnlockedDate } from '../lock';
 
 /** More than this want a staff list, and finding their overtime would cost a whole report. */
 const MOST_TO_LIST = 100;
@@ -32,18 +32,12 @@ export async function findMissingRates(
   const anyRate = db
     .select({ memberId: rates.memberId })
     .from(rates)
-    .where(and(eq(rates.companyId, company.id), eq(rates.memberId, members.id)));
+    .where(matching(rates, { companyId: company.id, memberId: members.id }));
   // Only each one's latest shift is read. Asked for any in the range, MySQL begins at their oldest.
   const lastAtWork = db
     .select({ at: sql`coalesce(${shifts.endAt}, ${now})` })
     .from(shifts, { forceIndex: 'PRIMARY' })
-    .where(
-      and(
-        eq(shifts.companyId, company.id),
-        eq(shifts.memberId, members.id),
-        eq(shifts.voided, false),
-      ),
-    )
+    .where(matching(shifts, { companyId: company.id, memberId: members.id, voided: false }))
     .orderBy(desc(shifts.companyId), desc(shifts.memberId), desc(shifts.startAt))
     .limit(1);
   const withNoRate = await db

@@ -1,8 +1,8 @@
 import type { ReviewItem } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq, lt } from 'drizzle-orm';
-import { readCompany, shifts, type CompanyRow, type Queryable } from '../../../db';
+import { lt } from 'drizzle-orm';
+import { matching, readCompany, shifts, type CompanyRow, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { findMissingRates, type MissingRates } from './find-missing-rates';
 import { priceItems } from './price-items';
@@ -67,6 +67,6 @@ function countOpenSinceYesterday(
   const midnight = wallClock.startOf(wallClock.dateAt(now));
   return db.$count(
     shifts,
-    and(eq(shifts.companyId, company.id), eq(shifts.isOpen, 1), lt(shifts.startAt, midnight)),
+    matching(shifts, { companyId: company.id, isOpen: 1 }, lt(shifts.startAt, midnight)),
   );
 }

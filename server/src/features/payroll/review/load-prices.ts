@@ -1,10 +1,10 @@
 import type { PayEffect } from '@attendance/contract';
 import { addDays } from '@attendance/domain/calendar';
 import type { SuggestedFix } from '@attendance/domain/corrections';
+import { amountGained } from '@attendance/domain/money';
 import type { Totals } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import Big from 'big.js';
-import type { CompanyRow, Queryable } from '../../../db';
+import type { CompanyRow, Queryable } from '#db';
 import type { MemberEvent } from '../../clock/corrections';
 import { previewShifts } from '../figures';
 
@@ -61,6 +61,6 @@ function difference(before: Totals, after: Totals): PayEffect {
   return {
     workedMinutes: after.workedMinutes - before.workedMinutes,
     overtimeMinutes,
-    pay: before.pay && after.pay ? new Big(after.pay).minus(before.pay).toFixed(2) : withoutRate,
+    pay: before.pay && after.pay ? amountGained(before.pay, after.pay) : withoutRate,
   };
 }

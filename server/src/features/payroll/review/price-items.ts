@@ -1,8 +1,9 @@
 import type { ReviewFix, ReviewItem } from '@attendance/contract';
 import { isoOrNull, toIso } from '@attendance/domain/calendar';
 import type { SuggestedFix } from '@attendance/domain/corrections';
-import type { CompanyRow, Queryable } from '../../../db';
-import { loosePunch, presentRequest } from '../../clock/requests';
+import type { CompanyRow, Queryable } from '#db';
+import { loosePunch } from '../../clock/punches';
+import { presentRequest } from '../../clock/requests';
 import { presentShift } from '../../clock/shifts';
 import { inBatches } from './in-batches';
 import { loadPrices, type Prices } from './load-prices';
@@ -62,6 +63,6 @@ function presentItem(item: OpenItem, prices: Prices): ItemDetails {
     const earns = prices.ofShift(memberId, id);
     return { ...about, kind: 'shift', shift: presentShift(item.shift), earns };
   }
-  const { punch, refusal = 'internal' } = item.details;
+  const { punch, refusal } = item;
   return { ...about, kind: 'refused_punch', edge: loosePunch(punch, item.at).edge, refusal };
 }

@@ -1,18 +1,20 @@
 import { MAX_REVIEW_ITEMS } from '@attendance/contract';
-import { and, eq, type SQL } from 'drizzle-orm';
+import type { PunchKind } from '@attendance/domain/punches';
+import { and, type SQL } from 'drizzle-orm';
 import {
-  alerts,
+  matching,
   members,
+  punches,
   shiftRequests,
   shifts,
-  type AlertRow,
   type MemberRow,
   type Queryable,
   type RequestRow,
   type ShiftRow,
-} from '../../../db';
+} from '#db';
 import type { MemberEvent } from '../../clock/corrections';
-import { isOpenRefusal, isOpenRequest } from '../../clock/requests';
+import { isOpenRefusal } from '../../clock/punches';
+import { isOpenRequest } from '../../clock/requests';
 
 type About = MemberEvent & Pick<MemberRow, 'lockedUntil'> & { id: string; employee: string };
 
@@ -21,7 +23,7 @@ export type FlaggedShift = About & { kind: 'shift'; shift: ShiftRow };
 /** Something at a point in time that awaits a decision. */
 export type OpenItem =
   | FlaggedShift
-  | (About & { kind: 'refused_punch'; details: AlertRow['details'] })
+  | (About & { kind: 'refused_punch'; punch: PunchKind | null; refusal: string })
   | (About & { kind: 'request'; request: RequestRow; shift: ShiftRow | null });
 
 const person = {
@@ -30,18 +32,18 @@ const person = {
   lockedUntil: members.lockedUntil,
 };
 
-function isOwnerOf(table: typeof shifts | typeof alerts | typeof shiftRequests): SQL | undefined {
-  return and(eq(members.companyId, table.companyId), eq(members.id, table.memberId));
+function isOwnerOf(table: typeof shifts | typeof punches | typeof shiftRequests): SQL | undefined {
+  return matching(members, { companyId: table.companyId, id: table.memberId });
 }
 
 function isFlagged(companyId: string): SQL | undefined {
-  return and(eq(shifts.companyId, companyId), eq(shifts.needsReview, true));
+  return matching(shifts, { companyId, needsReview: true });
 }
 
 export async function countOpenItems(db: Queryable, companyId: string): Promise<number> {
   const [flagged, refusedPunches, requests] = await Promise.all([
     db.$count(shifts, isFlagged(companyId)),
-    db.$count(alerts, isOpenRefusal(companyId)),
+    db.$count(punches, isOpenRefusal(companyId)),
     db.$count(shiftRequests, isOpenRequest(companyId)),
   ]);
   return flagged + refusedPunches + requests;
@@ -74,11 +76,17 @@ export async function readFlaggedShifts(
 
 async function readRefusedPunches(db: Queryable, companyId: string): Promise<OpenItem[]> {
   const rows = await db
-    .select({ ...person, id: alerts.id, at: alerts.at, details: alerts.details })
-    .from(alerts, { forceIndex: 'by_review' })
-    .innerJoin(members, isOwnerOf(alerts))
+    .select({
+      ...person,
+      id: punches.id,
+      at: punches.happenedAt,
+      punch: punches.kind,
+      refusal: punches.verdict,
+    })
+    .from(punches, { forceIndex: 'by_review' })
+    .innerJoin(members, isOwnerOf(punches))
     .where(isOpenRefusal(companyId))
-    .orderBy(alerts.at, alerts.id)
+    .orderBy(punches.happenedAt, punches.id)
     .limit(MAX_REVIEW_ITEMS);
   return rows.map((row) => ({ ...row, kind: 'refused_punch' }));
 }
@@ -88,7 +96,7 @@ async function readRequests(db: Queryable, companyId: string): Promise<OpenItem[
     .select({ ...person, id: shiftRequests.id, request: shiftRequests, shift: shifts })
     .from(shiftRequests)
     .innerJoin(members, isOwnerOf(shiftRequests))
-    .leftJoin(shifts, and(eq(shifts.companyId, companyId), eq(shifts.id, shiftRequests.shiftId)))
+    .leftJoin(shifts, matching(shifts, { companyId, id: shiftRequests.shiftId }))
     .where(isOpenRequest(companyId))
     .orderBy(shiftRequests.at, shiftRequests.id)
     .limit(MAX_REVIEW_ITEMS);

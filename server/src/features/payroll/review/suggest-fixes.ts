@@ -5,10 +5,10 @@ import {
   type Evidence,
   type SuggestedFix,
 } from '@attendance/domain/corrections';
-import type { CompanyRow, Queryable } from '../../../db';
+import type { CompanyRow, Queryable } from '#db';
 import { fixForRequest, gatherEvidence } from '../../clock/corrections';
-import { loosePunch } from '../../clock/requests';
-import { isLockedAt } from '../../clock/shifts';
+import { loosePunch } from '../../clock/punches';
+import { lockedUntilFor } from '../../clock/shifts';
 import { inBatches } from './in-batches';
 import type { OpenItem } from './read-open-items';
 
@@ -40,7 +40,7 @@ function withFix(company: CompanyRow, item: OpenItem, evidence: Evidence): ItemW
   const target = [own, ...evidence.shifts].find((shift) => shift?.id === fix?.shiftId) ?? null;
   // A punch on the first unlocked morning may be about a night that began the day before.
   const locked = [item.at, fix?.startAt, target?.startAt].some(
-    (at) => at !== undefined && isLockedAt(company, item, at),
+    (at) => at !== undefined && at < lockedUntilFor(company, item),
   );
   return { ...item, locked, ...(locked ? { fix: null, target: null } : { fix, target }) };
 }
@@ -48,5 +48,5 @@ function withFix(company: CompanyRow, item: OpenItem, evidence: Evidence): ItemW
 function likelyFix(item: OpenItem, evidence: Evidence): SuggestedFix | null {
   if (item.kind === 'shift') return fixForShift(item.shift, evidence);
   if (item.kind === 'request') return fixForRequest(item.request, item.shift, evidence);
-  return fixForPunch(loosePunch(item.details.punch, item.at), evidence);
+  return fixForPunch(loosePunch(item.punch, item.at), evidence);
 }

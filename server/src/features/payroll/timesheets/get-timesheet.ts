@@ -1,7 +1,7 @@
 import { rangeOf, type TimesheetDay } from '@attendance/contract';
 import type { WallClock } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { presentShift } from '../../clock/shifts';
 import { memberInView } from '../../company/memberships';

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { lockCompany, members, sessions, signInCodes, users } from '../../../db';
+import { lockCompany, members, sessions, signInCodes, users } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { endingSessions, hashAddress } from '../../identity/sign-in';
-import { eraseAccount, eraseMember } from '../personal-data';
 import { changeMembership } from '../members';
+import { eraseAccount, eraseMember } from '../personal-data';
 import { companyIdsOf, memberRowsOf } from './memberships';
 
 export const deleteAccount: UseCase<'deleteAccount'> = (services, { caller: { userId } }) =>

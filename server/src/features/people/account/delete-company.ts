@@ -8,7 +8,7 @@ import {
   lockCompany,
   members,
   type Database,
-} from '../../../db';
+} from '#db';
 import * as schema from '../../../db/schema';
 import type { Job, UseCase } from '../../../feature';
 

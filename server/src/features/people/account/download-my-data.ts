@@ -1,5 +1,5 @@
 import { toIso } from '@attendance/domain/calendar';
-import { readCompany } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { listOffers } from '../../company/invites';
 import { readAccountData, readMemberData } from '../personal-data';
@@ -7,7 +7,7 @@ import { companyIdsOf, memberRowsOf } from './memberships';
 
 export const downloadMyData: UseCase<'downloadMyData'> = async (services, { caller }) => {
   const { db, clock } = services;
-  const companies = [];
+  const companies: object[] = [];
   for (const id of await companyIdsOf(db, caller.userId)) {
     const { name, timeZone, currency } = await readCompany(db, id);
     const memberIds = (await memberRowsOf(db, caller.userId, id)).map((member) => member.id);

@@ -1,6 +1,6 @@
 import { isoOrNull, toIso } from '@attendance/domain/calendar';
-import { and, eq } from 'drizzle-orm';
-import { companies, members, prepared, users, type Slots } from '../../../db';
+import { eq } from 'drizzle-orm';
+import { companies, matching, members, prepared, users, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { presentCompany } from '../../company/profile';
@@ -9,7 +9,7 @@ const readAccount = prepared((db, { userId }: Slots<'userId'>) =>
   db
     .select({ user: users, membership: members, company: companies })
     .from(users)
-    .leftJoin(members, and(eq(members.userId, users.id), eq(members.isActive, 1)))
+    .leftJoin(members, matching(members, { userId: users.id, isActive: 1 }))
     .leftJoin(companies, eq(companies.id, members.companyId))
     .where(eq(users.id, userId)),
 );

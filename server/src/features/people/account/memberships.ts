@@ -1,5 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { members, type MemberRow, type Queryable } from '../../../db';
+import { members, type MemberRow, type Queryable } from '#db';
 
 /** Every company that the person is or was in. */
 export async function companyIdsOf(db: Queryable, userId: string): Promise<string[]> {

@@ -1,5 +1,5 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { inTransaction, members, users } from '../../../db';
+import { inTransaction, matching, members, users } from '#db';
 import type { UseCase } from '../../../feature';
 import { getMe } from './get-me';
 
@@ -20,7 +20,7 @@ export const updateMe: UseCase<'updateMe'> = async (services, { caller, body }) 
       await tx
         .update(members)
         .set({ displayName })
-        .where(and(eq(members.userId, caller.userId), eq(members.isActive, 1)));
+        .where(matching(members, { userId: caller.userId, isActive: 1 }));
     }
   });
   return getMe(services, { caller });

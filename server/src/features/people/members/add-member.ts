@@ -1,11 +1,11 @@
 import { MAX_MEMBERS } from '@attendance/contract';
 import { eq } from 'drizzle-orm';
-import { members, newId, type Queryable } from '../../../db';
+import { members, newId, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { addMembers } from '../../company/memberships';
-import { putRates } from '../../terms/rates';
 import { changeTermsFrom } from '../../terms/dated-terms';
+import { putRates } from '../../terms/rates';
 import { assertDetailsFree } from './assert-details-free';
 import { presentMember } from './list-members';
 

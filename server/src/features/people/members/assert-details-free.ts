@@ -1,6 +1,6 @@
 import { and, eq, ne, or } from 'drizzle-orm';
+import { members, users, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { members, users, type Transaction } from '../../../db';
 import { invalidInput } from '../../../refusal';
 import { readMembers } from './read-members';
 
@@ -16,12 +16,15 @@ export async function assertDetailsFree(
   };
   for (const [field, holdsIt] of Object.entries(holders)) {
     if (!holdsIt) continue;
-    const [other] = await readMembers(tx, companyId, and(holdsIt, ne(members.id, memberId)));
-    if (!other) continue;
-    throw invalidInput(
-      other.status === 'active'
-        ? { field, reason: 'taken', message: 'Another member has it' }
-        : { field, reason: 'taken_by_removed', message: 'A removed member has it' },
-    );
+    for await (const other of await readMembers(
+      tx,
+      companyId,
+      and(holdsIt, ne(members.id, memberId)),
+    ))
+      throw invalidInput(
+        other.status === 'active'
+          ? { field, reason: 'taken', message: 'Another member has it' }
+          : { field, reason: 'taken_by_removed', message: 'A removed member has it' },
+      );
   }
 }

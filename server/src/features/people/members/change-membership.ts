@@ -1,17 +1,18 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
-import type { MemberKey } from '../../../callers';
+import { isNull, ne, sql } from 'drizzle-orm';
 import {
   employments,
   isDuplicateKey,
+  matching,
   members,
   type MemberRow,
   type Transaction,
-} from '../../../db';
+} from '#db';
+import type { MemberKey } from '../../../callers';
 import { Refusal } from '../../../refusal';
+import { withTimecard } from '../../clock/shifts';
 import { issueInvite } from '../../company/invites';
 import { isMember } from '../../company/memberships';
-import { withTimecard } from '../../clock/shifts';
 
 type MembershipState = Pick<MemberRow, 'role' | 'status' | 'userId'>;
 
@@ -54,11 +55,10 @@ function isActive(role: MembershipState['role'], state: MembershipState): boolea
 }
 
 async function assertAnotherManager(tx: Transaction, member: MemberKey): Promise<void> {
-  const isAnother = and(
-    eq(members.companyId, member.companyId),
+  const isAnother = matching(
+    members,
+    { companyId: member.companyId, role: 'manager', status: 'active' },
     ne(members.id, member.memberId),
-    eq(members.role, 'manager'),
-    eq(members.status, 'active'),
   );
   if ((await tx.$count(members, isAnother)) === 0) throw new Refusal('sole_manager');
 }
@@ -76,9 +76,9 @@ async function endEmployment(tx: Transaction, member: MemberKey, now: Instant): 
     // Never an empty span, so that even the briefest stay has its row in the month's report.
     .set({ endAt: sql`greatest(${employments.startAt} + 1, ${now})` })
     .where(
-      and(
-        eq(employments.companyId, member.companyId),
-        eq(employments.memberId, member.memberId),
+      matching(
+        employments,
+        { companyId: member.companyId, memberId: member.memberId },
         isNull(employments.endAt),
       ),
     );

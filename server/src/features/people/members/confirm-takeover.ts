@@ -1,11 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { inTransaction, lockCompany, members, users } from '../../../db';
+import { inTransaction, lockCompany, members, users } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { isMember } from '../../company/memberships';
+import { isMember, lockMember } from '../../company/memberships';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
-import { lockMember } from './read-members';
 
 export const confirmTakeover: UseCase<'confirmTakeover'> = async (services, { caller, params }) => {
   const member = { companyId: caller.companyId, memberId: params.id };

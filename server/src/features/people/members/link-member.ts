@@ -1,22 +1,22 @@
 import { and, eq, lt, min, or, sql } from 'drizzle-orm';
-import type { MemberKey } from '../../../callers';
 import {
   employments,
   inTransaction,
   lockCompany,
+  matching,
   members,
   shifts,
   type MemberRow,
   type Transaction,
-} from '../../../db';
+} from '#db';
+import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { isMember } from '../../company/memberships';
-import { movePersonalData } from '../personal-data';
 import { transferShifts } from '../../clock/shifts';
+import { isMember, lockMember } from '../../company/memberships';
+import { movePersonalData } from '../personal-data';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
-import { lockMember } from './read-members';
 
 const keyOf = ({ companyId, id }: MemberRow): MemberKey => ({ companyId, memberId: id });
 
@@ -66,7 +66,7 @@ async function firstShiftAt(tx: Transaction, { companyId, id }: MemberRow): Prom
   const [first] = await tx
     .select({ at: min(shifts.startAt) })
     .from(shifts)
-    .where(and(eq(shifts.companyId, companyId), eq(shifts.memberId, id), eq(shifts.voided, false)));
+    .where(matching(shifts, { companyId, memberId: id, voided: false }));
   return first?.at ?? Infinity;
 }
 
@@ -75,7 +75,7 @@ async function moveEarlierEmployments(
   { companyId, id }: MemberRow,
   { id: memberId, joinedAt }: MemberRow,
 ): Promise<void> {
-  const ofAbsorbed = and(eq(employments.companyId, companyId), eq(employments.memberId, id));
+  const ofAbsorbed = matching(employments, { companyId, memberId: id });
   await tx
     .update(employments)
     .set({ memberId, endAt: sql`least(coalesce(${employments.endAt}, ${joinedAt}), ${joinedAt})` })

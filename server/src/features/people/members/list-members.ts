@@ -1,10 +1,9 @@
 import type { Member } from '@attendance/contract';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { inArray } from 'drizzle-orm';
+import { members, readCompany } from '#db';
 import type { MemberKey } from '../../../callers';
-import { members, readCompany } from '../../../db';
 import type { UseCase } from '../../../feature';
-import { mapInTurns } from '../../../pacing/in-turns';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
 import { sortByName } from '../../company/memberships';
@@ -32,16 +31,19 @@ async function presentMembers(
     readMembers(db, companyId, ids && inArray(members.id, ids)),
     ratesOn(db, companyId, wallClockOf(timeZone).dateAt(clock()), ids),
   ]);
-  return mapInTurns(rows, (row) => ({
-    id: row.id,
-    displayName: row.displayName,
-    role: row.role,
-    status: row.status,
-    payrollId: row.payrollId,
-    email: row.accountEmail ?? row.email,
-    hourlyRate: rates.get(row.id) ?? null,
-    account: accountOf(row),
-  }));
+  const presented: Member[] = [];
+  for await (const row of rows)
+    presented.push({
+      id: row.id,
+      displayName: row.displayName,
+      role: row.role,
+      status: row.status,
+      payrollId: row.payrollId,
+      email: row.accountEmail ?? row.email,
+      hourlyRate: rates.get(row.id) ?? null,
+      account: accountOf(row),
+    });
+  return presented;
 }
 
 function accountOf({ isErased, accountEmail, claimedAt }: MemberDetails): Member['account'] {

@@ -1,11 +1,10 @@
-import { inTransaction, lockCompany, members } from '../../../db';
+import { inTransaction, lockCompany, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { isMember } from '../../company/memberships';
+import { isMember, lockMember } from '../../company/memberships';
 import { assertDetailsFree } from './assert-details-free';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
-import { lockMember } from './read-members';
 
 export const updateMember: UseCase<'updateMember'> = async (services, { caller, params, body }) => {
   const { role, status, ...details } = body;

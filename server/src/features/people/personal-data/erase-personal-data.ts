@@ -1,7 +1,7 @@
 import { FORMER_EMPLOYEE } from '@attendance/contract';
 import type { SQL } from 'drizzle-orm';
+import { members, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { members, type Transaction } from '../../../db';
 import { isMember } from '../../company/memberships';
 import { eraseLockedName } from '../../payroll/figures';
 import { ACCOUNT_TABLES, isOwnedBy, MEMBER_TABLES, type PersonalTable } from './personal-tables';

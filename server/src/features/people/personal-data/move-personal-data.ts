@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
+import type { Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import type { Transaction } from '../../../db';
 import { isOwnedBy, MEMBER_TABLES } from './personal-tables';
 
 /** Gives one member's records to another, apart from shifts, employments and locked figures. */

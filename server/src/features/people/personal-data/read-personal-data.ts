@@ -1,7 +1,7 @@
 import { toIso } from '@attendance/domain/calendar';
 import { and, eq, getTableColumns, inArray, is, type SQL } from 'drizzle-orm';
 import { MySqlBigInt53, type MySqlTable } from 'drizzle-orm/mysql-core';
-import { presencePings, shifts, type Queryable } from '../../../db';
+import { matching, presencePings, shifts, type Queryable } from '#db';
 import { ACCOUNT_TABLES, isOwnedBy, MEMBER_TABLES, type PersonalTable } from './personal-tables';
 
 type RowsByTable = Record<string, object[]>;
@@ -18,13 +18,7 @@ export async function readMemberData(
   const openShift = db
     .select({ id: shifts.id })
     .from(shifts)
-    .where(
-      and(
-        eq(shifts.companyId, companyId),
-        eq(shifts.isOpen, 1),
-        inArray(shifts.memberId, memberIds),
-      ),
-    );
+    .where(matching(shifts, { companyId, isOpen: 1 }, inArray(shifts.memberId, memberIds)));
   const isTheirPing = and(
     eq(presencePings.companyId, companyId),
     inArray(presencePings.shiftId, openShift),

@@ -1,11 +1,12 @@
-import { insertAll, members, newId, type Transaction } from '../../../db';
+import { insertAll, members, newId, type Transaction } from '#db';
 import type { UseCase } from '../../../feature';
-import { inTurns } from '../../../pacing/in-turns';
 import { addMembers } from '../../company/memberships';
-import { putRates } from '../../terms/rates';
 import { changeTermsFrom } from '../../terms/dated-terms';
+import { putRates } from '../../terms/rates';
 import { planImport, type PlannedRow } from './plan-import';
 import { readStaffList } from './read-staff-list';
+
+const ROWS_AT_ONCE = 100;
 
 export const importMembers: UseCase<'importMembers'> = async (services, { caller, body }) => {
   const { companyId } = caller;
@@ -14,8 +15,11 @@ export const importMembers: UseCase<'importMembers'> = async (services, { caller
   return changeTermsFrom(services, companyId, undefined, async (tx, from) => {
     const now = services.clock();
     const { rows, counts } = await planImport(tx, companyId, list, from);
-    await inTurns(rows, async (slice) => {
-      const people = slice.map((row) => ({ ...row, companyId, id: row.member?.id ?? newId(now) }));
+    const waiting = rows.filter(({ outcome }) => outcome !== 'unchanged');
+    while (waiting.length > 0) {
+      const people = waiting
+        .splice(0, ROWS_AT_ONCE)
+        .map((row) => ({ ...row, companyId, id: row.member?.id ?? newId(now) }));
       const added = people
         .filter(({ member }) => !member)
         .map((person) => ({ ...person, role: 'employee' as const }));
@@ -26,7 +30,7 @@ export const importMembers: UseCase<'importMembers'> = async (services, { caller
       );
       await addMembers(tx, added, now);
       await putRates(tx, newRates, now);
-    });
+    }
     await updateDetails(tx, companyId, rows);
     return counts;
   });

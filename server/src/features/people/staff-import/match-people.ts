@@ -1,5 +1,4 @@
 import { foldText } from '@attendance/domain/typed';
-import { inTurns } from '../../../pacing/in-turns';
 import type { MemberDetails } from '../members';
 import type { ListedPerson } from './read-person';
 import type { StaffList } from './read-staff-list';
@@ -12,25 +11,31 @@ const MAX_NAMESAKE_PAIRS = 10_000;
 const inAnyCase = (name: string): string => name.replace(/[İIı]/g, 'i').toLowerCase();
 
 /** Which member each row is about: by payroll id, else by address, else by a name that leaves no doubt. */
-export async function matchPeople(list: StaffList, everyone: MemberDetails[]): Promise<Matches> {
+export async function matchPeople(
+  list: StaffList,
+  everyone: AsyncIterable<MemberDetails>,
+): Promise<Matches> {
   const matches = await matchByIdOrAddress(list, everyone);
   const inDoubt = new Set<ListedPerson>();
   // "Ayse" is taken for "Ayşe" only once those who are spelled alike have found each other.
   for (const spelling of [inAnyCase, foldText]) {
     const taken = new Set(matches.values());
-    const free = await byName(
-      everyone.filter((member) => !taken.has(member) && !member.isErased),
+    const free = await groupByName(
+      everyone,
       spelling,
+      (member) => !taken.has(member) && !member.isErased,
     );
-    const unmatched = await byName(
-      list.people.filter((person) => person.displayName && !matches.has(person)),
+    const unmatched = await groupByName(
+      list.people,
       spelling,
+      (person) => person.displayName !== '' && !matches.has(person),
     );
-    await inTurns([...unmatched], (groups) => {
-      for (const [name, people] of groups)
-        for (const person of matchNamesakes(people, free.get(name) ?? [], matches))
-          inDoubt.add(person);
-    });
+    for await (const { displayName } of unmatched.size > 0 ? list.people : []) {
+      const name = spelling(displayName);
+      for (const person of matchNamesakes(unmatched.get(name) ?? [], free.get(name) ?? [], matches))
+        inDoubt.add(person);
+      unmatched.delete(name);
+    }
   }
   for (const { row } of inDoubt) list.problems.add(row, 'displayName', 'ambiguous_name');
   return matches;
@@ -38,13 +43,13 @@ export async function matchPeople(list: StaffList, everyone: MemberDetails[]): P
 
 async function matchByIdOrAddress(
   { people, problems }: StaffList,
-  everyone: MemberDetails[],
+  everyone: AsyncIterable<MemberDetails>,
 ): Promise<Matches> {
   const holders = {
     payrollId: new Map<string, MemberDetails>(),
     email: new Map<string, MemberDetails>(),
   };
-  for (const member of everyone) {
+  for await (const member of everyone) {
     if (member.payrollId) holders.payrollId.set(member.payrollId, member);
     for (const email of addressesOf(member)) holders.email.set(email, member);
   }
@@ -53,21 +58,19 @@ async function matchByIdOrAddress(
   const taken = new Set<MemberDetails | undefined>();
   for (const key of ['payrollId', 'email'] as const) {
     const seen = new Set<string>();
-    await inTurns(people, (slice) => {
-      for (const person of slice) {
-        const value = person[key];
-        if (!value) continue;
-        const [holder, known] = [holders[key].get(value), matches.get(person)];
-        if (seen.has(value) || (!known && taken.has(holder)))
-          problems.add(person.row, key, 'listed_twice');
-        else if (holder && known && holder !== known) problems.add(person.row, key, 'taken');
-        else if (holder) {
-          matches.set(person, holder);
-          taken.add(holder);
-        }
-        seen.add(value);
+    for await (const person of people) {
+      const value = person[key];
+      if (!value) continue;
+      const [holder, known] = [holders[key].get(value), matches.get(person)];
+      if (seen.has(value) || (!known && taken.has(holder)))
+        problems.add(person.row, key, 'listed_twice');
+      else if (holder && known && holder !== known) problems.add(person.row, key, 'taken');
+      else if (holder) {
+        matches.set(person, holder);
+        taken.add(holder);
       }
-    });
+      seen.add(value);
+    }
   }
   return matches;
 }
@@ -112,16 +115,16 @@ function addressesOf({ email, accountEmail }: MemberDetails): string[] {
   return [email, accountEmail].filter((address) => address !== null);
 }
 
-async function byName<Named extends { displayName: string }>(
-  everyone: Named[],
+async function groupByName<Named extends { displayName: string }>(
+  everyone: AsyncIterable<Named>,
   spelling: (name: string) => string,
+  isWanted: (named: Named) => boolean,
 ): Promise<Map<string, Named[]>> {
   const groups = new Map<string, Named[]>();
-  await inTurns(everyone, (slice) => {
-    for (const named of slice) {
-      const name = spelling(named.displayName);
-      if (!groups.get(name)?.push(named)) groups.set(name, [named]);
-    }
-  });
+  for await (const named of everyone) {
+    if (!isWanted(named)) continue;
+    const name = spelling(named.displayName);
+    if (!groups.get(name)?.push(named)) groups.set(name, [named]);
+  }
   return groups;
 }

@@ -1,7 +1,6 @@
 import { STAFF_DETAILS, type ImportedRow, type Reply } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
-import type { Queryable } from '../../../db';
-import { inTurns } from '../../../pacing/in-turns';
+import type { Queryable } from '#db';
 import { ratesOn } from '../../terms/rates';
 import { assertRoomFor, readMembers, type MemberDetails } from '../members';
 import { isSamePayrollId, matchPeople } from './match-people';
@@ -29,16 +28,14 @@ export async function planImport(
 
   const rates = await ratesOn(db, companyId, today);
   const plan: ImportPlan = { rows: [], counts: { added: 0, updated: 0, unchanged: 0 } };
-  await inTurns(list.people, (people) => {
-    for (const person of people) {
-      const member = matches.get(person);
-      const row: PlannedRow = member
-        ? planUpdate(person, member, rates.get(member.id) ?? null)
-        : { ...person, outcome: 'added', before: {}, staysRemoved: false };
-      plan.rows.push(row);
-      plan.counts[row.outcome]++;
-    }
-  });
+  for await (const person of list.people) {
+    const member = matches.get(person);
+    const row: PlannedRow = member
+      ? planUpdate(person, member, rates.get(member.id) ?? null)
+      : { ...person, outcome: 'added', before: {}, staysRemoved: false };
+    plan.rows.push(row);
+    plan.counts[row.outcome]++;
+  }
   await assertRoomFor(db, companyId, plan.counts.added);
   return plan;
 }

@@ -1,5 +1,5 @@
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { planImport } from './plan-import';
 import { readStaffList } from './read-staff-list';

@@ -1,5 +1,5 @@
 import { IMPORT_LIMITS } from '@attendance/contract';
-import { giveWay } from '../../../pacing/give-way';
+import { paced } from '../../../pacing/paced';
 import { findHeader, type Header } from './find-header';
 import { Problems } from './problems';
 import { readPerson, type ListedPerson } from './read-person';
@@ -7,7 +7,7 @@ import { readSheets } from './sheets/read-sheets';
 import { isFilled, refuseFile, textOf, type SheetRow } from './sheets/sheet';
 
 export interface StaffList {
-  people: ListedPerson[];
+  people: AsyncIterable<ListedPerson>;
   ignoredColumns: string[];
   problems: Problems;
 }
@@ -22,9 +22,7 @@ export async function readStaffList(file: Uint8Array): Promise<StaffList> {
 
   const people: ListedPerson[] = [];
   let count = 0;
-  for await (const row of sheet.rows()) {
-    // The parser reads ahead, so a thousand rows may be ready at once.
-    await giveWay();
+  for await (const row of paced(sheet.rows())) {
     if (row.number <= header.row) continue;
     if (repeatsHeader(row, header) || isTotal(row) || isOnlyNumbered(row, header)) continue;
     if (++count > IMPORT_LIMITS.people) throw refuseFile('too_many_rows');
@@ -36,7 +34,7 @@ export async function readStaffList(file: Uint8Array): Promise<StaffList> {
   if (count === 0) throw refuseFile('no_people');
 
   const ignoredColumns = titles.filter((title, index) => title && !columns[index]);
-  return { people, ignoredColumns, problems };
+  return { people: paced(people), ignoredColumns, problems };
 }
 
 /** As where two lists were pasted together. */

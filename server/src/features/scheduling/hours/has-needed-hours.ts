@@ -2,13 +2,14 @@ import { datesIn, type DateRange } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
 import { and, eq, exists, isNotNull, or } from 'drizzle-orm';
 import {
+  matching,
   members,
   prepared,
   scheduleExceptions,
   schedulePlans,
   type Queryable,
   type Slots,
-} from '../../../db';
+} from '#db';
 import { loadPayPolicies } from '../../terms/pay-rules';
 import { ownedBy } from '../schedules';
 
@@ -46,9 +47,7 @@ async function allHaveOwnHours(
 ): Promise<boolean> {
   const isAsked = and(
     eq(members.companyId, companyId),
-    memberId
-      ? eq(members.id, memberId)
-      : and(eq(members.status, 'active'), eq(members.role, 'employee')),
+    memberId ? eq(members.id, memberId) : matching(members, { status: 'active', role: 'employee' }),
   );
   const ownPlans = db
     .select()
@@ -58,9 +57,9 @@ async function allHaveOwnHours(
     .select()
     .from(scheduleExceptions)
     .where(
-      and(
-        eq(scheduleExceptions.companyId, companyId),
-        eq(scheduleExceptions.memberId, members.id),
+      matching(
+        scheduleExceptions,
+        { companyId, memberId: members.id },
         isNotNull(scheduleExceptions.blocks),
       ),
     );

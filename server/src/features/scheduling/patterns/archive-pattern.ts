@@ -1,5 +1,5 @@
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { inTransaction, lockCompany, schedulePatterns } from '../../../db';
+import { inTransaction, lockCompany, schedulePatterns } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { patternFollowers } from './pattern-followers';

@@ -1,6 +1,6 @@
 import { MAX_PATTERNS } from '@attendance/contract';
 import { EARLIEST_DATE } from '@attendance/domain/calendar';
-import { inTransaction, lockCompany, newId, schedulePatterns } from '../../../db';
+import { inTransaction, lockCompany, newId, schedulePatterns } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { isPattern, patternAsOwner, putPatternDays } from './pattern-rows';

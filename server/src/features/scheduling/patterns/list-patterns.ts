@@ -1,5 +1,5 @@
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany, schedulePatterns } from '../../../db';
+import { readCompany, schedulePatterns } from '#db';
 import type { UseCase } from '../../../feature';
 import { ownedBy, plansWhere } from '../schedules';
 import { patternFollowers, usedPatterns } from './pattern-followers';

@@ -1,7 +1,7 @@
 import type { Pattern } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
 import { and, eq, gte, isNotNull } from 'drizzle-orm';
-import { members, schedulePlans, type Queryable } from '../../../db';
+import { matching, members, schedulePlans, type Queryable } from '#db';
 import { ownedBy } from '../schedules';
 
 type Follower = Pattern['members'][number] & { patternId: string | null };
@@ -16,10 +16,7 @@ export async function patternFollowers(
   const rows = await db
     .select({ id: members.id, displayName: members.displayName, patternId, from, firstDay })
     .from(schedulePlans)
-    .innerJoin(
-      members,
-      and(eq(members.companyId, companyId), eq(members.id, schedulePlans.ownerId)),
-    )
+    .innerJoin(members, matching(members, { companyId, id: schedulePlans.ownerId }))
     .where(
       and(
         ownedBy({ companyId, scope: 'member' }),

@@ -1,16 +1,16 @@
 import type { LocalDate } from '@attendance/domain/calendar';
 import { planOfCycle, type Cycle } from '@attendance/domain/schedules';
 import { and, eq, gte, type SQL } from 'drizzle-orm';
-import { schedulePatterns, schedulePlans, type Queryable, type Transaction } from '../../../db';
+import { matching, schedulePatterns, schedulePlans, type Queryable, type Transaction } from '#db';
 import { found } from '../../../refusal';
 import { ownedBy, putPlans, type Owners } from '../schedules';
 
 /** The company's patterns that are not archived, or the one with this id. */
 export function isPattern(companyId: string, id?: string): SQL | undefined {
-  return and(
-    eq(schedulePatterns.companyId, companyId),
+  return matching(
+    schedulePatterns,
+    { companyId, archived: false },
     id ? eq(schedulePatterns.id, id) : undefined,
-    eq(schedulePatterns.archived, false),
   );
 }
 

@@ -1,6 +1,6 @@
 import { EARLIEST_DATE } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany, schedulePatterns } from '../../../db';
+import { readCompany, schedulePatterns } from '#db';
 import type { UseCase } from '../../../feature';
 import { found, invalidInput, Refusal } from '../../../refusal';
 import { changeSchedules, ownedBy, plansWhere } from '../schedules';

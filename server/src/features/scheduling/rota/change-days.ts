@@ -1,9 +1,9 @@
 import { rangeOf } from '@attendance/contract';
 import { addDays, datesIn, type DateRange } from '@attendance/domain/calendar';
 import { earliestFirst, runsIntoNextDay, type DayException } from '@attendance/domain/schedules';
-import { and, between, eq, isNull } from 'drizzle-orm';
+import { between, isNull } from 'drizzle-orm';
+import { matching, scheduleExceptions, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { scheduleExceptions, type Transaction } from '../../../db';
 import type { UseCase } from '../../../feature';
 import { invalidInput } from '../../../refusal';
 import { changeSchedules, loadSchedules } from '../schedules';
@@ -50,9 +50,9 @@ async function putExceptions(
   await tx
     .delete(scheduleExceptions)
     .where(
-      and(
-        eq(scheduleExceptions.companyId, companyId),
-        eq(scheduleExceptions.memberId, memberId),
+      matching(
+        scheduleExceptions,
+        { companyId, memberId },
         between(scheduleExceptions.date, range.from, range.to),
         isNull(scheduleExceptions.blocks),
         isNull(scheduleExceptions.absence),

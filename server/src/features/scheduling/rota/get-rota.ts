@@ -2,11 +2,10 @@ import { MY_SCHEDULE_DAYS, type RotaDay, type RotaMember } from '@attendance/con
 import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
 import type { Plan, Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, eq } from 'drizzle-orm';
-import { members, readCompany } from '../../../db';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { onceEach } from '../../../lib/once-each';
-import { mapInTurns } from '../../../pacing/in-turns';
+import { readActiveMembers } from '../../company/memberships';
 import { patternNames } from '../patterns';
 import { loadSchedules } from '../schedules';
 
@@ -16,10 +15,7 @@ export const getRota: UseCase<'getRota'> = async ({ db }, { caller: { companyId 
   const [schedules, names, people] = await Promise.all([
     loadSchedules(db, companyId, week),
     patternNames(db, companyId),
-    db
-      .select({ id: members.id, displayName: members.displayName })
-      .from(members)
-      .where(and(eq(members.companyId, companyId), eq(members.status, 'active'))),
+    readActiveMembers(db, companyId),
   ]);
 
   // Thousands of people share a handful of different days, so each is sent once.
@@ -33,16 +29,17 @@ export const getRota: UseCase<'getRota'> = async ({ db }, { caller: { companyId 
     return place;
   }
 
-  const rows = await mapInTurns(people, ({ id, displayName }) => {
+  const rows: RotaMember[] = [];
+  for await (const { id, displayName } of people) {
     const plan = schedules.ownPlanOf(id, week.to);
-    return {
+    rows.push({
       id,
       displayName,
       follows: sourceOf(plan),
       patternName: names.get(plan?.patternId ?? '') ?? null,
       days: dates.map((date) => placeOf(rotaDayOf(schedules, id, date))),
-    };
-  });
+    });
+  }
   return { from: week.from, distinctDays, members: rows };
 };
 

@@ -1,10 +1,10 @@
 import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
 import { comparingSchedules } from '@attendance/domain/schedules';
 import { and, eq, inArray } from 'drizzle-orm';
+import { members, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { members, type Transaction } from '../../../db';
-import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
+import { assertMembers } from '../../company/memberships';
 import { raiseAlerts } from '../../messaging/alerts';
 import { changeTermsFrom } from '../../terms/dated-terms';
 import { loadSchedules } from './load-schedules';
@@ -32,7 +32,7 @@ export function changeSchedules(
       .select({ id: members.id, userId: members.userId, status: members.status })
       .from(members)
       .where(and(eq(members.companyId, companyId), memberIds && inArray(members.id, memberIds)));
-    if (memberIds && people.length < new Set(memberIds).size) throw new Refusal('not_found');
+    if (memberIds) await assertMembers(tx, companyId, memberIds);
 
     const range = { from, to: to ?? addDays(from, DAYS_COMPARED - 1) };
     const before = await loadSchedules(tx, companyId, range, memberIds);

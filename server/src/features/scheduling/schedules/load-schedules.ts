@@ -8,7 +8,7 @@ import {
   schedulePlans,
   type Queryable,
   type Slots,
-} from '../../../db';
+} from '#db';
 import { oldestFirst, ownedBy } from './plan-rows';
 
 type ScheduleSlots = Slots<'companyId' | keyof DateRange, 'memberIds'>;

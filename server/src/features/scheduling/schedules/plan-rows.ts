@@ -4,12 +4,13 @@ import { and, eq, gt, gte, lt, min, type SQL } from 'drizzle-orm';
 import {
   inList,
   insertAll,
+  matching,
   schedulePlans,
   type Queryable,
   type SchedulePlanRow,
   type Slots,
   type Transaction,
-} from '../../../db';
+} from '#db';
 import { found } from '../../../refusal';
 
 export interface Owners {
@@ -31,9 +32,9 @@ export function ownedBy({
   scope,
   ownerIds,
 }: Owners | (Slots<'companyId', 'ownerIds'> & Pick<Owners, 'scope'>)): SQL | undefined {
-  return and(
-    eq(schedulePlans.companyId, companyId),
-    eq(schedulePlans.scope, scope),
+  return matching(
+    schedulePlans,
+    { companyId, scope },
     ownerIds && inList(schedulePlans.ownerId, ownerIds),
   );
 }

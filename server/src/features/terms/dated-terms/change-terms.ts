@@ -1,6 +1,6 @@
 import type { LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { inTransaction, lockCompany, type Transaction } from '../../../db';
+import { inTransaction, lockCompany, type Transaction } from '#db';
 import type { Services } from '../../../services';
 import { assertUnlocked } from '../../company/profile';
 

@@ -1,6 +1,5 @@
 import type { Holiday } from '@attendance/domain/pay';
-import { and, eq } from 'drizzle-orm';
-import { holidays, insertAll } from '../../../db';
+import { holidays, insertAll, matching } from '#db';
 import type { UseCase } from '../../../feature';
 import type { Services } from '../../../services';
 import { changeTermsFrom } from '../dated-terms';
@@ -18,9 +17,7 @@ export const removeHoliday: UseCase<'removeHoliday'> = (
   { caller: { companyId }, params },
 ) =>
   changeTermsFrom(services, companyId, params.date, async (tx, date) => {
-    await tx
-      .delete(holidays)
-      .where(and(eq(holidays.companyId, companyId), eq(holidays.date, date)));
+    await tx.delete(holidays).where(matching(holidays, { companyId, date }));
   });
 
 function putHolidays(services: Services, companyId: string, added: Holiday[]): Promise<void> {

@@ -1,7 +1,7 @@
 import { EARLIEST_DATE, LATEST_DATE, type DateRange } from '@attendance/domain/calendar';
 import type { Holiday } from '@attendance/domain/pay';
 import { and, between, eq } from 'drizzle-orm';
-import { holidays, prepared, type Queryable, type Slots } from '../../../db';
+import { holidays, prepared, type Queryable, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
 
 export const listHolidays: UseCase<'listHolidays'> = async (

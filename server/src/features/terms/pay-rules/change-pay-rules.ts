@@ -1,7 +1,6 @@
 import type { LocalDate } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
-import { and, eq } from 'drizzle-orm';
-import { payPolicies, payRules, type Transaction } from '../../../db';
+import { matching, payPolicies, payRules, type Transaction } from '#db';
 import type { UseCase } from '../../../feature';
 import { changeTermsFrom } from '../dated-terms';
 import { loadPayPolicies } from './list-pay-rules';
@@ -21,8 +20,6 @@ export const removePayRules: UseCase<'removePayRules'> = (services, { caller, pa
   );
 
 async function deletePolicy(tx: Transaction, companyId: string, from: LocalDate): Promise<void> {
-  await tx.delete(payRules).where(and(eq(payRules.companyId, companyId), eq(payRules.from, from)));
-  await tx
-    .delete(payPolicies)
-    .where(and(eq(payPolicies.companyId, companyId), eq(payPolicies.from, from)));
+  await tx.delete(payRules).where(matching(payRules, { companyId, from }));
+  await tx.delete(payPolicies).where(matching(payPolicies, { companyId, from }));
 }

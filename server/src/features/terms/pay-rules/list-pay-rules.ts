@@ -1,7 +1,7 @@
 import { FIRST_POLICY, hasThreshold, type DatedPolicy } from '@attendance/domain/pay';
 import Big from 'big.js';
-import { and, desc, eq } from 'drizzle-orm';
-import { payPolicies, payRules, prepared, type Queryable, type Slots } from '../../../db';
+import { desc, eq } from 'drizzle-orm';
+import { matching, payPolicies, payRules, prepared, type Queryable, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
 
 export const listPayRules: UseCase<'listPayRules'> = async ({ db }, { caller }) => ({
@@ -16,7 +16,7 @@ const readRules = prepared((db, { companyId }: Slots<'companyId'>) => {
       rule: { kind: payRules.kind, mult: payRules.mult, afterMinutes: payRules.afterMinutes },
     })
     .from(payPolicies)
-    .leftJoin(payRules, and(eq(payRules.companyId, companyId), eq(payRules.from, from)))
+    .leftJoin(payRules, matching(payRules, { companyId, from }))
     .where(eq(payPolicies.companyId, companyId))
     .orderBy(desc(from), payRules.position);
 });

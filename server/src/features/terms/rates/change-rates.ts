@@ -1,11 +1,10 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { toRate } from '@attendance/domain/money';
 import type { Rate } from '@attendance/domain/pay';
-import { and, eq } from 'drizzle-orm';
+import { insertAll, matching, newId, rates, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { insertAll, newId, rates, type Transaction } from '../../../db';
 import type { UseCase } from '../../../feature';
-import { Refusal } from '../../../refusal';
+import { assertFound } from '../../../refusal';
 import { memberInView } from '../../company/memberships';
 import { changeTermsFrom } from '../dated-terms';
 
@@ -19,12 +18,10 @@ export const setRate: UseCase<'setRate'> = (services, { caller, params, body }) 
 
 export const removeRate: UseCase<'removeRate'> = (services, { caller: { companyId }, params }) =>
   changeTermsFrom(services, companyId, params.from, async (tx, from) => {
-    const [{ affectedRows }] = await tx
+    await tx
       .delete(rates)
-      .where(
-        and(eq(rates.companyId, companyId), eq(rates.memberId, params.id), eq(rates.from, from)),
-      );
-    if (affectedRows === 0) throw new Refusal('not_found');
+      .where(matching(rates, { companyId, memberId: params.id, from }))
+      .then(assertFound);
   });
 
 /** Call it inside `changeTermsFrom`, which keeps rates out of locked days. */

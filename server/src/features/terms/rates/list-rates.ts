@@ -2,7 +2,7 @@ import type { LocalDate } from '@attendance/domain/calendar';
 import { toRate, type Amount } from '@attendance/domain/money';
 import { rateOn, type Rate } from '@attendance/domain/pay';
 import { and, eq } from 'drizzle-orm';
-import { inList, members, prepared, rates, type Queryable, type Slots } from '../../../db';
+import { inList, members, prepared, rates, type Queryable, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
 import { groupByMember } from '../../../lib/group-by';
 import { found } from '../../../refusal';

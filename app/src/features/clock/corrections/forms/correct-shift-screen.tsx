@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../../i18n';
-import { MissingScreen, useClient, useMembership, useParams, useQuery } from '../../../../runtime';
+import { useStrings } from '#i18n';
+import { MissingScreen, useClient, useMembership, useParams, useQuery } from '#runtime';
 import { formStrings } from './strings';
 import { TimesForm } from './times-form';
 

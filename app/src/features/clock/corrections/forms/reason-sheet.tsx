@@ -1,9 +1,9 @@
 import { reasonSchema } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { useStrings } from '../../../../i18n';
-import { useForm } from '../../../../runtime';
-import { Button, Sheet, Text, TextField } from '../../../../ui';
+import { useStrings } from '#i18n';
+import { useForm } from '#runtime';
+import { Button, Sheet, Text, TextField } from '#ui';
 import { formStrings } from './strings';
 
 const schema = z.object({ reason: reasonSchema });

@@ -3,22 +3,12 @@ import type { Instant, Span } from '@attendance/domain/calendar';
 import type { Placing } from '@attendance/domain/corrections';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { describeReason, useFormat, useStrings } from '../../../../i18n';
-import { FormScreen, useFinish, useForm, useToday } from '../../../../runtime';
-import {
-  Card,
-  Choice,
-  Column,
-  DateField,
-  Notice,
-  Row,
-  Text,
-  TextField,
-  TimeField,
-} from '../../../../ui';
+import { describeReason, useFormat, useStrings } from '#i18n';
+import { FormScreen, useFinish, useForm, useToday } from '#runtime';
+import { Card, Choice, Column, DateField, Notice, Row, Text, TextField, TimeField } from '#ui';
+import { useShiftStrings } from '../use-shift-strings';
 import { formStrings } from './strings';
 import { placeTyped, timesSchema, type GivenTimes } from './times-schema';
-import { useShiftStrings } from '../use-shift-strings';
 
 interface TimesFormProps {
   labels: { title: string; action: string; done: string };

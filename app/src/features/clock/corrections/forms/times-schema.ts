@@ -7,7 +7,7 @@ import {
   type ShiftTimes,
 } from '@attendance/domain/corrections';
 import * as z from 'zod';
-import { typed } from '../../../../runtime';
+import { typed } from '#runtime';
 
 /** The two times have the API's names, so that its refusals appear beside them. */
 export interface TypedTimes {

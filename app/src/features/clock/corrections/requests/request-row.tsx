@@ -1,10 +1,10 @@
 import type { ShiftRequest } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../../i18n';
-import { useAction, useClient, useGo, useMembership } from '../../../../runtime';
-import { Button, Column, Pill, Row, Text, useConfirm, type Tone } from '../../../../ui';
-import { requestStrings } from './strings';
+import { useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useGo, useMembership } from '#runtime';
+import { Button, Column, Pill, Row, Text, useConfirm, type Tone } from '#ui';
 import { useShiftStrings } from '../use-shift-strings';
+import { requestStrings } from './strings';
 
 const TONE_OF: Record<ShiftRequest['status'], Tone> = {
   open: 'attention',

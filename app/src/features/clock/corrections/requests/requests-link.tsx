@@ -1,8 +1,8 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../../i18n';
-import { useGo, useQuery } from '../../../../runtime';
-import { ListCard, ListRow } from '../../../../ui';
+import { useStrings } from '#i18n';
+import { useGo, useQuery } from '#runtime';
+import { ListCard, ListRow } from '#ui';
 import { requestStrings } from './strings';
 
 /** Leads to the reader's own requests, once they have made any. */

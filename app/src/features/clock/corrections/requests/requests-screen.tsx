@@ -1,8 +1,8 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../../i18n';
-import { LastUpdated, Pending, useFeed, useGo } from '../../../../runtime';
-import { EmptyState, ListScreen } from '../../../../ui';
+import { useStrings } from '#i18n';
+import { LastUpdated, Pending, useFeed, useGo } from '#runtime';
+import { EmptyState, ListScreen } from '#ui';
 import { RequestRow } from './request-row';
 import { requestStrings } from './strings';
 

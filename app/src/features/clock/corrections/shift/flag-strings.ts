@@ -1,5 +1,5 @@
 import type { ShiftFlag } from '@attendance/domain/shifts';
-import { translated } from '../../../../i18n';
+import { translated } from '#i18n';
 
 export const flagStrings = translated<Record<ShiftFlag, { title: string; body: string }>>({
   en: {

@@ -1,9 +1,9 @@
 import type { HistoryEntry } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../../i18n';
-import { Column, ListCard, Text } from '../../../../ui';
-import { shiftStrings } from './strings';
+import { useFormat, useStrings } from '#i18n';
+import { Column, ListCard, Text } from '#ui';
 import { useShiftStrings } from '../use-shift-strings';
+import { shiftStrings } from './strings';
 
 export function ShiftHistory({ history }: { history: HistoryEntry[] }): ReactNode {
   return (

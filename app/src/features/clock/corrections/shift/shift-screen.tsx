@@ -3,23 +3,15 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../../../i18n';
-import {
-  Loaded,
-  useAction,
-  useClient,
-  useGo,
-  useMembership,
-  useParams,
-  useQuery,
-} from '../../../../runtime';
-import { Button, Heading, ListCard, Screen } from '../../../../ui';
-import { formStrings } from '../forms/strings';
+import { useFormat, useStrings } from '#i18n';
+import { Loaded, useAction, useClient, useGo, useMembership, useParams, useQuery } from '#runtime';
+import { Button, Heading, ListCard, Screen } from '#ui';
 import { ReasonSheet } from '../forms/reason-sheet';
+import { formStrings } from '../forms/strings';
 import { RequestRow } from '../requests/request-row';
 import { ShiftHistory } from './shift-history';
-import { shiftStrings } from './strings';
 import { ShiftSummary } from './shift-summary';
+import { shiftStrings } from './strings';
 import { useAcceptShift } from './use-accept-shift';
 
 export default function ShiftScreen(): ReactNode {

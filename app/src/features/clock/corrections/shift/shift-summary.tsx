@@ -1,12 +1,12 @@
 import type { ShiftDetails } from '@attendance/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../../i18n';
-import { useMinute } from '../../../../runtime';
-import { Card, Column, Notice, Pill, Row, Text } from '../../../../ui';
+import { useStrings } from '#i18n';
+import { useMinute } from '#runtime';
+import { Card, Column, Notice, Pill, Row, Text } from '#ui';
+import { useShiftStrings } from '../use-shift-strings';
 import { flagStrings } from './flag-strings';
 import { shiftStrings } from './strings';
-import { useShiftStrings } from '../use-shift-strings';
 
 export function ShiftSummary({ shift }: { shift: ShiftDetails }): ReactNode {
   const t = useStrings(shiftStrings);

@@ -1,5 +1,5 @@
-import { useStrings } from '../../../../i18n';
-import { useClient } from '../../../../runtime';
+import { useStrings } from '#i18n';
+import { useClient } from '#runtime';
 import { shiftStrings } from './strings';
 
 /** Reviewing a shift without new times: its button's label, its reason, and the call. */

@@ -1,7 +1,7 @@
 import { floorToMinute, MINUTE, type Instant } from '@attendance/domain/calendar';
-import type { Queryable, ShiftRow } from '../../../../db';
-import { figuresOf, type MemberFigures } from '../../figures';
+import type { Queryable, ShiftRow } from '#db';
 import { zoneNamesOf } from '../../../company/zones';
+import { figuresOf, type MemberFigures } from '../../figures';
 import type { ExportContext } from '../export-context';
 import { renderEach } from '../stream-file';
 import type { Sheet } from '../xlsx/sheet';

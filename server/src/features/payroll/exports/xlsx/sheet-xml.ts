@@ -13,8 +13,8 @@ export const SHEET_END = '</sheetData></worksheet>';
 /** Up to and including the row of titles, which stays in view. */
 export function sheetStart(columns: Column<unknown>[]): string {
   const widths = columns.map(
-    ({ title, width = Math.max(MIN_WIDTH, title.length + 3) }, index) =>
-      `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
+    ({ title, kind, width = Math.max(MIN_WIDTH, title.length + 3) }, index) =>
+      `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1" style="${styleOf(kind, false)}"/>`,
   );
   const titles = columns.map(({ title, kind }, index) =>
     textCell(attributesOf(index, 1, kind, true), title),
@@ -46,9 +46,14 @@ export function rowXml<Row>(
   return `<row r="${number}">${cells}</row>`;
 }
 
-/** For up to 26 columns. */
+/** A to Z, then AA. */
+function lettersOf(column: number): string {
+  const last = String.fromCharCode(65 + (column % 26));
+  return column < 26 ? last : lettersOf(Math.floor(column / 26) - 1) + last;
+}
+
 function attributesOf(column: number, row: number, kind: CellKind, isBold: boolean): string {
-  return `r="${String.fromCharCode(65 + column)}${row}" s="${styleOf(kind, isBold)}"`;
+  return `r="${lettersOf(column)}${row}" s="${styleOf(kind, isBold)}"`;
 }
 
 /** An inline string is never read as a formula, and needs no table of all strings in memory. */

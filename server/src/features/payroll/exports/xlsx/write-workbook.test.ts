@@ -26,3 +26,12 @@ it('goes on in further sheets past the limit of rows, and parts no group', async
     'Last: N,8',
   ]);
 });
+
+it('writes columns past Z and past ZZ', async () => {
+  const numbers = Array.from({ length: 710 }, (_, index) => index);
+  const columns = numbers.map((index) => ({ title: 'N', kind: 'count', read: () => index }));
+  const [{ data }] = await readExcelFile(
+    await buffer(writeWorkbook([{ ...sheetOf('Wide', [[0]]), columns }])),
+  );
+  expect(data[1]).toEqual(numbers);
+});

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
-import { giveWay } from '../../../../pacing/give-way';
+import { paced } from '../../../../pacing/paced';
 import { inChunks } from '../in-chunks';
 import { packageFiles, type Tab } from './package-xml';
 import type { Sheet } from './sheet';
@@ -46,10 +46,9 @@ async function addSheets(addFile: AddFile, sheets: Sheet[], maxRows: number): Pr
       let count = 1;
       while (!next.done && count + next.value.length <= maxRows) {
         let xml = '';
-        for (const row of next.value) {
+        for await (const row of paced(next.value))
           xml += rowXml(columns, row, ++count, isBold?.(row) ?? false);
-          await giveWay();
-        }
+
         yield xml;
         next = await groups.next();
       }

@@ -1,7 +1,7 @@
 import type { Cell } from './sheet';
-import type { XmlArchive } from './xml-archive';
+import type { XmlArchive } from './read-xml-archive';
 
-export type NumberFormat = (value: number) => Cell;
+export type CellFormat = (value: number) => Cell;
 
 const MAX_CODE_LENGTH = 255;
 /** Quoted text, a locale or colour, an escaped or spacing character, or any other character. */
@@ -11,14 +11,12 @@ const PIECES = /"[^"]*"|\[[^[\]]*\]|[\\_*]?./g;
 const isBuiltInDate = (id: number): boolean => (id >= 14 && id <= 22) || (id >= 45 && id <= 47);
 
 /** A Turkish Excel takes a typed "12.5" for 12 May, which as a number would be a rate of 46,154. */
-const asDate: NumberFormat = () => '#DATE!';
+const asDate: CellFormat = () => '#DATE!';
 
 /** The number format of each cell style, where it changes what a number means. */
-export async function readNumberFormats(
-  archive: XmlArchive,
-): Promise<(NumberFormat | undefined)[]> {
-  const custom = new Map<number, NumberFormat | undefined>();
-  const formats: (NumberFormat | undefined)[] = [];
+export async function readNumberFormats(archive: XmlArchive): Promise<(CellFormat | undefined)[]> {
+  const custom = new Map<number, CellFormat | undefined>();
+  const formats: (CellFormat | undefined)[] = [];
   for await (const { parent, attributes } of archive('xl/styles.xml', 'numFmt', 'xf')) {
     const id = Number(attributes.numFmtId);
     if (parent === 'numFmts') custom.set(id, formatOf(attributes.formatCode));
@@ -28,7 +26,7 @@ export async function readNumberFormats(
   return formats;
 }
 
-function formatOf(code = ''): NumberFormat | undefined {
+function formatOf(code = ''): CellFormat | undefined {
   const all: string[] = code.slice(0, MAX_CODE_LENGTH).match(PIECES) ?? [];
   const pieces = all.filter((piece) => !/^[[_*]/.test(piece));
   if (pieces.some((piece) => /^[dmyhs]$/i.test(piece))) return asDate;
@@ -38,7 +36,7 @@ function formatOf(code = ''): NumberFormat | undefined {
 }
 
 /** `"EMP-"0000` shows 7 as EMP-0007, which is the id that payroll knows and a CSV file would hold. */
-function asId(pieces: string[], zeros: number): NumberFormat {
+function asId(pieces: string[], zeros: number): CellFormat {
   return (value) => {
     if (!Number.isSafeInteger(value) || value < 0) return value;
     const digits = String(value).padStart(zeros, '0').split('');

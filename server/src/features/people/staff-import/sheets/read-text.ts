@@ -2,8 +2,8 @@ import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { IMPORT_LIMITS } from '@attendance/contract';
 import { parse } from 'csv-parse';
-import { giveWay } from '../../../../pacing/give-way';
-import { isFilled, MAX_COLUMNS, refuseFile, type UploadedSheet, type SheetRow } from './sheet';
+import { paced } from '../../../../pacing/paced';
+import { isFilled, MAX_COLUMNS, refuseFile, type SheetRow, type UploadedSheet } from './sheet';
 
 /** Tab comes first, so that in a list of names alone "Kaya, Ayşe" is one name. */
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -37,7 +37,7 @@ async function* rowsOf(bytes: Buffer, delimiter: string): AsyncGenerator<SheetRo
   }).on('skip', () => (isBroken = true));
 
   let number = 0;
-  for await (const record of Readable.from(piecesOf(bytes)).pipe(parser)) {
+  for await (const record of Readable.from(paced(piecesOf(bytes))).pipe(parser)) {
     if (++number > MAX_LINES) throw refuseFile('too_many_rows');
     const cells = (record as string[]).slice(0, MAX_COLUMNS);
     if (cells.some(isFilled)) yield { number, cells };
@@ -45,9 +45,8 @@ async function* rowsOf(bytes: Buffer, delimiter: string): AsyncGenerator<SheetRo
   if (isBroken) yield { number: number + 1, cells: [], isBroken };
 }
 
-async function* piecesOf(bytes: Buffer): AsyncGenerator<Buffer> {
+function* piecesOf(bytes: Buffer): Generator<Buffer> {
   for (let start = 0; start < bytes.length; start += BYTES_AT_ONCE) {
     yield bytes.subarray(start, start + BYTES_AT_ONCE);
-    await giveWay();
   }
 }

@@ -1,5 +1,5 @@
 import { posix } from 'node:path';
-import { readNumberFormats, type NumberFormat } from './number-formats';
+import { readNumberFormats, type CellFormat } from './number-formats';
 import {
   isFilled,
   MAX_COLUMNS,
@@ -8,12 +8,12 @@ import {
   type UploadedSheet,
   type SheetRow,
 } from './sheet';
-import { openXmlArchive, type XmlArchive, type XmlElement } from './xml-archive';
+import { openXmlArchive, type XmlArchive, type XmlElement } from './read-xml-archive';
 
 interface Workbook {
   archive: XmlArchive;
   sharedTexts: string[];
-  formats: (NumberFormat | undefined)[];
+  formats: (CellFormat | undefined)[];
 }
 
 /**

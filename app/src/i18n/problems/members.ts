@@ -1,0 +1,66 @@
+import { IMPORT_LIMITS, MAX_MEMBERS } from '@attendance/contract';
+import { translated } from '../translated';
+
+export const memberProblems = translated({
+  en: {
+    sole_manager: 'A company needs a manager. Make someone else one first, or delete the company.',
+    account_required: 'Only someone with an account can be a manager.',
+    account_deleted: "This person deleted their account, so their record can't change.",
+    in_another_company: 'This person is in another company now, and must leave it first.',
+    not_claimed: 'Nobody is asking for this record any more.',
+    not_linkable: 'Link a record with no account to someone who has joined.',
+    too_many_members: `A company can hold ${MAX_MEMBERS} people.`,
+    taken: 'Someone else in the team has this.',
+    taken_by_removed: 'A removed person has this. Restore them, or change theirs.',
+    not_utf8:
+      'The text is not UTF-8, so names would be garbled. In Excel, choose Save As and then "CSV UTF-8" or ".xlsx".',
+    not_a_workbook:
+      'This file can\'t be read. Save it as ".xlsx" with no password, or as "CSV UTF-8".',
+    no_header: 'No header was found. Put "Name" above the names, or start from the template.',
+    no_people: 'There is nobody under the header.',
+    too_many_rows: `A file can hold ${IMPORT_LIMITS.people} rows. Split it.`,
+    unpacks_too_large: 'This workbook is too large. Copy the staff list into a new one.',
+    column_twice: 'Another column means the same. Keep one of them.',
+    unclosed_quote: 'A quotation mark opens on this row and never closes.',
+    extra_cells:
+      'The row has more cells than the header. Put quotation marks around a value with a comma.',
+    cell_error:
+      'The spreadsheet made a date, an error or a rounded number of this. Type it in as text.',
+    garbled_text: 'Some letters were lost when the file was saved. Type them again.',
+    name_missing: 'The name is missing.',
+    text_too_long: 'A name can have 80 characters, and a payroll id 64.',
+    listed_twice: 'Another row is about the same person.',
+    ambiguous_name:
+      'Several people have this name. Give each a payroll id or an e-mail address, here and in Team.',
+  },
+  tr: {
+    sole_manager:
+      'Şirket yöneticisiz kalamaz. Önce başka birini yönetici yapın veya şirketi silin.',
+    account_required: 'Yalnızca hesabı olan biri yönetici olabilir.',
+    account_deleted: 'Bu kişi hesabını sildiği için kaydı değiştirilemez.',
+    in_another_company: 'Bu kişi şu anda başka bir şirkette; önce oradan ayrılması gerekir.',
+    not_claimed: 'Bu kaydı artık isteyen yok.',
+    not_linkable: 'Hesabı olmayan bir kaydı, şirkete katılmış biriyle birleştirin.',
+    too_many_members: `Bir şirkette en çok ${MAX_MEMBERS} kişi olabilir.`,
+    taken: 'Bu, ekipte başka birine ait.',
+    taken_by_removed: 'Bu, çıkarılmış birine ait. Onu geri alın veya kaydını değiştirin.',
+    not_utf8:
+      'Metin UTF-8 olmadığı için adlar bozulurdu. Excel\'de Farklı Kaydet\'ten "CSV UTF-8" veya ".xlsx" seçin.',
+    not_a_workbook: 'Dosya okunamıyor. Parolasız ".xlsx" veya "CSV UTF-8" olarak kaydedin.',
+    no_header: 'Başlık satırı bulunamadı. Adların üstüne "Ad Soyad" yazın veya şablonu kullanın.',
+    no_people: 'Başlığın altında kimse yok.',
+    too_many_rows: `Bir dosyada en çok ${IMPORT_LIMITS.people} satır olabilir. Dosyayı bölün.`,
+    unpacks_too_large: 'Çalışma kitabı çok büyük. Personel listesini yeni bir dosyaya kopyalayın.',
+    column_twice: 'Aynı anlama gelen başka bir sütun var. Yalnızca birini bırakın.',
+    unclosed_quote: 'Bu satırda açılan tırnak işareti kapanmıyor.',
+    extra_cells: 'Satırda başlıktakinden fazla hücre var. Virgül içeren değeri tırnak içine alın.',
+    cell_error:
+      'Tablo programı bunu tarihe, hataya veya yuvarlanmış sayıya çevirmiş. Metin olarak yazın.',
+    garbled_text: 'Dosya kaydedilirken bazı harfler bozulmuş. Yeniden yazın.',
+    name_missing: 'Ad yazılmamış.',
+    text_too_long: 'Ad en çok 80, sicil no en çok 64 karakter olabilir.',
+    listed_twice: 'Aynı kişi başka bir satırda da var.',
+    ambiguous_name:
+      'Bu adda birden fazla kişi var. Her birine burada ve Ekip bölümünde sicil no veya e-posta yazın.',
+  },
+});

@@ -1,0 +1,67 @@
+import type { Instant } from '../calendar';
+import type { EndMethod, ShiftFlag, StartMethod } from '../shifts';
+import type { Circle, LocationFix } from '../zones';
+
+export type PunchMethod = Exclude<StartMethod | EndMethod, 'manager' | 'timeout'>;
+
+/** What a person did, and what their device made of it. */
+export type PunchAction =
+  | { kind: 'start'; method: StartMethod & PunchMethod; fix?: LocationFix }
+  | { kind: 'end'; method: 'qr' | 'kiosk'; insideZone?: boolean }
+  | { kind: 'break'; method: 'break'; insideZone?: boolean }
+  | { kind: 'exit'; method: 'auto_exit'; unconfirmed?: boolean };
+
+export type Punch = PunchAction & {
+  arrivedAt: Instant;
+  happenedAt: Instant;
+  /** How far the time it spent on the network may have moved it against the punch before. */
+  leewayMs: number;
+  /** Where the kiosk stands. */
+  zoneId?: string;
+};
+
+export type ScanVerdict = 'valid' | 'reserve_code' | 'qr_invalid' | 'wrong_company';
+
+/** All that is stored that bears on a punch. */
+export interface PunchFacts<Shift> {
+  shifts: readonly Shift[];
+  zones: readonly (Circle & { id: string })[];
+  /** No shift that starts before this may change. */
+  lockedUntil: Instant;
+  locationConsent: boolean;
+  allowQrWithoutLocation: boolean;
+  allowBreaks: boolean;
+  /** Null where no code was scanned. */
+  scan: ScanVerdict | null;
+  /** The time of the latest kiosk punch that waits for a manager. */
+  undecidedKioskPunchAt: Instant | null;
+}
+
+export type PunchRefusal =
+  | 'too_old'
+  | 'already_on_shift'
+  | 'not_on_shift'
+  | 'consent_required'
+  | 'wrong_company'
+  | 'qr_invalid'
+  | 'location_required'
+  | 'outside_zone'
+  | 'breaks_off'
+  | 'overlap'
+  | 'period_locked'
+  | 'sent_for_approval';
+
+export type PunchDecision<Shift> =
+  | {
+      start: {
+        startAt: Instant;
+        startMethod: StartMethod;
+        zoneId: string | null;
+        flags: ShiftFlag[];
+      };
+    }
+  | {
+      shift: Shift;
+      end: { endAt: Instant; endMethod: EndMethod; flags: ShiftFlag[]; needsReview?: true };
+    }
+  | { refusal: PunchRefusal };

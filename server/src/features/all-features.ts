@@ -1,0 +1,44 @@
+import { reminderRenderers } from './clock/reminders';
+import { renderAlertPushes } from './messaging/alerts';
+import { messageRenderers } from './messaging/messages';
+import { createPushesFeature } from './messaging/pushes';
+
+export { signInFeature } from './identity/sign-in';
+export { profileFeature } from './company/profile';
+export { invitesFeature } from './company/invites';
+export { zonesFeature } from './company/zones';
+export { qrFeature } from './company/qr';
+export { alertsFeature } from './messaging/alerts';
+export { messagesFeature } from './messaging/messages';
+export { ratesFeature } from './terms/rates';
+export { payRulesFeature } from './terms/pay-rules';
+export { holidaysFeature } from './terms/holidays';
+export { hoursFeature } from './scheduling/hours';
+export { patternsFeature } from './scheduling/patterns';
+export { rotaFeature } from './scheduling/rota';
+export { shiftsFeature } from './clock/shifts';
+export { requestsFeature } from './clock/requests';
+export { displaysFeature } from './clock/displays';
+export { punchesFeature } from './clock/punches';
+export { correctionsFeature } from './clock/corrections';
+export { kioskFeature } from './clock/kiosk';
+export { attendanceFeature } from './clock/attendance';
+export { remindersFeature } from './clock/reminders';
+export { timesheetsFeature } from './payroll/timesheets';
+export { reportsFeature } from './payroll/reports';
+export { lockFeature } from './payroll/lock';
+export { reviewFeature } from './payroll/review';
+export { costPreviewFeature } from './payroll/cost-preview';
+export { exportsFeature } from './payroll/exports';
+export { membersFeature } from './people/members';
+export { staffImportFeature } from './people/staff-import';
+export { accountFeature } from './people/account';
+export { todayFeature } from './overview/today';
+export { liveFeature } from './overview/live';
+export { setupFeature } from './overview/setup';
+
+export const pushesFeature = createPushesFeature({
+  alert: renderAlertPushes,
+  ...messageRenderers,
+  ...reminderRenderers,
+});

@@ -1,0 +1,85 @@
+import { decidePunch, needsManager, type PunchDecision } from '@attendance/domain/punches';
+import { MAX_PUNCH_AGE } from '@attendance/domain/shifts';
+import { insertAll, inTransaction, punches, type NewPunchRow, type ShiftRow } from '#db';
+import type { Services } from '../../../services';
+import { fileKioskRequest } from '../requests';
+import { loadTimecards, saveTimecards, type Actor, type Timecard } from '../shifts';
+import { loadPunchFacts } from './load-punch-facts';
+import {
+  punchKey,
+  readFirstOutcomes,
+  toPunchRow,
+  type PunchOutcome,
+  type ReceivedPunch,
+} from './punch-records';
+
+/**
+ * Loads, decides each punch in order, and saves, in one transaction. There is no outcome for a
+ * member whom another transaction holds.
+ */
+export function recordPunches(
+  { db, clock }: Services,
+  batch: ReceivedPunch[],
+): Promise<(PunchOutcome | undefined)[]> {
+  const since = Math.min(
+    ...batch.map((punch) => Math.max(punch.happenedAt, punch.arrivedAt - MAX_PUNCH_AGE)),
+  );
+  return inTransaction(db, async (tx) => {
+    const now = clock();
+    const cards = await loadTimecards(tx, batch, { now, since, skipBusy: true });
+    const [known, factsOf] = await Promise.all([
+      readFirstOutcomes(tx, batch),
+      loadPunchFacts(tx, batch),
+    ]);
+
+    const rows: NewPunchRow[] = [];
+    const forApproval: ReceivedPunch[] = [];
+    const outcomes = batch.map((punch): PunchOutcome | undefined => {
+      const card = cards.find(({ member }) => member.memberId === punch.memberId);
+      const first = known.get(punchKey(punch));
+      if (first || !card) return first;
+      if (card.member.status !== 'active') return { refusal: 'forbidden' };
+
+      const { row, outcome } = enterOn(card, punch, decidePunch(punch, factsOf(punch, card)));
+      rows.push(row);
+      if (row.verdict === 'sent_for_approval') forApproval.push(punch);
+      if (punch.clientId) known.set(punchKey(punch), outcome);
+      return outcome;
+    });
+
+    await saveTimecards(tx, cards, now);
+    await insertAll(tx, punches, rows);
+    for (const punch of forApproval) await fileKioskRequest(tx, punch);
+    return outcomes;
+  });
+}
+
+function enterOn(
+  card: Timecard,
+  punch: ReceivedPunch,
+  decision: PunchDecision<ShiftRow>,
+): { row: NewPunchRow; outcome: PunchOutcome } {
+  const { kind, clientId, memberId, displayId } = punch;
+  if ('refusal' in decision) {
+    const row = toPunchRow(punch, decision.refusal);
+    if (needsManager(punch, decision.refusal)) {
+      row.review = 'open';
+      card.alert('punch_refused', row.happenedAt, null, {
+        ...decision,
+        punch: kind,
+        punchId: clientId,
+      });
+    }
+    return { row, outcome: decision };
+  }
+  const actor: Actor = { kind: displayId ? 'display' : 'member', id: displayId ?? memberId };
+  const shift =
+    'start' in decision
+      ? card.add(decision.start, { action: 'started', actor })
+      : card.change(decision.shift, decision.end, { action: 'ended', actor });
+  if (kind === 'exit') card.alert('auto_exit', punch.happenedAt, shift);
+  return {
+    row: toPunchRow(punch, shift.needsReview ? 'flagged' : 'accepted', shift),
+    outcome: { shift },
+  };
+}

@@ -1,0 +1,100 @@
+import { SECOND } from '@attendance/domain/calendar';
+import { expect, it } from 'vitest';
+import { takePunch } from '../../app/src/features/clock/kiosk/take-punch';
+import { aysesPhone, pass } from './ayses-phone';
+import { problem } from './in-memory-api';
+
+async function pairKiosk() {
+  const { phone: tablet, api, me } = await aysesPhone();
+  const issuedAt = new Date().toISOString();
+  Object.assign(api.answers, {
+    checkInDisplay: () => ({
+      name: 'Door',
+      kiosk: true,
+      company: me.company,
+      issuedAt,
+      payloads: [],
+    }),
+    punchAtKiosk: () => ({ startAt: issuedAt, endAt: null }),
+    handInKioskPunch: () => undefined,
+  });
+  async function pairAndCheckIn() {
+    await tablet.client.session.replace({ kind: 'display', token: 'door' });
+    await tablet.client.api.refresh('checkInDisplay', { body: {} });
+    await pass();
+  }
+  await pairAndCheckIn();
+  return {
+    tablet,
+    api,
+    pairAndCheckIn,
+    punch: (...what) => takePunch(tablet.client, ...what),
+    sent: () => api.writes().filter(({ body }) => body.memberId),
+    waiting: () => tablet.client.queue.get().waiting.map(({ memberId }) => memberId),
+  };
+}
+
+it('lets a person go after four silent seconds, and hands the same punch in after a restart', async () => {
+  const { tablet, api, punch, sent, waiting } = await pairKiosk();
+  api.answers.punchAtKiosk = () => new Response(new ReadableStream());
+  const outcome = punch('hasan', 'start', '2580');
+  await pass(4 * SECOND);
+  expect(await outcome).toEqual({ is: 'saved' });
+  expect([...tablet.disk.values()].join()).not.toContain('"2580"');
+
+  await tablet.launch();
+  await pass();
+  const [withPin, saved] = sent().map(({ body }) => body);
+  expect(saved.id).toBe(withPin.id);
+  expect(Date.parse(saved.sentAt) - Date.parse(saved.at)).toBe(4 * SECOND);
+  expect(waiting()).toEqual([]);
+});
+
+it.each(['pin_wrong', 'rate_limited'])(
+  'makes no request of a punch refused with %s',
+  async (code) => {
+    const { api, punch, sent, pairAndCheckIn } = await pairKiosk();
+    api.answers.punchAtKiosk = () => problem(code);
+    expect(await punch('hasan', 'start', '0000')).toMatchObject({ is: 'refused' });
+    await pairAndCheckIn();
+    expect(sent().map(({ name }) => name)).toEqual(['punchAtKiosk']);
+  },
+);
+
+it.each(['unreachable', 'unauthenticated', 'kiosk_off', 'unavailable'])(
+  'keeps a saved punch through %s',
+  async (code) => {
+    const { tablet, api, punch, waiting, pairAndCheckIn } = await pairKiosk();
+    await punch('hasan', 'start', null);
+    api.answers.handInKioskPunch = () => problem(code);
+    tablet.online.set(code !== 'unreachable');
+    await tablet.client.sender.flush();
+
+    const handedIn = [];
+    api.answers.handInKioskPunch = ({ memberId }) => void handedIn.push(memberId);
+    tablet.online.set(true);
+    await pass();
+    await pairAndCheckIn();
+    expect([handedIn, waiting()]).toEqual([['hasan'], []]);
+  },
+);
+
+it("lets one person's limit hold up nobody else's punch", async () => {
+  const { tablet, api, punch, waiting } = await pairKiosk();
+  api.answers.handInKioskPunch = ({ memberId }) =>
+    memberId === 'hasan' ? problem('rate_limited', { 'retry-after': '3600' }) : undefined;
+  await punch('hasan', 'start', null);
+  await punch('elif', 'start', null);
+  await tablet.client.sender.flush();
+  expect(waiting()).toEqual(['hasan']);
+});
+
+it("sends a person's saved start before their end", async () => {
+  const { punch, sent } = await pairKiosk();
+  await punch('hasan', 'start', null);
+  await punch('hasan', 'end', '2580');
+  expect(sent().map(({ name, body }) => `${name} ${body.kind}`)).toEqual([
+    'handInKioskPunch start',
+    'punchAtKiosk end',
+  ]);
+});
