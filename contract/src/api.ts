@@ -82,4 +82,4 @@ export type Input<Name extends RouteName> = RouteInput<Routes[Name]>;
 export type Reply<Name extends RouteName> = RouteReply<Routes[Name], DownloadedFile>;
 
 type RefusalCode = RefusalOf<Routes[RouteName]>;
-export type ProblemCode = GeneralProblemCode | RefusalCode;
+export type ProblemCode = GeneralProblemCode | RefusalCode | 'changed_meanwhile';

@@ -47,6 +47,8 @@ export const field = {
     .string()
     .regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: 'Write a time as HH:mm', abort: true }),
   weekday: z.int().min(0).max(6),
+  /** In a reply. One that a device stored without it reads as 0, which is older than any. */
+  revision: z.int().default(0),
   /** An amount in a reply. */
   money: z.string().regex(/^-?\d+\.\d\d$/),
   email: z
@@ -70,3 +72,8 @@ export const field = {
 
 export const personName = field.line(80);
 export const idParams = z.object({ id: field.id });
+
+/** What a route that is `once`, or that `revises`, takes besides its own input. */
+export const writeFields = z
+  .object({ id: z.guid().toLowerCase(), revision: z.coerce.number<number>().int().min(0) })
+  .partial();

@@ -6,3 +6,9 @@ export const APP_VERSION_HEADER = 'x-app-version';
  * by it, and takes a reply without it for a proxy's or a captive portal's.
  */
 export const SERVER_TIME_HEADER = 'x-attendance-time';
+
+/** The id of a write that has no body to carry it, or whose body describes a record that has an id. */
+export const WRITE_ID_HEADER = 'idempotency-key';
+
+/** On the reply to a write that had been made before. */
+export const REPEAT_HEADER = 'idempotent-replayed';

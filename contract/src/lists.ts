@@ -17,3 +17,10 @@ export function pageOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
+
+/** For entries that are edited as one record. */
+export function revisedListOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; revision: typeof field.revision }> {
+  return z.object({ items: z.array(item), revision: field.revision });
+}

@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { routes } from './api';
+import { writeFields } from './fields';
+import { WRITE_ID_HEADER } from './headers';
 import { GENERAL_PROBLEMS, PROBLEM_MEDIA_TYPE, problemSchema, REFUSAL_STATUS } from './problem';
-import type { Route } from './route';
+import { hasIdInBody, type Route } from './route';
 
 type JsonSchema = z.core.JSONSchema.BaseSchema;
 
@@ -21,14 +23,33 @@ function parametersOf(schema: z.ZodType | undefined, place: 'path' | 'query'): o
   }));
 }
 
-function requestBodyOf({ body, upload }: Route): object | undefined {
-  if (upload) return { required: true, content: { 'application/octet-stream': {} } };
-  return (
-    body && {
-      required: true,
-      content: { 'application/json': { schema: jsonSchemaOf(body, 'input') } },
-    }
-  );
+/** The id and the revision that a write takes, as parameters whose place may be the body. */
+function writeParametersOf(route: Route): { name: string; in: string; schema: JsonSchema }[] {
+  const { once, revises, body } = route;
+  const describe = (schema: z.ZodType, text: string): JsonSchema =>
+    jsonSchemaOf(schema.describe(text), 'input');
+  const id = {
+    ...(hasIdInBody(route) ? { name: 'id', in: 'body' } : { name: WRITE_ID_HEADER, in: 'header' }),
+    schema: describe(
+      writeFields.shape.id,
+      'A repeat with the same one succeeds, and has no effect',
+    ),
+  };
+  const revision = {
+    name: 'revision',
+    in: body ? 'body' : 'query',
+    schema: describe(writeFields.shape.revision, `The revision of ${revises}, as last read`),
+  };
+  return [...(once ? [id] : []), ...(revises ? [revision] : [])];
+}
+
+function requestBodyOf(route: Route): object | undefined {
+  if (route.upload) return { required: true, content: { 'application/octet-stream': {} } };
+  if (!route.body) return undefined;
+  const schema = jsonSchemaOf(route.body, 'input');
+  for (const added of writeParametersOf(route))
+    if (added.in === 'body') (schema.properties ??= {})[added.name] = added.schema;
+  return { required: true, content: { 'application/json': { schema } } };
 }
 
 function successOf({ reply, download }: Route): object {
@@ -52,16 +73,21 @@ function problemWith(codes: readonly string[]): object {
 export function describeApi(): object {
   const paths: Record<string, Record<string, object>> = {};
   for (const [operationId, route] of Object.entries<Route>(routes)) {
+    const refusals = [...(route.refusals ?? []), ...(route.revises ? ['changed_meanwhile'] : [])];
     (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method.toLowerCase()] = {
       operationId,
       summary: route.summary,
       tags: [route.access],
       security: route.access === 'anyone' ? [] : [{ bearer: [] }],
-      parameters: [...parametersOf(route.params, 'path'), ...parametersOf(route.query, 'query')],
+      parameters: [
+        ...parametersOf(route.params, 'path'),
+        ...parametersOf(route.query, 'query'),
+        ...writeParametersOf(route).filter((added) => added.in !== 'body'),
+      ],
       requestBody: requestBodyOf(route),
       responses: {
         ...successOf(route),
-        [REFUSAL_STATUS]: route.refusals && problemWith(route.refusals),
+        [REFUSAL_STATUS]: refusals.length > 0 ? problemWith(refusals) : undefined,
         default: problemWith(Object.keys(GENERAL_PROBLEMS)),
       },
     };

@@ -19,9 +19,16 @@ export interface Route {
   download?: string;
   /** For a large company it may take longer than the ten seconds that the app usually waits. */
   slow?: true;
+  /** It takes an id, and a repeat with that id succeeds and has no effect. */
+  once?: 'create' | 'change';
+  /** It takes the `revision` that the caller saw of the record named here, and refuses an older one. */
+  revises?: string;
   /** The codes of its own that it may answer with, as 422. */
   refusals?: readonly string[];
 }
+
+/** Elsewhere a write's id travels in a header, and a revision in the query. */
+export const hasIdInBody = ({ method, body }: Route): boolean => method === 'POST' && Boolean(body);
 
 export function defineRoutes<const Routes extends Record<string, Route>>(routes: Routes): Routes {
   return routes;
@@ -30,10 +37,13 @@ export function defineRoutes<const Routes extends Record<string, Route>>(routes:
 type Part = 'params' | 'query' | 'body';
 type Upload<R> = R extends { upload: object } ? { body: Uint8Array } : unknown;
 
+type Revision<R> = R extends { revises: string } ? { revision?: number } : unknown;
+
 /** What a caller passes. */
-export type RouteInput<R> = { -readonly [P in Part & keyof R]: z.input<R[P]> } & Upload<R>;
+export type RouteInput<R> = { -readonly [P in Part & keyof R]: z.input<R[P]> } & Upload<R> &
+  Revision<R>;
 /** The same, once validated. */
-export type ParsedInput<R> = { [P in Part & keyof R]: z.output<R[P]> } & Upload<R>;
+export type ParsedInput<R> = { [P in Part & keyof R]: z.output<R[P]> } & Upload<R> & Revision<R>;
 
 /** `File` is whatever stands for a download on that side of the wire. */
 export type RouteReply<R, File> = R extends { reply: z.ZodType }

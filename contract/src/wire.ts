@@ -1,5 +1,6 @@
 import type { DownloadedFile } from './api';
-import type { Route } from './route';
+import { WRITE_ID_HEADER } from './headers';
+import { hasIdInBody, type Route } from './route';
 
 export interface HttpRequest {
   method: Route['method'];
@@ -13,11 +14,17 @@ export interface AnyInput {
   params?: Record<string, string>;
   query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;
+  writeId?: string;
+  revision?: number;
 }
 
 /** How a call travels, for every client: the app, the tests and the benchmarks. */
 export function toHttpRequest(route: Route, input: AnyInput = {}, token?: string): HttpRequest {
-  const { params = {}, query = {}, body } = input;
+  const { params = {}, writeId, revision } = input;
+  const id = hasIdInBody(route) ? writeId : undefined;
+  const query = route.body ? (input.query ?? {}) : { revision, ...input.query };
+  const isMarked = route.body && (id ?? revision) !== undefined;
+  const body = isMarked ? { id, revision, ...(input.body as object) } : input.body;
   const pathname = route.path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent(params[name] ?? ''),
   );
@@ -29,6 +36,7 @@ export function toHttpRequest(route: Route, input: AnyInput = {}, token?: string
     path: search ? `${pathname}?${search}` : pathname,
     headers: token ? { authorization: `Bearer ${token}` } : {},
   };
+  if (writeId && !id) request.headers[WRITE_ID_HEADER] = writeId;
   if (body !== undefined) {
     request.headers['content-type'] = route.upload
       ? 'application/octet-stream'

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { Access, ParsedInput, RouteName, RouteReply, Routes } from '@attendance/contract';
-import type { Callers } from './callers';
+import type { Callers, UserCaller } from './callers';
 import type { Services } from './services';
 
 export interface FileReply {
@@ -8,10 +8,22 @@ export interface FileReply {
   content: string | Buffer | Readable;
 }
 
+/** A write that came with an id. */
+export interface Write {
+  key: string;
+  isRepeat: boolean;
+}
+
+export interface WriteRequest<Caller = UserCaller> {
+  caller: Caller;
+  write?: Write;
+  revision?: number;
+}
+
 /** Answers the contract's route of that name. Its caller is admitted and its input valid already. */
 export type UseCase<Name extends RouteName> = (
   services: Services,
-  request: ParsedInput<Routes[Name]> & { caller: Callers[Routes[Name]['access']] },
+  request: ParsedInput<Routes[Name]> & { caller: Callers[Routes[Name]['access']]; write?: Write },
 ) => Promise<RouteReply<Routes[Name], FileReply>>;
 
 export type UseCases = { [Name in RouteName]: UseCase<Name> };

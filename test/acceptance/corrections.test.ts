@@ -105,5 +105,7 @@ it("corrects from the latest times, and keeps what is typed and a colleague's ch
   await app.refetch(`/shifts/${params.id}`);
   await app.tap('Forgot to scan');
   await app.tap('Save correction');
+  await app.see(/Was: 09:00–18:00\s+Now: 09:00–19:00/);
+  await app.tap('Save correction');
   await app.see('08:30–19:00');
 });

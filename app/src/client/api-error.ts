@@ -1,7 +1,10 @@
 import type { FieldError, ProblemCode } from '@attendance/contract';
 
-/** `unreachable` is anything but the API's own answer: no network, a time-out, a proxy's or a portal's page. */
-export type FailureCode = ProblemCode | 'unreachable';
+/**
+ * `unreachable` is anything but the API's own answer: no network, a time-out, a proxy's or a portal's
+ * page. `saved_earlier` means that a record was made by an earlier try, without the latest edits.
+ */
+export type FailureCode = ProblemCode | 'unreachable' | 'saved_earlier';
 
 export class ApiError extends Error {
   constructor(

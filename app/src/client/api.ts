@@ -6,19 +6,41 @@ import {
   type Reply,
   type Route,
   type RouteName,
+  type Routes,
 } from '@attendance/contract';
 import { failedWith } from './api-error';
 import type { Connection } from './connection';
 import type { CacheEntry, CacheKey, ReplyCache } from './reply-cache';
 import type { Session } from './session';
+import { createWriter } from './writer';
 
 /** A route's input, which may be left out only where it has none. */
 export type InputArgs<Name extends RouteName> = keyof Input<Name> extends never
   ? [input?: undefined]
   : [input: Input<Name>];
 
+export type WriteName = {
+  [Name in RouteName]: Routes[Name] extends { once: string } ? Name : never;
+}[RouteName];
+
+/** A route that takes a revision must be given one, or be told that there is none. */
+type Seen<Name extends RouteName> = 'revision' extends keyof Input<Name>
+  ? { revision: number | undefined }
+  : unknown;
+
+export type Writer = <Name extends WriteName>(
+  name: Name,
+  input: Input<Name> & Seen<Name>,
+) => Promise<Reply<Name>>;
+
 export interface Api {
-  call<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): Promise<Reply<Name>>;
+  /** For the writes of one form or button, so that trying one again is safe. */
+  writer(): Writer;
+  /** The queue sends requests too, under the ids of their punches. */
+  call<Name extends Exclude<RouteName, WriteName> | 'createRequest'>(
+    name: Name,
+    ...input: InputArgs<Name>
+  ): Promise<Reply<Name>>;
   /** Calls a route and keeps its reply, which every screen that shows it then draws. */
   refresh<Name extends RouteName>(name: Name, ...input: InputArgs<Name>): Promise<Reply<Name>>;
 
@@ -35,7 +57,12 @@ export function cacheKeyOf(name: RouteName, input?: unknown): CacheKey {
   return { path: toHttpRequest(route, input as AnyInput).path, schema: route.reply };
 }
 
-export function createApi(connection: Connection, session: Session, cache: ReplyCache): Api {
+export function createApi(
+  connection: Connection,
+  session: Session,
+  cache: ReplyCache,
+  newId: () => string,
+): Api {
   async function call(name: RouteName, input?: unknown): Promise<unknown> {
     const token = session.get()?.token;
     try {
@@ -51,6 +78,7 @@ export function createApi(connection: Connection, session: Session, cache: Reply
 
   return {
     call,
+    writer: () => createWriter(call, newId),
     refresh: (name: RouteName, input?: unknown) =>
       cache.refresh(cacheKeyOf(name, input), () => call(name, input)),
     cached: (name: RouteName, input?: unknown) => cache.entry(cacheKeyOf(name, input)),

@@ -1,6 +1,8 @@
 import {
   APP_VERSION_HEADER,
   readReply,
+  REFUSAL_STATUS,
+  REPEAT_HEADER,
   routes,
   SERVER_TIME_HEADER,
   toHttpRequest,
@@ -50,6 +52,8 @@ export function createConnection(device: Device, clock: ServerClock): Connection
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
     if (!serverTime) throw new Error('Something other than the API answered');
     clock.adjustTo(serverTime);
+    if (response.headers.has(REPEAT_HEADER) && (input as { isEdited?: boolean }).isEdited)
+      throw new ApiError('saved_earlier', REFUSAL_STATUS);
     if (response.ok) return readReply(route, response);
 
     const { code, errors }: Problem = await response.json();

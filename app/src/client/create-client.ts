@@ -42,7 +42,7 @@ export function createClient(device: Device): Client {
   );
   const session = createSession(device.secrets, cache);
   const connection = createConnection(device, clock);
-  const api = createApi(connection, session, cache);
+  const api = createApi(connection, session, cache, device.randomUuid);
   const language = createLanguageSetting(device);
   const door = api.cached('checkInDisplay', { body: {} });
   // A kiosk's punches belong to its company, so that pairing it again loses none.

@@ -1,4 +1,4 @@
-export { cacheKeyOf, type Api, type InputArgs } from './api';
+export { cacheKeyOf, type Api, type InputArgs, type Writer } from './api';
 export { ApiError, failedWith, isAboutThePerson, isRefusal, type FailureCode } from './api-error';
 export { createClient, type Client } from './create-client';
 export { createStore } from './store';

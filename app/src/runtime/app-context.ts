@@ -1,5 +1,5 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
-import type { Client } from '../client';
+import { createContext, useContext, useState, useSyncExternalStore } from 'react';
+import type { Client, Writer } from '../client';
 import type { Device, Signal } from '../device/ports';
 
 interface AppServices {
@@ -25,4 +25,8 @@ export function useClient(): Client {
 
 export function useSignal<Value>(signal: Signal<Value>): Value {
   return useSyncExternalStore(signal.subscribe, signal.get);
+}
+
+export function useWrite(): Writer {
+  return useState(useClient().api.writer)[0];
 }

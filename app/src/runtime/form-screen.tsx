@@ -3,7 +3,7 @@ import { Button, Screen, type ScreenFrameProps } from '../ui';
 import { FormProblem, type Form } from './use-form';
 
 interface FormScreenProps extends Omit<ScreenFrameProps, 'footer'> {
-  form: Pick<Form, 'problem' | 'saving' | 'submit'>;
+  form: Pick<Form, 'problem' | 'conflict' | 'saving' | 'submit'>;
   submitLabel: string;
   /** What saving would do. It stays in view with the button. */
   preview?: ReactNode;

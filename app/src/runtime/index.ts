@@ -1,4 +1,5 @@
 export * from './app-context';
+export * from './changed-meanwhile';
 export * from './form-screen';
 export * from './lazy-screen';
 export * from './loaded';

@@ -1,4 +1,5 @@
 import { toNestErrors } from '@hookform/resolvers';
+import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import {
   get,
@@ -12,9 +13,15 @@ import {
   type PathValue,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { ApiError } from '../client';
+import { ApiError, failedWith } from '../client';
 import { describeFailure, describeIssue, describeReason, useFormat } from '../i18n';
 import { Notice } from '../ui';
+import {
+  ChangedMeanwhile,
+  useSeenRecord,
+  type Conflict,
+  type SeenRecord,
+} from './changed-meanwhile';
 import { useAction } from './use-action';
 import { useLeaveGuard } from './use-leave-guard';
 
@@ -24,7 +31,9 @@ interface FormOptions<Typed extends FieldValues, Valid> {
   schema: z.ZodType<Valid, Typed>;
   /** They may first come from an old cache, so the form follows them until it is edited. */
   defaults: NoInfer<Typed>;
-  save: (values: NoInfer<Valid>) => Promise<unknown>;
+  /** What it edits, as last read. `save` gets the revision to send. */
+  record?: SeenRecord;
+  save: (values: NoInfer<Valid>, revision: number | undefined) => Promise<unknown>;
   /** Where a refusal that names no field is shown. By default it goes to `<FormProblem>`. */
   refusalField?: Path<NoInfer<Typed>>;
   /** False for a form whose text is not worth a question before leaving. */
@@ -49,6 +58,8 @@ export interface Form<Typed extends FieldValues = FieldValues, Valid = unknown> 
   saving: boolean;
   /** A failure that belongs to no one field. */
   problem: string | undefined;
+  /** Someone else has changed its record. */
+  conflict: Conflict | undefined;
   /** From now on its screen can be left with no question. */
   abandon: () => void;
 }
@@ -57,6 +68,7 @@ export interface Form<Typed extends FieldValues = FieldValues, Valid = unknown> 
 export function useForm<Typed extends FieldValues, Valid>({
   schema,
   defaults,
+  record,
   save,
   refusalField,
   guarded = true,
@@ -87,13 +99,25 @@ export function useForm<Typed extends FieldValues, Valid>({
     (get(errors, name) as FieldError | undefined)?.message;
   useLeaveGuard(guarded && isDirty, mayLeave);
 
+  const { revision, conflict, setIsRefused } = useSeenRecord(record, isDirty);
+  const hasConflict = conflict !== undefined;
   const latestDefaults = JSON.stringify(defaults);
   const followDefaults = useEffectEvent(() => {
     if (!isDirty && latestDefaults !== JSON.stringify(values)) form.reset(defaults);
+    if (!isDirty || !hasConflict) return;
+    // What was not touched takes the other person's value, or saving would undo their change.
+    const typedOn = form.formState.defaultValues;
+    const edits = Object.entries(values).filter(
+      ([name, value]) => !isEqual(value, typedOn?.[name]),
+    );
+    form.reset(defaults);
+    for (const [name, value] of edits)
+      form.setValue(name as Path<Typed>, value, { shouldDirty: true });
   });
-  useEffect(() => followDefaults(), [latestDefaults]);
+  useEffect(() => followDefaults(), [latestDefaults, hasConflict]);
 
   function showFailure(error: unknown): void {
+    if (record && failedWith(error, 'changed_meanwhile')) return setIsRefused(true);
     const named =
       error instanceof ApiError
         ? error.errors.filter(({ field }) => typeof get(values, field) === 'string')
@@ -107,8 +131,9 @@ export function useForm<Typed extends FieldValues, Valid>({
 
   const saving = useAction(async (valid: Valid) => {
     mayLeave.current = true;
-    await save(valid).finally(() => (mayLeave.current = false));
+    await save(valid, revision).finally(() => (mayLeave.current = false));
     form.reset(form.getValues());
+    setIsRefused(false);
   }, showFailure);
 
   async function submit(): Promise<void> {
@@ -123,6 +148,7 @@ export function useForm<Typed extends FieldValues, Valid>({
     submit,
     saving: saving.busy,
     problem: problem ?? errorAt(WHOLE_FORM),
+    conflict,
     abandon: () => void (mayLeave.current = true),
     field: (name) => ({
       value: get(values, name),
@@ -137,6 +163,11 @@ export function useForm<Typed extends FieldValues, Valid>({
   };
 }
 
-export function FormProblem({ form }: { form: { problem: string | undefined } }): ReactNode {
-  return form.problem ? <Notice tone="error" title={form.problem} /> : null;
+export function FormProblem({
+  form,
+}: {
+  form: Partial<Pick<Form, 'problem' | 'conflict'>>;
+}): ReactNode {
+  if (form.problem) return <Notice tone="error" title={form.problem} />;
+  return form.conflict && <ChangedMeanwhile {...form.conflict} />;
 }

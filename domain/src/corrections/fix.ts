@@ -15,6 +15,7 @@ export interface SuggestedFix {
 
 export interface RecordedShift {
   id: string;
+  revision: number;
   startAt: Instant;
   endAt: Instant | null;
   endMethod: EndMethod | null;

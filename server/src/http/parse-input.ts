@@ -1,6 +1,8 @@
-import type { Route } from '@attendance/contract';
+import { hasIdInBody, WRITE_ID_HEADER, writeFields, type Route } from '@attendance/contract';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
+import type { WriteRequest } from '../feature';
+import { hashToken } from '../lib/secrets';
 import { invalidInput } from '../refusal';
 import { compiled } from './compiled';
 
@@ -9,14 +11,30 @@ const MAX_ERRORS_NAMED = 20;
 export function parseInput(
   route: Route,
   request: FastifyRequest,
-): Record<'params' | 'query' | 'body', unknown> {
+): Record<'params' | 'query' | 'body', unknown> & Omit<WriteRequest, 'caller'> {
   return {
+    ...parseWrite(route, request),
     params: parsePart('params', route.params, request.params),
     query: parsePart('query', route.query, request.query),
     body: route.upload
       ? uploadedBytes(request.body)
       : parsePart('body', route.body, request.body ?? {}),
   };
+}
+
+function parseWrite(
+  route: Route,
+  { params, query, body, headers }: FastifyRequest,
+): Omit<WriteRequest, 'caller'> {
+  if (!route.once) return {};
+  const sent: Record<string, unknown> = { ...((route.body ? body : query) as object) };
+  const { id, revision } = parsePart('body', writeFields, {
+    id: (hasIdInBody(route) ? sent.id : undefined) ?? headers[WRITE_ID_HEADER],
+    revision: (route.revises && sent.revision) ?? undefined,
+  }) as z.output<typeof writeFields>;
+  const key =
+    id && hashToken([route.method, route.path, ...Object.values(params as object), id].join(' '));
+  return { revision, write: key ? { key, isRepeat: false } : undefined };
 }
 
 function parsePart(part: string, schema: z.ZodType | undefined, value: unknown): unknown {

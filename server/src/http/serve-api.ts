@@ -1,5 +1,6 @@
 import {
   APP_VERSION_HEADER,
+  REPEAT_HEADER,
   routes,
   SERVER_TIME_HEADER,
   type Access,
@@ -71,7 +72,9 @@ export async function serveApi(
       handler: async (request, reply) => {
         const caller = request.getDecorator<Callers[Access]>('caller');
         const input = { ...parseInput(route, request), caller };
-        return sendResult(reply, route, await answer(services, input));
+        const result = await answer(services, input);
+        if (input.write?.isRepeat) reply.header(REPEAT_HEADER, 'true');
+        return sendResult(reply, route, result);
       },
     });
   }

@@ -117,6 +117,20 @@ export class BrowserDriver implements Driver {
     await answer;
   }
 
+  /** The next write reaches the server, and its reply never comes back. */
+  async loseNextReply() {
+    let isLost = false;
+    await this.page.route(
+      (url) => !url.pathname.startsWith('/app/') && url.pathname !== '/cost-preview',
+      async (route) => {
+        if (isLost || route.request().method() === 'GET') return route.fallback();
+        isLost = true;
+        await route.fetch();
+        await route.abort();
+      },
+    );
+  }
+
   /** Scans what is on screen against WCAG 2.2 AA. */
   async expectAccessible() {
     await this.page.evaluate(axe.source);

@@ -100,6 +100,7 @@ it('reviews a shift without new times, which is no news to the employee', async 
   expect(await manager.call('correctShift', changing(shift, { startAt, endAt }))).toEqual({
     ...shift,
     needsReview: false,
+    revision: shift.revision + 1,
   });
   expect(await alertKinds(employee)).not.toContain('shift_changed');
 });
@@ -132,7 +133,7 @@ it('voids a shift, open or closed, which frees its hours and keeps its history',
 
   const query = { from: '2026-03-16', to: '2026-03-16' };
   expect((await employee.call('listVoidedShifts', { query })).items).toEqual([
-    { ...shift, state: 'voided' },
+    { ...shift, state: 'voided', revision: shift.revision + 1 },
   ]);
 });
 

@@ -35,6 +35,7 @@ it('lists who is in a zone, with their lateness and latest ping', async () => {
   expect((await manager.call('getPresence')).zones[0].members).toEqual([
     {
       id: employee.memberId,
+      shiftRevision: 1,
       displayName: 'Ayşe',
       since: tuesday('09:24:59'),
       shiftId: shift.id,

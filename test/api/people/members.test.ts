@@ -153,3 +153,23 @@ it('leaves no shift open when a start races a removal', async () => {
     expect(items.filter(({ state }) => state === 'open')).toEqual([]);
   }
 });
+
+it('lists Turkish and English names in one alphabet, in the team and in reports, locked or not', async () => {
+  server.clock.set('2026-02-02T09:00Z');
+  const { manager } = await openWorkplace(server);
+  const names = ['Ayşe', 'Cem', 'Çağla', 'Ian', 'Işık', 'İpek', 'Oya', 'Ömer', 'Suna', 'Şule'];
+  for (const displayName of names.slice(1).reverse())
+    await manager.call('addMember', { body: { displayName } });
+  const inReport = async () =>
+    (await manager.call('getReport', { query: { month: '2026-02' } })).rows.map(
+      (row) => row.employee,
+    );
+  const { items } = await manager.call('listMembers');
+  expect(
+    items.filter(({ role }) => role === 'employee').map(({ displayName }) => displayName),
+  ).toEqual(names);
+  expect(await inReport()).toEqual(names);
+  server.clock.set('2026-03-02T09:00Z');
+  await manager.call('setLock', { body: { through: '2026-02-28' } });
+  expect(await inReport()).toEqual(names);
+});

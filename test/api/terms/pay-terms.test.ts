@@ -95,6 +95,7 @@ describe('holidays', () => {
     expect((await report('2026-03')).pay).toBe('800.00');
     expect(await manager.call('listHolidays', { query: { year: 2026 } })).toEqual({
       items: [{ ...holiday, startsAt: '13:00' }],
+      revision: 2,
     });
     await manager.call('removeHoliday', { params: holiday });
     expect((await report('2026-03')).pay).toBe('0.00');

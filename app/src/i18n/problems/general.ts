@@ -3,6 +3,9 @@ import { translated } from '../translated';
 
 export const generalProblems = translated({
   en: {
+    changed_meanwhile: 'Not saved: someone changed this a moment ago. Check it as it is now.',
+    saved_earlier:
+      'Your first try was saved after all, without your later edits. Go back to see it. Saving now adds another.',
     unreachable: "Can't reach the server. Check your connection and try again.",
     invalid_input: "That isn't valid. Check it and try again.",
     unauthenticated: 'Your sign-in has ended. Sign in again.',
@@ -41,6 +44,9 @@ export const generalProblems = translated({
     not_a_position: 'Enter latitude, then longitude, such as 41.0082, 28.9784.',
   },
   tr: {
+    changed_meanwhile: 'Kaydedilmedi: bunu az önce başkası değiştirdi. Son hâlini kontrol edin.',
+    saved_earlier:
+      'İlk denemeniz, sonraki değişiklikleriniz olmadan kaydedilmiş. Görmek için geri dönün. Şimdi kaydederseniz bir tane daha eklenir.',
     unreachable: 'Sunucuya ulaşılamıyor. Bağlantınızı kontrol edip yeniden deneyin.',
     invalid_input: 'Bu değer geçerli değil. Kontrol edip yeniden deneyin.',
     unauthenticated: 'Oturumunuz sona erdi. Yeniden giriş yapın.',

@@ -44,6 +44,7 @@ const newRequest = z.discriminatedUnion('kind', [
 
 export const requestSchema = z.object({
   id: field.id,
+  revision: field.revision,
   memberId: field.id,
   kind: z.enum(REQUEST_KINDS),
   status: z.enum(REQUEST_STATUSES),
@@ -106,6 +107,7 @@ export const correctionsRoutes = defineRoutes({
     path: '/shifts',
     summary: 'Add a shift that was never recorded; with a null end it is still running',
     access: 'manager',
+    once: 'create',
     body: newTimes.extend({
       memberId: field.id,
       endAt: field.instant.nullable(),
@@ -119,6 +121,8 @@ export const correctionsRoutes = defineRoutes({
     path: '/shifts/:id',
     summary: 'Review a shift, with or without new times; an end closes an open one',
     access: 'manager',
+    once: 'change',
+    revises: 'the shift',
     params: idParams,
     body: newTimes.partial().extend({ reason: reasonSchema }),
     reply: shiftSchema,
@@ -129,6 +133,8 @@ export const correctionsRoutes = defineRoutes({
     path: '/shifts/:id/void',
     summary: 'Make a shift count for nothing; its history stays',
     access: 'manager',
+    once: 'change',
+    revises: 'the shift',
     params: idParams,
     body: z.object({ reason: reasonSchema }),
     reply: shiftSchema,
@@ -147,6 +153,7 @@ export const correctionsRoutes = defineRoutes({
     path: '/requests',
     summary: 'Ask a manager to put hours right; sending the same id again gets the same request',
     access: 'member',
+    once: 'create',
     body: newRequest,
     reply: requestSchema,
     refusals: [
@@ -174,6 +181,8 @@ export const correctionsRoutes = defineRoutes({
     path: '/requests/:id/withdraw',
     summary: "Take back one of the caller's open requests",
     access: 'member',
+    once: 'change',
+    revises: 'the request',
     params: idParams,
     reply: requestSchema,
     refusals: ['request_closed'],
@@ -183,8 +192,17 @@ export const correctionsRoutes = defineRoutes({
     path: '/requests/:id/approve',
     summary: 'Grant a request as it stands, or with the times given',
     access: 'manager',
+    once: 'change',
+    revises: 'the request',
     params: idParams,
-    body: newTimes.extend({ note: reasonSchema }).partial(),
+    body: newTimes
+      .extend({
+        note: reasonSchema,
+        shiftRevision: z
+          .int()
+          .describe('The revision of the shift that it would change, or 0 for a new one'),
+      })
+      .partial(),
     reply: requestSchema,
     refusals: ['request_closed', 'times_needed', 'overlap', 'period_locked'],
   },
@@ -193,6 +211,8 @@ export const correctionsRoutes = defineRoutes({
     path: '/requests/:id/decline',
     summary: 'Decline a request, saying why',
     access: 'manager',
+    once: 'change',
+    revises: 'the request',
     params: idParams,
     body: z.object({ note: reasonSchema }),
     reply: requestSchema,

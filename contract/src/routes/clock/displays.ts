@@ -10,6 +10,7 @@ const displayDetails = z.object({ name: field.line(80), zoneId: field.id, kiosk:
 
 const displaySchema = displayDetails.extend({
   id: field.id,
+  revision: field.revision,
   zoneName: z.string(),
   /** Both are null until a device is paired. */
   pairedAt: field.instant.nullable(),
@@ -59,6 +60,7 @@ export const displaysRoutes = defineRoutes({
     path: '/displays',
     summary: 'Add a door display to a zone, with no device yet',
     access: 'manager',
+    once: 'create',
     body: displayDetails.extend({ kiosk: z.boolean().default(false) }),
     reply: z.object({ id: field.id }),
     refusals: ['too_many_displays'],
@@ -68,6 +70,8 @@ export const displaysRoutes = defineRoutes({
     path: '/displays/:id',
     summary: 'Rename or move a display, or turn its kiosk on or off',
     access: 'manager',
+    once: 'change',
+    revises: 'the display',
     params: idParams,
     body: displayDetails.partial(),
   },
@@ -76,6 +80,8 @@ export const displaysRoutes = defineRoutes({
     path: '/displays/:id',
     summary: 'Revoke a display, which voids its credential and its reserve codes',
     access: 'manager',
+    once: 'change',
+    revises: 'the display',
     params: idParams,
   },
   issuePairingCode: {

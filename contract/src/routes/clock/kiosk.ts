@@ -53,6 +53,7 @@ export const kioskRoutes = defineRoutes({
     path: '/members/:id/pin',
     summary: "Set or reset a member's kiosk PIN, which also forgets their wrong tries",
     access: 'manager',
+    once: 'change',
     params: idParams,
     body: z.object({ pin }),
   },

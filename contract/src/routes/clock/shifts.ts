@@ -7,6 +7,7 @@ import { defineRoutes } from '../../route';
 
 export const shiftSchema = z.object({
   id: field.id,
+  revision: field.revision,
   memberId: field.id,
   zoneId: field.id.nullable(),
   startAt: field.instant,

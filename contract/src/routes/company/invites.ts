@@ -32,6 +32,7 @@ export const invitesRoutes = defineRoutes({
     path: '/invite',
     summary: 'Replace the invite code',
     access: 'manager',
+    once: 'change',
     reply: invite,
   },
   joinCompany: {
@@ -39,6 +40,7 @@ export const invitesRoutes = defineRoutes({
     path: '/join',
     summary: 'Join a company as an employee; letter case and spaces in the code are ignored',
     access: 'user',
+    once: 'create',
     body: z.object({ code: field.text(40) }),
     reply: joined,
     refusals: ['invite_invalid', 'already_member'],
@@ -55,6 +57,7 @@ export const invitesRoutes = defineRoutes({
     path: '/me/offers/:id',
     summary: 'Take over an offered row, or ask a manager to confirm that if it has shifts',
     access: 'user',
+    once: 'change',
     params: idParams,
     reply: joined,
     refusals: ['already_member'],
@@ -64,6 +67,7 @@ export const invitesRoutes = defineRoutes({
     path: '/me/offers/:id',
     summary: "Take the caller's address off an offered row",
     access: 'user',
+    once: 'change',
     params: idParams,
   },
 });

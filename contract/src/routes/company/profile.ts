@@ -17,6 +17,7 @@ const companyDetails = z.object({
 
 export const companySchema = z.object({
   id: field.id,
+  revision: field.revision,
   name: z.string(),
   timeZone: z.string(),
   currency: z.string(),
@@ -47,6 +48,7 @@ export const profileRoutes = defineRoutes({
     path: '/company',
     summary: 'Create a company, with the caller as its manager',
     access: 'user',
+    once: 'create',
     body: companyDetails,
     reply: companySchema,
     refusals: ['already_member'],
@@ -56,6 +58,8 @@ export const profileRoutes = defineRoutes({
     path: '/company',
     summary: 'Change the company; its time zone and currency are fixed once it has shifts',
     access: 'manager',
+    once: 'change',
+    revises: 'the company',
     body: companyDetails
       .extend({
         qrMode: z.enum(QR_MODES),

@@ -24,6 +24,7 @@ export const qrRoutes = defineRoutes({
     path: '/qr/static',
     summary: 'Replace the static code, which voids every printed copy',
     access: 'manager',
+    once: 'change',
     reply: qrCodeSchema,
   },
 });

@@ -16,7 +16,7 @@ const zoneDetails = pointSchema.extend({
   radiusM: z.int().min(MIN_RADIUS_M).max(MAX_RADIUS_M),
 });
 
-export const zoneSchema = zoneDetails.extend({ id: field.id });
+export const zoneSchema = zoneDetails.extend({ id: field.id, revision: field.revision });
 
 export type Zone = z.output<typeof zoneSchema>;
 
@@ -33,6 +33,7 @@ export const zonesRoutes = defineRoutes({
     path: '/zones',
     summary: 'Add a work zone',
     access: 'manager',
+    once: 'create',
     body: zoneDetails,
     reply: zoneSchema,
     refusals: ['too_many_zones'],
@@ -42,6 +43,8 @@ export const zonesRoutes = defineRoutes({
     path: '/zones/:id',
     summary: 'Rename, move or resize a zone',
     access: 'manager',
+    once: 'change',
+    revises: 'the zone',
     params: idParams,
     body: zoneDetails.partial(),
     reply: zoneSchema,
@@ -51,6 +54,8 @@ export const zonesRoutes = defineRoutes({
     path: '/zones/:id',
     summary: 'Take a zone out of use; past shifts keep its name',
     access: 'manager',
+    once: 'change',
+    revises: 'the zone',
     params: idParams,
   },
 });

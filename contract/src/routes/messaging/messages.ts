@@ -26,7 +26,11 @@ const announcementSchema = messageSchema.extend({
   readCount: z.int().nullable(),
 });
 
-const issueSchema = messageSchema.extend({ status: issueStatus, updatedAt: field.instant });
+const issueSchema = messageSchema.extend({
+  status: issueStatus,
+  revision: field.revision,
+  updatedAt: field.instant,
+});
 
 export type Announcement = z.output<typeof announcementSchema>;
 export type Issue = z.output<typeof issueSchema>;
@@ -53,6 +57,7 @@ export const messagesRoutes = defineRoutes({
     path: '/announcements',
     summary: 'Publish an announcement to the whole company',
     access: 'manager',
+    once: 'create',
     body: z.object({ title, body: field.text(4000) }),
     reply: announcementSchema,
   },
@@ -61,6 +66,7 @@ export const messagesRoutes = defineRoutes({
     path: '/announcements/:id',
     summary: 'Take an announcement down',
     access: 'manager',
+    once: 'change',
     params: idParams,
   },
   markAnnouncementRead: {
@@ -89,6 +95,7 @@ export const messagesRoutes = defineRoutes({
     path: '/issues',
     summary: 'Report a problem to the managers',
     access: 'member',
+    once: 'create',
     body: z.object({ title, body: field.text(1000) }),
     reply: issueSchema,
   },
@@ -97,6 +104,8 @@ export const messagesRoutes = defineRoutes({
     path: '/issues/:id',
     summary: "Change an issue's status, and tell its author",
     access: 'manager',
+    once: 'change',
+    revises: 'the issue',
     params: idParams,
     body: z.object({ status: issueStatus }),
     reply: issueSchema,

@@ -9,6 +9,7 @@ const person = z.object({ id: field.id, displayName: z.string() });
 const personOnShift = person.extend({
   since: field.instant,
   shiftId: field.id,
+  shiftRevision: field.revision,
   method: z.enum(START_METHODS),
   minutesLate: z.int(),
   ping: z.object({ insideZone: z.boolean(), at: field.instant }).nullable(),
@@ -18,6 +19,8 @@ const personOffShift = person.extend({
   state: z.enum(OFF_SHIFT_STATES),
   /** When they left or were due. Null for leave and sickness. */
   since: field.instant.nullable(),
+  /** For someone who has not arrived, the revision of the day that they were due on. */
+  dayRevision: z.int().optional(),
 });
 
 export type PersonOnShift = z.output<typeof personOnShift>;

@@ -26,6 +26,8 @@ export const lockRoutes = defineRoutes({
     path: '/lock',
     summary: 'Lock every day up to a date and store its figures; an earlier date, or null, unlocks',
     access: 'manager',
+    once: 'change',
+    revises: 'the company',
     slow: true,
     body: lock,
     reply: lock,

@@ -17,7 +17,9 @@ const effect = z.object({
 
 const fix = z.object({
   /** Null for a new shift. */
-  shift: shiftSchema.pick({ id: true, startAt: true, endAt: true, flags: true }).nullable(),
+  shift: shiftSchema
+    .pick({ id: true, revision: true, startAt: true, endAt: true, flags: true })
+    .nullable(),
   startAt: field.instant,
   endAt: field.instant.nullable(),
   basis: z.enum(FIX_BASES),
@@ -85,6 +87,10 @@ export const reviewRoutes = defineRoutes({
     access: 'manager',
     body: z.object({
       shiftIds: z.array(field.id).min(1).max(MAX_REVIEW_ITEMS),
+      revisions: z
+        .record(field.id, z.int())
+        .optional()
+        .describe('By shift, as last read. One that has changed since is left'),
       reason: reasonSchema,
     }),
     reply: z.object({ accepted: z.int() }),

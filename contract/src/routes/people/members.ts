@@ -12,11 +12,13 @@ export const payrollIdSchema = field.line(64);
 
 const memberSchema = z.object({
   id: field.id,
+  revision: field.revision,
   displayName: z.string(),
   role: z.enum(ROLES),
   status: z.enum(MEMBER_STATUSES),
   /** The rate in force today. */
   hourlyRate: z.string().nullable(),
+  ratesRevision: field.revision,
   /** Their account's address, or else the one that a manager entered. */
   email: z.string().nullable(),
   payrollId: z.string().nullable(),
@@ -53,6 +55,7 @@ export const membersRoutes = defineRoutes({
     path: '/members',
     summary: 'Add an employee who has no account',
     access: 'manager',
+    once: 'create',
     body: memberDetails.extend({ hourlyRate: hourlyRateSchema.nullish() }),
     reply: memberSchema,
     refusals: ['too_many_members'],
@@ -63,6 +66,8 @@ export const membersRoutes = defineRoutes({
     summary:
       'Promote, demote, remove, restore or edit a member; without a role, they are restored as an employee',
     access: 'manager',
+    once: 'change',
+    revises: 'the member',
     params: idParams,
     body: memberDetails.extend({ role: z.enum(ROLES), status: z.enum(MEMBER_STATUSES) }).partial(),
     reply: memberSchema,
@@ -73,6 +78,8 @@ export const membersRoutes = defineRoutes({
     path: '/members/:id/takeover',
     summary: 'Give a row to the account that claimed it; to refuse, change or clear its address',
     access: 'manager',
+    once: 'change',
+    revises: 'the member',
     params: idParams,
     reply: memberSchema,
     refusals: ['not_claimed', 'in_another_company'],
@@ -83,6 +90,8 @@ export const membersRoutes = defineRoutes({
     summary:
       'Make one member of a row with no account and someone who joined under another address',
     access: 'manager',
+    once: 'change',
+    revises: 'the member',
     params: idParams,
     body: z.object({ memberId: field.id }),
     reply: memberSchema,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { because, field, idParams } from '../../fields';
-import { listOf } from '../../lists';
+import { revisedListOf } from '../../lists';
 import { defineRoutes } from '../../route';
 import { memberIdsInput, weekdayBlockSchema, weekInput } from '../../working-hours';
 
@@ -41,13 +41,15 @@ export const hoursRoutes = defineRoutes({
     summary: "The company's weekly hours, or one member's own, with their dates, latest first",
     access: 'manager',
     query: z.object({ memberId: field.id.optional() }),
-    reply: listOf(datedSchedule),
+    reply: revisedListOf(datedSchedule),
   },
   setSchedule: {
     method: 'PUT',
     path: '/schedule',
     summary: "Set the company's weekly hours from a date; the first also cover all earlier days",
     access: 'manager',
+    once: 'change',
+    revises: "the company's hours",
     body: z.object({ from, days: weekInput }),
     refusals: ['period_locked'],
   },
@@ -56,6 +58,8 @@ export const hoursRoutes = defineRoutes({
     path: '/members/:id/schedule',
     summary: "Give a member their own weekly hours from a date, or with null the company's again",
     access: 'manager',
+    once: 'change',
+    revises: "the member's hours",
     params: idParams,
     body: z.object({ from, days: weekInput.nullable() }),
     refusals: ['period_locked'],
@@ -66,6 +70,8 @@ export const hoursRoutes = defineRoutes({
     summary:
       "Take back the company's or a member's change of that date, so the hours before it run on",
     access: 'manager',
+    once: 'change',
+    revises: 'those hours',
     params: z.object({ from: field.date }),
     query: z.object({ memberId: field.id.optional() }),
     refusals: ['period_locked'],

@@ -10,6 +10,7 @@ const patternDetails = z.object({ name: field.line(80), days: cycleInput });
 
 const patternSchema = z.object({
   id: field.id,
+  revision: field.revision,
   name: z.string(),
   /** As last edited. */
   days: z.array(z.array(blockSchema)),
@@ -38,6 +39,7 @@ export const patternsRoutes = defineRoutes({
     path: '/patterns',
     summary: 'Add a pattern that repeats over any number of days',
     access: 'manager',
+    once: 'create',
     body: patternDetails,
     reply: z.object({ id: field.id }),
     refusals: ['too_many_patterns'],
@@ -47,6 +49,8 @@ export const patternsRoutes = defineRoutes({
     path: '/patterns/:id',
     summary: 'Rename a pattern, or change its hours from today or a later date',
     access: 'manager',
+    once: 'change',
+    revises: 'the pattern',
     params: idParams,
     body: patternDetails.extend({ from: field.date }).partial(),
     refusals: ['pattern_length_fixed'],
@@ -56,6 +60,8 @@ export const patternsRoutes = defineRoutes({
     path: '/patterns/:id',
     summary: 'Take a pattern out of use; past days keep its hours',
     access: 'manager',
+    once: 'change',
+    revises: 'the pattern',
     params: idParams,
     refusals: ['pattern_in_use'],
   },
@@ -65,6 +71,8 @@ export const patternsRoutes = defineRoutes({
     summary:
       'Give a pattern to members from a date; it is at its first day on firstDay, or else on that date',
     access: 'manager',
+    once: 'change',
+    revises: "the first member's hours",
     slow: true,
     params: idParams,
     body: z.object({

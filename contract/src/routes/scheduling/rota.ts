@@ -24,6 +24,8 @@ const rotaMember = z.object({
   patternName: z.string().nullable(),
   /** For each date, a place in `distinctDays`. */
   days: z.array(z.int()),
+  /** Of each day. */
+  revisions: z.array(z.int()),
 });
 
 export type RotaDay = z.output<typeof rotaDay>;
@@ -54,6 +56,8 @@ export const rotaRoutes = defineRoutes({
     path: '/members/:id/days/:date',
     summary: "Change a member's hours on one day: no blocks is a day off, and null the usual hours",
     access: 'manager',
+    once: 'change',
+    revises: "the member's day",
     params: idParams.extend({ date: field.date }),
     body: z.object({ blocks: dayInput.nullable() }),
     refusals: ['period_locked'],
@@ -63,6 +67,8 @@ export const rotaRoutes = defineRoutes({
     path: '/members/:id/absence',
     summary: 'Mark leave or sickness on a range of days, or with null take the marks off',
     access: 'manager',
+    once: 'change',
+    revises: "the member's first day in the range",
     params: idParams,
     body: periodQuery.safeExtend({ kind: absenceKind }),
     refusals: ['period_locked'],

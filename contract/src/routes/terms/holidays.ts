@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { field } from '../../fields';
-import { listOf } from '../../lists';
+import { listOf, revisedListOf } from '../../lists';
 import { defineRoutes } from '../../route';
 
 export const MAX_HOLIDAY_NAME = 120;
@@ -32,13 +32,15 @@ export const holidaysRoutes = defineRoutes({
     summary: "The company's holidays, earliest first",
     access: 'member',
     query: z.object({ year: year.optional() }),
-    reply: listOf(holidaySchema),
+    reply: revisedListOf(holidaySchema),
   },
   addHoliday: {
     method: 'POST',
     path: '/holidays',
     summary: 'Make a date a holiday, replacing the one that it has',
     access: 'manager',
+    once: 'change',
+    revises: 'the holidays',
     body: newHolidaySchema,
     reply: holidaySchema,
     refusals: ['period_locked'],
@@ -48,6 +50,8 @@ export const holidaysRoutes = defineRoutes({
     path: '/holidays/batch',
     summary: 'Add several holidays, or none if any is refused',
     access: 'manager',
+    once: 'change',
+    revises: 'the holidays',
     body: z.object({ holidays: newHolidaysSchema }),
     refusals: ['period_locked'],
   },
@@ -56,6 +60,8 @@ export const holidaysRoutes = defineRoutes({
     path: '/holidays/:date',
     summary: 'Make a date an ordinary day',
     access: 'manager',
+    once: 'change',
+    revises: 'the holidays',
     params: z.object({ date: field.date }),
     refusals: ['period_locked'],
   },

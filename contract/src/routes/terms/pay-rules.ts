@@ -8,7 +8,7 @@ import {
 } from '@attendance/domain/pay';
 import * as z from 'zod';
 import { because, field } from '../../fields';
-import { listOf } from '../../lists';
+import { revisedListOf } from '../../lists';
 import { defineRoutes } from '../../route';
 
 export const MAX_PAY_RULES = 20;
@@ -60,13 +60,15 @@ export const payRulesRoutes = defineRoutes({
     path: '/pay-rules',
     summary: 'The pay rules and their dates, latest first; the earliest hold from the start',
     access: 'member',
-    reply: listOf(payPolicy),
+    reply: revisedListOf(payPolicy),
   },
   setPayRules: {
     method: 'PUT',
     path: '/pay-rules',
     summary: 'Set the pay rules from a date, today by default, replacing those of the same date',
     access: 'manager',
+    once: 'change',
+    revises: 'the pay rules',
     body: newPayPolicySchema,
     reply: payPolicy,
     refusals: ['period_locked'],
@@ -76,6 +78,8 @@ export const payRulesRoutes = defineRoutes({
     path: '/pay-rules/:from',
     summary: 'Remove a change of rules, so that the rules before it go on',
     access: 'manager',
+    once: 'change',
+    revises: 'the pay rules',
     params: z.object({ from: field.date }),
     refusals: ['period_locked'],
   },

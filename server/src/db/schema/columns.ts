@@ -2,6 +2,7 @@ import {
   bigint,
   customType,
   date,
+  int,
   primaryKey,
   type AnyMySqlColumn,
   type PrimaryKeyBuilder,
@@ -34,6 +35,7 @@ export const digest = kind(() => ascii({ length: 64 }));
 export const keyword = kind(() => ascii({ length: 32 }));
 /** Epoch milliseconds: exact, free of the connection's zone, and quicker to read than DATETIME. */
 export const instant = kind(() => bigint({ mode: 'number' }));
+export const revision = kind(() => int().notNull().default(1));
 export const localDate = kind(() => date({ mode: 'string' }));
 
 /** Named, because drizzle's own name for it lists every column and can pass MySQL's limit. */

@@ -1,6 +1,7 @@
 // There are no foreign keys, so that the tables can be split by company across servers.
 
 export * from './identity/sign-in';
+export * from './identity/writes';
 export * from './company/companies';
 export * from './company/members';
 export * from './company/zones';
@@ -8,6 +9,7 @@ export * from './messaging/alerts';
 export * from './messaging/messages';
 export * from './messaging/pushes';
 export * from './terms/pay-terms';
+export * from './terms/term-revisions';
 export * from './scheduling/schedules';
 export * from './clock/attendance';
 export * from './clock/displays';

@@ -29,7 +29,9 @@ export const correctionsFeature: AppFeature = {
 
 export { ReasonSheet } from './forms/reason-sheet';
 export { TimesForm } from './forms/times-form';
+export { RequestRow } from './requests/request-row';
 export { RequestsLink } from './requests/requests-link';
 export { flagStrings } from './shift/flag-strings';
+export { HistoryEntryRow } from './shift/shift-history';
 export { useAcceptShift } from './shift/use-accept-shift';
 export { useShiftStrings } from './use-shift-strings';

@@ -9,11 +9,11 @@ import {
   Loaded,
   RemoveButton,
   useAction,
-  useClient,
   useGo,
   useParams,
   useQuery,
   useUpdatedAt,
+  useWrite,
 } from '#runtime';
 import { Card, ListCard, ListRow, Notice, Pill, Screen, Text, Toggle } from '#ui';
 import { DisplaySheet } from './display-sheet';
@@ -45,7 +45,7 @@ export default function DisplayScreen(): ReactNode {
 
 function Details({ display, fetchedAt }: { display: Display; fetchedAt?: Instant }): ReactNode {
   const t = useStrings(strings);
-  const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const { status, lastHeard } = useContact(fetchedAt)(display);
   const [isEditing, setIsEditing] = useState(false);
@@ -55,7 +55,7 @@ function Details({ display, fetchedAt }: { display: Display; fetchedAt?: Instant
   const params = { id: display.id };
 
   const setKiosk = useAction((kiosk: boolean) =>
-    api.call('updateDisplay', { params, body: { kiosk } }),
+    write('updateDisplay', { params, body: { kiosk }, revision: display.revision }),
   );
 
   return (
@@ -99,7 +99,7 @@ function Details({ display, fetchedAt }: { display: Display; fetchedAt?: Instant
         label={t.revoke}
         question={t.revokeTitle(display.name)}
         consequence={t.revokeBody}
-        remove={() => api.call('revokeDisplay', { params })}
+        remove={() => write('revokeDisplay', { params, revision: display.revision })}
       />
       {isEditing && <DisplaySheet display={display} onClose={() => setIsEditing(false)} />}
     </>

@@ -2,7 +2,7 @@ import { routes, type Display, type Zone } from '@attendance/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { commonStrings, useStrings } from '#i18n';
-import { FormProblem, Loaded, useClient, useForm, useGo, useQuery } from '#runtime';
+import { FormProblem, Loaded, useClient, useForm, useGo, useQuery, useWrite } from '#runtime';
 import { Button, EmptyState, Select, Sheet, TextField } from '#ui';
 import { strings } from './strings';
 
@@ -51,13 +51,15 @@ function DisplayForm({
   const t = useStrings(strings);
   const common = useStrings(commonStrings);
   const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const form = useForm({
     schema,
     defaults: { name: display?.name ?? t.usualName, zoneId: display?.zoneId ?? zones[0]?.id ?? '' },
-    async save(body) {
-      if (display) await api.call('updateDisplay', { params: { id: display.id }, body });
-      const { id } = display ?? (await api.call('addDisplay', { body }));
+    record: display && { revision: display.revision, lines: [display.name, display.zoneName] },
+    async save(body, revision) {
+      if (display) await write('updateDisplay', { params: { id: display.id }, body, revision });
+      const { id } = display ?? (await write('addDisplay', { body }));
       await api.refresh('listDisplays').catch(() => undefined);
       onClose();
       go.to('Display', { displayId: id });

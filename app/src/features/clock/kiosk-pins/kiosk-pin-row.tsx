@@ -2,7 +2,7 @@ import { routes } from '@attendance/contract';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useAction, useClient, useForm, useQuery } from '#runtime';
+import { useAction, useClient, useForm, useQuery, useWrite } from '#runtime';
 import { Button, ListRow, Sheet, TextField, useConfirm, useToast } from '#ui';
 import { strings } from './strings';
 
@@ -45,13 +45,13 @@ interface PinSheetProps {
 
 function PinSheet({ memberId, onClose, children }: PinSheetProps): ReactNode {
   const t = useStrings(strings);
-  const { api } = useClient();
+  const write = useWrite();
   const toast = useToast();
   const form = useForm({
     schema: routes.setPin.body,
     defaults: { pin: '' },
     async save(body) {
-      await api.call('setPin', { params: { id: memberId }, body });
+      await write('setPin', { params: { id: memberId }, body });
       onClose();
       toast(t.pinSaved);
     },

@@ -1,18 +1,18 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { FormScreen, useClient, useDevice, useForm } from '#runtime';
+import { FormScreen, useDevice, useForm, useWrite } from '#runtime';
 import { CompanyFields } from '../profile';
 import { strings } from './strings';
 
 export default function CreateCompanyScreen(): ReactNode {
   const t = useStrings(strings);
-  const { api } = useClient();
+  const write = useWrite();
   const { timeZone, currency } = useDevice().locale();
   const form = useForm({
     schema: routes.createCompany.body,
     defaults: { name: '', timeZone: timeZone ?? '', currency: currency ?? '' },
-    save: (body) => api.call('createCompany', { body }),
+    save: (body) => write('createCompany', { body }),
   });
 
   return (

@@ -1,19 +1,19 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { FormScreen, useClient, useForm, useGo } from '#runtime';
+import { FormScreen, useForm, useGo, useWrite } from '#runtime';
 import { Card, TextField } from '#ui';
 import { strings } from './strings';
 
 export default function JoinScreen(): ReactNode {
   const t = useStrings(strings);
-  const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const form = useForm({
     schema: routes.joinCompany.body,
     defaults: { code: '' },
     async save(body) {
-      const { memberId } = await api.call('joinCompany', { body });
+      const { memberId } = await write('joinCompany', { body });
       if (memberId === null) go.back();
     },
     refusalField: 'code',

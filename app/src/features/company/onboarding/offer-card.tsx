@@ -1,20 +1,19 @@
 import type { Offer } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useAction, useClient } from '#runtime';
+import { useAction, useWrite } from '#runtime';
 import { Button, Card, Heading, Pill, Row, Text, useConfirm } from '#ui';
 import { strings } from './strings';
 
 export function OfferCard({ offer }: { offer: Offer }): ReactNode {
   const t = useStrings(strings);
-  const { api } = useClient();
+  const write = useWrite();
   const confirm = useConfirm();
   const params = { id: offer.id };
-  const accept = useAction(() => api.call('acceptOffer', { params }));
+  const accept = useAction(() => write('acceptOffer', { params }));
   const decline = useAction(async () => {
     const question = { title: t.declineTitle, body: t.declineBody, action: t.decline };
-    if (await confirm({ ...question, destructive: true }))
-      await api.call('declineOffer', { params });
+    if (await confirm({ ...question, destructive: true })) await write('declineOffer', { params });
   });
 
   return (

@@ -3,20 +3,21 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useAction, useClient, useGo, useMembership } from '#runtime';
+import { useAction, useClient, useGo, useMembership, useWrite } from '#runtime';
 import { Button, CheckRow, Column, ListCard, Notice, Screen, Toggle, useConfirm } from '#ui';
 import { StaticCodeCard } from './static-code-card';
 import { strings } from './strings';
 
 export default function QrSettingsScreen(): ReactNode {
   const t = useStrings(strings);
-  const { qrMode, allowQrWithoutLocation } = useMembership().company;
+  const { qrMode, allowQrWithoutLocation, revision } = useMembership().company;
   const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const confirm = useConfirm();
 
   const change = useAction(async (body: Input<'updateCompany'>['body']) => {
-    await api.call('updateCompany', { body });
+    await write('updateCompany', { body, revision });
     await api.refresh('getCurrentQr').catch(() => undefined);
   });
 

@@ -2,7 +2,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useAction, useClient, useDevice, useMembership } from '#runtime';
+import { useAction, useClient, useDevice, useMembership, useWrite } from '#runtime';
 import { ListCard, ListRow, useConfirm, useToast } from '#ui';
 import { posterHtml } from './poster';
 import { strings } from './strings';
@@ -12,6 +12,7 @@ export function StaticCodeCard(): ReactNode {
   const { language } = useFormat();
   const { company } = useMembership();
   const { api } = useClient();
+  const write = useWrite();
   const { files } = useDevice();
   const confirm = useConfirm();
   const toast = useToast();
@@ -29,7 +30,7 @@ export function StaticCodeCard(): ReactNode {
 
   const replace = useAction(async () => {
     if (!(await confirm({ ...t.replaceQuestion, destructive: true }))) return;
-    await api.call('replaceStaticQr');
+    await write('replaceStaticQr', {});
     await api.refresh('getCurrentQr').catch(() => undefined);
     toast(t.replaced);
   });

@@ -3,7 +3,7 @@ import type { Point } from '@attendance/domain/zones';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { useStrings } from '#i18n';
-import { FormScreen, RemoveButton, typed, useClient, useForm, useGo } from '#runtime';
+import { FormScreen, RemoveButton, typed, useForm, useGo, useWrite } from '#runtime';
 import { Card, TextField } from '#ui';
 import { MapCard } from './map-card';
 import { MyPositionButton } from './my-position-button';
@@ -29,7 +29,7 @@ interface ZoneFormProps {
 
 export function ZoneForm({ zone, otherZones, mapStyleUrl }: ZoneFormProps): ReactNode {
   const t = useStrings(strings);
-  const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
 
   const form = useForm({
@@ -39,11 +39,15 @@ export function ZoneForm({ zone, otherZones, mapStyleUrl }: ZoneFormProps): Reac
       centre: zone ? writePoint(zone) : '',
       radiusM: String(zone?.radiusM ?? DEFAULT_RADIUS_M),
     },
-    async save({ centre, ...details }) {
+    record: zone && {
+      revision: zone.revision,
+      lines: [zone.name, writePoint(zone), `${zone.radiusM} m`],
+    },
+    async save({ centre, ...details }, revision) {
       const body = { ...details, ...centre };
       await (zone
-        ? api.call('updateZone', { params: { id: zone.id }, body })
-        : api.call('createZone', { body }));
+        ? write('updateZone', { params: { id: zone.id }, body, revision })
+        : write('createZone', { body }));
       go.back();
     },
   });
@@ -83,7 +87,7 @@ export function ZoneForm({ zone, otherZones, mapStyleUrl }: ZoneFormProps): Reac
           question={t.deleteTitle(zone.name)}
           consequence={t.deleteBody}
           form={form}
-          remove={() => api.call('archiveZone', { params: { id: zone.id } })}
+          remove={() => write('archiveZone', { params: { id: zone.id }, revision: zone.revision })}
         />
       )}
     </FormScreen>

@@ -4,7 +4,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useAction, useClient, useFeed, useMembership } from '#runtime';
+import { useAction, useClient, useFeed, useMembership, useWrite } from '#runtime';
 import { Button, Column, Row, Text, Touchable, useConfirm } from '#ui';
 import { FeedScreen, type FeedFrame } from './feed-screen';
 import { strings } from './strings';
@@ -55,6 +55,7 @@ function AnnouncementRow({
   const t = useStrings(strings);
   const format = useFormat();
   const { api } = useClient();
+  const write = useWrite();
   const { isManager } = useMembership();
   const confirm = useConfirm();
   const [isOpen, setIsOpen] = useState(false);
@@ -67,7 +68,7 @@ function AnnouncementRow({
   const takeDown = useAction(async () => {
     const question = { title: t.deleteTitle(title), body: t.deleteBody, action: t.delete };
     if (await confirm({ ...question, destructive: true }))
-      await api.call('deleteAnnouncement', { params: { id } });
+      await write('deleteAnnouncement', { params: { id } });
   });
 
   function toggle(): void {

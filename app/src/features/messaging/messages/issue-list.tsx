@@ -2,7 +2,7 @@ import { ISSUE_STATUSES, type Issue, type IssueStatus } from '@attendance/contra
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useAction, useClient, useFeed, useMembership, useParams } from '#runtime';
+import { useAction, useFeed, useMembership, useParams, useWrite } from '#runtime';
 import { Button, Column, Pill, Row, Select, Text, type Tone } from '#ui';
 import { FeedScreen, type FeedFrame } from './feed-screen';
 import { strings } from './strings';
@@ -60,7 +60,7 @@ export function IssueList(frame: FeedFrame): ReactNode {
   );
 }
 
-function IssueRow({ id, title, body, status, authorName, createdAt }: Issue): ReactNode {
+function IssueRow({ id, revision, title, body, status, authorName, createdAt }: Issue): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const { isManager } = useMembership();
@@ -79,7 +79,7 @@ function IssueRow({ id, title, body, status, authorName, createdAt }: Issue): Re
       {isManager && (
         <Row wrap gap={8} style={{ marginTop: 6 }}>
           {NEXT_STEPS[status].map((next) => (
-            <StatusButton key={next} id={id} status={next} />
+            <StatusButton revision={revision} key={next} id={id} status={next} />
           ))}
         </Row>
       )}
@@ -87,11 +87,15 @@ function IssueRow({ id, title, body, status, authorName, createdAt }: Issue): Re
   );
 }
 
-function StatusButton({ id, status }: Pick<Issue, 'id' | 'status'>): ReactNode {
+function StatusButton({
+  id,
+  revision,
+  status,
+}: Pick<Issue, 'id' | 'revision' | 'status'>): ReactNode {
   const t = useStrings(strings);
-  const { api } = useClient();
+  const write = useWrite();
   const { run, busy } = useAction(() =>
-    api.call('setIssueStatus', { params: { id }, body: { status } }),
+    write('setIssueStatus', { params: { id }, body: { status }, revision }),
   );
   return <Button label={t.mark[status]} look="soft" compact busy={busy} onPress={run} />;
 }

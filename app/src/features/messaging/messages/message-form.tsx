@@ -1,7 +1,7 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { FormScreen, useClient, useForm } from '#runtime';
+import { FormScreen, useForm, useWrite } from '#runtime';
 import { Card, Text, TextField, useToast } from '#ui';
 import { strings } from './strings';
 
@@ -13,7 +13,7 @@ interface MessageFormProps {
 
 export function MessageForm({ route, labels, onSent }: MessageFormProps): ReactNode {
   const t = useStrings(strings);
-  const { api } = useClient();
+  const write = useWrite();
   const toast = useToast();
   const schema = routes[route].body;
 
@@ -21,7 +21,7 @@ export function MessageForm({ route, labels, onSent }: MessageFormProps): ReactN
     schema,
     defaults: { title: '', body: '' },
     async save(body) {
-      await api.call(route, { body });
+      await write(route, { body });
       toast(labels.sent);
       onSent();
     },

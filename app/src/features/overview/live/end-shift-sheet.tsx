@@ -1,10 +1,11 @@
 import { routes, type PersonOnShift } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
-import { useFormat, useStrings } from '#i18n';
-import { FormProblem, typed, useClient, useForm } from '#runtime';
+import { commonStrings, useFormat, useStrings } from '#i18n';
+import { FormProblem, typed, useClient, useForm, useQuery, useWrite } from '#runtime';
 import { Button, Sheet, TextField, TimeField, useToast } from '#ui';
+import { useShiftStrings } from '../../clock/corrections';
 import { instantInShift } from './instant-in-shift';
 import { strings } from './strings';
 
@@ -16,32 +17,63 @@ interface EndShiftSheetProps {
   children: ReactNode;
 }
 
-export function EndShiftSheet({ person, onClose, children }: EndShiftSheetProps): ReactNode {
+export function EndShiftSheet({
+  person: opened,
+  onClose,
+  children,
+}: EndShiftSheetProps): ReactNode {
   const t = useStrings(strings);
+  const { close } = useStrings(commonStrings);
   const format = useFormat();
-  const { api, now } = useClient();
+  const { now } = useClient();
+  const write = useWrite();
   const toast = useToast();
+
+  const describe = useShiftStrings();
+  // Until a save is refused it keeps to the shift as it was opened, whatever Live learns meanwhile.
+  const [isStale, setIsStale] = useState(false);
+  const shift = useQuery('getShift', { params: { id: opened.shiftId } }, { enabled: isStale }).data;
+  const onShift = useQuery('getPresence', undefined, { enabled: isStale }).data?.zones.flatMap(
+    ({ members }) => members,
+  );
+  const person = isStale ? onShift?.find(({ id }) => id === opened.id) : opened;
+  const lines = [
+    ...(shift?.endAt ? [describe.times(shift)] : []),
+    ...(person ? [describe.times({ startAt: person.since, endAt: null })] : []),
+  ];
 
   const form = useForm({
     schema,
     defaults: { endAt: format.time(now()), reason: t.usualReason },
     guarded: false,
-    async save({ endAt: time, reason }) {
+    record: { revision: person?.shiftRevision ?? 0, lines },
+    async save({ endAt: time, reason }, revision) {
+      if (!person) return;
       const endAt = toIso(instantInShift(format.wallClock, time, Date.parse(person.since), now()));
-      await api.call('correctShift', { params: { id: person.shiftId }, body: { endAt, reason } });
+      await write('correctShift', {
+        params: { id: person.shiftId },
+        body: { endAt, reason },
+        revision,
+      });
       onClose();
       toast(t.ended(person.displayName));
     },
   });
 
+  if (form.conflict && !isStale) setIsStale(true);
+
   return (
     <Sheet
-      title={person.displayName}
+      title={opened.displayName}
       onClose={onClose}
       footer={
         <>
           <FormProblem form={form} />
-          <Button label={t.endShift} busy={form.saving} onPress={form.submit} />
+          {person ? (
+            <Button label={t.endShift} busy={form.saving} onPress={form.submit} />
+          ) : (
+            <Button label={close} look="soft" onPress={onClose} />
+          )}
         </>
       }
     >

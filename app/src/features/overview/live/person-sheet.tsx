@@ -4,7 +4,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useAction, useClient, useGo } from '#runtime';
+import { useAction, useGo, useWrite } from '#runtime';
 import { Button, Column, Sheet, Text } from '#ui';
 import { EndShiftSheet } from './end-shift-sheet';
 import type { LivePerson } from './live-rows';
@@ -21,16 +21,17 @@ export function PersonSheet({
   const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
-  const { api } = useClient();
+  const write = useWrite();
   const status = describeStatus(format, person);
   const ping = 'ping' in person && person.ping;
 
   const mark = useAction(async (kind: AbsenceKind, dueAt: string) => {
     const date = format.wallClock.dateAt(Date.parse(dueAt));
     onClose();
-    await api.call('setAbsence', {
+    await write('setAbsence', {
       params: { id: person.id },
       body: { from: date, to: date, kind },
+      revision: 'dayRevision' in person ? person.dayRevision : undefined,
     });
   });
 

@@ -9,7 +9,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useAction, useClient, useGo, useMembership, useQuery } from '#runtime';
+import { useAction, useGo, useMembership, useQuery, useWrite } from '#runtime';
 import { Button, Heading, ListCard, ListRow, Screen, Toggle } from '#ui';
 import { SetupChecklist } from './setup-checklist';
 import { strings } from './strings';
@@ -17,11 +17,11 @@ import { strings } from './strings';
 export default function SetupScreen(): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
-  const { api } = useClient();
+  const write = useWrite();
   const { company } = useMembership();
   const { data: setup } = useQuery('getSetup');
   const allowBreaks = useAction((allow: boolean) =>
-    api.call('updateCompany', { body: { allowBreaks: allow } }),
+    write('updateCompany', { body: { allowBreaks: allow }, revision: company.revision }),
   );
 
   return (

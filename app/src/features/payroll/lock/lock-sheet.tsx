@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { failedWith } from '#client';
 import { commonStrings, describeFailure, describeReason, useFormat, useStrings } from '#i18n';
-import { useAction, useClient, useGo } from '#runtime';
+import { useAction, useGo, useWrite } from '#runtime';
 import { Button, Notice, Sheet, Text, useToast } from '#ui';
 import { RefusedPunchesNotice } from './refused-punches-notice';
 import { lockStrings } from './strings';
@@ -12,14 +12,14 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
   const t = useStrings(lockStrings);
   const { cancel } = useStrings(commonStrings);
   const { language } = useFormat();
-  const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const toast = useToast();
   const [failure, setFailure] = useState<unknown>(null);
 
   const moving = useAction(async () => {
     setFailure(null);
-    await api.call('setLock', { body: { through: move.through } });
+    await write('setLock', { body: { through: move.through }, revision: move.revision });
     toast(t.done[move.kind]);
     onClose();
   }, setFailure);

@@ -2,7 +2,7 @@ import { addDays, type LocalDate } from '@attendance/domain/calendar';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useFormat, useStrings } from '#i18n';
-import { useToday } from '#runtime';
+import { useMembership, useQuery, useToday } from '#runtime';
 import type { Glyph } from '#ui';
 import type { ShownPeriod } from '../periods';
 import { lockStrings } from './strings';
@@ -11,18 +11,20 @@ export interface LockMove {
   kind: 'lock' | 'unlock';
   /** The last locked day afterwards. */
   through: LocalDate;
+  /** Of the company, when this move was offered. */
+  revision: number;
   icon: Glyph;
   label: string;
   consequence: string;
 }
 
 /** Locking the period's days that have ended, and unlocking it, as far as each would change anything. */
-export function useLockMoves(
-  { query, from, to }: ShownPeriod,
-  lockedThrough: LocalDate | null,
-): LockMove[] {
+export function useLockMoves({ query, from, to }: ShownPeriod): LockMove[] {
   const t = useStrings(lockStrings);
   const format = useFormat();
+  // Asked for again as Reports comes into view, since another manager may have moved the lock.
+  useQuery('getMe');
+  const { lockedThrough, revision } = useMembership().company;
   const yesterday = addDays(useToday(), -1);
   const through = to < yesterday ? to : yesterday;
   const month = query.month && format.monthName(query.month);
@@ -31,6 +33,7 @@ export function useLockMoves(
   if (through >= from && through > (lockedThrough ?? '')) {
     moves.push({
       kind: 'lock',
+      revision,
       through,
       icon: Lock,
       label:
@@ -41,6 +44,7 @@ export function useLockMoves(
   if (lockedThrough && lockedThrough >= from) {
     moves.push({
       kind: 'unlock',
+      revision,
       through: addDays(from, -1),
       icon: LockOpen,
       label: month ? t.unlockMonth(month) : t.unlockFrom(format.dayOfMonth(from)),

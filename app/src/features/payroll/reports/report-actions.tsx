@@ -1,4 +1,3 @@
-import type { Report } from '@attendance/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
@@ -10,15 +9,14 @@ import { MoreSheet } from './more-sheet';
 import { strings } from './strings';
 
 interface ReportActionsProps {
-  report: Report;
   period: ShownPeriod;
   sharing: Sharing;
 }
 
-export function ReportActions({ report, period, sharing }: ReportActionsProps): ReactNode {
+export function ReportActions({ period, sharing }: ReportActionsProps): ReactNode {
   const t = useStrings(strings);
   const isWide = useIsWide();
-  const moves = useLockMoves(period, report.lockedThrough);
+  const moves = useLockMoves(period);
   const [nextMove] = moves;
   const [sheet, setSheet] = useState<'more' | LockMove | null>(null);
   const close = (): void => setSheet(null);

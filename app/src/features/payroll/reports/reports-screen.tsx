@@ -61,7 +61,7 @@ export default function ReportsScreen(): ReactNode {
     );
   }
 
-  const actions = report && <ReportActions report={report} period={period} sharing={sharing} />;
+  const actions = report && <ReportActions period={period} sharing={sharing} />;
   const progress = sharing.underWay && <SharingProgress file={sharing.underWay} />;
   return (
     <TableScreen

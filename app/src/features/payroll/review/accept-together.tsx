@@ -23,13 +23,14 @@ export function AcceptTogether({ items }: { items: readonly ReviewItem[] }): Rea
     item.kind === 'shift' && isHarmless(item) ? item.shift : [],
   );
   const shiftIds = shifts.map(({ id }) => id);
+  const revisions = Object.fromEntries(shifts.map(({ id, revision }) => [id, revision]));
   const tally = SHIFT_FLAGS.flatMap((flag) => {
     const count = shifts.filter(({ flags }) => flags.includes(flag)).length;
     return count > 0 ? `${flagLabels[flag].title}: ${count}` : [];
   });
 
   const accepting = useAction(async () => {
-    const { accepted } = await api.call('acceptShifts', { body: { shiftIds, reason } });
+    const { accepted } = await api.call('acceptShifts', { body: { shiftIds, reason, revisions } });
     toast(t.acceptedAll(accepted));
   });
 

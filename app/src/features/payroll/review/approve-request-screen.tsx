@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { describeReason, useFormat, useStrings } from '#i18n';
-import { Pending, useClient, useParams, useQuery } from '#runtime';
+import { Pending, useParams, useQuery, useWrite } from '#runtime';
 import { Notice, Screen } from '#ui';
 import { TimesForm } from '../../clock/corrections';
 import { strings } from './strings';
@@ -8,7 +8,7 @@ import { strings } from './strings';
 export default function ApproveRequestScreen(): ReactNode {
   const t = useStrings(strings);
   const { language, wallClock, time } = useFormat();
-  const { api } = useClient();
+  const write = useWrite();
   const [{ requestId }] = useParams<'ApproveRequest'>();
   const review = useQuery('getReview');
   const item = review.data?.items.find(({ id }) => id === requestId);
@@ -34,8 +34,13 @@ export default function ApproveRequestScreen(): ReactNode {
         date: wallClock.dateAt(Date.parse(item.at)),
         ...(punch && { [punch.edge]: time(punch.at) }),
       }}
-      save={({ reason, ...times }) =>
-        api.call('approveRequest', { params: { id: requestId }, body: { ...times, note: reason } })
+      revision={item.fix?.shift?.revision ?? 0}
+      save={({ reason, ...times }, shiftRevision) =>
+        write('approveRequest', {
+          params: { id: requestId },
+          body: { ...times, note: reason, shiftRevision },
+          revision: item.request.revision,
+        })
       }
     />
   );

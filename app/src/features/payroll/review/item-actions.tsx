@@ -1,7 +1,8 @@
-import type { ReviewItem } from '@attendance/contract';
+import type { ReviewItem, ShiftRequest } from '@attendance/contract';
 import { useState, type ReactNode } from 'react';
+import { failedWith } from '#client';
 import { useStrings } from '#i18n';
-import { useAction, useClient } from '#runtime';
+import { useAction, useWrite } from '#runtime';
 import { Button, Column, Row, Text, type ButtonProps } from '#ui';
 import { ReasonSheet } from '../../clock/corrections';
 import { strings, type ReviewOutcome } from './strings';
@@ -16,16 +17,25 @@ interface ItemActionsProps {
 export function ItemActions({ item, onDecided }: ItemActionsProps): ReactNode {
   const t = useStrings(strings);
   const describe = useItemStrings();
-  const { api } = useClient();
+  const write = useWrite();
   const [isDeclining, setIsDeclining] = useState(false);
   const [chosenLabel, setChosenLabel] = useState<string>();
   const [likeliest, ...others] = useOptions(item, () => setIsDeclining(true));
   const fix = 'fix' in item ? item.fix : null;
 
+  async function decide(send: () => unknown, outcome: ReviewOutcome): Promise<void> {
+    try {
+      await send();
+      onDecided(outcome);
+    } catch (error) {
+      if (!failedWith(error, 'changed_meanwhile')) throw error;
+      onDecided('changed');
+    }
+  }
+
   const choosing = useAction(async ({ label, choose, outcome }: ReviewOption) => {
     setChosenLabel(label);
-    await choose();
-    if (outcome) onDecided(outcome);
+    await (outcome ? decide(choose, outcome) : choose());
   });
 
   const buttonFor = (option: ReviewOption): ButtonProps => ({
@@ -35,10 +45,8 @@ export function ItemActions({ item, onDecided }: ItemActionsProps): ReactNode {
     onPress: () => choosing.run(option),
   });
 
-  async function decline(note: string): Promise<void> {
-    await api.call('declineRequest', { params: { id: item.id }, body: { note } });
-    onDecided('declined');
-  }
+  const decline = (note: string, { id, revision }: ShiftRequest): Promise<void> =>
+    decide(() => write('declineRequest', { params: { id }, body: { note }, revision }), 'declined');
 
   return (
     <Column gap={6}>
@@ -60,7 +68,7 @@ export function ItemActions({ item, onDecided }: ItemActionsProps): ReactNode {
           isOpen={isDeclining}
           action={t.declineRequest}
           body={t.declineBody}
-          save={decline}
+          save={(note) => decline(note, item.request)}
           onClose={() => setIsDeclining(false)}
         />
       )}

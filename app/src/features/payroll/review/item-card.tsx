@@ -7,6 +7,7 @@ import { useShiftStrings } from '../../clock/corrections';
 import { ItemActions } from './item-actions';
 import { strings, type ReviewOutcome } from './strings';
 import { useItemStrings } from './use-item-strings';
+import { shiftOf, WhatCameFirst } from './what-came-first';
 
 interface ItemCardProps {
   item: ReviewItem;
@@ -19,6 +20,13 @@ export function ItemCard({ item, outcome, onDecided }: ItemCardProps): ReactNode
   const { title, lines } = useItemStrings().story(item);
   const isWide = useIsWide();
   const person = <Person item={item} outcome={outcome} />;
+  if (outcome === 'changed')
+    return (
+      <Column gap={0}>
+        {person}
+        <WhatCameFirst item={item} />
+      </Column>
+    );
   if (outcome) return person;
 
   const actions = <ItemActions item={item} onDecided={onDecided} />;
@@ -60,15 +68,19 @@ function Person({ item, outcome }: Omit<ItemCardProps, 'onDecided'>): ReactNode 
   const describe = useShiftStrings();
   const go = useGo();
   const name = person(item.employee);
-  const { at, fix } = item.kind === 'missing_rate' ? { at: undefined, fix: null } : item;
-  const shiftId = item.kind === 'shift' ? item.id : fix?.shift?.id;
+  const at = 'at' in item ? item.at : undefined;
+  const shiftId = shiftOf(item)?.id;
 
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
       subtitle={at && describe.day(at)}
-      trailing={outcome && <Pill label={t.outcome[outcome]} />}
+      trailing={
+        outcome && (
+          <Pill label={t.outcome[outcome]} tone={outcome === 'changed' ? 'attention' : undefined} />
+        )
+      }
       onPress={() =>
         shiftId
           ? go.to('Shift', { shiftId })

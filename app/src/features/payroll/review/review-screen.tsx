@@ -8,15 +8,15 @@ import { EmptyState, ListScreen, NothingFound, Notice, useIsWide, useSearch } fr
 import { AcceptTogether } from './accept-together';
 import { ItemCard } from './item-card';
 import { strings, type ReviewOutcome } from './strings';
+import { shiftOf } from './what-came-first';
 
 interface ReviewRow {
   item: ReviewItem;
   outcome?: ReviewOutcome;
 }
 
-/** A shift that was accepted while it ran may come back once it has ended. */
-const keyOf = ({ item }: ReviewRow): string =>
-  item.kind === 'shift' ? `${item.id} ${item.shift.endAt}` : item.id;
+/** An item comes back, to be decided afresh, if its shift has changed and it still waits. */
+const keyOf = ({ item }: ReviewRow): string => `${item.id} ${shiftOf(item)?.revision}`;
 
 const timeOf = ({ item }: ReviewRow): number =>
   'at' in item ? Date.parse(item.at) : Number.MAX_VALUE;

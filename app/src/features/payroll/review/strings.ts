@@ -61,12 +61,14 @@ export const strings = translated({
     enterTimes: 'Enter the times',
     dismiss: 'Dismiss',
     setRate: 'Set a rate',
+    cameFirst: 'This happened first:',
     outcome: {
       fixed: 'Corrected',
       accepted: 'Accepted',
       approved: 'Approved',
       declined: 'Declined',
       dismissed: 'Dismissed',
+      changed: 'Not saved',
     },
   },
   tr: {
@@ -129,12 +131,14 @@ export const strings = translated({
     enterTimes: 'Saatleri gir',
     dismiss: 'Yok say',
     setRate: 'Ücret gir',
+    cameFirst: 'Sizden önce şu yapıldı:',
     outcome: {
       fixed: 'Düzeltildi',
       accepted: 'Onaylandı',
       approved: 'Onaylandı',
       declined: 'Reddedildi',
       dismissed: 'Yok sayıldı',
+      changed: 'Kaydedilmedi',
     },
   },
 });

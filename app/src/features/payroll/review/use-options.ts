@@ -1,6 +1,6 @@
 import type { ReviewFix, ReviewItem } from '@attendance/contract';
 import { useFormat, useStrings } from '#i18n';
-import { useClient, useGo } from '#runtime';
+import { useClient, useGo, useWrite } from '#runtime';
 import { useAcceptShift, useShiftStrings } from '../../clock/corrections';
 import { strings, type ReviewOutcome } from './strings';
 import { useItemStrings } from './use-item-strings';
@@ -20,6 +20,7 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
   const t = useStrings(strings);
   const { wallClock, time } = useFormat();
   const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const describeItem = useItemStrings();
   const describeShift = useShiftStrings();
@@ -32,18 +33,19 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
     const reason = item.kind === 'refused_punch' ? t.punchReason : label;
     const choose = (): Promise<unknown> =>
       shift
-        ? api.call('correctShift', {
+        ? write('correctShift', {
             params: { id: shift.id },
             body: { ...newTimesOf(fix), reason },
+            revision: shift.revision,
           })
-        : api.call('addShift', { body: { memberId, startAt, endAt, reason } });
+        : write('addShift', { body: { memberId, startAt, endAt, reason } });
     return { label, choose, outcome: 'fixed' };
   }
 
   function forShift({ fix, shift }: ItemOf<'shift'>): Options {
     const asItIs: ReviewOption = {
       label: acceptLabel,
-      choose: () => accept(id),
+      choose: () => accept(shift),
       outcome: 'accepted',
     };
     const choose = (): void => go.to('CorrectShift', { shiftId: id });
@@ -72,14 +74,19 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
     return fix.basis === 'recorded' ? [dismiss, byHand] : [applying(fix), dismiss, byHand];
   }
 
-  function forRequest({ fix, locked }: ItemOf<'request'>): Options {
+  function forRequest({ fix, locked, request }: ItemOf<'request'>): Options {
     const decline = { label: t.decline, choose: onDecline };
     const choose = (): void => go.to('ApproveRequest', { requestId: id });
     if (locked) return [decline];
     if (!fix) return [{ label: t.enterTimes, choose }, decline];
     const approve: ReviewOption = {
       label: fix.basis === 'asked' ? t.approve : t.approveAs(describeShift.times(fix)),
-      choose: () => api.call('approveRequest', { params: { id }, body: newTimesOf(fix) }),
+      choose: () =>
+        write('approveRequest', {
+          params: { id },
+          body: { ...newTimesOf(fix), shiftRevision: fix.shift?.revision ?? 0 },
+          revision: request.revision,
+        }),
       outcome: 'approved',
     };
     return [approve, decline, { label: t.otherTimes, choose }];
@@ -91,7 +98,7 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
   return [{ label: t.setRate, choose: () => go.to('Rates', { memberId }) }];
 }
 
-/** Without the time that stays, so that a change made to it meanwhile is not undone. */
+/** Without the time that stays. */
 function newTimesOf({ shift, startAt, endAt }: ReviewFix): { startAt?: string; endAt?: string } {
   return {
     ...(startAt !== shift?.startAt && { startAt }),

@@ -1,19 +1,20 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { commonStrings, useStrings } from '#i18n';
-import { FormScreen, useClient, useForm, useGo, useMembership } from '#runtime';
+import { FormScreen, useForm, useGo, useMembership, useWrite } from '#runtime';
 import { CompanyFields } from '../../company/profile';
 import { strings } from './strings';
 
 export default function EditCompanyScreen(): ReactNode {
   const t = { ...useStrings(commonStrings), ...useStrings(strings) };
-  const { api } = useClient();
-  const { name, timeZone, currency } = useMembership().company;
+  const write = useWrite();
+  const { name, timeZone, currency, ...company } = useMembership().company;
   const go = useGo();
   const form = useForm({
     schema: routes.createCompany.body,
     defaults: { name, timeZone, currency },
-    save: (body) => api.call('updateCompany', { body }).then(go.back),
+    record: { revision: company.revision, lines: [name, timeZone, currency] },
+    save: (body, revision) => write('updateCompany', { body, revision }).then(go.back),
   });
 
   return (

@@ -1,16 +1,16 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useAction, useClient } from '#runtime';
+import { useAction, useWrite } from '#runtime';
 import { Button, Card, Heading, Row, Text } from '#ui';
 import { memberStrings } from './member-strings';
 
 export function ClaimCard({ member }: { member: Member }): ReactNode {
   const t = useStrings(memberStrings);
-  const { api } = useClient();
-  const params = { id: member.id };
-  const accept = useAction(() => api.call('confirmTakeover', { params }));
-  const refuse = useAction(() => api.call('updateMember', { params, body: { email: null } }));
+  const write = useWrite();
+  const seen = { params: { id: member.id }, revision: member.revision };
+  const accept = useAction(() => write('confirmTakeover', seen));
+  const refuse = useAction(() => write('updateMember', { ...seen, body: { email: null } }));
   return (
     <Card>
       <Heading>{t.claim(member.displayName)}</Heading>

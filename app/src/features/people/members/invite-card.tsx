@@ -2,14 +2,14 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useAction, useClient, useDevice, useMembership, useQuery } from '#runtime';
+import { useAction, useDevice, useMembership, useQuery, useWrite } from '#runtime';
 import { Button, Card, Column, IconButton, Row, Text, useConfirm, useToast } from '#ui';
 import { strings } from './strings';
 
 export function InviteCard(): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { api } = useClient();
+  const write = useWrite();
   const { files, apiUrl } = useDevice();
   const { company } = useMembership();
   const confirm = useConfirm();
@@ -22,7 +22,7 @@ export function InviteCard(): ReactNode {
   });
   const renew = useAction(async () => {
     if (await confirm({ title: t.renewTitle, body: t.renewBody, action: t.renew }))
-      await api.call('renewInvite');
+      await write('renewInvite', {});
   });
   if (!invite) return null;
 

@@ -2,7 +2,7 @@ import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { failedWith } from '#client';
 import { describeFailure, useFormat, useStrings } from '#i18n';
-import { Pending, useAction, useClient, useGo, useQuery } from '#runtime';
+import { Pending, useAction, useGo, useQuery, useWrite } from '#runtime';
 import {
   Avatar,
   ListRow,
@@ -27,7 +27,7 @@ export default function LinkMemberScreen(): ReactNode {
 function AccountPicker({ listed }: { listed: Member }): ReactNode {
   const t = useStrings(memberStrings);
   const { language } = useFormat();
-  const { api } = useClient();
+  const write = useWrite();
   const confirm = useConfirm();
   const toast = useToast();
   const go = useGo();
@@ -43,7 +43,11 @@ function AccountPicker({ listed }: { listed: Member }): ReactNode {
     async ({ id: memberId, email }: Member) => {
       const title = t.linkTitle(listed.displayName, email ?? '');
       if (!(await confirm({ title, body: t.linkBody, action: t.linkNow }))) return;
-      await api.call('linkMember', { params: { id: listed.id }, body: { memberId } });
+      await write('linkMember', {
+        params: { id: listed.id },
+        body: { memberId },
+        revision: listed.revision,
+      });
       toast(t.linked);
       go.to('Team');
     },

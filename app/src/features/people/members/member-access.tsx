@@ -7,7 +7,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useAction, useClient, useGo, useMembership } from '#runtime';
+import { useAction, useGo, useMembership, useWrite } from '#runtime';
 import { Heading, ListCard, ListRow, useConfirm } from '#ui';
 import { memberStrings } from './member-strings';
 
@@ -29,7 +29,7 @@ function changesFor({ status, role, account }: Member): AccessChange[] {
 
 export function MemberAccess({ member }: { member: Member }): ReactNode {
   const t = useStrings(memberStrings);
-  const { api } = useClient();
+  const write = useWrite();
   const { memberId: myId } = useMembership();
   const confirm = useConfirm();
   const go = useGo();
@@ -37,9 +37,17 @@ export function MemberAccess({ member }: { member: Member }): ReactNode {
   const apply = useAction(async (change: AccessChange) => {
     const question = { ...t.changes[change], title: t.changes[change].title(member.displayName) };
     if (!(await confirm({ ...question, destructive: change === 'remove' }))) return;
-    await api.call('updateMember', { params: { id: member.id }, body: CHANGES[change].body });
+    await write('updateMember', {
+      params: { id: member.id },
+      body: CHANGES[change].body,
+      revision: member.revision,
+    });
     if (change === 'handOver')
-      await api.call('updateMember', { params: { id: myId }, body: CHANGES.demote.body });
+      await write('updateMember', {
+        params: { id: myId },
+        body: CHANGES.demote.body,
+        revision: undefined,
+      });
   });
 
   return (

@@ -1,7 +1,7 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { commonStrings, useStrings } from '#i18n';
-import { FormScreen, useClient, useFinish, useForm } from '#runtime';
+import { FormScreen, useFinish, useForm, useWrite } from '#runtime';
 import { Card, Text, TextField } from '#ui';
 import { memberFields } from './member-fields';
 import { memberStrings } from './member-strings';
@@ -10,7 +10,7 @@ import { strings } from './strings';
 /** Edits a member's details, or with no member adds one. */
 export function MemberForm({ member }: { member?: Member }): ReactNode {
   const t = { ...useStrings(commonStrings), ...useStrings(strings), ...useStrings(memberStrings) };
-  const { api } = useClient();
+  const write = useWrite();
   const finish = useFinish();
   const hasAccount = member?.account === 'joined';
 
@@ -22,11 +22,15 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
       payrollId: member?.payrollId ?? '',
       hourlyRate: '',
     },
-    async save({ hourlyRate, ...details }) {
+    record: member && {
+      revision: member.revision,
+      lines: [member.displayName, member.email, member.payrollId].filter((line) => line !== null),
+    },
+    async save({ hourlyRate, ...details }, revision) {
       if (member) {
         const body = { ...details, email: hasAccount ? undefined : details.email };
-        await api.call('updateMember', { params: { id: member.id }, body });
-      } else await api.call('addMember', { body: { ...details, hourlyRate } });
+        await write('updateMember', { params: { id: member.id }, body, revision });
+      } else await write('addMember', { body: { ...details, hourlyRate } });
       finish(member ? t.saved : t.added(details.displayName));
     },
   });

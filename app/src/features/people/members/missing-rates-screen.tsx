@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import * as z from 'zod';
 import { commonStrings, useStrings } from '#i18n';
-import { FormProblem, Pending, useClient, useForm, useGo, useMembership, useQuery } from '#runtime';
+import { FormProblem, Pending, useForm, useGo, useMembership, useQuery, useWrite } from '#runtime';
 import { Button, Column, EmptyState, ListRow, ListScreen, Text, TextField, useToast } from '#ui';
 import { memberFields } from './member-fields';
 import { lacksRate } from './members';
@@ -13,7 +13,7 @@ const ratesByMember = z.record(z.string(), memberFields.shape.hourlyRate);
 
 export default function MissingRatesScreen(): ReactNode {
   const t = { ...useStrings(commonStrings), ...useStrings(strings) };
-  const { api } = useClient();
+  const write = useWrite();
   const { currency } = useMembership().company;
   const go = useGo();
   const toast = useToast();
@@ -26,10 +26,12 @@ export default function MissingRatesScreen(): ReactNode {
     schema: ratesByMember,
     defaults: {},
     async save(typed) {
-      const rates = unrated.flatMap(({ id }) => (typed[id] ? { id, hourlyRate: typed[id] } : []));
-      for (const [index, { id, hourlyRate }] of rates.entries()) {
+      const rates = unrated.flatMap(({ id, ratesRevision: revision }) =>
+        typed[id] ? { id, revision, hourlyRate: typed[id] } : [],
+      );
+      for (const [index, { id, revision, hourlyRate }] of rates.entries()) {
         setProgress(t.savingRates(index + 1, rates.length));
-        await api.call('setRate', { params: { id }, body: { hourlyRate } });
+        await write('setRate', { params: { id }, body: { hourlyRate }, revision });
       }
       if (rates.length > 0) toast(t.saved);
       go.back();

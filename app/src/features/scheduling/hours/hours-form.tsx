@@ -3,7 +3,7 @@ import { EARLIEST_DATE } from '@attendance/domain/calendar';
 import type { WeekdayBlock } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { FormScreen, RemoveButton, useClient, useFinish, useForm, useGo, useToday } from '#runtime';
+import { FormScreen, RemoveButton, useFinish, useForm, useGo, useToday, useWrite } from '#runtime';
 import { Card, Choice, Notice, Text } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { StartOfTerm, TermHistory } from '../../terms/dated-terms';
@@ -11,6 +11,7 @@ import { placeOn } from '../patterns';
 import {
   DaysEditor,
   dayStrings,
+  describeEachDay,
   describeWeeklyHours,
   toMondayFirst,
   WeekendNotice,
@@ -24,6 +25,7 @@ interface HoursFormProps {
   /** Without one, the hours are the company's. */
   member: { id: string; displayName: string } | undefined;
   entries: DatedSchedule[];
+  revision: number;
   /** The entry that the form opens with. */
   shown: DatedSchedule | undefined;
   correcting: DatedSchedule | undefined;
@@ -34,6 +36,7 @@ interface HoursFormProps {
 export function HoursForm({
   member,
   entries,
+  revision: latest,
   shown,
   correcting,
   companyWeek,
@@ -41,7 +44,7 @@ export function HoursForm({
 }: HoursFormProps): ReactNode {
   const t = { ...useStrings(dayStrings), ...useStrings(strings) };
   const format = useFormat();
-  const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const finish = useFinish();
   const today = useToday();
@@ -59,14 +62,28 @@ export function HoursForm({
         followed && shown?.pattern ? placeOn(followed.days, shown.pattern.firstDay, opensOn) : 0,
       from: opensOn,
     },
-    async save({ from, days, pattern }) {
-      if (!memberId) await api.call('setSchedule', { body: { from, days: days ?? [] } });
+    record: {
+      revision: latest,
+      lines: entries.flatMap(({ from, days, pattern }) =>
+        (days
+          ? describeEachDay(format, toMondayFirst(days))
+          : [pattern?.name ?? t.sources.company]
+        ).map((line) => `${line} (${format.date(from)})`),
+      ),
+    },
+    async save({ from, days, pattern }, revision) {
+      if (!memberId) await write('setSchedule', { body: { from, days: days ?? [] }, revision });
       else if (!pattern)
-        await api.call('setMemberSchedule', { params: { id: memberId }, body: { from, days } });
+        await write('setMemberSchedule', {
+          params: { id: memberId },
+          body: { from, days },
+          revision,
+        });
       else
-        await api.call('assignPattern', {
+        await write('assignPattern', {
           params: { id: pattern.id },
           body: { memberIds: [memberId], from, firstDay: pattern.firstDay },
+          revision,
         });
       finish(t.saved);
     },
@@ -128,7 +145,11 @@ export function HoursForm({
           preview={<CostPreview change={{ removeSchedule: { memberId, from: opensOn } }} />}
           form={form}
           remove={() =>
-            api.call('removeSchedule', { params: { from: opensOn }, query: { memberId } })
+            write('removeSchedule', {
+              params: { from: opensOn },
+              query: { memberId },
+              revision: latest,
+            })
           }
         />
       ) : (

@@ -31,6 +31,7 @@ export default function HoursScreen(): ReactNode {
       key={`${memberId} ${from}`}
       member={member.data}
       entries={entries}
+      revision={schedules.data?.revision ?? 0}
       shown={shown}
       correcting={correcting}
       companyWeek={companyWeek}

@@ -7,11 +7,11 @@ import {
   FormProblem,
   Pending,
   typed,
-  useClient,
   useForm,
   useParams,
   useQuery,
   useToday,
+  useWrite,
 } from '#runtime';
 import {
   Button,
@@ -46,7 +46,7 @@ export default function AssignPatternScreen(): ReactNode {
 function AssignForm({ pattern }: { pattern: Pattern }): ReactNode {
   const t = { ...useStrings(commonStrings), ...useStrings(patternStrings) };
   const format = useFormat();
-  const { api } = useClient();
+  const write = useWrite();
   const toast = useToast();
   const today = useToday();
   const team = useQuery('listMembers');
@@ -62,7 +62,8 @@ function AssignForm({ pattern }: { pattern: Pattern }): ReactNode {
     async save({ from, place }) {
       if (chosen.size === 0) return toast(t.choosePeople, 'attention');
       const body = { memberIds, from, firstDay: firstDayFor(days, place, from) };
-      await api.call('assignPattern', { params: { id }, body });
+      // This screen shows nobody's hours, so there is no revision of them to hold it to.
+      await write('assignPattern', { params: { id }, body, revision: undefined });
       setChosen(new Set());
       toast(t.assigned);
     },

@@ -3,11 +3,20 @@ import { addDays } from '@attendance/domain/calendar';
 import type { Cycle } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { useStrings } from '#i18n';
-import { FormScreen, RemoveButton, typed, useClient, useForm, useGo, useToday } from '#runtime';
+import { useFormat, useStrings } from '#i18n';
+import {
+  FormScreen,
+  RemoveButton,
+  typed,
+  useClient,
+  useForm,
+  useGo,
+  useToday,
+  useWrite,
+} from '#runtime';
 import { Card, DateField, TextField } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
-import { DaysEditor, WeekendNotice } from '../schedules';
+import { DaysEditor, describeEachDay, WeekendNotice } from '../schedules';
 import { patternStrings } from './strings';
 
 export type PatternDraft = Pick<Pattern, 'name' | 'days'> & Partial<Pattern>;
@@ -25,9 +34,11 @@ const resized = (days: Cycle, length: number): Cycle =>
 export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
   const t = useStrings(patternStrings);
   const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const today = useToday();
-  const { id, everUsed } = pattern;
+  const format = useFormat();
+  const { id, everUsed, revision } = pattern;
   const keepsHours = (days: Cycle): boolean =>
     !pattern.changesOn && JSON.stringify(days) === JSON.stringify(pattern.days);
 
@@ -39,16 +50,21 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
       cycle: pattern.days,
       from: pattern.changesOn ?? addDays(today, 1),
     },
-    async save({ name, dayCount, from, cycle }) {
+    record:
+      revision === undefined
+        ? undefined
+        : { revision, lines: [pattern.name, ...describeEachDay(format, pattern.days)] },
+    async save({ name, dayCount, from, cycle }, seen) {
       const days = resized(cycle, dayCount);
       if (id) {
-        await api.call('updatePattern', {
+        await write('updatePattern', {
           params: { id },
           body: keepsHours(days) ? { name } : { name, days, from },
+          revision: seen,
         });
         return go.back();
       }
-      const created = await api.call('createPattern', { body: { name, days } });
+      const created = await write('createPattern', { body: { name, days } });
       // It is saved whether or not this fails, and a second try would add another.
       await api.refresh('listPatterns').catch(() => undefined);
       go.instead('AssignPattern', { patternId: created.id });
@@ -93,7 +109,7 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
           question={t.deleteTitle(pattern.name)}
           consequence={t.deleteBody}
           form={form}
-          remove={() => api.call('archivePattern', { params: { id } })}
+          remove={() => write('archivePattern', { params: { id }, revision })}
         />
       )}
     </FormScreen>

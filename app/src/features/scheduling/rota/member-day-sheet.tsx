@@ -2,10 +2,10 @@ import { ABSENCE_KINDS, sameBlocks, type Block } from '@attendance/domain/schedu
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { commonStrings, useFormat, useStrings } from '#i18n';
-import { FormProblem, typed, useClient, useForm, useToday } from '#runtime';
+import { FormProblem, typed, useForm, useToday, useWrite } from '#runtime';
 import { Button, Choice, DateField, Sheet, Text } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
-import { BlockFields, dayStrings, typedBlocks, USUAL_BLOCK } from '../schedules';
+import { BlockFields, dayStrings, describeHours, typedBlocks, USUAL_BLOCK } from '../schedules';
 import type { MemberDay } from './rota-row';
 import { strings } from './strings';
 
@@ -45,19 +45,19 @@ export function MemberDaySheet({
   const t = { ...useStrings(commonStrings), ...useStrings(dayStrings), ...useStrings(strings) };
   const format = useFormat();
   const today = useToday();
-  const { api } = useClient();
+  const write = useWrite();
   const { member, date, blocks, absence, changed } = day;
   const params = { id: member.id, date };
 
-  async function save(chosen: DayChange): Promise<void> {
+  async function save(chosen: DayChange, revision = day.revision): Promise<void> {
     if ('from' in chosen) {
       const kind = chosen.kind === 'unmark' ? null : chosen.kind;
-      return api.call('setAbsence', { params, body: { ...chosen, kind } });
+      return write('setAbsence', { params, body: { ...chosen, kind }, revision });
     }
     const body = newHoursOf(chosen, blocks);
-    if (body) await api.call('changeDay', { params, body });
+    if (body) await write('changeDay', { params, body, revision: revision++ });
     if (absence)
-      await api.call('setAbsence', { params, body: { from: date, to: date, kind: null } });
+      await write('setAbsence', { params, body: { from: date, to: date, kind: null }, revision });
   }
 
   const form = useForm({
@@ -69,7 +69,11 @@ export function MemberDaySheet({
       to: date,
     },
     guarded: false,
-    save: (chosen) => save(chosen).then(onClose),
+    record: {
+      revision: day.revision,
+      lines: [absence ? t.kinds[absence] : describeHours(format, blocks)],
+    },
+    save: (chosen, revision) => save(chosen, revision).then(onClose),
   });
 
   const kinds: Kind[] = ['hours', 'off', ...ABSENCE_KINDS];

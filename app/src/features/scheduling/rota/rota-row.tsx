@@ -12,13 +12,19 @@ import { WeekColumns } from './week-columns';
 export interface MemberDay extends RotaDay {
   member: RotaMember;
   date: LocalDate;
+  revision: number;
+}
+
+export interface RotaPlace {
+  memberId: string;
+  index: number;
 }
 
 interface RotaRowProps {
   member: RotaMember;
   from: LocalDate;
   distinctDays: RotaDay[];
-  onOpen: (day: MemberDay) => void;
+  onOpen: (place: RotaPlace) => void;
 }
 
 export const RotaRow = memo(function RotaRow({
@@ -56,7 +62,7 @@ export const RotaRow = memo(function RotaRow({
             name={`${member.displayName}, ${format.day(date)}`}
             day={day}
             isWide={isWide}
-            onPress={() => onOpen({ ...day, member, date })}
+            onPress={() => onOpen({ memberId: member.id, index })}
           />
         );
       })}

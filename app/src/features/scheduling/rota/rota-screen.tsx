@@ -1,4 +1,4 @@
-import { field } from '@attendance/contract';
+import { field, type Reply } from '@attendance/contract';
 import { addDays, datesIn, weekOf } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
 import { byName, filterByText } from '@attendance/domain/typed';
@@ -8,7 +8,7 @@ import { LastUpdated, Pending, useParams, useQuery, useToday } from '#runtime';
 import { Column, ListScreen, NothingFound, Stepper, Text, useSearch } from '#ui';
 import { MemberDaySheet } from './member-day-sheet';
 import { RotaHeader } from './rota-header';
-import { RotaRow, type MemberDay } from './rota-row';
+import { RotaRow, type MemberDay, type RotaPlace } from './rota-row';
 import { strings } from './strings';
 
 export default function RotaScreen(): ReactNode {
@@ -16,7 +16,7 @@ export default function RotaScreen(): ReactNode {
   const format = useFormat();
   const today = useToday();
   const [params, setParams] = useParams<'Rota'>();
-  const [opened, setOpened] = useState<MemberDay | null>(null);
+  const [opened, setOpened] = useState<RotaPlace | null>(null);
 
   const { weekStart } = policyOn(useQuery('listPayRules').data?.items ?? [], today);
   const week = weekOf(field.date.safeParse(params.date).data ?? today, weekStart);
@@ -24,6 +24,8 @@ export default function RotaScreen(): ReactNode {
   const { members, distinctDays = [] } = rota.data ?? {};
   const sorted = useMemo(() => [...(members ?? [])].sort(byName()), [members]);
   const search = useSearch(sorted.length);
+
+  const day = rota.data && opened && dayAt(rota.data, opened);
 
   return (
     <>
@@ -60,7 +62,19 @@ export default function RotaScreen(): ReactNode {
         empty={members ? <NothingFound /> : <Pending query={rota} />}
         below={members && <Text variant="caption">{t.hint}</Text>}
       />
-      {opened && <MemberDaySheet day={opened} onClose={() => setOpened(null)} />}
+      {day && <MemberDaySheet day={day} onClose={() => setOpened(null)} />}
     </>
+  );
+}
+
+function dayAt(
+  { members, distinctDays, from }: Reply<'getRota'>,
+  { memberId, index }: RotaPlace,
+): MemberDay | undefined {
+  const member = members.find(({ id }) => id === memberId);
+  const day = distinctDays[member?.days[index] ?? 0];
+  return (
+    member &&
+    day && { ...day, member, date: addDays(from, index), revision: member.revisions[index] ?? 0 }
   );
 }

@@ -44,3 +44,9 @@ export function inRowsOfSeven(days: Cycle): number[][] {
   const places = [...days.keys()];
   return places.filter((place) => place % 7 === 0).map((first) => places.slice(first, first + 7));
 }
+
+export function describeEachDay(format: Format, days: Cycle): string[] {
+  return days.map(
+    (blocks, index) => `${nameDay(format, days, index).full} ${describeHours(format, blocks)}`,
+  );
+}

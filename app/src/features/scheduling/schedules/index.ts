@@ -1,7 +1,7 @@
 export { BlockFields } from './block-fields';
 export { DayHours } from './day-hours';
 export { DaysEditor } from './days-editor';
-export { describeHours, describeWeeklyHours, isWholeWeeks } from './describe-days';
+export { describeEachDay, describeHours, describeWeeklyHours, isWholeWeeks } from './describe-days';
 export { fromMondayFirst, mondayOf, toMondayFirst } from './monday-first';
 export { dayStrings } from './strings';
 export { typedBlocks, USUAL_BLOCK } from './typed-blocks';

@@ -2,3 +2,4 @@ export { StartOfTerm } from './start-of-term';
 export { currentTerm } from './term';
 export { TermHistory } from './term-history';
 export { useIsLocked } from './use-is-locked';
+export { useSince } from './use-since';

@@ -3,7 +3,7 @@ import type { Holiday } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { useFormat, useStrings } from '#i18n';
-import { FormScreen, RemoveButton, typed, useClient, useFinish, useForm, useToday } from '#runtime';
+import { FormScreen, RemoveButton, typed, useFinish, useForm, useToday, useWrite } from '#runtime';
 import { Card, DateField, TextField, TimeField, Toggle } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { strings } from './strings';
@@ -16,20 +16,27 @@ const schema = timing.extend({ name: newHolidaySchema.shape.name });
 interface HolidayFormProps {
   holiday: Holiday | undefined;
   holidays: Holiday[];
+  revision: number;
 }
 
-export function HolidayForm({ holiday, holidays }: HolidayFormProps): ReactNode {
+export function HolidayForm({ holiday, holidays, revision }: HolidayFormProps): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { api } = useClient();
+  const write = useWrite();
   const finish = useFinish();
   const today = useToday();
 
   const form = useForm({
     schema,
     defaults: holiday ?? { name: '', date: today, startsAt: null },
-    async save(body) {
-      await api.call('addHoliday', { body });
+    record: {
+      revision,
+      lines: holidays.map(({ date, startsAt, name }) =>
+        [name, format.date(date), startsAt].filter(Boolean).join(' · '),
+      ),
+    },
+    async save(body, seen) {
+      await write('addHoliday', { body, revision: seen });
       finish(t.saved(format.date(body.date)));
     },
   });
@@ -72,7 +79,7 @@ export function HolidayForm({ holiday, holidays }: HolidayFormProps): ReactNode 
           consequence={t.removeBody(format.date(holiday.date))}
           preview={<CostPreview change={{ removeHoliday: { date: holiday.date } }} />}
           form={form}
-          remove={() => api.call('removeHoliday', { params: { date: holiday.date } })}
+          remove={() => write('removeHoliday', { params: { date: holiday.date }, revision })}
         />
       )}
     </FormScreen>

@@ -13,5 +13,12 @@ export default function HolidayScreen(): ReactNode {
 
   if (!holidays || (date && !holiday))
     return <MissingScreen title={date ? t.edit : t.add} query={query} />;
-  return <HolidayForm key={date} holiday={holiday} holidays={holidays} />;
+  return (
+    <HolidayForm
+      key={date}
+      holiday={holiday}
+      holidays={holidays}
+      revision={query.data?.revision ?? 0}
+    />
+  );
 }

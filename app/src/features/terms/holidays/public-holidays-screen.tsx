@@ -2,7 +2,7 @@ import type { Holiday } from '@attendance/domain/pay';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { Pending, useAction, useClient, useFinish, useQuery } from '#runtime';
+import { Pending, useAction, useFinish, useQuery, useWrite } from '#runtime';
 import { Button, CheckRow, EmptyState, ListRow, ListScreen, Pill, Text } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { useIsLocked } from '../dated-terms';
@@ -14,7 +14,7 @@ import { useYear, YearPicker } from './year-picker';
 export default function PublicHolidaysScreen(): ReactNode {
   const t = useStrings(strings);
   const { language } = useFormat();
-  const { api } = useClient();
+  const write = useWrite();
   const finish = useFinish();
   const year = useYear();
   const when = useHolidayDate();
@@ -39,7 +39,7 @@ export default function PublicHolidaysScreen(): ReactNode {
 
   const holidays = items.filter((item) => !whyNotOffered(item) && !unwanted.includes(item.date));
   const adding = useAction(async () => {
-    await api.call('addHolidays', { body: { holidays } });
+    await write('addHolidays', { body: { holidays }, revision: own.data?.revision });
     finish(t.addedMany(holidays.length));
   });
 

@@ -2,10 +2,10 @@ import { FIRST_POLICY, isPlainStandard, presetOf, type DatedPolicy } from '@atte
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { FormScreen, RemoveButton, useClient, useFinish, useForm, useGo } from '#runtime';
+import { FormScreen, RemoveButton, useFinish, useForm, useGo, useWrite } from '#runtime';
 import { Card, ListCard, ListRow } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
-import { StartOfTerm, TermHistory } from '../dated-terms';
+import { StartOfTerm, TermHistory, useSince } from '../dated-terms';
 import { CountingCard } from './counting-card';
 import { MultipliersCard } from './multipliers-card';
 import { PresetCard } from './preset-card';
@@ -16,23 +16,31 @@ import { toTypedPolicy, typedPolicy } from './typed-policy';
 interface PayRulesFormProps {
   start: DatedPolicy;
   policies: DatedPolicy[];
+  revision: number;
   correcting: DatedPolicy | undefined;
 }
 
-export function PayRulesForm({ start, policies, correcting }: PayRulesFormProps): ReactNode {
+export function PayRulesForm({
+  start,
+  policies,
+  revision,
+  correcting,
+}: PayRulesFormProps): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const finish = useFinish();
+  const since = useSince();
   const [showsAll, setShowsAll] = useState(false);
   if (!showsAll && !isPlainStandard(start)) setShowsAll(true);
 
   const form = useForm({
     schema: typedPolicy,
     defaults: toTypedPolicy(format, start),
-    async save(body) {
-      await api.call('setPayRules', { body });
+    record: { revision, lines: policies.map((policy) => `${titleOf(policy)} · ${since(policy)}`) },
+    async save(body, seen) {
+      await write('setPayRules', { body, revision: seen });
       finish(t.saved);
     },
   });
@@ -86,7 +94,7 @@ export function PayRulesForm({ start, policies, correcting }: PayRulesFormProps)
           consequence={t.removeBody}
           preview={<CostPreview change={{ removePayRules: { from: correcting.from } }} />}
           form={form}
-          remove={() => api.call('removePayRules', { params: { from: correcting.from } })}
+          remove={() => write('removePayRules', { params: { from: correcting.from }, revision })}
         />
       )}
     </FormScreen>

@@ -19,6 +19,7 @@ export default function PayRulesScreen(): ReactNode {
       key={from}
       start={correcting ?? { ...policyOn(policies, today), from: today }}
       policies={policies}
+      revision={query.data?.revision ?? 0}
       correcting={correcting}
     />
   );

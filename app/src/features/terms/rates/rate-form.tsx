@@ -6,12 +6,12 @@ import {
   FormScreen,
   RemoveButton,
   typed,
-  useClient,
   useFinish,
   useForm,
   useGo,
   useMembership,
   useToday,
+  useWrite,
 } from '#runtime';
 import { Card, TextField } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
@@ -24,13 +24,20 @@ interface RateFormProps {
   memberId: string;
   employee: string;
   rates: RateRow[];
+  revision: number;
   correcting: RateRow | undefined;
 }
 
-export function RateForm({ memberId, employee, rates, correcting }: RateFormProps): ReactNode {
+export function RateForm({
+  memberId,
+  employee,
+  rates,
+  revision,
+  correcting,
+}: RateFormProps): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const finish = useFinish();
   const today = useToday();
@@ -42,8 +49,14 @@ export function RateForm({ memberId, employee, rates, correcting }: RateFormProp
       hourlyRate: correcting ? format.decimalToEdit(correcting.hourlyRate) : '',
       from: correcting?.from ?? today,
     },
-    async save(body) {
-      await api.call('setRate', { params: { id: memberId }, body });
+    record: {
+      revision,
+      lines: rates.map(
+        ({ hourlyRate, from }) => `${format.money(hourlyRate)} · ${format.date(from)}`,
+      ),
+    },
+    async save(body, seen) {
+      await write('setRate', { params: { id: memberId }, body, revision: seen });
       finish(t.saved);
     },
   });
@@ -67,7 +80,9 @@ export function RateForm({ memberId, employee, rates, correcting }: RateFormProp
           consequence={t.removeBody}
           preview={<CostPreview change={{ removeRate: { memberId, from: correcting.from } }} />}
           form={form}
-          remove={() => api.call('removeRate', { params: { id: memberId, from: correcting.from } })}
+          remove={() =>
+            write('removeRate', { params: { id: memberId, from: correcting.from }, revision })
+          }
         />
       ) : (
         <TermHistory

@@ -11,13 +11,14 @@ export default function RatesScreen(): ReactNode {
   const correcting = rates.data?.items.find((rate) => rate.from === from);
 
   if (!rates.data || (from && !correcting)) return <MissingScreen title={t.title} query={rates} />;
-  const { employee, items } = rates.data;
+  const { employee, items, revision } = rates.data;
   return (
     <RateForm
       key={`${memberId} ${from}`}
       memberId={memberId}
       employee={employee}
       rates={items}
+      revision={revision}
       correcting={correcting}
     />
   );

@@ -1,6 +1,6 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { boolean, mysqlTable } from 'drizzle-orm/mysql-core';
-import { digest, id, instant, json, keyedBy, unicode } from '../columns';
+import { digest, id, instant, json, keyedBy, revision, unicode } from '../columns';
 
 export const displays = mysqlTable(
   'displays',
@@ -10,6 +10,7 @@ export const displays = mysqlTable(
     name: unicode({ length: 80 }).notNull(),
     zoneId: id().notNull(),
     kiosk: boolean().notNull(),
+    revision: revision(),
     pairingCodeHash: digest().unique('by_pairing_code'),
     pairingExpiresAt: instant(),
     /** Null until a device is paired. */

@@ -10,7 +10,7 @@ export const shiftRequests = mysqlTable(
     companyId: id().notNull(),
     id: id().notNull(),
     memberId: id().notNull(),
-    /** What tells a repeat: the id of the punch that it is about, or else one that the sender chose. */
+    /** Names the punch that it is about, which is asked about only once. */
     clientKey: ascii({ length: 64 }),
     kind: keyword().$type<ShiftRequest['kind']>().notNull(),
     status: keyword().$type<ShiftRequest['status']>().notNull(),

@@ -1,6 +1,6 @@
 import type { Company } from '@attendance/contract';
 import { boolean, mysqlTable } from 'drizzle-orm/mysql-core';
-import { ascii, digest, id, instant, keyword, localDate, unicode } from '../columns';
+import { ascii, digest, id, instant, keyword, localDate, revision, unicode } from '../columns';
 
 export const companies = mysqlTable('companies', {
   id: id().primaryKey(),
@@ -17,6 +17,7 @@ export const companies = mysqlTable('companies', {
   allowBreaks: boolean().notNull().default(false),
   lockedThrough: localDate(),
   createdAt: instant().notNull(),
+  revision: revision(),
 });
 
 export type CompanyRow = typeof companies.$inferSelect;

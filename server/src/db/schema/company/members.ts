@@ -1,7 +1,7 @@
 import type { MemberStatus, Role } from '@attendance/contract';
 import { sql } from 'drizzle-orm';
 import { boolean, index, mysqlTable, tinyint, unique } from 'drizzle-orm/mysql-core';
-import { id, instant, keyedBy, keyword, unicode } from '../columns';
+import { id, instant, keyedBy, keyword, revision, unicode } from '../columns';
 
 export const members = mysqlTable(
   'members',
@@ -26,6 +26,7 @@ export const members = mysqlTable(
     joinedAt: instant().notNull(),
     /** Set where a night kept whole carries the member's last locked day past midnight. */
     lockedUntil: instant(),
+    revision: revision(),
   },
   (table) => [
     keyedBy(table.companyId, table.id),

@@ -1,5 +1,5 @@
 import { boolean, double, mysqlTable, smallint } from 'drizzle-orm/mysql-core';
-import { id, keyedBy, unicode } from '../columns';
+import { id, keyedBy, revision, unicode } from '../columns';
 
 export const zones = mysqlTable(
   'zones',
@@ -11,6 +11,7 @@ export const zones = mysqlTable(
     lng: double().notNull(),
     radiusM: smallint().notNull(),
     archived: boolean().notNull().default(false),
+    revision: revision(),
   },
   (table) => [keyedBy(table.companyId, table.id)],
 );

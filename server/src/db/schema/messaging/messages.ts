@@ -1,6 +1,6 @@
 import type { IssueStatus } from '@attendance/contract';
 import { index, int, mysqlTable } from 'drizzle-orm/mysql-core';
-import { id, instant, keyedBy, keyword, unicode } from '../columns';
+import { id, instant, keyedBy, keyword, revision, unicode } from '../columns';
 
 const message = (bodyLength: number) => ({
   companyId: id().notNull(),
@@ -42,6 +42,7 @@ export const issues = mysqlTable(
     ...message(1000),
     status: keyword().$type<IssueStatus>().notNull(),
     updatedAt: instant().notNull(),
+    revision: revision(),
   },
   (table) => [
     keyedBy(table.companyId, table.id),

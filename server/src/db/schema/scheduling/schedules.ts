@@ -1,6 +1,6 @@
 import type { AbsenceKind, Block, Cycle, ScheduleScope } from '@attendance/domain/schedules';
 import { boolean, index, mysqlTable } from 'drizzle-orm/mysql-core';
-import { id, json, keyedBy, keyword, localDate, unicode } from '../columns';
+import { id, json, keyedBy, keyword, localDate, revision, unicode } from '../columns';
 
 /** The dated hours of a company, of its patterns and of its members. */
 export const schedulePlans = mysqlTable(
@@ -32,6 +32,7 @@ export const schedulePatterns = mysqlTable(
     id: id().notNull(),
     name: unicode({ length: 80 }).notNull(),
     archived: boolean().notNull().default(false),
+    revision: revision(),
   },
   (table) => [keyedBy(table.companyId, table.id)],
 );

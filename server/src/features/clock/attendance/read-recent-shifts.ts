@@ -4,8 +4,8 @@ import { gte, or } from 'drizzle-orm';
 import { matching, prepared, shifts, type Queryable, type ShiftRow, type Slots } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 
-const { memberId, id, zoneId, startAt, endAt, startMethod, endMethod } = shifts;
-const columns = { memberId, id, zoneId, startAt, endAt, startMethod, endMethod };
+const { memberId, id, zoneId, startAt, endAt, startMethod, endMethod, revision } = shifts;
+const columns = { memberId, id, zoneId, startAt, endAt, startMethod, endMethod, revision };
 
 export type RecentShift = Pick<ShiftRow, keyof typeof columns>;
 

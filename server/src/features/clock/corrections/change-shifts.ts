@@ -1,62 +1,82 @@
 import type { Shift } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
-import { inTransaction, type ShiftRow, type Transaction } from '#db';
-import type { MemberKey } from '../../../callers';
-import type { UseCase } from '../../../feature';
+import type { ShiftRow, Transaction } from '#db';
+import type { MemberCaller } from '../../../callers';
+import type { UseCase, WriteRequest } from '../../../feature';
+import type { Services } from '../../../services';
+import { assertSeen, writeOnce } from '../../identity/writes';
 import { presentShift, withTimecard, type Timecard } from '../shifts';
 import { applyCorrection, shiftOn, type Correction } from './apply-correction';
 import { closeAnsweredBy } from './close-answered';
 import { earliestOf, givenTimes } from './given-times';
-import { holdShift } from './hold';
+import { holdShift, readShift } from './hold';
 
-export const addShift: UseCase<'addShift'> = ({ db, clock }, { caller, body }) => {
+export const addShift: UseCase<'addShift'> = (services, request) => {
+  const { caller, body } = request;
   const member = { companyId: caller.companyId, memberId: body.memberId };
   const startAt = Date.parse(body.startAt);
   const endAt = body.endAt === null ? null : Date.parse(body.endAt);
-  const word = { managerId: caller.memberId, reason: body.reason, now: clock() };
-  return inTransaction(db, (tx) =>
-    correctAndTell(tx, member, startAt, { shiftId: null, startAt, endAt }, word),
+  return changeShift(services, request, (tx, now) =>
+    withTimecard(tx, member, { now, since: startAt }, (card) =>
+      correctAndTell(tx, card, { shiftId: null, startAt, endAt }, caller.memberId, body.reason),
+    ),
   );
 };
 
-export const correctShift: UseCase<'correctShift'> = ({ db, clock }, { caller, params, body }) =>
-  inTransaction(db, async (tx) => {
+export const correctShift: UseCase<'correctShift'> = (services, request) =>
+  changeShift(services, request, async (tx, now) => {
+    const { caller, params, body } = request;
     const stored = await holdShift(tx, caller.companyId, params.id);
+    assertSeen(stored, request);
     const times = givenTimes(body);
     const since = earliestOf(stored.startAt, times.startAt);
-    const word = { managerId: caller.memberId, reason: body.reason, now: clock() };
-    return correctAndTell(tx, stored, since, { shiftId: stored.id, ...times }, word);
+    return withTimecard(tx, stored, { now, since }, (card) =>
+      correctAndTell(tx, card, { shiftId: stored.id, ...times }, caller.memberId, body.reason),
+    );
   });
 
-export const voidShift: UseCase<'voidShift'> = ({ db, clock }, { caller, params, body }) =>
-  inTransaction(db, async (tx) => {
+export const voidShift: UseCase<'voidShift'> = (services, request) =>
+  changeShift(services, request, async (tx, now) => {
+    const { caller, params, body } = request;
     const stored = await holdShift(tx, caller.companyId, params.id);
-    return withTimecard(tx, stored, { now: clock(), since: stored.startAt }, (card) => {
+    assertSeen(stored, request);
+    return withTimecard(tx, stored, { now, since: stored.startAt }, (card) => {
       const shift = card.change(
         shiftOn(card, stored.id),
         { voided: true, needsReview: false },
         { action: 'voided', actor: { kind: 'member', id: caller.memberId }, reason: body.reason },
       );
       tellEmployee(card, shift, caller.memberId);
-      return presentShift(shift);
+      return shift;
     });
   });
 
-function correctAndTell(
-  tx: Transaction,
-  member: MemberKey,
-  since: Instant,
-  correction: Correction,
-  { managerId, reason, now }: { managerId: string; reason: string; now: Instant },
+async function changeShift(
+  services: Services,
+  request: WriteRequest<MemberCaller>,
+  change: (tx: Transaction, now: Instant) => Promise<ShiftRow>,
 ): Promise<Shift> {
-  return withTimecard(tx, member, { now, since }, async (card) => {
-    const { shift, hasNewTimes } = applyCorrection(card, correction, managerId, reason);
-    if (hasNewTimes) {
-      tellEmployee(card, shift, managerId);
-      await closeAnsweredBy(tx, shift, managerId, now);
-    }
-    return presentShift(shift);
-  });
+  const id = await writeOnce(
+    services,
+    request,
+    async (tx) => (await change(tx, services.clock())).id,
+  );
+  return presentShift(await readShift(services.db, request.caller.companyId, id));
+}
+
+async function correctAndTell(
+  tx: Transaction,
+  card: Timecard,
+  correction: Correction,
+  managerId: string,
+  reason: string,
+): Promise<ShiftRow> {
+  const { shift, hasNewTimes } = applyCorrection(card, correction, managerId, reason);
+  if (hasNewTimes) {
+    tellEmployee(card, shift, managerId);
+    await closeAnsweredBy(tx, shift, managerId, card.now);
+  }
+  return shift;
 }
 
 function tellEmployee(card: Timecard, shift: ShiftRow, managerId: string): void {

@@ -1,32 +1,27 @@
 import { MAX_REQUESTS } from '@attendance/contract';
 import { DAY } from '@attendance/domain/calendar';
 import { and, eq, gt, or } from 'drizzle-orm';
-import { inTransaction, shiftRequests, type RequestRow } from '#db';
+import { shiftRequests, type RequestRow } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { lockMember } from '../../company/memberships';
-import {
-  fileRequest,
-  findRequests,
-  presentRequest,
-  showRequest,
-  type RequestDraft,
-} from '../requests';
+import { writeOnce } from '../../identity/writes';
+import { fileRequest, findRequests, showRequest, type RequestDraft } from '../requests';
 import { draftRequest } from './draft-request';
 
-export const createRequest: UseCase<'createRequest'> = async (services, { caller, body }) => {
+export const createRequest: UseCase<'createRequest'> = async (services, request) => {
+  const { caller, body } = request;
   const { companyId, memberId } = caller;
   const member = { companyId, memberId };
-  const clientId = 'punchId' in body ? body.punchId : body.id;
-  const clientKey = clientId && `${body.kind}:${clientId}`;
+  const clientKey = 'punchId' in body ? `${body.kind}:${body.punchId}` : undefined;
   const isTheirs = eq(shiftRequests.memberId, memberId);
 
-  return inTransaction(services.db, async (tx) => {
+  const id = await writeOnce(services, request, async (tx) => {
     await lockMember(tx, member);
     const [repeated] = clientKey
       ? await findRequests(tx, companyId, and(isTheirs, eq(shiftRequests.clientKey, clientKey)))
       : [];
-    if (repeated) return presentRequest(repeated);
+    if (repeated) return repeated.request.id;
 
     const requester = { tx, member, now: services.clock() };
     const counts = or(
@@ -42,9 +37,9 @@ export const createRequest: UseCase<'createRequest'> = async (services, { caller
 
     const ask = await draftRequest(requester, body);
     const twin = counted.find((request) => request.status === 'open' && asksTheSame(request, ask));
-    const id = twin?.id ?? (await fileRequest(requester, body.kind, { ...ask, clientKey }));
-    return showRequest(tx, { companyId, id });
+    return twin?.id ?? fileRequest(requester, body.kind, { ...ask, clientKey });
   });
+  return showRequest(services.db, { companyId, id });
 };
 
 function asksTheSame(request: RequestRow, ask: RequestDraft): boolean {

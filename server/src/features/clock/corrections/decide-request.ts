@@ -1,13 +1,14 @@
 import type { ShiftRequest } from '@attendance/contract';
 import type { Instant, Span } from '@attendance/domain/calendar';
 import type { SuggestedFix } from '@attendance/domain/corrections';
-import { inTransaction, matching, shiftRequests, type RequestRow, type Transaction } from '#db';
+import { matching, shiftRequests, type RequestRow, type Transaction } from '#db';
 import type { MemberCaller } from '../../../callers';
-import type { UseCase } from '../../../feature';
+import type { UseCase, WriteRequest } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
+import { assertSeen, writeOnce } from '../../identity/writes';
 import { raiseAlerts } from '../../messaging/alerts';
-import { showRequest } from '../requests';
+import { revisionOfRequest, showRequest } from '../requests';
 import { withTimecard } from '../shifts';
 import { applyCorrection, type Correction } from './apply-correction';
 import { closeAnsweredBy } from './close-answered';
@@ -18,12 +19,10 @@ import { holdRequest, readShift } from './hold';
 type Ending = Exclude<RequestRow['status'], 'open'>;
 type RequestOutcome = Partial<Pick<RequestRow, 'note' | 'shiftId' | 'shiftRevision'>>;
 
-export const approveRequest: UseCase<'approveRequest'> = async (
-  services,
-  { caller, params, body },
-) => {
+export const approveRequest: UseCase<'approveRequest'> = (services, call) => {
+  const { caller, body } = call;
   const { companyId, memberId: managerId } = caller;
-  return closeRequest(services, caller, params.id, 'approved', async (tx, request, now) => {
+  return closeRequest(services, call, 'approved', async (tx, request, now) => {
     const asked = request.shiftId ? await readShift(tx, companyId, request.shiftId) : null;
     const evidence = await evidenceAround(tx, request, request.punchAt ?? request.at, now);
     const fix = fixForRequest(request, asked, evidence);
@@ -33,36 +32,40 @@ export const approveRequest: UseCase<'approveRequest'> = async (
       onlyWhatChanges: true,
     };
     const since = earliestOf(request.at, asked?.startAt, fix?.startAt, correction.startAt);
-    const { shift } = await withTimecard(tx, request, { now, since }, (card) =>
-      applyCorrection(card, correction, managerId, body.note ?? request.reason ?? undefined),
-    );
+    const { shift } = await withTimecard(tx, request, { now, since }, (card) => {
+      const { revision = 0 } = card.shifts.find(({ id }) => id === correction.shiftId) ?? {};
+      assertSeen({ revision }, { revision: body.shiftRevision });
+      return applyCorrection(card, correction, managerId, body.note ?? request.reason ?? undefined);
+    });
     await closeAnsweredBy(tx, shift, managerId, now);
     return { note: body.note, shiftId: shift.id, shiftRevision: shift.revision };
   });
 };
 
-export const declineRequest: UseCase<'declineRequest'> = (services, { caller, params, body }) =>
-  closeRequest(services, caller, params.id, 'declined', async () => ({ note: body.note }));
+export const declineRequest: UseCase<'declineRequest'> = (services, call) =>
+  closeRequest(services, call, 'declined', async () => ({ note: call.body.note }));
 
-export const withdrawRequest: UseCase<'withdrawRequest'> = (services, { caller, params }) =>
-  closeRequest(services, caller, params.id, 'withdrawn', async () => ({}));
+export const withdrawRequest: UseCase<'withdrawRequest'> = (services, call) =>
+  closeRequest(services, call, 'withdrawn', async () => ({}));
 
-/** Closing a request again in the same way changes nothing, so a second tap is harmless. */
-function closeRequest(
-  { db, clock }: Services,
-  { companyId, memberId: callerId }: MemberCaller,
-  id: string,
+/** For whoever closed it, closing it again in the same way changes nothing. */
+async function closeRequest(
+  services: Services,
+  call: WriteRequest<MemberCaller> & { params: { id: string } },
   status: Ending,
   carryOut: (tx: Transaction, request: RequestRow, now: Instant) => Promise<RequestOutcome>,
 ): Promise<ShiftRequest> {
-  return inTransaction(db, async (tx) => {
+  const { companyId, memberId: callerId } = call.caller;
+  const { id } = call.params;
+  await writeOnce(services, call, async (tx) => {
     const request = await holdRequest(tx, companyId, id);
     const { memberId, at } = request;
     if (status === 'withdrawn' && memberId !== callerId) throw new Refusal('forbidden');
-    if (request.status === status) return showRequest(tx, request);
+    assertSeen({ revision: revisionOfRequest(request) }, call);
+    if (request.status === status && (request.deciderId ?? memberId) === callerId) return;
     if (request.status !== 'open') throw new Refusal('request_closed');
 
-    const now = clock();
+    const now = services.clock();
     const outcome = await carryOut(tx, request, now);
     const deciderId = status === 'withdrawn' ? null : callerId;
     await tx
@@ -73,8 +76,8 @@ function closeRequest(
       const about = { shiftId: outcome.shiftId ?? request.shiftId, at, details: { requestId: id } };
       await raiseAlerts(tx, [{ companyId, memberId, kind: `request_${status}`, ...about }], now);
     }
-    return showRequest(tx, request);
   });
+  return showRequest(services.db, { companyId, id });
 }
 
 function correctionFor(fix: SuggestedFix | null, given: Partial<Span>): Correction {

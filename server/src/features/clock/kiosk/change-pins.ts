@@ -6,15 +6,16 @@ import { randomToken } from '../../../lib/secrets';
 import { found, Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
 import { memberInView } from '../../company/memberships';
+import { writeOnce } from '../../identity/writes';
 import { hashPin, isPinOf } from './check-pin';
 import { readActivePeople, tellNamesakesApart } from './list-people';
 
-export const setPin: UseCase<'setPin'> = async (services, { caller, params, body }) => {
-  const person = found(await readActivePeople(services.db, caller.companyId, params.id));
-
-  await inTransaction(services.db, (tx) =>
-    storePins(services, tx, caller.companyId, [{ id: person.id, pin: body.pin }]),
-  );
+export const setPin: UseCase<'setPin'> = (services, request) => {
+  const { caller, params, body } = request;
+  return writeOnce(services, request, async (tx) => {
+    const { id } = found(await readActivePeople(tx, caller.companyId, params.id));
+    await storePins(services, tx, caller.companyId, [{ id, pin: body.pin }]);
+  });
 };
 
 export const drawPins: UseCase<'drawPins'> = (services, { caller: { companyId }, body }) =>

@@ -4,7 +4,7 @@ import { listRequests } from './list-requests';
 export const requestsFeature: Feature = { useCases: { listRequests } };
 
 export { fileKioskRequest, fileRequest, type RequestDraft, type Requester } from './file-request';
-export { findRequests, presentRequest, showRequest } from './list-requests';
+export { findRequests, presentRequest, revisionOfRequest, showRequest } from './list-requests';
 export {
   countOpenRequestsBefore,
   isOpenRequest,

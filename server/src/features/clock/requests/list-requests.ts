@@ -50,6 +50,7 @@ export function presentRequest({ request, deciderName }: NamedRequest): ShiftReq
   const punch = punchOf(request);
   return {
     id,
+    revision: revisionOfRequest(request),
     memberId,
     kind,
     status,
@@ -65,3 +66,6 @@ export function presentRequest({ request, deciderName }: NamedRequest): ShiftReq
     note,
   };
 }
+
+/** A request changes once, when it is closed. */
+export const revisionOfRequest = ({ status }: RequestRow): number => (status === 'open' ? 1 : 2);

@@ -3,11 +3,12 @@ import { isoOrNull, toIso } from '@attendance/domain/calendar';
 import type { ShiftRow } from '#db';
 
 export function presentShift(shift: ShiftRow): Shift {
-  const { id, memberId, zoneId, startMethod, endMethod, flags, needsReview } = shift;
+  const { id, revision, memberId, zoneId, startMethod, endMethod, flags, needsReview } = shift;
   const endAt = isoOrNull(shift.endAt);
   const state = shift.voided ? 'voided' : endAt ? 'closed' : 'open';
   return {
     id,
+    revision,
     memberId,
     zoneId,
     startAt: toIso(shift.startAt),

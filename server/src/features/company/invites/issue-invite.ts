@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { companies, inTransaction, isDuplicateKey, lockCompany, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { randomReadableCode } from '../../../lib/secrets';
+import { writeOnce } from '../../identity/writes';
 
 const INVITE_LIFETIME = 7 * DAY;
 
@@ -17,8 +18,13 @@ export const getInvite: UseCase<'getInvite'> = ({ db, clock }, { caller }) =>
     return issueInvite(tx, caller.companyId, clock());
   });
 
-export const renewInvite: UseCase<'renewInvite'> = ({ db, clock }, { caller }) =>
-  issueInvite(db, caller.companyId, clock());
+export const renewInvite: UseCase<'renewInvite'> = async (services, request) => {
+  const { caller } = request;
+  await writeOnce(services, request, async (tx) => {
+    await issueInvite(tx, caller.companyId, services.clock());
+  });
+  return getInvite(services, { caller });
+};
 
 export async function issueInvite(
   db: Queryable,

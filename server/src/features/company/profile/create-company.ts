@@ -1,17 +1,17 @@
-import { companies, inTransaction, newId, readCompany } from '#db';
+import { companies, newId, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { randomToken } from '../../../lib/secrets';
+import { writeOnce } from '../../identity/writes';
 import { addMembers, lockUnattachedUser } from '../memberships';
 import { newStaticToken } from '../qr';
 import { knownCurrency, knownTimeZone } from './locale-choices';
 import { presentCompany } from './present-company';
 
-export const createCompany: UseCase<'createCompany'> = (
-  { db, clock },
-  { caller: { userId }, body },
-) =>
-  inTransaction(db, async (tx) => {
-    const now = clock();
+export const createCompany: UseCase<'createCompany'> = async (services, request) => {
+  const { body } = request;
+  const { userId } = request.caller;
+  const id = await writeOnce(services, request, async (tx) => {
+    const now = services.clock();
     const companyId = newId(now);
     await tx.insert(companies).values({
       id: companyId,
@@ -29,5 +29,7 @@ export const createCompany: UseCase<'createCompany'> = (
       [{ companyId, id: newId(now), userId, displayName, role: 'manager' }],
       now,
     );
-    return presentCompany(await readCompany(tx, companyId), now);
+    return companyId;
   });
+  return presentCompany(await readCompany(services.db, id), services.clock());
+};

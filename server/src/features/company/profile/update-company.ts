@@ -1,16 +1,17 @@
 import { eq } from 'drizzle-orm';
-import { companies, inTransaction, lockCompany, shifts } from '#db';
+import { companies, lockCompany, readCompany, shifts } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
+import { nextRevision, writeOnce } from '../../identity/writes';
 import { knownCurrency, knownTimeZone } from './locale-choices';
 import { presentCompany } from './present-company';
 
-export const updateCompany: UseCase<'updateCompany'> = (
-  { db, clock },
-  { caller: { companyId }, body },
-) =>
-  inTransaction(db, async (tx) => {
+export const updateCompany: UseCase<'updateCompany'> = async (services, request) => {
+  const { body } = request;
+  const { companyId } = request.caller;
+  await writeOnce(services, request, async (tx) => {
     const company = await lockCompany(tx, companyId);
+    const revision = nextRevision(company, request);
     const timeZone = body.timeZone ? knownTimeZone(body.timeZone) : company.timeZone;
     const currency = body.currency ? knownCurrency(body.currency) : company.currency;
 
@@ -27,7 +28,8 @@ export const updateCompany: UseCase<'updateCompany'> = (
         });
     }
 
-    const changes = { ...body, timeZone, currency };
+    const changes = { ...body, timeZone, currency, revision };
     await tx.update(companies).set(changes).where(eq(companies.id, companyId));
-    return presentCompany({ ...company, ...changes }, clock());
   });
+  return presentCompany(await readCompany(services.db, companyId), services.clock());
+};

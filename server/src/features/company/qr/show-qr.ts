@@ -1,15 +1,19 @@
 import { eq } from 'drizzle-orm';
 import { companies, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
+import { writeOnce } from '../../identity/writes';
 import { newStaticToken, qrCodeAt } from './qr-code';
 
 export const getCurrentQr: UseCase<'getCurrentQr'> = async ({ db, clock }, { caller }) =>
   qrCodeAt(await readCompany(db, caller.companyId), clock());
 
-export const replaceStaticQr: UseCase<'replaceStaticQr'> = async (services, { caller }) => {
-  await services.db
-    .update(companies)
-    .set({ staticQrToken: newStaticToken() })
-    .where(eq(companies.id, caller.companyId));
+export const replaceStaticQr: UseCase<'replaceStaticQr'> = async (services, request) => {
+  const { caller } = request;
+  await writeOnce(services, request, async (tx) => {
+    await tx
+      .update(companies)
+      .set({ staticQrToken: newStaticToken() })
+      .where(eq(companies.id, caller.companyId));
+  });
   return getCurrentQr(services, { caller });
 };

@@ -1,27 +1,31 @@
-import { inTransaction, matching, zones, type Database, type ZoneRow } from '#db';
-import type { UseCase } from '../../../feature';
+import { matching, zones, type ZoneRow } from '#db';
+import type { MemberCaller } from '../../../callers';
+import type { UseCase, WriteRequest } from '../../../feature';
 import { found } from '../../../refusal';
+import type { Services } from '../../../services';
+import { nextRevision, writeOnce } from '../../identity/writes';
+import { readZone } from './list-zones';
 
-export const updateZone: UseCase<'updateZone'> = ({ db }, { caller, params, body }) =>
-  changeZone(db, caller.companyId, params.id, body);
-
-export const archiveZone: UseCase<'archiveZone'> = async ({ db }, { caller, params }) => {
-  await changeZone(db, caller.companyId, params.id, { archived: true });
+export const updateZone: UseCase<'updateZone'> = async (services, request) => {
+  await changeZone(services, request, request.params.id, request.body);
+  return readZone(services.db, request.caller.companyId, request.params.id);
 };
 
+export const archiveZone: UseCase<'archiveZone'> = (services, request) =>
+  changeZone(services, request, request.params.id, { archived: true });
+
 function changeZone(
-  db: Database,
-  companyId: string,
+  services: Services,
+  request: WriteRequest<MemberCaller>,
   id: string,
   changes: Partial<ZoneRow>,
-): Promise<ZoneRow> {
-  const isZone = matching(zones, { companyId, id, archived: false });
-  return inTransaction(db, async (tx) => {
-    const zone = {
-      ...found(await tx.select().from(zones).where(isZone).for('update')),
-      ...changes,
-    };
-    await tx.update(zones).set(zone).where(isZone);
-    return zone;
+): Promise<void> {
+  const isZone = matching(zones, { companyId: request.caller.companyId, id, archived: false });
+  return writeOnce(services, request, async (tx) => {
+    const zone = found(await tx.select().from(zones).where(isZone).for('update'));
+    await tx
+      .update(zones)
+      .set({ ...changes, revision: nextRevision(zone, request) })
+      .where(isZone);
   });
 }

@@ -1,15 +1,20 @@
 import { MAX_ZONES } from '@attendance/contract';
-import { inTransaction, lockCompany, newId, zones } from '#db';
+import { lockCompany, newId, zones } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { zonesInUse } from './list-zones';
+import { writeOnce } from '../../identity/writes';
+import { readZone, zonesInUse } from './list-zones';
 
-export const createZone: UseCase<'createZone'> = ({ db, clock }, { caller: { companyId }, body }) =>
-  inTransaction(db, async (tx) => {
+export const createZone: UseCase<'createZone'> = async (services, request) => {
+  const { body } = request;
+  const { companyId } = request.caller;
+  const id = await writeOnce(services, request, async (tx) => {
     await lockCompany(tx, companyId);
     if ((await zonesInUse(tx, [companyId])).length >= MAX_ZONES)
       throw new Refusal('too_many_zones');
-    const zone = { ...body, companyId, id: newId(clock()) };
+    const zone = { ...body, companyId, id: newId(services.clock()) };
     await tx.insert(zones).values(zone);
-    return zone;
+    return zone.id;
   });
+  return readZone(services.db, companyId, id);
+};

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
-import { inList, prepared, zones, type Queryable, type Slots, type ZoneRow } from '#db';
+import { inList, matching, prepared, zones, type Queryable, type Slots, type ZoneRow } from '#db';
 import type { UseCase } from '../../../feature';
+import { found } from '../../../refusal';
 
 const readZones = prepared((db, { companyIds, archived }: Slots<'companyIds', 'archived'>) =>
   db
@@ -29,4 +30,8 @@ export async function zoneNamesOf(
   companyId: string,
 ): Promise<Map<string | null, string>> {
   return new Map((await everyZoneOf(db, companyId)).map(({ id, name }) => [id, name]));
+}
+
+export async function readZone(db: Queryable, companyId: string, id: string): Promise<ZoneRow> {
+  return found(await db.select().from(zones).where(matching(zones, { companyId, id })));
 }

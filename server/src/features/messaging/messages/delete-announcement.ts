@@ -1,12 +1,13 @@
-import { announcementReads, announcements, inTransaction, matching } from '#db';
+import { announcementReads, announcements, matching } from '#db';
 import type { UseCase } from '../../../feature';
 import { assertFound } from '../../../refusal';
+import { writeOnce } from '../../identity/writes';
 
-export const deleteAnnouncement: UseCase<'deleteAnnouncement'> = (
-  { db },
-  { caller: { companyId }, params: { id } },
-) =>
-  inTransaction(db, async (tx) => {
+export const deleteAnnouncement: UseCase<'deleteAnnouncement'> = async (services, request) => {
+  const { params } = request;
+  const { companyId } = request.caller;
+  const { id } = params;
+  await writeOnce(services, request, async (tx) => {
     await tx
       .delete(announcements)
       .where(matching(announcements, { companyId, id }))
@@ -15,3 +16,4 @@ export const deleteAnnouncement: UseCase<'deleteAnnouncement'> = (
       .delete(announcementReads)
       .where(matching(announcementReads, { companyId, announcementId: id }));
   });
+};

@@ -1,18 +1,17 @@
 import { eq } from 'drizzle-orm';
-import { announcements, inTransaction } from '#db';
+import { announcements } from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
+import { writeOnce } from '../../identity/writes';
 import { queuePushes } from '../pushes';
 import { beginMessage } from './authorship';
 import { findAnnouncements } from './list-announcements';
 
-export const publishAnnouncement: UseCase<'publishAnnouncement'> = (
-  { db, clock },
-  { caller, body },
-) =>
-  inTransaction(db, async (tx) => {
+export const publishAnnouncement: UseCase<'publishAnnouncement'> = async (services, request) => {
+  const { caller, body } = request;
+  const published = await writeOnce(services, request, async (tx) => {
     const { companyId, memberId } = caller;
-    const now = clock();
+    const now = services.clock();
     const { id, ...message } = await beginMessage(tx, caller, now);
     await tx.insert(announcements).values({ id, ...message, ...body });
     await queuePushes(
@@ -20,5 +19,7 @@ export const publishAnnouncement: UseCase<'publishAnnouncement'> = (
       [{ companyId, topic: 'announcement', subjectIds: [id], audience: 'other_members', memberId }],
       now,
     );
-    return found(await findAnnouncements(tx, caller, eq(announcements.id, id)));
+    return id;
   });
+  return found(await findAnnouncements(services.db, caller, eq(announcements.id, published)));
+};

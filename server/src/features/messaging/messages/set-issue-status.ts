@@ -1,29 +1,31 @@
-import { and, ne } from 'drizzle-orm';
-import { inTransaction, issues } from '#db';
+import { issues } from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
+import { nextRevision, writeOnce } from '../../identity/writes';
 import { queuePushes } from '../pushes';
 import { findIssues, isIssue } from './list-issues';
 
-export const setIssueStatus: UseCase<'setIssueStatus'> = (
-  { db, clock },
-  { caller, params: { id }, body: { status } },
-) =>
-  inTransaction(db, async (tx) => {
-    const { companyId } = caller;
-    const now = clock();
-    const [{ affectedRows }] = await tx
-      .update(issues)
-      .set({ status, updatedAt: now })
-      .where(and(isIssue(companyId, id), ne(issues.status, status)));
-    const issue = found(await findIssues(tx, isIssue(companyId, id)));
-    const memberId = issue.authorId;
-    if (affectedRows > 0 && memberId !== caller.memberId) {
+export const setIssueStatus: UseCase<'setIssueStatus'> = async (services, request) => {
+  const { caller, params, body } = request;
+  const { companyId } = caller;
+  const isIt = isIssue(companyId, params.id);
+  await writeOnce(services, request, async (tx) => {
+    const now = services.clock();
+    const issue = found(await tx.select().from(issues).where(isIt).for('update'));
+    const isNews = body.status !== issue.status;
+    const changes = {
+      ...body,
+      revision: nextRevision(issue, request),
+      ...(isNews && { updatedAt: now }),
+    };
+    await tx.update(issues).set(changes).where(isIt);
+    const { id, authorId: memberId } = issue;
+    if (isNews && memberId !== caller.memberId)
       await queuePushes(
         tx,
         [{ companyId, topic: 'issueUpdated', subjectIds: [id], audience: 'member', memberId }],
         now,
       );
-    }
-    return issue;
   });
+  return found(await findIssues(services.db, isIt));
+};

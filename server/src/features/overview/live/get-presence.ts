@@ -1,6 +1,6 @@
 import type { PersonOffShift, PersonOnShift } from '@attendance/contract';
 import { minutesLateOnShift, whyOffShift } from '@attendance/domain/attendance';
-import { isoOrNull, toIso } from '@attendance/domain/calendar';
+import { addDays, isoOrNull, toIso } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq } from 'drizzle-orm';
 import { prepared, presencePings, readCompany, type Slots } from '#db';
@@ -8,6 +8,7 @@ import type { UseCase } from '../../../feature';
 import { readCurrentAttendance } from '../../clock/attendance';
 import { everyZoneOf } from '../../company/zones';
 import { hasNeededHours } from '../../scheduling/hours';
+import { daySubject, readTermRevisions } from '../../terms/dated-terms';
 
 const NO_ZONE = { id: null, name: 'No zone', archived: true };
 
@@ -25,7 +26,13 @@ export const getPresence: UseCase<'getPresence'> = async (
 ) => {
   const now = clock();
   const company = await readCompany(db, companyId);
-  const today = wallClockOf(company.timeZone).dateAt(now);
+  const wallClock = wallClockOf(company.timeZone);
+  const today = wallClock.dateAt(now);
+  const revisionOf = await readTermRevisions(
+    db,
+    companyId,
+    [addDays(today, -1), today].map(daySubject),
+  );
   const [hasSchedule, pings, zones] = await Promise.all([
     hasNeededHours(db, companyId, { from: today, to: today }),
     readPings(db, { companyId }),
@@ -40,7 +47,16 @@ export const getPresence: UseCase<'getPresence'> = async (
     const open = shifts.find(({ endAt }) => endAt === null);
     if (!open) {
       const why = whyOffShift(days, shifts, now);
-      if (why) offShift.push({ id, displayName, state: why.state, since: isoOrNull(why.since) });
+      if (!why) continue;
+      const dueAt = why.state === 'not_arrived' && why.since;
+      const dayRevision = dueAt ? revisionOf(daySubject(wallClock.dateAt(dueAt)), id) : undefined;
+      offShift.push({
+        id,
+        displayName,
+        state: why.state,
+        since: isoOrNull(why.since),
+        dayRevision,
+      });
       continue;
     }
     const ping = pingOf.get(open.id);
@@ -49,6 +65,7 @@ export const getPresence: UseCase<'getPresence'> = async (
       displayName,
       since: toIso(open.startAt),
       shiftId: open.id,
+      shiftRevision: open.revision,
       method: open.startMethod,
       minutesLate: minutesLateOnShift(days, shifts, now),
       ping: ping ? { insideZone: ping.insideZone, at: toIso(ping.at) } : null,

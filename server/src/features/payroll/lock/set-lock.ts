@@ -1,22 +1,28 @@
 import { ALPHABET } from '@attendance/domain/typed';
 import { eq } from 'drizzle-orm';
-import { companies, inTransaction, lockChanges, lockCompany, newId } from '#db';
+import { companies, lockChanges, lockCompany, newId } from '#db';
 import type { UseCase } from '../../../feature';
+import { nextRevision, writeOnce } from '../../identity/writes';
 import { lockDays } from './lock-days';
 import { unlockNightsAfter } from './locked-nights';
 
-export const setLock: UseCase<'setLock'> = async (services, { caller, body: { through } }) => {
+export const setLock: UseCase<'setLock'> = async (services, request) => {
+  const { caller, body } = request;
   const { companyId, memberId: managerId } = caller;
+  const { through } = body;
   const now = services.clock();
-
-  await inTransaction(services.db, async (tx) => {
+  await writeOnce(services, request, async (tx) => {
     const company = await lockCompany(tx, companyId);
+    const revision = nextRevision(company, request);
     const { lockedThrough: previousThrough } = company;
     if (through === previousThrough) return;
 
     if (through && through > (previousThrough ?? '')) await lockDays(tx, company, through, now);
     else await unlockNightsAfter(tx, company, through);
-    await tx.update(companies).set({ lockedThrough: through }).where(eq(companies.id, companyId));
+    await tx
+      .update(companies)
+      .set({ lockedThrough: through, revision })
+      .where(eq(companies.id, companyId));
     await tx.insert(lockChanges).values({
       companyId,
       id: newId(now),

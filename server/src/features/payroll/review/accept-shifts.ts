@@ -28,7 +28,8 @@ export const acceptShifts: UseCase<'acceptShifts'> = async (services, { caller, 
   );
   const harmless = flagged
     .map(({ shift }) => shift)
-    .filter(({ id, endAt }) => endAt !== null && withoutOvertime.has(id));
+    .filter(({ id, endAt }) => endAt !== null && withoutOvertime.has(id))
+    .filter(({ id, revision }) => revision === (body.revisions?.[id] ?? revision));
 
   let accepted = 0;
   while (harmless.length > 0) {

@@ -38,7 +38,12 @@ function presentFix({ memberId, fix, target }: ItemWithFix, prices: Prices): Rev
   if (!fix) return null;
   return {
     ...presentTimes(fix),
-    shift: target && { id: target.id, flags: [...target.flags], ...presentTimes(target) },
+    shift: target && {
+      id: target.id,
+      revision: target.revision,
+      flags: [...target.flags],
+      ...presentTimes(target),
+    },
     basis: fix.basis,
     effect: prices.ofFix(memberId, fix),
   };

@@ -1,6 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { inTransaction, matching, members, users } from '#db';
 import type { UseCase } from '../../../feature';
+import { revised } from '../../identity/writes';
 import { getMe } from './get-me';
 
 export const updateMe: UseCase<'updateMe'> = async (services, { caller, body }) => {
@@ -19,8 +20,14 @@ export const updateMe: UseCase<'updateMe'> = async (services, { caller, body }) 
     if (displayName) {
       await tx
         .update(members)
-        .set({ displayName })
-        .where(matching(members, { userId: caller.userId, isActive: 1 }));
+        .set({ displayName, ...revised(members) })
+        .where(
+          matching(
+            members,
+            { userId: caller.userId, isActive: 1 },
+            ne(members.displayName, displayName),
+          ),
+        );
     }
   });
   return getMe(services, { caller });

@@ -4,25 +4,25 @@ import { members, newId, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { addMembers } from '../../company/memberships';
-import { changeTermsFrom } from '../../terms/dated-terms';
+import { changeTerms } from '../../terms/dated-terms';
 import { putRates } from '../../terms/rates';
 import { assertDetailsFree } from './assert-details-free';
 import { presentMember } from './list-members';
 
-export const addMember: UseCase<'addMember'> = async (
-  services,
-  { caller: { companyId }, body },
-) => {
+export const addMember: UseCase<'addMember'> = async (services, request) => {
+  const { body } = request;
+  const { companyId } = request.caller;
   const { hourlyRate, ...details } = body;
   const now = services.clock();
   const member = { companyId, memberId: newId(now) };
-  await changeTermsFrom(services, companyId, undefined, async (tx, from) => {
+  const memberId = await changeTerms(services, request, {}, async (tx, from) => {
     await assertRoomFor(tx, companyId, 1);
     await assertDetailsFree(tx, member, details);
     await addMembers(tx, [{ ...details, companyId, id: member.memberId, role: 'employee' }], now);
     if (hourlyRate) await putRates(tx, [{ ...member, from, hourlyRate }], now);
+    return member.memberId;
   });
-  return presentMember(services, member);
+  return presentMember(services, { companyId, memberId });
 };
 
 export async function assertRoomFor(

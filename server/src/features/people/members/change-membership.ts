@@ -13,6 +13,7 @@ import { Refusal } from '../../../refusal';
 import { withTimecard } from '../../clock/shifts';
 import { issueInvite } from '../../company/invites';
 import { isMember } from '../../company/memberships';
+import { revised } from '../../identity/writes';
 
 type MembershipState = Pick<MemberRow, 'role' | 'status' | 'userId'>;
 
@@ -37,7 +38,10 @@ export async function changeMembership(
   if (isActive('manager', before) && !isActive('manager', after))
     await assertAnotherManager(tx, member);
   try {
-    await tx.update(members).set(after).where(isMember(member));
+    await tx
+      .update(members)
+      .set({ ...after, ...revised(members) })
+      .where(isMember(member));
   } catch (error) {
     throw isDuplicateKey(error) ? new Refusal('in_another_company') : error;
   }

@@ -1,7 +1,6 @@
 import { and, eq, lt, min, or, sql } from 'drizzle-orm';
 import {
   employments,
-  inTransaction,
   lockCompany,
   matching,
   members,
@@ -14,6 +13,8 @@ import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { transferShifts } from '../../clock/shifts';
 import { isMember, lockMember } from '../../company/memberships';
+import { assertSeen, writeOnce } from '../../identity/writes';
+import { reviseTerms } from '../../terms/dated-terms';
 import { movePersonalData } from '../personal-data';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
@@ -21,14 +22,16 @@ import { presentMember } from './list-members';
 const keyOf = ({ companyId, id }: MemberRow): MemberKey => ({ companyId, memberId: id });
 
 /** The one with the older shifts is kept, so that locked days stand in the way only if both worked in them. */
-export const linkMember: UseCase<'linkMember'> = async (services, { caller, params, body }) => {
+export const linkMember: UseCase<'linkMember'> = async (services, request) => {
+  const { caller, params, body } = request;
   const { companyId, memberId: actorId } = caller;
   const now = services.clock();
-
-  const linked = await inTransaction(services.db, async (tx) => {
+  const memberId = await writeOnce(services, request, async (tx) => {
     await lockCompany(tx, companyId);
     const listed = await lockMember(tx, { companyId, memberId: params.id });
+    assertSeen(listed, request);
     const joined = await lockMember(tx, { companyId, memberId: body.memberId });
+
     if (listed.userId || !joined.userId || !listed.isActive || !joined.isActive)
       throw new Refusal('not_linkable');
 
@@ -57,9 +60,10 @@ export const linkMember: UseCase<'linkMember'> = async (services, { caller, para
       { userId: joined.userId, role: joined.role },
       { actorId, now },
     );
-    return keyOf(kept);
+    await reviseTerms(tx, companyId, ['rates', 'hours'], [kept.id]);
+    return kept.id;
   });
-  return presentMember(services, linked);
+  return presentMember(services, { companyId, memberId });
 };
 
 async function firstShiftAt(tx: Transaction, { companyId, id }: MemberRow): Promise<number> {

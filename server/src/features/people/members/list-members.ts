@@ -7,6 +7,7 @@ import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
 import { sortByName } from '../../company/memberships';
+import { readTermRevisions } from '../../terms/dated-terms';
 import { ratesOn } from '../../terms/rates';
 import { readMembers, type MemberDetails } from './read-members';
 
@@ -27,6 +28,7 @@ async function presentMembers(
   ids?: string[],
 ): Promise<Member[]> {
   const { timeZone } = await readCompany(db, companyId);
+  const revisionOf = await readTermRevisions(db, companyId, ['rates'], ids);
   const [rows, rates] = await Promise.all([
     readMembers(db, companyId, ids && inArray(members.id, ids)),
     ratesOn(db, companyId, wallClockOf(timeZone).dateAt(clock()), ids),
@@ -35,6 +37,8 @@ async function presentMembers(
   for await (const row of rows)
     presented.push({
       id: row.id,
+      revision: row.revision,
+      ratesRevision: revisionOf('rates', row.id),
       displayName: row.displayName,
       role: row.role,
       status: row.status,

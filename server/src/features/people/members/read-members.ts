@@ -4,7 +4,15 @@ import { paced } from '../../../pacing/paced';
 
 export type MemberDetails = Pick<
   MemberRow,
-  'id' | 'displayName' | 'email' | 'payrollId' | 'role' | 'status' | 'claimedAt' | 'isErased'
+  | 'id'
+  | 'revision'
+  | 'displayName'
+  | 'email'
+  | 'payrollId'
+  | 'role'
+  | 'status'
+  | 'claimedAt'
+  | 'isErased'
 > & { accountEmail: string | null };
 
 export async function readMembers(
@@ -15,7 +23,7 @@ export async function readMembers(
   const { id, displayName, email, payrollId, role, status, claimedAt, isErased } = members;
   const columns = { id, displayName, email, payrollId, role, status, claimedAt, isErased };
   const rows = await db
-    .select({ ...columns, accountEmail: users.email })
+    .select({ ...columns, revision: members.revision, accountEmail: users.email })
     .from(members)
     .leftJoin(users, eq(users.id, members.userId))
     .where(and(eq(members.companyId, companyId), isNull(members.linkedTo), which));

@@ -1,18 +1,20 @@
-import { inTransaction, lockCompany, members } from '#db';
+import { lockCompany, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { isMember, lockMember } from '../../company/memberships';
+import { assertSeen, writeOnce } from '../../identity/writes';
 import { assertDetailsFree } from './assert-details-free';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
 
-export const updateMember: UseCase<'updateMember'> = async (services, { caller, params, body }) => {
+export const updateMember: UseCase<'updateMember'> = async (services, request) => {
+  const { caller, params, body } = request;
   const { role, status, ...details } = body;
   const member = { companyId: caller.companyId, memberId: params.id };
-
-  await inTransaction(services.db, async (tx) => {
+  await writeOnce(services, request, async (tx) => {
     await lockCompany(tx, member.companyId);
     const before = await lockMember(tx, member);
+    assertSeen(before, request);
     if (before.isErased) throw new Refusal('account_deleted');
 
     await assertDetailsFree(tx, member, details);

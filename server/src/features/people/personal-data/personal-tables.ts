@@ -29,6 +29,7 @@ const TREATMENTS: {
   sessions: { owner: 'userId', erase: 'rows', secrets: ['tokenHash'] },
   pushDevices: { owner: 'userId', erase: 'rows', secrets: ['sessionHash', 'token', 'tokenHash'] },
   reminderChoices: { owner: 'userId', erase: 'rows' },
+  writes: { owner: 'userId', erase: 'rows', secrets: ['key'] },
 
   members: { owner: 'id', erase: ['userId', 'email', 'payrollId'], link: 'elsewhere' },
   employments: { owner: 'memberId', erase: 'nothing', link: 'elsewhere' },
@@ -37,6 +38,7 @@ const TREATMENTS: {
   shiftRequests: { owner: 'memberId', erase: ['reason', 'note'] },
   punches: { owner: 'memberId', erase: 'nothing' },
   rates: { owner: 'memberId', erase: 'nothing' },
+  termRevisions: { owner: 'ownerId', erase: 'rows' },
   schedulePlans: { owner: 'ownerId', erase: 'nothing', link: 'all_or_none' },
   scheduleExceptions: { owner: 'memberId', erase: 'nothing' },
   lockedFigures: { owner: 'memberId', erase: 'nothing', link: 'elsewhere' },

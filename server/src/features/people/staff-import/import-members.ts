@@ -1,7 +1,7 @@
 import { insertAll, members, newId, type Transaction } from '#db';
 import type { UseCase } from '../../../feature';
 import { addMembers } from '../../company/memberships';
-import { changeTermsFrom } from '../../terms/dated-terms';
+import { changeTerms, reviseTerms } from '../../terms/dated-terms';
 import { putRates } from '../../terms/rates';
 import { planImport, type PlannedRow } from './plan-import';
 import { readStaffList } from './read-staff-list';
@@ -12,9 +12,11 @@ export const importMembers: UseCase<'importMembers'> = async (services, { caller
   const { companyId } = caller;
   const list = await readStaffList(body);
 
-  return changeTermsFrom(services, companyId, undefined, async (tx, from) => {
+  const counts = { added: 0, updated: 0, unchanged: 0 };
+  await changeTerms(services, { caller }, {}, async (tx, from) => {
     const now = services.clock();
-    const { rows, counts } = await planImport(tx, companyId, list, from);
+    const { rows, counts: planned } = await planImport(tx, companyId, list, from);
+    Object.assign(counts, planned);
     const waiting = rows.filter(({ outcome }) => outcome !== 'unchanged');
     while (waiting.length > 0) {
       const people = waiting
@@ -30,10 +32,16 @@ export const importMembers: UseCase<'importMembers'> = async (services, { caller
       );
       await addMembers(tx, added, now);
       await putRates(tx, newRates, now);
+      await reviseTerms(
+        tx,
+        companyId,
+        ['rates'],
+        newRates.map(({ memberId }) => memberId),
+      );
     }
     await updateDetails(tx, companyId, rows);
-    return counts;
   });
+  return counts;
 };
 
 /** A changed member cannot punch until the commit, so this goes last, and in one go. */
@@ -42,8 +50,16 @@ function updateDetails(tx: Transaction, companyId: string, rows: PlannedRow[]): 
     if (!member || Object.keys(before).every((detail) => detail === 'hourlyRate')) return [];
     const newAddress = 'email' in before && { email, claimedAt: null };
     // The row exists, so `joinedAt` only completes the statement.
-    return { ...member, companyId, displayName, payrollId, ...newAddress, joinedAt: 0 };
+    return {
+      ...member,
+      companyId,
+      displayName,
+      payrollId,
+      ...newAddress,
+      joinedAt: 0,
+      revision: member.revision + 1,
+    };
   });
-  const { displayName, email, payrollId, claimedAt } = members;
-  return insertAll(tx, members, changed, [displayName, email, payrollId, claimedAt]);
+  const { displayName, email, payrollId, claimedAt, revision } = members;
+  return insertAll(tx, members, changed, [displayName, email, payrollId, claimedAt, revision]);
 }

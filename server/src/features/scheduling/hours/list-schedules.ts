@@ -2,6 +2,7 @@ import { LATEST_DATE } from '@attendance/domain/calendar';
 import { firstOf, toWeekdayBlocks } from '@attendance/domain/schedules';
 import type { UseCase } from '../../../feature';
 import { memberInView } from '../../company/memberships';
+import { readTermRevision } from '../../terms/dated-terms';
 import { patternNames } from '../patterns';
 import { ownedBy, ownersOf, plansWhere } from '../schedules';
 
@@ -10,12 +11,14 @@ export const listSchedules: UseCase<'listSchedules'> = async (
   { caller, query: { memberId } },
 ) => {
   const { companyId } = await memberInView(db, caller, memberId);
+  const revision = await readTermRevision(db, companyId, 'hours', memberId);
   const [plans, names] = await Promise.all([
     plansWhere(db, ownedBy(ownersOf(companyId, memberId ? [memberId] : undefined))),
     patternNames(db, companyId),
   ]);
   const first = memberId ? undefined : firstOf(plans);
   return {
+    revision,
     items: plans.reverse().map(({ from, to, cycle, patternId, firstDay }) => ({
       from,
       to: to === LATEST_DATE ? null : to,

@@ -3,9 +3,11 @@ import type { UseCase } from '../../../feature';
 import { changeSchedules, ownersOf, putPlans } from '../schedules';
 import { findPattern } from './pattern-rows';
 
-export const assignPattern: UseCase<'assignPattern'> = (services, { caller, params, body }) =>
-  changeSchedules(services, caller, body, async (tx, from) => {
+export const assignPattern: UseCase<'assignPattern'> = (services, request) => {
+  const { caller, params, body } = request;
+  return changeSchedules(services, request, { ...body, subjects: ['hours'] }, async (tx, from) => {
     const { id } = await findPattern(tx, caller.companyId, params.id);
     const plan = planOf({ pattern: { id, firstDay: body.firstDay ?? from } });
     await putPlans(tx, ownersOf(caller.companyId, body.memberIds), from, plan);
   });
+};

@@ -17,10 +17,11 @@ export const listPatterns: UseCase<'listPatterns'> = async (
     usedPatterns(db, companyId),
   ]);
   return {
-    items: patterns.map(({ id, name }) => {
+    items: patterns.map(({ id, name, revision }) => {
       const latest = plans.findLast(({ ownerId }) => ownerId === id);
       return {
         id,
+        revision,
         name,
         days: latest?.cycle ?? [],
         changesOn: latest && latest.from > today ? latest.from : null,

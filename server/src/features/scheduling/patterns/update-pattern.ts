@@ -3,15 +3,18 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { readCompany, schedulePatterns } from '#db';
 import type { UseCase } from '../../../feature';
 import { found, invalidInput, Refusal } from '../../../refusal';
+import { nextRevision } from '../../identity/writes';
 import { changeSchedules, ownedBy, plansWhere } from '../schedules';
 import { usedPatterns } from './pattern-followers';
 import { findPattern, isPattern, patternAsOwner, putPatternDays } from './pattern-rows';
 
-export const updatePattern: UseCase<'updatePattern'> = (services, { caller, params, body }) =>
-  changeSchedules(services, caller, body, async (tx, from) => {
-    const { companyId, id } = await findPattern(tx, caller.companyId, params.id);
+export const updatePattern: UseCase<'updatePattern'> = (services, request) => {
+  const { caller, params, body } = request;
+  return changeSchedules(services, request, body, async (tx, from) => {
+    const { companyId, id, ...stored } = await findPattern(tx, caller.companyId, params.id);
     const { name, days } = body;
-    if (name) await tx.update(schedulePatterns).set({ name }).where(isPattern(companyId, id));
+    const revision = nextRevision(stored, request);
+    await tx.update(schedulePatterns).set({ name, revision }).where(isPattern(companyId, id));
     if (!days) return;
 
     const pattern = patternAsOwner(companyId, id);
@@ -30,3 +33,4 @@ export const updatePattern: UseCase<'updatePattern'> = (services, { caller, para
       throw new Refusal('pattern_length_fixed');
     await putPatternDays(tx, pattern, from, days);
   });
+};

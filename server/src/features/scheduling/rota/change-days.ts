@@ -6,15 +6,21 @@ import { matching, scheduleExceptions, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { invalidInput } from '../../../refusal';
+import { daySubject, type TermsChange } from '../../terms/dated-terms';
 import { changeSchedules, loadSchedules } from '../schedules';
 
-export const changeDay: UseCase<'changeDay'> = (services, { caller, params, body }) => {
+function daysOf(memberId: string, range: DateRange): TermsChange & DateRange {
+  return { ...range, memberIds: [memberId], subjects: datesIn(range).map(daySubject) };
+}
+
+export const changeDay: UseCase<'changeDay'> = (services, request) => {
+  const { caller, params, body } = request;
   const { companyId } = caller;
   const { id: memberId, date } = params;
   const range = { from: date, to: date };
   const blocks = body.blocks && earliestFirst(body.blocks);
 
-  return changeSchedules(services, caller, { ...range, memberIds: [memberId] }, async (tx) => {
+  return changeSchedules(services, request, daysOf(memberId, range), async (tx) => {
     await putExceptions(tx, { companyId, memberId }, range, { blocks });
     const blocksOn = (await loadSchedules(tx, companyId, range, [memberId])).blocksOf(memberId);
     const overlaps = [addDays(date, -1), date].some((day) =>
@@ -29,10 +35,11 @@ export const changeDay: UseCase<'changeDay'> = (services, { caller, params, body
   });
 };
 
-export const setAbsence: UseCase<'setAbsence'> = (services, { caller, params, body }) => {
+export const setAbsence: UseCase<'setAbsence'> = (services, request) => {
+  const { caller, params, body } = request;
   const range = rangeOf(body);
   const member = { companyId: caller.companyId, memberId: params.id };
-  return changeSchedules(services, caller, { ...range, memberIds: [params.id] }, (tx) =>
+  return changeSchedules(services, request, daysOf(params.id, range), (tx) =>
     putExceptions(tx, member, range, { absence: body.kind }),
   );
 };

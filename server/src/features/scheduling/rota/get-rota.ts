@@ -6,12 +6,15 @@ import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { onceEach } from '../../../lib/once-each';
 import { readActiveMembers } from '../../company/memberships';
+import { daySubject, readTermRevisions } from '../../terms/dated-terms';
 import { patternNames } from '../patterns';
 import { loadSchedules } from '../schedules';
 
 export const getRota: UseCase<'getRota'> = async ({ db }, { caller: { companyId }, query }) => {
   const week = { from: query.from, to: addDays(query.from, 6) };
   const dates = datesIn(week);
+  const subjects = dates.map(daySubject);
+  const revisionOf = await readTermRevisions(db, companyId, subjects);
   const [schedules, names, people] = await Promise.all([
     loadSchedules(db, companyId, week),
     patternNames(db, companyId),
@@ -38,6 +41,7 @@ export const getRota: UseCase<'getRota'> = async ({ db }, { caller: { companyId 
       follows: sourceOf(plan),
       patternName: names.get(plan?.patternId ?? '') ?? null,
       days: dates.map((date) => placeOf(rotaDayOf(schedules, id, date))),
+      revisions: subjects.map((subject) => revisionOf(subject, id)),
     });
   }
   return { from: week.from, distinctDays, members: rows };

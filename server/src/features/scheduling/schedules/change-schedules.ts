@@ -2,37 +2,35 @@ import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
 import { comparingSchedules } from '@attendance/domain/schedules';
 import { and, eq, inArray } from 'drizzle-orm';
 import { members, type Transaction } from '#db';
-import type { MemberKey } from '../../../callers';
+import type { MemberCaller } from '../../../callers';
+import type { WriteRequest } from '../../../feature';
 import type { Services } from '../../../services';
-import { assertMembers } from '../../company/memberships';
 import { raiseAlerts } from '../../messaging/alerts';
-import { changeTermsFrom } from '../../terms/dated-terms';
+import { changeTerms, type TermsChange } from '../../terms/dated-terms';
 import { loadSchedules } from './load-schedules';
 
 /** How far into a change with no last day to look for people whose hours it moves. */
 const DAYS_COMPARED = 28;
 
-interface Reach {
-  /** Anyone in the company, if left out. */
-  memberIds?: readonly string[];
-  /** Today, if left out. */
-  from?: LocalDate;
+/** With no members named, it may reach anyone in the company. */
+interface Reach extends TermsChange {
   to?: LocalDate;
 }
 
 /** Every write to schedules runs in this: locked days are refused, and whoever's days move is told. */
 export function changeSchedules(
   services: Services,
-  { companyId, memberId: managerId }: MemberKey,
-  { memberIds, from: askedFrom, to }: Reach,
+  request: WriteRequest<MemberCaller>,
+  reach: Reach,
   write: (tx: Transaction, from: LocalDate) => Promise<void>,
 ): Promise<void> {
-  return changeTermsFrom(services, companyId, askedFrom, async (tx, from) => {
+  const { companyId, memberId: managerId } = request.caller;
+  const { memberIds, to } = reach;
+  return changeTerms(services, request, reach, async (tx, from) => {
     const people = await tx
       .select({ id: members.id, userId: members.userId, status: members.status })
       .from(members)
       .where(and(eq(members.companyId, companyId), memberIds && inArray(members.id, memberIds)));
-    if (memberIds) await assertMembers(tx, companyId, memberIds);
 
     const range = { from, to: to ?? addDays(from, DAYS_COMPARED - 1) };
     const before = await loadSchedules(tx, companyId, range, memberIds);

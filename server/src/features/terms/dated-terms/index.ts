@@ -1,1 +1,2 @@
-export { changeTermsFrom } from './change-terms';
+export { changeTerms, type TermsChange } from './change-terms';
+export { daySubject, readTermRevision, readTermRevisions, reviseTerms } from './term-revisions';

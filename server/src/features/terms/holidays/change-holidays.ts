@@ -1,29 +1,35 @@
 import type { Holiday } from '@attendance/domain/pay';
-import { holidays, insertAll, matching } from '#db';
-import type { UseCase } from '../../../feature';
+import { holidays, insertAll, matching, type TermSubject } from '#db';
+import type { MemberCaller } from '../../../callers';
+import type { UseCase, WriteRequest } from '../../../feature';
 import type { Services } from '../../../services';
-import { changeTermsFrom } from '../dated-terms';
+import { changeTerms } from '../dated-terms';
 
-export const addHoliday: UseCase<'addHoliday'> = async (services, { caller, body }) => {
-  await putHolidays(services, caller.companyId, [body]);
-  return body;
+const subjects: TermSubject[] = ['holidays'];
+
+export const addHoliday: UseCase<'addHoliday'> = async (services, request) => {
+  await putHolidays(services, request, [request.body]);
+  return request.body;
 };
 
-export const addHolidays: UseCase<'addHolidays'> = (services, { caller, body }) =>
-  putHolidays(services, caller.companyId, body.holidays);
+export const addHolidays: UseCase<'addHolidays'> = (services, request) =>
+  putHolidays(services, request, request.body.holidays);
 
-export const removeHoliday: UseCase<'removeHoliday'> = (
-  services,
-  { caller: { companyId }, params },
-) =>
-  changeTermsFrom(services, companyId, params.date, async (tx, date) => {
-    await tx.delete(holidays).where(matching(holidays, { companyId, date }));
+export const removeHoliday: UseCase<'removeHoliday'> = (services, request) =>
+  changeTerms(services, request, { from: request.params.date, subjects }, async (tx, date) => {
+    await tx
+      .delete(holidays)
+      .where(matching(holidays, { companyId: request.caller.companyId, date }));
   });
 
-function putHolidays(services: Services, companyId: string, added: Holiday[]): Promise<void> {
-  const [earliest] = added.map(({ date }) => date).sort();
-  const rows = added.map((holiday) => ({ ...holiday, companyId }));
-  return changeTermsFrom(services, companyId, earliest, (tx) =>
+function putHolidays(
+  services: Services,
+  request: WriteRequest<MemberCaller>,
+  added: Holiday[],
+): Promise<void> {
+  const [from] = added.map(({ date }) => date).sort();
+  const rows = added.map((holiday) => ({ ...holiday, companyId: request.caller.companyId }));
+  return changeTerms(services, request, { from, subjects }, (tx) =>
     insertAll(tx, holidays, rows, [holidays.name, holidays.startsAt]),
   );
 }

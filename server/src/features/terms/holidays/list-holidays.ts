@@ -3,13 +3,15 @@ import type { Holiday } from '@attendance/domain/pay';
 import { and, between, eq } from 'drizzle-orm';
 import { holidays, prepared, type Queryable, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
+import { readTermRevision } from '../dated-terms';
 
 export const listHolidays: UseCase<'listHolidays'> = async (
   { db },
   { caller, query: { year } },
 ) => {
   const range = year ? { from: `${year}-01-01`, to: `${year}-12-31` } : undefined;
-  return { items: await loadHolidays(db, caller.companyId, range) };
+  const revision = await readTermRevision(db, caller.companyId, 'holidays');
+  return { revision, items: await loadHolidays(db, caller.companyId, range) };
 };
 
 const readHolidays = prepared(

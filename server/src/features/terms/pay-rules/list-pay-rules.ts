@@ -3,8 +3,10 @@ import Big from 'big.js';
 import { desc, eq } from 'drizzle-orm';
 import { matching, payPolicies, payRules, prepared, type Queryable, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
+import { readTermRevision } from '../dated-terms';
 
 export const listPayRules: UseCase<'listPayRules'> = async ({ db }, { caller }) => ({
+  revision: await readTermRevision(db, caller.companyId, 'pay_rules'),
   items: await loadPayPolicies(db, caller.companyId),
 });
 

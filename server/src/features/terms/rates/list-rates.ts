@@ -7,9 +7,11 @@ import type { UseCase } from '../../../feature';
 import { groupByMember } from '../../../lib/group-by';
 import { found } from '../../../refusal';
 import { isMember, memberInView } from '../../company/memberships';
+import { readTermRevision } from '../dated-terms';
 
 export const listRates: UseCase<'listRates'> = async ({ db }, { caller, params }) => {
   const member = await memberInView(db, caller, params.id);
+  const revision = await readTermRevision(db, member.companyId, 'rates', member.memberId);
   const [ratesOf, names] = await Promise.all([
     loadRates(db, member.companyId, [member.memberId]),
     db.select({ employee: members.displayName }).from(members).where(isMember(member)),
@@ -17,7 +19,7 @@ export const listRates: UseCase<'listRates'> = async ({ db }, { caller, params }
   const items = (ratesOf.get(member.memberId) ?? [])
     .map((rate, index) => ({ ...rate, coversEarlier: index === 0 }))
     .sort((a, b) => b.from.localeCompare(a.from));
-  return { ...found(names), items };
+  return { ...found(names), items, revision };
 };
 
 const readRates = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) =>

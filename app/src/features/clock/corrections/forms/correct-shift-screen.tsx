@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { MissingScreen, useClient, useMembership, useParams, useQuery } from '#runtime';
+import { MissingScreen, useMembership, useParams, useQuery, useWrite } from '#runtime';
 import { formStrings } from './strings';
 import { TimesForm } from './times-form';
 
 export default function CorrectShiftScreen(): ReactNode {
   const t = useStrings(formStrings);
-  const { api } = useClient();
+  const write = useWrite();
   const { isManager } = useMembership();
   const [{ shiftId }] = useParams<'CorrectShift'>();
   const params = { id: shiftId };
@@ -22,10 +22,11 @@ export default function CorrectShiftScreen(): ReactNode {
       labels={labels}
       employee={isManager ? query.data.employee : undefined}
       shift={query.data}
-      save={(body) =>
+      revision={query.data.revision}
+      save={(body, revision) =>
         isManager
-          ? api.call('correctShift', { params, body })
-          : api.call('createRequest', { body: { ...body, kind: 'correction', shiftId } })
+          ? write('correctShift', { params, body, revision })
+          : write('createRequest', { body: { ...body, kind: 'correction', shiftId } })
       }
     />
   );

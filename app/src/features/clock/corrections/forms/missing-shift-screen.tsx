@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useClient, useMembership, useParams, useQuery } from '#runtime';
+import { useMembership, useParams, useQuery, useWrite } from '#runtime';
 import { formStrings } from './strings';
 import { TimesForm } from './times-form';
 import type { GivenTimes } from './times-schema';
 
 export default function MissingShiftScreen(): ReactNode {
   const t = useStrings(formStrings);
-  const { api } = useClient();
+  const write = useWrite();
   const { isManager, memberId: ownId } = useMembership();
   const [{ memberId = ownId, ...filledIn }] = useParams<'MissingShift'>();
   const member = useQuery('getMember', { params: { id: memberId } }, { enabled: isManager });
 
   function save({ startAt = '', endAt = '', reason }: GivenTimes): Promise<unknown> {
     return isManager
-      ? api.call('addShift', { body: { memberId, startAt, endAt, reason } })
-      : api.call('createRequest', { body: { kind: 'missing_shift', startAt, endAt, reason } });
+      ? write('addShift', { body: { memberId, startAt, endAt, reason } })
+      : write('createRequest', { body: { kind: 'missing_shift', startAt, endAt, reason } });
   }
 
   return (

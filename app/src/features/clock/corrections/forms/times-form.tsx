@@ -17,14 +17,24 @@ interface TimesFormProps {
   /** The times to start from. Without them, both must be typed. */
   shift?: Pick<Shift, 'startAt' | 'endAt'> | null;
   filledIn?: { date: string; start?: string; end?: string };
-  save: (given: GivenTimes) => Promise<unknown>;
+  /** Of the stored shift that it would change. */
+  revision?: number;
+  save: (given: GivenTimes, revision: number | undefined) => Promise<unknown>;
 }
 
 /** A screen for typing a shift's times on the company's clock, and why. */
-export function TimesForm({ labels, employee, shift, filledIn, save }: TimesFormProps): ReactNode {
+export function TimesForm({
+  labels,
+  employee,
+  shift,
+  filledIn,
+  revision,
+  save,
+}: TimesFormProps): ReactNode {
   const t = useStrings(formStrings);
   const { wallClock, time, person } = useFormat();
   const finish = useFinish();
+  const describe = useShiftStrings();
   const [shown, setShown] = useState(shift);
   const stored = shown
     ? { startAt: Date.parse(shown.startAt), endAt: shown.endAt ? Date.parse(shown.endAt) : null }
@@ -40,13 +50,18 @@ export function TimesForm({ labels, employee, shift, filledIn, save }: TimesForm
       endPick: null,
       reason: '',
     },
-    async save(given) {
-      await save(given);
+    record:
+      revision === undefined
+        ? undefined
+        : { revision, lines: shift ? [describe.day(shift.startAt), describe.times(shift)] : [] },
+    async save(given, seen) {
+      await save(given, seen);
       finish(labels.done);
     },
   });
   // Once anything is typed the times are held, or an untouched one would look edited.
-  if (!form.isEdited && JSON.stringify(shift) !== JSON.stringify(shown)) setShown(shift);
+  if ((!form.isEdited || form.conflict) && JSON.stringify(shift) !== JSON.stringify(shown))
+    setShown(shift);
   const { startAt, endAt } = placeTyped(wallClock, form.values, stored);
 
   return (

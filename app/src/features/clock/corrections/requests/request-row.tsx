@@ -1,7 +1,7 @@
 import type { ShiftRequest } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useAction, useClient, useGo, useMembership } from '#runtime';
+import { useAction, useGo, useMembership, useWrite } from '#runtime';
 import { Button, Column, Pill, Row, Text, useConfirm, type Tone } from '#ui';
 import { useShiftStrings } from '../use-shift-strings';
 import { requestStrings } from './strings';
@@ -23,7 +23,7 @@ export function RequestRow({ request, linksToShift }: RequestRowProps): ReactNod
   const t = useStrings(requestStrings);
   const format = useFormat();
   const describe = useShiftStrings();
-  const { api } = useClient();
+  const write = useWrite();
   const go = useGo();
   const confirm = useConfirm();
   const { id, status, reason, note, decidedAt, decidedBy } = request;
@@ -32,7 +32,7 @@ export function RequestRow({ request, linksToShift }: RequestRowProps): ReactNod
 
   const withdraw = useAction(async () => {
     if (await confirm({ title: t.withdrawTitle, body: t.withdrawBody, action: t.withdraw }))
-      await api.call('withdrawRequest', { params: { id } });
+      await write('withdrawRequest', { params: { id }, revision: request.revision });
   });
 
   return (

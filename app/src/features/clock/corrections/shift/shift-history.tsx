@@ -9,13 +9,19 @@ export function ShiftHistory({ history }: { history: HistoryEntry[] }): ReactNod
   return (
     <ListCard>
       {history.map((entry, revision) => (
-        <Entry key={revision} entry={entry} before={history[revision - 1]} />
+        <HistoryEntryRow key={revision} entry={entry} before={history[revision - 1]} />
       ))}
     </ListCard>
   );
 }
 
-function Entry({ entry, before }: { entry: HistoryEntry; before?: HistoryEntry }): ReactNode {
+export function HistoryEntryRow({
+  entry,
+  before,
+}: {
+  entry: HistoryEntry;
+  before?: HistoryEntry;
+}): ReactNode {
   const t = useStrings(shiftStrings);
   const format = useFormat();
   const describe = useShiftStrings();

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { Loaded, useAction, useClient, useGo, useMembership, useParams, useQuery } from '#runtime';
+import { Loaded, useAction, useGo, useMembership, useParams, useQuery, useWrite } from '#runtime';
 import { Button, Heading, ListCard, Screen } from '#ui';
 import { ReasonSheet } from '../forms/reason-sheet';
 import { formStrings } from '../forms/strings';
@@ -45,7 +45,7 @@ export default function ShiftScreen(): ReactNode {
             )}
             <Heading>{t.history}</Heading>
             <ShiftHistory history={shift.history} />
-            {isManager && canChange && <VoidButton shiftId={shiftId} />}
+            {isManager && canChange && <VoidButton shift={shift} />}
           </>
         )}
       </Loaded>
@@ -53,12 +53,12 @@ export default function ShiftScreen(): ReactNode {
   );
 }
 
-function MainActions({ shift: { id, needsReview } }: { shift: ShiftDetails }): ReactNode {
+function MainActions({ shift: { id, revision, needsReview } }: { shift: ShiftDetails }): ReactNode {
   const t = useStrings(formStrings);
   const go = useGo();
   const { isManager } = useMembership();
   const { label, accept } = useAcceptShift();
-  const accepting = useAction(() => accept(id));
+  const accepting = useAction(() => accept({ id, revision }));
   return (
     <>
       {isManager && needsReview && (
@@ -79,9 +79,9 @@ function MainActions({ shift: { id, needsReview } }: { shift: ShiftDetails }): R
   );
 }
 
-function VoidButton({ shiftId }: { shiftId: string }): ReactNode {
+function VoidButton({ shift: { id, revision } }: { shift: ShiftDetails }): ReactNode {
   const t = useStrings(shiftStrings);
-  const { api } = useClient();
+  const write = useWrite();
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
@@ -90,7 +90,7 @@ function VoidButton({ shiftId }: { shiftId: string }): ReactNode {
         isOpen={isAsking}
         action={t.void}
         body={t.voidBody}
-        save={(reason) => api.call('voidShift', { params: { id: shiftId }, body: { reason } })}
+        save={(reason) => write('voidShift', { params: { id }, body: { reason }, revision })}
         onClose={() => setIsAsking(false)}
       />
     </>

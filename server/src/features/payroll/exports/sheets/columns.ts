@@ -1,6 +1,6 @@
 import type { Totals } from '@attendance/domain/pay';
 import type { ExportContext } from '../export-context';
-import type { Column } from '../xlsx/sheet';
+import type { SheetColumn } from '../xlsx/sheet';
 
 export interface PersonRow {
   member: { displayName: string; payrollId: string | null };
@@ -13,7 +13,7 @@ export interface FiguresRow extends PersonRow {
   sickMinutes: number;
 }
 
-export function personColumns({ strings, nameOf }: ExportContext): Column<PersonRow>[] {
+export function personColumns({ strings, nameOf }: ExportContext): SheetColumn<PersonRow>[] {
   return [
     { title: strings.employee, kind: 'text', width: 26, read: ({ member }) => nameOf(member) },
     { title: strings.payrollId, kind: 'text', read: ({ member }) => member.payrollId },
@@ -24,7 +24,7 @@ export function personColumns({ strings, nameOf }: ExportContext): Column<Person
 export function hoursColumn<Row>(
   title: string,
   minutesOf: (row: Row) => number | null,
-): Column<Row> {
+): SheetColumn<Row> {
   return {
     title,
     kind: 'decimal',
@@ -35,7 +35,7 @@ export function hoursColumn<Row>(
   };
 }
 
-export function figureColumns({ strings, company }: ExportContext): Column<FiguresRow>[] {
+export function figureColumns({ strings, company }: ExportContext): SheetColumn<FiguresRow>[] {
   return [
     hoursColumn(strings.workedHours, ({ totals }) => totals.workedMinutes),
     hoursColumn(

@@ -1,7 +1,7 @@
 import { DAY } from '@attendance/domain/calendar';
 import escapeHtml from 'escape-html';
 import { SPREADSHEET, styleOf, XML } from './package-xml';
-import type { CellKind, Column } from './sheet';
+import type { CellKind, SheetColumn } from './sheet';
 
 /** The number that Excel gives to 1 January 1970. */
 const EPOCH_SERIAL = 25_569;
@@ -11,7 +11,7 @@ const NOT_ALLOWED_IN_XML = /[\p{Cc}\ufffe\uffff]/gu;
 export const SHEET_END = '</sheetData></worksheet>';
 
 /** Up to and including the row of titles, which stays in view. */
-export function sheetStart(columns: Column<unknown>[]): string {
+export function sheetStart(columns: SheetColumn<unknown>[]): string {
   const widths = columns.map(
     ({ title, kind, width = Math.max(MIN_WIDTH, title.length + 3) }, index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1" style="${styleOf(kind, false)}"/>`,
@@ -27,7 +27,7 @@ export function sheetStart(columns: Column<unknown>[]): string {
 }
 
 export function rowXml<Row>(
-  columns: Column<Row>[],
+  columns: SheetColumn<Row>[],
   row: Row,
   number: number,
   isBold: boolean,

@@ -3,7 +3,7 @@ export const CELL_KINDS = ['text', 'count', 'decimal', 'rate', 'date', 'dateTime
 
 export type CellKind = (typeof CELL_KINDS)[number];
 
-export interface Column<Row> {
+export interface SheetColumn<Row> {
   title: string;
   kind: CellKind;
   /** In characters. By default as wide as the title. */
@@ -17,7 +17,7 @@ export interface Column<Row> {
 
 export interface Sheet<Row = unknown> {
   name: string;
-  columns: Column<Row>[];
+  columns: SheetColumn<Row>[];
   /** The rows of a group stay on one sheet. */
   groups: AsyncIterator<Row[]>;
   isBold?(row: Row): boolean;

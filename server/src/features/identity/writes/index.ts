@@ -1,0 +1,2 @@
+export { assertSeen, nextRevision, revised } from './revision';
+export { unlessRepeated, writeOnce } from './write-once';

@@ -1,0 +1,44 @@
+import { DAY, type Instant } from '@attendance/domain/calendar';
+import { inTransaction, matching, writes, type Transaction } from '#db';
+import type { WriteRequest } from '../../../feature';
+import { found } from '../../../refusal';
+import type { Services } from '../../../services';
+
+/** The id of the record that a write made, nothing if it made none, or null if it came to nothing. */
+type Written = string | void | null;
+
+/** Far longer than anyone waits to try again. */
+const CHANGE_MEMORY = 30 * DAY;
+
+/** Runs a write in a transaction, unless its caller has made it before under the same id. */
+export function writeOnce<Result extends Written>(
+  { db, clock }: Services,
+  request: WriteRequest,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(db, (tx) => unlessRepeated(tx, request, clock(), () => work(tx)));
+}
+
+/** Call it before taking any other lock. A repeat that overtakes the first waits here for its end. */
+export async function unlessRepeated<Result extends Written>(
+  tx: Transaction,
+  { caller, write }: WriteRequest,
+  now: Instant,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  if (!write) return work();
+  const row = { userId: caller.userId, key: write.key };
+  const [{ affectedRows }] = await tx
+    .insert(writes)
+    .ignore()
+    .values({ ...row, expiresAt: now + CHANGE_MEMORY });
+  write.isRepeat = affectedRows === 0;
+  const isIt = matching(writes, row);
+  if (write.isRepeat)
+    return (found(await tx.select().from(writes).where(isIt)).recordId ?? undefined) as Result;
+
+  const recordId = await work();
+  if (recordId === null) await tx.delete(writes).where(isIt);
+  else if (recordId) await tx.update(writes).set({ recordId, expiresAt: null }).where(isIt);
+  return recordId;
+}
