@@ -1,5 +1,6 @@
 export * from './app-context';
 export * from './changed-meanwhile';
+export * from './drafts';
 export * from './form-screen';
 export * from './lazy-screen';
 export * from './loaded';
@@ -10,6 +11,7 @@ export * from './screens';
 export * from './typed';
 export * from './use-action';
 export * from './use-back-button';
+export { useDraft } from './use-draft';
 export * from './use-feed';
 export * from './use-finish';
 export * from './use-form';

@@ -23,6 +23,7 @@ import {
   type SeenRecord,
 } from './changed-meanwhile';
 import { useAction } from './use-action';
+import { useDraftSlot } from './use-draft';
 import { useLeaveGuard } from './use-leave-guard';
 
 const WHOLE_FORM = 'wholeForm';
@@ -38,6 +39,8 @@ interface FormOptions<Typed extends FieldValues, Valid> {
   refusalField?: Path<NoInfer<Typed>>;
   /** False for a form whose text is not worth a question before leaving. */
   guarded?: boolean;
+  /** A name under which its text outlives a reload. Not for a form with a `record`, which may change meanwhile. */
+  draft?: string;
 }
 
 export interface FieldBinding<Value> {
@@ -72,6 +75,7 @@ export function useForm<Typed extends FieldValues, Valid>({
   save,
   refusalField,
   guarded = true,
+  draft,
 }: FormOptions<Typed, Valid>): Form<Typed, Valid> {
   const { language } = useFormat();
   const [problem, setProblem] = useState<string>();
@@ -115,6 +119,12 @@ export function useForm<Typed extends FieldValues, Valid>({
       form.setValue(name as Path<Typed>, value, { shouldDirty: true });
   });
   useEffect(() => followDefaults(), [latestDefaults, hasConflict]);
+
+  const { restored, keep } = useDraftSlot<Typed>(draft);
+  useEffect(() => {
+    if (restored) form.reset(restored, { keepDefaultValues: true });
+  }, [form, restored]);
+  useEffect(() => keep(isDirty ? values : undefined), [keep, isDirty, values]);
 
   function showFailure(error: unknown): void {
     if (record && failedWith(error, 'changed_meanwhile')) return setIsRefused(true);

@@ -2,7 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createClient, createStore } from '../client';
 import type { Device } from '../device/ports';
-import { AppContext, useSignal } from '../runtime';
+import { AppContext, draftsOn, useSignal } from '../runtime';
 import { ThemeProvider } from '../ui';
 import { Fetching } from './fetching';
 import { Root } from './root';
@@ -12,7 +12,12 @@ export function createApp(device: Device): ComponentType {
   const client = createClient(device);
   const services = { device, client };
   const isReady = createStore(false);
-  void client.ready.finally(() => isReady.set(true));
+  void client.ready.finally(() => {
+    const drafts = draftsOn(device);
+    drafts.eraseExpired();
+    client.session.subscribe(() => drafts.eraseAll());
+    isReady.set(true);
+  });
 
   return function App(): ReactNode {
     const token = useSignal(client.session)?.token;

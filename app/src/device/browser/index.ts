@@ -7,7 +7,7 @@ import { locale } from './locale';
 import { createLocationService } from './location';
 import { notifications } from './notifications';
 import { foreground, online } from './signals';
-import { createBrowserStore } from './storage';
+import { createBrowserStore, drafts } from './storage';
 import { ZoneMap } from './zone-map';
 
 export function createBrowserDevice(): Device {
@@ -22,6 +22,7 @@ export function createBrowserDevice(): Device {
     declareLanguage: (tag) => void (document.documentElement.lang = tag),
     storage: createBrowserStore('attendance'),
     secrets: createBrowserStore('attendance-secrets'),
+    drafts,
     online,
     foreground,
     location: createLocationService(),

@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import type { DurableStore } from '../ports';
+import type { DraftStore, DurableStore } from '../ports';
 
 export function createBrowserStore(name: string): DurableStore {
   const store = createStore(name, 'values');
@@ -16,3 +16,8 @@ export function createBrowserStore(name: string): DurableStore {
     exclusively: async (lock, work) => navigator.locks.request(`${name}:${lock}`, work),
   };
 }
+
+export const drafts: DraftStore = {
+  read: () => sessionStorage.getItem('drafts'),
+  write: (text) => sessionStorage.setItem('drafts', text),
+};

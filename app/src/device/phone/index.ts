@@ -10,7 +10,7 @@ import { locale } from './locale';
 import { createLocationService } from './location';
 import { createNotifications } from './notifications';
 import { followForeground, followNetwork } from './signals';
-import { createDurableStore, secrets } from './storage';
+import { createDurableStore, drafts, secrets } from './storage';
 import { ZoneMap } from './zone-map';
 
 const HAPTICS = {
@@ -36,6 +36,7 @@ export function createPhoneDevice(): Device {
     locale,
     storage,
     secrets,
+    drafts,
     online: followNetwork(foreground),
     foreground,
     location: createLocationService(foreground),

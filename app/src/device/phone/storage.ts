@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import { Storage } from 'expo-sqlite/kv-store';
-import type { DurableStore, KeyValueStore } from '../ports';
+import type { DraftStore, DurableStore, KeyValueStore } from '../ports';
 
 /** Readable by the background task in a locked pocket, and never restored to another phone. */
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -9,6 +9,11 @@ export const secrets: KeyValueStore = {
   get: (key) => SecureStore.getItemAsync(key, KEYCHAIN),
   set: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN),
   remove: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
+};
+
+export const drafts: DraftStore = {
+  read: () => Storage.getItemSync('drafts'),
+  write: (text) => Storage.setItemSync('drafts', text),
 };
 
 export function createDurableStore(): DurableStore {

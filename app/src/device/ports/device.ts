@@ -5,7 +5,7 @@ import type { LocationService } from './location';
 import type { ZoneMapProps } from './map';
 import type { Notifications } from './notifications';
 import type { Signal, Unsubscribe } from './signal';
-import type { DurableStore, KeyValueStore } from './storage';
+import type { DraftStore, DurableStore, KeyValueStore } from './storage';
 
 export interface DeviceLocale {
   /** BCP 47 tags, most preferred first. */
@@ -29,6 +29,7 @@ export interface Device {
   declareLanguage?(tag: string): void;
   storage: DurableStore;
   secrets: KeyValueStore;
+  drafts: DraftStore;
   online: Signal<boolean>;
   foreground: Signal<boolean>;
   location: LocationService;

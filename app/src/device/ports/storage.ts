@@ -14,3 +14,9 @@ export interface DurableStore extends KeyValueStore {
   /** Only where other browser tabs share the store. */
   onChangeElsewhere?(listener: (key: string) => void): void;
 }
+
+/** One text that outlives a reload. In a browser it is the tab's own, and goes when that is closed. */
+export interface DraftStore {
+  read(): string | null;
+  write(text: string): void;
+}

@@ -1,15 +1,19 @@
 import type { Reply } from '@attendance/contract';
+import { MINUTE } from '@attendance/domain/calendar';
 import { byName } from '@attendance/domain/typed';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { Loaded, useAction, useDevice, useQuery } from '#runtime';
+import { Loaded, useAction, useDevice, useDraft, useQuery } from '#runtime';
 import { Button, ListRow, ListScreen, Notice, Screen, Text, useConfirm } from '#ui';
 import { kioskStrings } from '../kiosk';
 import { DrawPinsCard } from './draw-pins-card';
 import { pinSlipsHtml } from './pin-slips';
 import { strings } from './strings';
+
+/** Long enough to get over a reload, and short because each PIN clocks someone in. */
+const KEPT_MS = 15 * MINUTE;
 
 export default function PinsScreen(): ReactNode {
   const t = useStrings(strings);
@@ -19,7 +23,7 @@ export default function PinsScreen(): ReactNode {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const pins = useQuery('listPins', { query: {} });
-  const [drawn, setDrawn] = useState<Reply<'drawPins'>['items']>([]);
+  const [drawn = [], setDrawn] = useDraft<Reply<'drawPins'>['items']>('pins', KEPT_MS);
   const [isPrinted, setIsPrinted] = useState(false);
   const print = useAction(async () => {
     await files.print(pinSlipsHtml(drawn, language));

@@ -20,6 +20,7 @@ export function MessageForm({ route, labels, onSent }: MessageFormProps): ReactN
   const form = useForm({
     schema,
     defaults: { title: '', body: '' },
+    draft: route,
     async save(body) {
       await write(route, { body });
       toast(labels.sent);
