@@ -55,6 +55,8 @@ export const field = {
     .string()
     .trim()
     .toLowerCase()
+    // Lower-casing "İ" leaves a combining dot, which no mailbox has.
+    .overwrite((value) => value.replace(/i\u0307+/g, 'i'))
     .normalize()
     .min(1)
     .max(254)

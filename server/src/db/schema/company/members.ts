@@ -11,6 +11,8 @@ export const members = mysqlTable(
     /** Null for someone with no account. */
     userId: id(),
     displayName: unicode({ length: 80 }).notNull(),
+    /** A manager set or imported the name, so it no longer follows the account's. */
+    isNamedByManager: boolean().notNull().default(false),
     /** As a manager entered it, for offering the row to that account. */
     email: unicode({ length: 254 }),
     /** When that account asked for the row, while a manager has yet to confirm it. */

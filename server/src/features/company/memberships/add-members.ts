@@ -13,6 +13,7 @@ export async function addMembers(
   const rows = newMembers.map((member) => ({
     ...member,
     status: 'active' as const,
+    isNamedByManager: !member.userId,
     joinedAt: now,
   }));
   const starts = newMembers

@@ -24,7 +24,7 @@ export const updateMe: UseCase<'updateMe'> = async (services, { caller, body }) 
         .where(
           matching(
             members,
-            { userId: caller.userId, isActive: 1 },
+            { userId: caller.userId, isActive: 1, isNamedByManager: false },
             ne(members.displayName, displayName),
           ),
         );

@@ -19,10 +19,11 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
 
     await assertDetailsFree(tx, member, details);
     const { email = before.email } = details;
+    const isNamedByManager = before.isNamedByManager || details.displayName !== undefined;
     const keepsClaim = email === before.email && status !== 'removed';
     await tx
       .update(members)
-      .set({ ...details, claimedAt: keepsClaim ? before.claimedAt : null })
+      .set({ ...details, isNamedByManager, claimedAt: keepsClaim ? before.claimedAt : null })
       .where(isMember(member));
 
     const isRestored = before.status === 'removed' && status === 'active';
