@@ -12,3 +12,6 @@ export const WRITE_ID_HEADER = 'idempotency-key';
 
 /** On the reply to a write that had been made before. */
 export const REPEAT_HEADER = 'idempotent-replayed';
+
+/** Names the company that a request is meant for. A caller who is now in another is refused. */
+export const COMPANY_HEADER = 'x-company-id';

@@ -37,20 +37,22 @@ it('sends every kind of entry that version 1 stored', async () => {
     ['createRequest', { kind: 'gap', punchId: id(1) }],
     ['createRequest', { id: id(7), ...times, kind: 'refused_punch', punchId: id(9), punch: 'end' }],
   ]);
-  expect(JSON.parse(phone.disk.get(KEY)).refused).toEqual([
+  expect(JSON.parse(phone.disk.get(KEY)).refused).toMatchObject([
     ...VERSION_1.refused,
     { ...stamp(6), kind: 'gap', reason: 'period_locked' },
     { ...stamp(7), kind: 'correction', reason: 'period_locked' },
   ]);
 });
 
-it('writes version 1', async () => {
+it('writes version 1, with the company', async () => {
   const { phone } = await aysesPhone();
   phone.online.set(false);
   phone.position = fix;
   await phone.client.punch.start(CODE);
   expect(JSON.parse(phone.disk.get(KEY))).toEqual({
-    waiting: [{ ...VERSION_1.waiting[0], id: expect.any(String) }],
+    waiting: [
+      { ...VERSION_1.waiting[0], id: expect.any(String), company: { id: 'c_1', name: 'Atölye' } },
+    ],
     refused: [],
   });
 });

@@ -50,6 +50,8 @@ export interface Api {
     name: Name,
     change: (reply: Reply<Name>) => Reply<Name>,
   ): Promise<void>;
+  /** Calls are meant for the company on screen, unless they are made through this. */
+  meantFor(companyId: string): Api;
 }
 
 export function cacheKeyOf(name: RouteName, input?: unknown): CacheKey {
@@ -62,11 +64,13 @@ export function createApi(
   session: Session,
   cache: ReplyCache,
   newId: () => string,
+  companyId?: string,
 ): Api {
   async function call(name: RouteName, input?: unknown): Promise<unknown> {
     const token = session.get()?.token;
+    const meant = companyId ?? api.cached('getMe').get()?.data.company?.id;
     try {
-      return await connection.send(name, input, token);
+      return await connection.send(name, input, token, meant);
     } catch (error) {
       if (token && failedWith(error, 'unauthenticated')) {
         await session.restore();
@@ -76,7 +80,7 @@ export function createApi(
     }
   }
 
-  return {
+  const api = {
     call,
     writer: () => createWriter(call, newId),
     refresh: (name: RouteName, input?: unknown) =>
@@ -84,5 +88,7 @@ export function createApi(
     cached: (name: RouteName, input?: unknown) => cache.entry(cacheKeyOf(name, input)),
     amend: (name: RouteName, change: (reply: unknown) => unknown) =>
       cache.amend(cacheKeyOf(name), change),
+    meantFor: (id: string) => createApi(connection, session, cache, newId, id),
   } as Api;
+  return api;
 }

@@ -1,5 +1,6 @@
 import {
   APP_VERSION_HEADER,
+  COMPANY_HEADER,
   readReply,
   REFUSAL_STATUS,
   REPEAT_HEADER,
@@ -23,7 +24,12 @@ export type ConnectionState = 'online' | 'offline' | 'update_required';
 export interface Connection {
   state: Signal<ConnectionState>;
   /** Rejects only with an `ApiError`. */
-  send(name: RouteName, input: unknown, token: string | undefined): Promise<unknown>;
+  send(
+    name: RouteName,
+    input: unknown,
+    token: string | undefined,
+    companyId?: string,
+  ): Promise<unknown>;
 }
 
 const TIME_LIMIT = 10 * SECOND;
@@ -43,10 +49,12 @@ export function createConnection(device: Device, clock: ServerClock): Connection
     route: Route,
     input: unknown,
     token: string | undefined,
+    companyId: string | undefined,
     signal: AbortSignal,
   ): Promise<unknown> {
     const { path, ...request } = toHttpRequest(route, input as AnyInput, token);
     request.headers[APP_VERSION_HEADER] = device.appVersion;
+    if (companyId) request.headers[COMPANY_HEADER] = companyId;
     const response = await device.fetch(device.apiUrl + path, { ...request, signal });
 
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
@@ -67,7 +75,7 @@ export function createConnection(device: Device, clock: ServerClock): Connection
 
   return {
     state,
-    async send(name, input, token) {
+    async send(name, input, token, companyId) {
       const route: Route = routes[name];
       const attempt = new AbortController();
       const timer = setTimeout(
@@ -75,7 +83,7 @@ export function createConnection(device: Device, clock: ServerClock): Connection
         route.slow || route.download || route.upload ? LONG_TIME_LIMIT : TIME_LIMIT,
       );
       try {
-        const reply = await exchange(route, input, token, attempt.signal);
+        const reply = await exchange(route, input, token, companyId, attempt.signal);
         state.set('online');
         return reply;
       } catch (error) {

@@ -2,6 +2,7 @@ import type { Device, Signal } from '../device/ports';
 import { cacheKeyOf, createApi } from './api';
 import { createConnection, type ConnectionState } from './connection';
 import { createLanguageSetting, type LanguageSetting } from './language';
+import { bindCacheToMembership } from './membership';
 import { enqueue, stampNow, type Parts } from './parts';
 import { createPunchClock, type PunchClock } from './punch-clock';
 import { migrateKioskPunches } from './queue/migrate-kiosk-punches';
@@ -43,10 +44,11 @@ export function createClient(device: Device): Client {
   const session = createSession(device.secrets, cache);
   const connection = createConnection(device, clock);
   const api = createApi(connection, session, cache, device.randomUuid);
+  bindCacheToMembership(device, api, cache);
   const language = createLanguageSetting(device);
   const door = api.cached('checkInDisplay', { body: {} });
   // A kiosk's punches belong to its company, so that pairing it again loses none.
-  const queue = createQueue(device.storage, () => {
+  const queue = createQueue(device.storage, api.cached('getMe'), () => {
     const companyId = session.get() && door.get()?.data.company.id;
     return userIdOf(session) ?? (companyId ? `kiosk:${companyId}` : null);
   });
@@ -66,6 +68,7 @@ export function createClient(device: Device): Client {
     session.subscribe(() => session.get() ?? device.files.eraseCopies?.().catch(() => undefined));
     for (const owner of [session, door])
       owner.subscribe(() => void queue.reload().then(sender.flush));
+    api.cached('getMe').subscribe(() => void queue.reload());
     device.foreground.subscribe(() => void session.restore().then(sender.flush));
     connection.state.subscribe(() => connection.state.get() === 'online' && void sender.flush());
     device.storage.onChangeElsewhere?.((key) => void followOtherTab(key));

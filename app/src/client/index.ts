@@ -6,6 +6,7 @@ export { enqueue, stampNow } from './parts';
 export { knownShifts, openShiftOf } from './known-shifts';
 export { firstSpoken } from './language';
 export { canLocate } from './location-access';
+export { membershipKeyOf } from './membership';
 export type { Attempt } from './punch-clock';
 export { isPunch, type Entry, type Refused } from './queue/entries';
 export { isCorrectable } from './refusals';

@@ -20,6 +20,8 @@ interface Slot extends Store<Cached<unknown> | null> {
   restored: Promise<void>;
   fetchesBegun: number;
   fetchShown: number;
+  /** Fetches up to this one began before `keepOnly`. */
+  fetchOutdated: number;
 }
 
 /** Names a reply, and the schema that reads it back. */
@@ -41,6 +43,7 @@ function update(slot: Slot, { data, fetchedAt }: Cached<unknown>): void {
 /** The API's latest replies, kept on the device so that screens open at once and offline. */
 export class ReplyCache {
   private readonly slots = new Map<string, Slot>();
+  private erasing: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly storage: DurableStore,
@@ -57,6 +60,7 @@ export class ReplyCache {
     const slot = this.slot(key);
     const turn = ++slot.fetchesBegun;
     const data = await fetch();
+    if (turn <= slot.fetchOutdated) return this.refresh(key, fetch);
     // A slow reply must not replace a newer one, nor come back after the cache was cleared.
     if (turn > slot.fetchShown) await this.show(slot, turn, { data, fetchedAt: this.now() });
     return data;
@@ -79,15 +83,30 @@ export class ReplyCache {
     if (stored && slot.fetchShown === shown) update(slot, stored);
   }
 
+  /** Erases every other reply. One that is on its way is asked for again, since a screen waits for it. */
+  keepOnly({ path }: CacheKey): Promise<void> {
+    const others = [...this.slots.values()].filter(({ key }) => key.path !== path);
+    for (const slot of others) slot.fetchOutdated = slot.fetchesBegun;
+    return this.erase(others, PREFIX + path);
+  }
+
   clear(): Promise<void> {
-    for (const slot of this.slots.values()) {
+    return this.erase([...this.slots.values()]);
+  }
+
+  private erase(slots: Slot[], keptKey?: string): Promise<void> {
+    for (const slot of slots) {
       slot.fetchShown = ++slot.fetchesBegun;
       slot.set(null);
     }
-    return this.storage.exclusively(PREFIX, async () => {
-      const keys = (await this.storage.keys()).filter((key) => key.startsWith(PREFIX));
+    const erased = this.storage.exclusively(PREFIX, async () => {
+      const keys = (await this.storage.keys()).filter(
+        (key) => key.startsWith(PREFIX) && key !== keptKey,
+      );
       await Promise.all(keys.map((key) => this.storage.remove(key)));
     });
+    this.erasing = erased.catch(() => undefined);
+    return erased;
   }
 
   /** Another version of the app may have stored it. What today's contract does not accept is dropped. */
@@ -100,15 +119,19 @@ export class ReplyCache {
   private slot(key: CacheKey): Slot {
     const known = this.slots.get(key.path);
     if (known) return known;
-    const restored = this.read(key).then((stored) => {
-      if (slot.fetchShown === 0) slot.set(stored);
-    });
+    // A screen that opens meanwhile must not read back what is being erased.
+    const restored = this.erasing
+      .then(() => this.read(key))
+      .then((stored) => {
+        if (slot.fetchShown === 0) slot.set(stored);
+      });
     const slot: Slot = {
       ...createStore<Cached<unknown> | null>(null),
       key,
       restored,
       fetchesBegun: 0,
       fetchShown: 0,
+      fetchOutdated: 0,
     };
     this.slots.set(key.path, slot);
     return slot;

@@ -3,6 +3,7 @@ import { MINUTE } from '@attendance/domain/calendar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { membershipKeyOf } from '../client';
 import { createFormat, FormatContext, type Format } from '../i18n';
 import {
   MeContext,
@@ -52,7 +53,7 @@ export function Root(): ReactNode {
             >
               {audience !== 'display' && <ConnectionBanner canPunch={Boolean(me?.membership)} />}
               {audience ? (
-                <Navigation key={audience} audience={audience} />
+                <Navigation key={me ? membershipKeyOf(me) : audience} audience={audience} />
               ) : (
                 <View style={{ padding: GUTTER }}>
                   <Pending query={meQuery} />

@@ -10,6 +10,11 @@ export interface Stamp {
   at: Instant;
   /** The same moment by the server's clock, as near as the device knew. It is shown, never sent. */
   happenedAt: Instant;
+  /**
+   * The only company in which it may count. The queue fills it in, except on what belongs to the
+   * account or to a kiosk. Null where an entry without one was found after its owner had left.
+   */
+  company?: { id: string; name: string } | null;
 }
 
 export type QueuedPunch = Stamp &
@@ -36,7 +41,7 @@ export interface Refused extends Stamp {
   reason: FailureCode;
 }
 
-/** Stored as JSON. A change of shape needs a new version in the key, and a move from the old key. */
+/** Stored as JSON. A change that old entries do not fit needs a new version in the key, and a move. */
 export interface QueueContents {
   /** Oldest first. */
   waiting: Entry[];
@@ -51,6 +56,13 @@ export function isPunch(entry: Entry): entry is QueuedPunch {
 
 /** Keeps neither the fix nor the code. */
 export function toRefused(entry: Entry, reason: FailureCode): Refused {
-  const { id, at, happenedAt } = entry;
-  return { id, kind: entry.kind === 'kiosk' ? entry.punch : entry.kind, at, happenedAt, reason };
+  const { id, at, happenedAt, company } = entry;
+  return {
+    id,
+    kind: entry.kind === 'kiosk' ? entry.punch : entry.kind,
+    at,
+    happenedAt,
+    company,
+    reason,
+  };
 }

@@ -1,19 +1,23 @@
+import type { Me } from '@attendance/contract';
+import isEqual from 'fast-deep-equal';
 import type { DurableStore, Signal } from '../../device/ports';
 import type { FailureCode } from '../api-error';
+import type { CacheEntry } from '../reply-cache';
 import { createStore } from '../store';
 import { readJson } from '../stored-json';
+import { bindToCompany, sortByCompany, type SortedContents } from './by-company';
 import { queueKeyOf, toRefused, type Entry, type QueueContents } from './entries';
 
-interface QueueView extends QueueContents {
+interface Owned {
   /** Whose it is. Null until it has been read. */
   ownerId: string | null;
 }
 
 /** The device has one for each account, and for each company whose kiosk it has been. As a signal, it is the one in use. */
-export interface Queue extends Signal<QueueView> {
+export interface Queue extends Signal<SortedContents & Owned> {
   currentOwnerId(): string | null;
-  /** Reads what is stored, which another tab may have changed. */
-  reload(): Promise<QueueView>;
+  /** Reads all that is stored, for any company, which another tab may have changed. */
+  reload(): Promise<QueueContents & Owned>;
   /** Resolves once the change would survive the app being killed. */
   change(ownerId: string, edit: (contents: QueueContents) => Partial<QueueContents>): Promise<void>;
   /** With a refusal, the entry moves to the refused ones, unless the queue was erased meanwhile. */
@@ -24,35 +28,60 @@ export interface Queue extends Signal<QueueView> {
 const LOCK = 'queue';
 const EMPTY: QueueContents = { waiting: [], refused: [] };
 
-export function createQueue(storage: DurableStore, currentOwnerId: () => string | null): Queue {
-  const view = createStore<QueueView>({ ...EMPTY, ownerId: null });
+export function createQueue(
+  storage: DurableStore,
+  me: CacheEntry<Me>,
+  currentOwnerId: () => string | null,
+): Queue {
+  let latest: QueueContents & Owned = { ...EMPTY, ownerId: null };
+  const view = createStore<SortedContents & Owned>({ ...latest, leftBehind: [] });
 
-  async function read(ownerId: string): Promise<QueueContents> {
-    return (await readJson<QueueContents>(storage, queueKeyOf(ownerId))) ?? EMPTY;
+  function accountOf(ownerId: string | null): Me | undefined {
+    const account = me.get()?.data;
+    return account?.id === ownerId ? account : undefined;
   }
 
-  async function show(): Promise<QueueView> {
+  async function write(ownerId: string, contents: QueueContents): Promise<void> {
+    if (contents.waiting.length + contents.refused.length === 0)
+      await storage.remove(queueKeyOf(ownerId));
+    else await storage.set(queueKeyOf(ownerId), JSON.stringify(contents));
+  }
+
+  /** Format 1 named no company, so its entries get the first one that the device knows of. */
+  async function read(ownerId: string): Promise<QueueContents> {
+    const stored = (await readJson<QueueContents>(storage, queueKeyOf(ownerId))) ?? EMPTY;
+    const bound = bindToCompany(stored, accountOf(ownerId));
+    // A full disk must not keep them from being sent.
+    if (!isEqual(bound, stored)) await write(ownerId, bound).catch(() => undefined);
+    return bound;
+  }
+
+  function show(): void {
+    const { ownerId } = latest;
+    const sorted = { ...sortByCompany(latest, accountOf(ownerId)), ownerId };
+    if (!isEqual(sorted, view.get())) view.set(sorted);
+  }
+  me.subscribe(show);
+
+  async function load(): Promise<QueueContents & Owned> {
     const ownerId = currentOwnerId();
-    const latest = { ...(ownerId ? await read(ownerId) : EMPTY), ownerId };
-    if (JSON.stringify(latest) !== JSON.stringify(view.get())) view.set(latest);
+    latest = { ...(ownerId ? await read(ownerId) : EMPTY), ownerId };
+    show();
     return latest;
   }
 
   const change: Queue['change'] = (ownerId, edit) =>
     storage.exclusively(LOCK, async () => {
       const before = await read(ownerId);
-      const after = { ...before, ...edit(before) };
-      if (after.waiting.length + after.refused.length === 0)
-        await storage.remove(queueKeyOf(ownerId));
-      else await storage.set(queueKeyOf(ownerId), JSON.stringify(after));
-      await show();
+      await write(ownerId, bindToCompany({ ...before, ...edit(before) }, accountOf(ownerId)));
+      await load();
     });
 
   return {
     currentOwnerId,
     get: view.get,
     subscribe: view.subscribe,
-    reload: () => storage.exclusively(LOCK, show),
+    reload: () => storage.exclusively(LOCK, load),
     change,
     remove: (ownerId, entry, refusal) =>
       change(ownerId, ({ waiting, refused }) => {

@@ -33,7 +33,7 @@ export function createSender(device: Device, api: Api, queue: Queue): Sender {
 
   async function verdictOn(entry: Entry): Promise<FailureCode | null> {
     try {
-      await deliver(api, entry, device.now());
+      await deliver(entry.company ? api.meantFor(entry.company.id) : api, entry, device.now());
       return null;
     } catch (error) {
       if (isRefusal(error) || (entry.kind === 'kiosk' && isAboutThePerson(error)))
