@@ -131,16 +131,16 @@ describe('a month with overtime, a night, a raise, leave and sickness', () => {
       ofSheet(Summary.slice(0, -1)),
       ofSheet(Summary.slice(-1)),
       ofSheet(Days),
-      [2, 3, 4].map((cell) => sum(printed, cell)),
     ])
       expect(totals).toEqual(['25.33', '4.33', '760.06']);
+    expect(printed).toContainEqual(['Total', '', '25:20', '4:20', '760.06']);
   });
 
   it("prints an employee's own timesheet in their language, and nobody else's", async () => {
     const { employee, manager } = workplace;
     await employee.call('updateMe', { body: { language: 'tr' } });
     const file = await employee.call('printTimesheet', MARCH);
-    expect(printedRowsOf(file)).toContainEqual(['Toplam', '', '25,33', '4,33', '760,06']);
+    expect(printedRowsOf(file)).toContainEqual(['Toplam', '', '25:20', '4:20', '760,06']);
     expect(textOf(file)).toContain('22:00–02:00<sup>+1</sup>');
     expect(textOf(file)).toContain('Çalışanın imzası');
 
@@ -170,8 +170,8 @@ it('leaves pay empty, never 0.00, where the rate is missing', async () => {
   expect(printedRowsOf(await manager.call('printTimesheets', MARCH))).toContainEqual([
     'Total',
     'Rate missing',
-    '1.00',
-    '1.00',
+    '1:00',
+    '1:00',
     '',
   ]);
 });

@@ -40,6 +40,9 @@ export const lockChanges = mysqlTable(
     through: localDate(),
     /** Of the names in the files of the days that it locked. The first locks had the English one. */
     alphabet: keyword().notNull().default('en'),
+    /** As they were then, for the same files. */
+    companyName: unicode({ length: 80 }),
+    zoneNames: json().$type<Record<string, string>>(),
   },
   (table) => [keyedBy(table.companyId, table.id)],
 );

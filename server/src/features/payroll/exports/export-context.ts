@@ -6,6 +6,8 @@ import { readCompany, users, type CompanyRow } from '#db';
 import type { MemberCaller } from '../../../callers';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
+import { zoneNamesOf } from '../../company/zones';
+import { lockOfPeriod } from '../figures';
 import { en, type ExportStrings } from './strings/en';
 import { tr } from './strings/tr';
 
@@ -13,7 +15,9 @@ const STRINGS: Record<Language, ExportStrings> = { en, tr };
 
 /** What a file for people to read is about, and the language that it speaks. */
 export interface ExportContext {
+  /** For a locked period, it and its zones have the names that they were locked with. */
   company: CompanyRow;
+  zoneNames: ReadonlyMap<string | null, string>;
   range: DateRange;
   wallClock: WallClock;
   language: Language;
@@ -30,9 +34,14 @@ export async function exportContextFor(
   const account = found(await services.db.select().from(users).where(eq(users.id, caller.userId)));
   const language = query.language ?? account.language;
   const strings = STRINGS[language];
+  const range = rangeOf(query);
+  const lock = await lockOfPeriod(services.db, company, range);
   return {
-    company,
-    range: rangeOf(query),
+    company: { ...company, name: lock?.companyName ?? company.name },
+    zoneNames: lock?.zoneNames
+      ? new Map(Object.entries(lock.zoneNames))
+      : await zoneNamesOf(services.db, company.id),
+    range,
     wallClock: wallClockOf(company.timeZone),
     language,
     strings,

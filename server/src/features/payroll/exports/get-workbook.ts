@@ -24,7 +24,7 @@ export const getWorkbook: UseCase<'getWorkbook'> = async (services, { caller, qu
   const workbook = writeWorkbook([
     summarySheet(context, people),
     daysSheet(context, days),
-    await shiftsSheet(services.db, context),
+    shiftsSheet(services.db, context),
   ]);
   return {
     name: `attendance-${namePeriod(range)}.xlsx`,

@@ -1,8 +1,7 @@
-import { monthPartsOf, type DateRange, type LocalDate } from '@attendance/domain/calendar';
-import { and, desc, eq, gte, isNull, lt, or } from 'drizzle-orm';
+import { monthPartsOf, type DateRange } from '@attendance/domain/calendar';
+import { and, eq } from 'drizzle-orm';
 import {
   inList,
-  lockChanges,
   lockedFigures,
   members,
   prepared,
@@ -12,6 +11,7 @@ import {
 } from '#db';
 import { sortByName } from '../../company/memberships';
 import { lockedPartOf } from '../../company/profile';
+import { lockOfPeriod } from './lock-of-period';
 import { storedDuring } from './locked-days';
 import type { ListedMember } from './member-figures';
 
@@ -45,22 +45,6 @@ export async function readRoster(
       if (isWhollyLocked || !roster.has(member.id)) roster.set(member.id, member);
     }
   }
-  const alphabet = isWhollyLocked ? await alphabetOfLock(db, company.id, range.to) : undefined;
-  return sortByName([...roster.values()], alphabet);
-}
-
-async function alphabetOfLock(
-  db: Queryable,
-  companyId: string,
-  date: LocalDate,
-): Promise<string | undefined> {
-  const { previousThrough, through, alphabet } = lockChanges;
-  const lockedIt = and(or(isNull(previousThrough), lt(previousThrough, date)), gte(through, date));
-  const [latest] = await db
-    .select({ alphabet })
-    .from(lockChanges)
-    .where(and(eq(lockChanges.companyId, companyId), lockedIt))
-    .orderBy(desc(lockChanges.id))
-    .limit(1);
-  return latest?.alphabet;
+  const lock = await lockOfPeriod(db, company, range);
+  return sortByName([...roster.values()], lock?.alphabet);
 }

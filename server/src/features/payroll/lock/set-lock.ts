@@ -2,6 +2,7 @@ import { ALPHABET } from '@attendance/domain/typed';
 import { eq } from 'drizzle-orm';
 import { companies, lockChanges, lockCompany, newId } from '#db';
 import type { UseCase } from '../../../feature';
+import { zoneNamesOf } from '../../company/zones';
 import { nextRevision, writeOnce } from '../../identity/writes';
 import { lockDays } from './lock-days';
 import { unlockNightsAfter } from './locked-nights';
@@ -31,6 +32,8 @@ export const setLock: UseCase<'setLock'> = async (services, request) => {
       previousThrough,
       through,
       alphabet: ALPHABET,
+      companyName: company.name,
+      zoneNames: Object.fromEntries(await zoneNamesOf(tx, companyId)),
     });
   });
   return { through };

@@ -1,10 +1,13 @@
 import { datesIn, daysBetween, type Instant, type LocalDate } from '@attendance/domain/calendar';
-import { toHours } from '@attendance/domain/money';
 import type { PayShift, Totals } from '@attendance/domain/pay';
 import escapeHtml from 'escape-html';
 import type { DayFigures, MemberFigures } from '../../figures';
 import { calculationOf, notesOn } from '../describe-day';
 import type { ExportContext } from '../export-context';
+
+/** Rows of 8:20 add up to their total, where rows of 8.33 would not. */
+const duration = (minutes: number): string =>
+  `<td class="figure">${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}</td>`;
 
 /** Draws one person's page. Whatever a user typed passes through `escapeHtml`. */
 export function timesheetRenderer(
@@ -26,7 +29,7 @@ export function timesheetRenderer(
   const figure = (decimal: string | null): string =>
     `<td class="figure">${decimal === null ? '' : twoPlaces.format(decimal as `${number}`)}</td>`;
   const figures = ({ workedMinutes, overtimeMinutes, pay }: Totals): string =>
-    [toHours(workedMinutes), toHours(overtimeMinutes), pay].map(figure).join('');
+    duration(workedMinutes) + duration(overtimeMinutes) + figure(pay);
 
   /** A time on another date is marked as a flight's arrival is. */
   function time(instant: Instant | null, date: LocalDate): string {

@@ -1,6 +1,5 @@
 import { floorToMinute, MINUTE, type Instant } from '@attendance/domain/calendar';
 import type { Queryable, ShiftRow } from '#db';
-import { zoneNamesOf } from '../../../company/zones';
 import { figuresOf, type MemberFigures } from '../../figures';
 import type { ExportContext } from '../export-context';
 import { renderEach } from '../stream-file';
@@ -11,12 +10,8 @@ interface ShiftLine extends PersonRow {
   shift: ShiftRow;
 }
 
-export async function shiftsSheet(
-  db: Queryable,
-  context: ExportContext,
-): Promise<Sheet<ShiftLine>> {
-  const { company, range, wallClock, strings } = context;
-  const zoneNames = await zoneNamesOf(db, company.id);
+export function shiftsSheet(db: Queryable, context: ExportContext): Sheet<ShiftLine> {
+  const { company, range, wallClock, strings, zoneNames } = context;
 
   const onTheWall = (instant: Instant | null): number | null =>
     instant && floorToMinute(instant) + wallClock.offsetMinutesAt(instant) * MINUTE;

@@ -38,7 +38,7 @@ export const en = {
   locked: 'Locked for payroll',
   unlocked: 'Not locked: figures may still change',
   howPayIsFound:
-    'Each line of overtime pay is rounded to two places. Ordinary wages are not included.',
+    'Times are in hours and minutes. Each line of overtime pay is rounded to two places. Ordinary wages are not included.',
   employeeSignature: "Employee's signature and date",
   managerSignature: "Manager's signature and date",
   absences: { leave: 'Leave', sick: 'Sick' } satisfies Record<AbsenceKind, string>,

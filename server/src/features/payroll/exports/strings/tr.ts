@@ -36,7 +36,7 @@ export const tr: ExportStrings = {
   locked: 'Bordro için kilitlendi',
   unlocked: 'Kilitlenmedi: rakamlar değişebilir',
   howPayIsFound:
-    'Fazla mesai ücretinin her satırı iki ondalığa yuvarlanır. Normal mesai ücreti dahil değildir.',
+    'Süreler saat ve dakika olarak yazılmıştır. Fazla mesai ücretinin her satırı iki ondalığa yuvarlanır. Normal mesai ücreti dahil değildir.',
   employeeSignature: 'Çalışanın imzası ve tarih',
   managerSignature: 'Yöneticinin imzası ve tarih',
   absences: { leave: 'İzinli', sick: 'Raporlu' },
