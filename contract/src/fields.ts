@@ -33,6 +33,9 @@ const anyInstant = z
 const text = (maxLength: number): z.ZodString =>
   z.string().trim().normalize().min(1).max(maxLength);
 
+/** Marks the fields of a reply that are null for a caller who may not see that pay. */
+export const MONEY_MARK = 'x-money';
+
 /** The kinds of value that routes are made of. */
 export const field = {
   id: z.string().regex(/^[\w-]{1,64}$/, 'Not an id'),
@@ -49,8 +52,13 @@ export const field = {
   weekday: z.int().min(0).max(6),
   /** In a reply. One that a device stored without it reads as 0, which is older than any. */
   revision: z.int().default(0),
-  /** An amount in a reply. */
-  money: z.string().regex(/^-?\d+\.\d\d$/),
+  /** An amount in a reply. Make it nullable wherever a caller may see the hours and not the pay. */
+  money: z
+    .string()
+    .regex(/^-?\d+\.\d\d$/)
+    .meta({ [MONEY_MARK]: true }),
+  /** A wage in a reply, which may have more places, and is kept from the same callers. */
+  rate: z.string().meta({ [MONEY_MARK]: true }),
   email: z
     .string()
     .trim()

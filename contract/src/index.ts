@@ -5,6 +5,7 @@ export * from './lists';
 export * from './membership';
 export * from './openapi';
 export * from './period';
+export * from './permissions';
 export * from './problem';
 export * from './route';
 export * from './wire';

@@ -1,4 +1,4 @@
-export const ROLES = ['manager', 'employee'] as const;
+export const ROLES = ['manager', 'employee', 'supervisor', 'accountant'] as const;
 export const MEMBER_STATUSES = ['active', 'removed'] as const;
 
 export type Role = (typeof ROLES)[number];

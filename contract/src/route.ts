@@ -1,7 +1,11 @@
 import type { z } from 'zod';
+import type { Permission } from './permissions';
 
-/** Who may call a route. A manager is a member, and a member is a user; a display is neither. */
-export type Access = 'anyone' | 'user' | 'member' | 'manager' | 'display';
+/**
+ * Who may call a route: a permission, or else `member` for what anyone in a company does for
+ * themselves alone. A member is a user, and a display is neither.
+ */
+export type Access = 'anyone' | 'user' | 'display' | 'member' | Permission;
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

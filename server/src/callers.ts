@@ -1,4 +1,4 @@
-import type { Role } from '@attendance/contract';
+import type { Permission, Role, Scope } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 
 export interface MemberKey {
@@ -12,8 +12,20 @@ export interface UserCaller {
   sessionExpiresAt: Instant;
 }
 
+/** The members whom a call lists, counts or adds up. */
+export interface Reach {
+  companyId: string;
+  /** Left out, like `memberIds`, for the whole company. */
+  teamIds?: string[];
+  memberIds?: string[];
+}
+
 export interface MemberCaller extends UserCaller, MemberKey {
+  /** For `may`. A use case asks for a permission, and never for a role. */
   role: Role;
+  /** That of the route's permission. */
+  scope: Scope;
+  reach: Reach;
 }
 
 export interface DisplayCaller {
@@ -22,10 +34,14 @@ export interface DisplayCaller {
 }
 
 /** What a use case knows of its caller, by its route's access. */
-export interface Callers {
+export interface Callers extends Record<Permission, MemberCaller> {
   anyone: null;
   user: UserCaller;
   member: MemberCaller;
-  manager: MemberCaller;
+
   display: DisplayCaller;
+}
+
+export function hasRole(caller: Callers[keyof Callers]): caller is MemberCaller {
+  return caller !== null && 'role' in caller;
 }

@@ -8,7 +8,7 @@ import { pairDisplay } from '../support/door';
 import { sampleInput } from '../support/samples';
 import { serverForFile } from '../support/server-for-file';
 import { openWorkplace } from '../support/workplace';
-import { WHO_MAY_CALL } from './who-may-call';
+import { REACHES, WHO_MAY_CALL } from './who-may-call';
 
 const server = await serverForFile();
 const idsIn = (text) => text.match(/\b[0-9A-Z]{26}\b/g) ?? [];
@@ -52,8 +52,8 @@ it.each(expected.filter(([, access]) => access !== 'anyone'))(
     expect(await statusFor(new ApiCaller(server.url, 'made-up'))).toBe(401);
     expect(await statusFor(revoked)).toBe(401);
     if (access !== 'user') expect(await statusFor(removed)).toBe(403);
-    if (access === 'manager' || access === 'display')
-      expect(await statusFor(workplace.employee)).toBe(403);
+    const isForEmployees = access === 'user' || REACHES[access]?.employee;
+    if (!isForEmployees) expect(await statusFor(workplace.employee)).toBe(403);
     expect(await statusFor(access === 'display' ? workplace.manager : display)).toBe(403);
 
     const toRival = await (access === 'display' ? await kioskOf(rival) : rival.manager).send(
@@ -65,7 +65,7 @@ it.each(expected.filter(([, access]) => access !== 'anyone'))(
     expect(await dumpDatabase(server.db, workplace.company.id)).toBe(before);
 
     if (access === 'user') expect(await statusFor(removed)).not.toBe(403);
-    const admitted = { manager: workplace.manager, display }[access] ?? workplace.employee;
+    const admitted = { display }[access] ?? workplace[isForEmployees ? 'employee' : 'manager'];
     expect(await statusFor(admitted)).toBeOneOf(ADMITTED);
   },
 );

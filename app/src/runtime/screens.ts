@@ -1,4 +1,4 @@
-import type { Role } from '@attendance/contract';
+import { scopeOf, type Access, type Role } from '@attendance/contract';
 import type { ComponentType } from 'react';
 import type { Translated } from '../i18n';
 import type { Glyph } from '../ui';
@@ -12,13 +12,23 @@ export type ScreenName = keyof ScreenParams;
 /** A visitor is signed out, and a newcomer is signed in but in no company. */
 export type Audience = 'visitor' | 'newcomer' | Role | 'display';
 
-export const MEMBERS: Audience[] = ['employee', 'manager'];
-export const SIGNED_IN: Audience[] = ['newcomer', ...MEMBERS];
+/** Who may open a screen, in the words that routes use. */
+export type ScreenAccess = Access | 'visitor' | 'newcomer';
+
+export function admits(access: ScreenAccess, audience: Audience): boolean {
+  if (access === 'visitor' || access === 'newcomer' || access === 'display')
+    return access === audience;
+  if (audience === 'display') return false;
+  if (access === 'anyone') return true;
+  if (audience === 'visitor') return false;
+  if (access === 'user') return true;
+  return audience !== 'newcomer' && (access === 'member' || Boolean(scopeOf(audience, access)));
+}
 
 export interface ScreenDefinition {
   /** Its link, such as `team/:memberId`. Other parameters travel in the query, so all are strings. */
   path: string;
-  audiences: Audience[];
+  access: ScreenAccess;
   component: ComponentType;
   /** For a screen that is a tab. */
   tab?: { icon: Glyph; label: Translated<string>; useBadge?: () => number };
@@ -35,9 +45,9 @@ export interface AppFeature {
 /** A screen whose code is loaded when it is first opened. */
 export function screenAt(
   path: string,
-  audiences: Audience[],
+  access: ScreenAccess,
   load: () => Promise<{ default: ComponentType }>,
   options?: Pick<ScreenDefinition, 'tab' | 'fullScreen'>,
 ): ScreenDefinition {
-  return { path, audiences, component: lazyScreen(load), ...options };
+  return { path, access, component: lazyScreen(load), ...options };
 }

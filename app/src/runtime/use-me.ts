@@ -1,4 +1,4 @@
-import type { Company, Me } from '@attendance/contract';
+import { may, type Company, type Me, type Permission } from '@attendance/contract';
 import { createContext, useContext } from 'react';
 
 export const MeContext = createContext<Me | null>(null);
@@ -10,9 +10,23 @@ export function useMe(): Me {
   return me;
 }
 
+interface Membership {
+  memberId: string;
+  company: Company;
+
+  /** With a member's id: whether the reader may do it to that member, who may be themselves. */
+  may: (permission: Permission, about?: string) => boolean;
+}
+
 /** For screens that only a company's members can open. */
-export function useMembership(): { memberId: string; isManager: boolean; company: Company } {
+export function useMembership(): Membership {
   const { membership, company } = useMe();
   if (!membership || !company) throw new Error('This screen needs a member');
-  return { memberId: membership.id, isManager: membership.role === 'manager', company };
+  const { id: memberId, role } = membership;
+  return {
+    memberId,
+    company,
+
+    may: (permission, about) => may({ role, memberId }, permission, about),
+  };
 }

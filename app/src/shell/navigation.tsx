@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo, useState, type ReactNode } from 'react';
-import { GoContext, MEMBERS, useDevice, type Audience } from '../runtime';
+import { admits, GoContext, useDevice, type Audience } from '../runtime';
 import { useColors } from '../ui';
 import { createGo } from './create-go';
 import * as features from './features';
@@ -51,7 +51,7 @@ export const Navigation = memo(function Navigation({
         <ScreenStack screens={screens} />
       </NavigationContainer>
       {isReady &&
-        MEMBERS.includes(audience) &&
+        admits('member', audience) &&
         Object.values(features).map(
           ({ Companion }, index) => Companion && <Companion key={index} />,
         )}

@@ -1,4 +1,4 @@
-import type { Audience, ScreenDefinition, ScreenName } from '../runtime';
+import { admits, type Audience, type ScreenDefinition, type ScreenName } from '../runtime';
 import * as features from './features';
 
 export interface NamedScreen extends ScreenDefinition {
@@ -19,6 +19,8 @@ const HOME_SCREENS: Record<Audience, ScreenName[]> = {
   visitor: ['SignIn'],
   newcomer: ['Welcome'],
   employee: ['Today', 'Scan', 'Month', 'Messages', 'Settings'],
+  supervisor: ['Today', 'Scan', 'Month', 'Live', 'Messages', 'Settings'],
+  accountant: ['Reports', 'Messages', 'Settings'],
   manager: ['Live', 'Team', 'Setup', 'Reports', 'Inbox', 'Settings'],
   display: ['Door'],
 };
@@ -27,7 +29,7 @@ export function screenMapFor(audience: Audience): ScreenMap {
   const screens = Object.values(features)
     .flatMap((feature) => Object.entries(feature.screens))
     .map(([name, screen]) => ({ name, ...screen }))
-    .filter((screen) => screen.audiences.includes(audience));
+    .filter((screen) => admits(screen.access, audience));
   const home = HOME_SCREENS[audience].flatMap((name) =>
     screens.filter((screen) => screen.name === name),
   );

@@ -1,8 +1,9 @@
-import type { Access } from '@attendance/contract';
+import { scopeOf, type Access } from '@attendance/contract';
 import type { Callers } from '../callers';
 import { findSession } from '../features/identity/sign-in';
 import { findDisplay } from '../features/clock/displays';
 import { findActiveMembership } from '../features/company/memberships';
+import { reachOf } from '../features/company/teams';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 
@@ -23,9 +24,11 @@ export async function admitCaller(
     throw new Refusal(display ? 'forbidden' : 'unauthenticated');
   }
   if (access === 'user') return user;
+  if (access === 'display') throw new Refusal('forbidden');
 
   const membership = await findActiveMembership(services, user.userId);
-  if (membership && (access === 'member' || access === membership.role))
-    return Object.assign({}, user, membership);
-  throw new Refusal('forbidden');
+  const scope = membership && (access === 'member' ? 'own' : scopeOf(membership.role, access));
+  if (!scope) throw new Refusal('forbidden');
+  const reach = await reachOf(services.db, membership, scope);
+  return Object.assign({ scope, reach }, user, membership);
 }

@@ -9,14 +9,16 @@ import {
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { Callers } from '../callers';
+import { hasRole, type Callers, type MemberCaller } from '../callers';
 import type { AnyUseCase, FileReply } from '../feature';
 import type { HttpSettings } from '../process/settings';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { acceptBodies, MAX_JSON_BYTES } from './accept-bodies';
 import { admitCaller } from './admit-caller';
+import { blankMoney } from './blank-money';
 import { compiled } from './compiled';
+import { confineCaller } from './confine-caller';
 import { limitForEachCaller, limitForRoute } from './limit-rates';
 import { parseInput } from './parse-input';
 
@@ -28,7 +30,7 @@ interface ApiOptions {
   useCases: ReadonlyMap<string, AnyUseCase>;
 }
 
-/** The one pipeline of every route: admit the caller, validate, run the use case, filter the reply. */
+/** The one pipeline of every route: admit the caller, validate, confine, run the use case, filter the reply. */
 export async function serveApi(
   api: FastifyInstance,
   { services, settings, useCases }: ApiOptions,
@@ -70,11 +72,14 @@ export async function serveApi(
         );
       },
       handler: async (request, reply) => {
-        const caller = request.getDecorator<Callers[Access]>('caller');
-        const input = { ...parseInput(route, request), caller };
-        const result = await answer(services, input);
+        const admitted = request.getDecorator<Callers[Access]>('caller');
+        const input = parseInput(route, request);
+        const member = hasRole(admitted)
+          ? await confineCaller(services.db, admitted, route, input)
+          : undefined;
+        const result = await answer(services, { ...input, caller: member ?? admitted });
         if (input.write?.isRepeat) reply.header(REPEAT_HEADER, 'true');
-        return sendResult(reply, route, result);
+        return sendResult(reply, route, result, member);
       },
     });
   }
@@ -86,8 +91,16 @@ function isOutdated({ headers }: FastifyRequest, minVersion: string): boolean {
   return typeof version === 'string' && versionOrder.compare(version, minVersion) < 0;
 }
 
-function sendResult(reply: FastifyReply, route: Route, result: unknown): FastifyReply {
-  if (route.reply) return reply.send(compiled(route.reply).parse(result));
+function sendResult(
+  reply: FastifyReply,
+  route: Route,
+  result: unknown,
+  member?: MemberCaller,
+): FastifyReply {
+  if (route.reply) {
+    const listed = compiled(route.reply).parse(result);
+    return reply.send(member ? blankMoney(member, route.reply, listed) : listed);
+  }
   if (!route.download) return reply.status(204).send();
   const { name, content } = result as FileReply;
   return reply

@@ -33,7 +33,7 @@ export const attendanceRoutes = defineRoutes({
     method: 'GET',
     path: '/attendance',
     summary: "Each employee's late arrivals, early leaves, absences, leave and sick days",
-    access: 'manager',
+    access: 'reports.read',
     slow: true,
     query: periodQuery,
     reply: listOf(attendanceRow),
@@ -42,7 +42,7 @@ export const attendanceRoutes = defineRoutes({
     method: 'GET',
     path: '/attendance/weekly-forecast',
     summary: "Who will pass a weekly overtime threshold if they work this week's remaining hours",
-    access: 'manager',
+    access: 'live.read',
     reply: listOf(weeklyForecast),
   },
 });

@@ -30,7 +30,7 @@ export const shiftsRoutes = defineRoutes({
     method: 'GET',
     path: '/shifts',
     summary: "One member's shifts that overlap a period, oldest first, without voided ones",
-    access: 'member',
+    access: 'timesheets.read',
     query: memberPeriodQuery,
     reply: listOf(shiftSchema),
   },

@@ -57,7 +57,7 @@ export const profileRoutes = defineRoutes({
     method: 'PATCH',
     path: '/company',
     summary: 'Change the company; its time zone and currency are fixed once it has shifts',
-    access: 'manager',
+    access: 'company.manage',
     once: 'change',
     revises: 'the company',
     body: companyDetails

@@ -31,7 +31,7 @@ export const liveRoutes = defineRoutes({
     method: 'GET',
     path: '/presence',
     summary: 'Who is on shift in each zone, and who is on a break, has not arrived or is away',
-    access: 'manager',
+    access: 'live.read',
     reply: z.object({
       /** Every zone in use, any other with someone in it, and with a null id "No zone". */
       zones: z.array(

@@ -6,7 +6,7 @@ export const setupRoutes = defineRoutes({
     method: 'GET',
     path: '/setup',
     summary: 'How far the company has been set up',
-    access: 'manager',
+    access: 'company.manage',
     reply: z.object({
       zones: z.int(),
       hasSchedule: z.boolean(),

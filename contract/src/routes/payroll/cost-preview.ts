@@ -56,7 +56,7 @@ export const costPreviewRoutes = defineRoutes({
     method: 'POST',
     path: '/cost-preview',
     summary: 'What a change of rate, schedule, holidays or rules would do to pay; nothing is saved',
-    access: 'manager',
+    access: 'pay.manage',
     slow: true,
     body: proposedChangeSchema,
     reply: z.object({

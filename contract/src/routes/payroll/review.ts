@@ -63,7 +63,7 @@ export const reviewRoutes = defineRoutes({
     method: 'GET',
     path: '/review',
     summary: 'What needs a decision, oldest first, each with its likely fix and what that costs',
-    access: 'manager',
+    access: 'shifts.review',
     reply: z.object({
       items: z.array(reviewItem),
       hasMore: z.boolean(),
@@ -77,14 +77,14 @@ export const reviewRoutes = defineRoutes({
     method: 'GET',
     path: '/review/counts',
     summary: 'How many items of each kind the review list has',
-    access: 'manager',
+    access: 'shifts.review',
     reply: counts,
   },
   acceptShifts: {
     method: 'POST',
     path: '/review/accept',
     summary: 'Review flagged shifts as they stand, leaving any that is open or earns overtime',
-    access: 'manager',
+    access: 'shifts.review',
     body: z.object({
       shiftIds: z.array(field.id).min(1).max(MAX_REVIEW_ITEMS),
       revisions: z
@@ -99,7 +99,7 @@ export const reviewRoutes = defineRoutes({
     method: 'POST',
     path: '/review/refused-punches/:id/dismiss',
     summary: 'Take a refused punch off the list without changing any hours',
-    access: 'manager',
+    access: 'shifts.review',
     params: idParams,
   },
 });

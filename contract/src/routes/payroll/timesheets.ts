@@ -32,7 +32,7 @@ const timesheetDay = totalsSchema.extend({
   date: field.date,
   scheduledMinutes: z.int(),
   ordinaryMinutes: z.int(),
-  hourlyRate: z.string().nullable(),
+  hourlyRate: field.rate.nullable(),
   /** Each amount is minutes × the day's rate × the rule's multiplier ÷ 60. */
   lines: z.array(
     z.object({ rule: payRuleSchema, minutes: z.int(), amount: field.money.nullable() }),
@@ -75,7 +75,7 @@ export const timesheetsRoutes = defineRoutes({
     method: 'GET',
     path: '/timesheet',
     summary: "One member's totals, and every day of the period with its shifts and arithmetic",
-    access: 'member',
+    access: 'timesheets.read',
     query: memberPeriodQuery,
     reply: timesheet,
   },
@@ -83,7 +83,7 @@ export const timesheetsRoutes = defineRoutes({
     method: 'GET',
     path: '/reports',
     summary: 'Totals for the company, for each person by name, and for each day',
-    access: 'manager',
+    access: 'reports.read',
     slow: true,
     query: periodQuery,
     reply: report,

@@ -56,7 +56,7 @@ export const accountRoutes = defineRoutes({
     method: 'DELETE',
     path: '/company',
     summary: "Delete the company and all its records; its members' accounts stay",
-    access: 'manager',
+    access: 'company.delete',
     slow: true,
   },
 });

@@ -17,7 +17,7 @@ const memberSchema = z.object({
   role: z.enum(ROLES),
   status: z.enum(MEMBER_STATUSES),
   /** The rate in force today. */
-  hourlyRate: z.string().nullable(),
+  hourlyRate: field.rate.nullable(),
   ratesRevision: field.revision,
   /** Their account's address, or else the one that a manager entered. */
   email: z.string().nullable(),
@@ -39,14 +39,14 @@ export const membersRoutes = defineRoutes({
     method: 'GET',
     path: '/members',
     summary: 'Everyone in the company, removed people too, by name',
-    access: 'manager',
+    access: 'members.read',
     reply: listOf(memberSchema),
   },
   getMember: {
     method: 'GET',
     path: '/members/:id',
     summary: 'One member',
-    access: 'manager',
+    access: 'members.read',
     params: idParams,
     reply: memberSchema,
   },
@@ -54,7 +54,7 @@ export const membersRoutes = defineRoutes({
     method: 'POST',
     path: '/members',
     summary: 'Add an employee who has no account',
-    access: 'manager',
+    access: 'members.manage',
     once: 'create',
     body: memberDetails.extend({ hourlyRate: hourlyRateSchema.nullish() }),
     reply: memberSchema,
@@ -65,11 +65,13 @@ export const membersRoutes = defineRoutes({
     path: '/members/:id',
     summary:
       'Promote, demote, remove, restore or edit a member; without a role, they are restored as an employee',
-    access: 'manager',
+    access: 'members.manage',
     once: 'change',
     revises: 'the member',
     params: idParams,
-    body: memberDetails.extend({ role: z.enum(ROLES), status: z.enum(MEMBER_STATUSES) }).partial(),
+    body: memberDetails
+      .extend({ role: z.enum(['manager', 'employee']), status: z.enum(MEMBER_STATUSES) })
+      .partial(),
     reply: memberSchema,
     refusals: ['sole_manager', 'account_required', 'account_deleted', 'in_another_company'],
   },
@@ -77,7 +79,7 @@ export const membersRoutes = defineRoutes({
     method: 'POST',
     path: '/members/:id/takeover',
     summary: 'Give a row to the account that claimed it; to refuse, change or clear its address',
-    access: 'manager',
+    access: 'members.manage',
     once: 'change',
     revises: 'the member',
     params: idParams,
@@ -89,7 +91,7 @@ export const membersRoutes = defineRoutes({
     path: '/members/:id/link',
     summary:
       'Make one member of a row with no account and someone who joined under another address',
-    access: 'manager',
+    access: 'members.manage',
     once: 'change',
     revises: 'the member',
     params: idParams,

@@ -17,7 +17,7 @@ export const newRateSchema = z.object({
 
 const rateSchema = z.object({
   from: field.date,
-  hourlyRate: z.string(),
+  hourlyRate: field.rate,
   /** It was entered first, so it also holds on the days before every rate's `from`. */
   coversEarlier: z.boolean(),
 });
@@ -29,7 +29,7 @@ export const ratesRoutes = defineRoutes({
     method: 'GET',
     path: '/members/:id/rates',
     summary: "A member's hourly rates, latest first; another member's need a manager",
-    access: 'member',
+    access: 'pay.read',
     params: idParams,
     reply: listOf(rateSchema).extend({ employee: z.string(), revision: field.revision }),
   },
@@ -37,7 +37,7 @@ export const ratesRoutes = defineRoutes({
     method: 'PUT',
     path: '/members/:id/rate',
     summary: 'Set an hourly rate from a date, today by default, replacing one of the same date',
-    access: 'manager',
+    access: 'pay.manage',
     once: 'change',
     revises: "the member's rates",
     params: idParams,
@@ -49,7 +49,7 @@ export const ratesRoutes = defineRoutes({
     method: 'DELETE',
     path: '/members/:id/rates/:from',
     summary: 'Remove a rate that was entered by mistake',
-    access: 'manager',
+    access: 'pay.manage',
     once: 'change',
     revises: "the member's rates",
     params: idParams.extend({ from: field.date }),

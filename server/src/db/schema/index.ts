@@ -4,6 +4,7 @@ export * from './identity/sign-in';
 export * from './identity/writes';
 export * from './company/companies';
 export * from './company/members';
+export * from './company/teams';
 export * from './company/zones';
 export * from './messaging/alerts';
 export * from './messaging/messages';

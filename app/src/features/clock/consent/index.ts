@@ -1,4 +1,4 @@
-import { screenAt, SIGNED_IN, type AppFeature } from '#runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -8,7 +8,7 @@ declare module '../../../runtime/screens' {
 
 export const consentFeature: AppFeature = {
   screens: {
-    Consent: screenAt('location', SIGNED_IN, () => import('./consent-screen')),
+    Consent: screenAt('location', 'user', () => import('./consent-screen')),
   },
 };
 

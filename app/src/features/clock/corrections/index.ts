@@ -1,4 +1,4 @@
-import { MEMBERS, screenAt, type AppFeature } from '#runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -12,18 +12,18 @@ declare module '../../../runtime/screens' {
 
 export const correctionsFeature: AppFeature = {
   screens: {
-    Shift: screenAt('shifts/:shiftId', MEMBERS, () => import('./shift/shift-screen')),
+    Shift: screenAt('shifts/:shiftId', 'timesheets.read', () => import('./shift/shift-screen')),
     CorrectShift: screenAt(
       'shifts/:shiftId/correct',
-      MEMBERS,
+      'shifts.work',
       () => import('./forms/correct-shift-screen'),
     ),
     MissingShift: screenAt(
       'missing-shift/:date',
-      MEMBERS,
+      'shifts.work',
       () => import('./forms/missing-shift-screen'),
     ),
-    Requests: screenAt('requests', MEMBERS, () => import('./requests/requests-screen')),
+    Requests: screenAt('requests', 'shifts.work', () => import('./requests/requests-screen')),
   },
 };
 

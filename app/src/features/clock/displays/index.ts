@@ -9,7 +9,11 @@ declare module '../../../runtime/screens' {
 
 export const displaysFeature: AppFeature = {
   screens: {
-    Displays: screenAt('setup/displays', ['manager'], () => import('./displays-screen')),
-    Display: screenAt('setup/displays/:displayId', ['manager'], () => import('./display-screen')),
+    Displays: screenAt('setup/displays', 'company.manage', () => import('./displays-screen')),
+    Display: screenAt(
+      'setup/displays/:displayId',
+      'company.manage',
+      () => import('./display-screen'),
+    ),
   },
 };

@@ -1,4 +1,4 @@
-import { screenAt, SIGNED_IN, type AppFeature } from '#runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -10,7 +10,7 @@ declare module '../../../runtime/screens' {
 /** What the tablet at the door shows. A manager looks after it in `displays`. */
 export const doorFeature: AppFeature = {
   screens: {
-    PairDisplay: screenAt('pair', ['visitor', ...SIGNED_IN], () => import('./pair-display-screen')),
-    Door: screenAt('door', ['display'], () => import('./door-screen')),
+    PairDisplay: screenAt('pair', 'anyone', () => import('./pair-display-screen')),
+    Door: screenAt('door', 'display', () => import('./door-screen')),
   },
 };

@@ -8,7 +8,7 @@ declare module '../../../runtime/screens' {
 
 export const kioskPinsFeature: AppFeature = {
   screens: {
-    KioskPins: screenAt('setup/pins', ['manager'], () => import('./pins-screen')),
+    KioskPins: screenAt('setup/pins', 'members.manage', () => import('./pins-screen')),
   },
 };
 

@@ -1,5 +1,5 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { MEMBERS, screenAt, type AppFeature } from '#runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -9,7 +9,7 @@ declare module '../../../runtime/screens' {
 
 export const punchesFeature: AppFeature = {
   screens: {
-    Scan: screenAt('scan', MEMBERS, () => import('./scan-screen'), {
+    Scan: screenAt('scan', 'shifts.work', () => import('./scan-screen'), {
       tab: { icon: ScanLine, label: { en: 'Scan', tr: 'Okut' } },
     }),
   },

@@ -10,12 +10,8 @@ declare module '../../../runtime/screens' {
 
 export const onboardingFeature: AppFeature = {
   screens: {
-    Welcome: screenAt('welcome', ['newcomer'], () => import('./welcome-screen')),
-    CreateCompany: screenAt(
-      'create-company',
-      ['newcomer'],
-      () => import('./create-company-screen'),
-    ),
-    Join: screenAt('join', ['newcomer'], () => import('./join-screen')),
+    Welcome: screenAt('welcome', 'newcomer', () => import('./welcome-screen')),
+    CreateCompany: screenAt('create-company', 'newcomer', () => import('./create-company-screen')),
+    Join: screenAt('join', 'newcomer', () => import('./join-screen')),
   },
 };

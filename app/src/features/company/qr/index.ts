@@ -11,11 +11,11 @@ export const qrFeature: AppFeature = {
   screens: {
     ShowQr: {
       path: 'qr',
-      audiences: ['manager'],
+      access: 'company.manage',
       fullScreen: true,
       component: lazyScreen(() => import('./show-qr-screen')),
     },
-    QrSettings: screenAt('setup/qr', ['manager'], () => import('./qr-settings-screen')),
+    QrSettings: screenAt('setup/qr', 'company.manage', () => import('./qr-settings-screen')),
   },
 };
 

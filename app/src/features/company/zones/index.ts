@@ -10,7 +10,7 @@ declare module '../../../runtime/screens' {
 
 export const zonesFeature: AppFeature = {
   screens: {
-    Zones: screenAt('setup/zones', ['manager'], () => import('./zones-screen')),
-    Zone: screenAt('setup/zone/:zoneId?', ['manager'], () => import('./zone-screen')),
+    Zones: screenAt('setup/zones', 'company.manage', () => import('./zones-screen')),
+    Zone: screenAt('setup/zone/:zoneId?', 'company.manage', () => import('./zone-screen')),
   },
 };

@@ -8,6 +8,6 @@ declare module '../../../runtime/screens' {
 
 export const signInFeature: AppFeature = {
   screens: {
-    SignIn: screenAt('sign-in', ['visitor'], () => import('./sign-in-screen')),
+    SignIn: screenAt('sign-in', 'visitor', () => import('./sign-in-screen')),
   },
 };

@@ -31,7 +31,7 @@ const ICONS: Record<AlertKind, { glyph: Glyph; color: ColorName }> = {
 export function AlertList(frame: FeedFrame): ReactNode {
   const t = useStrings(strings);
   const { api } = useClient();
-  const { isManager } = useMembership();
+  const hearsOfOthers = useMembership().may('shifts.review');
   const { language } = useFormat();
   const feed = useFeed('listAlerts', { query: { language } });
 
@@ -54,7 +54,7 @@ export function AlertList(frame: FeedFrame): ReactNode {
       empty={{
         icon: Bell,
         title: t.noAlerts,
-        body: isManager ? t.noAlertsForManager : t.noAlertsForEmployee,
+        body: hearsOfOthers ? t.noAlertsForManager : t.noAlertsForEmployee,
       }}
     />
   );

@@ -14,10 +14,10 @@ import { useUnreadCounts } from './use-unread-counts';
 export function AnnouncementList(frame: FeedFrame): ReactNode {
   const t = useStrings(strings);
   const { api } = useClient();
-  const { isManager } = useMembership();
+  const mayAnnounce = useMembership().may('messages.manage');
   const hasUnread = useUnreadCounts().announcements > 0;
   const markAllRead = useAction(() => api.call('markAllAnnouncementsRead'));
-  const body = isManager ? t.noAnnouncementsForManager : t.noAnnouncementsForEmployee;
+  const body = mayAnnounce ? t.noAnnouncementsForManager : t.noAnnouncementsForEmployee;
 
   return (
     <FeedScreen
@@ -56,7 +56,7 @@ function AnnouncementRow({
   const format = useFormat();
   const { api } = useClient();
   const write = useWrite();
-  const { isManager } = useMembership();
+  const mayAnnounce = useMembership().may('messages.manage');
   const confirm = useConfirm();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -90,7 +90,7 @@ function AnnouncementRow({
         <Text numberOfLines={isOpen ? undefined : 2}>{body}</Text>
         <Text variant="caption">{facts.join(' · ')}</Text>
       </Touchable>
-      {isOpen && isManager && (
+      {isOpen && mayAnnounce && (
         <Row style={{ paddingBottom: 14 }}>
           <Button
             label={t.delete}

@@ -1,6 +1,6 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { lazyScreen, MEMBERS, screenAt, type AppFeature } from '#runtime';
+import { lazyScreen, screenAt, type AppFeature } from '#runtime';
 import { TAB_NAMES } from './tab-names';
 import { useUnreadTotal } from './use-unread-counts';
 
@@ -21,24 +21,20 @@ export const messagesFeature: AppFeature = {
     Messages: {
       path: 'messages',
       // A push links here whatever its reader's role.
-      audiences: MEMBERS,
+      access: 'member',
       component: MessagesScreen,
       tab: { icon: MessageSquare, label: TAB_NAMES.employee, useBadge: useUnreadTotal },
     },
     Inbox: {
       path: 'inbox',
-      audiences: ['manager'],
+      access: 'messages.manage',
       component: MessagesScreen,
       tab: { icon: Inbox, label: TAB_NAMES.manager, useBadge: useUnreadTotal },
     },
-    ReportIssue: screenAt(
-      'messages/report-issue',
-      ['employee'],
-      () => import('./report-issue-screen'),
-    ),
+    ReportIssue: screenAt('messages/report-issue', 'member', () => import('./report-issue-screen')),
     NewAnnouncement: screenAt(
       'inbox/new-announcement',
-      ['manager'],
+      'messages.manage',
       () => import('./new-announcement-screen'),
     ),
   },

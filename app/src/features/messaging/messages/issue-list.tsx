@@ -21,7 +21,7 @@ const NEXT_STEPS: Record<IssueStatus, IssueStatus[]> = {
 
 export function IssueList(frame: FeedFrame): ReactNode {
   const t = useStrings(strings);
-  const { isManager } = useMembership();
+  const mayAnswer = useMembership().may('messages.manage');
   const [params, setParams] = useParams<'Inbox'>();
   const status = ISSUE_STATUSES.find((known) => known === params.status);
   const feed = useFeed('listIssues', { query: { status } });
@@ -34,7 +34,7 @@ export function IssueList(frame: FeedFrame): ReactNode {
   ];
   const none = {
     title: t.noIssues,
-    body: isManager ? t.noIssuesForManager : t.noIssuesForEmployee,
+    body: mayAnswer ? t.noIssuesForManager : t.noIssuesForEmployee,
   };
   const noneMatch = { title: t.noneWithStatus, body: t.noneWithStatusBody };
 
@@ -45,7 +45,7 @@ export function IssueList(frame: FeedFrame): ReactNode {
       renderItem={(issue) => <IssueRow {...issue} />}
       empty={{ icon: MessageSquareWarning, ...(status ? noneMatch : none) }}
       tools={
-        isManager &&
+        mayAnswer &&
         (status || items.length > 0) && (
           <Select
             label={t.show}
@@ -63,7 +63,7 @@ export function IssueList(frame: FeedFrame): ReactNode {
 function IssueRow({ id, revision, title, body, status, authorName, createdAt }: Issue): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { isManager } = useMembership();
+  const mayAnswer = useMembership().may('messages.manage');
   const when = format.dateTime(createdAt);
 
   return (
@@ -75,8 +75,8 @@ function IssueRow({ id, revision, title, body, status, authorName, createdAt }: 
         <Pill label={t.status[status]} tone={TONES[status]} />
       </Row>
       <Text selectable>{body}</Text>
-      <Text variant="caption">{isManager ? `${format.person(authorName)} · ${when}` : when}</Text>
-      {isManager && (
+      <Text variant="caption">{mayAnswer ? `${format.person(authorName)} · ${when}` : when}</Text>
+      {mayAnswer && (
         <Row wrap gap={8} style={{ marginTop: 6 }}>
           {NEXT_STEPS[status].map((next) => (
             <StatusButton revision={revision} key={next} id={id} status={next} />

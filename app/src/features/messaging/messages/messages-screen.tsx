@@ -22,20 +22,20 @@ export default function MessagesScreen(): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
   const isWide = useIsWide();
-  const role = useMembership().isManager ? 'manager' : 'employee';
+  const side = useMembership().may('messages.manage') ? 'manager' : 'employee';
   const [{ show }, setParams] = useParams<'Messages'>();
-  const sections = SECTIONS[role];
+  const sections = SECTIONS[side];
   const current = sections.find((section) => section === show) ?? sections[0];
   const List = LISTS[current];
 
   const write: ButtonProps =
-    role === 'manager'
+    side === 'manager'
       ? { label: t.newAnnouncement, icon: Megaphone, onPress: () => go.to('NewAnnouncement') }
       : { label: t.reportIssue, icon: MessageSquareWarning, onPress: () => go.to('ReportIssue') };
 
   return (
     <List
-      title={useStrings(TAB_NAMES[role])}
+      title={useStrings(TAB_NAMES[side])}
       actions={isWide && <Button compact {...write} />}
       footer={!isWide && <Button {...write} />}
       tabs={

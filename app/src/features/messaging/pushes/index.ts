@@ -1,4 +1,4 @@
-import { MEMBERS, screenAt, type AppFeature } from '#runtime';
+import { screenAt, type AppFeature } from '#runtime';
 import { PushCompanion } from './push-companion';
 
 declare module '../../../runtime/screens' {
@@ -9,7 +9,7 @@ declare module '../../../runtime/screens' {
 
 export const pushesFeature: AppFeature = {
   screens: {
-    Notifications: screenAt('notifications', MEMBERS, () => import('./notifications-screen')),
+    Notifications: screenAt('notifications', 'member', () => import('./notifications-screen')),
   },
   Companion: PushCompanion,
 };

@@ -36,7 +36,7 @@ export function NotificationsOffer(): ReactNode {
   const t = useStrings(strings);
   const { storage } = useDevice();
   const { now } = useClient();
-  const { isManager } = useMembership();
+  const hasInbox = useMembership().may('messages.manage');
   const { state, turnOn } = usePushes();
   const { data: mayAsk } = useSWR(
     DECLINED_AT,
@@ -47,7 +47,7 @@ export function NotificationsOffer(): ReactNode {
   if (!mayAsk || state !== 'not_asked') return null;
   return (
     <Card gap={0} style={{ paddingTop: 2, paddingBottom: 12 }}>
-      <ListRow icon={BellRing} title={t.title} subtitle={isManager ? t.manager : t.employee} />
+      <ListRow icon={BellRing} title={t.title} subtitle={hasInbox ? t.manager : t.employee} />
       <Row wrap justify="flex-end" gap={8}>
         <Button label={t.notNow} look="plain" compact onPress={decline.run} />
         <Button label={t.turnOn} look="soft" compact busy={turnOn.busy} onPress={turnOn.run} />

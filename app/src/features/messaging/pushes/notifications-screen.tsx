@@ -9,7 +9,7 @@ import { strings } from './strings';
 export default function NotificationsScreen(): ReactNode {
   const t = useStrings(strings);
   const reminders = useQuery('getReminders');
-  const kinds: ReminderKind[] = useMembership().isManager
+  const kinds: ReminderKind[] = useMembership().may('messages.manage')
     ? ['notArrivedDigest']
     : ['notStarted', 'stillOnShift'];
 

@@ -13,7 +13,7 @@ export function PushStatus(): ReactNode {
   const { tryAgain } = useStrings(commonStrings);
   const { openSettings } = useDevice();
   const { state, check, turnOn } = usePushes();
-  const whatIsSent = useMembership().isManager ? t.managerGets : t.employeeGets;
+  const whatIsSent = useMembership().may('messages.manage') ? t.managerGets : t.employeeGets;
 
   if (!state) return <Skeleton />;
   if (state === 'on') return <EmptyState icon={BellRing} title={t.on} body={whatIsSent} />;

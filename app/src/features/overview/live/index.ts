@@ -10,12 +10,12 @@ declare module '../../../runtime/screens' {
 
 export const liveFeature: AppFeature = {
   screens: {
-    Live: screenAt('live', ['manager'], () => import('./live-screen'), {
+    Live: screenAt('live', 'live.read', () => import('./live-screen'), {
       tab: { icon: Radio, label: { en: 'Live', tr: 'Canlı' } },
     }),
     WeeklyForecast: screenAt(
       'live/overtime',
-      ['manager'],
+      'live.read',
       () => import('./weekly-forecast-screen'),
     ),
   },

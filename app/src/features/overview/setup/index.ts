@@ -9,7 +9,7 @@ declare module '../../../runtime/screens' {
 
 export const setupFeature: AppFeature = {
   screens: {
-    Setup: screenAt('setup', ['manager'], () => import('./setup-screen'), {
+    Setup: screenAt('setup', 'company.manage', () => import('./setup-screen'), {
       tab: { icon: SlidersHorizontal, label: { en: 'Setup', tr: 'Kurulum' } },
     }),
   },

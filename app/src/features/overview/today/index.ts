@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { MEMBERS, type AppFeature } from '#runtime';
+import { type AppFeature } from '#runtime';
 import TodayScreen from './today-screen';
 import { WatchCompanion } from './watch-companion';
 
@@ -13,7 +13,7 @@ export const todayFeature: AppFeature = {
   screens: {
     Today: {
       path: 'today',
-      audiences: MEMBERS,
+      access: 'shifts.work',
       // Not loaded late, since it is what someone at the door is waiting for.
       component: TodayScreen,
       tab: { icon: Clock, label: { en: 'Today', tr: 'Bugün' } },

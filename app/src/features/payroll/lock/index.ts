@@ -8,7 +8,7 @@ declare module '../../../runtime/screens' {
 
 export const lockFeature: AppFeature = {
   screens: {
-    LockHistory: screenAt('reports/locks', ['manager'], () => import('./history-screen')),
+    LockHistory: screenAt('reports/locks', 'payroll.read', () => import('./history-screen')),
   },
 };
 

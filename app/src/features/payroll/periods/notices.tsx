@@ -10,13 +10,13 @@ import { strings } from './strings';
 export function NoScheduleNotice(): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
-  const { isManager } = useMembership();
+  const maySetHours = useMembership().may('hours.manage');
   return (
     <Notice
       icon={Clock}
       title={t.noSchedule}
-      body={isManager ? t.setSchedule : t.awaitSchedule}
-      onPress={isManager ? () => go.to('WorkingHours') : undefined}
+      body={maySetHours ? t.setSchedule : t.awaitSchedule}
+      onPress={maySetHours ? () => go.to('WorkingHours') : undefined}
     />
   );
 }
@@ -30,14 +30,14 @@ export function LockedNotice({
   const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
-  const { isManager } = useMembership();
+  const maySeeLocks = useMembership().may('payroll.read');
   if (!lockedThrough || lockedThrough < from) return null;
   return (
     <Notice
       tone="primary"
       icon={Lock}
       title={t.lockedThrough(format.date(lockedThrough))}
-      onPress={isManager ? () => go.to('LockHistory') : undefined}
+      onPress={maySeeLocks ? () => go.to('LockHistory') : undefined}
     />
   );
 }

@@ -9,7 +9,7 @@ declare module '../../../runtime/screens' {
 
 export const reportsFeature: AppFeature = {
   screens: {
-    Reports: screenAt('reports', ['manager'], () => import('./reports-screen'), {
+    Reports: screenAt('reports', 'reports.read', () => import('./reports-screen'), {
       tab: { icon: ChartColumn, label: { en: 'Reports', tr: 'Raporlar' } },
     }),
   },

@@ -9,10 +9,10 @@ declare module '../../../runtime/screens' {
 
 export const reviewFeature: AppFeature = {
   screens: {
-    Review: screenAt('review', ['manager'], () => import('./review-screen')),
+    Review: screenAt('review', 'shifts.review', () => import('./review-screen')),
     ApproveRequest: screenAt(
       'review/requests/:requestId',
-      ['manager'],
+      'shifts.review',
       () => import('./approve-request-screen'),
     ),
   },

@@ -15,7 +15,9 @@ export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string
   const t = useStrings(dayStrings);
   const flags = useStrings(flagStrings);
   const go = useGo();
-  const { isManager } = useMembership();
+  const { may } = useMembership();
+  const mayCorrect = may('shifts.review', memberId);
+  const hasRemedy = !day.locked && (mayCorrect || may('shifts.work', memberId));
   const lineOf = useShiftLine(day.date);
 
   return (
@@ -34,9 +36,9 @@ export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string
               shiftId={shift.id}
               label={day.shifts.length > 1 ? lineOf(shift) : t.history}
             />
-            {!day.locked && (
+            {hasRemedy && (
               <Remedy
-                label={isManager ? t.correct : t.askForCorrection}
+                label={mayCorrect ? t.correct : t.askForCorrection}
                 onPress={() => go.to('CorrectShift', { shiftId: shift.id })}
               />
             )}
@@ -49,9 +51,9 @@ export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string
           <ShiftLink shiftId={shift.id} label={lineOf(shift)} />
         </Fragment>
       ))}
-      {day.shifts.length === 0 && !day.locked && (
+      {day.shifts.length === 0 && hasRemedy && (
         <Remedy
-          label={isManager ? t.addShift : t.askForCorrection}
+          label={mayCorrect ? t.addShift : t.askForCorrection}
           onPress={() => go.to('MissingShift', { date: day.date, memberId })}
         />
       )}

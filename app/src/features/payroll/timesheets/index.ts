@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { MEMBERS, screenAt, type AppFeature } from '#runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -11,9 +11,9 @@ declare module '../../../runtime/screens' {
 
 export const timesheetsFeature: AppFeature = {
   screens: {
-    Month: screenAt('month', MEMBERS, () => import('./own-timesheet-screen'), {
+    Month: screenAt('month', 'shifts.work', () => import('./own-timesheet-screen'), {
       tab: { icon: CalendarDays, label: { en: 'Month', tr: 'Ay' } },
     }),
-    Timesheet: screenAt('timesheet/:memberId', ['manager'], () => import('./timesheet-screen')),
+    Timesheet: screenAt('timesheet/:memberId', 'reports.read', () => import('./timesheet-screen')),
   },
 };

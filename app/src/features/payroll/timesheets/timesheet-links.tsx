@@ -14,8 +14,10 @@ export function TimesheetLinks({ timesheet }: { timesheet: Timesheet }): ReactNo
   const { files } = useDevice();
   const go = useGo();
   const today = useToday();
-  const { isManager } = useMembership();
+  const { may } = useMembership();
   const { memberId, from, to, lockedThrough } = timesheet;
+  const mayAdd = may('shifts.review', memberId);
+  const hasRemedy = mayAdd || may('shifts.work', memberId);
   const lastDay = to < today ? to : today;
 
   const printing = useAction(async () => {
@@ -26,23 +28,25 @@ export function TimesheetLinks({ timesheet }: { timesheet: Timesheet }): ReactNo
   return (
     <Column style={{ paddingBottom: 12 }}>
       <Row wrap justify="center" gap={0}>
-        {lastDay >= from && lastDay > (lockedThrough ?? '') && (
+        {hasRemedy && lastDay >= from && lastDay > (lockedThrough ?? '') && (
           <Button
-            label={isManager ? t.addShift : t.askForShift}
+            label={mayAdd ? t.addShift : t.askForShift}
             icon={CalendarPlus}
             look="plain"
             compact
             onPress={() => go.to('MissingShift', { date: lastDay, memberId })}
           />
         )}
-        <Button
-          label={t.print}
-          icon={Printer}
-          look="plain"
-          compact
-          busy={printing.busy}
-          onPress={printing.run}
-        />
+        {may('pay.read', memberId) && (
+          <Button
+            label={t.print}
+            icon={Printer}
+            look="plain"
+            compact
+            busy={printing.busy}
+            onPress={printing.run}
+          />
+        )}
       </Row>
     </Column>
   );

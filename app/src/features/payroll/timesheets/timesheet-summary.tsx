@@ -16,7 +16,7 @@ export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }): React
   const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
-  const { isManager, memberId: readerId } = useMembership();
+  const { may, memberId: readerId } = useMembership();
   const { memberId, pay, overtimeMinutes, workedMinutes, shiftsToReview } = timesheet;
   const owed = pay === null ? t.rateMissing : format.money(pay);
 
@@ -33,8 +33,8 @@ export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }): React
       {pay === null && (
         <Notice
           icon={Banknote}
-          title={isManager ? t.setRate : t.askForRate}
-          onPress={isManager ? () => go.to('Rates', { memberId }) : undefined}
+          title={may('pay.manage') ? t.setRate : t.askForRate}
+          onPress={may('pay.manage') ? () => go.to('Rates', { memberId }) : undefined}
         />
       )}
       {shiftsToReview > 0 && (
@@ -42,7 +42,7 @@ export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }): React
           icon={Flag}
           title={t.waitingForReview(shiftsToReview)}
           body={t.countedMeanwhile}
-          onPress={isManager ? () => go.to('Review') : undefined}
+          onPress={may('shifts.review', memberId) ? () => go.to('Review') : undefined}
         />
       )}
       {!timesheet.hasSchedule && <NoScheduleNotice />}

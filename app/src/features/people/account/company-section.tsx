@@ -11,7 +11,7 @@ import { useUnsentCount } from './use-unsent-count';
 export function CompanySection(): ReactNode {
   const t = useStrings(strings);
   const { api } = useClient();
-  const { company, isManager } = useMembership();
+  const { company, may } = useMembership();
   const go = useGo();
   const confirm = useConfirm();
   const unsent = useUnsentCount();
@@ -32,10 +32,10 @@ export function CompanySection(): ReactNode {
           icon={Building}
           title={company.name}
           subtitle={`${company.timeZone.replaceAll('_', ' ')} · ${company.currency}`}
-          onPress={isManager ? () => go.to('EditCompany') : undefined}
+          onPress={may('company.manage') ? () => go.to('EditCompany') : undefined}
         />
         <ListRow icon={DoorOpen} title={t.leave} onPress={leave.run} />
-        {isManager && (
+        {may('company.delete') && (
           <ListRow
             icon={Trash}
             color="error"

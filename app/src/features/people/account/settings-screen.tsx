@@ -1,3 +1,4 @@
+import { may } from '@attendance/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
@@ -45,7 +46,7 @@ export default function SettingsScreen(): ReactNode {
         </Column>
       </ListCard>
 
-      {membership?.role === 'manager' && (
+      {membership && may(membership, 'company.manage') && (
         <>
           <Heading>{t.ownHours}</Heading>
           <ListCard>

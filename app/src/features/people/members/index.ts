@@ -14,21 +14,25 @@ declare module '../../../runtime/screens' {
 
 export const membersFeature: AppFeature = {
   screens: {
-    Team: screenAt('team', ['manager'], () => import('./members-screen'), {
+    Team: screenAt('team', 'members.read', () => import('./members-screen'), {
       tab: { icon: Users, label: { en: 'Team', tr: 'Ekip' } },
     }),
-    AddMember: screenAt('team/add', ['manager'], () => import('./add-member-screen')),
+    AddMember: screenAt('team/add', 'members.manage', () => import('./add-member-screen')),
     MissingRates: screenAt(
       'team/missing-rates',
-      ['manager'],
+      'members.manage',
       () => import('./missing-rates-screen'),
     ),
-    Member: screenAt('team/:memberId', ['manager'], () => import('./member-screen')),
+    Member: screenAt('team/:memberId', 'members.read', () => import('./member-screen')),
     EditMember: screenAt(
       'team/:memberId/details',
-      ['manager'],
+      'members.manage',
       () => import('./edit-member-screen'),
     ),
-    LinkMember: screenAt('team/:memberId/link', ['manager'], () => import('./link-member-screen')),
+    LinkMember: screenAt(
+      'team/:memberId/link',
+      'members.manage',
+      () => import('./link-member-screen'),
+    ),
   },
 };

@@ -8,6 +8,6 @@ declare module '../../../runtime/screens' {
 
 export const staffImportFeature: AppFeature = {
   screens: {
-    StaffImport: screenAt('team/import', ['manager'], () => import('./import-screen')),
+    StaffImport: screenAt('team/import', 'members.manage', () => import('./import-screen')),
   },
 };

@@ -15,14 +15,14 @@ export const hoursFeature: AppFeature = {
   screens: {
     WorkingHours: {
       path: 'setup/hours',
-      audiences: ['manager'],
+      access: 'hours.manage',
       component: hoursScreen,
     },
     MemberSchedule: {
       path: 'team/:memberId/schedule',
-      audiences: ['manager'],
+      access: 'hours.manage',
       component: hoursScreen,
     },
-    CorrectHours: { path: 'setup/hours/:from', audiences: ['manager'], component: hoursScreen },
+    CorrectHours: { path: 'setup/hours/:from', access: 'hours.manage', component: hoursScreen },
   },
 };

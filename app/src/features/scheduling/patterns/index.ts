@@ -11,11 +11,15 @@ declare module '../../../runtime/screens' {
 
 export const patternsFeature: AppFeature = {
   screens: {
-    Patterns: screenAt('setup/patterns', ['manager'], () => import('./patterns-screen')),
-    Pattern: screenAt('setup/pattern/:patternId?', ['manager'], () => import('./pattern-screen')),
+    Patterns: screenAt('setup/patterns', 'hours.manage', () => import('./patterns-screen')),
+    Pattern: screenAt(
+      'setup/pattern/:patternId?',
+      'hours.manage',
+      () => import('./pattern-screen'),
+    ),
     AssignPattern: screenAt(
       'setup/patterns/:patternId/people',
-      ['manager'],
+      'hours.manage',
       () => import('./assign-pattern-screen'),
     ),
   },

@@ -1,4 +1,4 @@
-import { MEMBERS, screenAt, type AppFeature } from '#runtime';
+import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -10,7 +10,7 @@ declare module '../../../runtime/screens' {
 
 export const rotaFeature: AppFeature = {
   screens: {
-    Rota: screenAt('rota', ['manager'], () => import('./rota-screen')),
-    MySchedule: screenAt('my-schedule', MEMBERS, () => import('./my-schedule-screen')),
+    Rota: screenAt('rota', 'rota.read', () => import('./rota-screen')),
+    MySchedule: screenAt('my-schedule', 'shifts.work', () => import('./my-schedule-screen')),
   },
 };

@@ -11,11 +11,11 @@ declare module '../../../runtime/screens' {
 
 export const holidaysFeature: AppFeature = {
   screens: {
-    Holidays: screenAt('setup/holidays', ['manager'], () => import('./holidays-screen')),
-    Holiday: screenAt('setup/holiday/:date?', ['manager'], () => import('./holiday-screen')),
+    Holidays: screenAt('setup/holidays', 'pay.manage', () => import('./holidays-screen')),
+    Holiday: screenAt('setup/holiday/:date?', 'pay.manage', () => import('./holiday-screen')),
     PublicHolidays: screenAt(
       'setup/public-holidays',
-      ['manager'],
+      'pay.manage',
       () => import('./public-holidays-screen'),
     ),
   },

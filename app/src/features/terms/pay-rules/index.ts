@@ -11,8 +11,8 @@ const component = lazyScreen(() => import('./pay-rules-screen'));
 
 export const payRulesFeature: AppFeature = {
   screens: {
-    PayRules: { path: 'setup/pay-rules', audiences: ['manager'], component },
-    CorrectPayRules: { path: 'setup/pay-rules/:from', audiences: ['manager'], component },
+    PayRules: { path: 'setup/pay-rules', access: 'pay.manage', component },
+    CorrectPayRules: { path: 'setup/pay-rules/:from', access: 'pay.manage', component },
   },
 };
 

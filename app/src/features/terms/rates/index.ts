@@ -11,7 +11,7 @@ const component = lazyScreen(() => import('./rates-screen'));
 
 export const ratesFeature: AppFeature = {
   screens: {
-    Rates: { path: 'team/:memberId/rates', audiences: ['manager'], component },
-    CorrectRate: { path: 'team/:memberId/rates/:from', audiences: ['manager'], component },
+    Rates: { path: 'team/:memberId/rates', access: 'pay.manage', component },
+    CorrectRate: { path: 'team/:memberId/rates/:from', access: 'pay.manage', component },
   },
 };

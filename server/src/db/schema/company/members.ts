@@ -29,11 +29,13 @@ export const members = mysqlTable(
     /** Set where a night kept whole carries the member's last locked day past midnight. */
     lockedUntil: instant(),
     revision: revision(),
+    teamId: id(),
   },
   (table) => [
     keyedBy(table.companyId, table.id),
     unique('one_active_membership').on(table.userId, table.isActive),
     index('by_email').on(table.email),
+    index('by_team').on(table.companyId, table.teamId),
   ],
 );
 

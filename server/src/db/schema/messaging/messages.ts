@@ -18,6 +18,8 @@ export const announcements = mysqlTable(
     ...message(4000),
     /** Kept here so that a page of announcements need not count thousands of marks for each. */
     readCount: int().notNull().default(0),
+    /** Null for one to the whole company. */
+    teamId: id(),
   },
   (table) => [keyedBy(table.companyId, table.id)],
 );

@@ -47,6 +47,8 @@ export const pushes = mysqlTable(
     /** Zero at first, so that a push is due at once whatever each server's clock says. */
     dueAt: instant().notNull().default(0),
     expiresAt: instant().notNull(),
+    /** Narrows the audience to a team's members and supervisors. */
+    teamId: id(),
   },
   (table) => [
     keyedBy(table.companyId, table.id),

@@ -1,8 +1,9 @@
+import { may } from '@attendance/contract';
 import { MINUTE } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { companies, inTransaction, prepared, shifts, type Slots } from '#db';
-import type { MemberKey } from '../../../callers';
+import { hasRole, type MemberKey } from '../../../callers';
 import type { AnyUseCase, Job } from '../../../feature';
 import type { Services } from '../../../services';
 import { withTimecards } from './with-timecards';
@@ -37,10 +38,10 @@ const findOverdue = prepared(
 export function closingOverdueShifts(useCase: AnyUseCase): AnyUseCase {
   return async (services, request) => {
     const { caller } = request;
-    if (caller && 'role' in caller)
+    if (hasRole(caller))
       await closeOverdueShifts(
         services,
-        caller.role === 'manager' ? { companyId: caller.companyId } : caller,
+        may(caller, 'reports.read') ? { companyId: caller.companyId } : caller,
       );
     return useCase(services, request);
   };

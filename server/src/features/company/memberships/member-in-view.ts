@@ -7,16 +7,29 @@ export function isMember({ companyId, memberId }: MemberKey): SQL | undefined {
   return matching(members, { companyId, id: memberId });
 }
 
-/** Whose records a call is about: the caller's own, or for a manager anyone's in the company. */
+/**
+ * Refuses a record of the company that the route's permission does not cover. The pipeline does this
+ * for the members that a call names, and a use case for the owner of a record that it looks up.
+ */
+export function assertInReach(caller: MemberCaller, memberId: string): void {
+  const { scope, reach } = caller;
+  if (memberId === caller.memberId) {
+    if (scope === 'teams') throw new Refusal('forbidden');
+  } else if (reach.memberIds && !reach.memberIds.includes(memberId)) {
+    throw new Refusal(scope === 'own' ? 'forbidden' : 'not_found');
+  }
+}
+
+/** Whose records a call is about: by default the caller's own. */
 export async function memberInView(
   db: Queryable,
   caller: MemberCaller,
   memberId: string = caller.memberId,
 ): Promise<MemberKey> {
   const member = { companyId: caller.companyId, memberId };
-  if (memberId === caller.memberId) return member;
-  found(await db.select({ id: members.id }).from(members).where(isMember(member)));
-  if (caller.role !== 'manager') throw new Refusal('forbidden');
+  if (memberId !== caller.memberId)
+    found(await db.select({ id: members.id }).from(members).where(isMember(member)));
+  assertInReach(caller, memberId);
   return member;
 }
 

@@ -33,6 +33,7 @@ const TREATMENTS: {
 
   members: { owner: 'id', erase: ['userId', 'email', 'payrollId'], link: 'elsewhere' },
   employments: { owner: 'memberId', erase: 'nothing', link: 'elsewhere' },
+  teamSupervisors: { owner: 'memberId', erase: 'rows' },
   shifts: { owner: 'memberId', erase: 'nothing', link: 'elsewhere' },
   shiftHistory: { owner: 'memberId', erase: ['reason'], link: 'elsewhere' },
   shiftRequests: { owner: 'memberId', erase: ['reason', 'note'] },
@@ -67,6 +68,7 @@ const TREATMENTS: {
   reminderRounds: null,
   schedulePatterns: null,
   sessionRevocations: null,
+  teams: null,
   zones: null,
 };
 

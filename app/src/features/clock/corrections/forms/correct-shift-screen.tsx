@@ -7,11 +7,12 @@ import { TimesForm } from './times-form';
 export default function CorrectShiftScreen(): ReactNode {
   const t = useStrings(formStrings);
   const write = useWrite();
-  const { isManager } = useMembership();
+  const { may } = useMembership();
   const [{ shiftId }] = useParams<'CorrectShift'>();
   const params = { id: shiftId };
   const query = useQuery('getShift', { params });
-  const labels = isManager
+  const mayCorrect = may('shifts.review', query.data?.memberId);
+  const labels = mayCorrect
     ? { title: t.correct, action: t.saveCorrection, done: t.corrected }
     : { title: t.askCorrection, action: t.send, done: t.sent };
 
@@ -20,11 +21,11 @@ export default function CorrectShiftScreen(): ReactNode {
     <TimesForm
       key={shiftId}
       labels={labels}
-      employee={isManager ? query.data.employee : undefined}
+      employee={mayCorrect ? query.data.employee : undefined}
       shift={query.data}
       revision={query.data.revision}
       save={(body, revision) =>
-        isManager
+        mayCorrect
           ? write('correctShift', { params, body, revision })
           : write('createRequest', { body: { ...body, kind: 'correction', shiftId } })
       }

@@ -8,12 +8,13 @@ import type { GivenTimes } from './times-schema';
 export default function MissingShiftScreen(): ReactNode {
   const t = useStrings(formStrings);
   const write = useWrite();
-  const { isManager, memberId: ownId } = useMembership();
+  const { may, memberId: ownId } = useMembership();
   const [{ memberId = ownId, ...filledIn }] = useParams<'MissingShift'>();
-  const member = useQuery('getMember', { params: { id: memberId } }, { enabled: isManager });
+  const mayAdd = may('shifts.review', memberId);
+  const member = useQuery('getMember', { params: { id: memberId } }, { enabled: mayAdd });
 
   function save({ startAt = '', endAt = '', reason }: GivenTimes): Promise<unknown> {
-    return isManager
+    return mayAdd
       ? write('addShift', { body: { memberId, startAt, endAt, reason } })
       : write('createRequest', { body: { kind: 'missing_shift', startAt, endAt, reason } });
   }
@@ -21,7 +22,7 @@ export default function MissingShiftScreen(): ReactNode {
   return (
     <TimesForm
       labels={
-        isManager
+        mayAdd
           ? { title: t.add, action: t.saveShift, done: t.added }
           : { title: t.askMissing, action: t.send, done: t.sent }
       }

@@ -17,17 +17,23 @@ import { useAcceptShift } from './use-accept-shift';
 export default function ShiftScreen(): ReactNode {
   const t = useStrings(shiftStrings);
   const format = useFormat();
-  const { isManager } = useMembership();
+  const { may, memberId } = useMembership();
   const [{ shiftId }] = useParams<'Shift'>();
   const query = useQuery('getShift', { params: { id: shiftId } });
   const { data } = query;
   const canChange = data !== undefined && !data.locked && data.state !== 'voided';
+  const mayCorrect = may('shifts.review', data?.memberId);
+  const mayAsk = may('shifts.work', data?.memberId);
 
   return (
     <Screen
       title={t.shift}
-      eyebrow={isManager && data ? format.person(data.employee) : undefined}
-      footer={canChange && <MainActions shift={data} />}
+      eyebrow={
+        data && (mayCorrect || data.memberId !== memberId)
+          ? format.person(data.employee)
+          : undefined
+      }
+      footer={canChange && (mayCorrect || mayAsk) && <MainActions shift={data} />}
     >
       <Loaded query={query}>
         {(shift) => (
@@ -45,7 +51,7 @@ export default function ShiftScreen(): ReactNode {
             )}
             <Heading>{t.history}</Heading>
             <ShiftHistory history={shift.history} />
-            {isManager && canChange && <VoidButton shift={shift} />}
+            {mayCorrect && canChange && <VoidButton shift={shift} />}
           </>
         )}
       </Loaded>
@@ -53,15 +59,19 @@ export default function ShiftScreen(): ReactNode {
   );
 }
 
-function MainActions({ shift: { id, revision, needsReview } }: { shift: ShiftDetails }): ReactNode {
+function MainActions({
+  shift: { id, memberId, revision, needsReview },
+}: {
+  shift: ShiftDetails;
+}): ReactNode {
   const t = useStrings(formStrings);
   const go = useGo();
-  const { isManager } = useMembership();
+  const mayCorrect = useMembership().may('shifts.review', memberId);
   const { label, accept } = useAcceptShift();
   const accepting = useAction(() => accept({ id, revision }));
   return (
     <>
-      {isManager && needsReview && (
+      {mayCorrect && needsReview && (
         <Button
           label={label}
           icon={Check}
@@ -71,7 +81,7 @@ function MainActions({ shift: { id, revision, needsReview } }: { shift: ShiftDet
         />
       )}
       <Button
-        label={isManager ? t.correct : t.askCorrection}
+        label={mayCorrect ? t.correct : t.askCorrection}
         icon={PencilLine}
         onPress={() => go.to('CorrectShift', { shiftId: id })}
       />

@@ -1,0 +1,60 @@
+import type { Role } from './membership';
+
+/** Whose records a permission covers. `teams` are those that one supervises, less oneself. */
+export type Scope = 'own' | 'teams' | 'own_and_teams' | 'company';
+
+const SCOPES = {
+  /** Punch, and ask for one's hours to be put right. */
+  'shifts.work': { employee: 'own', supervisor: 'own', manager: 'own' },
+  /** Correct shifts and decide requests, and be alerted to both. */
+  'shifts.review': { supervisor: 'teams', manager: 'company' },
+  'timesheets.read': {
+    employee: 'own',
+    supervisor: 'own_and_teams',
+    accountant: 'company',
+    manager: 'company',
+  },
+  'reports.read': { supervisor: 'own_and_teams', accountant: 'company', manager: 'company' },
+  'live.read': { supervisor: 'own_and_teams', manager: 'company' },
+  'rota.read': { supervisor: 'own_and_teams', manager: 'company' },
+  /** Single days, leave and sickness. */
+  'rota.change': { supervisor: 'teams', manager: 'company' },
+  /** Weekly hours and patterns. */
+  'hours.manage': { manager: 'company' },
+  /** Whatever a route's own permission is, money beyond this one's scope is null in its reply. */
+  'pay.read': { employee: 'own', supervisor: 'own', accountant: 'company', manager: 'company' },
+  /** Wages, pay rules and holidays. */
+  'pay.manage': { manager: 'company' },
+  /** The company's files, and the history of its lock. */
+  'payroll.read': { accountant: 'company', manager: 'company' },
+  'payroll.lock': { manager: 'company' },
+  'teams.read': { supervisor: 'teams', accountant: 'company', manager: 'company' },
+  'members.read': { supervisor: 'own_and_teams', manager: 'company' },
+  /** Members, teams, invites and PINs. */
+  'members.manage': { manager: 'company' },
+  /** Announce, and answer issues. */
+  'messages.manage': { manager: 'company' },
+  /** Settings, zones, QR codes and displays. */
+  'company.manage': { manager: 'company' },
+  'company.delete': { manager: 'company' },
+} satisfies Record<string, Partial<Record<Role, Scope>>>;
+
+export type Permission = keyof typeof SCOPES;
+
+/** Whoever acts with a role. One that is no member has no records of its own. */
+export interface RoleHolder {
+  role: Role;
+  memberId?: string;
+}
+
+export function scopeOf(role: Role, permission: Permission): Scope | undefined {
+  const scopes: Partial<Record<Role, Scope>> = SCOPES[permission];
+  return scopes[role];
+}
+
+/** @param about A member whom the holder can see. Without one: whether they may for anyone at all. */
+export function may(holder: RoleHolder, permission: Permission, about?: string): boolean {
+  const scope = scopeOf(holder.role, permission);
+  if (!scope || !about) return Boolean(scope);
+  return scope !== (about === holder.memberId ? 'teams' : 'own');
+}

@@ -1,0 +1,1 @@
+export { narrowedToTeam, reachOf } from './reach';
