@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings, useStrings } from '../i18n';
 import { IconButton } from './button';
+import { isJustAfterPress } from './double-tap';
 import { Column, Row } from './layout';
 import { OverlaySlot } from './over-sheets';
 import { Heading } from './text';
@@ -51,7 +52,7 @@ export function Sheet({
       >
         <View
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-          onStartShouldSetResponder={() => true}
+          onStartShouldSetResponder={() => !isJustAfterPress()}
           onResponderRelease={onClose}
         />
         <View

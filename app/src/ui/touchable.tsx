@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { admitPress, noteTouch } from './double-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
@@ -20,6 +21,8 @@ export function Touchable({
   role = 'button',
   ...props
 }: TouchableProps): ReactNode {
+  // A button whose words have changed, as from Start to End, is another control.
+  const control = `${useId()} ${props['aria-label']}`;
   // In a browser only buttons answer the space bar by themselves.
   const keyboard = role !== 'button' && {
     onKeyDown(event: { key?: string; preventDefault(): void }): void {
@@ -34,7 +37,8 @@ export function Touchable({
       {...keyboard}
       role={role}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onTouchStart={noteTouch}
+      onPress={(event) => void (admitPress(control, event) && onPress())}
       style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
     />
   );
