@@ -14,7 +14,7 @@ export const strings = translated({
     radius: 'Radius in metres',
     radiusHint: `From ${MIN_RADIUS_M} to ${MAX_RADIUS_M}. Phones notice an exit best at 100 or more.`,
     centre: 'Latitude, longitude',
-    centreHint: 'Tap the map, or paste coordinates from any map app.',
+    centreHint: 'Tap the map, or paste coordinates or a link from any map app.',
     map: 'Map. Tap to place the zone.',
     mapFailed: "The map couldn't load",
     mapFailedBody: 'Type the coordinates below, or use your position.',
@@ -27,6 +27,17 @@ export const strings = translated({
     delete: 'Delete zone',
     deleteTitle: (name: string) => `Delete ${name}?`,
     deleteBody: 'Nobody will be able to start a shift there. Past shifts keep its name.',
+    andMore: (count: number) => ` and ${count} more`,
+    onShiftHere: (names: string) => `On shift here now: ${names}`,
+    shiftsGoOn: 'Their shifts go on, but leaving will no longer check them out.',
+    displaysHere: (names: string) => `Door displays here: ${names}`,
+    displaysHereBody:
+      'Move them to another zone, or shifts that start at their kiosks will have none.',
+    lastZone: 'This is your only zone',
+    onlyQrLeft: 'People can still start by QR code, from anywhere.',
+    noStartLeft:
+      'Nobody can start a shift from a phone, even by QR code, until you add a zone or allow QR without location.',
+    unused: 'Nobody is on shift here, and no door display uses it.',
   },
   tr: {
     zones: 'Bölgeler',
@@ -40,7 +51,8 @@ export const strings = translated({
     radius: 'Yarıçap (metre)',
     radiusHint: `${MIN_RADIUS_M} ile ${MAX_RADIUS_M} arası. Telefonlar çıkışı en iyi 100 ve üzerinde algılar.`,
     centre: 'Enlem, boylam',
-    centreHint: 'Haritaya dokunun veya bir harita uygulamasından koordinat yapıştırın.',
+    centreHint:
+      'Haritaya dokunun veya bir harita uygulamasından koordinat ya da bağlantı yapıştırın.',
     map: 'Harita. Bölgeyi yerleştirmek için dokunun.',
     mapFailed: 'Harita yüklenemedi',
     mapFailedBody: 'Koordinatları aşağıya yazın veya konumunuzu kullanın.',
@@ -54,5 +66,16 @@ export const strings = translated({
     delete: 'Bölgeyi sil',
     deleteTitle: (name: string) => `${name} silinsin mi?`,
     deleteBody: 'Artık kimse burada vardiya başlatamaz. Geçmiş vardiyalarda adı kalır.',
+    andMore: (count: number) => ` ve ${count} tane daha`,
+    onShiftHere: (names: string) => `Şu an burada vardiyada: ${names}`,
+    shiftsGoOn: 'Vardiyaları sürer, ancak bölgeden ayrılınca artık kendiliğinden bitmez.',
+    displaysHere: (names: string) => `Buradaki kapı ekranları: ${names}`,
+    displaysHereBody:
+      'Başka bir bölgeye taşıyın; yoksa kiosklarında başlayan vardiyalar bölgesiz kalır.',
+    lastZone: 'Bu tek bölgeniz',
+    onlyQrLeft: 'Vardiya QR koduyla her yerden başlatılabilir.',
+    noStartLeft:
+      'Bölge ekleyene veya konumsuz QR’a izin verene kadar kimse telefondan, QR koduyla bile vardiya başlatamaz.',
+    unused: 'Burada vardiyada kimse yok ve hiçbir kapı ekranı bu bölgeyi kullanmıyor.',
   },
 });

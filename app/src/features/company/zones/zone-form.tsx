@@ -8,6 +8,7 @@ import { Card, TextField } from '#ui';
 import { MapCard } from './map-card';
 import { MyPositionButton } from './my-position-button';
 import { strings } from './strings';
+import { ZoneDependants } from './zone-dependants';
 
 const DEFAULT_RADIUS_M = 100;
 
@@ -86,6 +87,7 @@ export function ZoneForm({ zone, otherZones, mapStyleUrl }: ZoneFormProps): Reac
           label={t.delete}
           question={t.deleteTitle(zone.name)}
           consequence={t.deleteBody}
+          preview={<ZoneDependants zoneId={zone.id} isLast={otherZones.length === 0} />}
           form={form}
           remove={() => write('archiveZone', { params: { id: zone.id }, revision: zone.revision })}
         />
