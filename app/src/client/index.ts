@@ -10,3 +10,4 @@ export { membershipKeyOf } from './membership';
 export type { Attempt } from './punch-clock';
 export { isPunch, type Entry, type Refused } from './queue/entries';
 export { isCorrectable } from './refusals';
+export { regionOf, type Region } from './region';

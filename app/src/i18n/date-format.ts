@@ -2,11 +2,19 @@ import {
   addDays,
   type Instant,
   type LocalDate,
+  type LocalTime,
   type Month,
   type WallClock,
 } from '@attendance/domain/calendar';
+import { writeTime, type HourCycle } from '@attendance/domain/typed';
+import type { Region } from '../client';
 
 export interface DateFormat {
+  hourCycle: HourCycle;
+  /** "17:00" or "5:00 PM" */
+  timeOfDay(time: LocalTime): string;
+  /** "09:00–17:00" or "9 AM–5:30 PM" */
+  timeSpan(start: LocalTime, end: LocalTime): string;
   /** "09:00" on the company's clock. */
   time(instant: Instant | string): string;
   /** "17 Mar, 09:00" on the company's clock. */
@@ -29,21 +37,33 @@ export interface DateFormat {
 
 const A_SUNDAY = '2023-01-01';
 
-export function createDateFormat(locale: string, wallClock: WallClock): DateFormat {
+export function createDateFormat(
+  { dateLocale, hourCycle }: Region,
+  wallClock: WallClock,
+): DateFormat {
   // Dates are local already, so Intl is asked only for words and never about a zone.
   function writer(options: Intl.DateTimeFormatOptions): (date: string) => string {
     let intl: Intl.DateTimeFormat | undefined;
     return (date) =>
-      (intl ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })).format(
+      (intl ??= new Intl.DateTimeFormat(dateLocale, { ...options, timeZone: 'UTC' })).format(
         Date.parse(date),
       );
   }
 
   const dayOfMonth = writer({ day: 'numeric', month: 'short' });
   const weekdays = { long: writer({ weekday: 'long' }), short: writer({ weekday: 'short' }) };
-  const time = (instant: Instant | string): string => wallClock.timeAt(new Date(instant).getTime());
+  const timeOfDay = (time: LocalTime): string => writeTime(time, hourCycle);
+  const time = (instant: Instant | string): string =>
+    timeOfDay(wallClock.timeAt(new Date(instant).getTime()));
 
   return {
+    hourCycle,
+    timeOfDay,
+    timeSpan: (...ends) =>
+      ends
+        .map(timeOfDay)
+        .join('–')
+        .replace(/:00(?=\s)/g, ''),
     time,
     dateTime: (instant) =>
       `${dayOfMonth(wallClock.dateAt(new Date(instant).getTime()))}, ${time(instant)}`,

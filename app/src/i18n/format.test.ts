@@ -1,4 +1,4 @@
-import { readDate, readDecimal } from '@attendance/domain/typed';
+import { readDate, readDecimal, readTime } from '@attendance/domain/typed';
 import { expect, it } from 'vitest';
 import { createFormat } from './format';
 
@@ -28,19 +28,43 @@ it("writes times on the company's clock", () => {
   expect(english.dateTime('2026-03-16T21:30:00Z')).toBe('17 Mar, 00:30');
 });
 
+it.each([
+  ['en-US', 'Mar 5, 2026 | 5:00 PM | 9 AM–5:30 PM | 1,250.5'],
+  ['es-US', 'Mar 5, 2026 | 5:00 PM | 9 AM–5:30 PM | 1,250.5'],
+  ['en-US@posix', 'Mar 5, 2026 | 5:00 PM | 9 AM–5:30 PM | 1,250.5'],
+  ['en-US-u-hc-h23', 'Mar 5, 2026 | 17:00 | 09:00–17:30 | 1,250.5'],
+  ['en,en-GB', '5 Mar 2026 | 17:00 | 09:00–17:30 | 1,250.5'],
+  ['en-AU,en-US', '5 Mar 2026 | 5:00 PM | 9 AM–5:30 PM | 1,250.5'],
+  ['de-DE,de,en-US,en', '5 Mar 2026 | 17:00 | 09:00–17:30 | 1.250,5'],
+  ['de,en-US', '5 Mar 2026 | 17:00 | 09:00–17:30 | 1.250,5'],
+  ['zh-Hans-CN', '5 Mar 2026 | 17:00 | 09:00–17:30 | 1,250.5'],
+])('writes English as a device set to %s would', (tags, written) => {
+  const { date, timeOfDay, timeSpan, decimal } = createFormat('en', tags.split(','), company);
+  const parts = [
+    date('2026-03-05'),
+    timeOfDay('17:00'),
+    timeSpan('09:00', '17:30'),
+    decimal(1250.5),
+  ];
+  expect(parts.join(' | ').replace(/\s/g, ' ')).toBe(written);
+});
+
 it('writes durations', () => {
   expect([0, 60, 138].map(english.duration)).toEqual(['0 min', '1 h', '2 h 18 min']);
   expect(turkish.hours(450)).toBe('7,50 sa');
 });
 
-it.each([english, turkish, createFormat('en', ['en-US'], company)])(
-  'fills fields with text that reads back the same (%#)',
-  (format) => {
-    for (const value of ['1250', '10.125', '0.5'])
-      expect(readDecimal(format.decimalToEdit(value))).toEqual({ value });
-    for (let month = 1; month <= 12; month++) {
-      const value = `2026-${String(month).padStart(2, '0')}-05`;
-      expect(readDate(format.date(value))).toEqual({ value });
-    }
-  },
-);
+it.each([
+  english,
+  turkish,
+  ...['en-US', 'en-AU', 'en-IN', 'en-ZA', 'de-DE'].map((tag) => createFormat('en', [tag], company)),
+])('fills fields with text that reads back the same (%#)', (format) => {
+  for (const value of ['1250', '10.125', '0.5'])
+    expect(readDecimal(format.decimalToEdit(value))).toEqual({ value });
+  for (const value of ['00:00', '00:30', '09:05', '12:00', '12:59', '23:59'])
+    expect(readTime(format.timeOfDay(value))).toEqual({ value });
+  for (let month = 1; month <= 12; month++) {
+    const value = `2026-${String(month).padStart(2, '0')}-05`;
+    expect(readDate(format.date(value))).toEqual({ value });
+  }
+});

@@ -1,5 +1,6 @@
 import { FORMER_EMPLOYEE, type Company, type Language } from '@attendance/contract';
 import { WallClock } from '@attendance/domain/calendar';
+import { regionOf } from '../client';
 import { commonStrings } from './common-strings';
 import { createDateFormat, type DateFormat } from './date-format';
 import { createNumberFormat, type NumberFormat } from './number-format';
@@ -19,15 +20,13 @@ export function createFormat(
   deviceTags: readonly string[],
   company: Pick<Company, 'currency' | 'utcOffsets'> | null,
 ): Format {
-  const locale =
-    deviceTags.flatMap((tag) => new RegExp(`^${language}-[A-Z]{2}\\b`).exec(tag) ?? [])[0] ??
-    language;
+  const region = regionOf(language, deviceTags);
   const wallClock = new WallClock(company?.utcOffsets ?? []);
   return {
     language,
     wallClock,
     person: (name) => (name === FORMER_EMPLOYEE ? commonStrings[language].formerEmployee : name),
-    ...createDateFormat(locale, wallClock),
-    ...createNumberFormat(language, company?.currency ?? NO_CURRENCY),
+    ...createDateFormat(region, wallClock),
+    ...createNumberFormat(language, region, company?.currency ?? NO_CURRENCY),
   };
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@attendance/contract';
 import { toHours, type Amount } from '@attendance/domain/money';
 import Big from 'big.js';
+import type { Region } from '../client';
 import { commonStrings } from './common-strings';
 import { moneyPrefixOf } from './currency-signs';
 
@@ -19,13 +20,12 @@ export interface NumberFormat {
   duration(minutes: number): string;
 }
 
-const MARKS: Record<Language, { group: string; point: string }> = {
-  en: { group: ',', point: '.' },
-  tr: { group: '.', point: ',' },
-};
-
-export function createNumberFormat(language: Language, currency: string): NumberFormat {
-  const { group, point } = MARKS[language];
+export function createNumberFormat(
+  language: Language,
+  region: Region,
+  currency: string,
+): NumberFormat {
+  const [group, point] = region.hasDecimalComma ? ['.', ','] : [',', '.'];
   const { hourUnit, minuteUnit } = commonStrings[language];
   const prefix = moneyPrefixOf(currency);
 

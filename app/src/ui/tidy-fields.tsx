@@ -7,6 +7,7 @@ import { IconButton } from './button';
 import { Calendar } from './calendar';
 import { Sheet } from './sheet';
 import { TextField, type TextFieldProps } from './text-field';
+import { TwelveHourField } from './twelve-hour-field';
 
 /** Shows what is typed as it is typed, and afterwards how it was understood. */
 function TidyField({
@@ -36,6 +37,7 @@ function TidyField({
 
 /** Its value is the typed text: read it with `typed.time`. */
 export function TimeField(field: TextFieldProps): ReactNode {
+  if (useFormat().hourCycle === 'h12') return <TwelveHourField inputMode="decimal" {...field} />;
   const reading = readTime(field.value);
   return (
     <TidyField inputMode="decimal" {...field} tidy={'value' in reading ? reading.value : null} />

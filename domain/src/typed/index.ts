@@ -5,3 +5,4 @@ export * from './read-point';
 export * from './read-time';
 export type * from './reading';
 export * from './name-order';
+export * from './twelve-hours';

@@ -1,21 +1,25 @@
 import type { Point } from '../zones';
+import { pointInMapLink } from './point-in-map-link';
 import type { Reading } from './reading';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const ANGLE = String.raw`([-+]?)(${NUMBER})\s*(?:°\s*(?:(${NUMBER})\s*['′’]\s*(?:(${NUMBER})\s*["″”])?)?)?`;
 /** Hemispheres by their English or Turkish initials. */
 const PAIR = new RegExp(String.raw`^\(?${ANGLE}\s*([NSKG]?)[\s,;]+${ANGLE}\s*([EWDB]?)\)?$`, 'i');
-const IN_MAP_LINK = /(?:@|[?&]\w+=)(-?\d+\.\d+,-?\d+\.\d+)/;
 
 /** Latitude then longitude, as maps copy them: decimal, in degrees and minutes, or inside a link. */
 export function readPoint(typed: string): Reading<Point> {
-  const text = IN_MAP_LINK.exec(typed)?.[1] ?? typed.trim().replace(/−/g, '-').replace(/\s+/g, ' ');
+  const point = pointInMapLink(typed) ?? pairIn(typed);
+  if (point && Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180) return { value: point };
+  return { reason: typed.includes('://') ? 'link_without_position' : 'not_a_position' };
+}
+
+function pairIn(typed: string): Point | undefined {
+  const text = typed.trim().replace(/−/g, '-').replace(/\s+/g, ' ');
   const parts = PAIR.exec(text);
   // "41,28" may be one number or two.
-  if (!parts || /^-?\d+,\d+(,\d+)?$/.test(text)) return { reason: 'not_a_position' };
-  const point = { lat: degreesOf(parts.slice(1, 6)), lng: degreesOf(parts.slice(6)) };
-  if (Math.abs(point.lat) > 90 || Math.abs(point.lng) > 180) return { reason: 'not_a_position' };
-  return { value: point };
+  if (!parts || /^-?\d+,\d+(,\d+)?$/.test(text)) return undefined;
+  return { lat: degreesOf(parts.slice(1, 6)), lng: degreesOf(parts.slice(6)) };
 }
 
 function degreesOf([sign, degrees, minutes, seconds, hemisphere = '']: (

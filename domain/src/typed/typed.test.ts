@@ -4,6 +4,7 @@ import { readDate } from './read-date';
 import { readDecimal } from './read-decimal';
 import { readPoint } from './read-point';
 import { readTime } from './read-time';
+import { withHalf } from './twelve-hours';
 
 const ISTANBUL = { value: { lat: 41.0082, lng: 28.9784 } };
 
@@ -54,6 +55,19 @@ describe.each([
       '(41.0082, 28.9784)',
       '41.0082° N, 28.9784° E',
       'https://maps.example/@41.0082,28.9784,17z',
+      'https://www.google.com/maps/place/Depo/@41.0101,28.9712,15z/data=!3m1!4b1!8m2!3d41.0082!4d28.9784!16s%2Fg',
+      'https://www.google.com/maps/place/Depo/@41.01,28.97,15z/data=!8m2!3d40.5!4d29.1!3m4!8m2!3d41.0082!4d28.9784',
+      'https://www.google.com/maps/search/41.0082,+28.9784/@41.01,28.97,15z',
+      'https://www.google.com/maps/search/?api=1&query=41.0082%2C28.9784',
+      'https://maps.google.com/?ll=41.01,28.97&q=41.0082,28.9784',
+      'https://maps.apple.com/?sll=41.01,28.97&ll=41.0082,28.9784&q=Depo',
+      'https://maps.apple.com/place?center=41.01,28.97&coordinate=41.0082%2C28.9784&name=%C',
+      'https://www.openstreetmap.org/?mlat=41.0082&mlon=28.9784#map=15/41.01/28.97',
+      'https://www.openstreetmap.org/#map=17/41.0082/28.9784',
+      'https://www.bing.com/maps?cp=41.01%7E28.97&sp=point.41.0082_28.9784_Depo',
+      'https://yandex.com.tr/harita/?ll=28.97%2C41.01&whatshere%5Bpoint%5D=28.9784%2C41.0082',
+      'https://yandex.com.tr/harita/11508/istanbul/?ll=28.9784%2C41.0082&z=17',
+      'geo:41.0082,28.9784',
     ],
   ],
   [
@@ -61,6 +75,18 @@ describe.each([
     { value: { lat: -33.5, lng: -70.25 } },
     ['-33.5, −70.25', `33°30'00.0"S 70°15'00.0"W`],
   ],
+  [readPoint, { reason: 'link_without_position' }, ['https://maps.app.goo.gl/Depo42']],
+  [
+    readTime,
+    { reason: 'ambiguous_time' },
+    ['5', '5:30', '1230'].map((text) => withHalf(text, undefined)),
+  ],
+  [
+    readTime,
+    { value: '17:30' },
+    [withHalf('530', 'PM'), withHalf('17.30', 'AM'), withHalf('5:30p', 'AM')],
+  ],
+  [readTime, { value: '00:15' }, [withHalf('12:15', 'AM'), withHalf('0015', 'PM')]],
   [readPoint, { reason: 'not_a_position' }, ['', '41.0082', '41,0082', '91, 28', 'Depo']],
 ])('%#', (read, reading, spellings) => {
   it.each(spellings)(`${read.name} takes "%s" as ${JSON.stringify(reading)}`, (typed) => {

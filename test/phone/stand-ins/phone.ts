@@ -61,6 +61,8 @@ export class Phone {
         setItem: async (key, value) => this.disk.set(key, value),
         removeItem: async (key) => this.disk.delete(key),
         getAllKeys: async () => [...this.disk.keys()],
+        getItemSync: (key) => this.disk.get(key) ?? null,
+        setItemSync: (key, value) => this.disk.set(key, value),
       },
     }),
     '@react-native-community/netinfo': () => ({

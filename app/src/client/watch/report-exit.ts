@@ -1,7 +1,9 @@
 import type { Language, Me, Zone } from '@attendance/contract';
 import { SECOND, WallClock } from '@attendance/domain/calendar';
+import { writeTime } from '@attendance/domain/typed';
 import { enqueue, type Parts } from '../parts';
 import type { QueuedPunch } from '../queue/entries';
+import { regionOf } from '../region';
 
 /** A background task is given about 15 seconds, counted from the exit event. */
 const TASK_TIME_LIMIT = 13 * SECOND;
@@ -35,6 +37,10 @@ export async function reportExit(
   });
 
   if (!queue.get().waiting.some(({ id }) => id === exit.id)) return;
-  const time = new WallClock(me.company?.utcOffsets ?? []).timeAt(exit.happenedAt);
+  const { hourCycle } = regionOf(language.get(), device.locale().languageTags);
+  const time = writeTime(
+    new WallClock(me.company?.utcOffsets ?? []).timeAt(exit.happenedAt),
+    hourCycle,
+  );
   await device.notifications.show(...NOTICES[language.get()](zone.name, time), { path: '/today' });
 }

@@ -8,7 +8,7 @@ import type { Signal, Unsubscribe } from './signal';
 import type { DraftStore, DurableStore, KeyValueStore } from './storage';
 
 export interface DeviceLocale {
-  /** BCP 47 tags, most preferred first. */
+  /** BCP 47 tags, most preferred first. A clock chosen in the settings is in them, as `-u-hc-h23`. */
   languageTags: readonly string[];
   timeZone: string | null;
   currency: string | null;

@@ -38,9 +38,12 @@ export const generalProblems = translated({
     ambiguous_number:
       'A mark before three digits could mean thousands or decimals. Write 1250, or 1.25 or 1.2500.',
     not_a_time: 'Enter a time, such as 09:00.',
+    ambiguous_time: 'Choose AM or PM.',
     not_a_date: 'Enter a date, such as 17 Mar 2026.',
     ambiguous_date:
       "Either number could be the month. Write the month's name, or use the calendar.",
+    link_without_position:
+      'This link holds no coordinates. Open it in a browser, and paste the long address from there.',
     not_a_position: 'Enter latitude, then longitude, such as 41.0082, 28.9784.',
   },
   tr: {
@@ -78,8 +81,11 @@ export const generalProblems = translated({
     ambiguous_number:
       'Üç rakamdan önceki işaret binlik de ondalık da olabilir. 1250 ya da 1,25 veya 1,2500 yazın.',
     not_a_time: '09:00 gibi bir saat girin.',
+    ambiguous_time: 'Öğleden önce (AM) veya sonrayı (PM) seçin.',
     not_a_date: '17.03.2026 gibi bir tarih girin.',
     ambiguous_date: 'İki sayı da ay olabilir. Ayın adını yazın veya takvimi kullanın.',
+    link_without_position:
+      'Bu bağlantıda koordinat yok. Tarayıcıda açın ve oradaki uzun adresi yapıştırın.',
     not_a_position: 'Önce enlemi, sonra boylamı girin: 41.0082, 28.9784 gibi.',
   },
 });

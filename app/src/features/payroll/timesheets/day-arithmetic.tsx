@@ -15,7 +15,7 @@ function lengthOf({ startAt, endAt }: Shift): number {
 /** From the punches to the money. Every amount is the server's own line, never worked out again. */
 export function DayArithmetic({ day }: { day: TimesheetDay }): ReactNode {
   const t = useStrings(dayStrings);
-  const { duration } = useFormat();
+  const { duration, timeOfDay } = useFormat();
   const { adjustments, shifts, workedMinutes, scheduledMinutes, holiday } = day;
   const onTheClock = adjustments.reduce((sum, { minutes }) => sum - minutes, workedMinutes);
   const isShared = shifts.reduce((sum, shift) => sum + lengthOf(shift), 0) !== onTheClock;
@@ -26,7 +26,7 @@ export function DayArithmetic({ day }: { day: TimesheetDay }): ReactNode {
       const cause =
         step.kind === 'break'
           ? t.unpaidBreak
-          : t[step.kind](t[step.edge], step.punched, step.counted);
+          : t[step.kind](t[step.edge], timeOfDay(step.punched), timeOfDay(step.counted));
       return `${step.minutes < 0 ? '−' : '+'}${duration(Math.abs(step.minutes))} ${cause}`;
     }),
     scheduledMinutes > 0
@@ -35,7 +35,7 @@ export function DayArithmetic({ day }: { day: TimesheetDay }): ReactNode {
   ];
   const notes = [
     workedMinutes > 0 && day.lines.length === 0 && t.noOvertime,
-    holiday?.startsAt && t.holidayFrom(holiday.startsAt),
+    holiday?.startsAt && t.holidayFrom(timeOfDay(holiday.startsAt)),
     isShared && t.splitAtMidnight,
     shifts.some((shift) => !shift.endAt) && t.countsOnceEnded,
     day.locked && t.locked,

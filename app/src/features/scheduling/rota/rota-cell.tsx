@@ -28,7 +28,14 @@ export function RotaCell({
   const usualTone = blocks.length > 0 ? TONES.primary : DAY_OFF;
   const { ink, ground } = absence ? TONES.attention : usualTone;
   const mark = absence && t.kinds[absence];
-  const times = blocks.map(({ start, end }) => `${start}${isWide ? '–' : '\n'}${end}`).join('\n');
+  const spans = blocks.map(({ start, end }) => format.timeSpan(start, end)).join('\n');
+  // A phone's cell has room for "5:30p", one time to a line.
+  const times = isWide
+    ? spans
+    : spans
+        .toLowerCase()
+        .replace(/\s([ap])m/g, '$1')
+        .replace(/–/g, '\n');
 
   return (
     <Touchable

@@ -3,13 +3,18 @@ import type { Format } from '#i18n';
 import { dayStrings } from './strings';
 
 /** "10:00–14:00, 18:00–22:00", or "Day off". */
-export function describeHours({ language }: Format, blocks: readonly Block[]): string {
-  return blocks.map(({ start, end }) => `${start}–${end}`).join(', ') || dayStrings[language].off;
+export function describeHours({ language, timeSpan }: Format, blocks: readonly Block[]): string {
+  return (
+    blocks.map(({ start, end }) => timeSpan(start, end)).join(', ') || dayStrings[language].off
+  );
 }
 
-export function describeBreaks({ language }: Format, blocks: readonly Block[]): string | undefined {
+export function describeBreaks(
+  { language, timeSpan }: Format,
+  blocks: readonly Block[],
+): string | undefined {
   const times = blocks.flatMap(({ breakStart, breakEnd }) =>
-    breakStart ? `${breakStart}–${breakEnd}` : [],
+    breakStart && breakEnd ? timeSpan(breakStart, breakEnd) : [],
   );
   return times.length > 0 ? dayStrings[language].breakOf(times.join(', ')) : undefined;
 }

@@ -32,7 +32,9 @@ export function HolidayForm({ holiday, holidays, revision }: HolidayFormProps): 
     record: {
       revision,
       lines: holidays.map(({ date, startsAt, name }) =>
-        [name, format.date(date), startsAt].filter(Boolean).join(' · '),
+        [name, format.date(date), startsAt && format.timeOfDay(startsAt)]
+          .filter(Boolean)
+          .join(' · '),
       ),
     },
     async save(body, seen) {

@@ -7,5 +7,5 @@ export function useHolidayDate(): (holiday: Holiday) => string {
   const t = useStrings(strings);
   const format = useFormat();
   return ({ date, startsAt }) =>
-    format.longDay(date) + (startsAt ? ` · ${t.halfDayFrom(startsAt)}` : '');
+    format.longDay(date) + (startsAt ? ` · ${t.halfDayFrom(format.timeOfDay(startsAt))}` : '');
 }
