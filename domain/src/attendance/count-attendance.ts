@@ -1,6 +1,7 @@
 import { isDuring, type Instant, type LocalDate, type OpenSpan } from '../calendar';
 import type { ExpectedDay } from './expected-days';
 import { minutesEarly, minutesLate } from './punctuality';
+import { staysOf, type EndedSpan } from './stays';
 
 const COUNT_NAMES = ['lateArrivals', 'earlyLeaves', 'absences', 'leaveDays', 'sickDays'] as const;
 
@@ -24,9 +25,10 @@ const noCounts = (): AttendanceCounts => ({
  */
 export function countAttendance(
   days: readonly ExpectedDay[],
-  shifts: readonly OpenSpan[],
+  shifts: readonly EndedSpan[],
   now: Instant,
 ): DayCounts[] {
+  const stays = staysOf(shifts);
   const counted: DayCounts[] = [];
   let [oldest, newest] = [0, 0];
 
@@ -34,9 +36,9 @@ export function countAttendance(
     const [before, after, date] = [days[index - 1], days[index + 1], day.blocks[0]?.date];
     if (!before || !after || !date) continue;
 
-    while ((shifts[oldest]?.endAt ?? Infinity) <= day.span.startAt) oldest++;
-    while ((shifts[newest]?.startAt ?? Infinity) < after.span.endAt) newest++;
-    const worked = shifts
+    while ((stays[oldest]?.endAt ?? Infinity) <= day.span.startAt) oldest++;
+    while ((stays[newest]?.startAt ?? Infinity) < after.span.endAt) newest++;
+    const worked = stays
       .slice(oldest, newest)
       .filter((shift) => belongsTo(day, [before, after], shift));
 

@@ -1,8 +1,8 @@
-import { floorToMinute, isDuring, MINUTE, type Instant, type OpenSpan } from '../calendar';
-import type { EndMethod } from '../shifts';
+import { floorToMinute, isDuring, MINUTE, type Instant, type Span } from '../calendar';
 import { LONGEST_BREAK } from '../workday';
 import type { ExpectedDay } from './expected-days';
 import { minutesEarly, minutesLate } from './punctuality';
+import { staysOf, type EndedSpan } from './stays';
 
 export const OFF_SHIFT_STATES = [
   'on_break',
@@ -18,10 +18,6 @@ interface OffShift {
   since: Instant | null;
 }
 
-interface EndedSpan extends OpenSpan {
-  endMethod: EndMethod | null;
-}
-
 /**
  * How late someone on shift came to the block that they are working.
  *
@@ -30,14 +26,14 @@ interface EndedSpan extends OpenSpan {
  */
 export function minutesLateOnShift(
   days: readonly ExpectedDay[],
-  shifts: readonly OpenSpan[],
+  shifts: readonly EndedSpan[],
   now: Instant,
 ): number {
   const sinceStart = { startAt: shifts.at(-1)?.startAt ?? now, endAt: now };
   let minutes = 0;
   for (const { due, graceMinutes } of days) {
     const block = due.findLast((candidate) => isDuring(candidate, sinceStart));
-    if (block) minutes = minutesLate(block, shifts, graceMinutes);
+    if (block) minutes = minutesLate(block, staysOf(shifts), graceMinutes);
   }
   return minutes;
 }
@@ -48,10 +44,8 @@ export function whyOffShift(
   shifts: readonly EndedSpan[],
   now: Instant,
 ): OffShift | null {
-  const latest = shifts.at(-1);
-  const leftAt = latest?.endAt ?? -Infinity;
-  if (latest?.endMethod === 'break' && now - leftAt < LONGEST_BREAK)
-    return { state: 'on_break', since: leftAt };
+  const leftAt = shifts.at(-1)?.endAt ?? -Infinity;
+  if (isOnBreak(shifts, now)) return { state: 'on_break', since: leftAt };
 
   // Until last night's block ends, it is still yesterday for whoever works it.
   const day = days.find(({ blocks }) => blocks.some(({ endAt }) => endAt > now)) ?? days.at(-1);
@@ -61,7 +55,16 @@ export function whyOffShift(
   const graceOver = floorToMinute(now) - day.graceMinutes * MINUTE;
   const block = day.due.findLast(({ startAt }) => startAt < graceOver);
   if (!block) return null;
-  if (leftAt <= block.startAt) return { state: 'not_arrived', since: block.startAt };
+  if (!hasArrivedFor(block, shifts, now)) return { state: 'not_arrived', since: block.startAt };
   const isMissed = now < block.endAt && minutesEarly(block, shifts, day.graceMinutes) > 0;
   return isMissed ? { state: 'clocked_out', since: leftAt } : null;
+}
+
+export function hasArrivedFor(block: Span, shifts: readonly EndedSpan[], now: Instant): boolean {
+  return isOnBreak(shifts, now) || shifts.some(({ endAt }) => (endAt ?? Infinity) > block.startAt);
+}
+
+function isOnBreak(shifts: readonly EndedSpan[], now: Instant): boolean {
+  const latest = shifts.at(-1);
+  return latest?.endMethod === 'break' && now - (latest.endAt ?? 0) < LONGEST_BREAK;
 }

@@ -2,3 +2,4 @@ export * from './count-attendance';
 export * from './expected-days';
 export * from './forecast-week';
 export * from './current-status';
+export type { EndedSpan } from './stays';

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 import { companies } from '../../../server/src/db';
-import { locationStart, workShift } from '../../support/punches';
+import { locationStart, punch, workShift } from '../../support/punches';
 import { phoneOf } from '../../support/pushes';
 import { serverForFile } from '../../support/server-for-file';
 import { startTestServer } from '../../support/test-server';
@@ -62,6 +62,32 @@ it('gives a manager one digest of all who have not arrived', async () => {
   await titlesAfter(managersPhone, at('09:20'), at('09:30'));
   expect(await managersPhone.pushes()).toMatchObject([
     { title: '2 people have not arrived', body: 'Ayşe and Can', data: { path: '/live' } },
+  ]);
+});
+
+it('names nobody in the digest before their grace is over', async () => {
+  const { manager, hire, managersPhone } = await workplaceOn();
+  await manager.call('setPayRules', { body: { rules: [], graceMinutes: 30 } });
+  const inTime = await hire('Can');
+  expect(await titlesAfter(managersPhone, at('09:20'), at('09:30'))).toEqual([]);
+  await startAt(at('09:30:40'), inTime);
+  expect(await titlesAfter(managersPhone, at('09:31'))).toEqual(['1 person has not arrived']);
+});
+
+it('takes someone on a break across their start time as arrived, and on time', async () => {
+  const { manager, employee, phone, managersPhone } = await workplaceOn();
+  await manager.call('updateCompany', { body: { allowBreaks: true } });
+  await startAt(at('08:00'), employee);
+  server.clock.set(at('08:50'));
+  await employee.call('takeBreak', punch(server, { insideZone: true }));
+  expect(await titlesAfter(phone, at('09:10'), at('09:20'))).toEqual([]);
+  expect(await titlesAfter(managersPhone)).toEqual([]);
+
+  await startAt(at('09:25'), employee);
+  expect((await manager.call('getPresence')).zones[0].members).toMatchObject([{ minutesLate: 0 }]);
+  const query = { from: WEDNESDAY, to: WEDNESDAY };
+  expect((await manager.call('getAttendance', { query })).items).toMatchObject([
+    { lateArrivals: 0 },
   ]);
 });
 

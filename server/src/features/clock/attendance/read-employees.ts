@@ -1,11 +1,11 @@
-import type { ExpectedDay } from '@attendance/domain/attendance';
-import { addDays, daysBetween, type DateRange, type OpenSpan } from '@attendance/domain/calendar';
+import type { EndedSpan, ExpectedDay } from '@attendance/domain/attendance';
+import { addDays, daysBetween, type DateRange } from '@attendance/domain/calendar';
 import type { BlocksOn } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { paced } from '../../../pacing/paced';
-import { readBriefShifts } from '../shifts';
+import { readShiftSpans } from '../shifts';
 import { loadExpectations } from './load-expectations';
 import { readPeople } from './read-people';
 
@@ -18,7 +18,7 @@ interface Employee {
   blocksOn: BlocksOn;
   /** The range, with one day on either side. */
   days: ExpectedDay[];
-  shifts: OpenSpan[];
+  shifts: EndedSpan[];
 }
 
 /** What was expected of everyone employed in a range, or of those named, and their shifts. */
@@ -41,7 +41,7 @@ export async function* employeesDuring(
   while (waiting.length > 0) {
     const batch = waiting.splice(0, batchSize);
     const ids = batch.map(({ id }) => id);
-    const shiftsOf = groupByMember(await readBriefShifts(db, { ...which, memberIds: ids }));
+    const shiftsOf = groupByMember(await readShiftSpans(db, { ...which, memberIds: ids }));
     for await (const { id, displayName, employments } of paced(batch)) {
       yield {
         memberId: id,

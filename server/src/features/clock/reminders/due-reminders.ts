@@ -1,4 +1,5 @@
 import { REMINDER_DELAY_MINUTES, REMINDER_KINDS, type ReminderKind } from '@attendance/contract';
+import { hasArrivedFor } from '@attendance/domain/attendance';
 import { MINUTE, type Instant, type Span } from '@attendance/domain/calendar';
 import type { CurrentAttendance } from '../attendance';
 
@@ -18,17 +19,18 @@ export async function dueReminders(
   const about: DueReminders['about'] = { notStarted: [], stillOnShift: [], notArrivedDigest: [] };
   let nextAt = Infinity;
   for await (const person of people) {
-    const blocks = person.days.flatMap(({ due }) => due);
+    const blocks = person.days.flatMap(({ due, graceMinutes }) =>
+      due.map(({ startAt, endAt }) => ({ startAt, endAt, graceMinutes })),
+    );
     for (const kind of REMINDER_KINDS) {
-      const isAboutEnd = kind === 'stillOnShift';
       for (const block of blocks) {
-        const at =
-          (isAboutEnd ? block.endAt : block.startAt) + REMINDER_DELAY_MINUTES[kind] * MINUTE;
+        const at = timeOf(kind, block);
         if (at > now) nextAt = Math.min(nextAt, at);
         if (at <= since || at > now) continue;
-        const holds = isAboutEnd
-          ? staysOn(person, block, blocks, now)
-          : isMissing(person, block, now);
+        const holds =
+          kind === 'stillOnShift'
+            ? staysOn(person, block, blocks, now)
+            : isMissing(person, block, now);
         if (holds) about[kind].push(person.id);
       }
     }
@@ -36,8 +38,16 @@ export async function dueReminders(
   return { about, nextAt };
 }
 
+/** Nobody is named to a manager while they could still arrive on time. */
+function timeOf(kind: ReminderKind, block: Span & { graceMinutes: number }): Instant {
+  const delay = REMINDER_DELAY_MINUTES[kind];
+  if (kind === 'stillOnShift') return block.endAt + delay * MINUTE;
+  const firstLateMinute = kind === 'notArrivedDigest' ? block.graceMinutes + 1 : 0;
+  return block.startAt + Math.max(delay, firstLateMinute) * MINUTE;
+}
+
 function isMissing({ shifts }: CurrentAttendance, block: Span, now: Instant): boolean {
-  return now < block.endAt && shifts.every(({ endAt }) => (endAt ?? Infinity) <= block.startAt);
+  return now < block.endAt && !hasArrivedFor(block, shifts, now);
 }
 
 /** A shift that began after the block, or that has run into the next one, was not forgotten. */

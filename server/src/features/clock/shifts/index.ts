@@ -9,6 +9,7 @@ export { lockedUntilFor } from './locked-until';
 export { presentShift } from './present-shift';
 export {
   readBriefShifts,
+  readShiftSpans,
   readWholeShifts,
   shiftsDuring,
   type BriefShift,

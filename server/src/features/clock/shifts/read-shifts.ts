@@ -1,3 +1,4 @@
+import type { EndedSpan } from '@attendance/domain/attendance';
 import type { Span } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
@@ -37,13 +38,23 @@ export const readWholeShifts: ShiftReader<ShiftRow> = prepared((db, which: Shift
     .orderBy(...AS_ON_DISK),
 );
 
-/** Only what pay and attendance need, which is much quicker to read. */
+/** Only what pay needs, which is much quicker to read. */
 export const readBriefShifts: ShiftReader<BriefShift> = prepared((db, which: ShiftSlots) =>
   db
     .select({ memberId, id, startAt, endAt, needsReview })
     .from(shifts, { forceIndex: 'PRIMARY' })
     .where(isWanted(which))
     .orderBy(...AS_ON_DISK),
+);
+
+/** Only what attendance needs. */
+export const readShiftSpans: ShiftReader<EndedSpan & { memberId: string }> = prepared(
+  (db, which: ShiftSlots) =>
+    db
+      .select({ memberId, startAt, endAt, endMethod: shifts.endMethod })
+      .from(shifts, { forceIndex: 'PRIMARY' })
+      .where(isWanted(which))
+      .orderBy(...AS_ON_DISK),
 );
 
 export function shiftsDuring(db: Queryable, member: MemberKey, span: Span): Promise<ShiftRow[]> {
