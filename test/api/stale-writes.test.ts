@@ -69,7 +69,7 @@ it.each(Object.entries(routes).filter(([, { revises }]) => revises))(
 it("leaves no manager's edit of a shared record without a revision", () => {
   const unguarded = Object.entries(routes).filter(
     ([, { access, method, revises }]) =>
-      access === 'manager' && ['PUT', 'PATCH'].includes(method) && !revises,
+      !['user', 'member'].includes(access) && ['PUT', 'PATCH'].includes(method) && !revises,
   );
   // Nobody can read a PIN, so nobody has seen an older one.
   expect(unguarded.map(([name]) => name)).toEqual(['setPin']);

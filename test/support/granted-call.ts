@@ -1,4 +1,4 @@
-import { routes } from '@attendance/contract';
+import { routes, scopeOf } from '@attendance/contract';
 import { pairDisplay } from './door';
 import { locationStart } from './punches';
 import { sampleInput } from './samples';
@@ -43,10 +43,12 @@ const PREPARATIONS = {
 /** A caller and an input that the route will grant, once. */
 export async function grantedCall(name, workplace, server) {
   const { access } = routes[name];
+  const isForEmployees = ['user', 'member'].includes(access);
   const admitted =
     access === 'display'
       ? await pairDisplay(server, workplace, { kiosk: true })
-      : ({ anyone: server.nobody, manager: workplace.manager }[access] ?? workplace.employee);
+      : ({ anyone: server.nobody }[access] ??
+        workplace[isForEmployees || scopeOf('employee', access) ? 'employee' : 'manager']);
   const prepared = await PREPARATIONS[name]?.(workplace, server);
   const sample = await sampleInput(name, workplace, server);
   const { caller = admitted, params = sample.params, body } = prepared ?? {};

@@ -30,6 +30,8 @@ export const members = mysqlTable(
     lockedUntil: instant(),
     revision: revision(),
     teamId: id(),
+    /** A manager has asked for the alerts that go to supervisors too. */
+    followsAllTeams: boolean().notNull().default(false),
   },
   (table) => [
     keyedBy(table.companyId, table.id),

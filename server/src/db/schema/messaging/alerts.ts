@@ -16,15 +16,18 @@ export const alerts = mysqlTable(
     raisedAt: instant().notNull(),
     details: json().$type<AlertDetails>().notNull(),
     forManagers: boolean().notNull(),
+    /** The team whose supervisors were told in the managers' place. */
+    teamId: id(),
   },
   (table) => [
     keyedBy(table.companyId, table.id),
     index('by_member').on(table.companyId, table.memberId, table.id),
     index('for_managers').on(table.companyId, table.forManagers, table.id),
+    index('by_team').on(table.companyId, table.forManagers, table.teamId, table.id),
   ],
 );
 
-export type AlertRow = typeof alerts.$inferSelect;
+export type AlertRow = Omit<typeof alerts.$inferSelect, 'teamId'>;
 
 export const alertReads = mysqlTable(
   'alert_reads',
