@@ -24,6 +24,7 @@ import { lockRoutes } from './routes/payroll/lock';
 import { reviewRoutes } from './routes/payroll/review';
 import { timesheetsRoutes } from './routes/payroll/timesheets';
 import { accountRoutes } from './routes/people/account';
+import { joiningRoutes } from './routes/people/joining';
 import { membersRoutes } from './routes/people/members';
 import { staffImportRoutes } from './routes/people/staff-import';
 import { hoursRoutes } from './routes/scheduling/hours';
@@ -61,6 +62,7 @@ export const routes = {
   ...reviewRoutes,
   ...costPreviewRoutes,
   ...exportsRoutes,
+  ...joiningRoutes,
   ...membersRoutes,
   ...staffImportRoutes,
   ...accountRoutes,

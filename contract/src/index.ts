@@ -38,6 +38,7 @@ export * from './routes/payroll/lock';
 export * from './routes/payroll/review';
 export * from './routes/payroll/timesheets';
 export * from './routes/people/account';
+export * from './routes/people/joining';
 export * from './routes/people/members';
 export * from './routes/people/staff-import';
 export * from './routes/overview/live';

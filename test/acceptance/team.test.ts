@@ -29,11 +29,11 @@ it('adds a person, fills in missing rates, links, removes and hands over', async
   await app.expectAccessible();
 
   await app.tap('Ayşe Kaya');
-  await app.tap('Link to an account');
+  await app.tap('Merge with another record');
   await app.see(employee.email);
   await app.expectAccessible();
   await app.tap(employee.email);
-  await app.tap('Link');
+  await app.tap('Merge');
   await app.see('2 people');
 
   await app.tap('Ayşe Kaya');

@@ -27,7 +27,7 @@ const READERS = {
   'the issue': listed('listIssues'),
   'the shift': (read, params) => read('getShift', { params }),
   'the request': (read, ids) => listed('listRequests', { memberId: ids.memberId })(read, ids),
-  'the member': (read, params) => read('getMember', { params }),
+  'the member': listed('listMembers'),
   "the member's rates": (read, params) => read('listRates', { params }),
   'the pay rules': (read) => read('listPayRules'),
   'the holidays': (read) => read('listHolidays'),

@@ -129,6 +129,8 @@ export const WHO_MAY_CALL = {
   'PATCH /members/:id': 'manager',
   'POST /members/:id/takeover': 'manager',
   'POST /members/:id/link': 'manager',
+  'DELETE /members/:id/account': 'manager',
+  'DELETE /members/:id': 'manager',
   'DELETE /me/membership': 'member',
   'POST /members/import': 'manager',
   'POST /members/import/preview': 'manager',

@@ -30,6 +30,7 @@ export { lockFeature } from './payroll/lock';
 export { reviewFeature } from './payroll/review';
 export { costPreviewFeature } from './payroll/cost-preview';
 export { exportsFeature } from './payroll/exports';
+export { joiningFeature } from './people/joining';
 export { membersFeature } from './people/members';
 export { staffImportFeature } from './people/staff-import';
 export { accountFeature } from './people/account';

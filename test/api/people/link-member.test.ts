@@ -103,7 +103,41 @@ it('refuses when both worked in locked days', async () => {
   expect(await manager.refusal('linkMember', link)).toBe('period_locked');
 });
 
-it('links only a row with no account to a member with one', async () => {
+it('merges two rows that have no account', async () => {
+  const { manager, listedId, link } = await onePersonTwice();
+  const twin = await manager.call('addMember', {
+    body: { displayName: 'Kaya, Ayşe', email: 'kaya@example.com' },
+  });
+  await addShiftOn(manager, twin.id, '2026-03-10');
+  await addShiftOn(manager, listedId, '2026-03-11');
+  expect(await manager.call('linkMember', { ...link, body: { memberId: twin.id } })).toMatchObject({
+    displayName: 'Ayşe Kaya',
+    payrollId: 'P-1',
+    email: 'kaya@example.com',
+    account: 'none',
+  });
+  expect(await reportRows(manager)).toEqual([
+    ['Ayşe', 0, '0.00'],
+    ['Ayşe Kaya', 480, '1600.00'],
+  ]);
+});
+
+it('merges a removed twin into the active row, which misses no month', async () => {
+  const { manager, employee, listedId, link } = await onePersonTwice();
+  await addShiftOn(manager, listedId, '2026-03-10');
+  await manager.call('updateMember', { params: link.params, body: { status: 'removed' } });
+  server.clock.set('2026-05-04T06:00:00Z');
+  expect(await manager.call('linkMember', link)).toMatchObject({
+    status: 'active',
+    payrollId: 'P-1',
+    email: employee.email,
+  });
+  expect(await reportRows(manager)).toEqual([['Ayşe', 240, '800.00']]);
+  for (const month of ['2026-04', '2026-05'])
+    expect(await reportRows(manager, month)).toEqual([['Ayşe', 0, '0.00']]);
+});
+
+it('links no row to itself, and no two accounts', async () => {
   const { manager, listedId, link } = await onePersonTwice();
   expect(await manager.refusal('linkMember', { ...link, body: { memberId: listedId } })).toBe(
     'not_linkable',

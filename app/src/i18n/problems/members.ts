@@ -8,7 +8,9 @@ export const memberProblems = translated({
     account_deleted: "This person deleted their account, so their record can't change.",
     in_another_company: 'This person is in another company now, and must leave it first.',
     not_claimed: 'Nobody is asking for this record any more.',
-    not_linkable: 'Link a record with no account to someone who has joined.',
+    not_linkable: 'One of the two must have no account, and the other no removed or deleted one.',
+    has_records:
+      'This record has an account, shifts or pay, or is in a locked period. Merge or remove it instead.',
     too_many_members: `A company can hold ${MAX_MEMBERS} people.`,
     taken: 'Someone else in the team has this.',
     taken_by_removed: 'A removed person has this. Restore them, or change theirs.',
@@ -40,7 +42,10 @@ export const memberProblems = translated({
     account_deleted: 'Bu kişi hesabını sildiği için kaydı değiştirilemez.',
     in_another_company: 'Bu kişi şu anda başka bir şirkette; önce oradan ayrılması gerekir.',
     not_claimed: 'Bu kaydı artık isteyen yok.',
-    not_linkable: 'Hesabı olmayan bir kaydı, şirkete katılmış biriyle birleştirin.',
+    not_linkable:
+      'Kayıtlardan birinin hesabı olmamalı; diğerinin hesabı çıkarılmış veya silinmiş olmamalı.',
+    has_records:
+      'Bu kaydın hesabı, vardiyası veya ödemesi var ya da kilitli bir dönemde yer alıyor. Birleştirin veya şirketten çıkarın.',
     too_many_members: `Bir şirkette en çok ${MAX_MEMBERS} kişi olabilir.`,
     taken: 'Bu, ekipte başka birine ait.',
     taken_by_removed: 'Bu, çıkarılmış birine ait. Onu geri alın veya kaydını değiştirin.',

@@ -9,6 +9,8 @@ const ALERT_KINDS = [
   'timeout',
   'punch_refused',
   'shift_changed',
+  'record_claimed',
+  'record_taken',
   'request_made',
   'request_approved',
   'request_declined',

@@ -13,7 +13,15 @@ const meSchema = z.object({
   consentChangedAt: field.instant.nullable(),
   sessionExpiresAt: field.instant,
   membership: z
-    .object({ id: field.id, role: z.enum(ROLES), status: z.enum(MEMBER_STATUSES) })
+    .object({
+      id: field.id,
+      role: z.enum(ROLES),
+      status: z.enum(MEMBER_STATUSES),
+      /** The name in the company's records. */
+      displayName: z.string().optional(),
+      /** If so, changing the account's name leaves it as it is. */
+      isNamedByManager: z.boolean().default(false),
+    })
     .nullable(),
   company: companySchema.nullable(),
 });

@@ -24,6 +24,8 @@ const memberSchema = z.object({
   payrollId: z.string().nullable(),
   /** `claimed`: someone signed in with `email` and waits for a manager to confirm it. */
   account: z.enum(['none', 'claimed', 'joined', 'deleted']),
+  /** What the account that has or claims the row calls itself. */
+  accountName: z.string().nullable().default(null),
 });
 
 export type Member = z.output<typeof memberSchema>;
@@ -89,8 +91,7 @@ export const membersRoutes = defineRoutes({
   linkMember: {
     method: 'POST',
     path: '/members/:id/link',
-    summary:
-      'Make one member of a row with no account and someone who joined under another address',
+    summary: 'Make one member of a row with no account and another row of the same person',
     access: 'members.manage',
     once: 'change',
     revises: 'the member',
@@ -98,6 +99,27 @@ export const membersRoutes = defineRoutes({
     body: z.object({ memberId: field.id }),
     reply: memberSchema,
     refusals: ['not_linkable', 'overlap', 'period_locked'],
+  },
+  detachAccount: {
+    method: 'DELETE',
+    path: '/members/:id/account',
+    summary: 'Take the account and the address off a row, which keeps its shifts and pay',
+    access: 'members.manage',
+    once: 'change',
+    revises: 'the member',
+    params: idParams,
+    reply: memberSchema,
+    refusals: ['sole_manager'],
+  },
+  deleteMember: {
+    method: 'DELETE',
+    path: '/members/:id',
+    summary: 'Delete a mistaken row that has no account, shift or pay',
+    access: 'members.manage',
+    once: 'change',
+    revises: 'the member',
+    params: idParams,
+    refusals: ['has_records'],
   },
   leaveCompany: {
     method: 'DELETE',

@@ -24,6 +24,11 @@ export default {
     const { id } = await manager.call('addMember', { body: { displayName: 'Ayşe Kaya' } });
     return { params: { id }, body: { memberId } };
   },
+  detachAccount: ofEmployee,
+  deleteMember: async ({ manager }) => {
+    const { id } = await manager.call('addMember', { body: { displayName: 'Ayşe Kaya' } });
+    return { params: { id } };
+  },
   importMembers: staffList,
   previewImport: staffList,
   acceptOffer: offerToEmployee,

@@ -19,7 +19,7 @@ export const strings = translated({
     declineBody: 'Your address is taken off their list. You could still join with an invite code.',
     waiting: 'Waiting for a manager',
     waitingBody:
-      'Your record already has shifts, so a manager must confirm that it is you. They find it under Team.',
+      'Your record holds pay, so a manager has been asked to confirm that it is you. If you have no shifts yet, the invite code lets you in at once.',
   },
   tr: {
     welcome: (name: string) => `Hoş geldiniz, ${name}`,
@@ -40,6 +40,6 @@ export const strings = translated({
       'Adresiniz şirketin listesinden silinir. Daha sonra davet koduyla yine katılabilirsiniz.',
     waiting: 'Yönetici onayı bekleniyor',
     waitingBody:
-      'Kaydınızda vardiyalar olduğu için bir yöneticinin sizi onaylaması gerekiyor. İsteğiniz Ekip bölümünde görünür.',
+      'Kaydınızda ücret bilgisi olduğu için bir yöneticiden sizi onaylaması istendi. Henüz vardiyanız yoksa davet koduyla hemen katılabilirsiniz.',
   },
 });

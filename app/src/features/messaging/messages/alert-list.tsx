@@ -9,6 +9,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { useEffect, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useClient, useFeed, useGo, useMembership } from '#runtime';
@@ -22,6 +23,8 @@ const ICONS: Record<AlertKind, { glyph: Glyph; color: ColorName }> = {
   timeout: { glyph: TimerOff, color: 'attention' },
   punch_refused: { glyph: TriangleAlert, color: 'attention' },
   shift_changed: { glyph: Pencil, color: 'primary' },
+  record_claimed: { glyph: UserCheck, color: 'attention' },
+  record_taken: { glyph: UserCheck, color: 'primary' },
   request_made: { glyph: Pencil, color: 'attention' },
   request_approved: { glyph: CircleCheck, color: 'primary' },
   request_declined: { glyph: CircleX, color: 'error' },

@@ -12,9 +12,11 @@ export default function EditNameScreen(): ReactNode {
   const t = { ...useStrings(commonStrings), ...useStrings(strings) };
   const { api } = useClient();
   const go = useGo();
+  const { displayName, membership } = useMe();
+  const recordedName = membership?.isNamedByManager && membership.displayName;
   const form = useForm({
     schema,
-    defaults: { displayName: useMe().displayName },
+    defaults: { displayName },
     save: (body) => api.call('updateMe', { body }).then(go.back),
     refusalField: 'displayName',
   });
@@ -25,7 +27,7 @@ export default function EditNameScreen(): ReactNode {
         <TextField
           label={t.name}
           hideLabel
-          hint={t.nameHint}
+          hint={recordedName ? t.recordedName(recordedName) : t.nameHint}
           autoComplete="name"
           autoFocus
           {...form.field('displayName')}

@@ -5,6 +5,8 @@ export const strings = translated({
     title: 'Settings',
     name: 'Your name',
     nameHint: 'As your manager and payroll know you.',
+    recordedName: (name: string) =>
+      `Your company's records call you ${name}. Only a manager can change that.`,
     language: 'Language',
     notifications: 'Notifications',
     ownHours: 'Your own hours',
@@ -56,6 +58,8 @@ export const strings = translated({
     title: 'Ayarlar',
     name: 'Adınız ve soyadınız',
     nameHint: 'Yöneticinizin ve bordronun sizi tanıdığı adla.',
+    recordedName: (name: string) =>
+      `Şirket kayıtlarındaki adınız ${name}. Bunu yalnızca bir yönetici değiştirebilir.`,
     language: 'Dil',
     notifications: 'Bildirimler',
     ownHours: 'Kendi saatleriniz',

@@ -14,7 +14,7 @@ export function ClaimCard({ member }: { member: Member }): ReactNode {
   return (
     <Card>
       <Heading>{t.claim(member.displayName)}</Heading>
-      <Text>{t.claimBody(member.email ?? '')}</Text>
+      <Text>{t.claimBody(member.email ?? '', member.accountName ?? '')}</Text>
       <Row wrap gap={8}>
         <Button label={t.confirmClaim} compact busy={accept.busy} onPress={accept.run} />
         <Button

@@ -1,5 +1,5 @@
 import type { Member } from '@attendance/contract';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { failedWith } from '#client';
 import { describeFailure, useFormat, useStrings } from '#i18n';
 import { Pending, useAction, useGo, useQuery, useWrite } from '#runtime';
@@ -13,20 +13,18 @@ import {
   useSearch,
   useToast,
 } from '#ui';
+import { MemberMark } from './member-marks';
 import { memberStrings } from './member-strings';
 import { useMatching } from './members';
 import { WithMember } from './with-member';
 
-const hasJoined = ({ account, status }: Member): boolean =>
-  account === 'joined' && status === 'active';
-
 export default function LinkMemberScreen(): ReactNode {
-  return <WithMember>{(member) => <AccountPicker listed={member} />}</WithMember>;
+  return <WithMember>{(member) => <RecordPicker listed={member} />}</WithMember>;
 }
 
-function AccountPicker({ listed }: { listed: Member }): ReactNode {
+function RecordPicker({ listed }: { listed: Member }): ReactNode {
   const t = useStrings(memberStrings);
-  const { language } = useFormat();
+  const format = useFormat();
   const write = useWrite();
   const confirm = useConfirm();
   const toast = useToast();
@@ -34,18 +32,40 @@ function AccountPicker({ listed }: { listed: Member }): ReactNode {
   const query = useQuery('listMembers');
   const search = useSearch(query.data?.items.length ?? 0);
 
+  const isLinkable = useCallback(
+    ({ id, account, status }: Member) =>
+      id !== listed.id && (account === 'joined' ? status === 'active' : account !== 'deleted'),
+    [listed.id],
+  );
+
+  function outcomeWith(other: Member): string {
+    const [rate, otherRate] = [listed.hourlyRate, other.hourlyRate];
+    return [
+      t.linkBody((listed.status === 'active' ? listed : other).displayName),
+      other.account === 'joined' && t.linkAccount,
+      rate &&
+        otherRate &&
+        rate !== otherRate &&
+        t.linkRates(format.money(rate), format.money(otherRate)),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
   function explain(error: unknown): string {
     if (failedWith(error, 'overlap')) return t.linkOverlap;
-    return failedWith(error, 'period_locked') ? t.linkLocked : describeFailure(language, error);
+    return failedWith(error, 'period_locked')
+      ? t.linkLocked
+      : describeFailure(format.language, error);
   }
 
   const link = useAction(
-    async ({ id: memberId, email }: Member) => {
-      const title = t.linkTitle(listed.displayName, email ?? '');
-      if (!(await confirm({ title, body: t.linkBody, action: t.linkNow }))) return;
+    async (other: Member) => {
+      const title = t.linkTitle(listed.displayName, other.email ?? other.displayName);
+      if (!(await confirm({ title, body: outcomeWith(other), action: t.linkNow }))) return;
       await write('linkMember', {
         params: { id: listed.id },
-        body: { memberId },
+        body: { memberId: other.id },
         revision: listed.revision,
       });
       toast(t.linked);
@@ -63,14 +83,15 @@ function AccountPicker({ listed }: { listed: Member }): ReactNode {
           {search.field}
         </>
       }
-      items={useMatching(query.data?.items, hasJoined, search.sought)}
+      items={useMatching(query.data?.items, isLinkable, search.sought)}
       keyOf={({ id }) => id}
       empty={query.data ? <NothingFound /> : <Pending query={query} />}
       renderItem={(member) => (
         <ListRow
           leading={<Avatar name={member.displayName} />}
           title={member.displayName}
-          subtitle={member.email ?? undefined}
+          subtitle={[member.payrollId, member.email].filter(Boolean).join(' · ') || undefined}
+          trailing={<MemberMark member={member} />}
           onPress={() => link.run(member)}
         />
       )}

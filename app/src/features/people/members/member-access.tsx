@@ -3,6 +3,8 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Link from 'lucide-react-native/icons/link';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
+import Trash from 'lucide-react-native/icons/trash';
+import Unlink from 'lucide-react-native/icons/unlink';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
@@ -34,14 +36,25 @@ export function MemberAccess({ member }: { member: Member }): ReactNode {
   const confirm = useConfirm();
   const go = useGo();
 
-  const apply = useAction(async (change: AccessChange) => {
-    const question = { ...t.changes[change], title: t.changes[change].title(member.displayName) };
-    if (!(await confirm({ ...question, destructive: change === 'remove' }))) return;
-    await write('updateMember', {
-      params: { id: member.id },
-      body: CHANGES[change].body,
-      revision: member.revision,
+  const seen = { params: { id: member.id }, revision: member.revision };
+  const isSure = (change: keyof typeof t.changes, destructive: boolean): Promise<boolean> =>
+    confirm({
+      ...t.changes[change],
+      title: t.changes[change].title(member.displayName),
+      destructive,
     });
+
+  const detach = useAction(async () => {
+    if (await isSure('detach', true)) await write('detachAccount', seen);
+  });
+  const erase = useAction(async () => {
+    if (!(await isSure('delete', true))) return;
+    await write('deleteMember', seen);
+    go.to('Team');
+  });
+  const apply = useAction(async (change: AccessChange) => {
+    if (!(await isSure(change, change === 'remove'))) return;
+    await write('updateMember', { ...seen, body: CHANGES[change].body });
     if (change === 'handOver')
       await write('updateMember', {
         params: { id: myId },
@@ -54,7 +67,7 @@ export function MemberAccess({ member }: { member: Member }): ReactNode {
     <>
       <Heading>{t.access}</Heading>
       <ListCard>
-        {member.status === 'active' && member.account !== 'joined' && (
+        {member.account !== 'joined' && (
           <ListRow
             icon={Link}
             title={t.link}
@@ -71,6 +84,24 @@ export function MemberAccess({ member }: { member: Member }): ReactNode {
             onPress={() => apply.run(change)}
           />
         ))}
+        {member.account === 'joined' && member.id !== myId && (
+          <ListRow
+            icon={Unlink}
+            color="error"
+            title={t.changes.detach.action}
+            subtitle={[member.accountName, member.email].filter(Boolean).join(' · ')}
+            onPress={detach.run}
+          />
+        )}
+        {member.account !== 'joined' && (
+          <ListRow
+            icon={Trash}
+            color="error"
+            title={t.changes.delete.action}
+            subtitle={t.deleteHint}
+            onPress={erase.run}
+          />
+        )}
       </ListCard>
     </>
   );

@@ -11,8 +11,8 @@ export const memberStrings = translated({
     access: 'Role and access',
     deletedHint: 'Their shifts and rates stay, so that reports keep their totals.',
     claim: (name: string) => `Is this ${name}?`,
-    claimBody: (email: string) =>
-      `Someone signed in as ${email} and asks for this record. They would see its shifts and pay. Refusing takes the address off it.`,
+    claimBody: (email: string, name: string) =>
+      `Someone signed in as ${email}, gave the name “${name}”, and asks for this record. They would see its shifts and pay. Refusing takes the address off it.`,
     confirmClaim: 'Yes, confirm',
     refuseClaim: 'Not them',
     changes: {
@@ -36,19 +36,32 @@ export const memberStrings = translated({
         title: (name: string) => `Remove ${name}?`,
         body: 'They lose access at once, an open shift ends now, and the invite code changes. Their past shifts stay in reports.',
       },
+      detach: {
+        action: 'Detach the account',
+        title: (name: string) => `Detach the account of ${name}?`,
+        body: 'That account loses access at once. The record stays in the team with its shifts and pay, and you can enter the right address under Details.',
+      },
+      delete: {
+        action: 'Delete this record',
+        title: (name: string) => `Delete ${name}?`,
+        body: "The record goes, with its rates and hours. This can't be undone.",
+      },
       restore: {
         action: 'Restore',
         title: (name: string) => `Restore ${name}?`,
         body: 'They come back as an employee, with their rates and past shifts.',
       },
     },
-    link: 'Link to an account',
-    linkHint: 'If they joined under another address and are listed twice',
-    linkQuestion: (name: string) => `Which of these is ${name}?`,
-    linkTitle: (name: string, email: string) => `Link ${name} to ${email}?`,
-    linkBody:
-      "The two records become one, and that account sees all its shifts and pay. This can't be undone.",
-    linkNow: 'Link',
+    deleteHint: 'If it was added by mistake',
+    link: 'Merge with another record',
+    linkHint: 'If this person is listed twice',
+    linkQuestion: (name: string) => `Which of these is also ${name}?`,
+    linkTitle: (name: string, other: string) => `Merge ${name} with ${other}?`,
+    linkBody: (name: string) => `The two records become one, named ${name}. This can't be undone.`,
+    linkAccount: 'That account sees all its shifts and pay.',
+    linkRates: (one: string, other: string) =>
+      `Their rates differ (${one} and ${other}), so check the rate afterwards.`,
+    linkNow: 'Merge',
     linked: 'The records are now one',
     linkOverlap: 'Their shifts overlap. Correct or void one of each pair first.',
     linkLocked: 'Both have shifts in locked days. Unlock those days first.',
@@ -63,8 +76,8 @@ export const memberStrings = translated({
     access: 'Rol ve erişim',
     deletedHint: 'Rapor toplamları değişmesin diye vardiyaları ve ücretleri saklanır.',
     claim: (name: string) => `${name} için onay gerekiyor`,
-    claimBody: (email: string) =>
-      `${email} adresiyle giriş yapan biri bu kaydı istiyor. Onaylarsanız vardiyaları ve ücreti görür; reddederseniz adres kayıttan silinir.`,
+    claimBody: (email: string, name: string) =>
+      `${email} adresi ve “${name}” adıyla giriş yapan biri bu kaydı istiyor. Onaylarsanız vardiyaları ve ücreti görür; reddederseniz adres kayıttan silinir.`,
     confirmClaim: 'Bu o, onayla',
     refuseClaim: 'O değil',
     changes: {
@@ -88,18 +101,31 @@ export const memberStrings = translated({
         title: (name: string) => `${name} çıkarılsın mı?`,
         body: 'Erişimi hemen kapanır, açık vardiyası şimdi biter ve davet kodu değişir. Geçmiş vardiyaları raporlarda kalır.',
       },
+      detach: {
+        action: 'Hesabı kayıttan ayır',
+        title: (name: string) => `${name} kaydındaki hesap ayrılsın mı?`,
+        body: 'O hesabın erişimi hemen kapanır. Kayıt, vardiyaları ve ücretiyle ekipte kalır; doğru adresi Bilgiler bölümüne yazabilirsiniz.',
+      },
+      delete: {
+        action: 'Bu kaydı sil',
+        title: (name: string) => `${name} silinsin mi?`,
+        body: 'Kayıt, ücretleri ve çalışma saatleriyle birlikte silinir. Bu işlem geri alınamaz.',
+      },
       restore: {
         action: 'Ekibe geri al',
         title: (name: string) => `${name} geri alınsın mı?`,
         body: 'Ücretleri ve geçmiş vardiyalarıyla birlikte çalışan olarak döner.',
       },
     },
-    link: 'Bir hesapla birleştir',
-    linkHint: 'Başka bir adresle katıldıysa ve listede iki kez görünüyorsa',
+    deleteHint: 'Yanlışlıkla eklendiyse',
+    link: 'Başka bir kayıtla birleştir',
+    linkHint: 'Bu kişi listede iki kez görünüyorsa',
     linkQuestion: (name: string) => `${name} bunlardan hangisi?`,
-    linkTitle: (name: string, email: string) => `${name}, ${email} ile birleştirilsin mi?`,
-    linkBody:
-      'İki kayıt tek kayıt olur; o hesap tüm vardiyaları ve ücreti görür. Bu işlem geri alınamaz.',
+    linkTitle: (name: string, other: string) => `${name}, ${other} ile birleştirilsin mi?`,
+    linkBody: (name: string) => `İki kayıt, ${name} adıyla tek kayıt olur. Bu işlem geri alınamaz.`,
+    linkAccount: 'O hesap tüm vardiyaları ve ücreti görür.',
+    linkRates: (one: string, other: string) =>
+      `Ücretleri farklı (${one} ve ${other}); birleştirdikten sonra ücreti kontrol edin.`,
     linkNow: 'Birleştir',
     linked: 'Kayıtlar birleştirildi',
     linkOverlap: 'Vardiyaları çakışıyor. Önce çakışanları düzeltin veya iptal edin.',

@@ -1,6 +1,6 @@
 import { MAX_UNREAD_COUNT, type Language } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
-import { and, desc, eq, gt, lt, ne } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, notInArray } from 'drizzle-orm';
 import {
   alertReads,
   alerts,
@@ -15,7 +15,7 @@ import type { MemberCaller, MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 import { found } from '../../../refusal';
-import { OWN_DOING } from './audiences';
+import { OWN_DOINGS } from './audiences';
 import { readAlerts } from './read-alerts';
 import { renderAlert } from './render-alert';
 
@@ -52,7 +52,7 @@ const readNewest = prepared(
         and(
           eq(alerts.companyId, companyId),
           memberId
-            ? and(eq(alerts.memberId, memberId), ne(alerts.kind, OWN_DOING))
+            ? and(eq(alerts.memberId, memberId), notInArray(alerts.kind, [...OWN_DOINGS]))
             : eq(alerts.forManagers, true),
           before && lt(alerts.id, before),
           after && gt(alerts.id, after),

@@ -1,12 +1,17 @@
 import type { AlertKind } from '@attendance/contract';
 
-const MANAGERS_KINDS = ['auto_exit', 'timeout', 'punch_refused', 'request_made'] as const;
+/** The kinds that are no news to the person whom they are about. */
+export const OWN_DOINGS = ['request_made', 'record_claimed', 'record_taken'] as const;
+
+const MANAGERS_KINDS = ['auto_exit', 'timeout', 'punch_refused', ...OWN_DOINGS] as const;
 
 export type ManagersKind = (typeof MANAGERS_KINDS)[number];
-export type OwnKind = Exclude<AlertKind, typeof OWN_DOING>;
+type OwnDoing = (typeof OWN_DOINGS)[number];
+export type OwnKind = Exclude<AlertKind, OwnDoing>;
 
-/** The one kind that is no news to the person whom it is about. */
-export const OWN_DOING = 'request_made';
+export function isOwnDoing(kind: AlertKind): kind is OwnDoing {
+  return (OWN_DOINGS as readonly AlertKind[]).includes(kind);
+}
 
 export function isForManagers(kind: AlertKind): kind is ManagersKind {
   return (MANAGERS_KINDS as readonly AlertKind[]).includes(kind);

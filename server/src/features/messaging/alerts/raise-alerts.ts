@@ -1,7 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
 import { alerts, insertAll, newId, type AlertRow, type Transaction } from '#db';
 import { queuePushes, type NewPush } from '../pushes';
-import { isForManagers, OWN_DOING } from './audiences';
+import { isForManagers, isOwnDoing } from './audiences';
 
 export type NewAlert = Pick<
   AlertRow,
@@ -27,7 +27,7 @@ export async function raiseAlerts(
 function pushesOf({ companyId, id, kind, memberId, forManagers, details }: AlertRow): NewPush[] {
   const push = { companyId, memberId, topic: 'alert' as const, subjectIds: [id] };
   const pushes: NewPush[] = [];
-  if (kind !== OWN_DOING) pushes.push({ ...push, audience: 'member' });
+  if (!isOwnDoing(kind)) pushes.push({ ...push, audience: 'member' });
   if (forManagers) {
     const groupKey = kind === 'auto_exit' ? `${kind}:${details.zoneId ?? ''}` : kind;
     pushes.push({ ...push, audience: 'other_managers', groupKey });

@@ -2,7 +2,7 @@ import { FORMER_EMPLOYEE, type Alert, type Language } from '@attendance/contract
 import { EARLIEST_DATE, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { listNames } from '../pushes';
-import { isForManagers, OWN_DOING, type ManagersKind } from './audiences';
+import { isForManagers, isOwnDoing, type ManagersKind } from './audiences';
 import type { NamedAlert } from './read-alerts';
 import type { AlertFacts, AlertStrings } from './strings/alert-strings';
 import { en } from './strings/en';
@@ -11,16 +11,16 @@ import { tr } from './strings/tr';
 type RenderedAlert = Pick<Alert, 'title' | 'body' | 'path'>;
 
 const STRINGS: Record<Language, AlertStrings> = { en, tr };
+const REVIEW = '/review';
 
 /** @param isOwn Whether the reader is the person whom the alert is about. */
 export function renderAlert(alert: NamedAlert, language: Language, isOwn: boolean): RenderedAlert {
-  const { kind, shiftId } = alert;
+  const { kind } = alert;
   const strings = STRINGS[language];
   const title = strings.title[kind];
   const facts = factsOf(alert, strings);
-  if (kind === OWN_DOING || (!isOwn && isForManagers(kind))) {
-    const path = kind === 'auto_exit' ? `/shifts/${shiftId}` : '/review';
-    return { title, body: strings.ofOne[kind](facts), path };
+  if (isOwnDoing(kind) || (!isOwn && isForManagers(kind))) {
+    return { title, body: strings.ofOne[kind](facts), path: managersPathOf(alert) };
   }
   return { title, body: strings.own[kind](facts), path: ownPathOf(alert) };
 }
@@ -38,8 +38,13 @@ export function renderAlertGroup(
   return {
     title: strings.ofMany[kind].title(count),
     body: strings.ofMany[kind].body({ ...factsOf(named[0], strings), who }),
-    path: kind === 'auto_exit' ? '/inbox?show=alerts' : '/review',
+    path: managersPathOf(named[0]) === REVIEW ? REVIEW : '/inbox?show=alerts',
   };
+}
+
+function managersPathOf({ kind, shiftId, memberId }: NamedAlert): string {
+  if (kind === 'record_claimed' || kind === 'record_taken') return `/team/${memberId}`;
+  return kind === 'auto_exit' ? `/shifts/${shiftId}` : REVIEW;
 }
 
 function ownPathOf(alert: NamedAlert): string {

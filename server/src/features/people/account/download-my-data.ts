@@ -1,7 +1,7 @@
 import { toIso } from '@attendance/domain/calendar';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
-import { listOffers } from '../../company/invites';
+import { listOffers } from '../joining';
 import { readAccountData, readMemberData } from '../personal-data';
 import { companyIdsOf, memberRowsOf } from './memberships';
 

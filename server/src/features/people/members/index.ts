@@ -1,6 +1,8 @@
 import type { Feature } from '../../../feature';
 import { addMember } from './add-member';
 import { confirmTakeover } from './confirm-takeover';
+import { deleteMember } from './delete-member';
+import { detachAccount } from './detach-account';
 import { linkMember } from './link-member';
 import { getMember, listMembers } from './list-members';
 import { leaveCompany, updateMember } from './update-member';
@@ -12,7 +14,9 @@ export const membersFeature: Feature = {
     addMember,
     updateMember,
     confirmTakeover,
+    detachAccount,
     linkMember,
+    deleteMember,
     leaveCompany,
   },
 };

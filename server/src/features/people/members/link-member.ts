@@ -1,13 +1,5 @@
-import { and, eq, lt, min, or, sql } from 'drizzle-orm';
-import {
-  employments,
-  lockCompany,
-  matching,
-  members,
-  shifts,
-  type MemberRow,
-  type Transaction,
-} from '#db';
+import { and, eq, min, or } from 'drizzle-orm';
+import { lockCompany, matching, members, shifts, type MemberRow, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
@@ -18,6 +10,7 @@ import { reviseTerms } from '../../terms/dated-terms';
 import { movePersonalData } from '../personal-data';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
+import { mergeEmployments } from './merge-employments';
 
 const keyOf = ({ companyId, id }: MemberRow): MemberKey => ({ companyId, memberId: id });
 
@@ -30,41 +23,46 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
     await lockCompany(tx, companyId);
     const listed = await lockMember(tx, { companyId, memberId: params.id });
     assertSeen(listed, request);
-    const joined = await lockMember(tx, { companyId, memberId: body.memberId });
+    const other = await lockMember(tx, { companyId, memberId: body.memberId });
+    if (!isLinkable(listed, other)) throw new Refusal('not_linkable');
 
-    if (listed.userId || !joined.userId || !listed.isActive || !joined.isActive)
-      throw new Refusal('not_linkable');
-
-    const keepsListed = (await firstShiftAt(tx, listed)) <= (await firstShiftAt(tx, joined));
-    const [kept, absorbed] = keepsListed ? [listed, joined] : [joined, listed];
+    const [first, second] = listed.isActive ? [listed, other] : [other, listed];
+    const keepsFirst = (await firstShiftAt(tx, first)) <= (await firstShiftAt(tx, second));
+    const [kept, absorbed] = keepsFirst ? [first, second] : [second, first];
     const actor = { kind: 'member', id: actorId } as const;
     await transferShifts(tx, keyOf(absorbed), keyOf(kept), { actor, now });
     await movePersonalData(tx, keyOf(absorbed), keyOf(kept));
-    await moveEarlierEmployments(tx, absorbed, kept);
     await retire(tx, absorbed, kept);
 
-    const { displayName, email } = listed;
     await tx
       .update(members)
       .set({
-        displayName,
-        email,
+        displayName: first.displayName,
+        isNamedByManager: first.isNamedByManager,
+        email: first.email ?? second.email,
         claimedAt: null,
-        payrollId: listed.payrollId ?? joined.payrollId,
-        joinedAt: Math.min(listed.joinedAt, joined.joinedAt),
+        payrollId: first.payrollId ?? second.payrollId,
+        joinedAt: Math.min(listed.joinedAt, other.joinedAt),
       })
       .where(isMember(keyOf(kept)));
     await changeMembership(
       tx,
       kept,
-      { userId: joined.userId, role: joined.role },
+      { userId: other.userId, role: other.role, status: first.status },
       { actorId, now },
     );
+    await mergeEmployments(tx, keyOf(absorbed), keyOf(kept), now);
     await reviseTerms(tx, companyId, ['rates', 'hours'], [kept.id]);
     return kept.id;
   });
   return presentMember(services, { companyId, memberId });
 };
+
+/** Linking lets no removed account back in: only restoring does. */
+function isLinkable(listed: MemberRow, other: MemberRow): boolean {
+  if (listed.id === other.id || listed.userId || listed.isErased || other.isErased) return false;
+  return !other.userId || other.status === 'active';
+}
 
 async function firstShiftAt(tx: Transaction, { companyId, id }: MemberRow): Promise<number> {
   const [first] = await tx
@@ -72,19 +70,6 @@ async function firstShiftAt(tx: Transaction, { companyId, id }: MemberRow): Prom
     .from(shifts)
     .where(matching(shifts, { companyId, memberId: id, voided: false }));
   return first?.at ?? Infinity;
-}
-
-async function moveEarlierEmployments(
-  tx: Transaction,
-  { companyId, id }: MemberRow,
-  { id: memberId, joinedAt }: MemberRow,
-): Promise<void> {
-  const ofAbsorbed = matching(employments, { companyId, memberId: id });
-  await tx
-    .update(employments)
-    .set({ memberId, endAt: sql`least(coalesce(${employments.endAt}, ${joinedAt}), ${joinedAt})` })
-    .where(and(ofAbsorbed, lt(employments.startAt, joinedAt)));
-  await tx.delete(employments).where(ofAbsorbed);
 }
 
 /** Rows that were linked into it earlier follow it. */

@@ -46,6 +46,7 @@ async function presentMembers(
       email: row.accountEmail ?? row.email,
       hourlyRate: rates.get(row.id) ?? null,
       account: accountOf(row),
+      accountName: row.accountName,
     });
   return presented;
 }

@@ -1,4 +1,5 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/mysql-core';
 import { members, users, type MemberRow, type Queryable } from '#db';
 import { paced } from '../../../pacing/paced';
 
@@ -7,13 +8,16 @@ export type MemberDetails = Pick<
   | 'id'
   | 'revision'
   | 'displayName'
+  | 'isNamedByManager'
   | 'email'
   | 'payrollId'
   | 'role'
   | 'status'
   | 'claimedAt'
   | 'isErased'
-> & { accountEmail: string | null };
+> & { accountEmail: string | null; accountName: string | null };
+
+const claimants = alias(users, 'claimants');
 
 export async function readMembers(
   db: Queryable,
@@ -23,9 +27,16 @@ export async function readMembers(
   const { id, displayName, email, payrollId, role, status, claimedAt, isErased } = members;
   const columns = { id, displayName, email, payrollId, role, status, claimedAt, isErased };
   const rows = await db
-    .select({ ...columns, revision: members.revision, accountEmail: users.email })
+    .select({
+      ...columns,
+      revision: members.revision,
+      isNamedByManager: members.isNamedByManager,
+      accountEmail: users.email,
+      accountName: sql<string | null>`coalesce(${users.displayName}, ${claimants.displayName})`,
+    })
     .from(members)
     .leftJoin(users, eq(users.id, members.userId))
+    .leftJoin(claimants, and(isNotNull(members.claimedAt), eq(claimants.email, members.email)))
     .where(and(eq(members.companyId, companyId), isNull(members.linkedTo), which));
   return paced(rows);
 }

@@ -38,6 +38,8 @@ export const en: AlertStrings = {
     timeout: 'Shift closed after 16 hours',
     punch_refused: 'Punch refused',
     shift_changed: 'Timesheet changed',
+    record_claimed: 'Someone asks to join',
+    record_taken: 'Account attached',
     request_made: 'Correction requested',
     request_approved: 'Request approved',
     request_declined: 'Request declined',
@@ -56,6 +58,8 @@ export const en: AlertStrings = {
     auto_exit: ({ who, zone, time }) => `${who} left ${place(zone)} at ${time}`,
     timeout: ({ who, day }) => `${who} did not end the shift of ${day}`,
     punch_refused: ({ who, time, details }) => `${who}'s ${refused(time, details)}`,
+    record_claimed: ({ who }) => `Someone asks for the record of ${who}. Confirm that it is them`,
+    record_taken: ({ who }) => `${who} now has an account. Check that it is theirs`,
     request_made: ({ who, day }) => `${who} asked for a correction to ${day}`,
   },
   ofMany: {
@@ -70,6 +74,14 @@ export const en: AlertStrings = {
     punch_refused: {
       title: (count) => `${count} punches refused`,
       body: ({ who }) => `Check the hours of ${who}`,
+    },
+    record_claimed: {
+      title: (count) => `${count} people ask to join`,
+      body: ({ who }) => `Confirm the accounts of ${who}`,
+    },
+    record_taken: {
+      title: (count) => `${count} accounts attached`,
+      body: ({ who }) => `Check the accounts of ${who}`,
     },
     request_made: {
       title: (count) => `${count} corrections requested`,

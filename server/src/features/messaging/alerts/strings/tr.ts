@@ -40,6 +40,8 @@ export const tr: AlertStrings = {
     timeout: 'Vardiya 16 saat sonra kapatıldı',
     punch_refused: 'Kayıt reddedildi',
     shift_changed: 'Puantajınız değişti',
+    record_claimed: 'Katılma isteği',
+    record_taken: 'Hesap bağlandı',
     request_made: 'Düzeltme talebi',
     request_approved: 'Talebiniz onaylandı',
     request_declined: 'Talebiniz reddedildi',
@@ -58,6 +60,8 @@ export const tr: AlertStrings = {
     auto_exit: ({ who, zone, time }) => `${who}, ${time} itibarıyla ${fromPlace(zone)} ayrıldı`,
     timeout: ({ who, day }) => `${who}, ${day} vardiyasında çıkış yapmadı`,
     punch_refused: ({ who, time, details }) => `${who} için ${refused(time, details)}`,
+    record_claimed: ({ who }) => `Biri ${who} kaydını istiyor. Kendisiyse onaylayın`,
+    record_taken: ({ who }) => `${who} kaydına bir hesap bağlandı. Kendisinin mi, kontrol edin`,
     request_made: ({ who, day }) => `${who}, ${day} için düzeltme istedi`,
   },
   ofMany: {
@@ -72,6 +76,14 @@ export const tr: AlertStrings = {
     punch_refused: {
       title: (count) => `${count} kayıt reddedildi`,
       body: ({ who }) => `Saatlerini kontrol edin: ${who}`,
+    },
+    record_claimed: {
+      title: (count) => `${count} katılma isteği`,
+      body: ({ who }) => `Hesaplarını onaylayın: ${who}`,
+    },
+    record_taken: {
+      title: (count) => `${count} hesap bağlandı`,
+      body: ({ who }) => `Hesaplarını kontrol edin: ${who}`,
     },
     request_made: {
       title: (count) => `${count} düzeltme talebi`,

@@ -6,8 +6,8 @@ import { tidyReadableCode } from '../../../lib/secrets';
 import { Refusal } from '../../../refusal';
 import { limitFailures } from '../../identity/rate-limits';
 import { unlessRepeated } from '../../identity/writes';
-import { addMembers, lockUnattachedUser } from '../memberships';
-import { takeOver } from './offers';
+import { addMembers, lockUnattachedUser } from '../../company/memberships';
+import { takeOver } from './take-over';
 
 export const joinCompany: UseCase<'joinCompany'> = async (services, request) => {
   const { caller, body } = request;
@@ -45,7 +45,8 @@ async function join(
       errors: [{ field: 'code', reason: 'member_removed', message }],
     });
   }
-  if (ownRow) return takeOver(tx, { companyId, memberId: ownRow.id }, user, now);
+  if (ownRow)
+    return takeOver(tx, { companyId, memberId: ownRow.id }, { ...user, hasInviteCode: true }, now);
 
   const id = newId(now);
   const { displayName } = user;

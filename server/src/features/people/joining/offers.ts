@@ -1,11 +1,10 @@
-import type { Instant } from '@attendance/domain/calendar';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { companies, matching, members, shifts, users, type Queryable, type Transaction } from '#db';
-import type { MemberKey } from '../../../callers';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { companies, members, users, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { assertFound, found } from '../../../refusal';
 import { revised, writeOnce } from '../../identity/writes';
-import { isMember, lockUnattachedUser } from '../memberships';
+import { lockUnattachedUser } from '../../company/memberships';
+import { isVacant, takeOver } from './take-over';
 
 export const listOffers: UseCase<'listOffers'> = async ({ db }, { caller }) => {
   const { id, displayName, claimedAt } = members;
@@ -28,7 +27,8 @@ export const acceptOffer: UseCase<'acceptOffer'> = async (services, request) => 
         .from(members)
         .where(and(isOfferedTo(tx, userId), eq(members.id, params.id))),
     );
-    return takeOver(tx, offer, await lockUnattachedUser(tx, userId), services.clock());
+    const user = await lockUnattachedUser(tx, userId);
+    return takeOver(tx, offer, { ...user, hasInviteCode: false }, services.clock());
   });
   return { memberId: memberId ?? null };
 };
@@ -43,32 +43,6 @@ export const declineOffer: UseCase<'declineOffer'> = (services, request) => {
       .then(assertFound),
   );
 };
-
-/**
- * Gives the member's id once the row is theirs. A mistyped address must not show a stranger
- * someone's pay, so a row with shifts is only claimed.
- */
-export async function takeOver(
-  tx: Transaction,
-  offer: MemberKey,
-  user: { id: string; email: string },
-  now: Instant,
-): Promise<string | undefined> {
-  const isStillOffered = and(isMember(offer), eq(members.email, user.email), isVacant);
-  found(await tx.select({ id: members.id }).from(members).where(isStillOffered).for('update'));
-  const [shift] = await tx
-    .select({ id: shifts.id })
-    .from(shifts)
-    .where(matching(shifts, { companyId: offer.companyId, memberId: offer.memberId }))
-    .limit(1);
-  await tx
-    .update(members)
-    .set({ ...(shift ? { claimedAt: now } : { userId: user.id }), ...revised(members) })
-    .where(isMember(offer));
-  return shift ? undefined : offer.memberId;
-}
-
-const isVacant = and(isNull(members.userId), eq(members.status, 'active'));
 
 function isOfferedTo(db: Queryable, userId: string): SQL | undefined {
   const address = db.select({ email: users.email }).from(users).where(eq(users.id, userId));
