@@ -8,7 +8,7 @@ export class RecordingMailer implements Mailer {
   }
 
   latestCodeFor(email: string): string {
-    const code = this.sent.findLast(({ to }) => to === email)?.subject.match(/\d{6}/)?.[0];
+    const code = this.sent.findLast(({ to }) => to === email)?.subject.match(/\d{6,}/)?.[0];
     if (!code) throw new Error(`No code was mailed to ${email}`);
     return code;
   }

@@ -122,6 +122,8 @@ it("turns a manager's own browser into a display that keeps nothing of them, unt
   await app.setOffline(false);
   await app.see('Send code');
   await expect.poll(() => app.page.evaluate(everythingStored)).not.toContain('Ayşe');
+  await app.page.reload();
+  await app.see('This door display was disconnected');
 });
 
 it('asks before new PINs are left unprinted', async () => {

@@ -1,4 +1,5 @@
-import { it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { signUp } from '../support/workplace';
 import { stageForFile } from './browser/stage-for-file';
 
 const stage = await stageForFile();
@@ -51,4 +52,49 @@ it('asks for HTTPS where the browser would withhold what a punch needs', async (
   );
   await app.page.reload();
   await app.see(/^This app needs an https/);
+});
+
+it('has a field for the code while the mail server is slow, and after a reload', async () => {
+  const { mailbox } = stage.server;
+  const { email } = await signUp(stage.server, 'Ayşe');
+  const deliver = mailbox.send.bind(mailbox);
+  let timeOut;
+  onTestFinished(() => timeOut?.());
+  vi.spyOn(mailbox, 'send').mockImplementationOnce((mail) =>
+    deliver(mail).then(
+      () => new Promise((_, reject) => (timeOut = () => reject(new Error('Timeout')))),
+    ),
+  );
+
+  const app = await stage.freshInstall();
+  await app.type('E-mail', email);
+  await app.tap('Send code');
+  await app.see('The mail is taking a while');
+  await app.expectAccessible();
+  timeOut();
+  await app.see('The code may not have been sent');
+
+  await app.page.reload();
+  await app.type('Code', mailbox.latestCodeFor(email));
+  await app.tap('Continue');
+  await app.see('Welcome, Ayşe');
+});
+
+it("lets the owner in after others used up the address's codes, and keeps her language", async () => {
+  const { mailbox, nobody } = stage.server;
+  const owner = await signUp(stage.server, 'Ayşe');
+  const { email } = owner;
+  await owner.call('updateMe', { body: { language: 'tr' } });
+  for (let tried = 0; tried < 20; tried++)
+    await nobody.send('verifyCode', { body: { email, code: '000000' } });
+  for (let sent = 0; sent < 5; sent++) await nobody.send('requestCode', { body: { email } });
+
+  const app = await stage.freshInstall();
+  await app.type('E-mail', email);
+  await app.tap('Send code');
+  await app.see('No new code was sent');
+  await app.type('Code', mailbox.latestCodeFor(email));
+  await app.tap('Continue');
+  await app.see('Hoş geldiniz, Ayşe');
+  expect(await owner.call('getMe')).toMatchObject({ language: 'tr' });
 });

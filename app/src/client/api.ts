@@ -74,7 +74,7 @@ export function createApi(
     } catch (error) {
       if (token && failedWith(error, 'unauthenticated')) {
         await session.restore();
-        if (session.get()?.token === token) await session.replace(null);
+        if (session.get()?.token === token) await session.dropRefused();
       }
       throw error;
     }

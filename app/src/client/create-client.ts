@@ -1,4 +1,5 @@
 import type { Device, Signal } from '../device/ports';
+import { createLanguageSaver } from './account-language';
 import { cacheKeyOf, createApi } from './api';
 import { createConnection, type ConnectionState } from './connection';
 import { createLanguageSetting, type LanguageSetting } from './language';
@@ -45,10 +46,12 @@ export function createClient(device: Device): Client {
   const connection = createConnection(device, clock);
   const api = createApi(connection, session, cache, device.randomUuid);
   bindCacheToMembership(device, api, cache);
-  const language = createLanguageSetting(device);
+  const me = api.cached('getMe');
+  const saveLanguage = createLanguageSaver(device.storage, api, connection, session);
+  const language = createLanguageSetting(device, me, saveLanguage);
   const door = api.cached('checkInDisplay', { body: {} });
   // A kiosk's punches belong to its company, so that pairing it again loses none.
-  const queue = createQueue(device.storage, api.cached('getMe'), () => {
+  const queue = createQueue(device.storage, me, () => {
     const companyId = session.get() && door.get()?.data.company.id;
     return userIdOf(session) ?? (companyId ? `kiosk:${companyId}` : null);
   });
@@ -68,7 +71,7 @@ export function createClient(device: Device): Client {
     session.subscribe(() => session.get() ?? device.files.eraseCopies?.().catch(() => undefined));
     for (const owner of [session, door])
       owner.subscribe(() => void queue.reload().then(sender.flush));
-    api.cached('getMe').subscribe(() => void queue.reload());
+    me.subscribe(() => void queue.reload());
     device.foreground.subscribe(() => void session.restore().then(sender.flush));
     connection.state.subscribe(() => connection.state.get() === 'online' && void sender.flush());
     device.storage.onChangeElsewhere?.((key) => void followOtherTab(key));

@@ -1,6 +1,6 @@
 import type { Me } from '@attendance/contract';
 import { MINUTE } from '@attendance/domain/calendar';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { membershipKeyOf } from '../client';
@@ -69,20 +69,7 @@ export function Root(): ReactNode {
 
 function useFormatFor(me: Me | null): Format {
   const device = useDevice();
-  const client = useClient();
-  const language = useSignal(client.language);
-  const isOnline = useSignal(client.connection) === 'online';
-
-  // The server writes pushes in the language it was last told.
-  const serverDiffers = me !== null && me.language !== language;
-  useEffect(() => {
-    if (!serverDiffers || !isOnline) return;
-    client.api
-      .call('updateMe', { body: { language } })
-      .then(() => client.api.refresh('getMe'))
-      .catch(() => undefined);
-  }, [client, language, serverDiffers, isOnline]);
-
+  const language = useSignal(useClient().language);
   const company = me?.company ?? null;
   return useMemo(
     () => createFormat(language, device.locale().languageTags, company),

@@ -14,6 +14,8 @@ export interface SmtpSettings {
 const IMPLICIT_TLS_PORT = 465;
 /** Nodemailer's own limits are minutes long, and someone is waiting at the sign-in screen. */
 const TIME_LIMIT = 6 * SECOND;
+/** A server that has greeted is there, and may scan a message before it accepts it. */
+const ANSWER_TIME_LIMIT = 20 * SECOND;
 
 export function createSmtpMailer({ host, port, from, user, password }: SmtpSettings): Mailer {
   const transport = createTransport({
@@ -27,7 +29,7 @@ export function createSmtpMailer({ host, port, from, user, password }: SmtpSetti
     dnsTimeout: TIME_LIMIT,
     connectionTimeout: TIME_LIMIT,
     greetingTimeout: TIME_LIMIT,
-    socketTimeout: TIME_LIMIT,
+    socketTimeout: ANSWER_TIME_LIMIT,
   });
   return {
     async send({ to, subject, text }) {

@@ -2,12 +2,15 @@ import * as z from 'zod';
 import { because, field, personName } from '../../fields';
 import { defineRoutes } from '../../route';
 
+export const CODE_MINUTES = 10;
+
 export const signInRoutes = defineRoutes({
   requestCode: {
     method: 'POST',
     path: '/auth/request-code',
     summary: 'Mail a one-time code to an address, whether or not it has an account',
     access: 'anyone',
+    slow: true,
     body: z.object({ email: field.email, language: field.language.optional() }),
   },
   verifyCode: {
@@ -20,7 +23,10 @@ export const signInRoutes = defineRoutes({
       code: z
         .string()
         .overwrite((code) => code.replace(/[\s-]/g, ''))
-        .refine((code) => /^\d{6}$/.test(code), because('six_digits', 'A code has six digits')),
+        .refine(
+          (code) => /^(\d{6}|\d{12})$/.test(code),
+          because('six_digits', 'A code has six digits, or twelve'),
+        ),
       displayName: personName.optional(),
       language: field.language.optional(),
     }),

@@ -1,14 +1,15 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useForm, useGo } from '#runtime';
-import { Button, TextField } from '#ui';
+import { useClient, useForm, useGo, useSignal } from '#runtime';
+import { Button, Notice, TextField } from '#ui';
 import { Step, type StepProps } from './step';
 import { strings } from './strings';
 
 export function AddressStep({ email, onSubmit }: StepProps): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
+  const wasRevoked = useSignal(useClient().session.wasDisplayRevoked);
   const form = useForm({
     schema: routes.requestCode.body,
     defaults: { email },
@@ -19,6 +20,7 @@ export function AddressStep({ email, onSubmit }: StepProps): ReactNode {
 
   return (
     <Step
+      notice={wasRevoked && <Notice {...t.displayRevoked} onPress={() => go.to('PairDisplay')} />}
       heading={t.pitch}
       body={t.privacy}
       links={

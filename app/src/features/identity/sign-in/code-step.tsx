@@ -1,20 +1,29 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '#i18n';
+import { describeFailure, useFormat, useStrings } from '#i18n';
 import { useAction, useForm } from '#runtime';
-import { Button, TextField, useToast } from '#ui';
+import { Button, Notice, TextField, useToast } from '#ui';
 import { Step, type StepProps } from './step';
 import { strings } from './strings';
+import type { Mailing } from './use-mailed-code';
 
 const schema = routes.verifyCode.body.pick({ code: true });
 
 interface CodeStepProps extends StepProps {
-  onResend: () => Promise<void>;
+  mailing: Mailing;
+  onResend: () => Promise<Mailing>;
   onStartOver: () => void;
 }
 
-export function CodeStep({ email, onSubmit, onResend, onStartOver }: CodeStepProps): ReactNode {
+export function CodeStep({
+  email,
+  mailing,
+  onSubmit,
+  onResend,
+  onStartOver,
+}: CodeStepProps): ReactNode {
   const t = useStrings(strings);
+  const { language } = useFormat();
   const toast = useToast();
   const form = useForm({
     schema,
@@ -23,12 +32,14 @@ export function CodeStep({ email, onSubmit, onResend, onStartOver }: CodeStepPro
     refusalField: 'code',
     guarded: false,
   });
-  const resend = useAction(() => onResend().then(() => toast(t.resent)));
+  const resend = useAction(async () => {
+    if ((await onResend()).is === 'sent') toast(t.resent);
+  });
 
   return (
     <Step
       heading={t.checkMail}
-      body={t.sentTo(email)}
+      body={mailing.is === 'sent' ? t.sentTo(email) : t.typeCodeFor(email)}
       links={
         <>
           <Button label={t.resend} look="plain" compact busy={resend.busy} onPress={resend.run} />
@@ -36,6 +47,15 @@ export function CodeStep({ email, onSubmit, onResend, onStartOver }: CodeStepPro
         </>
       }
     >
+      {mailing.is === 'slow' && <Notice {...t.slowMail} />}
+      {mailing.is === 'sent_earlier' && <Notice {...t.sentEarlier} />}
+      {mailing.is === 'failed' && (
+        <Notice
+          tone="error"
+          title={t.maybeNotSent}
+          body={describeFailure(language, mailing.error)}
+        />
+      )}
       <TextField
         label={t.code}
         inputMode="numeric"

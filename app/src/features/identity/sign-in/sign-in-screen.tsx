@@ -5,19 +5,14 @@ import { useBackButton, useClient } from '#runtime';
 import { AddressStep } from './address-step';
 import { CodeStep } from './code-step';
 import { NameStep } from './name-step';
+import { useMailedCode } from './use-mailed-code';
 
 export default function SignInScreen(): ReactNode {
   const { api, session } = useClient();
   const { language } = useFormat();
-  const [step, setStep] = useState<'address' | 'code' | 'name'>('address');
-  const [email, setEmail] = useState('');
+  const { awaitedAt: email = '', mailing, request, giveUp } = useMailedCode();
+  const [lastEmail, setLastEmail] = useState('');
   const [provenCode, setProvenCode] = useState('');
-
-  async function requestCode(address: string): Promise<void> {
-    await api.call('requestCode', { body: { email: address, language } });
-    setEmail(address);
-    setStep('code');
-  }
 
   async function verify(code: string, displayName?: string): Promise<void> {
     try {
@@ -28,19 +23,27 @@ export default function SignInScreen(): ReactNode {
     } catch (error) {
       if (!failedWith(error, 'no_account')) throw error;
       setProvenCode(code);
-      setStep('name');
     }
   }
 
-  const startOver = (): void => setStep('address');
-  useBackButton(step !== 'address', startOver);
-  if (step === 'address') return <AddressStep email={email} onSubmit={requestCode} />;
-  if (step === 'code')
+  function startOver(): void {
+    setLastEmail(email);
+    setProvenCode('');
+    giveUp();
+  }
+
+  useBackButton(email !== '', startOver);
+  if (!email)
+    return (
+      <AddressStep email={lastEmail} onSubmit={async (typed) => void (await request(typed))} />
+    );
+  if (!provenCode)
     return (
       <CodeStep
         email={email}
+        mailing={mailing}
         onSubmit={verify}
-        onResend={() => requestCode(email)}
+        onResend={() => request(email)}
         onStartOver={startOver}
       />
     );

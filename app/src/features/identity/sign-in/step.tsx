@@ -10,6 +10,7 @@ export interface StepProps {
 }
 
 interface StepLayoutProps {
+  notice?: ReactNode;
   heading: string;
   body: string;
   /** Other ways to go, under the form. */
@@ -17,11 +18,12 @@ interface StepLayoutProps {
   children: ReactNode;
 }
 
-export function Step({ heading, body, links, children }: StepLayoutProps): ReactNode {
+export function Step({ notice, heading, body, links, children }: StepLayoutProps): ReactNode {
   const t = useStrings(strings);
   const { primary } = useColors();
   return (
     <Screen title={t.title} eyebrow="Employee Shift Attendance" width="narrow">
+      {notice}
       <Column
         align="flex-start"
         gap={8}

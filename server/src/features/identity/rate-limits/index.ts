@@ -1,6 +1,7 @@
 export {
   countIfAllowed,
   countOrRefuse,
+  isUsedUp,
   limitFailures,
   uncount,
   type RateLimit,

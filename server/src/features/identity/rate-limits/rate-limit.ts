@@ -39,6 +39,15 @@ export async function countOrRefuse(
   if (retryAfterMs > 0) throw new Refusal('rate_limited', { retryAfterMs });
 }
 
+export async function isUsedUp(
+  db: Queryable,
+  { key, times }: RateLimit,
+  now: Instant,
+): Promise<boolean> {
+  const [stored] = await db.select().from(rateLimits).where(eq(rateLimits.key, key));
+  return stored !== undefined && stored.spent >= times && stored.resetsAt > now;
+}
+
 export async function uncount(db: Queryable, { key }: RateLimit): Promise<void> {
   await db
     .update(rateLimits)

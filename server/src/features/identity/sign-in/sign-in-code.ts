@@ -1,7 +1,35 @@
+import { randomInt } from 'node:crypto';
+import { DAY, type Instant } from '@attendance/domain/calendar';
+import type { signInCodes } from '#db';
 import { keyedHash } from '../../../lib/secrets';
+import type { RateLimit } from '../rate-limits';
 
-export const CODE_MINUTES = 10;
-export const TRIES_PER_CODE = 5;
+/** As `triesLeft`, it never runs out. */
+const NO_LIMIT = -1;
+
+const SHORT_CODE = { digits: 6, triesLeft: 5 };
+/**
+ * A stranger could use up any limit on tries, and so keep the owner out. Here the length does the
+ * work: 10,000 guesses a second for a code's life hit once in 160,000.
+ */
+const LONG_CODE = { digits: 12, triesLeft: NO_LIMIT };
+
+/** Past this, an address is mailed long codes. */
+export function failuresOf(addressHash: string): RateLimit {
+  return { key: `code-failures:${addressHash}`, times: 20, withinMs: DAY };
+}
+
+export function drawCode(isGuessedAt: boolean): { code: string; triesLeft: number } {
+  const { digits, triesLeft } = isGuessedAt ? LONG_CODE : SHORT_CODE;
+  return { code: String(randomInt(10 ** digits)).padStart(digits, '0'), triesLeft };
+}
+
+export function stillWorks(
+  { triesLeft, expiresAt }: typeof signInCodes.$inferSelect,
+  now: Instant,
+): boolean {
+  return triesLeft !== 0 && expiresAt > now;
+}
 
 export function hashAddress(secret: string, email: string): string {
   return keyedHash(secret, `address:${email}`);

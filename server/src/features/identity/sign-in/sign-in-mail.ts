@@ -1,6 +1,5 @@
-import type { Language } from '@attendance/contract';
+import { CODE_MINUTES, type Language } from '@attendance/contract';
 import type { Mail } from '../../../ports/mailer';
-import { CODE_MINUTES } from './sign-in-code';
 
 export const signInMail: Record<Language, (code: string) => Omit<Mail, 'to'>> = {
   en: (code) => ({

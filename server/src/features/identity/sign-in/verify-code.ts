@@ -1,28 +1,31 @@
-import { DAY } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
-import { newId, signInCodes, users } from '#db';
+import { inTransaction, newId, signInCodes, users } from '#db';
 import type { UseCase } from '../../../feature';
 import { sameSecret } from '../../../lib/secrets';
 import { Refusal } from '../../../refusal';
-import { limitFailures } from '../rate-limits';
+import { countIfAllowed } from '../rate-limits';
 import { openSession } from './open-session';
-import { hashAddress, hashCode } from './sign-in-code';
+import { failuresOf, hashAddress, hashCode, stillWorks } from './sign-in-code';
 
 export const verifyCode: UseCase<'verifyCode'> = async (services, { body }) => {
   const { email, code, displayName, language = 'en' } = body;
   const addressHash = hashAddress(services.secret, email);
   const ofAddress = eq(signInCodes.addressHash, addressHash);
-  const failures = { key: `code-failures:${addressHash}`, times: 20, withinMs: DAY };
 
-  const session = await limitFailures(services, failures, async (tx) => {
+  const session = await inTransaction(services.db, async (tx) => {
     const now = services.clock();
     const [sent] = await tx.select().from(signInCodes).where(ofAddress).for('update');
-    if (!sent || sent.triesLeft === 0 || sent.expiresAt <= now) return null;
-    if (!sameSecret(sent.codeHash, hashCode(services.secret, email, code))) {
-      await tx
-        .update(signInCodes)
-        .set({ triesLeft: sent.triesLeft - 1 })
-        .where(ofAddress);
+    const isRight =
+      sent &&
+      stillWorks(sent, now) &&
+      sameSecret(sent.codeHash, hashCode(services.secret, email, code));
+    if (!isRight) {
+      if (sent && sent.triesLeft > 0)
+        await tx
+          .update(signInCodes)
+          .set({ triesLeft: sent.triesLeft - 1 })
+          .where(ofAddress);
+      await countIfAllowed(tx, failuresOf(addressHash), now);
       return null;
     }
 
