@@ -55,6 +55,18 @@ it('slows one runaway caller and nobody else at that address', async () => {
   expect(Number(replies[2].headers['retry-after'])).toBeGreaterThan(0);
 });
 
+it('counts made-up tokens by their address, which holds up nobody who is signed in', async () => {
+  const { employee } = await openWorkplace(server);
+  const http = withSettings({ REQUESTS_PER_MINUTE: 2 });
+  const statuses = [];
+  for (const authorization of [
+    ...['one', 'two', 'three'].map((token) => `Bearer ${token}`),
+    ...['Bearer', 'bearer', 'BEARER'].map((scheme) => `${scheme} ${employee.token}`),
+  ])
+    statuses.push((await http.inject({ url: '/me', headers: { authorization } })).statusCode);
+  expect(statuses).toEqual([401, 401, 429, 200, 200, 429]);
+});
+
 it.each([
   [undefined, '127.0.0.1'],
   ['127.0.0.2', '127.0.0.1'],

@@ -1,20 +1,30 @@
 import type { Route } from '@attendance/contract';
 import { MINUTE } from '@attendance/domain/calendar';
-import type { RateLimitOptions } from '@fastify/rate-limit';
+import type { RateLimitOptions, RateLimitPluginOptions } from '@fastify/rate-limit';
+import type { FastifyRequest } from 'fastify';
+import type { DisplayCaller, UserCaller } from '../callers';
 import { Refusal } from '../refusal';
-
-/** Longer than any real token, so that made-up ones cannot fill the memory. */
-const KEY_LENGTH = 80;
 
 const errorResponseBuilder: RateLimitOptions['errorResponseBuilder'] = (_, { ttl }) =>
   new Refusal('rate_limited', { retryAfterMs: ttl });
 
-/** A backstop against a runaway script. It counts by token, since a whole workplace shares one address. */
-export function limitForEachCaller(requestsPerMinute: number): RateLimitOptions {
+/**
+ * A whole workplace shares one address, so whoever was admitted has a count of their own. The rest
+ * share their address's, or each made-up token would bring a fresh allowance.
+ */
+function countedAs(request: FastifyRequest): string {
+  const caller = request.getDecorator<UserCaller | DisplayCaller | null>('caller');
+  if (!caller) return request.ip;
+  return 'displayId' in caller ? caller.displayId : caller.sessionHash;
+}
+
+/** A backstop against a runaway script. The pipeline applies it once it has checked the token. */
+export function limitForEachCaller(requestsPerMinute: number): RateLimitPluginOptions {
   return {
+    global: false,
     max: requestsPerMinute,
     timeWindow: MINUTE,
-    keyGenerator: ({ headers, ip }) => headers.authorization?.slice(0, KEY_LENGTH) ?? ip,
+    keyGenerator: countedAs,
     errorResponseBuilder,
   };
 }

@@ -16,6 +16,7 @@ import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { acceptBodies, MAX_JSON_BYTES } from './accept-bodies';
 import { admitCaller } from './admit-caller';
+import { assertMeantCompany } from './assert-meant-company';
 import { blankMoney } from './blank-money';
 import { compiled } from './compiled';
 import { confineCaller } from './confine-caller';
@@ -48,6 +49,7 @@ export async function serveApi(
     );
   });
   await api.register(rateLimit, limitForEachCaller(settings.REQUESTS_PER_MINUTE));
+  const countRequest = api.rateLimit().bind(api);
   await api.register(compress, {
     encodings: ['gzip'],
     threshold: 16 * 1024,
@@ -65,11 +67,14 @@ export async function serveApi(
       bodyLimit: route.upload?.maxBytes ?? MAX_JSON_BYTES,
       config: { rateLimit: limitForRoute(route) },
       // Before the body is read, so that a stranger's upload costs nothing.
-      preParsing: async (request) => {
-        request.setDecorator(
-          'caller',
-          await admitCaller(services, route.access, request.headers.authorization),
-        );
+      preParsing: async (request, reply) => {
+        try {
+          const caller = await admitCaller(services, route.access, request.headers.authorization);
+          request.setDecorator('caller', caller);
+          assertMeantCompany(request, caller);
+        } finally {
+          await countRequest(request, reply);
+        }
       },
       handler: async (request, reply) => {
         const admitted = request.getDecorator<Callers[Access]>('caller');
