@@ -61,3 +61,7 @@ export const cycleInput = z
   .min(1)
   .max(MAX_PATTERN_DAYS, { abort: true })
   .superRefine((cycle, context) => refuseFaults(context, cycle, ({ day, index }) => [day, index]));
+
+/** A day that would begin before the night before it ends then begins when it does, instead of a refusal. */
+export const trimOverlaps = z.boolean().optional();
+export const trimOverlapsInQuery = z.union([z.boolean(), z.stringbool()]).optional();

@@ -1,18 +1,26 @@
-import { inForceOn, type Dated, type LocalDate } from '../calendar';
+import {
+  defaultStart,
+  termOn,
+  withTermKeepingStart,
+  type Dated,
+  type LocalDate,
+  type TermDates,
+} from '../calendar';
 import type { Amount } from '../money';
 
 export interface Rate extends Dated {
   hourlyRate: Amount;
 }
 
-/** @param rates In the order they were entered, since the first also covers all earlier days. */
+export type NewRate = Omit<Rate, 'from'> & TermDates;
+
+/** @param rates Oldest first. */
 export function rateOn(rates: readonly Rate[], date: LocalDate): Amount | null {
-  return (inForceOn(rates, date) ?? rates[0])?.hourlyRate ?? null;
+  return termOn(rates, date)?.hourlyRate ?? null;
 }
 
-/** As they would be once the rate was saved. One that replaces another takes its place. */
-export function withRate(rates: readonly Rate[], rate: Rate): Rate[] {
-  return rates.some(({ from }) => from === rate.from)
-    ? rates.map((other) => (other.from === rate.from ? rate : other))
-    : [...rates, rate];
+/** As they are once the rate is saved. */
+export function withRate(rates: readonly Rate[], newRate: NewRate, today: LocalDate): Rate[] {
+  const { from = defaultStart(rates, today), replaces, ...wage } = newRate;
+  return withTermKeepingStart(rates, { ...wage, from }, replaces);
 }

@@ -33,3 +33,18 @@ export function scheduledMinutesOf(blocks: readonly Block[]): number {
 export function earliestFirst(blocks: readonly Block[]): Block[] {
   return [...blocks].sort((a, b) => toMinuteOfDay(a.start) - toMinuteOfDay(b.start));
 }
+
+export function sameBlocks(some: readonly Block[], others: readonly Block[]): boolean {
+  return (
+    some.length === others.length &&
+    some.every(({ start, end, breakStart, breakEnd }, index) => {
+      const other = others[index];
+      return (
+        start === other?.start &&
+        end === other.end &&
+        breakStart === other.breakStart &&
+        breakEnd === other.breakEnd
+      );
+    })
+  );
+}

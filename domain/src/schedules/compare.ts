@@ -1,21 +1,6 @@
 import type { LocalDate } from '../calendar';
-import type { Block } from './block';
+import { sameBlocks } from './block';
 import type { Schedules } from './schedules';
-
-export function sameBlocks(some: readonly Block[], others: readonly Block[]): boolean {
-  return (
-    some.length === others.length &&
-    some.every(({ start, end, breakStart, breakEnd }, index) => {
-      const other = others[index];
-      return (
-        start === other?.start &&
-        end === other.end &&
-        breakStart === other.breakStart &&
-        breakEnd === other.breakEnd
-      );
-    })
-  );
-}
 
 /** Tells of any member whether their hours, leave or sickness differ on one of the dates. */
 export function comparingSchedules(

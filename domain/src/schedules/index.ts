@@ -2,6 +2,8 @@ export * from './block';
 export * from './compare';
 export * from './cycle';
 export * from './faults';
+export * from './overlaps';
 export * from './place-block';
+export * from './plan-edits';
 export * from './records';
 export * from './schedules';

@@ -1,4 +1,4 @@
-import type { Dated, LocalDate } from '../calendar';
+import type { Dated, LocalDate, TermDates } from '../calendar';
 import { earliestFirst, type Block } from './block';
 import { toWeekCycle, type Cycle, type WeekdayBlock } from './cycle';
 
@@ -26,8 +26,6 @@ export interface Plan {
 export interface DatedPlan extends Plan, Dated {
   scope: ScheduleScope;
   ownerId: string;
-  /** The first that a company entered, which also covers the days before all of its rows. */
-  isFirst: boolean;
 }
 
 /** Where one person's day departs from their plan. */
@@ -40,19 +38,19 @@ export interface DayException {
 }
 
 export interface ScheduleRecords {
-  /** The company's are oldest first. */
+  /** Each owner's are oldest first. */
   plans: readonly DatedPlan[];
   exceptions: readonly DayException[];
 }
 
 /** New hours for the members named, or else for the company. */
-export interface ScheduleChange extends Dated {
+export interface ScheduleChange extends TermDates {
   memberIds?: string[];
   days?: WeekdayBlock[] | null;
   pattern?: PatternPlace;
 }
 
-export function planOf({ days, pattern }: Partial<ScheduleChange>): Plan {
+export function planOf({ days, pattern }: ScheduleChange): Plan {
   return {
     cycle: days ? toWeekCycle(days) : null,
     patternId: pattern?.id ?? null,
@@ -62,28 +60,4 @@ export function planOf({ days, pattern }: Partial<ScheduleChange>): Plan {
 
 export function planOfCycle(days: Cycle): Plan {
   return { cycle: days.map(earliestFirst), patternId: null, firstDay: null };
-}
-
-/** The row that covers the days before any of one owner's rows begins. */
-export function firstOf<Row extends DatedPlan>(plans: readonly Row[]): Row | undefined {
-  return plans.find(({ isFirst }) => isFirst) ?? plans[0];
-}
-
-/** The rows as they would be once the change was saved. */
-export function plansAfter(plans: readonly DatedPlan[], change: ScheduleChange): DatedPlan[] {
-  const { from, memberIds } = change;
-  const scope: ScheduleScope = memberIds ? 'member' : 'company';
-  const plan = planOf(change);
-  const newcomers = new Set(memberIds ?? [WHOLE_COMPANY]);
-  const replaced = plans.map((row) =>
-    row.from === from && newcomers.delete(row.ownerId) ? { ...row, ...plan } : row,
-  );
-  const added = [...newcomers].map((ownerId) => ({
-    ...plan,
-    scope,
-    ownerId,
-    from,
-    isFirst: false,
-  }));
-  return [...replaced, ...added];
 }

@@ -1,16 +1,13 @@
-import { addDays, inForceOn, toEpochDay, type LocalDate } from '../calendar';
+import { addDays, inForceOn, termOn, toEpochDay, type LocalDate } from '../calendar';
 import type { Block, BlocksOn } from './block';
 import { positionInCycle, type Cycle } from './cycle';
+import { plansAfter, type PlanEdit } from './plan-edits';
 import {
-  firstOf,
-  planOfCycle,
-  plansAfter,
   WHOLE_COMPANY,
   type AbsenceKind,
   type DatedPlan,
   type DayException,
   type Plan,
-  type ScheduleChange,
   type ScheduleRecords,
 } from './records';
 
@@ -49,53 +46,60 @@ export class Schedules {
 
   /** Undefined for someone who has always worked the company's hours. */
   ownPlanOf(memberId: string, date: LocalDate): Plan | undefined {
-    return inForceOn(this.plansByOwner.get(memberId) ?? [], date);
+    return inForceOn(this.plansOf(memberId), date);
   }
 
   hasDayChange(memberId: string, date: LocalDate): boolean {
     return Boolean(this.exceptionsByMember.get(memberId)?.get(date)?.blocks);
   }
 
-  /** As they would be once the change was saved. */
-  withChange(change: ScheduleChange): Schedules {
-    return new Schedules({ ...this.records, plans: plansAfter(this.records.plans, change) });
+  /** The dates whose hours may come from another entry than their eve's. Only these can overlap. */
+  seamsOf(memberId: string): LocalDate[] {
+    const patternIds = this.plansOf(memberId).flatMap(({ patternId }) => patternId ?? []);
+    const dates = new Set<LocalDate>();
+    for (const ownerId of [WHOLE_COMPANY, memberId, ...patternIds])
+      for (const { from } of this.plansOf(ownerId)) dates.add(from);
+    for (const { date, blocks } of this.exceptionsByMember.get(memberId)?.values() ?? [])
+      if (blocks) dates.add(date).add(addDays(date, 1));
+    return [...dates];
   }
 
-  /** The same, had no later row of those it is for taken over. */
-  withLastingChange(change: ScheduleChange): Schedules {
-    const plans = this.plansUpTo(change.from, change.memberIds ?? [WHOLE_COMPANY]);
-    return new Schedules({ ...this.records, plans: plansAfter(plans, change) });
-  }
-
-  /** As they would be once the pattern had these days from the date on. */
-  withPatternDays(id: string, from: LocalDate, days: Cycle): Schedules {
-    const plans = this.plansUpTo(addDays(from, -1), [id]);
-    plans.push({ ...planOfCycle(days), scope: 'pattern', ownerId: id, from, isFirst: false });
-    return new Schedules({ ...this.records, plans });
-  }
-
-  /** As they would be once one person's day was changed. */
-  withDay(day: Omit<DayException, 'absence'>): Schedules {
-    const changed = { ...day, absence: this.absenceOf(day.memberId, day.date) };
-    return new Schedules({ ...this.records, exceptions: [...this.records.exceptions, changed] });
-  }
-
-  /** As they would be once a member's row of that date, or the company's, was removed. */
-  withoutPlan(from: LocalDate, ownerId: string = WHOLE_COMPANY): Schedules {
-    const plans = this.records.plans.filter(
-      (plan) => plan.ownerId !== ownerId || plan.from !== from,
+  /** As they would be once the edit was saved. */
+  withEdit(edit: PlanEdit, today: LocalDate): Schedules {
+    return this.withPlans(edit, (ownerId) =>
+      plansAfter(this.plansOf(ownerId), ownerId, edit, today),
     );
-    return new Schedules({ ...this.records, plans });
   }
 
-  /** All rows but these owners' that begin after the date. */
-  private plansUpTo(date: LocalDate, ownerIds: readonly string[]): DatedPlan[] {
+  /** As they would be had the edit held since a date, with no later row of its owners. */
+  withEditSince(edit: PlanEdit, from: LocalDate): Schedules {
+    return this.withPlans(edit, (ownerId) => {
+      const earlier = this.plansOf(ownerId).filter((plan) => plan.from < from);
+      return plansAfter(earlier, ownerId, { ...edit, from, replaces: from }, from);
+    });
+  }
+
+  /** As they would be once these days were changed. */
+  withDays(days: readonly Omit<DayException, 'absence'>[]): Schedules {
+    const changed = days.map((day) => ({
+      ...day,
+      absence: this.absenceOf(day.memberId, day.date),
+    }));
+    return new Schedules({ ...this.records, exceptions: [...this.records.exceptions, ...changed] });
+  }
+
+  private withPlans({ ownerIds }: PlanEdit, plansOf: (ownerId: string) => DatedPlan[]): Schedules {
     const owners = new Set(ownerIds);
-    return this.records.plans.filter(({ ownerId, from }) => from <= date || !owners.has(ownerId));
+    const others = this.records.plans.filter(({ ownerId }) => !owners.has(ownerId));
+    return new Schedules({ ...this.records, plans: [...others, ...[...owners].flatMap(plansOf)] });
+  }
+
+  private plansOf(ownerId: string): readonly DatedPlan[] {
+    return this.plansByOwner.get(ownerId) ?? [];
   }
 
   private usualBlocksOf(memberId: string): BlocksOn {
-    const ownPlans = this.plansByOwner.get(memberId) ?? [];
+    const ownPlans = this.plansOf(memberId);
     return (date) => {
       const own = inForceOn(ownPlans, date);
       const cycle = own?.cycle ?? this.cycleOf(own?.patternId ?? WHOLE_COMPANY, date);
@@ -106,8 +110,7 @@ export class Schedules {
   }
 
   private cycleOf(ownerId: string, date: LocalDate): Cycle | null | undefined {
-    const plans = this.plansByOwner.get(ownerId) ?? [];
-    return (inForceOn(plans, date) ?? firstOf(plans))?.cycle;
+    return termOn(this.plansOf(ownerId), date)?.cycle;
   }
 
   private epochDay(date: LocalDate): number {

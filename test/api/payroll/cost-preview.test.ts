@@ -1,3 +1,4 @@
+import { THE_START } from '@attendance/domain/calendar';
 import { PRESETS } from '@attendance/domain/pay';
 import { expect, it } from 'vitest';
 import { dumpDatabase } from '../../support/database-dump';
@@ -68,7 +69,7 @@ it("prices a holiday, a member's own hours, and taking a term back", async () =>
 
   await manager.call('setPayRules', { body: { rules: [], from } });
   expect(await difference({ removePayRules: { from } })).toBe('1800.00');
-  const { unlocked } = await preview({ removeRate: { memberId, from: '2026-02-02' } });
+  const { unlocked } = await preview({ removeRate: { memberId, from: THE_START } });
   expect(unlocked.rows).toMatchObject([{ after: { pay: null }, difference: null }]);
 });
 
@@ -129,7 +130,13 @@ it('warns of new hours that start before the last night of the old ones ends', a
   const { preview } = await withOvertime({ days: weekOfHours({ start: '22:00', end: '07:00' }) });
   const overlapOf = async (from, start) =>
     (await preview({ schedule: { from, days: weekOfHours({ start, end: '14:00' }) } })).overlap;
-  expect(await overlapOf('2026-03-19', '06:00')).toEqual({ date: '2026-03-19', people: 2 });
+  expect(await overlapOf('2026-03-19', '06:00')).toEqual({
+    date: '2026-03-19',
+    lastDate: '2026-03-19',
+    people: 2,
+    names: expect.arrayContaining(['Ayşe']),
+    clearFrom: '2026-03-21',
+  });
   expect(await overlapOf('2026-03-19', '07:00')).toBeNull();
   expect(await overlapOf('2026-03-23', '06:00')).toBeNull();
 });

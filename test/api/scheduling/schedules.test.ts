@@ -1,3 +1,4 @@
+import { THE_START } from '@attendance/domain/calendar';
 import { PRESETS } from '@attendance/domain/pay';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -33,13 +34,13 @@ describe("the company's hours", () => {
     expect(await week()).toBe('09:00 09:00 09:00 08:00 08:00 off off');
     expect((await manager.call('listSchedules', { query: {} })).items).toMatchObject([
       { from: '2026-03-19', to: null, coversEarlier: false },
-      { from: '2026-03-17', to: '2026-03-18', coversEarlier: true, days: weekOfHours() },
+      { from: THE_START, to: '2026-03-18', coversEarlier: true, days: weekOfHours() },
     ]);
   });
 
   it('are corrected, earlier days included, by a row of the same date', async () => {
     const { manager, week } = await openWithHours();
-    await manager.call('setSchedule', { body: startingAt('08:30') });
+    await manager.call('setSchedule', { body: startingAt('08:30', THE_START) });
     expect(await week()).toBe('08:30 08:30 08:30 08:30 08:30 off off');
   });
 
@@ -49,9 +50,10 @@ describe("the company's hours", () => {
     expect(await week('2026-03-09')).toBe('09:00 09:00 07:00 07:00 07:00 off off');
   });
 
-  it("begin today in the company's zone", async () => {
+  it("change from today in the company's zone", async () => {
     server.clock.set('2026-03-17T21:30:00Z');
     const { manager } = await openWithHours();
+    await manager.call('setSchedule', { body: startingAt('08:00') });
     expect((await manager.call('listSchedules', { query: {} })).items[0].from).toBe('2026-03-18');
   });
 
@@ -62,7 +64,7 @@ describe("the company's hours", () => {
       ...weekOfHours({ start: '10:00', end: '14:00' }, [2]),
     ];
     await manager.call('setSchedule', { body: { days } });
-    expect(await week()).toBe('off 10:00+22:00 off off off off off');
+    expect(await week()).toBe('09:00 10:00+22:00 off off off off off');
   });
 
   it.each([
@@ -151,6 +153,50 @@ describe('single days', () => {
       { date: '2026-03-19', blocks: [NINE_TO_FIVE], absence: 'sick', changed: false },
       { date: '2026-03-20', blocks: [NIGHT], absence: null, changed: true },
     ]);
+  });
+});
+
+describe('hours that begin before the night before ends', () => {
+  async function openWithNight(date = '2026-03-18') {
+    const workplace = await openWithHours();
+    const { manager, params } = workplace;
+    await manager.call('changeDay', { params: { ...params, date }, body: { blocks: [NIGHT] } });
+    const reasonFor = async (name, input) => (await manager.problem(name, input)).errors[0].reason;
+    return { ...workplace, reasonFor };
+  }
+
+  it('are refused, however they are given and however far off that night is', async () => {
+    const { manager, params, reasonFor } = await openWithNight('2026-09-16');
+    const body = startingAt('05:00', '2026-03-19');
+    const daysFrom = (start) => [[{ start, end: '13:00' }]];
+    const create = (start) =>
+      manager.call('createPattern', { body: { name: start, days: daysFrom(start) } });
+    const [early, late] = [await create('05:00'), await create('07:00')];
+    const toAyse = { memberIds: [params.id] };
+
+    const reasons = [
+      await reasonFor('setSchedule', { body }),
+      await reasonFor('setMemberSchedule', { params, body }),
+      await reasonFor('assignPattern', { params: early, body: toAyse }),
+    ];
+    await manager.call('assignPattern', { params: late, body: toAyse });
+    reasons.push(
+      await reasonFor('updatePattern', { params: late, body: { days: daysFrom('05:00') } }),
+    );
+    await manager.call('setSchedule', { body });
+    const removal = { params: { from: '2026-03-17' }, query: { memberId: params.id } };
+    reasons.push(await reasonFor('removeSchedule', removal));
+    expect(reasons).toEqual(Array(5).fill('overlaps_other_day'));
+  });
+
+  it('can start when that night ends, for that person and day alone', async () => {
+    const { manager, week } = await openWithNight();
+    const body = { ...startingAt('05:00', '2026-03-19'), trimOverlaps: true };
+    await manager.call('setSchedule', { body });
+    expect(await week()).toBe('09:00 09:00 22:00 06:00 05:00 off off');
+    expect(await startsInWeek(manager, manager, MONDAY)).toBe(
+      '09:00 09:00 09:00 05:00 05:00 off off',
+    );
   });
 });
 

@@ -1,3 +1,4 @@
+import { THE_START } from '@attendance/domain/calendar';
 import { PRESETS } from '@attendance/domain/pay';
 import { describe, expect, it } from 'vitest';
 import { openPaidWorkplace } from '../../support/paid-workplace';
@@ -15,14 +16,14 @@ describe('rates', () => {
 
     await setRate({ hourlyRate: '120.125', from: '2026-03-01' });
     expect(await pay()).toEqual(['150.00', '180.19']);
-    await setRate({ hourlyRate: '110', from: '2026-02-02' });
+    await setRate({ hourlyRate: '110', from: THE_START });
     expect(await pay()).toEqual(['165.00', '180.19']);
     expect((await employee.call('listRates', { params: { id } })).items).toEqual([
       { from: '2026-03-01', hourlyRate: '120.125', coversEarlier: false },
-      { from: '2026-02-02', hourlyRate: '110.00', coversEarlier: true },
+      { from: THE_START, hourlyRate: '110.00', coversEarlier: true },
     ]);
 
-    await manager.call('removeRate', { params: { id, from: '2026-02-02' } });
+    await manager.call('removeRate', { params: { id, from: THE_START } });
     expect(await pay()).toEqual(['180.19', '180.19']);
   });
 

@@ -13,6 +13,8 @@ export const scheduleProblems = translated({
     too_many_patterns: `A company can have ${MAX_PATTERNS} patterns. Delete one first.`,
     pattern_length_fixed:
       "A pattern's length can't change once people have been given it. Add a new pattern instead.",
+    pattern_deleted:
+      'The entry before this one is a pattern that was deleted. Keep this entry and its date, and correct its hours instead.',
     pattern_in_use: 'People still follow this pattern. Give them other hours first.',
   },
   tr: {
@@ -26,6 +28,8 @@ export const scheduleProblems = translated({
     too_many_patterns: `Bir şirketin en çok ${MAX_PATTERNS} vardiya düzeni olabilir. Önce birini silin.`,
     pattern_length_fixed:
       'Çalışanlara atanmış bir düzenin uzunluğu değiştirilemez. Yeni bir düzen ekleyin.',
+    pattern_deleted:
+      'Bundan önceki kayıt, silinmiş bir düzene ait. Bu kaydı ve tarihini koruyup saatlerini düzeltin.',
     pattern_in_use: 'Bu düzende hâlâ çalışanlar var. Önce onlara başka saatler atayın.',
   },
 });

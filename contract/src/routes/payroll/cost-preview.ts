@@ -1,10 +1,12 @@
 import * as z from 'zod';
 import { because, field } from '../../fields';
+import { listOf } from '../../lists';
 import { defineRoutes } from '../../route';
 import { cycleInput, dayInput } from '../../working-hours';
 import { newHolidaysSchema } from '../terms/holidays';
 import { newPayPolicySchema } from '../terms/pay-rules';
 import { newRateSchema } from '../terms/rates';
+import { termDates } from '../terms/term-dates';
 import { proposedScheduleSchema } from '../scheduling/hours';
 import { totalsSchema } from './timesheets';
 
@@ -13,11 +15,12 @@ const proposedChangeSchema = z
     rate: newRateSchema.extend({ memberId: field.id }),
     schedule: proposedScheduleSchema,
     day: z.object({ memberId: field.id, date: field.date, blocks: dayInput.nullable() }),
-    pattern: z.object({ id: field.id, days: cycleInput, from: field.date.optional() }),
+    pattern: z.object({ id: field.id, days: cycleInput, ...termDates }),
     holidays: newHolidaysSchema,
     payRules: newPayPolicySchema,
     removeRate: z.object({ memberId: field.id, from: field.date }),
     removeSchedule: z.object({ memberId: field.id.optional(), from: field.date }),
+    removePatternEdit: z.object({ id: field.id, from: field.date }),
     removeHoliday: z.object({ date: field.date }),
     removePayRules: z.object({ from: field.date }),
   })
@@ -51,6 +54,17 @@ const comparison = z.object({
 
 export type CostComparison = z.output<typeof comparison>;
 
+const overlap = z.object({
+  /** The first such day, and the last. */
+  date: field.date,
+  lastDate: field.date,
+  people: z.int(),
+  /** Of the first few. */
+  names: z.array(z.string()),
+  /** The nearest later date from which the same hours would overlap nobody's night. */
+  clearFrom: field.date.nullable(),
+});
+
 export const costPreviewRoutes = defineRoutes({
   previewCost: {
     method: 'POST',
@@ -64,9 +78,19 @@ export const costPreviewRoutes = defineRoutes({
       unlocked: comparison.nullable(),
       /** For lasting terms that begin after last month: that month, had they held throughout. */
       lastMonth: comparison.nullable(),
-      /** For new hours: how many people's night before would still be running when they start. */
-      overlap: z.object({ date: field.date, people: z.int() }).nullable(),
+      /** For new hours: the days that would start while the night before is still running. */
+      overlap: overlap.nullable(),
     }),
     refusals: ['period_locked'],
+  },
+  previewUnlock: {
+    method: 'GET',
+    path: '/lock/unlock-preview',
+    summary:
+      'Whose figures would move, month by month, if the days after a date, or all days, were unlocked',
+    access: 'payroll.lock',
+    slow: true,
+    query: z.object({ through: field.date.optional() }),
+    reply: listOf(comparison),
   },
 });

@@ -2,16 +2,21 @@ import * as z from 'zod';
 import { because, field, idParams } from '../../fields';
 import { revisedListOf } from '../../lists';
 import { defineRoutes } from '../../route';
-import { memberIdsInput, weekdayBlockSchema, weekInput } from '../../working-hours';
+import {
+  memberIdsInput,
+  trimOverlaps,
+  trimOverlapsInQuery,
+  weekdayBlockSchema,
+  weekInput,
+} from '../../working-hours';
+import { termDates } from '../terms/term-dates';
 
 const patternPlace = z.object({ id: field.id, firstDay: field.date });
-/** Today in the company's zone, if left out. */
-const from = field.date.optional();
 
 /** Hours not saved yet: a week for the company, or for the members named a week, a pattern or neither. */
 export const proposedScheduleSchema = z
   .object({
-    from,
+    ...termDates,
     memberIds: memberIdsInput.optional(),
     days: weekInput.nullish(),
     pattern: patternPlace.optional(),
@@ -50,7 +55,7 @@ export const hoursRoutes = defineRoutes({
     access: 'hours.manage',
     once: 'change',
     revises: "the company's hours",
-    body: z.object({ from, days: weekInput }),
+    body: z.object({ ...termDates, days: weekInput, trimOverlaps }),
     refusals: ['period_locked'],
   },
   setMemberSchedule: {
@@ -61,7 +66,7 @@ export const hoursRoutes = defineRoutes({
     once: 'change',
     revises: "the member's hours",
     params: idParams,
-    body: z.object({ from, days: weekInput.nullable() }),
+    body: z.object({ ...termDates, days: weekInput.nullable(), trimOverlaps }),
     refusals: ['period_locked'],
   },
   removeSchedule: {
@@ -73,7 +78,7 @@ export const hoursRoutes = defineRoutes({
     once: 'change',
     revises: 'those hours',
     params: z.object({ from: field.date }),
-    query: z.object({ memberId: field.id.optional() }),
+    query: z.object({ memberId: field.id.optional(), trimOverlaps: trimOverlapsInQuery }),
     refusals: ['period_locked'],
   },
 });

@@ -2,7 +2,14 @@ import * as z from 'zod';
 import { field, idParams } from '../../fields';
 import { listOf } from '../../lists';
 import { defineRoutes } from '../../route';
-import { blockSchema, cycleInput, memberIdsInput } from '../../working-hours';
+import {
+  blockSchema,
+  cycleInput,
+  memberIdsInput,
+  trimOverlaps,
+  trimOverlapsInQuery,
+} from '../../working-hours';
+import { termDates } from '../terms/term-dates';
 
 export const MAX_PATTERNS = 100;
 
@@ -16,6 +23,8 @@ const patternSchema = z.object({
   days: z.array(z.array(blockSchema)),
   /** When those days take over, if that is still to come. */
   changesOn: field.date.nullable(),
+  /** Its days with their dates, latest first. The earliest hold from the start. */
+  history: z.array(z.object({ from: field.date, days: z.array(z.array(blockSchema)) })),
   /** Once someone has been given it, its length is fixed and its edits have dates. */
   everUsed: z.boolean(),
   /** Who follows it now, or will. */
@@ -52,8 +61,18 @@ export const patternsRoutes = defineRoutes({
     once: 'change',
     revises: 'the pattern',
     params: idParams,
-    body: patternDetails.extend({ from: field.date }).partial(),
+    body: patternDetails.partial().extend({ ...termDates, trimOverlaps }),
     refusals: ['pattern_length_fixed'],
+  },
+  removePatternEdit: {
+    method: 'DELETE',
+    path: '/patterns/:id/edits/:from',
+    summary: "Take back a pattern's edit of today or a later date, so the hours before it run on",
+    access: 'hours.manage',
+    once: 'change',
+    revises: 'the pattern',
+    params: idParams.extend({ from: field.date }),
+    query: z.object({ trimOverlaps: trimOverlapsInQuery }),
   },
   archivePattern: {
     method: 'DELETE',
@@ -77,7 +96,8 @@ export const patternsRoutes = defineRoutes({
     params: idParams,
     body: z.object({
       memberIds: memberIdsInput,
-      from: field.date.optional(),
+      ...termDates,
+      trimOverlaps,
       firstDay: field.date.optional(),
     }),
     refusals: ['period_locked'],

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { field, idParams } from '../../fields';
 import { periodQuery } from '../../period';
 import { defineRoutes } from '../../route';
-import { blockSchema, dayInput } from '../../working-hours';
+import { blockSchema, dayInput, trimOverlaps } from '../../working-hours';
 
 export const MY_SCHEDULE_DAYS = 14;
 
@@ -59,7 +59,7 @@ export const rotaRoutes = defineRoutes({
     once: 'change',
     revises: "the member's day",
     params: idParams.extend({ date: field.date }),
-    body: z.object({ blocks: dayInput.nullable() }),
+    body: z.object({ blocks: dayInput.nullable(), trimOverlaps }),
     refusals: ['period_locked'],
   },
   setAbsence: {

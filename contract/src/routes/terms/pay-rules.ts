@@ -10,6 +10,7 @@ import * as z from 'zod';
 import { because, field } from '../../fields';
 import { revisedListOf } from '../../lists';
 import { defineRoutes } from '../../route';
+import { termDates } from './term-dates';
 
 export const MAX_PAY_RULES = 20;
 const MAX_GRACE_MINUTES = 120;
@@ -44,7 +45,7 @@ const newRule = payRuleSchema
   );
 
 export const newPayPolicySchema = z.object({
-  from: field.date.optional(),
+  ...termDates,
   rules: z.array(newRule).max(MAX_PAY_RULES),
   weekStart: field.weekday.default(STANDARD_POLICY.weekStart),
   overnight: z.enum(OVERNIGHT_MODES).default(STANDARD_POLICY.overnight),
@@ -52,7 +53,7 @@ export const newPayPolicySchema = z.object({
   roundToMinutes: z.literal(ROUNDING_STEPS).default(STANDARD_POLICY.roundToMinutes),
 });
 
-const payPolicy = newPayPolicySchema.extend({ from: field.date });
+const payPolicy = newPayPolicySchema.omit({ replaces: true }).extend({ from: field.date });
 
 export const payRulesRoutes = defineRoutes({
   listPayRules: {

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { because, field, idParams } from '../../fields';
 import { listOf } from '../../lists';
 import { defineRoutes } from '../../route';
+import { termDates } from './term-dates';
 
 export const hourlyRateSchema = z
   .string()
@@ -12,13 +13,13 @@ export const hourlyRateSchema = z
 
 export const newRateSchema = z.object({
   hourlyRate: hourlyRateSchema,
-  from: field.date.optional(),
+  ...termDates,
 });
 
 const rateSchema = z.object({
   from: field.date,
   hourlyRate: field.rate,
-  /** It was entered first, so it also holds on the days before every rate's `from`. */
+  /** It is the earliest, so it also holds on the days before its `from`. */
   coversEarlier: z.boolean(),
 });
 
@@ -31,12 +32,18 @@ export const ratesRoutes = defineRoutes({
     summary: "A member's hourly rates, latest first; another member's need a manager",
     access: 'pay.read',
     params: idParams,
-    reply: listOf(rateSchema).extend({ employee: z.string(), revision: field.revision }),
+    reply: listOf(rateSchema).extend({
+      employee: z.string(),
+      revision: field.revision,
+      /** Until they have, a rate from the start can be corrected whatever is locked. */
+      hasLockedDays: z.boolean(),
+    }),
   },
   setRate: {
     method: 'PUT',
     path: '/members/:id/rate',
-    summary: 'Set an hourly rate from a date, today by default, replacing one of the same date',
+    summary:
+      'Set an hourly rate from a date, replacing one of that date; by default today, or the start for a first rate',
     access: 'pay.manage',
     once: 'change',
     revises: "the member's rates",

@@ -20,6 +20,12 @@ export default {
     params: await newPattern(manager),
     body: { name: 'Odd days' },
   }),
+  async removePatternEdit({ manager, employee }) {
+    const params = { ...(await newPattern(manager)), from: '2027-04-05' };
+    await manager.call('assignPattern', { params, body: { memberIds: [employee.memberId] } });
+    await manager.call('updatePattern', { params, body: { days: [[], []], from: params.from } });
+    return { params };
+  },
   archivePattern: async ({ manager }) => ({ params: await newPattern(manager) }),
   assignPattern: async ({ manager, employee }) => ({
     params: await newPattern(manager),

@@ -15,7 +15,6 @@ export const schedulePlans = mysqlTable(
     cycle: json().$type<Cycle>(),
     patternId: id(),
     firstDay: localDate(),
-    isFirst: boolean().notNull(),
   },
   (table) => [
     keyedBy(table.companyId, table.scope, table.ownerId, table.from),

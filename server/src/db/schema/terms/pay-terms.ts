@@ -9,8 +9,6 @@ export const rates = mysqlTable(
     memberId: id().notNull(),
     from: localDate().notNull(),
     hourlyRate: decimal({ precision: 14, scale: 4 }).notNull(),
-    /** Sorts a member's rates as they were entered. A row that is replaced keeps its place. */
-    entryId: id().notNull(),
   },
   (table) => [keyedBy(table.companyId, table.memberId, table.from)],
 );

@@ -13,11 +13,13 @@ export async function comparePay(
   range: DateRange,
   memberIds: string[] | undefined,
   overrides: TermOverrides,
+  companyAfter: CompanyRow = company,
 ): Promise<CostComparison> {
   const people = new Map<string, { employee: string; before: Totals; after: Totals }>();
   for (const side of ['before', 'after'] as const) {
     const scope = { memberIds, overrides: side === 'after' ? overrides : {} };
-    for await (const { member, totals } of briefFiguresOf(db, company, range, scope)) {
+    const itsCompany = side === 'after' ? companyAfter : company;
+    for await (const { member, totals } of briefFiguresOf(db, itsCompany, range, scope)) {
       const blank = { employee: member.displayName, before: NOTHING, after: NOTHING };
       people.set(member.id, { ...(people.get(member.id) ?? blank), [side]: totals });
     }

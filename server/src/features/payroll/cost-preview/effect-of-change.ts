@@ -1,6 +1,14 @@
 import type { ParsedInput, Routes } from '@attendance/contract';
-import { EARLIEST_DATE, type LocalDate } from '@attendance/domain/calendar';
+import {
+  firstDayChanged,
+  THE_START,
+  withoutTerm,
+  withTerm,
+  type LocalDate,
+  type TermDates,
+} from '@attendance/domain/calendar';
 import { withRate } from '@attendance/domain/pay';
+import { ownersOf, patternEdit, planOf, type PlanEdit } from '@attendance/domain/schedules';
 import type { TermOverrides } from '../figures';
 
 export interface Effect {
@@ -9,6 +17,8 @@ export interface Effect {
   to?: LocalDate;
   memberIds?: string[];
   patternId?: string;
+  /** For hours with no last day. */
+  planEdit?: PlanEdit;
   onceSaved: TermOverrides;
   /** For lasting terms: as though they had held since an earlier date. */
   hadItHeldSince?: (date: LocalDate) => TermOverrides;
@@ -20,65 +30,70 @@ export function effectOf(
 ): Effect {
   const { rate, removeRate, schedule, pattern, day, payRules, removePayRules, removeHoliday } =
     change;
+  const { removeSchedule, removePatternEdit } = change;
+  const firstDayOf = ({ from = today, replaces }: TermDates): LocalDate =>
+    firstDayChanged({ from, replaces });
+  const ofPlans = (planEdit: PlanEdit): Effect => ({
+    from: firstDayOf(planEdit),
+    planEdit,
+    onceSaved: { schedules: (stored) => stored.withEdit(planEdit, today) },
+    hadItHeldSince: planEdit.plan
+      ? (date) => ({ schedules: (stored) => stored.withEditSince(planEdit, date) })
+      : undefined,
+  });
+
   if (rate) {
-    const { memberId, hourlyRate, from = today } = rate;
+    const { memberId, ...newRate } = rate;
     return {
-      from,
+      from: firstDayOf(rate),
       memberIds: [memberId],
-      onceSaved: { rates: (stored) => withRate(stored, { from, hourlyRate }) },
-      hadItHeldSince: (date) => ({ rates: () => [{ from: date, hourlyRate }] }),
+      onceSaved: { rates: (stored) => withRate(stored, newRate, today) },
+      hadItHeldSince: (from) => ({ rates: () => [{ ...newRate, from }] }),
     };
   }
   if (removeRate) {
     const { memberId, from } = removeRate;
-    return { from, memberIds: [memberId], onceSaved: { rates: (stored) => notFrom(from, stored) } };
-  }
-  if (schedule) {
-    const { memberIds, from = today } = schedule;
     return {
       from,
-      memberIds,
-      patternId: schedule.pattern?.id,
-      onceSaved: { schedules: (stored) => stored.withChange({ ...schedule, from }) },
-      hadItHeldSince: (date) => ({
-        schedules: (stored) => stored.withLastingChange({ ...schedule, from: date }),
-      }),
+      memberIds: [memberId],
+      onceSaved: { rates: (stored) => withoutTerm(stored, from) },
     };
   }
-  if (pattern) {
-    const { id, days, from = today } = pattern;
-    const since = (date: LocalDate): TermOverrides => ({
-      schedules: (stored) => stored.withPatternDays(id, date, days),
-    });
-    return { from, patternId: id, onceSaved: since(from), hadItHeldSince: since };
+  if (schedule) {
+    const { memberIds } = schedule;
+    const edit = { ...schedule, ...ownersOf(memberIds), plan: planOf(schedule) };
+    return { ...ofPlans(edit), memberIds, patternId: schedule.pattern?.id };
   }
+  if (removeSchedule) {
+    const { memberId, from } = removeSchedule;
+    const memberIds = memberId ? [memberId] : undefined;
+    return { ...ofPlans({ ...ownersOf(memberIds), from, plan: null }), memberIds };
+  }
+  const edited = pattern ?? removePatternEdit;
+  if (edited)
+    return {
+      ...ofPlans(patternEdit(edited.id, pattern?.days ?? null, edited)),
+      patternId: edited.id,
+    };
   if (day) {
     return {
       from: day.date,
       to: day.date,
       memberIds: [day.memberId],
-      onceSaved: { schedules: (stored) => stored.withDay(day) },
-    };
-  }
-  if (change.removeSchedule) {
-    const { memberId, from } = change.removeSchedule;
-    return {
-      from,
-      memberIds: memberId ? [memberId] : undefined,
-      onceSaved: { schedules: (stored) => stored.withoutPlan(from, memberId) },
+      onceSaved: { schedules: (stored) => stored.withDays([day]) },
     };
   }
   if (payRules) {
-    const { from = today } = payRules;
+    const { from = today, replaces } = payRules;
     return {
-      from,
-      onceSaved: { policies: (stored) => [...notFrom(from, stored), { ...payRules, from }] },
-      hadItHeldSince: () => ({ policies: () => [{ ...payRules, from: EARLIEST_DATE }] }),
+      from: firstDayOf(payRules),
+      onceSaved: { policies: (stored) => withTerm(stored, { ...payRules, from }, replaces) },
+      hadItHeldSince: () => ({ policies: () => [{ ...payRules, from: THE_START }] }),
     };
   }
   if (removePayRules) {
     const { from } = removePayRules;
-    return { from, onceSaved: { policies: (stored) => notFrom(from, stored) } };
+    return { from, onceSaved: { policies: (stored) => withoutTerm(stored, from) } };
   }
 
   const added = change.holidays ?? [];
@@ -90,8 +105,4 @@ export function effectOf(
       holidays: (stored) => [...stored.filter(({ date }) => !dates.includes(date)), ...added],
     },
   };
-}
-
-function notFrom<Row extends { from: LocalDate }>(date: LocalDate, rows: readonly Row[]): Row[] {
-  return rows.filter(({ from }) => from !== date);
 }

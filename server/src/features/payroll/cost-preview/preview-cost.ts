@@ -5,6 +5,8 @@ import type { UseCase } from '../../../feature';
 import { assertMembers } from '../../company/memberships';
 import { assertUnlocked } from '../../company/profile';
 import { findPattern } from '../../scheduling/patterns';
+import { assertRateUnlocked } from '../../terms/rates';
+import type { TermOverrides } from '../figures';
 import { comparePay } from './compare-pay';
 import { daysReached } from './days-reached';
 import { effectOf } from './effect-of-change';
@@ -14,12 +16,20 @@ export const previewCost: UseCase<'previewCost'> = async ({ db, clock }, { calle
   const company = await readCompany(db, caller.companyId);
   const today = wallClockOf(company.timeZone).dateAt(clock());
   const effect = effectOf(body, today);
-  const { memberIds, patternId, onceSaved, hadItHeldSince } = effect;
+  const { memberIds, patternId, hadItHeldSince } = effect;
   if (memberIds) await assertMembers(db, company.id, memberIds);
   if (patternId) await findPattern(db, company.id, patternId);
-  assertUnlocked(company, effect.from);
+  const rate = body.rate ?? body.removeRate;
+  if (rate) await assertRateUnlocked(db, company, rate.memberId, effect.from);
+  else assertUnlocked(company, effect.from);
 
-  const overlap = await findOverlap(db, company.id, effect);
+  // Overlapping days are priced as trimmed, since they can be saved in no other way.
+  const { overlap, days: trimmed } = await findOverlap(db, company.id, effect, today);
+  const { schedules } = effect.onceSaved;
+  const onceSaved: TermOverrides = {
+    ...effect.onceSaved,
+    schedules: schedules && ((stored) => schedules(stored).withDays(trimmed)),
+  };
   const days = await daysReached(db, company, effect, today);
   const unlocked =
     days.from <= days.to ? await comparePay(db, company, days, memberIds, onceSaved) : null;

@@ -15,11 +15,11 @@ export const addMember: UseCase<'addMember'> = async (services, request) => {
   const { hourlyRate, ...details } = body;
   const now = services.clock();
   const member = { companyId, memberId: newId(now) };
-  const memberId = await changeTerms(services, request, {}, async (tx, from) => {
+  const memberId = await changeTerms(services, request, {}, async (tx, today) => {
     await assertRoomFor(tx, companyId, 1);
     await assertDetailsFree(tx, member, details);
     await addMembers(tx, [{ ...details, companyId, id: member.memberId, role: 'employee' }], now);
-    if (hourlyRate) await putRates(tx, [{ ...member, from, hourlyRate }], now);
+    if (hourlyRate) await putRates(tx, [{ ...member, hourlyRate }], today);
     return member.memberId;
   });
   return presentMember(services, { companyId, memberId });

@@ -27,11 +27,11 @@ export const importMembers: UseCase<'importMembers'> = async (services, { caller
         .map((person) => ({ ...person, role: 'employee' as const }));
       const newRates = people.flatMap(({ id: memberId, hourlyRate, member, before }) =>
         hourlyRate && (!member || 'hourlyRate' in before)
-          ? { companyId, memberId, from, hourlyRate }
+          ? { companyId, memberId, hourlyRate }
           : [],
       );
       await addMembers(tx, added, now);
-      await putRates(tx, newRates, now);
+      await putRates(tx, newRates, from);
       await reviseTerms(
         tx,
         companyId,

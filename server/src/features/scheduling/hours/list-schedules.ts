@@ -1,10 +1,10 @@
 import { LATEST_DATE } from '@attendance/domain/calendar';
-import { firstOf, toWeekdayBlocks } from '@attendance/domain/schedules';
+import { ownersOf, toWeekdayBlocks } from '@attendance/domain/schedules';
 import type { UseCase } from '../../../feature';
 import { memberInView } from '../../company/memberships';
 import { readTermRevision } from '../../terms/dated-terms';
 import { patternNames } from '../patterns';
-import { ownedBy, ownersOf, plansWhere } from '../schedules';
+import { ownedBy, plansWhere } from '../schedules';
 
 export const listSchedules: UseCase<'listSchedules'> = async (
   { db },
@@ -13,10 +13,10 @@ export const listSchedules: UseCase<'listSchedules'> = async (
   const { companyId } = await memberInView(db, caller, memberId);
   const revision = await readTermRevision(db, companyId, 'hours', memberId);
   const [plans, names] = await Promise.all([
-    plansWhere(db, ownedBy(ownersOf(companyId, memberId ? [memberId] : undefined))),
+    plansWhere(db, ownedBy({ companyId, ...ownersOf(memberId ? [memberId] : undefined) })),
     patternNames(db, companyId),
   ]);
-  const first = memberId ? undefined : firstOf(plans);
+  const first = memberId ? undefined : plans[0];
   return {
     revision,
     items: plans.reverse().map(({ from, to, cycle, patternId, firstDay }) => ({

@@ -1,10 +1,12 @@
 import { MAX_PATTERNS } from '@attendance/contract';
-import { EARLIEST_DATE } from '@attendance/domain/calendar';
+import { THE_START } from '@attendance/domain/calendar';
+import { patternEdit } from '@attendance/domain/schedules';
 import { lockCompany, newId, schedulePatterns } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { writeOnce } from '../../identity/writes';
-import { isPattern, patternAsOwner, putPatternDays } from './pattern-rows';
+import { savePlans } from '../schedules';
+import { isPattern } from './pattern-rows';
 
 export const createPattern: UseCase<'createPattern'> = async (services, request) => {
   const { body } = request;
@@ -15,7 +17,7 @@ export const createPattern: UseCase<'createPattern'> = async (services, request)
       throw new Refusal('too_many_patterns');
     const id = newId(services.clock());
     await tx.insert(schedulePatterns).values({ companyId, id, name: body.name });
-    await putPatternDays(tx, patternAsOwner(companyId, id), EARLIEST_DATE, body.days);
+    await savePlans(tx, companyId, patternEdit(id, body.days, {}), THE_START);
     return id;
   });
   return { id: created };

@@ -3,10 +3,17 @@ import { archivePattern } from './archive-pattern';
 import { assignPattern } from './assign-pattern';
 import { createPattern } from './create-pattern';
 import { listPatterns } from './list-patterns';
-import { updatePattern } from './update-pattern';
+import { removePatternEdit, updatePattern } from './update-pattern';
 
 export const patternsFeature: Feature = {
-  useCases: { listPatterns, createPattern, updatePattern, archivePattern, assignPattern },
+  useCases: {
+    listPatterns,
+    createPattern,
+    updatePattern,
+    removePatternEdit,
+    archivePattern,
+    assignPattern,
+  },
 };
 
 export { findPattern, patternNames } from './pattern-rows';

@@ -18,12 +18,17 @@ export const listPatterns: UseCase<'listPatterns'> = async (
   ]);
   return {
     items: patterns.map(({ id, name, revision }) => {
-      const latest = plans.findLast(({ ownerId }) => ownerId === id);
+      const history = plans
+        .filter(({ ownerId }) => ownerId === id)
+        .map(({ from, cycle }) => ({ from, days: cycle ?? [] }))
+        .reverse();
+      const [latest] = history;
       return {
         id,
         revision,
         name,
-        days: latest?.cycle ?? [],
+        days: latest?.days ?? [],
+        history,
         changesOn: latest && latest.from > today ? latest.from : null,
         everUsed: used.has(id),
         members: followers.filter(({ patternId }) => patternId === id),

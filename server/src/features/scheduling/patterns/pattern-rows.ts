@@ -1,9 +1,6 @@
-import type { LocalDate } from '@attendance/domain/calendar';
-import { planOfCycle, type Cycle } from '@attendance/domain/schedules';
-import { and, eq, gte, type SQL } from 'drizzle-orm';
-import { matching, schedulePatterns, schedulePlans, type Queryable, type Transaction } from '#db';
+import { eq, type SQL } from 'drizzle-orm';
+import { matching, schedulePatterns, type Queryable } from '#db';
 import { found } from '../../../refusal';
-import { ownedBy, putPlans, type Owners } from '../schedules';
 
 /** The company's patterns that are not archived, or the one with this id. */
 export function isPattern(companyId: string, id?: string): SQL | undefined {
@@ -29,19 +26,4 @@ export async function patternNames(db: Queryable, companyId: string): Promise<Ma
     .from(schedulePatterns)
     .where(eq(schedulePatterns.companyId, companyId));
   return new Map(rows.map(({ id, name }) => [id, name]));
-}
-
-export function patternAsOwner(companyId: string, id: string): Required<Owners> {
-  return { companyId, scope: 'pattern', ownerIds: [id] };
-}
-
-/** The pattern has these days from the date on, in place of any edit that was waiting. */
-export async function putPatternDays(
-  tx: Transaction,
-  pattern: Required<Owners>,
-  from: LocalDate,
-  days: Cycle,
-): Promise<void> {
-  await tx.delete(schedulePlans).where(and(ownedBy(pattern), gte(schedulePlans.from, from)));
-  await putPlans(tx, pattern, from, planOfCycle(days));
 }

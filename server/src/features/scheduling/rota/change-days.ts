@@ -1,13 +1,12 @@
 import { rangeOf } from '@attendance/contract';
-import { addDays, datesIn, type DateRange } from '@attendance/domain/calendar';
-import { earliestFirst, runsIntoNextDay, type DayException } from '@attendance/domain/schedules';
+import { datesIn, type DateRange } from '@attendance/domain/calendar';
+import { earliestFirst, type DayException } from '@attendance/domain/schedules';
 import { between, isNull } from 'drizzle-orm';
 import { matching, scheduleExceptions, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
-import { invalidInput } from '../../../refusal';
 import { daySubject, type TermsChange } from '../../terms/dated-terms';
-import { changeSchedules, loadSchedules } from '../schedules';
+import { changeSchedules } from '../schedules';
 
 function daysOf(memberId: string, range: DateRange): TermsChange & DateRange {
   return { ...range, memberIds: [memberId], subjects: datesIn(range).map(daySubject) };
@@ -20,19 +19,10 @@ export const changeDay: UseCase<'changeDay'> = (services, request) => {
   const range = { from: date, to: date };
   const blocks = body.blocks && earliestFirst(body.blocks);
 
-  return changeSchedules(services, request, daysOf(memberId, range), async (tx) => {
-    await putExceptions(tx, { companyId, memberId }, range, { blocks });
-    const blocksOn = (await loadSchedules(tx, companyId, range, [memberId])).blocksOf(memberId);
-    const overlaps = [addDays(date, -1), date].some((day) =>
-      runsIntoNextDay(blocksOn(day), blocksOn(addDays(day, 1))),
-    );
-    if (overlaps)
-      throw invalidInput({
-        field: 'blocks',
-        reason: 'overlaps_other_day',
-        message: 'These hours overlap those of the day before or the day after',
-      });
-  });
+  const reach = { ...daysOf(memberId, range), trimOverlaps: body.trimOverlaps };
+  return changeSchedules(services, request, reach, (tx) =>
+    putExceptions(tx, { companyId, memberId }, range, { blocks }),
+  );
 };
 
 export const setAbsence: UseCase<'setAbsence'> = (services, request) => {

@@ -1,13 +1,20 @@
-import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
+import {
+  addDays,
+  datesIn,
+  firstDayChanged,
+  THE_START,
+  type LocalDate,
+} from '@attendance/domain/calendar';
 import { comparingSchedules } from '@attendance/domain/schedules';
-import { and, eq, inArray } from 'drizzle-orm';
-import { members, type Transaction } from '#db';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { inList, matching, members, readCompany, type Transaction } from '#db';
 import type { MemberCaller } from '../../../callers';
 import type { WriteRequest } from '../../../feature';
 import type { Services } from '../../../services';
 import { raiseAlerts } from '../../messaging/alerts';
 import { changeTerms, type TermsChange } from '../../terms/dated-terms';
 import { loadSchedules } from './load-schedules';
+import { findOverlaps, overlapRefusal, reachOfChange, trimDays } from './overlaps';
 
 /** How far into a change with no last day to look for people whose hours it moves. */
 const DAYS_COMPARED = 28;
@@ -15,33 +22,47 @@ const DAYS_COMPARED = 28;
 /** With no members named, it may reach anyone in the company. */
 interface Reach extends TermsChange {
   to?: LocalDate;
+  trimOverlaps?: boolean;
 }
 
-/** Every write to schedules runs in this: locked days are refused, and whoever's days move is told. */
+/** Every write to schedules runs in this: locked days and overlaps are refused, and whoever's days move is told. */
 export function changeSchedules(
   services: Services,
   request: WriteRequest<MemberCaller>,
   reach: Reach,
-  write: (tx: Transaction, from: LocalDate) => Promise<void>,
+  write: (tx: Transaction, today: LocalDate) => Promise<void>,
 ): Promise<void> {
   const { companyId, memberId: managerId } = request.caller;
   const { memberIds, to } = reach;
-  return changeTerms(services, request, reach, async (tx, from) => {
-    const people = await tx
-      .select({ id: members.id, userId: members.userId, status: members.status })
-      .from(members)
-      .where(and(eq(members.companyId, companyId), memberIds && inArray(members.id, memberIds)));
-
-    const range = { from, to: to ?? addDays(from, DAYS_COMPARED - 1) };
-    const before = await loadSchedules(tx, companyId, range, memberIds);
-    await write(tx, from);
-    const after = await loadSchedules(tx, companyId, range, memberIds);
-
-    const hasMoved = comparingSchedules(before, after, datesIn(range));
-    const told = people.filter(
-      ({ id, userId, status }) => userId && status === 'active' && id !== managerId && hasMoved(id),
-    );
+  return changeTerms(services, request, reach, async (tx, date) => {
     const now = services.clock();
+    const today = wallClockOf((await readCompany(tx, companyId)).timeZone).dateAt(now);
+    const from = firstDayChanged({ ...reach, from: date });
+    const people = await tx
+      .select({ id: members.id, userId: members.userId })
+      .from(members)
+      .where(
+        matching(
+          members,
+          { companyId, status: 'active' },
+          memberIds && inList(members.id, memberIds),
+        ),
+      );
+
+    const reached = reachOfChange({ from, to }, today);
+    const before = await loadSchedules(tx, companyId, reached, memberIds);
+    await write(tx, today);
+    const after = await loadSchedules(tx, companyId, reached, memberIds);
+
+    const overlaps = await findOverlaps(before, after, reached, people);
+    if (overlaps[0] && !reach.trimOverlaps)
+      throw overlapRefusal(to ? 'blocks' : 'days', overlaps[0]);
+    await trimDays(tx, companyId, overlaps, to);
+
+    const first = from === THE_START ? today : from;
+    const compared = datesIn({ from: first, to: to ?? addDays(first, DAYS_COMPARED - 1) });
+    const hasMoved = comparingSchedules(before, after, compared);
+    const told = people.filter(({ id, userId }) => userId && id !== managerId && hasMoved(id));
     await raiseAlerts(
       tx,
       told.map(({ id }) => ({

@@ -1,3 +1,5 @@
+export { changeHours } from './change-hours';
 export { changeSchedules } from './change-schedules';
 export { loadSchedules } from './load-schedules';
-export { dropPlan, ownedBy, ownersOf, plansWhere, putPlans, type Owners } from './plan-rows';
+export { findOverlaps, reachOfChange } from './overlaps';
+export { ownedBy, plansWhere, savePlans } from './plan-rows';

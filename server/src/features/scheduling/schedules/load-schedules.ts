@@ -1,4 +1,4 @@
-import { addDays, type DateRange } from '@attendance/domain/calendar';
+import { addDays, oldestFirst, type DateRange } from '@attendance/domain/calendar';
 import { Schedules } from '@attendance/domain/schedules';
 import { and, between, eq, gte, inArray, lte } from 'drizzle-orm';
 import {
@@ -9,7 +9,7 @@ import {
   type Queryable,
   type Slots,
 } from '#db';
-import { oldestFirst, ownedBy } from './plan-rows';
+import { ownedBy } from './plan-rows';
 
 type ScheduleSlots = Slots<'companyId' | keyof DateRange, 'memberIds'>;
 
@@ -65,9 +65,9 @@ export async function loadSchedules(
 ): Promise<Schedules> {
   const which = { companyId, memberIds, from: addDays(range.from, -1), to: addDays(range.to, 1) };
   const [sharedPlans, memberPlans, exceptions] = await Promise.all([
-    readSharedPlans(db, { companyId }).then(oldestFirst),
+    readSharedPlans(db, { companyId }),
     readMemberPlans(db, which),
     readExceptions(db, which),
   ]);
-  return new Schedules({ plans: [...sharedPlans, ...memberPlans], exceptions });
+  return new Schedules({ plans: oldestFirst([...sharedPlans, ...memberPlans]), exceptions });
 }

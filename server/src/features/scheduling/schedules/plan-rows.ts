@@ -1,6 +1,12 @@
-import { addDays, LATEST_DATE, type LocalDate } from '@attendance/domain/calendar';
-import { WHOLE_COMPANY, type Plan, type ScheduleScope } from '@attendance/domain/schedules';
-import { and, eq, gt, gte, lt, min, type SQL } from 'drizzle-orm';
+import {
+  addDays,
+  firstDayChanged,
+  LATEST_DATE,
+  oldestFirst,
+  type LocalDate,
+} from '@attendance/domain/calendar';
+import { plansAfter, type PlanEdit, type ScheduleScope } from '@attendance/domain/schedules';
+import { and, gte, type SQL } from 'drizzle-orm';
 import {
   inList,
   insertAll,
@@ -11,20 +17,14 @@ import {
   type Slots,
   type Transaction,
 } from '#db';
-import { found } from '../../../refusal';
+import { groupBy } from '../../../lib/group-by';
+import { assertListed } from '../../terms/dated-terms';
 
-export interface Owners {
+interface Owners {
   companyId: string;
   scope: ScheduleScope;
   /** All of the scope's, if left out. */
   ownerIds?: readonly string[];
-}
-
-/** The members named, or else the company. */
-export function ownersOf(companyId: string, memberIds?: readonly string[]): Required<Owners> {
-  return memberIds
-    ? { companyId, scope: 'member', ownerIds: memberIds }
-    : { companyId, scope: 'company', ownerIds: [WHOLE_COMPANY] };
 }
 
 export function ownedBy({
@@ -47,50 +47,24 @@ export async function plansWhere(
   return oldestFirst(await db.select().from(schedulePlans).where(which));
 }
 
-export function oldestFirst(rows: SchedulePlanRow[]): SchedulePlanRow[] {
-  return rows.sort((a, b) => Number(a.from > b.from) - Number(a.from < b.from));
-}
-
-/** Gives each owner the plan from a date until their next row. A row of that very date is replaced. */
-export async function putPlans(
+/** Writes again the owners' rows from the eve of the edit on, since each holds its own last day. */
+export async function savePlans(
   tx: Transaction,
-  owners: Required<Owners>,
-  from: LocalDate,
-  plan: Plan,
+  companyId: string,
+  edit: PlanEdit,
+  today: LocalDate,
 ): Promise<void> {
-  const { companyId, scope, ownerIds } = owners;
-  const isFirst = scope === 'company' && (await tx.$count(schedulePlans, ownedBy(owners))) === 0;
-  const later = await tx
-    .select({ ownerId: schedulePlans.ownerId, from: min(schedulePlans.from) })
-    .from(schedulePlans)
-    .where(and(ownedBy(owners), gt(schedulePlans.from, from)))
-    .groupBy(schedulePlans.ownerId);
-  const nextStarts = new Map(later.map((row) => [row.ownerId, row.from]));
-
-  await tx
-    .update(schedulePlans)
-    .set({ to: addDays(from, -1) })
-    .where(and(ownedBy(owners), lt(schedulePlans.from, from), gte(schedulePlans.to, from)));
-  const rows = ownerIds.map((ownerId) => {
-    const nextStart = nextStarts.get(ownerId);
-    const to = nextStart ? addDays(nextStart, -1) : LATEST_DATE;
-    return { companyId, scope, ownerId, from, to, isFirst, ...plan };
+  const eve = addDays(firstDayChanged({ ...edit, from: edit.from ?? today }), -1);
+  const isReached = and(ownedBy({ ...edit, companyId }), gte(schedulePlans.to, eve));
+  const plansOf = groupBy(await plansWhere(tx, isReached), ({ ownerId }) => ownerId);
+  const rows = [...new Set(edit.ownerIds)].flatMap((ownerId) => {
+    const stored = plansOf.get(ownerId) ?? [];
+    assertListed(stored, edit.plan ? edit.replaces : edit.from);
+    return plansAfter(stored, ownerId, edit, today).map((plan, index, plans) => {
+      const next = plans[index + 1];
+      return { ...plan, companyId, to: next ? addDays(next.from, -1) : LATEST_DATE };
+    });
   });
-  const { cycle, patternId, firstDay } = schedulePlans;
-  await insertAll(tx, schedulePlans, rows, [cycle, patternId, firstDay]);
-}
-
-/** Takes out one owner's row. The row before it then runs on in its place. */
-export async function dropPlan(
-  tx: Transaction,
-  owner: Required<Owners>,
-  from: LocalDate,
-): Promise<void> {
-  const isRow = and(ownedBy(owner), eq(schedulePlans.from, from));
-  const { to } = found(await plansWhere(tx, isRow));
-  await tx.delete(schedulePlans).where(isRow);
-  await tx
-    .update(schedulePlans)
-    .set({ to })
-    .where(and(ownedBy(owner), eq(schedulePlans.to, addDays(from, -1))));
+  await tx.delete(schedulePlans).where(isReached);
+  await insertAll(tx, schedulePlans, rows);
 }

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@attendance/domain/calendar';
+import { firstDayChanged, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { lockCompany, type TermSubject, type Transaction } from '#db';
 import type { MemberCaller } from '../../../callers';
@@ -12,6 +12,7 @@ import { readTermRevision, reviseTerms } from './term-revisions';
 export interface TermsChange {
   /** Today, if left out. */
   from?: LocalDate;
+  replaces?: LocalDate;
   /** What gets a new revision. The request's is checked against the first subject and owner. */
   subjects?: TermSubject[];
   /** The company, if left out. */
@@ -22,13 +23,13 @@ export interface TermsChange {
 export function changeTerms<Result extends string | void>(
   services: Services,
   request: WriteRequest<MemberCaller>,
-  { from: date, subjects, memberIds }: TermsChange,
+  { from: date, replaces, subjects, memberIds }: TermsChange,
   change: (tx: Transaction, from: LocalDate) => Promise<Result>,
 ): Promise<Result> {
   return writeOnce(services, request, async (tx) => {
     const company = await lockCompany(tx, request.caller.companyId);
     const from = date ?? wallClockOf(company.timeZone).dateAt(services.clock());
-    assertUnlocked(company, from);
+    assertUnlocked(company, firstDayChanged({ from, replaces }));
     if (memberIds) await assertMembers(tx, company.id, memberIds);
     if (subjects?.[0]) {
       assertSeen(

@@ -2,15 +2,19 @@ import type { LocalDate } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
 import { matching, payPolicies, payRules, type Transaction } from '#db';
 import type { UseCase } from '../../../feature';
-import { changeTerms, type TermsChange } from '../dated-terms';
+import { assertListed, changeTerms, type TermsChange } from '../dated-terms';
 import { loadPayPolicies } from './list-pay-rules';
 
 export const setPayRules: UseCase<'setPayRules'> = async (services, request) => {
   const { body } = request;
   const { companyId } = request.caller;
-  const change: TermsChange = { from: body.from, subjects: ['pay_rules'] };
+  const change: TermsChange = { ...body, subjects: ['pay_rules'] };
   const date = await changeTerms(services, request, change, async (tx, from) => {
     const rules = body.rules.map((rule, position) => ({ ...rule, companyId, from, position }));
+    if (body.replaces) {
+      assertListed(await loadPayPolicies(tx, companyId), body.replaces);
+      await deletePolicy(tx, companyId, body.replaces);
+    }
     await deletePolicy(tx, companyId, from);
     await tx.insert(payPolicies).values({ ...body, companyId, from });
     if (rules.length > 0) await tx.insert(payRules).values(rules);

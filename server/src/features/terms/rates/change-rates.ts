@@ -1,51 +1,76 @@
-import type { Instant, LocalDate } from '@attendance/domain/calendar';
+import { defaultStart, type LocalDate, type TermDates } from '@attendance/domain/calendar';
 import { toRate } from '@attendance/domain/money';
-import type { Rate } from '@attendance/domain/pay';
-import { insertAll, matching, newId, rates, type Transaction } from '#db';
-import type { MemberKey } from '../../../callers';
-import type { UseCase } from '../../../feature';
-import { assertFound } from '../../../refusal';
+import { withRate, type NewRate } from '@attendance/domain/pay';
+import { insertAll, matching, rates, readCompany, type Transaction } from '#db';
+import type { MemberCaller, MemberKey } from '../../../callers';
+import type { UseCase, WriteRequest } from '../../../feature';
+import { assertFound, found } from '../../../refusal';
+import type { Services } from '../../../services';
 import { changeTerms, type TermsChange } from '../dated-terms';
-
-const ofRates = (memberId: string, from?: LocalDate): TermsChange => ({
-  from,
-  subjects: ['rates'],
-  memberIds: [memberId],
-});
+import { loadRates } from './list-rates';
+import { assertRateUnlocked } from './locked-rates';
 
 export const setRate: UseCase<'setRate'> = async (services, request) => {
-  const { caller, params, body } = request;
+  const { params, body } = request;
   const hourlyRate = toRate(body.hourlyRate);
-  const from = await changeTerms(
-    services,
-    request,
-    ofRates(params.id, body.from),
-    async (tx, date) => {
-      const member = { companyId: caller.companyId, memberId: params.id };
-      await putRates(tx, [{ ...member, from: date, hourlyRate }], services.clock());
-      return date;
-    },
+  const from = await changeRates(services, request, params.id, body, async (tx, member, today) =>
+    found(await putRates(tx, [{ ...body, ...member, hourlyRate }], today)),
   );
   return { from, hourlyRate };
 };
 
 export const removeRate: UseCase<'removeRate'> = (services, request) => {
   const { params } = request;
-  const { companyId } = request.caller;
-  return changeTerms(services, request, ofRates(params.id, params.from), async (tx, from) => {
-    await tx
-      .delete(rates)
-      .where(matching(rates, { companyId, memberId: params.id, from }))
-      .then(assertFound);
-  });
+  return changeRates(services, request, params.id, params, (tx, member) =>
+    deleteRate(tx, member, params.from),
+  );
 };
 
-/** Call it inside `changeTerms`, which keeps rates out of locked days. */
-export function putRates(
+/**
+ * Saves a rate for each of some members of one company, and gives the date that each got.
+ * Call it inside `changeTerms`, which keeps rates out of locked days.
+ */
+export async function putRates(
   tx: Transaction,
-  newRates: readonly (MemberKey & Rate)[],
-  now: Instant,
-): Promise<void> {
-  const rows = newRates.map((rate) => ({ ...rate, entryId: newId(now) }));
-  return insertAll(tx, rates, rows, [rates.hourlyRate]);
+  newRates: readonly (MemberKey & NewRate)[],
+  today: LocalDate,
+): Promise<LocalDate[]> {
+  if (!newRates[0]) return [];
+  const memberIds = newRates.map(({ memberId }) => memberId);
+  const ratesOf = await loadRates(tx, newRates[0].companyId, memberIds);
+  const rows: (typeof rates.$inferInsert)[] = [];
+  const dates: LocalDate[] = [];
+  for (const { companyId, memberId, ...newRate } of newRates) {
+    const stored = ratesOf.get(memberId) ?? [];
+    if (newRate.replaces) await deleteRate(tx, { companyId, memberId }, newRate.replaces);
+    for (const rate of withRate(stored, newRate, today))
+      if (!stored.includes(rate)) rows.push({ ...rate, companyId, memberId });
+    dates.push(newRate.from ?? defaultStart(stored, today));
+  }
+  await insertAll(tx, rates, rows, [rates.hourlyRate]);
+  return dates;
+}
+
+function changeRates<Result extends string | void>(
+  services: Services,
+  request: WriteRequest<MemberCaller>,
+  memberId: string,
+  { from, replaces }: TermDates,
+  write: (tx: Transaction, member: MemberKey, today: LocalDate) => Promise<Result>,
+): Promise<Result> {
+  const { companyId } = request.caller;
+  const change: TermsChange = { subjects: ['rates'], memberIds: [memberId] };
+  return changeTerms(services, request, change, async (tx, today) => {
+    const company = await readCompany(tx, companyId);
+    for (const date of [from, replaces])
+      if (date) await assertRateUnlocked(tx, company, memberId, date);
+    return write(tx, { companyId, memberId }, today);
+  });
+}
+
+function deleteRate(tx: Transaction, member: MemberKey, from: LocalDate): Promise<void> {
+  return tx
+    .delete(rates)
+    .where(matching(rates, { ...member, from }))
+    .then(assertFound);
 }

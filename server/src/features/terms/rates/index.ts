@@ -6,3 +6,4 @@ export const ratesFeature: Feature = { useCases: { listRates, setRate, removeRat
 
 export { putRates } from './change-rates';
 export { loadRates, ratesOn } from './list-rates';
+export { assertRateUnlocked } from './locked-rates';

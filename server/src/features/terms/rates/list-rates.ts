@@ -8,18 +8,20 @@ import { groupByMember } from '../../../lib/group-by';
 import { found } from '../../../refusal';
 import { isMember, memberInView } from '../../company/memberships';
 import { readTermRevision } from '../dated-terms';
+import { hasLockedDays } from './locked-rates';
 
 export const listRates: UseCase<'listRates'> = async ({ db }, { caller, params }) => {
   const member = await memberInView(db, caller, params.id);
   const revision = await readTermRevision(db, member.companyId, 'rates', member.memberId);
-  const [ratesOf, names] = await Promise.all([
+  const [ratesOf, names, isStartLocked] = await Promise.all([
     loadRates(db, member.companyId, [member.memberId]),
     db.select({ employee: members.displayName }).from(members).where(isMember(member)),
+    hasLockedDays(db, member),
   ]);
   const items = (ratesOf.get(member.memberId) ?? [])
     .map((rate, index) => ({ ...rate, coversEarlier: index === 0 }))
-    .sort((a, b) => b.from.localeCompare(a.from));
-  return { ...found(names), items, revision };
+    .reverse();
+  return { ...found(names), items, revision, hasLockedDays: isStartLocked };
 };
 
 const readRates = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) =>
@@ -27,10 +29,10 @@ const readRates = prepared((db, { companyId, memberIds }: Slots<'companyId', 'me
     .select({ memberId: rates.memberId, from: rates.from, hourlyRate: rates.hourlyRate })
     .from(rates)
     .where(and(eq(rates.companyId, companyId), memberIds && inList(rates.memberId, memberIds)))
-    .orderBy(rates.entryId),
+    .orderBy(rates.memberId, rates.from),
 );
 
-/** Everyone's rates, or those of the members named, each person's in the order they were entered. */
+/** Everyone's rates, or those of the members named, each person's oldest first. */
 export async function loadRates(
   db: Queryable,
   companyId: string,
