@@ -26,6 +26,10 @@ export const members = mysqlTable(
     status: keyword().$type<MemberStatus>().notNull(),
     isActive: tinyint().generatedAlwaysAs(sql`if(status = 'active', 1, null)`, { mode: 'stored' }),
     joinedAt: instant().notNull(),
+    /** When its account got in, if later than that: on taking the row over, or on being restored. */
+    admittedAt: instant(),
+    /** Set while someone else has removed the member, and not when they left. */
+    removedAt: instant(),
     /** Set where a night kept whole carries the member's last locked day past midnight. */
     lockedUntil: instant(),
     revision: revision(),
