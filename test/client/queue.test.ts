@@ -141,10 +141,10 @@ it('turns away, offline too, what the server is sure to refuse', async () => {
   phone.online.set(false);
   expect(await punch.start('c_2.0123456789abcdef')).toEqual({ obstacle: 'wrong_company' });
   expect(await punch.end('https://example.com')).toEqual({ obstacle: 'qr_invalid' });
-  for (const position of [metresFromDepo(300), metresFromDepo(0, 101)]) {
-    phone.position = position;
-    expect(await punch.start()).toEqual({ obstacle: 'outside_zone' });
-  }
+  phone.position = metresFromDepo(0, 101);
+  expect(await punch.start()).toEqual({ obstacle: 'vague_fix' });
+  phone.position = metresFromDepo(300);
+  expect(await punch.start()).toEqual({ obstacle: 'outside_zone' });
   expect(queue.get()).toMatchObject({ waiting: [], refused: [{ reason: 'outside_zone' }] });
 });
 

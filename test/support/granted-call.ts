@@ -1,6 +1,7 @@
 import { routes, scopeOf } from '@attendance/contract';
+import { MINUTE, toIso } from '@attendance/domain/calendar';
 import { pairDisplay } from './door';
-import { locationStart } from './punches';
+import { locationStart, punch } from './punches';
 import { sampleInput } from './samples';
 import { signUp } from './workplace';
 
@@ -10,12 +11,20 @@ async function onShift({ manager, employee, currentQr }, server) {
   return { body: { qrPayload: await currentQr() } };
 }
 
+async function checkedOut({ employee }, server) {
+  const minutesAgo = (minutes) => ({ at: toIso(server.clock.now() - minutes * MINUTE) });
+  await employee.call('startShift', locationStart(server, minutesAgo(90)));
+  await employee.call('exitZone', punch(server, minutesAgo(30)));
+}
+
 /** The caller, state and fields without which a route would refuse even its sample. */
 const PREPARATIONS = {
   endShift: onShift,
   exitZone: onShift,
   takeBreak: onShift,
   pingPresence: onShift,
+  giveActualEnd: checkedOut,
+  giveActualEndAtKiosk: checkedOut,
   createCompany: async (_, server) => ({ caller: await signUp(server, 'Can') }),
   joinCompany: async ({ manager }, server) => ({
     caller: await signUp(server, 'Can'),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR, toIso } from '@attendance/domain/calendar';
 import type { ApiCaller } from '../../dev/api-caller';
 import type { TestServer } from './test-server';
 import { metresFromDepo, type Workplace } from './workplace';
@@ -12,6 +13,13 @@ export function punch<Fields>(server: Clocked, fields = {} as Fields) {
 
 export function locationStart(server: Clocked, fields = {}) {
   return punch(server, { method: 'location' as const, ...metresFromDepo(20), ...fields });
+}
+
+/** Says that the shift of an hour ago ran on until now. */
+export function actualEnd({ clock }: Clocked, fields = {}) {
+  return {
+    body: { id: randomUUID(), during: toIso(clock.now() - HOUR), endAt: clock.iso(), ...fields },
+  };
 }
 
 /** Moves the clock through a whole shift: a start by location, and an end by QR. */

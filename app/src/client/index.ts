@@ -3,7 +3,8 @@ export { ApiError, failedWith, isAboutThePerson, isRefusal, type FailureCode } f
 export { createClient, type Client } from './create-client';
 export { createStore } from './store';
 export { enqueue, stampNow } from './parts';
-export { knownShifts, openShiftOf } from './known-shifts';
+export { knownDoubt, knownLooseEnds, readLooseEnd } from './doubts';
+export { knownShifts, openShiftOf, plannedDaysOf } from './known-shifts';
 export { firstSpoken } from './language';
 export { canLocate } from './location-access';
 export { membershipKeyOf } from './membership';

@@ -1,15 +1,18 @@
-import { SECOND } from '@attendance/domain/calendar';
+import { SECOND, type Instant, type Span } from '@attendance/domain/calendar';
 import { readQrPayload } from '@attendance/domain/punches';
-import { isClearOf, zoneAt, type LocationFix } from '@attendance/domain/zones';
+import { middleOf } from '@attendance/domain/shifts';
+import { isClearOf, MAX_FIX_ERROR_M, zoneAt, type LocationFix } from '@attendance/domain/zones';
 import type { FailureCode } from './api-error';
+import { knownDoubt } from './doubts';
 import { knownShifts, openShiftOf } from './known-shifts';
 import { canLocate } from './location-access';
 import { enqueue, stampNow, type Parts } from './parts';
 import type { Entry, QueuedPunch, Stamp } from './queue/entries';
 import { forgetTryFromOutside, keepUnsent } from './refusals';
+import { refreshZonesIfOutside } from './watch/refresh-zones';
 import { refreshWork, type Work } from './work';
 
-export type Obstacle = FailureCode | 'sign_in_unverified' | 'no_fix';
+export type Obstacle = FailureCode | 'sign_in_unverified' | 'no_fix' | 'vague_fix';
 
 /** Either the punch is in the queue, or nothing is. */
 export type Attempt = { saved: QueuedPunch } | { obstacle: Obstacle };
@@ -21,6 +24,8 @@ export interface PunchClock {
   resume(): Promise<Attempt>;
   end(qrPayload: string): Promise<Attempt>;
   takeBreak(): Promise<Attempt>;
+  /** Tells when a shift that was ended for the person really ended. With no time, its check-out was right. */
+  giveActualEnd(shift: Span, endAt?: Instant): Promise<void>;
 }
 
 /** A punch that counts without a fix waits less long for one. */
@@ -67,13 +72,17 @@ export function createPunchClock(parts: Parts): PunchClock {
     return consent && canLocate(await device.location.access());
   }
 
+  const isOnShift = (current: Work): boolean =>
+    openShiftOf(knownShifts(current, parts.now())) !== undefined;
+
   /** Undefined where no fix settles it either way. */
-  async function isInsideZone(current: Work): Promise<boolean | undefined> {
-    const zones = current.today?.zones ?? [];
-    const isOnShift = openShiftOf(knownShifts(current, parts.now())) !== undefined;
-    if (!isOnShift || zones.length === 0 || !(await mayLocate(current))) return undefined;
-    const fix = await device.location.freshFix(FIX_TIME_LIMITS.optional);
+  async function isInsideZone(current: Work, isNeeded = false): Promise<boolean | undefined> {
+    if (!isOnShift(current) || !current.today?.zones.length || !(await mayLocate(current)))
+      return undefined;
+    const fix = await device.location.freshFix(FIX_TIME_LIMITS[isNeeded ? 'needed' : 'optional']);
     if (!fix) return undefined;
+    await refreshZonesIfOutside(parts, fix);
+    const { zones } = work.get()?.today ?? current.today;
     if (isClearOf(zones, fix)) return false;
     return zoneAt(zones, fix) && !fix.mocked ? true : undefined;
   }
@@ -89,10 +98,14 @@ export function createPunchClock(parts: Parts): PunchClock {
       // The zone may be newer than what this device knows.
       if (needsZone && fix && !zoneOf(fix)) await refreshWork(api);
       const zoneId = fix ? zoneOf(fix) : null;
-      const punch: QueuedPunch = { ...stamp, kind: 'start', qrPayload, fix, zoneId };
-      if (needsZone && !zoneId) {
-        await keepUnsent(parts, current.me.id, punch, 'outside_zone');
-        return { obstacle: 'outside_zone' };
+      const answered = knownDoubt(current, stamp.happenedAt)?.kind === 'left_open' || undefined;
+      const punch: QueuedPunch = { ...stamp, kind: 'start', qrPayload, fix, zoneId, answered };
+      if (needsZone && fix && !zoneId) {
+        const isVague =
+          fix.accuracy > MAX_FIX_ERROR_M && !isClearOf(work.get()?.today?.zones ?? [], fix);
+        const obstacle = isVague ? 'vague_fix' : 'outside_zone';
+        await keepUnsent(parts, current.me.id, punch, obstacle);
+        return { obstacle };
       }
       await forgetTryFromOutside(parts, current.me.id, punch);
       if (!asksForGap) return save(current, punch);
@@ -103,14 +116,25 @@ export function createPunchClock(parts: Parts): PunchClock {
     start: (qrPayload) => start(qrPayload, false),
     resume: () => start(undefined, true),
     end: (qrPayload) =>
-      attempt(qrPayload, async (stamp, current) =>
-        save(current, {
-          ...stamp,
-          kind: 'end',
-          qrPayload,
-          insideZone: await isInsideZone(current),
-        }),
-      ),
+      attempt(qrPayload, async (stamp, current) => {
+        const { qrMode, allowQrWithoutLocation } = current.me.company ?? {};
+        const insideZone = await isInsideZone(
+          current,
+          qrMode === 'static' && !allowQrWithoutLocation,
+        );
+        const answered = !isOnShift(work.get() ?? current) || undefined;
+        return save(current, { ...stamp, kind: 'end', qrPayload, insideZone, answered });
+      }),
+    async giveActualEnd(shift, endAt) {
+      const userId = work.get()?.me.id;
+      const answer = {
+        ...stampNow(parts),
+        kind: 'actual_end',
+        during: middleOf(shift),
+        endAt,
+      } as const;
+      if (userId) await enqueue(parts, userId, answer);
+    },
     takeBreak: () =>
       attempt(undefined, async (stamp, current) =>
         save(current, { ...stamp, kind: 'break', insideZone: await isInsideZone(current) }),

@@ -1,5 +1,5 @@
 import { MINUTE } from '@attendance/domain/calendar';
-import type { FailureCode } from './api-error';
+
 import type { Parts } from './parts';
 import { toRefused, type Entry, type QueuedPunch, type Refused } from './queue/entries';
 
@@ -18,6 +18,9 @@ const ASKED_AS: Partial<Record<Entry['kind'], 'start' | 'end' | 'break'>> = {
 const SAME_TRY_WITHIN = 15 * MINUTE;
 const NOTHING_LOST_WITHIN = MINUTE;
 
+const OUT_OF_ZONE = ['outside_zone', 'vague_fix'] as const;
+const isOutOfZone = ({ reason }: Refused): boolean => OUT_OF_ZONE.some((each) => each === reason);
+
 export function isCorrectable({ kind, reason }: Refused): boolean {
   const hadEndedAlready = kind === 'exit' && reason === 'not_on_shift';
   return (
@@ -30,12 +33,14 @@ export function keepUnsent(
   { queue }: Parts,
   userId: string,
   punch: QueuedPunch,
-  reason: FailureCode,
+  reason: (typeof OUT_OF_ZONE)[number],
 ): Promise<void> {
   const isSameTry = (earlier: Refused): boolean =>
-    earlier.reason === reason && Math.abs(punch.at - earlier.at) < SAME_TRY_WITHIN;
+    isOutOfZone(earlier) && Math.abs(punch.at - earlier.at) < SAME_TRY_WITHIN;
   return queue.change(userId, ({ refused }) =>
-    refused.some(isSameTry) ? {} : { refused: [...refused, toRefused(punch, reason)] },
+    refused.some(isSameTry)
+      ? { refused: refused.map((each) => (isSameTry(each) ? { ...each, reason } : each)) }
+      : { refused: [...refused, toRefused(punch, reason)] },
   );
 }
 
@@ -47,8 +52,7 @@ export function forgetTryFromOutside(
 ): Promise<void> {
   return queue.change(userId, ({ refused }) => ({
     refused: refused.filter(
-      ({ reason, at }) =>
-        reason !== 'outside_zone' || Math.abs(start.at - at) >= NOTHING_LOST_WITHIN,
+      (earlier) => !isOutOfZone(earlier) || Math.abs(start.at - earlier.at) >= NOTHING_LOST_WITHIN,
     ),
   }));
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from './notice';
 import { GUTTER, RADIUS, type Tone } from './theme';
 
-type ShowToast = (text: string, tone?: Tone) => void;
+type ShowToast = (text: string, tone?: Tone, body?: string) => void;
 
 const SHOWN_MS = { least: 2500, perCharacter: 55 };
 
@@ -17,15 +17,19 @@ export function useToast(): ShowToast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ text: string; tone: Tone } | null>(null);
-  const show = useCallback<ShowToast>((text, tone = 'primary') => setToast({ text, tone }), []);
+  const [toast, setToast] = useState<{ text: string; tone: Tone; body?: string } | null>(null);
+  const show = useCallback<ShowToast>(
+    (text, tone = 'primary', body) => setToast({ text, tone, body }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.text);
+    const words = toast.body ? `${toast.text}. ${toast.body}` : toast.text;
+    AccessibilityInfo.announceForAccessibility(words);
     const timer = setTimeout(
       () => setToast(null),
-      SHOWN_MS.least + SHOWN_MS.perCharacter * toast.text.length,
+      SHOWN_MS.least + SHOWN_MS.perCharacter * words.length,
     );
     return () => clearTimeout(timer);
   }, [toast]);
@@ -38,6 +42,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
           <View style={styles.toast}>
             <Notice
               title={toast.text}
+              body={toast.body}
               tone={toast.tone}
               icon={toast.tone === 'primary' ? CircleCheck : undefined}
             />

@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar';
-import { MAX_OPEN_SHIFT } from '../shifts';
+import { MAX_OPEN_SHIFT, wasNeverEnded } from '../shifts';
 import {
   blockStartedAt,
   EARLIEST_ARRIVAL,
@@ -46,15 +46,15 @@ function fixForEnd(at: Instant, { shifts, blocks, punches }: Evidence): Suggeste
     (punch) => punch.edge === 'start' && couldStart(punch.at) && punch.at >= (endBefore?.at ?? 0),
   );
   if (start) return newShift(start.at, at, 'punched');
-  if (last?.endMethod === 'auto_exit' && at - last.startAt <= MAX_OPEN_SHIFT)
-    return fixOf(last, 'punched', { endAt: at });
+  const mayRunOn = last?.endMethod === 'auto_exit' || last?.endMethod === 'next_start';
+  if (mayRunOn && at - last.startAt <= MAX_OPEN_SHIFT) return fixOf(last, 'punched', { endAt: at });
 
   const block = blocks.findLast(({ startAt }) => couldStart(startAt));
   return block ? newShift(block.startAt, at, 'scheduled') : null;
 }
 
 function wasEndedByPerson({ endMethod }: RecordedShift): boolean {
-  return endMethod !== null && endMethod !== 'timeout' && endMethod !== 'auto_exit';
+  return endMethod !== null && !wasNeverEnded({ endMethod }) && endMethod !== 'auto_exit';
 }
 
 function newShift(

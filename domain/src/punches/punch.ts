@@ -1,8 +1,8 @@
-import type { Instant } from '../calendar';
+import type { Instant, Span, WallClock } from '../calendar';
 import type { EndMethod, ShiftFlag, StartMethod } from '../shifts';
 import type { Circle, LocationFix } from '../zones';
 
-export type PunchMethod = Exclude<StartMethod | EndMethod, 'manager' | 'timeout'>;
+export type PunchMethod = Exclude<StartMethod | EndMethod, 'manager' | 'timeout' | 'next_start'>;
 
 /** What a person did, and what their device made of it. */
 export type PunchAction =
@@ -18,6 +18,8 @@ export type Punch = PunchAction & {
   leewayMs: number;
   /** Where the kiosk stands. */
   zoneId?: string;
+  /** Whether the person has said that they are arriving, or leaving. False has them asked in a doubt. */
+  answered?: boolean;
 };
 
 export type ScanVerdict = 'valid' | 'reserve_code' | 'qr_invalid' | 'wrong_company';
@@ -31,6 +33,10 @@ export interface PunchFacts<Shift> {
   locationConsent: boolean;
   allowQrWithoutLocation: boolean;
   allowBreaks: boolean;
+  isCodeStatic: boolean;
+  /** Around the punch, earliest first. Empty unless `needsSchedule`. */
+  blocks: readonly Span[];
+  wallClock: WallClock;
   /** Null where no code was scanned. */
   scan: ScanVerdict | null;
   /** The time of the latest kiosk punch that waits for a manager. */
@@ -49,6 +55,7 @@ export type PunchRefusal =
   | 'breaks_off'
   | 'overlap'
   | 'period_locked'
+  | 'direction_unclear'
   | 'sent_for_approval';
 
 export type PunchDecision<Shift> =
@@ -59,9 +66,17 @@ export type PunchDecision<Shift> =
         zoneId: string | null;
         flags: ShiftFlag[];
       };
+      /** The shift that was left open, which is closed first. */
+      forgotten?: ShiftEnding<Shift>;
     }
+  | ShiftEnding<Shift>
   | {
-      shift: Shift;
-      end: { endAt: Instant; endMethod: EndMethod; flags: ShiftFlag[]; needsReview?: true };
-    }
-  | { refusal: PunchRefusal };
+      refusal: PunchRefusal;
+      /** A manager is asked to run this shift on until the punch. */
+      cutShort?: Shift;
+    };
+
+export interface ShiftEnding<Shift> {
+  shift: Shift;
+  end: { endAt: Instant; endMethod: EndMethod; flags: ShiftFlag[]; needsReview?: true };
+}

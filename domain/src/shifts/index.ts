@@ -1,2 +1,3 @@
 export * from './history';
+export * from './likely-length';
 export * from './shift';

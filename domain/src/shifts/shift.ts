@@ -1,7 +1,15 @@
 import { HOUR, MINUTE } from '../calendar';
 
 export const START_METHODS = ['qr', 'location', 'kiosk', 'manager'] as const;
-export const END_METHODS = ['qr', 'auto_exit', 'break', 'kiosk', 'manager', 'timeout'] as const;
+export const END_METHODS = [
+  'qr',
+  'auto_exit',
+  'break',
+  'kiosk',
+  'manager',
+  'timeout',
+  'next_start',
+] as const;
 
 /** Stored as bits in this order, so a new flag goes last. */
 export const SHIFT_FLAGS = [
@@ -12,6 +20,9 @@ export const SHIFT_FLAGS = [
   'exit_unconfirmed',
   'break_unconfirmed',
   'offline_code',
+  'overlong',
+  'end_unconfirmed',
+  'end_forgotten',
 ] as const;
 
 export type StartMethod = (typeof START_METHODS)[number];
@@ -26,3 +37,15 @@ export const MAX_PUNCH_AGE = 12 * HOUR;
 export const LATE_PUNCH_AGE = 2 * MINUTE;
 /** No correction makes a shift longer. Queries for a period rely on it to bound their search. */
 export const MAX_SHIFT_LENGTH = 72 * HOUR;
+
+/** The server closed it, so its end is a guess. */
+export function wasNeverEnded({ endMethod }: { endMethod: EndMethod | null }): boolean {
+  return endMethod === 'timeout' || endMethod === 'next_start';
+}
+
+/** Its end is more likely wrong than right, even where nothing suggests a better one. */
+export function hasUnlikelyEnd({ flags }: { flags: readonly ShiftFlag[] }): boolean {
+  return flags.some(
+    (flag) => flag === 'timed_out' || flag === 'end_forgotten' || flag === 'overlong',
+  );
+}

@@ -1,3 +1,5 @@
+export * from './doubt';
 export * from './headline';
+export * from './loose-ends';
 export * from './timeline';
 export * from './workday';

@@ -15,6 +15,8 @@ export interface KnownShift {
   endAt: Instant | null;
   endMethod: EndMethod | null;
   zoneId: string | null;
+  /** The person or a manager has said how it really ended. */
+  isSettled?: boolean;
 }
 
 export interface PlannedDay {

@@ -22,6 +22,7 @@ export { displaysFeature } from './clock/displays';
 export { punchesFeature } from './clock/punches';
 export { correctionsFeature } from './clock/corrections';
 export { kioskFeature } from './clock/kiosk';
+export { looseEndsFeature } from './clock/loose-ends';
 export { attendanceFeature } from './clock/attendance';
 export { remindersFeature } from './clock/reminders';
 export { timesheetsFeature } from './payroll/timesheets';

@@ -1,6 +1,7 @@
 import type { Shift } from '@attendance/contract';
 import { toIso, type Instant } from '@attendance/domain/calendar';
 import type { Api } from '../api';
+import { failedWith } from '../api-error';
 import type { Entry } from './entries';
 
 /**
@@ -12,16 +13,27 @@ export async function deliver(api: Api, entry: Entry, deviceNow: Instant): Promi
 
   switch (entry.kind) {
     case 'start': {
-      const { qrPayload, fix } = entry;
+      const { qrPayload, fix, answered } = entry;
       const method = qrPayload ? 'qr' : 'location';
-      return keep(
-        api,
-        await api.call('startShift', { body: { ...sent, ...fix, method, qrPayload } }),
-      );
+      const shift = await api.call('startShift', {
+        body: { ...sent, ...fix, method, qrPayload, answered },
+      });
+      return answered ? readEffect(api) : keep(api, shift);
     }
     case 'end': {
-      const { qrPayload, insideZone } = entry;
-      return keep(api, await api.call('endShift', { body: { ...sent, qrPayload, insideZone } }));
+      const { qrPayload, insideZone, answered } = entry;
+      return api.call('endShift', { body: { ...sent, qrPayload, insideZone, answered } }).then(
+        (shift) => keep(api, shift),
+        (error: unknown) =>
+          failedWith(error, 'sent_for_approval') ? readEffect(api) : Promise.reject(error),
+      );
+    }
+    case 'actual_end': {
+      const endAt = entry.endAt === undefined ? undefined : toIso(entry.endAt);
+      await api.call('giveActualEnd', {
+        body: { id: entry.id, during: toIso(entry.during), endAt },
+      });
+      return readEffect(api);
     }
     case 'break': {
       const { insideZone } = entry;
@@ -47,6 +59,11 @@ export async function deliver(api: Api, entry: Entry, deviceNow: Instant): Promi
     case 'gap':
       await api.call('createRequest', { body: { kind: 'gap', punchId: entry.punchId } });
   }
+}
+
+/** For an effect that no reply holds. If this fails the entry is sent again, which changes nothing. */
+async function readEffect(api: Api): Promise<void> {
+  await api.refresh('getToday');
 }
 
 function keep(api: Api, shift: Shift): Promise<void> {

@@ -19,8 +19,14 @@ export interface Stamp {
 
 export type QueuedPunch = Stamp &
   (
-    | { kind: 'start'; qrPayload?: string; fix?: LocationFix; zoneId: string | null }
-    | { kind: 'end'; qrPayload: string; insideZone?: boolean }
+    | {
+        kind: 'start';
+        qrPayload?: string;
+        fix?: LocationFix;
+        zoneId: string | null;
+        answered?: true;
+      }
+    | { kind: 'end'; qrPayload: string; insideZone?: boolean; answered?: true }
     | { kind: 'break'; insideZone?: boolean }
     | { kind: 'exit'; unconfirmed: boolean }
   );
@@ -33,12 +39,13 @@ export type Entry =
         | { kind: 'consent'; granted: boolean }
         | { kind: 'correction'; punchId: string; punch: 'start' | 'end' | 'break' }
         | { kind: 'gap'; punchId: string }
+        | { kind: 'actual_end'; during: Instant; endAt?: Instant }
         | { kind: 'kiosk'; memberId: string; punch: ShiftEdge }
       ));
 
 export interface Refused extends Stamp {
   kind: Exclude<Entry['kind'], 'kiosk'>;
-  reason: FailureCode;
+  reason: FailureCode | 'vague_fix';
 }
 
 /** Stored as JSON. A change that old entries do not fit needs a new version in the key, and a move. */
@@ -55,7 +62,7 @@ export function isPunch(entry: Entry): entry is QueuedPunch {
 }
 
 /** Keeps neither the fix nor the code. */
-export function toRefused(entry: Entry, reason: FailureCode): Refused {
+export function toRefused(entry: Entry, reason: Refused['reason']): Refused {
   const { id, at, happenedAt, company } = entry;
   return {
     id,

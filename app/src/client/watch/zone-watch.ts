@@ -6,6 +6,7 @@ import type { Stamp } from '../queue/entries';
 import { createStore } from '../store';
 import { refreshWork } from '../work';
 import { Fence } from './fence';
+import { refreshZonesIfOutside } from './refresh-zones';
 import { reportExit } from './report-exit';
 import { planWatch, type WatchPlan, type WhyNoWatch } from './watch-plan';
 
@@ -69,6 +70,7 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
     const fix = await location.freshFix(FIX_TIME_LIMIT);
     // The app was suspended meanwhile, so the fix, or its lack, says nothing of the stamped time.
     if (device.now() - stamp.at > MINUTE) return look(cause, stampNow(parts));
+    await refreshZonesIfOutside(parts, fix);
     // The shift, the consent or the permission may have gone while the fix was taken.
     const plan = await reconcile();
     if (!plan || !round) return;

@@ -13,6 +13,7 @@ const REQUEST_KINDS = [
   'refused_punch',
   'gap',
   'kiosk_punch',
+  'kiosk_wrong_pin',
 ] as const;
 const REQUEST_STATUSES = ['open', 'approved', 'declined', 'withdrawn'] as const;
 

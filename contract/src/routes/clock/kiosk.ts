@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { because, field, idParams } from '../../fields';
 import { listOf } from '../../lists';
 import { defineRoutes } from '../../route';
-import { punchSchema } from './punches';
-import { shiftSchema } from './shifts';
+import { ACTUAL_END_REFUSALS, actualEndSchema, answered, punchSchema } from './punches';
+import { looseEndSchema, shiftSchema } from './shifts';
 
 export const PIN_LENGTH = 4;
 export const MAX_PINS_AT_ONCE = 10_000;
@@ -23,8 +23,10 @@ const kioskPunch = punchSchema
 const kioskPerson = z.object({
   id: field.id,
   displayName: z.string(),
-  /** The end of the payroll id, only where two people share a name. */
+  /** Only where people share a name: the end of the payroll id or, failing that, their number among them. */
   hint: z.string().optional(),
+  /** Given when the hint is such a number. */
+  joinedAt: field.instant.optional(),
 });
 
 export type KioskPunch = z.output<typeof kioskPunch>;
@@ -77,17 +79,29 @@ export const kioskRoutes = defineRoutes({
     path: '/kiosk/punches',
     summary: "Start or end a member's shift now, with their PIN",
     access: 'display',
-    body: kioskPunch.omit({ at: true, sentAt: true }).extend({ pin }),
-    reply: shiftSchema.pick({ startAt: true, endAt: true }),
+    body: kioskPunch.omit({ at: true, sentAt: true }).extend({ pin, answered }),
+    reply: shiftSchema.pick({ startAt: true, endAt: true }).extend({
+      /** After a start, the latest earlier shift whose end nobody has given yet. */
+      forgotten: looseEndSchema.optional(),
+    }),
     refusals: [
       'kiosk_off',
       'pin_wrong',
       'sent_for_approval',
+      'direction_unclear',
       'already_on_shift',
       'not_on_shift',
       'overlap',
       'period_locked',
     ],
+  },
+  giveActualEndAtKiosk: {
+    method: 'POST',
+    path: '/kiosk/actual-end',
+    summary: 'Say, with their PIN, when a shift that was ended for a member really ended',
+    access: 'display',
+    body: actualEndSchema.extend({ memberId: field.id, pin }),
+    refusals: ['kiosk_off', 'pin_wrong', ...ACTUAL_END_REFUSALS],
   },
   handInKioskPunch: {
     method: 'POST',

@@ -15,6 +15,13 @@ export const punchSchema = z.object({
 /** Room for anything that a QR code can hold, so that a foreign code is refused by name. */
 const qrPayload = z.string().trim().max(8000);
 
+export const answered = z
+  .boolean()
+  .optional()
+  .describe(
+    'True once the person has said that they are arriving, or leaving: a start then closes a shift that was left open, and an end after a break or an automatic check-out asks a manager for the time between. False is refused while that is in doubt',
+  );
+
 const startBody = punchSchema
   .extend({
     method: z.enum(['qr', 'location']),
@@ -22,11 +29,28 @@ const startBody = punchSchema
     ...pointSchema.partial().shape,
     accuracy: z.number().min(0).optional(),
     mocked: z.boolean().optional(),
+    answered,
   })
   .refine(
     ({ lat, lng, accuracy }) => typeof lat === typeof lng && typeof lng === typeof accuracy,
     because('half_a_fix', 'Give lat, lng and accuracy together, or none of them', ['lat']),
   );
+
+export const actualEndSchema = z.object({
+  id: punchSchema.shape.id.unwrap(),
+  during: field.instant.describe(
+    'Any time within the shift, whose id an offline phone may not know',
+  ),
+  endAt: field.instant.optional().describe('Left out to confirm an automatic check-out'),
+});
+
+export const ACTUAL_END_REFUSALS = [
+  'not_on_shift',
+  'nothing_to_ask',
+  'overlap',
+  'period_locked',
+  'too_many_requests',
+] as const;
 
 export const punchesRoutes = defineRoutes({
   startShift: {
@@ -44,6 +68,7 @@ export const punchesRoutes = defineRoutes({
       'qr_invalid',
       'location_required',
       'outside_zone',
+      'direction_unclear',
       'overlap',
       'period_locked',
     ],
@@ -53,9 +78,17 @@ export const punchesRoutes = defineRoutes({
     path: '/shifts/end',
     summary: 'End a shift by QR code',
     access: 'shifts.work',
-    body: punchSchema.extend({ qrPayload, insideZone: z.boolean().optional() }),
+    body: punchSchema.extend({ qrPayload, insideZone: z.boolean().optional(), answered }),
     reply: shiftSchema,
-    refusals: ['too_old', 'wrong_company', 'qr_invalid', 'not_on_shift', 'period_locked'],
+    refusals: [
+      'too_old',
+      'wrong_company',
+      'qr_invalid',
+      'not_on_shift',
+      'direction_unclear',
+      'sent_for_approval',
+      'period_locked',
+    ],
   },
   exitZone: {
     method: 'POST',
@@ -74,6 +107,15 @@ export const punchesRoutes = defineRoutes({
     body: punchSchema.extend({ insideZone: z.boolean().optional() }),
     reply: shiftSchema,
     refusals: ['too_old', 'not_on_shift', 'breaks_off', 'period_locked'],
+  },
+  giveActualEnd: {
+    method: 'POST',
+    path: '/shifts/actual-end',
+    summary:
+      'Say when a shift that was ended for the caller really ended, for a manager to approve',
+    access: 'shifts.work',
+    body: actualEndSchema,
+    refusals: ACTUAL_END_REFUSALS,
   },
   pingPresence: {
     method: 'POST',

@@ -1,4 +1,5 @@
 import { END_METHODS, SHIFT_FLAGS, START_METHODS } from '@attendance/domain/shifts';
+import { LOOSE_END_KINDS } from '@attendance/domain/workday';
 import * as z from 'zod';
 import { field } from '../../fields';
 import { listOf } from '../../lists';
@@ -21,6 +22,19 @@ export const shiftSchema = z.object({
 });
 
 export type Shift = z.output<typeof shiftSchema>;
+
+/** A shift whose true end only its owner knows. */
+export const looseEndSchema = z.object({
+  kind: z.enum(LOOSE_END_KINDS),
+  startAt: field.instant,
+  endAt: field.instant,
+  /** The scheduled end. */
+  dueAt: field.instant.nullable(),
+  /** The start of the next shift. */
+  backAt: field.instant.nullable(),
+});
+
+export type ListedLooseEnd = z.output<typeof looseEndSchema>;
 
 /** One member's period: the caller's own, unless a manager names someone else. */
 export const memberPeriodQuery = periodQuery.safeExtend({ memberId: field.id.optional() });

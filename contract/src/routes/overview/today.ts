@@ -2,7 +2,8 @@ import { ABSENCE_KINDS } from '@attendance/domain/schedules';
 import * as z from 'zod';
 import { field } from '../../fields';
 import { defineRoutes } from '../../route';
-import { shiftSchema } from '../clock/shifts';
+import { requestSchema } from '../clock/corrections';
+import { looseEndSchema, shiftSchema } from '../clock/shifts';
 import { zoneSchema } from '../company/zones';
 
 const plannedDay = z.object({
@@ -17,6 +18,12 @@ const todaySchema = z.object({
   memberId: field.id,
   /** Since yesterday began, oldest first. */
   shifts: z.array(shiftSchema),
+  /** The ids of those whose end the person or a manager has since spoken for. */
+  settledShiftIds: z.array(field.id).default([]),
+  /** Those from before `shifts` that still wait for the person's word, oldest first. */
+  looseEnds: z.array(looseEndSchema).default([]),
+  /** Requests about a shift's end that are open or were lately decided, newest first. */
+  endRequests: z.array(requestSchema).default([]),
   /** From yesterday, for two weeks, so that a phone with no network still knows its hours. */
   days: z.array(plannedDay),
   zones: z.array(zoneSchema),

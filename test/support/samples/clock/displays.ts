@@ -1,4 +1,5 @@
 import { givePin, kioskPunch, pairDisplay, PIN } from '../../door';
+import { actualEnd } from '../../punches';
 
 const ofDisplay = async (workplace, server) => ({
   params: { id: (await pairDisplay(server, workplace)).id },
@@ -20,5 +21,7 @@ export default {
   setPin: ({ employee }) => ({ params: { id: employee.memberId }, body: { pin: PIN } }),
   removePin: ({ employee }) => ({ params: { id: employee.memberId } }),
   punchAtKiosk: start,
+  giveActualEndAtKiosk: async (workplace, server) =>
+    actualEnd(server, (await start(workplace, server)).body),
   handInKioskPunch: start,
 };

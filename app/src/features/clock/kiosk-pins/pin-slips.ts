@@ -5,8 +5,8 @@ import { strings } from './strings';
 /** Pages to cut up, so that each person sees only their own PIN. */
 export function pinSlipsHtml(people: Reply<'drawPins'>['items'], language: Language): string {
   const t = strings[language];
-  const slips = people.map(({ displayName, hint, pin }) => {
-    const name = escapeHtml(hint ? `${displayName} (…${hint})` : displayName);
+  const slips = people.map(({ displayName, hint, joinedAt, pin }) => {
+    const name = escapeHtml(hint ? `${displayName} (${joinedAt ? '' : '…'}${hint})` : displayName);
     return `<div><b>${name}</b><p>${pin}</p><small>${t.slipHint}</small></div>`;
   });
   return `<!doctype html>

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Loaded, useAction, useDevice, useDraft, useQuery } from '#runtime';
 import { Button, ListRow, ListScreen, Notice, Screen, Text, useConfirm } from '#ui';
-import { kioskStrings } from '../kiosk';
+import { useNamesakeHint } from '../kiosk';
 import { DrawPinsCard } from './draw-pins-card';
 import { pinSlipsHtml } from './pin-slips';
 import { strings } from './strings';
@@ -17,7 +17,7 @@ const KEPT_MS = 15 * MINUTE;
 
 export default function PinsScreen(): ReactNode {
   const t = useStrings(strings);
-  const { idEnds } = useStrings(kioskStrings);
+  const hintOf = useNamesakeHint();
   const { language } = useFormat();
   const { files } = useDevice();
   const navigation = useNavigation();
@@ -51,11 +51,11 @@ export default function PinsScreen(): ReactNode {
       above={<Notice title={t.made(drawn.length)} body={t.madeHint} />}
       items={drawn}
       keyOf={({ id }) => id}
-      renderItem={({ displayName, hint, pin }) => (
+      renderItem={(person) => (
         <ListRow
-          title={displayName}
-          subtitle={hint && idEnds(hint)}
-          trailing={<Text variant="figure">{pin}</Text>}
+          title={person.displayName}
+          subtitle={hintOf(person)}
+          trailing={<Text variant="figure">{person.pin}</Text>}
         />
       )}
       footer={<Button label={t.print} icon={Printer} busy={print.busy} onPress={print.run} />}

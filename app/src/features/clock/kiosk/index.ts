@@ -1,2 +1,2 @@
-export { strings as kioskStrings } from './strings';
+export { useNamesakeHint } from './use-namesake-hint';
 export { KioskPanel } from './kiosk-panel';

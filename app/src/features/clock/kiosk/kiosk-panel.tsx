@@ -4,11 +4,12 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { commonStrings, useStrings } from '#i18n';
 import { Pending, type Query } from '#runtime';
-import { Button, Card, Heading, IconButton, Row } from '#ui';
+import { Button, Card, Heading, IconButton, Row, Text } from '#ui';
 import { NameStep } from './name-step';
 import { PinStep } from './pin-step';
 import { Receipt, type TakenPunch } from './receipt';
 import { strings } from './strings';
+import { useNamesakeHint } from './use-namesake-hint';
 
 /** So that nobody finds the last person's name, or half their PIN. */
 const IDLE_LIMIT = 30 * SECOND;
@@ -22,17 +23,21 @@ interface KioskPanelProps {
 export function KioskPanel({ people, isOnline, onClose }: KioskPanelProps): ReactNode {
   const t = useStrings(strings);
   const common = useStrings(commonStrings);
+  const hintOf = useNamesakeHint();
   const [search, setSearch] = useState('');
   const [pressed, setPressed] = useState<string[]>([]);
   const [person, setPerson] = useState<KioskPerson | null>(null);
   const [receipt, setReceipt] = useState<TakenPunch | null>(null);
   const [touches, setTouches] = useState(0);
 
+  // While a PIN is checked nothing may take its step away, or a refusal would go unseen.
+  const [isSending, setIsSending] = useState(false);
   const close = useEffectEvent(onClose);
   useEffect(() => {
+    if (isSending) return undefined;
     const timer = setTimeout(() => close(), IDLE_LIMIT);
     return () => clearTimeout(timer);
-  }, [search, pressed, person, receipt, touches]);
+  }, [search, pressed, person, receipt, touches, isSending]);
 
   function startOver(): void {
     setSearch('');
@@ -47,12 +52,26 @@ export function KioskPanel({ people, isOnline, onClose }: KioskPanelProps): Reac
       <Row justify="space-between">
         <Heading variant="figure">{person?.displayName ?? t.findYourName}</Heading>
         {person || pressed.length > 0 ? (
-          <Button label={common.back} look="soft" compact onPress={startOver} />
+          <Button
+            label={common.back}
+            look="soft"
+            compact
+            disabled={isSending}
+            onPress={startOver}
+          />
         ) : (
           <IconButton label={common.close} icon={X} color="muted" onPress={onClose} />
         )}
       </Row>
-      {person && <PinStep asksForPin={isOnline} person={person} onTaken={setReceipt} />}
+      {person?.hint && <Text variant="caption">{hintOf(person)}</Text>}
+      {person && (
+        <PinStep
+          asksForPin={isOnline}
+          person={person}
+          onSending={setIsSending}
+          onTaken={setReceipt}
+        />
+      )}
       {!person && people.data && (
         <NameStep
           people={people.data.items}

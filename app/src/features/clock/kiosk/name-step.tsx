@@ -7,6 +7,7 @@ import { Avatar, Divider, ListRow, SearchField, Text } from '#ui';
 import { NameKeys } from './name-keys';
 import { narrowNames } from './narrow-names';
 import { strings } from './strings';
+import { useNamesakeHint } from './use-namesake-hint';
 
 interface NameStepProps {
   people: KioskPerson[];
@@ -28,6 +29,7 @@ export const NameStep = memo(function NameStep({
 }: NameStepProps): ReactNode {
   const t = useStrings(strings);
   const { language } = useFormat();
+  const hintOf = useNamesakeHint();
   const sought = useDeferredValue(search);
   const sorted = useMemo(() => [...people].sort(byName()), [people]);
   const { matches, question } = useMemo(
@@ -55,7 +57,7 @@ export const NameStep = memo(function NameStep({
             <ListRow
               leading={<Avatar name={item.displayName} />}
               title={item.displayName}
-              subtitle={item.hint && t.idEnds(item.hint)}
+              subtitle={hintOf(item)}
               onPress={() => onPick(item)}
             />
           )}

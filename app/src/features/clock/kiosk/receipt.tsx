@@ -2,9 +2,12 @@ import type { KioskPerson, KioskPunch } from '@attendance/contract';
 import { SECOND, type Instant } from '@attendance/domain/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { readLooseEnd } from '#client';
 import { useFormat, useStrings } from '#i18n';
-import { Button, Card, Column, Icon, Text, TONES, useColors } from '#ui';
+import { Button, Card, Column, Icon, Notice, Text, TONES, useColors } from '#ui';
+import { ForgottenEnd } from './forgotten-end';
 import { strings } from './strings';
 import type { KioskOutcome } from './take-punch';
 
@@ -15,9 +18,11 @@ const LOOKS = {
 
 export interface TakenPunch {
   person: KioskPerson;
+  /** In memory only, to vouch for an answer about the last shift. */
+  pin: string;
   kind: KioskPunch['kind'];
   at: Instant;
-  outcome: Exclude<KioskOutcome, { is: 'refused' }>;
+  outcome: Exclude<KioskOutcome, { is: 'refused' | 'unclear' }>;
 }
 
 interface ReceiptProps extends TakenPunch {
@@ -27,6 +32,7 @@ interface ReceiptProps extends TakenPunch {
 
 export function Receipt({
   person,
+  pin,
   kind,
   at,
   outcome,
@@ -38,13 +44,19 @@ export function Receipt({
   const colors = useColors();
   const { ink, ground, glyph, shownMs } = outcome.is === 'counted' ? LOOKS.counted : LOOKS.waiting;
 
+  const [forgotten, setForgotten] = useState(
+    outcome.is === 'counted' ? outcome.shift.forgotten : undefined,
+  );
   const finish = useEffectEvent(onNobodyNext);
   useEffect(() => {
+    if (forgotten) return undefined;
     const timer = setTimeout(() => finish(), shownMs);
     return () => clearTimeout(timer);
-  }, [shownMs]);
+  }, [shownMs, forgotten]);
 
   function describe(): [title: string, body: string] {
+    if (outcome.is === 'unchecked' || outcome.is === 'locked_out')
+      return [t.notChecked[outcome.is], t.goesToManager[kind](format.time(at))];
     if (outcome.is !== 'counted') return [t.saved[kind](format.time(at)), t.waits[outcome.is]];
     const { startAt, endAt } = outcome.shift;
     return endAt
@@ -52,6 +64,21 @@ export function Receipt({
       : [t.started(format.time(startAt)), t.goodShift];
   }
   const [title, body] = describe();
+
+  if (forgotten)
+    return (
+      <Card grow>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 12 }}>
+          <Notice tone="primary" icon={glyph} title={title} body={person.displayName} />
+          <ForgottenEnd
+            end={readLooseEnd(forgotten)}
+            memberId={person.id}
+            pin={pin}
+            onDone={() => setForgotten(undefined)}
+          />
+        </ScrollView>
+      </Card>
+    );
 
   return (
     <Card grow style={{ backgroundColor: colors[ground] }}>

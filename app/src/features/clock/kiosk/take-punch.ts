@@ -1,33 +1,42 @@
 import type { Reply } from '@attendance/contract';
-import { SECOND } from '@attendance/domain/calendar';
+
 import type { ShiftEdge } from '@attendance/domain/corrections';
 import {
   ApiError,
   enqueue,
   failedWith,
-  isAboutThePerson,
+  isRefusal,
   stampNow,
   type Client,
   type Entry,
 } from '#client';
 
+/** Saved, and held back while the person is asked whether they are arriving or leaving. */
+export interface UnclearPunch {
+  is: 'unclear';
+  /** Their answer has taken its place. */
+  discard: () => Promise<void>;
+  /** They gave none, so it goes to a manager. */
+  release: () => void;
+}
+
 export type KioskOutcome =
   | { is: 'counted'; shift: Reply<'punchAtKiosk'> }
-  | { is: 'saved' | 'sent_for_approval' }
+  | { is: 'saved' | 'sent_for_approval' | 'unchecked' | 'locked_out' }
+  | UnclearPunch
   | { is: 'refused'; error: unknown };
 
 type KioskEntry = Entry & { kind: 'kiosk' };
 
-/** How long a person is kept at the door. The call itself goes on, and may still count. */
-const PATIENCE = 4 * SECOND;
-const SAVED = { is: 'saved' } as const;
+const UNCHECKED = { is: 'unchecked' } as const;
 
-/** With no PIN, or no answer, the punch stays in the queue, to become a request. A PIN is never stored. */
+/** Unless its PIN is checked, the punch stays in the queue, to become a request. A PIN is never stored. */
 export async function takePunch(
   client: Client,
   memberId: string,
   punch: ShiftEdge,
   pin: string | null,
+  answered = false,
 ): Promise<KioskOutcome> {
   const { queue, sender } = client;
   const ownerId = queue.currentOwnerId();
@@ -36,37 +45,44 @@ export async function takePunch(
 
   sender.withheld.add(entry.id);
   await enqueue(client, ownerId, entry);
-  const outcome = pin ? await orElseSaved(sendWithPin(client, entry, pin)) : SAVED;
-  if (outcome.is !== 'saved') await queue.remove(ownerId, entry);
+  const outcome = pin
+    ? await sendWithPin(client, entry, pin, answered)
+    : ({ is: 'saved' } as const);
+  if (outcome.is === 'unclear') return outcome;
+  if (['counted', 'sent_for_approval', 'refused'].includes(outcome.is))
+    await queue.remove(ownerId, entry);
   sender.withheld.delete(entry.id);
   return outcome;
 }
 
 async function sendWithPin(
   { api, queue, sender }: Client,
-  { id, memberId, punch: kind }: KioskEntry,
+  entry: KioskEntry,
   pin: string,
+  answered: boolean,
 ): Promise<KioskOutcome> {
+  const { id, memberId, punch: kind } = entry;
   const isEarlier = (other: Entry): boolean =>
     other.kind === 'kiosk' && other.memberId === memberId && other.id !== id;
   if (queue.get().waiting.some(isEarlier)) {
     await sender.current();
-    if (sender.isHeldUp.get()) return SAVED;
+    if (sender.isHeldUp.get()) return UNCHECKED;
   }
   try {
     return {
       is: 'counted',
-      shift: await api.call('punchAtKiosk', { body: { id, memberId, kind, pin } }),
+      shift: await api.call('punchAtKiosk', { body: { id, memberId, kind, pin, answered } }),
     };
   } catch (error) {
     if (failedWith(error, 'sent_for_approval')) return { is: 'sent_for_approval' };
-    return isAboutThePerson(error) ? { is: 'refused', error } : SAVED;
+    // Anyone can use up another's tries, which must not cost that person their hours.
+    if (failedWith(error, 'rate_limited')) return { is: 'locked_out' };
+    if (failedWith(error, 'direction_unclear'))
+      return {
+        is: 'unclear',
+        discard: () => queue.remove(queue.currentOwnerId() ?? '', entry),
+        release: () => void sender.withheld.delete(id),
+      };
+    return isRefusal(error) ? { is: 'refused', error } : UNCHECKED;
   }
-}
-
-function orElseSaved(sending: Promise<KioskOutcome>): Promise<KioskOutcome> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(SAVED), PATIENCE);
-    void sending.then(resolve).finally(() => clearTimeout(timer));
-  });
 }

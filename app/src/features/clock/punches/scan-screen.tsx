@@ -8,6 +8,7 @@ import { useAction, useClient, useGo, useMembership, useParams, useSignal } from
 import { Button, EmptyState, Screen, Skeleton } from '#ui';
 import { useAnnounce, useWork } from '../../overview/today';
 import { useLocationHelp } from '../consent';
+import { looseEndStrings } from '../loose-ends';
 import { CameraGate } from './camera-gate';
 import { strings } from './strings';
 import { useDirection, type Direction } from './use-direction';
@@ -24,6 +25,7 @@ export default function ScanScreen(): ReactNode {
 
 function Visit({ asked }: { asked: Direction | undefined }): ReactNode {
   const t = useStrings(strings);
+  const { whichWay, arriving, leaving } = useStrings(looseEndStrings);
   const { direction, doubt, choose } = useDirection(asked, useWork());
 
   if (direction)
@@ -34,13 +36,13 @@ function Visit({ asked }: { asked: Direction | undefined }): ReactNode {
     );
   const choices = (
     <>
-      <Button label={t.arriving} look="soft" onPress={() => choose('start')} />
-      <Button label={t.leaving} look="soft" onPress={() => choose('end')} />
+      <Button label={arriving} look="soft" onPress={() => choose('start')} />
+      <Button label={leaving} look="soft" onPress={() => choose('end')} />
     </>
   );
   return (
     <Screen title={t.title} width="narrow" footer={doubt && choices}>
-      {doubt ? <EmptyState icon={ArrowLeftRight} title={t.whichWay} body={doubt} /> : <Skeleton />}
+      {doubt ? <EmptyState icon={ArrowLeftRight} title={whichWay} body={doubt} /> : <Skeleton />}
     </Screen>
   );
 }

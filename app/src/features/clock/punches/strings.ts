@@ -9,12 +9,9 @@ export const strings = translated({
     reading: 'Got it. One moment…',
     torchOn: 'Turn the light on',
     torchOff: 'Turn the light off',
-    whichWay: 'Arriving or leaving?',
-    endedForYou: (time: string) =>
-      `Your last shift was ended for you at ${time}, so this scan could be either.`,
+
     shiftUnknown: "This device doesn't know yet whether you are on shift.",
-    arriving: "I'm starting work",
-    leaving: "I'm leaving work",
+
     cameraNeeded: 'Camera permission is needed',
     cameraWhy: 'The camera only reads the QR code. No picture is kept or sent.',
     cameraBlocked: 'The camera only reads the QR code. Allow it for this app in your settings.',
@@ -33,12 +30,9 @@ export const strings = translated({
     reading: 'Kod okundu. Bir saniye…',
     torchOn: 'Işığı aç',
     torchOff: 'Işığı kapat',
-    whichWay: 'Giriş mi, çıkış mı?',
-    endedForYou: (time: string) =>
-      `Son vardiyanız sizin yerinize bitirildi (${time}). Bu okutma giriş de olabilir, çıkış da.`,
+
     shiftUnknown: 'Bu cihaz vardiyada olup olmadığınızı henüz bilmiyor.',
-    arriving: 'İşe başlıyorum',
-    leaving: 'İşten çıkıyorum',
+
     cameraNeeded: 'Kamera izni gerekiyor',
     cameraWhy: 'Kamera yalnızca QR kodunu okur. Hiçbir görüntü saklanmaz, gönderilmez.',
     cameraBlocked: 'Kamera yalnızca QR kodunu okur. Ayarlardan bu uygulamaya kamera izni verin.',

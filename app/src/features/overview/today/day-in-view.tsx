@@ -1,16 +1,13 @@
 import type { Today } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
-import {
-  minutesWorked,
-  workdayAt,
-  type KnownShift,
-  type PlannedDay,
-} from '@attendance/domain/workday';
+import { minutesWorked, workdayAt, type KnownShift } from '@attendance/domain/workday';
 import type { ReactNode } from 'react';
+import { plannedDaysOf } from '#client';
 import { useFormat, useStrings } from '#i18n';
 import { Row, Stat } from '#ui';
-import { CutShortCard } from './cut-short-card';
+
 import { DayCard } from './day-card';
+import { EndRequests } from './end-requests';
 import { QueueCards } from './queue-cards';
 import { strings } from './strings';
 import { WatchCard } from './watch-card';
@@ -19,16 +16,6 @@ interface DayInViewProps {
   today: Today;
   shifts: KnownShift[];
   now: Instant;
-}
-
-function plannedDaysOf({ days }: Today): PlannedDay[] {
-  return days.map((day) => ({
-    ...day,
-    blocks: day.blocks.map(({ startAt, endAt }) => ({
-      startAt: Date.parse(startAt),
-      endAt: Date.parse(endAt),
-    })),
-  }));
 }
 
 export function DayInView({ today, shifts, now }: DayInViewProps): ReactNode {
@@ -40,7 +27,7 @@ export function DayInView({ today, shifts, now }: DayInViewProps): ReactNode {
     <>
       <DayCard day={day} zones={today.zones} now={now} />
       <QueueCards />
-      <CutShortCard today={today} shifts={shifts} now={now} />
+
       <Row wrap>
         <Stat label={t.workedToday} value={format.duration(minutesWorked(day.shifts, now))} />
         <Stat
@@ -49,6 +36,7 @@ export function DayInView({ today, shifts, now }: DayInViewProps): ReactNode {
           color="attention"
         />
       </Row>
+      <EndRequests requests={today.endRequests} />
       <WatchCard hasZones={today.zones.length > 0} />
     </>
   );

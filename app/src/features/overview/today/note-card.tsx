@@ -17,9 +17,17 @@ interface NoteCardProps {
   title: string;
   body: string;
   actions?: (ButtonProps | false | undefined)[];
+  children?: ReactNode;
 }
 
-export function NoteCard({ icon, color, title, body, actions = [] }: NoteCardProps): ReactNode {
+export function NoteCard({
+  icon,
+  color,
+  title,
+  body,
+  actions = [],
+  children,
+}: NoteCardProps): ReactNode {
   const buttons = actions.flatMap((action) => action || []);
   return (
     <Card>
@@ -30,6 +38,7 @@ export function NoteCard({ icon, color, title, body, actions = [] }: NoteCardPro
           <Text variant="caption">{body}</Text>
         </Column>
       </Row>
+      {children}
       {buttons.length > 0 && (
         <Row wrap gap={8} justify="flex-end">
           {buttons.map((button) => (

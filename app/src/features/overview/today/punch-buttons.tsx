@@ -1,3 +1,4 @@
+import type { DirectionDoubt } from '@attendance/domain/workday';
 import Coffee from 'lucide-react-native/icons/coffee';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -9,13 +10,14 @@ import { Button } from '#ui';
 import { strings } from './strings';
 import { usePunch } from './use-punch';
 
-export function StartButtons({
-  hasZones,
-  isOnBreak,
-}: {
+interface StartButtonsProps {
   hasZones: boolean;
   isOnBreak: boolean;
-}): ReactNode {
+  /** With one, the ways to end are offered too, and the button that is pressed is the answer. */
+  doubt: DirectionDoubt | null;
+}
+
+export function StartButtons({ hasZones, isOnBreak, doubt }: StartButtonsProps): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
   const { punch, watch } = useClient();
@@ -23,6 +25,7 @@ export function StartButtons({
   const start = usePunch(punch.start);
   return (
     <>
+      {doubt && <EndButtons isMain={false} mayPause={doubt.kind === 'left_open'} />}
       <Button
         label={t.scanToStart}
         icon={ScanLine}
@@ -42,18 +45,24 @@ export function StartButtons({
   );
 }
 
-export function EndButtons(): ReactNode {
+export function EndButtons({
+  isMain = true,
+  mayPause = true,
+}: {
+  isMain?: boolean;
+  mayPause?: boolean;
+}): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
   const { company } = useMembership();
   const pause = usePunch(useClient().punch.takeBreak);
   return (
     <>
-      {company.allowBreaks && (
+      {mayPause && company.allowBreaks && (
         <Button
           label={t.takeBreak}
           icon={Coffee}
-          look="soft"
+          look={isMain ? 'soft' : 'plain'}
           busy={pause.busy}
           onPress={pause.run}
         />
@@ -61,6 +70,7 @@ export function EndButtons(): ReactNode {
       <Button
         label={t.scanToEnd}
         icon={ScanLine}
+        look={isMain ? 'primary' : 'soft'}
         disabled={pause.busy}
         onPress={() => go.to('Scan', { to: 'end' })}
       />

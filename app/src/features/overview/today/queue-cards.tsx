@@ -3,9 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { isCorrectable, isPunch, type Entry, type Refused } from '#client';
-import { describeReason, useFormat, useStrings } from '#i18n';
+import { describeReason, punchRemedies, useFormat, useStrings } from '#i18n';
 import { useAction, useClient, useMinute, useSignal, useWhen } from '#runtime';
-import { useToast } from '#ui';
+import { Text, useToast } from '#ui';
 import { NoteCard } from './note-card';
 import { queueStrings } from './queue-strings';
 import { strings } from './strings';
@@ -56,6 +56,7 @@ function RefusedCard({ refusal }: { refusal: Refused }): ReactNode {
   const { refusals } = useClient();
   const when = useWhen();
   const toast = useToast();
+  const remedy = useStrings(punchRemedies)[refusal.reason];
   const dismiss = useAction(() => refusals.dismiss(refusal));
   const ask = useAction(async () => {
     await refusals.askForCorrection(refusal);
@@ -71,6 +72,8 @@ function RefusedCard({ refusal }: { refusal: Refused }): ReactNode {
         { label: t.dismiss, look: 'plain', onPress: dismiss.run },
         isCorrectable(refusal) && { label: askForCorrection, onPress: ask.run },
       ]}
-    />
+    >
+      {remedy && <Text variant="caption">{remedy}</Text>}
+    </NoteCard>
   );
 }

@@ -33,12 +33,7 @@ export const strings = translated({
     scanToStart: 'Scan QR to start',
     scanToEnd: 'Scan QR to end',
     takeBreak: 'Take a break',
-    autoExit: (time: string) => `Checked out automatically at ${time}`,
-    autoExitBody:
-      'Your device left the work zone. If you never left, start again and your manager is asked to count the time between.',
-    stillHere: "I'm still here",
-    timedOut: 'Your last shift was closed after 16 hours',
-    timedOutBody: 'It was never ended. Tell your manager when you left.',
+
     askForCorrection: 'Ask for a correction',
     watchOn: 'Automatic check-out is on',
     watchOnBody: 'Only while this shift is open. Your position is never stored.',
@@ -83,12 +78,7 @@ export const strings = translated({
     scanToStart: 'QR okutup başla',
     scanToEnd: 'QR okutup bitir',
     takeBreak: 'Mola ver',
-    autoExit: (time: string) => `Otomatik çıkış yapıldı: ${time}`,
-    autoExitBody:
-      'Cihazınız çalışma bölgesinden çıktı. Ayrılmadıysanız yeniden başlayın; aradaki süre yöneticinizin onayına gider.',
-    stillHere: 'Hâlâ buradayım',
-    timedOut: 'Son vardiyanız 16 saat sonra kapatıldı',
-    timedOutBody: 'Çıkış yapılmamış. Ne zaman ayrıldığınızı yöneticinize bildirin.',
+
     askForCorrection: 'Düzeltme iste',
     watchOn: 'Otomatik çıkış açık',
     watchOnBody: 'Yalnızca bu vardiya sürerken. Konumunuz hiçbir zaman saklanmaz.',

@@ -1,12 +1,23 @@
-import { DAY } from '@attendance/domain/calendar';
+import { DAY, floorToMinute } from '@attendance/domain/calendar';
 import { justEnded } from '@attendance/domain/workday';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { LastUpdated, Pending, useGo, useMembership, useToday, useUpdatedAt } from '#runtime';
-import { IconButton, Screen } from '#ui';
+import {
+  LastUpdated,
+  Pending,
+  useGo,
+  useMembership,
+  useToday,
+  useUpdatedAt,
+  useWhen,
+} from '#runtime';
+import { IconButton, Notice, Screen } from '#ui';
+import { looseEndStrings } from '../../clock/loose-ends';
 import { NotificationsOffer } from '../../messaging/pushes';
 import { DayInView } from './day-in-view';
+import { LooseEndCard } from './loose-end-card';
 import { EndButtons, StartButtons } from './punch-buttons';
 import { QueueCards } from './queue-cards';
 import { strings } from './strings';
@@ -15,10 +26,12 @@ import { useWork } from './use-work';
 export default function TodayScreen(): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
+  const asking = useStrings(looseEndStrings);
+  const when = useWhen();
   const go = useGo();
   const date = useToday();
   const { company } = useMembership();
-  const { query, today, shifts, openShift, now } = useWork();
+  const { query, today, shifts, openShift, doubt, looseEnds, now } = useWork();
   const isStale = now - (useUpdatedAt(query) ?? now) > DAY;
 
   // Until it is known whether a shift is open, either button could be the wrong one.
@@ -26,6 +39,7 @@ export default function TodayScreen(): ReactNode {
     <StartButtons
       hasZones={today.zones.length > 0}
       isOnBreak={justEnded(shifts, now)?.endMethod === 'break'}
+      doubt={doubt}
     />
   );
 
@@ -41,9 +55,19 @@ export default function TodayScreen(): ReactNode {
           onPress={() => go.to('MySchedule')}
         />
       }
-      footer={openShift ? <EndButtons /> : startButtons}
+      footer={openShift && !doubt ? <EndButtons /> : startButtons}
     >
       {isStale && <LastUpdated query={query} />}
+      {doubt?.kind === 'left_open' && (
+        <Notice
+          icon={ArrowLeftRight}
+          title={asking.whichWay}
+          body={asking.doubts.left_open(when(doubt.since))}
+        />
+      )}
+      {looseEnds.map((end) => (
+        <LooseEndCard key={floorToMinute(end.startAt)} end={end} />
+      ))}
       {today ? (
         <DayInView today={today} shifts={shifts} now={now} />
       ) : (

@@ -1,5 +1,6 @@
+import { MINUTE } from '@attendance/domain/calendar';
 import { knownShifts, type Attempt } from '#client';
-import { describeReason, translated, useFormat, useStrings } from '#i18n';
+import { describeReason, punchRemedies, translated, useFormat, useStrings } from '#i18n';
 import { useClient, useDevice } from '#runtime';
 import { useToast } from '#ui';
 
@@ -7,12 +8,14 @@ const results = translated({
   en: {
     start: (time: string) => `Shift started at ${time}`,
     end: (time: string) => `Shift ended at ${time}`,
+    left: (time: string) => `Left at ${time}. Your manager is asked to count the time until then`,
     break: (time: string) => `Break started at ${time}`,
     unsent: (result: string) => `${result}. Saved on this device until it can be sent.`,
   },
   tr: {
     start: (time: string) => `Vardiya başladı: ${time}`,
     end: (time: string) => `Vardiya bitti: ${time}`,
+    left: (time: string) => `Çıkış: ${time}. Aradaki süre yöneticinizin onayına gidiyor`,
     break: (time: string) => `Mola başladı: ${time}`,
     unsent: (result: string) => `${result}. Gönderilene kadar bu cihazda saklanıyor.`,
   },
@@ -28,7 +31,7 @@ export function useAnnounce(): (attempt: Attempt) => Promise<void> {
 
   function tellRefusal(reason: string): void {
     device.buzz('failure');
-    toast(describeReason(format.language, reason), 'error');
+    toast(describeReason(format.language, reason), 'error', punchRemedies[format.language][reason]);
   }
 
   return async (attempt) => {
@@ -44,7 +47,10 @@ export function useAnnounce(): (attempt: Attempt) => Promise<void> {
     const current = work.get();
     const shift = current && knownShifts(current, happenedAt).at(-1);
     const at = (kind === 'start' ? shift?.startAt : shift?.endAt) ?? happenedAt;
-    const result = t[kind === 'exit' ? 'end' : kind](format.time(at));
+    const result =
+      attempt.saved.kind === 'end' && attempt.saved.answered && happenedAt - at > MINUTE
+        ? t.left(format.time(happenedAt))
+        : t[kind === 'exit' ? 'end' : kind](format.time(at));
     device.buzz('success');
     if (waiting.some((entry) => entry.id === id)) toast(t.unsent(result), 'attention');
     else toast(result);

@@ -1,7 +1,7 @@
 import type { Today } from '@attendance/contract';
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
-import type { KnownShift } from '@attendance/domain/workday';
-import { knownShifts, openShiftOf } from '#client';
+import type { DirectionDoubt, KnownShift, LooseEnd } from '@attendance/domain/workday';
+import { knownDoubt, knownLooseEnds, knownShifts, openShiftOf } from '#client';
 import { useClient, useMinute, useQuery, useSignal, type Query } from '#runtime';
 
 export interface WorkInView {
@@ -10,6 +10,8 @@ export interface WorkInView {
   /** With the punches that still wait. */
   shifts: KnownShift[];
   openShift: KnownShift | undefined;
+  doubt: DirectionDoubt | null;
+  looseEnds: LooseEnd[];
   now: Instant;
 }
 
@@ -20,5 +22,13 @@ export function useWork(): WorkInView {
   // The company's settings decide which punches are offered.
   useQuery('getMe');
   const shifts = work ? knownShifts(work, now) : [];
-  return { query, today: work?.today ?? null, shifts, openShift: openShiftOf(shifts), now };
+  return {
+    query,
+    today: work?.today ?? null,
+    shifts,
+    openShift: openShiftOf(shifts),
+    doubt: work && knownDoubt(work, now),
+    looseEnds: work ? knownLooseEnds(work, now) : [],
+    now,
+  };
 }

@@ -1,5 +1,5 @@
 import type { ReviewItem } from '@attendance/contract';
-import { SHIFT_FLAGS } from '@attendance/domain/shifts';
+import { hasUnlikelyEnd, SHIFT_FLAGS } from '@attendance/domain/shifts';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
@@ -10,7 +10,7 @@ import { strings } from './strings';
 
 /** One whose end is probably wrong is left out, whatever it earns. */
 const isHarmless = ({ shift, earns, fix }: Extract<ReviewItem, { kind: 'shift' }>): boolean =>
-  shift.endAt !== null && earns.overtimeMinutes <= 0 && !fix && !shift.flags.includes('timed_out');
+  shift.endAt !== null && earns.overtimeMinutes <= 0 && !fix && !hasUnlikelyEnd(shift);
 
 export function AcceptTogether({ items }: { items: readonly ReviewItem[] }): ReactNode {
   const t = useStrings(strings);

@@ -1,3 +1,4 @@
+import { hasUnlikelyEnd } from '@attendance/domain/shifts';
 import type { ReviewFix, ReviewItem } from '@attendance/contract';
 import { useFormat, useStrings } from '#i18n';
 import { useClient, useGo, useWrite } from '#runtime';
@@ -50,7 +51,7 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
     };
     const choose = (): void => go.to('CorrectShift', { shiftId: id });
     if (fix) return [applying(fix), asItIs, { label: t.otherTimes, choose }];
-    if (shift.flags.includes('timed_out')) return [{ label: t.enterTimes, choose }, asItIs];
+    if (hasUnlikelyEnd(shift)) return [{ label: t.enterTimes, choose }, asItIs];
     return [asItIs, { label: t.otherTimes, choose }];
   }
 

@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
+import { knownShifts, openShiftOf } from '#client';
 import { useStrings } from '#i18n';
 import { useAction, useClient, useGo } from '#runtime';
 import { Heading, ListCard, ListRow, useConfirm } from '#ui';
@@ -17,10 +18,19 @@ export function AccountSection(): ReactNode {
   const unsent = useUnsentCount();
 
   const signOut = useAction(async () => {
-    const question =
-      unsent > 0
-        ? { title: t.unsent(unsent), body: t.unsentAtSignOut, destructive: true }
-        : { title: t.signOutTitle, body: t.signOutBody };
+    const work = client.work.get();
+    const isOnShift = work && openShiftOf(knownShifts(work, client.now()));
+    const warnings = [
+      ...(unsent > 0 ? [{ title: t.unsent(unsent), body: t.unsentAtSignOut }] : []),
+      ...(isOnShift ? [t.onShiftAtSignOut] : []),
+    ];
+    const question = warnings[0]
+      ? {
+          title: warnings[0].title,
+          body: warnings.map(({ body }) => body).join('\n\n'),
+          destructive: true,
+        }
+      : { title: t.signOutTitle, body: t.signOutBody };
     if (await confirm({ ...question, action: t.signOut })) await client.signOut();
   });
 

@@ -25,6 +25,10 @@ export const strings = translated({
     download: 'Download my data',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
+    onShiftAtSignOut: {
+      title: 'You are still on shift',
+      body: 'Signing out does not end your shift, and stops automatic check-out. If you are leaving, scan the QR code first.',
+    },
     signOutBody: 'To sign in again you need a connection and a code from your mail.',
     unsent: (count: number) =>
       `${plural(count, 'punch or change has', 'punches or changes have')} not been sent`,
@@ -78,6 +82,10 @@ export const strings = translated({
     download: 'Verilerimi indir',
     signOut: 'Oturumu kapat',
     signOutTitle: 'Oturum kapatılsın mı?',
+    onShiftAtSignOut: {
+      title: 'Hâlâ vardiyadasınız',
+      body: 'Oturumu kapatmak vardiyanızı bitirmez ve otomatik çıkışı durdurur. İşten çıkıyorsanız önce QR kodunu okutun.',
+    },
     signOutBody: 'Yeniden giriş yapmak için bağlantı ve e-postanıza gelecek kod gerekir.',
     unsent: (count: number) => `${count} kayıt henüz gönderilmedi`,
     unsentAtSignOut:

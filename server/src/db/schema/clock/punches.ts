@@ -19,12 +19,12 @@ export const punches = mysqlTable(
     happenedAt: instant().notNull(),
     arrivedAt: instant().notNull(),
     /** A `flagged` punch counted, and left its shift up for review. */
-    verdict: keyword().$type<'accepted' | 'flagged' | PunchRefusal>().notNull(),
+    verdict: keyword().$type<'accepted' | 'flagged' | 'pin_wrong' | PunchRefusal>().notNull(),
     /** Together, the entry that it made in its shift's history. */
     shiftId: id(),
     shiftRevision: int(),
-    /** Null unless it is a refusal for a manager to look at. */
-    review: keyword().$type<'open' | 'closed'>(),
+    /** Null unless it is a refusal for a manager to look at, or a check-out that its owner has confirmed. */
+    review: keyword().$type<'open' | 'closed' | 'confirmed'>(),
   },
   (table) => [
     keyedBy(table.companyId, table.memberId, table.id),

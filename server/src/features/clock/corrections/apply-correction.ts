@@ -20,6 +20,9 @@ const DOUBTS_ABOUT_THE_END: readonly ShiftFlag[] = [
   'ended_outside',
   'exit_unconfirmed',
   'break_unconfirmed',
+  'overlong',
+  'end_unconfirmed',
+  'end_forgotten',
 ];
 
 export function hasDoubtfulEnd({ flags }: Pick<ShiftRow, 'flags'>): boolean {

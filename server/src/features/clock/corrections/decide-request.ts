@@ -29,7 +29,8 @@ export const approveRequest: UseCase<'approveRequest'> = (services, call) => {
     const correction = {
       ...correctionFor(fix, givenTimes(body)),
       zoneId: request.zoneId,
-      onlyWhatChanges: true,
+      // An end that was asked for is vouched for, even where it agrees with the server's guess.
+      onlyWhatChanges: fix?.basis !== 'asked' || request.endAt === null,
     };
     const since = earliestOf(request.at, asked?.startAt, fix?.startAt, correction.startAt);
     const { shift } = await withTimecard(tx, request, { now, since }, (card) => {

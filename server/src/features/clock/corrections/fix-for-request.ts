@@ -22,7 +22,7 @@ export function fixForRequest(
 ): SuggestedFix | null {
   const { startAt, endAt } = request;
   const punch = punchOf(request);
-  if (punch) return fixForPunch(punch, evidence);
+  if (punch && request.kind !== 'gap') return fixForPunch(punch, evidence);
   if (shift && !shift.voided) {
     const fix = fixOf(shift, 'asked', { startAt: startAt ?? undefined, endAt: endAt ?? undefined });
     // The shift may have been moved since, away from the one time that was asked for.

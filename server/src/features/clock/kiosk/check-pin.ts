@@ -1,11 +1,11 @@
 import { DAY, MINUTE } from '@attendance/domain/calendar';
 import type { SQL } from 'drizzle-orm';
-import { kioskPins, matching } from '#db';
+import { inTransaction, kioskPins, matching } from '#db';
 import type { MemberKey } from '../../../callers';
 import { keyedHash, sameSecret } from '../../../lib/secrets';
-import { found, Refusal } from '../../../refusal';
+import { found } from '../../../refusal';
 import type { Services } from '../../../services';
-import { countOrRefuse, limitFailures, uncount, type RateLimit } from '../../identity/rate-limits';
+import { countOrRefuse, uncount, type RateLimit } from '../../identity/rate-limits';
 
 /** No slow hash could protect four digits. The server's secret does, as it is not in the database. */
 export function hashPin(secret: string, salt: string, pin: string): string {
@@ -24,19 +24,20 @@ function triesAtPin(salt: string): RateLimit[] {
   ];
 }
 
-export async function checkPin(
-  services: Services,
-  displayId: string,
+/** Wrong tries count against the person alone, so that nobody's guesses can stop a kiosk for the rest. */
+export function isRightPin(
+  { db, clock, secret }: Services,
   member: MemberKey,
   pin: string,
-): Promise<void> {
-  const triesAtDisplay = { key: `kiosk-failures:${displayId}`, times: 30, withinMs: 5 * MINUTE };
-  const isRight = await limitFailures(services, triesAtDisplay, async (tx) => {
+): Promise<boolean> {
+  return inTransaction(db, async (tx) => {
     const { salt, pinHash } = found(await tx.select().from(kioskPins).where(isPinOf(member)));
-    for (const tries of triesAtPin(salt)) await countOrRefuse(tx, tries, services.clock());
-    if (!sameSecret(pinHash, hashPin(services.secret, salt, pin))) return null;
+    for (const tries of triesAtPin(salt)) await countOrRefuse(tx, tries, clock());
+    if (!sameSecret(pinHash, hashPin(secret, salt, pin))) return false;
     for (const tries of triesAtPin(salt)) await uncount(tx, tries);
     return true;
   });
-  if (!isRight) throw new Refusal('pin_wrong');
 }
+
+/** A try with a wrong PIN is kept under this, and not its own id, so that the same punch may be tried again. */
+export const wrongTryId = (punchId: string): string => `pin:${punchId.replaceAll('-', '')}`;

@@ -1,14 +1,30 @@
-import { DAY } from '@attendance/domain/calendar';
-import { punchTime } from '@attendance/domain/punches';
-import { insertAll, inTransaction, members, punches, readCompany, type Queryable } from '#db';
+import { DAY, type Instant } from '@attendance/domain/calendar';
+import { endForgotten, punchTime, shiftLeftOpen } from '@attendance/domain/punches';
+import { isOverlong } from '@attendance/domain/shifts';
+import {
+  insertAll,
+  inTransaction,
+  members,
+  punches,
+  readCompany,
+  type Queryable,
+  type Transaction,
+} from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import { isMember } from '../../company/memberships';
 import { countOrRefuse } from '../../identity/rate-limits';
-import { outcomeOfPunch, toPunchRow, type PunchOutcome, type ReceivedPunch } from '../punches';
-import { fileKioskRequest } from '../requests';
-import { withTimecard } from '../shifts';
+import {
+  loadBlocks,
+  outcomeOfPunch,
+  toPunchRow,
+  type PunchOutcome,
+  type ReceivedPunch,
+} from '../punches';
+import { fileKioskRequest, readUndecidedKioskPunches } from '../requests';
+import { CLOSED_BY_SERVER, lockedUntilFor, withTimecard, type Timecard } from '../shifts';
+import { wrongTryId } from './check-pin';
 import { readKiosk } from './read-kiosk';
 
 const SAVED_PUNCHES_A_DAY = 30;
@@ -45,7 +61,7 @@ export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
   };
 
   await inTransaction(db, (tx) =>
-    withTimecard(tx, member, { now, since: now }, async () => {
+    withTimecard(tx, member, { now, since: happenedAt }, async (card) => {
       const known = await outcomeOfPunch(tx, member, id);
       if (known && isTakenCareOf(known)) return;
 
@@ -54,11 +70,31 @@ export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
         { key: `saved-punches:${memberId}`, times: SAVED_PUNCHES_A_DAY, withinMs: DAY },
         now,
       );
-      await fileKioskRequest(tx, punch);
+      const hadWrongPin = !known && (await outcomeOfPunch(tx, member, wrongTryId(id)));
+      if (kind === 'start' && !hadWrongPin) await closeIfForgotten(tx, card, happenedAt);
+      await fileKioskRequest(tx, punch, hadWrongPin ? 'kiosk_wrong_pin' : 'kiosk_punch');
       await insertAll(tx, punches, [toPunchRow(punch, 'sent_for_approval')], [punches.verdict]);
     }),
   );
 };
+
+/** Last night's shift must not swallow this morning's start. With no PIN, only an overlong one is closed. */
+async function closeIfForgotten(
+  tx: Transaction,
+  card: Timecard,
+  arrivedAt: Instant,
+): Promise<void> {
+  const { company, member } = card;
+  const shift = shiftLeftOpen(card.shifts, arrivedAt);
+  if (!shift || shift.startAt < lockedUntilFor(company, member)) return;
+  // Its real end may be among the punches that wait.
+  const undecided = await readUndecidedKioskPunches(tx, [member]);
+  if ((undecided.get(member.memberId) ?? 0) > shift.startAt) return;
+  const soFar = { startAt: shift.startAt, endAt: arrivedAt };
+  const blocks = (await loadBlocks(tx, company, [member.memberId], soFar))(member.memberId);
+  if (isOverlong(soFar, blocks))
+    card.change(shift, endForgotten(shift, arrivedAt, blocks).end, CLOSED_BY_SERVER);
+}
 
 /** A manager may have linked the person's row to another while the punch waited. */
 async function idToday(db: Queryable, member: MemberKey): Promise<string> {

@@ -2,7 +2,7 @@ import type { Feature } from '../../../feature';
 import { drawPins, removePin, setPin } from './change-pins';
 import { handInKioskPunch } from './hand-in-punch';
 import { listKioskPeople, listPins } from './list-people';
-import { punchAtKiosk } from './punch-at-kiosk';
+import { giveActualEndAtKiosk, punchAtKiosk } from './punch-at-kiosk';
 
 export const kioskFeature: Feature = {
   useCases: {
@@ -12,6 +12,7 @@ export const kioskFeature: Feature = {
     removePin,
     listKioskPeople,
     punchAtKiosk,
+    giveActualEndAtKiosk,
     handInKioskPunch,
   },
 };

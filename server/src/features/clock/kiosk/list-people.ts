@@ -1,4 +1,5 @@
 import type { KioskPerson } from '@attendance/contract';
+import { toIso } from '@attendance/domain/calendar';
 import { foldText } from '@attendance/domain/typed';
 import { eq, isNotNull } from 'drizzle-orm';
 import { kioskPins, matching, members, type MemberRow, type Queryable } from '#db';
@@ -6,7 +7,9 @@ import type { UseCase } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
 import { readKiosk } from './read-kiosk';
 
-type PinHolder = Pick<MemberRow, 'id' | 'displayName' | 'payrollId'> & { hasPin: boolean };
+type PinHolder = Pick<MemberRow, 'id' | 'displayName' | 'payrollId' | 'joinedAt'> & {
+  hasPin: boolean;
+};
 
 const HINT_LENGTH = 4;
 
@@ -18,7 +21,7 @@ export const listPins: UseCase<'listPins'> = async ({ db }, { caller, query }) =
 export const listKioskPeople: UseCase<'listKioskPeople'> = async ({ db }, { caller }) => {
   await readKiosk(db, caller);
   const people = await readActivePeople(db, caller.companyId);
-  return { items: tellNamesakesApart(people.filter(({ hasPin }) => hasPin)) };
+  return { items: tellNamesakesApart(people).filter(({ hasPin }) => hasPin) };
 };
 
 export function readActivePeople(
@@ -26,21 +29,36 @@ export function readActivePeople(
   companyId: string,
   onlyId?: string,
 ): Promise<PinHolder[]> {
-  const { id, displayName, payrollId } = members;
+  const { id, displayName, payrollId, joinedAt } = members;
   return db
-    .select({ id, displayName, payrollId, hasPin: isNotNull(kioskPins.memberId).mapWith(Boolean) })
+    .select({
+      id,
+      displayName,
+      payrollId,
+      joinedAt,
+      hasPin: isNotNull(kioskPins.memberId).mapWith(Boolean),
+    })
     .from(members)
     .leftJoin(kioskPins, matching(kioskPins, { companyId, memberId: id }))
     .where(matching(members, { companyId, status: 'active' }, onlyId ? eq(id, onlyId) : undefined));
 }
 
-export function tellNamesakesApart(people: PinHolder[]): KioskPerson[] {
+/** Give it everyone, with a PIN or without, so that a person's slip and the kiosk agree. */
+export function tellNamesakesApart(people: PinHolder[]): (KioskPerson & { hasPin: boolean })[] {
   const bearers = groupBy(people, ({ displayName }) => foldText(displayName));
-  return [...bearers.values()].flatMap((namesakes) =>
-    namesakes.map(({ id, displayName, payrollId }) => ({
-      id,
-      displayName,
-      hint: namesakes.length > 1 ? payrollId?.slice(-HINT_LENGTH) : undefined,
-    })),
-  );
+  return [...bearers.values()].flatMap((namesakes) => {
+    const byEnding = groupBy(namesakes, endOfPayrollId);
+    return namesakes
+      .toSorted((a, b) => a.joinedAt - b.joinedAt)
+      .map((person, index) => {
+        const { id, displayName, hasPin, joinedAt } = person;
+        const named = { id, displayName, hasPin };
+        if (namesakes.length === 1) return named;
+        const hint = endOfPayrollId(person);
+        if (hint && byEnding.get(hint)?.length === 1) return { ...named, hint };
+        return { ...named, hint: `#${index + 1}`, joinedAt: toIso(joinedAt) };
+      });
+  });
 }
+
+const endOfPayrollId = ({ payrollId }: PinHolder): string => payrollId?.slice(-HINT_LENGTH) ?? '';

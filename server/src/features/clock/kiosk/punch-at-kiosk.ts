@@ -1,15 +1,47 @@
 import { toIso } from '@attendance/domain/calendar';
+import { insertAll, inTransaction, punches, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
-import { submitPunch } from '../punches';
-import { checkPin } from './check-pin';
+import { Refusal } from '../../../refusal';
+import { readLooseEnds, settleEnd } from '../loose-ends';
+import { submitPunch, toPunchRow } from '../punches';
+import { isRightPin, wrongTryId } from './check-pin';
 import { readKiosk } from './read-kiosk';
 
 export const punchAtKiosk: UseCase<'punchAtKiosk'> = async (services, { caller, body }) => {
-  const { id, kind, memberId, pin } = body;
+  const { db, clock } = services;
+  const { id, kind, memberId, pin, answered } = body;
   const member = { companyId: caller.companyId, memberId };
-  const display = await readKiosk(services.db, caller);
-  await checkPin(services, display.id, member, pin);
+  const action = { kind, method: 'kiosk' } as const;
+  const kiosk = await readKiosk(db, caller);
 
-  const sent = { id, at: toIso(services.clock()), kiosk: display };
-  return submitPunch(services, member, sent, { kind, method: 'kiosk' });
+  if (!(await isRightPin(services, member, pin))) {
+    const times = { happenedAt: clock(), arrivedAt: clock(), leewayMs: 0 };
+    const tried = { ...member, ...action, ...times, displayId: kiosk.id, clientId: wrongTryId(id) };
+    await inTransaction(db, (tx) =>
+      insertAll(tx, punches, [toPunchRow(tried, 'pin_wrong')], [punches.verdict]),
+    );
+    throw new Refusal('pin_wrong');
+  }
+
+  const shift = await submitPunch(
+    services,
+    member,
+    { id, at: toIso(clock()), answered, kiosk },
+    action,
+  );
+  if (kind === 'end' || answered === undefined) return shift;
+  // Someone with no phone has no Today to be asked on.
+  const company = await readCompany(db, member.companyId);
+  const { looseEnds } = await readLooseEnds(db, company, member, clock());
+  return { ...shift, forgotten: looseEnds.findLast((end) => end.kind === 'forgotten') };
+};
+
+export const giveActualEndAtKiosk: UseCase<'giveActualEndAtKiosk'> = async (
+  services,
+  { caller, body },
+) => {
+  const member = { companyId: caller.companyId, memberId: body.memberId };
+  await readKiosk(services.db, caller);
+  if (!(await isRightPin(services, member, body.pin))) throw new Refusal('pin_wrong');
+  await settleEnd(services, member, body);
 };

@@ -6,6 +6,7 @@ export const punchesFeature: Feature = {
   useCases: { startShift, endShift, exitZone, takeBreak, pingPresence },
 };
 
+export { loadBlocks } from './load-blocks';
 export { outcomeOfPunch, toPunchRow, type PunchOutcome, type ReceivedPunch } from './punch-records';
 export { closeRefusedPunches, isOpenRefusal, loosePunch } from './refused-punches';
 export { submitPunch } from './submit-punch';

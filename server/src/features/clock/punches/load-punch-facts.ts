@@ -1,19 +1,24 @@
-import type { PunchFacts, ScanVerdict } from '@attendance/domain/punches';
+import type { Span } from '@attendance/domain/calendar';
+import { needsSchedule, type PunchFacts, type ScanVerdict } from '@attendance/domain/punches';
+import { MAX_OPEN_SHIFT, MAX_PUNCH_AGE } from '@attendance/domain/shifts';
+import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, ShiftRow, Transaction } from '#db';
 import { checkQr } from '../../company/qr';
 import { zonesInUse } from '../../company/zones';
 import { isGoodReserveCode, readDisplaysOfCodes } from '../displays';
 import { readUndecidedKioskPunches } from '../requests';
 import { lockedUntilFor, type Timecard } from '../shifts';
+import { loadBlocks } from './load-blocks';
 import type { ReceivedPunch } from './punch-records';
 
 /** Reads what a whole batch needs besides its timecards, and nothing that none of its punches does. */
 export async function loadPunchFacts(
   tx: Transaction,
   batch: readonly ReceivedPunch[],
+  cards: readonly Timecard[],
 ): Promise<(punch: ReceivedPunch, card: Timecard) => PunchFacts<ShiftRow>> {
   const starts = batch.filter(({ kind }) => kind === 'start');
-  const [zones, displays, undecidedAt] = await Promise.all([
+  const [zones, displays, undecidedAt, blocks] = await Promise.all([
     starts.length > 0
       ? zonesInUse(
           tx,
@@ -25,6 +30,7 @@ export async function loadPunchFacts(
       tx,
       batch.filter(({ method }) => method === 'kiosk'),
     ),
+    loadNeededBlocks(tx, batch, cards),
   ]);
 
   function checkScan(
@@ -42,7 +48,33 @@ export async function loadPunchFacts(
     locationConsent: Boolean(member.locationConsent),
     allowQrWithoutLocation: company.allowQrWithoutLocation,
     allowBreaks: company.allowBreaks,
+    isCodeStatic: company.qrMode === 'static',
+    blocks: blocks.get(punch.memberId) ?? [],
+    wallClock: wallClockOf(company.timeZone),
     scan: punch.method === 'qr' ? checkScan(punch, company) : null,
     undecidedKioskPunchAt: undecidedAt.get(punch.memberId) ?? null,
   });
+}
+
+async function loadNeededBlocks(
+  tx: Transaction,
+  batch: readonly ReceivedPunch[],
+  cards: readonly Timecard[],
+): Promise<Map<string, Span[]>> {
+  const needy = cards.filter(({ member, shifts }) => {
+    const own = batch.filter(({ memberId }) => memberId === member.memberId);
+    // A second punch may end a shift that the first has yet to start.
+    return own.length > 1 || own.some((punch) => needsSchedule(punch, shifts));
+  });
+  const blocks = new Map<string, Span[]>();
+  for (const { company, member, now } of needy) {
+    if (blocks.has(member.memberId)) continue;
+    const memberIds = needy.flatMap((card) =>
+      card.company.id === company.id ? card.member.memberId : [],
+    );
+    const reach = { startAt: now - MAX_PUNCH_AGE - MAX_OPEN_SHIFT, endAt: now };
+    const blocksOf = await loadBlocks(tx, company, memberIds, reach);
+    for (const memberId of memberIds) blocks.set(memberId, blocksOf(memberId));
+  }
+  return blocks;
 }

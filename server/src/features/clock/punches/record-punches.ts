@@ -1,9 +1,16 @@
+import type { Instant } from '@attendance/domain/calendar';
 import { decidePunch, needsManager, type PunchDecision } from '@attendance/domain/punches';
-import { MAX_PUNCH_AGE } from '@attendance/domain/shifts';
+import { MAX_OPEN_SHIFT, MAX_PUNCH_AGE } from '@attendance/domain/shifts';
 import { insertAll, inTransaction, punches, type NewPunchRow, type ShiftRow } from '#db';
 import type { Services } from '../../../services';
-import { fileKioskRequest } from '../requests';
-import { loadTimecards, saveTimecards, type Actor, type Timecard } from '../shifts';
+import { fileGapRequest, fileKioskRequest } from '../requests';
+import {
+  CLOSED_BY_SERVER,
+  loadTimecards,
+  saveTimecards,
+  type Actor,
+  type Timecard,
+} from '../shifts';
 import { loadPunchFacts } from './load-punch-facts';
 import {
   punchKey,
@@ -21,37 +28,43 @@ export function recordPunches(
   { db, clock }: Services,
   batch: ReceivedPunch[],
 ): Promise<(PunchOutcome | undefined)[]> {
-  const since = Math.min(
-    ...batch.map((punch) => Math.max(punch.happenedAt, punch.arrivedAt - MAX_PUNCH_AGE)),
-  );
+  const since = Math.min(...batch.map(earliestReachOf));
   return inTransaction(db, async (tx) => {
     const now = clock();
     const cards = await loadTimecards(tx, batch, { now, since, skipBusy: true });
     const [known, factsOf] = await Promise.all([
       readFirstOutcomes(tx, batch),
-      loadPunchFacts(tx, batch),
+      loadPunchFacts(tx, batch, cards),
     ]);
 
     const rows: NewPunchRow[] = [];
-    const forApproval: ReceivedPunch[] = [];
+    const forApproval: { punch: ReceivedPunch; cutShort?: ShiftRow }[] = [];
     const outcomes = batch.map((punch): PunchOutcome | undefined => {
       const card = cards.find(({ member }) => member.memberId === punch.memberId);
       const first = known.get(punchKey(punch));
       if (first || !card) return first;
       if (card.member.status !== 'active') return { refusal: 'forbidden' };
 
-      const { row, outcome } = enterOn(card, punch, decidePunch(punch, factsOf(punch, card)));
+      const decision = decidePunch(punch, factsOf(punch, card));
+      const { row, outcome } = enterOn(card, punch, decision);
       rows.push(row);
-      if (row.verdict === 'sent_for_approval') forApproval.push(punch);
+      if (row.verdict === 'sent_for_approval') forApproval.push({ punch, ...decision });
       if (punch.clientId) known.set(punchKey(punch), outcome);
       return outcome;
     });
 
     await saveTimecards(tx, cards, now);
     await insertAll(tx, punches, rows);
-    for (const punch of forApproval) await fileKioskRequest(tx, punch);
+    for (const { punch, cutShort } of forApproval)
+      await (cutShort ? fileGapRequest(tx, punch, cutShort) : fileKioskRequest(tx, punch));
     return outcomes;
   });
+}
+
+/** Someone who says that they are leaving may mean a shift that was cut short hours ago. */
+function earliestReachOf({ kind, answered, happenedAt, arrivedAt }: ReceivedPunch): Instant {
+  const lookBack = kind === 'end' && answered !== undefined ? MAX_OPEN_SHIFT : 0;
+  return Math.max(happenedAt, arrivedAt - MAX_PUNCH_AGE) - lookBack;
 }
 
 function enterOn(
@@ -65,7 +78,7 @@ function enterOn(
     if (needsManager(punch, decision.refusal)) {
       row.review = 'open';
       card.alert('punch_refused', row.happenedAt, null, {
-        ...decision,
+        refusal: decision.refusal,
         punch: kind,
         punchId: clientId,
       });
@@ -73,6 +86,10 @@ function enterOn(
     return { row, outcome: decision };
   }
   const actor: Actor = { kind: displayId ? 'display' : 'member', id: displayId ?? memberId };
+  if ('start' in decision && decision.forgotten) {
+    const { shift, end } = decision.forgotten;
+    card.change(shift, end, CLOSED_BY_SERVER);
+  }
   const shift =
     'start' in decision
       ? card.add(decision.start, { action: 'started', actor })

@@ -18,6 +18,7 @@ interface Submission {
   at: string;
   sentAt?: string;
   qrPayload?: string;
+  answered?: boolean;
   kiosk?: DisplayRow;
 }
 
@@ -41,6 +42,7 @@ export async function submitPunch(
     memberId,
     clientId: sent.id,
     qrPayload: sent.qrPayload,
+    answered: sent.answered,
     displayId: sent.kiosk?.id,
     zoneId: sent.kiosk?.zoneId,
     arrivedAt,

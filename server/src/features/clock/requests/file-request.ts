@@ -1,6 +1,15 @@
 import type { Instant } from '@attendance/domain/calendar';
+import { SAME_ATTEMPT } from '@attendance/domain/corrections';
 import type { Punch } from '@attendance/domain/punches';
-import { newId, shiftRequests, type RequestRow, type Transaction } from '#db';
+import { gt } from 'drizzle-orm';
+import {
+  matching,
+  newId,
+  shiftRequests,
+  type RequestRow,
+  type ShiftRow,
+  type Transaction,
+} from '#db';
 import type { MemberKey } from '../../../callers';
 import { raiseAlerts } from '../../messaging/alerts';
 
@@ -38,8 +47,32 @@ export async function fileRequest(
  * Hold the member's row. It is never refused, since nobody is there to be told: even one on a locked
  * day reaches a manager.
  */
-export async function fileKioskRequest(tx: Transaction, punch: Punch & MemberKey): Promise<void> {
+export async function fileKioskRequest(
+  tx: Transaction,
+  punch: Punch & MemberKey,
+  requestKind: 'kiosk_punch' | 'kiosk_wrong_pin' = 'kiosk_punch',
+): Promise<void> {
   const { companyId, memberId, zoneId, kind, happenedAt: at, arrivedAt: now } = punch;
   const draft = { at, zoneId, punchEdge: kind === 'start' ? kind : 'end', punchAt: at } as const;
-  await fileRequest({ tx, member: { companyId, memberId }, now }, 'kiosk_punch', draft);
+  await fileRequest({ tx, member: { companyId, memberId }, now }, requestKind, draft);
+}
+
+/** Hold the member's row. Asks for a shift that was cut short to run on until the person left. */
+export async function fileGapRequest(
+  tx: Transaction,
+  punch: Punch,
+  cutShort: ShiftRow,
+): Promise<void> {
+  const { companyId, memberId, id: shiftId, startAt: at } = cutShort;
+  const { happenedAt: endAt, arrivedAt: now } = punch;
+  const isSameTry = gt(shiftRequests.punchAt, endAt - SAME_ATTEMPT);
+  if (
+    await tx.$count(
+      shiftRequests,
+      matching(shiftRequests, { companyId, shiftId, status: 'open' }, isSameTry),
+    )
+  )
+    return;
+  const draft = { at, shiftId, endAt, punchEdge: 'end', punchAt: endAt } as const;
+  await fileRequest({ tx, member: { companyId, memberId }, now }, 'gap', draft);
 }

@@ -3,7 +3,13 @@ import { listRequests } from './list-requests';
 
 export const requestsFeature: Feature = { useCases: { listRequests } };
 
-export { fileKioskRequest, fileRequest, type RequestDraft, type Requester } from './file-request';
+export {
+  fileGapRequest,
+  fileKioskRequest,
+  fileRequest,
+  type RequestDraft,
+  type Requester,
+} from './file-request';
 export { findRequests, presentRequest, revisionOfRequest, showRequest } from './list-requests';
 export {
   countOpenRequestsBefore,

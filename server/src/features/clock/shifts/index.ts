@@ -16,6 +16,6 @@ export {
   type ShiftReader,
 } from './read-shifts';
 export { saveTimecards } from './save-timecards';
-export { Timecard, type Actor } from './timecard';
+export { CLOSED_BY_SERVER, Timecard, type Actor } from './timecard';
 export { transferShifts } from './transfer-shifts';
 export { loadTimecards, withTimecard, withTimecards } from './with-timecards';

@@ -24,6 +24,8 @@ export interface Cause {
   reason?: string;
 }
 
+export const CLOSED_BY_SERVER: Cause = { action: 'ended', actor: { kind: 'server', id: null } };
+
 export type CardHolder = MemberKey &
   Pick<MemberRow, 'userId' | 'status' | 'lockedUntil'> & { locationConsent: 0 | 1 | null };
 
@@ -114,14 +116,14 @@ export class Timecard {
     const shift = this.openShift;
     if (!shift || this.now < shift.startAt + MAX_OPEN_SHIFT) return;
     const endAt = shift.startAt + MAX_OPEN_SHIFT;
-    const cause: Cause = { action: 'ended', actor: { kind: 'server', id: null } };
+
     this.alert(
       'timeout',
       endAt,
       this.change(
         shift,
         { endAt, endMethod: 'timeout', flags: [...shift.flags, 'timed_out'] },
-        cause,
+        CLOSED_BY_SERVER,
       ),
     );
   }

@@ -18,8 +18,9 @@ export const requestStrings = translated({
       correction: 'Correction',
       missing_shift: 'Missing shift',
       refused_punch: 'Refused punch',
-      gap: 'Still there after an automatic check-out',
+      gap: 'Still there after a check-out or break',
       kiosk_punch: 'Offline kiosk, without a PIN',
+      kiosk_wrong_pin: 'Kiosk, with a wrong PIN',
     },
     edge: {
       start: (time: string) => `Start at ${time}`,
@@ -48,8 +49,9 @@ export const requestStrings = translated({
       correction: 'Düzeltme',
       missing_shift: 'Eksik vardiya',
       refused_punch: 'Kabul edilmeyen kayıt',
-      gap: 'Otomatik çıkıştan sonra hâlâ iş yerinde',
+      gap: 'Otomatik çıkış ya da moladan sonra hâlâ iş yerinde',
       kiosk_punch: 'Çevrimdışı kiosk, PIN olmadan',
+      kiosk_wrong_pin: 'Kiosk, yanlış PIN ile',
     },
     edge: {
       start: (time: string) => `Başlangıç ${time}`,

@@ -31,6 +31,18 @@ export const flagStrings = translated<Record<ShiftFlag, { title: string; body: s
       title: 'Code from an offline display',
       body: 'The door display was out of contact when its code was scanned.',
     },
+    overlong: {
+      title: 'Unusually long',
+      body: 'It ran over 4 hours past the schedule, or over 13 hours in all. An end may have been forgotten.',
+    },
+    end_unconfirmed: {
+      title: 'Ended with no position',
+      body: 'The printed code was scanned with no position, so it may have been a photo of it.',
+    },
+    end_forgotten: {
+      title: 'Never ended',
+      body: 'It was still open at the next arrival, so its end is a guess.',
+    },
   },
   tr: {
     sent_late: {
@@ -60,6 +72,18 @@ export const flagStrings = translated<Record<ShiftFlag, { title: string; body: s
     offline_code: {
       title: 'Çevrimdışı ekrandan kod',
       body: 'Kod okutulduğunda kapı ekranının bağlantısı yoktu.',
+    },
+    overlong: {
+      title: 'Olağan dışı uzun',
+      body: 'Çizelgeyi 4 saatten fazla aştı ya da 13 saatten uzun sürdü. Çıkış unutulmuş olabilir.',
+    },
+    end_unconfirmed: {
+      title: 'Konumsuz bitirildi',
+      body: 'Basılı kod konum olmadan okutuldu; kodun fotoğrafı kullanılmış olabilir.',
+    },
+    end_forgotten: {
+      title: 'Çıkış yapılmadı',
+      body: 'Bir sonraki girişte hâlâ açıktı; bitiş saati tahminidir.',
     },
   },
 });

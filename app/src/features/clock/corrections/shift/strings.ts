@@ -44,6 +44,7 @@ export const shiftStrings = translated({
       kiosk: 'Ended at the kiosk',
       manager: 'Ended by a manager',
       timeout: 'Closed at the 16-hour limit',
+      next_start: 'Closed at the next arrival',
     },
   },
   tr: {
@@ -88,6 +89,7 @@ export const shiftStrings = translated({
       kiosk: 'Kioskta bitti',
       manager: 'Yönetici bitirdi',
       timeout: '16 saat sınırında kapatıldı',
+      next_start: 'Sonraki girişte kapatıldı',
     },
   },
 });

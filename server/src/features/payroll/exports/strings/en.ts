@@ -63,6 +63,7 @@ export const en = {
     auto_exit: 'Leaving the zone',
     break: 'Break',
     timeout: '16-hour limit',
+    next_start: 'Next arrival',
   } satisfies Record<StartMethod | EndMethod, string>,
   flags: {
     sent_late: 'Sent late',
@@ -70,6 +71,9 @@ export const en = {
     ended_outside: 'Ended outside the zone',
     mock_location: 'Simulated location',
     exit_unconfirmed: 'Unconfirmed check-out',
+    overlong: 'Unusually long',
+    end_unconfirmed: 'Ended with no position',
+    end_forgotten: 'Never ended',
     break_unconfirmed: 'Unconfirmed break',
     offline_code: 'Code from an offline display',
   } satisfies Record<ShiftFlag, string>,

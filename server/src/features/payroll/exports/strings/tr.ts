@@ -58,6 +58,7 @@ export const tr: ExportStrings = {
     auto_exit: 'Bölgeden ayrılma',
     break: 'Mola',
     timeout: '16 saat sınırı',
+    next_start: 'Sonraki giriş',
   },
   flags: {
     sent_late: 'Geç iletildi',
@@ -65,6 +66,9 @@ export const tr: ExportStrings = {
     ended_outside: 'Bölge dışında bitirildi',
     mock_location: 'Sahte konum',
     exit_unconfirmed: 'Doğrulanmamış çıkış',
+    overlong: 'Olağan dışı uzun',
+    end_unconfirmed: 'Konumsuz bitirildi',
+    end_forgotten: 'Çıkış yapılmadı',
     break_unconfirmed: 'Doğrulanmamış mola',
     offline_code: 'Çevrimdışı ekrandan kod',
   },

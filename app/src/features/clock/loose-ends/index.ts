@@ -1,0 +1,2 @@
+export { ActualEndForm } from './actual-end-form';
+export { strings as looseEndStrings } from './strings';

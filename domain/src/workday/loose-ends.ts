@@ -1,0 +1,69 @@
+import { HOUR, MINUTE, type Instant, type Span } from '../calendar';
+import { ARRIVAL_WINDOW, blockOfShift, isOverlong, wasNeverEnded } from '../shifts';
+import { mayHaveWorkedOn } from './doubt';
+import { LONGEST_BREAK, type KnownShift } from './workday';
+
+/**
+ * `forgotten` was never ended. The rest were ended by an automatic check-out, since which the person
+ * may still be at work, has started again that day, or has gone home.
+ */
+export const LOOSE_END_KINDS = [
+  'forgotten',
+  'exit_today',
+  'exit_and_return',
+  'exit_earlier',
+] as const;
+
+/** A shift whose true end only its owner knows. */
+export interface LooseEnd extends Span {
+  kind: (typeof LOOSE_END_KINDS)[number];
+  /** The end of its block. */
+  dueAt: Instant | null;
+  /** The start of the next shift. */
+  backAt: Instant | null;
+}
+
+/** A check-out this near the end of the block, or after this long with none, was going home. */
+const ORDINARY_EXIT = { beforeDue: 30 * MINUTE, afterStart: 7 * HOUR };
+
+/** Oldest first, as `shifts` are. */
+export function looseEndsOf(
+  shifts: readonly KnownShift[],
+  blocks: readonly Span[],
+  now: Instant,
+): LooseEnd[] {
+  return shifts.flatMap((shift, index): LooseEnd[] => {
+    const { startAt, endAt } = shift;
+    if (endAt === null || !mayBeLooseEnd(shift)) return [];
+    const dueAt = blockOfShift({ startAt, endAt }, blocks)?.endAt ?? null;
+    const times = { startAt, endAt, dueAt, backAt: shifts[index + 1]?.startAt ?? null };
+    const kind = wasNeverEnded(shift) ? 'forgotten' : kindOfExit(times, blocks, now);
+    return kind ? [{ ...times, kind }] : [];
+  });
+}
+
+export function mayBeLooseEnd(shift: KnownShift): boolean {
+  return !shift.isSettled && (wasNeverEnded(shift) || shift.endMethod === 'auto_exit');
+}
+
+function kindOfExit(
+  { startAt, endAt, dueAt, backAt }: Omit<LooseEnd, 'kind'>,
+  blocks: readonly Span[],
+  now: Instant,
+): LooseEnd['kind'] | null {
+  if (backAt === null && mayHaveWorkedOn({ startAt, endMethod: 'auto_exit' }, now))
+    return 'exit_today';
+  if (backAt !== null) {
+    if (backAt - endAt < MINUTE) return null;
+    const isForNextBlock = blocks.some(
+      (block) =>
+        dueAt !== null && block.startAt >= dueAt && block.startAt < backAt + ARRIVAL_WINDOW,
+    );
+    const isSameDay =
+      backAt - endAt < LONGEST_BREAK || !isOverlong({ startAt, endAt: backAt }, blocks);
+    if (isSameDay && !isForNextBlock) return 'exit_and_return';
+  }
+  const ordinaryFrom =
+    dueAt === null ? startAt + ORDINARY_EXIT.afterStart : dueAt - ORDINARY_EXIT.beforeDue;
+  return endAt < ordinaryFrom ? 'exit_earlier' : null;
+}

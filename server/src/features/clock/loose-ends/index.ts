@@ -1,0 +1,7 @@
+import type { Feature } from '../../../feature';
+import { giveActualEnd } from './settle-end';
+
+export const looseEndsFeature: Feature = { useCases: { giveActualEnd } };
+
+export { readLooseEnds } from './read-loose-ends';
+export { settleEnd } from './settle-end';

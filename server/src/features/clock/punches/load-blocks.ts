@@ -1,0 +1,24 @@
+import { addDays, datesIn, type Span } from '@attendance/domain/calendar';
+import { placeBlock } from '@attendance/domain/schedules';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import type { CompanyRow, Queryable } from '#db';
+import { loadSchedules } from '../../scheduling/schedules';
+
+/** Each member's blocks that could touch the span, earliest first. */
+export async function loadBlocks(
+  db: Queryable,
+  company: CompanyRow,
+  memberIds: readonly string[],
+  { startAt, endAt }: Span,
+): Promise<(memberId: string) => Span[]> {
+  const wallClock = wallClockOf(company.timeZone);
+  const range = { from: wallClock.dateAt(startAt), to: wallClock.dateAt(endAt) };
+  const schedules = await loadSchedules(db, company.id, range, memberIds);
+  const dates = datesIn({ from: addDays(range.from, -1), to: addDays(range.to, 1) });
+  return (memberId) => {
+    const blocksOn = schedules.blocksOf(memberId);
+    return dates.flatMap((date) =>
+      blocksOn(date).map((block) => placeBlock(wallClock, date, block)),
+    );
+  };
+}
