@@ -41,6 +41,7 @@ it('shows who is late, missing or near overtime, and lets a manager act on it', 
   await app.see('Off sick');
 
   await app.tap('Ayşe');
+  await app.see('Simulated location', /^Ending the shift also accepts it/);
   await app.type('End time', '14.30');
   await app.expectAccessible();
   await app.tap('End shift');

@@ -115,6 +115,7 @@ export const WHO_MAY_CALL = {
   'GET /timesheet': 'hoursReader',
   'GET /reports': 'reportReader',
   'PUT /lock': 'manager',
+  'GET /reports/unsettled': 'bookkeeper',
   'GET /lock/history': 'bookkeeper',
   'GET /review': 'decider',
   'GET /review/counts': 'decider',

@@ -199,8 +199,8 @@ it('still lists requests that later changes have overtaken', async () => {
 
 it('offers no fix on a locked day', async () => {
   const { manager, endWithoutStart, items } = await open();
-  await endWithoutStart(march(12, '17:00'));
   await manager.call('setLock', { body: { through: '2026-03-15' } });
+  await endWithoutStart(march(12, '17:00'));
   expect(await items()).toMatchObject([{ kind: 'refused_punch', locked: true, fix: null }]);
 });
 

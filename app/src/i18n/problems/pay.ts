@@ -11,6 +11,7 @@ export const payProblems = translated({
     open_shifts: 'A shift in these days is still running. Lock once it has ended.',
     unreviewed_shifts: 'Some shifts in these days need review first.',
     open_requests: 'Some requests about these days are waiting for an answer.',
+    refused_punches: 'Some refused punches in these days need a decision first.',
     missing_rates: 'Someone has overtime in these days but no hourly rate.',
   },
   tr: {
@@ -23,6 +24,7 @@ export const payProblems = translated({
     open_shifts: 'Bu günlerde hâlâ süren bir vardiya var. Bittikten sonra kilitleyin.',
     unreviewed_shifts: 'Bu günlerdeki bazı vardiyaların önce incelenmesi gerekiyor.',
     open_requests: 'Bu günlerle ilgili yanıt bekleyen talepler var.',
+    refused_punches: 'Bu günlerde kabul edilmeyen ve karar bekleyen giriş veya çıkışlar var.',
     missing_rates: 'Bu günlerde fazla mesaisi olup saatlik ücreti girilmemiş kişiler var.',
   },
 });

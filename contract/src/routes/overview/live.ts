@@ -1,5 +1,5 @@
 import { OFF_SHIFT_STATES } from '@attendance/domain/attendance';
-import { START_METHODS } from '@attendance/domain/shifts';
+import { SHIFT_FLAGS, START_METHODS } from '@attendance/domain/shifts';
 import * as z from 'zod';
 import { field } from '../../fields';
 import { defineRoutes } from '../../route';
@@ -11,6 +11,8 @@ const personOnShift = person.extend({
   shiftId: field.id,
   shiftRevision: field.revision,
   method: z.enum(START_METHODS),
+  /** Ending the shift reviews it, so show these first. Left out where there are none. */
+  flagsToReview: z.array(z.enum(SHIFT_FLAGS)).optional(),
   minutesLate: z.int(),
   ping: z.object({ insideZone: z.boolean(), at: field.instant }).nullable(),
 });

@@ -1,10 +1,13 @@
+import { daysBetween } from '@attendance/domain/calendar';
 import * as z from 'zod';
-import { field } from '../../fields';
+import { because, field } from '../../fields';
 import { pageOf, pageQuery } from '../../lists';
+import { MAX_PERIOD_DAYS } from '../../period';
 import { defineRoutes } from '../../route';
 
 /** Each is the `reason` of an entry in the `errors` of a `needs_review` refusal. */
-export type LockObstacle = 'open_shifts' | 'unreviewed_shifts' | 'open_requests' | 'missing_rates';
+export type LockObstacle =
+  'open_shifts' | 'unreviewed_shifts' | 'open_requests' | 'refused_punches' | 'missing_rates';
 
 const lockChange = z.object({
   id: field.id,
@@ -17,6 +20,25 @@ const lockChange = z.object({
 });
 
 export type LockChange = z.output<typeof lockChange>;
+
+export const MAX_NAMED_WITHOUT_RATE = 20;
+
+const peopleWithoutRate = z.object({
+  count: z.int(),
+  /** The first few, by name. */
+  people: z.array(z.object({ memberId: field.id, employee: z.string(), minutes: z.int() })),
+});
+
+const unsettled = z.object({
+  shiftsToReview: z.int(),
+  openRequests: z.int(),
+  refusedPunches: z.int(),
+  hoursWithoutRate: peopleWithoutRate,
+  overtimeWithoutRate: peopleWithoutRate,
+});
+
+export type PeopleWithoutRate = z.output<typeof peopleWithoutRate>;
+export type Unsettled = z.output<typeof unsettled>;
 
 const lock = z.object({ through: field.date.nullable() });
 
@@ -32,6 +54,21 @@ export const lockRoutes = defineRoutes({
     body: lock,
     reply: lock,
     refusals: ['needs_review'],
+  },
+  getUnsettled: {
+    method: 'GET',
+    path: '/reports/unsettled',
+    summary:
+      'What may make the figures of some days wrong; without `from`, of all that are unlocked',
+    access: 'payroll.read',
+    slow: true,
+    query: z
+      .object({ from: field.date.optional(), to: field.date, memberId: field.id.optional() })
+      .refine(
+        ({ from, to }) => !from || daysBetween(from, to) < MAX_PERIOD_DAYS,
+        because('period_too_long', `A period has at most ${MAX_PERIOD_DAYS} days`, ['to']),
+      ),
+    reply: unsettled,
   },
   listLockChanges: {
     method: 'GET',

@@ -31,6 +31,7 @@ export { ReasonSheet } from './forms/reason-sheet';
 export { TimesForm } from './forms/times-form';
 export { RequestRow } from './requests/request-row';
 export { RequestsLink } from './requests/requests-link';
+export { FlagNotices } from './shift/flag-notices';
 export { flagStrings } from './shift/flag-strings';
 export { HistoryEntryRow } from './shift/shift-history';
 export { useAcceptShift } from './shift/use-accept-shift';

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { commonStrings, useFormat, useStrings } from '#i18n';
 import { FormProblem, typed, useClient, useForm, useQuery, useWrite } from '#runtime';
-import { Button, Sheet, TextField, TimeField, useToast } from '#ui';
-import { useShiftStrings } from '../../clock/corrections';
+import { Button, Sheet, Text, TextField, TimeField, useToast } from '#ui';
+import { FlagNotices, useShiftStrings } from '../../clock/corrections';
 import { instantInShift } from './instant-in-shift';
 import { strings } from './strings';
 
@@ -37,6 +37,7 @@ export function EndShiftSheet({
     ({ members }) => members,
   );
   const person = isStale ? onShift?.find(({ id }) => id === opened.id) : opened;
+  const flags = person?.flagsToReview ?? [];
   const lines = [
     ...(shift?.endAt ? [describe.times(shift)] : []),
     ...(person ? [describe.times({ startAt: person.since, endAt: null })] : []),
@@ -78,6 +79,8 @@ export function EndShiftSheet({
       }
     >
       {children}
+      <FlagNotices flags={flags} />
+      {flags.length > 0 && <Text variant="caption">{t.alsoReviews}</Text>}
       <TimeField label={t.endTime} {...form.field('endAt')} />
       <TextField label={t.reason} hint={t.reasonHint} {...form.field('reason')} />
     </Sheet>

@@ -1,4 +1,4 @@
-import { plural, translated } from '#i18n';
+import { translated } from '#i18n';
 
 export const fileStrings = translated({
   en: {
@@ -15,10 +15,8 @@ export const fileStrings = translated({
     },
     preparing: (name: string) => `${name}: preparing…`,
     soFar: (seconds: number) => `${seconds} s so far. Keep the app open.`,
-    unreviewedTitle: (count: number) =>
-      `${plural(count, 'shift has', 'shifts have')} not been reviewed`,
-    unreviewedBody:
-      'The file counts flagged shifts as they were recorded, so its hours and pay may be wrong.',
+    mayBeWrong:
+      'The file has the figures as they stand, so some hours or pay may be wrong or missing.',
     shareAnyway: 'Share anyway',
   },
   tr: {
@@ -35,9 +33,8 @@ export const fileStrings = translated({
     },
     preparing: (name: string) => `${name} hazırlanıyor…`,
     soFar: (seconds: number) => `${seconds} sn geçti. Uygulamayı açık tutun.`,
-    unreviewedTitle: (count: number) => `${count} vardiya henüz incelenmedi`,
-    unreviewedBody:
-      'İşaretli vardiyalar dosyaya kaydedildikleri gibi girer; saatler ve tutarlar yanlış olabilir.',
+    mayBeWrong:
+      'Rakamlar dosyaya şu anki hâliyle girer; bazı saatler veya tutarlar yanlış ya da eksik olabilir.',
     shareAnyway: 'Yine de paylaş',
   },
 });

@@ -1,10 +1,9 @@
-import type { Period } from '@attendance/contract';
+import { rangeOf, type Period } from '@attendance/contract';
 import { useState } from 'react';
-import { useFormat, useStrings } from '#i18n';
+import { useFormat } from '#i18n';
 import { useAction, useClient, useDevice } from '#runtime';
-import { useConfirm } from '#ui';
 import type { ReportFile } from './report-files';
-import { fileStrings } from './strings';
+import { useMayShare } from './use-may-share';
 
 export interface Sharing {
   share: (file: ReportFile) => Promise<void>;
@@ -12,31 +11,24 @@ export interface Sharing {
 }
 
 export function useSharing(period: Period): Sharing {
-  const t = useStrings(fileStrings);
   const { language } = useFormat();
   const { api } = useClient();
   const { files } = useDevice();
-  const confirm = useConfirm();
+  const mayShare = useMayShare();
   const [underWay, setUnderWay] = useState<ReportFile | null>(null);
 
-  const { run } = useAction(async (name: ReportFile) => {
-    function withProgress<Result>(work: Promise<Result>): Promise<Result> {
-      setUnderWay(name);
-      return work.finally(() => setUnderWay(null));
-    }
-
-    // Asked afresh, since a shift may have been flagged after the screen was drawn.
-    const { shiftsToReview } = await withProgress(api.refresh('getReport', { query: period }));
-    const question = {
-      title: t.unreviewedTitle(shiftsToReview),
-      body: t.unreviewedBody,
-      action: t.shareAnyway,
-    };
-    if (shiftsToReview > 0 && !(await confirm(question))) return;
-
-    const file = await withProgress(api.call(name, { query: { ...period, language } }));
+  async function deliver(name: ReportFile): Promise<void> {
+    const pricesOrdinaryHours = name === 'getPayrollCsv';
+    if (!(await mayShare({ ...rangeOf(period), pricesOrdinaryHours }))) return;
+    const file = await api.call(name, { query: { ...period, language } });
+    setUnderWay(null);
     if (name === 'printTimesheets') await files.print(new TextDecoder().decode(file.bytes));
     else await files.share(file);
+  }
+
+  const { run } = useAction((name: ReportFile) => {
+    setUnderWay(name);
+    return deliver(name).finally(() => setUnderWay(null));
   });
 
   return { share: run, underWay };

@@ -14,4 +14,5 @@ export const lockFeature: AppFeature = {
 
 export { LockSheet } from './lock-sheet';
 export { lockStrings } from './strings';
+export { UNDECIDED, unsettledStrings } from './unsettled-strings';
 export { useLockMoves, type LockMove } from './use-lock-moves';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { failedWith } from '#client';
 import { commonStrings, describeFailure, describeReason, useFormat, useStrings } from '#i18n';
-import { useAction, useGo, useWrite } from '#runtime';
+import { Loaded, useAction, useGo, useQuery, useWrite } from '#runtime';
 import { Button, Notice, Sheet, Text, useToast } from '#ui';
-import { RefusedPunchesNotice } from './refused-punches-notice';
+import { BeforeLocking } from './before-locking';
 import { lockStrings } from './strings';
 import type { LockMove } from './use-lock-moves';
 
@@ -16,6 +16,8 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
   const go = useGo();
   const toast = useToast();
   const [failure, setFailure] = useState<unknown>(null);
+  const isLocking = move.kind === 'lock';
+  const check = useQuery('getUnsettled', { query: { to: move.through } }, { enabled: isLocking });
 
   const moving = useAction(async () => {
     setFailure(null);
@@ -37,7 +39,8 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
         <>
           <Button
             label={t[move.kind]}
-            look={move.kind === 'lock' ? 'primary' : 'danger'}
+            look={isLocking ? 'primary' : 'danger'}
+            disabled={isLocking && !check.data}
             busy={moving.busy}
             onPress={moving.run}
           />
@@ -46,9 +49,6 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
       }
     >
       <Text>{move.consequence}</Text>
-      {move.kind === 'lock' && (
-        <RefusedPunchesNotice through={move.through} onPress={() => seeTo()} />
-      )}
       {failedWith(failure, 'needs_review') ? (
         <>
           <Text variant="strong" role="alert">
@@ -64,6 +64,11 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
         </>
       ) : (
         failure !== null && <Notice tone="error" title={describeFailure(language, failure)} />
+      )}
+      {isLocking && (
+        <Loaded query={check}>
+          {(unsettled) => <BeforeLocking unsettled={unsettled} onLeave={onClose} />}
+        </Loaded>
       )}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { plural, translated } from '#i18n';
+import { translated } from '#i18n';
 
 export const lockStrings = translated({
   en: {
@@ -13,9 +13,6 @@ export const lockStrings = translated({
       `The figures of every day through ${date} become final. No shift, rate or rule can change them unless a manager unlocks them.`,
     unlockConsequence: (from: string, to: string) =>
       `Every day from ${from} to ${to} is worked out afresh and can change again, so files that you have shared may no longer match. This goes on the record with your name.`,
-    refusedPunches: (count: number) =>
-      `${plural(count, 'refused punch is', 'refused punches are')} still in Review`,
-    refusedPunchesBody: 'If you lock now, those hours are left out.',
     inTheWay: 'Not locked yet. See to this first:',
     history: 'Lock history',
     lockedThrough: (date: string) => `Locked through ${date}`,
@@ -36,9 +33,6 @@ export const lockStrings = translated({
       `${date} ve önceki tüm günlerin rakamları kesinleşir. Bir yönetici kilidi açmadıkça hiçbir vardiya, ücret ya da kural bunları değiştiremez.`,
     unlockConsequence: (from: string, to: string) =>
       `${from} – ${to} arasındaki günler yeniden hesaplanır ve değiştirilebilir; paylaştığınız dosyalarla uyuşmayabilir. Bu işlem adınızla kayda geçer.`,
-    refusedPunches: (count: number) =>
-      `Kabul edilmeyen ${count} giriş veya çıkış inceleme bekliyor`,
-    refusedPunchesBody: 'Şimdi kilitlerseniz bu saatler hesaba katılmaz.',
     inTheWay: 'Henüz kilitlenmedi. Önce şunları çözün:',
     history: 'Kilit geçmişi',
     lockedThrough: (date: string) => `${date} ve öncesi kilitlendi`,

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useAction, useClient, useDevice, useGo, useMembership, useToday } from '#runtime';
 import { Button, Column, Row } from '#ui';
+import { useMayShare } from '../exports';
 import { strings } from './strings';
 
 export function TimesheetLinks({ timesheet }: { timesheet: Timesheet }): ReactNode {
@@ -13,6 +14,7 @@ export function TimesheetLinks({ timesheet }: { timesheet: Timesheet }): ReactNo
   const { api } = useClient();
   const { files } = useDevice();
   const go = useGo();
+  const mayShare = useMayShare();
   const today = useToday();
   const { may } = useMembership();
   const { memberId, from, to, lockedThrough } = timesheet;
@@ -21,6 +23,7 @@ export function TimesheetLinks({ timesheet }: { timesheet: Timesheet }): ReactNo
   const lastDay = to < today ? to : today;
 
   const printing = useAction(async () => {
+    if (may('payroll.read') && !(await mayShare({ memberId, from, to }))) return;
     const page = await api.call('printTimesheet', { query: { memberId, from, to, language } });
     await files.print(new TextDecoder().decode(page.bytes));
   });

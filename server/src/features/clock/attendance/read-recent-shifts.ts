@@ -5,7 +5,18 @@ import { matching, prepared, shifts, type Queryable, type ShiftRow, type Slots }
 import { groupByMember } from '../../../lib/group-by';
 
 const { memberId, id, zoneId, startAt, endAt, startMethod, endMethod, revision } = shifts;
-const columns = { memberId, id, zoneId, startAt, endAt, startMethod, endMethod, revision };
+const columns = {
+  memberId,
+  id,
+  zoneId,
+  startAt,
+  endAt,
+  startMethod,
+  endMethod,
+  revision,
+  flags: shifts.flags,
+  needsReview: shifts.needsReview,
+};
 
 export type RecentShift = Pick<ShiftRow, keyof typeof columns>;
 

@@ -12,7 +12,7 @@ export {
 } from './file-request';
 export { findRequests, presentRequest, revisionOfRequest, showRequest } from './list-requests';
 export {
-  countOpenRequestsBefore,
+  countOpenRequests,
   isOpenRequest,
   punchOf,
   readUndecidedKioskPunches,

@@ -1,6 +1,6 @@
-import type { Instant } from '@attendance/domain/calendar';
+import type { Instant, Span } from '@attendance/domain/calendar';
 import type { LoosePunch } from '@attendance/domain/corrections';
-import { and, count, eq, lt, or, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, or, type SQL } from 'drizzle-orm';
 import { matching, shiftRequests, shifts, type Queryable, type RequestRow } from '#db';
 import type { MemberKey } from '../../../callers';
 
@@ -30,17 +30,24 @@ export function punchOf({ punchEdge, punchAt }: RequestRow): LoosePunch | null {
   return punchEdge && punchAt ? { edge: punchEdge, at: punchAt } : null;
 }
 
-export async function countOpenRequestsBefore(
+/** Those that bear on a time in the span, as things stand or as they ask. */
+export async function countOpenRequests(
   db: Queryable,
   companyId: string,
-  endAt: Instant,
+  { startAt, endAt }: Span,
+  memberId?: string,
 ): Promise<number> {
+  const times = [shiftRequests.at, shiftRequests.startAt, shiftRequests.endAt, shifts.startAt];
   const [row] = await db
     .select({ count: count() })
     .from(shiftRequests)
     .leftJoin(shifts, matching(shifts, { companyId, id: shiftRequests.shiftId }))
     .where(
-      and(isOpenRequest(companyId), or(lt(shiftRequests.at, endAt), lt(shifts.startAt, endAt))),
+      and(
+        isOpenRequest(companyId),
+        memberId ? eq(shiftRequests.memberId, memberId) : undefined,
+        or(...times.map((time) => between(time, startAt, endAt - 1))),
+      ),
     );
   return row?.count ?? 0;
 }

@@ -67,6 +67,7 @@ export const getPresence: UseCase<'getPresence'> = async (
       shiftId: open.id,
       shiftRevision: open.revision,
       method: open.startMethod,
+      flagsToReview: open.needsReview ? open.flags : undefined,
       minutesLate: minutesLateOnShift(days, shifts, now),
       ping: ping ? { insideZone: ping.insideZone, at: toIso(ping.at) } : null,
     });

@@ -40,7 +40,7 @@ export async function lockDays(
   const outcomes = new Map([...stored, ...redone]);
 
   await markLockedNights(tx, company.id, outcomes);
-  await assertNothingInTheWay(tx, company, through, [...outcomes.values()]);
+  await assertNothingInTheWay(tx, company, through, [...outcomes.values()], now);
   for (const { nightEndsAt } of outcomes.values()) assertEnded(nightEndsAt ?? now, now);
 }
 

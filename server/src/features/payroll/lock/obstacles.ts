@@ -4,14 +4,16 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { count, eq, lt, or, type SQL } from 'drizzle-orm';
 import { matching, members, shifts, type CompanyRow, type Transaction } from '#db';
 import { Refusal } from '../../../refusal';
-import { countOpenRequestsBefore } from '../../clock/requests';
+import { countOpenRequests } from '../../clock/requests';
 import type { StoredOutcome } from '../figures';
+import { countRefusedPunches } from './count-refused-punches';
 
 export async function assertNothingInTheWay(
   tx: Transaction,
   company: CompanyRow,
   through: LocalDate,
   people: readonly StoredOutcome[],
+  now: Instant,
 ): Promise<void> {
   const endAt = wallClockOf(company.timeZone).startOf(addDays(through, 1));
   const open = await countShiftsToLock(tx, company.id, endAt, eq(shifts.isOpen, 1));
@@ -20,13 +22,16 @@ export async function assertNothingInTheWay(
     (end, { nightEndsAt }) => Math.max(end, nightEndsAt ?? end),
     endAt,
   );
-  const requests = await countOpenRequestsBefore(tx, company.id, lastNightEnd);
+  const span = { startAt: 0, endAt: lastNightEnd };
+  const requests = await countOpenRequests(tx, company.id, span);
+  const refusedPunches = await countRefusedPunches(tx, company, span, now);
   const missingRates = people.filter(({ lacksRate }) => lacksRate).length;
 
   const errors = [
     ...obstacle('open_shifts', 'Shifts still open', open),
     ...obstacle('unreviewed_shifts', 'Shifts to review', unreviewed),
     ...obstacle('open_requests', 'Requests to answer', requests),
+    ...obstacle('refused_punches', 'Refused punches to decide', refusedPunches),
     ...obstacle('missing_rates', 'People with overtime and no rate', missingRates),
   ];
   if (errors.length === 0) return;

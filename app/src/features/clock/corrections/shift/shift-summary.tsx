@@ -1,16 +1,14 @@
 import type { ShiftDetails } from '@attendance/contract';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useMinute } from '#runtime';
-import { Card, Column, Notice, Pill, Row, Text } from '#ui';
+import { Card, Column, Pill, Row, Text } from '#ui';
 import { useShiftStrings } from '../use-shift-strings';
-import { flagStrings } from './flag-strings';
+import { FlagNotices } from './flag-notices';
 import { shiftStrings } from './strings';
 
 export function ShiftSummary({ shift }: { shift: ShiftDetails }): ReactNode {
   const t = useStrings(shiftStrings);
-  const flagLabels = useStrings(flagStrings);
   const describe = useShiftStrings();
   const now = useMinute();
   const { state, flags, needsReview, locked, zoneName } = shift;
@@ -43,14 +41,7 @@ export function ShiftSummary({ shift }: { shift: ShiftDetails }): ReactNode {
           <Text variant="caption">{isVoided ? t.voidedNote : t.lockedNote}</Text>
         )}
       </Card>
-      {flags.map((flag) => (
-        <Notice
-          key={flag}
-          icon={Flag}
-          tone={needsReview ? 'attention' : 'neutral'}
-          {...flagLabels[flag]}
-        />
-      ))}
+      <FlagNotices flags={flags} tone={needsReview ? 'attention' : 'neutral'} />
     </>
   );
 }

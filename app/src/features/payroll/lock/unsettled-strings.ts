@@ -1,0 +1,28 @@
+import { plural, translated } from '#i18n';
+
+export const UNDECIDED = ['shiftsToReview', 'openRequests', 'refusedPunches'] as const;
+
+export const unsettledStrings = translated({
+  en: {
+    shiftsToReview: (count: number) =>
+      `${plural(count, 'shift has', 'shifts have')} not been reviewed`,
+    openRequests: (count: number) =>
+      `${plural(count, 'request has', 'requests have')} no answer yet`,
+    refusedPunches: (count: number) =>
+      `${plural(count, 'refused punch is', 'refused punches are')} still in Review`,
+    withoutRate: (count: number) =>
+      `${plural(count, 'person has', 'people have')} hours but no rate`,
+    andMore: (count: number) => `and ${count} more`,
+    staysUnpriced: 'Hours that are locked without a rate stay unpriced. Tap a name to set one.',
+  },
+  tr: {
+    shiftsToReview: (count: number) => `${count} vardiya henüz incelenmedi`,
+    openRequests: (count: number) => `${count} talep yanıt bekliyor`,
+    refusedPunches: (count: number) =>
+      `Kabul edilmeyen ${count} giriş veya çıkış inceleme bekliyor`,
+    withoutRate: (count: number) => `Çalışması olan ${count} kişinin ücreti girilmemiş`,
+    andMore: (count: number) => `ve ${count} kişi daha`,
+    staysUnpriced:
+      'Ücret girilmeden kilitlenen saatlerin tutarı boş kalır. Ücret girmek için bir ada dokunun.',
+  },
+});
