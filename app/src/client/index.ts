@@ -1,7 +1,7 @@
 export { cacheKeyOf, type Api, type InputArgs, type Writer } from './api';
 export { ApiError, failedWith, isAboutThePerson, isRefusal, type FailureCode } from './api-error';
 export { createClient, type Client } from './create-client';
-export { createStore } from './store';
+export { createStore, type Store } from './store';
 export { enqueue, stampNow } from './parts';
 export { knownDoubt, knownLooseEnds, readLooseEnd } from './doubts';
 export { knownShifts, openShiftOf, plannedDaysOf } from './known-shifts';

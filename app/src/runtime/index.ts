@@ -1,6 +1,7 @@
 export * from './app-context';
 export * from './changed-meanwhile';
 export * from './drafts';
+export * from './filters';
 export * from './form-screen';
 export * from './lazy-screen';
 export * from './loaded';

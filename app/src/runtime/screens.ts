@@ -2,6 +2,7 @@ import { scopeOf, type Access, type Role } from '@attendance/contract';
 import type { ComponentType } from 'react';
 import type { Translated } from '../i18n';
 import type { Glyph } from '../ui';
+import type { FilterName } from './filters';
 import { lazyScreen } from './lazy-screen';
 
 /** Each screen's name and what it is opened with. A feature adds its own in its `index.ts`. */
@@ -30,10 +31,14 @@ export interface ScreenDefinition {
   path: string;
   access: ScreenAccess;
   component: ComponentType;
-  /** For a screen that is a tab. */
+  /** For a screen that is a tab, or in the side bar. */
   tab?: { icon: Glyph; label: Translated<string>; useBadge?: () => number };
   /** Hides the side bar. */
   fullScreen?: boolean;
+  /** The filters that it takes from the screens before it, and hands on. */
+  keeps?: FilterName[];
+  /** Where Back leads from a link to it, if that is not a shorter part of its own path. */
+  parentPath?: string;
 }
 
 export interface AppFeature {
@@ -47,7 +52,7 @@ export function screenAt(
   path: string,
   access: ScreenAccess,
   load: () => Promise<{ default: ComponentType }>,
-  options?: Pick<ScreenDefinition, 'tab' | 'fullScreen'>,
+  options?: Pick<ScreenDefinition, 'tab' | 'fullScreen' | 'keeps' | 'parentPath'>,
 ): ScreenDefinition {
   return { path, access, component: lazyScreen(load), ...options };
 }

@@ -14,6 +14,8 @@ export interface Go {
   to: Open;
   /** Opens a screen in place of this one. */
   instead: Open;
+  /** Opens an entry of the tabs or the side bar, and closes whatever else is open. */
+  toSection(name: string): void;
   /** Opens a link path, such as a notification's. An unknown one does nothing. */
   toPath(path: string): void;
   back(): void;

@@ -1,23 +1,26 @@
-import {
-  CommonActions,
-  findFocusedRoute,
-  getStateFromPath,
-  StackActions,
-  type NavigationContainerRef,
-} from '@react-navigation/native';
+import { CommonActions, StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import type { Go } from '../runtime';
+import type { CarriedFilters } from './carry-filters';
 import type { Linking, RootParams } from './linking';
 import { HOME, type ScreenMap } from './screen-map';
 
+interface GoParts {
+  screens: ScreenMap;
+  linking: Linking;
+  filters: CarriedFilters;
+  /** Told of each step that a browser's Back should undo. */
+  onVisit: (name: string) => void;
+}
+
 export function createGo(
   navigator: NavigationContainerRef<RootParams>,
-  { home }: ScreenMap,
-  linking: Linking,
+  { screens: { home }, linking, filters, onVisit }: GoParts,
 ): Go {
   const isHome = (name: string | undefined): boolean => home.some((screen) => screen.name === name);
   const isAtHome = (): boolean => isHome(navigator.getCurrentRoute()?.name);
 
-  function to(name: string, params?: object): void {
+  function open(name: string, given?: object): void {
+    const params = filters.fill({ name, params: given });
     // From tab to tab the stack is left out, which saves drawing it twice.
     // `pop` returns to a screen that is open already, rather than piling up a second.
     const action =
@@ -27,16 +30,34 @@ export function createGo(
     navigator.dispatch(action);
   }
 
+  function to(name: string, params?: object): void {
+    onVisit(name);
+    open(name, params);
+  }
+
   return {
     to,
     instead(name: string, params?: object) {
-      if (isHome(name) || isAtHome()) to(name, params);
-      else navigator.dispatch(StackActions.popTo(name, params));
+      if (isHome(name) || isAtHome()) open(name, params);
+      else navigator.dispatch(StackActions.popTo(name, filters.fill({ name, params })));
+    },
+    toSection(name) {
+      const state = navigator.getRootState();
+      if (isHome(name) || !state) return to(name);
+      onVisit(name);
+      const section = state.routes.find((route) => route.name === name);
+      const routes = [
+        ...state.routes.slice(0, 1),
+        { ...section, name, params: filters.fill({ name }) },
+      ];
+      navigator.dispatch({
+        ...CommonActions.reset({ ...state, index: 1, routes }),
+        target: state.key,
+      });
     },
     toPath(path) {
-      const state = getStateFromPath(path, linking.config);
-      const route = state && findFocusedRoute(state);
-      if (route) to(route.name, route.params);
+      const screen = linking.screenAt(path);
+      if (screen) to(screen.name, screen.params);
     },
     back() {
       if (navigator.canGoBack()) navigator.goBack();

@@ -1,19 +1,14 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useMemo, useState, type ReactNode } from 'react';
-import { admits, GoContext, useDevice, type Audience } from '../runtime';
+import { memo, useMemo, type ReactNode } from 'react';
+import { admits, GoContext, type Audience } from '../runtime';
 import { useColors } from '../ui';
-import { createGo } from './create-go';
 import * as features from './features';
 import { HomeTabs } from './home-tabs';
-import { linkingFor, type RootParams } from './linking';
 import { ScreenBoundary } from './screen-boundary';
 import { HOME, screenMapFor, type ScreenMap } from './screen-map';
 import { BesideSideBar } from './side-bar';
+import { usePlaces } from './use-places';
 
 const Stack = createNativeStackNavigator();
 
@@ -24,14 +19,10 @@ export const Navigation = memo(function Navigation({
 }: {
   audience: Audience;
 }): ReactNode {
-  const { links } = useDevice();
   const { background } = useColors();
-  const navigator = useNavigationContainerRef<RootParams>();
-  const [isReady, setIsReady] = useState(false);
 
   const screens = useMemo(() => screenMapFor(audience), [audience]);
-  const linking = useMemo(() => linkingFor(screens, links), [screens, links]);
-  const go = useMemo(() => createGo(navigator, screens, linking), [navigator, screens, linking]);
+  const { go, isReady, container } = usePlaces(screens);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
@@ -40,13 +31,11 @@ export const Navigation = memo(function Navigation({
   return (
     <GoContext value={go}>
       <NavigationContainer
-        ref={navigator}
-        linking={linking}
+        {...container}
         theme={theme}
         documentTitle={{
           formatter: (options) => [options?.title, APP_NAME].filter(Boolean).join(' · '),
         }}
-        onReady={() => setIsReady(true)}
       >
         <ScreenStack screens={screens} />
       </NavigationContainer>

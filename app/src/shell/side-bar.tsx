@@ -1,9 +1,9 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useStrings } from '../i18n';
-import { useMembership } from '../runtime';
-import { Column, Row, Text, useColors, useIsWide } from '../ui';
-import type { ScreenMap } from './screen-map';
+import { useMembership, type ScreenName } from '../runtime';
+import { Column, Row, SideBarContext, Text, useColors, useIsWide } from '../ui';
+import { HOME, type NamedScreen, type ScreenMap } from './screen-map';
 import { strings } from './strings';
 import { TabLinks, type TabsProps } from './tab-link';
 
@@ -13,21 +13,48 @@ interface BesideSideBarProps {
   children: ReactNode;
 }
 
-/** On a desk the tabs stand at the side, and stay there while other screens open. */
-export function BesideSideBar({
-  screens: { home, stacked },
-  stack,
-  children,
-}: BesideSideBarProps): ReactNode {
-  const [homeRoute] = stack.routes;
-  const top = stacked.find(({ name }) => name === stack.routes[stack.index]?.name);
+/** No tabs on a phone, but listed for whoever may open them. Each has a `tab` for its icon and label. */
+const DESK_ONLY: string[] = ['Rota', 'Review'] satisfies ScreenName[];
+
+/** A tab that is not named here comes first. */
+const DESK_ORDER: string[] = [
+  'Live',
+  'Rota',
+  'Review',
+  'Team',
+  'Reports',
+  'Inbox',
+  'Messages',
+  'Setup',
+  'Settings',
+] satisfies ScreenName[];
+
+const NO_NAMES: string[] = [];
+
+const sectionsOf = ({ home, stacked }: ScreenMap): NamedScreen[] =>
+  [...home, ...stacked.filter(({ name }) => DESK_ONLY.includes(name))].sort(
+    (a, b) => DESK_ORDER.indexOf(a.name) - DESK_ORDER.indexOf(b.name),
+  );
+
+/** On a desk the sections stand at the side, and stay there while other screens open. */
+export function BesideSideBar({ screens, stack, children }: BesideSideBarProps): ReactNode {
+  const { home, stacked } = screens;
+  const sections = useMemo(() => sectionsOf(screens), [screens]);
+  const names = useMemo(() => sections.map(({ name }) => name), [sections]);
+  const trail = stack.routes.map((route) =>
+    route.name === HOME ? (getFocusedRouteNameFromRoute(route) ?? home[0]?.name) : route.name,
+  );
+  const top = stacked.find(({ name }) => name === trail.at(-1));
   const isShown = useIsWide() && home[0]?.tab && !top?.fullScreen;
+
   return (
     <Row gap={0} align="stretch" grow>
-      {isShown && homeRoute && (
-        <SideBar tabs={home} current={getFocusedRouteNameFromRoute(homeRoute) ?? home[0]?.name} />
+      {isShown && (
+        <SideBar tabs={sections} current={trail.findLast((name) => name && names.includes(name))} />
       )}
-      <Column grow>{children}</Column>
+      <Column grow>
+        <SideBarContext value={isShown ? names : NO_NAMES}>{children}</SideBarContext>
+      </Column>
     </Row>
   );
 }

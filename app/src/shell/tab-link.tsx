@@ -15,28 +15,28 @@ type TabPlace = 'bar' | 'side';
 
 export function TabLinks({ tabs, current, place }: TabsProps & { place: TabPlace }): ReactNode {
   const go = useGo();
-  const [tappedPath, setTappedPath] = useState<string>();
+  const [tapped, setTapped] = useState<string>();
 
   // Drawing a screen can take a slow phone several frames, so the tab lights up in one of its own.
   const open = useCallback(
-    async (path: string) => {
-      setTappedPath(path);
+    async (screen: string) => {
+      setTapped(screen);
       await nextPaint();
-      go.toPath(path);
-      setTappedPath(undefined);
+      go.toSection(screen);
+      setTapped(undefined);
     },
     [go],
   );
 
   return tabs.map(
-    ({ name, path, tab }) =>
+    ({ name, tab }) =>
       tab && (
         <TabLink
           key={name}
           {...tab}
-          path={path}
+          screen={name}
           onOpen={open}
-          isCurrent={tappedPath ? path === tappedPath : name === current}
+          isCurrent={name === (tapped ?? current)}
           place={place}
         />
       ),
@@ -44,8 +44,8 @@ export function TabLinks({ tabs, current, place }: TabsProps & { place: TabPlace
 }
 
 type TabLinkProps = NonNullable<ScreenDefinition['tab']> & {
-  path: string;
-  onOpen: (path: string) => unknown;
+  screen: string;
+  onOpen: (screen: string) => unknown;
   isCurrent: boolean;
   place: TabPlace;
 };
@@ -56,7 +56,7 @@ const TabLink = memo(function TabLink({
   icon,
   label,
   useBadge = useNoBadge,
-  path,
+  screen,
   onOpen,
   isCurrent,
   place,
@@ -73,7 +73,7 @@ const TabLink = memo(function TabLink({
       role="tab"
       aria-selected={isCurrent}
       aria-label={count > 0 ? t.withNew(name, count) : name}
-      onPress={() => onOpen(path)}
+      onPress={() => onOpen(screen)}
       style={[styles[place], isCurrent && !isInBar && { backgroundColor: colors.primarySoft }]}
     >
       <Icon glyph={icon} color={ink} size={isInBar ? 24 : 20} />

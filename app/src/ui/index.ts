@@ -12,6 +12,7 @@ export * from './layout';
 export * from './list-row';
 export * from './list-screen';
 export * from './notice';
+export { openSheets } from './open-sheets';
 export * from './pill';
 export * from './screen-frame';
 export * from './screen';

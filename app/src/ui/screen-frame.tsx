@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useEffect, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings, useStrings } from '../i18n';
@@ -10,6 +10,9 @@ import { Text } from './text';
 import { GUTTER, useIsWide } from './theme';
 
 const MAX_WIDTHS = { narrow: 480, reading: 720, full: 1200 };
+
+/** The names of the screens that the side bar lists, while there is one. They need no Back. */
+export const SideBarContext = createContext<readonly string[]>([]);
 
 export interface ScreenFrameProps {
   title: string;
@@ -45,10 +48,11 @@ export function ScreenFrame({
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { key } = useRoute();
+  const { key, name } = useRoute();
+  const isInSideBar = useContext(SideBarContext).includes(name);
   const siblings = navigation.getState();
   const isTab = siblings?.type === 'tab';
-  const hasBack = !isTab && siblings?.routes[0]?.key !== key;
+  const hasBack = !isTab && !isInSideBar && siblings?.routes[0]?.key !== key;
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 

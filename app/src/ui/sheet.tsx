@@ -6,6 +6,7 @@ import { commonStrings, useStrings } from '../i18n';
 import { IconButton } from './button';
 import { isJustAfterPress } from './double-tap';
 import { Column, Row } from './layout';
+import { useOpenSheet } from './open-sheets';
 import { OverlaySlot } from './over-sheets';
 import { Heading } from './text';
 import { GUTTER, useColors, useIsWide } from './theme';
@@ -34,6 +35,7 @@ export function Sheet({
   const colors = useColors();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  useOpenSheet(onClose);
 
   return (
     <Modal

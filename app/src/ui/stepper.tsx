@@ -13,9 +13,17 @@ interface StepperProps {
   previousLabel: string;
   nextLabel: string;
   onStep: (step: -1 | 1) => void;
+  /** Room for the longest value, so that the arrows stay under the thumb. */
+  valueWidth?: number;
 }
 
-export function Stepper({ value, previousLabel, nextLabel, onStep }: StepperProps): ReactNode {
+export function Stepper({
+  value,
+  previousLabel,
+  nextLabel,
+  onStep,
+  valueWidth,
+}: StepperProps): ReactNode {
   return (
     <Card
       gap={0}
@@ -24,7 +32,7 @@ export function Stepper({ value, previousLabel, nextLabel, onStep }: StepperProp
       style={{ flexDirection: 'row', padding: 0, borderRadius: RADIUS.control, maxWidth: '100%' }}
     >
       <IconButton label={previousLabel} icon={ChevronLeft} onPress={() => onStep(-1)} />
-      <Text variant="strong" align="center" aria-live="polite">
+      <Text variant="strong" align="center" aria-live="polite" style={{ minWidth: valueWidth }}>
         {value}
       </Text>
       <IconButton label={nextLabel} icon={ChevronRight} onPress={() => onStep(1)} />
@@ -43,6 +51,7 @@ export function MonthPicker({
   return (
     <Stepper
       value={useFormat().month(month)}
+      valueWidth={132}
       previousLabel={t.previousMonth}
       nextLabel={t.nextMonth}
       onStep={(step) => onChange(addMonths(month, step))}

@@ -51,7 +51,7 @@ export function TwelveHourField({ value, onChange, onBlur, ...field }: TextField
       }}
       trailing={
         <Touchable
-          aria-label={t.switchHalf(field.label, half ?? UNKNOWN_HALF)}
+          aria-label={t.switchHalf(field.label, half)}
           onPress={switchHalf}
           style={styles.switch}
         >

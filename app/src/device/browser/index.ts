@@ -2,6 +2,7 @@ import { version } from '../../../package.json';
 import type { Device } from '../ports';
 import { camera } from './camera';
 import { files } from './files';
+import { history } from './history';
 import { keepAwake } from './keep-awake';
 import { locale } from './locale';
 import { createLocationService } from './location';
@@ -15,6 +16,7 @@ export function createBrowserDevice(): Device {
     apiUrl: window.location.origin,
     appVersion: version,
     links: { prefixes: [], basePath: '/app' },
+    history,
     fetch: (url, request) => fetch(url, request),
     now: () => Date.now(),
     randomUuid: () => window.crypto.randomUUID(),

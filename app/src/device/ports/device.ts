@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Camera } from './camera';
 import type { Files } from './files';
+import type { PageHistory } from './history';
 import type { LocationService } from './location';
 import type { ZoneMapProps } from './map';
 import type { Notifications } from './notifications';
@@ -21,6 +22,8 @@ export interface Device {
   appVersion: string;
   /** What links to the app start with, and the path under which its screens live (`/app` or empty). */
   links: { prefixes: string[]; basePath: string };
+  /** Only in a browser. */
+  history?: PageHistory;
   fetch(url: string, request: RequestInit): Promise<Response>;
   now(): number;
   randomUuid(): string;

@@ -1,6 +1,7 @@
 export type * from './camera';
 export type * from './device';
 export type * from './files';
+export type * from './history';
 export type * from './location';
 export type * from './map';
 export type * from './notifications';

@@ -8,7 +8,9 @@ declare module '../../../runtime/screens' {
 
 export const kioskPinsFeature: AppFeature = {
   screens: {
-    KioskPins: screenAt('setup/pins', 'members.manage', () => import('./pins-screen')),
+    KioskPins: screenAt('setup/pins', 'members.manage', () => import('./pins-screen'), {
+      parentPath: 'setup/displays',
+    }),
   },
 };
 

@@ -11,6 +11,8 @@ declare module '../../../runtime/screens' {
 export const zonesFeature: AppFeature = {
   screens: {
     Zones: screenAt('setup/zones', 'company.manage', () => import('./zones-screen')),
-    Zone: screenAt('setup/zone/:zoneId?', 'company.manage', () => import('./zone-screen')),
+    Zone: screenAt('setup/zone/:zoneId?', 'company.manage', () => import('./zone-screen'), {
+      parentPath: 'setup/zones',
+    }),
   },
 };

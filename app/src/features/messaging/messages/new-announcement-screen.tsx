@@ -11,7 +11,7 @@ export default function NewAnnouncementScreen(): ReactNode {
     <MessageForm
       route="publishAnnouncement"
       labels={{ title: t.newAnnouncement, ...t.announcementForm }}
-      onSent={() => go.to('Inbox', { show: 'announcements' })}
+      onSent={() => go.instead('Inbox', { show: 'announcements' })}
     />
   );
 }

@@ -11,7 +11,7 @@ export default function ReportIssueScreen(): ReactNode {
     <MessageForm
       route="reportIssue"
       labels={{ title: t.reportIssue, ...t.issueForm }}
-      onSent={() => go.to('Messages', { show: 'issues' })}
+      onSent={() => go.instead('Messages', { show: 'issues' })}
     />
   );
 }

@@ -9,7 +9,9 @@ declare module '../../../runtime/screens' {
 
 export const pushesFeature: AppFeature = {
   screens: {
-    Notifications: screenAt('notifications', 'member', () => import('./notifications-screen')),
+    Notifications: screenAt('notifications', 'member', () => import('./notifications-screen'), {
+      parentPath: 'settings',
+    }),
   },
   Companion: PushCompanion,
 };

@@ -6,13 +6,14 @@ import { useStrings } from '#i18n';
 import { useGo, useQuery } from '#runtime';
 import { Notice } from '#ui';
 import { NoScheduleNotice } from '../../payroll/periods';
+import { useReviewCount } from '../../payroll/review';
 import { strings } from './strings';
 
 /** What a manager should see to, each leading to where it is done. */
 export function LiveNotices({ lacksSchedule }: { lacksSchedule: boolean }): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
-  const toReview = useQuery('getReviewCounts', undefined, { everyMs: MINUTE }).data?.total ?? 0;
+  const toReview = useReviewCount();
   const nearing =
     useQuery('getWeeklyForecast', undefined, { everyMs: 5 * MINUTE }).data?.items.length ?? 0;
   return (

@@ -1,4 +1,8 @@
+import Flag from 'lucide-react-native/icons/flag';
 import { screenAt, type AppFeature } from '#runtime';
+import { useReviewCount } from './use-review-count';
+
+export { useReviewCount };
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -9,7 +13,10 @@ declare module '../../../runtime/screens' {
 
 export const reviewFeature: AppFeature = {
   screens: {
-    Review: screenAt('review', 'shifts.review', () => import('./review-screen')),
+    Review: screenAt('review', 'shifts.review', () => import('./review-screen'), {
+      keeps: ['period'],
+      tab: { icon: Flag, label: { en: 'Review', tr: 'İnceleme' }, useBadge: useReviewCount },
+    }),
     ApproveRequest: screenAt(
       'review/requests/:requestId',
       'shifts.review',

@@ -12,8 +12,12 @@ declare module '../../../runtime/screens' {
 export const timesheetsFeature: AppFeature = {
   screens: {
     Month: screenAt('month', 'shifts.work', () => import('./own-timesheet-screen'), {
+      keeps: ['period'],
       tab: { icon: CalendarDays, label: { en: 'Month', tr: 'Ay' } },
     }),
-    Timesheet: screenAt('timesheet/:memberId', 'reports.read', () => import('./timesheet-screen')),
+    Timesheet: screenAt('timesheet/:memberId', 'reports.read', () => import('./timesheet-screen'), {
+      keeps: ['period'],
+      parentPath: 'reports',
+    }),
   },
 };

@@ -16,6 +16,7 @@ export const patternsFeature: AppFeature = {
       'setup/pattern/:patternId?',
       'hours.manage',
       () => import('./pattern-screen'),
+      { parentPath: 'setup/patterns' },
     ),
     AssignPattern: screenAt(
       'setup/patterns/:patternId/people',

@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
@@ -10,7 +11,10 @@ declare module '../../../runtime/screens' {
 
 export const rotaFeature: AppFeature = {
   screens: {
-    Rota: screenAt('rota', 'rota.read', () => import('./rota-screen')),
+    Rota: screenAt('rota', 'rota.read', () => import('./rota-screen'), {
+      keeps: ['week'],
+      tab: { icon: CalendarDays, label: { en: 'Rota', tr: 'Çizelge' } },
+    }),
     MySchedule: screenAt('my-schedule', 'shifts.work', () => import('./my-schedule-screen')),
   },
 };

@@ -12,11 +12,14 @@ declare module '../../../runtime/screens' {
 export const holidaysFeature: AppFeature = {
   screens: {
     Holidays: screenAt('setup/holidays', 'pay.manage', () => import('./holidays-screen')),
-    Holiday: screenAt('setup/holiday/:date?', 'pay.manage', () => import('./holiday-screen')),
+    Holiday: screenAt('setup/holiday/:date?', 'pay.manage', () => import('./holiday-screen'), {
+      parentPath: 'setup/holidays',
+    }),
     PublicHolidays: screenAt(
       'setup/public-holidays',
       'pay.manage',
       () => import('./public-holidays-screen'),
+      { parentPath: 'setup/holidays' },
     ),
   },
 };
