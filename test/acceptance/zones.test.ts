@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { metresBetween } from '@attendance/domain/zones';
+import { locationStart } from '../support/punches';
 import { DEPO, metresFromDepo, openWorkplace } from '../support/workplace';
 import { stageForFile } from './browser/stage-for-file';
 
@@ -58,7 +59,7 @@ it('takes typed coordinates when the map fails, and asks before losing text or a
 
   await app.tap('Depo');
   await app.tap('Delete zone');
-  await app.see('Delete Depo?');
+  await app.see('Delete Depo?', 'Nobody is on shift here, and no door display uses it.');
   await app.tap('Delete zone');
   await app.see('150 m radius');
   await app.dontSee('Depo');
@@ -87,5 +88,21 @@ it("replaces a cached zone in its form by a colleague's change, but never over t
   expect(await radius()).toBe('300');
 
   await app.tap('Delete zone');
-  await app.see('Nobody on shift');
+  await app.see('No zones yet');
+});
+
+it('says who and what depends on a zone before it is deleted', async () => {
+  const { manager, employee, zone } = await openWorkplace(stage.server);
+  await employee.call('startShift', locationStart());
+  await manager.call('addDisplay', { body: { name: 'Back door', zoneId: zone.id } });
+  const app = await stage.as(manager);
+  await app.page.route(MAP_STYLE, (route) => route.abort());
+  await app.open(`/setup/zone/${zone.id}`);
+  await app.tap('Delete zone');
+  await app.see(
+    'On shift here now: Ayşe',
+    'Door displays here: Back door',
+    'This is your only zone',
+  );
+  await app.expectAccessible();
 });

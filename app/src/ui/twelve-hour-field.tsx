@@ -5,8 +5,8 @@ import {
   withHalf,
   type HalfOfDay,
 } from '@attendance/domain/typed';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { commonStrings, useStrings } from '../i18n';
 import { Text } from './text';
 import { TextField, type TextFieldProps } from './text-field';
@@ -14,6 +14,7 @@ import { RADIUS, TOUCH_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
 
 const HALVES = ['AM', 'PM'] as const;
+const OTHER = { AM: 'PM', PM: 'AM' } as const;
 
 /** A number pad has no letters, so AM or PM is a switch. It is never guessed. */
 export function TwelveHourField({ value, onChange, onBlur, ...field }: TextFieldProps): ReactNode {
@@ -21,6 +22,7 @@ export function TwelveHourField({ value, onChange, onBlur, ...field }: TextField
   const colors = useColors();
   // The half is held from the first key, or "130" would turn to PM on its way through "13".
   const [typing, setTyping] = useState<{ text: string; half: HalfOfDay | undefined }>();
+  const aimedAt = useRef<HalfOfDay>('AM');
   const reading = readTime(value);
   const { digits, half } =
     'value' in reading
@@ -34,7 +36,7 @@ export function TwelveHourField({ value, onChange, onBlur, ...field }: TextField
   }
 
   function switchHalf(): void {
-    const other = half === 'AM' ? 'PM' : 'AM';
+    const other = half ? OTHER[half] : aimedAt.current;
     setTyping('value' in reading ? undefined : { text: digits, half: other });
     onChange(withHalf(digits, other));
   }
@@ -56,15 +58,20 @@ export function TwelveHourField({ value, onChange, onBlur, ...field }: TextField
           style={styles.switch}
         >
           {HALVES.map((each) => (
-            <Text
+            <View
               key={each}
-              variant="tiny"
-              align="center"
-              color={each === half ? 'onPrimary' : 'muted'}
-              style={[styles.half, each === half && { backgroundColor: colors.primary }]}
+              onPointerDown={() => (aimedAt.current = each)}
+              onTouchStart={() => (aimedAt.current = each)}
             >
-              {each}
-            </Text>
+              <Text
+                variant="tiny"
+                align="center"
+                color={each === half ? 'onPrimary' : 'muted'}
+                style={[styles.half, each === half && { backgroundColor: colors.primary }]}
+              >
+                {each}
+              </Text>
+            </View>
           ))}
         </Touchable>
       }
