@@ -140,5 +140,5 @@ it('asks before new PINs are left unprinted', async () => {
   await app.tap('Print slips');
   expect(await app.page.frameLocator('iframe').locator('p').last().textContent()).toBe(lastPin);
   await app.tap('Back');
-  await app.see('Nobody on shift');
+  await app.page.waitForURL('/app/setup/displays');
 });

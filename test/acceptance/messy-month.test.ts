@@ -144,7 +144,7 @@ it('takes a messy month through review, lock and export', async () => {
   await desk.tap('Save rate');
   await desk.see('Nothing needs a decision');
 
-  await desk.tap('Back');
+  await desk.tap('Open Reports');
   await desk.tap('Lock March');
   await desk.tap('Lock');
   await desk.see('Locked for payroll through 31 Mar 2026', lira(total));

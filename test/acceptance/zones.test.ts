@@ -93,7 +93,7 @@ it("replaces a cached zone in its form by a colleague's change, but never over t
 
 it('says who and what depends on a zone before it is deleted', async () => {
   const { manager, employee, zone } = await openWorkplace(stage.server);
-  await employee.call('startShift', locationStart());
+  await employee.call('startShift', locationStart(stage.server));
   await manager.call('addDisplay', { body: { name: 'Back door', zoneId: zone.id } });
   const app = await stage.as(manager);
   await app.page.route(MAP_STYLE, (route) => route.abort());

@@ -13,7 +13,8 @@ export function DoorClock({ door, now }: { door: Door; now: Instant }): ReactNod
   const format = useFormat();
   const { language } = useClient();
   const { width, height } = useWindowDimensions();
-  const size = Math.min(width / 6, height / 6, 132);
+  // "12:00 PM" must fit where "12:00" does.
+  const size = Math.min(width / 6, height / 6, 132) * (format.hourCycle === 'h12' ? 0.7 : 1);
 
   return (
     <Column gap={size / 6}>
