@@ -27,6 +27,8 @@ const fieldError = z.object({
   reason: z.string().optional(),
   /** The row of an uploaded file, as a spreadsheet numbers it. */
   row: z.int().optional(),
+  /** Whom that row is about. */
+  subject: z.string().optional(),
 });
 
 export const problemSchema = z.object({

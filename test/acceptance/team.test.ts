@@ -74,6 +74,46 @@ it("names a staff list's problems, previews the corrected one and imports it", a
   await app.see('1 added, 1 changed', '3 people', 'Gül');
 });
 
+it('maps columns, asks about a near match, dates the rates, and undoes mistaken records', async () => {
+  const { manager, employee } = await openWorkplace(stage.server);
+  const { id } = await manager.call('addMember', {
+    body: { displayName: 'Mira Vale', payrollId: '0003', hourlyRate: '100' },
+  });
+  const app = await stage.as(manager);
+  await app.open('/team/import');
+  const list = 'Who;Employee_Code;Wage rate\nMira Stone;3;120\nOya Er;4;90';
+  await app.giveFile('Choose a file', 'staff.csv', Buffer.from(list));
+  await app.tap('Match the columns');
+  await app.tap('Who: Leave out');
+  await app.tap('Name');
+  await app.tap('Use these columns');
+  await app.see('1 question to answer');
+  await app.expectAccessible();
+  await app.tap('Same person as Mira Vale');
+  await app.tap('Rates count from');
+  await app.type('First day', '2026-04-01');
+  await app.tap('Use this date');
+  await app.tap('Import 2 people');
+  await app.see('1 added, 1 changed');
+  expect((await manager.call('listRates', { params: { id } })).items[0]).toMatchObject({
+    from: '2026-04-01',
+    hourlyRate: '120.00',
+  });
+
+  for (const [name, action] of [
+    ['Oya Er', 'Delete this record'],
+    ['Ayşe', 'Detach the account'],
+  ]) {
+    await app.tap(name);
+    await app.tap(action);
+    await app.see('Cancel');
+    await app.tap(action);
+  }
+  await app.see('Merge with another record');
+  expect((await employee.call('getMe')).membership).toBeNull();
+  expect((await manager.call('listMembers')).items).toHaveLength(3);
+});
+
 it('lets someone take over a record with shifts once a manager confirms', async () => {
   const { manager } = await openWorkplace(stage.server);
   const email = newAddress();

@@ -139,6 +139,7 @@ export const WHO_MAY_CALL = {
   'DELETE /me/membership': 'member',
   'POST /members/import': 'manager',
   'POST /members/import/preview': 'manager',
+  'POST /members/import/columns': 'manager',
   'GET /members/import/template': 'manager',
   'GET /me': 'user',
   'PATCH /me': 'user',

@@ -69,6 +69,7 @@ it.each([
     (manager, { memberId: id }) =>
       manager.call('updateMember', { params: { id }, body: { displayName: 'Ayşe K.' } }),
   ],
+  ['imported', (manager) => manager.call('importMembers', { body: Buffer.from('Name\nAyşe K.') })],
 ])('keeps a name that a manager has %s, whatever the account is called', async (_, naming) => {
   const { manager, employee } = await openWorkplace(server);
   await employee.call('updateMe', { body: { displayName: 'Ayşe K.' } });

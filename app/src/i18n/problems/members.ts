@@ -18,7 +18,8 @@ export const memberProblems = translated({
       'The text is not UTF-8, so names would be garbled. In Excel, choose Save As and then "CSV UTF-8" or ".xlsx".',
     not_a_workbook:
       'This file can\'t be read. Save it as ".xlsx" with no password, or as "CSV UTF-8".',
-    no_header: 'No header was found. Put "Name" above the names, or start from the template.',
+    no_header:
+      'No column of names was found. Put "Name" above the names, or start from the template.',
     no_people: 'There is nobody under the header.',
     too_many_rows: `A file can hold ${IMPORT_LIMITS.people} rows. Split it.`,
     unpacks_too_large: 'This workbook is too large. Copy the staff list into a new one.',
@@ -31,6 +32,10 @@ export const memberProblems = translated({
     garbled_text: 'Some letters were lost when the file was saved. Type them again.',
     name_missing: 'The name is missing.',
     text_too_long: 'A name can have 80 characters, and a payroll id 64.',
+    rate_not_hourly: 'This rate is not for an hour. Give an hourly rate, or leave the rate empty.',
+    pay_unit_unknown:
+      'It is not clear what this rate is for. Write "Hour" as its unit, or leave the rate empty.',
+    near_match: 'A row looks like someone in the team. Choose the file again, and say who it is.',
     listed_twice: 'Another row is about the same person.',
     ambiguous_name:
       'Several people have this name. Give each a payroll id or an e-mail address, here and in Team.',
@@ -52,7 +57,7 @@ export const memberProblems = translated({
     not_utf8:
       'Metin UTF-8 olmadığı için adlar bozulurdu. Excel\'de Farklı Kaydet\'ten "CSV UTF-8" veya ".xlsx" seçin.',
     not_a_workbook: 'Dosya okunamıyor. Parolasız ".xlsx" veya "CSV UTF-8" olarak kaydedin.',
-    no_header: 'Başlık satırı bulunamadı. Adların üstüne "Ad Soyad" yazın veya şablonu kullanın.',
+    no_header: 'Adların sütunu bulunamadı. Adların üstüne "Ad Soyad" yazın veya şablonu kullanın.',
     no_people: 'Başlığın altında kimse yok.',
     too_many_rows: `Bir dosyada en çok ${IMPORT_LIMITS.people} satır olabilir. Dosyayı bölün.`,
     unpacks_too_large: 'Çalışma kitabı çok büyük. Personel listesini yeni bir dosyaya kopyalayın.',
@@ -64,6 +69,10 @@ export const memberProblems = translated({
     garbled_text: 'Dosya kaydedilirken bazı harfler bozulmuş. Yeniden yazın.',
     name_missing: 'Ad yazılmamış.',
     text_too_long: 'Ad en çok 80, sicil no en çok 64 karakter olabilir.',
+    rate_not_hourly: 'Bu ücret saatlik değil. Saatlik ücreti yazın veya ücreti boş bırakın.',
+    pay_unit_unknown:
+      'Ücretin birimi anlaşılmıyor. Birim olarak "Saat" yazın veya ücreti boş bırakın.',
+    near_match: 'Bir satır ekipteki birine benziyor. Dosyayı yeniden seçip kim olduğunu belirtin.',
     listed_twice: 'Aynı kişi başka bir satırda da var.',
     ambiguous_name:
       'Bu adda birden fazla kişi var. Her birine burada ve Ekip bölümünde sicil no veya e-posta yazın.',

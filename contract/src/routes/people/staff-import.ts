@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { field } from '../../fields';
+import { listOf } from '../../lists';
+import { MEMBER_STATUSES } from '../../membership';
 import { defineRoutes } from '../../route';
 import { XLSX } from '../payroll/exports';
 
@@ -8,6 +10,59 @@ export const IMPORT_LIMITS = { people: 20_000, megabytes: 5, unpackedMegabytes: 
 /** What a staff list can say about a person. */
 export const STAFF_DETAILS = ['displayName', 'email', 'hourlyRate', 'payrollId'] as const;
 export type StaffDetail = (typeof STAFF_DETAILS)[number];
+
+/** What a column of the list can hold. */
+export const STAFF_COLUMNS = [
+  ...STAFF_DETAILS,
+  'firstName',
+  'surname',
+  'payUnit',
+  'payFrequency',
+  'ignored',
+] as const;
+export type StaffColumn = (typeof STAFF_COLUMNS)[number];
+
+/** Whether several columns can hold it. */
+export function mayRepeat(column: StaffColumn): boolean {
+  return column === 'payUnit' || column === 'payFrequency' || column === 'ignored';
+}
+
+/** The answer that a row is about none of its near matches. */
+export const SOMEONE_ELSE = 'new';
+
+/** Such as "2:a,5:b". */
+const numbered = (value: string, example: string): z.ZodString =>
+  z.string().regex(new RegExp(`^(\\d{1,7}:(${value})(,|$))*$`), `Write it as ${example}`);
+
+const importChoices = z
+  .object({
+    /** What columns hold, whatever their titles say. The first is 1. */
+    columns: numbered(STAFF_COLUMNS.join('|'), '1:displayName,4:ignored'),
+    /** For rows with a near match: the member whom each is about, or `new`. */
+    answers: numbered('[\\w-]{1,64}', '2:MEMBER_ID,5:new'),
+    /** For the other such rows. `same` answers only where there is one member that it could mean. */
+    answerAll: z.enum(['same', SOMEONE_ELSE]),
+    /** The first day of the rates that change. */
+    ratesFrom: field.date,
+  })
+  .partial();
+
+export type ImportChoices = z.output<typeof importChoices>;
+
+const identity = z.object({
+  displayName: z.string(),
+  email: z.string().nullable(),
+  payrollId: z.string().nullable(),
+});
+
+const importQuestion = identity.extend({
+  row: z.int(),
+  nearMatches: z.array(identity.extend({ id: field.id, status: z.enum(MEMBER_STATUSES) })),
+  /** Until it has one, the row is in no count and the import is refused. */
+  answer: z.string().nullable(),
+});
+
+export type ImportQuestion = z.output<typeof importQuestion>;
 
 const importedRow = z.object({
   /** As a spreadsheet numbers it. */
@@ -34,18 +89,39 @@ export const staffImportRoutes = defineRoutes({
     path: '/members/import',
     summary: 'Add or update everyone in a CSV, TSV or XLSX staff list, or nobody if a row is bad',
     access: 'members.manage',
+    query: importChoices,
     upload,
     reply: counts,
-    refusals: ['too_many_members'],
+    refusals: ['too_many_members', 'period_locked'],
   },
   previewImport: {
     method: 'POST',
     path: '/members/import/preview',
     summary: 'What importing a staff list would do',
     access: 'members.manage',
+    query: importChoices,
     upload,
-    reply: counts.extend({ ignoredColumns: z.array(z.string()), rows: z.array(importedRow) }),
-    refusals: ['too_many_members'],
+    reply: counts.extend({
+      ignoredColumns: z.array(z.string()),
+      rows: z.array(importedRow),
+      questions: z.array(importQuestion),
+    }),
+    refusals: ['too_many_members', 'period_locked'],
+  },
+  listImportColumns: {
+    method: 'POST',
+    path: '/members/import/columns',
+    summary: "A staff list's columns, each with what it is taken to hold and its first value",
+    access: 'members.manage',
+    upload,
+    reply: listOf(
+      z.object({
+        number: z.int(),
+        title: z.string(),
+        holds: z.enum(STAFF_COLUMNS),
+        example: z.string(),
+      }),
+    ),
   },
   getImportTemplate: {
     method: 'GET',

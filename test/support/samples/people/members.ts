@@ -31,6 +31,7 @@ export default {
   },
   importMembers: staffList,
   previewImport: staffList,
+  listImportColumns: staffList,
   acceptOffer: offerToEmployee,
   declineOffer: offerToEmployee,
 };

@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   Column,
+  ListCard,
   ListRow,
   NothingFound,
   Notice,
@@ -19,8 +20,12 @@ import {
   useToast,
   type ButtonProps,
 } from '#ui';
+import { choiceStrings } from './choice-strings';
+import { ColumnsRow } from './columns-row';
+import { ImportQuestions } from './import-questions';
+import { RatesDateRow } from './rates-date-row';
 import { strings } from './strings';
-import type { StaffFile } from './use-staff-file';
+import { requestFor, type Revise, type StaffFile } from './use-staff-file';
 
 /** Changes to people already there come first, since they most need a look. */
 const OUTCOMES = ['updated', 'added', 'unchanged'] as const;
@@ -30,10 +35,11 @@ const SHARES = { displayName: 2, email: 2.4, hourlyRate: 1.6, payrollId: 1 };
 interface ImportPreviewProps {
   file: StaffFile & { kind: 'good' };
   choosing: ButtonProps;
+  revise: Revise;
 }
 
-export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode {
-  const t = useStrings(strings);
+export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): ReactNode {
+  const t = { ...useStrings(strings), ...useStrings(choiceStrings) };
   const format = useFormat();
   const { api } = useClient();
   const go = useGo();
@@ -47,7 +53,7 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
   }, [preview, search.sought]);
 
   const apply = useAction(async () => {
-    const { added, updated } = await api.call('importMembers', { body: file.bytes });
+    const { added, updated } = await api.call('importMembers', requestFor(file));
     toast(t.done(added, updated));
     go.to('Team');
   });
@@ -63,11 +69,18 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
   );
 
   const count = preview.added + preview.updated;
+  const unanswered = preview.questions.filter(({ answer }) => answer === null).length;
   const buttons = (
     <>
       <Button {...choosing} look="soft" compact />
-      {count > 0 && (
-        <Button label={t.apply(count)} compact={isWide} busy={apply.busy} onPress={apply.run} />
+      {count + unanswered > 0 && (
+        <Button
+          label={unanswered > 0 ? t.unanswered(unanswered) : t.apply(count)}
+          disabled={unanswered > 0}
+          compact={isWide}
+          busy={apply.busy || file.isStale}
+          onPress={apply.run}
+        />
       )}
     </>
   );
@@ -90,14 +103,20 @@ export function ImportPreview({ file, choosing }: ImportPreviewProps): ReactNode
               ))}
             </Row>
           </Card>
-          {count === 0 && <Notice tone="primary" title={t.nothingNew} />}
-          {preview.ignoredColumns.length > 0 && (
-            <Notice title={t.ignored(preview.ignoredColumns.join(', '))} />
+          {count + unanswered === 0 && <Notice tone="primary" title={t.nothingNew} />}
+          <ListCard>
+            <ColumnsRow file={file} revise={revise} />
+            {preview.rows.some(({ hourlyRate }) => hourlyRate) && (
+              <RatesDateRow file={file} revise={revise} />
+            )}
+          </ListCard>
+          {preview.questions.length > 0 && (
+            <ImportQuestions questions={preview.questions} revise={revise} />
           )}
           {search.field}
         </>
       }
-      empty={<NothingFound />}
+      empty={preview.rows.length > 0 ? <NothingFound /> : undefined}
       items={rows}
       keyOf={({ row }) => String(row)}
       columns={[

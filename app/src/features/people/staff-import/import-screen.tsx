@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { describeReason, useFormat, useStrings } from '#i18n';
 import { useAction, useClient, useDevice } from '#runtime';
 import { Button, EmptyState, Heading, ListCard, ListRow, ListScreen, Notice, Screen } from '#ui';
+import { ColumnsRow } from './columns-row';
 import { ImportPreview } from './import-preview';
 import { strings } from './strings';
 import { useStaffFile } from './use-staff-file';
@@ -15,7 +16,7 @@ export default function ImportScreen(): ReactNode {
   const { language } = useFormat();
   const { api } = useClient();
   const { files } = useDevice();
-  const [file, choose] = useStaffFile();
+  const [file, choose, revise] = useStaffFile();
   const template = useAction(async () =>
     files.share(await api.call('getImportTemplate', { query: { language } })),
   );
@@ -26,20 +27,32 @@ export default function ImportScreen(): ReactNode {
     onPress: choose.run,
   };
 
-  if (file?.kind === 'good') return <ImportPreview file={file} choosing={choosing} />;
+  if (file?.kind === 'good')
+    return <ImportPreview file={file} choosing={choosing} revise={revise} />;
 
+  const columns = file && file.columns.length > 0 && (
+    <ListCard>
+      <ColumnsRow file={file} revise={revise} />
+    </ListCard>
+  );
   const frame = { title: t.title, eyebrow: file?.name, footer: <Button {...choosing} /> };
   if (file?.kind === 'bad_rows') {
     return (
       <ListScreen
         {...frame}
         above={
-          <Notice tone="error" title={t.problems(file.problems.length)} body={t.problemsHint} />
+          <>
+            <Notice tone="error" title={t.problems(file.problems.length)} body={t.problemsHint} />
+            {columns}
+          </>
         }
         items={[...file.problems.entries()]}
         keyOf={([index]) => String(index)}
-        renderItem={([, { row = 0, field, reason }]) => (
-          <ListRow title={t.place(row, field)} subtitle={describeReason(language, reason)} />
+        renderItem={([, { row = 0, field, reason, subject }]) => (
+          <ListRow
+            title={[t.place(row, field), subject].filter(Boolean).join(' · ')}
+            subtitle={describeReason(language, reason)}
+          />
         )}
       />
     );
@@ -48,6 +61,7 @@ export default function ImportScreen(): ReactNode {
   return (
     <Screen {...frame}>
       {file && <Notice tone="error" title={file.why} />}
+      {columns}
       <EmptyState
         icon={FileSpreadsheet}
         title={t.intro}

@@ -18,7 +18,7 @@ export const strings = translated({
     detailHints: {
       displayName: 'The only one that is needed',
       email: 'Lets them join without an invite code',
-      hourlyRate: 'A changed rate counts from today',
+      hourlyRate: 'A changed rate counts from today, or from a day that you choose',
       payrollId: 'Tells namesakes apart, and goes into payroll files',
     },
     choose: 'Choose a file',
@@ -26,11 +26,10 @@ export const strings = translated({
     tooLarge: `A file can be ${IMPORT_LIMITS.megabytes} MB at most.`,
     problems: (count: number) => `${plural(count, 'problem', 'problems')} to fix`,
     problemsHint:
-      'Nothing was imported. LocationFix these in the file, save it, and choose it again.',
+      'Nothing was imported. Fix these in the file and choose it again, or match the columns by hand.',
     place: (row: number, column: string) => `Row ${row} · ${column}`,
     outcomes: { added: 'New', updated: 'Changed', unchanged: 'Same' },
     staysRemoved: 'Stays removed',
-    ignored: (columns: string) => `Columns left out: ${columns}`,
     apply: (count: number) => `Import ${plural(count, 'person', 'people')}`,
     nothingNew: 'The team already matches this file.',
     done: (added: number, updated: number) => `${added} added, ${updated} changed`,
@@ -51,7 +50,7 @@ export const strings = translated({
     detailHints: {
       displayName: 'Zorunlu olan tek sütun',
       email: 'Davet kodu olmadan katılmalarını sağlar',
-      hourlyRate: 'Değişen ücret bugünden itibaren geçerli olur',
+      hourlyRate: 'Değişen ücret bugünden veya seçeceğiniz günden itibaren geçerli olur',
       payrollId: 'Adaşları ayırır, bordro dosyalarında yer alır',
     },
     choose: 'Dosya seç',
@@ -59,11 +58,10 @@ export const strings = translated({
     tooLarge: `Dosya en çok ${IMPORT_LIMITS.megabytes} MB olabilir.`,
     problems: (count: number) => `Düzeltilmesi gereken ${count} sorun var`,
     problemsHint:
-      'Hiçbir şey aktarılmadı. Bunları dosyada düzeltip kaydedin, sonra dosyayı yeniden seçin.',
+      'Hiçbir şey aktarılmadı. Bunları dosyada düzeltip dosyayı yeniden seçin veya sütunları elle eşleştirin.',
     place: (row: number, column: string) => `${row}. satır · ${column}`,
     outcomes: { added: 'Yeni', updated: 'Değişen', unchanged: 'Aynı' },
     staysRemoved: 'Çıkarılmış kalır',
-    ignored: (columns: string) => `Aktarılmayan sütunlar: ${columns}`,
     apply: (count: number) => `${count} kişiyi aktar`,
     nothingNew: 'Ekip zaten bu dosyayla aynı.',
     done: (added: number, updated: number) => `${added} kişi eklendi, ${updated} kişi güncellendi`,

@@ -1,19 +1,18 @@
-import { STAFF_DETAILS, type ImportedRow, type Reply } from '@attendance/contract';
+import type { ImportQuestion, Reply } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
-import type { Queryable } from '#db';
+import { readCompany, type Queryable } from '#db';
+import { assertUnlocked } from '../../company/profile';
 import { ratesOn } from '../../terms/rates';
-import { assertRoomFor, readMembers, type MemberDetails } from '../members';
-import { isSamePayrollId, matchPeople } from './match-people';
-import type { ListedPerson } from './read-person';
-import type { StaffList } from './read-staff-list';
-
-export interface PlannedRow extends ImportedRow {
-  member?: MemberDetails;
-}
+import { assertRoomFor, readMembers } from '../members';
+import { askQuestions } from './matching/ask-questions';
+import { matchPeople } from './matching/match-people';
+import { planUpdate, withoutDetailsOf, type PlannedRow } from './plan-update';
+import type { StaffList } from './reading/read-staff-list';
 
 export interface ImportPlan {
   rows: PlannedRow[];
   counts: Reply<'importMembers'>;
+  questions: ImportQuestion[];
 }
 
 /** What each row of a list would do, or a refusal that names every problem. */
@@ -23,50 +22,37 @@ export async function planImport(
   list: StaffList,
   today: LocalDate,
 ): Promise<ImportPlan> {
-  const matches = await matchPeople(list, await readMembers(db, companyId));
+  const everyone = await readMembers(db, companyId);
+  const matches = await matchPeople(list, everyone);
   list.problems.assertNone();
+  const questions = await askQuestions(list, everyone, matches);
 
-  const rates = await ratesOn(db, companyId, today);
-  const plan: ImportPlan = { rows: [], counts: { added: 0, updated: 0, unchanged: 0 } };
+  const { ratesFrom } = list.choices;
+  if (ratesFrom) assertUnlocked(await readCompany(db, companyId), ratesFrom);
+  const rates = await ratesOn(db, companyId, ratesFrom ?? today);
+  const rows: PlannedRow[] = [];
+  const counts = { added: 0, updated: 0, unchanged: 0 };
   for await (const person of list.people) {
-    const member = matches.get(person);
+    const question = questions.get(person);
+    if (question?.answer === null) continue;
+    const [match, chosen] = [matches.get(person), question?.chosen];
+    const member = chosen ?? match;
+    const details = chosen ? withoutDetailsOf(match, person) : person;
     const row: PlannedRow = member
-      ? planUpdate(person, member, rates.get(member.id) ?? null)
+      ? planUpdate(details, member, rates.get(member.id) ?? null, member === chosen)
       : { ...person, outcome: 'added', before: {}, staysRemoved: false };
-    plan.rows.push(row);
-    plan.counts[row.outcome]++;
+    rows.push(row);
+    counts[row.outcome]++;
   }
-  await assertRoomFor(db, companyId, plan.counts.added);
-  return plan;
+  await assertRoomFor(db, companyId, counts.added);
+  return { rows, counts, questions: [...questions.values()] };
 }
 
-/** An empty cell changes nothing, and neither does a list change the address of an account. */
-function planUpdate(
-  person: ListedPerson,
-  member: MemberDetails,
-  hourlyRate: string | null,
-): PlannedRow {
-  const { displayName, payrollId } = member;
-  const now = { displayName, payrollId, hourlyRate, email: member.accountEmail ?? member.email };
-  const next = {
-    displayName: person.payrollId || person.email ? person.displayName : displayName,
-    email: member.accountEmail ?? person.email ?? member.email,
-    hourlyRate: person.hourlyRate ?? hourlyRate,
-    payrollId: payrollIdAfter(payrollId, person.payrollId),
-  };
-  const changed = STAFF_DETAILS.filter((detail) => next[detail] !== now[detail]);
-  return {
-    ...next,
-    member,
-    row: person.row,
-    outcome: changed.length > 0 ? 'updated' : 'unchanged',
-    before: Object.fromEntries(changed.map((detail) => [detail, now[detail]])),
-    staysRemoved: member.status === 'removed',
-  };
-}
-
-/** Of two spellings of one id, the one that still has its zeros. */
-function payrollIdAfter(stored: string | null, listed: string | null): string | null {
-  if (!stored || !listed) return stored ?? listed;
-  return isSamePayrollId(stored, listed) && stored.length >= listed.length ? stored : listed;
+export function assertAnswered({ problems }: StaffList, questions: ImportQuestion[]): void {
+  for (const { row, displayName, nearMatches, answer } of questions) {
+    if (answer !== null) continue;
+    const names = nearMatches.map((member) => member.displayName).join(' or ');
+    problems.add(row, 'displayName', 'near_match', `${displayName} may be the member ${names}`);
+  }
+  problems.assertNone();
 }

@@ -2,11 +2,14 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { planImport } from './plan-import';
-import { readStaffList } from './read-staff-list';
+import { readStaffList } from './reading/read-staff-list';
 
-export const previewImport: UseCase<'previewImport'> = async ({ db, clock }, { caller, body }) => {
-  const list = await readStaffList(body);
+export const previewImport: UseCase<'previewImport'> = async (
+  { db, clock },
+  { caller, body, query },
+) => {
+  const list = await readStaffList(body, query);
   const { id, timeZone } = await readCompany(db, caller.companyId);
-  const { counts, rows } = await planImport(db, id, list, wallClockOf(timeZone).dateAt(clock()));
-  return { ...counts, ignoredColumns: list.ignoredColumns, rows };
+  const { counts, ...plan } = await planImport(db, id, list, wallClockOf(timeZone).dateAt(clock()));
+  return { ...counts, ignoredColumns: list.ignoredColumns, ...plan };
 };

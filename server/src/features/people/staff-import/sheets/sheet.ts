@@ -24,7 +24,7 @@ export const MAX_COLUMNS = 256;
 const FILE_PROBLEMS = {
   not_utf8: 'The text is not UTF-8. In Excel, choose Save As and then "CSV UTF-8" or ".xlsx".',
   not_a_workbook: 'This file cannot be read. Save it as .xlsx with no password, or as "CSV UTF-8".',
-  no_header: 'No header was found. Put "Name" or "Ad Soyad" above the names.',
+  no_header: 'No column of names was found. Put "Name" or "Ad Soyad" above the names.',
   no_people: 'There is nobody under the header.',
   too_many_rows: `A file holds at most ${IMPORT_LIMITS.people} rows. Split it.`,
   unpacks_too_large: `A workbook unpacks to at most ${IMPORT_LIMITS.unpackedMegabytes} MB.`,
@@ -46,6 +46,11 @@ export function textOf(cell: Cell = ''): string {
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Empty, or what people type to say so. */
+export function saysNothing(cell: Cell | undefined): boolean {
+  return /^([-–—]*|n\/a|none|yok)$/i.test(textOf(cell));
 }
 
 export function isFilled(cell: Cell | undefined): boolean {

@@ -1,14 +1,13 @@
 import { foldText } from '@attendance/domain/typed';
-import type { MemberDetails } from '../members';
-import type { ListedPerson } from './read-person';
-import type { StaffList } from './read-staff-list';
+import type { MemberDetails } from '../../members';
+import type { ListedPerson } from '../reading/read-person';
+import type { StaffList } from '../reading/read-staff-list';
+import { addressesOf, inAnyCase, isSamePayrollId } from './spellings';
 
-type Matches = Map<ListedPerson, MemberDetails>;
+export type Matches = Map<ListedPerson, MemberDetails>;
 
 /** Past this many pairs of namesakes, a name is not worth matching by. */
 const MAX_NAMESAKE_PAIRS = 10_000;
-
-const inAnyCase = (name: string): string => name.replace(/[İIı]/g, 'i').toLowerCase();
 
 /** Which member each row is about: by payroll id, else by address, else by a name that leaves no doubt. */
 export async function matchPeople(
@@ -104,15 +103,6 @@ function couldBe({ payrollId, email }: ListedPerson, member: MemberDetails): boo
     (!payrollId || !member.payrollId || isSamePayrollId(payrollId, member.payrollId)) &&
     (!email || addresses.length === 0 || addresses.includes(email))
   );
-}
-
-/** Opening a CSV file in a spreadsheet and saving it again turns "007" into "7". */
-export function isSamePayrollId(one: string, other: string): boolean {
-  return inAnyCase(one).replace(/^0+/, '') === inAnyCase(other).replace(/^0+/, '');
-}
-
-function addressesOf({ email, accountEmail }: MemberDetails): string[] {
-  return [email, accountEmail].filter((address) => address !== null);
 }
 
 async function groupByName<Named extends { displayName: string }>(

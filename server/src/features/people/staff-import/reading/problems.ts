@@ -1,5 +1,5 @@
 import type { FieldError, StaffDetail } from '@attendance/contract';
-import { Refusal } from '../../../refusal';
+import { Refusal } from '../../../../refusal';
 import { nameColumnOf, type Header } from './find-header';
 
 const MESSAGES = {
@@ -16,6 +16,9 @@ const MESSAGES = {
   not_a_number: 'Not a rate. Write one such as 12.50.',
   ambiguous_number: 'The mark could mean thousands or decimals. Write 1250, or 1.25 or 1.2500.',
   rate_format: 'A rate is not negative, and has at most 10 digits and 4 decimal places.',
+  rate_not_hourly: 'This rate is not for an hour. Give an hourly rate, or leave the rate empty.',
+  pay_unit_unknown: 'It is not clear what this rate is for. Write "Hour", or leave the rate empty.',
+  near_match: 'Say in the preview, or with "answers", whether this is the same person.',
   listed_twice: 'An earlier row is about the same person.',
   taken: 'Another member has it.',
   ambiguous_name: 'Several people have this name. Give each a payroll id or an e-mail address.',
@@ -31,9 +34,10 @@ export class Problems {
 
   constructor(private readonly header: Header) {}
 
-  add(row: number, column: StaffDetail | number, reason: Reason): void {
+  add(row: number, column: StaffDetail | number, reason: Reason, subject?: string): void {
     const field = this.header.titles[this.indexOf(column)] ?? '';
-    this.errors.push({ row, field, reason, message: MESSAGES[reason] });
+    const message = subject ? `${subject}: ${MESSAGES[reason]}` : MESSAGES[reason];
+    this.errors.push({ row, field, reason, message, subject });
   }
 
   assertNone(): void {

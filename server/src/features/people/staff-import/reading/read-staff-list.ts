@@ -1,0 +1,49 @@
+import { mayRepeat, type ImportChoices, type StaffColumn } from '@attendance/contract';
+import { paced } from '../../../../pacing/paced';
+import { readNumbered } from '../numbered-choices';
+import { isFilled, refuseFile } from '../sheets/sheet';
+import { nameColumnOf, type Header } from './find-header';
+import { Problems } from './problems';
+import { readPerson, type ListedPerson } from './read-person';
+import { readTable } from './read-table';
+
+export interface StaffList {
+  people: AsyncIterable<ListedPerson>;
+  ignoredColumns: string[];
+  problems: Problems;
+  choices: ImportChoices;
+}
+
+export async function readStaffList(file: Uint8Array, choices: ImportChoices): Promise<StaffList> {
+  const table = await readTable(file);
+  const header = withChosenColumns(table.header, readNumbered(choices.columns));
+  if (nameColumnOf(header) < 0) throw refuseFile('no_header');
+  if (table.rows.length === 0) throw refuseFile('no_people');
+
+  const { titles, columns } = header;
+  const problems = new Problems(header);
+  columns.forEach((column, index) => {
+    if (!mayRepeat(column) && columns.indexOf(column) < index)
+      problems.add(header.row, index, 'column_twice');
+  });
+
+  const people: ListedPerson[] = [];
+  for await (const row of paced(table.rows)) {
+    if (row.isBroken) problems.add(row.number, 'displayName', 'unclosed_quote');
+    else if (table.isDelimited && row.cells.slice(titles.length).some(isFilled))
+      problems.add(row.number, titles.length - 1, 'extra_cells');
+    else people.push(readPerson(row, header, problems));
+  }
+
+  const ignoredColumns = titles.filter((title, index) => title && columns[index] === 'ignored');
+  return { people: paced(people), ignoredColumns, problems, choices };
+}
+
+/** A column that is chosen for a detail takes it from the one that was guessed. */
+function withChosenColumns(header: Header, chosen: Map<number, StaffColumn>): Header {
+  const taken = [...chosen.values()].filter((column) => !mayRepeat(column));
+  const columns = header.columns.map(
+    (guess, index) => chosen.get(index + 1) ?? (taken.includes(guess) ? 'ignored' : guess),
+  );
+  return { ...header, columns };
+}

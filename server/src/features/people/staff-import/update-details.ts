@@ -1,0 +1,28 @@
+import { insertAll, members, type Transaction } from '#db';
+import type { PlannedRow } from './plan-update';
+
+/** A changed member cannot punch until the commit, so this goes last, and in one go. */
+export function updateDetails(
+  tx: Transaction,
+  companyId: string,
+  rows: PlannedRow[],
+): Promise<void> {
+  const changed = rows.flatMap(({ member, before, displayName, newAddress, payrollId }) => {
+    const isSame = !newAddress && Object.keys(before).every((detail) => detail === 'hourlyRate');
+    if (!member || (isSame && member.isNamedByManager)) return [];
+    // The row exists, so `joinedAt` only completes the statement.
+    return {
+      ...member,
+      ...(newAddress && { email: newAddress, claimedAt: null }),
+      companyId,
+      displayName,
+      payrollId,
+      isNamedByManager: true,
+      joinedAt: 0,
+      revision: member.revision + 1,
+    };
+  });
+  const { displayName, isNamedByManager, email, payrollId, claimedAt, revision } = members;
+  const columns = [displayName, isNamedByManager, email, payrollId, claimedAt, revision];
+  return insertAll(tx, members, changed, columns);
+}
