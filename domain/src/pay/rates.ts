@@ -8,8 +8,13 @@ import {
 } from '../calendar';
 import type { Amount } from '../money';
 
+/** A wage: an hourly rate, or a monthly salary with the hours that it is for. */
 export interface Rate extends Dated {
-  hourlyRate: Amount;
+  hourlyRate?: Amount | null;
+  monthlySalary?: Amount | null;
+  monthlyHours?: string | null;
+  /** No rule takes a minute, and no meal is owed. */
+  exempt?: boolean;
 }
 
 export type NewRate = Omit<Rate, 'from'> & TermDates;

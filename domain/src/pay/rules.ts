@@ -1,4 +1,5 @@
-import { EARLIEST_DATE, inForceOn, type Dated, type LocalDate } from '../calendar';
+import { EARLIEST_DATE, inForceOn, type Dated, type LocalDate, type LocalTime } from '../calendar';
+import type { Amount } from '../money';
 
 /** These look at the day and its schedule. */
 const DAY_RULE_KINDS = ['holiday', 'weekend', 'day_off', 'beyond_schedule'] as const;
@@ -15,6 +16,31 @@ export interface PayRule {
   /** A decimal string. */
   mult: string;
   afterMinutes?: number;
+}
+
+/** Added to the pay of each worked minute that meets every condition, by its own time and date. */
+export interface Premium {
+  name: string;
+  /** Of the minute's rate. It has either this or `perHour`. */
+  percent?: string;
+  perHour?: Amount;
+  start?: LocalTime;
+  end?: LocalTime;
+  weekdays?: number[];
+  holiday?: boolean;
+  /** Of those in one group, only the first that matches pays. */
+  group?: string;
+}
+
+export interface MinimumBreak {
+  afterMinutes: number;
+  minutes: number;
+}
+
+/** A duty longer than `overMinutes` needs this meal to begin by `byMinutes`. */
+export interface MealRule {
+  overMinutes: number;
+  byMinutes: number;
 }
 
 /** A company's rules, with the settings that say how minutes are counted for them. */

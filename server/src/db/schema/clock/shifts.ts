@@ -30,6 +30,7 @@ const shiftState = () => ({
   startMethod: keyword().$type<StartMethod>().notNull(),
   endMethod: keyword().$type<EndMethod>(),
   flags: flagBits().notNull(),
+  jobId: id(),
 });
 
 export const shifts = mysqlTable(

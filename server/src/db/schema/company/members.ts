@@ -1,7 +1,7 @@
 import type { MemberStatus, Role } from '@attendance/contract';
 import { sql } from 'drizzle-orm';
 import { boolean, index, mysqlTable, tinyint, unique } from 'drizzle-orm/mysql-core';
-import { id, instant, keyedBy, keyword, revision, unicode } from '../columns';
+import { id, instant, keyedBy, keyword, localDate, revision, unicode } from '../columns';
 
 export const members = mysqlTable(
   'members',
@@ -33,6 +33,11 @@ export const members = mysqlTable(
     /** Set where a night kept whole carries the member's last locked day past midnight. */
     lockedUntil: instant(),
     revision: revision(),
+    hiredOn: localDate(),
+    /** Their last day of employment. */
+    leftOn: localDate(),
+    /** When they left or were removed, which ends their pay if `leftOn` is not set. */
+    inactiveSince: instant(),
     teamId: id(),
     /** A manager has asked for the alerts that go to supervisors too. */
     followsAllTeams: boolean().notNull().default(false),

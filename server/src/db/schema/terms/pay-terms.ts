@@ -1,6 +1,6 @@
-import type { PayPolicy, RuleKind } from '@attendance/domain/pay';
-import { decimal, mysqlTable, smallint, tinyint } from 'drizzle-orm/mysql-core';
-import { ascii, id, keyedBy, keyword, localDate, unicode } from '../columns';
+import type { MealRule, MinimumBreak, PayPolicy, Premium, RuleKind } from '@attendance/domain/pay';
+import { boolean, decimal, mysqlTable, smallint, tinyint } from 'drizzle-orm/mysql-core';
+import { ascii, id, json, keyedBy, keyword, localDate, unicode } from '../columns';
 
 export const rates = mysqlTable(
   'rates',
@@ -8,7 +8,11 @@ export const rates = mysqlTable(
     companyId: id().notNull(),
     memberId: id().notNull(),
     from: localDate().notNull(),
-    hourlyRate: decimal({ precision: 14, scale: 4 }).notNull(),
+    /** A row has either this, or a salary and its hours. */
+    hourlyRate: decimal({ precision: 14, scale: 4 }),
+    monthlySalary: decimal({ precision: 12, scale: 2 }),
+    monthlyHours: decimal({ precision: 7, scale: 4 }),
+    exempt: boolean().notNull().default(false),
   },
   (table) => [keyedBy(table.companyId, table.memberId, table.from)],
 );
@@ -22,6 +26,16 @@ export const payPolicies = mysqlTable(
     overnight: keyword().$type<PayPolicy['overnight']>().notNull(),
     graceMinutes: smallint().notNull(),
     roundToMinutes: tinyint().$type<PayPolicy['roundToMinutes']>().notNull(),
+    paidBreakMinutes: smallint().notNull().default(0),
+    deductScheduledBreaks: boolean().notNull().default(true),
+    averageRate: boolean().notNull().default(false),
+    paidHolidays: boolean().notNull().default(false),
+    restDayMinutes: smallint().notNull().default(0),
+    partMonth: keyword().$type<'calendar' | 'thirtieths'>().notNull().default('calendar'),
+    // Null is an empty list, since MySQL allows text no default.
+    minimumBreaks: json().$type<MinimumBreak[]>(),
+    meals: json().$type<MealRule[]>(),
+    premiums: json().$type<Premium[]>(),
   },
   (table) => [keyedBy(table.companyId, table.from)],
 );
@@ -36,6 +50,9 @@ export const payRules = mysqlTable(
     kind: keyword().$type<RuleKind>().notNull(),
     mult: decimal({ precision: 3, scale: 2 }).notNull(),
     afterMinutes: smallint(),
+    weekdays: json().$type<number[]>(),
+    dayMinutes: smallint(),
+    roundUpMinutes: smallint(),
   },
   (table) => [keyedBy(table.companyId, table.from, table.position)],
 );

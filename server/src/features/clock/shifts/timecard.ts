@@ -70,6 +70,7 @@ export class Timecard {
       id: newId(this.now),
       endAt: null,
       endMethod: null,
+      jobId: null,
       voided: false,
       revision: 1,
     };

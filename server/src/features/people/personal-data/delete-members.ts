@@ -6,6 +6,7 @@ const SET_UP = [
   'members',
   'employments',
   'rates',
+  'jobRates',
   'schedulePlans',
   'scheduleExceptions',
   'alerts',

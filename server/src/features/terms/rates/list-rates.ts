@@ -19,7 +19,9 @@ export const listRates: UseCase<'listRates'> = async ({ db }, { caller, params }
     hasLockedDays(db, member),
   ]);
   const items = (ratesOf.get(member.memberId) ?? [])
-    .map((rate, index) => ({ ...rate, coversEarlier: index === 0 }))
+    .flatMap(({ from, hourlyRate }, index) =>
+      hourlyRate ? { from, hourlyRate, coversEarlier: index === 0 } : [],
+    )
     .reverse();
   return { ...found(names), items, revision, hasLockedDays: isStartLocked };
 };
@@ -39,7 +41,7 @@ export async function loadRates(
   memberIds?: readonly string[],
 ): Promise<Map<string, Rate[]>> {
   const rows = await readRates(db, { companyId, memberIds });
-  for (const row of rows) row.hourlyRate = toRate(row.hourlyRate);
+  for (const row of rows) row.hourlyRate &&= toRate(row.hourlyRate);
   return groupByMember(rows);
 }
 
