@@ -1,4 +1,5 @@
 import { expect, it, onTestFinished } from 'vitest';
+import { isCorrectable } from '../../app/src/client';
 import { refreshWork } from '../../app/src/client/work';
 import { serverForFile } from '../support/server-for-file';
 import { metresFromDepo, openWorkplace } from '../support/workplace';
@@ -66,6 +67,14 @@ it('gives a refused punch back to someone who is restored', async () => {
   await change(workplace, { status: 'active' });
   await reconnect(phone);
   expect(phone.client.queue.get()).toMatchObject({ refused: [{ id: saved.id }], leftBehind: [] });
+
+  const [refusal] = phone.client.queue.get().refused;
+  expect(isCorrectable(refusal)).toBe(true);
+  await phone.client.refusals.askForCorrection(refusal);
+  await phone.client.sender.flush();
+  expect((await workplace.manager.call('getReview')).items).toContainEqual(
+    expect.objectContaining({ request: expect.objectContaining({ kind: 'refused_punch' }) }),
+  );
 });
 
 it('counts a start that waited through a promotion', async () => {

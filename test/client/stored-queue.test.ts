@@ -51,7 +51,11 @@ it('writes version 1, with the company', async () => {
   await phone.client.punch.start(CODE);
   expect(JSON.parse(phone.disk.get(KEY))).toEqual({
     waiting: [
-      { ...VERSION_1.waiting[0], id: expect.any(String), company: { id: 'c_1', name: 'Atölye' } },
+      {
+        ...VERSION_1.waiting[0],
+        id: expect.any(String),
+        company: { id: 'c_1', name: 'Atölye', utcOffsetMinutes: 180 },
+      },
     ],
     refused: [],
   });

@@ -23,9 +23,7 @@ const isOutOfZone = ({ reason }: Refused): boolean => OUT_OF_ZONE.some((each) =>
 
 export function isCorrectable({ kind, reason }: Refused): boolean {
   const hadEndedAlready = kind === 'exit' && reason === 'not_on_shift';
-  return (
-    kind in ASKED_AS && !hadEndedAlready && reason !== 'forbidden' && reason !== 'period_locked'
-  );
+  return kind in ASKED_AS && !hadEndedAlready && reason !== 'period_locked';
 }
 
 /** Shows a punch that was turned away on the device. Of several tries, the first one's time counts. */

@@ -1,4 +1,5 @@
 import type { Me } from '@attendance/contract';
+import { WallClock } from '@attendance/domain/calendar';
 import type { Entry, QueueContents, Refused, Stamp } from './entries';
 
 export interface SortedContents extends QueueContents {
@@ -9,9 +10,17 @@ export interface SortedContents extends QueueContents {
 /** Gives the owner's company to each entry that has none yet. */
 export function bindToCompany(contents: QueueContents, owner: Me | undefined): QueueContents {
   if (!owner) return contents;
-  const company = owner.company && { id: owner.company.id, name: owner.company.name };
+  const { company } = owner;
+  const companyOf = ({ happenedAt }: Stamp): Stamp['company'] =>
+    company && {
+      id: company.id,
+      name: company.name,
+      utcOffsetMinutes: new WallClock(company.utcOffsets).offsetMinutesAt(happenedAt),
+    };
   const bind = <Item extends Entry | Refused>(item: Item): Item =>
-    item.company !== undefined || item.kind === 'consent' ? item : { ...item, company };
+    item.company !== undefined || item.kind === 'consent'
+      ? item
+      : { ...item, company: companyOf(item) };
   return { ...contents, waiting: contents.waiting.map(bind), refused: contents.refused.map(bind) };
 }
 

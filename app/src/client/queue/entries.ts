@@ -14,7 +14,7 @@ export interface Stamp {
    * The only company in which it may count. The queue fills it in, except on what belongs to the
    * account or to a kiosk. Null where an entry without one was found after its owner had left.
    */
-  company?: { id: string; name: string } | null;
+  company?: { id: string; name: string; utcOffsetMinutes: number } | null;
 }
 
 export type QueuedPunch = Stamp &

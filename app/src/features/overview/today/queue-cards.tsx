@@ -6,6 +6,7 @@ import { isCorrectable, isPunch, type Entry, type Refused } from '#client';
 import { describeReason, punchRemedies, useFormat, useStrings } from '#i18n';
 import { useAction, useClient, useMinute, useSignal, useWhen } from '#runtime';
 import { Text, useToast } from '#ui';
+import { LeftBehindCards } from './left-behind-cards';
 import { NoteCard } from './note-card';
 import { queueStrings } from './queue-strings';
 import { strings } from './strings';
@@ -22,6 +23,7 @@ export function QueueCards(): ReactNode {
         <RefusedCard key={refusal.id} refusal={refusal} />
       ))}
       {isHeldUp && waiting.map((entry) => <WaitingCard key={entry.id} entry={entry} />)}
+      <LeftBehindCards />
     </>
   );
 }
