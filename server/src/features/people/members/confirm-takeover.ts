@@ -1,19 +1,18 @@
 import { eq } from 'drizzle-orm';
-import { lockCompany, members, users } from '#db';
+import { members, users } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { isMember, lockMember } from '../../company/memberships';
-import { assertSeen, writeOnce } from '../../identity/writes';
+import { isMember } from '../../company/memberships';
+import { writeOnce } from '../../identity/writes';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
+import { lockSeenMember } from './lock-seen-member';
 
 export const confirmTakeover: UseCase<'confirmTakeover'> = async (services, request) => {
   const { caller, params } = request;
   const member = { companyId: caller.companyId, memberId: params.id };
   await writeOnce(services, request, async (tx) => {
-    await lockCompany(tx, member.companyId);
-    const row = await lockMember(tx, member);
-    assertSeen(row, request);
+    const row = await lockSeenMember(tx, member, request);
     const [claimant] =
       row.email && row.claimedAt !== null
         ? await tx.select().from(users).where(eq(users.email, row.email)).for('update')

@@ -1,16 +1,14 @@
-import { lockCompany, matching, members } from '#db';
+import { matching, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { lockMember } from '../../company/memberships';
-import { assertSeen, writeOnce } from '../../identity/writes';
+import { writeOnce } from '../../identity/writes';
 import { deleteMembers, hasRecords } from '../personal-data';
+import { lockSeenMember } from './lock-seen-member';
 
 export const deleteMember: UseCase<'deleteMember'> = (services, request) =>
   writeOnce(services, request, async (tx) => {
     const { companyId } = request.caller;
-    await lockCompany(tx, companyId);
-    const row = await lockMember(tx, { companyId, memberId: request.params.id });
-    assertSeen(row, request);
+    const row = await lockSeenMember(tx, { companyId, memberId: request.params.id }, request);
     const absorbed = await tx
       .select({ id: members.id })
       .from(members)

@@ -1,17 +1,16 @@
-import { lockCompany, members } from '#db';
+import { members } from '#db';
 import type { UseCase } from '../../../feature';
-import { isMember, lockMember } from '../../company/memberships';
-import { assertSeen, writeOnce } from '../../identity/writes';
+import { isMember } from '../../company/memberships';
+import { writeOnce } from '../../identity/writes';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
+import { lockSeenMember } from './lock-seen-member';
 
 export const detachAccount: UseCase<'detachAccount'> = async (services, request) => {
   const { caller, params } = request;
   const member = { companyId: caller.companyId, memberId: params.id };
   await writeOnce(services, request, async (tx) => {
-    await lockCompany(tx, member.companyId);
-    const row = await lockMember(tx, member);
-    assertSeen(row, request);
+    const row = await lockSeenMember(tx, member, request);
     if (!row.userId) return;
     const context = { actorId: caller.memberId, now: services.clock() };
     await changeMembership(tx, row, { userId: null, role: 'employee' }, context);

@@ -1,5 +1,4 @@
 import { SOMEONE_ELSE, type ImportChoices, type ImportQuestion } from '@attendance/contract';
-import { paced } from '../../../../pacing/paced';
 import type { MemberDetails } from '../../members';
 import { readNumbered } from '../numbered-choices';
 import type { ListedPerson } from '../reading/read-person';
@@ -26,7 +25,9 @@ export async function askQuestions(
   const answers = readNumbered(list.choices.answers);
   const questions = new Map<ListedPerson, Question>();
   const taken = new Set<MemberDetails>();
-  for await (const [person, near] of paced(doubts)) {
+  for await (const person of list.people) {
+    const near = doubts.get(person);
+    if (!near) continue;
     const given = answers.get(person.row) ?? answerForAll(list.choices, near, rowsNear);
     // A member whom an earlier row has taken leaves this one's question open.
     const chosen = near.find((member) => member.id === given && !taken.has(member));
