@@ -87,7 +87,33 @@ it('tells a raise from a correction, and removes a mistaken rate', async () => {
   await app.tap('Remove this rate');
   await app.see('₺330.00 → ₺361.50');
   await app.tap('Remove this rate');
-  await app.see('From 17 Mar 2026, and earlier days');
+  await app.see('From the start');
+});
+
+it('backdates a raise past a first rate that has a date, and shows what unlocking moves', async () => {
+  const { manager, employee, setRate, addShift, lock } = await openPaidWorkplace(stage.server, {
+    hourlyRate: null,
+  });
+  await addShift('02-10T09:00', '02-10T20:00');
+  await setRate({ hourlyRate: '80.50', from: '2026-03-10' });
+  await lock('2026-02-28');
+  await setRate({ hourlyRate: '120', from: '2026-03-10' });
+  const app = await stage.as(manager);
+  await app.open(`/team/${employee.memberId}/rates`);
+  await app.type('Hourly rate', '130');
+  await app.type('Change from', '5 Mar 2026');
+  await app.tap('Save rate');
+  await app.see('Rate saved');
+  await app.open(`/team/${employee.memberId}/rates`);
+  await app.see('From 5 Mar 2026');
+  await app.tap('From the start to 4 Mar 2026');
+  await app.see(/Days before 1 Mar 2026 can no longer change/);
+
+  await app.open('/reports?month=2026-02');
+  await app.tap('More');
+  await app.tap('Unlock February');
+  await app.see('These figures will move', '₺362.25 → ₺540.00');
+  await app.expectAccessible();
 });
 
 it('prices a day off, adds a half day, deletes it, and picks public holidays', async () => {
@@ -118,7 +144,7 @@ it('prices a day off, adds a half day, deletes it, and picks public holidays', a
 
   await app.tap('Pick public holidays');
   await app.tap(/^Country: /);
-  await app.type('Search', 'turkiye');
+  await app.type('Search', 'turkey');
   await app.tap('Türkiye');
   await app.tap('Thursday 1 January');
   await app.expectAccessible();

@@ -43,7 +43,7 @@ it('sets up a six-day workshop with an unpaid lunch, then changes and corrects i
   await app.tap('Save hours');
 
   await app.tap('Working hours');
-  await app.tap('From 17 Mar 2026, and earlier days');
+  await app.tap('From the start to 31 Mar 2026');
   await app.see('Correcting a mistake');
   await app.tap('Friday');
   await app.type('Start', '7:30');
@@ -124,7 +124,7 @@ it("rotates a factory's three crews through one pattern", async () => {
   ]);
 });
 
-it('adds a pattern once though the list cannot be refreshed, and keeps its edits when deleting fails', async () => {
+it('adds a pattern once though the list cannot be refreshed, and names who keeps it from being deleted', async () => {
   const { manager } = await openWorkplace(stage.server);
   const app = await stage.as(manager);
   await app.open('/setup/pattern');
@@ -143,15 +143,15 @@ it('adds a pattern once though the list cannot be refreshed, and keeps its edits
   await app.tap('Edit pattern');
   await app.type('Pattern name', 'Mornings');
   await app.tap('Delete pattern');
-  await app.see('Delete Part-time week?');
-  await app.tap('Delete pattern');
-  await app.see(/^People still follow this pattern/);
+  await app.see('Part-time week is in use', 'Since 17 Mar 2026');
+  await app.expectAccessible();
+  await app.tap('Close');
   await app.tap('Save pattern');
   await app.see('Mornings');
   expect((await manager.call('listPatterns')).items).toMatchObject([{ name: 'Mornings' }]);
 });
 
-it('warns that removing an entry would run a night into the next morning', async () => {
+it('offers the fixes for hours that would run a night into the next morning', async () => {
   const { manager, employee } = await openWorkplace(stage.server);
   const params = { id: employee.memberId, date: NEXT_MONDAY };
   const setHours = (from, start) =>
@@ -164,4 +164,60 @@ it('warns that removing an entry would run a night into the next morning', async
   await app.open('/setup/hours/2026-03-24');
   await app.tap('Remove this entry');
   await app.see('On 24 Mar 2026, 1 person would start before their night ends');
+  await app.tap('Close');
+  await app.type('Starts on', '25 Mar 2026');
+  await app.tap('Save hours');
+  await app.see('These hours overlap those of the day before or after.');
+  await app.tap('Remove this entry');
+  await app.see("Nobody's pay so far changes.");
+  await app.tap('Start that day when the night ends');
+  await app.tap('Remove this entry');
+  await expect
+    .poll(() => startsInWeek(manager, employee, NEXT_MONDAY))
+    .toBe('22:00 06:00 05:00 05:00 05:00 off off');
+
+  await manager.call('changeDay', {
+    params: { ...params, date: '2026-03-30' },
+    body: { blocks: [{ start: '22:00', end: '05:00' }] },
+  });
+  await app.open('/setup/hours');
+  await app.type('Change from', '31 Mar 2026');
+  await app.tap('Tuesday');
+  await app.type('Start', '4');
+  await app.tap('Done');
+  await app.tap('Start on 1 Apr 2026 instead');
+  await app.tap('Save hours');
+  await app.see('Hours saved');
+});
+
+it("postpones a pattern's edit, and makes an earlier one that leaves it waiting", async () => {
+  const { manager, employee } = await openWorkplace(stage.server);
+  const days = (start) => [[{ start, end: '17:00' }], [{ start, end: '17:00' }]];
+  const params = await manager.call('createPattern', {
+    body: { name: 'Hat', days: days('07:00') },
+  });
+  await manager.call('assignPattern', { params, body: { memberIds: [employee.memberId] } });
+  await manager.call('updatePattern', { params, body: { days: days('08:00'), from: NEXT_MONDAY } });
+
+  const app = await stage.as(manager);
+  await app.open(`/setup/pattern/${params.id}`);
+  await app.tap('From 23 Mar 2026');
+  await app.type('Starts on', '28 Mar 2026');
+  await app.tap('Save pattern');
+  await app.see('From the start to 27 Mar 2026');
+  await app.expectAccessible();
+  await app.type('Change from', '25 Mar 2026');
+  await app.tap('Day 1');
+  await app.type('Start', '9');
+  await app.tap('Done');
+  await app.tap('Save pattern');
+  const week = () => startsInWeek(manager, employee, NEXT_MONDAY);
+  await expect.poll(week).toBe('07:00 07:00 09:00 07:00 09:00 08:00 08:00');
+
+  await app.open(`/setup/patterns/${params.id}/people`);
+  await app.type('Starting on', '10 Mar 2026');
+  await app.tap('Ayşe');
+  await app.tap('Give to 1 person');
+  await app.see('Saved. Choose the next crew, or go back.');
+  expect(await week()).toBe('07:00 07:00 09:00 07:00 09:00 08:00 08:00');
 });

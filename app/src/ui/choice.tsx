@@ -10,6 +10,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   hint?: string;
+  /** Not shown, but found by a search. */
+  keywords?: readonly string[];
 }
 
 export interface ChoiceProps<Value> extends FieldProps<Value> {

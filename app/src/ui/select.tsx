@@ -51,7 +51,9 @@ export function Select<Value>({
         >
           {isLong && <SearchField value={search} onChange={setSearch} />}
           <FlatList
-            data={filterByText(options, search, ({ label, hint = '' }) => `${label} ${hint}`)}
+            data={filterByText(options, search, ({ label, hint, keywords = [] }) =>
+              [label, hint, ...keywords].join(' '),
+            )}
             keyExtractor={(option) => String(option.value)}
             keyboardShouldPersistTaps="handled"
             ItemSeparatorComponent={Divider}

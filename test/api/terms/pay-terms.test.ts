@@ -115,6 +115,34 @@ describe('holidays', () => {
     expect(await report('2026-03')).toMatchObject({ overtimeMinutes: 60, pay: '150.00' });
   });
 
+  it('are proposed with observed days and regional ones, and the rest as optional', async () => {
+    const { manager } = await openPaidWorkplace(server);
+    async function listOf(date, place) {
+      const query = { ...place, year: Number(date.slice(0, 4)) };
+      const lists = await manager.call('proposeHolidays', { query });
+      return Object.keys(lists).filter((name) => lists[name].some((day) => day.date === date));
+    }
+    expect(await listOf('2026-09-30', { country: 'CA', region: 'BC' })).toEqual(['items']);
+    expect(await listOf('2026-09-30', { country: 'CA' })).toEqual(['others']);
+    expect(await listOf('2028-11-10', { country: 'US' })).toEqual(['items']);
+    expect(await listOf('2029-11-12', { country: 'US', region: 'CA', language: 'tr' })).toEqual([
+      'items',
+    ]);
+  });
+
+  it('know a country by its other names', async () => {
+    const { manager } = await openPaidWorkplace(server);
+    const { items } = await manager.call('listHolidayPlaces', { query: { language: 'tr' } });
+    const named = (name) => items.find(({ otherNames }) => otherNames.includes(name))?.code;
+    expect(['Turkey', 'Germany', 'Deutschland', 'UK', 'Czech Republic'].map(named)).toEqual([
+      'TR',
+      'DE',
+      'DE',
+      'GB',
+      'CZ',
+    ]);
+  });
+
   it('are proposed day by day for a country and a region', async () => {
     const { manager } = await openPaidWorkplace(server);
     const propose = async (place) =>

@@ -71,7 +71,9 @@ export const holidaysRoutes = defineRoutes({
     summary: "The countries whose public holidays are known, or one country's regions",
     access: 'pay.manage',
     query: z.object({ country: placeCode.optional(), language }),
-    reply: listOf(z.object({ code: z.string(), name: z.string() })),
+    reply: listOf(
+      z.object({ code: z.string(), name: z.string(), otherNames: z.array(z.string()) }),
+    ),
   },
   proposeHolidays: {
     method: 'GET',
@@ -79,6 +81,9 @@ export const holidaysRoutes = defineRoutes({
     summary: "A year's public holidays to choose from; data from date-holidays, CC BY-SA 4.0",
     access: 'pay.manage',
     query: z.object({ country: placeCode, region: placeCode.optional(), year, language }),
-    reply: listOf(holidaySchema),
+    reply: listOf(holidaySchema).extend({
+      /** Bank holidays, optional days and observances, which only some employers give. */
+      others: z.array(holidaySchema),
+    }),
   },
 });

@@ -1,34 +1,44 @@
-import type { ProposedChange } from '@attendance/contract';
+import type { ProposedChange, Reply } from '@attendance/contract';
 import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactNode } from 'react';
 import { describeFailure, useFormat, useStrings } from '#i18n';
 import { Card, Heading, Notice, Sheet, Text } from '#ui';
 import { signed } from './comparison';
-import { Cost, movesIn, OverlapNotice } from './cost';
+import { Cost, movesIn } from './cost';
+import { OverlapNotice, type OverlapFixes } from './overlap-notice';
 import { strings } from './strings';
-import { useCostPreview } from './use-cost-preview';
+import { usePreview, type Preview } from './use-preview';
 
 interface CostPreviewProps {
   /** Nothing while the form is incomplete. */
   change: ProposedChange | null | undefined;
   /** One line that opens to the rest, to sit above a long form's Save where it cannot be missed. */
   brief?: boolean;
+  /** For a change of hours. */
+  fixes?: OverlapFixes;
 }
+
+type CostProps = Pick<CostPreviewProps, 'fixes'> & { change: ProposedChange };
 
 /** What a form's change would do to pay. */
-export function CostPreview({ change, brief }: CostPreviewProps): ReactNode {
+export function CostPreview({ change, brief, fixes }: CostPreviewProps): ReactNode {
   if (!change) return null;
-  return brief ? <CostLine change={change} /> : <CostCard change={change} />;
+  const Shape = brief ? CostLine : CostCard;
+  return <Shape change={change} fixes={fixes} />;
 }
 
-function CostCard({ change }: { change: ProposedChange }): ReactNode {
+function useCostPreview(change: ProposedChange): Preview<Reply<'previewCost'>> {
+  return usePreview(change, (api, body) => api.call('previewCost', { body }));
+}
+
+function CostCard({ change, fixes }: CostProps): ReactNode {
   const t = useStrings(strings);
   const { language } = useFormat();
-  const { cost, error } = useCostPreview(change);
+  const { answer: cost, error } = useCostPreview(change);
   return (
     <Card>
       <Heading>{t.title}</Heading>
-      {cost && <OverlapNotice cost={cost} />}
+      <OverlapNotice overlap={cost?.overlap} fixes={fixes} />
       {cost ? (
         <Cost cost={cost} />
       ) : (
@@ -40,18 +50,21 @@ function CostCard({ change }: { change: ProposedChange }): ReactNode {
   );
 }
 
-function CostLine({ change }: { change: ProposedChange }): ReactNode {
+function CostLine({ change, fixes }: CostProps): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { cost, error } = useCostPreview(change);
+  const { answer: cost, error } = useCostPreview(change);
   const [isOpen, setIsOpen] = useState(false);
   const { unlocked, lastMonth } = cost ? movesIn(format, cost) : {};
   const move = unlocked ?? lastMonth;
   const waiting = error ? describeFailure(format.language, error) : t.working;
+  // Hours that cannot be saved have no cost, and a phone has no room for both.
+  if (cost?.overlap && fixes && !fixes.trimOverlaps)
+    return <OverlapNotice overlap={cost.overlap} fixes={fixes} />;
 
   return (
     <>
-      {cost && <OverlapNotice cost={cost} />}
+      <OverlapNotice overlap={cost?.overlap} fixes={fixes} />
       {move ? (
         <Notice
           icon={Coins}

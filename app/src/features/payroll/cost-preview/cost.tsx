@@ -2,7 +2,7 @@ import type { CostComparison, Reply } from '@attendance/contract';
 import { monthOf } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings, type Format } from '#i18n';
-import { Divider, Notice, Text } from '#ui';
+import { Divider, Text } from '#ui';
 import { Comparison } from './comparison';
 import { strings } from './strings';
 
@@ -36,15 +36,5 @@ export function Cost({ cost }: { cost: PreviewedCost }): ReactNode {
       {lastMonth && <Divider />}
       {lastMonth && <Comparison {...lastMonth} />}
     </>
-  );
-}
-
-export function OverlapNotice({ cost: { overlap } }: { cost: PreviewedCost }): ReactNode {
-  const t = useStrings(strings);
-  const format = useFormat();
-  return (
-    overlap && (
-      <Notice title={t.overlap(format.date(overlap.date), overlap.people)} body={t.overlapAdvice} />
-    )
   );
 }

@@ -1,1 +1,3 @@
 export { CostPreview } from './cost-preview';
+export { useOverlapFixes } from './overlap-notice';
+export { UnlockPreview, useUnlockPreview } from './unlock-preview';

@@ -3,6 +3,7 @@ import { failedWith } from '#client';
 import { commonStrings, describeFailure, describeReason, useFormat, useStrings } from '#i18n';
 import { Loaded, useAction, useGo, useQuery, useWrite } from '#runtime';
 import { Button, Notice, Sheet, Text, useToast } from '#ui';
+import { UnlockPreview, useUnlockPreview } from '../cost-preview';
 import { BeforeLocking } from './before-locking';
 import { lockStrings } from './strings';
 import type { LockMove } from './use-lock-moves';
@@ -17,6 +18,7 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
   const toast = useToast();
   const [failure, setFailure] = useState<unknown>(null);
   const isLocking = move.kind === 'lock';
+  const moves = useUnlockPreview(isLocking ? null : move.through);
   const check = useQuery('getUnsettled', { query: { to: move.through } }, { enabled: isLocking });
 
   const moving = useAction(async () => {
@@ -40,7 +42,7 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
           <Button
             label={t[move.kind]}
             look={isLocking ? 'primary' : 'danger'}
-            disabled={isLocking && !check.data}
+            disabled={isLocking ? !check.data : !moves.answer && !moves.error}
             busy={moving.busy}
             onPress={moving.run}
           />
@@ -49,6 +51,7 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
       }
     >
       <Text>{move.consequence}</Text>
+      {!isLocking && <UnlockPreview {...moves} />}
       {failedWith(failure, 'needs_review') ? (
         <>
           <Text variant="strong" role="alert">

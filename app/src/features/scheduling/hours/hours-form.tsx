@@ -1,23 +1,24 @@
 import type { DatedSchedule, Pattern } from '@attendance/contract';
-import { EARLIEST_DATE } from '@attendance/domain/calendar';
+import type { LocalDate } from '@attendance/domain/calendar';
 import type { WeekdayBlock } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { FormScreen, RemoveButton, useFinish, useForm, useGo, useToday, useWrite } from '#runtime';
+import { FormScreen, useFinish, useForm, useGo, useWrite } from '#runtime';
 import { Card, Choice, Notice, Text } from '#ui';
-import { CostPreview } from '../../payroll/cost-preview';
-import { StartOfTerm, TermHistory } from '../../terms/dated-terms';
+import { CostPreview, useOverlapFixes } from '../../payroll/cost-preview';
+import { StartOfTerm, TermHistory, useSince, useTermEditing } from '../../terms/dated-terms';
 import { placeOn } from '../patterns';
 import {
   DaysEditor,
   dayStrings,
   describeEachDay,
-  describeWeeklyHours,
+  summariseDays,
   toMondayFirst,
   WeekendNotice,
 } from '../schedules';
 import { OtherHours } from './other-hours';
 import { PatternFields } from './pattern-fields';
+import { RemoveHours } from './remove-hours';
 import { strings } from './strings';
 import { hoursSchema, sourceOf, SOURCES, SUGGESTED_WEEK } from './typed-hours';
 
@@ -47,42 +48,42 @@ export function HoursForm({
   const write = useWrite();
   const go = useGo();
   const finish = useFinish();
-  const today = useToday();
+  const since = useSince();
+  const fixes = useOverlapFixes();
+  const editing = useTermEditing({ terms: entries, correcting, firstCoversAll: !member });
   const memberId = member?.id;
-  const opensOn = correcting?.from ?? today;
-  const followed = patterns.find(({ id }) => id === shown?.pattern?.id);
 
   const form = useForm({
-    schema: hoursSchema(patterns),
+    schema: hoursSchema(patterns, shown?.pattern),
     defaults: {
       source: member ? sourceOf(shown) : 'own',
       week: toMondayFirst(shown?.days ?? companyWeek ?? SUGGESTED_WEEK),
       patternId: shown?.pattern?.id ?? patterns[0]?.id ?? '',
-      place:
-        followed && shown?.pattern ? placeOn(followed.days, shown.pattern.firstDay, opensOn) : 0,
-      from: opensOn,
+      place: null,
+      from: editing.opensOn,
     },
     record: {
       revision: latest,
-      lines: entries.flatMap(({ from, days, pattern }) =>
+      lines: entries.flatMap(({ days, pattern, ...term }) =>
         (days
           ? describeEachDay(format, toMondayFirst(days))
           : [pattern?.name ?? t.sources.company]
-        ).map((line) => `${line} (${format.date(from)})`),
+        ).map((line) => `${line} (${since(term)})`),
       ),
     },
     async save({ from, days, pattern }, revision) {
-      if (!memberId) await write('setSchedule', { body: { from, days: days ?? [] }, revision });
+      const dated = { ...editing.datesOf(from), trimOverlaps: fixes.trimOverlaps };
+      if (!memberId) await write('setSchedule', { body: { ...dated, days: days ?? [] }, revision });
       else if (!pattern)
         await write('setMemberSchedule', {
           params: { id: memberId },
-          body: { from, days },
+          body: { ...dated, days },
           revision,
         });
       else
         await write('assignPattern', {
           params: { id: pattern.id },
-          body: { memberIds: [memberId], from, firstDay: pattern.firstDay },
+          body: { ...dated, memberIds: [memberId], firstDay: pattern.firstDay },
           revision,
         });
       finish(t.saved);
@@ -90,11 +91,23 @@ export function HoursForm({
   });
   const isSuggestion = !member && !shown;
   const hours = form.isEdited || isSuggestion ? form.read() : undefined;
-  const { source } = form.values;
+  const schedule = hours && {
+    ...hours,
+    ...editing.datesOf(hours.from),
+    memberIds: member && [member.id],
+  };
+  const { source, patternId } = form.values;
 
   const titleOf = ({ pattern, days }: DatedSchedule): string =>
-    pattern?.name ?? (days ? describeWeeklyHours(format, toMondayFirst(days)) : t.sources.company);
+    pattern?.name ?? (days ? summariseDays(format, toMondayFirst(days)) : t.sources.company);
   const sources = SOURCES.filter((value) => value !== 'pattern' || patterns.length > 0);
+
+  function startOn(date: LocalDate): void {
+    const chosen = patterns.find(({ id }) => id === patternId);
+    if (chosen && hours?.pattern)
+      form.field('place').onChange(placeOn(chosen.days, hours.pattern.firstDay, date));
+    form.field('from').onChange(date);
+  }
 
   return (
     <FormScreen
@@ -105,7 +118,8 @@ export function HoursForm({
       preview={
         <CostPreview
           brief
-          change={hours && { schedule: { ...hours, memberIds: member && [member.id] } }}
+          change={schedule && { schedule }}
+          fixes={{ ...fixes, startOn: editing.takesDate ? startOn : undefined }}
         />
       }
     >
@@ -120,41 +134,31 @@ export function HoursForm({
       )}
       {!isSuggestion && (
         <Card>
-          {/* A member's first entry, unlike the company's, leaves earlier days alone. */}
           <StartOfTerm
             field={form.field('from')}
-            terms={[...entries, { from: EARLIEST_DATE }]}
-            correcting={correcting}
+            editing={editing}
+            bringsForward={({ pattern }) => source === 'pattern' && pattern?.id === patternId}
           />
         </Card>
       )}
       {source === 'own' && <WeekendNotice days={form.values.week} from={form.values.from} />}
       {source === 'own' && <DaysEditor {...form.field('week')} />}
       {isSuggestion && !form.isEdited && <OtherHours />}
-      {source === 'pattern' && <PatternFields form={form} patterns={patterns} />}
+      {source === 'pattern' && (
+        <PatternFields form={form} patterns={patterns} followed={shown?.pattern} />
+      )}
       {source === 'company' &&
         (companyWeek ? (
           <DaysEditor value={toMondayFirst(companyWeek)} />
         ) : (
           <Notice title={t.noCompanyHours} onPress={() => go.to('WorkingHours')} />
         ))}
-      {correcting ? (
-        <RemoveButton
-          label={t.remove}
-          consequence={t.removeBody}
-          preview={<CostPreview change={{ removeSchedule: { memberId, from: opensOn } }} />}
-          form={form}
-          remove={() =>
-            write('removeSchedule', {
-              params: { from: opensOn },
-              query: { memberId },
-              revision: latest,
-            })
-          }
-        />
-      ) : (
+      {editing.isWhollyOpen && (
+        <RemoveHours form={form} memberId={memberId} from={editing.opensOn} revision={latest} />
+      )}
+      {!correcting && (
         <TermHistory
-          terms={entries}
+          editing={editing}
           titleOf={titleOf}
           onCorrect={({ from }) => go.to('CorrectHours', { from, memberId })}
         />

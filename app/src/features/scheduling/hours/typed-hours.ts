@@ -17,7 +17,8 @@ const typedHours = z.object({
   source: z.enum(SOURCES),
   week: z.custom<Cycle>(),
   patternId: z.string(),
-  place: z.int(),
+  /** Null until one is chosen, so that changing the date alone keeps a person in step with their crew. */
+  place: z.int().nullable(),
   from: typed.date,
 });
 
@@ -34,7 +35,10 @@ export function sourceOf(entry: DatedSchedule | undefined): RotaMember['follows'
   return entry?.days ? 'own' : 'company';
 }
 
-export function hoursSchema(patterns: readonly Pattern[]): z.ZodType<ChosenHours, TypedHours> {
+export function hoursSchema(
+  patterns: readonly Pattern[],
+  followed?: PatternPlace | null,
+): z.ZodType<ChosenHours, TypedHours> {
   return typedHours.transform(({ source, week, patternId, place, from }, context) => {
     if (source !== 'pattern')
       return { from, days: source === 'own' ? fromMondayFirst(week) : null };
@@ -43,7 +47,13 @@ export function hoursSchema(patterns: readonly Pattern[]): z.ZodType<ChosenHours
       return {
         from,
         days: null,
-        pattern: { id: patternId, firstDay: firstDayFor(pattern.days, place, from) },
+        pattern: {
+          id: patternId,
+          firstDay:
+            place === null && followed?.id === patternId
+              ? followed.firstDay
+              : firstDayFor(pattern.days, place ?? 0, from),
+        },
       };
     context.addIssue({ code: 'custom', path: ['patternId'], params: { reason: 'days_required' } });
     return z.NEVER;

@@ -1,4 +1,5 @@
 import type { Pattern } from '@attendance/contract';
+import type { LocalDate } from '@attendance/domain/calendar';
 import { filterByText } from '@attendance/domain/typed';
 import { useMemo, useState, type ReactNode } from 'react';
 import * as z from 'zod';
@@ -25,13 +26,14 @@ import {
   Text,
   useToast,
 } from '#ui';
-import { CostPreview } from '../../payroll/cost-preview';
-import { crewsOf } from './crews';
-import { firstDayFor, startingPlacesOf } from './starting-places';
+import { CostPreview, useOverlapFixes } from '../../payroll/cost-preview';
+import { crewsOf, keptPlaceOf } from './crews';
+import { daysOn, firstDayFor, placeOn, startingPlacesOf } from './starting-places';
 import { patternStrings } from './strings';
 import { WithPattern } from './with-pattern';
 
-const schema = z.object({ from: typed.date, place: z.int() });
+/** Until a place is chosen, those who follow the pattern already keep theirs. */
+const schema = z.object({ from: typed.date, place: z.int().nullable() });
 
 export default function AssignPatternScreen(): ReactNode {
   const [{ patternId }] = useParams<'AssignPattern'>();
@@ -49,6 +51,7 @@ function AssignForm({ pattern }: { pattern: Pattern }): ReactNode {
   const write = useWrite();
   const toast = useToast();
   const today = useToday();
+  const fixes = useOverlapFixes();
   const team = useQuery('listMembers');
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
@@ -57,14 +60,16 @@ function AssignForm({ pattern }: { pattern: Pattern }): ReactNode {
 
   const form = useForm({
     schema,
-    defaults: { from: today, place: 0 },
+    defaults: { from: today, place: null },
     guarded: false,
     async save({ from, place }) {
       if (chosen.size === 0) return toast(t.choosePeople, 'attention');
-      const body = { memberIds, from, firstDay: firstDayFor(days, place, from) };
+      const firstDay = firstDayFor(days, place ?? keptPlaceOf(pattern, chosen, from), from);
+      const body = { memberIds, from, firstDay, trimOverlaps: fixes.trimOverlaps };
       // This screen shows nobody's hours, so there is no revision of them to hold it to.
       await write('assignPattern', { params: { id }, body, revision: undefined });
       setChosen(new Set());
+      fixes.setTrimOverlaps(false);
       toast(t.assigned);
     },
   });
@@ -86,13 +91,21 @@ function AssignForm({ pattern }: { pattern: Pattern }): ReactNode {
   );
   const active = team.data?.items.filter(({ status }) => status === 'active') ?? [];
   const listed = filterByText(active, search, ({ displayName }) => displayName);
-  const places = startingPlacesOf(format, days);
+  const startsOn = typed.date.safeParse(form.values.from).data ?? today;
+  const places = startingPlacesOf(format, daysOn(pattern, startsOn));
   const start = chosen.size > 0 ? schema.safeParse(form.values).data : undefined;
+  const shownPlace = form.values.place ?? keptPlaceOf(pattern, chosen, startsOn);
   const proposal = start && {
     memberIds,
     from: start.from,
-    pattern: { id, firstDay: firstDayFor(days, start.place, start.from) },
+    pattern: { id, firstDay: firstDayFor(days, shownPlace, start.from) },
   };
+
+  /** The same rotation, joined later. */
+  function startOn(date: LocalDate): void {
+    form.field('place').onChange(placeOn(days, firstDayFor(days, shownPlace, startsOn), date));
+    form.field('from').onChange(date);
+  }
 
   return (
     <ListScreen
@@ -101,9 +114,19 @@ function AssignForm({ pattern }: { pattern: Pattern }): ReactNode {
       above={
         <>
           <Card gap={16}>
-            <DateField label={t.from} today={today} {...form.field('from')} />
+            <DateField
+              label={t.from}
+              hint={pattern.members.length > 0 ? t.fromHint : undefined}
+              today={today}
+              {...form.field('from')}
+            />
             {places.length > 1 && (
-              <Select label={t.startsAt} options={places} {...form.field('place')} />
+              <Select
+                label={t.startsAt}
+                options={places}
+                {...form.field('place')}
+                value={shownPlace}
+              />
             )}
           </Card>
           <SearchField value={search} onChange={setSearch} />
@@ -136,7 +159,11 @@ function AssignForm({ pattern }: { pattern: Pattern }): ReactNode {
       empty={team.data ? <Text color="muted">{t.nothingFound}</Text> : <Pending query={team} />}
       footer={
         <>
-          <CostPreview brief change={proposal && { schedule: proposal }} />
+          <CostPreview
+            brief
+            fixes={{ ...fixes, startOn }}
+            change={proposal && { schedule: proposal }}
+          />
           <FormProblem form={form} />
           <Button
             label={chosen.size > 0 ? t.assignTo(chosen.size) : t.assign}

@@ -5,6 +5,8 @@ declare module '../../../runtime/screens' {
     Patterns: undefined;
     /** With no id, a new one. */
     Pattern: { patternId?: string } | undefined;
+    /** The pattern's entry of that date. */
+    CorrectPattern: { patternId: string; from: string };
     AssignPattern: { patternId: string };
   }
 }
@@ -18,6 +20,11 @@ export const patternsFeature: AppFeature = {
       () => import('./pattern-screen'),
       { parentPath: 'setup/patterns' },
     ),
+    CorrectPattern: screenAt(
+      'setup/pattern/:patternId/:from',
+      'hours.manage',
+      () => import('./pattern-screen'),
+    ),
     AssignPattern: screenAt(
       'setup/patterns/:patternId/people',
       'hours.manage',
@@ -26,5 +33,5 @@ export const patternsFeature: AppFeature = {
   },
 };
 
-export { firstDayFor, placeOn, startingPlacesOf } from './starting-places';
+export { daysOn, firstDayFor, placeOn, startingPlacesOf } from './starting-places';
 export { patternStrings } from './strings';

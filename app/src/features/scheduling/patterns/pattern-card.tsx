@@ -7,6 +7,7 @@ import { useGo, useToday } from '#runtime';
 import { Button, Card, Column, Heading, Row, Text } from '#ui';
 import { describeWeeklyHours } from '../schedules';
 import { crewsOf } from './crews';
+import { daysOn } from './starting-places';
 import { patternStrings } from './strings';
 
 const NAMES_SHOWN = 4;
@@ -15,8 +16,10 @@ export function PatternCard({ pattern }: { pattern: Pattern }): ReactNode {
   const t = useStrings(patternStrings);
   const format = useFormat();
   const go = useGo();
-  const crews = crewsOf(format, pattern, useToday());
-  const { id: patternId, name, days, changesOn } = pattern;
+  const today = useToday();
+  const crews = crewsOf(format, pattern, today);
+  const days = daysOn(pattern, today);
+  const { id: patternId, name, changesOn } = pattern;
 
   function namesOf(members: Pattern['members']): string {
     const names = members

@@ -1,22 +1,23 @@
 import { MAX_PATTERN_DAYS, routes, type Pattern } from '@attendance/contract';
-import { addDays } from '@attendance/domain/calendar';
+import { addDays, type LocalDate, type TermDates } from '@attendance/domain/calendar';
 import type { Cycle } from '@attendance/domain/schedules';
+import isEqual from 'fast-deep-equal';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { useFormat, useStrings } from '#i18n';
+import { FormScreen, typed, useClient, useForm, useGo, useToday, useWrite } from '#runtime';
+import { Card, TextField } from '#ui';
+import { CostPreview, useOverlapFixes } from '../../payroll/cost-preview';
 import {
-  FormScreen,
-  RemoveButton,
-  typed,
-  useClient,
-  useForm,
-  useGo,
-  useToday,
-  useWrite,
-} from '#runtime';
-import { Card, DateField, TextField } from '#ui';
-import { CostPreview } from '../../payroll/cost-preview';
-import { DaysEditor, describeEachDay, WeekendNotice } from '../schedules';
+  currentTerm,
+  StartOfTerm,
+  TermHistory,
+  useSince,
+  useTermEditing,
+} from '../../terms/dated-terms';
+import { DaysEditor, describeEachDay, summariseDays, WeekendNotice } from '../schedules';
+import { DeletePattern } from './delete-pattern';
+import { RemovePatternEdit } from './remove-pattern-edit';
 import { patternStrings } from './strings';
 
 export type PatternDraft = Pick<Pattern, 'name' | 'days'> & Partial<Pattern>;
@@ -31,35 +32,56 @@ const schema = z.object({
 const resized = (days: Cycle, length: number): Cycle =>
   Array.from({ length }, (_, index) => days[index] ?? []);
 
-export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
+interface PatternFormProps {
+  pattern: PatternDraft;
+  correcting?: Pattern['history'][number];
+}
+
+export function PatternForm({ pattern, correcting }: PatternFormProps): ReactNode {
   const t = useStrings(patternStrings);
   const { api } = useClient();
   const write = useWrite();
   const go = useGo();
   const today = useToday();
   const format = useFormat();
-  const { id, everUsed, revision } = pattern;
-  const keepsHours = (days: Cycle): boolean =>
-    !pattern.changesOn && JSON.stringify(days) === JSON.stringify(pattern.days);
+  const since = useSince();
+  const fixes = useOverlapFixes();
+  const { id, everUsed, revision, history = [], members = [] } = pattern;
+  const editing = useTermEditing({ terms: history, correcting, openFrom: today });
+  const shown = correcting ?? currentTerm(history, today) ?? pattern;
+
+  /** Nothing if neither the hours nor an entry's date would change. */
+  function editOf(days: Cycle, from: LocalDate): (TermDates & { days: Cycle }) | undefined {
+    const dates = editing.datesOf(from);
+    return dates.replaces || !isEqual(days, shown.days) ? { ...dates, days } : undefined;
+  }
 
   const form = useForm({
     schema,
     defaults: {
       name: pattern.name,
       dayCount: String(pattern.days.length),
-      cycle: pattern.days,
-      from: pattern.changesOn ?? addDays(today, 1),
+      cycle: shown.days,
+      from: correcting ? editing.opensOn : addDays(today, 1),
     },
     record:
       revision === undefined
         ? undefined
-        : { revision, lines: [pattern.name, ...describeEachDay(format, pattern.days)] },
+        : {
+            revision,
+            lines: [
+              pattern.name,
+              ...history.flatMap((entry) =>
+                describeEachDay(format, entry.days).map((line) => `${line} (${since(entry)})`),
+              ),
+            ],
+          },
     async save({ name, dayCount, from, cycle }, seen) {
       const days = resized(cycle, dayCount);
       if (id) {
         await write('updatePattern', {
           params: { id },
-          body: keepsHours(days) ? { name } : { name, days, from },
+          body: { name, ...editOf(days, from), trimOverlaps: fixes.trimOverlaps },
           revision: seen,
         });
         return go.back();
@@ -74,25 +96,25 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
   const days = form.field('cycle');
   const dayCount = schema.shape.dayCount.safeParse(form.values.dayCount).data ?? days.value.length;
   const from = typed.date.safeParse(form.values.from).data;
-  const edit =
-    id && everUsed && from && !keepsHours(days.value) ? { id, from, days: days.value } : null;
+  const edit = everUsed && from ? editOf(days.value, from) : undefined;
 
   return (
     <FormScreen
       title={id ? t.edit : t.add}
       form={form}
       submitLabel={t.save}
-      preview={<CostPreview brief change={edit && { pattern: edit }} />}
+      preview={
+        <CostPreview
+          brief
+          change={id && edit ? { pattern: { ...edit, id } } : null}
+          fixes={{ ...fixes, startOn: editing.takesDate ? form.field('from').onChange : undefined }}
+        />
+      }
     >
       <Card gap={16}>
         <TextField label={t.name} {...form.field('name')} />
         {everUsed ? (
-          <DateField
-            label={t.changesFrom}
-            hint={t.changesFromHint}
-            today={today}
-            {...form.field('from')}
-          />
+          <StartOfTerm field={form.field('from')} editing={editing} />
         ) : (
           <TextField label={t.length} inputMode="numeric" {...form.field('dayCount')} />
         )}
@@ -101,17 +123,19 @@ export function PatternForm({ pattern }: { pattern: PatternDraft }): ReactNode {
       {/* Days past the typed length are kept, so that typing "14" by way of "1" loses nothing. */}
       <DaysEditor
         value={resized(days.value, dayCount)}
-        onChange={(shown) => days.onChange([...shown, ...days.value.slice(dayCount)])}
+        onChange={(edited) => days.onChange([...edited, ...days.value.slice(dayCount)])}
       />
-      {id && (
-        <RemoveButton
-          label={t.delete}
-          question={t.deleteTitle(pattern.name)}
-          consequence={t.deleteBody}
-          form={form}
-          remove={() => write('archivePattern', { params: { id }, revision })}
+      {id && everUsed && !correcting && (
+        <TermHistory
+          editing={editing}
+          titleOf={(entry) => summariseDays(format, entry.days)}
+          onCorrect={(entry) => go.to('CorrectPattern', { patternId: id, from: entry.from })}
         />
       )}
+      {id && editing.isWhollyOpen && (
+        <RemovePatternEdit form={form} params={{ id, from: editing.opensOn }} revision={revision} />
+      )}
+      {id && !correcting && <DeletePattern form={form} pattern={{ ...pattern, id, members }} />}
     </FormScreen>
   );
 }

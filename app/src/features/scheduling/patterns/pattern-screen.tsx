@@ -10,13 +10,19 @@ import { WithPattern } from './with-pattern';
 
 export default function PatternScreen(): ReactNode {
   const t = useStrings(patternStrings);
-  const [{ patternId }] = useParams<'Pattern'>();
+  const [{ patternId, from }] = useParams<'CorrectPattern'>();
   const [draft, setDraft] = useState<PatternDraft>();
 
   if (patternId)
     return (
       <WithPattern id={patternId} title={t.edit}>
-        {(pattern) => <PatternForm key={patternId} pattern={pattern} />}
+        {(pattern) => (
+          <PatternForm
+            key={`${patternId} ${from}`}
+            pattern={pattern}
+            correcting={pattern.history.find((entry) => entry.from === from)}
+          />
+        )}
       </WithPattern>
     );
   if (draft) return <PatternForm pattern={draft} />;

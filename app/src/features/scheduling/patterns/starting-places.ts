@@ -1,8 +1,14 @@
-import { addDays, daysBetween, type LocalDate } from '@attendance/domain/calendar';
+import type { Pattern } from '@attendance/contract';
+import { addDays, daysBetween, inForceOn, type LocalDate } from '@attendance/domain/calendar';
 import { positionInCycle, type Cycle } from '@attendance/domain/schedules';
 import type { Format } from '#i18n';
 import type { Option } from '#ui';
 import { dayStrings, describeHours, isWholeWeeks, mondayOf } from '../schedules';
+
+/** Its own `days` are those of its last edit, which may still be waiting. */
+export function daysOn({ history, days }: Pattern, date: LocalDate): Cycle {
+  return inForceOn(history, date)?.days ?? days;
+}
 
 /** Where a crew can join a pattern: at any week if it is made of weeks, and otherwise at any day. */
 export function startingPlacesOf(format: Format, days: Cycle): Option<number>[] {

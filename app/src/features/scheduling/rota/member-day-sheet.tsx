@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { commonStrings, useFormat, useStrings } from '#i18n';
 import { FormProblem, typed, useForm, useToday, useWrite } from '#runtime';
 import { Button, Choice, DateField, Sheet, Text } from '#ui';
-import { CostPreview } from '../../payroll/cost-preview';
+import { CostPreview, useOverlapFixes } from '../../payroll/cost-preview';
 import { BlockFields, dayStrings, describeHours, typedBlocks, USUAL_BLOCK } from '../schedules';
 import type { MemberDay } from './rota-row';
 import { strings } from './strings';
@@ -46,6 +46,7 @@ export function MemberDaySheet({
   const format = useFormat();
   const today = useToday();
   const write = useWrite();
+  const fixes = useOverlapFixes();
   const { member, date, blocks, absence, changed } = day;
   const params = { id: member.id, date };
 
@@ -54,7 +55,8 @@ export function MemberDaySheet({
       const kind = chosen.kind === 'unmark' ? null : chosen.kind;
       return write('setAbsence', { params, body: { ...chosen, kind }, revision });
     }
-    const body = newHoursOf(chosen, blocks);
+    const newHours = newHoursOf(chosen, blocks);
+    const body = newHours && { ...newHours, trimOverlaps: fixes.trimOverlaps };
     if (body) await write('changeDay', { params, body, revision: revision++ });
     if (absence)
       await write('setAbsence', { params, body: { from: date, to: date, kind: null }, revision });
@@ -80,7 +82,7 @@ export function MemberDaySheet({
   if (absence) kinds.push('unmark');
   else if (changed) kinds.push('usual');
   const { kind } = form.values;
-  const typedChange = date <= today ? schema.safeParse(form.values).data : undefined;
+  const typedChange = date <= today || form.isEdited ? form.read() : undefined;
   const hours = typedChange && newHoursOf(typedChange, blocks);
 
   return (
@@ -89,7 +91,11 @@ export function MemberDaySheet({
       onClose={onClose}
       footer={
         <>
-          <CostPreview brief change={hours && { day: { ...hours, memberId: member.id, date } }} />
+          <CostPreview
+            brief
+            fixes={fixes}
+            change={hours && { day: { ...hours, memberId: member.id, date } }}
+          />
           <FormProblem form={form} />
           <Button label={t.save} busy={form.saving} onPress={form.submit} />
         </>

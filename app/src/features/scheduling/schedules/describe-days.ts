@@ -25,6 +25,15 @@ export function describeWeeklyHours(format: Format, days: Cycle): string {
   return days.length === 7 ? t.aWeek(hours) : t.onAverage(hours);
 }
 
+const SPANS_NAMED = 3;
+
+/** Enough to tell one entry of a history from another. */
+export function summariseDays(format: Format, days: Cycle): string {
+  const spans = [...new Set(days.flat().map((block) => describeHours(format, [block])))];
+  const named = spans.slice(0, SPANS_NAMED).join(', ') + (spans.length > SPANS_NAMED ? ', …' : '');
+  return [named, describeWeeklyHours(format, days)].filter(Boolean).join(' · ');
+}
+
 /** On screen, anything made of whole weeks starts on a Monday. */
 export function isWholeWeeks(days: Cycle): boolean {
   return days.length % 7 === 0;

@@ -1,7 +1,13 @@
 export { BlockFields } from './block-fields';
 export { DayHours } from './day-hours';
 export { DaysEditor } from './days-editor';
-export { describeEachDay, describeHours, describeWeeklyHours, isWholeWeeks } from './describe-days';
+export {
+  describeEachDay,
+  describeHours,
+  describeWeeklyHours,
+  isWholeWeeks,
+  summariseDays,
+} from './describe-days';
 export { fromMondayFirst, mondayOf, toMondayFirst } from './monday-first';
 export { dayStrings } from './strings';
 export { typedBlocks, USUAL_BLOCK } from './typed-blocks';

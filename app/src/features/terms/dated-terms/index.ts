@@ -3,3 +3,4 @@ export { currentTerm } from './term';
 export { TermHistory } from './term-history';
 export { useIsLocked } from './use-is-locked';
 export { useSince } from './use-since';
+export { useTermEditing } from './use-term-editing';

@@ -4,24 +4,23 @@ import { useToday } from '#runtime';
 import { Column, Heading, ListCard, ListRow, Pill, Text } from '#ui';
 import { strings } from './strings';
 import { currentTerm, type Term } from './term';
-import { useIsLocked } from './use-is-locked';
 import { useSince } from './use-since';
+import type { TermEditing } from './use-term-editing';
 
 interface TermHistoryProps<Row> {
-  terms: readonly Row[];
+  editing: TermEditing<Row>;
   titleOf: (term: Row) => string;
   onCorrect: (term: Row) => void;
 }
 
 export function TermHistory<Row extends Term>({
-  terms,
+  editing: { terms, firstOpenDayOf },
   titleOf,
   onCorrect,
 }: TermHistoryProps<Row>): ReactNode {
   const t = useStrings(strings);
   const today = useToday();
   const since = useSince();
-  const isLocked = useIsLocked();
   if (terms.length === 0) return null;
   const current = currentTerm(terms, today);
 
@@ -41,9 +40,9 @@ export function TermHistory<Row extends Term>({
           <ListRow
             key={term.from}
             title={titleOf(term)}
-            subtitle={isLocked(term.from) ? `${since(term)} · ${t.locked}` : since(term)}
+            subtitle={since(term, terms) + (firstOpenDayOf(term) ? '' : ` · ${t.closed}`)}
             trailing={pillOf(term)}
-            onPress={isLocked(term.from) ? undefined : () => onCorrect(term)}
+            onPress={firstOpenDayOf(term) ? () => onCorrect(term) : undefined}
           />
         ))}
       </ListCard>

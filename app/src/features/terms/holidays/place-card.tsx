@@ -1,3 +1,4 @@
+import type { Reply } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Loaded, useQuery } from '#runtime';
@@ -10,8 +11,12 @@ export interface Place {
   region?: string;
 }
 
-const toOptions = (places: { code: string; name: string }[]): Option<string>[] =>
-  places.map(({ code, name }) => ({ value: code, label: name }));
+const toOptions = (places: Reply<'listHolidayPlaces'>['items']): Option<string>[] =>
+  places.map(({ code, name, otherNames }) => ({
+    value: code,
+    label: name,
+    keywords: [code, ...otherNames],
+  }));
 
 export function PlaceCard({
   place,

@@ -20,7 +20,7 @@ export default function PublicHolidaysScreen(): ReactNode {
   const when = useHolidayDate();
   const isLocked = useIsLocked();
   const [place, setPlace] = useState<Place>({ country: '' });
-  const [unwanted, setUnwanted] = useState<string[]>([]);
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
 
   const hasPlace = place.country !== '';
   const own = useQuery('listHolidays', { query: {} });
@@ -30,14 +30,16 @@ export default function PublicHolidaysScreen(): ReactNode {
     { query: { ...place, year, language } },
     { enabled: hasPlace },
   );
-  const items = (added && proposals.data?.items) ?? [];
+  const { items: publicDays = [], others = [] } = (added && proposals.data) ?? {};
+  const items = [...publicDays, ...others];
+  const isWanted = (holiday: Holiday): boolean => ticks[holiday.date] ?? !others.includes(holiday);
 
   function whyNotOffered({ date }: Holiday): string | null {
     if (added?.some((holiday) => holiday.date === date)) return t.alreadyAdded;
     return isLocked(date) ? t.locked : null;
   }
 
-  const holidays = items.filter((item) => !whyNotOffered(item) && !unwanted.includes(item.date));
+  const holidays = items.filter((item) => !whyNotOffered(item) && isWanted(item));
   const adding = useAction(async () => {
     await write('addHolidays', { body: { holidays }, revision: own.data?.revision });
     finish(t.addedMany(holidays.length));
@@ -57,11 +59,9 @@ export default function PublicHolidaysScreen(): ReactNode {
     return (
       <CheckRow
         label={name}
-        hint={when(holiday)}
-        value={!unwanted.includes(date)}
-        onChange={(isWanted) =>
-          setUnwanted(isWanted ? unwanted.filter((other) => other !== date) : [...unwanted, date])
-        }
+        hint={others.includes(holiday) ? `${when(holiday)} · ${t.notPublic}` : when(holiday)}
+        value={isWanted(holiday)}
+        onChange={(isTicked) => setTicks({ ...ticks, [date]: isTicked })}
       />
     );
   }

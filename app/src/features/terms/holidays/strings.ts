@@ -34,11 +34,13 @@ export const strings = translated({
       'Check the list: half days may be missing or start at another time. You can edit each after adding it.',
     credit: 'Data: date-holidays and its contributors, CC BY-SA 4.0.',
     alreadyAdded: 'Added',
+    notPublic: 'optional',
     addMany: (count: number) => `Add ${plural(count, 'holiday', 'holidays')}`,
     addedMany: (count: number) => `${plural(count, 'holiday', 'holidays')} added`,
   },
   tr: {
     holidays: 'Tatiller',
+    notPublic: 'isteğe bağlı',
     previousYear: 'Önceki yıl',
     nextYear: 'Sonraki yıl',
     emptyTitle: (year: number) => `${year} için tatil yok`,

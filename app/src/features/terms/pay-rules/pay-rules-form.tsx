@@ -5,7 +5,7 @@ import { useFormat, useStrings } from '#i18n';
 import { FormScreen, RemoveButton, useFinish, useForm, useGo, useWrite } from '#runtime';
 import { Card, ListCard, ListRow } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
-import { StartOfTerm, TermHistory, useSince } from '../dated-terms';
+import { StartOfTerm, TermHistory, useSince, useTermEditing } from '../dated-terms';
 import { CountingCard } from './counting-card';
 import { MultipliersCard } from './multipliers-card';
 import { PresetCard } from './preset-card';
@@ -32,19 +32,22 @@ export function PayRulesForm({
   const go = useGo();
   const finish = useFinish();
   const since = useSince();
+  const editing = useTermEditing({ terms: policies, correcting });
   const [showsAll, setShowsAll] = useState(false);
   if (!showsAll && !isPlainStandard(start)) setShowsAll(true);
 
   const form = useForm({
     schema: typedPolicy,
-    defaults: toTypedPolicy(format, start),
+    defaults: toTypedPolicy(format, { ...start, from: editing.opensOn }),
     record: { revision, lines: policies.map((policy) => `${titleOf(policy)} · ${since(policy)}`) },
-    async save(body, seen) {
+    async save(policy, seen) {
+      const body = { ...policy, ...editing.datesOf(policy.from) };
       await write('setPayRules', { body, revision: seen });
       finish(t.saved);
     },
   });
-  const payRules = form.isEdited ? form.read() : undefined;
+  const edited = form.isEdited ? form.read() : undefined;
+  const payRules = edited && { ...edited, ...editing.datesOf(edited.from) };
 
   function titleOf({ rules }: DatedPolicy): string {
     const preset = presetOf(rules);
@@ -79,16 +82,16 @@ export function PayRulesForm({
         </>
       )}
       <Card>
-        <StartOfTerm field={form.field('from')} terms={policies} correcting={correcting} />
+        <StartOfTerm field={form.field('from')} editing={editing} />
       </Card>
       {!correcting && (
         <TermHistory
-          terms={policies}
+          editing={editing}
           titleOf={titleOf}
           onCorrect={({ from }) => go.to('CorrectPayRules', { from })}
         />
       )}
-      {correcting && correcting.from !== FIRST_POLICY.from && (
+      {correcting && editing.isWhollyOpen && correcting.from !== FIRST_POLICY.from && (
         <RemoveButton
           label={t.remove}
           consequence={t.removeBody}

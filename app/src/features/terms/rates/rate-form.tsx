@@ -10,12 +10,11 @@ import {
   useForm,
   useGo,
   useMembership,
-  useToday,
   useWrite,
 } from '#runtime';
 import { Card, TextField } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
-import { StartOfTerm, TermHistory } from '../dated-terms';
+import { StartOfTerm, TermHistory, useSince, useTermEditing } from '../dated-terms';
 import { strings } from './strings';
 
 const schema = z.object({ hourlyRate: typed.decimal.pipe(hourlyRateSchema), from: typed.date });
@@ -25,6 +24,7 @@ interface RateFormProps {
   employee: string;
   rates: RateRow[];
   revision: number;
+  hasLockedDays: boolean;
   correcting: RateRow | undefined;
 }
 
@@ -33,6 +33,7 @@ export function RateForm({
   employee,
   rates,
   revision,
+  hasLockedDays,
   correcting,
 }: RateFormProps): ReactNode {
   const t = useStrings(strings);
@@ -40,20 +41,24 @@ export function RateForm({
   const write = useWrite();
   const go = useGo();
   const finish = useFinish();
-  const today = useToday();
+  const since = useSince();
+  const editing = useTermEditing({
+    terms: rates,
+    correcting,
+    firstCoversAll: true,
+    startIsOpen: !hasLockedDays,
+  });
   const { currency } = useMembership().company;
 
   const form = useForm({
-    schema,
+    schema: schema.transform((rate) => ({ ...rate, ...editing.datesOf(rate.from) })),
     defaults: {
       hourlyRate: correcting ? format.decimalToEdit(correcting.hourlyRate) : '',
-      from: correcting?.from ?? today,
+      from: editing.opensOn,
     },
     record: {
       revision,
-      lines: rates.map(
-        ({ hourlyRate, from }) => `${format.money(hourlyRate)} · ${format.date(from)}`,
-      ),
+      lines: rates.map((rate) => `${format.money(rate.hourlyRate)} · ${since(rate)}`),
     },
     async save(body, seen) {
       await write('setRate', { params: { id: memberId }, body, revision: seen });
@@ -71,10 +76,10 @@ export function RateForm({
           inputMode="decimal"
           {...form.field('hourlyRate')}
         />
-        <StartOfTerm field={form.field('from')} terms={rates} correcting={correcting} />
+        <StartOfTerm field={form.field('from')} editing={editing} />
       </Card>
       <CostPreview change={rate && { rate: { ...rate, memberId } }} />
-      {correcting ? (
+      {correcting && editing.isWhollyOpen && (
         <RemoveButton
           label={t.remove}
           consequence={t.removeBody}
@@ -84,9 +89,10 @@ export function RateForm({
             write('removeRate', { params: { id: memberId, from: correcting.from }, revision })
           }
         />
-      ) : (
+      )}
+      {!correcting && (
         <TermHistory
-          terms={rates}
+          editing={editing}
           titleOf={({ hourlyRate }) => format.money(hourlyRate)}
           onCorrect={({ from }) => go.to('CorrectRate', { memberId, from })}
         />

@@ -11,7 +11,7 @@ export default function RatesScreen(): ReactNode {
   const correcting = rates.data?.items.find((rate) => rate.from === from);
 
   if (!rates.data || (from && !correcting)) return <MissingScreen title={t.title} query={rates} />;
-  const { employee, items, revision } = rates.data;
+  const { employee, items, revision, hasLockedDays } = rates.data;
   return (
     <RateForm
       key={`${memberId} ${from}`}
@@ -19,6 +19,7 @@ export default function RatesScreen(): ReactNode {
       employee={employee}
       rates={items}
       revision={revision}
+      hasLockedDays={hasLockedDays}
       correcting={correcting}
     />
   );

@@ -1,7 +1,8 @@
 import type { Feature } from '../../../feature';
 import { addHoliday, addHolidays, removeHoliday } from './change-holidays';
 import { listHolidays } from './list-holidays';
-import { listHolidayPlaces, proposeHolidays } from './propose-holidays';
+import { listHolidayPlaces } from './list-holiday-places';
+import { proposeHolidays } from './propose-holidays';
 
 export const holidaysFeature: Feature = {
   useCases: {

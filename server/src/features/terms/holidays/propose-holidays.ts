@@ -1,27 +1,21 @@
 import { field, MAX_HOLIDAY_NAME } from '@attendance/contract';
 import { addDays, datesIn, HOUR, toIso } from '@attendance/domain/calendar';
 import type { Holiday } from '@attendance/domain/pay';
-import type { default as Holidays, HolidaysTypes } from 'date-holidays';
+import type { HolidaysTypes } from 'date-holidays';
 import type { UseCase } from '../../../feature';
 import { invalidInput } from '../../../refusal';
+import { loadAlmanac, regionsOf } from './almanac';
 
-/** Loaded at first use, since its data takes tens of megabytes and most servers never need it. */
-async function loadAlmanac(): Promise<Holidays> {
-  const { default: Almanac } = await import('date-holidays');
-  return new Almanac();
-}
-
-export const listHolidayPlaces: UseCase<'listHolidayPlaces'> = async (_, { query }) => {
-  const { country, language } = query;
-  const almanac = await loadAlmanac();
-  const countryNames = new Intl.DisplayNames(language, { type: 'region' });
-  const places = country
-    ? Object.entries(regionsOf(almanac, country, language)).map(([code, name]) => ({ code, name }))
-    : Object.keys(almanac.getCountries()).map((code) => ({
-        code,
-        name: countryNames.of(code) ?? code,
-      }));
-  return { items: places.sort((a, b) => a.name.localeCompare(b.name, language)) };
+/** Statutory holidays that the library files as observances: the day, and each place's first year. */
+const ALSO_PUBLIC: Record<string, Record<string, number>> = {
+  '09-30': {
+    'CA BC': 2023,
+    'CA MB': 2024,
+    'CA NT': 2022,
+    'CA NU': 2022,
+    'CA PE': 2022,
+    'CA YT': 2023,
+  },
 };
 
 export const proposeHolidays: UseCase<'proposeHolidays'> = async (_, { query }) => {
@@ -32,23 +26,27 @@ export const proposeHolidays: UseCase<'proposeHolidays'> = async (_, { query }) 
     throw invalidInput({ field: 'region', message: 'That country has no such region' });
 
   // In UTC, its instants read as the place's own wall clock.
-  almanac.init({ country, state: region }, { timezone: 'UTC', types: ['public'] });
-  const days = almanac.getHolidays(year, language).flatMap(daysOf);
-  const byDate = new Map<string, Holiday>();
-  for (const day of country === 'TR' ? days.flatMap(withTurkishEve) : days) {
-    if (byDate.get(day.date)?.startsAt !== null) byDate.set(day.date, day);
-  }
-  return {
-    items: [...byDate.values()]
-      .filter(isWithinCalendar)
-      .sort((a, b) => a.date.localeCompare(b.date)),
-  };
+  almanac.init({ country, state: region }, { timezone: 'UTC' });
+  const known = almanac.getHolidays(year, language).filter(({ type }) => type !== 'school');
+  const publicNames = known.filter(({ type }) => type === 'public').map(({ name }) => name);
+  const isPublic = ({ type, name, date, substitute }: HolidaysTypes.Holiday): boolean =>
+    type === 'public' ||
+    // The weekday on which a public holiday is observed is sometimes filed under another type.
+    (substitute === true && publicNames.some((original) => name.startsWith(original))) ||
+    year >= (ALSO_PUBLIC[date.slice(5, 10)]?.[`${country} ${region}`] ?? Infinity);
+
+  const days = known.filter(isPublic).flatMap(daysOf);
+  const items = onePerDate(country === 'TR' ? days.flatMap(withTurkishEve) : days);
+  const taken = new Set(items.map(({ date }) => date));
+  const others = onePerDate(known.filter((day) => !isPublic(day)).flatMap(daysOf));
+  return { items, others: others.filter(({ date }) => !taken.has(date)) };
 };
 
-function regionsOf(almanac: Holidays, country: string, language: string): Record<string, string> {
-  if (!Object.hasOwn(almanac.getCountries(), country))
-    throw invalidInput({ field: 'country', message: 'No holidays are known for that country' });
-  return almanac.getStates(country, language) ?? {};
+/** Earliest first. A whole day wins over a half day. */
+function onePerDate(days: readonly Holiday[]): Holiday[] {
+  const byDate = new Map<string, Holiday>();
+  for (const day of days) if (byDate.get(day.date)?.startsAt !== null) byDate.set(day.date, day);
+  return [...byDate.values()].filter(isWithinCalendar).sort((a, b) => a.date.localeCompare(b.date));
 }
 
 /** A feast is one entry, from its eve's sunset to its last day's sunset or the noon after it. */
