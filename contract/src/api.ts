@@ -10,6 +10,7 @@ import { shiftsRoutes } from './routes/clock/shifts';
 import { invitesRoutes } from './routes/company/invites';
 import { profileRoutes } from './routes/company/profile';
 import { qrRoutes } from './routes/company/qr';
+import { teamsRoutes } from './routes/company/teams';
 import { zonesRoutes } from './routes/company/zones';
 import { signInRoutes } from './routes/identity/sign-in';
 import { alertsRoutes } from './routes/messaging/alerts';
@@ -39,6 +40,7 @@ export const routes = {
   ...signInRoutes,
   ...profileRoutes,
   ...invitesRoutes,
+  ...teamsRoutes,
   ...zonesRoutes,
   ...qrRoutes,
   ...pushesRoutes,

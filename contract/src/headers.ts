@@ -15,3 +15,6 @@ export const REPEAT_HEADER = 'idempotent-replayed';
 
 /** Names the company that a request is meant for. A caller who is now in another is refused. */
 export const COMPANY_HEADER = 'x-company-id';
+
+/** The caller's role, on each reply to a member, so that an open app learns of a change at once. */
+export const ROLE_HEADER = 'x-role';

@@ -15,6 +15,7 @@ export * from './routes/identity/sign-in';
 export * from './routes/company/invites';
 export * from './routes/company/profile';
 export * from './routes/company/qr';
+export * from './routes/company/teams';
 export * from './routes/company/zones';
 export * from './routes/messaging/alerts';
 export * from './routes/messaging/messages';

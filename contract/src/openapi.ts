@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { routes } from './api';
 import { writeFields } from './fields';
 import { WRITE_ID_HEADER } from './headers';
+import { rolesThatMay, scopeOf } from './permissions';
 import { GENERAL_PROBLEMS, PROBLEM_MEDIA_TYPE, problemSchema, REFUSAL_STATUS } from './problem';
 import { hasIdInBody, type Route } from './route';
 
@@ -70,6 +71,13 @@ function problemWith(codes: readonly string[]): object {
   };
 }
 
+function rolesOf({ access }: Route): string | undefined {
+  if (access === 'anyone' || access === 'user' || access === 'display' || access === 'member')
+    return undefined;
+  const roles = rolesThatMay(access).map((role) => `${role} (${scopeOf(role, access)})`);
+  return `Roles, and whose records each reaches: ${roles.join(', ')}`;
+}
+
 export function describeApi(): object {
   const paths: Record<string, Record<string, object>> = {};
   for (const [operationId, route] of Object.entries<Route>(routes)) {
@@ -78,6 +86,7 @@ export function describeApi(): object {
       operationId,
       summary: route.summary,
       tags: [route.access],
+      description: rolesOf(route),
       security: route.access === 'anyone' ? [] : [{ bearer: [] }],
       parameters: [
         ...parametersOf(route.params, 'path'),

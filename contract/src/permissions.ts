@@ -1,4 +1,4 @@
-import type { Role } from './membership';
+import { ROLES, type Role } from './membership';
 
 /** Whose records a permission covers. `teams` are those that one supervises, less oneself. */
 export type Scope = 'own' | 'teams' | 'own_and_teams' | 'company';
@@ -50,6 +50,10 @@ export interface RoleHolder {
 export function scopeOf(role: Role, permission: Permission): Scope | undefined {
   const scopes: Partial<Record<Role, Scope>> = SCOPES[permission];
   return scopes[role];
+}
+
+export function rolesThatMay(permission: Permission): Role[] {
+  return ROLES.filter((role) => scopeOf(role, permission));
 }
 
 /** @param about A member whom the holder can see. Without one: whether they may for anyone at all. */

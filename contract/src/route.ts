@@ -43,9 +43,17 @@ type Upload<R> = R extends { upload: object } ? { body: Uint8Array } : unknown;
 
 type Revision<R> = R extends { revises: string } ? { revision?: number } : unknown;
 
+type Parts<R> = { -readonly [P in Part & keyof R]: z.input<R[P]> };
+
+/** A query that needs none of its fields may be left out. */
+type WithOptionalQuery<Given> = Given extends { query: infer Query }
+  ? Record<never, never> extends Query
+    ? Omit<Given, 'query'> & { query?: Query }
+    : Given
+  : Given;
+
 /** What a caller passes. */
-export type RouteInput<R> = { -readonly [P in Part & keyof R]: z.input<R[P]> } & Upload<R> &
-  Revision<R>;
+export type RouteInput<R> = WithOptionalQuery<Parts<R>> & Upload<R> & Revision<R>;
 /** The same, once validated. */
 export type ParsedInput<R> = { [P in Part & keyof R]: z.output<R[P]> } & Upload<R> & Revision<R>;
 

@@ -18,6 +18,8 @@ export interface Reach {
   /** Left out, like `memberIds`, for the whole company. */
   teamIds?: string[];
   memberIds?: string[];
+  /** Where the caller asked for one team. */
+  teamName?: string;
 }
 
 export interface MemberCaller extends UserCaller, MemberKey {

@@ -18,6 +18,7 @@ const SECOND_ANSWER = {
   pairDisplay: { code: 'pairing_code_invalid' },
   signOut: { code: 'unauthenticated' },
   deleteAccount: { code: 'unauthenticated' },
+  handOver: { code: 'forbidden' },
   leaveCompany: { code: 'forbidden' },
   deleteCompany: { code: 'forbidden' },
   importMembers: { added: 0, unchanged: 1 },

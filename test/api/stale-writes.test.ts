@@ -21,6 +21,7 @@ async function dayOf(read, { memberId }) {
 /** Where a caller reads the revision that each route's `revises` names. */
 const READERS = {
   'the company': async (read) => (await read('getMe')).company,
+  'the team': listed('listTeams'),
   'the zone': listed('listZones'),
   'the display': listed('listDisplays'),
   'the pattern': listed('listPatterns'),

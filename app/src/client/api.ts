@@ -14,10 +14,9 @@ import type { CacheEntry, CacheKey, ReplyCache } from './reply-cache';
 import type { Session } from './session';
 import { createWriter } from './writer';
 
-/** A route's input, which may be left out only where it has none. */
-export type InputArgs<Name extends RouteName> = keyof Input<Name> extends never
-  ? [input?: undefined]
-  : [input: Input<Name>];
+/** A route's input, which may be left out only where it needs none. */
+export type InputArgs<Name extends RouteName> =
+  Record<never, never> extends Input<Name> ? [input?: Input<Name>] : [input: Input<Name>];
 
 export type WriteName = {
   [Name in RouteName]: Routes[Name] extends { once: string } ? Name : never;

@@ -1,9 +1,11 @@
 import {
   APP_VERSION_HEADER,
   COMPANY_HEADER,
+  GENERAL_PROBLEMS,
   readReply,
   REFUSAL_STATUS,
   REPEAT_HEADER,
+  ROLE_HEADER,
   routes,
   SERVER_TIME_HEADER,
   toHttpRequest,
@@ -23,6 +25,8 @@ export type ConnectionState = 'online' | 'offline' | 'update_required';
 
 export interface Connection {
   state: Signal<ConnectionState>;
+  /** The caller's role as each reply gives it. A refusal to admit them gives none. */
+  admitted: Signal<{ role: string | null }>;
   /** Rejects only with an `ApiError`. */
   send(
     name: RouteName,
@@ -41,6 +45,7 @@ const STATE_AFTER: Partial<Record<FailureCode, ConnectionState>> = {
 
 export function createConnection(device: Device, clock: ServerClock): Connection {
   const state = createStore<ConnectionState>('online');
+  const admitted = createStore<{ role: string | null }>({ role: null });
   const followNetwork = (): void => state.set(device.online.get() ? 'online' : 'offline');
   followNetwork();
   device.online.subscribe(followNetwork);
@@ -60,6 +65,8 @@ export function createConnection(device: Device, clock: ServerClock): Connection
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
     if (!serverTime) throw new Error('Something other than the API answered');
     clock.adjustTo(serverTime);
+    const role = response.headers.get(ROLE_HEADER);
+    if (role || response.status === GENERAL_PROBLEMS.forbidden) admitted.set({ role });
     if (response.headers.has(REPEAT_HEADER) && (input as { isEdited?: boolean }).isEdited)
       throw new ApiError('saved_earlier', REFUSAL_STATUS);
     if (response.ok) return readReply(route, response);
@@ -75,6 +82,7 @@ export function createConnection(device: Device, clock: ServerClock): Connection
 
   return {
     state,
+    admitted,
     async send(name, input, token, companyId) {
       const route: Route = routes[name];
       const attempt = new AbortController();

@@ -3,7 +3,7 @@ import { createLanguageSaver } from './account-language';
 import { cacheKeyOf, createApi } from './api';
 import { createConnection, type ConnectionState } from './connection';
 import { createLanguageSetting, type LanguageSetting } from './language';
-import { bindCacheToMembership } from './membership';
+import { bindCacheToMembership, followRole } from './membership';
 import { enqueue, stampNow, type Parts } from './parts';
 import { createPunchClock, type PunchClock } from './punch-clock';
 import { migrateKioskPunches } from './queue/migrate-kiosk-punches';
@@ -46,6 +46,7 @@ export function createClient(device: Device): Client {
   const connection = createConnection(device, clock);
   const api = createApi(connection, session, cache, device.randomUuid);
   bindCacheToMembership(device, api, cache);
+  followRole(connection, api);
   const me = api.cached('getMe');
   const saveLanguage = createLanguageSaver(device.storage, api, connection, session);
   const language = createLanguageSetting(device, me, saveLanguage);

@@ -1,6 +1,7 @@
 import type { Me } from '@attendance/contract';
 import type { Device } from '../device/ports';
 import { cacheKeyOf, type Api } from './api';
+import type { Connection } from './connection';
 import type { ReplyCache } from './reply-cache';
 
 /** Changes whenever what the person may see does. */
@@ -22,5 +23,16 @@ export function bindCacheToMembership({ files }: Device, api: Api, cache: ReplyC
       files.eraseCopies?.(),
       me.membership && api.refresh('getToday'),
     ]);
+  });
+}
+
+/** A change of role, or a removal, shows at the next request. */
+export function followRole({ admitted }: Connection, api: Api): void {
+  let isAsking = false;
+  admitted.subscribe(() => {
+    const known = api.cached('getMe').get()?.data.membership?.role;
+    if (isAsking || !known || known === admitted.get().role) return;
+    isAsking = true;
+    void Promise.allSettled([api.refresh('getMe')]).then(() => (isAsking = false));
   });
 }

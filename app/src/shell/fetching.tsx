@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { SWRConfig, type SWRConfiguration } from 'swr';
-import { failedWith, isRefusal } from '../client';
+import { isRefusal } from '../client';
 import type { Signal, Unsubscribe } from '../device/ports';
-import { useClient, useDevice } from '../runtime';
+import { useDevice } from '../runtime';
 
 const whenTrue =
   (signal: Signal<boolean>) =>
@@ -12,7 +12,6 @@ const whenTrue =
 /** Tells SWR when to fetch, in the device's terms rather than a browser window's. */
 export function Fetching({ children }: { children: ReactNode }): ReactNode {
   const { online, foreground } = useDevice();
-  const { api } = useClient();
 
   const configuration = useMemo<SWRConfiguration>(
     () => ({
@@ -26,12 +25,8 @@ export function Fetching({ children }: { children: ReactNode }): ReactNode {
       shouldRetryOnError: (error) => !isRefusal(error),
       // SWR doubles it eight times, to about a minute.
       errorRetryInterval: 250,
-      onError(error) {
-        // The person was removed or demoted, so their screens must change.
-        if (failedWith(error, 'forbidden')) api.refresh('getMe').catch(() => undefined);
-      },
     }),
-    [api, online, foreground],
+    [online, foreground],
   );
 
   return <SWRConfig value={configuration}>{children}</SWRConfig>;

@@ -6,6 +6,7 @@ import { createPushesFeature } from './messaging/pushes';
 export { signInFeature } from './identity/sign-in';
 export { profileFeature } from './company/profile';
 export { invitesFeature } from './company/invites';
+export { teamsFeature } from './company/teams';
 export { zonesFeature } from './company/zones';
 export { qrFeature } from './company/qr';
 export { alertsFeature } from './messaging/alerts';

@@ -1,6 +1,7 @@
 import {
   APP_VERSION_HEADER,
   REPEAT_HEADER,
+  ROLE_HEADER,
   routes,
   SERVER_TIME_HEADER,
   type Access,
@@ -71,6 +72,7 @@ export async function serveApi(
         try {
           const caller = await admitCaller(services, route.access, request.headers.authorization);
           request.setDecorator('caller', caller);
+          if (hasRole(caller)) reply.header(ROLE_HEADER, caller.role);
           assertMeantCompany(request, caller);
         } finally {
           await countRequest(request, reply);

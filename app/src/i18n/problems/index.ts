@@ -8,6 +8,7 @@ import { payProblems } from './pay';
 import { punchProblems } from './punch';
 import { scheduleProblems } from './schedule';
 import { memberProblems } from './members';
+import { teamProblems } from './teams';
 
 /** The kiosk shows the one left out as a success. */
 type ShownCode = Exclude<FailureCode, 'sent_for_approval'>;
@@ -23,6 +24,7 @@ function problemsIn(
     ...scheduleProblems[language],
     ...correctionProblems[language],
     ...memberProblems[language],
+    ...teamProblems[language],
     ...doorProblems[language],
     ...exportProblems[language],
   };

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { field } from '../../fields';
 import { listOf } from '../../lists';
-import { periodQuery } from '../../period';
 import { defineRoutes } from '../../route';
+import { teamPeriodQuery, teamQuery } from '../company/teams';
 
 const attendanceRow = z.object({
   memberId: field.id,
@@ -35,7 +35,7 @@ export const attendanceRoutes = defineRoutes({
     summary: "Each employee's late arrivals, early leaves, absences, leave and sick days",
     access: 'reports.read',
     slow: true,
-    query: periodQuery,
+    query: teamPeriodQuery,
     reply: listOf(attendanceRow),
   },
   getWeeklyForecast: {
@@ -43,6 +43,7 @@ export const attendanceRoutes = defineRoutes({
     path: '/attendance/weekly-forecast',
     summary: "Who will pass a weekly overtime threshold if they work this week's remaining hours",
     access: 'live.read',
+    query: teamQuery,
     reply: listOf(weeklyForecast),
   },
 });

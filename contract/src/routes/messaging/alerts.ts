@@ -50,11 +50,17 @@ export type Alert = z.output<typeof alertSchema>;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 export type AlertDetails = z.output<typeof alertDetailsSchema>;
 
+const alertChoices = z.object({
+  /** A manager also gets the alerts that go to supervisors. */
+  allTeams: z.boolean(),
+});
+
 export const alertsRoutes = defineRoutes({
   listAlerts: {
     method: 'GET',
     path: '/alerts',
-    summary: "The caller's own alerts and, for a manager, the team's, newest first",
+    summary:
+      "The caller's own alerts, and those about the people whom they answer for, newest first",
     access: 'member',
     query: pageQuery.extend({ language: field.language.optional() }),
     reply: pageOf(alertSchema),
@@ -65,5 +71,20 @@ export const alertsRoutes = defineRoutes({
     summary: 'Mark an alert and all older ones as read',
     access: 'member',
     params: idParams,
+  },
+  getAlertChoices: {
+    method: 'GET',
+    path: '/me/alerts',
+    summary: 'Which alerts about others the caller gets',
+    access: 'member',
+    reply: alertChoices,
+  },
+  setAlertChoices: {
+    method: 'PUT',
+    path: '/me/alerts',
+    summary: 'Choose which alerts about others to get',
+    access: 'member',
+    body: alertChoices,
+    reply: alertChoices,
   },
 });

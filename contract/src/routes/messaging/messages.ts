@@ -22,6 +22,8 @@ const messageSchema = z.object({
 
 const announcementSchema = messageSchema.extend({
   unread: z.boolean(),
+  /** Null for one to the whole company. */
+  teamId: field.id.nullable(),
   /** How many people have read it. Null unless the caller is a manager. */
   readCount: z.int().nullable(),
 });
@@ -47,18 +49,19 @@ export const messagesRoutes = defineRoutes({
   listAnnouncements: {
     method: 'GET',
     path: '/announcements',
-    summary: "The company's announcements, newest first",
+    summary:
+      "The announcements to the company and to the caller's teams, or for a manager all, newest first",
     access: 'member',
-    query: pageQuery,
+    query: pageQuery.extend({ teamId: field.id.optional().describe('Only those to this team') }),
     reply: pageOf(announcementSchema),
   },
   publishAnnouncement: {
     method: 'POST',
     path: '/announcements',
-    summary: 'Publish an announcement to the whole company',
+    summary: 'Publish an announcement to the whole company, or to one team and its supervisors',
     access: 'messages.manage',
     once: 'create',
-    body: z.object({ title, body: field.text(4000) }),
+    body: z.object({ title, body: field.text(4000), teamId: field.id.nullish() }),
     reply: announcementSchema,
   },
   deleteAnnouncement: {

@@ -3,6 +3,7 @@ import { SHIFT_FLAGS, START_METHODS } from '@attendance/domain/shifts';
 import * as z from 'zod';
 import { field } from '../../fields';
 import { defineRoutes } from '../../route';
+import { teamQuery } from '../company/teams';
 
 const person = z.object({ id: field.id, displayName: z.string() });
 
@@ -34,6 +35,7 @@ export const liveRoutes = defineRoutes({
     path: '/presence',
     summary: 'Who is on shift in each zone, and who is on a break, has not arrived or is away',
     access: 'live.read',
+    query: teamQuery,
     reply: z.object({
       /** Every zone in use, any other with someone in it, and with a null id "No zone". */
       zones: z.array(

@@ -1,8 +1,9 @@
 import { monthOf, rangeOfMonth, type DateRange } from '@attendance/domain/calendar';
 import { field } from '../../fields';
-import { periodQuery, type Period } from '../../period';
+import { type Period } from '../../period';
 import { defineRoutes } from '../../route';
 import { memberPeriodQuery } from '../clock/shifts';
+import { teamPeriodQuery } from '../company/teams';
 
 /** Active members × days: a little over a month of 5,000 people. */
 export const MAX_PRINTED_DAYS = 200_000;
@@ -27,7 +28,7 @@ export const exportsRoutes = defineRoutes({
     path: '/reports/csv',
     summary: 'A row for each person: employee, month, worked_hours, overtime_hours, pay, currency',
     access: 'payroll.read',
-    query: periodQuery,
+    query: teamPeriodQuery,
     download: CSV,
   },
   getPayrollCsv: {
@@ -35,7 +36,7 @@ export const exportsRoutes = defineRoutes({
     path: '/reports/payroll',
     summary: 'A row for each person, day and pay code, with ordinary hours, leave and sickness',
     access: 'payroll.read',
-    query: periodQuery,
+    query: teamPeriodQuery,
     download: CSV,
   },
   getWorkbook: {
@@ -43,7 +44,7 @@ export const exportsRoutes = defineRoutes({
     path: '/reports/xlsx',
     summary: 'An Excel workbook with a summary, every day and every shift',
     access: 'payroll.read',
-    query: periodQuery.safeExtend(inLanguage),
+    query: teamPeriodQuery.safeExtend(inLanguage),
     download: XLSX,
   },
   printTimesheets: {
@@ -51,7 +52,7 @@ export const exportsRoutes = defineRoutes({
     path: '/reports/timesheets',
     summary: "Everyone's timesheet with signature lines, as one page to print",
     access: 'payroll.read',
-    query: periodQuery.safeExtend(inLanguage),
+    query: teamPeriodQuery.safeExtend(inLanguage),
     download: HTML,
     refusals: ['too_many_pages'],
   },

@@ -4,6 +4,7 @@ import { field, idParams } from '../../fields';
 import { defineRoutes } from '../../route';
 import { reasonSchema, requestSchema } from '../clock/corrections';
 import { shiftSchema } from '../clock/shifts';
+import { teamQuery } from '../company/teams';
 
 /** Of each kind. The rest move up as these are decided. */
 export const MAX_REVIEW_ITEMS = 250;
@@ -64,6 +65,7 @@ export const reviewRoutes = defineRoutes({
     path: '/review',
     summary: 'What needs a decision, oldest first, each with its likely fix and what that costs',
     access: 'shifts.review',
+    query: teamQuery,
     reply: z.object({
       items: z.array(reviewItem),
       hasMore: z.boolean(),
@@ -78,6 +80,7 @@ export const reviewRoutes = defineRoutes({
     path: '/review/counts',
     summary: 'How many items of each kind the review list has',
     access: 'shifts.review',
+    query: teamQuery,
     reply: counts,
   },
   acceptShifts: {

@@ -1,8 +1,8 @@
 import { ABSENCE_KINDS } from '@attendance/domain/schedules';
 import * as z from 'zod';
 import { field } from '../../fields';
-import { periodQuery } from '../../period';
 import { defineRoutes } from '../../route';
+import { teamPeriodQuery } from '../company/teams';
 import { holidaySchema } from '../terms/holidays';
 import { payRuleSchema } from '../terms/pay-rules';
 import { memberPeriodQuery, shiftSchema } from '../clock/shifts';
@@ -85,7 +85,7 @@ export const timesheetsRoutes = defineRoutes({
     summary: 'Totals for the company, for each person by name, and for each day',
     access: 'reports.read',
     slow: true,
-    query: periodQuery,
+    query: teamPeriodQuery,
     reply: report,
   },
 });

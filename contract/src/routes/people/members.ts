@@ -3,6 +3,7 @@ import { field, idParams, personName } from '../../fields';
 import { listOf } from '../../lists';
 import { MEMBER_STATUSES, ROLES } from '../../membership';
 import { defineRoutes } from '../../route';
+import { MAX_TEAMS, teamQuery } from '../company/teams';
 import { hourlyRateSchema } from '../terms/rates';
 
 /** Removed people count too. */
@@ -16,6 +17,9 @@ const memberSchema = z.object({
   displayName: z.string(),
   role: z.enum(ROLES),
   status: z.enum(MEMBER_STATUSES),
+  teamId: field.id.nullable(),
+  /** Team ids. Empty for any role but a supervisor's. */
+  supervises: z.array(field.id),
   /** The rate in force today. */
   hourlyRate: field.rate.nullable(),
   ratesRevision: field.revision,
@@ -34,14 +38,16 @@ const memberDetails = z.object({
   displayName: personName,
   email: field.email.nullish(),
   payrollId: payrollIdSchema.nullish(),
+  teamId: field.id.nullish(),
 });
 
 export const membersRoutes = defineRoutes({
   listMembers: {
     method: 'GET',
     path: '/members',
-    summary: 'Everyone in the company, removed people too, by name',
+    summary: "Everyone in the company or in the caller's teams, removed people too, by name",
     access: 'members.read',
+    query: teamQuery,
     reply: listOf(memberSchema),
   },
   getMember: {
@@ -72,10 +78,22 @@ export const membersRoutes = defineRoutes({
     revises: 'the member',
     params: idParams,
     body: memberDetails
-      .extend({ role: z.enum(['manager', 'employee']), status: z.enum(MEMBER_STATUSES) })
+      .extend({
+        role: z.enum(ROLES),
+        supervises: z.array(field.id).max(MAX_TEAMS),
+        status: z.enum(MEMBER_STATUSES),
+      })
       .partial(),
     reply: memberSchema,
     refusals: ['sole_manager', 'account_required', 'account_deleted', 'in_another_company'],
+  },
+  handOver: {
+    method: 'POST',
+    path: '/members/:id/handover',
+    summary: 'Make a member a manager and the caller an employee: both, or neither',
+    access: 'members.manage',
+    params: idParams,
+    refusals: ['account_required', 'sole_manager'],
   },
   confirmTakeover: {
     method: 'POST',

@@ -4,6 +4,7 @@ import { field, idParams } from '../../fields';
 import { periodQuery } from '../../period';
 import { defineRoutes } from '../../route';
 import { blockSchema, dayInput, trimOverlaps } from '../../working-hours';
+import { teamQuery } from '../company/teams';
 
 export const MY_SCHEDULE_DAYS = 14;
 
@@ -37,7 +38,7 @@ export const rotaRoutes = defineRoutes({
     path: '/rota',
     summary: "Every active member's hours on seven days",
     access: 'rota.read',
-    query: z.object({ from: field.date }),
+    query: teamQuery.extend({ from: field.date }),
     reply: z.object({
       from: field.date,
       distinctDays: z.array(rotaDay),

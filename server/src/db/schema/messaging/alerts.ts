@@ -27,7 +27,7 @@ export const alerts = mysqlTable(
   ],
 );
 
-export type AlertRow = Omit<typeof alerts.$inferSelect, 'teamId'>;
+export type AlertRow = typeof alerts.$inferSelect;
 
 export const alertReads = mysqlTable(
   'alert_reads',

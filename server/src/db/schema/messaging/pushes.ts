@@ -20,7 +20,8 @@ export const pushDevices = mysqlTable(
 
 export type PushTopic = 'alert' | 'announcement' | 'issueReported' | 'issueUpdated' | ReminderKind;
 
-type PushAudience = 'member' | 'manager' | 'other_managers' | 'other_members';
+/** `messaging/pushes/audiences.ts` says who is in each. */
+type PushAudience = 'member' | 'manager' | 'other_managers' | 'other_supervisors' | 'other_members';
 
 /**
  * The outbox. A push begins as one row for its whole audience, and a job turns that into a row for
@@ -47,7 +48,7 @@ export const pushes = mysqlTable(
     /** Zero at first, so that a push is due at once whatever each server's clock says. */
     dueAt: instant().notNull().default(0),
     expiresAt: instant().notNull(),
-    /** Narrows the audience to a team's members and supervisors. */
+    /** The team whose supervisors, or whose members, it is for. */
     teamId: id(),
   },
   (table) => [

@@ -14,6 +14,7 @@ import { readPeople } from './read-people';
 
 export const getAttendance: UseCase<'getAttendance'> = async ({ db, clock }, { caller, query }) => {
   const company = await readCompany(db, caller.companyId);
+  const { memberIds } = caller.reach;
   const range = rangeOf(query);
   const [locked, unlocked] = [lockedPartOf(company, range), unlockedPartOf(company, range)];
 
@@ -23,13 +24,21 @@ export const getAttendance: UseCase<'getAttendance'> = async ({ db, clock }, { c
   }
 
   if (locked) {
-    const people = await readPeople(db, company.id, wallClockOf(company.timeZone).spanOf(range));
+    const people = await readPeople(db, company.id, wallClockOf(company.timeZone).spanOf(range), {
+      memberIds,
+    });
     for (const { id, employments } of people) if (employments.length > 0) add(id, []);
-    for (const row of await readLockedAttendance(db, company.id, locked)) add(row.memberId, [row]);
+    for (const row of await readLockedAttendance(db, company.id, locked, memberIds))
+      add(row.memberId, [row]);
   }
   if (unlocked) {
     const now = clock();
-    for await (const { memberId, days, shifts } of employeesDuring(db, company, unlocked))
+    for await (const { memberId, days, shifts } of employeesDuring(
+      db,
+      company,
+      unlocked,
+      memberIds,
+    ))
       add(memberId, countAttendance(days, shifts, now));
   }
   return { items: [...countsOf].map(([memberId, counts]) => ({ memberId, ...counts })) };

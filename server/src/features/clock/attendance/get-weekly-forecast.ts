@@ -28,7 +28,12 @@ export const getWeeklyForecast: UseCase<'getWeeklyForecast'> = async (
   const holidays = await loadHolidays(db, company.id, week);
   const calendar = new PayCalendar({ wallClock, policies, holidays }, week);
   const items: WeeklyForecast[] = [];
-  for await (const { memberId, displayName, ...soFar } of employeesDuring(db, company, week)) {
+  for await (const { memberId, displayName, ...soFar } of employeesDuring(
+    db,
+    company,
+    week,
+    caller.reach.memberIds,
+  )) {
     const forecast = forecastWeek(calendar, thresholds, soFar, now);
     if (forecast) items.push({ memberId, displayName, ...forecast });
   }

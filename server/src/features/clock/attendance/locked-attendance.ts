@@ -3,6 +3,7 @@ import { countAttendance } from '@attendance/domain/attendance';
 import type { DateRange, Instant } from '@attendance/domain/calendar';
 import { and, between, eq, sum } from 'drizzle-orm';
 import {
+  inList,
   insertAll,
   lockedAttendance,
   type CompanyRow,
@@ -37,6 +38,7 @@ export function readLockedAttendance(
   db: Queryable,
   id: string,
   { from, to }: DateRange,
+  memberIds?: readonly string[],
 ): Promise<AttendanceRow[]> {
   return db
     .select({
@@ -48,6 +50,8 @@ export function readLockedAttendance(
       sickDays: sum(lockedAttendance.sickDays).mapWith(Number),
     })
     .from(lockedAttendance)
-    .where(and(eq(companyId, id), between(date, from, to)))
+    .where(
+      and(eq(companyId, id), between(date, from, to), memberIds && inList(memberId, memberIds)),
+    )
     .groupBy(memberId);
 }

@@ -16,18 +16,19 @@ export interface CurrentAttendance {
   shifts: RecentShift[];
 }
 
-/** Every active member, with what is expected of them now and the shifts that bear on it. */
+/** Every active member, or those named, with what is expected of them now and the shifts that bear on it. */
 export async function* readCurrentAttendance(
   db: Queryable,
   company: Pick<CompanyRow, 'id' | 'timeZone'>,
   now: Instant,
+  memberIds?: readonly string[],
 ): AsyncGenerator<CurrentAttendance> {
   const wallClock = wallClockOf(company.timeZone);
   const today = wallClock.dateAt(now);
   const range = { from: addDays(today, -1), to: today };
   const [shiftsOf, active, { daysOf }] = await Promise.all([
     readRecentShifts(db, company.id, wallClock.startOf(today), now),
-    readPeople(db, company.id, wallClock.spanOf(range), { status: 'active' }),
+    readPeople(db, company.id, wallClock.spanOf(range), { status: 'active', memberIds }),
     loadExpectations(db, company, range),
   ]);
   for await (const { id, displayName, employments } of paced(active))

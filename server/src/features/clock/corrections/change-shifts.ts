@@ -26,7 +26,7 @@ export const addShift: UseCase<'addShift'> = (services, request) => {
 export const correctShift: UseCase<'correctShift'> = (services, request) =>
   changeShift(services, request, async (tx, now) => {
     const { caller, params, body } = request;
-    const stored = await holdShift(tx, caller.companyId, params.id);
+    const stored = await holdShift(tx, caller, params.id);
     assertSeen(stored, request);
     const times = givenTimes(body);
     const since = earliestOf(stored.startAt, times.startAt);
@@ -38,7 +38,7 @@ export const correctShift: UseCase<'correctShift'> = (services, request) =>
 export const voidShift: UseCase<'voidShift'> = (services, request) =>
   changeShift(services, request, async (tx, now) => {
     const { caller, params, body } = request;
-    const stored = await holdShift(tx, caller.companyId, params.id);
+    const stored = await holdShift(tx, caller, params.id);
     assertSeen(stored, request);
     return withTimecard(tx, stored, { now, since: stored.startAt }, (card) => {
       const shift = card.change(

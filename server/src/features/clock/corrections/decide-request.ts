@@ -59,9 +59,9 @@ async function closeRequest(
   const { companyId, memberId: callerId } = call.caller;
   const { id } = call.params;
   await writeOnce(services, call, async (tx) => {
-    const request = await holdRequest(tx, companyId, id);
+    const request = await holdRequest(tx, call.caller, id);
     const { memberId, at } = request;
-    if (status === 'withdrawn' && memberId !== callerId) throw new Refusal('forbidden');
+
     assertSeen({ revision: revisionOfRequest(request) }, call);
     if (request.status === status && (request.deciderId ?? memberId) === callerId) return;
     if (request.status !== 'open') throw new Refusal('request_closed');

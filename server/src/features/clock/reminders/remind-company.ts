@@ -1,4 +1,4 @@
-import type { ReminderKind } from '@attendance/contract';
+import { scopeOf, type ReminderKind } from '@attendance/contract';
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq } from 'drizzle-orm';
@@ -10,6 +10,7 @@ import {
   type CompanyRow,
   type Transaction,
 } from '#db';
+import { supervisionOf } from '../../company/teams';
 import { queuePushes, type NewPush } from '../../messaging/pushes';
 import { loadHolidays } from '../../terms/holidays';
 import { readCurrentAttendance } from '../attendance';
@@ -54,16 +55,21 @@ async function pushesFor(
   now: Instant,
 ): Promise<NewPush[]> {
   const withDevices = await tx
-    .selectDistinct({ id: members.id, role: members.role, turnedOff: reminderChoices.kind })
+    .selectDistinct({
+      id: members.id,
+      role: members.role,
+      followsAllTeams: members.followsAllTeams,
+      turnedOff: reminderChoices.kind,
+    })
     .from(members)
     .innerJoin(pushDevices, eq(pushDevices.userId, members.userId))
     .leftJoin(reminderChoices, matching(reminderChoices, { userId: members.userId, isOn: false }))
     .where(matching(members, { companyId, isActive: 1 }));
-  const roles = new Map(withDevices.map(({ id, role }) => [id, role]));
+  const people = new Map(withDevices.map((person) => [person.id, person]));
   const unwanted = new Set(withDevices.map(({ id, turnedOff }) => `${id}:${turnedOff}`));
 
   const pushTo = (memberId: string, topic: ReminderKind, subjectIds = [memberId]): NewPush[] =>
-    subjectIds.length > 0 && roles.has(memberId) && !unwanted.has(`${memberId}:${topic}`)
+    subjectIds.length > 0 && people.has(memberId) && !unwanted.has(`${memberId}:${topic}`)
       ? [
           {
             companyId,
@@ -75,12 +81,22 @@ async function pushesFor(
           },
         ]
       : [];
-  const managerIds = [...roles.keys()].filter((id) => roles.get(id) === 'manager');
+  const supervision = await supervisionOf(
+    tx,
+    about.notArrivedDigest.map((memberId) => ({ companyId, memberId })),
+  );
+  const digests = [...people.values()].flatMap(({ id, role, followsAllTeams }) => {
+    const scope = scopeOf(role, 'shifts.review');
+    if (!scope) return [];
+    const hearsOf = (memberId: string): boolean | undefined =>
+      scope === 'company'
+        ? followsAllTeams || !supervision.has(memberId)
+        : supervision.get(memberId)?.supervisorIds.includes(id);
+    return pushTo(id, 'notArrivedDigest', about.notArrivedDigest.filter(hearsOf));
+  });
   return [
     ...about.notStarted.flatMap((id) => pushTo(id, 'notStarted')),
     ...about.stillOnShift.flatMap((id) => pushTo(id, 'stillOnShift')),
-    ...managerIds
-      .flatMap((id) => pushTo(id, 'notArrivedDigest', about.notArrivedDigest))
-      .map((push) => ({ ...push, audience: 'manager' as const })),
+    ...digests.map((push) => ({ ...push, audience: 'manager' as const })),
   ];
 }

@@ -1,5 +1,12 @@
 export { addMembers, lockUnattachedUser } from './add-members';
 export { findActiveMembership } from './find-active-membership';
-export { assertInReach, assertMembers, isMember, lockMember, memberInView } from './member-in-view';
+export {
+  assertInReach,
+  assertMembers,
+  isInReach,
+  isMember,
+  lockMember,
+  memberInView,
+} from './member-in-view';
 export { readActiveMembers } from './read-active-members';
 export { sortByName } from './sort-by-name';

@@ -1,10 +1,15 @@
-import { and, isNull, type SQL } from 'drizzle-orm';
+import { and, isNull, type Column, type SQL } from 'drizzle-orm';
 import { inList, matching, members, type MemberRow, type Queryable, type Transaction } from '#db';
-import type { MemberCaller, MemberKey } from '../../../callers';
+import type { MemberCaller, MemberKey, Reach } from '../../../callers';
 import { found, Refusal } from '../../../refusal';
 
 export function isMember({ companyId, memberId }: MemberKey): SQL | undefined {
   return matching(members, { companyId, id: memberId });
+}
+
+/** No condition at all for the whole company. */
+export function isInReach(memberId: Column, { memberIds }: Reach): SQL | undefined {
+  return memberIds && inList(memberId, memberIds);
 }
 
 /**

@@ -10,7 +10,7 @@ import {
   type Slots,
 } from '#db';
 import type { Reach } from '../../../callers';
-import { Refusal } from '../../../refusal';
+import { found, Refusal } from '../../../refusal';
 
 const readSupervised = prepared((db, supervisor: Slots<'companyId' | 'memberId'>) =>
   db
@@ -49,13 +49,21 @@ export async function reachOf(
 
 export async function narrowedToTeam(db: Queryable, reach: Reach, teamId: string): Promise<Reach> {
   const { companyId } = reach;
-  const isKnown =
-    reach.teamIds?.includes(teamId) ??
-    (await db.$count(teams, matching(teams, { companyId, id: teamId }))) > 0;
-  if (!isKnown) throw new Refusal('not_found');
+  if (reach.teamIds && !reach.teamIds.includes(teamId)) throw new Refusal('not_found');
+  const { name } = found(
+    await db
+      .select()
+      .from(teams)
+      .where(matching(teams, { companyId, id: teamId })),
+  );
 
   const teamIds = [teamId];
   const reached = reach.memberIds && new Set(reach.memberIds);
   const inTeam = idsOf(await readTeamMembers(db, { companyId, teamIds }));
-  return { companyId, teamIds, memberIds: inTeam.filter((id) => reached?.has(id) ?? true) };
+  return {
+    companyId,
+    teamIds,
+    teamName: name,
+    memberIds: inTeam.filter((id) => reached?.has(id) ?? true),
+  };
 }

@@ -5,6 +5,9 @@ export const OWN_DOINGS = ['request_made', 'record_claimed', 'record_taken'] as 
 
 const MANAGERS_KINDS = ['auto_exit', 'timeout', 'punch_refused', ...OWN_DOINGS] as const;
 
+/** These go to the person's supervisors instead, if they have any. None may tell of pay. */
+const SUPERVISORS_KINDS: AlertKind[] = ['auto_exit', 'timeout', 'punch_refused', 'request_made'];
+
 export type ManagersKind = (typeof MANAGERS_KINDS)[number];
 type OwnDoing = (typeof OWN_DOINGS)[number];
 export type OwnKind = Exclude<AlertKind, OwnDoing>;
@@ -15,4 +18,8 @@ export function isOwnDoing(kind: AlertKind): kind is OwnDoing {
 
 export function isForManagers(kind: AlertKind): kind is ManagersKind {
   return (MANAGERS_KINDS as readonly AlertKind[]).includes(kind);
+}
+
+export function isForSupervisors(kind: AlertKind): boolean {
+  return SUPERVISORS_KINDS.includes(kind);
 }

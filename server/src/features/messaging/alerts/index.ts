@@ -1,8 +1,11 @@
 import type { Feature } from '../../../feature';
 import { listAlerts } from './alert-feed';
+import { getAlertChoices, setAlertChoices } from './choose-alerts';
 import { markAlertsRead } from './mark-alerts-read';
 
-export const alertsFeature: Feature = { useCases: { listAlerts, markAlertsRead } };
+export const alertsFeature: Feature = {
+  useCases: { listAlerts, markAlertsRead, getAlertChoices, setAlertChoices },
+};
 
 export { countUnreadAlerts } from './alert-feed';
 export { raiseAlerts, type NewAlert } from './raise-alerts';

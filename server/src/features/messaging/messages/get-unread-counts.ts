@@ -1,4 +1,4 @@
-import { MAX_UNREAD_COUNT } from '@attendance/contract';
+import { MAX_UNREAD_COUNT, may } from '@attendance/contract';
 import { and, eq } from 'drizzle-orm';
 import { announcements, issues, matching, prepared, type Slots } from '#db';
 import type { MemberKey } from '../../../callers';
@@ -23,10 +23,10 @@ const readOpenIssues = prepared((db, { companyId }: Slots<'companyId'>) =>
 );
 
 export const getUnreadCounts: UseCase<'getUnreadCounts'> = async ({ db }, { caller }) => {
-  const { companyId, memberId, role } = caller;
+  const { companyId, memberId } = caller;
   return {
     announcements: (await readUnreadAnnouncements(db, { companyId, memberId })).length,
     alerts: await countUnreadAlerts(db, caller),
-    issues: role === 'manager' ? (await readOpenIssues(db, { companyId })).length : 0,
+    issues: may(caller, 'messages.manage') ? (await readOpenIssues(db, { companyId })).length : 0,
   };
 };

@@ -1,32 +1,76 @@
-import type { Announcement } from '@attendance/contract';
-import { and, desc, eq, getTableColumns, lt, ne, notExists, sql, type SQL } from 'drizzle-orm';
+import { may, type Announcement } from '@attendance/contract';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  lt,
+  ne,
+  notExists,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import {
   announcementReads,
   announcements,
   matching,
   members,
+  teamSupervisors,
   type Queryable,
   type Slots,
 } from '#db';
 import type { MemberCaller, MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
+import { assertTeams } from '../../company/teams';
 import { isAuthorOf, presentAuthorship } from './authorship';
 
 export const listAnnouncements: UseCase<'listAnnouncements'> = async (
   { db },
-  { caller, query: { cursor } },
-) => toPage(await findAnnouncements(db, caller, cursor ? lt(announcements.id, cursor) : undefined));
+  { caller, query: { cursor, teamId } },
+) => {
+  await assertTeams(db, caller.companyId, [teamId]);
+  const which = and(
+    cursor ? lt(announcements.id, cursor) : undefined,
+    teamId ? eq(announcements.teamId, teamId) : undefined,
+  );
+  return toPage(await findAnnouncements(db, caller, which));
+};
 
-export function isUnreadBy(
-  db: Queryable,
-  { companyId, memberId }: MemberKey | Slots<keyof MemberKey>,
-): SQL {
+type Reader = MemberKey | Slots<keyof MemberKey>;
+
+/** It is to everyone, or to a team that they are in or supervise. */
+function isAddressedTo(db: Queryable, { companyId, memberId }: Reader): SQL | undefined {
+  const { teamId } = announcements;
+  return or(
+    isNull(teamId),
+    inArray(
+      teamId,
+      db
+        .select({ id: members.teamId })
+        .from(members)
+        .where(matching(members, { companyId, id: memberId })),
+    ),
+    inArray(
+      teamId,
+      db
+        .select({ id: teamSupervisors.teamId })
+        .from(teamSupervisors)
+        .where(matching(teamSupervisors, { companyId, memberId })),
+    ),
+  );
+}
+
+export function isUnreadBy(db: Queryable, reader: Reader): SQL {
+  const { companyId, memberId } = reader;
   const mark = db
     .select({ readAt: announcementReads.readAt })
     .from(announcementReads)
     .where(matching(announcementReads, { companyId, memberId, announcementId: announcements.id }));
-  return sql`(${ne(announcements.authorId, memberId)} and ${notExists(mark)})`;
+  return sql`(${ne(announcements.authorId, memberId)} and ${isAddressedTo(db, reader)} and ${notExists(mark)})`;
 }
 
 export async function findAnnouncements(
@@ -34,6 +78,7 @@ export async function findAnnouncements(
   caller: MemberCaller,
   which: SQL | undefined,
 ): Promise<Announcement[]> {
+  const mayAnnounce = may(caller, 'messages.manage');
   const rows = await db
     .select({
       ...getTableColumns(announcements),
@@ -42,12 +87,18 @@ export async function findAnnouncements(
     })
     .from(announcements)
     .leftJoin(members, isAuthorOf(announcements))
-    .where(and(eq(announcements.companyId, caller.companyId), which))
+    .where(
+      and(
+        eq(announcements.companyId, caller.companyId),
+        mayAnnounce ? undefined : isAddressedTo(db, caller),
+        which,
+      ),
+    )
     .orderBy(desc(announcements.id))
     .limit(ROWS_FOR_A_PAGE);
   return rows.map((row) => ({
     ...row,
     ...presentAuthorship(row),
-    readCount: caller.role === 'manager' ? row.readCount : null,
+    readCount: mayAnnounce ? row.readCount : null,
   }));
 }

@@ -1,4 +1,4 @@
-import type { Issue } from '@attendance/contract';
+import { may, type Issue } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, getTableColumns, lt, type SQL } from 'drizzle-orm';
 import { issues, matching, members, type Queryable } from '#db';
@@ -9,7 +9,7 @@ import { isAuthorOf, presentAuthorship } from './authorship';
 export const listIssues: UseCase<'listIssues'> = async ({ db }, { caller, query }) => {
   const inView = and(
     eq(issues.companyId, caller.companyId),
-    caller.role === 'manager' ? undefined : eq(issues.authorId, caller.memberId),
+    may(caller, 'messages.manage') ? undefined : eq(issues.authorId, caller.memberId),
     query.status && eq(issues.status, query.status),
     query.cursor ? lt(issues.id, query.cursor) : undefined,
   );

@@ -1,10 +1,12 @@
+import { rolesThatMay } from '@attendance/contract';
 import { SECOND, type Instant } from '@attendance/domain/calendar';
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, inArray, or } from 'drizzle-orm';
 import { insertAll, members, newId, pushes, type PushRow, type Transaction } from '#db';
 import type { Job } from '../../../feature';
+import { isInAudience } from './audiences';
 import { claimPushes, companyIdsOf, isOneOf } from './claim-pushes';
 import { groupPushes } from './group-pushes';
-import { findRecipients, isInAudience, type Recipient } from './recipients';
+import { findRecipients, type Recipient } from './recipients';
 
 const BATCH = 500;
 
@@ -45,8 +47,11 @@ function findCandidates(tx: Transaction, ready: PushRow[], now: Instant): Promis
   const isCandidate = or(
     and(inArray(members.companyId, companyIdsOf(to('member'))), inArray(members.id, memberIds)),
     and(
-      inArray(members.companyId, companyIdsOf(to('manager', 'other_managers'))),
-      eq(members.role, 'manager'),
+      inArray(
+        members.companyId,
+        companyIdsOf(to('manager', 'other_managers', 'other_supervisors')),
+      ),
+      inArray(members.role, rolesThatMay('shifts.review')),
     ),
     inArray(members.companyId, companyIdsOf(to('other_members'))),
   );

@@ -15,7 +15,7 @@ export async function groupPushes(
   const ready = rows.filter(({ groupKey }) => !groupKey);
   const groups = new Map<string, PushRow>();
   for (const push of rows.filter(({ groupKey }) => groupKey)) {
-    const key = `pushes:${push.companyId}:${push.groupKey}`;
+    const key = `pushes:${push.teamId ?? push.companyId}:${push.groupKey}`;
     const earlier = groups.get(key);
     groups.set(key, earlier ? merge(earlier, push) : push);
   }

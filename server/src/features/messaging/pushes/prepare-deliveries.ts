@@ -2,9 +2,10 @@ import type { Instant } from '@attendance/domain/calendar';
 import { inArray } from 'drizzle-orm';
 import { pushDevices, type Database, type PushRow } from '#db';
 import type { PushToken } from '../../../ports/push-sender';
+import { isInAudience } from './audiences';
 import { companyIdsOf } from './claim-pushes';
 import type { PushMessage, PushRenderers } from './push-renderer';
-import { findRecipients, isInAudience } from './recipients';
+import { findRecipients } from './recipients';
 
 export interface Delivery {
   push: PushRow;

@@ -8,7 +8,7 @@ export type NewPush = Pick<
   PushRow,
   'companyId' | 'topic' | 'subjectIds' | 'audience' | 'memberId'
 > &
-  Partial<Pick<PushRow, 'groupKey' | 'expiresAt'>>;
+  Partial<Pick<PushRow, 'teamId' | 'groupKey' | 'expiresAt'>>;
 
 /** Call it in the transaction of the cause. A push is one row, however large its audience. */
 export function queuePushes(

@@ -1,14 +1,18 @@
 import type { Language, Role } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
-import { members, pushDevices, sessions, users, type PushRow, type Queryable } from '#db';
+import { members, pushDevices, sessions, users, type Queryable } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { PushToken } from '../../../ports/push-sender';
 import type { PushService } from '../../../ports/push-services';
+import { supervisedTeams } from '../../company/teams';
 
 /** A device on which an active member is signed in. */
 export interface Recipient extends MemberKey {
   role: Role;
+  teamId: string | null;
+  supervises: string[];
+  followsAllTeams: boolean;
   language: Language;
   sessionHash: string;
   service: PushService;
@@ -20,17 +24,19 @@ export function isLiveSessionOfDevice(now: Instant): SQL | undefined {
 }
 
 /** @param forceIndex The way to the members. Left to choose its own, MariaDB begins by reading every session. */
-export function findRecipients(
+export async function findRecipients(
   db: Queryable,
   forceIndex: 'PRIMARY' | 'one_active_membership',
   which: SQL | undefined,
   now: Instant,
 ): Promise<Recipient[]> {
-  return db
+  const rows = await db
     .select({
       companyId: members.companyId,
       memberId: members.id,
       role: members.role,
+      teamId: members.teamId,
+      followsAllTeams: members.followsAllTeams,
       language: users.language,
       sessionHash: pushDevices.sessionHash,
       service: pushDevices.service,
@@ -41,15 +47,9 @@ export function findRecipients(
     .innerJoin(sessions, isLiveSessionOfDevice(now))
     .innerJoin(users, eq(users.id, members.userId))
     .where(and(eq(members.isActive, 1), which));
-}
-
-export function isInAudience(push: PushRow, { companyId, memberId, role }: Recipient): boolean {
-  if (companyId !== push.companyId) return false;
-  const isNamed = memberId === push.memberId;
-  return {
-    member: isNamed,
-    manager: isNamed && role === 'manager',
-    other_managers: role === 'manager' && !isNamed,
-    other_members: !isNamed,
-  }[push.audience];
+  const teamsOf = await supervisedTeams(
+    db,
+    rows.map(({ companyId }) => companyId),
+  );
+  return rows.map((row) => ({ ...row, supervises: teamsOf.get(row.memberId) ?? [] }));
 }

@@ -22,7 +22,7 @@ const readPings = prepared((db, { companyId }: Slots<'companyId'>) => {
 
 export const getPresence: UseCase<'getPresence'> = async (
   { db, clock },
-  { caller: { companyId } },
+  { caller: { companyId, reach } },
 ) => {
   const now = clock();
   const company = await readCompany(db, companyId);
@@ -43,7 +43,12 @@ export const getPresence: UseCase<'getPresence'> = async (
   const placeById = new Map(places.map((place) => [place.id, place]));
   const offShift: PersonOffShift[] = [];
 
-  for await (const { id, displayName, days, shifts } of readCurrentAttendance(db, company, now)) {
+  for await (const { id, displayName, days, shifts } of readCurrentAttendance(
+    db,
+    company,
+    now,
+    reach.memberIds,
+  )) {
     const open = shifts.find(({ endAt }) => endAt === null);
     if (!open) {
       const why = whyOffShift(days, shifts, now);

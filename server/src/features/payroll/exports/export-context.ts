@@ -19,6 +19,8 @@ export interface ExportContext {
   company: CompanyRow;
   zoneNames: ReadonlyMap<string | null, string>;
   range: DateRange;
+  /** Left out for the whole company. */
+  among?: readonly string[];
   wallClock: WallClock;
   language: Language;
   strings: ExportStrings;
@@ -37,7 +39,11 @@ export async function exportContextFor(
   const range = rangeOf(query);
   const lock = await lockOfPeriod(services.db, company, range);
   return {
-    company: { ...company, name: lock?.companyName ?? company.name },
+    company: {
+      ...company,
+      name: [lock?.companyName ?? company.name, caller.reach.teamName].filter(Boolean).join(' · '),
+    },
+    among: caller.reach.memberIds,
     zoneNames: lock?.zoneNames
       ? new Map(Object.entries(lock.zoneNames))
       : await zoneNamesOf(services.db, company.id),

@@ -9,7 +9,7 @@ import { briefFiguresOf, type DayFigures, type MemberFigures } from '../figures'
 import { absentMinutesOf } from './absent-minutes';
 import { csvHeader, csvRows, type CsvRow } from './csv';
 import { inChunks } from './in-chunks';
-import { namePeriod } from './name-period';
+import { nameExtent } from './name-period';
 import { renderEach, streamFile } from './stream-file';
 
 const COLUMNS = [
@@ -39,12 +39,13 @@ export const getPayrollCsv: UseCase<'getPayrollCsv'> = async (services, { caller
 
   async function* parts(): AsyncGenerator<string> {
     yield csvHeader(COLUMNS);
-    yield* renderEach(briefFiguresOf(services.db, company, range), (figures) =>
-      csvRows(rowsOf(company, figures)),
+    yield* renderEach(
+      briefFiguresOf(services.db, company, range, { among: caller.reach.memberIds }),
+      (figures) => csvRows(rowsOf(company, figures)),
     );
   }
   return {
-    name: `payroll-${namePeriod(range)}.csv`,
+    name: `payroll-${nameExtent(range, caller.reach)}.csv`,
     content: streamFile(services, company.id, inChunks(parts())),
   };
 };

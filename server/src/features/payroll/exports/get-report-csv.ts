@@ -4,7 +4,7 @@ import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { briefFiguresOf } from '../figures';
 import { csvHeader, csvRows } from './csv';
-import { namePeriod } from './name-period';
+import { nameExtent, namePeriod } from './name-period';
 
 const COLUMNS = ['employee', 'month', 'worked_hours', 'overtime_hours', 'pay', 'currency'];
 
@@ -15,9 +15,11 @@ export const getReportCsv: UseCase<'getReportCsv'> = async (services, { caller, 
   const month = namePeriod(range, '/');
 
   let content = csvHeader(COLUMNS);
-  for await (const { member, totals } of briefFiguresOf(services.db, company, range)) {
+  for await (const { member, totals } of briefFiguresOf(services.db, company, range, {
+    among: caller.reach.memberIds,
+  })) {
     const hours = [totals.workedMinutes, totals.overtimeMinutes].map(toHours);
     content += csvRows([[member.displayName, month, ...hours, totals.pay, company.currency]]);
   }
-  return { name: `overtime-${namePeriod(range)}.csv`, content };
+  return { name: `overtime-${nameExtent(range, caller.reach)}.csv`, content };
 };

@@ -1,7 +1,7 @@
 import type { UseCase } from '../../../feature';
 import { briefFiguresOf } from '../figures';
 import { exportContextFor } from './export-context';
-import { namePeriod } from './name-period';
+import { nameExtent } from './name-period';
 import type { FiguresRow } from './sheets/columns';
 import { dayRowsOf, daysSheet } from './sheets/days-sheet';
 import { shiftsSheet } from './sheets/shifts-sheet';
@@ -15,11 +15,14 @@ export const getWorkbook: UseCase<'getWorkbook'> = async (services, { caller, qu
 
   // The summary is added up from the very rows of Days, so a correction meanwhile cannot part them.
   const people: FiguresRow[] = [];
-  const days = renderEach(briefFiguresOf(services.db, company, range), (figures) => {
-    const rows = dayRowsOf(context, figures);
-    people.push(sumRows(figures.member, rows));
-    return rows;
-  });
+  const days = renderEach(
+    briefFiguresOf(services.db, company, range, { among: caller.reach.memberIds }),
+    (figures) => {
+      const rows = dayRowsOf(context, figures);
+      people.push(sumRows(figures.member, rows));
+      return rows;
+    },
+  );
 
   const workbook = writeWorkbook([
     summarySheet(context, people),
@@ -27,7 +30,7 @@ export const getWorkbook: UseCase<'getWorkbook'> = async (services, { caller, qu
     shiftsSheet(services.db, context),
   ]);
   return {
-    name: `attendance-${namePeriod(range)}.xlsx`,
+    name: `attendance-${nameExtent(range, caller.reach)}.xlsx`,
     content: streamFile(services, company.id, workbook),
   };
 };

@@ -1,7 +1,20 @@
 import { periodOf } from '@attendance/contract';
 import type { DateRange } from '@attendance/domain/calendar';
+import { foldText } from '@attendance/domain/typed';
+import type { Reach } from '../../../callers';
 
 /** "2026-03" for a whole month, however it was asked for; otherwise the first and last dates. */
 export function namePeriod(range: DateRange, between: string = '_'): string {
   return periodOf(range).month ?? range.from + between + range.to;
+}
+
+/** For a file's name, so that one team's is not taken for the company's, or saved over it. */
+export function nameExtent(range: DateRange, { teamName }: Reach): string {
+  const team =
+    teamName &&
+    (foldText(teamName)
+      .match(/[a-z0-9]+/g)
+      ?.join('-') ??
+      'team');
+  return [namePeriod(range), team].filter(Boolean).join('-');
 }

@@ -3,11 +3,11 @@ import { daysBetween } from '@attendance/domain/calendar';
 import { matching, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { memberInView } from '../../company/memberships';
+import { isInReach, memberInView } from '../../company/memberships';
 import { briefFiguresOf, figuresOfMember } from '../figures';
 import { exportContextFor } from './export-context';
 import { inChunks } from './in-chunks';
-import { namePeriod } from './name-period';
+import { nameExtent, namePeriod } from './name-period';
 import { DOCUMENT_END, documentStart } from './print/document';
 import { timesheetRenderer } from './print/timesheet';
 import { renderEach, streamFile } from './stream-file';
@@ -29,7 +29,11 @@ export const printTimesheets: UseCase<'printTimesheets'> = async (services, { ca
 
   const people = await db.$count(
     members,
-    matching(members, { companyId: company.id, status: 'active' }),
+    matching(
+      members,
+      { companyId: company.id, status: 'active' },
+      isInReach(members.id, caller.reach),
+    ),
   );
   if (people * (daysBetween(range.from, range.to) + 1) > MAX_PRINTED_DAYS) {
     const detail = `People × days may be ${MAX_PRINTED_DAYS} at most. Ask for a shorter period.`;
@@ -38,11 +42,14 @@ export const printTimesheets: UseCase<'printTimesheets'> = async (services, { ca
 
   async function* parts(): AsyncGenerator<string> {
     yield documentStart(context);
-    yield* renderEach(briefFiguresOf(db, company, range), timesheetRenderer(context));
+    yield* renderEach(
+      briefFiguresOf(db, company, range, { among: caller.reach.memberIds }),
+      timesheetRenderer(context),
+    );
     yield DOCUMENT_END;
   }
   return {
-    name: `timesheets-${namePeriod(range)}.html`,
+    name: `timesheets-${nameExtent(range, caller.reach)}.html`,
     content: streamFile(services, company.id, inChunks(parts())),
   };
 };

@@ -17,6 +17,8 @@ import { readRoster } from './read-roster';
 interface FiguresScope {
   /** These people, with a row for the range or without. Otherwise everyone who has one. */
   memberIds?: readonly string[];
+  /** In place of `memberIds`: those of these people who have a row. */
+  among?: readonly string[];
   overrides?: TermOverrides;
 }
 
@@ -56,11 +58,11 @@ async function* iterate<Shift extends BriefShift>(
   db: Queryable,
   company: CompanyRow,
   range: DateRange,
-  { memberIds, overrides = {} }: FiguresScope = {},
+  { memberIds, among = memberIds, overrides = {} }: FiguresScope = {},
 ): AsyncGenerator<MemberFigures<Shift>> {
   const [calendar, roster] = await Promise.all([
     loadCalendar(db, company, range, overrides),
-    readRoster(db, company, range, memberIds),
+    readRoster(db, company, range, among),
   ]);
   const batchSize = Math.ceil(DAYS_AT_ONCE / (calendar.countedDays.length + 7));
 
@@ -73,7 +75,7 @@ async function* iterate<Shift extends BriefShift>(
   }
 
   let reading = readAhead();
-  const schedules = await loadSchedules(db, company.id, calendar.reach, memberIds);
+  const schedules = await loadSchedules(db, company.id, calendar.reach, among);
   const calculate = calculatorFor(company, calendar, overrides.schedules?.(schedules) ?? schedules);
   while (reading) {
     const batch = await reading;

@@ -11,7 +11,9 @@ export const getReport: UseCase<'getReport'> = async ({ db }, { caller, query })
 
   const rows: ReportRow[] = [];
   const tallies = new Map(datesIn(range).map((date) => [date, new Tally()]));
-  for await (const { member, totals, days } of briefFiguresOf(db, company, range)) {
+  for await (const { member, totals, days } of briefFiguresOf(db, company, range, {
+    among: caller.reach.memberIds,
+  })) {
     const { id: memberId, displayName: employee, payrollId } = member;
     rows.push({ memberId, employee, payrollId, ...totals });
     for (const day of days) tallies.get(day.date)?.add(day);

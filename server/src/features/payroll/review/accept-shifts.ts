@@ -5,6 +5,7 @@ import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
 import { applyCorrection } from '../../clock/corrections';
 import { withTimecards } from '../../clock/shifts';
+import { assertInReach } from '../../company/memberships';
 import { priceItems } from './price-items';
 import { readFlaggedShifts } from './read-open-items';
 import { suggestFixes } from './suggest-fixes';
@@ -16,10 +17,14 @@ export const acceptShifts: UseCase<'acceptShifts'> = async (services, { caller, 
   const { db, clock } = services;
   const company = await readCompany(db, caller.companyId);
   const isNamed = inArray(shifts.id, body.shiftIds);
-  const known = await db.$count(shifts, and(eq(shifts.companyId, company.id), isNamed));
-  if (known < new Set(body.shiftIds).size) throw new Refusal('not_found');
+  const known = await db
+    .select({ memberId: shifts.memberId })
+    .from(shifts)
+    .where(and(eq(shifts.companyId, company.id), isNamed));
+  if (known.length < new Set(body.shiftIds).size) throw new Refusal('not_found');
+  for (const { memberId } of known) assertInReach(caller, memberId);
 
-  const flagged = await readFlaggedShifts(db, company.id, isNamed);
+  const flagged = await readFlaggedShifts(db, caller.reach, isNamed);
   const items = await priceItems(db, company, await suggestFixes(db, company, flagged, clock()));
   const withoutOvertime = new Set(
     items.flatMap((item) =>

@@ -1,17 +1,21 @@
 import { isNotNull } from 'drizzle-orm';
 import { matching, punches } from '#db';
 import type { UseCase } from '../../../feature';
-import { assertFound } from '../../../refusal';
+import { found } from '../../../refusal';
+import { assertInReach } from '../../company/memberships';
 
 export const dismissRefusedPunch: UseCase<'dismissRefusedPunch'> = async (
   { db },
   { caller, params },
 ) => {
-  await db
-    .update(punches)
-    .set({ review: 'closed' })
-    .where(
-      matching(punches, { companyId: caller.companyId, id: params.id }, isNotNull(punches.review)),
-    )
-    .then(assertFound);
+  const isIt = matching(
+    punches,
+    { companyId: caller.companyId, id: params.id },
+    isNotNull(punches.review),
+  );
+  assertInReach(
+    caller,
+    found(await db.select({ memberId: punches.memberId }).from(punches).where(isIt)).memberId,
+  );
+  await db.update(punches).set({ review: 'closed' }).where(isIt);
 };

@@ -3,6 +3,8 @@ import { addDays, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, desc, eq, notExists, sql } from 'drizzle-orm';
 import { matching, members, rates, shifts, type CompanyRow, type Queryable } from '#db';
+import type { Reach } from '../../../callers';
+import { isInReach } from '../../company/memberships';
 import { briefFiguresOf } from '../figures';
 import { firstUnlockedDate } from '../lock';
 
@@ -18,6 +20,7 @@ export interface MissingRates {
 export async function findMissingRates(
   db: Queryable,
   company: CompanyRow,
+  reach: Reach,
   now: Instant,
 ): Promise<MissingRates> {
   const wallClock = wallClockOf(company.timeZone);
@@ -43,7 +46,9 @@ export async function findMissingRates(
   const withNoRate = await db
     .select({ id: members.id, lastAtWork: sql`${lastAtWork}`.mapWith(Number) })
     .from(members)
-    .where(and(eq(members.companyId, company.id), notExists(anyRate)));
+    .where(
+      and(eq(members.companyId, company.id), isInReach(members.id, reach), notExists(anyRate)),
+    );
   const unlockedAt = wallClock.startOf(range.from);
   const unrated = withNoRate.filter((member) => member.lastAtWork > unlockedAt);
   if (unrated.length === 0 || unrated.length > MOST_TO_LIST)

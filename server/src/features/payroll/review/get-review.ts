@@ -1,9 +1,11 @@
-import type { ReviewItem } from '@attendance/contract';
+import { may, type ReviewItem } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { lt } from 'drizzle-orm';
 import { matching, readCompany, shifts, type CompanyRow, type Queryable } from '#db';
+import type { MemberCaller, Reach } from '../../../callers';
 import type { UseCase } from '../../../feature';
+import { isInReach } from '../../company/memberships';
 import { findMissingRates, type MissingRates } from './find-missing-rates';
 import { priceItems } from './price-items';
 import { countOpenItems, readOpenItems } from './read-open-items';
@@ -17,22 +19,22 @@ interface ReviewList {
   missingRates: MissingRates;
 }
 
-export const getReview: UseCase<'getReview'> = async (services, { caller: { companyId } }) => {
+export const getReview: UseCase<'getReview'> = async (services, { caller }) => {
   const { db } = services;
   const now = services.clock();
-  const company = await readCompany(db, companyId);
-  const { open, further, missingRates } = await readReviewList(db, company, now);
+  const company = await readCompany(db, caller.companyId);
+  const { open, further, missingRates } = await readReviewList(db, company, caller, now);
   return {
     items: [...(await priceItems(db, company, open)), ...missingRates.items],
     hasMore: further > 0,
     unlistedWithoutRate: missingRates.unlisted,
-    openSinceYesterday: await countOpenSinceYesterday(db, company, now),
+    openSinceYesterday: await countOpenSinceYesterday(db, company, caller.reach, now),
   };
 };
 
 export const getReviewCounts: UseCase<'getReviewCounts'> = async ({ db, clock }, { caller }) => {
   const company = await readCompany(db, caller.companyId);
-  const { open, further, missingRates } = await readReviewList(db, company, clock());
+  const { open, further, missingRates } = await readReviewList(db, company, caller, clock());
   const listed = [...open, ...missingRates.items];
   const countOf = (kind: ReviewItem['kind']): number =>
     listed.filter((item) => item.kind === kind).length;
@@ -48,12 +50,15 @@ export const getReviewCounts: UseCase<'getReviewCounts'> = async ({ db, clock },
 async function readReviewList(
   db: Queryable,
   company: CompanyRow,
+  caller: MemberCaller,
   now: Instant,
 ): Promise<ReviewList> {
   const [open, total, missingRates] = await Promise.all([
-    readOpenItems(db, company.id).then((items) => suggestFixes(db, company, items, now)),
-    countOpenItems(db, company.id),
-    findMissingRates(db, company, now),
+    readOpenItems(db, caller.reach).then((items) => suggestFixes(db, company, items, now)),
+    countOpenItems(db, caller.reach),
+    may(caller, 'pay.manage')
+      ? findMissingRates(db, company, caller.reach, now)
+      : { items: [], unlisted: 0 },
   ]);
   return { open: withoutDuplicates(open), further: Math.max(0, total - open.length), missingRates };
 }
@@ -61,12 +66,18 @@ async function readReviewList(
 function countOpenSinceYesterday(
   db: Queryable,
   company: CompanyRow,
+  reach: Reach,
   now: Instant,
 ): Promise<number> {
   const wallClock = wallClockOf(company.timeZone);
   const midnight = wallClock.startOf(wallClock.dateAt(now));
   return db.$count(
     shifts,
-    matching(shifts, { companyId: company.id, isOpen: 1 }, lt(shifts.startAt, midnight)),
+    matching(
+      shifts,
+      { companyId: company.id, isOpen: 1 },
+      lt(shifts.startAt, midnight),
+      isInReach(shifts.memberId, reach),
+    ),
   );
 }

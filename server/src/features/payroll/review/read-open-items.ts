@@ -12,9 +12,11 @@ import {
   type RequestRow,
   type ShiftRow,
 } from '#db';
+import type { Reach } from '../../../callers';
 import type { MemberEvent } from '../../clock/corrections';
 import { isOpenRefusal } from '../../clock/punches';
 import { isOpenRequest } from '../../clock/requests';
+import { isInReach } from '../../company/memberships';
 
 type About = MemberEvent & Pick<MemberRow, 'lockedUntil'> & { id: string; employee: string };
 
@@ -36,45 +38,57 @@ function isOwnerOf(table: typeof shifts | typeof punches | typeof shiftRequests)
   return matching(members, { companyId: table.companyId, id: table.memberId });
 }
 
-function isFlagged(companyId: string): SQL | undefined {
-  return matching(shifts, { companyId, needsReview: true });
+function isFlagged(reach: Reach): SQL | undefined {
+  return matching(
+    shifts,
+    { companyId: reach.companyId, needsReview: true },
+    isInReach(shifts.memberId, reach),
+  );
 }
 
-export async function countOpenItems(db: Queryable, companyId: string): Promise<number> {
+function isRefused(reach: Reach): SQL | undefined {
+  return and(isOpenRefusal(reach.companyId), isInReach(punches.memberId, reach));
+}
+
+function isRequested(reach: Reach): SQL | undefined {
+  return and(isOpenRequest(reach.companyId), isInReach(shiftRequests.memberId, reach));
+}
+
+export async function countOpenItems(db: Queryable, reach: Reach): Promise<number> {
   const [flagged, refusedPunches, requests] = await Promise.all([
-    db.$count(shifts, isFlagged(companyId)),
-    db.$count(punches, isOpenRefusal(companyId)),
-    db.$count(shiftRequests, isOpenRequest(companyId)),
+    db.$count(shifts, isFlagged(reach)),
+    db.$count(punches, isRefused(reach)),
+    db.$count(shiftRequests, isRequested(reach)),
   ]);
   return flagged + refusedPunches + requests;
 }
 
 /** The oldest of each kind. */
-export async function readOpenItems(db: Queryable, companyId: string): Promise<OpenItem[]> {
+export async function readOpenItems(db: Queryable, reach: Reach): Promise<OpenItem[]> {
   const kinds = await Promise.all([
-    readRequests(db, companyId),
-    readFlaggedShifts(db, companyId),
-    readRefusedPunches(db, companyId),
+    readRequests(db, reach),
+    readFlaggedShifts(db, reach),
+    readRefusedPunches(db, reach),
   ]);
   return kinds.flat();
 }
 
 export async function readFlaggedShifts(
   db: Queryable,
-  companyId: string,
+  reach: Reach,
   which?: SQL,
 ): Promise<FlaggedShift[]> {
   const rows = await db
     .select({ ...person, id: shifts.id, at: shifts.startAt, shift: shifts })
     .from(shifts, { forceIndex: 'by_review' })
     .innerJoin(members, isOwnerOf(shifts))
-    .where(and(isFlagged(companyId), which))
+    .where(and(isFlagged(reach), which))
     .orderBy(shifts.startAt, shifts.id)
     .limit(MAX_REVIEW_ITEMS);
   return rows.map((row) => ({ ...row, kind: 'shift' }));
 }
 
-async function readRefusedPunches(db: Queryable, companyId: string): Promise<OpenItem[]> {
+async function readRefusedPunches(db: Queryable, reach: Reach): Promise<OpenItem[]> {
   const rows = await db
     .select({
       ...person,
@@ -85,19 +99,19 @@ async function readRefusedPunches(db: Queryable, companyId: string): Promise<Ope
     })
     .from(punches, { forceIndex: 'by_review' })
     .innerJoin(members, isOwnerOf(punches))
-    .where(isOpenRefusal(companyId))
+    .where(isRefused(reach))
     .orderBy(punches.happenedAt, punches.id)
     .limit(MAX_REVIEW_ITEMS);
   return rows.map((row) => ({ ...row, kind: 'refused_punch' }));
 }
 
-async function readRequests(db: Queryable, companyId: string): Promise<OpenItem[]> {
+async function readRequests(db: Queryable, reach: Reach): Promise<OpenItem[]> {
   const rows = await db
     .select({ ...person, id: shiftRequests.id, request: shiftRequests, shift: shifts })
     .from(shiftRequests)
     .innerJoin(members, isOwnerOf(shiftRequests))
-    .leftJoin(shifts, matching(shifts, { companyId, id: shiftRequests.shiftId }))
-    .where(isOpenRequest(companyId))
+    .leftJoin(shifts, matching(shifts, { companyId: reach.companyId, id: shiftRequests.shiftId }))
+    .where(isRequested(reach))
     .orderBy(shiftRequests.at, shiftRequests.id)
     .limit(MAX_REVIEW_ITEMS);
   return rows.map((row) => ({

@@ -4,6 +4,7 @@ import { members, newId, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { addMembers } from '../../company/memberships';
+import { assertTeams } from '../../company/teams';
 import { changeTerms } from '../../terms/dated-terms';
 import { putRates } from '../../terms/rates';
 import { assertDetailsFree } from './assert-details-free';
@@ -18,6 +19,7 @@ export const addMember: UseCase<'addMember'> = async (services, request) => {
   const memberId = await changeTerms(services, request, {}, async (tx, today) => {
     await assertRoomFor(tx, companyId, 1);
     await assertDetailsFree(tx, member, details);
+    await assertTeams(tx, companyId, [details.teamId]);
     await addMembers(tx, [{ ...details, companyId, id: member.memberId, role: 'employee' }], now);
     if (hourlyRate) await putRates(tx, [{ ...member, hourlyRate }], today);
     return member.memberId;

@@ -1,3 +1,4 @@
+import { may, WORKING_ROLES } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { isNull, ne, sql } from 'drizzle-orm';
 import {
@@ -13,6 +14,7 @@ import { Refusal } from '../../../refusal';
 import { withTimecard } from '../../clock/shifts';
 import { issueInvite } from '../../company/invites';
 import { isMember } from '../../company/memberships';
+import { setSupervisedTeams } from '../../company/teams';
 import { revised } from '../../identity/writes';
 
 type MembershipState = Pick<MemberRow, 'role' | 'status' | 'userId'>;
@@ -27,14 +29,14 @@ export interface ChangeContext {
 export async function changeMembership(
   tx: Transaction,
   before: MemberRow,
-  changes: Partial<MembershipState>,
+  changes: Partial<MembershipState> & { supervises?: string[] },
   context: ChangeContext,
 ): Promise<void> {
   const member = { companyId: before.companyId, memberId: before.id };
   const { role = before.role, status = before.status, userId = before.userId } = changes;
   const after = { role, status, userId };
 
-  if (isActive('manager', after) && !userId) throw new Refusal('account_required');
+  if (status === 'active' && role !== 'employee' && !userId) throw new Refusal('account_required');
   if (isActive('manager', before) && !isActive('manager', after))
     await assertAnotherManager(tx, member);
   try {
@@ -46,16 +48,22 @@ export async function changeMembership(
     throw isDuplicateKey(error) ? new Refusal('in_another_company') : error;
   }
 
-  if (isActive('employee', before) !== isActive('employee', after))
-    await (isActive('employee', after) ? startEmployment : endEmployment)(tx, member, context.now);
-  if (before.status === 'active' && status === 'removed') {
+  const supervises = isActive('supervisor', after) ? changes.supervises : [];
+  if (supervises) await setSupervisedTeams(tx, member, supervises);
+  if (isEmployed(before) !== isEmployed(after))
+    await (isEmployed(after) ? startEmployment : endEmployment)(tx, member, context.now);
+  const isRemoved = before.status === 'active' && status === 'removed';
+  if (isRemoved || (may(before, 'shifts.work') && !may(after, 'shifts.work')))
     await endOpenShift(tx, member, context);
-    await issueInvite(tx, member.companyId, context.now);
-  }
+  if (isRemoved) await issueInvite(tx, member.companyId, context.now);
 }
 
 function isActive(role: MembershipState['role'], state: MembershipState): boolean {
   return state.status === 'active' && state.role === role;
+}
+
+function isEmployed({ status, role }: MembershipState): boolean {
+  return status === 'active' && WORKING_ROLES.includes(role);
 }
 
 async function assertAnotherManager(tx: Transaction, member: MemberKey): Promise<void> {

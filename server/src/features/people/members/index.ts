@@ -5,7 +5,7 @@ import { deleteMember } from './delete-member';
 import { detachAccount } from './detach-account';
 import { linkMember } from './link-member';
 import { getMember, listMembers } from './list-members';
-import { leaveCompany, updateMember } from './update-member';
+import { handOver, leaveCompany, updateMember } from './update-member';
 
 export const membersFeature: Feature = {
   useCases: {
@@ -13,6 +13,7 @@ export const membersFeature: Feature = {
     getMember,
     addMember,
     updateMember,
+    handOver,
     confirmTakeover,
     detachAccount,
     linkMember,

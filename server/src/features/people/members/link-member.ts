@@ -42,6 +42,7 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
         email: first.email ?? second.email,
         claimedAt: null,
         payrollId: first.payrollId ?? second.payrollId,
+        teamId: first.teamId ?? second.teamId,
         joinedAt: Math.min(listed.joinedAt, other.joinedAt),
       })
       .where(isMember(keyOf(kept)));

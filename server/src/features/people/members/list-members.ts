@@ -1,18 +1,18 @@
 import type { Member } from '@attendance/contract';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { inArray } from 'drizzle-orm';
-import { members, readCompany } from '#db';
+import { inList, members, readCompany } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
 import { sortByName } from '../../company/memberships';
+import { supervisedTeams } from '../../company/teams';
 import { readTermRevisions } from '../../terms/dated-terms';
 import { ratesOn } from '../../terms/rates';
 import { readMembers, type MemberDetails } from './read-members';
 
 export const listMembers: UseCase<'listMembers'> = async (services, { caller }) => ({
-  items: await sortByName(await presentMembers(services, caller.companyId)),
+  items: await sortByName(await presentMembers(services, caller.companyId, caller.reach.memberIds)),
 });
 
 export const getMember: UseCase<'getMember'> = (services, { caller: { companyId }, params }) =>
@@ -29,9 +29,10 @@ async function presentMembers(
 ): Promise<Member[]> {
   const { timeZone } = await readCompany(db, companyId);
   const revisionOf = await readTermRevisions(db, companyId, ['rates'], ids);
-  const [rows, rates] = await Promise.all([
-    readMembers(db, companyId, ids && inArray(members.id, ids)),
+  const [rows, rates, teamsOf] = await Promise.all([
+    readMembers(db, companyId, ids && inList(members.id, ids)),
     ratesOn(db, companyId, wallClockOf(timeZone).dateAt(clock()), ids),
+    supervisedTeams(db, [companyId]),
   ]);
   const presented: Member[] = [];
   for await (const row of rows)
@@ -41,6 +42,8 @@ async function presentMembers(
       ratesRevision: revisionOf('rates', row.id),
       displayName: row.displayName,
       role: row.role,
+      teamId: row.teamId,
+      supervises: teamsOf.get(row.id) ?? [],
       status: row.status,
       payrollId: row.payrollId,
       email: row.accountEmail ?? row.email,

@@ -12,6 +12,7 @@ export type MemberDetails = Pick<
   | 'email'
   | 'payrollId'
   | 'role'
+  | 'teamId'
   | 'status'
   | 'claimedAt'
   | 'isErased'
@@ -30,6 +31,7 @@ export async function readMembers(
     .select({
       ...columns,
       revision: members.revision,
+      teamId: members.teamId,
       isNamedByManager: members.isNamedByManager,
       accountEmail: users.email,
       accountName: sql<string | null>`coalesce(${users.displayName}, ${claimants.displayName})`,

@@ -1,7 +1,8 @@
-import { lockCompany, members } from '#db';
+import { inTransaction, lockCompany, members } from '#db';
 import type { UseCase } from '../../../feature';
-import { Refusal } from '../../../refusal';
+import { invalidInput, Refusal } from '../../../refusal';
 import { isMember, lockMember } from '../../company/memberships';
+import { assertTeams } from '../../company/teams';
 import { assertSeen, writeOnce } from '../../identity/writes';
 import { assertDetailsFree } from './assert-details-free';
 import { changeMembership } from './change-membership';
@@ -9,7 +10,7 @@ import { presentMember } from './list-members';
 
 export const updateMember: UseCase<'updateMember'> = async (services, request) => {
   const { caller, params, body } = request;
-  const { role, status, ...details } = body;
+  const { role: newRole, status, supervises, ...details } = body;
   const member = { companyId: caller.companyId, memberId: params.id };
   await writeOnce(services, request, async (tx) => {
     await lockCompany(tx, member.companyId);
@@ -18,6 +19,7 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
     if (before.isErased) throw new Refusal('account_deleted');
 
     await assertDetailsFree(tx, member, details);
+    await assertTeams(tx, member.companyId, [details.teamId]);
     const { email = before.email } = details;
     const isNamedByManager = before.isNamedByManager || details.displayName !== undefined;
     const keepsClaim = email === before.email && status !== 'removed';
@@ -27,15 +29,32 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
       .where(isMember(member));
 
     const isRestored = before.status === 'removed' && status === 'active';
+    const role = newRole ?? (isRestored ? 'employee' : before.role);
+    if (supervises?.length && role !== 'supervisor')
+      throw invalidInput({
+        field: 'supervises',
+        message: 'Only a supervisor has teams to supervise',
+      });
     await changeMembership(
       tx,
       before,
-      { status, role: role ?? (isRestored ? 'employee' : before.role) },
+      { status, role, supervises },
       { actorId: caller.memberId, now: services.clock() },
     );
   });
   return presentMember(services, member);
 };
+
+export const handOver: UseCase<'handOver'> = ({ db, clock }, { caller, params }) =>
+  inTransaction(db, async (tx) => {
+    const { companyId } = caller;
+    await lockCompany(tx, companyId);
+    const successor = await lockMember(tx, { companyId, memberId: params.id });
+    if (!successor.isActive) throw new Refusal('not_found');
+    const context = { actorId: caller.memberId, now: clock() };
+    await changeMembership(tx, successor, { role: 'manager' }, context);
+    await changeMembership(tx, await lockMember(tx, caller), { role: 'employee' }, context);
+  });
 
 export const leaveCompany: UseCase<'leaveCompany'> = async (services, { caller }) => {
   const params = { id: caller.memberId };

@@ -1,7 +1,9 @@
+import { WORKING_ROLES } from '@attendance/contract';
 import { datesIn, type DateRange } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
 import { and, eq, exists, isNotNull, or } from 'drizzle-orm';
 import {
+  inList,
   matching,
   members,
   prepared,
@@ -47,7 +49,9 @@ async function allHaveOwnHours(
 ): Promise<boolean> {
   const isAsked = and(
     eq(members.companyId, companyId),
-    memberId ? eq(members.id, memberId) : matching(members, { status: 'active', role: 'employee' }),
+    memberId
+      ? eq(members.id, memberId)
+      : matching(members, { status: 'active' }, inList(members.role, WORKING_ROLES)),
   );
   const ownPlans = db
     .select()

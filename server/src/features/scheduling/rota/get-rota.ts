@@ -10,15 +10,18 @@ import { daySubject, readTermRevisions } from '../../terms/dated-terms';
 import { patternNames } from '../patterns';
 import { loadSchedules } from '../schedules';
 
-export const getRota: UseCase<'getRota'> = async ({ db }, { caller: { companyId }, query }) => {
+export const getRota: UseCase<'getRota'> = async (
+  { db },
+  { caller: { companyId, reach }, query },
+) => {
   const week = { from: query.from, to: addDays(query.from, 6) };
   const dates = datesIn(week);
   const subjects = dates.map(daySubject);
-  const revisionOf = await readTermRevisions(db, companyId, subjects);
+  const revisionOf = await readTermRevisions(db, companyId, subjects, reach.memberIds);
   const [schedules, names, people] = await Promise.all([
-    loadSchedules(db, companyId, week),
+    loadSchedules(db, companyId, week, reach.memberIds),
     patternNames(db, companyId),
-    readActiveMembers(db, companyId),
+    readActiveMembers(db, companyId, reach.memberIds),
   ]);
 
   // Thousands of people share a handful of different days, so each is sent once.

@@ -11,7 +11,7 @@ interface ShiftLine extends PersonRow {
 }
 
 export function shiftsSheet(db: Queryable, context: ExportContext): Sheet<ShiftLine> {
-  const { company, range, wallClock, strings, zoneNames } = context;
+  const { company, range, among, wallClock, strings, zoneNames } = context;
 
   const onTheWall = (instant: Instant | null): number | null =>
     instant && floorToMinute(instant) + wallClock.offsetMinutesAt(instant) * MINUTE;
@@ -23,7 +23,7 @@ export function shiftsSheet(db: Queryable, context: ExportContext): Sheet<ShiftL
 
   return {
     name: strings.shifts,
-    groups: renderEach(figuresOf(db, company, range), linesOf),
+    groups: renderEach(figuresOf(db, company, range, { among }), linesOf),
     columns: [
       ...personColumns(context),
       {

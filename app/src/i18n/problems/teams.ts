@@ -1,0 +1,13 @@
+import { MAX_TEAMS } from '@attendance/contract';
+import { translated } from '../translated';
+
+export const teamProblems = translated({
+  en: {
+    too_many_teams: `A company can have ${MAX_TEAMS} teams.`,
+    team_name_taken: 'Another team has this name.',
+  },
+  tr: {
+    too_many_teams: `Bir şirkette en çok ${MAX_TEAMS} ekip olabilir.`,
+    team_name_taken: 'Bu adda başka bir ekip var.',
+  },
+});
