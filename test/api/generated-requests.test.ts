@@ -117,7 +117,10 @@ function generate(route, sample, seed) {
   if (route.upload)
     parts.push([
       'body',
-      fc.uint8Array({ maxLength: 40 }).map((junk) => Buffer.concat([sample.body, junk])),
+      fc.oneof(
+        fc.constant(sample.body),
+        fc.uint8Array({ maxLength: 40 }).map((junk) => Buffer.concat([sample.body, junk])),
+      ),
     ]);
   return fc.sample(fc.record(Object.fromEntries(parts)), { seed, numRuns: 1, unbiased: true })[0];
 }
