@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { openPaidWorkplace } from '../support/paid-workplace';
 import { openWorkplace } from '../support/workplace';
+import { BrowserDriver } from './browser/browser-driver';
 import { DESK, stageForFile } from './browser/stage-for-file';
 
 const stage = await stageForFile();
@@ -146,6 +147,18 @@ it('keeps an unsent message and new PINs through a reload, and no longer than ne
   await app.page.reload();
   await app.see('2 of 2');
   expect(await keptOn(app)).not.toContain('Ayşe');
+
+  await app.tap('Everyone (2)');
+  await app.tap('Make PINs');
+  await app.tap('Replace all');
+  await expect.poll(() => keptOn(app), { timeout: 10_000 }).toContain('Ayşe');
+  const otherTab = new BrowserDriver(await app.page.context().newPage());
+  await otherTab.open('/settings');
+  expect(await keptOn(otherTab)).not.toContain('Ayşe');
+  await otherTab.tap('Sign out');
+  await otherTab.see('Sign out?');
+  await otherTab.tap('Sign out');
+  await expect.poll(() => keptOn(app), { timeout: 10_000 }).not.toContain('Ayşe');
 });
 
 it.each(['mouse', 'finger'])('lets a double tap by %s hit only one thing', async (pointer) => {

@@ -56,7 +56,8 @@ export function linkingFor(
 
   function placeAt(address: string): Place {
     try {
-      const trail = trailTo(address.slice(basePath.length));
+      const path = address.slice(basePath.length);
+      const trail = trailTo(screenAt(path) ? path : '');
       return { tabs: trail.slice(0, 1), trail };
     } catch {
       // A link that was cut short in the middle of an escape.

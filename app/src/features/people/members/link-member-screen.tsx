@@ -69,7 +69,7 @@ function RecordPicker({ listed }: { listed: Member }): ReactNode {
         revision: listed.revision,
       });
       toast(t.linked);
-      go.to('Team');
+      go.instead('Team');
     },
     (error) => toast(explain(error), 'error'),
   );

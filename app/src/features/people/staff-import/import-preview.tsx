@@ -55,7 +55,7 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
   const apply = useAction(async () => {
     const { added, updated } = await api.call('importMembers', requestFor(file));
     toast(t.done(added, updated));
-    go.to('Team');
+    go.instead('Team');
   });
 
   /** "old → new" where it changes. */
