@@ -1,6 +1,6 @@
 import { SECOND, type Instant, type Span } from '@attendance/domain/calendar';
 import { readQrPayload } from '@attendance/domain/punches';
-import { middleOf } from '@attendance/domain/shifts';
+import { momentIn } from '@attendance/domain/workday';
 import { isClearOf, MAX_FIX_ERROR_M, zoneAt, type LocationFix } from '@attendance/domain/zones';
 import type { FailureCode } from './api-error';
 import { knownDoubt } from './doubts';
@@ -130,7 +130,7 @@ export function createPunchClock(parts: Parts): PunchClock {
       const answer = {
         ...stampNow(parts),
         kind: 'actual_end',
-        during: middleOf(shift),
+        during: momentIn(shift),
         endAt,
       } as const;
       if (userId) await enqueue(parts, userId, answer);

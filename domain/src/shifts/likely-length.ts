@@ -9,7 +9,7 @@ export const ARRIVAL_WINDOW = 2 * HOUR;
 
 const lengthOf = ({ startAt, endAt }: Span): number =>
   floorToMinute(endAt) - floorToMinute(startAt);
-export const middleOf = ({ startAt, endAt }: Span): Instant => Math.floor((startAt + endAt) / 2);
+const middleOf = ({ startAt, endAt }: Span): Instant => Math.floor((startAt + endAt) / 2);
 
 /**
  * The first block that a shift touches, run on through any that follow closely and that it mostly

@@ -67,3 +67,8 @@ function kindOfExit(
     dueAt === null ? startAt + ORDINARY_EXIT.afterStart : dueAt - ORDINARY_EXIT.beforeDue;
   return endAt < ordinaryFrom ? 'exit_earlier' : null;
 }
+
+/** A time that names the shift, even if its start is known only roughly or its end has since moved. */
+export function momentIn({ startAt, endAt }: Span): Instant {
+  return startAt + Math.min(5 * MINUTE, Math.floor((endAt - startAt) / 2));
+}

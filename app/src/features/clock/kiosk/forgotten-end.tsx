@@ -1,6 +1,5 @@
 import { toIso, type Instant } from '@attendance/domain/calendar';
-import { middleOf } from '@attendance/domain/shifts';
-import type { LooseEnd } from '@attendance/domain/workday';
+import { momentIn, type LooseEnd } from '@attendance/domain/workday';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useClient, useWhen } from '#runtime';
@@ -24,7 +23,7 @@ export function ForgottenEnd({ end, memberId, pin, onDone }: ForgottenEndProps):
   const toast = useToast();
 
   async function send(endAt: Instant): Promise<void> {
-    const times = { during: toIso(middleOf(end)), endAt: toIso(endAt) };
+    const times = { during: toIso(momentIn(end)), endAt: toIso(endAt) };
     await api.call('giveActualEndAtKiosk', {
       body: { id: device.randomUuid(), memberId, pin, ...times },
     });

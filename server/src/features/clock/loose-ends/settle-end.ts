@@ -49,14 +49,15 @@ export function settleEnd(
       )
         return;
       if (earlier.length >= REQUESTS_FOR_A_SHIFT) throw new Refusal('too_many_requests');
-      if (!wasNeverEnded(shift) && shift.endMethod !== 'auto_exit')
-        throw new Refusal('nothing_to_ask');
+      
 
       // An offline phone knows the time of its own next start only roughly.
       const asked = Date.parse(said.endAt);
       const endAt = next && Math.abs(next.startAt - asked) < MINUTE ? next.startAt : asked;
-      applyCorrection(card.draft(), { shiftId, endAt }, member.memberId);
-      const kind = wasNeverEnded(shift) ? 'correction' : 'gap';
+      // A manager may have given the same end while the answer waited.
+if (endAt === shift.endAt && !wasNeverEnded(shift)) return;
+applyCorrection(card.draft(), { shiftId, endAt }, member.memberId);
+      const kind = shift.endMethod === 'auto_exit' ? 'gap' : 'correction';
       await fileRequest({ tx, member, now }, kind, { at, shiftId, endAt, clientKey });
     }),
   );
