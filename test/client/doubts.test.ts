@@ -22,6 +22,17 @@ it('checks nobody out of a zone that has just grown', async () => {
   expect(phone.watchedZoneIds).toEqual(['depo']);
 });
 
+it('keeps an exit when reading the zones finds the session over', async () => {
+const { phone, api, today } = await onShift();
+api.answers.getToday = () => problem('unauthenticated');
+phone.position = metresFromDepo(-445);
+await phone.reportExit();
+api.answers.getToday = () => today;
+await phone.signIn('u_ayse', 'again');
+await pass();
+expect(api.writes().map(({ name }) => name)).toContain('exitZone');
+});
+
 it('flags no end as outside a zone that has just grown', async () => {
   const { phone, today } = await onShift();
   today.zones[0].radiusM = 1000;

@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE, toIso } from '@attendance/domain/calendar';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { knownShifts, openShiftOf } from '../../app/src/client';
+import { queueKeyOf } from '../../app/src/client/queue/entries';
 import { refreshWork } from '../../app/src/client/work';
 import { serverForFile, TUESDAY_MORNING } from '../support/server-for-file';
 import { metresFromDepo, openWorkplace } from '../support/workplace';
@@ -47,7 +48,8 @@ async function live({ clockError, steps }) {
     phone.position = metresFromDepo(900);
     await phone.reportExit();
     stop();
-    return exit;
+    // Reading the zones may have found the session over, which hides the queue.
+return exit ?? JSON.parse(phone.disk.get(queueKeyOf(employee.userId))).waiting.at(-1);
   }
 
   async function settle() {

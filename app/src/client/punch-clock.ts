@@ -9,7 +9,7 @@ import { canLocate } from './location-access';
 import { enqueue, stampNow, type Parts } from './parts';
 import type { Entry, QueuedPunch, Stamp } from './queue/entries';
 import { forgetTryFromOutside, keepUnsent } from './refusals';
-import { refreshZonesIfOutside } from './watch/refresh-zones';
+import { zonesToJudge } from './watch/current-zones';
 import { refreshWork, type Work } from './work';
 
 export type Obstacle = FailureCode | 'sign_in_unverified' | 'no_fix' | 'vague_fix';
@@ -81,8 +81,7 @@ export function createPunchClock(parts: Parts): PunchClock {
       return undefined;
     const fix = await device.location.freshFix(FIX_TIME_LIMITS[isNeeded ? 'needed' : 'optional']);
     if (!fix) return undefined;
-    await refreshZonesIfOutside(parts, fix);
-    const { zones } = work.get()?.today ?? current.today;
+    const zones = await zonesToJudge(api, current.today.zones, fix);
     if (isClearOf(zones, fix)) return false;
     return zoneAt(zones, fix) && !fix.mocked ? true : undefined;
   }

@@ -5,8 +5,8 @@ import { stampNow, type Parts } from '../parts';
 import type { Stamp } from '../queue/entries';
 import { createStore } from '../store';
 import { refreshWork } from '../work';
+import { zonesToJudge } from './current-zones';
 import { Fence } from './fence';
-import { refreshZonesIfOutside } from './refresh-zones';
 import { reportExit } from './report-exit';
 import { planWatch, type WatchPlan, type WhyNoWatch } from './watch-plan';
 
@@ -70,27 +70,30 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
     const fix = await location.freshFix(FIX_TIME_LIMIT);
     // The app was suspended meanwhile, so the fix, or its lack, says nothing of the stamped time.
     if (device.now() - stamp.at > MINUTE) return look(cause, stampNow(parts));
-    await refreshZonesIfOutside(parts, fix);
     // The shift, the consent or the permission may have gone while the fix was taken.
     const plan = await reconcile();
     if (!plan || !round) return;
 
-    if (fix ? isClearOf(plan.zones, fix) : cause === 'reported_exit') {
-      const wasWatched =
-        (cause === 'reported_exit' && state.get() === 'background') ||
-        stamp.at - round.seenAt < UNWATCHED_AFTER;
+    const wasWatched =
+(cause === 'reported_exit' && state.get() === 'background') || stamp.at - round.seenAt < UNWATCHED_AFTER;
+const zone = await fence.zoneOf(plan);
+const zones = await zonesToJudge(api, plan.zones, fix);
+// If that call found the session over, the exit must still be kept for the next sign-in.
+if (work.get() && !(await reconcile())) return;
+
+if (fix ? isClearOf(zones, fix) : cause === 'reported_exit') {
       const exit = { ...stamp, kind: 'exit', unconfirmed: !fix || !wasWatched } as const;
-      return reportExit(parts, plan.work.me, await fence.zoneOf(plan), exit);
+      return reportExit(parts, plan.work.me, zone, exit);
     }
-    if (!fix) return;
+    if (!fix || !round) return;
 
     round.seenAt = stamp.at;
     if (cause === 'reported_exit') {
-      await fence.noteFalseExit(plan, fix);
+      await fence.noteFalseExit({ ...plan, zones }, fix);
       await reconcile();
     }
     // A ping is news only now, so it is never queued. A refusal means that this device is behind.
-    if (zoneAt(plan.zones, fix) && plan.work.waiting.length === 0)
+    if (zoneAt(zones, fix) && plan.work.waiting.length === 0)
       api.call('pingPresence', { body: { insideZone: true } }).catch(() => refreshWork(api));
   }
 

@@ -1,5 +1,5 @@
 import { addDays, datesIn, type Span } from '@attendance/domain/calendar';
-import { placeBlock } from '@attendance/domain/schedules';
+import { placeBlock, type Block } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
 import { loadSchedules } from '../../scheduling/schedules';
@@ -14,11 +14,15 @@ export async function loadBlocks(
   const wallClock = wallClockOf(company.timeZone);
   const range = { from: wallClock.dateAt(startAt), to: wallClock.dateAt(endAt) };
   const schedules = await loadSchedules(db, company.id, range, memberIds);
-  const dates = datesIn({ from: addDays(range.from, -1), to: addDays(range.to, 1) });
-  return (memberId) => {
-    const blocksOn = schedules.blocksOf(memberId);
-    return dates.flatMap((date) =>
-      blocksOn(date).map((block) => placeBlock(wallClock, date, block)),
-    );
-  };
+  // People on one schedule share its arrays, so a whole crew's day is placed once.
+const days = datesIn({ from: addDays(range.from, -1), to: addDays(range.to, 1) }).map((date) => ({ date, placed: new Map<readonly Block[], Span[]>() }));
+return (memberId) => {
+const blocksOn = schedules.blocksOf(memberId);
+return days.flatMap(({ date, placed }) => {
+const blocks = blocksOn(date);
+const spans = placed.get(blocks) ?? blocks.map((block) => placeBlock(wallClock, date, block));
+placed.set(blocks, spans);
+return spans;
+});
+};
 }
