@@ -23,14 +23,14 @@ it('checks nobody out of a zone that has just grown', async () => {
 });
 
 it('keeps an exit when reading the zones finds the session over', async () => {
-const { phone, api, today } = await onShift();
-api.answers.getToday = () => problem('unauthenticated');
-phone.position = metresFromDepo(-445);
-await phone.reportExit();
-api.answers.getToday = () => today;
-await phone.signIn('u_ayse', 'again');
-await pass();
-expect(api.writes().map(({ name }) => name)).toContain('exitZone');
+  const { phone, api, today } = await onShift();
+  api.answers.getToday = () => problem('unauthenticated');
+  phone.position = metresFromDepo(-445);
+  await phone.reportExit();
+  api.answers.getToday = () => today;
+  await phone.signIn('u_ayse', 'again');
+  await pass();
+  expect(api.writes().map(({ name }) => name)).toContain('exitZone');
 });
 
 it('flags no end as outside a zone that has just grown', async () => {

@@ -49,7 +49,7 @@ async function live({ clockError, steps }) {
     await phone.reportExit();
     stop();
     // Reading the zones may have found the session over, which hides the queue.
-return exit ?? JSON.parse(phone.disk.get(queueKeyOf(employee.userId))).waiting.at(-1);
+    return exit ?? JSON.parse(phone.disk.get(queueKeyOf(employee.userId))).waiting.at(-1);
   }
 
   async function settle() {

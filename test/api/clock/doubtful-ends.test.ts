@@ -97,7 +97,7 @@ describe('an unlikely end', () => {
 });
 
 describe('arriving with a shift left open', () => {
-  beforeEach(async () => void (await start('17 18:00')));
+  beforeEach(() => start('17 18:00'));
   const closedAndStarted = [
     {
       endAt: iso('17 22:00'),
@@ -159,16 +159,16 @@ describe('arriving with a shift left open', () => {
   });
 
   it('makes a request of a late answer only if it differs from the end that a manager gave', async () => {
-at('18 12:00');
-const body = { endAt: iso('17 22:30'), reason: 'Locked up' };
-await manager.call('correctShift', { params: { id: (await shifts())[0].id }, body });
-await employee.call('giveActualEnd', answer('17 18:05', '17 22:30'));
-expect(await requests()).toEqual([]);
-await employee.call('giveActualEnd', answer('17 18:05', '17 23:00'));
-expect(await requests()).toMatchObject([{ kind: 'correction' }]);
-});
+    at('18 12:00');
+    const body = { endAt: iso('17 22:30'), reason: 'Locked up' };
+    await manager.call('correctShift', { params: { id: (await shifts())[0].id }, body });
+    await employee.call('giveActualEnd', answer('17 18:05', '17 22:30'));
+    expect(await requests()).toEqual([]);
+    await employee.call('giveActualEnd', answer('17 18:05', '17 23:00'));
+    expect(await requests()).toMatchObject([{ kind: 'correction' }]);
+  });
 
-it('is asked about at a kiosk, whichever button was pressed', async () => {
+  it('is asked about at a kiosk, whichever button was pressed', async () => {
     const { memberId } = employee;
     const kiosk = await pairDisplay(server, workplace, { kiosk: true });
     await givePin(workplace, memberId);

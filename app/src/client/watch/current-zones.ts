@@ -13,7 +13,10 @@ export function zonesToJudge(api: Api, known: Zone[], fix: LocationFix | null): 
     const timer = setTimeout(() => resolve(known), TIME_LIMIT);
     void api
       .refresh('getToday')
-      .then(({ zones }) => resolve(zones), () => resolve(known))
+      .then(
+        ({ zones }) => resolve(zones),
+        () => resolve(known),
+      )
       .finally(() => clearTimeout(timer));
   });
 }

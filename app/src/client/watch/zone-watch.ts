@@ -75,13 +75,14 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
     if (!plan || !round) return;
 
     const wasWatched =
-(cause === 'reported_exit' && state.get() === 'background') || stamp.at - round.seenAt < UNWATCHED_AFTER;
-const zone = await fence.zoneOf(plan);
-const zones = await zonesToJudge(api, plan.zones, fix);
-// If that call found the session over, the exit must still be kept for the next sign-in.
-if (work.get() && !(await reconcile())) return;
+      (cause === 'reported_exit' && state.get() === 'background') ||
+      stamp.at - round.seenAt < UNWATCHED_AFTER;
+    const zone = await fence.zoneOf(plan);
+    const zones = await zonesToJudge(api, plan.zones, fix);
+    // If that call found the session over, the exit must still be kept for the next sign-in.
+    if (work.get() && !(await reconcile())) return;
 
-if (fix ? isClearOf(zones, fix) : cause === 'reported_exit') {
+    if (fix ? isClearOf(zones, fix) : cause === 'reported_exit') {
       const exit = { ...stamp, kind: 'exit', unconfirmed: !fix || !wasWatched } as const;
       return reportExit(parts, plan.work.me, zone, exit);
     }

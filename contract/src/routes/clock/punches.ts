@@ -46,7 +46,7 @@ export const actualEndSchema = z.object({
 
 export const ACTUAL_END_REFUSALS = [
   'not_on_shift',
-  
+
   'overlap',
   'period_locked',
   'too_many_requests',

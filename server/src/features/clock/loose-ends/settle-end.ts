@@ -49,14 +49,13 @@ export function settleEnd(
       )
         return;
       if (earlier.length >= REQUESTS_FOR_A_SHIFT) throw new Refusal('too_many_requests');
-      
 
       // An offline phone knows the time of its own next start only roughly.
       const asked = Date.parse(said.endAt);
       const endAt = next && Math.abs(next.startAt - asked) < MINUTE ? next.startAt : asked;
       // A manager may have given the same end while the answer waited.
-if (endAt === shift.endAt && !wasNeverEnded(shift)) return;
-applyCorrection(card.draft(), { shiftId, endAt }, member.memberId);
+      if (endAt === shift.endAt && !wasNeverEnded(shift)) return;
+      applyCorrection(card.draft(), { shiftId, endAt }, member.memberId);
       const kind = shift.endMethod === 'auto_exit' ? 'gap' : 'correction';
       await fileRequest({ tx, member, now }, kind, { at, shiftId, endAt, clientKey });
     }),

@@ -15,14 +15,17 @@ export async function loadBlocks(
   const range = { from: wallClock.dateAt(startAt), to: wallClock.dateAt(endAt) };
   const schedules = await loadSchedules(db, company.id, range, memberIds);
   // People on one schedule share its arrays, so a whole crew's day is placed once.
-const days = datesIn({ from: addDays(range.from, -1), to: addDays(range.to, 1) }).map((date) => ({ date, placed: new Map<readonly Block[], Span[]>() }));
-return (memberId) => {
-const blocksOn = schedules.blocksOf(memberId);
-return days.flatMap(({ date, placed }) => {
-const blocks = blocksOn(date);
-const spans = placed.get(blocks) ?? blocks.map((block) => placeBlock(wallClock, date, block));
-placed.set(blocks, spans);
-return spans;
-});
-};
+  const days = datesIn({ from: addDays(range.from, -1), to: addDays(range.to, 1) }).map((date) => ({
+    date,
+    placed: new Map<readonly Block[], Span[]>(),
+  }));
+  return (memberId) => {
+    const blocksOn = schedules.blocksOf(memberId);
+    return days.flatMap(({ date, placed }) => {
+      const blocks = blocksOn(date);
+      const spans = placed.get(blocks) ?? blocks.map((block) => placeBlock(wallClock, date, block));
+      placed.set(blocks, spans);
+      return spans;
+    });
+  };
 }
