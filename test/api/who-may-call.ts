@@ -101,6 +101,7 @@ export const WHO_MAY_CALL = {
   'POST /shifts': 'decider',
   'PATCH /shifts/:id': 'decider',
   'POST /shifts/:id/void': 'decider',
+  'POST /shifts/:id/restore': 'decider',
   'GET /voided-shifts': 'hoursReader',
   'POST /requests': 'worker',
   'GET /requests': 'hoursReader',

@@ -3,7 +3,7 @@ import { HOUR } from '../calendar';
 import { wallClockOf } from '../time-zones';
 import { fixForPunch } from './fix-for-punch';
 import { fixForShift } from './fix-for-shift';
-import { placeEnd, placeStart } from './place-times';
+import { dateOfStart, placeEnd, placeStart } from './place-times';
 
 const MIDNIGHT = Date.parse('2026-03-16T00:00Z');
 const at = (hour) => (hour === null ? null : MIDNIGHT + hour * HOUR);
@@ -33,6 +33,12 @@ it.each([
     punch('start', 9),
     { now: at(11) },
     'new 9-open punched',
+  ],
+  [
+    'and so is one whose block has just ended',
+    punch('start', 8),
+    { now: at(17.5) },
+    'new 8-open punched',
   ],
   [
     'a start pairs with a loose end',
@@ -125,6 +131,21 @@ it.each([
   ['a late punch is believed', shift(9, 19, 'qr', ['sent_late']), {}, null],
 ])('%s', (_, flagged, known, fix) => {
   expect(told(fixForShift(flagged, evidence(known)))).toBe(fix);
+});
+
+it.each([
+  ['after the midnight of its night', shift(22, 30), '00:30', '2026-03-17'],
+  ['before the midnight that it began after', shift(0.5, 6), '23:30', '2026-03-15'],
+  ['earlier that evening', shift(22, 30), '21:00', '2026-03-16'],
+  ['on its own day when a day becomes a night', shift(9, 17), '22:00', '2026-03-16'],
+  ['on its own day when a night becomes a day', shift(22, 30), '06:00', '2026-03-16'],
+])('puts a retyped start %s', (_, stored, time, date) => {
+  expect(dateOfStart(wallClockOf('UTC'), time, stored)).toBe(date);
+});
+
+it('never stretches a night past a day to keep its untouched end', () => {
+  const typed = { date: '2026-03-16', time: '06:00', picked: null };
+  expect(placeEnd(wallClockOf('UTC'), typed, at(0.5), shift(22, 30)).instant).toBe(at(6));
 });
 
 describe('typed times in Berlin', () => {

@@ -27,8 +27,9 @@ function fixForStart(at: Instant, { shifts, blocks, punches, now }: Evidence): S
   const block = blockStartedAt(at, blocks);
   if (next && next.startAt < (block?.endAt ?? at + EARLIEST_ARRIVAL))
     return fixOf(next, 'punched', { startAt: at });
-  if (block && block.endAt <= now) return newShift(at, block.endAt, 'scheduled');
-  return now < latestEnd ? newShift(at, null, 'punched') : null;
+  // With no end in sight they may still be at work, however long ago their block ended.
+  if (now < latestEnd) return newShift(at, null, 'punched');
+  return block && block.endAt <= now ? newShift(at, block.endAt, 'scheduled') : null;
 }
 
 function fixForEnd(at: Instant, { shifts, blocks, punches }: Evidence): SuggestedFix | null {
@@ -53,7 +54,7 @@ function fixForEnd(at: Instant, { shifts, blocks, punches }: Evidence): Suggeste
   return block ? newShift(block.startAt, at, 'scheduled') : null;
 }
 
-function wasEndedByPerson({ endMethod }: RecordedShift): boolean {
+export function wasEndedByPerson({ endMethod }: RecordedShift): boolean {
   return endMethod !== null && !wasNeverEnded({ endMethod }) && endMethod !== 'auto_exit';
 }
 

@@ -1,12 +1,14 @@
 import {
   addDays,
+  DAY,
   floorToMinute,
   type Instant,
   type LocalDate,
   type LocalTime,
   type WallClock,
 } from '../calendar';
-import type { RecordedShift } from './fix';
+import { MAX_OPEN_SHIFT } from '../shifts';
+import { EARLIEST_ARRIVAL, type RecordedShift } from './fix';
 
 export type ShiftTimes = Pick<RecordedShift, 'startAt' | 'endAt'>;
 
@@ -26,6 +28,24 @@ interface Typed {
   picked: Instant | null;
 }
 
+/** The date that someone means when they retype only a start: 00:30 in a night is after its midnight. */
+export function dateOfStart(wallClock: WallClock, time: LocalTime, stored: ShiftTimes): LocalDate {
+  const date = wallClock.dateAt(stored.startAt);
+  const endAt = stored.endAt ?? stored.startAt + MAX_OPEN_SHIFT;
+  const isInShift = (neighbour: LocalDate): boolean => {
+    const at = wallClock.instantOf(neighbour, time);
+    return (
+      at >= stored.startAt - EARLIEST_ARRIVAL && at < Math.min(endAt, stored.startAt + DAY / 2)
+    );
+  };
+  return [addDays(date, -1), addDays(date, 1)].find(isInShift) ?? date;
+}
+
+/** Today's date under last year's number is caught too. A time near one on record is no slip. */
+export function isMistypedYear(at: Instant, now: Instant, onRecord?: Instant): boolean {
+  return now - at >= 364 * DAY && Math.abs(at - (onRecord ?? now)) > 31 * DAY;
+}
+
 export function placeStart(wallClock: WallClock, typed: Typed, stored?: ShiftTimes): Placing {
   return choose(wallClock.instantsOf(typed.date, typed.time), typed.picked, stored?.startAt);
 }
@@ -41,7 +61,8 @@ export function placeEnd(
   if (
     storedEnd &&
     wallClock.timeAt(storedEnd) === time &&
-    wallClock.dateAt(stored.startAt) === date
+    wallClock.dateAt(stored.startAt) === date &&
+    (storedEnd - startAt < DAY || storedEnd - stored.startAt >= DAY)
   )
     return choose(wallClock.instantsOf(wallClock.dateAt(storedEnd), time), picked, storedEnd);
 

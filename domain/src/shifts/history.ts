@@ -6,6 +6,7 @@ export const SHIFT_ACTIONS = [
   'reviewed',
   'voided',
   'moved',
+  'restored',
 ] as const;
 export const ACTOR_KINDS = ['member', 'display', 'server'] as const;
 

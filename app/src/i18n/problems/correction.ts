@@ -15,9 +15,11 @@ export const correctionProblems = translated({
     shift_voided: 'This shift has been voided.',
     nothing_to_ask: 'Those are the times that the shift has already. Change the start or the end.',
     no_gap: 'There is no gap after an automatic check-out to ask for.',
-    over_a_year: 'That is over a year ago. Check the date, or talk to your manager.',
+    over_a_year: 'That is a year ago or more. Check the year.',
     too_many_requests: `You have ${MAX_REQUESTS} requests waiting or sent in the last day. Talk to your manager first.`,
     request_closed: 'That request has already been decided or withdrawn.',
+    earlier_end_first: 'The shift before this punch has no true end yet. Decide that first.',
+    unlikely_length: 'That is unusually long. Check the times, or confirm the length below.',
     times_needed: 'Nothing tells the other end of this shift. Enter its times.',
   },
   tr: {
@@ -31,10 +33,13 @@ export const correctionProblems = translated({
     shift_voided: 'Bu vardiya iptal edilmiş.',
     nothing_to_ask: 'Vardiyanın saatleri zaten böyle. Başlangıcı ya da bitişi değiştirin.',
     no_gap: 'Otomatik çıkıştan sonra talep edilecek bir boşluk yok.',
-    over_a_year:
-      'Üzerinden bir yıldan fazla geçmiş. Tarihi kontrol edin veya yöneticinizle konuşun.',
+    over_a_year: 'Üzerinden en az bir yıl geçmiş. Yılı kontrol edin.',
     too_many_requests: `Bekleyen veya son bir günde gönderilmiş ${MAX_REQUESTS} talebiniz var. Önce yöneticinizle konuşun.`,
     request_closed: 'Bu talep zaten sonuçlanmış ya da geri çekilmiş.',
+    earlier_end_first:
+      'Bu kayıttan önceki vardiyanın bitişi henüz belli değil. Önce ona karar verin.',
+    unlikely_length:
+      'Bu süre olağan dışı uzun. Saatleri kontrol edin ya da süreyi aşağıdan doğrulayın.',
     times_needed: 'Bu vardiyanın diğer ucu belli değil. Saatlerini girin.',
   },
 });

@@ -26,6 +26,10 @@ const newTimes = z.object({ startAt: field.instant, endAt: field.instant });
 const { id: clientId } = punchSchema.shape;
 const punchId = clientId.unwrap();
 
+const refusedPunchId = field.id
+  .optional()
+  .describe('A refused punch in the review list that these times settle');
+
 const newRequest = z.discriminatedUnion('kind', [
   newTimes.partial().extend({
     kind: z.literal('correction'),
@@ -57,6 +61,12 @@ export const requestSchema = z.object({
   startAt: field.instant.nullable(),
   endAt: field.instant.nullable(),
   punch: z.object({ edge: z.enum(SHIFT_EDGES), at: field.instant }).nullable(),
+  /** The shift as approving left it. */
+  granted: shiftSchema
+    .pick({ startAt: true, endAt: true })
+    .extend({ isAsAsked: z.boolean() })
+    .nullable()
+    .default(null),
   reason: z.string().nullable(),
   createdAt: field.instant,
   decidedAt: field.instant.nullable(),
@@ -113,6 +123,7 @@ export const correctionsRoutes = defineRoutes({
       memberId: field.id,
       endAt: field.instant.nullable(),
       reason: reasonSchema,
+      refusedPunchId,
     }),
     reply: shiftSchema,
     refusals: ['overlap', 'period_locked'],
@@ -125,7 +136,7 @@ export const correctionsRoutes = defineRoutes({
     once: 'change',
     revises: 'the shift',
     params: idParams,
-    body: newTimes.partial().extend({ reason: reasonSchema }),
+    body: newTimes.partial().extend({ reason: reasonSchema, refusedPunchId }),
     reply: shiftSchema,
     refusals: ['overlap', 'period_locked', 'shift_voided'],
   },
@@ -140,6 +151,18 @@ export const correctionsRoutes = defineRoutes({
     body: z.object({ reason: reasonSchema }),
     reply: shiftSchema,
     refusals: ['period_locked', 'shift_voided'],
+  },
+  restoreShift: {
+    method: 'POST',
+    path: '/shifts/:id/restore',
+    summary: 'Make a voided shift count again; one with flags returns to the review list',
+    access: 'shifts.review',
+    once: 'change',
+    revises: 'the shift',
+    params: idParams,
+    body: z.object({ reason: reasonSchema }),
+    reply: shiftSchema,
+    refusals: ['overlap', 'period_locked'],
   },
   listVoidedShifts: {
     method: 'GET',
@@ -198,6 +221,7 @@ export const correctionsRoutes = defineRoutes({
     params: idParams,
     body: newTimes
       .extend({
+        endAt: field.instant.nullable().describe('Null leaves a new shift running'),
         note: reasonSchema,
         shiftRevision: z
           .int()
@@ -205,7 +229,14 @@ export const correctionsRoutes = defineRoutes({
       })
       .partial(),
     reply: requestSchema,
-    refusals: ['request_closed', 'times_needed', 'overlap', 'period_locked'],
+    refusals: [
+      'request_closed',
+      'times_needed',
+      'overlap',
+      'shift_voided',
+      'earlier_end_first',
+      'period_locked',
+    ],
   },
   declineRequest: {
     method: 'POST',

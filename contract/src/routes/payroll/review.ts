@@ -1,4 +1,5 @@
-import { FIX_BASES, SHIFT_EDGES } from '@attendance/domain/corrections';
+import { FIX_BASES, FIX_OBSTACLES, SHIFT_EDGES } from '@attendance/domain/corrections';
+import { hasUnlikelyEnd } from '@attendance/domain/shifts';
 import * as z from 'zod';
 import { field, idParams } from '../../fields';
 import { defineRoutes } from '../../route';
@@ -16,11 +17,17 @@ const effect = z.object({
   pay: field.money.nullable(),
 });
 
+const briefShift = shiftSchema.pick({
+  id: true,
+  revision: true,
+  startAt: true,
+  endAt: true,
+  flags: true,
+});
+
 const fix = z.object({
   /** Null for a new shift. */
-  shift: shiftSchema
-    .pick({ id: true, revision: true, startAt: true, endAt: true, flags: true })
-    .nullable(),
+  shift: briefShift.nullable(),
   startAt: field.instant,
   endAt: field.instant.nullable(),
   basis: z.enum(FIX_BASES),
@@ -33,6 +40,10 @@ const occasion = about.extend({
   /** Its day, or that of the shift it would change, is locked, so there is no fix. */
   locked: z.boolean(),
   fix: fix.nullable(),
+  /** Why it has no fix, where approving it as it stands would be refused with this code. */
+  obstacle: z.enum(FIX_OBSTACLES).nullable(),
+  /** With no fix: the shift in its way, or else one that its punch could belong to. */
+  related: briefShift.nullable(),
 });
 
 const reviewItem = z.discriminatedUnion('kind', [
@@ -58,6 +69,22 @@ const counts = z.object({
 export type PayEffect = z.output<typeof effect>;
 export type ReviewFix = z.output<typeof fix>;
 export type ReviewItem = z.output<typeof reviewItem>;
+
+/** Whether it may be accepted among others. One whose end is probably wrong may not, whatever it earns. */
+export function isHarmless({
+  shift,
+  earns,
+  fix,
+  obstacle,
+}: Extract<ReviewItem, { kind: 'shift' }>): boolean {
+  return (
+    shift.endAt !== null &&
+    earns.overtimeMinutes <= 0 &&
+    !fix &&
+    !obstacle &&
+    !hasUnlikelyEnd(shift)
+  );
+}
 
 export const reviewRoutes = defineRoutes({
   getReview: {
@@ -86,7 +113,8 @@ export const reviewRoutes = defineRoutes({
   acceptShifts: {
     method: 'POST',
     path: '/review/accept',
-    summary: 'Review flagged shifts as they stand, leaving any that is open or earns overtime',
+    summary:
+      'Review flagged shifts as they stand, leaving any that is open, earns overtime or probably ends wrongly',
     access: 'shifts.review',
     body: z.object({
       shiftIds: z.array(field.id).min(1).max(MAX_REVIEW_ITEMS),

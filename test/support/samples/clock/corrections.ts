@@ -24,6 +24,11 @@ export default {
   getShift: aboutAShift(),
   correctShift: aboutAShift({ reason }),
   voidShift: aboutAShift({ reason }),
+  async restoreShift(workplace) {
+    const input = await aboutAShift({ reason })(workplace);
+    await workplace.manager.call('voidShift', input);
+    return input;
+  },
   listVoidedShifts: ({ employee }) => ({
     query: { month: '2026-03', memberId: employee.memberId },
   }),

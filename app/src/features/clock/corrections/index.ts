@@ -3,9 +3,15 @@ import { screenAt, type AppFeature } from '#runtime';
 declare module '../../../runtime/screens' {
   interface ScreenParams {
     Shift: { shiftId: string };
-    CorrectShift: { shiftId: string };
+    CorrectShift: { shiftId: string; refusedPunchId?: string };
     /** `start` and `end` are times to fill in. */
-    MissingShift: { date: string; memberId?: string; start?: string; end?: string };
+    MissingShift: {
+      date: string;
+      memberId?: string;
+      start?: string;
+      end?: string;
+      refusedPunchId?: string;
+    };
     Requests: undefined;
   }
 }

@@ -1,5 +1,5 @@
-import type { ReviewItem } from '@attendance/contract';
-import { hasUnlikelyEnd, SHIFT_FLAGS } from '@attendance/domain/shifts';
+import { isHarmless, type ReviewItem } from '@attendance/contract';
+import { SHIFT_FLAGS } from '@attendance/domain/shifts';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
@@ -7,10 +7,6 @@ import { useAction, useClient } from '#runtime';
 import { Button, Card, Column, Text, useIsWide, useToast } from '#ui';
 import { flagStrings, useAcceptShift } from '../../clock/corrections';
 import { strings } from './strings';
-
-/** One whose end is probably wrong is left out, whatever it earns. */
-const isHarmless = ({ shift, earns, fix }: Extract<ReviewItem, { kind: 'shift' }>): boolean =>
-  shift.endAt !== null && earns.overtimeMinutes <= 0 && !fix && !hasUnlikelyEnd(shift);
 
 export function AcceptTogether({ items }: { items: readonly ReviewItem[] }): ReactNode {
   const t = useStrings(strings);

@@ -17,7 +17,7 @@ interface ItemCardProps {
 
 export function ItemCard({ item, outcome, onDecided }: ItemCardProps): ReactNode {
   const t = useStrings(strings);
-  const { title, lines } = useItemStrings().story(item);
+  const { title, lines, warning } = useItemStrings().story(item);
   const isWide = useIsWide();
   const person = <Person item={item} outcome={outcome} />;
   if (outcome === 'changed')
@@ -41,6 +41,11 @@ export function ItemCard({ item, outcome, onDecided }: ItemCardProps): ReactNode
           {line}
         </Text>
       ))}
+      {warning ? (
+        <Text variant="strong" color="attention">
+          {warning}
+        </Text>
+      ) : null}
     </Column>
   );
 

@@ -25,6 +25,14 @@ export const strings = translated({
     },
     asks: (what: string) => `Asks for: ${what}`,
     now: (times: string) => `Now ${times}`,
+    movesDay: (from: string, to: string) => `Moves the shift from ${from} to ${to}`,
+    obstacle: {
+      overlap: (times: string) => `It overlaps another shift: ${times}`,
+      shift_voided: (times: string) => `Its shift (${times}) was voided. Restore that to approve.`,
+      earlier_end_first: (times: string) => `First decide when the shift before it ended: ${times}`,
+    },
+    openShift: 'Open that shift',
+    changeShift: (times: string) => `Change ${times}`,
     refusal: {
       too_old: 'It waited over 12 hours on the phone.',
       already_on_shift: 'Another shift was still open.',
@@ -44,6 +52,7 @@ export const strings = translated({
     worked: (length: string, isLess: boolean) => `${length} ${isLess ? 'less' : 'more'}`,
     pay: (amount: string, isLess: boolean) => `${amount} ${isLess ? 'less' : 'more'} overtime pay`,
     otherFromSchedule: 'The other time is taken from the schedule.',
+    sameHours: 'Same hours',
     samePay: 'same overtime pay',
     noRate: 'no rate to price it',
     recorded: 'The timesheet has these hours already',
@@ -94,6 +103,16 @@ export const strings = translated({
     },
     asks: (what: string) => `İstenen: ${what}`,
     now: (times: string) => `Şu an ${times}`,
+    movesDay: (from: string, to: string) => `Vardiyanın günü değişir: ${from} → ${to}`,
+    obstacle: {
+      overlap: (times: string) => `Başka bir vardiyayla çakışıyor: ${times}`,
+      shift_voided: (times: string) =>
+        `Vardiyası (${times}) iptal edilmiş. Onaylamak için önce geri alın.`,
+      earlier_end_first: (times: string) =>
+        `Önce bir önceki vardiyanın bitişine karar verin: ${times}`,
+    },
+    openShift: 'O vardiyayı aç',
+    changeShift: (times: string) => `Düzelt: ${times}`,
     refusal: {
       too_old: 'Telefonda 12 saatten uzun bekledi.',
       already_on_shift: 'Başka bir vardiya hâlâ açıktı.',
@@ -114,6 +133,7 @@ export const strings = translated({
     pay: (amount: string, isLess: boolean) =>
       `fazla mesai ücreti ${amount} ${isLess ? 'azalır' : 'artar'}`,
     otherFromSchedule: 'Diğer saat çizelgeden alındı.',
+    sameHours: 'Süre değişmez',
     samePay: 'fazla mesai ücreti değişmez',
     noRate: 'saatlik ücret girilmemiş',
     recorded: 'Bu saatler puantajda zaten var',

@@ -6,7 +6,7 @@ import { strings } from './strings';
 
 interface ItemStrings {
   /** What happened, and what else a manager needs to know of it. */
-  story(item: ReviewItem): { title: string; lines: string[] };
+  story(item: ReviewItem): { title: string; lines: string[]; warning: string | null };
   /** "End at 17:00, as scheduled" */
   fix(fix: ReviewFix): string;
   /** "8 h less, ₺1,200.00 less overtime pay" */
@@ -49,7 +49,22 @@ export function useItemStrings(): ItemStrings {
       return [describe.edge(item.edge, item.at), t.refusal[item.refusal], present, caveat];
     const { request } = item;
     const quoted = request.reason && `“${request.reason}”`;
-    return [describe.kindOf(request), present, t.asks(describe.askOf(request)), quoted, caveat];
+    return [
+      describe.kindOf(request),
+      present,
+      t.asks(describe.askOf(request, fix?.shift?.startAt ?? item.at)),
+      quoted,
+      caveat,
+    ];
+  }
+
+  function warningAbout(item: ReviewItem): string | null {
+    if (item.kind === 'missing_rate' || item.kind === 'shift') return null;
+    const { fix, obstacle, related } = item;
+    if (obstacle && related) return t.obstacle[obstacle](describe.times(related));
+    if (!fix?.shift) return null;
+    const [from, to] = [describe.day(fix.shift.startAt), describe.day(fix.startAt)];
+    return from === to ? null : t.movesDay(from, to);
   }
 
   function label({ shift, startAt, endAt, basis }: ReviewFix): string {
@@ -71,13 +86,13 @@ export function useItemStrings(): ItemStrings {
   return {
     story(item) {
       const [title, ...lines] = tell(item);
-      return { title, lines: lines.flatMap((line) => line || []) };
+      return { title, lines: lines.flatMap((line) => line || []), warning: warningAbout(item) };
     },
     fix: label,
     cost({ basis, effect: { workedMinutes, pay } }) {
       if (basis === 'recorded') return t.recorded;
       const worked = t.worked(format.duration(Math.abs(workedMinutes)), workedMinutes < 0);
-      return `${worked}, ${payChange(pay)}`;
+      return `${workedMinutes === 0 ? t.sameHours : worked}, ${payChange(pay)}`;
     },
   };
 }

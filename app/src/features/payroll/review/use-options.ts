@@ -27,6 +27,24 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
   const describeShift = useShiftStrings();
   const { label: acceptLabel, accept } = useAcceptShift();
   const { id, memberId } = item;
+  const refusedPunchId = item.kind === 'refused_punch' ? id : undefined;
+
+  /** Typing times comes after changing the shift beside them, which they would probably overlap. */
+  function withNoFix(
+    { obstacle, related }: ItemOf<'refused_punch' | 'request'>,
+    byHand: () => void,
+  ): Options {
+    const enterTimes = { label: obstacle ? t.otherTimes : t.enterTimes, choose: byHand };
+    if (!related) return [enterTimes];
+    const shiftId = related.id;
+    if (obstacle && obstacle !== 'overlap')
+      return [{ label: t.openShift, choose: () => go.to('Shift', { shiftId }) }];
+    const label = t.changeShift(describeShift.times(related));
+    return [
+      { label, choose: () => go.to('CorrectShift', { shiftId, refusedPunchId }) },
+      enterTimes,
+    ];
+  }
 
   function applying(fix: ReviewFix): ReviewOption {
     const { shift, startAt, endAt } = fix;
@@ -55,7 +73,8 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
     return [asItIs, { label: t.otherTimes, choose }];
   }
 
-  function forPunch({ fix, edge, at, locked }: ItemOf<'refused_punch'>): Options {
+  function forPunch(refused: ItemOf<'refused_punch'>): Options {
+    const { fix, edge, at, locked } = refused;
     const dismiss: ReviewOption = {
       label: t.dismiss,
       choose: () => api.call('dismissRefusedPunch', { params: { id } }),
@@ -63,29 +82,31 @@ export function useOptions(item: ReviewItem, onDecline: () => void): Options {
     };
     const choose = (): void =>
       fix?.shift
-        ? go.to('CorrectShift', { shiftId: fix.shift.id })
+        ? go.to('CorrectShift', { shiftId: fix.shift.id, refusedPunchId })
         : go.to('MissingShift', {
             memberId,
+            refusedPunchId,
             date: wallClock.dateAt(Date.parse(at)),
             [edge]: time(at),
           });
     if (locked) return [dismiss];
-    if (!fix) return [{ label: t.enterTimes, choose }, dismiss];
+    if (!fix) return [...withNoFix(refused, choose), dismiss];
     const byHand = { label: t.otherTimes, choose };
     return fix.basis === 'recorded' ? [dismiss, byHand] : [applying(fix), dismiss, byHand];
   }
 
-  function forRequest({ fix, locked, request }: ItemOf<'request'>): Options {
+  function forRequest(asked: ItemOf<'request'>): Options {
+    const { fix, locked, request } = asked;
     const decline = { label: t.decline, choose: onDecline };
     const choose = (): void => go.to('ApproveRequest', { requestId: id });
     if (locked) return [decline];
-    if (!fix) return [{ label: t.enterTimes, choose }, decline];
+    if (!fix) return [...withNoFix(asked, choose), decline];
     const approve: ReviewOption = {
       label: fix.basis === 'asked' ? t.approve : t.approveAs(describeShift.times(fix)),
       choose: () =>
         write('approveRequest', {
           params: { id },
-          body: { ...newTimesOf(fix), shiftRevision: fix.shift?.revision ?? 0 },
+          body: { startAt: fix.startAt, endAt: fix.endAt, shiftRevision: fix.shift?.revision ?? 0 },
           revision: request.revision,
         }),
       outcome: 'approved',

@@ -1,5 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
-import type { ShiftFlag } from '@attendance/domain/shifts';
+import { MAX_OPEN_SHIFT, type ShiftFlag } from '@attendance/domain/shifts';
 import type { ShiftRow } from '#db';
 import { invalidInput, Refusal } from '../../../refusal';
 import type { Timecard } from '../shifts';
@@ -44,10 +44,7 @@ export function applyCorrection(
       const message = 'The end is the same as the start';
       throw invalidInput({ field: 'endAt', reason: 'empty_shift', message });
     }
-    if (endAt === null && card.member.status !== 'active') {
-      const message = 'Someone who has left cannot be on shift';
-      throw invalidInput({ field: 'endAt', reason: 'leaver_on_shift', message });
-    }
+    if (endAt === null) assertMayBeOnShift(card);
     const endMethod = endAt === null ? null : 'manager';
     const shift = card.add(
       { zoneId, startAt, endAt, startMethod: 'manager', endMethod, flags: [] },
@@ -67,6 +64,32 @@ export function applyCorrection(
     hasDoubtfulEnd({ ...stored, ...changes });
   const shift = card.change(stored, { ...changes, needsReview }, { ...cause, action });
   return { shift, hasNewTimes };
+}
+
+/** Voiding took it off the review list unjudged, so its flags put it back there. */
+export function restoreOn(
+  card: Timecard,
+  voided: ShiftRow,
+  managerId: string,
+  reason: string,
+): ShiftRow {
+  const limit = voided.startAt + MAX_OPEN_SHIFT;
+  const { endAt, endMethod, flags }: ShiftRow =
+    voided.endAt === null && limit <= card.now
+      ? { ...voided, endAt: limit, endMethod: 'timeout', flags: [...voided.flags, 'timed_out'] }
+      : voided;
+  if (endAt === null) assertMayBeOnShift(card);
+  return card.change(
+    voided,
+    { voided: false, endAt, endMethod, flags, needsReview: flags.length > 0 },
+    { action: 'restored', actor: { kind: 'member', id: managerId }, reason },
+  );
+}
+
+function assertMayBeOnShift({ member }: Timecard): void {
+  if (member.status === 'active') return;
+  const message = 'Someone who has left cannot be on shift';
+  throw invalidInput({ field: 'endAt', reason: 'leaver_on_shift', message });
 }
 
 /** For a shift that is known to be the member's and within the card's reach. */

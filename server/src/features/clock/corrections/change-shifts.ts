@@ -6,9 +6,9 @@ import type { UseCase, WriteRequest } from '../../../feature';
 import type { Services } from '../../../services';
 import { assertSeen, writeOnce } from '../../identity/writes';
 import { presentShift, withTimecard, type Timecard } from '../shifts';
-import { applyCorrection, shiftOn, type Correction } from './apply-correction';
-import { closeAnsweredBy } from './close-answered';
-import { earliestOf, givenTimes } from './given-times';
+import { applyCorrection, restoreOn, shiftOn, type Correction } from './apply-correction';
+import { closeAnsweredBy, settleRefusedPunch } from './close-answered';
+import { assertWithinAYear, assertWithinFiveYears, earliestOf, givenTimes } from './given-times';
 import { holdShift, readShift } from './hold';
 
 export const addShift: UseCase<'addShift'> = (services, request) => {
@@ -16,9 +16,10 @@ export const addShift: UseCase<'addShift'> = (services, request) => {
   const member = { companyId: caller.companyId, memberId: body.memberId };
   const startAt = Date.parse(body.startAt);
   const endAt = body.endAt === null ? null : Date.parse(body.endAt);
+  assertWithinFiveYears(startAt, services.clock());
   return changeShift(services, request, (tx, now) =>
     withTimecard(tx, member, { now, since: startAt }, (card) =>
-      correctAndTell(tx, card, { shiftId: null, startAt, endAt }, caller.memberId, body.reason),
+      correctAndTell(tx, card, { shiftId: null, startAt, endAt }, caller.memberId, body),
     ),
   );
 };
@@ -29,9 +30,10 @@ export const correctShift: UseCase<'correctShift'> = (services, request) =>
     const stored = await holdShift(tx, caller, params.id);
     assertSeen(stored, request);
     const times = givenTimes(body);
+    if (times.startAt) assertWithinAYear(times.startAt, now, 'startAt', stored.startAt);
     const since = earliestOf(stored.startAt, times.startAt);
     return withTimecard(tx, stored, { now, since }, (card) =>
-      correctAndTell(tx, card, { shiftId: stored.id, ...times }, caller.memberId, body.reason),
+      correctAndTell(tx, card, { shiftId: stored.id, ...times }, caller.memberId, body),
     );
   });
 
@@ -46,6 +48,19 @@ export const voidShift: UseCase<'voidShift'> = (services, request) =>
         { voided: true, needsReview: false },
         { action: 'voided', actor: { kind: 'member', id: caller.memberId }, reason: body.reason },
       );
+      tellEmployee(card, shift, caller.memberId);
+      return shift;
+    });
+  });
+
+export const restoreShift: UseCase<'restoreShift'> = (services, request) =>
+  changeShift(services, request, async (tx, now) => {
+    const { caller, params, body } = request;
+    const stored = await holdShift(tx, caller, params.id);
+    assertSeen(stored, request);
+    if (!stored.voided) return stored;
+    return withTimecard(tx, stored, { now, since: stored.startAt }, (card) => {
+      const shift = restoreOn(card, stored, caller.memberId, body.reason);
       tellEmployee(card, shift, caller.memberId);
       return shift;
     });
@@ -69,12 +84,15 @@ async function correctAndTell(
   card: Timecard,
   correction: Correction,
   managerId: string,
-  reason: string,
+  { reason, refusedPunchId }: { reason: string; refusedPunchId?: string },
 ): Promise<ShiftRow> {
   const { shift, hasNewTimes } = applyCorrection(card, correction, managerId, reason);
   if (hasNewTimes) {
     tellEmployee(card, shift, managerId);
-    await closeAnsweredBy(tx, shift, managerId, card.now);
+    const proposal = refusedPunchId
+      ? await settleRefusedPunch(tx, card, refusedPunchId)
+      : undefined;
+    await closeAnsweredBy(tx, shift, managerId, card.now, proposal);
   }
   return shift;
 }

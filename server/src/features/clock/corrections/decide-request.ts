@@ -1,5 +1,5 @@
 import type { ShiftRequest } from '@attendance/contract';
-import type { Instant, Span } from '@attendance/domain/calendar';
+import type { Instant, OpenSpan } from '@attendance/domain/calendar';
 import type { SuggestedFix } from '@attendance/domain/corrections';
 import { matching, shiftRequests, type RequestRow, type Transaction } from '#db';
 import type { MemberCaller } from '../../../callers';
@@ -11,9 +11,9 @@ import { raiseAlerts } from '../../messaging/alerts';
 import { revisionOfRequest, showRequest } from '../requests';
 import { withTimecard } from '../shifts';
 import { applyCorrection, type Correction } from './apply-correction';
-import { closeAnsweredBy } from './close-answered';
-import { evidenceAround, fixForRequest } from './fix-for-request';
-import { earliestOf, givenTimes } from './given-times';
+import { closeAnsweredBy, proposalOf } from './close-answered';
+import { evidenceAround, fixForRequest, obstacleToRequest } from './fix-for-request';
+import { assertWithinAYear, earliestOf, givenTimes } from './given-times';
 import { holdRequest, readShift } from './hold';
 
 type Ending = Exclude<RequestRow['status'], 'open'>;
@@ -24,10 +24,18 @@ export const approveRequest: UseCase<'approveRequest'> = (services, call) => {
   const { companyId, memberId: managerId } = caller;
   return closeRequest(services, call, 'approved', async (tx, request, now) => {
     const asked = request.shiftId ? await readShift(tx, companyId, request.shiftId) : null;
-    const evidence = await evidenceAround(tx, request, request.punchAt ?? request.at, now);
+    const at = request.punchAt ?? request.at;
+    const evidence = await evidenceAround(tx, request, at, now);
+    const given = { ...givenTimes(body), ...(body.endAt === null && { endAt: null }) };
+    if (given.startAt) assertWithinAYear(given.startAt, now, 'startAt', at);
+    const obstacle = obstacleToRequest(request, asked, evidence);
+    if (obstacle) {
+      assertSeen(obstacle.shift, { revision: body.shiftRevision });
+      throw new Refusal(obstacle.reason);
+    }
     const fix = fixForRequest(request, asked, evidence);
     const correction = {
-      ...correctionFor(fix, givenTimes(body)),
+      ...correctionFor(request, fix, given),
       zoneId: request.zoneId,
       // An end that was asked for is vouched for, even where it agrees with the server's guess.
       onlyWhatChanges: fix?.basis !== 'asked' || request.endAt === null,
@@ -38,7 +46,7 @@ export const approveRequest: UseCase<'approveRequest'> = (services, call) => {
       assertSeen({ revision }, { revision: body.shiftRevision });
       return applyCorrection(card, correction, managerId, body.note ?? request.reason ?? undefined);
     });
-    await closeAnsweredBy(tx, shift, managerId, now);
+    await closeAnsweredBy(tx, shift, managerId, now, proposalOf(fix, at, evidence));
     return { note: body.note, shiftId: shift.id, shiftRevision: shift.revision };
   });
 };
@@ -81,9 +89,17 @@ async function closeRequest(
   return showRequest(services.db, { companyId, id });
 }
 
-function correctionFor(fix: SuggestedFix | null, given: Partial<Span>): Correction {
+function correctionFor(
+  request: RequestRow,
+  fix: SuggestedFix | null,
+  given: Partial<OpenSpan>,
+): Correction {
   if (fix) return { ...fix, ...given };
   const { startAt, endAt } = given;
+  // It is about one shift, wherever that has been moved since: it never adds a second.
+  const namesShift = request.kind === 'correction' || request.kind === 'gap';
+  if (namesShift && request.shiftId && (startAt ?? endAt))
+    return { shiftId: request.shiftId, ...given };
   if (!startAt || !endAt) throw new Refusal('times_needed');
   return { shiftId: null, startAt, endAt };
 }

@@ -1,5 +1,5 @@
 import type { Feature } from '../../../feature';
-import { addShift, correctShift, voidShift } from './change-shifts';
+import { addShift, correctShift, restoreShift, voidShift } from './change-shifts';
 import { createRequest } from './create-request';
 import { approveRequest, declineRequest, withdrawRequest } from './decide-request';
 import { getShift } from './get-shift';
@@ -11,6 +11,7 @@ export const correctionsFeature: Feature = {
     addShift,
     correctShift,
     voidShift,
+    restoreShift,
     listVoidedShifts,
     createRequest,
     withdrawRequest,
@@ -20,5 +21,5 @@ export const correctionsFeature: Feature = {
 };
 
 export { applyCorrection, hasDoubtfulEnd } from './apply-correction';
-export { fixForRequest } from './fix-for-request';
+export { fixForRequest, obstacleToRequest } from './fix-for-request';
 export { gatherEvidence, type MemberEvent } from './gather-evidence';

@@ -13,6 +13,7 @@ export {
 export { findRequests, presentRequest, revisionOfRequest, showRequest } from './list-requests';
 export {
   countOpenRequests,
+  isAsAsked,
   isOpenRequest,
   punchOf,
   readUndecidedKioskPunches,

@@ -1,16 +1,24 @@
 import { FORMER_EMPLOYEE, type ShiftRequest } from '@attendance/contract';
-import { isoOrNull, toIso } from '@attendance/domain/calendar';
+import { isoOrNull, toIso, type OpenSpan } from '@attendance/domain/calendar';
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
-import { matching, members, shiftRequests, type Queryable, type RequestRow } from '#db';
+import {
+  matching,
+  members,
+  shiftHistory,
+  shiftRequests,
+  type Queryable,
+  type RequestRow,
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 import { found } from '../../../refusal';
 import { memberInView } from '../../company/memberships';
-import { punchOf } from './open-requests';
+import { isAsAsked, punchOf } from './open-requests';
 
 interface NamedRequest {
   request: RequestRow;
   deciderName?: string | null;
+  granted?: OpenSpan | null;
 }
 
 export const listRequests: UseCase<'listRequests'> = async ({ db }, { caller, query }) => {
@@ -30,9 +38,22 @@ export function findRequests(
   which: SQL | undefined,
 ): Promise<NamedRequest[]> {
   return db
-    .select({ request: shiftRequests, deciderName: members.displayName })
+    .select({
+      request: shiftRequests,
+      deciderName: members.displayName,
+      granted: { startAt: shiftHistory.startAt, endAt: shiftHistory.endAt },
+    })
     .from(shiftRequests)
     .leftJoin(members, matching(members, { companyId, id: shiftRequests.deciderId }))
+    .leftJoin(
+      shiftHistory,
+      matching(shiftHistory, {
+        companyId,
+        memberId: shiftRequests.memberId,
+        shiftId: shiftRequests.shiftId,
+        revision: shiftRequests.shiftRevision,
+      }),
+    )
     .where(and(eq(shiftRequests.companyId, companyId), which))
     .orderBy(desc(shiftRequests.id))
     .limit(ROWS_FOR_A_PAGE);
@@ -45,7 +66,7 @@ export async function showRequest(
   return presentRequest(found(await findRequests(db, companyId, eq(shiftRequests.id, id))));
 }
 
-export function presentRequest({ request, deciderName }: NamedRequest): ShiftRequest {
+export function presentRequest({ request, deciderName, granted }: NamedRequest): ShiftRequest {
   const { id, memberId, kind, status, shiftId, reason, note } = request;
   const punch = punchOf(request);
   return {
@@ -59,6 +80,13 @@ export function presentRequest({ request, deciderName }: NamedRequest): ShiftReq
     startAt: isoOrNull(request.startAt),
     endAt: isoOrNull(request.endAt),
     punch: punch && { edge: punch.edge, at: toIso(punch.at) },
+    granted: granted
+      ? {
+          startAt: toIso(granted.startAt),
+          endAt: isoOrNull(granted.endAt),
+          isAsAsked: isAsAsked(request, granted),
+        }
+      : null,
     reason,
     createdAt: toIso(request.createdAt),
     decidedAt: isoOrNull(request.decidedAt),

@@ -1,4 +1,4 @@
-import type { Instant, Span } from '@attendance/domain/calendar';
+import { floorToMinute, type Instant, type OpenSpan, type Span } from '@attendance/domain/calendar';
 import type { LoosePunch } from '@attendance/domain/corrections';
 import { and, between, count, eq, or, type SQL } from 'drizzle-orm';
 import { matching, shiftRequests, shifts, type Queryable, type RequestRow } from '#db';
@@ -28,6 +28,15 @@ export async function readUndecidedKioskPunches(
 
 export function punchOf({ punchEdge, punchAt }: RequestRow): LoosePunch | null {
   return punchEdge && punchAt ? { edge: punchEdge, at: punchAt } : null;
+}
+
+/** Whether these are the times that were asked for, to the minute. */
+export function isAsAsked(request: RequestRow, { startAt, endAt }: OpenSpan): boolean {
+  const isMet = (asked: Instant | null, actual: Instant | null): boolean =>
+    asked === null || (actual !== null && floorToMinute(asked) === floorToMinute(actual));
+  const punch = punchOf(request);
+  if (punch) return isMet(punch.at, punch.edge === 'start' ? startAt : endAt);
+  return isMet(request.startAt, startAt) && isMet(request.endAt, endAt);
 }
 
 /** Those that bear on a time in the span, as things stand or as they ask. */

@@ -1,5 +1,5 @@
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
-import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, or, sql, type SQL } from 'drizzle-orm';
 import { inList, members, prepared, shifts, users, type Queryable, type Slots } from '#db';
 
 type Holders = Slots<'companyIds' | 'memberIds'>;
@@ -30,7 +30,8 @@ export const readShiftsSince = prepared(
     const ofMembers = and(inList(shifts.companyId, companyIds), inList(shifts.memberId, memberIds));
     const isRecent = and(
       gte(shifts.startAt, sql`${since} - ${MAX_SHIFT_LENGTH}`),
-      gte(shifts.endAt, since),
+      // One that was voided while open has no end, and may be restored.
+      or(gte(shifts.endAt, since), eq(shifts.voided, true)),
     );
     const closed = db
       .select()

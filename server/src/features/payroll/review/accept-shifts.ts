@@ -1,3 +1,4 @@
+import { isHarmless } from '@attendance/contract';
 import { and, eq, inArray } from 'drizzle-orm';
 import { inTransaction, readCompany, shifts, type ShiftRow } from '#db';
 import type { UseCase } from '../../../feature';
@@ -26,14 +27,12 @@ export const acceptShifts: UseCase<'acceptShifts'> = async (services, { caller, 
 
   const flagged = await readFlaggedShifts(db, caller.reach, isNamed);
   const items = await priceItems(db, company, await suggestFixes(db, company, flagged, clock()));
-  const withoutOvertime = new Set(
-    items.flatMap((item) =>
-      item.kind === 'shift' && item.earns.overtimeMinutes <= 0 ? item.id : [],
-    ),
+  const harmlessIds = new Set(
+    items.flatMap((item) => (item.kind === 'shift' && isHarmless(item) ? item.id : [])),
   );
   const harmless = flagged
     .map(({ shift }) => shift)
-    .filter(({ id, endAt }) => endAt !== null && withoutOvertime.has(id))
+    .filter(({ id }) => harmlessIds.has(id))
     .filter(({ id, revision }) => revision === (body.revisions?.[id] ?? revision));
 
   let accepted = 0;

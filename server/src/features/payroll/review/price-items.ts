@@ -1,6 +1,6 @@
 import type { ReviewFix, ReviewItem } from '@attendance/contract';
 import { isoOrNull, toIso } from '@attendance/domain/calendar';
-import type { SuggestedFix } from '@attendance/domain/corrections';
+import type { RecordedShift, SuggestedFix } from '@attendance/domain/corrections';
 import type { CompanyRow, Queryable } from '#db';
 import { loosePunch } from '../../clock/punches';
 import { presentRequest } from '../../clock/requests';
@@ -28,6 +28,8 @@ export async function priceItems(
         at: toIso(item.at),
         locked: item.locked,
         fix: presentFix(item, prices),
+        obstacle: item.obstacle,
+        related: item.related && presentBriefly(item.related),
       });
     }
   }
@@ -38,15 +40,14 @@ function presentFix({ memberId, fix, target }: ItemWithFix, prices: Prices): Rev
   if (!fix) return null;
   return {
     ...presentTimes(fix),
-    shift: target && {
-      id: target.id,
-      revision: target.revision,
-      flags: [...target.flags],
-      ...presentTimes(target),
-    },
+    shift: target && presentBriefly(target),
     basis: fix.basis,
     effect: prices.ofFix(memberId, fix),
   };
+}
+
+function presentBriefly({ id, revision, flags, ...times }: RecordedShift): ReviewFix['shift'] {
+  return { id, revision, flags: [...flags], ...presentTimes(times) };
 }
 
 function presentTimes(times: Pick<SuggestedFix, 'startAt' | 'endAt'>): {
@@ -57,7 +58,7 @@ function presentTimes(times: Pick<SuggestedFix, 'startAt' | 'endAt'>): {
 }
 
 type ItemDetails<Item = ReviewItem> = Item extends { fix: unknown }
-  ? Omit<Item, 'at' | 'locked' | 'fix'>
+  ? Omit<Item, 'at' | 'locked' | 'fix' | 'obstacle' | 'related'>
   : never;
 
 function presentItem(item: OpenItem, prices: Prices): ItemDetails {

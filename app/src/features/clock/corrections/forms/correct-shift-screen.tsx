@@ -8,7 +8,7 @@ export default function CorrectShiftScreen(): ReactNode {
   const t = useStrings(formStrings);
   const write = useWrite();
   const { may } = useMembership();
-  const [{ shiftId }] = useParams<'CorrectShift'>();
+  const [{ shiftId, refusedPunchId }] = useParams<'CorrectShift'>();
   const params = { id: shiftId };
   const query = useQuery('getShift', { params });
   const mayCorrect = may('shifts.review', query.data?.memberId);
@@ -23,10 +23,11 @@ export default function CorrectShiftScreen(): ReactNode {
       labels={labels}
       employee={mayCorrect ? query.data.employee : undefined}
       shift={query.data}
+      flags={mayCorrect && query.data.needsReview ? query.data.flags : []}
       revision={query.data.revision}
       save={(body, revision) =>
         mayCorrect
-          ? write('correctShift', { params, body, revision })
+          ? write('correctShift', { params, body: { ...body, refusedPunchId }, revision })
           : write('createRequest', { body: { ...body, kind: 'correction', shiftId } })
       }
     />

@@ -9,13 +9,13 @@ export default function MissingShiftScreen(): ReactNode {
   const t = useStrings(formStrings);
   const write = useWrite();
   const { may, memberId: ownId } = useMembership();
-  const [{ memberId = ownId, ...filledIn }] = useParams<'MissingShift'>();
+  const [{ memberId = ownId, refusedPunchId, ...filledIn }] = useParams<'MissingShift'>();
   const mayAdd = may('shifts.review', memberId);
   const member = useQuery('getMember', { params: { id: memberId } }, { enabled: mayAdd });
 
   function save({ startAt = '', endAt = '', reason }: GivenTimes): Promise<unknown> {
     return mayAdd
-      ? write('addShift', { body: { memberId, startAt, endAt, reason } })
+      ? write('addShift', { body: { memberId, startAt, endAt, reason, refusedPunchId } })
       : write('createRequest', { body: { kind: 'missing_shift', startAt, endAt, reason } });
   }
 

@@ -12,14 +12,22 @@ interface ReasonSheetProps {
   /** Keep it mounted while it is closed, and what was typed is there when it opens again. */
   isOpen: boolean;
   action: string;
+  look?: 'danger' | 'primary';
   /** What will happen. */
   body: string;
   save: (reason: string) => Promise<unknown>;
   onClose: () => void;
 }
 
-/** Asks why, before something that takes hours away. */
-export function ReasonSheet({ isOpen, action, body, save, onClose }: ReasonSheetProps): ReactNode {
+/** Asks why, before something that takes hours away or gives them back. */
+export function ReasonSheet({
+  isOpen,
+  action,
+  look = 'danger',
+  body,
+  save,
+  onClose,
+}: ReasonSheetProps): ReactNode {
   const t = useStrings(formStrings);
   const form = useForm({
     schema,
@@ -33,7 +41,7 @@ export function ReasonSheet({ isOpen, action, body, save, onClose }: ReasonSheet
     <Sheet
       title={action}
       onClose={onClose}
-      footer={<Button label={action} look="danger" busy={form.saving} onPress={form.submit} />}
+      footer={<Button label={action} look={look} busy={form.saving} onPress={form.submit} />}
     >
       <Text>{body}</Text>
       <TextField label={t.reason} hint={t.reasonHint} {...form.field('reason')} />

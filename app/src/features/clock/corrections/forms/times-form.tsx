@@ -1,13 +1,13 @@
 import type { Shift } from '@attendance/contract';
-import type { Instant, Span } from '@attendance/domain/calendar';
-import type { Placing } from '@attendance/domain/corrections';
-import Clock from 'lucide-react-native/icons/clock';
+import { dateOfStart } from '@attendance/domain/corrections';
 import { useState, type ReactNode } from 'react';
-import { describeReason, useFormat, useStrings } from '#i18n';
-import { FormScreen, useFinish, useForm, useToday } from '#runtime';
-import { Card, Choice, Column, DateField, Notice, Row, Text, TextField, TimeField } from '#ui';
+import { useFormat, useStrings } from '#i18n';
+import { FormScreen, typed, useClient, useFinish, useForm, useToday } from '#runtime';
+import { Card, Choice, Column, DateField, Row, Text, TextField, TimeField } from '#ui';
+import { FlagNotices } from '../shift/flag-notices';
 import { useShiftStrings } from '../use-shift-strings';
 import { formStrings } from './strings';
+import { Length, WhichTime } from './times-feedback';
 import { placeTyped, timesSchema, type GivenTimes } from './times-schema';
 
 interface TimesFormProps {
@@ -16,6 +16,8 @@ interface TimesFormProps {
   employee?: string;
   /** The times to start from. Without them, both must be typed. */
   shift?: Pick<Shift, 'startAt' | 'endAt'> | null;
+  /** Those that saving would review. */
+  flags?: Shift['flags'];
   filledIn?: { date: string; start?: string; end?: string };
   /** Of the stored shift that it would change. */
   revision?: number;
@@ -27,6 +29,7 @@ export function TimesForm({
   labels,
   employee,
   shift,
+  flags = [],
   filledIn,
   revision,
   save,
@@ -35,19 +38,22 @@ export function TimesForm({
   const { wallClock, time, person } = useFormat();
   const finish = useFinish();
   const describe = useShiftStrings();
+  const { now } = useClient();
+  const [isDateTyped, setIsDateTyped] = useState(false);
   const [shown, setShown] = useState(shift);
   const stored = shown
     ? { startAt: Date.parse(shown.startAt), endAt: shown.endAt ? Date.parse(shown.endAt) : null }
     : undefined;
 
   const form = useForm({
-    schema: timesSchema(wallClock, stored),
+    schema: timesSchema(wallClock, now(), stored),
     defaults: {
       date: stored ? wallClock.dateAt(stored.startAt) : (filledIn?.date ?? ''),
       startAt: stored ? time(stored.startAt) : (filledIn?.start ?? ''),
       endAt: stored?.endAt ? time(stored.endAt) : (filledIn?.end ?? ''),
       startPick: null,
       endPick: null,
+      confirmedLength: null,
       reason: '',
     },
     record:
@@ -64,6 +70,18 @@ export function TimesForm({
     setShown(shift);
   const { startAt, endAt } = placeTyped(wallClock, form.values, stored);
 
+  function typeDate(text: string): void {
+    setIsDateTyped(true);
+    form.field('date').onChange(text);
+  }
+
+  function typeStart(text: string): void {
+    form.field('startAt').onChange(text);
+    const start = typed.time.safeParse(text).data;
+    if (start && stored && !isDateTyped)
+      form.field('date').onChange(dateOfStart(wallClock, start, stored));
+  }
+
   return (
     <FormScreen
       title={labels.title}
@@ -71,11 +89,12 @@ export function TimesForm({
       form={form}
       submitLabel={labels.action}
     >
+      <FlagNotices flags={flags} />
       <Card gap={16}>
-        <DateField label={t.date} today={useToday()} {...form.field('date')} />
+        <DateField label={t.date} today={useToday()} {...form.field('date')} onChange={typeDate} />
         <Row align="flex-start">
           <Column grow>
-            <TimeField label={t.start} {...form.field('startAt')} />
+            <TimeField label={t.start} {...form.field('startAt')} onChange={typeStart} />
           </Column>
           <Column grow>
             <TimeField label={t.end} {...form.field('endAt')} />
@@ -84,7 +103,12 @@ export function TimesForm({
         <WhichTime placing={startAt} onPick={form.field('startPick').onChange} />
         <WhichTime placing={endAt} onPick={form.field('endPick').onChange} />
         {startAt?.instant && endAt?.instant ? (
-          <Length startAt={startAt.instant} endAt={endAt.instant} />
+          <Length
+            span={{ startAt: startAt.instant, endAt: endAt.instant }}
+            stored={stored}
+            confirmed={form.values.confirmedLength}
+            onConfirm={form.field('confirmedLength').onChange}
+          />
         ) : null}
         {stored?.endAt === null && !endAt && <Text variant="caption">{t.stillRunning}</Text>}
       </Card>
@@ -99,46 +123,5 @@ export function TimesForm({
         />
       </Card>
     </FormScreen>
-  );
-}
-
-function WhichTime({
-  placing,
-  onPick,
-}: {
-  placing: Placing | undefined;
-  onPick: (instant: Instant | null) => void;
-}): ReactNode {
-  const t = useStrings(formStrings);
-  const { time } = useFormat();
-  const [first, second] = placing?.candidates ?? [];
-  if (!first || !second) return null;
-  return (
-    <Choice
-      label={t.which(time(first))}
-      options={[
-        { value: first, label: t.first(time(first)) },
-        { value: second, label: t.second(time(second)) },
-      ]}
-      value={placing?.instant ?? null}
-      onChange={onPick}
-    />
-  );
-}
-
-function Length(span: Span): ReactNode {
-  const t = useStrings(formStrings);
-  const { wallClock, longDay, language } = useFormat();
-  const describe = useShiftStrings();
-  if (span.endAt < span.startAt)
-    return <Notice title={describeReason(language, 'end_before_start')} />;
-  const lastDate = wallClock.dateAt(span.endAt);
-  return (
-    <Notice
-      tone="primary"
-      icon={Clock}
-      title={t.lasts(describe.length(span))}
-      body={lastDate === wallClock.dateAt(span.startAt) ? undefined : t.endsOn(longDay(lastDate))}
-    />
   );
 }

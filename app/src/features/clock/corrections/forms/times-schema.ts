@@ -1,11 +1,13 @@
 import { reasonSchema } from '@attendance/contract';
-import { toIso, type Instant, type WallClock } from '@attendance/domain/calendar';
+import { toIso, type Instant, type Span, type WallClock } from '@attendance/domain/calendar';
 import {
+  isMistypedYear,
   placeEnd,
   placeStart,
   type Placing,
   type ShiftTimes,
 } from '@attendance/domain/corrections';
+import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
 import * as z from 'zod';
 import { typed } from '#runtime';
 
@@ -16,6 +18,7 @@ export interface TypedTimes {
   endAt: string;
   startPick: Instant | null;
   endPick: Instant | null;
+  confirmedLength: number | null;
   reason: string;
 }
 
@@ -43,8 +46,16 @@ export function placeTyped(
   return { startAt, endAt: placeEnd(wallClock, typedEnd, startAt.instant, stored) };
 }
 
+/** A length that a slip of the start or the date explains better than a day's work does. */
+export function isUnlikelyLength({ startAt, endAt }: Span, stored?: ShiftTimes): boolean {
+  return (
+    endAt - startAt > Math.max(MAX_OPEN_SHIFT, stored?.endAt ? stored.endAt - stored.startAt : 0)
+  );
+}
+
 export function timesSchema(
   wallClock: WallClock,
+  now: Instant,
   stored?: ShiftTimes,
 ): z.ZodType<GivenTimes, TypedTimes> {
   const mayGoOn = stored?.endAt === null;
@@ -61,20 +72,31 @@ export function timesSchema(
       endAt: mayGoOn ? blankOrTime : typed.time,
       startPick: z.number().nullable(),
       endPick: z.number().nullable(),
+      confirmedLength: z.number().nullable(),
       reason: reasonSchema,
     })
     .transform((values, context) => {
       const placings = placeTyped(wallClock, values, stored);
+      const refuse = (field: keyof TypedTimes, reason: string): void =>
+        context.addIssue({ code: 'custom', path: [field], params: { reason } });
       const given: GivenTimes = { reason: values.reason };
       for (const edge of ['startAt', 'endAt'] as const) {
         const placing = placings[edge];
         if (placing?.instant) {
           if (placing.instant !== stored?.[edge]) given[edge] = toIso(placing.instant);
         } else if (placing) {
-          const reason = placing.candidates.length > 0 ? 'repeated_time' : 'skipped_time';
-          context.addIssue({ code: 'custom', path: [edge], params: { reason } });
+          refuse(edge, placing.candidates.length > 0 ? 'repeated_time' : 'skipped_time');
         }
       }
+      const [startAt, endAt] = [placings.startAt?.instant, placings.endAt?.instant];
+      if (startAt && isMistypedYear(startAt, now, stored?.startAt)) refuse('date', 'over_a_year');
+      if (
+        startAt &&
+        endAt &&
+        isUnlikelyLength({ startAt, endAt }, stored) &&
+        values.confirmedLength !== endAt - startAt
+      )
+        refuse('endAt', 'unlikely_length');
       return given;
     });
 }

@@ -27,6 +27,7 @@ export function RequestRow({ request, linksToShift }: RequestRowProps): ReactNod
   const go = useGo();
   const confirm = useConfirm();
   const { id, status, reason, note, decidedAt, decidedBy } = request;
+  const instead = request.granted?.isAsAsked === false ? request.granted : null;
   const isOwn = useMembership().memberId === request.memberId;
   const shiftId = linksToShift ? request.shiftId : null;
 
@@ -39,11 +40,16 @@ export function RequestRow({ request, linksToShift }: RequestRowProps): ReactNod
     <Column gap={8} style={{ paddingVertical: 14 }}>
       <Row align="flex-start">
         <Column gap={0} grow>
-          <Text variant="strong">{describe.askOf(request)}</Text>
-          <Text variant="caption">{`${describe.day(request.at)} · ${describe.kindOf(request)}`}</Text>
+          <Text variant="strong">
+            {instead ? describe.times(instead) : describe.askOf(request)}
+          </Text>
+          <Text variant="caption">{`${describe.day(instead?.startAt ?? request.at)} · ${describe.kindOf(request)}`}</Text>
         </Column>
         <Pill label={t.status[status]} tone={TONE_OF[status]} />
       </Row>
+      {instead && (
+        <Text color="attention">{t.otherTimes(describe.askOf(request, instead.startAt))}</Text>
+      )}
       {reason ? <Text>{`“${reason}”`}</Text> : null}
       {decidedBy && decidedAt ? (
         <Column gap={0}>

@@ -11,6 +11,7 @@ export const requestStrings = translated({
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw this request?',
     withdrawBody: 'Your hours stay as they are, and it leaves the managers’ list.',
+    otherTimes: (asked: string) => `Approved with other times. Asked for: ${asked}`,
     openShift: 'See the shift',
     decide: 'Decide in Review',
     status: { open: 'Waiting', approved: 'Approved', declined: 'Declined', withdrawn: 'Withdrawn' },
@@ -37,6 +38,7 @@ export const requestStrings = translated({
     withdraw: 'Geri çek',
     withdrawTitle: 'Talep geri çekilsin mi?',
     withdrawBody: 'Saatleriniz olduğu gibi kalır; talep yöneticilerin listesinden kalkar.',
+    otherTimes: (asked: string) => `Başka saatlerle onaylandı. İstenen: ${asked}`,
     openShift: 'Vardiyayı gör',
     decide: 'İnceleme ekranında karar ver',
     status: {

@@ -2,6 +2,7 @@ import type { ShiftDetails } from '@attendance/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Loaded, useAction, useGo, useMembership, useParams, useQuery, useWrite } from '#runtime';
@@ -51,7 +52,7 @@ export default function ShiftScreen(): ReactNode {
             )}
             <Heading>{t.history}</Heading>
             <ShiftHistory history={shift.history} />
-            {mayCorrect && canChange && <VoidButton shift={shift} />}
+            {mayCorrect && !shift.locked && <VoidOrRestore shift={shift} />}
           </>
         )}
       </Loaded>
@@ -89,18 +90,36 @@ function MainActions({
   );
 }
 
-function VoidButton({ shift: { id, revision } }: { shift: ShiftDetails }): ReactNode {
+function VoidOrRestore({ shift: { id, revision, state } }: { shift: ShiftDetails }): ReactNode {
   const t = useStrings(shiftStrings);
   const write = useWrite();
   const [isAsking, setIsAsking] = useState(false);
+  const { route, body, ...button } =
+    state === 'voided'
+      ? ({
+          route: 'restoreShift',
+          body: t.restoreBody,
+          label: t.restore,
+          icon: Undo2,
+          look: 'primary',
+        } as const)
+      : ({
+          route: 'voidShift',
+          body: t.voidBody,
+          label: t.void,
+          icon: Ban,
+          look: 'danger',
+        } as const);
   return (
     <>
-      <Button label={t.void} icon={Ban} look="danger" compact onPress={() => setIsAsking(true)} />
+      <Button {...button} compact onPress={() => setIsAsking(true)} />
       <ReasonSheet
+        key={state}
         isOpen={isAsking}
-        action={t.void}
-        body={t.voidBody}
-        save={(reason) => write('voidShift', { params: { id }, body: { reason }, revision })}
+        action={button.label}
+        look={button.look}
+        body={body}
+        save={(reason) => write(route, { params: { id }, body: { reason }, revision })}
         onClose={() => setIsAsking(false)}
       />
     </>

@@ -15,7 +15,9 @@ export const shiftStrings = translated({
     acceptedReason: 'Checked and accepted',
     void: 'Void shift',
     voidBody:
-      "Its hours and pay are taken off the timesheet. This can't be undone; the history stays.",
+      'Its hours and pay are taken off the timesheet. It can be restored until the day is locked.',
+    restore: 'Restore shift',
+    restoreBody: 'Its hours and pay count again, and the employee is told.',
     requests: 'Requests',
     history: 'History',
     server: 'Automatic',
@@ -29,6 +31,7 @@ export const shiftStrings = translated({
       corrected: 'Corrected',
       reviewed: 'Reviewed, with no change',
       voided: 'Voided',
+      restored: 'Restored',
       moved: 'Moved here when two records were linked',
     },
     started: {
@@ -60,7 +63,9 @@ export const shiftStrings = translated({
     accept: 'Olduğu gibi onayla',
     acceptedReason: 'Kontrol edildi ve onaylandı',
     void: 'Vardiyayı iptal et',
-    voidBody: 'Saatleri ve ücreti puantajdan düşülür. Bu işlem geri alınamaz; geçmişi saklanır.',
+    voidBody: 'Saatleri ve ücreti puantajdan düşülür. Gün kilitlenene kadar geri alınabilir.',
+    restore: 'Vardiyayı geri al',
+    restoreBody: 'Saatleri ve ücreti yeniden hesaba katılır; çalışana bildirilir.',
     requests: 'Talepler',
     history: 'Geçmiş',
     server: 'Otomatik',
@@ -74,6 +79,7 @@ export const shiftStrings = translated({
       corrected: 'Düzeltildi',
       reviewed: 'İncelendi, değişiklik yok',
       voided: 'İptal edildi',
+      restored: 'Geri alındı',
       moved: 'İki kayıt birleştirilirken buraya taşındı',
     },
     started: {
