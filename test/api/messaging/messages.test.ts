@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { phoneOf } from '../../support/pushes';
 import { serverForFile } from '../../support/server-for-file';
-import { openWorkplace } from '../../support/workplace';
+import { openWorkplace, signUp } from '../../support/workplace';
 
 const server = await serverForFile();
 const titled = (title, body = 'The details') => ({ body: { title, body } });
@@ -27,6 +27,29 @@ describe('announcements', () => {
     ]);
     expect(await employee.call('getUnreadCounts')).toMatchObject({ announcements: 1 });
     expect(await colleague.call('getUnreadCounts')).toMatchObject({ announcements: 0 });
+  });
+
+  it('are no news to someone who comes later', async () => {
+    const { manager, employee, hire } = await openWorkplace(server);
+    const set = (status) =>
+      manager.call('updateMember', { params: { id: employee.memberId }, body: { status } });
+    const listed = await signUp(server, 'Deniz');
+    await manager.call('addMember', { body: { displayName: 'Deniz', email: listed.email } });
+    await set('removed');
+    await manager.call('publishAnnouncement', titled('Old'));
+    server.clock.advance(1);
+    await set('active');
+    await listed.call('joinCompany', { body: await manager.call('getInvite') });
+    const joiner = await hire('Can');
+    await manager.call('publishAnnouncement', titled('New'));
+
+    for (const person of [listed, joiner]) {
+      expect((await person.call('listAnnouncements')).items).toMatchObject([
+        { title: 'New', unread: true },
+        { title: 'Old', unread: false },
+      ]);
+      expect(await person.call('getUnreadCounts')).toMatchObject({ announcements: 1 });
+    }
   });
 
   it("are pushed, shortened, to the company's other members", async () => {
@@ -90,6 +113,10 @@ describe('issues', () => {
     expect(await authorsPhone.pushes()).toMatchObject([
       { title: 'Your issue was resolved', body: 'Heater' },
     ]);
+    expect((await employee.call('listAlerts')).items).toMatchObject([
+      { kind: 'issue_updated', body: 'Your issue was resolved: Heater', unread: true },
+    ]);
+    expect((await manager.call('listAlerts')).items).toEqual([]);
   });
 
   it('have a title of 1 to 80 characters and a body of 1 to 1,000', async () => {

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { field, idParams } from '../../fields';
 import { pageOf, pageQuery } from '../../lists';
 import { defineRoutes } from '../../route';
+import { ISSUE_STATUSES } from './messages';
 
 const ALERT_KINDS = [
   'auto_exit',
@@ -15,6 +16,7 @@ const ALERT_KINDS = [
   'request_approved',
   'request_declined',
   'schedule_changed',
+  'issue_updated',
 ] as const;
 
 /** Ids, dates and keywords alone: a name or free text here would outlive its owner's account. */
@@ -22,6 +24,8 @@ const alertDetailsSchema = z
   .object({
     zoneId: field.id,
     requestId: field.id,
+    issueId: field.id,
+    issueStatus: z.enum(ISSUE_STATUSES),
     punch: z.enum(PUNCH_KINDS),
     punchId: z.string(),
     refusal: z.string(),

@@ -6,6 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -28,6 +29,7 @@ const ICONS: Record<AlertKind, { glyph: Glyph; color: ColorName }> = {
   request_made: { glyph: Pencil, color: 'attention' },
   request_approved: { glyph: CircleCheck, color: 'primary' },
   request_declined: { glyph: CircleX, color: 'error' },
+  issue_updated: { glyph: MessageSquare, color: 'primary' },
   schedule_changed: { glyph: CalendarClock, color: 'primary' },
 };
 

@@ -10,3 +10,4 @@ export const alertsFeature: Feature = {
 export { countUnreadAlerts } from './alert-feed';
 export { raiseAlerts, type NewAlert } from './raise-alerts';
 export { renderAlertPushes } from './render-alert-pushes';
+export { describeIssueStatus } from './render-alert';

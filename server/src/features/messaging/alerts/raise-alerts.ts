@@ -33,6 +33,8 @@ export async function raiseAlerts(
 function pushesOf(alert: AlertRow): NewPush[] {
   const { companyId, id, kind, memberId, forManagers, teamId, details } = alert;
   const push = { companyId, memberId, topic: 'alert' as const, subjectIds: [id] };
+  if (details.issueId)
+    return [{ ...push, topic: 'issueUpdated', subjectIds: [details.issueId], audience: 'member' }];
   const pushes: NewPush[] = [];
   if (!isOwnDoing(kind)) pushes.push({ ...push, audience: 'member' });
   if (forManagers) {

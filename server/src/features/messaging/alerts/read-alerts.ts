@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import {
   alerts,
   companies,
+  issues,
   matching,
   members,
   shifts,
@@ -14,6 +15,7 @@ import {
 export interface NamedAlert extends AlertRow {
   memberName: string | null;
   zoneName: string | undefined;
+  issueTitle: string | undefined;
   shiftStartAt: number | null;
   timeZone: string;
 }
@@ -43,8 +45,17 @@ export async function readAlerts(
     .select({ id: zones.id, name: zones.name })
     .from(zones)
     .where(and(inArray(zones.companyId, companyIds), inArray(zones.id, zoneIds)));
+  const issueIds = rows.flatMap(({ details }) => details.issueId ?? []);
+  const titled =
+    issueIds.length === 0
+      ? []
+      : await db
+          .select({ id: issues.id, title: issues.title })
+          .from(issues)
+          .where(and(inArray(issues.companyId, companyIds), inArray(issues.id, issueIds)));
   return rows.map((row) => ({
     ...row,
     zoneName: named.find(({ id }) => id === row.details.zoneId)?.name,
+    issueTitle: titled.find(({ id }) => id === row.details.issueId)?.title,
   }));
 }

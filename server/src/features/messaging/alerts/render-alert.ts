@@ -1,4 +1,4 @@
-import { FORMER_EMPLOYEE, type Alert, type Language } from '@attendance/contract';
+import { FORMER_EMPLOYEE, type Alert, type IssueStatus, type Language } from '@attendance/contract';
 import { EARLIEST_DATE, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { listNames } from '../pushes';
@@ -42,6 +42,10 @@ export function renderAlertGroup(
   };
 }
 
+export function describeIssueStatus(status: IssueStatus, language: Language): string {
+  return STRINGS[language].issueStatus[status];
+}
+
 function managersPathOf({ kind, shiftId, memberId }: NamedAlert): string {
   if (kind === 'record_claimed' || kind === 'record_taken') return `/team/${memberId}`;
   return kind === 'auto_exit' ? `/shifts/${shiftId}` : REVIEW;
@@ -49,6 +53,7 @@ function managersPathOf({ kind, shiftId, memberId }: NamedAlert): string {
 
 function ownPathOf(alert: NamedAlert): string {
   if (alert.kind === 'schedule_changed') return '/my-schedule';
+  if (alert.kind === 'issue_updated') return '/messages?show=issues';
   if (alert.kind === 'request_declined') return '/requests';
   if (alert.kind === 'auto_exit' || alert.kind === 'punch_refused') return '/today';
   return alert.shiftId ? `/shifts/${alert.shiftId}` : `/month?date=${dateOf(alert)}`;
@@ -70,6 +75,7 @@ function factsOf(alert: NamedAlert, strings: AlertStrings): AlertFacts {
   return {
     who: nameOf(alert, strings),
     zone: alert.zoneName,
+    issue: alert.issueTitle,
     time: wallClockOf(alert.timeZone).timeAt(alert.at),
     day: spell(dateOf(alert)),
     lastDay: to && to !== from ? spell(to) : undefined,

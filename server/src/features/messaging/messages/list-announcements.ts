@@ -4,6 +4,7 @@ import {
   desc,
   eq,
   getTableColumns,
+  gte,
   inArray,
   isNull,
   lt,
@@ -13,6 +14,7 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/mysql-core';
 import {
   announcementReads,
   announcements,
@@ -70,7 +72,13 @@ export function isUnreadBy(db: Queryable, reader: Reader): SQL {
     .select({ readAt: announcementReads.readAt })
     .from(announcementReads)
     .where(matching(announcementReads, { companyId, memberId, announcementId: announcements.id }));
-  return sql`(${ne(announcements.authorId, memberId)} and ${isAddressedTo(db, reader)} and ${notExists(mark)})`;
+  // What was published before they came is there to read, but is no news.
+  const joiner = alias(members, 'joiner');
+  const since = db
+    .select({ at: sql`coalesce(${joiner.admittedAt}, ${joiner.joinedAt})` })
+    .from(joiner)
+    .where(and(eq(joiner.companyId, companyId), eq(joiner.id, memberId)));
+  return sql`(${gte(announcements.createdAt, since)} and ${ne(announcements.authorId, memberId)} and ${isAddressedTo(db, reader)} and ${notExists(mark)})`;
 }
 
 export async function findAnnouncements(

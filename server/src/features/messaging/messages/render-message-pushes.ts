@@ -1,6 +1,7 @@
-import type { Issue, IssueStatus, Language } from '@attendance/contract';
+import type { Issue, Language } from '@attendance/contract';
 import { and, inArray } from 'drizzle-orm';
 import { announcements, issues } from '#db';
+import { describeIssueStatus } from '../alerts';
 import type { PushMessage, PushRenderer } from '../pushes';
 import { findIssues } from './list-issues';
 
@@ -10,19 +11,6 @@ const PREVIEW_LENGTH = 240;
 const REPORTED: Record<Language, (name: string) => string> = {
   en: (name) => `${name} reported an issue`,
   tr: (name) => `${name} bir sorun bildirdi`,
-};
-
-const UPDATED: Record<Language, Record<IssueStatus, string>> = {
-  en: {
-    open: 'Your issue was reopened',
-    in_progress: 'Your issue is in progress',
-    resolved: 'Your issue was resolved',
-  },
-  tr: {
-    open: 'Bildirdiğiniz sorun yeniden açıldı',
-    in_progress: 'Bildirdiğiniz sorun işleme alındı',
-    resolved: 'Bildirdiğiniz sorun çözüldü',
-  },
 };
 
 function preview(text: string): string {
@@ -65,8 +53,7 @@ export const messageRenderers = {
   issueReported: issueRenderer('/inbox?show=issues', ({ authorName }, language) =>
     REPORTED[language](authorName),
   ),
-  issueUpdated: issueRenderer(
-    '/messages?show=issues',
-    ({ status }, language) => UPDATED[language][status],
+  issueUpdated: issueRenderer('/messages?show=issues', ({ status }, language) =>
+    describeIssueStatus(status, language),
   ),
 };

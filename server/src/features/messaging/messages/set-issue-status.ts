@@ -2,7 +2,7 @@ import { issues } from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import { nextRevision, writeOnce } from '../../identity/writes';
-import { queuePushes } from '../pushes';
+import { raiseAlerts } from '../alerts';
 import { findIssues, isIssue } from './list-issues';
 
 export const setIssueStatus: UseCase<'setIssueStatus'> = async (services, request) => {
@@ -20,10 +20,11 @@ export const setIssueStatus: UseCase<'setIssueStatus'> = async (services, reques
     };
     await tx.update(issues).set(changes).where(isIt);
     const { id, authorId: memberId } = issue;
+    const details = { issueId: id, issueStatus: body.status };
     if (isNews && memberId !== caller.memberId)
-      await queuePushes(
+      await raiseAlerts(
         tx,
-        [{ companyId, topic: 'issueUpdated', subjectIds: [id], audience: 'member', memberId }],
+        [{ companyId, kind: 'issue_updated', memberId, shiftId: null, at: now, details }],
         now,
       );
   });

@@ -27,7 +27,9 @@ export async function takeOver(
   const waits = await needsConfirming(tx, offer, claimant);
   if (waits && row.claimedAt !== null) return undefined;
 
-  const change = waits ? { claimedAt: now } : { userId: claimant.id, claimedAt: null };
+  const change = waits
+    ? { claimedAt: now }
+    : { userId: claimant.id, claimedAt: null, admittedAt: now };
   await tx
     .update(members)
     .set({ ...change, ...revised(members) })

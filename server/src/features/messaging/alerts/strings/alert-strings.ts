@@ -1,10 +1,12 @@
-import type { AlertDetails, AlertKind } from '@attendance/contract';
+import type { AlertDetails, AlertKind, IssueStatus } from '@attendance/contract';
 import type { ManagersKind, OwnKind } from '../audiences';
 
 export interface AlertFacts {
   /** One name, or a list of them. */
   who: string;
   zone: string | undefined;
+  /** The issue's title. */
+  issue: string | undefined;
   time: string;
   day: string;
   /** The last day of a change that has one and lasts longer than a day. */
@@ -20,6 +22,7 @@ export interface AlertStrings {
   formerEmployee: string;
   title: Record<AlertKind, string>;
   own: Record<OwnKind, Sentence>;
+  issueStatus: Record<IssueStatus, string>;
   ofOne: Record<ManagersKind, Sentence>;
   ofMany: Record<ManagersKind, { title: (count: number) => string; body: Sentence }>;
 }

@@ -44,6 +44,7 @@ export const en: AlertStrings = {
     request_approved: 'Request approved',
     request_declined: 'Request declined',
     schedule_changed: 'Schedule changed',
+    issue_updated: 'Issue updated',
   },
   own: {
     auto_exit: ({ zone, time }) => `You left ${place(zone)} at ${time}`,
@@ -53,6 +54,13 @@ export const en: AlertStrings = {
     request_approved: ({ day }) => `Your hours for ${day} were corrected`,
     request_declined: ({ day }) => `Your request for ${day} was declined`,
     schedule_changed: (facts) => `Your working hours have changed${changedDays(facts)}`,
+    issue_updated: ({ details, issue }) =>
+      `${en.issueStatus[details.issueStatus ?? 'open']}${issue ? `: ${issue}` : ''}`,
+  },
+  issueStatus: {
+    open: 'Your issue was reopened',
+    in_progress: 'Your issue is in progress',
+    resolved: 'Your issue was resolved',
   },
   ofOne: {
     auto_exit: ({ who, zone, time }) => `${who} left ${place(zone)} at ${time}`,

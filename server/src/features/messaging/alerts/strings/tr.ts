@@ -46,6 +46,7 @@ export const tr: AlertStrings = {
     request_approved: 'Talebiniz onaylandı',
     request_declined: 'Talebiniz reddedildi',
     schedule_changed: 'Çalışma planı değişti',
+    issue_updated: 'Sorun güncellendi',
   },
   own: {
     auto_exit: ({ zone, time }) => `${time} itibarıyla ${fromPlace(zone)} ayrıldınız`,
@@ -55,6 +56,13 @@ export const tr: AlertStrings = {
     request_approved: ({ day }) => `${day} günündeki saatleriniz düzeltildi`,
     request_declined: ({ day }) => `${day} için istediğiniz düzeltme kabul edilmedi`,
     schedule_changed: (facts) => `Çalışma saatleriniz${changedDays(facts)} değişti`,
+    issue_updated: ({ details, issue }) =>
+      `${tr.issueStatus[details.issueStatus ?? 'open']}${issue ? `: ${issue}` : ''}`,
+  },
+  issueStatus: {
+    open: 'Bildirdiğiniz sorun yeniden açıldı',
+    in_progress: 'Bildirdiğiniz sorun işleme alındı',
+    resolved: 'Bildirdiğiniz sorun çözüldü',
   },
   ofOne: {
     auto_exit: ({ who, zone, time }) => `${who}, ${time} itibarıyla ${fromPlace(zone)} ayrıldı`,
