@@ -35,6 +35,7 @@ export async function aysesPhone(changes: Partial<Me> = {}) {
       lockedThrough: null,
       utcOffsets: [{ since: 0, minutes: 180 }],
     },
+    removal: null,
     ...changes,
   };
   const office = { ...DEPO, ...metresFromDepo(OFFICE_IS_METRES_AWAY), name: 'Ofis' };

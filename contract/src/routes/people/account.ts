@@ -24,6 +24,8 @@ const meSchema = z.object({
     })
     .nullable(),
   company: companySchema.nullable(),
+  /** Why they are in no company, where a manager removed them from their last one. */
+  removal: z.object({ companyName: z.string(), date: field.date }).nullable().default(null),
 });
 
 export type Me = z.output<typeof meSchema>;

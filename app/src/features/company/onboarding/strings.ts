@@ -4,6 +4,9 @@ export const strings = translated({
   en: {
     welcome: (name: string) => `Welcome, ${name}`,
     question: "You aren't in a company yet. How will you use the app?",
+    removed: (company: string) => `A manager removed you from ${company}`,
+    removedAdvice: (day: string) =>
+      `That was on ${day}. If it is a mistake, ask them to restore you. You can still download your records in Settings.`,
     join: 'Join with invite code',
     joinHint: 'My manager gave me a six-character code.',
     create: 'Create company',
@@ -24,6 +27,9 @@ export const strings = translated({
   tr: {
     welcome: (name: string) => `Hoş geldiniz, ${name}`,
     question: 'Henüz bir şirkette değilsiniz. Uygulamayı nasıl kullanacaksınız?',
+    removed: (company: string) => `Bir yönetici sizi ${company} şirketinden çıkardı`,
+    removedAdvice: (day: string) =>
+      `Tarih: ${day}. Bir yanlışlık varsa sizi geri almasını isteyin. Kayıtlarınızı Ayarlar’dan indirebilirsiniz.`,
     join: 'Davet koduyla katıl',
     joinHint: 'Yöneticim bana altı karakterli bir kod verdi.',
     create: 'Şirket oluştur',

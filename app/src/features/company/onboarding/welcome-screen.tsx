@@ -3,9 +3,10 @@ import Building from 'lucide-react-native/icons/building';
 import Settings from 'lucide-react-native/icons/settings';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
-import { useStrings } from '#i18n';
+import { useFormat, useStrings } from '#i18n';
 import { useGo, useMe, useQuery } from '#runtime';
-import { ListCard, ListRow, Screen, Text } from '#ui';
+import { ListCard, ListRow, Notice, Screen, Text } from '#ui';
+import { LeftBehindCards } from '../../overview/today';
 import { OfferCard } from './offer-card';
 import { strings } from './strings';
 
@@ -14,6 +15,7 @@ const OFTEN = { everyMs: 15 * SECOND };
 export default function WelcomeScreen(): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
+  const format = useFormat();
   const me = useMe();
   const offers = useQuery('listOffers', undefined, OFTEN).data?.items ?? [];
   // So that the tabs open by themselves once a manager has confirmed or restored this person.
@@ -21,10 +23,17 @@ export default function WelcomeScreen(): ReactNode {
 
   return (
     <Screen title={t.welcome(me.displayName)} width="narrow">
+      {me.removal && (
+        <Notice
+          title={t.removed(me.removal.companyName)}
+          body={t.removedAdvice(format.longDay(me.removal.date))}
+        />
+      )}
+      <LeftBehindCards />
       {offers.map((offer) => (
         <OfferCard key={offer.id} offer={offer} />
       ))}
-      {offers.length === 0 && <Text color="muted">{t.question}</Text>}
+      {offers.length === 0 && !me.removal && <Text color="muted">{t.question}</Text>}
       <ListCard>
         <ListRow icon={Ticket} title={t.join} subtitle={t.joinHint} onPress={() => go.to('Join')} />
         <ListRow

@@ -4,6 +4,7 @@ import { companies, matching, members, prepared, users, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { presentCompany } from '../../company/profile';
+import { findRemoval } from './find-removal';
 
 const readAccount = prepared((db, { userId }: Slots<'userId'>) =>
   db
@@ -25,5 +26,6 @@ export const getMe: UseCase<'getMe'> = async ({ db, clock }, { caller }) => {
     sessionExpiresAt: toIso(caller.sessionExpiresAt),
     membership,
     company: company && presentCompany(company, clock()),
+    removal: membership ? null : await findRemoval(db, user.id),
   };
 };
