@@ -72,7 +72,7 @@ export const holidaysRoutes = defineRoutes({
     access: 'pay.manage',
     query: z.object({ country: placeCode.optional(), language }),
     reply: listOf(
-      z.object({ code: z.string(), name: z.string(), otherNames: z.array(z.string()) }),
+      z.object({ code: z.string(), name: z.string(), otherNames: z.array(z.string()).optional() }),
     ),
   },
   proposeHolidays: {

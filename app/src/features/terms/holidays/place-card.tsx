@@ -12,7 +12,7 @@ export interface Place {
 }
 
 const toOptions = (places: Reply<'listHolidayPlaces'>['items']): Option<string>[] =>
-  places.map(({ code, name, otherNames }) => ({
+  places.map(({ code, name, otherNames = [] }) => ({
     value: code,
     label: name,
     keywords: [code, ...otherNames],

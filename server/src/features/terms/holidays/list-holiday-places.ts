@@ -16,11 +16,7 @@ export const listHolidayPlaces: UseCase<'listHolidayPlaces'> = async (_, { query
   const { country, language } = query;
   const almanac = await loadAlmanac();
   const places = country
-    ? Object.entries(regionsOf(almanac, country, language)).map(([code, name]) => ({
-        code,
-        name,
-        otherNames: [],
-      }))
+    ? Object.entries(regionsOf(almanac, country, language)).map(([code, name]) => ({ code, name }))
     : countriesOf(almanac, language);
   return { items: places.sort((a, b) => a.name.localeCompare(b.name, language)) };
 };
