@@ -6,7 +6,13 @@ import { openSession } from '../server/src/features/identity/sign-in/open-sessio
 import { findActiveMembership } from '../server/src/features/company/memberships/find-active-membership';
 import { qrCodeAt } from '../server/src/features/company/qr/qr-code';
 import { zonesInUse } from '../server/src/features/company/zones/list-zones';
-import { DEMO_DOMAIN, DEMO_EMPLOYEE, DEMO_MANAGER } from './demo/staff';
+import {
+  DEMO_ACCOUNTANT,
+  DEMO_DOMAIN,
+  DEMO_EMPLOYEE,
+  DEMO_MANAGER,
+  DEMO_SUPERVISOR,
+} from './demo/staff';
 import type { PanelState } from './panel-state';
 import type { AdjustableClock } from './stand-ins/adjustable-clock';
 import type { RecordingMailer } from './stand-ins/recording-mailer';
@@ -42,7 +48,12 @@ export function servePanel(
       .where(
         or(
           notLike(users.email, `%@${DEMO_DOMAIN}`),
-          inArray(users.email, [DEMO_MANAGER.email, DEMO_EMPLOYEE.email]),
+          inArray(
+            users.email,
+            [DEMO_MANAGER, DEMO_EMPLOYEE, DEMO_SUPERVISOR, DEMO_ACCOUNTANT].map(
+              ({ email }) => email,
+            ),
+          ),
         ),
       )
       .orderBy(notLike(users.email, `%@${DEMO_DOMAIN}`), desc(users.id))

@@ -1,7 +1,15 @@
 import { addDays } from '@attendance/domain/calendar';
 import { ApiCaller } from '../api-caller';
 import type { DemoCalendar } from './calendar';
-import { DEMO_STAFF, DEPO, GATE_PATTERN, WORKSHOP, type DemoPerson } from './staff';
+import { formTeams } from './form-teams';
+import {
+  DEMO_ACCOUNTANT,
+  DEMO_STAFF,
+  DEPO,
+  GATE_PATTERN,
+  WORKSHOP,
+  type DemoPerson,
+} from './staff';
 
 export const DEMO_PIN = '2580';
 
@@ -67,6 +75,10 @@ export async function setUpCompany(
         body: { ...absence, from: addDays(today, absence.from), to: addDays(today, absence.to) },
       });
   }
+
+  await formTeams(manager, members);
+  const { id } = await hire(DEMO_ACCOUNTANT);
+  await manager.call('updateMember', { params: { id }, body: { role: 'accountant' } });
 
   return {
     manager,

@@ -39,9 +39,12 @@ function person(
 export const DEMO_MANAGER = person('Meral Yılmaz', 'meral', '320');
 export const DEMO_EMPLOYEE = person('Ayşe Işık', 'ayse', '200', { staysLate: 0.3 });
 
+export const DEMO_SUPERVISOR = person('Can Demir', 'can', '240', { staysLate: 0.4 });
+export const DEMO_ACCOUNTANT = person('Nur Aksoy', 'nur', '0');
+
 export const DEMO_STAFF = [
   DEMO_EMPLOYEE,
-  person('Can Demir', 'can', '240', { staysLate: 0.4 }),
+  DEMO_SUPERVISOR,
   person('Elif Şahin', 'elif', '210', { absence: { kind: 'leave', from: -1, to: 3 } }),
   person('Murat Öz', 'murat', '220', {
     zone: WORKSHOP,

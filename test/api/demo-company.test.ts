@@ -21,4 +21,6 @@ it('fills every list, even on a Sunday night when the clocks go back', async () 
   expect(zones.flatMap(({ members }) => members)).toHaveLength(1);
   const { rows } = await manager.call('getReport', { query: { month: '2026-10' } });
   expect(rows.filter(({ workedMinutes }) => workedMinutes > 0)).toHaveLength(10);
+  const roles = (await manager.call('listMembers')).items.map(({ role }) => role);
+  expect(new Set(roles)).toEqual(new Set(['manager', 'employee', 'supervisor', 'accountant']));
 }, 180_000);

@@ -9,6 +9,7 @@ export type LinkParams = Record<string, string | undefined>;
 export const FILTERS = {
   period: ({ month, from, to, date }) =>
     month || from ? { month, from, to } : date ? { month: monthOf(date) } : undefined,
+  team: ({ team }) => (team ? { team } : undefined),
   week: ({ date }) => (date ? { date } : undefined),
 } satisfies Record<string, (params: LinkParams) => LinkParams | undefined>;
 

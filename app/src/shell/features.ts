@@ -6,6 +6,7 @@ export { kioskPinsFeature } from '../features/clock/kiosk-pins';
 export { punchesFeature } from '../features/clock/punches';
 export { onboardingFeature } from '../features/company/onboarding';
 export { qrFeature } from '../features/company/qr';
+export { teamsFeature } from '../features/company/teams';
 export { zonesFeature } from '../features/company/zones';
 export { signInFeature } from '../features/identity/sign-in';
 export { messagesFeature } from '../features/messaging/messages';

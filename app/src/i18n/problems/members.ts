@@ -4,7 +4,7 @@ import { translated } from '../translated';
 export const memberProblems = translated({
   en: {
     sole_manager: 'A company needs a manager. Make someone else one first, or delete the company.',
-    account_required: 'Only someone with an account can be a manager.',
+    account_required: 'Only someone with an account can have this role.',
     account_deleted: "This person deleted their account, so their record can't change.",
     in_another_company: 'This person is in another company now, and must leave it first.',
     not_claimed: 'Nobody is asking for this record any more.',
@@ -43,7 +43,7 @@ export const memberProblems = translated({
   tr: {
     sole_manager:
       'Şirket yöneticisiz kalamaz. Önce başka birini yönetici yapın veya şirketi silin.',
-    account_required: 'Yalnızca hesabı olan biri yönetici olabilir.',
+    account_required: 'Yalnızca hesabı olan biri bu rolü alabilir.',
     account_deleted: 'Bu kişi hesabını sildiği için kaydı değiştirilemez.',
     in_another_company: 'Bu kişi şu anda başka bir şirkette; önce oradan ayrılması gerekir.',
     not_claimed: 'Bu kaydı artık isteyen yok.',

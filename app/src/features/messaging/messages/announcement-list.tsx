@@ -1,4 +1,4 @@
-import type { Announcement } from '@attendance/contract';
+import type { Announcement, Team } from '@attendance/contract';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useAction, useClient, useFeed, useMembership, useWrite } from '#runtime';
 import { Button, Column, Row, Text, Touchable, useConfirm } from '#ui';
+import { useTeamFilter, useTeams } from '../../company/teams';
 import { FeedScreen, type FeedFrame } from './feed-screen';
 import { strings } from './strings';
 import { UnreadDot } from './unread-dot';
@@ -15,6 +16,11 @@ export function AnnouncementList(frame: FeedFrame): ReactNode {
   const t = useStrings(strings);
   const { api } = useClient();
   const mayAnnounce = useMembership().may('messages.manage');
+  const { teamId, field: teamField } = useTeamFilter();
+  const teams = useTeams();
+  const feed = useFeed('listAnnouncements', { query: { teamId } });
+  // Until they are fetched again, older pages are those of the last filter.
+  const items = feed.items.filter((item) => !teamId || item.teamId === teamId);
   const hasUnread = useUnreadCounts().announcements > 0;
   const markAllRead = useAction(() => api.call('markAllAnnouncementsRead'));
   const body = mayAnnounce ? t.noAnnouncementsForManager : t.noAnnouncementsForEmployee;
@@ -22,22 +28,25 @@ export function AnnouncementList(frame: FeedFrame): ReactNode {
   return (
     <FeedScreen
       {...frame}
-      feed={useFeed('listAnnouncements', { query: {} })}
-      renderItem={(announcement) => <AnnouncementRow {...announcement} />}
+      feed={{ ...feed, items }}
+      renderItem={(announcement) => <AnnouncementRow {...announcement} teams={teams} />}
       empty={{ icon: Megaphone, title: t.noAnnouncements, body }}
       tools={
-        hasUnread && (
-          <Row justify="flex-end" style={{ marginVertical: -8 }}>
-            <Button
-              label={t.markAllRead}
-              icon={CheckCheck}
-              look="plain"
-              compact
-              busy={markAllRead.busy}
-              onPress={markAllRead.run}
-            />
-          </Row>
-        )
+        <>
+          {teamField}
+          {hasUnread && (
+            <Row justify="flex-end" style={{ marginVertical: -8 }}>
+              <Button
+                label={t.markAllRead}
+                icon={CheckCheck}
+                look="plain"
+                compact
+                busy={markAllRead.busy}
+                onPress={markAllRead.run}
+              />
+            </Row>
+          )}
+        </>
       }
     />
   );
@@ -49,9 +58,11 @@ function AnnouncementRow({
   body,
   authorName,
   createdAt,
+  teamId,
+  teams,
   unread,
   readCount,
-}: Announcement): ReactNode {
+}: Announcement & { teams: Team[] | undefined }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const { api } = useClient();
@@ -77,6 +88,13 @@ function AnnouncementRow({
   }
 
   const facts = [format.person(authorName), format.dateTime(createdAt)];
+  if (teamId)
+    facts.push(
+      t.toTeam(
+        teams?.find((team) => team.id === teamId)?.name ??
+          (mayAnnounce ? t.deletedTeam : undefined),
+      ),
+    );
   if (readCount !== null) facts.push(t.readBy(readCount));
   return (
     <>

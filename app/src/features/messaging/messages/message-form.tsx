@@ -9,9 +9,11 @@ interface MessageFormProps {
   route: 'reportIssue' | 'publishAnnouncement';
   labels: { title: string; body: string; note: string; send: string; sent: string };
   onSent: () => void;
+  /** For an announcement, whom it goes to. */
+  audience?: { teamId: string | undefined; field: ReactNode };
 }
 
-export function MessageForm({ route, labels, onSent }: MessageFormProps): ReactNode {
+export function MessageForm({ route, labels, audience, onSent }: MessageFormProps): ReactNode {
   const t = useStrings(strings);
   const write = useWrite();
   const toast = useToast();
@@ -22,7 +24,7 @@ export function MessageForm({ route, labels, onSent }: MessageFormProps): ReactN
     defaults: { title: '', body: '' },
     draft: route,
     async save(body) {
-      await write(route, { body });
+      await write(route, { body: { ...body, teamId: audience?.teamId } });
       toast(labels.sent);
       onSent();
     },
@@ -33,6 +35,7 @@ export function MessageForm({ route, labels, onSent }: MessageFormProps): ReactN
   return (
     <FormScreen title={labels.title} form={form} submitLabel={labels.send}>
       <Card gap={16}>
+        {audience?.field}
         <TextField label={t.title} hint={lengthOf('title')} {...form.field('title')} />
         <TextField
           label={labels.body}
@@ -42,7 +45,7 @@ export function MessageForm({ route, labels, onSent }: MessageFormProps): ReactN
           {...form.field('body')}
         />
       </Card>
-      <Text variant="caption">{labels.note}</Text>
+      <Text variant="caption">{audience?.teamId ? t.teamNote : labels.note}</Text>
     </FormScreen>
   );
 }

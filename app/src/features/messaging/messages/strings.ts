@@ -2,6 +2,10 @@ import { translated } from '#i18n';
 
 export const strings = translated({
   en: {
+    audience: { team: 'To', all: 'Everyone' },
+    teamNote: 'Only this team, its supervisors and managers will see it.',
+    toTeam: (name = 'your team') => `To ${name}`,
+    deletedTeam: 'a deleted team',
     sections: { announcements: 'Announcements', issues: 'Issues', alerts: 'Alerts' },
     unread: 'Unread',
     showOlder: 'Show older',
@@ -46,6 +50,10 @@ export const strings = translated({
     noAlertsForManager: 'Zone exits, forgotten check-outs and refused punches will appear here.',
   },
   tr: {
+    audience: { team: 'Kime', all: 'Herkes' },
+    teamNote: 'Yalnızca bu ekip, sorumluları ve yöneticiler görür.',
+    toTeam: (name = 'ekibiniz') => `Alıcı: ${name}`,
+    deletedTeam: 'silinmiş bir ekip',
     sections: { announcements: 'Duyurular', issues: 'Sorunlar', alerts: 'Uyarılar' },
     unread: 'Okunmadı',
     showOlder: 'Daha eskileri göster',

@@ -3,30 +3,40 @@ import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { Loaded, useAction, useClient, useMembership, useQuery } from '#runtime';
 import { Heading, ListCard, Screen, Text, Toggle } from '#ui';
+import { useTeams } from '../../company/teams';
 import { PushStatus } from './push-status';
 import { strings } from './strings';
 
 export default function NotificationsScreen(): ReactNode {
   const t = useStrings(strings);
   const reminders = useQuery('getReminders');
-  const kinds: ReminderKind[] = useMembership().may('messages.manage')
-    ? ['notArrivedDigest']
-    : ['notStarted', 'stillOnShift'];
+  const { may } = useMembership();
+  const teams = useTeams();
+  const kinds: ReminderKind[] =
+    may('shifts.work') && !may('company.manage') ? ['notStarted', 'stillOnShift'] : [];
+  if (may('shifts.review')) kinds.push('notArrivedDigest');
 
   return (
     <Screen title={t.title}>
       <PushStatus />
-      <Heading>{t.reminders}</Heading>
-      <Loaded query={reminders}>
-        {(choices) => (
-          <ListCard>
-            {kinds.map((kind) => (
-              <ReminderToggle key={kind} kind={kind} isOn={choices[kind]} />
-            ))}
-          </ListCard>
-        )}
-      </Loaded>
-      <Text variant="caption">{t.remindersHint}</Text>
+      {may('members.manage') && teams?.some(({ supervisors }) => supervisors.length > 0) && (
+        <AllTeamsToggle />
+      )}
+      {kinds.length > 0 && (
+        <>
+          <Heading>{t.reminders}</Heading>
+          <Loaded query={reminders}>
+            {(choices) => (
+              <ListCard>
+                {kinds.map((kind) => (
+                  <ReminderToggle key={kind} kind={kind} isOn={choices[kind]} />
+                ))}
+              </ListCard>
+            )}
+          </Loaded>
+          <Text variant="caption">{t.remindersHint}</Text>
+        </>
+      )}
     </Screen>
   );
 }
@@ -38,4 +48,24 @@ function ReminderToggle({ kind, isOn }: { kind: ReminderKind; isOn: boolean }): 
     api.call('setReminders', { body: { [kind]: value } }),
   );
   return <Toggle {...t[kind]} value={isOn} onChange={(value) => void choose.run(value)} />;
+}
+
+function AllTeamsToggle(): ReactNode {
+  const t = useStrings(strings);
+  const { api } = useClient();
+  const { data } = useQuery('getAlertChoices');
+  const choose = useAction((allTeams: boolean) =>
+    api.call('setAlertChoices', { body: { allTeams } }),
+  );
+  return (
+    data && (
+      <ListCard>
+        <Toggle
+          {...t.allTeams}
+          value={data.allTeams}
+          onChange={(value) => void choose.run(value)}
+        />
+      </ListCard>
+    )
+  );
 }

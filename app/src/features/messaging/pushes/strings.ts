@@ -20,6 +20,10 @@ export const strings = translated({
     failed: "This device couldn't be registered for them. Check the connection, and try again.",
     turnOn: 'Turn on notifications',
     openSettings: 'Open settings',
+    allTeams: {
+      label: 'Alerts about every team',
+      hint: 'Otherwise those about a team go only to its supervisors',
+    },
     reminders: 'Reminders',
     remindersHint: 'These apply to all your devices. None is sent on leave, holidays or days off.',
     notStarted: {
@@ -52,6 +56,10 @@ export const strings = translated({
     failed: 'Bu cihaz bildirimler için kaydedilemedi. Bağlantınızı kontrol edip yeniden deneyin.',
     turnOn: 'Bildirimleri aç',
     openSettings: 'Ayarları aç',
+    allTeams: {
+      label: 'Tüm ekiplerin uyarıları',
+      hint: 'Kapalıyken bir ekibin uyarıları yalnızca sorumlularına gider',
+    },
     reminders: 'Hatırlatmalar',
     remindersHint:
       'Tüm cihazlarınızda geçerlidir. İzinde, resmî tatilde ve boş günlerde gönderilmez.',

@@ -11,12 +11,14 @@ declare module '../../../runtime/screens' {
 export const liveFeature: AppFeature = {
   screens: {
     Live: screenAt('live', 'live.read', () => import('./live-screen'), {
+      keeps: ['team'],
       tab: { icon: Radio, label: { en: 'Live', tr: 'Canlı' } },
     }),
     WeeklyForecast: screenAt(
       'live/overtime',
       'live.read',
       () => import('./weekly-forecast-screen'),
+      { keeps: ['team'] },
     ),
   },
 };

@@ -10,12 +10,19 @@ import { useReviewCount } from '../../payroll/review';
 import { strings } from './strings';
 
 /** What a manager should see to, each leading to where it is done. */
-export function LiveNotices({ lacksSchedule }: { lacksSchedule: boolean }): ReactNode {
+export function LiveNotices({
+  teamId,
+  lacksSchedule,
+}: {
+  teamId: string | undefined;
+  lacksSchedule: boolean;
+}): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
-  const toReview = useReviewCount();
+  const toReview = useReviewCount(teamId);
   const nearing =
-    useQuery('getWeeklyForecast', undefined, { everyMs: 5 * MINUTE }).data?.items.length ?? 0;
+    useQuery('getWeeklyForecast', { query: { teamId } }, { everyMs: 5 * MINUTE }).data?.items
+      .length ?? 0;
   return (
     <>
       {toReview > 0 && (

@@ -1,22 +1,14 @@
 import { SECOND } from '@attendance/domain/calendar';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Radio from 'lucide-react-native/icons/radio';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { LastUpdated, Pending, useGo, useQuery, useUpdatedAt } from '#runtime';
-import {
-  Button,
-  Choice,
-  EmptyState,
-  IconButton,
-  ListScreen,
-  NothingFound,
-  Row,
-  useSearch,
-} from '#ui';
+import { LastUpdated, Pending, useQuery, useUpdatedAt } from '#runtime';
+import { Choice, EmptyState, ListScreen, NothingFound, useSearch } from '#ui';
+import { useTeamFilter } from '../../company/teams';
 import { NotificationsOffer } from '../../messaging/pushes';
 import { SetupChecklist } from '../setup';
 import { GroupHeading } from './group-heading';
+import { LiveLinks } from './live-links';
 import { LiveNotices } from './live-notices';
 import {
   FILTERS,
@@ -36,8 +28,8 @@ const SEARCHABLE_FROM = 16;
 export default function LiveScreen(): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const go = useGo();
-  const presence = useQuery('getPresence', undefined, { everyMs: REFRESH_EVERY });
+  const { teamId, field: teamField } = useTeamFilter();
+  const presence = useQuery('getPresence', { query: { teamId } }, { everyMs: REFRESH_EVERY });
   const [filter, setFilter] = useState<LiveFilter>('all');
   const [opened, setOpened] = useState<LivePerson | null>(null);
 
@@ -70,21 +62,12 @@ export default function LiveScreen(): ReactNode {
       <ListScreen
         title={t.live}
         eyebrow={updatedAt ? t.summary(format.decimal(onShift), format.time(updatedAt)) : undefined}
-        actions={
-          <Row gap={0}>
-            <Button label={t.myDay} look="soft" compact onPress={() => go.to('Today')} />
-            <IconButton
-              label={t.myMonth}
-              icon={CalendarDays}
-              color="primary"
-              onPress={() => go.to('Month')}
-            />
-          </Row>
-        }
+        actions={<LiveLinks />}
         above={
           <>
+            {teamField}
             <LastUpdated query={presence} />
-            <LiveNotices lacksSchedule={data?.hasSchedule === false} />
+            <LiveNotices teamId={teamId} lacksSchedule={data?.hasSchedule === false} />
             {onShift === 0 && <SetupChecklist />}
             {!data && <Pending query={presence} />}
             {data && onShift === 0 && (

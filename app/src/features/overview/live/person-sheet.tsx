@@ -4,7 +4,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useAction, useGo, useWrite } from '#runtime';
+import { useAction, useGo, useMembership, useWrite } from '#runtime';
 import { Button, Column, Sheet, Text } from '#ui';
 import { EndShiftSheet } from './end-shift-sheet';
 import type { LivePerson } from './live-rows';
@@ -22,6 +22,7 @@ export function PersonSheet({
   const format = useFormat();
   const go = useGo();
   const write = useWrite();
+  const { may } = useMembership();
   const status = describeStatus(format, person);
   const ping = 'ping' in person && person.ping;
 
@@ -54,18 +55,18 @@ export function PersonSheet({
     </>
   );
 
-  if ('shiftId' in person)
+  if ('shiftId' in person && may('shifts.review', person.id))
     return (
       <EndShiftSheet person={person} onClose={onClose}>
         {details}
       </EndShiftSheet>
     );
 
-  const dueAt = person.state === 'not_arrived' && person.since;
+  const dueAt = 'state' in person && person.state === 'not_arrived' && person.since;
   return (
     <Sheet title={person.displayName} onClose={onClose}>
       {details}
-      {dueAt && (
+      {dueAt && may('rota.change', person.id) && (
         <>
           <Button
             label={t.markSick}

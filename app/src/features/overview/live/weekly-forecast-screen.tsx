@@ -6,13 +6,15 @@ import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Loaded, useGo, useQuery } from '#runtime';
 import { Button, EmptyState, ListRow, ListScreen, NothingFound, Pill, Text, useSearch } from '#ui';
+import { useTeamFilter } from '../../company/teams';
 import { strings } from './strings';
 
 export default function WeeklyForecastScreen(): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
-  const forecast = useQuery('getWeeklyForecast');
+  const { teamId } = useTeamFilter();
+  const forecast = useQuery('getWeeklyForecast', { query: { teamId } });
   const nearing = forecast.data?.items ?? [];
   const search = useSearch(nearing.length);
 

@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useGo, useQuery } from '#runtime';
+import { useGo, useMembership, useQuery } from '#runtime';
 import { Heading, ListCard, ListRow, Pill, Row, Text } from '#ui';
 import { strings } from './strings';
 
@@ -10,7 +10,8 @@ import { strings } from './strings';
 export function SetupChecklist(): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
-  const { data: setup } = useQuery('getSetup');
+  const enabled = useMembership().may('company.manage');
+  const { data: setup } = useQuery('getSetup', undefined, { enabled });
   if (!setup) return null;
 
   const steps = [

@@ -7,6 +7,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Sun from 'lucide-react-native/icons/sun';
 import Tablet from 'lucide-react-native/icons/tablet';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useAction, useGo, useMembership, useQuery, useWrite } from '#runtime';
@@ -103,6 +104,15 @@ export default function SetupScreen(): ReactNode {
           title={t.holidays}
           subtitle={t.holidaysHint}
           onPress={() => go.to('Holidays')}
+        />
+      </ListCard>
+      <Heading>{t.people}</Heading>
+      <ListCard>
+        <ListRow
+          icon={Users}
+          title={t.teams}
+          subtitle={t.teamsHint}
+          onPress={() => go.to('Teams')}
         />
       </ListCard>
     </Screen>

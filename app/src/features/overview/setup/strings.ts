@@ -2,6 +2,9 @@ import { plural, translated } from '#i18n';
 
 export const strings = translated({
   en: {
+    people: 'People',
+    teams: 'Teams',
+    teamsHint: 'Groups of people, and their supervisors',
     title: 'Setup',
     clockingIn: 'Clocking in',
     zones: 'Zones',
@@ -37,6 +40,9 @@ export const strings = translated({
     },
   },
   tr: {
+    people: 'Kişiler',
+    teams: 'Ekipler',
+    teamsHint: 'Çalışan grupları ve sorumluları',
     title: 'Kurulum',
     clockingIn: 'Giriş ve çıkış',
     zones: 'Bölgeler',

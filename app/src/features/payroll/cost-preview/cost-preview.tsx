@@ -2,6 +2,7 @@ import type { ProposedChange, Reply } from '@attendance/contract';
 import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactNode } from 'react';
 import { describeFailure, useFormat, useStrings } from '#i18n';
+import { useMembership } from '#runtime';
 import { Card, Heading, Notice, Sheet, Text } from '#ui';
 import { signed } from './comparison';
 import { Cost, movesIn } from './cost';
@@ -22,7 +23,8 @@ type CostProps = Pick<CostPreviewProps, 'fixes'> & { change: ProposedChange };
 
 /** What a form's change would do to pay. */
 export function CostPreview({ change, brief, fixes }: CostPreviewProps): ReactNode {
-  if (!change) return null;
+  const { may } = useMembership();
+  if (!change || !may('pay.manage')) return null;
   const Shape = brief ? CostLine : CostCard;
   return <Shape change={change} fixes={fixes} />;
 }

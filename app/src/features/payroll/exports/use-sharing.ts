@@ -10,7 +10,7 @@ export interface Sharing {
   underWay: ReportFile | null;
 }
 
-export function useSharing(period: Period): Sharing {
+export function useSharing(period: Period & { teamId?: string }): Sharing {
   const { language } = useFormat();
   const { api } = useClient();
   const { files } = useDevice();

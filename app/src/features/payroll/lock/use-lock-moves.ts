@@ -24,12 +24,14 @@ export function useLockMoves({ query, from, to }: ShownPeriod): LockMove[] {
   const format = useFormat();
   // Asked for again as Reports comes into view, since another manager may have moved the lock.
   useQuery('getMe');
-  const { lockedThrough, revision } = useMembership().company;
+  const { company, may } = useMembership();
+  const { lockedThrough, revision } = company;
   const yesterday = addDays(useToday(), -1);
   const through = to < yesterday ? to : yesterday;
   const month = query.month && format.monthName(query.month);
 
   const moves: LockMove[] = [];
+  if (!may('payroll.lock')) return moves;
   if (through >= from && through > (lockedThrough ?? '')) {
     moves.push({
       kind: 'lock',

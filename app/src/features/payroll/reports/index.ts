@@ -10,7 +10,7 @@ declare module '../../../runtime/screens' {
 export const reportsFeature: AppFeature = {
   screens: {
     Reports: screenAt('reports', 'reports.read', () => import('./reports-screen'), {
-      keeps: ['period'],
+      keeps: ['period', 'team'],
       tab: { icon: ChartColumn, label: { en: 'Reports', tr: 'Raporlar' } },
     }),
   },

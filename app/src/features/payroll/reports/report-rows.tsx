@@ -1,6 +1,7 @@
 import type { AttendanceRow, ReportRow } from '@attendance/contract';
 import { useMemo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
+import { useMembership } from '#runtime';
 import { Avatar, Column, Pill, Row, Text, type TableColumn } from '#ui';
 import { strings } from './strings';
 
@@ -13,6 +14,7 @@ const COUNTS = ['lateArrivals', 'earlyLeaves', 'absences', 'leaveDays', 'sickDay
 export function useReportColumns(): TableColumn<ReportLine>[] {
   const t = useStrings(strings);
   const { hourCount } = useFormat();
+  const seesPay = useMembership().may('payroll.read');
   return useMemo(() => {
     const hours = (
       title: string,
@@ -23,7 +25,7 @@ export function useReportColumns(): TableColumn<ReportLine>[] {
       align: 'right',
       render: (row) => hourCount(sizeOf(row)),
     });
-    return [
+    const columns: TableColumn<ReportLine>[] = [
       {
         title: t.employee,
         share: 2.6,
@@ -53,7 +55,8 @@ export function useReportColumns(): TableColumn<ReportLine>[] {
         sizeOf: ({ pay }) => Number(pay ?? Number.MAX_VALUE),
       },
     ];
-  }, [t, hourCount]);
+    return seesPay ? columns : columns.filter(({ title }) => title !== t.pay);
+  }, [t, hourCount, seesPay]);
 }
 
 export function CompactRow({ row }: { row: ReportLine }): ReactNode {
@@ -93,6 +96,7 @@ function Attendance({ row: { attendance } }: { row: ReportLine }): ReactNode {
 function Pay({ row: { pay } }: { row: ReportLine }): ReactNode {
   const t = useStrings(strings);
   const { money } = useFormat();
+  if (!useMembership().may('payroll.read')) return null;
   return (
     <Text variant="strong" align="right" color={pay === null ? 'attention' : 'text'}>
       {pay === null ? t.rateMissing : money(pay)}

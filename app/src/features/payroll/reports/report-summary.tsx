@@ -4,8 +4,9 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useGo, useQuery } from '#runtime';
+import { useGo, useMembership, useQuery } from '#runtime';
 import { Card, DailyChart, Notice, Row, Stat } from '#ui';
+import { useTeamFilter } from '../../company/teams';
 import { LockedNotice, NoScheduleNotice } from '../periods';
 import { strings } from './strings';
 
@@ -17,11 +18,18 @@ export const ReportSummary = memo(function ReportSummary({
   const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
-  const { total: waiting = 0, missingRates = 0 } = useQuery('getReviewCounts').data ?? {};
+  const { may } = useMembership();
+  const seesPay = may('payroll.read');
+  const { total: waiting = 0, missingRates = 0 } =
+    useQuery(
+      'getReviewCounts',
+      { query: { teamId: useTeamFilter().teamId } },
+      { enabled: may('shifts.review') },
+    ).data ?? {};
   const priced = report.rows.flatMap((row) => row.pay ?? []);
-  const unpriced = report.rows.length - priced.length;
+  const unpriced = seesPay ? report.rows.length - priced.length : 0;
   const pay = report.pay ?? (priced.length > 0 ? sumAmounts(priced) : null);
-  const openReview = (): void => go.to('Review');
+  const openReview = may('shifts.review') ? (): void => go.to('Review') : undefined;
 
   return (
     <>
@@ -45,11 +53,13 @@ export const ReportSummary = memo(function ReportSummary({
       <Row wrap>
         <Stat label={t.worked} value={format.hours(report.workedMinutes)} />
         <Stat label={t.overtime} value={format.hours(report.overtimeMinutes)} />
-        <Stat
-          label={unpriced > 0 && pay !== null ? t.overtimePayWithout(unpriced) : t.overtimePay}
-          value={pay === null ? t.rateMissing : format.money(pay)}
-          color={unpriced > 0 ? 'attention' : undefined}
-        />
+        {seesPay && (
+          <Stat
+            label={unpriced > 0 && pay !== null ? t.overtimePayWithout(unpriced) : t.overtimePay}
+            value={pay === null ? t.rateMissing : format.money(pay)}
+            color={unpriced > 0 ? 'attention' : undefined}
+          />
+        )}
       </Row>
       {report.workedMinutes > 0 && (
         <Card>

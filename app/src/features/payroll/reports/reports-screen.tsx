@@ -2,8 +2,9 @@ import { filterByText } from '@attendance/domain/typed';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { LastUpdated, Pending, useGo, useParams, useQuery } from '#runtime';
+import { LastUpdated, Pending, useGo, useMembership, useParams, useQuery } from '#runtime';
 import { EmptyState, NothingFound, Row, TableScreen, useIsWide, useSearch } from '#ui';
+import { useTeamFilter } from '../../company/teams';
 import { SharingProgress, useSharing } from '../exports';
 import { PeriodPicker, usePeriod } from '../periods';
 import { ReportActions } from './report-actions';
@@ -19,14 +20,13 @@ export default function ReportsScreen(): ReactNode {
   const go = useGo();
   const isWide = useIsWide();
   const period = usePeriod(...useParams<'Reports'>());
-  const query = useQuery('getReport', { query: period.query });
+  const { may } = useMembership();
+  const { teamId, field: teamField } = useTeamFilter();
+  const asked = { ...period.query, teamId };
+  const query = useQuery('getReport', { query: asked });
   const report = query.data;
-  const attendance = useQuery(
-    'getAttendance',
-    { query: period.query },
-    { enabled: Boolean(report) },
-  ).data;
-  const sharing = useSharing(period.query);
+  const attendance = useQuery('getAttendance', { query: asked }, { enabled: Boolean(report) }).data;
+  const sharing = useSharing(asked);
   const search = useSearch(report?.rows.length ?? 0);
 
   const everyone = useMemo((): ReportLine[] => {
@@ -56,12 +56,16 @@ export default function ReportsScreen(): ReactNode {
         icon={Users}
         title={t.emptyTitle}
         body={t.emptyBody}
-        action={{ label: t.openTeam, onPress: () => go.to('Team') }}
+        action={
+          may('members.manage') ? { label: t.openTeam, onPress: () => go.to('Team') } : undefined
+        }
       />
     );
   }
 
-  const actions = report && <ReportActions period={period} sharing={sharing} />;
+  const actions = report && may('payroll.read') && (
+    <ReportActions period={period} sharing={sharing} />
+  );
   const progress = sharing.underWay && <SharingProgress file={sharing.underWay} />;
   return (
     <TableScreen
@@ -74,6 +78,7 @@ export default function ReportsScreen(): ReactNode {
       }
       above={
         <>
+          {teamField}
           <LastUpdated query={query} />
           {report && <ReportSummary report={report} />}
           {search.field}

@@ -3,6 +3,7 @@ import { describeReason, useFormat, useStrings } from '#i18n';
 import { MissingScreen, Pending, useParams, useQuery, useWrite } from '#runtime';
 import { Notice, Screen } from '#ui';
 import { TimesForm } from '../../clock/corrections';
+import { useTeamFilter } from '../../company/teams';
 import { strings } from './strings';
 
 export default function ApproveRequestScreen(): ReactNode {
@@ -10,7 +11,8 @@ export default function ApproveRequestScreen(): ReactNode {
   const { language, wallClock, time } = useFormat();
   const write = useWrite();
   const [{ requestId }] = useParams<'ApproveRequest'>();
-  const review = useQuery('getReview');
+  const { teamId } = useTeamFilter();
+  const review = useQuery('getReview', { query: { teamId } });
   const item = review.data?.items.find(({ id }) => id === requestId);
   const request = item?.kind === 'request' ? item.request : undefined;
   // A punch finds its shift afresh. Any other request stays with the one that it names.

@@ -14,13 +14,14 @@ declare module '../../../runtime/screens' {
 export const reviewFeature: AppFeature = {
   screens: {
     Review: screenAt('review', 'shifts.review', () => import('./review-screen'), {
-      keeps: ['period'],
+      keeps: ['period', 'team'],
       tab: { icon: Flag, label: { en: 'Review', tr: 'İnceleme' }, useBadge: useReviewCount },
     }),
     ApproveRequest: screenAt(
       'review/requests/:requestId',
       'shifts.review',
       () => import('./approve-request-screen'),
+      { keeps: ['team'] },
     ),
   },
 };

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { LastUpdated, Pending, useGo, useQuery } from '#runtime';
 import { EmptyState, ListScreen, NothingFound, Notice, useIsWide, useSearch } from '#ui';
+import { useTeamFilter } from '../../company/teams';
 import { AcceptTogether } from './accept-together';
 import { ItemCard } from './item-card';
 import { strings, type ReviewOutcome } from './strings';
@@ -26,7 +27,8 @@ export default function ReviewScreen(): ReactNode {
   const { person } = useFormat();
   const go = useGo();
   const isWide = useIsWide();
-  const review = useQuery('getReview');
+  const { teamId, field: teamField } = useTeamFilter();
+  const review = useQuery('getReview', { query: { teamId } });
   // They keep their places, to show what was done and to lead to the shift after a slip.
   const [decided, setDecided] = useState<ReviewRow[]>([]);
 
@@ -51,6 +53,7 @@ export default function ReviewScreen(): ReactNode {
       width="full"
       above={
         <>
+          {teamField}
           {review.data ? <LastUpdated query={review} /> : <Pending query={review} />}
           {unlistedWithoutRate > 0 && (
             <Notice

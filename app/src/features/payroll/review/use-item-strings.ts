@@ -1,6 +1,7 @@
 import type { PayEffect, ReviewFix, ReviewItem } from '@attendance/contract';
 import type { ShiftFlag } from '@attendance/domain/shifts';
 import { describeReason, useFormat, useStrings } from '#i18n';
+import { useMembership } from '#runtime';
 import { flagStrings, useShiftStrings } from '../../clock/corrections';
 import { strings } from './strings';
 
@@ -18,10 +19,12 @@ export function useItemStrings(): ItemStrings {
   const flagLabels = useStrings(flagStrings);
   const format = useFormat();
   const describe = useShiftStrings();
+  const showsPay = useMembership().may('payroll.read');
 
   function earnings({ overtimeMinutes, pay }: PayEffect): string {
     if (overtimeMinutes <= 0) return t.earnsNone;
     const length = format.duration(overtimeMinutes);
+    if (!showsPay) return t.hasOvertime(length);
     return pay ? t.earns(format.money(pay), length) : t.unpriced(length);
   }
 
@@ -83,16 +86,22 @@ export function useItemStrings(): ItemStrings {
       : t.pay(format.money(pay.replace('-', '')), pay.startsWith('-'));
   }
 
+  function overtimeChange(minutes: number): string {
+    return minutes === 0
+      ? t.sameOvertime
+      : t.overtime(format.duration(Math.abs(minutes)), minutes < 0);
+  }
+
   return {
     story(item) {
       const [title, ...lines] = tell(item);
       return { title, lines: lines.flatMap((line) => line || []), warning: warningAbout(item) };
     },
     fix: label,
-    cost({ basis, effect: { workedMinutes, pay } }) {
+    cost({ basis, effect: { workedMinutes, overtimeMinutes, pay } }) {
       if (basis === 'recorded') return t.recorded;
       const worked = t.worked(format.duration(Math.abs(workedMinutes)), workedMinutes < 0);
-      return `${workedMinutes === 0 ? t.sameHours : worked}, ${payChange(pay)}`;
+      return `${workedMinutes === 0 ? t.sameHours : worked}, ${showsPay ? payChange(pay) : overtimeChange(overtimeMinutes)}`;
     },
   };
 }

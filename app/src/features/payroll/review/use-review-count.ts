@@ -1,6 +1,6 @@
 import { MINUTE } from '@attendance/domain/calendar';
 import { useQuery } from '#runtime';
 
-export function useReviewCount(): number {
-  return useQuery('getReviewCounts', undefined, { everyMs: MINUTE }).data?.total ?? 0;
+export function useReviewCount(teamId?: string): number {
+  return useQuery('getReviewCounts', { query: { teamId } }, { everyMs: MINUTE }).data?.total ?? 0;
 }

@@ -12,6 +12,7 @@ import { useShiftLine } from './use-shift-line';
 interface DayRowProps {
   day: ListedDay;
   range: DateRange;
+  showsPay: boolean;
   isOpen: boolean;
   onUnfold: (date: LocalDate, isOpen: boolean) => void;
 }
@@ -19,6 +20,7 @@ interface DayRowProps {
 export const DayRow = memo(function DayRow({
   day,
   range,
+  showsPay,
   isOpen,
   onUnfold,
 }: DayRowProps): ReactNode {
@@ -27,6 +29,8 @@ export const DayRow = memo(function DayRow({
   const lineOf = useShiftLine(day.date);
   const nameDay = monthOf(range.from) === monthOf(range.to) ? format.day : format.longDay;
   const shifts = day.shifts.length > 0 ? day.shifts : day.voidedShifts;
+  const pay = day.pay === null ? t.noRate : format.money(day.pay);
+  const overtime = `+${format.hours(day.overtimeMinutes)}`;
   const lines = [day.holiday?.name, ...shifts.map(lineOf)].filter(Boolean);
 
   return (
@@ -46,9 +50,9 @@ export const DayRow = memo(function DayRow({
         {day.overtimeMinutes > 0 ? (
           <Column gap={0} align="flex-end">
             <Text variant="strong" color="attention">
-              {day.pay === null ? t.noRate : format.money(day.pay)}
+              {showsPay ? pay : overtime}
             </Text>
-            <Text variant="caption">{`+${format.hours(day.overtimeMinutes)}`}</Text>
+            <Text variant="caption">{showsPay ? overtime : format.hours(day.workedMinutes)}</Text>
           </Column>
         ) : (
           day.workedMinutes > 0 && <Text variant="caption">{format.hours(day.workedMinutes)}</Text>

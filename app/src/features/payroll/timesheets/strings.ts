@@ -2,6 +2,7 @@ import { plural, translated } from '#i18n';
 
 export const strings = translated({
   en: {
+    overtime: 'Overtime',
     month: 'Month',
     timesheet: 'Timesheet',
     owedFor: (hours: string) => `Owed for ${hours} of overtime`,
@@ -19,6 +20,7 @@ export const strings = translated({
     print: 'Print',
   },
   tr: {
+    overtime: 'Fazla mesai',
     month: 'Ay',
     timesheet: 'Puantaj',
     owedFor: (hours: string) => `${hours} fazla mesainin karşılığı`,

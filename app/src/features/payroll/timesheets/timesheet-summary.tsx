@@ -19,18 +19,21 @@ export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }): React
   const { may, memberId: readerId } = useMembership();
   const { memberId, pay, overtimeMinutes, workedMinutes, shiftsToReview } = timesheet;
   const owed = pay === null ? t.rateMissing : format.money(pay);
+  const showsPay = may('pay.read', memberId);
+  const overtime = format.hours(overtimeMinutes);
+  const figure = showsPay ? owed : overtime;
 
   return (
     <>
       <Card>
         <Column gap={0}>
-          <Text variant="caption">{t.owedFor(format.hours(overtimeMinutes))}</Text>
-          <Text variant={owed.length > HERO_LENGTH ? 'title' : 'hero'}>{owed}</Text>
+          <Text variant="caption">{showsPay ? t.owedFor(overtime) : t.overtime}</Text>
+          <Text variant={figure.length > HERO_LENGTH ? 'title' : 'hero'}>{figure}</Text>
           <Text variant="caption">{t.workedInAll(format.hours(workedMinutes))}</Text>
         </Column>
         {workedMinutes > 0 && <DailyChart days={timesheet.days} />}
       </Card>
-      {pay === null && (
+      {showsPay && pay === null && (
         <Notice
           icon={Banknote}
           title={may('pay.manage') ? t.setRate : t.askForRate}

@@ -3,7 +3,7 @@ import type { LocalDate } from '@attendance/domain/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { LastUpdated, Pending, useQuery, useToday, type Query } from '#runtime';
+import { LastUpdated, Pending, useMembership, useQuery, useToday, type Query } from '#runtime';
 import { EmptyState, ListScreen, type ScreenFrameProps } from '#ui';
 import { DayDetails } from './day-details';
 import { DayRow } from './day-row';
@@ -20,6 +20,7 @@ interface TimesheetViewProps extends ScreenFrameProps {
 /** One person's period, the same for them as for their manager. */
 export function TimesheetView({ query, linkedDate, ...frame }: TimesheetViewProps): ReactNode {
   const t = useStrings(strings);
+  const { may } = useMembership();
   const today = useToday();
   const [unfolded, setUnfolded] = useState<Record<LocalDate, boolean>>({});
   const timesheet = query.data;
@@ -56,7 +57,13 @@ export function TimesheetView({ query, linkedDate, ...frame }: TimesheetViewProp
         return (
           timesheet && (
             <>
-              <DayRow day={day} range={timesheet} isOpen={isOpen} onUnfold={unfold} />
+              <DayRow
+                day={day}
+                range={timesheet}
+                showsPay={may('pay.read', memberId)}
+                isOpen={isOpen}
+                onUnfold={unfold}
+              />
               {isOpen && <DayDetails day={day} memberId={timesheet.memberId} />}
             </>
           )

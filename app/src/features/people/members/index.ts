@@ -3,7 +3,8 @@ import { screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
-    Team: undefined;
+    Team: { team?: string } | undefined;
+    SupervisedTeams: { memberId: string };
     AddMember: undefined;
     MissingRates: undefined;
     Member: { memberId: string };
@@ -14,7 +15,8 @@ declare module '../../../runtime/screens' {
 
 export const membersFeature: AppFeature = {
   screens: {
-    Team: screenAt('team', 'members.read', () => import('./members-screen'), {
+    Team: screenAt('team', 'members.manage', () => import('./members-screen'), {
+      keeps: ['team'],
       tab: { icon: Users, label: { en: 'Team', tr: 'Ekip' } },
     }),
     AddMember: screenAt('team/add', 'members.manage', () => import('./add-member-screen')),
@@ -23,11 +25,16 @@ export const membersFeature: AppFeature = {
       'members.manage',
       () => import('./missing-rates-screen'),
     ),
-    Member: screenAt('team/:memberId', 'members.read', () => import('./member-screen')),
+    Member: screenAt('team/:memberId', 'members.manage', () => import('./member-screen')),
     EditMember: screenAt(
       'team/:memberId/details',
       'members.manage',
       () => import('./edit-member-screen'),
+    ),
+    SupervisedTeams: screenAt(
+      'team/:memberId/supervises',
+      'members.manage',
+      () => import('./supervised-teams-screen'),
     ),
     LinkMember: screenAt(
       'team/:memberId/link',

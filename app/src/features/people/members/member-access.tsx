@@ -1,4 +1,4 @@
-import type { Member } from '@attendance/contract';
+import type { Member, Role } from '@attendance/contract';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Link from 'lucide-react-native/icons/link';
 import Shield from 'lucide-react-native/icons/shield';
@@ -7,15 +7,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useAction, useGo, useMembership, useWrite } from '#runtime';
+import { useAction, useClient, useGo, useMembership, useWrite } from '#runtime';
 import { Heading, ListCard, ListRow, useConfirm } from '#ui';
 import { memberStrings } from './member-strings';
 
 const CHANGES = {
   promote: { icon: Shield, body: { role: 'manager' } },
-  handOver: { icon: ArrowLeftRight, body: { role: 'manager' } },
+  handOver: { icon: ArrowLeftRight },
+  makeAccountant: { icon: Calculator, body: { role: 'accountant' } },
   demote: { icon: ShieldOff, body: { role: 'employee' } },
   remove: { icon: UserMinus, body: { status: 'removed' } },
   restore: { icon: UserCheck, body: { status: 'active' } },
@@ -23,14 +25,22 @@ const CHANGES = {
 
 type AccessChange = keyof typeof CHANGES;
 
+const CHANGES_FROM: Record<Role, AccessChange[]> = {
+  employee: ['promote', 'makeAccountant', 'handOver'],
+  supervisor: ['demote', 'promote', 'makeAccountant', 'handOver'],
+  accountant: ['demote', 'promote', 'handOver'],
+  manager: ['demote', 'makeAccountant'],
+};
+
 function changesFor({ status, role, account }: Member): AccessChange[] {
   if (status === 'removed') return ['restore'];
   if (account !== 'joined') return ['remove'];
-  return role === 'manager' ? ['demote', 'remove'] : ['promote', 'handOver', 'remove'];
+  return [...CHANGES_FROM[role], 'remove'];
 }
 
 export function MemberAccess({ member }: { member: Member }): ReactNode {
   const t = useStrings(memberStrings);
+  const { api } = useClient();
   const write = useWrite();
   const { memberId: myId } = useMembership();
   const confirm = useConfirm();
@@ -54,13 +64,8 @@ export function MemberAccess({ member }: { member: Member }): ReactNode {
   });
   const apply = useAction(async (change: AccessChange) => {
     if (!(await isSure(change, change === 'remove'))) return;
-    await write('updateMember', { ...seen, body: CHANGES[change].body });
-    if (change === 'handOver')
-      await write('updateMember', {
-        params: { id: myId },
-        body: CHANGES.demote.body,
-        revision: undefined,
-      });
+    if (change === 'handOver') await api.call('handOver', { params: seen.params });
+    else await write('updateMember', { ...seen, body: CHANGES[change].body });
   });
 
   return (

@@ -11,6 +11,8 @@ const TONES = {
   none: 'neutral',
   claimed: 'attention',
   manager: 'primary',
+  supervisor: 'primary',
+  accountant: 'primary',
 } as const;
 
 /** What sets someone apart from an ordinary employee with an account. */
@@ -18,7 +20,7 @@ export function markOf({ account, status, role }: Member): keyof typeof TONES | 
   if (account === 'deleted') return account;
   if (status === 'removed') return status;
   if (account !== 'joined') return account;
-  return role === 'manager' ? role : undefined;
+  return role === 'employee' ? undefined : role;
 }
 
 export function MemberMark({ member }: { member: Member }): ReactNode {

@@ -12,6 +12,7 @@ import { ClaimCard } from './claim-card';
 import { MemberAccess } from './member-access';
 import { MemberMark, MemberRate } from './member-marks';
 import { memberStrings } from './member-strings';
+import { MemberTeams } from './member-teams';
 import { strings } from './strings';
 import { WithMember } from './with-member';
 
@@ -25,6 +26,7 @@ export default function MemberScreen(): ReactNode {
           <LastUpdated query={query} />
           {member.account === 'claimed' && <ClaimCard member={member} />}
           <MemberRecords member={member} />
+          <MemberTeams member={member} />
           {member.account === 'deleted' ? (
             <Text color="muted">{t.deletedHint}</Text>
           ) : (

@@ -15,7 +15,18 @@ export const memberStrings = translated({
       `Someone signed in as ${email}, gave the name “${name}”, and asks for this record. They would see its shifts and pay. Refusing takes the address off it.`,
     confirmClaim: 'Yes, confirm',
     refuseClaim: 'Not them',
+    team: 'Team',
+    noTeam: 'No team',
+    makeSupervisor: 'Make supervisor',
+    supervises: 'Teams they supervise',
+    supervisorHint:
+      "A supervisor has Live, Review, timesheets and the rota for these teams, in hours. They see nobody's pay but their own, and change nothing of their own.",
     changes: {
+      makeAccountant: {
+        action: 'Make accountant',
+        title: (name: string) => `Make ${name} an accountant?`,
+        body: "They will read everyone's hours and pay and take the files, but change nothing. They no longer clock in, and an open shift ends now.",
+      },
       promote: {
         action: 'Make manager',
         title: (name: string) => `Make ${name} a manager?`,
@@ -80,7 +91,18 @@ export const memberStrings = translated({
       `${email} adresi ve “${name}” adıyla giriş yapan biri bu kaydı istiyor. Onaylarsanız vardiyaları ve ücreti görür; reddederseniz adres kayıttan silinir.`,
     confirmClaim: 'Bu o, onayla',
     refuseClaim: 'O değil',
+    team: 'Ekip',
+    noTeam: 'Ekibi yok',
+    makeSupervisor: 'Ekip sorumlusu yap',
+    supervises: 'Sorumlu olduğu ekipler',
+    supervisorHint:
+      'Sorumlu, bu ekiplerin Canlı ve İnceleme ekranlarını, puantajını ve çizelgesini saat olarak görür. Başkasının ücretini göremez, kendi kayıtlarını değiştiremez.',
     changes: {
+      makeAccountant: {
+        action: 'Muhasebeci yap',
+        title: (name: string) => `${name} muhasebeci yapılsın mı?`,
+        body: 'Herkesin saatlerini ve ücretini görür, dosyaları alır, ama hiçbir şeyi değiştiremez. Artık giriş yapmaz; açık vardiyası şimdi biter.',
+      },
       promote: {
         action: 'Yönetici yap',
         title: (name: string) => `${name} yönetici yapılsın mı?`,

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { Loaded, useGo, useQuery } from '#runtime';
 import { Button, Choice, Column, IconButton, NothingFound, Row, useIsWide, useSearch } from '#ui';
+import { useTeamFilter } from '../../company/teams';
 import { useMatching } from './members';
 import { MembersOverview } from './members-overview';
 import { MembersTable } from './members-table';
@@ -20,7 +21,8 @@ type MemberFilter = keyof typeof FILTERS;
 
 export default function MembersScreen(): ReactNode {
   const t = useStrings(strings);
-  const query = useQuery('listMembers', undefined, { everyMs: 30 * SECOND });
+  const { teamId, field: teamField } = useTeamFilter();
+  const query = useQuery('listMembers', { query: { teamId } }, { everyMs: 30 * SECOND });
   const everyone = query.data?.items ?? [];
   const search = useSearch(everyone.length);
   const [chosenFilter, setFilter] = useState<MemberFilter>('active');
@@ -33,8 +35,9 @@ export default function MembersScreen(): ReactNode {
     label: `${t.filters[value]} (${counts[value]})`,
   }));
 
-  const tools = (search.field || counts.removed > 0) && (
+  const tools = (teamField || search.field || counts.removed > 0) && (
     <Row wrap gap={8}>
+      {teamField}
       {search.field && <Column style={{ flexGrow: 20, flexBasis: 260 }}>{search.field}</Column>}
       {counts.removed > 0 && (
         <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
@@ -52,7 +55,9 @@ export default function MembersScreen(): ReactNode {
       items={useMatching(query.data?.items, FILTERS[filter], search.sought)}
       above={
         <>
-          <Loaded query={query}>{({ items }) => <MembersOverview everyone={items} />}</Loaded>
+          <Loaded query={query}>
+            {({ items }) => !teamId && <MembersOverview everyone={items} />}
+          </Loaded>
           {tools}
         </>
       }

@@ -3,6 +3,7 @@ import { useCallback, useMemo, type ComponentProps, type ReactNode } from 'react
 import { useFormat, useStrings } from '#i18n';
 import { useGo } from '#runtime';
 import { Avatar, Column, ListRow, TableScreen, Text, type TableColumn } from '#ui';
+import { useTeams } from '../../company/teams';
 import { markOf, MemberMark, MemberRate } from './member-marks';
 import { strings } from './strings';
 
@@ -27,6 +28,7 @@ export function MembersTable(screen: MembersTableProps): ReactNode {
 function useColumns(): TableColumn<Member>[] {
   const t = useStrings(strings);
   const format = useFormat();
+  const teams = useTeams();
   return useMemo(
     () => [
       {
@@ -42,6 +44,17 @@ function useColumns(): TableColumn<Member>[] {
           </>
         ),
       },
+      ...(teams?.length
+        ? [
+            {
+              title: t.title,
+              share: 1.2,
+              render: ({ teamId }: Member) => (
+                <Text numberOfLines={1}>{teams.find(({ id }) => id === teamId)?.name}</Text>
+              ),
+            },
+          ]
+        : []),
       { title: t.email, share: 2.4, render: ({ email }) => <Text numberOfLines={1}>{email}</Text> },
       { title: t.payrollId, render: ({ payrollId }) => <Text numberOfLines={1}>{payrollId}</Text> },
       {
@@ -51,7 +64,7 @@ function useColumns(): TableColumn<Member>[] {
         render: (member) => <MemberRate member={member} />,
       },
     ],
-    [t, format],
+    [t, format, teams],
   );
 }
 

@@ -1,10 +1,10 @@
-import type { Member } from '@attendance/contract';
+import { WORKING_ROLES, type Member } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import { useMemo } from 'react';
 
-/** Many managers never clock in, so only employees count. */
+/** Many managers never clock in, so they do not count. */
 export function lacksRate({ hourlyRate, role, status }: Member): boolean {
-  return hourlyRate === null && role === 'employee' && status === 'active';
+  return hourlyRate === null && WORKING_ROLES.includes(role) && status === 'active';
 }
 
 /** Those who pass a test and match a search. */

@@ -29,6 +29,8 @@ export const strings = translated({
     noRate: 'No rate',
     marks: {
       manager: 'Manager',
+      supervisor: 'Supervisor',
+      accountant: 'Accountant',
       removed: 'Removed',
       none: 'No account',
       claimed: 'To confirm',
@@ -76,6 +78,8 @@ export const strings = translated({
     noRate: 'Ücret eksik',
     marks: {
       manager: 'Yönetici',
+      supervisor: 'Ekip sorumlusu',
+      accountant: 'Muhasebeci',
       removed: 'Çıkarıldı',
       none: 'Hesabı yok',
       claimed: 'Onay bekliyor',

@@ -12,7 +12,7 @@ declare module '../../../runtime/screens' {
 export const rotaFeature: AppFeature = {
   screens: {
     Rota: screenAt('rota', 'rota.read', () => import('./rota-screen'), {
-      keeps: ['week'],
+      keeps: ['week', 'team'],
       tab: { icon: CalendarDays, label: { en: 'Rota', tr: 'Çizelge' } },
     }),
     MySchedule: screenAt('my-schedule', 'shifts.work', () => import('./my-schedule-screen')),

@@ -3,10 +3,11 @@ import { addDays, type LocalDate } from '@attendance/domain/calendar';
 import { scheduledMinutesOf } from '@attendance/domain/schedules';
 import { memo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useGo } from '#runtime';
-import { Text, TOUCH_SIZE, Touchable, useIsWide } from '#ui';
+import { useGo, useMembership } from '#runtime';
+import { Text, TOUCH_SIZE, Touchable, useIsWide, useToast } from '#ui';
 import { dayStrings } from '../schedules';
 import { RotaCell } from './rota-cell';
+import { strings } from './strings';
 import { WeekColumns } from './week-columns';
 
 export interface MemberDay extends RotaDay {
@@ -34,8 +35,11 @@ export const RotaRow = memo(function RotaRow({
   onOpen,
 }: RotaRowProps): ReactNode {
   const t = useStrings(dayStrings);
+  const { notYourOwn } = useStrings(strings);
   const format = useFormat();
   const go = useGo();
+  const { may } = useMembership();
+  const toast = useToast();
   const isWide = useIsWide();
   const days = member.days.flatMap((place) => distinctDays[place] ?? []);
   const minutes = scheduledMinutesOf(
@@ -44,7 +48,9 @@ export const RotaRow = memo(function RotaRow({
 
   const name = (
     <Touchable
-      onPress={() => go.to('MemberSchedule', { memberId: member.id })}
+      onPress={() =>
+        go.to(may('hours.manage') ? 'MemberSchedule' : 'Timesheet', { memberId: member.id })
+      }
       style={{ minHeight: TOUCH_SIZE, justifyContent: 'center' }}
     >
       <Text variant="strong">{member.displayName}</Text>
@@ -62,7 +68,11 @@ export const RotaRow = memo(function RotaRow({
             name={`${member.displayName}, ${format.day(date)}`}
             day={day}
             isWide={isWide}
-            onPress={() => onOpen({ memberId: member.id, index })}
+            onPress={() =>
+              may('rota.change', member.id)
+                ? onOpen({ memberId: member.id, index })
+                : toast(notYourOwn)
+            }
           />
         );
       })}

@@ -6,6 +6,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { LastUpdated, Pending, useParams, useQuery, useToday } from '#runtime';
 import { Column, ListScreen, NothingFound, Stepper, Text, useSearch } from '#ui';
+import { useTeamFilter } from '../../company/teams';
 import { MemberDaySheet } from './member-day-sheet';
 import { RotaHeader } from './rota-header';
 import { RotaRow, type MemberDay, type RotaPlace } from './rota-row';
@@ -20,7 +21,8 @@ export default function RotaScreen(): ReactNode {
 
   const { weekStart } = policyOn(useQuery('listPayRules').data?.items ?? [], today);
   const week = weekOf(field.date.safeParse(params.date).data ?? today, weekStart);
-  const rota = useQuery('getRota', { query: { from: week.from } });
+  const { teamId, field: teamField } = useTeamFilter();
+  const rota = useQuery('getRota', { query: { from: week.from, teamId } });
   const { members, distinctDays = [] } = rota.data ?? {};
   const sorted = useMemo(() => [...(members ?? [])].sort(byName()), [members]);
   const search = useSearch(sorted.length);
@@ -40,6 +42,7 @@ export default function RotaScreen(): ReactNode {
               nextLabel={t.nextWeek}
               onStep={(step) => setParams({ date: addDays(week.from, 7 * step) })}
             />
+            {teamField}
             {search.field && <Column style={{ width: '100%' }}>{search.field}</Column>}
             <RotaHeader dates={datesIn(week)} today={today} />
           </>

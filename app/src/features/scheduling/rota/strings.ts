@@ -2,6 +2,7 @@ import { translated } from '#i18n';
 
 export const strings = translated({
   en: {
+    notYourOwn: 'Ask a manager to change your own hours.',
     rota: 'Rota',
     mySchedule: 'My schedule',
     nextTwoWeeks: 'The next two weeks',
@@ -26,6 +27,7 @@ export const strings = translated({
     noHoursBody: "You'll be told when your manager sets or changes your hours.",
   },
   tr: {
+    notYourOwn: 'Kendi saatleriniz için bir yöneticiye başvurun.',
     rota: 'Çizelge',
     mySchedule: 'Çizelgem',
     nextTwoWeeks: 'Önümüzdeki iki hafta',
