@@ -143,3 +143,11 @@ it('names the day of a shift that a manager added, and leads to it', async () =>
     { body: 'A manager changed your hours for 15 March', path: `/shifts/${id}` },
   ]);
 });
+
+it("writes an alert's time on the reader's kind of clock", async () => {
+  const { manager, employee } = await openWorkplace(server);
+  server.clock.set('2026-03-17T17:42+03:00');
+  await leaveZone(employee);
+  expect((await alertsOf(manager, { hourCycle: 'h12' }))[0].body).toMatch(/at 5:42\sPM/);
+  expect((await alertsOf(manager))[0].body).toMatch(/at 17:42/);
+});

@@ -1,3 +1,4 @@
+import { HOUR_CYCLES } from '@attendance/domain/typed';
 import { PUNCH_KINDS } from '@attendance/domain/punches';
 import * as z from 'zod';
 import { field, idParams } from '../../fields';
@@ -66,7 +67,10 @@ export const alertsRoutes = defineRoutes({
     summary:
       "The caller's own alerts, and those about the people whom they answer for, newest first",
     access: 'member',
-    query: pageQuery.extend({ language: field.language.optional() }),
+    query: pageQuery.extend({
+      language: field.language.optional(),
+      hourCycle: z.enum(HOUR_CYCLES).optional(),
+    }),
     reply: pageOf(alertSchema),
   },
   markAlertsRead: {

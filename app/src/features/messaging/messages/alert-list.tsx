@@ -37,8 +37,8 @@ export function AlertList(frame: FeedFrame): ReactNode {
   const t = useStrings(strings);
   const { api } = useClient();
   const hearsOfOthers = useMembership().may('shifts.review');
-  const { language } = useFormat();
-  const feed = useFeed('listAlerts', { query: { language } });
+  const { language, hourCycle } = useFormat();
+  const feed = useFeed('listAlerts', { query: { language, hourCycle } });
 
   // Seeing the list is reading it. The dots stay until its next refresh, to show what was new.
   const isInView = useIsFocused();

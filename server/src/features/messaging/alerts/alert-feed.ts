@@ -38,7 +38,12 @@ export const listAlerts: UseCase<'listAlerts'> = async ({ db }, { caller, query 
   );
   const rows = (await readAlerts(db, [caller.companyId], ids)).reverse().map((alert) => ({
     ...alert,
-    ...renderAlert(alert, query.language ?? reader.language, alert.memberId === caller.memberId),
+    ...renderAlert(
+      alert,
+      query.language ?? reader.language,
+      alert.memberId === caller.memberId,
+      query.hourCycle,
+    ),
     at: toIso(alert.at),
     raisedAt: toIso(alert.raisedAt),
     unread: alert.id > reader.readThrough,

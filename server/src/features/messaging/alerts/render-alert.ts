@@ -1,6 +1,7 @@
 import { FORMER_EMPLOYEE, type Alert, type IssueStatus, type Language } from '@attendance/contract';
 import { EARLIEST_DATE, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
+import { writeTime, type HourCycle } from '@attendance/domain/typed';
 import { listNames } from '../pushes';
 import { isForManagers, isOwnDoing, type ManagersKind } from './audiences';
 import type { NamedAlert } from './read-alerts';
@@ -14,11 +15,16 @@ const STRINGS: Record<Language, AlertStrings> = { en, tr };
 const REVIEW = '/review';
 
 /** @param isOwn Whether the reader is the person whom the alert is about. */
-export function renderAlert(alert: NamedAlert, language: Language, isOwn: boolean): RenderedAlert {
+export function renderAlert(
+  alert: NamedAlert,
+  language: Language,
+  isOwn: boolean,
+  hourCycle?: HourCycle,
+): RenderedAlert {
   const { kind } = alert;
   const strings = STRINGS[language];
   const title = strings.title[kind];
-  const facts = factsOf(alert, strings);
+  const facts = factsOf(alert, strings, hourCycle);
   if (isOwnDoing(kind) || (!isOwn && isForManagers(kind))) {
     return { title, body: strings.ofOne[kind](facts), path: managersPathOf(alert) };
   }
@@ -69,14 +75,18 @@ function nameOf({ memberName }: NamedAlert, strings: AlertStrings): string {
     : memberName;
 }
 
-function factsOf(alert: NamedAlert, strings: AlertStrings): AlertFacts {
+function factsOf(
+  alert: NamedAlert,
+  strings: AlertStrings,
+  hourCycle: HourCycle = 'h23',
+): AlertFacts {
   const { from, to } = alert.details;
   const spell = (date: LocalDate): string => strings.dayFormat.format(new Date(date));
   return {
     who: nameOf(alert, strings),
     zone: alert.zoneName,
     issue: alert.issueTitle,
-    time: wallClockOf(alert.timeZone).timeAt(alert.at),
+    time: writeTime(wallClockOf(alert.timeZone).timeAt(alert.at), hourCycle),
     day: spell(dateOf(alert)),
     lastDay: to && to !== from ? spell(to) : undefined,
     // A first schedule is dated from the beginning of time, which is no date to tell anyone.
