@@ -19,11 +19,12 @@ export async function findOverlap(
   if (!onceSaved.schedules) return { days: [], overlap: null };
   const reached = reachOfChange({ from, to }, today);
   const stored = await loadSchedules(db, companyId, reached, memberIds);
+  const active = await readActiveMembers(db, companyId, memberIds);
+  const days = await findOverlaps(stored, onceSaved.schedules(stored), reached, active);
+  if (!days[0]) return { days, overlap: null };
+
   const people: { id: string; displayName: string }[] = [];
   for await (const member of await readActiveMembers(db, companyId, memberIds)) people.push(member);
-
-  const days = await findOverlaps(stored, onceSaved.schedules(stored), reached, people);
-  if (!days[0]) return { days, overlap: null };
 
   const start = planEdit?.from ?? today;
   const laterDates = datesIn({ from: addDays(start, 1), to: addDays(start, LATER_DATES_TRIED) });

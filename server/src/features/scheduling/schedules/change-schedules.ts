@@ -11,6 +11,7 @@ import { inList, matching, members, readCompany, type Transaction } from '#db';
 import type { MemberCaller } from '../../../callers';
 import type { WriteRequest } from '../../../feature';
 import type { Services } from '../../../services';
+import { readActiveMembers } from '../../company/memberships';
 import { raiseAlerts } from '../../messaging/alerts';
 import { changeTerms, type TermsChange } from '../../terms/dated-terms';
 import { loadSchedules } from './load-schedules';
@@ -54,7 +55,8 @@ export function changeSchedules(
     await write(tx, today);
     const after = await loadSchedules(tx, companyId, reached, memberIds);
 
-    const overlaps = await findOverlaps(before, after, reached, people);
+    const active = await readActiveMembers(tx, companyId, memberIds && [...memberIds]);
+    const overlaps = await findOverlaps(before, after, reached, active);
     if (overlaps[0] && !reach.trimOverlaps)
       throw overlapRefusal(to ? 'blocks' : 'days', overlaps[0]);
     await trimDays(tx, companyId, overlaps, to);

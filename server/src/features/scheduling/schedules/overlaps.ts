@@ -2,7 +2,6 @@ import { LATEST_DATE, type DateRange, type LocalDate } from '@attendance/domain/
 import { findingOverlaps, type OverlappingDay, type Schedules } from '@attendance/domain/schedules';
 import { insertAll, scheduleExceptions, type Transaction } from '#db';
 import { groupBy } from '../../../lib/group-by';
-import { paced } from '../../../pacing/paced';
 import { invalidInput, type Refusal } from '../../../refusal';
 import { daySubject, reviseTerms } from '../../terms/dated-terms';
 
@@ -19,11 +18,11 @@ export async function findOverlaps(
   before: Schedules,
   after: Schedules,
   range: DateRange,
-  people: readonly { id: string }[],
+  people: AsyncIterable<{ id: string }>,
 ): Promise<OverlappingDay[]> {
   const overlapsOf = findingOverlaps(before, after, range);
   const days: OverlappingDay[] = [];
-  for await (const { id } of paced(people)) days.push(...overlapsOf(id));
+  for await (const { id } of people) days.push(...overlapsOf(id));
   return days.sort((a, b) => a.date.localeCompare(b.date));
 }
 
