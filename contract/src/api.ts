@@ -19,6 +19,7 @@ import { pushesRoutes } from './routes/messaging/pushes';
 import { liveRoutes } from './routes/overview/live';
 import { setupRoutes } from './routes/overview/setup';
 import { todayRoutes } from './routes/overview/today';
+import { adjustmentsRoutes } from './routes/payroll/adjustments';
 import { costPreviewRoutes } from './routes/payroll/cost-preview';
 import { exportsRoutes } from './routes/payroll/exports';
 import { lockRoutes } from './routes/payroll/lock';
@@ -32,6 +33,7 @@ import { hoursRoutes } from './routes/scheduling/hours';
 import { patternsRoutes } from './routes/scheduling/patterns';
 import { rotaRoutes } from './routes/scheduling/rota';
 import { holidaysRoutes } from './routes/terms/holidays';
+import { jobsRoutes } from './routes/terms/jobs';
 import { payRulesRoutes } from './routes/terms/pay-rules';
 import { ratesRoutes } from './routes/terms/rates';
 
@@ -46,6 +48,7 @@ export const routes = {
   ...pushesRoutes,
   ...alertsRoutes,
   ...messagesRoutes,
+  ...jobsRoutes,
   ...ratesRoutes,
   ...payRulesRoutes,
   ...holidaysRoutes,
@@ -60,6 +63,7 @@ export const routes = {
   ...attendanceRoutes,
   ...remindersRoutes,
   ...timesheetsRoutes,
+  ...adjustmentsRoutes,
   ...lockRoutes,
   ...reviewRoutes,
   ...costPreviewRoutes,

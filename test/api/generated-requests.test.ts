@@ -158,7 +158,9 @@ it.each(Object.entries(routes).filter(takesInput))(
       return reply.status;
     }
 
-    for (let seed = 1; seed <= REQUESTS_PER_ROUTE; seed++) {
+    // Where fields exclude each other, few requests are valid, and it takes more to meet one.
+    const needed = () => REQUESTS_PER_ROUTE * (Math.min(...statuses) < 300 ? 1 : 20);
+    for (let seed = 1; seed <= needed(); seed++) {
       // An earlier request may have used up the sample, or removed the caller.
       if ((await send(seed)) > 400 && scene.isChanged && (route.body ?? route.query)) {
         scene = await setScene(name);

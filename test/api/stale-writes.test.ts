@@ -23,6 +23,7 @@ const READERS = {
   'the company': async (read) => (await read('getMe')).company,
   'the team': listed('listTeams'),
   'the zone': listed('listZones'),
+  'the job': listed('listJobs'),
   'the display': listed('listDisplays'),
   'the pattern': listed('listPatterns'),
   'the issue': listed('listIssues'),

@@ -2,19 +2,28 @@ import { EARLIEST_DATE } from '@attendance/domain/calendar';
 import { presetOf, PRESETS, STANDARD_POLICY, sumTotals } from '@attendance/domain/pay';
 import { toWeekCycle } from '@attendance/domain/schedules';
 import { expect, it } from 'vitest';
+import grossCases from '../support/gross-cases.json';
 import payCases from '../support/pay-cases.json';
 import { weekOfHours } from '../support/working-hours';
 import { payDays, toShifts } from './pipeline';
 
 const policy = (changes) => ({ ...STANDARD_POLICY, from: EARLIEST_DATE, ...changes });
 
-it.each(payCases)('pays $id exactly', (payCase) => {
+it.each([...payCases, ...grossCases])('pays $id exactly', (payCase) => {
   const [schedule] = payCase.memberSchedules ?? payCase.schedules;
   const month = {
     ...payCase,
     policies: [policy(payCase.payRules)],
     week: toWeekCycle(schedule?.days ?? []),
-    rates: payCase.rates.map((rate) => ({ from: '2026-12-15', ...rate })),
+    rates: payCase.rates
+      .filter((rate) => !rate.job)
+      .map((rate) => ({ from: EARLIEST_DATE, ...rate })),
+    jobRates: payCase.rates.filter((rate) => rate.job).map((it) => ({ ...it, jobId: it.job })),
+    leave: payCase.leave?.map((leave) => ({
+      ...payCase.leaveTypes.find(({ name }) => name === leave.type),
+      ...leave,
+      code: leave.type,
+    })),
     shifts: toShifts(payCase.shifts),
   };
   for (const { from, to, ...totals } of payCase.expect)
@@ -47,7 +56,10 @@ it('explains a day: what grace, the break and rounding did, and the line that is
       { kind: 'break', minutes: -60 },
       { kind: 'rounding', edge: 'end', minutes: 7 },
     ],
-    lines: [{ rule: { kind: 'beyond_schedule', mult: '1.5' }, minutes: 75, amount: '187.50' }],
+    lines: [
+      { item: { code: 'ordinary' }, minutes: 480, cents: 80_000 },
+      { item: { rule: { kind: 'beyond_schedule', mult: '1.5' } }, minutes: 75, cents: 18_750 },
+    ],
   });
 });
 
@@ -70,13 +82,16 @@ it('lets no gap before an evening call-out stand in for lunch', () => {
     ['02T09:00', '02T18:00'],
     ['02T20:00', '02T21:00'],
   ];
-  expect(march(times, { hours })[0]).toMatchObject({ workedMinutes: 540, pay: '150.00' });
+  expect(sumTotals(march(times, { hours }))).toMatchObject({ workedMinutes: 540, pay: '150.00' });
 });
 
 it('counts the whole week toward a threshold that begins in the middle of it', () => {
   const times = ['02', '03', '04', '05', '06'].map((day) => [`${day}T09:00`, `${day}T17:00`]);
   const policies = [{ ...PRESETS.france, from: '2026-03-05' }];
-  expect(march(times, { policies })[4]).toMatchObject({ overtimeMinutes: 300, pay: '625.00' });
+  expect(sumTotals([march(times, { policies })[4]])).toMatchObject({
+    overtimeMinutes: 300,
+    pay: '625.00',
+  });
 });
 
 it('shows pay as missing only where there is overtime and no rate', () => {
@@ -87,7 +102,51 @@ it('shows pay as missing only where there is overtime and no rate', () => {
     ],
     { rates: [] },
   );
-  expect([days[0].pay, days[1].pay, sumTotals(days).pay]).toEqual(['0.00', null, null]);
+  expect([[days[0]], [days[1]], days].map(sumTotals)).toMatchObject([
+    { pay: '0.00', gross: null },
+    { pay: null, gross: null },
+    { pay: null, gross: null },
+  ]);
+});
+
+it('misses no rate from the day that someone with none leaves the payroll', () => {
+  const times = ['02', '03'].map((day) => [`${day}T09:00`, `${day}T18:00`]);
+  const days = march(times, { rates: [], onPayroll: [{ from: '2026-03-03', onPayroll: false }] });
+  expect(sumTotals([days[0]]).gross).toBeNull();
+  expect(sumTotals([days[1]])).toMatchObject({ overtimeMinutes: 60, pay: '0.00', gross: '0.00' });
+});
+
+it('pays a salary in each spell of employment, and not before the records begin', () => {
+  const days = march([], {
+    rates: [{ from: EARLIEST_DATE, monthlySalary: '3100', monthlyHours: '160' }],
+    recordedFrom: '2026-03-03',
+    spells: [
+      { hiredOn: '2020-01-01', leftOn: '2026-03-04' },
+      { hiredOn: '2026-03-07', leftOn: null },
+    ],
+  });
+  expect(days.map(({ lines }) => lines[0]?.cents ?? 0)).toEqual([0, 1e4, 1e4, 0, 0, 1e4, 1e4]);
+});
+
+it.each([
+  ['on the day of leaving', null, '2026-03-03'],
+  ["on the week's last day, if the day of leaving was locked first", '2026-03-04', '2026-03-08'],
+])("pays a leaver's missed meal %s", (_, through, date) => {
+  const week = (terms) =>
+    march([['02T09:00', '02T17:00']], { settings: PRESETS.california, ...terms });
+  const locked = through ? { through, days: week().slice(0, 3) } : undefined;
+  const paid = week({ leftOn: '2026-03-03', locked }).filter(({ lines }) =>
+    lines.some(({ item }) => item.kind === 'missed_meal'),
+  );
+  expect(paid).toMatchObject([{ date, lines: [{ cents: 10_000 }] }]);
+});
+
+it('gives a week no second rest day when its hours change after a lock', () => {
+  const sunday = { weekday: 0, start: '09:00', end: '17:00' };
+  const days = march([], { hours: [...weekOfHours(), sunday], settings: PRESETS.turkiye });
+  expect(days[5].isRestDay).toBe(true);
+  const locked = { through: '2026-03-07', days: days.slice(0, 6) };
+  expect(march([], { settings: PRESETS.turkiye, locked })).toMatchObject([{ isRestDay: false }]);
 });
 
 it('lists an open shift on its day and pays nothing for it', () => {

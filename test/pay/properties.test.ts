@@ -1,21 +1,26 @@
 import { addDays, datesIn, floorToMinute, MINUTE } from '@attendance/domain/calendar';
+import { LINE_KINDS, periodLinesOf, sumTotals } from '@attendance/domain/pay';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { payMinuteByMinute } from './minute-by-minute';
+import { sum } from './minute-by-minute/clock';
 import { payDays, toShifts } from './pipeline';
 import { DAYS, randomMonth } from './random-months';
 
 const holds = (...parts) =>
   fc.assert(fc.property(...parts), { seed: 2026, endOnFailure: true, numRuns: 150 });
-const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
 const figures = (days) =>
-  days.map(({ date, scheduledMinutes, workedMinutes, lines }) => ({
+  days.map(({ date, scheduledMinutes, dueMinutes, workedMinutes, leave, lines }) => ({
     date,
     scheduledMinutes,
+    dueMinutes,
     workedMinutes,
-    lines,
+    leave,
+    lines: lines
+      .map((it) => [it.item.code, it.job?.id ?? null, it.minutes, it.unpriced ?? it.cents])
+      .sort(),
   }));
-const allTime = ({ range }) => ({ from: addDays(range.from, -12), to: addDays(range.from, 90) });
+const allTime = ({ range }) => ({ from: addDays(range.from, -31), to: addDays(range.from, 90) });
 const withSettings = (month, settings) => ({
   ...month,
   policies: month.policies.map((policy) => ({ ...policy, ...settings })),
@@ -24,36 +29,37 @@ const punchedMinutes = ({ shifts }) =>
   sum(shifts, ({ startAt, endAt }) => (floorToMinute(endAt) - floorToMinute(startAt)) / MINUTE);
 
 it('agrees with a calculation of every minute', () => {
+  const kinds = new Set();
   holds(randomMonth, (month) => {
-    expect(figures(payDays(month))).toEqual(payMinuteByMinute(month));
+    const days = payDays(month);
+    expect(figures(days)).toEqual(payMinuteByMinute(month));
+    for (const { item } of days.flatMap((day) => day.lines)) kinds.add(item.kind);
   });
+  expect(kinds).toEqual(new Set(LINE_KINDS));
 });
 
 it('pays each punched minute once, or names the break, grace or rounding that took it', () => {
   holds(randomMonth, (month) => {
     const days = payDays(month, allTime(month));
-    const minutesIn = (list) =>
-      sum(
-        days.flatMap((day) => day[list]),
-        ({ minutes }) => minutes,
-      );
-    expect(sum(days, (day) => day.ordinaryMinutes) + minutesIn('lines')).toBe(
-      punchedMinutes(month) + minutesIn('adjustments'),
-    );
+    const onLines = sum(days, (day) => sum(day.lines, (line) => line.workedMinutes));
+    const adjusted = sum(days, (day) => sum(day.adjustments, ({ minutes }) => minutes));
+    expect(onLines).toBe(punchedMinutes(month) + adjusted);
+    expect(onLines).toBe(sumTotals(days).workedMinutes);
     expect(days.filter((day) => day.ordinaryMinutes < 0)).toEqual([]);
   });
 });
 
-// Grace and whole nights look at where a shift starts and ends, so there a split may matter.
+// Grace, whole nights and duties look at where a shift starts and ends, so there a split may matter.
 it('pays the same for a shift and for its two halves', () => {
   holds(randomMonth, fc.double({ min: 0, max: 1, noNaN: true }), (drawn, share) => {
-    const { roundToMinutes } = drawn.policies[0];
-    const month = withSettings(drawn, { graceMinutes: 0, overnight: 'split', roundToMinutes });
-    const halves = month.shifts.flatMap(({ startAt, endAt }) => {
+    const { roundToMinutes, paidBreakMinutes } = drawn.policies[0];
+    const byTheMinute = { graceMinutes: 0, overnight: 'split', minimumBreaks: [], meals: [] };
+    const month = withSettings(drawn, { ...byTheMinute, roundToMinutes, paidBreakMinutes });
+    const halves = month.shifts.flatMap(({ startAt, endAt, jobId }) => {
       const middle = Math.round(startAt + (endAt - startAt) * share);
       return [
-        [startAt, middle],
-        [middle, endAt],
+        [startAt, middle, jobId],
+        [middle, endAt, jobId],
       ];
     });
     expect(figures(payDays({ ...month, shifts: toShifts(halves) }))).toEqual(
@@ -69,7 +75,7 @@ it('gives a day the same figures alone as in a range', () => {
   });
 });
 
-it('carries a week on from its locked days', () => {
+it('carries a week and a salary on from their locked days', () => {
   holds(randomMonth, fc.nat(DAYS - 1), (month, lastLocked) => {
     const through = addDays(month.range.from, lastLocked);
     const locked = { through, days: payDays(month, { ...allTime(month), to: through }) };
@@ -77,10 +83,29 @@ it('carries a week on from its locked days', () => {
   });
 });
 
+it("makes a range's total the sum of its parts, and of its payslip's lines", () => {
+  holds(randomMonth, fc.nat(DAYS - 2), (month, lastOfFirstPart) => {
+    const to = addDays(month.range.from, lastOfFirstPart);
+    const parts = [{ to }, { from: addDays(to, 1) }].map((part) =>
+      sumTotals(payDays(month, { ...month.range, ...part })),
+    );
+    const days = payDays(month);
+    const totals = sumTotals(days);
+    expect(sumTotals(parts)).toEqual(totals);
+    expect(sumTotals([{ ...totals, lines: periodLinesOf(days) }])).toEqual(totals);
+  });
+});
+
 it('neither loses nor doubles a night when the schedule changes after a lock', () => {
   const withoutBreaks = (week) => week.map((day) => day.map(({ start, end }) => ({ start, end })));
   holds(randomMonth, randomMonth, fc.nat(DAYS - 1), (drawn, other, lastLocked) => {
-    const month = withSettings(drawn, { graceMinutes: 0, roundToMinutes: 0, overnight: 'whole' });
+    const asPunched = {
+      graceMinutes: 0,
+      roundToMinutes: 0,
+      paidBreakMinutes: 0,
+      minimumBreaks: [],
+    };
+    const month = withSettings(drawn, { ...asPunched, overnight: 'whole' });
     const through = addDays(month.range.from, lastLocked);
     const days = payDays(
       { ...month, week: withoutBreaks(month.week) },

@@ -1,8 +1,8 @@
 import { addDays, fromMinuteOfDay, HOUR, MINUTE } from '@attendance/domain/calendar';
-import { OVERNIGHT_MODES, PRESETS, ROUNDING_STEPS } from '@attendance/domain/pay';
 import { faultsOfCycle } from '@attendance/domain/schedules';
 import fc from 'fast-check';
-import { toShifts } from './pipeline';
+import { JOBS, toShifts } from './pipeline';
+import { decimal, int, list, maybe, randomPolicy } from './random-policies';
 
 export const DAYS = 21;
 
@@ -21,28 +21,6 @@ const PLACES = [
   ['Pacific/Chatham', '2026-09-17'],
 ];
 
-const int = (min, max) => fc.noBias(fc.integer({ min, max }));
-const list = (item, minLength, maxLength) =>
-  fc.noBias(fc.array(item, { minLength, maxLength, size: 'max' }));
-const mult = int(100, 500).map((cents) => (cents / 100).toFixed(2));
-
-const rule = fc.oneof(
-  fc.record({ kind: fc.constantFrom('holiday', 'weekend', 'day_off', 'beyond_schedule'), mult }),
-  fc.record({ kind: fc.constantFrom('daily', 'seventh_day'), mult, afterMinutes: int(0, 780) }),
-  fc.record({ kind: fc.constant('weekly'), mult, afterMinutes: int(0, 3000) }),
-);
-
-const policy = fc.record({
-  rules: fc.oneof(
-    list(rule, 0, 6),
-    fc.constantFrom(...Object.values(PRESETS).map(({ rules }) => rules)),
-  ),
-  weekStart: int(0, 6),
-  overnight: fc.constantFrom(...OVERNIGHT_MODES),
-  graceMinutes: fc.constantFrom(0, 5, 30, 120),
-  roundToMinutes: fc.constantFrom(...ROUNDING_STEPS),
-});
-
 const block = fc
   .tuple(int(0, 95), int(4, 48), fc.option(fc.tuple(int(0, 40), int(1, 6)), { freq: 3 }))
   .map(([start, length, rest]) => {
@@ -52,7 +30,7 @@ const block = fc
     return { ...hours, breakStart: time(rest[0]), breakEnd: time(rest[0] + rest[1]) };
   });
 
-const week = list(fc.tuple(int(0, 6), block), 0, 14).map((offers) => {
+const week = list(fc.tuple(int(0, 6), block), 0, 18).map((offers) => {
   let days = Array.from({ length: 7 }, () => []);
   for (const [weekday, offer] of offers) {
     const blocks = [...days[weekday], offer].sort((a, b) => a.start.localeCompare(b.start));
@@ -71,34 +49,72 @@ const length = fc.oneof(
 
 const onSomeDays = (item, maxLength) =>
   fc.uniqueArray(fc.tuple(int(-7, DAYS), item), { maxLength, selector: ([day]) => day });
-const hourlyRate = int(1, 9_999_999).map((parts) => (parts / 10_000).toFixed(4));
+const hourlyRate = fc.oneof(
+  { weight: 9, arbitrary: decimal(1, 9_999_999, 4) },
+  { weight: 1, arbitrary: fc.constant('9999999999.9999') },
+);
+const exempt = fc.constantFrom(false, false, false, true);
+const wage = fc.oneof(
+  fc.record({ hourlyRate, exempt }),
+  fc.record({
+    monthlySalary: decimal(1, 9_999_999, 2),
+    monthlyHours: decimal(4000, 24_000, 2),
+    exempt,
+  }),
+);
+const jobId = fc.constantFrom(...JOBS.map(({ id }) => id));
+const leave = fc.record({
+  days: int(1, 4),
+  pay: fc.constantFrom('paid', 'unpaid', 'payroll'),
+  counts: fc.constantFrom('working_days', 'calendar_days'),
+  minutes: maybe(int(1, 600)),
+});
 
 export const randomMonth = fc
   .record({
     place: fc.constantFrom(...PLACES),
-    firstPolicy: policy,
-    laterPolicies: onSomeDays(policy, 3),
+    firstPolicy: randomPolicy,
+    laterPolicies: onSomeDays(randomPolicy, 3),
     holidays: onSomeDays(fc.option(int(0, 1439).map(fromMinuteOfDay), { freq: 2 }), 6),
-    rates: onSomeDays(hourlyRate, 3),
+    rates: onSomeDays(wage, 4),
+    jobRates: onSomeDays(fc.record({ jobId, hourlyRate }), 3),
+    leave: onSomeDays(leave, 6),
+    adjustments: onSomeDays(decimal(-99_999, 99_999, 2), 2),
+    waivedMeals: list(int(-7, DAYS), 0, 4),
+    hiredOn: maybe(int(-20, 5)),
+    leftOn: maybe(int(6, DAYS)),
     week,
-    stints: list(fc.tuple(gap, length), 30, 80),
+    stints: list(fc.tuple(gap, length, maybe(jobId)), 30, 80),
   })
-  .map(({ place: [timeZone, from], firstPolicy, laterPolicies, holidays, rates, week, stints }) => {
+  .map(({ place: [timeZone, from], stints, ...drawn }) => {
     let at = Date.parse(addDays(from, -8));
+    const dateOf = (day) => (day === undefined ? null : addDays(from, day));
+    const dated = (rows) => rows.map(([day, terms]) => ({ ...terms, from: dateOf(day) }));
     return {
       timeZone,
-      week,
-      range: { from, to: addDays(from, DAYS - 1) },
-      policies: [[-30, firstPolicy], ...laterPolicies].map(([day, terms]) => ({
-        ...terms,
-        from: addDays(from, day),
-      })),
-      holidays: holidays.map(([day, startsAt]) => ({
-        date: addDays(from, day),
+      week: drawn.week,
+      range: { from, to: dateOf(DAYS - 1) },
+      policies: dated([[-60, drawn.firstPolicy], ...drawn.laterPolicies]),
+      holidays: drawn.holidays.map(([day, startsAt]) => ({
+        date: dateOf(day),
         name: 'Feast',
         startsAt,
       })),
-      rates: rates.map(([day, rate]) => ({ from: addDays(from, day), hourlyRate: rate })),
-      shifts: toShifts(stints.map(([away, on]) => [(at += away), (at += on)])),
+      rates: dated(drawn.rates),
+      jobRates: dated(drawn.jobRates),
+      leave: dated(drawn.leave).map((it) => ({
+        ...it,
+        code: it.pay,
+        to: addDays(it.from, it.days - 1),
+      })),
+      adjustments: drawn.adjustments.map(([day, amount]) => ({
+        id: `a${day}`,
+        date: dateOf(day),
+        amount,
+      })),
+      waivedMeals: drawn.waivedMeals.map(dateOf),
+      hiredOn: dateOf(drawn.hiredOn),
+      leftOn: dateOf(drawn.leftOn),
+      shifts: toShifts(stints.map(([away, on, job]) => [(at += away), (at += on), job])),
     };
   });

@@ -1,7 +1,9 @@
 import { HOUR } from '@attendance/domain/calendar';
+import { sumAmounts } from '@attendance/domain/money';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { ApiCaller } from '../../dev/api-caller';
 import { StandInPhone } from '../client/stand-in-phone';
+import { csvRecordsOf } from '../support/exported-files';
 import { TUESDAY_MORNING } from '../support/server-for-file';
 import { startTestServer } from '../support/test-server';
 import { metresFromDepo } from '../support/workplace';
@@ -50,6 +52,19 @@ describe.each(RELEASED_FORMATS)('what format $version stored', (format) => {
       const label = `${question.name} ${JSON.stringify(question.input)}`;
       const tidy = isInTodaysAlphabet(question) ? byPerson : (same) => same;
       expect.soft(tidy(await answerOf(server, question)), label).toMatchObject(tidy(answer));
+    }
+  });
+
+  it('gives its locked days the gross that their payroll file adds up to', async () => {
+    const { manager } = await upgrade(format);
+    const query = { month: '2026-02' };
+    const { rows, lockedThrough } = await manager.call('getReport', { query });
+    expect(lockedThrough >= '2026-02-28').toBe(true);
+    const lines = csvRecordsOf(await manager.call('getPayrollCsv', { query }));
+    expect(lines.map((line) => line.pay_code)).toContain('ordinary');
+    for (const { memberId, gross } of rows) {
+      const priced = lines.filter((line) => line.member_id === memberId && line.multiplier);
+      expect(gross).toBe(sumAmounts(priced.map(({ amount }) => amount || null)));
     }
   });
 

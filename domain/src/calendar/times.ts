@@ -2,7 +2,14 @@
 export type LocalTime = string;
 
 export function toMinuteOfDay(time: LocalTime): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+  return twoDigitsAt(time, 0) * 60 + twoDigitsAt(time, 3);
+}
+
+const ZERO = '0'.charCodeAt(0);
+
+/** A report reads a million times, and slicing each takes ten times as long. */
+function twoDigitsAt(text: string, at: number): number {
+  return (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
 }
 
 export function fromMinuteOfDay(minute: number): LocalTime {

@@ -66,6 +66,12 @@ export class WallClock {
     return { startAt: this.startOf(from), endAt: this.startOf(addDays(to, 1)) };
   }
 
+  /** The instants inside the span at which the clocks change. */
+  changesDuring({ startAt, endAt }: Span): Instant[] {
+    const inside = this.offsets.filter(({ since }) => since > startAt && since < endAt);
+    return inside.map(({ since }) => since);
+  }
+
   private readingAt(instant: Instant): number {
     return instant + this.offsetMinutesAt(instant) * MINUTE;
   }

@@ -1,14 +1,18 @@
 import Big from 'big.js';
 
-// Money is calculated in BigInt, and big.js only reads and writes decimal text. Pricing and summing
-// a month of 5,000 people takes 70 ms this way, and 630 ms in big.js.
-
 /** A decimal string, never a float. */
 export type Amount = string;
+
+/** A whole number. The limits on rates keep a line far below 2^53, where a number is exact. */
+export type Cents = number;
 
 /** Two places, and up to two more where the rate has them. */
 export function toRate(decimal: string): Amount {
   return new Big(decimal).toFixed(4).replace(/0{1,2}$/, '');
+}
+
+export function toAmount(decimal: string): Amount {
+  return new Big(decimal).toFixed(2);
 }
 
 /** For an amount with two places. */
@@ -16,8 +20,8 @@ export function toCents(amount: Amount): bigint {
   return BigInt(amount.slice(0, -3) + amount.slice(-2));
 }
 
-export function fromCents(cents: bigint): Amount {
-  if (cents < 0n) return `-${fromCents(-cents)}`;
+export function fromCents(cents: bigint | Cents): Amount {
+  if (cents < 0) return `-${fromCents(-cents)}`;
   const digits = cents.toString().padStart(3, '0');
   return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }

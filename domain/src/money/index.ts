@@ -1,2 +1,4 @@
 export * from './amounts';
+export * from './cent-sum';
+export * from './fraction';
 export * from './price';

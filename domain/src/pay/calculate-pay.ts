@@ -1,106 +1,108 @@
-import { minutesIn, type Instant } from '../calendar';
-import { priceOf, sumAmounts, type Amount } from '../money';
-import type { BlocksOn } from '../schedules';
-import { applyRules, type DayContext } from './apply-rules';
-import { countShifts } from './count-shifts';
-import type { CalendarDay, PayCalendar } from './pay-calendar';
-import { weeklyMinutesOf, type PayDay, type PayLine, type PayShift } from './pay-day';
-import { rateOn, type Rate } from './rates';
-import { shareAmongDays, type DayWork, type LockedDays } from './share-among-days';
-import { Timetable } from './timetable';
+import { inForceOn, type Instant } from '../calendar';
+import { toCents } from '../money';
+import type { CalendarDay } from './calendar-day';
+import { Ledger } from './ledger';
+import { addWorkedLines } from './lines/apply-rules';
+import { addPremiumLines } from './lines/premiums';
+import { SalaryMonth } from './lines/salary';
+import { addWeekLines, missedMealOn } from './lines/settle-week';
+import { addTimeOffLines } from './lines/time-off';
+import type { PayCalendar } from './pay-calendar';
+import type { LockedDays, PayDay } from './pay-day';
+import { payItemOf } from './pay-item';
+import { lineOnBasis } from './pay-line';
+import { isEmployedOn, type PayShift, type PersonRecords } from './person-records';
+import type { Wage } from './wages';
 
-export interface PersonRecords<Shift = PayShift> {
-  /** Earliest first, without voided ones. */
-  shifts: readonly Shift[];
-  blocksOn: BlocksOn;
-  /** In the order they were entered. */
-  rates: readonly Rate[];
-  locked?: LockedDays;
-}
+const ADJUSTMENT = payItemOf({ kind: 'adjustment' });
+const NONE: readonly never[] = [];
 
 /**
- * The one way from shifts to money: worked minutes, days, rule lines, amounts. It returns each
- * date of the calendar's range that is not locked.
+ * The one way from shifts to money: worked minutes, days, lines, amounts. It returns each date of
+ * the calendar's range that is not locked.
  */
 export function calculatePay<Shift extends PayShift>(
   calendar: PayCalendar,
-  { shifts, blocksOn, rates, locked }: PersonRecords<Shift>,
+  records: PersonRecords<Shift>,
+  locked?: LockedDays,
 ): PayDay<Shift>[] {
-  const { range, shiftSpan } = calendar;
+  const { range } = calendar;
   if (locked && locked.through >= range.to) return [];
-  const timetable = new Timetable(calendar, blocksOn);
-  const lastLockedStart = locked ? calendar.wallClock.startOf(locked.through) : -Infinity;
-  const since = Math.max(shiftSpan.startAt, lastLockedStart);
-  const bearing = shifts.filter(
-    ({ startAt, endAt }) => startAt < shiftSpan.endAt && (endAt ?? startAt) >= since,
-  );
-  const work = shareAmongDays(calendar, countShifts(timetable, bearing), locked);
+  const ledger = new Ledger(calendar, records, locked);
+  const salaryMonth = new SalaryMonth();
 
-  const lockedOn = new Map(locked?.days.map((day) => [day.date, day]));
-  const earlier: (PayDay | undefined)[] = [];
   const days: PayDay<Shift>[] = [];
   for (const day of calendar.countedDays) {
     if (locked && day.date <= locked.through) {
-      earlier.push(lockedOn.get(day.date));
+      salaryMonth.addLocked(day, ledger.days[day.index]);
       continue;
     }
-    const dayWork = work[day.index] ?? { shifts: [], worked: [], adjustments: [] };
-    const context = contextOf(timetable, day, earlier);
-    const hourlyRate = rateOn(rates, day.date);
-    const lines = linesOf(day, applyRules(day, context, dayWork.worked), hourlyRate);
-    const workedMinutes = minutesIn(dayWork.worked);
-    const overtimeMinutes = lines.reduce((sum, line) => sum + line.minutes, 0);
-    const payDay: PayDay<Shift> = {
-      date: day.date,
-      blocks: timetable.planOf(day).blocks,
-      holiday: day.holiday,
-      scheduledMinutes: context.scheduledMinutes,
-      workedMinutes,
-      ordinaryMinutes: workedMinutes - overtimeMinutes,
-      overtimeMinutes,
-      hourlyRate,
-      pay: payOf(lines),
-      lines,
-      adjustments: dayWork.adjustments,
-      shifts: dayWork.shifts,
-      shiftsToReview: countNewToReview(dayWork.shifts, days.at(-1)?.shifts),
-      nightEndsAt: nightEndOf(timetable, day, work),
-    };
-    earlier.push(payDay);
-    if (day.date >= range.from) days.push(payDay);
+    const figures = calculateDay(ledger, day, salaryMonth);
+    if (days.length === 0 && day.date < range.from) continue;
+    figures.shiftsToReview = countNewToReview(figures.shifts, days.at(-1)?.shifts);
+    days.push(figures);
   }
   return days;
 }
 
-function contextOf(
-  timetable: Timetable,
+function calculateDay<Shift extends PayShift>(
+  ledger: Ledger<Shift>,
   day: CalendarDay,
-  earlier: readonly (PayDay | undefined)[],
-): DayContext {
-  const scheduledMinutes = timetable.scheduledMinutesOn(day);
-  const context = { scheduledMinutes, weeklyMinutes: 0, daysWorked: 0 };
-  for (let daysAgo = 1; daysAgo <= day.daysIntoWeek; daysAgo++) {
-    const other = earlier.at(-daysAgo);
-    if (!other?.workedMinutes) continue;
-    context.weeklyMinutes += weeklyMinutesOf(other);
-    context.daysWorked++;
+  salaryMonth: SalaryMonth,
+): PayDay<Shift> {
+  const { employment, adjustments = NONE } = ledger.records;
+  const wage = ledger.wages.on(day.date);
+  const figures = (ledger.days[day.index] = dayWithNoLines(ledger, day, wage));
+  const { lines } = figures;
+
+  const worked = ledger.time.work[day.index]?.worked;
+  if (worked) {
+    addWorkedLines(ledger, day, figures, wage, worked);
+    addPremiumLines(ledger, day, figures, wage, worked);
   }
-  return context;
+  if (!employment || isEmployedOn(employment, day.date)) {
+    addTimeOffLines(ledger, day, figures, wage);
+    salaryMonth.addLine(day, figures, wage);
+  }
+  if (figures.settlesWeek) addWeekLines(ledger, day, figures, wage);
+  for (const { id, date, amount } of adjustments)
+    if (date === day.date)
+      lines.push(lineOnBasis(ADJUSTMENT, Number(toCents(amount)), { adjustmentId: id }));
+
+  // Someone who is not on the payroll needs no rate, and must not make the company's sums missing.
+  if (!figures.onPayroll)
+    for (const line of lines) if (line.cents === null) line.unpriced ??= 'off_payroll';
+  return figures;
 }
 
-function linesOf(day: CalendarDay, taken: readonly number[], rate: Amount | null): PayLine[] {
-  const lines: PayLine[] = [];
-  day.policy.rules.forEach((rule, index) => {
-    const minutes = taken[index];
-    if (!minutes) return;
-    lines.push({ rule, minutes, amount: rate === null ? null : priceOf(minutes, rate, rule.mult) });
-  });
-  return lines;
-}
-
-function payOf(lines: readonly PayLine[]): Amount | null {
-  if (lines.length > 1) return sumAmounts(lines.map((line) => line.amount));
-  return lines[0] ? lines[0].amount : '0.00';
+function dayWithNoLines<Shift extends PayShift>(
+  ledger: Ledger<Shift>,
+  day: CalendarDay,
+  { baseRate, salary }: Wage,
+): PayDay<Shift> {
+  const { timetable, time, records } = ledger;
+  const work = time.work[day.index];
+  return {
+    date: day.date,
+    blocks: timetable.planOf(day).blocks,
+    holiday: day.holiday,
+    scheduledMinutes: timetable.scheduledMinutesOn(day),
+    dueMinutes: timetable.dueMinutesOn(day),
+    workedMinutes: 0,
+    ordinaryMinutes: 0,
+    overtimeMinutes: 0,
+    hourlyRate: baseRate && !salary ? baseRate.amount : null,
+    lines: [],
+    adjustments: work?.adjustments ?? NONE,
+    shifts: work?.shifts ?? NONE,
+    shiftsToReview: 0,
+    nightEndsAt: nightEndOf(ledger, day),
+    leave: null,
+    missedMeal: missedMealOn(ledger, day),
+    isRestDay: ledger.isRestDay(day),
+    onPayroll: inForceOn(records.employment?.onPayroll ?? NONE, day.date)?.onPayroll ?? true,
+    settlesWeek: ledger.settlesWeek(day),
+  };
 }
 
 function countNewToReview(shifts: readonly PayShift[], dayBefore?: readonly PayShift[]): number {
@@ -109,11 +111,7 @@ function countNewToReview(shifts: readonly PayShift[], dayBefore?: readonly PayS
   return count;
 }
 
-function nightEndOf(
-  timetable: Timetable,
-  day: CalendarDay,
-  work: readonly (DayWork<PayShift> | undefined)[],
-): Instant | null {
+function nightEndOf({ timetable, time: { work } }: Ledger, day: CalendarDay): Instant | null {
   if (day.policy.overnight === 'split') return null;
   const blockEnd = timetable.planOf(day).placed.at(-1)?.endAt ?? -Infinity;
   const lastOwnStart = work[day.index]?.shifts.at(-1)?.startAt ?? -Infinity;

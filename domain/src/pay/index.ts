@@ -1,7 +1,13 @@
+export { calculatePay } from './calculate-pay';
+export * from './line-sums';
 export { PayCalendar } from './pay-calendar';
 export * from './pay-day';
+export * from './pay-item';
+export * from './pay-line';
+export * from './period-lines';
+export * from './person-records';
 export * from './presets';
 export * from './rates';
 export * from './rules';
 export * from './totals';
-export { calculatePay } from './calculate-pay';
+export { dueMinutesOf } from './time/day-plan';

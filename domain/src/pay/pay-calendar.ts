@@ -2,7 +2,8 @@ import {
   addDays,
   datesIn,
   DAY,
-  weekdayOf,
+  monthOf,
+  rangeOfMonth,
   weekOf,
   type DateRange,
   type Instant,
@@ -11,53 +12,54 @@ import {
   type WallClock,
 } from '../calendar';
 import { MAX_SHIFT_LENGTH } from '../shifts';
-import type { Holiday } from './pay-day';
-import { countsWeeks, policyOn, type DatedPolicy, type PayPolicy } from './rules';
+import { calendarDay, type CalendarDay, type CompanyTerms } from './calendar-day';
+import type { PayJob } from './pay-line';
+import { countsDuties, countsWeeks, policyOn } from './rules';
 
-export interface CompanyTerms {
-  wallClock: WallClock;
-  policies: readonly DatedPolicy[];
-  holidays: readonly Holiday[];
-}
-
-export interface CalendarDay extends Span {
-  date: LocalDate;
-  /** Its place in the calendar. */
-  index: number;
-  weekday: number;
-  /** 0 on the first day of its policy's week. */
-  daysIntoWeek: number;
-  policy: PayPolicy;
-  holiday: Holiday | null;
-  /** Infinite, one way or the other, unless it is a half day. */
-  holidayStartsAt: Instant;
-}
-
-/** The longest shift, a night block beside it, and the day beside the range that both may touch. */
-const MARGIN_DAYS = MAX_SHIFT_LENGTH / DAY + 3;
+const LONGEST_SHIFT_DAYS = MAX_SHIFT_LENGTH / DAY;
 
 /** All that a company's people have in common over a range, worked out once. */
 export class PayCalendar {
   readonly wallClock: WallClock;
-  /** The range, and before it the days that its weekly rules count. */
+  /** The range, and before it the days that its weeks and salaries build on. */
   readonly countedDays: readonly CalendarDay[];
+  /** Whether any setting that bears on the range looks at whole duties. */
+  readonly hasDuties: boolean;
   /** Only shifts with a part inside it bear on the range. */
   readonly shiftSpan: Span;
   /** Only these dates' blocks and locked figures bear on the range. */
   readonly reach: DateRange;
   private readonly days: readonly CalendarDay[];
+  private readonly daysByDate: ReadonlyMap<LocalDate, CalendarDay>;
+  private readonly jobs: Map<string, PayJob>;
 
   constructor(
     terms: CompanyTerms,
     readonly range: DateRange,
   ) {
-    const from = firstCountedDate(terms.policies, range);
-    const { to } = range;
+    const counted = { from: firstCountedDate(terms, range), to: range.to };
+    const widened = (days: number): DateRange => ({
+      from: addDays(counted.from, -days),
+      to: addDays(counted.to, days),
+    });
     this.wallClock = terms.wallClock;
-    this.shiftSpan = this.wallClock.spanOf({ from: addDays(from, -1), to: addDays(to, 1) });
-    this.reach = { from: addDays(from, -MARGIN_DAYS), to: addDays(to, MARGIN_DAYS) };
+    const policies = datesIn(widened(7)).map((date) => policyOn(terms.policies, date));
+    this.hasDuties = policies.some(countsDuties);
+    const joinsDays = this.hasDuties || policies.some(({ overnight }) => overnight === 'whole');
+    // What bears on a minute is within a day of it, or else of the far end of the longest shift.
+    const shiftDays = joinsDays ? LONGEST_SHIFT_DAYS + 2 : 1;
+    // Beyond those lie the longest shift, a night block beside it, and the day that both may touch.
+    const marginDays = shiftDays + LONGEST_SHIFT_DAYS + 2;
+    this.shiftSpan = this.wallClock.spanOf(widened(shiftDays));
+    this.reach = widened(marginDays);
     this.days = datesIn(this.reach).map((date, index) => calendarDay(terms, date, index));
-    this.countedDays = this.days.slice(MARGIN_DAYS, -MARGIN_DAYS);
+    this.daysByDate = new Map(this.days.map((day) => [day.date, day]));
+    this.countedDays = this.days.slice(marginDays, -marginDays);
+    this.jobs = new Map(terms.jobs?.map(({ id, name }) => [id, { id, name }]));
+  }
+
+  get hasJobs(): boolean {
+    return this.jobs.size > 0;
   }
 
   day(index: number): CalendarDay {
@@ -66,44 +68,36 @@ export class PayCalendar {
     return day;
   }
 
+  dayOn(date: LocalDate): CalendarDay | undefined {
+    return this.daysByDate.get(date);
+  }
+
   dayAt(instant: Instant): CalendarDay {
     let day = this.day(Math.floor((instant - this.day(0).startAt) / DAY));
     while (instant < day.startAt) day = this.day(day.index - 1);
     while (instant >= day.endAt) day = this.day(day.index + 1);
     return day;
   }
+
+  jobOf(id: string | null | undefined): PayJob | null {
+    return (id && this.jobs.get(id)) || null;
+  }
+
+  /** A place for something of each day's, at the day's index. */
+  slots<Value>(): (Value | undefined)[] {
+    return this.days.map(() => undefined);
+  }
 }
 
 /** Where the week's start was changed, one week's first days may lie inside an earlier week. */
-function firstCountedDate(policies: readonly DatedPolicy[], { from, to }: DateRange): LocalDate {
+function firstCountedDate(terms: CompanyTerms, { from, to }: DateRange): LocalDate {
   let first = from;
   for (let date = to; date >= first; date = addDays(date, -1)) {
-    const policy = policyOn(policies, date);
+    const policy = policyOn(terms.policies, date);
     if (!countsWeeks(policy)) continue;
     const week = weekOf(date, policy.weekStart);
     if (week.from < first) first = week.from;
   }
-  return first;
-}
-
-function calendarDay(terms: CompanyTerms, date: LocalDate, index: number): CalendarDay {
-  const { wallClock, policies, holidays } = terms;
-  const { startAt, endAt } = wallClock.spanOf({ from: date, to: date });
-  const weekday = weekdayOf(date);
-  const policy = policyOn(policies, date);
-  const holiday = holidays.find((candidate) => candidate.date === date) ?? null;
-  const wholeDayStart = holiday ? -Infinity : Infinity;
-  return {
-    date,
-    index,
-    startAt,
-    endAt,
-    weekday,
-    daysIntoWeek: (weekday - policy.weekStart + 7) % 7,
-    policy,
-    holiday,
-    holidayStartsAt: holiday?.startsAt
-      ? wallClock.instantOf(date, holiday.startsAt)
-      : wholeDayStart,
-  };
+  const monthStart = rangeOfMonth(monthOf(from)).from;
+  return terms.hasNoSalaries || first < monthStart ? first : monthStart;
 }

@@ -8,6 +8,9 @@ const after = (kind: RuleKind, hours: number, mult: string): PayRule => ({
 });
 const policy = (...rules: PayRule[]): PayPolicy => ({ ...STANDARD_POLICY, rules });
 
+const TURKISH_DAY_MINUTES = 450;
+const US_SETTINGS = { averageRate: true, paidBreakMinutes: 20, deductScheduledBreaks: false };
+
 /** Starting points for a manager to adjust. None is a claim of legal compliance. */
 export const PRESETS = {
   standard: STANDARD_POLICY,
@@ -16,20 +19,50 @@ export const PRESETS = {
     always('day_off', '2'),
     always('beyond_schedule', '1.5'),
   ),
-  turkiye: policy(
-    always('holiday', '2'),
-    always('day_off', '2'),
-    after('daily', 11, '1.5'),
-    after('weekly', 45, '1.5'),
-  ),
-  us_federal: policy(after('weekly', 40, '1.5')),
-  california: policy(
-    after('seventh_day', 8, '2'),
-    after('seventh_day', 0, '1.5'),
-    after('daily', 12, '2'),
-    after('daily', 8, '1.5'),
-    after('weekly', 40, '1.5'),
-  ),
+  turkiye: {
+    ...policy(
+      { ...always('rest_day', '1.5'), dayMinutes: TURKISH_DAY_MINUTES },
+      always('rest_day', '1.5'),
+      { ...always('holiday', '1'), dayMinutes: TURKISH_DAY_MINUTES },
+      always('holiday', '1.5'),
+      after('daily', 11, '1.5'),
+      { ...after('weekly', 45, '1.5'), roundUpMinutes: 30 },
+    ),
+    overnight: 'whole',
+    partMonth: 'thirtieths',
+    paidHolidays: true,
+    restDayMinutes: TURKISH_DAY_MINUTES,
+    minimumBreaks: [{ afterMinutes: TURKISH_DAY_MINUTES, minutes: 60 }],
+  },
+  us_federal: { ...policy(after('weekly', 40, '1.5')), ...US_SETTINGS },
+  california: {
+    ...policy(
+      after('seventh_day', 8, '2'),
+      after('seventh_day', 0, '1.5'),
+      after('daily', 12, '2'),
+      after('daily', 8, '1.5'),
+      after('weekly', 40, '1.5'),
+    ),
+    ...US_SETTINGS,
+    meals: [
+      { overMinutes: 300, byMinutes: 300 },
+      { overMinutes: 600, byMinutes: 600 },
+    ],
+  },
+  germany: {
+    ...policy(),
+    overnight: 'whole',
+    paidHolidays: true,
+    premiums: [
+      { name: 'Night', percent: '25', start: '23:00', end: '06:00' },
+      { name: 'Holiday', percent: '125', holiday: true, group: 'day' },
+      { name: 'Sunday', percent: '50', weekdays: [0], group: 'day' },
+    ],
+    minimumBreaks: [
+      { afterMinutes: 360, minutes: 30 },
+      { afterMinutes: 540, minutes: 45 },
+    ],
+  },
   british_columbia: {
     ...policy(after('daily', 12, '2'), after('daily', 8, '1.5'), after('weekly', 40, '1.5')),
     weekStart: 0,
@@ -42,6 +75,9 @@ export type PresetName = keyof typeof PRESETS;
 
 export const PRESET_NAMES = Object.keys(PRESETS) as PresetName[];
 
+/** The `monthlyHours` to propose for a salary, where a preset's country has one usual figure. */
+export const PRESET_MONTHLY_HOURS: Partial<Record<PresetName, string>> = { turkiye: '225' };
+
 /** The preset with these kinds and thresholds in this order, whatever the multipliers. */
 export function presetOf(rules: readonly PayRule[]): PresetName | undefined {
   const outline = (list: readonly PayRule[]): string =>
@@ -50,14 +86,15 @@ export function presetOf(rules: readonly PayRule[]): PresetName | undefined {
 }
 
 /** Whether three multipliers say all there is to it: for weekdays, weekends and holidays. */
-export function isPlainStandard({
-  rules,
-  overnight,
-  graceMinutes,
-  roundToMinutes,
-}: PayPolicy): boolean {
+export function isPlainStandard(candidate: PayPolicy): boolean {
+  const { rules } = candidate;
   const multOf = (kind: RuleKind): string | undefined =>
     rules.find((rule) => rule.kind === kind)?.mult;
-  const countsPlainly = overnight === 'split' && graceMinutes === 0 && roundToMinutes === 0;
+  const countsPlainly = (Object.keys(STANDARD_POLICY) as (keyof PayPolicy)[]).every(
+    (setting) =>
+      setting === 'rules' ||
+      setting === 'weekStart' ||
+      JSON.stringify(candidate[setting]) === JSON.stringify(STANDARD_POLICY[setting]),
+  );
   return countsPlainly && presetOf(rules) === 'standard' && multOf('weekend') === multOf('day_off');
 }

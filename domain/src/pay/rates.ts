@@ -1,6 +1,8 @@
 import {
   defaultStart,
   termOn,
+  withoutTerm,
+  withTerm,
   withTermKeepingStart,
   type Dated,
   type LocalDate,
@@ -17,6 +19,12 @@ export interface Rate extends Dated {
   exempt?: boolean;
 }
 
+/** It holds only from its date, and only while the person is paid by the hour. */
+export interface JobRate extends Dated {
+  jobId: string;
+  hourlyRate: Amount;
+}
+
 export type NewRate = Omit<Rate, 'from'> & TermDates;
 
 /** @param rates Oldest first. */
@@ -28,4 +36,29 @@ export function rateOn(rates: readonly Rate[], date: LocalDate): Amount | null {
 export function withRate(rates: readonly Rate[], newRate: NewRate, today: LocalDate): Rate[] {
   const { from = defaultStart(rates, today), replaces, ...wage } = newRate;
   return withTermKeepingStart(rates, { ...wage, from }, replaces);
+}
+
+export function withJobRate(
+  rates: readonly JobRate[],
+  rate: JobRate,
+  replaces?: LocalDate,
+): JobRate[] {
+  return changingJob(rates, rate.jobId, (ofJob) => withTerm(ofJob, rate, replaces));
+}
+
+export function withoutJobRate(
+  rates: readonly JobRate[],
+  jobId: string,
+  from: LocalDate,
+): JobRate[] {
+  return changingJob(rates, jobId, (ofJob) => withoutTerm(ofJob, from));
+}
+
+function changingJob(
+  rates: readonly JobRate[],
+  jobId: string,
+  change: (ofJob: JobRate[]) => JobRate[],
+): JobRate[] {
+  const others = rates.filter((rate) => rate.jobId !== jobId);
+  return [...others, ...change(rates.filter((rate) => rate.jobId === jobId))];
 }

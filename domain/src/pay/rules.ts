@@ -2,12 +2,13 @@ import { EARLIEST_DATE, inForceOn, type Dated, type LocalDate, type LocalTime } 
 import type { Amount } from '../money';
 
 /** These look at the day and its schedule. */
-const DAY_RULE_KINDS = ['holiday', 'weekend', 'day_off', 'beyond_schedule'] as const;
+const DAY_RULE_KINDS = ['holiday', 'weekend', 'day_off', 'rest_day', 'beyond_schedule'] as const;
 /** These begin once `afterMinutes` are worked. */
 const THRESHOLD_RULE_KINDS = ['daily', 'seventh_day', 'weekly'] as const;
 export const RULE_KINDS = [...DAY_RULE_KINDS, ...THRESHOLD_RULE_KINDS] as const;
 export const OVERNIGHT_MODES = ['split', 'whole'] as const;
 export const ROUNDING_STEPS = [0, 5, 6, 10, 15] as const;
+export const PART_MONTH_MODES = ['calendar', 'thirtieths'] as const;
 
 export type RuleKind = (typeof RULE_KINDS)[number];
 
@@ -16,6 +17,12 @@ export interface PayRule {
   /** A decimal string. */
   mult: string;
   afterMinutes?: number;
+  /** It holds only on these. */
+  weekdays?: number[];
+  /** It takes at most this many a day, and if it takes any it pays for this many. */
+  dayMinutes?: number;
+  /** For a weekly rule: its week is paid up to a multiple of this. */
+  roundUpMinutes?: number;
 }
 
 /** Added to the pay of each worked minute that meets every condition, by its own time and date. */
@@ -52,6 +59,21 @@ export interface PayPolicy {
   overnight: (typeof OVERNIGHT_MODES)[number];
   graceMinutes: number;
   roundToMinutes: (typeof ROUNDING_STEPS)[number];
+  /** A gap between shifts that is no longer than this is worked time. */
+  paidBreakMinutes: number;
+  deductScheduledBreaks: boolean;
+  /** The earliest first. */
+  minimumBreaks: MinimumBreak[];
+  /** A duty's first meal, then its second. */
+  meals: MealRule[];
+  premiums: Premium[];
+  /** What overtime earns above its own rate is paid on the week's average rate. */
+  averageRate: boolean;
+  /** Those paid by the hour get the time that a holiday frees. */
+  paidHolidays: boolean;
+  /** And this much on their rest day. */
+  restDayMinutes: number;
+  partMonth: (typeof PART_MONTH_MODES)[number];
 }
 
 export type DatedPolicy = PayPolicy & Dated;
@@ -67,6 +89,15 @@ export const STANDARD_POLICY: PayPolicy = {
   overnight: 'split',
   graceMinutes: 0,
   roundToMinutes: 0,
+  paidBreakMinutes: 0,
+  deductScheduledBreaks: true,
+  minimumBreaks: [],
+  meals: [],
+  premiums: [],
+  averageRate: false,
+  paidHolidays: false,
+  restDayMinutes: 0,
+  partMonth: 'calendar',
 };
 
 /** What every company has until it says otherwise. */
@@ -80,14 +111,32 @@ export function hasThreshold(kind: RuleKind): boolean {
   return THRESHOLD_RULE_KINDS.some((other) => other === kind);
 }
 
-/** Whether a day's pay depends on the earlier days of its week. */
-export function countsWeeks({ rules }: PayPolicy): boolean {
-  return rules.some(({ kind }) => kind === 'weekly' || kind === 'seventh_day');
+/** Whether a day's pay depends on the other days of its week. */
+export function countsWeeks({ rules, averageRate, meals, restDayMinutes }: PayPolicy): boolean {
+  return (
+    averageRate ||
+    meals.length > 0 ||
+    restDayMinutes > 0 ||
+    rules.some(({ kind }) => kind === 'weekly' || kind === 'seventh_day' || kind === 'rest_day')
+  );
 }
 
-/** Whether an earlier rule of its kind begins no later, and so leaves it no minute. */
+/** Whether a shift's pay depends on the other shifts of its duty. */
+export function countsDuties({ minimumBreaks, meals }: PayPolicy): boolean {
+  return minimumBreaks.length > 0 || meals.length > 0;
+}
+
+const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
+
+/** Whether, on each of its days, an earlier rule of its kind begins no later and never stops. */
 export function isOvershadowed(rule: PayRule, earlier: readonly PayRule[]): boolean {
-  return earlier.some(
-    ({ kind, afterMinutes = 0 }) => kind === rule.kind && afterMinutes <= (rule.afterMinutes ?? 0),
+  return (rule.weekdays ?? EVERY_WEEKDAY).every((weekday) =>
+    earlier.some(
+      ({ kind, afterMinutes = 0, weekdays = EVERY_WEEKDAY, dayMinutes }) =>
+        kind === rule.kind &&
+        afterMinutes <= (rule.afterMinutes ?? 0) &&
+        weekdays.includes(weekday) &&
+        !dayMinutes,
+    ),
   );
 }

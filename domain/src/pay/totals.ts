@@ -1,38 +1,57 @@
-import { fromCents, toCents, type Amount } from '../money';
+import { CentSum, type Amount } from '../money';
+import type { PayDay } from './pay-day';
 
 export interface Totals {
   workedMinutes: number;
   overtimeMinutes: number;
-  /** The whole pay for the overtime minutes. Null where any of them has no rate. */
+  /** The sum of the overtime lines, base hour included. Null where one of them has no rate. */
   pay: Amount | null;
+  /** The same for all lines, before tax. */
+  gross: Amount | null;
   /** A shift that runs over several days is counted on the first of them in the range. */
   shiftsToReview: number;
 }
+
+/** A day, or the totals of some. */
+type Summable = Totals | PayDay<unknown>;
 
 /** A running sum, for parts too many to keep. */
 export class Tally {
   private workedMinutes = 0;
   private overtimeMinutes = 0;
   private shiftsToReview = 0;
-  private cents = 0n;
-  private lacksRate = false;
+  private readonly pay = new CentSum();
+  private readonly gross = new CentSum();
 
-  add({ workedMinutes, overtimeMinutes, shiftsToReview, pay }: Totals): void {
-    this.workedMinutes += workedMinutes;
-    this.overtimeMinutes += overtimeMinutes;
-    this.shiftsToReview += shiftsToReview;
-    if (pay === null) this.lacksRate = true;
-    else if (overtimeMinutes > 0) this.cents += toCents(pay);
+  add(part: Summable): void {
+    this.workedMinutes += part.workedMinutes;
+    this.overtimeMinutes += part.overtimeMinutes;
+    this.shiftsToReview += part.shiftsToReview;
+    if ('lines' in part) {
+      for (const { item, cents, unpriced } of part.lines) {
+        if (unpriced) continue;
+        this.gross.add(cents);
+        if (item.isOvertime) this.pay.add(cents);
+      }
+    } else {
+      this.pay.addAmount(part.pay);
+      this.gross.addAmount(part.gross);
+    }
   }
 
   totals(): Totals {
-    const { workedMinutes, overtimeMinutes, shiftsToReview } = this;
-    const pay = this.lacksRate ? null : fromCents(this.cents);
-    return { workedMinutes, overtimeMinutes, pay, shiftsToReview };
+    const { workedMinutes, overtimeMinutes, shiftsToReview, pay, gross } = this;
+    return {
+      workedMinutes,
+      overtimeMinutes,
+      pay: pay.amount(),
+      gross: gross.amount(),
+      shiftsToReview,
+    };
   }
 }
 
-export function sumTotals(parts: readonly Totals[]): Totals {
+export function sumTotals(parts: readonly Summable[]): Totals {
   const tally = new Tally();
   for (const part of parts) tally.add(part);
   return tally.totals();

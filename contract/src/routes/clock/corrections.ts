@@ -77,7 +77,14 @@ export const requestSchema = z.object({
 
 /** The shift as this change left it. What it was before is the entry before. */
 const historyEntry = shiftSchema
-  .pick({ startAt: true, endAt: true, startMethod: true, endMethod: true, flags: true })
+  .pick({
+    startAt: true,
+    endAt: true,
+    startMethod: true,
+    endMethod: true,
+    flags: true,
+    jobId: true,
+  })
   .extend({
     action: z.enum(SHIFT_ACTIONS),
     recordedAt: field.instant,
@@ -122,6 +129,7 @@ export const correctionsRoutes = defineRoutes({
     body: newTimes.extend({
       memberId: field.id,
       endAt: field.instant.nullable(),
+      jobId: field.id.nullish(),
       reason: reasonSchema,
       refusedPunchId,
     }),
@@ -136,7 +144,9 @@ export const correctionsRoutes = defineRoutes({
     once: 'change',
     revises: 'the shift',
     params: idParams,
-    body: newTimes.partial().extend({ reason: reasonSchema, refusedPunchId }),
+    body: newTimes
+      .partial()
+      .extend({ jobId: field.id.nullish(), reason: reasonSchema, refusedPunchId }),
     reply: shiftSchema,
     refusals: ['overlap', 'period_locked', 'shift_voided'],
   },

@@ -29,6 +29,7 @@ const startBody = punchSchema
     ...pointSchema.partial().shape,
     accuracy: z.number().min(0).optional(),
     mocked: z.boolean().optional(),
+    jobId: field.id.nullish(),
     answered,
   })
   .refine(

@@ -11,6 +11,7 @@ export const shiftSchema = z.object({
   revision: field.revision,
   memberId: field.id,
   zoneId: field.id.nullable(),
+  jobId: field.id.nullable().default(null),
   startAt: field.instant,
   endAt: field.instant.nullable(),
   startMethod: z.enum(START_METHODS),

@@ -12,13 +12,13 @@ import { totalsSchema } from './timesheets';
 
 const proposedChangeSchema = z
   .object({
-    rate: newRateSchema.extend({ memberId: field.id }),
+    rate: newRateSchema.safeExtend({ memberId: field.id }),
     schedule: proposedScheduleSchema,
     day: z.object({ memberId: field.id, date: field.date, blocks: dayInput.nullable() }),
     pattern: z.object({ id: field.id, days: cycleInput, ...termDates }),
     holidays: newHolidaysSchema,
     payRules: newPayPolicySchema,
-    removeRate: z.object({ memberId: field.id, from: field.date }),
+    removeRate: z.object({ memberId: field.id, jobId: field.id.optional(), from: field.date }),
     removeSchedule: z.object({ memberId: field.id.optional(), from: field.date }),
     removePatternEdit: z.object({ id: field.id, from: field.date }),
     removeHoliday: z.object({ date: field.date }),
@@ -50,6 +50,19 @@ const comparison = z.object({
       difference: field.money.nullable(),
     }),
   ),
+  /** The same for the whole pay. */
+  gross: z.object({
+    difference: field.money,
+    rows: z.array(
+      z.object({
+        memberId: field.id,
+        employee: z.string(),
+        before: field.money.nullable(),
+        after: field.money.nullable(),
+        difference: field.money.nullable(),
+      }),
+    ),
+  }),
 });
 
 export type CostComparison = z.output<typeof comparison>;

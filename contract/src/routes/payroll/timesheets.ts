@@ -1,3 +1,4 @@
+import { BREAK_CAUSES } from '@attendance/domain/pay';
 import { ABSENCE_KINDS } from '@attendance/domain/schedules';
 import * as z from 'zod';
 import { field } from '../../fields';
@@ -6,19 +7,27 @@ import { teamPeriodQuery } from '../company/teams';
 import { holidaySchema } from '../terms/holidays';
 import { payRuleSchema } from '../terms/pay-rules';
 import { memberPeriodQuery, shiftSchema } from '../clock/shifts';
+import { grossParts, payLineSchema, periodLineSchema } from './pay-lines';
 
 export const totalsSchema = z.object({
   workedMinutes: z.int(),
   overtimeMinutes: z.int(),
   /** The whole pay for the overtime minutes. Null where any of them has no rate. */
   pay: field.money.nullable(),
+  /** The sum of all lines, before tax. Null where any of them has no rate. */
+  gross: field.money.nullable(),
   /** A shift that runs over several days is counted on the first of them in the period. */
   shiftsToReview: z.int(),
 });
 
 /** `minutes` is what it did to the worked time: negative where it took some away. */
 const adjustment = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('break'), minutes: z.int() }),
+  z.object({
+    kind: z.literal('break'),
+    minutes: z.int(),
+    /** Left out for a block's break. */
+    cause: z.enum(BREAK_CAUSES).optional(),
+  }),
   z.object({
     kind: z.enum(['grace', 'rounding']),
     minutes: z.int(),
@@ -31,15 +40,37 @@ const adjustment = z.discriminatedUnion('kind', [
 const timesheetDay = totalsSchema.extend({
   date: field.date,
   scheduledMinutes: z.int(),
+  /** Those of the blocks that start on it, less their breaks and what a holiday frees. */
+  dueMinutes: z.int(),
   ordinaryMinutes: z.int(),
   hourlyRate: field.rate.nullable(),
-  /** Each amount is minutes × the day's rate × the rule's multiplier ÷ 60. */
+  /** The overtime among `payLines`, in brief. */
   lines: z.array(
-    z.object({ rule: payRuleSchema, minutes: z.int(), amount: field.money.nullable() }),
+    payLineSchema.pick({ minutes: true, amount: true, week: true }).extend({ rule: payRuleSchema }),
   ),
+  payLines: z.array(payLineSchema),
   adjustments: z.array(adjustment),
   holiday: holidaySchema.nullable(),
   absence: z.enum(ABSENCE_KINDS).nullable(),
+  leave: z
+    .object({
+      code: z.string(),
+      minutes: z.int(),
+      days: z.number(),
+      isWholeDay: z.boolean(),
+    })
+    .nullable(),
+  isRestDay: z.boolean(),
+  /** The first meal that its duty needed and did not begin in time. Minutes are those of the duty. */
+  missedMeal: z
+    .object({
+      meal: z.int(),
+      byMinutes: z.int(),
+      takenAfterMinutes: z.int().nullable(),
+      dutyMinutes: z.int(),
+    })
+    .nullable(),
+  mealWaiver: z.object({ reason: z.string().nullable() }).nullable(),
   locked: z.boolean(),
   /** They were an employee, or worked, at some time that day. */
   employed: z.boolean(),
@@ -58,9 +89,14 @@ const periodFigures = totalsSchema.extend({
 
 const person = { memberId: field.id, employee: z.string(), payrollId: z.string().nullable() };
 
-const timesheet = periodFigures.extend({ ...person, days: z.array(timesheetDay) });
+const timesheet = periodFigures.extend({
+  ...person,
+  payLines: z.array(periodLineSchema),
+  days: z.array(timesheetDay),
+});
 const reportRow = totalsSchema.extend(person);
 const report = periodFigures.extend({
+  ...grossParts,
   rows: z.array(reportRow),
   days: z.array(totalsSchema.extend({ date: field.date })),
 });

@@ -26,6 +26,9 @@ const memberSchema = z.object({
   /** Their account's address, or else the one that a manager entered. */
   email: z.string().nullable(),
   payrollId: z.string().nullable(),
+  hiredOn: field.date.nullable(),
+  /** Their last day of employment. */
+  leftOn: field.date.nullable(),
   /** `claimed`: someone signed in with `email` and waits for a manager to confirm it. */
   account: z.enum(['none', 'claimed', 'joined', 'deleted']),
   /** What the account that has or claims the row calls itself. */
@@ -39,6 +42,8 @@ const memberDetails = z.object({
   email: field.email.nullish(),
   payrollId: payrollIdSchema.nullish(),
   teamId: field.id.nullish(),
+  hiredOn: field.date.nullish(),
+  leftOn: field.date.nullish(),
 });
 
 export const membersRoutes = defineRoutes({
@@ -85,7 +90,13 @@ export const membersRoutes = defineRoutes({
       })
       .partial(),
     reply: memberSchema,
-    refusals: ['sole_manager', 'account_required', 'account_deleted', 'in_another_company'],
+    refusals: [
+      'sole_manager',
+      'account_required',
+      'account_deleted',
+      'in_another_company',
+      'period_locked',
+    ],
   },
   handOver: {
     method: 'POST',

@@ -2,14 +2,16 @@ import { MINUTES_PER_DAY } from '@attendance/domain/calendar';
 import {
   hasThreshold,
   OVERNIGHT_MODES,
+  PRESET_NAMES,
   ROUNDING_STEPS,
   RULE_KINDS,
   STANDARD_POLICY,
 } from '@attendance/domain/pay';
 import * as z from 'zod';
 import { because, field } from '../../fields';
-import { revisedListOf } from '../../lists';
+import { listOf, revisedListOf } from '../../lists';
 import { defineRoutes } from '../../route';
+import { minutesOfDaySchema, paySettings, weekdaysSchema } from './pay-settings';
 import { termDates } from './term-dates';
 
 export const MAX_PAY_RULES = 20;
@@ -27,6 +29,12 @@ export const payRuleSchema = z.object({
   mult: multiplierSchema,
   /** For `daily` and `weekly`, and for `seventh_day`, where it defaults to 0. */
   afterMinutes: z.int().min(0).optional(),
+  /** It holds only on these. */
+  weekdays: weekdaysSchema.optional(),
+  /** It takes at most this many a day, and if it takes any it pays for this many. */
+  dayMinutes: minutesOfDaySchema.optional(),
+  /** For `weekly`: its week is paid up to a multiple of this. */
+  roundUpMinutes: minutesOfDaySchema.optional(),
 });
 
 const newRule = payRuleSchema
@@ -42,6 +50,10 @@ const newRule = payRuleSchema
   .refine(
     ({ kind, afterMinutes = 0 }) => afterMinutes <= (kind === 'weekly' ? 7 : 1) * MINUTES_PER_DAY,
     because('threshold_too_long', 'A day has 1440 minutes, and a week 10080', ['afterMinutes']),
+  )
+  .refine(
+    ({ kind, roundUpMinutes }) => !roundUpMinutes || kind === 'weekly',
+    because('round_up_unused', 'Only a weekly rule is rounded up', ['roundUpMinutes']),
   );
 
 export const newPayPolicySchema = z.object({
@@ -51,6 +63,7 @@ export const newPayPolicySchema = z.object({
   overnight: z.enum(OVERNIGHT_MODES).default(STANDARD_POLICY.overnight),
   graceMinutes: z.int().min(0).max(MAX_GRACE_MINUTES).default(STANDARD_POLICY.graceMinutes),
   roundToMinutes: z.literal(ROUNDING_STEPS).default(STANDARD_POLICY.roundToMinutes),
+  ...paySettings,
 });
 
 const payPolicy = newPayPolicySchema.omit({ replaces: true }).extend({ from: field.date });
@@ -62,6 +75,21 @@ export const payRulesRoutes = defineRoutes({
     summary: 'The pay rules and their dates, latest first; the earliest hold from the start',
     access: 'member',
     reply: revisedListOf(payPolicy),
+  },
+  listPayPresets: {
+    method: 'GET',
+    path: '/pay-rules/presets',
+    summary: 'Starting points for the pay rules, none of which is a claim of legal compliance',
+    access: 'member',
+    reply: listOf(
+      z.object({
+        id: z.enum(PRESET_NAMES),
+        /** A body for `PUT /pay-rules`. */
+        payRules: payPolicy.omit({ from: true }),
+        /** To propose for a salary. */
+        monthlyHours: z.string().nullable(),
+      }),
+    ),
   },
   setPayRules: {
     method: 'PUT',

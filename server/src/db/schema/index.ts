@@ -20,4 +20,5 @@ export * from './clock/requests';
 export * from './clock/shifts';
 export * from './payroll/adjustments';
 export * from './payroll/lock';
+export type * from './payroll/stored-day';
 export * from './people/deletions';

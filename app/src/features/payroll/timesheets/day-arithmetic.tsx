@@ -3,8 +3,8 @@ import { floorToMinute, MINUTE } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Column, Text } from '#ui';
-import { useRuleSentence } from '../../terms/pay-rules';
 import { dayStrings } from './day-strings';
+import { OvertimeLine } from './overtime-line';
 
 function lengthOf({ startAt, endAt }: Shift): number {
   return (
@@ -25,7 +25,7 @@ export function DayArithmetic({ day }: { day: TimesheetDay }): ReactNode {
     ...adjustments.map((step) => {
       const cause =
         step.kind === 'break'
-          ? t.unpaidBreak
+          ? t.breaks[step.cause ?? 'scheduled']
           : t[step.kind](t[step.edge], timeOfDay(step.punched), timeOfDay(step.counted));
       return `${step.minutes < 0 ? '−' : '+'}${duration(Math.abs(step.minutes))} ${cause}`;
     }),
@@ -50,38 +50,12 @@ export function DayArithmetic({ day }: { day: TimesheetDay }): ReactNode {
           </Text>
         ))}
       </Column>
-      {day.lines.map((line, index) => (
-        <PayLine key={index} line={line} hourlyRate={day.hourlyRate} />
-      ))}
+      {day.payLines
+        .filter((line) => line.isOvertime)
+        .map((line, index) => (
+          <OvertimeLine key={index} line={line} />
+        ))}
       {notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
-    </Column>
-  );
-}
-
-interface PayLineProps {
-  line: TimesheetDay['lines'][number];
-  hourlyRate: string | null;
-}
-
-function PayLine({ line: { rule, minutes, amount }, hourlyRate }: PayLineProps): ReactNode {
-  const t = useStrings(dayStrings);
-  const { duration, money, decimal } = useFormat();
-  const sentenceFor = useRuleSentence();
-  const product = [
-    duration(minutes),
-    hourlyRate ? money(hourlyRate) : t.missingRate,
-    decimal(rule.mult),
-  ].join(' × ');
-
-  return (
-    <Column gap={0}>
-      <Text variant="caption">{sentenceFor(rule)}</Text>
-      <Text variant="label">{amount ? `${product} = ${money(amount)}` : product}</Text>
-      {hourlyRate && minutes % 60 !== 0 ? (
-        <Text variant="caption">
-          {t.onCalculator(`${minutes} × ${decimal(hourlyRate)} × ${decimal(rule.mult)} ÷ 60`)}
-        </Text>
-      ) : null}
     </Column>
   );
 }

@@ -10,7 +10,9 @@ export const dayStrings = translated({
     noRate: 'No rate',
     missingRate: 'missing rate',
     onTheClock: (length: string) => `${length} on the clock`,
-    unpaidBreak: 'unpaid break',
+    breaks: { scheduled: 'unpaid break', paid: 'paid break', minimum: 'minimum break' },
+    averageRate: "The week's overtime, at its average rate",
+    weekSoFar: (total: string, earlier: string) => `${total} this week, ${earlier} before this day`,
     start: 'start',
     end: 'end',
     grace: (edge: string, punched: string, counted: string) =>
@@ -40,7 +42,9 @@ export const dayStrings = translated({
     noRate: 'Ücret eksik',
     missingRate: 'girilmemiş ücret',
     onTheClock: (length: string) => `Giriş ile çıkış arası ${length}`,
-    unpaidBreak: 'ücretsiz mola',
+    breaks: { scheduled: 'ücretsiz mola', paid: 'ücretli mola', minimum: 'zorunlu mola' },
+    averageRate: 'Haftanın fazla mesaisi için ortalama ücret farkı',
+    weekSoFar: (total: string, earlier: string) => `Bu hafta ${total}, önceki günlerde ${earlier}`,
     start: 'girişi',
     end: 'çıkışı',
     grace: (edge: string, punched: string, counted: string) =>

@@ -1,3 +1,4 @@
+import { paySettings } from '@attendance/contract';
 import { PRESET_NAMES, presetOf, PRESETS, type PresetName } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
@@ -5,6 +6,11 @@ import { Card, Select, type Option } from '#ui';
 import { strings } from './strings';
 import { readRule, toTypedRule, type PolicyForm } from './typed-policy';
 import { useRuleSentence } from './use-rule-sentence';
+
+const PRESET_SETTINGS = [
+  'weekStart',
+  ...(Object.keys(paySettings) as (keyof typeof paySettings)[]),
+] as const;
 
 export function PresetCard({ form }: { form: PolicyForm }): ReactNode {
   const t = useStrings(strings);
@@ -23,7 +29,9 @@ export function PresetCard({ form }: { form: PolicyForm }): ReactNode {
   function choose(name: PresetName | undefined): void {
     if (!name) return;
     form.field('rules').onChange(PRESETS[name].rules.map((rule) => toTypedRule(format, rule)));
-    form.field('weekStart').onChange(PRESETS[name].weekStart);
+    for (const setting of PRESET_SETTINGS) form.field(setting).onChange(PRESETS[name][setting]);
+    // A company that keeps its nights whole has its own reason to, whatever the preset.
+    if (PRESETS[name].overnight === 'whole') form.field('overnight').onChange('whole');
   }
 
   return (

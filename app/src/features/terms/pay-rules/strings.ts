@@ -13,14 +13,14 @@ export const strings = translated({
     moreRulesHint: 'Weekly overtime, tiers, nights, grace and rounding',
     preset: 'Preset',
     presetHint: 'A starting point. Check it against your law and your contracts.',
-    turkiyeHint:
-      "It does not pay a day's wage for work on a holiday, nor round overtime up to the half hour.",
+    turkiyeHint: 'It leaves out the 7.5-hour limit on night work.',
     presets: {
       standard: 'Standard',
       weekends_on_rota: 'Weekends on the rota',
       turkiye: 'Türkiye, 45-hour week',
       us_federal: 'US federal',
       california: 'California',
+      germany: 'Germany',
       british_columbia: 'British Columbia',
       ontario: 'Ontario',
       france: 'France',
@@ -66,14 +66,14 @@ export const strings = translated({
     moreRulesHint: 'Haftalık fazla mesai, kademeler, gece, tolerans ve yuvarlama',
     preset: 'Şablon',
     presetHint: 'Bir başlangıç noktasıdır. Mevzuata ve sözleşmelerinize uygunluğunu kontrol edin.',
-    turkiyeHint:
-      'Tatilde çalışmaya günlük ücret ödenmesini ve fazla mesainin yarım saate tamamlanmasını içermez.',
+    turkiyeHint: 'Gece çalışmasındaki 7,5 saat sınırını içermez.',
     presets: {
       standard: 'Standart',
       weekends_on_rota: 'Hafta sonu da çalışılan',
       turkiye: 'Türkiye, haftada 45 saat',
       us_federal: 'ABD federal',
       california: 'Kaliforniya',
+      germany: 'Almanya',
       british_columbia: 'Britanya Kolumbiyası',
       ontario: 'Ontario',
       france: 'Fransa',

@@ -1,5 +1,11 @@
-import { because, multiplierSchema, newPayPolicySchema } from '@attendance/contract';
-import { hasThreshold, RULE_KINDS, type DatedPolicy, type PayRule } from '@attendance/domain/pay';
+import {
+  because,
+  multiplierSchema,
+  newPayPolicySchema,
+  payRuleSchema,
+  paySettings,
+} from '@attendance/contract';
+import { hasThreshold, type DatedPolicy, type PayRule } from '@attendance/domain/pay';
 import Big from 'big.js';
 import * as z from 'zod';
 import type { Format } from '#i18n';
@@ -24,7 +30,7 @@ const typedHours = z
 
 const typedRule = z
   .object({
-    kind: z.enum(RULE_KINDS),
+    ...payRuleSchema.shape,
     mult: typed.decimal.pipe(multiplierSchema),
     afterMinutes: typedHours.optional(),
   })
@@ -37,15 +43,18 @@ export const typedPolicy = z.object({
   overnight: overnight.unwrap(),
   graceMinutes: typed.number.pipe(graceMinutes.unwrap()),
   roundToMinutes: roundToMinutes.unwrap(),
+  ...paySettings,
 });
 
 export type TypedRule = z.input<typeof typedRule>;
 export type PolicyForm = Form<z.input<typeof typedPolicy>, z.output<typeof typedPolicy>>;
 
-export function toTypedRule(format: Format, { kind, mult, afterMinutes = 0 }: PayRule): TypedRule {
+export function toTypedRule(format: Format, rule: PayRule): TypedRule {
+  const { kind, mult, afterMinutes = 0, ...conditions } = rule;
   const [hours, minutes] = [Math.floor(afterMinutes / 60), afterMinutes % 60];
   const after = minutes > 0 ? `${hours}:${String(minutes).padStart(2, '0')}` : String(hours);
   return {
+    ...conditions,
     kind,
     mult: format.decimalToEdit(mult),
     ...(hasThreshold(kind) && { afterMinutes: after }),
@@ -61,6 +70,6 @@ export function toTypedPolicy(format: Format, policy: DatedPolicy): PolicyForm['
 }
 
 /** As much of a rule as can be read while it is being typed. */
-export function readRule({ kind, mult, afterMinutes = '0' }: TypedRule): PayRule {
-  return { kind, mult, afterMinutes: typedHours.safeParse(afterMinutes).data ?? 0 };
+export function readRule({ afterMinutes = '0', ...rule }: TypedRule): PayRule {
+  return { ...rule, afterMinutes: typedHours.safeParse(afterMinutes).data ?? 0 };
 }

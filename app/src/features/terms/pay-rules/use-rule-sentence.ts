@@ -1,5 +1,5 @@
 import type { PayRule, RuleKind } from '@attendance/domain/pay';
-import { plural, translated, useStrings } from '#i18n';
+import { plural, translated, useFormat, useStrings } from '#i18n';
 
 const hoursAndMinutes = (total: number): [number, number] => [Math.floor(total / 60), total % 60];
 
@@ -19,6 +19,7 @@ const sentences = translated<Record<RuleKind, (afterMinutes: number) => string>>
     holiday: () => 'On a public holiday',
     weekend: () => 'On Saturday or Sunday',
     day_off: () => 'On a day off',
+    rest_day: () => 'On the weekly rest day',
     beyond_schedule: () => 'Beyond the scheduled hours',
     daily: (minutes) => `${after(minutes)} in a day`,
     seventh_day: (minutes) =>
@@ -29,6 +30,7 @@ const sentences = translated<Record<RuleKind, (afterMinutes: number) => string>>
     holiday: () => 'Resmî tatilde',
     weekend: () => 'Cumartesi veya pazar günü',
     day_off: () => 'Çizelgedeki boş günde',
+    rest_day: () => 'Hafta tatilinde',
     beyond_schedule: () => 'Planlanan süre aşılınca',
     daily: (minutes) => `Günde ${sonra(minutes)}`,
     seventh_day: (minutes) =>
@@ -37,8 +39,29 @@ const sentences = translated<Record<RuleKind, (afterMinutes: number) => string>>
   },
 });
 
+const conditions = translated({
+  en: {
+    day: (length: string) => `the first ${length}, paid in full`,
+    roundUp: (length: string) => `rounded up to ${length}`,
+  },
+  tr: {
+    day: (length: string) => `ilk ${length}, tamamı ödenir`,
+    roundUp: (length: string) => `${length} katına tamamlanır`,
+  },
+});
+
 /** Says when a rule applies: "After 45 hours in a week". */
 export function useRuleSentence(): (rule: Omit<PayRule, 'mult'>) => string {
   const t = useStrings(sentences);
-  return ({ kind, afterMinutes = 0 }) => t[kind](afterMinutes);
+  const { day, roundUp } = useStrings(conditions);
+  const { duration, weekday } = useFormat();
+  return ({ kind, afterMinutes = 0, weekdays = [], dayMinutes, roundUpMinutes }) =>
+    [
+      t[kind](afterMinutes),
+      ...weekdays.map((number) => weekday(number)),
+      dayMinutes && day(duration(dayMinutes)),
+      roundUpMinutes && roundUp(duration(roundUpMinutes)),
+    ]
+      .filter(Boolean)
+      .join(', ');
 }

@@ -50,15 +50,18 @@ export function RateForm({
   });
   const { currency } = useMembership().company;
 
+  const titleOf = ({ hourlyRate, monthlySalary }: RateRow): string =>
+    monthlySalary ? t.aMonth(format.money(monthlySalary)) : format.money(hourlyRate ?? '0');
+
   const form = useForm({
     schema: schema.transform((rate) => ({ ...rate, ...editing.datesOf(rate.from) })),
     defaults: {
-      hourlyRate: correcting ? format.decimalToEdit(correcting.hourlyRate) : '',
+      hourlyRate: correcting?.hourlyRate ? format.decimalToEdit(correcting.hourlyRate) : '',
       from: editing.opensOn,
     },
     record: {
       revision,
-      lines: rates.map((rate) => `${format.money(rate.hourlyRate)} · ${since(rate)}`),
+      lines: rates.map((rate) => `${titleOf(rate)} · ${since(rate)}`),
     },
     async save(body, seen) {
       await write('setRate', { params: { id: memberId }, body, revision: seen });
@@ -93,7 +96,7 @@ export function RateForm({
       {!correcting && (
         <TermHistory
           editing={editing}
-          titleOf={({ hourlyRate }) => format.money(hourlyRate)}
+          titleOf={titleOf}
           onCorrect={({ from }) => go.to('CorrectRate', { memberId, from })}
         />
       )}

@@ -4,6 +4,7 @@ export const strings = translated({
   en: {
     title: 'Hourly rate',
     hint: (currency: string) => `In ${currency}. Overtime pay is this rate times a multiplier.`,
+    aMonth: (salary: string) => `${salary} a month`,
     save: 'Save rate',
     saved: 'Rate saved',
     remove: 'Remove this rate',
@@ -14,6 +15,7 @@ export const strings = translated({
     title: 'Saatlik ücret',
     hint: (currency: string) =>
       `${currency} cinsinden. Fazla mesai, bu ücrete çarpan uygulanarak ödenir.`,
+    aMonth: (salary: string) => `Aylık ${salary}`,
     save: 'Ücreti kaydet',
     saved: 'Ücret kaydedildi',
     remove: 'Bu ücreti kaldır',

@@ -1,11 +1,6 @@
-import type { PayDay } from '@attendance/domain/pay';
-import type { AbsenceKind } from '@attendance/domain/schedules';
 import { index, mysqlTable } from 'drizzle-orm/mysql-core';
 import { id, instant, json, keyedBy, keyword, localDate, unicode } from '../columns';
-
-/** A field that is left out was zero or empty. Every later release must go on reading this shape. */
-export type StoredDay = Pick<PayDay, 'date'> &
-  Partial<PayDay<string> & { absence: AbsenceKind | null; hasRow: boolean }>;
+import type { StoredDay } from './stored-day';
 
 /**
  * One person's figures for the part of a month that one lock added. Unlocking leaves the rows for

@@ -31,7 +31,7 @@ export const payPolicies = mysqlTable(
     averageRate: boolean().notNull().default(false),
     paidHolidays: boolean().notNull().default(false),
     restDayMinutes: smallint().notNull().default(0),
-    partMonth: keyword().$type<'calendar' | 'thirtieths'>().notNull().default('calendar'),
+    partMonth: keyword().$type<PayPolicy['partMonth']>().notNull().default('calendar'),
     // Null is an empty list, since MySQL allows text no default.
     minimumBreaks: json().$type<MinimumBreak[]>(),
     meals: json().$type<MealRule[]>(),

@@ -26,7 +26,7 @@ export const getWeeklyForecast: UseCase<'getWeeklyForecast'> = async (
 
   const week = weekOf(today, policy.weekStart);
   const holidays = await loadHolidays(db, company.id, week);
-  const calendar = new PayCalendar({ wallClock, policies, holidays }, week);
+  const calendar = new PayCalendar({ wallClock, policies, holidays, hasNoSalaries: true }, week);
   const items: WeeklyForecast[] = [];
   for await (const { memberId, displayName, ...soFar } of employeesDuring(
     db,

@@ -4,13 +4,20 @@ import type { ShiftRow } from '#db';
 import { invalidInput, Refusal } from '../../../refusal';
 import type { Timecard } from '../shifts';
 
-/** A time that is left out stays as it is stored. */
+/** A time or job that is left out stays as it is stored. */
 export type Correction =
-  | { shiftId: null; startAt: Instant; endAt: Instant | null; zoneId?: string | null }
+  | {
+      shiftId: null;
+      startAt: Instant;
+      endAt: Instant | null;
+      zoneId?: string | null;
+      jobId?: string | null;
+    }
   | {
       shiftId: string;
       startAt?: Instant | null;
       endAt?: Instant | null;
+      jobId?: string | null;
       /** The manager vouches only for what changes, so a doubtful end stays up for review. */
       onlyWhatChanges?: boolean;
     };
@@ -38,7 +45,7 @@ export function applyCorrection(
 ): { shift: ShiftRow; hasNewTimes: boolean } {
   const cause = { actor: { kind: 'member' as const, id: managerId }, reason };
   if (correction.shiftId === null) {
-    const { startAt, endAt, zoneId = null } = correction;
+    const { startAt, endAt, zoneId = null, jobId = null } = correction;
     assertPast(correction, card.now);
     if (startAt === endAt) {
       const message = 'The end is the same as the start';
@@ -47,7 +54,7 @@ export function applyCorrection(
     if (endAt === null) assertMayBeOnShift(card);
     const endMethod = endAt === null ? null : 'manager';
     const shift = card.add(
-      { zoneId, startAt, endAt, startMethod: 'manager', endMethod, flags: [] },
+      { zoneId, jobId, startAt, endAt, startMethod: 'manager', endMethod, flags: [] },
       { ...cause, action: 'added' },
     );
     return { shift, hasNewTimes: true };
@@ -56,8 +63,8 @@ export function applyCorrection(
   const stored = shiftOn(card, correction.shiftId);
   const changes = changesTo(stored, correction);
   assertPast(changes, card.now);
-  const hasNewTimes = Object.keys(changes).length > 0;
-  const action = hasNewTimes ? 'corrected' : 'reviewed';
+  const hasNewTimes = 'startAt' in changes || 'endAt' in changes;
+  const action = hasNewTimes || 'jobId' in changes ? 'corrected' : 'reviewed';
   const needsReview =
     Boolean(correction.onlyWhatChanges) &&
     stored.needsReview &&
@@ -99,9 +106,10 @@ export function shiftOn(card: Timecard, shiftId: string): ShiftRow {
   return shift;
 }
 
-function changesTo(stored: ShiftRow, { startAt, endAt }: Correction): Partial<ShiftRow> {
+function changesTo(stored: ShiftRow, { startAt, endAt, jobId }: Correction): Partial<ShiftRow> {
   const flags = stored.flags.filter((flag) => !DOUBTS_ABOUT_THE_END.includes(flag));
   return {
+    ...(jobId !== undefined && jobId !== stored.jobId && { jobId }),
     ...(startAt && startAt !== stored.startAt && { startAt, startMethod: 'manager' }),
     ...(endAt && endAt !== stored.endAt && { endAt, endMethod: 'manager', flags }),
   };

@@ -5,6 +5,7 @@ import type { MemberCaller } from '../../../callers';
 import type { UseCase, WriteRequest } from '../../../feature';
 import type { Services } from '../../../services';
 import { assertSeen, writeOnce } from '../../identity/writes';
+import { assertJob } from '../../terms/jobs';
 import { presentShift, withTimecard, type Timecard } from '../shifts';
 import { applyCorrection, restoreOn, shiftOn, type Correction } from './apply-correction';
 import { closeAnsweredBy, settleRefusedPunch } from './close-answered';
@@ -84,11 +85,17 @@ async function correctAndTell(
   card: Timecard,
   correction: Correction,
   managerId: string,
-  { reason, refusedPunchId }: { reason: string; refusedPunchId?: string },
+  {
+    reason,
+    refusedPunchId,
+    jobId,
+  }: { reason: string; refusedPunchId?: string; jobId?: string | null },
 ): Promise<ShiftRow> {
-  const { shift, hasNewTimes } = applyCorrection(card, correction, managerId, reason);
+  await assertJob(tx, card.company.id, jobId);
+  const formerJobId = card.shifts.find(({ id }) => id === correction.shiftId)?.jobId;
+  const { shift, hasNewTimes } = applyCorrection(card, { ...correction, jobId }, managerId, reason);
+  if (hasNewTimes || shift.jobId !== formerJobId) tellEmployee(card, shift, managerId);
   if (hasNewTimes) {
-    tellEmployee(card, shift, managerId);
     const proposal = refusedPunchId
       ? await settleRefusedPunch(tx, card, refusedPunchId)
       : undefined;

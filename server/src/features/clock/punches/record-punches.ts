@@ -92,7 +92,7 @@ function enterOn(
   }
   const shift =
     'start' in decision
-      ? card.add(decision.start, { action: 'started', actor })
+      ? card.add({ ...decision.start, jobId: punch.jobId ?? null }, { action: 'started', actor })
       : card.change(decision.shift, decision.end, { action: 'ended', actor });
   if (kind === 'exit') card.alert('auto_exit', punch.happenedAt, shift);
   return {

@@ -8,6 +8,7 @@ import { batched } from '../../../pacing/batched';
 import { urgently } from '../../../pacing/paced';
 import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
+import { assertJob } from '../../terms/jobs';
 import { presentShift } from '../shifts';
 import type { PunchOutcome, ReceivedPunch } from './punch-records';
 import { recordPunches } from './record-punches';
@@ -19,6 +20,7 @@ interface Submission {
   sentAt?: string;
   qrPayload?: string;
   answered?: boolean;
+  jobId?: string | null;
   kiosk?: DisplayRow;
 }
 
@@ -37,12 +39,14 @@ export async function submitPunch(
   action: PunchAction,
 ): Promise<Shift> {
   const arrivedAt = services.clock();
+  await assertJob(services.db, companyId, sent.jobId);
   const punch: ReceivedPunch = {
     companyId,
     memberId,
     clientId: sent.id,
     qrPayload: sent.qrPayload,
     answered: sent.answered,
+    jobId: sent.jobId,
     displayId: sent.kiosk?.id,
     zoneId: sent.kiosk?.zoneId,
     arrivedAt,

@@ -11,6 +11,7 @@ export function presentShift(shift: ShiftRow): Shift {
     revision,
     memberId,
     zoneId,
+    jobId: shift.jobId,
     startAt: toIso(shift.startAt),
     endAt,
     startMethod,

@@ -16,7 +16,7 @@ export type ShiftReader<Shift> = (
 
 type ShiftSlots = Slots<'companyId' | 'memberIds' | keyof Span>;
 
-const { companyId, memberId, id, startAt, endAt, needsReview } = shifts;
+const { companyId, memberId, id, startAt, endAt, needsReview, jobId } = shifts;
 const AS_ON_DISK = [companyId, memberId, startAt, id];
 
 function isWanted(which: ShiftSlots): SQL | undefined {
@@ -41,7 +41,7 @@ export const readWholeShifts: ShiftReader<ShiftRow> = prepared((db, which: Shift
 /** Only what pay needs, which is much quicker to read. */
 export const readBriefShifts: ShiftReader<BriefShift> = prepared((db, which: ShiftSlots) =>
   db
-    .select({ memberId, id, startAt, endAt, needsReview })
+    .select({ memberId, id, startAt, endAt, needsReview, jobId })
     .from(shifts, { forceIndex: 'PRIMARY' })
     .where(isWanted(which))
     .orderBy(...AS_ON_DISK),

@@ -16,6 +16,7 @@ import type { Timecard } from './timecard';
 
 const CHANGEABLE = [
   shifts.zoneId,
+  shifts.jobId,
   shifts.startAt,
   shifts.endAt,
   shifts.startMethod,

@@ -30,7 +30,7 @@ export type CardHolder = MemberKey &
   Pick<MemberRow, 'userId' | 'status' | 'lockedUntil'> & { locationConsent: 0 | 1 | null };
 
 type NewShift = Pick<ShiftRow, 'zoneId' | 'startAt' | 'startMethod' | 'flags'> &
-  Partial<Pick<ShiftRow, 'endAt' | 'endMethod'>>;
+  Partial<Pick<ShiftRow, 'endAt' | 'endMethod' | 'jobId'>>;
 type ShiftChanges = Partial<Omit<ShiftRow, 'companyId' | 'memberId' | 'id' | 'revision'>>;
 
 /**

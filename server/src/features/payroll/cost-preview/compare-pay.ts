@@ -1,6 +1,6 @@
 import type { CostComparison } from '@attendance/contract';
 import type { DateRange } from '@attendance/domain/calendar';
-import { amountGained, sumAmounts } from '@attendance/domain/money';
+import { amountGained, sumAmounts, type Amount } from '@attendance/domain/money';
 import { sumTotals, type Totals } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable } from '#db';
 import { briefFiguresOf, type TermOverrides } from '../figures';
@@ -25,13 +25,26 @@ export async function comparePay(
     }
   }
 
-  const rows: CostComparison['rows'] = [];
+  const overtime: CostComparison['rows'] = [];
+  const gross: CostComparison['gross']['rows'] = [];
   for (const [memberId, { employee, before, after }] of people) {
-    if (before.pay === after.pay && before.overtimeMinutes === after.overtimeMinutes) continue;
-    const difference = after.pay && amountGained(before.pay ?? '0.00', after.pay);
-    rows.push({ memberId, employee, before, after, difference });
+    const person = { memberId, employee };
+    if (before.pay !== after.pay || before.overtimeMinutes !== after.overtimeMinutes)
+      overtime.push({ ...person, before, after, difference: gained(before.pay, after.pay) });
+    if (before.gross === after.gross) continue;
+    const difference = gained(before.gross, after.gross);
+    gross.push({ ...person, before: before.gross, after: after.gross, difference });
   }
+  return { ...range, ...largestFirst(overtime), gross: largestFirst(gross) };
+}
+
+function gained(before: Amount | null, after: Amount | null): Amount | null {
+  return after && amountGained(before ?? '0.00', after);
+}
+
+function largestFirst<Row extends { difference: Amount | null }>(
+  rows: Row[],
+): { rows: Row[]; difference: Amount } {
   rows.sort((a, b) => Math.abs(Number(b.difference)) - Math.abs(Number(a.difference)));
-  const difference = sumAmounts(rows.flatMap((row) => row.difference ?? [])) ?? '0.00';
-  return { ...range, difference, rows };
+  return { rows, difference: sumAmounts(rows.flatMap((row) => row.difference ?? [])) ?? '0.00' };
 }

@@ -7,7 +7,7 @@ import {
   type LocalDate,
   type TermDates,
 } from '@attendance/domain/calendar';
-import { withRate } from '@attendance/domain/pay';
+import { withJobRate, withoutJobRate, withRate } from '@attendance/domain/pay';
 import { ownersOf, patternEdit, planOf, type PlanEdit } from '@attendance/domain/schedules';
 import type { TermOverrides } from '../figures';
 
@@ -42,6 +42,26 @@ export function effectOf(
       : undefined,
   });
 
+  if (rate?.jobId && rate.hourlyRate) {
+    const { memberId, jobId, hourlyRate, from = today, replaces } = rate;
+    const jobRate = { jobId, hourlyRate, from };
+    return {
+      from: firstDayOf(rate),
+      memberIds: [memberId],
+      onceSaved: { jobRates: (stored) => withJobRate(stored, jobRate, replaces) },
+      hadItHeldSince: (date) => ({
+        jobRates: (stored) => [
+          ...stored.filter((it) => it.jobId !== jobId),
+          { ...jobRate, from: date },
+        ],
+      }),
+    };
+  }
+  if (removeRate?.jobId) {
+    const { memberId, jobId, from } = removeRate;
+    const onceSaved: TermOverrides = { jobRates: (stored) => withoutJobRate(stored, jobId, from) };
+    return { from, memberIds: [memberId], onceSaved };
+  }
   if (rate) {
     const { memberId, ...newRate } = rate;
     return {

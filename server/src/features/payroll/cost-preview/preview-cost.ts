@@ -5,6 +5,7 @@ import type { UseCase } from '../../../feature';
 import { assertMembers } from '../../company/memberships';
 import { assertUnlocked } from '../../company/profile';
 import { findPattern } from '../../scheduling/patterns';
+import { assertJob } from '../../terms/jobs';
 import { assertRateUnlocked } from '../../terms/rates';
 import type { TermOverrides } from '../figures';
 import { comparePay } from './compare-pay';
@@ -20,6 +21,7 @@ export const previewCost: UseCase<'previewCost'> = async ({ db, clock }, { calle
   if (memberIds) await assertMembers(db, company.id, memberIds);
   if (patternId) await findPattern(db, company.id, patternId);
   const rate = body.rate ?? body.removeRate;
+  await assertJob(db, company.id, rate?.jobId);
   if (rate) await assertRateUnlocked(db, company, rate.memberId, effect.from);
   else assertUnlocked(company, effect.from);
 

@@ -1,13 +1,25 @@
 import { stringify, type Options } from 'csv-stringify/sync';
 
+/** A decimal of ours, whose minus sign is no formula. */
+interface Figure {
+  decimal: string;
+}
+
 /** Null is an empty cell. */
-export type CsvRow = (string | number | null)[];
+export type CsvRow = (string | number | Figure | null)[];
+
+export function figure(decimal: string | null): Figure | null {
+  return decimal === null ? null : { decimal };
+}
 
 const OPTIONS: Options = {
   record_delimiter: 'windows',
   escape_formulas: true,
-  // Where the list separator is a semicolon, as in Türkiye, Excel starts a new cell after each.
-  cast: { string: (text) => text.replace(/;(?=[\s"]*[=+\-@])/g, ";'") },
+  cast: {
+    object: ({ decimal }) => ({ value: String(decimal), escape_formulas: false }),
+    // Where the list separator is a semicolon, as in Türkiye, Excel starts a new cell after each.
+    string: (text) => text.replace(/;(?=[\s"]*[=+\-@])/g, ";'"),
+  },
 };
 
 /** Without the byte-order mark, Excel reads "Ayşe" in the machine's own code page. */

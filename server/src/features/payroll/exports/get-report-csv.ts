@@ -3,7 +3,7 @@ import { toHours } from '@attendance/domain/money';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { briefFiguresOf } from '../figures';
-import { csvHeader, csvRows } from './csv';
+import { csvHeader, csvRows, figure } from './csv';
 import { nameExtent, namePeriod } from './name-period';
 
 const COLUMNS = ['employee', 'month', 'worked_hours', 'overtime_hours', 'pay', 'currency'];
@@ -19,7 +19,9 @@ export const getReportCsv: UseCase<'getReportCsv'> = async (services, { caller, 
     among: caller.reach.memberIds,
   })) {
     const hours = [totals.workedMinutes, totals.overtimeMinutes].map(toHours);
-    content += csvRows([[member.displayName, month, ...hours, totals.pay, company.currency]]);
+    content += csvRows([
+      [member.displayName, month, ...hours, figure(totals.pay), company.currency],
+    ]);
   }
   return { name: `overtime-${nameExtent(range, caller.reach)}.csv`, content };
 };

@@ -18,7 +18,7 @@ export const getWorkbook: UseCase<'getWorkbook'> = async (services, { caller, qu
   const days = renderEach(
     briefFiguresOf(services.db, company, range, { among: caller.reach.memberIds }),
     (figures) => {
-      const rows = dayRowsOf(context, figures);
+      const rows = dayRowsOf(figures);
       people.push(sumRows(figures.member, rows));
       return rows;
     },

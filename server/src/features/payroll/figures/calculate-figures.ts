@@ -1,11 +1,17 @@
-import { datesIn, isDuring, type Span } from '@attendance/domain/calendar';
-import { calculatePay, sumTotals, type PayCalendar, type PayShift } from '@attendance/domain/pay';
-import type { Schedules } from '@attendance/domain/schedules';
+import { datesIn, isDuring, type LocalDate, type Span } from '@attendance/domain/calendar';
+import {
+  calculatePay,
+  sumTotals,
+  type PayCalendar,
+  type PayLeave,
+  type PayShift,
+} from '@attendance/domain/pay';
+import type { AbsenceKind, Schedules } from '@attendance/domain/schedules';
 import type { CompanyRow } from '#db';
 import { lockedPartOf, unlockedPartOf } from '../../company/profile';
-import { fromStoredDay } from './locked-days';
-import type { DayFigures, MemberFigures } from './member-figures';
+import { hasWorkOrPay, type DayFigures, type MemberFigures } from './member-figures';
 import type { MemberRecords } from './read-batch';
+import { storedDayReader, type StoredDayReader } from './stored/stored-days';
 
 type FiguresCalculator = <Shift extends PayShift>(
   records: MemberRecords<Shift>,
@@ -26,19 +32,21 @@ export function calculatorFor(
   const unlockedPart = unlockedPartOf(company, range);
   const unlockedSpan = unlockedPart && wallClock.spanOf(unlockedPart);
 
+  const readDay = storedDayReader(wallClock);
+
   return (records) => {
-    const { member, shifts, rates, employments, storedDays } = records;
-    const lockedDays = lockedDaysOf(records);
+    const { member, shifts, employments, storedDays } = records;
+    const lockedDays = lockedDaysOf(records, readDay);
     const days = lockedDates.map(
-      (date) => lockedDays.get(date) ?? fromStoredDay({ date }, NO_SHIFTS),
+      (date) => lockedDays.get(date) ?? readDay({ date, format: 2 }, NO_SHIFTS),
     );
 
     const locked = through ? { through, days: [...lockedDays.values()] } : undefined;
     const blocksOn = schedules.blocksOf(member.id);
-    for (const day of calculatePay(calendar, { shifts, blocksOn, rates, locked })) {
-      const absence = schedules.absenceOf(member.id, day.date);
-      days.push(Object.assign(day, { absence, locked: false }));
-    }
+    const absenceOn = (date: LocalDate): AbsenceKind | null => schedules.absenceOf(member.id, date);
+    const leaveOn = (date: LocalDate): PayLeave | null => leaveOf(absenceOn(date), date);
+    for (const day of calculatePay(calendar, { ...records, blocksOn, leaveOn }, locked))
+      days.push(Object.assign(day, { absence: absenceOn(day.date), locked: false }));
 
     const wasThereDuring = (span: Span): boolean =>
       employments.some((time) => isDuring(span, time)) ||
@@ -46,16 +54,21 @@ export function calculatorFor(
     const hasRow =
       (unlockedSpan !== null && wasThereDuring(unlockedSpan)) ||
       storedDays.some((day) => day.hasRow && day.date >= range.from) ||
-      days.some((day) => day.shifts.length > 0);
+      days.some(hasWorkOrPay);
     return { figures: { member, days, totals: sumTotals(days), wasThereDuring }, hasRow };
   };
 }
 
-function lockedDaysOf<Shift extends PayShift>({
-  storedDays,
-  shifts,
-}: MemberRecords<Shift>): Map<string, DayFigures<Shift>> {
+/** Payroll prices a day that is marked as leave or sickness, since law and contract decide its worth. */
+function leaveOf(absence: AbsenceKind | null, date: LocalDate): PayLeave | null {
+  return absence && { code: absence, pay: 'payroll', counts: 'working_days', from: date, to: date };
+}
+
+function lockedDaysOf<Shift extends PayShift>(
+  { storedDays, shifts }: MemberRecords<Shift>,
+  readDay: StoredDayReader,
+): Map<string, DayFigures<Shift>> {
   if (storedDays.length === 0) return new Map();
   const shiftsById = new Map(shifts.map((shift) => [shift.id, shift]));
-  return new Map(storedDays.map((day) => [day.date, fromStoredDay(day, shiftsById)]));
+  return new Map(storedDays.map((day) => [day.date, readDay(day, shiftsById)]));
 }

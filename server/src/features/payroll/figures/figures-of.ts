@@ -61,7 +61,7 @@ async function* iterate<Shift extends BriefShift>(
   { memberIds, among = memberIds, overrides = {} }: FiguresScope = {},
 ): AsyncGenerator<MemberFigures<Shift>> {
   const [calendar, roster] = await Promise.all([
-    loadCalendar(db, company, range, overrides),
+    loadCalendar(db, company, range, overrides, among),
     readRoster(db, company, range, among),
   ]);
   const batchSize = Math.ceil(DAYS_AT_ONCE / (calendar.countedDays.length + 7));
@@ -81,9 +81,18 @@ async function* iterate<Shift extends BriefShift>(
     const batch = await reading;
     reading = readAhead();
     for await (const records of batch) {
-      records.rates = overrides.rates?.(records.rates) ?? records.rates;
+      suppose(records, overrides);
       const { figures, hasRow } = calculate(records);
       if (hasRow || memberIds) yield figures;
     }
   }
+}
+
+function suppose(
+  records: MemberRecords<unknown>,
+  { rates, jobRates, spells }: TermOverrides,
+): void {
+  if (rates) records.rates = rates(records.rates);
+  if (jobRates) records.jobRates = jobRates(records.jobRates ?? []);
+  if (spells && records.employment) records.employment.spells = spells;
 }

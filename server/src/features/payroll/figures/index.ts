@@ -5,3 +5,5 @@ export { lockOfPeriod } from './lock-of-period';
 export type { DayFigures, MemberFigures } from './member-figures';
 export { previewShifts } from './preview-shifts';
 export { eraseLockedName, storeFigures, type StoredOutcome } from './store-figures';
+export { readAdjustments, readMealWaivers } from './read-adjustments';
+export { spellOf } from './read-employment';

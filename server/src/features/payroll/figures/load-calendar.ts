@@ -1,17 +1,28 @@
 import type { DateRange } from '@attendance/domain/calendar';
-import { PayCalendar, type DatedPolicy, type Holiday, type Rate } from '@attendance/domain/pay';
+import {
+  PayCalendar,
+  type DatedPolicy,
+  type EmploymentSpell,
+  type Holiday,
+  type JobRate,
+  type Rate,
+} from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
 import { loadHolidays } from '../../terms/holidays';
+import { loadJobs } from '../../terms/jobs';
 import { loadPayPolicies } from '../../terms/pay-rules';
+import { hasAnySalary } from '../../terms/rates';
 
 /** Turns the stored terms into those to work with, to see what a change would do. */
 export interface TermOverrides {
   policies?: (stored: DatedPolicy[]) => DatedPolicy[];
   holidays?: (stored: Holiday[]) => Holiday[];
   schedules?: (stored: Schedules) => Schedules;
-  rates?: (stored: Rate[]) => Rate[];
+  rates?: (stored: readonly Rate[]) => Rate[];
+  jobRates?: (stored: readonly JobRate[]) => JobRate[];
+  spells?: readonly EmploymentSpell[];
 }
 
 export async function loadCalendar(
@@ -19,16 +30,22 @@ export async function loadCalendar(
   company: CompanyRow,
   range: DateRange,
   overrides: TermOverrides,
+  memberIds?: readonly string[],
 ): Promise<PayCalendar> {
-  const [policies, holidays] = await Promise.all([
+  const countsMonthAnyway = range.from.endsWith('-01') || Boolean(overrides.rates);
+  const [policies, holidays, jobs, countsMonth] = await Promise.all([
     loadPayPolicies(db, company.id),
     // All of them, since one before the range takes its minutes out of the week's count.
     loadHolidays(db, company.id),
+    loadJobs(db, company.id),
+    countsMonthAnyway || hasAnySalary(db, company.id, memberIds),
   ]);
   const terms = {
     wallClock: wallClockOf(company.timeZone),
     policies: overrides.policies?.(policies) ?? policies,
     holidays: overrides.holidays?.(holidays) ?? holidays,
+    jobs,
+    hasNoSalaries: !countsMonth,
   };
   return new PayCalendar(terms, range);
 }

@@ -19,3 +19,8 @@ export interface MemberFigures<Shift = ShiftRow> {
   /** Whether they were an employee, or on a shift, at some time in a part of the range. */
   wasThereDuring: (span: Span) => boolean;
 }
+
+/** Such a day gives anyone a row, employee or not. Hours that are only passed on to payroll do not. */
+export function hasWorkOrPay({ shifts, lines }: PayDay<unknown>): boolean {
+  return shifts.length > 0 || lines.some(({ unpriced }) => unpriced !== 'by_payroll');
+}

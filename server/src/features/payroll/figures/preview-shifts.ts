@@ -23,7 +23,7 @@ export async function previewShifts(
   memberIds: readonly string[],
 ): Promise<TotalsPreview> {
   const [calendar, roster] = await Promise.all([
-    loadCalendar(db, company, range, {}),
+    loadCalendar(db, company, range, {}, memberIds),
     readRoster(db, company, range, memberIds),
   ]);
   const [batch, schedules] = await Promise.all([

@@ -1,66 +1,55 @@
-import type { OpenSpan } from '@attendance/domain/calendar';
-import type { PayCalendar, Rate } from '@attendance/domain/pay';
-import { and, eq } from 'drizzle-orm';
-import {
-  employments,
-  inList,
-  prepared,
-  type CompanyRow,
-  type Queryable,
-  type Slots,
-  type StoredDay,
-} from '#db';
+import type { PayCalendar, PersonRecords } from '@attendance/domain/pay';
+import type { CompanyRow, Queryable, StoredDay } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { paced } from '../../../pacing/paced';
 import type { BriefShift, ShiftReader } from '../../clock/shifts';
 import { lockedPartOf } from '../../company/profile';
-import { loadRates } from '../../terms/rates';
+import { loadJobRates, loadRates } from '../../terms/rates';
 import { readStoredDays } from './locked-days';
 import type { ListedMember } from './member-figures';
+import { readAdjustments, readMealWaivers } from './read-adjustments';
+import { readEmployment, type EmploymentRecords } from './read-employment';
 
 /** All that is stored about one person that bears on a range, but for their schedule. */
-export interface MemberRecords<Shift> {
+export interface MemberRecords<Shift>
+  extends Omit<PersonRecords<Shift>, 'blocksOn' | 'leaveOn'>, EmploymentRecords {
   member: ListedMember;
-  shifts: Shift[];
-  rates: Rate[];
-  employments: OpenSpan[];
   storedDays: StoredDay[];
 }
-
-const readEmployments = prepared((db, { companyId, memberIds }: Slots<'companyId' | 'memberIds'>) =>
-  db
-    .select({
-      memberId: employments.memberId,
-      startAt: employments.startAt,
-      endAt: employments.endAt,
-    })
-    .from(employments)
-    .where(and(eq(employments.companyId, companyId), inList(employments.memberId, memberIds))),
-);
 
 export async function readBatch<Shift extends BriefShift>(
   db: Queryable,
   company: CompanyRow,
-  { range, reach, shiftSpan }: PayCalendar,
+  calendar: PayCalendar,
   batch: readonly ListedMember[],
   readShifts: ShiftReader<Shift>,
 ): Promise<AsyncIterable<MemberRecords<Shift>>> {
+  const { range, reach, shiftSpan, hasJobs, hasDuties } = calendar;
   const memberIds = batch.map((member) => member.id);
   const people = { companyId: company.id, memberIds };
   const isWhollyLocked = lockedPartOf(company, range)?.to === range.to;
-  const [shiftsOf, ratesOf, employmentsOf, storedDaysOf] = await Promise.all([
-    readShifts(db, { ...people, ...shiftSpan }).then(groupByMember),
-    loadRates(db, company.id, memberIds),
-    readEmployments(db, people).then(groupByMember),
-    readStoredDays(db, company, isWhollyLocked ? range : reach, memberIds),
-  ]);
+  const [shiftsOf, ratesOf, jobRatesOf, employmentOf, adjustmentsOf, waiversOf, storedDaysOf] =
+    await Promise.all([
+      readShifts(db, { ...people, ...shiftSpan }).then(groupByMember),
+      loadRates(db, company.id, memberIds),
+      hasJobs ? loadJobRates(db, company.id, memberIds) : null,
+      readEmployment(db, people, calendar),
+      readAdjustments(db, { ...people, ...range }).then(groupByMember),
+      hasDuties ? readMealWaivers(db, { ...people, ...reach }).then(groupByMember) : null,
+      readStoredDays(db, company, isWhollyLocked ? range : reach, memberIds),
+    ]);
   function* records(): Generator<MemberRecords<Shift>> {
     for (const member of batch) {
+      const { employment, employments = [] } = employmentOf.get(member.id) ?? {};
       yield {
         member,
         shifts: shiftsOf.get(member.id) ?? [],
         rates: ratesOf.get(member.id) ?? [],
-        employments: employmentsOf.get(member.id) ?? [],
+        jobRates: jobRatesOf?.get(member.id),
+        employment,
+        employments,
+        adjustments: adjustmentsOf.get(member.id),
+        waivedMeals: waiversOf?.get(member.id)?.map(({ date }) => date),
         storedDays: storedDaysOf(member.id),
       };
     }

@@ -10,7 +10,9 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { insertAll, lockedFigures, matching, type CompanyRow, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
 import { briefFiguresOf } from './figures-of';
-import { storedDuring, toStoredDay } from './locked-days';
+import { storedDuring } from './locked-days';
+import { hasWorkOrPay } from './member-figures';
+import { toStoredDay } from './stored/stored-days';
 
 const ROWS_AT_ONCE = 50;
 
@@ -38,7 +40,7 @@ export async function storeFigures(
       const { id: memberId, displayName, payrollId } = figures.member;
       const wasThere = daySpans.map(figures.wasThereDuring);
       const days = figures.days.map((day, index) =>
-        toStoredDay(day, wasThere[index] || day.shifts.length > 0),
+        toStoredDay(day, wasThere[index] || hasWorkOrPay(day)),
       );
       outcomes.set(memberId, {
         lacksRate: outcomes.get(memberId)?.lacksRate || figures.totals.pay === null,

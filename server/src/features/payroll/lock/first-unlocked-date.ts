@@ -1,7 +1,7 @@
 import { addDays, monthOf, rangeOfMonth, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq, min } from 'drizzle-orm';
-import { employments, shifts, type CompanyRow, type Queryable } from '#db';
+import { adjustments, employments, shifts, type CompanyRow, type Queryable } from '#db';
 
 /** Never before the first month that anyone has a row in, however far back the lock was moved. */
 export async function firstUnlockedDate(db: Queryable, company: CompanyRow): Promise<LocalDate> {
@@ -15,7 +15,12 @@ export async function firstUnlockedDate(db: Queryable, company: CompanyRow): Pro
   }
   // A night kept whole may belong to the day before its start.
   const dayBefore = addDays(wallClockOf(company.timeZone).dateAt(Math.min(...starts)), -1);
-  const { from } = rangeOfMonth(monthOf(dayBefore));
+  const [adjusted] = await db
+    .select({ date: min(adjustments.date) })
+    .from(adjustments)
+    .where(eq(adjustments.companyId, company.id));
+  const first = adjusted?.date && adjusted.date < dayBefore ? adjusted.date : dayBefore;
+  const { from } = rangeOfMonth(monthOf(first));
   const { lockedThrough } = company;
   return lockedThrough && lockedThrough >= from ? addDays(lockedThrough, 1) : from;
 }

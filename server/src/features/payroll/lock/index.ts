@@ -6,3 +6,4 @@ import { setLock } from './set-lock';
 export const lockFeature: Feature = { useCases: { setLock, getUnsettled, listLockChanges } };
 
 export { firstUnlockedDate } from './first-unlocked-date';
+export { assertEmploymentUnlocked } from './locked-employment';

@@ -1,23 +1,29 @@
-import { rangeOf, type TimesheetDay } from '@attendance/contract';
-import type { WallClock } from '@attendance/domain/calendar';
+import { rangeOf } from '@attendance/contract';
+import { periodLinesOf } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
-import { presentShift } from '../../clock/shifts';
 import { memberInView } from '../../company/memberships';
 import { zoneNamesOf } from '../../company/zones';
-import { describePeriod, figuresOfMember, type DayFigures } from '../figures';
+import { describePeriod, figuresOfMember, readAdjustments, readMealWaivers } from '../figures';
+import { presentDay } from './present-day';
+import { presentLine } from './present-line';
 
 export const getTimesheet: UseCase<'getTimesheet'> = async ({ db }, { caller, query }) => {
   const { companyId, memberId } = await memberInView(db, caller, query.memberId);
   const company = await readCompany(db, companyId);
   const range = rangeOf(query);
-  const [{ member, totals, days, wasThereDuring }, period, zoneNames] = await Promise.all([
+  const theirDays = { ...range, companyId, memberIds: [memberId] };
+  const [figures, period, zoneNames, adjustments, waivers] = await Promise.all([
     figuresOfMember(db, company, range, memberId),
     describePeriod(db, company, range, memberId),
     zoneNamesOf(db, companyId),
+    readAdjustments(db, theirDays),
+    readMealWaivers(db, theirDays),
   ]);
 
+  const { member, totals, days, wasThereDuring } = figures;
+  const reasons = new Map(adjustments.map(({ id, reason }) => [id, reason]));
   const wallClock = wallClockOf(company.timeZone);
 
   return {
@@ -26,32 +32,10 @@ export const getTimesheet: UseCase<'getTimesheet'> = async ({ db }, { caller, qu
     memberId,
     employee: member.displayName,
     payrollId: member.payrollId,
+    payLines: periodLinesOf(days).map((line) => ({ ...line, ...presentLine(line, reasons) })),
     days: days.map((day) => ({
-      ...presentDay(day, wallClock, zoneNames),
+      ...presentDay(day, { wallClock, zoneNames, reasons, waivers }),
       employed: wasThereDuring(wallClock.spanOf({ from: day.date, to: day.date })),
     })),
   };
 };
-
-function presentDay(
-  day: DayFigures,
-  wallClock: WallClock,
-  zoneNames: ReadonlyMap<string | null, string>,
-): Omit<TimesheetDay, 'employed'> {
-  return {
-    ...day,
-    shifts: day.shifts.map((shift) => ({
-      ...presentShift(shift),
-      zoneName: zoneNames.get(shift.zoneId) ?? null,
-    })),
-    adjustments: day.adjustments.map((adjustment) =>
-      adjustment.kind === 'break'
-        ? adjustment
-        : {
-            ...adjustment,
-            punched: wallClock.timeAt(adjustment.punchedAt),
-            counted: wallClock.timeAt(adjustment.countedAt),
-          },
-    ),
-  };
-}

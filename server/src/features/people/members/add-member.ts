@@ -8,12 +8,14 @@ import { assertTeams } from '../../company/teams';
 import { changeTerms } from '../../terms/dated-terms';
 import { putRates } from '../../terms/rates';
 import { assertDetailsFree } from './assert-details-free';
+import { assertHiredFirst } from './employment-dates';
 import { presentMember } from './list-members';
 
 export const addMember: UseCase<'addMember'> = async (services, request) => {
   const { body } = request;
   const { companyId } = request.caller;
   const { hourlyRate, ...details } = body;
+  assertHiredFirst(details);
   const now = services.clock();
   const member = { companyId, memberId: newId(now) };
   const memberId = await changeTerms(services, request, {}, async (tx, today) => {

@@ -39,10 +39,11 @@ export async function changeMembership(
   if (status === 'active' && role !== 'employee' && !userId) throw new Refusal('account_required');
   if (isActive('manager', before) && !isActive('manager', after))
     await assertAnotherManager(tx, member);
+  const inactiveSince = status === 'active' ? null : (before.inactiveSince ?? context.now);
   try {
     await tx
       .update(members)
-      .set({ ...after, ...revised(members) })
+      .set({ ...after, inactiveSince, ...revised(members) })
       .where(isMember(member));
   } catch (error) {
     throw isDuplicateKey(error) ? new Refusal('in_another_company') : error;

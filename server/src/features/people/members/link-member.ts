@@ -43,6 +43,8 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
         claimedAt: null,
         payrollId: first.payrollId ?? second.payrollId,
         teamId: first.teamId ?? second.teamId,
+        hiredOn: first.hiredOn ?? second.hiredOn,
+        leftOn: first.leftOn ?? (first.status === second.status ? second.leftOn : null),
         joinedAt: Math.min(listed.joinedAt, other.joinedAt),
       })
       .where(isMember(keyOf(kept)));

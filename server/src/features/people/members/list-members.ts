@@ -46,6 +46,8 @@ async function presentMembers(
       supervises: teamsOf.get(row.id) ?? [],
       status: row.status,
       payrollId: row.payrollId,
+      hiredOn: row.hiredOn,
+      leftOn: row.leftOn,
       email: row.accountEmail ?? row.email,
       hourlyRate: rates.get(row.id) ?? null,
       account: accountOf(row),

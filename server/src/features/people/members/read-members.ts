@@ -11,6 +11,8 @@ export type MemberDetails = Pick<
   | 'isNamedByManager'
   | 'email'
   | 'payrollId'
+  | 'hiredOn'
+  | 'leftOn'
   | 'role'
   | 'teamId'
   | 'status'
@@ -30,6 +32,8 @@ export async function readMembers(
   const rows = await db
     .select({
       ...columns,
+      hiredOn: members.hiredOn,
+      leftOn: members.leftOn,
       revision: members.revision,
       teamId: members.teamId,
       isNamedByManager: members.isNamedByManager,

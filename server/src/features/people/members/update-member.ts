@@ -6,6 +6,7 @@ import { assertTeams } from '../../company/teams';
 import { assertSeen, writeOnce } from '../../identity/writes';
 import { assertDetailsFree } from './assert-details-free';
 import { changeMembership } from './change-membership';
+import { assertDatesMayChange } from './employment-dates';
 import { presentMember } from './list-members';
 
 export const updateMember: UseCase<'updateMember'> = async (services, request) => {
@@ -18,6 +19,7 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
     assertSeen(before, request);
     if (before.isErased) throw new Refusal('account_deleted');
 
+    await assertDatesMayChange(tx, before, details);
     await assertDetailsFree(tx, member, details);
     await assertTeams(tx, member.companyId, [details.teamId]);
     const { email = before.email } = details;

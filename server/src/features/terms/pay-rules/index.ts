@@ -1,7 +1,9 @@
 import type { Feature } from '../../../feature';
 import { removePayRules, setPayRules } from './change-pay-rules';
-import { listPayRules } from './list-pay-rules';
+import { listPayPresets, listPayRules } from './list-pay-rules';
 
-export const payRulesFeature: Feature = { useCases: { listPayRules, setPayRules, removePayRules } };
+export const payRulesFeature: Feature = {
+  useCases: { listPayRules, listPayPresets, setPayRules, removePayRules },
+};
 
 export { loadPayPolicies } from './list-pay-rules';

@@ -1,6 +1,13 @@
-import { FIRST_POLICY, hasThreshold, type DatedPolicy } from '@attendance/domain/pay';
+import {
+  FIRST_POLICY,
+  hasThreshold,
+  PRESET_MONTHLY_HOURS,
+  PRESET_NAMES,
+  PRESETS,
+  type DatedPolicy,
+} from '@attendance/domain/pay';
 import Big from 'big.js';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, getTableColumns } from 'drizzle-orm';
 import { matching, payPolicies, payRules, prepared, type Queryable, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
 import { readTermRevision } from '../dated-terms';
@@ -10,29 +17,45 @@ export const listPayRules: UseCase<'listPayRules'> = async ({ db }, { caller }) 
   items: await loadPayPolicies(db, caller.companyId),
 });
 
+export const listPayPresets: UseCase<'listPayPresets'> = async () => ({
+  items: PRESET_NAMES.map((id) => ({
+    id,
+    payRules: PRESETS[id],
+    monthlyHours: PRESET_MONTHLY_HOURS[id] ?? null,
+  })),
+});
+
 const readRules = prepared((db, { companyId }: Slots<'companyId'>) => {
-  const { from, weekStart, overnight, graceMinutes, roundToMinutes } = payPolicies;
+  const { companyId: owner, ...settings } = getTableColumns(payPolicies);
+  const { kind, mult, afterMinutes, weekdays, dayMinutes, roundUpMinutes } = payRules;
   return db
-    .select({
-      settings: { from, weekStart, overnight, graceMinutes, roundToMinutes },
-      rule: { kind: payRules.kind, mult: payRules.mult, afterMinutes: payRules.afterMinutes },
-    })
+    .select({ settings, rule: { kind, mult, afterMinutes, weekdays, dayMinutes, roundUpMinutes } })
     .from(payPolicies)
-    .leftJoin(payRules, matching(payRules, { companyId, from }))
-    .where(eq(payPolicies.companyId, companyId))
-    .orderBy(desc(from), payRules.position);
+    .leftJoin(payRules, matching(payRules, { companyId, from: settings.from }))
+    .where(eq(owner, companyId))
+    .orderBy(desc(settings.from), payRules.position);
 });
 
 /** Latest first. The last holds from the start: Standard, unless a manager has corrected it. */
 export async function loadPayPolicies(db: Queryable, companyId: string): Promise<DatedPolicy[]> {
   const policies: DatedPolicy[] = [];
   for (const { settings, rule } of await readRules(db, { companyId })) {
-    if (policies.at(-1)?.from !== settings.from) policies.push({ ...settings, rules: [] });
+    if (policies.at(-1)?.from !== settings.from)
+      policies.push({
+        ...settings,
+        minimumBreaks: settings.minimumBreaks ?? [],
+        meals: settings.meals ?? [],
+        premiums: settings.premiums ?? [],
+        rules: [],
+      });
     if (!rule) continue;
     policies.at(-1)?.rules.push({
       kind: rule.kind,
       mult: new Big(rule.mult).toString(),
       afterMinutes: hasThreshold(rule.kind) ? (rule.afterMinutes ?? 0) : undefined,
+      weekdays: rule.weekdays ?? undefined,
+      dayMinutes: rule.dayMinutes ?? undefined,
+      roundUpMinutes: rule.roundUpMinutes ?? undefined,
     });
   }
   return policies.at(-1)?.from === FIRST_POLICY.from ? policies : [...policies, FIRST_POLICY];

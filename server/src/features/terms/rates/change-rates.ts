@@ -1,22 +1,35 @@
 import { defaultStart, type LocalDate, type TermDates } from '@attendance/domain/calendar';
-import { toRate } from '@attendance/domain/money';
-import { withRate, type NewRate } from '@attendance/domain/pay';
+import { withRate, type NewRate, type Rate } from '@attendance/domain/pay';
 import { insertAll, matching, rates, readCompany, type Transaction } from '#db';
 import type { MemberCaller, MemberKey } from '../../../callers';
 import type { UseCase, WriteRequest } from '../../../feature';
 import { assertFound, found } from '../../../refusal';
 import type { Services } from '../../../services';
 import { changeTerms, type TermsChange } from '../dated-terms';
+import { deleteJobRate, putJobRate } from './job-rates';
 import { loadRates } from './list-rates';
 import { assertRateUnlocked } from './locked-rates';
+import { presentWage } from './present-wage';
 
 export const setRate: UseCase<'setRate'> = async (services, request) => {
   const { params, body } = request;
-  const hourlyRate = toRate(body.hourlyRate);
-  const from = await changeRates(services, request, params.id, body, async (tx, member, today) =>
-    found(await putRates(tx, [{ ...body, ...member, hourlyRate }], today)),
+  const { jobId = null, ...given } = body;
+  const wage = presentWage(given);
+  const from = await changeRates(services, request, params.id, body, async (tx, member, today) => {
+    if (!jobId || !wage.hourlyRate)
+      return found(await putRates(tx, [{ ...given, ...wage, ...member }], today));
+    const rate = { ...member, jobId, hourlyRate: wage.hourlyRate, from: given.from ?? today };
+    await putJobRate(tx, rate, given.replaces);
+    return rate.from;
+  });
+  return { ...wage, from, jobId };
+};
+
+export const removeJobRate: UseCase<'removeJobRate'> = (services, request) => {
+  const { params } = request;
+  return changeRates(services, request, params.id, params, (tx, member) =>
+    deleteJobRate(tx, { ...params, ...member }),
   );
-  return { from, hourlyRate };
 };
 
 export const removeRate: UseCase<'removeRate'> = (services, request) => {
@@ -41,13 +54,14 @@ export async function putRates(
   const rows: (typeof rates.$inferInsert)[] = [];
   const dates: LocalDate[] = [];
   for (const { companyId, memberId, ...newRate } of newRates) {
-    const stored = ratesOf.get(memberId) ?? [];
+    const stored: Rate[] = ratesOf.get(memberId) ?? [];
     if (newRate.replaces) await deleteRate(tx, { companyId, memberId }, newRate.replaces);
     for (const rate of withRate(stored, newRate, today))
       if (!stored.includes(rate)) rows.push({ ...rate, companyId, memberId });
     dates.push(newRate.from ?? defaultStart(stored, today));
   }
-  await insertAll(tx, rates, rows, [rates.hourlyRate]);
+  const { hourlyRate, monthlySalary, monthlyHours, exempt } = rates;
+  await insertAll(tx, rates, rows, [hourlyRate, monthlySalary, monthlyHours, exempt]);
   return dates;
 }
 

@@ -1,9 +1,12 @@
 import type { Feature } from '../../../feature';
-import { removeRate, setRate } from './change-rates';
+import { removeJobRate, removeRate, setRate } from './change-rates';
 import { listRates } from './list-rates';
 
-export const ratesFeature: Feature = { useCases: { listRates, setRate, removeRate } };
+export const ratesFeature: Feature = {
+  useCases: { listRates, setRate, removeRate, removeJobRate },
+};
 
 export { putRates } from './change-rates';
-export { loadRates, ratesOn } from './list-rates';
+export { loadJobRates } from './job-rates';
+export { hasAnySalary, loadRates, ratesOn } from './list-rates';
 export { assertRateUnlocked } from './locked-rates';

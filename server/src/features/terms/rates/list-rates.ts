@@ -1,34 +1,43 @@
-import type { LocalDate } from '@attendance/domain/calendar';
-import { toRate, type Amount } from '@attendance/domain/money';
+import { oldestFirst, type LocalDate } from '@attendance/domain/calendar';
+import type { Amount } from '@attendance/domain/money';
 import { rateOn, type Rate } from '@attendance/domain/pay';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { inList, members, prepared, rates, type Queryable, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
 import { groupByMember } from '../../../lib/group-by';
 import { found } from '../../../refusal';
 import { isMember, memberInView } from '../../company/memberships';
 import { readTermRevision } from '../dated-terms';
+import { loadJobRates } from './job-rates';
 import { hasLockedDays } from './locked-rates';
+import { presentWage } from './present-wage';
 
 export const listRates: UseCase<'listRates'> = async ({ db }, { caller, params }) => {
   const member = await memberInView(db, caller, params.id);
   const revision = await readTermRevision(db, member.companyId, 'rates', member.memberId);
-  const [ratesOf, names, isStartLocked] = await Promise.all([
+  const [ratesOf, jobRatesOf, names, isStartLocked] = await Promise.all([
     loadRates(db, member.companyId, [member.memberId]),
+    loadJobRates(db, member.companyId, [member.memberId]),
     db.select({ employee: members.displayName }).from(members).where(isMember(member)),
     hasLockedDays(db, member),
   ]);
   const items = (ratesOf.get(member.memberId) ?? [])
-    .flatMap(({ from, hourlyRate }, index) =>
-      hourlyRate ? { from, hourlyRate, coversEarlier: index === 0 } : [],
-    )
+    .map((rate, index) => ({ ...rate, coversEarlier: index === 0 }))
     .reverse();
-  return { ...found(names), items, revision, hasLockedDays: isStartLocked };
+  const jobRates = oldestFirst(jobRatesOf.get(member.memberId) ?? []).reverse();
+  return { ...found(names), items, jobRates, revision, hasLockedDays: isStartLocked };
 };
 
 const readRates = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) =>
   db
-    .select({ memberId: rates.memberId, from: rates.from, hourlyRate: rates.hourlyRate })
+    .select({
+      memberId: rates.memberId,
+      from: rates.from,
+      hourlyRate: rates.hourlyRate,
+      monthlySalary: rates.monthlySalary,
+      monthlyHours: rates.monthlyHours,
+      exempt: rates.exempt,
+    })
     .from(rates)
     .where(and(eq(rates.companyId, companyId), memberIds && inList(rates.memberId, memberIds)))
     .orderBy(rates.memberId, rates.from),
@@ -39,9 +48,9 @@ export async function loadRates(
   db: Queryable,
   companyId: string,
   memberIds?: readonly string[],
-): Promise<Map<string, Rate[]>> {
+): Promise<Map<string, Required<Rate>[]>> {
   const rows = await readRates(db, { companyId, memberIds });
-  for (const row of rows) row.hourlyRate &&= toRate(row.hourlyRate);
+  for (const row of rows) Object.assign(row, presentWage(row));
   return groupByMember(rows);
 }
 
@@ -54,4 +63,27 @@ export async function ratesOn(
 ): Promise<Map<string, Amount | null>> {
   const ratesOf = await loadRates(db, companyId, memberIds);
   return new Map([...ratesOf].map(([memberId, own]) => [memberId, rateOn(own, date)]));
+}
+
+const readOneSalary = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) =>
+  db
+    .select({ from: rates.from })
+    .from(rates)
+    .where(
+      and(
+        eq(rates.companyId, companyId),
+        memberIds && inList(rates.memberId, memberIds),
+        isNotNull(rates.monthlySalary),
+      ),
+    )
+    .limit(1),
+);
+
+/** Whether anyone, or any of the members named, has ever had one. */
+export async function hasAnySalary(
+  db: Queryable,
+  companyId: string,
+  memberIds?: readonly string[],
+): Promise<boolean> {
+  return (await readOneSalary(db, { companyId, memberIds })).length > 0;
 }

@@ -1,13 +1,11 @@
 import { datesIn, daysBetween, type Instant, type LocalDate } from '@attendance/domain/calendar';
-import type { PayShift, Totals } from '@attendance/domain/pay';
+import { sumTotals, type PayShift, type Totals } from '@attendance/domain/pay';
 import escapeHtml from 'escape-html';
 import type { DayFigures, MemberFigures } from '../../figures';
-import { calculationOf, notesOn } from '../describe-day';
+import { calculationOf, hasShiftOrOvertime, hoursAndMinutes, notesOn } from '../describe-day';
 import type { ExportContext } from '../export-context';
 
-/** Rows of 8:20 add up to their total, where rows of 8.33 would not. */
-const duration = (minutes: number): string =>
-  `<td class="figure">${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}</td>`;
+const duration = (minutes: number): string => `<td class="figure">${hoursAndMinutes(minutes)}</td>`;
 
 /** Draws one person's page. Whatever a user typed passes through `escapeHtml`. */
 export function timesheetRenderer(
@@ -45,7 +43,7 @@ export function timesheetRenderer(
     );
     const remarks = [...calculationOf(day, strings), ...notesOn(day, strings)];
     return `<tr><th scope="row">${dayNames.get(day.date)}</th><td class="times">${times.join('<br>')}</td>
-<td>${escapeHtml(remarks.join('; '))}</td>${times.length > 0 ? figures(day) : '<td colspan="3"></td>'}</tr>`;
+<td>${escapeHtml(remarks.join('; '))}</td>${hasShiftOrOvertime(day) ? figures(sumTotals([day])) : '<td colspan="3"></td>'}</tr>`;
   }
 
   const titles = [

@@ -1,25 +1,21 @@
-import type { PayShift } from '@attendance/domain/pay';
+import { sumTotals, type PayShift } from '@attendance/domain/pay';
 import type { DayFigures, MemberFigures } from '../../figures';
-import { absentMinutesOf } from '../absent-minutes';
-import { calculationOf, notesOn } from '../describe-day';
+import { calculationOf, hasShiftOrOvertime, notesOn } from '../describe-day';
 import type { ExportContext } from '../export-context';
 import type { Sheet } from '../xlsx/sheet';
 import { figureColumns, hoursColumn, personColumns, type FiguresRow } from './columns';
 
 interface DayRow extends FiguresRow {
-  totals: DayFigures<PayShift>;
+  day: DayFigures<PayShift>;
 }
 
-/** Each day with a shift, leave or sickness. */
-export function dayRowsOf(
-  { wallClock }: ExportContext,
-  { member, days }: MemberFigures<PayShift>,
-): DayRow[] {
+/** Each day with a shift, overtime pay, leave or sickness. */
+export function dayRowsOf({ member, days }: MemberFigures<PayShift>): DayRow[] {
   return days.flatMap((day) => {
-    const absent = absentMinutesOf(day, wallClock);
-    if (day.shifts.length === 0 && absent === 0) return [];
-    const sickMinutes = day.absence === 'sick' ? absent : 0;
-    return { member, totals: day, leaveMinutes: absent - sickMinutes, sickMinutes };
+    const away = day.leave?.minutes ?? 0;
+    if (!hasShiftOrOvertime(day) && away === 0) return [];
+    const sickMinutes = day.absence === 'sick' ? away : 0;
+    return { member, day, totals: sumTotals([day]), leaveMinutes: away - sickMinutes, sickMinutes };
   });
 }
 
@@ -34,22 +30,22 @@ export function daysSheet(context: ExportContext, groups: AsyncIterator<DayRow[]
         title: strings.date,
         kind: 'date',
         width: 14,
-        read: ({ totals }) => Date.parse(totals.date),
+        read: ({ day }) => Date.parse(day.date),
       },
-      hoursColumn(strings.scheduledHours, ({ totals }) => totals.scheduledMinutes),
+      hoursColumn(strings.scheduledHours, ({ day }) => day.scheduledMinutes),
       ...figureColumns(context),
-      { title: strings.hourlyRate, kind: 'rate', read: ({ totals }) => totals.hourlyRate },
+      { title: strings.hourlyRate, kind: 'rate', read: ({ day }) => day.hourlyRate },
       {
         title: strings.calculation,
         kind: 'text',
         width: 48,
-        read: ({ totals }) => calculationOf(totals, strings).join('; '),
+        read: ({ day }) => calculationOf(day, strings).join('; '),
       },
       {
         title: strings.notes,
         kind: 'text',
         width: 40,
-        read: ({ totals }) => notesOn(totals, strings).join('; '),
+        read: ({ day }) => notesOn(day, strings).join('; '),
       },
     ],
   };

@@ -1,4 +1,4 @@
-import type { Adjustment, RuleKind } from '@attendance/domain/pay';
+import type { RuleKind } from '@attendance/domain/pay';
 import type { AbsenceKind } from '@attendance/domain/schedules';
 import type { EndMethod, ShiftFlag, StartMethod } from '@attendance/domain/shifts';
 
@@ -42,14 +42,22 @@ export const en = {
   employeeSignature: "Employee's signature and date",
   managerSignature: "Manager's signature and date",
   absences: { leave: 'Leave', sick: 'Sick' } satisfies Record<AbsenceKind, string>,
-  adjustments: { break: 'Unpaid break', grace: 'Grace', rounding: 'Rounding' } satisfies Record<
-    Adjustment['kind'],
-    string
-  >,
+  adjustments: {
+    break: 'Unpaid break',
+    paid: 'Paid break',
+    minimum: 'Minimum break',
+    grace: 'Grace',
+    rounding: 'Rounding',
+  },
+  averageRate: "Week's average rate",
+  roundedUp: 'rounded up',
+  paidAsDay: 'paid as a whole day',
+  weekSoFar: (hours: string): string => `${hours} this week`,
   rules: {
     holiday: 'Holiday',
     weekend: 'Weekend',
     day_off: 'Day off',
+    rest_day: 'Rest day',
     beyond_schedule: 'Beyond schedule',
     daily: 'Daily',
     seventh_day: 'Seventh day',

@@ -1,17 +1,30 @@
-import { floorToMinute, MINUTE, type Instant, type Span, type WallClock } from '../calendar';
+import { floorToMinute, MINUTE, type Instant, type Span, type WallClock } from '../../calendar';
+import type { CalendarDay } from '../calendar-day';
+import type { TimeAdjustment } from '../pay-day';
+import type { PayShift } from '../person-records';
 import type { DayBlock } from './day-plan';
-import type { Adjustment, PayShift } from './pay-day';
 import type { Timetable } from './timetable';
 
 /** A shift with the times that pay counts. An open one has no length. */
 export interface CountedShift<Shift = PayShift> extends Span {
   shift: Shift;
-  /** Its span had no shift come before it, so that its day never depends on another's. */
-  alone: Span;
-  nearbyBlocks: DayBlock[];
-  startAdjustment: Adjustment | null;
-  endAdjustment: Adjustment | null;
+  /** As punched, less seconds. */
+  punchedIn: Instant;
+  punchedOut: Instant;
+  // These two are as if no shift had come before it, so that its day never depends on another's.
+  startDay: CalendarDay;
+  /** That of the block that it overlaps most. */
+  blockDay: CalendarDay | null;
+  startAdjustment: TimeAdjustment | null;
+  endAdjustment: TimeAdjustment | null;
+  /** Before any paid break that it runs on through. */
+  ownEndAt: Instant;
+  /** The parts of it that are unpaid, for each cause. */
+  scheduledBreaks: readonly Span[];
+  minimumBreaks: readonly Span[];
 }
+
+const NONE: readonly never[] = [];
 
 /** Floors each end to the minute, then applies the grace and rounding of the day the shift began. */
 export function countShifts<Shift extends PayShift>(
@@ -21,9 +34,13 @@ export function countShifts<Shift extends PayShift>(
   let countedUntil = -Infinity;
   return shifts.map((shift) => {
     const counted = countShift(timetable, shift, countedUntil);
-    if (counted.endAt > counted.startAt) countedUntil = counted.endAt;
+    if (hasLength(counted)) countedUntil = counted.endAt;
     return counted;
   });
+}
+
+export function hasLength({ startAt, endAt }: CountedShift): boolean {
+  return endAt > startAt;
 }
 
 function countShift<Shift extends PayShift>(
@@ -33,19 +50,22 @@ function countShift<Shift extends PayShift>(
 ): CountedShift<Shift> {
   const punchedIn = floorToMinute(shift.startAt);
   const punchedOut = floorToMinute(shift.endAt ?? shift.startAt);
-  const nearbyBlocks = timetable.blocksAround({ startAt: punchedIn, endAt: punchedOut });
   const { calendar } = timetable;
-  const { graceMinutes = 0, roundToMinutes = 0 } =
-    shift.endAt === null ? {} : calendar.dayAt(punchedIn).policy;
+  const { policy } = calendar.dayAt(punchedIn);
+  const graceMinutes = shift.endAt === null ? 0 : policy.graceMinutes;
+  const roundToMinutes = shift.endAt === null ? 0 : policy.roundToMinutes;
 
+  const nearbyBlocks =
+    graceMinutes > 0 ? timetable.blocksAround({ startAt: punchedIn, endAt: punchedOut }) : NONE;
   const scheduledStart = nearestWithin(graceMinutes, punchedIn, nearbyBlocks, 'startAt');
   const scheduledEnd = nearestWithin(graceMinutes, punchedOut, nearbyBlocks, 'endAt');
   const roundedStart = roundOnClock(calendar.wallClock, punchedIn, roundToMinutes);
   const roundedEnd = roundOnClock(calendar.wallClock, punchedOut, roundToMinutes);
-  const alone = { startAt: scheduledStart ?? roundedStart, endAt: scheduledEnd ?? roundedEnd };
+  const startAlone = scheduledStart ?? roundedStart;
+  const endAlone = scheduledEnd ?? roundedEnd;
   // Grace can draw two shifts to one scheduled time, or a short shift's start past its end.
-  const startAt = Math.max(alone.startAt, countedUntil);
-  const endAt = Math.max(alone.endAt, startAt);
+  const startAt = Math.max(startAlone, countedUntil);
+  const endAt = Math.max(endAlone, startAt);
 
   const startCause = scheduledStart === null && startAt === roundedStart ? 'rounding' : 'grace';
   const endCause = scheduledEnd === null && endAt === roundedEnd ? 'rounding' : 'grace';
@@ -53,11 +73,33 @@ function countShift<Shift extends PayShift>(
     startAt,
     endAt,
     shift,
-    alone,
-    nearbyBlocks,
+    punchedIn,
+    punchedOut,
+    startDay: calendar.dayAt(startAlone),
+    // An open shift has no length yet, and still belongs with the block that it started in.
+    blockDay: dayOfMainBlock(timetable, startAlone, Math.max(endAlone, startAlone + MINUTE)),
     startAdjustment: adjustment(startCause, 'start', punchedIn, startAt),
     endAdjustment: adjustment(endCause, 'end', punchedOut, endAt),
+    ownEndAt: endAt,
+    scheduledBreaks: NONE,
+    minimumBreaks: NONE,
   };
+}
+
+function dayOfMainBlock(
+  timetable: Timetable,
+  startAt: Instant,
+  endAt: Instant,
+): CalendarDay | null {
+  let day: CalendarDay | null = null;
+  let longest = 0;
+  for (const block of timetable.blocksDuring(startAt, endAt)) {
+    const overlap = Math.min(endAt, block.endAt) - Math.max(startAt, block.startAt);
+    if (overlap <= longest) continue;
+    day = block.day;
+    longest = overlap;
+  }
+  return day;
 }
 
 /** Of two scheduled times that are equally near, the earlier. */
@@ -91,7 +133,7 @@ function adjustment(
   edge: 'start' | 'end',
   punchedAt: Instant,
   countedAt: Instant,
-): Adjustment | null {
+): TimeAdjustment | null {
   if (countedAt === punchedAt) return null;
   const later = (countedAt - punchedAt) / MINUTE;
   return { kind, minutes: edge === 'end' ? later : -later, edge, punchedAt, countedAt };

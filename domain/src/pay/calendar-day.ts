@@ -1,0 +1,89 @@
+import {
+  addDays,
+  DAY,
+  monthOf,
+  rangeOfMonth,
+  weekdayOf,
+  type Instant,
+  type LocalDate,
+  type Span,
+  type WallClock,
+} from '../calendar';
+import type { Holiday } from './pay-day';
+import { itemsOfRule, type PayItem } from './pay-item';
+import type { PayJob } from './pay-line';
+import { countsWeeks, policyOn, type DatedPolicy, type PayPolicy, type PayRule } from './rules';
+
+export interface CompanyTerms {
+  wallClock: WallClock;
+  policies: readonly DatedPolicy[];
+  holidays: readonly Holiday[];
+  jobs?: readonly PayJob[];
+  /** Saying so saves working out the month's earlier days, on which a day's salary builds. */
+  hasNoSalaries?: boolean;
+}
+
+/** A rule that holds on a day. */
+export interface DayRule {
+  rule: PayRule;
+  item: PayItem;
+  /** The most that it takes that day. */
+  limit: number;
+}
+
+export interface CalendarDay extends Span {
+  date: LocalDate;
+  /** Its place in the calendar. */
+  index: number;
+  weekday: number;
+  /** 0 on the first day of its policy's week. */
+  daysIntoWeek: number;
+  /** It is its week's seventh, or a change of the week's start cuts the week short after it. */
+  endsWeek: boolean;
+  countsWeek: boolean;
+  dayOfMonth: number;
+  daysInMonth: number;
+  /** The clocks do not change on it or the next day, so a time is as far from its start as it reads. */
+  isSteady: boolean;
+  policy: PayPolicy;
+  rules: DayRule[];
+  holiday: Holiday | null;
+  /** Infinite, one way or the other, unless it is a half day. */
+  holidayStartsAt: Instant;
+}
+
+export function calendarDay(terms: CompanyTerms, date: LocalDate, index: number): CalendarDay {
+  const { wallClock, policies, holidays } = terms;
+  const { startAt, endAt } = wallClock.spanOf({ from: date, to: date });
+  const weekday = weekdayOf(date);
+  const policy = policyOn(policies, date);
+  const daysIntoWeek = (weekday - policy.weekStart + 7) % 7;
+  const nextDaysIntoWeek = (weekday + 1 - policyOn(policies, addDays(date, 1)).weekStart + 7) % 7;
+  const holiday = holidays.find((candidate) => candidate.date === date) ?? null;
+  const wholeDayStart = holiday ? -Infinity : Infinity;
+  return {
+    date,
+    index,
+    startAt,
+    endAt,
+    weekday,
+    daysIntoWeek,
+    endsWeek: nextDaysIntoWeek <= daysIntoWeek,
+    countsWeek: countsWeeks(policy),
+    dayOfMonth: Number(date.slice(-2)),
+    daysInMonth: Number(rangeOfMonth(monthOf(date)).to.slice(-2)),
+    isSteady: wallClock.offsetMinutesAt(startAt - 1) === wallClock.offsetMinutesAt(endAt + DAY),
+    policy,
+    rules: policy.rules
+      .filter(({ weekdays }) => weekdays?.includes(weekday) ?? true)
+      .map((rule) => ({ rule, item: itemsOfRule(rule).overtime, limit: limitOf(rule, holiday) })),
+    holiday,
+    holidayStartsAt: holiday?.startsAt
+      ? wallClock.instantOf(date, holiday.startsAt)
+      : wholeDayStart,
+  };
+}
+
+function limitOf({ kind, dayMinutes = Infinity }: PayRule, holiday: Holiday | null): number {
+  return kind === 'holiday' && holiday?.startsAt ? Math.floor(dayMinutes / 2) : dayMinutes;
+}

@@ -1,0 +1,73 @@
+import {
+  monthOf,
+  type Instant,
+  type LocalDate,
+  type OpenSpan,
+  type WallClock,
+} from '@attendance/domain/calendar';
+import type { Employment, EmploymentSpell, PayCalendar } from '@attendance/domain/pay';
+import { sql } from 'drizzle-orm';
+import {
+  employments,
+  inList,
+  matching,
+  members,
+  prepared,
+  shifts,
+  type MemberRow,
+  type Queryable,
+  type Slots,
+} from '#db';
+
+export interface EmploymentRecords {
+  /** The days that can earn a salary, leave or a paid holiday. */
+  employment?: Employment;
+  /** When they were an active employee, and so have a row whatever they earned. */
+  employments: OpenSpan[];
+}
+
+const readRows = prepared(
+  (db, { companyId, memberIds, since }: Slots<'companyId' | 'memberIds' | 'since'>) => {
+    const { id: memberId, hiredOn, leftOn, joinedAt, inactiveSince } = members;
+    const firstStart = db
+      .select({ startAt: shifts.startAt })
+      .from(shifts, { forceIndex: 'PRIMARY' })
+      .where(matching(shifts, { companyId, memberId, voided: false }))
+      .orderBy(shifts.companyId, shifts.memberId, shifts.startAt)
+      .limit(1);
+    // Null for those added before any day that is asked about, whose first shift cannot matter.
+    const recordedSince = sql<Instant | null>`if(${joinedAt} < ${since}, null, least(${joinedAt}, coalesce(${firstStart}, ${joinedAt})))`;
+    const span = { startAt: employments.startAt, endAt: employments.endAt };
+    return db
+      .select({ memberId, hiredOn, leftOn, inactiveSince, recordedSince, span })
+      .from(members, { forceIndex: 'PRIMARY' })
+      .leftJoin(employments, matching(employments, { companyId, memberId }))
+      .where(matching(members, { companyId }, inList(memberId, memberIds)));
+  },
+);
+
+export async function readEmployment(
+  db: Queryable,
+  people: { companyId: string; memberIds: readonly string[] },
+  { wallClock, shiftSpan, reach }: PayCalendar,
+): Promise<Map<string, EmploymentRecords>> {
+  const monthStartAt = (at: Instant): LocalDate => `${monthOf(wallClock.dateAt(at))}-01`;
+  const records = new Map<string, EmploymentRecords>();
+  for (const row of await readRows(db, { ...people, since: shiftSpan.startAt })) {
+    const { memberId, recordedSince, span } = row;
+    const recordedFrom = recordedSince === null ? reach.from : monthStartAt(recordedSince);
+    records.set(memberId, {
+      employment: { spells: [spellOf(row, wallClock)], recordedFrom, onPayroll: [] },
+      employments: (records.get(memberId)?.employments ?? []).concat(span ?? []),
+    });
+  }
+  return records;
+}
+
+/** With no last day given, leaving or being removed ends it, so that no salary runs on unseen. */
+export function spellOf(
+  { hiredOn, leftOn, inactiveSince }: Pick<MemberRow, 'hiredOn' | 'leftOn' | 'inactiveSince'>,
+  wallClock: WallClock,
+): EmploymentSpell {
+  return { hiredOn, leftOn: leftOn ?? (inactiveSince ? wallClock.dateAt(inactiveSince) : null) };
+}
