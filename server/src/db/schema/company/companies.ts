@@ -1,5 +1,5 @@
 import type { Company } from '@attendance/contract';
-import { boolean, mysqlTable } from 'drizzle-orm/mysql-core';
+import { boolean, mysqlTable, tinyint } from 'drizzle-orm/mysql-core';
 import { ascii, digest, id, instant, keyword, localDate, revision, unicode } from '../columns';
 
 export const companies = mysqlTable('companies', {
@@ -18,6 +18,11 @@ export const companies = mysqlTable('companies', {
   lockedThrough: localDate(),
   createdAt: instant().notNull(),
   revision: revision(),
+  /** Set while it is closed, and can still be restored. */
+  deletedAt: instant(),
+  /** How long leavers' personal details are kept. Null is for ever. */
+  retentionYears: tinyint(),
+  retentionSetAt: instant(),
 });
 
 export type CompanyRow = typeof companies.$inferSelect;

@@ -1,7 +1,8 @@
 import type { MemberStatus, Role } from '@attendance/contract';
+import type { LocalDate } from '@attendance/domain/calendar';
 import { sql } from 'drizzle-orm';
 import { boolean, index, mysqlTable, tinyint, unique } from 'drizzle-orm/mysql-core';
-import { id, instant, keyedBy, keyword, localDate, revision, unicode } from '../columns';
+import { id, instant, json, keyedBy, keyword, localDate, revision, unicode } from '../columns';
 
 export const members = mysqlTable(
   'members',
@@ -36,8 +37,19 @@ export const members = mysqlTable(
     hiredOn: localDate(),
     /** Their last day of employment. */
     leftOn: localDate(),
-    /** When they left or were removed, which ends their pay if `leftOn` is not set. */
+    /** Those before the spell that `hiredOn` begins, oldest first. */
+    earlierSpells: json().$type<{ hiredOn: LocalDate | null; leftOn: LocalDate }[]>(),
+    /** When their leaving was last recorded. Its day stands in for a `leftOn` that is not set. */
     inactiveSince: instant(),
+    /** Set where nobody removed them, so that undoing the cause lets them back in. */
+    inactiveBecause: keyword().$type<'last_day_passed' | 'company_deleted'>(),
+    /** When to mail them that the company was deleted or restored. */
+    noticeDueAt: instant(),
+    /** As last set. `employments` has the times at which it held. */
+    worksShifts: boolean().notNull().default(true),
+    worksShiftsFrom: localDate(),
+    /** Oldest first. Before the first they are on the payroll. */
+    payrollChanges: json().$type<{ from: LocalDate; onPayroll: boolean }[]>(),
     teamId: id(),
     /** A manager has asked for the alerts that go to supervisors too. */
     followsAllTeams: boolean().notNull().default(false),
@@ -47,12 +59,14 @@ export const members = mysqlTable(
     unique('one_active_membership').on(table.userId, table.isActive),
     index('by_email').on(table.email),
     index('by_team').on(table.companyId, table.teamId),
+    index('by_last_day').on(table.leftOn, table.isActive),
+    index('by_notice').on(table.noticeDueAt),
   ],
 );
 
 export type MemberRow = typeof members.$inferSelect;
 
-/** When each member was an active employee, which decides who has a row in a month's report. */
+/** When each member was active and worked shifts. Within their spells, they are then due and in reports. */
 export const employments = mysqlTable(
   'employments',
   {

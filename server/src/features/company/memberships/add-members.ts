@@ -14,10 +14,11 @@ export async function addMembers(
     ...member,
     status: 'active' as const,
     isNamedByManager: !member.userId,
+    worksShifts: member.worksShifts ?? member.role === 'employee',
     joinedAt: now,
   }));
-  const starts = newMembers
-    .filter(({ role }) => role === 'employee')
+  const starts = rows
+    .filter(({ worksShifts }) => worksShifts)
     .map(({ companyId, id }) => ({ companyId, memberId: id, startAt: now }));
   await insertAll(tx, members, rows);
   await insertAll(tx, employments, starts);
