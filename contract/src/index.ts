@@ -1,4 +1,5 @@
 export * from './api';
+export * from './audit-actions';
 export * from './fields';
 export * from './headers';
 export * from './lists';

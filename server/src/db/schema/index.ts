@@ -1,7 +1,9 @@
 // There are no foreign keys, so that the tables can be split by company across servers.
 
+export * from './identity/api-keys';
 export * from './identity/sign-in';
 export * from './identity/writes';
+export * from './company/audit';
 export * from './company/companies';
 export * from './company/members';
 export * from './company/teams';

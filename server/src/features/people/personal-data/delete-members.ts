@@ -1,4 +1,5 @@
 import type { Transaction } from '#db';
+import { eraseRows } from './erase-personal-data';
 import { isOwnedBy, MEMBER_TABLES } from './personal-tables';
 
 /** What a member can have before they work or are paid. A table that is not here counts as a record. */
@@ -15,7 +16,8 @@ const SET_UP = [
 
 /** What must outlive even a deleted account. */
 const RECORDS = MEMBER_TABLES.filter(
-  ({ name, erase }) => erase !== 'rows' && !SET_UP.includes(name),
+  ({ name, erase, outlivesMember }) =>
+    erase !== 'rows' && !outlivesMember && !SET_UP.includes(name),
 );
 
 export async function hasRecords(
@@ -28,12 +30,15 @@ export async function hasRecords(
   return false;
 }
 
-/** Leaves no trace of them, so ask `hasRecords` first. */
+/** Leaves only nameless entries in the audit log, so ask `hasRecords` first. */
 export async function deleteMembers(
   tx: Transaction,
   companyId: string,
   memberIds: string[],
 ): Promise<void> {
-  for (const personal of MEMBER_TABLES)
-    await tx.delete(personal.table).where(isOwnedBy(personal, memberIds, companyId));
+  for (const personal of MEMBER_TABLES) {
+    const theirs = isOwnedBy(personal, memberIds, companyId);
+    if (personal.outlivesMember) await eraseRows(tx, personal, theirs);
+    else await tx.delete(personal.table).where(theirs);
+  }
 }

@@ -7,7 +7,8 @@ import { eraseLockedName } from '../../payroll/figures';
 import { ACCOUNT_TABLES, isOwnedBy, MEMBER_TABLES, type PersonalTable } from './personal-tables';
 
 export async function eraseAccount(tx: Transaction, userId: string): Promise<void> {
-  for (const personal of ACCOUNT_TABLES) await erase(tx, personal, isOwnedBy(personal, [userId]));
+  for (const personal of ACCOUNT_TABLES)
+    await eraseRows(tx, personal, isOwnedBy(personal, [userId]));
 }
 
 export async function eraseMember(tx: Transaction, member: MemberKey): Promise<void> {
@@ -17,10 +18,10 @@ export async function eraseMember(tx: Transaction, member: MemberKey): Promise<v
     .where(isMember(member));
   await eraseLockedName(tx, member);
   for (const personal of MEMBER_TABLES)
-    await erase(tx, personal, isOwnedBy(personal, [member.memberId], member.companyId));
+    await eraseRows(tx, personal, isOwnedBy(personal, [member.memberId], member.companyId));
 }
 
-async function erase(
+export async function eraseRows(
   tx: Transaction,
   personal: PersonalTable,
   theirs: SQL | undefined,

@@ -14,6 +14,8 @@ interface Treatment<Column> {
   erase: 'rows' | 'nothing' | Column[];
   /** What linking two members does. By default rows move, and where both have one the kept member's wins. */
   link?: 'all_or_none' | 'elsewhere';
+  /** Deleting a member who was added by mistake only erases these rows, as `erase` says. */
+  outlivesMember?: true;
   /** Left out of the person's download. */
   secrets?: Column[];
 }
@@ -55,6 +57,8 @@ const TREATMENTS: {
   issues: { owner: 'authorId', erase: 'rows' },
   pushes: { owner: 'memberId', erase: 'nothing', secrets: ['sessionHash', 'subjectIds'] },
   kioskPins: { owner: 'memberId', erase: 'rows', secrets: ['salt', 'pinHash'] },
+  apiKeys: { owner: 'makerId', erase: ['name', 'tokenHash'], secrets: ['tokenHash'] },
+  auditEntries: { owner: 'memberId', erase: ['personal'], link: 'elsewhere', outlivesMember: true },
 
   // Keyed hashes and counts, which expire.
   signInCodes: null,

@@ -1,0 +1,64 @@
+export const AUDIT_TOPICS = ['pay', 'hours', 'people', 'settings', 'files'] as const;
+
+export type AuditTopic = (typeof AUDIT_TOPICS)[number];
+
+/** What an entry of the audit log can be about. */
+export const AUDIT_SUBJECTS = {
+  wage: 'pay',
+  pay_rules: 'pay',
+  holiday: 'pay',
+  job: 'pay',
+  adjustment: 'pay',
+  meal_waiver: 'pay',
+  lock: 'pay',
+
+  shift: 'hours',
+  request: 'hours',
+  refused_punch: 'hours',
+  hours: 'hours',
+  pattern: 'hours',
+  pattern_days: 'hours',
+  day: 'hours',
+
+  member: 'people',
+  records: 'people',
+  account: 'people',
+  team: 'people',
+  supervision: 'people',
+  pin: 'people',
+  invite: 'people',
+
+  company: 'settings',
+  zone: 'settings',
+  qr_code: 'settings',
+  display: 'settings',
+  pairing_code: 'settings',
+  api_key: 'settings',
+
+  report_csv: 'files',
+  payroll_csv: 'files',
+  workbook: 'files',
+  timesheets: 'files',
+  audit_log: 'files',
+} satisfies Record<string, AuditTopic>;
+
+export type AuditSubject = keyof typeof AUDIT_SUBJECTS;
+
+export type AuditVerb =
+  | 'added'
+  | 'changed'
+  | 'removed'
+  | 'set'
+  | 'imported'
+  | 'approved'
+  | 'declined'
+  | 'voided'
+  | 'restored'
+  | 'linked'
+  | 'renewed'
+  | 'revoked'
+  | 'downloaded'
+  | 'joined'
+  | 'left';
+
+export type AuditAction = `${AuditSubject}.${AuditVerb}`;
