@@ -43,7 +43,7 @@ describe('announcements', () => {
     const joiner = await hire('Can');
     await manager.call('publishAnnouncement', titled('New'));
 
-    for (const person of [listed, joiner]) {
+    for (const person of [employee, listed, joiner]) {
       expect((await person.call('listAnnouncements')).items).toMatchObject([
         { title: 'New', unread: true },
         { title: 'Old', unread: false },

@@ -33,3 +33,24 @@ it('shows a new name to the company, but not to one that the person has left', a
   await employee.call('updateMe', { body: { displayName: 'Ayşe Demir' } });
   expect(await nameInTeam()).toBe('Ayşe Işık');
 });
+
+it('names the company that removed someone, but not one that they left', async () => {
+  const { manager, employee } = await openWorkplace(server);
+  const set = (status) =>
+    manager.call('updateMember', { params: { id: employee.memberId }, body: { status } });
+  const removal = async () => (await employee.call('getMe')).removal;
+  await set('removed');
+  expect(await removal()).toEqual({ companyName: 'Atölye', date: '2026-03-17' });
+  await set('active');
+  expect(await removal()).toBeNull();
+  await employee.call('leaveCompany');
+  expect(await removal()).toBeNull();
+
+  await set('active');
+  await set('removed');
+  const next = await openWorkplace(server);
+  server.clock.advance(1);
+  await employee.call('joinCompany', { body: await next.manager.call('getInvite') });
+  await employee.call('leaveCompany');
+  expect(await removal()).toBeNull();
+});

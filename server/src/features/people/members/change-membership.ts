@@ -43,7 +43,7 @@ export async function changeMembership(
   try {
     await tx
       .update(members)
-      .set({ ...after, inactiveSince, ...revised(members) })
+      .set({ ...after, inactiveSince, ...datesOf(before, after, context), ...revised(members) })
       .where(isMember(member));
   } catch (error) {
     throw isDuplicateKey(error) ? new Refusal('in_another_company') : error;
@@ -57,6 +57,17 @@ export async function changeMembership(
   if (isRemoved || (may(before, 'shifts.work') && !may(after, 'shifts.work')))
     await endOpenShift(tx, member, context);
   if (isRemoved) await issueInvite(tx, member.companyId, context.now);
+}
+
+function datesOf(
+  before: MemberRow,
+  after: MembershipState,
+  { actorId, now }: ChangeContext,
+): Partial<MemberRow> {
+  if (after.status === 'removed')
+    return before.status === 'active' && actorId !== before.id ? { removedAt: now } : {};
+  const isLetIn = before.status === 'removed' || after.userId !== before.userId;
+  return isLetIn ? { admittedAt: now, removedAt: null } : {};
 }
 
 function isActive(role: MembershipState['role'], state: MembershipState): boolean {
