@@ -23,6 +23,8 @@ export const shiftRequests = mysqlTable(
     punchAt: instant(),
     /** The kiosk's. */
     zoneId: id(),
+    /** For the shift that it would add. */
+    jobId: id(),
     reason: unicode({ length: 500 }),
     createdAt: instant().notNull(),
     decidedAt: instant(),

@@ -1,0 +1,1 @@
+ALTER TABLE `shift_requests` ADD `job_id` varchar(26) character set ascii collate ascii_bin;
