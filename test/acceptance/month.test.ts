@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { grossCase, openPayCase } from '../support/open-pay-case';
 import { inIstanbul, openPaidWorkplace } from '../support/paid-workplace';
 import { locationStart } from '../support/punches';
 import { weekOfHours } from '../support/working-hours';
@@ -101,4 +102,17 @@ it('has Month ready before it is opened, and fetches it again only once it is', 
 
   await app.tap('Month');
   await app.see('Mon 16');
+});
+
+it("shows a weekly line's running total, and its job's own rate", async () => {
+  const { employee } = await openPayCase(server, grossCase('us-two-rates'));
+  const app = await stage.as(employee);
+  await app.open('/month?date=2026-07-10');
+  await app.see(
+    'After 40 hours in a week · Till',
+    '50 h this week, 38 h before this day',
+    '10 h × ₺9.00 × 1.5 = ₺135.00',
+  );
+  await app.tap('Sun 12');
+  await app.see('10 h × (₺11.28 − ₺9.00) × 0.5 = ₺11.40');
 });

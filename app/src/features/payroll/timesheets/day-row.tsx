@@ -47,7 +47,7 @@ export const DayRow = memo(function DayRow({
           </Row>
           <Text variant="caption">{lines.join('\n') || t.noShift}</Text>
         </Column>
-        {day.overtimeMinutes > 0 ? (
+        {day.lines.length > 0 ? (
           <Column gap={0} align="flex-end">
             <Text variant="strong" color="attention">
               {showsPay ? pay : overtime}

@@ -31,7 +31,7 @@ export function listedDays(
   const hasWorked = days.some((day) => day.shifts.length > 0);
 
   function isListed(day: ListedDay): boolean {
-    if (day.shifts.length + day.voidedShifts.length > 0) return true;
+    if (day.shifts.length + day.voidedShifts.length + day.lines.length > 0) return true;
     if (day.scheduledMinutes === 0) return false;
     return day.absence ? day.date <= today : hasWorked && day.employed && day.date < today;
   }
