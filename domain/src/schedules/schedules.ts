@@ -13,6 +13,8 @@ import {
 
 const A_SUNDAY: LocalDate = '2000-01-02';
 const DAY_OFF: readonly Block[] = [];
+/** With more different days than this, people have hours of their own, and looking for a match is waste. */
+const MOST_SHARED = 500;
 
 /**
  * The one place that says who works when. A one-day change comes first, then the person's own
@@ -119,6 +121,7 @@ export class Schedules {
 
   private shared(blocks: readonly Block[]): readonly Block[] {
     if (blocks.length === 0) return DAY_OFF;
+    if (this.sharedByContent.size >= MOST_SHARED) return blocks;
     return kept(this.sharedByArray, blocks, () =>
       kept(this.sharedByContent, JSON.stringify(blocks), () => blocks),
     );

@@ -28,25 +28,24 @@ export interface BlockReadings {
 
 const DAY_OFF: DayPlan = { blocks: [], placed: [], minutes: 0, minutesNextDay: 0, freedMinutes: 0 };
 
-/** Bounds the memory of a long report where everyone has hours of their own. */
+/** Past this, people have hours of their own, and keeping their plans only costs time and memory. */
 const MAX_SHARED_PLANS_A_DAY = 500;
 
 const sharedPlans = new WeakMap<CalendarDay, Map<readonly Block[], DayPlan>>();
 
-/** Worked out once for all who have these blocks on this day. */
+/** Around a change of the clocks, where it is slow, it is worked out once for all with these blocks. */
 export function planOfDay(
   wallClock: WallClock,
   day: CalendarDay,
   blocks: readonly Block[],
 ): DayPlan {
   if (blocks.length === 0) return DAY_OFF;
+  if (day.isSteady) return layOut(wallClock, day, blocks);
   let plans = sharedPlans.get(day);
   if (!plans) sharedPlans.set(day, (plans = new Map()));
+  if (plans.size >= MAX_SHARED_PLANS_A_DAY) return layOut(wallClock, day, blocks);
   let plan = plans.get(blocks);
-  if (!plan) {
-    plan = layOut(wallClock, day, blocks);
-    if (plans.size < MAX_SHARED_PLANS_A_DAY) plans.set(blocks, plan);
-  }
+  if (!plan) plans.set(blocks, (plan = layOut(wallClock, day, blocks)));
   return plan;
 }
 
@@ -73,31 +72,30 @@ export function dueMinutesOf(blocks: readonly Block[], holiday: Holiday | null):
 }
 
 function layOut(wallClock: WallClock, day: CalendarDay, blocks: readonly Block[]): DayPlan {
-  const placed: DayBlock[] = [];
-  const plan = { blocks, placed, minutes: 0, minutesNextDay: 0, freedMinutes: 0 };
-  for (const block of blocks) {
+  const plan = { blocks, placed: DAY_OFF.placed, minutes: 0, minutesNextDay: 0, freedMinutes: 0 };
+  plan.placed = blocks.map((block) => {
     const readings = readingsOf(block);
-    const { startAt, endAt, unpaidBreak } = day.isSteady
-      ? placeOnSteadyDay(day, readings)
-      : placeBlock(wallClock, day.date, block);
-    placed.push({ startAt, endAt, unpaidBreak, day });
     plan.minutes += minutesFrom(0, readings);
     if (day.policy.overnight === 'split')
       plan.minutesNextDay += minutesFrom(MINUTES_PER_DAY, readings);
     if (day.holiday) plan.freedMinutes += minutesFrom(freedFrom(day.holiday), readings);
-  }
+    if (day.isSteady) return placeOnSteadyDay(day, readings);
+    const { startAt, endAt, unpaidBreak } = placeBlock(wallClock, day.date, block);
+    return { startAt, endAt, unpaidBreak, day };
+  });
   return plan;
 }
 
 function placeOnSteadyDay(
-  { date, startAt: midnight }: CalendarDay,
+  day: CalendarDay,
   { start, breakStart, breakEnd, end }: BlockReadings,
-): PlacedBlock {
+): DayBlock {
+  const midnight = day.startAt;
   const unpaidBreak =
     breakEnd > breakStart
       ? { startAt: midnight + breakStart * MINUTE, endAt: midnight + breakEnd * MINUTE }
       : null;
-  return { date, startAt: midnight + start * MINUTE, endAt: midnight + end * MINUTE, unpaidBreak };
+  return { startAt: midnight + start * MINUTE, endAt: midnight + end * MINUTE, unpaidBreak, day };
 }
 
 function nextShowing(start: number, time?: string): number {

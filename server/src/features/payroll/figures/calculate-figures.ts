@@ -3,6 +3,7 @@ import {
   calculatePay,
   sumTotals,
   type PayCalendar,
+  type PayDay,
   type PayLeave,
   type PayShift,
 } from '@attendance/domain/pay';
@@ -46,7 +47,7 @@ export function calculatorFor(
     const absenceOn = (date: LocalDate): AbsenceKind | null => schedules.absenceOf(member.id, date);
     const leaveOn = (date: LocalDate): PayLeave | null => leaveOf(absenceOn(date), date);
     for (const day of calculatePay(calendar, { ...records, blocksOn, leaveOn }, locked))
-      days.push(Object.assign(day, { absence: absenceOn(day.date), locked: false }));
+      days.push(asUnlocked(day, absenceOn(day.date)));
 
     const wasThereDuring = (span: Span): boolean =>
       employments.some((time) => isDuring(span, time)) ||
@@ -57,6 +58,14 @@ export function calculatorFor(
       days.some(hasWorkOrPay);
     return { figures: { member, days, totals: sumTotals(days), wasThereDuring }, hasRow };
   };
+}
+
+/** In place, since copying every day, or `Object.assign`, takes a twentieth of a report's time. */
+function asUnlocked<Shift>(day: PayDay<Shift>, absence: AbsenceKind | null): DayFigures<Shift> {
+  const figures = day as DayFigures<Shift>;
+  figures.absence = absence;
+  figures.locked = false;
+  return figures;
 }
 
 /** Payroll prices a day that is marked as leave or sickness, since law and contract decide its worth. */
