@@ -6,11 +6,12 @@ function teamOf({ patternDay, zone }: DemoPerson): string {
   return zone === WORKSHOP ? 'Joinery' : 'Dispatch';
 }
 
-/** Three teams, one of which has a supervisor. */
+/** Three teams, one of which has a supervisor. The manager still hears of everyone. */
 export async function formTeams(
   manager: ApiCaller,
   members: Map<DemoPerson, { id: string }>,
 ): Promise<void> {
+  await manager.call('setAlertChoices', { body: { allTeams: true } });
   for (const name of new Set(DEMO_STAFF.map(teamOf))) {
     const { id: teamId } = await manager.call('createTeam', { body: { name } });
     for (const [person, { id }] of members) {

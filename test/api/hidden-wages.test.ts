@@ -2,7 +2,7 @@ import { MONEY_MARK, routes } from '@attendance/contract';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
 import { eq } from 'drizzle-orm';
-import { rates } from '../../server/src/db';
+import { adjustments, rates } from '../../server/src/db';
 import { march } from '../support/mishaps';
 import { phoneOf } from '../support/pushes';
 import { sampleInput } from '../support/samples';
@@ -57,6 +57,14 @@ async function eventfulMonth() {
   await start(march(17, '07:00'));
   await exit(march(17, '08:30'));
   await askForSunday(employee);
+  await manager.call('addAdjustment', {
+    body: {
+      memberId: employee.memberId,
+      date: '2026-03-11',
+      amount: '500.00',
+      reason: 'Bonus of 500',
+    },
+  });
   return { ...factory, phone };
 }
 
@@ -83,6 +91,10 @@ it('shows a supervisor the very same whatever their team earns', async () => {
     .update(rates)
     .set({ hourlyRate: '8123.45' })
     .where(eq(rates.memberId, employee.memberId));
+  await server.db
+    .update(adjustments)
+    .set({ amount: '-70.00', reason: 'Advance of 70' })
+    .where(eq(adjustments.memberId, employee.memberId));
   expect(await reportOfManager()).not.toEqual(report);
   expect(await readAll(supervisor)).toEqual(seen);
 });

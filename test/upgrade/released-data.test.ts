@@ -68,6 +68,32 @@ describe.each(RELEASED_FORMATS)('what format $version stored', (format) => {
     }
   });
 
+  it('leaves each member the rights that they had, and in no team', async () => {
+    const { server, manager } = await upgrade(format);
+    const { items } = await manager.call('listMembers');
+    expect(items.filter(({ teamId, supervises }) => teamId || supervises.length > 0)).toEqual([]);
+
+    const released = format.answers.find(({ name }) => name === 'listMembers').answer.reply.items;
+    const roles = [];
+    for (const token of new Set(format.answers.map((answer) => answer.token))) {
+      const person = new ApiCaller(server.url, token);
+      const { membership } = await (await person.send('getMe')).json();
+      const role = released.find(({ id }) => id === membership?.id)?.role;
+      const admits = async (name) => (await person.send(name, { query: { month: '2026-03' } })).ok;
+      roles.push(role);
+      expect(await admits('getTimesheet')).toBe(Boolean(role));
+      for (const name of [
+        'listMembers',
+        'getPresence',
+        'getReview',
+        'getReportCsv',
+        'getCurrentQr',
+      ])
+        expect(await admits(name), name).toBe(role === 'manager');
+    }
+    expect(roles).toEqual(expect.arrayContaining(['manager', 'employee']));
+  });
+
   it("hands in a kiosk's saved punch once, at its true time", async () => {
     const { server, manager } = await upgrade(format);
     server.clock.advance(3 * HOUR);

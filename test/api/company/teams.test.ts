@@ -120,7 +120,8 @@ describe('teamId', async () => {
   const query = { month, language: 'en' };
   const narrowable = Object.keys(routes).filter(
     (name) =>
-      routes[name].query?.shape?.teamId && !['listAnnouncements', 'getReviewCounts'].includes(name),
+      routes[name].query?.shape?.teamId &&
+      !['listAnnouncements', 'getReviewCounts', 'getUnsettled'].includes(name),
   );
 
   it('narrows every list of people, and every file', () => {
@@ -163,7 +164,10 @@ describe('teamId', async () => {
     expect(statuses).toEqual(routes[name].download ? [403, 403] : [200, 404]);
   });
 
-  it("narrows Review's count", async () => {
+  it('narrows the counts of what is undecided', async () => {
+    expect(
+      await manager.call('getUnsettled', { query: { to: '2026-03-31', teamId: paint.id } }),
+    ).toMatchObject({ openRequests: 1 });
     expect(await manager.call('getReviewCounts', { query: { teamId: paint.id } })).toMatchObject({
       requests: 1,
     });

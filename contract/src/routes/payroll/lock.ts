@@ -4,6 +4,7 @@ import { because, field } from '../../fields';
 import { pageOf, pageQuery } from '../../lists';
 import { MAX_PERIOD_DAYS } from '../../period';
 import { defineRoutes } from '../../route';
+import { teamQuery } from '../company/teams';
 
 /** Each is the `reason` of an entry in the `errors` of a `needs_review` refusal. */
 export type LockObstacle =
@@ -62,8 +63,8 @@ export const lockRoutes = defineRoutes({
       'What may make the figures of some days wrong; without `from`, of all that are unlocked',
     access: 'payroll.read',
     slow: true,
-    query: z
-      .object({ from: field.date.optional(), to: field.date, memberId: field.id.optional() })
+    query: teamQuery
+      .extend({ from: field.date.optional(), to: field.date, memberId: field.id.optional() })
       .refine(
         ({ from, to }) => !from || daysBetween(from, to) < MAX_PERIOD_DAYS,
         because('period_too_long', `A period has at most ${MAX_PERIOD_DAYS} days`, ['to']),

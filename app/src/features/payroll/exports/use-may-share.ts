@@ -8,6 +8,7 @@ import { fileStrings } from './strings';
 
 interface FileContents extends DateRange {
   memberId?: string;
+  teamId?: string;
   pricesOrdinaryHours?: boolean;
 }
 

@@ -19,7 +19,8 @@ export function useSharing(period: Period & { teamId?: string }): Sharing {
 
   async function deliver(name: ReportFile): Promise<void> {
     const pricesOrdinaryHours = name === 'getPayrollCsv';
-    if (!(await mayShare({ ...rangeOf(period), pricesOrdinaryHours }))) return;
+    if (!(await mayShare({ ...rangeOf(period), teamId: period.teamId, pricesOrdinaryHours })))
+      return;
     const file = await api.call(name, { query: { ...period, language } });
     setUnderWay(null);
     if (name === 'printTimesheets') await files.print(new TextDecoder().decode(file.bytes));

@@ -13,7 +13,13 @@ function lengthOf({ startAt, endAt }: Shift): number {
 }
 
 /** From the punches to the money. Every amount is the server's own line, never worked out again. */
-export function DayArithmetic({ day }: { day: TimesheetDay }): ReactNode {
+export function DayArithmetic({
+  day,
+  showsPay,
+}: {
+  day: TimesheetDay;
+  showsPay: boolean;
+}): ReactNode {
   const t = useStrings(dayStrings);
   const { duration, timeOfDay } = useFormat();
   const { adjustments, shifts, workedMinutes, scheduledMinutes, holiday } = day;
@@ -53,7 +59,7 @@ export function DayArithmetic({ day }: { day: TimesheetDay }): ReactNode {
       {day.payLines
         .filter((line) => line.isOvertime)
         .map((line, index) => (
-          <OvertimeLine key={index} line={line} />
+          <OvertimeLine key={index} line={line} showsPay={showsPay} />
         ))}
       {notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
     </Column>

@@ -22,7 +22,7 @@ export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string
 
   return (
     <View style={[styles.panel, { backgroundColor: useColors().background }]}>
-      <DayArithmetic day={day} />
+      <DayArithmetic day={day} showsPay={may('pay.read', memberId)} />
       {day.shifts.map((shift) => (
         <Fragment key={shift.id}>
           <Divider />

@@ -7,7 +7,13 @@ import { dayStrings } from './day-strings';
 
 type Term = Pick<TimesheetLine, 'minutes' | 'rate' | 'rateHours' | 'factor'>;
 
-export function OvertimeLine({ line }: { line: TimesheetLine }): ReactNode {
+export function OvertimeLine({
+  line,
+  showsPay,
+}: {
+  line: TimesheetLine;
+  showsPay: boolean;
+}): ReactNode {
   const t = useStrings(dayStrings);
   const { duration, money, decimal } = useFormat();
   const sentenceFor = useRuleSentence();
@@ -21,7 +27,11 @@ export function OvertimeLine({ line }: { line: TimesheetLine }): ReactNode {
   }
 
   const product = terms
-    .map((term) => `${duration(term.minutes)} × ${rateOf(term, money)} × ${decimal(term.factor)}`)
+    .map((term) =>
+      [duration(term.minutes), showsPay && rateOf(term, money), decimal(term.factor)]
+        .filter(Boolean)
+        .join(' × '),
+    )
     .join(' + ');
   const keys = terms
     .map((term) => `${term.minutes} × ${rateOf(term, decimal)} × ${decimal(term.factor)} ÷ 60`)

@@ -15,7 +15,7 @@ const topics = translated({
     },
     {
       title: 'Who sees it',
-      body: "You and your company's managers. Colleagues see only your name, on a kiosk. Notifications pass through Apple, Google or your browser's maker. There are no adverts and no analytics.",
+      body: "You, and your company's managers and accountants. Your supervisors see your hours, but not your pay. Colleagues see only your name, on a kiosk. Notifications pass through Apple, Google or your browser's maker. There are no adverts and no analytics.",
     },
     {
       title: 'It is yours',
@@ -33,7 +33,7 @@ const topics = translated({
     },
     {
       title: 'Kimler görür',
-      body: 'Siz ve şirketinizin yöneticileri. İş arkadaşlarınız yalnızca kioskta adınızı görür. Bildirimler Apple, Google veya tarayıcınızın üreticisi üzerinden iletilir. Reklam ve kullanım takibi yoktur.',
+      body: 'Siz, şirketinizin yöneticileri ve muhasebecileri. Ekip sorumlularınız saatlerinizi görür, ücretinizi görmez. İş arkadaşlarınız yalnızca kioskta adınızı görür. Bildirimler Apple, Google veya tarayıcınızın üreticisi üzerinden iletilir. Reklam ve kullanım takibi yoktur.',
     },
     {
       title: 'Veriler sizindir',

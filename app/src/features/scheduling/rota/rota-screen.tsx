@@ -4,7 +4,7 @@ import { policyOn } from '@attendance/domain/pay';
 import { byName, filterByText } from '@attendance/domain/typed';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { LastUpdated, Pending, useParams, useQuery, useToday } from '#runtime';
+import { LastUpdated, Pending, useMembership, useParams, useQuery, useToday } from '#runtime';
 import { Column, ListScreen, NothingFound, Stepper, Text, useSearch } from '#ui';
 import { useTeamFilter } from '../../company/teams';
 import { MemberDaySheet } from './member-day-sheet';
@@ -15,6 +15,7 @@ import { strings } from './strings';
 export default function RotaScreen(): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
+  const { may } = useMembership();
   const today = useToday();
   const [params, setParams] = useParams<'Rota'>();
   const [opened, setOpened] = useState<RotaPlace | null>(null);
@@ -63,7 +64,7 @@ export default function RotaScreen(): ReactNode {
           />
         )}
         empty={members ? <NothingFound /> : <Pending query={rota} />}
-        below={members && <Text variant="caption">{t.hint}</Text>}
+        below={members && <Text variant="caption">{may('hours.manage') ? t.hint : t.dayHint}</Text>}
       />
       {day && <MemberDaySheet day={day} onClose={() => setOpened(null)} />}
     </>

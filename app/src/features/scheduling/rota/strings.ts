@@ -2,6 +2,7 @@ import { translated } from '#i18n';
 
 export const strings = translated({
   en: {
+    dayHint: 'Tap a day to change it, or to mark leave or sickness.',
     notYourOwn: 'Ask a manager to change your own hours.',
     rota: 'Rota',
     mySchedule: 'My schedule',
@@ -27,6 +28,7 @@ export const strings = translated({
     noHoursBody: "You'll be told when your manager sets or changes your hours.",
   },
   tr: {
+    dayHint: 'Bir günü değiştirmek ya da izin girmek için o güne dokunun.',
     notYourOwn: 'Kendi saatleriniz için bir yöneticiye başvurun.',
     rota: 'Çizelge',
     mySchedule: 'Çizelgem',

@@ -1,7 +1,7 @@
 import { floorToMinute, type Instant, type OpenSpan, type Span } from '@attendance/domain/calendar';
 import type { LoosePunch } from '@attendance/domain/corrections';
 import { and, between, count, eq, or, type SQL } from 'drizzle-orm';
-import { matching, shiftRequests, shifts, type Queryable, type RequestRow } from '#db';
+import { inList, matching, shiftRequests, shifts, type Queryable, type RequestRow } from '#db';
 import type { MemberKey } from '../../../callers';
 
 export function isOpenRequest(companyId: string): SQL | undefined {
@@ -44,7 +44,7 @@ export async function countOpenRequests(
   db: Queryable,
   companyId: string,
   { startAt, endAt }: Span,
-  memberId?: string,
+  memberIds?: readonly string[],
 ): Promise<number> {
   const times = [shiftRequests.at, shiftRequests.startAt, shiftRequests.endAt, shifts.startAt];
   const [row] = await db
@@ -54,7 +54,7 @@ export async function countOpenRequests(
     .where(
       and(
         isOpenRequest(companyId),
-        memberId ? eq(shiftRequests.memberId, memberId) : undefined,
+        memberIds && inList(shiftRequests.memberId, memberIds),
         or(...times.map((time) => between(time, startAt, endAt - 1))),
       ),
     );

@@ -44,7 +44,12 @@ export function renderAlertGroup(
   return {
     title: strings.ofMany[kind].title(count),
     body: strings.ofMany[kind].body({ ...factsOf(named[0], strings), who }),
-    path: managersPathOf(named[0]) === REVIEW ? REVIEW : '/inbox?show=alerts',
+    path:
+      managersPathOf(named[0]) === REVIEW
+        ? REVIEW
+        : named[0].teamId
+          ? '/messages?show=alerts'
+          : '/inbox?show=alerts',
   };
 }
 

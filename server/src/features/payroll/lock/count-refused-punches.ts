@@ -1,8 +1,8 @@
 import type { Instant, Span } from '@attendance/domain/calendar';
 import { fixForPunch } from '@attendance/domain/corrections';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
-import { and, between, eq } from 'drizzle-orm';
-import { matching, members, punches, type CompanyRow, type Queryable } from '#db';
+import { and, between } from 'drizzle-orm';
+import { inList, matching, members, punches, type CompanyRow, type Queryable } from '#db';
 import { gatherEvidence } from '../../clock/corrections';
 import { isOpenRefusal, loosePunch } from '../../clock/punches';
 import { lockedUntilFor } from '../../clock/shifts';
@@ -13,7 +13,7 @@ export async function countRefusedPunches(
   company: CompanyRow,
   { startAt, endAt }: Span,
   now: Instant,
-  memberId?: string,
+  memberIds?: readonly string[],
 ): Promise<number> {
   const rows = await db
     .select({
@@ -27,7 +27,7 @@ export async function countRefusedPunches(
     .where(
       and(
         isOpenRefusal(company.id),
-        memberId ? eq(punches.memberId, memberId) : undefined,
+        memberIds && inList(punches.memberId, memberIds),
         between(punches.happenedAt, startAt, endAt + MAX_OPEN_SHIFT),
       ),
     );

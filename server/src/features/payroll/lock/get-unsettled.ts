@@ -24,8 +24,8 @@ export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { cal
   let shiftsToReview = 0;
   const hoursWithoutRate: PeopleWithoutRate = { count: 0, people: [] };
   const overtimeWithoutRate: PeopleWithoutRate = { count: 0, people: [] };
-  const which = { memberIds: memberId ? [memberId] : undefined };
-  const everyone = range.from <= range.to ? briefFiguresOf(db, company, range, which) : [];
+  const among = memberId ? [memberId] : caller.reach.memberIds;
+  const everyone = range.from <= range.to ? briefFiguresOf(db, company, range, { among }) : [];
   for await (const { member, days, totals } of everyone) {
     shiftsToReview += totals.shiftsToReview;
     const unrated = days.filter(({ hourlyRate }) => hourlyRate === null);
@@ -43,8 +43,8 @@ export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { cal
   const asked = query.from ? span : { ...span, startAt: 0 };
   return {
     shiftsToReview,
-    openRequests: await countOpenRequests(db, company.id, asked, memberId),
-    refusedPunches: await countRefusedPunches(db, company, span, clock(), memberId),
+    openRequests: await countOpenRequests(db, company.id, asked, among),
+    refusedPunches: await countRefusedPunches(db, company, span, clock(), among),
     hoursWithoutRate,
     overtimeWithoutRate,
   };

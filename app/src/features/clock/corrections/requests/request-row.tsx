@@ -28,7 +28,8 @@ export function RequestRow({ request, linksToShift }: RequestRowProps): ReactNod
   const confirm = useConfirm();
   const { id, status, reason, note, decidedAt, decidedBy } = request;
   const instead = request.granted?.isAsAsked === false ? request.granted : null;
-  const isOwn = useMembership().memberId === request.memberId;
+  const { memberId, may } = useMembership();
+  const isOwn = memberId === request.memberId;
   const shiftId = linksToShift ? request.shiftId : null;
 
   const withdraw = useAction(async () => {
@@ -77,7 +78,9 @@ export function RequestRow({ request, linksToShift }: RequestRowProps): ReactNod
                 onPress={withdraw.run}
               />
             ) : (
-              <Button label={t.decide} look="soft" compact onPress={() => go.to('Review')} />
+              may('shifts.review') && (
+                <Button label={t.decide} look="soft" compact onPress={() => go.to('Review')} />
+              )
             ))}
         </Row>
       )}
