@@ -14,6 +14,7 @@ export { pushesFeature } from '../features/messaging/pushes';
 export { liveFeature } from '../features/overview/live';
 export { setupFeature } from '../features/overview/setup';
 export { todayFeature } from '../features/overview/today';
+export { adjustmentsFeature } from '../features/payroll/adjustments';
 export { lockFeature } from '../features/payroll/lock';
 export { reportsFeature } from '../features/payroll/reports';
 export { reviewFeature } from '../features/payroll/review';

@@ -80,9 +80,7 @@ export const PRESET_MONTHLY_HOURS: Partial<Record<PresetName, string>> = { turki
 
 /** The preset with these kinds and thresholds in this order, whatever the multipliers. */
 export function presetOf(rules: readonly PayRule[]): PresetName | undefined {
-  const outline = (list: readonly PayRule[]): string =>
-    list.map(({ kind, afterMinutes = 0 }) => `${kind} ${afterMinutes}`).join();
-  return PRESET_NAMES.find((name) => outline(PRESETS[name].rules) === outline(rules));
+  return PRESET_NAMES.find((name) => outlineOf(PRESETS[name].rules) === outlineOf(rules));
 }
 
 /** Whether three multipliers say all there is to it: for weekdays, weekends and holidays. */
@@ -97,4 +95,46 @@ export function isPlainStandard(candidate: PayPolicy): boolean {
       JSON.stringify(candidate[setting]) === JSON.stringify(STANDARD_POLICY[setting]),
   );
   return countsPlainly && presetOf(rules) === 'standard' && multOf('weekend') === multOf('day_off');
+}
+
+export function monthlyHoursUnder({ rules }: PayPolicy): string | null {
+  const preset = presetOf(rules);
+  return (preset && PRESET_MONTHLY_HOURS[preset]) ?? null;
+}
+
+/** Grace, rounding and nights kept whole are the company's own choices, whatever the preset. */
+export function withPreset(
+  { graceMinutes, roundToMinutes, overnight }: PayPolicy,
+  name: PresetName,
+): PayPolicy {
+  return {
+    ...PRESETS[name],
+    graceMinutes,
+    roundToMinutes,
+    ...(overnight === 'whole' && { overnight }),
+  };
+}
+
+const TURKISH_OVERTIME_ONLY = [
+  always('holiday', '2'),
+  always('day_off', '2'),
+  after('daily', 11, '1.5'),
+  after('weekly', 45, '1.5'),
+];
+
+/** The preset to offer a company that has a place's overtime rules, and none of the rest of its pay. */
+export function fullerPresetFor({
+  rules,
+  averageRate,
+  paidBreakMinutes,
+  meals,
+}: PayPolicy): PresetName | undefined {
+  if (outlineOf(rules) === outlineOf(TURKISH_OVERTIME_ONLY)) return 'turkiye';
+  const preset = presetOf(rules);
+  const hasMore = averageRate || paidBreakMinutes > 0 || meals.length > 0;
+  return preset && PRESETS[preset].averageRate && !hasMore ? preset : undefined;
+}
+
+function outlineOf(rules: readonly PayRule[]): string {
+  return rules.map(({ kind, afterMinutes = 0 }) => `${kind} ${afterMinutes}`).join();
 }

@@ -25,11 +25,20 @@ export interface JobRate extends Dated {
   hourlyRate: Amount;
 }
 
+/** With every field and no date. Someone with no wage has neither amount. */
+export type WholeRate = Required<Omit<Rate, 'from'>>;
+
 export type NewRate = Omit<Rate, 'from'> & TermDates;
 
 /** @param rates Oldest first. */
-export function rateOn(rates: readonly Rate[], date: LocalDate): Amount | null {
-  return termOn(rates, date)?.hourlyRate ?? null;
+export function rateOn(rates: readonly Rate[], date: LocalDate): WholeRate {
+  const {
+    hourlyRate = null,
+    monthlySalary = null,
+    monthlyHours = null,
+    exempt = false,
+  } = termOn(rates, date) ?? {};
+  return { hourlyRate, monthlySalary, monthlyHours, exempt };
 }
 
 /** As they are once the rate is saved. */

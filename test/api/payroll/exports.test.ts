@@ -85,7 +85,7 @@ describe('a month with overtime, a night, a raise, leave and sickness', () => {
 
   it("fills the workbook with numbers, and with dates on the company's clock", async () => {
     const sheets = await sheetsOf(await download('getWorkbook'));
-    expect(Object.keys(sheets)).toEqual(['Summary', 'Days', 'Shifts']);
+    expect(Object.keys(sheets)).toEqual(['Summary', 'Gross pay', 'Days', 'Shifts']);
     expect(sheets.Summary).toMatchObject([
       {
         Employee: 'Ayşe',

@@ -32,7 +32,8 @@ export const memberProblems = translated({
     garbled_text: 'Some letters were lost when the file was saved. Type them again.',
     name_missing: 'The name is missing.',
     text_too_long: 'A name can have 80 characters, and a payroll id 64.',
-    rate_not_hourly: 'This rate is not for an hour. Give an hourly rate, or leave the rate empty.',
+    rate_not_hourly:
+      'This rate is not for an hour. Give an hourly rate, or put a salary under “Monthly salary”.',
     pay_unit_unknown:
       'It is not clear what this rate is for. Write "Hour" as its unit, or leave the rate empty.',
     near_match: 'A row looks like someone in the team. Choose the file again, and say who it is.',
@@ -69,7 +70,8 @@ export const memberProblems = translated({
     garbled_text: 'Dosya kaydedilirken bazı harfler bozulmuş. Yeniden yazın.',
     name_missing: 'Ad yazılmamış.',
     text_too_long: 'Ad en çok 80, sicil no en çok 64 karakter olabilir.',
-    rate_not_hourly: 'Bu ücret saatlik değil. Saatlik ücreti yazın veya ücreti boş bırakın.',
+    rate_not_hourly:
+      'Bu ücret saatlik değil. Saatlik ücreti yazın veya maaşı “Aylık Maaş” altına taşıyın.',
     pay_unit_unknown:
       'Ücretin birimi anlaşılmıyor. Birim olarak "Saat" yazın veya ücreti boş bırakın.',
     near_match: 'Bir satır ekipteki birine benziyor. Dosyayı yeniden seçip kim olduğunu belirtin.',

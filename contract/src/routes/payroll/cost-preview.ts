@@ -12,7 +12,11 @@ import { totalsSchema } from './timesheets';
 
 const proposedChangeSchema = z
   .object({
-    rate: newRateSchema.safeExtend({ memberId: field.id }),
+    rate: newRateSchema.safeExtend({
+      memberId: field.id,
+      /** Dates that will be saved with it, as a first salary's hire date is. */
+      employment: z.object({ hiredOn: field.date, leftOn: field.date.nullable() }).optional(),
+    }),
     schedule: proposedScheduleSchema,
     day: z.object({ memberId: field.id, date: field.date, blocks: dayInput.nullable() }),
     pattern: z.object({ id: field.id, days: cycleInput, ...termDates }),

@@ -1,4 +1,11 @@
-import { LINE_KINDS, UNPRICED_REASONS } from '@attendance/domain/pay';
+import { fromCents } from '@attendance/domain/money';
+import {
+  amountOf,
+  LINE_KINDS,
+  roundingOf,
+  UNPRICED_REASONS,
+  type PayLine,
+} from '@attendance/domain/pay';
 import * as z from 'zod';
 import { field, MONEY_MARK } from '../../fields';
 import { payRuleSchema } from '../terms/pay-rules';
@@ -65,11 +72,39 @@ export const payLineSchema = item.extend({
 /** The like lines of the days from `from` to `to`, as one. */
 export const periodLineSchema = payLineSchema.extend({ from: field.date, to: field.date });
 
-/** Each list adds up to `gross`. */
+const byCode = z.array(item.extend({ minutes: z.int(), ...sum.shape }));
+const part = sum.extend({ byCode });
+
+/** Each list adds up to `gross`, and each part's `byCode` to its amount. */
 export const grossParts = {
-  byCode: z.array(item.extend({ minutes: z.int(), ...sum.shape })),
+  byCode,
   /** What belongs to no job, such as a salary, has a null `jobId`. */
-  byJob: z.array(job.extend(sum.shape)),
+  byJob: z.array(part.extend(job.shape)),
+  /** By the team that each person is in now. */
+  byTeam: z.array(part.extend({ teamId: field.id.nullable(), teamName: z.string().nullable() })),
 };
 
+export type GrossPart = z.output<typeof part>;
+
 export type TimesheetLine = z.output<typeof payLineSchema>;
+
+/** @param reasons Those of adjustments, by id. No line holds one, so that it can be erased. */
+export function presentLine(
+  line: PayLine,
+  reasons?: ReadonlyMap<string | undefined, string | null>,
+): TimesheetLine {
+  const { item, job, rate, cents, basis } = line;
+  return {
+    ...line,
+    ...item,
+    ...basis,
+    jobId: job?.id ?? null,
+    jobName: job?.name ?? null,
+    rate: rate?.amount ?? null,
+    rateHours: rate?.hours ?? null,
+    factor: item.factor.decimal,
+    amount: amountOf(line),
+    rounding: cents === null ? null : fromCents(roundingOf(line)),
+    reason: reasons?.get(basis?.adjustmentId),
+  };
+}

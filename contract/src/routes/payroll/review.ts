@@ -10,11 +10,12 @@ import { teamQuery } from '../company/teams';
 /** Of each kind. The rest move up as these are decided. */
 export const MAX_REVIEW_ITEMS = 250;
 
-/** A difference in one person's totals. `pay` is null where they have no rate. */
+/** A difference in one person's totals. An amount is null where they have no rate. */
 const effect = z.object({
   workedMinutes: z.int(),
   overtimeMinutes: z.int(),
   pay: field.money.nullable(),
+  gross: field.money.nullable(),
 });
 
 const briefShift = shiftSchema.pick({

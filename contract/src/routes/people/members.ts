@@ -20,8 +20,9 @@ const memberSchema = z.object({
   teamId: field.id.nullable(),
   /** Team ids. Empty for any role but a supervisor's. */
   supervises: z.array(field.id),
-  /** The rate in force today. */
+  /** The wage in force today is one of these two. */
   hourlyRate: field.rate.nullable(),
+  monthlySalary: field.money.nullable().default(null),
   ratesRevision: field.revision,
   /** Their account's address, or else the one that a manager entered. */
   email: z.string().nullable(),

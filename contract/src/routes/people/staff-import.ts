@@ -7,8 +7,10 @@ import { XLSX } from '../payroll/exports';
 
 export const IMPORT_LIMITS = { people: 20_000, megabytes: 5, unpackedMegabytes: 32 } as const;
 
+export const WAGE_DETAILS = ['hourlyRate', 'monthlySalary', 'monthlyHours'] as const;
+
 /** What a staff list can say about a person. */
-export const STAFF_DETAILS = ['displayName', 'email', 'hourlyRate', 'payrollId'] as const;
+export const STAFF_DETAILS = ['displayName', 'email', ...WAGE_DETAILS, 'payrollId'] as const;
 export type StaffDetail = (typeof STAFF_DETAILS)[number];
 
 /** What a column of the list can hold. */
@@ -71,6 +73,8 @@ const importedRow = z.object({
   displayName: z.string(),
   email: z.string().nullable(),
   hourlyRate: field.rate.nullable(),
+  monthlySalary: field.money.nullable(),
+  monthlyHours: z.string().nullable(),
   payrollId: z.string().nullable(),
   /** What the details that change were until now. */
   before: z.partialRecord(z.enum(STAFF_DETAILS), z.string().nullable()),

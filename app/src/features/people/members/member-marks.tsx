@@ -33,5 +33,11 @@ export function MemberRate({ member }: { member: Member }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   if (lacksRate(member)) return <Pill label={t.noRate} tone="attention" />;
+  if (member.monthlySalary)
+    return (
+      <Text variant="strong" align="right">
+        {t.aMonth(format.money(member.monthlySalary))}
+      </Text>
+    );
   return member.hourlyRate ? <Text variant="strong">{format.money(member.hourlyRate)}</Text> : null;
 }

@@ -8,6 +8,7 @@ import { useFormat, useStrings } from '#i18n';
 import { LastUpdated, useGo } from '#runtime';
 import { ListCard, ListRow, Screen, Text } from '#ui';
 import { KioskPinRow } from '../../clock/kiosk-pins';
+import { AdjustmentsRow } from '../../payroll/adjustments';
 import { ClaimCard } from './claim-card';
 import { MemberAccess } from './member-access';
 import { MemberMark, MemberRate } from './member-marks';
@@ -47,10 +48,11 @@ function MemberRecords({ member }: { member: Member }): ReactNode {
     <ListCard>
       <ListRow
         icon={Coins}
-        title={t.rate}
+        title={t.wage}
         trailing={<MemberRate member={member} />}
         onPress={() => go.to('Rates', params)}
       />
+      <AdjustmentsRow memberId={member.id} />
       <ListRow
         icon={CalendarDays}
         title={t.timesheet}

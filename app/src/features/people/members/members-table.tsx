@@ -58,8 +58,8 @@ function useColumns(): TableColumn<Member>[] {
       { title: t.email, share: 2.4, render: ({ email }) => <Text numberOfLines={1}>{email}</Text> },
       { title: t.payrollId, render: ({ payrollId }) => <Text numberOfLines={1}>{payrollId}</Text> },
       {
-        title: t.rate,
-        share: 1.2,
+        title: t.wage,
+        share: 1.7,
         align: 'right',
         render: (member) => <MemberRate member={member} />,
       },

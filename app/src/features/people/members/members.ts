@@ -3,8 +3,10 @@ import { filterByText } from '@attendance/domain/typed';
 import { useMemo } from 'react';
 
 /** Many managers never clock in, so they do not count. */
-export function lacksRate({ hourlyRate, role, status }: Member): boolean {
-  return hourlyRate === null && WORKING_ROLES.includes(role) && status === 'active';
+export function lacksRate({ hourlyRate, monthlySalary, role, status }: Member): boolean {
+  return (
+    (hourlyRate ?? monthlySalary) === null && WORKING_ROLES.includes(role) && status === 'active'
+  );
 }
 
 /** Those who pass a test and match a search. */

@@ -26,6 +26,8 @@ export const strings = translated({
     email: 'E-mail',
     payrollId: 'Payroll id',
     rate: 'Hourly rate',
+    wage: 'Wage',
+    aMonth: (salary: string) => `${salary} a month`,
     noRate: 'No rate',
     marks: {
       manager: 'Manager',
@@ -75,6 +77,8 @@ export const strings = translated({
     email: 'E-posta',
     payrollId: 'Sicil no',
     rate: 'Saatlik ücret',
+    wage: 'Ücret',
+    aMonth: (salary: string) => `Aylık ${salary}`,
     noRate: 'Ücret eksik',
     marks: {
       manager: 'Yönetici',

@@ -30,7 +30,16 @@ import { requestFor, type Revise, type StaffFile } from './use-staff-file';
 /** Changes to people already there come first, since they most need a look. */
 const OUTCOMES = ['updated', 'added', 'unchanged'] as const;
 const TONES = { updated: 'attention', added: 'primary', unchanged: 'neutral' } as const;
-const SHARES = { displayName: 2, email: 2.4, hourlyRate: 1.6, payrollId: 1 };
+const SHARES = {
+  displayName: 2,
+  email: 2.4,
+  hourlyRate: 1.6,
+  monthlySalary: 2,
+  monthlyHours: 1.2,
+  payrollId: 1,
+};
+
+const SALARY_DETAILS: StaffDetail[] = ['monthlySalary', 'monthlyHours'];
 
 interface ImportPreviewProps {
   file: StaffFile & { kind: 'good' };
@@ -58,11 +67,20 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
     go.instead('Team');
   });
 
+  const hasSalaries = preview.rows.some((row) => row.monthlySalary ?? row.before.monthlySalary);
+  const details = STAFF_DETAILS.filter((detail) => hasSalaries || !SALARY_DETAILS.includes(detail));
+  const writers: Partial<Record<StaffDetail, (value: string) => string>> = {
+    hourlyRate: format.money,
+    monthlySalary: (salary) => t.aMonth(format.money(salary)),
+    monthlyHours: (hours) => t.hours(format.decimal(hours)),
+  };
+
   /** "old → new" where it changes. */
   const describe = (row: ImportedRow, detail: StaffDetail): string =>
     [row.before[detail], row[detail]]
       .flatMap((value) => value ?? [])
-      .map((value) => (detail === 'hourlyRate' ? format.money(value) : value))
+      .map((value) => writers[detail]?.(value) ?? value)
+      .concat(row.before[detail] && !row[detail] ? '–' : [])
       .join(' → ');
   const outcomeOf = ({ outcome, staysRemoved }: ImportedRow): ReactNode => (
     <Pill label={staysRemoved ? t.staysRemoved : t.outcomes[outcome]} tone={TONES[outcome]} />
@@ -106,7 +124,7 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
           {count + unanswered === 0 && <Notice tone="primary" title={t.nothingNew} />}
           <ListCard>
             <ColumnsRow file={file} revise={revise} />
-            {preview.rows.some(({ hourlyRate }) => hourlyRate) && (
+            {preview.rows.some((row) => row.hourlyRate ?? row.monthlySalary) && (
               <RatesDateRow file={file} revise={revise} />
             )}
           </ListCard>
@@ -120,7 +138,7 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
       items={rows}
       keyOf={({ row }) => String(row)}
       columns={[
-        ...STAFF_DETAILS.map((detail) => ({
+        ...details.map((detail) => ({
           title: t.details[detail],
           share: SHARES[detail],
           render: (row: ImportedRow) => (
@@ -132,7 +150,7 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
         { title: '', share: 1.2, align: 'right', render: outcomeOf },
       ]}
       renderCompact={(row) => {
-        const [name = '', ...others] = STAFF_DETAILS.map((detail) => describe(row, detail));
+        const [name = '', ...others] = details.map((detail) => describe(row, detail));
         return (
           <ListRow
             title={name}

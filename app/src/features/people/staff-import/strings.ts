@@ -3,6 +3,8 @@ import { plural, translated } from '#i18n';
 
 export const strings = translated({
   en: {
+    aMonth: (salary: string) => `${salary} a month`,
+    hours: (count: string) => `${count} h`,
     title: 'Import staff',
     intro: 'Bring your staff list',
     introBody:
@@ -13,12 +15,16 @@ export const strings = translated({
       displayName: 'Name',
       email: 'E-mail',
       hourlyRate: 'Hourly rate',
+      monthlySalary: 'Monthly salary',
+      monthlyHours: 'Monthly hours',
       payrollId: 'Payroll id',
     },
     detailHints: {
       displayName: 'The only one that is needed',
       email: 'Lets them join without an invite code',
       hourlyRate: 'A changed rate counts from today, or from a day that you choose',
+      monthlySalary: 'Before tax, in place of an hourly rate',
+      monthlyHours: 'The hours that a salary is for',
       payrollId: 'Tells namesakes apart, and goes into payroll files',
     },
     choose: 'Choose a file',
@@ -35,6 +41,8 @@ export const strings = translated({
     done: (added: number, updated: number) => `${added} added, ${updated} changed`,
   },
   tr: {
+    aMonth: (salary: string) => `Aylık ${salary}`,
+    hours: (count: string) => `${count} saat`,
     title: 'Personeli içe aktar',
     intro: 'Personel listenizi yükleyin',
     introBody:
@@ -45,12 +53,16 @@ export const strings = translated({
       displayName: 'Ad Soyad',
       email: 'E-posta',
       hourlyRate: 'Saatlik Ücret',
+      monthlySalary: 'Aylık Maaş',
+      monthlyHours: 'Aylık Saat',
       payrollId: 'Sicil No',
     },
     detailHints: {
       displayName: 'Zorunlu olan tek sütun',
       email: 'Davet kodu olmadan katılmalarını sağlar',
       hourlyRate: 'Değişen ücret bugünden veya seçeceğiniz günden itibaren geçerli olur',
+      monthlySalary: 'Brüt tutar; saatlik ücretin yerine',
+      monthlyHours: 'Maaşın kaç saatin karşılığı olduğu; Türkiye şablonunda boşsa 225',
       payrollId: 'Adaşları ayırır, bordro dosyalarında yer alır',
     },
     choose: 'Dosya seç',

@@ -9,3 +9,4 @@ export const teamsFeature: Feature = {
 export { assertTeams } from './list-teams';
 export { narrowedToTeam, reachOf } from './reach';
 export { setSupervisedTeams, supervisedTeams, supervisionOf } from './supervision';
+export { teamsOfMembers } from './teams-of-members';

@@ -9,6 +9,7 @@ import {
 } from '@attendance/domain/calendar';
 import { withJobRate, withoutJobRate, withRate } from '@attendance/domain/pay';
 import { ownersOf, patternEdit, planOf, type PlanEdit } from '@attendance/domain/schedules';
+import { presentWage } from '../../terms/rates';
 import type { TermOverrides } from '../figures';
 
 export interface Effect {
@@ -63,12 +64,14 @@ export function effectOf(
     return { from, memberIds: [memberId], onceSaved };
   }
   if (rate) {
-    const { memberId, ...newRate } = rate;
+    const { memberId, employment, ...given } = rate;
+    const newRate = { ...given, ...presentWage(given) };
+    const spells = employment && [employment];
     return {
       from: firstDayOf(rate),
       memberIds: [memberId],
-      onceSaved: { rates: (stored) => withRate(stored, newRate, today) },
-      hadItHeldSince: (from) => ({ rates: () => [{ ...newRate, from }] }),
+      onceSaved: { rates: (stored) => withRate(stored, newRate, today), spells },
+      hadItHeldSince: (from) => ({ rates: () => [{ ...newRate, from }], spells }),
     };
   }
   if (removeRate) {

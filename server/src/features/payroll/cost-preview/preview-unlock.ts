@@ -20,5 +20,5 @@ export const previewUnlock: UseCase<'previewUnlock'> = async ({ db }, { caller, 
   const items: CostComparison[] = [];
   for (const month of range.from <= range.to ? monthPartsOf(range) : [])
     items.push(await comparePay(db, company, month, undefined, {}, unlocked));
-  return { items: items.filter(({ rows }) => rows.length > 0) };
+  return { items: items.filter(({ rows, gross }) => rows.length + gross.rows.length > 0) };
 };

@@ -7,7 +7,7 @@ import type { MemberCaller } from '../../../callers';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
 import { zoneNamesOf } from '../../company/zones';
-import { lockOfPeriod } from '../figures';
+import { lockOfPeriod, readAdjustments } from '../figures';
 import { en, type ExportStrings } from './strings/en';
 import { tr } from './strings/tr';
 
@@ -18,6 +18,8 @@ export interface ExportContext {
   /** For a locked period, it and its zones have the names that they were locked with. */
   company: CompanyRow;
   zoneNames: ReadonlyMap<string | null, string>;
+  /** Those of the period's adjustments, by id. */
+  reasons: ReadonlyMap<string, string | null>;
   range: DateRange;
   /** Left out for the whole company. */
   among?: readonly string[];
@@ -38,12 +40,18 @@ export async function exportContextFor(
   const strings = STRINGS[language];
   const range = rangeOf(query);
   const lock = await lockOfPeriod(services.db, company, range);
+  const adjustments = await readAdjustments(services.db, {
+    ...range,
+    companyId: company.id,
+    memberIds: caller.reach.memberIds,
+  });
   return {
     company: {
       ...company,
       name: [lock?.companyName ?? company.name, caller.reach.teamName].filter(Boolean).join(' · '),
     },
     among: caller.reach.memberIds,
+    reasons: new Map(adjustments.map(({ id, reason }) => [id, reason])),
     zoneNames: lock?.zoneNames
       ? new Map(Object.entries(lock.zoneNames))
       : await zoneNamesOf(services.db, company.id),

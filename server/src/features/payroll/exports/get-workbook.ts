@@ -1,9 +1,12 @@
 import type { UseCase } from '../../../feature';
+import { teamsOfMembers } from '../../company/teams';
 import { briefFiguresOf } from '../figures';
+import { GrossParts } from '../reports';
 import { exportContextFor } from './export-context';
 import { nameExtent } from './name-period';
 import type { FiguresRow } from './sheets/columns';
 import { dayRowsOf, daysSheet } from './sheets/days-sheet';
+import { grossSheet } from './sheets/gross-sheet';
 import { shiftsSheet } from './sheets/shifts-sheet';
 import { summarySheet, sumRows } from './sheets/summary-sheet';
 import { renderEach, streamFile } from './stream-file';
@@ -15,17 +18,20 @@ export const getWorkbook: UseCase<'getWorkbook'> = async (services, { caller, qu
 
   // The summary is added up from the very rows of Days, so a correction meanwhile cannot part them.
   const people: FiguresRow[] = [];
+  const parts = new GrossParts(await teamsOfMembers(services.db, company.id));
   const days = renderEach(
     briefFiguresOf(services.db, company, range, { among: caller.reach.memberIds }),
     (figures) => {
       const rows = dayRowsOf(figures);
       people.push(sumRows(figures.member, rows));
+      parts.add(figures);
       return rows;
     },
   );
 
   const workbook = writeWorkbook([
     summarySheet(context, people),
+    grossSheet(context, parts),
     daysSheet(context, days),
     shiftsSheet(services.db, context),
   ]);

@@ -3,6 +3,7 @@ import { datesIn } from '@attendance/domain/calendar';
 import { sumTotals, Tally } from '@attendance/domain/pay';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
+import { teamsOfMembers } from '../../company/teams';
 import { briefFiguresOf, describePeriod } from '../figures';
 import { GrossParts } from './gross-parts';
 
@@ -11,17 +12,16 @@ export const getReport: UseCase<'getReport'> = async ({ db }, { caller, query })
   const range = rangeOf(query);
 
   const rows: ReportRow[] = [];
-  const parts = new GrossParts();
+  const parts = new GrossParts(await teamsOfMembers(db, company.id));
   const tallies = new Map(datesIn(range).map((date) => [date, new Tally()]));
-  for await (const { member, totals, days } of briefFiguresOf(db, company, range, {
+  for await (const figures of briefFiguresOf(db, company, range, {
     among: caller.reach.memberIds,
   })) {
+    const { member, totals, days } = figures;
     const { id: memberId, displayName: employee, payrollId } = member;
     rows.push({ memberId, employee, payrollId, ...totals });
-    for (const day of days) {
-      tallies.get(day.date)?.add(day);
-      parts.add(day);
-    }
+    parts.add(figures);
+    for (const day of days) tallies.get(day.date)?.add(day);
   }
 
   const days = [...tallies].map(([date, tally]) => ({ date, ...tally.totals() }));

@@ -1,26 +1,84 @@
-import type { Report } from '@attendance/contract';
-import { LineSums, type PayDay } from '@attendance/domain/pay';
+import type { GrossPart, Report } from '@attendance/contract';
+import { sumAmounts } from '@attendance/domain/money';
+import { byKind, LineSums, type LineSum } from '@attendance/domain/pay';
+import type { MemberFigures } from '../figures';
 
-/** What gross is made of, added up day by day. */
+type Named = { id: string; name: string } | null;
+
+/** One team's lines of one job and code. */
+type Share = LineSum & { team: Named };
+
+/** What gross is made of, added up person by person. */
 export class GrossParts {
-  private readonly byCode = new LineSums();
-  private readonly byJob = new LineSums();
+  private readonly sums = new Map<Named, Map<string | undefined, LineSums>>();
 
-  add({ lines }: PayDay<unknown>): void {
-    for (const line of lines) {
-      this.byCode.add(line.item.code, line);
-      this.byJob.add(line.job?.id, line);
+  /** @param teamOf By member. Those of one team share one object. */
+  constructor(private readonly teamOf: ReadonlyMap<string, Named>) {}
+
+  add({ member, days }: MemberFigures<unknown>): void {
+    const team = this.teamOf.get(member.id) ?? null;
+    const byJob = this.sums.get(team) ?? new Map<string | undefined, LineSums>();
+    this.sums.set(team, byJob);
+    for (const { lines } of days) {
+      for (const line of lines) {
+        let byCode = byJob.get(line.job?.id);
+        if (!byCode) byJob.set(line.job?.id, (byCode = new LineSums()));
+        byCode.add(line.item.code, line);
+      }
     }
   }
 
-  present(): Pick<Report, 'byCode' | 'byJob'> {
+  present(): Pick<Report, 'byCode' | 'byJob' | 'byTeam'> {
+    const shares = [...this.sums]
+      .flatMap(([team, byJob]) =>
+        [...byJob.values()].flatMap((byCode) => byCode.list().map((sum) => ({ ...sum, team }))),
+      )
+      .sort((a, b) => byKind(a.first, b.first));
     return {
-      byCode: this.byCode.list().map(({ first, ...sum }) => ({ ...first.item, ...sum })),
-      byJob: this.byJob.list().map(({ first: { job }, ...sum }) => ({
-        ...sum,
-        jobId: job?.id ?? null,
-        jobName: job?.name ?? null,
+      byCode: partOf(shares).byCode,
+      byJob: partsBy(shares, ({ first }) => first.job).map(({ id, name, ...part }) => ({
+        ...part,
+        jobId: id,
+        jobName: name,
+      })),
+      byTeam: partsBy(shares, ({ team }) => team).map(({ id, name, ...part }) => ({
+        ...part,
+        teamId: id,
+        teamName: name,
       })),
     };
   }
+}
+
+function groupsOf(shares: Share[], keyOf: (share: Share) => unknown): [Share, ...Share[]][] {
+  const groups = new Map<unknown, [Share, ...Share[]]>();
+  for (const share of shares)
+    if (!groups.get(keyOf(share))?.push(share)) groups.set(keyOf(share), [share]);
+  return [...groups.values()];
+}
+
+/** The largest first, and what has no name last. */
+function partsBy(
+  shares: Share[],
+  ownerOf: (share: Share) => Named,
+): (GrossPart & { id: string | null; name: string | null })[] {
+  return groupsOf(shares, (share) => ownerOf(share)?.id)
+    .map((group) => ({ id: null, name: null, ...ownerOf(group[0]), ...partOf(group) }))
+    .sort((a, b) => Number(!a.id) - Number(!b.id) || Number(b.amount) - Number(a.amount));
+}
+
+function partOf(shares: Share[]): GrossPart {
+  const byCode = groupsOf(shares, ({ first }) => first.item.code).map((group) => ({
+    ...group[0].first.item,
+    ...totalOf(group),
+  }));
+  return { ...totalOf(shares), byCode };
+}
+
+function totalOf(shares: Share[]): Omit<LineSum, 'first'> {
+  return {
+    minutes: shares.reduce((sum, { minutes }) => sum + minutes, 0),
+    workedMinutes: shares.reduce((sum, { workedMinutes }) => sum + workedMinutes, 0),
+    amount: sumAmounts(shares.map(({ amount }) => amount)),
+  };
 }

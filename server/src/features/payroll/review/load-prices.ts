@@ -49,7 +49,13 @@ export async function loadPrices(
         asStored(memberId),
         totalsIf(memberId, (stored) => [
           ...stored.filter(({ id }) => id !== shiftId),
-          { id: 'fixed', startAt, endAt, needsReview: false },
+          {
+            id: 'fixed',
+            startAt,
+            endAt,
+            needsReview: false,
+            jobId: stored.find(({ id }) => id === shiftId)?.jobId,
+          },
         ]),
       ),
   };
@@ -62,5 +68,6 @@ function difference(before: Totals, after: Totals): PayEffect {
     workedMinutes: after.workedMinutes - before.workedMinutes,
     overtimeMinutes,
     pay: before.pay && after.pay ? amountGained(before.pay, after.pay) : withoutRate,
+    gross: before.gross && after.gross && amountGained(before.gross, after.gross),
   };
 }

@@ -1,4 +1,4 @@
-import { rangeOf } from '@attendance/contract';
+import { presentLine, rangeOf } from '@attendance/contract';
 import { periodLinesOf } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { readCompany } from '#db';
@@ -7,7 +7,6 @@ import { memberInView } from '../../company/memberships';
 import { zoneNamesOf } from '../../company/zones';
 import { describePeriod, figuresOfMember, readAdjustments, readMealWaivers } from '../figures';
 import { presentDay } from './present-day';
-import { presentLine } from './present-line';
 
 export const getTimesheet: UseCase<'getTimesheet'> = async ({ db }, { caller, query }) => {
   const { companyId, memberId } = await memberInView(db, caller, query.memberId);

@@ -1,10 +1,9 @@
-import type { TimesheetDay } from '@attendance/contract';
+import { presentLine, type TimesheetDay } from '@attendance/contract';
 import type { WallClock } from '@attendance/domain/calendar';
 import { amountOf, sumTotals } from '@attendance/domain/pay';
 import type { MealWaiverRow } from '#db';
 import { presentShift } from '../../clock/shifts';
 import type { DayFigures } from '../figures';
-import { presentLine } from './present-line';
 
 interface DayContext {
   wallClock: WallClock;

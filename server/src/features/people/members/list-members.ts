@@ -49,7 +49,8 @@ async function presentMembers(
       hiredOn: row.hiredOn,
       leftOn: row.leftOn,
       email: row.accountEmail ?? row.email,
-      hourlyRate: rates.get(row.id) ?? null,
+      hourlyRate: rates.get(row.id)?.hourlyRate ?? null,
+      monthlySalary: rates.get(row.id)?.monthlySalary ?? null,
       account: accountOf(row),
       accountName: row.accountName,
     });

@@ -5,8 +5,14 @@ import type { UseCase } from '../../../feature';
 import { writeWorkbook } from '../../payroll/exports';
 
 const TEMPLATES: Record<Language, { name: string; titles: string[] }> = {
-  en: { name: 'staff-list', titles: ['Name', 'E-mail', 'Hourly rate', 'Payroll id'] },
-  tr: { name: 'personel-listesi', titles: ['Ad Soyad', 'E-posta', 'Saatlik Ücret', 'Sicil No'] },
+  en: {
+    name: 'staff-list',
+    titles: ['Name', 'E-mail', 'Hourly rate', 'Payroll id', 'Monthly salary', 'Monthly hours'],
+  },
+  tr: {
+    name: 'personel-listesi',
+    titles: ['Ad Soyad', 'E-posta', 'Saatlik Ücret', 'Sicil No', 'Aylık Maaş', 'Aylık Saat'],
+  },
 };
 
 const COLUMNS = [
@@ -14,6 +20,8 @@ const COLUMNS = [
   { kind: 'text', width: 36 },
   { kind: 'rate', width: 16 },
   { kind: 'text', width: 16 },
+  { kind: 'decimal', width: 18 },
+  { kind: 'decimal', width: 16 },
 ] as const;
 
 export const getImportTemplate: UseCase<'getImportTemplate'> = async (_, { query }) => {

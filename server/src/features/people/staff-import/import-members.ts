@@ -2,8 +2,9 @@ import { newId } from '#db';
 import type { UseCase } from '../../../feature';
 import { addMembers } from '../../company/memberships';
 import { changeTerms, reviseTerms } from '../../terms/dated-terms';
-import { putRates } from '../../terms/rates';
+import { presentWage, putRates } from '../../terms/rates';
 import { assertAnswered, planImport } from './plan-import';
+import { hasNewWage } from './plan-wage';
 import { readStaffList } from './reading/read-staff-list';
 import { updateDetails } from './update-details';
 
@@ -30,11 +31,9 @@ export const importMembers: UseCase<'importMembers'> = async (
       const added = people
         .filter(({ member }) => !member)
         .map((person) => ({ ...person, role: 'employee' as const }));
-      const newRates = people.flatMap(({ id: memberId, hourlyRate, member, before }) =>
-        hourlyRate && (!member || 'hourlyRate' in before)
-          ? { companyId, memberId, hourlyRate }
-          : [],
-      );
+      const newRates = people
+        .filter(hasNewWage)
+        .map((person) => ({ ...presentWage(person), companyId, memberId: person.id }));
       await addMembers(tx, added, now);
       await putRates(tx, newRates, from);
       await reviseTerms(

@@ -1,5 +1,6 @@
 import type { ImportQuestion, Reply } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
+import { rateOn } from '@attendance/domain/pay';
 import { readCompany, type Queryable } from '#db';
 import { assertUnlocked } from '../../company/profile';
 import { ratesOn } from '../../terms/rates';
@@ -7,6 +8,7 @@ import { assertRoomFor, readMembers } from '../members';
 import { askQuestions } from './matching/ask-questions';
 import { matchPeople } from './matching/match-people';
 import { planUpdate, withoutDetailsOf, type PlannedRow } from './plan-update';
+import { usualMonthlyHours, wageAfter } from './plan-wage';
 import type { StaffList } from './reading/read-staff-list';
 
 export interface ImportPlan {
@@ -30,6 +32,7 @@ export async function planImport(
   const { ratesFrom } = list.choices;
   if (ratesFrom) assertUnlocked(await readCompany(db, companyId), ratesFrom);
   const rates = await ratesOn(db, companyId, ratesFrom ?? today);
+  const usualHours = await usualMonthlyHours(db, companyId, ratesFrom ?? today);
   const rows: PlannedRow[] = [];
   const counts = { added: 0, updated: 0, unchanged: 0 };
   for await (const person of list.people) {
@@ -38,12 +41,17 @@ export async function planImport(
     const [match, chosen] = [matches.get(person), question?.chosen];
     const member = chosen ?? match;
     const details = chosen ? withoutDetailsOf(match, person) : person;
+    const stored = (member && rates.get(member.id)) ?? rateOn([], today);
+    const listed = wageAfter(person, stored, usualHours);
     const row: PlannedRow = member
-      ? planUpdate(details, member, rates.get(member.id) ?? null, member === chosen)
-      : { ...person, outcome: 'added', before: {}, staysRemoved: false };
+      ? planUpdate(details, member, { stored, listed }, member === chosen)
+      : { ...person, ...listed, outcome: 'added', before: {}, staysRemoved: false };
+    if (row.monthlySalary && !row.monthlyHours)
+      list.problems.add(row.row, 'displayName', 'salary_needs_hours', row.displayName);
     rows.push(row);
     counts[row.outcome]++;
   }
+  list.problems.assertNone();
   await assertRoomFor(db, companyId, counts.added);
   return { rows, counts, questions: [...questions.values()] };
 }

@@ -1,10 +1,12 @@
 import { STAFF_DETAILS, type ImportedRow } from '@attendance/contract';
+import type { WholeRate } from '@attendance/domain/pay';
 import type { MemberDetails } from '../members';
 import { addressesOf, isSamePayrollId } from './matching/spellings';
 import type { ListedPerson } from './reading/read-person';
 
 export interface PlannedRow extends ImportedRow {
   member?: MemberDetails;
+  exempt: boolean;
   /** The address to store on the member's row, if that changes. */
   newAddress?: string | null;
 }
@@ -13,19 +15,22 @@ export interface PlannedRow extends ImportedRow {
 export function planUpdate(
   person: ListedPerson,
   member: MemberDetails,
-  hourlyRate: string | null,
+  wage: { stored: WholeRate; listed: WholeRate },
   isConfirmed: boolean,
 ): PlannedRow {
   const { displayName, payrollId } = member;
   const staysRemoved = member.status === 'removed';
-  const now = { displayName, payrollId, hourlyRate, email: member.accountEmail ?? member.email };
+  const now = {
+    displayName,
+    payrollId,
+    ...wage.stored,
+    email: member.accountEmail ?? member.email,
+  };
   const next = {
     displayName: isConfirmed || person.payrollId || person.email ? person.displayName : displayName,
     email: member.accountEmail ?? person.email ?? member.email,
     // Someone removed gets no raise, but may need a first rate for the shifts that they worked.
-    hourlyRate: staysRemoved
-      ? (hourlyRate ?? person.hourlyRate)
-      : (person.hourlyRate ?? hourlyRate),
+    ...(staysRemoved && (now.hourlyRate ?? now.monthlySalary) ? wage.stored : wage.listed),
     payrollId: payrollIdAfter(payrollId, person.payrollId),
   };
   const changed = STAFF_DETAILS.filter((detail) => next[detail] !== now[detail]);

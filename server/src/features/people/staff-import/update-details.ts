@@ -1,3 +1,4 @@
+import { WAGE_DETAILS } from '@attendance/contract';
 import { insertAll, members, type Transaction } from '#db';
 import type { PlannedRow } from './plan-update';
 
@@ -8,7 +9,9 @@ export function updateDetails(
   rows: PlannedRow[],
 ): Promise<void> {
   const changed = rows.flatMap(({ member, before, displayName, newAddress, payrollId }) => {
-    const isSame = !newAddress && Object.keys(before).every((detail) => detail === 'hourlyRate');
+    const isSame =
+      !newAddress &&
+      Object.keys(before).every((detail) => WAGE_DETAILS.some((other) => other === detail));
     if (!member || (isSame && member.isNamedByManager)) return [];
     // The row exists, so `joinedAt` only completes the statement.
     return {

@@ -10,3 +10,4 @@ export { putRates } from './change-rates';
 export { loadJobRates } from './job-rates';
 export { hasAnySalary, loadRates, ratesOn } from './list-rates';
 export { assertRateUnlocked } from './locked-rates';
+export { presentWage } from './present-wage';

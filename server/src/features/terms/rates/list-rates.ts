@@ -1,6 +1,5 @@
 import { oldestFirst, type LocalDate } from '@attendance/domain/calendar';
-import type { Amount } from '@attendance/domain/money';
-import { rateOn, type Rate } from '@attendance/domain/pay';
+import { rateOn, type Rate, type WholeRate } from '@attendance/domain/pay';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { inList, members, prepared, rates, type Queryable, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
@@ -60,7 +59,7 @@ export async function ratesOn(
   companyId: string,
   date: LocalDate,
   memberIds?: readonly string[],
-): Promise<Map<string, Amount | null>> {
+): Promise<Map<string, WholeRate>> {
   const ratesOf = await loadRates(db, companyId, memberIds);
   return new Map([...ratesOf].map(([memberId, own]) => [memberId, rateOn(own, date)]));
 }

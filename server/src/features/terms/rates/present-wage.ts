@@ -1,11 +1,9 @@
 import { toAmount, toRate } from '@attendance/domain/money';
-import type { Rate } from '@attendance/domain/pay';
+import type { WholeRate } from '@attendance/domain/pay';
 import Big from 'big.js';
 
-type UndatedRate = Omit<Rate, 'from'>;
-
 /** With every field, and each decimal written the one way, whether it was typed or stored. */
-export function presentWage(wage: UndatedRate): Required<UndatedRate> {
+export function presentWage(wage: Partial<WholeRate>): WholeRate {
   const { hourlyRate, monthlySalary, monthlyHours, exempt = false } = wage;
   return {
     hourlyRate: hourlyRate ? toRate(hourlyRate) : null,

@@ -12,6 +12,8 @@ header div + div { text-align: right }
 h1 { margin: 0; font-size: 16pt }
 p { margin: 0 }
 table { width: 100%; border-collapse: collapse }
+table + table { margin-top: 4mm }
+thead .times { font-weight: bold }
 tr, footer { break-inside: avoid }
 th, td { padding: 0.4mm 1.5mm; border-bottom: 0.5pt solid silver; text-align: left; vertical-align: top }
 thead th { border-bottom: 1pt solid; vertical-align: bottom }

@@ -1,8 +1,16 @@
 import { datesIn, daysBetween, type Instant, type LocalDate } from '@attendance/domain/calendar';
-import { sumTotals, type PayShift, type Totals } from '@attendance/domain/pay';
+import {
+  amountOf,
+  periodLinesOf,
+  sumTotals,
+  type PayShift,
+  type PeriodLine,
+  type Totals,
+} from '@attendance/domain/pay';
 import escapeHtml from 'escape-html';
 import type { DayFigures, MemberFigures } from '../../figures';
-import { calculationOf, hasShiftOrOvertime, hoursAndMinutes, notesOn } from '../describe-day';
+import { calculationOf, hasShiftOrOvertime, isOvertimeLine, notesOn } from '../describe-day';
+import { arithmeticOf, hoursAndMinutes, titleOfLine } from '../describe-line';
 import type { ExportContext } from '../export-context';
 
 const duration = (minutes: number): string => `<td class="figure">${hoursAndMinutes(minutes)}</td>`;
@@ -41,10 +49,23 @@ export function timesheetRenderer(
     const times = day.shifts.map(
       ({ startAt, endAt }) => `${time(startAt, day.date)}–${time(endAt, day.date)}`,
     );
-    const remarks = [...calculationOf(day, strings), ...notesOn(day, strings)];
+    const remarks = [
+      ...calculationOf(day.lines.filter(isOvertimeLine), context),
+      ...notesOn(day, strings),
+    ];
     return `<tr><th scope="row">${dayNames.get(day.date)}</th><td class="times">${times.join('<br>')}</td>
 <td>${escapeHtml(remarks.join('; '))}</td>${hasShiftOrOvertime(day) ? figures(sumTotals([day])) : '<td colspan="3"></td>'}</tr>`;
   }
+
+  function lineRow(line: PeriodLine): string {
+    const days = [...new Set([line.from, line.to])].map((date) => dayNames.get(date)).join(' – ');
+    return `<tr><td>${escapeHtml(titleOfLine(line, context))}</td><td class="times">${days}</td><td>${arithmeticOf(line, strings)}</td>${figure(amountOf(line))}</tr>`;
+  }
+
+  const grossTable = (days: DayFigures<PayShift>[], { gross }: Totals): string => `
+<table><thead><tr><th colspan="2">${strings.paidFor}</th><th>${strings.calculation}</th><th class="figure times">${strings.amount} (${company.currency})</th></tr></thead>
+<tbody>${periodLinesOf(days).map(lineRow).join('')}
+<tr class="total"><th scope="row" colspan="2">${strings.grossBeforeTax}</th><td>${gross === null ? strings.rateMissing : ''}</td>${figure(gross)}</tr></tbody></table>`;
 
   const titles = [
     ...[strings.date, strings.shifts, strings.notes].map((title) => `<th>${title}</th>`),
@@ -61,7 +82,7 @@ ${member.payrollId ? `<p>${strings.payrollId}: ${escapeHtml(member.payrollId)}</
 </header>
 <table><thead><tr>${titles}</tr></thead><tbody>${days.map(dayRow).join('')}
 <tr class="total"><th scope="row" colspan="2">${strings.total}</th>
-<td>${totals.pay === null ? strings.rateMissing : ''}</td>${figures(totals)}</tr></tbody></table>
+<td>${totals.pay === null ? strings.rateMissing : ''}</td>${figures(totals)}</tr></tbody></table>${grossTable(days, totals)}
 <footer><p>${strings.howPayIsFound}</p>
 <div class="signatures"><p>${strings.employeeSignature}</p><p>${strings.managerSignature}</p></div>
 </footer></section>`;

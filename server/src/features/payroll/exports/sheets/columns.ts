@@ -52,3 +52,11 @@ export function figureColumns({ strings, company }: ExportContext): SheetColumn<
     hoursColumn(strings.sickHours, (row) => row.sickMinutes || null),
   ];
 }
+
+export function grossColumn({ strings, company }: ExportContext): SheetColumn<FiguresRow> {
+  return {
+    title: `${strings.gross} (${company.currency})`,
+    kind: 'decimal',
+    read: ({ totals }) => totals.gross,
+  };
+}

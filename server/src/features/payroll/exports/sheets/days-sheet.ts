@@ -1,19 +1,19 @@
 import { sumTotals, type PayShift } from '@attendance/domain/pay';
 import type { DayFigures, MemberFigures } from '../../figures';
-import { calculationOf, hasShiftOrOvertime, notesOn } from '../describe-day';
+import { calculationOf, isOvertimeLine, notesOn } from '../describe-day';
 import type { ExportContext } from '../export-context';
 import type { Sheet } from '../xlsx/sheet';
-import { figureColumns, hoursColumn, personColumns, type FiguresRow } from './columns';
+import { figureColumns, grossColumn, hoursColumn, personColumns, type FiguresRow } from './columns';
 
 interface DayRow extends FiguresRow {
   day: DayFigures<PayShift>;
 }
 
-/** Each day with a shift, overtime pay, leave or sickness. */
+/** Each day with a shift, pay, leave or sickness. */
 export function dayRowsOf({ member, days }: MemberFigures<PayShift>): DayRow[] {
   return days.flatMap((day) => {
     const away = day.leave?.minutes ?? 0;
-    if (!hasShiftOrOvertime(day) && away === 0) return [];
+    if (day.shifts.length + day.lines.length === 0) return [];
     const sickMinutes = day.absence === 'sick' ? away : 0;
     return { member, day, totals: sumTotals([day]), leaveMinutes: away - sickMinutes, sickMinutes };
   });
@@ -39,13 +39,24 @@ export function daysSheet(context: ExportContext, groups: AsyncIterator<DayRow[]
         title: strings.calculation,
         kind: 'text',
         width: 48,
-        read: ({ day }) => calculationOf(day, strings).join('; '),
+        read: ({ day }) => calculationOf(day.lines.filter(isOvertimeLine), context).join('; '),
       },
       {
         title: strings.notes,
         kind: 'text',
         width: 40,
         read: ({ day }) => notesOn(day, strings).join('; '),
+      },
+      grossColumn(context),
+      {
+        title: strings.otherPay,
+        kind: 'text',
+        width: 60,
+        read: ({ day }) =>
+          calculationOf(
+            day.lines.filter((line) => !isOvertimeLine(line)),
+            context,
+          ).join('; '),
       },
     ],
   };

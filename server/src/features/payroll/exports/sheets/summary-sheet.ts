@@ -1,7 +1,7 @@
 import { sumTotals } from '@attendance/domain/pay';
 import type { ExportContext } from '../export-context';
 import type { Sheet } from '../xlsx/sheet';
-import { figureColumns, personColumns, type FiguresRow } from './columns';
+import { figureColumns, grossColumn, personColumns, type FiguresRow } from './columns';
 
 export function sumRows(member: FiguresRow['member'], rows: readonly FiguresRow[]): FiguresRow {
   return {
@@ -43,8 +43,9 @@ export function summarySheet(
         title: strings.notes,
         kind: 'text',
         width: 20,
-        read: ({ totals }) => (totals.pay === null ? strings.rateMissing : null),
+        read: ({ totals }) => (totals.gross === null ? strings.rateMissing : null),
       },
+      grossColumn(context),
     ],
   };
 }

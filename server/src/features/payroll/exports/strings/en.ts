@@ -1,4 +1,4 @@
-import type { RuleKind } from '@attendance/domain/pay';
+import type { LineKind, RuleKind, UnpricedReason } from '@attendance/domain/pay';
 import type { AbsenceKind } from '@attendance/domain/schedules';
 import type { EndMethod, ShiftFlag, StartMethod } from '@attendance/domain/shifts';
 
@@ -24,6 +24,20 @@ export const en = {
   clockHours: 'Hours on the clock',
   hourlyRate: 'Hourly rate',
   pay: 'Overtime pay',
+  gross: 'Gross pay',
+  grossBeforeTax: 'Gross pay, before tax',
+  otherPay: 'Pay besides overtime',
+  breakdown: 'Breakdown',
+  everyone: 'Everyone',
+  team: 'Team',
+  noTeam: 'No team',
+  job: 'Job',
+  noJob: 'No job',
+  name: 'Name',
+  paidFor: 'Paid for',
+  payCode: 'Pay code',
+  hours: 'Hours',
+  amount: 'Amount',
   calculation: 'Calculation',
   notes: 'Notes',
   zone: 'Zone',
@@ -38,7 +52,7 @@ export const en = {
   locked: 'Locked for payroll',
   unlocked: 'Not locked: figures may still change',
   howPayIsFound:
-    'Times are in hours and minutes. Each line of overtime pay is rounded to two places. Ordinary wages are not included.',
+    'Times are in hours and minutes. Each line of pay is rounded to two places, day by day. Gross pay includes the overtime pay.',
   employeeSignature: "Employee's signature and date",
   managerSignature: "Manager's signature and date",
   absences: { leave: 'Leave', sick: 'Sick' } satisfies Record<AbsenceKind, string>,
@@ -49,7 +63,26 @@ export const en = {
     grace: 'Grace',
     rounding: 'Rounding',
   },
-  averageRate: "Week's average rate",
+  lines: {
+    salary: 'Salary',
+    ordinary: 'Ordinary time',
+    overtime: 'Overtime',
+    round_up: 'Overtime',
+    average_rate: "Week's average rate",
+    premium: 'Premium',
+    missed_meal: 'Missed meal',
+    paid_holiday: 'Paid holiday',
+    paid_rest_day: 'Paid rest day',
+    leave: 'Leave',
+    adjustment: 'Adjustment',
+  } satisfies Record<LineKind, string>,
+  unpriced: {
+    in_salary: 'in the salary',
+    by_payroll: 'priced by payroll',
+    unpaid: 'unpaid',
+    off_payroll: 'not on the payroll',
+  } satisfies Record<UnpricedReason, string>,
+  dailyRounding: 'daily rounding',
   roundedUp: 'rounded up',
   paidAsDay: 'paid as a whole day',
   weekSoFar: (hours: string): string => `${hours} this week`,

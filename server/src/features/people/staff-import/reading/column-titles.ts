@@ -6,6 +6,9 @@ const WHOSE =
   '(emp|ee|employees?|staff|worker|associate|(team|staff)?member|calisan(in)?|personel(in)?|isci(nin)?)';
 const PAY = '((pay|wage|compensation)?rate|rateofpay|pay|wages?|salary|compensation)';
 const PER_HOUR = `hourly${PAY}?|${PAY}(per)?(hour|hr|h)|perhour|saat(lik|basi(na)?)?(brut)?ucreti?|ucret(saat|saatlik)`;
+const PER_MONTH = `monthly(gross)?${PAY}|${PAY}(per|a)?month(ly)?|aylik(brut)?(ucreti?|maasi?)|maasi?`;
+const CURRENCY = '(tl|try|usd|eur|gbp|cad|aud)?';
+
 const titled = (words: string): RegExp => new RegExp(`^${WHOSE}?(${words})$`);
 
 /** Each matches a title's words, run together. */
@@ -16,7 +19,11 @@ const TITLES: Record<Exclude<StaffColumn, 'ignored'>, RegExp> = {
   firstName: titled('(first|given|fore)names?|adi?'),
   surname: titled('(last|family|sur)name|soyadi?|soyisim'),
   email: titled('(work|is)?(e?mail|eposta(si)?)(address|adresi?|id)?'),
-  hourlyRate: titled(`(gross|brut)?(${PER_HOUR}|(pay)?rate)(tl|try|usd|eur|gbp|cad|aud)?`),
+  hourlyRate: titled(`(gross|brut)?(${PER_HOUR}|(pay)?rate)${CURRENCY}`),
+  monthlySalary: titled(`(gross|brut)?(${PER_MONTH})${CURRENCY}`),
+  monthlyHours: titled(
+    'monthly(working|contract(ed)?)?hours|hours(per|a)?month|aylik(calisma)?saati?',
+  ),
   payrollId: titled(
     `(payroll|personnel|bordro|sicil|${WHOSE})(id|no|nr|num|number|code|ref|numarasi|kodu)(no|number)?|sicil`,
   ),
@@ -53,12 +60,16 @@ const LAST_RESORT_RATE: Guess = { column: 'hourlyRate', doubt: Infinity };
 /** Of columns that could hold the same, the one with the plainest title does. */
 export function columnsTitled(titles: string[]): StaffColumn[] {
   const plainGuesses = titles.map(guessAt);
-  const hasUnits = plainGuesses.some((guess) => guess?.column === 'payUnit');
-  const guesses = titles.map(
-    (title, index) =>
-      plainGuesses[index] ??
-      (hasUnits && ANY_PAY.test(wordsOf(title).join('')) ? LAST_RESORT_RATE : undefined),
-  );
+  const has = (column: StaffColumn): boolean =>
+    plainGuesses.some((guess) => guess?.column === column);
+  const guesses = titles.map((title, index) => {
+    const guess = plainGuesses[index];
+    // Beside a column of units, "Maaş" may hold hourly rates too, unless they have their own.
+    const isOpen = !guess || (guess.column === 'monthlySalary' && !has('hourlyRate'));
+    return isOpen && has('payUnit') && ANY_PAY.test(wordsOf(title).join(''))
+      ? LAST_RESORT_RATE
+      : guess;
+  });
   const isOutranked = ({ column, doubt }: Guess): boolean =>
     !mayRepeat(column) && guesses.some((other) => other?.column === column && other.doubt < doubt);
   return guesses.map((guess) => (!guess || isOutranked(guess) ? 'ignored' : guess.column));
@@ -81,6 +92,12 @@ function guessAt(title: string): Guess | undefined {
   ];
   const doubt = readings.findIndex(Boolean);
   const column = readings[doubt];
+  const spans = unitsIn(title).filter((unit) => unit !== 'salary');
+  // Only its brackets tell "Salary (monthly)" from "Salary (annual)", or "Maaş" from "Maaş (net)".
+  const isGrossMonthly = spans.every((unit) => unit === 'month') && !wordsOf(title).includes('net');
+  if (column === 'monthlySalary' && !isGrossMonthly) return undefined;
+  if (!column && isGrossMonthly && spans.length > 0 && ANY_PAY.test(words.join('')))
+    return { column: 'monthlySalary', doubt: 1 };
   // "Rate (per day)" is refused row by row, unless the list has an hourly rate as well.
   const isOtherRate = column === 'hourlyRate' && unitsIn(title).some((unit) => unit !== 'hour');
   return isOtherRate ? LAST_RESORT_RATE : column && { column, doubt };

@@ -36,7 +36,7 @@ export function unitsIn(text: string): PayUnit[] {
   return wordsOf(text).flatMap((word) => UNIT_OF_WORD.get(word) ?? []);
 }
 
-interface UnitClues {
+export interface UnitClues {
   /** What the title of the rate's column says. */
   titled: PayUnit[];
   /** The row's cells that say what the rate is for. */
@@ -56,4 +56,14 @@ export function payUnitOf({ titled, stated, hinted }: UnitClues): PayUnit | 'unk
   const others = said.filter((unit) => unit !== 'hour');
   const unit = others.find((other) => other !== 'salary') ?? others[0] ?? said[0];
   return unit ?? (stated.length > 0 ? 'unknown' : (hints[0] ?? 'hour'));
+}
+
+/** Only where the list says so outright: "Monthly" among the hints may be no more than the payday. */
+export function isForAMonth({ titled, stated, hinted }: UnitClues): boolean {
+  const spans = [...titled, ...stated.flatMap(unitsIn)].filter((unit) => unit !== 'salary');
+  return (
+    spans.length > 0 &&
+    spans.every((unit) => unit === 'month') &&
+    !hinted.flatMap(unitsIn).includes('hour')
+  );
 }

@@ -1,6 +1,8 @@
 import {
   field,
   hourlyRateSchema,
+  monthlyHoursSchema,
+  monthlySalarySchema,
   payrollIdSchema,
   personName,
   STAFF_DETAILS,
@@ -8,14 +10,15 @@ import {
   type StaffColumn,
   type StaffDetail,
 } from '@attendance/contract';
-import { toRate } from '@attendance/domain/money';
+import { toAmount, toRate } from '@attendance/domain/money';
 import { readDecimal } from '@attendance/domain/typed';
+import Big from 'big.js';
 import type * as z from 'zod';
-import { nameColumnOf, type Header } from './find-header';
-import { payUnitOf, unitsIn, type PayUnit } from './pay-units';
-import type { Problems, Reason } from './problems';
 import { saysNothing, textOf, type Cell, type SheetRow } from '../sheets/sheet';
 import { wordsOf } from '../words';
+import { nameColumnOf, type Header } from './find-header';
+import type { Problems, Reason } from './problems';
+import { readWage } from './read-wage';
 
 export type ListedPerson = Pick<ImportedRow, 'row' | StaffDetail>;
 
@@ -27,12 +30,31 @@ const SHORTENED_NUMBER = /^\d[.,]\d+E\+\d\d$/;
 /** What a wrong encoding leaves of "Ayşe": "Ay?e", "AyÅŸe" or a replacement character. */
 const LOST_LETTERS = /\ufffd|\?\p{L}|\p{L}\?|[ÃÄÅ][\u0080-\u00bfŒœŠšŸŽžƒˆ˜–—†‡‰€™]/u;
 const AN_HOUR = / ?((\/|per |an ) ?(hour|hr|h|saat|sa)|p\/?h)$/i;
+const A_MONTH = / ?(\/|per |a ) ?(month|mo|ay)$/i;
+const HOURS = / ?(hours|hrs?|h|saat|sa)$/i;
 
 function line(schema: z.ZodString): Read {
   return (text) => {
     const { data, error } = schema.safeParse(text);
     if (!error) return { value: data };
     return { reason: error.issues[0]?.code === 'too_big' ? 'text_too_long' : 'one_line' };
+  };
+}
+
+function decimal(
+  schema: z.ZodString,
+  reason: Reason,
+  tidy: (value: string) => string,
+  unit: RegExp,
+): Read {
+  return (text, cell) => {
+    // A formula such as =30000/225 has more places than anyone typed, or than are kept.
+    const number = Number.isFinite(cell)
+      ? { value: tidy(text) }
+      : readDecimal(text.normalize('NFKC').replace(unit, ''));
+    if ('reason' in number) return { reason: number.reason as Reason };
+    const { data } = schema.safeParse(number.value);
+    return data ? { value: tidy(data) } : { reason };
   };
 }
 
@@ -44,15 +66,14 @@ const READERS: Record<StaffDetail, Read> = {
     const { data } = field.email.safeParse(text);
     return data ? { value: data } : { reason: 'not_an_email' };
   },
-  hourlyRate(text, cell) {
-    // A formula such as =30000/225 has more places than anyone typed, or than a rate keeps.
-    const number = Number.isFinite(cell)
-      ? { value: toRate(text) }
-      : readDecimal(text.normalize('NFKC').replace(AN_HOUR, ''));
-    if ('reason' in number) return { reason: number.reason as Reason };
-    const { data } = hourlyRateSchema.safeParse(number.value);
-    return data ? { value: toRate(data) } : { reason: 'rate_format' };
-  },
+  hourlyRate: decimal(hourlyRateSchema, 'rate_format', toRate, AN_HOUR),
+  monthlySalary: decimal(monthlySalarySchema, 'salary_format', toAmount, A_MONTH),
+  monthlyHours: decimal(
+    monthlyHoursSchema,
+    'monthly_hours_range',
+    (hours) => new Big(hours).round(4).toFixed(),
+    HOURS,
+  ),
 };
 
 /** A detail that is empty or cannot be read is null. */
@@ -85,27 +106,12 @@ export function readPerson(
   ) as Record<StaffDetail, string | null>;
   const displayName = details.displayName ?? '';
 
-  const unit = details.hourlyRate && rateUnitOf(cells, header);
-  if (unit && unit !== 'hour')
-    problems.add(
-      row,
-      'hourlyRate',
-      unit === 'unknown' ? 'pay_unit_unknown' : 'rate_not_hourly',
-      displayName,
-    );
-  return { ...details, row, displayName };
-}
-
-function rateUnitOf(cells: SheetRow['cells'], { columns, titles }: Header): PayUnit | 'unknown' {
-  const textsIn = (wanted: StaffColumn): string[] =>
-    columns
-      .flatMap((column, index) => (column === wanted ? textOf(cells[index]) : []))
-      .filter((text) => !saysNothing(text));
-  return payUnitOf({
-    titled: unitsIn(titles[columns.indexOf('hourlyRate')] ?? ''),
-    stated: textsIn('payUnit'),
-    hinted: textsIn('payFrequency'),
-  });
+  const person = { ...details, row, displayName };
+  if (!details.hourlyRate && !details.monthlySalary) return person;
+  const wage = readWage(details, cells, header);
+  if (!('reason' in wage)) return { ...person, ...wage };
+  problems.add(row, wage.detail, wage.reason, displayName);
+  return person;
 }
 
 function spaced(name: string): string {
