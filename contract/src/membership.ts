@@ -6,6 +6,3 @@ export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
 /** The name of a member whose account was deleted. The app shows it in the reader's language. */
 export const FORMER_EMPLOYEE = 'Former employee';
-
-/** Those who are due at work, and have a row in reports. */
-export const WORKING_ROLES: readonly Role[] = ['employee', 'supervisor'];

@@ -38,6 +38,7 @@ const PREPARATIONS = {
     const { id } = await pairDisplay(server, workplace);
     return { body: await workplace.manager.call('issuePairingCode', { params: { id } }) };
   },
+  restoreCompany: ({ manager }) => manager.call('deleteCompany').then(() => ({ caller: manager })),
   acceptOffer: ({ employee }) => employee.call('leaveCompany'),
   async confirmTakeover({ manager }, server) {
     const claimant = await signUp(server, 'Can');

@@ -61,9 +61,11 @@ export function expectedDaysIn(range: DateRange, expectations: Expectations): Ex
 
   return (memberId, employments) => {
     const blocksOn = schedules.blocksOf(memberId);
-    const isEmployedThrough = (block: Span): boolean =>
+    // Someone who is employed to the end of a day is due for all of its night.
+    const isEmployedThrough = (block: Span, day: Span): boolean =>
       employments.some(
-        ({ startAt, endAt }) => startAt <= block.startAt && block.endAt <= (endAt ?? Infinity),
+        ({ startAt, endAt }) =>
+          startAt <= block.startAt && (block.endAt <= (endAt ?? Infinity) || endAt === day.endAt),
       );
     return calendar.map(({ date, span, graceMinutes, place }) => {
       const blocks = place(blocksOn(date));
@@ -73,7 +75,7 @@ export function expectedDaysIn(range: DateRange, expectations: Expectations): Ex
         graceMinutes,
         absence,
         blocks,
-        due: absence ? [] : blocks.filter(isEmployedThrough),
+        due: absence ? [] : blocks.filter((block) => isEmployedThrough(block, span)),
       };
     });
   };

@@ -62,16 +62,15 @@ function calculateDay<Shift extends PayShift>(
   }
   if (!employment || isEmployedOn(employment, day.date)) {
     addTimeOffLines(ledger, day, figures, wage);
-    salaryMonth.addLine(day, figures, wage);
+    if (figures.onPayroll) salaryMonth.addLine(day, figures, wage);
   }
   if (figures.settlesWeek) addWeekLines(ledger, day, figures, wage);
+  // Off the payroll, time has no amount and needs no rate. What a manager enters by hand is still paid.
+  if (!figures.onPayroll)
+    for (const line of lines) [line.cents, line.rate, line.unpriced] = [null, null, 'off_payroll'];
   for (const { id, date, amount } of adjustments)
     if (date === day.date)
       lines.push(lineOnBasis(ADJUSTMENT, Number(toCents(amount)), { adjustmentId: id }));
-
-  // Someone who is not on the payroll needs no rate, and must not make the company's sums missing.
-  if (!figures.onPayroll)
-    for (const line of lines) if (line.cents === null) line.unpriced ??= 'off_payroll';
   return figures;
 }
 

@@ -62,7 +62,10 @@ export interface PersonRecords<Shift = PayShift> {
 }
 
 export function isEmployedOn({ spells, recordedFrom }: Employment, date: LocalDate): boolean {
-  if (date < recordedFrom) return false;
+  return date >= recordedFrom && isInSpells(spells, date);
+}
+
+export function isInSpells(spells: readonly EmploymentSpell[], date: LocalDate): boolean {
   for (const { hiredOn, leftOn } of spells)
     if ((hiredOn === null || date >= hiredOn) && (leftOn === null || date <= leftOn)) return true;
   return false;

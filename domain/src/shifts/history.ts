@@ -7,6 +7,7 @@ export const SHIFT_ACTIONS = [
   'voided',
   'moved',
   'restored',
+  'rechecked',
 ] as const;
 export const ACTOR_KINDS = ['member', 'display', 'server'] as const;
 

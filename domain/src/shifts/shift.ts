@@ -23,6 +23,7 @@ export const SHIFT_FLAGS = [
   'overlong',
   'end_unconfirmed',
   'end_forgotten',
+  'not_employed',
 ] as const;
 
 export type StartMethod = (typeof START_METHODS)[number];

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { found } from '../refusal';
+import { found, Refusal } from '../refusal';
 import type { Queryable, Transaction } from './connection';
 import { inList, prepared, type Slots } from './prepared';
 import { companies, type CompanyRow } from './schema/company/companies';
@@ -14,5 +14,14 @@ export async function readCompany(db: Queryable, companyId: string): Promise<Com
 
 /** Changes to a company's terms take turns on this lock. Take it before any member's. Punches never do. */
 export async function lockCompany(tx: Transaction, companyId: string): Promise<CompanyRow> {
+  const company = await lockCompanyEvenIfDeleted(tx, companyId);
+  if (company.deletedAt !== null) throw new Refusal('forbidden');
+  return company;
+}
+
+export async function lockCompanyEvenIfDeleted(
+  tx: Transaction,
+  companyId: string,
+): Promise<CompanyRow> {
   return found(await tx.select().from(companies).where(eq(companies.id, companyId)).for('update'));
 }

@@ -2,8 +2,8 @@ import { scopeOf, type Access } from '@attendance/contract';
 import type { Callers } from '../callers';
 import { findSession } from '../features/identity/sign-in';
 import { findDisplay } from '../features/clock/displays';
-import { findActiveMembership } from '../features/company/memberships';
 import { reachOf } from '../features/company/teams';
+import { findCurrentMembership } from '../features/people/employment';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 
@@ -26,7 +26,7 @@ export async function admitCaller(
   if (access === 'user') return user;
   if (access === 'display') throw new Refusal('forbidden');
 
-  const membership = await findActiveMembership(services, user.userId);
+  const membership = await findCurrentMembership(services, user.userId);
   const scope = membership && (access === 'member' ? 'own' : scopeOf(membership.role, access));
   if (!scope) throw new Refusal('forbidden');
   const reach = await reachOf(services.db, membership, scope);

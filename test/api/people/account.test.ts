@@ -134,10 +134,17 @@ it("hands over all of a person's data, with no secret and nothing of anyone else
     expect(text).not.toContain(notTheirs);
 });
 
-it("deletes every row of a company, but no account and nothing of another's", async () => {
+it("erases every row of a company after 30 days, but no account and nothing of another's", async () => {
   const [{ company, manager, employee }, rival] = [await busyEmployee(), await busyEmployee()];
-  const rivalBefore = await dumpDatabase(server.db, rival.company.id);
   await manager.call('deleteCompany');
+  server.clock.set('2026-03-19T08:00:00Z');
+  await server.runJobs();
+  server.clock.set('2026-04-16T07:59:59.999Z');
+  await server.runJobs();
+  expect(await tablesHolding(company.id)).toContain('shifts');
+  const rivalBefore = await dumpDatabase(server.db, rival.company.id);
+  server.clock.set('2026-04-16T08:00:00Z');
+  await server.runJobs();
 
   expect(await tablesHolding(company.id)).toEqual(['deleted_companies']);
   expect(await dumpDatabase(server.db, rival.company.id)).toBe(rivalBefore);
@@ -145,7 +152,7 @@ it("deletes every row of a company, but no account and nothing of another's", as
   await manager.call('deleteAccount');
 });
 
-it('finishes deleting a large company in the background', async () => {
+it('erases a large company in batches', async () => {
   const { company, manager } = await busyEmployee();
   await server.runJobs();
   const many = Array.from({ length: 21_000 }, (_, index) => ({
@@ -156,10 +163,10 @@ it('finishes deleting a large company in the background', async () => {
   await server.db.insert(alertReads).values(many);
   await manager.call('publishAnnouncement', { body: { title: 'Closing', body: 'Goodbye' } });
   await manager.call('deleteCompany');
-  expect(await tablesHolding(company.id)).toContain('shifts');
-
-  server.clock.set('2026-03-18T06:00:00Z');
-  await server.runJobs();
+  for (const day of ['17', '18']) {
+    server.clock.set(`2026-04-${day}T06:00:00Z`);
+    await server.runJobs();
+  }
   expect(await dumpDatabase(server.db, company.id)).not.toContain(company.id);
   expect(await tablesHolding(company.id)).not.toContain('deleted_companies');
 });

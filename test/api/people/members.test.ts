@@ -75,15 +75,15 @@ it('ends the open shift, changes the invite code and shuts someone out on remova
   });
 });
 
-it('gives a report row only for the months in which someone was an employee', async () => {
+it('gives a report row only for the months in which someone worked shifts', async () => {
   const { manager, employee } = await openWorkplace(server);
   for (const [date, body] of [
     ['03-20', { status: 'removed' }],
     ['05-10', { status: 'active' }],
     ['05-10', { status: 'removed' }],
     ['05-10', { status: 'active' }],
-    ['06-15', { role: 'manager' }],
-    ['08-02', { role: 'employee' }],
+    ['06-15', { role: 'manager', worksShifts: false }],
+    ['08-02', { worksShifts: true }],
   ] as const) {
     server.clock.set(`2026-${date}T09:00:00Z`);
     await manager.call('updateMember', change(employee, body));

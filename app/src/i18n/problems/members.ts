@@ -3,10 +3,16 @@ import { translated } from '../translated';
 
 export const memberProblems = translated({
   en: {
-    sole_manager: 'A company needs a manager. Make someone else one first, or delete the company.',
+    sole_manager:
+      'A company needs a manager who is not leaving. Make someone else one first, or delete the company.',
     account_required: 'Only someone with an account can have this role.',
-    account_deleted: "This person deleted their account, so their record can't change.",
+    account_deleted: "This person's details were erased, so their record can't change.",
     in_another_company: 'This person is in another company now, and must leave it first.',
+    nothing_to_restore: 'This company can no longer be restored.',
+    hire_date_out_of_range: 'Use a date from 1940 to 2099.',
+    hired_before_return: 'They left and came back, so give the day of their return.',
+    last_day_required: 'Someone who was removed has a last day. Restore them instead.',
+    accountant_on_rota: 'An accountant works no shifts. Change their role first.',
     not_claimed: 'Nobody is asking for this record any more.',
     not_linkable: 'One of the two must have no account, and the other no removed or deleted one.',
     has_records:
@@ -43,10 +49,15 @@ export const memberProblems = translated({
   },
   tr: {
     sole_manager:
-      'Şirket yöneticisiz kalamaz. Önce başka birini yönetici yapın veya şirketi silin.',
+      'Şirkette ayrılmayacak bir yönetici kalmalı. Önce başka birini yönetici yapın veya şirketi silin.',
     account_required: 'Yalnızca hesabı olan biri bu rolü alabilir.',
-    account_deleted: 'Bu kişi hesabını sildiği için kaydı değiştirilemez.',
+    account_deleted: 'Bu kişinin bilgileri silindiği için kaydı değiştirilemez.',
     in_another_company: 'Bu kişi şu anda başka bir şirkette; önce oradan ayrılması gerekir.',
+    nothing_to_restore: 'Bu şirket artık geri getirilemez.',
+    hire_date_out_of_range: '1940 ile 2099 arasında bir tarih yazın.',
+    hired_before_return: 'Bu kişi ayrılıp geri döndü; döndüğü günü yazın.',
+    last_day_required: 'Çıkarılan birinin son günü olmalıdır. Bunun yerine onu geri alın.',
+    accountant_on_rota: 'Muhasebeci vardiyada çalışmaz. Önce rolünü değiştirin.',
     not_claimed: 'Bu kaydı artık isteyen yok.',
     not_linkable:
       'Kayıtlardan birinin hesabı olmamalı; diğerinin hesabı çıkarılmış veya silinmiş olmamalı.',

@@ -4,6 +4,9 @@ import { MEMBER_STATUSES, ROLES } from '../../membership';
 import { defineRoutes } from '../../route';
 import { companySchema } from '../company/profile';
 
+/** How long a deleted company can be restored. */
+export const RESTORE_DAYS = 30;
+
 const meSchema = z.object({
   id: field.id,
   email: z.string(),
@@ -25,10 +28,45 @@ const meSchema = z.object({
     .nullable(),
   company: companySchema.nullable(),
   /** Why they are in no company, where a manager removed them from their last one. */
-  removal: z.object({ companyName: z.string(), date: field.date }).nullable().default(null),
+  removal: z
+    .object({
+      companyName: z.string(),
+      date: field.date,
+      /** Set where nobody removed them, but this day passed. */
+      lastDay: field.date.optional(),
+    })
+    .nullable()
+    .default(null),
+  /** While they are in no company: those that were deleted with them in it, latest first. */
+  deletedCompanies: z
+    .array(
+      z.object({ id: field.id, name: z.string(), erasedOn: field.date, mayRestore: z.boolean() }),
+    )
+    .default([]),
 });
 
 export type Me = z.output<typeof meSchema>;
+
+/** Retention erases nobody this soon after it, or their last day, was set: a slip can still be undone. */
+export const RETENTION_DELAY_DAYS = 7;
+
+const retentionYears = z.int().min(1).max(50);
+
+const retentionSchema = z.object({
+  /** As saved. Null is for ever. */
+  years: retentionYears.nullable(),
+  /** Leavers who still have their details, soonest first. Empty where they are kept for ever. */
+  items: z.array(
+    z.object({
+      memberId: field.id,
+      displayName: z.string(),
+      leftOn: field.date,
+      erasedOn: z.iso.date(),
+    }),
+  ),
+});
+
+export type Retention = z.output<typeof retentionSchema>;
 
 export const accountRoutes = defineRoutes({
   getMe: {
@@ -65,8 +103,37 @@ export const accountRoutes = defineRoutes({
   deleteCompany: {
     method: 'DELETE',
     path: '/company',
-    summary: "Delete the company and all its records; its members' accounts stay",
+    summary: `Close the company at once, and erase its records after ${RESTORE_DAYS} days; its members' accounts stay`,
     access: 'company.delete',
     slow: true,
+  },
+  restoreCompany: {
+    method: 'POST',
+    path: '/company/restore',
+    summary:
+      'Bring back a company that the caller managed when it was deleted, by default the latest',
+    access: 'user',
+    once: 'change',
+    query: z.object({ companyId: field.id.optional() }),
+    reply: companySchema,
+    refusals: ['already_member', 'nothing_to_restore'],
+    slow: true,
+  },
+  getRetention: {
+    method: 'GET',
+    path: '/retention',
+    summary: "How long leavers' personal details are kept, and whom that, or `years`, erases first",
+    access: 'company.delete',
+    query: z.object({ years: z.string().transform(Number).pipe(retentionYears).optional() }),
+    reply: retentionSchema,
+  },
+  setRetention: {
+    method: 'PUT',
+    path: '/retention',
+    summary: "Keep leavers' personal details for so many years, or with null for ever",
+    access: 'company.delete',
+    once: 'change',
+    revises: 'the company',
+    body: z.object({ years: retentionYears.nullable() }),
   },
 });

@@ -1,8 +1,10 @@
+import { LATEST_DATE } from '@attendance/domain/calendar';
 import * as z from 'zod';
-import { field, idParams, personName } from '../../fields';
+import { because, field, idParams, personName } from '../../fields';
 import { listOf } from '../../lists';
 import { MEMBER_STATUSES, ROLES } from '../../membership';
 import { defineRoutes } from '../../route';
+import { memberIdsInput } from '../../working-hours';
 import { MAX_TEAMS, teamQuery } from '../company/teams';
 import { hourlyRateSchema } from '../terms/rates';
 
@@ -10,6 +12,14 @@ import { hourlyRateSchema } from '../terms/rates';
 export const MAX_MEMBERS = 50_000;
 
 export const payrollIdSchema = field.line(64);
+
+/** It may lie long before any other date. */
+export const hireDateSchema = z.iso
+  .date({ abort: true })
+  .refine(
+    (date) => date >= '1940' && date <= LATEST_DATE,
+    because('hire_date_out_of_range', `Use a date from 1940-01-01 to ${LATEST_DATE}`),
+  );
 
 const memberSchema = z.object({
   id: field.id,
@@ -27,9 +37,17 @@ const memberSchema = z.object({
   /** Their account's address, or else the one that a manager entered. */
   email: z.string().nullable(),
   payrollId: z.string().nullable(),
-  hiredOn: field.date.nullable(),
+  hiredOn: hireDateSchema.nullable(),
   /** Their last day of employment. */
   leftOn: field.date.nullable(),
+  /** Those that ended before they were hired again, oldest first. */
+  earlierSpells: z.array(z.object({ hiredOn: hireDateSchema.nullable(), leftOn: field.date })),
+  /** Whether they are on the rota, due at work and in reports. As last set, which may be for a later day. */
+  worksShifts: z.boolean(),
+  worksShiftsFrom: field.date.nullable(),
+  /** If not, they have hours and no amounts, and need no rate. As last set. */
+  onPayroll: z.boolean(),
+  onPayrollFrom: field.date.nullable(),
   /** `claimed`: someone signed in with `email` and waits for a manager to confirm it. */
   account: z.enum(['none', 'claimed', 'joined', 'deleted']),
   /** What the account that has or claims the row calls itself. */
@@ -43,9 +61,23 @@ const memberDetails = z.object({
   email: field.email.nullish(),
   payrollId: payrollIdSchema.nullish(),
   teamId: field.id.nullish(),
-  hiredOn: field.date.nullish(),
+  hiredOn: hireDateSchema.nullish(),
   leftOn: field.date.nullish(),
+  worksShifts: z.boolean().optional(),
+  onPayroll: z.boolean().optional(),
 });
+
+const memberChanges = memberDetails
+  .extend({
+    role: z.enum(ROLES),
+    supervises: z.array(field.id).max(MAX_TEAMS),
+    status: z.enum(MEMBER_STATUSES),
+    /** The first day of `worksShifts` and `onPayroll`. Today, if left out. */
+    from: field.date,
+  })
+  .partial();
+
+export type MemberChanges = z.output<typeof memberChanges>;
 
 export const membersRoutes = defineRoutes({
   listMembers: {
@@ -83,13 +115,7 @@ export const membersRoutes = defineRoutes({
     once: 'change',
     revises: 'the member',
     params: idParams,
-    body: memberDetails
-      .extend({
-        role: z.enum(ROLES),
-        supervises: z.array(field.id).max(MAX_TEAMS),
-        status: z.enum(MEMBER_STATUSES),
-      })
-      .partial(),
+    body: memberChanges,
     reply: memberSchema,
     refusals: [
       'sole_manager',
@@ -98,6 +124,18 @@ export const membersRoutes = defineRoutes({
       'in_another_company',
       'period_locked',
     ],
+  },
+  updateMembers: {
+    method: 'PATCH',
+    path: '/members',
+    summary: 'Make the same change to several members, or to none if it is refused for one',
+    access: 'members.manage',
+    once: 'change',
+    body: memberChanges
+      .pick({ teamId: true, worksShifts: true, onPayroll: true, from: true })
+      .extend({ memberIds: memberIdsInput, status: z.literal('removed').optional() }),
+    refusals: ['sole_manager', 'account_deleted', 'period_locked'],
+    slow: true,
   },
   handOver: {
     method: 'POST',

@@ -69,6 +69,21 @@ export const hoursRoutes = defineRoutes({
     body: z.object({ ...termDates, days: weekInput.nullable(), trimOverlaps }),
     refusals: ['period_locked'],
   },
+  setMembersSchedule: {
+    method: 'PUT',
+    path: '/members/schedule',
+    summary:
+      "Give several members the same weekly hours from a date, or with null the company's: all or none",
+    access: 'hours.manage',
+    once: 'change',
+    body: z.object({
+      memberIds: memberIdsInput,
+      from: termDates.from,
+      days: weekInput.nullable(),
+      trimOverlaps,
+    }),
+    refusals: ['period_locked'],
+  },
   removeSchedule: {
     method: 'DELETE',
     path: '/schedule/:from',

@@ -20,6 +20,8 @@ const rotaDay = z.object({
 const rotaMember = z.object({
   id: field.id,
   displayName: z.string(),
+  /** Whether they are employed, and work shifts, on any day of the week. */
+  worksShifts: z.boolean(),
   /** What they follow on the week's last day. */
   follows: z.enum(['company', 'own', 'pattern']),
   patternName: z.string().nullable(),

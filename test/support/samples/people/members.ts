@@ -19,6 +19,9 @@ export default {
     ...ofEmployee(workplace),
     body: { role: 'manager', payrollId: 'P-7' },
   }),
+  updateMembers: ({ employee }) => ({ body: { memberIds: [employee.memberId], onPayroll: false } }),
+  setMembersSchedule: ({ employee }) => ({ body: { memberIds: [employee.memberId], days: null } }),
+  setRetention: () => ({ body: { years: 10 } }),
   confirmTakeover: ofEmployee,
   linkMember: async ({ manager, employee: { memberId } }) => {
     const { id } = await manager.call('addMember', { body: { displayName: 'Ayşe Kaya' } });

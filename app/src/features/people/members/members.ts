@@ -1,12 +1,15 @@
-import { WORKING_ROLES, type Member } from '@attendance/contract';
+import type { Member } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import { useMemo } from 'react';
 
-/** Many managers never clock in, so they do not count. */
-export function lacksRate({ hourlyRate, monthlySalary, role, status }: Member): boolean {
-  return (
-    (hourlyRate ?? monthlySalary) === null && WORKING_ROLES.includes(role) && status === 'active'
-  );
+export function lacksRate({
+  hourlyRate,
+  monthlySalary,
+  worksShifts,
+  onPayroll,
+  status,
+}: Member): boolean {
+  return (hourlyRate ?? monthlySalary) === null && worksShifts && onPayroll && status === 'active';
 }
 
 /** Those who pass a test and match a search. */

@@ -4,13 +4,12 @@ import {
   sumAttendance,
   type AttendanceCounts,
 } from '@attendance/domain/attendance';
-import { wallClockOf } from '@attendance/domain/time-zones';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
+import { readPeople } from '../../company/memberships';
 import { lockedPartOf, unlockedPartOf } from '../../company/profile';
 import { readLockedAttendance } from './locked-attendance';
 import { employeesDuring } from './read-employees';
-import { readPeople } from './read-people';
 
 export const getAttendance: UseCase<'getAttendance'> = async ({ db, clock }, { caller, query }) => {
   const company = await readCompany(db, caller.companyId);
@@ -24,9 +23,7 @@ export const getAttendance: UseCase<'getAttendance'> = async ({ db, clock }, { c
   }
 
   if (locked) {
-    const people = await readPeople(db, company.id, wallClockOf(company.timeZone).spanOf(range), {
-      memberIds,
-    });
+    const people = await readPeople(db, company, range, { memberIds });
     for (const { id, employments } of people) if (employments.length > 0) add(id, []);
     for (const row of await readLockedAttendance(db, company.id, locked, memberIds))
       add(row.memberId, [row]);

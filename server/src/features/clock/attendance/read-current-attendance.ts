@@ -3,8 +3,8 @@ import { addDays, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
 import { paced } from '../../../pacing/paced';
+import { readPeople } from '../../company/memberships';
 import { loadExpectations } from './load-expectations';
-import { readPeople } from './read-people';
 import { readRecentShifts, type RecentShift } from './read-recent-shifts';
 
 export interface CurrentAttendance {
@@ -28,7 +28,7 @@ export async function* readCurrentAttendance(
   const range = { from: addDays(today, -1), to: today };
   const [shiftsOf, active, { daysOf }] = await Promise.all([
     readRecentShifts(db, company.id, wallClock.startOf(today), now),
-    readPeople(db, company.id, wallClock.spanOf(range), { status: 'active', memberIds }),
+    readPeople(db, company, range, { status: 'active', memberIds }),
     loadExpectations(db, company, range),
   ]);
   for await (const { id, displayName, employments } of paced(active))

@@ -1,13 +1,14 @@
 import type { EndedSpan, ExpectedDay } from '@attendance/domain/attendance';
 import { addDays, daysBetween, type DateRange } from '@attendance/domain/calendar';
+import { isInSpells } from '@attendance/domain/pay';
 import type { BlocksOn } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { paced } from '../../../pacing/paced';
+import { readPeople, spellsOf } from '../../company/memberships';
 import { readShiftSpans } from '../shifts';
 import { loadExpectations } from './load-expectations';
-import { readPeople } from './read-people';
 
 /** The shifts of this many person-days are read in a few milliseconds, which a punch may have to wait. */
 const DAYS_AT_ONCE = 4000;
@@ -32,7 +33,7 @@ export async function* employeesDuring(
   const reach = { from: addDays(range.from, -1), to: addDays(range.to, 1) };
   const [{ schedules, daysOf }, people] = await Promise.all([
     loadExpectations(db, company, reach),
-    readPeople(db, company.id, wallClock.spanOf(range), { memberIds }),
+    readPeople(db, company, range, { memberIds }),
   ]);
   const waiting = people.filter(({ employments }) => employments.length > 0);
   const batchSize = Math.ceil(DAYS_AT_ONCE / daysBetween(reach.from, reach.to));
@@ -42,11 +43,13 @@ export async function* employeesDuring(
     const batch = waiting.splice(0, batchSize);
     const ids = batch.map(({ id }) => id);
     const shiftsOf = groupByMember(await readShiftSpans(db, { ...which, memberIds: ids }));
-    for await (const { id, displayName, employments } of paced(batch)) {
+    for await (const person of paced(batch)) {
+      const { id, displayName, employments } = person;
+      const [spells, blocksOn] = [spellsOf(person), schedules.blocksOf(id)];
       yield {
         memberId: id,
         displayName,
-        blocksOn: schedules.blocksOf(id),
+        blocksOn: (date) => (isInSpells(spells, date) ? blocksOn(date) : []),
         days: daysOf(id, employments),
         shifts: shiftsOf.get(id) ?? [],
       };

@@ -1,5 +1,12 @@
-import { eq, type SQL } from 'drizzle-orm';
-import { displays, matching, type DisplayRow, type Queryable, type Transaction } from '#db';
+import { eq, isNull, type SQL } from 'drizzle-orm';
+import {
+  companies,
+  displays,
+  matching,
+  type DisplayRow,
+  type Queryable,
+  type Transaction,
+} from '#db';
 import type { DisplayCaller } from '../../../callers';
 import { hashToken } from '../../../lib/secrets';
 import { found } from '../../../refusal';
@@ -24,6 +31,10 @@ export async function findDisplay(
   const [display] = await db
     .select({ companyId: displays.companyId, displayId: displays.id })
     .from(displays)
+    .innerJoin(
+      companies,
+      matching(companies, { id: displays.companyId }, isNull(companies.deletedAt)),
+    )
     .where(eq(displays.tokenHash, hashToken(token)));
   return display;
 }

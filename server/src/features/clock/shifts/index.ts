@@ -15,6 +15,7 @@ export {
   type BriefShift,
   type ShiftReader,
 } from './read-shifts';
+export { recheckEmployment } from './recheck-employment';
 export { saveTimecards } from './save-timecards';
 export { CLOSED_BY_SERVER, Timecard, type Actor } from './timecard';
 export { transferShifts } from './transfer-shifts';

@@ -1,6 +1,7 @@
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
 import { and, eq, gte, or, sql, type SQL } from 'drizzle-orm';
 import { inList, members, prepared, shifts, users, type Queryable, type Slots } from '#db';
+import { spellColumns } from '../../company/memberships';
 
 type Holders = Slots<'companyIds' | 'memberIds'>;
 
@@ -12,7 +13,15 @@ const consentOf = (db: Queryable): SQL<0 | 1 | null> =>
 
 const selectHolders = (db: Queryable, { companyIds, memberIds }: Holders) =>
   db
-    .select({ companyId, memberId, userId, status, lockedUntil, locationConsent: consentOf(db) })
+    .select({
+      companyId,
+      memberId,
+      userId,
+      status,
+      lockedUntil,
+      ...spellColumns,
+      locationConsent: consentOf(db),
+    })
     // A scan, which the optimiser prefers for a small table, would wait on other people's locks.
     .from(members, { forceIndex: 'PRIMARY' })
     .where(and(inList(companyId, companyIds), inList(memberId, memberIds)));

@@ -9,8 +9,10 @@ import {
 import { newId, type CompanyRow, type HistoryRow, type MemberRow, type ShiftRow } from '#db';
 import type { MemberKey } from '../../../callers';
 import { invalidInput, Refusal } from '../../../refusal';
+import type { SpellDates } from '../../company/memberships';
 import { periodLocked } from '../../company/profile';
 import type { NewAlert } from '../../messaging/alerts';
+import { withEmploymentFlag } from './employment-flag';
 import { lockedUntilFor } from './locked-until';
 
 export interface Actor {
@@ -27,6 +29,7 @@ export interface Cause {
 export const CLOSED_BY_SERVER: Cause = { action: 'ended', actor: { kind: 'server', id: null } };
 
 export type CardHolder = MemberKey &
+  SpellDates &
   Pick<MemberRow, 'userId' | 'status' | 'lockedUntil'> & { locationConsent: 0 | 1 | null };
 
 type NewShift = Pick<ShiftRow, 'zoneId' | 'startAt' | 'startMethod' | 'flags'> &
@@ -129,7 +132,8 @@ export class Timecard {
     );
   }
 
-  private record(shift: ShiftRow, { action, actor, reason }: Cause): ShiftRow {
+  private record(given: ShiftRow, { action, actor, reason }: Cause): ShiftRow {
+    const shift = withEmploymentFlag(given, this.member, this.company.timeZone);
     if (!shift.voided) this.assertFits(shift);
     this.assertUnlocked(shift);
     this.current.set(shift.id, shift);

@@ -1,4 +1,5 @@
 import type { Role } from '@attendance/contract';
+import type { LocalDate } from '@attendance/domain/calendar';
 import { and, eq } from 'drizzle-orm';
 import { inList, members, prepared, type Slots } from '#db';
 import type { MemberKey } from '../../../callers';
@@ -6,8 +7,9 @@ import { onceEach } from '../../../lib/once-each';
 import { batched } from '../../../pacing/batched';
 import type { Services } from '../../../services';
 
-interface Membership extends MemberKey {
+export interface Membership extends MemberKey {
   role: Role;
+  leftOn: LocalDate | null;
 }
 
 const readMemberships = prepared((db, { userIds }: Slots<'userIds'>) =>
@@ -17,6 +19,7 @@ const readMemberships = prepared((db, { userIds }: Slots<'userIds'>) =>
       companyId: members.companyId,
       memberId: members.id,
       role: members.role,
+      leftOn: members.leftOn,
     })
     .from(members)
     .where(and(inList(members.userId, userIds), eq(members.isActive, 1))),

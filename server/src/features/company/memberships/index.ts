@@ -1,5 +1,5 @@
 export { addMembers, lockUnattachedUser } from './add-members';
-export { findActiveMembership } from './find-active-membership';
+export { findActiveMembership, type Membership } from './find-active-membership';
 export {
   assertInReach,
   assertMembers,
@@ -9,4 +9,13 @@ export {
   memberInView,
 } from './member-in-view';
 export { readActiveMembers } from './read-active-members';
+export { readPeople } from './read-people';
 export { sortByName } from './sort-by-name';
+export {
+  lastDayOf,
+  readSpells,
+  spellColumns,
+  spellsOf,
+  withinSpells,
+  type SpellDates,
+} from './spells';

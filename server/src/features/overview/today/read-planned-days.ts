@@ -1,8 +1,10 @@
 import type { Today } from '@attendance/contract';
 import { expectedDaysIn } from '@attendance/domain/attendance';
 import { addDays, toIso, type DateRange, type WallClock } from '@attendance/domain/calendar';
+import { isInSpells } from '@attendance/domain/pay';
 import type { Queryable } from '#db';
 import type { MemberKey } from '../../../callers';
+import { readSpells } from '../../company/memberships';
 import { loadSchedules } from '../../scheduling/schedules';
 import { loadHolidays } from '../../terms/holidays';
 
@@ -12,7 +14,8 @@ export async function readPlannedDays(
   wallClock: WallClock,
   range: DateRange,
 ): Promise<Today['days']> {
-  const [schedules, holidays] = await Promise.all([
+  const [spells, schedules, holidays] = await Promise.all([
+    readSpells(db, { companyId, memberId }),
     loadSchedules(db, companyId, range, [memberId]),
     loadHolidays(db, companyId, { from: range.from, to: addDays(range.to, 1) }),
   ]);
@@ -23,7 +26,7 @@ export async function readPlannedDays(
     return {
       date,
       absence,
-      blocks: blocks.map(({ startAt, endAt }) => ({
+      blocks: (isInSpells(spells, date) ? blocks : []).map(({ startAt, endAt }) => ({
         startAt: toIso(startAt),
         endAt: toIso(endAt),
       })),

@@ -6,4 +6,3 @@ export type { DayFigures, MemberFigures } from './member-figures';
 export { previewShifts } from './preview-shifts';
 export { eraseLockedName, storeFigures, type StoredOutcome } from './store-figures';
 export { readAdjustments, readMealWaivers } from './read-adjustments';
-export { spellOf } from './read-employment';

@@ -1,11 +1,5 @@
-import {
-  monthOf,
-  type Instant,
-  type LocalDate,
-  type OpenSpan,
-  type WallClock,
-} from '@attendance/domain/calendar';
-import type { Employment, EmploymentSpell, PayCalendar } from '@attendance/domain/pay';
+import { monthOf, type Instant, type LocalDate, type OpenSpan } from '@attendance/domain/calendar';
+import type { Employment, PayCalendar } from '@attendance/domain/pay';
 import { sql } from 'drizzle-orm';
 import {
   employments,
@@ -14,21 +8,21 @@ import {
   members,
   prepared,
   shifts,
-  type MemberRow,
   type Queryable,
   type Slots,
 } from '#db';
+import { lastDayOf, spellColumns, spellsOf, withinSpells } from '../../company/memberships';
 
 export interface EmploymentRecords {
   /** The days that can earn a salary, leave or a paid holiday. */
   employment?: Employment;
-  /** When they were an active employee, and so have a row whatever they earned. */
+  /** When they were employed and worked shifts, and so have a row whatever they earned. */
   employments: OpenSpan[];
 }
 
 const readRows = prepared(
   (db, { companyId, memberIds, since }: Slots<'companyId' | 'memberIds' | 'since'>) => {
-    const { id: memberId, hiredOn, leftOn, joinedAt, inactiveSince } = members;
+    const { id: memberId, joinedAt, inactiveSince, payrollChanges } = members;
     const firstStart = db
       .select({ startAt: shifts.startAt })
       .from(shifts, { forceIndex: 'PRIMARY' })
@@ -39,7 +33,7 @@ const readRows = prepared(
     const recordedSince = sql<Instant | null>`if(${joinedAt} < ${since}, null, least(${joinedAt}, coalesce(${firstStart}, ${joinedAt})))`;
     const span = { startAt: employments.startAt, endAt: employments.endAt };
     return db
-      .select({ memberId, hiredOn, leftOn, inactiveSince, recordedSince, span })
+      .select({ memberId, ...spellColumns, inactiveSince, payrollChanges, recordedSince, span })
       .from(members, { forceIndex: 'PRIMARY' })
       .leftJoin(employments, matching(employments, { companyId, memberId }))
       .where(matching(members, { companyId }, inList(memberId, memberIds)));
@@ -56,18 +50,13 @@ export async function readEmployment(
   for (const row of await readRows(db, { ...people, since: shiftSpan.startAt })) {
     const { memberId, recordedSince, span } = row;
     const recordedFrom = recordedSince === null ? reach.from : monthStartAt(recordedSince);
+    const spells = spellsOf({ ...row, leftOn: lastDayOf(row, wallClock) });
     records.set(memberId, {
-      employment: { spells: [spellOf(row, wallClock)], recordedFrom, onPayroll: [] },
-      employments: (records.get(memberId)?.employments ?? []).concat(span ?? []),
+      employment: { spells, recordedFrom, onPayroll: row.payrollChanges ?? [] },
+      employments: (records.get(memberId)?.employments ?? []).concat(
+        span ? withinSpells(span, row, wallClock) : [],
+      ),
     });
   }
   return records;
-}
-
-/** With no last day given, leaving or being removed ends it, so that no salary runs on unseen. */
-export function spellOf(
-  { hiredOn, leftOn, inactiveSince }: Pick<MemberRow, 'hiredOn' | 'leftOn' | 'inactiveSince'>,
-  wallClock: WallClock,
-): EmploymentSpell {
-  return { hiredOn, leftOn: leftOn ?? (inactiveSince ? wallClock.dateAt(inactiveSince) : null) };
 }

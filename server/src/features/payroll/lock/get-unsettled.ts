@@ -28,7 +28,7 @@ export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { cal
   const everyone = range.from <= range.to ? briefFiguresOf(db, company, range, { among }) : [];
   for await (const { member, days, totals } of everyone) {
     shiftsToReview += totals.shiftsToReview;
-    const unrated = days.filter(({ hourlyRate }) => hourlyRate === null);
+    const unrated = days.filter(({ hourlyRate, onPayroll }) => onPayroll && hourlyRate === null);
     for (const [list, measure] of [
       [hoursWithoutRate, 'workedMinutes'],
       [overtimeWithoutRate, 'overtimeMinutes'],

@@ -1,11 +1,10 @@
-import { EARLIEST_DATE } from '@attendance/domain/calendar';
 import {
-  isEmployedOn,
+  isInSpells,
   type EmploymentSpell,
   type LineKind,
   type PayDay,
 } from '@attendance/domain/pay';
-import type { CompanyRow, Transaction } from '#db';
+import type { CompanyRow, Queryable } from '#db';
 import { periodLocked } from '../../company/profile';
 import { briefFiguresOf } from '../figures';
 import { firstUnlockedDate } from './first-unlocked-date';
@@ -16,19 +15,19 @@ const NEEDS_EMPLOYMENT: readonly LineKind[] = ['salary', 'leave', 'paid_holiday'
 
 /** Refuses dates of employment that would add to a locked day, take from it, or disown its work. */
 export async function assertEmploymentUnlocked(
-  tx: Transaction,
+  db: Queryable,
   company: CompanyRow,
   memberId: string,
   spells: Record<'before' | 'after', Spells>,
 ): Promise<void> {
   if (!company.lockedThrough) return;
   const neverLocked = { ...company, lockedThrough: null };
-  const range = { from: await firstUnlockedDate(tx, neverLocked), to: company.lockedThrough };
+  const range = { from: await firstUnlockedDate(db, neverLocked), to: company.lockedThrough };
   if (range.from > range.to) return;
 
   async function daysOf(asIf: CompanyRow, supposed?: Spells): Promise<PayDay[]> {
     const scope = { memberIds: [memberId], overrides: { spells: supposed } };
-    for await (const { days } of briefFiguresOf(tx, asIf, range, scope)) return days;
+    for await (const { days } of briefFiguresOf(db, asIf, range, scope)) return days;
     return [];
   }
   const stored = await daysOf(company);
@@ -38,14 +37,12 @@ export async function assertEmploymentUnlocked(
 
   const wouldChange = stored.some((day, index) => {
     const isDisowned =
-      day.workedMinutes > 0 && covers(spells.before, day) && !covers(spells.after, day);
+      day.workedMinutes > 0 &&
+      isInSpells(spells.before, day.date) &&
+      !isInSpells(spells.after, day.date);
     return isDisowned || ![day, before[index]].map(codesOf).includes(codesOf(after[index]));
   });
   if (wouldChange) throw periodLocked(company);
-}
-
-function covers(spells: Spells, { date }: PayDay): boolean {
-  return isEmployedOn({ spells, recordedFrom: EARLIEST_DATE, onPayroll: [] }, date);
 }
 
 function codesOf(day: PayDay | undefined): string {

@@ -44,13 +44,21 @@ export async function findMissingRates(
     .orderBy(desc(shifts.companyId), desc(shifts.memberId), desc(shifts.startAt))
     .limit(1);
   const withNoRate = await db
-    .select({ id: members.id, lastAtWork: sql`${lastAtWork}`.mapWith(Number) })
+    .select({
+      id: members.id,
+      payrollChanges: members.payrollChanges,
+      lastAtWork: sql`${lastAtWork}`.mapWith(Number),
+    })
     .from(members)
     .where(
       and(eq(members.companyId, company.id), isInReach(members.id, reach), notExists(anyRate)),
     );
   const unlockedAt = wallClock.startOf(range.from);
-  const unrated = withNoRate.filter((member) => member.lastAtWork > unlockedAt);
+  const unrated = withNoRate.filter((member) => {
+    const latest = member.payrollChanges?.at(-1);
+    const isOffPayroll = latest && !latest.onPayroll && latest.from <= range.from;
+    return !isOffPayroll && member.lastAtWork > unlockedAt;
+  });
   if (unrated.length === 0 || unrated.length > MOST_TO_LIST)
     return { items: [], unlisted: unrated.length };
 

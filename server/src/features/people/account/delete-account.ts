@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { lockCompany, members, sessions, signInCodes, users } from '#db';
+import { lockCompanyEvenIfDeleted, members, sessions, signInCodes, users } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { endingSessions, hashAddress } from '../../identity/sign-in';
@@ -13,7 +13,7 @@ export const deleteAccount: UseCase<'deleteAccount'> = (services, { caller: { us
     if (!user) throw new Refusal('unauthenticated');
 
     for (const companyId of await companyIdsOf(tx, userId)) {
-      await lockCompany(tx, companyId);
+      await lockCompanyEvenIfDeleted(tx, companyId);
       for (const row of await memberRowsOf(tx, userId, companyId)) {
         const context = { actorId: row.id, now: services.clock() };
         await changeMembership(tx, row, { status: 'removed' }, context);

@@ -4,6 +4,8 @@ import { companies, matching, members, prepared, users, type Slots } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { presentCompany } from '../../company/profile';
+import { listDeletedCompanies } from '../company-deletion';
+import { endAccessIfPast } from '../employment';
 import { findRemoval } from './find-removal';
 
 const readAccount = prepared((db, { userId }: Slots<'userId'>) =>
@@ -16,7 +18,9 @@ const readAccount = prepared((db, { userId }: Slots<'userId'>) =>
 );
 
 export const getMe: UseCase<'getMe'> = async ({ db, clock }, { caller }) => {
-  const [row] = await readAccount(db, { userId: caller.userId });
+  let [row] = await readAccount(db, { userId: caller.userId });
+  if (row?.membership && (await endAccessIfPast({ db, clock }, row.membership)))
+    [row] = await readAccount(db, { userId: caller.userId });
   if (!row) throw new Refusal('unauthenticated');
 
   const { user, membership, company } = row;
@@ -27,5 +31,6 @@ export const getMe: UseCase<'getMe'> = async ({ db, clock }, { caller }) => {
     membership,
     company: company && presentCompany(company, clock()),
     removal: membership ? null : await findRemoval(db, user.id),
+    deletedCompanies: membership ? [] : await listDeletedCompanies(db, user.id, clock()),
   };
 };

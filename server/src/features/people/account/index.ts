@@ -1,11 +1,9 @@
 import type { Feature } from '../../../feature';
 import { deleteAccount } from './delete-account';
-import { deleteCompany, purgeJob } from './delete-company';
 import { downloadMyData } from './download-my-data';
 import { getMe } from './get-me';
 import { updateMe } from './update-me';
 
 export const accountFeature: Feature = {
-  useCases: { getMe, updateMe, downloadMyData, deleteAccount, deleteCompany },
-  jobs: [purgeJob],
+  useCases: { getMe, updateMe, downloadMyData, deleteAccount },
 };

@@ -1,20 +1,21 @@
 import { MAX_MEMBERS } from '@attendance/contract';
 import { eq } from 'drizzle-orm';
-import { members, newId, type Queryable } from '#db';
+import { members, newId, readCompany, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { addMembers } from '../../company/memberships';
 import { assertTeams } from '../../company/teams';
 import { changeTerms } from '../../terms/dated-terms';
 import { putRates } from '../../terms/rates';
+import { assertHiredFirst, endAccess, OFF_PAYROLL } from '../employment';
 import { assertDetailsFree } from './assert-details-free';
-import { assertHiredFirst } from './employment-dates';
 import { presentMember } from './list-members';
 
 export const addMember: UseCase<'addMember'> = async (services, request) => {
   const { body } = request;
   const { companyId } = request.caller;
-  const { hourlyRate, ...details } = body;
+  const { hourlyRate, onPayroll = true, ...details } = body;
+  const payrollChanges = onPayroll ? null : OFF_PAYROLL;
   assertHiredFirst(details);
   const now = services.clock();
   const member = { companyId, memberId: newId(now) };
@@ -22,8 +23,13 @@ export const addMember: UseCase<'addMember'> = async (services, request) => {
     await assertRoomFor(tx, companyId, 1);
     await assertDetailsFree(tx, member, details);
     await assertTeams(tx, companyId, [details.teamId]);
-    await addMembers(tx, [{ ...details, companyId, id: member.memberId, role: 'employee' }], now);
+    await addMembers(
+      tx,
+      [{ ...details, payrollChanges, companyId, id: member.memberId, role: 'employee' }],
+      now,
+    );
     if (hourlyRate) await putRates(tx, [{ ...member, hourlyRate }], today);
+    if (details.leftOn) await endAccess(tx, await readCompany(tx, companyId), now);
     return member.memberId;
   });
   return presentMember(services, { companyId, memberId });

@@ -6,6 +6,7 @@ import { detachAccount } from './detach-account';
 import { linkMember } from './link-member';
 import { getMember, listMembers } from './list-members';
 import { handOver, leaveCompany, updateMember } from './update-member';
+import { updateMembers } from './update-members';
 
 export const membersFeature: Feature = {
   useCases: {
@@ -13,6 +14,7 @@ export const membersFeature: Feature = {
     getMember,
     addMember,
     updateMember,
+    updateMembers,
     handOver,
     confirmTakeover,
     detachAccount,
@@ -23,5 +25,6 @@ export const membersFeature: Feature = {
 };
 
 export { assertRoomFor } from './add-member';
+export { applyMemberChanges } from './apply-member-changes';
 export { changeMembership } from './change-membership';
 export { readMembers, type MemberDetails } from './read-members';

@@ -1,16 +1,17 @@
+import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq, min, or } from 'drizzle-orm';
 import { lockCompany, matching, members, shifts, type MemberRow, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { transferShifts } from '../../clock/shifts';
+import { recheckEmployment, transferShifts } from '../../clock/shifts';
 import { isMember, lockMember } from '../../company/memberships';
 import { assertSeen, writeOnce } from '../../identity/writes';
 import { reviseTerms } from '../../terms/dated-terms';
+import { mergedEmployment, mergeEmployments } from '../employment';
 import { movePersonalData } from '../personal-data';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
-import { mergeEmployments } from './merge-employments';
 
 const keyOf = ({ companyId, id }: MemberRow): MemberKey => ({ companyId, memberId: id });
 
@@ -20,7 +21,7 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
   const { companyId, memberId: actorId } = caller;
   const now = services.clock();
   const memberId = await writeOnce(services, request, async (tx) => {
-    await lockCompany(tx, companyId);
+    const company = await lockCompany(tx, companyId);
     const listed = await lockMember(tx, { companyId, memberId: params.id });
     assertSeen(listed, request);
     const other = await lockMember(tx, { companyId, memberId: body.memberId });
@@ -30,6 +31,12 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
     const keepsFirst = (await firstShiftAt(tx, first)) <= (await firstShiftAt(tx, second));
     const [kept, absorbed] = keepsFirst ? [first, second] : [second, first];
     const actor = { kind: 'member', id: actorId } as const;
+    const employment = mergedEmployment(first, second, wallClockOf(company.timeZone));
+    await tx
+      .update(members)
+      .set(employment)
+      .where(isMember(keyOf(kept)));
+    await recheckEmployment(tx, company, [kept.id], now);
     await transferShifts(tx, keyOf(absorbed), keyOf(kept), { actor, now });
     await movePersonalData(tx, keyOf(absorbed), keyOf(kept));
     await retire(tx, absorbed, kept);
@@ -43,15 +50,18 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
         claimedAt: null,
         payrollId: first.payrollId ?? second.payrollId,
         teamId: first.teamId ?? second.teamId,
-        hiredOn: first.hiredOn ?? second.hiredOn,
-        leftOn: first.leftOn ?? (first.status === second.status ? second.leftOn : null),
         joinedAt: Math.min(listed.joinedAt, other.joinedAt),
       })
       .where(isMember(keyOf(kept)));
     await changeMembership(
       tx,
       kept,
-      { userId: other.userId, role: other.role, status: first.status },
+      {
+        userId: other.userId,
+        role: other.role,
+        worksShifts: other.worksShifts,
+        status: first.status,
+      },
       { actorId, now },
     );
     await mergeEmployments(tx, keyOf(absorbed), keyOf(kept), now);

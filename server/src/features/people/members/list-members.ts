@@ -1,11 +1,12 @@
 import type { Member } from '@attendance/contract';
+import { THE_START, type WallClock } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { inList, members, readCompany } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
-import { sortByName } from '../../company/memberships';
+import { lastDayOf, sortByName } from '../../company/memberships';
 import { supervisedTeams } from '../../company/teams';
 import { readTermRevisions } from '../../terms/dated-terms';
 import { ratesOn } from '../../terms/rates';
@@ -27,11 +28,11 @@ async function presentMembers(
   companyId: string,
   ids?: string[],
 ): Promise<Member[]> {
-  const { timeZone } = await readCompany(db, companyId);
+  const wallClock = wallClockOf((await readCompany(db, companyId)).timeZone);
   const revisionOf = await readTermRevisions(db, companyId, ['rates'], ids);
   const [rows, rates, teamsOf] = await Promise.all([
     readMembers(db, companyId, ids && inList(members.id, ids)),
-    ratesOn(db, companyId, wallClockOf(timeZone).dateAt(clock()), ids),
+    ratesOn(db, companyId, wallClock.dateAt(clock()), ids),
     supervisedTeams(db, [companyId]),
   ]);
   const presented: Member[] = [];
@@ -46,8 +47,7 @@ async function presentMembers(
       supervises: teamsOf.get(row.id) ?? [],
       status: row.status,
       payrollId: row.payrollId,
-      hiredOn: row.hiredOn,
-      leftOn: row.leftOn,
+      ...employmentOf(row, wallClock),
       email: row.accountEmail ?? row.email,
       hourlyRate: rates.get(row.id)?.hourlyRate ?? null,
       monthlySalary: rates.get(row.id)?.monthlySalary ?? null,
@@ -55,6 +55,22 @@ async function presentMembers(
       accountName: row.accountName,
     });
   return presented;
+}
+
+type EmploymentField =
+  'hiredOn' | 'leftOn' | 'earlierSpells' | `${'worksShifts' | 'onPayroll'}${'' | 'From'}`;
+
+function employmentOf(row: MemberDetails, wallClock: WallClock): Pick<Member, EmploymentField> {
+  const { onPayroll = true, from = THE_START } = row.payrollChanges?.at(-1) ?? {};
+  return {
+    hiredOn: row.hiredOn,
+    leftOn: lastDayOf(row, wallClock),
+    earlierSpells: row.earlierSpells ?? [],
+    worksShifts: row.worksShifts,
+    worksShiftsFrom: row.worksShiftsFrom,
+    onPayroll,
+    onPayrollFrom: from === THE_START ? null : from,
+  };
 }
 
 function accountOf({ isErased, accountEmail, claimedAt }: MemberDetails): Member['account'] {

@@ -2,6 +2,7 @@ import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/mysql-core';
 import { members, users, type MemberRow, type Queryable } from '#db';
 import { paced } from '../../../pacing/paced';
+import { spellColumns } from '../../company/memberships';
 
 export type MemberDetails = Pick<
   MemberRow,
@@ -13,6 +14,12 @@ export type MemberDetails = Pick<
   | 'payrollId'
   | 'hiredOn'
   | 'leftOn'
+  | 'earlierSpells'
+  | 'inactiveSince'
+  | 'joinedAt'
+  | 'worksShifts'
+  | 'worksShiftsFrom'
+  | 'payrollChanges'
   | 'role'
   | 'teamId'
   | 'status'
@@ -32,8 +39,12 @@ export async function readMembers(
   const rows = await db
     .select({
       ...columns,
-      hiredOn: members.hiredOn,
-      leftOn: members.leftOn,
+      ...spellColumns,
+      inactiveSince: members.inactiveSince,
+      joinedAt: members.joinedAt,
+      worksShifts: members.worksShifts,
+      worksShiftsFrom: members.worksShiftsFrom,
+      payrollChanges: members.payrollChanges,
       revision: members.revision,
       teamId: members.teamId,
       isNamedByManager: members.isNamedByManager,

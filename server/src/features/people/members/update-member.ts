@@ -1,17 +1,17 @@
 import { inTransaction, lockCompany, members } from '#db';
 import type { UseCase } from '../../../feature';
-import { invalidInput, Refusal } from '../../../refusal';
+import { Refusal } from '../../../refusal';
 import { isMember, lockMember } from '../../company/memberships';
 import { assertTeams } from '../../company/teams';
 import { assertSeen, writeOnce } from '../../identity/writes';
+import { applyMemberChanges } from './apply-member-changes';
 import { assertDetailsFree } from './assert-details-free';
 import { changeMembership } from './change-membership';
-import { assertDatesMayChange } from './employment-dates';
 import { presentMember } from './list-members';
 
 export const updateMember: UseCase<'updateMember'> = async (services, request) => {
   const { caller, params, body } = request;
-  const { role: newRole, status, supervises, ...details } = body;
+  const { displayName, email, payrollId, teamId } = body;
   const member = { companyId: caller.companyId, memberId: params.id };
   await writeOnce(services, request, async (tx) => {
     await lockCompany(tx, member.companyId);
@@ -19,30 +19,15 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
     assertSeen(before, request);
     if (before.isErased) throw new Refusal('account_deleted');
 
-    await assertDatesMayChange(tx, before, details);
-    await assertDetailsFree(tx, member, details);
-    await assertTeams(tx, member.companyId, [details.teamId]);
-    const { email = before.email } = details;
-    const isNamedByManager = before.isNamedByManager || details.displayName !== undefined;
-    const keepsClaim = email === before.email && status !== 'removed';
+    await assertDetailsFree(tx, member, body);
+    await assertTeams(tx, member.companyId, [teamId]);
+    const isNamedByManager = before.isNamedByManager || displayName !== undefined;
+    const claimedAt = email === undefined || email === before.email ? before.claimedAt : null;
     await tx
       .update(members)
-      .set({ ...details, isNamedByManager, claimedAt: keepsClaim ? before.claimedAt : null })
+      .set({ displayName, email, payrollId, teamId, isNamedByManager, claimedAt })
       .where(isMember(member));
-
-    const isRestored = before.status === 'removed' && status === 'active';
-    const role = newRole ?? (isRestored ? 'employee' : before.role);
-    if (supervises?.length && role !== 'supervisor')
-      throw invalidInput({
-        field: 'supervises',
-        message: 'Only a supervisor has teams to supervise',
-      });
-    await changeMembership(
-      tx,
-      before,
-      { status, role, supervises },
-      { actorId: caller.memberId, now: services.clock() },
-    );
+    await applyMemberChanges(tx, before, body, { actorId: caller.memberId, now: services.clock() });
   });
   return presentMember(services, member);
 };

@@ -1,9 +1,7 @@
-import { WORKING_ROLES } from '@attendance/contract';
 import { datesIn, type DateRange } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
 import { and, eq, exists, isNotNull, or } from 'drizzle-orm';
 import {
-  inList,
   matching,
   members,
   prepared,
@@ -51,7 +49,7 @@ async function allHaveOwnHours(
     eq(members.companyId, companyId),
     memberId
       ? eq(members.id, memberId)
-      : matching(members, { status: 'active' }, inList(members.role, WORKING_ROLES)),
+      : matching(members, { status: 'active', worksShifts: true }),
   );
   const ownPlans = db
     .select()

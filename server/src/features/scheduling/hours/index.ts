@@ -1,9 +1,9 @@
 import type { Feature } from '../../../feature';
 import { listSchedules } from './list-schedules';
-import { removeSchedule, setMemberSchedule, setSchedule } from './set-schedule';
+import { removeSchedule, setMemberSchedule, setMembersSchedule, setSchedule } from './set-schedule';
 
 export const hoursFeature: Feature = {
-  useCases: { listSchedules, setSchedule, setMemberSchedule, removeSchedule },
+  useCases: { listSchedules, setSchedule, setMemberSchedule, setMembersSchedule, removeSchedule },
 };
 
 export { hasNeededHours } from './has-needed-hours';

@@ -10,6 +10,9 @@ export const setMemberSchedule: UseCase<'setMemberSchedule'> = (services, reques
   return changeHours(services, request, { ...body, memberIds: [params.id], plan: planOf(body) });
 };
 
+export const setMembersSchedule: UseCase<'setMembersSchedule'> = (services, request) =>
+  changeHours(services, request, { ...request.body, plan: planOf(request.body) });
+
 export const removeSchedule: UseCase<'removeSchedule'> = (services, request) => {
   const { memberId, trimOverlaps } = request.query;
   const memberIds = memberId ? [memberId] : undefined;

@@ -1,14 +1,18 @@
 import { MY_SCHEDULE_DAYS, type RotaDay, type RotaMember } from '@attendance/contract';
 import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
+import { isInSpells, type EmploymentSpell } from '@attendance/domain/pay';
 import type { Plan, Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { onceEach } from '../../../lib/once-each';
-import { readActiveMembers } from '../../company/memberships';
+import { paced } from '../../../pacing/paced';
+import { readPeople, readSpells, spellsOf } from '../../company/memberships';
 import { daySubject, readTermRevisions } from '../../terms/dated-terms';
 import { patternNames } from '../patterns';
 import { loadSchedules } from '../schedules';
+
+const NOT_EMPLOYED: RotaDay = { blocks: [], absence: null, changed: false };
 
 export const getRota: UseCase<'getRota'> = async (
   { db },
@@ -18,10 +22,12 @@ export const getRota: UseCase<'getRota'> = async (
   const dates = datesIn(week);
   const subjects = dates.map(daySubject);
   const revisionOf = await readTermRevisions(db, companyId, subjects, reach.memberIds);
+  const company = await readCompany(db, companyId);
+  const { endAt } = wallClockOf(company.timeZone).spanOf(week);
   const [schedules, names, people] = await Promise.all([
     loadSchedules(db, companyId, week, reach.memberIds),
     patternNames(db, companyId),
-    readActiveMembers(db, companyId, reach.memberIds),
+    readPeople(db, company, week, { status: 'active', memberIds: reach.memberIds }),
   ]);
 
   // Thousands of people share a handful of different days, so each is sent once.
@@ -36,14 +42,17 @@ export const getRota: UseCase<'getRota'> = async (
   }
 
   const rows: RotaMember[] = [];
-  for await (const { id, displayName } of people) {
+  for await (const person of paced(people)) {
+    const { id, displayName } = person;
+    const spells = spellsOf(person);
     const plan = schedules.ownPlanOf(id, week.to);
     rows.push({
       id,
       displayName,
+      worksShifts: person.joinedAt < endAt ? person.employments.length > 0 : person.worksShifts,
       follows: sourceOf(plan),
       patternName: names.get(plan?.patternId ?? '') ?? null,
-      days: dates.map((date) => placeOf(rotaDayOf(schedules, id, date))),
+      days: dates.map((date) => placeOf(rotaDayOf(schedules, id, spells, date))),
       revisions: subjects.map((subject) => revisionOf(subject, id)),
     });
   }
@@ -57,12 +66,19 @@ export const getMySchedule: UseCase<'getMySchedule'> = async (
   const from = wallClockOf((await readCompany(db, companyId)).timeZone).dateAt(clock());
   const range = { from, to: addDays(from, MY_SCHEDULE_DAYS - 1) };
   const schedules = await loadSchedules(db, companyId, range, [memberId]);
+  const spells = await readSpells(db, { companyId, memberId });
   return {
-    days: datesIn(range).map((date) => ({ date, ...rotaDayOf(schedules, memberId, date) })),
+    days: datesIn(range).map((date) => ({ date, ...rotaDayOf(schedules, memberId, spells, date) })),
   };
 };
 
-function rotaDayOf(schedules: Schedules, memberId: string, date: LocalDate): RotaDay {
+function rotaDayOf(
+  schedules: Schedules,
+  memberId: string,
+  spells: EmploymentSpell[],
+  date: LocalDate,
+): RotaDay {
+  if (!isInSpells(spells, date)) return NOT_EMPLOYED;
   return {
     blocks: schedules.blocksOf(memberId)(date),
     absence: schedules.absenceOf(memberId, date),

@@ -31,6 +31,10 @@ export const flagStrings = translated<Record<ShiftFlag, { title: string; body: s
       title: 'Code from an offline display',
       body: 'The door display was out of contact when its code was scanned.',
     },
+    not_employed: {
+      title: 'Outside employment',
+      body: 'It began before the hire date or after the last day. Correct the shift, or those dates in Team.',
+    },
     overlong: {
       title: 'Unusually long',
       body: 'It ran over 4 hours past the schedule, or over 13 hours in all. An end may have been forgotten.',
@@ -72,6 +76,10 @@ export const flagStrings = translated<Record<ShiftFlag, { title: string; body: s
     offline_code: {
       title: 'Çevrimdışı ekrandan kod',
       body: 'Kod okutulduğunda kapı ekranının bağlantısı yoktu.',
+    },
+    not_employed: {
+      title: 'Çalışma dönemi dışında',
+      body: 'İşe giriş tarihinden önce ya da son günden sonra başlamış. Vardiyayı veya Ekip bölümündeki tarihleri düzeltin.',
     },
     overlong: {
       title: 'Olağan dışı uzun',

@@ -32,6 +32,7 @@ export const shiftStrings = translated({
       reviewed: 'Reviewed, with no change',
       voided: 'Voided',
       restored: 'Restored',
+      rechecked: 'Checked against new dates of employment',
       moved: 'Moved here when two records were linked',
     },
     started: {
@@ -80,6 +81,7 @@ export const shiftStrings = translated({
       reviewed: 'İncelendi, değişiklik yok',
       voided: 'İptal edildi',
       restored: 'Geri alındı',
+      rechecked: 'Yeni çalışma tarihlerine göre denetlendi',
       moved: 'İki kayıt birleştirilirken buraya taşındı',
     },
     started: {

@@ -113,6 +113,7 @@ export const en = {
     mock_location: 'Simulated location',
     exit_unconfirmed: 'Unconfirmed check-out',
     overlong: 'Unusually long',
+    not_employed: 'Outside employment',
     end_unconfirmed: 'Ended with no position',
     end_forgotten: 'Never ended',
     break_unconfirmed: 'Unconfirmed break',

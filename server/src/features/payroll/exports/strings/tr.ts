@@ -111,6 +111,7 @@ export const tr: ExportStrings = {
     mock_location: 'Sahte konum',
     exit_unconfirmed: 'Doğrulanmamış çıkış',
     overlong: 'Olağan dışı uzun',
+    not_employed: 'Çalışma dönemi dışında',
     end_unconfirmed: 'Konumsuz bitirildi',
     end_forgotten: 'Çıkış yapılmadı',
     break_unconfirmed: 'Doğrulanmamış mola',

@@ -1,0 +1,69 @@
+import type { MemberStatus } from '@attendance/contract';
+import { isDuring, type DateRange, type OpenSpan, type Span } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { and, eq, gt, isNull, lt, or } from 'drizzle-orm';
+import {
+  employments,
+  inList,
+  matching,
+  members,
+  prepared,
+  type CompanyRow,
+  type MemberRow,
+  type Queryable,
+  type Slots,
+} from '#db';
+import { spellColumns, withinSpells, type SpellDates } from './spells';
+
+interface EmployedPerson
+  extends SpellDates, Pick<MemberRow, 'id' | 'displayName' | 'worksShifts' | 'joinedAt'> {
+  /** When they are employed and work shifts. Only those that reach into the range. */
+  employments: OpenSpan[];
+}
+
+const readRows = prepared((db, which: Slots<'companyId' | keyof Span, 'memberIds' | 'status'>) => {
+  const { companyId, memberIds, status } = which;
+  const { id, displayName, worksShifts, joinedAt } = members;
+  const { startAt, endAt } = employments;
+  return db
+    .select({
+      member: { id, displayName, worksShifts, joinedAt, ...spellColumns },
+      span: { startAt, endAt },
+    })
+    .from(members)
+    .leftJoin(
+      employments,
+      matching(
+        employments,
+        { companyId, memberId: id },
+        lt(startAt, which.endAt),
+        or(isNull(endAt), gt(endAt, which.startAt)),
+      ),
+    )
+    .where(
+      and(
+        eq(members.companyId, companyId),
+        memberIds && inList(id, memberIds),
+        status && eq(members.status, status),
+      ),
+    );
+});
+
+export async function readPeople(
+  db: Queryable,
+  company: Pick<CompanyRow, 'id' | 'timeZone'>,
+  range: DateRange,
+  only: { memberIds?: readonly string[]; status?: MemberStatus } = {},
+): Promise<EmployedPerson[]> {
+  const wallClock = wallClockOf(company.timeZone);
+  const asked = wallClock.spanOf(range);
+  const people = new Map<string, EmployedPerson>();
+  for (const { member, span } of await readRows(db, { companyId: company.id, ...asked, ...only })) {
+    const person: EmployedPerson =
+      people.get(member.id) ?? Object.assign(member, { employments: [] });
+    for (const part of span ? withinSpells(span, member, wallClock) : [])
+      if (isDuring(asked, part)) person.employments.push(part);
+    people.set(member.id, person);
+  }
+  return [...people.values()];
+}
