@@ -22,5 +22,6 @@ export * from './clock/requests';
 export * from './clock/shifts';
 export * from './payroll/adjustments';
 export * from './payroll/lock';
+export * from './payroll/payroll-files';
 export type * from './payroll/stored-day';
 export * from './people/deletions';
