@@ -7,6 +7,7 @@ import { kioskRoutes } from './routes/clock/kiosk';
 import { punchesRoutes } from './routes/clock/punches';
 import { remindersRoutes } from './routes/clock/reminders';
 import { shiftsRoutes } from './routes/clock/shifts';
+import { auditRoutes } from './routes/company/audit';
 import { invitesRoutes } from './routes/company/invites';
 import { profileRoutes } from './routes/company/profile';
 import { qrRoutes } from './routes/company/qr';
@@ -45,6 +46,7 @@ export const routes = {
   ...teamsRoutes,
   ...zonesRoutes,
   ...qrRoutes,
+  ...auditRoutes,
   ...pushesRoutes,
   ...alertsRoutes,
   ...messagesRoutes,

@@ -52,11 +52,13 @@ export type AuditVerb =
   | 'imported'
   | 'approved'
   | 'declined'
+  | 'dismissed'
   | 'voided'
   | 'restored'
   | 'linked'
   | 'renewed'
   | 'revoked'
+  | 'erased'
   | 'downloaded'
   | 'joined'
   | 'left';

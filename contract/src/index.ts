@@ -13,6 +13,7 @@ export * from './wire';
 export * from './working-hours';
 
 export * from './routes/identity/sign-in';
+export * from './routes/company/audit';
 export * from './routes/company/invites';
 export * from './routes/company/profile';
 export * from './routes/company/qr';

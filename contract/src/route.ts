@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Permission } from './permissions';
+import type { AuditAction } from './audit-actions';
 
 /**
  * Who may call a route: a permission, or else `member` for what anyone in a company does for
@@ -27,6 +28,8 @@ export interface Route {
   once?: 'create' | 'change';
   /** It takes the `revision` that the caller saw of the record named here, and refuses an older one. */
   revises?: string;
+  /** What it writes in the audit log, or why it need not. */
+  audit?: AuditAction | { none: string };
   /** The codes of its own that it may answer with, as 422. */
   refusals?: readonly string[];
 }
@@ -34,7 +37,13 @@ export interface Route {
 /** Elsewhere a write's id travels in a header, and a revision in the query. */
 export const hasIdInBody = ({ method, body }: Route): boolean => method === 'POST' && Boolean(body);
 
-export function defineRoutes<const Routes extends Record<string, Route>>(routes: Routes): Routes {
+/** A route that writes, or gives out a file, must declare its `audit`. */
+type Declared = Omit<Route, 'audit'> &
+  ({ method: 'GET'; download?: never; audit?: never } | Required<Pick<Route, 'audit'>>);
+
+export function defineRoutes<const Routes extends Record<string, Declared>>(
+  routes: Routes,
+): Routes {
   return routes;
 }
 

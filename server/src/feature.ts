@@ -1,5 +1,13 @@
 import type { Readable } from 'node:stream';
-import type { Access, ParsedInput, RouteName, RouteReply, Routes } from '@attendance/contract';
+import type {
+  Access,
+  AuditSubject,
+  ParsedInput,
+  RouteName,
+  RouteReply,
+  Routes,
+} from '@attendance/contract';
+import type { BeforeAndAfter, Transaction } from '#db';
 import type { Callers, UserCaller } from './callers';
 import type { Services } from './services';
 
@@ -14,23 +22,36 @@ export interface Write {
   isRepeat: boolean;
 }
 
+/** What a transaction did to one record. */
+export interface RecordedChange extends BeforeAndAfter {
+  companyId: string;
+  subject: AuditSubject;
+  memberId: string | null;
+  recordId: string | null;
+}
+
+export type AuditWriter = (tx: Transaction, changes: RecordedChange[]) => Promise<void>;
+
 export interface WriteRequest<Caller = UserCaller> {
   caller: Caller;
   write?: Write;
   revision?: number;
+  /** There for a route that declares an audit action. */
+  audit?: AuditWriter;
 }
 
 /** Answers the contract's route of that name. Its caller is admitted and its input valid already. */
 export type UseCase<Name extends RouteName> = (
   services: Services,
-  request: ParsedInput<Routes[Name]> & { caller: Callers[Routes[Name]['access']]; write?: Write },
+  request: ParsedInput<Routes[Name]> &
+    Omit<WriteRequest<Callers[Routes[Name]['access']]>, 'revision'>,
 ) => Promise<RouteReply<Routes[Name], FileReply>>;
 
 export type UseCases = { [Name in RouteName]: UseCase<Name> };
 
 export type AnyUseCase = (
   services: Services,
-  request: { caller: Callers[Access] },
+  request: WriteRequest<Callers[Access]> & { query?: unknown },
 ) => Promise<unknown>;
 
 /** Every server process runs every job, so a job must be safe to run twice at once. */

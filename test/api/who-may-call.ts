@@ -41,6 +41,8 @@ export const WHO_MAY_CALL = {
   'DELETE /zones/:id': 'manager',
   'GET /qr/current': 'manager',
   'POST /qr/static': 'manager',
+  'GET /audit': 'payReader',
+  'GET /audit/csv': 'bookkeeper',
   'GET /push/web-key': 'user',
   'PUT /push/device': 'user',
   'GET /alerts': 'alertReader',

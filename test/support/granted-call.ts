@@ -1,6 +1,6 @@
 import { routes, scopeOf } from '@attendance/contract';
 import { MINUTE, toIso } from '@attendance/domain/calendar';
-import { pairDisplay } from './door';
+import { givePin, pairDisplay } from './door';
 import { locationStart, punch } from './punches';
 import { sampleInput } from './samples';
 import { signUp } from './workplace';
@@ -39,6 +39,19 @@ const PREPARATIONS = {
     return { body: await workplace.manager.call('issuePairingCode', { params: { id } }) };
   },
   restoreCompany: ({ manager }) => manager.call('deleteCompany').then(() => ({ caller: manager })),
+  printTimesheet: ({ manager }) => ({ caller: manager }),
+  removePin: (workplace) => givePin(workplace, workplace.employee.memberId),
+  async acceptShifts(workplace, server) {
+    const { manager, employee, currentQr } = workplace;
+    await employee.call(
+      'startShift',
+      locationStart(server, { at: toIso(server.clock.now() - 90 * MINUTE) }),
+    );
+    await employee.call('endShift', punch(server, { qrPayload: await currentQr() }));
+    await manager.call('setPayRules', { body: { from: '2026-01-01', rules: [] } });
+    const { items } = await manager.call('getReview');
+    return { body: { shiftIds: items.filter(({ kind }) => kind === 'shift').map(({ id }) => id) } };
+  },
   acceptOffer: ({ employee }) => employee.call('leaveCompany'),
   async confirmTakeover({ manager }, server) {
     const claimant = await signUp(server, 'Can');

@@ -9,6 +9,7 @@ export { invitesFeature } from './company/invites';
 export { teamsFeature } from './company/teams';
 export { zonesFeature } from './company/zones';
 export { qrFeature } from './company/qr';
+export { auditFeature } from './company/audit';
 export { alertsFeature } from './messaging/alerts';
 export { messagesFeature } from './messaging/messages';
 export { jobsFeature } from './terms/jobs';

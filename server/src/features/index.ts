@@ -1,6 +1,9 @@
+import { routes, type RouteName } from '@attendance/contract';
 import type { AnyUseCase } from '../feature';
 import * as allFeatures from './all-features';
 import { closingOverdueShifts } from './clock/shifts';
+import { auditing } from './company/audit';
+import { tellOfOwnChanges } from './messaging/alerts';
 
 const features = Object.values(allFeatures);
 
@@ -10,11 +13,13 @@ export const jobs = features.flatMap((feature) => feature.jobs ?? []);
 export const useCases = new Map(
   features.flatMap((feature) =>
     Object.entries((feature.useCases ?? {}) as Record<string, AnyUseCase>).map(
-      ([name, useCase]) =>
-        [
+      ([name, useCase]) => {
+        const audited = auditing(routes[name as RouteName], useCase, tellOfOwnChanges);
+        return [
           name,
-          feature === allFeatures.punchesFeature ? useCase : closingOverdueShifts(useCase),
-        ] as const,
+          feature === allFeatures.punchesFeature ? audited : closingOverdueShifts(audited),
+        ] as const;
+      },
     ),
   ),
 );

@@ -60,6 +60,7 @@ export const displaysRoutes = defineRoutes({
     path: '/displays',
     summary: 'Add a door display to a zone, with no device yet',
     access: 'company.manage',
+    audit: 'display.added',
     once: 'create',
     body: displayDetails.extend({ kiosk: z.boolean().default(false) }),
     reply: z.object({ id: field.id }),
@@ -70,6 +71,7 @@ export const displaysRoutes = defineRoutes({
     path: '/displays/:id',
     summary: 'Rename or move a display, or turn its kiosk on or off',
     access: 'company.manage',
+    audit: 'display.changed',
     once: 'change',
     revises: 'the display',
     params: idParams,
@@ -80,6 +82,7 @@ export const displaysRoutes = defineRoutes({
     path: '/displays/:id',
     summary: 'Revoke a display, which voids its credential and its reserve codes',
     access: 'company.manage',
+    audit: 'display.revoked',
     once: 'change',
     revises: 'the display',
     params: idParams,
@@ -89,6 +92,7 @@ export const displaysRoutes = defineRoutes({
     path: '/displays/:id/pairing-code',
     summary: 'A one-time code that makes a device this display, in place of any earlier device',
     access: 'company.manage',
+    audit: 'pairing_code.renewed',
     params: idParams,
     reply: pairingCode,
   },
@@ -97,6 +101,7 @@ export const displaysRoutes = defineRoutes({
     path: '/door/pair',
     summary: "Trade a pairing code for a display's credential; case, spaces and dashes are ignored",
     access: 'anyone',
+    audit: { none: 'Its pairing code was recorded, with the manager who asked for it' },
     body: z.object({
       code: field.text(40),
       /** The session of whoever was signed in on the device, which ends with the pairing. */
@@ -110,6 +115,7 @@ export const displaysRoutes = defineRoutes({
     path: '/door/check-in',
     summary: 'Report that the display is in contact, and get what it shows',
     access: 'display',
+    audit: { none: 'It only notes that the display is in contact' },
     /** The `issuedAt` of the last reply that reached it. */
     body: z.object({ received: field.instant.optional() }),
     reply: doorSchema,

@@ -46,6 +46,7 @@ export const kioskRoutes = defineRoutes({
     path: '/pins',
     summary: 'Give each of these members a new random PIN, which only this reply shows',
     access: 'members.manage',
+    audit: 'pin.set',
     slow: true,
     body: z.object({ memberIds: z.array(field.id).min(1).max(MAX_PINS_AT_ONCE) }),
     reply: listOf(kioskPerson.extend({ pin: z.string() })),
@@ -55,6 +56,7 @@ export const kioskRoutes = defineRoutes({
     path: '/members/:id/pin',
     summary: "Set or reset a member's kiosk PIN, which also forgets their wrong tries",
     access: 'members.manage',
+    audit: 'pin.set',
     once: 'change',
     params: idParams,
     body: z.object({ pin }),
@@ -64,6 +66,7 @@ export const kioskRoutes = defineRoutes({
     path: '/members/:id/pin',
     summary: 'Take a member off the kiosks',
     access: 'members.manage',
+    audit: 'pin.removed',
     params: idParams,
   },
   listKioskPeople: {
@@ -79,6 +82,7 @@ export const kioskRoutes = defineRoutes({
     path: '/kiosk/punches',
     summary: "Start or end a member's shift now, with their PIN",
     access: 'display',
+    audit: { none: "The punch and its shift's history are the record" },
     body: kioskPunch.omit({ at: true, sentAt: true }).extend({ pin, answered }),
     reply: shiftSchema.pick({ startAt: true, endAt: true }).extend({
       /** After a start, the latest earlier shift whose end nobody has given yet. */
@@ -100,6 +104,7 @@ export const kioskRoutes = defineRoutes({
     path: '/kiosk/actual-end',
     summary: 'Say, with their PIN, when a shift that was ended for a member really ended',
     access: 'display',
+    audit: { none: "The request and the shift's history are the record" },
     body: actualEndSchema.extend({ memberId: field.id, pin }),
     refusals: ['kiosk_off', 'pin_wrong', ...ACTUAL_END_REFUSALS],
   },
@@ -109,6 +114,7 @@ export const kioskRoutes = defineRoutes({
     summary:
       'Make a request of a punch that was saved with no PIN, unless its id has counted already',
     access: 'display',
+    audit: { none: "The punch and its shift's history are the record" },
     body: kioskPunch,
     refusals: ['kiosk_off'],
   },

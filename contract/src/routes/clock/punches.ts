@@ -59,6 +59,7 @@ export const punchesRoutes = defineRoutes({
     path: '/shifts/start',
     summary: 'Start a shift by QR code or by location',
     access: 'shifts.work',
+    audit: { none: "The punch and its shift's history are the record" },
     body: startBody,
     reply: shiftSchema,
     refusals: [
@@ -79,6 +80,7 @@ export const punchesRoutes = defineRoutes({
     path: '/shifts/end',
     summary: 'End a shift by QR code',
     access: 'shifts.work',
+    audit: { none: "The punch and its shift's history are the record" },
     body: punchSchema.extend({ qrPayload, insideZone: z.boolean().optional(), answered }),
     reply: shiftSchema,
     refusals: [
@@ -96,6 +98,7 @@ export const punchesRoutes = defineRoutes({
     path: '/shifts/exit',
     summary: 'End a shift because the phone left the work zones',
     access: 'shifts.work',
+    audit: { none: "The punch and its shift's history are the record" },
     body: punchSchema.extend({ unconfirmed: z.boolean().optional() }),
     reply: shiftSchema,
     refusals: ['too_old', 'not_on_shift', 'consent_required', 'period_locked'],
@@ -105,6 +108,7 @@ export const punchesRoutes = defineRoutes({
     path: '/shifts/break',
     summary: 'End a shift for a break; coming back is an ordinary start',
     access: 'shifts.work',
+    audit: { none: "The punch and its shift's history are the record" },
     body: punchSchema.extend({ insideZone: z.boolean().optional() }),
     reply: shiftSchema,
     refusals: ['too_old', 'not_on_shift', 'breaks_off', 'period_locked'],
@@ -115,6 +119,7 @@ export const punchesRoutes = defineRoutes({
     summary:
       'Say when a shift that was ended for the caller really ended, for a manager to approve',
     access: 'shifts.work',
+    audit: { none: "The request and the shift's history are the record" },
     body: actualEndSchema,
     refusals: ACTUAL_END_REFUSALS,
   },
@@ -124,6 +129,7 @@ export const punchesRoutes = defineRoutes({
     summary:
       'Say whether the phone is inside a zone; only the latest is kept, until the shift closes',
     access: 'shifts.work',
+    audit: { none: 'Only the latest ping is kept, so that nobody can be followed' },
     body: z.object({ insideZone: z.boolean() }),
     refusals: ['not_on_shift', 'consent_required'],
   },

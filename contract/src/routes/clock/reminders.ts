@@ -35,6 +35,7 @@ export const remindersRoutes = defineRoutes({
     path: '/me/reminders',
     summary: 'Turn reminders on or off',
     access: 'user',
+    audit: { none: "It concerns only the caller's account" },
     body: reminderChoices.partial(),
     reply: reminderChoices,
   },

@@ -17,6 +17,7 @@ export const invitesRoutes = defineRoutes({
     path: '/invite',
     summary: 'Replace the invite code',
     access: 'members.manage',
+    audit: 'invite.renewed',
     once: 'change',
     reply: invite,
   },

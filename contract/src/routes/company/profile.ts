@@ -48,6 +48,7 @@ export const profileRoutes = defineRoutes({
     path: '/company',
     summary: 'Create a company, with the caller as its manager',
     access: 'user',
+    audit: 'company.added',
     once: 'create',
     body: companyDetails,
     reply: companySchema,
@@ -58,6 +59,7 @@ export const profileRoutes = defineRoutes({
     path: '/company',
     summary: 'Change the company; its time zone and currency are fixed once it has shifts',
     access: 'company.manage',
+    audit: 'company.changed',
     once: 'change',
     revises: 'the company',
     body: companyDetails

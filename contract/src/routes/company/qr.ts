@@ -24,6 +24,7 @@ export const qrRoutes = defineRoutes({
     path: '/qr/static',
     summary: 'Replace the static code, which voids every printed copy',
     access: 'company.manage',
+    audit: 'qr_code.renewed',
     once: 'change',
     reply: qrCodeSchema,
   },

@@ -10,6 +10,7 @@ export const signInRoutes = defineRoutes({
     path: '/auth/request-code',
     summary: 'Mail a one-time code to an address, whether or not it has an account',
     access: 'anyone',
+    audit: { none: "It concerns only the caller's account" },
     slow: true,
     body: z.object({ email: field.email, language: field.language.optional() }),
   },
@@ -18,6 +19,7 @@ export const signInRoutes = defineRoutes({
     path: '/auth/verify-code',
     summary: 'Trade a code for a session; with a name, sign up an unknown address',
     access: 'anyone',
+    audit: { none: "It concerns only the caller's account" },
     body: z.object({
       email: field.email,
       code: z
@@ -33,5 +35,11 @@ export const signInRoutes = defineRoutes({
     reply: z.object({ token: z.string(), userId: field.id, expiresAt: field.instant }),
     refusals: ['code_invalid', 'no_account'],
   },
-  signOut: { method: 'POST', path: '/auth/sign-out', summary: 'End this session', access: 'user' },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End this session',
+    access: 'user',
+    audit: { none: "It concerns only the caller's account" },
+  },
 });

@@ -18,6 +18,8 @@ const ALERT_KINDS = [
   'request_declined',
   'schedule_changed',
   'issue_updated',
+  'own_pay_changed',
+  'own_hours_changed',
 ] as const;
 
 /** Ids, dates and keywords alone: a name or free text here would outlive its owner's account. */
@@ -78,6 +80,7 @@ export const alertsRoutes = defineRoutes({
     path: '/alerts/:id/read',
     summary: 'Mark an alert and all older ones as read',
     access: 'member',
+    audit: { none: 'It only marks what the caller has read' },
     params: idParams,
   },
   getAlertChoices: {
@@ -92,6 +95,7 @@ export const alertsRoutes = defineRoutes({
     path: '/me/alerts',
     summary: 'Choose which alerts about others to get',
     access: 'member',
+    audit: { none: 'It changes only what the caller is told' },
     body: alertChoices,
     reply: alertChoices,
   },

@@ -30,6 +30,7 @@ export const pushesRoutes = defineRoutes({
     path: '/push/device',
     summary: "Send the caller's pushes to this device for as long as this sign-in lasts",
     access: 'user',
+    audit: { none: "It concerns only the caller's account" },
     body: pushDeviceSchema,
   },
 });

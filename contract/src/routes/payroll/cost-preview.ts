@@ -88,6 +88,7 @@ export const costPreviewRoutes = defineRoutes({
     path: '/cost-preview',
     summary: 'What a change of rate, schedule, holidays or rules would do to pay; nothing is saved',
     access: 'pay.manage',
+    audit: { none: 'It changes nothing' },
     slow: true,
     body: proposedChangeSchema,
     reply: z.object({

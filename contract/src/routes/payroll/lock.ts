@@ -49,6 +49,7 @@ export const lockRoutes = defineRoutes({
     path: '/lock',
     summary: 'Lock every day up to a date and store its figures; an earlier date, or null, unlocks',
     access: 'payroll.lock',
+    audit: 'lock.changed',
     once: 'change',
     revises: 'the company',
     slow: true,

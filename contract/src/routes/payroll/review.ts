@@ -117,6 +117,7 @@ export const reviewRoutes = defineRoutes({
     summary:
       'Review flagged shifts as they stand, leaving any that is open, earns overtime or probably ends wrongly',
     access: 'shifts.review',
+    audit: 'shift.approved',
     body: z.object({
       shiftIds: z.array(field.id).min(1).max(MAX_REVIEW_ITEMS),
       revisions: z
@@ -132,6 +133,7 @@ export const reviewRoutes = defineRoutes({
     path: '/review/refused-punches/:id/dismiss',
     summary: 'Take a refused punch off the list without changing any hours',
     access: 'shifts.review',
+    audit: 'refused_punch.dismissed',
     params: idParams,
   },
 });

@@ -81,6 +81,7 @@ export const accountRoutes = defineRoutes({
     path: '/me',
     summary: 'Change the name or language, or give or withdraw consent to location',
     access: 'user',
+    audit: { none: "It concerns only the caller's account" },
     body: z
       .object({ displayName: personName, language: field.language, locationConsent: z.boolean() })
       .partial(),
@@ -91,6 +92,7 @@ export const accountRoutes = defineRoutes({
     path: '/me/data',
     summary: 'All that is held on the caller, in every company they have been in',
     access: 'user',
+    audit: { none: "It holds only the caller's own data" },
     download: 'application/json',
   },
   deleteAccount: {
@@ -98,6 +100,7 @@ export const accountRoutes = defineRoutes({
     path: '/me',
     summary: 'Delete the account; its shifts and rates stay in reports as "Former employee"',
     access: 'user',
+    audit: 'account.removed',
     refusals: ['sole_manager'],
   },
   deleteCompany: {
@@ -105,6 +108,7 @@ export const accountRoutes = defineRoutes({
     path: '/company',
     summary: `Close the company at once, and erase its records after ${RESTORE_DAYS} days; its members' accounts stay`,
     access: 'company.delete',
+    audit: 'company.removed',
     slow: true,
   },
   restoreCompany: {
@@ -113,6 +117,7 @@ export const accountRoutes = defineRoutes({
     summary:
       'Bring back a company that the caller managed when it was deleted, by default the latest',
     access: 'user',
+    audit: 'company.restored',
     once: 'change',
     query: z.object({ companyId: field.id.optional() }),
     reply: companySchema,
@@ -132,6 +137,7 @@ export const accountRoutes = defineRoutes({
     path: '/retention',
     summary: "Keep leavers' personal details for so many years, or with null for ever",
     access: 'company.delete',
+    audit: 'company.changed',
     once: 'change',
     revises: 'the company',
     body: z.object({ years: retentionYears.nullable() }),

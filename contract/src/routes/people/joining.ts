@@ -23,6 +23,7 @@ export const joiningRoutes = defineRoutes({
     path: '/join',
     summary: 'Join a company as an employee; letter case and spaces in the code are ignored',
     access: 'user',
+    audit: 'member.joined',
     once: 'create',
     body: z.object({ code: field.text(40) }),
     reply: joined,
@@ -41,6 +42,7 @@ export const joiningRoutes = defineRoutes({
     summary:
       'Take over an offered row, or ask a manager to confirm that if it has shifts or a rate',
     access: 'user',
+    audit: 'member.joined',
     once: 'change',
     params: idParams,
     reply: joined,
@@ -51,6 +53,7 @@ export const joiningRoutes = defineRoutes({
     path: '/me/offers/:id',
     summary: "Take the caller's address off an offered row",
     access: 'user',
+    audit: { none: 'The caller is no member, and the log keeps no addresses' },
     once: 'change',
     params: idParams,
   },

@@ -93,6 +93,7 @@ export const staffImportRoutes = defineRoutes({
     path: '/members/import',
     summary: 'Add or update everyone in a CSV, TSV or XLSX staff list, or nobody if a row is bad',
     access: 'members.manage',
+    audit: 'member.imported',
     query: importChoices,
     upload,
     reply: counts,
@@ -103,6 +104,7 @@ export const staffImportRoutes = defineRoutes({
     path: '/members/import/preview',
     summary: 'What importing a staff list would do',
     access: 'members.manage',
+    audit: { none: 'It changes nothing' },
     query: importChoices,
     upload,
     reply: counts.extend({
@@ -117,6 +119,7 @@ export const staffImportRoutes = defineRoutes({
     path: '/members/import/columns',
     summary: "A staff list's columns, each with what it is taken to hold and its first value",
     access: 'members.manage',
+    audit: { none: 'It changes nothing' },
     upload,
     reply: listOf(
       z.object({
@@ -132,6 +135,7 @@ export const staffImportRoutes = defineRoutes({
     path: '/members/import/template',
     summary: 'An empty staff list to fill in',
     access: 'members.manage',
+    audit: { none: "It holds nobody's data" },
     query: z.object({ language: field.language.default('en') }),
     download: XLSX,
   },

@@ -53,6 +53,7 @@ export const hoursRoutes = defineRoutes({
     path: '/schedule',
     summary: "Set the company's weekly hours from a date; the first also cover all earlier days",
     access: 'hours.manage',
+    audit: 'hours.set',
     once: 'change',
     revises: "the company's hours",
     body: z.object({ ...termDates, days: weekInput, trimOverlaps }),
@@ -63,6 +64,7 @@ export const hoursRoutes = defineRoutes({
     path: '/members/:id/schedule',
     summary: "Give a member their own weekly hours from a date, or with null the company's again",
     access: 'hours.manage',
+    audit: 'hours.set',
     once: 'change',
     revises: "the member's hours",
     params: idParams,
@@ -75,6 +77,7 @@ export const hoursRoutes = defineRoutes({
     summary:
       "Give several members the same weekly hours from a date, or with null the company's: all or none",
     access: 'hours.manage',
+    audit: 'hours.set',
     once: 'change',
     body: z.object({
       memberIds: memberIdsInput,
@@ -90,6 +93,7 @@ export const hoursRoutes = defineRoutes({
     summary:
       "Take back the company's or a member's change of that date, so the hours before it run on",
     access: 'hours.manage',
+    audit: 'hours.removed',
     once: 'change',
     revises: 'those hours',
     params: z.object({ from: field.date }),

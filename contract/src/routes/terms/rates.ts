@@ -90,6 +90,7 @@ export const ratesRoutes = defineRoutes({
     summary:
       'Set an hourly rate, a salary or the rate for a job from a date, replacing one of that date; by default today, or the start for a first wage',
     access: 'pay.manage',
+    audit: 'wage.set',
     once: 'change',
     revises: "the member's rates",
     params: idParams,
@@ -102,6 +103,7 @@ export const ratesRoutes = defineRoutes({
     path: '/members/:id/rates/:from',
     summary: 'Remove a rate that was entered by mistake',
     access: 'pay.manage',
+    audit: 'wage.removed',
     once: 'change',
     revises: "the member's rates",
     params: idParams.extend({ from: field.date }),
@@ -112,6 +114,7 @@ export const ratesRoutes = defineRoutes({
     path: '/members/:id/jobs/:jobId/rates/:from',
     summary: 'Remove a rate for a job that was entered by mistake',
     access: 'pay.manage',
+    audit: 'wage.removed',
     once: 'change',
     revises: "the member's rates",
     params: idParams.extend({ jobId: field.id, from: field.date }),

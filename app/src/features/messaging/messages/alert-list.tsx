@@ -30,6 +30,8 @@ const ICONS: Record<AlertKind, { glyph: Glyph; color: ColorName }> = {
   request_approved: { glyph: CircleCheck, color: 'primary' },
   request_declined: { glyph: CircleX, color: 'error' },
   issue_updated: { glyph: MessageSquare, color: 'primary' },
+  own_pay_changed: { glyph: Pencil, color: 'attention' },
+  own_hours_changed: { glyph: CalendarClock, color: 'attention' },
   schedule_changed: { glyph: CalendarClock, color: 'primary' },
 };
 

@@ -6,7 +6,7 @@ import type { MemberCaller } from '../../../callers';
 import type { UseCase, WriteRequest } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
-import { assertSeen, writeOnce } from '../../identity/writes';
+import { assertSeen, record, writeOnce } from '../../identity/writes';
 import { raiseAlerts } from '../../messaging/alerts';
 import { revisionOfRequest, showRequest } from '../requests';
 import { withTimecard } from '../shifts';
@@ -81,6 +81,16 @@ async function closeRequest(
       .update(shiftRequests)
       .set({ ...outcome, status, decidedAt: now, deciderId })
       .where(matching(shiftRequests, { companyId, id }));
+    const { startAt, endAt, punchAt } = request;
+    record(tx, 'request', {
+      companyId,
+      memberId,
+      id,
+      startAt,
+      endAt,
+      punchAt,
+      reason: outcome.note,
+    });
     if (status !== 'withdrawn' && memberId !== callerId) {
       const about = { shiftId: outcome.shiftId ?? request.shiftId, at, details: { requestId: id } };
       await raiseAlerts(tx, [{ companyId, memberId, kind: `request_${status}`, ...about }], now);

@@ -5,7 +5,7 @@ import { displays, lockCompany, newId, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { found, Refusal } from '../../../refusal';
 import { zonesInUse } from '../../company/zones';
-import { assertSeen, nextRevision, writeOnce } from '../../identity/writes';
+import { assertSeen, nextRevision, record, watch, writeOnce } from '../../identity/writes';
 import { isDisplay, lockDisplay } from './display-row';
 
 export const addDisplay: UseCase<'addDisplay'> = async (services, request) => {
@@ -21,6 +21,7 @@ export const addDisplay: UseCase<'addDisplay'> = async (services, request) => {
     const id = newId(now);
     const contact = { inContactUntil: floorToMinute(now), outages: [] };
     await tx.insert(displays).values({ ...body, ...contact, companyId, id });
+    record(tx, 'display', { ...body, companyId, id });
     return id;
   });
   return { id: added };
@@ -34,6 +35,7 @@ export const updateDisplay: UseCase<'updateDisplay'> = (services, request) => {
     const revision = nextRevision(before, request);
     const { name, zoneId, kiosk } = { ...before, ...body };
     if (zoneId !== before.zoneId) await assertZoneInUse(tx, caller.companyId, zoneId);
+    await watch(tx, 'display', displays, isDisplay(key));
     await tx.update(displays).set({ name, zoneId, kiosk, revision }).where(isDisplay(key));
   });
 };
@@ -43,6 +45,7 @@ export const revokeDisplay: UseCase<'revokeDisplay'> = (services, request) => {
   return writeOnce(services, request, async (tx) => {
     const key = { companyId: caller.companyId, displayId: params.id };
     assertSeen(await lockDisplay(tx, key), request);
+    await watch(tx, 'display', displays, isDisplay(key));
     await tx.delete(displays).where(isDisplay(key));
   });
 };

@@ -9,9 +9,10 @@ import {
   randomToken,
   tidyReadableCode,
 } from '../../../lib/secrets';
-import { assertFound, Refusal } from '../../../refusal';
+import { Refusal } from '../../../refusal';
 import { endingSessions } from '../../identity/sign-in';
-import { isDisplay } from './display-row';
+import { record, writeOnce } from '../../identity/writes';
+import { isDisplay, lockDisplay } from './display-row';
 
 /**
  * Wrong codes are not counted, because a stranger could use up any limit and so block pairing.
@@ -23,17 +24,19 @@ const CODE_LIFETIME = 10 * MINUTE;
 const hashCode = (secret: string, typed: string): string =>
   keyedHash(secret, `pairing:${tidyReadableCode(typed)}`);
 
-export const issuePairingCode: UseCase<'issuePairingCode'> = async (
-  { db, clock, secret },
-  { caller, params },
-) => {
+export const issuePairingCode: UseCase<'issuePairingCode'> = async (services, request) => {
+  const { clock, secret } = services;
+  const key = { companyId: request.caller.companyId, displayId: request.params.id };
   const code = randomReadableCode(CODE_LENGTH);
   const expiresAt = clock() + CODE_LIFETIME;
-  await db
-    .update(displays)
-    .set({ pairingCodeHash: hashCode(secret, code), pairingExpiresAt: expiresAt })
-    .where(isDisplay({ companyId: caller.companyId, displayId: params.id }))
-    .then(assertFound);
+  await writeOnce(services, request, async (tx) => {
+    const { companyId, id, name } = await lockDisplay(tx, key);
+    await tx
+      .update(displays)
+      .set({ pairingCodeHash: hashCode(secret, code), pairingExpiresAt: expiresAt })
+      .where(isDisplay(key));
+    record(tx, 'pairing_code', { companyId, id, name });
+  });
   const half = CODE_LENGTH / 2;
   return { code: `${code.slice(0, half)}-${code.slice(half)}`, expiresAt: toIso(expiresAt) };
 };

@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { PIN_LENGTH } from '@attendance/contract';
-import { insertAll, inTransaction, kioskPins, type Transaction } from '#db';
+import { inList, insertAll, inTransaction, kioskPins, matching, type Transaction } from '#db';
 import type { UseCase } from '../../../feature';
 import { randomToken } from '../../../lib/secrets';
 import { found, Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
 import { memberInView } from '../../company/memberships';
-import { writeOnce } from '../../identity/writes';
+import { recordingChanges, watch, writeOnce } from '../../identity/writes';
 import { hashPin, isPinOf } from './check-pin';
 import { readActivePeople, tellNamesakesApart } from './list-people';
 
@@ -18,20 +18,23 @@ export const setPin: UseCase<'setPin'> = (services, request) => {
   });
 };
 
-export const drawPins: UseCase<'drawPins'> = (services, { caller: { companyId }, body }) =>
+export const drawPins: UseCase<'drawPins'> = (services, { caller: { companyId }, body, audit }) =>
   inTransaction(services.db, async (tx) => {
     const wanted = new Set(body.memberIds);
     const items = tellNamesakesApart(await readActivePeople(tx, companyId))
       .filter(({ id }) => wanted.has(id))
       .map((person) => ({ ...person, pin: randomPin() }));
     if (items.length < wanted.size) throw new Refusal('not_found');
-    await storePins(services, tx, companyId, items);
+    await recordingChanges(tx, { audit }, () => storePins(services, tx, companyId, items));
     return { items };
   });
 
-export const removePin: UseCase<'removePin'> = async ({ db }, { caller, params }) => {
-  await db.delete(kioskPins).where(isPinOf(await memberInView(db, caller, params.id)));
-};
+export const removePin: UseCase<'removePin'> = (services, request) =>
+  writeOnce(services, request, async (tx) => {
+    const isTheirs = isPinOf(await memberInView(tx, request.caller, request.params.id));
+    await watch(tx, 'pin', kioskPins, isTheirs);
+    await tx.delete(kioskPins).where(isTheirs);
+  });
 
 function randomPin(): string {
   return String(randomInt(10 ** PIN_LENGTH)).padStart(PIN_LENGTH, '0');
@@ -47,5 +50,10 @@ async function storePins(
     const salt = randomToken();
     return { companyId, memberId: id, salt, pinHash: hashPin(secret, salt, pin), setAt: clock() };
   });
+  const isTheirs = inList(
+    kioskPins.memberId,
+    pins.map(({ id }) => id),
+  );
+  await watch(tx, 'pin', kioskPins, matching(kioskPins, { companyId }, isTheirs));
   await insertAll(tx, kioskPins, rows, [kioskPins.salt, kioskPins.pinHash, kioskPins.setAt]);
 }

@@ -12,6 +12,8 @@ import {
   type Transaction,
 } from '#db';
 import { raiseAlerts } from '../../messaging/alerts';
+import { isRecording } from '../../identity/writes';
+import { recordCorrections } from './record-corrections';
 import type { Timecard } from './timecard';
 
 const CHANGEABLE = [
@@ -50,6 +52,7 @@ export async function saveTimecards(
   await insertAll(tx, shifts, changed, CHANGEABLE);
   await insertAll(tx, shifts, added);
   await insertAll(tx, shiftHistory, history);
+  if (isRecording(tx)) for (const card of cards) recordCorrections(tx, card);
   await deletePings(
     tx,
     changed.filter((shift) => shift.endAt !== null || shift.voided),

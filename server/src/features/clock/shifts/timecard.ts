@@ -49,7 +49,7 @@ export class Timecard {
   constructor(
     readonly member: CardHolder,
     readonly company: CompanyRow,
-    private readonly stored: readonly ShiftRow[],
+    readonly stored: readonly ShiftRow[],
     readonly now: Instant,
   ) {
     this.current = new Map(stored.map((shift) => [shift.id, shift]));

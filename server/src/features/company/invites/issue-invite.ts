@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { companies, inTransaction, isDuplicateKey, lockCompany, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { randomReadableCode } from '../../../lib/secrets';
-import { writeOnce } from '../../identity/writes';
+import { record, writeOnce } from '../../identity/writes';
 
 const INVITE_LIFETIME = 7 * DAY;
 
@@ -22,6 +22,7 @@ export const renewInvite: UseCase<'renewInvite'> = async (services, request) => 
   const { caller } = request;
   await writeOnce(services, request, async (tx) => {
     await issueInvite(tx, caller.companyId, services.clock());
+    record(tx, 'invite', { companyId: caller.companyId });
   });
   return getInvite(services, { caller });
 };

@@ -2,6 +2,7 @@ import type { Instant } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
 import { employments, insertAll, matching, members, users, type Transaction } from '#db';
 import { Refusal } from '../../../refusal';
+import { record } from '../../identity/writes';
 
 type NewMember = Omit<typeof members.$inferInsert, 'status' | 'joinedAt'>;
 
@@ -21,6 +22,18 @@ export async function addMembers(
     .filter(({ worksShifts }) => worksShifts)
     .map(({ companyId, id }) => ({ companyId, memberId: id, startAt: now }));
   await insertAll(tx, members, rows);
+  for (const member of newMembers) {
+    const { companyId, id } = member;
+    const given = Object.entries(member).filter(([column]) => column in members);
+    // The entry is about them, so it need not hold their name.
+    record(tx, 'member', {
+      ...Object.fromEntries(given),
+      companyId,
+      id,
+      displayName: null,
+      userId: null,
+    });
+  }
   await insertAll(tx, employments, starts);
 }
 

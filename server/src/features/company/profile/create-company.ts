@@ -1,7 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { companies, newId, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { randomToken } from '../../../lib/secrets';
-import { writeOnce } from '../../identity/writes';
+import { watch, writeOnce } from '../../identity/writes';
 import { addMembers, lockUnattachedUser } from '../memberships';
 import { newStaticToken } from '../qr';
 import { knownCurrency, knownTimeZone } from './locale-choices';
@@ -13,6 +14,7 @@ export const createCompany: UseCase<'createCompany'> = async (services, request)
   const id = await writeOnce(services, request, async (tx) => {
     const now = services.clock();
     const companyId = newId(now);
+    await watch(tx, 'company', companies, eq(companies.id, companyId));
     await tx.insert(companies).values({
       id: companyId,
       name: body.name,

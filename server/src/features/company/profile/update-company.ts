@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { companies, lockCompany, readCompany, shifts } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { nextRevision, writeOnce } from '../../identity/writes';
+import { nextRevision, watch, writeOnce } from '../../identity/writes';
 import { knownCurrency, knownTimeZone } from './locale-choices';
 import { presentCompany } from './present-company';
 
@@ -29,6 +29,7 @@ export const updateCompany: UseCase<'updateCompany'> = async (services, request)
     }
 
     const changes = { ...body, timeZone, currency, revision };
+    await watch(tx, 'company', companies, eq(companies.id, companyId));
     await tx.update(companies).set(changes).where(eq(companies.id, companyId));
   });
   return presentCompany(await readCompany(services.db, companyId), services.clock());

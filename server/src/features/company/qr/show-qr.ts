@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { companies, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
-import { writeOnce } from '../../identity/writes';
+import { record, writeOnce } from '../../identity/writes';
 import { newStaticToken, qrCodeAt } from './qr-code';
 
 export const getCurrentQr: UseCase<'getCurrentQr'> = async ({ db, clock }, { caller }) =>
@@ -14,6 +14,7 @@ export const replaceStaticQr: UseCase<'replaceStaticQr'> = async (services, requ
       .update(companies)
       .set({ staticQrToken: newStaticToken() })
       .where(eq(companies.id, caller.companyId));
+    record(tx, 'qr_code', { companyId: caller.companyId });
   });
   return getCurrentQr(services, { caller });
 };

@@ -2,6 +2,7 @@ import { MAX_TEAMS } from '@attendance/contract';
 import { foldText } from '@attendance/domain/typed';
 import { eq } from 'drizzle-orm';
 import {
+  inList,
   lockCompany,
   matching,
   members,
@@ -13,7 +14,7 @@ import {
 } from '#db';
 import type { UseCase } from '../../../feature';
 import { found, invalidInput, Refusal } from '../../../refusal';
-import { assertSeen, nextRevision, revised, writeOnce } from '../../identity/writes';
+import { assertSeen, nextRevision, record, revised, watch, writeOnce } from '../../identity/writes';
 import { presentTeams } from './list-teams';
 
 export const createTeam: UseCase<'createTeam'> = async (services, request) => {
@@ -25,6 +26,7 @@ export const createTeam: UseCase<'createTeam'> = async (services, request) => {
     assertNameFree(name, others);
     const team = { companyId, id: newId(services.clock()), name };
     await tx.insert(teams).values(team);
+    record(tx, 'team', team);
     return team.id;
   });
   return found(await presentTeams(services.db, { companyId, teamIds: [id] }));
@@ -41,6 +43,7 @@ export const renameTeam: UseCase<'renameTeam'> = async (services, request) => {
       name,
       all.filter((team) => team.id !== id),
     );
+    await watch(tx, 'team', teams, matching(teams, { companyId, id }));
     await tx.update(teams).set({ name, revision }).where(matching(teams, { companyId, id }));
   });
   return found(await presentTeams(services.db, { companyId, teamIds: [id] }));
@@ -51,12 +54,29 @@ export const deleteTeam: UseCase<'deleteTeam'> = (services, request) =>
     const { companyId } = request.caller;
     const teamId = request.params.id;
     assertSeen(found((await lockTeams(tx, companyId)).filter(({ id }) => id === teamId)), request);
+    const inTeam = await tx
+      .select({ id: members.id })
+      .from(members)
+      .where(matching(members, { companyId, teamId }));
+    const isInTeam = matching(
+      members,
+      { companyId },
+      inList(
+        members.id,
+        inTeam.map(({ id }) => id),
+      ),
+    );
+    const isSupervising = matching(teamSupervisors, { companyId, teamId });
+    const isTeam = matching(teams, { companyId, id: teamId });
+    await watch(tx, 'member', members, isInTeam);
+    await watch(tx, 'supervision', teamSupervisors, isSupervising);
+    await watch(tx, 'team', teams, isTeam);
     await tx
       .update(members)
       .set({ teamId: null, ...revised(members) })
-      .where(matching(members, { companyId, teamId }));
-    await tx.delete(teamSupervisors).where(matching(teamSupervisors, { companyId, teamId }));
-    await tx.delete(teams).where(matching(teams, { companyId, id: teamId }));
+      .where(isInTeam);
+    await tx.delete(teamSupervisors).where(isSupervising);
+    await tx.delete(teams).where(isTeam);
   });
 
 async function lockTeams(tx: Transaction, companyId: string): Promise<TeamRow[]> {

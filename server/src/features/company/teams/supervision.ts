@@ -11,6 +11,7 @@ import {
   type Transaction,
 } from '#db';
 import type { MemberKey } from '../../../callers';
+import { watch } from '../../identity/writes';
 import { assertTeams } from './list-teams';
 
 interface Supervision {
@@ -80,7 +81,9 @@ export async function setSupervisedTeams(
   teamIds: readonly string[],
 ): Promise<void> {
   await assertTeams(tx, companyId, teamIds);
-  await tx.delete(teamSupervisors).where(matching(teamSupervisors, { companyId, memberId }));
+  const theirs = matching(teamSupervisors, { companyId, memberId });
+  await watch(tx, 'supervision', teamSupervisors, theirs);
+  await tx.delete(teamSupervisors).where(theirs);
   await insertAll(
     tx,
     teamSupervisors,

@@ -3,7 +3,7 @@ import type { MemberCaller } from '../../../callers';
 import type { UseCase, WriteRequest } from '../../../feature';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
-import { nextRevision, writeOnce } from '../../identity/writes';
+import { nextRevision, watch, writeOnce } from '../../identity/writes';
 import { readZone } from './list-zones';
 
 export const updateZone: UseCase<'updateZone'> = async (services, request) => {
@@ -23,6 +23,7 @@ function changeZone(
   const isZone = matching(zones, { companyId: request.caller.companyId, id, archived: false });
   return writeOnce(services, request, async (tx) => {
     const zone = found(await tx.select().from(zones).where(isZone).for('update'));
+    await watch(tx, 'zone', zones, matching(zones, { companyId: zone.companyId, id }));
     await tx
       .update(zones)
       .set({ ...changes, revision: nextRevision(zone, request) })

@@ -2,7 +2,7 @@ import { MAX_ZONES } from '@attendance/contract';
 import { lockCompany, newId, zones } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { writeOnce } from '../../identity/writes';
+import { record, writeOnce } from '../../identity/writes';
 import { readZone, zonesInUse } from './list-zones';
 
 export const createZone: UseCase<'createZone'> = async (services, request) => {
@@ -14,6 +14,7 @@ export const createZone: UseCase<'createZone'> = async (services, request) => {
       throw new Refusal('too_many_zones');
     const zone = { ...body, companyId, id: newId(services.clock()) };
     await tx.insert(zones).values(zone);
+    record(tx, 'zone', zone);
     return zone.id;
   });
   return readZone(services.db, companyId, id);

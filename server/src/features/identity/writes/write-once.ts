@@ -3,6 +3,7 @@ import { inTransaction, matching, writes, type Transaction } from '#db';
 import type { WriteRequest } from '../../../feature';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
+import { recordingChanges } from './record-changes';
 
 /** The id of the record that a write made, nothing if it made none, or null if it came to nothing. */
 type Written = string | void | null;
@@ -10,7 +11,7 @@ type Written = string | void | null;
 /** Far longer than anyone waits to try again. */
 const CHANGE_MEMORY = 30 * DAY;
 
-/** Runs a write in a transaction, unless its caller has made it before under the same id. */
+/** Runs a write in a transaction with its audit entries, unless its caller has made it before under the same id. */
 export function writeOnce<Result extends Written>(
   { db, clock }: Services,
   request: WriteRequest,
@@ -22,11 +23,12 @@ export function writeOnce<Result extends Written>(
 /** Call it before taking any other lock. A repeat that overtakes the first waits here for its end. */
 export async function unlessRepeated<Result extends Written>(
   tx: Transaction,
-  { caller, write }: WriteRequest,
+  request: WriteRequest,
   now: Instant,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  if (!write) return work();
+  const { caller, write } = request;
+  if (!write) return recordingChanges(tx, request, work);
   const row = { userId: caller.userId, key: write.key };
   const [{ affectedRows }] = await tx
     .insert(writes)
@@ -37,7 +39,7 @@ export async function unlessRepeated<Result extends Written>(
   if (write.isRepeat)
     return (found(await tx.select().from(writes).where(isIt)).recordId ?? undefined) as Result;
 
-  const recordId = await work();
+  const recordId = await recordingChanges(tx, request, work);
   if (recordId === null) await tx.delete(writes).where(isIt);
   else if (recordId) await tx.update(writes).set({ recordId, expiresAt: null }).where(isIt);
   return recordId;

@@ -1,7 +1,15 @@
 import type { AlertKind } from '@attendance/contract';
 
+/** A manager changed their own pay or hours. */
+export const OWN_CHANGES = ['own_pay_changed', 'own_hours_changed'] as const;
+
 /** The kinds that are no news to the person whom they are about. */
-export const OWN_DOINGS = ['request_made', 'record_claimed', 'record_taken'] as const;
+export const OWN_DOINGS = [
+  'request_made',
+  'record_claimed',
+  'record_taken',
+  ...OWN_CHANGES,
+] as const;
 
 const MANAGERS_KINDS = ['auto_exit', 'timeout', 'punch_refused', ...OWN_DOINGS] as const;
 

@@ -11,3 +11,4 @@ export { countUnreadAlerts } from './alert-feed';
 export { raiseAlerts, type NewAlert } from './raise-alerts';
 export { renderAlertPushes } from './render-alert-pushes';
 export { describeIssueStatus } from './render-alert';
+export { tellOfOwnChanges } from './tell-of-own-changes';

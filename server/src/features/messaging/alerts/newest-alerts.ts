@@ -1,17 +1,17 @@
 import { scopeOf } from '@attendance/contract';
-import { and, desc, eq, gt, inArray, isNull, lt, notInArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lt, ne, notInArray, or, type SQL } from 'drizzle-orm';
 import { alerts, inList, matching, members, prepared, type Queryable, type Slots } from '#db';
 import type { MemberCaller } from '../../../callers';
 import { supervisedTeams } from '../../company/teams';
-import { OWN_DOINGS } from './audiences';
+import { OWN_CHANGES, OWN_DOINGS } from './audiences';
 
-type Stretch = Slots<'companyId' | 'limit', 'before' | 'after'>;
+type Stretch = Slots<'companyId' | 'memberId' | 'limit', 'before' | 'after'>;
 
 function newest(
   db: Queryable,
   forceIndex: string,
   { companyId, before, after, limit }: Stretch,
-  ...which: SQL[]
+  ...which: (SQL | undefined)[]
 ) {
   return db
     .select({ id: alerts.id })
@@ -30,7 +30,10 @@ function newest(
 
 const isAboutOthers = eq(alerts.forManagers, true);
 
-const readOwn = prepared((db, slots: Stretch & Slots<'memberId'>) =>
+const isNewsTo = ({ memberId }: Stretch): SQL | undefined =>
+  or(ne(alerts.memberId, memberId), notInArray(alerts.kind, [...OWN_CHANGES]));
+
+const readOwn = prepared((db, slots: Stretch) =>
   newest(
     db,
     'by_member',
@@ -40,10 +43,10 @@ const readOwn = prepared((db, slots: Stretch & Slots<'memberId'>) =>
   ),
 );
 const readEveryones = prepared((db, slots: Stretch) =>
-  newest(db, 'for_managers', slots, isAboutOthers),
+  newest(db, 'for_managers', slots, isAboutOthers, isNewsTo(slots)),
 );
 const readUnsupervised = prepared((db, slots: Stretch) =>
-  newest(db, 'by_team', slots, isAboutOthers, isNull(alerts.teamId)),
+  newest(db, 'by_team', slots, isAboutOthers, isNewsTo(slots), isNull(alerts.teamId)),
 );
 
 /** Without those about someone who has since left the reader's teams. */
@@ -70,12 +73,12 @@ export async function newestAlertIds(
   { companyId, memberId, role, followsAllTeams }: MemberCaller & { followsAllTeams: boolean },
   within: { before?: string; after?: string; limit: number },
 ): Promise<string[]> {
-  const stretch = { companyId, ...within };
+  const stretch = { companyId, memberId, ...within };
   const scope = scopeOf(role, 'shifts.review');
   const teamIds =
     (scope === 'teams' && (await supervisedTeams(db, [companyId])).get(memberId)) || [];
   const sources = await Promise.all([
-    readOwn(db, { ...stretch, memberId }),
+    readOwn(db, stretch),
     scope === 'company' ? (followsAllTeams ? readEveryones : readUnsupervised)(db, stretch) : [],
     ...teamIds.map((teamId) => readTeams(db, { ...stretch, teamId, teamIds })),
   ]);

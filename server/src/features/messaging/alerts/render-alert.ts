@@ -58,6 +58,8 @@ export function describeIssueStatus(status: IssueStatus, language: Language): st
 }
 
 function managersPathOf({ kind, shiftId, memberId }: NamedAlert): string {
+  if (kind === 'own_pay_changed' || kind === 'own_hours_changed')
+    return `/audit?memberId=${memberId}`;
   if (kind === 'record_claimed' || kind === 'record_taken') return `/team/${memberId}`;
   return kind === 'auto_exit' ? `/shifts/${shiftId}` : REVIEW;
 }

@@ -5,6 +5,7 @@ import type { UseCase } from '../../../feature';
 import { found, invalidInput, Refusal } from '../../../refusal';
 import { assertUnlocked } from '../../company/profile';
 import { changeTerms } from '../../terms/dated-terms';
+import { record, watch } from '../../identity/writes';
 import { presentAdjustment } from './list-adjustments';
 
 /** Any further from today, the year was mistyped, and no payroll would ever meet the amount. */
@@ -22,6 +23,7 @@ export const addAdjustment: UseCase<'addAdjustment'> = async (services, request)
       throw new Refusal('too_many_adjustments');
     const row = { ...request.body, companyId, id: newId(clock()), createdAt: clock() };
     await tx.insert(adjustments).values(row);
+    record(tx, 'adjustment', row);
     return row.id;
   });
   return presentAdjustment(
@@ -35,7 +37,9 @@ export const removeAdjustment: UseCase<'removeAdjustment'> = (services, request)
     const { companyId } = request.caller;
     const { id, date } = await readAdjustment(tx, companyId, request.params.id);
     assertUnlocked(await readCompany(tx, companyId), date);
-    await tx.delete(adjustments).where(matching(adjustments, { companyId, id }));
+    const isIt = matching(adjustments, { companyId, id });
+    await watch(tx, 'adjustment', adjustments, isIt);
+    await tx.delete(adjustments).where(isIt);
   });
 
 async function readAdjustment(

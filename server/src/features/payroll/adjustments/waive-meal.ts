@@ -5,6 +5,7 @@ import type { UseCase } from '../../../feature';
 import { assertFound, Refusal } from '../../../refusal';
 import { assertUnlocked } from '../../company/profile';
 import { changeTerms } from '../../terms/dated-terms';
+import { watch } from '../../identity/writes';
 import { figuresOfMember, type DayFigures } from '../figures';
 
 export const waiveMeal: UseCase<'waiveMeal'> = (services, request) => {
@@ -17,6 +18,13 @@ export const waiveMeal: UseCase<'waiveMeal'> = (services, request) => {
     );
     if (!isOwed && !days[0]?.missedMeal) throw new Refusal('no_missed_meal');
     const row = { ...waiver, createdAt: services.clock() };
+    const { companyId, memberId, date } = waiver;
+    await watch(
+      tx,
+      'meal_waiver',
+      mealWaivers,
+      matching(mealWaivers, { companyId, memberId, date }),
+    );
     await insertAll(tx, mealWaivers, [row], [mealWaivers.reason]);
   });
 };
@@ -25,6 +33,7 @@ export const removeMealWaiver: UseCase<'removeMealWaiver'> = (services, request)
   const { id: memberId, date } = request.params;
   const waiver = { companyId: request.caller.companyId, memberId, date };
   return changeTerms(services, request, { memberIds: [memberId] }, async (tx) => {
+    await watch(tx, 'meal_waiver', mealWaivers, matching(mealWaivers, waiver));
     await tx.delete(mealWaivers).where(matching(mealWaivers, waiver)).then(assertFound);
     await weekWhileUnpaid(tx, waiver);
   });

@@ -3,11 +3,11 @@ import { hourlyRateOf, toHours } from '@attendance/domain/money';
 import { amountOf, type PayLine, type PayShift } from '@attendance/domain/pay';
 import { readCompany, type CompanyRow } from '#db';
 import type { UseCase } from '../../../feature';
+import { csvHeader, csvRows, figure, type CsvRow } from '../../../files/csv';
+import { renderEach, streamFile } from '../../../files/stream-file';
 import { briefFiguresOf, type MemberFigures } from '../figures';
-import { csvHeader, csvRows, figure, type CsvRow } from './csv';
 import { inChunks } from './in-chunks';
 import { nameExtent } from './name-period';
-import { renderEach, streamFile } from './stream-file';
 
 const COLUMNS = [
   'payroll_id',

@@ -2,8 +2,8 @@ import { rangeOf } from '@attendance/contract';
 import { toHours } from '@attendance/domain/money';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
+import { csvHeader, csvRows, figure } from '../../../files/csv';
 import { briefFiguresOf } from '../figures';
-import { csvHeader, csvRows, figure } from './csv';
 import { nameExtent, namePeriod } from './name-period';
 
 const COLUMNS = ['employee', 'month', 'worked_hours', 'overtime_hours', 'pay', 'currency'];

@@ -1,4 +1,5 @@
 import type { UseCase } from '../../../feature';
+import { renderEach, streamFile } from '../../../files/stream-file';
 import { teamsOfMembers } from '../../company/teams';
 import { briefFiguresOf } from '../figures';
 import { GrossParts } from '../reports';
@@ -9,7 +10,6 @@ import { dayRowsOf, daysSheet } from './sheets/days-sheet';
 import { grossSheet } from './sheets/gross-sheet';
 import { shiftsSheet } from './sheets/shifts-sheet';
 import { summarySheet, sumRows } from './sheets/summary-sheet';
-import { renderEach, streamFile } from './stream-file';
 import { writeWorkbook } from './xlsx/write-workbook';
 
 export const getWorkbook: UseCase<'getWorkbook'> = async (services, { caller, query }) => {

@@ -3,6 +3,7 @@ import { daysBetween } from '@attendance/domain/calendar';
 import { matching, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
+import { renderEach, streamFile } from '../../../files/stream-file';
 import { isInReach, memberInView } from '../../company/memberships';
 import { briefFiguresOf, figuresOfMember } from '../figures';
 import { exportContextFor } from './export-context';
@@ -10,7 +11,6 @@ import { inChunks } from './in-chunks';
 import { nameExtent, namePeriod } from './name-period';
 import { DOCUMENT_END, documentStart } from './print/document';
 import { timesheetRenderer } from './print/timesheet';
-import { renderEach, streamFile } from './stream-file';
 
 export const printTimesheet: UseCase<'printTimesheet'> = async (services, { caller, query }) => {
   const { memberId } = await memberInView(services.db, caller, query.memberId);

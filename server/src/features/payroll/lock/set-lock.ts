@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { companies, lockChanges, lockCompany, newId } from '#db';
 import type { UseCase } from '../../../feature';
 import { zoneNamesOf } from '../../company/zones';
-import { nextRevision, writeOnce } from '../../identity/writes';
+import { nextRevision, recordRows, writeOnce } from '../../identity/writes';
 import { lockDays } from './lock-days';
 import { unlockNightsAfter } from './locked-nights';
 
@@ -24,6 +24,11 @@ export const setLock: UseCase<'setLock'> = async (services, request) => {
       .update(companies)
       .set({ lockedThrough: through, revision })
       .where(eq(companies.id, companyId));
+    recordRows(tx, 'lock', {
+      key: [],
+      before: [{ companyId, lockedThrough: previousThrough }],
+      after: [{ companyId, lockedThrough: through }],
+    });
     await tx.insert(lockChanges).values({
       companyId,
       id: newId(now),

@@ -1,12 +1,14 @@
 import { isHarmless } from '@attendance/contract';
 import { and, eq, inArray } from 'drizzle-orm';
 import { inTransaction, readCompany, shifts, type ShiftRow } from '#db';
-import type { UseCase } from '../../../feature';
+import type { UseCase, WriteRequest } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
+import type { MemberCaller } from '../../../callers';
 import { applyCorrection } from '../../clock/corrections';
 import { withTimecards } from '../../clock/shifts';
 import { assertInReach } from '../../company/memberships';
+import { recordingChanges } from '../../identity/writes';
 import { priceItems } from './price-items';
 import { readFlaggedShifts } from './read-open-items';
 import { suggestFixes } from './suggest-fixes';
@@ -14,7 +16,8 @@ import { suggestFixes } from './suggest-fixes';
 /** Their owners cannot punch while a transaction holds them. */
 const SHIFTS_AT_ONCE = 50;
 
-export const acceptShifts: UseCase<'acceptShifts'> = async (services, { caller, body }) => {
+export const acceptShifts: UseCase<'acceptShifts'> = async (services, request) => {
+  const { caller, body } = request;
   const { db, clock } = services;
   const company = await readCompany(db, caller.companyId);
   const isNamed = inArray(shifts.id, body.shiftIds);
@@ -38,7 +41,7 @@ export const acceptShifts: UseCase<'acceptShifts'> = async (services, { caller, 
   let accepted = 0;
   while (harmless.length > 0) {
     const batch = harmless.splice(0, SHIFTS_AT_ONCE);
-    accepted += await acceptUnchanged(services, batch, caller.memberId, body.reason);
+    accepted += await acceptUnchanged(services, batch, request, body.reason);
   }
   return { accepted };
 };
@@ -47,22 +50,24 @@ export const acceptShifts: UseCase<'acceptShifts'> = async (services, { caller, 
 function acceptUnchanged(
   { db, clock }: Services,
   priced: ShiftRow[],
-  managerId: string,
+  request: WriteRequest<MemberCaller>,
   reason: string,
 ): Promise<number> {
   const revisionOf = new Map(priced.map(({ id, revision }) => [id, revision]));
   const scope = { now: clock(), since: Math.min(...priced.map(({ startAt }) => startAt)) };
   return inTransaction(db, (tx) =>
-    withTimecards(tx, priced, scope, (cards) => {
-      let accepted = 0;
-      for (const card of cards) {
-        for (const { id, revision } of card.shifts) {
-          if (revisionOf.get(id) !== revision) continue;
-          applyCorrection(card, { shiftId: id }, managerId, reason);
-          accepted++;
+    recordingChanges(tx, request, () =>
+      withTimecards(tx, priced, scope, (cards) => {
+        let accepted = 0;
+        for (const card of cards) {
+          for (const { id, revision } of card.shifts) {
+            if (revisionOf.get(id) !== revision) continue;
+            applyCorrection(card, { shiftId: id }, request.caller.memberId, reason);
+            accepted++;
+          }
         }
-      }
-      return accepted;
-    }),
+        return accepted;
+      }),
+    ),
   );
 }

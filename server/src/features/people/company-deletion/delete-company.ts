@@ -1,13 +1,16 @@
 import { eq } from 'drizzle-orm';
-import { companies, displays, inTransaction, lockCompany, matching, members } from '#db';
+import { companies, displays, lockCompany, matching, members } from '#db';
 import type { UseCase } from '../../../feature';
+import { watch, writeOnce } from '../../identity/writes';
 import { queueNotices } from './mail-members';
 
 /** Open shifts run on, so that a deletion that is undone in time costs nobody their hours. */
-export const deleteCompany: UseCase<'deleteCompany'> = ({ db, clock }, { caller: { companyId } }) =>
-  inTransaction(db, async (tx) => {
+export const deleteCompany: UseCase<'deleteCompany'> = (services, request) =>
+  writeOnce(services, request, async (tx) => {
+    const { companyId } = request.caller;
     await lockCompany(tx, companyId);
-    const now = clock();
+    const now = services.clock();
+    await watch(tx, 'company', companies, eq(companies.id, companyId));
     await tx
       .update(companies)
       .set({ deletedAt: now, inviteCode: null, inviteExpiresAt: null })

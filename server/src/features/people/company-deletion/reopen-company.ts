@@ -3,6 +3,7 @@ import { and, eq, exists, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/mysql-core';
 import { companies, matching, members, type Transaction } from '#db';
 import { Refusal } from '../../../refusal';
+import { watch } from '../../identity/writes';
 import { removeMembers } from '../employment';
 import { queueNotices } from './mail-members';
 import { isRestorable } from './restorable';
@@ -22,6 +23,7 @@ export async function reopenCompany(
     .where(and(isIt, isRestorable(now)))
     .for('update');
   if (!company?.deletedAt) throw new Refusal('nothing_to_restore');
+  await watch(tx, 'company', companies, isIt);
   await tx.update(companies).set({ deletedAt: null }).where(isIt);
 
   const wasShutOut = matching(members, { companyId, inactiveBecause: 'company_deleted' });

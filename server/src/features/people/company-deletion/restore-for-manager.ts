@@ -1,8 +1,9 @@
 import type { Instant, LocalDate } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
-import { companies, inTransaction, matching, members, newId, users, type Database } from '#db';
+import { companies, matching, members, newId, users, type Database } from '#db';
 import { Refusal } from '../../../refusal';
 import { addMembers, lockUnattachedUser } from '../../company/memberships';
+import { changeAsServer } from '../../company/audit';
 import { applyMemberChanges } from '../members';
 import { reopenCompany } from './reopen-company';
 import { erasureDateOf, isRestorable } from './restorable';
@@ -29,7 +30,7 @@ export function restoreForManager(
   { companyId, email }: { companyId: string; email: string },
   now: Instant,
 ): Promise<void> {
-  return inTransaction(db, async (tx) => {
+  return changeAsServer(db, 'company.restored', now, async (tx) => {
     const [account] = await tx.select({ id: users.id }).from(users).where(eq(users.email, email));
     if (!account) throw new Refusal('no_account');
     const { id: userId, displayName } = await lockUnattachedUser(tx, account.id);

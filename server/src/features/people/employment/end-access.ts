@@ -11,7 +11,6 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { lt, ne } from 'drizzle-orm';
 import {
   inList,
-  inTransaction,
   lockCompany,
   matching,
   members,
@@ -23,7 +22,8 @@ import type { Job } from '../../../feature';
 import type { Services } from '../../../services';
 import { withTimecards, type Timecard } from '../../clock/shifts';
 import { findActiveMembership, type Membership } from '../../company/memberships';
-import { revised } from '../../identity/writes';
+import { revised, watch } from '../../identity/writes';
+import { changeAsServer } from '../../company/audit';
 import { removeMembers, stopSupervising } from './remove-members';
 
 const LONGEST_BREAK = 2 * HOUR;
@@ -64,7 +64,9 @@ export async function endAccessIfPast(
   const now = clock();
   if (!leftOn || leftOn >= latestDateAt(now)) return false;
   if (leftOn >= wallClockOf((await readCompany(db, companyId)).timeZone).dateAt(now)) return false;
-  await inTransaction(db, async (tx) => endAccess(tx, await lockCompany(tx, companyId), now));
+  await changeAsServer(db, 'member.changed', now, async (tx) =>
+    endAccess(tx, await lockCompany(tx, companyId), now),
+  );
   return true;
 }
 
@@ -81,6 +83,11 @@ export async function endAccess(tx: Transaction, company: CompanyRow, now: Insta
     .where(matching(members, { companyId, isActive: 1 }, lt(members.leftOn, today)));
   if (leavers.length === 0) return;
 
+  const areLeaving = inList(
+    members.id,
+    leavers.map(({ id }) => id),
+  );
+  await watch(tx, 'member', members, matching(members, { companyId }, areLeaving));
   const keys = leavers.map(({ id }) => ({ companyId, memberId: id }));
   const atWork = await withTimecards(
     tx,

@@ -4,7 +4,7 @@ import { matching, members, rates, shifts, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
 import { found } from '../../../refusal';
 import { isMember } from '../../company/memberships';
-import { revised } from '../../identity/writes';
+import { revised, watch } from '../../identity/writes';
 import { raiseAlerts } from '../../messaging/alerts';
 
 interface Claimant {
@@ -30,6 +30,7 @@ export async function takeOver(
   const change = waits
     ? { claimedAt: now }
     : { userId: claimant.id, claimedAt: null, admittedAt: now };
+  await watch(tx, 'member', members, isMember(offer));
   await tx
     .update(members)
     .set({ ...change, ...revised(members) })

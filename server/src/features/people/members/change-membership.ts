@@ -3,7 +3,7 @@ import { isDuplicateKey, members, readCompany, type MemberRow, type Transaction 
 import { Refusal } from '../../../refusal';
 import { isMember } from '../../company/memberships';
 import { setSupervisedTeams } from '../../company/teams';
-import { revised } from '../../identity/writes';
+import { revised, watch } from '../../identity/writes';
 import {
   assertManagerStays,
   closeEmployments,
@@ -38,6 +38,7 @@ export async function changeMembership(
   if (isActive && role !== 'employee' && !userId) throw new Refusal('account_required');
 
   const isLetIn = isActive && (before.status === 'removed' || userId !== before.userId);
+  await watch(tx, 'member', members, isMember(member));
   try {
     await tx
       .update(members)

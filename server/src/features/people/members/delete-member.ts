@@ -1,7 +1,7 @@
 import { matching, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { writeOnce } from '../../identity/writes';
+import { watch, writeOnce } from '../../identity/writes';
 import { deleteMembers, hasRecords } from '../personal-data';
 import { lockSeenMember } from './lock-seen-member';
 
@@ -15,5 +15,6 @@ export const deleteMember: UseCase<'deleteMember'> = (services, request) =>
       .where(matching(members, { companyId, linkedTo: row.id }));
     const ids = [row, ...absorbed].map(({ id }) => id);
     if (row.userId || (await hasRecords(tx, companyId, ids))) throw new Refusal('has_records');
+    await watch(tx, 'member', members, matching(members, { companyId, id: row.id }));
     await deleteMembers(tx, companyId, ids);
   });

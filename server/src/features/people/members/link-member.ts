@@ -6,8 +6,9 @@ import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { recheckEmployment, transferShifts } from '../../clock/shifts';
 import { isMember, lockMember } from '../../company/memberships';
-import { assertSeen, writeOnce } from '../../identity/writes';
+import { assertSeen, record, watch, writeOnce } from '../../identity/writes';
 import { reviseTerms } from '../../terms/dated-terms';
+import { watchWages } from '../../terms/rates';
 import { mergedEmployment, mergeEmployments } from '../employment';
 import { movePersonalData } from '../personal-data';
 import { changeMembership } from './change-membership';
@@ -31,6 +32,9 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
     const keepsFirst = (await firstShiftAt(tx, first)) <= (await firstShiftAt(tx, second));
     const [kept, absorbed] = keepsFirst ? [first, second] : [second, first];
     const actor = { kind: 'member', id: actorId } as const;
+    record(tx, 'records', { ...keyOf(other), id: absorbed.id });
+    await watch(tx, 'member', members, isMember(keyOf(kept)));
+    await watchWages(tx, keyOf(kept));
     const employment = mergedEmployment(first, second, wallClockOf(company.timeZone));
     await tx
       .update(members)

@@ -1,9 +1,9 @@
-import { inTransaction, lockCompany, members } from '#db';
+import { lockCompany, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { isMember, lockMember } from '../../company/memberships';
 import { assertTeams } from '../../company/teams';
-import { assertSeen, writeOnce } from '../../identity/writes';
+import { assertSeen, watch, writeOnce } from '../../identity/writes';
 import { applyMemberChanges } from './apply-member-changes';
 import { assertDetailsFree } from './assert-details-free';
 import { changeMembership } from './change-membership';
@@ -23,6 +23,7 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
     await assertTeams(tx, member.companyId, [teamId]);
     const isNamedByManager = before.isNamedByManager || displayName !== undefined;
     const claimedAt = email === undefined || email === before.email ? before.claimedAt : null;
+    await watch(tx, 'member', members, isMember(member));
     await tx
       .update(members)
       .set({ displayName, email, payrollId, teamId, isNamedByManager, claimedAt })
@@ -32,18 +33,19 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
   return presentMember(services, member);
 };
 
-export const handOver: UseCase<'handOver'> = ({ db, clock }, { caller, params }) =>
-  inTransaction(db, async (tx) => {
+export const handOver: UseCase<'handOver'> = (services, request) =>
+  writeOnce(services, request, async (tx) => {
+    const { caller, params } = request;
     const { companyId } = caller;
     await lockCompany(tx, companyId);
     const successor = await lockMember(tx, { companyId, memberId: params.id });
     if (!successor.isActive) throw new Refusal('not_found');
-    const context = { actorId: caller.memberId, now: clock() };
+    const context = { actorId: caller.memberId, now: services.clock() };
     await changeMembership(tx, successor, { role: 'manager' }, context);
     await changeMembership(tx, await lockMember(tx, caller), { role: 'employee' }, context);
   });
 
-export const leaveCompany: UseCase<'leaveCompany'> = async (services, { caller }) => {
-  const params = { id: caller.memberId };
-  await updateMember(services, { caller, params, body: { status: 'removed' } });
+export const leaveCompany: UseCase<'leaveCompany'> = async (services, request) => {
+  const params = { id: request.caller.memberId };
+  await updateMember(services, { ...request, params, body: { status: 'removed' } });
 };

@@ -4,7 +4,7 @@ import { inList, lockCompany, matching, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { assertTeams } from '../../company/teams';
-import { revised, writeOnce } from '../../identity/writes';
+import { revised, watch, writeOnce } from '../../identity/writes';
 import { assertManagerStays, removeMembers } from '../employment';
 import { changeFromDate } from './apply-member-changes';
 
@@ -29,6 +29,7 @@ export const updateMembers: UseCase<'updateMembers'> = (services, request) =>
     if (rows.some(({ isErased }) => isErased)) throw new Refusal('account_deleted');
 
     await assertTeams(tx, companyId, [body.teamId]);
+    await watch(tx, 'member', members, areNamed);
     await tx
       .update(members)
       .set({ teamId: body.teamId, ...revised(members) })

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { companies, lockCompany, readCompany, type CompanyRow } from '#db';
 import type { Instant } from '@attendance/domain/calendar';
 import type { UseCase } from '../../../feature';
-import { nextRevision, writeOnce } from '../../identity/writes';
+import { nextRevision, watch, writeOnce } from '../../identity/writes';
 import { listErasures } from './list-erasures';
 
 export const getRetention: UseCase<'getRetention'> = async ({ db, clock }, { caller, query }) => {
@@ -18,6 +18,7 @@ export const setRetention: UseCase<'setRetention'> = (services, request) =>
   writeOnce(services, request, async (tx) => {
     const company = await lockCompany(tx, request.caller.companyId);
     const retention = retentionOf(company, request.body.years, services.clock());
+    await watch(tx, 'company', companies, eq(companies.id, company.id));
     await tx
       .update(companies)
       .set({ ...retention, revision: nextRevision(company, request) })

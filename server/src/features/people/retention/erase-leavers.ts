@@ -1,9 +1,11 @@
 import { HOUR } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, isNotNull, isNull, or } from 'drizzle-orm';
-import { companies, inList, inTransaction, lockCompany, matching, members } from '#db';
+import { companies, inList, lockCompany, matching, members } from '#db';
 import type { Job } from '../../../feature';
 import type { Services } from '../../../services';
+import { record } from '../../identity/writes';
+import { changeAsServer } from '../../company/audit';
 import { eraseMember } from '../personal-data';
 import { listErasures } from './list-erasures';
 
@@ -24,7 +26,7 @@ export const eraseLeaversJob: Job = {
 
 /** Whether more are due. Who is due is read under the lock, so someone just restored is spared. */
 function eraseBatch({ db, clock }: Services, companyId: string): Promise<boolean> {
-  return inTransaction(db, async (tx) => {
+  return changeAsServer(db, 'member.erased', clock(), async (tx) => {
     const company = await lockCompany(tx, companyId);
     const today = wallClockOf(company.timeZone).dateAt(clock());
     const due = (await listErasures(tx, company)).filter(({ erasedOn }) => erasedOn <= today);
@@ -40,6 +42,7 @@ function eraseBatch({ db, clock }: Services, companyId: string): Promise<boolean
         ),
       );
     for (const member of rows) await eraseMember(tx, member);
+    for (const id of ids) record(tx, 'member', { companyId, id });
     return due.length > BATCH;
   });
 }

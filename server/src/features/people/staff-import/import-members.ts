@@ -12,13 +12,13 @@ const ROWS_AT_ONCE = 100;
 
 export const importMembers: UseCase<'importMembers'> = async (
   services,
-  { caller, body, query },
+  { caller, body, query, audit },
 ) => {
   const { companyId } = caller;
   const list = await readStaffList(body, query);
 
   const counts = { added: 0, updated: 0, unchanged: 0 };
-  await changeTerms(services, { caller }, { from: query.ratesFrom }, async (tx, from) => {
+  await changeTerms(services, { caller, audit }, { from: query.ratesFrom }, async (tx, from) => {
     const now = services.clock();
     const { rows, questions, counts: planned } = await planImport(tx, companyId, list, from);
     assertAnswered(list, questions);

@@ -1,9 +1,10 @@
 import { WAGE_DETAILS } from '@attendance/contract';
-import { insertAll, members, type Transaction } from '#db';
+import { inList, insertAll, matching, members, type Transaction } from '#db';
+import { watch } from '../../identity/writes';
 import type { PlannedRow } from './plan-update';
 
 /** A changed member cannot punch until the commit, so this goes last, and in one go. */
-export function updateDetails(
+export async function updateDetails(
   tx: Transaction,
   companyId: string,
   rows: PlannedRow[],
@@ -27,5 +28,10 @@ export function updateDetails(
   });
   const { displayName, isNamedByManager, email, payrollId, claimedAt, revision } = members;
   const columns = [displayName, isNamedByManager, email, payrollId, claimedAt, revision];
-  return insertAll(tx, members, changed, columns);
+  const isChanged = inList(
+    members.id,
+    changed.map(({ id }) => id),
+  );
+  await watch(tx, 'member', members, matching(members, { companyId }, isChanged));
+  await insertAll(tx, members, changed, columns);
 }

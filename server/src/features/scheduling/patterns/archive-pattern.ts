@@ -6,7 +6,7 @@ import { lockCompany, schedulePatterns, schedulePlans, type Transaction } from '
 import type { UseCase } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
 import { Refusal } from '../../../refusal';
-import { nextRevision, writeOnce } from '../../identity/writes';
+import { nextRevision, watch, writeOnce } from '../../identity/writes';
 import { ownedBy, plansWhere, savePlans } from '../schedules';
 import { patternFollowers } from './pattern-followers';
 import { findPattern, isPattern } from './pattern-rows';
@@ -29,6 +29,7 @@ export const archivePattern: UseCase<'archivePattern'> = (services, request) => 
       });
     }
     await endForRemovedMembers(tx, companyId, id, today);
+    await watch(tx, 'pattern', schedulePatterns, isPattern(companyId, id));
     await tx
       .update(schedulePatterns)
       .set({ archived: true, revision })

@@ -4,7 +4,7 @@ import { schedulePatterns, type Transaction } from '#db';
 import type { MemberCaller } from '../../../callers';
 import type { UseCase, WriteRequest } from '../../../feature';
 import { found, invalidInput, Refusal } from '../../../refusal';
-import { nextRevision } from '../../identity/writes';
+import { nextRevision, watch } from '../../identity/writes';
 import { changeSchedules, ownedBy, plansWhere, savePlans } from '../schedules';
 import { usedPatterns } from './pattern-followers';
 import { findPattern, isPattern } from './pattern-rows';
@@ -52,6 +52,7 @@ async function revisePattern(
 ): Promise<void> {
   const { companyId } = request.caller;
   const revision = nextRevision(await findPattern(tx, companyId, id), request);
+  await watch(tx, 'pattern', schedulePatterns, isPattern(companyId, id));
   await tx.update(schedulePatterns).set({ name, revision }).where(isPattern(companyId, id));
 }
 

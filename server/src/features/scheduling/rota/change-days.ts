@@ -1,11 +1,12 @@
 import { rangeOf } from '@attendance/contract';
 import { datesIn, type DateRange } from '@attendance/domain/calendar';
 import { earliestFirst, type DayException } from '@attendance/domain/schedules';
-import { between, isNull } from 'drizzle-orm';
+import { and, between, isNull } from 'drizzle-orm';
 import { matching, scheduleExceptions, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { daySubject, type TermsChange } from '../../terms/dated-terms';
+import { watch } from '../../identity/writes';
 import { changeSchedules } from '../schedules';
 
 function daysOf(memberId: string, range: DateRange): TermsChange & DateRange {
@@ -40,19 +41,17 @@ async function putExceptions(
   range: DateRange,
   change: Pick<DayException, 'blocks'> | Pick<DayException, 'absence'>,
 ): Promise<void> {
+  const isReached = matching(
+    scheduleExceptions,
+    { companyId, memberId },
+    between(scheduleExceptions.date, range.from, range.to),
+  );
+  await watch(tx, 'day', scheduleExceptions, isReached);
   await tx
     .insert(scheduleExceptions)
     .values(datesIn(range).map((date) => ({ companyId, memberId, date, ...change })))
     .onDuplicateKeyUpdate({ set: change });
   await tx
     .delete(scheduleExceptions)
-    .where(
-      matching(
-        scheduleExceptions,
-        { companyId, memberId },
-        between(scheduleExceptions.date, range.from, range.to),
-        isNull(scheduleExceptions.blocks),
-        isNull(scheduleExceptions.absence),
-      ),
-    );
+    .where(and(isReached, isNull(scheduleExceptions.blocks), isNull(scheduleExceptions.absence)));
 }

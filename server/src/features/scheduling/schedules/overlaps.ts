@@ -1,9 +1,10 @@
 import { LATEST_DATE, type DateRange, type LocalDate } from '@attendance/domain/calendar';
 import { findingOverlaps, type OverlappingDay, type Schedules } from '@attendance/domain/schedules';
-import { insertAll, scheduleExceptions, type Transaction } from '#db';
+import { inList, insertAll, matching, scheduleExceptions, type Transaction } from '#db';
 import { groupBy } from '../../../lib/group-by';
 import { invalidInput, type Refusal } from '../../../refusal';
 import { daySubject, reviseTerms } from '../../terms/dated-terms';
+import { watch } from '../../identity/writes';
 
 /** A change with no last day meets every later entry and one-day change, and any that it postpones. */
 export function reachOfChange(
@@ -41,10 +42,20 @@ export async function trimDays(
   days: readonly OverlappingDay[],
   revised?: LocalDate,
 ): Promise<void> {
-  const rows = days.map((day) => ({ ...day, companyId }));
-  await insertAll(tx, scheduleExceptions, rows, [scheduleExceptions.blocks]);
   for (const [date, ofDate] of groupBy(days, (day) => day.date)) {
     const memberIds = ofDate.map(({ memberId }) => memberId);
+    await watch(
+      tx,
+      'day',
+      scheduleExceptions,
+      matching(
+        scheduleExceptions,
+        { companyId, date },
+        inList(scheduleExceptions.memberId, memberIds),
+      ),
+    );
+    const rows = ofDate.map((day) => ({ ...day, companyId }));
+    await insertAll(tx, scheduleExceptions, rows, [scheduleExceptions.blocks]);
     if (date !== revised) await reviseTerms(tx, companyId, [daySubject(date)], memberIds);
   }
 }

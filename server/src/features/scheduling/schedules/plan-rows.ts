@@ -19,6 +19,7 @@ import {
 } from '#db';
 import { groupBy } from '../../../lib/group-by';
 import { assertListed } from '../../terms/dated-terms';
+import { recordRows, type AuditedRow } from '../../identity/writes';
 
 interface Owners {
   companyId: string;
@@ -67,4 +68,16 @@ export async function savePlans(
   });
   await tx.delete(schedulePlans).where(isReached);
   await insertAll(tx, schedulePlans, rows);
+  recordRows(tx, edit.scope === 'pattern' ? 'pattern_days' : 'hours', {
+    key: ['memberId', 'from'],
+    before: [...plansOf.values()].flat().map(asAudited),
+    after: rows.map(asAudited),
+  });
+}
+
+function asAudited(row: SchedulePlanRow): AuditedRow {
+  const { companyId, scope, ownerId, from, cycle, patternId, firstDay } = row;
+  if (scope === 'pattern') return { companyId, from, patternId: ownerId, cycle };
+  const memberId = scope === 'member' ? ownerId : null;
+  return { companyId, memberId, from, patternId, firstDay, week: cycle };
 }

@@ -3,6 +3,7 @@ import { holidays, insertAll, matching, type TermSubject } from '#db';
 import type { MemberCaller } from '../../../callers';
 import type { UseCase, WriteRequest } from '../../../feature';
 import type { Services } from '../../../services';
+import { watch } from '../../identity/writes';
 import { changeTerms } from '../dated-terms';
 
 const subjects: TermSubject[] = ['holidays'];
@@ -17,9 +18,9 @@ export const addHolidays: UseCase<'addHolidays'> = (services, request) =>
 
 export const removeHoliday: UseCase<'removeHoliday'> = (services, request) =>
   changeTerms(services, request, { from: request.params.date, subjects }, async (tx, date) => {
-    await tx
-      .delete(holidays)
-      .where(matching(holidays, { companyId: request.caller.companyId, date }));
+    const isIt = matching(holidays, { companyId: request.caller.companyId, date });
+    await watch(tx, 'holiday', holidays, isIt);
+    await tx.delete(holidays).where(isIt);
   });
 
 function putHolidays(
@@ -28,8 +29,10 @@ function putHolidays(
   added: Holiday[],
 ): Promise<void> {
   const [from] = added.map(({ date }) => date).sort();
-  const rows = added.map((holiday) => ({ ...holiday, companyId: request.caller.companyId }));
-  return changeTerms(services, request, { from, subjects }, (tx) =>
-    insertAll(tx, holidays, rows, [holidays.name, holidays.startsAt]),
-  );
+  const { companyId } = request.caller;
+  const rows = added.map((holiday) => ({ ...holiday, companyId }));
+  return changeTerms(services, request, { from, subjects }, async (tx) => {
+    await watch(tx, 'holiday', holidays, matching(holidays, { companyId }));
+    await insertAll(tx, holidays, rows, [holidays.name, holidays.startsAt]);
+  });
 }

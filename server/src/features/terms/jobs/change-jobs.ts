@@ -3,7 +3,7 @@ import { foldText } from '@attendance/domain/typed';
 import { jobs, lockCompany, matching, newId, type JobRow } from '#db';
 import type { UseCase } from '../../../feature';
 import { found, Refusal } from '../../../refusal';
-import { nextRevision, writeOnce } from '../../identity/writes';
+import { nextRevision, record, watch, writeOnce } from '../../identity/writes';
 import { loadJobs, readJob } from './list-jobs';
 
 export const createJob: UseCase<'createJob'> = async (services, request) => {
@@ -15,6 +15,7 @@ export const createJob: UseCase<'createJob'> = async (services, request) => {
     const job = { ...request.body, companyId, id: newId(services.clock()), archived: false };
     assertNameFree(job, stored);
     await tx.insert(jobs).values(job);
+    record(tx, 'job', job);
     return job.id;
   });
   return readJob(services.db, companyId, id);
@@ -29,6 +30,7 @@ export const updateJob: UseCase<'updateJob'> = async (services, request) => {
     const job = found(stored.filter((candidate) => candidate.id === id));
     const changes = { ...request.body, revision: nextRevision(job, request) };
     assertNameFree({ ...job, ...changes }, stored);
+    await watch(tx, 'job', jobs, matching(jobs, { companyId, id }));
     await tx.update(jobs).set(changes).where(matching(jobs, { companyId, id }));
   });
   return readJob(services.db, companyId, id);

@@ -1,10 +1,11 @@
 import { defaultStart, type LocalDate, type TermDates } from '@attendance/domain/calendar';
 import { withRate, type NewRate, type Rate } from '@attendance/domain/pay';
-import { insertAll, matching, rates, readCompany, type Transaction } from '#db';
+import { inList, insertAll, jobRates, matching, rates, readCompany, type Transaction } from '#db';
 import type { MemberCaller, MemberKey } from '../../../callers';
 import type { UseCase, WriteRequest } from '../../../feature';
 import { assertFound, found } from '../../../refusal';
 import type { Services } from '../../../services';
+import { watch } from '../../identity/writes';
 import { changeTerms, type TermsChange } from '../dated-terms';
 import { deleteJobRate, putJobRate } from './job-rates';
 import { loadRates } from './list-rates';
@@ -50,6 +51,12 @@ export async function putRates(
 ): Promise<LocalDate[]> {
   if (!newRates[0]) return [];
   const memberIds = newRates.map(({ memberId }) => memberId);
+  await watch(
+    tx,
+    'wage',
+    rates,
+    matching(rates, { companyId: newRates[0].companyId }, inList(rates.memberId, memberIds)),
+  );
   const ratesOf = await loadRates(tx, newRates[0].companyId, memberIds);
   const rows: (typeof rates.$inferInsert)[] = [];
   const dates: LocalDate[] = [];
@@ -78,8 +85,14 @@ function changeRates<Result extends string | void>(
     const company = await readCompany(tx, companyId);
     for (const date of [from, replaces])
       if (date) await assertRateUnlocked(tx, company, memberId, date);
+    await watchWages(tx, { companyId, memberId });
     return write(tx, { companyId, memberId }, today);
   });
+}
+
+export async function watchWages(tx: Transaction, member: MemberKey): Promise<void> {
+  await watch(tx, 'wage', rates, matching(rates, member));
+  await watch(tx, 'wage', jobRates, matching(jobRates, member));
 }
 
 function deleteRate(tx: Transaction, member: MemberKey, from: LocalDate): Promise<void> {

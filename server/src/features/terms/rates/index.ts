@@ -6,7 +6,7 @@ export const ratesFeature: Feature = {
   useCases: { listRates, setRate, removeRate, removeJobRate },
 };
 
-export { putRates } from './change-rates';
+export { putRates, watchWages } from './change-rates';
 export { loadJobRates } from './job-rates';
 export { hasAnySalary, loadRates, ratesOn } from './list-rates';
 export { assertRateUnlocked } from './locked-rates';

@@ -45,6 +45,8 @@ export const en: AlertStrings = {
     request_declined: 'Request declined',
     schedule_changed: 'Schedule changed',
     issue_updated: 'Issue updated',
+    own_pay_changed: 'A manager changed their own pay',
+    own_hours_changed: 'A manager changed their own hours',
   },
   own: {
     auto_exit: ({ zone, time }) => `You left ${place(zone)} at ${time}`,
@@ -69,6 +71,8 @@ export const en: AlertStrings = {
     record_claimed: ({ who }) => `Someone asks for the record of ${who}. Confirm that it is them`,
     record_taken: ({ who }) => `${who} now has an account. Check that it is theirs`,
     request_made: ({ who, day }) => `${who} asked for a correction to ${day}`,
+    own_pay_changed: ({ who }) => `${who} changed their own pay`,
+    own_hours_changed: ({ who }) => `${who} changed their own hours`,
   },
   ofMany: {
     auto_exit: {
@@ -94,6 +98,14 @@ export const en: AlertStrings = {
     request_made: {
       title: (count) => `${count} corrections requested`,
       body: ({ who }) => `${who} asked for corrections`,
+    },
+    own_pay_changed: {
+      title: (count) => `${count} changes to managers’ own pay`,
+      body: ({ who }) => `${who} changed their own pay`,
+    },
+    own_hours_changed: {
+      title: (count) => `${count} changes to managers’ own hours`,
+      body: ({ who }) => `${who} changed their own hours`,
     },
   },
 };

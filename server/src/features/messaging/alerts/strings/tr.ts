@@ -47,6 +47,8 @@ export const tr: AlertStrings = {
     request_declined: 'Talebiniz reddedildi',
     schedule_changed: 'Çalışma planı değişti',
     issue_updated: 'Sorun güncellendi',
+    own_pay_changed: 'Bir yönetici kendi ücretini değiştirdi',
+    own_hours_changed: 'Bir yönetici kendi saatlerini değiştirdi',
   },
   own: {
     auto_exit: ({ zone, time }) => `${time} itibarıyla ${fromPlace(zone)} ayrıldınız`,
@@ -71,6 +73,8 @@ export const tr: AlertStrings = {
     record_claimed: ({ who }) => `Biri ${who} kaydını istiyor. Kendisiyse onaylayın`,
     record_taken: ({ who }) => `${who} kaydına bir hesap bağlandı. Kendisinin mi, kontrol edin`,
     request_made: ({ who, day }) => `${who}, ${day} için düzeltme istedi`,
+    own_pay_changed: ({ who }) => `${who} kendi ücretini değiştirdi`,
+    own_hours_changed: ({ who }) => `${who} kendi saatlerini değiştirdi`,
   },
   ofMany: {
     auto_exit: {
@@ -96,6 +100,14 @@ export const tr: AlertStrings = {
     request_made: {
       title: (count) => `${count} düzeltme talebi`,
       body: ({ who }) => `${who} düzeltme istedi`,
+    },
+    own_pay_changed: {
+      title: (count) => `Yöneticilerin kendi ücretinde ${count} değişiklik`,
+      body: ({ who }) => `${who} kendi ücretini değiştirdi`,
+    },
+    own_hours_changed: {
+      title: (count) => `Yöneticilerin kendi saatlerinde ${count} değişiklik`,
+      body: ({ who }) => `${who} kendi saatlerini değiştirdi`,
     },
   },
 };

@@ -1,8 +1,8 @@
 import { floorToMinute, MINUTE, type Instant } from '@attendance/domain/calendar';
 import type { Queryable, ShiftRow } from '#db';
+import { renderEach } from '../../../../files/stream-file';
 import { figuresOf, type MemberFigures } from '../../figures';
 import type { ExportContext } from '../export-context';
-import { renderEach } from '../stream-file';
 import type { Sheet } from '../xlsx/sheet';
 import { hoursColumn, personColumns, type PersonRow } from './columns';
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { expect, it } from 'vitest';
-import type { Services } from '../../../services';
+import type { Services } from '../services';
 import { streamFile } from './stream-file';
 
 it("refuses a company's fifth file until a reader of another leaves", async () => {

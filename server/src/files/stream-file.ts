@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { SECOND } from '@attendance/domain/calendar';
-import { onceEach } from '../../../lib/once-each';
-import { Refusal } from '../../../refusal';
-import type { Services } from '../../../services';
+import { onceEach } from '../lib/once-each';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
 
 const MAX_FILES_AT_ONCE = 4;
 

@@ -1,0 +1,91 @@
+import { addDays, THE_START } from '@attendance/domain/calendar';
+import type { Block, Cycle } from '@attendance/domain/schedules';
+import { writeTime } from '@attendance/domain/typed';
+import { kindOfField, type FieldKind } from '../../../identity/writes';
+import type { Wording } from './wording';
+
+const A_SUNDAY = '2023-01-01';
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+const asItIs = (value: string): string => value;
+
+const WRITERS = {
+  text: asItIs,
+  personal: asItIs,
+  reference: asItIs,
+  withheld: (isGiven: boolean, { strings }): string => strings.values[isGiven ? 'given' : 'none'],
+  flag: (isOn: boolean, { strings }): string => strings.values[isOn ? 'yes' : 'no'],
+  word: (word: string, { strings }): string => strings.words[word] ?? word,
+  number: (value: string, { number }): string => number.format(Number(value)),
+  money: (amount: string, { money }): string => money.format(Number(amount)),
+  minutes: (minutes: number, { strings }): string =>
+    strings.duration(Math.floor(minutes / 60), minutes % 60),
+  date: (date: string, { strings, day }): string =>
+    date === THE_START ? strings.values.theStart : day.format(new Date(date)),
+  time: (time: string, { hourCycle }): string => writeTime(time, hourCycle),
+  instant: (at: number, { wallClock, day, hourCycle }): string =>
+    `${day.format(new Date(wallClock.dateAt(at)))} ${writeTime(wallClock.timeAt(at), hourCycle)}`,
+  weekday: (days: number | number[], wording): string =>
+    [days]
+      .flat()
+      .map((day) => weekdayName(day, wording))
+      .join(' '),
+  blocks: wordBlocks,
+  week: (week: Cycle, wording): string =>
+    wordDays(
+      MONDAY_FIRST.map((day) => [weekdayName(day, wording), wordBlocks(week[day] ?? [], wording)]),
+    ),
+  cycle: (cycle: Cycle, wording): string =>
+    wordDays(
+      cycle.map((blocks, day) => [
+        wording.strings.dayOfCycle(day + 1),
+        wordBlocks(blocks, wording),
+      ]),
+    ),
+  list: (items: object[], wording): string =>
+    items.map((item) => wordItem(item, wording)).join('; ') || wording.strings.values.none,
+} satisfies Record<FieldKind, (value: never, wording: Wording) => string>;
+
+export function wordValue(field: string, value: unknown, wording: Wording): string {
+  if (value === null || value === undefined) return wording.strings.values.none;
+  const kind = kindOfField(field);
+  // An old entry may hold a field that is no longer recorded.
+  return kind ? WRITERS[kind](value as never, wording) : JSON.stringify(value);
+}
+
+export function labelOf(field: string, { strings }: Wording): string {
+  return (strings.fields as Record<string, string>)[field] ?? field;
+}
+
+function weekdayName(day: number, { weekday }: Wording): string {
+  return weekday.format(new Date(addDays(A_SUNDAY, day)));
+}
+
+function wordBlocks(blocks: Block[], { strings, hourCycle }: Wording): string {
+  const span = (...times: string[]): string =>
+    times.map((time) => writeTime(time, hourCycle)).join('–');
+  const spans = blocks.flatMap(({ start, end, breakStart, breakEnd }) =>
+    breakStart && breakEnd ? [span(start, breakStart), span(breakEnd, end)] : span(start, end),
+  );
+  return spans.join(' + ') || strings.values.dayOff;
+}
+
+/** Days in a row that have the same hours are told once. */
+function wordDays(days: [name: string, hours: string][]): string {
+  const runs: { names: string[]; hours: string }[] = [];
+  for (const [name, hours] of days) {
+    const run = runs.at(-1);
+    if (run?.hours === hours) run.names[1] = name;
+    else runs.push({ names: [name], hours });
+  }
+  return runs.map(({ names, hours }) => `${names.join('–')} ${hours}`).join(', ');
+}
+
+function wordItem(item: object, wording: Wording): string {
+  const parts = Object.entries(item).map(([field, value]) => {
+    const words = wordValue(field, value, wording);
+    if (field === 'name' || field === 'kind') return words;
+    return `${labelOf(field, wording).toLocaleLowerCase(wording.strings.locale)} ${words}`;
+  });
+  return parts.join(', ');
+}

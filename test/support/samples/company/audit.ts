@@ -1,0 +1,3 @@
+export default {
+  listAuditEntries: ({ employee }) => ({ query: { memberId: employee.memberId } }),
+};
