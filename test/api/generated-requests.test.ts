@@ -82,15 +82,14 @@ function ofShape(schema, sample) {
     const requiredKeys = Object.keys(properties).filter(
       (name) => required.includes(name) || sample?.[name] !== undefined,
     );
-    return fc
-      .record(Object.fromEntries(fields), { requiredKeys })
-      .chain((record) =>
-        fc
-          .subarray(Object.keys(record))
-          .map((some) =>
-            Object.fromEntries([...requiredKeys, ...some].map((name) => [name, record[name]])),
-          ),
-      );
+    return fc.record(Object.fromEntries(fields), { requiredKeys }).chain((record) =>
+      fc
+        // Where fields exclude each other, only the sample's own make a valid request.
+        .oneof(fc.constant([]), fc.subarray(Object.keys(record)))
+        .map((some) =>
+          Object.fromEntries([...requiredKeys, ...some].map((name) => [name, record[name]])),
+        ),
+    );
   }
   if (type === 'array') return fc.array(near(items, sample?.[0]), { maxLength: 3 });
   if (type === 'string')
@@ -158,7 +157,7 @@ it.each(Object.entries(routes).filter(takesInput))(
       return reply.status;
     }
 
-    // Where fields exclude each other, few requests are valid, and it takes more to meet one.
+    // With many fields, few requests are valid, and it takes more to meet one.
     const needed = () => REQUESTS_PER_ROUTE * (Math.min(...statuses) < 300 ? 1 : 20);
     for (let seed = 1; seed <= needed(); seed++) {
       // An earlier request may have used up the sample, or removed the caller.
