@@ -69,6 +69,30 @@ it('asks a manager for the day after a false exit, when the person scans on leav
   expect(await requests()).toMatchObject([{ kind: 'gap' }]);
 });
 
+it('asks about each break that no start followed, until it is answered', async () => {
+  const { manager, employee, requests } = await startedAt('18 09:00');
+  await manager.call('updateCompany', { body: { allowBreaks: true } });
+  at('18 12:00');
+  await employee.call('takeBreak', punch(server, { insideZone: true }));
+  at('19 09:00');
+  await employee.call('startShift', locationStart(server));
+  at('19 13:00');
+  await employee.call('takeBreak', punch(server, { insideZone: true }));
+  at('23 08:00');
+  const app = await stage.as(employee);
+  await app.see('Not back from your break of 18 Mar, 12:00', /of 19 Mar, 13:00$/);
+  await app.page.getByText('I did leave').last().click();
+  await app.dontSee(/of 19 Mar, 13:00$/);
+  await app.tap('I worked after it');
+  await app.type('Start', '12:45');
+  await app.type('End', '17:00');
+  await app.tap('Forgot to scan');
+  await app.tap('Send request');
+  await app.see('12:45–17:00', 'Waiting');
+  await app.dontSee(/^Not back from your break/);
+  expect(await requests()).toMatchObject([{ startAt: '2026-03-18T09:45:00.000Z' }]);
+});
+
 it.each([["I'm still here"], ['Start with location', 'I never left']])(
   'asks for the gap after %s',
   async (...taps) => {

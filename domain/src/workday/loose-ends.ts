@@ -4,11 +4,13 @@ import { mayHaveWorkedOn } from './doubt';
 import { LONGEST_BREAK, type KnownShift } from './workday';
 
 /**
- * `forgotten` was never ended. The rest were ended by an automatic check-out, since which the person
- * may still be at work, has started again that day, or has gone home.
+ * `forgotten` was never ended, and `no_return` by a break that no start followed. The rest were ended
+ * by an automatic check-out, since which the person may still be at work, has started again that
+ * day, or has gone home.
  */
 export const LOOSE_END_KINDS = [
   'forgotten',
+  'no_return',
   'exit_today',
   'exit_and_return',
   'exit_earlier',
@@ -23,7 +25,7 @@ export interface LooseEnd extends Span {
   backAt: Instant | null;
 }
 
-/** A check-out this near the end of the block, or after this long with none, was going home. */
+/** A check-out or break this near the end of the block, or after this long with none, was going home. */
 const ORDINARY_EXIT = { beforeDue: 30 * MINUTE, afterStart: 7 * HOUR };
 
 /** Oldest first, as `shifts` are. */
@@ -34,16 +36,23 @@ export function looseEndsOf(
 ): LooseEnd[] {
   return shifts.flatMap((shift, index): LooseEnd[] => {
     const { startAt, endAt } = shift;
-    if (endAt === null || !mayBeLooseEnd(shift)) return [];
+    const backAt = shifts[index + 1]?.startAt ?? null;
+    if (endAt === null || !mayBeLooseEnd(shift, backAt ?? now)) return [];
     const dueAt = blockOfShift({ startAt, endAt }, blocks)?.endAt ?? null;
-    const times = { startAt, endAt, dueAt, backAt: shifts[index + 1]?.startAt ?? null };
+    const times = { startAt, endAt, dueAt, backAt };
+    if (shift.endMethod === 'break')
+      return looksLikeGoingHome(times) ? [] : [{ ...times, kind: 'no_return' }];
     const kind = wasNeverEnded(shift) ? 'forgotten' : kindOfExit(times, blocks, now);
     return kind ? [{ ...times, kind }] : [];
   });
 }
 
-export function mayBeLooseEnd(shift: KnownShift): boolean {
-  return !shift.isSettled && (wasNeverEnded(shift) || shift.endMethod === 'auto_exit');
+/** @param offUntil The next start, or else now. */
+export function mayBeLooseEnd(shift: KnownShift, offUntil: Instant): boolean {
+  const { endAt, endMethod, isSettled } = shift;
+  if (isSettled || endAt === null) return false;
+  if (endMethod === 'break') return offUntil - endAt >= LONGEST_BREAK;
+  return wasNeverEnded(shift) || endMethod === 'auto_exit';
 }
 
 function kindOfExit(
@@ -63,9 +72,13 @@ function kindOfExit(
       backAt - endAt < LONGEST_BREAK || !isOverlong({ startAt, endAt: backAt }, blocks);
     if (isSameDay && !isForNextBlock) return 'exit_and_return';
   }
+  return looksLikeGoingHome({ startAt, endAt, dueAt }) ? null : 'exit_earlier';
+}
+
+function looksLikeGoingHome({ startAt, endAt, dueAt }: Span & Pick<LooseEnd, 'dueAt'>): boolean {
   const ordinaryFrom =
     dueAt === null ? startAt + ORDINARY_EXIT.afterStart : dueAt - ORDINARY_EXIT.beforeDue;
-  return endAt < ordinaryFrom ? 'exit_earlier' : null;
+  return endAt >= ordinaryFrom;
 }
 
 /** A time that names the shift, even if its start is known only roughly or its end has since moved. */

@@ -24,6 +24,9 @@ export const strings = translated({
     stillHere: "I'm still here",
     neverLeft: 'I never left',
     didLeave: 'I did leave',
+    noReturn: (when: string) => `Not back from your break of ${when}`,
+    ifWorkedOn: 'If you worked after it, ask your manager to count that time.',
+    workedOn: 'I worked after it',
   },
   tr: {
     whichWay: 'Giriş mi, çıkış mı?',
@@ -48,5 +51,8 @@ export const strings = translated({
     stillHere: 'Hâlâ buradayım',
     neverLeft: 'Hiç ayrılmadım',
     didLeave: 'Ayrılmıştım',
+    noReturn: (when) => `Moladan dönüş kaydı yok: ${when}`,
+    ifWorkedOn: 'Moladan sonra çalıştıysanız bu sürenin sayılmasını yöneticinizden isteyin.',
+    workedOn: 'Sonra çalıştım',
   },
 });

@@ -1,11 +1,12 @@
 import type { Instant } from '@attendance/domain/calendar';
 import type { LooseEnd } from '@attendance/domain/workday';
+import Coffee from 'lucide-react-native/icons/coffee';
 import LogOut from 'lucide-react-native/icons/log-out';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { canLocate } from '#client';
-import { useStrings } from '#i18n';
-import { useAction, useClient, useSignal, useWhen } from '#runtime';
+import { useFormat, useStrings } from '#i18n';
+import { useAction, useClient, useGo, useSignal, useWhen } from '#runtime';
 import { useToast } from '#ui';
 import { ActualEndForm, looseEndStrings } from '../../clock/loose-ends';
 import { NoteCard } from './note-card';
@@ -16,6 +17,8 @@ export function LooseEndCard({ end }: { end: LooseEnd }): ReactNode {
   const t = useStrings(looseEndStrings);
   const when = useWhen();
   const toast = useToast();
+  const go = useGo();
+  const { wallClock } = useFormat();
   const { punch, watch } = useClient();
   const access = useSignal(watch.access);
   const resume = usePunch(punch.resume);
@@ -42,6 +45,18 @@ export function LooseEndCard({ end }: { end: LooseEnd }): ReactNode {
   const didLeave = { label: t.didLeave, look: 'plain', onPress: () => answer.run() } as const;
   const { backAt } = end;
 
+  if (end.kind === 'no_return') {
+    const ask = (): void => go.to('MissingShift', { date: wallClock.dateAt(end.endAt) });
+    return (
+      <NoteCard
+        icon={Coffee}
+        color="attention"
+        title={t.noReturn(when(end.endAt))}
+        body={t.ifWorkedOn}
+        actions={[didLeave, { label: t.workedOn, onPress: ask }]}
+      />
+    );
+  }
   if (end.kind === 'exit_earlier')
     return (
       <NoteCard {...exit} body={t.ifStayedLonger}>

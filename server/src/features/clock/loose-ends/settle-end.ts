@@ -66,7 +66,7 @@ async function confirmExit(
   tx: Transaction,
   { companyId, memberId, id: shiftId, endMethod }: ShiftRow,
 ): Promise<void> {
-  if (endMethod !== 'auto_exit') return;
+  if (endMethod !== 'auto_exit' && endMethod !== 'break') return;
   await tx
     .update(punches)
     .set({ review: 'confirmed' })
