@@ -4,6 +4,7 @@ import { attendanceRoutes } from './routes/clock/attendance';
 import { correctionsRoutes } from './routes/clock/corrections';
 import { displaysRoutes } from './routes/clock/displays';
 import { kioskRoutes } from './routes/clock/kiosk';
+import { ownRequestsRoutes } from './routes/clock/own-requests';
 import { punchesRoutes } from './routes/clock/punches';
 import { remindersRoutes } from './routes/clock/reminders';
 import { shiftsRoutes } from './routes/clock/shifts';
@@ -21,20 +22,24 @@ import { liveRoutes } from './routes/overview/live';
 import { setupRoutes } from './routes/overview/setup';
 import { todayRoutes } from './routes/overview/today';
 import { adjustmentsRoutes } from './routes/payroll/adjustments';
+import { balancesRoutes } from './routes/payroll/balances';
 import { costPreviewRoutes } from './routes/payroll/cost-preview';
 import { exportsRoutes } from './routes/payroll/exports';
 import { lockRoutes } from './routes/payroll/lock';
 import { reviewRoutes } from './routes/payroll/review';
+import { takingLeaveRoutes } from './routes/payroll/taking-leave';
 import { timesheetsRoutes } from './routes/payroll/timesheets';
 import { accountRoutes } from './routes/people/account';
 import { joiningRoutes } from './routes/people/joining';
 import { membersRoutes } from './routes/people/members';
 import { staffImportRoutes } from './routes/people/staff-import';
 import { hoursRoutes } from './routes/scheduling/hours';
+import { leaveRoutes } from './routes/scheduling/leave';
 import { patternsRoutes } from './routes/scheduling/patterns';
 import { rotaRoutes } from './routes/scheduling/rota';
 import { holidaysRoutes } from './routes/terms/holidays';
 import { jobsRoutes } from './routes/terms/jobs';
+import { leaveTypesRoutes } from './routes/terms/leave-types';
 import { payRulesRoutes } from './routes/terms/pay-rules';
 import { ratesRoutes } from './routes/terms/rates';
 
@@ -51,21 +56,26 @@ export const routes = {
   ...alertsRoutes,
   ...messagesRoutes,
   ...jobsRoutes,
+  ...leaveTypesRoutes,
   ...ratesRoutes,
   ...payRulesRoutes,
   ...holidaysRoutes,
   ...hoursRoutes,
   ...patternsRoutes,
   ...rotaRoutes,
+  ...leaveRoutes,
   ...shiftsRoutes,
   ...displaysRoutes,
   ...punchesRoutes,
   ...correctionsRoutes,
+  ...ownRequestsRoutes,
   ...kioskRoutes,
   ...attendanceRoutes,
   ...remindersRoutes,
   ...timesheetsRoutes,
   ...adjustmentsRoutes,
+  ...balancesRoutes,
+  ...takingLeaveRoutes,
   ...lockRoutes,
   ...reviewRoutes,
   ...costPreviewRoutes,

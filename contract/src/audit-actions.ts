@@ -10,6 +10,9 @@ export const AUDIT_SUBJECTS = {
   job: 'pay',
   adjustment: 'pay',
   meal_waiver: 'pay',
+  leave_type: 'pay',
+  balance: 'pay',
+  yearly_days: 'pay',
   lock: 'pay',
 
   shift: 'hours',
@@ -19,6 +22,8 @@ export const AUDIT_SUBJECTS = {
   pattern: 'hours',
   pattern_days: 'hours',
   day: 'hours',
+  leave: 'hours',
+  no_show: 'hours',
 
   member: 'people',
   records: 'people',
@@ -37,6 +42,7 @@ export const AUDIT_SUBJECTS = {
 
   report_csv: 'files',
   payroll_csv: 'files',
+  balances_csv: 'files',
   workbook: 'files',
   timesheets: 'files',
   audit_log: 'files',
@@ -52,6 +58,7 @@ export type AuditVerb =
   | 'imported'
   | 'approved'
   | 'declined'
+  | 'cancelled'
   | 'dismissed'
   | 'voided'
   | 'restored'

@@ -17,7 +17,9 @@ const SCOPES = {
   'reports.read': { supervisor: 'own_and_teams', accountant: 'company', manager: 'company' },
   'live.read': { supervisor: 'own_and_teams', manager: 'company' },
   'rota.read': { supervisor: 'own_and_teams', manager: 'company' },
-  /** Single days, leave and sickness. */
+  /** Ask for leave, or take it back. Entered by someone who may decide it, it is approved. */
+  'leave.enter': { employee: 'own', supervisor: 'own_and_teams', manager: 'company' },
+  /** Change single days, and decide leave. */
   'rota.change': { supervisor: 'teams', manager: 'company' },
   /** Weekly hours and patterns. */
   'hours.manage': { manager: 'company' },

@@ -24,6 +24,10 @@ const READERS = {
   'the team': listed('listTeams'),
   'the zone': listed('listZones'),
   'the job': listed('listJobs'),
+  'the leave type': listed('listLeaveTypes'),
+  'the leave': (read, params) => read('getLeave', { params }),
+  "the member's balances": (read, { memberId }) =>
+    read('listLeaveBalances', { query: { memberId } }),
   'the display': listed('listDisplays'),
   'the pattern': listed('listPatterns'),
   'the issue': listed('listIssues'),

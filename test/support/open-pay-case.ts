@@ -30,5 +30,16 @@ export async function openPayCase(server, payCase) {
     await manager.call('addShift', {
       body: { memberId, startAt, endAt, jobId: jobIds[job], reason: 'Worked' },
     });
-  return { ...workplace, memberId, params, jobIds };
+  const { leaveTypes = [], balances = [], leave = [] } = payCase;
+  const typeIds = {};
+  for (const body of leaveTypes)
+    typeIds[body.name] = (await manager.call('createLeaveType', { body })).id;
+  for (const { type, ...body } of balances)
+    await manager.call('setLeaveBalance', {
+      params: { ...params, typeId: typeIds[type] },
+      body: { ...body, reason: 'Opening' },
+    });
+  for (const { type, ...body } of leave)
+    await manager.call('createLeave', { body: { ...body, memberId, typeId: typeIds[type] } });
+  return { ...workplace, memberId, params, jobIds, typeIds };
 }

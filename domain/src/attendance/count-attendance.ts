@@ -1,9 +1,11 @@
 import { isDuring, type Instant, type LocalDate, type OpenSpan } from '../calendar';
 import type { ExpectedDay } from './expected-days';
-import { minutesEarly, minutesLate } from './punctuality';
+import { minutesEarly, minutesLate, minutesOf } from './punctuality';
 import { staysOf, type EndedSpan } from './stays';
 
 const COUNT_NAMES = ['lateArrivals', 'earlyLeaves', 'absences', 'leaveDays', 'sickDays'] as const;
+
+const COUNT_OF_KIND = { leave: 'leaveDays', sick: 'sickDays', absence: 'absences' } as const;
 
 export type AttendanceCounts = Record<(typeof COUNT_NAMES)[number], number>;
 type DayCounts = AttendanceCounts & { date: LocalDate };
@@ -43,9 +45,9 @@ export function countAttendance(
       .filter((shift) => belongsTo(day, [before, after], shift));
 
     const counts = noCounts();
-    if (day.absence) counts[day.absence === 'leave' ? 'leaveDays' : 'sickDays']++;
-    else if (worked.length > 0) countPunctuality(counts, day, worked, now);
-    else if ((day.due.at(-1)?.endAt ?? Infinity) <= now) counts.absences++;
+    if (day.leave) counts[COUNT_OF_KIND[day.leave.kind]] += day.leave.days;
+    if (worked.length > 0) countPunctuality(counts, day, worked, now);
+    else if (!day.leave && (day.due.at(-1)?.endAt ?? Infinity) <= now) counts.absences++;
     if (COUNT_NAMES.some((name) => counts[name] > 0)) counted.push(Object.assign(counts, { date }));
   }
   return counted;
@@ -66,19 +68,29 @@ function belongsTo(day: ExpectedDay, neighbours: readonly ExpectedDay[], shift: 
 
 function countPunctuality(
   counts: AttendanceCounts,
-  { due, graceMinutes }: ExpectedDay,
+  { due, graceMinutes, excusedMinutes }: ExpectedDay,
   shifts: readonly OpenSpan[],
   now: Instant,
 ): void {
+  let excused = excusedMinutes;
+  function count(name: 'lateArrivals' | 'earlyLeaves', missed: number): void {
+    if (missed > (excused && excused + graceMinutes)) counts[name]++;
+    excused = Math.max(0, excused - missed);
+  }
+
   for (const block of due) {
     const hasEnded = block.endAt <= now;
     if (shifts.some((shift) => isDuring(block, shift))) {
-      if (minutesLate(block, shifts, graceMinutes) > 0) counts.lateArrivals++;
-      if (hasEnded && minutesEarly(block, shifts, graceMinutes) > 0) counts.earlyLeaves++;
+      const late = minutesLate(block, shifts, graceMinutes);
+      const early = hasEnded ? minutesEarly(block, shifts, graceMinutes) : 0;
+      // The leave was for whichever end more of the block was missed at.
+      if (early > late) count('earlyLeaves', early);
+      count('lateArrivals', late);
+      if (early <= late) count('earlyLeaves', early);
     } else if (hasEnded) {
       // A whole block missed on a day with other work is no absence.
       const cameLater = shifts.some(({ startAt }) => startAt >= block.endAt);
-      counts[cameLater ? 'lateArrivals' : 'earlyLeaves']++;
+      count(cameLater ? 'lateArrivals' : 'earlyLeaves', minutesOf(block));
     }
   }
 }

@@ -1,7 +1,7 @@
 import { floorToMinute, isDuring, MINUTE, type Instant, type Span } from '../calendar';
 import { LONGEST_BREAK } from '../workday';
 import type { ExpectedDay } from './expected-days';
-import { minutesEarly, minutesLate } from './punctuality';
+import { latestStartOf, minutesEarly, minutesLate } from './punctuality';
 import { staysOf, type EndedSpan } from './stays';
 
 export const OFF_SHIFT_STATES = [
@@ -31,9 +31,9 @@ export function minutesLateOnShift(
 ): number {
   const sinceStart = { startAt: shifts.at(-1)?.startAt ?? now, endAt: now };
   let minutes = 0;
-  for (const { due, graceMinutes } of days) {
+  for (const { due, graceMinutes, excusedMinutes } of days) {
     const block = due.findLast((candidate) => isDuring(candidate, sinceStart));
-    if (block) minutes = minutesLate(block, staysOf(shifts), graceMinutes);
+    if (block) minutes = minutesLate(block, staysOf(shifts), graceMinutes + excusedMinutes);
   }
   return minutes;
 }
@@ -53,10 +53,11 @@ export function whyOffShift(
   if (day.absence) return { state: day.absence, since: null };
 
   const graceOver = floorToMinute(now) - day.graceMinutes * MINUTE;
-  const block = day.due.findLast(({ startAt }) => startAt < graceOver);
+  const block = day.due.findLast((due) => latestStartOf(due, day.excusedMinutes) < graceOver);
   if (!block) return null;
   if (!hasArrivedFor(block, shifts, now)) return { state: 'not_arrived', since: block.startAt };
-  const isMissed = now < block.endAt && minutesEarly(block, shifts, day.graceMinutes) > 0;
+  const isMissed =
+    now < block.endAt && minutesEarly(block, shifts, day.graceMinutes + day.excusedMinutes) > 0;
   return isMissed ? { state: 'clocked_out', since: leftAt } : null;
 }
 

@@ -8,8 +8,11 @@ import {
   type Span,
   type WallClock,
 } from '../calendar';
+import type { LeaveKind } from '../leave';
+import { leaveDaysOf } from '../pay';
 import {
   placeBlock,
+  scheduledMinutesOf,
   type AbsenceKind,
   type Block,
   type PlacedBlock,
@@ -19,7 +22,12 @@ import {
 export interface ExpectedDay {
   span: Span;
   graceMinutes: number;
+  /** Null where they are due for some of the day. */
   absence: AbsenceKind | null;
+  /** For all of the day or a part, to the nearest half. */
+  leave: { kind: LeaveKind; days: number } | null;
+  /** Those of a part of the day's leave, which may be taken at either end. */
+  excusedMinutes: number;
   /** The day's blocks, less whatever a holiday takes. */
   blocks: readonly PlacedBlock[];
   /** Those that the person must turn up for: none on leave, before joining or after leaving. */
@@ -69,11 +77,18 @@ export function expectedDaysIn(range: DateRange, expectations: Expectations): Ex
       );
     return calendar.map(({ date, span, graceMinutes, place }) => {
       const blocks = place(blocksOn(date));
-      const absence = schedules.absenceOf(memberId, date);
+      const leave = schedules.timeOffOf(memberId, date);
+      const absence = leave ? schedules.absenceOf(memberId, date) : null;
+      const excusedMinutes = absence ? 0 : (leave?.minutes ?? 0);
+      const days = excusedMinutes
+        ? leaveDaysOf(excusedMinutes, scheduledMinutesOf(blocksOn(date)))
+        : 1;
       return {
         span,
         graceMinutes,
         absence,
+        leave: leave ? { kind: leave.type.kind, days } : null,
+        excusedMinutes,
         blocks,
         due: absence ? [] : blocks.filter((block) => isEmployedThrough(block, span)),
       };

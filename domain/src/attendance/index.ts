@@ -3,3 +3,4 @@ export * from './expected-days';
 export * from './forecast-week';
 export * from './current-status';
 export type { EndedSpan } from './stays';
+export { latestStartOf } from './punctuality';

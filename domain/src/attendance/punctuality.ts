@@ -39,3 +39,18 @@ function minutesMissed(
   const minutes = (to - from - unpaid) / MINUTE;
   return minutes > graceMinutes ? minutes : 0;
 }
+
+/** Less its break. */
+export function minutesOf(block: PlacedBlock): number {
+  return minutesMissed(block, block.startAt, block.endAt, 0);
+}
+
+/** When someone must be there, if they take their part of a day's leave at the block's start. */
+export function latestStartOf(
+  { startAt, unpaidBreak }: PlacedBlock,
+  excusedMinutes: number,
+): Instant {
+  const at = startAt + excusedMinutes * MINUTE;
+  const passesBreak = excusedMinutes > 0 && unpaidBreak && unpaidBreak.startAt <= at;
+  return passesBreak ? at + unpaidBreak.endAt - unpaidBreak.startAt : at;
+}

@@ -1,4 +1,5 @@
 export { calculatePay } from './calculate-pay';
+export * from './leave-worth';
 export * from './line-sums';
 export { PayCalendar } from './pay-calendar';
 export * from './pay-day';

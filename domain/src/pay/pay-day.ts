@@ -25,7 +25,7 @@ export type TimeAdjustment =
       countedAt: Instant;
     };
 
-export interface LeaveTaken extends Pick<PayLeave, 'code' | 'pay'> {
+export interface LeaveTaken extends Pick<PayLeave, 'code' | 'name' | 'pay'> {
   minutes: number;
   /** To the nearest half. */
   days: number;

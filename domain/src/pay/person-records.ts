@@ -1,4 +1,5 @@
 import type { DateRange, Dated, Instant, LocalDate } from '../calendar';
+import { givenNameOf, type LeaveRecord, type LeaveType } from '../leave';
 import type { Amount } from '../money';
 import type { BlocksOn } from '../schedules';
 import type { JobRate, Rate } from './rates';
@@ -12,17 +13,12 @@ export interface PayShift {
   jobId?: string | null;
 }
 
-/** Under `payroll` the hours are passed on, with no amount and no cut in salary. */
-export const LEAVE_PAY_MODES = ['paid', 'unpaid', 'payroll'] as const;
-
-export interface PayLeave extends DateRange {
-  /** Its type's pay code. */
-  code: string;
+export interface PayLeave extends DateRange, Pick<LeaveType, 'code' | 'pay' | 'counts'> {
   name?: string;
-  pay: (typeof LEAVE_PAY_MODES)[number];
-  counts: 'working_days' | 'calendar_days';
   /** For each of its days. `blocksOn` must then know all of its dates. */
   minutes?: number;
+  /** What a date with no block is taken to last. */
+  wholeDayMinutes?: number;
 }
 
 /** Both days are included. Null sets no limit. */
@@ -69,4 +65,14 @@ export function isInSpells(spells: readonly EmploymentSpell[], date: LocalDate):
   for (const { hiredOn, leftOn } of spells)
     if ((hiredOn === null || date >= hiredOn) && (leftOn === null || date <= leftOn)) return true;
   return false;
+}
+
+/** How a record bears on one of its dates. Where days were assumed, each that still has no block stands alone. */
+export function payLeaveOn(date: LocalDate, record: LeaveRecord, blocksOn: BlocksOn): PayLeave {
+  const { type, from, to, minutes, assumed } = record;
+  const terms = { code: type.code, name: givenNameOf(type), pay: type.pay, counts: type.counts };
+  if (!assumed || blocksOn(date).length > 0)
+    return { ...terms, from, to, minutes: minutes ?? undefined };
+  const dayMinutes = assumed.dates.includes(date) ? (minutes ?? assumed.minutes) : undefined;
+  return { ...terms, from: date, to: date, minutes: dayMinutes, wholeDayMinutes: assumed.minutes };
 }

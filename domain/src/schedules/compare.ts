@@ -2,7 +2,7 @@ import type { LocalDate } from '../calendar';
 import { sameBlocks } from './block';
 import type { Schedules } from './schedules';
 
-/** Tells of any member whether their hours, leave or sickness differ on one of the dates. */
+/** Tells of any member whether their hours differ on one of the dates. */
 export function comparingSchedules(
   before: Schedules,
   after: Schedules,
@@ -10,10 +10,6 @@ export function comparingSchedules(
 ): (memberId: string) => boolean {
   return (memberId) => {
     const [blocksBefore, blocksAfter] = [before.blocksOf(memberId), after.blocksOf(memberId)];
-    return dates.some(
-      (date) =>
-        !sameBlocks(blocksBefore(date), blocksAfter(date)) ||
-        before.absenceOf(memberId, date) !== after.absenceOf(memberId, date),
-    );
+    return dates.some((date) => !sameBlocks(blocksBefore(date), blocksAfter(date)));
   };
 }

@@ -1,9 +1,13 @@
 import type { Dated, LocalDate, TermDates } from '../calendar';
+import type { LeaveRecord, LeaveType } from '../leave';
 import { earliestFirst, type Block } from './block';
 import { toWeekCycle, type Cycle, type WeekdayBlock } from './cycle';
 
 export const ABSENCE_KINDS = ['leave', 'sick'] as const;
 export type AbsenceKind = (typeof ABSENCE_KINDS)[number];
+
+export const absenceKindOf = ({ kind }: Pick<LeaveType, 'kind'>): AbsenceKind =>
+  kind === 'sick' ? 'sick' : 'leave';
 
 export type ScheduleScope = 'company' | 'pattern' | 'member';
 
@@ -34,13 +38,13 @@ export interface DayException {
   date: LocalDate;
   /** Null keeps the plan's blocks. */
   blocks: Block[] | null;
-  absence: AbsenceKind | null;
 }
 
 export interface ScheduleRecords {
   /** Each owner's are oldest first. */
   plans: readonly DatedPlan[];
   exceptions: readonly DayException[];
+  leave?: readonly LeaveRecord[];
 }
 
 /** New hours for the members named, or else for the company. */

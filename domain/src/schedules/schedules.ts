@@ -1,8 +1,19 @@
-import { addDays, inForceOn, termOn, toEpochDay, type LocalDate } from '../calendar';
-import type { Block, BlocksOn } from './block';
+import {
+  addDays,
+  datesIn,
+  weekOf,
+  type DateRange,
+  inForceOn,
+  termOn,
+  toEpochDay,
+  type LocalDate,
+} from '../calendar';
+import { includesDate, type LeaveRecord } from '../leave';
+import { scheduledMinutesOf, type Block, type BlocksOn } from './block';
 import { positionInCycle, type Cycle } from './cycle';
 import { plansAfter, type PlanEdit } from './plan-edits';
 import {
+  absenceKindOf,
   WHOLE_COMPANY,
   type AbsenceKind,
   type DatedPlan,
@@ -23,6 +34,7 @@ const MOST_SHARED = 500;
 export class Schedules {
   private readonly plansByOwner = new Map<string, DatedPlan[]>();
   private readonly exceptionsByMember = new Map<string, Map<LocalDate, DayException>>();
+  private readonly leaveByMember = new Map<string, LeaveRecord[]>();
   private readonly epochDays = new Map<LocalDate, number>();
   private readonly sharedByContent = new Map<string, readonly Block[]>();
   private readonly sharedByArray = new Map<readonly Block[], readonly Block[]>();
@@ -31,6 +43,8 @@ export class Schedules {
     for (const plan of records.plans) kept(this.plansByOwner, plan.ownerId, () => []).push(plan);
     for (const day of records.exceptions)
       kept(this.exceptionsByMember, day.memberId, () => new Map()).set(day.date, day);
+    for (const leave of records.leave ?? [])
+      kept(this.leaveByMember, leave.memberId, () => []).push(leave);
   }
 
   readonly blocksOf = (memberId: string): BlocksOn => {
@@ -43,8 +57,37 @@ export class Schedules {
     };
   };
 
-  readonly absenceOf = (memberId: string, date: LocalDate): AbsenceKind | null =>
-    this.exceptionsByMember.get(memberId)?.get(date)?.absence ?? null;
+  /** Approved or open. */
+  leaveOf(memberId: string, date: LocalDate): LeaveRecord | undefined {
+    return this.leaveByMember.get(memberId)?.find((leave) => includesDate(leave, date));
+  }
+
+  /** The leave that keeps someone from work. Whoever reports sick stays away before anyone decides. */
+  timeOffOf(memberId: string, date: LocalDate): LeaveRecord | undefined {
+    const leave = this.leaveOf(memberId, date);
+    return leave?.isApproved || leave?.type.kind === 'sick' ? leave : undefined;
+  }
+
+  /** Null where they are due for some of the day. */
+  absenceOf(memberId: string, date: LocalDate): AbsenceKind | null {
+    const leave = this.timeOffOf(memberId, date);
+    if (!leave) return null;
+    const isPart = (leave.minutes ?? Infinity) < scheduledMinutesOf(this.blocksOf(memberId)(date));
+    return isPart ? null : absenceKindOf(leave.type);
+  }
+
+  hasBlocksIn(memberId: string, range: DateRange): boolean {
+    const blocksOn = this.blocksOf(memberId);
+    return datesIn(range).some((date) => blocksOn(date).length > 0);
+  }
+
+  /** Whether nobody has yet said if they work: they have no usual hours, and none in that week. */
+  isUnwritten(memberId: string, date: LocalDate, weekStart: number): boolean {
+    const cycle = this.cycleUnder(this.ownPlanOf(memberId, date), date);
+    if (this.hasDayChange(memberId, date) || cycle?.some((blocks) => blocks.length > 0))
+      return false;
+    return !this.hasBlocksIn(memberId, weekOf(date, weekStart));
+  }
 
   /** Undefined for someone who has always worked the company's hours. */
   ownPlanOf(memberId: string, date: LocalDate): Plan | undefined {
@@ -82,12 +125,17 @@ export class Schedules {
   }
 
   /** As they would be once these days were changed. */
-  withDays(days: readonly Omit<DayException, 'absence'>[]): Schedules {
-    const changed = days.map((day) => ({
-      ...day,
-      absence: this.absenceOf(day.memberId, day.date),
+  withDays(days: readonly DayException[]): Schedules {
+    return new Schedules({ ...this.records, exceptions: [...this.records.exceptions, ...days] });
+  }
+
+  /** As they would be once every open request, and any further leave, was approved. */
+  withLeaveApproved(further: readonly LeaveRecord[]): Schedules {
+    const leave = [...further, ...(this.records.leave ?? [])].map((record) => ({
+      ...record,
+      isApproved: true,
     }));
-    return new Schedules({ ...this.records, exceptions: [...this.records.exceptions, ...changed] });
+    return new Schedules({ ...this.records, leave });
   }
 
   private withPlans({ ownerIds }: PlanEdit, plansOf: (ownerId: string) => DatedPlan[]): Schedules {
@@ -104,15 +152,15 @@ export class Schedules {
     const ownPlans = this.plansOf(memberId);
     return (date) => {
       const own = inForceOn(ownPlans, date);
-      const cycle = own?.cycle ?? this.cycleOf(own?.patternId ?? WHOLE_COMPANY, date);
+      const cycle = this.cycleUnder(own, date);
       if (!cycle) return DAY_OFF;
       const daysIn = this.epochDay(date) - this.epochDay(own?.firstDay ?? A_SUNDAY);
       return this.shared(cycle[positionInCycle(cycle.length, daysIn)] ?? DAY_OFF);
     };
   }
 
-  private cycleOf(ownerId: string, date: LocalDate): Cycle | null | undefined {
-    return termOn(this.plansOf(ownerId), date)?.cycle;
+  private cycleUnder(own: Plan | undefined, date: LocalDate): Cycle | null | undefined {
+    return own?.cycle ?? termOn(this.plansOf(own?.patternId ?? WHOLE_COMPANY), date)?.cycle;
   }
 
   private epochDay(date: LocalDate): number {

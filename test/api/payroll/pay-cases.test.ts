@@ -1,8 +1,9 @@
-import { addDays, datesIn } from '@attendance/domain/calendar';
+import { addDays, datesIn, DAY } from '@attendance/domain/calendar';
 import { sumAmounts } from '@attendance/domain/money';
 import Big from 'big.js';
 import { expect, it } from 'vitest';
 import grossCases from '../../support/gross-cases.json';
+import { balanceOf } from '../../support/leave';
 import { openPayCase } from '../../support/open-pay-case';
 import payCases from '../../support/pay-cases.json';
 import { serverForFile } from '../../support/server-for-file';
@@ -26,28 +27,25 @@ function onACalculator(line) {
 
 const amountsOf = (lines) => lines.filter((line) => !line.unpriced).map(({ amount }) => amount);
 
-it.each([...payCases, ...grossCases.filter((payCase) => !payCase.leaveTypes)])(
-  'pays $id exactly',
-  async (payCase) => {
-    const { manager, employee } = await openPayCase(server, payCase);
-    for (const { from, to, ...totals } of payCase.expect) {
-      const query = { from, to };
-      const timesheet = await employee.call('getTimesheet', { query });
-      const report = await manager.call('getReport', { query });
-      expect(timesheet).toMatchObject(totals);
-      expect(report).toMatchObject({ ...totals, rows: [totals] });
+it.each([...payCases, ...grossCases])('pays $id exactly', async (payCase) => {
+  const { manager, employee } = await openPayCase(server, payCase);
+  for (const { from, to, ...totals } of payCase.expect) {
+    const query = { from, to };
+    const timesheet = await employee.call('getTimesheet', { query });
+    const report = await manager.call('getReport', { query });
+    expect(timesheet).toMatchObject(totals);
+    expect(report).toMatchObject({ ...totals, rows: [totals] });
 
-      const dayLines = timesheet.days.flatMap((day) => day.payLines);
-      for (const parts of [dayLines, timesheet.payLines, report.byCode, report.byJob])
-        expect(sumAmounts(amountsOf(parts))).toBe(timesheet.gross);
-      expect(sumAmounts(amountsOf(timesheet.days.flatMap((day) => day.lines)))).toBe(timesheet.pay);
-      for (const line of [...dayLines, ...timesheet.payLines].filter(({ amount }) => amount))
-        expect(onACalculator(line).round(2).plus(line.rounding).toFixed(2)).toBe(line.amount);
-    }
-  },
-);
+    const dayLines = timesheet.days.flatMap((day) => day.payLines);
+    for (const parts of [dayLines, timesheet.payLines, report.byCode, report.byJob])
+      expect(sumAmounts(amountsOf(parts))).toBe(timesheet.gross);
+    expect(sumAmounts(amountsOf(timesheet.days.flatMap((day) => day.lines)))).toBe(timesheet.pay);
+    for (const line of [...dayLines, ...timesheet.payLines].filter(({ amount }) => amount))
+      expect(onACalculator(line).round(2).plus(line.rounding).toFixed(2)).toBe(line.amount);
+  }
+});
 
-it.each(grossCases.filter(({ leaveTypes, shifts }) => !leaveTypes && shifts.length > 2))(
+it.each(grossCases.filter(({ shifts }) => shifts.length > 2))(
   'keeps every line of $id through a lock in mid-week and one at its end',
   async (payCase) => {
     const { manager, employee } = await openPayCase(server, payCase);
@@ -72,6 +70,30 @@ it.each(grossCases.filter(({ leaveTypes, shifts }) => !leaveTypes && shifts.leng
       const parts = [{ to: addDays(midWeek, 2) }, { from: addDays(midWeek, 3) }];
       expect((await Promise.all(parts.map(daysIn))).flat()).toEqual(days);
       expect(await payrollCsv()).toEqual(csv);
+    }
+  },
+);
+
+it.each(grossCases.filter(({ expectBalances }) => expectBalances))(
+  'gives $id its balances, wherever the lock stands',
+  async (payCase) => {
+    const { manager, employee, typeIds } = await openPayCase(server, payCase);
+    server.clock.advance(2 * DAY);
+    const dates = payCase.expectBalances.map(({ on }) => on);
+    for (const through of [
+      null,
+      addDays(dates[0], -1),
+      ...dates,
+      addDays(dates.at(-1), 1),
+      dates[0],
+      null,
+    ]) {
+      await manager.call('setLock', { body: { through } });
+      for (const { type, on, balance } of payCase.expectBalances)
+        expect(
+          await balanceOf(employee, typeIds[type], { on }),
+          `${on}, locked through ${through}`,
+        ).toBe(balance);
     }
   },
 );

@@ -65,6 +65,8 @@ it('lists every kind of item, oldest first, with its likely fix and its cost', a
     refusedPunches: 1,
     requests: 1,
     missingRates: 1,
+    leave: 0,
+    noShows: 0,
     total: 4,
   });
 });

@@ -44,6 +44,7 @@ it('tells what is unsettled in some days, and names those with hours and no rate
     shiftsToReview: 1,
     openRequests: 1,
     refusedPunches: 1,
+    noShows: 0,
     hoursWithoutRate: {
       count: 2,
       people: [
@@ -57,6 +58,7 @@ it('tells what is unsettled in some days, and names those with hours and no rate
     shiftsToReview: 0,
     openRequests: 0,
     refusedPunches: 0,
+    noShows: 0,
     hoursWithoutRate: { count: 1 },
   };
   expect(await unsettled({ from: '2026-03-10', to: '2026-03-10' })).toMatchObject(onlyElif);

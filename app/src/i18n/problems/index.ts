@@ -7,6 +7,7 @@ import { generalProblems } from './general';
 import { payProblems } from './pay';
 import { punchProblems } from './punch';
 import { scheduleProblems } from './schedule';
+import { leaveProblems } from './leave';
 import { memberProblems } from './members';
 import { teamProblems } from './teams';
 
@@ -22,6 +23,7 @@ function problemsIn(
     ...punchProblems[language],
     ...payProblems[language],
     ...scheduleProblems[language],
+    ...leaveProblems[language],
     ...correctionProblems[language],
     ...memberProblems[language],
     ...teamProblems[language],

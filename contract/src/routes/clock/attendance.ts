@@ -8,10 +8,10 @@ const attendanceRow = z.object({
   memberId: field.id,
   lateArrivals: z.int(),
   earlyLeaves: z.int(),
-  absences: z.int(),
+  absences: z.number(),
   /** Working days alone: days off and holidays inside a leave are not counted. */
-  leaveDays: z.int(),
-  sickDays: z.int(),
+  leaveDays: z.number(),
+  sickDays: z.number(),
 });
 
 const weeklyForecast = z.object({

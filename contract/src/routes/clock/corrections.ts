@@ -3,6 +3,7 @@ import { ACTOR_KINDS, SHIFT_ACTIONS } from '@attendance/domain/shifts';
 import * as z from 'zod';
 import { field, idParams } from '../../fields';
 import { listOf, pageOf, pageQuery } from '../../lists';
+import { reasonSchema, REQUEST_STATUSES, requestFields } from '../../requests';
 import { defineRoutes } from '../../route';
 import { punchSchema } from './punches';
 import { memberPeriodQuery, shiftSchema } from './shifts';
@@ -15,12 +16,6 @@ const REQUEST_KINDS = [
   'kiosk_punch',
   'kiosk_wrong_pin',
 ] as const;
-const REQUEST_STATUSES = ['open', 'approved', 'declined', 'withdrawn'] as const;
-
-/** For one person, counting those that are open and those made in the last 24 hours. */
-export const MAX_REQUESTS = 100;
-
-export const reasonSchema = field.text(500);
 
 const newTimes = z.object({ startAt: field.instant, endAt: field.instant });
 const { id: clientId } = punchSchema.shape;
@@ -47,12 +42,8 @@ const newRequest = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('gap'), id: clientId, punchId }),
 ]);
 
-export const requestSchema = z.object({
-  id: field.id,
-  revision: field.revision,
-  memberId: field.id,
+export const requestSchema = requestFields.extend({
   kind: z.enum(REQUEST_KINDS),
-  status: z.enum(REQUEST_STATUSES),
   /** The shift that it would change or, once approved, that it changed or added. */
   shiftId: field.id.nullable(),
   /** The earliest time that it bears on. */
@@ -68,10 +59,7 @@ export const requestSchema = z.object({
     .nullable()
     .default(null),
   reason: z.string().nullable(),
-  createdAt: field.instant,
-  decidedAt: field.instant.nullable(),
-  /** The manager's name. */
-  decidedBy: z.string().nullable(),
+
   note: z.string().nullable(),
 });
 

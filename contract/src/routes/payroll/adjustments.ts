@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { because, field, idParams } from '../../fields';
 import { listOf } from '../../lists';
+import { reasonSchema } from '../../requests';
 import { defineRoutes } from '../../route';
-import { reasonSchema } from '../clock/corrections';
+
 import { memberPeriodQuery } from '../clock/shifts';
 
 /** For one person and day. */

@@ -34,6 +34,8 @@ const unsettled = z.object({
   shiftsToReview: z.int(),
   openRequests: z.int(),
   refusedPunches: z.int(),
+  /** Missed days that a salary pays for, and that nobody has decided. */
+  noShows: z.int(),
   hoursWithoutRate: peopleWithoutRate,
   overtimeWithoutRate: peopleWithoutRate,
 });

@@ -2,8 +2,10 @@ import { FIX_BASES, FIX_OBSTACLES, SHIFT_EDGES } from '@attendance/domain/correc
 import { hasUnlikelyEnd } from '@attendance/domain/shifts';
 import * as z from 'zod';
 import { field, idParams } from '../../fields';
+import { reasonSchema } from '../../requests';
 import { defineRoutes } from '../../route';
-import { reasonSchema, requestSchema } from '../clock/corrections';
+import { leaveSchema } from '../scheduling/leave';
+import { requestSchema } from '../clock/corrections';
 import { shiftSchema } from '../clock/shifts';
 import { teamQuery } from '../company/teams';
 
@@ -55,6 +57,19 @@ const reviewItem = z.discriminatedUnion('kind', [
     edge: z.enum(SHIFT_EDGES),
     refusal: z.string(),
   }),
+  about.extend({
+    kind: z.literal('leave'),
+    at: field.instant,
+    locked: z.boolean(),
+    leave: leaveSchema,
+  }),
+  /** Someone on a salary was due, and has neither work nor leave. A lock does not wait for it. */
+  about.extend({
+    kind: z.literal('no_show'),
+    at: field.instant,
+    date: field.date,
+    dayRevision: z.int(),
+  }),
   about.extend({ kind: z.literal('missing_rate'), overtimeMinutes: z.int() }),
 ]);
 
@@ -63,6 +78,8 @@ const counts = z.object({
   refusedPunches: z.int(),
   requests: z.int(),
   missingRates: z.int(),
+  leave: z.int(),
+  noShows: z.int(),
   /** Includes what is beyond the list's limit. */
   total: z.int(),
 });
@@ -70,6 +87,8 @@ const counts = z.object({
 export type PayEffect = z.output<typeof effect>;
 export type ReviewFix = z.output<typeof fix>;
 export type ReviewItem = z.output<typeof reviewItem>;
+export type TimeOffItem = Extract<ReviewItem, { kind: 'leave' | 'no_show' }>;
+export type HoursItem = Exclude<ReviewItem, TimeOffItem>;
 
 /** Whether it may be accepted among others. One whose end is probably wrong may not, whatever it earns. */
 export function isHarmless({
@@ -127,6 +146,14 @@ export const reviewRoutes = defineRoutes({
       reason: reasonSchema,
     }),
     reply: z.object({ accepted: z.int() }),
+  },
+  excuseNoShow: {
+    method: 'POST',
+    path: '/review/no-shows/excuse',
+    summary: 'Take a missed day off the list, and leave the salary as it is',
+    access: 'rota.change',
+    audit: 'no_show.dismissed',
+    body: z.object({ memberId: field.id, date: field.date }),
   },
   dismissRefusedPunch: {
     method: 'POST',

@@ -55,6 +55,8 @@ const timesheetDay = totalsSchema.extend({
   leave: z
     .object({
       code: z.string(),
+      /** Left out for a standard type that was not renamed. */
+      name: z.string().optional(),
       minutes: z.int(),
       days: z.number(),
       isWholeDay: z.boolean(),

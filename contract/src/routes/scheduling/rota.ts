@@ -12,7 +12,11 @@ const absenceKind = z.enum(ABSENCE_KINDS).nullable();
 
 const rotaDay = z.object({
   blocks: z.array(blockSchema).readonly(),
+  /** Null where they are due for some of the day. */
   absence: absenceKind,
+  leave: z
+    .object({ typeId: field.id, minutes: z.int().nullable(), isApproved: z.boolean() })
+    .optional(),
   /** A one-day change has replaced the usual blocks. */
   changed: z.boolean(),
 });
@@ -71,11 +75,14 @@ export const rotaRoutes = defineRoutes({
     path: '/members/:id/absence',
     summary: 'Mark leave or sickness on a range of days, or with null take the marks off',
     access: 'rota.change',
-    audit: 'day.changed',
+    audit: 'leave.changed',
     once: 'change',
     revises: "the member's first day in the range",
     params: idParams,
-    body: periodQuery.safeExtend({ kind: absenceKind }),
+    body: periodQuery.safeExtend({
+      kind: absenceKind,
+      typeId: field.id.optional().describe('In place of the standard type of that kind'),
+    }),
     refusals: ['period_locked'],
   },
 });

@@ -44,9 +44,12 @@ function leaveTakenOn(
 ): LeaveTaken {
   const minutes = leaveMinutesOn(ledger, day, leave);
   const isWholeDay = leave.minutes === undefined && workedMinutes === 0;
-  const share = leaveDaysOf(minutes, ledger.timetable.planOf(day).minutes);
+  const share = leaveDaysOf(
+    minutes,
+    ledger.timetable.planOf(day).minutes || Math.max(minutes, leave.wholeDayMinutes ?? 0),
+  );
   const days = isWholeDay && leave.counts === 'calendar_days' ? 1 : share;
-  return { code: leave.code, pay: leave.pay, minutes, days, isWholeDay };
+  return { code: leave.code, name: leave.name, pay: leave.pay, minutes, days, isWholeDay };
 }
 
 function leaveMinutesOn(

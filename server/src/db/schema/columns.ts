@@ -9,7 +9,7 @@ import {
 } from 'drizzle-orm/mysql-core';
 
 /** A TypeScript function for each kind of column, since drizzle's builders cannot be shared. */
-const kind = <Builder>(build: () => Builder): (() => Builder) => build;
+export const kind = <Builder>(build: () => Builder): (() => Builder) => build;
 
 // Each column names its character set, because a server may default to one without emoji, and
 // compares bytes, because the usual collations take "ayse" and "ayşe" for the same word.

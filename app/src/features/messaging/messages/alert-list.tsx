@@ -11,6 +11,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useEffect, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useClient, useFeed, useGo, useMembership } from '#runtime';
@@ -32,6 +33,12 @@ const ICONS: Record<AlertKind, { glyph: Glyph; color: ColorName }> = {
   issue_updated: { glyph: MessageSquare, color: 'primary' },
   own_pay_changed: { glyph: Pencil, color: 'attention' },
   own_hours_changed: { glyph: CalendarClock, color: 'attention' },
+  leave_requested: { glyph: TreePalm, color: 'attention' },
+  leave_given_up: { glyph: TreePalm, color: 'primary' },
+  leave_approved: { glyph: TreePalm, color: 'primary' },
+  leave_declined: { glyph: TreePalm, color: 'error' },
+  leave_entered: { glyph: TreePalm, color: 'primary' },
+  leave_cancelled: { glyph: TreePalm, color: 'attention' },
   schedule_changed: { glyph: CalendarClock, color: 'primary' },
 };
 

@@ -1,4 +1,4 @@
-import type { ReviewItem, ShiftRequest } from '@attendance/contract';
+import type { HoursItem, ShiftRequest } from '@attendance/contract';
 import { useState, type ReactNode } from 'react';
 import { failedWith } from '#client';
 import { useStrings } from '#i18n';
@@ -10,7 +10,7 @@ import { useItemStrings } from './use-item-strings';
 import { useOptions, type ReviewOption } from './use-options';
 
 interface ItemActionsProps {
-  item: ReviewItem;
+  item: HoursItem;
   onDecided: (outcome: ReviewOutcome) => void;
 }
 

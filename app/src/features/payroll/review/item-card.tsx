@@ -1,4 +1,4 @@
-import type { ReviewItem } from '@attendance/contract';
+import type { HoursItem } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useGo } from '#runtime';
@@ -10,7 +10,7 @@ import { useItemStrings } from './use-item-strings';
 import { shiftOf, WhatCameFirst } from './what-came-first';
 
 interface ItemCardProps {
-  item: ReviewItem;
+  item: HoursItem;
   outcome: ReviewOutcome | undefined;
   onDecided: (outcome: ReviewOutcome) => void;
 }

@@ -1,4 +1,4 @@
-import type { ReviewItem } from '@attendance/contract';
+import type { HoursItem } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { strings, type ReviewOutcome } from './strings';
 import { shiftOf } from './what-came-first';
 
 interface ReviewRow {
-  item: ReviewItem;
+  item: HoursItem;
   outcome?: ReviewOutcome;
 }
 
@@ -40,6 +40,7 @@ export default function ReviewScreen(): ReactNode {
   } = review.data ?? {};
   const decidedKeys = new Set(decided.map(keyOf));
   const waiting = items
+    .filter((item) => item.kind !== 'leave' && item.kind !== 'no_show')
     .map((item): ReviewRow => ({ item }))
     .filter((entry) => !decidedKeys.has(keyOf(entry)));
   const entries = [...decided, ...waiting].sort((a, b) => timeOf(a) - timeOf(b));

@@ -1,4 +1,4 @@
-import type { PayEffect, ReviewFix, ReviewItem } from '@attendance/contract';
+import type { PayEffect, ReviewFix, HoursItem } from '@attendance/contract';
 import type { ShiftFlag } from '@attendance/domain/shifts';
 import { describeReason, useFormat, useStrings } from '#i18n';
 import { useMembership } from '#runtime';
@@ -7,7 +7,7 @@ import { strings } from './strings';
 
 interface ItemStrings {
   /** What happened, and what else a manager needs to know of it. */
-  story(item: ReviewItem): { title: string; lines: string[]; warning: string | null };
+  story(item: HoursItem): { title: string; lines: string[]; warning: string | null };
   /** "End at 17:00, as scheduled" */
   fix(fix: ReviewFix): string;
   /** "8 h less, ₺1,200.00 less overtime pay" */
@@ -30,9 +30,7 @@ export function useItemStrings(): ItemStrings {
 
   const flagTitles = (flags: ShiftFlag[]): string[] => flags.map((flag) => flagLabels[flag].title);
 
-  function tell(
-    item: ReviewItem,
-  ): [title: string, ...lines: (string | false | null | undefined)[]] {
+  function tell(item: HoursItem): [title: string, ...lines: (string | false | null | undefined)[]] {
     if (item.kind === 'missing_rate') return [t.unpriced(format.duration(item.overtimeMinutes))];
     if (item.kind === 'shift') {
       const { shift, earns } = item;
@@ -61,7 +59,7 @@ export function useItemStrings(): ItemStrings {
     ];
   }
 
-  function warningAbout(item: ReviewItem): string | null {
+  function warningAbout(item: HoursItem): string | null {
     if (item.kind === 'missing_rate' || item.kind === 'shift') return null;
     const { fix, obstacle, related } = item;
     if (obstacle && related) return t.obstacle[obstacle](describe.times(related));

@@ -1,5 +1,5 @@
 import { hasUnlikelyEnd } from '@attendance/domain/shifts';
-import type { ReviewFix, ReviewItem } from '@attendance/contract';
+import type { ReviewFix, HoursItem } from '@attendance/contract';
 import { useFormat, useStrings } from '#i18n';
 import { useClient, useGo, useWrite } from '#runtime';
 import { useAcceptShift, useShiftStrings } from '../../clock/corrections';
@@ -15,9 +15,9 @@ export interface ReviewOption {
 
 /** The likeliest comes first. */
 type Options = [ReviewOption, ...ReviewOption[]];
-type ItemOf<Kind> = Extract<ReviewItem, { kind: Kind }>;
+type ItemOf<Kind> = Extract<HoursItem, { kind: Kind }>;
 
-export function useOptions(item: ReviewItem, onDecline: () => void): Options {
+export function useOptions(item: HoursItem, onDecline: () => void): Options {
   const t = useStrings(strings);
   const { wallClock, time } = useFormat();
   const { api } = useClient();

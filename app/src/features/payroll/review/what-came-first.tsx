@@ -1,4 +1,4 @@
-import type { ReviewItem, Shift } from '@attendance/contract';
+import type { HoursItem, Shift } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useQuery } from '#runtime';
@@ -6,13 +6,13 @@ import { Column, Text } from '#ui';
 import { HistoryEntryRow, RequestRow } from '../../clock/corrections';
 import { strings } from './strings';
 
-export function shiftOf(item: ReviewItem): Pick<Shift, 'id' | 'revision'> | undefined {
+export function shiftOf(item: HoursItem): Pick<Shift, 'id' | 'revision'> | undefined {
   if (item.kind === 'missing_rate') return undefined;
   return item.kind === 'shift' ? item.shift : (item.fix?.shift ?? undefined);
 }
 
 /** After a decision was refused: the answer that the request had by then, or else its shift's last change. */
-export function WhatCameFirst({ item }: { item: ReviewItem }): ReactNode {
+export function WhatCameFirst({ item }: { item: HoursItem }): ReactNode {
   const t = useStrings(strings);
   const id = shiftOf(item)?.id ?? '';
   const { history = [] } =

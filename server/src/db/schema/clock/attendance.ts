@@ -1,5 +1,7 @@
-import { mysqlTable, tinyint } from 'drizzle-orm/mysql-core';
-import { id, keyedBy, localDate } from '../columns';
+import { decimal, mysqlTable, tinyint } from 'drizzle-orm/mysql-core';
+import { id, keyedBy, kind, localDate } from '../columns';
+
+const halves = kind(() => decimal({ precision: 2, scale: 1, mode: 'number' }));
 
 /**
  * The counts of each locked day that has any. Unlocking leaves the rows for the next lock to
@@ -13,9 +15,9 @@ export const lockedAttendance = mysqlTable(
     memberId: id().notNull(),
     lateArrivals: tinyint().notNull(),
     earlyLeaves: tinyint().notNull(),
-    absences: tinyint().notNull(),
-    leaveDays: tinyint().notNull(),
-    sickDays: tinyint().notNull(),
+    absences: halves().notNull(),
+    leaveDays: halves().notNull(),
+    sickDays: halves().notNull(),
   },
   (table) => [keyedBy(table.companyId, table.date, table.memberId)],
 );

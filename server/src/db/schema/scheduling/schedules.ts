@@ -1,4 +1,4 @@
-import type { AbsenceKind, Block, Cycle, ScheduleScope } from '@attendance/domain/schedules';
+import type { Block, Cycle, ScheduleScope } from '@attendance/domain/schedules';
 import { boolean, index, mysqlTable } from 'drizzle-orm/mysql-core';
 import { id, json, keyedBy, keyword, localDate, revision, unicode } from '../columns';
 
@@ -36,15 +36,14 @@ export const schedulePatterns = mysqlTable(
   (table) => [keyedBy(table.companyId, table.id)],
 );
 
-/** One-day changes, leave and sickness. */
+/** One-day changes. */
 export const scheduleExceptions = mysqlTable(
   'schedule_exceptions',
   {
     companyId: id().notNull(),
     memberId: id().notNull(),
     date: localDate().notNull(),
-    blocks: json().$type<Block[]>(),
-    absence: keyword().$type<AbsenceKind>(),
+    blocks: json().$type<Block[]>().notNull(),
   },
   (table) => [
     keyedBy(table.companyId, table.memberId, table.date),

@@ -1,7 +1,8 @@
 import { index, mysqlTable } from 'drizzle-orm/mysql-core';
 import { id, keyedBy, keyword, revision } from '../columns';
 
-export type TermSubject = 'rates' | 'pay_rules' | 'holidays' | 'hours' | `day:${string}`;
+export type TermSubject =
+  'rates' | 'pay_rules' | 'holidays' | 'hours' | 'balances' | `day:${string}`;
 
 /** The revisions of what is edited as one record but is not one row. With no row here, it is 0. */
 export const termRevisions = mysqlTable(

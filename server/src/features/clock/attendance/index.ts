@@ -6,3 +6,4 @@ export const attendanceFeature: Feature = { useCases: { getAttendance, getWeekly
 
 export { storeAttendance } from './locked-attendance';
 export { readCurrentAttendance, type CurrentAttendance } from './read-current-attendance';
+export { readNoShows, type NoShow } from './read-no-shows';

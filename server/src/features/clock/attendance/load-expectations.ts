@@ -12,9 +12,10 @@ export async function loadExpectations(
   db: Queryable,
   company: Pick<CompanyRow, 'id' | 'timeZone'>,
   range: DateRange,
+  memberIds?: readonly string[],
 ): Promise<{ schedules: Schedules; daysOf: ExpectedDaysOf }> {
   const [schedules, holidays, policies] = await Promise.all([
-    loadSchedules(db, company.id, range),
+    loadSchedules(db, company.id, range, memberIds),
     loadHolidays(db, company.id, { from: range.from, to: addDays(range.to, 1) }),
     loadPayPolicies(db, company.id),
   ]);

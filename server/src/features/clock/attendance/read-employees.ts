@@ -32,7 +32,7 @@ export async function* employeesDuring(
   const wallClock = wallClockOf(company.timeZone);
   const reach = { from: addDays(range.from, -1), to: addDays(range.to, 1) };
   const [{ schedules, daysOf }, people] = await Promise.all([
-    loadExpectations(db, company, reach),
+    loadExpectations(db, company, reach, memberIds),
     readPeople(db, company, range, { memberIds }),
   ]);
   const waiting = people.filter(({ employments }) => employments.length > 0);

@@ -1,11 +1,9 @@
-import { MAX_REQUESTS } from '@attendance/contract';
-import { DAY } from '@attendance/domain/calendar';
-import { and, eq, gt, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { shiftRequests, type RequestRow } from '#db';
 import type { UseCase } from '../../../feature';
-import { Refusal } from '../../../refusal';
 import { lockMember } from '../../company/memberships';
 import { writeOnce } from '../../identity/writes';
+import { assertMayAskMore, countsTowardLimit } from '../../messaging/decisions';
 import { fileRequest, findRequests, showRequest, type RequestDraft } from '../requests';
 import { draftRequest } from './draft-request';
 
@@ -24,16 +22,12 @@ export const createRequest: UseCase<'createRequest'> = async (services, request)
     if (repeated) return repeated.request.id;
 
     const requester = { tx, member, now: services.clock() };
-    const counts = or(
-      eq(shiftRequests.status, 'open'),
-      gt(shiftRequests.createdAt, requester.now - DAY),
-    );
+    const counts = countsTowardLimit(shiftRequests, requester.now);
     const counted = await tx
       .select()
       .from(shiftRequests)
       .where(and(eq(shiftRequests.companyId, companyId), isTheirs, counts));
-    // Not `rate_limited`: the phone would retry that, and hold up the punches queued behind it.
-    if (counted.length >= MAX_REQUESTS) throw new Refusal('too_many_requests');
+    assertMayAskMore(counted.length);
 
     const ask = await draftRequest(requester, body);
     const twin = counted.find((request) => request.status === 'open' && asksTheSame(request, ask));

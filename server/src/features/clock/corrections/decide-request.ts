@@ -2,12 +2,11 @@ import type { ShiftRequest } from '@attendance/contract';
 import type { Instant, OpenSpan } from '@attendance/domain/calendar';
 import type { SuggestedFix } from '@attendance/domain/corrections';
 import { matching, shiftRequests, type RequestRow, type Transaction } from '#db';
-import type { MemberCaller } from '../../../callers';
-import type { UseCase, WriteRequest } from '../../../feature';
+import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
-import { assertSeen, record, writeOnce } from '../../identity/writes';
-import { raiseAlerts } from '../../messaging/alerts';
+import { assertSeen, record } from '../../identity/writes';
+import { closeRequest, type RequestCall, type RequestSubject } from '../../messaging/decisions';
 import { revisionOfRequest, showRequest } from '../requests';
 import { withTimecard } from '../shifts';
 import { applyCorrection, type Correction } from './apply-correction';
@@ -16,13 +15,25 @@ import { evidenceAround, fixForRequest, obstacleToRequest } from './fix-for-requ
 import { assertWithinAYear, earliestOf, givenTimes } from './given-times';
 import { holdRequest, readShift } from './hold';
 
-type Ending = Exclude<RequestRow['status'], 'open'>;
-type RequestOutcome = Partial<Pick<RequestRow, 'note' | 'shiftId' | 'shiftRevision'>>;
+const corrections: RequestSubject<RequestRow> = {
+  hold: holdRequest,
+  revisionOf: revisionOfRequest,
+  async save(tx, { companyId, id, ...closed }) {
+    await tx.update(shiftRequests).set(closed).where(matching(shiftRequests, { companyId, id }));
+    const { memberId, startAt, endAt, punchAt, note } = closed;
+    record(tx, 'request', { companyId, memberId, id, startAt, endAt, punchAt, reason: note });
+  },
+  alertsOf({ companyId, memberId, id, status, shiftId, at }, isOwn) {
+    const kind = status === 'approved' ? 'request_approved' : 'request_declined';
+    return isOwn ? [] : [{ companyId, memberId, kind, shiftId, at, details: { requestId: id } }];
+  },
+  admitsRepeats: true,
+};
 
 export const approveRequest: UseCase<'approveRequest'> = (services, call) => {
   const { caller, body } = call;
   const { companyId, memberId: managerId } = caller;
-  return closeRequest(services, call, 'approved', async (tx, request, now) => {
+  return closeCorrection(services, call, 'approved', async (tx, request, now) => {
     const asked = request.shiftId ? await readShift(tx, companyId, request.shiftId) : null;
     const at = request.punchAt ?? request.at;
     const evidence = await evidenceAround(tx, request, at, now);
@@ -52,51 +63,19 @@ export const approveRequest: UseCase<'approveRequest'> = (services, call) => {
 };
 
 export const declineRequest: UseCase<'declineRequest'> = (services, call) =>
-  closeRequest(services, call, 'declined', async () => ({ note: call.body.note }));
+  closeCorrection(services, call, 'declined', async () => ({ note: call.body.note }));
 
 export const withdrawRequest: UseCase<'withdrawRequest'> = (services, call) =>
-  closeRequest(services, call, 'withdrawn', async () => ({}));
+  closeCorrection(services, call, 'withdrawn', async () => ({}));
 
-/** For whoever closed it, closing it again in the same way changes nothing. */
-async function closeRequest(
+async function closeCorrection(
   services: Services,
-  call: WriteRequest<MemberCaller> & { params: { id: string } },
-  status: Ending,
-  carryOut: (tx: Transaction, request: RequestRow, now: Instant) => Promise<RequestOutcome>,
+  call: RequestCall,
+  ending: 'approved' | 'declined' | 'withdrawn',
+  carryOut: (tx: Transaction, request: RequestRow, now: Instant) => Promise<Partial<RequestRow>>,
 ): Promise<ShiftRequest> {
-  const { companyId, memberId: callerId } = call.caller;
-  const { id } = call.params;
-  await writeOnce(services, call, async (tx) => {
-    const request = await holdRequest(tx, call.caller, id);
-    const { memberId, at } = request;
-
-    assertSeen({ revision: revisionOfRequest(request) }, call);
-    if (request.status === status && (request.deciderId ?? memberId) === callerId) return;
-    if (request.status !== 'open') throw new Refusal('request_closed');
-
-    const now = services.clock();
-    const outcome = await carryOut(tx, request, now);
-    const deciderId = status === 'withdrawn' ? null : callerId;
-    await tx
-      .update(shiftRequests)
-      .set({ ...outcome, status, decidedAt: now, deciderId })
-      .where(matching(shiftRequests, { companyId, id }));
-    const { startAt, endAt, punchAt } = request;
-    record(tx, 'request', {
-      companyId,
-      memberId,
-      id,
-      startAt,
-      endAt,
-      punchAt,
-      reason: outcome.note,
-    });
-    if (status !== 'withdrawn' && memberId !== callerId) {
-      const about = { shiftId: outcome.shiftId ?? request.shiftId, at, details: { requestId: id } };
-      await raiseAlerts(tx, [{ companyId, memberId, kind: `request_${status}`, ...about }], now);
-    }
-  });
-  return showRequest(services.db, { companyId, id });
+  await closeRequest(services, call, corrections, ending, carryOut);
+  return showRequest(services.db, { companyId: call.caller.companyId, id: call.params.id });
 }
 
 function correctionFor(

@@ -5,7 +5,7 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, inArray } from 'drizzle-orm';
 import { punches, shiftRequests, type CompanyRow, type Queryable } from '#db';
 import { groupByMember } from '../../../lib/group-by';
-import { loadSchedules } from '../../scheduling/schedules';
+import { loadHours } from '../../scheduling/schedules';
 import { isOpenRefusal, loosePunch } from '../punches';
 import { isOpenRequest, punchOf } from '../requests';
 import { readWholeShifts } from '../shifts';
@@ -31,7 +31,7 @@ export async function gatherEvidence(
   const range = { from: wallClock.dateAt(first), to: wallClock.dateAt(last) };
 
   const [schedules, shiftsOf, refusalsOf, requestsOf] = await Promise.all([
-    loadSchedules(db, company.id, range, memberIds),
+    loadHours(db, company.id, range, memberIds),
     readWholeShifts(db, { companyId: company.id, memberIds, ...span }).then(groupByMember),
     db
       .select({ memberId: punches.memberId, at: punches.happenedAt, kind: punches.kind })

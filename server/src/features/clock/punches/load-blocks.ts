@@ -2,7 +2,7 @@ import { addDays, datesIn, type Span } from '@attendance/domain/calendar';
 import { placeBlock, type Block } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
-import { loadSchedules } from '../../scheduling/schedules';
+import { loadHours } from '../../scheduling/schedules';
 
 /** Each member's blocks that could touch the span, earliest first. */
 export async function loadBlocks(
@@ -13,7 +13,7 @@ export async function loadBlocks(
 ): Promise<(memberId: string) => Span[]> {
   const wallClock = wallClockOf(company.timeZone);
   const range = { from: wallClock.dateAt(startAt), to: wallClock.dateAt(endAt) };
-  const schedules = await loadSchedules(db, company.id, range, memberIds);
+  const schedules = await loadHours(db, company.id, range, memberIds);
   // People on one schedule share its arrays, so a whole crew's day is placed once.
   const days = datesIn({ from: addDays(range.from, -1), to: addDays(range.to, 1) }).map((date) => ({
     date,

@@ -1,5 +1,5 @@
 import { REMINDER_DELAY_MINUTES, REMINDER_KINDS, type ReminderKind } from '@attendance/contract';
-import { hasArrivedFor } from '@attendance/domain/attendance';
+import { hasArrivedFor, latestStartOf } from '@attendance/domain/attendance';
 import { MINUTE, type Instant, type Span } from '@attendance/domain/calendar';
 import type { CurrentAttendance } from '../attendance';
 
@@ -19,8 +19,8 @@ export async function dueReminders(
   const about: DueReminders['about'] = { notStarted: [], stillOnShift: [], notArrivedDigest: [] };
   let nextAt = Infinity;
   for await (const person of people) {
-    const blocks = person.days.flatMap(({ due, graceMinutes }) =>
-      due.map(({ startAt, endAt }) => ({ startAt, endAt, graceMinutes })),
+    const blocks = person.days.flatMap(({ due, graceMinutes, excusedMinutes }) =>
+      due.map((block) => ({ ...block, dueAt: latestStartOf(block, excusedMinutes), graceMinutes })),
     );
     for (const kind of REMINDER_KINDS) {
       for (const block of blocks) {
@@ -39,11 +39,14 @@ export async function dueReminders(
 }
 
 /** Nobody is named to a manager while they could still arrive on time. */
-function timeOf(kind: ReminderKind, block: Span & { graceMinutes: number }): Instant {
+function timeOf(
+  kind: ReminderKind,
+  block: Span & { dueAt: Instant; graceMinutes: number },
+): Instant {
   const delay = REMINDER_DELAY_MINUTES[kind];
   if (kind === 'stillOnShift') return block.endAt + delay * MINUTE;
   const firstLateMinute = kind === 'notArrivedDigest' ? block.graceMinutes + 1 : 0;
-  return block.startAt + Math.max(delay, firstLateMinute) * MINUTE;
+  return block.dueAt + Math.max(delay, firstLateMinute) * MINUTE;
 }
 
 function isMissing({ shifts }: CurrentAttendance, block: Span, now: Instant): boolean {

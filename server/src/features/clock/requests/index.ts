@@ -1,7 +1,8 @@
 import type { Feature } from '../../../feature';
+import { listOwnRequests } from './list-own-requests';
 import { listRequests } from './list-requests';
 
-export const requestsFeature: Feature = { useCases: { listRequests } };
+export const requestsFeature: Feature = { useCases: { listRequests, listOwnRequests } };
 
 export {
   fileGapRequest,

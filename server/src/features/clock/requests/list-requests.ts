@@ -1,4 +1,4 @@
-import { FORMER_EMPLOYEE, type ShiftRequest } from '@attendance/contract';
+import type { ShiftRequest } from '@attendance/contract';
 import { isoOrNull, toIso, type OpenSpan } from '@attendance/domain/calendar';
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import {
@@ -13,6 +13,7 @@ import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 import { found } from '../../../refusal';
 import { memberInView } from '../../company/memberships';
+import { presentDecision } from '../../messaging/decisions';
 import { isAsAsked, punchOf } from './open-requests';
 
 interface NamedRequest {
@@ -67,14 +68,12 @@ export async function showRequest(
 }
 
 export function presentRequest({ request, deciderName, granted }: NamedRequest): ShiftRequest {
-  const { id, memberId, kind, status, shiftId, reason, note } = request;
+  const { kind, shiftId, reason, note } = request;
   const punch = punchOf(request);
   return {
-    id,
+    ...presentDecision(request, deciderName),
     revision: revisionOfRequest(request),
-    memberId,
     kind,
-    status,
     shiftId,
     at: toIso(request.at),
     startAt: isoOrNull(request.startAt),
@@ -88,9 +87,6 @@ export function presentRequest({ request, deciderName, granted }: NamedRequest):
         }
       : null,
     reason,
-    createdAt: toIso(request.createdAt),
-    decidedAt: isoOrNull(request.decidedAt),
-    decidedBy: request.deciderId && (deciderName ?? FORMER_EMPLOYEE),
     note,
   };
 }

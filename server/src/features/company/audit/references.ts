@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import {
   inList,
   jobs,
+  leaveTypes,
   schedulePatterns,
   teams,
   zones,
@@ -14,6 +15,7 @@ import type { ReferenceField } from '../../identity/writes';
 const TABLES = {
   teamId: teams,
   jobId: jobs,
+  typeId: leaveTypes,
   zoneId: zones,
   patternId: schedulePatterns,
 } satisfies Record<ReferenceField, unknown>;

@@ -5,6 +5,8 @@ export const OWN_CHANGES = ['own_pay_changed', 'own_hours_changed'] as const;
 
 /** The kinds that are no news to the person whom they are about. */
 export const OWN_DOINGS = [
+  'leave_requested',
+  'leave_given_up',
   'request_made',
   'record_claimed',
   'record_taken',
@@ -14,7 +16,14 @@ export const OWN_DOINGS = [
 const MANAGERS_KINDS = ['auto_exit', 'timeout', 'punch_refused', ...OWN_DOINGS] as const;
 
 /** These go to the person's supervisors instead, if they have any. None may tell of pay. */
-const SUPERVISORS_KINDS: AlertKind[] = ['auto_exit', 'timeout', 'punch_refused', 'request_made'];
+const SUPERVISORS_KINDS: AlertKind[] = [
+  'leave_requested',
+  'leave_given_up',
+  'auto_exit',
+  'timeout',
+  'punch_refused',
+  'request_made',
+];
 
 export type ManagersKind = (typeof MANAGERS_KINDS)[number];
 type OwnDoing = (typeof OWN_DOINGS)[number];

@@ -61,13 +61,15 @@ function managersPathOf({ kind, shiftId, memberId }: NamedAlert): string {
   if (kind === 'own_pay_changed' || kind === 'own_hours_changed')
     return `/audit?memberId=${memberId}`;
   if (kind === 'record_claimed' || kind === 'record_taken') return `/team/${memberId}`;
+  if (kind === 'leave_given_up') return `/leave/people/${memberId}`;
   return kind === 'auto_exit' ? `/shifts/${shiftId}` : REVIEW;
 }
 
 function ownPathOf(alert: NamedAlert): string {
   if (alert.kind === 'schedule_changed') return '/my-schedule';
   if (alert.kind === 'issue_updated') return '/messages?show=issues';
-  if (alert.kind === 'request_declined') return '/requests';
+  if (alert.kind === 'request_declined' || alert.kind === 'leave_declined') return '/requests';
+  if (alert.kind.startsWith('leave_')) return '/my-leave';
   if (alert.kind === 'auto_exit' || alert.kind === 'punch_refused') return '/today';
   return alert.shiftId ? `/shifts/${alert.shiftId}` : `/month?date=${dateOf(alert)}`;
 }

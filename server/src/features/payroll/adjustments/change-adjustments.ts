@@ -1,6 +1,14 @@
 import { MAX_ADJUSTMENTS } from '@attendance/contract';
 import { daysBetween, type LocalDate } from '@attendance/domain/calendar';
-import { adjustments, matching, newId, readCompany, type AdjustmentRow, type Queryable } from '#db';
+import {
+  adjustments,
+  balanceSettings,
+  matching,
+  newId,
+  readCompany,
+  type AdjustmentRow,
+  type Queryable,
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { found, invalidInput, Refusal } from '../../../refusal';
 import { assertUnlocked } from '../../company/profile';
@@ -35,11 +43,14 @@ export const addAdjustment: UseCase<'addAdjustment'> = async (services, request)
 export const removeAdjustment: UseCase<'removeAdjustment'> = (services, request) =>
   changeTerms(services, request, {}, async (tx) => {
     const { companyId } = request.caller;
-    const { id, date } = await readAdjustment(tx, companyId, request.params.id);
+    const { id, date, memberId } = await readAdjustment(tx, companyId, request.params.id);
     assertUnlocked(await readCompany(tx, companyId), date);
     const isIt = matching(adjustments, { companyId, id });
     await watch(tx, 'adjustment', adjustments, isIt);
     await tx.delete(adjustments).where(isIt);
+    await tx
+      .delete(balanceSettings)
+      .where(matching(balanceSettings, { companyId, memberId, adjustmentId: id }));
   });
 
 async function readAdjustment(

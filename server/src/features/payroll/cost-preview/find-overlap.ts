@@ -3,7 +3,7 @@ import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
 import { findingOverlaps, type OverlappingDay } from '@attendance/domain/schedules';
 import type { Queryable } from '#db';
 import { readActiveMembers } from '../../company/memberships';
-import { findOverlaps, loadSchedules, reachOfChange } from '../../scheduling/schedules';
+import { findOverlaps, loadHours, reachOfChange } from '../../scheduling/schedules';
 import type { Effect } from './effect-of-change';
 
 const NAMES_GIVEN = 3;
@@ -18,7 +18,7 @@ export async function findOverlap(
 ): Promise<{ days: OverlappingDay[]; overlap: Reply<'previewCost'>['overlap'] }> {
   if (!onceSaved.schedules) return { days: [], overlap: null };
   const reached = reachOfChange({ from, to }, today);
-  const stored = await loadSchedules(db, companyId, reached, memberIds);
+  const stored = await loadHours(db, companyId, reached, memberIds);
   const active = await readActiveMembers(db, companyId, memberIds);
   const days = await findOverlaps(stored, onceSaved.schedules(stored), reached, active);
   if (!days[0]) return { days, overlap: null };

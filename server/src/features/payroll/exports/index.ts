@@ -1,11 +1,19 @@
 import type { Feature } from '../../../feature';
+import { getBalanceCsv } from './get-balance-csv';
 import { getPayrollCsv } from './get-payroll-csv';
 import { getReportCsv } from './get-report-csv';
 import { getWorkbook } from './get-workbook';
 import { printTimesheet, printTimesheets } from './print-timesheets';
 
 export const exportsFeature: Feature = {
-  useCases: { getReportCsv, getPayrollCsv, getWorkbook, printTimesheet, printTimesheets },
+  useCases: {
+    getBalanceCsv,
+    getReportCsv,
+    getPayrollCsv,
+    getWorkbook,
+    printTimesheet,
+    printTimesheets,
+  },
 };
 
 export { writeWorkbook } from './xlsx/write-workbook';

@@ -1,13 +1,15 @@
-import { datesIn, isDuring, type LocalDate, type Span } from '@attendance/domain/calendar';
+import { datesIn, isDuring, weekOf, type LocalDate, type Span } from '@attendance/domain/calendar';
 import {
   calculatePay,
+  payLeaveOn,
   sumTotals,
   type PayCalendar,
   type PayDay,
   type PayLeave,
   type PayShift,
 } from '@attendance/domain/pay';
-import type { AbsenceKind, Schedules } from '@attendance/domain/schedules';
+import type { LeaveRecord } from '@attendance/domain/leave';
+import { absenceKindOf, type AbsenceKind, type Schedules } from '@attendance/domain/schedules';
 import type { CompanyRow } from '#db';
 import { lockedPartOf, unlockedPartOf } from '../../company/profile';
 import { hasWorkOrPay, type DayFigures, type MemberFigures } from './member-figures';
@@ -44,10 +46,20 @@ export function calculatorFor(
 
     const locked = through ? { through, days: [...lockedDays.values()] } : undefined;
     const blocksOn = schedules.blocksOf(member.id);
-    const absenceOn = (date: LocalDate): AbsenceKind | null => schedules.absenceOf(member.id, date);
-    const leaveOn = (date: LocalDate): PayLeave | null => leaveOf(absenceOn(date), date);
+    const approvedOn = (date: LocalDate): LeaveRecord | null => {
+      const leave = schedules.leaveOf(member.id, date);
+      return leave?.isApproved ? leave : null;
+    };
+    const leaveOn = (date: LocalDate): PayLeave | null => {
+      const leave = approvedOn(date);
+      return leave && payLeaveOn(date, leave, blocksOn);
+    };
+    const absenceOn = ({ date, leave: taken }: PayDay): AbsenceKind | null => {
+      const leave = taken && approvedOn(date);
+      return leave && absenceKindOf(leave.type);
+    };
     for (const day of calculatePay(calendar, { ...records, blocksOn, leaveOn }, locked))
-      days.push(asUnlocked(day, absenceOn(day.date)));
+      days.push(asUnlocked(day, absenceOn(day)));
 
     const wasThereDuring = (span: Span): boolean =>
       employments.some((time) => isDuring(span, time)) ||
@@ -56,7 +68,13 @@ export function calculatorFor(
       (unlockedSpan !== null && wasThereDuring(unlockedSpan)) ||
       storedDays.some((day) => day.hasRow && day.date >= range.from) ||
       days.some(hasWorkOrPay);
-    return { figures: { member, days, totals: sumTotals(days), wasThereDuring }, hasRow };
+    const hasBlocksInWeekOf = (date: LocalDate): boolean =>
+      blocksOn(date).length > 0 ||
+      schedules.hasBlocksIn(member.id, weekOf(date, calendar.dayOn(date)?.policy.weekStart ?? 1));
+    return {
+      figures: { member, days, totals: sumTotals(days), wasThereDuring, hasBlocksInWeekOf },
+      hasRow,
+    };
   };
 }
 
@@ -66,11 +84,6 @@ function asUnlocked<Shift>(day: PayDay<Shift>, absence: AbsenceKind | null): Day
   figures.absence = absence;
   figures.locked = false;
   return figures;
-}
-
-/** Payroll prices a day that is marked as leave or sickness, since law and contract decide its worth. */
-function leaveOf(absence: AbsenceKind | null, date: LocalDate): PayLeave | null {
-  return absence && { code: absence, pay: 'payroll', counts: 'working_days', from: date, to: date };
 }
 
 function lockedDaysOf<Shift extends PayShift>(

@@ -1,4 +1,4 @@
-import type { Span } from '@attendance/domain/calendar';
+import type { LocalDate, Span } from '@attendance/domain/calendar';
 import type { PayDay, Totals } from '@attendance/domain/pay';
 import type { AbsenceKind } from '@attendance/domain/schedules';
 import type { MemberRow, ShiftRow } from '#db';
@@ -18,6 +18,7 @@ export interface MemberFigures<Shift = ShiftRow> {
   days: DayFigures<Shift>[];
   /** Whether they were an employee, or on a shift, at some time in a part of the range. */
   wasThereDuring: (span: Span) => boolean;
+  hasBlocksInWeekOf: (date: LocalDate) => boolean;
 }
 
 /** Such a day gives anyone a row, employee or not. Hours that are only passed on to payroll do not. */

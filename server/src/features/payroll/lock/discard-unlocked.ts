@@ -1,10 +1,18 @@
 import { monthPartsOf, type DateRange } from '@attendance/domain/calendar';
 import { and, between, eq, gt, lt } from 'drizzle-orm';
-import { inList, lockedAttendance, lockedFigures, type CompanyRow, type Transaction } from '#db';
+import {
+  inList,
+  lockedAttendance,
+  lockedBalances,
+  lockedFigures,
+  type CompanyRow,
+  type Transaction,
+} from '#db';
 
 const STORES = [
   { table: lockedFigures, date: lockedFigures.from },
   { table: lockedAttendance, date: lockedAttendance.date },
+  { table: lockedBalances, date: lockedBalances.date },
 ];
 
 /** Clears what an earlier lock, since undone, stored for the days that are about to be locked. */

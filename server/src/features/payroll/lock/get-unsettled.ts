@@ -1,13 +1,15 @@
 import { MAX_NAMED_WITHOUT_RATE, type PeopleWithoutRate } from '@attendance/contract';
-import { addDays } from '@attendance/domain/calendar';
+import { addDays, EARLIEST_DATE } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { countOpenRequests } from '../../clock/requests';
 import { memberInView } from '../../company/memberships';
+import { countOpenLeave } from '../../scheduling/leave';
 import { briefFiguresOf } from '../figures';
 import { countRefusedPunches } from './count-refused-punches';
 import { firstUnlockedDate } from './first-unlocked-date';
+import { findPaidNoShows } from './paid-no-shows';
 
 export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { caller, query }) => {
   const { memberId } = query;
@@ -41,9 +43,15 @@ export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { cal
 
   const span = wallClock.spanOf(range);
   const asked = query.from ? span : { ...span, startAt: 0 };
+  const openLeave = await countOpenLeave(
+    db,
+    { companyId: company.id, memberIds: among },
+    { from: query.from ?? EARLIEST_DATE, to: query.to },
+  );
   return {
     shiftsToReview,
-    openRequests: await countOpenRequests(db, company.id, asked, among),
+    openRequests: openLeave + (await countOpenRequests(db, company.id, asked, among)),
+    noShows: (await findPaidNoShows(db, company, range, clock(), among)).length,
     refusedPunches: await countRefusedPunches(db, company, span, clock(), among),
     hoursWithoutRate,
     overtimeWithoutRate,

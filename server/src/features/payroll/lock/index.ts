@@ -7,3 +7,4 @@ export const lockFeature: Feature = { useCases: { setLock, getUnsettled, listLoc
 
 export { firstUnlockedDate } from './first-unlocked-date';
 export { assertEmploymentUnlocked } from './locked-employment';
+export { findPaidNoShows } from './paid-no-shows';

@@ -4,6 +4,7 @@ import { and, between, eq, sql } from 'drizzle-orm';
 import { inList, members, shifts, type CompanyRow, type Transaction } from '#db';
 import { invalidInput } from '../../../refusal';
 import { storeAttendance } from '../../clock/attendance';
+import { storeBalances } from '../balances';
 import { storeFigures, type StoredOutcome } from '../figures';
 import { discardUnlocked } from './discard-unlocked';
 import { firstUnlockedDate } from './first-unlocked-date';
@@ -28,6 +29,7 @@ export async function lockDays(
   async function store(memberIds?: string[]): Promise<Map<string, StoredOutcome>> {
     await discardUnlocked(tx, company, range, memberIds);
     await storeAttendance(tx, company, range, now, memberIds);
+    await storeBalances(tx, company, range, now, memberIds);
     return storeFigures(tx, company, range, memberIds);
   }
 

@@ -1,10 +1,11 @@
 import type { FieldError, LockObstacle } from '@attendance/contract';
-import { addDays, type Instant, type LocalDate } from '@attendance/domain/calendar';
+import { addDays, EARLIEST_DATE, type Instant, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { count, eq, lt, or, type SQL } from 'drizzle-orm';
 import { matching, members, shifts, type CompanyRow, type Transaction } from '#db';
 import { Refusal } from '../../../refusal';
 import { countOpenRequests } from '../../clock/requests';
+import { countOpenLeave } from '../../scheduling/leave';
 import type { StoredOutcome } from '../figures';
 import { countRefusedPunches } from './count-refused-punches';
 
@@ -24,13 +25,18 @@ export async function assertNothingInTheWay(
   );
   const span = { startAt: 0, endAt: lastNightEnd };
   const requests = await countOpenRequests(tx, company.id, span);
+  const leave = await countOpenLeave(
+    tx,
+    { companyId: company.id },
+    { from: EARLIEST_DATE, to: through },
+  );
   const refusedPunches = await countRefusedPunches(tx, company, span, now);
   const missingRates = people.filter(({ lacksRate }) => lacksRate).length;
 
   const errors = [
     ...obstacle('open_shifts', 'Shifts still open', open),
     ...obstacle('unreviewed_shifts', 'Shifts to review', unreviewed),
-    ...obstacle('open_requests', 'Requests to answer', requests),
+    ...obstacle('open_requests', 'Requests to answer', requests + leave),
     ...obstacle('refused_punches', 'Refused punches to decide', refusedPunches),
     ...obstacle('missing_rates', 'People with overtime and no rate', missingRates),
   ];

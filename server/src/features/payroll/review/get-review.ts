@@ -10,10 +10,12 @@ import { findMissingRates, type MissingRates } from './find-missing-rates';
 import { priceItems } from './price-items';
 import { countOpenItems, readOpenItems } from './read-open-items';
 import { suggestFixes, type ItemWithFix } from './suggest-fixes';
+import { readTimeOffItems } from './time-off-items';
 import { withoutDuplicates } from './without-duplicates';
 
 interface ReviewList {
   open: ItemWithFix[];
+  timeOff: ReviewItem[];
   /** How many items are beyond the list's limit. */
   further: number;
   missingRates: MissingRates;
@@ -23,9 +25,9 @@ export const getReview: UseCase<'getReview'> = async (services, { caller }) => {
   const { db } = services;
   const now = services.clock();
   const company = await readCompany(db, caller.companyId);
-  const { open, further, missingRates } = await readReviewList(db, company, caller, now);
+  const { open, timeOff, further, missingRates } = await readReviewList(db, company, caller, now);
   return {
-    items: [...(await priceItems(db, company, open)), ...missingRates.items],
+    items: [...(await priceItems(db, company, open)), ...timeOff, ...missingRates.items],
     hasMore: further > 0,
     unlistedWithoutRate: missingRates.unlisted,
     openSinceYesterday: await countOpenSinceYesterday(db, company, caller.reach, now),
@@ -34,8 +36,13 @@ export const getReview: UseCase<'getReview'> = async (services, { caller }) => {
 
 export const getReviewCounts: UseCase<'getReviewCounts'> = async ({ db, clock }, { caller }) => {
   const company = await readCompany(db, caller.companyId);
-  const { open, further, missingRates } = await readReviewList(db, company, caller, clock());
-  const listed = [...open, ...missingRates.items];
+  const { open, timeOff, further, missingRates } = await readReviewList(
+    db,
+    company,
+    caller,
+    clock(),
+  );
+  const listed = [...open, ...timeOff, ...missingRates.items];
   const countOf = (kind: ReviewItem['kind']): number =>
     listed.filter((item) => item.kind === kind).length;
   return {
@@ -43,6 +50,8 @@ export const getReviewCounts: UseCase<'getReviewCounts'> = async ({ db, clock },
     refusedPunches: countOf('refused_punch'),
     requests: countOf('request'),
     missingRates: countOf('missing_rate'),
+    leave: countOf('leave'),
+    noShows: countOf('no_show'),
     total: listed.length + further,
   };
 };
@@ -53,14 +62,20 @@ async function readReviewList(
   caller: MemberCaller,
   now: Instant,
 ): Promise<ReviewList> {
-  const [open, total, missingRates] = await Promise.all([
+  const [open, total, timeOff, missingRates] = await Promise.all([
     readOpenItems(db, caller.reach).then((items) => suggestFixes(db, company, items, now)),
     countOpenItems(db, caller.reach),
+    readTimeOffItems(db, company, caller.reach, now),
     may(caller, 'pay.manage')
       ? findMissingRates(db, company, caller.reach, now)
       : { items: [], unlisted: 0 },
   ]);
-  return { open: withoutDuplicates(open), further: Math.max(0, total - open.length), missingRates };
+  return {
+    open: withoutDuplicates(open),
+    timeOff: timeOff.items,
+    further: Math.max(0, total - open.length) + timeOff.further,
+    missingRates,
+  };
 }
 
 function countOpenSinceYesterday(

@@ -10,6 +10,11 @@ const SET_UP = [
   'jobRates',
   'schedulePlans',
   'scheduleExceptions',
+  'leaveRecords',
+  'ownYearlyDays',
+  'balanceSettings',
+  'excusedNoShows',
+  'lockedBalances',
   'alerts',
   'pushes',
 ];

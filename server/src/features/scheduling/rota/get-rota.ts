@@ -35,7 +35,7 @@ export const getRota: UseCase<'getRota'> = async (
   const placesWith = onceEach(() => new Map<string, number>());
   function placeOf(day: RotaDay): number {
     const places = placesWith(day.blocks);
-    const key = `${day.absence} ${day.changed}`;
+    const key = `${day.absence} ${day.changed} ${JSON.stringify(day.leave)}`;
     const place = places.get(key) ?? distinctDays.push(day) - 1;
     places.set(key, place);
     return place;
@@ -79,9 +79,11 @@ function rotaDayOf(
   date: LocalDate,
 ): RotaDay {
   if (!isInSpells(spells, date)) return NOT_EMPLOYED;
+  const leave = schedules.leaveOf(memberId, date);
   return {
     blocks: schedules.blocksOf(memberId)(date),
     absence: schedules.absenceOf(memberId, date),
+    leave: leave && { typeId: leave.type.id, minutes: leave.minutes, isApproved: leave.isApproved },
     changed: schedules.hasDayChange(memberId, date),
   };
 }

@@ -1,5 +1,5 @@
 import type { Feature } from '../../../feature';
-import { changeDay, setAbsence } from './change-days';
+import { changeDay } from './change-days';
 import { getMySchedule, getRota } from './get-rota';
 
-export const rotaFeature: Feature = { useCases: { getRota, getMySchedule, changeDay, setAbsence } };
+export const rotaFeature: Feature = { useCases: { getRota, getMySchedule, changeDay } };

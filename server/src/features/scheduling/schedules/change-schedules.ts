@@ -14,7 +14,7 @@ import type { Services } from '../../../services';
 import { readActiveMembers } from '../../company/memberships';
 import { raiseAlerts } from '../../messaging/alerts';
 import { changeTerms, type TermsChange } from '../../terms/dated-terms';
-import { loadSchedules } from './load-schedules';
+import { loadHours } from './load-schedules';
 import { findOverlaps, overlapRefusal, reachOfChange, trimDays } from './overlaps';
 
 /** How far into a change with no last day to look for people whose hours it moves. */
@@ -51,9 +51,9 @@ export function changeSchedules(
       );
 
     const reached = reachOfChange({ from, to }, today);
-    const before = await loadSchedules(tx, companyId, reached, memberIds);
+    const before = await loadHours(tx, companyId, reached, memberIds);
     await write(tx, today);
-    const after = await loadSchedules(tx, companyId, reached, memberIds);
+    const after = await loadHours(tx, companyId, reached, memberIds);
 
     const active = await readActiveMembers(tx, companyId, memberIds && [...memberIds]);
     const overlaps = await findOverlaps(before, after, reached, active);

@@ -1,5 +1,6 @@
 import { addDays, oldestFirst, type DateRange } from '@attendance/domain/calendar';
-import { Schedules } from '@attendance/domain/schedules';
+import { rangeAround } from '@attendance/domain/leave';
+import { Schedules, type ScheduleRecords } from '@attendance/domain/schedules';
 import { and, between, eq, gte, inArray, lte } from 'drizzle-orm';
 import {
   inList,
@@ -10,8 +11,16 @@ import {
   type Slots,
 } from '#db';
 import { ownedBy } from './plan-rows';
+import { readLeaveInForce } from './read-leave-in-force';
 
 type ScheduleSlots = Slots<'companyId' | keyof DateRange, 'memberIds'>;
+
+type SchedulesLoader = (
+  db: Queryable,
+  companyId: string,
+  range: DateRange,
+  memberIds?: readonly string[],
+) => Promise<Schedules>;
 
 const readSharedPlans = prepared((db, { companyId }: Slots<'companyId'>) =>
   db
@@ -40,9 +49,9 @@ const readMemberPlans = prepared((db, { companyId, memberIds, from, to }: Schedu
 );
 
 const readExceptions = prepared((db, { companyId, memberIds, from, to }: ScheduleSlots) => {
-  const { memberId, date, blocks, absence } = scheduleExceptions;
+  const { memberId, date, blocks } = scheduleExceptions;
   return db
-    .select({ memberId, date, blocks, absence })
+    .select({ memberId, date, blocks })
     .from(scheduleExceptions)
     .where(
       and(
@@ -54,20 +63,51 @@ const readExceptions = prepared((db, { companyId, memberIds, from, to }: Schedul
 });
 
 /**
- * Everyone's schedules, or those of the members named, in three queries. They are right for the
- * range and for one day on either side, since a night reaches into the next day.
+ * Everyone's hours and leave, or those of the members named. They are right for the range and for
+ * one day on either side, since a night reaches into the next day.
  */
-export async function loadSchedules(
+export const loadSchedules: SchedulesLoader = async (db, companyId, range, memberIds) => {
+  const which = { companyId, memberIds, ...withNights(range) };
+  const [hours, leave] = await Promise.all([readHours(db, which), readLeaveInForce(db, which)]);
+  // What leave with its own minutes counts depends on whether any of its dates has a block.
+  const longer = leave.filter(
+    ({ minutes, from, to }) => minutes && (from < which.from || to > which.to),
+  );
+  if (longer.length === 0) return new Schedules({ ...hours, leave });
+
+  const theirIds = new Set(longer.map(({ memberId }) => memberId));
+  const theirs = await readHours(db, {
+    companyId,
+    memberIds: [...theirIds],
+    ...rangeAround(which, longer),
+  });
+  const otherPlans = hours.plans.filter(
+    ({ scope, ownerId }) => scope === 'member' && !theirIds.has(ownerId),
+  );
+  return new Schedules({
+    plans: [...otherPlans, ...theirs.plans],
+    exceptions: [...hours.exceptions, ...theirs.exceptions],
+    leave,
+  });
+};
+
+/** The same without leave, which a punch has no need to wait for. */
+export const loadHours: SchedulesLoader = async (db, companyId, range, memberIds) =>
+  new Schedules(await readHours(db, { companyId, memberIds, ...withNights(range) }));
+
+const withNights = ({ from, to }: DateRange): DateRange => ({
+  from: addDays(from, -1),
+  to: addDays(to, 1),
+});
+
+async function readHours(
   db: Queryable,
-  companyId: string,
-  range: DateRange,
-  memberIds?: readonly string[],
-): Promise<Schedules> {
-  const which = { companyId, memberIds, from: addDays(range.from, -1), to: addDays(range.to, 1) };
+  which: DateRange & { companyId: string; memberIds?: readonly string[] },
+): Promise<ScheduleRecords> {
   const [sharedPlans, memberPlans, exceptions] = await Promise.all([
-    readSharedPlans(db, { companyId }),
+    readSharedPlans(db, { companyId: which.companyId }),
     readMemberPlans(db, which),
     readExceptions(db, which),
   ]);
-  return new Schedules({ plans: oldestFirst([...sharedPlans, ...memberPlans]), exceptions });
+  return { plans: oldestFirst([...sharedPlans, ...memberPlans]), exceptions };
 }

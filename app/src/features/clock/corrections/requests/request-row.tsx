@@ -11,6 +11,7 @@ const TONE_OF: Record<ShiftRequest['status'], Tone> = {
   approved: 'primary',
   declined: 'error',
   withdrawn: 'neutral',
+  cancelled: 'neutral',
 };
 
 interface RequestRowProps {

@@ -14,7 +14,13 @@ export const requestStrings = translated({
     otherTimes: (asked: string) => `Approved with other times. Asked for: ${asked}`,
     openShift: 'See the shift',
     decide: 'Decide in Review',
-    status: { open: 'Waiting', approved: 'Approved', declined: 'Declined', withdrawn: 'Withdrawn' },
+    status: {
+      open: 'Waiting',
+      approved: 'Approved',
+      declined: 'Declined',
+      withdrawn: 'Withdrawn',
+      cancelled: 'Cancelled',
+    },
     kind: {
       correction: 'Correction',
       missing_shift: 'Missing shift',
@@ -46,6 +52,7 @@ export const requestStrings = translated({
       approved: 'Onaylandı',
       declined: 'Reddedildi',
       withdrawn: 'Geri çekildi',
+      cancelled: 'İptal edildi',
     },
     kind: {
       correction: 'Düzeltme',

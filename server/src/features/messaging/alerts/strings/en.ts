@@ -43,6 +43,12 @@ export const en: AlertStrings = {
     request_made: 'Correction requested',
     request_approved: 'Request approved',
     request_declined: 'Request declined',
+    leave_requested: 'Time off to decide',
+    leave_given_up: 'Leave cancelled',
+    leave_approved: 'Leave approved',
+    leave_declined: 'Leave declined',
+    leave_entered: 'Leave entered',
+    leave_cancelled: 'Leave cancelled',
     schedule_changed: 'Schedule changed',
     issue_updated: 'Issue updated',
     own_pay_changed: 'A manager changed their own pay',
@@ -55,6 +61,10 @@ export const en: AlertStrings = {
     shift_changed: ({ day }) => `A manager changed your hours for ${day}`,
     request_approved: ({ day }) => `Your hours for ${day} were corrected`,
     request_declined: ({ day }) => `Your request for ${day} was declined`,
+    leave_approved: (facts) => `Your leave${changedDays(facts)} was approved`,
+    leave_declined: (facts) => `Your leave${changedDays(facts)} was declined`,
+    leave_entered: (facts) => `You have leave${changedDays(facts)}`,
+    leave_cancelled: (facts) => `Your leave${changedDays(facts)} was cancelled`,
     schedule_changed: (facts) => `Your working hours have changed${changedDays(facts)}`,
     issue_updated: ({ details, issue }) =>
       `${en.issueStatus[details.issueStatus ?? 'open']}${issue ? `: ${issue}` : ''}`,
@@ -65,6 +75,8 @@ export const en: AlertStrings = {
     resolved: 'Your issue was resolved',
   },
   ofOne: {
+    leave_requested: (facts) => `${facts.who} needs time off${changedDays(facts)}`,
+    leave_given_up: (facts) => `${facts.who} cancelled their leave${changedDays(facts)}`,
     auto_exit: ({ who, zone, time }) => `${who} left ${place(zone)} at ${time}`,
     timeout: ({ who, day }) => `${who} did not end the shift of ${day}`,
     punch_refused: ({ who, time, details }) => `${who}'s ${refused(time, details)}`,
@@ -75,6 +87,14 @@ export const en: AlertStrings = {
     own_hours_changed: ({ who }) => `${who} changed their own hours`,
   },
   ofMany: {
+    leave_requested: {
+      title: (count) => `${count} requests for time off`,
+      body: ({ who }) => `Decide the time off of ${who}`,
+    },
+    leave_given_up: {
+      title: (count) => `${count} spells of leave cancelled`,
+      body: ({ who }) => `${who} cancelled their leave`,
+    },
     auto_exit: {
       title: (count) => `${count} shifts ended`,
       body: ({ who, zone }) => `${who} left ${place(zone)}`,

@@ -45,6 +45,12 @@ export const tr: AlertStrings = {
     request_made: 'Düzeltme talebi',
     request_approved: 'Talebiniz onaylandı',
     request_declined: 'Talebiniz reddedildi',
+    leave_requested: 'İzin talebi',
+    leave_given_up: 'İzin iptal edildi',
+    leave_approved: 'İzniniz onaylandı',
+    leave_declined: 'İzin talebiniz reddedildi',
+    leave_entered: 'İzin girildi',
+    leave_cancelled: 'İzniniz iptal edildi',
     schedule_changed: 'Çalışma planı değişti',
     issue_updated: 'Sorun güncellendi',
     own_pay_changed: 'Bir yönetici kendi ücretini değiştirdi',
@@ -57,6 +63,10 @@ export const tr: AlertStrings = {
     shift_changed: ({ day }) => `Yöneticiniz ${day} günündeki saatlerinizi değiştirdi`,
     request_approved: ({ day }) => `${day} günündeki saatleriniz düzeltildi`,
     request_declined: ({ day }) => `${day} için istediğiniz düzeltme kabul edilmedi`,
+    leave_approved: (facts) => `İzniniz${changedDays(facts)} onaylandı`,
+    leave_declined: (facts) => `İzin talebiniz${changedDays(facts)} reddedildi`,
+    leave_entered: (facts) => `Adınıza${changedDays(facts)} izin girildi`,
+    leave_cancelled: (facts) => `İzniniz${changedDays(facts)} iptal edildi`,
     schedule_changed: (facts) => `Çalışma saatleriniz${changedDays(facts)} değişti`,
     issue_updated: ({ details, issue }) =>
       `${tr.issueStatus[details.issueStatus ?? 'open']}${issue ? `: ${issue}` : ''}`,
@@ -67,6 +77,8 @@ export const tr: AlertStrings = {
     resolved: 'Bildirdiğiniz sorun çözüldü',
   },
   ofOne: {
+    leave_requested: (facts) => `${facts.who},${changedDays(facts)} izin istedi`,
+    leave_given_up: (facts) => `${facts.who},${changedDays(facts)} aldığı izni iptal etti`,
     auto_exit: ({ who, zone, time }) => `${who}, ${time} itibarıyla ${fromPlace(zone)} ayrıldı`,
     timeout: ({ who, day }) => `${who}, ${day} vardiyasında çıkış yapmadı`,
     punch_refused: ({ who, time, details }) => `${who} için ${refused(time, details)}`,
@@ -77,6 +89,14 @@ export const tr: AlertStrings = {
     own_hours_changed: ({ who }) => `${who} kendi saatlerini değiştirdi`,
   },
   ofMany: {
+    leave_requested: {
+      title: (count) => `${count} izin talebi`,
+      body: ({ who }) => `${who} izin istedi`,
+    },
+    leave_given_up: {
+      title: (count) => `${count} izin iptal edildi`,
+      body: ({ who }) => `${who} iznini iptal etti`,
+    },
     auto_exit: {
       title: (count) => `${count} vardiya bitti`,
       body: ({ who, zone }) => `${who} ${fromPlace(zone)} ayrıldı`,

@@ -1,0 +1,26 @@
+import type { Feature } from '../../../feature';
+import { listFinalBalances, payOutBalance } from './final-balances';
+import { getBalanceReport, getBalanceStatement, listLeaveBalances } from './list-balances';
+import { setLeaveBalance, unsetLeaveBalance } from './set-balance';
+import { getYearlyDays, setYearlyDays } from './yearly-days';
+
+export const balancesFeature: Feature = {
+  useCases: {
+    listLeaveBalances,
+    getBalanceStatement,
+    getBalanceReport,
+    setLeaveBalance,
+    unsetLeaveBalance,
+    getYearlyDays,
+    setYearlyDays,
+    listFinalBalances,
+    payOutBalance,
+  },
+};
+
+export { needsHireDate } from './accounts';
+export { readBalanceReport } from './list-balances';
+export type { PersonBalances } from './balance-scope';
+export { readBalances } from './read-balances';
+export { readUsualWork } from './read-usual-work';
+export { storeBalances } from './store-balances';
