@@ -122,7 +122,9 @@ describe('holidays', () => {
       const lists = await manager.call('proposeHolidays', { query });
       return Object.keys(lists).filter((name) => lists[name].some((day) => day.date === date));
     }
-    expect(await listOf('2026-09-30', { country: 'CA', region: 'BC' })).toEqual(['items']);
+    for (const region of ['BC', 'MB', 'NT', 'NU', 'PE', 'YT'])
+      expect(await listOf('2026-09-30', { country: 'CA', region }), region).toEqual(['items']);
+    expect(await listOf('2022-09-30', { country: 'CA', region: 'BC' })).toEqual(['others']);
     expect(await listOf('2026-09-30', { country: 'CA' })).toEqual(['others']);
     expect(await listOf('2028-11-10', { country: 'US' })).toEqual(['items']);
     expect(await listOf('2029-11-12', { country: 'US', region: 'CA', language: 'tr' })).toEqual([

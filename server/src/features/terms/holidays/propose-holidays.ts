@@ -6,16 +6,12 @@ import type { UseCase } from '../../../feature';
 import { invalidInput } from '../../../refusal';
 import { loadAlmanac, regionsOf } from './almanac';
 
-/** Statutory holidays that the library files as observances: the day, and each place's first year. */
-const ALSO_PUBLIC: Record<string, Record<string, number>> = {
-  '09-30': {
-    'CA BC': 2023,
-    'CA MB': 2024,
-    'CA NT': 2022,
-    'CA NU': 2022,
-    'CA PE': 2022,
-    'CA YT': 2023,
-  },
+/** The library files it as an observance, or leaves it out, even where it is statutory. */
+const TRUTH_AND_RECONCILIATION = {
+  name: 'National Day for Truth and Reconciliation',
+  firstYear: new Map(
+    Object.entries({ BC: 2023, MB: 2024, NT: 2022, NU: 2022, PE: 2022, YT: 2023 }),
+  ),
 };
 
 export const proposeHolidays: UseCase<'proposeHolidays'> = async (_, { query }) => {
@@ -27,13 +23,15 @@ export const proposeHolidays: UseCase<'proposeHolidays'> = async (_, { query }) 
 
   // In UTC, its instants read as the place's own wall clock.
   almanac.init({ country, state: region }, { timezone: 'UTC' });
+  const { firstYear, name: inCanada } = TRUTH_AND_RECONCILIATION;
+  if (country === 'CA' && year >= (firstYear.get(region ?? '') ?? Infinity))
+    almanac.setHoliday('09-30', { name: inCanada, type: 'public' });
   const known = almanac.getHolidays(year, language).filter(({ type }) => type !== 'school');
   const publicNames = known.filter(({ type }) => type === 'public').map(({ name }) => name);
-  const isPublic = ({ type, name, date, substitute }: HolidaysTypes.Holiday): boolean =>
+  const isPublic = ({ type, name, substitute }: HolidaysTypes.Holiday): boolean =>
     type === 'public' ||
     // The weekday on which a public holiday is observed is sometimes filed under another type.
-    (substitute === true && publicNames.some((original) => name.startsWith(original))) ||
-    year >= (ALSO_PUBLIC[date.slice(5, 10)]?.[`${country} ${region}`] ?? Infinity);
+    (substitute === true && publicNames.some((original) => name.startsWith(original)));
 
   const days = known.filter(isPublic).flatMap(daysOf);
   const items = onePerDate(country === 'TR' ? days.flatMap(withTurkishEve) : days);
