@@ -52,7 +52,7 @@ type Upload<R> = R extends { upload: object } ? { body: Uint8Array } : unknown;
 
 type Revision<R> = R extends { revises: string } ? { revision?: number } : unknown;
 
-type Parts<R> = { -readonly [P in Part & keyof R]: z.input<R[P]> };
+type InputParts<R> = { -readonly [P in Part & keyof R]: z.input<R[P]> };
 
 /** A query that needs none of its fields may be left out. */
 type WithOptionalQuery<Given> = Given extends { query: infer Query }
@@ -62,7 +62,7 @@ type WithOptionalQuery<Given> = Given extends { query: infer Query }
   : Given;
 
 /** What a caller passes. */
-export type RouteInput<R> = WithOptionalQuery<Parts<R>> & Upload<R> & Revision<R>;
+export type RouteInput<R> = WithOptionalQuery<InputParts<R>> & Upload<R> & Revision<R>;
 /** The same, once validated. */
 export type ParsedInput<R> = { [P in Part & keyof R]: z.output<R[P]> } & Upload<R> & Revision<R>;
 

@@ -10,7 +10,7 @@ export function useMe(): Me {
   return me;
 }
 
-interface Membership {
+interface OwnMembership {
   memberId: string;
   company: Company;
 
@@ -19,7 +19,7 @@ interface Membership {
 }
 
 /** For screens that only a company's members can open. */
-export function useMembership(): Membership {
+export function useMembership(): OwnMembership {
   const { membership, company } = useMe();
   if (!membership || !company) throw new Error('This screen needs a member');
   const { id: memberId, role } = membership;

@@ -6,7 +6,7 @@ import { openSheets } from '../ui';
 import type { Linking, RootParams } from './linking';
 import { placeOf, stateOf, type Place } from './place';
 
-interface HistoryEntry {
+interface Visit {
   place?: Place;
   /** How many of the app's entries lie behind it. */
   depth: number;
@@ -16,7 +16,7 @@ interface HistoryEntry {
   isSpare?: boolean;
 }
 
-const entryOf = (history: PageHistory): HistoryEntry => ({
+const entryOf = (history: PageHistory): Visit => ({
   depth: 0,
   ...(history.stored() as object),
 });
@@ -43,7 +43,7 @@ export function followHistory(
   let current = entryOf(history);
   let ownMove: ReturnType<typeof setTimeout> | undefined;
 
-  function write(how: 'push' | 'replace', entry: HistoryEntry): void {
+  function write(how: 'push' | 'replace', entry: Visit): void {
     const place = placeOf(navigator.getRootState());
     current = { ...entry, place };
     history[how](linking.addressOf(place), current);

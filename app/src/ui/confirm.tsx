@@ -5,7 +5,7 @@ import { OverSheets } from './over-sheets';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
-interface Question {
+interface Confirmation {
   title: string;
   /** What will happen, and what will be lost. */
   body: string;
@@ -13,7 +13,7 @@ interface Question {
   destructive?: boolean;
 }
 
-type Confirm = (question: Question) => Promise<boolean>;
+type Confirm = (question: Confirmation) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm>(async () => false);
 
@@ -24,9 +24,9 @@ export function useConfirm(): Confirm {
 /** Our own dialog, because React Native's `Alert` does nothing in a browser. */
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const t = useStrings(commonStrings);
-  const [asked, setAsked] = useState<(Question & { resolve: (agreed: boolean) => void }) | null>(
-    null,
-  );
+  const [asked, setAsked] = useState<
+    (Confirmation & { resolve: (agreed: boolean) => void }) | null
+  >(null);
   const confirm = useCallback<Confirm>(
     (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
     [],

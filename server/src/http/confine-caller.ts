@@ -4,14 +4,14 @@ import type { Queryable } from '../db';
 import { assertInReach } from '../features/company/memberships';
 import { narrowedToTeam } from '../features/company/teams';
 
-type Input = Record<'params' | 'query' | 'body', unknown>;
+type RequestParts = Record<'params' | 'query' | 'body', unknown>;
 
 /** Narrows the caller's reach to the query's `teamId`, and refuses a call that names a member beyond it. */
 export async function confineCaller(
   db: Queryable,
   admitted: MemberCaller,
   { path }: Route,
-  { params, query, body }: Input,
+  { params, query, body }: RequestParts,
 ): Promise<MemberCaller> {
   // Whether a stranger's id is 403 or 404 takes a query, which `memberInView` makes.
   if (admitted.scope === 'own') return admitted;

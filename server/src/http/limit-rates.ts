@@ -10,7 +10,7 @@ const errorResponseBuilder: RateLimitOptions['errorResponseBuilder'] = (_, { ttl
 
 /**
  * A whole workplace shares one address, so whoever was admitted has a count of their own. The rest
- * share their address's, or each made-up token would bring a fresh allowance.
+ * share their address's, or each made-up token would bring a fresh limit.
  */
 function countedAs(request: FastifyRequest): string {
   const caller = request.getDecorator<UserCaller | DisplayCaller | null>('caller');

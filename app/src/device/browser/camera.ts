@@ -1,7 +1,7 @@
-import type { Camera, Permission } from '../ports';
+import type { Camera, DevicePermission } from '../ports';
 import { closeCamera, openCamera, Scanner } from './scanner';
 
-const ACCESS: Record<PermissionState, Permission> = {
+const ACCESS: Record<PermissionState, DevicePermission> = {
   prompt: 'not_asked',
   denied: 'blocked',
   granted: 'granted',

@@ -1,6 +1,6 @@
-import type { NotificationData, Notifications, Permission, Unsubscribe } from '../ports';
+import type { NotificationData, Notifications, DevicePermission, Unsubscribe } from '../ports';
 
-const ACCESS: Record<NotificationPermission, Permission> = {
+const ACCESS: Record<NotificationPermission, DevicePermission> = {
   default: 'not_asked',
   denied: 'blocked',
   granted: 'granted',

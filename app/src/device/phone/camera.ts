@@ -1,15 +1,15 @@
 import { VisionCamera, type PermissionStatus } from 'react-native-vision-camera';
-import type { Camera, Permission } from '../ports';
+import type { Camera, DevicePermission } from '../ports';
 import { findCamera, Scanner } from './scanner';
 
-const ACCESS: Record<PermissionStatus, Permission> = {
+const ACCESS: Record<PermissionStatus, DevicePermission> = {
   'not-determined': 'not_asked',
   authorized: 'granted',
   denied: 'blocked',
   restricted: 'blocked',
 };
 
-async function access(): Promise<Permission> {
+async function access(): Promise<DevicePermission> {
   const permission = ACCESS[VisionCamera.cameraPermissionStatus];
   return permission === 'blocked' || (await findCamera()) ? permission : 'unavailable';
 }

@@ -2,7 +2,7 @@ import { PUSH_CHANNEL_ID } from '@attendance/contract';
 import Constants from 'expo-constants';
 import * as System from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { KeyValueStore, NotificationData, Notifications, Permission } from '../ports';
+import type { KeyValueStore, NotificationData, Notifications, DevicePermission } from '../ports';
 import { locale } from './locale';
 import { permissionOf } from './permission';
 
@@ -24,7 +24,7 @@ async function createChannel(): Promise<void> {
 export function createNotifications(storage: KeyValueStore): Notifications {
   let knownToken: unknown;
 
-  async function access(): Promise<Permission> {
+  async function access(): Promise<DevicePermission> {
     const permission = permissionOf(await System.getPermissionsAsync());
     // From Android 13 the library says "denied" before the first prompt as well.
     return permission === 'denied' && !(await storage.get(HAS_ASKED_KEY))

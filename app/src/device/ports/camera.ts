@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { Permission } from './permission';
+import type { DevicePermission } from './permission';
 
 export interface ScannerProps {
   torch: boolean;
@@ -10,8 +10,8 @@ export interface ScannerProps {
 }
 
 export interface Camera {
-  access(): Promise<Permission>;
-  requestAccess(): Promise<Permission>;
+  access(): Promise<DevicePermission>;
+  requestAccess(): Promise<DevicePermission>;
   /** Fills its parent with the preview, and holds the camera for as long as it is mounted. */
   Scanner: ComponentType<ScannerProps>;
 }

@@ -1,4 +1,4 @@
-import type { Permission } from './permission';
+import type { DevicePermission } from './permission';
 import type { Unsubscribe } from './signal';
 
 interface PushAddress {
@@ -11,8 +11,8 @@ interface PushAddress {
 export type NotificationData = Record<string, string>;
 
 export interface Notifications {
-  access(): Promise<Permission>;
-  requestAccess(): Promise<Permission>;
+  access(): Promise<DevicePermission>;
+  requestAccess(): Promise<DevicePermission>;
   /** Null where this device cannot receive pushes. A browser needs the server's public key. */
   address(webPushKey: string | null): Promise<PushAddress | null>;
   onAddressChange(listener: () => void): Unsubscribe;

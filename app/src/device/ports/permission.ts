@@ -5,4 +5,4 @@ export type Withheld =
   /** Refused, and only the system's settings can change that. */
   | 'blocked';
 
-export type Permission = Withheld | 'granted' | 'unavailable';
+export type DevicePermission = Withheld | 'granted' | 'unavailable';

@@ -15,7 +15,7 @@ const AVERAGE_RATE = payItemOf({ kind: 'average_rate' });
 const ONCE = factorOf('1');
 
 /** All of a week's minutes at one rate and factor. */
-interface Term {
+interface Addend {
   minutes: number;
   rate: TimeRate;
   factor: Factor;
@@ -28,7 +28,7 @@ export interface ExactAverage {
 
 /** The worked minutes' rates and premiums, over those minutes. Null if one of them has no rate. */
 export function averageOf(week: readonly PayDay[]): ExactAverage | null {
-  const terms: Term[] = [];
+  const terms: Addend[] = [];
   let workedMinutes = 0;
   for (const day of week) {
     workedMinutes += day.workedMinutes;
@@ -54,7 +54,7 @@ export function averageRateLineOf(
   week: readonly PayDay[],
   average: ExactAverage | null,
 ): PayLine | null {
-  const terms: Term[] = [];
+  const terms: Addend[] = [];
   let lastRule: PayRule | undefined;
   for (const day of week) {
     for (const { item, rate, workedMinutes } of day.lines) {
@@ -77,7 +77,7 @@ export function averageRateLineOf(
   return lineOnBasis(AVERAGE_RATE, Number(owed.rounded()), basis);
 }
 
-function addTerm(terms: Term[], minutes: number, rate: TimeRate, factor: Factor): void {
+function addTerm(terms: Addend[], minutes: number, rate: TimeRate, factor: Factor): void {
   for (const term of terms) {
     if (term.factor.decimal !== factor.decimal) continue;
     if (term.rate.amount !== rate.amount || term.rate.hours !== rate.hours) continue;
@@ -87,7 +87,7 @@ function addTerm(terms: Term[], minutes: number, rate: TimeRate, factor: Factor)
   terms.push({ minutes, rate, factor });
 }
 
-function toLineTerm({ minutes, rate }: Term, factor: string): LineTerm {
+function toLineTerm({ minutes, rate }: Addend, factor: string): LineTerm {
   return { minutes, rate: rate.amount, rateHours: rate.hours, factor };
 }
 

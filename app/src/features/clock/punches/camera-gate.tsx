@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { commonStrings, useStrings } from '#i18n';
 import { useDevice, useSignal } from '#runtime';
 import { EmptyState } from '#ui';
-import type { Permission } from '../../../device/ports';
+import type { DevicePermission } from '../../../device/ports';
 import { strings } from './strings';
 import { Viewfinder } from './viewfinder';
 
@@ -14,7 +14,7 @@ export function CameraGate({ onScan }: { onScan: (payload: string) => unknown })
   const { tryAgain } = useStrings(commonStrings);
   const { camera, foreground, openSettings } = useDevice();
   const isInFront = useSignal(foreground);
-  const [access, setAccess] = useState<Permission>();
+  const [access, setAccess] = useState<DevicePermission>();
 
   // Asked again on each return, which may be from the system's settings.
   useEffect(() => {

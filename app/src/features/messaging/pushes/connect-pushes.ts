@@ -1,8 +1,8 @@
 import type { Api } from '#client';
-import type { Notifications, Permission } from '../../../device/ports';
+import type { Notifications, DevicePermission } from '../../../device/ports';
 
 /** `not_set_up`: the server or this build of the app has no push service for this device. */
-export type PushState = Exclude<Permission, 'granted'> | 'on' | 'not_set_up';
+export type PushState = Exclude<DevicePermission, 'granted'> | 'on' | 'not_set_up';
 
 /**
  * For one sign-in. The function that it returns registers the device wherever that is allowed, and

@@ -5,7 +5,7 @@ import { Loaded, useQuery } from '#runtime';
 import { Card, Select, type Option } from '#ui';
 import { strings } from './strings';
 
-export interface Place {
+export interface HolidayPlace {
   /** Empty until one is chosen. */
   country: string;
   region?: string;
@@ -22,8 +22,8 @@ export function PlaceCard({
   place,
   onChange,
 }: {
-  place: Place;
-  onChange: (place: Place) => void;
+  place: HolidayPlace;
+  onChange: (place: HolidayPlace) => void;
 }): ReactNode {
   const t = useStrings(strings);
   const { language } = useFormat();

@@ -6,7 +6,7 @@ import { Pending, useAction, useFinish, useQuery, useWrite } from '#runtime';
 import { Button, CheckRow, EmptyState, ListRow, ListScreen, Pill, Text } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { useIsLocked } from '../dated-terms';
-import { PlaceCard, type Place } from './place-card';
+import { PlaceCard, type HolidayPlace } from './place-card';
 import { strings } from './strings';
 import { useHolidayDate } from './use-holiday-date';
 import { useYear, YearPicker } from './year-picker';
@@ -19,7 +19,7 @@ export default function PublicHolidaysScreen(): ReactNode {
   const year = useYear();
   const when = useHolidayDate();
   const isLocked = useIsLocked();
-  const [place, setPlace] = useState<Place>({ country: '' });
+  const [place, setPlace] = useState<HolidayPlace>({ country: '' });
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
 
   const hasPlace = place.country !== '';

@@ -5,12 +5,12 @@ import type { MemberCaller } from '../../../callers';
 import { supervisedTeams } from '../../company/teams';
 import { OWN_CHANGES, OWN_DOINGS } from './audiences';
 
-type Stretch = Slots<'companyId' | 'memberId' | 'limit', 'before' | 'after'>;
+type PageSlots = Slots<'companyId' | 'memberId' | 'limit', 'before' | 'after'>;
 
 function newest(
   db: Queryable,
   forceIndex: string,
-  { companyId, before, after, limit }: Stretch,
+  { companyId, before, after, limit }: PageSlots,
   ...which: (SQL | undefined)[]
 ) {
   return db
@@ -30,10 +30,10 @@ function newest(
 
 const isAboutOthers = eq(alerts.forManagers, true);
 
-const isNewsTo = ({ memberId }: Stretch): SQL | undefined =>
+const isNewsTo = ({ memberId }: PageSlots): SQL | undefined =>
   or(ne(alerts.memberId, memberId), notInArray(alerts.kind, [...OWN_CHANGES]));
 
-const readOwn = prepared((db, slots: Stretch) =>
+const readOwn = prepared((db, slots: PageSlots) =>
   newest(
     db,
     'by_member',
@@ -42,15 +42,15 @@ const readOwn = prepared((db, slots: Stretch) =>
     notInArray(alerts.kind, [...OWN_DOINGS]),
   ),
 );
-const readEveryones = prepared((db, slots: Stretch) =>
+const readEveryones = prepared((db, slots: PageSlots) =>
   newest(db, 'for_managers', slots, isAboutOthers, isNewsTo(slots)),
 );
-const readUnsupervised = prepared((db, slots: Stretch) =>
+const readUnsupervised = prepared((db, slots: PageSlots) =>
   newest(db, 'by_team', slots, isAboutOthers, isNewsTo(slots), isNull(alerts.teamId)),
 );
 
 /** Without those about someone who has since left the reader's teams. */
-const readTeams = prepared((db, slots: Stretch & Slots<'teamId' | 'teamIds'>) => {
+const readTeams = prepared((db, slots: PageSlots & Slots<'teamId' | 'teamIds'>) => {
   const inTeams = db
     .select({ id: members.id })
     .from(members)

@@ -42,10 +42,10 @@ export const listAnnouncements: UseCase<'listAnnouncements'> = async (
   return toPage(await findAnnouncements(db, caller, which));
 };
 
-type Reader = MemberKey | Slots<keyof MemberKey>;
+type ReaderKey = MemberKey | Slots<keyof MemberKey>;
 
 /** It is to everyone, or to a team that they are in or supervise. */
-function isAddressedTo(db: Queryable, { companyId, memberId }: Reader): SQL | undefined {
+function isAddressedTo(db: Queryable, { companyId, memberId }: ReaderKey): SQL | undefined {
   const { teamId } = announcements;
   return or(
     isNull(teamId),
@@ -66,7 +66,7 @@ function isAddressedTo(db: Queryable, { companyId, memberId }: Reader): SQL | un
   );
 }
 
-export function isUnreadBy(db: Queryable, reader: Reader): SQL {
+export function isUnreadBy(db: Queryable, reader: ReaderKey): SQL {
   const { companyId, memberId } = reader;
   const mark = db
     .select({ readAt: announcementReads.readAt })

@@ -81,14 +81,14 @@ async function* iterate<Shift extends BriefShift>(
     const batch = await reading;
     reading = readAhead();
     for await (const records of batch) {
-      suppose(records, overrides);
+      applyOverrides(records, overrides);
       const { figures, hasRow } = calculate(records);
       if (hasRow || memberIds) yield figures;
     }
   }
 }
 
-function suppose(
+function applyOverrides(
   records: MemberRecords<unknown>,
   { rates, jobRates, spells }: TermOverrides,
 ): void {
