@@ -74,7 +74,7 @@ it("takes a sole manager from the store's link through deleting the company and 
   await app.tap('Delete company');
   await app.type('Type "Kapanış" to confirm', 'kapanis');
   await app.expectAccessible();
-  await app.tap('Delete for good');
+  await app.tap('Close and delete');
   await app.see('Welcome, Meral Yılmaz');
 
   await app.open('/delete-account');

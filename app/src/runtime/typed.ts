@@ -1,4 +1,4 @@
-import { field } from '@attendance/contract';
+import { field, hireDateSchema } from '@attendance/contract';
 import { readDate, readDecimal, readPoint, readTime, type Reading } from '@attendance/domain/typed';
 import * as z from 'zod';
 
@@ -21,5 +21,6 @@ export const typed = {
   number: reading(readDecimal).transform(Number),
   time: reading(readTime),
   date: reading(readDate).pipe(field.date),
+  hireDate: reading(readDate).pipe(hireDateSchema),
   point: reading(readPoint),
 };

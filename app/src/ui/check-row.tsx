@@ -13,6 +13,16 @@ const MARKS = {
   radio: { on: CircleCheck, off: Circle },
 };
 
+export function CheckMark({
+  role = 'checkbox',
+  isOn,
+}: {
+  role?: keyof typeof MARKS;
+  isOn: boolean;
+}): ReactNode {
+  return <Icon glyph={MARKS[role][isOn ? 'on' : 'off']} color={isOn ? 'primary' : 'outline'} />;
+}
+
 /** A row to tick: any number as a `checkbox`, or one of a list as a `radio`. */
 export function CheckRow({
   role = 'checkbox',
@@ -21,14 +31,9 @@ export function CheckRow({
   value,
   onChange,
 }: FieldProps<boolean> & { role?: keyof typeof MARKS }): ReactNode {
-  const mark = value ? (
-    <Icon glyph={MARKS[role].on} color="primary" />
-  ) : (
-    <Icon glyph={MARKS[role].off} color="outline" />
-  );
   return (
     <Touchable role={role} aria-checked={value} onPress={() => onChange(!value)}>
-      <ListRow title={label} subtitle={hint} leading={mark} />
+      <ListRow title={label} subtitle={hint} leading={<CheckMark role={role} isOn={value} />} />
     </Touchable>
   );
 }

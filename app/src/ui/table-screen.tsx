@@ -1,4 +1,6 @@
 import { useCallback, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import { CheckMark } from './check-row';
+import { Column, Row } from './layout';
 import { ListScreen } from './list-screen';
 import { TableHeader, TableRow, type TableColumn } from './table-rows';
 import { useIsWide } from './theme';
@@ -16,6 +18,8 @@ interface TableScreenProps<Item> extends Omit<
   /** The row on a phone. Like a cell, it holds nothing tappable when there is `onOpen`. */
   renderCompact: (item: Item) => ReactNode;
   onOpen?: (item: Item) => unknown;
+  /** Makes each row a checkbox, which `onOpen` toggles. */
+  isChecked?: (item: Item) => boolean;
 }
 
 /** A list of any length: columns under a header on a desk, and compact rows on a phone. */
@@ -25,6 +29,7 @@ export function TableScreen<Item>({
   columns,
   renderCompact,
   onOpen,
+  isChecked,
   ...screen
 }: TableScreenProps<Item>): ReactNode {
   const isWide = useIsWide();
@@ -39,11 +44,21 @@ export function TableScreen<Item>({
   const renderRow = useCallback(
     (item: Item | typeof HEADER): ReactNode => {
       if (item === HEADER)
-        return <TableHeader columns={columns} sortedBy={sortedBy} onSort={setSortedBy} />;
+        return beside(
+          isChecked && <></>,
+          <TableHeader columns={columns} sortedBy={sortedBy} onSort={setSortedBy} />,
+        );
       const row = isWide ? <TableRow columns={columns} item={item} /> : renderCompact(item);
-      return onOpen ? <Touchable onPress={() => onOpen(item)}>{row}</Touchable> : row;
+      if (!onOpen) return row;
+      const checkbox =
+        isChecked && ({ role: 'checkbox', 'aria-checked': isChecked(item) } as const);
+      return (
+        <Touchable {...checkbox} onPress={() => onOpen(item)}>
+          {beside(isChecked && <CheckMark isOn={isChecked(item)} />, row)}
+        </Touchable>
+      );
     },
-    [columns, sortedBy, isWide, renderCompact, onOpen],
+    [columns, sortedBy, isWide, renderCompact, onOpen, isChecked],
   );
 
   return (
@@ -54,5 +69,15 @@ export function TableScreen<Item>({
       keyOf={(item) => (item === HEADER ? HEADER.toString() : keyOf(item))}
       renderItem={renderRow}
     />
+  );
+}
+
+function beside(mark: ReactNode, row: ReactNode): ReactNode {
+  if (!mark) return row;
+  return (
+    <Row>
+      <Column style={{ width: 24 }}>{mark}</Column>
+      <Column grow>{row}</Column>
+    </Row>
   );
 }

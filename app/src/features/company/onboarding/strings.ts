@@ -6,7 +6,14 @@ export const strings = translated({
     question: "You aren't in a company yet. How will you use the app?",
     removed: (company: string) => `A manager removed you from ${company}`,
     removedAdvice: (day: string) =>
-      `That was on ${day}. If it is a mistake, ask them to restore you. You can still download your records in Settings.`,
+      `That was on ${day}. If it is a mistake, ask a manager to restore you. You can still download your records in Settings.`,
+    ended: (company: string) => `Your last day at ${company} has passed`,
+    deleted: (company: string) => `${company} was deleted`,
+    erasedOn: (day: string) => `Its records will be erased on ${day}.`,
+    restoreHint: 'Until then you can restore it, with everyone who has joined no other company.',
+    askToRestore: 'Until then you can download your own, and a manager can restore it.',
+    restore: 'Restore company',
+    restored: (company: string) => `${company} is back`,
     join: 'Join with invite code',
     joinHint: 'My manager gave me a six-character code.',
     create: 'Create company',
@@ -29,7 +36,16 @@ export const strings = translated({
     question: 'Henüz bir şirkette değilsiniz. Uygulamayı nasıl kullanacaksınız?',
     removed: (company: string) => `Bir yönetici sizi ${company} şirketinden çıkardı`,
     removedAdvice: (day: string) =>
-      `Tarih: ${day}. Bir yanlışlık varsa sizi geri almasını isteyin. Kayıtlarınızı Ayarlar’dan indirebilirsiniz.`,
+      `Tarih: ${day}. Bir yanlışlık varsa bir yöneticiden sizi geri almasını isteyin. Kayıtlarınızı Ayarlar’dan indirebilirsiniz.`,
+    ended: (company: string) => `${company} şirketindeki son gününüz geçti`,
+    deleted: (company: string) => `${company} şirketi silindi`,
+    erasedOn: (day: string) => `Kayıtları ${day} tarihinde kalıcı olarak silinecek.`,
+    restoreHint:
+      'O güne kadar şirketi, başka bir şirkete katılmamış herkesle birlikte geri getirebilirsiniz.',
+    askToRestore:
+      'O güne kadar kendi kayıtlarınızı indirebilirsiniz; bir yönetici de şirketi geri getirebilir.',
+    restore: 'Şirketi geri getir',
+    restored: (company: string) => `${company} geri getirildi`,
     join: 'Davet koduyla katıl',
     joinHint: 'Yöneticim bana altı karakterli bir kod verdi.',
     create: 'Şirket oluştur',

@@ -7,6 +7,7 @@ import { useFormat, useStrings } from '#i18n';
 import { useGo, useMe, useQuery } from '#runtime';
 import { ListCard, ListRow, Notice, Screen, Text } from '#ui';
 import { LeftBehindCards } from '../../overview/today';
+import { DeletedCompanyCard } from './deleted-company-card';
 import { OfferCard } from './offer-card';
 import { strings } from './strings';
 
@@ -25,15 +26,20 @@ export default function WelcomeScreen(): ReactNode {
     <Screen title={t.welcome(me.displayName)} width="narrow">
       {me.removal && (
         <Notice
-          title={t.removed(me.removal.companyName)}
-          body={t.removedAdvice(format.longDay(me.removal.date))}
+          title={(me.removal.lastDay ? t.ended : t.removed)(me.removal.companyName)}
+          body={t.removedAdvice(format.longDay(me.removal.lastDay ?? me.removal.date))}
         />
       )}
+      {me.deletedCompanies.map((company) => (
+        <DeletedCompanyCard key={company.id} company={company} />
+      ))}
       <LeftBehindCards />
       {offers.map((offer) => (
         <OfferCard key={offer.id} offer={offer} />
       ))}
-      {offers.length === 0 && !me.removal && <Text color="muted">{t.question}</Text>}
+      {offers.length + me.deletedCompanies.length === 0 && !me.removal && (
+        <Text color="muted">{t.question}</Text>
+      )}
       <ListCard>
         <ListRow icon={Ticket} title={t.join} subtitle={t.joinHint} onPress={() => go.to('Join')} />
         <ListRow

@@ -1,15 +1,18 @@
 import Building from 'lucide-react-native/icons/building';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useAction, useClient, useGo, useMembership } from '#runtime';
 import { Heading, ListCard, ListRow, useConfirm } from '#ui';
+import { retentionStrings } from './retention-strings';
 import { strings } from './strings';
 import { useUnsentCount } from './use-unsent-count';
 
 export function CompanySection(): ReactNode {
   const t = useStrings(strings);
+  const retention = useStrings(retentionStrings);
   const { api } = useClient();
   const { company, may } = useMembership();
   const go = useGo();
@@ -34,6 +37,14 @@ export function CompanySection(): ReactNode {
           subtitle={`${company.timeZone.replaceAll('_', ' ')} · ${company.currency}`}
           onPress={may('company.manage') ? () => go.to('EditCompany') : undefined}
         />
+        {may('company.delete') && (
+          <ListRow
+            icon={Hourglass}
+            title={retention.title}
+            subtitle={retention.hint}
+            onPress={() => go.to('Retention')}
+          />
+        )}
         <ListRow icon={DoorOpen} title={t.leave} onPress={leave.run} />
         {may('company.delete') && (
           <ListRow

@@ -24,7 +24,7 @@ export default function DeleteCompanyScreen(): ReactNode {
       width="narrow"
       footer={
         <Button
-          label={t.deleteForGood}
+          label={t.closeAndDelete}
           look="danger"
           disabled={foldText(typedName) !== foldText(name)}
           busy={deletion.busy}

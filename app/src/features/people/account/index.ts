@@ -7,6 +7,7 @@ declare module '../../../runtime/screens' {
     EditName: undefined;
     EditCompany: undefined;
     DeleteCompany: undefined;
+    Retention: undefined;
     DeleteAccount: undefined;
     Privacy: undefined;
   }
@@ -23,6 +24,7 @@ export const accountFeature: AppFeature = {
       'company.manage',
       () => import('./edit-company-screen'),
     ),
+    Retention: screenAt('settings/retention', 'company.delete', () => import('./retention-screen')),
     DeleteCompany: screenAt(
       'settings/delete-company',
       'company.delete',
@@ -33,3 +35,5 @@ export const accountFeature: AppFeature = {
     Privacy: screenAt('privacy', 'anyone', () => import('./privacy-screen')),
   },
 };
+
+export { DownloadRow } from './download-row';

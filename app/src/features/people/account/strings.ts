@@ -1,3 +1,4 @@
+import { RESTORE_DAYS } from '@attendance/contract';
 import { plural, translated } from '#i18n';
 
 export const strings = translated({
@@ -50,9 +51,10 @@ export const strings = translated({
     accountDeleted: 'Your account has been deleted',
     openTeam: 'Open Team',
     deleteCompany: 'Delete company',
-    companyLoss: "This can't be undone",
+    closeAndDelete: 'Close and delete',
+    companyLoss: `It closes at once, and is erased after ${RESTORE_DAYS} days`,
     companyLossBody:
-      "Everyone's shifts, rates, reports and messages are deleted, locked months too. People keep their accounts.",
+      "Nobody can clock in, and everyone is told by e-mail. Until it is erased, any manager can restore it. After that everyone's shifts, rates, reports and messages are gone, locked months too. People keep their accounts.",
     exportFirst: 'Export your reports first',
     exportFirstHint: 'You may be required to keep payroll records.',
     typeName: (company: string) => `Type "${company}" to confirm`,
@@ -105,9 +107,10 @@ export const strings = translated({
     accountDeleted: 'Hesabınız silindi',
     openTeam: 'Ekibi aç',
     deleteCompany: 'Şirketi sil',
-    companyLoss: 'Bu işlem geri alınamaz',
+    closeAndDelete: 'Kapat ve sil',
+    companyLoss: `Şirket hemen kapanır, ${RESTORE_DAYS} gün sonra kalıcı olarak silinir`,
     companyLossBody:
-      'Kilitli aylar dahil herkesin vardiyaları, ücretleri, raporları ve mesajları silinir. Kişilerin hesapları kalır.',
+      'Kimse giriş yapamaz ve herkese e-postayla haber verilir. Bu sürede yöneticilerden biri şirketi geri getirebilir. Sonrasında kilitli aylar dahil herkesin vardiyaları, ücretleri, raporları ve mesajları silinir. Kişilerin hesapları kalır.',
     exportFirst: 'Önce raporlarınızı dışa aktarın',
     exportFirstHint: 'Bordro kayıtlarını saklamakla yükümlü olabilirsiniz.',
     typeName: (company: string) => `Onaylamak için "${company}" yazın`,

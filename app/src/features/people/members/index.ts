@@ -10,6 +10,8 @@ declare module '../../../runtime/screens' {
     Member: { memberId: string };
     EditMember: { memberId: string };
     LinkMember: { memberId: string };
+    Employment: { memberId: string };
+    RestoreMember: { memberId: string };
   }
 }
 
@@ -35,6 +37,16 @@ export const membersFeature: AppFeature = {
       'team/:memberId/supervises',
       'members.manage',
       () => import('./supervised-teams-screen'),
+    ),
+    Employment: screenAt(
+      'team/:memberId/employment',
+      'members.manage',
+      () => import('./employment/employment-screen'),
+    ),
+    RestoreMember: screenAt(
+      'team/:memberId/restore',
+      'members.manage',
+      () => import('./employment/restore-member-screen'),
     ),
     LinkMember: screenAt(
       'team/:memberId/link',

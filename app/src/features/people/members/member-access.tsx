@@ -1,4 +1,5 @@
 import type { Member, Role } from '@attendance/contract';
+import { addDays } from '@attendance/domain/calendar';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Link from 'lucide-react-native/icons/link';
 import Shield from 'lucide-react-native/icons/shield';
@@ -10,7 +11,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useAction, useClient, useGo, useMembership, useWrite } from '#runtime';
+import { useAction, useClient, useGo, useMembership, useToday, useWrite } from '#runtime';
 import { Heading, ListCard, ListRow, useConfirm } from '#ui';
 import { memberStrings } from './member-strings';
 
@@ -45,6 +46,7 @@ export function MemberAccess({ member }: { member: Member }): ReactNode {
   const { memberId: myId } = useMembership();
   const confirm = useConfirm();
   const go = useGo();
+  const today = useToday();
 
   const seen = { params: { id: member.id }, revision: member.revision };
   const isSure = (change: keyof typeof t.changes, destructive: boolean): Promise<boolean> =>
@@ -63,6 +65,8 @@ export function MemberAccess({ member }: { member: Member }): ReactNode {
     go.to('Team');
   });
   const apply = useAction(async (change: AccessChange) => {
+    if (change === 'restore' && member.leftOn && member.leftOn < addDays(today, -1))
+      return go.to('RestoreMember', { memberId: member.id });
     if (!(await isSure(change, change === 'remove'))) return;
     if (change === 'handOver') await api.call('handOver', { params: seen.params });
     else await write('updateMember', { ...seen, body: CHANGES[change].body });

@@ -2,7 +2,7 @@ import { field, hourlyRateSchema, payrollIdSchema, personName } from '@attendanc
 import * as z from 'zod';
 import { typed } from '#runtime';
 
-function orEmpty(schema: z.ZodType<string, string>): z.ZodType<string | null, string> {
+export function orEmpty(schema: z.ZodType<string, string>): z.ZodType<string | null, string> {
   return z
     .string()
     .transform((text) => text.trim() || null)
@@ -13,5 +13,6 @@ export const memberFields = z.object({
   displayName: personName,
   email: orEmpty(field.email),
   payrollId: orEmpty(payrollIdSchema),
+  hiredOn: orEmpty(typed.hireDate),
   hourlyRate: orEmpty(typed.decimal.pipe(hourlyRateSchema)),
 });

@@ -1,8 +1,8 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { commonStrings, useStrings } from '#i18n';
-import { FormScreen, useFinish, useForm, useWrite } from '#runtime';
-import { Card, Text, TextField } from '#ui';
+import { FormScreen, useFinish, useForm, useToday, useWrite } from '#runtime';
+import { Card, DateField, Text, TextField } from '#ui';
 import { memberFields } from './member-fields';
 import { memberStrings } from './member-strings';
 import { strings } from './strings';
@@ -12,6 +12,7 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
   const t = { ...useStrings(commonStrings), ...useStrings(strings), ...useStrings(memberStrings) };
   const write = useWrite();
   const finish = useFinish();
+  const today = useToday();
   const hasAccount = member?.account === 'joined';
 
   const form = useForm({
@@ -21,16 +22,17 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
       email: member?.email ?? '',
       payrollId: member?.payrollId ?? '',
       hourlyRate: '',
+      hiredOn: '',
     },
     record: member && {
       revision: member.revision,
       lines: [member.displayName, member.email, member.payrollId].filter((line) => line !== null),
     },
-    async save({ hourlyRate, ...details }, revision) {
+    async save({ hourlyRate, hiredOn, ...details }, revision) {
       if (member) {
         const body = { ...details, email: hasAccount ? undefined : details.email };
         await write('updateMember', { params: { id: member.id }, body, revision });
-      } else await write('addMember', { body: { ...details, hourlyRate } });
+      } else await write('addMember', { body: { ...details, hourlyRate, hiredOn } });
       finish(member ? t.saved : t.added(details.displayName));
     },
   });
@@ -77,6 +79,9 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
           autoCorrect={false}
           {...form.field('payrollId')}
         />
+        {!member && (
+          <DateField label={t.hiredOn} hint={t.optional} today={today} {...form.field('hiredOn')} />
+        )}
       </Card>
     </FormScreen>
   );

@@ -1,6 +1,7 @@
 import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
+import { useToday } from '#runtime';
 import { Pill, Text } from '#ui';
 import { lacksRate } from './members';
 import { strings } from './strings';
@@ -23,6 +24,21 @@ export function markOf({ account, status, role }: Member): keyof typeof TONES | 
   return role === 'employee' ? undefined : role;
 }
 
+/** A first or a last day that is yet to come. */
+export function useComingDay({ hiredOn, leftOn, status }: Member): string | undefined {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const today = useToday();
+  if (status === 'removed') return undefined;
+  if (hiredOn && hiredOn > today) return t.startsOn(format.date(hiredOn));
+  return leftOn ? t.leavesOn(format.date(leftOn)) : undefined;
+}
+
+export function ComingDay({ member }: { member: Member }): ReactNode {
+  const label = useComingDay(member);
+  return label && <Text variant="caption">{label}</Text>;
+}
+
 export function MemberMark({ member }: { member: Member }): ReactNode {
   const t = useStrings(strings);
   const mark = markOf(member);
@@ -32,6 +48,7 @@ export function MemberMark({ member }: { member: Member }): ReactNode {
 export function MemberRate({ member }: { member: Member }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
+  if (!member.onPayroll) return <Text color="muted">{t.offPayroll}</Text>;
   if (lacksRate(member)) return <Pill label={t.noRate} tone="attention" />;
   if (member.monthlySalary)
     return (

@@ -10,6 +10,7 @@ import { ListCard, ListRow, Screen, Text } from '#ui';
 import { KioskPinRow } from '../../clock/kiosk-pins';
 import { AdjustmentsRow } from '../../payroll/adjustments';
 import { ClaimCard } from './claim-card';
+import { EmploymentRow } from './employment/employment-row';
 import { MemberAccess } from './member-access';
 import { MemberMark, MemberRate } from './member-marks';
 import { memberStrings } from './member-strings';
@@ -67,6 +68,7 @@ function MemberRecords({ member }: { member: Member }): ReactNode {
           onPress={() => go.to('MemberSchedule', params)}
         />
       )}
+      {member.account !== 'deleted' && <EmploymentRow member={member} />}
       {isActive && <KioskPinRow memberId={member.id} />}
       {member.account !== 'deleted' && (
         <ListRow

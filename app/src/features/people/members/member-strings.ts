@@ -45,7 +45,7 @@ export const memberStrings = translated({
       remove: {
         action: 'Remove from company',
         title: (name: string) => `Remove ${name}?`,
-        body: 'They lose access at once, an open shift ends now, and the invite code changes. Their past shifts stay in reports.',
+        body: 'They lose access at once, an open shift ends now, and the invite code changes. Their past shifts stay in reports. Today becomes their last day; for another, use Employment.',
       },
       detach: {
         action: 'Detach the account',
@@ -121,7 +121,7 @@ export const memberStrings = translated({
       remove: {
         action: 'Şirketten çıkar',
         title: (name: string) => `${name} çıkarılsın mı?`,
-        body: 'Erişimi hemen kapanır, açık vardiyası şimdi biter ve davet kodu değişir. Geçmiş vardiyaları raporlarda kalır.',
+        body: 'Erişimi hemen kapanır, açık vardiyası şimdi biter ve davet kodu değişir. Geçmiş vardiyaları raporlarda kalır. Son günü bugün olur; başka bir gün için Çalışma bilgileri’ni kullanın.',
       },
       detach: {
         action: 'Hesabı kayıttan ayır',

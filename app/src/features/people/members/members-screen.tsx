@@ -10,6 +10,7 @@ import { useTeamFilter } from '../../company/teams';
 import { useMatching } from './members';
 import { MembersOverview } from './members-overview';
 import { MembersTable } from './members-table';
+import { useSelection } from './selection/use-selection';
 import { strings } from './strings';
 
 const FILTERS = {
@@ -35,15 +36,20 @@ export default function MembersScreen(): ReactNode {
     label: `${t.filters[value]} (${counts[value]})`,
   }));
 
-  const tools = (teamField || search.field || counts.removed > 0) && (
+  const items = useMatching(query.data?.items, FILTERS[filter], search.sought);
+  const { control, table: selecting } = useSelection(items);
+  const maySelect = !selecting && filter === 'active' && active > 2;
+
+  const tools = (teamField || search.field || counts.removed > 0 || maySelect) && (
     <Row wrap gap={8}>
       {teamField}
       {search.field && <Column style={{ flexGrow: 20, flexBasis: 260 }}>{search.field}</Column>}
-      {counts.removed > 0 && (
+      {counts.removed > 0 && !selecting && (
         <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
           <Choice label={t.show} hideLabel options={options} value={filter} onChange={setFilter} />
         </Column>
       )}
+      {maySelect && control}
     </Row>
   );
 
@@ -51,14 +57,16 @@ export default function MembersScreen(): ReactNode {
     <MembersTable
       title={t.title}
       eyebrow={query.data && t.headcount(active)}
-      actions={<TeamActions />}
-      items={useMatching(query.data?.items, FILTERS[filter], search.sought)}
+      actions={!selecting && <TeamActions />}
+      items={items}
+      {...selecting}
       above={
         <>
           <Loaded query={query}>
-            {({ items }) => !teamId && <MembersOverview everyone={items} />}
+            {() => !teamId && !selecting && <MembersOverview everyone={everyone} />}
           </Loaded>
           {tools}
+          {selecting && control}
         </>
       }
       empty={query.data && <NothingFound />}

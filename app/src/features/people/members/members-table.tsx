@@ -4,23 +4,24 @@ import { useFormat, useStrings } from '#i18n';
 import { useGo } from '#runtime';
 import { Avatar, Column, ListRow, TableScreen, Text, type TableColumn } from '#ui';
 import { useTeams } from '../../company/teams';
-import { markOf, MemberMark, MemberRate } from './member-marks';
+import { ComingDay, markOf, MemberMark, MemberRate, useComingDay } from './member-marks';
 import { strings } from './strings';
 
 type MembersTableProps = Omit<
   ComponentProps<typeof TableScreen<Member>>,
-  'keyOf' | 'columns' | 'renderCompact' | 'onOpen'
+  'keyOf' | 'columns' | 'renderCompact'
 >;
 
 export function MembersTable(screen: MembersTableProps): ReactNode {
   const go = useGo();
+  const open = useCallback(({ id }: Member) => go.to('Member', { memberId: id }), [go]);
   return (
     <TableScreen
       {...screen}
       keyOf={({ id }) => id}
       columns={useColumns()}
       renderCompact={renderCompact}
-      onOpen={useCallback(({ id }: Member) => go.to('Member', { memberId: id }), [go])}
+      onOpen={screen.onOpen ?? open}
     />
   );
 }
@@ -37,7 +38,10 @@ function useColumns(): TableColumn<Member>[] {
         render: (member) => (
           <>
             <Avatar name={format.person(member.displayName)} />
-            <Text variant="strong">{format.person(member.displayName)}</Text>
+            <Column gap={0} style={{ flexShrink: 1 }}>
+              <Text variant="strong">{format.person(member.displayName)}</Text>
+              <ComingDay member={member} />
+            </Column>
             <Column>
               <MemberMark member={member} />
             </Column>
@@ -76,11 +80,12 @@ function CompactRow({ member }: { member: Member }): ReactNode {
   const t = useStrings(strings);
   const name = useFormat().person(member.displayName);
   const mark = markOf(member);
+  const comingDay = useComingDay(member);
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={[member.payrollId, mark && t.marks[mark]].filter(Boolean).join(' · ')}
+      subtitle={[member.payrollId, mark && t.marks[mark], comingDay].filter(Boolean).join(' · ')}
       trailing={<MemberRate member={member} />}
     />
   );

@@ -25,7 +25,7 @@ export default function RotaScreen(): ReactNode {
   const { teamId, field: teamField } = useTeamFilter();
   const rota = useQuery('getRota', { query: { from: week.from, teamId } });
   const { members, distinctDays = [] } = rota.data ?? {};
-  const sorted = useMemo(() => [...(members ?? [])].sort(byName()), [members]);
+  const sorted = useMemo(() => (rota.data ? peopleOn(rota.data) : []), [rota.data]);
   const search = useSearch(sorted.length);
 
   const day = rota.data && opened && dayAt(rota.data, opened);
@@ -81,4 +81,18 @@ function dayAt(
     member &&
     day && { ...day, member, date: addDays(from, index), revision: member.revisions[index] ?? 0 }
   );
+}
+
+/** Someone who works no shifts is still shown while they have hours of their own, which bear on their pay. */
+function peopleOn({ members, distinctDays }: Reply<'getRota'>): Reply<'getRota'>['members'] {
+  return members
+    .filter(
+      ({ worksShifts, follows, days }) =>
+        worksShifts ||
+        days.some((place) => {
+          const day = distinctDays[place];
+          return day?.changed || (follows !== 'company' && day?.blocks.length);
+        }),
+    )
+    .sort(byName());
 }

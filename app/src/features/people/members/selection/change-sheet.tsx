@@ -1,0 +1,96 @@
+import type { Member } from '@attendance/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import Coins from 'lucide-react-native/icons/coins';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import type { ReactNode } from 'react';
+import { useStrings } from '#i18n';
+import { useAction, useGo, useQuery, useWrite } from '#runtime';
+import { ListCard, ListRow, Select, Sheet, Text, useConfirm, useToast } from '#ui';
+import { selectedMembers, useTeams } from '../../../company/teams';
+import { memberStrings } from '../member-strings';
+import { selectionStrings } from './strings';
+
+const NAMES_SHOWN = 12;
+
+const CHANGES = [
+  {
+    name: 'offPayroll',
+    icon: Coins,
+    body: { onPayroll: false },
+    suits: ({ onPayroll }: Member) => onPayroll,
+  },
+  {
+    name: 'onPayroll',
+    icon: Coins,
+    body: { onPayroll: true },
+    suits: ({ onPayroll }: Member) => !onPayroll,
+  },
+  { name: 'remove', icon: UserMinus, body: { status: 'removed' }, suits: () => true },
+] as const;
+
+type Change = (typeof CHANGES)[number];
+
+export function ChangeSheet({
+  ids,
+  onClose,
+}: {
+  ids: ReadonlySet<string>;
+  onClose: () => void;
+}): ReactNode {
+  const t = useStrings(selectionStrings);
+  const { noTeam } = useStrings(memberStrings);
+  const teams = useTeams() ?? [];
+  const go = useGo();
+  const write = useWrite();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const people = useQuery('listMembers').data?.items.filter(({ id }) => ids.has(id)) ?? [];
+
+  const apply = useAction(
+    async (change: Change['body'] | { teamId: string | null | undefined }) => {
+      await write('updateMembers', { body: { ...change, memberIds: [...ids] } });
+      toast(t.changed(ids.size));
+      onClose();
+      selectedMembers.set(null);
+    },
+  );
+  async function ask({ name, body }: Change): Promise<void> {
+    const words = t.changes[name];
+    if (await confirm({ ...words, title: words.title(ids.size), destructive: name === 'remove' }))
+      await apply.run(body);
+  }
+  function openHours(): void {
+    onClose();
+    go.to('SelectedHours');
+  }
+
+  const names = people.slice(0, NAMES_SHOWN).map(({ displayName }) => displayName);
+  return (
+    <Sheet title={t.change(ids.size)} onClose={onClose}>
+      <Text color="muted">{names.concat(ids.size > NAMES_SHOWN ? '…' : []).join(', ')}</Text>
+      {teams.length > 0 && (
+        <Select<string | null | undefined>
+          label={t.moveTo}
+          options={[
+            { value: null, label: noTeam },
+            ...teams.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={undefined}
+          onChange={(teamId) => apply.run({ teamId })}
+        />
+      )}
+      <ListCard>
+        <ListRow icon={Clock} title={t.hours} onPress={openHours} />
+        {CHANGES.filter(({ suits }) => people.some(suits)).map((change) => (
+          <ListRow
+            key={change.name}
+            icon={change.icon}
+            color={change.name === 'remove' ? 'error' : undefined}
+            title={t.changes[change.name].action}
+            onPress={() => ask(change)}
+          />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}
