@@ -21,7 +21,7 @@ it('shows any range on a desk, finds a person, and opens their days', async () =
   await app.tap('Reports');
   await app.see('13.00 h', '5.00 h', '₺1,500.00', /^1 late · \d+ absent$/);
   await app.expectAccessible();
-  await app.tap('Pay: largest first');
+  await app.tap('Overtime pay: largest first');
   expect(await app.page.getByRole('button', { name: '₺' }).first().innerText()).toContain('Zeynep');
   await app.type('Search', 'isik');
   await app.dontSee('Ayşe');

@@ -26,5 +26,6 @@ export { hoursFeature } from '../features/scheduling/hours';
 export { patternsFeature } from '../features/scheduling/patterns';
 export { rotaFeature } from '../features/scheduling/rota';
 export { holidaysFeature } from '../features/terms/holidays';
+export { jobsFeature } from '../features/terms/jobs';
 export { payRulesFeature } from '../features/terms/pay-rules';
 export { ratesFeature } from '../features/terms/rates';

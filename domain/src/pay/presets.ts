@@ -83,6 +83,11 @@ export function presetOf(rules: readonly PayRule[]): PresetName | undefined {
   return PRESET_NAMES.find((name) => outlineOf(PRESETS[name].rules) === outlineOf(rules));
 }
 
+/** The same for a whole policy. Having no rules is not enough to be the preset that has only premiums. */
+export function presetOfPolicy({ rules, premiums }: PayPolicy): PresetName | undefined {
+  return rules.length + premiums.length > 0 ? presetOf(rules) : undefined;
+}
+
 /** Whether three multipliers say all there is to it: for weekdays, weekends and holidays. */
 export function isPlainStandard(candidate: PayPolicy): boolean {
   const { rules } = candidate;

@@ -1,9 +1,12 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useGo, useMembership, useQuery } from '#runtime';
 import { Heading, ListCard, ListRow, Pill, Row, Text } from '#ui';
+import { usePolicy } from '../../terms/dated-terms';
+import { usePolicyTitle } from '../../terms/pay-rules';
 import { strings } from './strings';
 
 /** What a new company still has to do. Once all is done it shows nothing. */
@@ -42,6 +45,23 @@ export function SetupChecklist(): ReactNode {
           <ListRow key={title} icon={Circle} title={title} onPress={() => go.to(screen)} />
         ),
       )}
+      <PresetStep />
     </ListCard>
+  );
+}
+
+/** It is not counted, since the standard rules need no choosing. */
+function PresetStep(): ReactNode {
+  const t = useStrings(strings);
+  const go = useGo();
+  const policy = usePolicy();
+  const titleOf = usePolicyTitle();
+  return (
+    <ListRow
+      icon={Coins}
+      title={t.choosePreset}
+      subtitle={policy && t.rulesNow(titleOf(policy))}
+      onPress={() => go.to('PayPresets')}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -12,6 +13,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useAction, useGo, useMembership, useQuery, useWrite } from '#runtime';
 import { Button, Heading, ListCard, ListRow, Screen, Toggle } from '#ui';
+import { PresetOffer } from '../../terms/pay-rules';
 import { SetupChecklist } from './setup-checklist';
 import { strings } from './strings';
 
@@ -92,6 +94,7 @@ export default function SetupScreen(): ReactNode {
       </ListCard>
 
       <Heading>{t.pay}</Heading>
+      <PresetOffer />
       <ListCard>
         <ListRow
           icon={Coins}
@@ -104,6 +107,12 @@ export default function SetupScreen(): ReactNode {
           title={t.holidays}
           subtitle={t.holidaysHint}
           onPress={() => go.to('Holidays')}
+        />
+        <ListRow
+          icon={BriefcaseBusiness}
+          title={t.jobs}
+          subtitle={t.jobsHint}
+          onPress={() => go.to('Jobs')}
         />
       </ListCard>
       <Heading>{t.people}</Heading>

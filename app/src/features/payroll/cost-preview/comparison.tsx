@@ -1,9 +1,12 @@
 import type { CostComparison } from '@attendance/contract';
+import type { Amount } from '@attendance/domain/money';
+import type { Totals } from '@attendance/domain/pay';
 import { filterByText } from '@attendance/domain/typed';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useFormat, useStrings, type Format } from '#i18n';
-import { Button, Column, Divider, ListRow, SearchField, Sheet, Text } from '#ui';
+import { Button, Column, Divider, Row, SearchField, Sheet, Text } from '#ui';
+import { payMovesOf, type PayMove } from './pay-moves';
 import { strings } from './strings';
 
 const SHOWN_AT_FIRST = 3;
@@ -13,18 +16,18 @@ export const signed = (format: Format, amount: string): string =>
 
 export function Comparison({
   title,
-  difference,
-  rows,
+  ...comparison
 }: CostComparison & { title: string }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const [search, setSearch] = useState<string | null>(null);
+  const rows = payMovesOf(comparison);
 
   return (
     <Column gap={0}>
       <Text variant="caption">{title}</Text>
       <Text variant="title" color="attention">
-        {signed(format, difference)}
+        {signed(format, comparison.gross.difference)}
       </Text>
       <Text variant="caption">{t.people(rows.length)}</Text>
       {rows.slice(0, SHOWN_AT_FIRST).map((row) => (
@@ -49,19 +52,31 @@ export function Comparison({
   );
 }
 
-function Move({ employee, before, after, difference }: CostComparison['rows'][number]): ReactNode {
+function Move({ employee, gross, overtime }: PayMove): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const hoursMove = before.overtimeMinutes !== after.overtimeMinutes;
-  const describe = ({ pay, overtimeMinutes }: typeof before): string =>
-    (pay === null ? t.noRate : format.money(pay)) +
-    (hoursMove ? ` (${format.hours(overtimeMinutes)})` : '');
+  const money = (amount: Amount | null): string =>
+    amount === null ? t.noRate : format.money(amount);
+  const hoursMove = overtime?.before.overtimeMinutes !== overtime?.after.overtimeMinutes;
+  const describe = ({ pay, overtimeMinutes }: Pick<Totals, 'pay' | 'overtimeMinutes'>): string =>
+    money(pay) + (hoursMove ? ` (${format.hours(overtimeMinutes)})` : '');
+  const change = (label: string, before: string, after: string): ReactNode => (
+    <Row wrap gap={6} style={{ rowGap: 0 }}>
+      <Text variant="caption">{label}</Text>
+      <Text variant="caption" color="text">{`${before} → ${after}`}</Text>
+    </Row>
+  );
 
   return (
-    <ListRow
-      title={format.person(employee)}
-      subtitle={`${describe(before)} → ${describe(after)}`}
-      trailing={difference !== null && <Text variant="strong">{signed(format, difference)}</Text>}
-    />
+    <Column gap={0} style={{ paddingVertical: 12 }}>
+      <Row justify="space-between">
+        <Text variant="strong">{format.person(employee)}</Text>
+        {gross?.difference ? (
+          <Text variant="strong">{signed(format, gross.difference)}</Text>
+        ) : null}
+      </Row>
+      {gross && change(t.gross, money(gross.before), money(gross.after))}
+      {overtime && change(t.overtime, describe(overtime.before), describe(overtime.after))}
+    </Column>
   );
 }

@@ -7,6 +7,7 @@ import { Card, Heading, Notice, Sheet, Text } from '#ui';
 import { signed } from './comparison';
 import { Cost, movesIn } from './cost';
 import { OverlapNotice, type OverlapFixes } from './overlap-notice';
+import { payMovesOf } from './pay-moves';
 import { strings } from './strings';
 import { usePreview, type Preview } from './use-preview';
 
@@ -70,7 +71,7 @@ function CostLine({ change, fixes }: CostProps): ReactNode {
       {move ? (
         <Notice
           icon={Coins}
-          title={t.inBrief(signed(format, move.difference), move.rows.length)}
+          title={t.inBrief(signed(format, move.gross.difference), payMovesOf(move).length)}
           body={move.title}
           onPress={() => setIsOpen(true)}
         />

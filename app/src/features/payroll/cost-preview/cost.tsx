@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useStrings, type Format } from '#i18n';
 import { Divider, Text } from '#ui';
 import { Comparison } from './comparison';
+import { payMovesOf } from './pay-moves';
 import { strings } from './strings';
 
 type PreviewedCost = Reply<'previewCost'>;
@@ -18,12 +19,14 @@ export function movesIn(
   const days = ({ from, to }: CostComparison): string =>
     [...new Set([from, to])].map(format.date).join(' – ');
   return {
-    unlocked: unlocked?.rows.length
-      ? { ...unlocked, title: t.unlocked(days(unlocked)) }
-      : undefined,
-    lastMonth: lastMonth?.rows.length
-      ? { ...lastMonth, title: t.lastMonth(format.month(monthOf(lastMonth.from))) }
-      : undefined,
+    unlocked:
+      unlocked && payMovesOf(unlocked).length > 0
+        ? { ...unlocked, title: t.unlocked(days(unlocked)) }
+        : undefined,
+    lastMonth:
+      lastMonth && payMovesOf(lastMonth).length > 0
+        ? { ...lastMonth, title: t.lastMonth(format.month(monthOf(lastMonth.from))) }
+        : undefined,
   };
 }
 

@@ -7,7 +7,7 @@ export const strings = translated({
     unlocked: (days: string) => `Unlocked days, ${days}`,
     lastMonth: (month: string) => `Had it applied in ${month}`,
     nothingMoves: "Nobody's pay so far changes.",
-    people: (count: number) => `Overtime pay of ${plural(count, 'person', 'people')}`,
+    people: (count: number) => `Gross pay of ${plural(count, 'person', 'people')}`,
     inBrief: (amount: string, count: number) =>
       `${amount} for ${plural(count, 'person', 'people')}`,
     overlap: (date: string, count: number) =>
@@ -19,6 +19,8 @@ export const strings = translated({
     unlockMoves: 'These figures will move',
     unlockMovesNothing: "Unlocking moves nobody's figures.",
     noRate: 'No rate',
+    gross: 'Gross',
+    overtime: 'Overtime',
     showAll: (count: number) => `Show all ${count} people`,
   },
   tr: {
@@ -27,7 +29,7 @@ export const strings = translated({
     unlocked: (days: string) => `Kilitlenmemiş günler, ${days}`,
     lastMonth: (month: string) => `${month} için geçerli olsaydı`,
     nothingMoves: 'Kimsenin bugüne kadarki ödemesi değişmiyor.',
-    people: (count: number) => `${count} kişinin fazla mesai ücreti`,
+    people: (count: number) => `${count} kişinin brüt ücreti`,
     inBrief: (amount: string, count: number) => `${count} kişi için ${amount}`,
     overlap: (date: string, count: number) =>
       `${date} günü ${count} kişi gece vardiyası bitmeden işe başlıyor`,
@@ -38,6 +40,8 @@ export const strings = translated({
     unlockMoves: 'Bu rakamlar değişecek',
     unlockMovesNothing: 'Kilit açılınca kimsenin rakamları değişmiyor.',
     noRate: 'Ücret yok',
+    gross: 'Brüt',
+    overtime: 'Fazla mesai',
     showAll: (count: number) => `${count} kişinin tümünü göster`,
   },
 });

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useMembership } from '#runtime';
 import { Avatar, Column, Pill, Row, Text, type TableColumn } from '#ui';
+import { Money } from './money';
 import { strings } from './strings';
 
 export interface ReportLine extends ReportRow {
@@ -24,6 +25,15 @@ export function useReportColumns(): TableColumn<ReportLine>[] {
       sizeOf,
       align: 'right',
       render: (row) => hourCount(sizeOf(row)),
+    });
+    const amount = (title: string, figure: 'pay' | 'gross'): TableColumn<ReportLine> => ({
+      title,
+      share: 1.2,
+      align: 'right',
+      render: (row) => (
+        <Money amount={row[figure]} variant={figure === 'gross' ? 'strong' : 'body'} />
+      ),
+      sizeOf: (row) => Number(row[figure] ?? Number.MAX_VALUE),
     });
     const columns: TableColumn<ReportLine>[] = [
       {
@@ -47,21 +57,15 @@ export function useReportColumns(): TableColumn<ReportLine>[] {
       },
       hours(t.workedHours, (row) => row.workedMinutes),
       hours(t.overtimeHours, (row) => row.overtimeMinutes),
-      {
-        title: t.pay,
-        share: 1.1,
-        align: 'right',
-        render: (row) => <Pay row={row} />,
-        sizeOf: ({ pay }) => Number(pay ?? Number.MAX_VALUE),
-      },
     ];
-    return seesPay ? columns : columns.filter(({ title }) => title !== t.pay);
+    return seesPay ? [...columns, amount(t.overtimePay, 'pay'), amount(t.gross, 'gross')] : columns;
   }, [t, hourCount, seesPay]);
 }
 
 export function CompactRow({ row }: { row: ReportLine }): ReactNode {
   const t = useStrings(strings);
   const { hours } = useFormat();
+  const seesPay = useMembership().may('payroll.read');
   return (
     <Row align="flex-start" style={{ paddingVertical: 12 }}>
       <Column gap={0} grow>
@@ -70,8 +74,18 @@ export function CompactRow({ row }: { row: ReportLine }): ReactNode {
         <Attendance row={row} />
       </Column>
       <Column gap={0} align="flex-end">
-        <Pay row={row} />
-        <Text variant="caption">{`+${hours(row.overtimeMinutes)}`}</Text>
+        {seesPay && (
+          <Row gap={6}>
+            <Text variant="caption">{t.grossInBrief}</Text>
+            <Money amount={row.gross} variant="strong" />
+          </Row>
+        )}
+        <Row gap={6}>
+          <Text variant="caption">{`+${hours(row.overtimeMinutes)}`}</Text>
+          {seesPay && Number(row.pay) !== 0 && (
+            <Money amount={row.pay} variant="label" color="attention" />
+          )}
+        </Row>
       </Column>
     </Row>
   );
@@ -91,15 +105,4 @@ function Attendance({ row: { attendance } }: { row: ReportLine }): ReactNode {
   const t = useStrings(strings);
   const counts = COUNTS.flatMap((kind) => (attendance?.[kind] ? t[kind](attendance[kind]) : []));
   return counts.length > 0 && <Text variant="caption">{counts.join(' · ')}</Text>;
-}
-
-function Pay({ row: { pay } }: { row: ReportLine }): ReactNode {
-  const t = useStrings(strings);
-  const { money } = useFormat();
-  if (!useMembership().may('payroll.read')) return null;
-  return (
-    <Text variant="strong" align="right" color={pay === null ? 'attention' : 'text'}>
-      {pay === null ? t.rateMissing : money(pay)}
-    </Text>
-  );
 }

@@ -8,6 +8,7 @@ import { useGo, useMembership, useQuery } from '#runtime';
 import { Card, DailyChart, Notice, Row, Stat } from '#ui';
 import { useTeamFilter } from '../../company/teams';
 import { LockedNotice, NoScheduleNotice } from '../periods';
+import { GrossBreakdown } from './gross-breakdown';
 import { strings } from './strings';
 
 export const ReportSummary = memo(function ReportSummary({
@@ -26,9 +27,21 @@ export const ReportSummary = memo(function ReportSummary({
       { query: { teamId: useTeamFilter().teamId } },
       { enabled: may('shifts.review') },
     ).data ?? {};
-  const priced = report.rows.flatMap((row) => row.pay ?? []);
-  const unpriced = seesPay ? report.rows.length - priced.length : 0;
-  const pay = report.pay ?? (priced.length > 0 ? sumAmounts(priced) : null);
+  const unpriced = seesPay ? report.rows.filter(({ gross }) => gross === null).length : 0;
+
+  /** Where some have no rate, the sum of the others. */
+  function amountStat(label: string, figure: 'pay' | 'gross'): ReactNode {
+    const priced = report.rows.flatMap((row) => row[figure] ?? []);
+    const missing = report.rows.length - priced.length;
+    const amount = report[figure] ?? (priced.length > 0 ? sumAmounts(priced) : null);
+    return (
+      <Stat
+        label={missing > 0 && amount !== null ? t.without(label, missing) : label}
+        value={amount === null ? t.rateMissing : format.money(amount)}
+        color={missing > 0 ? 'attention' : undefined}
+      />
+    );
+  }
   const openReview = may('shifts.review') ? (): void => go.to('Review') : undefined;
 
   return (
@@ -46,21 +59,23 @@ export const ReportSummary = memo(function ReportSummary({
         )
       )}
       {unpriced > 0 && (
-        <Notice icon={Banknote} title={t.withoutRate(unpriced)} onPress={openReview} />
+        <Notice
+          icon={Banknote}
+          title={t.withoutRate(unpriced)}
+          onPress={
+            missingRates < unpriced && may('pay.manage') ? () => go.to('MissingRates') : openReview
+          }
+        />
       )}
       {!report.hasSchedule && <NoScheduleNotice />}
       <LockedNotice period={report} />
       <Row wrap>
         <Stat label={t.worked} value={format.hours(report.workedMinutes)} />
         <Stat label={t.overtime} value={format.hours(report.overtimeMinutes)} />
-        {seesPay && (
-          <Stat
-            label={unpriced > 0 && pay !== null ? t.overtimePayWithout(unpriced) : t.overtimePay}
-            value={pay === null ? t.rateMissing : format.money(pay)}
-            color={unpriced > 0 ? 'attention' : undefined}
-          />
-        )}
+        {seesPay && amountStat(t.overtimePay, 'pay')}
+        {seesPay && amountStat(t.gross, 'gross')}
       </Row>
+      {seesPay && report.byCode.length > 0 && <GrossBreakdown report={report} />}
       {report.workedMinutes > 0 && (
         <Card>
           <DailyChart days={report.days} />

@@ -3,8 +3,8 @@ import { floorToMinute, MINUTE } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Column, Text } from '#ui';
+import { ExplainedLine } from '../pay-lines';
 import { dayStrings } from './day-strings';
-import { OvertimeLine } from './overtime-line';
 
 function lengthOf({ startAt, endAt }: Shift): number {
   return (
@@ -57,9 +57,10 @@ export function DayArithmetic({
         ))}
       </Column>
       {day.payLines
-        .filter((line) => line.isOvertime)
+        // A salary is one line for the period.
+        .filter((line) => (showsPay ? !line.salary : line.isOvertime))
         .map((line, index) => (
-          <OvertimeLine key={index} line={line} showsPay={showsPay} />
+          <ExplainedLine key={index} line={line} showsPay={showsPay} />
         ))}
       {notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
     </Column>

@@ -8,11 +8,8 @@ export const dayStrings = translated({
     voided: 'Voided',
     absences: { leave: 'Leave', sick: 'Sick' },
     noRate: 'No rate',
-    missingRate: 'missing rate',
     onTheClock: (length: string) => `${length} on the clock`,
     breaks: { scheduled: 'unpaid break', paid: 'paid break', minimum: 'minimum break' },
-    averageRate: "The week's overtime, at its average rate",
-    weekSoFar: (total: string, earlier: string) => `${total} this week, ${earlier} before this day`,
     start: 'start',
     end: 'end',
     grace: (edge: string, punched: string, counted: string) =>
@@ -22,7 +19,6 @@ export const dayStrings = translated({
     workedOfScheduled: (worked: string, scheduled: string) =>
       `${worked} worked, ${scheduled} scheduled`,
     workedUnscheduled: (worked: string) => `${worked} worked, none scheduled`,
-    onCalculator: (sum: string) => `On a calculator: ${sum}`,
     noOvertime: 'No overtime on this day.',
     holidayFrom: (time: string) => `The holiday begins at ${time}.`,
     splitAtMidnight: "A shift is split at midnight, and this day's part counts here.",
@@ -40,11 +36,8 @@ export const dayStrings = translated({
     voided: 'İptal edildi',
     absences: { leave: 'İzinli', sick: 'Raporlu' },
     noRate: 'Ücret eksik',
-    missingRate: 'girilmemiş ücret',
     onTheClock: (length: string) => `Giriş ile çıkış arası ${length}`,
     breaks: { scheduled: 'ücretsiz mola', paid: 'ücretli mola', minimum: 'zorunlu mola' },
-    averageRate: 'Haftanın fazla mesaisi için ortalama ücret farkı',
-    weekSoFar: (total: string, earlier: string) => `Bu hafta ${total}, önceki günlerde ${earlier}`,
     start: 'girişi',
     end: 'çıkışı',
     grace: (edge: string, punched: string, counted: string) =>
@@ -54,7 +47,6 @@ export const dayStrings = translated({
     workedOfScheduled: (worked: string, scheduled: string) =>
       `Çalışılan ${worked}, planlanan ${scheduled}`,
     workedUnscheduled: (worked: string) => `Çalışılan ${worked}, planlanan mesai yok`,
-    onCalculator: (sum: string) => `Hesap makinesiyle: ${sum}`,
     noOvertime: 'Bu gün için fazla mesai yok.',
     holidayFrom: (time: string) => `Tatilin başlangıç saati ${time}.`,
     splitAtMidnight: 'Vardiya gece yarısı bölünür; burada bu güne düşen kısmı sayılır.',

@@ -1,5 +1,6 @@
-import type { Timesheet } from '@attendance/contract';
+import { periodOf, type Timesheet } from '@attendance/contract';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Diff from 'lucide-react-native/icons/diff';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
@@ -38,6 +39,15 @@ export function TimesheetLinks({ timesheet }: { timesheet: Timesheet }): ReactNo
             look="plain"
             compact
             onPress={() => go.to('MissingShift', { date: lastDay, memberId })}
+          />
+        )}
+        {may('pay.manage') && (
+          <Button
+            label={t.adjustments}
+            icon={Diff}
+            look="plain"
+            compact
+            onPress={() => go.to('Adjustments', { memberId, ...periodOf(timesheet) })}
           />
         )}
         {may('pay.read', memberId) && (

@@ -7,12 +7,19 @@ import { useGo, useMembership } from '#runtime';
 import { Card, Column, DailyChart, Notice, Text } from '#ui';
 import { RequestsLink } from '../../clock/corrections';
 import { LockedNotice, NoScheduleNotice } from '../periods';
+import { GrossCard } from './gross-card';
 import { strings } from './strings';
 
 /** The most characters that fit a narrow phone in the largest type. */
 const HERO_LENGTH = 10;
 
-export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }): ReactNode {
+export function TimesheetSummary({
+  timesheet,
+  isBrief,
+}: {
+  timesheet: Timesheet;
+  isBrief: boolean;
+}): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
@@ -33,7 +40,7 @@ export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }): React
         </Column>
         {workedMinutes > 0 && <DailyChart days={timesheet.days} />}
       </Card>
-      {showsPay && pay === null && (
+      {showsPay && timesheet.gross === null && (
         <Notice
           icon={Banknote}
           title={may('pay.manage') ? t.setRate : t.askForRate}
@@ -50,6 +57,7 @@ export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }): React
       )}
       {!timesheet.hasSchedule && <NoScheduleNotice />}
       <LockedNotice period={timesheet} />
+      {showsPay && <GrossCard timesheet={timesheet} startsFolded={isBrief} />}
       {memberId === readerId && <RequestsLink />}
     </>
   );

@@ -46,7 +46,7 @@ export function TimesheetView({ query, linkedDate, ...frame }: TimesheetViewProp
       above={
         <>
           <LastUpdated query={query} />
-          {timesheet && <TimesheetSummary timesheet={timesheet} />}
+          {timesheet && <TimesheetSummary timesheet={timesheet} isBrief={Boolean(linkedDate)} />}
         </>
       }
       items={listedDays(allDays, today, linkedDate)}

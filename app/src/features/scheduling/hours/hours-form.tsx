@@ -12,6 +12,7 @@ import {
   DaysEditor,
   dayStrings,
   describeEachDay,
+  NightNotice,
   summariseDays,
   toMondayFirst,
   WeekendNotice,
@@ -142,6 +143,7 @@ export function HoursForm({
         </Card>
       )}
       {source === 'own' && <WeekendNotice days={form.values.week} from={form.values.from} />}
+      {source === 'own' && <NightNotice days={form.values.week} from={form.values.from} />}
       {source === 'own' && <DaysEditor {...form.field('week')} />}
       {isSuggestion && !form.isEdited && <OtherHours />}
       {source === 'pattern' && (

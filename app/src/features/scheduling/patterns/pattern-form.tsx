@@ -15,7 +15,13 @@ import {
   useSince,
   useTermEditing,
 } from '../../terms/dated-terms';
-import { DaysEditor, describeEachDay, summariseDays, WeekendNotice } from '../schedules';
+import {
+  DaysEditor,
+  describeEachDay,
+  NightNotice,
+  summariseDays,
+  WeekendNotice,
+} from '../schedules';
 import { DeletePattern } from './delete-pattern';
 import { RemovePatternEdit } from './remove-pattern-edit';
 import { patternStrings } from './strings';
@@ -120,6 +126,7 @@ export function PatternForm({ pattern, correcting }: PatternFormProps): ReactNod
         )}
       </Card>
       <WeekendNotice days={resized(days.value, dayCount)} from={form.values.from} />
+      <NightNotice days={resized(days.value, dayCount)} from={form.values.from} />
       {/* Days past the typed length are kept, so that typing "14" by way of "1" loses nothing. */}
       <DaysEditor
         value={resized(days.value, dayCount)}

@@ -18,7 +18,7 @@ import { nameDay } from './describe-days';
 interface DayChipsProps extends FieldProps<number[]> {
   days: Cycle;
   /** The day being edited, which is always chosen. */
-  fixed: number;
+  fixed?: number;
 }
 
 export function DayChips({ days, fixed, value, onChange, label }: DayChipsProps): ReactNode {

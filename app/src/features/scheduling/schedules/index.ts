@@ -12,3 +12,5 @@ export { fromMondayFirst, mondayOf, toMondayFirst } from './monday-first';
 export { dayStrings } from './strings';
 export { typedBlocks, USUAL_BLOCK } from './typed-blocks';
 export { WeekendNotice } from './weekend-notice';
+export { DayChips } from './day-chips';
+export { NightNotice } from './night-notice';

@@ -24,6 +24,9 @@ export const dayStrings = translated({
     runsOn: 'Starts before the previous night ends.',
     weekendOvertime: (mult: string) => `Hours on a Saturday or Sunday will be paid ${mult}×`,
     weekendAdvice: 'If they are ordinary hours for you, pick another preset under Pay rules.',
+    nightsSplit: 'Keep nights whole?',
+    nightsAdvice:
+      "These hours cross midnight, and your rules pay the part after it as the next day's.",
     week: (number: number) => `Week ${number}`,
     day: (number: number) => `Day ${number}`,
   },
@@ -50,6 +53,9 @@ export const dayStrings = translated({
     runsOn: 'Önceki gecenin vardiyası bitmeden başlıyor.',
     weekendOvertime: (mult: string) => `Cumartesi ve pazara düşen saatler ${mult}× ödenir`,
     weekendAdvice: 'Sizde olağan mesai sayılıyorsa Ücret kuralları’ndan başka bir şablon seçin.',
+    nightsSplit: 'Geceler bütün sayılsın mı?',
+    nightsAdvice:
+      'Bu saatler gece yarısını geçiyor; kurallarınız sonrasını ertesi güne göre ödüyor.',
     week: (number: number) => `${number}. hafta`,
     day: (number: number) => `${number}. gün`,
   },

@@ -1,9 +1,10 @@
-import { policyOn, type PayPolicy } from '@attendance/domain/pay';
+import type { PayPolicy } from '@attendance/domain/pay';
 import { runsIntoNextDay, type Cycle } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { typed, useGo, useQuery, useToday } from '#runtime';
+import { typed, useGo } from '#runtime';
 import { Notice } from '#ui';
+import { usePolicy } from '../../terms/dated-terms';
 import { isWholeWeeks } from './describe-days';
 import { dayStrings } from './strings';
 
@@ -23,11 +24,9 @@ export function WeekendNotice({ days, from }: { days: Cycle; from: string }): Re
   const t = useStrings(dayStrings);
   const format = useFormat();
   const go = useGo();
-  const today = useToday();
-  const policies = useQuery('listPayRules').data?.items;
-  if (!policies) return null;
+  const policy = usePolicy(typed.date.safeParse(from).data);
+  if (!policy) return null;
 
-  const policy = policyOn(policies, typed.date.safeParse(from).data ?? today);
   const rule = policy.rules.find(({ kind }) => kind === 'weekend');
   if (!rule || !reachesWeekend(days, policy)) return null;
   return (

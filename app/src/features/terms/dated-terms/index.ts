@@ -4,3 +4,4 @@ export { TermHistory } from './term-history';
 export { useIsLocked } from './use-is-locked';
 export { useSince } from './use-since';
 export { useTermEditing } from './use-term-editing';
+export { usePolicy } from './use-policy';

@@ -1,8 +1,11 @@
-import { lazyScreen, type AppFeature } from '#runtime';
+import { lazyScreen, screenAt, type AppFeature } from '#runtime';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
-    PayRules: undefined;
+    /** With `nights`, it opens with nights kept whole, ready to save. */
+    PayRules: { nights?: 'whole' } | undefined;
+    PayPresets: undefined;
+    PayPreset: { name: string };
     CorrectPayRules: { from: string };
   }
 }
@@ -13,7 +16,14 @@ export const payRulesFeature: AppFeature = {
   screens: {
     PayRules: { path: 'setup/pay-rules', access: 'pay.manage', component },
     CorrectPayRules: { path: 'setup/pay-rules/:from', access: 'pay.manage', component },
+    PayPresets: screenAt('setup/presets', 'pay.manage', () => import('./presets/presets-screen')),
+    PayPreset: screenAt(
+      'setup/presets/:name',
+      'pay.manage',
+      () => import('./presets/preset-screen'),
+    ),
   },
 };
 
-export { useRuleSentence } from './use-rule-sentence';
+export { usePolicyTitle } from './presets/use-policy-title';
+export { PresetOffer } from './presets/preset-offer';

@@ -1,17 +1,24 @@
-import { FIRST_POLICY, isPlainStandard, presetOf, type DatedPolicy } from '@attendance/domain/pay';
+import { FIRST_POLICY, isPlainStandard, type DatedPolicy } from '@attendance/domain/pay';
+import type { PaySetting } from '@attendance/domain/pay-examples';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { FormScreen, RemoveButton, useFinish, useForm, useGo, useWrite } from '#runtime';
-import { Card, ListCard, ListRow } from '#ui';
+import { FormScreen, RemoveButton, useFinish, useForm, useGo, useParams, useWrite } from '#runtime';
+import { Card, ListCard, ListRow, Notice } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
 import { StartOfTerm, TermHistory, useSince, useTermEditing } from '../dated-terms';
-import { CountingCard } from './counting-card';
-import { MultipliersCard } from './multipliers-card';
-import { PresetCard } from './preset-card';
-import { RulesCard } from './rules-card';
+import { BreaksCard } from './cards/breaks-card';
+import { CountingCard } from './cards/counting-card';
+import { MultipliersCard } from './cards/multipliers-card';
+import { PremiumsCard } from './cards/premiums-card';
+import { RulesCard } from './cards/rules-card';
+import { TimeOffCard } from './cards/time-off-card';
+import { readSoFar, toTypedPolicy } from './policy-text';
+import { PresetCard } from './presets/preset-card';
+import { PresetOffer } from './presets/preset-offer';
+import { usePolicyTitle } from './presets/use-policy-title';
 import { strings } from './strings';
-import { toTypedPolicy, typedPolicy } from './typed-policy';
+import { typedPolicy } from './typed-policy';
 
 interface PayRulesFormProps {
   start: DatedPolicy;
@@ -34,6 +41,9 @@ export function PayRulesForm({
   const since = useSince();
   const editing = useTermEditing({ terms: policies, correcting });
   const [showsAll, setShowsAll] = useState(false);
+  const [open, setOpen] = useState<PaySetting | null>(null);
+  const titleOf = usePolicyTitle();
+  const isAboutNights = useParams<'PayRules'>()[0].nights === 'whole';
   if (!showsAll && !isPlainStandard(start)) setShowsAll(true);
 
   const form = useForm({
@@ -49,23 +59,37 @@ export function PayRulesForm({
   const edited = form.isEdited ? form.read() : undefined;
   const payRules = edited && { ...edited, ...editing.datesOf(edited.from) };
 
-  function titleOf({ rules }: DatedPolicy): string {
-    const preset = presetOf(rules);
-    const multipliers = [...new Set(rules.map(({ mult }) => `${format.decimal(mult)}×`))].sort();
-    return [preset ? t.presets[preset] : t.ownRules, ...multipliers].join(' · ');
-  }
+  const editor = { form, soFar: readSoFar(form.values), open, setOpen };
+
+  const keepNightsWhole = useEffectEvent(() => form.field('overnight').onChange('whole'));
+  useEffect(() => {
+    if (isAboutNights) keepNightsWhole();
+  }, [isAboutNights]);
 
   return (
     <FormScreen
       title={t.title}
       form={form}
       submitLabel={t.save}
-      preview={<CostPreview brief change={payRules && { payRules }} />}
+      preview={
+        showsAll && form.isEdited && !edited ? (
+          <Notice tone="neutral" title={t.incomplete} body={t.incompleteBody} />
+        ) : (
+          <CostPreview brief change={payRules && { payRules }} />
+        )
+      }
     >
-      {showsAll ? (
+      {isAboutNights ? (
+        <CountingCard form={form} />
+      ) : showsAll ? (
         <>
-          <PresetCard form={form} />
-          <RulesCard form={form} />
+          {!correcting && <PresetOffer />}
+
+          <PresetCard editor={editor} stored={start} />
+          <RulesCard editor={editor} />
+          <PremiumsCard editor={editor} />
+          <BreaksCard editor={editor} />
+          <TimeOffCard editor={editor} />
           <CountingCard form={form} />
         </>
       ) : (

@@ -1,14 +1,13 @@
 import {
   because,
-  multiplierSchema,
+  minutesOfDaySchema,
   newPayPolicySchema,
   payRuleSchema,
   paySettings,
 } from '@attendance/contract';
-import { hasThreshold, type DatedPolicy, type PayRule } from '@attendance/domain/pay';
+import type { PayRule, Premium } from '@attendance/domain/pay';
 import Big from 'big.js';
 import * as z from 'zod';
-import type { Format } from '#i18n';
 import { typed, type Form } from '#runtime';
 
 const { weekStart, overnight, graceMinutes, roundToMinutes, rules } = newPayPolicySchema.shape;
@@ -20,56 +19,93 @@ const clockHours = z
 const decimalHours = typed.decimal.transform((hours) => new Big(hours).times(60).toNumber());
 
 /** Hours, as "37.5" or "37:30", read as minutes. */
-const typedHours = z
+export const typedHours = z
   .string()
   .transform((text) => clockHours.or(decimalHours).safeParse(text).data ?? -1)
   .refine(
     (minutes) => Number.isInteger(minutes) && minutes >= 0,
     because('not_whole_minutes', 'Not hours and whole minutes'),
   );
+const hoursOfDay = typedHours.refine(
+  (minutes) => minutesOfDaySchema.safeParse(minutes).success,
+  because('hours_of_day', 'Not a part of a day'),
+);
+const wholeMinutes = typed.number.refine(
+  Number.isInteger,
+  because('whole_minutes', 'Not whole minutes'),
+);
+
+/** For a field that may be left empty. */
+function orNone<Value>(schema: z.ZodType<Value, string>): z.ZodType<Value | undefined, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || undefined)
+    .pipe(schema.optional());
+}
+
+/** With none chosen, every day. */
+const someWeekdays = z
+  .array(z.number())
+  .transform((days) => (days.length % 7 > 0 ? days : undefined));
 
 const typedRule = z
   .object({
-    ...payRuleSchema.shape,
-    mult: typed.decimal.pipe(multiplierSchema),
+    kind: payRuleSchema.shape.kind,
+    mult: typed.decimal,
     afterMinutes: typedHours.optional(),
+    weekdays: someWeekdays,
+    dayMinutes: orNone(hoursOfDay),
+    roundUpMinutes: orNone(wholeMinutes),
   })
+  .transform((rule): PayRule => rule)
   .pipe(rules.element);
+
+/** Whichever of `percent` and `perHour` is not asked for is null. */
+const typedPremium = z
+  .object({
+    name: z.string(),
+    percent: typed.decimal.nullable(),
+    perHour: typed.decimal.nullable(),
+    start: orNone(typed.time),
+    end: orNone(typed.time),
+    weekdays: someWeekdays,
+    holiday: z.boolean(),
+    group: orNone(z.string()),
+  })
+  .transform(({ percent, perHour, holiday, ...premium }): Premium => ({
+    ...premium,
+    percent: percent ?? undefined,
+    perHour: perHour ?? undefined,
+    holiday: holiday || undefined,
+  }));
 
 export const typedPolicy = z.object({
   from: typed.date,
   rules: z.array(typedRule),
   weekStart: weekStart.unwrap(),
   overnight: overnight.unwrap(),
-  graceMinutes: typed.number.pipe(graceMinutes.unwrap()),
+  graceMinutes: wholeMinutes.pipe(graceMinutes.unwrap()),
   roundToMinutes: roundToMinutes.unwrap(),
-  ...paySettings,
+  averageRate: z.boolean(),
+  premiums: z.array(typedPremium).pipe(paySettings.premiums.unwrap()),
+  paidBreakMinutes: orNone(wholeMinutes).pipe(paySettings.paidBreakMinutes),
+  deductScheduledBreaks: z.boolean(),
+  minimumBreaks: z.array(
+    z.object({ afterMinutes: hoursOfDay, minutes: wholeMinutes.pipe(minutesOfDaySchema) }),
+  ),
+  meals: z
+    .array(z.object({ overMinutes: hoursOfDay, byMinutes: hoursOfDay }))
+    .pipe(paySettings.meals.unwrap()),
+  paidHolidays: z.boolean(),
+  restDayMinutes: z
+    .string()
+    .transform((text) => text.replace(/^\s*0\s*$/, ''))
+    .pipe(orNone(hoursOfDay))
+    .pipe(paySettings.restDayMinutes),
+  partMonth: paySettings.partMonth.unwrap(),
 });
 
+export type TypedPolicy = z.input<typeof typedPolicy>;
 export type TypedRule = z.input<typeof typedRule>;
-export type PolicyForm = Form<z.input<typeof typedPolicy>, z.output<typeof typedPolicy>>;
-
-export function toTypedRule(format: Format, rule: PayRule): TypedRule {
-  const { kind, mult, afterMinutes = 0, ...conditions } = rule;
-  const [hours, minutes] = [Math.floor(afterMinutes / 60), afterMinutes % 60];
-  const after = minutes > 0 ? `${hours}:${String(minutes).padStart(2, '0')}` : String(hours);
-  return {
-    ...conditions,
-    kind,
-    mult: format.decimalToEdit(mult),
-    ...(hasThreshold(kind) && { afterMinutes: after }),
-  };
-}
-
-export function toTypedPolicy(format: Format, policy: DatedPolicy): PolicyForm['values'] {
-  return {
-    ...policy,
-    rules: policy.rules.map((rule) => toTypedRule(format, rule)),
-    graceMinutes: String(policy.graceMinutes),
-  };
-}
-
-/** As much of a rule as can be read while it is being typed. */
-export function readRule({ afterMinutes = '0', ...rule }: TypedRule): PayRule {
-  return { ...rule, afterMinutes: typedHours.safeParse(afterMinutes).data ?? 0 };
-}
+export type TypedPremium = z.input<typeof typedPremium>;
+export type PolicyForm = Form<TypedPolicy, z.output<typeof typedPolicy>>;

@@ -1,87 +1,97 @@
-import { hourlyRateSchema, type RateRow } from '@attendance/contract';
+import type { Member, ProposedChange, RateRow, Reply } from '@attendance/contract';
+import type { Rate } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
-import * as z from 'zod';
 import { useFormat, useStrings } from '#i18n';
-import {
-  FormScreen,
-  RemoveButton,
-  typed,
-  useFinish,
-  useForm,
-  useGo,
-  useMembership,
-  useWrite,
-} from '#runtime';
-import { Card, TextField } from '#ui';
+import { FormScreen, RemoveButton, useFinish, useForm, useGo, useToday, useWrite } from '#runtime';
+import { Card } from '#ui';
 import { CostPreview } from '../../payroll/cost-preview';
-import { StartOfTerm, TermHistory, useSince, useTermEditing } from '../dated-terms';
+import { currentTerm, StartOfTerm, TermHistory, useSince, useTermEditing } from '../dated-terms';
+import { JobRatesList } from './job-rates-list';
 import { strings } from './strings';
-
-const schema = z.object({ hourlyRate: typed.decimal.pipe(hourlyRateSchema), from: typed.date });
+import { typedWage, type EnteredWage } from './typed-wage';
+import { WageFields } from './wage-fields';
 
 interface RateFormProps {
-  memberId: string;
-  employee: string;
-  rates: RateRow[];
-  revision: number;
-  hasLockedDays: boolean;
+  member: Member;
+  history: Reply<'listRates'>;
   correcting: RateRow | undefined;
 }
 
-export function RateForm({
-  memberId,
-  employee,
-  rates,
-  revision,
-  hasLockedDays,
-  correcting,
-}: RateFormProps): ReactNode {
+export function RateForm({ member, history, correcting }: RateFormProps): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const write = useWrite();
   const go = useGo();
   const finish = useFinish();
   const since = useSince();
+  const { id: memberId, leftOn } = member;
+  const { items: rates, revision, hasLockedDays, jobRates } = history;
   const editing = useTermEditing({
     terms: rates,
     correcting,
     firstCoversAll: true,
     startIsOpen: !hasLockedDays,
   });
-  const { currency } = useMembership().company;
+  const current = currentTerm(rates, useToday());
+  const model = correcting ?? current;
+  // Without one, a starter's first month would be paid in full.
+  const asksHireDate =
+    !member.hiredOn && member.account !== 'deleted' && !rates.some((rate) => rate.monthlySalary);
+  const toEdit = (amount?: string | null): string => (amount ? format.decimalToEdit(amount) : '');
 
-  const titleOf = ({ hourlyRate, monthlySalary }: RateRow): string =>
-    monthlySalary ? t.aMonth(format.money(monthlySalary)) : format.money(hourlyRate ?? '0');
+  function titleOf({ hourlyRate, monthlySalary, monthlyHours, exempt }: Rate): string {
+    const wage = monthlySalary
+      ? t.aMonth(format.money(monthlySalary), format.decimal(monthlyHours ?? 0))
+      : format.money(hourlyRate ?? '0');
+    return exempt ? `${wage} · ${t.noOvertime}` : wage;
+  }
 
   const form = useForm({
-    schema: schema.transform((rate) => ({ ...rate, ...editing.datesOf(rate.from) })),
+    schema: typedWage(asksHireDate),
     defaults: {
-      hourlyRate: correcting?.hourlyRate ? format.decimalToEdit(correcting.hourlyRate) : '',
+      isSalary: Boolean(model?.monthlySalary),
+      hourlyRate: toEdit(correcting?.hourlyRate),
+      monthlySalary: toEdit(correcting?.monthlySalary),
+      monthlyHours: toEdit(model?.monthlyHours),
+      hiredOn: '',
+      exempt: model?.exempt ?? false,
       from: editing.opensOn,
     },
     record: {
       revision,
-      lines: rates.map((rate) => `${titleOf(rate)} · ${since(rate)}`),
+      lines: [...rates, ...jobRates].map((rate) => `${titleOf(rate)} · ${since(rate)}`),
     },
-    async save(body, seen) {
-      await write('setRate', { params: { id: memberId }, body, revision: seen });
-      finish(t.saved);
+    async save({ hiredOn, ...wage }, seen) {
+      const params = { id: memberId };
+      if (hiredOn)
+        await write('updateMember', { params, body: { hiredOn }, revision: member.revision });
+      await write('setRate', {
+        params,
+        body: { ...wage, ...editing.datesOf(wage.from) },
+        revision: seen,
+      });
+      finish(wage.monthlySalary ? t.salarySaved : t.saved);
     },
   });
-  const rate = form.isEdited ? form.read() : undefined;
+
+  function changeOf({ hiredOn, ...wage }: EnteredWage): ProposedChange {
+    const employment = hiredOn ? { hiredOn, leftOn } : undefined;
+    return { rate: { ...wage, ...editing.datesOf(wage.from), memberId, employment } };
+  }
+  const entered = form.isEdited ? form.read() : undefined;
 
   return (
-    <FormScreen title={t.title} eyebrow={format.person(employee)} form={form} submitLabel={t.save}>
+    <FormScreen
+      title={t.title}
+      eyebrow={format.person(member.displayName)}
+      form={form}
+      submitLabel={form.values.isSalary ? t.saveSalary : t.save}
+    >
       <Card gap={16}>
-        <TextField
-          label={t.title}
-          hint={t.hint(currency)}
-          inputMode="decimal"
-          {...form.field('hourlyRate')}
-        />
+        <WageFields form={form} asksHireDate={asksHireDate} />
         <StartOfTerm field={form.field('from')} editing={editing} />
       </Card>
-      <CostPreview change={rate && { rate: { ...rate, memberId } }} />
+      <CostPreview change={entered && changeOf(entered)} />
       {correcting && editing.isWhollyOpen && (
         <RemoveButton
           label={t.remove}
@@ -93,6 +103,9 @@ export function RateForm({
           }
         />
       )}
+      {!correcting && current?.hourlyRate ? (
+        <JobRatesList memberId={memberId} jobRates={jobRates} />
+      ) : null}
       {!correcting && (
         <TermHistory
           editing={editing}

@@ -8,18 +8,15 @@ export default function RatesScreen(): ReactNode {
   const t = useStrings(strings);
   const [{ memberId, from }] = useParams<'CorrectRate'>();
   const rates = useQuery('listRates', { params: { id: memberId } });
+  const member = useQuery('getMember', { params: { id: memberId } });
   const correcting = rates.data?.items.find((rate) => rate.from === from);
-
   if (!rates.data || (from && !correcting)) return <MissingScreen title={t.title} query={rates} />;
-  const { employee, items, revision, hasLockedDays } = rates.data;
+  if (!member.data) return <MissingScreen title={t.title} query={member} />;
   return (
     <RateForm
       key={`${memberId} ${from}`}
-      memberId={memberId}
-      employee={employee}
-      rates={items}
-      revision={revision}
-      hasLockedDays={hasLockedDays}
+      member={member.data}
+      history={rates.data}
       correcting={correcting}
     />
   );

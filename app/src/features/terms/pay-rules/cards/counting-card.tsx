@@ -2,14 +2,16 @@ import { OVERNIGHT_MODES, ROUNDING_STEPS } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Card, Choice, Heading, Select, TextField } from '#ui';
-import { strings } from './strings';
-import type { PolicyForm } from './typed-policy';
+import { SettingExample } from '../sentences/setting-example';
+import { strings } from '../strings';
+import type { PolicyForm } from '../typed-policy';
 
 const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export function CountingCard({ form }: { form: PolicyForm }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
+  const policy = form.read();
   return (
     <Card gap={16}>
       <Heading>{t.counting}</Heading>
@@ -24,6 +26,7 @@ export function CountingCard({ form }: { form: PolicyForm }): ReactNode {
         options={OVERNIGHT_MODES.map((value) => ({ value, label: t.overnightModes[value] }))}
         {...form.field('overnight')}
       />
+      {policy && <SettingExample policy={policy} setting={{ key: 'overnight' }} />}
       <TextField
         label={t.grace}
         hint={t.graceHint}

@@ -1,0 +1,2 @@
+export * from './pay-setting';
+export * from './worked-example';
