@@ -17,8 +17,9 @@ export class StandInPhone {
   readonly locationCalls: string[] = [];
   watchedZoneIds: string[] = [];
   access: LocationAccess = 'always';
-  /** With none, a fix takes all the time that it is allowed. */
   position: LocationFix | null = null;
+  /** With no position, a fix takes all the time that it is allowed. */
+  waitsForFix = true;
   online = createStore(true);
   foreground = createStore(true);
   client!: Client;
@@ -84,7 +85,9 @@ export class StandInPhone {
       requestAccess: noted('requestAccess', () => this.access),
       freshFix: noted(
         'freshFix',
-        (limitMs) => this.position ?? new Promise((resolve) => setTimeout(resolve, limitMs, null)),
+        (limitMs) =>
+          this.position ??
+          new Promise((resolve) => setTimeout(resolve, this.waitsForFix ? limitMs : 0, null)),
       ),
       watch: noted('watch', ({ id }) => {
         this.watchedZoneIds = [id];
