@@ -14,6 +14,7 @@ import { profileRoutes } from './routes/company/profile';
 import { qrRoutes } from './routes/company/qr';
 import { teamsRoutes } from './routes/company/teams';
 import { zonesRoutes } from './routes/company/zones';
+import { apiKeysRoutes } from './routes/identity/api-keys';
 import { signInRoutes } from './routes/identity/sign-in';
 import { alertsRoutes } from './routes/messaging/alerts';
 import { messagesRoutes } from './routes/messaging/messages';
@@ -46,6 +47,7 @@ import { ratesRoutes } from './routes/terms/rates';
 /** The whole API. The server's validation, the app's client and OpenAPI are all made from it. */
 export const routes = {
   ...signInRoutes,
+  ...apiKeysRoutes,
   ...profileRoutes,
   ...invitesRoutes,
   ...teamsRoutes,

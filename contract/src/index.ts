@@ -13,6 +13,7 @@ export * from './route';
 export * from './wire';
 export * from './working-hours';
 
+export * from './routes/identity/api-keys';
 export * from './routes/identity/sign-in';
 export * from './routes/company/audit';
 export * from './routes/company/invites';

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { routes } from './api';
 import { writeFields } from './fields';
 import { WRITE_ID_HEADER } from './headers';
-import { rolesThatMay, scopeOf } from './permissions';
+import { isOpenToKeys, rolesThatMay, scopeOf } from './permissions';
 import { GENERAL_PROBLEMS, PROBLEM_MEDIA_TYPE, problemSchema, REFUSAL_STATUS } from './problem';
 import { hasIdInBody, type Route } from './route';
 
@@ -75,7 +75,8 @@ function rolesOf({ access }: Route): string | undefined {
   if (access === 'anyone' || access === 'user' || access === 'display' || access === 'member')
     return undefined;
   const roles = rolesThatMay(access).map((role) => `${role} (${scopeOf(role, access)})`);
-  return `Roles, and whose records each reaches: ${roles.join(', ')}`;
+  const keys = isOpenToKeys(access) ? '. So does an API key with such a role' : '';
+  return `Roles, and whose records each reaches: ${roles.join(', ')}${keys}`;
 }
 
 export function describeApi(): object {

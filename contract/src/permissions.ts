@@ -4,6 +4,8 @@ import { ROLES, type Role } from './membership';
 export type Scope = 'own' | 'teams' | 'own_and_teams' | 'company';
 
 const SCOPES = {
+  /** What everyone in a company is shown: its zones, rules, holidays and messages. */
+  'company.read': { employee: 'own', supervisor: 'own', accountant: 'own', manager: 'own' },
   /** Punch, and ask for one's hours to be put right. */
   'shifts.work': { employee: 'own', supervisor: 'own', manager: 'own' },
   /** Correct shifts and decide requests, and be alerted to both. */
@@ -39,9 +41,19 @@ const SCOPES = {
   /** Settings, zones, QR codes and displays. */
   'company.manage': { manager: 'company' },
   'company.delete': { manager: 'company' },
+  'roles.manage': { manager: 'company' },
+  'keys.manage': { manager: 'company' },
 } satisfies Record<string, Partial<Record<Role, Scope>>>;
 
 export type Permission = keyof typeof SCOPES;
+
+/** What an API key may not do, whatever its role. */
+const FOR_PEOPLE_ONLY: Permission[] = ['shifts.work', 'roles.manage', 'keys.manage', 'company.delete'];
+
+/** A key has no account or records of its own, so it calls only routes that ask for a permission. */
+export function isOpenToKeys(access: string): access is Permission {
+  return access in SCOPES && !FOR_PEOPLE_ONLY.includes(access as Permission);
+}
 
 /** Whoever acts with a role. One that is no member has no records of its own. */
 export interface RoleHolder {

@@ -10,6 +10,8 @@ export interface UserCaller {
   userId: string;
   sessionHash: string;
   sessionExpiresAt: Instant;
+  /** Set where an API key calls. The account and the member are then its maker's. */
+  apiKeyId?: string;
 }
 
 /** The members whom a call lists, counts or adds up. */

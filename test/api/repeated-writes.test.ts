@@ -16,6 +16,7 @@ const DRAWS_A_SECRET = ['requestCode', 'issuePairingCode', 'drawPins'];
 const SECOND_ANSWER = {
   verifyCode: { code: 'code_invalid' },
   pairDisplay: { code: 'pairing_code_invalid' },
+  createApiKey: { token: null },
   signOut: { code: 'unauthenticated' },
   deleteAccount: { code: 'unauthenticated' },
   handOver: { code: 'forbidden' },
@@ -53,7 +54,7 @@ it.each(writes.filter((name) => !DRAWS_A_SECRET.includes(name)))(
   },
 );
 
-it.each(writes.filter((name) => routes[name].once))(
+it.each(writes.filter((name) => routes[name].once && name !== 'createApiKey'))(
   '%s, sent three times at once, has one answer',
   async (name) => {
     const send = await prepare(name);

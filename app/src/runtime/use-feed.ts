@@ -7,7 +7,7 @@ import { useClient } from './app-context';
 import { useQuery, type Query } from './use-query';
 
 type FeedName =
-  'listAnnouncements' | 'listIssues' | 'listAlerts' | 'listLockChanges' | 'listRequests';
+  'listAnnouncements' | 'listIssues' | 'listAlerts' | 'listAuditEntries' | 'listLockChanges' | 'listRequests';
 
 interface Page<Item> {
   items: Item[];

@@ -4,6 +4,7 @@ import { messageRenderers } from './messaging/messages';
 import { createPushesFeature } from './messaging/pushes';
 
 export { signInFeature } from './identity/sign-in';
+export { apiKeysFeature } from './identity/api-keys';
 export { profileFeature } from './company/profile';
 export { invitesFeature } from './company/invites';
 export { teamsFeature } from './company/teams';

@@ -1,11 +1,12 @@
-import { scopeOf, type Access } from '@attendance/contract';
-import type { Callers } from '../callers';
+import { isOpenToKeys, may, scopeOf, type Access } from '@attendance/contract';
+import type { Callers, MemberCaller } from '../callers';
 import { findSession } from '../features/identity/sign-in';
 import { findDisplay } from '../features/clock/displays';
 import { reachOf } from '../features/company/teams';
 import { findCurrentMembership } from '../features/people/employment';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
+import { findKey, isKeyToken } from '../features/identity/api-keys';
 
 export async function admitCaller(
   services: Services,
@@ -16,6 +17,7 @@ export async function admitCaller(
 
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
   if (!token) throw new Refusal('unauthenticated');
+  if (isKeyToken(token)) return admitKey(services, access, token);
 
   const user = await findSession(services, token);
   if (!user) {
@@ -31,4 +33,14 @@ export async function admitCaller(
   if (!scope) throw new Refusal('forbidden');
   const reach = await reachOf(services.db, membership, scope);
   return Object.assign({ scope, reach }, user, membership);
+}
+
+async function admitKey(services: Services, access: Exclude<Access, 'anyone'>, token: string): Promise<MemberCaller> {
+  const key = await findKey(services, token);
+  const maker = key && (await findCurrentMembership(services, key.userId));
+  if (!key || maker?.memberId !== key.memberId || !may(maker, 'keys.manage')) throw new Refusal('unauthenticated');
+
+  const scope = isOpenToKeys(access) && scopeOf(key.role, access);
+  if (!scope) throw new Refusal('forbidden');
+  return { ...key, scope, reach: await reachOf(services.db, { companyId: key.companyId }, scope) };
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@attendance/contract';
 import { ApiError, type FailureCode } from '../../client/api-error';
+import { apiKeyProblems } from './api-keys';
 import { correctionProblems } from './correction';
 import { doorProblems } from './door';
 import { exportProblems } from './export';
@@ -27,6 +28,7 @@ function problemsIn(
     ...correctionProblems[language],
     ...memberProblems[language],
     ...teamProblems[language],
+    ...apiKeyProblems[language],
     ...doorProblems[language],
     ...exportProblems[language],
   };

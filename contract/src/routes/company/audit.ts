@@ -73,10 +73,11 @@ export const auditRoutes = defineRoutes({
   getAuditCsv: {
     method: 'GET',
     path: '/audit/csv',
-    summary: 'A row for each entry: time, actor, action, person, description, details',
+    summary: 'A row for each entry: date, time, actor, action, person, description, details',
     access: 'payroll.read',
     audit: 'audit_log.downloaded',
     query: auditQuery,
+    slow: true,
     download: 'text/csv; charset=utf-8',
   },
 });

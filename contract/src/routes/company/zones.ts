@@ -25,7 +25,7 @@ export const zonesRoutes = defineRoutes({
     method: 'GET',
     path: '/zones',
     summary: 'The work zones in use',
-    access: 'member',
+    access: 'company.read',
     reply: listOf(zoneSchema).extend({ mapStyleUrl: z.string() }),
   },
   createZone: {

@@ -51,7 +51,7 @@ export const messagesRoutes = defineRoutes({
     path: '/announcements',
     summary:
       "The announcements to the company and to the caller's teams, or for a manager all, newest first",
-    access: 'member',
+    access: 'company.read',
     query: pageQuery.extend({ teamId: field.id.optional().describe('Only those to this team') }),
     reply: pageOf(announcementSchema),
   },
@@ -93,7 +93,7 @@ export const messagesRoutes = defineRoutes({
     method: 'GET',
     path: '/issues',
     summary: "The caller's own issues or, for a manager, everyone's, newest first",
-    access: 'member',
+    access: 'company.read',
     query: pageQuery.extend({ status: issueStatus.optional() }),
     reply: pageOf(issueSchema),
   },

@@ -144,7 +144,7 @@ export const membersRoutes = defineRoutes({
     method: 'POST',
     path: '/members/:id/handover',
     summary: 'Make a member a manager and the caller an employee: both, or neither',
-    access: 'members.manage',
+    access: 'roles.manage',
     audit: 'member.changed',
     params: idParams,
     refusals: ['account_required', 'sole_manager'],

@@ -30,7 +30,7 @@ export const holidaysRoutes = defineRoutes({
     method: 'GET',
     path: '/holidays',
     summary: "The company's holidays, earliest first",
-    access: 'member',
+    access: 'company.read',
     query: z.object({ year: year.optional() }),
     reply: revisedListOf(holidaySchema),
   },

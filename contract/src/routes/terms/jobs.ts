@@ -23,7 +23,7 @@ export const jobsRoutes = defineRoutes({
     method: 'GET',
     path: '/jobs',
     summary: 'The jobs that a shift can have, archived ones too, oldest first',
-    access: 'member',
+    access: 'company.read',
     reply: listOf(jobSchema),
   },
   createJob: {

@@ -73,14 +73,14 @@ export const payRulesRoutes = defineRoutes({
     method: 'GET',
     path: '/pay-rules',
     summary: 'The pay rules and their dates, latest first; the earliest hold from the start',
-    access: 'member',
+    access: 'company.read',
     reply: revisedListOf(payPolicy),
   },
   listPayPresets: {
     method: 'GET',
     path: '/pay-rules/presets',
     summary: 'Starting points for the pay rules, none of which is a claim of legal compliance',
-    access: 'member',
+    access: 'company.read',
     reply: listOf(
       z.object({
         id: z.enum(PRESET_NAMES),

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useGo } from '#runtime';
 import { ListCard, ListRow, Sheet } from '#ui';
+import { AuditLogRow } from '../../company/audit';
 import { FILE_ICONS, fileStrings, type ReportFile } from '../exports';
 import { lockStrings, type LockMove } from '../lock';
 
@@ -52,6 +53,7 @@ export function MoreSheet({ title, moves, onMove, onShare, onClose }: MoreSheetP
           title={history}
           onPress={closingFirst(() => go.to('LockHistory'))}
         />
+<AuditLogRow onOpen={onClose} />
       </ListCard>
     </Sheet>
   );

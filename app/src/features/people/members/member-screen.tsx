@@ -9,6 +9,7 @@ import { LastUpdated, useGo } from '#runtime';
 import { ListCard, ListRow, Screen, Text } from '#ui';
 import { KioskPinRow } from '../../clock/kiosk-pins';
 import { AdjustmentsRow } from '../../payroll/adjustments';
+import { AuditLogRow } from '../../company/audit';
 import { ClaimCard } from './claim-card';
 import { EmploymentRow } from './employment/employment-row';
 import { MemberAccess } from './member-access';
@@ -78,6 +79,7 @@ function MemberRecords({ member }: { member: Member }): ReactNode {
           onPress={() => go.to('EditMember', params)}
         />
       )}
+<AuditLogRow memberId={member.id} />
     </ListCard>
   );
 }

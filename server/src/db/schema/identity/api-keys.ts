@@ -1,3 +1,4 @@
+import type { ApiKey } from '@attendance/contract';
 import { mysqlTable } from 'drizzle-orm/mysql-core';
 import { digest, id, instant, keyedBy, keyword, unicode } from '../columns';
 
@@ -9,7 +10,7 @@ export const apiKeys = mysqlTable(
     id: id().notNull(),
     /** Null once its maker's account is deleted. */
     name: unicode({ length: 80 }),
-    role: keyword().$type<'accountant' | 'manager'>().notNull(),
+    role: keyword().$type<ApiKey['role']>().notNull(),
     /** A member. */
     makerId: id().notNull(),
     /** Null once it is revoked. */

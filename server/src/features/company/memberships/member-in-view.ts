@@ -1,7 +1,7 @@
 import { and, isNull, type Column, type SQL } from 'drizzle-orm';
 import { inList, matching, members, type MemberRow, type Queryable, type Transaction } from '#db';
 import type { MemberCaller, MemberKey, Reach } from '../../../callers';
-import { found, Refusal } from '../../../refusal';
+import { found, invalidInput, Refusal } from '../../../refusal';
 
 export function isMember({ companyId, memberId }: MemberKey): SQL | undefined {
   return matching(members, { companyId, id: memberId });
@@ -29,8 +29,10 @@ export function assertInReach(caller: MemberCaller, memberId: string): void {
 export async function memberInView(
   db: Queryable,
   caller: MemberCaller,
-  memberId: string = caller.memberId,
+  named?: string,
 ): Promise<MemberKey> {
+if (!named && caller.apiKeyId) throw invalidInput({ field: 'memberId', message: 'An API key has no records of its own, so name a member' });
+const memberId = named ?? caller.memberId;
   const member = { companyId: caller.companyId, memberId };
   if (memberId !== caller.memberId)
     found(await db.select({ id: members.id }).from(members).where(isMember(member)));

@@ -3,6 +3,7 @@ import { inTransaction, matching, writes, type Transaction } from '#db';
 import type { WriteRequest } from '../../../feature';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
+import { hashToken } from '../../../lib/secrets';
 import { recordingChanges } from './record-changes';
 
 /** The id of the record that a write made, nothing if it made none, or null if it came to nothing. */
@@ -29,7 +30,9 @@ export async function unlessRepeated<Result extends Written>(
 ): Promise<Result> {
   const { caller, write } = request;
   if (!write) return recordingChanges(tx, request, work);
-  const row = { userId: caller.userId, key: write.key };
+// A key's ids are kept with its maker's account, and are its own all the same.
+const key = caller.apiKeyId ? hashToken(caller.apiKeyId + write.key) : write.key;
+const row = { userId: caller.userId, key };
   const [{ affectedRows }] = await tx
     .insert(writes)
     .ignore()

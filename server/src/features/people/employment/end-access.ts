@@ -24,6 +24,7 @@ import { withTimecards, type Timecard } from '../../clock/shifts';
 import { findActiveMembership, type Membership } from '../../company/memberships';
 import { revised, watch } from '../../identity/writes';
 import { changeAsServer } from '../../company/audit';
+import { revokeKeysOf } from '../../identity/api-keys';
 import { removeMembers, stopSupervising } from './remove-members';
 
 const LONGEST_BREAK = 2 * HOUR;
@@ -95,6 +96,7 @@ export async function endAccess(tx: Transaction, company: CompanyRow, now: Insta
     { now, since: now - MAX_OPEN_SHIFT - LONGEST_BREAK },
     (cards) => cards.filter(isOnLastNight).map(({ member }) => member.memberId),
   );
+await revokeKeysOf(tx, companyId, atWork);
   await stopSupervising(tx, companyId, atWork);
   await tx
     .update(members)

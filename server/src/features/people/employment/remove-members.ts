@@ -14,6 +14,7 @@ import { Refusal } from '../../../refusal';
 import { withTimecards } from '../../clock/shifts';
 import { issueInvite } from '../../company/invites';
 import { revised } from '../../identity/writes';
+import { revokeKeysOf } from '../../identity/api-keys';
 import { closeEmployments } from './works-shifts';
 
 export interface ChangeContext {
@@ -56,6 +57,7 @@ export async function removeMembers(
       ...revised(members),
     })
     .where(matching(members, { companyId }, inList(members.id, ids)));
+await revokeKeysOf(tx, companyId, ids);
   await stopSupervising(tx, companyId, ids);
   await closeEmployments(tx, companyId, rows, since);
   await endOpenShifts(tx, rows, removal);

@@ -4,6 +4,7 @@ import { Refusal } from '../../../refusal';
 import { isMember } from '../../company/memberships';
 import { setSupervisedTeams } from '../../company/teams';
 import { revised, watch } from '../../identity/writes';
+import { revokeKeysOf } from '../../identity/api-keys';
 import {
   assertManagerStays,
   closeEmployments,
@@ -61,6 +62,7 @@ export async function changeMembership(
       keepsLastDay,
     });
   }
+if (!may(after, 'keys.manage')) await revokeKeysOf(tx, companyId, [before.id]);
   const supervises = isActive && role === 'supervisor' ? changes.supervises : [];
   if (supervises) await setSupervisedTeams(tx, member, supervises);
   if (isDue(before) !== isDue(after))

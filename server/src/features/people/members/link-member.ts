@@ -13,6 +13,7 @@ import { mergedEmployment, mergeEmployments } from '../employment';
 import { movePersonalData } from '../personal-data';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
+import { assertKeyKeepsRoles } from './assert-key-keeps-roles';
 
 const keyOf = ({ companyId, id }: MemberRow): MemberKey => ({ companyId, memberId: id });
 
@@ -26,6 +27,7 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
     const listed = await lockMember(tx, { companyId, memberId: params.id });
     assertSeen(listed, request);
     const other = await lockMember(tx, { companyId, memberId: body.memberId });
+assertKeyKeepsRoles(caller, listed, { role: other.role });
     if (!isLinkable(listed, other)) throw new Refusal('not_linkable');
 
     const [first, second] = listed.isActive ? [listed, other] : [other, listed];

@@ -8,6 +8,7 @@ import { applyMemberChanges } from './apply-member-changes';
 import { assertDetailsFree } from './assert-details-free';
 import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
+import { assertKeyKeepsRoles } from './assert-key-keeps-roles';
 
 export const updateMember: UseCase<'updateMember'> = async (services, request) => {
   const { caller, params, body } = request;
@@ -16,6 +17,7 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
   await writeOnce(services, request, async (tx) => {
     await lockCompany(tx, member.companyId);
     const before = await lockMember(tx, member);
+assertKeyKeepsRoles(caller, before, body);
     assertSeen(before, request);
     if (before.isErased) throw new Refusal('account_deleted');
 

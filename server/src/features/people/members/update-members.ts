@@ -7,6 +7,7 @@ import { assertTeams } from '../../company/teams';
 import { revised, watch, writeOnce } from '../../identity/writes';
 import { assertManagerStays, removeMembers } from '../employment';
 import { changeFromDate } from './apply-member-changes';
+import { assertKeyKeepsRoles } from './assert-key-keeps-roles';
 
 export const updateMembers: UseCase<'updateMembers'> = (services, request) =>
   writeOnce(services, request, async (tx) => {
@@ -28,6 +29,7 @@ export const updateMembers: UseCase<'updateMembers'> = (services, request) =>
     if (rows.length < new Set(body.memberIds).size) throw new Refusal('not_found');
     if (rows.some(({ isErased }) => isErased)) throw new Refusal('account_deleted');
 
+for (const row of rows) assertKeyKeepsRoles(caller, row, body);
     await assertTeams(tx, companyId, [body.teamId]);
     await watch(tx, 'member', members, areNamed);
     await tx

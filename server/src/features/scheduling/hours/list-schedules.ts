@@ -10,7 +10,8 @@ export const listSchedules: UseCase<'listSchedules'> = async (
   { db },
   { caller, query: { memberId } },
 ) => {
-  const { companyId } = await memberInView(db, caller, memberId);
+  const { companyId } = caller;
+if (memberId) await memberInView(db, caller, memberId);
   const revision = await readTermRevision(db, companyId, 'hours', memberId);
   const [plans, names] = await Promise.all([
     plansWhere(db, ownedBy({ companyId, ...ownersOf(memberId ? [memberId] : undefined) })),

@@ -1,0 +1,62 @@
+import { AUDIT_TOPICS, type AuditQuery } from '@attendance/contract';
+import type { ReactNode } from 'react';
+import { useFormat, useStrings } from '#i18n';
+import { useMembership, useParams, useQuery } from '#runtime';
+import { Choice, Column, Row, Select, type Option } from '#ui';
+import { PeriodPicker, usePeriod, type ShownPeriod } from '../../payroll/periods';
+import { strings } from './strings';
+
+const ALL = '';
+const NO_PERIOD = { month: undefined, from: undefined, to: undefined };
+const FIELD = { flexGrow: 1, flexBasis: 150 };
+
+/** The person, topic and period in the screen's address, and the fields that choose them. */
+export function useAuditFilter(): { filter: AuditQuery; fields: ReactNode } {
+  const t = useStrings(strings);
+  const [params, setParams] = useParams<'Audit'>();
+  const period = usePeriod(params, setParams);
+  const people = usePeople(period);
+  if (!useMembership().may('payroll.read')) return { filter: {}, fields: null };
+
+  const { memberId, actorId } = params;
+  const person = memberId ?? actorId;
+  const topic = AUDIT_TOPICS.find((known) => known === params.topic);
+  const hasPeriod = Boolean(params.month ?? params.from);
+  const showPerson = (id: string | undefined, isActor: boolean): void =>
+    setParams({ memberId: isActor ? undefined : id, actorId: isActor ? id : undefined });
+  const unlisted = person && !people.some(({ value }) => value === person) ? [{ value: person, label: t.someone }] : [];
+
+  const fields = (
+    <>
+      <Row wrap gap={8}>
+        <Column style={FIELD}>
+          <Select label={t.person} hideLabel options={[{ value: ALL, label: t.everyone }, ...unlisted, ...people]} value={person ?? ALL} onChange={(id) => showPerson(id || undefined, Boolean(actorId))} />
+        </Column>
+        <Column style={FIELD}>
+          <Select label={t.topic} hideLabel options={[{ value: ALL, label: t.everything }, ...AUDIT_TOPICS.map((value) => ({ value, label: t.topics[value] }))]} value={topic ?? ALL} onChange={(chosen) => setParams({ topic: chosen || undefined })} />
+        </Column>
+        <Column style={FIELD}>
+          <Select label={t.period} hideLabel options={[{ value: false, label: t.anyTime }, { value: true, label: t.onePeriod }]} value={hasPeriod} onChange={(isOne) => (isOne ? period.show(period) : setParams(NO_PERIOD))} />
+        </Column>
+      </Row>
+      {hasPeriod && <PeriodPicker period={period} />}
+      {person && (
+        <Choice label={t.part} hideLabel options={[{ value: false, label: t.about }, { value: true, label: t.by }]} value={Boolean(actorId)} onChange={(isActor) => showPerson(person, isActor)} />
+      )}
+    </>
+  );
+  return { filter: { memberId, actorId, topic, ...(hasPeriod && period.query) }, fields };
+}
+
+/** An accountant has no list of members, so theirs is that of the period's report. */
+function usePeople({ query }: ShownPeriod): Option<string>[] {
+  const { person } = useFormat();
+  const { may } = useMembership();
+  const hasList = may('members.manage');
+  const members = useQuery('listMembers', undefined, { enabled: hasList }).data?.items;
+  const rows = useQuery('getReport', { query }, { enabled: !hasList && may('payroll.read') }).data?.rows;
+  const people = hasList
+    ? members?.map(({ id, displayName }) => ({ value: id, label: person(displayName) }))
+    : rows?.map(({ memberId, employee }) => ({ value: memberId, label: person(employee) }));
+  return people ?? [];
+}
