@@ -48,7 +48,12 @@ const SCOPES = {
 export type Permission = keyof typeof SCOPES;
 
 /** What an API key may not do, whatever its role. */
-const FOR_PEOPLE_ONLY: Permission[] = ['shifts.work', 'roles.manage', 'keys.manage', 'company.delete'];
+const FOR_PEOPLE_ONLY: Permission[] = [
+  'shifts.work',
+  'roles.manage',
+  'keys.manage',
+  'company.delete',
+];
 
 /** A key has no account or records of its own, so it calls only routes that ask for a permission. */
 export function isOpenToKeys(access: string): access is Permission {

@@ -27,30 +27,40 @@ const kinds = Object.entries(routes)
   .filter(([, kind]) => kind !== 'anyone');
 const bystander = await openWithKeys();
 
-it.each(kinds.filter(([, kind]) => CLOSED_TO_KEYS.includes(kind)))('%s, for a %s, admits no key', async (name) => {
-  const input = await sampleInput(name, await openWorkplace(server), server);
-  for (const key of Object.values(bystander.keys)) expect((await key.send(name, input)).status).toBe(403);
-});
+it.each(kinds.filter(([, kind]) => CLOSED_TO_KEYS.includes(kind)))(
+  '%s, for a %s, admits no key',
+  async (name) => {
+    const input = await sampleInput(name, await openWorkplace(server), server);
+    for (const key of Object.values(bystander.keys))
+      expect((await key.send(name, input)).status).toBe(403);
+  },
+);
 
-it.each(kinds.filter(([, kind]) => !CLOSED_TO_KEYS.includes(kind)))('%s gives a key the reach of a %s, in its own company', async (name, kind) => {
-  const workplace = await openWithKeys();
-  const { sample } = await grantedCall(name, workplace, server);
-  if (name === 'updateMember') delete sample.body.role;
-  const dump = () => dumpDatabase(server.db, workplace.company.id);
-  const before = await dump();
+it.each(kinds.filter(([, kind]) => !CLOSED_TO_KEYS.includes(kind)))(
+  '%s gives a key the reach of a %s, in its own company',
+  async (name, kind) => {
+    const workplace = await openWithKeys();
+    const { sample } = await grantedCall(name, workplace, server);
+    if (name === 'updateMember') delete sample.body.role;
+    const dump = () => dumpDatabase(server.db, workplace.company.id);
+    const before = await dump();
 
-  const outsiders = await bystander.keys.manager.send(name, sample);
-  if (idsIn(JSON.stringify(sample)).length > 0) expect(outsiders.status).toBe(404);
-  expect(idsIn(await outsiders.text()).filter((id) => before.includes(id))).toEqual([]);
+    const outsiders = await bystander.keys.manager.send(name, sample);
+    if (idsIn(JSON.stringify(sample)).length > 0) expect(outsiders.status).toBe(404);
+    expect(idsIn(await outsiders.text()).filter((id) => before.includes(id))).toEqual([]);
 
-  for (const role of API_KEY_ROLES.filter((one) => !REACHES[kind][one]))
-    expect((await workplace.keys[role].send(name, sample)).status, role).toBe(403);
-  expect(await dump()).toBe(before);
+    for (const role of API_KEY_ROLES.filter((one) => !REACHES[kind][one]))
+      expect((await workplace.keys[role].send(name, sample)).status, role).toBe(403);
+    expect(await dump()).toBe(before);
 
-  for (const role of API_KEY_ROLES.filter((one) => REACHES[kind][one])) {
-    const key = workplace.keys[role];
-    await key.call(name, sample);
-    if (typeof routes[name].audit === 'string')
-      expect((await workplace.manager.call('listAuditEntries')).items[0]).toMatchObject({ actorName: 'Payroll script', apiKeyId: key.id });
-  }
-});
+    for (const role of API_KEY_ROLES.filter((one) => REACHES[kind][one])) {
+      const key = workplace.keys[role];
+      await key.call(name, sample);
+      if (typeof routes[name].audit === 'string')
+        expect((await workplace.manager.call('listAuditEntries')).items[0]).toMatchObject({
+          actorName: 'Payroll script',
+          apiKeyId: key.id,
+        });
+    }
+  },
+);

@@ -22,6 +22,7 @@ const SECOND_ANSWER = {
   handOver: { code: 'forbidden' },
   leaveCompany: { code: 'forbidden' },
   deleteCompany: { code: 'forbidden' },
+  acceptShifts: { accepted: 0 },
   importMembers: { added: 0, unchanged: 1 },
 };
 

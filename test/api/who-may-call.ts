@@ -21,7 +21,14 @@ export const REACHES = {
 };
 
 /** An API key gets 403 on these kinds. On the others it has the reach of its role. */
-export const CLOSED_TO_KEYS = ['user', 'display', 'member', 'worker', 'alertReader', 'managerInPerson'];
+export const CLOSED_TO_KEYS = [
+  'user',
+  'display',
+  'member',
+  'worker',
+  'alertReader',
+  'managerInPerson',
+];
 
 /** Written out apart from the contract, so that a route with the wrong `access` fails its test. */
 export const WHO_MAY_CALL = {

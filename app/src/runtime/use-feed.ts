@@ -7,7 +7,12 @@ import { useClient } from './app-context';
 import { useQuery, type Query } from './use-query';
 
 type FeedName =
-  'listAnnouncements' | 'listIssues' | 'listAlerts' | 'listAuditEntries' | 'listLockChanges' | 'listRequests';
+  | 'listAnnouncements'
+  | 'listIssues'
+  | 'listAlerts'
+  | 'listAuditEntries'
+  | 'listLockChanges'
+  | 'listRequests';
 
 interface Page<Item> {
   items: Item[];

@@ -35,10 +35,15 @@ export async function admitCaller(
   return Object.assign({ scope, reach }, user, membership);
 }
 
-async function admitKey(services: Services, access: Exclude<Access, 'anyone'>, token: string): Promise<MemberCaller> {
+async function admitKey(
+  services: Services,
+  access: Exclude<Access, 'anyone'>,
+  token: string,
+): Promise<MemberCaller> {
   const key = await findKey(services, token);
   const maker = key && (await findCurrentMembership(services, key.userId));
-  if (!key || maker?.memberId !== key.memberId || !may(maker, 'keys.manage')) throw new Refusal('unauthenticated');
+  if (!key || maker?.memberId !== key.memberId || !may(maker, 'keys.manage'))
+    throw new Refusal('unauthenticated');
 
   const scope = isOpenToKeys(access) && scopeOf(key.role, access);
   if (!scope) throw new Refusal('forbidden');

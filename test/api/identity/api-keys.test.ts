@@ -16,14 +16,26 @@ async function openWithDeputy() {
   const params = { id: deputy.memberId };
   const change = (body) => workplace.manager.call('updateMember', { params, body });
   await change({ role: 'manager' });
-  return { ...workplace, deputy, params, change, key: await makeKey(server, deputy, 'manager', 'Zeynep’s laptop') };
+  return {
+    ...workplace,
+    deputy,
+    params,
+    change,
+    key: await makeKey(server, deputy, 'manager', 'Zeynep’s laptop'),
+  };
 }
 
 it('shows a key once, keeps only its hash, lists its last use, and stops it on revoking', async () => {
   const { manager } = await openWorkplace(server);
   const key = await makeKey(server, manager, 'accountant');
   const listed = async () => (await manager.call('listApiKeys')).items;
-  const shown = { id: key.id, name: 'Payroll script', role: 'accountant', makerName: 'Meral Yılmaz', createdAt: expect.any(String) };
+  const shown = {
+    id: key.id,
+    name: 'Payroll script',
+    role: 'accountant',
+    makerName: 'Meral Yılmaz',
+    createdAt: expect.any(String),
+  };
   expect(await listed()).toEqual([{ ...shown, lastUsedAt: null }]);
 
   expect(await statusFor(key)).toBe(200);
@@ -46,10 +58,12 @@ it.each(
   Object.entries({
     'is demoted': ({ change }) => change({ role: 'accountant' }),
     'is removed': ({ change }) => change({ status: 'removed' }),
-    'is removed with others': ({ manager, deputy }) => manager.call('updateMembers', { body: { memberIds: [deputy.memberId], status: 'removed' } }),
+    'is removed with others': ({ manager, deputy }) =>
+      manager.call('updateMembers', { body: { memberIds: [deputy.memberId], status: 'removed' } }),
     'has a last day that is past': ({ change }) => change({ leftOn: '2026-03-10' }),
     leaves: ({ deputy }) => deputy.call('leaveCompany'),
-    'hands over': ({ deputy, employee }) => deputy.call('handOver', { params: { id: employee.memberId } }),
+    'hands over': ({ deputy, employee }) =>
+      deputy.call('handOver', { params: { id: employee.memberId } }),
   }),
 )('ends a key for good when its maker %s', async (_, stopManaging) => {
   const workplace = await openWithDeputy();
@@ -71,7 +85,9 @@ it('erases the name of a key with its maker’s account, and keeps what it did',
 
   expect(await statusFor(key)).toBe(401);
   expect(await dumpDatabase(server.db, company.id)).not.toContain('Zeynep');
-  expect((await manager.call('listAuditEntries')).items).toContainEqual(expect.objectContaining({ action: 'team.added', actorName: 'Former key' }));
+  expect((await manager.call('listAuditEntries')).items).toContainEqual(
+    expect.objectContaining({ action: 'team.added', actorName: 'Former key' }),
+  );
 });
 
 it('keeps a key through its maker’s linking, and shuts it out of a deleted company', async () => {
@@ -104,19 +120,28 @@ it('lets a manager’s key keep employees up to date, and touch nobody’s role'
     expect(await key.refusal(name, input), JSON.stringify(input)).toBe('forbidden');
 
   await key.call('updateMember', of(supervisor, { role: 'supervisor', payrollId: '7' }));
-  expect(await key.call('updateMember', of(employee, { status: 'removed' }))).toMatchObject({ status: 'removed' });
+  expect(await key.call('updateMember', of(employee, { status: 'removed' }))).toMatchObject({
+    status: 'removed',
+  });
 });
 
 it('gives a key none of its maker’s own records or write ids', async () => {
   const { manager } = await openWorkplace(server);
-  const [reader, writer] = [await makeKey(server, manager, 'accountant'), await makeKey(server, manager, 'manager')];
+  const [reader, writer] = [
+    await makeKey(server, manager, 'accountant'),
+    await makeKey(server, manager, 'manager'),
+  ];
   await manager.call('reportIssue', { body: { title: 'Door', body: 'It sticks' } });
   expect((await reader.call('listIssues')).items).toEqual([]);
-  expect(await reader.refusal('getTimesheet', { query: { month: '2026-03' } })).toBe('invalid_input');
+  expect(await reader.refusal('getTimesheet', { query: { month: '2026-03' } })).toBe(
+    'invalid_input',
+  );
 
   const id = randomUUID();
   await manager.call('createTeam', { body: { id, name: 'Paint' } });
-  expect(await writer.call('createTeam', { body: { id, name: 'Kitchen' } })).toMatchObject({ name: 'Kitchen' });
+  expect(await writer.call('createTeam', { body: { id, name: 'Kitchen' } })).toMatchObject({
+    name: 'Kitchen',
+  });
 });
 
 it('limits the keys that are in use', async () => {

@@ -73,6 +73,7 @@ it('erases all that is personal on deleting an account, and keeps the totals', a
   expect(new Set(await tablesHolding(`"${employee.memberId}"`))).toEqual(
     new Set([
       'alerts',
+      'audit_entries',
       'employments',
       'locked_figures',
       'members',

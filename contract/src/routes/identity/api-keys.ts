@@ -37,7 +37,10 @@ export const apiKeysRoutes = defineRoutes({
     body: z.object({ name: field.line(80), role: z.enum(API_KEY_ROLES) }),
     reply: z.object({
       id: field.id,
-      token: z.string().nullable().describe('Null in the reply to a repeat, since only its hash is kept'),
+      token: z
+        .string()
+        .nullable()
+        .describe('Null in the reply to a repeat, since only its hash is kept'),
     }),
     refusals: ['too_many_api_keys'],
   },

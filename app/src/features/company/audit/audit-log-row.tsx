@@ -6,7 +6,13 @@ import { ListRow } from '#ui';
 import { strings } from './strings';
 
 /** Leads to as much of the log as the reader may see, or to one member's part of it. */
-export function AuditLogRow({ memberId, onOpen }: { memberId?: string; onOpen?: () => void }): ReactNode {
+export function AuditLogRow({
+  memberId,
+  onOpen,
+}: {
+  memberId?: string;
+  onOpen?: () => void;
+}): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
   const seesAll = useMembership().may('payroll.read');

@@ -1,4 +1,9 @@
-import { AUDIT_SUBJECTS, type AuditEntry, type AuditSubject, type AuditTopic } from '@attendance/contract';
+import {
+  AUDIT_SUBJECTS,
+  type AuditEntry,
+  type AuditSubject,
+  type AuditTopic,
+} from '@attendance/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import Coins from 'lucide-react-native/icons/coins';
 import Download from 'lucide-react-native/icons/download';
@@ -8,14 +13,24 @@ import type { ReactNode } from 'react';
 import { useFormat } from '#i18n';
 import { Column, Icon, Row, Text, useIsWide, type Glyph } from '#ui';
 
-const ICONS: Record<AuditTopic, Glyph> = { pay: Coins, hours: Clock, people: Users, settings: Settings, files: Download };
+const ICONS: Record<AuditTopic, Glyph> = {
+  pay: Coins,
+  hours: Clock,
+  people: Users,
+  settings: Settings,
+  files: Download,
+};
 
 export function EntryRow({ action, at, sentence, details }: AuditEntry): ReactNode {
   const format = useFormat();
   const isWide = useIsWide();
   // A newer server may know subjects that this app does not.
   const topic = AUDIT_SUBJECTS[action.split('.')[0] as AuditSubject] ?? 'settings';
-  const time = <Text variant="caption" style={{ flexShrink: 0 }}>{format.dateTime(at)}</Text>;
+  const time = (
+    <Text variant="caption" style={{ flexShrink: 0 }}>
+      {format.dateTime(at)}
+    </Text>
+  );
 
   return (
     <Row style={{ paddingVertical: isWide ? 8 : 12, alignItems: 'flex-start' }}>

@@ -24,24 +24,60 @@ export function useAuditFilter(): { filter: AuditQuery; fields: ReactNode } {
   const hasPeriod = Boolean(params.month ?? params.from);
   const showPerson = (id: string | undefined, isActor: boolean): void =>
     setParams({ memberId: isActor ? undefined : id, actorId: isActor ? id : undefined });
-  const unlisted = person && !people.some(({ value }) => value === person) ? [{ value: person, label: t.someone }] : [];
+  const unlisted =
+    person && !people.some(({ value }) => value === person)
+      ? [{ value: person, label: t.someone }]
+      : [];
 
   const fields = (
     <>
       <Row wrap gap={8}>
         <Column style={FIELD}>
-          <Select label={t.person} hideLabel options={[{ value: ALL, label: t.everyone }, ...unlisted, ...people]} value={person ?? ALL} onChange={(id) => showPerson(id || undefined, Boolean(actorId))} />
+          <Select
+            label={t.person}
+            hideLabel
+            options={[{ value: ALL, label: t.everyone }, ...unlisted, ...people]}
+            value={person ?? ALL}
+            onChange={(id) => showPerson(id || undefined, Boolean(actorId))}
+          />
         </Column>
         <Column style={FIELD}>
-          <Select label={t.topic} hideLabel options={[{ value: ALL, label: t.everything }, ...AUDIT_TOPICS.map((value) => ({ value, label: t.topics[value] }))]} value={topic ?? ALL} onChange={(chosen) => setParams({ topic: chosen || undefined })} />
+          <Select
+            label={t.topic}
+            hideLabel
+            options={[
+              { value: ALL, label: t.everything },
+              ...AUDIT_TOPICS.map((value) => ({ value, label: t.topics[value] })),
+            ]}
+            value={topic ?? ALL}
+            onChange={(chosen) => setParams({ topic: chosen || undefined })}
+          />
         </Column>
         <Column style={FIELD}>
-          <Select label={t.period} hideLabel options={[{ value: false, label: t.anyTime }, { value: true, label: t.onePeriod }]} value={hasPeriod} onChange={(isOne) => (isOne ? period.show(period) : setParams(NO_PERIOD))} />
+          <Select
+            label={t.period}
+            hideLabel
+            options={[
+              { value: false, label: t.anyTime },
+              { value: true, label: t.onePeriod },
+            ]}
+            value={hasPeriod}
+            onChange={(isOne) => (isOne ? period.show(period) : setParams(NO_PERIOD))}
+          />
         </Column>
       </Row>
       {hasPeriod && <PeriodPicker period={period} />}
       {person && (
-        <Choice label={t.part} hideLabel options={[{ value: false, label: t.about }, { value: true, label: t.by }]} value={Boolean(actorId)} onChange={(isActor) => showPerson(person, isActor)} />
+        <Choice
+          label={t.part}
+          hideLabel
+          options={[
+            { value: false, label: t.about },
+            { value: true, label: t.by },
+          ]}
+          value={Boolean(actorId)}
+          onChange={(isActor) => showPerson(person, isActor)}
+        />
       )}
     </>
   );
@@ -54,7 +90,8 @@ function usePeople({ query }: ShownPeriod): Option<string>[] {
   const { may } = useMembership();
   const hasList = may('members.manage');
   const members = useQuery('listMembers', undefined, { enabled: hasList }).data?.items;
-  const rows = useQuery('getReport', { query }, { enabled: !hasList && may('payroll.read') }).data?.rows;
+  const rows = useQuery('getReport', { query }, { enabled: !hasList && may('payroll.read') }).data
+    ?.rows;
   const people = hasList
     ? members?.map(({ id, displayName }) => ({ value: id, label: person(displayName) }))
     : rows?.map(({ memberId, employee }) => ({ value: memberId, label: person(employee) }));

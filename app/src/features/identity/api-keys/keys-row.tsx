@@ -8,5 +8,12 @@ import { strings } from './strings';
 export function ApiKeysRow(): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
-  return <ListRow icon={KeyRound} title={t.keys} subtitle={t.keysHint} onPress={() => go.to('ApiKeys')} />;
+  return (
+    <ListRow
+      icon={KeyRound}
+      title={t.keys}
+      subtitle={t.keysHint}
+      onPress={() => go.to('ApiKeys')}
+    />
+  );
 }

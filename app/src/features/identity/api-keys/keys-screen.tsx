@@ -5,7 +5,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { LastUpdated, Pending, useAction, useGo, useQuery, useWrite } from '#runtime';
-import { Button, Column, EmptyState, IconButton, ListScreen, Pill, Row, Text, useConfirm, useToast } from '#ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  Pill,
+  Row,
+  Text,
+  useConfirm,
+  useToast,
+} from '#ui';
 import { strings } from './strings';
 
 const renderKey = (key: ApiKey): ReactNode => <KeyRow {...key} />;
@@ -23,7 +34,13 @@ export default function ApiKeysScreen(): ReactNode {
       items={keys}
       keyOf={({ id }) => id}
       renderItem={renderKey}
-      empty={query.data ? <EmptyState icon={KeyRound} title={t.emptyTitle} body={t.emptyBody} /> : <Pending query={query} />}
+      empty={
+        query.data ? (
+          <EmptyState icon={KeyRound} title={t.emptyTitle} body={t.emptyBody} />
+        ) : (
+          <Pending query={query} />
+        )
+      }
       below={keys.length > 0 && <Text variant="caption">{t.lifetime}</Text>}
       footer={<Button label={t.add} icon={Plus} onPress={() => go.to('NewApiKey')} />}
     />

@@ -55,11 +55,21 @@ function ShownOnce({ name, token }: MadeKey): ReactNode {
   });
 
   return (
-    <Screen title={name} width="narrow" footer={<Button label={t.done} onPress={() => go.back()} />}>
-      <Notice tone="attention" title={token ? t.shownOnce : t.lost} body={token ? t.shownOnceBody : t.lostBody} />
+    <Screen
+      title={name}
+      width="narrow"
+      footer={<Button label={t.done} onPress={() => go.back()} />}
+    >
+      <Notice
+        tone="attention"
+        title={token ? t.shownOnce : t.lost}
+        body={token ? t.shownOnceBody : t.lostBody}
+      />
       {token && (
         <Card>
-          <Text variant="strong" selectable>{token}</Text>
+          <Text variant="strong" selectable>
+            {token}
+          </Text>
           <Button label={t.copy} icon={Copy} look="soft" onPress={() => copy.run(token)} />
         </Card>
       )}

@@ -53,7 +53,7 @@ export function MoreSheet({ title, moves, onMove, onShare, onClose }: MoreSheetP
           title={history}
           onPress={closingFirst(() => go.to('LockHistory'))}
         />
-<AuditLogRow onOpen={onClose} />
+        <AuditLogRow onOpen={onClose} />
       </ListCard>
     </Sheet>
   );

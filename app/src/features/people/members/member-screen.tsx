@@ -79,7 +79,7 @@ function MemberRecords({ member }: { member: Member }): ReactNode {
           onPress={() => go.to('EditMember', params)}
         />
       )}
-<AuditLogRow memberId={member.id} />
+      <AuditLogRow memberId={member.id} />
     </ListCard>
   );
 }

@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { PIN_LENGTH } from '@attendance/contract';
-import { inList, insertAll, inTransaction, kioskPins, matching, type Transaction } from '#db';
+import { insertAll, inTransaction, kioskPins, type Transaction } from '#db';
 import type { UseCase } from '../../../feature';
 import { randomToken } from '../../../lib/secrets';
 import { found, Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
 import { memberInView } from '../../company/memberships';
-import { recordingChanges, watch, writeOnce } from '../../identity/writes';
+import { record, recordingChanges, watch, writeOnce } from '../../identity/writes';
 import { hashPin, isPinOf } from './check-pin';
 import { readActivePeople, tellNamesakesApart } from './list-people';
 
@@ -50,10 +50,6 @@ async function storePins(
     const salt = randomToken();
     return { companyId, memberId: id, salt, pinHash: hashPin(secret, salt, pin), setAt: clock() };
   });
-  const isTheirs = inList(
-    kioskPins.memberId,
-    pins.map(({ id }) => id),
-  );
-  await watch(tx, 'pin', kioskPins, matching(kioskPins, { companyId }, isTheirs));
+  for (const { id } of pins) record(tx, 'pin', { companyId, memberId: id });
   await insertAll(tx, kioskPins, rows, [kioskPins.salt, kioskPins.pinHash, kioskPins.setAt]);
 }

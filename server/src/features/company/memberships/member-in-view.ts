@@ -31,8 +31,12 @@ export async function memberInView(
   caller: MemberCaller,
   named?: string,
 ): Promise<MemberKey> {
-if (!named && caller.apiKeyId) throw invalidInput({ field: 'memberId', message: 'An API key has no records of its own, so name a member' });
-const memberId = named ?? caller.memberId;
+  if (!named && caller.apiKeyId)
+    throw invalidInput({
+      field: 'memberId',
+      message: 'An API key has no records of its own, so name a member',
+    });
+  const memberId = named ?? caller.memberId;
   const member = { companyId: caller.companyId, memberId };
   if (memberId !== caller.memberId)
     found(await db.select({ id: members.id }).from(members).where(isMember(member)));

@@ -28,7 +28,10 @@ const readKey = prepared((db, { tokenHash }: Slots<'tokenHash'>) =>
 );
 
 /** A key acts for its maker, with a role of its own. It is never cached, so that revoking it bites at once. */
-export async function findKey({ db, clock }: Services, token: string): Promise<(UserCaller & MemberKey & { role: Role }) | undefined> {
+export async function findKey(
+  { db, clock }: Services,
+  token: string,
+): Promise<(UserCaller & MemberKey & { role: Role }) | undefined> {
   const tokenHash = hashToken(token);
   const [row] = await readKey(db, { tokenHash });
   if (!row?.userId) return undefined;
@@ -37,5 +40,13 @@ export async function findKey({ db, clock }: Services, token: string): Promise<(
   const now = clock();
   if (Math.abs(now - (lastUsedAt ?? 0)) >= MINUTE)
     await db.update(apiKeys).set({ lastUsedAt: now }).where(matching(apiKeys, { companyId, id }));
-  return { apiKeyId: id, companyId, memberId: makerId, role, userId: row.userId, sessionHash: tokenHash, sessionExpiresAt: Infinity };
+  return {
+    apiKeyId: id,
+    companyId,
+    memberId: makerId,
+    role,
+    userId: row.userId,
+    sessionHash: tokenHash,
+    sessionExpiresAt: Infinity,
+  };
 }

@@ -122,7 +122,6 @@ export const AUDITED_FIELDS = {
   radiusM: 'number',
   kiosk: 'flag',
   archived: 'flag',
-  pinHash: 'withheld',
 
   reason: 'personal',
 } satisfies Record<string, FieldKind>;
@@ -167,6 +166,7 @@ export type UnauditedColumn =
   | 'inContactUntil'
   | 'outages'
   | 'salt'
+  | 'pinHash'
   | 'setAt';
 
 export function kindOfField(name: string): FieldKind | undefined {

@@ -30,9 +30,9 @@ export async function unlessRepeated<Result extends Written>(
 ): Promise<Result> {
   const { caller, write } = request;
   if (!write) return recordingChanges(tx, request, work);
-// A key's ids are kept with its maker's account, and are its own all the same.
-const key = caller.apiKeyId ? hashToken(caller.apiKeyId + write.key) : write.key;
-const row = { userId: caller.userId, key };
+  // A key's ids are kept with its maker's account, and are its own all the same.
+  const key = caller.apiKeyId ? hashToken(caller.apiKeyId + write.key) : write.key;
+  const row = { userId: caller.userId, key };
   const [{ affectedRows }] = await tx
     .insert(writes)
     .ignore()

@@ -9,7 +9,9 @@ import { isAuthorOf, presentAuthorship } from './authorship';
 export const listIssues: UseCase<'listIssues'> = async ({ db }, { caller, query }) => {
   const inView = and(
     eq(issues.companyId, caller.companyId),
-    may(caller, 'messages.manage') ? undefined : eq(issues.authorId, caller.apiKeyId ?? caller.memberId),
+    may(caller, 'messages.manage')
+      ? undefined
+      : eq(issues.authorId, caller.apiKeyId ?? caller.memberId),
     query.status && eq(issues.status, query.status),
     query.cursor ? lt(issues.id, query.cursor) : undefined,
   );

@@ -96,7 +96,7 @@ export async function endAccess(tx: Transaction, company: CompanyRow, now: Insta
     { now, since: now - MAX_OPEN_SHIFT - LONGEST_BREAK },
     (cards) => cards.filter(isOnLastNight).map(({ member }) => member.memberId),
   );
-await revokeKeysOf(tx, companyId, atWork);
+  await revokeKeysOf(tx, companyId, atWork);
   await stopSupervising(tx, companyId, atWork);
   await tx
     .update(members)

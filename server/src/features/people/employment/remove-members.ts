@@ -57,7 +57,7 @@ export async function removeMembers(
       ...revised(members),
     })
     .where(matching(members, { companyId }, inList(members.id, ids)));
-await revokeKeysOf(tx, companyId, ids);
+  await revokeKeysOf(tx, companyId, ids);
   await stopSupervising(tx, companyId, ids);
   await closeEmployments(tx, companyId, rows, since);
   await endOpenShifts(tx, rows, removal);

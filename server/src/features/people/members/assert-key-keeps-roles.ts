@@ -10,11 +10,15 @@ const ACCESS = ['status', 'leftOn', 'userId'] as const;
 export function assertKeyKeepsRoles(
   { apiKeyId }: MemberCaller,
   member: MemberRow,
-  changes: Partial<Pick<MemberRow, 'role' | (typeof ACCESS)[number]>> & Pick<MemberChanges, 'supervises'>,
+  changes: Partial<Pick<MemberRow, 'role' | (typeof ACCESS)[number]>> &
+    Pick<MemberChanges, 'supervises'>,
 ): void {
   if (!apiKeyId) return;
   const guarded = member.role === 'employee' ? (['role'] as const) : (['role', ...ACCESS] as const);
   const changesTeams = member.role === 'supervisor' && changes.supervises;
-  if (changesTeams || guarded.some((field) => changes[field] !== undefined && changes[field] !== member[field]))
+  if (
+    changesTeams ||
+    guarded.some((field) => changes[field] !== undefined && changes[field] !== member[field])
+  )
     throw new Refusal('forbidden', { detail: 'An API key cannot change who holds a role.' });
 }

@@ -62,7 +62,7 @@ export async function changeMembership(
       keepsLastDay,
     });
   }
-if (!may(after, 'keys.manage')) await revokeKeysOf(tx, companyId, [before.id]);
+  if (!may(after, 'keys.manage')) await revokeKeysOf(tx, companyId, [before.id]);
   const supervises = isActive && role === 'supervisor' ? changes.supervises : [];
   if (supervises) await setSupervisedTeams(tx, member, supervises);
   if (isDue(before) !== isDue(after))

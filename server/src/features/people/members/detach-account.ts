@@ -13,7 +13,7 @@ export const detachAccount: UseCase<'detachAccount'> = async (services, request)
   await writeOnce(services, request, async (tx) => {
     const row = await lockSeenMember(tx, member, request);
     if (!row.userId) return;
-assertKeyKeepsRoles(caller, row, { userId: null });
+    assertKeyKeepsRoles(caller, row, { userId: null });
     const context = { actorId: caller.memberId, now: services.clock() };
     await changeMembership(tx, row, { userId: null, role: 'employee' }, context);
     // With its address, the row would be offered to the same account again.

@@ -27,7 +27,7 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
     const listed = await lockMember(tx, { companyId, memberId: params.id });
     assertSeen(listed, request);
     const other = await lockMember(tx, { companyId, memberId: body.memberId });
-assertKeyKeepsRoles(caller, listed, { role: other.role });
+    assertKeyKeepsRoles(caller, listed, { role: other.role });
     if (!isLinkable(listed, other)) throw new Refusal('not_linkable');
 
     const [first, second] = listed.isActive ? [listed, other] : [other, listed];

@@ -17,7 +17,7 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
   await writeOnce(services, request, async (tx) => {
     await lockCompany(tx, member.companyId);
     const before = await lockMember(tx, member);
-assertKeyKeepsRoles(caller, before, body);
+    assertKeyKeepsRoles(caller, before, body);
     assertSeen(before, request);
     if (before.isErased) throw new Refusal('account_deleted');
 

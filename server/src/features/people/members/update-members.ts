@@ -29,7 +29,7 @@ export const updateMembers: UseCase<'updateMembers'> = (services, request) =>
     if (rows.length < new Set(body.memberIds).size) throw new Refusal('not_found');
     if (rows.some(({ isErased }) => isErased)) throw new Refusal('account_deleted');
 
-for (const row of rows) assertKeyKeepsRoles(caller, row, body);
+    for (const row of rows) assertKeyKeepsRoles(caller, row, body);
     await assertTeams(tx, companyId, [body.teamId]);
     await watch(tx, 'member', members, areNamed);
     await tx

@@ -11,7 +11,7 @@ export const listSchedules: UseCase<'listSchedules'> = async (
   { caller, query: { memberId } },
 ) => {
   const { companyId } = caller;
-if (memberId) await memberInView(db, caller, memberId);
+  if (memberId) await memberInView(db, caller, memberId);
   const revision = await readTermRevision(db, companyId, 'hours', memberId);
   const [plans, names] = await Promise.all([
     plansWhere(db, ownedBy({ companyId, ...ownersOf(memberId ? [memberId] : undefined) })),

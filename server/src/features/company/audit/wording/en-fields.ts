@@ -93,7 +93,6 @@ export const fields: AuditStrings['fields'] = {
   radiusM: 'Radius in metres',
   kiosk: 'Kiosk',
   archived: 'Archived',
-  pinHash: 'PIN',
   reason: 'Reason',
 };
 

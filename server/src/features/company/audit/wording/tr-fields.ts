@@ -93,7 +93,6 @@ export const fields: AuditStrings['fields'] = {
   radiusM: 'Yarıçap (metre)',
   kiosk: 'Kiosk',
   archived: 'Arşivde',
-  pinHash: 'PIN',
   reason: 'Gerekçe',
 };
 
