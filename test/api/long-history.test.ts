@@ -3,6 +3,7 @@ import { HOUR } from '@attendance/domain/calendar';
 import { expect, it } from 'vitest';
 import {
   alerts,
+  auditEntries,
   insertAll,
   inTransaction,
   issues,
@@ -38,12 +39,13 @@ await inTransaction(server.db, async (tx) => {
     );
   await add(shifts, { startMethod: 'qr', endMethod: 'qr', flags: [], voided: false, revision: 2 });
   await add(alerts, { kind: 'auto_exit', details: {}, forManagers: true });
+  await add(auditEntries, { subject: 'pin', verb: 'set', values: { before: null, after: {} } });
   await add(shiftRequests, { kind: 'missing_shift', status: 'approved' });
   await add(issues, { authorId: memberId, title: 'Door', body: 'It sticks', status: 'resolved' });
 });
 await manager.call('setRate', { params: { id: memberId }, body: { hourlyRate: '100' } });
 await manager.call('setLock', { body: { through: '2026-01-31' } });
-await pool.query('analyze table shifts, alerts, shift_requests, issues');
+await pool.query('analyze table audit_entries, shifts, alerts, shift_requests, issues');
 
 /** MySQL's own count, over every connection that the server has. */
 async function rowsScanned() {

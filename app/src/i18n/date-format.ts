@@ -19,6 +19,8 @@ export interface DateFormat {
   time(instant: Instant | string): string;
   /** "17 Mar, 09:00" on the company's clock. */
   dateTime(instant: Instant | string): string;
+  /** "17 Mar 2026, 09:00", for what may be years old */
+  fullDateTime(instant: Instant | string): string;
   /** "17 Mar 2026" */
   date(date: LocalDate): string;
   /** "17 Mar" */
@@ -55,6 +57,11 @@ export function createDateFormat(
   const timeOfDay = (time: LocalTime): string => writeTime(time, hourCycle);
   const time = (instant: Instant | string): string =>
     timeOfDay(wallClock.timeAt(new Date(instant).getTime()));
+  const fullDate = writer({ day: 'numeric', month: 'short', year: 'numeric' });
+  const withTime =
+    (writeDate: (date: LocalDate) => string) =>
+    (instant: Instant | string): string =>
+      `${writeDate(wallClock.dateAt(new Date(instant).getTime()))}, ${time(instant)}`;
 
   return {
     hourCycle,
@@ -65,9 +72,9 @@ export function createDateFormat(
         .join('–')
         .replace(/:00(?=\s)/g, ''),
     time,
-    dateTime: (instant) =>
-      `${dayOfMonth(wallClock.dateAt(new Date(instant).getTime()))}, ${time(instant)}`,
-    date: writer({ day: 'numeric', month: 'short', year: 'numeric' }),
+    dateTime: withTime(dayOfMonth),
+    fullDateTime: withTime(fullDate),
+    date: fullDate,
     dayOfMonth,
     day: (date) => `${weekdays.short(date)} ${Number(date.slice(8))}`,
     longDay: writer({ weekday: 'long', day: 'numeric', month: 'long' }),

@@ -89,7 +89,7 @@ describe('deleting a row', () => {
     await manager.call('deleteMember', row);
     expect(await manager.refusal('getMember', row)).toBe('not_found');
     const tables = JSON.parse(await dumpDatabase(server.db, company.id));
-expect(JSON.stringify({ ...tables, audit_entries: [] })).not.toContain(id);
+    expect(JSON.stringify({ ...tables, audit_entries: [] })).not.toContain(id);
   });
 
   it('is refused for an account, a shift, or a row in a locked file', async () => {

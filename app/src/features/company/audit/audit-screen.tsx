@@ -36,6 +36,7 @@ export default function AuditScreen(): ReactNode {
   return (
     <ListScreen
       title={seesAll ? t.log : t.ownLog}
+      width="full"
       actions={
         seesAll && (
           <Button

@@ -28,7 +28,7 @@ export function EntryRow({ action, at, sentence, details }: AuditEntry): ReactNo
   const topic = AUDIT_SUBJECTS[action.split('.')[0] as AuditSubject] ?? 'settings';
   const time = (
     <Text variant="caption" style={{ flexShrink: 0 }}>
-      {format.dateTime(at)}
+      {format.fullDateTime(at)}
     </Text>
   );
 

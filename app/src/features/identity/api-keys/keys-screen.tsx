@@ -67,8 +67,8 @@ function KeyRow({ id, name, role, makerName, createdAt, lastUsedAt }: ApiKey): R
           <Text variant="strong">{name}</Text>
           <Pill label={t.roles[role]} tone={role === 'manager' ? 'attention' : 'primary'} />
         </Row>
-        <Text>{lastUsedAt ? t.lastUsed(format.dateTime(lastUsedAt)) : t.neverUsed}</Text>
-        <Text variant="caption">{t.madeBy(makerName, format.dateTime(createdAt))}</Text>
+        <Text>{lastUsedAt ? t.lastUsed(format.fullDateTime(lastUsedAt)) : t.neverUsed}</Text>
+        <Text variant="caption">{t.madeBy(makerName, format.fullDateTime(createdAt))}</Text>
       </Column>
       <IconButton label={t.revokeKey(name)} icon={Trash} color="error" onPress={revoke.run} />
     </Row>

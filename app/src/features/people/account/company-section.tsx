@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useAction, useClient, useGo, useMembership } from '#runtime';
 import { Heading, ListCard, ListRow, useConfirm } from '#ui';
-import { retentionStrings } from './retention-strings';
 import { AuditLogRow } from '../../company/audit';
 import { ApiKeysRow } from '../../identity/api-keys';
+import { retentionStrings } from './retention-strings';
 import { strings } from './strings';
 import { useUnsentCount } from './use-unsent-count';
 
@@ -47,8 +47,8 @@ export function CompanySection(): ReactNode {
             onPress={() => go.to('Retention')}
           />
         )}
-<AuditLogRow />
-{may('keys.manage') && <ApiKeysRow />}
+        <AuditLogRow />
+        {may('keys.manage') && <ApiKeysRow />}
         <ListRow icon={DoorOpen} title={t.leave} onPress={leave.run} />
         {may('company.delete') && (
           <ListRow
