@@ -78,6 +78,7 @@ it('says why notifications are off, and turns a reminder off', async () => {
   expect(await employee.call('getReminders')).toMatchObject({
     notStarted: true,
     stillOnShift: false,
+    mealDue: true,
   });
 
   server.push.webPushKey = 'the-public-key';

@@ -133,7 +133,7 @@ it('shows a second manager in Review what the first decided, and changes nothing
     },
   });
   const app = await stage.as(second, DESK);
-  await app.tap('2 items need review');
+  await app.tap('Review');
   await app.see('Approve', 'End at 17:00, as scheduled');
 
   await manager.call('correctShift', {

@@ -143,6 +143,7 @@ export const WHO_MAY_CALL = {
   'POST /shifts/end': 'worker',
   'POST /shifts/exit': 'worker',
   'POST /shifts/break': 'worker',
+  'POST /shifts/switch-job': 'worker',
   'POST /shifts/actual-end': 'worker',
   'POST /shifts/ping': 'worker',
   'GET /shifts/:id': 'hoursReader',

@@ -28,7 +28,8 @@ async function pairKiosk() {
     tablet,
     api,
     pairAndCheckIn,
-    punch: (...what) => takePunch(tablet.client, ...what),
+    punch: (memberId, kind, pin, answered) =>
+      takePunch(tablet.client, memberId, { kind, answered }, pin),
     sent: () => api.writes().filter(({ body }) => body.memberId),
     waiting: () => tablet.client.queue.get().waiting.map(({ memberId }) => memberId),
   };

@@ -82,7 +82,7 @@ async function devices() {
 
   phone.position = metresFromDepo(20);
   await phone.client.punch.start();
-  await takePunch(tablet.client, ipek.memberId, 'start', null);
+  await takePunch(tablet.client, ipek.memberId, { kind: 'start' }, null);
   server.clock.advance(2 * HOUR);
   await phone.client.punch.end((await manager.call('getCurrentQr')).payload);
   return [phone, tablet].map(({ disk }) => Object.fromEntries(disk));

@@ -12,3 +12,5 @@ export type { Attempt } from './punch-clock';
 export { isPunch, type Entry, type Refused } from './queue/entries';
 export { isCorrectable } from './refusals';
 export { regionOf, type Region } from './region';
+export { assumedJobId, soleJobId } from './jobs';
+export { knownMeal, workSoFar, type KnownMeal } from './time-so-far';

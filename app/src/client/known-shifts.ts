@@ -14,11 +14,12 @@ const SCANNED_OUT = { endMethod: 'qr', isSettled: true } as const;
 /** The person's recent shifts, oldest first, as they will be once all that waits is accepted. */
 export function knownShifts({ today, waiting }: Work, now: Instant): KnownShift[] {
   const stored = (today?.shifts ?? []).map(
-    ({ id, startAt, endAt, endMethod, zoneId }): KnownShift => ({
+    ({ id, startAt, endAt, endMethod, zoneId, jobId }): KnownShift => ({
       startAt: Date.parse(startAt),
       endAt: endAt === null ? null : Date.parse(endAt),
       endMethod,
       zoneId,
+      jobId,
       isSettled: today?.settledShiftIds.includes(id),
       ...(today?.endRequests.some(
         ({ shiftId, punch }) => shiftId === id && punch?.edge === 'end',
@@ -68,7 +69,13 @@ function withPunch(before: KnownShift[], punch: QueuedPunch, today: Today | null
   const open = openShiftOf(shifts);
 
   if (kind === 'start') {
-    const started = { startAt: happenedAt, endAt: null, endMethod: null, zoneId: punch.zoneId };
+    const started = {
+      startAt: happenedAt,
+      endAt: null,
+      endMethod: null,
+      zoneId: punch.zoneId,
+      jobId: punch.jobId,
+    };
     if (!open) return [...shifts, started];
     // A punch whose reply was lost still waits, though its effect may be among the shifts already.
     if (!punch.answered || happenedAt - open.startAt < SAME_ARRIVAL) return shifts;
@@ -79,6 +86,16 @@ function withPunch(before: KnownShift[], punch: QueuedPunch, today: Today | null
       started,
     ];
   }
+  if (kind === 'switch') {
+    if (!open || (open.jobId ?? null) === punch.jobId) return shifts;
+    const at = Math.max(happenedAt, open.startAt);
+    return [
+      ...shifts.filter((shift) => shift !== open),
+      { ...open, endAt: at, endMethod: 'job_switch' },
+      { ...open, startAt: at, jobId: punch.jobId },
+    ];
+  }
+
   const latest = shifts.at(-1);
   if (kind === 'end' && punch.answered && latest && mayHaveWorkedOn(latest, happenedAt))
     return [...shifts.slice(0, -1), { ...latest, ...SCANNED_OUT }];

@@ -4,6 +4,7 @@ import { momentIn } from '@attendance/domain/workday';
 import { isClearOf, MAX_FIX_ERROR_M, zoneAt, type LocationFix } from '@attendance/domain/zones';
 import type { FailureCode } from './api-error';
 import { knownDoubt } from './doubts';
+import { assumedJobId } from './jobs';
 import { knownShifts, openShiftOf } from './known-shifts';
 import { canLocate } from './location-access';
 import { enqueue, stampNow, type Parts } from './parts';
@@ -18,12 +19,13 @@ export type Obstacle = FailureCode | 'sign_in_unverified' | 'no_fix' | 'vague_fi
 export type Attempt = { saved: QueuedPunch } | { obstacle: Obstacle };
 
 export interface PunchClock {
-  /** By location, unless a code was scanned. */
-  start(qrPayload?: string): Promise<Attempt>;
+  /** By location, unless a code was scanned. With no job given, it is for the assumed one. */
+  start(qrPayload?: string, jobId?: string | null): Promise<Attempt>;
   /** A start by location after an automatic check-out, which also asks for the time between. */
   resume(): Promise<Attempt>;
   end(qrPayload: string): Promise<Attempt>;
   takeBreak(): Promise<Attempt>;
+  switchJob(jobId: string | null): Promise<Attempt>;
   /** Tells when a shift that was ended for the person really ended. With no time, its check-out was right. */
   giveActualEnd(shift: Span, endAt?: Instant): Promise<void>;
 }
@@ -86,7 +88,11 @@ export function createPunchClock(parts: Parts): PunchClock {
     return zoneAt(zones, fix) && !fix.mocked ? true : undefined;
   }
 
-  const start = (qrPayload: string | undefined, asksForGap: boolean): Promise<Attempt> =>
+  const start = (
+    qrPayload: string | undefined,
+    pickedJobId: string | null | undefined,
+    asksForGap: boolean,
+  ): Promise<Attempt> =>
     attempt(qrPayload, async (stamp, current) => {
       const needsZone = !qrPayload || !current.me.company?.allowQrWithoutLocation;
       const isLocating = await mayLocate(current);
@@ -98,7 +104,18 @@ export function createPunchClock(parts: Parts): PunchClock {
       if (needsZone && fix && !zoneOf(fix)) await refreshWork(api);
       const zoneId = fix ? zoneOf(fix) : null;
       const answered = knownDoubt(current, stamp.happenedAt)?.kind === 'left_open' || undefined;
-      const punch: QueuedPunch = { ...stamp, kind: 'start', qrPayload, fix, zoneId, answered };
+      const jobId =
+        (pickedJobId === undefined ? assumedJobId(current, stamp.happenedAt) : pickedJobId) ??
+        undefined;
+      const punch: QueuedPunch = {
+        ...stamp,
+        kind: 'start',
+        qrPayload,
+        fix,
+        zoneId,
+        jobId,
+        answered,
+      };
       if (needsZone && fix && !zoneId) {
         const isVague =
           fix.accuracy > MAX_FIX_ERROR_M && !isClearOf(work.get()?.today?.zones ?? [], fix);
@@ -112,8 +129,13 @@ export function createPunchClock(parts: Parts): PunchClock {
     });
 
   return {
-    start: (qrPayload) => start(qrPayload, false),
-    resume: () => start(undefined, true),
+    start: (qrPayload, jobId) => start(qrPayload, jobId, false),
+    resume() {
+      const current = work.get();
+      return start(undefined, current && knownShifts(current, parts.now()).at(-1)?.jobId, true);
+    },
+    switchJob: (jobId) =>
+      attempt(undefined, (stamp, current) => save(current, { ...stamp, kind: 'switch', jobId })),
     end: (qrPayload) =>
       attempt(qrPayload, async (stamp, current) => {
         const { qrMode, allowQrWithoutLocation } = current.me.company ?? {};

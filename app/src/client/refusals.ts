@@ -68,11 +68,11 @@ export function createRefusals({ device, queue, sender }: Parts): Refusals {
   return {
     dismiss: (refusal) => replace(refusal, []),
     async askForCorrection(refusal) {
-      const { id: punchId, kind, at, happenedAt } = refusal;
+      const { id: punchId, kind, at, happenedAt, jobId } = refusal;
       const punch = ASKED_AS[kind];
       if (!punch) return;
       await replace(refusal, [
-        { id: device.randomUuid(), at, happenedAt, kind: 'correction', punchId, punch },
+        { id: device.randomUuid(), at, happenedAt, kind: 'correction', punchId, punch, jobId },
       ]);
       void sender.flush();
     },

@@ -5,6 +5,7 @@ export * from './check-row';
 export * from './choice';
 export * from './confirm';
 export * from './daily-chart';
+export * from './desk-table';
 export * from './empty-state';
 export * from './field-frame';
 export * from './icon';

@@ -9,7 +9,7 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { GUTTER, useIsWide } from './theme';
 
-const MAX_WIDTHS = { narrow: 480, reading: 720, full: 1200 };
+const MAX_WIDTHS = { narrow: 480, reading: 720, full: 1200, desk: undefined };
 
 /** The names of the screens that the side bar lists, while there is one. They need no Back. */
 export const SideBarContext = createContext<readonly string[]>([]);
@@ -18,6 +18,8 @@ export interface ScreenFrameProps {
   title: string;
   /** A short line above the title. */
   eyebrow?: string;
+  /** What narrows a screen at a desk, straight after its title. */
+  tools?: ReactNode;
   /** Beside the title, or under it where there is no room. */
   actions?: ReactNode;
   /** The main actions, which stay under the thumb. */
@@ -30,7 +32,7 @@ export function usePageStyle(width: ScreenFrameProps['width'] = 'reading'): View
     width: '100%',
     maxWidth: MAX_WIDTHS[width],
     alignSelf: 'center',
-    paddingHorizontal: useIsWide() ? 2 * GUTTER : GUTTER,
+    paddingHorizontal: useIsWide() && width !== 'desk' ? 2 * GUTTER : GUTTER,
   };
 }
 
@@ -38,6 +40,7 @@ export function usePageStyle(width: ScreenFrameProps['width'] = 'reading'): View
 export function ScreenFrame({
   title,
   eyebrow,
+  tools,
   actions,
   footer,
   width,
@@ -58,7 +61,15 @@ export function ScreenFrame({
 
   return (
     <View role="main" style={[styles.screen, !isTab && { paddingBottom: bottom }]}>
-      <Row wrap justify="space-between" style={[page, styles.header, isWide && styles.wideHeader]}>
+      <Row
+        wrap
+        justify="space-between"
+        style={[
+          page,
+          styles.header,
+          isWide && (width === 'desk' ? styles.deskHeader : styles.wideHeader),
+        ]}
+      >
         <Row gap={0} style={[styles.titles, hasBack && styles.withBack]}>
           {hasBack && <IconButton label={t.back} icon={ArrowLeft} onPress={navigation.goBack} />}
           <Column gap={0} style={styles.shrink}>
@@ -68,6 +79,11 @@ export function ScreenFrame({
             </Text>
           </Column>
         </Row>
+        {tools && (
+          <Row wrap gap={8} style={styles.tools}>
+            {tools}
+          </Row>
+        )}
         {actions}
       </Row>
       {children}
@@ -80,6 +96,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { paddingTop: 16, paddingBottom: 8, rowGap: 8 },
   wideHeader: { paddingTop: 28, paddingBottom: 12 },
+  deskHeader: { paddingTop: 10, paddingBottom: 8 },
+  tools: { flex: 1, minWidth: 280 },
   titles: { minHeight: 48, maxWidth: '100%' },
   withBack: { marginLeft: -12 },
   shrink: { flexShrink: 1 },

@@ -18,6 +18,8 @@ interface SheetProps {
   onClose: () => void;
   /** A list scrolls by itself, and a long one keeps the sheet's height while it is searched. */
   holds?: 'content' | 'list' | 'long-list';
+  /** On a desk it opens at the side, and leaves a table's rows in sight. */
+  beside?: boolean;
   /** Buttons that stay in view. */
   footer?: ReactNode;
   children: ReactNode;
@@ -28,6 +30,7 @@ export function Sheet({
   title,
   onClose,
   holds = 'content',
+  beside,
   footer,
   children,
 }: SheetProps): ReactNode {
@@ -35,6 +38,7 @@ export function Sheet({
   const colors = useColors();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const isBeside = isWide && beside;
   useOpenSheet(onClose);
 
   return (
@@ -50,10 +54,15 @@ export function Sheet({
         style={[
           styles.stage,
           { justifyContent: isWide ? 'center' : 'flex-end', paddingTop: insets.top },
+          isBeside && styles.side,
         ]}
       >
         <View
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.scrim },
+            isBeside && styles.faint,
+          ]}
           onStartShouldSetResponder={() => !isJustAfterPress()}
           onResponderRelease={onClose}
         />
@@ -61,8 +70,13 @@ export function Sheet({
           style={[
             styles.sheet,
             isWide && styles.floating,
+            isBeside && styles.panel,
             holds === 'long-list' && styles.tall,
-            { backgroundColor: colors.card, paddingBottom: insets.bottom },
+            {
+              backgroundColor: colors.card,
+              borderColor: colors.outline,
+              paddingBottom: insets.bottom,
+            },
           ]}
         >
           <Row style={styles.header}>
@@ -104,6 +118,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: CORNER,
   },
   floating: { borderRadius: CORNER },
+  side: { alignItems: 'flex-end', paddingRight: GUTTER },
+  faint: { opacity: 0.4 },
+  panel: { maxWidth: 400, borderWidth: 1 },
   tall: { height: 720 },
   header: { paddingLeft: GUTTER, paddingRight: 6, paddingTop: 10, paddingBottom: 2 },
   title: { flex: 1 },

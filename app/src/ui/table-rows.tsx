@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { translated, useStrings } from '../i18n';
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -14,6 +14,10 @@ export interface TableColumn<Item> {
   render: (item: Item) => ReactNode;
   /** Its share of the width; 1 by default. */
   share?: number;
+  /** In place of a share. */
+  width?: number;
+  /** Drawn in place of the title. */
+  header?: ReactNode;
   align?: 'right';
   /** Lets a tap on the title put the largest first. */
   sizeOf?: (item: Item) => number;
@@ -24,20 +28,30 @@ const strings = translated({
   tr: { largestFirst: (column: string) => `${column}: büyükten küçüğe` },
 });
 
-function cellOf({ share = 1, align }: Pick<TableColumn<never>, 'share' | 'align'>): ViewStyle[] {
-  return [styles.cell, { flex: share, justifyContent: align ? 'flex-end' : 'flex-start' }];
+function cellOf(
+  { share = 1, width, align }: Pick<TableColumn<never>, 'share' | 'width' | 'align'>,
+  height: number | undefined,
+): StyleProp<ViewStyle> {
+  return [
+    styles.cell,
+    width ? { width } : { flex: share },
+    align && styles.right,
+    height ? { height } : styles.tall,
+  ];
 }
 
 interface TableHeaderProps<Item> {
   columns: readonly TableColumn<Item>[];
   sortedBy: string | null;
   onSort: (title: string | null) => void;
+  height?: number;
 }
 
 export function TableHeader<Item>({
   columns,
   sortedBy,
   onSort,
+  height,
 }: TableHeaderProps<Item>): ReactNode {
   const t = useStrings(strings);
   return (
@@ -45,7 +59,7 @@ export function TableHeader<Item>({
       {columns.map((column) => {
         const { title, align, sizeOf } = column;
         const isSorted = title === sortedBy;
-        const label = (
+        const label = column.header ?? (
           <Text variant="label" color={isSorted ? 'primary' : 'muted'} align={align}>
             {title}
           </Text>
@@ -57,13 +71,13 @@ export function TableHeader<Item>({
             aria-checked={isSorted}
             aria-label={t.largestFirst(title)}
             onPress={() => onSort(isSorted ? null : title)}
-            style={cellOf(column)}
+            style={cellOf(column, height)}
           >
             {isSorted && <Icon glyph={ArrowDown} color="primary" size={14} />}
             {label}
           </Touchable>
         ) : (
-          <View key={title} style={cellOf(column)}>
+          <View key={title} style={cellOf(column, height)}>
             {label}
           </View>
         );
@@ -75,17 +89,26 @@ export function TableHeader<Item>({
 export function TableRow<Item>({
   columns,
   item,
+  height,
 }: {
   columns: readonly TableColumn<Item>[];
   item: Item;
+  /** Keeps the row to one line of this height. */
+  height?: number;
 }): ReactNode {
   return (
-    <Row style={styles.row}>
+    <Row style={!height && styles.row}>
       {columns.map((column) => {
         const content = column.render(item);
         return (
-          <View key={column.title} style={cellOf(column)}>
-            {typeof content === 'string' ? <Text align={column.align}>{content}</Text> : content}
+          <View key={column.title} style={cellOf(column, height)}>
+            {typeof content === 'string' ? (
+              <Text align={column.align} numberOfLines={height && 1}>
+                {content}
+              </Text>
+            ) : (
+              content
+            )}
           </View>
         );
       })}
@@ -95,5 +118,7 @@ export function TableRow<Item>({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 4 },
-  cell: { flexDirection: 'row', alignItems: 'center', gap: 8, minWidth: 0, minHeight: TOUCH_SIZE },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: 8, minWidth: 0 },
+  right: { justifyContent: 'flex-end' },
+  tall: { minHeight: TOUCH_SIZE },
 });

@@ -4,10 +4,15 @@ import { ThemeContext } from './theme';
 
 const WIDE_FROM = 900;
 
+function hasMouse(): boolean {
+  const browser = globalThis as { matchMedia?: (query: string) => { matches: boolean } };
+  return browser.matchMedia?.('(pointer: fine)').matches ?? false;
+}
+
 /** Listens to the system once for all, since a listener in each piece of text slows every screen. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const isDark = useColorScheme() === 'dark';
   const isWide = useWindowDimensions().width >= WIDE_FROM;
-  const theme = useMemo(() => ({ isDark, isWide }), [isDark, isWide]);
+  const theme = useMemo(() => ({ isDark, isWide, hasMouse: hasMouse() }), [isDark, isWide]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

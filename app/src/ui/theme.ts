@@ -51,9 +51,11 @@ export type Tone = keyof typeof TONES;
 
 export const RADIUS = { card: 16, control: 12, round: 999 };
 export const TOUCH_SIZE = 48;
+/** A row of a table, where there is a mouse. */
+export const DESK_ROW_HEIGHT = 33;
 export const GUTTER = 16;
 
-export const ThemeContext = createContext({ isDark: false, isWide: false });
+export const ThemeContext = createContext({ isDark: false, isWide: false, hasMouse: false });
 
 export function useColors(): Colors {
   return useContext(ThemeContext).isDark ? DARK_COLORS : LIGHT_COLORS;
@@ -62,4 +64,9 @@ export function useColors(): Colors {
 /** Whether there is room for a side bar and tables. */
 export function useIsWide(): boolean {
   return useContext(ThemeContext).isWide;
+}
+
+/** Whether targets may be smaller than a finger needs. */
+export function useHasMouse(): boolean {
+  return useContext(ThemeContext).hasMouse;
 }

@@ -61,11 +61,22 @@ export function whyOffShift(
   return isMissed ? { state: 'clocked_out', since: leftAt } : null;
 }
 
+/** The start of today's next block, for someone who has not come for it yet. */
+export function nextDueAt(
+  days: readonly ExpectedDay[],
+  shifts: readonly EndedSpan[],
+  now: Instant,
+): Instant | null {
+  const isToCome = (block: Span): boolean =>
+    now < block.endAt && !hasArrivedFor(block, shifts, now);
+  return days.at(-1)?.due.find(isToCome)?.startAt ?? null;
+}
+
 export function hasArrivedFor(block: Span, shifts: readonly EndedSpan[], now: Instant): boolean {
   return isOnBreak(shifts, now) || shifts.some(({ endAt }) => (endAt ?? Infinity) > block.startAt);
 }
 
-function isOnBreak(shifts: readonly EndedSpan[], now: Instant): boolean {
+export function isOnBreak(shifts: readonly EndedSpan[], now: Instant): boolean {
   const latest = shifts.at(-1);
   return latest?.endMethod === 'break' && now - (latest.endAt ?? 0) < LONGEST_BREAK;
 }

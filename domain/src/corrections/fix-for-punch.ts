@@ -33,7 +33,7 @@ function fixForStart(at: Instant, { shifts, blocks, punches, now }: Evidence): S
 }
 
 function fixForEnd(at: Instant, { shifts, blocks, punches }: Evidence): SuggestedFix | null {
-  const last = shifts.findLast(({ startAt }) => startAt <= at);
+  const last = shifts.findLast(({ startAt }) => startAt < at);
   const lastEnd = last ? (last.endAt ?? Infinity) : -Infinity;
   if (last && at <= lastEnd + SAME_ATTEMPT)
     return wasEndedByPerson(last) ? fixOf(last, 'recorded') : fixOf(last, 'punched', { endAt: at });

@@ -35,9 +35,12 @@ export function obstacleToPunch(
   );
   if (!shift || wasEndedByPerson(shift)) return null;
 
-  const earlier = punches.filter(({ at }) => shift.startAt < at && at < punch.at);
+  // A change of job is an end and a start at one moment, and the end comes first.
+  const earlier = punches.filter(
+    ({ edge, at }) => shift.startAt < at && (at < punch.at || (at === punch.at && edge === 'end')),
+  );
   const leftAt = earlier.find(({ edge }) => edge === 'end')?.at ?? Infinity;
-  const cameBack = [...earlier, punch].some(({ edge, at }) => edge === 'start' && at > leftAt);
+  const cameBack = [...earlier, punch].some(({ edge, at }) => edge === 'start' && at >= leftAt);
   const isNewArrival =
     punch.edge === 'start' &&
     shift.endMethod !== 'auto_exit' &&

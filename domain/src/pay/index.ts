@@ -12,3 +12,6 @@ export * from './rates';
 export * from './rules';
 export * from './totals';
 export { dueMinutesOf } from './time/day-plan';
+export { MEAL_MINUTES } from './time/meals';
+export * from './time/so-far';
+export * from './job-choices';

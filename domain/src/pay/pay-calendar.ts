@@ -14,7 +14,7 @@ import {
 import { MAX_SHIFT_LENGTH } from '../shifts';
 import { calendarDay, type CalendarDay, type CompanyTerms } from './calendar-day';
 import type { PayJob } from './pay-line';
-import { countsDuties, countsWeeks, policyOn } from './rules';
+import { countsDuties, countsWeeks, policyOn, type PayPolicy } from './rules';
 
 const LONGEST_SHIFT_DAYS = MAX_SHIFT_LENGTH / DAY;
 
@@ -29,6 +29,7 @@ export class PayCalendar {
   readonly shiftSpan: Span;
   /** Only these dates' blocks and locked figures bear on the range. */
   readonly reach: DateRange;
+  readonly policyOn: (date: LocalDate) => PayPolicy;
   private readonly days: readonly CalendarDay[];
   private readonly daysByDate: ReadonlyMap<LocalDate, CalendarDay>;
   private readonly jobs: Map<string, PayJob>;
@@ -43,7 +44,8 @@ export class PayCalendar {
       to: addDays(counted.to, days),
     });
     this.wallClock = terms.wallClock;
-    const policies = datesIn(widened(7)).map((date) => policyOn(terms.policies, date));
+    this.policyOn = (date) => policyOn(terms.policies, date);
+    const policies = datesIn(widened(7)).map(this.policyOn);
     this.hasDuties = policies.some(countsDuties);
     const joinsDays = this.hasDuties || policies.some(({ overnight }) => overnight === 'whole');
     // What bears on a minute is within a day of it, or else of the far end of the longest shift.

@@ -126,6 +126,11 @@ export function countsDuties({ minimumBreaks, meals }: PayPolicy): boolean {
   return minimumBreaks.length > 0 || meals.length > 0;
 }
 
+/** Whether pay depends on breaks that no schedule shows, so that people must be able to punch them. */
+export function needsPunchedBreaks(policy: PayPolicy): boolean {
+  return countsDuties(policy) || policy.paidBreakMinutes > 0 || !policy.deductScheduledBreaks;
+}
+
 const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
 /** Whether, on each of its days, an earlier rule of its kind begins no later and never stops. */

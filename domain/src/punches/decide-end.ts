@@ -1,11 +1,12 @@
 import type { RecordedShift } from '../corrections';
 import { isOverlong, LATE_PUNCH_AGE, wasNeverEnded } from '../shifts';
 import { mayHaveWorkedOn } from '../workday';
+import { arrivalFor } from './decide-switch';
 import { flagsAfter, waitOf } from './flags-after';
 import type { Punch, PunchDecision, PunchFacts } from './punch';
 
 export function decideEnd<Shift extends RecordedShift>(
-  punch: Exclude<Punch, { kind: 'start' }>,
+  punch: Exclude<Punch, { kind: 'start' | 'switch' }>,
   facts: PunchFacts<Shift>,
 ): PunchDecision<Shift> {
   const { scan, locationConsent } = facts;
@@ -20,7 +21,7 @@ export function decideEnd<Shift extends RecordedShift>(
   const flags = flagsAfter(punch, scan, shift.flags, {
     timed_out: false,
     end_forgotten: false,
-    overlong: isOverlong({ startAt: shift.startAt, endAt }, facts.blocks),
+    overlong: isOverlong({ startAt: arrivalFor(shift, facts), endAt }, facts.blocks),
     // A photo of a poster can be scanned anywhere.
     end_unconfirmed:
       punch.method === 'qr' &&
@@ -31,9 +32,10 @@ export function decideEnd<Shift extends RecordedShift>(
     // Without consent the end still counts, and nothing is kept of where it was made.
     ended_outside: punch.kind === 'end' && locationConsent && punch.insideZone === false,
     // With no code scanned, only a fix shows that the person was still at work until now.
-    break_unconfirmed: punch.kind === 'break' && !(locationConsent && punch.insideZone),
+    break_unconfirmed: punch.method === 'break' && !(locationConsent && punch.insideZone),
   });
-  const end = { endAt, endMethod: punch.method, flags };
+  const endMethod = punch.kind === 'break' ? punch.kind : punch.method;
+  const end = { endAt, endMethod, flags };
   // Even if a manager has already accepted the same flag on its start.
   return { shift, end: waitOf(punch) > LATE_PUNCH_AGE ? { ...end, needsReview: true } : end };
 }

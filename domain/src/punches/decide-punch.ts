@@ -3,6 +3,7 @@ import type { RecordedShift } from '../corrections';
 import { LONGEST_OVERRUN, MAX_OPEN_SHIFT, MAX_PUNCH_AGE, mayBeLeftOpen } from '../shifts';
 import { decideEnd } from './decide-end';
 import { decideStart, SAME_ARRIVAL } from './decide-start';
+import { arrivalFor, decideSwitch } from './decide-switch';
 import { waitOf } from './flags-after';
 import type { Punch, PunchDecision, PunchFacts, PunchRefusal } from './punch';
 
@@ -16,6 +17,7 @@ export function decidePunch<Shift extends RecordedShift>(
   if (waitOf(punch) > MAX_PUNCH_AGE) return { refusal: 'too_old' };
   if (restsOnUndecidedPunch(punch, facts)) return { refusal: 'sent_for_approval' };
   if (isDirectionUnclear(punch, facts)) return { refusal: 'direction_unclear' };
+  if (punch.kind === 'switch') return decideSwitch(punch, facts);
   return punch.kind === 'start' ? decideStart(punch, facts) : decideEnd(punch, facts);
 }
 
@@ -41,12 +43,13 @@ export function needsSchedule(
 
 function isDirectionUnclear(
   { kind, answered, happenedAt }: Punch,
-  { shifts, blocks, wallClock }: PunchFacts<RecordedShift>,
+  facts: PunchFacts<RecordedShift>,
 ): boolean {
+  const { shifts, blocks, wallClock } = facts;
   const open = answered === false && shifts.find(({ endAt }) => endAt === null);
   if (!open) return false;
   if (kind === 'start') return happenedAt - open.startAt >= SAME_ARRIVAL;
-  return mayBeLeftOpen({ startAt: open.startAt, endAt: happenedAt }, blocks, wallClock);
+  return mayBeLeftOpen({ startAt: arrivalFor(open, facts), endAt: happenedAt }, blocks, wallClock);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { Instant } from '../calendar';
 
-export const PUNCH_KINDS = ['start', 'end', 'exit', 'break'] as const;
+export const PUNCH_KINDS = ['start', 'end', 'exit', 'break', 'switch'] as const;
 export type PunchKind = (typeof PUNCH_KINDS)[number];
 
 /**

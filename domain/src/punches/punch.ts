@@ -8,7 +8,8 @@ export type PunchMethod = Exclude<StartMethod | EndMethod, 'manager' | 'timeout'
 export type PunchAction =
   | { kind: 'start'; method: StartMethod & PunchMethod; fix?: LocationFix }
   | { kind: 'end'; method: 'qr' | 'kiosk'; insideZone?: boolean }
-  | { kind: 'break'; method: 'break'; insideZone?: boolean }
+  | { kind: 'break'; method: 'break' | 'kiosk'; insideZone?: boolean }
+  | { kind: 'switch'; method: 'job_switch' | 'kiosk' }
   | { kind: 'exit'; method: 'auto_exit'; unconfirmed?: boolean };
 
 export type Punch = PunchAction & {
@@ -18,6 +19,8 @@ export type Punch = PunchAction & {
   leewayMs: number;
   /** Where the kiosk stands. */
   zoneId?: string;
+  /** For a start, or a change of job. */
+  jobId?: string | null;
   /** Whether the person has said that they are arriving, or leaving. False has them asked in a doubt. */
   answered?: boolean;
 };
@@ -27,6 +30,8 @@ export type ScanVerdict = 'valid' | 'reserve_code' | 'qr_invalid' | 'wrong_compa
 /** All that is stored that bears on a punch. */
 export interface PunchFacts<Shift> {
   shifts: readonly Shift[];
+  /** Earlier ones that a change of job ended, where one of `shifts` began with such a change. */
+  switchedShifts: readonly Shift[];
   zones: readonly (Circle & { id: string })[];
   /** No shift that starts before this may change. */
   lockedUntil: Instant;
@@ -70,6 +75,7 @@ export type PunchDecision<Shift> =
       forgotten?: ShiftEnding<Shift>;
     }
   | ShiftEnding<Shift>
+  | JobSwitch<Shift>
   | {
       refusal: PunchRefusal;
       /** A manager is asked to run this shift on until the punch. */
@@ -79,4 +85,10 @@ export type PunchDecision<Shift> =
 export interface ShiftEnding<Shift> {
   shift: Shift;
   end: { endAt: Instant; endMethod: EndMethod; flags: ShiftFlag[]; needsReview?: true };
+}
+
+export interface JobSwitch<Shift> {
+  switched: Shift;
+  /** Null where no time had been worked at the old job, so that the shift simply takes the new one. */
+  split: { at: Instant; flagsBefore: ShiftFlag[]; flagsAfter: ShiftFlag[] } | null;
 }

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '../calendar';
 
-export const START_METHODS = ['qr', 'location', 'kiosk', 'manager'] as const;
+export const START_METHODS = ['qr', 'location', 'kiosk', 'manager', 'job_switch'] as const;
 export const END_METHODS = [
   'qr',
   'auto_exit',
@@ -9,6 +9,7 @@ export const END_METHODS = [
   'manager',
   'timeout',
   'next_start',
+  'job_switch',
 ] as const;
 
 /** Stored as bits in this order, so a new flag goes last. */
@@ -29,6 +30,16 @@ export const SHIFT_FLAGS = [
 export type StartMethod = (typeof START_METHODS)[number];
 export type EndMethod = (typeof END_METHODS)[number];
 export type ShiftFlag = (typeof SHIFT_FLAGS)[number];
+
+export const DOUBTS_ABOUT_THE_END: readonly ShiftFlag[] = [
+  'timed_out',
+  'ended_outside',
+  'exit_unconfirmed',
+  'break_unconfirmed',
+  'overlong',
+  'end_unconfirmed',
+  'end_forgotten',
+];
 
 /** A shift still open after this long is closed at this length. */
 export const MAX_OPEN_SHIFT = 16 * HOUR;

@@ -1,5 +1,5 @@
 import type { Instant, Span, WallClock } from '../calendar';
-import { MAX_OPEN_SHIFT, mayBeLeftOpen } from '../shifts';
+import { joinJobSwitches, MAX_OPEN_SHIFT, mayBeLeftOpen } from '../shifts';
 import { justEnded, type KnownShift } from './workday';
 
 /** Why the next punch could be an arrival or a departure, and the time of what was last known. */
@@ -22,7 +22,7 @@ export function directionDoubt(
   wallClock: WallClock,
   now: Instant,
 ): DirectionDoubt | null {
-  const latest = shifts.at(-1);
+  const latest = joinJobSwitches(shifts).at(-1);
   if (!latest) return null;
   const { startAt, endAt, endMethod, isSettled } = latest;
   if (endAt === null)

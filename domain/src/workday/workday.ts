@@ -8,13 +8,14 @@ import {
   type WallClock,
 } from '../calendar';
 import type { AbsenceKind } from '../schedules';
-import type { EndMethod } from '../shifts';
+import { joinJobSwitches, type EndMethod } from '../shifts';
 
 export interface KnownShift {
   startAt: Instant;
   endAt: Instant | null;
   endMethod: EndMethod | null;
   zoneId: string | null;
+  jobId?: string | null;
   /** The person or a manager has said how it really ended. */
   isSettled?: boolean;
 }
@@ -27,7 +28,7 @@ export interface PlannedDay {
 }
 
 export interface Workday extends PlannedDay {
-  /** Oldest first. */
+  /** Oldest first, and joined where only the job changed. */
   shifts: KnownShift[];
 }
 
@@ -74,10 +75,11 @@ export function justEnded(shifts: readonly KnownShift[], now: Instant): (KnownSh
 /** The day that a person is living, which on a night shift is not the calendar's. */
 export function workdayAt(
   days: readonly PlannedDay[],
-  shifts: readonly KnownShift[],
+  known: readonly KnownShift[],
   wallClock: WallClock,
   now: Instant,
 ): Workday {
+  const shifts = joinJobSwitches(known);
   const blocks = days.flatMap((day) => day.blocks.map((block) => ({ ...block, date: day.date })));
 
   function dateOf(shift: KnownShift): LocalDate {

@@ -139,6 +139,7 @@ it('lets a person turn one reminder off and keep the others', async () => {
   expect(await employee.call('setReminders', { body: { notStarted: false } })).toEqual({
     notStarted: false,
     stillOnShift: true,
+    mealDue: true,
     notArrivedDigest: true,
   });
   expect(await titlesAfter(managersPhone, at('09:10'), at('09:20'))).toEqual([]);

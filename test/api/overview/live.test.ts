@@ -102,3 +102,18 @@ it("judges a night's lateness by its first shift, though that ended yesterday", 
   server.clock.set(tuesday('07:30'));
   expect((await manager.call('getPresence')).zones[0].members).toMatchObject([{ minutesLate: 5 }]);
 });
+
+it("gives each person's day, and those due later, when asked for timelines", async () => {
+  const { manager, employee, hire } = await openOnSunday();
+  await hire('Can');
+  server.clock.set(tuesday('08:30'));
+  await employee.call('startShift', locationStart(server));
+
+  const blocks = [{ startAt: tuesday('09:00'), endAt: tuesday('17:00') }];
+  expect(await manager.call('getPresence', { query: { timelines: true } })).toMatchObject({
+    zones: [
+      { members: [{ timeline: { blocks, shifts: [{ startAt: tuesday('08:30'), endAt: null }] } }] },
+    ],
+    dueLater: [{ displayName: 'Can', dueAt: tuesday('09:00'), timeline: { blocks, shifts: [] } }],
+  });
+});

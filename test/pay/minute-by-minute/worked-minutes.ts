@@ -24,7 +24,7 @@ export function layBlocks({ week, policies }, days, clock) {
 export function workedMinutes(month, blocks, clock, lastDay) {
   const shifts = month.shifts
     .filter(({ startAt }) => startAt < (lastDay + 7) * DAY * 60_000)
-    .map((shift) => countShift(shift, month.policies, blocks, clock));
+    .map((shift) => countShift(shift, month, blocks, clock));
 
   const worked = new Map();
   let busyUntil = -Infinity;
@@ -76,16 +76,25 @@ export function workedMinutes(month, blocks, clock, lastDay) {
   return { onTheClock, paid, shifts };
 }
 
-function countShift(shift, policies, blocks, clock) {
+function countShift(shift, { policies, shifts }, blocks, clock) {
   const calendarDay = (minute) => Math.floor(clock.read(minute) / DAY);
   const isWhole = (day) => latestOn(policies, day).overnight === 'whole';
   const [start, end] = [shift.startAt, shift.endAt].map((at) => Math.floor(at / 60_000));
   const policy = latestOn(policies, calendarDay(start));
   const { graceMinutes, roundToMinutes: step, paidBreakMinutes } = policy;
+  const meets = (other, edge, minute) =>
+    other &&
+    (other.jobId ?? null) !== (shift.jobId ?? null) &&
+    Math.floor(other[edge] / 60_000) === minute;
+  const place = shifts.indexOf(shift);
+  const changesJob = {
+    start: meets(shifts[place - 1], 'endAt', start),
+    end: meets(shifts[place + 1], 'startAt', end),
+  };
   const count = (minute, edge) => {
     const distance = (at) => Math.abs(at - minute);
     const [nearest] = blocks.map((block) => block[edge]).sort((a, b) => distance(a) - distance(b));
-    if (graceMinutes > 0 && distance(nearest) <= graceMinutes) return nearest;
+    if (graceMinutes > 0 && !changesJob[edge] && distance(nearest) <= graceMinutes) return nearest;
     const past = step ? clock.read(minute) % step : 0;
     return past * 2 >= step ? minute - past + step : minute - past;
   };

@@ -13,10 +13,10 @@ export async function deliver(api: Api, entry: Entry, deviceNow: Instant): Promi
 
   switch (entry.kind) {
     case 'start': {
-      const { qrPayload, fix, answered } = entry;
+      const { qrPayload, fix, answered, jobId } = entry;
       const method = qrPayload ? 'qr' : 'location';
       const shift = await api.call('startShift', {
-        body: { ...sent, ...fix, method, qrPayload, answered },
+        body: { ...sent, ...fix, method, qrPayload, answered, jobId },
       });
       return answered ? readEffect(api) : keep(api, shift);
     }
@@ -39,6 +39,9 @@ export async function deliver(api: Api, entry: Entry, deviceNow: Instant): Promi
       const { insideZone } = entry;
       return keep(api, await api.call('takeBreak', { body: { ...sent, insideZone } }));
     }
+    case 'switch':
+      await api.call('switchJob', { body: { ...sent, jobId: entry.jobId } });
+      return readEffect(api);
     case 'exit': {
       const { unconfirmed } = entry;
       return keep(api, await api.call('exitZone', { body: { ...sent, unconfirmed } }));
@@ -48,13 +51,15 @@ export async function deliver(api: Api, entry: Entry, deviceNow: Instant): Promi
       return api.amend('getMe', (me) => (me.id === changed.id ? changed : me));
     }
     case 'correction': {
-      const { punchId, punch } = entry;
-      await api.call('createRequest', { body: { ...sent, kind: 'refused_punch', punchId, punch } });
+      const { punchId, punch, jobId } = entry;
+      await api.call('createRequest', {
+        body: { ...sent, kind: 'refused_punch', punchId, punch, jobId },
+      });
       return;
     }
     case 'kiosk': {
-      const { memberId, punch: kind } = entry;
-      return api.call('handInKioskPunch', { body: { ...sent, memberId, kind } });
+      const { memberId, punch: kind, jobId } = entry;
+      return api.call('handInKioskPunch', { body: { ...sent, memberId, kind, jobId } });
     }
     case 'gap':
       await api.call('createRequest', { body: { kind: 'gap', punchId: entry.punchId } });

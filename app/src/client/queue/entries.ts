@@ -1,5 +1,5 @@
+import type { KioskPunch } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
-import type { ShiftEdge } from '@attendance/domain/corrections';
 import { PUNCH_KINDS } from '@attendance/domain/punches';
 import type { LocationFix } from '@attendance/domain/zones';
 import type { FailureCode } from '../api-error';
@@ -24,10 +24,12 @@ export type QueuedPunch = Stamp &
         qrPayload?: string;
         fix?: LocationFix;
         zoneId: string | null;
+        jobId?: string | null;
         answered?: true;
       }
     | { kind: 'end'; qrPayload: string; insideZone?: boolean; answered?: true }
     | { kind: 'break'; insideZone?: boolean }
+    | { kind: 'switch'; jobId: string | null }
     | { kind: 'exit'; unconfirmed: boolean }
   );
 
@@ -37,15 +39,21 @@ export type Entry =
   | (Stamp &
       (
         | { kind: 'consent'; granted: boolean }
-        | { kind: 'correction'; punchId: string; punch: 'start' | 'end' | 'break' }
+        | {
+            kind: 'correction';
+            punchId: string;
+            punch: 'start' | 'end' | 'break';
+            jobId?: string | null;
+          }
         | { kind: 'gap'; punchId: string }
         | { kind: 'actual_end'; during: Instant; endAt?: Instant }
-        | { kind: 'kiosk'; memberId: string; punch: ShiftEdge }
+        | { kind: 'kiosk'; memberId: string; punch: KioskPunch['kind']; jobId?: string | null }
       ));
 
 export interface Refused extends Stamp {
   kind: Exclude<Entry['kind'], 'kiosk'>;
   reason: FailureCode | 'vague_fix';
+  jobId?: string | null;
 }
 
 /** Stored as JSON. A change that old entries do not fit needs a new version in the key, and a move. */
@@ -71,5 +79,6 @@ export function toRefused(entry: Entry, reason: Refused['reason']): Refused {
     happenedAt,
     company,
     reason,
+    ...('jobId' in entry && entry.jobId && { jobId: entry.jobId }),
   };
 }

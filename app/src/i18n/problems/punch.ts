@@ -16,6 +16,7 @@ export const punchProblems = translated({
     no_fix: "Couldn't find your position. Try again near a window or a door.",
     too_old: 'It waited more than 12 hours to be sent.',
     breaks_off: 'Your company has turned breaks off.',
+    meal_too_short: 'This break is not yet long enough for a meal',
     not_in_shift: 'Give a time after that shift began, and before the next one or now.',
   },
   tr: {
@@ -25,6 +26,7 @@ export const punchProblems = translated({
     outside_zone: 'Çalışma bölgesinde değilsiniz',
     vague_fix: 'Çalışma bölgesinde değilsiniz',
     direction_unclear: 'Giriş mi, çıkış mı?',
+    meal_too_short: 'Bu mola henüz yemek molası sayılmıyor',
     sign_in_unverified: 'Oturum doğrulanamıyor',
     qr_invalid: 'Kodun süresi dolmuş ya da kod geçersiz. Güncel kodu okutun.',
     location_required: 'Şirketiniz vardiya başlatmak için konum istiyor.',

@@ -32,11 +32,17 @@ const newRequest = z.discriminatedUnion('kind', [
     shiftId: field.id,
     reason: reasonSchema,
   }),
-  newTimes.extend({ kind: z.literal('missing_shift'), id: clientId, reason: reasonSchema }),
+  newTimes.extend({
+    kind: z.literal('missing_shift'),
+    id: clientId,
+    jobId: field.id.nullish(),
+    reason: reasonSchema,
+  }),
   punchSchema.extend({
     kind: z.literal('refused_punch'),
     punchId,
     punch: z.enum(['start', 'end', 'break']),
+    jobId: field.id.nullish(),
   }),
   /** `punchId` names the start that followed the automatic check-out. */
   z.object({ kind: z.literal('gap'), id: clientId, punchId }),

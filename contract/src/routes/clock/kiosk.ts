@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { because, field, idParams } from '../../fields';
 import { listOf } from '../../lists';
 import { defineRoutes } from '../../route';
+import { jobChoicesSchema } from '../terms/jobs';
 import { ACTUAL_END_REFUSALS, actualEndSchema, answered, punchSchema } from './punches';
 import { looseEndSchema, shiftSchema } from './shifts';
 
@@ -16,9 +17,12 @@ const pin = z
     because('not_a_pin', `A PIN has ${PIN_LENGTH} digits`),
   );
 
-const kioskPunch = punchSchema
-  .required({ id: true })
-  .extend({ memberId: field.id, kind: z.enum(['start', 'end']) });
+const kioskPunch = punchSchema.required({ id: true }).extend({
+  memberId: field.id,
+  kind: z.enum(['start', 'end', 'break', 'switch']),
+  /** For a start, or a switch to another job. */
+  jobId: field.id.nullish(),
+});
 
 const kioskPerson = z.object({
   id: field.id,
@@ -27,6 +31,8 @@ const kioskPerson = z.object({
   hint: z.string().optional(),
   /** Given when the hint is such a number. */
   joinedAt: field.instant.optional(),
+  /** Left out for someone with none. */
+  jobs: jobChoicesSchema.optional(),
 });
 
 export type KioskPunch = z.output<typeof kioskPunch>;
@@ -74,16 +80,26 @@ export const kioskRoutes = defineRoutes({
     path: '/kiosk/people',
     summary: 'The active members who have a PIN',
     access: 'display',
-    reply: listOf(kioskPerson),
+    reply: listOf(kioskPerson).extend({ allowBreaks: z.boolean().default(false) }),
     refusals: ['kiosk_off'],
   },
   punchAtKiosk: {
     method: 'POST',
     path: '/kiosk/punches',
-    summary: "Start or end a member's shift now, with their PIN",
+    summary:
+      "Start or end a member's shift, begin their break or change their job now, with their PIN",
     access: 'display',
     audit: { none: "The punch and its shift's history are the record" },
-    body: kioskPunch.omit({ at: true, sentAt: true }).extend({ pin, answered }),
+    body: kioskPunch.omit({ at: true, sentAt: true }).extend({
+      pin,
+      answered,
+      endsMealEarly: z
+        .boolean()
+        .optional()
+        .describe(
+          'False refuses a start that would make a break too short for a meal that is owed. Retry-After then says how long is left',
+        ),
+    }),
     reply: shiftSchema.pick({ startAt: true, endAt: true }).extend({
       /** After a start, the latest earlier shift whose end nobody has given yet. */
       forgotten: looseEndSchema.optional(),
@@ -93,6 +109,7 @@ export const kioskRoutes = defineRoutes({
       'pin_wrong',
       'sent_for_approval',
       'direction_unclear',
+      'meal_too_short',
       'already_on_shift',
       'not_on_shift',
       'overlap',

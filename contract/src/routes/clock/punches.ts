@@ -113,6 +113,16 @@ export const punchesRoutes = defineRoutes({
     reply: shiftSchema,
     refusals: ['too_old', 'not_on_shift', 'breaks_off', 'period_locked'],
   },
+  switchJob: {
+    method: 'POST',
+    path: '/shifts/switch-job',
+    summary: 'Go on at another job: the shift ends, and the next starts at the same moment',
+    access: 'shifts.work',
+    audit: { none: "The punch and its shift's history are the record" },
+    body: punchSchema.extend({ jobId: field.id.nullable() }),
+    reply: shiftSchema,
+    refusals: ['too_old', 'not_on_shift', 'period_locked'],
+  },
   giveActualEnd: {
     method: 'POST',
     path: '/shifts/actual-end',

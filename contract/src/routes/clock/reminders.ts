@@ -6,6 +6,8 @@ const reminderChoices = z.object({
   notStarted: z.boolean(),
   /** The caller is on shift after its scheduled end. */
   stillOnShift: z.boolean(),
+  /** The caller's meal must begin soon. */
+  mealDue: z.boolean(),
   /** For a manager: who has not arrived. */
   notArrivedDigest: z.boolean(),
 });
@@ -14,13 +16,17 @@ export const REMINDER_KINDS = reminderChoices.keyof().options;
 
 export type ReminderChoices = z.output<typeof reminderChoices>;
 export type ReminderKind = keyof ReminderChoices;
+export type ScheduleReminderKind = Exclude<ReminderKind, 'mealDue'>;
 
 /** How long after the scheduled start or end each reminder goes out. */
-export const REMINDER_DELAY_MINUTES: Record<ReminderKind, number> = {
+export const REMINDER_DELAY_MINUTES: Record<ScheduleReminderKind, number> = {
   notStarted: 10,
   stillOnShift: 15,
   notArrivedDigest: 20,
 };
+
+/** How long before a meal is due its reminder goes out. */
+export const MEAL_NOTICE_MINUTES = 30;
 
 export const remindersRoutes = defineRoutes({
   getReminders: {

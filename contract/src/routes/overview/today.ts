@@ -2,14 +2,19 @@ import { ABSENCE_KINDS } from '@attendance/domain/schedules';
 import * as z from 'zod';
 import { field } from '../../fields';
 import { defineRoutes } from '../../route';
+import { blockSchema } from '../../working-hours';
 import { requestSchema } from '../clock/corrections';
 import { looseEndSchema, shiftSchema } from '../clock/shifts';
 import { zoneSchema } from '../company/zones';
+import { jobChoicesSchema } from '../terms/jobs';
+import { payPolicySchema } from '../terms/pay-rules';
 
 const plannedDay = z.object({
   date: field.date,
   /** Those that start on this date, less whatever a holiday takes. */
   blocks: z.array(z.object({ startAt: field.instant, endAt: field.instant })),
+  /** The same as they are scheduled, with their breaks, which is how pay reads them. */
+  hours: z.array(blockSchema).default([]),
   holidayName: z.string().nullable(),
   absence: z.enum(ABSENCE_KINDS).nullable(),
 });
@@ -27,6 +32,11 @@ const todaySchema = z.object({
   /** From yesterday, for two weeks, so that a phone with no network still knows its hours. */
   days: z.array(plannedDay),
   zones: z.array(zoneSchema),
+  jobs: jobChoicesSchema.default([]),
+  /** Those that bear on `days`, so that the phone can count paid time and meals with no network. */
+  payRules: z.array(payPolicySchema).default([]),
+  /** No meal is owed to them. */
+  exempt: z.boolean().default(false),
   month: z.object({ month: field.month, pay: field.money.nullable() }),
 });
 

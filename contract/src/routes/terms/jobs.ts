@@ -16,6 +16,11 @@ const jobSchema = z.object({
   archived: z.boolean(),
 });
 
+/** The jobs that a person chooses among at a start. One with a null id is work at their base rate. */
+export const jobChoicesSchema = z.array(
+  z.object({ id: field.id.nullable(), name: z.string().nullable() }),
+);
+
 export type CompanyJob = z.output<typeof jobSchema>;
 
 export const jobsRoutes = defineRoutes({

@@ -66,7 +66,9 @@ export const newPayPolicySchema = z.object({
   ...paySettings,
 });
 
-const payPolicy = newPayPolicySchema.omit({ replaces: true }).extend({ from: field.date });
+export const payPolicySchema = newPayPolicySchema
+  .omit({ replaces: true })
+  .extend({ from: field.date });
 
 export const payRulesRoutes = defineRoutes({
   listPayRules: {
@@ -74,7 +76,7 @@ export const payRulesRoutes = defineRoutes({
     path: '/pay-rules',
     summary: 'The pay rules and their dates, latest first; the earliest hold from the start',
     access: 'company.read',
-    reply: revisedListOf(payPolicy),
+    reply: revisedListOf(payPolicySchema),
   },
   listPayPresets: {
     method: 'GET',
@@ -85,7 +87,7 @@ export const payRulesRoutes = defineRoutes({
       z.object({
         id: z.enum(PRESET_NAMES),
         /** A body for `PUT /pay-rules`. */
-        payRules: payPolicy.omit({ from: true }),
+        payRules: payPolicySchema.omit({ from: true }),
         /** To propose for a salary. */
         monthlyHours: z.string().nullable(),
       }),
@@ -100,7 +102,7 @@ export const payRulesRoutes = defineRoutes({
     once: 'change',
     revises: 'the pay rules',
     body: newPayPolicySchema,
-    reply: payPolicy,
+    reply: payPolicySchema,
     refusals: ['period_locked'],
   },
   removePayRules: {

@@ -32,8 +32,14 @@ export function countShifts<Shift extends PayShift>(
   shifts: readonly Shift[],
 ): CountedShift<Shift>[] {
   let countedUntil = -Infinity;
-  return shifts.map((shift) => {
-    const counted = countShift(timetable, shift, countedUntil);
+  return shifts.map((shift, index) => {
+    const counted = countShift(
+      timetable,
+      shift,
+      countedUntil,
+      index > 0 ? shifts[index - 1] : undefined,
+      shifts.at(index + 1),
+    );
     if (hasLength(counted)) countedUntil = counted.endAt;
     return counted;
   });
@@ -47,6 +53,8 @@ function countShift<Shift extends PayShift>(
   timetable: Timetable,
   shift: Shift,
   countedUntil: Instant,
+  previous: Shift | undefined,
+  next: Shift | undefined,
 ): CountedShift<Shift> {
   const punchedIn = floorToMinute(shift.startAt);
   const punchedOut = floorToMinute(shift.endAt ?? shift.startAt);
@@ -57,8 +65,12 @@ function countShift<Shift extends PayShift>(
 
   const nearbyBlocks =
     graceMinutes > 0 ? timetable.blocksAround({ startAt: punchedIn, endAt: punchedOut }) : NONE;
-  const scheduledStart = nearestWithin(graceMinutes, punchedIn, nearbyBlocks, 'startAt');
-  const scheduledEnd = nearestWithin(graceMinutes, punchedOut, nearbyBlocks, 'endAt');
+  const scheduledStart = isChangeOfJob(previous, shift)
+    ? null
+    : nearestWithin(graceMinutes, punchedIn, nearbyBlocks, 'startAt');
+  const scheduledEnd = isChangeOfJob(shift, next)
+    ? null
+    : nearestWithin(graceMinutes, punchedOut, nearbyBlocks, 'endAt');
   const roundedStart = roundOnClock(calendar.wallClock, punchedIn, roundToMinutes);
   const roundedEnd = roundOnClock(calendar.wallClock, punchedOut, roundToMinutes);
   const startAlone = scheduledStart ?? roundedStart;
@@ -84,6 +96,12 @@ function countShift<Shift extends PayShift>(
     scheduledBreaks: NONE,
     minimumBreaks: NONE,
   };
+}
+
+/** Nobody arrives or leaves at one, and grace on either side would cut minutes out of the work. */
+function isChangeOfJob(before: PayShift | undefined, after: PayShift | undefined): boolean {
+  if (!before?.endAt || !after || (before.jobId ?? null) === (after.jobId ?? null)) return false;
+  return floorToMinute(before.endAt) === floorToMinute(after.startAt);
 }
 
 function dayOfMainBlock(

@@ -6,8 +6,14 @@ import type { Duty } from './duties';
 /** A shorter gap is no meal, and the duty's time runs on through it. */
 export const MEAL_MINUTES = 30;
 
+interface DutyTime {
+  dutyMinutes: number;
+  /** How far into the duty each meal began. */
+  takenAfter: number[];
+}
+
 /** Judged on the times as punched, so that no rounding makes a short meal long enough. */
-export function missedMealOf(duty: Duty, meals: readonly MealRule[]): MissedMeal | null {
+export function timeInDuty(duty: Duty): DutyTime {
   const takenAfter: number[] = [];
   let dutyMinutes = 0;
   let lastPunchedOut: number | undefined;
@@ -19,7 +25,11 @@ export function missedMealOf(duty: Duty, meals: readonly MealRule[]): MissedMeal
     dutyMinutes += (punchedOut - punchedIn) / MINUTE;
     lastPunchedOut = punchedOut;
   }
+  return { dutyMinutes, takenAfter };
+}
 
+export function missedMealOf(duty: Duty, meals: readonly MealRule[]): MissedMeal | null {
+  const { dutyMinutes, takenAfter } = timeInDuty(duty);
   let meal = 0;
   for (const { overMinutes, byMinutes } of meals) {
     const takenAfterMinutes = takenAfter.at(meal++) ?? null;

@@ -1,7 +1,7 @@
 import type { Span } from '../../calendar';
 import type { LockedDays } from '../pay-day';
 import type { PayShift } from '../person-records';
-import { countShifts, hasLength } from './count-shifts';
+import { countShifts, hasLength, type CountedShift } from './count-shifts';
 import { dutiesOf, type Duty } from './duties';
 import { deductMinimumBreaks } from './minimum-breaks';
 import { runThroughPaidBreaks } from './paid-breaks';
@@ -16,6 +16,7 @@ export interface WorkedTime<Shift> {
   duties: readonly (Duty | undefined)[] | null;
   /** After grace, rounding and paid breaks, and before any unpaid break. */
   onTheClock: readonly Span[];
+  counted: readonly CountedShift<Shift>[];
 }
 
 /** From punches to each day's worked minutes. The order of the steps is part of the rules. */
@@ -37,5 +38,5 @@ export function workedTimeOf<Shift extends PayShift>(
   duties?.forEach((duty, index) => {
     if (duty) deductMinimumBreaks(duty, calendar.day(index).policy.minimumBreaks);
   });
-  return { work: shareAmongDays(calendar, counted, locked), duties, onTheClock };
+  return { work: shareAmongDays(calendar, counted, locked), duties, onTheClock, counted };
 }

@@ -67,6 +67,8 @@ export function KioskPanel({ people, isOnline, onClose }: KioskPanelProps): Reac
       {person && (
         <PinStep
           asksForPin={isOnline}
+          allowsBreaks={people.data?.allowBreaks ?? false}
+          onGiveUp={onClose}
           person={person}
           onSending={setIsSending}
           onTaken={setReceipt}

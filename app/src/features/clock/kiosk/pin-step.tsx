@@ -1,107 +1,133 @@
 import { PIN_LENGTH, type KioskPerson, type KioskPunch } from '@attendance/contract';
-
+import { MINUTE } from '@attendance/domain/calendar';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Coffee from 'lucide-react-native/icons/coffee';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Utensils from 'lucide-react-native/icons/utensils';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { ApiError, failedWith } from '#client';
-import { describeFailure, useFormat, useStrings } from '#i18n';
-import { useClient, useDevice } from '#runtime';
-import { Button, Column, EmptyState, Notice, Row, Text } from '#ui';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { soleJobId } from '#client';
+import { useFormat, useStrings } from '#i18n';
+import { Button, Column, EmptyState, Heading, Notice, Row, Text } from '#ui';
+import { JobButtons, jobChoiceStrings } from '../job-choice';
 import { looseEndStrings } from '../loose-ends';
 import { PinPad } from './pin-pad';
-import type { TakenPunch } from './receipt';
 import { strings } from './strings';
-import { takePunch, type KioskOutcome, type UnclearPunch } from './take-punch';
+import type { KioskChoice } from './take-punch';
+import { useKioskPunch, type KioskPunchEvents } from './use-kiosk-punch';
 
-const ACTIONS = [
-  { kind: 'start', icon: LogIn, look: 'primary' },
-  { kind: 'end', icon: LogOut, look: 'soft' },
-] as const;
+const ICONS = { start: LogIn, end: LogOut, break: Coffee, switch: Briefcase };
 
-interface PinStepProps {
+interface PinStepProps extends KioskPunchEvents {
   asksForPin: boolean;
-
+  allowsBreaks: boolean;
   person: KioskPerson;
-  onSending: (isSending: boolean) => void;
-  onTaken: (punch: TakenPunch) => void;
+  onGiveUp: () => void;
 }
 
 /** The person says which they mean: a guess would turn one forgotten end into a day of wrong punches. */
-export function PinStep({ asksForPin, person, onSending, onTaken }: PinStepProps): ReactNode {
+export function PinStep({
+  asksForPin,
+  allowsBreaks,
+  person,
+  onGiveUp,
+  ...events
+}: PinStepProps): ReactNode {
   const t = useStrings(strings);
-  const client = useClient();
-  const format = useFormat();
-  const device = useDevice();
-  const { now } = useClient();
-  const [pin, setPin] = useState('');
-  const [sending, setSending] = useState<KioskPunch['kind'] | null>(null);
-  const [problem, setProblem] = useState<string | null>(null);
-
-  const [unclear, setUnclear] = useState<UnclearPunch | null>(null);
   const asking = useStrings(looseEndStrings);
-  useEffect(() => unclear?.release, [unclear]);
+  const { whichJob } = useStrings(jobChoiceStrings);
+  const { duration } = useFormat();
+  const { pin, setPin, sending, problem, unclear, submit } = useKioskPunch(
+    person,
+    asksForPin,
+    events,
+  );
+  const [choice, setChoice] = useState<KioskChoice | null>(null);
+  const { jobs = [] } = person;
 
-  function explain(error: unknown): string {
-    if (failedWith(error, 'already_on_shift')) return t.alreadyOnShift;
-    if (failedWith(error, 'not_on_shift')) return t.notOnShift;
-    if (failedWith(error, 'not_found') || failedWith(error, 'forbidden')) return t.noLongerListed;
-
-    return error instanceof ApiError ? describeFailure(format.language, error) : t.couldNotSave;
+  function choose(next: KioskChoice): void {
+    const needsJob = next.kind === 'start' || next.kind === 'switch';
+    const whole = { jobId: needsJob ? soleJobId(jobs) : null, ...next };
+    setChoice(whole);
+    if (whole.jobId !== undefined) void submit(whole);
   }
 
-  async function submit(kind: KioskPunch['kind']): Promise<void> {
-    const at = now();
-    setSending(kind);
-    onSending(true);
-    setProblem(null);
-    const outcome = await takePunch(
-      client,
-      person.id,
-      kind,
-      asksForPin ? pin : null,
-      unclear !== null,
-    ).catch((error: unknown): KioskOutcome => ({ is: 'refused', error }));
-    await unclear?.discard();
-    device.buzz(
-      ['counted', 'saved', 'sent_for_approval'].includes(outcome.is) ? 'success' : 'failure',
+  const isReady = !sending && (!asksForPin || pin.length === PIN_LENGTH);
+  const buttonFor = (next: KioskChoice, label: string, isMain = false): ReactNode => (
+    <Button
+      label={label}
+      icon={ICONS[next.kind]}
+      look={isMain ? 'primary' : 'soft'}
+      busy={sending === next.kind}
+      disabled={!isReady}
+      onPress={() => choose(next)}
+    />
+  );
+
+  if (choice && choice.jobId === undefined)
+    return (
+      <ScrollView contentContainerStyle={styles.page}>
+        <Heading>{whichJob}</Heading>
+        <JobButtons jobs={jobs} onPick={(jobId) => choose({ ...choice, jobId })} />
+      </ScrollView>
     );
-    setSending(null);
-    onSending(false);
-    setUnclear(outcome.is === 'unclear' ? outcome : null);
-    if (outcome.is === 'unclear') return;
-    if (outcome.is !== 'refused') return onTaken({ person, pin, kind, at, outcome });
-    if (!failedWith(outcome.error, 'already_on_shift')) setPin('');
-    setProblem(explain(outcome.error));
-  }
+
+  if (choice && unclear?.mealLeftMs)
+    return (
+      <>
+        <ScrollView contentContainerStyle={styles.question}>
+          <EmptyState
+            icon={Utensils}
+            tone="attention"
+            title={t.mealShort(duration(Math.ceil(unclear.mealLeftMs / MINUTE)))}
+            body={t.mealStillOwed}
+          />
+        </ScrollView>
+        {buttonFor({ ...choice, endsMealEarly: true }, t.startAnyway)}
+        <Button
+          label={t.stayOnBreak}
+          icon={Coffee}
+          disabled={sending !== null}
+          onPress={() => unclear.discard().then(onGiveUp)}
+        />
+      </>
+    );
 
   if (unclear)
     return (
       <>
-        <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
+        <ScrollView contentContainerStyle={styles.question}>
           <EmptyState icon={ArrowLeftRight} title={asking.whichWay} body={t.stillOpen} />
         </ScrollView>
-        {ACTIONS.map(({ kind, icon }) => (
-          <Button
-            key={kind}
-            icon={icon}
-            look="soft"
-            label={kind === 'start' ? asking.arriving : asking.leaving}
-            busy={sending === kind}
-            disabled={sending !== null}
-            onPress={() => submit(kind)}
-          />
-        ))}
+        {buttonFor(
+          { ...(choice?.kind === 'start' && choice), kind: 'start', answered: true },
+          asking.arriving,
+        )}
+        {buttonFor({ kind: 'end', answered: true }, asking.leaving)}
       </>
     );
 
+  const further = [
+    ...(allowsBreaks ? ['break' as const] : []),
+    ...(jobs.length > 1 ? ['switch' as const] : []),
+  ];
+  const rowOf = (kinds: KioskPunch['kind'][]): ReactNode => (
+    <Row wrap gap={8}>
+      {kinds.map((kind) => (
+        <Column key={kind} style={styles.action}>
+          {buttonFor({ kind }, t.actions[kind], kind === 'start')}
+        </Column>
+      ))}
+    </Row>
+  );
   const prompt = sending ? t.checkingPin : t.typePin;
-  const isReady = !sending && (!asksForPin || pin.length === PIN_LENGTH);
+
   return (
     <>
-      <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 12 }}>
+      <ScrollView contentContainerStyle={styles.page}>
         {problem && <Notice tone="error" title={problem} />}
         {!problem && <Text>{asksForPin ? prompt : t.pressButton}</Text>}
         {asksForPin ? (
@@ -111,19 +137,14 @@ export function PinStep({ asksForPin, person, onSending, onTaken }: PinStepProps
           <Notice icon={WifiOff} {...t.noPinOffline} />
         )}
       </ScrollView>
-      <Row wrap gap={8}>
-        {ACTIONS.map(({ kind, ...appearance }) => (
-          <Column key={kind} style={{ flexGrow: 1, flexBasis: 110 }}>
-            <Button
-              {...appearance}
-              label={t.actions[kind]}
-              busy={sending === kind}
-              disabled={!isReady}
-              onPress={() => submit(kind)}
-            />
-          </Column>
-        ))}
-      </Row>
+      {rowOf(['start', 'end'])}
+      {further.length > 0 && rowOf(further)}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: 12 },
+  question: { flexGrow: 1, justifyContent: 'center' },
+  action: { flexGrow: 1, flexBasis: 110 },
+});

@@ -21,6 +21,7 @@ export interface TakenPunch {
   /** In memory only, to vouch for an answer about the last shift. */
   pin: string;
   kind: KioskPunch['kind'];
+  jobId?: string | null;
   at: Instant;
   outcome: Exclude<KioskOutcome, { is: 'refused' | 'unclear' }>;
 }
@@ -34,6 +35,7 @@ export function Receipt({
   person,
   pin,
   kind,
+  jobId,
   at,
   outcome,
   onNextPerson,
@@ -59,9 +61,11 @@ export function Receipt({
       return [t.notChecked[outcome.is], t.goesToManager[kind](format.time(at))];
     if (outcome.is !== 'counted') return [t.saved[kind](format.time(at)), t.waits[outcome.is]];
     const { startAt, endAt } = outcome.shift;
-    return endAt
-      ? [t.ended(format.time(endAt)), t.workedSince(format.time(startAt))]
-      : [t.started(format.time(startAt)), t.goodShift];
+    const job = person.jobs?.find(({ id }) => id === jobId)?.name;
+    if (endAt && kind === 'break') return [t.breakStarted(format.time(endAt)), t.comeBack];
+    if (endAt) return [t.ended(format.time(endAt)), t.workedSince(format.time(startAt))];
+    const title = kind === 'switch' ? t.switched(format.time(at)) : t.started(format.time(startAt));
+    return [title, job ? `${job} · ${t.goodShift}` : t.goodShift];
   }
   const [title, body] = describe();
 

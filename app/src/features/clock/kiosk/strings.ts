@@ -14,7 +14,17 @@ export const strings = translated({
     pressButton: 'Arriving or leaving? Press Start shift or End shift below.',
     digitsTyped: (count: number, all: number) => `${count} of ${all} digits typed`,
     erase: 'Erase a digit',
-    actions: { start: 'Start shift', end: 'End shift' },
+    actions: {
+      start: 'Start shift',
+      end: 'End shift',
+      break: 'Take a break',
+      switch: 'Switch job',
+    },
+    mealShort: (left: string) => `${left} short of a meal break`,
+    mealStillOwed: 'If you start now, this break is not your meal, and you still need one.',
+    startAnyway: 'Start anyway',
+    stayOnBreak: 'Stay on break',
+    startFirst: 'You are not on shift. Press Start shift, and tell a manager if you began earlier.',
     noPinOffline: {
       title: 'No PIN while offline',
       body: 'Your name and the time will be saved here, for a manager to approve when the connection is back.',
@@ -29,15 +39,24 @@ export const strings = translated({
         `Your start at ${time} goes to a manager, and counts only if they approve it.`,
       end: (time: string) =>
         `Your end at ${time} goes to a manager, and counts only if they approve it.`,
+      break: (time: string) =>
+        `Your break at ${time} goes to a manager, and counts only if they approve it.`,
+      switch: (time: string) =>
+        `Your change of job at ${time} goes to a manager, and counts only if they approve it.`,
     },
     couldNotSave: "This device couldn't save your punch. Tell a manager the time.",
     started: (time: string) => `Started at ${time}`,
     ended: (time: string) => `Ended at ${time}`,
+    breakStarted: (time: string) => `Break started at ${time}`,
+    switched: (time: string) => `Job changed at ${time}`,
+    comeBack: 'Press Start shift when you are back.',
     goodShift: 'Have a good shift.',
     workedSince: (time: string) => `Your shift began at ${time}.`,
     saved: {
       start: (time: string) => `Start at ${time} saved`,
       end: (time: string) => `End at ${time} saved`,
+      break: (time: string) => `Break at ${time} saved`,
+      switch: (time: string) => `Change of job at ${time} saved`,
     },
     waits: {
       saved: 'It counts once a manager approves it. No need to punch again.',
@@ -59,7 +78,12 @@ export const strings = translated({
     pressButton: 'Giriş mi, çıkış mı? Aşağıdaki Giriş yap ya da Çıkış yap düğmesine basın.',
     digitsTyped: (count, all) => `${all} rakamdan ${count} tanesi girildi`,
     erase: 'Son rakamı sil',
-    actions: { start: 'Giriş yap', end: 'Çıkış yap' },
+    actions: { start: 'Giriş yap', end: 'Çıkış yap', break: 'Mola ver', switch: 'Görev değiştir' },
+    mealShort: (left) => `Yemek molası için ${left} eksik`,
+    mealStillOwed: 'Şimdi başlarsanız bu mola yemek molası sayılmaz, yeniden çıkmanız gerekir.',
+    startAnyway: 'Yine de başla',
+    stayOnBreak: 'Molada kal',
+    startFirst: 'Vardiyada değilsiniz. Giriş yapın; daha önce başladıysanız yöneticinize bildirin.',
     noPinOffline: {
       title: 'Bağlantı yokken PIN sorulmaz',
       body: 'Adınız ve saat burada saklanacak, bağlantı gelince yönetici onayına gönderilecek.',
@@ -71,15 +95,23 @@ export const strings = translated({
     goesToManager: {
       start: (time) => `Girişiniz (${time}) yöneticiye iletilecek ve ancak onaylanırsa sayılacak.`,
       end: (time) => `Çıkışınız (${time}) yöneticiye iletilecek ve ancak onaylanırsa sayılacak.`,
+      break: (time) => `Molanız (${time}) yöneticiye iletilecek ve ancak onaylanırsa sayılacak.`,
+      switch: (time) =>
+        `Görev değişikliğiniz (${time}) yöneticiye iletilecek ve ancak onaylanırsa sayılacak.`,
     },
     couldNotSave: 'Cihaz kaydınızı saklayamadı. Saati yöneticinize bildirin.',
     started: (time) => `Giriş: ${time}`,
     ended: (time) => `Çıkış: ${time}`,
+    breakStarted: (time) => `Mola başladı: ${time}`,
+    switched: (time) => `Görev değişti: ${time}`,
+    comeBack: 'Dönünce Giriş yap düğmesine basın.',
     goodShift: 'Kolay gelsin.',
     workedSince: (time) => `Giriş saatiniz: ${time}`,
     saved: {
       start: (time) => `Giriş kaydedildi: ${time}`,
       end: (time) => `Çıkış kaydedildi: ${time}`,
+      break: (time) => `Mola kaydedildi: ${time}`,
+      switch: (time) => `Görev değişikliği kaydedildi: ${time}`,
     },
     waits: {
       saved: 'Yönetici onaylayınca geçerli olur. Tekrarlamanıza gerek yok.',

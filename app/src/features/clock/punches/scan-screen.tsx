@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useEffect, type ReactNode } from 'react';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useEffect, useState, type ReactNode } from 'react';
 import { canLocate } from '#client';
 import { useStrings } from '#i18n';
 import { useAction, useClient, useGo, useMembership, useParams, useSignal } from '#runtime';
 import { Button, EmptyState, Screen, Skeleton } from '#ui';
-import { useAnnounce, useWork } from '../../overview/today';
+import { useAnnounce, useEarlyReturnWarning, useWork } from '../../overview/today';
 import { useLocationHelp } from '../consent';
+import { JobButtons, jobChoiceStrings } from '../job-choice';
 import { looseEndStrings } from '../loose-ends';
 import { CameraGate } from './camera-gate';
 import { strings } from './strings';
@@ -26,12 +28,36 @@ export default function ScanScreen(): ReactNode {
 function Visit({ asked }: { asked: Direction | undefined }): ReactNode {
   const t = useStrings(strings);
   const { whichWay, arriving, leaving } = useStrings(looseEndStrings);
-  const { direction, doubt, choose } = useDirection(asked, useWork());
+  const { whichJob } = useStrings(jobChoiceStrings);
+  const work = useWork();
+  const { direction, doubt, choose } = useDirection(asked, work);
+  const [jobId, setJobId] = useState<string | null>();
+
+  const [isWarned, setIsWarned] = useState(false);
+  const warning = useEarlyReturnWarning(work);
+
+  // Before the camera, since a code that waited for an answer could expire.
+  if (direction === 'start' && warning && !isWarned)
+    return (
+      <Screen
+        title={t.titles.start}
+        width="narrow"
+        footer={<Button label={warning.action} look="soft" onPress={() => setIsWarned(true)} />}
+      >
+        <EmptyState icon={Utensils} tone="attention" title={warning.title} body={warning.body} />
+      </Screen>
+    );
+  if (direction === 'start' && work.mustPickJob && jobId === undefined)
+    return (
+      <Screen title={whichJob} width="narrow">
+        <JobButtons jobs={work.today?.jobs ?? []} onPick={setJobId} />
+      </Screen>
+    );
 
   if (direction)
     return (
       <Screen title={t.titles[direction]} width="narrow">
-        <PunchScanner direction={direction} />
+        <PunchScanner direction={direction} jobId={jobId} />
       </Screen>
     );
   const choices = (
@@ -47,7 +73,13 @@ function Visit({ asked }: { asked: Direction | undefined }): ReactNode {
   );
 }
 
-function PunchScanner({ direction }: { direction: Direction }): ReactNode {
+function PunchScanner({
+  direction,
+  jobId,
+}: {
+  direction: Direction;
+  jobId: string | null | undefined;
+}): ReactNode {
   const go = useGo();
   const { punch, watch } = useClient();
   const { company } = useMembership();
@@ -57,7 +89,8 @@ function PunchScanner({ direction }: { direction: Direction }): ReactNode {
 
   const scan = useAction(async (payload: string) => {
     try {
-      void announce(await punch[direction](payload));
+      if (direction === 'end') void announce(await punch.end(payload));
+      else void announce(await punch.start(payload, jobId));
     } finally {
       go.instead('Today');
     }

@@ -1,4 +1,4 @@
-import { REMINDER_DELAY_MINUTES as DELAY } from '@attendance/contract';
+import { REMINDER_DELAY_MINUTES as DELAY, MEAL_NOTICE_MINUTES } from '@attendance/contract';
 import { translated } from '#i18n';
 
 export const strings = translated({
@@ -34,6 +34,7 @@ export const strings = translated({
       label: 'Still clocked in',
       hint: `${DELAY.stillOnShift} minutes after your shift should have ended`,
     },
+    mealDue: { label: 'Meal break', hint: `${MEAL_NOTICE_MINUTES} minutes before it must begin` },
     notArrivedDigest: {
       label: 'Who has not arrived',
       hint: `One summary, ${DELAY.notArrivedDigest} minutes after a shift starts`,
@@ -71,6 +72,7 @@ export const strings = translated({
       label: 'Çıkışı unutunca',
       hint: `Vardiyanızın bitişinden ${DELAY.stillOnShift} dakika sonra`,
     },
+    mealDue: { label: 'Yemek molası', hint: `Son saatinden ${MEAL_NOTICE_MINUTES} dakika önce` },
     notArrivedDigest: {
       label: 'Gelmeyenler',
       hint: `Vardiya başladıktan ${DELAY.notArrivedDigest} dakika sonra tek bir özet`,

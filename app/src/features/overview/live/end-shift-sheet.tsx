@@ -66,6 +66,7 @@ export function EndShiftSheet({
   return (
     <Sheet
       title={opened.displayName}
+      beside
       onClose={onClose}
       footer={
         <>

@@ -5,6 +5,7 @@ declare module '../../../runtime/screens' {
   interface ScreenParams {
     Live: undefined;
     WeeklyForecast: undefined;
+    RollCall: undefined;
   }
 }
 
@@ -14,6 +15,7 @@ export const liveFeature: AppFeature = {
       keeps: ['team'],
       tab: { icon: Radio, label: { en: 'Live', tr: 'Canlı' } },
     }),
+    RollCall: screenAt('live/roll-call', 'live.read', () => import('./roll-call/roll-call-screen')),
     WeeklyForecast: screenAt(
       'live/overtime',
       'live.read',

@@ -1,32 +1,41 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useGo, useMembership } from '#runtime';
 import { Button, IconButton, Row, useIsWide } from '#ui';
 import { strings } from './strings';
 
-/** What the reader's tabs leave out: their own hours if they run the company, or else their teams' work. */
+/** The roll call, and what the reader's tabs leave out: their own hours if they run the company, or else their teams' work. */
 export function LiveLinks(): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
   const hasSideBar = useIsWide();
+  const runsCompany = useMembership().may('company.manage');
 
-  if (useMembership().may('company.manage'))
-    return (
-      <Row gap={0}>
-        <Button label={t.myDay} look="soft" compact onPress={() => go.to('Today')} />
-        <IconButton
-          label={t.myMonth}
-          icon={CalendarDays}
-          color="primary"
-          onPress={() => go.to('Month')}
-        />
-      </Row>
-    );
   return (
-    !hasSideBar && (
-      <Row wrap gap={8} style={{ maxWidth: '100%' }}>
-        {(['Review', 'Rota', 'Reports'] as const).map((screen) => (
+    <Row wrap gap={8} style={{ maxWidth: '100%' }}>
+      <Button
+        label={t.rollCall}
+        icon={ClipboardCheck}
+        look="soft"
+        compact
+        onPress={() => go.to('RollCall')}
+      />
+      {runsCompany && (
+        <Row gap={0}>
+          <Button label={t.myDay} look="soft" compact onPress={() => go.to('Today')} />
+          <IconButton
+            label={t.myMonth}
+            icon={CalendarDays}
+            color="primary"
+            onPress={() => go.to('Month')}
+          />
+        </Row>
+      )}
+      {!runsCompany &&
+        !hasSideBar &&
+        (['Review', 'Rota', 'Reports'] as const).map((screen) => (
           <Button
             key={screen}
             label={t.links[screen]}
@@ -35,7 +44,6 @@ export function LiveLinks(): ReactNode {
             onPress={() => go.to(screen)}
           />
         ))}
-      </Row>
-    )
+    </Row>
   );
 }

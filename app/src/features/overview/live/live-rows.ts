@@ -1,8 +1,8 @@
-import type { PersonOffShift, PersonOnShift, Reply } from '@attendance/contract';
+import type { PersonDueLater, PersonOffShift, PersonOnShift, Reply } from '@attendance/contract';
 import { OFF_SHIFT_STATES } from '@attendance/domain/attendance';
 import { byName, filterByText } from '@attendance/domain/typed';
 
-export type LivePerson = PersonOnShift | PersonOffShift;
+export type LivePerson = PersonOnShift | PersonOffShift | PersonDueLater;
 
 /** A zone, or everyone who is off shift for the same reason. */
 export interface Group {
@@ -43,6 +43,20 @@ export function groupsOf({ zones, offShift }: Reply<'getPresence'>): Group[] {
       people: offShift.filter((person) => person.state === state).sort(byName()),
     })),
   ];
+}
+
+/** The same, with those on a break still in the zone that they were working in. */
+export function groupsBySite(presence: Reply<'getPresence'>): Group[] {
+  const isOnSite = ({ zoneId }: PersonOffShift): boolean =>
+    presence.zones.some(({ id }) => id === zoneId);
+  const onSite = presence.offShift.filter(isOnSite);
+  const offShift = presence.offShift.filter((person) => !isOnSite(person));
+  return groupsOf({ ...presence, offShift }).map((group) => {
+    const resting = onSite.filter(({ zoneId }) => zoneId === group.key);
+    return resting.length > 0
+      ? { ...group, people: [...group.people, ...resting].sort(byName()) }
+      : group;
+  });
 }
 
 /** An empty zone keeps its heading while others have people and nothing is being looked for. */

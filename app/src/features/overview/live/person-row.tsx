@@ -1,6 +1,8 @@
+import type { Instant } from '@attendance/domain/calendar';
 import { memo, type ReactNode } from 'react';
-import { useFormat, useStrings, type Format } from '#i18n';
+import { useFormat, type Format } from '#i18n';
 import { Avatar, Column, Pill, Row, Text, Touchable } from '#ui';
+import { concernsOf } from './concerns';
 import type { LivePerson } from './live-rows';
 import { strings } from './strings';
 
@@ -9,20 +11,26 @@ export function describeStatus(format: Format, person: LivePerson): string | und
   const t = strings[format.language];
   if ('shiftId' in person)
     return `${t.since(format.time(person.since))} · ${t.methods[person.method]}`;
+  if ('dueAt' in person) return t.dueAt(format.time(person.dueAt));
   if (!person.since) return undefined;
   return (person.state === 'not_arrived' ? t.dueAt : t.leftAt)(format.time(person.since));
 }
 
 interface PersonRowProps {
   person: LivePerson;
+  jobName: string | undefined;
+  now: Instant;
   onOpen: (person: LivePerson) => void;
 }
 
-export const PersonRow = memo(function PersonRow({ person, onOpen }: PersonRowProps): ReactNode {
-  const t = useStrings(strings);
+export const PersonRow = memo(function PersonRow({
+  person,
+  jobName,
+  now,
+  onOpen,
+}: PersonRowProps): ReactNode {
   const format = useFormat();
-  const status = describeStatus(format, person);
-  const shift = 'shiftId' in person ? person : null;
+  const status = [jobName, describeStatus(format, person)].filter(Boolean).join(' · ');
   return (
     <Touchable onPress={() => onOpen(person)}>
       <Row style={{ paddingVertical: 12 }}>
@@ -32,10 +40,9 @@ export const PersonRow = memo(function PersonRow({ person, onOpen }: PersonRowPr
             <Text variant="strong">{person.displayName}</Text>
             {status && <Text variant="caption">{status}</Text>}
           </Column>
-          {shift?.ping?.insideZone === false && <Pill tone="error" label={t.outside} />}
-          {shift && shift.minutesLate > 0 && (
-            <Pill tone="attention" label={t.late(format.duration(shift.minutesLate))} />
-          )}
+          {concernsOf(format, person, now).map((concern) => (
+            <Pill key={concern.label} {...concern} />
+          ))}
         </Row>
       </Row>
     </Touchable>

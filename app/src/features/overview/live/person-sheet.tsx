@@ -4,8 +4,9 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useAction, useGo, useMembership, useWrite } from '#runtime';
-import { Button, Column, Sheet, Text } from '#ui';
+import { useAction, useGo, useMembership, useMinute, useWrite } from '#runtime';
+import { Button, Column, Pill, Row, Sheet, Text } from '#ui';
+import { concernsOf } from './concerns';
 import { EndShiftSheet } from './end-shift-sheet';
 import type { LivePerson } from './live-rows';
 import { describeStatus } from './person-row';
@@ -24,6 +25,7 @@ export function PersonSheet({
   const write = useWrite();
   const { may } = useMembership();
   const status = describeStatus(format, person);
+  const concerns = concernsOf(format, person, useMinute());
   const ping = 'ping' in person && person.ping;
 
   const mark = useAction(async (kind: AbsenceKind, dueAt: string) => {
@@ -43,6 +45,13 @@ export function PersonSheet({
 
   const details = (
     <>
+      {concerns.length > 0 && (
+        <Row wrap gap={4}>
+          {concerns.map((concern) => (
+            <Pill key={concern.label} {...concern} />
+          ))}
+        </Row>
+      )}
       <Column gap={0}>
         {status && <Text color="muted">{status}</Text>}
         {ping && (
@@ -64,7 +73,7 @@ export function PersonSheet({
 
   const dueAt = 'state' in person && person.state === 'not_arrived' && person.since;
   return (
-    <Sheet title={person.displayName} onClose={onClose}>
+    <Sheet title={person.displayName} beside onClose={onClose}>
       {details}
       {dueAt && may('rota.change', person.id) && (
         <>

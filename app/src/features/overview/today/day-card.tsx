@@ -12,10 +12,11 @@ import { Timeline } from './timeline';
 interface DayCardProps {
   day: Workday;
   zones: Zone[];
+  paidMinutes: number;
   now: Instant;
 }
 
-export function DayCard({ day, zones, now }: DayCardProps): ReactNode {
+export function DayCard({ day, zones, paidMinutes, now }: DayCardProps): ReactNode {
   const t = useStrings(strings);
   const { duration } = useFormat();
   const { queue, sender } = useClient();
@@ -45,7 +46,7 @@ export function DayCard({ day, zones, now }: DayCardProps): ReactNode {
       {'minutes' in headline ? (
         <Column gap={0} accessible>
           <Text variant="hero" color={isOvertime ? 'attention' : 'text'}>
-            {`${isOvertime ? '+' : ''}${duration(headline.minutes)}`}
+            {`${isOvertime ? '+' : ''}${duration(headline.kind === 'worked' ? paidMinutes : headline.minutes)}`}
           </Text>
           <Text variant="caption">{t.headlines[headline.kind]}</Text>
         </Column>

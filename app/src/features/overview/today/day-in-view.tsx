@@ -1,13 +1,17 @@
 import type { Today } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
-import { minutesWorked, workdayAt, type KnownShift } from '@attendance/domain/workday';
+import { paidTimeSoFar } from '@attendance/domain/pay';
+import { workdayAt, type KnownShift } from '@attendance/domain/workday';
 import type { ReactNode } from 'react';
-import { plannedDaysOf } from '#client';
+import { openShiftOf, plannedDaysOf, workSoFar, type KnownMeal } from '#client';
 import { useFormat, useStrings } from '#i18n';
+import { useClient, useSignal } from '#runtime';
 import { Row, Stat } from '#ui';
-
 import { DayCard } from './day-card';
 import { EndRequests } from './end-requests';
+import { JobCard } from './job-card';
+import { MealNotice } from './meal-notice';
+import { PaidTimeNote } from './paid-time-note';
 import { QueueCards } from './queue-cards';
 import { strings } from './strings';
 import { WatchCard } from './watch-card';
@@ -15,27 +19,34 @@ import { WatchCard } from './watch-card';
 interface DayInViewProps {
   today: Today;
   shifts: KnownShift[];
+  meal: KnownMeal | null;
   now: Instant;
 }
 
-export function DayInView({ today, shifts, now }: DayInViewProps): ReactNode {
+export function DayInView({ today, shifts, meal, now }: DayInViewProps): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const day = workdayAt(plannedDaysOf(today), shifts, format.wallClock, now);
+  const work = useSignal(useClient().work);
+  const paid = work && paidTimeSoFar(workSoFar(work, now), day.shifts[0]?.startAt ?? Infinity);
+  const paidMinutes = paid?.minutes ?? 0;
   const { month, pay } = today.month;
   return (
     <>
-      <DayCard day={day} zones={today.zones} now={now} />
+      <DayCard day={day} zones={today.zones} paidMinutes={paidMinutes} now={now} />
+      {meal && <MealNotice meal={meal} now={now} />}
+      <JobCard jobs={today.jobs} shift={openShiftOf(shifts)} />
       <QueueCards />
 
       <Row wrap>
-        <Stat label={t.workedToday} value={format.duration(minutesWorked(day.shifts, now))} />
+        <Stat label={t.workedToday} value={format.duration(paidMinutes)} />
         <Stat
           label={t.monthPay(format.monthName(month))}
           value={pay === null ? t.noRate : format.money(pay)}
           color="attention"
         />
       </Row>
+      {paid && <PaidTimeNote paid={paid} />}
       <EndRequests requests={today.endRequests} />
       <WatchCard hasZones={today.zones.length > 0} />
     </>

@@ -25,3 +25,4 @@ export const todayFeature: AppFeature = {
 export { useAnnounce } from './use-announce';
 export { useWork, type WorkInView } from './use-work';
 export { LeftBehindCards } from './left-behind-cards';
+export { useEarlyReturnWarning } from './use-early-return-warning';

@@ -1,31 +1,41 @@
-import type { DirectionDoubt } from '@attendance/domain/workday';
+import { justEnded } from '@attendance/domain/workday';
 import Coffee from 'lucide-react-native/icons/coffee';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { canLocate } from '#client';
 import { useStrings } from '#i18n';
-import { useClient, useGo, useMembership, useSignal } from '#runtime';
-import { Button } from '#ui';
+import { useClient, useGo, useSignal } from '#runtime';
+import { Button, useConfirm } from '#ui';
+import { JobSheet } from '../../clock/job-choice';
 import { strings } from './strings';
+import { useEarlyReturnWarning } from './use-early-return-warning';
 import { usePunch } from './use-punch';
+import type { WorkInView } from './use-work';
 
-interface StartButtonsProps {
-  hasZones: boolean;
-  isOnBreak: boolean;
-  /** With one, the ways to end are offered too, and the button that is pressed is the answer. */
-  doubt: DirectionDoubt | null;
-}
-
-export function StartButtons({ hasZones, isOnBreak, doubt }: StartButtonsProps): ReactNode {
+/** In a doubt the ways to end are offered too, and the button that is pressed is the answer. */
+export function StartButtons({ work }: { work: WorkInView }): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
+  const confirm = useConfirm();
   const { punch, watch } = useClient();
-  const byLocation = canLocate(useSignal(watch.access)) && hasZones;
-  const start = usePunch(punch.start);
+  const { today, shifts, doubt, now } = work;
+  const byLocation = canLocate(useSignal(watch.access)) && Boolean(today?.zones.length);
+  const start = usePunch((jobId?: string | null) => punch.start(undefined, jobId));
+  const warning = useEarlyReturnWarning(work);
+  const [isPicking, setIsPicking] = useState(false);
+
+  async function startHere(): Promise<void> {
+    if (warning && !(await confirm(warning))) return;
+    if (work.mustPickJob) setIsPicking(true);
+    else await start.run();
+  }
+
   return (
     <>
-      {doubt && <EndButtons isMain={false} mayPause={doubt.kind === 'left_open'} />}
+      {doubt && (
+        <EndButtons isMain={false} mayPause={work.allowsBreaks && doubt.kind === 'left_open'} />
+      )}
       <Button
         label={t.scanToStart}
         icon={ScanLine}
@@ -35,11 +45,16 @@ export function StartButtons({ hasZones, isOnBreak, doubt }: StartButtonsProps):
       />
       {byLocation && (
         <Button
-          label={isOnBreak ? t.backFromBreak : t.startWithLocation}
+          label={
+            justEnded(shifts, now)?.endMethod === 'break' ? t.backFromBreak : t.startWithLocation
+          }
           icon={MapPin}
           busy={start.busy}
-          onPress={start.run}
+          onPress={startHere}
         />
+      )}
+      {isPicking && (
+        <JobSheet jobs={today?.jobs ?? []} onPick={start.run} onClose={() => setIsPicking(false)} />
       )}
     </>
   );
@@ -47,18 +62,18 @@ export function StartButtons({ hasZones, isOnBreak, doubt }: StartButtonsProps):
 
 export function EndButtons({
   isMain = true,
-  mayPause = true,
+  mayPause,
 }: {
   isMain?: boolean;
-  mayPause?: boolean;
+  mayPause: boolean;
 }): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
-  const { company } = useMembership();
   const pause = usePunch(useClient().punch.takeBreak);
+
   return (
     <>
-      {mayPause && company.allowBreaks && (
+      {mayPause && (
         <Button
           label={t.takeBreak}
           icon={Coffee}

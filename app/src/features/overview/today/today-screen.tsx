@@ -1,5 +1,4 @@
 import { DAY, floorToMinute } from '@attendance/domain/calendar';
-import { justEnded } from '@attendance/domain/workday';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
@@ -31,17 +30,12 @@ export default function TodayScreen(): ReactNode {
   const go = useGo();
   const date = useToday();
   const { company } = useMembership();
-  const { query, today, shifts, openShift, doubt, looseEnds, now } = useWork();
+  const work = useWork();
+  const { query, today, shifts, openShift, doubt, looseEnds, meal, now } = work;
   const isStale = now - (useUpdatedAt(query) ?? now) > DAY;
 
   // Until it is known whether a shift is open, either button could be the wrong one.
-  const startButtons = today && (
-    <StartButtons
-      hasZones={today.zones.length > 0}
-      isOnBreak={justEnded(shifts, now)?.endMethod === 'break'}
-      doubt={doubt}
-    />
-  );
+  const startButtons = today && <StartButtons work={work} />;
 
   return (
     <Screen
@@ -55,7 +49,7 @@ export default function TodayScreen(): ReactNode {
           onPress={() => go.to('MySchedule')}
         />
       }
-      footer={openShift && !doubt ? <EndButtons /> : startButtons}
+      footer={openShift && !doubt ? <EndButtons mayPause={work.allowsBreaks} /> : startButtons}
     >
       {isStale && <LastUpdated query={query} />}
       {doubt?.kind === 'left_open' && (
@@ -69,7 +63,7 @@ export default function TodayScreen(): ReactNode {
         <LooseEndCard key={floorToMinute(end.startAt)} end={end} />
       ))}
       {today ? (
-        <DayInView today={today} shifts={shifts} now={now} />
+        <DayInView today={today} shifts={shifts} meal={meal} now={now} />
       ) : (
         <>
           <QueueCards />

@@ -10,6 +10,7 @@ const results = translated({
     end: (time: string) => `Shift ended at ${time}`,
     left: (time: string) => `Left at ${time}. Your manager is asked to count the time until then`,
     break: (time: string) => `Break started at ${time}`,
+    switch: (time: string) => `Job changed at ${time}`,
     unsent: (result: string) => `${result}. Saved on this device until it can be sent.`,
   },
   tr: {
@@ -17,6 +18,7 @@ const results = translated({
     end: (time: string) => `Vardiya bitti: ${time}`,
     left: (time: string) => `Çıkış: ${time}. Aradaki süre yöneticinizin onayına gidiyor`,
     break: (time: string) => `Mola başladı: ${time}`,
+    switch: (time: string) => `Görev değişti: ${time}`,
     unsent: (result: string) => `${result}. Gönderilene kadar bu cihazda saklanıyor.`,
   },
 });

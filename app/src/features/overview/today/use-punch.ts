@@ -3,7 +3,9 @@ import { useAction, type Action } from '#runtime';
 import { useAnnounce } from './use-announce';
 
 /** Busy only until the punch is saved. Its result is told when it comes. */
-export function usePunch(make: () => Promise<Attempt>): Action<[]> {
+export function usePunch<Args extends unknown[]>(
+  make: (...args: Args) => Promise<Attempt>,
+): Action<Args> {
   const announce = useAnnounce();
-  return useAction(async () => void announce(await make()));
+  return useAction(async (...args: Args) => void announce(await make(...args)));
 }

@@ -1,8 +1,17 @@
 import type { Today } from '@attendance/contract';
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
+import { needsPunchedBreaks, policyOn } from '@attendance/domain/pay';
 import type { DirectionDoubt, KnownShift, LooseEnd } from '@attendance/domain/workday';
-import { knownDoubt, knownLooseEnds, knownShifts, openShiftOf } from '#client';
-import { useClient, useMinute, useQuery, useSignal, type Query } from '#runtime';
+import {
+  assumedJobId,
+  knownDoubt,
+  knownLooseEnds,
+  knownMeal,
+  knownShifts,
+  openShiftOf,
+  type KnownMeal,
+} from '#client';
+import { useClient, useMinute, useQuery, useSignal, useToday, type Query } from '#runtime';
 
 export interface WorkInView {
   query: Query<unknown>;
@@ -12,6 +21,9 @@ export interface WorkInView {
   openShift: KnownShift | undefined;
   doubt: DirectionDoubt | null;
   looseEnds: LooseEnd[];
+  meal: KnownMeal | null;
+  mustPickJob: boolean;
+  allowsBreaks: boolean;
   now: Instant;
 }
 
@@ -21,6 +33,7 @@ export function useWork(): WorkInView {
   const query = useQuery('getToday', undefined, { everyMs: MINUTE });
   // The company's settings decide which punches are offered.
   useQuery('getMe');
+  const policy = policyOn(work?.today?.payRules ?? [], useToday());
   const shifts = work ? knownShifts(work, now) : [];
   return {
     query,
@@ -29,6 +42,9 @@ export function useWork(): WorkInView {
     openShift: openShiftOf(shifts),
     doubt: work && knownDoubt(work, now),
     looseEnds: work ? knownLooseEnds(work, now) : [],
+    meal: work && knownMeal(work, now),
+    mustPickJob: work !== null && assumedJobId(work, now) === undefined,
+    allowsBreaks: Boolean(work?.me.company?.allowBreaks) || needsPunchedBreaks(policy),
     now,
   };
 }

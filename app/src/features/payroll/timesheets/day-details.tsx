@@ -8,6 +8,7 @@ import { flagStrings } from '../../clock/corrections';
 import { DayArithmetic } from './day-arithmetic';
 import { dayStrings } from './day-strings';
 import type { ListedDay } from './listed-days';
+import { MissedMealNote } from './missed-meal';
 import { useShiftLine } from './use-shift-line';
 
 /** An unfolded day: how its figures come about, and the way to put them right. */
@@ -23,6 +24,7 @@ export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string
   return (
     <View style={[styles.panel, { backgroundColor: useColors().background }]}>
       <DayArithmetic day={day} showsPay={may('pay.read', memberId)} />
+      <MissedMealNote day={day} memberId={memberId} />
       {day.shifts.map((shift) => (
         <Fragment key={shift.id}>
           <Divider />

@@ -7,6 +7,7 @@ import { useFormat, useStrings } from '#i18n';
 import { Column, Icon, Pill, Row, Text, Touchable } from '#ui';
 import { dayStrings } from './day-strings';
 import type { ListedDay } from './listed-days';
+import { MissedMealPill } from './missed-meal';
 import { useShiftLine } from './use-shift-line';
 
 interface DayRowProps {
@@ -43,6 +44,7 @@ export const DayRow = memo(function DayRow({
             {day.shifts.some((shift) => shift.needsReview) && (
               <Pill tone="attention" label={t.toReview} />
             )}
+            <MissedMealPill day={day} />
             {day.absence && <Pill tone="neutral" label={t.absences[day.absence]} />}
           </Row>
           <Text variant="caption">{lines.join('\n') || t.noShift}</Text>

@@ -1,6 +1,6 @@
 import { expectedDaysIn, type ExpectedDaysOf } from '@attendance/domain/attendance';
 import { addDays, type DateRange } from '@attendance/domain/calendar';
-import { policyOn } from '@attendance/domain/pay';
+import { policyOn, type DatedPolicy } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
@@ -13,7 +13,7 @@ export async function loadExpectations(
   company: Pick<CompanyRow, 'id' | 'timeZone'>,
   range: DateRange,
   memberIds?: readonly string[],
-): Promise<{ schedules: Schedules; daysOf: ExpectedDaysOf }> {
+): Promise<{ schedules: Schedules; policies: DatedPolicy[]; daysOf: ExpectedDaysOf }> {
   const [schedules, holidays, policies] = await Promise.all([
     loadSchedules(db, company.id, range, memberIds),
     loadHolidays(db, company.id, { from: range.from, to: addDays(range.to, 1) }),
@@ -25,5 +25,5 @@ export async function loadExpectations(
     holidays,
     graceMinutesOn: (date) => policyOn(policies, date).graceMinutes,
   });
-  return { schedules, daysOf };
+  return { schedules, policies, daysOf };
 }

@@ -14,6 +14,7 @@ const columns = {
   startMethod,
   endMethod,
   revision,
+  jobId: shifts.jobId,
   flags: shifts.flags,
   needsReview: shifts.needsReview,
 };

@@ -1,5 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { MAX_OPEN_SHIFT, type ShiftFlag } from '@attendance/domain/shifts';
+import { DOUBTS_ABOUT_THE_END, MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
 import type { ShiftRow } from '#db';
 import { invalidInput, Refusal } from '../../../refusal';
 import type { Timecard } from '../shifts';
@@ -21,16 +21,6 @@ export type Correction =
       /** The manager vouches only for what changes, so a doubtful end stays up for review. */
       onlyWhatChanges?: boolean;
     };
-
-const DOUBTS_ABOUT_THE_END: readonly ShiftFlag[] = [
-  'timed_out',
-  'ended_outside',
-  'exit_unconfirmed',
-  'break_unconfirmed',
-  'overlong',
-  'end_unconfirmed',
-  'end_forgotten',
-];
 
 export function hasDoubtfulEnd({ flags }: Pick<ShiftRow, 'flags'>): boolean {
   return flags.some((flag) => DOUBTS_ABOUT_THE_END.includes(flag));

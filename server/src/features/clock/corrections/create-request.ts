@@ -4,6 +4,7 @@ import type { UseCase } from '../../../feature';
 import { lockMember } from '../../company/memberships';
 import { writeOnce } from '../../identity/writes';
 import { assertMayAskMore, countsTowardLimit } from '../../messaging/decisions';
+import { assertJob } from '../../terms/jobs';
 import { fileRequest, findRequests, showRequest, type RequestDraft } from '../requests';
 import { draftRequest } from './draft-request';
 
@@ -29,7 +30,9 @@ export const createRequest: UseCase<'createRequest'> = async (services, request)
       .where(and(eq(shiftRequests.companyId, companyId), isTheirs, counts));
     assertMayAskMore(counted.length);
 
-    const ask = await draftRequest(requester, body);
+    const jobId = 'jobId' in body ? body.jobId : null;
+    await assertJob(tx, companyId, jobId);
+    const ask = { ...(await draftRequest(requester, body)), jobId };
     const twin = counted.find((request) => request.status === 'open' && asksTheSame(request, ask));
     return twin?.id ?? fileRequest(requester, body.kind, { ...ask, clientKey });
   });
@@ -37,7 +40,7 @@ export const createRequest: UseCase<'createRequest'> = async (services, request)
 };
 
 function asksTheSame(request: RequestRow, ask: RequestDraft): boolean {
-  return (['shiftId', 'startAt', 'endAt', 'punchAt', 'reason'] as const).every(
+  return (['shiftId', 'startAt', 'endAt', 'punchAt', 'reason', 'jobId'] as const).every(
     (column) => request[column] === (ask[column] ?? null),
   );
 }

@@ -45,9 +45,11 @@ export const approveRequest: UseCase<'approveRequest'> = (services, call) => {
       throw new Refusal(obstacle.reason);
     }
     const fix = fixForRequest(request, asked, evidence);
+    const times = correctionFor(request, fix, given);
     const correction = {
-      ...correctionFor(request, fix, given),
+      ...times,
       zoneId: request.zoneId,
+      jobId: times.shiftId ? undefined : await jobAskedFor(tx, request, fix),
       // An end that was asked for is vouched for, even where it agrees with the server's guess.
       onlyWhatChanges: fix?.basis !== 'asked' || request.endAt === null,
     };
@@ -76,6 +78,29 @@ async function closeCorrection(
 ): Promise<ShiftRequest> {
   await closeRequest(services, call, corrections, ending, carryOut);
   return showRequest(services.db, { companyId: call.caller.companyId, id: call.params.id });
+}
+
+/** Approving an end may grant the start that waits with it, which is the one that names the job. */
+async function jobAskedFor(
+  tx: Transaction,
+  request: RequestRow,
+  fix: SuggestedFix | null,
+): Promise<string | null> {
+  if (request.punchEdge !== 'end' || !fix) return request.jobId;
+  const { companyId, memberId } = request;
+  const [start] = await tx
+    .select({ jobId: shiftRequests.jobId })
+    .from(shiftRequests)
+    .where(
+      matching(shiftRequests, {
+        companyId,
+        memberId,
+        status: 'open',
+        punchEdge: 'start',
+        punchAt: fix.startAt,
+      }),
+    );
+  return start?.jobId ?? null;
 }
 
 function correctionFor(

@@ -15,6 +15,7 @@ import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import { isMember } from '../../company/memberships';
 import { countOrRefuse } from '../../identity/rate-limits';
+import { assertJob } from '../../terms/jobs';
 import {
   loadBlocks,
   outcomeOfPunch,
@@ -46,6 +47,7 @@ export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
   const { id, kind } = body;
   const memberId = await idToday(db, { companyId, memberId: body.memberId });
   const member = { companyId, memberId };
+  await assertJob(db, companyId, body.jobId);
   const claimedAt = punchTime(now, body);
   // Before the company existed means that the tablet's clock was changed while the punch waited.
   const happenedAt = claimedAt < (await readCompany(db, companyId)).createdAt ? now : claimedAt;
@@ -58,6 +60,7 @@ export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
     kind,
     method: 'kiosk',
     zoneId,
+    jobId: body.jobId,
   };
 
   await inTransaction(db, (tx) =>

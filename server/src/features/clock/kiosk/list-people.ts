@@ -1,10 +1,13 @@
 import type { KioskPerson } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
+import { wallClockOf } from '@attendance/domain/time-zones';
 import { foldText } from '@attendance/domain/typed';
 import { eq, isNotNull } from 'drizzle-orm';
-import { kioskPins, matching, members, type MemberRow, type Queryable } from '#db';
+import { kioskPins, matching, members, readCompany, type MemberRow, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
+import { loadBreakSetting } from '../../terms/pay-rules';
+import { loadJobChoices } from '../../terms/rates';
 import { readKiosk } from './read-kiosk';
 
 type PinHolder = Pick<MemberRow, 'id' | 'displayName' | 'payrollId' | 'joinedAt'> & {
@@ -18,10 +21,27 @@ export const listPins: UseCase<'listPins'> = async ({ db }, { caller, query }) =
   return { items: people.map(({ id, hasPin }) => ({ memberId: id, hasPin })) };
 };
 
-export const listKioskPeople: UseCase<'listKioskPeople'> = async ({ db }, { caller }) => {
-  await readKiosk(db, caller);
-  const people = await readActivePeople(db, caller.companyId);
-  return { items: tellNamesakesApart(people).filter(({ hasPin }) => hasPin) };
+export const listKioskPeople: UseCase<'listKioskPeople'> = async ({ db, clock }, { caller }) => {
+  const { companyId } = await readKiosk(db, caller);
+  const [company, everyone] = await Promise.all([
+    readCompany(db, companyId),
+    readActivePeople(db, companyId),
+  ]);
+  const people = tellNamesakesApart(everyone).filter(({ hasPin }) => hasPin);
+  const today = wallClockOf(company.timeZone).dateAt(clock());
+  const [jobsOf, allowsBreaksAt] = await Promise.all([
+    loadJobChoices(
+      db,
+      companyId,
+      people.map(({ id }) => id),
+      today,
+    ),
+    loadBreakSetting(db, company),
+  ]);
+  return {
+    items: people.map((person) => ({ ...person, jobs: jobsOf.get(person.id) })),
+    allowBreaks: allowsBreaksAt(clock()),
+  };
 };
 
 export function readActivePeople(

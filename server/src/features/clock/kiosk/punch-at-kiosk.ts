@@ -4,12 +4,13 @@ import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { readLooseEnds, settleEnd } from '../loose-ends';
 import { submitPunch, toPunchRow } from '../punches';
+import { assertMealOver } from './assert-meal-over';
 import { isRightPin, wrongTryId } from './check-pin';
 import { readKiosk } from './read-kiosk';
 
 export const punchAtKiosk: UseCase<'punchAtKiosk'> = async (services, { caller, body }) => {
   const { db, clock } = services;
-  const { id, kind, memberId, pin, answered } = body;
+  const { id, kind, memberId, pin, answered, jobId } = body;
   const member = { companyId: caller.companyId, memberId };
   const action = { kind, method: 'kiosk' } as const;
   const kiosk = await readKiosk(db, caller);
@@ -23,13 +24,14 @@ export const punchAtKiosk: UseCase<'punchAtKiosk'> = async (services, { caller, 
     throw new Refusal('pin_wrong');
   }
 
+  if (kind === 'start' && body.endsMealEarly === false) await assertMealOver(db, member, clock());
   const shift = await submitPunch(
     services,
     member,
-    { id, at: toIso(clock()), answered, kiosk },
+    { id, at: toIso(clock()), answered, jobId, kiosk },
     action,
   );
-  if (kind === 'end' || answered === undefined) return shift;
+  if (kind !== 'start' || answered === undefined) return shift;
   // Someone with no phone has no Today to be asked on.
   const company = await readCompany(db, member.companyId);
   const { looseEnds } = await readLooseEnds(db, company, member, clock());

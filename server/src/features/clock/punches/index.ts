@@ -1,9 +1,9 @@
 import type { Feature } from '../../../feature';
-import { endShift, exitZone, startShift, takeBreak } from './phone-punches';
+import { endShift, exitZone, startShift, switchJob, takeBreak } from './phone-punches';
 import { pingPresence } from './ping-presence';
 
 export const punchesFeature: Feature = {
-  useCases: { startShift, endShift, exitZone, takeBreak, pingPresence },
+  useCases: { startShift, endShift, exitZone, takeBreak, switchJob, pingPresence },
 };
 
 export { loadBlocks } from './load-blocks';

@@ -1,15 +1,17 @@
-import type { Span } from '@attendance/domain/calendar';
+import type { Instant, Span } from '@attendance/domain/calendar';
 import { needsSchedule, type PunchFacts, type ScanVerdict } from '@attendance/domain/punches';
 import { MAX_OPEN_SHIFT, MAX_PUNCH_AGE } from '@attendance/domain/shifts';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, ShiftRow, Transaction } from '#db';
 import { checkQr } from '../../company/qr';
 import { zonesInUse } from '../../company/zones';
+import { loadBreakSetting } from '../../terms/pay-rules';
 import { isGoodReserveCode, readDisplaysOfCodes } from '../displays';
 import { readUndecidedKioskPunches } from '../requests';
 import { lockedUntilFor, type Timecard } from '../shifts';
 import { loadBlocks } from './load-blocks';
 import type { ReceivedPunch } from './punch-records';
+import { beganWithSwitch, loadSwitchedShifts } from './switch-job';
 
 /** Reads what a whole batch needs besides its timecards, and nothing that none of its punches does. */
 export async function loadPunchFacts(
@@ -18,20 +20,24 @@ export async function loadPunchFacts(
   cards: readonly Timecard[],
 ): Promise<(punch: ReceivedPunch, card: Timecard) => PunchFacts<ShiftRow>> {
   const starts = batch.filter(({ kind }) => kind === 'start');
-  const [zones, displays, undecidedAt, blocks] = await Promise.all([
-    starts.length > 0
-      ? zonesInUse(
-          tx,
-          starts.map(({ companyId }) => companyId),
-        )
-      : [],
-    readDisplaysOfCodes(tx, batch),
-    readUndecidedKioskPunches(
-      tx,
-      batch.filter(({ method }) => method === 'kiosk'),
-    ),
-    loadNeededBlocks(tx, batch, cards),
-  ]);
+  const [zones, displays, undecidedAt, blocks, breakSettings, switchedShiftsOf] = await Promise.all(
+    [
+      starts.length > 0
+        ? zonesInUse(
+            tx,
+            starts.map(({ companyId }) => companyId),
+          )
+        : [],
+      readDisplaysOfCodes(tx, batch),
+      readUndecidedKioskPunches(
+        tx,
+        batch.filter(({ method }) => method === 'kiosk'),
+      ),
+      loadNeededBlocks(tx, batch, cards),
+      loadBreakSettings(tx, batch, cards),
+      loadSwitchedShifts(tx, cards),
+    ],
+  );
 
   function checkScan(
     { qrPayload = '', happenedAt }: ReceivedPunch,
@@ -47,13 +53,29 @@ export async function loadPunchFacts(
     lockedUntil: lockedUntilFor(company, member),
     locationConsent: Boolean(member.locationConsent),
     allowQrWithoutLocation: company.allowQrWithoutLocation,
-    allowBreaks: company.allowBreaks,
+    allowBreaks: breakSettings.get(company.id)?.(punch.happenedAt) ?? false,
+    switchedShifts: switchedShiftsOf.get(punch.memberId) ?? [],
     isCodeStatic: company.qrMode === 'static',
     blocks: blocks.get(punch.memberId) ?? [],
     wallClock: wallClockOf(company.timeZone),
     scan: punch.method === 'qr' ? checkScan(punch, company) : null,
     undecidedKioskPunchAt: undecidedAt.get(punch.memberId) ?? null,
   });
+}
+
+async function loadBreakSettings(
+  tx: Transaction,
+  batch: readonly ReceivedPunch[],
+  cards: readonly Timecard[],
+): Promise<Map<string, (at: Instant) => boolean>> {
+  const withBreaks = new Set(
+    batch.flatMap(({ kind, companyId }) => (kind === 'break' ? companyId : [])),
+  );
+  const settings = new Map<string, (at: Instant) => boolean>();
+  for (const { company } of cards)
+    if (withBreaks.delete(company.id))
+      settings.set(company.id, await loadBreakSetting(tx, company));
+  return settings;
 }
 
 async function loadNeededBlocks(
@@ -64,7 +86,11 @@ async function loadNeededBlocks(
   const needy = cards.filter(({ member, shifts }) => {
     const own = batch.filter(({ memberId }) => memberId === member.memberId);
     // A second punch may end a shift that the first has yet to start.
-    return own.length > 1 || own.some((punch) => needsSchedule(punch, shifts));
+    return (
+      own.length > 1 ||
+      shifts.some(beganWithSwitch) ||
+      own.some((punch) => needsSchedule(punch, shifts))
+    );
   });
   const blocks = new Map<string, Span[]>();
   for (const { company, member, now } of needy) {

@@ -23,3 +23,6 @@ export const takeBreak: UseCase<'takeBreak'> = (services, { caller, body }) =>
     method: 'break',
     insideZone: body.insideZone,
   });
+
+export const switchJob: UseCase<'switchJob'> = (services, { caller, body }) =>
+  submitPunch(services, caller, body, { kind: 'switch', method: 'job_switch' });

@@ -17,7 +17,7 @@ import {
 import type { MemberKey } from '../../../callers';
 
 export type ReceivedPunch = Punch &
-  MemberKey & { clientId?: string; qrPayload?: string; displayId?: string; jobId?: string | null };
+  MemberKey & { clientId?: string; qrPayload?: string; displayId?: string };
 
 export type PunchOutcome = { shift: ShiftRow } | { refusal: PunchRefusal | 'forbidden' };
 

@@ -19,6 +19,7 @@ import {
   type PunchOutcome,
   type ReceivedPunch,
 } from './punch-records';
+import { switchJobOn } from './switch-job';
 
 /**
  * Loads, decides each punch in order, and saves, in one transaction. There is no outcome for a
@@ -72,11 +73,12 @@ function enterOn(
   punch: ReceivedPunch,
   decision: PunchDecision<ShiftRow>,
 ): { row: NewPunchRow; outcome: PunchOutcome } {
-  const { kind, clientId, memberId, displayId } = punch;
+  const { kind, clientId } = punch;
   if ('refusal' in decision) {
     const row = toPunchRow(punch, decision.refusal);
     if (needsManager(punch, decision.refusal)) {
-      row.review = 'open';
+      // Review puts times right, and a change of job has none to put right.
+      if (kind !== 'switch') row.review = 'open';
       card.alert('punch_refused', row.happenedAt, null, {
         refusal: decision.refusal,
         punch: kind,
@@ -85,18 +87,24 @@ function enterOn(
     }
     return { row, outcome: decision };
   }
-  const actor: Actor = { kind: displayId ? 'display' : 'member', id: displayId ?? memberId };
-  if ('start' in decision && decision.forgotten) {
-    const { shift, end } = decision.forgotten;
-    card.change(shift, end, CLOSED_BY_SERVER);
-  }
-  const shift =
-    'start' in decision
-      ? card.add({ ...decision.start, jobId: punch.jobId ?? null }, { action: 'started', actor })
-      : card.change(decision.shift, decision.end, { action: 'ended', actor });
+  const shift = changeShifts(card, punch, decision);
   if (kind === 'exit') card.alert('auto_exit', punch.happenedAt, shift);
   return {
     row: toPunchRow(punch, shift.needsReview ? 'flagged' : 'accepted', shift),
     outcome: { shift },
   };
+}
+
+function changeShifts(
+  card: Timecard,
+  { memberId, displayId, jobId = null }: ReceivedPunch,
+  decision: Exclude<PunchDecision<ShiftRow>, { refusal: unknown }>,
+): ShiftRow {
+  const actor: Actor = { kind: displayId ? 'display' : 'member', id: displayId ?? memberId };
+  if ('switched' in decision) return switchJobOn(card, decision, jobId, actor);
+  if ('end' in decision)
+    return card.change(decision.shift, decision.end, { action: 'ended', actor });
+  const { start, forgotten } = decision;
+  if (forgotten) card.change(forgotten.shift, forgotten.end, CLOSED_BY_SERVER);
+  return card.add({ ...start, jobId }, { action: 'started', actor });
 }

@@ -3,7 +3,12 @@ import { eq } from 'drizzle-orm';
 import { insertAll, inTransaction, reminderChoices } from '#db';
 import type { UseCase } from '../../../feature';
 
-const ALL_ON: ReminderChoices = { notStarted: true, stillOnShift: true, notArrivedDigest: true };
+const ALL_ON: ReminderChoices = {
+  notStarted: true,
+  stillOnShift: true,
+  mealDue: true,
+  notArrivedDigest: true,
+};
 
 export const getReminders: UseCase<'getReminders'> = async ({ db }, { caller: { userId } }) => {
   const rows = await db.select().from(reminderChoices).where(eq(reminderChoices.userId, userId));

@@ -1,7 +1,15 @@
-import { REMINDER_DELAY_MINUTES, REMINDER_KINDS, type ReminderKind } from '@attendance/contract';
+import {
+  MEAL_NOTICE_MINUTES,
+  REMINDER_DELAY_MINUTES,
+  REMINDER_KINDS,
+  type ReminderKind,
+  type ScheduleReminderKind,
+} from '@attendance/contract';
 import { hasArrivedFor, latestStartOf } from '@attendance/domain/attendance';
 import { MINUTE, type Instant, type Span } from '@attendance/domain/calendar';
 import type { CurrentAttendance } from '../attendance';
+
+const SCHEDULE_KINDS = REMINDER_KINDS.filter((kind) => kind !== 'mealDue');
 
 export interface DueReminders {
   /** The members whom each kind is about. */
@@ -16,17 +24,31 @@ export async function dueReminders(
   since: Instant,
   now: Instant,
 ): Promise<DueReminders> {
-  const about: DueReminders['about'] = { notStarted: [], stillOnShift: [], notArrivedDigest: [] };
+  const about: DueReminders['about'] = {
+    notStarted: [],
+    stillOnShift: [],
+    mealDue: [],
+    notArrivedDigest: [],
+  };
   let nextAt = Infinity;
+
+  function hasJustCome(at: Instant): boolean {
+    if (at > now) nextAt = Math.min(nextAt, at);
+    return since < at && at <= now;
+  }
+
   for await (const person of people) {
     const blocks = person.days.flatMap(({ due, graceMinutes, excusedMinutes }) =>
       due.map((block) => ({ ...block, dueAt: latestStartOf(block, excusedMinutes), graceMinutes })),
     );
-    for (const kind of REMINDER_KINDS) {
+    const { nextMeal, shifts } = person;
+    const isWorking = shifts.at(-1)?.endAt === null;
+    if (nextMeal && isWorking && hasJustCome(nextMeal.dueAt - MEAL_NOTICE_MINUTES * MINUTE))
+      about.mealDue.push(person.id);
+
+    for (const kind of SCHEDULE_KINDS) {
       for (const block of blocks) {
-        const at = timeOf(kind, block);
-        if (at > now) nextAt = Math.min(nextAt, at);
-        if (at <= since || at > now) continue;
+        if (!hasJustCome(timeOf(kind, block))) continue;
         const holds =
           kind === 'stillOnShift'
             ? staysOn(person, block, blocks, now)
@@ -40,7 +62,7 @@ export async function dueReminders(
 
 /** Nobody is named to a manager while they could still arrive on time. */
 function timeOf(
-  kind: ReminderKind,
+  kind: ScheduleReminderKind,
   block: Span & { dueAt: Instant; graceMinutes: number },
 ): Instant {
   const delay = REMINDER_DELAY_MINUTES[kind];

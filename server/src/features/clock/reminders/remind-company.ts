@@ -34,13 +34,18 @@ export async function remindCompany(
     Math.max(doneThrough, now - SHELF_LIFE),
     now,
   );
-  const isAnyDue = Object.values(about).some((ids) => ids.length > 0);
-  if (isAnyDue && !(await isHoliday(tx, company, now)))
-    await queuePushes(tx, await pushesFor(tx, company.id, about, now), now);
+  if (Object.values(about).every((ids) => ids.length === 0)) return nextAt;
+  const pushes = await pushesFor(tx, company.id, about, now);
+  const isDayFree = await isHoliday(tx, company, now);
+  await queuePushes(
+    tx,
+    pushes.filter(({ topic }) => !isDayFree || topic === 'mealDue'),
+    now,
+  );
   return nextAt;
 }
 
-/** Nobody is due on a holiday, but a block can end just as one begins. */
+/** Nobody is due on a holiday, but a block can end just as one begins. Whoever works is still owed a meal. */
 async function isHoliday(tx: Transaction, company: CompanyZone, now: Instant): Promise<boolean> {
   const wallClock = wallClockOf(company.timeZone);
   const today = wallClock.dateAt(now);
@@ -97,6 +102,7 @@ async function pushesFor(
   return [
     ...about.notStarted.flatMap((id) => pushTo(id, 'notStarted')),
     ...about.stillOnShift.flatMap((id) => pushTo(id, 'stillOnShift')),
+    ...about.mealDue.flatMap((id) => pushTo(id, 'mealDue')),
     ...digests.map((push) => ({ ...push, audience: 'manager' as const })),
   ];
 }

@@ -1,4 +1,10 @@
-import { REMINDER_DELAY_MINUTES, type Language, type ReminderKind } from '@attendance/contract';
+import {
+  MEAL_NOTICE_MINUTES,
+  REMINDER_DELAY_MINUTES,
+  type Language,
+  type ReminderKind,
+} from '@attendance/contract';
+import { MEAL_MINUTES } from '@attendance/domain/pay';
 import { and, inArray } from 'drizzle-orm';
 import { members } from '#db';
 import { listNames, type PushRenderer } from '../../messaging/pushes';
@@ -22,6 +28,17 @@ const STILL_ON_SHIFT: Record<Language, Text> = {
     body: 'If you have finished, scan the QR code to end your shift',
   },
   tr: { title: 'Vardiyanız hâlâ açık', body: 'İşiniz bittiyse çıkış için QR kodu okutun' },
+};
+
+const MEAL_DUE: Record<Language, Text> = {
+  en: {
+    title: `Your meal break is due within ${MEAL_NOTICE_MINUTES} minutes`,
+    body: `Take at least ${MEAL_MINUTES} minutes off the clock`,
+  },
+  tr: {
+    title: `${MEAL_NOTICE_MINUTES} dakika içinde yemek molasına çıkmalısınız`,
+    body: `En az ${MEAL_MINUTES} dakika mola verin`,
+  },
 };
 
 const NOT_ARRIVED: Record<Language, (count: number) => string> = {
@@ -52,5 +69,6 @@ const notArrivedDigest: PushRenderer = async (db, { companyIds, ids }) => {
 export const reminderRenderers: Record<ReminderKind, PushRenderer> = {
   notStarted: ownReminder(NOT_STARTED),
   stillOnShift: ownReminder(STILL_ON_SHIFT),
+  mealDue: ownReminder(MEAL_DUE),
   notArrivedDigest,
 };

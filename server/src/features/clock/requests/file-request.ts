@@ -1,5 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { SAME_ATTEMPT } from '@attendance/domain/corrections';
+import { SAME_ATTEMPT, type ShiftEdge } from '@attendance/domain/corrections';
 import type { Punch } from '@attendance/domain/punches';
 import { gt } from 'drizzle-orm';
 import {
@@ -17,7 +17,15 @@ export type RequestDraft = Pick<RequestRow, 'at'> &
   Partial<
     Pick<
       RequestRow,
-      'shiftId' | 'startAt' | 'endAt' | 'punchEdge' | 'punchAt' | 'zoneId' | 'reason' | 'clientKey'
+      | 'shiftId'
+      | 'startAt'
+      | 'endAt'
+      | 'punchEdge'
+      | 'punchAt'
+      | 'zoneId'
+      | 'jobId'
+      | 'reason'
+      | 'clientKey'
     >
   >;
 
@@ -52,9 +60,19 @@ export async function fileKioskRequest(
   punch: Punch & MemberKey,
   requestKind: 'kiosk_punch' | 'kiosk_wrong_pin' = 'kiosk_punch',
 ): Promise<void> {
-  const { companyId, memberId, zoneId, kind, happenedAt: at, arrivedAt: now } = punch;
-  const draft = { at, zoneId, punchEdge: kind === 'start' ? kind : 'end', punchAt: at } as const;
-  await fileRequest({ tx, member: { companyId, memberId }, now }, requestKind, draft);
+  const { companyId, memberId, zoneId, jobId, kind, happenedAt: at, arrivedAt: now } = punch;
+  const edges: ShiftEdge[] =
+    kind === 'switch' ? ['end', 'start'] : [kind === 'start' ? kind : 'end'];
+  for (const punchEdge of edges) {
+    const draft = {
+      at,
+      zoneId,
+      punchEdge,
+      punchAt: at,
+      jobId: punchEdge === 'start' ? jobId : null,
+    };
+    await fileRequest({ tx, member: { companyId, memberId }, now }, requestKind, draft);
+  }
 }
 
 /** Hold the member's row. Asks for a shift that was cut short to run on until the person left. */

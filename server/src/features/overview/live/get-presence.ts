@@ -1,6 +1,6 @@
-import type { PersonOffShift, PersonOnShift } from '@attendance/contract';
-import { minutesLateOnShift, whyOffShift } from '@attendance/domain/attendance';
-import { addDays, isoOrNull, toIso } from '@attendance/domain/calendar';
+import type { PersonDueLater, PersonOffShift, PersonOnShift } from '@attendance/contract';
+import { minutesLateOnShift, nextDueAt, whyOffShift } from '@attendance/domain/attendance';
+import { addDays, isoOrNull, toIso, type Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq } from 'drizzle-orm';
 import { prepared, presencePings, readCompany, type Slots } from '#db';
@@ -9,6 +9,7 @@ import { readCurrentAttendance } from '../../clock/attendance';
 import { everyZoneOf } from '../../company/zones';
 import { hasNeededHours } from '../../scheduling/hours';
 import { daySubject, readTermRevisions } from '../../terms/dated-terms';
+import { timelineOf } from './timeline-of';
 
 const NO_ZONE = { id: null, name: 'No zone', archived: true };
 
@@ -22,7 +23,7 @@ const readPings = prepared((db, { companyId }: Slots<'companyId'>) => {
 
 export const getPresence: UseCase<'getPresence'> = async (
   { db, clock },
-  { caller: { companyId, reach } },
+  { caller: { companyId, reach }, query: { timelines } },
 ) => {
   const now = clock();
   const company = await readCompany(db, companyId);
@@ -43,16 +44,21 @@ export const getPresence: UseCase<'getPresence'> = async (
   const placeById = new Map(places.map((place) => [place.id, place]));
   const offShift: PersonOffShift[] = [];
 
-  for await (const { id, displayName, days, shifts } of readCurrentAttendance(
-    db,
-    company,
-    now,
-    reach.memberIds,
-  )) {
+  const dueLater: PersonDueLater[] | undefined = timelines ? [] : undefined;
+  for await (const person of readCurrentAttendance(db, company, now, reach.memberIds)) {
+    const { id, displayName, days, shifts, nextMeal } = person;
+    const timelineAt = (at: Instant): PersonOnShift['timeline'] =>
+      timelines ? timelineOf(person, wallClock, at) : undefined;
     const open = shifts.find(({ endAt }) => endAt === null);
     if (!open) {
       const why = whyOffShift(days, shifts, now);
-      if (!why) continue;
+      if (!why) {
+        const nextAt = dueLater && nextDueAt(days, shifts, now);
+        if (nextAt)
+          dueLater?.push({ id, displayName, dueAt: toIso(nextAt), timeline: timelineAt(nextAt) });
+        continue;
+      }
+      const paused = why.state === 'on_break' ? shifts.at(-1) : undefined;
       const dueAt = why.state === 'not_arrived' && why.since;
       const dayRevision = dueAt ? revisionOf(daySubject(wallClock.dateAt(dueAt)), id) : undefined;
       offShift.push({
@@ -61,6 +67,9 @@ export const getPresence: UseCase<'getPresence'> = async (
         state: why.state,
         since: isoOrNull(why.since),
         dayRevision,
+        zoneId: paused?.zoneId ?? undefined,
+        jobId: paused?.jobId ?? undefined,
+        timeline: timelineAt(now),
       });
       continue;
     }
@@ -74,10 +83,13 @@ export const getPresence: UseCase<'getPresence'> = async (
       method: open.startMethod,
       flagsToReview: open.needsReview ? open.flags : undefined,
       minutesLate: minutesLateOnShift(days, shifts, now),
+      jobId: open.jobId ?? undefined,
+      mealDueAt: nextMeal ? toIso(nextMeal.dueAt) : undefined,
+      timeline: timelineAt(now),
       ping: ping ? { insideZone: ping.insideZone, at: toIso(ping.at) } : null,
     });
   }
 
   const shown = places.filter(({ archived, members }) => !archived || members.length > 0);
-  return { zones: shown, offShift, hasSchedule };
+  return { zones: shown, offShift, dueLater, hasSchedule };
 };

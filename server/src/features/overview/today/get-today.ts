@@ -6,6 +6,7 @@ import { readLooseEnds } from '../../clock/loose-ends';
 import { presentShift, shiftsDuring } from '../../clock/shifts';
 import { zonesInUse } from '../../company/zones';
 import { figuresOfMember } from '../../payroll/figures';
+import { readOwnTerms } from './read-own-terms';
 import { readPlannedDays } from './read-planned-days';
 
 const DAYS_AHEAD = 14;
@@ -20,13 +21,14 @@ export const getToday: UseCase<'getToday'> = async ({ db, clock }, { caller }) =
   const month = monthOf(today);
   const range = { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD) };
 
-  const [shifts, days, zones, { totals }, { looseEnds, endRequests, settledIds }] =
+  const [shifts, days, zones, { totals }, { looseEnds, endRequests, settledIds }, terms] =
     await Promise.all([
       shiftsDuring(db, caller, wallClock.spanOf(range)),
       readPlannedDays(db, caller, wallClock, range),
       zonesInUse(db, [companyId]),
       figuresOfMember(db, company, rangeOfMonth(month), memberId),
       readLooseEnds(db, company, caller, clock()),
+      readOwnTerms(db, caller, today, range),
     ]);
   return {
     memberId,
@@ -40,6 +42,7 @@ export const getToday: UseCase<'getToday'> = async ({ db, clock }, { caller }) =
     ),
     days,
     zones,
+    ...terms,
     month: { month, pay: totals.pay },
   };
 };

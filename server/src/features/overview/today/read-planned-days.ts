@@ -30,6 +30,7 @@ export async function readPlannedDays(
         startAt: toIso(startAt),
         endAt: toIso(endAt),
       })),
+      hours: [...schedules.blocksOf(memberId)(date)],
       holidayName: holidays.find((holiday) => holiday.date === date)?.name ?? null,
     };
   });

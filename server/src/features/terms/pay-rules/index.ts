@@ -7,3 +7,4 @@ export const payRulesFeature: Feature = {
 };
 
 export { loadPayPolicies } from './list-pay-rules';
+export { loadBreakSetting } from './break-setting';

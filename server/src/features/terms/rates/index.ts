@@ -11,3 +11,5 @@ export { loadJobRates } from './job-rates';
 export { hasAnySalary, loadRates, ratesOn } from './list-rates';
 export { assertRateUnlocked } from './locked-rates';
 export { presentWage } from './present-wage';
+export { loadJobChoices } from './job-choices';
+export { exemptOn } from './exempt-members';

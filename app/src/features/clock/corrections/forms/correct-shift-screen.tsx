@@ -23,6 +23,7 @@ export default function CorrectShiftScreen(): ReactNode {
       labels={labels}
       employee={mayCorrect ? query.data.employee : undefined}
       shift={query.data}
+      jobId={mayCorrect ? query.data.jobId : undefined}
       flags={mayCorrect && query.data.needsReview ? query.data.flags : []}
       revision={query.data.revision}
       save={(body, revision) =>

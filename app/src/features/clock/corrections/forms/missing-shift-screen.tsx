@@ -13,10 +13,10 @@ export default function MissingShiftScreen(): ReactNode {
   const mayAdd = may('shifts.review', memberId);
   const member = useQuery('getMember', { params: { id: memberId } }, { enabled: mayAdd });
 
-  function save({ startAt = '', endAt = '', reason }: GivenTimes): Promise<unknown> {
+  function save({ startAt = '', endAt = '', jobId, reason }: GivenTimes): Promise<unknown> {
     return mayAdd
-      ? write('addShift', { body: { memberId, startAt, endAt, reason, refusedPunchId } })
-      : write('createRequest', { body: { kind: 'missing_shift', startAt, endAt, reason } });
+      ? write('addShift', { body: { memberId, startAt, endAt, jobId, reason, refusedPunchId } })
+      : write('createRequest', { body: { kind: 'missing_shift', startAt, endAt, jobId, reason } });
   }
 
   return (
@@ -28,6 +28,7 @@ export default function MissingShiftScreen(): ReactNode {
       }
       employee={member.data?.displayName}
       filledIn={filledIn}
+      jobId={null}
       save={save}
     />
   );

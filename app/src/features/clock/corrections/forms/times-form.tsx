@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { FormScreen, typed, useClient, useFinish, useForm, useToday } from '#runtime';
 import { Card, Choice, Column, DateField, Row, Text, TextField, TimeField } from '#ui';
+import { JobField } from '../../job-choice';
 import { FlagNotices } from '../shift/flag-notices';
 import { useShiftStrings } from '../use-shift-strings';
 import { formStrings } from './strings';
@@ -16,6 +17,8 @@ interface TimesFormProps {
   employee?: string;
   /** The times to start from. Without them, both must be typed. */
   shift?: Pick<Shift, 'startAt' | 'endAt'> | null;
+  /** The job to start from. Left out where the job cannot be set. */
+  jobId?: string | null;
   /** Those that saving would review. */
   flags?: Shift['flags'];
   filledIn?: { date: string; start?: string; end?: string };
@@ -29,6 +32,7 @@ export function TimesForm({
   labels,
   employee,
   shift,
+  jobId,
   flags = [],
   filledIn,
   revision,
@@ -54,6 +58,7 @@ export function TimesForm({
       startPick: null,
       endPick: null,
       confirmedLength: null,
+      jobId: jobId ?? null,
       reason: '',
     },
     record:
@@ -61,7 +66,7 @@ export function TimesForm({
         ? undefined
         : { revision, lines: shift ? [describe.day(shift.startAt), describe.times(shift)] : [] },
     async save(given, seen) {
-      await save(given, seen);
+      await save({ ...given, jobId: jobId === undefined ? undefined : given.jobId }, seen);
       finish(labels.done);
     },
   });
@@ -111,6 +116,7 @@ export function TimesForm({
           />
         ) : null}
         {stored?.endAt === null && !endAt && <Text variant="caption">{t.stillRunning}</Text>}
+        {jobId !== undefined && <JobField {...form.field('jobId')} />}
       </Card>
       <Card>
         <TextField label={t.reason} hint={t.reasonHint} {...form.field('reason')} />

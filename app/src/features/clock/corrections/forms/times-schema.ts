@@ -19,6 +19,7 @@ export interface TypedTimes {
   startPick: Instant | null;
   endPick: Instant | null;
   confirmedLength: number | null;
+  jobId: string | null;
   reason: string;
 }
 
@@ -26,6 +27,7 @@ export interface TypedTimes {
 export interface GivenTimes {
   startAt?: string;
   endAt?: string;
+  jobId?: string | null;
   reason: string;
 }
 
@@ -73,13 +75,14 @@ export function timesSchema(
       startPick: z.number().nullable(),
       endPick: z.number().nullable(),
       confirmedLength: z.number().nullable(),
+      jobId: z.string().nullable(),
       reason: reasonSchema,
     })
     .transform((values, context) => {
       const placings = placeTyped(wallClock, values, stored);
       const refuse = (field: keyof TypedTimes, reason: string): void =>
         context.addIssue({ code: 'custom', path: [field], params: { reason } });
-      const given: GivenTimes = { reason: values.reason };
+      const given: GivenTimes = { jobId: values.jobId, reason: values.reason };
       for (const edge of ['startAt', 'endAt'] as const) {
         const placing = placings[edge];
         if (placing?.instant) {

@@ -2,6 +2,7 @@ import type { HistoryEntry } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Column, ListCard, Text } from '#ui';
+import { jobChoiceStrings, useJobName } from '../../job-choice';
 import { useShiftStrings } from '../use-shift-strings';
 import { shiftStrings } from './strings';
 
@@ -25,6 +26,8 @@ export function HistoryEntryRow({
   const t = useStrings(shiftStrings);
   const format = useFormat();
   const describe = useShiftStrings();
+  const jobName = useJobName();
+  const { job, usualWork } = useStrings(jobChoiceStrings);
   const { action, actorKind, actorName, reason } = entry;
   const who = actorKind === 'member' ? format.person(actorName ?? '') : t[actorKind];
 
@@ -47,6 +50,9 @@ export function HistoryEntryRow({
         ? []
         : t.startChange(when(before.startAt), when(entry.startAt)),
       before.endAt === entry.endAt ? [] : t.endChange(when(before.endAt), when(entry.endAt)),
+      before.jobId === entry.jobId
+        ? []
+        : `${job}: ${jobName(before.jobId) ?? usualWork} → ${jobName(entry.jobId) ?? usualWork}`,
     ].flat();
   }
 

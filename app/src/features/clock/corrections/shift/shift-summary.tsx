@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useMinute } from '#runtime';
 import { Card, Column, Pill, Row, Text } from '#ui';
+import { useJobName } from '../../job-choice';
 import { useShiftStrings } from '../use-shift-strings';
 import { FlagNotices } from './flag-notices';
 import { shiftStrings } from './strings';
@@ -11,6 +12,7 @@ export function ShiftSummary({ shift }: { shift: ShiftDetails }): ReactNode {
   const t = useStrings(shiftStrings);
   const describe = useShiftStrings();
   const now = useMinute();
+  const jobName = useJobName();
   const { state, flags, needsReview, locked, zoneName } = shift;
   const isVoided = state === 'voided';
   const startAt = Date.parse(shift.startAt);
@@ -34,7 +36,9 @@ export function ShiftSummary({ shift }: { shift: ShiftDetails }): ReactNode {
             {describe.times(shift)}
           </Text>
           <Text color="muted">
-            {[describe.length({ startAt, endAt }), zoneName].filter(Boolean).join(' · ')}
+            {[describe.length({ startAt, endAt }), zoneName, jobName(shift.jobId)]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Column>
         {(isVoided || locked) && (

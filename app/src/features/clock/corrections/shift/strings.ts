@@ -40,6 +40,7 @@ export const shiftStrings = translated({
       location: 'Started by location',
       kiosk: 'Started at the kiosk',
       manager: 'Started by a manager',
+      job_switch: 'Started with a change of job',
     },
     ended: {
       qr: 'Ended by QR code',
@@ -49,6 +50,7 @@ export const shiftStrings = translated({
       manager: 'Ended by a manager',
       timeout: 'Closed at the 16-hour limit',
       next_start: 'Closed at the next arrival',
+      job_switch: 'Ended for a change of job',
     },
   },
   tr: {
@@ -89,6 +91,7 @@ export const shiftStrings = translated({
       location: 'Konumla başladı',
       kiosk: 'Kioskta başladı',
       manager: 'Yönetici başlattı',
+      job_switch: 'Görev değişikliğiyle başladı',
     },
     ended: {
       qr: 'QR kodla bitti',
@@ -98,6 +101,7 @@ export const shiftStrings = translated({
       manager: 'Yönetici bitirdi',
       timeout: '16 saat sınırında kapatıldı',
       next_start: 'Sonraki girişte kapatıldı',
+      job_switch: 'Görev değişikliğiyle bitti',
     },
   },
 });

@@ -15,7 +15,13 @@ const REASONS: Record<string, string | undefined> = {
   period_locked: 'that day is locked',
 };
 
-const PUNCHES = { start: 'check-in', end: 'check-out', exit: 'check-out', break: 'break' };
+const PUNCHES = {
+  start: 'check-in',
+  end: 'check-out',
+  exit: 'check-out',
+  break: 'break',
+  switch: 'change of job',
+};
 
 const place = (zone?: string): string => (zone ? `${zone} zone` : 'the work zone');
 

@@ -17,7 +17,13 @@ const REASONS: Record<string, string | undefined> = {
   period_locked: 'o gün kilitli',
 };
 
-const PUNCHES = { start: 'giriş', end: 'çıkış', exit: 'çıkış', break: 'mola' };
+const PUNCHES = {
+  start: 'giriş',
+  end: 'çıkış',
+  exit: 'çıkış',
+  break: 'mola',
+  switch: 'görev değişikliği',
+};
 
 const fromPlace = (zone?: string): string => `${zone ?? 'çalışma'} bölgesinden`;
 

@@ -105,6 +105,7 @@ export const en = {
     break: 'Break',
     timeout: '16-hour limit',
     next_start: 'Next arrival',
+    job_switch: 'Change of job',
   } satisfies Record<StartMethod | EndMethod, string>,
   flags: {
     sent_late: 'Sent late',

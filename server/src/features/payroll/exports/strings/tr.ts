@@ -103,6 +103,7 @@ export const tr: ExportStrings = {
     break: 'Mola',
     timeout: '16 saat sınırı',
     next_start: 'Sonraki giriş',
+    job_switch: 'Görev değişikliği',
   },
   flags: {
     sent_late: 'Geç iletildi',

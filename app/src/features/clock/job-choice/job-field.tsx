@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useStrings } from '#i18n';
+import { useQuery } from '#runtime';
+import { Select, type FieldProps } from '#ui';
+import { jobChoiceStrings } from './strings';
+
+/** It shows nothing in a company with no jobs. */
+export function JobField(field: Omit<FieldProps<string | null>, 'label'>): ReactNode {
+  const t = useStrings(jobChoiceStrings);
+  const options = (useQuery('listJobs').data?.items ?? [])
+    .filter(({ id, archived }) => !archived || id === field.value)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    options.length > 0 && (
+      <Select
+        label={t.job}
+        options={[{ value: null, label: t.usualWork }, ...options]}
+        {...field}
+      />
+    )
+  );
+}

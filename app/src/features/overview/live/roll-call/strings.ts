@@ -1,0 +1,46 @@
+import { translated } from '#i18n';
+
+export const rollCallStrings = translated({
+  en: {
+    title: 'Roll call',
+    missing: (count: string) => `${count} not accounted for`,
+    allSafe: 'Everyone is accounted for',
+    progress: (safe: string, all: string) => `${safe} of ${all}`,
+    asOf: (time: string) => `Who was clocked in at ${time}.`,
+    howTo: 'Tick each person as you see them. Ticks stay on this device, and need no network.',
+    began: (time: string) => `This roll call began at ${time}.`,
+    onlyMissing: 'Hide those who are ticked',
+    notClockedIn: 'Due, but not clocked in',
+    hints: {
+      on_break: 'On a break, and may be off the site',
+      left: 'Has clocked out since',
+      not_arrived: 'Not counted above',
+    },
+    nobodyTitle: 'Nobody is clocked in',
+    nobodyBody: 'In an evacuation, this lists who is on each site.',
+    finish: 'Finish roll call',
+    finishBody: 'The ticks are cleared, ready for the next one.',
+    clear: 'Clear the ticks',
+  },
+  tr: {
+    title: 'Yoklama',
+    missing: (count) => `${count} kişi eksik`,
+    allSafe: 'Herkes tamam',
+    progress: (safe, all) => `${safe} / ${all}`,
+    asOf: (time) => `${time} itibarıyla giriş yapmış olanlar.`,
+    howTo: 'Gördüğünüz herkesi işaretleyin. İşaretler bu cihazda kalır, internet gerekmez.',
+    began: (time) => `Yoklamanın başlangıcı: ${time}.`,
+    onlyMissing: 'İşaretlenenleri gizle',
+    notClockedIn: 'Beklenen, giriş yapmayan',
+    hints: {
+      on_break: 'Molada, dışarıda olabilir',
+      left: 'Bu arada çıkış yaptı',
+      not_arrived: 'Yukarıdaki sayıya dahil değil',
+    },
+    nobodyTitle: 'Giriş yapmış kimse yok',
+    nobodyBody: 'Tahliye sırasında her bölgede kimin olduğu burada listelenir.',
+    finish: 'Yoklamayı bitir',
+    finishBody: 'İşaretler bir sonraki yoklama için silinir.',
+    clear: 'İşaretleri sil',
+  },
+});

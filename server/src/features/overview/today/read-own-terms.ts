@@ -1,0 +1,30 @@
+import type { Today } from '@attendance/contract';
+import type { DateRange, LocalDate } from '@attendance/domain/calendar';
+import { policyOn } from '@attendance/domain/pay';
+import type { Queryable } from '#db';
+import type { MemberKey } from '../../../callers';
+import { loadPayPolicies } from '../../terms/pay-rules';
+import { exemptOn, loadJobChoices } from '../../terms/rates';
+
+/** What a phone needs of a person's terms to offer their jobs, and to count their time as pay will. */
+export async function readOwnTerms(
+  db: Queryable,
+  { companyId, memberId }: MemberKey,
+  today: LocalDate,
+  range: DateRange,
+): Promise<Pick<Today, 'jobs' | 'payRules' | 'exempt'>> {
+  const [jobsOf, policies, exempt] = await Promise.all([
+    loadJobChoices(db, companyId, [memberId], today),
+    loadPayPolicies(db, companyId),
+    exemptOn(db, companyId, today, [memberId]),
+  ]);
+  const earliest = policyOn(policies, range.from).from;
+  return {
+    jobs: jobsOf.get(memberId) ?? [],
+    // Premiums move no minute.
+    payRules: policies
+      .filter(({ from }) => earliest <= from && from <= range.to)
+      .map((policy) => ({ ...policy, premiums: [] })),
+    exempt: exempt.has(memberId),
+  };
+}

@@ -1,0 +1,25 @@
+import type { LocalDate } from '@attendance/domain/calendar';
+import { inList, matching, prepared, rates, type Queryable, type Slots } from '#db';
+import { ratesOn } from './list-rates';
+
+const readEverExempt = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) =>
+  db
+    .selectDistinct({ memberId: rates.memberId })
+    .from(rates)
+    .where(
+      matching(rates, { companyId, exempt: true }, memberIds && inList(rates.memberId, memberIds)),
+    ),
+);
+
+/** Who, of everyone or of the members named, is owed no overtime and no meal on a date. */
+export async function exemptOn(
+  db: Queryable,
+  companyId: string,
+  date: LocalDate,
+  memberIds?: readonly string[],
+): Promise<Set<string>> {
+  const ids = (await readEverExempt(db, { companyId, memberIds })).map(({ memberId }) => memberId);
+  if (ids.length === 0) return new Set();
+  const wages = await ratesOn(db, companyId, date, ids);
+  return new Set(ids.filter((id) => wages.get(id)?.exempt));
+}
