@@ -87,3 +87,21 @@ it('restores a deleted company from the first screen', async () => {
   await app.tap('Team');
   await app.see('Ayşe');
 });
+
+it('asks which way round the dates of a staff list are', async () => {
+  const { manager } = await openEmployer(stage.server);
+  const app = await stage.as(manager, DESK);
+  await app.open('/team/import');
+  await app.giveFile(
+    'Choose a file',
+    'staff.csv',
+    Buffer.from('Name,Team,Start date\nCan Öz,Depo,05/06/2021'),
+  );
+  await app.see('Row 2 · Start date · 05/06/2021');
+  await app.expectAccessible();
+  await app.tap('3 April');
+  await app.see('5 Jun 2021', 'New teams: Depo');
+  await app.tap('Import 1 person');
+  await app.see('1 added, 0 changed');
+  expect((await manager.call('listMembers')).items[1]).toMatchObject({ hiredOn: '2021-06-05' });
+});

@@ -36,6 +36,9 @@ export const memberProblems = translated({
     cell_error:
       'The spreadsheet made a date, an error or a rounded number of this. Type it in as text.',
     garbled_text: 'Some letters were lost when the file was saved. Type them again.',
+    date_order_unknown: 'Either number could be the month. Say above which comes first.',
+    year_unclear: 'Either end could be the year. Write it with four digits.',
+    hire_date_locked: 'This hire date would change days that are locked.',
     name_missing: 'The name is missing.',
     text_too_long: 'A name can have 80 characters, and a payroll id 64.',
     rate_not_hourly:
@@ -79,6 +82,9 @@ export const memberProblems = translated({
     cell_error:
       'Tablo programı bunu tarihe, hataya veya yuvarlanmış sayıya çevirmiş. Metin olarak yazın.',
     garbled_text: 'Dosya kaydedilirken bazı harfler bozulmuş. Yeniden yazın.',
+    date_order_unknown: 'İki sayı da ay olabilir. Hangisinin önce geldiğini yukarıda seçin.',
+    year_unclear: 'Yıl başta da sonda da olabilir. Yılı dört haneli yazın.',
+    hire_date_locked: 'Bu işe giriş tarihi kilitli günleri değiştirir.',
     name_missing: 'Ad yazılmamış.',
     text_too_long: 'Ad en çok 80, sicil no en çok 64 karakter olabilir.',
     rate_not_hourly:

@@ -4,13 +4,21 @@ import { listOf } from '../../lists';
 import { MEMBER_STATUSES } from '../../membership';
 import { defineRoutes } from '../../route';
 import { XLSX } from '../payroll/exports';
+import { hireDateSchema } from './members';
 
 export const IMPORT_LIMITS = { people: 20_000, megabytes: 5, unpackedMegabytes: 32 } as const;
 
 export const WAGE_DETAILS = ['hourlyRate', 'monthlySalary', 'monthlyHours'] as const;
 
 /** What a staff list can say about a person. */
-export const STAFF_DETAILS = ['displayName', 'email', ...WAGE_DETAILS, 'payrollId'] as const;
+export const STAFF_DETAILS = [
+  'displayName',
+  'email',
+  ...WAGE_DETAILS,
+  'payrollId',
+  'team',
+  'hiredOn',
+] as const;
 export type StaffDetail = (typeof STAFF_DETAILS)[number];
 
 /** What a column of the list can hold. */
@@ -29,6 +37,9 @@ export function mayRepeat(column: StaffColumn): boolean {
   return column === 'payUnit' || column === 'payFrequency' || column === 'ignored';
 }
 
+export const DATE_ORDERS = ['day_first', 'month_first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
 /** The answer that a row is about none of its near matches. */
 export const SOMEONE_ELSE = 'new';
 
@@ -46,6 +57,8 @@ const importChoices = z
     answerAll: z.enum(['same', SOMEONE_ELSE]),
     /** The first day of the rates that change. */
     ratesFrom: field.date,
+    /** Which comes first in a date such as 03/04/2020, where the other rows do not tell. */
+    dateOrder: z.enum(DATE_ORDERS),
   })
   .partial();
 
@@ -76,6 +89,9 @@ const importedRow = z.object({
   monthlySalary: field.money.nullable(),
   monthlyHours: z.string().nullable(),
   payrollId: z.string().nullable(),
+  /** Its name. */
+  team: z.string().nullable(),
+  hiredOn: hireDateSchema.nullable(),
   /** What the details that change were until now. */
   before: z.partialRecord(z.enum(STAFF_DETAILS), z.string().nullable()),
   /** An import brings nobody back. */
@@ -97,7 +113,7 @@ export const staffImportRoutes = defineRoutes({
     query: importChoices,
     upload,
     reply: counts,
-    refusals: ['too_many_members', 'period_locked'],
+    refusals: ['too_many_members', 'too_many_teams', 'period_locked'],
   },
   previewImport: {
     method: 'POST',
@@ -109,10 +125,12 @@ export const staffImportRoutes = defineRoutes({
     upload,
     reply: counts.extend({
       ignoredColumns: z.array(z.string()),
+      /** The names of the teams that it would make. */
+      newTeams: z.array(z.string()),
       rows: z.array(importedRow),
       questions: z.array(importQuestion),
     }),
-    refusals: ['too_many_members', 'period_locked'],
+    refusals: ['too_many_members', 'too_many_teams', 'period_locked'],
   },
   listImportColumns: {
     method: 'POST',

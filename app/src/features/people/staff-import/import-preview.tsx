@@ -22,6 +22,7 @@ import {
 } from '#ui';
 import { choiceStrings } from './choice-strings';
 import { ColumnsRow } from './columns-row';
+import { DateOrderCard } from './date-order-card';
 import { ImportQuestions } from './import-questions';
 import { RatesDateRow } from './rates-date-row';
 import { strings } from './strings';
@@ -37,9 +38,12 @@ const SHARES = {
   monthlySalary: 2,
   monthlyHours: 1.2,
   payrollId: 1,
+  team: 1.4,
+  hiredOn: 1.4,
 };
 
-const SALARY_DETAILS: StaffDetail[] = ['monthlySalary', 'monthlyHours'];
+/** They have a column only where some row has one. */
+const RARER_DETAILS: StaffDetail[] = ['monthlySalary', 'monthlyHours', 'team', 'hiredOn'];
 
 interface ImportPreviewProps {
   file: StaffFile & { kind: 'good' };
@@ -67,10 +71,14 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
     go.instead('Team');
   });
 
-  const hasSalaries = preview.rows.some((row) => row.monthlySalary ?? row.before.monthlySalary);
-  const details = STAFF_DETAILS.filter((detail) => hasSalaries || !SALARY_DETAILS.includes(detail));
+  const details = STAFF_DETAILS.filter(
+    (detail) =>
+      !RARER_DETAILS.includes(detail) ||
+      preview.rows.some((row) => row[detail] ?? row.before[detail]),
+  );
   const writers: Partial<Record<StaffDetail, (value: string) => string>> = {
     hourlyRate: format.money,
+    hiredOn: format.date,
     monthlySalary: (salary) => t.aMonth(format.money(salary)),
     monthlyHours: (hours) => t.hours(format.decimal(hours)),
   };
@@ -128,6 +136,10 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
               <RatesDateRow file={file} revise={revise} />
             )}
           </ListCard>
+          <DateOrderCard file={file} revise={revise} />
+          {preview.newTeams.length > 0 && (
+            <Notice title={t.newTeams(preview.newTeams.join(', '))} />
+          )}
           {preview.questions.length > 0 && (
             <ImportQuestions questions={preview.questions} revise={revise} />
           )}

@@ -7,6 +7,7 @@ import { describeReason, useFormat, useStrings } from '#i18n';
 import { useAction, useClient, useDevice } from '#runtime';
 import { Button, EmptyState, Heading, ListCard, ListRow, ListScreen, Notice, Screen } from '#ui';
 import { ColumnsRow } from './columns-row';
+import { DateOrderCard } from './date-order-card';
 import { ImportPreview } from './import-preview';
 import { strings } from './strings';
 import { useStaffFile } from './use-staff-file';
@@ -43,6 +44,7 @@ export default function ImportScreen(): ReactNode {
         above={
           <>
             <Notice tone="error" title={t.problems(file.problems.length)} body={t.problemsHint} />
+            <DateOrderCard file={file} revise={revise} />
             {columns}
           </>
         }

@@ -18,7 +18,7 @@ type Verdict =
   | { kind: 'unread'; why: string };
 
 /** What the manager has said about the file. Columns and rows go by their numbers. */
-interface FileChoices extends Pick<ImportChoices, 'answerAll' | 'ratesFrom'> {
+interface FileChoices extends Pick<ImportChoices, 'answerAll' | 'ratesFrom' | 'dateOrder'> {
   columns?: Record<number, StaffColumn>;
   answers?: Record<number, string>;
 }

@@ -1,9 +1,11 @@
-import { newId } from '#db';
+import { newId, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
+import { recheckEmployment } from '../../clock/shifts';
 import { addMembers } from '../../company/memberships';
 import { changeTerms, reviseTerms } from '../../terms/dated-terms';
 import { presentWage, putRates } from '../../terms/rates';
 import { assertAnswered, planImport } from './plan-import';
+import { addTeams, hasTeams } from './plan-teams';
 import { hasNewWage } from './plan-wage';
 import { readStaffList } from './reading/read-staff-list';
 import { updateDetails } from './update-details';
@@ -15,14 +17,22 @@ export const importMembers: UseCase<'importMembers'> = async (
   { caller, body, query, audit },
 ) => {
   const { companyId } = caller;
-  const list = await readStaffList(body, query);
+  const list = await readStaffList(body, query, await hasTeams(services.db, companyId));
 
   const counts = { added: 0, updated: 0, unchanged: 0 };
   await changeTerms(services, { caller, audit }, { from: query.ratesFrom }, async (tx, from) => {
     const now = services.clock();
-    const { rows, questions, counts: planned } = await planImport(tx, companyId, list, from);
+    const {
+      rows,
+      questions,
+      counts: planned,
+      newTeams,
+      redatedIds,
+    } = await planImport(tx, companyId, list, from);
     assertAnswered(list, questions);
     Object.assign(counts, planned);
+    const teamIds = await addTeams(tx, companyId, newTeams, now);
+    for (const row of rows) row.teamId = teamIds.get(row.team);
     const waiting = rows.filter(({ outcome }) => outcome !== 'unchanged');
     while (waiting.length > 0) {
       const people = waiting
@@ -44,6 +54,7 @@ export const importMembers: UseCase<'importMembers'> = async (
       );
     }
     await updateDetails(tx, companyId, rows);
+    await recheckEmployment(tx, await readCompany(tx, companyId), redatedIds, now);
   });
   return counts;
 };

@@ -5,8 +5,10 @@ import { readCompany, type Queryable } from '#db';
 import { assertUnlocked } from '../../company/profile';
 import { ratesOn } from '../../terms/rates';
 import { assertRoomFor, readMembers } from '../members';
+import { checkHireDates } from './check-hire-dates';
 import { askQuestions } from './matching/ask-questions';
 import { matchPeople } from './matching/match-people';
+import { readTeams, TeamNames } from './plan-teams';
 import { planUpdate, withoutDetailsOf, type PlannedRow } from './plan-update';
 import { usualMonthlyHours, wageAfter } from './plan-wage';
 import type { StaffList } from './reading/read-staff-list';
@@ -15,6 +17,9 @@ export interface ImportPlan {
   rows: PlannedRow[];
   counts: Reply<'importMembers'>;
   questions: ImportQuestion[];
+  newTeams: string[];
+  /** Members whose new hire date may bear on their shifts. */
+  redatedIds: string[];
 }
 
 /** What each row of a list would do, or a refusal that names every problem. */
@@ -33,6 +38,7 @@ export async function planImport(
   if (ratesFrom) assertUnlocked(await readCompany(db, companyId), ratesFrom);
   const rates = await ratesOn(db, companyId, ratesFrom ?? today);
   const usualHours = await usualMonthlyHours(db, companyId, ratesFrom ?? today);
+  const teamNames = new TeamNames(await readTeams(db, companyId));
   const rows: PlannedRow[] = [];
   const counts = { added: 0, updated: 0, unchanged: 0 };
   for await (const person of list.people) {
@@ -40,20 +46,33 @@ export async function planImport(
     if (question?.answer === null) continue;
     const [match, chosen] = [matches.get(person), question?.chosen];
     const member = chosen ?? match;
-    const details = chosen ? withoutDetailsOf(match, person) : person;
+    const team = teamNames.ofListed(person.team);
+    const details = { ...(chosen ? withoutDetailsOf(match, person) : person), team };
     const stored = (member && rates.get(member.id)) ?? rateOn([], today);
     const listed = wageAfter(person, stored, usualHours);
     const row: PlannedRow = member
-      ? planUpdate(details, member, { stored, listed }, member === chosen)
-      : { ...person, ...listed, outcome: 'added', before: {}, staysRemoved: false };
+      ? planUpdate(
+          details,
+          { ...member, team: teamNames.ofId(member.teamId) },
+          { stored, listed },
+          member === chosen,
+        )
+      : { ...details, ...listed, outcome: 'added', before: {}, staysRemoved: false };
     if (row.monthlySalary && !row.monthlyHours)
       list.problems.add(row.row, 'displayName', 'salary_needs_hours', row.displayName);
     rows.push(row);
     counts[row.outcome]++;
   }
+  const redatedIds = await checkHireDates(db, companyId, rows, list.problems);
   list.problems.assertNone();
   await assertRoomFor(db, companyId, counts.added);
-  return { rows, counts, questions: [...questions.values()] };
+  return {
+    rows,
+    counts,
+    questions: [...questions.values()],
+    newTeams: teamNames.added,
+    redatedIds,
+  };
 }
 
 export function assertAnswered({ problems }: StaffList, questions: ImportQuestion[]): void {

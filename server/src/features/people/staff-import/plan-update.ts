@@ -7,6 +7,8 @@ import type { ListedPerson } from './reading/read-person';
 export interface PlannedRow extends ImportedRow {
   member?: MemberDetails;
   exempt: boolean;
+  /** Set once its team exists. */
+  teamId?: string;
   /** The address to store on the member's row, if that changes. */
   newAddress?: string | null;
 }
@@ -14,15 +16,17 @@ export interface PlannedRow extends ImportedRow {
 /** An empty cell changes nothing, and neither does a list change the address of an account. */
 export function planUpdate(
   person: ListedPerson,
-  member: MemberDetails,
+  member: MemberDetails & Pick<ImportedRow, 'team'>,
   wage: { stored: WholeRate; listed: WholeRate },
   isConfirmed: boolean,
 ): PlannedRow {
-  const { displayName, payrollId } = member;
+  const { displayName, payrollId, team, hiredOn } = member;
   const staysRemoved = member.status === 'removed';
   const now = {
     displayName,
     payrollId,
+    team,
+    hiredOn,
     ...wage.stored,
     email: member.accountEmail ?? member.email,
   };
@@ -32,6 +36,12 @@ export function planUpdate(
     // Someone removed gets no raise, but may need a first rate for the shifts that they worked.
     ...(staysRemoved && (now.hourlyRate ?? now.monthlySalary) ? wage.stored : wage.listed),
     payrollId: payrollIdAfter(payrollId, person.payrollId),
+    team: person.team ?? team,
+    // A list may still have the first hire date of someone who left and came back.
+    hiredOn:
+      person.hiredOn && person.hiredOn > (member.earlierSpells?.at(-1)?.leftOn ?? '')
+        ? person.hiredOn
+        : hiredOn,
   };
   const changed = STAFF_DETAILS.filter((detail) => next[detail] !== now[detail]);
   // Beside an account's own, a confirmed address is kept so that the next import need not ask.

@@ -9,23 +9,25 @@ export async function updateDetails(
   companyId: string,
   rows: PlannedRow[],
 ): Promise<void> {
-  const changed = rows.flatMap(({ member, before, displayName, newAddress, payrollId }) => {
-    const isSame =
-      !newAddress &&
-      Object.keys(before).every((detail) => WAGE_DETAILS.some((other) => other === detail));
-    if (!member || (isSame && member.isNamedByManager)) return [];
-    // The row exists, so `joinedAt` only completes the statement.
-    return {
-      ...member,
-      ...(newAddress && { email: newAddress, claimedAt: null }),
-      companyId,
-      displayName,
-      payrollId,
-      isNamedByManager: true,
-      joinedAt: 0,
-      revision: member.revision + 1,
-    };
-  });
+  const changed = rows.flatMap(
+    ({ member, before, displayName, newAddress, payrollId, teamId, hiredOn }) => {
+      const isSame =
+        !newAddress &&
+        Object.keys(before).every((detail) => WAGE_DETAILS.some((other) => other === detail));
+      if (!member || (isSame && member.isNamedByManager)) return [];
+      return {
+        ...member,
+        ...(newAddress && { email: newAddress, claimedAt: null }),
+        companyId,
+        displayName,
+        payrollId,
+        isNamedByManager: true,
+        teamId,
+        hiredOn,
+        revision: member.revision + 1,
+      };
+    },
+  );
   const { displayName, isNamedByManager, email, payrollId, claimedAt, revision } = members;
   const columns = [displayName, isNamedByManager, email, payrollId, claimedAt, revision];
   const isChanged = inList(
@@ -33,5 +35,5 @@ export async function updateDetails(
     changed.map(({ id }) => id),
   );
   await watch(tx, 'member', members, matching(members, { companyId }, isChanged));
-  await insertAll(tx, members, changed, columns);
+  await insertAll(tx, members, changed, [...columns, members.teamId, members.hiredOn]);
 }

@@ -27,6 +27,10 @@ const TITLES: Record<Exclude<StaffColumn, 'ignored'>, RegExp> = {
   payrollId: titled(
     `(payroll|personnel|bordro|sicil|${WHOSE})(id|no|nr|num|number|code|ref|numarasi|kodu)(no|number)?|sicil`,
   ),
+  team: titled('(team|crew)(name)?|(ekip|takim)(adi)?|ekibi|takimi'),
+  hiredOn: titled(
+    '(employment)?(hire|hiring|start(ing)?|join(ing|ed)?)date|date(of)?(hire|hired|joining|joined|started|employment)|(hired|started|joined)(on)?|employedsince|(ise)?(giris|baslama|baslangic)tarihi|ise(giris|baslama)',
+  ),
   payUnit: titled(
     `${PAY}(type|unit|basis|per)|(paid)?per|(hourly|salary|salaried)(or)?(hourly|salary|salaried)|(ucret|maas)(tipi|turu|birimi|sekli)`,
   ),
@@ -38,6 +42,7 @@ const TITLES: Record<Exclude<StaffColumn, 'ignored'>, RegExp> = {
 /** They count only where no plainer title does. */
 const VAGUE_TITLES: Partial<typeof TITLES> = {
   hourlyRate: titled('(wage|compensation)rate|rateofpay'),
+  team: titled('(department|dept)(name)?|(departman|bolum)(adi|i|u)?'),
   payrollId: titled('(file|works|badge|clock)(id|no|number)'),
 };
 
@@ -73,6 +78,11 @@ export function columnsTitled(titles: string[]): StaffColumn[] {
   const isOutranked = ({ column, doubt }: Guess): boolean =>
     !mayRepeat(column) && guesses.some((other) => other?.column === column && other.doubt < doubt);
   return guesses.map((guess) => (!guess || isOutranked(guess) ? 'ignored' : guess.column));
+}
+
+/** Such as "Department": it is taken for the team only in a company that has teams. */
+export function onlyHintsAtTeam(title: string): boolean {
+  return !wordsOf(title).some((word) => /team|crew|eki[pb]|takim/.test(word));
 }
 
 function guessAt(title: string): Guess | undefined {

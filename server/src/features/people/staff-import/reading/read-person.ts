@@ -6,6 +6,7 @@ import {
   payrollIdSchema,
   personName,
   STAFF_DETAILS,
+  type DateOrder,
   type ImportedRow,
   type StaffColumn,
   type StaffDetail,
@@ -14,15 +15,21 @@ import { toAmount, toRate } from '@attendance/domain/money';
 import { readDecimal } from '@attendance/domain/typed';
 import Big from 'big.js';
 import type * as z from 'zod';
+import { DATE_CELL } from '../sheets/number-formats';
 import { saysNothing, textOf, type Cell, type SheetRow } from '../sheets/sheet';
 import { wordsOf } from '../words';
-import { nameColumnOf, type Header } from './find-header';
+import { MAX_TITLE_LENGTH, nameColumnOf, type Header } from './find-header';
 import type { Problems, Reason } from './problems';
+import { readHireDate } from './read-hire-date';
 import { readWage } from './read-wage';
 
 export type ListedPerson = Pick<ImportedRow, 'row' | StaffDetail>;
 
-type Read = (text: string, cell?: Cell) => { value: string | null } | { reason: Reason };
+type Read = (
+  text: string,
+  cell?: Cell,
+  dateOrder?: DateOrder,
+) => { value: string | null } | { reason: Reason };
 
 const SPREADSHEET_ERROR = /(^| )#(N\/A|YOK|[\p{Lu}/0]+[!?]|##+)( |$)/u;
 /** How a spreadsheet saves a long id, having dropped most of its digits. */
@@ -62,6 +69,8 @@ const READERS: Record<StaffDetail, Read> = {
   displayName: (text) =>
     /[\p{L}\p{N}]/u.test(text) ? line(personName)(text) : { reason: 'name_missing' },
   payrollId: (text) => line(payrollIdSchema)(text.replace(/^(\d+)[.,]0$/, '$1')),
+  team: line(field.line(80)),
+  hiredOn: (text, _, dateOrder) => readHireDate(text, dateOrder),
   email(text) {
     const { data } = field.email.safeParse(text);
     return data ? { value: data } : { reason: 'not_an_email' };
@@ -81,15 +90,21 @@ export function readPerson(
   { number: row, cells }: SheetRow,
   header: Header,
   problems: Problems,
+  dateOrder: DateOrder | undefined,
 ): ListedPerson {
   const cellIn = (column: StaffColumn): Cell | undefined => cells[header.columns.indexOf(column)];
 
   function read(detail: StaffDetail, cell?: Cell): string | null {
-    const text = textOf(cell);
+    const text = detail === 'hiredOn' ? textOf(cell).replace(DATE_CELL, '') : textOf(cell);
     if (detail !== 'displayName' && saysNothing(text)) return null;
-    const reading = damageTo(text) ?? READERS[detail](text, cell);
+    const reading = damageTo(text) ?? READERS[detail](text, cell, dateOrder);
     if ('value' in reading) return reading.value;
-    problems.add(row, detail, reading.reason);
+    problems.add(
+      row,
+      detail,
+      reading.reason,
+      detail === 'hiredOn' ? text.slice(0, MAX_TITLE_LENGTH) : undefined,
+    );
     return null;
   }
 

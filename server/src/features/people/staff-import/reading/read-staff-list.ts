@@ -1,9 +1,10 @@
 import { mayRepeat, type ImportChoices, type StaffColumn } from '@attendance/contract';
 import { paced } from '../../../../pacing/paced';
 import { readNumbered } from '../numbered-choices';
-import { isFilled, refuseFile } from '../sheets/sheet';
+import { isFilled, refuseFile, textOf } from '../sheets/sheet';
 import { nameColumnOf, type Header } from './find-header';
 import { Problems } from './problems';
+import { dateOrderIn } from './read-hire-date';
 import { readPerson, type ListedPerson } from './read-person';
 import { readTable } from './read-table';
 
@@ -14,8 +15,12 @@ export interface StaffList {
   choices: ImportChoices;
 }
 
-export async function readStaffList(file: Uint8Array, choices: ImportChoices): Promise<StaffList> {
-  const table = await readTable(file);
+export async function readStaffList(
+  file: Uint8Array,
+  choices: ImportChoices,
+  hasTeams: boolean,
+): Promise<StaffList> {
+  const table = await readTable(file, hasTeams);
   const header = withChosenColumns(table.header, readNumbered(choices.columns));
   if (nameColumnOf(header) < 0) throw refuseFile('no_header');
   if (table.rows.length === 0) throw refuseFile('no_people');
@@ -27,12 +32,16 @@ export async function readStaffList(file: Uint8Array, choices: ImportChoices): P
       problems.add(header.row, index, 'column_twice');
   });
 
+  const dateColumn = columns.indexOf('hiredOn');
+  const dates = new Set(table.rows.map(({ cells }) => cells[dateColumn]));
+  const dateOrder = choices.dateOrder ?? dateOrderIn(Array.from(dates, (cell) => textOf(cell)));
+
   const people: ListedPerson[] = [];
   for await (const row of paced(table.rows)) {
     if (row.isBroken) problems.add(row.number, 'displayName', 'unclosed_quote');
     else if (table.isDelimited && row.cells.slice(titles.length).some(isFilled))
       problems.add(row.number, titles.length - 1, 'extra_cells');
-    else people.push(readPerson(row, header, problems));
+    else people.push(readPerson(row, header, problems, dateOrder));
   }
 
   const ignoredColumns = titles.filter((title, index) => title && columns[index] === 'ignored');

@@ -1,7 +1,9 @@
 import { IMPORT_LIMITS } from '@attendance/contract';
 import { paced } from '../../../../pacing/paced';
+import { DATE_CELL } from '../sheets/number-formats';
 import { readSheets } from '../sheets/read-sheets';
 import { isFilled, refuseFile, saysNothing, textOf, type SheetRow } from '../sheets/sheet';
+import { onlyHintsAtTeam } from './column-titles';
 import { findHeader, MAX_TITLE_LENGTH, type Header } from './find-header';
 import { givesAUnit } from './pay-units';
 
@@ -14,8 +16,12 @@ interface StaffTable {
   isDelimited: boolean;
 }
 
-export async function readTable(file: Uint8Array): Promise<StaffTable> {
+export async function readTable(file: Uint8Array, hasTeams: boolean): Promise<StaffTable> {
   const { sheet, header } = await findHeader(await readSheets(file));
+  const teamIndex = header.columns.indexOf('team');
+  if (!hasTeams && onlyHintsAtTeam(header.titles[teamIndex] ?? ''))
+    header.columns = header.columns.map((column) => (column === 'team' ? 'ignored' : column));
+
   const rows: SheetRow[] = [];
   const examples: string[] = [];
   for await (const row of paced(sheet.rows())) {
@@ -24,7 +30,7 @@ export async function readTable(file: Uint8Array): Promise<StaffTable> {
     if (rows.push(row) > IMPORT_LIMITS.people) throw refuseFile('too_many_rows');
     row.cells.forEach((cell, index) => {
       const text = textOf(cell).slice(0, MAX_TITLE_LENGTH);
-      examples[index] ||= text;
+      examples[index] ||= text.replace(DATE_CELL, '');
       // Whatever its title, a column that says "Salary" or "Monthly" bears on the rate.
       if (
         (header.columns[index] ?? 'ignored') === 'ignored' &&

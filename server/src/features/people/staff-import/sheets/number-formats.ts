@@ -1,7 +1,11 @@
+import { addDays, type LocalDate } from '@attendance/domain/calendar';
 import type { Cell } from './sheet';
 import type { XmlArchive } from './read-xml-archive';
 
-export type CellFormat = (value: number) => Cell;
+/** @param dayZero The date that the workbook counts its days from. */
+export type CellFormat = (value: number, dayZero: LocalDate) => Cell;
+
+export const USUAL_DAY_ZERO = '1899-12-30';
 
 const MAX_CODE_LENGTH = 255;
 /** Quoted text, a locale or colour, an escaped or spacing character, or any other character. */
@@ -10,8 +14,14 @@ const PIECES = /"[^"]*"|\[[^[\]]*\]|[\\_*]?./g;
 /** The ids that ECMA-376 gives to its built-in formats of dates and times. */
 const isBuiltInDate = (id: number): boolean => (id >= 14 && id <= 22) || (id >= 45 && id <= 47);
 
-/** A Turkish Excel takes a typed "12.5" for 12 May, which as a number would be a rate of 46,154. */
-const asDate: CellFormat = () => '#DATE!';
+/**
+ * It marks a date as an error in any column but one of dates. A Turkish Excel takes a typed "12.5" for
+ * 12 May, which as a number would be a rate of 46,154.
+ */
+export const DATE_CELL = '#DATE! ';
+
+const asDate: CellFormat = (value, dayZero) =>
+  DATE_CELL + (value >= 0 && value < 100_000 ? addDays(dayZero, Math.floor(value)) : '?');
 
 /** The number format of each cell style, where it changes what a number means. */
 export async function readNumberFormats(archive: XmlArchive): Promise<(CellFormat | undefined)[]> {

@@ -1,5 +1,6 @@
 import { posix } from 'node:path';
-import { readNumberFormats, type CellFormat } from './number-formats';
+import type { LocalDate } from '@attendance/domain/calendar';
+import { readNumberFormats, USUAL_DAY_ZERO, type CellFormat } from './number-formats';
 import {
   isFilled,
   MAX_COLUMNS,
@@ -13,6 +14,7 @@ import { openXmlArchive, type XmlArchive, type XmlElement } from './read-xml-arc
 interface Workbook {
   archive: XmlArchive;
   sharedTexts: string[];
+  dayZero: LocalDate;
   formats: (CellFormat | undefined)[];
 }
 
@@ -27,9 +29,18 @@ export async function readWorkbook(bytes: Buffer): Promise<UploadedSheet[]> {
   const workbook = {
     archive,
     sharedTexts: await readSharedTexts(archive),
+    dayZero: await readDayZero(archive),
     formats: await readNumberFormats(archive),
   };
   return [...paths].map((path) => ({ isDelimited: false, rows: () => rowsOf(workbook, path) }));
+}
+
+/** Older versions of Excel for the Mac count from 1904. */
+async function readDayZero(archive: XmlArchive): Promise<LocalDate> {
+  let dayZero = USUAL_DAY_ZERO;
+  for await (const { attributes } of archive('xl/workbook.xml', 'workbookPr'))
+    if (attributes.date1904 === '1' || attributes.date1904 === 'true') dayZero = '1904-01-01';
+  return dayZero;
 }
 
 async function visibleSheetPaths(archive: XmlArchive): Promise<Set<string>> {
@@ -83,10 +94,14 @@ function columnOf(address: string): number {
   return letters.reduce((sum, letter) => sum * 26 + Number.parseInt(letter, 36) - 9, 0) - 1;
 }
 
-function cellOf({ sharedTexts, formats }: Workbook, cell: XmlElement, stored: string): Cell {
+function cellOf(
+  { sharedTexts, formats, dayZero }: Workbook,
+  cell: XmlElement,
+  stored: string,
+): Cell {
   const { t: type = 'n', s: style = 0 } = cell.attributes;
   if (stored === '') return '';
-  if (type === 'n') return formats[Number(style)]?.(Number(stored)) ?? Number(stored);
+  if (type === 'n') return formats[Number(style)]?.(Number(stored), dayZero) ?? Number(stored);
   if (type === 'b') return stored === '1' ? 'TRUE' : 'FALSE';
   const text = type === 's' ? (sharedTexts[Number(stored)] ?? '') : stored;
   return text.replace(/_x([\dA-F]{4})_/g, (_, code: string) =>
