@@ -94,6 +94,19 @@ describe.each(RELEASED_FORMATS)('what format $version stored', (format) => {
     expect(roles).toEqual(expect.arrayContaining(['manager', 'employee']));
   });
 
+  it('has employees working shifts and managers not, with everyone on the payroll', async () => {
+    const { manager } = await upgrade(format);
+    const { items } = await manager.call('listMembers');
+    expect(new Set(items.map(({ role }) => role))).toEqual(new Set(['manager', 'employee']));
+    for (const member of items)
+      expect(member).toMatchObject({
+        worksShifts: member.role === 'employee',
+        onPayroll: true,
+        hiredOn: null,
+        leftOn: member.status === 'active' ? null : expect.stringMatching(/^2026-/),
+      });
+  });
+
   it("hands in a kiosk's saved punch once, at its true time", async () => {
     const { server, manager } = await upgrade(format);
     server.clock.advance(3 * HOUR);

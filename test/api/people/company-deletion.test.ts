@@ -143,3 +143,18 @@ it("outlives its last manager's account, for the operator to restore under anoth
     role: 'manager',
   });
 });
+
+it('keeps the only manager who came back, even past their last day', async () => {
+  const { manager, employee } = await openWorkplace(server);
+  const params = { id: employee.memberId };
+  await manager.call('updateMember', { params, body: { role: 'manager', leftOn: '2026-03-18' } });
+  await manager.call('deleteCompany');
+  await manager.call('deleteAccount');
+  await employee.call('restoreCompany');
+  server.clock.advance(3 * DAY);
+  await server.runJobs();
+  expect(await employee.call('getMember', { params })).toMatchObject({
+    role: 'manager',
+    status: 'active',
+  });
+});

@@ -88,7 +88,7 @@ it('puts people in teams, making those that are new, and reads departments once 
       ({ teamId }) => items.find(({ id }) => id === teamId)?.name,
     );
   }
-  const body = Buffer.from('Name,Team\nAyşe,Üretim\nCan,URETIM \nElif,Depo');
+  const body = Buffer.from('Name,Team\nAyşe,Üretim\nCan,URETIM. \nElif,Depo');
   expect((await manager.call('previewImport', { body })).newTeams).toEqual(['Üretim', 'Depo']);
   expect(await manager.call('importMembers', { body })).toEqual({
     added: 2,

@@ -25,7 +25,7 @@ import { findActiveMembership, type Membership } from '../../company/memberships
 import { revised, watch } from '../../identity/writes';
 import { changeAsServer } from '../../company/audit';
 import { revokeKeysOf } from '../../identity/api-keys';
-import { removeMembers, stopSupervising } from './remove-members';
+import { hasStayingManager, removeMembers, stopSupervising } from './remove-members';
 
 const LONGEST_BREAK = 2 * HOUR;
 
@@ -78,10 +78,12 @@ export async function endAccessIfPast(
 export async function endAccess(tx: Transaction, company: CompanyRow, now: Instant): Promise<void> {
   const companyId = company.id;
   const today = wallClockOf(company.timeZone).dateAt(now);
+  // A company can be restored without the manager who was to stay, and must not then lose its last.
+  const mayGo = (await hasStayingManager(tx, companyId)) ? undefined : ne(members.role, 'manager');
   const leavers = await tx
     .select()
     .from(members)
-    .where(matching(members, { companyId, isActive: 1 }, lt(members.leftOn, today)));
+    .where(matching(members, { companyId, isActive: 1 }, lt(members.leftOn, today), mayGo));
   if (leavers.length === 0) return;
 
   const areLeaving = inList(

@@ -91,12 +91,17 @@ export function endOpenShifts(
   });
 }
 
-/** Call it after a change. A manager with a last day does not count, since their access will end. */
+/** Call it after a change. */
 export async function assertManagerStays(tx: Transaction, companyId: string): Promise<void> {
+  if (!(await hasStayingManager(tx, companyId))) throw new Refusal('sole_manager');
+}
+
+/** A manager with a last day does not count, since their access will end. */
+export async function hasStayingManager(tx: Transaction, companyId: string): Promise<boolean> {
   const stays = matching(
     members,
     { companyId, role: 'manager', status: 'active' },
     isNull(members.leftOn),
   );
-  if ((await tx.$count(members, stays)) === 0) throw new Refusal('sole_manager');
+  return (await tx.$count(members, stays)) > 0;
 }

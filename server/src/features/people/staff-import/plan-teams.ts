@@ -14,13 +14,15 @@ export async function hasTeams(db: Queryable, companyId: string): Promise<boolea
   return (await readTeams(db, companyId)).length > 0;
 }
 
+const keyOf = (name: string): string => foldText(name.normalize('NFKC')).replace(/\.$/, '');
+
 /** Gives each team in a list one spelling: the company's own, or else the first. */
 export class TeamNames {
   readonly added: string[] = [];
   private readonly spellings: Map<string, string>;
 
   constructor(private readonly stored: readonly TeamRow[]) {
-    this.spellings = new Map(stored.map(({ name }) => [foldText(name), name]));
+    this.spellings = new Map(stored.map(({ name }) => [keyOf(name), name]));
   }
 
   ofId(teamId: string | null): string | null {
@@ -28,10 +30,11 @@ export class TeamNames {
   }
 
   ofListed(name: string | null): string | null {
-    const known = name && this.spellings.get(foldText(name));
-    if (!name || known) return known ?? null;
+    if (!name || this.stored.some((team) => team.name === name)) return name;
+    const known = this.spellings.get(keyOf(name));
+    if (known) return known;
     if (this.spellings.size >= MAX_TEAMS) throw new Refusal('too_many_teams');
-    this.spellings.set(foldText(name), name);
+    this.spellings.set(keyOf(name), name);
     this.added.push(name);
     return name;
   }
