@@ -34,16 +34,3 @@ export function timeAxisOf(
   );
   return { startAt, endAt: startAt + ticks.length * step * HOUR, ticks };
 }
-
-/** Where a span lies along the axis, cut to fit. */
-export function placeOn(
-  axis: Span,
-  { startAt, endAt }: Span,
-): Record<'left' | 'width', `${number}%`> {
-  const percentAt = (at: Instant): number =>
-    100 * Math.min(1, Math.max(0, (at - axis.startAt) / (axis.endAt - axis.startAt)));
-  return {
-    left: `${percentAt(startAt)}%`,
-    width: `${Math.max(0, percentAt(endAt) - percentAt(startAt))}%`,
-  };
-}

@@ -1,0 +1,177 @@
+import type { LocalDate } from '@attendance/domain/calendar';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useFormat } from '../../i18n';
+import type { TableSection } from '../desk-table';
+import { GUTTER, RADIUS, TOUCH_SIZE, DESK_ROW_HEIGHT, useHasMouse } from '../theme';
+import { themedStyles } from '../themed-styles';
+import { GridHeading, GridRow } from './grid-row';
+import type { GridKeyEvent } from './keys';
+import { heightOf, linesOf, widthsOf, type GridContent, type GridPlace } from './layout';
+import { Scroller, type Offset } from './scroller';
+import { useCursor } from './use-cursor';
+
+interface DayGridProps<Item> {
+  label: string;
+  /** A row is drawn again only when its item, this or `onOpen` changes. */
+  content: GridContent<Item>;
+  sections: readonly TableSection<Item>[];
+  /** A last row, which stays in view. */
+  sums?: { name: string; days: readonly ReactNode[]; totals: readonly ReactNode[] };
+  /** What the panel shows. It is scrolled into view whenever it changes. */
+  opened: GridPlace | null;
+  /** With null, Escape was pressed. */
+  onOpen: (place: GridPlace | null) => void;
+  /** For a key that the grid has no use for. */
+  onKey?: (event: GridKeyEvent, place: GridPlace) => void;
+  /** A `SidePanel`. */
+  panel?: ReactNode;
+  /** In place of the grid when it has no rows. */
+  empty?: ReactNode;
+  minDayWidth?: number;
+  minRowHeight?: number;
+}
+
+const HEADING_HEIGHT = 27;
+/** So many are drawn past either edge, so that a quick scroll shows no gap. */
+const SPARE_ROWS = 8;
+
+/**
+ * People by days, for any number of people. It fills the rest of a `desk` screen, and keeps titles and
+ * names in view. Arrows move, Enter opens a cell beside the grid, and Escape closes it.
+ */
+export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
+  const { label, content, sections, sums, onOpen, minDayWidth = 52, minRowHeight = 0 } = props;
+  const { dates, keyOf } = content;
+  const styles = useStyles();
+  const { day } = useFormat();
+  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const edge = scale * (useHasMouse() ? DESK_ROW_HEIGHT : TOUCH_SIZE + 1);
+  const row = Math.max(edge, scale * minRowHeight);
+  const [view, setView] = useState({ width: 0, height: 0 });
+  const [rowsAbove, setRowsAbove] = useState(0);
+  const offset = useRef<Offset>({ x: 0, y: 0 });
+
+  const lines = useMemo(
+    () => linesOf(sections, keyOf, { row, heading: scale * HEADING_HEIGHT }),
+    [sections, keyOf, row, scale],
+  );
+  const widths = useMemo(
+    () => widthsOf(content, view.width, minDayWidth, scale),
+    [content, view.width, minDayWidth, scale],
+  );
+  const height = view.height - (sums ? 2 : 1) * edge;
+  const { cursor, scroller, keyProps } = useCursor({
+    ...props,
+    dates,
+    lines,
+    widths,
+    height,
+    offset,
+  });
+
+  const edges = useMemo(() => edgeContent(content), [content]);
+  const titles = useMemo(
+    () => ({
+      name: content.nameTitle,
+      days: content.dates.map((date) => (content.renderDayTitle ?? day)(date)),
+      totals: content.totals.map(({ title }) => title),
+    }),
+    [content, day],
+  );
+
+  const top = Math.min(rowsAbove * row, heightOf(lines) - height) - SPARE_ROWS * row;
+  const bottom = top + height + 2 * SPARE_ROWS * row;
+  const drawn: ReactNode[] = [];
+  lines.forEach((line, index) => {
+    const hasCursor = line.key === cursor?.key;
+    if (!hasCursor && (line.top < top || line.top > bottom)) return;
+    const shared = { widths, top: line.top, height: line.height, position: index + 2 };
+    drawn.push(
+      'item' in line ? (
+        <GridRow
+          key={line.key}
+          {...shared}
+          content={content}
+          item={line.item}
+          cursor={hasCursor ? cursor : undefined}
+          onOpen={onOpen}
+        />
+      ) : (
+        <GridHeading key={line.key} {...shared} title={line.title} />
+      ),
+    );
+  });
+
+  const rowCount = lines.length + (sums ? 2 : 1);
+  const atEdge = { content: edges, widths, height: edge };
+  const escape = {
+    onKeyDown({ key, target, currentTarget }: GridKeyEvent): void {
+      // A sheet that the panel opened has the key to itself.
+      if (key === 'Escape' && currentTarget.contains(target)) onOpen(null);
+    },
+  };
+
+  return (
+    <View style={styles.stage} {...(escape as object)}>
+      <View style={styles.card}>
+        <View
+          style={styles.view}
+          // A screen that is out of sight has no size, and must keep its place.
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setView(layout)}
+        >
+          {lines.length === 0 && <View style={styles.empty}>{props.empty}</View>}
+          {lines.length > 0 && view.width > 0 && (
+            <Scroller
+              ref={scroller}
+              widths={widths}
+              browserProps={{
+                ...keyProps,
+                role: 'grid',
+                'aria-label': label,
+                'aria-rowcount': rowCount,
+              }}
+              header={<GridRow {...atEdge} item={titles} look="titles" position={1} />}
+              footer={sums && <GridRow {...atEdge} item={sums} look="sums" position={rowCount} />}
+              onScroll={(moved) =>
+                setRowsAbove(Math.floor(Object.assign(offset.current, moved).y / row))
+              }
+            >
+              <View style={{ height: heightOf(lines) }}>{drawn}</View>
+            </Scroller>
+          )}
+        </View>
+      </View>
+      {props.panel}
+    </View>
+  );
+}
+
+type EdgeRow = NonNullable<DayGridProps<never>['sums']>;
+
+function edgeContent({
+  dates,
+  totals,
+}: Pick<GridContent<never>, 'dates' | 'totals'>): Omit<GridContent<EdgeRow>, 'nameTitle'> {
+  return {
+    dates,
+    keyOf: ({ name }) => name,
+    nameOf: ({ name }) => name,
+    renderDay: ({ days }, _: LocalDate, index) => days[index],
+    totals: totals.map((total, index) => ({ ...total, render: (edge) => edge.totals[index] })),
+  };
+}
+
+const useStyles = themedStyles(({ card, line }) => ({
+  stage: { flex: 1, flexDirection: 'row', gap: 12 },
+  card: {
+    flex: 1,
+    backgroundColor: card,
+    borderColor: line,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  view: { flex: 1 },
+  empty: { padding: GUTTER },
+}));

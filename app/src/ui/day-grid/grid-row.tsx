@@ -1,0 +1,145 @@
+import type { LocalDate } from '@attendance/domain/calendar';
+import { memo, type ReactNode } from 'react';
+import { Platform, Pressable, Text, View, type Role, type TextProps } from 'react-native';
+import { FONT_FAMILY } from '../text';
+import { themedStyles } from '../themed-styles';
+import type { GridContent, GridPlace, GridWidths } from './layout';
+import { Pinned } from './scroller';
+
+/** React Native's own roles lack the one for a grid's cell. */
+const CELL = Platform.OS === 'web' ? ('gridcell' as Role) : 'button';
+
+interface GridRowProps<Item> {
+  content: Omit<GridContent<Item>, 'nameTitle'>;
+  item: Item;
+  widths: GridWidths;
+  height: number;
+  /** From 1, for a screen reader, which cannot count rows that are not drawn. */
+  position: number;
+  /** For a row that scrolls. */
+  top?: number;
+  look?: 'titles' | 'sums';
+  /** The cell that the keys are at, if it is in this row, and the id to give it. */
+  cursor?: { date: LocalDate | null; id: string };
+  onOpen?: (place: GridPlace) => void;
+}
+
+function Cells<Item>(props: GridRowProps<Item>): ReactNode {
+  const { content, item, widths, height, position, top, look, cursor, onOpen } = props;
+  const styles = useStyles();
+  const role: Role = look === 'titles' ? 'columnheader' : CELL;
+  const sizeOf = (width: number): object => ({ width, lineHeight: (height - 1) / widths.scale });
+  const daySize = sizeOf(widths.day);
+
+  function cell(
+    key: string,
+    date: LocalDate | null,
+    inside: ReactNode,
+    kind: 'name' | 'day' | 'total',
+    size: object,
+  ): ReactNode {
+    const hasCursor = kind !== 'total' && cursor?.date === date;
+    const shared = {
+      id: hasCursor ? cursor.id : undefined,
+      role: kind === 'name' && look !== 'titles' ? 'rowheader' : role,
+      onPress: onOpen && (() => onOpen({ key: content.keyOf(item), date })),
+    } satisfies TextProps;
+    const outline = hasCursor && styles.cursor;
+    return typeof inside === 'string' ? (
+      <Text
+        key={key}
+        {...shared}
+        numberOfLines={1}
+        style={[styles.text, styles[kind], look && styles[look], size, outline]}
+      >
+        {inside}
+      </Text>
+    ) : (
+      <Pressable
+        key={key}
+        {...shared}
+        tabIndex={-1}
+        style={[styles.box, kind === 'total' && styles.totalBox, size, outline]}
+      >
+        {inside}
+      </Pressable>
+    );
+  }
+
+  const totals = content.totals.map(({ title, width, render }) =>
+    cell(title, null, render(item), 'total', sizeOf(widths.scale * width)),
+  );
+  return (
+    <View
+      role="row"
+      aria-rowindex={position}
+      style={[
+        styles.row,
+        top !== undefined && styles.placed,
+        look === 'sums' && styles.last,
+        { top, height },
+      ]}
+    >
+      <Pinned side="left" widths={widths} style={styles.pinned}>
+        {cell('name', null, content.nameOf(item), 'name', sizeOf(widths.name))}
+      </Pinned>
+      {content.dates.map((date, index) =>
+        cell(date, date, content.renderDay(item, date, index), 'day', daySize),
+      )}
+      {widths.pinsTotals && widths.whole > widths.view + 1 ? (
+        <Pinned side="right" widths={widths} style={[styles.pinned, styles.overDays]}>
+          {totals}
+        </Pinned>
+      ) : (
+        totals
+      )}
+    </View>
+  );
+}
+
+export const GridRow = memo(Cells) as typeof Cells;
+
+type GridHeadingProps = Pick<GridRowProps<never>, 'widths' | 'height' | 'position' | 'top'> & {
+  title: string;
+};
+
+export function GridHeading({ title, widths, position, top, height }: GridHeadingProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      role="row"
+      aria-rowindex={position}
+      style={[styles.row, styles.placed, styles.heading, { top, height }]}
+    >
+      <Pinned side="left" widths={widths}>
+        <Text role="rowheader" style={[styles.text, styles.titles, styles.name]}>
+          {title}
+        </Text>
+      </Pinned>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ card, line, text, muted, primary, background }) => ({
+  row: { flexDirection: 'row', backgroundColor: card, borderBottomWidth: 1, borderColor: line },
+  placed: { position: 'absolute', left: 0, right: 0 },
+  last: { borderBottomWidth: 0, borderTopWidth: 1, marginTop: -1 },
+  heading: { backgroundColor: background, alignItems: 'center' },
+  pinned: { flexDirection: 'row', backgroundColor: card },
+  overDays: { borderLeftWidth: 1, marginLeft: -1, borderColor: line },
+  text: { fontFamily: FONT_FAMILY, fontSize: 13, fontVariant: ['tabular-nums'], color: text },
+  name: { paddingLeft: 14, fontWeight: '600' },
+  day: { textAlign: 'center' },
+  total: { textAlign: 'right', paddingRight: 10 },
+  titles: { color: muted, fontWeight: '400' },
+  sums: { fontWeight: '600' },
+  box: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  totalBox: { justifyContent: 'flex-end', paddingRight: 10 },
+  cursor: {
+    borderRadius: 8,
+    outlineWidth: 2,
+    outlineOffset: -2,
+    outlineStyle: 'solid',
+    outlineColor: primary,
+  },
+}));
