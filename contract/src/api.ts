@@ -26,6 +26,8 @@ import { adjustmentsRoutes } from './routes/payroll/adjustments';
 import { balancesRoutes } from './routes/payroll/balances';
 import { costPreviewRoutes } from './routes/payroll/cost-preview';
 import { exportsRoutes } from './routes/payroll/exports';
+import { payrollFilesRoutes } from './routes/payroll/payroll-files';
+import { payrollSettingsRoutes } from './routes/payroll/payroll-settings';
 import { lockRoutes } from './routes/payroll/lock';
 import { reviewRoutes } from './routes/payroll/review';
 import { takingLeaveRoutes } from './routes/payroll/taking-leave';
@@ -82,6 +84,8 @@ export const routes = {
   ...reviewRoutes,
   ...costPreviewRoutes,
   ...exportsRoutes,
+  ...payrollSettingsRoutes,
+  ...payrollFilesRoutes,
   ...joiningRoutes,
   ...membersRoutes,
   ...staffImportRoutes,

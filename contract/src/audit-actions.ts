@@ -26,6 +26,7 @@ export const AUDIT_SUBJECTS = {
   no_show: 'hours',
 
   member: 'people',
+  payroll_name: 'people',
   records: 'people',
   account: 'people',
   team: 'people',
@@ -39,9 +40,11 @@ export const AUDIT_SUBJECTS = {
   display: 'settings',
   pairing_code: 'settings',
   api_key: 'settings',
+  payroll_settings: 'settings',
 
   report_csv: 'files',
   payroll_csv: 'files',
+  payroll_file: 'files',
   balances_csv: 'files',
   workbook: 'files',
   timesheets: 'files',

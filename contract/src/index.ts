@@ -46,6 +46,8 @@ export * from './routes/payroll/adjustments';
 export * from './routes/payroll/balances';
 export * from './routes/payroll/cost-preview';
 export * from './routes/payroll/exports';
+export * from './routes/payroll/payroll-files';
+export * from './routes/payroll/payroll-settings';
 export * from './routes/payroll/lock';
 export * from './routes/payroll/pay-lines';
 export * from './routes/payroll/review';

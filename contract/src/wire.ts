@@ -53,7 +53,7 @@ export async function readReply(route: Route, response: Response): Promise<unkno
   return {
     name:
       /filename="(.+)"/.exec(response.headers.get('content-disposition') ?? '')?.[1] ?? 'download',
-    mediaType: route.download,
+    mediaType: response.headers.get('content-type') ?? route.download,
     bytes: new Uint8Array(await response.arrayBuffer()),
   } satisfies DownloadedFile;
 }

@@ -13,6 +13,8 @@ import type { Services } from './services';
 
 export interface FileReply {
   name: string;
+  /** For a route that gives files of several kinds. */
+  mediaType?: string;
   content: string | Buffer | Readable;
 }
 

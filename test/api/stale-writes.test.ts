@@ -23,6 +23,7 @@ const READERS = {
   'the company': async (read) => (await read('getMe')).company,
   'the team': listed('listTeams'),
   'the zone': listed('listZones'),
+  'the payroll settings': (read) => read('getPayrollSettings'),
   'the job': listed('listJobs'),
   'the leave type': listed('listLeaveTypes'),
   'the leave': (read, params) => read('getLeave', { params }),

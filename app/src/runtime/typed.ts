@@ -24,3 +24,11 @@ export const typed = {
   hireDate: reading(readDate).pipe(hireDateSchema),
   point: reading(readPoint),
 };
+
+/** A field that may be left empty, and is then null. */
+export function orEmpty(schema: z.ZodType<string, string>): z.ZodType<string | null, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(schema.nullable());
+}

@@ -18,6 +18,7 @@ export { setupFeature } from '../features/overview/setup';
 export { todayFeature } from '../features/overview/today';
 export { adjustmentsFeature } from '../features/payroll/adjustments';
 export { lockFeature } from '../features/payroll/lock';
+export { payrollFilesFeature } from '../features/payroll/payroll-files';
 export { reportsFeature } from '../features/payroll/reports';
 export { reviewFeature } from '../features/payroll/review';
 export { timesheetsFeature } from '../features/payroll/timesheets';

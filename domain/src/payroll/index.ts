@@ -1,1 +1,4 @@
 export * from './layouts';
+export * from './names';
+export * from './puantaj';
+export * from './split-pay';

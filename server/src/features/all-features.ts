@@ -40,6 +40,7 @@ export { lockFeature } from './payroll/lock';
 export { reviewFeature } from './payroll/review';
 export { costPreviewFeature } from './payroll/cost-preview';
 export { exportsFeature } from './payroll/exports';
+export { payrollFilesFeature } from './payroll/payroll-files';
 export { joiningFeature } from './people/joining';
 export { employmentFeature } from './people/employment';
 export { membersFeature } from './people/members';

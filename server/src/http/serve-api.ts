@@ -109,9 +109,9 @@ function sendResult(
     return reply.send(member ? blankMoney(member, route.reply, listed) : listed);
   }
   if (!route.download) return reply.status(204).send();
-  const { name, content } = result as FileReply;
+  const { name, mediaType = route.download, content } = result as FileReply;
   return reply
-    .type(route.download)
+    .type(mediaType)
     .header('content-disposition', `attachment; filename="${name.replace(/[^\w.-]/g, '_')}"`)
     .send(content);
 }

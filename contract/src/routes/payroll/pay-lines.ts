@@ -19,7 +19,7 @@ const term = z.object({
   factor: z.string(),
 });
 
-const item = z.object({
+export const payItemSchema = z.object({
   kind: z.enum(LINE_KINDS),
   /** What payroll knows it by. */
   code: z.string(),
@@ -39,7 +39,7 @@ const sum = z.object({
 });
 
 /** Its amount is its own term, unless it has `average`, `salary` or `adjustmentId`. */
-export const payLineSchema = item.extend({
+export const payLineSchema = payItemSchema.extend({
   ...job.shape,
   ...term.shape,
   ...sum.shape,
@@ -72,7 +72,7 @@ export const payLineSchema = item.extend({
 /** The like lines of the days from `from` to `to`, as one. */
 export const periodLineSchema = payLineSchema.extend({ from: field.date, to: field.date });
 
-const byCode = z.array(item.extend({ minutes: z.int(), ...sum.shape }));
+const byCode = z.array(payItemSchema.extend({ minutes: z.int(), ...sum.shape }));
 const part = sum.extend({ byCode });
 
 /** Each list adds up to `gross`, and each part's `byCode` to its amount. */

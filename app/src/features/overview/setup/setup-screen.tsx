@@ -13,6 +13,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useAction, useGo, useMembership, useQuery, useWrite } from '#runtime';
 import { Button, Heading, ListCard, ListRow, Screen, Toggle } from '#ui';
+import { LayoutProposal, PayrollFileRow } from '../../payroll/payroll-files';
 import { PresetOffer } from '../../terms/pay-rules';
 import { SetupChecklist } from './setup-checklist';
 import { strings } from './strings';
@@ -95,6 +96,7 @@ export default function SetupScreen(): ReactNode {
 
       <Heading>{t.pay}</Heading>
       <PresetOffer />
+      <LayoutProposal />
       <ListCard>
         <ListRow
           icon={Coins}
@@ -114,6 +116,7 @@ export default function SetupScreen(): ReactNode {
           subtitle={t.jobsHint}
           onPress={() => go.to('Jobs')}
         />
+        <PayrollFileRow />
       </ListCard>
       <Heading>{t.people}</Heading>
       <ListCard>

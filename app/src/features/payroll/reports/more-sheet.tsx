@@ -6,6 +6,7 @@ import { ListCard, ListRow, Sheet } from '#ui';
 import { AuditLogRow } from '../../company/audit';
 import { FILE_ICONS, fileStrings, type ReportFile } from '../exports';
 import { lockStrings, type LockMove } from '../lock';
+import { PayrollFileRow } from '../payroll-files';
 
 const OTHER_FILES = ['getWorkbook', 'getPayrollCsv', 'printTimesheets'] as const;
 
@@ -29,6 +30,7 @@ export function MoreSheet({ title, moves, onMove, onShare, onClose }: MoreSheetP
   return (
     <Sheet title={title} onClose={onClose}>
       <ListCard>
+        <PayrollFileRow onLeave={onClose} />
         {OTHER_FILES.map((file) => (
           <ListRow
             key={file}

@@ -1,13 +1,6 @@
 import { field, hourlyRateSchema, payrollIdSchema, personName } from '@attendance/contract';
 import * as z from 'zod';
-import { typed } from '#runtime';
-
-export function orEmpty(schema: z.ZodType<string, string>): z.ZodType<string | null, string> {
-  return z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(schema.nullable());
-}
+import { orEmpty, typed } from '#runtime';
 
 export const memberFields = z.object({
   displayName: personName,

@@ -32,6 +32,8 @@ export const AUDITED_FIELDS = {
 
   displayName: 'personal',
   payrollId: 'personal',
+  firstName: 'personal',
+  lastName: 'personal',
   email: 'withheld',
   userId: 'withheld',
   role: 'word',
@@ -52,6 +54,11 @@ export const AUDITED_FIELDS = {
   amount: 'money',
   lockedThrough: 'date',
   layout: 'word',
+  draft: 'flag',
+  companyCode: 'text',
+  consultantNo: 'text',
+  clientNo: 'text',
+  codes: 'text',
 
   rules: 'list',
   kind: 'word',

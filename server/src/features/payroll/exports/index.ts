@@ -16,4 +16,6 @@ export const exportsFeature: Feature = {
   },
 };
 
+export { namePeriod } from './name-period';
+export type { Sheet } from './xlsx/sheet';
 export { writeWorkbook } from './xlsx/write-workbook';

@@ -72,7 +72,14 @@ export function calculatorFor(
       blocksOn(date).length > 0 ||
       schedules.hasBlocksIn(member.id, weekOf(date, calendar.dayOn(date)?.policy.weekStart ?? 1));
     return {
-      figures: { member, days, totals: sumTotals(days), wasThereDuring, hasBlocksInWeekOf },
+      figures: {
+        member,
+        days,
+        terms: records,
+        totals: sumTotals(days),
+        wasThereDuring,
+        hasBlocksInWeekOf,
+      },
       hasRow,
     };
   };

@@ -1,5 +1,5 @@
 import type { LocalDate, Span } from '@attendance/domain/calendar';
-import type { PayDay, Totals } from '@attendance/domain/pay';
+import type { PayDay, PersonRecords, Totals } from '@attendance/domain/pay';
 import type { AbsenceKind } from '@attendance/domain/schedules';
 import type { MemberRow, ShiftRow } from '#db';
 
@@ -14,6 +14,7 @@ export interface DayFigures<Shift = ShiftRow> extends PayDay<Shift> {
 export interface MemberFigures<Shift = ShiftRow> {
   member: ListedMember;
   totals: Totals;
+  terms: Pick<PersonRecords, 'rates' | 'jobRates' | 'employment'>;
   /** Every date of the range, in order. */
   days: DayFigures<Shift>[];
   /** Whether they were an employee, or on a shift, at some time in a part of the range. */
