@@ -21,7 +21,13 @@ export function useItemStrings(): ItemStrings {
   const describe = useShiftStrings();
   const showsPay = useMembership().may('payroll.read');
 
-  function earnings({ overtimeMinutes, pay }: PayEffect): string {
+  function earnings(effect: PayEffect): string {
+    const { gross, pay } = effect;
+    const overtime = overtimeEarnings(effect);
+    return gross && gross !== pay ? `${overtime} · ${t.earnsInAll(format.money(gross))}` : overtime;
+  }
+
+  function overtimeEarnings({ overtimeMinutes, pay }: PayEffect): string {
     if (overtimeMinutes <= 0) return t.earnsNone;
     const length = format.duration(overtimeMinutes);
     if (!showsPay) return t.hasOvertime(length);
@@ -77,7 +83,12 @@ export function useItemStrings(): ItemStrings {
     return basis === 'scheduled' ? t.asScheduled(change) : t.asPunched(change);
   }
 
-  function payChange(pay: string | null): string {
+  /** Overtime pay is named only where it is all that moves. */
+  function payChange({ pay, gross }: PayEffect): string {
+    if (gross && gross !== pay)
+      return gross === '0.00'
+        ? t.sameGross
+        : t.gross(format.money(gross.replace('-', '')), gross.startsWith('-'));
     if (pay === null) return t.noRate;
     return pay === '0.00'
       ? t.samePay
@@ -96,10 +107,11 @@ export function useItemStrings(): ItemStrings {
       return { title, lines: lines.flatMap((line) => line || []), warning: warningAbout(item) };
     },
     fix: label,
-    cost({ basis, effect: { workedMinutes, overtimeMinutes, pay } }) {
+    cost({ basis, effect }) {
+      const { workedMinutes, overtimeMinutes } = effect;
       if (basis === 'recorded') return t.recorded;
       const worked = t.worked(format.duration(Math.abs(workedMinutes)), workedMinutes < 0);
-      return `${workedMinutes === 0 ? t.sameHours : worked}, ${showsPay ? payChange(pay) : overtimeChange(overtimeMinutes)}`;
+      return `${workedMinutes === 0 ? t.sameHours : worked}, ${showsPay ? payChange(effect) : overtimeChange(overtimeMinutes)}`;
     },
   };
 }

@@ -33,12 +33,12 @@ export function GrossCard({
 
   const headingOf = (line: Timesheet['payLines'][number]): ReactNode => (
     <Row align="flex-start" justify="space-between">
-      <Text variant="strong">
-        {titleOf(line)}
-        <Text variant="caption" style={{ fontWeight: '400' }}>
-          {`  ${[...new Set([line.from, line.to])].map(format.dayOfMonth).join(' – ').replaceAll(' ', '\u00a0')}`}
+      <Row wrap grow gap={8} style={{ rowGap: 0 }}>
+        <Text variant="strong">{titleOf(line)}</Text>
+        <Text variant="caption">
+          {[...new Set([line.from, line.to])].map(format.dayOfMonth).join(' – ')}
         </Text>
-      </Text>
+      </Row>
       {line.amount ? (
         <Text variant="strong" style={{ flexShrink: 0 }}>
           {format.money(line.amount)}

@@ -57,14 +57,14 @@ function groupsOf(shares: Share[], keyOf: (share: Share) => unknown): [Share, ..
   return [...groups.values()];
 }
 
-/** The largest first, and what has no name last. */
+/** What has no name comes last. The rest go by hours, since an order by pay would tell a supervisor of it. */
 function partsBy(
   shares: Share[],
   ownerOf: (share: Share) => Named,
 ): (GrossPart & { id: string | null; name: string | null })[] {
   return groupsOf(shares, (share) => ownerOf(share)?.id)
     .map((group) => ({ id: null, name: null, ...ownerOf(group[0]), ...partOf(group) }))
-    .sort((a, b) => Number(!a.id) - Number(!b.id) || Number(b.amount) - Number(a.amount));
+    .sort((a, b) => Number(!a.id) - Number(!b.id) || b.workedMinutes - a.workedMinutes);
 }
 
 function partOf(shares: Share[]): GrossPart {

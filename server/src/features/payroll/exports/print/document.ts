@@ -15,13 +15,13 @@ table { width: 100%; border-collapse: collapse }
 table + table { margin-top: 4mm }
 thead .times { font-weight: bold }
 tr, footer { break-inside: avoid }
-th, td { padding: 0.4mm 1.5mm; border-bottom: 0.5pt solid silver; text-align: left; vertical-align: top }
+th, td { padding: 0.2mm 1.5mm; border-bottom: 0.5pt solid silver; text-align: left; vertical-align: top }
 thead th { border-bottom: 1pt solid; vertical-align: bottom }
 tbody th, td.figure, .times { font-weight: inherit; white-space: nowrap }
 .figure { width: 1%; text-align: right }
 .total { border-top: 1.5pt solid; font-weight: bold }
 footer { margin-top: 2mm }
-.signatures p { flex: 1; margin-top: 16mm; padding-top: 1mm; border-top: 1pt solid }
+.signatures p { flex: 1; margin-top: 13mm; padding-top: 1mm; border-top: 1pt solid }
 `;
 
 export function documentStart({ language, strings, range }: ExportContext): string {
