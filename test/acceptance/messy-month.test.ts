@@ -127,7 +127,11 @@ it('takes a messy month through review, lock and export', async () => {
   await desk.tap('Cancel');
   await desk.see('Review has 7 items in all.');
   await desk.tap('4 shifts need review before you pay');
-  await desk.see('7 to decide', '8 h less, ₺1,050.00 less overtime pay');
+  await desk.see(
+    '7 to decide',
+    '8 h less, ₺1,150.00 less gross pay',
+    '25 min more, ₺56.25 more overtime pay',
+  );
   await desk.expectAccessible();
   for (const [button, left] of [
     ['Accept all 2', 5],

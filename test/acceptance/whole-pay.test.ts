@@ -215,3 +215,15 @@ it("keeps a German warehouse's nights whole, and prices a night premium before i
   await phone.tap('Month');
   await phone.see('€1,687.50', '67 h 30 min × €20.00 × 0.25 = €337.50');
 });
+
+it('imports salaries, and points out those with no hire date', async () => {
+  const { manager } = await openWorkplace(server);
+  const app = await stage.as(manager, DESK);
+  const list =
+    'Name;Hourly rate;Monthly salary;Monthly hours;Hire date\nCan;;45000;225;\nElif;;52000;225;2024-05-20\nGül;210;;;';
+  await app.open('/team/import');
+  await app.giveFile('Choose a file', 'staff.csv', Buffer.from(list));
+  await app.see('₺52,000.00', '1 person gets a first salary with no hire date');
+  await app.tap('Import 3 people');
+  await app.see('3 added, 0 changed', '₺45,000.00 a month');
+});

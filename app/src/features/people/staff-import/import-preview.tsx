@@ -79,7 +79,7 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
   const writers: Partial<Record<StaffDetail, (value: string) => string>> = {
     hourlyRate: format.money,
     hiredOn: format.date,
-    monthlySalary: (salary) => t.aMonth(format.money(salary)),
+    monthlySalary: (salary) => (isWide ? format.money(salary) : t.aMonth(format.money(salary))),
     monthlyHours: (hours) => t.hours(format.decimal(hours)),
   };
 
@@ -94,6 +94,10 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
     <Pill label={staysRemoved ? t.staysRemoved : t.outcomes[outcome]} tone={TONES[outcome]} />
   );
 
+  const undated = preview.rows.filter(
+    ({ outcome, monthlySalary, hiredOn, before }) =>
+      monthlySalary && !hiredOn && (outcome === 'added' || before.monthlySalary === null),
+  ).length;
   const count = preview.added + preview.updated;
   const unanswered = preview.questions.filter(({ answer }) => answer === null).length;
   const buttons = (
@@ -130,6 +134,9 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
             </Row>
           </Card>
           {count + unanswered === 0 && <Notice tone="primary" title={t.nothingNew} />}
+          {undated > 0 && (
+            <Notice title={t.undatedSalaries(undated)} body={t.undatedSalariesHint} />
+          )}
           <ListCard>
             <ColumnsRow file={file} revise={revise} />
             {preview.rows.some((row) => row.hourlyRate ?? row.monthlySalary) && (

@@ -45,6 +45,10 @@ export const strings = translated({
     staysRemoved: 'Stays removed',
     apply: (count: number) => `Import ${plural(count, 'person', 'people')}`,
     nothingNew: 'The team already matches this file.',
+    undatedSalaries: (count: number) =>
+      `${plural(count, 'person gets', 'people get')} a first salary with no hire date`,
+    undatedSalariesHint:
+      'They are paid for the whole of their first month here. If anyone started during it, add a hire date to the file.',
     done: (added: number, updated: number) => `${added} added, ${updated} changed`,
   },
   tr: {
@@ -90,6 +94,10 @@ export const strings = translated({
     staysRemoved: 'Çıkarılmış kalır',
     apply: (count: number) => `${count} kişiyi aktar`,
     nothingNew: 'Ekip zaten bu dosyayla aynı.',
+    undatedSalaries: (count: number) =>
+      `İlk kez maaş girilen ${count} kişinin işe giriş tarihi yok`,
+    undatedSalariesHint:
+      'Buradaki ilk aylarının tamamı ödenir. Ay içinde başlayan varsa dosyaya işe giriş tarihini ekleyin.',
     done: (added: number, updated: number) => `${added} kişi eklendi, ${updated} kişi güncellendi`,
   },
 });
