@@ -172,3 +172,17 @@ it("has the end of an offline kiosk's switch approved before its start", async (
   await manager.call('approveRequest', approval('start'));
   expect((await dayOf(employee)).shifts[1]).toMatchObject({ jobId: kitchen, state: 'open' });
 });
+
+it('shows and prices the job of a missing shift before it is approved', async () => {
+  const { manager, employee, kitchen } = await openCafe(server);
+  at('14:00');
+  const times = { startAt: wednesday('09:00'), endAt: wednesday('11:00') };
+  const request = await employee.call('createRequest', {
+    body: { kind: 'missing_shift', ...times, jobId: kitchen, reason: 'Dead phone' },
+  });
+  expect((await manager.call('getReview')).items).toMatchObject([
+    { request: { jobId: kitchen }, fix: { effect: { gross: '48.00' } } },
+  ]);
+  await manager.call('approveRequest', { params: request, body: {} });
+  expect((await dayOf(employee)).gross).toBe('48.00');
+});

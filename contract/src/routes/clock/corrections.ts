@@ -58,6 +58,8 @@ export const requestSchema = requestFields.extend({
   startAt: field.instant.nullable(),
   endAt: field.instant.nullable(),
   punch: z.object({ edge: z.enum(SHIFT_EDGES), at: field.instant }).nullable(),
+  /** Of the shift that it would add. */
+  jobId: field.id.nullable().default(null),
   /** The shift as approving left it. */
   granted: shiftSchema
     .pick({ startAt: true, endAt: true })

@@ -3,6 +3,7 @@ import { daysBetween, floorToMinute, MINUTE, type Span } from '@attendance/domai
 import type { ShiftEdge } from '@attendance/domain/corrections';
 import { useFormat, useStrings } from '#i18n';
 import { useToday } from '#runtime';
+import { useJobName } from '../job-choice';
 import { requestStrings } from './requests/strings';
 import { shiftStrings } from './shift/strings';
 
@@ -24,6 +25,7 @@ export function useShiftStrings(): ShiftStrings {
   const format = useFormat();
   const { since } = useStrings(shiftStrings);
   const t = useStrings(requestStrings);
+  const jobName = useJobName();
   const thisYear = useToday().slice(0, 4);
   const dateOf = (instant: string): string => format.wallClock.dateAt(Date.parse(instant));
 
@@ -41,14 +43,18 @@ export function useShiftStrings(): ShiftStrings {
     length: ({ startAt, endAt }) =>
       format.duration((floorToMinute(endAt) - floorToMinute(startAt)) / MINUTE),
     kindOf: ({ kind }) => t.kind[kind],
-    askOf({ punch, startAt, endAt, at }, shownAt = at) {
-      const dated = (instant: string, text: string): string =>
-        dateOf(instant) === dateOf(shownAt) ? text : `${text}, ${describe.day(instant)}`;
-      if (punch) return dated(punch.at, describe.edge(punch.edge, punch.at));
-      if (startAt && endAt) return dated(startAt, describe.times({ startAt, endAt }));
-      const only = endAt ?? startAt ?? at;
-      return dated(only, describe.edge(endAt ? 'end' : 'start', only));
-    },
+    askOf: (request, shownAt = request.at) =>
+      [timesAsked(request, shownAt), jobName(request.jobId)].filter(Boolean).join(' · '),
   };
+
+  function timesAsked({ punch, startAt, endAt, at }: ShiftRequest, shownAt: string): string {
+    const dated = (instant: string, text: string): string =>
+      dateOf(instant) === dateOf(shownAt) ? text : `${text}, ${describe.day(instant)}`;
+    if (punch) return dated(punch.at, describe.edge(punch.edge, punch.at));
+    if (startAt && endAt) return dated(startAt, describe.times({ startAt, endAt }));
+    const only = endAt ?? startAt ?? at;
+    return dated(only, describe.edge(endAt ? 'end' : 'start', only));
+  }
+
   return describe;
 }

@@ -1,10 +1,10 @@
 import type { ReminderKind } from '@attendance/contract';
-import { policyOn } from '@attendance/domain/pay';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { Loaded, useAction, useClient, useMembership, useQuery, useToday } from '#runtime';
+import { Loaded, useAction, useClient, useMembership, useQuery } from '#runtime';
 import { Heading, ListCard, Screen, Text, Toggle } from '#ui';
 import { useTeams } from '../../company/teams';
+import { usePolicy } from '../../terms/dated-terms';
 import { PushStatus } from './push-status';
 import { strings } from './strings';
 
@@ -15,7 +15,7 @@ export default function NotificationsScreen(): ReactNode {
   const teams = useTeams();
   const kinds: ReminderKind[] =
     may('shifts.work') && !may('company.manage') ? ['notStarted', 'stillOnShift'] : [];
-  const { meals } = policyOn(useQuery('listPayRules').data?.items ?? [], useToday());
+  const meals = usePolicy()?.meals ?? [];
   if (may('shifts.work') && meals.length > 0) kinds.push('mealDue');
   if (may('shifts.review')) kinds.push('notArrivedDigest');
 

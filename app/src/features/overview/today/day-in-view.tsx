@@ -34,9 +34,9 @@ export function DayInView({ today, shifts, meal, now }: DayInViewProps): ReactNo
   return (
     <>
       <DayCard day={day} zones={today.zones} paidMinutes={paidMinutes} now={now} />
+      <QueueCards />
       {meal && <MealNotice meal={meal} now={now} />}
       <JobCard jobs={today.jobs} shift={openShiftOf(shifts)} />
-      <QueueCards />
 
       <Row wrap>
         <Stat label={t.workedToday} value={format.duration(paidMinutes)} />

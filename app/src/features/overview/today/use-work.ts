@@ -35,15 +35,18 @@ export function useWork(): WorkInView {
   useQuery('getMe');
   const policy = policyOn(work?.today?.payRules ?? [], useToday());
   const shifts = work ? knownShifts(work, now) : [];
+  const openShift = openShiftOf(shifts);
+  const doubt = work && knownDoubt(work, now);
+  const mayStart = work !== null && (!openShift || doubt !== null);
   return {
     query,
     today: work?.today ?? null,
     shifts,
-    openShift: openShiftOf(shifts),
-    doubt: work && knownDoubt(work, now),
+    openShift,
+    doubt,
     looseEnds: work ? knownLooseEnds(work, now) : [],
     meal: work && knownMeal(work, now),
-    mustPickJob: work !== null && assumedJobId(work, now) === undefined,
+    mustPickJob: mayStart && assumedJobId(work, now) === undefined,
     allowsBreaks: Boolean(work?.me.company?.allowBreaks) || needsPunchedBreaks(policy),
     now,
   };

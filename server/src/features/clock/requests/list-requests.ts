@@ -71,6 +71,7 @@ export function presentRequest({ request, deciderName, granted }: NamedRequest):
   const { kind, shiftId, reason, note } = request;
   const punch = punchOf(request);
   return {
+    jobId: request.jobId,
     ...presentDecision(request, deciderName),
     revision: revisionOfRequest(request),
     kind,

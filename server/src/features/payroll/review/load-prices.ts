@@ -11,7 +11,8 @@ import { previewShifts } from '../figures';
 export interface Prices {
   /** What a stored shift adds to the person's totals. */
   ofShift(memberId: string, shiftId: string): PayEffect;
-  ofFix(memberId: string, fix: SuggestedFix): PayEffect;
+  /** @param jobId That of a new shift. A stored one keeps its own. */
+  ofFix(memberId: string, fix: SuggestedFix, jobId: string | null): PayEffect;
 }
 
 /** Under a weekly rule, Monday's hours decide what Sunday's earn. */
@@ -44,7 +45,7 @@ export async function loadPrices(
         totalsIf(memberId, (stored) => stored.filter(({ id }) => id !== shiftId)),
         asStored(memberId),
       ),
-    ofFix: (memberId, { shiftId, startAt, endAt }) =>
+    ofFix: (memberId, { shiftId, startAt, endAt }, jobId) =>
       difference(
         asStored(memberId),
         totalsIf(memberId, (stored) => [
@@ -54,7 +55,7 @@ export async function loadPrices(
             startAt,
             endAt,
             needsReview: false,
-            jobId: stored.find(({ id }) => id === shiftId)?.jobId,
+            jobId: shiftId ? stored.find(({ id }) => id === shiftId)?.jobId : jobId,
           },
         ]),
       ),

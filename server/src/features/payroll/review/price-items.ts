@@ -36,13 +36,14 @@ export async function priceItems(
   return items;
 }
 
-function presentFix({ memberId, fix, target }: ItemWithFix, prices: Prices): ReviewFix | null {
+function presentFix(item: ItemWithFix, prices: Prices): ReviewFix | null {
+  const { memberId, fix, target } = item;
   if (!fix) return null;
   return {
     ...presentTimes(fix),
     shift: target && presentBriefly(target),
     basis: fix.basis,
-    effect: prices.ofFix(memberId, fix),
+    effect: prices.ofFix(memberId, fix, item.kind === 'request' ? item.request.jobId : null),
   };
 }
 
