@@ -12,7 +12,14 @@ import {
 import type { Holiday } from './pay-day';
 import { itemsOfRule, type PayItem } from './pay-item';
 import type { PayJob } from './pay-line';
-import { countsWeeks, policyOn, type DatedPolicy, type PayPolicy, type PayRule } from './rules';
+import {
+  countsWeeks,
+  policyOn,
+  RULE_KINDS,
+  type DatedPolicy,
+  type PayPolicy,
+  type PayRule,
+} from './rules';
 
 export interface CompanyTerms {
   wallClock: WallClock;
@@ -25,7 +32,7 @@ export interface CompanyTerms {
 
 /** A rule that holds on a day. */
 export interface DayRule {
-  rule: PayRule;
+  rule: Required<Pick<PayRule, 'kind' | 'afterMinutes'>>;
   item: PayItem;
   /** The most that it takes that day. */
   limit: number;
@@ -76,7 +83,11 @@ export function calendarDay(terms: CompanyTerms, date: LocalDate, index: number)
     policy,
     rules: policy.rules
       .filter(({ weekdays }) => weekdays?.includes(weekday) ?? true)
-      .map((rule) => ({ rule, item: itemsOfRule(rule).overtime, limit: limitOf(rule, holiday) })),
+      .map((rule) => ({
+        rule: conditionOf(rule),
+        item: itemsOfRule(rule).overtime,
+        limit: limitOf(rule, holiday),
+      })),
     holiday,
     holidayStartsAt: holiday?.startsAt
       ? wallClock.instantOf(date, holiday.startsAt)
@@ -86,4 +97,9 @@ export function calendarDay(terms: CompanyTerms, date: LocalDate, index: number)
 
 function limitOf({ kind, dayMinutes = Infinity }: PayRule, holiday: Holiday | null): number {
   return kind === 'holiday' && holiday?.startsAt ? Math.floor(dayMinutes / 2) : dayMinutes;
+}
+
+/** In one shape and with the program's own string, which are far quicker to test than what was read. */
+function conditionOf({ kind, afterMinutes = 0 }: PayRule): DayRule['rule'] {
+  return { kind: RULE_KINDS.find((known) => known === kind) ?? kind, afterMinutes };
 }

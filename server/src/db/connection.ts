@@ -35,6 +35,7 @@ export function openDatabase(url: string): Database {
     // A read made after taking a lock must see what the lock's last holder wrote.
     connection.query('set session transaction isolation level read committed', dropOnFailure);
     connection.query(`set session innodb_lock_wait_timeout = ${LOCK_WAIT_SECONDS}`, dropOnFailure);
+    connection.query(`set session group_concat_max_len = ${2 ** 26}`, dropOnFailure);
     socketOf(connection).on('timeout', () => dropOnFailure(new Error('MySQL stopped answering')));
   });
   // drizzle passes on no time limit for a query, and a network that drops packets closes nothing.

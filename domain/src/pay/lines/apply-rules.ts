@@ -4,7 +4,6 @@ import type { Ledger } from '../ledger';
 import { weeklyMinutesOf, type PayDay } from '../pay-day';
 import { payItemOf, type PayItem } from '../pay-item';
 import { newLine, priceLine, type PayJob, type PayLine } from '../pay-line';
-import type { PayRule } from '../rules';
 import type { WorkedSpan } from '../time/share-among-days';
 import type { Wage } from '../wages';
 
@@ -97,7 +96,7 @@ function progressBefore({ days }: Ledger, day: CalendarDay): Progress {
 
 /** How much more work it takes, at the least, before the rule applies. */
 function minutesUntil(
-  { kind, afterMinutes = 0 }: PayRule,
+  { kind, afterMinutes }: DayRule['rule'],
   day: CalendarDay,
   { workedMinutes, scheduledMinutes, isRestDay }: PayDay,
   { at, weeklyMinutes, daysWorked }: Progress,

@@ -8,12 +8,12 @@ export { closingOverdueShifts } from './close-overdue-shifts';
 export { lockedUntilFor } from './locked-until';
 export { presentShift } from './present-shift';
 export {
-  readBriefShifts,
+  isShiftDuring,
   readShiftSpans,
   readWholeShifts,
   shiftsDuring,
-  type BriefShift,
   type ShiftReader,
+  type ShiftSlots,
 } from './read-shifts';
 export { recheckEmployment } from './recheck-employment';
 export { saveTimecards } from './save-timecards';

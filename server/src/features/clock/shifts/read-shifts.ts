@@ -1,12 +1,9 @@
 import type { EndedSpan } from '@attendance/domain/attendance';
 import type { Span } from '@attendance/domain/calendar';
-import type { PayShift } from '@attendance/domain/pay';
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
 import { and, eq, gt, gte, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { inList, prepared, shifts, type Queryable, type ShiftRow, type Slots } from '#db';
 import type { MemberKey } from '../../../callers';
-
-export type BriefShift = PayShift & { memberId: string };
 
 /** The members' shifts that count, open or closed, with any part inside the span, each person's oldest first. */
 export type ShiftReader<Shift> = (
@@ -14,12 +11,12 @@ export type ShiftReader<Shift> = (
   which: Span & { companyId: string; memberIds: readonly string[] },
 ) => Promise<Shift[]>;
 
-type ShiftSlots = Slots<'companyId' | 'memberIds' | keyof Span>;
+export type ShiftSlots = Slots<'companyId' | 'memberIds' | keyof Span>;
 
-const { companyId, memberId, id, startAt, endAt, needsReview, jobId } = shifts;
+const { companyId, memberId, id, startAt, endAt } = shifts;
 const AS_ON_DISK = [companyId, memberId, startAt, id];
 
-function isWanted(which: ShiftSlots): SQL | undefined {
+export function isShiftDuring(which: ShiftSlots): SQL | undefined {
   return and(
     eq(companyId, which.companyId),
     inList(memberId, which.memberIds),
@@ -34,16 +31,7 @@ export const readWholeShifts: ShiftReader<ShiftRow> = prepared((db, which: Shift
   db
     .select()
     .from(shifts, { forceIndex: 'PRIMARY' })
-    .where(isWanted(which))
-    .orderBy(...AS_ON_DISK),
-);
-
-/** Only what pay needs, which is much quicker to read. */
-export const readBriefShifts: ShiftReader<BriefShift> = prepared((db, which: ShiftSlots) =>
-  db
-    .select({ memberId, id, startAt, endAt, needsReview, jobId })
-    .from(shifts, { forceIndex: 'PRIMARY' })
-    .where(isWanted(which))
+    .where(isShiftDuring(which))
     .orderBy(...AS_ON_DISK),
 );
 
@@ -53,7 +41,7 @@ export const readShiftSpans: ShiftReader<EndedSpan & { memberId: string }> = pre
     db
       .select({ memberId, startAt, endAt, endMethod: shifts.endMethod })
       .from(shifts, { forceIndex: 'PRIMARY' })
-      .where(isWanted(which))
+      .where(isShiftDuring(which))
       .orderBy(...AS_ON_DISK),
 );
 

@@ -1,17 +1,13 @@
 import type { DateRange } from '@attendance/domain/calendar';
+import type { PayShift } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable, ShiftRow } from '#db';
 import { Refusal } from '../../../refusal';
-import {
-  readBriefShifts,
-  readWholeShifts,
-  type BriefShift,
-  type ShiftReader,
-} from '../../clock/shifts';
 import { loadSchedules } from '../../scheduling/schedules';
 import { calculatorFor } from './calculate-figures';
 import { loadCalendar, type TermOverrides } from './load-calendar';
 import type { MemberFigures } from './member-figures';
 import { readBatch, type MemberRecords } from './read-batch';
+import { readPayShifts, readShiftRows, type ShiftsByMember } from './read-pay-shifts';
 import { readRoster } from './read-roster';
 
 interface FiguresScope {
@@ -36,11 +32,11 @@ const DAYS_AT_ONCE = 2500;
  * Each person's figures for a range, by name: locked days as they were stored, and the rest
  * worked out afresh. Memory stays level however many people and days there are.
  */
-export const figuresOf: FiguresReader<ShiftRow> = (...which) => iterate(readWholeShifts, ...which);
+export const figuresOf: FiguresReader<ShiftRow> = (...which) => iterate(readShiftRows, ...which);
 
 /** The same with less of each shift, which is much quicker to read. */
-export const briefFiguresOf: FiguresReader<BriefShift> = (...which) =>
-  iterate(readBriefShifts, ...which);
+export const briefFiguresOf: FiguresReader<PayShift> = (...which) =>
+  iterate(readPayShifts, ...which);
 
 export async function figuresOfMember(
   db: Queryable,
@@ -53,8 +49,8 @@ export async function figuresOfMember(
   throw new Refusal('not_found');
 }
 
-async function* iterate<Shift extends BriefShift>(
-  readShifts: ShiftReader<Shift>,
+async function* iterate<Shift extends PayShift>(
+  readShifts: ShiftsByMember<Shift>,
   db: Queryable,
   company: CompanyRow,
   range: DateRange,

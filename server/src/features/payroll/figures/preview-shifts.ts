@@ -2,11 +2,11 @@ import type { DateRange } from '@attendance/domain/calendar';
 import type { PayShift, Totals } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable } from '#db';
 import { Refusal } from '../../../refusal';
-import { readBriefShifts } from '../../clock/shifts';
 import { loadSchedules } from '../../scheduling/schedules';
 import { calculatorFor } from './calculate-figures';
 import { loadCalendar } from './load-calendar';
 import { readBatch, type MemberRecords } from './read-batch';
+import { readPayShifts } from './read-pay-shifts';
 import { readRoster } from './read-roster';
 
 /** A person's totals if their shifts were as `change` returns them. */
@@ -27,7 +27,7 @@ export async function previewShifts(
     readRoster(db, company, range, memberIds),
   ]);
   const [batch, schedules] = await Promise.all([
-    readBatch(db, company, calendar, roster, readBriefShifts),
+    readBatch(db, company, calendar, roster, readPayShifts),
     loadSchedules(db, company.id, calendar.reach, memberIds),
   ]);
   const calculate = calculatorFor(company, calendar, schedules);

@@ -1,14 +1,14 @@
-import type { PayCalendar, PersonRecords } from '@attendance/domain/pay';
+import type { PayCalendar, PayShift, PersonRecords } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable, StoredDay } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { paced } from '../../../pacing/paced';
-import type { BriefShift, ShiftReader } from '../../clock/shifts';
 import { lockedPartOf } from '../../company/profile';
 import { loadJobRates, loadRates } from '../../terms/rates';
 import { readStoredDays } from './locked-days';
 import type { ListedMember } from './member-figures';
 import { readAdjustments, readMealWaivers } from './read-adjustments';
 import { readEmployment, type EmploymentRecords } from './read-employment';
+import type { ShiftsByMember } from './read-pay-shifts';
 
 /** All that is stored about one person that bears on a range, but for their schedule. */
 export interface MemberRecords<Shift>
@@ -17,12 +17,12 @@ export interface MemberRecords<Shift>
   storedDays: StoredDay[];
 }
 
-export async function readBatch<Shift extends BriefShift>(
+export async function readBatch<Shift extends PayShift>(
   db: Queryable,
   company: CompanyRow,
   calendar: PayCalendar,
   batch: readonly ListedMember[],
-  readShifts: ShiftReader<Shift>,
+  readShifts: ShiftsByMember<Shift>,
 ): Promise<AsyncIterable<MemberRecords<Shift>>> {
   const { range, reach, shiftSpan, hasJobs, hasDuties } = calendar;
   const memberIds = batch.map((member) => member.id);
@@ -30,7 +30,7 @@ export async function readBatch<Shift extends BriefShift>(
   const isWhollyLocked = lockedPartOf(company, range)?.to === range.to;
   const [shiftsOf, ratesOf, jobRatesOf, employmentOf, adjustmentsOf, waiversOf, storedDaysOf] =
     await Promise.all([
-      readShifts(db, { ...people, ...shiftSpan }).then(groupByMember),
+      readShifts(db, { ...people, ...shiftSpan }),
       loadRates(db, company.id, memberIds),
       hasJobs ? loadJobRates(db, company.id, memberIds) : null,
       readEmployment(db, people, calendar),
@@ -43,7 +43,7 @@ export async function readBatch<Shift extends BriefShift>(
       const { employment, employments = [] } = employmentOf.get(member.id) ?? {};
       yield {
         member,
-        shifts: shiftsOf.get(member.id) ?? [],
+        shifts: shiftsOf(member.id),
         rates: ratesOf.get(member.id) ?? [],
         jobRates: jobRatesOf?.get(member.id),
         employment,

@@ -1,0 +1,61 @@
+import type { Instant } from '@attendance/domain/calendar';
+import type { PayShift } from '@attendance/domain/pay';
+import { sql } from 'drizzle-orm';
+import { prepared, shifts, type ShiftRow } from '#db';
+import { groupByMember } from '../../../lib/group-by';
+import {
+  isShiftDuring,
+  readWholeShifts,
+  type ShiftReader,
+  type ShiftSlots,
+} from '../../clock/shifts';
+
+/** Each member's shifts, oldest first. */
+export type ShiftsByMember<Shift> = (
+  ...which: Parameters<ShiftReader<Shift>>
+) => Promise<(memberId: string) => Shift[]>;
+
+type PackedShift = [
+  id: string,
+  startAt: Instant,
+  endAt: Instant | null,
+  needsReview: 0 | 1,
+  jobId: string | null,
+];
+
+const readPacked = prepared((db, which: ShiftSlots) => {
+  const { companyId, memberId, id, startAt, endAt, needsReview, jobId } = shifts;
+  const one = sql`'["', ${id}, '",', ${startAt}, ',', ifnull(${endAt}, 'null'), ',', ${needsReview}, ',', ifnull(concat('"', ${jobId}, '"'), 'null'), ']'`;
+  return db
+    .select({ memberId, count: sql<number>`count(*)`, packed: sql<string>`group_concat(${one})` })
+    .from(shifts, { forceIndex: 'PRIMARY' })
+    .where(isShiftDuring(which))
+    .groupBy(companyId, memberId);
+});
+
+/**
+ * Only what pay needs. A person's shifts come as one text, which is unpacked when their turn comes:
+ * as rows that wait for it, they outlive the young heap, and collecting them slows a report by a third.
+ */
+export const readPayShifts: ShiftsByMember<PayShift> = async (db, which) => {
+  const rows = new Map((await readPacked(db, which)).map((row) => [row.memberId, row]));
+  return (memberId) => {
+    const { count = 0, packed = '' } = rows.get(memberId) ?? {};
+    const unpacked: PackedShift[] = JSON.parse(`[${packed}]`);
+    if (unpacked.length !== count) throw new Error("MySQL cut a person's shifts short");
+    return unpacked
+      .map((shift) => ({
+        id: shift[0],
+        startAt: shift[1],
+        endAt: shift[2],
+        needsReview: shift[3] === 1,
+        jobId: shift[4],
+      }))
+      .sort((a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : 1));
+  };
+};
+
+export const readShiftRows: ShiftsByMember<ShiftRow> = async (db, which) => {
+  const rows = groupByMember(await readWholeShifts(db, which));
+  return (memberId) => rows.get(memberId) ?? [];
+};
