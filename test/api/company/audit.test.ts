@@ -269,3 +269,21 @@ it('tells the other managers, and only them, of a manager’s change to their ow
   for (const other of [foreman, supervisor, accountant, employee])
     expect(await newsFor(other)).toEqual([]);
 });
+
+it('names the server for what a last day and the retention period bring about', async () => {
+  const { manager, employee } = await openWorkplace(server);
+  await manager.call('updateMember', of(employee, { leftOn: '2026-03-25' }));
+  server.clock.set(march(27, '09:00'));
+  await server.runJobs();
+  await manager.call('updateMember', of(employee, { leftOn: '2024-03-25' }));
+  await manager.call('setRetention', { body: { years: 1 } });
+  server.clock.set('2026-05-15T09:00:00Z');
+  await server.runJobs();
+
+  expect((await logOf(manager)).slice(0, 4).map(wordsOf).reverse()).toEqual([
+    'The server changed Former employee’s record | Status: Active → Removed',
+    'Meral Yılmaz changed Former employee’s record | Last day: 25 Mar 2026 → 25 Mar 2024',
+    'Meral Yılmaz changed the company’s settings | Years that leavers’ details are kept: none → 1',
+    'The server erased the personal details in Former employee’s record',
+  ]);
+});
