@@ -106,7 +106,7 @@ export const WHO_MAY_CALL = {
   'GET /me/schedule': 'member',
   'PUT /members/:id/days/:date': 'decider',
   'PUT /members/:id/absence': 'decider',
-  'GET /leave-types': 'member',
+  'GET /leave-types': 'reader',
   'POST /leave-types': 'manager',
   'PATCH /leave-types/:id': 'manager',
   'GET /leave': 'hoursReader',

@@ -77,7 +77,7 @@ it('tells of hours, shifts, the lock and files, and of nothing that was refused'
 
   expect((await logOf(accountant)).slice(0, 7).map(wordsOf).reverse()).toEqual([
     'Meral Yılmaz set the company’s working hours as of 1 Apr 2026 | Hours: Mon–Fri 09:00–17:00, Sat–Sun off → Mon–Thu 09:00–17:00, Fri–Sun off',
-    'Selim changed Ayşe’s schedule for 18 Mar 2026 – 20 Mar 2026 | Absence: Sick',
+    'Selim changed Ayşe’s leave for 18 Mar 2026 – 20 Mar 2026 | Type of leave: Sick',
     'Selim added Ayşe’s shift | Start: 15 Mar 2026 10:00 | End: 15 Mar 2026 18:00 | Reason: Stocktake',
     'Meral Yılmaz changed Ayşe’s shift | Start: 15 Mar 2026 10:00 | End: 15 Mar 2026 18:00 → 15 Mar 2026 14:00 | Reason: Left at two',
     'Meral Yılmaz locked days | Last locked day: none → 28 Feb 2026',

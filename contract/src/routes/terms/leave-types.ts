@@ -93,7 +93,7 @@ export const leaveTypesRoutes = defineRoutes({
     method: 'GET',
     path: '/leave-types',
     summary: 'The types of leave, archived ones too. Every company has `leave` and `sick`',
-    access: 'member',
+    access: 'company.read',
     reply: listOf(leaveTypeSchema),
   },
   createLeaveType: {

@@ -51,5 +51,6 @@ export function namesIn(
   names: Map<string, string>,
 ): Record<string, string> | null {
   const ids = Object.keys(TABLES).flatMap((field) => idsIn(change, field));
-  return ids.length > 0 ? Object.fromEntries(ids.map((id) => [id, names.get(id) ?? id])) : null;
+const named = ids.flatMap((id) => (names.has(id) ? [[id, names.get(id)]] : []));
+return named.length > 0 ? Object.fromEntries(named) : null;
 }

@@ -77,7 +77,7 @@ function detailsOf(
   return Object.entries(after ?? before ?? {}).flatMap(([name, latest]) => {
     const kind = kindOfField(name);
     const word = (value: unknown): string =>
-      wordValue(name, (kind === 'reference' && names?.[String(value)]) || value, wording);
+      (kind === 'reference' && names?.[String(value)]) || wordValue(name, value, wording);
     const label = labelOf(name, wording);
     const value = word(latest);
     const was = before && after && name !== 'reason' ? word(before[name]) : null;

@@ -8,14 +8,16 @@ const A_SUNDAY = '2023-01-01';
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 const asItIs = (value: string): string => value;
+const asAWord = (word: string, { strings }: Wording): string => strings.words[word] ?? word;
 
 const WRITERS = {
   text: asItIs,
   personal: asItIs,
-  reference: asItIs,
+  // One with no stored name is built in, as the standard types of leave are.
+  reference: asAWord,
   withheld: (isGiven: boolean, { strings }): string => strings.values[isGiven ? 'given' : 'none'],
   flag: (isOn: boolean, { strings }): string => strings.values[isOn ? 'yes' : 'no'],
-  word: (word: string, { strings }): string => strings.words[word] ?? word,
+  word: asAWord,
   number: (value: string, { number }): string => number.format(Number(value)),
   money: (amount: string, { money }): string => money.format(Number(amount)),
   minutes: (minutes: number, { strings }): string =>
