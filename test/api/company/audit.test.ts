@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { auditEntries } from '../../../server/src/db';
 import { makeKey } from '../../support/api-keys';
 import { dumpDatabase } from '../../support/database-dump';
 import { march } from '../../support/mishaps';
@@ -286,4 +287,17 @@ it('names the server for what a last day and the retention period bring about', 
     'Meral Yılmaz changed the company’s settings | Years that leavers’ details are kept: none → 1',
     'The server erased the personal details in Former employee’s record',
   ]);
+});
+
+it('still reads an entry whose fields have since changed shape', async () => {
+  const { company, manager } = await openWorkplace(server);
+  await server.db.insert(auditEntries).values({
+    companyId: company.id,
+    id: 'Z',
+    at: server.clock.now(),
+    subject: 'day',
+    verb: 'set',
+    values: { before: null, after: { blocks: 7, colour: 'red' } },
+  });
+  expect(wordsOf((await logOf(manager))[0])).toContain('Hours for the day: 7 | colour: "red"');
 });

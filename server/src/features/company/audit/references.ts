@@ -51,6 +51,6 @@ export function namesIn(
   names: Map<string, string>,
 ): Record<string, string> | null {
   const ids = Object.keys(TABLES).flatMap((field) => idsIn(change, field));
-const named = ids.flatMap((id) => (names.has(id) ? [[id, names.get(id)]] : []));
-return named.length > 0 ? Object.fromEntries(named) : null;
+  const named = ids.flatMap((id) => (names.has(id) ? [[id, names.get(id)]] : []));
+  return named.length > 0 ? Object.fromEntries(named) : null;
 }

@@ -13,7 +13,7 @@ export type FieldKind =
   | 'blocks'
   | 'week'
   | 'cycle'
-  /** A list of objects, whose own fields are in this table. */
+  /** An object or a list of them, whose own fields are in this table. */
   | 'list'
   /** The id of something that has a name. */
   | 'reference'

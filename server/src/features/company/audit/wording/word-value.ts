@@ -7,7 +7,7 @@ import type { Wording } from './wording';
 const A_SUNDAY = '2023-01-01';
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
-const asItIs = (value: string): string => value;
+const asItIs = (value: string | number): string => String(value);
 const asAWord = (word: string, { strings }: Wording): string => strings.words[word] ?? word;
 
 const WRITERS = {
@@ -44,15 +44,22 @@ const WRITERS = {
         wordBlocks(blocks, wording),
       ]),
     ),
-  list: (items: object[], wording): string =>
-    items.map((item) => wordItem(item, wording)).join('; ') || wording.strings.values.none,
+  list: (items: object | object[], wording): string =>
+    [items]
+      .flat()
+      .map((item) => wordItem(item, wording))
+      .join('; ') || wording.strings.values.none,
 } satisfies Record<FieldKind, (value: never, wording: Wording) => string>;
 
 export function wordValue(field: string, value: unknown, wording: Wording): string {
   if (value === null || value === undefined) return wording.strings.values.none;
   const kind = kindOfField(field);
-  // An old entry may hold a field that is no longer recorded.
-  return kind ? WRITERS[kind](value as never, wording) : JSON.stringify(value);
+  // An entry is never rewritten, so a field that has since gone or changed shape must not close the log.
+  try {
+    return kind ? WRITERS[kind](value as never, wording) : JSON.stringify(value);
+  } catch {
+    return JSON.stringify(value);
+  }
 }
 
 export function labelOf(field: string, { strings }: Wording): string {
