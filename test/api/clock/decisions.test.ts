@@ -160,6 +160,29 @@ it('refuses a mistyped year', async () => {
     expect((await person.problem(name, input)).errors[0].reason, name).toBe('over_a_year');
 });
 
+it("counts last year's shifts from a program, and tells of them once, with the year", async () => {
+  const { manager, employee, add, items } = await open();
+  const lastYear = (day) =>
+    add({ startAt: `2025-03-${day}T06:00:00Z`, endAt: `2025-03-${day}T14:00:00Z` });
+  const first = await lastYear(13);
+  await lastYear(14);
+  await add(on(16, '09:00', '17:00'));
+  expect((await manager.call('listAlerts')).items).toMatchObject([
+    {
+      body: 'Ayşe was given a shift on 13 March 2025. Check the year',
+      path: `/shifts/${first.id}`,
+      unread: true,
+    },
+  ]);
+  expect((await employee.call('listAlerts')).items).toMatchObject([
+    ...['16 March', '14 March 2025', '13 March 2025'].map((day) => ({
+      body: `A manager changed your hours for ${day}`,
+    })),
+    { kind: 'schedule_changed' },
+  ]);
+  expect(await items()).toEqual([]);
+});
+
 it('accepts no timed-out shift among others, even one that earns no overtime', async () => {
   const { manager, start } = await open();
   await manager.call('setPayRules', { body: { from: '2026-03-01', rules: [] } });

@@ -11,6 +11,7 @@ const ALERT_KINDS = [
   'timeout',
   'punch_refused',
   'shift_changed',
+  'old_shift_added',
   'record_claimed',
   'record_taken',
   'request_made',

@@ -25,6 +25,7 @@ const ICONS: Record<AlertKind, { glyph: Glyph; color: ColorName }> = {
   timeout: { glyph: TimerOff, color: 'attention' },
   punch_refused: { glyph: TriangleAlert, color: 'attention' },
   shift_changed: { glyph: Pencil, color: 'primary' },
+  old_shift_added: { glyph: CalendarClock, color: 'attention' },
   record_claimed: { glyph: UserCheck, color: 'attention' },
   record_taken: { glyph: UserCheck, color: 'primary' },
   request_made: { glyph: Pencil, color: 'attention' },

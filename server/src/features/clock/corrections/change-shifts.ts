@@ -11,6 +11,7 @@ import { applyCorrection, restoreOn, shiftOn, type Correction } from './apply-co
 import { closeAnsweredBy, settleRefusedPunch } from './close-answered';
 import { assertWithinAYear, assertWithinFiveYears, earliestOf, givenTimes } from './given-times';
 import { holdShift, readShift } from './hold';
+import { tellOfOldShift } from './tell-of-old-shift';
 
 export const addShift: UseCase<'addShift'> = (services, request) => {
   const { caller, body } = request;
@@ -19,9 +20,17 @@ export const addShift: UseCase<'addShift'> = (services, request) => {
   const endAt = body.endAt === null ? null : Date.parse(body.endAt);
   assertWithinFiveYears(startAt, services.clock());
   return changeShift(services, request, (tx, now) =>
-    withTimecard(tx, member, { now, since: startAt }, (card) =>
-      correctAndTell(tx, card, { shiftId: null, startAt, endAt }, caller.memberId, body),
-    ),
+    withTimecard(tx, member, { now, since: startAt }, async (card) => {
+      const shift = await correctAndTell(
+        tx,
+        card,
+        { shiftId: null, startAt, endAt },
+        caller.memberId,
+        body,
+      );
+      await tellOfOldShift(tx, card, shift);
+      return shift;
+    }),
   );
 };
 

@@ -10,6 +10,7 @@ export const OWN_DOINGS = [
   'request_made',
   'record_claimed',
   'record_taken',
+  'old_shift_added',
   ...OWN_CHANGES,
 ] as const;
 

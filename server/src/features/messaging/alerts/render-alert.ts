@@ -1,5 +1,5 @@
 import { FORMER_EMPLOYEE, type Alert, type IssueStatus, type Language } from '@attendance/contract';
-import { EARLIEST_DATE, type LocalDate } from '@attendance/domain/calendar';
+import { DAY, EARLIEST_DATE, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { writeTime, type HourCycle } from '@attendance/domain/typed';
 import { listNames } from '../pushes';
@@ -13,6 +13,7 @@ type RenderedAlert = Pick<Alert, 'title' | 'body' | 'path'>;
 
 const STRINGS: Record<Language, AlertStrings> = { en, tr };
 const REVIEW = '/review';
+const YEAR_IS_PLAIN_WITHIN = 180 * DAY;
 
 /** @param isOwn Whether the reader is the person whom the alert is about. */
 export function renderAlert(
@@ -62,7 +63,7 @@ function managersPathOf({ kind, shiftId, memberId }: NamedAlert): string {
     return `/audit?memberId=${memberId}`;
   if (kind === 'record_claimed' || kind === 'record_taken') return `/team/${memberId}`;
   if (kind === 'leave_given_up') return `/leave/people/${memberId}`;
-  return kind === 'auto_exit' ? `/shifts/${shiftId}` : REVIEW;
+  return kind === 'auto_exit' || kind === 'old_shift_added' ? `/shifts/${shiftId}` : REVIEW;
 }
 
 function ownPathOf(alert: NamedAlert): string {
@@ -90,7 +91,12 @@ function factsOf(
   hourCycle: HourCycle = 'h23',
 ): AlertFacts {
   const { from, to } = alert.details;
-  const spell = (date: LocalDate): string => strings.dayFormat.format(new Date(date));
+  function spell(date: LocalDate): string {
+    const day = strings.dayFormat.format(new Date(date));
+    return Math.abs(Date.parse(date) - alert.raisedAt) > YEAR_IS_PLAIN_WITHIN
+      ? `${day} ${date.slice(0, 4)}`
+      : day;
+  }
   return {
     who: nameOf(alert, strings),
     zone: alert.zoneName,

@@ -44,6 +44,7 @@ export const en: AlertStrings = {
     timeout: 'Shift closed after 16 hours',
     punch_refused: 'Punch refused',
     shift_changed: 'Timesheet changed',
+    old_shift_added: 'Shift added to an earlier year',
     record_claimed: 'Someone asks to join',
     record_taken: 'Account attached',
     request_made: 'Correction requested',
@@ -86,6 +87,7 @@ export const en: AlertStrings = {
     auto_exit: ({ who, zone, time }) => `${who} left ${place(zone)} at ${time}`,
     timeout: ({ who, day }) => `${who} did not end the shift of ${day}`,
     punch_refused: ({ who, time, details }) => `${who}'s ${refused(time, details)}`,
+    old_shift_added: ({ who, day }) => `${who} was given a shift on ${day}. Check the year`,
     record_claimed: ({ who }) => `Someone asks for the record of ${who}. Confirm that it is them`,
     record_taken: ({ who }) => `${who} now has an account. Check that it is theirs`,
     request_made: ({ who, day }) => `${who} asked for a correction to ${day}`,
@@ -112,6 +114,10 @@ export const en: AlertStrings = {
     punch_refused: {
       title: (count) => `${count} punches refused`,
       body: ({ who }) => `Check the hours of ${who}`,
+    },
+    old_shift_added: {
+      title: (count) => `${count} shifts added to an earlier year`,
+      body: ({ who }) => `Check the year of the shifts added for ${who}`,
     },
     record_claimed: {
       title: (count) => `${count} people ask to join`,

@@ -46,6 +46,7 @@ export const tr: AlertStrings = {
     timeout: 'Vardiya 16 saat sonra kapatıldı',
     punch_refused: 'Kayıt reddedildi',
     shift_changed: 'Puantajınız değişti',
+    old_shift_added: 'Geçmiş bir yıla vardiya eklendi',
     record_claimed: 'Katılma isteği',
     record_taken: 'Hesap bağlandı',
     request_made: 'Düzeltme talebi',
@@ -88,6 +89,8 @@ export const tr: AlertStrings = {
     auto_exit: ({ who, zone, time }) => `${who}, ${time} itibarıyla ${fromPlace(zone)} ayrıldı`,
     timeout: ({ who, day }) => `${who}, ${day} vardiyasında çıkış yapmadı`,
     punch_refused: ({ who, time, details }) => `${who} için ${refused(time, details)}`,
+    old_shift_added: ({ who, day }) =>
+      `${who} için ${day} tarihine vardiya eklendi. Yılı kontrol edin`,
     record_claimed: ({ who }) => `Biri ${who} kaydını istiyor. Kendisiyse onaylayın`,
     record_taken: ({ who }) => `${who} kaydına bir hesap bağlandı. Kendisinin mi, kontrol edin`,
     request_made: ({ who, day }) => `${who}, ${day} için düzeltme istedi`,
@@ -114,6 +117,10 @@ export const tr: AlertStrings = {
     punch_refused: {
       title: (count) => `${count} kayıt reddedildi`,
       body: ({ who }) => `Saatlerini kontrol edin: ${who}`,
+    },
+    old_shift_added: {
+      title: (count) => `Geçmiş bir yıla ${count} vardiya eklendi`,
+      body: ({ who }) => `Eklenen vardiyaların yılını kontrol edin: ${who}`,
     },
     record_claimed: {
       title: (count) => `${count} katılma isteği`,
