@@ -77,3 +77,18 @@ it('shows what a request, a file and a lock would do before each is agreed to', 
   await phone.open('/requests');
   await phone.see('09:00–15:00', 'Approved with other times. Asked for: 09:00–17:00');
 });
+
+it('takes a lunch that was punched offline out of its shift with one tap', async () => {
+  const { manager, employee, start, end, currentQr, totalsOf } = await openNineToFive(stage.server);
+  await start(march(13, '09:00'));
+  await end(march(13, '19:00'));
+  const scan = { method: 'qr', qrPayload: await currentQr() };
+  await employee.refusal('takeBreak', { body: { at: march(13, '12:00') } });
+  await employee.refusal('startShift', { body: { ...scan, at: march(13, '13:00') } });
+  const app = await stage.as(manager);
+  await app.open('/review');
+  await app.see('Now 09:00–19:00', /^1 h less/);
+  await app.tap('Take out the break 12:00–13:00');
+  await app.see('Corrected');
+  expect((await totalsOf()).workedMinutes).toBe(540);
+});

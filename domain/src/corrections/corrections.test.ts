@@ -59,11 +59,18 @@ it.each([
     'stored 9-17 punched',
   ],
   [
-    'a start inside a shift changes nothing',
+    'a start early in a shift changes nothing',
     punch('start', 10),
     { shifts: [shift(9, 17)] },
     'stored 9-17 recorded',
   ],
+  [
+    'a start hours into one tells of time away',
+    punch('start', 13),
+    { shifts: [shift(9, 17)] },
+    null,
+  ],
+  ['and so does an end', punch('end', 12), { shifts: [shift(9, 17, 'manager')] }, null],
   ['a start on a day off tells no end', punch('start', 9), { blocks: [] }, null],
   ['an end runs from the scheduled start', punch('end', 18), {}, 'new 9-18 scheduled'],
   [

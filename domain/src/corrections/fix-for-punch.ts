@@ -1,4 +1,5 @@
 import type { Instant } from '../calendar';
+import { SAME_ARRIVAL } from '../punches';
 import { MAX_OPEN_SHIFT, wasNeverEnded } from '../shifts';
 import {
   blockStartedAt,
@@ -10,15 +11,19 @@ import {
   type RecordedShift,
   type LoosePunch,
 } from './fix';
+import { fixForBreak } from './fix-for-break';
 
 /** What the timesheet would most likely say had the punch counted. Null where nothing tells. */
-export function fixForPunch({ edge, at }: LoosePunch, evidence: Evidence): SuggestedFix | null {
-  return edge === 'start' ? fixForStart(at, evidence) : fixForEnd(at, evidence);
+export function fixForPunch(punch: LoosePunch, evidence: Evidence): SuggestedFix | null {
+  const fixAlone = punch.edge === 'start' ? fixForStart : fixForEnd;
+  return fixForBreak(punch, evidence) ?? fixAlone(punch.at, evidence);
 }
 
 function fixForStart(at: Instant, { shifts, blocks, punches, now }: Evidence): SuggestedFix | null {
   const next = shifts.find(({ endAt }) => (endAt ?? Infinity) > at);
-  if (next && next.startAt <= at) return fixOf(next, 'recorded');
+  // Well inside a shift it tells of time away, though not since when.
+  if (next && next.startAt <= at)
+    return at - next.startAt <= SAME_ARRIVAL ? fixOf(next, 'recorded') : null;
 
   const latestEnd = Math.min(at + MAX_OPEN_SHIFT, next?.startAt ?? Infinity);
   const end = punches.find((punch) => punch.edge === 'end' && punch.at > at);
@@ -35,8 +40,10 @@ function fixForStart(at: Instant, { shifts, blocks, punches, now }: Evidence): S
 function fixForEnd(at: Instant, { shifts, blocks, punches }: Evidence): SuggestedFix | null {
   const last = shifts.findLast(({ startAt }) => startAt < at);
   const lastEnd = last ? (last.endAt ?? Infinity) : -Infinity;
-  if (last && at <= lastEnd + SAME_ATTEMPT)
-    return wasEndedByPerson(last) ? fixOf(last, 'recorded') : fixOf(last, 'punched', { endAt: at });
+  if (last && at <= lastEnd + SAME_ATTEMPT) {
+    if (!wasEndedByPerson(last)) return fixOf(last, 'punched', { endAt: at });
+    return at >= lastEnd - SAME_ATTEMPT ? fixOf(last, 'recorded') : null;
+  }
 
   const couldStart = (startAt: Instant): boolean =>
     startAt >= Math.max(lastEnd, at - MAX_OPEN_SHIFT) && startAt < at;

@@ -10,6 +10,8 @@ export interface SuggestedFix {
   startAt: Instant;
   /** Null while the person is still at work. */
   endAt: Instant | null;
+  /** From here to the stored end becomes a shift of its own. */
+  resumedAt?: Instant;
   basis: (typeof FIX_BASES)[number];
 }
 

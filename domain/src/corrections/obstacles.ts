@@ -7,6 +7,7 @@ import {
   type RecordedShift,
   type SuggestedFix,
 } from './fix';
+import { fixForBreak } from './fix-for-break';
 import { wasEndedByPerson } from './fix-for-punch';
 
 export const FIX_OBSTACLES = ['overlap', 'shift_voided', 'earlier_end_first'] as const;
@@ -26,14 +27,12 @@ export function obstacleToFix(fix: SuggestedFix, { shifts }: Evidence): FixObsta
 }
 
 /** A shift that still lacks its true end would swallow the punches of the next one. */
-export function obstacleToPunch(
-  punch: LoosePunch,
-  { shifts, punches }: Evidence,
-): FixObstacle | null {
+export function obstacleToPunch(punch: LoosePunch, evidence: Evidence): FixObstacle | null {
+  const { shifts, punches } = evidence;
   const shift = shifts.find(
     ({ startAt, endAt }) => startAt <= punch.at && punch.at < (endAt ?? Infinity),
   );
-  if (!shift || wasEndedByPerson(shift)) return null;
+  if (!shift || wasEndedByPerson(shift) || fixForBreak(punch, evidence)) return null;
 
   // A change of job is an end and a start at one moment, and the end comes first.
   const earlier = punches.filter(
@@ -56,5 +55,5 @@ export function shiftBeside(
   const isInReach = (other: Instant): boolean => Math.abs(other - at) <= MAX_OPEN_SHIFT;
   return edge === 'end'
     ? shifts.findLast(({ startAt }) => startAt < at && isInReach(startAt))
-    : shifts.find(({ startAt, endAt }) => startAt > at && isInReach(endAt ?? startAt));
+    : shifts.find(({ startAt, endAt }) => (endAt ?? Infinity) > at && isInReach(endAt ?? startAt));
 }

@@ -120,6 +120,65 @@ it("decides a kiosk's punches in their order, and discards none", async () => {
   expect(await shifts()).toMatchObject([on(17, '04:00', '06:00'), on(17, '07:00', '08:00')]);
 });
 
+it.each([0, 1])(
+  "takes a kiosk's offline lunch out of a shift that has ended since (punch %i)",
+  async (which) => {
+    const { manager, start, exit, offline, items, shifts, requests } = await open();
+    await start(march(16, '09:00'));
+    await exit(march(16, '19:00'), undefined, { unconfirmed: true });
+    const lunch = [
+      await offline('end', march(16, '12:00')),
+      await offline('start', march(16, '13:00')),
+    ];
+    expect(await items()).toMatchObject([
+      {
+        fix: {
+          ...on(16, '09:00', '12:00'),
+          resumedAt: march(16, '13:00'),
+          effect: { workedMinutes: -60, pay: '-150.00' },
+        },
+      },
+    ]);
+
+    await manager.call('approveRequest', about(lunch[which]));
+    expect(await shifts()).toMatchObject([on(16, '09:00', '12:00'), on(16, '13:00', '19:00')]);
+    expect((await requests()).map(({ granted }) => granted.isAsAsked)).toEqual([true, true]);
+    expect(await items()).toMatchObject([
+      { at: march(16, '13:00'), shift: { flags: ['exit_unconfirmed'] } },
+    ]);
+  },
+);
+
+it('keeps each refused break in Review until it is taken out', async () => {
+  const { manager, employee, add, currentQr, items, shifts } = await open();
+  const late = async (time) => ({
+    body: { method: 'qr', qrPayload: await currentQr(), at: march(13, time) },
+  });
+  for (const [left, back] of [
+    ['12:00', '13:00'],
+    ['15:00', '15:40'],
+  ]) {
+    await employee.refusal('takeBreak', await late(left));
+    await employee.refusal('startShift', await late(back));
+  }
+  const whole = await add(on(13, '09:00', '17:00'));
+  const outside = { endAt: march(13, '12:00'), resumedAt: march(13, '17:00'), reason };
+  expect(await manager.refusal('correctShift', about(whole, outside))).toBe('invalid_input');
+
+  for (const left of [2, 1]) {
+    const listed = await items();
+    expect(listed).toHaveLength(left);
+    const { shift, endAt, resumedAt } = listed[0].fix;
+    await manager.call('correctShift', about(shift, { endAt, resumedAt, reason }));
+  }
+  expect(await items()).toEqual([]);
+  expect(await shifts()).toMatchObject([
+    on(13, '09:00', '12:00'),
+    on(13, '13:00', '15:00'),
+    on(13, '15:40', '17:00'),
+  ]);
+});
+
 it('leaves an offline start running while the person may still be at work', async () => {
   const { manager, offline, end, shifts } = await open();
   const request = await offline('start', march(17, '08:00'));

@@ -10,7 +10,7 @@ function tapLikelyFix(manager, { kind, id, memberId, fix, request }) {
   if (kind === 'request')
     return manager.send('approveRequest', {
       params: { id },
-      body: { startAt, endAt, resumedAt, shiftRevision: shift?.revision ?? 0 },
+      body: { startAt, endAt, shiftRevision: shift?.revision ?? 0 },
       revision: request.revision,
     });
   if (basis === 'recorded') return manager.send('dismissRefusedPunch', { params: { id } });

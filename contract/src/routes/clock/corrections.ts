@@ -142,9 +142,14 @@ export const correctionsRoutes = defineRoutes({
     once: 'change',
     revises: 'the shift',
     params: idParams,
-    body: newTimes
-      .partial()
-      .extend({ jobId: field.id.nullish(), reason: reasonSchema, refusedPunchId }),
+    body: newTimes.partial().extend({
+      resumedAt: field.instant
+        .optional()
+        .describe('Takes a break out: from here to the present end becomes a second shift'),
+      jobId: field.id.nullish(),
+      reason: reasonSchema,
+      refusedPunchId,
+    }),
     reply: shiftSchema,
     refusals: ['overlap', 'period_locked', 'shift_voided'],
   },

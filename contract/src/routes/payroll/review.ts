@@ -33,6 +33,8 @@ const fix = z.object({
   shift: briefShift.nullable(),
   startAt: field.instant,
   endAt: field.instant.nullable(),
+  /** Where it takes a break out: from here to the shift's present end becomes a second shift. */
+  resumedAt: field.instant.optional(),
   basis: z.enum(FIX_BASES),
   effect,
 });

@@ -63,6 +63,7 @@ export const strings = translated({
     overtime: (length: string, isLess: boolean) => `${length} ${isLess ? 'less' : 'more'} overtime`,
     recorded: 'The timesheet has these hours already',
     addTimes: (times: string) => `Add ${times}`,
+    takeOutBreak: (times: string) => `Take out the break ${times}`,
     asScheduled: (fix: string) => `${fix}, as scheduled`,
     asPunched: (fix: string) => `${fix}, as punched`,
     punchReason: 'A punch was refused',
@@ -151,6 +152,7 @@ export const strings = translated({
     overtime: (length: string, isLess: boolean) =>
       `fazla mesai ${length} ${isLess ? 'azalır' : 'artar'}`,
     recorded: 'Bu saatler puantajda zaten var',
+    takeOutBreak: (times: string) => `${times} molasını düş`,
     addTimes: (times: string) => `${times} ekle`,
     asScheduled: (fix: string) => `${fix} olsun (çizelgeye göre)`,
     asPunched: (fix: string) => `${fix} olsun (kayda göre)`,

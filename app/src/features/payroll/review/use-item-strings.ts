@@ -74,7 +74,9 @@ export function useItemStrings(): ItemStrings {
     return from === to ? null : t.movesDay(from, to);
   }
 
-  function label({ shift, startAt, endAt, basis }: ReviewFix): string {
+  function label({ shift, startAt, endAt, resumedAt, basis }: ReviewFix): string {
+    if (endAt && resumedAt)
+      return t.takeOutBreak(describe.times({ startAt: endAt, endAt: resumedAt }));
     if (!shift && endAt) return t.addTimes(describe.times({ startAt, endAt }));
     const change =
       endAt && shift?.startAt === startAt

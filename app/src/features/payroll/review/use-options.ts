@@ -54,7 +54,7 @@ export function useOptions(item: HoursItem, onDecline: () => void): Options {
       shift
         ? write('correctShift', {
             params: { id: shift.id },
-            body: { ...newTimesOf(fix), reason },
+            body: { ...newTimesOf(fix), resumedAt: fix.resumedAt, reason },
             revision: shift.revision,
           })
         : write('addShift', { body: { memberId, startAt, endAt, reason } });
@@ -111,6 +111,7 @@ export function useOptions(item: HoursItem, onDecline: () => void): Options {
         }),
       outcome: 'approved',
     };
+    if (fix.resumedAt) return [{ ...approve, label: describeItem.fix(fix) }, decline];
     return [approve, decline, { label: t.otherTimes, choose }];
   }
 

@@ -3,6 +3,7 @@ import { DOUBTS_ABOUT_THE_END, MAX_OPEN_SHIFT } from '@attendance/domain/shifts'
 import type { ShiftRow } from '#db';
 import { invalidInput, Refusal } from '../../../refusal';
 import type { Timecard } from '../shifts';
+import { splitOff } from './split-shift';
 
 /** A time or job that is left out stays as it is stored. */
 export type Correction =
@@ -18,6 +19,8 @@ export type Correction =
       startAt?: Instant | null;
       endAt?: Instant | null;
       jobId?: string | null;
+      /** From here to the stored end becomes a shift of its own. */
+      resumedAt?: Instant;
       /** The manager vouches only for what changes, so a doubtful end stays up for review. */
       onlyWhatChanges?: boolean;
     };
@@ -32,7 +35,7 @@ export function applyCorrection(
   correction: Correction,
   managerId: string,
   reason?: string,
-): { shift: ShiftRow; hasNewTimes: boolean } {
+): { shift: ShiftRow; resumed?: ShiftRow; hasNewTimes: boolean } {
   const cause = { actor: { kind: 'member' as const, id: managerId }, reason };
   if (correction.shiftId === null) {
     const { startAt, endAt, zoneId = null, jobId = null } = correction;
@@ -60,7 +63,9 @@ export function applyCorrection(
     stored.needsReview &&
     hasDoubtfulEnd({ ...stored, ...changes });
   const shift = card.change(stored, { ...changes, needsReview }, { ...cause, action });
-  return { shift, hasNewTimes };
+  if (!correction.resumedAt) return { shift, hasNewTimes };
+  const resumed = splitOff(card, stored, correction.resumedAt, { ...cause, action: 'added' });
+  return { shift, resumed, hasNewTimes };
 }
 
 /** Voiding took it off the review list unjudged, so its flags put it back there. */

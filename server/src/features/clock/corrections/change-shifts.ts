@@ -42,8 +42,9 @@ export const correctShift: UseCase<'correctShift'> = (services, request) =>
     const times = givenTimes(body);
     if (times.startAt) assertWithinAYear(times.startAt, now, 'startAt', stored.startAt);
     const since = earliestOf(stored.startAt, times.startAt);
+    const resumedAt = body.resumedAt ? Date.parse(body.resumedAt) : undefined;
     return withTimecard(tx, stored, { now, since }, (card) =>
-      correctAndTell(tx, card, { shiftId: stored.id, ...times }, caller.memberId, body),
+      correctAndTell(tx, card, { shiftId: stored.id, ...times, resumedAt }, caller.memberId, body),
     );
   });
 
@@ -102,13 +103,19 @@ async function correctAndTell(
 ): Promise<ShiftRow> {
   await assertJob(tx, card.company.id, jobId);
   const formerJobId = card.shifts.find(({ id }) => id === correction.shiftId)?.jobId;
-  const { shift, hasNewTimes } = applyCorrection(card, { ...correction, jobId }, managerId, reason);
+  const { shift, resumed, hasNewTimes } = applyCorrection(
+    card,
+    { ...correction, jobId },
+    managerId,
+    reason,
+  );
   if (hasNewTimes || shift.jobId !== formerJobId) tellEmployee(card, shift, managerId);
   if (hasNewTimes) {
     const proposal = refusedPunchId
       ? await settleRefusedPunch(tx, card, refusedPunchId)
       : undefined;
     await closeAnsweredBy(tx, shift, managerId, card.now, proposal);
+    if (resumed) await closeAnsweredBy(tx, resumed, managerId, card.now);
   }
   return shift;
 }

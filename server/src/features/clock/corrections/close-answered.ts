@@ -1,11 +1,12 @@
 import type { Instant, OpenSpan } from '@attendance/domain/calendar';
 import {
   fixForPunch,
+  looseBreaksIn,
   SAME_ATTEMPT,
   type Evidence,
   type SuggestedFix,
 } from '@attendance/domain/corrections';
-import { and, between, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, lt, notInArray, sql } from 'drizzle-orm';
 import { punches, shiftRequests, type RequestRow, type ShiftRow, type Transaction } from '#db';
 import { closeRefusedPunches, isOpenRefusal, loosePunch } from '../punches';
 import { isAsAsked, isOpenRequest } from '../requests';
@@ -32,7 +33,8 @@ export async function closeAnsweredBy(
     startAt,
     endAt: isEndDecided ? endAt : null,
   }));
-  for (const span of answered) await closeRefusalsDuring(tx, shift, span);
+  const undecided = await refusedBreaksIn(tx, shift);
+  for (const span of answered) await closeRefusalsDuring(tx, shift, span, undecided);
 
   const isGranted = (request: RequestRow): boolean =>
     request.punchAt
@@ -76,7 +78,23 @@ export async function settleRefusedPunch(
   return proposalOf(fixForPunch(punch, evidence), punch.at, evidence);
 }
 
-function closeRefusalsDuring(tx: Transaction, shift: ShiftRow, span: OpenSpan): Promise<void> {
+/** The times of their punches. A shift's start and end say nothing of a break between them. */
+async function refusedBreaksIn(tx: Transaction, shift: ShiftRow): Promise<Instant[]> {
+  const refusals = await tx
+    .select({ kind: punches.kind, at: punches.happenedAt })
+    .from(punches, { forceIndex: 'by_review' })
+    .where(and(isOpenRefusal(shift.companyId), eq(punches.memberId, shift.memberId)))
+    .orderBy(punches.happenedAt);
+  const loose = refusals.map(({ kind, at }) => loosePunch(kind, at));
+  return looseBreaksIn(shift, loose).flatMap(({ startAt, endAt }) => [startAt, endAt]);
+}
+
+function closeRefusalsDuring(
+  tx: Transaction,
+  shift: ShiftRow,
+  span: OpenSpan,
+  except: Instant[],
+): Promise<void> {
   const { happenedAt, kind } = punches;
   const endAt = span.endAt ?? span.startAt;
   const isNear = between(happenedAt, span.startAt - SAME_ATTEMPT, endAt + SAME_ATTEMPT);
@@ -85,6 +103,6 @@ function closeRefusalsDuring(tx: Transaction, shift: ShiftRow, span: OpenSpan): 
   return closeRefusedPunches(
     tx,
     shift,
-    sql`${isNear} and (${isInside} or not (${kind} <=> 'start'))`,
+    sql`${isNear} and ${notInArray(happenedAt, except)} and (${isInside} or not (${kind} <=> 'start'))`,
   );
 }

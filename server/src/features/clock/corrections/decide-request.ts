@@ -54,13 +54,15 @@ export const approveRequest: UseCase<'approveRequest'> = (services, call) => {
       onlyWhatChanges: fix?.basis !== 'asked' || request.endAt === null,
     };
     const since = earliestOf(request.at, asked?.startAt, fix?.startAt, correction.startAt);
-    const { shift } = await withTimecard(tx, request, { now, since }, (card) => {
+    const { shift, resumed } = await withTimecard(tx, request, { now, since }, (card) => {
       const { revision = 0 } = card.shifts.find(({ id }) => id === correction.shiftId) ?? {};
       assertSeen({ revision }, { revision: body.shiftRevision });
       return applyCorrection(card, correction, managerId, body.note ?? request.reason ?? undefined);
     });
     await closeAnsweredBy(tx, shift, managerId, now, proposalOf(fix, at, evidence));
-    return { note: body.note, shiftId: shift.id, shiftRevision: shift.revision };
+    if (resumed) await closeAnsweredBy(tx, resumed, managerId, now);
+    const granted = (request.punchEdge === 'start' && resumed) || shift;
+    return { note: body.note, shiftId: granted.id, shiftRevision: granted.revision };
   });
 };
 
@@ -108,7 +110,13 @@ function correctionFor(
   fix: SuggestedFix | null,
   given: Partial<OpenSpan>,
 ): Correction {
-  if (fix) return { ...fix, ...given };
+  if (fix) {
+    const { resumedAt, ...times } = { ...fix, ...given };
+    // An end after the break leaves the break in.
+    return resumedAt && times.shiftId && times.endAt && times.endAt <= resumedAt
+      ? { ...times, shiftId: times.shiftId, resumedAt }
+      : times;
+  }
   const { startAt, endAt } = given;
   // It is about one shift, wherever that has been moved since: it never adds a second.
   const namesShift = request.kind === 'correction' || request.kind === 'gap';

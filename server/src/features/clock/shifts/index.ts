@@ -17,6 +17,6 @@ export {
 } from './read-shifts';
 export { recheckEmployment } from './recheck-employment';
 export { saveTimecards } from './save-timecards';
-export { CLOSED_BY_SERVER, Timecard, type Actor } from './timecard';
+export { CLOSED_BY_SERVER, Timecard, type Actor, type Cause } from './timecard';
 export { transferShifts } from './transfer-shifts';
 export { loadTimecards, withTimecard, withTimecards } from './with-timecards';

@@ -2,7 +2,7 @@ import type { PayEffect } from '@attendance/contract';
 import { addDays } from '@attendance/domain/calendar';
 import type { SuggestedFix } from '@attendance/domain/corrections';
 import { amountGained } from '@attendance/domain/money';
-import type { Totals } from '@attendance/domain/pay';
+import type { PayShift, Totals } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
 import type { MemberEvent } from '../../clock/corrections';
@@ -45,21 +45,25 @@ export async function loadPrices(
         totalsIf(memberId, (stored) => stored.filter(({ id }) => id !== shiftId)),
         asStored(memberId),
       ),
-    ofFix: (memberId, { shiftId, startAt, endAt }, jobId) =>
+    ofFix: (memberId, fix, jobId) =>
       difference(
         asStored(memberId),
-        totalsIf(memberId, (stored) => [
-          ...stored.filter(({ id }) => id !== shiftId),
-          {
-            id: 'fixed',
-            startAt,
-            endAt,
-            needsReview: false,
-            jobId: shiftId ? stored.find(({ id }) => id === shiftId)?.jobId : jobId,
-          },
-        ]),
+        totalsIf(memberId, (stored) => withFixMade(stored, fix, jobId)),
       ),
   };
+}
+
+function withFixMade(
+  stored: readonly PayShift[],
+  { shiftId, startAt, endAt, resumedAt }: SuggestedFix,
+  jobId: string | null,
+): PayShift[] {
+  const target = stored.find(({ id }) => id === shiftId);
+  return [
+    ...stored.filter((shift) => shift !== target),
+    { id: 'fixed', startAt, endAt, needsReview: false, jobId: shiftId ? target?.jobId : jobId },
+    ...(target && resumedAt ? [{ ...target, startAt: resumedAt }] : []),
+  ];
 }
 
 function difference(before: Totals, after: Totals): PayEffect {

@@ -41,6 +41,7 @@ function presentFix(item: ItemWithFix, prices: Prices): ReviewFix | null {
   if (!fix) return null;
   return {
     ...presentTimes(fix),
+    resumedAt: fix.resumedAt ? toIso(fix.resumedAt) : undefined,
     shift: target && presentBriefly(target),
     basis: fix.basis,
     effect: prices.ofFix(memberId, fix, item.kind === 'request' ? item.request.jobId : null),
