@@ -1,5 +1,12 @@
 import { field, hireDateSchema } from '@attendance/contract';
-import { readDate, readDecimal, readPoint, readTime, type Reading } from '@attendance/domain/typed';
+import {
+  readDate,
+  readDecimal,
+  readPoint,
+  readQuantity,
+  readTime,
+  type Reading,
+} from '@attendance/domain/typed';
 import * as z from 'zod';
 
 function reading<Value>(read: (text: string) => Reading<Value>): z.ZodType<Value, string> {
@@ -23,6 +30,9 @@ export const typed = {
   date: reading(readDate).pipe(field.date),
   hireDate: reading(readDate).pipe(hireDateSchema),
   point: reading(readPoint),
+  days: reading((text) => readQuantity(text, 'days')),
+  /** Typed as hours. */
+  minutes: reading((text) => readQuantity(text, 'minutes')),
 };
 
 /** A field that may be left empty, and is then null. */

@@ -12,7 +12,7 @@ type FeedName =
   | 'listAlerts'
   | 'listAuditEntries'
   | 'listLockChanges'
-  | 'listRequests';
+  | 'listOwnRequests';
 
 interface Page<Item> {
   items: Item[];

@@ -5,6 +5,7 @@ import {
   weekdayOf,
   weekOf,
   type LocalDate,
+  type Month,
 } from '@attendance/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,14 +20,28 @@ const MONDAY = 1;
 
 interface CalendarProps {
   selected: LocalDate | null;
+  /** The last day of a range that begins at `selected`. */
+  through?: LocalDate;
   today: LocalDate;
   onPick: (date: LocalDate) => void;
+  /** A sign or a figure under a date, and what it means. */
+  markOf?: (date: LocalDate) => { sign: string; label: string } | undefined;
+  /** For an owner that must know which month is shown. */
+  paging?: [Month, (month: Month) => void];
 }
 
-export function Calendar({ selected, today, onPick }: CalendarProps): ReactNode {
+export function Calendar({
+  selected,
+  through,
+  today,
+  onPick,
+  markOf,
+  paging,
+}: CalendarProps): ReactNode {
   const colors = useColors();
   const format = useFormat();
-  const [month, setMonth] = useState(monthOf(selected ?? today));
+  const ownPaging = useState(monthOf(selected ?? today));
+  const [month, setMonth] = paging ?? ownPaging;
   const { from, to } = rangeOfMonth(month);
   const dates = datesIn({ from: weekOf(from, MONDAY).from, to });
 
@@ -39,24 +54,32 @@ export function Calendar({ selected, today, onPick }: CalendarProps): ReactNode 
             <Text variant="caption">{format.weekday(weekdayOf(date), 'short')}</Text>
           </View>
         ))}
-        {dates.map((date) =>
-          date < from ? (
-            <View key={date} style={styles.cell} />
-          ) : (
+        {dates.map((date) => {
+          if (date < from) return <View key={date} style={styles.cell} />;
+          const isEnd = date === selected || date === through;
+          const isBetween = selected !== null && date > selected && date < (through ?? '');
+          const mark = markOf?.(date);
+          return (
             <Touchable
               key={date}
-              aria-label={format.longDay(date)}
+              aria-label={[format.longDay(date), mark?.label].filter(Boolean).join(': ')}
               onPress={() => onPick(date)}
               style={[
                 styles.cell,
                 date === today && { borderWidth: 1, borderColor: colors.primary },
-                date === selected && { backgroundColor: colors.primary },
+                isBetween && { backgroundColor: colors.primarySoft },
+                isEnd && { backgroundColor: colors.primary },
               ]}
             >
-              <Text color={date === selected ? 'onPrimary' : 'text'}>{Number(date.slice(8))}</Text>
+              <Text color={isEnd ? 'onPrimary' : 'text'}>{Number(date.slice(8))}</Text>
+              {mark && (
+                <Text variant="tiny" color={isEnd ? 'onPrimary' : 'attention'} style={styles.mark}>
+                  {mark.sign}
+                </Text>
+              )}
             </Touchable>
-          ),
-        )}
+          );
+        })}
       </Row>
     </Column>
   );
@@ -65,6 +88,7 @@ export function Calendar({ selected, today, onPick }: CalendarProps): ReactNode 
 const styles = StyleSheet.create({
   // As tall as the longest month, so that the arrows stay under the thumb.
   grid: { minHeight: 7 * TOUCH_SIZE, alignContent: 'flex-start' },
+  mark: { position: 'absolute', bottom: 0 },
   cell: {
     width: '14.28%',
     minHeight: TOUCH_SIZE,

@@ -42,7 +42,7 @@ export const balancesRoutes = defineRoutes({
     summary: "One member's balances at the end of a date, today by default",
     access: 'timesheets.read',
     query: z.object({ memberId: field.id.optional(), on: field.date.optional() }),
-    reply: revisedListOf(leaveBalance),
+    reply: revisedListOf(leaveBalance).extend({ employee: z.string() }),
   },
   getBalanceStatement: {
     method: 'GET',

@@ -13,7 +13,7 @@ import {
 
 /** People × days. */
 export const MAX_LEAVE_AT_ONCE = 200_000;
-export const MAX_NAMED_ON_LEAVE = 20;
+export const MAX_NAMED_ON_LEAVE = 5;
 
 const leaveForOne = newLeaveSchema.safeExtend({
   memberId: field.id.optional(),

@@ -46,6 +46,9 @@ export const leaveSchema = requestFields.extend({
 
 export type Leave = z.output<typeof leaveSchema>;
 
+/** Whether it holds its days. */
+export const isInForce = ({ status }: Leave): boolean => status === 'open' || status === 'approved';
+
 export const decisionSchema = z.object({ note: reasonSchema.optional() });
 
 export const leaveRoutes = defineRoutes({

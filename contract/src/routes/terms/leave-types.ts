@@ -20,7 +20,7 @@ export const twoPlaces = (min: number, max: number): z.ZodNumber =>
 
 export const yearlyDaysSchema = twoPlaces(0, 366);
 
-const A_LEAP_YEAR = 2024;
+export const A_LEAP_YEAR = 2024;
 const from = field.date
   .optional()
   .describe('Nothing is earned or taken before it. By default, today');

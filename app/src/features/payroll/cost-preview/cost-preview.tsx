@@ -2,14 +2,13 @@ import type { ProposedChange, Reply } from '@attendance/contract';
 import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactNode } from 'react';
 import { describeFailure, useFormat, useStrings } from '#i18n';
-import { useMembership } from '#runtime';
+import { useMembership, usePreview, type Preview } from '#runtime';
 import { Card, Heading, Notice, Sheet, Text } from '#ui';
 import { signed } from './comparison';
 import { Cost, movesIn } from './cost';
 import { OverlapNotice, type OverlapFixes } from './overlap-notice';
 import { payMovesOf } from './pay-moves';
 import { strings } from './strings';
-import { usePreview, type Preview } from './use-preview';
 
 interface CostPreviewProps {
   /** Nothing while the form is incomplete. */

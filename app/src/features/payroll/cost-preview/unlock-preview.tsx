@@ -2,10 +2,10 @@ import type { Reply } from '@attendance/contract';
 import { monthOf, type LocalDate } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import { describeFailure, useFormat, useStrings } from '#i18n';
+import { usePreview, type Preview } from '#runtime';
 import { Heading, Text } from '#ui';
 import { Comparison } from './comparison';
 import { strings } from './strings';
-import { usePreview, type Preview } from './use-preview';
 
 export function useUnlockPreview(through: LocalDate | null): Preview<Reply<'previewUnlock'>> {
   return usePreview(through, (api, date) =>

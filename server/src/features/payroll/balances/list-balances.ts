@@ -49,7 +49,7 @@ export const listLeaveBalances: UseCase<'listLeaveBalances'> = async (
   ]);
   const now = clock();
   const { on = wallClockOf(company.timeZone).dateAt(now) } = query;
-  const { accounts, days } = await readBalancesOf(db, company, memberId, {
+  const { holder, accounts, days } = await readBalancesOf(db, company, memberId, {
     types,
     since: on,
     through: on,
@@ -62,7 +62,7 @@ export const listLeaveBalances: UseCase<'listLeaveBalances'> = async (
     startsOn: balanceStartOf(account),
     needsHireDate: needsHireDate(account),
   }));
-  return { items, revision };
+  return { items, revision, employee: holder.displayName };
 };
 
 export const getBalanceStatement: UseCase<'getBalanceStatement'> = async (

@@ -1,4 +1,4 @@
-import { may, type Leave } from '@attendance/contract';
+import { isInForce, may, type Leave } from '@attendance/contract';
 import { eq, isNull, ne } from 'drizzle-orm';
 import { leaveRecords, matching, members, readCompany, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
@@ -15,7 +15,7 @@ export const getLeave: UseCase<'getLeave'> = async ({ db, clock }, { caller, par
   const leave = await showLeave(db, companyId, params.id);
   assertInReach(caller, leave.memberId);
   const bare = { ...leave, count: null, othersOff: null, othersAsking: null };
-  if (leave.status !== 'open' && leave.status !== 'approved') return bare;
+  if (!isInForce(leave)) return bare;
 
   const [company, type] = await Promise.all([
     readCompany(db, companyId),

@@ -3,13 +3,16 @@ import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useGo, useQuery } from '#runtime';
 import { ListCard, ListRow } from '#ui';
+import { statusStrings } from '../../../messaging/decisions';
 import { requestStrings } from './strings';
 
 /** Leads to the reader's own requests, once they have made any. */
 export function RequestsLink(): ReactNode {
   const t = useStrings(requestStrings);
+  const statuses = useStrings(statusStrings);
   const go = useGo();
-  const requests = useQuery('listRequests', { query: {} }).data?.items ?? [];
+  const requests =
+    useQuery('listOwnRequests', { query: {} }).data?.items.map(({ request }) => request) ?? [];
   const [latest] = requests;
   if (!latest) return null;
   const waiting = requests.filter(({ status }) => status === 'open').length;
@@ -18,7 +21,7 @@ export function RequestsLink(): ReactNode {
       <ListRow
         icon={PencilLine}
         title={t.yourRequests}
-        subtitle={waiting > 0 ? t.waiting(waiting) : t.latest(t.status[latest.status])}
+        subtitle={waiting > 0 ? t.waiting(waiting) : t.latest(statuses[latest.status])}
         onPress={() => go.to('Requests')}
       />
     </ListCard>

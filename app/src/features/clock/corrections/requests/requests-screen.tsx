@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { LastUpdated, Pending, useFeed, useGo } from '#runtime';
 import { EmptyState, ListScreen } from '#ui';
+import { LeaveRow } from '../../../scheduling/leave';
 import { RequestRow } from './request-row';
 import { requestStrings } from './strings';
 
 export default function RequestsScreen(): ReactNode {
   const t = useStrings(requestStrings);
   const go = useGo();
-  const { newest, items, loadOlder } = useFeed('listRequests', { query: {} });
+  const { newest, items, loadOlder } = useFeed('listOwnRequests', { query: {} });
 
   return (
     <ListScreen
@@ -17,7 +18,13 @@ export default function RequestsScreen(): ReactNode {
       above={<LastUpdated query={newest} />}
       items={items}
       keyOf={({ id }) => id}
-      renderItem={(request) => <RequestRow request={request} linksToShift />}
+      renderItem={({ subject, request }) =>
+        subject === 'leave' ? (
+          <LeaveRow leave={request} />
+        ) : (
+          <RequestRow request={request} linksToShift />
+        )
+      }
       empty={
         newest.data ? (
           <EmptyState

@@ -6,7 +6,8 @@ export const requestStrings = translated({
     waiting: (count: number) => `${count} waiting`,
     latest: (status: string) => `Latest: ${status}`,
     emptyTitle: 'No requests yet',
-    emptyBody: 'If your hours are wrong, open that day in Month and ask for a correction.',
+    emptyBody:
+      'If your hours are wrong, open that day in Month and ask for a correction. Requests for leave are listed here too.',
     openMonth: 'Open Month',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw this request?',
@@ -14,13 +15,6 @@ export const requestStrings = translated({
     otherTimes: (asked: string) => `Approved with other times. Asked for: ${asked}`,
     openShift: 'See the shift',
     decide: 'Decide in Review',
-    status: {
-      open: 'Waiting',
-      approved: 'Approved',
-      declined: 'Declined',
-      withdrawn: 'Withdrawn',
-      cancelled: 'Cancelled',
-    },
     kind: {
       correction: 'Correction',
       missing_shift: 'Missing shift',
@@ -39,7 +33,8 @@ export const requestStrings = translated({
     waiting: (count: number) => `${count} bekliyor`,
     latest: (status: string) => `Son talep: ${status}`,
     emptyTitle: 'Henüz talep yok',
-    emptyBody: 'Saatleriniz yanlışsa Ay sekmesinde o günü açıp düzeltme isteyin.',
+    emptyBody:
+      'Saatleriniz yanlışsa Ay sekmesinde o günü açıp düzeltme isteyin. İzin talepleriniz de burada görünür.',
     openMonth: 'Ay sekmesini aç',
     withdraw: 'Geri çek',
     withdrawTitle: 'Talep geri çekilsin mi?',
@@ -47,13 +42,6 @@ export const requestStrings = translated({
     otherTimes: (asked: string) => `Başka saatlerle onaylandı. İstenen: ${asked}`,
     openShift: 'Vardiyayı gör',
     decide: 'İnceleme ekranında karar ver',
-    status: {
-      open: 'Bekliyor',
-      approved: 'Onaylandı',
-      declined: 'Reddedildi',
-      withdrawn: 'Geri çekildi',
-      cancelled: 'İptal edildi',
-    },
     kind: {
       correction: 'Düzeltme',
       missing_shift: 'Eksik vardiya',

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useClient } from '#runtime';
+import { useClient } from './app-context';
 
 const TYPING_PAUSE_MS = 350;
 

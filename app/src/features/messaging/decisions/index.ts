@@ -1,0 +1,2 @@
+export { RequestSummary } from './request-summary';
+export { statusStrings } from './strings';
