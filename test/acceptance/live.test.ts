@@ -37,7 +37,7 @@ it('shows who is late, missing or near overtime, and lets a manager act on it', 
   await app.tap('Back');
 
   await app.tap('Can Demir');
-  await app.tap('Mark as sick today');
+  await app.tap('Sick');
   await app.see('Off sick');
 
   await app.tap('Ayşe');

@@ -40,6 +40,12 @@ const byPerson = (answer) =>
     return typeof value === 'string' ? value.split('\r\n').sort().join('\n') : value;
   });
 
+/** The workbook's Days now has a row for each no-show too. */
+function withoutNoShows(answer) {
+  const Days = answer.reply?.Days?.filter(({ Notes }) => !Notes?.endsWith('No-show'));
+  return Days ? { ...answer, reply: { ...answer.reply, Days } } : answer;
+}
+
 describe.each(RELEASED_FORMATS)('what format $version stored', (format) => {
   it('was made by migrations that have not been edited since', () => {
     const hashes = MIGRATIONS.slice(0, format.applied.length).map(({ hash }) => hash);
@@ -51,7 +57,9 @@ describe.each(RELEASED_FORMATS)('what format $version stored', (format) => {
     for (const { answer, ...question } of format.answers) {
       const label = `${question.name} ${JSON.stringify(question.input)}`;
       const tidy = isInTodaysAlphabet(question) ? byPerson : (same) => same;
-      expect.soft(tidy(await answerOf(server, question)), label).toMatchObject(tidy(answer));
+      expect
+        .soft(tidy(withoutNoShows(await answerOf(server, question))), label)
+        .toMatchObject(tidy(answer));
     }
   });
 

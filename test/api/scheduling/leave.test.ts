@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { csvRecordsOf } from '../../support/exported-files';
+import { csvRecordsOf, sheetsOf } from '../../support/exported-files';
 import { addLeaveType, balanceOf, setEmployment, yearly } from '../../support/leave';
 import { inIstanbul, openPaidWorkplace } from '../../support/paid-workplace';
 import { phoneOf } from '../../support/pushes';
@@ -271,4 +271,21 @@ it("keeps a salaried person's no-show in Review until it is marked or excused", 
     query: { from: '2026-03-13', to: '2026-03-16' },
   });
   expect(items).toMatchObject([{ absences: 2, leaveDays: 0 }]);
+});
+
+it('puts a no-show in the workbook and the timesheet, locked or not, and in no CSV', async () => {
+  const { manager, memberId, enter, lock } = await open();
+  await enter('03-12');
+  const query = { from: '2026-03-12', to: '2026-03-17', memberId };
+  for (const through of [null, '2026-03-13']) {
+    await lock(through);
+    const { Days, Summary } = await sheetsOf(await manager.call('getWorkbook', { query }));
+    expect([Days.map(({ Notes }) => Notes), Summary[0]['No-shows']]).toEqual([
+      ['Annual', 'No-show', 'No-show'],
+      2,
+    ]);
+    const page = Buffer.from((await manager.call('printTimesheet', { query })).bytes).toString();
+    expect(page.match(/No-show/g)).toHaveLength(2);
+    expect(csvRecordsOf(await manager.call('getPayrollCsv', { query }))).toHaveLength(1);
+  }
 });

@@ -17,6 +17,8 @@ const plannedDay = z.object({
   hours: z.array(blockSchema).default([]),
   holidayName: z.string().nullable(),
   absence: z.enum(ABSENCE_KINDS).nullable(),
+  /** Those of leave for a part of the day. */
+  leaveMinutes: z.int().default(0),
 });
 
 const todaySchema = z.object({

@@ -6,7 +6,7 @@ let made = 0;
 /** Each is on a day of its own, since some tests take many samples from one workplace. */
 function someLeave() {
   const from = addDays('2026-04-01', ++made);
-  return { typeId: 'leave', from, to: from };
+  return { typeId: 'sick', from, to: from };
 }
 
 const forOne = ({ employee }) => ({ body: { ...someLeave(), memberId: employee.memberId } });

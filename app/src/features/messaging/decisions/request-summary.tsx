@@ -2,6 +2,7 @@ import type { RequestFields, RequestStatus } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Column, Pill, Row, Text, type Tone } from '#ui';
+import { statusStrings } from './strings';
 
 const TONE_OF: Record<RequestStatus, Tone> = {
   open: 'attention',

@@ -1,11 +1,9 @@
-import type { AbsenceKind } from '@attendance/domain/schedules';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Thermometer from 'lucide-react-native/icons/thermometer';
-import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useAction, useGo, useMembership, useMinute, useWrite } from '#runtime';
+import { useGo, useMembership, useMinute } from '#runtime';
 import { Button, Column, Pill, Row, Sheet, Text } from '#ui';
+import { MarkAsLeave } from '../../scheduling/leave';
 import { concernsOf } from './concerns';
 import { EndShiftSheet } from './end-shift-sheet';
 import type { LivePerson } from './live-rows';
@@ -22,21 +20,10 @@ export function PersonSheet({
   const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
-  const write = useWrite();
   const { may } = useMembership();
   const status = describeStatus(format, person);
   const concerns = concernsOf(format, person, useMinute());
   const ping = 'ping' in person && person.ping;
-
-  const mark = useAction(async (kind: AbsenceKind, dueAt: string) => {
-    const date = format.wallClock.dateAt(Date.parse(dueAt));
-    onClose();
-    await write('setAbsence', {
-      params: { id: person.id },
-      body: { from: date, to: date, kind },
-      revision: 'dayRevision' in person ? person.dayRevision : undefined,
-    });
-  });
 
   function openTimesheet(): void {
     onClose();
@@ -76,22 +63,12 @@ export function PersonSheet({
     <Sheet title={person.displayName} beside onClose={onClose}>
       {details}
       {dueAt && may('rota.change', person.id) && (
-        <>
-          <Button
-            label={t.markSick}
-            icon={Thermometer}
-            look="soft"
-            compact
-            onPress={() => mark.run('sick', dueAt)}
-          />
-          <Button
-            label={t.markLeave}
-            icon={TreePalm}
-            look="soft"
-            compact
-            onPress={() => mark.run('leave', dueAt)}
-          />
-        </>
+        <MarkAsLeave
+          memberId={person.id}
+          date={format.wallClock.dateAt(Date.parse(dueAt))}
+          revision={person.dayRevision}
+          onMarked={onClose}
+        />
       )}
     </Sheet>
   );

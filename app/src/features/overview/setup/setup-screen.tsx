@@ -15,6 +15,7 @@ import { useAction, useGo, useMembership, useQuery, useWrite } from '#runtime';
 import { Button, Heading, ListCard, ListRow, Screen, Toggle } from '#ui';
 import { LayoutProposal, PayrollFileRow } from '../../payroll/payroll-files';
 import { PresetOffer } from '../../terms/pay-rules';
+import { LeaveTypesRow } from '../../terms/leave-types';
 import { SetupChecklist } from './setup-checklist';
 import { strings } from './strings';
 
@@ -110,6 +111,7 @@ export default function SetupScreen(): ReactNode {
           subtitle={t.holidaysHint}
           onPress={() => go.to('Holidays')}
         />
+        <LeaveTypesRow />
         <ListRow
           icon={BriefcaseBusiness}
           title={t.jobs}

@@ -7,6 +7,7 @@ import { openShiftOf, plannedDaysOf, workSoFar, type KnownMeal } from '#client';
 import { useFormat, useStrings } from '#i18n';
 import { useClient, useSignal } from '#runtime';
 import { Row, Stat } from '#ui';
+import { LeaveShortcuts } from '../../scheduling/leave';
 import { DayCard } from './day-card';
 import { EndRequests } from './end-requests';
 import { JobCard } from './job-card';
@@ -30,6 +31,7 @@ export function DayInView({ today, shifts, meal, now }: DayInViewProps): ReactNo
   const work = useSignal(useClient().work);
   const paid = work && paidTimeSoFar(workSoFar(work, now), day.shifts[0]?.startAt ?? Infinity);
   const paidMinutes = paid?.minutes ?? 0;
+  const planned = today.days.find(({ date }) => date === day.date);
   const { month, pay } = today.month;
   return (
     <>
@@ -49,6 +51,7 @@ export function DayInView({ today, shifts, meal, now }: DayInViewProps): ReactNo
       {paid && <PaidTimeNote paid={paid} />}
       <EndRequests requests={today.endRequests} />
       <WatchCard hasZones={today.zones.length > 0} />
+      {planned && <LeaveShortcuts day={planned} />}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import type { HoursItem, ShiftRequest } from '@attendance/contract';
 import { useState, type ReactNode } from 'react';
-import { failedWith } from '#client';
 import { useStrings } from '#i18n';
 import { useAction, useWrite } from '#runtime';
 import { Button, Column, Row, Text, type ButtonProps } from '#ui';
 import { ReasonSheet } from '../../clock/corrections';
+import { decide } from './decide';
 import { strings, type ReviewOutcome } from './strings';
 import { useItemStrings } from './use-item-strings';
 import { useOptions, type ReviewOption } from './use-options';
@@ -23,19 +23,9 @@ export function ItemActions({ item, onDecided }: ItemActionsProps): ReactNode {
   const [likeliest, ...others] = useOptions(item, () => setIsDeclining(true));
   const fix = 'fix' in item ? item.fix : null;
 
-  async function decide(send: () => unknown, outcome: ReviewOutcome): Promise<void> {
-    try {
-      await send();
-      onDecided(outcome);
-    } catch (error) {
-      if (!failedWith(error, 'changed_meanwhile')) throw error;
-      onDecided('changed');
-    }
-  }
-
   const choosing = useAction(async ({ label, choose, outcome }: ReviewOption) => {
     setChosenLabel(label);
-    await (outcome ? decide(choose, outcome) : choose());
+    await (outcome ? decide(choose, outcome, onDecided) : choose());
   });
 
   const buttonFor = (option: ReviewOption): ButtonProps => ({
@@ -46,7 +36,11 @@ export function ItemActions({ item, onDecided }: ItemActionsProps): ReactNode {
   });
 
   const decline = (note: string, { id, revision }: ShiftRequest): Promise<void> =>
-    decide(() => write('declineRequest', { params: { id }, body: { note }, revision }), 'declined');
+    decide(
+      () => write('declineRequest', { params: { id }, body: { note }, revision }),
+      'declined',
+      onDecided,
+    );
 
   return (
     <Column gap={6}>

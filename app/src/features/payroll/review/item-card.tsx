@@ -2,9 +2,10 @@ import type { HoursItem } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useGo } from '#runtime';
-import { Avatar, Column, ListRow, Pill, Row, Text, useIsWide } from '#ui';
+import { Column } from '#ui';
 import { useShiftStrings } from '../../clock/corrections';
 import { ItemActions } from './item-actions';
+import { ItemLayout, ItemPerson } from './item-layout';
 import { strings, type ReviewOutcome } from './strings';
 import { useItemStrings } from './use-item-strings';
 import { shiftOf, WhatCameFirst } from './what-came-first';
@@ -17,8 +18,7 @@ interface ItemCardProps {
 
 export function ItemCard({ item, outcome, onDecided }: ItemCardProps): ReactNode {
   const t = useStrings(strings);
-  const { title, lines, warning } = useItemStrings().story(item);
-  const isWide = useIsWide();
+  const story = useItemStrings().story(item);
   const person = <Person item={item} outcome={outcome} />;
   if (outcome === 'changed')
     return (
@@ -29,63 +29,26 @@ export function ItemCard({ item, outcome, onDecided }: ItemCardProps): ReactNode
     );
   if (outcome) return person;
 
-  const actions = <ItemActions item={item} onDecided={onDecided} />;
-  const story = (
-    <Column gap={2}>
-      <Row wrap gap={8}>
-        <Pill label={t.kind[item.kind]} tone="attention" />
-        <Text variant="strong">{title}</Text>
-      </Row>
-      {lines.map((line) => (
-        <Text key={line} color="muted">
-          {line}
-        </Text>
-      ))}
-      {warning ? (
-        <Text variant="strong" color="attention">
-          {warning}
-        </Text>
-      ) : null}
-    </Column>
-  );
-
-  return isWide ? (
-    <Row gap={24} style={{ paddingVertical: 14 }}>
-      <Column grow>{person}</Column>
-      <Column grow>{story}</Column>
-      <Column grow>{actions}</Column>
-    </Row>
-  ) : (
-    <Column gap={0} style={{ paddingBottom: 16 }}>
-      {person}
-      <Column>
-        {story}
-        {actions}
-      </Column>
-    </Column>
+  return (
+    <ItemLayout person={person} story={{ ...story, kind: t.kind[item.kind] }}>
+      <ItemActions item={item} onDecided={onDecided} />
+    </ItemLayout>
   );
 }
 
 /** Opens the shift in question or, where there is none, the person's timesheet. */
 function Person({ item, outcome }: Omit<ItemCardProps, 'onDecided'>): ReactNode {
-  const t = useStrings(strings);
-  const { person, wallClock } = useFormat();
+  const { wallClock } = useFormat();
   const describe = useShiftStrings();
   const go = useGo();
-  const name = person(item.employee);
   const at = 'at' in item ? item.at : undefined;
   const shiftId = shiftOf(item)?.id;
 
   return (
-    <ListRow
-      leading={<Avatar name={name} />}
-      title={name}
+    <ItemPerson
+      employee={item.employee}
       subtitle={at && describe.day(at)}
-      trailing={
-        outcome && (
-          <Pill label={t.outcome[outcome]} tone={outcome === 'changed' ? 'attention' : undefined} />
-        )
-      }
+      outcome={outcome}
       onPress={() =>
         shiftId
           ? go.to('Shift', { shiftId })

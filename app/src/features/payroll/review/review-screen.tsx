@@ -1,4 +1,4 @@
-import type { HoursItem } from '@attendance/contract';
+import type { ReviewItem } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
@@ -9,10 +9,12 @@ import { useTeamFilter } from '../../company/teams';
 import { AcceptTogether } from './accept-together';
 import { ItemCard } from './item-card';
 import { strings, type ReviewOutcome } from './strings';
+import { LeaveCard } from './time-off/leave-card';
+import { NoShowCard } from './time-off/no-show-card';
 import { shiftOf } from './what-came-first';
 
 interface ReviewRow {
-  item: HoursItem;
+  item: ReviewItem;
   outcome?: ReviewOutcome;
 }
 
@@ -40,7 +42,6 @@ export default function ReviewScreen(): ReactNode {
   } = review.data ?? {};
   const decidedKeys = new Set(decided.map(keyOf));
   const waiting = items
-    .filter((item) => item.kind !== 'leave' && item.kind !== 'no_show')
     .map((item): ReviewRow => ({ item }))
     .filter((entry) => !decidedKeys.has(keyOf(entry)));
   const entries = [...decided, ...waiting].sort((a, b) => timeOf(a) - timeOf(b));
@@ -86,15 +87,14 @@ export default function ReviewScreen(): ReactNode {
       items={shown}
       keyOf={keyOf}
       groupOf={isWide ? undefined : keyOf}
-      renderItem={({ item, outcome }) => (
-        <ItemCard
-          item={item}
-          outcome={outcome}
-          onDecided={(decision) =>
-            setDecided((earlier) => [...earlier, { item, outcome: decision }])
-          }
-        />
-      )}
+      renderItem={({ item, outcome }) => {
+        const onDecided = (decision: ReviewOutcome): void =>
+          setDecided((earlier) => [...earlier, { item, outcome: decision }]);
+        const card = { outcome, onDecided };
+        if (item.kind === 'leave') return <LeaveCard item={item} {...card} />;
+        if (item.kind === 'no_show') return <NoShowCard item={item} {...card} />;
+        return <ItemCard item={item} {...card} />;
+      }}
       empty={entries.length > 0 && <NothingFound />}
       below={hasMore && <Notice tone="neutral" title={t.more} />}
     />

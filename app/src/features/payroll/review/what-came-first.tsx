@@ -1,4 +1,4 @@
-import type { HoursItem, Shift } from '@attendance/contract';
+import type { HoursItem, ReviewItem, Shift } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useQuery } from '#runtime';
@@ -6,8 +6,8 @@ import { Column, Text } from '#ui';
 import { HistoryEntryRow, RequestRow } from '../../clock/corrections';
 import { strings } from './strings';
 
-export function shiftOf(item: HoursItem): Pick<Shift, 'id' | 'revision'> | undefined {
-  if (item.kind === 'missing_rate') return undefined;
+export function shiftOf(item: ReviewItem): Pick<Shift, 'id' | 'revision'> | undefined {
+  if (!('fix' in item)) return undefined;
   return item.kind === 'shift' ? item.shift : (item.fix?.shift ?? undefined);
 }
 

@@ -5,6 +5,7 @@ import { useStrings } from '#i18n';
 import { useGo, useMembership } from '#runtime';
 import { Divider, Icon, RADIUS, Row, Text, TOUCH_SIZE, Touchable, useColors } from '#ui';
 import { flagStrings } from '../../clock/corrections';
+import { MarkAsLeave } from '../../scheduling/leave';
 import { DayArithmetic } from './day-arithmetic';
 import { dayStrings } from './day-strings';
 import type { ListedDay } from './listed-days';
@@ -19,6 +20,7 @@ export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string
   const { may } = useMembership();
   const mayCorrect = may('shifts.review', memberId);
   const hasRemedy = !day.locked && (mayCorrect || may('shifts.work', memberId));
+  const isMissed = day.employed && day.dueMinutes > 0 && day.shifts.length === 0 && !day.leave;
   const lineOf = useShiftLine(day.date);
 
   return (
@@ -53,6 +55,9 @@ export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string
           <ShiftLink shiftId={shift.id} label={lineOf(shift)} />
         </Fragment>
       ))}
+      {isMissed && !day.locked && may('rota.change', memberId) && (
+        <MarkAsLeave memberId={memberId} date={day.date} revision={undefined} />
+      )}
       {day.shifts.length === 0 && hasRemedy && (
         <Remedy
           label={mayCorrect ? t.addShift : t.askForCorrection}

@@ -45,7 +45,9 @@ export const DayRow = memo(function DayRow({
               <Pill tone="attention" label={t.toReview} />
             )}
             <MissedMealPill day={day} />
-            {day.absence && <Pill tone="neutral" label={t.absences[day.absence]} />}
+            {day.absence && (
+              <Pill tone="neutral" label={day.leave?.name ?? t.absences[day.absence]} />
+            )}
           </Row>
           <Text variant="caption">{lines.join('\n') || t.noShift}</Text>
         </Column>

@@ -32,7 +32,7 @@ export function listedDays(
 
   function isListed(day: ListedDay): boolean {
     if (day.shifts.length + day.voidedShifts.length + day.lines.length > 0) return true;
-    if (day.scheduledMinutes === 0) return false;
+    if (day.scheduledMinutes === 0 && !day.leave?.minutes) return false;
     return day.absence ? day.date <= today : hasWorked && day.employed && day.date < today;
   }
 

@@ -9,6 +9,8 @@ import { LastUpdated, useGo } from '#runtime';
 import { ListCard, ListRow, Screen, Text } from '#ui';
 import { KioskPinRow } from '../../clock/kiosk-pins';
 import { AdjustmentsRow } from '../../payroll/adjustments';
+import { FinalBalances } from '../../payroll/balances';
+import { LeaveLink } from '../../scheduling/leave';
 import { AuditLogRow } from '../../company/audit';
 import { ClaimCard } from './claim-card';
 import { EmploymentRow } from './employment/employment-row';
@@ -29,6 +31,9 @@ export default function MemberScreen(): ReactNode {
           <LastUpdated query={query} />
           {member.account === 'claimed' && <ClaimCard member={member} />}
           <MemberRecords member={member} />
+          {(member.leftOn !== null || member.status !== 'active') && (
+            <FinalBalances memberId={member.id} />
+          )}
           <MemberTeams member={member} />
           {member.account === 'deleted' ? (
             <Text color="muted">{t.deletedHint}</Text>
@@ -69,6 +74,7 @@ function MemberRecords({ member }: { member: Member }): ReactNode {
           onPress={() => go.to('MemberSchedule', params)}
         />
       )}
+      <LeaveLink memberId={member.id} />
       {member.account !== 'deleted' && <EmploymentRow member={member} />}
       {isActive && <KioskPinRow memberId={member.id} />}
       {member.account !== 'deleted' && (

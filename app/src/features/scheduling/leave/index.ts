@@ -2,6 +2,7 @@ import { screenAt, type AppFeature } from '#runtime';
 
 export { LeaveRow } from './leave-row';
 export { LeaveShortcuts } from './leave-shortcuts';
+export { LeaveCalendarButton, LeaveLink } from './links';
 export { MarkAsLeave } from './mark-as-leave';
 export { useLeaveWords } from './use-leave-words';
 

@@ -1,23 +1,34 @@
-import type { LocalDate } from '@attendance/domain/calendar';
+import type { Today } from '@attendance/contract';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStrings } from '#i18n';
+import { useFormat, useStrings } from '#i18n';
 import { useGo } from '#runtime';
-import { Button, Column, Row } from '#ui';
+import { Button, Column, Notice, Row } from '#ui';
 import { useLeaveTypes } from '../../terms/leave-types';
 import { SickSheet } from './form/sick-sheet';
 import { strings } from './strings';
 
-/** For Today. `date` is that of the working day in view, which for a night shift may be yesterday. */
-export function LeaveShortcuts({ date, isOff }: { date: LocalDate; isOff: boolean }): ReactNode {
+/** For Today, whose day may be yesterday for someone on a night shift. */
+export function LeaveShortcuts({
+  day: { date, absence, leaveMinutes },
+}: {
+  day: Today['days'][number];
+}): ReactNode {
+  const { duration } = useFormat();
   const t = useStrings(strings);
   const go = useGo();
   const [isReporting, setIsReporting] = useState(false);
   const sickness = useLeaveTypes().offered.find(({ kind }) => kind === 'sick');
+  const isOff = absence !== null || leaveMinutes > 0;
   return (
     <Row wrap gap={8}>
+      {leaveMinutes > 0 && (
+        <Column style={styles.whole}>
+          <Notice tone="neutral" icon={TreePalm} title={t.partOfToday(duration(leaveMinutes))} />
+        </Column>
+      )}
       <Column style={styles.half}>
         <Button
           label={t.myLeave}
@@ -48,4 +59,7 @@ export function LeaveShortcuts({ date, isOff }: { date: LocalDate; isOff: boolea
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  whole: { width: '100%' },
+  half: { flexGrow: 1, maxWidth: '100%' },
+});

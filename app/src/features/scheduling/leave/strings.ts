@@ -3,10 +3,12 @@ import { plural, translated } from '#i18n';
 export const strings = translated({
   en: {
     leave: 'Leave',
+    leaveHint: 'Days off, sickness and any balances',
     myLeave: 'My leave',
     ask: 'Ask for leave',
     enter: 'Enter leave',
     sickToday: "I'm sick today",
+    partOfToday: (length: string) => `You have ${length} of leave today`,
     tellManager: 'Tell my manager',
     sickReported: 'Reported. Get well soon.',
     sickBody:
@@ -72,10 +74,12 @@ export const strings = translated({
   },
   tr: {
     leave: 'İzin',
+    leaveHint: 'İzinler, raporlar ve varsa bakiyeler',
     myLeave: 'İzinlerim',
     ask: 'İzin iste',
     enter: 'İzin gir',
     sickToday: 'Bugün hastayım',
+    partOfToday: (length: string) => `Bugün ${length} izniniz var`,
     tellManager: 'Yöneticime bildir',
     sickReported: 'Bildirildi. Geçmiş olsun.',
     sickBody:

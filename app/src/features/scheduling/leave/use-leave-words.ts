@@ -14,6 +14,7 @@ interface LeaveWords {
   count(count: LeaveCount): string;
   /** "6 days will be left" */
   left(balance: NonNullable<LeaveCount['balance']>): string;
+  overdraws(balance: NonNullable<LeaveCount['balance']>): string;
   /** "Ayşe, Can and 3 more" */
   people(people: SomePeople): string;
   /** A day's leave in a few words: its type, and whether it is only part of the day or only asked for. */
@@ -63,6 +64,7 @@ export function useLeaveWords(): LeaveWords {
       return free.length > 0 ? t.withFree(amount, nameFree(free), free.length === 1) : amount;
     },
     left: ({ after, left, unit }) => (left < after ? t.leftLater : t.left)(quantity(left, unit)),
+    overdraws: ({ excess, unit }) => t.overdraws(quantity(excess, unit)),
     people({ count, names }) {
       const named = names.map(format.person).join(', ');
       return count > names.length ? `${named} ${t.andMore(count - names.length)}` : named;

@@ -1,10 +1,12 @@
-import { ABSENCE_KINDS, sameBlocks, type Block } from '@attendance/domain/schedules';
+import type { CompanyLeaveType } from '@attendance/contract';
+import { ABSENCE_KINDS, absenceKindOf, sameBlocks, type Block } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { commonStrings, useFormat, useStrings } from '#i18n';
 import { FormProblem, typed, useForm, useToday, useWrite } from '#runtime';
-import { Button, Choice, DateField, Sheet, Text } from '#ui';
+import { Button, Choice, DateField, Select, Sheet, Text } from '#ui';
 import { CostPreview, useOverlapFixes } from '../../payroll/cost-preview';
+import { useLeaveTypes } from '../../terms/leave-types';
 import { BlockFields, dayStrings, describeHours, typedBlocks, USUAL_BLOCK } from '../schedules';
 import type { MemberDay } from './rota-row';
 import { strings } from './strings';
@@ -13,14 +15,19 @@ import { strings } from './strings';
 const change = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('hours'), blocks: typedBlocks }),
   z.object({ kind: z.enum(['off', 'usual']) }),
-  z.object({ kind: z.enum([...ABSENCE_KINDS, 'unmark']), from: typed.date, to: typed.date }),
+  z.object({
+    kind: z.enum([...ABSENCE_KINDS, 'unmark']),
+    typeId: z.string(),
+    from: typed.date,
+    to: typed.date,
+  }),
 ]);
 
 type DayChange = z.output<typeof change>;
 type Kind = DayChange['kind'];
 
 const schema = z.preprocess(
-  (values: { kind: Kind; blocks: Block[]; from: string; to: string }) => values,
+  (values: { kind: Kind; typeId: string; blocks: Block[]; from: string; to: string }) => values,
   change,
 );
 
@@ -47,13 +54,24 @@ export function MemberDaySheet({
   const today = useToday();
   const write = useWrite();
   const fixes = useOverlapFixes();
-  const { member, date, blocks, absence, changed } = day;
+  const { member, date, blocks, absence, leave, changed } = day;
+  const { all: types } = useLeaveTypes();
+  const typesOf = (kind: Kind): CompanyLeaveType[] =>
+    types.filter(
+      (type) => absenceKindOf(type) === kind && (!type.archived || type.id === leave?.typeId),
+    );
+  const typeIdOf = ({ kind, typeId }: { kind: Kind; typeId: string }): string | undefined =>
+    (typesOf(kind).find(({ id }) => id === typeId) ?? typesOf(kind)[0])?.id;
   const params = { id: member.id, date };
 
   async function save(chosen: DayChange, revision = day.revision): Promise<void> {
     if ('from' in chosen) {
       const kind = chosen.kind === 'unmark' ? null : chosen.kind;
-      return write('setAbsence', { params, body: { ...chosen, kind }, revision });
+      return write('setAbsence', {
+        params,
+        body: { ...chosen, kind, typeId: typeIdOf(chosen) },
+        revision,
+      });
     }
     const newHours = newHoursOf(chosen, blocks);
     const body = newHours && { ...newHours, trimOverlaps: fixes.trimOverlaps };
@@ -66,6 +84,7 @@ export function MemberDaySheet({
     schema,
     defaults: {
       kind: absence ?? (blocks.length > 0 ? 'hours' : 'off'),
+      typeId: leave?.typeId ?? '',
       blocks: blocks.length > 0 ? [...blocks] : [USUAL_BLOCK],
       from: date,
       to: date,
@@ -79,7 +98,7 @@ export function MemberDaySheet({
   });
 
   const kinds: Kind[] = ['hours', 'off', ...ABSENCE_KINDS];
-  if (absence) kinds.push('unmark');
+  if (leave?.isApproved) kinds.push('unmark');
   else if (changed) kinds.push('usual');
   const { kind } = form.values;
   const typedChange = date <= today || form.isEdited ? form.read() : undefined;
@@ -108,6 +127,14 @@ export function MemberDaySheet({
         options={kinds.map((value) => ({ value, label: t.kinds[value] }))}
         {...form.field('kind')}
       />
+      {typesOf(kind).length > 1 && (
+        <Select
+          label={t.typeOfLeave}
+          options={typesOf(kind).map(({ id, name }) => ({ value: id, label: name }))}
+          {...form.field('typeId')}
+          value={typeIdOf(form.values) ?? ''}
+        />
+      )}
       {kind === 'hours' && <BlockFields blocks={form.field('blocks')} bindTime={form.field} />}
       {(kind === 'leave' || kind === 'sick' || kind === 'unmark') && (
         <>

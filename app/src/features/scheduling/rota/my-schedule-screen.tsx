@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { LastUpdated, Pending, useQuery, useToday } from '#runtime';
 import { EmptyState, ListScreen, Pill, Text } from '#ui';
+import { useLeaveWords } from '../leave';
 import { DayHours, mondayOf } from '../schedules';
 import { strings } from './strings';
 import { useHolidayNames } from './use-holiday-names';
@@ -12,10 +13,11 @@ export default function MyScheduleScreen(): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const today = useToday();
+  const words = useLeaveWords();
   const holidayOn = useHolidayNames();
   const schedule = useQuery('getMySchedule');
   const days = schedule.data?.days ?? [];
-  const hasPlans = days.some(({ blocks, absence }) => blocks.length > 0 || absence);
+  const hasPlans = days.some(({ blocks, leave }) => blocks.length > 0 || leave);
 
   return (
     <ListScreen
@@ -25,14 +27,17 @@ export default function MyScheduleScreen(): ReactNode {
       items={hasPlans ? days : []}
       keyOf={({ date }) => date}
       groupOf={({ date }) => mondayOf(date)}
-      renderItem={({ date, blocks, absence, changed }) => {
+      renderItem={({ date, blocks, absence, leave, changed }) => {
+        const about = leave && words.onDay(leave);
         const weekday = date === today ? t.today : format.weekday(weekdayOf(date), 'short');
-        const notes = [holidayOn(date), changed && !absence && t.changed].filter(Boolean);
+        const notes = [holidayOn(date), changed && !absence && t.changed, !absence && about].filter(
+          Boolean,
+        );
         return (
           <DayHours
             name={`${weekday}, ${format.dayOfMonth(date)}`}
             blocks={blocks}
-            instead={absence && <Pill tone="attention" label={t.kinds[absence]} />}
+            instead={absence && <Pill tone="attention" label={about ?? t.kinds[absence]} />}
           >
             {notes.length > 0 && (
               <Text variant="caption" color="attention">

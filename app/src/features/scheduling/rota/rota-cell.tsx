@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useStrings } from '#i18n';
 import { Text, TONES, TOUCH_SIZE, Touchable, useColors } from '#ui';
+import { useLeaveWords } from '../leave';
 import { describeHours } from '../schedules';
 import { strings } from './strings';
 
@@ -18,7 +19,7 @@ interface RotaCellProps {
 
 export function RotaCell({
   name,
-  day: { blocks, absence, changed },
+  day: { blocks, absence, leave, changed },
   isWide,
   onPress,
 }: RotaCellProps): ReactNode {
@@ -27,7 +28,9 @@ export function RotaCell({
   const colors = useColors();
   const usualTone = blocks.length > 0 ? TONES.primary : DAY_OFF;
   const { ink, ground } = absence ? TONES.attention : usualTone;
-  const mark = absence && t.kinds[absence];
+  const words = useLeaveWords();
+  const about = leave && words.onDay(leave);
+  const mark = absence && (isWide ? about : t.kinds[absence]);
   const spans = blocks.map(({ start, end }) => format.timeSpan(start, end)).join('\n');
   // A phone's cell has room for "5:30p", one time to a line.
   const times = isWide
@@ -39,7 +42,7 @@ export function RotaCell({
 
   return (
     <Touchable
-      aria-label={`${name}: ${mark ?? describeHours(format, blocks)}${changed ? `. ${t.changed}` : ''}`}
+      aria-label={`${name}: ${[!absence && describeHours(format, blocks), about].filter(Boolean).join('. ')}${changed ? `. ${t.changed}` : ''}`}
       onPress={onPress}
       style={[
         styles.cell,
@@ -49,6 +52,11 @@ export function RotaCell({
       <Text variant={isWide ? 'caption' : 'tiny'} color={ink} align="center">
         {mark ?? (times || t.kinds.off)}
       </Text>
+      {about && !absence && (
+        <Text variant="tiny" color="attention" align="center">
+          {isWide ? about : t.kinds.leave + (leave.isApproved ? '' : '?')}
+        </Text>
+      )}
     </Touchable>
   );
 }

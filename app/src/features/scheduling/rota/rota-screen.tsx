@@ -7,6 +7,7 @@ import { useFormat, useStrings } from '#i18n';
 import { LastUpdated, Pending, useMembership, useParams, useQuery, useToday } from '#runtime';
 import { Column, ListScreen, NothingFound, Stepper, Text, useSearch } from '#ui';
 import { useTeamFilter } from '../../company/teams';
+import { LeaveCalendarButton } from '../leave';
 import { MemberDaySheet } from './member-day-sheet';
 import { RotaHeader } from './rota-header';
 import { RotaRow, type MemberDay, type RotaPlace } from './rota-row';
@@ -37,6 +38,7 @@ export default function RotaScreen(): ReactNode {
         width="full"
         actions={
           <>
+            <LeaveCalendarButton />
             <Stepper
               value={`${format.dayOfMonth(week.from)} – ${format.dayOfMonth(week.to)}`}
               previousLabel={t.previousWeek}

@@ -1,7 +1,7 @@
 import { screenAt, type AppFeature } from '#runtime';
 
+export { LeaveTypesRow } from './leave-types-row';
 export { useLeaveTypes } from './use-leave-types';
-export { useProposedTypes } from './use-proposed-types';
 export { useQuantity } from './use-quantity';
 
 declare module '../../../runtime/screens' {

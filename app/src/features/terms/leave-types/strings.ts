@@ -53,6 +53,7 @@ export const strings = translated({
     archivedHint: 'It is no longer offered. Leave that was taken stands.',
     changesHint: 'A change reaches every unlocked day of this type, and all of its balances.',
     proposed: 'Proposed for your pay rules',
+    someProposed: (count: number) => `${count} proposed`,
     proposedHint: 'Starting points to check against your contracts and the law.',
     addProposed: (count: number): string =>
       count === 1 ? 'Add this type' : `Add these ${count} types`,
@@ -114,6 +115,7 @@ export const strings = translated({
     archivedHint: 'Artık seçilemez. Kullanılmış izinler geçerli kalır.',
     changesHint: 'Değişiklik, bu türün kilitlenmemiş tüm günlerini ve tüm bakiyelerini etkiler.',
     proposed: 'Ücret kurallarınıza göre öneriler',
+    someProposed: (count: number) => `${count} öneri`,
     proposedHint: 'Başlangıç içindir; sözleşmelerinize ve mevzuata göre kontrol edin.',
     addProposed: (count: number) => (count === 1 ? 'Bu türü ekle' : `Bu ${count} türü ekle`),
     proposedNames: {

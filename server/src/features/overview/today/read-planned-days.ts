@@ -21,11 +21,12 @@ export async function readPlannedDays(
   ]);
   const daysOf = expectedDaysIn(range, { wallClock, schedules, holidays, graceMinutesOn: () => 0 });
 
-  return daysOf(memberId, []).map(({ span, blocks, absence }) => {
+  return daysOf(memberId, []).map(({ span, blocks, absence, excusedMinutes }) => {
     const date = wallClock.dateAt(span.startAt);
     return {
       date,
       absence,
+      leaveMinutes: excusedMinutes,
       blocks: (isInSpells(spells, date) ? blocks : []).map(({ startAt, endAt }) => ({
         startAt: toIso(startAt),
         endAt: toIso(endAt),

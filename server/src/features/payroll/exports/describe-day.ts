@@ -17,13 +17,18 @@ export function calculationOf(lines: readonly PayLine[], context: LineContext): 
 
 export const isOvertimeLine = ({ item }: PayLine): boolean => item.isOvertime;
 
-export function notesOn(day: DayFigures<PayShift>, strings: ExportStrings): string[] {
+export function notesOn(
+  day: DayFigures<PayShift>,
+  isNoShow: boolean,
+  strings: ExportStrings,
+): string[] {
   const notes = day.adjustments.map((step) => {
     const cause = strings.adjustments[(step.kind === 'break' && step.cause) || step.kind];
     return `${cause} ${step.minutes < 0 ? '−' : '+'}${Math.abs(step.minutes)} ${strings.minuteUnit}`;
   });
   if (day.holiday) notes.push(day.holiday.name);
-  if (day.absence) notes.push(strings.absences[day.absence]);
+  if (day.absence) notes.push(day.leave?.name ?? strings.absences[day.absence]);
+  if (isNoShow) notes.push(strings.noShow);
   if (sumTotals([day]).gross === null) notes.push(strings.rateMissing);
   if (day.shifts.some((shift) => shift.needsReview)) notes.push(strings.notReviewed);
   return notes;

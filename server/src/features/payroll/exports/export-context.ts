@@ -1,10 +1,12 @@
 import { FORMER_EMPLOYEE, rangeOf, type Language, type Period } from '@attendance/contract';
-import type { DateRange, WallClock } from '@attendance/domain/calendar';
+import type { DateRange, LocalDate, WallClock } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq } from 'drizzle-orm';
 import { readCompany, users, type CompanyRow } from '#db';
 import type { MemberCaller } from '../../../callers';
+import { groupByMember } from '../../../lib/group-by';
 import { found } from '../../../refusal';
+import { readNoShows } from '../../clock/attendance';
 import type { Services } from '../../../services';
 import { zoneNamesOf } from '../../company/zones';
 import { lockOfPeriod, readAdjustments } from '../figures';
@@ -27,18 +29,23 @@ export interface ExportContext {
   language: Language;
   strings: ExportStrings;
   nameOf(member: { displayName: string }): string;
+  isNoShow(member: { id: string }, day: { date: LocalDate }): boolean;
 }
 
 export async function exportContextFor(
   services: Services,
   caller: MemberCaller,
   query: Period & { language?: Language },
+  memberIds = caller.reach.memberIds,
 ): Promise<ExportContext> {
   const company = await readCompany(services.db, caller.companyId);
   const account = found(await services.db.select().from(users).where(eq(users.id, caller.userId)));
   const language = query.language ?? account.language;
   const strings = STRINGS[language];
   const range = rangeOf(query);
+  const noShows = groupByMember(
+    await readNoShows(services.db, company, range, services.clock(), memberIds),
+  );
   const lock = await lockOfPeriod(services.db, company, range);
   const adjustments = await readAdjustments(services.db, {
     ...range,
@@ -59,6 +66,7 @@ export async function exportContextFor(
     wallClock: wallClockOf(company.timeZone),
     language,
     strings,
+    isNoShow: ({ id }, day) => noShows.get(id)?.some(({ date }) => date === day.date) ?? false,
     nameOf: ({ displayName }) =>
       displayName === FORMER_EMPLOYEE ? strings.formerEmployee : displayName,
   };

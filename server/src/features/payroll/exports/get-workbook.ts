@@ -22,7 +22,7 @@ export const getWorkbook: UseCase<'getWorkbook'> = async (services, { caller, qu
   const days = renderEach(
     briefFiguresOf(services.db, company, range, { among: caller.reach.memberIds }),
     (figures) => {
-      const rows = dayRowsOf(figures);
+      const rows = dayRowsOf(figures, context);
       people.push(sumRows(figures.member, rows));
       parts.add(figures);
       return rows;

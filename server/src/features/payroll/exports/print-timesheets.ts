@@ -14,7 +14,7 @@ import { timesheetRenderer } from './print/timesheet';
 
 export const printTimesheet: UseCase<'printTimesheet'> = async (services, { caller, query }) => {
   const { memberId } = await memberInView(services.db, caller, query.memberId);
-  const context = await exportContextFor(services, caller, query);
+  const context = await exportContextFor(services, caller, query, [memberId]);
   const figures = await figuresOfMember(services.db, context.company, context.range, memberId);
   return {
     name: `timesheet-${namePeriod(context.range)}.html`,

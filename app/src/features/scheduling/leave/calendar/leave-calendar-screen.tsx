@@ -17,6 +17,7 @@ import {
   ListRow,
   ListScreen,
   MonthPicker,
+  Text,
   useIsWide,
   useSearch,
 } from '#ui';

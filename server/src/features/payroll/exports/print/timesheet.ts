@@ -45,13 +45,13 @@ export function timesheetRenderer(
     return wallClock.timeAt(instant) + mark;
   }
 
-  function dayRow(day: DayFigures<PayShift>): string {
+  function dayRow(day: DayFigures<PayShift>, isNoShow: boolean): string {
     const times = day.shifts.map(
       ({ startAt, endAt }) => `${time(startAt, day.date)}–${time(endAt, day.date)}`,
     );
     const remarks = [
       ...calculationOf(day.lines.filter(isOvertimeLine), context),
-      ...notesOn(day, strings),
+      ...notesOn(day, isNoShow, strings),
     ];
     return `<tr><th scope="row">${dayNames.get(day.date)}</th><td class="times">${times.join('<br>')}</td>
 <td>${escapeHtml(remarks.join('; '))}</td>${hasShiftOrOvertime(day) ? figures(sumTotals([day])) : '<td colspan="3"></td>'}</tr>`;
@@ -80,7 +80,7 @@ export function timesheetRenderer(
 ${member.payrollId ? `<p>${strings.payrollId}: ${escapeHtml(member.payrollId)}</p>` : ''}</div>
 <div><p><b>${period}</b></p><p>${days.every((day) => day.locked) ? strings.locked : strings.unlocked}</p></div>
 </header>
-<table><thead><tr>${titles}</tr></thead><tbody>${days.map(dayRow).join('')}
+<table><thead><tr>${titles}</tr></thead><tbody>${days.map((day) => dayRow(day, context.isNoShow(member, day))).join('')}
 <tr class="total"><th scope="row" colspan="2">${strings.total}</th>
 <td>${totals.pay === null ? strings.rateMissing : ''}</td>${figures(totals)}</tr></tbody></table>${grossTable(days, totals)}
 <footer><p>${strings.howPayIsFound}</p>

@@ -11,6 +11,7 @@ export interface FiguresRow extends PersonRow {
   totals: Totals;
   leaveMinutes: number;
   sickMinutes: number;
+  noShows: number;
 }
 
 export function personColumns({ strings, nameOf }: ExportContext): SheetColumn<PersonRow>[] {

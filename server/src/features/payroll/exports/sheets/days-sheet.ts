@@ -9,13 +9,24 @@ interface DayRow extends FiguresRow {
   day: DayFigures<PayShift>;
 }
 
-/** Each day with a shift, pay, leave or sickness. */
-export function dayRowsOf({ member, days }: MemberFigures<PayShift>): DayRow[] {
+/** Each day with a shift, pay, leave or a no-show. */
+export function dayRowsOf(
+  { member, days }: MemberFigures<PayShift>,
+  { isNoShow }: ExportContext,
+): DayRow[] {
   return days.flatMap((day) => {
     const away = day.leave?.minutes ?? 0;
-    if (day.shifts.length + day.lines.length === 0) return [];
+    const noShows = Number(isNoShow(member, day));
+    if (day.shifts.length + day.lines.length + (day.leave?.days ?? 0) + noShows === 0) return [];
     const sickMinutes = day.absence === 'sick' ? away : 0;
-    return { member, day, totals: sumTotals([day]), leaveMinutes: away - sickMinutes, sickMinutes };
+    return {
+      member,
+      day,
+      totals: sumTotals([day]),
+      leaveMinutes: away - sickMinutes,
+      sickMinutes,
+      noShows,
+    };
   });
 }
 
@@ -45,7 +56,7 @@ export function daysSheet(context: ExportContext, groups: AsyncIterator<DayRow[]
         title: strings.notes,
         kind: 'text',
         width: 40,
-        read: ({ day }) => notesOn(day, strings).join('; '),
+        read: ({ day, noShows }) => notesOn(day, noShows > 0, strings).join('; '),
       },
       grossColumn(context),
       {

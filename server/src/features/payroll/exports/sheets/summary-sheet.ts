@@ -9,6 +9,7 @@ export function sumRows(member: FiguresRow['member'], rows: readonly FiguresRow[
     totals: sumTotals(rows.map((row) => row.totals)),
     leaveMinutes: rows.reduce((sum, row) => sum + row.leaveMinutes, 0),
     sickMinutes: rows.reduce((sum, row) => sum + row.sickMinutes, 0),
+    noShows: rows.reduce((sum, row) => sum + row.noShows, 0),
   };
 }
 
@@ -46,6 +47,7 @@ export function summarySheet(
         read: ({ totals }) => (totals.gross === null ? strings.rateMissing : null),
       },
       grossColumn(context),
+      { title: strings.noShows, kind: 'count', read: ({ noShows }) => noShows || null },
     ],
   };
 }

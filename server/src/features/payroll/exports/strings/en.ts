@@ -44,6 +44,8 @@ export const en = {
   startedBy: 'Started by',
   endedBy: 'Ended by',
   shiftsToReview: 'Shifts to review',
+  noShow: 'No-show',
+  noShows: 'No-shows',
   notReviewed: 'Not reviewed',
   rateMissing: 'Rate missing',
   total: 'Total',

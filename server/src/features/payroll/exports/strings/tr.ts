@@ -42,6 +42,8 @@ export const tr: ExportStrings = {
   startedBy: 'Giriş yöntemi',
   endedBy: 'Çıkış yöntemi',
   shiftsToReview: 'İncelenecek vardiya',
+  noShow: 'Gelmedi',
+  noShows: 'Gelmediği gün',
   notReviewed: 'İncelenmedi',
   rateMissing: 'Ücret girilmemiş',
   total: 'Toplam',
