@@ -24,7 +24,7 @@ export const getAttendance: UseCase<'getAttendance'> = async ({ db, clock }, { c
 
   if (locked) {
     const people = await readPeople(db, company, range, { memberIds });
-    for (const { id, employments } of people) if (employments.length > 0) add(id, []);
+    for await (const { id, employments } of people) if (employments.length > 0) add(id, []);
     for (const row of await readLockedAttendance(db, company.id, locked, memberIds))
       add(row.memberId, [row]);
   }

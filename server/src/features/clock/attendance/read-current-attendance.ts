@@ -3,7 +3,6 @@ import { addDays, type Instant } from '@attendance/domain/calendar';
 import { calendarAround, nextMealOf, type NextMeal } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
-import { paced } from '../../../pacing/paced';
 import { readPeople } from '../../company/memberships';
 import { exemptOn } from '../../terms/rates';
 import { loadExpectations } from './load-expectations';
@@ -48,7 +47,7 @@ export async function* readCurrentAttendance(
       : null;
   }
 
-  for await (const { id, displayName, employments } of paced(active))
+  for await (const { id, displayName, employments } of active)
     yield {
       id,
       displayName,

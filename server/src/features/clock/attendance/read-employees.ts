@@ -6,7 +6,7 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { paced } from '../../../pacing/paced';
-import { readPeople, spellsOf } from '../../company/memberships';
+import { readPeople, spellsOf, type EmployedPerson } from '../../company/memberships';
 import { readShiftSpans } from '../shifts';
 import { loadExpectations } from './load-expectations';
 
@@ -35,7 +35,8 @@ export async function* employeesDuring(
     loadExpectations(db, company, reach, memberIds),
     readPeople(db, company, range, { memberIds }),
   ]);
-  const waiting = people.filter(({ employments }) => employments.length > 0);
+  const waiting: EmployedPerson[] = [];
+  for await (const person of people) if (person.employments.length > 0) waiting.push(person);
   const batchSize = Math.ceil(DAYS_AT_ONCE / daysBetween(reach.from, reach.to));
   const which = { companyId: company.id, ...wallClock.spanOf(reach) };
 

@@ -9,7 +9,7 @@ export {
   memberInView,
 } from './member-in-view';
 export { readActiveMembers } from './read-active-members';
-export { readPeople } from './read-people';
+export { readPeople, type EmployedPerson } from './read-people';
 export { sortByName } from './sort-by-name';
 export {
   lastDayOf,

@@ -13,9 +13,10 @@ import {
   type Queryable,
   type Slots,
 } from '#db';
+import { paced } from '../../../pacing/paced';
 import { spellColumns, withinSpells, type SpellDates } from './spells';
 
-interface EmployedPerson
+export interface EmployedPerson
   extends SpellDates, Pick<MemberRow, 'id' | 'displayName' | 'worksShifts' | 'joinedAt'> {
   /** When they are employed and work shifts. Only those that reach into the range. */
   employments: OpenSpan[];
@@ -54,7 +55,7 @@ export async function readPeople(
   company: Pick<CompanyRow, 'id' | 'timeZone'>,
   range: DateRange,
   only: { memberIds?: readonly string[]; status?: MemberStatus } = {},
-): Promise<EmployedPerson[]> {
+): Promise<AsyncIterable<EmployedPerson>> {
   const wallClock = wallClockOf(company.timeZone);
   const asked = wallClock.spanOf(range);
   const people = new Map<string, EmployedPerson>();
@@ -65,5 +66,5 @@ export async function readPeople(
       if (isDuring(asked, part)) person.employments.push(part);
     people.set(member.id, person);
   }
-  return [...people.values()];
+  return paced([...people.values()]);
 }

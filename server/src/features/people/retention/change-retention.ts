@@ -3,14 +3,14 @@ import { companies, lockCompany, readCompany, type CompanyRow } from '#db';
 import type { Instant } from '@attendance/domain/calendar';
 import type { UseCase } from '../../../feature';
 import { nextRevision, watch, writeOnce } from '../../identity/writes';
-import { listErasures } from './list-erasures';
+import { readErasures } from './read-erasures';
 
 export const getRetention: UseCase<'getRetention'> = async ({ db, clock }, { caller, query }) => {
   const company = await readCompany(db, caller.companyId);
   const supposed = retentionOf(company, query.years ?? company.retentionYears, clock());
   return {
     years: company.retentionYears,
-    items: await listErasures(db, { ...company, ...supposed }),
+    items: await readErasures(db, { ...company, ...supposed }),
   };
 };
 

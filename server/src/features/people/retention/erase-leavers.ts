@@ -7,7 +7,7 @@ import type { Services } from '../../../services';
 import { record } from '../../identity/writes';
 import { changeAsServer } from '../../company/audit';
 import { eraseMember } from '../personal-data';
-import { listErasures } from './list-erasures';
+import { readErasures } from './read-erasures';
 
 /** Managers' changes wait for a batch. */
 const BATCH = 50;
@@ -29,7 +29,7 @@ function eraseBatch({ db, clock }: Services, companyId: string): Promise<boolean
   return changeAsServer(db, 'member.erased', clock(), async (tx) => {
     const company = await lockCompany(tx, companyId);
     const today = wallClockOf(company.timeZone).dateAt(clock());
-    const due = (await listErasures(tx, company)).filter(({ erasedOn }) => erasedOn <= today);
+    const due = (await readErasures(tx, company)).filter(({ erasedOn }) => erasedOn <= today);
     const ids = due.slice(0, BATCH).map(({ memberId }) => memberId);
     const rows = await tx
       .select({ companyId: members.companyId, memberId: members.id })

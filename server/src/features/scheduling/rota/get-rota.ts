@@ -6,7 +6,6 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { onceEach } from '../../../lib/once-each';
-import { paced } from '../../../pacing/paced';
 import { readPeople, readSpells, spellsOf } from '../../company/memberships';
 import { daySubject, readTermRevisions } from '../../terms/dated-terms';
 import { patternNames } from '../patterns';
@@ -42,7 +41,7 @@ export const getRota: UseCase<'getRota'> = async (
   }
 
   const rows: RotaMember[] = [];
-  for await (const person of paced(people)) {
+  for await (const person of people) {
     const { id, displayName } = person;
     const spells = spellsOf(person);
     const plan = schedules.ownPlanOf(id, week.to);

@@ -6,7 +6,7 @@ import { matching, members, type CompanyRow, type Queryable } from '#db';
 import { paced } from '../../../pacing/paced';
 
 /** Each leaver who still has their details, with the day on which those go, soonest first. */
-export async function listErasures(
+export async function readErasures(
   db: Queryable,
   company: CompanyRow,
 ): Promise<Retention['items']> {
