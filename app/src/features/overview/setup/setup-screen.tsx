@@ -1,3 +1,4 @@
+import { needsPunchedBreaks } from '@attendance/domain/pay';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
@@ -14,8 +15,9 @@ import { useStrings } from '#i18n';
 import { useAction, useGo, useMembership, useQuery, useWrite } from '#runtime';
 import { Button, Heading, ListCard, ListRow, Screen, Toggle } from '#ui';
 import { LayoutProposal, PayrollFileRow } from '../../payroll/payroll-files';
-import { PresetOffer } from '../../terms/pay-rules';
+import { usePolicy } from '../../terms/dated-terms';
 import { LeaveTypesRow } from '../../terms/leave-types';
+import { PresetOffer } from '../../terms/pay-rules';
 import { SetupChecklist } from './setup-checklist';
 import { strings } from './strings';
 
@@ -25,6 +27,8 @@ export default function SetupScreen(): ReactNode {
   const write = useWrite();
   const { company } = useMembership();
   const { data: setup } = useQuery('getSetup');
+  const policy = usePolicy();
+  const needsBreaks = policy !== undefined && needsPunchedBreaks(policy);
   const allowBreaks = useAction((allow: boolean) =>
     write('updateCompany', { body: { allowBreaks: allow }, revision: company.revision }),
   );
@@ -67,8 +71,9 @@ export default function SetupScreen(): ReactNode {
         <Toggle
           icon={Coffee}
           label={t.breaks}
-          hint={t.breaksHint}
-          value={company.allowBreaks}
+          hint={needsBreaks ? t.breaksNeeded : t.breaksHint}
+          value={company.allowBreaks || needsBreaks}
+          disabled={needsBreaks}
           onChange={allowBreaks.run}
         />
       </ListCard>

@@ -15,6 +15,7 @@ export const strings = translated({
     displays: 'Door displays',
     displaysHint: 'A tablet at the door, for the code and for people without phones',
     breaks: 'Break button',
+    breaksNeeded: 'It stays on, since your pay rules count the breaks that people punch.',
     breaksHint: 'People can pause their shift from Today, and leave for lunch without an alert.',
     hours: 'Hours',
     workingHours: 'Working hours',
@@ -57,6 +58,7 @@ export const strings = translated({
     displays: 'Kapı ekranları',
     displaysHint: 'Kod için ve telefonu olmayanlar için kapıda bir tablet',
     breaks: 'Mola düğmesi',
+    breaksNeeded: 'Ücret kurallarınız verilen molaları saydığı için açık kalır.',
     breaksHint:
       'Çalışanlar Bugün ekranından mola verebilir, öğle yemeğine uyarı oluşmadan çıkabilir.',
     hours: 'Saatler',
