@@ -22,3 +22,14 @@ export function splitName(name: string): NameParts {
     lastName: (words.slice(cut).join(' ') + suffix).trim(),
   };
 }
+
+/** The parts of a whole name whose last name is known, and stands at either end of it. */
+export function namePartsIn(name: string, surname: string): NameParts | undefined {
+  const lastName = surname.normalize();
+  if (!lastName) return undefined;
+  if (name.endsWith(` ${lastName}`))
+    return { firstName: name.slice(0, -lastName.length).trim(), lastName };
+  const [, firstName] =
+    (name.startsWith(lastName) && /^[, ]+(.+)/.exec(name.slice(lastName.length))) || [];
+  return firstName ? { firstName, lastName } : undefined;
+}

@@ -225,3 +225,16 @@ it('proposes the preset’s layout, and forgets only what is set to null', async
   expect(codes).toEqual({ ordinary: 'R' });
   expect(settings).toMatchObject({ layout: 'adp', clientNo: null, proposedLayout: 'puantaj' });
 });
+
+it.each([
+  ['First name,Last name', 'Mary Ann,Lee Park'],
+  ['Name,Surname', 'Mary Ann Lee Park,Lee Park'],
+  ['Name,Surname', '"Lee Park, Mary Ann",Lee Park'],
+])('keeps the names of a staff list with %s as %s', async (titles, cells) => {
+  const { manager, preview, update } = await openPayroll();
+  await update({ displayName: 'Mary Ann Lee Park', payrollId: '7' });
+  await manager.call('importMembers', { body: Buffer.from(`Payroll ID,${titles}\n7,${cells}`) });
+  expect((await preview('gusto')).people).toMatchObject([
+    { firstName: 'Mary Ann', lastName: 'Lee Park' },
+  ]);
+});

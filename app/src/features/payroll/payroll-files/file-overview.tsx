@@ -1,5 +1,5 @@
 import type { PayrollGap, PayrollPreview } from '@attendance/contract';
-import { DAY_CODES } from '@attendance/domain/payroll';
+import { DAY_CODES, isCodeOf } from '@attendance/domain/payroll';
 import Hash from 'lucide-react-native/icons/hash';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
@@ -37,7 +37,7 @@ export function FileOverview({
   const openCodes = mayFill ? () => go.to('PayrollCodes', asked) : undefined;
   const given = payCodes.flatMap((item) => {
     const own = settings.data?.codes[item.code];
-    return own ? `${titleOf(item)}: ${own}` : [];
+    return own && isCodeOf(layout, own) ? `${titleOf(item)}: ${own}` : [];
   });
 
   return (

@@ -11,6 +11,7 @@ import {
   Heading,
   NothingFound,
   Row,
+  Select,
   Text,
   Touchable,
   useIsWide,
@@ -22,7 +23,7 @@ import { FileOverview } from './file-overview';
 import { HandEntryRow, PersonHeading } from './person-heading';
 import { PersonSheet } from './person-sheet';
 import { previewItemsOf, type PreviewItem } from './preview-items';
-import { PreviewRows } from './preview-rows';
+import { PreviewRows, spaced } from './preview-rows';
 import { strings } from './strings';
 import { usePayrollFile } from './use-payroll-file';
 
@@ -60,7 +61,7 @@ export default function PayrollFileScreen(): ReactNode {
             {...shape}
             heading={null}
             variant="caption"
-            rows={[shape.columns.map(({ title }) => title.replaceAll('_', ' '))]}
+            rows={[shape.columns.map(({ title }) => spaced(title))]}
           />
         );
       if (item.kind !== 'person')
@@ -103,6 +104,7 @@ export default function PayrollFileScreen(): ReactNode {
     );
   }
 
+  const LayoutField = isWide ? Choice : Select;
   const buttons = <FileButtons file={file} onTaken={rememberLayout} />;
   return (
     <>
@@ -121,7 +123,7 @@ export default function PayrollFileScreen(): ReactNode {
         }
         above={
           <>
-            <Choice
+            <LayoutField
               label={t.layout}
               hideLabel
               hint={t.layoutHints[layout]}

@@ -12,7 +12,8 @@ export const strings = translated({
     layouts: { ...PROGRAMS, summary: 'Summary' },
     layoutHints: {
       summary: 'A row for each person, for any program that maps columns, such as Logo or Luca.',
-      gusto: 'Upload it while you run payroll. Names, job titles and wages must match Gusto’s.',
+      gusto:
+        'Names, job titles and wages must match Gusto’s. Open a row to correct a first or last name.',
       adp: 'A paydata import for Workforce Now. Wages must match ADP’s.',
       datev: 'Movement data for LODAS. Wages must match DATEV’s.',
       puantaj: 'The Turkish monthly sheet, with SGK days and a place to sign.',
@@ -94,7 +95,8 @@ export const strings = translated({
     layouts: { ...PROGRAMS, summary: 'Özet' },
     layoutHints: {
       summary: 'Her kişiye bir satır. Logo ve Luca gibi, sütun eşleyen her program için.',
-      gusto: 'Bordroyu hazırlarken yükleyin. Adlar, görevler ve ücretler Gusto ile aynı olmalı.',
+      gusto:
+        'Adlar, görevler ve ücretler Gusto ile aynı olmalı. Adı veya soyadı düzeltmek için satırı açın.',
       adp: 'Workforce Now için aktarım dosyası. Ücretler ADP ile aynı olmalı.',
       datev: 'LODAS için hareket verileri. Ücretler DATEV ile aynı olmalı.',
       puantaj: 'SGK günleri ve imza yeriyle aylık puantaj cetveli.',

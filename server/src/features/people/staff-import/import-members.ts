@@ -2,6 +2,7 @@ import { newId, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { recheckEmployment } from '../../clock/shifts';
 import { addMembers } from '../../company/memberships';
+import { putPayrollNames } from '../../payroll/payroll-files';
 import { changeTerms, reviseTerms } from '../../terms/dated-terms';
 import { presentWage, putRates } from '../../terms/rates';
 import { assertAnswered, planImport } from './plan-import';
@@ -33,7 +34,7 @@ export const importMembers: UseCase<'importMembers'> = async (
     Object.assign(counts, planned);
     const teamIds = await addTeams(tx, companyId, newTeams, now);
     for (const row of rows) row.teamId = teamIds.get(row.team);
-    const waiting = rows.filter(({ outcome }) => outcome !== 'unchanged');
+    const waiting = rows.filter(({ outcome, nameParts }) => outcome !== 'unchanged' || nameParts);
     while (waiting.length > 0) {
       const people = waiting
         .splice(0, ROWS_AT_ONCE)
@@ -45,6 +46,11 @@ export const importMembers: UseCase<'importMembers'> = async (
         .filter(hasNewWage)
         .map((person) => ({ ...presentWage(person), companyId, memberId: person.id }));
       await addMembers(tx, added, now);
+      await putPayrollNames(
+        tx,
+        companyId,
+        people.flatMap(({ id, nameParts }) => (nameParts ? { ...nameParts, memberId: id } : [])),
+      );
       await putRates(tx, newRates, from);
       await reviseTerms(
         tx,

@@ -4,7 +4,7 @@ import type { MemberDetails } from '../members';
 import { addressesOf, isSamePayrollId } from './matching/spellings';
 import type { ListedPerson } from './reading/read-person';
 
-export interface PlannedRow extends ImportedRow {
+export interface PlannedRow extends ImportedRow, Pick<ListedPerson, 'nameParts'> {
   member?: MemberDetails;
   exempt: boolean;
   /** Set once its team exists. */
@@ -54,6 +54,7 @@ export function planUpdate(
     member,
     staysRemoved,
     row: person.row,
+    nameParts: person.nameParts,
     newAddress: isNewAddress ? person.email : null,
     outcome: changed.length > 0 || isNewAddress ? 'updated' : 'unchanged',
     before: Object.fromEntries(changed.map((detail) => [detail, now[detail]])),

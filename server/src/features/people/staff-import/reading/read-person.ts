@@ -12,6 +12,7 @@ import {
   type StaffDetail,
 } from '@attendance/contract';
 import { toAmount, toRate } from '@attendance/domain/money';
+import { namePartsIn, type NameParts } from '@attendance/domain/payroll';
 import { readDecimal } from '@attendance/domain/typed';
 import Big from 'big.js';
 import type * as z from 'zod';
@@ -23,7 +24,7 @@ import type { Problems, Reason } from './problems';
 import { readHireDate } from './read-hire-date';
 import { readWage } from './read-wage';
 
-export type ListedPerson = Pick<ImportedRow, 'row' | StaffDetail>;
+export type ListedPerson = Pick<ImportedRow, 'row' | StaffDetail> & { nameParts?: NameParts };
 
 type Read = (
   text: string,
@@ -121,7 +122,7 @@ export function readPerson(
   ) as Record<StaffDetail, string | null>;
   const displayName = details.displayName ?? '';
 
-  const person = { ...details, row, displayName };
+  const person = { ...details, row, displayName, nameParts: namePartsIn(displayName, surname) };
   if (!details.hourlyRate && !details.monthlySalary) return person;
   const wage = readWage(details, cells, header);
   if (!('reason' in wage)) return { ...person, ...wage };
