@@ -1,7 +1,6 @@
 import type { Today } from '@attendance/contract';
 import type { Instant, Span } from '@attendance/domain/calendar';
-import { SAME_ARRIVAL } from '@attendance/domain/punches';
-import { guessedEnd, MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
+import { guessedEnd, MAX_OPEN_SHIFT, SAME_ARRIVAL } from '@attendance/domain/shifts';
 import { mayHaveWorkedOn, type KnownShift, type PlannedDay } from '@attendance/domain/workday';
 import { isPunch, type QueuedPunch } from './queue/entries';
 import type { Work } from './work';

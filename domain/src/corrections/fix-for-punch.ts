@@ -1,6 +1,5 @@
 import type { Instant } from '../calendar';
-import { SAME_ARRIVAL } from '../punches';
-import { MAX_OPEN_SHIFT, wasNeverEnded } from '../shifts';
+import { MAX_OPEN_SHIFT, wasNeverEnded, SAME_ARRIVAL } from '../shifts';
 import {
   blockStartedAt,
   EARLIEST_ARRIVAL,

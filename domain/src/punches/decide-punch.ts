@@ -1,8 +1,14 @@
 import { SECOND } from '../calendar';
 import type { RecordedShift } from '../corrections';
-import { LONGEST_OVERRUN, MAX_OPEN_SHIFT, MAX_PUNCH_AGE, mayBeLeftOpen } from '../shifts';
+import {
+  LONGEST_OVERRUN,
+  MAX_OPEN_SHIFT,
+  MAX_PUNCH_AGE,
+  mayBeLeftOpen,
+  SAME_ARRIVAL,
+} from '../shifts';
 import { decideEnd } from './decide-end';
-import { decideStart, SAME_ARRIVAL } from './decide-start';
+import { decideStart } from './decide-start';
 import { arrivalFor, decideSwitch } from './decide-switch';
 import { waitOf } from './flags-after';
 import type { Punch, PunchDecision, PunchFacts, PunchRefusal } from './punch';

@@ -1,12 +1,9 @@
-import { HOUR, type Instant, type Span } from '../calendar';
+import type { Instant, Span } from '../calendar';
 import type { RecordedShift } from '../corrections';
-import { guessedEnd } from '../shifts';
+import { guessedEnd, SAME_ARRIVAL } from '../shifts';
 import { zoneAt } from '../zones';
 import { flagsAfter } from './flags-after';
 import type { Punch, PunchDecision, PunchFacts, ShiftEnding } from './punch';
-
-/** A shift that began this lately was not forgotten: another device has taken the same arrival. */
-export const SAME_ARRIVAL = HOUR;
 
 /** The only code on the server that reads a person's position. It keeps which zone, and nothing else. */
 export function decideStart<Shift extends RecordedShift>(

@@ -6,6 +6,8 @@ const LONGEST_LIKELY_SHIFT = 13 * HOUR;
 const LONGEST_UNPLANNED_NIGHT = 10 * HOUR;
 /** People come for a block up to this long before it. */
 export const ARRIVAL_WINDOW = 2 * HOUR;
+/** A shift that began this lately was not forgotten: another device has taken the same arrival. */
+export const SAME_ARRIVAL = HOUR;
 
 const lengthOf = ({ startAt, endAt }: Span): number =>
   floorToMinute(endAt) - floorToMinute(startAt);
