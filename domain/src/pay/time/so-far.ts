@@ -1,18 +1,11 @@
-import {
-  addDays,
-  floorToMinute,
-  HOUR,
-  MINUTE,
-  minutesIn,
-  type Instant,
-  type OpenSpan,
-  type WallClock,
-} from '../../calendar';
+import { addDays, floorToMinute, HOUR, MINUTE, minutesIn, type Instant, type OpenSpan, type WallClock } from '../../calendar';
 import type { BlocksOn } from '../../schedules';
 import { PayCalendar } from '../pay-calendar';
 import type { TimeAdjustment } from '../pay-day';
 import type { PayShift } from '../person-records';
 import type { DatedPolicy, MealRule } from '../rules';
+import { countShifts } from './count-shifts';
+import { dutiesOf } from './duties';
 import { MEAL_MINUTES, timeInDuty } from './meals';
 import { shareAmongDays } from './share-among-days';
 import { Timetable } from './timetable';
@@ -71,13 +64,14 @@ export function nextMealOf(work: WorkSoFar): NextMeal | null {
 
   const timetable = new Timetable(calendar, blocksOn);
   // In its first minute a shift has no length, and would not yet end the meal before it.
-  const { duties, counted } = workedTimeOf(
+  const counted = countShifts(
     timetable,
     endedAt(Math.max(now, latest.startAt + MINUTE), work),
   );
   const last = counted.at(-1);
-  const index = duties?.findIndex((each) => each?.at(-1) === last) ?? -1;
-  const duty = duties?.[index];
+  const duties = dutiesOf(calendar, counted);
+const index = duties.findIndex((each) => each?.at(-1) === last);
+  const duty = duties[index];
   if (!last || !duty) return null;
 
   const { dutyMinutes, takenAfter } = timeInDuty(duty);
