@@ -22,6 +22,7 @@ const PREPARATIONS = {
   endShift: onShift,
   exitZone: onShift,
   takeBreak: onShift,
+  switchJob: onShift,
   pingPresence: onShift,
   giveActualEnd: checkedOut,
   giveActualEndAtKiosk: checkedOut,

@@ -1,4 +1,13 @@
-import { addDays, floorToMinute, HOUR, MINUTE, minutesIn, type Instant, type OpenSpan, type WallClock } from '../../calendar';
+import {
+  addDays,
+  floorToMinute,
+  HOUR,
+  MINUTE,
+  minutesIn,
+  type Instant,
+  type OpenSpan,
+  type WallClock,
+} from '../../calendar';
 import type { BlocksOn } from '../../schedules';
 import { PayCalendar } from '../pay-calendar';
 import type { TimeAdjustment } from '../pay-day';
@@ -64,13 +73,10 @@ export function nextMealOf(work: WorkSoFar): NextMeal | null {
 
   const timetable = new Timetable(calendar, blocksOn);
   // In its first minute a shift has no length, and would not yet end the meal before it.
-  const counted = countShifts(
-    timetable,
-    endedAt(Math.max(now, latest.startAt + MINUTE), work),
-  );
+  const counted = countShifts(timetable, endedAt(Math.max(now, latest.startAt + MINUTE), work));
   const last = counted.at(-1);
   const duties = dutiesOf(calendar, counted);
-const index = duties.findIndex((each) => each?.at(-1) === last);
+  const index = duties.findIndex((each) => each?.at(-1) === last);
   const duty = duties[index];
   if (!last || !duty) return null;
 
