@@ -61,20 +61,20 @@ it('keeps the counts of locked days, whatever reaches back, until they are unloc
     const { items } = await manager.call('getAttendance', { query: { from, to } });
     return items.map(({ lateArrivals, absences }) => [lateArrivals, absences]);
   }
-  await setMondays('09:00');
   await addShift('02-23T09:30', '02-23T17:00');
   await addShift('03-02T09:30', '03-02T17:00');
   await lock('2026-02-28');
 
-  await setMondays('10:00');
-  expect(await lateAndAbsent('2026-02-01', '2026-02-28')).toEqual([[1, 3]]);
-  expect(await lateAndAbsent('2026-02-16', '2026-03-09')).toEqual([[1, 2]]);
-  expect(await lateAndAbsent('2026-02-24', '2026-02-25')).toEqual([[0, 0]]);
+  await setMondays('09:00');
+  expect(await lateAndAbsent('2026-02-01', '2026-02-28')).toEqual([[0, 0]]);
+  expect(await lateAndAbsent('2026-02-16', '2026-03-09')).toEqual([[1, 1]]);
 
-  await lock('2026-02-22');
-  expect(await lateAndAbsent('2026-02-01', '2026-02-28')).toEqual([[0, 3]]);
+  await lock('2026-02-15');
+  expect(await lateAndAbsent('2026-02-01', '2026-02-28')).toEqual([[1, 1]]);
   await lock('2026-02-28');
-  expect(await lateAndAbsent('2026-02-01', '2026-02-28')).toEqual([[0, 3]]);
+  expect(await lateAndAbsent('2026-02-01', '2026-02-28')).toEqual([[1, 1]]);
+  expect(await lateAndAbsent('2026-02-16', '2026-03-09')).toEqual([[2, 2]]);
+  expect(await lateAndAbsent('2026-02-24', '2026-02-25')).toEqual([[0, 0]]);
 });
 
 describe('the weekly forecast', () => {

@@ -28,5 +28,6 @@ export default {
   previewCost: ({ employee: { memberId } }) => ({
     body: { rate: { memberId, hourlyRate: '120' } },
   }),
+  previewUnlock: () => ({ query: { through: '2025-12-31' } }),
   setLock: () => ({ body: { through: '2026-02-28' } }),
 };
