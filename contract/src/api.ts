@@ -28,7 +28,10 @@ import { costPreviewRoutes } from './routes/payroll/cost-preview';
 import { exportsRoutes } from './routes/payroll/exports';
 import { payrollFilesRoutes } from './routes/payroll/payroll-files';
 import { payrollSettingsRoutes } from './routes/payroll/payroll-settings';
+import { approvalsRoutes } from './routes/payroll/approvals';
+import { closingRoutes } from './routes/payroll/closing';
 import { lockRoutes } from './routes/payroll/lock';
+import { periodsRoutes } from './routes/payroll/periods';
 import { reviewRoutes } from './routes/payroll/review';
 import { takingLeaveRoutes } from './routes/payroll/taking-leave';
 import { timesheetsRoutes } from './routes/payroll/timesheets';
@@ -80,7 +83,10 @@ export const routes = {
   ...adjustmentsRoutes,
   ...balancesRoutes,
   ...takingLeaveRoutes,
+  ...periodsRoutes,
+  ...approvalsRoutes,
   ...lockRoutes,
+  ...closingRoutes,
   ...reviewRoutes,
   ...costPreviewRoutes,
   ...exportsRoutes,

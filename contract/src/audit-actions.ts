@@ -18,6 +18,8 @@ export const AUDIT_SUBJECTS = {
   shift: 'hours',
   request: 'hours',
   refused_punch: 'hours',
+  approval: 'hours',
+  timesheet: 'hours',
   hours: 'hours',
   pattern: 'hours',
   pattern_days: 'hours',
@@ -60,6 +62,7 @@ export type AuditVerb =
   | 'set'
   | 'imported'
   | 'approved'
+  | 'confirmed'
   | 'declined'
   | 'cancelled'
   | 'dismissed'

@@ -48,6 +48,8 @@ export * from './routes/payroll/cost-preview';
 export * from './routes/payroll/exports';
 export * from './routes/payroll/payroll-files';
 export * from './routes/payroll/payroll-settings';
+export * from './routes/payroll/approvals';
+export * from './routes/payroll/closing';
 export * from './routes/payroll/lock';
 export * from './routes/payroll/pay-lines';
 export * from './routes/payroll/review';

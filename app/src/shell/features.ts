@@ -19,6 +19,7 @@ export { todayFeature } from '../features/overview/today';
 export { adjustmentsFeature } from '../features/payroll/adjustments';
 export { balancesFeature } from '../features/payroll/balances';
 export { lockFeature } from '../features/payroll/lock';
+export { periodsFeature } from '../features/payroll/periods';
 export { payrollFilesFeature } from '../features/payroll/payroll-files';
 export { reportsFeature } from '../features/payroll/reports';
 export { reviewFeature } from '../features/payroll/review';

@@ -31,6 +31,8 @@ export { kioskFeature } from './clock/kiosk';
 export { looseEndsFeature } from './clock/loose-ends';
 export { attendanceFeature } from './clock/attendance';
 export { remindersFeature } from './clock/reminders';
+export { periodsFeature } from './payroll/periods';
+export { approvalsFeature } from './payroll/approvals';
 export { timesheetsFeature } from './payroll/timesheets';
 export { reportsFeature } from './payroll/reports';
 export { adjustmentsFeature } from './payroll/adjustments';

@@ -1,8 +1,16 @@
+import { PAY_FREQUENCIES } from '@attendance/domain/calendar';
 import * as z from 'zod';
 import { field } from '../../fields';
 import { defineRoutes } from '../../route';
 
 export const QR_MODES = ['dynamic', 'static'] as const;
+
+export const APPROVAL_MODES = ['off', 'optional', 'required'] as const;
+
+export const payCycleSchema = z.object({
+  frequency: z.enum(PAY_FREQUENCIES),
+  startsOn: field.date.describe('The first day of any one period'),
+});
 
 const companyDetails = z.object({
   name: field.line(80),
@@ -25,6 +33,10 @@ export const companySchema = z.object({
   allowQrWithoutLocation: z.boolean(),
   allowBreaks: z.boolean(),
   lockedThrough: field.date.nullable(),
+  /** Oldest first. Before the first, and with none, pay periods are calendar months. */
+  payCycles: z.array(payCycleSchema.extend({ from: field.date })).default([]),
+  approvals: z.enum(APPROVAL_MODES).default('off'),
+  asksConfirmation: z.boolean().default(false),
   /** For a `WallClock`, so that a device needs no zone database. `since` is in epoch milliseconds. */
   utcOffsets: z.array(z.object({ since: z.number(), minutes: z.number() })),
 });

@@ -24,6 +24,8 @@ const ALERT_KINDS = [
   'leave_entered',
   'leave_cancelled',
   'schedule_changed',
+  'confirm_hours',
+  'statement_ready',
   'issue_updated',
   'own_pay_changed',
   'own_hours_changed',

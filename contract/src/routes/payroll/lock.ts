@@ -8,7 +8,12 @@ import { teamQuery } from '../company/teams';
 
 /** Each is the `reason` of an entry in the `errors` of a `needs_review` refusal. */
 export type LockObstacle =
-  'open_shifts' | 'unreviewed_shifts' | 'open_requests' | 'refused_punches' | 'missing_rates';
+  | 'open_shifts'
+  | 'unreviewed_shifts'
+  | 'open_requests'
+  | 'refused_punches'
+  | 'missing_rates'
+  | 'unapproved';
 
 const lockChange = z.object({
   id: field.id,
@@ -18,6 +23,8 @@ const lockChange = z.object({
   action: z.enum(['locked', 'unlocked']),
   previousThrough: field.date.nullable(),
   through: field.date.nullable(),
+  /** How many people it stored otherwise than an earlier lock had. */
+  differences: z.int(),
 });
 
 export type LockChange = z.output<typeof lockChange>;
@@ -38,6 +45,19 @@ const unsettled = z.object({
   noShows: z.int(),
   hoursWithoutRate: peopleWithoutRate,
   overtimeWithoutRate: peopleWithoutRate,
+  /** A lock waits for `hoursWithoutRate`, and not only for `overtimeWithoutRate`. */
+  needsEveryRate: z.boolean(),
+  /** Counts of people, in a company that has approvals or confirmations. */
+  signOffs: z
+    .object({
+      unapproved: z.int(),
+      /** Those of them whose hours changed after they were approved. */
+      changed: z.int(),
+      unconfirmed: z.int(),
+      /** The first pay period with hours to approve. */
+      firstUnapproved: z.object({ from: field.date, to: field.date }).nullable(),
+    })
+    .optional(),
 });
 
 export type PeopleWithoutRate = z.output<typeof peopleWithoutRate>;

@@ -114,7 +114,7 @@ export const reviewRoutes = defineRoutes({
     path: '/review',
     summary: 'What needs a decision, oldest first, each with its likely fix and what that costs',
     access: 'shifts.review',
-    query: teamQuery,
+    query: teamQuery.extend({ memberId: field.id.optional() }),
     reply: z.object({
       items: z.array(reviewItem),
       hasMore: z.boolean(),

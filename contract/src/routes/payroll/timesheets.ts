@@ -39,6 +39,8 @@ const adjustment = z.discriminatedUnion('kind', [
 
 const timesheetDay = totalsSchema.extend({
   date: field.date,
+  /** Those of the rota that start on it. */
+  blocks: z.array(z.object({ start: field.time, end: field.time })).default([]),
   scheduledMinutes: z.int(),
   /** Those of the blocks that start on it, less their breaks and what a holiday frees. */
   dueMinutes: z.int(),

@@ -29,4 +29,5 @@ export * from './payroll/lock';
 export * from './payroll/no-shows';
 export * from './payroll/payroll-files';
 export type * from './payroll/stored-day';
+export * from './payroll/sign-offs';
 export * from './people/deletions';

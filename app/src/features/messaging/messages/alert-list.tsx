@@ -6,6 +6,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TimerOff from 'lucide-react-native/icons/timer-off';
@@ -41,6 +43,8 @@ const ICONS: Record<AlertKind, { glyph: Glyph; color: ColorName }> = {
   leave_entered: { glyph: TreePalm, color: 'primary' },
   leave_cancelled: { glyph: TreePalm, color: 'attention' },
   schedule_changed: { glyph: CalendarClock, color: 'primary' },
+  confirm_hours: { glyph: ListChecks, color: 'attention' },
+  statement_ready: { glyph: ReceiptText, color: 'primary' },
 };
 
 export function AlertList(frame: FeedFrame): ReactNode {

@@ -1,35 +1,37 @@
-import { addDays, daysBetween, rangeOfMonth } from '@attendance/domain/calendar';
+import { stepPeriod } from '@attendance/domain/calendar';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStrings } from '#i18n';
-import { IconButton, MonthPicker, Row, Stepper } from '#ui';
+import { commonStrings, useStrings } from '#i18n';
+import { useMembership } from '#runtime';
+import { IconButton, Row, Stepper } from '#ui';
 import { RangeSheet } from './range-sheet';
 import { strings } from './strings';
 import type { ShownPeriod } from './use-period';
 
-/** Steps by a month, or by the length of the range that was chosen. */
+export function PeriodStepper({ period }: { period: ShownPeriod }): ReactNode {
+  const t = { ...useStrings(commonStrings), ...useStrings(strings) };
+  const { payCycles } = useMembership().company;
+  const { month } = period.query;
+  return (
+    <Stepper
+      value={period.label}
+      valueWidth={132}
+      previousLabel={month ? t.previousMonth : t.earlier}
+      nextLabel={month ? t.nextMonth : t.later}
+      onStep={(step) => period.show(stepPeriod(payCycles, period, step))}
+    />
+  );
+}
+
 export function PeriodPicker({ period }: { period: ShownPeriod }): ReactNode {
   const t = useStrings(strings);
   const [isChoosing, setIsChoosing] = useState(false);
-  const { query, from, to, label, show } = period;
-  const length = daysBetween(from, to) + 1;
 
   return (
     <Row gap={0} style={{ maxWidth: '100%' }}>
       <View style={{ flexShrink: 1 }}>
-        {query.month ? (
-          <MonthPicker month={query.month} onChange={(month) => show(rangeOfMonth(month))} />
-        ) : (
-          <Stepper
-            value={label}
-            previousLabel={t.earlier}
-            nextLabel={t.later}
-            onStep={(step) =>
-              show({ from: addDays(from, step * length), to: addDays(to, step * length) })
-            }
-          />
-        )}
+        <PeriodStepper period={period} />
       </View>
       <IconButton
         label={t.chooseDates}

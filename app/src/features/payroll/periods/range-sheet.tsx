@@ -3,7 +3,9 @@ import {
   addDays,
   addMonths,
   monthOf,
+  payPeriodOn,
   rangeOfMonth,
+  stepPeriod,
   weekOf,
   type DateRange,
 } from '@attendance/domain/calendar';
@@ -12,7 +14,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import * as z from 'zod';
 import { useStrings } from '#i18n';
-import { typed, useForm, useQuery, useToday } from '#runtime';
+import { typed, useForm, useMembership, useQuery, useToday } from '#runtime';
 import { Button, DateField, Row, Sheet } from '#ui';
 import { strings } from './strings';
 import type { ShownPeriod } from './use-period';
@@ -38,6 +40,11 @@ export function RangeSheet({
     [t.thisMonth, rangeOfMonth(monthOf(today))],
     [t.lastMonth, rangeOfMonth(addMonths(monthOf(today), -1))],
   ];
+
+  const { payCycles } = useMembership().company;
+  const current = payPeriodOn(payCycles, today);
+  if (payCycles.length > 0)
+    atHand.unshift([t.thisPeriod, current], [t.lastPeriod, stepPeriod(payCycles, current, -1)]);
 
   function choose(range: DateRange): void {
     period.show(range);

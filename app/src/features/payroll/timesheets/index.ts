@@ -21,3 +21,5 @@ export const timesheetsFeature: AppFeature = {
     }),
   },
 };
+
+export { DayDetails } from './day-details';

@@ -8,6 +8,7 @@ import { EmptyState, ListScreen, type ScreenFrameProps } from '#ui';
 import { DayDetails } from './day-details';
 import { DayRow } from './day-row';
 import { listedDays, withVoidedShifts } from './listed-days';
+import { SignOffCard } from './sign-off-card';
 import { strings } from './strings';
 import { TimesheetLinks } from './timesheet-links';
 import { TimesheetSummary } from './timesheet-summary';
@@ -46,6 +47,7 @@ export function TimesheetView({ query, linkedDate, ...frame }: TimesheetViewProp
       above={
         <>
           <LastUpdated query={query} />
+          {timesheet && <SignOffCard timesheet={timesheet} />}
           {timesheet && <TimesheetSummary timesheet={timesheet} isBrief={Boolean(linkedDate)} />}
         </>
       }

@@ -1,6 +1,17 @@
 import type { Company } from '@attendance/contract';
+import type { DatedPayCycle } from '@attendance/domain/calendar';
 import { boolean, mysqlTable, tinyint } from 'drizzle-orm/mysql-core';
-import { ascii, digest, id, instant, keyword, localDate, revision, unicode } from '../columns';
+import {
+  ascii,
+  digest,
+  id,
+  instant,
+  json,
+  keyword,
+  localDate,
+  revision,
+  unicode,
+} from '../columns';
 
 export const companies = mysqlTable('companies', {
   id: id().primaryKey(),
@@ -23,6 +34,12 @@ export const companies = mysqlTable('companies', {
   /** How long leavers' personal details are kept. Null is for ever. */
   retentionYears: tinyint(),
   retentionSetAt: instant(),
+  /** Oldest first. Before the first, and with none, pay periods are calendar months. */
+  payCycles: json().$type<DatedPayCycle[]>(),
+  approvals: keyword().$type<Company['approvals']>().notNull().default('off'),
+  asksConfirmation: boolean().notNull().default(false),
+  /** The last day of the latest period that employees were asked to confirm. */
+  confirmationAskedThrough: localDate(),
 });
 
 export type CompanyRow = typeof companies.$inferSelect;

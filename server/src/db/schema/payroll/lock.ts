@@ -41,3 +41,29 @@ export const lockChanges = mysqlTable(
   },
   (table) => [keyedBy(table.companyId, table.id)],
 );
+
+/** What unlocked days were last locked as, until they are locked again. */
+export const unlockedFigures = mysqlTable(
+  'unlocked_figures',
+  {
+    companyId: id().notNull(),
+    memberId: id().notNull(),
+    /** Days outside these two no longer count. */
+    from: localDate().notNull(),
+    to: localDate().notNull(),
+    days: json().$type<StoredDay[]>().notNull(),
+  },
+  (table) => [keyedBy(table.companyId, table.memberId, table.to)],
+);
+
+/** One person's days that a lock stored otherwise than the lock before it had. */
+export const lockDifferences = mysqlTable(
+  'lock_differences',
+  {
+    companyId: id().notNull(),
+    lockId: id().notNull(),
+    memberId: id().notNull(),
+    days: json().$type<Record<'before' | 'after', StoredDay>[]>().notNull(),
+  },
+  (table) => [keyedBy(table.companyId, table.lockId, table.memberId)],
+);

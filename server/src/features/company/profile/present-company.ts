@@ -9,5 +9,5 @@ export function presentCompany(company: CompanyRow, now: Instant): Company {
   const utcOffsets = wallClockOf(company.timeZone).offsets.filter(
     ({ since }) => since < now + OFFSETS_AHEAD,
   );
-  return { ...company, utcOffsets };
+  return { ...company, payCycles: company.payCycles ?? [], utcOffsets };
 }

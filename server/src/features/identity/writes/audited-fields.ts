@@ -52,6 +52,11 @@ export const AUDITED_FIELDS = {
   monthlyHours: 'number',
   exempt: 'flag',
   amount: 'money',
+  payCycles: 'list',
+  frequency: 'word',
+  startsOn: 'date',
+  approvals: 'word',
+  asksConfirmation: 'flag',
   lockedThrough: 'date',
   layout: 'word',
   draft: 'flag',
@@ -151,6 +156,7 @@ export type UnauditedColumn =
   | 'qrSecret'
   | 'staticQrToken'
   | 'retentionSetAt'
+  | 'confirmationAskedThrough'
   | 'isNamedByManager'
   | 'isErased'
   | 'isActive'

@@ -67,6 +67,8 @@ function managersPathOf({ kind, shiftId, memberId }: NamedAlert): string {
 }
 
 function ownPathOf(alert: NamedAlert): string {
+  if (alert.kind === 'confirm_hours' || alert.kind === 'statement_ready')
+    return `/month?from=${alert.details.from}&to=${alert.details.to}`;
   if (alert.kind === 'schedule_changed') return '/my-schedule';
   if (alert.kind === 'issue_updated') return '/messages?show=issues';
   if (alert.kind === 'request_declined' || alert.kind === 'leave_declined') return '/requests';

@@ -33,6 +33,7 @@ export const tellOfOwnChanges: AuditListener = async (tx, caller, entries) => {
 function kindOf({ subject, verb, values }: NewAuditEntry): AlertKind | undefined {
   const topic = AUDIT_SUBJECTS[subject];
   if (topic === 'pay' || subject === 'records') return 'own_pay_changed';
+  if (subject === 'timesheet' || subject === 'approval') return undefined;
   if (topic === 'hours') return 'own_hours_changed';
   if (subject !== 'member' || verb === 'left') return undefined;
   const bearsOnPay = Object.keys(values.after ?? {}).some(

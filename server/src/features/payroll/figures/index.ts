@@ -6,3 +6,5 @@ export type { DayFigures, MemberFigures } from './member-figures';
 export { previewShifts } from './preview-shifts';
 export { eraseLockedName, storeFigures, type StoredOutcome } from './store-figures';
 export { readAdjustments, readMealWaivers } from './read-adjustments';
+export { storedDayReader, toStoredDay } from './stored/stored-days';
+export { storedDuring } from './locked-days';

@@ -5,8 +5,10 @@ import {
   monthPartsOf,
   type DateRange,
   type Instant,
+  type LocalDate,
 } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
+import { goesBeyondOvertime } from '@attendance/domain/timesheets';
 import { insertAll, lockedFigures, matching, type CompanyRow, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
 import { briefFiguresOf } from './figures-of';
@@ -18,6 +20,10 @@ const ROWS_AT_ONCE = 50;
 
 export interface StoredOutcome {
   lacksRate: boolean;
+  lacksOvertimeRate: boolean;
+  goesBeyondOvertime: boolean;
+  /** The last with a line. */
+  lastPaidDate: LocalDate | undefined;
   /** That of the range's last day. */
   nightEndsAt: Instant | null;
 }
@@ -42,8 +48,13 @@ export async function storeFigures(
       const days = figures.days.map((day, index) =>
         toStoredDay(day, wasThere[index] || hasWorkOrPay(day)),
       );
+      const earlier = outcomes.get(memberId);
       outcomes.set(memberId, {
-        lacksRate: outcomes.get(memberId)?.lacksRate || figures.totals.pay === null,
+        lacksRate: earlier?.lacksRate || figures.totals.gross === null,
+        lacksOvertimeRate: earlier?.lacksOvertimeRate || figures.totals.pay === null,
+        goesBeyondOvertime: earlier?.goesBeyondOvertime || goesBeyondOvertime(figures.days),
+        lastPaidDate:
+          figures.days.findLast(({ lines }) => lines.length > 0)?.date ?? earlier?.lastPaidDate,
         nightEndsAt: figures.days.at(-1)?.nightEndsAt ?? null,
       });
       if (days.some((day) => day.hasRow))

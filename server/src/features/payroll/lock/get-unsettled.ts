@@ -1,6 +1,7 @@
 import { MAX_NAMED_WITHOUT_RATE, type PeopleWithoutRate } from '@attendance/contract';
 import { addDays, EARLIEST_DATE } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
+import { goesBeyondOvertime, lacksRate } from '@attendance/domain/timesheets';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { countOpenRequests } from '../../clock/requests';
@@ -9,7 +10,9 @@ import { countOpenLeave } from '../../scheduling/leave';
 import { briefFiguresOf } from '../figures';
 import { countRefusedPunches } from './count-refused-punches';
 import { firstUnlockedDate } from './first-unlocked-date';
+import { needsEveryRate } from './needs-every-rate';
 import { findPaidNoShows } from './paid-no-shows';
+import { tallySignOffs } from './tally-sign-offs';
 
 export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { caller, query }) => {
   const { memberId } = query;
@@ -28,14 +31,22 @@ export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { cal
   const overtimeWithoutRate: PeopleWithoutRate = { count: 0, people: [] };
   const among = memberId ? [memberId] : caller.reach.memberIds;
   const everyone = range.from <= range.to ? briefFiguresOf(db, company, range, { among }) : [];
-  for await (const { member, days, totals } of everyone) {
+  const signOffs = await tallySignOffs(db, company, range, clock(), among);
+  let isBeyondOvertime = false;
+  for await (const figures of everyone) {
+    const { member, days, totals } = figures;
     shiftsToReview += totals.shiftsToReview;
-    const unrated = days.filter(({ hourlyRate, onPayroll }) => onPayroll && hourlyRate === null);
-    for (const [list, measure] of [
-      [hoursWithoutRate, 'workedMinutes'],
-      [overtimeWithoutRate, 'overtimeMinutes'],
+    signOffs?.add(figures);
+    isBeyondOvertime ||= goesBeyondOvertime(days);
+    if (totals.gross !== null) continue;
+    const unrated = days.flatMap(({ lines }) => lines.filter(lacksRate));
+    for (const [list, lines] of [
+      [hoursWithoutRate, unrated],
+      [overtimeWithoutRate, unrated.filter(({ item }) => item.isOvertime)],
     ] as const) {
-      const minutes = unrated.reduce((sum, day) => sum + day[measure], 0);
+      const sumOf = (measure: 'workedMinutes' | 'minutes'): number =>
+        lines.reduce((sum, line) => sum + line[measure], 0);
+      const minutes = sumOf('workedMinutes') || sumOf('minutes');
       if (minutes > 0 && ++list.count <= MAX_NAMED_WITHOUT_RATE)
         list.people.push({ memberId: member.id, employee: member.displayName, minutes });
     }
@@ -55,5 +66,7 @@ export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { cal
     refusedPunches: await countRefusedPunches(db, company, span, clock(), among),
     hoursWithoutRate,
     overtimeWithoutRate,
+    needsEveryRate: await needsEveryRate(db, company.id, isBeyondOvertime),
+    signOffs: signOffs?.counts,
   };
 };

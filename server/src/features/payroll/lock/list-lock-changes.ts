@@ -1,7 +1,7 @@
 import { FORMER_EMPLOYEE, type LockChange } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
 import { and, desc, eq, lt } from 'drizzle-orm';
-import { lockChanges, matching, members } from '#db';
+import { lockChanges, lockDifferences, matching, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 
@@ -10,7 +10,14 @@ export const listLockChanges: UseCase<'listLockChanges'> = async (
   { caller: { companyId }, query: { cursor } },
 ) => {
   const rows = await db
-    .select({ change: lockChanges, by: members.displayName })
+    .select({
+      change: lockChanges,
+      by: members.displayName,
+      differences: db.$count(
+        lockDifferences,
+        matching(lockDifferences, { companyId, lockId: lockChanges.id }),
+      ),
+    })
     .from(lockChanges)
     .leftJoin(members, matching(members, { companyId, id: lockChanges.managerId }))
     .where(
@@ -19,8 +26,9 @@ export const listLockChanges: UseCase<'listLockChanges'> = async (
     .orderBy(desc(lockChanges.id))
     .limit(ROWS_FOR_A_PAGE);
 
-  const items = rows.map(({ change, by }): LockChange => ({
+  const items = rows.map(({ change, by, differences }): LockChange => ({
     ...change,
+    differences,
     at: toIso(change.at),
     by: by ?? FORMER_EMPLOYEE,
     action: (change.through ?? '') > (change.previousThrough ?? '') ? 'locked' : 'unlocked',

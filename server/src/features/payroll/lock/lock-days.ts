@@ -1,15 +1,21 @@
 import { addDays, type DateRange, type Instant, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, between, eq, sql } from 'drizzle-orm';
-import { inList, members, shifts, type CompanyRow, type Transaction } from '#db';
+import {
+  inList,
+  insertAll,
+  lockDifferences,
+  members,
+  shifts,
+  type CompanyRow,
+  type Transaction,
+} from '#db';
 import { invalidInput } from '../../../refusal';
-import { storeAttendance } from '../../clock/attendance';
-import { storeBalances } from '../balances';
-import { storeFigures, type StoredOutcome } from '../figures';
-import { discardUnlocked } from './discard-unlocked';
 import { firstUnlockedDate } from './first-unlocked-date';
 import { markLockedNights } from './locked-nights';
 import { assertNothingInTheWay } from './obstacles';
+import { forgetUnlocked } from './relocking/unlocked-figures';
+import { announceStatements, storeDays } from './store-days';
 
 /** Further than this from a range, no unlocked shift can change its figures. */
 const NEARBY_DAYS = 4;
@@ -21,29 +27,31 @@ const NEARBY_DAYS = 4;
 export async function lockDays(
   tx: Transaction,
   company: CompanyRow,
-  through: LocalDate,
+  { id: lockId, through }: { id: string; through: LocalDate },
   now: Instant,
 ): Promise<void> {
   assertEnded(wallClockOf(company.timeZone).startOf(addDays(through, 1)), now);
   const range = { from: await firstUnlockedDate(tx, company), to: through };
-  async function store(memberIds?: string[]): Promise<Map<string, StoredOutcome>> {
-    await discardUnlocked(tx, company, range, memberIds);
-    await storeAttendance(tx, company, range, now, memberIds);
-    await storeBalances(tx, company, range, now, memberIds);
-    return storeFigures(tx, company, range, memberIds);
-  }
-
   const before = await fingerprints(tx, company, range, { locking: false });
-  const stored = await store();
+  const stored = await storeDays(tx, company, range, now);
+  await announceStatements(tx, company, through, [...stored], now);
 
   const after = await fingerprints(tx, company, range, { locking: true });
   const changed = [...after.keys()].filter((id) => after.get(id) !== before.get(id));
-  const redone = changed.length > 0 ? await store(changed) : [];
+  const redone = changed.length > 0 ? await storeDays(tx, company, range, now, changed) : [];
+  const untold = [...redone].filter(([id]) => !stored.get(id)?.newsOn);
+  await announceStatements(tx, company, through, untold, now);
   const outcomes = new Map([...stored, ...redone]);
 
   await markLockedNights(tx, company.id, outcomes);
   await assertNothingInTheWay(tx, company, through, [...outcomes.values()], now);
   for (const { nightEndsAt } of outcomes.values()) assertEnded(nightEndsAt ?? now, now);
+
+  const differences = [...outcomes].flatMap(([memberId, { differences: days }]) =>
+    days.length > 0 ? { companyId: company.id, lockId, memberId, days } : [],
+  );
+  await insertAll(tx, lockDifferences, differences);
+  await forgetUnlocked(tx, company.id, range);
 }
 
 function assertEnded(endAt: Instant, now: Instant): void {

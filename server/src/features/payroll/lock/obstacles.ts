@@ -6,14 +6,15 @@ import { matching, members, shifts, type CompanyRow, type Transaction } from '#d
 import { Refusal } from '../../../refusal';
 import { countOpenRequests } from '../../clock/requests';
 import { countOpenLeave } from '../../scheduling/leave';
-import type { StoredOutcome } from '../figures';
 import { countRefusedPunches } from './count-refused-punches';
+import { needsEveryRate } from './needs-every-rate';
+import type { LockedPerson } from './store-days';
 
 export async function assertNothingInTheWay(
   tx: Transaction,
   company: CompanyRow,
   through: LocalDate,
-  people: readonly StoredOutcome[],
+  people: readonly LockedPerson[],
   now: Instant,
 ): Promise<void> {
   const endAt = wallClockOf(company.timeZone).startOf(addDays(through, 1));
@@ -31,14 +32,27 @@ export async function assertNothingInTheWay(
     { from: EARLIEST_DATE, to: through },
   );
   const refusedPunches = await countRefusedPunches(tx, company, span, now);
-  const missingRates = people.filter(({ lacksRate }) => lacksRate).length;
+  const needsAll = await needsEveryRate(
+    tx,
+    company.id,
+    people.some((one) => one.goesBeyondOvertime),
+  );
+  const missingRates = people.filter((one) =>
+    needsAll ? one.lacksRate : one.lacksOvertimeRate,
+  ).length;
+  const unapproved = people.filter((one) => one.isUnapproved).length;
 
   const errors = [
     ...obstacle('open_shifts', 'Shifts still open', open),
     ...obstacle('unreviewed_shifts', 'Shifts to review', unreviewed),
     ...obstacle('open_requests', 'Requests to answer', requests + leave),
     ...obstacle('refused_punches', 'Refused punches to decide', refusedPunches),
-    ...obstacle('missing_rates', 'People with overtime and no rate', missingRates),
+    ...obstacle(
+      'missing_rates',
+      `People with ${needsAll ? 'hours' : 'overtime'} and no rate`,
+      missingRates,
+    ),
+    ...obstacle('unapproved', 'People whose hours are not approved', unapproved),
   ];
   if (errors.length === 0) return;
   throw new Refusal('needs_review', {

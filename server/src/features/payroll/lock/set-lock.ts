@@ -4,8 +4,10 @@ import { companies, lockChanges, lockCompany, newId } from '#db';
 import type { UseCase } from '../../../feature';
 import { zoneNamesOf } from '../../company/zones';
 import { nextRevision, recordRows, writeOnce } from '../../identity/writes';
+import { firstUnlockedDate } from './first-unlocked-date';
 import { lockDays } from './lock-days';
 import { unlockNightsAfter } from './locked-nights';
+import { keepUnlocked } from './relocking/unlocked-figures';
 
 export const setLock: UseCase<'setLock'> = async (services, request) => {
   const { caller, body } = request;
@@ -18,8 +20,16 @@ export const setLock: UseCase<'setLock'> = async (services, request) => {
     const { lockedThrough: previousThrough } = company;
     if (through === previousThrough) return;
 
-    if (through && through > (previousThrough ?? '')) await lockDays(tx, company, through, now);
-    else await unlockNightsAfter(tx, company, through);
+    const id = newId(now);
+    if (through && through > (previousThrough ?? '')) {
+      await lockDays(tx, company, { id, through }, now);
+    } else if (previousThrough) {
+      await unlockNightsAfter(tx, company, through);
+      await keepUnlocked(tx, companyId, {
+        from: await firstUnlockedDate(tx, { ...company, lockedThrough: through }),
+        to: previousThrough,
+      });
+    }
     await tx
       .update(companies)
       .set({ lockedThrough: through, revision })
@@ -31,7 +41,7 @@ export const setLock: UseCase<'setLock'> = async (services, request) => {
     });
     await tx.insert(lockChanges).values({
       companyId,
-      id: newId(now),
+      id,
       at: now,
       managerId,
       previousThrough,

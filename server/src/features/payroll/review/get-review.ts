@@ -5,7 +5,7 @@ import { lt } from 'drizzle-orm';
 import { matching, readCompany, shifts, type CompanyRow, type Queryable } from '#db';
 import type { MemberCaller, Reach } from '../../../callers';
 import type { UseCase } from '../../../feature';
-import { isInReach } from '../../company/memberships';
+import { isInReach, memberInView } from '../../company/memberships';
 import { findMissingRates, type MissingRates } from './find-missing-rates';
 import { priceItems } from './price-items';
 import { countOpenItems, readOpenItems } from './read-open-items';
@@ -21,8 +21,9 @@ interface ReviewList {
   missingRates: MissingRates;
 }
 
-export const getReview: UseCase<'getReview'> = async (services, { caller }) => {
+export const getReview: UseCase<'getReview'> = async (services, request) => {
   const { db } = services;
+  const caller = await narrowedToMember(db, request.caller, request.query.memberId);
   const now = services.clock();
   const company = await readCompany(db, caller.companyId);
   const { open, timeOff, further, missingRates } = await readReviewList(db, company, caller, now);
@@ -55,6 +56,16 @@ export const getReviewCounts: UseCase<'getReviewCounts'> = async ({ db, clock },
     total: listed.length + further,
   };
 };
+
+async function narrowedToMember(
+  db: Queryable,
+  caller: MemberCaller,
+  memberId: string | undefined,
+): Promise<MemberCaller> {
+  if (!memberId) return caller;
+  await memberInView(db, caller, memberId);
+  return { ...caller, reach: { ...caller.reach, memberIds: [memberId] } };
+}
 
 async function readReviewList(
   db: Queryable,

@@ -20,6 +20,7 @@ export function presentDay(
   return {
     ...day,
     ...sumTotals([day]),
+    blocks: [...day.blocks],
     lines: day.lines.flatMap((line) => {
       const rule = line.item.rule ?? line.basis?.lastRule;
       if (!rule) return [];

@@ -32,6 +32,9 @@ export const en: AuditStrings = {
     job: named('job'),
     adjustment: (facts) => `an adjustment to ${theirs('pay')(facts)}`,
     meal_waiver: theirs('meal waiver'),
+    timesheet: theirs('hours'),
+    approval: (facts) => `the approval of ${theirs('hours')(facts)}`,
+
     lock: () => 'the lock',
     shift: theirs('shift'),
     request: theirs('request'),
@@ -70,6 +73,7 @@ export const en: AuditStrings = {
   },
   verbs: {
     added: did('added'),
+    confirmed: did('confirmed'),
     changed: did('changed'),
     removed: did('removed'),
     set: did('set'),

@@ -32,6 +32,8 @@ export const tr: AuditStrings = {
     job: named('görevini'),
     adjustment: theirs('ücret düzeltmesini'),
     meal_waiver: theirs('yemek molası feragatini'),
+    timesheet: theirs('saatlerini'),
+    approval: theirs('saatlerinin onayını'),
     lock: () => 'kilidi',
     shift: theirs('vardiyasını'),
     request: theirs('talebini'),
@@ -70,6 +72,7 @@ export const tr: AuditStrings = {
   },
   verbs: {
     added: did('ekledi'),
+    confirmed: did('teyit etti'),
     changed: did('değiştirdi'),
     removed: did('kaldırdı'),
     set: did('belirledi'),

@@ -56,6 +56,8 @@ export const en: AlertStrings = {
     leave_declined: 'Leave declined',
     leave_entered: 'Leave entered',
     leave_cancelled: 'Leave cancelled',
+    confirm_hours: 'Confirm your hours',
+    statement_ready: 'Statement ready',
     schedule_changed: 'Schedule changed',
     issue_updated: 'Issue updated',
     own_pay_changed: 'A manager changed their own pay',
@@ -72,6 +74,8 @@ export const en: AlertStrings = {
     leave_declined: (facts) => `Your leave${changedDays(facts)} was declined`,
     leave_entered: (facts) => `You have leave${changedDays(facts)}`,
     leave_cancelled: (facts) => `Your leave${changedDays(facts)} was cancelled`,
+    confirm_hours: (facts) => `Check and confirm your hours${changedDays(facts)}`,
+    statement_ready: (facts) => `Your statement${changedDays(facts)} is ready`,
     schedule_changed: (facts) => `Your working hours have changed${changedDays(facts)}`,
     issue_updated: ({ details, issue }) =>
       `${en.issueStatus[details.issueStatus ?? 'open']}${issue ? `: ${issue}` : ''}`,

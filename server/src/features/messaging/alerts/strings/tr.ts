@@ -58,6 +58,8 @@ export const tr: AlertStrings = {
     leave_declined: 'İzin talebiniz reddedildi',
     leave_entered: 'İzin girildi',
     leave_cancelled: 'İzniniz iptal edildi',
+    confirm_hours: 'Saatlerinizi teyit edin',
+    statement_ready: 'Ücret dökümü hazır',
     schedule_changed: 'Çalışma planı değişti',
     issue_updated: 'Sorun güncellendi',
     own_pay_changed: 'Bir yönetici kendi ücretini değiştirdi',
@@ -74,6 +76,9 @@ export const tr: AlertStrings = {
     leave_declined: (facts) => `İzin talebiniz${changedDays(facts)} reddedildi`,
     leave_entered: (facts) => `Adınıza${changedDays(facts)} izin girildi`,
     leave_cancelled: (facts) => `İzniniz${changedDays(facts)} iptal edildi`,
+    confirm_hours: ({ day, lastDay = day }) =>
+      `${day} – ${lastDay} saatlerinizi kontrol edip teyit edin`,
+    statement_ready: ({ day, lastDay = day }) => `${day} – ${lastDay} ücret dökümünüz hazır`,
     schedule_changed: (facts) => `Çalışma saatleriniz${changedDays(facts)} değişti`,
     issue_updated: ({ details, issue }) =>
       `${tr.issueStatus[details.issueStatus ?? 'open']}${issue ? `: ${issue}` : ''}`,

@@ -1,0 +1,5 @@
+export * from './compare-lines';
+export * from './day-checks';
+export * from './sign-offs';
+export * from './unpaid-extra';
+export * from './whole-pay';
