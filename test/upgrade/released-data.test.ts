@@ -40,9 +40,14 @@ const byPerson = (answer) =>
     return typeof value === 'string' ? value.split('\r\n').sort().join('\n') : value;
   });
 
-/** The workbook's Days now has a row for each no-show too. */
+/** The workbook's Days now notes each no-show: in a new row, or in that of the previous night's end. */
 function withoutNoShows(answer) {
-  const Days = answer.reply?.Days?.filter(({ Notes }) => !Notes?.endsWith('No-show'));
+  const Days = answer.reply?.Days?.flatMap((row) => {
+    if (!row.Notes?.endsWith('No-show')) return row;
+    return row['Worked hours']
+      ? { ...row, Notes: row.Notes.replace(/(; )?No-show$/, '') || null }
+      : [];
+  });
   return Days ? { ...answer, reply: { ...answer.reply, Days } } : answer;
 }
 

@@ -145,3 +145,24 @@ it('keeps a code and a unit, and sets the standard type aside for one that is ea
     await manager.refusal('updateLeaveType', change({ accrual: { kind: 'time_account' } })),
   ).toBe('balance_unit_in_use');
 });
+
+it('imports opening balances with a staff list, once', async () => {
+  const { manager, balance } = await open();
+  const list = (days) => ({
+    body: Buffer.from(`Ad Soyad;Kalan İzin (gün);Annual\nAyşe;${days};14\nHasan;-2;14`),
+  });
+  expect((await manager.problem('previewImport', list('çok'))).errors).toMatchObject([
+    { row: 2, reason: 'not_a_balance' },
+  ]);
+  expect(await manager.call('previewImport', list('12,5'))).toMatchObject({
+    added: 1,
+    updated: 1,
+    ignoredColumns: ['Annual'],
+  });
+  await manager.call('importMembers', list('12,5'));
+  expect((await manager.call('getBalanceReport')).rows.map(({ balances }) => balances[0])).toEqual([
+    12.5, -2, 0,
+  ]);
+  expect(await manager.call('importMembers', list('30'))).toMatchObject({ unchanged: 2 });
+  expect(await balance()).toBe(12.5);
+});

@@ -11,6 +11,7 @@ export const leaveProblems = translated({
     leave_type_name_taken: 'Another type has this name.',
     balance_unit_in_use:
       'Balances of this type have been set, so it must go on counting as it does. Add a new type instead.',
+    not_a_balance: 'Not a balance. Write days such as 12.5, or hours such as 7:30.',
     no_balance: 'This type of leave has no balance.',
     before_balance_starts: 'The balance had not started by then. Choose a later day.',
     balance_range: `Enter at most ${MAX_BALANCE.days} days.`,
@@ -31,6 +32,7 @@ export const leaveProblems = translated({
     leave_type_name_taken: 'Bu adda başka bir tür var.',
     balance_unit_in_use:
       'Bu tür için bakiye girildiğinden sayım biçimi değişemez. Yeni bir tür ekleyin.',
+    not_a_balance: 'Bakiye okunamadı. Gün için 12,5, saat için 7:30 gibi yazın.',
     no_balance: 'Bu izin türünün bakiyesi yok.',
     before_balance_starts: 'Bakiye o tarihte henüz başlamamıştı. Daha sonraki bir günü seçin.',
     balance_range: `En çok ${MAX_BALANCE.days} gün girin.`,

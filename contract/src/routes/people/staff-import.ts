@@ -1,3 +1,4 @@
+import { BALANCE_UNITS } from '@attendance/domain/leave';
 import * as z from 'zod';
 import { field } from '../../fields';
 import { listOf } from '../../lists';
@@ -92,6 +93,17 @@ const importedRow = z.object({
   /** Its name. */
   team: z.string().nullable(),
   hiredOn: hireDateSchema.nullable(),
+  /** The opening balances of leave that it sets, each at the start of a date. */
+  balances: z
+    .array(
+      z.object({
+        typeId: field.id,
+        unit: z.enum(BALANCE_UNITS),
+        balance: z.number(),
+        on: field.date,
+      }),
+    )
+    .optional(),
   /** What the details that change were until now. */
   before: z.partialRecord(z.enum(STAFF_DETAILS), z.string().nullable()),
   /** An import brings nobody back. */

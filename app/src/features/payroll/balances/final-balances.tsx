@@ -27,7 +27,7 @@ export function FinalBalances({ memberId }: { memberId: string }): ReactNode {
     <>
       {items.map((item) => (
         <Card key={item.typeId}>
-          <Row justify="space-between">
+          <Row wrap justify="space-between">
             <Heading>{t.onLeaving(nameOf(item.typeId))}</Heading>
             {item.isPaid && <Pill label={t.paidOut} />}
           </Row>

@@ -1,9 +1,11 @@
 import { plural, translated } from '#i18n';
 
-export const UNDECIDED = ['shiftsToReview', 'openRequests', 'refusedPunches'] as const;
+export const UNDECIDED = ['shiftsToReview', 'openRequests', 'refusedPunches', 'noShows'] as const;
 
 export const unsettledStrings = translated({
   en: {
+    noShows: (count: number) =>
+      `${plural(count, 'missed day is', 'missed days are')} still paid by a salary`,
     shiftsToReview: (count: number) =>
       `${plural(count, 'shift has', 'shifts have')} not been reviewed`,
     openRequests: (count: number) =>
@@ -16,6 +18,7 @@ export const unsettledStrings = translated({
     staysUnpriced: 'Hours that are locked without a rate stay unpriced. Tap a name to set one.',
   },
   tr: {
+    noShows: (count: number) => `İşe gelinmeyen ${count} gün hâlâ maaşa dahil`,
     shiftsToReview: (count: number) => `${count} vardiya henüz incelenmedi`,
     openRequests: (count: number) => `${count} talep yanıt bekliyor`,
     refusedPunches: (count: number) =>

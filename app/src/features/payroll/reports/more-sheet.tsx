@@ -4,6 +4,7 @@ import { useStrings } from '#i18n';
 import { useGo } from '#runtime';
 import { ListCard, ListRow, Sheet } from '#ui';
 import { AuditLogRow } from '../../company/audit';
+import { BalanceReportRow } from '../balances';
 import { FILE_ICONS, fileStrings, type ReportFile } from '../exports';
 import { lockStrings, type LockMove } from '../lock';
 import { PayrollFileRow } from '../payroll-files';
@@ -41,6 +42,7 @@ export function MoreSheet({ title, moves, onMove, onShare, onClose }: MoreSheetP
           />
         ))}
       </ListCard>
+      <BalanceReportRow onOpen={onClose} />
       <ListCard>
         {moves.map((move) => (
           <ListRow

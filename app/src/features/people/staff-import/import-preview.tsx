@@ -20,6 +20,7 @@ import {
   useToast,
   type ButtonProps,
 } from '#ui';
+import { useLeaveTypes, useQuantity } from '../../terms/leave-types';
 import { choiceStrings } from './choice-strings';
 import { ColumnsRow } from './columns-row';
 import { DateOrderCard } from './date-order-card';
@@ -58,6 +59,8 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
   const go = useGo();
   const toast = useToast();
   const isWide = useIsWide();
+  const quantity = useQuantity();
+  const { nameOf } = useLeaveTypes();
   const { preview } = file;
   const search = useSearch(preview.rows.length);
   const rows = useMemo(() => {
@@ -90,6 +93,10 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
       .map((value) => writers[detail]?.(value) ?? value)
       .concat(row.before[detail] && !row[detail] ? '–' : [])
       .join(' → ');
+  const balancesOf = ({ balances = [] }: ImportedRow): string =>
+    balances
+      .map(({ typeId, balance, unit }) => `${nameOf(typeId)}: ${quantity(balance, unit)}`)
+      .join(' · ');
   const outcomeOf = ({ outcome, staysRemoved }: ImportedRow): ReactNode => (
     <Pill label={staysRemoved ? t.staysRemoved : t.outcomes[outcome]} tone={TONES[outcome]} />
   );
@@ -166,6 +173,9 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
             </Column>
           ),
         })),
+        ...(preview.rows.some(balancesOf)
+          ? [{ title: t.openingBalances, share: 2, render: balancesOf }]
+          : []),
         { title: '', share: 1.2, align: 'right', render: outcomeOf },
       ]}
       renderCompact={(row) => {
@@ -173,7 +183,7 @@ export function ImportPreview({ file, choosing, revise }: ImportPreviewProps): R
         return (
           <ListRow
             title={name}
-            subtitle={others.filter(Boolean).join(' · ')}
+            subtitle={[...others, balancesOf(row)].filter(Boolean).join(' · ')}
             trailing={outcomeOf(row)}
           />
         );

@@ -44,6 +44,7 @@ export const strings = translated({
     dateOrders: { day_first: '3 April', month_first: 'March 4' },
     staysRemoved: 'Stays removed',
     apply: (count: number) => `Import ${plural(count, 'person', 'people')}`,
+    openingBalances: 'Opening balance',
     nothingNew: 'The team already matches this file.',
     undatedSalaries: (count: number) =>
       `${plural(count, 'person gets', 'people get')} a first salary with no hire date`,
@@ -93,6 +94,7 @@ export const strings = translated({
     dateOrders: { day_first: '3 Nisan', month_first: '4 Mart' },
     staysRemoved: 'Çıkarılmış kalır',
     apply: (count: number) => `${count} kişiyi aktar`,
+    openingBalances: 'Açılış bakiyesi',
     nothingNew: 'Ekip zaten bu dosyayla aynı.',
     undatedSalaries: (count: number) =>
       `İlk kez maaş girilen ${count} kişinin işe giriş tarihi yok`,

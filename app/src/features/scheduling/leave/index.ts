@@ -36,7 +36,7 @@ export const leaveFeature: AppFeature = {
       'leave',
       'rota.read',
       () => import('./calendar/leave-calendar-screen'),
-      { keeps: ['team'] },
+      { parentPath: 'rota', keeps: ['team'] },
     ),
   },
 };

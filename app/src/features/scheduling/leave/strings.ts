@@ -26,6 +26,7 @@ export const strings = translated({
     unwritten: 'The rota is not written yet',
     unwrittenHint: 'Tick those that would be working days.',
     usualHours: 'Hours in a working day',
+    assuming: (length: string) => `A working day with no rota counts as ${length}.`,
     counting: 'Counting…',
     countsNothing: 'No working time falls on these days',
     withFree: (amount: string, free: string, isOne: boolean) =>
@@ -97,6 +98,7 @@ export const strings = translated({
     unwritten: 'Çizelge henüz hazır değil',
     unwrittenHint: 'İş günü olacakları işaretleyin.',
     usualHours: 'Bir iş günü kaç saat',
+    assuming: (length: string) => `Çizelgesi olmayan iş günü ${length} sayılır.`,
     counting: 'Hesaplanıyor…',
     countsNothing: 'Bu günlerde çalışma süresi yok',
     withFree: (amount: string, free: string) => `${amount}: ${free} sayılmaz`,

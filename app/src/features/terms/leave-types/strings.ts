@@ -61,7 +61,8 @@ export const strings = translated({
     aYear: (days: string) => `${days} days a year`,
     anHour: (hours: string, per: string) => `${hours} h for every ${per} h worked`,
     balances: 'Balances',
-    balancesHint: 'Type opening balances here, or import them with the staff list.',
+    balancesHint:
+      'Type opening balances here, or import them with the staff list, under a title such as “Annual leave balance”.',
   },
   tr: {
     title: 'İzin türleri',
@@ -129,6 +130,7 @@ export const strings = translated({
     aYear: (days: string) => `yılda ${days} gün`,
     anHour: (hours: string, per: string) => `her ${per} saat çalışmaya ${hours} saat`,
     balances: 'Bakiyeler',
-    balancesHint: 'Açılış bakiyelerini buradan girin ya da personel listesiyle içe aktarın.',
+    balancesHint:
+      'Açılış bakiyelerini buradan girin ya da personel listesinde “Yıllık izin bakiyesi” gibi bir sütunla içe aktarın.',
   },
 });

@@ -24,3 +24,4 @@ export type { PersonBalances } from './balance-scope';
 export { readBalances } from './read-balances';
 export { readUsualWork } from './read-usual-work';
 export { storeBalances } from './store-balances';
+export { isPossibleBalance, putBalanceSettings } from './set-balance';

@@ -1,3 +1,4 @@
+import { wallClockOf } from '@attendance/domain/time-zones';
 import { newId, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { recheckEmployment } from '../../clock/shifts';
@@ -5,6 +6,7 @@ import { addMembers } from '../../company/memberships';
 import { putPayrollNames } from '../../payroll/payroll-files';
 import { changeTerms, reviseTerms } from '../../terms/dated-terms';
 import { presentWage, putRates } from '../../terms/rates';
+import { putOpeningBalances } from './opening-balances';
 import { assertAnswered, planImport } from './plan-import';
 import { addTeams, hasTeams } from './plan-teams';
 import { hasNewWage } from './plan-wage';
@@ -23,13 +25,14 @@ export const importMembers: UseCase<'importMembers'> = async (
   const counts = { added: 0, updated: 0, unchanged: 0 };
   await changeTerms(services, { caller, audit }, { from: query.ratesFrom }, async (tx, from) => {
     const now = services.clock();
+    const company = await readCompany(tx, companyId);
     const {
       rows,
       questions,
       counts: planned,
       newTeams,
       redatedIds,
-    } = await planImport(tx, companyId, list, from);
+    } = await planImport(tx, companyId, list, wallClockOf(company.timeZone).dateAt(now));
     assertAnswered(list, questions);
     Object.assign(counts, planned);
     const teamIds = await addTeams(tx, companyId, newTeams, now);
@@ -52,6 +55,7 @@ export const importMembers: UseCase<'importMembers'> = async (
         people.flatMap(({ id, nameParts }) => (nameParts ? { ...nameParts, memberId: id } : [])),
       );
       await putRates(tx, newRates, from);
+      await putOpeningBalances(tx, companyId, people);
       await reviseTerms(
         tx,
         companyId,
@@ -60,7 +64,7 @@ export const importMembers: UseCase<'importMembers'> = async (
       );
     }
     await updateDetails(tx, companyId, rows);
-    await recheckEmployment(tx, await readCompany(tx, companyId), redatedIds, now);
+    await recheckEmployment(tx, company, redatedIds, now);
   });
   return counts;
 };

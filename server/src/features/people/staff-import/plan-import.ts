@@ -9,6 +9,7 @@ import { checkHireDates } from './check-hire-dates';
 import { askQuestions } from './matching/ask-questions';
 import { matchPeople } from './matching/match-people';
 import { readTeams, TeamNames } from './plan-teams';
+import { planOpeningBalances } from './opening-balances';
 import { planUpdate, withoutDetailsOf, type PlannedRow } from './plan-update';
 import { usualMonthlyHours, wageAfter } from './plan-wage';
 import type { StaffList } from './reading/read-staff-list';
@@ -18,6 +19,7 @@ export interface ImportPlan {
   counts: Reply<'importMembers'>;
   questions: ImportQuestion[];
   newTeams: string[];
+  ignoredColumns: string[];
   /** Members whose new hire date may bear on their shifts. */
   redatedIds: string[];
 }
@@ -39,6 +41,8 @@ export async function planImport(
   const rates = await ratesOn(db, companyId, ratesFrom ?? today);
   const usualHours = await usualMonthlyHours(db, companyId, ratesFrom ?? today);
   const teamNames = new TeamNames(await readTeams(db, companyId));
+  const opening = await planOpeningBalances(db, companyId, list, today);
+
   const rows: PlannedRow[] = [];
   const counts = { added: 0, updated: 0, unchanged: 0 };
   for await (const person of list.people) {
@@ -60,6 +64,8 @@ export async function planImport(
       : { ...details, ...listed, outcome: 'added', before: {}, staysRemoved: false };
     if (row.monthlySalary && !row.monthlyHours)
       list.problems.add(row.row, 'displayName', 'salary_needs_hours', row.displayName);
+    row.balances = opening.balancesOf(row);
+    if (row.balances?.length && row.outcome === 'unchanged') row.outcome = 'updated';
     rows.push(row);
     counts[row.outcome]++;
   }
@@ -71,6 +77,7 @@ export async function planImport(
     counts,
     questions: [...questions.values()],
     newTeams: teamNames.added,
+    ignoredColumns: list.ignoredColumns.filter((title) => !opening.titles.includes(title)),
     redatedIds,
   };
 }

@@ -12,5 +12,5 @@ export const previewImport: UseCase<'previewImport'> = async (
   const list = await readStaffList(body, query, await hasTeams(db, caller.companyId));
   const { id, timeZone } = await readCompany(db, caller.companyId);
   const { counts, ...plan } = await planImport(db, id, list, wallClockOf(timeZone).dateAt(clock()));
-  return { ...counts, ignoredColumns: list.ignoredColumns, ...plan };
+  return { ...counts, ...plan };
 };

@@ -53,11 +53,13 @@ export function ChartRow({ name, label, leave, month, onPress }: ChartRowProps):
   const dates = datesIn(range);
   const share = (days: number): `${number}%` => `${(100 * days) / dates.length}%`;
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
-      <Text variant="strong" numberOfLines={1} style={styles.name}>
-        {name}
-      </Text>
-      <View style={styles.track}>
+    <View style={styles.row}>
+      <Touchable onPress={onPress} style={[styles.name, styles.row]}>
+        <Text variant="strong" numberOfLines={1}>
+          {name}
+        </Text>
+      </Touchable>
+      <View role="img" accessible aria-label={label} style={styles.track}>
         {dates.map((date) => (
           <View
             key={date}
@@ -92,7 +94,7 @@ export function ChartRow({ name, label, leave, month, onPress }: ChartRowProps):
           );
         })}
       </View>
-    </Touchable>
+    </View>
   );
 }
 

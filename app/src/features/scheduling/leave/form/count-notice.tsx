@@ -52,6 +52,11 @@ export function CountNotice({
         ) : (
           <Text color="muted">{words.left(balance)}</Text>
         ))}
+      {answer?.body.assumed && (
+        <Text variant="caption">
+          {t.assuming(quantity(answer.body.assumed.minutes, 'minutes'))}
+        </Text>
+      )}
       {balance?.needsHireDate && <Text variant="caption">{t.noHireDate}</Text>}
     </Column>
   );

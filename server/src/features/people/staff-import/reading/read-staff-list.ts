@@ -1,7 +1,7 @@
 import { mayRepeat, type ImportChoices, type StaffColumn } from '@attendance/contract';
 import { paced } from '../../../../pacing/paced';
 import { readNumbered } from '../numbered-choices';
-import { isFilled, refuseFile, textOf } from '../sheets/sheet';
+import { isFilled, refuseFile, textOf, type Cell } from '../sheets/sheet';
 import { nameColumnOf, type Header } from './find-header';
 import { Problems } from './problems';
 import { dateOrderIn } from './read-hire-date';
@@ -11,6 +11,8 @@ import { readTable } from './read-table';
 export interface StaffList {
   people: AsyncIterable<ListedPerson>;
   ignoredColumns: string[];
+  /** Those of them that nobody chose to ignore, which may yet be a balance of leave. */
+  otherColumns: { index: number; title: string; cellIn: (row: number) => Cell | undefined }[];
   problems: Problems;
   choices: ImportChoices;
 }
@@ -21,7 +23,8 @@ export async function readStaffList(
   hasTeams: boolean,
 ): Promise<StaffList> {
   const table = await readTable(file, hasTeams);
-  const header = withChosenColumns(table.header, readNumbered(choices.columns));
+  const chosen = readNumbered<StaffColumn>(choices.columns);
+  const header = withChosenColumns(table.header, chosen);
   if (nameColumnOf(header) < 0) throw refuseFile('no_header');
   if (table.rows.length === 0) throw refuseFile('no_people');
 
@@ -45,7 +48,11 @@ export async function readStaffList(
   }
 
   const ignoredColumns = titles.filter((title, index) => title && columns[index] === 'ignored');
-  return { people: paced(people), ignoredColumns, problems, choices };
+  const cellsOf = new Map(table.rows.map(({ number, cells }) => [number, cells]));
+  const otherColumns = titles
+    .map((title, index) => ({ index, title, cellIn: (row: number) => cellsOf.get(row)?.[index] }))
+    .filter(({ index }) => columns[index] === 'ignored' && !chosen.has(index + 1));
+  return { people: paced(people), ignoredColumns, otherColumns, problems, choices };
 }
 
 /** A column that is chosen for a detail takes it from the one that was guessed. */
