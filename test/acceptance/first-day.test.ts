@@ -93,7 +93,7 @@ it('gets every shift right on a first day when the door display is cut off for a
     'Elif Şahin',
     pinOf('Elif Şahin'),
     'End shift',
-    /this one waits with it/,
+    /left your hours unclear/,
   );
   await expect.poll(() => readQr(door)).toBe(await currentQr());
   await phone.scan('Scan QR to end', await currentQr());
