@@ -1,5 +1,12 @@
-import { EARLIEST_DATE } from '@attendance/domain/calendar';
-import { presetOf, PRESETS, STANDARD_POLICY, sumTotals } from '@attendance/domain/pay';
+import { EARLIEST_DATE, rangeOfMonth } from '@attendance/domain/calendar';
+import {
+  isPlainStandard,
+  presetOf,
+  PRESETS,
+  STANDARD_POLICY,
+  sumTotals,
+  withPreset,
+} from '@attendance/domain/pay';
 import { toWeekCycle } from '@attendance/domain/schedules';
 import { expect, it } from 'vitest';
 import grossCases from '../support/gross-cases.json';
@@ -129,6 +136,25 @@ it('pays a salary in each spell of employment, and not before the records begin'
 });
 
 it.each([
+  ['2026-02', 'calendar', 'thirtieths'],
+  ['2026-02', 'thirtieths', 'calendar'],
+  ['2026-03', 'calendar', 'thirtieths'],
+  ['2026-03', 'thirtieths', 'calendar'],
+])('pays the whole salary in %s, whose rules change from %s to %s', (month, before, after) => {
+  const terms = {
+    timeZone: 'Europe/Istanbul',
+    range: rangeOfMonth(month),
+    shifts: [],
+    rates: [{ from: EARLIEST_DATE, monthlySalary: '45000', monthlyHours: '225' }],
+    policies: [policy({ partMonth: before }), policy({ partMonth: after, from: `${month}-09` })],
+  };
+  const days = payDays(terms);
+  expect(sumTotals(days).gross).toBe('45000.00');
+  const locked = { through: `${month}-08`, days: days.slice(0, 8) };
+  expect(payDays({ ...terms, locked })).toEqual(days.slice(8));
+});
+
+it.each([
   ['on the day of leaving', null, '2026-03-03'],
   ["on the week's last day, if the day of leaving was locked first", '2026-03-04', '2026-03-08'],
 ])("pays a leaver's missed meal %s", (_, through, date) => {
@@ -161,4 +187,21 @@ it('knows each preset by its rules, whatever the multipliers', () => {
   for (const [name, { rules }] of Object.entries(PRESETS))
     expect(presetOf(rules.map((rule) => ({ ...rule, mult: '3' })))).toBe(name);
   expect(presetOf([{ kind: 'weekly', afterMinutes: 60, mult: '2' }])).toBeUndefined();
+});
+
+it("keeps a company's own week under a preset that names none", () => {
+  const fromWednesday = policy({ weekStart: 3 });
+  expect(withPreset(fromWednesday, 'california').weekStart).toBe(3);
+  expect(withPreset(fromWednesday, 'british_columbia').weekStart).toBe(0);
+});
+
+it("hides no rule's conditions behind the three multipliers", () => {
+  const [holiday, ...others] = STANDARD_POLICY.rules;
+  const isPlainWith = (change) =>
+    isPlainStandard(policy({ rules: [{ ...holiday, ...change }, ...others] }));
+  expect([{ mult: '3' }, { dayMinutes: 450 }, { weekdays: [1] }].map(isPlainWith)).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });

@@ -99,7 +99,13 @@ export function isPlainStandard(candidate: PayPolicy): boolean {
       setting === 'weekStart' ||
       JSON.stringify(candidate[setting]) === JSON.stringify(STANDARD_POLICY[setting]),
   );
-  return countsPlainly && presetOf(rules) === 'standard' && multOf('weekend') === multOf('day_off');
+  const hasConditions = rules.some(({ weekdays, dayMinutes }) => weekdays ?? dayMinutes);
+  return (
+    countsPlainly &&
+    !hasConditions &&
+    presetOf(rules) === 'standard' &&
+    multOf('weekend') === multOf('day_off')
+  );
 }
 
 export function monthlyHoursUnder({ rules }: PayPolicy): string | null {
@@ -107,9 +113,9 @@ export function monthlyHoursUnder({ rules }: PayPolicy): string | null {
   return (preset && PRESET_MONTHLY_HOURS[preset]) ?? null;
 }
 
-/** Grace, rounding and nights kept whole are the company's own choices, whatever the preset. */
+/** Grace and rounding are the company's own choices. So are its nights and its week, where the preset makes none. */
 export function withPreset(
-  { graceMinutes, roundToMinutes, overnight }: PayPolicy,
+  { graceMinutes, roundToMinutes, overnight, weekStart }: PayPolicy,
   name: PresetName,
 ): PayPolicy {
   return {
@@ -117,6 +123,7 @@ export function withPreset(
     graceMinutes,
     roundToMinutes,
     ...(overnight === 'whole' && { overnight }),
+    ...(PRESETS[name].weekStart === STANDARD_POLICY.weekStart && { weekStart }),
   };
 }
 

@@ -48,8 +48,9 @@ export function paySalary(today, earlier) {
   const paidDays = earlier.filter((other) => other.earned && isThisMonth(other.day));
 
   const salary = exact(wage.monthlySalary);
-  today.earned = over(salary, exact(policy.partMonth === 'thirtieths' ? 30 : length));
-  if (policy.partMonth === 'thirtieths' && paidDays.length + 1 === length)
+  const { partMonth } = paidDays[0]?.policy ?? policy;
+  today.earned = over(salary, exact(partMonth === 'thirtieths' ? 30 : length));
+  if (partMonth === 'thirtieths' && paidDays.length + 1 === length)
     today.earned = times(today.earned, exact({ 28: 3, 29: 2, 30: 1, 31: 0 }[length]));
   const before = paidDays.map((other) => other.earned).reduce(plus, exact(0));
   lines.push(['salary', null, 0, toCents(plus(before, today.earned)) - toCents(before)]);

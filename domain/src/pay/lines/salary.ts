@@ -14,6 +14,8 @@ const SALARY = payItemOf({ kind: 'salary' });
 export class SalaryMonth {
   private firstDayIndex = -Infinity;
   private paidDays = 0;
+  /** What the month's first paid day was divided by. With two divisors, its days would not add up to the salary. */
+  private ofDays = 0;
   /** In cents. Both 30 and the month's length divide its denominator. */
   private readonly earned = { numerator: 0, denominator: 1 };
 
@@ -28,7 +30,7 @@ export class SalaryMonth {
   addLine(day: CalendarDay, { lines, leave }: PayDay, { salary }: Wage): void {
     if (!salary || (leave?.pay === 'unpaid' && leave.isWholeDay)) return;
     this.turnTo(day);
-    const ofDays = day.policy.partMonth === 'thirtieths' ? 30 : day.daysInMonth;
+    const ofDays = this.ofDays || (day.policy.partMonth === 'thirtieths' ? 30 : day.daysInMonth);
     const endsWholeMonth = this.paidDays === day.daysInMonth - 1;
     const days = endsWholeMonth ? ofDays - this.paidDays : 1;
     const cents = this.earn(salary.cents, days, ofDays);
@@ -39,7 +41,7 @@ export class SalaryMonth {
   private turnTo({ index, dayOfMonth, daysInMonth }: CalendarDay): void {
     if (index - dayOfMonth + 1 === this.firstDayIndex) return;
     this.firstDayIndex = index - dayOfMonth + 1;
-    this.paidDays = 0;
+    this.paidDays = this.ofDays = 0;
     this.earned.numerator = 0;
     this.earned.denominator = 30 * daysInMonth;
   }
@@ -49,6 +51,7 @@ export class SalaryMonth {
     const before = priceOf(1, earned, SALARY.factor);
     earned.numerator += salary * days * (earned.denominator / ofDays);
     this.paidDays++;
+    this.ofDays = ofDays;
     return priceOf(1, earned, SALARY.factor) - before;
   }
 }

@@ -1,5 +1,5 @@
 import { PROPOSED_LEAVE_TYPES, type ProposedLeaveType } from '@attendance/domain/leave';
-import { presetOf } from '@attendance/domain/pay';
+import { presetOfPolicy } from '@attendance/domain/pay';
 import { useStrings } from '#i18n';
 import { useQuery } from '#runtime';
 import { strings } from './strings';
@@ -11,7 +11,7 @@ export function useProposedTypes(): ProposedLeaveType[] {
   const { all } = useLeaveTypes();
   const [latest] = useQuery('listPayRules').data?.items ?? [];
   const proposed =
-    (latest && all.length > 0 && PROPOSED_LEAVE_TYPES[presetOf(latest.rules) ?? '']) || [];
+    (latest && all.length > 0 && PROPOSED_LEAVE_TYPES[presetOfPolicy(latest) ?? '']) || [];
   return proposed
     .filter(
       ({ kind, pay, accrual }) =>

@@ -57,7 +57,7 @@ export const strings = translated({
     mealOver: 'Day over (hours)',
     mealBy: 'Meal by (hours)',
     mealHint:
-      'A meal is 30 minutes or more off the clock. A day earns one extra hour at most, which you can waive.',
+      'A meal is 30 minutes or more off the clock. A day earns one extra hour at most, which you can waive. Where staff have signed California’s waivers, enter days over 6 and 12 hours.',
     addBreakRule: 'Add a break rule',
     aMinimumBreak: 'A minimum break, deducted if it is not taken',
     aMeal: "A meal, with an hour's pay if it is missed",
@@ -147,7 +147,7 @@ export const strings = translated({
     mealOver: 'Gün süresi (saat)',
     mealBy: 'En geç (saat)',
     mealHint:
-      'Yemek molası en az 30 dakikalık çıkıştır. Bir gün için en çok bir saat ödenir; bunu kaldırabilirsiniz.',
+      'Yemek molası en az 30 dakikalık çıkıştır. Bir gün için en çok bir saat ödenir; bunu kaldırabilirsiniz. Çalışanlar Kaliforniya feragatnamelerini imzaladıysa gün sınırlarını 6 ve 12 saat girin.',
     addBreakRule: 'Mola kuralı ekle',
     aMinimumBreak: 'Kullanılmasa da düşülen zorunlu mola',
     aMeal: 'Kaçırılırsa bir saat ödenen yemek molası',

@@ -31,7 +31,8 @@ export function PresetCard({
 
   function choose(name: PresetName | undefined): void {
     if (!name) return;
-    const policy = withPreset({ ...soFar, overnight: stored.overnight }, name);
+    const { overnight, weekStart } = stored;
+    const policy = withPreset({ ...soFar, overnight, weekStart }, name);
     const values = toTypedPolicy(format, { ...policy, from: form.values.from });
     for (const key of Object.keys(values) as (keyof TypedPolicy)[])
       form.field(key).onChange(values[key]);
