@@ -48,6 +48,30 @@ it('pays nothing before the month of being added or of a first shift, whatever t
   expect((await report('2025-12')).rows).toEqual([]);
 });
 
+it('pays someone who never punches from a recent hire date, and locks those months', async () => {
+  const { update, lock, grossOf, report } = await openOffice();
+  await update({ hiredOn: '2025-12-22' });
+  for (const through of [null, '2025-12-25', '2026-02-28', null]) {
+    await lock(through);
+    expect((await report('2025-12')).gross).toBe('10000.00');
+    expect(await grossOf('01')).toEqual(['31000.00']);
+  }
+});
+
+it('keeps a half-locked month whole when its record is linked to an account that punched since', async () => {
+  const { manager, employee, setRate, addShift, lock, report } = await openPaidWorkplace(server, {
+    hourlyRate: null,
+  });
+  const rules = { from: '2026-01-01', rules: [], partMonth: 'thirtieths' };
+  await manager.call('setPayRules', { body: rules });
+  const { id } = await manager.call('addMember', { body: { displayName: 'Ayşe Kaya' } });
+  await setRate(SALARY, { memberId: id });
+  await lock('2026-03-10');
+  await addShift('03-12T09:00', '03-12T17:00');
+  await manager.call('linkMember', { params: { id }, body: { memberId: employee.memberId } });
+  expect((await report('2026-03')).gross).toBe('31000.00');
+});
+
 it('ends a salary on the day of leaving, or else of removal', async () => {
   const { manager, input, update, grossOf } = await openOffice();
   await update({ status: 'removed' });

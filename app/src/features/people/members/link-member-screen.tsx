@@ -13,7 +13,7 @@ import {
   useSearch,
   useToast,
 } from '#ui';
-import { MemberMark } from './member-marks';
+import { MemberMark, useWageText } from './member-marks';
 import { memberStrings } from './member-strings';
 import { useMatching } from './members';
 import { WithMember } from './with-member';
@@ -25,6 +25,7 @@ export default function LinkMemberScreen(): ReactNode {
 function RecordPicker({ listed }: { listed: Member }): ReactNode {
   const t = useStrings(memberStrings);
   const format = useFormat();
+  const wageTextOf = useWageText();
   const write = useWrite();
   const confirm = useConfirm();
   const toast = useToast();
@@ -39,14 +40,11 @@ function RecordPicker({ listed }: { listed: Member }): ReactNode {
   );
 
   function outcomeWith(other: Member): string {
-    const [rate, otherRate] = [listed.hourlyRate, other.hourlyRate];
+    const [wage, otherWage] = [listed, other].map(wageTextOf);
     return [
       t.linkBody((listed.status === 'active' ? listed : other).displayName),
       other.account === 'joined' && t.linkAccount,
-      rate &&
-        otherRate &&
-        rate !== otherRate &&
-        t.linkRates(format.money(rate), format.money(otherRate)),
+      wage && otherWage && wage !== otherWage && t.linkRates(wage, otherWage),
     ]
       .filter(Boolean)
       .join(' ');

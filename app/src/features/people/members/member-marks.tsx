@@ -45,16 +45,22 @@ export function MemberMark({ member }: { member: Member }): ReactNode {
   return mark && <Pill label={t.marks[mark]} tone={TONES[mark]} />;
 }
 
+/** "₺150.00", or "₺45,000.00 a month". */
+export function useWageText(): (member: Member) => string | null {
+  const t = useStrings(strings);
+  const { money } = useFormat();
+  return ({ hourlyRate, monthlySalary }) =>
+    monthlySalary ? t.aMonth(money(monthlySalary)) : hourlyRate && money(hourlyRate);
+}
+
 export function MemberRate({ member }: { member: Member }): ReactNode {
   const t = useStrings(strings);
-  const format = useFormat();
+  const wage = useWageText()(member);
   if (!member.onPayroll) return <Text color="muted">{t.offPayroll}</Text>;
   if (lacksRate(member)) return <Pill label={t.noRate} tone="attention" />;
-  if (member.monthlySalary)
-    return (
-      <Text variant="strong" align="right">
-        {t.aMonth(format.money(member.monthlySalary))}
-      </Text>
-    );
-  return member.hourlyRate ? <Text variant="strong">{format.money(member.hourlyRate)}</Text> : null;
+  return wage ? (
+    <Text variant="strong" align="right">
+      {wage}
+    </Text>
+  ) : null;
 }

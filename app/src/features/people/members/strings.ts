@@ -49,7 +49,7 @@ export const strings = translated({
     added: (name: string) => `${name} added`,
     missingRates: 'Missing rates',
     missingRatesHint: (currency: string) =>
-      `In ${currency} for one ordinary hour. A first rate also covers earlier shifts. Leave empty those that you don't know yet.`,
+      `In ${currency} for one ordinary hour. A first rate also covers earlier shifts. Leave empty those that you don't know yet. For a salary, open the person in Team.`,
     saveRates: 'Save rates',
     savingRates: (done: number, all: number) => `Saving ${done} of ${all}`,
     allRated: 'Everyone has a rate',
@@ -105,7 +105,7 @@ export const strings = translated({
     added: (name: string) => `${name} eklendi`,
     missingRates: 'Eksik ücretler',
     missingRatesHint: (currency: string) =>
-      `Bir normal çalışma saati için, ${currency} olarak. İlk ücret önceki vardiyalara da uygulanır. Henüz bilmediklerinizi boş bırakın.`,
+      `Bir normal çalışma saati için, ${currency} olarak. İlk ücret önceki vardiyalara da uygulanır. Henüz bilmediklerinizi boş bırakın. Maaş girmek için Ekip bölümünde kişiyi açın.`,
     saveRates: 'Ücretleri kaydet',
     savingRates: (done: number, all: number) => `Kaydediliyor: ${done} / ${all}`,
     allRated: 'Herkesin ücreti girilmiş',

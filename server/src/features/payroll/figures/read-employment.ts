@@ -12,6 +12,7 @@ import {
   type Slots,
 } from '#db';
 import { lastDayOf, spellColumns, spellsOf, withinSpells } from '../../company/memberships';
+import { startsOfUnpunchedSalaries } from '../../terms/rates';
 
 export interface EmploymentRecords {
   /** The days that can earn a salary, leave or a paid holiday. */
@@ -47,9 +48,15 @@ export async function readEmployment(
 ): Promise<Map<string, EmploymentRecords>> {
   const monthStartAt = (at: Instant): LocalDate => `${monthOf(wallClock.dateAt(at))}-01`;
   const records = new Map<string, EmploymentRecords>();
-  for (const row of await readRows(db, { ...people, since: shiftSpan.startAt })) {
+  const rows = await readRows(db, { ...people, since: shiftSpan.startAt });
+  const memberIds = rows.flatMap((row) => (row.recordedSince === null ? [] : row.memberId));
+  const salaryStarts = await startsOfUnpunchedSalaries(db, { ...people, memberIds }, wallClock);
+  for (const row of rows) {
     const { memberId, recordedSince, span } = row;
-    const recordedFrom = recordedSince === null ? reach.from : monthStartAt(recordedSince);
+    const recordedFrom =
+      recordedSince === null
+        ? reach.from
+        : (salaryStarts.get(memberId) ?? monthStartAt(recordedSince));
     const spells = spellsOf({ ...row, leftOn: lastDayOf(row, wallClock) });
     records.set(memberId, {
       employment: { spells, recordedFrom, onPayroll: row.payrollChanges ?? [] },

@@ -1,14 +1,22 @@
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq, min, or } from 'drizzle-orm';
-import { lockCompany, matching, members, shifts, type MemberRow, type Transaction } from '#db';
+import {
+  lockCompany,
+  matching,
+  members,
+  shifts,
+  type CompanyRow,
+  type MemberRow,
+  type Transaction,
+} from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { recheckEmployment, transferShifts } from '../../clock/shifts';
+import { lockedUntilFor, recheckEmployment, transferShifts } from '../../clock/shifts';
 import { isMember, lockMember } from '../../company/memberships';
 import { assertSeen, record, watch, writeOnce } from '../../identity/writes';
 import { reviseTerms } from '../../terms/dated-terms';
-import { watchWages } from '../../terms/rates';
+import { hasAnySalary, hasLockedDays, watchWages } from '../../terms/rates';
 import { mergedEmployment, mergeEmployments } from '../employment';
 import { movePersonalData } from '../personal-data';
 import { changeMembership } from './change-membership';
@@ -31,7 +39,8 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
     if (!isLinkable(listed, other)) throw new Refusal('not_linkable');
 
     const [first, second] = listed.isActive ? [listed, other] : [other, listed];
-    const keepsFirst = (await firstShiftAt(tx, first)) <= (await firstShiftAt(tx, second));
+    const keepsFirst =
+      (await earningSince(tx, company, first)) <= (await earningSince(tx, company, second));
     const [kept, absorbed] = keepsFirst ? [first, second] : [second, first];
     const actor = { kind: 'member', id: actorId } as const;
     record(tx, 'records', { ...keyOf(other), id: absorbed.id });
@@ -83,12 +92,22 @@ function isLinkable(listed: MemberRow, other: MemberRow): boolean {
   return !other.userId || other.status === 'active';
 }
 
-async function firstShiftAt(tx: Transaction, { companyId, id }: MemberRow): Promise<number> {
+/** A locked salary counts as the last moment of locked work, since the rest of its month builds on it. */
+async function earningSince(
+  tx: Transaction,
+  company: CompanyRow,
+  member: MemberRow,
+): Promise<number> {
   const [first] = await tx
     .select({ at: min(shifts.startAt) })
     .from(shifts)
-    .where(matching(shifts, { companyId, memberId: id, voided: false }));
-  return first?.at ?? Infinity;
+    .where(matching(shifts, { ...keyOf(member), voided: false }));
+  const hasLockedSalary =
+    (await hasAnySalary(tx, company.id, [member.id])) && (await hasLockedDays(tx, keyOf(member)));
+  return Math.min(
+    first?.at ?? Infinity,
+    hasLockedSalary ? lockedUntilFor(company, member) - 1 : Infinity,
+  );
 }
 
 /** Rows that were linked into it earlier follow it. */

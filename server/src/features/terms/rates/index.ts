@@ -9,7 +9,8 @@ export const ratesFeature: Feature = {
 export { putRates, watchWages } from './change-rates';
 export { loadJobRates } from './job-rates';
 export { hasAnySalary, loadRates, ratesOn } from './list-rates';
-export { assertRateUnlocked } from './locked-rates';
+export { assertRateUnlocked, hasLockedDays } from './locked-rates';
 export { presentWage } from './present-wage';
 export { loadJobChoices } from './job-choices';
 export { exemptOn } from './exempt-members';
+export { startsOfUnpunchedSalaries } from './unpunched-salaries';
