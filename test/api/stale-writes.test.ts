@@ -75,8 +75,11 @@ it.each(Object.entries(routes).filter(([, { revises }]) => revises))(
 
 it("leaves no manager's edit of a shared record without a revision", () => {
   const unguarded = Object.entries(routes).filter(
-    ([, { access, method, revises }]) =>
-      !['user', 'member'].includes(access) && ['PUT', 'PATCH'].includes(method) && !revises,
+    ([, { access, method, revises, body }]) =>
+      !['user', 'member'].includes(access) &&
+      ['PUT', 'PATCH'].includes(method) &&
+      !revises &&
+      !body?.shape?.revisions,
   );
   // Nobody can read a PIN, so nobody has seen an older one.
   expect(unguarded.map(([name]) => name)).toEqual(['setPin']);

@@ -79,6 +79,7 @@ export const payrollSettingsRoutes = defineRoutes({
     access: 'members.manage',
     audit: 'payroll_name.set',
     once: 'change',
+    revises: 'the member',
     params: idParams,
     body: namePartsSchema,
   },

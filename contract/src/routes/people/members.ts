@@ -136,8 +136,12 @@ export const membersRoutes = defineRoutes({
     once: 'change',
     body: memberChanges
       .pick({ teamId: true, worksShifts: true, onPayroll: true, from: true })
-      .extend({ memberIds: memberIdsInput, status: z.literal('removed').optional() }),
-    refusals: ['sole_manager', 'account_deleted', 'period_locked'],
+      .extend({
+        memberIds: memberIdsInput,
+        revisions: z.array(z.int()).optional().describe('As last read, in the order of memberIds'),
+        status: z.literal('removed').optional(),
+      }),
+    refusals: ['changed_meanwhile', 'sole_manager', 'account_deleted', 'period_locked'],
     slow: true,
   },
   handOver: {

@@ -79,6 +79,7 @@ export const hoursRoutes = defineRoutes({
     access: 'hours.manage',
     audit: 'hours.set',
     once: 'change',
+    revises: "the first member's hours",
     body: z.object({
       memberIds: memberIdsInput,
       from: termDates.from,

@@ -39,10 +39,12 @@ export function PersonSheet({ person, layout, onClose }: PersonSheetProps): Reac
     record: member && { revision: member.revision, lines: [`${t.payrollId}: ${storedId ?? '–'}`] },
     refusalField: 'payrollId',
     guarded: false,
-    async save({ payrollId, ...name }, revision) {
-      if (payrollId !== storedId)
-        await write('updateMember', { params, body: { payrollId }, revision });
-      if (needsName) await write('setPayrollName', { params, body: name });
+    async save({ payrollId, ...name }, seen) {
+      const { revision } =
+        payrollId === storedId
+          ? { revision: seen }
+          : await write('updateMember', { params, body: { payrollId }, revision: seen });
+      if (needsName) await write('setPayrollName', { params, body: name, revision });
       onClose();
     },
   });

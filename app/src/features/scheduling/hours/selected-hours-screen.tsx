@@ -88,7 +88,7 @@ function SelectedHoursForm({
       if (pattern) {
         const body = { ...dated, firstDay: pattern.firstDay };
         await write('assignPattern', { params: { id: pattern.id }, body, revision: undefined });
-      } else await write('setMembersSchedule', { body: { ...dated, days } });
+      } else await write('setMembersSchedule', { body: { ...dated, days }, revision: undefined });
       selectedMembers.set(null);
       finish(t.saved);
     },

@@ -2,16 +2,18 @@ import type { NameParts } from '@attendance/domain/payroll';
 import { inList, insertAll, matching, members, payrollNames, type Transaction } from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
-import { watch, writeOnce } from '../../identity/writes';
+import { nextRevision, watch, writeOnce } from '../../identity/writes';
 
 export const setPayrollName: UseCase<'setPayrollName'> = (services, request) =>
   writeOnce(services, request, async (tx) => {
     const { companyId } = request.caller;
     const isThem = matching(members, { companyId, id: request.params.id, isErased: false });
-    const member = found(
-      await tx.select({ memberId: members.id }).from(members).where(isThem).for('update'),
-    );
-    await putPayrollNames(tx, companyId, [{ ...member, ...request.body }]);
+    const member = found(await tx.select().from(members).where(isThem).for('update'));
+    await tx
+      .update(members)
+      .set({ revision: nextRevision(member, request) })
+      .where(isThem);
+    await putPayrollNames(tx, companyId, [{ ...request.body, memberId: member.id }]);
   });
 
 export async function putPayrollNames(

@@ -4,10 +4,13 @@ import { inList, lockCompany, matching, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { assertTeams } from '../../company/teams';
-import { revised, watch, writeOnce } from '../../identity/writes';
+import { assertSeen, revised, watch, writeOnce } from '../../identity/writes';
 import { assertManagerStays, removeMembers } from '../employment';
 import { changeFromDate } from './apply-member-changes';
 import { assertKeyKeepsRoles } from './assert-key-keeps-roles';
+
+/** Reading more whole rows in one go would keep punches waiting. */
+const MEMBERS_AT_ONCE = 250;
 
 export const updateMembers: UseCase<'updateMembers'> = (services, request) =>
   writeOnce(services, request, async (tx) => {
@@ -15,30 +18,39 @@ export const updateMembers: UseCase<'updateMembers'> = (services, request) =>
     const { companyId } = caller;
     const now = services.clock();
     const company = await lockCompany(tx, companyId);
-    const areNamed = matching(
-      members,
-      { companyId },
-      inList(members.id, body.memberIds),
-      isNull(members.linkedTo),
-    );
-    const rows = await tx
-      .select()
-      .from(members, { forceIndex: 'PRIMARY' })
-      .where(areNamed)
-      .for('update');
-    if (rows.length < new Set(body.memberIds).size) throw new Refusal('not_found');
-    if (rows.some(({ isErased }) => isErased)) throw new Refusal('account_deleted');
-
-    for (const row of rows) assertKeyKeepsRoles(caller, row, body);
+    const today = wallClockOf(company.timeZone).dateAt(now);
     await assertTeams(tx, companyId, [body.teamId]);
-    await watch(tx, 'member', members, areNamed);
-    await tx
-      .update(members)
-      .set({ teamId: body.teamId, ...revised(members) })
-      .where(areNamed);
-    await changeFromDate(tx, company, rows, body, wallClockOf(company.timeZone).dateAt(now));
-    if (body.status !== 'removed') return;
-    const active = rows.filter(({ isActive }) => isActive);
-    await removeMembers(tx, company, active, { actorId: caller.memberId, now });
-    await assertManagerStays(tx, companyId);
+
+    const seen = new Map(body.memberIds.map((id, index) => [id, body.revisions?.[index]]));
+    const waiting = [...seen.keys()].sort();
+    while (waiting.length > 0) {
+      const ids = waiting.splice(0, MEMBERS_AT_ONCE);
+      const areNamed = matching(
+        members,
+        { companyId },
+        inList(members.id, ids),
+        isNull(members.linkedTo),
+      );
+      const rows = await tx
+        .select()
+        .from(members, { forceIndex: 'PRIMARY' })
+        .where(areNamed)
+        .for('update');
+      if (rows.length < ids.length) throw new Refusal('not_found');
+      for (const row of rows) {
+        if (row.isErased) throw new Refusal('account_deleted');
+        assertKeyKeepsRoles(caller, row, body);
+        assertSeen(row, { revision: seen.get(row.id) });
+      }
+
+      await watch(tx, 'member', members, areNamed);
+      await tx
+        .update(members)
+        .set({ teamId: body.teamId, ...revised(members) })
+        .where(areNamed);
+      await changeFromDate(tx, company, rows, body, today);
+      const leavers = rows.filter(({ isActive }) => isActive && body.status === 'removed');
+      await removeMembers(tx, company, leavers, { actorId: caller.memberId, now });
+    }
+    if (body.status === 'removed') await assertManagerStays(tx, companyId);
   });
