@@ -50,6 +50,18 @@ it("makes a team and its supervisor, whose open app then shows the team's hours 
   expect(await shown()).not.toMatch(/₺|\brate\b|CSV/i);
 });
 
+it('adds someone to the team whose list is open', async () => {
+  const { manager, paint } = await openFactory(server);
+  const app = await stage.as(manager);
+  await app.open(`/team?team=${paint.id}`);
+  await app.tap('Add a person');
+  await app.type('Name', 'Hasan');
+  await app.tap('Add');
+  await app.see('Hasan');
+  const { items } = await manager.call('listMembers', { query: { teamId: paint.id } });
+  expect(items.map(({ displayName }) => displayName)).toEqual(['Can', 'Hasan']);
+});
+
 it("keeps an accountant's team in the address", async () => {
   server.clock.set(march(17, '12:00'));
   const { accountant, paint } = await openFactory(server);

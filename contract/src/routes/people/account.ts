@@ -24,6 +24,7 @@ const meSchema = z.object({
       displayName: z.string().optional(),
       /** If so, changing the account's name leaves it as it is. */
       isNamedByManager: z.boolean().default(false),
+      worksShifts: z.boolean().default(true),
     })
     .nullable(),
   company: companySchema.nullable(),

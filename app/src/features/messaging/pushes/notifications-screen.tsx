@@ -1,7 +1,7 @@
 import type { ReminderKind } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { Loaded, useAction, useClient, useMembership, useQuery } from '#runtime';
+import { Loaded, useAction, useClient, useMe, useMembership, useQuery } from '#runtime';
 import { Heading, ListCard, Screen, Text, Toggle } from '#ui';
 import { useTeams } from '../../company/teams';
 import { usePolicy } from '../../terms/dated-terms';
@@ -13,8 +13,9 @@ export default function NotificationsScreen(): ReactNode {
   const reminders = useQuery('getReminders');
   const { may } = useMembership();
   const teams = useTeams();
-  const kinds: ReminderKind[] =
-    may('shifts.work') && !may('company.manage') ? ['notStarted', 'stillOnShift'] : [];
+  const kinds: ReminderKind[] = useMe().membership?.worksShifts
+    ? ['notStarted', 'stillOnShift']
+    : [];
   const meals = usePolicy()?.meals ?? [];
   if (may('shifts.work') && meals.length > 0) kinds.push('mealDue');
   if (may('shifts.review')) kinds.push('notArrivedDigest');

@@ -5,7 +5,7 @@ declare module '../../../runtime/screens' {
   interface ScreenParams {
     Team: { team?: string } | undefined;
     SupervisedTeams: { memberId: string };
-    AddMember: undefined;
+    AddMember: { team?: string } | undefined;
     MissingRates: undefined;
     Member: { memberId: string };
     EditMember: { memberId: string };
@@ -21,7 +21,9 @@ export const membersFeature: AppFeature = {
       keeps: ['team'],
       tab: { icon: Users, label: { en: 'Team', tr: 'Ekip' } },
     }),
-    AddMember: screenAt('team/add', 'members.manage', () => import('./add-member-screen')),
+    AddMember: screenAt('team/add', 'members.manage', () => import('./add-member-screen'), {
+      keeps: ['team'],
+    }),
     MissingRates: screenAt(
       'team/missing-rates',
       'members.manage',

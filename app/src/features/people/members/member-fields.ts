@@ -6,6 +6,7 @@ export const memberFields = z.object({
   displayName: personName,
   email: orEmpty(field.email),
   payrollId: orEmpty(payrollIdSchema),
+  teamId: field.id.nullable(),
   hiredOn: orEmpty(typed.hireDate),
   hourlyRate: orEmpty(typed.decimal.pipe(hourlyRateSchema)),
 });

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { commonStrings, useStrings } from '#i18n';
 import { FormScreen, useFinish, useForm, useToday, useWrite } from '#runtime';
 import { Card, DateField, Text, TextField } from '#ui';
+import { useTeamFilter } from '../../company/teams';
 import { memberFields } from './member-fields';
 import { memberStrings } from './member-strings';
 import { strings } from './strings';
+import { TeamSelect } from './team-select';
 
 /** Edits a member's details, or with no member adds one. */
 export function MemberForm({ member }: { member?: Member }): ReactNode {
@@ -13,6 +15,8 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
   const write = useWrite();
   const finish = useFinish();
   const today = useToday();
+  // Someone who is added from a team's list would otherwise not appear in it.
+  const { teamId: teamInView } = useTeamFilter();
   const hasAccount = member?.account === 'joined';
 
   const form = useForm({
@@ -22,17 +26,18 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
       email: member?.email ?? '',
       payrollId: member?.payrollId ?? '',
       hourlyRate: '',
+      teamId: teamInView ?? null,
       hiredOn: '',
     },
     record: member && {
       revision: member.revision,
       lines: [member.displayName, member.email, member.payrollId].filter((line) => line !== null),
     },
-    async save({ hourlyRate, hiredOn, ...details }, revision) {
+    async save({ hourlyRate, teamId, hiredOn, ...details }, revision) {
       if (member) {
         const body = { ...details, email: hasAccount ? undefined : details.email };
         await write('updateMember', { params: { id: member.id }, body, revision });
-      } else await write('addMember', { body: { ...details, hourlyRate, hiredOn } });
+      } else await write('addMember', { body: { ...details, hourlyRate, teamId, hiredOn } });
       finish(member ? t.saved : t.added(details.displayName));
     },
   });
@@ -79,6 +84,7 @@ export function MemberForm({ member }: { member?: Member }): ReactNode {
           autoCorrect={false}
           {...form.field('payrollId')}
         />
+        {!member && <TeamSelect label={t.team} {...form.field('teamId')} />}
         {!member && (
           <DateField label={t.hiredOn} hint={t.optional} today={today} {...form.field('hiredOn')} />
         )}

@@ -1,4 +1,4 @@
-import type { Member } from '@attendance/contract';
+import { may, type Member } from '@attendance/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Coins from 'lucide-react-native/icons/coins';
@@ -50,7 +50,7 @@ function MemberRecords({ member }: { member: Member }): ReactNode {
   const t = { ...useStrings(strings), ...useStrings(memberStrings) };
   const go = useGo();
   const params = { memberId: member.id };
-  const isActive = member.status === 'active';
+  const mayWork = member.status === 'active' && may(member, 'shifts.work');
   return (
     <ListCard>
       <ListRow
@@ -66,7 +66,7 @@ function MemberRecords({ member }: { member: Member }): ReactNode {
         subtitle={t.timesheetHint}
         onPress={() => go.to('Timesheet', params)}
       />
-      {isActive && (
+      {mayWork && (
         <ListRow
           icon={Clock}
           title={t.schedule}
@@ -76,7 +76,7 @@ function MemberRecords({ member }: { member: Member }): ReactNode {
       )}
       <LeaveLink memberId={member.id} />
       {member.account !== 'deleted' && <EmploymentRow member={member} />}
-      {isActive && <KioskPinRow memberId={member.id} />}
+      {mayWork && <KioskPinRow memberId={member.id} />}
       {member.account !== 'deleted' && (
         <ListRow
           icon={IdCard}

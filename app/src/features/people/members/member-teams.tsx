@@ -3,9 +3,10 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useAction, useGo, useWrite } from '#runtime';
-import { Column, ListCard, ListRow, Select } from '#ui';
+import { Column, ListCard, ListRow } from '#ui';
 import { useTeams } from '../../company/teams';
 import { memberStrings } from './member-strings';
+import { TeamSelect } from './team-select';
 
 /** The team that a member is in, and those that they supervise. With no teams it shows nothing. */
 export function MemberTeams({ member }: { member: Member }): ReactNode {
@@ -26,15 +27,7 @@ export function MemberTeams({ member }: { member: Member }): ReactNode {
   return (
     <ListCard>
       <Column style={{ paddingVertical: 14 }}>
-        <Select
-          label={t.team}
-          options={[
-            { value: null, label: t.noTeam },
-            ...teams.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={member.teamId}
-          onChange={move.run}
-        />
+        <TeamSelect label={t.team} value={member.teamId} onChange={move.run} />
       </Column>
       {member.status === 'active' && member.account === 'joined' && (
         <ListRow

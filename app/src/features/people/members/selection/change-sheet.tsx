@@ -5,9 +5,9 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useAction, useGo, useQuery, useWrite } from '#runtime';
-import { ListCard, ListRow, Select, Sheet, Text, useConfirm, useToast } from '#ui';
-import { selectedMembers, useTeams } from '../../../company/teams';
-import { memberStrings } from '../member-strings';
+import { ListCard, ListRow, Sheet, Text, useConfirm, useToast } from '#ui';
+import { selectedMembers } from '../../../company/teams';
+import { TeamSelect } from '../team-select';
 import { selectionStrings } from './strings';
 
 const NAMES_SHOWN = 12;
@@ -38,22 +38,20 @@ export function ChangeSheet({
   onClose: () => void;
 }): ReactNode {
   const t = useStrings(selectionStrings);
-  const { noTeam } = useStrings(memberStrings);
-  const teams = useTeams() ?? [];
   const go = useGo();
   const write = useWrite();
   const toast = useToast();
   const confirm = useConfirm();
   const people = useQuery('listMembers').data?.items.filter(({ id }) => ids.has(id)) ?? [];
 
-  const apply = useAction(
-    async (change: Change['body'] | { teamId: string | null | undefined }) => {
-      await write('updateMembers', { body: { ...change, memberIds: [...ids] } });
-      toast(t.changed(ids.size));
-      onClose();
-      selectedMembers.set(null);
-    },
-  );
+  const apply = useAction(async (change: Change['body'] | { teamId: string | null }) => {
+    const memberIds = people.map(({ id }) => id);
+    const revisions = people.map(({ revision }) => revision);
+    await write('updateMembers', { body: { ...change, memberIds, revisions } });
+    toast(t.changed(ids.size));
+    onClose();
+    selectedMembers.set(null);
+  });
   async function ask({ name, body }: Change): Promise<void> {
     const words = t.changes[name];
     if (await confirm({ ...words, title: words.title(ids.size), destructive: name === 'remove' }))
@@ -68,17 +66,7 @@ export function ChangeSheet({
   return (
     <Sheet title={t.change(ids.size)} onClose={onClose}>
       <Text color="muted">{names.concat(ids.size > NAMES_SHOWN ? '…' : []).join(', ')}</Text>
-      {teams.length > 0 && (
-        <Select<string | null | undefined>
-          label={t.moveTo}
-          options={[
-            { value: null, label: noTeam },
-            ...teams.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={undefined}
-          onChange={(teamId) => apply.run({ teamId })}
-        />
-      )}
+      <TeamSelect label={t.moveTo} onChange={(teamId) => apply.run({ teamId })} />
       <ListCard>
         <ListRow icon={Clock} title={t.hours} onPress={openHours} />
         {CHANGES.filter(({ suits }) => people.some(suits)).map((change) => (
