@@ -2,7 +2,8 @@ import { MONEY_MARK, routes } from '@attendance/contract';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
 import { eq } from 'drizzle-orm';
-import { adjustments, rates } from '../../server/src/db';
+import { adjustments, jobRates, rates } from '../../server/src/db';
+import { addLeaveType } from '../support/leave';
 import { march } from '../support/mishaps';
 import { phoneOf } from '../support/pushes';
 import { sampleInput } from '../support/samples';
@@ -68,36 +69,81 @@ async function eventfulMonth() {
   return { ...factory, phone };
 }
 
-it('shows a supervisor the very same whatever their team earns', async () => {
-  const factory = await eventfulMonth();
-  const { manager, supervisor, employee, phone } = factory;
-  const calls = [];
-  for (const [name, route] of Object.entries(routes))
-    if (route.method === 'GET') calls.push([name, await sampleInput(name, factory, server)]);
-  const readAll = async (reader) =>
-    Object.fromEntries(
-      await Promise.all(
-        calls.map(async ([name, input]) => [name, await (await reader.send(name, input)).text()]),
-      ),
-    );
-  const reportOfManager = () => manager.call('getReport', { query: { month } });
+/** A job at its own rate, a premium, an average, a missed meal, a holiday and leave, for the employee. */
+async function earnEveryKindOfLine(factory, wage) {
+  const { manager, employee } = factory;
+  const { memberId } = employee;
+  const from = '2026-03-01';
+  const { id: jobId } = await manager.call('createJob', { body: { name: 'Welding' } });
+  for (const body of [wage, { jobId, hourlyRate: '5000' }])
+    await manager.call('setRate', { params: { id: memberId }, body: { ...body, from } });
+  await manager.call('setPayRules', {
+    body: {
+      from,
+      rules: [{ kind: 'weekly', afterMinutes: 900, mult: '1.5' }],
+      premiums: [{ name: 'Evening', percent: '10', start: '18:00', end: '22:00' }],
+      meals: [{ overMinutes: 300, byMinutes: 300 }],
+      averageRate: true,
+      paidHolidays: true,
+    },
+  });
+  await manager.call('addHoliday', { body: { date: '2026-03-13', name: 'Feast' } });
+  await manager.call('addShift', {
+    body: {
+      memberId,
+      jobId,
+      startAt: march(11, '09:00'),
+      endAt: march(11, '20:00'),
+      reason: 'Rush',
+    },
+  });
+  const typeId = await addLeaveType(factory);
+  await manager.call('createLeave', {
+    body: { memberId, typeId, from: '2026-03-05', to: '2026-03-05' },
+  });
+}
 
-  const pushes = await phone.pushes();
-  expect(pushes.length).toBeGreaterThan(1);
-  expect(pushes.map(({ title, body }) => title + body).join()).not.toMatch(/7.?391|\d[.,]\d\d\b/);
+it.each([
+  [{ hourlyRate: '7391' }, { hourlyRate: '8123.45' }],
+  [{ monthlySalary: '7391', monthlyHours: '225' }, { monthlySalary: '8123.45' }],
+])(
+  'shows a supervisor the very same whether their team earns %j or %j',
+  async (wage, otherWage) => {
+    const factory = await eventfulMonth();
+    const { manager, supervisor, employee, phone } = factory;
+    await earnEveryKindOfLine(factory, wage);
+    const calls = [];
+    for (const [name, route] of Object.entries(routes))
+      if (route.method === 'GET') calls.push([name, await sampleInput(name, factory, server)]);
+    const readAll = async (reader) =>
+      Object.fromEntries(
+        await Promise.all(
+          calls.map(async ([name, input]) => [name, await (await reader.send(name, input)).text()]),
+        ),
+      );
+    const reportOfManager = () => manager.call('getReport', { query: { month } });
 
-  const [seen, report] = [await readAll(supervisor), await reportOfManager()];
-  await server.db
-    .update(rates)
-    .set({ hourlyRate: '8123.45' })
-    .where(eq(rates.memberId, employee.memberId));
-  await server.db
-    .update(adjustments)
-    .set({ amount: '-70.00', reason: 'Advance of 70' })
-    .where(eq(adjustments.memberId, employee.memberId));
-  expect(await reportOfManager()).not.toEqual(report);
-  expect(await readAll(supervisor)).toEqual(seen);
-});
+    const pushes = await phone.pushes();
+    expect(pushes.length).toBeGreaterThan(1);
+    expect(pushes.map(({ title, body }) => title + body).join()).not.toMatch(/7.?391|\d[.,]\d\d\b/);
+
+    const [seen, report] = [await readAll(supervisor), await reportOfManager()];
+    await server.db
+      .update(rates)
+      .set({ hourlyRate: null, ...wage, ...otherWage })
+      .where(eq(rates.memberId, employee.memberId));
+    await server.db
+      .update(jobRates)
+      .set({ hourlyRate: '6001.23' })
+      .where(eq(jobRates.memberId, employee.memberId));
+    await server.db
+      .update(adjustments)
+      .set({ amount: '-70.00', reason: 'Advance of 70' })
+      .where(eq(adjustments.memberId, employee.memberId));
+    expect(await reportOfManager()).not.toEqual(report);
+    expect(await readAll(supervisor)).toEqual(seen);
+  },
+);
 
 it("leaves a supervisor their own pay and everyone's hours, and an accountant all", async () => {
   const { manager, supervisor, accountant } = await eventfulMonth();

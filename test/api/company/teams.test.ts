@@ -1,6 +1,7 @@
 import { routes } from '@attendance/contract';
 import { describe, expect, it } from 'vitest';
 import { sheetsOf, textOf } from '../../support/exported-files';
+import { addLeaveType } from '../../support/leave';
 import { march } from '../../support/mishaps';
 import { serverForFile } from '../../support/server-for-file';
 import { askForSunday, openFactory } from '../../support/teams';
@@ -109,7 +110,12 @@ describe('teamId', async () => {
   await manager.call('setPayRules', {
     body: { from: '2026-03-01', rules: [{ kind: 'weekly', afterMinutes: 1800, mult: '1.5' }] },
   });
+  const typeId = await addLeaveType(factory);
   for (const person of [employee, painter]) {
+    const { memberId } = person;
+    await manager.call('createLeave', {
+      body: { memberId, typeId, from: '2026-03-30', to: '2026-03-30' },
+    });
     await start(march(2, '09:30'), person);
     await end(march(2, '17:00'), person);
     await start(march(17, '08:50'), person);
