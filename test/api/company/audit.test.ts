@@ -215,6 +215,15 @@ it('follows a person through a link, and keeps nothing personal once their accou
   );
 });
 
+it('adds someone once, though their last day has passed', async () => {
+  const { manager } = await openWorkplace(server);
+  const { id } = await manager.call('addMember', {
+    body: { displayName: 'Can', leftOn: '2026-02-02' },
+  });
+  const entries = await logOf(manager, { memberId: id });
+  expect(entries.map(({ action }) => action)).toEqual(['member.changed', 'member.added']);
+});
+
 it('keeps the entries of a member who was added by mistake, without their details', async () => {
   const { manager } = await openWorkplace(server);
   const { id } = await manager.call('addMember', {

@@ -74,7 +74,7 @@ async function actorIdOf(
 /** What an action does besides, as an import sets wages, is named by what became of the record. */
 function verbOf({ subject, before, after }: RecordedChange, { action }: Act): AuditVerb {
   const [declared, verb] = action.split('.');
-  if (subject === declared) return verb as AuditVerb;
+  if (subject === declared && !(verb === 'added' && before)) return verb as AuditVerb;
   return !before ? 'added' : after ? 'changed' : 'removed';
 }
 
