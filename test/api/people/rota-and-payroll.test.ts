@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { dumpDatabase } from '../../support/database-dump';
+import { givePin, kioskPunch, pairDisplay } from '../../support/door';
 import { openEmployer } from '../../support/employment';
 import { serverForFile } from '../../support/server-for-file';
 import { reportRows } from '../../support/staff';
@@ -34,6 +35,42 @@ it('moves nobody on or off the rota by a change of role, but for an accountant',
   expect(await update({ role: 'accountant' })).toMatchObject({ worksShifts: false });
   expect(await refusal({ worksShifts: true })).toBe('invalid_input');
   expect(await update({ role: 'employee' })).toMatchObject({ worksShifts: false });
+  await update({ role: 'manager' });
+  await update({ status: 'removed' });
+  expect(await update({ status: 'active' })).toMatchObject({
+    role: 'employee',
+    worksShifts: false,
+  });
+});
+
+it('takes a new accountant off the rota and the kiosk, whatever was planned for them', async () => {
+  const workplace = await openEmployer(server);
+  const { manager, employee, update } = workplace;
+  const { memberId } = employee;
+  const kiosk = await pairDisplay(server, workplace, { kiosk: true });
+  await givePin(workplace, memberId);
+  await manager.call('setMemberSchedule', {
+    params: { id: memberId },
+    body: { days: [{ weekday: 6, start: '10:00', end: '14:00' }] },
+  });
+  await update({ worksShifts: false, from: '2026-05-01' });
+
+  expect(await update({ role: 'accountant' })).toMatchObject({ worksShiftsFrom: null });
+  const { members } = await manager.call('getRota', { query: { from: '2026-03-23' } });
+  expect(members.map(({ id }) => id)).toEqual([manager.memberId]);
+  expect((await kiosk.call('listKioskPeople')).items).toEqual([]);
+  expect(await kiosk.refusal('punchAtKiosk', kioskPunch(memberId, 'start'))).toBe('forbidden');
+});
+
+it('keeps someone off the rota when they join and are linked to their row', async () => {
+  const { manager, hire } = await openEmployer(server);
+  const { id } = await manager.call('addMember', {
+    body: { displayName: 'Can', worksShifts: false },
+  });
+  const { memberId } = await hire('Can');
+  expect(await manager.call('linkMember', { params: { id }, body: { memberId } })).toMatchObject({
+    worksShifts: false,
+  });
 });
 
 it('lets agency workers with no rate have hours, and hold up no lock', async () => {
@@ -92,12 +129,21 @@ it('changes several people at once, or none of them', async () => {
   expect(await manager.refusal('setMembersSchedule', plus(rival.employee, { days }))).toBe(
     'not_found',
   );
+  const { items } = await manager.call('listMembers');
+  const revisions = memberIds.map((id) => items.find((item) => item.id === id).revision);
+  expect(
+    await manager.refusal('updateMembers', {
+      body: { memberIds, teamId, revisions: [revisions[0], revisions[1] + 1] },
+    }),
+  ).toBe('changed_meanwhile');
   expect(await dumpDatabase(server.db, company.id)).toBe(before);
 
   await manager.call('setMembersSchedule', { body: { memberIds, days } });
   for (const person of [employee, can])
     expect((await rotaRow('2026-03-23', person)).blocks).toBe('0000010');
-  await manager.call('updateMembers', { body: { memberIds, teamId, status: 'removed' } });
+  await manager.call('updateMembers', {
+    body: { memberIds, revisions, teamId, status: 'removed' },
+  });
   const gone = { teamId, status: 'removed', leftOn: '2026-03-17' };
   expect((await manager.call('listMembers')).items).toMatchObject([
     gone,

@@ -1,9 +1,17 @@
-import type { KioskPerson } from '@attendance/contract';
+import { rolesThatMay, type KioskPerson } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { foldText } from '@attendance/domain/typed';
 import { eq, isNotNull } from 'drizzle-orm';
-import { kioskPins, matching, members, readCompany, type MemberRow, type Queryable } from '#db';
+import {
+  inList,
+  kioskPins,
+  matching,
+  members,
+  readCompany,
+  type MemberRow,
+  type Queryable,
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
 import { loadBreakSetting } from '../../terms/pay-rules';
@@ -60,7 +68,14 @@ export function readActivePeople(
     })
     .from(members)
     .leftJoin(kioskPins, matching(kioskPins, { companyId, memberId: id }))
-    .where(matching(members, { companyId, status: 'active' }, onlyId ? eq(id, onlyId) : undefined));
+    .where(
+      matching(
+        members,
+        { companyId, status: 'active' },
+        inList(members.role, rolesThatMay('shifts.work')),
+        onlyId ? eq(id, onlyId) : undefined,
+      ),
+    );
 }
 
 /** Give it everyone, with a PIN or without, so that a person's slip and the kiosk agree. */

@@ -1,3 +1,4 @@
+import { may } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { decidePunch, needsManager, type PunchDecision } from '@attendance/domain/punches';
 import { MAX_OPEN_SHIFT, MAX_PUNCH_AGE } from '@attendance/domain/shifts';
@@ -44,7 +45,8 @@ export function recordPunches(
       const card = cards.find(({ member }) => member.memberId === punch.memberId);
       const first = known.get(punchKey(punch));
       if (first || !card) return first;
-      if (card.member.status !== 'active') return { refusal: 'forbidden' };
+      if (card.member.status !== 'active' || !may(card.member, 'shifts.work'))
+        return { refusal: 'forbidden' };
 
       const decision = decidePunch(punch, factsOf(punch, card));
       const { row, outcome } = enterOn(card, punch, decision);

@@ -5,7 +5,7 @@ import { spellColumns } from '../../company/memberships';
 
 type Holders = Slots<'companyIds' | 'memberIds'>;
 
-const { companyId, id: memberId, userId, status, lockedUntil } = members;
+const { companyId, id: memberId, userId, role, status, lockedUntil } = members;
 
 /** A subquery, because `for update` would lock a joined account too. */
 const consentOf = (db: Queryable): SQL<0 | 1 | null> =>
@@ -17,6 +17,7 @@ const selectHolders = (db: Queryable, { companyIds, memberIds }: Holders) =>
       companyId,
       memberId,
       userId,
+      role,
       status,
       lockedUntil,
       ...spellColumns,

@@ -30,7 +30,7 @@ export const CLOSED_BY_SERVER: Cause = { action: 'ended', actor: { kind: 'server
 
 export type CardHolder = MemberKey &
   SpellDates &
-  Pick<MemberRow, 'userId' | 'status' | 'lockedUntil'> & { locationConsent: 0 | 1 | null };
+  Pick<MemberRow, 'userId' | 'role' | 'status' | 'lockedUntil'> & { locationConsent: 0 | 1 | null };
 
 type NewShift = Pick<ShiftRow, 'zoneId' | 'startAt' | 'startMethod' | 'flags'> &
   Partial<Pick<ShiftRow, 'endAt' | 'endMethod' | 'jobId'>>;

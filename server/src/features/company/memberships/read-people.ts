@@ -17,18 +17,18 @@ import { paced } from '../../../pacing/paced';
 import { spellColumns, withinSpells, type SpellDates } from './spells';
 
 export interface EmployedPerson
-  extends SpellDates, Pick<MemberRow, 'id' | 'displayName' | 'worksShifts' | 'joinedAt'> {
+  extends SpellDates, Pick<MemberRow, 'id' | 'displayName' | 'role' | 'worksShifts' | 'joinedAt'> {
   /** When they are employed and work shifts. Only those that reach into the range. */
   employments: OpenSpan[];
 }
 
 const readRows = prepared((db, which: Slots<'companyId' | keyof Span, 'memberIds' | 'status'>) => {
   const { companyId, memberIds, status } = which;
-  const { id, displayName, worksShifts, joinedAt } = members;
+  const { id, displayName, role, worksShifts, joinedAt } = members;
   const { startAt, endAt } = employments;
   return db
     .select({
-      member: { id, displayName, worksShifts, joinedAt, ...spellColumns },
+      member: { id, displayName, role, worksShifts, joinedAt, ...spellColumns },
       span: { startAt, endAt },
     })
     .from(members)

@@ -35,17 +35,8 @@ export async function applyMemberChanges(
       field: 'supervises',
       message: 'Only a supervisor has teams to supervise',
     });
-  const isNewEmployee = role === 'employee' && before.role !== 'employee';
-  const worksShifts = isRestored
-    ? (changes.worksShifts ?? (isNewEmployee || undefined))
-    : undefined;
   const keepsLastDay = Boolean(changes.leftOn);
-  await changeMembership(
-    tx,
-    before,
-    { status, role, supervises, worksShifts, keepsLastDay },
-    context,
-  );
+  await changeMembership(tx, before, { status, role, supervises, keepsLastDay }, context);
 
   const after = await lockMember(tx, { companyId: company.id, memberId: before.id });
   await changeFromDate(tx, company, [after], changes, today);

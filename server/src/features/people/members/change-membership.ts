@@ -45,6 +45,7 @@ export async function changeMembership(
       .update(members)
       .set({
         ...after,
+        ...(!mayWork && { worksShiftsFrom: null }),
         ...(isLetIn && { ...NOT_REMOVED, admittedAt: context.now }),
         ...revised(members),
       })
@@ -67,7 +68,11 @@ export async function changeMembership(
   if (supervises) await setSupervisedTeams(tx, member, supervises);
   if (isDue(before) !== isDue(after))
     await (isDue(after) ? openEmployments : closeEmployments)(tx, companyId, [before], context.now);
-  if (!mayWork) await endOpenShifts(tx, [before], context);
+  if (mayWork || !may(before, 'shifts.work')) return;
+
+  // They may have been set to stop working shifts only on a later day.
+  await closeEmployments(tx, companyId, [before], context.now);
+  await endOpenShifts(tx, [before], context);
 }
 
 function isDue({ status, worksShifts }: MembershipState): boolean {

@@ -74,7 +74,8 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
       {
         userId: other.userId,
         role: other.role,
-        worksShifts: other.worksShifts,
+        // A new row works shifts by default, so one that does not was meant not to.
+        worksShifts: first.worksShifts && (second.worksShifts || !second.isActive),
         status: first.status,
       },
       { actorId, now },

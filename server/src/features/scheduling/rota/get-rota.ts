@@ -1,4 +1,4 @@
-import { MY_SCHEDULE_DAYS, type RotaDay, type RotaMember } from '@attendance/contract';
+import { may, MY_SCHEDULE_DAYS, type RotaDay, type RotaMember } from '@attendance/contract';
 import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
 import { isInSpells, type EmploymentSpell } from '@attendance/domain/pay';
 import type { Plan, Schedules } from '@attendance/domain/schedules';
@@ -42,6 +42,7 @@ export const getRota: UseCase<'getRota'> = async (
 
   const rows: RotaMember[] = [];
   for await (const person of people) {
+    if (!may(person, 'shifts.work') && person.employments.length === 0) continue;
     const { id, displayName } = person;
     const spells = spellsOf(person);
     const plan = schedules.ownPlanOf(id, week.to);
