@@ -1,6 +1,7 @@
 import type { UseCase } from '../../../feature';
 import { readBalanceReport } from '../balances';
 import { csvHeader, csvRows, figure } from '../../../files/csv';
+import { withTeam } from './name-period';
 
 const COLUMNS = ['payroll_id', 'employee', 'date', 'leave_type', 'balance', 'unit', 'member_id'];
 
@@ -17,5 +18,5 @@ export const getBalanceCsv: UseCase<'getBalanceCsv'> = async ({ db, clock }, { c
       memberId,
     ]),
   );
-  return { name: `leave-balances-${on}.csv`, content: csvHeader(COLUMNS) + csvRows(lines) };
+  return { name: `leave-balances-${withTeam(on, caller.reach)}.csv`, content: csvHeader(COLUMNS) + csvRows(lines) };
 };

@@ -8,13 +8,17 @@ export function namePeriod(range: DateRange, between: string = '_'): string {
   return periodOf(range).month ?? range.from + between + range.to;
 }
 
+export function nameExtent(range: DateRange, reach: Reach): string {
+  return withTeam(namePeriod(range), reach);
+}
+
 /** For a file's name, so that one team's is not taken for the company's, or saved over it. */
-export function nameExtent(range: DateRange, { teamName }: Reach): string {
+export function withTeam(name: string, { teamName }: Reach): string {
   const team =
     teamName &&
     (foldText(teamName)
       .match(/[a-z0-9]+/g)
       ?.join('-') ??
       'team');
-  return [namePeriod(range), team].filter(Boolean).join('-');
+  return [name, team].filter(Boolean).join('-');
 }
