@@ -215,6 +215,18 @@ it('follows a person through a link, and keeps nothing personal once their accou
   );
 });
 
+it('does not word a supervisor’s request for leave as their decision', async () => {
+  const { manager, supervisor, change } = await openFactory(server);
+  await supervisor.call('createLeave', {
+    body: { typeId: 'leave', from: '2026-03-23', to: '2026-03-23' },
+  });
+  await change(supervisor, { onPayroll: false });
+  expect((await logOf(manager)).slice(0, 2).map(wordsOf)).toEqual([
+    'Meral Yılmaz changed Selim’s record | On the payroll: yes → from the start, no',
+    expect.stringContaining('Selim requested their own leave for 23 Mar 2026'),
+  ]);
+});
+
 it('adds someone once, though their last day has passed', async () => {
   const { manager } = await openWorkplace(server);
   const { id } = await manager.call('addMember', {

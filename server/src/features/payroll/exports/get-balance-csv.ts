@@ -18,5 +18,8 @@ export const getBalanceCsv: UseCase<'getBalanceCsv'> = async ({ db, clock }, { c
       memberId,
     ]),
   );
-  return { name: `leave-balances-${withTeam(on, caller.reach)}.csv`, content: csvHeader(COLUMNS) + csvRows(lines) };
+  return {
+    name: `leave-balances-${withTeam(on, caller.reach)}.csv`,
+    content: csvHeader(COLUMNS) + csvRows(lines),
+  };
 };

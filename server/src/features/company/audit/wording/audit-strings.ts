@@ -22,6 +22,8 @@ export interface AuditStrings {
   sentence(actor: string, deed: string): string;
   subjects: Record<AuditSubject, (facts: EntryFacts) => string>;
   verbs: Record<AuditVerb, (subject: string) => string>;
+  /** In place of the verb, for what someone else has yet to decide. */
+  requested(subject: string): string;
   /** For the actions that do not read well as their verb and subject. */
   deeds: Partial<Record<AuditAction, (facts: EntryFacts) => string>>;
   from(subject: string, date: string): string;

@@ -92,6 +92,7 @@ export const en: AuditStrings = {
     joined: () => 'joined the company',
     left: () => 'left the company',
   },
+  requested: did('requested'),
   deeds: {
     'company.added': ({ name }) => `created the company ${name}`,
     'company.removed': () => 'deleted the company',

@@ -66,7 +66,7 @@ function deedOf({ subject, verb }: AuditRow, facts: EntryFacts, wording: Wording
   let what = strings.subjects[subject](facts);
   if (date) what = strings.on(what, [...new Set([date, lastDate ?? date])].map(spell).join(' – '));
   else if (from && from !== THE_START) what = strings.from(what, spell(from));
-  return strings.verbs[verb](what);
+  return facts.after?.status === 'open' ? strings.requested(what) : strings.verbs[verb](what);
 }
 
 function detailsOf(

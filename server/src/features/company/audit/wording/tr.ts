@@ -91,6 +91,7 @@ export const tr: AuditStrings = {
     joined: () => 'şirkete katıldı',
     left: () => 'şirketten ayrıldı',
   },
+  requested: did('talep etti'),
   deeds: {
     'company.added': ({ name }) => `${name} şirketini kurdu`,
     'company.removed': () => 'şirketi sildi',

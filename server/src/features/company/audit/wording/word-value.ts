@@ -5,6 +5,7 @@ import { kindOfField, type FieldKind } from '../../../identity/writes';
 import type { Wording } from './wording';
 
 const A_SUNDAY = '2023-01-01';
+const NEED_NO_LABEL = ['name', 'kind', 'onPayroll'];
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 const asItIs = (value: string | number): string => String(value);
@@ -52,6 +53,9 @@ const WRITERS = {
 } satisfies Record<FieldKind, (value: never, wording: Wording) => string>;
 
 export function wordValue(field: string, value: unknown, wording: Wording): string {
+  const isEmpty = value === null || value === undefined || (Array.isArray(value) && !value.length);
+  // Everyone is on the payroll until a change says otherwise.
+  if (field === 'payrollChanges' && isEmpty) return wording.strings.values.yes;
   if (value === null || value === undefined) return wording.strings.values.none;
   const kind = kindOfField(field);
   // An entry is never rewritten, so a field that has since gone or changed shape must not close the log.
@@ -93,7 +97,7 @@ function wordDays(days: [name: string, hours: string][]): string {
 function wordItem(item: object, wording: Wording): string {
   const parts = Object.entries(item).map(([field, value]) => {
     const words = wordValue(field, value, wording);
-    if (field === 'name' || field === 'kind') return words;
+    if (NEED_NO_LABEL.includes(field)) return words;
     return `${labelOf(field, wording).toLocaleLowerCase(wording.strings.locale)} ${words}`;
   });
   return parts.join(', ');
