@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { addDays, type LocalDate } from '@attendance/domain/calendar';
 import type { BeforeAndAfter } from '#db';
 import { groupBy } from '../../../lib/group-by';
+import { paced } from '../../../pacing/paced';
 import { AUDITED_FIELDS, type AuditedField } from './audited-fields';
 
 export interface AuditedRow extends Partial<Record<AuditedField, unknown>> {
@@ -27,11 +28,11 @@ export const keyOfRow = (row: AuditedRow, key: RowKey): string =>
   key.map((name) => String(row[name])).join();
 
 /** Rows whose key has `from` are dated terms. Those whose key has `date` are days, and a run of like changes is one. */
-export function compareRows(
+export async function compareRows(
   key: RowKey,
   before: readonly AuditedRow[],
   after: readonly AuditedRow[],
-): Difference[] {
+): Promise<Difference[]> {
   const ownerKey = key.filter((name) => name !== 'from' && name !== 'date');
   const wereOf = groupBy(before, (row) => keyOfRow(row, ownerKey));
   const areOf = groupBy(after, (row) => keyOfRow(row, ownerKey));
@@ -40,9 +41,10 @@ export function compareRows(
     : key.includes('date')
       ? compareDays
       : compareRecord;
-  return [...new Set([...wereOf.keys(), ...areOf.keys()])].flatMap((owner) =>
-    compare(wereOf.get(owner) ?? [], areOf.get(owner) ?? []),
-  );
+  const differences: Difference[] = [];
+  for await (const owner of paced(new Set([...wereOf.keys(), ...areOf.keys()])))
+    differences.push(...compare(wereOf.get(owner) ?? [], areOf.get(owner) ?? []));
+  return differences;
 }
 
 function compareRecord([was]: AuditedRow[], [is]: AuditedRow[]): Difference[] {

@@ -54,7 +54,7 @@ async function changesIn(comparisons: [AuditSubject, Comparison][]): Promise<Rec
       [before, after] = [before.filter(isFirst), (await after()).filter(isFirst)];
       for (const row of [...before, ...after]) watched.add(nameOf(row));
     }
-    for (const { row, ...values } of compareRows(key, before, after))
+    for (const { row, ...values } of await compareRows(key, before, after))
       changes.push({ ...ownersOf(subject, row), subject, recordId: row.id ?? null, ...values });
   }
   return changes;
