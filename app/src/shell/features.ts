@@ -18,6 +18,7 @@ export { setupFeature } from '../features/overview/setup';
 export { todayFeature } from '../features/overview/today';
 export { adjustmentsFeature } from '../features/payroll/adjustments';
 export { balancesFeature } from '../features/payroll/balances';
+export { approvalsFeature } from '../features/payroll/approvals';
 export { lockFeature } from '../features/payroll/lock';
 export { periodsFeature } from '../features/payroll/periods';
 export { payrollFilesFeature } from '../features/payroll/payroll-files';

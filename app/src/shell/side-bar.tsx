@@ -14,12 +14,13 @@ interface BesideSideBarProps {
 }
 
 /** No tabs on a phone, but listed for whoever may open them. Each has a `tab` for its icon and label. */
-const DESK_ONLY: string[] = ['Rota', 'Review', 'Reports'] satisfies ScreenName[];
+const DESK_ONLY: string[] = ['Rota', 'Timesheets', 'Review', 'Reports'] satisfies ScreenName[];
 
 /** A tab that is not named here comes first. */
 const DESK_ORDER: string[] = [
   'Live',
   'Rota',
+  'Timesheets',
   'Review',
   'Team',
   'Reports',

@@ -72,7 +72,7 @@ export const DailyChart = memo(function DailyChart({
     <Column role="img" aria-label={t.byDay} accessible gap={6}>
       <Row
         align="flex-start"
-        gap={isWide ? 8 : bars.length > 31 ? 1 : 3}
+        gap={bars.length > 31 ? 1 : 3}
         style={!isShort && !isOneMonth && styles.roomForDates}
       >
         {bars.map(({ date, workedMinutes, overtimeMinutes }, index) => (

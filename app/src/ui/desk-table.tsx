@@ -21,6 +21,8 @@ interface DeskTableProps<Item> {
   sections: readonly TableSection<Item>[];
   keyOf: (item: Item) => string;
   onOpen?: (item: Item) => unknown;
+  /** Makes each row a checkbox, which `onOpen` toggles. */
+  isChecked?: (item: Item) => boolean;
   /** In place of the rows when there are none. */
   empty?: ReactNode;
   /** Scrolls with the rows. */
@@ -42,6 +44,7 @@ export function DeskTable<Item>({
   sections,
   keyOf,
   onOpen,
+  isChecked,
   empty,
   below,
 }: DeskTableProps<Item>): ReactNode {
@@ -71,7 +74,13 @@ export function DeskTable<Item>({
 
   const renderLine = ({ item: line }: { item: Line<Item> }) =>
     'item' in line ? (
-      <MemoisedRow columns={columns} item={line.item} height={rowHeight} onOpen={onOpen} />
+      <MemoisedRow
+        columns={columns}
+        item={line.item}
+        height={rowHeight}
+        onOpen={onOpen}
+        isChecked={isChecked}
+      />
     ) : (
       <View style={[styles.line, styles.heading, { height: line.length }]}>
         <Heading variant="label" color="muted" numberOfLines={1}>
@@ -108,11 +117,21 @@ function DeskRow<Item>({
   item,
   height,
   onOpen,
-}: Pick<DeskTableProps<Item>, 'columns' | 'onOpen'> & { item: Item; height: number }): ReactNode {
+  isChecked,
+}: Pick<DeskTableProps<Item>, 'columns' | 'onOpen' | 'isChecked'> & {
+  item: Item;
+  height: number;
+}): ReactNode {
   const { line } = useStyles();
   const cells = <TableRow columns={columns} item={item} height={height - 1} />;
   return onOpen ? (
-    <Touchable {...ARROW_STOP} style={line} onPress={() => onOpen(item)}>
+    <Touchable
+      {...ARROW_STOP}
+      role={isChecked && 'checkbox'}
+      aria-checked={isChecked?.(item)}
+      style={line}
+      onPress={() => onOpen(item)}
+    >
       {cells}
     </Touchable>
   ) : (

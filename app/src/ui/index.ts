@@ -7,6 +7,7 @@ export * from './confirm';
 export * from './daily-chart';
 export * from './day-grid';
 export * from './desk-table';
+export * from './desk-table-screen';
 export * from './empty-state';
 export * from './field-frame';
 export * from './icon';

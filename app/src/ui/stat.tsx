@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from './layout';
 import { Text } from './text';
-import { useIsWide, type ColorName } from './theme';
+import type { ColorName } from './theme';
 
 interface StatProps {
   label: string;
@@ -15,10 +15,15 @@ export function Stat({ label, value, color }: StatProps): ReactNode {
     <Card
       gap={0}
       justify="space-between"
-      style={{ flexGrow: 1, flexBasis: 136, alignSelf: 'stretch' }}
+      style={{
+        flexGrow: 1,
+        flexBasis: Math.max(136, 13 * value.length + 34),
+        maxWidth: '100%',
+        alignSelf: 'stretch',
+      }}
     >
       <Text variant="caption">{label}</Text>
-      <Text variant={useIsWide() ? 'title' : 'figure'} color={color}>
+      <Text variant="figure" color={color}>
         {value}
       </Text>
     </Card>

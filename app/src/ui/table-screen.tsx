@@ -10,7 +10,7 @@ export type { TableColumn };
 
 const HEADER = Symbol('header');
 
-interface TableScreenProps<Item> extends Omit<
+export interface TableScreenProps<Item> extends Omit<
   ComponentProps<typeof ListScreen<Item>>,
   'renderItem' | 'groupOf'
 > {

@@ -41,7 +41,7 @@ const SPARE_ROWS = 8;
  * names in view. Arrows move, Enter opens a cell beside the grid, and Escape closes it.
  */
 export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
-  const { label, content, sections, sums, onOpen, minDayWidth = 52, minRowHeight = 0 } = props;
+  const { label, content, sections, sums, onOpen, minDayWidth = 56, minRowHeight = 0 } = props;
   const { dates, keyOf } = content;
   const styles = useStyles();
   const { day } = useFormat();

@@ -42,7 +42,7 @@ export interface GridWidths {
   scale: number;
 }
 
-const NAME_WIDTH = 150;
+const NAME_WIDTH = 140;
 const FEWEST_DAYS_IN_SIGHT = 5;
 
 export function widthsOf(

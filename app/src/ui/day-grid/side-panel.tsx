@@ -57,7 +57,7 @@ export function SidePanel({ subtitle, children, ...panel }: SidePanelProps): Rea
 }
 
 const styles = StyleSheet.create({
-  panel: { width: 310, padding: 0 },
+  panel: { width: 300, padding: 0 },
   header: { paddingLeft: GUTTER, paddingTop: 4 },
   titles: { paddingTop: 12 },
   body: { gap: 12, padding: GUTTER, paddingTop: 12 },

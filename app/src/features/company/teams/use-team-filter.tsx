@@ -31,7 +31,7 @@ export function useTeamFilter(labels?: { team: string; all: string }): {
   const teamId = team !== ALL && (teams?.some(({ id }) => id === team) ?? true) ? team : undefined;
 
   const field = teams && teams.length > (seesEveryone ? 0 : 1) && (
-    <Column style={{ width: isWide ? 280 : '100%' }}>
+    <Column style={{ width: isWide ? (labels ? 280 : 170) : '100%' }}>
       <Select
         label={t.team}
         hideLabel={!labels}

@@ -35,7 +35,7 @@ export function LiveLinks(): ReactNode {
       )}
       {!runsCompany &&
         !hasSideBar &&
-        (['Review', 'Rota', 'Reports'] as const).map((screen) => (
+        (['Review', 'Rota', 'Timesheets', 'Reports'] as const).map((screen) => (
           <Button
             key={screen}
             label={t.links[screen]}

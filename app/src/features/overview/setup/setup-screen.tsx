@@ -18,6 +18,7 @@ import { LayoutProposal, PayrollFileRow } from '../../payroll/payroll-files';
 import { usePolicy } from '../../terms/dated-terms';
 import { LeaveTypesRow } from '../../terms/leave-types';
 import { PresetOffer } from '../../terms/pay-rules';
+import { PayPeriodsRow } from '../../payroll/periods';
 import { SetupChecklist } from './setup-checklist';
 import { strings } from './strings';
 
@@ -116,6 +117,7 @@ export default function SetupScreen(): ReactNode {
           subtitle={t.holidaysHint}
           onPress={() => go.to('Holidays')}
         />
+        <PayPeriodsRow />
         <LeaveTypesRow />
         <ListRow
           icon={BriefcaseBusiness}

@@ -1,4 +1,4 @@
-import type { Unsettled } from '@attendance/contract';
+import { periodOf, type Unsettled } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useGo } from '#runtime';
@@ -16,6 +16,12 @@ export function BeforeLocking({ unsettled, onLeave }: BeforeLockingProps): React
   const format = useFormat();
   const go = useGo();
   const { count, people } = unsettled.hoursWithoutRate;
+  const {
+    unapproved = 0,
+    changed = 0,
+    unconfirmed = 0,
+    firstUnapproved,
+  } = unsettled.signOffs ?? {};
 
   return (
     <>
@@ -29,9 +35,23 @@ export function BeforeLocking({ unsettled, onLeave }: BeforeLockingProps): React
           }}
         />
       ))}
+      {firstUnapproved && (
+        <Notice
+          title={t.unapproved(unapproved)}
+          body={changed > 0 ? t.changedSince(changed) : undefined}
+          onPress={() => {
+            onLeave();
+            go.to('Timesheets', periodOf(firstUnapproved));
+          }}
+        />
+      )}
+      {unconfirmed > 0 && <Notice tone="neutral" title={t.unconfirmed(unconfirmed)} />}
       {count > 0 && (
         <Column gap={0}>
-          <Notice title={t.withoutRate(count)} body={t.staysUnpriced} />
+          <Notice
+            title={t.withoutRate(count)}
+            body={unsettled.needsEveryRate ? t.waitsForRate : t.staysUnpriced}
+          />
           {people.map(({ memberId, employee, minutes }) => (
             <ListRow
               key={memberId}

@@ -5,11 +5,20 @@ import { Loaded, useAction, useGo, useQuery, useWrite } from '#runtime';
 import { Button, Notice, Sheet, Text, useToast } from '#ui';
 import { UnlockPreview, useUnlockPreview } from '../cost-preview';
 import { BeforeLocking } from './before-locking';
+import { ClerkQuestions } from './closing/clerk-questions';
+import { Differences } from './closing/differences';
 import { lockStrings } from './strings';
 import type { LockMove } from './use-lock-moves';
 
+interface LockSheetProps {
+  move: LockMove;
+  onClose: () => void;
+
+  onLocked?: () => void;
+}
+
 /** Asks before the lock moves, and says what is in its way. */
-export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => void }): ReactNode {
+export function LockSheet({ move, onClose, onLocked }: LockSheetProps): ReactNode {
   const t = useStrings(lockStrings);
   const { cancel } = useStrings(commonStrings);
   const { language } = useFormat();
@@ -21,16 +30,24 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
   const moves = useUnlockPreview(isLocking ? null : move.through);
   const check = useQuery('getUnsettled', { query: { to: move.through } }, { enabled: isLocking });
 
+  const { through, period } = move;
+  const relock = useQuery('previewRelock', { query: { through } }, { enabled: isLocking });
+  const closing = useQuery('getClosing', { query: { ...period } }, { enabled: Boolean(period) });
+  const hasShownAll = check.data && relock.data && (closing.data || !period);
+
   const moving = useAction(async () => {
     setFailure(null);
     await write('setLock', { body: { through: move.through }, revision: move.revision });
     toast(t.done[move.kind]);
     onClose();
+    if (isLocking) onLocked?.();
   }, setFailure);
 
   function seeTo(obstacle?: string): void {
     onClose();
-    go.to(obstacle === 'open_shifts' ? 'Live' : 'Review');
+    if (obstacle === 'unapproved')
+      go.to('Timesheets', check.data?.signOffs?.firstUnapproved ?? undefined);
+    else go.to(obstacle === 'open_shifts' ? 'Live' : 'Review');
   }
 
   return (
@@ -42,7 +59,7 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
           <Button
             label={t[move.kind]}
             look={isLocking ? 'primary' : 'danger'}
-            disabled={isLocking ? !check.data : !moves.answer && !moves.error}
+            disabled={isLocking ? !hasShownAll : !moves.answer && !moves.error}
             busy={moving.busy}
             onPress={moving.run}
           />
@@ -71,6 +88,16 @@ export function LockSheet({ move, onClose }: { move: LockMove; onClose: () => vo
       {isLocking && (
         <Loaded query={check}>
           {(unsettled) => <BeforeLocking unsettled={unsettled} onLeave={onClose} />}
+        </Loaded>
+      )}
+      {isLocking && (
+        <Loaded query={relock}>
+          {({ wasLocked, items }) => wasLocked && <Differences items={items} />}
+        </Loaded>
+      )}
+      {period && (
+        <Loaded query={closing}>
+          {(answers) => <ClerkQuestions closing={answers} period={period} />}
         </Loaded>
       )}
     </Sheet>

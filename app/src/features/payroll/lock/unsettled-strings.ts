@@ -15,6 +15,13 @@ export const unsettledStrings = translated({
     withoutRate: (count: number) =>
       `${plural(count, 'person has', 'people have')} hours but no rate`,
     andMore: (count: number) => `and ${count} more`,
+    unapproved: (count: number) =>
+      `${plural(count, 'timesheet is', 'timesheets are')} not approved`,
+    changedSince: (count: number) =>
+      `The hours of ${plural(count, 'person', 'people')} changed after they were approved.`,
+    unconfirmed: (count: number) =>
+      `${plural(count, 'person has', 'people have')} not confirmed their hours`,
+    waitsForRate: 'The lock waits for their rates. Tap a name to set one.',
     staysUnpriced: 'Hours that are locked without a rate stay unpriced. Tap a name to set one.',
   },
   tr: {
@@ -25,6 +32,10 @@ export const unsettledStrings = translated({
       `Kabul edilmeyen ${count} giriş veya çıkış inceleme bekliyor`,
     withoutRate: (count: number) => `Çalışması olan ${count} kişinin ücreti girilmemiş`,
     andMore: (count: number) => `ve ${count} kişi daha`,
+    unapproved: (count: number) => `${count} puantaj onaylanmadı`,
+    changedSince: (count: number) => `${count} kişinin saatleri onaydan sonra değişti.`,
+    unconfirmed: (count: number) => `${count} kişi saatlerini teyit etmedi`,
+    waitsForRate: 'Ücretleri girilmeden kilitlenemez. Ücret girmek için bir ada dokunun.',
     staysUnpriced:
       'Ücret girilmeden kilitlenen saatlerin tutarı boş kalır. Ücret girmek için bir ada dokunun.',
   },

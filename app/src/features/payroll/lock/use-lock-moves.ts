@@ -1,4 +1,5 @@
-import { addDays, type LocalDate } from '@attendance/domain/calendar';
+import { shortPeriod } from '@attendance/contract';
+import { addDays, type DateRange, type LocalDate } from '@attendance/domain/calendar';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useFormat, useStrings } from '#i18n';
@@ -13,6 +14,8 @@ export interface LockMove {
   through: LocalDate;
   /** Of the company, when this move was offered. */
   revision: number;
+  /** Set where it locks the whole of a period that can be compared with the one before. */
+  period?: DateRange;
   icon: Glyph;
   label: string;
   consequence: string;
@@ -37,6 +40,8 @@ export function useLockMoves({ query, from, to }: ShownPeriod): LockMove[] {
       kind: 'lock',
       revision,
       through,
+      period:
+        shortPeriod.safeParse({ from, to }).success && through === to ? { from, to } : undefined,
       icon: Lock,
       label:
         month && through === to ? t.lockMonth(month) : t.lockThrough(format.dayOfMonth(through)),

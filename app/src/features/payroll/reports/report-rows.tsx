@@ -2,7 +2,7 @@ import type { AttendanceRow, ReportRow } from '@attendance/contract';
 import { useMemo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useMembership } from '#runtime';
-import { Avatar, Column, Pill, Row, Text, type TableColumn } from '#ui';
+import { Column, Pill, Row, Text, type TableColumn } from '#ui';
 import { Money } from './money';
 import { strings } from './strings';
 
@@ -23,6 +23,7 @@ export function useReportColumns(): TableColumn<ReportLine>[] {
     ): TableColumn<ReportLine> => ({
       title,
       sizeOf,
+      share: 1.25,
       align: 'right',
       render: (row) => hourCount(sizeOf(row)),
     });
@@ -38,20 +39,13 @@ export function useReportColumns(): TableColumn<ReportLine>[] {
     const columns: TableColumn<ReportLine>[] = [
       {
         title: t.employee,
-        share: 2.6,
-        render: (row) => (
-          <>
-            <Avatar name={row.employee} />
-            <Column grow>
-              <Name row={row} />
-            </Column>
-          </>
-        ),
+        share: 2.2,
+        render: (row) => <Name row={row} lines={1} />,
       },
       {
         title: t.attendance,
-        share: 1.8,
-        render: (row) => <Attendance row={row} />,
+        share: 1.5,
+        render: (row) => <Attendance row={row} lines={1} />,
         sizeOf: ({ attendance: counts }) =>
           counts ? counts.lateArrivals + counts.earlyLeaves + counts.absences : 0,
       },
@@ -91,18 +85,32 @@ export function CompactRow({ row }: { row: ReportLine }): ReactNode {
   );
 }
 
-function Name({ row: { employee, shiftsToReview } }: { row: ReportLine }): ReactNode {
+interface CellProps {
+  row: ReportLine;
+  lines?: 1;
+}
+
+function Name({ row: { employee, shiftsToReview }, lines }: CellProps): ReactNode {
   const t = useStrings(strings);
   return (
-    <Row wrap gap={8} style={{ rowGap: 0 }}>
-      <Text variant="strong">{employee}</Text>
+    <Row wrap={!lines} gap={8} style={{ rowGap: 0, flexShrink: 1 }}>
+      {' '}
+      <Text variant="strong" numberOfLines={lines}>
+        {employee}
+      </Text>
       {shiftsToReview > 0 && <Pill tone="attention" label={t.toReview(shiftsToReview)} />}
     </Row>
   );
 }
 
-function Attendance({ row: { attendance } }: { row: ReportLine }): ReactNode {
+function Attendance({ row: { attendance }, lines }: CellProps): ReactNode {
   const t = useStrings(strings);
   const counts = COUNTS.flatMap((kind) => (attendance?.[kind] ? t[kind](attendance[kind]) : []));
-  return counts.length > 0 && <Text variant="caption">{counts.join(' · ')}</Text>;
+  return (
+    counts.length > 0 && (
+      <Text variant="caption" numberOfLines={lines}>
+        {counts.join(' · ')}
+      </Text>
+    )
+  );
 }

@@ -3,7 +3,16 @@ import Users from 'lucide-react-native/icons/users';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { LastUpdated, Pending, useGo, useMembership, useParams, useQuery } from '#runtime';
-import { EmptyState, NothingFound, Row, TableScreen, useIsWide, useSearch } from '#ui';
+import {
+  Button,
+  Column,
+  DeskTableScreen,
+  EmptyState,
+  NothingFound,
+  Row,
+  useIsWide,
+  useSearch,
+} from '#ui';
 import { useTeamFilter } from '../../company/teams';
 import { SharingProgress, useSharing } from '../exports';
 import { PeriodPicker, usePeriod } from '../periods';
@@ -68,21 +77,33 @@ export default function ReportsScreen(): ReactNode {
   );
   const progress = sharing.underWay && <SharingProgress file={sharing.underWay} />;
   return (
-    <TableScreen
+    <DeskTableScreen
       title={t.reports}
       actions={
         <Row wrap justify="space-between" style={[{ maxWidth: '100%' }, isWide && { flexGrow: 1 }]}>
           <PeriodPicker period={period} />
-          {isWide && actions}
+          {isWide ? (
+            actions
+          ) : (
+            <Button label={t.timesheets} look="soft" compact onPress={() => go.to('Timesheets')} />
+          )}
         </Row>
       }
-      above={
+      summary={
         <>
-          {teamField}
           <LastUpdated query={query} />
           {report && <ReportSummary report={report} />}
-          {search.field}
         </>
+      }
+      above={
+        (teamField || search.field) && (
+          <Row wrap gap={8}>
+            {teamField}
+            {search.field && (
+              <Column style={{ flexGrow: 1, flexBasis: 260 }}>{search.field}</Column>
+            )}
+          </Row>
+        )
       }
       items={rows}
       keyOf={(row) => row.memberId}

@@ -3,6 +3,7 @@ import { plural, translated } from '#i18n';
 export const strings = translated({
   en: {
     reports: 'Reports',
+    timesheets: 'Timesheets',
     shareCsv: 'Share CSV',
     excel: 'Excel',
     more: 'More',
@@ -48,6 +49,7 @@ export const strings = translated({
   },
   tr: {
     reports: 'Raporlar',
+    timesheets: 'Puantaj',
     shareCsv: 'CSV paylaş',
     excel: 'Excel',
     more: 'Diğer',

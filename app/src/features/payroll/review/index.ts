@@ -3,6 +3,8 @@ import { screenAt, type AppFeature } from '#runtime';
 import { useReviewCount } from './use-review-count';
 
 export { useReviewCount };
+export { ReviewCard } from './review-card';
+export { shiftOf } from './what-came-first';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Avatar, Column, ListRow, Pill, Row, Text, useIsWide } from '#ui';
 import { strings, type ReviewOutcome } from './strings';
@@ -10,6 +10,8 @@ export interface ItemStory {
   warning: string | null;
 }
 
+export const InPanelContext = createContext(false);
+
 /** Who, what and the choices: side by side at a desk, and one under another on a phone. */
 export function ItemLayout({
   person,
@@ -20,6 +22,7 @@ export function ItemLayout({
   story: ItemStory;
   children: ReactNode;
 }): ReactNode {
+  const isWide = useIsWide();
   const story = (
     <Column gap={2}>
       <Row wrap gap={8}>
@@ -39,9 +42,17 @@ export function ItemLayout({
     </Column>
   );
 
-  return useIsWide() ? (
-    <Row gap={24} style={{ paddingVertical: 14 }}>
-      <Column grow>{person}</Column>
+  if (useContext(InPanelContext))
+    return (
+      <Column>
+        {story}
+        {children}
+      </Column>
+    );
+  return isWide ? (
+    <Row gap={24} style={{ paddingVertical: 10 }}>
+      {' '}
+      <Column style={{ width: '26%' }}>{person}</Column>
       <Column grow>{story}</Column>
       <Column grow>{children}</Column>
     </Row>

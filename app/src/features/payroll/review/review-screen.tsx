@@ -7,10 +7,8 @@ import { LastUpdated, Pending, useGo, useQuery } from '#runtime';
 import { EmptyState, ListScreen, NothingFound, Notice, useIsWide, useSearch } from '#ui';
 import { useTeamFilter } from '../../company/teams';
 import { AcceptTogether } from './accept-together';
-import { ItemCard } from './item-card';
+import { ReviewCard } from './review-card';
 import { strings, type ReviewOutcome } from './strings';
-import { LeaveCard } from './time-off/leave-card';
-import { NoShowCard } from './time-off/no-show-card';
 import { shiftOf } from './what-came-first';
 
 interface ReviewRow {
@@ -52,10 +50,19 @@ export default function ReviewScreen(): ReactNode {
     <ListScreen
       title={t.review}
       eyebrow={waiting.length > 0 ? t.left(`${waiting.length}${hasMore ? '+' : ''}`) : undefined}
-      width="full"
+      width="desk"
+      tools={
+        isWide && (
+          <>
+            {teamField}
+            {search.field}
+          </>
+        )
+      }
       above={
         <>
-          {teamField}
+          {' '}
+          {!isWide && teamField}{' '}
           {review.data ? <LastUpdated query={review} /> : <Pending query={review} />}
           {unlistedWithoutRate > 0 && (
             <Notice
@@ -80,21 +87,22 @@ export default function ReviewScreen(): ReactNode {
               action={{ label: t.openReports, onPress: () => go.to('Reports') }}
             />
           )}
-          {search.field}
+          {!isWide && search.field}{' '}
           <AcceptTogether items={shown.flatMap(({ item, outcome }) => (outcome ? [] : item))} />
         </>
       }
       items={shown}
       keyOf={keyOf}
       groupOf={isWide ? undefined : keyOf}
-      renderItem={({ item, outcome }) => {
-        const onDecided = (decision: ReviewOutcome): void =>
-          setDecided((earlier) => [...earlier, { item, outcome: decision }]);
-        const card = { outcome, onDecided };
-        if (item.kind === 'leave') return <LeaveCard item={item} {...card} />;
-        if (item.kind === 'no_show') return <NoShowCard item={item} {...card} />;
-        return <ItemCard item={item} {...card} />;
-      }}
+      renderItem={({ item, outcome }) => (
+        <ReviewCard
+          item={item}
+          outcome={outcome}
+          onDecided={(decision) =>
+            setDecided((earlier) => [...earlier, { item, outcome: decision }])
+          }
+        />
+      )}
       empty={entries.length > 0 && <NothingFound />}
       below={hasMore && <Notice tone="neutral" title={t.more} />}
     />

@@ -36,7 +36,13 @@ export function useComingDay({ hiredOn, leftOn, status }: Member): string | unde
 
 export function ComingDay({ member }: { member: Member }): ReactNode {
   const label = useComingDay(member);
-  return label && <Text variant="caption">{label}</Text>;
+  return (
+    label && (
+      <Text variant="caption" numberOfLines={1}>
+        {label}
+      </Text>
+    )
+  );
 }
 
 export function MemberMark({ member }: { member: Member }): ReactNode {

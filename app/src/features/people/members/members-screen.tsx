@@ -4,7 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { Loaded, useGo, useQuery } from '#runtime';
+import { LastUpdated, Pending, useGo, useQuery } from '#runtime';
 import { Button, Choice, Column, IconButton, NothingFound, Row, useIsWide, useSearch } from '#ui';
 import { useTeamFilter } from '../../company/teams';
 import { useMatching } from './members';
@@ -60,16 +60,15 @@ export default function MembersScreen(): ReactNode {
       actions={!selecting && <TeamActions />}
       items={items}
       {...selecting}
+      summary={query.data && !teamId && !selecting && <MembersOverview everyone={everyone} />}
       above={
         <>
-          <Loaded query={query}>
-            {() => !teamId && !selecting && <MembersOverview everyone={everyone} />}
-          </Loaded>
+          <LastUpdated query={query} />
           {tools}
           {selecting && control}
         </>
       }
-      empty={query.data && <NothingFound />}
+      empty={query.data ? <NothingFound /> : <Pending query={query} />}
     />
   );
 }

@@ -2,13 +2,13 @@ import type { Member } from '@attendance/contract';
 import { useCallback, useMemo, type ComponentProps, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useGo } from '#runtime';
-import { Avatar, Column, ListRow, TableScreen, Text, type TableColumn } from '#ui';
+import { Avatar, Column, ListRow, DeskTableScreen, Text, type TableColumn } from '#ui';
 import { useTeams } from '../../company/teams';
 import { ComingDay, markOf, MemberMark, MemberRate, useComingDay } from './member-marks';
 import { strings } from './strings';
 
 type MembersTableProps = Omit<
-  ComponentProps<typeof TableScreen<Member>>,
+  ComponentProps<typeof DeskTableScreen<Member>>,
   'keyOf' | 'columns' | 'renderCompact'
 >;
 
@@ -16,7 +16,7 @@ export function MembersTable(screen: MembersTableProps): ReactNode {
   const go = useGo();
   const open = useCallback(({ id }: Member) => go.to('Member', { memberId: id }), [go]);
   return (
-    <TableScreen
+    <DeskTableScreen
       {...screen}
       keyOf={({ id }) => id}
       columns={useColumns()}
@@ -37,11 +37,10 @@ function useColumns(): TableColumn<Member>[] {
         share: 3,
         render: (member) => (
           <>
-            <Avatar name={format.person(member.displayName)} />
-            <Column gap={0} style={{ flexShrink: 1 }}>
-              <Text variant="strong">{format.person(member.displayName)}</Text>
-              <ComingDay member={member} />
-            </Column>
+            <Text variant="strong" numberOfLines={1}>
+              {format.person(member.displayName)}
+            </Text>
+            <ComingDay member={member} />
             <Column>
               <MemberMark member={member} />
             </Column>

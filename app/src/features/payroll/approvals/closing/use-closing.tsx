@@ -1,0 +1,98 @@
+import type { TimesheetRow } from '@attendance/contract';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Flag from 'lucide-react-native/icons/flag';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useStrings } from '#i18n';
+import { useGo, useMembership } from '#runtime';
+import type { ButtonProps, GridPlace } from '#ui';
+import { LockSheet, useLockMoves, type LockMove } from '../../lock';
+import { daysToCheck, standingOf } from '../rows';
+import { strings } from '../strings';
+import { useApprove } from '../use-approve';
+import type { GridPeriod } from '../use-grid-period';
+import type { ClosingStep } from './closing-strip';
+
+interface ClosingSteps {
+  steps: ClosingStep[];
+  /** What there is to do next, for the screen's main button. */
+  action: ButtonProps | undefined;
+  sheet: ReactNode;
+}
+
+/** Check, approve, lock, file: those of them that the company uses and the reader has a part in. */
+export function useClosing(
+  rows: readonly TimesheetRow[],
+  period: GridPeriod,
+  onOpen: (place: GridPlace) => void,
+): ClosingSteps {
+  const t = useStrings(strings);
+  const { company, may } = useMembership();
+  const [move] = useLockMoves(period);
+  const approving = useApprove(period);
+  const go = useGo();
+  const [locking, setLocking] = useState<LockMove | null>(null);
+  const openFile = (): void => go.to('PayrollFile', period.query);
+  const toCheck = useMemo(() => rows.flatMap(daysToCheck), [rows]);
+  const standings = useMemo(() => rows.map(standingOf), [rows]);
+  const isLocked = period.to <= (company.lockedThrough ?? '');
+  const actions: ButtonProps[] = [];
+
+  const [first] = toCheck;
+  const check = first && {
+    label: t.checkDays(toCheck.length),
+    onPress: () => onOpen({ ...first }),
+  };
+  const steps: ClosingStep[] = [{ label: t.checked, ...check, isDone: !check }];
+
+  if (company.approvals !== 'off') {
+    const ready = rows.filter(
+      ({ memberId }, index) => standings[index] === 'ready' && may('shifts.review', memberId),
+    );
+    const due = standings.filter((standing) => standing && standing !== 'locked').length;
+    const approved = standings.filter((standing) => standing === 'approved').length;
+    const onPress = ready.length > 0 ? (): unknown => approving.run(ready) : undefined;
+    steps.push({
+      label: t.approve,
+      detail: due > 0 ? t.ofPeople(approved, due) : undefined,
+      isDone: approved === due,
+      onPress,
+    });
+    if (onPress)
+      actions.push({
+        label: t.approveReady(ready.length),
+        icon: CheckCheck,
+        busy: approving.busy,
+        onPress,
+      });
+  }
+  if (check && may('shifts.review')) actions.push({ ...check, icon: Flag });
+
+  const { partOf } = period;
+  if (may('payroll.read') && partOf) {
+    steps.push({ label: t.wholePeriod, isDone: false, onPress: () => period.show(partOf) });
+  } else if (may('payroll.read')) {
+    const hasEnded = isLocked || move?.through === period.to;
+    const lock = move && hasEnded ? { ...move, onPress: () => setLocking(move) } : undefined;
+    const file = { label: t.file, onPress: openFile };
+    steps.push(
+      {
+        label: isLocked ? t.standings.locked : t.lock,
+        detail: hasEnded || !may('payroll.lock') ? undefined : t.onceEnded,
+        isDone: isLocked,
+        onPress: lock?.onPress,
+      },
+      { ...file, isDone: false },
+    );
+    if (isLocked) actions.push({ ...file, icon: FileDown });
+    else if (lock) actions.push(lock);
+  }
+
+  return {
+    steps,
+    action: actions[0],
+    sheet: locking && (
+      <LockSheet move={locking} onClose={() => setLocking(null)} onLocked={openFile} />
+    ),
+  };
+}

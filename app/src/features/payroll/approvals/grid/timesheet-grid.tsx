@@ -1,0 +1,97 @@
+import type { TimesheetRow } from '@attendance/contract';
+import { datesIn, type DateRange } from '@attendance/domain/calendar';
+import { sumTotals, type Totals } from '@attendance/domain/pay';
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { useFormat, useStrings } from '#i18n';
+import { useMembership } from '#runtime';
+import { DayGrid, Text, type GridContent, type GridTotal } from '#ui';
+import { hoursAndMinutes } from '../rows';
+import { strings } from '../strings';
+import { DayCell } from './day-cell';
+import { StandingPill } from './standing-pill';
+
+export type TimesheetGridProps = DateRange &
+  Pick<
+    ComponentProps<typeof DayGrid<TimesheetRow>>,
+    'sections' | 'opened' | 'onOpen' | 'panel' | 'empty'
+  >;
+
+const keyOf = ({ memberId }: TimesheetRow): string => memberId;
+const widthFor = (text: string, least: number): number => Math.max(least, 8 * text.length + 12);
+/** From a hundred hours on there is no room for the minutes. */
+const inBrief = (minutes: number): string =>
+  minutes < 6000 ? hoursAndMinutes(minutes) : String(Math.round(minutes / 60));
+
+export function TimesheetGrid({ from, to, ...grid }: TimesheetGridProps): ReactNode {
+  const t = useStrings(strings);
+  const { money, person } = useFormat();
+  const { may, company } = useMembership();
+  const seesPay = may('payroll.read');
+  const statusWidth = company.asksConfirmation ? 116 : 100;
+  const { sections } = grid;
+
+  const { content, sums } = useMemo(() => {
+    const rows = sections.flatMap(({ items }) => items);
+    const dates = datesIn({ from, to });
+    const all = sumTotals(rows);
+    const grossOf = ({ gross }: Totals): string => (gross === null ? t.noRate : money(gross));
+    const marked = (text: string): ReactNode => (
+      <Text variant="caption" color="attention">
+        {text}
+      </Text>
+    );
+
+    const columns: (GridTotal<TimesheetRow> & { sum: string })[] = [
+      {
+        title: t.hours,
+        width: 62,
+        sum: inBrief(all.workedMinutes),
+        render: (row) => <Text variant="label">{hoursAndMinutes(row.workedMinutes)}</Text>,
+      },
+      {
+        title: t.overtime,
+        width: 70,
+        sum: inBrief(all.overtimeMinutes),
+        render: ({ overtimeMinutes: minutes }) =>
+          minutes > 0 ? marked(hoursAndMinutes(minutes)) : hoursAndMinutes(0),
+      },
+      {
+        title: t.gross,
+        width: 84,
+        sum: grossOf(all),
+        render: (row) => (row.gross === null ? marked(t.noRate) : grossOf(row)),
+      },
+      { title: t.status, width: statusWidth, sum: '', render: (row) => <StandingPill row={row} /> },
+    ];
+    const totals = columns
+      .filter(({ title }) => seesPay || title !== t.gross)
+      .map((column) => ({ ...column, width: widthFor(column.sum, column.width) }));
+
+    return {
+      content: {
+        dates,
+        totals,
+        keyOf,
+        renderDay,
+        nameTitle: t.employee,
+        nameOf: (row) => person(row.employee),
+      } satisfies GridContent<TimesheetRow>,
+      sums: {
+        name: t.total,
+        days: dates.map((_, index) =>
+          inBrief(rows.reduce((sum, row) => sum + (row.worked[index] ?? 0), 0)),
+        ),
+        totals: totals.map(({ sum }) => sum),
+      },
+    };
+  }, [sections, from, to, seesPay, statusWidth, t, money, person]);
+
+  return <DayGrid {...grid} label={t.timesheets} content={content} sums={sums} />;
+}
+
+function renderDay(row: TimesheetRow, date: string, index: number): ReactNode {
+  const [worked = 0, overtime = 0] = [row.worked[index], row.overtime[index]];
+  const note = row.notes.find((each) => each.date === date);
+  if (!note && overtime === 0) return hoursAndMinutes(worked);
+  return <DayCell worked={worked} overtime={overtime} note={note} />;
+}
