@@ -57,6 +57,17 @@ describe('a request', () => {
     expect((await alertsOf(manager))[0]).toMatch('Ayşe cancelled their leave');
   });
 
+  it('is not for its subject to cancel where it is an absence, such as a suspension', async () => {
+    const workplace = await open();
+    const { manager, employee } = workplace;
+    const typeId = await addLeaveType(workplace, { kind: 'absence', pay: 'unpaid', accrual: undefined });
+    const suspension = await manager.call('createLeave', {
+      body: { memberId: employee.memberId, typeId, from: '2026-03-23', to: '2026-03-24' },
+    });
+    expect(await employee.refusal('cancelLeave', about(suspension))).toBe('forbidden');
+    expect((await manager.call('cancelLeave', about(suspension))).status).toBe('cancelled');
+  });
+
   it('shares one list with corrections, and frees its days once it is closed', async () => {
     const { manager, employee, ask, leave, shiftInput } = await open();
     const first = await ask('03-20');

@@ -17,7 +17,7 @@ export function LeaveRow({ leave }: { leave: Leave }): ReactNode {
   const write = useWrite();
   const confirm = useConfirm();
   const go = useGo();
-  const { nameOf } = useLeaveTypes();
+  const { nameOf, all: types } = useLeaveTypes();
   const { may, company, memberId: ownId } = useMembership();
   const { id, memberId, status, from, to, revision } = leave;
   const mayDecide = may('rota.change', memberId);
@@ -37,8 +37,9 @@ export function LeaveRow({ leave }: { leave: Leave }): ReactNode {
   });
 
   const isApproved = status === 'approved';
+  const isImposed = types.find((type) => type.id === leave.typeId)?.kind === 'absence';
   const mayCancel =
-    isApproved && (mayDecide ? from > (company.lockedThrough ?? '') : isOwn && from > today);
+    isApproved && (mayDecide ? from > (company.lockedThrough ?? '') : isOwn && !isImposed && from > today);
   const buttons = [
     (mayCancel || (isOpen && isOwn)) && {
       label: isOpen ? t.withdraw : t.cancel,

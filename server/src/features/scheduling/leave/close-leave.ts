@@ -7,6 +7,7 @@ import { assertInReach } from '../../company/memberships';
 import { assertUnlocked } from '../../company/profile';
 import { record } from '../../identity/writes';
 import { closeRequest, type RequestSubject } from '../../messaging/decisions';
+import { readLeaveType } from '../../terms/leave-types';
 import { auditedLeave, leaveAlert, reviseDays } from './add-leave';
 import { showLeave } from './list-leave';
 import { saveLeave } from './split-leave';
@@ -48,8 +49,11 @@ export const cancelLeave: UseCase<'cancelLeave'> = async (services, call) => {
     if (leave.status === 'approved') {
       const company = await readCompany(tx, caller.companyId);
       assertUnlocked(company, leave.from);
+      const mayDecide = may(caller, 'rota.change', leave.memberId);
+      const { kind } = await readLeaveType(tx, company.id, leave.typeId);
+      if (kind === 'absence' && !mayDecide) throw new Refusal('forbidden');
       const hasBegun = leave.from <= wallClockOf(company.timeZone).dateAt(now);
-      if (hasBegun && !may(caller, 'rota.change', leave.memberId))
+      if (hasBegun && !mayDecide)
         throw new Refusal('request_closed', {
           detail: 'It has begun, so only a manager can cancel it.',
         });
