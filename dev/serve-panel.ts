@@ -17,6 +17,8 @@ import type { PanelState } from './panel-state';
 import type { AdjustableClock } from './stand-ins/adjustable-clock';
 import type { RecordingMailer } from './stand-ins/recording-mailer';
 import type { RecordingPushSender } from './stand-ins/recording-push-sender';
+import { EXAMPLE_WORKPLACES, type WorkplaceName } from './workplaces';
+import { ensureWorkplace } from './workplaces/ensure-workplace';
 
 const MOST_LISTED = 6;
 
@@ -33,6 +35,8 @@ export function servePanel(
   { clock, mailer, push }: StandIns,
 ): void {
   const { db } = services;
+  /** One at a time, so that a second press finds what the first made. */
+  let making: Promise<unknown> = Promise.resolve();
 
   const listAccounts = () =>
     db
@@ -68,6 +72,11 @@ export function servePanel(
     panel.post<{ Params: { userId: string } }>('/dev/sessions/:userId', ({ params }) =>
       openSession(db, params.userId, clock.now()),
     );
+
+    panel.post<{ Params: { name: WorkplaceName } }>('/dev/workplaces/:name', ({ params }) => {
+      const ensure = () => ensureWorkplace(services, EXAMPLE_WORKPLACES[params.name]);
+      return (making = making.then(ensure, ensure));
+    });
 
     panel.post<{ Params: { hours: string } }>('/dev/wait/:hours(^\\d+$)', async ({ params }) =>
       clock.advance(Number(params.hours) * HOUR),

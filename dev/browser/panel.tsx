@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Device } from '../../app/src/device/ports';
 import { useSignal } from '../../app/src/runtime';
+import { EXAMPLE_WORKPLACES } from '../workplaces';
 import './panel.css';
-import { become, serverState, wait } from './server-state';
+import { become, serverState, visit, wait } from './server-state';
 import { place, PLACES } from './stand-in-location';
 import { localNotifications } from './stand-in-notifications';
 
@@ -26,6 +27,8 @@ export function Panel({ device }: { device: Device }): ReactNode {
       <button aria-pressed={!userId} onClick={() => become(device, null)}>
         Someone new
       </button>
+
+      <Workplaces device={device} />
 
       <h2>Stand</h2>
       {PLACES.map((each) => (
@@ -51,6 +54,27 @@ export function Panel({ device }: { device: Device }): ReactNode {
       />
       <Messages heading="Pushes" messages={notifications} />
     </details>
+  );
+}
+
+function Workplaces({ device }: { device: Device }): ReactNode {
+  const [status, setStatus] = useState('Each has a pay period to close.');
+  return (
+    <>
+      <h2>Manage</h2>
+      {Object.entries(EXAMPLE_WORKPLACES).map(([name, workplace]) => (
+        <button
+          key={name}
+          onClick={() => {
+            setStatus(`Opening the ${name}…`);
+            visit(device, name, workplace).catch((error: Error) => setStatus(error.message));
+          }}
+        >
+          {name}
+        </button>
+      ))}
+      <small role="status">{status}</small>
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { createSession, userIdOf, type Session } from '../../app/src/client/sess
 import { createStore } from '../../app/src/client/store';
 import type { Device } from '../../app/src/device/ports';
 import type { PanelState } from '../panel-state';
+import type { ExampleWorkplace } from '../workplaces/workplace';
 
 export const serverState = createStore<PanelState & { userId?: string }>({
   accounts: [],
@@ -31,10 +32,21 @@ export async function followServer(device: Device): Promise<void> {
   setTimeout(() => void followServer(device), SECOND);
 }
 
-export async function become(device: Device, userId: string | null): Promise<void> {
+export async function become(device: Device, userId: string | null, path = ''): Promise<void> {
   const opened = userId && (await fetch(`/dev/sessions/${userId}`, { method: 'POST' }));
   await storedSession(device).replace(opened ? { kind: 'user', ...(await opened.json()) } : null);
-  window.location.assign('/app/');
+  window.location.assign(`/app/${path}`);
+}
+
+/** As its manager, on the period that waits to be closed. */
+export async function visit(
+  device: Device,
+  name: string,
+  { period }: ExampleWorkplace,
+): Promise<void> {
+  const response = await fetch(`/dev/workplaces/${name}`, { method: 'POST' });
+  if (!response.ok) throw new Error(await response.text());
+  await become(device, await response.text(), `timesheets?from=${period.from}&to=${period.to}`);
 }
 
 export async function wait(hours: number): Promise<void> {

@@ -50,6 +50,9 @@ it('plays a shift and a sign-up from the panel of `npm run dev`', async () => {
   expect((Math.floor((leftAt - startedAt) / 60) + 24) % 24).toBe(4);
   await app.see(/^Checked out automatically/);
 
+  await pressAndReload('Californian café');
+  await app.see('Mary Ann Lee Park', 'Check 3 days');
+
   await pressAndReload('Someone new');
   await app.type('E-mail', 'deniz@example.com');
   await app.tap('Send code');

@@ -24,6 +24,7 @@ it('asks on a phone for what a layout lacks, corrects a name, and remembers the 
   expect((await app.takeFile('Share draft')).name).toBe('draft-payroll-summary-2026-03.csv');
 
   await lock('2026-03-31');
+  await app.tap('Layout: Summary');
   await app.tap('ADP');
   await app.see('Company code · 1 pay code', '1 person needs a payroll ID');
   await app.tap('Enter what ADP needs');
@@ -38,6 +39,7 @@ it('asks on a phone for what a layout lacks, corrects a name, and remembers the 
   await app.tap('Save');
   expect((await app.takeFile('Share file')).name).toBe('PRXYZEPI.csv');
 
+  await app.tap('Layout: ADP');
   await app.tap('Gusto');
   await app.see('Enter these by hand', 'Ana Ruiz Gil · Adjustment', 'The file cannot carry a cut');
   await app.expectAccessible();

@@ -69,7 +69,7 @@ function codeOf(day: Day, type: LeaveType | undefined, today: LocalDate): DayCod
     return type?.accrual?.kind === 'yearly' ? 'S' : 'İ';
   }
   if (dueMinutes === 0) return holiday ? 'T' : 'H';
-  // Staying away cuts no salary until a manager says so, and a lock waits for that decision.
+  // Staying away cuts no salary unless a manager says so before the lock.
   if (day.lines.some(({ item }) => item.kind === 'salary')) return day.locked ? 'İ' : null;
   return day.date < today ? 'E' : null;
 }

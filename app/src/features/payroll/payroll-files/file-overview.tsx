@@ -37,7 +37,7 @@ export function FileOverview({
   const openCodes = mayFill ? () => go.to('PayrollCodes', asked) : undefined;
   const given = payCodes.flatMap((item) => {
     const own = settings.data?.codes[item.code];
-    return own && isCodeOf(layout, own) ? `${titleOf(item)}: ${own}` : [];
+    return own && isCodeOf(layout, own) ? `${own} = ${titleOf(item)}` : [];
   });
 
   return (

@@ -23,7 +23,7 @@ import { FileOverview } from './file-overview';
 import { HandEntryRow, PersonHeading } from './person-heading';
 import { PersonSheet } from './person-sheet';
 import { previewItemsOf, type PreviewItem } from './preview-items';
-import { PreviewRows, spaced } from './preview-rows';
+import { PreviewRows } from './preview-rows';
 import { strings } from './strings';
 import { usePayrollFile } from './use-payroll-file';
 
@@ -37,7 +37,14 @@ export default function PayrollFileScreen(): ReactNode {
   const file = usePayrollFile();
   const { layout, settings } = file;
   const preview = file.preview.data;
-  const columns = preview?.columns;
+  const columns = useMemo(
+    () =>
+      preview?.columns.map((column) => ({
+        ...column,
+        title: t.columns[column.title] ?? column.title.replaceAll('_', ' '),
+      })),
+    [preview?.columns, t],
+  );
   const search = useSearch(preview?.people.length ?? 0, 20);
   const [opened, setOpened] = useState<PreviewedPerson | null>(null);
   const isTable = isWide && (columns?.length ?? 0) <= MAX_TABLE_COLUMNS;
@@ -61,7 +68,7 @@ export default function PayrollFileScreen(): ReactNode {
             {...shape}
             heading={null}
             variant="caption"
-            rows={[shape.columns.map(({ title }) => spaced(title))]}
+            rows={[shape.columns.map(({ title }) => title)]}
           />
         );
       if (item.kind !== 'person')

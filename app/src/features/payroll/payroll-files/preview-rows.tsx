@@ -12,9 +12,6 @@ interface PreviewRowsProps {
   variant?: TextProps['variant'];
 }
 
-/** So that a long title can wrap. */
-export const spaced = (title: string): string => title.replaceAll('_', ' ');
-
 const USUAL_DAYS = ['N', 'H'];
 
 /** Some rows of a file, less the cells that only say whose they are. */
@@ -87,7 +84,7 @@ function LabelledCells({
       <Row wrap gap={4} style={styles.labelled}>
         {filled.map(({ title, value }) => (
           <View key={title} style={styles.pair}>
-            <Text variant="tiny">{spaced(title)}</Text>
+            <Text variant="tiny">{title}</Text>
             <Text>{value}</Text>
           </View>
         ))}

@@ -39,6 +39,11 @@ export const strings = translated({
     gross: 'Gross pay',
     grossOf: (amount: string) => `Gross ${amount}`,
     salaryAssumed: (amount: string) => `Salary assumed: ${amount}`,
+    columns: {
+      bs_wert_butab: 'Value',
+      bs_nr: '1: hours, 2: amount',
+      la_eigene: 'Wage type',
+    } as Record<string, string>,
     everyone: 'Everyone',
     leftOut: (names: string, more: number) =>
       `Not on the payroll, so left out: ${names}${more > 0 ? ` and ${more} more` : ''}`,
@@ -120,6 +125,7 @@ export const strings = translated({
     gross: 'Brüt ücret',
     grossOf: (amount: string) => `Brüt ${amount}`,
     salaryAssumed: (amount: string) => `Varsayılan maaş: ${amount}`,
+    columns: { bs_wert_butab: 'Değer', bs_nr: '1: saat, 2: tutar', la_eigene: 'Ücret türü' },
     everyone: 'Herkes',
     leftOut: (names: string, more: number) =>
       `Bordroda olmadığı için dosyada yok: ${names}${more > 0 ? ` ve ${more} kişi daha` : ''}`,

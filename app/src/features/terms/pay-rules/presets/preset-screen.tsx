@@ -16,13 +16,13 @@ import {
   FormScreen,
   MissingScreen,
   typed,
-  useFinish,
+  useGo,
   useForm,
   useParams,
   useQuery,
   useWrite,
 } from '#runtime';
-import { Card, Heading, Notice, Text } from '#ui';
+import { Card, Heading, Notice, Text, useToast } from '#ui';
 import { CostPreview } from '../../../payroll/cost-preview';
 import { StartOfTerm, useIsLocked, useSince, useTermEditing } from '../../dated-terms';
 import { SentenceCard, SentenceRow } from '../sentences/sentence-row';
@@ -59,7 +59,8 @@ function PresetForm({
   const t = useStrings(presetStrings);
   const { saved } = useStrings(strings);
   const write = useWrite();
-  const finish = useFinish();
+  const go = useGo();
+  const toast = useToast();
   const since = useSince();
   const sentenceOf = useSettingSentence();
   const titleOf = usePolicyTitle();
@@ -78,7 +79,9 @@ function PresetForm({
     guarded: false,
     async save(body, seen) {
       await write('setPayRules', { body, revision: seen });
-      finish(saved);
+      toast(saved);
+      // Not back to the list: Setup has what the preset proposes next.
+      go.toSection('Setup');
     },
   });
 

@@ -29,8 +29,11 @@ export async function printPuantaj(
   { columns, people }: PayrollTable,
   context: PayrollContext,
 ): Promise<string> {
+  const inTurkish = (cell: string, index: number): string =>
+    columns[index]?.kind === 'decimal' ? cell.replace('.', ',') : cell;
   let body = '';
-  for await (const { rows } of paced(people)) for (const row of rows) body += cellsOf('td', row);
+  for await (const { rows } of paced(people))
+    for (const row of rows) body += cellsOf('td', row.map(inTurkish));
   return `<!doctype html>
 <html lang="tr"><head><meta charset="utf-8">
 <title>Puantaj ${namePeriod(context.range, ' – ')}</title><style>${STYLE}</style></head><body>
