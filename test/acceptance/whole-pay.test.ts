@@ -105,6 +105,15 @@ it("pays a Turkish factory's salary, feast days and Sundays, from the checklist 
   await app.see('No adjustments in these days');
   await app.open('/reports?month=2026-03');
   await app.see('₺52,500.00');
+
+  await employee.call('deleteAccount');
+  await app.open(`/team/${memberId}`);
+  await app.tap('Employment');
+  await app.type('Last day', '21 Mar 2026');
+  await app.tap('Save');
+  await app.see(/21 Mar 2026/, 'Wage');
+  await app.open('/reports?month=2026-03');
+  await app.see('₺39,000.00');
 });
 
 it('offers a Californian café the fuller preset with its cost, and pays a barista for two jobs and a missed meal', async () => {

@@ -72,6 +72,32 @@ it('keeps a half-locked month whole when its record is linked to an account that
   expect((await report('2026-03')).gross).toBe('31000.00');
 });
 
+it('warns of no missing rate for hours that a salary pays for', async () => {
+  const { manager, addShift } = await openOffice();
+  await addShift('03-02T09:00', '03-02T19:00');
+  const query = { from: '2026-03-01', to: '2026-03-31' };
+  expect(await manager.call('getUnsettled', { query })).toMatchObject({
+    hoursWithoutRate: { count: 0 },
+    overtimeWithoutRate: { count: 0 },
+  });
+});
+
+it('keeps the salary of a deleted account, up to a last day that a manager can still correct', async () => {
+  const { employee, update, lock, grossOf } = await openOffice();
+  await lock('2026-03-10');
+  await employee.call('deleteAccount');
+  expect(await grossOf('02', '03', '04')).toEqual(['31000.00', '17000.00', '0.00']);
+  await update({ leftOn: '2026-03-31' });
+  expect(await grossOf('03', '04')).toEqual(['31000.00', '0.00']);
+});
+
+it('brings no deleted account back with a later last day', async () => {
+  const { employee, update } = await openOffice();
+  await update({ leftOn: '2026-03-10' });
+  await employee.call('deleteAccount');
+  expect(await update({ leftOn: '2026-03-31' })).toMatchObject({ status: 'removed' });
+});
+
 it('ends a salary on the day of leaving, or else of removal', async () => {
   const { manager, input, update, grossOf } = await openOffice();
   await update({ status: 'removed' });

@@ -75,7 +75,7 @@ function MemberRecords({ member }: { member: Member }): ReactNode {
         />
       )}
       <LeaveLink memberId={member.id} />
-      {member.account !== 'deleted' && <EmploymentRow member={member} />}
+      <EmploymentRow member={member} />
       {mayWork && <KioskPinRow memberId={member.id} />}
       {member.account !== 'deleted' && (
         <ListRow

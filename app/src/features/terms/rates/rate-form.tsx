@@ -35,8 +35,7 @@ export function RateForm({ member, history, correcting }: RateFormProps): ReactN
   const current = currentTerm(rates, useToday());
   const model = correcting ?? current;
   // Without one, a starter's first month would be paid in full.
-  const asksHireDate =
-    !member.hiredOn && member.account !== 'deleted' && !rates.some((rate) => rate.monthlySalary);
+  const asksHireDate = !member.hiredOn && !rates.some((rate) => rate.monthlySalary);
   const toEdit = (amount?: string | null): string => (amount ? format.decimalToEdit(amount) : '');
 
   function titleOf({ hourlyRate, monthlySalary, monthlyHours, exempt }: Rate): string {

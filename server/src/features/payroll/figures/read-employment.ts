@@ -44,12 +44,17 @@ const readRows = prepared(
 export async function readEmployment(
   db: Queryable,
   people: { companyId: string; memberIds: readonly string[] },
-  { wallClock, shiftSpan, reach }: PayCalendar,
+  { wallClock, shiftSpan, reach, countedDays }: PayCalendar,
 ): Promise<Map<string, EmploymentRecords>> {
   const monthStartAt = (at: Instant): LocalDate => `${monthOf(wallClock.dateAt(at))}-01`;
   const records = new Map<string, EmploymentRecords>();
   const rows = await readRows(db, { ...people, since: shiftSpan.startAt });
-  const memberIds = rows.flatMap((row) => (row.recordedSince === null ? [] : row.memberId));
+  const firstDate = countedDays[0]?.date ?? reach.from;
+  const memberIds = rows
+    .filter(
+      ({ recordedSince }) => recordedSince !== null && monthStartAt(recordedSince) > firstDate,
+    )
+    .map(({ memberId }) => memberId);
   const salaryStarts = await startsOfUnpunchedSalaries(db, { ...people, memberIds }, wallClock);
   for (const row of rows) {
     const { memberId, recordedSince, span } = row;

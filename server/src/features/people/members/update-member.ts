@@ -10,6 +10,9 @@ import { changeMembership } from './change-membership';
 import { presentMember } from './list-members';
 import { assertKeyKeepsRoles } from './assert-key-keeps-roles';
 
+/** All that can change once an account is deleted, since a last salary depends on the dates. */
+const DATE_FIELDS = ['hiredOn', 'leftOn', 'from'];
+
 export const updateMember: UseCase<'updateMember'> = async (services, request) => {
   const { caller, params, body } = request;
   const { displayName, email, payrollId, teamId } = body;
@@ -19,7 +22,10 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
     const before = await lockMember(tx, member);
     assertKeyKeepsRoles(caller, before, body);
     assertSeen(before, request);
-    if (before.isErased) throw new Refusal('account_deleted');
+    if (before.isErased && Object.keys(body).some((name) => !DATE_FIELDS.includes(name)))
+      throw new Refusal('account_deleted');
+    // A later last day would otherwise bring a leaver back.
+    const changes = before.isErased ? { ...body, status: before.status } : body;
 
     await assertDetailsFree(tx, member, body);
     await assertTeams(tx, member.companyId, [teamId]);
@@ -30,7 +36,10 @@ export const updateMember: UseCase<'updateMember'> = async (services, request) =
       .update(members)
       .set({ displayName, email, payrollId, teamId, isNamedByManager, claimedAt })
       .where(isMember(member));
-    await applyMemberChanges(tx, before, body, { actorId: caller.memberId, now: services.clock() });
+    await applyMemberChanges(tx, before, changes, {
+      actorId: caller.memberId,
+      now: services.clock(),
+    });
   });
   return presentMember(services, member);
 };

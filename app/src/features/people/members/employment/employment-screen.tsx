@@ -86,7 +86,7 @@ function EmploymentForm({ member }: { member: Member }): ReactNode {
   return (
     <FormScreen
       title={t.employment}
-      eyebrow={member.displayName}
+      eyebrow={format.person(member.displayName)}
       width="narrow"
       form={{ ...form, submit }}
       submitLabel={t.save}
@@ -95,20 +95,22 @@ function EmploymentForm({ member }: { member: Member }): ReactNode {
         {dateField('hiredOn', t.hiredHint)}
         {dateField('leftOn', t.leftHint)}
       </Card>
-      <ListCard>
-        {SWITCHES.map((name) => {
-          const from = values[name] === member[name] && member[`${name}From`];
-          const hint = [t[`${name}Hint`], from && t.setFrom(member[name], format.date(from))];
-          return (
-            <Toggle
-              key={name}
-              label={t[name]}
-              hint={hint.filter(Boolean).join('. ')}
-              {...form.field(name)}
-            />
-          );
-        })}
-      </ListCard>
+      {member.account !== 'deleted' && (
+        <ListCard>
+          {SWITCHES.map((name) => {
+            const from = values[name] === member[name] && member[`${name}From`];
+            const hint = [t[`${name}Hint`], from && t.setFrom(member[name], format.date(from))];
+            return (
+              <Toggle
+                key={name}
+                label={t[name]}
+                hint={hint.filter(Boolean).join('. ')}
+                {...form.field(name)}
+              />
+            );
+          })}
+        </ListCard>
+      )}
       {isDated && <Card>{dateField('from', joinsPayroll ? t.unpaidBefore : t.fromHint)}</Card>}
       {member.earlierSpells.length > 0 && (
         <>
