@@ -61,7 +61,7 @@ module.exports = {
       'only-readers-give-way-to-punches',
       {
         path: '^server/src/features/',
-        pathNot: '/(read-[^/]+|sort-by-name|compare-rows|write-workbook|submit-punch)\\.ts$',
+        pathNot: '/((read|write)-[^/]+|sort-by-name|compare-rows|submit-punch)\\.ts$',
       },
       { path: '^server/src/pacing/paced' },
     ),

@@ -2,7 +2,7 @@ import { addDays, datesIn, floorToMinute, MINUTE } from '@attendance/domain/cale
 import { LINE_KINDS, periodLinesOf, sumTotals } from '@attendance/domain/pay';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { payMinuteByMinute } from './minute-by-minute';
+import { inTextOrder, payMinuteByMinute } from './minute-by-minute';
 import { sum } from './minute-by-minute/clock';
 import { payDays, toShifts } from './pipeline';
 import { DAYS, randomMonth } from './random-months';
@@ -18,7 +18,7 @@ const figures = (days) =>
     leave,
     lines: lines
       .map((it) => [it.item.code, it.job?.id ?? null, it.minutes, it.unpriced ?? it.cents])
-      .sort(),
+      .sort(inTextOrder),
   }));
 const allTime = ({ range }) => ({ from: addDays(range.from, -31), to: addDays(range.from, 90) });
 const withSettings = (month, settings) => ({

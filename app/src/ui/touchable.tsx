@@ -38,7 +38,9 @@ export function Touchable({
       role={role}
       disabled={disabled}
       onTouchStart={noteTouch}
-      onPress={(event) => void (admitPress(control, event) && onPress())}
+      onPress={(event) => {
+        if (admitPress(control, event)) onPress();
+      }}
       style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
     />
   );

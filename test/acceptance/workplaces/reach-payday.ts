@@ -69,7 +69,7 @@ export async function reachPayday(stage, workplace, { preset, layout }) {
     await app.dontSee('Works shifts');
   }
   for (const [job, rates] of Object.entries(workplace.jobs))
-    for (const [who, rate] of Object.entries(rates)) {
+    for (const [who, rate] of Object.entries<string>(rates)) {
       await app.open(`/team/${idOf(who)}/rates`);
       await tap(/^Add a rate for a job: /, job);
       await app.see('For shifts in this job, from the date below.');

@@ -7,7 +7,7 @@ import { askForSunday, openFactory } from '../../support/teams';
 
 const server = await serverForFile();
 const namesIn = (texts) =>
-  [...new Set(texts.flatMap(({ body }) => body.match(/Ayşe|Can|Selim/g) ?? []))].sort();
+  [...new Set<string>(texts.flatMap(({ body }) => body.match(/Ayşe|Can|Selim/g) ?? []))].sort();
 
 /** Whom a person has been told about: the list and the pushes must agree. */
 async function listenerFor(person) {

@@ -102,7 +102,9 @@ it.each(Object.keys(KINDS))(
         memberId,
       );
       const { earliest = DATES[0] } = kind;
-      const asked = new Map((await kind.list()).map((entry) => [entry.from, kind.ofEntry(entry)]));
+      const asked = new Map<string, unknown>(
+        (await kind.list()).map((entry) => [entry.from, kind.ofEntry(entry)]),
+      );
 
       for (const [index, { action, date, pick }] of series.entries()) {
         const mark = 11 + index;

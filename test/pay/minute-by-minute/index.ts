@@ -7,6 +7,8 @@ import { payWeek } from './week-lines';
 import { payWorkedMinutes } from './worked-lines';
 import { layBlocks, workedMinutes } from './worked-minutes';
 
+export const inTextOrder = (a, b) => String(a).localeCompare(String(b));
+
 /** A line is its code, job, minutes, and cents or why it has none. */
 export function payMinuteByMinute(month) {
   const { timeZone, range, policies, holidays, rates, hiredOn, leftOn } = month;
@@ -73,6 +75,6 @@ export function payMinuteByMinute(month) {
       dueMinutes: due.length,
       workedMinutes: done,
       leave,
-      lines: lines.sort(),
+      lines: lines.sort(inTextOrder),
     }));
 }

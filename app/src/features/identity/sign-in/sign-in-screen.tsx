@@ -35,7 +35,12 @@ export default function SignInScreen(): ReactNode {
   useBackButton(email !== '', startOver);
   if (!email)
     return (
-      <AddressStep email={lastEmail} onSubmit={async (typed) => void (await request(typed))} />
+      <AddressStep
+        email={lastEmail}
+        onSubmit={async (typed) => {
+          await request(typed);
+        }}
+      />
     );
   if (!provenCode)
     return (

@@ -41,7 +41,9 @@ export function useGridPeriod(): GridPeriod {
   // In the address it is handed on to other screens, and stays once it is locked.
   const needsWriting = !linked && Boolean(isPayday);
   const write = useEffectEvent(() => period.show(last));
-  useEffect(() => void (needsWriting && write()), [needsWriting]);
+  useEffect(() => {
+    if (needsWriting) write();
+  }, [needsWriting]);
 
   const hasToday = includesDate(period, today);
   const spans = {

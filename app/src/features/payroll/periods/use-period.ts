@@ -39,7 +39,9 @@ export function usePeriod(
   // From a date alone, the next screen would be handed its calendar month.
   const needsWriting = !linked && date !== undefined && !query.month;
   const write = useEffectEvent(() => show(range));
-  useEffect(() => void (needsWriting && write()), [needsWriting]);
+  useEffect(() => {
+    if (needsWriting) write();
+  }, [needsWriting]);
 
   return { ...range, query, label: usePeriodLabel()(range), show };
 }

@@ -23,7 +23,8 @@ export default function PersonsLeaveScreen(): ReactNode {
   const { person } = useFormat();
   const go = useGo();
   const { may, memberId: ownId } = useMembership();
-  const [{ memberId = ownId }]: [{ memberId?: string }, unknown] = useParams<'PersonsLeave'>();
+  const [params] = useParams<'PersonsLeave' | 'MyLeave'>();
+  const memberId = params && 'memberId' in params ? params.memberId : ownId;
   const thisYear = Number(useToday().slice(0, 4));
   const [year, setYear] = useState(thisYear);
   const inYear = (number: number): Input<'listLeave'> => ({

@@ -8,12 +8,10 @@ import { CentSum, fromCents, sumAmounts } from '@attendance/domain/money';
 import { sumTotals } from '@attendance/domain/pay';
 import { entriesOf, isPayrollIdOf, NUMBERS_OF_LAYOUT } from '@attendance/domain/payroll';
 import type { Queryable } from '#db';
-import { paced } from '../../../pacing/paced';
 import { FileNotes } from './file-notes';
-import { daysOnPayroll, type FileRow, type Layout, type PayrollContext } from './layout';
+import { daysOnPayroll, type Layout, type PayrollContext } from './layout';
 import { readPayees, type PayeeFigures } from './read-payees';
-
-type Listed = Omit<PreviewedPerson, 'rows'> & { rows: FileRow[] };
+import { inColumns, type Listed } from './write-table';
 
 /** A file's rows, with an account of every line that is not in them. The file and its preview are both made from this. */
 export async function tabulate(
@@ -54,12 +52,7 @@ export async function tabulate(
   }
 
   const columns = layout.columnsOf(filled, notes, context);
-  const people: PreviewedPerson[] = [];
-  for await (const person of paced(listed))
-    people.push({
-      ...person,
-      rows: person.rows.map((row) => columns.map(({ title }) => row[title] ?? '')),
-    });
+  const people = await inColumns(listed, columns);
   const rows = people.flatMap((person) => person.rows);
   return {
     columns: columns.map((column, index) => ({ ...column, total: totalOf(column, rows, index) })),

@@ -1,12 +1,28 @@
 import { buffer } from 'node:stream/consumers';
-import { XLSX } from '@attendance/contract';
+import { XLSX, type PayrollColumn, type PreviewedPerson } from '@attendance/contract';
 import type { FileReply } from '../../../feature';
 import { csvHeader, csvRows, figure } from '../../../files/csv';
 import { paced } from '../../../pacing/paced';
 import { writeWorkbook, type Sheet } from '../exports';
-import type { PayrollTable } from './layout';
+import type { FileRow, PayrollTable } from './layout';
 
 const NAME_WIDTH = 24;
+
+export type Listed = Omit<PreviewedPerson, 'rows'> & { rows: FileRow[] };
+
+/** Puts each row's cells in the order of the columns. */
+export async function inColumns(
+  listed: readonly Listed[],
+  columns: readonly PayrollColumn[],
+): Promise<PreviewedPerson[]> {
+  const people: PreviewedPerson[] = [];
+  for await (const person of paced(listed))
+    people.push({
+      ...person,
+      rows: person.rows.map((row) => columns.map(({ title }) => row[title] ?? '')),
+    });
+  return people;
+}
 
 /** A byte-order mark is for Excel. A payroll program would read it as part of the first title. */
 export async function csvFileOf(

@@ -53,8 +53,10 @@ export const mailMembersJob: Job = {
       const isSent = await mailer.send({ to, ...noticeAbout(company, language) }).then(
         () => true,
         // Its error may quote the address.
-        () =>
-          void log.warn({ companyId: company.id, memberId }, 'A mail about a company was not sent'),
+        () => {
+          log.warn({ companyId: company.id, memberId }, 'A mail about a company was not sent');
+          return false;
+        },
       );
       if (isSent || now > (company.deletedAt ?? 0) + GIVE_UP_AFTER)
         await db

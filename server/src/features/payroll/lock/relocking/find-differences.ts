@@ -15,10 +15,9 @@ import {
   type StoredDay,
 } from '#db';
 import { groupByMember } from '../../../../lib/group-by';
-import { paced } from '../../../../pacing/paced';
-import { sortByName } from '../../../company/memberships';
 import { briefFiguresOf, storedDayReader, toStoredDay } from '../../figures';
 import { presentChange } from '../closing/present-change';
+import { readNames } from './read-names';
 
 export type DifferentDay = Record<'before' | 'after', StoredDay>;
 
@@ -96,13 +95,10 @@ export async function presentDifferences(
   differences: ReadonlyMap<string, DifferentDay[]>,
 ): Promise<LockDifference[]> {
   const readDay = storedDayReader(wallClockOf(timeZone));
-  const people = await db
-    .select({ id: members.id, displayName: members.displayName })
-    .from(members)
-    .where(matching(members, { companyId }, inList(members.id, [...differences.keys()])));
+  const people = readNames(db, companyId, [...differences.keys()]);
 
   const items: LockDifference[] = [];
-  for await (const { id: memberId, displayName: employee } of paced(await sortByName(people))) {
+  for await (const { id: memberId, displayName: employee } of people) {
     const days = (differences.get(memberId) ?? []).map(({ before, after }) => ({
       before: readDay(before, new Map()),
       after: readDay(after, new Map()),

@@ -11,7 +11,7 @@ import { DAY_CODES, puantajRowOf } from '@attendance/domain/payroll';
 import { namePeriod } from '../../exports';
 import { columnsOfKind, daysOnPayroll, labelColumns, type FileRow, type Layout } from '../layout';
 import { sheetOf, workbookOf } from '../write-table';
-import { printPuantaj } from './puantaj-page';
+import { printPuantaj } from './write-puantaj-page';
 import { factsOf, FORMER_EMPLOYEE, LEGEND, TITLES } from './puantaj-words';
 
 /** Days of a second month name it, since a day's number may come twice. */
