@@ -2,6 +2,7 @@
 
 export * from './identity/api-keys';
 export * from './identity/sign-in';
+export * from './identity/tasks';
 export * from './identity/writes';
 export * from './company/audit';
 export * from './company/companies';

@@ -50,10 +50,12 @@ export const pushes = mysqlTable(
     expiresAt: instant().notNull(),
     /** The team whose supervisors, or whose members, it is for. */
     teamId: id(),
+    /** A push to a whole company is addressed in parts, of which this member ended the last. */
+    addressedThrough: id(),
   },
   (table) => [
     keyedBy(table.companyId, table.id),
-    index('by_due').on(table.service, table.dueAt, table.id),
+    index('by_due').on(table.service, table.companyId, table.dueAt, table.id),
   ],
 );
 

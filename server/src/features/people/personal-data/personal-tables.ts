@@ -72,6 +72,9 @@ const TREATMENTS: {
   // Keyed hashes and counts, which expire.
   signInCodes: null,
   rateLimits: null,
+  // Sealed with a key that the server does not keep, and gone within minutes.
+  tasks: null,
+  taskParts: null,
   // Belongs to an open shift and goes when that ends. The download finds it by the shift.
   presencePings: null,
 
