@@ -36,3 +36,4 @@ export * from './tidy-fields';
 export * from './toast';
 export * from './toggle';
 export * from './touchable';
+export * from './use-stable-callback';

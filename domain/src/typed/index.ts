@@ -3,6 +3,7 @@ export * from './read-date';
 export * from './read-decimal';
 export * from './read-point';
 export * from './read-quantity';
+export * from './read-shifts';
 export * from './read-time';
 export type * from './reading';
 export * from './name-order';

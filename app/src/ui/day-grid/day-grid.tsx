@@ -1,19 +1,32 @@
 import type { LocalDate } from '@attendance/domain/calendar';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useFormat } from '../../i18n';
 import type { TableSection } from '../desk-table';
 import { GUTTER, RADIUS, TOUCH_SIZE, DESK_ROW_HEIGHT, useHasMouse } from '../theme';
 import { themedStyles } from '../themed-styles';
+import { useStableCallback } from '../use-stable-callback';
+import { CellEditor } from './cell-editor';
+import type { GridEditing } from './editing';
 import { GridHeading, GridRow } from './grid-row';
 import type { GridKeyEvent } from './keys';
-import { heightOf, linesOf, widthsOf, type GridContent, type GridPlace } from './layout';
+import {
+  boxOf,
+  heightOf,
+  linesOf,
+  samePlace,
+  widthsOf,
+  type GridContent,
+  type GridPlace,
+  type GridRange,
+} from './layout';
 import { Scroller, type Offset } from './scroller';
 import { useCursor } from './use-cursor';
+import { useDrag } from './use-drag';
 
 interface DayGridProps<Item> {
   label: string;
-  /** A row is drawn again only when its item, this or `onOpen` changes. */
+  /** A row is drawn again only when its item or this changes. */
   content: GridContent<Item>;
   sections: readonly TableSection<Item>[];
   /** A last row, which stays in view. */
@@ -22,8 +35,8 @@ interface DayGridProps<Item> {
   opened: GridPlace | null;
   /** With null, Escape was pressed. */
   onOpen: (place: GridPlace | null) => void;
-  /** For a key that the grid has no use for. */
-  onKey?: (event: GridKeyEvent, place: GridPlace) => void;
+  /** Lets ranges be selected, cells be dragged, and text be typed into them. */
+  editing?: GridEditing;
   /** A `SidePanel`. */
   panel?: ReactNode;
   /** In place of the grid when it has no rows. */
@@ -41,7 +54,17 @@ const SPARE_ROWS = 8;
  * names in view. Arrows move, Enter opens a cell beside the grid, and Escape closes it.
  */
 export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
-  const { label, content, sections, sums, onOpen, minDayWidth = 56, minRowHeight = 0 } = props;
+  const {
+    label,
+    content,
+    sections,
+    sums,
+    opened,
+    onOpen,
+    editing,
+    minDayWidth = 56,
+    minRowHeight = 0,
+  } = props;
   const { dates, keyOf } = content;
   const styles = useStyles();
   const { day } = useFormat();
@@ -60,15 +83,40 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
     () => widthsOf(content, view.width, minDayWidth, scale),
     [content, view.width, minDayWidth, scale],
   );
-  const height = view.height - (sums ? 2 : 1) * edge;
-  const { cursor, scroller, keyProps } = useCursor({
+  const shape = { dates, lines, widths };
+  const height = view.height - edge - (sums ? row : 0);
+  const [typed, setTyped] = useState<string | null>(null);
+  const { cursor, scroller, keyProps, reveal, step } = useCursor({
     ...props,
-    dates,
-    lines,
-    widths,
+    ...shape,
     height,
     offset,
+    onType: setTyped,
   });
+  const { drag, pointerProps } = useDrag(shape, editing, reveal);
+  const onPress = useStableCallback((place: GridPlace, extending: boolean) => {
+    if (!editing) return onOpen(place);
+    if (typed !== null && opened && samePlace(place, opened)) return;
+    const anchor = (extending && (editing.anchor ?? opened)) || place;
+    editing.onPick({ anchor, head: place }, 'pointer');
+  });
+
+  const selected = opened && { anchor: editing?.anchor ?? opened, head: opened };
+  const editor = editing && selected && typed !== null && (
+    <CellEditor
+      firstText={typed}
+      editing={editing}
+      range={selected}
+      onEnd={(key) => {
+        setTyped(null);
+        if (key) step(key);
+      }}
+    />
+  );
+  const outline = (range: GridRange | null | undefined, look: ViewStyle): ReactNode => {
+    const box = range && boxOf(range, shape);
+    return box && <View style={[styles.outline, look, box]} />;
+  };
 
   const edges = useMemo(() => edgeContent(content), [content]);
   const titles = useMemo(
@@ -95,7 +143,8 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
           content={content}
           item={line.item}
           cursor={hasCursor ? cursor : undefined}
-          onOpen={onOpen}
+          editor={hasCursor ? editor : undefined}
+          onPress={onPress}
         />
       ) : (
         <GridHeading key={line.key} {...shared} title={line.title} />
@@ -132,12 +181,24 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
                 'aria-rowcount': rowCount,
               }}
               header={<GridRow {...atEdge} item={titles} look="titles" position={1} />}
-              footer={sums && <GridRow {...atEdge} item={sums} look="sums" position={rowCount} />}
+              footer={
+                sums && (
+                  <GridRow {...atEdge} height={row} item={sums} look="sums" position={rowCount} />
+                )
+              }
               onScroll={(moved) =>
                 setRowsAbove(Math.floor(Object.assign(offset.current, moved).y / row))
               }
             >
-              <View style={{ height: heightOf(lines) }}>{drawn}</View>
+              <View
+                {...pointerProps}
+                style={[editing && styles.unselectable, { height: heightOf(lines) }]}
+              >
+                {drawn}
+                {editing?.anchor && outline(selected, styles.selected)}
+                {outline(editing?.marked, styles.marked)}
+                {drag && outline({ anchor: drag.to, head: drag.to }, styles.target)}
+              </View>
             </Scroller>
           )}
         </View>
@@ -162,7 +223,7 @@ function edgeContent({
   };
 }
 
-const useStyles = themedStyles(({ card, line }) => ({
+const useStyles = themedStyles(({ card, line, primary }) => ({
   stage: { flex: 1, flexDirection: 'row', gap: 12 },
   card: {
     flex: 1,
@@ -174,4 +235,9 @@ const useStyles = themedStyles(({ card, line }) => ({
   },
   view: { flex: 1 },
   empty: { padding: GUTTER },
+  unselectable: { userSelect: 'none' } as object,
+  outline: { position: 'absolute', pointerEvents: 'none', borderRadius: 8, borderColor: primary },
+  selected: { borderWidth: 1, backgroundColor: `${primary}1A` },
+  marked: { borderWidth: 2, borderStyle: 'dotted' },
+  target: { borderWidth: 2, backgroundColor: `${primary}33` },
 }));

@@ -21,11 +21,14 @@ interface GridRowProps<Item> {
   look?: 'titles' | 'sums';
   /** The cell that the keys are at, if it is in this row, and the id to give it. */
   cursor?: { date: LocalDate | null; id: string };
-  onOpen?: (place: GridPlace) => void;
+  /** Drawn over the cursor's cell. */
+  editor?: ReactNode;
+  /** `extending` is true where Shift was held. */
+  onPress?: (place: GridPlace, extending: boolean) => void;
 }
 
 function Cells<Item>(props: GridRowProps<Item>): ReactNode {
-  const { content, item, widths, height, position, top, look, cursor, onOpen } = props;
+  const { content, item, widths, height, position, top, look, cursor, editor, onPress } = props;
   const styles = useStyles();
   const role: Role = look === 'titles' ? 'columnheader' : CELL;
   const sizeOf = (width: number): object => ({ width, lineHeight: (height - 1) / widths.scale });
@@ -42,7 +45,13 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
     const shared = {
       id: hasCursor ? cursor.id : undefined,
       role: kind === 'name' && look !== 'titles' ? 'rowheader' : role,
-      onPress: onOpen && (() => onOpen({ key: content.keyOf(item), date })),
+      onPress:
+        onPress &&
+        ((event) =>
+          onPress(
+            { key: content.keyOf(item), date },
+            'shiftKey' in event && event.shiftKey === true,
+          )),
     } satisfies TextProps;
     const outline = hasCursor && styles.cursor;
     return typeof inside === 'string' ? (
@@ -59,9 +68,16 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
         key={key}
         {...shared}
         tabIndex={-1}
-        style={[styles.box, kind === 'total' && styles.totalBox, size, outline]}
+        style={[
+          styles.box,
+          kind === 'total' && styles.totalBox,
+          size,
+          outline,
+          hasCursor && styles.raised,
+        ]}
       >
         {inside}
+        {hasCursor && editor}
       </Pressable>
     );
   }
@@ -77,11 +93,18 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
         styles.row,
         top !== undefined && styles.placed,
         look === 'sums' && styles.last,
+        Boolean(editor) && styles.raised,
         { top, height },
       ]}
     >
       <Pinned side="left" widths={widths} style={styles.pinned}>
-        {cell('name', null, content.nameOf(item), 'name', sizeOf(widths.name))}
+        {cell(
+          'name',
+          null,
+          (content.renderName ?? content.nameOf)(item),
+          'name',
+          sizeOf(widths.name),
+        )}
       </Pinned>
       {content.dates.map((date, index) =>
         cell(date, date, content.renderDay(item, date, index), 'day', daySize),
@@ -123,6 +146,7 @@ export function GridHeading({ title, widths, position, top, height }: GridHeadin
 const useStyles = themedStyles(({ card, line, text, muted, primary, background }) => ({
   row: { flexDirection: 'row', backgroundColor: card, borderBottomWidth: 1, borderColor: line },
   placed: { position: 'absolute', left: 0, right: 0 },
+  raised: { zIndex: 1 },
   last: { borderBottomWidth: 0, borderTopWidth: 1, marginTop: -1 },
   heading: { backgroundColor: background, alignItems: 'center' },
   pinned: { flexDirection: 'row', backgroundColor: card },

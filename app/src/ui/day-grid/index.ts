@@ -1,3 +1,11 @@
 export { DayGrid } from './day-grid';
-export type { GridContent, GridPlace, GridTotal } from './layout';
+export type { GridEditing } from './editing';
+export type { GridKeyEvent } from './keys';
+export {
+  samePlace,
+  type GridContent,
+  type GridPlace,
+  type GridRange,
+  type GridTotal,
+} from './layout';
 export { SidePanel } from './side-panel';

@@ -21,6 +21,7 @@ export interface GridKeyEvent {
   altKey: boolean;
   ctrlKey: boolean;
   metaKey: boolean;
+  shiftKey: boolean;
   target: unknown;
   currentTarget: { contains(node: unknown): boolean };
   preventDefault(): void;

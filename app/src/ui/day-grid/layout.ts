@@ -8,6 +8,15 @@ export interface GridPlace {
   date: LocalDate | null;
 }
 
+/** The cells between two corners. The keys are at `head`. */
+export interface GridRange {
+  anchor: GridPlace;
+  head: GridPlace;
+}
+
+export const samePlace = (one: GridPlace, other: GridPlace): boolean =>
+  one.key === other.key && one.date === other.date;
+
 export interface GridTotal<Item> {
   title: string;
   width: number;
@@ -20,6 +29,8 @@ export interface GridContent<Item> {
   keyOf: (item: Item) => string;
   nameTitle: string;
   nameOf: (item: Item) => string;
+  /** In place of the name alone. */
+  renderName?: (item: Item) => ReactNode;
   renderDay: (item: Item, date: LocalDate, index: number) => ReactNode;
   /** In place of the weekday and its number. */
   renderDayTitle?: (date: LocalDate) => ReactNode;
@@ -40,6 +51,12 @@ export interface GridWidths {
   pinsTotals: boolean;
   /** Of the reader's text. */
   scale: number;
+}
+
+export interface GridShape {
+  lines: readonly GridLine<unknown>[];
+  dates: readonly LocalDate[];
+  widths: GridWidths;
 }
 
 const NAME_WIDTH = 140;
@@ -76,4 +93,35 @@ export function linesOf<Item>(
 export function heightOf(lines: readonly GridLine<unknown>[]): number {
   const last = lines.at(-1);
   return last ? last.top + last.height : 0;
+}
+
+/** The cell nearest to a point of the rows. A heading counts as the row under it. */
+export function placeAt(
+  { x, y }: { x: number; y: number },
+  { lines, dates, widths }: GridShape,
+): GridPlace | undefined {
+  const line = lines.find((each) => 'item' in each && y < each.top + each.height) ?? lines.at(-1);
+  const column = Math.floor((x - widths.name) / widths.day);
+  const date = dates[Math.max(0, Math.min(dates.length - 1, column))];
+  return line && date ? { key: line.key, date } : undefined;
+}
+
+/** Where a range lies on the rows. A name stands for all of its days. */
+export function boxOf(
+  { anchor, head }: GridRange,
+  { lines, dates, widths }: GridShape,
+): { top: number; left: number; width: number; height: number } | undefined {
+  const rows = lines.filter(({ key }) => key === anchor.key || key === head.key);
+  const [first, last] = [rows[0], rows.at(-1)];
+  const columns = [anchor, head].flatMap(({ date }) =>
+    date ? dates.indexOf(date) : [0, dates.length - 1],
+  );
+  const [from, to] = [Math.min(...columns), Math.max(...columns)];
+  if (!first || !last || from < 0) return undefined;
+  return {
+    top: first.top,
+    height: last.top + last.height - first.top - 1,
+    left: widths.name + from * widths.day,
+    width: (to - from + 1) * widths.day,
+  };
 }

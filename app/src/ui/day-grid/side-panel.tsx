@@ -12,7 +12,8 @@ import { GUTTER, useIsWide } from '../theme';
 interface SidePanelProps {
   title: string;
   subtitle: string;
-  onClose: () => void;
+  /** Left out for what a desk shows while no cell is open. */
+  onClose?: () => void;
   /** Buttons that stay in view. */
   footer?: ReactNode;
   children: ReactNode;
@@ -27,8 +28,9 @@ export function SidePanel({ subtitle, children, ...panel }: SidePanelProps): Rea
 
   if (!useIsWide())
     return (
-      isInView && (
-        <Sheet {...panel}>
+      isInView &&
+      onClose && (
+        <Sheet {...panel} onClose={onClose}>
           <Text color="muted">{subtitle}</Text>
           {children}
         </Sheet>
@@ -42,7 +44,7 @@ export function SidePanel({ subtitle, children, ...panel }: SidePanelProps): Rea
           <Heading>{title}</Heading>
           <Text color="muted">{subtitle}</Text>
         </Column>
-        <IconButton label={t.close} icon={X} color="muted" onPress={onClose} />
+        {onClose && <IconButton label={t.close} icon={X} color="muted" onPress={onClose} />}
       </Row>
       <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
         {children}

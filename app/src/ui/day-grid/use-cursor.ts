@@ -1,17 +1,18 @@
 import { useEffect, useEffectEvent, useId, useMemo, useRef, useState, type RefObject } from 'react';
+import type { GridEditing } from './editing';
 import { placeAfterKey, type GridKeyEvent } from './keys';
-import type { GridContent, GridLine, GridPlace, GridWidths } from './layout';
+import type { GridPlace, GridShape } from './layout';
 import type { Offset, ScrollerHandle } from './scroller';
 
-interface CursorOptions extends Pick<GridContent<never>, 'dates'> {
-  lines: readonly GridLine<unknown>[];
-  widths: GridWidths;
+interface CursorOptions extends GridShape {
   /** Of the rows in sight. */
   height: number;
   offset: RefObject<Offset>;
   opened: GridPlace | null;
   onOpen: (place: GridPlace | null) => void;
-  onKey?: (event: GridKeyEvent, place: GridPlace) => void;
+  editing?: GridEditing;
+  /** A character was typed on a day. */
+  onType: (text: string) => void;
 }
 
 interface Cursor {
@@ -19,11 +20,14 @@ interface Cursor {
   cursor: (GridPlace & { id: string }) | null;
   scroller: RefObject<ScrollerHandle | null>;
   keyProps: object;
+  reveal: (place: GridPlace) => void;
+  /** Moves as that key does. */
+  step: (key: string) => void;
 }
 
 /** The cell that the keys are at. The focus stays on the grid, since a cell may be scrolled away and undrawn. */
 export function useCursor(options: CursorOptions): Cursor {
-  const { lines, dates, widths, height, offset, opened, onOpen, onKey } = options;
+  const { lines, dates, widths, height, offset, opened, onOpen, editing, onType } = options;
   const id = useId();
   const scroller = useRef<ScrollerHandle>(null);
   const [moved, setMoved] = useState<GridPlace | null>(null);
@@ -56,21 +60,42 @@ export function useCursor(options: CursorOptions): Cursor {
   const takeFocus = useEffectEvent(() => moved && scroller.current?.focus());
   useEffect(() => void takeFocus(), [opened]);
 
+  function step(key: string): void {
+    const next = place && placeAfterKey(key, place, rowKeys, dates);
+    if (next) onOpen(next);
+    scroller.current?.focus();
+  }
+
   function onKeyDown(event: GridKeyEvent): void {
     if (!place || event.altKey) return;
     const opens = event.key === 'Enter' || event.key === ' ';
     const next = opens ? place : placeAfterKey(event.key, place, rowKeys, dates);
-    if (!next) return onKey?.(event, place);
+    if (!next) return onOtherKey(event, place);
     event.preventDefault();
     reveal(next);
-    if (opens || opened) onOpen(next);
+    if (editing && opens) editing.onPick({ anchor: editing.anchor ?? place, head: place }, 'key');
+    else if (editing && event.shiftKey)
+      editing.onSelect({ anchor: editing.anchor ?? place, head: next });
+    else if (opens || opened) onOpen(next);
     else setMoved(next);
+  }
+
+  function onOtherKey(event: GridKeyEvent, at: GridPlace): void {
+    if (!editing) return;
+    const range = { anchor: editing.anchor ?? at, head: at };
+    if (event.key.length > 1 || event.ctrlKey || event.metaKey) return editing.onKey(event, range);
+    event.preventDefault();
+    if (!opened) onOpen(at);
+    reveal(at);
+    onType(event.key);
   }
 
   const cursor = (opened ? opened.key === place?.key : hasFocus) ? place : null;
   return {
     cursor,
     scroller,
+    reveal,
+    step,
     keyProps: {
       'aria-activedescendant': cursor?.id,
       onKeyDown,
