@@ -43,6 +43,7 @@ import { hoursRoutes } from './routes/scheduling/hours';
 import { leaveRoutes } from './routes/scheduling/leave';
 import { patternsRoutes } from './routes/scheduling/patterns';
 import { rotaRoutes } from './routes/scheduling/rota';
+import { unavailabilityRoutes } from './routes/scheduling/unavailability';
 import { holidaysRoutes } from './routes/terms/holidays';
 import { jobsRoutes } from './routes/terms/jobs';
 import { leaveTypesRoutes } from './routes/terms/leave-types';
@@ -71,6 +72,7 @@ export const routes = {
   ...patternsRoutes,
   ...rotaRoutes,
   ...leaveRoutes,
+  ...unavailabilityRoutes,
   ...shiftsRoutes,
   ...displaysRoutes,
   ...punchesRoutes,

@@ -26,6 +26,10 @@ export const AUDIT_SUBJECTS = {
   day: 'hours',
   leave: 'hours',
   no_show: 'hours',
+  open_shift: 'hours',
+  claim: 'hours',
+  swap: 'hours',
+  unavailability: 'hours',
 
   member: 'people',
   payroll_name: 'people',
@@ -35,6 +39,7 @@ export const AUDIT_SUBJECTS = {
   supervision: 'people',
   pin: 'people',
   invite: 'people',
+  calendar: 'people',
 
   company: 'settings',
   zone: 'settings',
@@ -63,6 +68,7 @@ export type AuditVerb =
   | 'imported'
   | 'approved'
   | 'confirmed'
+  | 'accepted'
   | 'declined'
   | 'cancelled'
   | 'dismissed'

@@ -21,6 +21,8 @@ const SCOPES = {
   'rota.read': { supervisor: 'own_and_teams', manager: 'company' },
   /** Ask for leave, or take it back. Entered by someone who may decide it, it is approved. */
   'leave.enter': { employee: 'own', supervisor: 'own_and_teams', manager: 'company' },
+  /** See open shifts, say when one cannot work, and turn a swap down. */
+  'cover.arrange': { employee: 'own', supervisor: 'own_and_teams', manager: 'company' },
   /** Change single days, and decide leave. */
   'rota.change': { supervisor: 'teams', manager: 'company' },
   /** Weekly hours and patterns. */

@@ -30,6 +30,7 @@ export { membersFeature } from '../features/people/members';
 export { staffImportFeature } from '../features/people/staff-import';
 export { hoursFeature } from '../features/scheduling/hours';
 export { leaveFeature } from '../features/scheduling/leave';
+export { myScheduleFeature } from '../features/scheduling/my-schedule';
 export { patternsFeature } from '../features/scheduling/patterns';
 export { rotaFeature } from '../features/scheduling/rota';
 export { holidaysFeature } from '../features/terms/holidays';

@@ -22,6 +22,7 @@ export { hoursFeature } from './scheduling/hours';
 export { patternsFeature } from './scheduling/patterns';
 export { rotaFeature } from './scheduling/rota';
 export { leaveFeature } from './scheduling/leave';
+export { unavailabilityFeature } from './scheduling/unavailability';
 export { shiftsFeature } from './clock/shifts';
 export { requestsFeature } from './clock/requests';
 export { displaysFeature } from './clock/displays';

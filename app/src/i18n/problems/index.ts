@@ -2,6 +2,7 @@ import type { Language } from '@attendance/contract';
 import { ApiError, type FailureCode } from '../../client/api-error';
 import { apiKeyProblems } from './api-keys';
 import { correctionProblems } from './correction';
+import { coverProblems } from './cover';
 import { doorProblems } from './door';
 import { exportProblems } from './export';
 import { generalProblems } from './general';
@@ -24,6 +25,7 @@ function problemsIn(
     ...punchProblems[language],
     ...payProblems[language],
     ...scheduleProblems[language],
+    ...coverProblems[language],
     ...leaveProblems[language],
     ...correctionProblems[language],
     ...memberProblems[language],

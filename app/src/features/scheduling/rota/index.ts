@@ -5,7 +5,6 @@ declare module '../../../runtime/screens' {
   interface ScreenParams {
     /** Any date of the week to show. */
     Rota: { date?: string } | undefined;
-    MySchedule: undefined;
   }
 }
 
@@ -15,6 +14,5 @@ export const rotaFeature: AppFeature = {
       keeps: ['week', 'team'],
       tab: { icon: CalendarDays, label: { en: 'Rota', tr: 'Çizelge' } },
     }),
-    MySchedule: screenAt('my-schedule', 'shifts.work', () => import('./my-schedule-screen')),
   },
 };

@@ -101,6 +101,9 @@ export const AUDITED_FIELDS = {
   week: 'week',
   cycle: 'cycle',
   blocks: 'blocks',
+  withDate: 'date',
+  withBlocks: 'blocks',
+  needsApproval: 'flag',
 
   typeId: 'reference',
   pay: 'word',

@@ -6,6 +6,7 @@ import { raiseAlerts } from './raise-alerts';
 
 /** Any other field of a member's record is taken to bear on their pay. */
 const APART_FROM_PAY = ['email', 'userId', 'role', 'status', 'teamId'];
+const MOVE_NO_HOURS = ['timesheet', 'approval', 'claim', 'swap', 'unavailability'];
 
 /** Nobody approves a manager's change to their own pay or hours, so the other managers hear of it. */
 export const tellOfOwnChanges: AuditListener = async (tx, caller, entries) => {
@@ -33,7 +34,7 @@ export const tellOfOwnChanges: AuditListener = async (tx, caller, entries) => {
 function kindOf({ subject, verb, values }: NewAuditEntry): AlertKind | undefined {
   const topic = AUDIT_SUBJECTS[subject];
   if (topic === 'pay' || subject === 'records') return 'own_pay_changed';
-  if (subject === 'timesheet' || subject === 'approval') return undefined;
+  if (MOVE_NO_HOURS.includes(subject)) return undefined;
   if (topic === 'hours') return 'own_hours_changed';
   if (subject !== 'member' || verb === 'left') return undefined;
   const bearsOnPay = Object.keys(values.after ?? {}).some(

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { isOwnedBy, MEMBER_TABLES } from './personal-tables';
+import { asShared, isOwnedBy, MEMBER_TABLES } from './personal-tables';
 
 /** Gives one member's records to another, apart from shifts, employments and locked figures. */
 export async function movePersonalData(
@@ -9,7 +9,10 @@ export async function movePersonalData(
   from: MemberKey,
   to: MemberKey,
 ): Promise<void> {
-  for (const personal of MEMBER_TABLES) {
+  for (const personal of [
+    ...MEMBER_TABLES,
+    ...MEMBER_TABLES.flatMap((one) => asShared(one) ?? []),
+  ]) {
     const { table, owner, link } = personal;
     if (link === 'elsewhere') continue;
     const moving = isOwnedBy(personal, [from.memberId], from.companyId);

@@ -10,6 +10,8 @@ type TableName = {
 interface Treatment<Column> {
   /** The column that says whose a row is: a member's id in a company's table, else an account's. */
   owner: Column;
+  /** Names a second member, whose download has the row too and whom linking follows. */
+  sharedWith?: Column;
   /** What deleting the account does: the rows go, they stay, or they stay with these columns emptied. */
   erase: 'rows' | 'nothing' | Column[];
   /** What linking two members does. By default rows move, and where both have one the kept member's wins. */
@@ -49,6 +51,16 @@ const TREATMENTS: {
   schedulePlans: { owner: 'ownerId', erase: 'nothing', link: 'all_or_none' },
   scheduleExceptions: { owner: 'memberId', erase: 'nothing' },
   leaveRecords: { owner: 'memberId', erase: ['reason', 'note'] },
+  openShifts: {
+    owner: 'takerId',
+    sharedWith: 'absenteeId',
+    erase: ['takerId'],
+    outlivesMember: true,
+    secrets: ['absenteeId', 'absentFrom'],
+  },
+  coverRequests: { owner: 'memberId', sharedWith: 'withMemberId', erase: ['reason', 'note'] },
+  unavailability: { owner: 'memberId', erase: 'rows' },
+  calendarAddresses: { owner: 'memberId', erase: 'rows', secrets: ['tokenHash'] },
   ownYearlyDays: { owner: 'memberId', erase: 'nothing' },
   balanceSettings: { owner: 'memberId', erase: ['reason'] },
   excusedNoShows: { owner: 'memberId', erase: 'nothing' },
@@ -119,4 +131,10 @@ export function isOwnedBy(
   companyId?: string,
 ): SQL | undefined {
   return and(table.companyId && eq(table.companyId, companyId), inArray(owner, ids));
+}
+
+/** The same table, as that of the second member whom its rows name. */
+export function asShared(personal: PersonalTable): PersonalTable | undefined {
+  const owner = personal.sharedWith && personal.table[personal.sharedWith];
+  return owner ? { ...personal, owner } : undefined;
 }

@@ -1,8 +1,14 @@
 import { toIso } from '@attendance/domain/calendar';
-import { and, eq, getTableColumns, inArray, is, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, is, or, type SQL } from 'drizzle-orm';
 import { MySqlBigInt53, type MySqlTable } from 'drizzle-orm/mysql-core';
 import { matching, presencePings, shifts, type Queryable } from '#db';
-import { ACCOUNT_TABLES, isOwnedBy, MEMBER_TABLES, type PersonalTable } from './personal-tables';
+import {
+  ACCOUNT_TABLES,
+  asShared,
+  isOwnedBy,
+  MEMBER_TABLES,
+  type PersonalTable,
+} from './personal-tables';
 
 type RowsByTable = Record<string, object[]>;
 
@@ -37,7 +43,11 @@ async function readEach(
 ): Promise<RowsByTable> {
   const rowsByTable: RowsByTable = {};
   for (const personal of personalTables) {
-    const theirs = isOwnedBy(personal, ownerIds, companyId);
+    const shared = asShared(personal);
+    const theirs = or(
+      isOwnedBy(personal, ownerIds, companyId),
+      shared && isOwnedBy(shared, ownerIds, companyId),
+    );
     rowsByTable[personal.name] = await readRows(db, personal.table, theirs, personal.secrets);
   }
   return rowsByTable;

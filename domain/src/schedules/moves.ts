@@ -1,0 +1,67 @@
+import { addDays, MINUTES_PER_DAY, toMinuteOfDay, type LocalDate } from '../calendar';
+import { earliestFirst, minutesInto, type Block } from './block';
+import type { Schedules } from './schedules';
+
+/** Some of a day's blocks pass to another person. Those of an open shift come from nobody. */
+export interface ShiftMove {
+  date: LocalDate;
+  blocks: readonly Block[];
+  fromId?: string;
+  toId: string;
+}
+
+export interface MovedDay {
+  memberId: string;
+  date: LocalDate;
+  blocks: Block[];
+}
+
+/** Hours that end when they start last all day. */
+export function blocksOverlap(block: Block, other: Block, otherDaysLater = 0): boolean {
+  const lengthOf = (hours: Block): number => minutesInto(hours, hours.end) || MINUTES_PER_DAY;
+  const gap =
+    otherDaysLater * MINUTES_PER_DAY + toMinuteOfDay(other.start) - toMinuteOfDay(block.start);
+  return gap < lengthOf(block) && -gap < lengthOf(other);
+}
+
+/** Each day that the moves touch. Whatever lay in the hours of a moved block makes way. */
+export function daysAfterMoves(schedules: Schedules, moves: readonly ShiftMove[]): MovedDay[] {
+  const days = new Map<string, MovedDay>();
+  function cleared(memberId: string, { date, blocks }: ShiftMove): MovedDay {
+    const key = memberId + date;
+    const day = days.get(key) ?? {
+      memberId,
+      date,
+      blocks: [...schedules.blocksOf(memberId)(date)],
+    };
+    day.blocks = day.blocks.filter((kept) => !blocks.some((moved) => blocksOverlap(kept, moved)));
+    days.set(key, day);
+    return day;
+  }
+
+  for (const move of moves) if (move.fromId) cleared(move.fromId, move);
+  for (const move of moves) {
+    const day = cleared(move.toId, move);
+    day.blocks = earliestFirst([...day.blocks, ...move.blocks]);
+  }
+  return [...days.values()];
+}
+
+/** Whether every taker is free, counting what they give up in return. */
+export function movesFit(schedules: Schedules, moves: readonly ShiftMove[]): boolean {
+  return moves.every(({ toId, date, blocks }) => {
+    if (schedules.timeOffOf(toId, date)) return false;
+    const blocksOn = schedules.blocksOf(toId);
+    return [-1, 0, 1].every((daysLater) => {
+      const day = addDays(date, daysLater);
+      const givenUp = moves.flatMap((move) =>
+        move.fromId === toId && move.date === day ? move.blocks : [],
+      );
+      return blocksOn(day).every(
+        (held) =>
+          givenUp.some(({ start }) => start === held.start) ||
+          !blocks.some((taken) => blocksOverlap(taken, held, daysLater)),
+      );
+    });
+  });
+}
