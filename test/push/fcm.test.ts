@@ -47,7 +47,7 @@ it('signs in once with the given key, and sends the message', async () => {
     token: 'phone:1',
     notification: { title: PUSH.title, body: PUSH.body },
     data: PUSH.data,
-    android: { priority: 'HIGH', ttl: '86400s', notification: { channel_id: 'alerts' } },
+    android: { priority: 'HIGH', ttl: '600s', notification: { channel_id: 'alerts' } },
   });
 });
 

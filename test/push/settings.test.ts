@@ -7,7 +7,7 @@ it('names the services that are not set up, once', async () => {
   const lines = [];
   const log = createLog('info', { write: (line) => void lines.push(JSON.parse(line).msg) });
   const sender = await createPushSender({ APNS_KEY_ID: '' }, log);
-  const outcome = await sender.send({ platform: 'ios', value: 'a1' }, 'Title', 'Body', {});
+  const outcome = await sender.send({ platform: 'ios', value: 'a1' }, 'Title', 'Body', {}, 60);
   expect(outcome).toEqual({ status: 'not_configured' });
   expect(lines).toEqual([expect.stringContaining('not configured for FCM, APNs, Web Push')]);
 });

@@ -46,7 +46,7 @@ it('sends a message that only the browser can read', async () => {
 
   const [{ url, headers, body }] = requests;
   expect(url).toBe(subscription.endpoint);
-  expect(headers).toMatchObject({ ttl: '86400', urgency: 'high', 'content-encoding': 'aes128gcm' });
+  expect(headers).toMatchObject({ ttl: '600', urgency: 'high', 'content-encoding': 'aes128gcm' });
   const [, jwt, key] = /^vapid t=(.+), k=(.+)$/.exec(headers.authorization);
   expect(key).toBe(vapid.publicKey);
   expect(decodeJwt(jwt)).toMatchObject({

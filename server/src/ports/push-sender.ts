@@ -23,5 +23,7 @@ export interface PushSender {
     title: string,
     body: string,
     data: Record<string, string>,
+    /** How long the service may keep it for a device that is out of reach. */
+    lifetimeSeconds: number,
   ): Promise<PushOutcome>;
 }

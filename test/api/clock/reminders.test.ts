@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { companies } from '../../../server/src/db';
 import { locationStart, punch, workShift } from '../../support/punches';
 import { phoneOf } from '../../support/pushes';
@@ -43,6 +43,17 @@ it('reminds someone once that their shift has started, even if the clock steps b
   expect(await titlesAfter(phone, at('09:09'))).toEqual([]);
   const times = ['09:10', '09:11', '09:05', '09:10', '09:20'].map((time) => at(time));
   expect(await titlesAfter(phone, ...times)).toEqual([NOT_STARTED]);
+});
+
+it('lets a push service keep each kind only for what is left of its lifetime', async () => {
+  const { phone, manager } = await workplaceOn();
+  const send = vi.spyOn(server.push, 'send');
+  onTestFinished(() => send.mockRestore());
+  await titlesAfter(phone, at('09:09'), at('09:10'));
+  await manager.call('publishAnnouncement', { body: { title: 'Stocktaking', body: 'On Friday' } });
+  await titlesAfter(phone, at('10:10'));
+  const calls = send.mock.calls.filter(([{ value }]) => value === phone.token);
+  expect(calls.map((call) => Math.round(call[4] / 60))).toEqual([10, 23 * 60]);
 });
 
 it('sends a reminder once from two processes', async () => {

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import { SignJWT } from 'jose';
 import type { PushSender } from '../../ports/push-sender';
-import { outcomeOf, readAnswer, TIME_TO_LIVE_SECONDS } from './outcomes';
+import { outcomeOf, readAnswer } from './outcomes';
 import type { ApnsSettings } from './push-settings';
 import { http2PostThrough, type Transport } from './transport';
 
@@ -24,7 +24,7 @@ export function createApnsSender(settings: ApnsSettings, transport: Transport): 
   let current: ReturnType<typeof sign> | undefined;
 
   return {
-    async send(token, title, body, data) {
+    async send(token, title, body, data, lifetimeSeconds) {
       if (!current || Date.now() >= current.renewAt) current = sign();
       const providerToken = current;
       const response = await post(
@@ -33,7 +33,7 @@ export function createApnsSender(settings: ApnsSettings, transport: Transport): 
           authorization: `bearer ${await providerToken.jwt}`,
           'apns-topic': settings.APNS_BUNDLE_ID,
           'apns-push-type': 'alert',
-          'apns-expiration': String(Math.floor(Date.now() / SECOND) + TIME_TO_LIVE_SECONDS),
+          'apns-expiration': String(Math.floor(Date.now() / SECOND) + lifetimeSeconds),
         },
         // On iOS, expo-notifications hands the app only what is under the key `body`.
         JSON.stringify({ aps: { alert: { title, body }, sound: 'default' }, body: data }),

@@ -1,7 +1,7 @@
 import { PUSH_CHANNEL_ID } from '@attendance/contract';
 import { JWT } from 'google-auth-library';
 import type { PushSender } from '../../ports/push-sender';
-import { outcomeOf, readAnswer, TIME_TO_LIVE_SECONDS } from './outcomes';
+import { outcomeOf, readAnswer } from './outcomes';
 import type { FcmSettings } from './push-settings';
 import { fetchThrough, type Transport } from './transport';
 
@@ -42,14 +42,14 @@ export function createFcmSender(
   }
 
   return {
-    async send(token, title, body, data) {
+    async send(token, title, body, data, lifetimeSeconds) {
       const message = {
         token: token.value,
         notification: { title, body },
         data,
         android: {
           priority: 'HIGH',
-          ttl: `${TIME_TO_LIVE_SECONDS}s`,
+          ttl: `${lifetimeSeconds}s`,
           notification: { channel_id: PUSH_CHANNEL_ID },
         },
       };

@@ -23,7 +23,7 @@ export async function createPushSender(
   };
   return {
     webPushKey: web?.WEB_PUSH_PUBLIC_KEY,
-    send: async (token, title, body, data) =>
-      senders[token.platform]?.send(token, title, body, data) ?? { status: 'not_configured' },
+    send: async (token, ...push) =>
+      senders[token.platform]?.send(token, ...push) ?? { status: 'not_configured' },
   };
 }

@@ -1,8 +1,5 @@
-import { DAY, MINUTE, SECOND } from '@attendance/domain/calendar';
+import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import type { PushOutcome } from '../../ports/push-sender';
-
-/** How long a service keeps a push for a device that is switched off. */
-export const TIME_TO_LIVE_SECONDS = DAY / SECOND;
 
 /** What a status means at every push service. Each sender looks for its own signs first. */
 export function outcomeOf({ ok, status, headers }: Response, code?: string): PushOutcome {

@@ -1,7 +1,7 @@
 import { generateRequestDetails } from 'web-push';
 import type { PushSender } from '../../ports/push-sender';
 import { readSubscription } from '../../ports/push-services';
-import { outcomeOf, TIME_TO_LIVE_SECONDS } from './outcomes';
+import { outcomeOf } from './outcomes';
 import type { WebPushSettings } from './push-settings';
 import { fetchThrough, type Transport } from './transport';
 
@@ -16,14 +16,14 @@ export function createWebPushSender(settings: WebPushSettings, transport: Transp
   };
 
   return {
-    async send(token, title, body, data) {
+    async send(token, title, body, data, lifetimeSeconds) {
       const subscription = readSubscription(token.value);
       if (!subscription) return { status: 'dead_token' };
 
       const { endpoint, ...request } = generateRequestDetails(
         subscription,
         JSON.stringify({ title, body, data }),
-        { vapidDetails, TTL: TIME_TO_LIVE_SECONDS, urgency: 'high' },
+        { vapidDetails, TTL: lifetimeSeconds, urgency: 'high' },
       );
       const response = await pushFetch(endpoint, request);
       await response.body?.cancel();

@@ -35,7 +35,7 @@ export async function remindCompany(
     now,
   );
   if (Object.values(about).every((ids) => ids.length === 0)) return nextAt;
-  const pushes = await pushesFor(tx, company.id, about, now);
+  const pushes = await pushesFor(tx, company.id, about);
   const isDayFree = await isHoliday(tx, company, now);
   await queuePushes(
     tx,
@@ -57,7 +57,6 @@ async function pushesFor(
   tx: Transaction,
   companyId: string,
   about: DueReminders['about'],
-  now: Instant,
 ): Promise<NewPush[]> {
   const withDevices = await tx
     .selectDistinct({
@@ -76,13 +75,10 @@ async function pushesFor(
   const pushTo = (memberId: string, topic: ReminderKind, subjectIds = [memberId]): NewPush[] =>
     subjectIds.length > 0 && people.has(memberId) && !unwanted.has(`${memberId}:${topic}`)
       ? [
-          {
-            companyId,
-            topic,
+          { companyId, topic,
             subjectIds,
             audience: 'member',
             memberId,
-            expiresAt: now + SHELF_LIFE,
           },
         ]
       : [];

@@ -52,9 +52,10 @@ async function deliverBatch(
   return claimed.length === BATCH && attempts.every(({ outcome }) => outcome.status !== 'retry');
 }
 
-async function send({ push }: Services, { token, message }: Delivery): Promise<PushOutcome> {
+async function send(services: Services, { push, token, message }: Delivery): Promise<PushOutcome> {
+  const secondsLeft = Math.max(1, Math.round((push.expiresAt - services.clock()) / SECOND));
   try {
-    return await push.send(token, message.title, message.body, message.data);
+    return await services.push.send(token, message.title, message.body, message.data, secondsLeft);
   } catch (error) {
     return { status: 'retry', reason: kindOf(error) };
   }

@@ -1,8 +1,20 @@
-import { DAY, type Instant } from '@attendance/domain/calendar';
-import { insertAll, newId, pushes, type PushRow, type Transaction } from '#db';
+import { DAY, HOUR, MINUTE, type Instant } from '@attendance/domain/calendar';
+import { insertAll, newId, pushes, type PushRow, type PushTopic, type Transaction } from '#db';
 
 /** A push about many things names this many and counts the rest. */
 export const SUBJECTS_NAMED = 3;
+
+/** From its cause to the device, in the outbox and at the push service together. Later it would mislead. */
+const LIFETIMES: Record<PushTopic, number> = {
+  notStarted: 10 * MINUTE,
+  notArrivedDigest: 10 * MINUTE,
+  mealDue: 20 * MINUTE,
+  stillOnShift: HOUR,
+  alert: DAY,
+  issueReported: DAY,
+  issueUpdated: DAY,
+  announcement: DAY,
+};
 
 export type NewPush = Pick<
   PushRow,
@@ -17,7 +29,7 @@ export function queuePushes(
   now: Instant,
 ): Promise<void> {
   const rows = newPushes.map((push) => ({
-    expiresAt: now + DAY,
+    expiresAt: now + LIFETIMES[push.topic],
     ...push,
     id: newId(now),
     subjectIds: push.subjectIds.slice(0, SUBJECTS_NAMED),
