@@ -11,6 +11,7 @@ import { learnTimeZones } from './features/company/profile';
 import { serveBrowserApp } from './http/serve-browser-app';
 import { serveMetrics } from './http/serve-metrics';
 import { createLog } from './process/log';
+import { readReviewer } from './process/reviewer-settings';
 import { readSettings, serverSettings } from './process/settings';
 
 const LONGEST_DRAIN = 25 * SECOND;
@@ -20,6 +21,7 @@ export async function runServer(pushTransport: Transport): Promise<void> {
   // From the first, so that a migration under way is finished.
   const toldToStop = hearStopSignal();
   const settings = readSettings(serverSettings, process.env);
+  const reviewer = readReviewer(process.env);
   const log = createLog(settings.LOG_LEVEL, destination({ sync: false }));
   const db = openDatabase(settings.DATABASE_URL);
   await applyMigrations(db);
@@ -32,6 +34,7 @@ export async function runServer(pushTransport: Transport): Promise<void> {
       clock: Date.now,
       secret: settings.APP_SECRET,
       mapStyleUrl: settings.MAP_STYLE_URL,
+      reviewer,
       push: await createPushSender(process.env, log, pushTransport),
       mailer: createSmtpMailer({
         host: settings.SMTP_HOST,

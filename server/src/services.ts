@@ -15,4 +15,6 @@ export interface Services {
   secret: string;
   /** The MapLibre style that the zone editor draws. */
   mapStyleUrl: string;
+  /** The one address that signs in with a fixed code, for an app store's review. */
+  reviewer?: { email: string; code: string };
 }

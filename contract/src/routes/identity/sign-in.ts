@@ -4,6 +4,9 @@ import { defineRoutes } from '../../route';
 
 export const CODE_MINUTES = 10;
 
+/** The fixed code that an operator may give an app store's reviewers. */
+export const REVIEWER_CODE = /^\d{24,64}$/;
+
 export const signInRoutes = defineRoutes({
   requestCode: {
     method: 'POST',
@@ -26,7 +29,7 @@ export const signInRoutes = defineRoutes({
         .string()
         .overwrite((code) => code.replace(/[\s-]/g, ''))
         .refine(
-          (code) => /^(\d{6}|\d{12})$/.test(code),
+          (code) => /^(\d{6}|\d{12})$/.test(code) || REVIEWER_CODE.test(code),
           because('six_digits', 'A code has six digits, or twelve'),
         ),
       displayName: personName.optional(),

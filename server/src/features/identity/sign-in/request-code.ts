@@ -10,10 +10,12 @@ import { signInMail } from './sign-in-mail';
 
 /** It never looks for an account, so neither its answer nor its speed tells whether there is one. */
 export const requestCode: UseCase<'requestCode'> = async (
-  { db, clock, secret, mailer, log },
+  { db, clock, secret, mailer, log, reviewer },
   { body },
 ) => {
   const { email, language = 'en' } = body;
+  // It has a fixed code, and may have no mailbox.
+  if (email === reviewer?.email) return;
   const addressHash = hashAddress(secret, email);
   const sends = { key: `code-sends:${addressHash}`, times: 5, withinMs: HOUR };
 

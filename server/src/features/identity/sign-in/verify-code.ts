@@ -11,14 +11,17 @@ export const verifyCode: UseCase<'verifyCode'> = async (services, { body }) => {
   const { email, code, displayName, language = 'en' } = body;
   const addressHash = hashAddress(services.secret, email);
   const ofAddress = eq(signInCodes.addressHash, addressHash);
+  const typedHash = hashCode(services.secret, email, code);
+  // A hash covers the address too, and gives away neither the code's digits nor its length.
+  const { reviewer } = services;
+  const isReviewer =
+    reviewer && sameSecret(hashCode(services.secret, reviewer.email, reviewer.code), typedHash);
 
   const session = await inTransaction(services.db, async (tx) => {
     const now = services.clock();
     const [sent] = await tx.select().from(signInCodes).where(ofAddress).for('update');
     const isRight =
-      sent &&
-      stillWorks(sent, now) &&
-      sameSecret(sent.codeHash, hashCode(services.secret, email, code));
+      isReviewer || (sent && stillWorks(sent, now) && sameSecret(sent.codeHash, typedHash));
     if (!isRight) {
       if (sent && sent.triesLeft > 0)
         await tx
