@@ -42,16 +42,16 @@ const config: ExpoConfig = {
   },
   plugins: [
     // Plugins edit files from the last to the first, and this one must follow scene support.
-    './native/with-ios-background-start.ts',
+    './native/with-ios-app-delegate.ts',
     [
       'expo-build-properties',
       { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: false } },
     ],
+    'expo-background-task',
     ['expo-localization', { supportedLocales: Object.keys(PURPOSES) }],
     [
       'expo-location',
       {
-        isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         // Google Play allows no foreground service for geofencing.
         isAndroidForegroundServiceEnabled: false,

@@ -16,6 +16,8 @@ export const ANDROID_PERMISSIONS = android(
 export const UNUSED_ANDROID_PERMISSIONS = [
   ...android(
     'ACCESS_WIFI_STATE',
+    // WorkManager asks for it, and needs it only for long-running work.
+    'FOREGROUND_SERVICE',
     'READ_EXTERNAL_STORAGE',
     'RECORD_AUDIO',
     'SYSTEM_ALERT_WINDOW',
@@ -44,8 +46,9 @@ export const UNUSED_ANDROID_PERMISSIONS = [
 ];
 
 /**
- * What iOS shows in its prompts. The motion one is never shown: expo-location links that API, and
- * App Store Connect refuses such a binary without a text for it.
+ * What iOS shows in its prompts. The last three are never shown: expo-location links the motion
+ * API, the camera library the microphone's and expo-file-system the photo library's, and App Store
+ * Connect refuses such a binary without a text for each.
  */
 export const PURPOSES = {
   en: {
@@ -56,6 +59,8 @@ export const PURPOSES = {
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Your shift ends by itself when you leave the work zone, even with the app closed. Location is used only during a shift and is never stored.',
     NSMotionUsageDescription: 'This app neither asks for nor reads motion and fitness activity.',
+    NSMicrophoneUsageDescription: 'This app neither asks for nor uses the microphone.',
+    NSPhotoLibraryUsageDescription: 'This app neither asks for nor reads your photos.',
   },
   tr: {
     NSCameraUsageDescription:
@@ -65,5 +70,7 @@ export const PURPOSES = {
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Çalışma bölgesinden ayrıldığınızda, uygulama kapalı olsa bile vardiyanız kendiliğinden biter. Konum yalnızca vardiya sırasında kullanılır ve saklanmaz.',
     NSMotionUsageDescription: 'Bu uygulama hareket ve fitness verilerinizi istemez ve okumaz.',
+    NSMicrophoneUsageDescription: 'Bu uygulama mikrofonu istemez ve kullanmaz.',
+    NSPhotoLibraryUsageDescription: 'Bu uygulama fotoğraflarınızı istemez ve okumaz.',
   },
 };

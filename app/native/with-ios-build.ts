@@ -63,17 +63,20 @@ const withDebugPlist: ConfigPlugin = (config) =>
     },
   ]);
 
-/** expo-task-manager adds background fetch, and App Review asks about every mode. */
-const withOnlyLocationInBackground: ConfigPlugin = (config) =>
+/**
+ * App Review rejects a mode that is not used. expo-task-manager adds `fetch`, and a geofence needs
+ * no `location` once `patches/` has stopped expo-location from asking for it.
+ */
+const withOnlySendingInBackground: ConfigPlugin = (config) =>
   withInfoPlist(config, (mod) => {
-    mod.modResults.UIBackgroundModes = ['location'];
+    mod.modResults.UIBackgroundModes = ['processing'];
     return mod;
   });
 
 const withIosBuild: ConfigPlugin = (config) =>
   withPlugins(config, [
     withReleaseCheck,
-    withOnlyLocationInBackground,
+    withOnlySendingInBackground,
     withDebugPlistInUse,
     withDebugPlist,
   ]);

@@ -15,10 +15,13 @@ const installed = Object.keys(JSON.parse(read(ROOT, 'package-lock.json')).packag
   .filter(isNative)
   .map((folder) => ({ ...JSON.parse(read(folder, 'package.json')), folder }));
 
+const askAutolinking = async (command, platform) =>
+  JSON.parse(await runTool('expo/bin/autolinking', [command, '--platform', platform, '--json']));
+
 async function linkedOn(platform) {
-  const ask = async (command) =>
-    JSON.parse(await runTool('expo/bin/autolinking', [command, '--platform', platform, '--json']));
-  const [expo, community] = await Promise.all([ask('resolve'), ask('react-native-config')]);
+  const [expo, community] = await Promise.all(
+    ['resolve', 'react-native-config'].map((command) => askAutolinking(command, platform)),
+  );
   return [
     ...expo.modules.map(({ packageName }) => packageName),
     ...Object.keys(community.dependencies),
@@ -75,4 +78,63 @@ it("asks Android only for what the app uses, with the libraries' manifests merge
   expect(new Set(requests.map(nameOf).filter((name) => !removed.includes(name)))).toEqual(
     new Set(ANDROID_PERMISSIONS),
   );
+});
+
+it('monitors a region on iOS without the background mode that App Review rejects', async () => {
+  for (const plist of ['Info.plist', 'Info-Debug.plist']) {
+    const [, modes] = /UIBackgroundModes<\/key>(.*?)<\/array>/s.exec(
+      read('ios/ShiftAttendance', plist),
+    );
+    expect(modes.match(/\w+(?=<\/string>)/g)).toEqual(['processing']);
+  }
+
+  // Unpatched, the first refuses to set a fence and the second ends the app.
+  const source = join(ROOT, 'node_modules/expo-location/ios');
+  const [start] = /"startGeofencingAsync".*?registerTask/s.exec(
+    read(source, 'LocationModule.swift'),
+  );
+  expect(start).not.toContain('hasBackgroundModeEnabled');
+  expect(read(source, 'TaskConsumers/EXGeofencingTaskConsumer.m')).not.toContain(
+    'allowsBackgroundLocationUpdates',
+  );
+  // Or the prebuilt module would be linked, which knows nothing of the patch.
+  const { configuration } = await askAutolinking('resolve', 'apple');
+  expect(configuration.buildFromSource).toContain('expo-location');
+});
+
+/** An upload is refused if the binary names one of these and has no text for it, used or not. */
+const GUARDED_APIS = {
+  NSBluetoothAlways: /CBCentralManager|CBPeripheralManager/,
+  NSCalendars: /EKEventStore/,
+  NSCamera: /requestAccess\(for: \.video/,
+  NSContacts: /CNContactStore/,
+  NSLocationAlwaysAndWhenInUse: /AlwaysAuthorization/,
+  NSLocationWhenInUse: /requestWhenInUseAuthorization/,
+  NSMicrophone: /requestAccess\(for: \.audio|requestRecordPermission/,
+  NSMotion: /CMMotionActivityManager|CMPedometer/,
+  NSPhotoLibrary: /PHPhotoLibrary/,
+  NSSpeechRecognition: /SFSpeechRecognizer/,
+  NSUserTracking: /ATTrackingManager/,
+};
+
+it('has on iOS a purpose text for each guarded API that is linked, in both languages, and no other', () => {
+  const source = installed
+    .map(({ folder }) => join(folder, 'ios'))
+    .filter((folder) => existsSync(folder))
+    .flatMap((folder) =>
+      readdirSync(folder, { recursive: true })
+        .filter((path) => /\.(swift|mm?)$/.test(path))
+        .map((path) => read(folder, path)),
+    )
+    .join();
+  const needed = Object.keys(GUARDED_APIS).filter((key) => GUARDED_APIS[key].test(source));
+  for (const file of [
+    'Info.plist',
+    'Supporting/en.lproj/InfoPlist.strings',
+    'Supporting/tr.lproj/InfoPlist.strings',
+  ])
+    expect(
+      new Set(read('ios/ShiftAttendance', file).match(/\w+(?=UsageDescription)/g)),
+      file,
+    ).toEqual(new Set(needed));
 });

@@ -34,7 +34,9 @@ it('sends an alert under a signed provider token', async () => {
     'apns-topic': 'com.example.attendance',
     'apns-push-type': 'alert',
   });
-  expect(headers['apns-expiration'] - Date.now() / 1000).toSatisfy((left) => left > 500 && left <= 600);
+  expect(headers['apns-expiration'] - Date.now() / 1000).toSatisfy(
+    (left) => left > 500 && left <= 600,
+  );
   expect(await jwtVerify(headers.authorization.replace('bearer ', ''), publicKey)).toMatchObject({
     protectedHeader: { alg: 'ES256', kid: 'KEY1234567' },
     payload: { iss: 'TEAM123456', iat: expect.any(Number) },

@@ -25,5 +25,9 @@ export async function senderUnderTest(settings, token, answer, timeLimitMs = 30_
     http2: token.platform === 'ios',
   });
   const sender = await createPushSender(settings, createLog('silent'), { route, timeLimitMs });
-  return { requests, sender, send: () => sender.send(token, PUSH.title, PUSH.body, PUSH.data, 600) };
+  return {
+    requests,
+    sender,
+    send: () => sender.send(token, PUSH.title, PUSH.body, PUSH.data, 600),
+  };
 }

@@ -7,7 +7,10 @@ import { startTestServer } from '../../support/test-server';
 
 const email = 'review@example.com';
 const code = '730158264907315582046193';
-const settings = { REVIEWER_EMAIL: ' Review@Example.com', REVIEWER_CODE: '7301 5826 4907 3155 8204 6193' };
+const settings = {
+  REVIEWER_EMAIL: ' Review@Example.com',
+  REVIEWER_CODE: '7301 5826 4907 3155 8204 6193',
+};
 const ordinary = await serverForFile();
 
 it('is off unless both settings are given, with a long code that is no pattern', async () => {

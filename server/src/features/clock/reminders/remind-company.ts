@@ -74,13 +74,7 @@ async function pushesFor(
 
   const pushTo = (memberId: string, topic: ReminderKind, subjectIds = [memberId]): NewPush[] =>
     subjectIds.length > 0 && people.has(memberId) && !unwanted.has(`${memberId}:${topic}`)
-      ? [
-          { companyId, topic,
-            subjectIds,
-            audience: 'member',
-            memberId,
-          },
-        ]
+      ? [{ companyId, topic, subjectIds, audience: 'member', memberId }]
       : [];
   const supervision = await supervisionOf(
     tx,
