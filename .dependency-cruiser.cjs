@@ -32,7 +32,7 @@ module.exports = {
     forbid('shipped-code-has-no-stand-ins', source(shipped), { path: '^(dev|test|bench)/' }),
     forbid('domain-stands-alone', source('^domain/'), { path: '^(contract|server|app)/' }),
     forbid('contract-knows-only-domain', source('^contract/'), { path: '^(server|app)/' }),
-    forbid('server-never-imports-app', source('^server/'), { path: '^app/' }),
+    forbid('server-never-imports-app', source('^server/'), { path: '^app/(?!package\\.json)' }),
     forbid('app-never-imports-server', source('^app/'), { path: '^server/' }),
     forbid('only-the-server-uses-node', source('^(domain|contract|app)/src/'), {
       dependencyTypes: ['core'],

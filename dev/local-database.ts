@@ -13,8 +13,10 @@ export interface ThrowAwayDatabase {
 export function configuredDatabaseUrl(): URL {
   if (existsSync('.env')) process.loadEnvFile('.env');
   const url = process.env.DATABASE_URL || LOCAL_MYSQL;
-  if (url.startsWith('mysql://') && URL.canParse(url)) return new URL(url);
-  throw new Error('Set DATABASE_URL to mysql://user:password@host:port/database.');
+  if (!url.startsWith('mysql://') || !URL.canParse(url))
+    throw new Error('Set DATABASE_URL to mysql://user:password@host:port/database.');
+  const password = process.env.DATABASE_PASSWORD;
+  return Object.assign(new URL(url), password && { password: encodeURIComponent(password) });
 }
 
 async function runOnServer(statement: string, database: string): Promise<void> {

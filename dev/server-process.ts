@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { devNull } from 'node:os';
 import { scripts } from '../package.json';
 import { ApiCaller } from './api-caller';
 
@@ -33,6 +34,8 @@ export async function startServerProcess(
   const child = spawn(process.execPath, nodeArguments, {
     cwd: `${import.meta.dirname}/..`,
     env: {
+      // A developer's own .env may name real services.
+      ENV_FILE: devNull,
       APP_SECRET: 'a secret that only the tests ever use',
       PORT: '0',
       SMTP_HOST: '127.0.0.1',

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describeApi } from '@attendance/contract';
 import { MINUTE } from '@attendance/domain/calendar';
-import { sql } from 'drizzle-orm';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { Registry } from 'prom-client';
+import { assertWritable } from './db';
+import type { Job } from './feature';
 import { jobs, useCases } from './features';
 import { observeRequests } from './http/observe-requests';
 import { sendProblem } from './http/send-problem';
@@ -18,8 +19,8 @@ export interface Server {
   metrics: Registry;
   /** Runs each background job once, in order. */
   runJobs(): Promise<void>;
-  /** Keeps the background jobs running until `close`. */
-  startJobs(): void;
+  /** Keeps the background jobs running until `close`, with any that are the process's own. */
+  startJobs(...own: Job[]): void;
   /** Waits for the requests and jobs that are under way. The database is its owner's to close. */
   close(): Promise<void>;
 }
@@ -50,7 +51,7 @@ export function createServer(
   let description: object | undefined;
   http.get('/openapi.json', () => (description ??= describeApi()));
   http.get('/health', async () => {
-    await services.db.execute(sql`select 1`);
+    await assertWritable(services.db);
     return { status: 'ok' };
   });
 
@@ -61,8 +62,8 @@ export function createServer(
     async runJobs() {
       for (const job of jobs) await job.run(services);
     },
-    startJobs() {
-      stopJobs = repeatJobs(services, jobs);
+    startJobs(...own) {
+      stopJobs = repeatJobs(services, [...jobs, ...own]);
     },
     async close() {
       // A connection that was busy when closing began would otherwise be kept alive for a minute.

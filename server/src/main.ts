@@ -1,13 +1,15 @@
+import { existsSync } from 'node:fs';
 import { DIRECT } from './adapters/push/transport';
 import { explainStartFailure } from './process/start-failure';
-import { restoreCompanyCommand } from './restore-company-command';
+import { runCommand } from './run-command';
 import { runServer } from './run-server';
 
-async function main([command, ...args]: string[]): Promise<void> {
-  if (command === undefined) return runServer(DIRECT);
-  if (command !== 'restore-company')
-    throw new Error('Give no argument to serve, or restore-company.');
-  process.stdout.write(`${await restoreCompanyCommand(args, process.env)}\n`);
+async function main(args: string[]): Promise<void> {
+  // What the environment has already is kept.
+  const { ENV_FILE } = process.env;
+  if (ENV_FILE || existsSync('.env')) process.loadEnvFile(ENV_FILE || '.env');
+  if (args.length === 0) return runServer(DIRECT);
+  process.stdout.write(`${await runCommand(args, process.env)}\n`);
 }
 
 main(process.argv.slice(2)).catch((error: unknown) => {

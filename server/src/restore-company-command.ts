@@ -1,7 +1,6 @@
 import { field } from '@attendance/contract';
-import { openDatabase, type Database } from './db';
+import type { Database } from './db';
 import { listRestorable, restoreForManager } from './features/people/company-deletion';
-import { readSettings, serverSettings } from './process/settings';
 import { Refusal } from './refusal';
 
 const USAGE = 'To restore one: npm start -- restore-company COMPANY_ID MANAGER_EMAIL';
@@ -14,18 +13,11 @@ const ADVICE: Record<string, string | undefined> = {
 };
 
 /** With no arguments it lists the companies that can be restored. Returns what to print. */
-export async function restoreCompanyCommand(
-  args: string[],
-  environment: NodeJS.ProcessEnv,
-): Promise<string> {
-  const settings = readSettings(serverSettings.pick({ DATABASE_URL: true }), environment);
-  const db = openDatabase(settings.DATABASE_URL);
+export async function restoreCompanyCommand(db: Database, args: string[]): Promise<string> {
   try {
     return await (args.length === 0 ? list(db) : restore(db, args));
   } catch (error) {
     throw error instanceof Refusal ? new Error(ADVICE[error.code] ?? error.code) : error;
-  } finally {
-    await db.$client.end();
   }
 }
 

@@ -7,12 +7,14 @@ import { createSmtpMailer } from './adapters/smtp-mailer';
 import { applyMigrations } from './apply-migrations';
 import { createServer } from './create-server';
 import { openDatabase } from './db';
+import { openEarlierSecrets } from './features/clock/kiosk';
 import { learnTimeZones } from './features/company/profile';
 import { serveBrowserApp } from './http/serve-browser-app';
 import { serveMetrics } from './http/serve-metrics';
 import { createLog } from './process/log';
 import { readReviewer } from './process/reviewer-settings';
 import { readSettings, serverSettings } from './process/settings';
+import { watchClock } from './process/watch-clock';
 
 const LONGEST_DRAIN = 25 * SECOND;
 
@@ -23,7 +25,10 @@ export async function runServer(pushTransport: Transport): Promise<void> {
   const settings = readSettings(serverSettings, process.env);
   const reviewer = readReviewer(process.env);
   const log = createLog(settings.LOG_LEVEL, destination({ sync: false }));
-  const db = openDatabase(settings.DATABASE_URL);
+  const { MIN_APP_VERSION: used } = settings;
+  if (used !== (process.env.MIN_APP_VERSION || used))
+    log.warn({ used }, "MIN_APP_VERSION is later than this server's own app, so that is used");
+  const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_PASSWORD);
   await applyMigrations(db);
   await learnTimeZones(db);
 
@@ -33,6 +38,7 @@ export async function runServer(pushTransport: Transport): Promise<void> {
       log,
       clock: Date.now,
       secret: settings.APP_SECRET,
+      earlierSecrets: await openEarlierSecrets(db, settings.APP_SECRET, settings.PREVIOUS_APP_SECRET),
       mapStyleUrl: settings.MAP_STYLE_URL,
       reviewer,
       push: await createPushSender(process.env, log, pushTransport),
@@ -42,6 +48,8 @@ export async function runServer(pushTransport: Transport): Promise<void> {
         from: settings.SMTP_FROM,
         user: settings.SMTP_USER,
         password: settings.SMTP_PASSWORD,
+        name: settings.SMTP_NAME,
+        connections: settings.SMTP_CONNECTIONS,
       }),
     },
     settings,
@@ -55,7 +63,7 @@ export async function runServer(pushTransport: Transport): Promise<void> {
   const metrics =
     port === undefined ? undefined : await serveMetrics(server.metrics, { host, port });
   await server.http.listen({ host: settings.HOST, port: settings.PORT });
-  server.startJobs();
+  server.startJobs(watchClock(server.metrics));
 
   void toldToStop.then(async () => {
     await Promise.all([server.close(), metrics?.close()]);

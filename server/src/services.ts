@@ -13,6 +13,8 @@ export interface Services {
   log: Logger;
   /** Keys the hashes of addresses, sign-in codes and PINs. */
   secret: string;
+  /** What `secret` was before. PINs that nobody has typed since are still hashed with these. */
+  earlierSecrets?: string[];
   /** The MapLibre style that the zone editor draws. */
   mapStyleUrl: string;
   /** The one address that signs in with a fixed code, for an app store's review. */

@@ -2,6 +2,7 @@ import { APP_VERSION_HEADER, routes, SERVER_TIME_HEADER } from '@attendance/cont
 import { DAY } from '@attendance/domain/calendar';
 import { createServer } from '@attendance/server';
 import { describe, expect, it } from 'vitest';
+import { version } from '../../app/package.json';
 import { rateLimits, punches, sessions, signInCodes } from '../../server/src/db';
 import { httpSettings } from '../../server/src/process/settings';
 import { locationStart } from '../support/punches';
@@ -36,10 +37,12 @@ it.each([
 });
 
 it('tells an app that is too old to update, and leaves scripts alone', async () => {
-  const http = withSettings({ MIN_APP_VERSION: '1.10.0' });
+  // Later than the server's own app, which is let in all the same.
+  const http = withSettings({ MIN_APP_VERSION: '99.0.0' });
   const statusFor = async (headers) => (await http.inject({ url: '/me', headers })).statusCode;
-  expect(await statusFor({ [APP_VERSION_HEADER]: '1.9.3' })).toBe(426);
-  expect(await statusFor({ [APP_VERSION_HEADER]: '1.10.0' })).toBe(401);
+  expect(await statusFor({ [APP_VERSION_HEADER]: '1.0.10' })).toBe(426);
+  expect(await statusFor({ [APP_VERSION_HEADER]: version })).toBe(401);
+  expect(await statusFor({ [APP_VERSION_HEADER]: '10.0.0' })).toBe(401);
   expect(await statusFor({})).toBe(401);
 });
 

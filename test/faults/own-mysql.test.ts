@@ -1,68 +1,36 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir, userInfo } from 'node:os';
-import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { readFile } from 'node:fs/promises';
+import { createConnection } from 'mysql2/promise';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ApiCaller } from '../../dev/api-caller';
-import { freePort, startServerProcess } from '../../dev/server-process';
+import { startServerProcess } from '../../dev/server-process';
+import { isDatabaseAway, openDatabase } from '../../server/src/db';
 import { dumpDatabase } from '../support/database-dump';
+import { createOwnMysql, MYSQL_BIN } from '../support/own-mysql';
 import { workShift } from '../support/punches';
 import { startTestServer } from '../support/test-server';
 import { openSite } from './site';
 
-const { MYSQL_BIN } = process.env;
-
-// These stop a MySQL server and use its tools, so they need one of their own: MYSQL_BIN names the
-// folder that holds mysqld, mysql and mysqldump.
+// These stop a MySQL server, change its settings and use its tools, so they need one of their own.
 describe.runIf(MYSQL_BIN)('with a MySQL server of its own', () => {
-  let folder, port, mysqld;
-  const run = (program, ...args) =>
-    promisify(execFile)(join(MYSQL_BIN, program), ['--no-defaults', ...args]);
-  const asClient = (program, ...args) =>
-    run(program, '-h127.0.0.1', `-P${port}`, '-uroot', ...args);
-  const serverArgs = () => [`--user=${userInfo().username}`, `--datadir=${folder}/data`];
-
-  async function startMysql() {
-    const network = [
-      `--port=${port}`,
-      `--socket=${folder}/socket`,
-      '--bind-address=127.0.0.1',
-      '--mysqlx=OFF',
-    ];
-    mysqld = spawn(join(MYSQL_BIN, 'mysqld'), ['--no-defaults', ...serverArgs(), ...network], {
-      stdio: 'ignore',
-    });
-    await vi.waitFor(() => asClient('mysql', '-e', 'select 1'), { timeout: 90_000, interval: 250 });
-  }
-
-  async function killMysql() {
-    mysqld.kill('SIGKILL');
-    await once(mysqld, 'exit');
-  }
+  let mysql;
 
   async function createDatabase(name) {
-    await asClient('mysql', '-e', `create database ${name}`);
-    return `mysql://root@127.0.0.1:${port}/${name}`;
+    await mysql.query(`create database ${name}`);
+    return `mysql://root@127.0.0.1:${mysql.port}/${name}`;
   }
 
   beforeAll(async () => {
-    [folder, port] = await Promise.all([mkdtemp(join(tmpdir(), 'attendance-mysql-')), freePort()]);
-    await run('mysqld', ...serverArgs(), '--initialize-insecure');
-    await startMysql();
+    mysql = await createOwnMysql();
+    await mysql.start();
   });
-  afterAll(async () => {
-    await killMysql();
-    await rm(folder, { recursive: true });
-  });
+  afterAll(() => mysql.remove());
 
   it('keeps every acknowledged punch through a crash and restart of the database', async () => {
     const site = await openSite({ databaseUrl: await createDatabase('crashing') });
     const punching = site.keepPunching([await site.startServer()]);
     await punching.goesOn();
-    await killMysql();
-    await startMysql();
+    await mysql.kill();
+    await mysql.start();
     await punching.goesOn();
     await punching.expectEachPunchOnce();
     expect(punching.statuses).toContain(503);
@@ -70,9 +38,7 @@ describe.runIf(MYSQL_BIN)('with a MySQL server of its own', () => {
 
   async function createGuardedDatabase(name) {
     const url = (await createDatabase(name)).replace('root', `${name}:secret`);
-    await asClient(
-      'mysql',
-      '-e',
+    await mysql.query(
       `create user ${name} identified by 'secret'; grant all on ${name}.* to ${name}`,
     );
     return url;
@@ -83,6 +49,51 @@ describe.runIf(MYSQL_BIN)('with a MySQL server of its own', () => {
     onTestFinished(() => server.stop().then());
     expect((await fetch(`${server.url}/health`)).status).toBe(200);
   }
+
+  it('answers 503, and is unhealthy, for as long as the database is read-only', async () => {
+    const site = await openSite({ databaseUrl: await createDatabase('demoted') });
+    const server = await site.startServer();
+    const phone = server.as(site.crew[0]);
+    const start = site.scan();
+    const statuses = async () => [
+      (await fetch(`${server.url}/health`)).status,
+      (await phone.send('startShift', start)).status,
+      (await phone.send('updateMe', { body: { displayName: 'Ayşe' } })).ok,
+      (await phone.send('getMe')).status,
+    ];
+
+    await mysql.query('set global super_read_only = on');
+    onTestFinished(() => mysql.query('set global read_only = off'));
+    expect(await statuses()).toEqual([503, 503, false, 200]);
+    expect(server.output()).not.toContain('"status":500');
+    await mysql.query('set global read_only = off');
+    expect(await statuses()).toEqual([200, 200, true, 200]);
+  });
+
+  it.each([
+    ['one_account', 'alter user one_account with max_user_connections 2'],
+    ['each_account', 'set global max_user_connections = 2'],
+    ['whole_server', 'set global max_connections = 2'],
+  ])('makes do with the connections that it has, under a limit for %s', async (name, limit) => {
+    const DATABASE_URL = await createGuardedDatabase(name);
+    const db = openDatabase(DATABASE_URL);
+    const admin = await createConnection(DATABASE_URL.replace(`${name}:secret`, 'root'));
+    onTestFinished(async () => {
+      await admin.query('set global max_connections = default, max_user_connections = default');
+      await Promise.all([admin.end(), db.$client.end()]);
+    });
+    const atOnce = (pool) =>
+      Promise.all(Array.from({ length: 40 }, () => pool.query('select connection_id() as id')));
+    await Promise.all([db.$client.query('select 1'), db.$client.query('select 1')]);
+    await admin.query(limit);
+
+    const ids = (await atOnce(db.$client)).map(([[{ id }]]) => id);
+    expect(new Set(ids).size).toBe(2);
+
+    const latecomer = openDatabase(DATABASE_URL).$client;
+    expect(await latecomer.query('select 1').catch(isDatabaseAway)).toBe(true);
+    await latecomer.end();
+  });
 
   it('signs in with a password on loopback, with no option', async () => {
     await expectHealthy(await createGuardedDatabase('nearby'));
@@ -113,8 +124,8 @@ describe.runIf(MYSQL_BIN)('with a MySQL server of its own', () => {
     office.clock.set('2026-04-02T06:00:00Z');
     await manager.call('setLock', { body: { through: '2026-03-31' } });
 
-    const backup = `${folder}/backup.sql`;
-    await asClient(
+    const backup = `${mysql.folder}/backup.sql`;
+    await mysql.asClient(
       'mysqldump',
       '--single-transaction',
       '--no-tablespaces',
@@ -122,7 +133,7 @@ describe.runIf(MYSQL_BIN)('with a MySQL server of its own', () => {
       'attendance',
     );
     const databaseUrl = await createDatabase('restored');
-    await asClient('mysql', 'restored', '-e', `source ${backup}`);
+    await mysql.asClient('mysql', 'restored', '-e', `source ${backup}`);
 
     const restored = await startTestServer({ databaseUrl, clock: office.clock });
     onTestFinished(() => restored.close());

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { devNull } from 'node:os';
 import { HOUR } from '@attendance/domain/calendar';
 import { expect, it, onTestFinished } from 'vitest';
 import { createThrowAwayDatabase } from '../../dev/local-database';
@@ -35,7 +36,7 @@ it.each([
     SMTP_PORT: String(await freePort()),
     SMTP_FROM: 'codes@example.com',
   };
-  const env = { DATABASE_URL, APP_SECRET: 'x'.repeat(32), PORT: '0', ...mail };
+  const env = { ENV_FILE: devNull, DATABASE_URL, APP_SECRET: 'x'.repeat(32), PORT: '0', ...mail };
   const starting = spawn(process.execPath, ['server/dist/main.js'], { env, stdio: 'ignore' });
   onTestFinished(() => void starting.kill('SIGKILL'));
   const exit = once(starting, 'exit');
@@ -87,6 +88,7 @@ it('takes punches while the mail server hangs, and finishes that request before 
 
   expect((await fetch(`${server.url}/metrics`)).status).toBe(404);
   const metrics = await (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text();
+  expect(metrics).toMatch(/^clock_ahead_of_database_seconds /m);
   expect(metrics).toContain('_count{method="POST",route="/shifts/start",status="200"} 1');
 
   const stopping = server.stop('SIGTERM');

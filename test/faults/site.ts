@@ -40,6 +40,9 @@ export async function openSite({ databaseUrl, openedMsAgo = 0, ...details } = {}
     const acknowledged = [];
     const statuses = new Set();
     let turn = 0;
+    let lastAnswerAt = performance.now();
+    let longestPause = 0;
+    let rest;
     let phase = 'running';
     onTestFinished(() => void (phase = 'abandoned'));
 
@@ -52,13 +55,18 @@ export async function openSite({ databaseUrl, openedMsAgo = 0, ...details } = {}
           .catch(() => null);
         const shift = await reply?.json().catch(() => null);
         if (reply) statuses.add(reply.status);
-        if (reply?.ok && shift) return acknowledged.push(shift);
+        if (reply?.ok && shift) {
+          longestPause = Math.max(longestPause, performance.now() - lastAnswerAt);
+          lastAnswerAt = performance.now();
+          return acknowledged.push(shift);
+        }
         await sleep(25);
       }
     }
 
     const workers = crew.map(async (person) => {
       while (phase === 'running') {
+        await rest;
         await deliver(person, 'startShift');
         await deliver(person, 'endShift');
       }
@@ -66,6 +74,13 @@ export async function openSite({ databaseUrl, openedMsAgo = 0, ...details } = {}
 
     return {
       statuses,
+      /** The longest time with no punch acknowledged, since this was last asked. */
+      takeLongestPause() {
+        const pause = Math.round(longestPause);
+        longestPause = 0;
+        return pause;
+      },
+      whileResting: (work) => (rest = work()),
       async goesOn() {
         const target = acknowledged.length + 5 * CREW_SIZE;
         await expect.poll(() => acknowledged.length).toBeGreaterThan(target);

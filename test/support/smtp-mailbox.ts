@@ -5,13 +5,14 @@ import { SMTPServer } from 'smtp-server';
 import { RecordingMailer } from '../../dev/stand-ins/recording-mailer';
 
 /** A real SMTP server on loopback, which puts what it receives into `mailbox`. */
-export async function startSmtpMailbox() {
+export async function startSmtpMailbox(options = {}) {
   const mailbox = new RecordingMailer();
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    ...options,
     async onData(stream, { envelope }, done) {
       const { subject = '', text = '' } = await PostalMime.parse(
         Buffer.concat(await stream.toArray()),

@@ -1,5 +1,7 @@
+import { domainToASCII } from 'node:url';
 import { SECOND } from '@attendance/domain/calendar';
 import { createTransport } from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
 import { isLoopback } from '../lib/is-loopback';
 import type { Mailer } from '../ports/mailer';
 
@@ -9,6 +11,9 @@ export interface SmtpSettings {
   from: string;
   user?: string;
   password?: string;
+  /** What this server calls itself in its greeting. */
+  name?: string;
+  connections?: number;
 }
 
 const IMPLICIT_TLS_PORT = 465;
@@ -16,9 +21,23 @@ const IMPLICIT_TLS_PORT = 465;
 const TIME_LIMIT = 6 * SECOND;
 /** A server that has greeted is there, and may scan a message before it accepts it. */
 const ANSWER_TIME_LIMIT = 20 * SECOND;
+/** With the wait for a connection. Proxies give up on a reply after a minute. */
+const WHOLE_TIME_LIMIT = 50 * SECOND;
+/** As many as Microsoft 365 allows a mailbox. */
+const CONNECTIONS = 3;
 
-export function createSmtpMailer({ host, port, from, user, password }: SmtpSettings): Mailer {
+/** Relays refuse a greeting with a machine's own name, such as a container's, and know the sender's domain. */
+function domainOf(from: string): string {
+  const [sender] = addressparser(from, { flatten: true });
+  return domainToASCII(sender?.address.split('@').at(-1) ?? '');
+}
+
+export function createSmtpMailer(settings: SmtpSettings): Mailer {
+  const { host, port, from, user, password } = settings;
   const transport = createTransport({
+    pool: true,
+    maxConnections: settings.connections ?? CONNECTIONS,
+    name: settings.name ?? domainOf(from),
     host,
     port,
     secure: port === IMPLICIT_TLS_PORT,
@@ -33,7 +52,8 @@ export function createSmtpMailer({ host, port, from, user, password }: SmtpSetti
   });
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      const signal = AbortSignal.timeout(WHOLE_TIME_LIMIT);
+      await transport.sendMail({ from, to: { name: '', address: to }, subject, text, signal });
     },
   };
 }

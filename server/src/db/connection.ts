@@ -2,7 +2,9 @@ import type { Socket } from 'node:net';
 import { SECOND } from '@attendance/domain/calendar';
 import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
 import { createPool, type Pool, type PoolConnection } from 'mysql2/promise';
+import { Fault } from '../fault';
 import { isLoopback } from '../lib/is-loopback';
+import { makeDoWithOpenConnections } from './make-do';
 
 export type Database = MySql2Database & { $client: Pool };
 export type Transaction = MySql2Database & { $client: PoolConnection };
@@ -15,9 +17,11 @@ const SILENCE_LIMIT = 8 * SECOND;
 
 const socketOf = (connection: object): Socket => (connection as { stream: Socket }).stream;
 
-export function openDatabase(url: string): Database {
+/** A `password` takes the place of any in the address, and needs no encoding. */
+export function openDatabase(url: string, password?: string): Database {
   const pool = createPool({
     uri: url,
+    password,
     // MySQL 8 takes a password only over TLS or under its public key, which is safe to ask for
     // where nobody can stand in between.
     allowPublicKeyRetrieval: isLoopback(new URL(url).hostname),
@@ -28,7 +32,11 @@ export function openDatabase(url: string): Database {
     trace: false,
   });
 
+  let open = 0;
+  makeDoWithOpenConnections(pool.pool, () => open);
   pool.pool.on('connection', (connection) => {
+    open++;
+    socketOf(connection).once('close', () => open--);
     const dropOnFailure = (error: Error | null): void => {
       if (error) socketOf(connection).destroy(error);
     };
@@ -36,7 +44,7 @@ export function openDatabase(url: string): Database {
     connection.query('set session transaction isolation level read committed', dropOnFailure);
     connection.query(`set session innodb_lock_wait_timeout = ${LOCK_WAIT_SECONDS}`, dropOnFailure);
     connection.query(`set session group_concat_max_len = ${2 ** 26}`, dropOnFailure);
-    socketOf(connection).on('timeout', () => dropOnFailure(new Error('MySQL stopped answering')));
+    socketOf(connection).on('timeout', () => dropOnFailure(new Fault('MySQL stopped answering')));
   });
   // drizzle passes on no time limit for a query, and a network that drops packets closes nothing.
   pool.pool.on('acquire', (connection) => socketOf(connection).setTimeout(SILENCE_LIMIT));

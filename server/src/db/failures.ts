@@ -7,11 +7,23 @@ interface DriverError extends Error {
 }
 
 const PASSING_FAULTS = new Set([
-  'ER_CON_COUNT_ERROR',
   'ER_LOCK_DEADLOCK',
   'ER_LOCK_WAIT_TIMEOUT',
   'ER_QUERY_INTERRUPTED',
   'ER_SERVER_SHUTDOWN',
+]);
+
+const OUT_OF_CONNECTIONS = new Set([
+  'ER_CON_COUNT_ERROR',
+  'ER_TOO_MANY_USER_CONNECTIONS',
+  'ER_USER_LIMIT_REACHED',
+]);
+
+const TAKES_NO_WRITES = new Set([
+  // Read-only: the server, the transaction, the storage engine.
+  1290, 1792, 1836,
+  // Group Replication: the group did not take a commit, or this member has left it.
+  3100, 3101, 3796, 3797, 3798,
 ]);
 
 // mysql2 has no code for these two.
@@ -31,12 +43,23 @@ export function isDuplicateKey(error: unknown): boolean {
   return driverErrorOf(error)?.code === 'ER_DUP_ENTRY';
 }
 
+export function isOutOfConnections(error: unknown): boolean {
+  return OUT_OF_CONNECTIONS.has(driverErrorOf(error)?.code ?? '');
+}
+
+/** Such a connection must be dropped, since a new one may lead to the server that took over. */
+export function takesNoWrites(error: unknown): boolean {
+  return TAKES_NO_WRITES.has(driverErrorOf(error)?.errno ?? 0);
+}
+
 /** The request was sound, and may succeed if it is sent again later. */
 export function isDatabaseAway(error: unknown): boolean {
   const { fatal = false, code = '', errno, message } = driverErrorOf(error) ?? {};
   return (
     fatal ||
     PASSING_FAULTS.has(code) ||
+    isOutOfConnections(error) ||
+    takesNoWrites(error) ||
     errno === MARIADB_CONNECTION_KILLED ||
     message === POOL_QUEUE_FULL
   );

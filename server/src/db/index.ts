@@ -6,5 +6,6 @@ export * from './ids';
 export * from './insert-all';
 export * from './matching';
 export * from './prepared';
+export * from './probes';
 export * from './schema';
 export * from './transaction';

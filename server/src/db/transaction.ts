@@ -1,5 +1,5 @@
 import { drizzleOn, type Database, type Transaction } from './connection';
-import { isDeadlock } from './failures';
+import { isDeadlock, takesNoWrites } from './failures';
 
 const MAX_ATTEMPTS = 4;
 
@@ -18,6 +18,7 @@ export async function inTransaction<Result>(
         return result;
       } catch (error) {
         await connection.rollback().catch(() => connection.destroy());
+        if (takesNoWrites(error)) connection.destroy();
         if (attempt === MAX_ATTEMPTS || !isDeadlock(error)) throw error;
       }
     }

@@ -12,6 +12,7 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { hasRole, type Callers, type MemberCaller } from '../callers';
 import type { AnyUseCase, FileReply } from '../feature';
+import { isOlderVersion } from '../lib/is-older-version';
 import type { HttpSettings } from '../process/settings';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -23,8 +24,6 @@ import { compiled } from './compiled';
 import { confineCaller } from './confine-caller';
 import { limitForEachCaller, limitForRoute } from './limit-rates';
 import { parseInput } from './parse-input';
-
-const versionOrder = new Intl.Collator('en', { numeric: true });
 
 interface ApiOptions {
   services: Services;
@@ -95,7 +94,7 @@ export async function serveApi(
 /** A caller that names no version is a script, not the app. */
 function isOutdated({ headers }: FastifyRequest, minVersion: string): boolean {
   const version = headers[APP_VERSION_HEADER];
-  return typeof version === 'string' && versionOrder.compare(version, minVersion) < 0;
+  return typeof version === 'string' && isOlderVersion(version, minVersion);
 }
 
 function sendResult(

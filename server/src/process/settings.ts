@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { version as OWN_APP_VERSION } from '../../../app/package.json';
+import { isOlderVersion } from '../lib/is-older-version';
 
 const DEFAULT_MAP_STYLE_URL = 'https://tiles.openfreemap.org/styles/liberty';
 
@@ -10,6 +12,8 @@ export const httpSettings = z.object({
     .string()
     .regex(/^\d+\.\d+\.\d+$/)
     .default('1.0.0')
+    // The browser app comes from this server, so there is no later one to update to.
+    .transform((version) => (isOlderVersion(OWN_APP_VERSION, version) ? OWN_APP_VERSION : version))
     .describe('a version such as 1.2.0'),
   REQUESTS_PER_MINUTE: z.coerce
     .number()
@@ -27,7 +31,9 @@ export const serverSettings = httpSettings.extend({
     .url()
     .regex(/^mysql:\/\/[^/]+\/[^?]/)
     .describe('mysql://user:password@host:port/database'),
+  DATABASE_PASSWORD: z.string().optional(),
   APP_SECRET: z.string().min(32).describe('a random text of 32 characters or more'),
+  PREVIOUS_APP_SECRET: z.string().min(32).optional().describe('what APP_SECRET was before'),
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(3000).describe('a port number'),
   SMTP_HOST: z.string().describe("the mail server's host name"),
@@ -35,6 +41,8 @@ export const serverSettings = httpSettings.extend({
   SMTP_FROM: z.string().describe('the address that sign-in codes come from'),
   SMTP_USER: z.string().optional(),
   SMTP_PASSWORD: z.string().optional(),
+  SMTP_NAME: z.hostname().optional().describe('a host name, such as attendance.example.com'),
+  SMTP_CONNECTIONS: z.coerce.number().int().positive().optional().describe('a whole number'),
   MAP_STYLE_URL: z.url().default(DEFAULT_MAP_STYLE_URL).describe("a MapLibre style's address"),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional().describe('a port number'),

@@ -15,9 +15,10 @@ const ADVICE: Record<string, string | undefined> = {
   PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED:
     'MySQL needs a safe way to take the password: end DATABASE_URL with ?ssl={"verifyIdentity":true}, or with ?allowPublicKeyRetrieval=true on a private network.',
   ER_BAD_DB_ERROR: 'The database in DATABASE_URL does not exist: create it first.',
+  ER_OPTION_PREVENTS_STATEMENT: 'MySQL is read-only: set DATABASE_URL to the primary.',
   ER_TABLE_EXISTS_ERROR:
     'The database has a table that is in the way: set DATABASE_URL to a database of its own.',
-  URIError: 'Percent-encode the password in DATABASE_URL, writing a % as %25.',
+  URIError: 'Percent-encode the password in DATABASE_URL, or give it as DATABASE_PASSWORD.',
   EADDRINUSE: 'A port is taken: stop the program that has it, or change PORT or METRICS_PORT.',
   EADDRNOTAVAIL:
     'This machine has no such address: set HOST, and any METRICS_HOST, to one of its own.',

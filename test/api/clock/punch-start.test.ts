@@ -90,6 +90,15 @@ describe('a start by QR code', () => {
     });
   });
 
+  it("takes the next minute's code, as a server with a fast clock draws it, for 5 seconds", async () => {
+    clock.advance(MINUTE);
+    const payload = await currentQr();
+    clock.advance(-5001);
+    expect(await employee.refusal('startShift', qrStart(payload))).toBe('qr_invalid');
+    clock.advance(1);
+    expect(await employee.call('startShift', qrStart(payload))).toMatchObject({ flags: [] });
+  });
+
   it('is judged at the time of the scan, and flagged when that was a while ago', async () => {
     const scan = qrStart(await currentQr());
     clock.advance(3 * HOUR);

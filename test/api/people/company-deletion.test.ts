@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@attendance/domain/calendar';
 import { expect, it, vi } from 'vitest';
-import { restoreCompanyCommand } from '../../../server/src/restore-company-command';
+import { runCommand } from '../../../server/src/run-command';
 import { pairDisplay } from '../../support/door';
 import { openPaidWorkplace } from '../../support/paid-workplace';
 import { locationStart } from '../../support/punches';
@@ -10,7 +10,7 @@ import { openWorkplace, signUp } from '../../support/workplace';
 const server = await serverForFile();
 const noticesTo = ({ email }) =>
   server.mailbox.sent.filter(({ to, subject }) => to === email && !/\d/.test(subject));
-const operator = (...args) => restoreCompanyCommand(args, { DATABASE_URL: server.databaseUrl });
+const operator = (...args) => runCommand(['restore-company', ...args], { DATABASE_URL: server.databaseUrl });
 
 it('shuts everyone out at once, tells them once, and leaves them their records', async () => {
   const workplace = await openPaidWorkplace(server);

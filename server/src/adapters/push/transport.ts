@@ -1,6 +1,7 @@
 import { connect, type ClientHttp2Session, type ClientHttp2Stream } from 'node:http2';
 import { text } from 'node:stream/consumers';
 import { SECOND } from '@attendance/domain/calendar';
+import { Fault } from '../../fault';
 
 /** How push services are reached. */
 export interface Transport {
@@ -60,6 +61,6 @@ async function readResponse(stream: ClientHttp2Stream): Promise<Response> {
     head = { status, headers: { 'retry-after': retryAfter } };
   });
   const body = await text(stream);
-  if (!head) throw new Error('The connection closed without an answer');
+  if (!head) throw new Fault('The connection closed without an answer');
   return new Response(body, head);
 }

@@ -1,5 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { boolean, mysqlTable } from 'drizzle-orm/mysql-core';
+import { boolean, mysqlTable, text, tinyint } from 'drizzle-orm/mysql-core';
 import { digest, id, instant, json, keyedBy, revision, unicode } from '../columns';
 
 export const displays = mysqlTable(
@@ -38,3 +38,9 @@ export const kioskPins = mysqlTable(
   },
   (table) => [keyedBy(table.companyId, table.memberId)],
 );
+
+/** One row: each `APP_SECRET` that a PIN may be hashed with, encrypted under the current one. */
+export const pinSecrets = mysqlTable('pin_secrets', {
+  id: tinyint().primaryKey(),
+  sealed: text().notNull(),
+});

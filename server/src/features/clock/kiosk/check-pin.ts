@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '@attendance/domain/calendar';
-import type { SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { inTransaction, kioskPins, matching } from '#db';
 import type { MemberKey } from '../../../callers';
 import { keyedHash, sameSecret } from '../../../lib/secrets';
@@ -26,14 +26,22 @@ function triesAtPin(salt: string): RateLimit[] {
 
 /** Wrong tries count against the person alone, so that nobody's guesses can stop a kiosk for the rest. */
 export function isRightPin(
-  { db, clock, secret }: Services,
+  { db, clock, secret, earlierSecrets = [] }: Services,
   member: MemberKey,
   pin: string,
 ): Promise<boolean> {
   return inTransaction(db, async (tx) => {
     const { salt, pinHash } = found(await tx.select().from(kioskPins).where(isPinOf(member)));
     for (const tries of triesAtPin(salt)) await countOrRefuse(tx, tries, clock());
-    if (!sameSecret(pinHash, hashPin(secret, salt, pin))) return false;
+    const hashedWith = [secret, ...earlierSecrets].find((one) =>
+      sameSecret(pinHash, hashPin(one, salt, pin)),
+    );
+    if (!hashedWith) return false;
+    if (hashedWith !== secret)
+      await tx
+        .update(kioskPins)
+        .set({ pinHash: hashPin(secret, salt, pin) })
+        .where(and(isPinOf(member), eq(kioskPins.salt, salt)));
     for (const tries of triesAtPin(salt)) await uncount(tx, tries);
     return true;
   });

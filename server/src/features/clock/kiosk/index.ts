@@ -16,3 +16,5 @@ export const kioskFeature: Feature = {
     handInKioskPunch,
   },
 };
+
+export { forgetPins, openEarlierSecrets } from './pin-secrets';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { QrCode } from '@attendance/contract';
-import { MINUTE, type Instant } from '@attendance/domain/calendar';
+import { MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
 import { readQrPayload, type ScanVerdict } from '@attendance/domain/punches';
 import type { CompanyRow } from '#db';
 import { keyedHash, sameSecret } from '../../../lib/secrets';
@@ -14,9 +14,12 @@ export function rotatingToken(company: CompanyRow, series: string, instant: Inst
   return keyedHash(company.qrSecret, `${series}${Math.floor(instant / MINUTE)}`).slice(0, 16);
 }
 
-/** A scan may be of its own minute's code, or of the one before. */
+/** The process that drew a code may have a clock this far ahead of the one that judges it. */
+const CLOCKS_APART = 5 * SECOND;
+
+/** A scan may be of its own minute's code, of the one before or, as the minute ends, of the next. */
 export function minutesAccepted(scannedAt: Instant): Instant[] {
-  return [scannedAt, scannedAt - MINUTE];
+  return [scannedAt, scannedAt - MINUTE, scannedAt + CLOCKS_APART];
 }
 
 function tokenAt(company: CompanyRow, instant: Instant): string {

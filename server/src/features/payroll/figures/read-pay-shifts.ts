@@ -2,6 +2,7 @@ import type { Instant } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
 import { sql } from 'drizzle-orm';
 import { prepared, shifts, type ShiftRow } from '#db';
+import { Fault } from '../../../fault';
 import { groupByMember } from '../../../lib/group-by';
 import {
   isShiftDuring,
@@ -42,7 +43,7 @@ export const readPayShifts: ShiftsByMember<PayShift> = async (db, which) => {
   return (memberId) => {
     const { count = 0, packed = '' } = rows.get(memberId) ?? {};
     const unpacked: PackedShift[] = JSON.parse(`[${packed}]`);
-    if (unpacked.length !== count) throw new Error("MySQL cut a person's shifts short");
+    if (unpacked.length !== count) throw new Fault("MySQL cut a person's shifts short");
     return unpacked
       .map((shift) => ({
         id: shift[0],

@@ -52,9 +52,8 @@ export const mailMembersJob: Job = {
 
       const isSent = await mailer.send({ to, ...noticeAbout(company, language) }).then(
         () => true,
-        // Its error may quote the address.
-        () => {
-          log.warn({ companyId: company.id, memberId }, 'A mail about a company was not sent');
+        (error: unknown) => {
+          log.warn({ error, companyId: company.id, memberId }, 'A mail about a company was not sent');
           return false;
         },
       );

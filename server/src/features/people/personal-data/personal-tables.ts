@@ -99,6 +99,7 @@ const TREATMENTS: {
   payPolicies: null,
   payRules: null,
   payrollSettings: null,
+  pinSecrets: null,
   reminderRounds: null,
   schedulePatterns: null,
   sessionRevocations: null,
