@@ -38,7 +38,11 @@ export async function runServer(pushTransport: Transport): Promise<void> {
       log,
       clock: Date.now,
       secret: settings.APP_SECRET,
-      earlierSecrets: await openEarlierSecrets(db, settings.APP_SECRET, settings.PREVIOUS_APP_SECRET),
+      earlierSecrets: await openEarlierSecrets(
+        db,
+        settings.APP_SECRET,
+        settings.PREVIOUS_APP_SECRET,
+      ),
       mapStyleUrl: settings.MAP_STYLE_URL,
       reviewer,
       push: await createPushSender(process.env, log, pushTransport),

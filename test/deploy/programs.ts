@@ -28,5 +28,8 @@ export async function runDuringTest(program, args, env = {}) {
   });
   await once(child, 'spawn');
   const exit = once(child, 'exit');
-  onTestFinished(async () => void (child.kill('SIGKILL'), await exit));
+  onTestFinished(async () => {
+    child.kill('SIGKILL');
+    await exit;
+  });
 }

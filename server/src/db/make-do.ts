@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers';
 import { SECOND } from '@attendance/domain/calendar';
 import type { Pool } from 'mysql2';
 import { isOutOfConnections } from './failures';

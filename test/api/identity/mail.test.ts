@@ -13,10 +13,14 @@ it("keeps within a relay's three connections, greets with the sender's domain, a
       done(address.startsWith('full@') ? full : null);
     },
   });
-  const mailer = createSmtpMailer({ ...smtp.settings, from: '"Atölye @ work" <codes@example.org>' });
+  const mailer = createSmtpMailer({
+    ...smtp.settings,
+    from: '"Atölye @ work" <codes@example.org>',
+  });
   const server = await startTestServer({ services: { mailer } });
   onTestFinished(() => server.close().then(smtp.close));
-  const ask = async (email) => (await server.nobody.send('requestCode', { body: { email } })).status;
+  const ask = async (email) =>
+    (await server.nobody.send('requestCode', { body: { email } })).status;
 
   const addresses = Array.from({ length: 10 }, (_, index) => `person${index}@example.com`);
   expect(await Promise.all(addresses.map(ask))).toEqual(addresses.map(() => 204));

@@ -10,7 +10,8 @@ import { openWorkplace, signUp } from '../../support/workplace';
 const server = await serverForFile();
 const noticesTo = ({ email }) =>
   server.mailbox.sent.filter(({ to, subject }) => to === email && !/\d/.test(subject));
-const operator = (...args) => runCommand(['restore-company', ...args], { DATABASE_URL: server.databaseUrl });
+const operator = (...args) =>
+  runCommand(['restore-company', ...args], { DATABASE_URL: server.databaseUrl });
 
 it('shuts everyone out at once, tells them once, and leaves them their records', async () => {
   const workplace = await openPaidWorkplace(server);

@@ -53,7 +53,10 @@ export const mailMembersJob: Job = {
       const isSent = await mailer.send({ to, ...noticeAbout(company, language) }).then(
         () => true,
         (error: unknown) => {
-          log.warn({ error, companyId: company.id, memberId }, 'A mail about a company was not sent');
+          log.warn(
+            { error, companyId: company.id, memberId },
+            'A mail about a company was not sent',
+          );
           return false;
         },
       );
