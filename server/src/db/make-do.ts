@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers';
 import { SECOND } from '@attendance/domain/calendar';
 import type { Pool } from 'mysql2';
 import { isOutOfConnections } from './failures';
@@ -12,16 +11,16 @@ const ASK_AGAIN_AFTER = 5 * SECOND;
 export function makeDoWithOpenConnections(pool: Pool, countOpen: () => number): void {
   const { connectionLimit } = pool.config;
   const getConnection = pool.getConnection.bind(pool);
-  const growAgain = setTimeout(
-    () => (pool.config.connectionLimit = connectionLimit),
-    ASK_AGAIN_AFTER,
-  ).unref();
+  let refusedAt = 0;
 
-  pool.getConnection = (done) =>
+  pool.getConnection = (done) => {
+    if (performance.now() - refusedAt > ASK_AGAIN_AFTER)
+      pool.config.connectionLimit = connectionLimit;
     getConnection((error, connection) => {
       if (!isOutOfConnections(error) || countOpen() === 0) return done(error, connection);
       pool.config.connectionLimit = countOpen();
-      growAgain.refresh();
+      refusedAt = performance.now();
       pool.getConnection(done);
     });
+  };
 }
