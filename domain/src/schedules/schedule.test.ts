@@ -5,6 +5,8 @@ import { wallClockOf } from '../time-zones';
 import { scheduledMinutesOf } from './block';
 import { faultsOfCycle } from './faults';
 import { placeBlock } from './place-block';
+import { ownersOf } from './plan-edits';
+import { planOf } from './records';
 import { Schedules } from './schedules';
 
 const NIGHT = { start: '22:00', end: '06:00', breakStart: '03:30', breakEnd: '04:00' };
@@ -62,7 +64,9 @@ it('finds an overlap exactly when some hour of the cycle is worked twice', () =>
 describe('a proposed change', () => {
   const none = new Schedules({ plans: [], exceptions: [] });
   const mondays = (start: string) => [{ weekday: 1, start, end: '17:00' }];
-  const first = none.withChange({ from: '2026-03-16', days: mondays('09:00') });
+  const change = (schedules: Schedules, { from, days, memberIds }) =>
+    schedules.withEdit({ from, plan: planOf({ days }), ...ownersOf(memberIds) }, '2026-03-16');
+  const first = change(none, { from: '2026-03-16', days: mondays('09:00') });
   const startsOf = (schedules: Schedules, memberId = 'ayse') =>
     ['2026-03-09', '2026-03-16', '2026-03-23'].map(
       (date) => schedules.blocksOf(memberId)(date)[0]?.start,
@@ -70,7 +74,7 @@ describe('a proposed change', () => {
 
   it('covers earlier days when it is the first, or corrects the first', () => {
     expect(startsOf(first)).toEqual(['09:00', '09:00', '09:00']);
-    expect(startsOf(first.withChange({ from: '2026-03-16', days: mondays('08:00') }))).toEqual([
+    expect(startsOf(change(first, { from: '2026-03-16', days: mondays('08:00') }))).toEqual([
       '08:00',
       '08:00',
       '08:00',
@@ -78,9 +82,16 @@ describe('a proposed change', () => {
   });
 
   it('reaches only the members named, who share the very same blocks', () => {
-    const changed = first
-      .withChange({ from: '2026-03-17', memberIds: ['ayse'], days: mondays('13:00') })
-      .withChange({ from: '2026-03-18', memberIds: ['elif'], days: mondays('13:00') });
+    const forAyse = change(first, {
+      from: '2026-03-17',
+      memberIds: ['ayse'],
+      days: mondays('13:00'),
+    });
+    const changed = change(forAyse, {
+      from: '2026-03-18',
+      memberIds: ['elif'],
+      days: mondays('13:00'),
+    });
     expect(startsOf(changed)).toEqual(['09:00', '09:00', '13:00']);
     expect(startsOf(changed, 'can')).toEqual(startsOf(first));
     expect(changed.blocksOf('ayse')('2026-03-23')).toBe(changed.blocksOf('elif')('2026-03-23'));
