@@ -8,6 +8,24 @@ const ON_MACOS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+/** Each new window otherwise loads its address bar's pop-ups, at twice the cost of the window itself. */
+const UNUSED_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+/** Chromium reads only the last such list, so ours repeats what Playwright's turns off to keep runs steady and offline. */
+const UNSTEADY_FEATURES = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+];
+
 function findChromium(): string {
   const onPath = (process.env.PATH ?? '')
     .split(delimiter)
@@ -19,5 +37,9 @@ function findChromium(): string {
 }
 
 export function launchChromium(args: string[] = []): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium(), args: ['--disable-quic', ...args] });
+  const features = [...UNUSED_FEATURES, ...UNSTEADY_FEATURES].join();
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-quic', `--disable-features=${features}`, ...args],
+  });
 }
