@@ -18,3 +18,6 @@ export const COMPANY_HEADER = 'x-company-id';
 
 /** The caller's role, on each reply to a member, so that an open app learns of a change at once. */
 export const ROLE_HEADER = 'x-role';
+
+/** A file's size in bytes, which outlasts whatever a proxy does to its packing and `Content-Length`. */
+export const FILE_SIZE_HEADER = 'x-file-size';

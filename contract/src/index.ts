@@ -10,6 +10,7 @@ export * from './permissions';
 export * from './problem';
 export * from './requests';
 export * from './route';
+export * from './tasks';
 export * from './wire';
 export * from './working-hours';
 

@@ -22,8 +22,13 @@ export interface Route {
   reply?: z.ZodType;
   /** In place of `reply`: the media type of a file. */
   download?: string;
-  /** For a large company it may take longer than the ten seconds that the app usually waits. */
+  /** For a large company it may take many seconds, so it waits its turn with reports and files. */
   slow?: true;
+  /**
+   * Its work is the same for 5 people as for 50,000. Without this, a call that can reach other
+   * people's records waits its turn at the server's gate.
+   */
+  light?: true;
   /** It takes an id, and a repeat with that id succeeds and has no effect. */
   once?: 'create' | 'change';
   /** It takes the `revision` that the caller saw of the record named here, and refuses an older one. */

@@ -1,5 +1,5 @@
 import type { DownloadedFile } from './api';
-import { WRITE_ID_HEADER } from './headers';
+import { FILE_SIZE_HEADER, WRITE_ID_HEADER } from './headers';
 import { hasIdInBody, type Route } from './route';
 
 export interface HttpRequest {
@@ -50,10 +50,13 @@ export function toHttpRequest(route: Route, input: AnyInput = {}, token?: string
 export async function readReply(route: Route, response: Response): Promise<unknown> {
   if (route.reply) return response.json();
   if (!route.download) return undefined;
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  if (bytes.length < Number(response.headers.get(FILE_SIZE_HEADER)))
+    throw new Error('The file was cut short');
   return {
     name:
       /filename="(.+)"/.exec(response.headers.get('content-disposition') ?? '')?.[1] ?? 'download',
     mediaType: response.headers.get('content-type') ?? route.download,
-    bytes: new Uint8Array(await response.arrayBuffer()),
+    bytes,
   } satisfies DownloadedFile;
 }

@@ -46,7 +46,7 @@ export function createServer(
     throw new Refusal('not_found');
   });
 
-  http.register(serveApi, { services, settings, useCases });
+  http.register(serveApi, { services, settings, useCases, metrics });
   for (const path of ['/', '/app']) http.get(path, (_, reply) => reply.redirect('/app/'));
   let description: object | undefined;
   http.get('/openapi.json', () => (description ??= describeApi()));

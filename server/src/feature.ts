@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import type {
   Access,
   AuditSubject,
@@ -15,7 +14,7 @@ export interface FileReply {
   name: string;
   /** For a route that gives files of several kinds. */
   mediaType?: string;
-  content: string | Buffer | Readable;
+  content: string | Buffer | AsyncIterable<string | Buffer>;
 }
 
 /** A write that came with an id. */
@@ -60,7 +59,8 @@ export type AnyUseCase = (
 export interface Job {
   name: string;
   everyMs: number;
-  run(services: Services): Promise<void>;
+  /** `more` asks for another turn with no rest between. */
+  run(services: Services): Promise<'more' | void>;
 }
 
 export interface Feature {

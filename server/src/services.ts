@@ -1,6 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
 import type { Logger } from 'pino';
 import type { Database } from './db';
+import { onceEach } from './lib/once-each';
 import type { Mailer } from './ports/mailer';
 import type { PushSender } from './ports/push-sender';
 
@@ -19,4 +20,14 @@ export interface Services {
   mapStyleUrl: string;
   /** The one address that signs in with a fixed code, for an app store's review. */
   reviewer?: { email: string; code: string };
+  /** The server's own, where these are a copy with a rationed database for one piece of work. */
+  shared?: Services;
+}
+
+/** Makes a value, such as a cache, that all of a server's requests share. */
+export function oncePerServer<Value>(
+  make: (services: Services) => Value,
+): (services: Services) => Value {
+  const valueOf = onceEach(make);
+  return (services) => valueOf(services.shared ?? services);
 }

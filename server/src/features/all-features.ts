@@ -5,6 +5,7 @@ import { createPushesFeature } from './messaging/pushes';
 
 export { signInFeature } from './identity/sign-in';
 export { apiKeysFeature } from './identity/api-keys';
+export { tasksFeature } from './identity/tasks';
 export { profileFeature } from './company/profile';
 export { invitesFeature } from './company/invites';
 export { teamsFeature } from './company/teams';

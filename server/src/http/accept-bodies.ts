@@ -1,5 +1,7 @@
-import type { FastifyInstance } from 'fastify';
-import { invalidInput } from '../refusal';
+import type { Readable } from 'node:stream';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { spool, type Spool } from '../files/spool';
+import { invalidInput, Refusal } from '../refusal';
 
 export const MAX_JSON_BYTES = 512 * 1024;
 const MAX_JSON_DEPTH = 16;
@@ -7,8 +9,13 @@ const MAX_JSON_DEPTH = 16;
 export function acceptBodies(api: FastifyInstance): void {
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.removeAllContentTypeParsers();
-  api.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, bytes, done) =>
-    done(null, bytes),
+  // An upload may wait long for its turn, so it waits on the disk.
+  api.decorateRequest('upload', null);
+  api.addContentTypeParser(
+    'application/octet-stream',
+    async (request: FastifyRequest, bytes: Readable) => {
+      request.setDecorator('upload', await spool(atMost(request.routeOptions.bodyLimit, bytes)));
+    },
   );
   api.addContentTypeParser<string>(
     'application/json',
@@ -23,6 +30,20 @@ export function acceptBodies(api: FastifyInstance): void {
       });
     },
   );
+}
+
+export const uploadOf = (request: FastifyRequest): Spool | null => request.getDecorator('upload');
+
+async function* atMost(maxBytes: number, bytes: Readable): AsyncGenerator<Buffer> {
+  let size = 0;
+  // Destroying the request would cut off the refusal too.
+  for await (const chunk of bytes.iterator({ destroyOnReturn: false })) {
+    size += chunk.length;
+    if (size > maxBytes) break;
+    yield chunk;
+  }
+  bytes.resume();
+  if (size > maxBytes) throw new Refusal('too_large');
 }
 
 function nestsDeeperThan(levels: number, value: unknown): boolean {

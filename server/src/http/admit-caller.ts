@@ -8,15 +8,20 @@ import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { findKey, isKeyToken } from '../features/identity/api-keys';
 
+export function tokenIn(authorization = ''): string {
+  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
+  if (!token) throw new Refusal('unauthenticated');
+  return token;
+}
+
 export async function admitCaller(
   services: Services,
   access: Access,
-  authorization = '',
+  authorization?: string,
 ): Promise<Callers[Access]> {
   if (access === 'anyone') return null;
 
-  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
-  if (!token) throw new Refusal('unauthenticated');
+  const token = tokenIn(authorization);
   if (isKeyToken(token)) return admitKey(services, access, token);
 
   const user = await findSession(services, token);

@@ -1,9 +1,11 @@
+import { BlockList, isIPv6 } from 'node:net';
 import type { Route } from '@attendance/contract';
 import { MINUTE } from '@attendance/domain/calendar';
 import type { RateLimitOptions, RateLimitPluginOptions } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import type { DisplayCaller, UserCaller } from '../callers';
 import { Refusal } from '../refusal';
+import { compiled } from './compiled';
 
 const errorResponseBuilder: RateLimitOptions['errorResponseBuilder'] = (_, { ttl }) =>
   new Refusal('rate_limited', { retryAfterMs: ttl });
@@ -29,13 +31,43 @@ export function limitForEachCaller(requestsPerMinute: number): RateLimitPluginOp
   };
 }
 
+const NEARBY = new BlockList();
+for (const range of [
+  '127.0.0.0/8',
+  '10.0.0.0/8',
+  '172.16.0.0/12',
+  '192.168.0.0/16',
+  '100.64.0.0/10',
+  '::1/128',
+  'fc00::/7',
+]) {
+  const [network = '', prefix] = range.split('/');
+  NEARBY.addSubnet(network, Number(prefix), familyOf(network));
+}
+
+function familyOf(address: string): 'ipv4' | 'ipv6' {
+  return isIPv6(address) ? 'ipv6' : 'ipv4';
+}
+
+/**
+ * Malformed requests are counted apart, so that they shut out nobody who asks properly. A private
+ * address is as a rule a proxy's, with everyone behind it, so there each mailbox has its own count.
+ */
+function strangerCountedAs({ body: schema }: Route, { ip, body }: FastifyRequest): string {
+  const input = schema && compiled(schema).safeParse(body);
+  if (input?.error) return `${ip} malformed`;
+  const { email, code }: { email?: string; code?: string } = input?.data ?? {};
+  return NEARBY.check(ip, familyOf(ip)) ? `${ip} ${email ?? code}` : ip;
+}
+
 /** Strangers have only an address, and thousands of colleagues may sign up from one at once. */
-export function limitForRoute({ access }: Route): RateLimitOptions | undefined {
-  if (access !== 'anyone') return undefined;
+export function limitForRoute(route: Route): RateLimitOptions | undefined {
+  if (route.access !== 'anyone') return undefined;
   return {
     max: 10_000,
     timeWindow: 10 * MINUTE,
-    keyGenerator: ({ ip }) => ip,
+    hook: 'preHandler',
+    keyGenerator: (request) => strangerCountedAs(route, request),
     errorResponseBuilder,
   };
 }

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { WriteRequest } from '../feature';
 import { hashToken } from '../lib/secrets';
 import { invalidInput } from '../refusal';
+import { uploadOf } from './accept-bodies';
 import { compiled } from './compiled';
 
 const MAX_ERRORS_NAMED = 20;
@@ -16,9 +17,7 @@ export function parseInput(
     ...parseWrite(route, request),
     params: parsePart('params', route.params, request.params),
     query: parsePart('query', route.query, request.query),
-    body: route.upload
-      ? uploadedBytes(request.body)
-      : parsePart('body', route.body, request.body ?? {}),
+    body: parseBody(route, request),
   };
 }
 
@@ -49,10 +48,13 @@ function parsePart(part: string, schema: z.ZodType | undefined, value: unknown):
   );
 }
 
-function uploadedBytes(body: unknown): Uint8Array {
-  if (body instanceof Uint8Array) return body;
-  throw invalidInput({
-    field: 'body',
-    message: "Send the file's bytes as application/octet-stream",
-  });
+/** An upload's bytes are read only when its turn comes. */
+function parseBody(route: Route, request: FastifyRequest): unknown {
+  const isUpload = uploadOf(request) !== null;
+  if (route.upload && !isUpload)
+    throw invalidInput({
+      field: 'body',
+      message: "Send the file's bytes as application/octet-stream",
+    });
+  return parsePart('body', route.body, isUpload ? null : (request.body ?? {}));
 }

@@ -5,21 +5,27 @@ import {
   type Problem,
 } from '@attendance/contract';
 import { SECOND } from '@attendance/domain/calendar';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseAway } from '../db';
 import { invalidInput, Refusal } from '../refusal';
+import { sendAnswer, type Answer } from './answer';
 
 const statuses: Record<string, number | undefined> = GENERAL_PROBLEMS;
 
 export function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  sendAnswer(reply, problemAnswerOf(error, request.log));
+}
+
+export function problemAnswerOf(error: unknown, log?: FastifyBaseLogger): Answer {
   const { code, details } = toRefusal(error);
   const { retryAfterMs, ...explanation } = details;
   const status = statuses[code] ?? REFUSAL_STATUS;
-  if (status >= 500) request.log.error({ error }, 'A request failed');
-  if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / SECOND));
+  if (status >= 500) log?.error({ error }, 'A request failed');
+  const headers: Answer['headers'] = { 'content-type': `${PROBLEM_MEDIA_TYPE}; charset=utf-8` };
+  if (retryAfterMs) headers['retry-after'] = String(Math.ceil(retryAfterMs / SECOND));
 
   const problem: Problem = { status, code, title: code.replaceAll('_', ' '), ...explanation };
-  reply.status(status).type(PROBLEM_MEDIA_TYPE).send(problem);
+  return { status, headers, body: JSON.stringify(problem) };
 }
 
 function toRefusal(error: unknown): Refusal {

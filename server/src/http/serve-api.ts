@@ -1,40 +1,43 @@
 import {
   APP_VERSION_HEADER,
-  REPEAT_HEADER,
   ROLE_HEADER,
   routes,
   SERVER_TIME_HEADER,
-  type Access,
+  TASKS_PATH,
   type Route,
+  type RouteName,
 } from '@attendance/contract';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { hasRole, type Callers, type MemberCaller } from '../callers';
-import type { AnyUseCase, FileReply } from '../feature';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Registry } from 'prom-client';
+import { hasRole } from '../callers';
+import type { AnyUseCase } from '../feature';
 import { isOlderVersion } from '../lib/is-older-version';
 import type { HttpSettings } from '../process/settings';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { acceptBodies, MAX_JSON_BYTES } from './accept-bodies';
 import { admitCaller } from './admit-caller';
+import { sendAnswer } from './answer';
+import { Answerer } from './answer-later';
 import { assertMeantCompany } from './assert-meant-company';
-import { blankMoney } from './blank-money';
-import { compiled } from './compiled';
-import { confineCaller } from './confine-caller';
+import { createWorkStarter } from './gated-work';
+import { getTask } from './get-task';
 import { limitForEachCaller, limitForRoute } from './limit-rates';
-import { parseInput } from './parse-input';
+import { runUseCase } from './run-use-case';
 
 interface ApiOptions {
   services: Services;
   settings: HttpSettings;
   useCases: ReadonlyMap<string, AnyUseCase>;
+  metrics: Registry;
 }
 
-/** The one pipeline of every route: admit the caller, validate, confine, run the use case, filter the reply. */
+/** The one pipeline of every route: admit the caller, validate, wait at the gate, confine, run the use case, filter the reply. */
 export async function serveApi(
   api: FastifyInstance,
-  { services, settings, useCases }: ApiOptions,
+  { services, settings, useCases, metrics }: ApiOptions,
 ): Promise<void> {
   acceptBodies(api);
   api.decorateRequest('caller', null);
@@ -57,9 +60,13 @@ export async function serveApi(
     globalDecompression: false,
   });
 
+  const answerer = new Answerer(services);
+  const pipeline = { services, answerer, startWork: createWorkStarter(services, metrics) };
+  api.addHook('onClose', () => answerer.drain());
+
   for (const [name, route] of Object.entries<Route>(routes)) {
-    const answer = useCases.get(name);
-    if (!answer) throw new Error(`No feature answers the route ${name}`);
+    const useCase = useCases.get(name);
+    if (!useCase) throw new Error(`No feature answers the route ${name}`);
 
     api.route({
       method: route.method,
@@ -74,43 +81,25 @@ export async function serveApi(
           if (hasRole(caller)) reply.header(ROLE_HEADER, caller.role);
           assertMeantCompany(request, caller);
         } finally {
-          await countRequest(request, reply);
+          if (route.access !== 'anyone') await countRequest(request, reply);
         }
       },
-      handler: async (request, reply) => {
-        const admitted = request.getDecorator<Callers[Access]>('caller');
-        const input = parseInput(route, request);
-        const member = hasRole(admitted)
-          ? await confineCaller(services.db, admitted, route, input)
-          : undefined;
-        const result = await answer(services, { ...input, caller: member ?? admitted });
-        if (input.write?.isRepeat) reply.header(REPEAT_HEADER, 'true');
-        return sendResult(reply, route, result, member);
-      },
+      handler: async (_, reply) =>
+        sendAnswer(reply, await runUseCase(pipeline, name as RouteName, useCase, reply)),
     });
   }
+  api.get(`${TASKS_PATH}/:id`, async (request, reply) => {
+    try {
+      return sendAnswer(reply, await getTask(services, request));
+    } catch (error) {
+      await countRequest(request, reply);
+      throw error;
+    }
+  });
 }
 
 /** A caller that names no version is a script, not the app. */
 function isOutdated({ headers }: FastifyRequest, minVersion: string): boolean {
   const version = headers[APP_VERSION_HEADER];
   return typeof version === 'string' && isOlderVersion(version, minVersion);
-}
-
-function sendResult(
-  reply: FastifyReply,
-  route: Route,
-  result: unknown,
-  member?: MemberCaller,
-): FastifyReply {
-  if (route.reply) {
-    const listed = compiled(route.reply).parse(result);
-    return reply.send(member ? blankMoney(member, route.reply, listed) : listed);
-  }
-  if (!route.download) return reply.status(204).send();
-  const { name, mediaType = route.download, content } = result as FileReply;
-  return reply
-    .type(mediaType)
-    .header('content-disposition', `attachment; filename="${name.replace(/[^\w.-]/g, '_')}"`)
-    .send(content);
 }

@@ -6,6 +6,13 @@ const PAUSE_FOR_URGENT_MS = 4;
 const SORTED_AT_ONCE = 100;
 
 let urgentCount = 0;
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/** All paced work stands in one line, so a punch waits for one turn however much of it there is. */
+function giveWay(): Promise<unknown> {
+  lastInLine = lastInLine.then(() => (urgentCount > 0 ? sleep(PAUSE_FOR_URGENT_MS) : nextTurn()));
+  return lastInLine;
+}
 
 /** Hands out the items, and lets punches through whenever work on them has had its turn. */
 export function paced<Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncIterable<Item> {
@@ -15,7 +22,7 @@ export function paced<Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncI
       for await (const item of items) {
         yield item;
         if (performance.now() - turnBegan < TURN_MS) continue;
-        await (urgentCount > 0 ? sleep(PAUSE_FOR_URGENT_MS) : nextTurn());
+        await giveWay();
         turnBegan = performance.now();
       }
     },

@@ -11,10 +11,11 @@ export function repeatJobs(services: Services, jobs: readonly Job[]): () => Prom
 
   async function repeat(job: Job): Promise<void> {
     while (!signal.aborted) {
-      await job
+      const outcome = await job
         .run(services)
         .catch((error: unknown) => services.log.error({ error, job: job.name }, 'A job failed'));
-      await sleep(job.everyMs, undefined, { signal }).catch(() => undefined);
+      if (outcome !== 'more')
+        await sleep(job.everyMs, undefined, { signal }).catch(() => undefined);
     }
   }
 

@@ -62,6 +62,7 @@ export const kioskRoutes = defineRoutes({
     path: '/members/:id/pin',
     summary: "Set or reset a member's kiosk PIN, which also forgets their wrong tries",
     access: 'members.manage',
+    light: true,
     audit: 'pin.set',
     once: 'change',
     params: idParams,
@@ -72,6 +73,7 @@ export const kioskRoutes = defineRoutes({
     path: '/members/:id/pin',
     summary: 'Take a member off the kiosks',
     access: 'members.manage',
+    light: true,
     audit: 'pin.removed',
     params: idParams,
   },
@@ -89,6 +91,7 @@ export const kioskRoutes = defineRoutes({
     summary:
       "Start or end a member's shift, begin their break or change their job now, with their PIN",
     access: 'display',
+    light: true,
     audit: { none: "The punch and its shift's history are the record" },
     body: kioskPunch.omit({ at: true, sentAt: true }).extend({
       pin,
@@ -121,6 +124,7 @@ export const kioskRoutes = defineRoutes({
     path: '/kiosk/actual-end',
     summary: 'Say, with their PIN, when a shift that was ended for a member really ended',
     access: 'display',
+    light: true,
     audit: { none: "The request and the shift's history are the record" },
     body: actualEndSchema.extend({ memberId: field.id, pin }),
     refusals: ['kiosk_off', 'pin_wrong', ...ACTUAL_END_REFUSALS],
@@ -131,6 +135,7 @@ export const kioskRoutes = defineRoutes({
     summary:
       'Make a request of a punch that was saved with no PIN, unless its id has counted already',
     access: 'display',
+    light: true,
     audit: { none: "The punch and its shift's history are the record" },
     body: kioskPunch,
     refusals: ['kiosk_off'],

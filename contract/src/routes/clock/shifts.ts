@@ -46,6 +46,7 @@ export const shiftsRoutes = defineRoutes({
     path: '/shifts',
     summary: "One member's shifts that overlap a period, oldest first, without voided ones",
     access: 'timesheets.read',
+    light: true,
     query: memberPeriodQuery,
     reply: listOf(shiftSchema),
   },

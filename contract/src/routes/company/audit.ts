@@ -60,6 +60,7 @@ export const auditRoutes = defineRoutes({
     path: '/audit',
     summary: 'Who changed what, and who took which file, newest first',
     access: 'pay.read',
+    light: true,
     query: auditQuery.safeExtend({
       cursor: z
         .string()

@@ -10,6 +10,7 @@ export const invitesRoutes = defineRoutes({
     path: '/invite',
     summary: 'The invite code; an expired one is replaced',
     access: 'members.manage',
+    light: true,
     reply: invite,
   },
   renewInvite: {
@@ -17,6 +18,7 @@ export const invitesRoutes = defineRoutes({
     path: '/invite',
     summary: 'Replace the invite code',
     access: 'members.manage',
+    light: true,
     audit: 'invite.renewed',
     once: 'change',
     reply: invite,

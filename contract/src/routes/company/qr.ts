@@ -17,6 +17,7 @@ export const qrRoutes = defineRoutes({
     path: '/qr/current',
     summary: 'The code to show at the door now',
     access: 'company.manage',
+    light: true,
     reply: qrCodeSchema,
   },
   replaceStaticQr: {
@@ -24,6 +25,7 @@ export const qrRoutes = defineRoutes({
     path: '/qr/static',
     summary: 'Replace the static code, which voids every printed copy',
     access: 'company.manage',
+    light: true,
     audit: 'qr_code.renewed',
     once: 'change',
     reply: qrCodeSchema,

@@ -24,6 +24,7 @@ export const apiKeysRoutes = defineRoutes({
     path: '/api-keys',
     summary: "The company's API keys, oldest first, without their tokens",
     access: 'keys.manage',
+    light: true,
     reply: listOf(apiKeySchema),
   },
 
@@ -32,6 +33,7 @@ export const apiKeysRoutes = defineRoutes({
     path: '/api-keys',
     summary: 'Make a Bearer token for a program. It works for as long as its maker is a manager',
     access: 'keys.manage',
+    light: true,
     audit: 'api_key.added',
     once: 'create',
     body: z.object({ name: field.line(80), role: z.enum(API_KEY_ROLES) }),
@@ -50,6 +52,7 @@ export const apiKeysRoutes = defineRoutes({
     path: '/api-keys/:id',
     summary: 'Revoke an API key, at once and for good',
     access: 'keys.manage',
+    light: true,
     audit: 'api_key.revoked',
     once: 'change',
     params: idParams,

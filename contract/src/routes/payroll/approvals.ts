@@ -75,6 +75,7 @@ export const approvalsRoutes = defineRoutes({
     path: '/timesheet/sign-offs',
     summary: "Who approved and confirmed each of one member's days, and whether that still holds",
     access: 'timesheets.read',
+    light: true,
     query: shortPeriod.safeExtend({ memberId: field.id.optional() }),
     reply: signOffs,
   },

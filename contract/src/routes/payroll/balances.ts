@@ -49,6 +49,7 @@ export const balancesRoutes = defineRoutes({
     path: '/members/:id/leave-balances/:typeId',
     summary: 'What was earned, taken, lapsed and set in the period, oldest first',
     access: 'timesheets.read',
+    light: true,
     params: balanceParams,
     query: periodQuery,
     reply: ofType.extend({
@@ -70,6 +71,7 @@ export const balancesRoutes = defineRoutes({
     path: '/members/:id/leave-balances/:typeId',
     summary: 'Say what a balance was at the start of a date, in days or minutes',
     access: 'pay.manage',
+    light: true,
     audit: 'balance.set',
     once: 'change',
     revises: "the member's balances",
@@ -85,6 +87,7 @@ export const balancesRoutes = defineRoutes({
     path: '/members/:id/leave-balances/:typeId/:on',
     summary: 'Take back the setting of a balance on a date',
     access: 'pay.manage',
+    light: true,
     audit: 'balance.removed',
     once: 'change',
     revises: "the member's balances",
@@ -95,6 +98,7 @@ export const balancesRoutes = defineRoutes({
     path: '/members/:id/yearly-days/:typeId',
     summary: "A member's days a year of a yearly type, and a part-timer's share of them",
     access: 'pay.manage',
+    light: true,
     params: balanceParams,
     reply: z.object({
       /** As last set. Null where they get the type's. */
@@ -113,6 +117,7 @@ export const balancesRoutes = defineRoutes({
     summary:
       "Give a member their own days a year, or with null the type's, in every grant from a date on",
     access: 'pay.manage',
+    light: true,
     audit: 'yearly_days.set',
     once: 'change',
     revises: "the member's balances",
@@ -124,6 +129,7 @@ export const balancesRoutes = defineRoutes({
     path: '/members/:id/final-balances',
     summary: 'What a leaver has left on their last day, and its worth at their last wage',
     access: 'pay.manage',
+    light: true,
     params: idParams,
     reply: listOf(finalBalance),
   },
@@ -133,6 +139,7 @@ export const balancesRoutes = defineRoutes({
     summary:
       "Pay a leaver's balance as an adjustment on their last day, or the first unlocked one, and set it to 0",
     access: 'pay.manage',
+    light: true,
     audit: 'adjustment.added',
     once: 'change',
     params: balanceParams,

@@ -99,6 +99,7 @@ export const lockRoutes = defineRoutes({
     path: '/lock/history',
     summary: 'Who locked and unlocked which days, newest first',
     access: 'payroll.read',
+    light: true,
     query: pageQuery,
     reply: pageOf(lockChange),
   },

@@ -50,6 +50,7 @@ export const payrollSettingsRoutes = defineRoutes({
     path: '/payroll-settings',
     summary: "The company's layout, and its numbers and codes in the payroll program",
     access: 'payroll.read',
+    light: true,
     reply: settingsSchema,
   },
   setPayrollSettings: {
@@ -58,6 +59,7 @@ export const payrollSettingsRoutes = defineRoutes({
     summary:
       'Change them, with no unlock. What is left out stays, in `codes` too, and null removes',
     access: 'pay.manage',
+    light: true,
     audit: 'payroll_settings.changed',
     once: 'change',
     revises: 'the payroll settings',
@@ -77,6 +79,7 @@ export const payrollSettingsRoutes = defineRoutes({
     path: '/members/:id/payroll-name',
     summary: "Set a member's first and last name, as the payroll program has them",
     access: 'members.manage',
+    light: true,
     audit: 'payroll_name.set',
     once: 'change',
     revises: 'the member',

@@ -72,6 +72,7 @@ export const takingLeaveRoutes = defineRoutes({
     path: '/leave/preview',
     summary: 'What leave would count and leave over; nothing is saved',
     access: 'leave.enter',
+    light: true,
     audit: { none: 'It changes nothing' },
     body: leaveForOne,
     reply: leaveCount.extend({
@@ -85,6 +86,7 @@ export const takingLeaveRoutes = defineRoutes({
     path: '/leave',
     summary: 'Ask for leave or, where the caller may decide it, enter it as approved',
     access: 'leave.enter',
+    light: true,
     audit: 'leave.added',
     once: 'create',
     body: leaveForOne,
@@ -133,6 +135,7 @@ export const takingLeaveRoutes = defineRoutes({
     path: '/leave/:id/approve',
     summary: 'Approve a request for leave, even one that overdraws its balance',
     access: 'rota.change',
+    light: true,
     audit: 'leave.approved',
     once: 'change',
     revises: 'the leave',

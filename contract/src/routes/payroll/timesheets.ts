@@ -116,6 +116,7 @@ export const timesheetsRoutes = defineRoutes({
     path: '/timesheet',
     summary: "One member's totals, and every day of the period with its shifts and arithmetic",
     access: 'timesheets.read',
+    light: true,
     query: memberPeriodQuery,
     reply: timesheet,
   },

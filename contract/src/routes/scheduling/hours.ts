@@ -64,6 +64,7 @@ export const hoursRoutes = defineRoutes({
     path: '/members/:id/schedule',
     summary: "Give a member their own weekly hours from a date, or with null the company's again",
     access: 'hours.manage',
+    light: true,
     audit: 'hours.set',
     once: 'change',
     revises: "the member's hours",

@@ -66,6 +66,7 @@ export const leaveRoutes = defineRoutes({
     path: '/leave/:id/decline',
     summary: 'Decline a request for leave',
     access: 'rota.change',
+    light: true,
     audit: 'leave.declined',
     once: 'change',
     revises: 'the leave',
@@ -80,6 +81,7 @@ export const leaveRoutes = defineRoutes({
     summary:
       'Withdraw a request, or cancel approved leave; once it has begun, only whoever may decide it can',
     access: 'leave.enter',
+    light: true,
     audit: 'leave.cancelled',
     once: 'change',
     revises: 'the leave',

@@ -73,6 +73,7 @@ export const holidaysRoutes = defineRoutes({
     path: '/holidays/places',
     summary: "The countries whose public holidays are known, or one country's regions",
     access: 'pay.manage',
+    light: true,
     query: z.object({ country: placeCode.optional(), language }),
     reply: listOf(
       z.object({ code: z.string(), name: z.string(), otherNames: z.array(z.string()).optional() }),

@@ -101,6 +101,7 @@ export const leaveTypesRoutes = defineRoutes({
     path: '/leave-types',
     summary: 'Add a type of leave',
     access: 'pay.manage',
+    light: true,
     audit: 'leave_type.added',
     once: 'create',
     body: newLeaveTypeSchema,

@@ -74,6 +74,7 @@ export const ratesRoutes = defineRoutes({
     path: '/members/:id/rates',
     summary: "A member's wages and rates for jobs, latest first; another member's need a manager",
     access: 'pay.read',
+    light: true,
     params: idParams,
     reply: listOf(rateSchema).extend({
       employee: z.string(),
@@ -90,6 +91,7 @@ export const ratesRoutes = defineRoutes({
     summary:
       'Set an hourly rate, a salary or the rate for a job from a date, replacing one of that date; by default today, or the start for a first wage',
     access: 'pay.manage',
+    light: true,
     audit: 'wage.set',
     once: 'change',
     revises: "the member's rates",
@@ -103,6 +105,7 @@ export const ratesRoutes = defineRoutes({
     path: '/members/:id/rates/:from',
     summary: 'Remove a rate that was entered by mistake',
     access: 'pay.manage',
+    light: true,
     audit: 'wage.removed',
     once: 'change',
     revises: "the member's rates",
@@ -114,6 +117,7 @@ export const ratesRoutes = defineRoutes({
     path: '/members/:id/jobs/:jobId/rates/:from',
     summary: 'Remove a rate for a job that was entered by mistake',
     access: 'pay.manage',
+    light: true,
     audit: 'wage.removed',
     once: 'change',
     revises: "the member's rates",

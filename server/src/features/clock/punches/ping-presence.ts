@@ -1,10 +1,9 @@
 import { insertAll, inTransaction, presencePings } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
-import { onceEach } from '../../../lib/once-each';
 import { batched } from '../../../pacing/batched';
 import { Refusal } from '../../../refusal';
-import type { Services } from '../../../services';
+import { oncePerServer, type Services } from '../../../services';
 import { withTimecards } from '../shifts';
 import { untilFree } from './until-free';
 
@@ -14,7 +13,7 @@ interface Ping extends MemberKey {
 
 type PingOutcome = 'recorded' | 'not_on_shift' | 'consent_required';
 
-const recordTogether = onceEach((services: Services) =>
+const recordTogether = oncePerServer((services: Services) =>
   batched<Ping, PingOutcome>((pings) => recordPings(services, pings)),
 );
 

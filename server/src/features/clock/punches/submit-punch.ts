@@ -3,11 +3,10 @@ import { SECOND } from '@attendance/domain/calendar';
 import { punchTime, type PunchAction } from '@attendance/domain/punches';
 import { isDatabaseAway, type DisplayRow } from '#db';
 import type { MemberKey } from '../../../callers';
-import { onceEach } from '../../../lib/once-each';
 import { batched } from '../../../pacing/batched';
 import { urgently } from '../../../pacing/paced';
 import { Refusal } from '../../../refusal';
-import type { Services } from '../../../services';
+import { oncePerServer, type Services } from '../../../services';
 import { assertJob } from '../../terms/jobs';
 import { presentShift } from '../shifts';
 import type { PunchOutcome, ReceivedPunch } from './punch-records';
@@ -27,7 +26,7 @@ interface Submission {
 /** The app gives up on a request after this long. */
 const MAX_TRANSIT = 10 * SECOND;
 
-const recordTogether = onceEach((services: Services) =>
+const recordTogether = oncePerServer((services: Services) =>
   batched<ReceivedPunch, PunchOutcome>((batch) => urgently(() => recordPunches(services, batch))),
 );
 

@@ -1,9 +1,8 @@
-import { Readable } from 'node:stream';
 import type { AuditAction, AuditSubject, Route } from '@attendance/contract';
 import { rangeOfMonth } from '@attendance/domain/calendar';
 import { inTransaction, type Transaction } from '#db';
 import { hasRole, type MemberCaller } from '../../../callers';
-import type { AnyUseCase, AuditWriter, FileReply } from '../../../feature';
+import type { AnyUseCase, AuditWriter } from '../../../feature';
 import { record, recordingChanges } from '../../identity/writes';
 import { writeEntries, type NewAuditEntry } from './write-entries';
 
@@ -32,16 +31,10 @@ export function auditing(
     const result = await useCase(services, { ...request, audit });
     if (!download || !hasRole(caller)) return result;
 
-    try {
-      await inTransaction(services.db, (tx) =>
-        recordingChanges(tx, { audit }, async () => recordFile(tx, action, caller, query ?? {})),
-      );
-      return result;
-    } catch (error) {
-      const { content } = result as FileReply;
-      if (content instanceof Readable) content.destroy();
-      throw error;
-    }
+    await inTransaction(services.db, (tx) =>
+      recordingChanges(tx, { audit }, async () => recordFile(tx, action, caller, query ?? {})),
+    );
+    return result;
   };
 }
 

@@ -1,7 +1,6 @@
 import { MAX_AUDIT_PAGE, type AuditEntry, type Reply } from '@attendance/contract';
 import type { UseCase } from '../../../feature';
 import { csvHeader, csvRows, type CsvRow } from '../../../files/csv';
-import { streamFile } from '../../../files/stream-file';
 import { openLog, type AuditLog } from './list-entries';
 
 const COLUMNS = ['date', 'time', 'actor', 'action', 'person', 'description', 'details'];
@@ -13,7 +12,7 @@ export const getAuditCsv: UseCase<'getAuditCsv'> = async (services, { caller, qu
   const name = ['audit-log', query.month, query.from, query.to].filter(Boolean).join('-');
   return {
     name: `${name}.csv`,
-    content: streamFile(services, caller.companyId, writeCsv(log, newest)),
+    content: writeCsv(log, newest),
   };
 };
 

@@ -3,9 +3,8 @@ import type { LocalDate } from '@attendance/domain/calendar';
 import { and, eq } from 'drizzle-orm';
 import { inList, members, prepared, type Slots } from '#db';
 import type { MemberKey } from '../../../callers';
-import { onceEach } from '../../../lib/once-each';
 import { batched } from '../../../pacing/batched';
-import type { Services } from '../../../services';
+import { oncePerServer, type Services } from '../../../services';
 
 export interface Membership extends MemberKey {
   role: Role;
@@ -25,7 +24,7 @@ const readMemberships = prepared((db, { userIds }: Slots<'userIds'>) =>
     .where(and(inList(members.userId, userIds), eq(members.isActive, 1))),
 );
 
-const lookUp = onceEach(({ db }: Services) =>
+const lookUp = oncePerServer(({ db }: Services) =>
   batched<string, Membership>(async (userIds) => {
     const rows = await readMemberships(db, { userIds });
     const byUser = new Map(rows.map(({ userId, ...membership }) => [userId, membership]));

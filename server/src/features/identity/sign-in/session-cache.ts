@@ -3,10 +3,9 @@ import { and, gt, inArray } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { sessionRevocations, sessions } from '#db';
 import type { UserCaller } from '../../../callers';
-import { onceEach } from '../../../lib/once-each';
 import { hashToken } from '../../../lib/secrets';
 import { batched } from '../../../pacing/batched';
-import type { Services } from '../../../services';
+import { oncePerServer, type Services } from '../../../services';
 
 /** Counted from a session's last use. */
 export const SESSION_LIFETIME = 90 * DAY;
@@ -69,7 +68,7 @@ class SessionCache {
   });
 }
 
-const sessionCache = onceEach((services: Services) => new SessionCache(services));
+const sessionCache = oncePerServer((services: Services) => new SessionCache(services));
 
 export function findSession(services: Services, token: string): Promise<UserCaller | undefined> {
   return sessionCache(services).find(hashToken(token));

@@ -4,7 +4,7 @@ import { amountOf, type PayLine, type PayShift } from '@attendance/domain/pay';
 import { readCompany, type CompanyRow } from '#db';
 import type { UseCase } from '../../../feature';
 import { csvHeader, csvRows, figure, type CsvRow } from '../../../files/csv';
-import { renderEach, streamFile } from '../../../files/stream-file';
+import { renderEach } from '../../../files/render-each';
 import { briefFiguresOf, type MemberFigures } from '../figures';
 import { inChunks } from './in-chunks';
 import { nameExtent } from './name-period';
@@ -36,7 +36,7 @@ export const getPayrollCsv: UseCase<'getPayrollCsv'> = async (services, { caller
   }
   return {
     name: `payroll-${nameExtent(range, caller.reach)}.csv`,
-    content: streamFile(services, company.id, inChunks(parts())),
+    content: inChunks(parts()),
   };
 };
 

@@ -1,5 +1,5 @@
 import type { UseCase } from '../../../feature';
-import { renderEach, streamFile } from '../../../files/stream-file';
+import { renderEach } from '../../../files/render-each';
 import { teamsOfMembers } from '../../company/teams';
 import { briefFiguresOf } from '../figures';
 import { GrossParts } from '../reports';
@@ -37,6 +37,6 @@ export const getWorkbook: UseCase<'getWorkbook'> = async (services, { caller, qu
   ]);
   return {
     name: `attendance-${nameExtent(range, caller.reach)}.xlsx`,
-    content: streamFile(services, company.id, workbook),
+    content: workbook,
   };
 };

@@ -3,7 +3,7 @@ import { daysBetween } from '@attendance/domain/calendar';
 import { matching, members } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
-import { renderEach, streamFile } from '../../../files/stream-file';
+import { renderEach } from '../../../files/render-each';
 import { isInReach, memberInView } from '../../company/memberships';
 import { briefFiguresOf, figuresOfMember } from '../figures';
 import { exportContextFor } from './export-context';
@@ -50,6 +50,6 @@ export const printTimesheets: UseCase<'printTimesheets'> = async (services, { ca
   }
   return {
     name: `timesheets-${nameExtent(range, caller.reach)}.html`,
-    content: streamFile(services, company.id, inChunks(parts())),
+    content: inChunks(parts()),
   };
 };

@@ -1,6 +1,6 @@
 import { floorToMinute, MINUTE, type Instant } from '@attendance/domain/calendar';
 import type { Queryable, ShiftRow } from '#db';
-import { renderEach } from '../../../../files/stream-file';
+import { renderEach } from '../../../../files/render-each';
 import { figuresOf, type MemberFigures } from '../../figures';
 import type { ExportContext } from '../export-context';
 import type { Sheet } from '../xlsx/sheet';

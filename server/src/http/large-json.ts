@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { paced } from '../pacing/paced';
+import { compiled } from './compiled';
+
+/** Checking or writing more values than this in one go would keep punches waiting. */
+const VALUES_AT_ONCE = 2000;
+const PART_LENGTH = 64 * 1024;
+
+const isComposite = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/** It stops counting as soon as it knows. */
+export function isLarge(value: unknown): boolean {
+  let left = VALUES_AT_ONCE;
+  const exceeds = (inner: unknown): boolean =>
+    --left < 0 ||
+    (isComposite(inner) && (Array.isArray(inner) ? inner : Object.values(inner)).some(exceeds));
+  return exceeds(value);
+}
+
+/** As `schema.parse`, but a long list is taken an item at a time. */
+export async function parsePaced(schema: z.ZodType, value: unknown): Promise<unknown> {
+  if (!isLarge(value)) return compiled(schema).parse(value);
+  if (
+    schema instanceof z.ZodOptional ||
+    schema instanceof z.ZodNullable ||
+    schema instanceof z.ZodDefault
+  )
+    return parsePaced(schema.unwrap() as z.ZodType, value);
+
+  if (schema instanceof z.ZodArray && Array.isArray(value)) {
+    const items: unknown[] = [];
+    for await (const item of paced(value))
+      items.push(await parsePaced(schema.element as z.ZodType, item));
+    return items;
+  }
+  if (schema instanceof z.ZodObject && isComposite(value)) {
+    const fields: Record<string, unknown> = {};
+    for (const [name, field] of Object.entries<z.ZodType>(schema.shape))
+      fields[name] = await parsePaced(field, value[name]);
+    return fields;
+  }
+  return compiled(schema).parse(value);
+}
+
+/** The text of `JSON.stringify`, in parts. */
+export async function* stringifyPaced(value: unknown): AsyncGenerator<string> {
+  let text = '';
+  for await (const piece of paced(piecesOf(value))) {
+    text += piece;
+    if (text.length < PART_LENGTH) continue;
+    yield text;
+    text = '';
+  }
+  yield text;
+}
+
+function* piecesOf(value: unknown, before = ''): Generator<string> {
+  if (!isLarge(value)) return yield before + (JSON.stringify(value) ?? 'null');
+  let count = 0;
+  const comma = (): string => (count++ > 0 ? ',' : '');
+  if (Array.isArray(value)) {
+    yield `${before}[`;
+    for (const item of value) yield* piecesOf(item, comma());
+    yield ']';
+  } else {
+    yield `${before}{`;
+    for (const [name, field] of Object.entries(value as object))
+      if (field !== undefined) yield* piecesOf(field, `${comma()}${JSON.stringify(name)}:`);
+    yield '}';
+  }
+}
