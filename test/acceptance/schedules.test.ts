@@ -181,6 +181,7 @@ it('offers the fixes for hours that would run a night into the next morning', as
     body: { blocks: [{ start: '22:00', end: '05:00' }] },
   });
   await app.open('/setup/hours');
+  await app.see('From the start');
   await app.type('Change from', '31 Mar 2026');
   await app.tap('Tuesday');
   await app.type('Start', '4');
