@@ -33,6 +33,7 @@ import { closingRoutes } from './routes/payroll/closing';
 import { lockRoutes } from './routes/payroll/lock';
 import { periodsRoutes } from './routes/payroll/periods';
 import { reviewRoutes } from './routes/payroll/review';
+import { rotaForecastRoutes } from './routes/payroll/rota-forecast';
 import { takingLeaveRoutes } from './routes/payroll/taking-leave';
 import { timesheetsRoutes } from './routes/payroll/timesheets';
 import { accountRoutes } from './routes/people/account';
@@ -44,6 +45,8 @@ import { leaveRoutes } from './routes/scheduling/leave';
 import { patternsRoutes } from './routes/scheduling/patterns';
 import { rotaRoutes } from './routes/scheduling/rota';
 import { unavailabilityRoutes } from './routes/scheduling/unavailability';
+import { rotaDraftsRoutes } from './routes/scheduling/rota-drafts';
+import { rotaSettingsRoutes } from './routes/scheduling/rota-settings';
 import { holidaysRoutes } from './routes/terms/holidays';
 import { jobsRoutes } from './routes/terms/jobs';
 import { leaveTypesRoutes } from './routes/terms/leave-types';
@@ -71,6 +74,8 @@ export const routes = {
   ...hoursRoutes,
   ...patternsRoutes,
   ...rotaRoutes,
+  ...rotaDraftsRoutes,
+  ...rotaSettingsRoutes,
   ...leaveRoutes,
   ...unavailabilityRoutes,
   ...shiftsRoutes,
@@ -91,6 +96,7 @@ export const routes = {
   ...closingRoutes,
   ...reviewRoutes,
   ...costPreviewRoutes,
+  ...rotaForecastRoutes,
   ...exportsRoutes,
   ...payrollSettingsRoutes,
   ...payrollFilesRoutes,

@@ -48,6 +48,7 @@ export const AUDIT_SUBJECTS = {
   pairing_code: 'settings',
   api_key: 'settings',
   payroll_settings: 'settings',
+  work_limits: 'settings',
 
   report_csv: 'files',
   payroll_csv: 'files',

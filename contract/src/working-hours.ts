@@ -20,6 +20,19 @@ export const blockSchema = z.object({
   breakEnd: field.time.optional(),
 });
 
+export const MAX_BLOCK_NOTE_LENGTH = 200;
+
+/** A block of one date, which alone can say where, as what and why. */
+export const rotaBlockSchema = blockSchema.extend({
+  zoneId: field.id.optional(),
+  jobId: field.id.optional(),
+  note: field.line(MAX_BLOCK_NOTE_LENGTH).optional(),
+  worksHoliday: z
+    .boolean()
+    .optional()
+    .describe('It is to be worked, though a holiday would free it'),
+});
+
 export const weekdayBlockSchema = z.object({ weekday: field.weekday, ...blockSchema.shape });
 
 const blocksOfDay = z.array(blockSchema).max(MAX_BLOCKS_PER_DAY, { abort: true });
@@ -40,9 +53,10 @@ function refuseFaults(
 }
 
 /** One day's blocks; none is a day off. */
-export const dayInput = blocksOfDay.superRefine((blocks, context) =>
-  refuseFaults(context, [blocks, []], ({ index }) => [index]),
-);
+export const dayInput = z
+  .array(rotaBlockSchema)
+  .max(MAX_BLOCKS_PER_DAY, { abort: true })
+  .superRefine((blocks, context) => refuseFaults(context, [blocks, []], ({ index }) => [index]));
 
 /** A weekday may come several times, and one left out is off. */
 export const weekInput = z

@@ -24,6 +24,8 @@ const READERS = {
   'the team': listed('listTeams'),
   'the zone': listed('listZones'),
   'the payroll settings': (read) => read('getPayrollSettings'),
+  'the work limits': (read) => read('getWorkLimits'),
+  'the named shifts': (read) => read('listNamedShifts'),
   'the job': listed('listJobs'),
   'the leave type': listed('listLeaveTypes'),
   'the leave': (read, params) => read('getLeave', { params }),
@@ -79,7 +81,8 @@ it("leaves no manager's edit of a shared record without a revision", () => {
       !['user', 'member'].includes(access) &&
       ['PUT', 'PATCH'].includes(method) &&
       !revises &&
-      !body?.shape?.revisions,
+      !body?.shape?.revisions &&
+      !body?.shape?.days?.element?.shape?.revision,
   );
   // Nobody can read a PIN, so nobody has seen an older one.
   expect(unguarded.map(([name]) => name)).toEqual(['setPin']);

@@ -28,7 +28,7 @@ export interface ExpectedDay {
   leave: { kind: LeaveKind; days: number } | null;
   /** Those of a part of the day's leave, which may be taken at either end. */
   excusedMinutes: number;
-  /** The day's blocks, less whatever a holiday takes. */
+  /** The day's blocks, less whatever a holiday frees. */
   blocks: readonly PlacedBlock[];
   /** Those that the person must turn up for: none on leave, before joining or after leaving. */
   due: readonly PlacedBlock[];
@@ -57,8 +57,12 @@ export function expectedDaysIn(range: DateRange, expectations: Expectations): Ex
       const result =
         placed.get(blocks) ??
         blocks
-          .map((block) => placeBlock(wallClock, date, block))
-          .map((block) => ({ ...block, endAt: Math.min(block.endAt, freeFrom) }))
+          .map((block) => {
+            const whole = placeBlock(wallClock, date, block);
+            return block.worksHoliday
+              ? whole
+              : { ...whole, endAt: Math.min(whole.endAt, freeFrom) };
+          })
           .filter(({ startAt, endAt }) => startAt < endAt);
       placed.set(blocks, result);
       return result;

@@ -1,7 +1,14 @@
 import type { Instant, LocalDate, OpenSpan } from '../calendar';
-import { weeklyMinutesOf, calculatePay, type PayCalendar, type PayPolicy } from '../pay';
+import {
+  weeklyMinutesOf,
+  calculatePay,
+  type PayCalendar,
+  type PayPolicy,
+  type PayShift,
+} from '../pay';
 import type { BlocksOn } from '../schedules';
 import type { ExpectedDay } from './expected-days';
+import { workAsPlanned } from './planned-work';
 
 interface WeekSoFar {
   blocksOn: BlocksOn;
@@ -35,13 +42,13 @@ export function forecastWeek(
   { blocksOn, days, shifts }: WeekSoFar,
   now: Instant,
 ): Forecast | null {
-  function runningTotals(spans: readonly OpenSpan[]): { date: LocalDate; minutes: number }[] {
-    const planned = spans.map(({ startAt, endAt }, index) => ({
-      id: String(index),
-      startAt,
-      endAt: endAt ?? Math.max(startAt, now),
-      needsReview: false,
-    }));
+  const punched = shifts.map(({ startAt, endAt }) => ({
+    id: '',
+    startAt,
+    endAt,
+    needsReview: false,
+  }));
+  function runningTotals(planned: readonly PayShift[]): { date: LocalDate; minutes: number }[] {
     let minutes = 0;
     return calculatePay(week, { shifts: planned, blocksOn, rates: [] }).map((day) => {
       minutes += weeklyMinutesOf(day);
@@ -49,14 +56,11 @@ export function forecastWeek(
     });
   }
 
-  const stillToWork = days
-    .flatMap(({ due }) => due.filter(({ endAt }) => endAt > now))
-    .map(({ startAt, endAt }) => ({ startAt: Math.max(startAt, now), endAt }));
-  const minutesSoFar = runningTotals(shifts).at(-1)?.minutes ?? 0;
+  const minutesSoFar = runningTotals(workAsPlanned(punched, [], now)).at(-1)?.minutes ?? 0;
   const thresholdMinutes = thresholds.find((threshold) => threshold >= minutesSoFar);
   if (thresholdMinutes === undefined) return null;
 
-  const expected = runningTotals([...shifts, ...stillToWork]);
+  const expected = runningTotals(workAsPlanned(punched, days, now));
   const passing = expected.find(({ minutes }) => minutes > thresholdMinutes);
   if (!passing) return null;
   const minutesExpected = (expected.at(-1) ?? passing).minutes;

@@ -4,3 +4,4 @@ export * from './forecast-week';
 export * from './current-status';
 export type { EndedSpan } from './stays';
 export { latestStartOf } from './punctuality';
+export * from './planned-work';

@@ -15,3 +15,4 @@ export { dueMinutesOf } from './time/day-plan';
 export { MEAL_MINUTES } from './time/meals';
 export * from './time/so-far';
 export * from './job-choices';
+export * from './time/duty-spans';

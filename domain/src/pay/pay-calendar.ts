@@ -35,7 +35,7 @@ export class PayCalendar {
   private readonly jobs: Map<string, PayJob>;
 
   constructor(
-    terms: CompanyTerms,
+    readonly terms: CompanyTerms,
     readonly range: DateRange,
   ) {
     const counted = { from: firstCountedDate(terms, range), to: range.to };
@@ -58,6 +58,11 @@ export class PayCalendar {
     this.daysByDate = new Map(this.days.map((day) => [day.date, day]));
     this.countedDays = this.days.slice(marginDays, -marginDays);
     this.jobs = new Map(terms.jobs?.map(({ id, name }) => [id, { id, name }]));
+  }
+
+  /** The same terms over other days. */
+  over(range: DateRange): PayCalendar {
+    return new PayCalendar(this.terms, range);
   }
 
   get hasJobs(): boolean {

@@ -1,11 +1,20 @@
 import { MINUTES_PER_DAY, toMinuteOfDay, type LocalDate, type LocalTime } from '../calendar';
 
 /** Scheduled work on one date. An end before the start falls on the next day. */
-export interface Block {
+export interface BlockTimes {
   start: LocalTime;
   end: LocalTime;
   breakStart?: LocalTime;
   breakEnd?: LocalTime;
+}
+
+/** Only a one-day change has more than times, and none of that bears on pay. */
+export interface Block extends BlockTimes {
+  zoneId?: string;
+  jobId?: string;
+  note?: string;
+  /** It is to be worked, though a holiday would free it. */
+  worksHoliday?: boolean;
 }
 
 /**
@@ -34,6 +43,7 @@ export function earliestFirst(blocks: readonly Block[]): Block[] {
   return [...blocks].sort((a, b) => toMinuteOfDay(a.start) - toMinuteOfDay(b.start));
 }
 
+/** In their times. */
 export function sameBlocks(some: readonly Block[], others: readonly Block[]): boolean {
   return (
     some.length === others.length &&
@@ -47,4 +57,30 @@ export function sameBlocks(some: readonly Block[], others: readonly Block[]): bo
       );
     })
   );
+}
+
+export function identicalBlocks(some: readonly Block[], others: readonly Block[]): boolean {
+  return (
+    sameBlocks(some, others) &&
+    some.every(({ zoneId, jobId, note, worksHoliday }, index) => {
+      const other = others[index];
+      return (
+        zoneId === other?.zoneId &&
+        jobId === other?.jobId &&
+        note === other?.note &&
+        !worksHoliday === !other?.worksHoliday
+      );
+    })
+  );
+}
+
+export function timesOf({ start, end, breakStart, breakEnd }: Block): BlockTimes {
+  return breakStart ? { start, end, breakStart, breakEnd } : { start, end };
+}
+
+/** A note is free text about a person, so it is kept nowhere that outlives their account. */
+export function withoutNotes(blocks: readonly Block[]): readonly Block[] {
+  return blocks.some(({ note }) => note)
+    ? blocks.map((block) => ({ ...block, note: undefined }))
+    : blocks;
 }

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import { sameBlocks } from './block';
+import { identicalBlocks } from './block';
 import type { Schedules } from './schedules';
 
 /** Tells of any member whether their hours differ on one of the dates. */
@@ -10,6 +10,6 @@ export function comparingSchedules(
 ): (memberId: string) => boolean {
   return (memberId) => {
     const [blocksBefore, blocksAfter] = [before.blocksOf(memberId), after.blocksOf(memberId)];
-    return dates.some((date) => !sameBlocks(blocksBefore(date), blocksAfter(date)));
+    return dates.some((date) => !identicalBlocks(blocksBefore(date), blocksAfter(date)));
   };
 }

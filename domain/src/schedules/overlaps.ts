@@ -46,6 +46,6 @@ export function blocksAfterNight(eve: readonly Block[], blocks: readonly Block[]
     if (lost < (breakStart ? minutesInto(block, breakStart) : MINUTES_PER_DAY))
       return { ...block, start: nightEnd };
     const start = lost < minutesInto(block, breakEnd) ? breakEnd : nightEnd;
-    return start === end ? [] : { start, end };
+    return start === end ? [] : { ...block, start, breakStart: undefined, breakEnd: undefined };
   });
 }

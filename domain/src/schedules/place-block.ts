@@ -12,6 +12,7 @@ export interface PlacedBlock extends Span {
   /** The day on which it starts. */
   date: LocalDate;
   unpaidBreak: Span | null;
+  jobId?: string;
 }
 
 /** When a block on a date really starts and ends, across midnight and clock changes. */
@@ -27,5 +28,6 @@ export function placeBlock(wallClock: WallClock, date: LocalDate, block: Block):
       breakStart && breakEnd
         ? { startAt: instantOf(breakStart), endAt: instantOf(breakEnd) }
         : null,
+    jobId: block.jobId,
   };
 }

@@ -57,6 +57,18 @@ export class Schedules {
     };
   };
 
+  /** Without one-day changes. */
+  usualBlocksOf(memberId: string): BlocksOn {
+    const ownPlans = this.plansOf(memberId);
+    return (date) => {
+      const own = inForceOn(ownPlans, date);
+      const cycle = this.cycleUnder(own, date);
+      if (!cycle) return DAY_OFF;
+      const daysIn = this.epochDay(date) - this.epochDay(own?.firstDay ?? A_SUNDAY);
+      return this.shared(cycle[positionInCycle(cycle.length, daysIn)] ?? DAY_OFF);
+    };
+  }
+
   /** Approved or open. */
   leaveOf(memberId: string, date: LocalDate): LeaveRecord | undefined {
     return this.leaveByMember.get(memberId)?.find((leave) => includesDate(leave, date));
@@ -146,17 +158,6 @@ export class Schedules {
 
   private plansOf(ownerId: string): readonly DatedPlan[] {
     return this.plansByOwner.get(ownerId) ?? [];
-  }
-
-  private usualBlocksOf(memberId: string): BlocksOn {
-    const ownPlans = this.plansOf(memberId);
-    return (date) => {
-      const own = inForceOn(ownPlans, date);
-      const cycle = this.cycleUnder(own, date);
-      if (!cycle) return DAY_OFF;
-      const daysIn = this.epochDay(date) - this.epochDay(own?.firstDay ?? A_SUNDAY);
-      return this.shared(cycle[positionInCycle(cycle.length, daysIn)] ?? DAY_OFF);
-    };
   }
 
   private cycleUnder(own: Plan | undefined, date: LocalDate): Cycle | null | undefined {

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { field, idParams } from '../../fields';
 import { pageOf, pageQuery } from '../../lists';
 import { defineRoutes } from '../../route';
+import { blockSchema } from '../../working-hours';
 import { ISSUE_STATUSES } from './messages';
 
 const ALERT_KINDS = [
@@ -31,7 +32,7 @@ const ALERT_KINDS = [
   'own_hours_changed',
 ] as const;
 
-/** Ids, dates and keywords alone: a name or free text here would outlive its owner's account. */
+/** Ids, dates, times and keywords alone: a name or free text here would outlive its owner's account. */
 const alertDetailsSchema = z
   .object({
     zoneId: field.id,
@@ -43,6 +44,11 @@ const alertDetailsSchema = z
     refusal: z.string(),
     from: field.date,
     to: field.date,
+    /** The first few days of a rota that moved, with their times now and before. */
+    days: z.array(
+      z.object({ date: field.date, blocks: z.array(blockSchema), was: z.array(blockSchema) }),
+    ),
+    moreDays: z.int(),
   })
   .partial();
 

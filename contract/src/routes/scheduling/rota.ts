@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { field, idParams } from '../../fields';
 import { periodQuery } from '../../period';
 import { defineRoutes } from '../../route';
-import { blockSchema, dayInput, trimOverlaps } from '../../working-hours';
+import { rotaBlockSchema, dayInput, trimOverlaps } from '../../working-hours';
 import { teamQuery } from '../company/teams';
 
 export const MY_SCHEDULE_DAYS = 14;
@@ -11,7 +11,7 @@ export const MY_SCHEDULE_DAYS = 14;
 const absenceKind = z.enum(ABSENCE_KINDS).nullable();
 
 const rotaDay = z.object({
-  blocks: z.array(blockSchema).readonly(),
+  blocks: z.array(rotaBlockSchema).readonly(),
   /** Null where they are due for some of the day. */
   absence: absenceKind,
   leave: z
@@ -19,6 +19,7 @@ const rotaDay = z.object({
     .optional(),
   /** A one-day change has replaced the usual blocks. */
   changed: z.boolean(),
+  notEmployed: z.literal(true).optional(),
 });
 
 const rotaMember = z.object({
@@ -31,6 +32,11 @@ const rotaMember = z.object({
   patternName: z.string().nullable(),
   /** For each date, a place in `distinctDays`. */
   days: z.array(z.int()),
+  /** The same for the days that are drafted, if any is. */
+  drafts: z.array(z.int().nullable()).optional(),
+  teamId: field.id.nullable().default(null),
+  /** A supervisor sees their own days, and cannot change them. */
+  canChange: z.boolean().default(true),
   /** Of each day. */
   revisions: z.array(z.int()),
 });
@@ -49,6 +55,14 @@ export const rotaRoutes = defineRoutes({
       from: field.date,
       distinctDays: z.array(rotaDay),
       members: z.array(rotaMember),
+      /** Those that the members are in. */
+      teams: z.array(z.object({ id: field.id, name: z.string() })),
+      holidays: z.array(
+        z.object({ date: field.date, name: z.string(), startsAt: field.time.nullable() }),
+      ),
+      lockedThrough: field.date.nullable(),
+      /** The weekday on which the pay rules' week starts. */
+      weekStart: field.weekday,
     }),
   },
   getMySchedule: {

@@ -1,5 +1,5 @@
 import { MAX_BLOCKS_PER_DAY } from '@attendance/contract';
-import type { Block } from '@attendance/domain/schedules';
+import type { Block, BlockTimes } from '@attendance/domain/schedules';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -15,7 +15,7 @@ const UNDER_LABEL = { marginTop: 25, marginHorizontal: -8 };
 
 interface BlockFieldsProps {
   blocks: FieldBinding<Block[]>;
-  bindTime: (name: `blocks.${number}.${keyof Block}`) => Omit<FieldBinding<string>, 'value'>;
+  bindTime: (name: `blocks.${number}.${keyof BlockTimes}`) => Omit<FieldBinding<string>, 'value'>;
 }
 
 /** The times of one day's blocks and breaks. */
@@ -28,7 +28,7 @@ export function BlockFields({
   const replace = (index: number, ...others: Block[]): void =>
     onChange(blocks.flatMap((block, place) => (place === index ? others : block)));
 
-  const timeField = (index: number, time: keyof Block, hint?: string): ReactNode => (
+  const timeField = (index: number, time: keyof BlockTimes, hint?: string): ReactNode => (
     <Column grow>
       <TimeField
         label={index > 0 ? `${t[time]} ${index + 1}` : t[time]}

@@ -1,5 +1,6 @@
+import type { NamedShift } from '@attendance/contract';
 import type { Block, Cycle, ScheduleScope } from '@attendance/domain/schedules';
-import { boolean, index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { boolean, index, mysqlTable, smallint } from 'drizzle-orm/mysql-core';
 import { id, json, keyedBy, keyword, localDate, revision, unicode } from '../columns';
 
 /** The dated hours of a company, of its patterns and of its members. */
@@ -50,3 +51,34 @@ export const scheduleExceptions = mysqlTable(
     index('by_date').on(table.companyId, table.date),
   ],
 );
+
+/** One-day changes that are not published. Only the rota and its forecast read them. */
+export const rotaDrafts = mysqlTable(
+  'rota_drafts',
+  {
+    companyId: id().notNull(),
+    memberId: id().notNull(),
+    date: localDate().notNull(),
+    /** Null is back to the usual hours. */
+    blocks: json().$type<Block[]>(),
+  },
+  (table) => [
+    keyedBy(table.companyId, table.memberId, table.date),
+    index('by_date').on(table.companyId, table.date),
+  ],
+);
+
+export const workLimits = mysqlTable('work_limits', {
+  companyId: id().primaryKey(),
+  minRestMinutes: smallint(),
+  maxDayMinutes: smallint(),
+  maxWeekMinutes: smallint(),
+  maxDaysInRow: smallint(),
+  revision: revision(),
+});
+
+export const namedShifts = mysqlTable('named_shifts', {
+  companyId: id().primaryKey(),
+  items: json().$type<NamedShift[]>().notNull(),
+  revision: revision(),
+});

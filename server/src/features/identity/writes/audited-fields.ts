@@ -104,6 +104,10 @@ export const AUDITED_FIELDS = {
   withDate: 'date',
   withBlocks: 'blocks',
   needsApproval: 'flag',
+  minRestMinutes: 'minutes',
+  maxDayMinutes: 'minutes',
+  maxWeekMinutes: 'minutes',
+  maxDaysInRow: 'number',
 
   typeId: 'reference',
   pay: 'word',

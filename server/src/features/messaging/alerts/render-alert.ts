@@ -1,5 +1,6 @@
 import { FORMER_EMPLOYEE, type Alert, type IssueStatus, type Language } from '@attendance/contract';
 import { DAY, EARLIEST_DATE, type LocalDate } from '@attendance/domain/calendar';
+import type { Block } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { writeTime, type HourCycle } from '@attendance/domain/typed';
 import { listNames } from '../pushes';
@@ -92,7 +93,11 @@ function factsOf(
   strings: AlertStrings,
   hourCycle: HourCycle = 'h23',
 ): AlertFacts {
-  const { from, to } = alert.details;
+  const { from, to, days = [] } = alert.details;
+  const hoursOf = (blocks: Block[]): string =>
+    blocks
+      .map(({ start, end }) => `${writeTime(start, hourCycle)}–${writeTime(end, hourCycle)}`)
+      .join(' + ');
   function spell(date: LocalDate): string {
     const day = strings.dayFormat.format(new Date(date));
     return Math.abs(Date.parse(date) - alert.raisedAt) > YEAR_IS_PLAIN_WITHIN
@@ -106,6 +111,11 @@ function factsOf(
     time: writeTime(wallClockOf(alert.timeZone).timeAt(alert.at), hourCycle),
     day: spell(dateOf(alert)),
     lastDay: to && to !== from ? spell(to) : undefined,
+    movedDays: days.map(({ date, blocks, was }) => ({
+      day: strings.shortDayFormat.format(new Date(date)),
+      hours: hoursOf(blocks),
+      was: hoursOf(was),
+    })),
     // A first schedule is dated from the beginning of time, which is no date to tell anyone.
     details: { ...alert.details, from: from === EARLIEST_DATE ? undefined : from },
   };

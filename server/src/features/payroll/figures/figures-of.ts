@@ -26,7 +26,7 @@ type FiguresReader<Shift> = (
 ) => AsyncGenerator<MemberFigures<Shift>>;
 
 /** The rows for this many person-days are read in a few milliseconds, which a punch may have to wait. */
-const DAYS_AT_ONCE = 2500;
+export const DAYS_AT_ONCE = 2500;
 
 /**
  * Each person's figures for a range, by name: locked days as they were stored, and the rest

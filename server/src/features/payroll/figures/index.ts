@@ -8,3 +8,4 @@ export { eraseLockedName, storeFigures, type StoredOutcome } from './store-figur
 export { readAdjustments, readMealWaivers } from './read-adjustments';
 export { storedDayReader, toStoredDay } from './stored/stored-days';
 export { storedDuring } from './locked-days';
+export { plannedFiguresOf, type PlannedFigures } from './planned-figures';

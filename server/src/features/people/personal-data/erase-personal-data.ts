@@ -4,6 +4,7 @@ import { members, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
 import { isMember } from '../../company/memberships';
 import { eraseLockedName } from '../../payroll/figures';
+import { eraseBlockNotes } from '../../scheduling/schedules';
 import { ACCOUNT_TABLES, isOwnedBy, MEMBER_TABLES, type PersonalTable } from './personal-tables';
 
 export async function eraseAccount(tx: Transaction, userId: string): Promise<void> {
@@ -17,6 +18,7 @@ export async function eraseMember(tx: Transaction, member: MemberKey): Promise<v
     .set({ displayName: FORMER_EMPLOYEE, isErased: true })
     .where(isMember(member));
   await eraseLockedName(tx, member);
+  await eraseBlockNotes(tx, member);
   for (const personal of MEMBER_TABLES)
     await eraseRows(tx, personal, isOwnedBy(personal, [member.memberId], member.companyId));
 }

@@ -50,6 +50,7 @@ const TREATMENTS: {
   termRevisions: { owner: 'ownerId', erase: 'rows' },
   schedulePlans: { owner: 'ownerId', erase: 'nothing', link: 'all_or_none' },
   scheduleExceptions: { owner: 'memberId', erase: 'nothing' },
+  rotaDrafts: { owner: 'memberId', erase: 'rows' },
   leaveRecords: { owner: 'memberId', erase: ['reason', 'note'] },
   openShifts: {
     owner: 'takerId',
@@ -96,6 +97,7 @@ const TREATMENTS: {
   holidays: null,
   jobs: null,
   leaveTypes: null,
+  namedShifts: null,
   payPolicies: null,
   payRules: null,
   payrollSettings: null,
@@ -104,6 +106,7 @@ const TREATMENTS: {
   schedulePatterns: null,
   sessionRevocations: null,
   teams: null,
+  workLimits: null,
   zones: null,
 };
 

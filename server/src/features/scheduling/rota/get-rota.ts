@@ -1,40 +1,48 @@
 import { may, MY_SCHEDULE_DAYS, type RotaDay, type RotaMember } from '@attendance/contract';
 import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
-import { isInSpells, type EmploymentSpell } from '@attendance/domain/pay';
+import { isInSpells, policyOn, type EmploymentSpell } from '@attendance/domain/pay';
 import type { Plan, Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
+import { groupByMember } from '../../../lib/group-by';
 import { onceEach } from '../../../lib/once-each';
 import { readPeople, readSpells, spellsOf } from '../../company/memberships';
+import { teamsOfMembers } from '../../company/teams';
 import { daySubject, readTermRevisions } from '../../terms/dated-terms';
+import { loadHolidays } from '../../terms/holidays';
+import { loadPayPolicies } from '../../terms/pay-rules';
 import { patternNames } from '../patterns';
-import { loadSchedules } from '../schedules';
+import { loadRota, loadSchedules } from '../schedules';
 
-const NOT_EMPLOYED: RotaDay = { blocks: [], absence: null, changed: false };
+const NOT_EMPLOYED: RotaDay = { blocks: [], absence: null, changed: false, notEmployed: true };
 
-export const getRota: UseCase<'getRota'> = async (
-  { db },
-  { caller: { companyId, reach }, query },
-) => {
+export const getRota: UseCase<'getRota'> = async ({ db }, { caller, query }) => {
+  const { companyId, reach } = caller;
   const week = { from: query.from, to: addDays(query.from, 6) };
   const dates = datesIn(week);
   const subjects = dates.map(daySubject);
   const revisionOf = await readTermRevisions(db, companyId, subjects, reach.memberIds);
   const company = await readCompany(db, companyId);
   const { endAt } = wallClockOf(company.timeZone).spanOf(week);
-  const [schedules, names, people] = await Promise.all([
-    loadSchedules(db, companyId, week, reach.memberIds),
-    patternNames(db, companyId),
-    readPeople(db, company, week, { status: 'active', memberIds: reach.memberIds }),
-  ]);
+  const [{ published: schedules, drafted, drafts }, names, people, teamOf, holidays, policies] =
+    await Promise.all([
+      loadRota(db, company, week, reach.memberIds),
+      patternNames(db, companyId),
+      readPeople(db, company, week, { status: 'active', memberIds: reach.memberIds }),
+      teamsOfMembers(db, companyId),
+      loadHolidays(db, companyId, week),
+      loadPayPolicies(db, companyId),
+    ]);
+  const draftsOf = groupByMember(drafts);
+  const teams = new Set<{ id: string; name: string }>();
 
   // Thousands of people share a handful of different days, so each is sent once.
   const distinctDays: RotaDay[] = [];
   const placesWith = onceEach(() => new Map<string, number>());
   function placeOf(day: RotaDay): number {
     const places = placesWith(day.blocks);
-    const key = `${day.absence} ${day.changed} ${JSON.stringify(day.leave)}`;
+    const key = `${day.absence} ${day.changed} ${day.notEmployed} ${JSON.stringify(day.leave)}`;
     const place = places.get(key) ?? distinctDays.push(day) - 1;
     places.set(key, place);
     return place;
@@ -46,6 +54,9 @@ export const getRota: UseCase<'getRota'> = async (
     const { id, displayName } = person;
     const spells = spellsOf(person);
     const plan = schedules.ownPlanOf(id, week.to);
+    const team = teamOf.get(id);
+    if (team) teams.add(team);
+    const draftDates = draftsOf.get(id)?.map(({ date }) => date);
     rows.push({
       id,
       displayName,
@@ -53,10 +64,25 @@ export const getRota: UseCase<'getRota'> = async (
       follows: sourceOf(plan),
       patternName: names.get(plan?.patternId ?? '') ?? null,
       days: dates.map((date) => placeOf(rotaDayOf(schedules, id, spells, date))),
+      drafts:
+        draftDates &&
+        dates.map((date) =>
+          draftDates.includes(date) ? placeOf(rotaDayOf(drafted, id, spells, date)) : null,
+        ),
+      teamId: team?.id ?? null,
+      canChange: may(caller, 'rota.change', id),
       revisions: subjects.map((subject) => revisionOf(subject, id)),
     });
   }
-  return { from: week.from, distinctDays, members: rows };
+  return {
+    from: week.from,
+    distinctDays,
+    members: rows,
+    teams: [...teams],
+    holidays,
+    lockedThrough: company.lockedThrough,
+    weekStart: policyOn(policies, week.from).weekStart,
+  };
 };
 
 export const getMySchedule: UseCase<'getMySchedule'> = async (

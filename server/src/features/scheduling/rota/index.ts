@@ -1,5 +1,20 @@
 import type { Feature } from '../../../feature';
 import { changeDay } from './change-days';
+import { copyRota } from './copy-rota';
 import { getMySchedule, getRota } from './get-rota';
+import { listNamedShifts, setNamedShifts } from './named-shifts';
+import { publishRota } from './publish-rota';
+import { saveRotaDraft } from './save-rota-draft';
 
-export const rotaFeature: Feature = { useCases: { getRota, getMySchedule, changeDay } };
+export const rotaFeature: Feature = {
+  useCases: {
+    getRota,
+    getMySchedule,
+    changeDay,
+    saveRotaDraft,
+    copyRota,
+    publishRota,
+    listNamedShifts,
+    setNamedShifts,
+  },
+};

@@ -1,10 +1,10 @@
 import { LATEST_DATE, type DateRange, type LocalDate } from '@attendance/domain/calendar';
 import { findingOverlaps, type OverlappingDay, type Schedules } from '@attendance/domain/schedules';
-import { inList, insertAll, matching, scheduleExceptions, type Transaction } from '#db';
+import { insertAll, scheduleExceptions, type Transaction } from '#db';
 import { groupBy } from '../../../lib/group-by';
 import { invalidInput, type Refusal } from '../../../refusal';
 import { daySubject, reviseTerms } from '../../terms/dated-terms';
-import { watch } from '../../identity/writes';
+import { watchDays } from './day-rows';
 
 /** A change with no last day meets every later entry and one-day change, and any that it postpones. */
 export function reachOfChange(
@@ -19,7 +19,7 @@ export async function findOverlaps(
   before: Schedules,
   after: Schedules,
   range: DateRange,
-  people: AsyncIterable<{ id: string }>,
+  people: AsyncIterable<{ id: string }> | Iterable<{ id: string }>,
 ): Promise<OverlappingDay[]> {
   const overlapsOf = findingOverlaps(before, after, range);
   const days: OverlappingDay[] = [];
@@ -44,16 +44,7 @@ export async function trimDays(
 ): Promise<void> {
   for (const [date, ofDate] of groupBy(days, (day) => day.date)) {
     const memberIds = ofDate.map(({ memberId }) => memberId);
-    await watch(
-      tx,
-      'day',
-      scheduleExceptions,
-      matching(
-        scheduleExceptions,
-        { companyId, date },
-        inList(scheduleExceptions.memberId, memberIds),
-      ),
-    );
+    await watchDays(tx, companyId, ofDate);
     const rows = ofDate.map((day) => ({ ...day, companyId }));
     await insertAll(tx, scheduleExceptions, rows, [scheduleExceptions.blocks]);
     if (date !== revised) await reviseTerms(tx, companyId, [daySubject(date)], memberIds);

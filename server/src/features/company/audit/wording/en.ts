@@ -71,6 +71,7 @@ export const en: AuditStrings = {
     payroll_csv: () => 'the payroll CSV',
     payroll_file: () => 'the payroll file',
     payroll_settings: () => 'the payroll file’s settings',
+    work_limits: () => 'the limits on working time',
     payroll_name: theirs('name for payroll'),
     workbook: () => 'the Excel workbook',
     timesheets: (facts) => theirs(facts.who ? 'timesheet' : 'timesheets')(facts),

@@ -70,6 +70,7 @@ export const tr: AuditStrings = {
     payroll_csv: () => 'bordro CSV dosyasını',
     payroll_file: () => 'bordro dosyasını',
     payroll_settings: () => 'bordro dosyası ayarlarını',
+    work_limits: () => 'çalışma süresi sınırlarını',
     payroll_name: theirs('bordrodaki adını'),
     workbook: () => 'Excel dosyasını',
     timesheets: (facts) => theirs(facts.who ? 'puantajını' : 'puantajlarını')(facts),

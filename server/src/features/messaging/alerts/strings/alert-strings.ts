@@ -11,7 +11,15 @@ export interface AlertFacts {
   day: string;
   /** The last day of a change that has one and lasts longer than a day. */
   lastDay: string | undefined;
+  /** Of a rota. Hours are empty on a day off. */
+  movedDays: MovedDay[];
   details: AlertDetails;
+}
+
+export interface MovedDay {
+  day: string;
+  hours: string;
+  was: string;
 }
 
 type Sentence = (facts: AlertFacts) => string;
@@ -19,6 +27,7 @@ type Sentence = (facts: AlertFacts) => string;
 /** All that is said of alerts in one language, in pushes and in the app's lists alike. */
 export interface AlertStrings {
   dayFormat: Intl.DateTimeFormat;
+  shortDayFormat: Intl.DateTimeFormat;
   formerEmployee: string;
   title: Record<AlertKind, string>;
   own: Record<OwnKind, Sentence>;

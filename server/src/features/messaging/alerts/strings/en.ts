@@ -1,5 +1,5 @@
 import { FORMER_EMPLOYEE, type AlertDetails } from '@attendance/contract';
-import type { AlertFacts, AlertStrings } from './alert-strings';
+import type { AlertFacts, AlertStrings, MovedDay } from './alert-strings';
 
 const REASONS: Record<string, string | undefined> = {
   too_old: 'it arrived more than 12 hours late',
@@ -36,8 +36,23 @@ function changedDays({ day, lastDay, details }: AlertFacts): string {
   return details.from ? ` from ${day} on` : '';
 }
 
+function movedDay({ day, hours, was }: MovedDay): string {
+  if (hours === was) return `${day}: ${hours} (details changed)`;
+  return `${day}: ${hours || 'off'}${was && ` (was ${was})`}`;
+}
+
+function movedDays({ movedDays: days, details: { moreDays } }: AlertFacts): string {
+  return days.map(movedDay).join('; ') + (moreDays ? `; and ${moreDays} more` : '');
+}
+
 export const en: AlertStrings = {
   dayFormat: new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'long', timeZone: 'UTC' }),
+  shortDayFormat: new Intl.DateTimeFormat('en-GB', {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  }),
   formerEmployee: FORMER_EMPLOYEE,
   title: {
     auto_exit: 'Shift ended',
@@ -76,7 +91,8 @@ export const en: AlertStrings = {
     leave_cancelled: (facts) => `Your leave${changedDays(facts)} was cancelled`,
     confirm_hours: (facts) => `Check and confirm your hours${changedDays(facts)}`,
     statement_ready: (facts) => `Your statement${changedDays(facts)} is ready`,
-    schedule_changed: (facts) => `Your working hours have changed${changedDays(facts)}`,
+    schedule_changed: (facts) =>
+      movedDays(facts) || `Your working hours have changed${changedDays(facts)}`,
     issue_updated: ({ details, issue }) =>
       `${en.issueStatus[details.issueStatus ?? 'open']}${issue ? `: ${issue}` : ''}`,
   },

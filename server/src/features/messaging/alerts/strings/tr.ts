@@ -1,5 +1,5 @@
 import type { AlertDetails } from '@attendance/contract';
-import type { AlertFacts, AlertStrings } from './alert-strings';
+import type { AlertFacts, AlertStrings, MovedDay } from './alert-strings';
 
 // A suffix depends on how its word is spoken, so no sentence here puts one on a name or a time.
 
@@ -38,8 +38,23 @@ function changedDays({ day, lastDay, details }: AlertFacts): string {
   return details.from ? ` ${day} tarihinden itibaren` : '';
 }
 
+function movedDay({ day, hours, was }: MovedDay): string {
+  if (hours === was) return `${day}: ${hours} (ayrıntılar değişti)`;
+  return `${day}: ${hours || 'boş'}${was && ` (önceden ${was})`}`;
+}
+
+function movedDays({ movedDays: days, details: { moreDays } }: AlertFacts): string {
+  return days.map(movedDay).join('; ') + (moreDays ? `; ve ${moreDays} gün daha` : '');
+}
+
 export const tr: AlertStrings = {
   dayFormat: new Intl.DateTimeFormat('tr', { day: 'numeric', month: 'long', timeZone: 'UTC' }),
+  shortDayFormat: new Intl.DateTimeFormat('tr', {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  }),
   formerEmployee: 'Eski çalışan',
   title: {
     auto_exit: 'Vardiya bitti',
@@ -79,7 +94,8 @@ export const tr: AlertStrings = {
     confirm_hours: ({ day, lastDay = day }) =>
       `${day} – ${lastDay} saatlerinizi kontrol edip teyit edin`,
     statement_ready: ({ day, lastDay = day }) => `${day} – ${lastDay} ücret dökümünüz hazır`,
-    schedule_changed: (facts) => `Çalışma saatleriniz${changedDays(facts)} değişti`,
+    schedule_changed: (facts) =>
+      movedDays(facts) || `Çalışma saatleriniz${changedDays(facts)} değişti`,
     issue_updated: ({ details, issue }) =>
       `${tr.issueStatus[details.issueStatus ?? 'open']}${issue ? `: ${issue}` : ''}`,
   },

@@ -1,5 +1,6 @@
 import type { WallClock } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
+import { withoutNotes } from '@attendance/domain/schedules';
 import type { StoredDay } from '#db';
 import type { DayFigures } from '../member-figures';
 import { fromFirstFormat } from './first-format';
@@ -12,7 +13,7 @@ export function toStoredDay(day: DayFigures<PayShift>, hasRow: boolean): StoredD
     date: day.date,
     format: 2,
     hasRow: hasRow || undefined,
-    blocks: some(day.blocks),
+    blocks: some(withoutNotes(day.blocks)),
     holiday: day.holiday ?? undefined,
     absence: day.absence ?? undefined,
     scheduledMinutes: day.scheduledMinutes || undefined,

@@ -1,0 +1,1 @@
+export { useWarningText } from './use-warning-text';

@@ -1,0 +1,64 @@
+import * as z from 'zod';
+import { field } from '../../fields';
+import { defineRoutes } from '../../route';
+import { teamPeriodQuery } from '../company/teams';
+import { publishedSpan } from '../scheduling/rota-drafts';
+import { warningSchema } from '../scheduling/rota-settings';
+import { totalsSchema } from './timesheets';
+
+export const MAX_FORECAST_MEMBER_IDS = 100;
+
+const forecastDay = totalsSchema.pick({ workedMinutes: true, overtimeMinutes: true, gross: true });
+
+const forecastRow = totalsSchema.extend({
+  memberId: field.id,
+  /** One for each date of the period. */
+  days: z.array(forecastDay),
+});
+
+export type RotaForecastRow = z.output<typeof forecastRow>;
+
+export const rotaForecastRoutes = defineRoutes({
+  getRotaForecast: {
+    method: 'GET',
+    path: '/rota/forecast',
+    summary: 'The hours, pay and warnings of a period if its rest is worked as drafted',
+    access: 'rota.read',
+    slow: true,
+    query: teamPeriodQuery.safeExtend({
+      memberIds: z
+        .string()
+        .transform((ids) => ids.split(','))
+        .pipe(z.array(field.id).max(MAX_FORECAST_MEMBER_IDS))
+        .optional()
+        .describe('Only these people, with commas between'),
+    }),
+    reply: z.object({
+      rows: z.array(forecastRow),
+      /** Of the rows. */
+      days: z.array(forecastDay),
+      totals: totalsSchema,
+      warnings: z.array(warningSchema),
+    }),
+  },
+  previewPublishing: {
+    method: 'GET',
+    path: '/rota/publish-preview',
+    summary: 'Whose pay for days up to today would move if these drafts were published',
+    access: 'rota.change',
+    slow: true,
+    query: publishedSpan,
+    reply: z.object({
+      items: z.array(
+        z.object({
+          memberId: field.id,
+          displayName: z.string(),
+          /** What each figure gains. */
+          workedMinutes: z.int(),
+          overtimeMinutes: z.int(),
+          gross: field.money.nullable(),
+        }),
+      ),
+    }),
+  },
+});

@@ -1,0 +1,42 @@
+import type { LocalDate } from '../calendar';
+import type { Schedules } from './schedules';
+
+export const BREACH_KINDS = ['short_rest', 'long_day', 'long_week', 'days_in_row'] as const;
+export const WARNING_KINDS = [...BREACH_KINDS, 'leave', 'unavailable'] as const;
+
+export type BreachKind = (typeof BREACH_KINDS)[number];
+export type WarningKind = (typeof WARNING_KINDS)[number];
+
+/** Something to think twice about. It blocks nothing. */
+export interface DayWarning {
+  kind: WarningKind;
+  date: LocalDate;
+  /** For a limit: the minutes of rest or of work, or the days in a row. */
+  value?: number;
+  limit?: number;
+}
+
+interface WarnedDays {
+  dates: readonly LocalDate[];
+  today: LocalDate;
+  unpublished: readonly { date: LocalDate }[];
+}
+
+/**
+ * Hours that are being put on a day of leave, or that an undecided request would take. Approved leave
+ * keeps the hours that its days had, since they say what it counts, so those are no news.
+ */
+export function leaveWarningsOf(
+  schedules: Schedules,
+  memberId: string,
+  { dates, today, unpublished }: WarnedDays,
+): DayWarning[] {
+  const blocksOn = schedules.blocksOf(memberId);
+  return dates.flatMap((date) => {
+    const leave = schedules.leaveOf(memberId, date);
+    if (!leave || blocksOn(date).length === 0) return [];
+    const isNews =
+      (!leave.isApproved && date >= today) || unpublished.some((day) => day.date === date);
+    return isNews ? { kind: 'leave', date } : [];
+  });
+}
