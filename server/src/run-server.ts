@@ -45,6 +45,9 @@ export async function runServer(pushTransport: Transport): Promise<void> {
       ),
       mapStyleUrl: settings.MAP_STYLE_URL,
       reviewer,
+      isInviteOnly: settings.SIGN_UP === 'invited',
+      founders: settings.FOUNDERS,
+      newcomerCodesADay: settings.NEWCOMER_CODES_A_DAY,
       push: await createPushSender(process.env, log, pushTransport),
       mailer: createSmtpMailer({
         host: settings.SMTP_HOST,

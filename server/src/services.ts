@@ -20,6 +20,11 @@ export interface Services {
   mapStyleUrl: string;
   /** The one address that signs in with a fixed code, for an app store's review. */
   reviewer?: { email: string; code: string };
+  /** Only someone whom a company has invited may sign up, and only `founders` may create one. */
+  isInviteOnly?: boolean;
+  founders?: string[];
+  /** How many codes may go unused in a day, over all addresses that have no account. */
+  newcomerCodesADay?: number;
   /** The server's own, where these are a copy with a rationed database for one piece of work. */
   shared?: Services;
 }

@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { signUp } from '../support/workplace';
+import { openWorkplace, signUp } from '../support/workplace';
 import { stageForFile } from './browser/stage-for-file';
 
 const stage = await stageForFile();
@@ -43,6 +43,24 @@ it('explains each mistake on the way in, in the language of the device', async (
   await app.tap(/^Para birimi/);
   await app.see('AED');
   await app.expectAccessible();
+});
+
+it('asks a stranger for an invite code where sign-up is closed, and joins with it', async () => {
+  const { manager } = await openWorkplace(stage.server);
+  stage.server.services.isInviteOnly = true;
+  onTestFinished(() => void (stage.server.services.isInviteOnly = false));
+
+  const app = await stage.as({ email: 'ece@example.com' });
+  await app.see('Sign-up is by invitation');
+  await app.type('Invite code', 'AAA AAA');
+  await app.type('Your name', 'Ece');
+  await app.tap('Create account');
+  await app.see(/^That invite code is wrong/);
+  await app.expectAccessible();
+
+  await app.type('Invite code', (await manager.call('getInvite')).code);
+  await app.tap('Create account');
+  await app.see('Month');
 });
 
 it('asks for HTTPS where the browser would withhold what a punch needs', async () => {

@@ -1,5 +1,5 @@
-import { copyFile, readFile, writeFile } from 'node:fs/promises';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { copyFile, writeFile } from 'node:fs/promises';
+import { expect, it, onTestFailed, onTestFinished, vi } from 'vitest';
 import { freePort } from '../../dev/server-process';
 import { openSite } from '../faults/site';
 import { createOwnMysql, MYSQL_BIN } from '../support/own-mysql';
@@ -29,7 +29,8 @@ async function thePrimaryOf(members) {
 
 /** The steps of docs/cluster.md, with the files that it names. */
 async function startGroup(folder) {
-  const created = await Promise.all([1, 2, 3].map(createOwnMysql));
+  const original = await createOwnMysql();
+  const created = [original, await createOwnMysql(original), await createOwnMysql(original)];
   for (const { remove } of created) onTestFinished(remove);
   await writeFile(`${folder}/group.cnf`, await adapted('cluster/group.cnf', addressesOf(created)));
   const members = created.map((member, index) => ({
@@ -81,10 +82,7 @@ it('loses and doubles no punch, and serves again unaided, when the primary is ki
   const folder = await scratchFolder();
   const members = await startGroup(folder);
   const urls = [await startHaproxy(folder, members), await startHaproxy(folder, members)];
-  const authorities = await Promise.all(
-    members.map((one) => readFile(`${one.folder}/data/ca.pem`)),
-  );
-  await writeFile(`${folder}/ca.pem`, Buffer.concat(authorities));
+  const NODE_EXTRA_CA_CERTS = `${members[0].folder}/data/ca.pem`;
 
   // This process cannot take on an authority, so its own connections go unverified.
   const databaseUrl = `${urls[0]}?ssl={"rejectUnauthorized":false}`;
@@ -94,9 +92,10 @@ it('loses and doubles no punch, and serves again unaided, when the primary is ki
   });
   const servers = await Promise.all(
     urls.map((url) =>
-      site.startServer({ DATABASE_URL: `${url}?ssl={}`, NODE_EXTRA_CA_CERTS: `${folder}/ca.pem` }),
+      site.startServer({ DATABASE_URL: `${url}?ssl={}`, NODE_EXTRA_CA_CERTS }),
     ),
   );
+  onTestFailed(() => servers.forEach(({ output }) => process.stdout.write(output().slice(-4000))));
   const punching = site.keepPunching(servers);
 
   async function survive(mishap, cause) {

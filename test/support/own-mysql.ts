@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -13,12 +13,15 @@ export const { MYSQL_BIN } = process.env;
 const run = (program, ...args) =>
   promisify(execFile)(join(MYSQL_BIN, program), ['--no-defaults', ...args]);
 
-/** A new MySQL server on loopback that a test may stop. It has not been started. */
-export async function createOwnMysql() {
+/** A new MySQL server on loopback that a test may stop. It has not been started. A copy has the same certificate. */
+export async function createOwnMysql(original?) {
   const folder = await mkdtemp(join(tmpdir(), 'attendance-mysql-'));
   const port = await freePort();
   const files = [`--user=${userInfo().username}`, `--datadir=${folder}/data`];
-  await run('mysqld', ...files, '--initialize-insecure');
+  if (original) await cp(`${original.folder}/data`, `${folder}/data`, { recursive: true });
+  else await run('mysqld', ...files, '--initialize-insecure', '--innodb-redo-log-capacity=8M');
+  // It holds the server's UUID, and is made again.
+  await rm(`${folder}/data/auto.cnf`, { force: true });
 
   const asClient = (program, ...args) =>
     run(program, '-h127.0.0.1', `-P${port}`, '-uroot', ...args);

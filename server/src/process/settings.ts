@@ -1,3 +1,4 @@
+import { field } from '@attendance/contract';
 import * as z from 'zod';
 import { version as OWN_APP_VERSION } from '../../../app/package.json';
 import { isOlderVersion } from '../lib/is-older-version';
@@ -43,6 +44,14 @@ export const serverSettings = httpSettings.extend({
   SMTP_PASSWORD: z.string().optional(),
   SMTP_NAME: z.hostname().optional().describe('a host name, such as attendance.example.com'),
   SMTP_CONNECTIONS: z.coerce.number().int().positive().optional().describe('a whole number'),
+  SIGN_UP: z.enum(['open', 'invited']).default('open').describe('open or invited'),
+  FOUNDERS: z
+    .string()
+    .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
+    .pipe(z.array(field.email))
+    .optional()
+    .describe('e-mail addresses, with commas between them'),
+  NEWCOMER_CODES_A_DAY: z.coerce.number().int().min(2).optional().describe('a whole number from 2'),
   MAP_STYLE_URL: z.url().default(DEFAULT_MAP_STYLE_URL).describe("a MapLibre style's address"),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional().describe('a port number'),

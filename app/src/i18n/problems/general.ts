@@ -18,6 +18,8 @@ export const generalProblems = translated({
     unavailable: "The server can't do this right now. Try again in a moment.",
     code_invalid: 'That code is wrong or has expired. Check it, or ask for a new one.',
     no_account: 'No account has this address.',
+    invite_needed: 'Sign-up here is by invitation. Ask your manager for the invite code.',
+    not_a_founder: 'You cannot create a company on this server. Join yours with its invite code.',
     already_member: 'You already belong to a company.',
     invite_invalid:
       'That invite code is wrong or has expired. Ask your manager for the current one.',
@@ -62,6 +64,8 @@ export const generalProblems = translated({
     unavailable: 'Sunucu şu anda bunu yapamıyor. Birazdan yeniden deneyin.',
     code_invalid: 'Kod yanlış ya da süresi dolmuş. Kontrol edin veya yeni kod isteyin.',
     no_account: 'Bu adrese ait bir hesap yok.',
+    invite_needed: 'Buraya yalnızca davetle kaydolunur. Yöneticinizden davet kodunu isteyin.',
+    not_a_founder: 'Bu sunucuda şirket oluşturamazsınız. Şirketinize davet koduyla katılın.',
     already_member: 'Zaten bir şirkete üyesiniz.',
     invite_invalid: 'Davet kodu yanlış ya da süresi dolmuş. Yöneticinizden güncel kodu isteyin.',
     member_removed: 'Bu şirketten çıkarıldınız. Sizi yalnızca bir yönetici geri alabilir.',

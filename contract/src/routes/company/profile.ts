@@ -64,7 +64,7 @@ export const profileRoutes = defineRoutes({
     once: 'create',
     body: companyDetails,
     reply: companySchema,
-    refusals: ['already_member'],
+    refusals: ['already_member', 'not_a_founder'],
   },
   updateCompany: {
     method: 'PATCH',

@@ -33,10 +33,11 @@ export const signInRoutes = defineRoutes({
           because('six_digits', 'A code has six digits, or twelve'),
         ),
       displayName: personName.optional(),
+      inviteCode: field.text(40).optional().describe("A company's, where sign-up is by invitation"),
       language: field.language.optional(),
     }),
     reply: z.object({ token: z.string(), userId: field.id, expiresAt: field.instant }),
-    refusals: ['code_invalid', 'no_account'],
+    refusals: ['code_invalid', 'no_account', 'invite_needed', 'invite_invalid'],
   },
   signOut: {
     method: 'POST',

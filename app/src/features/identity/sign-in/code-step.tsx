@@ -58,6 +58,7 @@ export function CodeStep({
       )}
       <TextField
         label={t.code}
+        hint={t.codeHint}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -13,15 +13,20 @@ export default function SignInScreen(): ReactNode {
   const { awaitedAt: email = '', mailing, request, giveUp } = useMailedCode();
   const [lastEmail, setLastEmail] = useState('');
   const [provenCode, setProvenCode] = useState('');
+  const [needsInvite, setNeedsInvite] = useState(false);
 
-  async function verify(code: string, displayName?: string): Promise<void> {
+  async function verify(code: string, displayName?: string, inviteCode?: string): Promise<void> {
     try {
       const { token, userId } = await api.call('verifyCode', {
-        body: { email, code, displayName, language },
+        body: { email, code, displayName, inviteCode, language },
       });
       await session.replace({ kind: 'user', token, userId });
+      // Should this fail, the welcome screen offers it again.
+      if (inviteCode) await api.writer()('joinCompany', { body: { code: inviteCode } });
     } catch (error) {
-      if (!failedWith(error, 'no_account')) throw error;
+      const isUninvited = failedWith(error, 'invite_needed');
+      if (!isUninvited && !failedWith(error, 'no_account')) throw error;
+      setNeedsInvite(isUninvited);
       setProvenCode(code);
     }
   }
@@ -53,6 +58,11 @@ export default function SignInScreen(): ReactNode {
       />
     );
   return (
-    <NameStep email={email} onSubmit={(name) => verify(provenCode, name)} onStartOver={startOver} />
+    <NameStep
+      email={email}
+      needsInvite={needsInvite}
+      onSubmit={(name, inviteCode) => verify(provenCode, name, inviteCode)}
+      onStartOver={startOver}
+    />
   );
 }

@@ -18,7 +18,7 @@ export const strings = translated({
     },
     sentEarlier: {
       title: 'No new code was sent',
-      body: 'This address has had several in the past hour. The last one still works.',
+      body: 'This address has had several lately. The last one still works.',
     },
     maybeNotSent: 'The code may not have been sent',
     displayRevoked: {
@@ -26,12 +26,18 @@ export const strings = translated({
       body: 'A manager revoked it, or paired another device in its place. Any punches saved here are sent once you pair it again.',
     },
     code: 'Code',
+    codeHint: 'No mail? Look in spam. If you are new, ask your manager to add your address.',
     verify: 'Continue',
     resend: 'Send a new code',
     resent: 'A new code is on its way',
     otherAddress: 'Use another address',
     noAccount: 'No account has this address',
     offerAccount: (email: string) => `To create one for ${email}, tell us your name.`,
+    byInvitation: 'Sign-up is by invitation',
+    needsInvite: (email: string) =>
+      `Nobody has invited ${email} yet. Type your company's invite code, or ask your manager to add this address.`,
+    inviteCode: 'Invite code',
+    inviteHint: 'Your manager finds it under Team.',
     name: 'Your name',
     nameHint: 'As your manager and payroll know you.',
     createAccount: 'Create account',
@@ -50,7 +56,7 @@ export const strings = translated({
     slowMail: { title: 'E-posta biraz gecikiyor', body: 'Kod gelir gelmez yazabilirsiniz.' },
     sentEarlier: {
       title: 'Yeni kod gönderilmedi',
-      body: 'Bu adrese son bir saatte birkaç kod gönderildi. Sonuncusu hâlâ geçerli.',
+      body: 'Bu adrese yakın zamanda birkaç kod gönderildi. Sonuncusu hâlâ geçerli.',
     },
     maybeNotSent: 'Kod gönderilememiş olabilir',
     displayRevoked: {
@@ -58,12 +64,19 @@ export const strings = translated({
       body: 'Bir yönetici ekranı iptal etti ya da yerine başka bir cihaz eşleştirdi. Burada saklanan kayıtlar, yeniden eşleştirdiğinizde gönderilir.',
     },
     code: 'Kod',
+    codeHint:
+      'E-posta gelmediyse istenmeyenlere bakın. Yeniyseniz yöneticinizden adresinizi eklemesini isteyin.',
     verify: 'Devam et',
     resend: 'Yeni kod gönder',
     resent: 'Yeni kod gönderildi',
     otherAddress: 'Başka bir adres kullan',
     noAccount: 'Bu adrese ait bir hesap yok',
     offerAccount: (email: string) => `${email} için hesap açmak üzere adınızı yazın.`,
+    byInvitation: 'Kayıt yalnızca davetle',
+    needsInvite: (email: string) =>
+      `${email} henüz davet edilmedi. Şirketinizin davet kodunu yazın ya da yöneticinizden bu adresi eklemesini isteyin.`,
+    inviteCode: 'Davet kodu',
+    inviteHint: 'Yöneticiniz kodu Ekip bölümünde bulur.',
     name: 'Adınız ve soyadınız',
     nameHint: 'Yöneticinizin ve bordronun sizi tanıdığı adla.',
     createAccount: 'Hesap oluştur',

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { companies, newId, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { randomToken } from '../../../lib/secrets';
+import { assertMayFound } from '../../identity/sign-in';
 import { watch, writeOnce } from '../../identity/writes';
 import { addMembers, lockUnattachedUser } from '../memberships';
 import { newStaticToken } from '../qr';
@@ -25,7 +26,8 @@ export const createCompany: UseCase<'createCompany'> = async (services, request)
       staticQrToken: newStaticToken(),
       createdAt: now,
     });
-    const { displayName } = await lockUnattachedUser(tx, userId);
+    const { displayName, email } = await lockUnattachedUser(tx, userId);
+    assertMayFound(services, email);
     await addMembers(
       tx,
       [{ companyId, id: newId(now), userId, displayName, role: 'manager' }],

@@ -10,6 +10,7 @@ export const signInFeature: Feature = {
   jobs: [{ name: 'sweep-expired', everyMs: HOUR, run: sweepExpired }],
 };
 
+export { assertMayFound } from './newcomers';
 export { findSession } from './session-cache';
 export { hashAddress } from './sign-in-code';
 export { endingSessions } from './sign-out';

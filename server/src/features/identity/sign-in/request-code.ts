@@ -1,18 +1,23 @@
-import { CODE_MINUTES } from '@attendance/contract';
-import { HOUR, MINUTE } from '@attendance/domain/calendar';
+import { HOUR } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
 import { inTransaction, signInCodes } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { countIfAllowed, isUsedUp, uncount } from '../rate-limits';
-import { drawCode, failuresOf, hashAddress, hashCode, stillWorks } from './sign-in-code';
+import { mailCode } from './mail-code';
+import {
+  drawCode,
+  failuresOf,
+  hashAddress,
+  hashCode,
+  stillWorks,
+  unusedCodesOf,
+} from './sign-in-code';
 import { signInMail } from './sign-in-mail';
 
-/** It never looks for an account, so neither its answer nor its speed tells whether there is one. */
-export const requestCode: UseCase<'requestCode'> = async (
-  { db, clock, secret, mailer, log, reviewer },
-  { body },
-) => {
+/** Its answer never tells whether the address has an account. */
+export const requestCode: UseCase<'requestCode'> = async (services, { body }) => {
+  const { db, clock, secret, log, reviewer } = services;
   const { email, language = 'en' } = body;
   // It has a fixed code, and may have no mailbox.
   if (email === reviewer?.email) return;
@@ -21,7 +26,8 @@ export const requestCode: UseCase<'requestCode'> = async (
 
   const drawn = await inTransaction(db, async (tx) => {
     const now = clock();
-    const wait = await countIfAllowed(tx, sends, now);
+    const waitForDay = await countIfAllowed(tx, unusedCodesOf(addressHash), now);
+    const wait = Math.max(waitForDay, await countIfAllowed(tx, sends, now));
     if (wait > 0) {
       // Anyone can use up the sends, so they hold only while the owner has a code that works.
       const [last] = await tx
@@ -34,25 +40,28 @@ export const requestCode: UseCase<'requestCode'> = async (
           detail: 'The code that was mailed last still works.',
         });
     }
-    const { code, triesLeft } = drawCode(await isUsedUp(tx, failuresOf(addressHash), now));
+    const { code, triesLeft, lastsMs } = drawCode({
+      isGuessedAt: await isUsedUp(tx, failuresOf(addressHash), now),
+      isFlooded: waitForDay > 0,
+    });
     const set = {
       codeHash: hashCode(secret, email, code),
       triesLeft,
-      expiresAt: now + CODE_MINUTES * MINUTE,
+      expiresAt: now + lastsMs,
     };
     await tx
       .insert(signInCodes)
       .values({ addressHash, ...set })
       .onDuplicateKeyUpdate({ set });
-    return code;
+    return { code, lastsMs };
   });
 
   try {
-    await mailer.send({ to: email, ...signInMail[language](drawn) });
+    await mailCode(services, { to: email, ...signInMail[language](drawn) });
   } catch (error) {
     log.error({ error }, 'A sign-in code could not be mailed');
     // The code stays good, since a mail server that answered too late may deliver it all the same.
-    await uncount(db, sends);
+    for (const limit of [sends, unusedCodesOf(addressHash)]) await uncount(db, limit);
     throw new Refusal('unavailable', { detail: 'The mail server did not take the message.' });
   }
 };

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { DAY, type Instant } from '@attendance/domain/calendar';
+import { CODE_MINUTES } from '@attendance/contract';
+import { DAY, MINUTE, type Instant } from '@attendance/domain/calendar';
 import type { signInCodes } from '#db';
 import { keyedHash } from '../../../lib/secrets';
 import type { RateLimit } from '../rate-limits';
@@ -10,7 +11,7 @@ const NO_LIMIT = -1;
 const SHORT_CODE = { digits: 6, triesLeft: 5 };
 /**
  * A stranger could use up any limit on tries, and so keep the owner out. Here the length does the
- * work: 10,000 guesses a second for a code's life hit once in 160,000.
+ * work: 10,000 guesses a second for ten minutes hit once in 160,000.
  */
 const LONG_CODE = { digits: 12, triesLeft: NO_LIMIT };
 
@@ -19,9 +20,27 @@ export function failuresOf(addressHash: string): RateLimit {
   return { key: `code-failures:${addressHash}`, times: 20, withinMs: DAY };
 }
 
-export function drawCode(isGuessedAt: boolean): { code: string; triesLeft: number } {
-  const { digits, triesLeft } = isGuessedAt ? LONG_CODE : SHORT_CODE;
-  return { code: String(randomInt(10 ** digits)).padStart(digits, '0'), triesLeft };
+/** Past this, an address is mailed one long code that lasts a day, and no other while that works. */
+export function unusedCodesOf(addressHash: string): RateLimit {
+  return { key: `codes-unused:${addressHash}`, times: 10, withinMs: DAY };
+}
+
+interface DrawnCode {
+  code: string;
+  triesLeft: number;
+  lastsMs: number;
+}
+
+export function drawCode({
+  isGuessedAt,
+  isFlooded,
+}: Record<'isGuessedAt' | 'isFlooded', boolean>): DrawnCode {
+  const { digits, triesLeft } = isGuessedAt || isFlooded ? LONG_CODE : SHORT_CODE;
+  return {
+    code: String(randomInt(10 ** digits)).padStart(digits, '0'),
+    triesLeft,
+    lastsMs: isFlooded ? DAY : CODE_MINUTES * MINUTE,
+  };
 }
 
 export function stillWorks(
