@@ -91,9 +91,7 @@ it('loses and doubles no punch, and serves again unaided, when the primary is ki
     interval: 1000,
   });
   const servers = await Promise.all(
-    urls.map((url) =>
-      site.startServer({ DATABASE_URL: `${url}?ssl={}`, NODE_EXTRA_CA_CERTS }),
-    ),
+    urls.map((url) => site.startServer({ DATABASE_URL: `${url}?ssl={}`, NODE_EXTRA_CA_CERTS })),
   );
   onTestFailed(() => servers.forEach(({ output }) => process.stdout.write(output().slice(-4000))));
   const punching = site.keepPunching(servers);
