@@ -21,6 +21,7 @@ import { readLeaveInForce } from '../../scheduling/schedules';
 import { briefFiguresOf, type MemberFigures, type TermOverrides } from '../figures';
 import type { LeaveAccount } from './accounts';
 import type { BalanceFigures, BalanceScope, PersonBalances } from './balance-scope';
+import { readMergedFigures } from './read-merged-figures';
 
 /** Fills in each person's `days`. People who need the same months are read together. */
 export async function loadBalanceDays(
@@ -83,6 +84,26 @@ export async function loadBalanceDays(
           );
     }
   }
+
+  for await (const { keptId, figures } of readMergedFigures(
+    db,
+    company,
+    { from, to: through },
+    leaveOf,
+  )) {
+    const person = byId.get(keptId);
+    for (const day of figures.days)
+      if (person && day.leave)
+        addLeave(person.days, toBalanceFigures(day, figures, day.date, { today, now }));
+  }
+}
+
+/** A date that both of a person's rows had off is one day away. */
+function addLeave(days: BalanceFigures[], day: BalanceFigures): void {
+  const place = days.findLastIndex(({ date }) => date <= day.date);
+  const own = days[place];
+  if (own?.date === day.date) own.leave ??= day.leave;
+  else days.splice(place + 1, 0, day);
 }
 
 const rangeOfMonths = ({ from, to }: { from: Month; to: Month }): DateRange => ({

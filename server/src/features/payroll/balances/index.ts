@@ -23,5 +23,5 @@ export { readBalanceReport } from './list-balances';
 export type { PersonBalances } from './balance-scope';
 export { readBalances } from './read-balances';
 export { readUsualWork } from './read-usual-work';
-export { storeBalances } from './store-balances';
+export { discardStoredBalances, storeBalances } from './store-balances';
 export { isPossibleBalance, putBalanceSettings } from './set-balance';

@@ -1,6 +1,7 @@
 import { addDays, monthPartsOf, type DateRange, type Instant } from '@attendance/domain/calendar';
 import { balanceChangesOf, balanceOn } from '@attendance/domain/leave';
-import { insertAll, lockedBalances, type CompanyRow, type Transaction } from '#db';
+import { insertAll, lockedBalances, matching, type CompanyRow, type Transaction } from '#db';
+import type { MemberKey } from '../../../callers';
 import { hasBalance, loadLeaveTypes } from '../../terms/leave-types';
 import { basisOf } from './accounts';
 import { readBalances } from './read-balances';
@@ -40,4 +41,9 @@ export async function storeBalances(
     if (rows.length >= ROWS_AT_ONCE) await insertAll(tx, lockedBalances, rows.splice(0));
   }
   await insertAll(tx, lockedBalances, rows);
+}
+
+/** For someone whose locked days are no longer those that the balances came from. */
+export async function discardStoredBalances(tx: Transaction, member: MemberKey): Promise<void> {
+  await tx.delete(lockedBalances).where(matching(lockedBalances, member));
 }

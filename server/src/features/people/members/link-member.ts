@@ -15,6 +15,7 @@ import { Refusal } from '../../../refusal';
 import { lockedUntilFor, recheckEmployment, transferShifts } from '../../clock/shifts';
 import { isMember, lockMember } from '../../company/memberships';
 import { assertSeen, record, watch, writeOnce } from '../../identity/writes';
+import { discardStoredBalances } from '../../payroll/balances';
 import { reviseTerms } from '../../terms/dated-terms';
 import { hasAnySalary, hasLockedDays, watchWages } from '../../terms/rates';
 import { mergedEmployment, mergeEmployments } from '../employment';
@@ -54,6 +55,7 @@ export const linkMember: UseCase<'linkMember'> = async (services, request) => {
     await recheckEmployment(tx, company, [kept.id], now);
     await transferShifts(tx, keyOf(absorbed), keyOf(kept), { actor, now });
     await movePersonalData(tx, keyOf(absorbed), keyOf(kept));
+    await discardStoredBalances(tx, keyOf(kept));
     await retire(tx, absorbed, kept);
 
     await tx
