@@ -74,6 +74,28 @@ it('follows a change of its terms that reaches behind the lock', async () => {
   expect(await balance()).toBe(8);
 });
 
+it('counts the locked leave of a record that is merged away, and a day that both had off once', async () => {
+  const { manager, memberId, typeId, params, balance, addShift, setRate, lock } = await open();
+  await addShift('02-09T09:00', '02-09T17:00');
+  server.clock.set(inIstanbul('02-02T08:00'));
+  const { id } = await manager.call('addMember', { body: { displayName: 'Ayse' } });
+  await setRate({ hourlyRate: '100' }, { memberId: id });
+  server.clock.set(inIstanbul('03-17T08:00'));
+  await manager.call('createLeave', {
+    body: { memberId: id, typeId, from: '2026-02-17', to: '2026-02-19' },
+  });
+  await lock('2026-02-28');
+  await manager.call('linkMember', { params: { id }, body: { memberId } });
+
+  expect(await balance()).toBe(18);
+  await lock('2026-03-15');
+  expect(await balance()).toBe(18);
+  const query = { month: '2026-02' };
+  expect(
+    (await manager.call('getBalanceStatement', { params, query })).entries.at(-1).balance,
+  ).toBe(18);
+});
+
 it("proposes a part-timer's share", async () => {
   const { manager, params } = await open();
   await manager.call('setMemberSchedule', {
@@ -159,6 +181,14 @@ it('imports opening balances with a staff list, once', async () => {
     updated: 1,
     ignoredColumns: ['Annual'],
   });
+  expect((await manager.call('listImportColumns', list('1'))).items[1].holds).toBe('balance');
+  const choosing = (columns) => ({ ...list('1'), query: { columns } });
+  expect(
+    (await manager.call('previewImport', choosing('2:ignored,3:balance'))).rows[0].balances,
+  ).toMatchObject([{ balance: 14 }]);
+  expect((await manager.problem('previewImport', choosing('3:balance'))).errors).toMatchObject([
+    { row: 1, field: 'Annual', reason: 'column_twice' },
+  ]);
   await manager.call('importMembers', list('12,5'));
   expect((await manager.call('getBalanceReport')).rows.map(({ balances }) => balances[0])).toEqual([
     12.5, -2, 0,

@@ -12,6 +12,7 @@ export const leaveProblems = translated({
     balance_unit_in_use:
       'Balances of this type have been set, so it must go on counting as it does. Add a new type instead.',
     not_a_balance: 'Not a balance. Write days such as 12.5, or hours such as 7:30.',
+    balance_of_what: 'Title the column with the name of a type of leave that has a balance.',
     no_balance: 'This type of leave has no balance.',
     before_balance_starts: 'The balance had not started by then. Choose a later day.',
     balance_range: `Enter at most ${MAX_BALANCE.days} days.`,
@@ -33,6 +34,7 @@ export const leaveProblems = translated({
     balance_unit_in_use:
       'Bu tür için bakiye girildiğinden sayım biçimi değişemez. Yeni bir tür ekleyin.',
     not_a_balance: 'Bakiye okunamadı. Gün için 12,5, saat için 7:30 gibi yazın.',
+    balance_of_what: 'Sütun başlığına, bakiyesi olan bir izin türünün adını yazın.',
     no_balance: 'Bu izin türünün bakiyesi yok.',
     before_balance_starts: 'Bakiye o tarihte henüz başlamamıştı. Daha sonraki bir günü seçin.',
     balance_range: `En çok ${MAX_BALANCE.days} gün girin.`,

@@ -29,13 +29,14 @@ export const STAFF_COLUMNS = [
   'surname',
   'payUnit',
   'payFrequency',
+  'balance',
   'ignored',
 ] as const;
 export type StaffColumn = (typeof STAFF_COLUMNS)[number];
 
 /** Whether several columns can hold it. */
 export function mayRepeat(column: StaffColumn): boolean {
-  return column === 'payUnit' || column === 'payFrequency' || column === 'ignored';
+  return ['payUnit', 'payFrequency', 'balance', 'ignored'].includes(column);
 }
 
 export const DATE_ORDERS = ['day_first', 'month_first'] as const;

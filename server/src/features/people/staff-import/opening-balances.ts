@@ -6,30 +6,29 @@ import { eq } from 'drizzle-orm';
 import { balanceSettings, type Queryable, type Transaction } from '#db';
 import { isPossibleBalance, putBalanceSettings } from '../../payroll/balances';
 import { reviseTerms } from '../../terms/dated-terms';
-import { hasBalance, loadLeaveTypes, type AccruingType } from '../../terms/leave-types';
+import { hasBalance, loadLeaveTypes } from '../../terms/leave-types';
+import { typeTitled } from './balance-titles';
 import type { PlannedRow } from './plan-update';
 import type { StaffList } from './reading/read-staff-list';
 import { saysNothing, textOf } from './sheets/sheet';
-import { wordsOf } from './words';
-
-const BALANCE = /^(balances?|remaining|left|unused|kalan|bakiye(si)?)$/;
-const UNITS = { days: /^(days?|gunu?)$/, minutes: /^(hours?|hrs|saati?)$/ };
-const FILLER = /^(opening|current|in|of|acilis)$/;
-const ANY_LEAVE = /^((annual)?(leave|holidays?|vacation)|pto|(yillik)?(izin|izni))$/;
 
 /** What each row sets. A balance that was ever set is left alone, so that an old list cannot undo the leave since. */
 export async function planOpeningBalances(
   db: Queryable,
   companyId: string,
-  { otherColumns, problems }: StaffList,
+  { otherColumns, headerRow, problems }: StaffList,
   today: LocalDate,
 ): Promise<{ titles: string[]; balancesOf: (row: PlannedRow) => ImportedRow['balances'] }> {
   const types =
     otherColumns.length > 0 ? (await loadLeaveTypes(db, companyId)).filter(hasBalance) : [];
-  const columns = types.flatMap((type) => {
-    const column = otherColumns.find(({ title }) => typeTitled(title, types) === type);
-    return column ? { ...column, type } : [];
+  const columns = otherColumns.flatMap((column) => {
+    const type = typeTitled(column.title, types, column.isChosen);
+    if (!type && column.isChosen) problems.add(headerRow, column.index, 'balance_of_what');
+    return type ? { ...column, type } : [];
   });
+  for (const column of columns)
+    if (columns.find(({ type }) => type === column.type) !== column)
+      problems.add(headerRow, column.index, 'column_twice');
   if (columns.length === 0) return { titles: [], balancesOf: () => undefined };
   const settings = await db
     .select()
@@ -71,22 +70,4 @@ export async function putOpeningBalances(
     ['balances'],
     settings.map(({ memberId }) => memberId),
   );
-}
-
-/** "Annual leave" alone may be an entitlement or days taken, so a title must say that it is a balance. */
-function typeTitled(title: string, types: readonly AccruingType[]): AccruingType | undefined {
-  const words = wordsOf(title);
-  if (!words.some((word) => BALANCE.test(word))) return undefined;
-  const stemOf = (text: string): string =>
-    wordsOf(text)
-      .filter((word) => ![BALANCE, FILLER, ...Object.values(UNITS)].some((kind) => kind.test(word)))
-      .join('');
-  const [usual, another] = types.filter(
-    ({ kind, accrual }) => kind === 'leave' && accrual.kind !== 'time_account',
-  );
-  const type =
-    types.find(({ name }) => stemOf(name) === stemOf(title)) ??
-    (ANY_LEAVE.test(stemOf(title)) && !another ? usual : undefined);
-  const otherUnit = type && unitOf(type.accrual) === 'days' ? UNITS.minutes : UNITS.days;
-  return words.some((word) => otherUnit.test(word)) ? undefined : type;
 }

@@ -12,7 +12,7 @@ const CURRENCY = '(tl|try|usd|eur|gbp|cad|aud)?';
 const titled = (words: string): RegExp => new RegExp(`^${WHOSE}?(${words})$`);
 
 /** Each matches a title's words, run together. */
-const TITLES: Record<Exclude<StaffColumn, 'ignored'>, RegExp> = {
+const TITLES: Record<Exclude<StaffColumn, 'balance' | 'ignored'>, RegExp> = {
   displayName: titled(
     `(full|display)?names?|name(and)?surname|adi?(ve)?soyadi?|isim(soyisim)?|${WHOSE}`,
   ),

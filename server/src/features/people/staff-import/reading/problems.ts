@@ -14,6 +14,7 @@ const MESSAGES = {
   one_line: 'Use one line of text.',
   not_an_email: 'Not an e-mail address.',
   not_a_balance: 'Not a balance. Write days such as 12.5, or hours such as 7:30.',
+  balance_of_what: 'Title the column with the name of a type of leave that has a balance.',
   not_a_number: 'Not a rate. Write one such as 12.50.',
   ambiguous_number: 'The mark could mean thousands or decimals. Write 1250, or 1.25 or 1.2500.',
   rate_format: 'A rate is not negative, and has at most 10 digits and 4 decimal places.',

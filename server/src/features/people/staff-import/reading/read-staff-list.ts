@@ -11,8 +11,14 @@ import { readTable } from './read-table';
 export interface StaffList {
   people: AsyncIterable<ListedPerson>;
   ignoredColumns: string[];
-  /** Those of them that nobody chose to ignore, which may yet be a balance of leave. */
-  otherColumns: { index: number; title: string; cellIn: (row: number) => Cell | undefined }[];
+  headerRow: number;
+  /** Those that were chosen as a balance of leave, and ignored ones whose title may yet say so. */
+  otherColumns: {
+    index: number;
+    title: string;
+    isChosen: boolean;
+    cellIn: (row: number) => Cell | undefined;
+  }[];
   problems: Problems;
   choices: ImportChoices;
 }
@@ -50,9 +56,21 @@ export async function readStaffList(
   const ignoredColumns = titles.filter((title, index) => title && columns[index] === 'ignored');
   const cellsOf = new Map(table.rows.map(({ number, cells }) => [number, cells]));
   const otherColumns = titles
-    .map((title, index) => ({ index, title, cellIn: (row: number) => cellsOf.get(row)?.[index] }))
-    .filter(({ index }) => columns[index] === 'ignored' && !chosen.has(index + 1));
-  return { people: paced(people), ignoredColumns, otherColumns, problems, choices };
+    .map((title, index) => ({
+      index,
+      title,
+      isChosen: chosen.has(index + 1),
+      cellIn: (row: number) => cellsOf.get(row)?.[index],
+    }))
+    .filter(({ index, isChosen }) => columns[index] === (isChosen ? 'balance' : 'ignored'));
+  return {
+    people: paced(people),
+    headerRow: header.row,
+    ignoredColumns,
+    otherColumns,
+    problems,
+    choices,
+  };
 }
 
 /** A column that is chosen for a detail takes it from the one that was guessed. */
