@@ -62,6 +62,50 @@ it('takes a request from Today to Review and back', async () => {
   expect(await balanceOf(employee, typeId, { on: '2026-12-31' })).toBe(5);
 });
 
+it('imports a balance, gives own yearly days, and takes half a day, some hours and a no-show off it', async () => {
+  const workplace = await open();
+  const { manager, employee, memberId } = workplace;
+  const typeId = await addLeaveType(workplace, { name: 'Annual leave' });
+
+  const desk = await stage.as(manager, DESK);
+  await desk.open('/team/import');
+  await desk.giveFile('Choose a file', 'staff.csv', Buffer.from('Name;Annual leave left\nCan;7,5'));
+  await desk.tap('Every column is read');
+  await desk.tap('Use these columns');
+  await desk.dontSee('Use these columns');
+  await desk.see('Annual leave: 7.5 days');
+  await desk.tap('Import 1 person');
+  await desk.see('1 added, 0 changed');
+
+  await desk.open(`/timesheet/${memberId}?date=2026-03-16`);
+  await desk.tap('Annual leave');
+  await desk.dontSee('Mark as');
+  await desk.open(`/team/${memberId}`);
+  for (const label of ['Leave', 'left today', 'Own days a year']) await desk.tap(label);
+  await desk.see('Leave it empty for the usual 20 days.');
+  await desk.type('Own days a year', '12,5');
+  await desk.tap('Save');
+  await desk.see('11.5 days');
+
+  const app = await stage.as(employee);
+  for (const label of ['My leave', 'Ask for leave', 'Friday 20 March', 'Some hours'])
+    await app.tap(label);
+  await app.type('Hours a day', '2:30');
+  await app.see('Fri 20 Mar · 2 h 30 min', '11 days will be left');
+  for (const label of ['Half', 'Sunday 15 March']) await app.tap(label);
+  await app.see('No working time falls on these days');
+  await app.tap('Friday 13 March');
+  await app.see('Fri 13 Mar · 4 h', '0.5 days');
+  await app.tap('Send request');
+  await app.see('Waiting');
+
+  await desk.open('/review');
+  await desk.see(/^Leaves part of 1 shift uncovered/);
+  await desk.tap('Approve');
+  await desk.see('Approved');
+  expect(await balanceOf(employee, typeId)).toBe(11);
+});
+
 it('reports sickness on a day with no rota, and leaves the excess to whoever decides', async () => {
   const workplace = await open({ days: null });
   const { manager, employee, memberId, report } = workplace;

@@ -58,6 +58,9 @@ export function LeaveCard({
         ? blocks.map(({ start, end }) => `${format.day(date)} ${format.timeSpan(start, end)}`)
         : [],
     ) ?? [];
+  const isPartial = count?.dates.some(
+    ({ minutes, dueMinutes }) => minutes > 0 && minutes < dueMinutes,
+  );
   const lines = [
     leave.note && `“${leave.note}”`,
     count && words.count(count),
@@ -65,7 +68,7 @@ export function LeaveCard({
     othersOff && (othersOff.count > 0 ? t.othersOff(words.people(othersOff)) : t.nobodyElse),
     othersAsking?.count && t.othersAsking(words.people(othersAsking)),
     shifts.length > 0 &&
-      t.uncovered(
+      t[isPartial ? 'partlyUncovered' : 'uncovered'](
         shifts.length,
         shifts.slice(0, MOST_SHIFTS_NAMED).join(', ') +
           (shifts.length > MOST_SHIFTS_NAMED ? '…' : ''),

@@ -13,6 +13,8 @@ export const timeOffStrings = translated({
     nobodyElse: 'Nobody else in the team is off',
     uncovered: (count: number, shifts: string) =>
       `Leaves ${plural(count, 'shift', 'shifts')} uncovered: ${shifts}`,
+    partlyUncovered: (count: number, shifts: string) =>
+      `Leaves part of ${plural(count, 'shift', 'shifts')} uncovered: ${shifts}`,
     excessAs: 'Count the excess as',
     overdraw: 'An overdraft',
     declineBody: 'These stay working days, and the employee is told why.',
@@ -29,6 +31,8 @@ export const timeOffStrings = translated({
     othersAsking: (who: string) => `Aynı günleri isteyenler: ${who}`,
     nobodyElse: 'Ekipte başka izinli yok',
     uncovered: (count: number, shifts: string) => `${count} vardiya boş kalır: ${shifts}`,
+    partlyUncovered: (count: number, shifts: string) =>
+      `${count} vardiya kısmen boş kalır: ${shifts}`,
     excessAs: 'Bakiyeyi aşan kısım',
     overdraw: 'Eksi bakiye',
     declineBody: 'Bu günler iş günü olarak kalır ve gerekçe çalışana bildirilir.',

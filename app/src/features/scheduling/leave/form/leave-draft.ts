@@ -8,7 +8,6 @@ import {
   type Reply,
 } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
-import { usualWorkOf } from '@attendance/domain/leave';
 import * as z from 'zod';
 import { typed, type useClient } from '#runtime';
 
@@ -92,14 +91,14 @@ export async function countDraft(
     dates: draft.workingDates ?? proposal.dates,
     minutes: draft.usualHours ?? proposal.minutes,
   };
+  // Minutes count in full on a day off, so half of one must be sent with none.
   const dayMinutes =
     plain.dates.find(({ dueMinutes }) => dueMinutes > 0)?.dueMinutes ??
-    assumed?.minutes ??
-    usualWorkOf([]).minutes;
+    (assumed?.dates.length ? assumed.minutes : 0);
   const body = {
     ...whole,
     assumed,
-    minutes: draft.length === 'half' ? Math.round(dayMinutes / 2) : (draft.hours ?? undefined),
+    minutes: (draft.length === 'half' ? Math.round(dayMinutes / 2) : draft.hours) || undefined,
   };
   return {
     body,
