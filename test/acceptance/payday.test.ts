@@ -8,6 +8,16 @@ const stage = await stageForFile();
 const { server } = stage;
 const LAST_WEEKS_GRID = `/timesheets?${new URLSearchParams(LAST_WEEK)}`;
 
+const askForFriday = (employee) =>
+  employee.call('createRequest', {
+    body: {
+      kind: 'missing_shift',
+      startAt: '2026-03-13T09:00+03:00',
+      endAt: '2026-03-13T17:00+03:00',
+      reason: 'Flat battery',
+    },
+  });
+
 it('steps every screen by the pay period, and can still show a calendar month', async () => {
   const { manager, employee } = await openPaidWorkplace(server);
   const app = await stage.as(manager, DESK);
@@ -37,24 +47,50 @@ it('steps every screen by the pay period, and can still show a calendar month', 
   await phone.see('9 Mar – 22 Mar');
 });
 
-it('closes a clean period of 18 people in six clicks', async () => {
-  const { manager, work, addPerson } = await openWeeklyWorkplace(server);
+it('closes a clean period of 18 people in six clicks, and an exception in one or two more', async () => {
+  const { manager, employee, work, addShift, addPerson } = await openWeeklyWorkplace(server);
   const others = [];
-  while (others.length < 17) others.push(await addPerson(`Person ${others.length + 1}`));
-  await Promise.all([undefined, ...others].map((person) => work(undefined, person)));
+  while (others.length < 17) others.push(await addPerson(`Person ${others.length + 10}`));
+  const [stayedLate] = others;
+  const days = ['02', '03', '04', '05', '06', '09', '10', '11', '12'];
+  await Promise.all([employee, ...others].map((person) => work(days, person)));
+  await Promise.all(others.slice(2).map((person) => work(['13'], person)));
+  await addShift('03-13T09:00', '03-13T20:00', stayedLate);
+  await askForFriday(employee);
 
   const app = await stage.as(manager, DESK);
-  for (const click of [
-    'Timesheets',
-    'Previous period',
-    'Approve the 18 that are ready',
-    'Lock through 15 Mar',
-    'Lock',
-  ])
-    await app.tap(click);
-  const { bytes } = await app.takeFile('Share file');
-  expect(bytes.toString()).toContain('Person 17');
-  expect((await manager.call('getMe')).company.lockedThrough).toBe(LAST_WEEK.to);
+  async function clicksToClose(lastDay, untilApproval) {
+    await app.open('/');
+    await app.page.evaluate(() => {
+      window.clicks = 0;
+      addEventListener('pointerup', () => window.clicks++, true);
+    });
+    await app.tap('Timesheets');
+    await untilApproval();
+    for (const label of ['Approve the 18 that are ready', `Lock through ${lastDay} Mar`, 'Lock'])
+      await app.tap(label);
+    const { name, bytes } = await app.takeFile('Share file');
+    expect(name).toMatch(new RegExp(`^payroll-summary-.*${lastDay}.csv`));
+    expect(bytes.toString()).toContain('Person 26');
+    return app.page.evaluate(() => window.clicks);
+  }
+
+  // A company's first period is the dearest, since the grid opens on today's until one is locked.
+  server.clock.set(inIstanbul('03-09T08:00'));
+  expect(await clicksToClose(8, () => app.tap('Previous period'))).toBe(6);
+
+  server.clock.set(inIstanbul('03-17T08:00'));
+  const withThreeExceptions = await clicksToClose(15, async () => {
+    await app.tap('Check 3 days');
+    await app.see(/Flat battery/);
+    await app.tap('Approve');
+    await app.see('3 h more than was planned.');
+    await app.tap('Accept, and go to the next');
+    await app.see('They were due, and have neither work nor leave.');
+    await app.tap('Sick');
+    await app.dontSee('Friday 13 March');
+  });
+  expect(withThreeExceptions).toBe(9);
 });
 
 it('goes from one exception to the next, and says when an approval has come off', async () => {
@@ -64,14 +100,7 @@ it('goes from one exception to the next, and says when an approval has come off'
   const [monday] = await work(['09', '10', '11', '12']);
   await work(['09', '10', '11', '12'], can);
   await addShift('03-13T09:00', '03-13T20:00', can);
-  await employee.call('createRequest', {
-    body: {
-      kind: 'missing_shift',
-      startAt: '2026-03-13T09:00+03:00',
-      endAt: '2026-03-13T17:00+03:00',
-      reason: 'Flat battery',
-    },
-  });
+  await askForFriday(employee);
   await lock('2026-03-08');
 
   const app = await stage.as(manager, DESK);

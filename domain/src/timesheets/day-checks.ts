@@ -30,6 +30,13 @@ export function isInReview(check: DayCheck): boolean {
 
 export const OFF_ROTA_MINUTES = 90;
 
+/** Leave makes up for time that was not worked. */
+export function minutesOverRota(
+  day: Pick<PayDay, 'workedMinutes' | 'scheduledMinutes'> & { leave: { minutes: number } | null },
+): number {
+  return day.workedMinutes + (day.leave?.minutes ?? 0) - day.scheduledMinutes;
+}
+
 /** Holds days against their rota. One serves everyone, so that each block is placed once. */
 export class RotaCheck {
   private readonly today: LocalDate;
@@ -68,8 +75,7 @@ export class RotaCheck {
       if (Math.abs(arrival.startAt - due.startAt) > OFF_ROTA_MINUTES * MINUTE) return 'off_rota';
     }
     if (!person.hasRota || shifts.length === 0 || (day.holiday && blocks.length > 0)) return null;
-    const excess = day.workedMinutes + (leave?.minutes ?? 0) - day.scheduledMinutes;
-    return Math.abs(excess) > OFF_ROTA_MINUTES ? 'off_rota' : null;
+    return Math.abs(minutesOverRota(day)) > OFF_ROTA_MINUTES ? 'off_rota' : null;
   }
 
   private dayOf(date: LocalDate): { startAt: Instant; spans: Map<string, Span> } {

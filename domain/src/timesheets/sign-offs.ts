@@ -49,11 +49,12 @@ export function signOffsByDay<Row extends SignOff>(
   oldestFirst: readonly Row[],
   { from, to }: DateRange,
 ): ({ signOff: Row; stamp: DayStamp } | undefined)[] {
-  const days = Array.from<{ signOff: Row; stamp: DayStamp }>({ length: daysBetween(from, to) + 1 });
+  const days: { signOff: Row; stamp: DayStamp }[] = [];
   for (const signOff of oldestFirst) {
+    const last = daysBetween(from, to);
     let index = daysBetween(from, signOff.from);
     for (const stamp of signOff.stamps) {
-      if (stamp && index in days) days[index] = { signOff, stamp };
+      if (stamp && index >= 0 && index <= last) days[index] = { signOff, stamp };
       index++;
     }
   }

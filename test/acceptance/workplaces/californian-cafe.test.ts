@@ -10,6 +10,7 @@ it("takes a Californian café from its staff list to a fortnight's file for Gust
     preset: 'California',
     layout: 'Gusto',
   });
+  await app.see('File for Gusto');
   await tap('Check 3 days');
   await acceptDays(['Tuesday 7 July', 'Thursday 9 July', 'Monday 13 July']);
   await tap('Lock through 19 Jul', 'Lock');

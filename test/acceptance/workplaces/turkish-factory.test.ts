@@ -13,6 +13,7 @@ it('takes a Turkish factory from its staff list to the puantaj of a month with B
     layout: 'Puantaj',
   });
   await tap('Check 3 days');
+  await app.see('They worked on a day off.', 'Share of the salary', '₺1,200.00', '₺3,000.00');
   await acceptDays(['Sunday 8 March', 'Tuesday 10 March']);
   await tap('Absence', 'Lock March', 'Lock');
   await app.see('Zeynep Kaya');

@@ -1,6 +1,7 @@
 import { PRESETS } from '@attendance/domain/pay';
 import { expect, it } from 'vitest';
 import { inIstanbul } from '../../support/paid-workplace';
+import { locationStart, punch } from '../../support/punches';
 import { serverForFile } from '../../support/server-for-file';
 import { askForSunday } from '../../support/teams';
 import { alertsOfKind, LAST_WEEK, openWeeklyWorkplace } from '../../support/worked-week';
@@ -92,6 +93,19 @@ it.each([
       manager.call('voidShift', { params: { id }, body: { reason: 'Twice' } }),
   ],
   [
+    'the rota',
+    ({ manager, employee }) =>
+      manager.call('changeDay', {
+        params: { id: employee.memberId, date: '2026-03-13' },
+        body: { blocks: [{ start: '09:00', end: '16:00' }] },
+      }),
+  ],
+  [
+    'a backdated rule',
+    ({ manager }) =>
+      manager.call('setPayRules', { body: { ...PRESETS.germany, from: '2026-03-13' } }),
+  ],
+  [
     'a backdated holiday',
     ({ manager }) => manager.call('addHoliday', { body: { date: '2026-03-13', name: 'Fair' } }),
   ],
@@ -111,6 +125,18 @@ it.each([
   expect(toCheck(await rowOf())).toEqual([expect.stringMatching(/^13 changed/)]);
   await approve([employee], only('2026-03-13'));
   expect((await rowOf()).approval).toBe('signed');
+});
+
+it('takes the approval off a no-show that gets leave, or a punch that waited on the phone', async () => {
+  const { manager, employee, work, approve, rowOf } = await openWeeklyWorkplace(server);
+  server.clock.set(inIstanbul('03-14T00:30'));
+  await work(['09', '10', '11']);
+  await approve([employee]);
+  const { memberId } = employee;
+  await manager.call('createLeave', { body: { ...only('2026-03-12'), memberId, typeId: 'sick' } });
+  await employee.call('startShift', locationStart(server, { at: inIstanbul('03-13T16:00') }));
+  await employee.call('exitZone', punch(server, { at: inIstanbul('03-13T17:00') }));
+  expect(toCheck(await rowOf())).toEqual(['12 changed', expect.stringMatching(/^13 .*changed/)]);
 });
 
 it('keeps an approval through a raise, but not through work added to a blank day', async () => {

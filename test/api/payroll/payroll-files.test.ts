@@ -157,6 +157,16 @@ it('proposes first and last names, keeps a correction, and tells namesakes apart
   ]);
 });
 
+it('keeps a name that looks like a formula as text, and a negative amount as a number', async () => {
+  const { take, adjust, update } = await openPayroll();
+  await update({ displayName: '=Zoë, @Öz', payrollId: '7' });
+  await adjust('-40');
+  expect(csvRecordsOf(await take('summary'))).toMatchObject([
+    { employee: "'=Zoë, @Öz", gross: '-40.00' },
+  ]);
+  expect(textOf(await take('gusto'))).not.toMatch(/(^|,)"?[=@]/m);
+});
+
 it('leaves out agency staff, and is not held up by a deleted account', async () => {
   const { employee, hire, take, preview, addShift, adjust, update, set, lock } =
     await openPayroll();

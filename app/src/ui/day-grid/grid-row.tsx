@@ -32,6 +32,7 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
   const styles = useStyles();
   const role: Role = look === 'titles' ? 'columnheader' : CELL;
   const sizeOf = (width: number): object => ({ width, lineHeight: (height - 1) / widths.scale });
+  const scrolls = widths.whole > widths.view + 1;
   const daySize = sizeOf(widths.day);
 
   function cell(
@@ -97,7 +98,7 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
         { top, height },
       ]}
     >
-      <Pinned side="left" widths={widths} style={styles.pinned}>
+      <Pinned side="left" widths={widths} style={[styles.pinned, scrolls && styles.beforeDays]}>
         {cell(
           'name',
           null,
@@ -109,8 +110,8 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
       {content.dates.map((date, index) =>
         cell(date, date, content.renderDay(item, date, index), 'day', daySize),
       )}
-      {widths.pinsTotals && widths.whole > widths.view + 1 ? (
-        <Pinned side="right" widths={widths} style={[styles.pinned, styles.overDays]}>
+      {widths.pinsTotals && scrolls ? (
+        <Pinned side="right" widths={widths} style={[styles.pinned, styles.afterDays]}>
           {totals}
         </Pinned>
       ) : (
@@ -150,7 +151,8 @@ const useStyles = themedStyles(({ card, line, text, muted, primary, background }
   last: { borderBottomWidth: 0, borderTopWidth: 1, marginTop: -1 },
   heading: { backgroundColor: background, alignItems: 'center' },
   pinned: { flexDirection: 'row', backgroundColor: card },
-  overDays: { borderLeftWidth: 1, marginLeft: -1, borderColor: line },
+  beforeDays: { borderRightWidth: 1, marginRight: -1, borderColor: line },
+  afterDays: { borderLeftWidth: 1, marginLeft: -1, borderColor: line },
   text: { fontFamily: FONT_FAMILY, fontSize: 13, color: text },
   name: { paddingLeft: 14, fontWeight: '600' },
   day: { textAlign: 'center', fontVariant: ['tabular-nums'] },

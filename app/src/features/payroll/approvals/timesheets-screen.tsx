@@ -10,6 +10,7 @@ import {
   GUTTER,
   ListScreen,
   NothingFound,
+  Row,
   ScreenFrame,
   useIsWide,
   usePageStyle,
@@ -41,7 +42,12 @@ export default function TimesheetsScreen(): ReactNode {
   const sections = useSections(everyone, search.sought);
   const rows = useMemo(() => sections.flatMap(({ items }) => items), [sections]);
   const { opened, onOpen, panel } = usePanel(rows, period);
-  const { steps, action, sheet } = useClosing(rows, period, onOpen);
+  const { steps, action, sheet } = useClosing(
+    rows,
+    period,
+    onOpen,
+    Boolean(teamId) || rows.length < everyone.length,
+  );
   const renderPerson = useCallback(
     (row: TimesheetRow) => <PersonRow row={row} onOpen={onOpen} />,
     [onOpen],
@@ -76,13 +82,15 @@ export default function TimesheetsScreen(): ReactNode {
               <PeriodPicker period={period} />
               {period.field}
               {teamField}
-              {search.field && <Column style={{ width: 140 }}>{search.field}</Column>}
             </>
           }
           actions={button}
         >
           <Column grow style={[page, { paddingBottom: GUTTER }]}>
-            {strip}
+            <Row gap={8}>
+              <Column grow>{strip}</Column>
+              {search.field && <Column style={{ width: 150 }}>{search.field}</Column>}
+            </Row>{' '}
             <TimesheetGrid
               from={period.from}
               to={period.to}

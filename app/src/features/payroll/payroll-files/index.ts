@@ -27,3 +27,4 @@ export const payrollFilesFeature: AppFeature = {
 };
 
 export { LayoutProposal, PayrollFileRow } from './payroll-file-row';
+export { usePayrollProgram } from './use-payroll-program';

@@ -12,8 +12,17 @@ import type { ListedDay } from './listed-days';
 import { MissedMealNote } from './missed-meal';
 import { useShiftLine } from './use-shift-line';
 
+interface DayDetailsProps {
+  day: ListedDay;
+  memberId: string;
+  /** Remedies that the screen offers by itself. */
+  without?: readonly ('marking' | 'adding')[];
+  /** Its no-show was marked as leave, or its missed meal waived. */
+  onDecided?: () => void;
+}
+
 /** An unfolded day: how its figures come about, and the way to put them right. */
-export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string }): ReactNode {
+export function DayDetails({ day, memberId, without = [], onDecided }: DayDetailsProps): ReactNode {
   const t = useStrings(dayStrings);
   const flags = useStrings(flagStrings);
   const go = useGo();
@@ -26,7 +35,7 @@ export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string
   return (
     <View style={[styles.panel, { backgroundColor: useColors().background }]}>
       <DayArithmetic day={day} showsPay={may('pay.read', memberId)} />
-      <MissedMealNote day={day} memberId={memberId} />
+      <MissedMealNote day={day} memberId={memberId} onWaived={onDecided} />
       {day.shifts.map((shift) => (
         <Fragment key={shift.id}>
           <Divider />
@@ -55,10 +64,17 @@ export function DayDetails({ day, memberId }: { day: ListedDay; memberId: string
           <ShiftLink shiftId={shift.id} label={lineOf(shift)} />
         </Fragment>
       ))}
-      {isMissed && !day.locked && may('rota.change', memberId) && (
-        <MarkAsLeave memberId={memberId} date={day.date} revision={undefined} />
+      {isMissed && !day.locked && may('rota.change', memberId) && !without.includes('marking') && (
+        <View style={styles.marks}>
+          <MarkAsLeave
+            memberId={memberId}
+            date={day.date}
+            revision={undefined}
+            onMarked={onDecided}
+          />
+        </View>
       )}
-      {day.shifts.length === 0 && hasRemedy && (
+      {day.shifts.length === 0 && hasRemedy && !without.includes('adding') && (
         <Remedy
           label={mayCorrect ? t.addShift : t.askForCorrection}
           onPress={() => go.to('MissingShift', { date: day.date, memberId })}
@@ -93,6 +109,7 @@ function Remedy({ label, onPress }: { label: string; onPress: () => void }): Rea
 const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.control, paddingHorizontal: 12, marginBottom: 12 },
   flags: { paddingTop: 10 },
+  marks: { paddingBottom: 12 },
   links: { rowGap: 0 },
   link: {
     minHeight: TOUCH_SIZE,

@@ -42,9 +42,11 @@ export function MissedMealPill({ day }: { day: TimesheetDay }): ReactNode {
 export function MissedMealNote({
   day,
   memberId,
+  onWaived,
 }: {
   day: TimesheetDay;
   memberId: string;
+  onWaived?: () => void;
 }): ReactNode {
   const t = useStrings(missedMealStrings);
   const { duration } = useFormat();
@@ -88,7 +90,7 @@ export function MissedMealNote({
         isOpen={isAsking}
         action={t.waiveMeal}
         body={t.waiveBody}
-        save={(reason) => write('waiveMeal', { body: { memberId, date, reason } })}
+        save={(reason) => write('waiveMeal', { body: { memberId, date, reason } }).then(onWaived)}
         onClose={() => setIsAsking(false)}
       />
     </>

@@ -58,11 +58,11 @@ function useColumns(): TableColumn<Member>[] {
             },
           ]
         : []),
-      { title: t.email, share: 2.4, render: ({ email }) => <Text numberOfLines={1}>{email}</Text> },
+      { title: t.email, share: 2, render: ({ email }) => <Text numberOfLines={1}>{email}</Text> },
       { title: t.payrollId, render: ({ payrollId }) => <Text numberOfLines={1}>{payrollId}</Text> },
       {
         title: t.wage,
-        share: 1.7,
+        share: 2.2,
         align: 'right',
         render: (member) => <MemberRate member={member} />,
       },

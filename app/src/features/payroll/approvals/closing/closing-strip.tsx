@@ -13,7 +13,6 @@ import {
   TOUCH_SIZE,
   Touchable,
   useGrounds,
-  useHasMouse,
   useIsWide,
 } from '#ui';
 import { strings } from '../strings';
@@ -35,7 +34,6 @@ export function ClosingStrip({
   const t = useStrings(strings);
   const grounds = useGrounds();
   const isWide = useIsWide();
-  const minHeight = useHasMouse() && isWide ? 40 : TOUCH_SIZE;
   const current = steps.findIndex(({ isDone }) => !isDone);
 
   return (
@@ -48,7 +46,7 @@ export function ClosingStrip({
         const { ink, ground } =
           TONES[isDone ? 'primary' : index === current ? 'attention' : 'neutral'];
         const step = (
-          <Row gap={8} style={{ minHeight }}>
+          <Row gap={8} style={{ minHeight: TOUCH_SIZE }}>
             <View
               style={[styles.number, grounds[ground]]}
               {...(isDone && { role: 'img', 'aria-label': t.done })}

@@ -7,6 +7,7 @@ import { useStrings } from '#i18n';
 import { useGo, useMembership } from '#runtime';
 import type { ButtonProps, GridPlace } from '#ui';
 import { LockSheet, useLockMoves, type LockMove } from '../../lock';
+import { usePayrollProgram } from '../../payroll-files';
 import { daysToCheck, standingOf } from '../rows';
 import { strings } from '../strings';
 import { useApprove } from '../use-approve';
@@ -20,17 +21,23 @@ interface ClosingSteps {
   sheet: ReactNode;
 }
 
-/** Check, approve, lock, file: those of them that the company uses and the reader has a part in. */
+/**
+ * Check, approve, lock, file: those of them that the company uses and the reader has a part in.
+ *
+ * @param isNarrowed The rows are a team's or a search's, and so do not show that the period is ready to lock.
+ */
 export function useClosing(
   rows: readonly TimesheetRow[],
   period: GridPeriod,
   onOpen: (place: GridPlace) => void,
+  isNarrowed: boolean,
 ): ClosingSteps {
   const t = useStrings(strings);
   const { company, may } = useMembership();
   const [move] = useLockMoves(period);
   const approving = useApprove(period);
   const go = useGo();
+  const program = usePayrollProgram();
   const [locking, setLocking] = useState<LockMove | null>(null);
   const openFile = (): void => go.to('PayrollFile', period.query);
   const toCheck = useMemo(() => rows.flatMap(daysToCheck), [rows]);
@@ -74,18 +81,19 @@ export function useClosing(
   } else if (may('payroll.read')) {
     const hasEnded = isLocked || move?.through === period.to;
     const lock = move && hasEnded ? { ...move, onPress: () => setLocking(move) } : undefined;
-    const file = { label: t.file, onPress: openFile };
+    const scope = isNarrowed && !isLocked ? t.forEveryone : undefined;
+    const file = { label: program ? t.fileFor(program) : t.file, onPress: openFile };
     steps.push(
       {
         label: isLocked ? t.standings.locked : t.lock,
-        detail: hasEnded || !may('payroll.lock') ? undefined : t.onceEnded,
+        detail: hasEnded || !may('payroll.lock') ? scope : t.onceEnded,
         isDone: isLocked,
         onPress: lock?.onPress,
       },
       { ...file, isDone: false },
     );
     if (isLocked) actions.push({ ...file, icon: FileDown });
-    else if (lock) actions.push(lock);
+    else if (lock && !isNarrowed) actions.push(lock);
   }
 
   return {

@@ -48,8 +48,9 @@ export function DayCell({ worked, overtime, note }: DayCellProps): ReactNode {
       <Text
         variant={word ? 'tiny' : 'label'}
         color={ink}
-        numberOfLines={1}
-        style={needsLook && styles.urgent}
+        numberOfLines={word ? 2 : 1}
+        align="center"
+        style={[word ? styles.word : null, needsLook && styles.urgent]}
       >
         {word || hoursAndMinutes(worked)}
       </Text>
@@ -70,5 +71,6 @@ const styles = StyleSheet.create({
     marginHorizontal: 1,
     borderRadius: 7,
   },
+  word: { lineHeight: 12 },
   urgent: { fontWeight: '600' },
 });

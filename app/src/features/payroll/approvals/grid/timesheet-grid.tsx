@@ -18,9 +18,9 @@ export type TimesheetGridProps = DateRange &
 
 const keyOf = ({ memberId }: TimesheetRow): string => memberId;
 const widthFor = (text: string, least: number): number => Math.max(least, 8 * text.length + 12);
-/** From a hundred hours on there is no room for the minutes. */
+/** From a thousand hours on there is no room for the minutes. */
 const inBrief = (minutes: number): string =>
-  minutes < 6000 ? hoursAndMinutes(minutes) : String(Math.round(minutes / 60));
+  minutes < 60_000 ? hoursAndMinutes(minutes) : String(Math.round(minutes / 60));
 
 export function TimesheetGrid({ from, to, ...grid }: TimesheetGridProps): ReactNode {
   const t = useStrings(strings);
@@ -44,14 +44,14 @@ export function TimesheetGrid({ from, to, ...grid }: TimesheetGridProps): ReactN
     const columns: (GridTotal<TimesheetRow> & { sum: string })[] = [
       {
         title: t.hours,
-        width: 62,
-        sum: inBrief(all.workedMinutes),
+        width: 66,
+        sum: hoursAndMinutes(all.workedMinutes),
         render: (row) => <Text variant="label">{hoursAndMinutes(row.workedMinutes)}</Text>,
       },
       {
         title: t.overtime,
         width: 70,
-        sum: inBrief(all.overtimeMinutes),
+        sum: hoursAndMinutes(all.overtimeMinutes),
         render: ({ overtimeMinutes: minutes }) =>
           minutes > 0 ? marked(hoursAndMinutes(minutes)) : hoursAndMinutes(0),
       },

@@ -10,8 +10,9 @@ import { ReviewCard, shiftOf } from '../../review';
 import { DayDetails } from '../../timesheets';
 import { strings } from '../strings';
 import { useApprove } from '../use-approve';
+import { DayPay } from './day-pay';
 import { DayTimes } from './day-times';
-import { Fact } from './fact';
+import { OffRotaNotice } from './off-rota-notice';
 import type { PersonPanelProps } from './person-panel';
 
 interface DayPanelProps extends PersonPanelProps {
@@ -56,7 +57,8 @@ export function DayPanel({
   );
   const accepting = useApprove(query, onSettled);
 
-  const day = timesheet.data?.days.find((each) => each.date === date);
+  const days = timesheet.data?.days ?? [];
+  const day = days.find((each) => each.date === date);
   const items =
     review.data?.items.filter((item) => day && isAbout(item, day, format.wallClock)) ?? [];
   const [item] = items;
@@ -64,7 +66,9 @@ export function DayPanel({
   const [who, when] = last ? [format.person(last.by), format.dateTime(last.at)] : ['', ''];
   const shiftId = day?.shifts.at(-1)?.id;
 
-  const decision = !item && review.data && signOffs && !checks.some(isInReview) && (
+  const awaitsAcceptance = needsLook && !item && review.data && !checks.some(isInReview);
+
+  const buttons = day && mayDecide && !day.locked && !item && (
     <>
       <Button
         label={shiftId ? t.changeTimes : t.addShift}
@@ -74,25 +78,30 @@ export function DayPanel({
           shiftId ? go.to('CorrectShift', { shiftId }) : go.to('MissingShift', { date, memberId })
         }
       />
-      <Button
-        label={hasNext ? t.acceptAndNext : t.accept}
-        compact
-        busy={accepting.busy}
-        onPress={() => accepting.run([{ memberId, digest: signOffs.digest }])}
-      />
+      {awaitsAcceptance && signOffs && (
+        <Button
+          label={hasNext ? t.acceptAndNext : t.accept}
+          compact
+          busy={accepting.busy}
+          onPress={() => accepting.run([{ memberId, digest: signOffs.digest }])}
+        />
+      )}
+      {!needsLook && hasNext && <Button label={t.next} compact onPress={onSettled} />}
     </>
   );
 
   return (
     <SidePanel
       title={format.person(row.employee)}
-      subtitle={[format.longDay(date), day?.shifts[0]?.zoneName].filter(Boolean).join(' · ')}
+      subtitle={[format.longDay(date), day?.holiday?.name, day?.shifts[0]?.zoneName]
+        .filter(Boolean)
+        .join(' · ')}
       onClose={() => onOpen(isWide ? null : { key: memberId, date: null })}
-      footer={day && decision}
+      footer={buttons}
     >
       {day ? (
         <>
-          <DayTimes day={day} />
+          <DayTimes day={day} hasRota={days.some(({ blocks }) => blocks.length > 0)} />
           {item && (
             <ReviewCard
               key={item.id}
@@ -113,13 +122,14 @@ export function DayPanel({
           {needsLook && !item && checks.includes('no_show') && (
             <Notice title={t.checks.no_show} body={t.noShowBody} />
           )}
-          {needsLook && !item && checks.includes('off_rota') && (
-            <Notice title={t.checks.off_rota} body={t.offRotaBody} />
-          )}
-          <DayDetails day={{ ...day, voidedShifts: [] }} memberId={memberId} />
-          {day.gross && day.payLines.length > 0 ? (
-            <Fact name={t.thisDay} values={[format.money(day.gross)]} isStrong />
-          ) : null}
+          {needsLook && !item && checks.includes('off_rota') && <OffRotaNotice day={day} />}
+          <DayDetails
+            day={{ ...day, voidedShifts: [] }}
+            memberId={memberId}
+            without={item ? ['marking', 'adding'] : ['adding']}
+            onDecided={needsLook && checks.length === 1 ? onSettled : undefined}
+          />
+          <DayPay day={day} />
           {state === 'signed' && <Text variant="caption">{t.approvedBy(who, when)}</Text>}
         </>
       ) : (

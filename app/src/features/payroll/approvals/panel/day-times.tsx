@@ -9,8 +9,14 @@ import { useShiftStrings } from '../../../clock/corrections';
 import { strings } from '../strings';
 import { Fact } from './fact';
 
+interface DayTimesProps {
+  day: TimesheetDay;
+  /** Without one on any day, no day is a day off. */
+  hasRota: boolean;
+}
+
 /** The rota beside the punches, drawn and in words. */
-export function DayTimes({ day: { date, blocks, shifts } }: { day: TimesheetDay }): ReactNode {
+export function DayTimes({ day: { date, blocks, shifts }, hasRota }: DayTimesProps): ReactNode {
   const t = useStrings(strings);
   const { wallClock, timeOfDay } = useFormat();
   const describe = useShiftStrings();
@@ -33,7 +39,7 @@ export function DayTimes({ day: { date, blocks, shifts } }: { day: TimesheetDay 
           />
         </View>
       )}
-      <Fact name={t.rota} values={rota.length > 0 ? rota : [t.dayOff]} />
+      {hasRota && <Fact name={t.rota} values={rota.length > 0 ? rota : [t.dayOff]} />}
       <Fact
         name={t.clocked}
         values={shifts.length > 0 ? shifts.map(describe.times) : ['–']}
