@@ -5,6 +5,7 @@ import { WRITE_ID_HEADER } from './headers';
 import { isOpenToKeys, rolesThatMay, scopeOf } from './permissions';
 import { GENERAL_PROBLEMS, PROBLEM_MEDIA_TYPE, problemSchema, REFUSAL_STATUS } from './problem';
 import { hasIdInBody, type Route } from './route';
+import { taskProgressSchema, TASKS_PATH } from './tasks';
 
 type JsonSchema = z.core.JSONSchema.BaseSchema;
 
@@ -64,6 +65,21 @@ function successOf({ reply, download }: Route): object {
   };
 }
 
+const LATER = { $ref: '#/components/responses/Later' };
+
+/** It is no route of the contract, because it ends with the reply of whichever route began the work. */
+const TASK_PATHS = {
+  [`${TASKS_PATH}/{id}`]: {
+    get: {
+      operationId: 'getTask',
+      summary: 'How work that was answered with 202 is going, and then its answer',
+      security: [{ bearer: [] }],
+      parameters: [{ name: 'id', in: 'path', required: true, schema: { type: 'string' } }],
+      responses: { 202: LATER, default: { description: 'What the request would have answered' } },
+    },
+  },
+};
+
 function problemWith(codes: readonly string[]): object {
   return {
     description: `\`code\` is one of: ${codes.join(', ')}`,
@@ -80,7 +96,7 @@ function rolesOf({ access }: Route): string | undefined {
 }
 
 export function describeApi(): object {
-  const paths: Record<string, Record<string, object>> = {};
+  const paths: Record<string, Record<string, object>> = { ...TASK_PATHS };
   for (const [operationId, route] of Object.entries<Route>(routes)) {
     const refusals = [...(route.refusals ?? []), ...(route.revises ? ['changed_meanwhile'] : [])];
     (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method.toLowerCase()] = {
@@ -97,6 +113,7 @@ export function describeApi(): object {
       requestBody: requestBodyOf(route),
       responses: {
         ...successOf(route),
+        202: route.light || route.access === 'anyone' ? undefined : LATER,
         [REFUSAL_STATUS]: refusals.length > 0 ? problemWith(refusals) : undefined,
         default: problemWith(Object.keys(GENERAL_PROBLEMS)),
       },
@@ -108,6 +125,12 @@ export function describeApi(): object {
     paths,
     components: {
       schemas: { Problem: jsonSchemaOf(problemSchema, 'output') },
+      responses: {
+        Later: {
+          description: 'Only after `Prefer: respond-async`: not done yet, so ask at `Location`',
+          content: { 'application/json': { schema: jsonSchemaOf(taskProgressSchema, 'output') } },
+        },
+      },
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
     },
   };

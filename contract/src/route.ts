@@ -42,6 +42,9 @@ export interface Route {
 /** Elsewhere a write's id travels in a header, and a revision in the query. */
 export const hasIdInBody = ({ method, body }: Route): boolean => method === 'POST' && Boolean(body);
 
+export const isLong = ({ slow, download, upload }: Route): boolean =>
+  Boolean(slow ?? download ?? upload);
+
 /** A route that writes, or gives out a file, must declare its `audit`. */
 type Declared = Omit<Route, 'audit'> &
   ({ method: 'GET'; download?: never; audit?: never } | Required<Pick<Route, 'audit'>>);

@@ -17,7 +17,7 @@ import type { Services } from './services';
 export interface Server {
   http: FastifyInstance;
   metrics: Registry;
-  /** Runs each background job once, in order. */
+  /** Runs each background job until it has no more to do, in order. */
   runJobs(): Promise<void>;
   /** Keeps the background jobs running until `close`, with any that are the process's own. */
   startJobs(...own: Job[]): void;
@@ -60,7 +60,7 @@ export function createServer(
     http,
     metrics,
     async runJobs() {
-      for (const job of jobs) await job.run(services);
+      for (const job of jobs) while ((await job.run(services)) === 'more');
     },
     startJobs(...own) {
       stopJobs = repeatJobs(services, [...jobs, ...own]);

@@ -2,6 +2,7 @@ import {
   APP_VERSION_HEADER,
   COMPANY_HEADER,
   GENERAL_PROBLEMS,
+  isLong,
   readReply,
   REFUSAL_STATUS,
   REPEAT_HEADER,
@@ -10,6 +11,7 @@ import {
   SERVER_TIME_HEADER,
   toHttpRequest,
   type AnyInput,
+  type HttpRequest,
   type Problem,
   type ProblemCode,
   type Route,
@@ -18,6 +20,7 @@ import {
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import type { Device, Signal } from '../device/ports';
 import { ApiError, type FailureCode } from './api-error';
+import { followTask, type Exchanged, type TaskUnderWay } from './follow-task';
 import type { ServerClock } from './server-clock';
 import { createStore } from './store';
 
@@ -27,6 +30,8 @@ export interface Connection {
   state: Signal<ConnectionState>;
   /** The caller's role as each reply gives it. A refusal to admit them gives none. */
   admitted: Signal<{ role: string | null }>;
+  /** Calls that the server is still working on. */
+  tasks: Signal<readonly TaskUnderWay[]>;
   /** Rejects only with an `ApiError`. */
   send(
     name: RouteName,
@@ -36,6 +41,7 @@ export interface Connection {
   ): Promise<unknown>;
 }
 
+const ACCEPTED = 202;
 const TIME_LIMIT = 10 * SECOND;
 const LONG_TIME_LIMIT = 10 * MINUTE;
 const STATE_AFTER: Partial<Record<FailureCode, ConnectionState>> = {
@@ -46,30 +52,48 @@ const STATE_AFTER: Partial<Record<FailureCode, ConnectionState>> = {
 export function createConnection(device: Device, clock: ServerClock): Connection {
   const state = createStore<ConnectionState>('online');
   const admitted = createStore<{ role: string | null }>({ role: null });
+  const tasks = createStore<readonly TaskUnderWay[]>([]);
   const followNetwork = (): void => state.set(device.online.get() ? 'online' : 'offline');
   followNetwork();
   device.online.subscribe(followNetwork);
 
   async function exchange(
     route: Route,
-    input: unknown,
-    token: string | undefined,
-    companyId: string | undefined,
-    signal: AbortSignal,
-  ): Promise<unknown> {
-    const { path, ...request } = toHttpRequest(route, input as AnyInput, token);
-    request.headers[APP_VERSION_HEADER] = device.appVersion;
-    if (companyId) request.headers[COMPANY_HEADER] = companyId;
-    const response = await device.fetch(device.apiUrl + path, { ...request, signal });
+    { path, ...request }: HttpRequest,
+    isEdited: boolean,
+  ): Promise<Exchanged> {
+    const attempt = new AbortController();
+    const timer = setTimeout(() => attempt.abort(), isLong(route) ? LONG_TIME_LIMIT : TIME_LIMIT);
+    try {
+      const response = await device.fetch(device.apiUrl + path, {
+        ...request,
+        headers: { ...request.headers, [APP_VERSION_HEADER]: device.appVersion },
+        signal: attempt.signal,
+      });
+      return await read(route, response, isEdited);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
 
+  async function read(route: Route, response: Response, isEdited: boolean): Promise<Exchanged> {
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
-    if (!serverTime) throw new Error('Something other than the API answered');
+    if (!serverTime) {
+      // A proxy has a limit of its own on uploads, and would refuse this one every time.
+      if (response.status === GENERAL_PROBLEMS.too_large)
+        throw new ApiError('too_large', response.status);
+      throw new Error('Something other than the API answered');
+    }
     clock.adjustTo(serverTime);
     const role = response.headers.get(ROLE_HEADER);
     if (role || response.status === GENERAL_PROBLEMS.forbidden) admitted.set({ role });
-    if (response.headers.has(REPEAT_HEADER) && (input as { isEdited?: boolean }).isEdited)
+    if (response.headers.has(REPEAT_HEADER) && isEdited)
       throw new ApiError('saved_earlier', REFUSAL_STATUS);
-    if (response.ok) return readReply(route, response);
+    if (response.status === ACCEPTED)
+      return {
+        later: { path: response.headers.get('location') ?? '', ...(await response.json()) },
+      };
+    if (response.ok) return { reply: await readReply(route, response) };
 
     const { code, errors }: Problem = await response.json();
     throw new ApiError(
@@ -83,23 +107,27 @@ export function createConnection(device: Device, clock: ServerClock): Connection
   return {
     state,
     admitted,
+    tasks,
     async send(name, input, token, companyId) {
       const route: Route = routes[name];
-      const attempt = new AbortController();
-      const timer = setTimeout(
-        () => attempt.abort(),
-        route.slow || route.download || route.upload ? LONG_TIME_LIMIT : TIME_LIMIT,
-      );
+      const request = toHttpRequest(route, input as AnyInput, token);
+      const { authorization = '' } = request.headers;
+      const { isEdited = false }: { isEdited?: boolean } = input ?? {};
+      request.headers.prefer = 'respond-async';
+      if (companyId) request.headers[COMPANY_HEADER] = companyId;
       try {
-        const reply = await exchange(route, input, token, companyId, attempt.signal);
+        const reply = await followTask(
+          tasks,
+          route,
+          await exchange(route, request, isEdited),
+          (path) => exchange(route, { method: 'GET', path, headers: { authorization } }, isEdited),
+        );
         state.set('online');
         return reply;
       } catch (error) {
         const failure = error instanceof ApiError ? error : new ApiError('unreachable');
         state.set(STATE_AFTER[failure.code] ?? 'online');
         throw failure;
-      } finally {
-        clearTimeout(timer);
       }
     },
   };

@@ -1,7 +1,7 @@
 import type { Device, Signal } from '../device/ports';
 import { createLanguageSaver } from './account-language';
 import { cacheKeyOf, createApi } from './api';
-import { createConnection, type ConnectionState } from './connection';
+import { createConnection, type Connection, type ConnectionState } from './connection';
 import { createLanguageSetting, type LanguageSetting } from './language';
 import { bindCacheToMembership, followRole } from './membership';
 import { enqueue, stampNow, type Parts } from './parts';
@@ -23,6 +23,7 @@ export interface Client extends Parts {
   ready: Promise<void>;
   session: Session;
   connection: Signal<ConnectionState>;
+  tasks: Connection['tasks'];
   language: LanguageSetting;
   punch: PunchClock;
   refusals: Refusals;
@@ -93,6 +94,7 @@ export function createClient(device: Device): Client {
     ready,
     session,
     connection: connection.state,
+    tasks: connection.tasks,
     punch: createPunchClock(parts),
     refusals: createRefusals(parts),
     watch,

@@ -5,6 +5,7 @@ export * from './filters';
 export * from './form-screen';
 export * from './lazy-screen';
 export * from './loaded';
+export * from './long-work';
 export * from './missing-screen';
 export * from './next-paint';
 export * from './remove-button';

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { membershipKeyOf } from '../client';
 import { createFormat, FormatContext, type Format } from '../i18n';
 import {
+  LongWork,
   MeContext,
   Pending,
   useClient,
@@ -52,6 +53,7 @@ export function Root(): ReactNode {
               }}
             >
               {audience !== 'display' && <ConnectionBanner canPunch={Boolean(me?.membership)} />}
+              <LongWork style={{ margin: 8 }} />
               {audience ? (
                 <Navigation key={me ? membershipKeyOf(me) : audience} audience={audience} />
               ) : (

@@ -1,6 +1,7 @@
 export * from './company-row';
 export * from './connection';
 export * from './delete-in-batches';
+export * from './exact-keys';
 export * from './failures';
 export * from './ids';
 export * from './insert-all';

@@ -1,4 +1,4 @@
-import type { Route } from '@attendance/contract';
+import { isLong, type Route } from '@attendance/contract';
 import { hasRole, type Callers } from '../callers';
 import type { Database } from '../db';
 import { readIsLarge, type LaneName } from '../pacing/gate';
@@ -7,8 +7,6 @@ import { readIsLarge, type LaneName } from '../pacing/gate';
 const SMALL_UPLOAD = 32 * 1024;
 
 type Caller = Callers[keyof Callers];
-
-const isLong = ({ slow, download, upload }: Route): boolean => Boolean(slow ?? download ?? upload);
 
 const reachesOthers = (caller: NonNullable<Caller>): boolean =>
   hasRole(caller) ? caller.scope !== 'own' : 'displayId' in caller;

@@ -2,6 +2,8 @@ import { DAY, MINUTE, SECOND } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { members, pushes } from '../../../server/src/db';
+import { addressPushesJob } from '../../../server/src/features/messaging/pushes/address-pushes';
+import { addCrowd } from '../../support/crowd';
 import { dumpDatabase } from '../../support/database-dump';
 import { locationStart } from '../../support/punches';
 import { phoneOf } from '../../support/pushes';
@@ -130,4 +132,22 @@ it('goes on with punches and other services while one service hangs', async () =
   await manager.call('publishAnnouncement', ISSUE);
   await expect.poll(() => server.push.sent.at(-1)?.to, { timeout: 20_000 }).toBe(iPhone.token);
   answer({ status: 'sent' });
+});
+
+it("lets a company's push pass another's announcement, which reaches each device once", async () => {
+  const crowded = await openWorkplace(server);
+  const tokens = await addCrowd(server.db, crowded.company.id, 1200, server.clock.now());
+  const small = await openWorkplace(server);
+  const phone = await phoneOf(server, small.manager);
+  await crowded.manager.call('publishAnnouncement', ISSUE);
+  const before = server.push.sent.length;
+
+  // The other push is queued when the whole crowd is already in the outbox.
+  await addressPushesJob.run(server.services);
+  await small.employee.call('reportIssue', ISSUE);
+  await phone.pushes();
+
+  const reached = server.push.sent.slice(before).map(({ to }) => to);
+  expect(reached.indexOf(phone.token)).toBeLessThan(100);
+  expect(reached.sort()).toEqual([...tokens, phone.token].sort());
 });

@@ -13,17 +13,37 @@ beforeAll(async () => {
 afterEach(() => vi.restoreAllMocks());
 
 /** People are read in batches, each with one query for their rates. */
-function failAtBatch(number) {
+function atBatch(number, interrupt) {
   vi.restoreAllMocks();
   const pool = server.db.$client;
   const query = pool.query.bind(pool);
-  let batches = 0;
-  vi.spyOn(pool, 'query').mockImplementation((statement, values) =>
-    statement.sql?.includes('from `rates`') && ++batches === number
-      ? Promise.reject(new Error('Gone'))
-      : query(statement, values),
-  );
+  const seen = { batches: 0 };
+  vi.spyOn(pool, 'query').mockImplementation(async (statement, values) => {
+    if (statement.sql?.includes('from `rates`') && ++seen.batches === number) await interrupt();
+    return query(statement, values);
+  });
+  return seen;
 }
+
+it('stops a report whose client has left, with a log line and a metric', async () => {
+  const logged = (text) => server.logLines.filter((line) => line.includes(text));
+  const leaving = new AbortController();
+  const seen = atBatch(2, async () => {
+    leaving.abort();
+    await vi.waitUntil(() => logged('The client left').length > 0, 20_000);
+  });
+  const headers = { authorization: `Bearer ${manager.token}` };
+  await fetch(`${server.url}/reports?month=2026-03`, { headers, signal: leaving.signal }).catch(
+    () => {},
+  );
+
+  await vi.waitUntil(() => logged('Work was stopped').length > 0, 20_000);
+  expect(seen.batches).toBe(2);
+  expect(logged('A request failed')).toEqual([]);
+  const metrics = await server.metrics.metrics();
+  expect(metrics).toContain('gate_stopped_total{method="GET",route="/reports"} 1');
+  expect(metrics).toContain('_count{method="GET",route="/reports",status="499"} 1');
+});
 
 it('refuses to print a year of 600 people at once', async () => {
   const query = { from: '2026-01-01', to: '2026-12-31' };
@@ -36,7 +56,7 @@ it.each(['getReportCsv', 'getPayrollCsv', 'getWorkbook', 'printTimesheets'])(
     const input = { query: { month: '2026-03' } };
     // More often than a company has places at the gate, since a failed one must give up its own.
     for (let attempt = 0; attempt < 3; attempt++) {
-      failAtBatch(3);
+      atBatch(3, () => Promise.reject(new Error('Gone')));
       expect(await manager.refusal(route, input)).toBe('internal');
     }
     expect((await manager.call(route, input)).bytes.length).toBeGreaterThan(0);

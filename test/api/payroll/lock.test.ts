@@ -1,7 +1,8 @@
 import { PRESETS } from '@attendance/domain/pay';
 import { expect, it, vi } from 'vitest';
-import { inTransaction, readCompany } from '../../../server/src/db';
+import { inTransaction, newId, readCompany } from '../../../server/src/db';
 import { firstUnlockedDate } from '../../../server/src/features/payroll/lock/first-unlocked-date';
+import { lockDays } from '../../../server/src/features/payroll/lock/lock-days';
 import { withTimecard } from '../../../server/src/features/clock/shifts/with-timecards';
 import { inIstanbul, openPaidWorkplace } from '../../support/paid-workplace';
 import { locationStart } from '../../support/punches';
@@ -218,3 +219,21 @@ async function isWaitingForMembers() {
   );
   return waiting.length > 0;
 }
+
+it("locks, unlocks and locks again while the next company's first lock is not yet committed", async () => {
+  const both = [await openPaidWorkplace(server), await openPaidWorkplace(server)];
+  for (const { addShift } of both) await addShift('02-10T10:00', '02-10T19:00');
+  const [first, next] = both.sort((a, b) => (a.company.id < b.company.id ? -1 : 1));
+
+  await inTransaction(server.db, async (tx) => {
+    const now = server.clock.now();
+    await lockDays(
+      tx,
+      await readCompany(tx, next.company.id),
+      { id: newId(now), through: '2026-02-28' },
+      now,
+    );
+    for (const through of ['2026-02-28', '2026-02-14', '2026-02-20', null, '2026-02-28'])
+      expect(await first.lock(through)).toEqual({ through });
+  });
+});

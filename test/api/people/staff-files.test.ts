@@ -52,6 +52,7 @@ it.each(
     ),
     'two lists pasted together': CLEAN.replace('Can', `${CLEAN.split('\n')[0]}\nCan`),
     'a million empty rows at the end': CLEAN + ',,,\n'.repeat(1_000_000),
+    'five million commas in a line': CLEAN.replace('\nCan', `${','.repeat(5_000_000)}\nCan`),
     'a workbook with notes first': await workbook([
       { sheet: 'Notes', data: [['Read me']] },
       {

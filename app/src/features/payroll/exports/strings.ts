@@ -14,7 +14,6 @@ export const fileStrings = translated({
       printTimesheets: 'One for each person, with signature lines',
     },
     preparing: (name: string) => `${name}: preparing…`,
-    soFar: (seconds: number) => `${seconds} s so far. Keep the app open.`,
     mayBeWrong:
       'The file has the figures as they stand, so some hours or pay may be wrong or missing.',
     shareAnyway: 'Share anyway',
@@ -32,7 +31,6 @@ export const fileStrings = translated({
       printTimesheets: 'Her kişi için ayrı, imza yerleriyle',
     },
     preparing: (name: string) => `${name} hazırlanıyor…`,
-    soFar: (seconds: number) => `${seconds} sn geçti. Uygulamayı açık tutun.`,
     mayBeWrong:
       'Rakamlar dosyaya şu anki hâliyle girer; bazı saatler veya tutarlar yanlış ya da eksik olabilir.',
     shareAnyway: 'Yine de paylaş',

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { failedWith } from '#client';
 import { commonStrings, describeFailure, describeReason, useFormat, useStrings } from '#i18n';
-import { Loaded, useAction, useGo, useQuery, useWrite } from '#runtime';
+import { Loaded, LongWork, useAction, useGo, useQuery, useWrite } from '#runtime';
 import { Button, Notice, Sheet, Text, useToast } from '#ui';
 import { UnlockPreview, useUnlockPreview } from '../cost-preview';
 import { BeforeLocking } from './before-locking';
@@ -56,6 +56,7 @@ export function LockSheet({ move, onClose, onLocked }: LockSheetProps): ReactNod
       onClose={onClose}
       footer={
         <>
+          <LongWork />
           <Button
             label={t[move.kind]}
             look={isLocking ? 'primary' : 'danger'}

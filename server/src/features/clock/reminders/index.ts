@@ -1,10 +1,10 @@
 import type { Feature } from '../../../feature';
 import { getReminders, setReminders } from './choose-reminders';
-import { remindersJob } from './send-reminders';
+import { remindersJobs } from './send-reminders';
 
 export const remindersFeature: Feature = {
   useCases: { getReminders, setReminders },
-  jobs: [remindersJob],
+  jobs: remindersJobs,
 };
 
 export { reminderRenderers } from './render-reminders';

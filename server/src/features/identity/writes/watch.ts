@@ -1,8 +1,7 @@
 import type { AuditSubject } from '@attendance/contract';
-import { getTableColumns, type SQL } from 'drizzle-orm';
-import { getTableConfig, type MySqlTable } from 'drizzle-orm/mysql-core';
-import type { Transaction } from '#db';
-import { onceEach } from '../../../lib/once-each';
+import type { SQL } from 'drizzle-orm';
+import type { MySqlTable } from 'drizzle-orm/mysql-core';
+import { primaryKeyOf, type Transaction } from '#db';
 import type { AuditedField, UnauditedColumn } from './audited-fields';
 import type { AuditedRow, RowKey } from './compare-rows';
 import { isRecording, recordRows } from './record-changes';
@@ -16,15 +15,6 @@ type WithKnownColumns<Table extends MySqlTable> = Table & {
     > as `${Column & string} in audited-fields.ts`
   ]: never;
 };
-
-const primaryKeyOf = onceEach((table: MySqlTable) => {
-  const names = getTableConfig(table).primaryKeys.flatMap(({ columns }) =>
-    columns.map(({ name }) => name),
-  );
-  const columns = Object.entries(getTableColumns(table));
-  const key = columns.filter(([, { name, primary }]) => primary || names.includes(name));
-  return key.map(([name]) => name) as RowKey;
-});
 
 /**
  * Call it just before changing rows: it locks them, and whatever has become of them by the commit goes in
@@ -42,7 +32,7 @@ export function watch<Table extends MySqlTable>(
       .from<MySqlTable>(table)
       .where(which)
       .for('update')) as unknown as AuditedRow[];
-  return watchThrough(tx, subject, primaryKeyOf(table), read);
+  return watchThrough(tx, subject, Object.keys(primaryKeyOf(table)) as RowKey, read);
 }
 
 /** The same for records that span tables. */

@@ -1,45 +1,76 @@
 import { rolesThatMay } from '@attendance/contract';
 import { SECOND, type Instant } from '@attendance/domain/calendar';
-import { and, inArray, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, or } from 'drizzle-orm';
 import { insertAll, members, newId, pushes, type PushRow, type Transaction } from '#db';
 import type { Job } from '../../../feature';
+import { groupBy } from '../../../lib/group-by';
 import { isInAudience } from './audiences';
 import { claimPushes, companyIdsOf, isOneOf } from './claim-pushes';
 import { groupPushes } from './group-pushes';
 import { findRecipients, type Recipient } from './recipients';
 
 const BATCH = 500;
+const BATCHES_A_TURN = 10;
+/** A push to more people is addressed in parts, and other companies' pushes pass between them. */
+const MEMBERS_AT_ONCE = 500;
 
 /** Turns each push for an audience into one for each of its devices. */
 export const addressPushesJob: Job = {
   name: 'address-pushes',
   everyMs: SECOND / 2,
   async run({ db, clock }) {
-    for (;;) {
+    for (let batch = 0; batch < BATCHES_A_TURN; batch++) {
       const now = clock();
       const claimed = await claimPushes(db, { service: null, now, limit: BATCH }, (tx, rows) =>
         address(tx, rows, now),
       );
-      if (claimed.length < BATCH) return;
+      if (claimed.length === 0) return undefined;
     }
+    return 'more';
   },
 };
+
+const isForEveryone = ({ audience }: PushRow): boolean => audience === 'other_members';
+
+function toDevices(push: PushRow, recipients: Recipient[], now: Instant): PushRow[] {
+  return recipients
+    .filter((recipient) => isInAudience(push, recipient))
+    .map(({ service, sessionHash }) => ({ ...push, id: newId(now), service, sessionHash }));
+}
 
 async function address(tx: Transaction, claimed: PushRow[], now: Instant): Promise<void> {
   const fresh = claimed.filter(({ expiresAt }) => expiresAt > now);
   const { ready, heldBack } = await groupPushes(tx, fresh, now);
-  const recipients = await findCandidates(tx, ready, now);
-  const addressed = ready.flatMap((push) =>
-    recipients
-      .filter((recipient) => isInAudience(push, recipient))
-      .map(({ service, sessionHash }) => ({ ...push, id: newId(now), service, sessionHash })),
-  );
+  const forSome = ready.filter((push) => !isForEveryone(push));
+  const recipients = await findCandidates(tx, forSome, now);
+  const rows = [...heldBack, ...forSome.flatMap((push) => toDevices(push, recipients, now))];
+
+  const forEveryone = groupBy(ready.filter(isForEveryone), ({ companyId }) => companyId);
+  for (const [first, ...later] of forEveryone.values())
+    if (first) rows.push(...(await addressNextPart(tx, first, now)), ...later);
 
   await tx.delete(pushes).where(isOneOf(claimed));
-  await insertAll(tx, pushes, [...heldBack, ...addressed]);
+  await insertAll(tx, pushes, rows);
 }
 
-/** Reads a whole company's devices only for a push that goes to a whole company. */
+/** A row for each device of the next members, and the push itself again if there are more. */
+async function addressNextPart(tx: Transaction, push: PushRow, now: Instant): Promise<PushRow[]> {
+  const isLeft = and(
+    eq(members.companyId, push.companyId),
+    gt(members.id, push.addressedThrough ?? ''),
+  );
+  const [last] = await tx
+    .select({ id: members.id })
+    .from(members, { forceIndex: 'PRIMARY' })
+    .where(isLeft)
+    .orderBy(members.id)
+    .limit(1)
+    .offset(MEMBERS_AT_ONCE - 1);
+  const isInPart = and(isLeft, last && lte(members.id, last.id));
+  const addressed = toDevices(push, await findRecipients(tx, 'PRIMARY', isInPart, now), now);
+  return last ? [...addressed, { ...push, addressedThrough: last.id }] : addressed;
+}
+
 function findCandidates(tx: Transaction, ready: PushRow[], now: Instant): Promise<Recipient[]> {
   const to = (...audiences: PushRow['audience'][]): PushRow[] =>
     ready.filter(({ audience }) => audiences.includes(audience));
@@ -53,7 +84,6 @@ function findCandidates(tx: Transaction, ready: PushRow[], now: Instant): Promis
       ),
       inArray(members.role, rolesThatMay('shifts.review')),
     ),
-    inArray(members.companyId, companyIdsOf(to('other_members'))),
   );
   return findRecipients(tx, 'PRIMARY', isCandidate, now);
 }

@@ -19,11 +19,12 @@ const LEASE = 2 * MINUTE;
 export function deliverPushesJob(service: PushService, renderers: PushRenderers): Job {
   return {
     name: `deliver-pushes-${service}`,
-    everyMs: SECOND,
+    everyMs: SECOND / 2,
     async run(services) {
       for (let batch = 0; batch < BATCHES_A_TURN; batch++) {
-        if (!(await deliverBatch(services, service, renderers))) return;
+        if (!(await deliverBatch(services, service, renderers))) return undefined;
       }
+      return 'more';
     },
   };
 }
@@ -49,7 +50,7 @@ async function deliverBatch(
     deliveries.map(async (delivery) => ({ ...delivery, outcome: await send(services, delivery) })),
   );
   await settleDeliveries(services, claimed, attempts);
-  return claimed.length === BATCH && attempts.every(({ outcome }) => outcome.status !== 'retry');
+  return attempts.every(({ outcome }) => outcome.status !== 'retry');
 }
 
 async function send(services: Services, { push, token, message }: Delivery): Promise<PushOutcome> {

@@ -3,7 +3,7 @@ import { grantsOf, partTimeDays, type Accrual, type YearlyAccrual } from '@atten
 import { WHOLE_COMPANY } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { desc, gte } from 'drizzle-orm';
-import { matching, ownYearlyDays, readCompany } from '#db';
+import { deleteExactly, matching, ownYearlyDays, readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { found, invalidInput } from '../../../refusal';
 import { record } from '../../identity/writes';
@@ -60,9 +60,11 @@ export const getYearlyDays: UseCase<'getYearlyDays'> = async (
 export const setYearlyDays: UseCase<'setYearlyDays'> = (services, request) =>
   changeAccount(services, request, async (tx, account, { accrual }) => {
     assertYearly(accrual);
-    await tx
-      .delete(ownYearlyDays)
-      .where(matching(ownYearlyDays, account, gte(ownYearlyDays.from, request.body.from)));
+    await deleteExactly(
+      tx,
+      ownYearlyDays,
+      matching(ownYearlyDays, account, gte(ownYearlyDays.from, request.body.from)),
+    );
     await tx.insert(ownYearlyDays).values({ ...account, ...request.body });
     record(tx, 'yearly_days', { ...account, ...request.body });
   });

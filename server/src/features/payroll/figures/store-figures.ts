@@ -9,7 +9,14 @@ import {
 } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { goesBeyondOvertime } from '@attendance/domain/timesheets';
-import { insertAll, lockedFigures, matching, type CompanyRow, type Transaction } from '#db';
+import {
+  exactKeysOf,
+  insertAll,
+  lockedFigures,
+  matching,
+  type CompanyRow,
+  type Transaction,
+} from '#db';
 import type { MemberKey } from '../../../callers';
 import { briefFiguresOf } from './figures-of';
 import { storedDuring } from './locked-days';
@@ -85,8 +92,7 @@ async function endAtTheLock(
 ): Promise<void> {
   if (!lockedThrough) return;
   const dayAfter = addDays(lockedThrough, 1);
-  await tx
-    .update(lockedFigures)
-    .set({ to: lockedThrough })
-    .where(storedDuring(companyId, { from: dayAfter, to: dayAfter }, memberIds));
+  const runsOn = storedDuring(companyId, { from: dayAfter, to: dayAfter }, memberIds);
+  for (const isThem of await exactKeysOf(tx, lockedFigures, runsOn))
+    await tx.update(lockedFigures).set({ to: lockedThrough }).where(isThem);
 }

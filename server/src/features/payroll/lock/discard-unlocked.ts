@@ -1,6 +1,7 @@
 import { monthPartsOf, type DateRange } from '@attendance/domain/calendar';
 import { and, between, eq, gt, lt } from 'drizzle-orm';
 import {
+  deleteExactly,
   inList,
   lockedAttendance,
   lockedBalances,
@@ -31,6 +32,6 @@ export async function discardUnlocked(
     // Years in one statement could take so long that MySQL would be given up for lost.
     const months = monthPartsOf(range).map(({ from, to }) => between(date, from, to));
     for (const isInPart of [lt(date, range.from), ...months])
-      await tx.delete(table).where(and(isUnlocked, isInPart));
+      await deleteExactly(tx, table, and(isUnlocked, isInPart));
   }
 }

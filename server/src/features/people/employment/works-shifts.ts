@@ -3,6 +3,7 @@ import type { Instant, LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, gt, gte, isNull, or, sql, type SQL } from 'drizzle-orm';
 import {
+  deleteExactly,
   employments,
   inList,
   insertAll,
@@ -63,7 +64,7 @@ export async function closeEmployments(
   at: Instant,
 ): Promise<void> {
   const theirs = isTheirs(companyId, people);
-  await tx.delete(employments).where(and(theirs, gt(employments.startAt, at)));
+  await deleteExactly(tx, employments, and(theirs, gt(employments.startAt, at)));
   await tx
     .update(employments)
     // Never an empty span, so that even the briefest stay has its row in the month's report.
@@ -103,8 +104,10 @@ export async function setWorksShifts(
 
   const at = wallClockOf(company.timeZone).startOf(from);
   const affected = changing.filter(({ status }) => status === 'active' || !worksShifts);
-  await tx
-    .delete(employments)
-    .where(and(isTheirs(company.id, affected), gte(employments.startAt, at)));
+  await deleteExactly(
+    tx,
+    employments,
+    and(isTheirs(company.id, affected), gte(employments.startAt, at)),
+  );
   await (worksShifts ? openEmployments : closeEmployments)(tx, company.id, affected, at);
 }

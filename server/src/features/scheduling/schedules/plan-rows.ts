@@ -8,6 +8,7 @@ import {
 import { plansAfter, type PlanEdit, type ScheduleScope } from '@attendance/domain/schedules';
 import { and, gte, type SQL } from 'drizzle-orm';
 import {
+  deleteExactly,
   inList,
   insertAll,
   matching,
@@ -66,7 +67,7 @@ export async function savePlans(
       return { ...plan, companyId, to: next ? addDays(next.from, -1) : LATEST_DATE };
     });
   });
-  await tx.delete(schedulePlans).where(isReached);
+  await deleteExactly(tx, schedulePlans, isReached);
   await insertAll(tx, schedulePlans, rows);
   recordRows(tx, edit.scope === 'pattern' ? 'pattern_days' : 'hours', {
     key: ['memberId', 'from'],

@@ -1,6 +1,6 @@
 import { addDays, monthPartsOf, type DateRange } from '@attendance/domain/calendar';
 import { lte, sql } from 'drizzle-orm';
-import { lockedFigures, matching, unlockedFigures, type Transaction } from '#db';
+import { deleteExactly, lockedFigures, matching, unlockedFigures, type Transaction } from '#db';
 import { storedDuring } from '../../figures';
 
 /** Keeps what the days were locked as, for the next lock to be held against. */
@@ -33,9 +33,11 @@ export async function forgetUnlocked(
 ): Promise<void> {
   const { from, to } = unlockedFigures;
   for (const part of monthPartsOf(range))
-    await tx
-      .delete(unlockedFigures)
-      .where(matching(unlockedFigures, { companyId }, lte(to, part.to)));
+    await deleteExactly(
+      tx,
+      unlockedFigures,
+      matching(unlockedFigures, { companyId }, lte(to, part.to)),
+    );
   await tx
     .update(unlockedFigures)
     .set({ from: addDays(range.to, 1) })
