@@ -85,6 +85,7 @@ it('answers a lock, a refusal, an import and a file later, through any process',
 
   expect((await asks[3](employee.token)).status).toBe(404);
   await manager.call('signOut');
+  server.clock.advance(MINUTE);
   await until(async () => (await asks[3]()).status === 401);
 
   await server.db.update(tasks).set({ beatAt: sql`${tasks.beatAt} - ${31 * MINUTE}` });
