@@ -38,6 +38,39 @@ it('opens cold with no network, scans, and sends the punch on reconnecting', asy
   await expect.poll(() => shiftsOf(employee)).toMatchObject([{ state: 'open', startMethod: 'qr' }]);
 });
 
+it('opens and punches in two requests, with the company, the badge and the pay all fresh', async () => {
+  const { manager, employee, currentQr } = await openWorkplace(server);
+  await manager.call('setSchedule', { body: { days: weekOfHours() } });
+  await manager.call('setRate', { params: { id: employee.memberId }, body: { hourlyRate: '100' } });
+  const app = await stage.as(employee);
+  await app.standAt(metresFromDepo(40));
+  await app.see('Expected 09:00');
+  const quiet = () => app.page.waitForTimeout(2500);
+  await quiet();
+  const requests = [];
+  app.page.on('request', (request) => {
+    if (request.headers().authorization)
+      requests.push(`${request.method()} ${new URL(request.url()).pathname}`);
+  });
+
+  await manager.call('updateCompany', { body: { allowBreaks: true } });
+  await manager.call('publishAnnouncement', { body: { title: 'Hello', body: 'Welcome.' } });
+  await app.open('/today');
+  await app.scan('Scan QR to start', await currentQr());
+  await app.see('On shift · Depo', 'Take a break');
+  const { announcements, alerts } = await employee.call('getUnreadCounts');
+  await app.page.getByLabel(`Messages, ${announcements + alerts} new`).waitFor();
+  await quiet();
+  expect(requests.splice(0)).toEqual(['GET /today', 'POST /shifts/start']);
+
+  server.clock.set('2026-03-17T17:42:20+03:00');
+  await app.open('/today');
+  await app.scan('Scan QR to end', await currentQr());
+  await app.see('Ended 17:42', '₺105.00');
+  await quiet();
+  expect(requests).toEqual(['GET /today', 'POST /shifts/end']);
+});
+
 it('counts overtime, takes a break, comes back, and ends from the Scan tab', async () => {
   const { manager, employee, currentQr } = await openWorkplace(server);
   await manager.call('updateCompany', { body: { allowBreaks: true } });

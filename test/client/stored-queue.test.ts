@@ -32,7 +32,7 @@ it('sends every kind of entry that version 1 stored', async () => {
     ['startShift', { id: id(1), ...times, method: 'qr', qrPayload: CODE, ...fix }],
     ['takeBreak', { id: id(2), ...times, insideZone: true }],
     ['exitZone', { id: id(3), ...times, unconfirmed: true }],
-    ['endShift', { id: id(4), ...times, qrPayload: CODE, insideZone: false }],
+    ['endShift', { id: id(4), ...times, qrPayload: CODE, insideZone: false, withMonth: true }],
     ['updateMe', { locationConsent: false }],
     ['createRequest', { kind: 'gap', punchId: id(1) }],
     ['createRequest', { id: id(7), ...times, kind: 'refused_punch', punchId: id(9), punch: 'end' }],

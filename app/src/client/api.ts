@@ -9,6 +9,7 @@ import {
   type Routes,
 } from '@attendance/contract';
 import { failedWith } from './api-error';
+import { refreshToday } from './carried-replies';
 import type { Connection } from './connection';
 import type { CacheEntry, CacheKey, ReplyCache } from './reply-cache';
 import type { Session } from './session';
@@ -83,7 +84,9 @@ export function createApi(
     call,
     writer: () => createWriter(call, newId),
     refresh: (name: RouteName, input?: unknown) =>
-      cache.refresh(cacheKeyOf(name, input), () => call(name, input)),
+      name === 'getToday'
+        ? refreshToday(call, (part, fetch) => cache.refresh(cacheKeyOf(part), fetch))
+        : cache.refresh(cacheKeyOf(name, input), () => call(name, input)),
     cached: (name: RouteName, input?: unknown) => cache.entry(cacheKeyOf(name, input)),
     amend: (name: RouteName, change: (reply: unknown) => unknown) =>
       cache.amend(cacheKeyOf(name), change),

@@ -14,3 +14,4 @@ export { isCorrectable } from './refusals';
 export { regionOf, type Region } from './region';
 export { assumedJobId, soleJobId } from './jobs';
 export { knownMeal, workSoFar, type KnownMeal } from './time-so-far';
+export { sourceOf } from './carried-replies';

@@ -40,5 +40,5 @@ export function followWork(api: Api, session: Session, queue: Queue): Signal<Wor
 
 /** With no network, what is cached goes on standing. */
 export async function refreshWork(api: Api): Promise<void> {
-  await Promise.allSettled([api.refresh('getMe'), api.refresh('getToday')]);
+  await api.refresh('getToday').catch(() => undefined);
 }

@@ -10,7 +10,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 import useSWR, { useSWRConfig } from 'swr';
-import { cacheKeyOf, createStore, type InputArgs } from '../client';
+import { cacheKeyOf, createStore, sourceOf, type InputArgs } from '../client';
 import type { Signal } from '../device/ports';
 import { useClient, useSignal } from './app-context';
 import { nextPaint } from './next-paint';
@@ -49,15 +49,17 @@ export function useQuery<Name extends RouteName>(
   const cached = entry ?? NOTHING;
   const data = useSyncExternalStore(cached.subscribe, () => cached.get()?.data);
 
+  const source = sourceOf(name, api.cached('getMe').get()?.data) as Name;
+
   async function fetchIfNeeded(): Promise<true> {
     // Out of view, a screen fetches only what it would otherwise have to open without.
     if (!isInView && (await entry?.restored.then(entry.get))) return true;
     if (entry?.get()) await nextPaint();
-    await api.refresh(name, ...args);
+    await api.refresh(source, ...args);
     return true;
   }
 
-  const key = enabled && (isInView || data === undefined) ? cacheKeyOf(name, input).path : null;
+  const key = enabled && (isInView || data === undefined) ? cacheKeyOf(source, input).path : null;
   const { error, mutate } = useSWR(key, fetchIfNeeded, { refreshInterval: everyMs });
   return { data, cached, error, reload: () => mutate() };
 }

@@ -12,12 +12,23 @@ export interface DateRange {
 export const EARLIEST_DATE: LocalDate = '2000-01-01';
 export const LATEST_DATE: LocalDate = '2099-12-31';
 
+// Every figure steps through dates, and writing one with `Date` takes thirty times as long as finding it.
+const datesByDay = new Map<number, LocalDate>();
+const daysByDate = new Map<LocalDate, number>();
+
 export function toEpochDay(date: LocalDate): number {
-  return Date.parse(date) / DAY;
+  return daysByDate.get(date) ?? Date.parse(date) / DAY;
 }
 
 export function fromEpochDay(epochDay: number): LocalDate {
-  return toIso(epochDay * DAY).slice(0, 10);
+  const known = datesByDay.get(epochDay);
+  if (known) return known;
+  const date = toIso(epochDay * DAY).slice(0, 10);
+  if (Number.isInteger(epochDay) && date >= EARLIEST_DATE && date <= LATEST_DATE) {
+    datesByDay.set(epochDay, date);
+    daysByDate.set(date, epochDay);
+  }
+  return date;
 }
 
 export function addDays(date: LocalDate, days: number): LocalDate {
@@ -29,12 +40,18 @@ export function daysBetween(from: LocalDate, to: LocalDate): number {
 }
 
 export function datesIn({ from, to }: DateRange): LocalDate[] {
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+  const dates: LocalDate[] = [];
+  for (let day = toEpochDay(from), last = toEpochDay(to); day <= last; day++)
+    dates.push(fromEpochDay(day));
+  return dates;
 }
+
+/** The weekday of the epoch. */
+const THURSDAY = 4;
 
 /** 0 is Sunday. */
 export function weekdayOf(date: LocalDate): number {
-  return new Date(date).getUTCDay();
+  return (((toEpochDay(date) + THURSDAY) % 7) + 7) % 7;
 }
 
 export function weekOf(date: LocalDate, weekStart: number): DateRange {

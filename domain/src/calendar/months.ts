@@ -1,5 +1,5 @@
-import { addDays, type DateRange, type LocalDate } from './dates';
-import { toIso } from './durations';
+import { addDays, fromEpochDay, type DateRange, type LocalDate } from './dates';
+import { DAY } from './durations';
 
 /** `YYYY-MM`. */
 export type Month = string;
@@ -9,12 +9,15 @@ export function monthOf(date: LocalDate): Month {
 }
 
 export function addMonths(month: Month, months: number): Month {
-  const first = new Date(`${month}-01`);
-  return monthOf(toIso(first.setUTCMonth(first.getUTCMonth() + months)));
+  return monthOf(fromEpochDay(firstDayOf(month, months)));
 }
 
 export function rangeOfMonth(month: Month): DateRange {
-  return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
+  return { from: `${month}-01`, to: fromEpochDay(firstDayOf(month, 1) - 1) };
+}
+
+function firstDayOf(month: Month, monthsLater: number): number {
+  return Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)) - 1 + monthsLater) / DAY;
 }
 
 /** The range, cut wherever a month ends. */

@@ -13,7 +13,7 @@ function twoDigitsAt(text: string, at: number): number {
 }
 
 export function fromMinuteOfDay(minute: number): LocalTime {
-  return [Math.floor(minute / 60) % 24, minute % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+  return `${twoDigitsOf(Math.floor(minute / 60) % 24)}:${twoDigitsOf(minute % 60)}`;
 }
+
+const twoDigitsOf = (part: number): string => String(part).padStart(2, '0');

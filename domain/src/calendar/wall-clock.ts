@@ -15,10 +15,15 @@ export interface UtcOffset {
  * call for each shift.
  */
 export class WallClock {
+  /** Nearly every instant asked about has the offset of the one before. */
+  private latest = { since: 0, until: 0, minutes: 0 };
+
   /** @param offsets Oldest first. The first also covers all earlier time. */
   constructor(readonly offsets: readonly UtcOffset[]) {}
 
   offsetMinutesAt(instant: Instant): number {
+    const latest = this.latest;
+    if (instant >= latest.since && instant < latest.until) return latest.minutes;
     let low = 0;
     let high = this.offsets.length - 1;
     while (low < high) {
@@ -26,7 +31,9 @@ export class WallClock {
       if ((this.offsets[middle]?.since ?? Infinity) <= instant) low = middle;
       else high = middle - 1;
     }
-    return this.offsets[low]?.minutes ?? 0;
+    const { since, minutes } = this.offsets[low] ?? { since: 0, minutes: 0 };
+    this.latest = { since, until: this.offsets[low + 1]?.since ?? Infinity, minutes };
+    return minutes;
   }
 
   dateAt(instant: Instant): LocalDate {
@@ -40,18 +47,17 @@ export class WallClock {
   /** Each instant at which the clock shows this: none in a skipped hour, two in a repeated one. */
   instantsOf(date: LocalDate, time: LocalTime): Instant[] {
     const reading = readingOf(date, time);
-    const nearby = new Set([
-      this.offsetMinutesAt(reading - DAY),
-      this.offsetMinutesAt(reading + DAY),
-    ]);
-    return [...nearby]
+    const before = this.offsetMinutesAt(reading - DAY);
+    const after = this.offsetMinutesAt(reading + DAY);
+    if (before === after) return [reading - before * MINUTE];
+    return [before, after]
       .map((minutes) => reading - minutes * MINUTE)
       .filter((instant) => this.readingAt(instant) === reading);
   }
 
   /** The first instant at which the clock shows this time or has jumped past it. */
   instantOf(date: LocalDate, time: LocalTime): Instant {
-    const [first] = this.instantsOf(date, time);
+    const first = this.instantsOf(date, time)[0];
     if (first !== undefined) return first;
     const reading = readingOf(date, time);
     const jump = this.offsets.find(({ since, minutes }) => since + minutes * MINUTE > reading);
@@ -68,6 +74,8 @@ export class WallClock {
 
   /** The instants inside the span at which the clocks change. */
   changesDuring({ startAt, endAt }: Span): Instant[] {
+    const { since: from, until } = this.latest;
+    if (startAt >= from && endAt <= until) return [];
     const inside = this.offsets.filter(({ since }) => since > startAt && since < endAt);
     return inside.map(({ since }) => since);
   }

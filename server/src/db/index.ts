@@ -9,4 +9,5 @@ export * from './matching';
 export * from './prepared';
 export * from './probes';
 export * from './schema';
+export * from './shared-reads';
 export * from './transaction';

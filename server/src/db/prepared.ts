@@ -8,10 +8,10 @@ export type Slots<Name extends string, Optional extends string = never> = Record
 > &
   Partial<Record<Optional, Placeholder>>;
 
-type Value = string | number | boolean | readonly unknown[];
+export type Value = string | number | boolean | readonly unknown[];
 
 /** A drizzle query that has not been run. */
-interface Builder<Result> extends PromiseLike<Result> {
+export interface Builder<Result> extends PromiseLike<Result> {
   toSQL(): Query;
   _: object | undefined;
 }

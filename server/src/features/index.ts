@@ -9,7 +9,10 @@ const features = Object.values(allFeatures);
 
 export const jobs = features.flatMap((feature) => feature.jobs ?? []);
 
-/** By route name. A punch closes its own member's overdue shift, in its transaction. */
+/** These look for overdue shifts within their batches. */
+const CLOSE_THEIR_OWN = [allFeatures.punchesFeature, allFeatures.todayFeature];
+
+/** By route name. */
 export const useCases = new Map(
   features.flatMap((feature) =>
     Object.entries((feature.useCases ?? {}) as Record<string, AnyUseCase>).map(
@@ -17,7 +20,7 @@ export const useCases = new Map(
         const audited = auditing(routes[name as RouteName], useCase, tellOfOwnChanges);
         return [
           name,
-          feature === allFeatures.punchesFeature ? audited : closingOverdueShifts(audited),
+          CLOSE_THEIR_OWN.includes(feature) ? audited : closingOverdueShifts(audited),
         ] as const;
       },
     ),

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { locationStart, workShift } from '../../support/punches';
 import { serverForFile } from '../../support/server-for-file';
 import { weekOfHours } from '../../support/working-hours';
@@ -57,4 +57,34 @@ it('plans two weeks ahead, with nights, half holidays and leave', async () => {
     { holidayName: 'Bayram', blocks: [] },
     { holidayName: null, absence: null, blocks: [] },
   ]);
+});
+
+it('gives a crowd from several companies what each gets alone, in far fewer queries', async () => {
+  server.clock.set('2026-04-06T09:00+03:00');
+  const people = [];
+  for (const [index, timeZone] of ['Europe/Istanbul', 'Europe/Istanbul', 'Asia/Tokyo'].entries()) {
+    const workplace = await openWorkplace(server, { timeZone });
+    const { manager, employee, hire } = workplace;
+    const end = `1${4 + index}:00`;
+    await manager.call('setSchedule', { body: { days: weekOfHours({ start: '09:00', end }) } });
+    await manager.call('setRate', { params: { id: employee.memberId }, body: { hourlyRate: '90' } });
+    await manager.call('addHoliday', { body: { date: '2026-04-15', name: `Feast ${index}` } });
+    await manager.call('publishAnnouncement', { body: { title: 'Hello', body: 'Welcome.' } });
+    const day = `2026-04-0${6 + index}`;
+    await workShift(server, workplace, `${day}T09:00+03:00`, `${day}T17:00+03:00`);
+    people.push(employee, await hire('Can'));
+  }
+  const queries = vi.spyOn(server.db.$client, 'query');
+  const alone = [];
+  for (const person of people) alone.push(await person.call('getToday'));
+  const queriesAlone = queries.mock.calls.splice(0).length;
+  const crowd = [...people, ...people, ...people];
+
+  const together = await Promise.all(crowd.map((person) => person.call('getToday')));
+  expect(together).toEqual([...alone, ...alone, ...alone]);
+  expect(queries.mock.calls.length).toBeLessThan(1.5 * queriesAlone);
+  expect(alone[0].me).toEqual(await people[0].call('getMe'));
+  expect(alone.map(({ unread }) => unread.announcements).slice(0, 2)).toEqual([1, 0]);
+  expect(new Set(alone.map(({ month }) => month.pay)).size).toBe(4);
+  queries.mockRestore();
 });

@@ -29,13 +29,20 @@ export function createSender(device: Device, api: Api, queue: Queue): Sender {
   let retry: ReturnType<typeof setTimeout> | undefined;
   let isToldToWait = false;
   let isTurnBooked = false;
+  let isTodayBehind = false;
   let latestTurn = Promise.resolve();
 
   async function verdictOn(entry: Entry): Promise<FailureCode | null> {
     try {
-      await deliver(entry.company ? api.meantFor(entry.company.id) : api, entry, device.now());
+      const delivery = await deliver(
+        entry.company ? api.meantFor(entry.company.id) : api,
+        entry,
+        device.now(),
+      );
+      if (!delivery?.isTodayCurrent) isTodayBehind = true;
       return null;
     } catch (error) {
+      isTodayBehind = true;
       if (isRefusal(error) || (entry.kind === 'kiosk' && isAboutThePerson(error)))
         return error.code;
       throw error;
@@ -73,12 +80,12 @@ export function createSender(device: Device, api: Api, queue: Queue): Sender {
     if (isToldToWait) return;
     clearTimeout(retry);
     try {
-      let settled = 0;
       const kept = new Set<string>();
-      while (await sendOldest(kept)) settled++;
+      while (await sendOldest(kept));
       failures = 0;
       isHeldUp.set(false);
-      if (settled > 0 && api.cached('getMe').get()) void refreshWork(api);
+      if (isTodayBehind && api.cached('getMe').get()) void refreshWork(api);
+      isTodayBehind = false;
     } catch (error) {
       isHeldUp.set(true);
       device.storage.askToPersist?.();

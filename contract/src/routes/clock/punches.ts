@@ -53,6 +53,9 @@ export const ACTUAL_END_REFUSALS = [
   'too_many_requests',
 ] as const;
 
+/** The caller's overtime pay this month. */
+export const monthPaySchema = z.object({ month: field.month, pay: field.money.nullable() });
+
 export const punchesRoutes = defineRoutes({
   startShift: {
     method: 'POST',
@@ -81,8 +84,13 @@ export const punchesRoutes = defineRoutes({
     summary: 'End a shift by QR code',
     access: 'shifts.work',
     audit: { none: "The punch and its shift's history are the record" },
-    body: punchSchema.extend({ qrPayload, insideZone: z.boolean().optional(), answered }),
-    reply: shiftSchema,
+    body: punchSchema.extend({
+      qrPayload,
+      insideZone: z.boolean().optional(),
+      answered,
+      withMonth: z.boolean().optional().describe("Asks for the month's overtime pay in the reply"),
+    }),
+    reply: shiftSchema.extend({ month: monthPaySchema.optional() }),
     refusals: [
       'too_old',
       'wrong_company',

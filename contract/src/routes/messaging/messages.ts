@@ -38,13 +38,19 @@ export type Announcement = z.output<typeof announcementSchema>;
 export type Issue = z.output<typeof issueSchema>;
 export type IssueStatus = Issue['status'];
 
+export const unreadCountsSchema = z.object({
+  announcements: z.int(),
+  alerts: z.int(),
+  issues: z.int(),
+});
+
 export const messagesRoutes = defineRoutes({
   getUnreadCounts: {
     method: 'GET',
     path: '/unread',
     summary: 'How many announcements, alerts and, for a manager, open issues await the caller',
     access: 'member',
-    reply: z.object({ announcements: z.int(), alerts: z.int(), issues: z.int() }),
+    reply: unreadCountsSchema,
   },
   listAnnouncements: {
     method: 'GET',

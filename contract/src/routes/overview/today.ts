@@ -4,8 +4,11 @@ import { field } from '../../fields';
 import { defineRoutes } from '../../route';
 import { blockSchema } from '../../working-hours';
 import { requestSchema } from '../clock/corrections';
+import { monthPaySchema } from '../clock/punches';
 import { looseEndSchema, shiftSchema } from '../clock/shifts';
 import { zoneSchema } from '../company/zones';
+import { unreadCountsSchema } from '../messaging/messages';
+import { meSchema } from '../people/account';
 import { jobChoicesSchema } from '../terms/jobs';
 import { payPolicySchema } from '../terms/pay-rules';
 
@@ -39,7 +42,10 @@ const todaySchema = z.object({
   payRules: z.array(payPolicySchema).default([]),
   /** No meal is owed to them. */
   exempt: z.boolean().default(false),
-  month: z.object({ month: field.month, pay: field.money.nullable() }),
+  month: monthPaySchema,
+  /** As `GET /me` and `GET /unread` answer, so that opening the app takes one request. */
+  me: meSchema.optional(),
+  unread: unreadCountsSchema.optional(),
 });
 
 export type Today = z.output<typeof todaySchema>;

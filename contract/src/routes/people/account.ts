@@ -7,7 +7,7 @@ import { companySchema } from '../company/profile';
 /** How long a deleted company can be restored. */
 export const RESTORE_DAYS = 30;
 
-const meSchema = z.object({
+export const meSchema = z.object({
   id: field.id,
   email: z.string(),
   displayName: z.string(),

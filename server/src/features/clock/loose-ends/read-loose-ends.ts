@@ -7,23 +7,57 @@ import {
   mayHaveWorkedOn,
   type LooseEnd,
 } from '@attendance/domain/workday';
-import { and, eq, gte, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, ne, notInArray } from 'drizzle-orm';
 import {
-  matching,
+  inList,
+  memberRead,
+  ofMembers,
   punches,
   shiftRequests,
+  shifts,
   type CompanyRow,
+  type MemberSlots,
   type Queryable,
   type RequestRow,
   type ShiftRow,
+  type Slots,
 } from '#db';
 import type { MemberKey } from '../../../callers';
 import { loadBlocks } from '../punches';
 import { findRequests, presentRequest } from '../requests';
-import { lockedUntilFor, shiftsDuring } from '../shifts';
+import { isShiftDuring, lockedUntilFor, shiftsDuring, type ShiftSlots } from '../shifts';
 
 /** A month and the days that it takes to close it. */
 const ASKED_FOR = 45 * DAY;
+
+const readUnpunchedEnds = memberRead((db, which: ShiftSlots) =>
+  db
+    .selectDistinct({ memberId: shifts.memberId })
+    .from(shifts, { forceIndex: 'PRIMARY' })
+    .where(and(isShiftDuring(which), notInArray(shifts.endMethod, ['qr', 'kiosk']))),
+);
+
+const readEndRequests = memberRead((db, which: MemberSlots & Slots<'since'>) => {
+  const { memberId, id, endAt, status, at } = shiftRequests;
+  return db
+    .select({ memberId, id })
+    .from(shiftRequests)
+    .where(
+      and(
+        ofMembers(which, shiftRequests),
+        isNotNull(endAt),
+        ne(status, 'withdrawn'),
+        gte(at, which.since),
+      ),
+    );
+});
+
+const readConfirmedExits = memberRead((db, which: MemberSlots) =>
+  db
+    .select({ memberId: punches.memberId, shiftId: punches.shiftId })
+    .from(punches, { forceIndex: 'by_review' })
+    .where(and(ofMembers(which, punches), eq(punches.review, 'confirmed'))),
+);
 
 /** The ends that wait for a person's word, oldest first, and what they have asked about others. */
 export async function readLooseEnds(
@@ -33,39 +67,35 @@ export async function readLooseEnds(
   now: Instant,
 ): Promise<{ looseEnds: ListedLooseEnd[]; endRequests: ShiftRequest[]; settledIds: string[] }> {
   const span = { startAt: now - ASKED_FOR, endAt: now + DAY };
-  const stored = await shiftsDuring(db, member, span);
-  if (stored.every(({ endMethod }) => !endMethod || endMethod === 'qr' || endMethod === 'kiosk'))
+  const own = { companyId: company.id, memberIds: [member.memberId] };
+  if ((await readUnpunchedEnds(db, { ...own, ...span })).length === 0)
     return { looseEnds: [], endRequests: [], settledIds: [] };
 
-  const { memberId, endAt, status, at } = shiftRequests;
-  const isAboutAnEnd = and(
-    eq(memberId, member.memberId),
-    isNotNull(endAt),
-    ne(status, 'withdrawn'),
-    gte(at, span.startAt),
+  const [stored, asked, confirmedExits] = await Promise.all([
+    shiftsDuring(db, member, span),
+    readEndRequests(db, { ...own, since: span.startAt }),
+    readConfirmedExits(db, own),
+  ]);
+  const isAsked = inList(
+    shiftRequests.id,
+    asked.map(({ id }) => id),
   );
-  const answers = (await findRequests(db, company.id, isAboutAnEnd))
+  const answers = (asked.length > 0 ? await findRequests(db, company.id, isAsked) : [])
     .map((named) => ({ ...named, shiftId: shiftAnsweredBy(named.request, stored) }))
     .filter(({ shiftId }) => shiftId);
   const endRequests = answers.map(presentRequest);
-  const confirmedExits = await db
-    .select({ shiftId: punches.shiftId })
-    .from(punches, { forceIndex: 'by_review' })
-    .where(
-      matching(punches, { companyId: company.id, review: 'confirmed', memberId: member.memberId }),
-    );
   const spokenFor = new Set([...answers, ...confirmedExits].map((row) => row.shiftId));
   const lockedUntil = lockedUntilFor(company, { lockedUntil: null });
-  const shifts = stored.map((shift) => ({
+  const judged = stored.map((shift) => ({
     ...shift,
     isSettled:
       shift.startAt < lockedUntil ||
       (wasNeverEnded(shift) && !shift.needsReview) ||
       spokenFor.has(shift.id),
   }));
-  const settledIds = shifts.flatMap(({ id, isSettled }) => (isSettled ? id : []));
-  const first = shifts.find((shift, index) =>
-    mayBeLooseEnd(shift, shifts[index + 1]?.startAt ?? now),
+  const settledIds = judged.flatMap(({ id, isSettled }) => (isSettled ? id : []));
+  const first = judged.find((shift, index) =>
+    mayBeLooseEnd(shift, judged[index + 1]?.startAt ?? now),
   );
   if (!first) return { looseEnds: [], endRequests, settledIds };
 
@@ -74,7 +104,7 @@ export async function readLooseEnds(
     startAt: first.startAt,
   });
   return {
-    looseEnds: looseEndsOf(shifts, blocksOf(member.memberId), now).map(presentLooseEnd),
+    looseEnds: looseEndsOf(judged, blocksOf(member.memberId), now).map(presentLooseEnd),
     endRequests,
     settledIds,
   };

@@ -1,9 +1,9 @@
 import type { Feature } from '../../../feature';
-import { endShift, exitZone, startShift, switchJob, takeBreak } from './phone-punches';
+import { exitZone, startShift, switchJob, takeBreak } from './phone-punches';
 import { pingPresence } from './ping-presence';
 
 export const punchesFeature: Feature = {
-  useCases: { startShift, endShift, exitZone, takeBreak, switchJob, pingPresence },
+  useCases: { startShift, exitZone, takeBreak, switchJob, pingPresence },
 };
 
 export { loadBlocks } from './load-blocks';

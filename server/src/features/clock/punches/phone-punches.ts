@@ -7,9 +7,6 @@ export const startShift: UseCase<'startShift'> = (services, { caller, body }) =>
   return submitPunch(services, caller, body, { kind: 'start', method, fix });
 };
 
-export const endShift: UseCase<'endShift'> = (services, { caller, body }) =>
-  submitPunch(services, caller, body, { kind: 'end', method: 'qr', insideZone: body.insideZone });
-
 export const exitZone: UseCase<'exitZone'> = (services, { caller, body }) =>
   submitPunch(services, caller, body, {
     kind: 'exit',

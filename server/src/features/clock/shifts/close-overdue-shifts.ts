@@ -1,9 +1,19 @@
 import { may } from '@attendance/contract';
-import { MINUTE } from '@attendance/domain/calendar';
+import { MINUTE, type Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
-import { and, eq, inArray, lte } from 'drizzle-orm';
-import { companies, inTransaction, prepared, shifts, type Slots } from '#db';
-import { hasRole, type MemberKey } from '../../../callers';
+import { and, eq, inArray, lte, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  companies,
+  inTransaction,
+  memberRead,
+  ofMembers,
+  prepared,
+  shifts,
+  type MemberSlots,
+  type Queryable,
+  type Slots,
+} from '#db';
+import { hasRole, type MemberCaller, type MemberKey } from '../../../callers';
 import type { AnyUseCase, Job } from '../../../feature';
 import type { Services } from '../../../services';
 import { withTimecards } from './with-timecards';
@@ -13,47 +23,55 @@ const BATCH = 100;
 export const overdueShiftsJob: Job = {
   name: 'close-overdue-shifts',
   everyMs: MINUTE,
-  run: (services) => closeOverdueShifts(services, {}),
+  run: (services) =>
+    closeOverdueShifts(services, (startedBy) => findAnyOverdue(services.db, { startedBy })),
 };
 
-const findOverdue = prepared(
-  (db, { companyId, memberId, startedBy }: Slots<'startedBy', keyof MemberKey>) =>
-    db
-      .select({ companyId: shifts.companyId, memberId: shifts.memberId })
-      .from(shifts, { forceIndex: 'one_open_shift' })
-      .where(
-        and(
-          companyId
-            ? eq(shifts.companyId, companyId)
-            : inArray(shifts.companyId, db.select({ id: companies.id }).from(companies)),
-          eq(shifts.isOpen, 1),
-          memberId && eq(shifts.memberId, memberId),
-          lte(shifts.startAt, startedBy),
-        ),
-      )
-      .limit(BATCH),
+const holder = { companyId: shifts.companyId, memberId: shifts.memberId };
+
+const selectOverdue = (db: Queryable, startedBy: Placeholder, whose: SQL | undefined) =>
+  db
+    .select(holder)
+    .from(shifts, { forceIndex: 'one_open_shift' })
+    .where(and(whose, eq(shifts.isOpen, 1), lte(shifts.startAt, startedBy)))
+    .limit(BATCH);
+
+const findOverdue = memberRead((db, which: MemberSlots & Slots<'startedBy'>) =>
+  selectOverdue(db, which.startedBy, ofMembers(which, shifts)),
 );
 
-/** Makes a use case close the overdue shifts that its caller could see first, so that none waits for the job. */
+const findAnyOverdue = prepared((db, { startedBy }: Slots<'startedBy'>) =>
+  selectOverdue(
+    db,
+    startedBy,
+    inArray(shifts.companyId, db.select({ id: companies.id }).from(companies)),
+  ),
+);
+
+/** Those that the caller could see, so that none waits for the job. */
+export function closeOverdueShiftsFor(services: Services, caller: MemberCaller): Promise<void> {
+  const { companyId, memberId } = caller;
+  const memberIds = may(caller, 'reports.read') ? undefined : [memberId];
+  return closeOverdueShifts(services, (startedBy) =>
+    findOverdue(services.db, { companyId, memberIds, startedBy }),
+  );
+}
+
 export function closingOverdueShifts(useCase: AnyUseCase): AnyUseCase {
   return async (services, request) => {
     const { caller } = request;
-    if (hasRole(caller))
-      await closeOverdueShifts(
-        services,
-        may(caller, 'reports.read') ? { companyId: caller.companyId } : caller,
-      );
+    if (hasRole(caller)) await closeOverdueShiftsFor(services, caller);
     return useCase(services, request);
   };
 }
 
 async function closeOverdueShifts(
   { db, clock }: Services,
-  { companyId, memberId }: Partial<MemberKey>,
+  find: (startedBy: Instant) => Promise<MemberKey[]>,
 ): Promise<void> {
   const now = clock();
   for (;;) {
-    const overdue = await findOverdue(db, { companyId, memberId, startedBy: now - MAX_OPEN_SHIFT });
+    const overdue = await find(now - MAX_OPEN_SHIFT);
     if (overdue.length === 0) return;
     // Opening a timecard is what closes its overdue shift.
     const opened = await inTransaction(db, (tx) =>

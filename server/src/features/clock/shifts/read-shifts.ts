@@ -2,7 +2,15 @@ import type { EndedSpan } from '@attendance/domain/attendance';
 import type { Span } from '@attendance/domain/calendar';
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
 import { and, eq, gt, gte, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
-import { inList, prepared, shifts, type Queryable, type ShiftRow, type Slots } from '#db';
+import {
+  memberRead,
+  ofMembers,
+  shifts,
+  type MemberSlots,
+  type Queryable,
+  type ShiftRow,
+  type Slots,
+} from '#db';
 import type { MemberKey } from '../../../callers';
 
 /** The members' shifts that count, open or closed, with any part inside the span, each person's oldest first. */
@@ -11,15 +19,14 @@ export type ShiftReader<Shift> = (
   which: Span & { companyId: string; memberIds: readonly string[] },
 ) => Promise<Shift[]>;
 
-export type ShiftSlots = Slots<'companyId' | 'memberIds' | keyof Span>;
+export type ShiftSlots = MemberSlots & Slots<keyof Span>;
 
 const { companyId, memberId, id, startAt, endAt } = shifts;
 const AS_ON_DISK = [companyId, memberId, startAt, id];
 
 export function isShiftDuring(which: ShiftSlots): SQL | undefined {
   return and(
-    eq(companyId, which.companyId),
-    inList(memberId, which.memberIds),
+    ofMembers(which, shifts),
     eq(shifts.voided, false),
     gte(startAt, sql`${which.startAt} - ${MAX_SHIFT_LENGTH}`),
     lt(startAt, which.endAt),
@@ -27,7 +34,7 @@ export function isShiftDuring(which: ShiftSlots): SQL | undefined {
   );
 }
 
-export const readWholeShifts: ShiftReader<ShiftRow> = prepared((db, which: ShiftSlots) =>
+export const readWholeShifts: ShiftReader<ShiftRow> = memberRead((db, which: ShiftSlots) =>
   db
     .select()
     .from(shifts, { forceIndex: 'PRIMARY' })
@@ -36,7 +43,7 @@ export const readWholeShifts: ShiftReader<ShiftRow> = prepared((db, which: Shift
 );
 
 /** Only what attendance needs. */
-export const readShiftSpans: ShiftReader<EndedSpan & { memberId: string }> = prepared(
+export const readShiftSpans: ShiftReader<EndedSpan & { memberId: string }> = memberRead(
   (db, which: ShiftSlots) =>
     db
       .select({ memberId, startAt, endAt, endMethod: shifts.endMethod })

@@ -1,13 +1,32 @@
 import { and, eq } from 'drizzle-orm';
-import { inList, matching, prepared, zones, type Queryable, type Slots, type ZoneRow } from '#db';
+import {
+  companyRead,
+  inList,
+  matching,
+  ofCompany,
+  prepared,
+  zones,
+  type CompanySlots,
+  type Queryable,
+  type Slots,
+  type ZoneRow,
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 
-const readZones = prepared((db, { companyIds, archived }: Slots<'companyIds', 'archived'>) =>
+const readZonesOf = companyRead((db, which: CompanySlots) =>
   db
     .select()
     .from(zones)
-    .where(and(inList(zones.companyId, companyIds), archived && eq(zones.archived, archived)))
+    .where(ofCompany(which, zones.companyId))
+    .orderBy(zones.companyId, zones.id),
+);
+
+const readZones = prepared((db, { companyIds }: Slots<'companyIds'>) =>
+  db
+    .select()
+    .from(zones)
+    .where(and(inList(zones.companyId, companyIds), eq(zones.archived, false)))
     .orderBy(zones.companyId, zones.id),
 );
 
@@ -17,12 +36,12 @@ export const listZones: UseCase<'listZones'> = async ({ db, mapStyleUrl }, { cal
 });
 
 export function zonesInUse(db: Queryable, companyIds: string[]): Promise<ZoneRow[]> {
-  return readZones(db, { companyIds, archived: false });
+  return readZones(db, { companyIds });
 }
 
 /** Archived ones too, since past shifts still name them. */
 export function everyZoneOf(db: Queryable, companyId: string): Promise<ZoneRow[]> {
-  return readZones(db, { companyIds: [companyId] });
+  return readZonesOf(db, { companyId });
 }
 
 export async function zoneNamesOf(

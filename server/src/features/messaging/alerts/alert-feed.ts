@@ -1,8 +1,17 @@
 import { MAX_UNREAD_COUNT, type Language } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
-import { alertReads, matching, members, prepared, users, type Database, type Slots } from '#db';
-import type { MemberCaller, MemberKey } from '../../../callers';
+import {
+  alertReads,
+  matching,
+  memberRead,
+  members,
+  ofMembers,
+  users,
+  type Database,
+  type MemberSlots,
+} from '#db';
+import type { MemberCaller } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 import { found } from '../../../refusal';
@@ -16,18 +25,16 @@ interface Reader {
   followsAllTeams: boolean;
 }
 
-const readReader = prepared((db, { companyId, memberId }: Slots<keyof MemberKey>) =>
-  db
-    .select({
-      language: users.language,
-      followsAllTeams: members.followsAllTeams,
-      throughAlertId: alertReads.throughAlertId,
-    })
+const readReader = memberRead((db, which: MemberSlots) => {
+  const { companyId, id: memberId, followsAllTeams } = members;
+  const { throughAlertId } = alertReads;
+  return db
+    .select({ memberId, language: users.language, followsAllTeams, throughAlertId })
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
     .leftJoin(alertReads, matching(alertReads, { companyId, memberId }))
-    .where(matching(members, { companyId, id: memberId })),
-);
+    .where(ofMembers(which, { companyId, memberId }));
+});
 
 export const listAlerts: UseCase<'listAlerts'> = async ({ db }, { caller, query }) => {
   const reader = await readerOf(db, caller);
@@ -63,6 +70,8 @@ export async function countUnreadAlerts(db: Database, caller: MemberCaller): Pro
 }
 
 async function readerOf(db: Database, { companyId, memberId }: MemberCaller): Promise<Reader> {
-  const { throughAlertId, ...reader } = found(await readReader(db, { companyId, memberId }));
+  const { throughAlertId, ...reader } = found(
+    await readReader(db, { companyId, memberIds: [memberId] }),
+  );
   return { ...reader, readThrough: throughAlertId ?? '' };
 }

@@ -1,18 +1,35 @@
-import { MAX_UNREAD_COUNT, may } from '@attendance/contract';
-import { and, eq } from 'drizzle-orm';
-import { announcements, issues, matching, prepared, type Slots } from '#db';
-import type { MemberKey } from '../../../callers';
+import { MAX_UNREAD_COUNT, may, type Reply } from '@attendance/contract';
+import { and, count, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/mysql-core';
+import {
+  announcements,
+  issues,
+  matching,
+  memberRead,
+  members,
+  ofMembers,
+  prepared,
+  type Database,
+  type MemberSlots,
+  type Slots,
+} from '#db';
+import type { MemberCaller } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { countUnreadAlerts } from '../alerts';
 import { isUnreadBy } from './list-announcements';
 
-const readUnreadAnnouncements = prepared((db, reader: Slots<keyof MemberKey>) =>
-  db
-    .select({ id: announcements.id })
+const countUnreadAnnouncements = memberRead((db, which: MemberSlots) => {
+  const readers = alias(members, 'reader');
+  const reader = { companyId: readers.companyId, memberId: readers.id };
+  const unread = db
+    .select({ count: count() })
     .from(announcements)
-    .where(and(eq(announcements.companyId, reader.companyId), isUnreadBy(db, reader)))
-    .limit(MAX_UNREAD_COUNT),
-);
+    .where(and(eq(announcements.companyId, reader.companyId), isUnreadBy(db, reader)));
+  return db
+    .select({ memberId: reader.memberId, count: sql<number>`${unread}` })
+    .from(readers)
+    .where(ofMembers(which, reader));
+});
 
 const readOpenIssues = prepared((db, { companyId }: Slots<'companyId'>) =>
   db
@@ -22,11 +39,22 @@ const readOpenIssues = prepared((db, { companyId }: Slots<'companyId'>) =>
     .limit(MAX_UNREAD_COUNT),
 );
 
-export const getUnreadCounts: UseCase<'getUnreadCounts'> = async ({ db }, { caller }) => {
+export const getUnreadCounts: UseCase<'getUnreadCounts'> = ({ db }, { caller }) =>
+  readUnreadCounts(db, caller);
+
+export async function readUnreadCounts(
+  db: Database,
+  caller: MemberCaller,
+): Promise<Reply<'getUnreadCounts'>> {
   const { companyId, memberId } = caller;
+  const [[unread], alerts, open] = await Promise.all([
+    countUnreadAnnouncements(db, { companyId, memberIds: [memberId] }),
+    countUnreadAlerts(db, caller),
+    may(caller, 'messages.manage') ? readOpenIssues(db, { companyId }) : [],
+  ]);
   return {
-    announcements: (await readUnreadAnnouncements(db, { companyId, memberId })).length,
-    alerts: await countUnreadAlerts(db, caller),
-    issues: may(caller, 'messages.manage') ? (await readOpenIssues(db, { companyId })).length : 0,
+    announcements: Math.min(unread?.count ?? 0, MAX_UNREAD_COUNT),
+    alerts,
+    issues: open.length,
   };
-};
+}

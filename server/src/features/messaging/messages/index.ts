@@ -23,3 +23,4 @@ export const messagesFeature: Feature = {
 };
 
 export { messageRenderers } from './render-message-pushes';
+export { readUnreadCounts } from './get-unread-counts';

@@ -12,6 +12,7 @@ import {
   notExists,
   or,
   sql,
+  type Column,
   type SQL,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/mysql-core';
@@ -22,7 +23,6 @@ import {
   members,
   teamSupervisors,
   type Queryable,
-  type Slots,
 } from '#db';
 import type { MemberCaller, MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
@@ -42,7 +42,7 @@ export const listAnnouncements: UseCase<'listAnnouncements'> = async (
   return toPage(await findAnnouncements(db, caller, which));
 };
 
-type ReaderKey = MemberKey | Slots<keyof MemberKey>;
+type ReaderKey = MemberKey | Record<keyof MemberKey, Column>;
 
 /** It is to everyone, or to a team that they are in or supervise. */
 function isAddressedTo(db: Queryable, { companyId, memberId }: ReaderKey): SQL | undefined {

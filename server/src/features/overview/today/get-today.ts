@@ -1,11 +1,17 @@
-import { addDays, DAY, monthOf, rangeOfMonth } from '@attendance/domain/calendar';
+import type { Today } from '@attendance/contract';
+import { addDays, DAY } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany } from '#db';
+import type { MemberCaller } from '../../../callers';
 import type { UseCase } from '../../../feature';
+import { readTogether } from '../../../pacing/read-together';
+import type { Services } from '../../../services';
 import { readLooseEnds } from '../../clock/loose-ends';
-import { presentShift, shiftsDuring } from '../../clock/shifts';
-import { zonesInUse } from '../../company/zones';
-import { figuresOfMember } from '../../payroll/figures';
+import { closeOverdueShiftsFor, presentShift, shiftsDuring } from '../../clock/shifts';
+import { everyZoneOf } from '../../company/zones';
+import { readUnreadCounts } from '../../messaging/messages';
+import { presentMe } from '../../people/account';
+import { readAccount } from './read-account';
+import { readMonthPay } from './read-month-pay';
 import { readOwnTerms } from './read-own-terms';
 import { readPlannedDays } from './read-planned-days';
 
@@ -13,20 +19,29 @@ const DAYS_AHEAD = 14;
 /** Long enough to be seen after a long weekend. */
 const DECISION_SHOWN_FOR = 4 * DAY;
 
-export const getToday: UseCase<'getToday'> = async ({ db, clock }, { caller }) => {
+export const getToday: UseCase<'getToday'> = (services, { caller }) =>
+  readTogether(services, (shared) => readToday(shared, caller));
+
+/** Each query here is a `companyRead` or a `memberRead`. Any other is made once for every caller. */
+async function readToday(services: Services, caller: MemberCaller): Promise<Today> {
+  const { db, clock } = services;
   const { companyId, memberId } = caller;
-  const company = await readCompany(db, companyId);
+  const [account] = await Promise.all([
+    readAccount(db, caller),
+    closeOverdueShiftsFor(services, caller),
+  ]);
+  const { company, membership } = account;
   const wallClock = wallClockOf(company.timeZone);
   const today = wallClock.dateAt(clock());
-  const month = monthOf(today);
   const range = { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD) };
 
-  const [shifts, days, zones, { totals }, { looseEnds, endRequests, settledIds }, terms] =
+  const [shifts, days, zones, month, unread, { looseEnds, endRequests, settledIds }, terms] =
     await Promise.all([
       shiftsDuring(db, caller, wallClock.spanOf(range)),
-      readPlannedDays(db, caller, wallClock, range),
-      zonesInUse(db, [companyId]),
-      figuresOfMember(db, company, rangeOfMonth(month), memberId),
+      readPlannedDays(db, membership, wallClock, range),
+      everyZoneOf(db, companyId),
+      readMonthPay(db, company, memberId, clock()),
+      readUnreadCounts(db, caller),
       readLooseEnds(db, company, caller, clock()),
       readOwnTerms(db, caller, today, range),
     ]);
@@ -41,8 +56,10 @@ export const getToday: UseCase<'getToday'> = async ({ db, clock }, { caller }) =
       ({ decidedAt }) => !decidedAt || clock() - Date.parse(decidedAt) < DECISION_SHOWN_FOR,
     ),
     days,
-    zones,
+    zones: zones.filter(({ archived }) => !archived),
     ...terms,
-    month: { month, pay: totals.pay },
+    month,
+    me: presentMe(account, caller, clock()),
+    unread,
   };
-};
+}

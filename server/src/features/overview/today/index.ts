@@ -1,4 +1,5 @@
 import type { Feature } from '../../../feature';
+import { endShift } from './end-shift';
 import { getToday } from './get-today';
 
-export const todayFeature: Feature = { useCases: { getToday } };
+export const todayFeature: Feature = { useCases: { getToday, endShift } };

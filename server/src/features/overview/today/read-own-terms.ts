@@ -4,7 +4,7 @@ import { policyOn } from '@attendance/domain/pay';
 import type { Queryable } from '#db';
 import type { MemberKey } from '../../../callers';
 import { loadPayPolicies } from '../../terms/pay-rules';
-import { exemptOn, loadJobChoices } from '../../terms/rates';
+import { loadJobChoices, ratesOn } from '../../terms/rates';
 
 /** What a phone needs of a person's terms to offer their jobs, and to count their time as pay will. */
 export async function readOwnTerms(
@@ -13,10 +13,10 @@ export async function readOwnTerms(
   today: LocalDate,
   range: DateRange,
 ): Promise<Pick<Today, 'jobs' | 'payRules' | 'exempt'>> {
-  const [jobsOf, policies, exempt] = await Promise.all([
+  const [jobsOf, policies, wages] = await Promise.all([
     loadJobChoices(db, companyId, [memberId], today),
     loadPayPolicies(db, companyId),
-    exemptOn(db, companyId, today, [memberId]),
+    ratesOn(db, companyId, today, [memberId]),
   ]);
   const earliest = policyOn(policies, range.from).from;
   return {
@@ -25,6 +25,6 @@ export async function readOwnTerms(
     payRules: policies
       .filter(({ from }) => earliest <= from && from <= range.to)
       .map((policy) => ({ ...policy, premiums: [] })),
-    exempt: exempt.has(memberId),
+    exempt: wages.get(memberId)?.exempt ?? false,
   };
 }

@@ -1,23 +1,23 @@
 import type { Today } from '@attendance/contract';
 import { expectedDaysIn } from '@attendance/domain/attendance';
-import { addDays, toIso, type DateRange, type WallClock } from '@attendance/domain/calendar';
+import { toIso, type DateRange, type WallClock } from '@attendance/domain/calendar';
 import { isInSpells } from '@attendance/domain/pay';
-import type { Queryable } from '#db';
-import type { MemberKey } from '../../../callers';
-import { readSpells } from '../../company/memberships';
+import type { MemberRow, Queryable } from '#db';
+import { spellsOf } from '../../company/memberships';
 import { loadSchedules } from '../../scheduling/schedules';
 import { loadHolidays } from '../../terms/holidays';
 
 export async function readPlannedDays(
   db: Queryable,
-  { companyId, memberId }: MemberKey,
+  member: MemberRow,
   wallClock: WallClock,
   range: DateRange,
 ): Promise<Today['days']> {
-  const [spells, schedules, holidays] = await Promise.all([
-    readSpells(db, { companyId, memberId }),
+  const { companyId, id: memberId } = member;
+  const spells = spellsOf(member);
+  const [schedules, holidays] = await Promise.all([
     loadSchedules(db, companyId, range, [memberId]),
-    loadHolidays(db, companyId, { from: range.from, to: addDays(range.to, 1) }),
+    loadHolidays(db, companyId),
   ]);
   const daysOf = expectedDaysIn(range, { wallClock, schedules, holidays, graceMinutesOn: () => 0 });
 

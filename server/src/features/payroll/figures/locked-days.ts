@@ -1,22 +1,53 @@
-import { monthOf, rangeOfMonth, type DateRange } from '@attendance/domain/calendar';
-import { and, between, eq, gte, sql, type SQL } from 'drizzle-orm';
-import { inList, lockedFigures, type CompanyRow, type Queryable, type StoredDay } from '#db';
+import { monthOf, rangeOfMonth, type DateRange, type LocalDate } from '@attendance/domain/calendar';
+import { and, between, gte, sql, type SQL } from 'drizzle-orm';
+import {
+  lockedFigures,
+  memberRead,
+  ofMembers,
+  type CompanyRow,
+  type MemberSlots,
+  type Queryable,
+  type Slots,
+  type StoredDay,
+} from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { lockedPartOf } from '../../company/profile';
 
+export type StoredSlots = MemberSlots & Slots<keyof DateRange | 'monthStart'>;
+type StoredScope = DateRange & {
+  companyId: string;
+  memberIds?: readonly string[];
+  monthStart: LocalDate;
+};
+
 /** No row spans two months, which bounds the search however long the history. */
-export function storedDuring(
+export function storedScopeOf(
   companyId: string,
   { from, to }: DateRange,
   memberIds?: readonly string[],
-): SQL | undefined {
+): StoredScope {
+  return { companyId, memberIds, from, to, monthStart: rangeOfMonth(monthOf(from)).from };
+}
+
+export function isStoredDuring(which: StoredScope | StoredSlots): SQL | undefined {
   return and(
-    eq(lockedFigures.companyId, companyId),
-    memberIds && inList(lockedFigures.memberId, memberIds),
-    between(lockedFigures.from, rangeOfMonth(monthOf(from)).from, to),
-    gte(lockedFigures.to, from),
+    ofMembers(which, lockedFigures),
+    between(lockedFigures.from, which.monthStart, which.to),
+    gte(lockedFigures.to, which.from),
   );
 }
+
+export function storedDuring(...scope: Parameters<typeof storedScopeOf>): SQL | undefined {
+  return isStoredDuring(storedScopeOf(...scope));
+}
+
+const readRows = memberRead((db, which: StoredSlots) => {
+  const { memberId, to, days } = lockedFigures;
+  return db
+    .select({ memberId, to, json: sql<string>`${days}` })
+    .from(lockedFigures, { forceIndex: 'PRIMARY' })
+    .where(isStoredDuring(which));
+});
 
 /** A member's stored days in the locked part of the range. They are large, so each is parsed only when wanted. */
 export async function readStoredDays(
@@ -28,15 +59,7 @@ export async function readStoredDays(
   const part = lockedPartOf(company, range);
   if (!part) return () => [];
 
-  const rowsOf = await db
-    .select({
-      memberId: lockedFigures.memberId,
-      to: lockedFigures.to,
-      json: sql<string>`${lockedFigures.days}`,
-    })
-    .from(lockedFigures, { forceIndex: 'PRIMARY' })
-    .where(storedDuring(company.id, part, memberIds))
-    .then(groupByMember);
+  const rowsOf = groupByMember(await readRows(db, storedScopeOf(company.id, part, memberIds)));
   return (memberId) =>
     (rowsOf.get(memberId) ?? []).flatMap(({ to, json }) =>
       (JSON.parse(json) as StoredDay[]).filter(

@@ -1,19 +1,15 @@
 import type { DateRange } from '@attendance/domain/calendar';
-import { between, type SQL } from 'drizzle-orm';
-import { adjustments, inList, matching, mealWaivers, prepared, type Slots } from '#db';
+import { and, between, type SQL } from 'drizzle-orm';
+import { adjustments, mealWaivers, memberRead, ofMembers, type MemberSlots, type Slots } from '#db';
 
-type Which = Slots<'companyId' | keyof DateRange, 'memberIds'>;
+type Which = MemberSlots & Slots<keyof DateRange>;
 
-function isWanted(
-  table: typeof adjustments | typeof mealWaivers,
-  { companyId, memberIds, from, to }: Which,
-): SQL | undefined {
-  const ofMembers = memberIds && inList(table.memberId, memberIds);
-  return matching(table, { companyId }, ofMembers, between(table.date, from, to));
+function isWanted(table: typeof adjustments | typeof mealWaivers, which: Which): SQL | undefined {
+  return and(ofMembers(which, table), between(table.date, which.from, which.to));
 }
 
 /** Everyone's, or those of the members named, by date. */
-export const readAdjustments = prepared((db, which: Which) =>
+export const readAdjustments = memberRead((db, which: Which) =>
   db
     .select()
     .from(adjustments)
@@ -21,6 +17,6 @@ export const readAdjustments = prepared((db, which: Which) =>
     .orderBy(adjustments.date, adjustments.id),
 );
 
-export const readMealWaivers = prepared((db, which: Required<Which>) =>
+export const readMealWaivers = memberRead((db, which: Which) =>
   db.select().from(mealWaivers).where(isWanted(mealWaivers, which)),
 );

@@ -3,11 +3,12 @@ import type { Employment, PayCalendar } from '@attendance/domain/pay';
 import { sql } from 'drizzle-orm';
 import {
   employments,
-  inList,
   matching,
+  memberRead,
   members,
-  prepared,
+  ofMembers,
   shifts,
+  type MemberSlots,
   type Queryable,
   type Slots,
 } from '#db';
@@ -21,25 +22,23 @@ export interface EmploymentRecords {
   employments: OpenSpan[];
 }
 
-const readRows = prepared(
-  (db, { companyId, memberIds, since }: Slots<'companyId' | 'memberIds' | 'since'>) => {
-    const { id: memberId, joinedAt, inactiveSince, payrollChanges } = members;
-    const firstStart = db
-      .select({ startAt: shifts.startAt })
-      .from(shifts, { forceIndex: 'PRIMARY' })
-      .where(matching(shifts, { companyId, memberId, voided: false }))
-      .orderBy(shifts.companyId, shifts.memberId, shifts.startAt)
-      .limit(1);
-    // Null for those added before any day that is asked about, whose first shift cannot matter.
-    const recordedSince = sql<Instant | null>`if(${joinedAt} < ${since}, null, least(${joinedAt}, coalesce(${firstStart}, ${joinedAt})))`;
-    const span = { startAt: employments.startAt, endAt: employments.endAt };
-    return db
-      .select({ memberId, ...spellColumns, inactiveSince, payrollChanges, recordedSince, span })
-      .from(members, { forceIndex: 'PRIMARY' })
-      .leftJoin(employments, matching(employments, { companyId, memberId }))
-      .where(matching(members, { companyId }, inList(memberId, memberIds)));
-  },
-);
+const readRows = memberRead((db, { since, ...which }: MemberSlots & Slots<'since'>) => {
+  const { companyId, id: memberId, joinedAt, inactiveSince, payrollChanges } = members;
+  const firstStart = db
+    .select({ startAt: shifts.startAt })
+    .from(shifts, { forceIndex: 'PRIMARY' })
+    .where(matching(shifts, { companyId, memberId, voided: false }))
+    .orderBy(shifts.companyId, shifts.memberId, shifts.startAt)
+    .limit(1);
+  // Null for those added before any day that is asked about, whose first shift cannot matter.
+  const recordedSince = sql<Instant | null>`if(${joinedAt} < ${since}, null, least(${joinedAt}, coalesce(${firstStart}, ${joinedAt})))`;
+  const span = { startAt: employments.startAt, endAt: employments.endAt };
+  return db
+    .select({ memberId, ...spellColumns, inactiveSince, payrollChanges, recordedSince, span })
+    .from(members, { forceIndex: 'PRIMARY' })
+    .leftJoin(employments, matching(employments, { companyId, memberId }))
+    .where(ofMembers(which, { companyId, memberId }));
+});
 
 export async function readEmployment(
   db: Queryable,

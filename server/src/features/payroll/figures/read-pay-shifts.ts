@@ -1,7 +1,7 @@
 import type { Instant } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
 import { sql } from 'drizzle-orm';
-import { prepared, shifts, type ShiftRow } from '#db';
+import { memberRead, shifts, type ShiftRow } from '#db';
 import { Fault } from '../../../fault';
 import { groupByMember } from '../../../lib/group-by';
 import {
@@ -24,7 +24,7 @@ type PackedShift = [
   jobId: string | null,
 ];
 
-const readPacked = prepared((db, which: ShiftSlots) => {
+const readPacked = memberRead((db, which: ShiftSlots) => {
   const { companyId, memberId, id, startAt, endAt, needsReview, jobId } = shifts;
   const one = sql`'["', ${id}, '",', ${startAt}, ',', ifnull(${endAt}, 'null'), ',', ${needsReview}, ',', ifnull(concat('"', ${jobId}, '"'), 'null'), ']'`;
   return db

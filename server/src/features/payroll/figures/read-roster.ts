@@ -1,26 +1,35 @@
 import { monthPartsOf, type DateRange } from '@attendance/domain/calendar';
-import { and, eq } from 'drizzle-orm';
 import {
-  inList,
   lockedFigures,
+  memberRead,
   members,
-  prepared,
+  ofMembers,
   type CompanyRow,
+  type MemberSlots,
   type Queryable,
-  type Slots,
 } from '#db';
 import { sortByName } from '../../company/memberships';
 import { lockedPartOf } from '../../company/profile';
 import { lockOfPeriod } from './lock-of-period';
-import { storedDuring } from './locked-days';
+import { isStoredDuring, storedScopeOf, type StoredSlots } from './locked-days';
 import type { ListedMember } from './member-figures';
 
-const readNames = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) => {
-  const { id, displayName, payrollId } = members;
+const readNames = memberRead((db, which: MemberSlots) => {
+  const { companyId, id: memberId, displayName, payrollId } = members;
   return db
-    .select({ id, displayName, payrollId })
+    .select({ memberId, displayName, payrollId })
     .from(members)
-    .where(and(eq(members.companyId, companyId), memberIds && inList(id, memberIds)));
+    .where(ofMembers(which, { companyId, memberId }));
+});
+
+const readLockedNames = memberRead((db, which: StoredSlots) => {
+  const { memberId, displayName, payrollId } = lockedFigures;
+  const isEveryone = !which.memberIds && !which.owners;
+  return db
+    .select({ memberId, displayName, payrollId })
+    .from(lockedFigures, { forceIndex: isEveryone ? 'by_date' : 'PRIMARY' })
+    .where(isStoredDuring(which))
+    .orderBy(lockedFigures.from);
 });
 
 /** Everyone who might have a row for the range, or the members named, by name. */
@@ -33,18 +42,16 @@ export async function readRoster(
   const current = await readNames(db, { companyId: company.id, memberIds });
   const lockedPart = lockedPartOf(company, range);
   const isWhollyLocked = lockedPart?.to === range.to;
-  const roster = new Map(current.map((member) => [member.id, member]));
-  const { memberId, displayName, payrollId } = lockedFigures;
+  const names = new Map(current.map((named) => [named.memberId, named]));
   for (const part of lockedPart ? monthPartsOf(lockedPart) : []) {
-    const stored = await db
-      .select({ id: memberId, displayName, payrollId })
-      .from(lockedFigures, { forceIndex: memberIds ? 'PRIMARY' : 'by_date' })
-      .where(storedDuring(company.id, part, memberIds))
-      .orderBy(lockedFigures.from);
-    for (const member of stored) {
-      if (isWhollyLocked || !roster.has(member.id)) roster.set(member.id, member);
-    }
+    for (const named of await readLockedNames(db, storedScopeOf(company.id, part, memberIds)))
+      if (isWhollyLocked || !names.has(named.memberId)) names.set(named.memberId, named);
   }
+  const roster = [...names.values()].map(({ memberId, displayName, payrollId }) => ({
+    id: memberId,
+    displayName,
+    payrollId,
+  }));
   const lock = await lockOfPeriod(db, company, range);
-  return sortByName([...roster.values()], lock?.alphabet);
+  return sortByName(roster, lock?.alphabet);
 }

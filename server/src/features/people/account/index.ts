@@ -7,3 +7,5 @@ import { updateMe } from './update-me';
 export const accountFeature: Feature = {
   useCases: { getMe, updateMe, downloadMyData, deleteAccount },
 };
+
+export { presentMe } from './get-me';

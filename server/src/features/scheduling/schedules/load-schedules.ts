@@ -3,17 +3,20 @@ import { rangeAround } from '@attendance/domain/leave';
 import { Schedules, type ScheduleRecords } from '@attendance/domain/schedules';
 import { and, between, eq, gte, inArray, lte } from 'drizzle-orm';
 import {
-  inList,
-  prepared,
+  companyRead,
+  memberRead,
+  ofCompany,
+  ofMembers,
   scheduleExceptions,
   schedulePlans,
+  type CompanySlots,
+  type MemberSlots,
   type Queryable,
   type Slots,
 } from '#db';
-import { ownedBy } from './plan-rows';
 import { readLeaveInForce } from './read-leave-in-force';
 
-type ScheduleSlots = Slots<'companyId' | keyof DateRange, 'memberIds'>;
+type ScheduleSlots = MemberSlots & Slots<keyof DateRange>;
 
 type SchedulesLoader = (
   db: Queryable,
@@ -22,44 +25,46 @@ type SchedulesLoader = (
   memberIds?: readonly string[],
 ) => Promise<Schedules>;
 
-const readSharedPlans = prepared((db, { companyId }: Slots<'companyId'>) =>
+const { scope, ownerId, cycle, patternId, firstDay } = schedulePlans;
+const plan = { scope, ownerId, from: schedulePlans.from, cycle, patternId, firstDay };
+
+const readSharedPlans = companyRead((db, which: CompanySlots) =>
   db
-    .select()
+    .select({ companyId: schedulePlans.companyId, plan })
     .from(schedulePlans)
     .where(
       and(
-        eq(schedulePlans.companyId, companyId),
+        ofCompany(which, schedulePlans.companyId),
         inArray(schedulePlans.scope, ['company', 'pattern']),
       ),
     ),
 );
 
-const readMemberPlans = prepared((db, { companyId, memberIds, from, to }: ScheduleSlots) =>
-  db
-    .select()
-    // Left to itself, MariaDB reads everyone's whole history by the primary key.
-    .from(schedulePlans, { forceIndex: memberIds ? 'PRIMARY' : 'by_end' })
-    .where(
-      and(
-        ownedBy({ companyId, scope: 'member', ownerIds: memberIds }),
-        gte(schedulePlans.to, from),
-        lte(schedulePlans.from, to),
-      ),
-    ),
-);
+const readMemberPlans = memberRead((db, which: ScheduleSlots) => {
+  const { companyId, from, to } = schedulePlans;
+  const isEveryone = !which.memberIds && !which.owners;
+  return (
+    db
+      .select({ memberId: ownerId, plan })
+      // Left to itself, MariaDB reads everyone's whole history by the primary key.
+      .from(schedulePlans, { forceIndex: isEveryone ? 'by_end' : 'PRIMARY' })
+      .where(
+        and(
+          ofMembers(which, { companyId, memberId: ownerId }),
+          eq(scope, 'member'),
+          gte(to, which.from),
+          lte(from, which.to),
+        ),
+      )
+  );
+});
 
-const readExceptions = prepared((db, { companyId, memberIds, from, to }: ScheduleSlots) => {
+const readExceptions = memberRead((db, { from, to, ...which }: ScheduleSlots) => {
   const { memberId, date, blocks } = scheduleExceptions;
   return db
     .select({ memberId, date, blocks })
     .from(scheduleExceptions)
-    .where(
-      and(
-        eq(scheduleExceptions.companyId, companyId),
-        memberIds && inList(memberId, memberIds),
-        between(date, from, to),
-      ),
-    );
+    .where(and(ofMembers(which, scheduleExceptions), between(date, from, to)));
 });
 
 /**
@@ -109,5 +114,8 @@ async function readHours(
     readMemberPlans(db, which),
     readExceptions(db, which),
   ]);
-  return { plans: oldestFirst([...sharedPlans, ...memberPlans]), exceptions };
+  return {
+    plans: oldestFirst([...sharedPlans, ...memberPlans].map((row) => row.plan)),
+    exceptions,
+  };
 }

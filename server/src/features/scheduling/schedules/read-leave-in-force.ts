@@ -1,37 +1,31 @@
 import type { DateRange } from '@attendance/domain/calendar';
 import { isStandardType, STANDARD_LEAVE_TYPES, type LeaveRecord } from '@attendance/domain/leave';
-import { getTableColumns, gte, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, gte, inArray, lte, type SQL } from 'drizzle-orm';
 import {
-  inList,
   leaveRecords,
   leaveTypes,
   matching,
-  prepared,
+  memberRead,
+  ofMembers,
+  type MemberSlots,
   type Queryable,
   type Slots,
 } from '#db';
 
 export type LeaveScope = DateRange & { companyId: string; memberIds?: readonly string[] };
-type LeaveSlots = Slots<'companyId' | keyof DateRange, 'memberIds'>;
+type LeaveSlots = MemberSlots & Slots<keyof DateRange>;
 
 /** Open or approved, with a date in the range. */
-export function isLeaveInForce({
-  companyId,
-  memberIds,
-  from,
-  to,
-}: LeaveScope | LeaveSlots): SQL | undefined {
-  return matching(
-    leaveRecords,
-    { companyId },
+export function isLeaveInForce(which: LeaveScope | LeaveSlots): SQL | undefined {
+  return and(
+    ofMembers(which, leaveRecords),
     inArray(leaveRecords.status, ['open', 'approved']),
-    memberIds && inList(leaveRecords.memberId, memberIds),
-    gte(leaveRecords.to, from),
-    lte(leaveRecords.from, to),
+    gte(leaveRecords.to, which.from),
+    lte(leaveRecords.from, which.to),
   );
 }
 
-const readRows = prepared((db, which: LeaveSlots) => {
+const readRows = memberRead((db, which: LeaveSlots) => {
   const { memberId, from, to, minutes, assumed, status, typeId } = leaveRecords;
   return db
     .select({
@@ -44,8 +38,8 @@ const readRows = prepared((db, which: LeaveSlots) => {
       typeId,
       type: getTableColumns(leaveTypes),
     })
-    .from(leaveRecords, { forceIndex: which.memberIds ? 'by_member' : 'by_end' })
-    .leftJoin(leaveTypes, matching(leaveTypes, { companyId: which.companyId, id: typeId }))
+    .from(leaveRecords, { forceIndex: which.memberIds || which.owners ? 'by_member' : 'by_end' })
+    .leftJoin(leaveTypes, matching(leaveTypes, { companyId: leaveRecords.companyId, id: typeId }))
     .where(isLeaveInForce(which));
 });
 

@@ -1,7 +1,14 @@
 import { EARLIEST_DATE, LATEST_DATE, type DateRange } from '@attendance/domain/calendar';
 import type { Holiday } from '@attendance/domain/pay';
-import { and, between, eq } from 'drizzle-orm';
-import { holidays, prepared, type Queryable, type Slots } from '#db';
+import { and, between } from 'drizzle-orm';
+import {
+  companyRead,
+  holidays,
+  ofCompany,
+  type CompanySlots,
+  type Queryable,
+  type Slots,
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { readTermRevision } from '../dated-terms';
 
@@ -14,21 +21,19 @@ export const listHolidays: UseCase<'listHolidays'> = async (
   return { revision, items: await loadHolidays(db, caller.companyId, range) };
 };
 
-const readHolidays = prepared(
-  (db, { companyId, from, to }: Slots<'companyId' | keyof DateRange>) => {
-    const { date, name, startsAt } = holidays;
-    return db
-      .select({ date, name, startsAt })
-      .from(holidays)
-      .where(and(eq(holidays.companyId, companyId), between(date, from, to)))
-      .orderBy(date);
-  },
-);
+const readHolidays = companyRead((db, which: CompanySlots & Slots<keyof DateRange>) => {
+  const { companyId, date, name, startsAt } = holidays;
+  return db
+    .select({ companyId, holiday: { date, name, startsAt } })
+    .from(holidays)
+    .where(and(ofCompany(which, companyId), between(date, which.from, which.to)))
+    .orderBy(companyId, date);
+});
 
-export function loadHolidays(
+export async function loadHolidays(
   db: Queryable,
   companyId: string,
   { from, to }: DateRange = { from: EARLIEST_DATE, to: LATEST_DATE },
 ): Promise<Holiday[]> {
-  return readHolidays(db, { companyId, from, to });
+  return (await readHolidays(db, { companyId, from, to })).map(({ holiday }) => holiday);
 }

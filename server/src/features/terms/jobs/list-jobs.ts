@@ -1,13 +1,21 @@
 import { and, eq } from 'drizzle-orm';
-import { jobs, prepared, type JobRow, type Queryable, type Slots } from '#db';
+import {
+  companyRead,
+  jobs,
+  ofCompany,
+  type CompanySlots,
+  type JobRow,
+  type Queryable,
+  type Slots,
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 
-const readJobs = prepared((db, { companyId, id }: Slots<'companyId', 'id'>) =>
+const readJobs = companyRead((db, { id, ...which }: CompanySlots & Slots<never, 'id'>) =>
   db
     .select()
     .from(jobs)
-    .where(and(eq(jobs.companyId, companyId), id && eq(jobs.id, id)))
+    .where(and(ofCompany(which, jobs.companyId), id && eq(jobs.id, id)))
     .orderBy(jobs.id),
 );
 

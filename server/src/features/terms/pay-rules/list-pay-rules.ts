@@ -7,8 +7,16 @@ import {
   type DatedPolicy,
 } from '@attendance/domain/pay';
 import Big from 'big.js';
-import { desc, eq, getTableColumns } from 'drizzle-orm';
-import { matching, payPolicies, payRules, prepared, type Queryable, type Slots } from '#db';
+import { desc, getTableColumns } from 'drizzle-orm';
+import {
+  companyRead,
+  matching,
+  ofCompany,
+  payPolicies,
+  payRules,
+  type CompanySlots,
+  type Queryable,
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { readTermRevision } from '../dated-terms';
 
@@ -25,14 +33,18 @@ export const listPayPresets: UseCase<'listPayPresets'> = async () => ({
   })),
 });
 
-const readRules = prepared((db, { companyId }: Slots<'companyId'>) => {
-  const { companyId: owner, ...settings } = getTableColumns(payPolicies);
+const readRules = companyRead((db, which: CompanySlots) => {
+  const { companyId, ...settings } = getTableColumns(payPolicies);
   const { kind, mult, afterMinutes, weekdays, dayMinutes, roundUpMinutes } = payRules;
   return db
-    .select({ settings, rule: { kind, mult, afterMinutes, weekdays, dayMinutes, roundUpMinutes } })
+    .select({
+      companyId,
+      settings,
+      rule: { kind, mult, afterMinutes, weekdays, dayMinutes, roundUpMinutes },
+    })
     .from(payPolicies)
     .leftJoin(payRules, matching(payRules, { companyId, from: settings.from }))
-    .where(eq(owner, companyId))
+    .where(ofCompany(which, companyId))
     .orderBy(desc(settings.from), payRules.position);
 });
 

@@ -2,13 +2,13 @@ import type { LocalDate } from '@attendance/domain/calendar';
 import { toRate } from '@attendance/domain/money';
 import type { JobRate } from '@attendance/domain/pay';
 import {
-  inList,
   insertAll,
   jobRates,
   matching,
-  prepared,
+  memberRead,
+  ofMembers,
+  type MemberSlots,
   type Queryable,
-  type Slots,
   type Transaction,
 } from '#db';
 import type { MemberKey } from '../../../callers';
@@ -16,12 +16,12 @@ import { groupByMember } from '../../../lib/group-by';
 import { assertFound } from '../../../refusal';
 import { assertJob } from '../jobs';
 
-const readJobRates = prepared((db, { companyId, memberIds }: Slots<'companyId' | 'memberIds'>) => {
+const readJobRates = memberRead((db, which: MemberSlots) => {
   const { memberId, jobId, from, hourlyRate } = jobRates;
   return db
     .select({ memberId, jobId, from, hourlyRate })
     .from(jobRates)
-    .where(matching(jobRates, { companyId }, inList(memberId, memberIds)));
+    .where(ofMembers(which, jobRates));
 });
 
 export async function loadJobRates(

@@ -1,7 +1,17 @@
 import { oldestFirst, type LocalDate } from '@attendance/domain/calendar';
 import { rateOn, type Rate, type WholeRate } from '@attendance/domain/pay';
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { inList, members, prepared, rates, type Queryable, type Slots } from '#db';
+import {
+  inList,
+  memberRead,
+  members,
+  ofMembers,
+  prepared,
+  rates,
+  type MemberSlots,
+  type Queryable,
+  type Slots,
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { groupByMember } from '../../../lib/group-by';
 import { found } from '../../../refusal';
@@ -27,7 +37,7 @@ export const listRates: UseCase<'listRates'> = async ({ db }, { caller, params }
   return { ...found(names), items, jobRates, revision, hasLockedDays: isStartLocked };
 };
 
-const readRates = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) =>
+const readRates = memberRead((db, which: MemberSlots) =>
   db
     .select({
       memberId: rates.memberId,
@@ -38,8 +48,8 @@ const readRates = prepared((db, { companyId, memberIds }: Slots<'companyId', 'me
       exempt: rates.exempt,
     })
     .from(rates)
-    .where(and(eq(rates.companyId, companyId), memberIds && inList(rates.memberId, memberIds)))
-    .orderBy(rates.memberId, rates.from),
+    .where(ofMembers(which, rates))
+    .orderBy(rates.companyId, rates.memberId, rates.from),
 );
 
 /** Everyone's rates, or those of the members named, each person's oldest first. */
@@ -84,5 +94,9 @@ export async function hasAnySalary(
   companyId: string,
   memberIds?: readonly string[],
 ): Promise<boolean> {
-  return (await readOneSalary(db, { companyId, memberIds })).length > 0;
+  // One person's rates are read anyway, and callers who read together then share the query.
+  const rows = await (memberIds?.length === 1
+    ? readRates(db, { companyId, memberIds }).then((own) => own.filter((it) => it.monthlySalary))
+    : readOneSalary(db, { companyId, memberIds }));
+  return rows.length > 0;
 }

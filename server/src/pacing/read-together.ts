@@ -1,0 +1,31 @@
+import { isDatabaseAway, readingTogether } from '../db';
+import { onceEach } from '../lib/once-each';
+import type { Services } from '../services';
+import { batched } from './batched';
+
+type Reading<Result> = (services: Services) => Promise<Result>;
+
+const nextBatchOf = onceEach((services: Services) =>
+  batched<Reading<unknown>, PromiseSettledResult<unknown>>(async (readings) => {
+    const now = services.clock();
+    const shared = { ...services, db: readingTogether(services.db), clock: () => now };
+    const outcomes = await Promise.allSettled(readings.map((read) => read(shared)));
+    for (const outcome of outcomes)
+      if (outcome.status === 'rejected' && isDatabaseAway(outcome.reason)) throw outcome.reason;
+    return outcomes;
+  }),
+);
+
+/**
+ * Reads one person's records alongside those of whoever else is asking, from any company, so that a
+ * shift change makes each query once for a crowd. They share one instant, since queries that differ
+ * in a time cannot be joined.
+ */
+export async function readTogether<Result>(
+  services: Services,
+  read: Reading<Result>,
+): Promise<Result> {
+  const outcome = await nextBatchOf(services)(read);
+  if (outcome?.status === 'fulfilled') return outcome.value as Result;
+  throw outcome?.reason;
+}
