@@ -69,6 +69,12 @@ it('opens and punches in two requests, with the company, the badge and the pay a
   await app.see('Ended 17:42', '₺105.00');
   await quiet();
   expect(requests).toEqual(['GET /today', 'POST /shifts/end']);
+
+  await app.tap('Month');
+  await app.dontSee('Ended 17:42');
+  await employee.call('startShift', locationStart(server));
+  await app.tap('Today');
+  await app.see('On shift · Depo');
 });
 
 it('counts overtime, takes a break, comes back, and ends from the Scan tab', async () => {

@@ -2,14 +2,14 @@ import type { Me, RouteName, Today } from '@attendance/contract';
 import { isRefusal } from './api-error';
 
 /** The routes whose replies come inside Today's, and the field of each. */
-const CARRIED = { getMe: 'me', getUnreadCounts: 'unread' } as const;
+const CARRIED = { getMe: 'me', getUnreadCounts: 'unread', getWebPushKey: 'webPush' } as const;
 
 type Call = (name: RouteName) => Promise<unknown>;
 type Refresh = (name: RouteName, fetch: () => Promise<unknown>) => Promise<unknown>;
 
-/** The route to fetch for a reply. Someone who works shifts needs Today anyway, so it serves for all three. */
+/** The route to fetch for a reply. A member needs Today anyway, so it serves for all that it carries. */
 export function sourceOf(name: RouteName, me: Me | undefined): RouteName {
-  return name in CARRIED && me?.membership?.worksShifts ? 'getToday' : name;
+  return name in CARRIED && me?.membership ? 'getToday' : name;
 }
 
 /** Keeps each part of Today's reply under its own route. */
@@ -38,7 +38,12 @@ export async function refreshToday(call: Call, refresh: Refresh): Promise<unknow
   );
   const own = refresh(
     'getToday',
-    fetcher(async (today) => ({ ...(await today), me: undefined, unread: undefined })),
+    fetcher(async (today) => ({
+      ...(await today),
+      me: undefined,
+      unread: undefined,
+      webPush: undefined,
+    })),
   );
   await Promise.allSettled([...carried, own]);
   return own;

@@ -15,3 +15,5 @@ export { regionOf, type Region } from './region';
 export { assumedJobId, soleJobId } from './jobs';
 export { knownMeal, workSoFar, type KnownMeal } from './time-so-far';
 export { sourceOf } from './carried-replies';
+export { erasedWithCache } from './reply-cache';
+export { refreshWork } from './work';

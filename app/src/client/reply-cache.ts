@@ -31,6 +31,8 @@ export interface CacheKey {
 }
 
 const PREFIX = 'cache:';
+/** For something else that must go when the replies do, as at sign-out. */
+export const erasedWithCache = (name: string): string => PREFIX + name;
 const RECENT_KEYS = `${PREFIX}recent`;
 const MAX_STORED = 80;
 

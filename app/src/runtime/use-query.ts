@@ -29,6 +29,8 @@ interface QueryOptions {
   everyMs?: number;
   /** False holds the query back, as while its input is not known. */
   enabled?: boolean;
+  /** False leaves it to the screen to read it again as it comes into view. */
+  isReadOnEntry?: boolean;
 }
 
 const NOTHING = createStore(null);
@@ -41,7 +43,7 @@ export function useQuery<Name extends RouteName>(
   name: Name,
   ...[input, options]: [...InputArgs<Name>, options?: QueryOptions]
 ): Query<Reply<Name>> {
-  const { everyMs, enabled = true } = (options ?? {}) as QueryOptions;
+  const { everyMs, enabled = true, isReadOnEntry = true } = (options ?? {}) as QueryOptions;
   const args = [input] as InputArgs<Name>;
   const { api } = useClient();
   const isInView = useIsInView();
@@ -60,7 +62,10 @@ export function useQuery<Name extends RouteName>(
   }
 
   const key = enabled && (isInView || data === undefined) ? cacheKeyOf(source, input).path : null;
-  const { error, mutate } = useSWR(key, fetchIfNeeded, { refreshInterval: everyMs });
+  const { error, mutate } = useSWR(key, fetchIfNeeded, {
+    refreshInterval: everyMs,
+    revalidateIfStale: isReadOnEntry,
+  });
   return { data, cached, error, reload: () => mutate() };
 }
 

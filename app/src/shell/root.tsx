@@ -21,6 +21,7 @@ import { Navigation } from './navigation';
 
 export function Root(): ReactNode {
   const credential = useSignal(useClient().session);
+  // For a member this reads Today too, so the zone watch follows a shift that starts or ends elsewhere.
   const meQuery = useQuery('getMe', undefined, {
     enabled: credential?.kind === 'user',
     everyMs: 5 * MINUTE,

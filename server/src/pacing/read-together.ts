@@ -1,15 +1,15 @@
 import { isDatabaseAway, readingTogether } from '../db';
-import { onceEach } from '../lib/once-each';
-import type { Services } from '../services';
+import { oncePerServer, type Services } from '../services';
 import { batched } from './batched';
 
 type Reading<Result> = (services: Services) => Promise<Result>;
 
-const nextBatchOf = onceEach((services: Services) =>
+const nextBatchOf = oncePerServer((services) =>
   batched<Reading<unknown>, PromiseSettledResult<unknown>>(async (readings) => {
     const now = services.clock();
-    const shared = { ...services, db: readingTogether(services.db), clock: () => now };
-    const outcomes = await Promise.allSettled(readings.map((read) => read(shared)));
+    const db = readingTogether(services.db);
+    const together = { ...services, shared: services, db, clock: () => now };
+    const outcomes = await Promise.allSettled(readings.map((read) => read(together)));
     for (const outcome of outcomes)
       if (outcome.status === 'rejected' && isDatabaseAway(outcome.reason)) throw outcome.reason;
     return outcomes;

@@ -67,7 +67,10 @@ it('gives a crowd from several companies what each gets alone, in far fewer quer
     const { manager, employee, hire } = workplace;
     const end = `1${4 + index}:00`;
     await manager.call('setSchedule', { body: { days: weekOfHours({ start: '09:00', end }) } });
-    await manager.call('setRate', { params: { id: employee.memberId }, body: { hourlyRate: '90' } });
+    await manager.call('setRate', {
+      params: { id: employee.memberId },
+      body: { hourlyRate: '90' },
+    });
     await manager.call('addHoliday', { body: { date: '2026-04-15', name: `Feast ${index}` } });
     await manager.call('publishAnnouncement', { body: { title: 'Hello', body: 'Welcome.' } });
     const day = `2026-04-0${6 + index}`;

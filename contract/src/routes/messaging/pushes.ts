@@ -17,13 +17,15 @@ const pushDeviceSchema = z.object({
 
 export type PushPlatform = z.output<typeof pushDeviceSchema>['platform'];
 
+export const webPushSchema = z.object({ key: z.string().nullable() });
+
 export const pushesRoutes = defineRoutes({
   getWebPushKey: {
     method: 'GET',
     path: '/push/web-key',
     summary: 'The public key that a browser subscribes with; null where Web Push is not set up',
     access: 'user',
-    reply: z.object({ key: z.string().nullable() }),
+    reply: webPushSchema,
   },
   registerPushDevice: {
     method: 'PUT',

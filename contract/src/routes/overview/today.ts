@@ -8,6 +8,7 @@ import { monthPaySchema } from '../clock/punches';
 import { looseEndSchema, shiftSchema } from '../clock/shifts';
 import { zoneSchema } from '../company/zones';
 import { unreadCountsSchema } from '../messaging/messages';
+import { webPushSchema } from '../messaging/pushes';
 import { meSchema } from '../people/account';
 import { jobChoicesSchema } from '../terms/jobs';
 import { payPolicySchema } from '../terms/pay-rules';
@@ -42,10 +43,13 @@ const todaySchema = z.object({
   payRules: z.array(payPolicySchema).default([]),
   /** No meal is owed to them. */
   exempt: z.boolean().default(false),
+  /** The type of leave that reporting sick takes. */
+  sickTypeId: z.string().nullable().default(null),
   month: monthPaySchema,
-  /** As `GET /me` and `GET /unread` answer, so that opening the app takes one request. */
+  /** As `GET /me`, `/unread` and `/push/web-key` answer, so that opening the app takes one request. */
   me: meSchema.optional(),
   unread: unreadCountsSchema.optional(),
+  webPush: webPushSchema.optional(),
 });
 
 export type Today = z.output<typeof todaySchema>;

@@ -51,7 +51,7 @@ export function DayInView({ today, shifts, meal, now }: DayInViewProps): ReactNo
       {paid && <PaidTimeNote paid={paid} />}
       <EndRequests requests={today.endRequests} />
       <WatchCard hasZones={today.zones.length > 0} />
-      {planned && <LeaveShortcuts day={planned} />}
+      {planned && <LeaveShortcuts day={planned} sickTypeId={today.sickTypeId} />}
     </>
   );
 }

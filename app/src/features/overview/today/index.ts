@@ -1,7 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { type AppFeature } from '#runtime';
 import TodayScreen from './today-screen';
-import { WatchCompanion } from './watch-companion';
 
 declare module '../../../runtime/screens' {
   interface ScreenParams {
@@ -19,7 +18,6 @@ export const todayFeature: AppFeature = {
       tab: { icon: Clock, label: { en: 'Today', tr: 'Bugün' } },
     },
   },
-  Companion: WatchCompanion,
 };
 
 export { useAnnounce } from './use-announce';

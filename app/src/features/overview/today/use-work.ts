@@ -1,5 +1,5 @@
 import type { Today } from '@attendance/contract';
-import { MINUTE, type Instant } from '@attendance/domain/calendar';
+import type { Instant } from '@attendance/domain/calendar';
 import { needsPunchedBreaks, policyOn } from '@attendance/domain/pay';
 import type { DirectionDoubt, KnownShift, LooseEnd } from '@attendance/domain/workday';
 import {
@@ -11,7 +11,8 @@ import {
   openShiftOf,
   type KnownMeal,
 } from '#client';
-import { useClient, useMinute, useQuery, useSignal, useToday, type Query } from '#runtime';
+import { useClient, useMinute, useSignal, useToday, type Query } from '#runtime';
+import { useTodayQuery } from './use-today-query';
 
 export interface WorkInView {
   query: Query<unknown>;
@@ -30,9 +31,7 @@ export interface WorkInView {
 export function useWork(): WorkInView {
   const work = useSignal(useClient().work);
   const now = useMinute();
-  const query = useQuery('getToday', undefined, { everyMs: MINUTE });
-  // The company's settings decide which punches are offered.
-  useQuery('getMe');
+  const query = useTodayQuery();
   const policy = policyOn(work?.today?.payRules ?? [], useToday());
   const shifts = work ? knownShifts(work, now) : [];
   const openShift = openShiftOf(shifts);

@@ -6,21 +6,21 @@ import { StyleSheet } from 'react-native';
 import { useFormat, useStrings } from '#i18n';
 import { useGo } from '#runtime';
 import { Button, Column, Notice, Row } from '#ui';
-import { useLeaveTypes } from '../../terms/leave-types';
 import { SickSheet } from './form/sick-sheet';
 import { strings } from './strings';
 
 /** For Today, whose day may be yesterday for someone on a night shift. */
 export function LeaveShortcuts({
   day: { date, absence, leaveMinutes },
+  sickTypeId,
 }: {
   day: Today['days'][number];
+  sickTypeId: string | null;
 }): ReactNode {
   const { duration } = useFormat();
   const t = useStrings(strings);
   const go = useGo();
   const [isReporting, setIsReporting] = useState(false);
-  const sickness = useLeaveTypes().offered.find(({ kind }) => kind === 'sick');
   const isOff = absence !== null || leaveMinutes > 0;
   return (
     <Row wrap gap={8}>
@@ -38,7 +38,7 @@ export function LeaveShortcuts({
           onPress={() => go.to('MyLeave')}
         />
       </Column>
-      {sickness && !isOff && (
+      {sickTypeId && !isOff && (
         <Column style={styles.half}>
           <Button
             label={t.sickToday}
@@ -49,9 +49,9 @@ export function LeaveShortcuts({
           />
         </Column>
       )}
-      {sickness && isReporting && (
+      {sickTypeId && isReporting && (
         <SickSheet
-          draft={{ typeId: sickness.id, from: date, to: date }}
+          draft={{ typeId: sickTypeId, from: date, to: date }}
           onClose={() => setIsReporting(false)}
         />
       )}

@@ -61,5 +61,6 @@ async function readToday(services: Services, caller: MemberCaller): Promise<Toda
     month,
     me: presentMe(account, caller, clock()),
     unread,
+    webPush: { key: services.push.webPushKey ?? null },
   };
 }

@@ -3,6 +3,7 @@ import type { DateRange, LocalDate } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
 import type { Queryable } from '#db';
 import type { MemberKey } from '../../../callers';
+import { loadLeaveTypes } from '../../terms/leave-types';
 import { loadPayPolicies } from '../../terms/pay-rules';
 import { loadJobChoices, ratesOn } from '../../terms/rates';
 
@@ -12,11 +13,12 @@ export async function readOwnTerms(
   { companyId, memberId }: MemberKey,
   today: LocalDate,
   range: DateRange,
-): Promise<Pick<Today, 'jobs' | 'payRules' | 'exempt'>> {
-  const [jobsOf, policies, wages] = await Promise.all([
+): Promise<Pick<Today, 'jobs' | 'payRules' | 'exempt' | 'sickTypeId'>> {
+  const [jobsOf, policies, wages, leaveTypes] = await Promise.all([
     loadJobChoices(db, companyId, [memberId], today),
     loadPayPolicies(db, companyId),
     ratesOn(db, companyId, today, [memberId]),
+    loadLeaveTypes(db, companyId),
   ]);
   const earliest = policyOn(policies, range.from).from;
   return {
@@ -26,5 +28,6 @@ export async function readOwnTerms(
       .filter(({ from }) => earliest <= from && from <= range.to)
       .map((policy) => ({ ...policy, premiums: [] })),
     exempt: wages.get(memberId)?.exempt ?? false,
+    sickTypeId: leaveTypes.find(({ kind, archived }) => kind === 'sick' && !archived)?.id ?? null,
   };
 }

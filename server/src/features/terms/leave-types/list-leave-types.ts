@@ -4,15 +4,25 @@ import {
   type Accrual,
   type LeaveType,
 } from '@attendance/domain/leave';
-import { eq } from 'drizzle-orm';
-import { leaveTypes, prepared, type LeaveTypeRow, type Queryable, type Slots } from '#db';
+import {
+  companyRead,
+  leaveTypes,
+  ofCompany,
+  type CompanySlots,
+  type LeaveTypeRow,
+  type Queryable,
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { found, invalidInput } from '../../../refusal';
 
 export type AccruingType = LeaveType & { accrual: Accrual };
 
-const readStored = prepared((db, { companyId }: Slots<'companyId'>) =>
-  db.select().from(leaveTypes).where(eq(leaveTypes.companyId, companyId)).orderBy(leaveTypes.id),
+const readStored = companyRead((db, which: CompanySlots) =>
+  db
+    .select()
+    .from(leaveTypes)
+    .where(ofCompany(which, leaveTypes.companyId))
+    .orderBy(leaveTypes.companyId, leaveTypes.id),
 );
 
 export const listLeaveTypes: UseCase<'listLeaveTypes'> = async ({ db }, { caller }) => ({
