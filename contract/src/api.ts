@@ -26,6 +26,7 @@ import { adjustmentsRoutes } from './routes/payroll/adjustments';
 import { balancesRoutes } from './routes/payroll/balances';
 import { costPreviewRoutes } from './routes/payroll/cost-preview';
 import { exportsRoutes } from './routes/payroll/exports';
+import { findingCoverRoutes } from './routes/payroll/finding-cover';
 import { payrollFilesRoutes } from './routes/payroll/payroll-files';
 import { payrollSettingsRoutes } from './routes/payroll/payroll-settings';
 import { approvalsRoutes } from './routes/payroll/approvals';
@@ -40,8 +41,12 @@ import { accountRoutes } from './routes/people/account';
 import { joiningRoutes } from './routes/people/joining';
 import { membersRoutes } from './routes/people/members';
 import { staffImportRoutes } from './routes/people/staff-import';
+import { calendarRoutes } from './routes/scheduling/calendar';
+import { coverRequestsRoutes } from './routes/scheduling/cover-requests';
 import { hoursRoutes } from './routes/scheduling/hours';
 import { leaveRoutes } from './routes/scheduling/leave';
+import { myScheduleRoutes } from './routes/scheduling/my-schedule';
+import { openShiftsRoutes } from './routes/scheduling/open-shifts';
 import { patternsRoutes } from './routes/scheduling/patterns';
 import { rotaRoutes } from './routes/scheduling/rota';
 import { unavailabilityRoutes } from './routes/scheduling/unavailability';
@@ -78,6 +83,10 @@ export const routes = {
   ...rotaSettingsRoutes,
   ...leaveRoutes,
   ...unavailabilityRoutes,
+  ...openShiftsRoutes,
+  ...coverRequestsRoutes,
+  ...myScheduleRoutes,
+  ...calendarRoutes,
   ...shiftsRoutes,
   ...displaysRoutes,
   ...punchesRoutes,
@@ -90,6 +99,7 @@ export const routes = {
   ...adjustmentsRoutes,
   ...balancesRoutes,
   ...takingLeaveRoutes,
+  ...findingCoverRoutes,
   ...periodsRoutes,
   ...approvalsRoutes,
   ...lockRoutes,

@@ -27,8 +27,7 @@ export const AUDIT_SUBJECTS = {
   leave: 'hours',
   no_show: 'hours',
   open_shift: 'hours',
-  claim: 'hours',
-  swap: 'hours',
+  cover_request: 'hours',
   unavailability: 'hours',
 
   member: 'people',

@@ -1,8 +1,15 @@
 import * as z from 'zod';
 import { field } from './fields';
 
-/** An open request is approved, declined or withdrawn. Leave that is approved can still be cancelled. */
-export const REQUEST_STATUSES = ['open', 'approved', 'declined', 'withdrawn', 'cancelled'] as const;
+/** An open request is approved, declined or withdrawn. Leave that is approved can still be cancelled, and a swap or claim lapses when its shifts change. */
+export const REQUEST_STATUSES = [
+  'open',
+  'approved',
+  'declined',
+  'withdrawn',
+  'cancelled',
+  'lapsed',
+] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 /** Of one subject, for one person, counting those that are open and those made in the last 24 hours. */

@@ -16,7 +16,7 @@ const declared = Object.entries(routes).flatMap(([name, { audit }]) =>
 
 /** Each call does something new, and so has an entry of its own. */
 const happensAgain = (name) =>
-  routes[name].download || ['issuePairingCode', 'drawPins'].includes(name);
+  routes[name].download || ['issuePairingCode', 'drawPins', 'issueCalendarAddress'].includes(name);
 
 const readLog = async () =>
   (await server.db.select().from(auditEntries).orderBy(auditEntries.id)).map((entry) => ({

@@ -10,7 +10,7 @@ const server = await serverForFile();
 const writes = Object.keys(routes).filter((name) => routes[name].method !== 'GET');
 
 /** Only a hash of the first secret is kept, so a repeat draws another, which replaces it. */
-const DRAWS_A_SECRET = ['requestCode', 'issuePairingCode', 'drawPins'];
+const DRAWS_A_SECRET = ['requestCode', 'issuePairingCode', 'drawPins', 'issueCalendarAddress'];
 
 /** A repeat has no effect, but the first has used up what it came with. */
 const SECOND_ANSWER = {

@@ -31,6 +31,11 @@ const READERS = {
   'the leave': (read, params) => read('getLeave', { params }),
   "the member's balances": (read, { memberId }) =>
     read('listLeaveBalances', { query: { memberId } }),
+  'the open shift': (read, { id }) =>
+    read('listCandidates', { params: { id } }).then(
+      ({ shift }) => shift,
+      () => undefined,
+    ),
   'the display': listed('listDisplays'),
   'the pattern': listed('listPatterns'),
   'the issue': listed('listIssues'),

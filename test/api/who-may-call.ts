@@ -1,6 +1,7 @@
 const OWN = ['own'];
 const TEAM = ['team'];
 const BOTH = ['own', 'team'];
+const OTHERS = ['team', 'other team'];
 const ALL = ['own', 'team', 'other team'];
 
 /** Whose records each role reaches, by the kind of caller that a route is for. Any other role gets 403. */
@@ -15,6 +16,11 @@ export const REACHES = {
   leaveTaker: { employee: OWN, supervisor: BOTH, manager: ALL },
   overseer: { supervisor: BOTH, manager: ALL },
   decider: { supervisor: TEAM, manager: ALL },
+  thirdPerson: { supervisor: TEAM, manager: OTHERS },
+  /** An employee gets in only as the colleague whom a swap names. */
+  askedColleague: { employee: [], supervisor: [], manager: [] },
+  askedColleagueOrThirdPerson: { employee: [], supervisor: TEAM, manager: OTHERS },
+  teammate: { employee: BOTH, supervisor: BOTH, manager: BOTH },
   bookkeeper: { accountant: ALL, manager: ALL },
   manager: { manager: ALL },
   managerInPerson: { manager: ALL },
@@ -26,6 +32,8 @@ export const CLOSED_TO_KEYS = [
   'display',
   'member',
   'worker',
+  'askedColleague',
+  'teammate',
   'alertReader',
   'managerInPerson',
 ];
@@ -130,6 +138,27 @@ export const WHO_MAY_CALL = {
   'GET /unavailability': 'leaveTaker',
   'POST /unavailability': 'leaveTaker',
   'DELETE /unavailability/:id': 'leaveTaker',
+  'GET /open-shifts': 'leaveTaker',
+  'POST /open-shifts': 'decider',
+  'PATCH /open-shifts/:id': 'decider',
+  'DELETE /open-shifts/:id': 'decider',
+  'POST /open-shifts/:id/give': 'decider',
+  'GET /open-shifts/uncovered': 'decider',
+  'POST /open-shifts/uncovered': 'decider',
+  'GET /open-shifts/:id/candidates': 'decider',
+  'POST /open-shifts/fill': 'decider',
+  'POST /open-shifts/:id/claim': 'worker',
+  'GET /swaps/options': 'teammate',
+  'POST /swaps': 'worker',
+  'POST /swaps/:id/accept': 'askedColleague',
+  'POST /swaps/:id/approve': 'thirdPerson',
+  'POST /claims/:id/approve': 'thirdPerson',
+  'POST /cover-requests/:id/decline': 'askedColleagueOrThirdPerson',
+  'POST /cover-requests/:id/withdraw': 'worker',
+  'GET /me/calendar': 'worker',
+  'POST /me/calendar': 'worker',
+  'DELETE /me/calendar': 'worker',
+  'GET /calendar/:token/shifts.ics': 'anyone',
   'GET /leave-balances': 'hoursReader',
   'GET /members/:id/leave-balances/:typeId': 'hoursReader',
   'PUT /members/:id/leave-balances/:typeId': 'manager',

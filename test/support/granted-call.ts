@@ -1,5 +1,6 @@
 import { routes, scopeOf } from '@attendance/contract';
 import { MINUTE, toIso } from '@attendance/domain/calendar';
+import { partnerOf } from './cover';
 import { givePin, pairDisplay } from './door';
 import { locationStart, punch } from './punches';
 import { sampleInput } from './samples';
@@ -40,6 +41,8 @@ const PREPARATIONS = {
     return { body: await workplace.manager.call('issuePairingCode', { params: { id } }) };
   },
   restoreCompany: ({ manager }) => manager.call('deleteCompany').then(() => ({ caller: manager })),
+  acceptSwap: async (workplace) => ({ caller: await partnerOf(workplace) }),
+  declineCoverRequest: ({ manager }) => ({ caller: manager }),
   printTimesheet: ({ manager }) => ({ caller: manager }),
   removePin: (workplace) => givePin(workplace, workplace.employee.memberId),
   async acceptShifts(workplace, server) {

@@ -31,6 +31,7 @@ export { staffImportFeature } from '../features/people/staff-import';
 export { hoursFeature } from '../features/scheduling/hours';
 export { leaveFeature } from '../features/scheduling/leave';
 export { myScheduleFeature } from '../features/scheduling/my-schedule';
+export { openShiftsFeature } from '../features/scheduling/open-shifts';
 export { patternsFeature } from '../features/scheduling/patterns';
 export { rotaFeature } from '../features/scheduling/rota';
 export { holidaysFeature } from '../features/terms/holidays';

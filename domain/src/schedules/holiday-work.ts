@@ -7,7 +7,7 @@ import {
 } from '../calendar';
 import { minutesInto, sameBlocks, type Block } from './block';
 
-type Holidays = readonly { date: LocalDate; startsAt: LocalTime | null }[];
+export type Holidays = readonly { date: LocalDate; startsAt: LocalTime | null }[];
 
 /** Whether someone is to come in on a day that a holiday would free. */
 export function worksOnHoliday(blocks: readonly Block[]): boolean {

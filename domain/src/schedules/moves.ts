@@ -1,5 +1,6 @@
 import { addDays, MINUTES_PER_DAY, toMinuteOfDay, type LocalDate } from '../calendar';
 import { earliestFirst, minutesInto, type Block } from './block';
+import { meetsHoliday, type Holidays } from './holiday-work';
 import type { Schedules } from './schedules';
 
 /** Some of a day's blocks pass to another person. Those of an open shift come from nobody. */
@@ -22,6 +23,23 @@ export function blocksOverlap(block: Block, other: Block, otherDaysLater = 0): b
   const gap =
     otherDaysLater * MINUTES_PER_DAY + toMinuteOfDay(other.start) - toMinuteOfDay(block.start);
   return gap < lengthOf(block) && -gap < lengthOf(other);
+}
+
+/** The blocks that someone is to come in for: not those that a holiday frees from their start. */
+export function shiftsAmong(
+  blocks: readonly Block[],
+  date: LocalDate,
+  holidays: Holidays,
+): Block[] {
+  const holiday = holidays.find((one) => one.date === date);
+  return blocks.filter(
+    ({ start, worksHoliday }) => !holiday || worksHoliday || start < (holiday.startsAt ?? '00:00'),
+  );
+}
+
+/** Hours that are new to someone are taken to be worked on a holiday, so one that is cut short must say so. */
+export function asHandedOver(block: Block, date: LocalDate, holidays: Holidays): Block {
+  return meetsHoliday(block, date, holidays) ? { worksHoliday: false, ...block } : block;
 }
 
 /** Each day that the moves touch. Whatever lay in the hours of a moved block makes way. */
@@ -48,7 +66,11 @@ export function daysAfterMoves(schedules: Schedules, moves: readonly ShiftMove[]
 }
 
 /** Whether every taker is free, counting what they give up in return. */
-export function movesFit(schedules: Schedules, moves: readonly ShiftMove[]): boolean {
+export function movesFit(
+  schedules: Schedules,
+  holidays: Holidays,
+  moves: readonly ShiftMove[],
+): boolean {
   return moves.every(({ toId, date, blocks }) => {
     if (schedules.timeOffOf(toId, date)) return false;
     const blocksOn = schedules.blocksOf(toId);
@@ -57,7 +79,7 @@ export function movesFit(schedules: Schedules, moves: readonly ShiftMove[]): boo
       const givenUp = moves.flatMap((move) =>
         move.fromId === toId && move.date === day ? move.blocks : [],
       );
-      return blocksOn(day).every(
+      return shiftsAmong(blocksOn(day), day, holidays).every(
         (held) =>
           givenUp.some(({ start }) => start === held.start) ||
           !blocks.some((taken) => blocksOverlap(taken, held, daysLater)),

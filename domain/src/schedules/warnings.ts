@@ -1,5 +1,6 @@
 import type { LocalDate } from '../calendar';
 import type { Schedules } from './schedules';
+import { isUnavailableFor, type Unavailability } from './unavailability';
 
 export const BREACH_KINDS = ['short_rest', 'long_day', 'long_week', 'days_in_row'] as const;
 export const WARNING_KINDS = [...BREACH_KINDS, 'leave', 'unavailable'] as const;
@@ -39,4 +40,23 @@ export function leaveWarningsOf(
       (!leave.isApproved && date >= today) || unpublished.some((day) => day.date === date);
     return isNews ? { kind: 'leave', date } : [];
   });
+}
+
+/** For days still to come, on which they are not off anyway. */
+export function unavailabilityWarningsOf(
+  schedules: Schedules,
+  memberId: string,
+  { dates, today }: Pick<WarnedDays, 'dates' | 'today'>,
+  entries: readonly Unavailability[] | undefined,
+): DayWarning[] {
+  if (!entries) return [];
+  const blocksOn = schedules.blocksOf(memberId);
+  return dates
+    .filter(
+      (date) =>
+        date >= today &&
+        !schedules.absenceOf(memberId, date) &&
+        blocksOn(date).some((block) => isUnavailableFor(entries, date, block)),
+    )
+    .map((date) => ({ kind: 'unavailable', date }));
 }

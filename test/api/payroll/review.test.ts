@@ -67,6 +67,7 @@ it('lists every kind of item, oldest first, with its likely fix and its cost', a
     missingRates: 1,
     leave: 0,
     noShows: 0,
+    cover: 0,
     total: 4,
   });
 });

@@ -4,10 +4,12 @@ import * as z from 'zod';
 import { field, idParams } from '../../fields';
 import { reasonSchema } from '../../requests';
 import { defineRoutes } from '../../route';
+import { coverRequestSchema } from '../scheduling/cover-requests';
 import { leaveSchema } from '../scheduling/leave';
 import { requestSchema } from '../clock/corrections';
 import { shiftSchema } from '../clock/shifts';
 import { teamQuery } from '../company/teams';
+import { coverEffectSchema } from './finding-cover';
 
 /** Of each kind. The rest move up as these are decided. */
 export const MAX_REVIEW_ITEMS = 250;
@@ -72,6 +74,13 @@ const reviewItem = z.discriminatedUnion('kind', [
     date: field.date,
     dayRevision: z.int(),
   }),
+  /** A claim, or a swap that the colleague has accepted. A lock does not wait for it. */
+  about.extend({
+    kind: z.literal('cover'),
+    at: field.instant,
+    request: coverRequestSchema,
+    effects: z.array(coverEffectSchema),
+  }),
   about.extend({ kind: z.literal('missing_rate'), overtimeMinutes: z.int() }),
 ]);
 
@@ -82,6 +91,7 @@ const counts = z.object({
   missingRates: z.int(),
   leave: z.int(),
   noShows: z.int(),
+  cover: z.int().default(0),
   /** Includes what is beyond the list's limit. */
   total: z.int(),
 });
@@ -90,7 +100,8 @@ export type PayEffect = z.output<typeof effect>;
 export type ReviewFix = z.output<typeof fix>;
 export type ReviewItem = z.output<typeof reviewItem>;
 export type TimeOffItem = Extract<ReviewItem, { kind: 'leave' | 'no_show' }>;
-export type HoursItem = Exclude<ReviewItem, TimeOffItem>;
+export type CoverItem = Extract<ReviewItem, { kind: 'cover' }>;
+export type HoursItem = Exclude<ReviewItem, TimeOffItem | CoverItem>;
 
 /** Whether it may be accepted among others. One whose end is probably wrong may not, whatever it earns. */
 export function isHarmless({

@@ -6,11 +6,9 @@ import { defineRoutes } from '../../route';
 import { rotaBlockSchema, dayInput, trimOverlaps } from '../../working-hours';
 import { teamQuery } from '../company/teams';
 
-export const MY_SCHEDULE_DAYS = 14;
-
 const absenceKind = z.enum(ABSENCE_KINDS).nullable();
 
-const rotaDay = z.object({
+export const rotaDaySchema = z.object({
   blocks: z.array(rotaBlockSchema).readonly(),
   /** Null where they are due for some of the day. */
   absence: absenceKind,
@@ -41,7 +39,7 @@ const rotaMember = z.object({
   revisions: z.array(z.int()),
 });
 
-export type RotaDay = z.output<typeof rotaDay>;
+export type RotaDay = z.output<typeof rotaDaySchema>;
 export type RotaMember = z.output<typeof rotaMember>;
 
 export const rotaRoutes = defineRoutes({
@@ -53,7 +51,7 @@ export const rotaRoutes = defineRoutes({
     query: teamQuery.extend({ from: field.date }),
     reply: z.object({
       from: field.date,
-      distinctDays: z.array(rotaDay),
+      distinctDays: z.array(rotaDaySchema),
       members: z.array(rotaMember),
       /** Those that the members are in. */
       teams: z.array(z.object({ id: field.id, name: z.string() })),
@@ -64,13 +62,6 @@ export const rotaRoutes = defineRoutes({
       /** The weekday on which the pay rules' week starts. */
       weekStart: field.weekday,
     }),
-  },
-  getMySchedule: {
-    method: 'GET',
-    path: '/me/schedule',
-    summary: "The caller's hours for two weeks from today",
-    access: 'member',
-    reply: z.object({ days: z.array(rotaDay.extend({ date: field.date })) }),
   },
   changeDay: {
     method: 'PUT',

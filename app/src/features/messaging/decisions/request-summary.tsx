@@ -10,6 +10,7 @@ const TONE_OF: Record<RequestStatus, Tone> = {
   declined: 'error',
   withdrawn: 'neutral',
   cancelled: 'neutral',
+  lapsed: 'neutral',
 };
 
 interface RequestSummaryProps {

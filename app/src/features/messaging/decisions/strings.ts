@@ -7,6 +7,7 @@ export const statusStrings = translated({
     declined: 'Declined',
     withdrawn: 'Withdrawn',
     cancelled: 'Cancelled',
+    lapsed: 'Lapsed',
   },
   tr: {
     open: 'Bekliyor',
@@ -14,5 +15,6 @@ export const statusStrings = translated({
     declined: 'Reddedildi',
     withdrawn: 'Geri çekildi',
     cancelled: 'İptal edildi',
+    lapsed: 'Geçersiz kaldı',
   },
 });

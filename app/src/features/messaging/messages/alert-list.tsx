@@ -1,5 +1,7 @@
 import type { Alert, AlertKind } from '@attendance/contract';
 import { useIsFocused } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -42,6 +44,14 @@ const ICONS: Record<AlertKind, { glyph: Glyph; color: ColorName }> = {
   leave_declined: { glyph: TreePalm, color: 'error' },
   leave_entered: { glyph: TreePalm, color: 'primary' },
   leave_cancelled: { glyph: TreePalm, color: 'attention' },
+  open_shift_offered: { glyph: CalendarPlus, color: 'primary' },
+  open_shift_taken: { glyph: CalendarPlus, color: 'primary' },
+  swap_asked: { glyph: ArrowLeftRight, color: 'attention' },
+  swap_accepted: { glyph: ArrowLeftRight, color: 'primary' },
+  cover_requested: { glyph: ArrowLeftRight, color: 'attention' },
+  cover_approved: { glyph: ArrowLeftRight, color: 'primary' },
+  cover_declined: { glyph: ArrowLeftRight, color: 'error' },
+  cover_off: { glyph: ArrowLeftRight, color: 'attention' },
   schedule_changed: { glyph: CalendarClock, color: 'primary' },
   confirm_hours: { glyph: ListChecks, color: 'attention' },
   statement_ready: { glyph: ReceiptText, color: 'primary' },

@@ -1,9 +1,10 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useGo, useMembership, useMinute } from '#runtime';
+import { useGo, useMembership, useMinute, useToday } from '#runtime';
 import { Button, Column, Pill, Row, Sheet, Text } from '#ui';
-import { MarkAsLeave } from '../../scheduling/leave';
+import { MarkAsLeave, OffSickButton } from '../../scheduling/leave';
+import { CoverButton } from '../../scheduling/open-shifts';
 import { concernsOf } from './concerns';
 import { EndShiftSheet } from './end-shift-sheet';
 import type { LivePerson } from './live-rows';
@@ -20,6 +21,7 @@ export function PersonSheet({
   const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
+  const today = useToday();
   const { may } = useMembership();
   const status = describeStatus(format, person);
   const concerns = concernsOf(format, person, useMinute());
@@ -69,6 +71,17 @@ export function PersonSheet({
           revision={person.dayRevision}
           onMarked={onClose}
         />
+      )}
+      {'dueAt' in person && may('rota.change', person.id) && (
+        <OffSickButton
+          memberId={person.id}
+          date={format.wallClock.dateAt(Date.parse(person.dueAt))}
+          revision={undefined}
+          onMarked={onClose}
+        />
+      )}
+      {'state' in person && !person.since && (
+        <CoverButton memberId={person.id} from={today} to={today} onPress={onClose} />
       )}
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import type { ReviewItem } from '@attendance/contract';
 import type { ReactNode } from 'react';
+import { CoverCard } from './cover/cover-card';
 import { ItemCard } from './item-card';
 import { InPanelContext } from './item-layout';
 import type { ReviewOutcome } from './strings';
@@ -24,6 +25,7 @@ export function ReviewCard({
     const card = { outcome, onDecided };
     if (item.kind === 'leave') return <LeaveCard item={item} {...card} />;
     if (item.kind === 'no_show') return <NoShowCard item={item} {...card} />;
+    if (item.kind === 'cover') return <CoverCard item={item} {...card} />;
     return <ItemCard item={item} {...card} />;
   }
   return <InPanelContext value={inPanel}>{renderCard()}</InPanelContext>;

@@ -4,6 +4,7 @@ export { LeaveRow } from './leave-row';
 export { LeaveShortcuts } from './leave-shortcuts';
 export { LeaveCalendarButton, LeaveLink } from './links';
 export { MarkAsLeave } from './mark-as-leave';
+export { OffSickButton } from './off-sick-button';
 export { useLeaveWords } from './use-leave-words';
 
 declare module '../../../runtime/screens' {

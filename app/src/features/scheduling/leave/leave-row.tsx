@@ -6,6 +6,7 @@ import { useAction, useGo, useMembership, useToday, useWrite } from '#runtime';
 import { Button, Row, useConfirm } from '#ui';
 import { RequestSummary } from '../../messaging/decisions';
 import { useLeaveTypes } from '../../terms/leave-types';
+import { CoverButton } from '../open-shifts';
 import { strings } from './strings';
 import { useLeaveWords } from './use-leave-words';
 
@@ -39,7 +40,8 @@ export function LeaveRow({ leave }: { leave: Leave }): ReactNode {
   const isApproved = status === 'approved';
   const isImposed = types.find((type) => type.id === leave.typeId)?.kind === 'absence';
   const mayCancel =
-    isApproved && (mayDecide ? from > (company.lockedThrough ?? '') : isOwn && !isImposed && from > today);
+    isApproved &&
+    (mayDecide ? from > (company.lockedThrough ?? '') : isOwn && !isImposed && from > today);
   const buttons = [
     (mayCancel || (isOpen && isOwn)) && {
       label: isOpen ? t.withdraw : t.cancel,
@@ -66,6 +68,7 @@ export function LeaveRow({ leave }: { leave: Leave }): ReactNode {
           {buttons.map((button) => (
             <Button key={button.label} look="soft" compact {...button} />
           ))}
+          {(isApproved || isOpen) && <CoverButton memberId={memberId} from={from} to={to} />}
         </Row>
       )}
     </RequestSummary>

@@ -2,6 +2,7 @@ import { plural, translated } from '#i18n';
 
 export const strings = translated({
   en: {
+    offSick: 'Off sick',
     leave: 'Leave',
     leaveHint: 'Days off, sickness and any balances',
     myLeave: 'My leave',
@@ -74,6 +75,7 @@ export const strings = translated({
     markAs: 'Mark as',
   },
   tr: {
+    offSick: 'Hasta, gelemiyor',
     leave: 'İzin',
     leaveHint: 'İzinler, raporlar ve varsa bakiyeler',
     myLeave: 'İzinlerim',

@@ -1,59 +1,74 @@
-import { weekdayOf } from '@attendance/domain/calendar';
+import { MY_SCHEDULE_DAYS } from '@attendance/contract';
+import { addDays, daysBetween } from '@attendance/domain/calendar';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { ReactNode } from 'react';
-import { useFormat, useStrings } from '#i18n';
-import { LastUpdated, Pending, useQuery, useToday } from '#runtime';
-import { EmptyState, ListScreen, Pill, Text } from '#ui';
-import { useLeaveWords } from '../leave';
-import { DayHours, mondayOf } from '../schedules';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useState, type ReactNode } from 'react';
+import { useStrings } from '#i18n';
+import { LastUpdated, Pending, useGo, useQuery } from '#runtime';
+import { Button, Column, EmptyState, Heading, ListCard, Row, Screen } from '#ui';
+import { CoverRequestRow } from '../swaps';
+import { Fortnight, LaterFortnight } from './fortnight';
+import { OfferedShifts } from './offered-shifts';
 import { strings } from './strings';
-import { useHolidayNames } from './use-holiday-names';
+
+/** A single day that was changed far ahead should not fetch every week up to it. */
+const MOST_SHOWN_UNASKED = 3;
 
 export default function MyScheduleScreen(): ReactNode {
   const t = useStrings(strings);
-  const format = useFormat();
-  const today = useToday();
-  const words = useLeaveWords();
-  const holidayOn = useHolidayNames();
+  const go = useGo();
   const schedule = useQuery('getMySchedule');
-  const days = schedule.data?.days ?? [];
-  const hasPlans = days.some(({ blocks, leave }) => blocks.length > 0 || leave);
+  const requests = useQuery('listOwnRequests', { query: {} }).data?.items ?? [];
+  const waiting = requests.flatMap(({ subject, request }) =>
+    subject === 'cover' && request.status === 'open' ? request : [],
+  );
+  const [asked, setAsked] = useState(0);
+
+  const { days = [], lastPlanned } = schedule.data ?? {};
+  const first = days[0]?.date;
+  const planned = first && lastPlanned ? daysBetween(first, lastPlanned) / MY_SCHEDULE_DAYS : 0;
+  const later = Math.max(asked, Math.min(Math.floor(planned), MOST_SHOWN_UNASKED));
+  const hasPlans = later > 0 || days.some(({ blocks, leave }) => blocks.length > 0 || leave);
 
   return (
-    <ListScreen
-      title={t.mySchedule}
-      eyebrow={t.nextTwoWeeks}
-      above={<LastUpdated query={schedule} />}
-      items={hasPlans ? days : []}
-      keyOf={({ date }) => date}
-      groupOf={({ date }) => mondayOf(date)}
-      renderItem={({ date, blocks, absence, leave, changed }) => {
-        const about = leave && words.onDay(leave);
-        const weekday = date === today ? t.today : format.weekday(weekdayOf(date), 'short');
-        const notes = [holidayOn(date), changed && !absence && t.changed, !absence && about].filter(
-          Boolean,
-        );
-        return (
-          <DayHours
-            name={`${weekday}, ${format.dayOfMonth(date)}`}
-            blocks={blocks}
-            instead={absence && <Pill tone="attention" label={about ?? t.kinds[absence]} />}
-          >
-            {notes.length > 0 && (
-              <Text variant="caption" color="attention">
-                {notes.join(' · ')}
-              </Text>
-            )}
-          </DayHours>
-        );
-      }}
-      empty={
-        schedule.data ? (
-          <EmptyState icon={CalendarDays} title={t.noHoursTitle} body={t.noHoursBody} />
-        ) : (
-          <Pending query={schedule} />
-        )
-      }
-    />
+    <Screen title={t.mySchedule}>
+      <LastUpdated query={schedule} />
+      <Row wrap gap={8}>
+        {(
+          [
+            [t.unavailable, CalendarOff, 'Unavailability'],
+            [t.calendar, CalendarPlus, 'CalendarAddress'],
+          ] as const
+        ).map(([label, icon, screen]) => (
+          <Column key={screen} style={{ flexGrow: 1, maxWidth: '100%' }}>
+            <Button label={label} icon={icon} look="soft" compact onPress={() => go.to(screen)} />
+          </Column>
+        ))}
+      </Row>
+      {waiting.length > 0 && (
+        <>
+          <Heading>{t.waiting}</Heading>
+          <ListCard>
+            {waiting.map((request) => (
+              <CoverRequestRow key={request.id} request={request} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      <OfferedShifts />
+      {!first && <Pending query={schedule} />}
+      {first && !hasPlans && (
+        <EmptyState icon={CalendarDays} title={t.noHoursTitle} body={t.noHoursBody} />
+      )}
+      {first && hasPlans && <Fortnight days={days} />}
+      {first &&
+        Array.from({ length: later }, (_, index) => (
+          <LaterFortnight key={index} from={addDays(first, (index + 1) * MY_SCHEDULE_DAYS)} />
+        ))}
+      {first && (
+        <Button label={t.laterWeeks} look="plain" compact onPress={() => setAsked(later + 1)} />
+      )}
+    </Screen>
   );
 }

@@ -14,12 +14,14 @@ import { endsNextDay, likelyBreak } from './typed-blocks';
 const UNDER_LABEL = { marginTop: 25, marginHorizontal: -8 };
 
 interface BlockFieldsProps {
+  most?: number;
   blocks: FieldBinding<Block[]>;
   bindTime: (name: `blocks.${number}.${keyof BlockTimes}`) => Omit<FieldBinding<string>, 'value'>;
 }
 
 /** The times of one day's blocks and breaks. */
 export function BlockFields({
+  most = MAX_BLOCKS_PER_DAY,
   blocks: { value: blocks, onChange },
   bindTime,
 }: BlockFieldsProps): ReactNode {
@@ -75,7 +77,7 @@ export function BlockFields({
           )}
         </Column>
       ))}
-      {blocks.length < MAX_BLOCKS_PER_DAY && (
+      {blocks.length < most && (
         <Button
           label={t.addBlock}
           icon={Plus}

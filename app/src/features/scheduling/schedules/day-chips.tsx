@@ -21,11 +21,11 @@ interface DayChipsProps extends FieldProps<number[]> {
   fixed?: number;
 }
 
-export function DayChips({ days, fixed, value, onChange, label }: DayChipsProps): ReactNode {
+export function DayChips({ days, fixed, value, onChange, label, error }: DayChipsProps): ReactNode {
   const format = useFormat();
   const colors = useColors();
   return (
-    <FieldFrame label={label}>
+    <FieldFrame label={label} error={error}>
       <Row role="group" aria-label={label} wrap gap={0} style={styles.grid}>
         {days.map((_, index) => {
           const { short, full } = nameDay(format, days, index);

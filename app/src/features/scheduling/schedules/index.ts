@@ -14,3 +14,4 @@ export { typedBlocks, USUAL_BLOCK } from './typed-blocks';
 export { WeekendNotice } from './weekend-notice';
 export { DayChips } from './day-chips';
 export { NightNotice } from './night-notice';
+export { usePlaceOf } from './use-place-of';

@@ -7,6 +7,7 @@ import {
   matching,
   members,
   newId,
+  openShifts,
   teams,
   teamSupervisors,
   type TeamRow,
@@ -75,6 +76,10 @@ export const deleteTeam: UseCase<'deleteTeam'> = (services, request) =>
       .update(members)
       .set({ teamId: null, ...revised(members) })
       .where(isInTeam);
+    await tx
+      .update(openShifts)
+      .set({ teamId: null, ...revised(openShifts) })
+      .where(matching(openShifts, { companyId, teamId }));
     await tx.delete(teamSupervisors).where(isSupervising);
     await tx.delete(teams).where(isTeam);
   });

@@ -5,6 +5,8 @@ export const OWN_CHANGES = ['own_pay_changed', 'own_hours_changed'] as const;
 
 /** The kinds that are no news to the person whom they are about. */
 export const OWN_DOINGS = [
+  'cover_requested',
+  'open_shift_taken',
   'leave_requested',
   'leave_given_up',
   'request_made',
@@ -18,6 +20,8 @@ const MANAGERS_KINDS = ['auto_exit', 'timeout', 'punch_refused', ...OWN_DOINGS] 
 
 /** These go to the person's supervisors instead, if they have any. None may tell of pay. */
 const SUPERVISORS_KINDS: AlertKind[] = [
+  'cover_requested',
+  'open_shift_taken',
   'leave_requested',
   'leave_given_up',
   'auto_exit',

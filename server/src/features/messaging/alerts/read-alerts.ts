@@ -14,6 +14,7 @@ import {
 /** An alert with the names behind its ids, as they are now. */
 export interface NamedAlert extends AlertRow {
   memberName: string | null;
+  colleagueName: string | null;
   zoneName: string | undefined;
   issueTitle: string | undefined;
   shiftStartAt: number | null;
@@ -53,8 +54,17 @@ export async function readAlerts(
           .select({ id: issues.id, title: issues.title })
           .from(issues)
           .where(and(inArray(issues.companyId, companyIds), inArray(issues.id, issueIds)));
+  const colleagueIds = rows.flatMap(({ details }) => details.colleagueId ?? []);
+  const colleagues =
+    colleagueIds.length === 0
+      ? []
+      : await db
+          .select({ id: members.id, name: members.displayName })
+          .from(members)
+          .where(and(inArray(members.companyId, companyIds), inArray(members.id, colleagueIds)));
   return rows.map((row) => ({
     ...row,
+    colleagueName: colleagues.find(({ id }) => id === row.details.colleagueId)?.name ?? null,
     zoneName: named.find(({ id }) => id === row.details.zoneId)?.name,
     issueTitle: titled.find(({ id }) => id === row.details.issueId)?.title,
   }));

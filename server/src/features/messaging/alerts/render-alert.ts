@@ -14,6 +14,13 @@ type RenderedAlert = Pick<Alert, 'title' | 'body' | 'path'>;
 
 const STRINGS: Record<Language, AlertStrings> = { en, tr };
 const REVIEW = '/review';
+const IN_MY_SCHEDULE: Alert['kind'][] = [
+  'schedule_changed',
+  'open_shift_offered',
+  'swap_asked',
+  'swap_accepted',
+  'cover_approved',
+];
 const YEAR_IS_PLAIN_WITHIN = 180 * DAY;
 
 /** @param isOwn Whether the reader is the person whom the alert is about. */
@@ -59,10 +66,11 @@ export function describeIssueStatus(status: IssueStatus, language: Language): st
   return STRINGS[language].issueStatus[status];
 }
 
-function managersPathOf({ kind, shiftId, memberId }: NamedAlert): string {
+function managersPathOf({ kind, shiftId, memberId, details }: NamedAlert): string {
   if (kind === 'own_pay_changed' || kind === 'own_hours_changed')
     return `/audit?memberId=${memberId}`;
   if (kind === 'record_claimed' || kind === 'record_taken') return `/team/${memberId}`;
+  if (kind === 'open_shift_taken') return `/rota?date=${details.from}`;
   if (kind === 'leave_given_up') return `/leave/people/${memberId}`;
   return kind === 'auto_exit' || kind === 'old_shift_added' ? `/shifts/${shiftId}` : REVIEW;
 }
@@ -70,7 +78,8 @@ function managersPathOf({ kind, shiftId, memberId }: NamedAlert): string {
 function ownPathOf(alert: NamedAlert): string {
   if (alert.kind === 'confirm_hours' || alert.kind === 'statement_ready')
     return `/month?from=${alert.details.from}&to=${alert.details.to}`;
-  if (alert.kind === 'schedule_changed') return '/my-schedule';
+  if (IN_MY_SCHEDULE.includes(alert.kind)) return '/my-schedule';
+  if (alert.kind === 'cover_declined' || alert.kind === 'cover_off') return '/requests';
   if (alert.kind === 'issue_updated') return '/messages?show=issues';
   if (alert.kind === 'request_declined' || alert.kind === 'leave_declined') return '/requests';
   if (alert.kind.startsWith('leave_')) return '/my-leave';
@@ -82,7 +91,7 @@ function dateOf({ details, shiftStartAt, at, timeZone }: NamedAlert): LocalDate 
   return details.from ?? wallClockOf(timeZone).dateAt(shiftStartAt ?? at);
 }
 
-function nameOf({ memberName }: NamedAlert, strings: AlertStrings): string {
+function nameOf({ memberName }: Pick<NamedAlert, 'memberName'>, strings: AlertStrings): string {
   return memberName === null || memberName === FORMER_EMPLOYEE
     ? strings.formerEmployee
     : memberName;
@@ -106,6 +115,7 @@ function factsOf(
   }
   return {
     who: nameOf(alert, strings),
+    colleague: nameOf({ memberName: alert.colleagueName }, strings),
     zone: alert.zoneName,
     issue: alert.issueTitle,
     time: writeTime(wallClockOf(alert.timeZone).timeAt(alert.at), hourCycle),

@@ -6,7 +6,7 @@ import { raiseAlerts } from './raise-alerts';
 
 /** Any other field of a member's record is taken to bear on their pay. */
 const APART_FROM_PAY = ['email', 'userId', 'role', 'status', 'teamId'];
-const MOVE_NO_HOURS = ['timesheet', 'approval', 'claim', 'swap', 'unavailability'];
+const MOVE_NO_HOURS = ['timesheet', 'approval', 'cover_request', 'unavailability'];
 
 /** Nobody approves a manager's change to their own pay or hours, so the other managers hear of it. */
 export const tellOfOwnChanges: AuditListener = async (tx, caller, entries) => {

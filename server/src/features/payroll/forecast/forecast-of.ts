@@ -1,6 +1,7 @@
 import { datesIn, type DateRange, type Instant } from '@attendance/domain/calendar';
 import {
   leaveWarningsOf,
+  unavailabilityWarningsOf,
   type DayException,
   type DayWarning,
   type Schedules,
@@ -9,6 +10,7 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { loadRota } from '../../scheduling/schedules';
+import { loadUnavailability } from '../../scheduling/unavailability';
 import { plannedFiguresOf, type PlannedFigures } from '../figures';
 
 export interface MemberForecast extends Omit<PlannedFigures, 'breaches'> {
@@ -50,6 +52,7 @@ export async function* forecastOf(
     return variants.map((variant) => variant.schedules);
   }
 
+  const unavailability = await loadUnavailability(db, company.id, range, memberIds);
   const days = { dates: datesIn(range), today: wallClockOf(company.timeZone).dateAt(now) };
   for await (const planned of plannedFiguresOf(db, company, range, {
     now,
@@ -61,6 +64,7 @@ export async function* forecastOf(
       const { schedules, unpublished } = variants[index] as Variant;
       const warnings = [
         ...breaches,
+        ...unavailabilityWarningsOf(schedules, id, days, unavailability.get(id)),
         ...leaveWarningsOf(schedules, id, { ...days, unpublished: unpublished.get(id) ?? [] }),
       ];
       return { figures, hasRow, warnings: warnings.sort((a, b) => a.date.localeCompare(b.date)) };

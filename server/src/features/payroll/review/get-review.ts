@@ -1,4 +1,4 @@
-import { may, type ReviewItem } from '@attendance/contract';
+import { MAX_REVIEW_ITEMS, may, type ReviewItem } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { lt } from 'drizzle-orm';
@@ -6,6 +6,8 @@ import { matching, readCompany, shifts, type CompanyRow, type Queryable } from '
 import type { MemberCaller, Reach } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { isInReach, memberInView } from '../../company/memberships';
+import { findCoverToDecide, type CoverToDecide } from '../../scheduling/cover';
+import { priceCoverItems } from './cover-items';
 import { findMissingRates, type MissingRates } from './find-missing-rates';
 import { priceItems } from './price-items';
 import { countOpenItems, readOpenItems } from './read-open-items';
@@ -16,6 +18,7 @@ import { withoutDuplicates } from './without-duplicates';
 interface ReviewList {
   open: ItemWithFix[];
   timeOff: ReviewItem[];
+  cover: CoverToDecide[];
   /** How many items are beyond the list's limit. */
   further: number;
   missingRates: MissingRates;
@@ -26,9 +29,19 @@ export const getReview: UseCase<'getReview'> = async (services, request) => {
   const caller = await narrowedToMember(db, request.caller, request.query.memberId);
   const now = services.clock();
   const company = await readCompany(db, caller.companyId);
-  const { open, timeOff, further, missingRates } = await readReviewList(db, company, caller, now);
+  const { open, timeOff, cover, further, missingRates } = await readReviewList(
+    db,
+    company,
+    caller,
+    now,
+  );
   return {
-    items: [...(await priceItems(db, company, open)), ...timeOff, ...missingRates.items],
+    items: [
+      ...(await priceItems(db, company, open)),
+      ...timeOff,
+      ...(await priceCoverItems(db, company, cover, now)),
+      ...missingRates.items,
+    ],
     hasMore: further > 0,
     unlistedWithoutRate: missingRates.unlisted,
     openSinceYesterday: await countOpenSinceYesterday(db, company, caller.reach, now),
@@ -37,7 +50,7 @@ export const getReview: UseCase<'getReview'> = async (services, request) => {
 
 export const getReviewCounts: UseCase<'getReviewCounts'> = async ({ db, clock }, { caller }) => {
   const company = await readCompany(db, caller.companyId);
-  const { open, timeOff, further, missingRates } = await readReviewList(
+  const { open, timeOff, cover, further, missingRates } = await readReviewList(
     db,
     company,
     caller,
@@ -53,7 +66,8 @@ export const getReviewCounts: UseCase<'getReviewCounts'> = async ({ db, clock },
     missingRates: countOf('missing_rate'),
     leave: countOf('leave'),
     noShows: countOf('no_show'),
-    total: listed.length + further,
+    cover: cover.length,
+    total: listed.length + cover.length + further,
   };
 };
 
@@ -73,10 +87,11 @@ async function readReviewList(
   caller: MemberCaller,
   now: Instant,
 ): Promise<ReviewList> {
-  const [open, total, timeOff, missingRates] = await Promise.all([
+  const [open, total, timeOff, cover, missingRates] = await Promise.all([
     readOpenItems(db, caller.reach).then((items) => suggestFixes(db, company, items, now)),
     countOpenItems(db, caller.reach),
     readTimeOffItems(db, company, caller.reach, now),
+    findCoverToDecide(db, company, caller, now),
     may(caller, 'pay.manage')
       ? findMissingRates(db, company, caller.reach, now)
       : { items: [], unlisted: 0 },
@@ -84,7 +99,11 @@ async function readReviewList(
   return {
     open: withoutDuplicates(open),
     timeOff: timeOff.items,
-    further: Math.max(0, total - open.length) + timeOff.further,
+    cover: cover.slice(0, MAX_REVIEW_ITEMS),
+    further:
+      Math.max(0, total - open.length) +
+      timeOff.further +
+      Math.max(0, cover.length - MAX_REVIEW_ITEMS),
     missingRates,
   };
 }

@@ -15,6 +15,7 @@ import { withTimecards } from '../../clock/shifts';
 import { issueInvite } from '../../company/invites';
 import { revised } from '../../identity/writes';
 import { revokeKeysOf } from '../../identity/api-keys';
+import { endCalendarAddresses } from '../../scheduling/calendar';
 import { closeEmployments } from './works-shifts';
 
 export interface ChangeContext {
@@ -58,6 +59,7 @@ export async function removeMembers(
     })
     .where(matching(members, { companyId }, inList(members.id, ids)));
   await revokeKeysOf(tx, companyId, ids);
+  await endCalendarAddresses(tx, companyId, ids);
   await stopSupervising(tx, companyId, ids);
   await closeEmployments(tx, companyId, rows, since);
   await endOpenShifts(tx, rows, removal);

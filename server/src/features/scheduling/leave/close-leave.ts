@@ -30,7 +30,7 @@ export const leaveRequests: RequestSubject<LeaveRow> = {
   },
   alertsOf(closed, isOwn, now) {
     const { status } = closed;
-    if (status === 'open' || status === 'withdrawn') return [];
+    if (status === 'open' || status === 'withdrawn' || status === 'lapsed') return [];
     if (!isOwn) return [leaveAlert(`leave_${status}`, closed, now)];
     return status === 'cancelled' ? [leaveAlert('leave_given_up', closed, now)] : [];
   },

@@ -1,4 +1,4 @@
-import { may, MY_SCHEDULE_DAYS, type RotaDay, type RotaMember } from '@attendance/contract';
+import { may, type RotaDay, type RotaMember } from '@attendance/contract';
 import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
 import { isInSpells, policyOn, type EmploymentSpell } from '@attendance/domain/pay';
 import type { Plan, Schedules } from '@attendance/domain/schedules';
@@ -7,13 +7,13 @@ import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { groupByMember } from '../../../lib/group-by';
 import { onceEach } from '../../../lib/once-each';
-import { readPeople, readSpells, spellsOf } from '../../company/memberships';
+import { readPeople, spellsOf } from '../../company/memberships';
 import { teamsOfMembers } from '../../company/teams';
 import { daySubject, readTermRevisions } from '../../terms/dated-terms';
 import { loadHolidays } from '../../terms/holidays';
 import { loadPayPolicies } from '../../terms/pay-rules';
 import { patternNames } from '../patterns';
-import { loadRota, loadSchedules } from '../schedules';
+import { loadRota } from '../schedules';
 
 const NOT_EMPLOYED: RotaDay = { blocks: [], absence: null, changed: false, notEmployed: true };
 
@@ -85,20 +85,7 @@ export const getRota: UseCase<'getRota'> = async ({ db }, { caller, query }) => 
   };
 };
 
-export const getMySchedule: UseCase<'getMySchedule'> = async (
-  { db, clock },
-  { caller: { companyId, memberId } },
-) => {
-  const from = wallClockOf((await readCompany(db, companyId)).timeZone).dateAt(clock());
-  const range = { from, to: addDays(from, MY_SCHEDULE_DAYS - 1) };
-  const schedules = await loadSchedules(db, companyId, range, [memberId]);
-  const spells = await readSpells(db, { companyId, memberId });
-  return {
-    days: datesIn(range).map((date) => ({ date, ...rotaDayOf(schedules, memberId, spells, date) })),
-  };
-};
-
-function rotaDayOf(
+export function rotaDayOf(
   schedules: Schedules,
   memberId: string,
   spells: EmploymentSpell[],

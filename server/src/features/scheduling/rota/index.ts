@@ -1,7 +1,7 @@
 import type { Feature } from '../../../feature';
 import { changeDay } from './change-days';
 import { copyRota } from './copy-rota';
-import { getMySchedule, getRota } from './get-rota';
+import { getRota } from './get-rota';
 import { listNamedShifts, setNamedShifts } from './named-shifts';
 import { publishRota } from './publish-rota';
 import { saveRotaDraft } from './save-rota-draft';
@@ -9,7 +9,6 @@ import { saveRotaDraft } from './save-rota-draft';
 export const rotaFeature: Feature = {
   useCases: {
     getRota,
-    getMySchedule,
     changeDay,
     saveRotaDraft,
     copyRota,
@@ -18,3 +17,5 @@ export const rotaFeature: Feature = {
     setNamedShifts,
   },
 };
+
+export { rotaDayOf } from './get-rota';

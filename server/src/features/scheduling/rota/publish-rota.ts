@@ -4,6 +4,7 @@ import type { UseCase } from '../../../feature';
 import { isInReach } from '../../company/memberships';
 import { narrowedToTeam } from '../../company/teams';
 import { writeOnce } from '../../identity/writes';
+import { publishOpenShifts } from '../cover';
 import { assertDaysSeen, loadRota, publishDays } from '../schedules';
 
 export const publishRota: UseCase<'publishRota'> = (services, request) =>
@@ -19,6 +20,7 @@ export const publishRota: UseCase<'publishRota'> = (services, request) =>
     const { drafts } = await loadRota(tx, company, { from, to }, reach.memberIds);
     const days = drafts.filter(({ memberId, date }) => named?.has(memberId + date) ?? true);
     await publishDays(tx, company, days, { now, actorId: caller.memberId, trimOverlaps });
+    await publishOpenShifts(tx, company, caller, { reach, range: { from, to } }, now);
 
     // Those that are left have come to change nothing, and must not come back to life.
     const { memberId, date } = rotaDrafts;

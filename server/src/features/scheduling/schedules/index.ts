@@ -8,5 +8,5 @@ export { assertPlaces } from './assert-places';
 export { dropDrafts, eraseBlockNotes, putDays } from './day-rows';
 export { loadRota, readDraftRows, withDrafts, type Rota } from './load-rota';
 export { assertDaysSeen, scopeOfDays, type DayChange } from './prepare-days';
-export { publishDays } from './publish-days';
+export { publishDays, type Publishing } from './publish-days';
 export { saveDrafts } from './save-drafts';

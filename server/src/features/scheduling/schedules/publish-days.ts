@@ -10,7 +10,7 @@ import { prepareDays, type DayChange } from './prepare-days';
 /** More would not fit a push. */
 const DAYS_TOLD = 7;
 
-interface Publishing {
+export interface Publishing {
   now: Instant;
   /** They are not told of their own days. */
   actorId: string;

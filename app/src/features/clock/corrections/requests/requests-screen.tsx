@@ -4,6 +4,7 @@ import { useStrings } from '#i18n';
 import { LastUpdated, Pending, useFeed, useGo } from '#runtime';
 import { EmptyState, ListScreen } from '#ui';
 import { LeaveRow } from '../../../scheduling/leave';
+import { CoverRequestRow } from '../../../scheduling/swaps';
 import { RequestRow } from './request-row';
 import { requestStrings } from './strings';
 
@@ -21,6 +22,8 @@ export default function RequestsScreen(): ReactNode {
       renderItem={({ subject, request }) =>
         subject === 'leave' ? (
           <LeaveRow leave={request} />
+        ) : subject === 'cover' ? (
+          <CoverRequestRow request={request} />
         ) : (
           <RequestRow request={request} linksToShift />
         )

@@ -22,7 +22,7 @@ interface DayPanelProps extends PersonPanelProps {
 }
 
 function isAbout(item: ReviewItem, { date, shifts }: TimesheetDay, wallClock: WallClock): boolean {
-  if (item.kind === 'missing_rate') return false;
+  if (item.kind === 'missing_rate' || item.kind === 'cover') return false;
   if (item.kind === 'leave') return includesDate(item.leave, date);
   if (item.kind === 'no_show') return item.date === date;
   const shiftId = shiftOf(item)?.id;

@@ -4,6 +4,7 @@ import { describeReason, useFormat, useStrings } from '#i18n';
 import { Pending, useGo, useQuery } from '#runtime';
 import { Column, Text } from '#ui';
 import { useLeaveWords } from '../../../scheduling/leave';
+import { CoverButton } from '../../../scheduling/open-shifts';
 import { useLeaveTypes } from '../../../terms/leave-types';
 import { ItemLayout, ItemPerson } from '../item-layout';
 import type { ReviewOutcome } from '../strings';
@@ -42,6 +43,11 @@ export function LeaveCard({
     return (
       <Column gap={0}>
         {person}
+        {outcome === 'approved' && (
+          <Column align="flex-start" style={{ paddingBottom: 8 }}>
+            <CoverButton memberId={memberId} from={leave.from} to={leave.to} />
+          </Column>
+        )}
         {outcome === 'changed' && (
           <Text color="attention" role="alert" style={{ paddingBottom: 14 }}>
             {t.decidedMeanwhile}

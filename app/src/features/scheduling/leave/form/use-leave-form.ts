@@ -1,5 +1,6 @@
 import type { Leave } from '@attendance/contract';
 import { useClient, useForm, usePreview, useWrite, type Form, type Preview } from '#runtime';
+import { offerCover } from '../../open-shifts';
 import {
   countDraft,
   leaveDraftSchema,
@@ -27,7 +28,9 @@ export function useLeaveForm(
     async save(draft): Promise<void> {
       // Counting again after a save whose reply was lost would only find the leave in its own way.
       const { body } = preview.answer ?? (await countDraft(api, { ...draft, memberId }));
-      onSaved(await write('createLeave', { body: { ...body, note: draft.note } }));
+      const leave = await write('createLeave', { body: { ...body, note: draft.note } });
+      onSaved(leave);
+      if (leave.status === 'approved') offerCover(leave);
     },
   });
   const draft = form.read();

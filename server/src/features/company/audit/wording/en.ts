@@ -49,8 +49,8 @@ export const en: AuditStrings = {
     yearly_days: theirs('days of leave a year'),
     no_show: theirs('no-show'),
     open_shift: () => 'an open shift',
-    claim: theirs('claim of an open shift'),
-    swap: theirs('shift swap'),
+    cover_request: (facts) =>
+      theirs(facts.after?.kind === 'claim' ? 'claim of an open shift' : 'shift swap')(facts),
     unavailability: theirs('unavailability'),
     calendar: theirs('calendar address'),
     balances_csv: () => 'the leave balances',

@@ -48,8 +48,8 @@ export const tr: AuditStrings = {
     yearly_days: theirs('yıllık izin hakkını'),
     no_show: theirs('devamsızlığını'),
     open_shift: () => 'bir açık vardiyayı',
-    claim: theirs('açık vardiya isteğini'),
-    swap: theirs('vardiya değişimini'),
+    cover_request: (facts) =>
+      theirs(facts.after?.kind === 'claim' ? 'açık vardiya isteğini' : 'vardiya değişimini')(facts),
     unavailability: theirs('çalışamadığı zamanı'),
     calendar: theirs('takvim adresini'),
     balances_csv: () => 'izin bakiyelerini',

@@ -4,6 +4,8 @@ import type { ManagersKind, OwnKind } from '../audiences';
 export interface AlertFacts {
   /** One name, or a list of them. */
   who: string;
+  /** The other person in a swap. */
+  colleague: string;
   zone: string | undefined;
   /** The issue's title. */
   issue: string | undefined;

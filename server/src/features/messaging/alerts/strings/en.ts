@@ -74,11 +74,29 @@ export const en: AlertStrings = {
     confirm_hours: 'Confirm your hours',
     statement_ready: 'Statement ready',
     schedule_changed: 'Schedule changed',
+    open_shift_offered: 'Open shift',
+    open_shift_taken: 'Open shift taken',
+    swap_asked: 'Can you take a shift?',
+    swap_accepted: 'Your colleague said yes',
+    cover_requested: 'Shift change to decide',
+    cover_approved: 'Shift change approved',
+    cover_declined: 'Shift change declined',
+    cover_off: 'Shift change is off',
     issue_updated: 'Issue updated',
     own_pay_changed: 'A manager changed their own pay',
     own_hours_changed: 'A manager changed their own hours',
   },
   own: {
+    open_shift_offered: ({ day, lastDay }) =>
+      lastDay
+        ? `You can take open shifts from ${day} to ${lastDay}`
+        : `You can take an open shift on ${day}`,
+    swap_asked: ({ colleague, day }) => `${colleague} asks you to take their shift on ${day}`,
+    swap_accepted: ({ colleague, day }) =>
+      `${colleague} accepted your shift on ${day}. It is yours until that is approved`,
+    cover_approved: ({ day }) => `The change of shifts on ${day} was approved`,
+    cover_declined: ({ day }) => `The change of shifts on ${day} was declined`,
+    cover_off: ({ day }) => `The change of shifts on ${day} is off. Check your schedule`,
     auto_exit: ({ zone, time }) => `You left ${place(zone)} at ${time}`,
     timeout: ({ day }) => `You did not end your shift of ${day}. Ask for the right end time`,
     punch_refused: ({ time, details }) => `Your ${refused(time, details)}`,
@@ -102,6 +120,8 @@ export const en: AlertStrings = {
     resolved: 'Your issue was resolved',
   },
   ofOne: {
+    cover_requested: ({ who, day }) => `A change of shifts for ${who} on ${day} needs a decision`,
+    open_shift_taken: ({ who, day }) => `${who} took the open shift on ${day}`,
     leave_requested: (facts) => `${facts.who} needs time off${changedDays(facts)}`,
     leave_given_up: (facts) => `${facts.who} cancelled their leave${changedDays(facts)}`,
     auto_exit: ({ who, zone, time }) => `${who} left ${place(zone)} at ${time}`,
@@ -115,6 +135,14 @@ export const en: AlertStrings = {
     own_hours_changed: ({ who }) => `${who} changed their own hours`,
   },
   ofMany: {
+    cover_requested: {
+      title: (count) => `${count} shift changes to decide`,
+      body: ({ who }) => `Decide the changes of shifts for ${who}`,
+    },
+    open_shift_taken: {
+      title: (count) => `${count} open shifts taken`,
+      body: ({ who }) => `${who} took open shifts`,
+    },
     leave_requested: {
       title: (count) => `${count} requests for time off`,
       body: ({ who }) => `Decide the time off of ${who}`,

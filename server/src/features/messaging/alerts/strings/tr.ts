@@ -76,11 +76,29 @@ export const tr: AlertStrings = {
     confirm_hours: 'Saatlerinizi teyit edin',
     statement_ready: 'Ücret dökümü hazır',
     schedule_changed: 'Çalışma planı değişti',
+    open_shift_offered: 'Açık vardiya',
+    open_shift_taken: 'Açık vardiya alındı',
+    swap_asked: 'Bir vardiyayı alabilir misiniz?',
+    swap_accepted: 'Ekip arkadaşınız kabul etti',
+    cover_requested: 'Vardiya değişikliği talebi',
+    cover_approved: 'Vardiya değişikliği onaylandı',
+    cover_declined: 'Vardiya değişikliği reddedildi',
+    cover_off: 'Vardiya değişikliği iptal oldu',
     issue_updated: 'Sorun güncellendi',
     own_pay_changed: 'Bir yönetici kendi ücretini değiştirdi',
     own_hours_changed: 'Bir yönetici kendi saatlerini değiştirdi',
   },
   own: {
+    open_shift_offered: ({ day, lastDay }) =>
+      lastDay
+        ? `${day} – ${lastDay} arasında alabileceğiniz açık vardiyalar var`
+        : `${day} için alabileceğiniz açık vardiya var`,
+    swap_asked: ({ colleague, day }) => `${colleague}, ${day} vardiyasını almanızı istiyor`,
+    swap_accepted: ({ colleague, day }) =>
+      `${colleague}, ${day} vardiyanızı kabul etti. Onaylanana kadar vardiya sizde`,
+    cover_approved: ({ day }) => `${day} için vardiya değişikliği onaylandı`,
+    cover_declined: ({ day }) => `${day} için vardiya değişikliği reddedildi`,
+    cover_off: ({ day }) => `${day} için vardiya değişikliği iptal oldu. Çizelgenizi kontrol edin`,
     auto_exit: ({ zone, time }) => `${time} itibarıyla ${fromPlace(zone)} ayrıldınız`,
     timeout: ({ day }) => `${day} vardiyanızda çıkış yapmadınız. Doğru saat için düzeltme isteyin`,
     punch_refused: ({ time, details }) => refused(time, details),
@@ -105,6 +123,9 @@ export const tr: AlertStrings = {
     resolved: 'Bildirdiğiniz sorun çözüldü',
   },
   ofOne: {
+    cover_requested: ({ who, day }) =>
+      `${who} için ${day} tarihli vardiya değişikliği karar bekliyor`,
+    open_shift_taken: ({ who, day }) => `${who}, ${day} tarihli açık vardiyayı aldı`,
     leave_requested: (facts) => `${facts.who},${changedDays(facts)} izin istedi`,
     leave_given_up: (facts) => `${facts.who},${changedDays(facts)} aldığı izni iptal etti`,
     auto_exit: ({ who, zone, time }) => `${who}, ${time} itibarıyla ${fromPlace(zone)} ayrıldı`,
@@ -119,6 +140,14 @@ export const tr: AlertStrings = {
     own_hours_changed: ({ who }) => `${who} kendi saatlerini değiştirdi`,
   },
   ofMany: {
+    cover_requested: {
+      title: (count) => `${count} vardiya değişikliği talebi`,
+      body: ({ who }) => `Karar bekleyenler: ${who}`,
+    },
+    open_shift_taken: {
+      title: (count) => `${count} açık vardiya alındı`,
+      body: ({ who }) => `${who} açık vardiya aldı`,
+    },
     leave_requested: {
       title: (count) => `${count} izin talebi`,
       body: ({ who }) => `${who} izin istedi`,

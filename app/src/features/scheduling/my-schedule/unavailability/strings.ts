@@ -1,0 +1,48 @@
+import { translated } from '#i18n';
+
+export const strings = translated({
+  en: {
+    title: "When I can't work",
+    explanation:
+      'Whoever plans the rota sees this, and is warned. It moves no shift that you already have, and it is not leave.',
+    emptyTitle: 'You can work any time',
+    add: 'Add a time',
+    remove: (what: string) => `Remove: ${what}`,
+    every: (days: string) => `Every ${days}`,
+    allDay: 'All day',
+    until: (date: string) => `Until ${date}`,
+    from: (date: string) => `From ${date}`,
+    when: 'When',
+    weekly: 'Each week',
+    dates: 'On dates',
+    days: 'Days',
+    firstDay: 'First day',
+    lastDay: 'Last day (optional)',
+    start: 'From',
+    end: 'Until',
+    note: 'Why (optional)',
+    noteHint: 'Shown on the rota, never to colleagues.',
+  },
+  tr: {
+    title: 'Çalışamadığım zamanlar',
+    explanation:
+      'Çizelgeyi hazırlayan bunu görür ve uyarılır. Mevcut vardiyalarınızı değiştirmez, izin de sayılmaz.',
+    emptyTitle: 'Her zaman çalışabilirsiniz',
+    add: 'Zaman ekle',
+    remove: (what: string) => `Kaldır: ${what}`,
+    every: (days: string) => `Her ${days}`,
+    allDay: 'Tüm gün',
+    until: (date: string) => `Son gün: ${date}`,
+    from: (date: string) => `İlk gün: ${date}`,
+    when: 'Ne zaman',
+    weekly: 'Her hafta',
+    dates: 'Belirli günlerde',
+    days: 'Günler',
+    firstDay: 'İlk gün',
+    lastDay: 'Son gün (isteğe bağlı)',
+    start: 'Başlangıç',
+    end: 'Bitiş',
+    note: 'Neden (isteğe bağlı)',
+    noteHint: 'Çizelgede görünür; ekip arkadaşlarınız görmez.',
+  },
+});

@@ -1,0 +1,78 @@
+import { scopeOf, type CoverEffect } from '@attendance/contract';
+import type { Instant } from '@attendance/domain/calendar';
+import {
+  coverRequests,
+  matching,
+  readCompany,
+  type CompanyRow,
+  type OpenShiftRow,
+  type Queryable,
+} from '#db';
+import type { MemberCaller } from '../../../callers';
+import type { UseCase } from '../../../feature';
+import {
+  findOpenShift,
+  givesAsDraft,
+  hasEnded,
+  loadCrew,
+  mayChangeOpenShift,
+  mayTake,
+  moveTo,
+  presentOpenShift,
+} from '../../scheduling/cover';
+import { priceMoves } from './price-moves';
+
+export const listCandidates: UseCase<'listCandidates'> = async (
+  { db, clock },
+  { caller, params },
+) => {
+  const { companyId, reach } = caller;
+  const now = clock();
+  const company = await readCompany(db, companyId);
+  const { shift, isOpen } = await findOpenShift(db, company, reach, params.id);
+  const [claim = null] = await db
+    .select()
+    .from(coverRequests)
+    .where(matching(coverRequests, { companyId, id: shift.claimId ?? '' }));
+  const asDraft = givesAsDraft(shift);
+  const candidates =
+    isOpen && !hasEnded(company, shift, now)
+      ? await priceCandidates(db, company, shift, reach.memberIds, { now, asDraft })
+      : [];
+  return {
+    items: candidates.sort(bestFirstFor(caller)),
+    shift: presentOpenShift(shift, isOpen),
+    givesAsDraft: asDraft,
+    canChange: mayChangeOpenShift(caller, shift),
+    claim,
+  };
+};
+
+/** Those who are free for it, on the rota with its drafts and, unless it is to be one, without them too. */
+export async function priceCandidates(
+  db: Queryable,
+  company: CompanyRow,
+  shift: OpenShiftRow,
+  memberIds: readonly string[] | undefined,
+  { now, asDraft }: { now: Instant; asDraft: boolean },
+): Promise<CoverEffect[]> {
+  const day = { from: shift.date, to: shift.date };
+  const crew = await loadCrew(db, company, day, { memberIds, teamId: shift.teamId ?? undefined });
+  const moves = [...crew.people.keys()]
+    .filter(
+      (id) => mayTake(crew, id, shift, { asDraft: true }) && mayTake(crew, id, shift, { asDraft }),
+    )
+    .map((id) => moveTo(id, shift, crew));
+  return priceMoves(db, company, { crew, moves }, { now, withDrafts: true });
+}
+
+/** An order by cost would tell whoever may not see pay who earns more. */
+export function bestFirstFor({ role }: MemberCaller): (a: CoverEffect, b: CoverEffect) => number {
+  const seesPay = scopeOf(role, 'pay.read') === 'company';
+  const costOf = ({ cost }: CoverEffect): number =>
+    seesPay ? Number(cost ?? Number.MAX_SAFE_INTEGER) : 0;
+  return (a, b) =>
+    Math.sign(a.warnings.length) - Math.sign(b.warnings.length) ||
+    costOf(a) - costOf(b) ||
+    a.weekMinutes - b.weekMinutes;
+}
