@@ -15,3 +15,5 @@ export const onboardingFeature: AppFeature = {
     Join: screenAt('join', 'newcomer', () => import('./join-screen')),
   },
 };
+
+export { InviteCodeField } from './invite-code-field';

@@ -35,9 +35,7 @@ export const strings = translated({
     offerAccount: (email: string) => `To create one for ${email}, tell us your name.`,
     byInvitation: 'Sign-up is by invitation',
     needsInvite: (email: string) =>
-      `Nobody has invited ${email} yet. Type your company's invite code, or ask your manager to add this address.`,
-    inviteCode: 'Invite code',
-    inviteHint: 'Your manager finds it under Team.',
+      `Nobody has invited ${email} yet. Type your company's invite code, or ask your manager to add this address and then sign in again.`,
     name: 'Your name',
     nameHint: 'As your manager and payroll know you.',
     createAccount: 'Create account',
@@ -74,9 +72,7 @@ export const strings = translated({
     offerAccount: (email: string) => `${email} için hesap açmak üzere adınızı yazın.`,
     byInvitation: 'Kayıt yalnızca davetle',
     needsInvite: (email: string) =>
-      `${email} henüz davet edilmedi. Şirketinizin davet kodunu yazın ya da yöneticinizden bu adresi eklemesini isteyin.`,
-    inviteCode: 'Davet kodu',
-    inviteHint: 'Yöneticiniz kodu Ekip bölümünde bulur.',
+      `${email} henüz davet edilmedi. Şirketinizin davet kodunu yazın ya da yöneticinizden bu adresi eklemesini isteyip yeniden giriş yapın.`,
     name: 'Adınız ve soyadınız',
     nameHint: 'Yöneticinizin ve bordronun sizi tanıdığı adla.',
     createAccount: 'Hesap oluştur',
