@@ -41,6 +41,7 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
     inside: ReactNode,
     kind: 'name' | 'day' | 'total',
     size: object,
+    isMarked = false,
   ): ReactNode {
     const hasCursor = kind !== 'total' && cursor?.date === date;
     const shared = {
@@ -60,7 +61,14 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
         key={key}
         {...shared}
         numberOfLines={1}
-        style={[styles.text, styles[kind], look && styles[look], size, outline]}
+        style={[
+          styles.text,
+          styles[kind],
+          look && styles[look],
+          isMarked && styles.marked,
+          size,
+          outline,
+        ]}
       >
         {inside}
       </Text>
@@ -108,7 +116,14 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
         )}
       </Pinned>
       {content.dates.map((date, index) =>
-        cell(date, date, content.renderDay(item, date, index), 'day', daySize),
+        cell(
+          date,
+          date,
+          content.renderDay(item, date, index),
+          'day',
+          daySize,
+          content.marksDay?.(item, index),
+        ),
       )}
       {widths.pinsTotals && scrolls ? (
         <Pinned side="right" widths={widths} style={[styles.pinned, styles.afterDays]}>
@@ -144,7 +159,7 @@ export function GridHeading({ title, widths, position, top, height }: GridHeadin
   );
 }
 
-const useStyles = themedStyles(({ card, line, text, muted, primary, background }) => ({
+const useStyles = themedStyles(({ card, line, text, muted, primary, attention, background }) => ({
   row: { flexDirection: 'row', backgroundColor: card, borderBottomWidth: 1, borderColor: line },
   placed: { position: 'absolute', left: 0, right: 0 },
   raised: { zIndex: 1 },
@@ -158,6 +173,7 @@ const useStyles = themedStyles(({ card, line, text, muted, primary, background }
   day: { textAlign: 'center', fontVariant: ['tabular-nums'] },
   total: { textAlign: 'right', fontVariant: ['tabular-nums'], paddingRight: 10 },
   titles: { color: muted, fontWeight: '400' },
+  marked: { color: attention },
   sums: { fontWeight: '600' },
   box: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   totalBox: { justifyContent: 'flex-end', paddingRight: 10 },

@@ -32,6 +32,8 @@ export interface GridContent<Item> {
   /** In place of the name alone. */
   renderName?: (item: Item) => ReactNode;
   renderDay: (item: Item, date: LocalDate, index: number) => ReactNode;
+  /** Whether a day that is plain text stands out. */
+  marksDay?: (item: Item, index: number) => boolean;
   /** In place of the weekday and its number. */
   renderDayTitle?: (date: LocalDate) => ReactNode;
   totals: readonly GridTotal<Item>[];

@@ -10,6 +10,10 @@ export function hoursAndMinutes(minutes: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 }
 
+export function dayHours(worked: number, overtime: number): string {
+  return hoursAndMinutes(worked) + (overtime > 0 ? '+' : '');
+}
+
 export function daysToCheck({ memberId, notes }: TimesheetRow): GridPlace[] {
   return notes.flatMap(({ date, needsLook }) => (needsLook ? { key: memberId, date } : []));
 }

@@ -42,8 +42,8 @@ export const strings = translated({
     wholePeriod: 'Open the whole period',
     trend: (percent: number) =>
       percent === 0
-        ? 'Gross is level with the last period'
-        : `Gross is ${Math.abs(percent)}% ${percent > 0 ? 'above' : 'below'} the last period`,
+        ? 'Gross level with last period'
+        : `Gross ${percent > 0 ? 'up' : 'down'} ${Math.abs(percent)}% on last period`,
     approveReady: (people: number) =>
       `Approve the ${people} that ${people === 1 ? 'is' : 'are'} ready`,
     approvedPeople: (people: number) => `${plural(people, 'timesheet', 'timesheets')} approved`,

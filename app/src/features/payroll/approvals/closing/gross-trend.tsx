@@ -26,7 +26,7 @@ export function GrossTrend({ period, teamId, rows }: GrossTrendProps): ReactNode
   if (before <= 0) return null;
   return (
     <Text
-      color="muted"
+      variant="caption"
       align={isWide ? 'right' : undefined}
       style={{ flexGrow: 1, paddingVertical: 9 }}
     >

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '#i18n';
 import { Icon, Text, TONES, useGrounds, type Tone } from '#ui';
-import { hoursAndMinutes } from '../rows';
+import { dayHours, hoursAndMinutes } from '../rows';
 import { strings } from '../strings';
 
 interface DayCellProps {
@@ -23,7 +23,7 @@ function toneOf({ needsLook, isOnShift, leave, checks }: DayNote): Tone | null {
 export function DayCell({ worked, overtime, note }: DayCellProps): ReactNode {
   const t = useStrings(strings);
   const grounds = useGrounds();
-  const hours = hoursAndMinutes(worked) + (overtime > 0 ? '+' : '');
+  const hours = dayHours(worked, overtime);
   const tone = note && toneOf(note);
   if (!tone)
     return (

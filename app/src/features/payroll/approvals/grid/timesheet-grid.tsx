@@ -5,7 +5,7 @@ import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useMembership } from '#runtime';
 import { DayGrid, Text, type GridContent, type GridTotal } from '#ui';
-import { hoursAndMinutes } from '../rows';
+import { dayHours, hoursAndMinutes } from '../rows';
 import { strings } from '../strings';
 import { DayCell } from './day-cell';
 import { StandingPill } from './standing-pill';
@@ -73,6 +73,7 @@ export function TimesheetGrid({ from, to, ...grid }: TimesheetGridProps): ReactN
         totals,
         keyOf,
         renderDay,
+        marksDay: ({ overtime }, index) => Boolean(overtime[index]),
         nameTitle: t.employee,
         nameOf: (row) => person(row.employee),
       } satisfies GridContent<TimesheetRow>,
@@ -92,6 +93,6 @@ export function TimesheetGrid({ from, to, ...grid }: TimesheetGridProps): ReactN
 function renderDay(row: TimesheetRow, date: string, index: number): ReactNode {
   const [worked = 0, overtime = 0] = [row.worked[index], row.overtime[index]];
   const note = row.notes.find((each) => each.date === date);
-  if (!note && overtime === 0) return hoursAndMinutes(worked);
+  if (!note) return dayHours(worked, overtime);
   return <DayCell worked={worked} overtime={overtime} note={note} />;
 }
