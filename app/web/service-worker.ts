@@ -4,6 +4,7 @@ import {
   precacheAndRoute,
 } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { handleBackgroundSync } from './background-sync';
 import { handlePushes } from './push-handlers';
 
 declare const self: ServiceWorkerGlobalScope;
@@ -16,3 +17,4 @@ registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
 
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 handlePushes();
+handleBackgroundSync();

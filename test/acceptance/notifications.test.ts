@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { openWorkplace } from '../support/workplace';
 import { stageForFile } from './browser/stage-for-file';
 
@@ -19,7 +19,7 @@ function standInForPushService(subscription) {
   PushManager.prototype.subscribe = async () => window.subscription;
 }
 
-it('offers notifications, registers the browser, and opens the screen of a tapped push', async () => {
+it('offers notifications, registers the browser, opens the screen of a tapped push, and tests one', async () => {
   server.push.webPushKey = 'the-public-key';
   const { manager, employee } = await openWorkplace(server);
   async function pushOfAnnouncement() {
@@ -65,6 +65,20 @@ it('offers notifications, registers the browser, and opens the screen of a tappe
     worker.evaluate(() => dispatchEvent(new ExtendableEvent('pushsubscriptionchange'))),
   ]);
   expect(JSON.parse((await pushOfAnnouncement()).to)).toEqual(subscriptionAt('renewed'));
+
+  await app.tap('Settings');
+  await app.tap('Check this phone');
+  await app.see('The server answers', 'The camera is allowed', /^The clock is .+ ahead$/);
+  vi.spyOn(server.push, 'send').mockResolvedValueOnce({ status: 'failed', reason: '403' });
+  await app.tap('Send a test');
+  await app.see(/^The push service refused it.*\(403\)$/);
+  await app.tap('Send a test');
+  await app.see('The test was sent');
+  expect(server.push.sent.at(-1)).toMatchObject({
+    to: JSON.stringify(subscriptionAt('renewed')),
+    title: 'Test notification',
+  });
+  await app.expectAccessible();
 });
 
 it('says why notifications are off, and turns a reminder off', async () => {

@@ -69,6 +69,7 @@ export const WHO_MAY_CALL = {
   'GET /audit/csv': 'bookkeeper',
   'GET /push/web-key': 'user',
   'PUT /push/device': 'user',
+  'POST /push/test': 'user',
   'GET /alerts': 'alertReader',
   'POST /alerts/:id/read': 'member',
   'GET /me/alerts': 'member',

@@ -179,11 +179,44 @@ it('cannot verify a session past its expiry until the API renews it', async () =
   expect(await phone.client.punch.start()).toHaveProperty('saved');
 });
 
-it("erases a deleted account's queue", async () => {
+it("erases a deleted account's queue and its reminders, which a sign-out keeps", async () => {
   const { phone } = await aysesPhone();
   phone.online.set(false);
   await phone.client.punch.start();
+  await pass();
   await phone.client.session.replace(null);
+  await pass();
+  expect(phone.scheduled.size).toBe(2);
   await phone.client.queue.erase('u_ayse');
-  expect([...phone.disk.keys()]).toEqual([]);
+  await pass();
+  expect([...phone.disk.keys(), ...phone.scheduled.keys()]).toEqual([]);
+});
+
+it('reminds of an end scanned offline that evening, and sends it with the app closed', async () => {
+  const { phone, api } = await aysesPhone();
+  const reminders = () =>
+    [...phone.scheduled.values()].map(({ at, body }) => [new Date(at).toISOString(), body]);
+  await phone.client.punch.start();
+  await pass();
+  expect([phone.isWakeRequested, reminders()]).toEqual([false, []]);
+
+  vi.setSystemTime(Date.parse('2026-03-17T17:00:00+03:00'));
+  phone.online.set(false);
+  await phone.client.punch.end(CODE);
+  await pass();
+  expect(phone.isWakeRequested).toBe(true);
+  expect(reminders()).toEqual([
+    ['2026-03-17T16:00:00.000Z', expect.stringContaining('before 05:00')],
+    ['2026-03-17T19:00:00.000Z', expect.stringContaining('before 05:00')],
+  ]);
+
+  vi.setSystemTime(Date.now() + HOUR);
+  phone.online.get = () => true;
+  void phone.launch({ inBackground: true });
+  await phone.runBackgroundTask();
+  expect(api.writes().at(-1)).toMatchObject({
+    name: 'endShift',
+    body: { at: '2026-03-17T14:00:00.000Z' },
+  });
+  expect([phone.isWakeRequested, reminders()]).toEqual([false, []]);
 });

@@ -5,25 +5,33 @@ import { refreshWork } from '../../app/src/client/work';
 import type {
   Device,
   DurableStore,
+  ExitSource,
   LocationAccess,
   LocationService,
+  ScheduledNotification,
 } from '../../app/src/device/ports';
 
 /** A phone with no screen. What it stores, and the zone that its system watches, outlast the app. */
 export class StandInPhone {
   readonly disk = new Map<string, string>();
   readonly notifications: string[] = [];
+  readonly scheduled = new Map<string, ScheduledNotification>();
+  isWakeRequested = false;
   /** Each use of the location service, other than stopping it. */
   readonly locationCalls: string[] = [];
   watchedZoneIds: string[] = [];
+  timesFenced = 0;
   access: LocationAccess = 'always';
   position: LocationFix | null = null;
+  lastFix: LocationFix | null = null;
   /** With no position, a fix takes all the time that it is allowed. */
   waitsForFix = true;
   online = createStore(true);
   foreground = createStore(true);
   client!: Client;
-  reportExit!: () => Promise<void>;
+  reportExit!: (source?: ExitSource) => Promise<void>;
+  reportFenceNews!: (news: 'set' | 'entered') => Promise<void>;
+  runBackgroundTask!: () => Promise<unknown>;
   private launches = 0;
 
   constructor(
@@ -64,7 +72,16 @@ export class StandInPhone {
       foreground: this.foreground,
       location: whileAlive(this.locationService()),
       files: {},
-      notifications: { show: async (_title, body) => void this.notifications.push(body) },
+      background: whileAlive({
+        requestWake: async () => void (this.isWakeRequested = true),
+        cancelWake: async () => void (this.isWakeRequested = false),
+        onWake: (listener) => void (this.runBackgroundTask = listener),
+      }),
+      notifications: whileAlive({
+        show: async (_title, body) => void this.notifications.push(body),
+        schedule: async (name, notification) =>
+          notification ? this.scheduled.set(name, notification) : this.scheduled.delete(name),
+      }),
     } as Device);
     return this.client.ready;
   }
@@ -76,10 +93,12 @@ export class StandInPhone {
   }
 
   private locationService(): LocationService {
-    const noted = (name, call) => async (input?) => {
-      this.locationCalls.push(name);
-      return call(input);
-    };
+    const noted =
+      (name, call) =>
+      async (...input) => {
+        this.locationCalls.push(name);
+        return call(...input);
+      };
     return {
       access: noted('access', () => this.access),
       requestAccess: noted('requestAccess', () => this.access),
@@ -89,11 +108,17 @@ export class StandInPhone {
           this.position ??
           new Promise((resolve) => setTimeout(resolve, this.waitsForFix ? limitMs : 0, null)),
       ),
-      watch: noted('watch', ({ id }) => {
+      lastFix: noted('lastFix', () => this.lastFix),
+      watch: noted('watch', async ({ id }, isResumed) => {
+        if (!isResumed) {
+          this.timesFenced++;
+          await this.reportFenceNews('set');
+        }
         this.watchedZoneIds = [id];
         return this.access === 'always' ? 'background' : 'foreground';
       }),
       stopWatching: async () => void (this.watchedZoneIds = []),
+      onFenceNews: (listener) => void (this.reportFenceNews = listener),
       onPossibleExit: (listener) => void (this.reportExit = listener),
     };
   }

@@ -127,3 +127,52 @@ it('takes a new fix when the app was suspended while it waited for one', async (
   await pass(MINUTE);
   expect(sentTo('exitZone')).toEqual([]);
 });
+
+/** A new process hears from the geofence. */
+async function wake(phone, news: 'entered' | 'left') {
+  void phone.launch({ inBackground: true });
+  if (news === 'left') void phone.reportExit('geofence');
+  else void phone.reportFenceNews(news);
+  await pass(14 * SECOND);
+}
+
+it('neither arms again nor ends a shift on the echoes of new processes, until a fix or an entry', async () => {
+  const { phone, sentTo } = await onShift();
+  await wake(phone, 'entered');
+  await pass(HOUR);
+  expect(phone.timesFenced).toBe(1);
+
+  // The system takes the phone to be outside, and says so whenever it is given the fence.
+  for (let echo = 0; echo < 5; echo++) await wake(phone, 'left');
+  expect(phone.timesFenced).toBe(3);
+  phone.position = null;
+  await pass(HOUR);
+  await wake(phone, 'left');
+  expect(sentTo('exitZone')).toEqual([]);
+  expect(await phone.client.watch.lastFenceEvent()).toMatchObject({ kind: 'left' });
+
+  await wake(phone, 'entered');
+  await wake(phone, 'left');
+  expect(sentTo('exitZone')).toMatchObject([{ unconfirmed: true }]);
+  await phone.signIn('u_can', 'can');
+  expect(await phone.client.watch.lastFenceEvent()).toBeNull();
+});
+
+it.each([
+  { what: 'an exit', before: 'entered', lastFix: AT_HOME, exits: [false] },
+  { what: 'an exit', before: 'entered', lastFix: metresFromDepo(20), exits: [true] },
+  { what: 'a late echo', before: 'left', lastFix: AT_HOME, exits: [true] },
+  { what: 'an echo', before: 'left', lastFix: metresFromDepo(20), exits: [] },
+])(
+  'with no fresh fix, takes $what and the last fix for exits unconfirmed: $exits',
+  async ({ before, lastFix, exits }) => {
+    const { phone, sentTo } = await onShift();
+    phone.position = null;
+    // An exit right after arming is the arming's own.
+    await wake(phone, before);
+    await pass(HOUR);
+    phone.lastFix = lastFix;
+    await wake(phone, 'left');
+    expect(sentTo('exitZone').map(({ unconfirmed }) => unconfirmed)).toEqual(exits);
+  },
+);

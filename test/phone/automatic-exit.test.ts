@@ -1,7 +1,7 @@
-import { untilOffShift } from '../support/until-off-shift';
 import { metresFromDepo } from '../support/workplace';
 import { launch, setAppState, wakeInBackground } from './app-process';
 import { REGION_STATES } from './stand-ins/location-system';
+import { IS_IOS } from './stand-ins/native-module';
 import { visitWorkplace } from './workplace';
 
 async function startShift(permissions = {}) {
@@ -31,8 +31,10 @@ function wakeAt(phone, fix, state = REGION_STATES.outside) {
 describe('a geofence that wakes a terminated app', () => {
   it('ends the shift on the server before its task finishes, and leaves nothing watching', async () => {
     const { phone, latestShift } = await startShift();
+    await wakeAt(phone, metresFromDepo(30), REGION_STATES.inside);
     await wakeAt(phone, metresFromDepo(600));
 
+    expect(phone.location.timesFenced).toBe(1);
     expect(await latestShift()).toMatchObject({
       state: 'closed',
       endMethod: 'auto_exit',
@@ -52,16 +54,24 @@ describe('a geofence that wakes a terminated app', () => {
     expect(phone.location.watchIds.size).toBe(0);
   });
 
-  it('keeps an exit made offline, says so, and sends it at the next launch', async () => {
-    const { phone, employee } = await startShift();
-    phone.notifications.permission = 'granted';
+  it('keeps an exit made offline, says so, and sends it from a background task', async () => {
+    const { phone, latestShift } = await startShift();
+    const { notifications, location } = phone;
+    notifications.permission = 'granted';
     phone.isConnected = false;
     await wakeAt(phone, metresFromDepo(600));
-    expect(phone.notifications.shown).toMatchObject([{ title: 'Shift ended' }]);
+    expect(notifications.shown).toMatchObject([{ title: 'Shift ended' }]);
+    wakeInBackground(phone);
+    await location.runTask('send-punches');
+    const hoursAhead = ({ at }) => Math.round((at - Date.now()) / 3_600_000);
+    expect([...notifications.scheduled.values()].map(hoursAhead)).toEqual([2, 5]);
+    expect([...location.tasks.keys()]).toEqual(['send-punches']);
 
     phone.isConnected = true;
-    launch(phone);
-    expect(await untilOffShift(employee)).toMatchObject({ endMethod: 'auto_exit' });
+    wakeInBackground(phone);
+    await location.runTask('send-punches');
+    expect(await latestShift()).toMatchObject({ endMethod: 'auto_exit' });
+    expect([notifications.scheduled.size, location.tasks.size]).toEqual([0, 0]);
   });
 });
 
@@ -87,4 +97,31 @@ it('stops watching, says so and keeps the shift when permission is withdrawn', a
   await app.see('Automatic check-out is off');
   await app.until(() => expect(phone.location.regions).toEqual([]));
   expect(await latestShift()).toMatchObject({ state: 'open' });
+});
+
+it('shows in Check this phone what would keep a shift from ending, and sees it mended', async () => {
+  const { phone, app } = await startShift();
+  await phone.location.reportRegion(REGION_STATES.inside);
+  phone.battery = { isSavingPower: true, isAppOptimised: true };
+  phone.location.precise = false;
+  setAppState('background');
+  setAppState('active');
+  app.openLink('settings/check');
+  for (const finding of [
+    'Power saving is on',
+    'Precise location is needed',
+    /^Last zone signal: inside/,
+  ])
+    await app.see(finding);
+  expect(app.screen.queryAllByText(/limits this app's battery/)).toHaveLength(IS_IOS ? 0 : 1);
+
+  setAppState('background');
+  phone.battery = { isSavingPower: false, isAppOptimised: false };
+  phone.location.precise = true;
+  setAppState('active');
+  for (const finding of ['No battery limit was found', 'Precise location is on'])
+    await app.see(finding);
+  await app.tap('Turn on notifications');
+  await app.tap('Send a test');
+  await app.see('The test was sent');
 });

@@ -86,10 +86,22 @@ it('sets a fence again on coming into view, on Android alone', async () => {
   setAppState('background');
   system.tasks.clear();
   setAppState('active');
+  await new Promise((resolve) => setTimeout(resolve));
   expect(system.regions).toHaveLength(IS_IOS ? 0 : 1);
 });
 
 it('can be stopped with no watch and no permission', async () => {
   const { location } = locationWith({ foreground: 'blocked', background: 'blocked' });
   await expect(location.stopWatching()).resolves.toBeUndefined();
+});
+
+it("gives the system's last fix only while it is recent, whichever way the clock is wrong", async () => {
+  const phone = new Phone();
+  const { location } = deviceOn(phone);
+  const found = [];
+  for (const ageMs of [100_000, 130_000, -130_000]) {
+    phone.location.lastFix = { lat: 41, lng: 29, accuracy: 30, ageMs };
+    found.push(await location.lastFix(120_000));
+  }
+  expect(found).toEqual([{ lat: 41, lng: 29, accuracy: 30 }, null, null]);
 });

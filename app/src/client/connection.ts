@@ -18,7 +18,7 @@ import {
   type RouteName,
 } from '@attendance/contract';
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
-import type { Device, Signal } from '../device/ports';
+import type { SendingDevice, Signal } from '../device/ports';
 import { ApiError, type FailureCode } from './api-error';
 import { followTask, type Exchanged, type TaskUnderWay } from './follow-task';
 import type { ServerClock } from './server-clock';
@@ -49,7 +49,7 @@ const STATE_AFTER: Partial<Record<FailureCode, ConnectionState>> = {
   update_required: 'update_required',
 };
 
-export function createConnection(device: Device, clock: ServerClock): Connection {
+export function createConnection(device: SendingDevice, clock: ServerClock): Connection {
   const state = createStore<ConnectionState>('online');
   const admitted = createStore<{ role: string | null }>({ role: null });
   const tasks = createStore<readonly TaskUnderWay[]>([]);

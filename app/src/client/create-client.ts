@@ -1,18 +1,14 @@
 import type { Device, Signal } from '../device/ports';
 import { createLanguageSaver } from './account-language';
-import { cacheKeyOf, createApi } from './api';
-import { createConnection, type Connection, type ConnectionState } from './connection';
+import type { Connection, ConnectionState } from './connection';
 import { createLanguageSetting, type LanguageSetting } from './language';
-import { bindCacheToMembership, followRole } from './membership';
 import { enqueue, stampNow, type Parts } from './parts';
 import { createPunchClock, type PunchClock } from './punch-clock';
-import { migrateKioskPunches } from './queue/migrate-kiosk-punches';
-import { createQueue } from './queue/queue';
-import { createSender } from './queue/sender';
+import { remindToSend } from './queue/remind-to-send';
+import { sendWhileClosed } from './queue/send-while-closed';
 import { createRefusals, type Refusals } from './refusals';
-import { ReplyCache } from './reply-cache';
-import { createServerClock } from './server-clock';
-import { createSession, userIdOf, type Session } from './session';
+import { createSendingClient } from './sending-client';
+import { userIdOf, type Session } from './session';
 import { createSignOut } from './sign-out';
 import { createZoneWatch, type ZoneWatch } from './watch/zone-watch';
 import { followWork } from './work';
@@ -33,61 +29,22 @@ export interface Client extends Parts {
   setConsent(granted: boolean): Promise<void>;
 }
 
-/** A punch and the zone watch rely on these replies when there is no network. */
-const ALWAYS_KEPT = ['getMe', 'getToday', 'checkInDisplay'] as const;
-
 export function createClient(device: Device): Client {
-  const clock = createServerClock(device);
-  const cache = new ReplyCache(
-    device.storage,
-    clock.now,
-    ALWAYS_KEPT.map((name) => cacheKeyOf(name).path),
-  );
-  const session = createSession(device.secrets, cache);
-  const connection = createConnection(device, clock);
-  const api = createApi(connection, session, cache, device.randomUuid);
-  bindCacheToMembership(device, api, cache);
-  followRole(connection, api);
-  const me = api.cached('getMe');
+  const sending = createSendingClient(device, device.files.eraseCopies);
+  const { clock, session, connection, api, queue, sender } = sending;
   const saveLanguage = createLanguageSaver(device.storage, api, connection, session);
-  const language = createLanguageSetting(device, me, saveLanguage);
-  const door = api.cached('checkInDisplay', { body: {} });
-  // A kiosk's punches belong to its company, so that pairing it again loses none.
-  const queue = createQueue(device.storage, me, () => {
-    const companyId = session.get() && door.get()?.data.company.id;
-    return userIdOf(session) ?? (companyId ? `kiosk:${companyId}` : null);
-  });
-  const sender = createSender(device, api, queue);
+  const language = createLanguageSetting(device, api.cached('getMe'), saveLanguage);
   const work = followWork(api, session, queue);
   const parts = { device, api, queue, sender, work, language, now: clock.now };
 
   async function restore(): Promise<void> {
-    await Promise.all([
-      clock.restore(),
-      session.restore(),
-      migrateKioskPunches(device.storage, queue),
-      language.restore(),
-      ...ALWAYS_KEPT.map((name) => api.cached(name).restored),
-    ]);
-    await queue.reload();
-    session.subscribe(() => session.get() ?? device.files.eraseCopies?.().catch(() => undefined));
-    for (const owner of [session, door])
-      owner.subscribe(() => void queue.reload().then(sender.flush));
-    me.subscribe(() => void queue.reload());
+    await Promise.all([sending.ready, language.restore()]);
     device.foreground.subscribe(() => void session.restore().then(sender.flush));
-    connection.state.subscribe(() => connection.state.get() === 'online' && void sender.flush());
-    device.storage.onChangeElsewhere?.((key) => void followOtherTab(key));
-    void sender.flush();
-  }
-
-  async function followOtherTab(changedKey: string): Promise<void> {
-    await session.restore();
-    await cache.adopt(changedKey);
-    await queue.reload();
   }
 
   const ready = restore();
-  const watch = createZoneWatch(parts, ready);
+  sendWhileClosed(parts, ready, remindToSend(parts));
+  const watch = createZoneWatch(parts, session, ready);
 
   return {
     ...parts,

@@ -1,5 +1,4 @@
 import type { Me } from '@attendance/contract';
-import type { Device } from '../device/ports';
 import { cacheKeyOf, type Api } from './api';
 import type { Connection } from './connection';
 import type { ReplyCache } from './reply-cache';
@@ -10,7 +9,11 @@ export function membershipKeyOf({ company, membership }: Me): string {
 }
 
 /** What was fetched in one company or role is erased before the next one is shown or stored. */
-export function bindCacheToMembership({ files }: Device, api: Api, cache: ReplyCache): void {
+export function bindCacheToMembership(
+  api: Api,
+  cache: ReplyCache,
+  eraseCopies?: () => Promise<void>,
+): void {
   const cachedMe = api.cached('getMe');
   let known: string | undefined;
   cachedMe.subscribe(() => {
@@ -20,7 +23,7 @@ export function bindCacheToMembership({ files }: Device, api: Api, cache: ReplyC
     if (!me || before === undefined || before === known) return;
     void Promise.allSettled([
       cache.keepOnly(cacheKeyOf('getMe')),
-      files.eraseCopies?.(),
+      eraseCopies?.(),
       me.membership && api.refresh('getToday'),
     ]);
   });

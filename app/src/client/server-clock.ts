@@ -1,5 +1,5 @@
 import { SECOND, type Instant } from '@attendance/domain/calendar';
-import type { Device } from '../device/ports';
+import type { SendingDevice } from '../device/ports';
 
 export interface ServerClock {
   restore(): Promise<void>;
@@ -12,7 +12,7 @@ const STORAGE_KEY = 'clock-error';
 const NOTICEABLE = 15 * SECOND;
 
 /** The device's clock, corrected by how wrong it was at the last reply. */
-export function createServerClock(device: Device): ServerClock {
+export function createServerClock(device: SendingDevice): ServerClock {
   let behindMs = 0;
   return {
     async restore() {

@@ -27,6 +27,7 @@ export { reviewFeature } from '../features/payroll/review';
 export { timesheetsFeature } from '../features/payroll/timesheets';
 export { accountFeature } from '../features/people/account';
 export { membersFeature } from '../features/people/members';
+export { phoneCheckFeature } from '../features/people/phone-check';
 export { staffImportFeature } from '../features/people/staff-import';
 export { hoursFeature } from '../features/scheduling/hours';
 export { leaveFeature } from '../features/scheduling/leave';

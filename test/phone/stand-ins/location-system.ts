@@ -3,7 +3,13 @@ import { ANSWERS, IS_IOS, nativeEvents } from './native-module';
 export const REGION_STATES = { unknown: 0, inside: 1, outside: 2 };
 const EVENT_TYPES = { enter: 1, exit: 2 };
 
-/** The native halves of expo-location and expo-task-manager, as their Swift and Kotlin behave. */
+const positionOf = ({ lat, lng, accuracy, mocked, ageMs = 0 }) => ({
+  coords: { latitude: lat, longitude: lng, accuracy },
+  mocked,
+  timestamp: Date.now() - ageMs,
+});
+
+/** The native halves of expo-location, expo-background-task and expo-task-manager, as their Swift and Kotlin behave. */
 export class LocationSystem {
   servicesOn = true;
   foreground = 'granted';
@@ -16,6 +22,9 @@ export class LocationSystem {
   fixes = [];
   watchIds = new Set();
   tasks = new Map();
+  timesFenced = 0;
+  /** The system's last fix, taken for any app. */
+  lastFix = null;
 
   get regions() {
     return [...this.tasks.values()].flat();
@@ -28,28 +37,27 @@ export class LocationSystem {
 
   /** Resolves when the app says that its task is done, after which a phone may freeze it. */
   reportRegion(state) {
-    const [[taskName, [region]]] = this.tasks;
+    const [taskName, [region]] = [...this.tasks].find(([, regions]) => regions.length > 0);
+    return this.runTask(taskName, {
+      eventType: state === REGION_STATES.inside ? EVENT_TYPES.enter : EVENT_TYPES.exit,
+      region: { ...region, state },
+    });
+  }
+
+  runTask(taskName, data = null) {
     return new Promise((resolve) => {
       nativeEvents.once('task finished', resolve);
       nativeEvents.emit('TaskManager.executeTask', {
         executionInfo: { taskName, eventId: '1' },
         error: null,
-        data: {
-          eventType: state === REGION_STATES.inside ? EVENT_TYPES.enter : EVENT_TYPES.exit,
-          region: { ...region, state },
-        },
+        data,
       });
     });
   }
 
   private deliver(watchId) {
-    for (const { lat, lng, accuracy, mocked, ageMs = 0 } of this.fixes) {
-      const coords = { latitude: lat, longitude: lng, accuracy };
-      nativeEvents.emit('Expo.locationChanged', {
-        watchId,
-        location: { coords, mocked, timestamp: Date.now() - ageMs },
-      });
-    }
+    for (const fix of this.fixes)
+      nativeEvents.emit('Expo.locationChanged', { watchId, location: positionOf(fix) });
   }
 
   private prompt(kind) {
@@ -81,11 +89,18 @@ export class LocationSystem {
         this.watchIds.add(watchId);
         setTimeout(() => this.deliver(watchId));
       },
+      getLastKnownPositionAsync: async () => this.lastFix && positionOf(this.lastFix),
       removeWatchAsync: async (watchId) => this.watchIds.delete(watchId),
       startGeofencingAsync: async (taskName, { regions }) => {
         if (this.background !== 'granted') throw new Error('Not authorized in the background');
         this.tasks.set(taskName, regions);
+        this.timesFenced++;
       },
+    },
+    ExpoBackgroundTask: {
+      getStatusAsync: async () => 2,
+      registerTaskAsync: async (taskName) => this.tasks.set(taskName, []),
+      unregisterTaskAsync: async (taskName) => this.tasks.delete(taskName),
     },
     ExpoTaskManager: {
       EVENT_NAME: 'TaskManager.executeTask',

@@ -10,6 +10,7 @@ export class NotificationSystem {
   token = newToken();
   channels = new Set();
   shown = [];
+  scheduled = new Map();
   private lastTap = null;
 
   renewToken() {
@@ -43,9 +44,13 @@ export class NotificationSystem {
     ExpoNotificationChannelGroupManager: {},
     ExpoTopicSubscriptionModule: {},
     ExpoNotificationScheduler: {
-      scheduleNotificationAsync: async (_id, content, trigger) =>
-        this.shown.push({ ...content, channel: trigger?.channelId }),
+      scheduleNotificationAsync: async (id, content, trigger) =>
+        trigger?.type === 'date'
+          ? this.scheduled.set(id, { ...content, at: trigger.timestamp })
+          : this.shown.push({ ...content, channel: trigger?.channelId }),
+      cancelScheduledNotificationAsync: async (id) => this.scheduled.delete(id),
     },
+    ExpoNotificationPresenter: { dismissNotificationAsync: async () => {} },
     ExpoNotificationsEmitter: {
       getLastNotificationResponse: () => this.lastTap,
       clearLastNotificationResponse: () => (this.lastTap = null),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CameraSystem } from './camera-system';
 import { LocationSystem } from './location-system';
-import { addListener, nativeEvents } from './native-module';
+import { addListener, IS_IOS, nativeEvents } from './native-module';
 import { NotificationSystem } from './notification-system';
 
 /** All that outlives the app's process: the disk, the keychain and the system's services. */
@@ -13,6 +13,7 @@ export class Phone {
   keychain = new Map();
   isConnected = true;
   isLocked = false;
+  battery = { isSavingPower: false, isAppOptimised: false };
   buildSettings = {
     apiUrl: 'https://attendance.invalid',
     developmentPort: '3000',
@@ -29,6 +30,12 @@ export class Phone {
     ...this.location.nativeModules,
     ...this.notifications.nativeModules,
     ExpoGo: null,
+    ExpoBattery: {
+      isLowPowerModeEnabledAsync: async () => this.battery.isSavingPower,
+      isBatteryOptimizationEnabledAsync: IS_IOS
+        ? undefined
+        : async () => this.battery.isAppOptimised,
+    },
     ExpoSecureStore: {
       AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
       setValueWithKeyAsync: async (value, key, { keychainAccessible }) =>

@@ -23,6 +23,8 @@ export interface Queue extends Signal<SortedContents & Owned> {
   /** With a refusal, the entry moves to the refused ones, unless the queue was erased meanwhile. */
   remove(ownerId: string, entry: Entry, refusal?: FailureCode | null): Promise<void>;
   erase(ownerId: string): Promise<void>;
+  /** Whose queue was erased last. They have signed out by then, so the signal itself says nothing. */
+  lastErased: Signal<Owned>;
 }
 
 const LOCK = 'queue';
@@ -35,6 +37,7 @@ export function createQueue(
 ): Queue {
   let latest: QueueContents & Owned = { ...EMPTY, ownerId: null };
   const view = createStore<SortedContents & Owned>({ ...latest, leftBehind: [] });
+  const lastErased = createStore<Owned>({ ownerId: null });
 
   function accountOf(ownerId: string | null): Me | undefined {
     const account = me.get()?.data;
@@ -92,6 +95,7 @@ export function createQueue(
           refused: isShown ? [...refused, toRefused(entry, refusal)] : refused,
         };
       }),
-    erase: (ownerId) => change(ownerId, () => EMPTY),
+    erase: (ownerId) => change(ownerId, () => EMPTY).then(() => lastErased.set({ ownerId })),
+    lastErased,
   };
 }

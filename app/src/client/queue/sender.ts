@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
-import type { Device, Signal } from '../../device/ports';
+import type { SendingDevice, Signal } from '../../device/ports';
 import type { Api } from '../api';
 import { ApiError, failedWith, isAboutThePerson, isRefusal, type FailureCode } from '../api-error';
 import { createStore } from '../store';
@@ -22,7 +22,7 @@ export interface Sender {
 const FIRST_WAIT = 2 * SECOND;
 const LONGEST_WAIT = MINUTE;
 
-export function createSender(device: Device, api: Api, queue: Queue): Sender {
+export function createSender(device: SendingDevice, api: Api, queue: Queue): Sender {
   const withheld = new Set<string>();
   const isHeldUp = createStore(false);
   let failures = 0;

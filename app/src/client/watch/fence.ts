@@ -1,24 +1,33 @@
 import type { Zone } from '@attendance/contract';
-import { MINUTE } from '@attendance/domain/calendar';
 import { metresBetween, zoneAt, type LocationFix } from '@attendance/domain/zones';
 import type { Device, LocationAccess, WatchReach } from '../../device/ports';
+import { readJson } from '../stored-json';
+import { ARMING_EXIT_WITHIN } from './fence-events';
 import type { WatchPlan } from './watch-plan';
 
 /** The zone walked to since the shift began, which a restarted app must go on watching. */
 const WALKED_TO_KEY = 'watched-zone';
-/** An exit reported this soon after arming may have been caused by the arming. */
-const ARMING_EXIT_WITHIN = 10 * MINUTE;
+const ARMING_KEY = 'fence';
 const MAX_VAGUE_ARMING_EXITS = 3;
+
+/** Stored, because most wakes are a new process, which must not arm again what is armed. */
+interface Arming {
+  /** The zone and the permission. Null once it has to be armed again. */
+  setting: string | null;
+  at: number;
+  /** False exits in a row that each followed an arming. */
+  armingExits: number;
+}
 
 /**
  * The system's watch. It is set on the one zone that the person is in, because a phone reports an
  * exit from every other zone as soon as it is given one.
  */
 export class Fence {
-  private armed: { setting: string; reach: WatchReach; at: number } | null = null;
+  /** What this run of the app has asked the system for. */
+  private armed: { setting: string; reach: WatchReach } | null = null;
   /** An earlier run of the app may have left a watch behind. */
   private mayBeRunning = true;
-  private armingExits = 0;
 
   constructor(private readonly device: Device) {}
 
@@ -35,15 +44,23 @@ export class Fence {
 
     this.armed = null;
     this.mayBeRunning = true;
-    const reach = await this.device.location.watch(zone);
-    this.armed = { setting, reach, at: this.device.now() };
+    const stored = await this.readArming();
+    const isResumed = stored?.setting === setting;
+    const reach = await this.device.location.watch(zone, isResumed);
+    this.armed = { setting, reach };
+    if (!isResumed)
+      await this.keepArming({
+        setting,
+        at: this.device.now(),
+        armingExits: stored?.armingExits ?? 0,
+      });
     return reach;
   }
 
   async disarm(): Promise<void> {
     if (!this.mayBeRunning) return;
     this.armed = null;
-    this.armingExits = 0;
+    await this.device.storage.remove(ARMING_KEY);
     await this.device.location.stopWatching();
     await this.device.storage.remove(WALKED_TO_KEY);
     this.mayBeRunning = false;
@@ -57,9 +74,19 @@ export class Fence {
     await this.device.storage.set(WALKED_TO_KEY, nearest.id);
 
     // Arming again after each of those would never end.
-    const followsArming =
-      this.armed !== null && this.device.now() - this.armed.at < ARMING_EXIT_WITHIN;
-    this.armingExits = followsArming ? this.armingExits + 1 : 0;
-    if (this.armingExits <= (inside ? 1 : MAX_VAGUE_ARMING_EXITS)) this.armed = null;
+    const { setting = null, at = 0, armingExits: before = 0 } = (await this.readArming()) ?? {};
+    const armingExits = this.device.now() - at < ARMING_EXIT_WITHIN ? before + 1 : 0;
+    const armsAgain = armingExits <= (inside ? 1 : MAX_VAGUE_ARMING_EXITS);
+    await this.keepArming({ setting: armsAgain ? null : setting, at, armingExits });
+    if (armsAgain) this.armed = null;
+  }
+
+  private readArming(): Promise<Arming | null> {
+    return readJson(this.device.storage, ARMING_KEY);
+  }
+
+  /** With the disk full, the next run arms again. */
+  private keepArming(arming: Arming): Promise<void> {
+    return this.device.storage.set(ARMING_KEY, JSON.stringify(arming)).catch(() => undefined);
   }
 }

@@ -1,9 +1,8 @@
 import type { Language, Me, Zone } from '@attendance/contract';
-import { SECOND, WallClock } from '@attendance/domain/calendar';
-import { writeTime } from '@attendance/domain/typed';
+import { SECOND } from '@attendance/domain/calendar';
 import { enqueue, type Parts } from '../parts';
 import type { QueuedPunch } from '../queue/entries';
-import { regionOf } from '../region';
+import { writeClockTime } from '../write-clock-time';
 
 /** A background task is given about 15 seconds, counted from the exit event. */
 const TASK_TIME_LIMIT = 13 * SECOND;
@@ -37,10 +36,6 @@ export async function reportExit(
   });
 
   if (!queue.get().waiting.some(({ id }) => id === exit.id)) return;
-  const { hourCycle } = regionOf(language.get(), device.locale().languageTags);
-  const time = writeTime(
-    new WallClock(me.company?.utcOffsets ?? []).timeAt(exit.happenedAt),
-    hourCycle,
-  );
+  const time = writeClockTime(parts, me.company?.utcOffsets ?? [], exit.happenedAt);
   await device.notifications.show(...NOTICES[language.get()](zone.name, time), { path: '/today' });
 }

@@ -1,12 +1,14 @@
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import { isClearOf, zoneAt } from '@attendance/domain/zones';
-import type { LocationAccess, Signal, WatchReach } from '../../device/ports';
+import type { ExitSource, LocationAccess, Signal, WatchReach } from '../../device/ports';
 import { stampNow, type Parts } from '../parts';
 import type { Stamp } from '../queue/entries';
+import type { Session } from '../session';
 import { createStore } from '../store';
 import { refreshWork } from '../work';
 import { zonesToJudge } from './current-zones';
 import { Fence } from './fence';
+import { FenceEvents, type FenceEvent } from './fence-events';
 import { reportExit } from './report-exit';
 import { planWatch, type WatchPlan, type WhyNoWatch } from './watch-plan';
 
@@ -18,21 +20,29 @@ export interface ZoneWatch {
   access: Signal<LocationAccess | null>;
   /** Makes the system's watch agree with the shift, the consent and the permission. */
   reconcile(): Promise<unknown>;
+  lastFenceEvent(): Promise<FenceEvent | null>;
 }
 
-type LookTrigger = 'reported_exit' | 'ping';
+/** An `echo` repeats what the system believed already, so it tells of no exit at that time. */
+type LookTrigger = 'reported_exit' | 'echo' | 'ping';
 
 const FIX_TIME_LIMIT = 8 * SECOND;
+const LAST_FIX_MAX_AGE = 2 * MINUTE;
 const PING_EVERY = 5 * MINUTE;
 /** Someone found outside after this long unwatched may have left at any time in between. */
 const UNWATCHED_AFTER = 3 * PING_EVERY;
 
-export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatch {
+export function createZoneWatch(
+  parts: Parts,
+  session: Session,
+  restored: Promise<void>,
+): ZoneWatch {
   const { device, api, work } = parts;
   const { location, storage } = device;
   const state = createStore<WatchState>('off_shift');
   const access = createStore<LocationAccess | null>(null);
   const fence = new Fence(device);
+  const events = new FenceEvents(parts);
   /** Only while a watch is wanted. Its times are the device's. */
   let round: { timer: ReturnType<typeof setInterval>; lookedAt: number; seenAt: number } | null =
     null;
@@ -68,6 +78,9 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
   async function look(cause: LookTrigger, stamp: Stamp): Promise<void> {
     if (!(await reconcile())) return;
     const fix = await location.freshFix(FIX_TIME_LIMIT);
+    // Android gives an app in the background a fresh fix only a few times an hour.
+    const lastFix =
+      (!fix && cause !== 'ping' && (await location.lastFix?.(LAST_FIX_MAX_AGE))) || null;
     // The app was suspended meanwhile, so the fix, or its lack, says nothing of the stamped time.
     if (device.now() - stamp.at > MINUTE) return look(cause, stampNow(parts));
     // The shift, the consent or the permission may have gone while the fix was taken.
@@ -78,18 +91,21 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
       (cause === 'reported_exit' && state.get() === 'background') ||
       stamp.at - round.seenAt < UNWATCHED_AFTER;
     const zone = await fence.zoneOf(plan);
-    const zones = await zonesToJudge(api, plan.zones, fix);
+    const zones = await zonesToJudge(api, plan.zones, fix ?? lastFix);
     // If that call found the session over, the exit must still be kept for the next sign-in.
     if (work.get() && !(await reconcile())) return;
 
-    if (fix ? isClearOf(zones, fix) : cause === 'reported_exit') {
-      const exit = { ...stamp, kind: 'exit', unconfirmed: !fix || !wasWatched } as const;
+    // The last fix may be from before the exit, so it can confirm one and never cancel one.
+    const evidence = fix ?? lastFix;
+    const isSeenOutside = evidence !== null && isClearOf(zones, evidence);
+    if (isSeenOutside || (!fix && cause === 'reported_exit')) {
+      const exit = { ...stamp, kind: 'exit', unconfirmed: !isSeenOutside || !wasWatched } as const;
       return reportExit(parts, plan.work.me, zone, exit);
     }
     if (!fix || !round) return;
 
     round.seenAt = stamp.at;
-    if (cause === 'reported_exit') {
+    if (cause !== 'ping') {
       await fence.noteFalseExit({ ...plan, zones }, fix);
       await reconcile();
     }
@@ -116,13 +132,26 @@ export function createZoneWatch(parts: Parts, restored: Promise<void>): ZoneWatc
     await lookInTurn('ping');
   }
 
-  location.onPossibleExit(
-    () => (confirming ??= lookInTurn('reported_exit').finally(() => (confirming = undefined))),
-  );
+  async function confirmExit(source?: ExitSource): Promise<void> {
+    await restored;
+    const isEcho = source === 'geofence' && (await events.note('left'));
+    confirming ??= lookInTurn(isEcho ? 'echo' : 'reported_exit').finally(
+      () => (confirming = undefined),
+    );
+    await confirming;
+  }
+
+  location.onPossibleExit(confirmExit);
+  location.onFenceNews?.(async (news) => {
+    await restored;
+    await events.note(news);
+  });
   location.onAccessChange?.(() => void reconcile());
+  // When someone left is not for the next person on this phone to see.
+  session.subscribe(() => session.get() ?? events.forget().catch(() => undefined));
   work.subscribe(() => void reconcile());
   device.foreground.subscribe(() => void pingIfDue());
   void pingIfDue();
 
-  return { state, access, reconcile };
+  return { state, access, reconcile, lastFenceEvent: () => events.last() };
 }

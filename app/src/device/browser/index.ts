@@ -1,32 +1,35 @@
-import { version } from '../../../package.json';
 import type { Device } from '../ports';
+import { background } from './background';
 import { camera } from './camera';
 import { files } from './files';
+import { foreground } from './foreground';
 import { history } from './history';
 import { keepAwake } from './keep-awake';
 import { locale } from './locale';
 import { createLocationService } from './location';
 import { notifications } from './notifications';
-import { foreground, online } from './signals';
-import { createBrowserStore, drafts } from './storage';
+import { createSendingDevice } from './sending-device';
 import { ZoneMap } from './zone-map';
 
 export function createBrowserDevice(): Device {
+  const sending = createSendingDevice();
+  let persisting: Promise<boolean> | undefined;
   return {
-    apiUrl: window.location.origin,
-    appVersion: version,
+    ...sending,
     links: { prefixes: [], basePath: '/app' },
     history,
-    fetch: (url, request) => fetch(url, request),
-    now: () => Date.now(),
-    randomUuid: () => window.crypto.randomUUID(),
     locale,
     declareLanguage: (tag) => void (document.documentElement.lang = tag),
-    storage: createBrowserStore('attendance'),
-    secrets: createBrowserStore('attendance-secrets'),
-    drafts,
-    online,
+    storage: {
+      ...sending.storage,
+      askToPersist: () => void (persisting ??= navigator.storage.persist()),
+    },
+    drafts: {
+      read: () => sessionStorage.getItem('drafts'),
+      write: (text) => sessionStorage.setItem('drafts', text),
+    },
     foreground,
+    background,
     location: createLocationService(),
     camera,
     notifications,

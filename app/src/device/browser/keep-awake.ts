@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../ports';
-import { foreground } from './signals';
+import { foreground } from './foreground';
 
 export function keepAwake(): Unsubscribe {
   // A browser may refuse, as on a low battery, and lets go whenever the page is hidden.

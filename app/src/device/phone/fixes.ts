@@ -1,12 +1,25 @@
 import { SECOND } from '@attendance/domain/calendar';
 import { MAX_FIX_ERROR_M, type LocationFix } from '@attendance/domain/zones';
-import { Accuracy, watchPositionAsync, type LocationOptions } from 'expo-location';
+import {
+  Accuracy,
+  getLastKnownPositionAsync,
+  watchPositionAsync,
+  type LocationObject,
+  type LocationOptions,
+} from 'expo-location';
 import { Platform } from 'react-native';
 import type { Unsubscribe } from '../ports';
 
 /** What Wi-Fi gives indoors, where waiting would bring nothing better. */
 const SHARP_ENOUGH_M = 35;
 const WAIT_FOR_SHARPER = 2 * SECOND;
+
+function toFix({ coords, mocked }: LocationObject): LocationFix | null {
+  const { latitude, longitude, accuracy } = coords;
+  return accuracy !== null && accuracy >= 0
+    ? { lat: latitude, lng: longitude, accuracy, mocked }
+    : null;
+}
 
 export function followFixes(
   pace: Pick<LocationOptions, 'timeInterval' | 'distanceInterval'>,
@@ -16,12 +29,12 @@ export function followFixes(
   const since = Date.now() - SECOND;
   const starting = watchPositionAsync(
     { ...pace, accuracy: Accuracy.High, mayShowUserSettingsDialog: false },
-    ({ coords: { latitude, longitude, accuracy }, timestamp, mocked }) => {
+    (position) => {
       // iOS opens with its last known position. Android does not, and may stamp a fix with the
       // satellites' time, which a phone with a wrong clock would take for the past.
-      if (Platform.OS === 'ios' && timestamp < since) return;
-      if (accuracy !== null && accuracy >= 0)
-        onFix({ lat: latitude, lng: longitude, accuracy, mocked });
+      if (Platform.OS === 'ios' && position.timestamp < since) return;
+      const fix = toFix(position);
+      if (fix) onFix(fix);
     },
     onFailure,
   ).catch(() => onFailure?.());
@@ -50,4 +63,10 @@ export function freshFix(timeLimitMs: number): Promise<LocationFix | null> {
       resolve(best);
     }
   });
+}
+
+export async function lastFix(maxAgeMs: number): Promise<LocationFix | null> {
+  const position = await getLastKnownPositionAsync().catch(() => null);
+  // Not the library's `maxAge`, which passes any fix that a slow clock takes for the future.
+  return position && Math.abs(Date.now() - position.timestamp) < maxAgeMs ? toFix(position) : null;
 }

@@ -3,6 +3,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking } from 'react-native';
 import type { Device, Unsubscribe } from '../ports';
+import { background, batteryLimits } from './background';
 import { readBuildSettings } from './build-settings';
 import { camera } from './camera';
 import { files } from './files';
@@ -39,6 +40,8 @@ export function createPhoneDevice(): Device {
     drafts,
     online: followNetwork(foreground),
     foreground,
+    background,
+    batteryLimits,
     location: createLocationService(foreground),
     camera,
     notifications: createNotifications(storage),

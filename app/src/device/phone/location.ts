@@ -2,8 +2,15 @@ import { SECOND } from '@attendance/domain/calendar';
 import { isClearOf } from '@attendance/domain/zones';
 import { Platform } from 'react-native';
 import type { LocationService, Signal, Unsubscribe, WatchedZone, WatchReach } from '../ports';
-import { followFixes, freshFix } from './fixes';
-import { onPossibleExit, reportPossibleExit, startGeofence, stopGeofence } from './geofence';
+import { followFixes, freshFix, lastFix } from './fixes';
+import {
+  hasGeofence,
+  onFenceNews,
+  onPossibleExit,
+  reportPossibleExit,
+  startGeofence,
+  stopGeofence,
+} from './geofence';
 import { access, requestAccess } from './location-access';
 
 const WALKING_PACE = { timeInterval: 10 * SECOND, distanceInterval: 20 };
@@ -19,7 +26,7 @@ export function createLocationService(foreground: Signal<boolean>): LocationServ
     if (!watched || !foreground.get()) return;
     const { zone } = watched;
     stopFollowing = followFixes(WALKING_PACE, (fix) => {
-      if (isClearOf([zone], fix)) void reportPossibleExit();
+      if (isClearOf([zone], fix)) void reportPossibleExit('fix');
     });
   }
 
@@ -34,13 +41,16 @@ export function createLocationService(foreground: Signal<boolean>): LocationServ
     access,
     requestAccess,
     freshFix,
+    lastFix,
     onPossibleExit,
+    onFenceNews,
 
-    async watch(zone) {
+    async watch(zone, isResumed) {
       const reach = (await access()) === 'always' ? 'background' : 'foreground';
       watched = { zone, reach };
       followWhileInView();
-      await (reach === 'background' ? startGeofence(zone) : stopGeofence());
+      if (reach === 'foreground') await stopGeofence();
+      else if (!isResumed || !(await hasGeofence())) await startGeofence(zone);
       return reach;
     },
 

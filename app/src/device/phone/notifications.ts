@@ -88,5 +88,22 @@ export function createNotifications(storage: KeyValueStore): Notifications {
         trigger: platform === 'android' ? { channelId: PUSH_CHANNEL_ID } : null,
       });
     },
+
+    async schedule(identifier, notification) {
+      await System.cancelScheduledNotificationAsync(identifier);
+      await System.dismissNotificationAsync(identifier);
+      if (!notification || (await access()) !== 'granted') return;
+      const { at, ...content } = notification;
+      await createChannel();
+      await System.scheduleNotificationAsync({
+        identifier,
+        content: { ...content, sound: true },
+        trigger: {
+          type: System.SchedulableTriggerInputTypes.DATE,
+          date: at,
+          channelId: PUSH_CHANNEL_ID,
+        },
+      });
+    },
   };
 }

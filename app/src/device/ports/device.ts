@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { BackgroundSending, BatteryLimits } from './background';
 import type { Camera } from './camera';
 import type { Files } from './files';
 import type { PageHistory } from './history';
@@ -35,6 +36,10 @@ export interface Device {
   drafts: DraftStore;
   online: Signal<boolean>;
   foreground: Signal<boolean>;
+  /** Not in a browser that lacks Background Sync. */
+  background?: BackgroundSending;
+  /** Only on a phone. */
+  batteryLimits?(): Promise<BatteryLimits>;
   location: LocationService;
   camera: Camera;
   notifications: Notifications;
@@ -46,3 +51,9 @@ export interface Device {
   /** Null in a browser, which lets no page open its settings. */
   openSettings: (() => Promise<void>) | null;
 }
+
+/** The part that sending takes, which a service worker has too. */
+export type SendingDevice = Pick<
+  Device,
+  'apiUrl' | 'appVersion' | 'fetch' | 'now' | 'randomUuid' | 'storage' | 'secrets' | 'online'
+>;

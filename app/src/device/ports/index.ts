@@ -1,3 +1,4 @@
+export type * from './background';
 export type * from './camera';
 export type * from './device';
 export type * from './files';

@@ -10,6 +10,14 @@ interface PushAddress {
 /** `path` is the link path of the screen that a tap opens, such as `/inbox`. */
 export type NotificationData = Record<string, string>;
 
+export interface ScheduledNotification {
+  /** By the device's own clock. */
+  at: number;
+  title: string;
+  body: string;
+  data: NotificationData;
+}
+
 export interface Notifications {
   access(): Promise<DevicePermission>;
   requestAccess(): Promise<DevicePermission>;
@@ -20,4 +28,6 @@ export interface Notifications {
   onOpen(listener: (data: NotificationData) => void): Unsubscribe;
   /** Needs no network, and does nothing without permission. */
   show(title: string, body: string, data: NotificationData): Promise<void>;
+  /** Only on a phone. Replaces the one of that name, also if it has been shown. Null only removes it. */
+  schedule?(name: string, notification: ScheduledNotification | null): Promise<void>;
 }

@@ -35,4 +35,18 @@ export const pushesRoutes = defineRoutes({
     audit: { none: "It concerns only the caller's account" },
     body: pushDeviceSchema,
   },
+  sendTestPush: {
+    method: 'POST',
+    path: '/push/test',
+    summary:
+      'Send a push to the device of this sign-in at once, and tell what its service answered',
+    access: 'user',
+    audit: { none: "It concerns only the caller's account" },
+    slow: true,
+    reply: z.object({
+      outcome: z.enum(['sent', 'no_device', 'not_configured', 'dead_token', 'retry', 'failed']),
+      /** The service's status or the error's name, for whoever runs the server. */
+      reason: z.string().nullable(),
+    }),
+  },
 });

@@ -17,3 +17,4 @@ export const pushesFeature: AppFeature = {
 };
 
 export { NotificationsOffer } from './notifications-offer';
+export { usePushHelp } from './use-push-help';

@@ -1,36 +1,16 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
-import { commonStrings, useStrings } from '#i18n';
-import { useDevice, useMembership } from '#runtime';
-import { EmptyState, Skeleton, type ButtonProps } from '#ui';
-import { strings } from './strings';
-import { usePushes } from './use-pushes';
+import { EmptyState, Skeleton } from '#ui';
+import { usePushHelp } from './use-push-help';
 
-/** Whether pushes reach this device and, if not, why and what would fix it. */
 export function PushStatus(): ReactNode {
-  const t = useStrings(strings);
-  const { tryAgain } = useStrings(commonStrings);
-  const { openSettings } = useDevice();
-  const { state, check, turnOn } = usePushes();
-  const whatIsSent = useMembership().may('messages.manage') ? t.managerGets : t.employeeGets;
-
-  if (!state) return <Skeleton />;
-  if (state === 'on') return <EmptyState icon={BellRing} title={t.on} body={whatIsSent} />;
-
-  const ask = {
-    body: whatIsSent,
-    action: { label: t.turnOn, busy: turnOn.busy, onPress: turnOn.run },
-  };
-  const remedies: Record<typeof state, { body: string; action?: ButtonProps }> = {
-    not_asked: ask,
-    denied: ask,
-    blocked: openSettings
-      ? { body: t.blocked, action: { label: t.openSettings, onPress: openSettings } }
-      : { body: t.blockedInBrowser },
-    unavailable: { body: t.unavailable },
-    not_set_up: { body: t.notSetUp },
-    failed: { body: t.failed, action: { label: tryAgain, onPress: () => check() } },
-  };
-  return <EmptyState icon={BellOff} tone="attention" title={t.off} {...remedies[state]} />;
+  const help = usePushHelp();
+  if (!help) return <Skeleton />;
+  const { isOn, ...words } = help;
+  return isOn ? (
+    <EmptyState icon={BellRing} {...words} />
+  ) : (
+    <EmptyState icon={BellOff} tone="attention" {...words} />
+  );
 }

@@ -2,6 +2,7 @@ import { may } from '@attendance/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useClient, useGo, useMe } from '#runtime';
@@ -35,6 +36,9 @@ export default function SettingsScreen(): ReactNode {
         <ConsentSwitch />
         {membership && (
           <ListRow icon={Bell} title={t.notifications} onPress={() => go.to('Notifications')} />
+        )}
+        {membership && (
+          <ListRow icon={Smartphone} title={t.checkPhone} onPress={() => go.to('PhoneCheck')} />
         )}
         <Column style={{ paddingVertical: 14 }}>
           <Choice

@@ -1,11 +1,11 @@
 import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import { pushes } from '#db';
 import type { Job } from '../../../feature';
-import type { PushOutcome } from '../../../ports/push-sender';
 import type { PushService } from '../../../ports/push-services';
 import type { Services } from '../../../services';
+import { attemptPush } from './attempt-push';
 import { claimPushes, isOneOf } from './claim-pushes';
-import { prepareDeliveries, type Delivery } from './prepare-deliveries';
+import { prepareDeliveries } from './prepare-deliveries';
 import type { PushRenderers } from './push-renderer';
 import { settleDeliveries } from './settle-deliveries';
 
@@ -47,24 +47,12 @@ async function deliverBatch(
   // No transaction is open while a service is being waited for.
   const deliveries = await prepareDeliveries(services.db, renderers, claimed, now);
   const attempts = await Promise.all(
-    deliveries.map(async (delivery) => ({ ...delivery, outcome: await send(services, delivery) })),
+    deliveries.map(async (delivery) => {
+      const { token, message, push } = delivery;
+      const lifetime = push.expiresAt - services.clock();
+      return { ...delivery, outcome: await attemptPush(services.push, token, message, lifetime) };
+    }),
   );
   await settleDeliveries(services, claimed, attempts);
   return attempts.every(({ outcome }) => outcome.status !== 'retry');
-}
-
-async function send(services: Services, { push, token, message }: Delivery): Promise<PushOutcome> {
-  const secondsLeft = Math.max(1, Math.round((push.expiresAt - services.clock()) / SECOND));
-  try {
-    return await services.push.send(token, message.title, message.body, message.data, secondsLeft);
-  } catch (error) {
-    return { status: 'retry', reason: kindOf(error) };
-  }
-}
-
-/** Such as ECONNREFUSED or TimeoutError. An error's message may quote the token. */
-function kindOf(error: unknown): string {
-  if (!(error instanceof Error)) return typeof error;
-  if (error.cause instanceof Error) return kindOf(error.cause);
-  return 'code' in error && typeof error.code === 'string' ? error.code : error.name;
 }

@@ -4,10 +4,11 @@ import { addressPushesJob } from './address-pushes';
 import { deliverPushesJob } from './deliver-pushes';
 import type { PushRenderers } from './push-renderer';
 import { getWebPushKey, registerPushDevice } from './register-push-device';
+import { sendTestPush } from './send-test-push';
 import { sweepPushDevicesJob } from './sweep-push-devices';
 
 export const createPushesFeature = (renderers: PushRenderers): Feature => ({
-  useCases: { getWebPushKey, registerPushDevice },
+  useCases: { getWebPushKey, registerPushDevice, sendTestPush },
   jobs: [
     sweepPushDevicesJob,
     addressPushesJob,

@@ -1,6 +1,10 @@
 import type { Signal } from '../ports';
 
-function signalOf<Value>(target: EventTarget, events: string[], get: () => Value): Signal<Value> {
+export function signalOf<Value>(
+  target: EventTarget,
+  events: string[],
+  get: () => Value,
+): Signal<Value> {
   return {
     get,
     subscribe(onChange) {
@@ -11,6 +15,3 @@ function signalOf<Value>(target: EventTarget, events: string[], get: () => Value
     },
   };
 }
-
-export const online = signalOf(window, ['online', 'offline'], () => navigator.onLine);
-export const foreground = signalOf(document, ['visibilitychange'], () => !document.hidden);

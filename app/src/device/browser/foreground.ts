@@ -1,0 +1,3 @@
+import { signalOf } from './signal-of';
+
+export const foreground = signalOf(document, ['visibilitychange'], () => !document.hidden);
