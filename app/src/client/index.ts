@@ -12,7 +12,7 @@ export type { Attempt } from './punch-clock';
 export { isPunch, type Entry, type Refused } from './queue/entries';
 export { isCorrectable } from './refusals';
 export { regionOf, type Region } from './region';
-export { assumedJobId, soleJobId } from './jobs';
+export { assumedJobId, plannedJobId, soleJobId } from './jobs';
 export { knownMeal, workSoFar, type KnownMeal } from './time-so-far';
 export { sourceOf } from './carried-replies';
 export { erasedWithCache } from './reply-cache';

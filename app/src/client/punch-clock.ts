@@ -104,9 +104,11 @@ export function createPunchClock(parts: Parts): PunchClock {
       if (needsZone && fix && !zoneOf(fix)) await refreshWork(api);
       const zoneId = fix ? zoneOf(fix) : null;
       const answered = knownDoubt(current, stamp.happenedAt)?.kind === 'left_open' || undefined;
+      // With none known here, the server looks in the rota, which may be newer than this device's.
       const jobId =
-        (pickedJobId === undefined ? assumedJobId(current, stamp.happenedAt) : pickedJobId) ??
-        undefined;
+        pickedJobId === undefined
+          ? (assumedJobId(current, stamp.happenedAt) ?? undefined)
+          : pickedJobId;
       const punch: QueuedPunch = {
         ...stamp,
         kind: 'start',

@@ -34,6 +34,7 @@ export { leaveFeature } from '../features/scheduling/leave';
 export { myScheduleFeature } from '../features/scheduling/my-schedule';
 export { openShiftsFeature } from '../features/scheduling/open-shifts';
 export { patternsFeature } from '../features/scheduling/patterns';
+export { limitsFeature } from '../features/scheduling/limits';
 export { rotaFeature } from '../features/scheduling/rota';
 export { holidaysFeature } from '../features/terms/holidays';
 export { jobsFeature } from '../features/terms/jobs';

@@ -45,7 +45,7 @@ export function workAsPlanned(
       pieces,
       excusedMinutes && leaveStillOwed(excusedMinutes, due, work),
     )) {
-      if (running && running.endAt >= piece.startAt) running.endAt = piece.endAt;
+      if (running && piece.startAt <= from) running.endAt = piece.endAt;
       else work.push({ ...piece, id: `planned-${piece.startAt}`, needsReview: false });
     }
   }

@@ -1,2 +1,3 @@
 export * from './breaches';
+export * from './presets';
 export * from './work-limits';

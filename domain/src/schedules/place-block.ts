@@ -13,6 +13,7 @@ export interface PlacedBlock extends Span {
   date: LocalDate;
   unpaidBreak: Span | null;
   jobId?: string;
+  worksHoliday?: boolean;
 }
 
 /** When a block on a date really starts and ends, across midnight and clock changes. */
@@ -29,5 +30,6 @@ export function placeBlock(wallClock: WallClock, date: LocalDate, block: Block):
         ? { startAt: instantOf(breakStart), endAt: instantOf(breakEnd) }
         : null,
     jobId: block.jobId,
+    worksHoliday: block.worksHoliday,
   };
 }

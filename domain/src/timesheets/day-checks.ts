@@ -20,6 +20,7 @@ export const DAY_CHECKS = [
   'no_show',
   'missed_meal',
   'off_rota',
+  'past_limit',
 ] as const;
 
 export type DayCheck = (typeof DAY_CHECKS)[number];

@@ -64,6 +64,15 @@ export function nearestBlock<Block extends Span>(
   return [...blocks].sort((a, b) => sharedTime(b, span) - sharedTime(a, span))[0];
 }
 
+/** The block that a stretch of work was for, if it is near any. */
+export function blockWorkedIn<Block extends Span>(
+  blocks: readonly Block[],
+  span: Span,
+): Block | undefined {
+  const block = nearestBlock(blocks, span);
+  return block && sharedTime(block, span) > -NEAR_BLOCK ? block : undefined;
+}
+
 /** The latest shift, if it ended so lately that the person may not have gone home. */
 export function justEnded(shifts: readonly KnownShift[], now: Instant): (KnownShift & Span) | null {
   const latest = shifts.at(-1);
@@ -83,11 +92,7 @@ export function workdayAt(
   const blocks = days.flatMap((day) => day.blocks.map((block) => ({ ...block, date: day.date })));
 
   function dateOf(shift: KnownShift): LocalDate {
-    const span = workedSpan(shift, now);
-    const block = nearestBlock(blocks, span);
-    return block && sharedTime(block, span) > -NEAR_BLOCK
-      ? block.date
-      : wallClock.dateAt(shift.startAt);
+    return blockWorkedIn(blocks, workedSpan(shift, now))?.date ?? wallClock.dateAt(shift.startAt);
   }
 
   function currentDate(): LocalDate {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { because, field, idParams } from '../../fields';
 import { listOf } from '../../lists';
 import { defineRoutes } from '../../route';
-import { jobChoicesSchema } from '../terms/jobs';
+import { jobBlockSchema, jobChoicesSchema } from '../terms/jobs';
 import { ACTUAL_END_REFUSALS, actualEndSchema, answered, punchSchema } from './punches';
 import { looseEndSchema, shiftSchema } from './shifts';
 
@@ -20,7 +20,7 @@ const pin = z
 const kioskPunch = punchSchema.required({ id: true }).extend({
   memberId: field.id,
   kind: z.enum(['start', 'end', 'break', 'switch']),
-  /** For a start, or a switch to another job. */
+  /** For a switch to another job, or a start. A start that leaves it out gets the rota's. */
   jobId: field.id.nullish(),
 });
 
@@ -33,6 +33,8 @@ const kioskPerson = z.object({
   joinedAt: field.instant.optional(),
   /** Left out for someone with none. */
   jobs: jobChoicesSchema.optional(),
+  /** For someone with jobs to choose among: their blocks around now, if the rota names a job. */
+  rota: z.array(jobBlockSchema).optional(),
 });
 
 export type KioskPunch = z.output<typeof kioskPunch>;

@@ -29,7 +29,7 @@ const startBody = punchSchema
     ...pointSchema.partial().shape,
     accuracy: z.number().min(0).optional(),
     mocked: z.boolean().optional(),
-    jobId: field.id.nullish(),
+    jobId: field.id.nullish().describe("Left out, it is the rota's. Null is no job"),
     answered,
   })
   .refine(

@@ -10,13 +10,13 @@ import { zoneSchema } from '../company/zones';
 import { unreadCountsSchema } from '../messaging/messages';
 import { webPushSchema } from '../messaging/pushes';
 import { meSchema } from '../people/account';
-import { jobChoicesSchema } from '../terms/jobs';
+import { jobBlockSchema, jobChoicesSchema } from '../terms/jobs';
 import { payPolicySchema } from '../terms/pay-rules';
 
 const plannedDay = z.object({
   date: field.date,
   /** Those that start on this date, less whatever a holiday takes. */
-  blocks: z.array(z.object({ startAt: field.instant, endAt: field.instant })),
+  blocks: z.array(jobBlockSchema),
   /** The same as they are scheduled, with their breaks, which is how pay reads them. */
   hours: z.array(blockSchema).default([]),
   holidayName: z.string().nullable(),

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { field } from '../../fields';
 import { defineRoutes } from '../../route';
 import { teamPeriodQuery } from '../company/teams';
+import { breachesSchema } from '../scheduling/rota-settings';
 import { holidaySchema } from '../terms/holidays';
 import { payRuleSchema } from '../terms/pay-rules';
 import { memberPeriodQuery, shiftSchema } from '../clock/shifts';
@@ -74,6 +75,7 @@ const timesheetDay = totalsSchema.extend({
       dutyMinutes: z.int(),
     })
     .nullable(),
+  breaches: breachesSchema,
   mealWaiver: z.object({ reason: z.string().nullable() }).nullable(),
   locked: z.boolean(),
   /** They were an employee, or worked, at some time that day. */

@@ -1,4 +1,9 @@
-import { BLOCK_FAULTS, faultsOfCycle, WARNING_KINDS } from '@attendance/domain/schedules';
+import {
+  BLOCK_FAULTS,
+  BREACH_KINDS,
+  faultsOfCycle,
+  WARNING_KINDS,
+} from '@attendance/domain/schedules';
 import * as z from 'zod';
 import { field } from '../../fields';
 import { defineRoutes } from '../../route';
@@ -33,6 +38,12 @@ export const warningSchema = z.object({
   value: z.int().optional(),
   limit: z.int().optional(),
 });
+
+/** Of one day's work. `value` is the minutes of rest or of work, or the days in a row. */
+export const breachesSchema = z
+  .array(z.object({ kind: z.enum(BREACH_KINDS), value: z.int(), limit: z.int() }))
+  .optional()
+  .describe("Left out where none of the company's limits was passed");
 
 const unnamedShift = rotaBlockSchema.omit({ note: true, worksHoliday: true });
 const namedShift = unnamedShift.extend({ name: field.line(30) });

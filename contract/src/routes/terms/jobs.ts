@@ -21,6 +21,13 @@ export const jobChoicesSchema = z.array(
   z.object({ id: field.id.nullable(), name: z.string().nullable() }),
 );
 
+/** Scheduled work, with the job that a start in it is for. */
+export const jobBlockSchema = z.object({
+  startAt: field.instant,
+  endAt: field.instant,
+  jobId: field.id.optional(),
+});
+
 export type CompanyJob = z.output<typeof jobSchema>;
 
 export const jobsRoutes = defineRoutes({

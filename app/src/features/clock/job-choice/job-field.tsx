@@ -4,8 +4,14 @@ import { useQuery } from '#runtime';
 import { Select, type FieldProps } from '#ui';
 import { jobChoiceStrings } from './strings';
 
+/** Stands for whichever job the rota has for the shift. */
+export const JOB_ON_ROTA = '';
+
 /** It shows nothing in a company with no jobs. */
-export function JobField(field: Omit<FieldProps<string | null>, 'label'>): ReactNode {
+export function JobField({
+  offersRota,
+  ...field
+}: Omit<FieldProps<string | null>, 'label'> & { offersRota?: boolean }): ReactNode {
   const t = useStrings(jobChoiceStrings);
   const options = (useQuery('listJobs').data?.items ?? [])
     .filter(({ id, archived }) => !archived || id === field.value)
@@ -14,7 +20,11 @@ export function JobField(field: Omit<FieldProps<string | null>, 'label'>): React
     options.length > 0 && (
       <Select
         label={t.job}
-        options={[{ value: null, label: t.usualWork }, ...options]}
+        options={[
+          ...(offersRota ? [{ value: JOB_ON_ROTA, label: t.asOnRota }] : []),
+          { value: null, label: t.usualWork },
+          ...options,
+        ]}
         {...field}
       />
     )

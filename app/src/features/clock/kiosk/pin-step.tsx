@@ -9,8 +9,9 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { soleJobId } from '#client';
+import { plannedJobId, soleJobId } from '#client';
 import { useFormat, useStrings } from '#i18n';
+import { useMinute } from '#runtime';
 import { Button, Column, EmptyState, Heading, Notice, Row, Text } from '#ui';
 import { JobButtons, jobChoiceStrings } from '../job-choice';
 import { looseEndStrings } from '../loose-ends';
@@ -46,13 +47,22 @@ export function PinStep({
     events,
   );
   const [choice, setChoice] = useState<KioskChoice | null>(null);
-  const { jobs = [] } = person;
+  const { jobs = [], rota = [] } = person;
+  const now = useMinute();
+
+  /** A start that names no job gets the rota's from the server. */
+  const leavesJobToRota = ({ kind }: KioskChoice): boolean =>
+    kind === 'start' && (jobs.length === 0 || plannedJobId(rota, now) !== undefined);
+  const mustPickJob = (next: KioskChoice): boolean =>
+    next.jobId === undefined && !leavesJobToRota(next);
 
   function choose(next: KioskChoice): void {
     const needsJob = next.kind === 'start' || next.kind === 'switch';
-    const whole = { jobId: needsJob ? soleJobId(jobs) : null, ...next };
+    const whole = leavesJobToRota(next)
+      ? next
+      : { jobId: needsJob ? soleJobId(jobs) : null, ...next };
     setChoice(whole);
-    if (whole.jobId !== undefined) void submit(whole);
+    if (!mustPickJob(whole)) void submit(whole);
   }
 
   const isReady = !sending && (!asksForPin || pin.length === PIN_LENGTH);
@@ -67,7 +77,7 @@ export function PinStep({
     />
   );
 
-  if (choice && choice.jobId === undefined)
+  if (choice && mustPickJob(choice))
     return (
       <ScrollView contentContainerStyle={styles.page}>
         <Heading>{whichJob}</Heading>

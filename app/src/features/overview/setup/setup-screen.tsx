@@ -15,6 +15,7 @@ import { useStrings } from '#i18n';
 import { useAction, useGo, useMembership, useQuery, useWrite } from '#runtime';
 import { Button, Heading, ListCard, ListRow, Screen, Toggle } from '#ui';
 import { LayoutProposal, PayrollFileRow } from '../../payroll/payroll-files';
+import { LimitsRow } from '../../scheduling/limits';
 import { usePolicy } from '../../terms/dated-terms';
 import { LeaveTypesRow } from '../../terms/leave-types';
 import { PresetOffer } from '../../terms/pay-rules';
@@ -99,6 +100,7 @@ export default function SetupScreen(): ReactNode {
           subtitle={t.patternsHint}
           onPress={() => go.to('Patterns')}
         />
+        <LimitsRow />
       </ListCard>
 
       <Heading>{t.pay}</Heading>

@@ -28,6 +28,8 @@ export function DayCard({ day, zones, paidMinutes, now }: DayCardProps): ReactNo
   const shift = openShiftOf(day.shifts);
   const zone = zones.find(({ id }) => id === shift?.zoneId);
   const dayKind = day.absence ?? (day.blocks.length === 0 && !day.holidayName ? 'day_off' : null);
+  const isAskingWhether = day.holidayName && !day.absence && day.shifts.length === 0;
+  const holidayWord = isAskingWhether && (day.blocks.length > 0 ? t.dueOnHoliday : t.freeOnHoliday);
 
   return (
     <Card>
@@ -53,6 +55,7 @@ export function DayCard({ day, zones, paidMinutes, now }: DayCardProps): ReactNo
       ) : (
         <Text variant="hero">{t.headlines[headline.kind]}</Text>
       )}
+      {holidayWord ? <Text color="muted">{holidayWord}</Text> : null}
       <Timeline day={day} now={now} />
     </Card>
   );

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useClient } from '#runtime';
 import { Button, Card, Column, Icon, Row, Text } from '#ui';
-import { jobChoiceStrings, JobSheet } from '../../clock/job-choice';
+import { jobChoiceStrings, JobSheet, useJobName } from '../../clock/job-choice';
 import { usePunch } from './use-punch';
 
 /** What someone with several jobs is working at, and the way to go on at another. */
@@ -18,6 +18,7 @@ export function JobCard({
 }): ReactNode {
   const t = useStrings(jobChoiceStrings);
   const switchJob = usePunch(useClient().punch.switchJob);
+  const nameOf = useJobName();
   const [isPicking, setIsPicking] = useState(false);
   const jobId = shift?.jobId ?? null;
   if (!shift || jobs.length < 2) return null;
@@ -29,7 +30,9 @@ export function JobCard({
         <Column gap={0} style={{ flexGrow: 1, flexShrink: 1 }}>
           <Text variant="caption">{t.job}</Text>
           <Text variant="strong">
-            {jobId ? (jobs.find(({ id }) => id === jobId)?.name ?? '–') : t.usualWork}
+            {jobId
+              ? (jobs.find(({ id }) => id === jobId)?.name ?? nameOf(jobId) ?? '–')
+              : t.usualWork}
           </Text>
         </Column>
         <Button

@@ -63,6 +63,7 @@ export const strings = translated({
       no_show: 'No-show',
       missed_meal: 'Missed meal',
       off_rota: 'Far from the rota',
+      past_limit: 'Past a limit on working time',
     },
     noShowBody: 'They were due, and have neither work nor leave.',
     offRota: {
@@ -145,6 +146,7 @@ export const strings = translated({
       no_show: 'Gelmedi',
       missed_meal: 'Yemek molası eksik',
       off_rota: 'Çizelgeden çok farklı',
+      past_limit: 'Çalışma süresi sınırı aşıldı',
     },
     noShowBody: 'Çizelgede var, ancak ne çalışması ne de izni var.',
     offRota: {

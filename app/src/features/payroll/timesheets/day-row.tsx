@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Column, Icon, Pill, Row, Text, Touchable } from '#ui';
+import { useWarningText } from '../../scheduling/limits';
 import { dayStrings } from './day-strings';
 import type { ListedDay } from './listed-days';
 import { MissedMealPill } from './missed-meal';
@@ -27,6 +28,7 @@ export const DayRow = memo(function DayRow({
 }: DayRowProps): ReactNode {
   const t = useStrings(dayStrings);
   const format = useFormat();
+  const textOf = useWarningText();
   const lineOf = useShiftLine(day.date);
   const nameDay = monthOf(range.from) === monthOf(range.to) ? format.day : format.longDay;
   const shifts = day.shifts.length > 0 ? day.shifts : day.voidedShifts;
@@ -45,6 +47,9 @@ export const DayRow = memo(function DayRow({
               <Pill tone="attention" label={t.toReview} />
             )}
             <MissedMealPill day={day} />
+            {day.breaches?.map((breach) => (
+              <Pill key={breach.kind} tone="attention" label={textOf(breach)} />
+            ))}
             {day.absence && (
               <Pill tone="neutral" label={day.leave?.name ?? t.absences[day.absence]} />
             )}

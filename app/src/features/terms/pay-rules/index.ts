@@ -27,3 +27,4 @@ export const payRulesFeature: AppFeature = {
 
 export { usePolicyTitle } from './presets/use-policy-title';
 export { PresetOffer } from './presets/preset-offer';
+export { hoursToEdit } from './policy-text';

@@ -6,6 +6,7 @@ import type { UseCase, WriteRequest } from '../../../feature';
 import type { Services } from '../../../services';
 import { assertSeen, writeOnce } from '../../identity/writes';
 import { assertJob } from '../../terms/jobs';
+import { readRotaJob } from '../punches';
 import { presentShift, withTimecard, type Timecard } from '../shifts';
 import { applyCorrection, restoreOn, shiftOn, type Correction } from './apply-correction';
 import { closeAnsweredBy, settleRefusedPunch } from './close-answered';
@@ -21,12 +22,13 @@ export const addShift: UseCase<'addShift'> = (services, request) => {
   assertWithinFiveYears(startAt, services.clock());
   return changeShift(services, request, (tx, now) =>
     withTimecard(tx, member, { now, since: startAt }, async (card) => {
+      const { jobId = await readRotaJob(tx, member, startAt) } = body;
       const shift = await correctAndTell(
         tx,
         card,
         { shiftId: null, startAt, endAt },
         caller.memberId,
-        body,
+        { ...body, jobId },
       );
       await tellOfOldShift(tx, card, shift);
       return shift;

@@ -5,6 +5,7 @@ import { lockMember } from '../../company/memberships';
 import { writeOnce } from '../../identity/writes';
 import { assertMayAskMore, countsTowardLimit } from '../../messaging/decisions';
 import { assertJob } from '../../terms/jobs';
+import { readRotaJob } from '../punches';
 import { fileRequest, findRequests, showRequest, type RequestDraft } from '../requests';
 import { draftRequest } from './draft-request';
 
@@ -30,9 +31,13 @@ export const createRequest: UseCase<'createRequest'> = async (services, request)
       .where(and(eq(shiftRequests.companyId, companyId), isTheirs, counts));
     assertMayAskMore(counted.length);
 
-    const jobId = 'jobId' in body ? body.jobId : null;
-    await assertJob(tx, companyId, jobId);
-    const ask = { ...(await draftRequest(requester, body)), jobId };
+    const named = 'jobId' in body ? body.jobId : undefined;
+    await assertJob(tx, companyId, named);
+    const draft = await draftRequest(requester, body);
+    const startAt =
+      draft.punchEdge === 'start' ? draft.punchAt : body.kind === 'missing_shift' && draft.startAt;
+    const jobId = named === undefined && startAt ? await readRotaJob(tx, member, startAt) : named;
+    const ask = { ...draft, jobId };
     const twin = counted.find((request) => request.status === 'open' && asksTheSame(request, ask));
     return twin?.id ?? fileRequest(requester, body.kind, { ...ask, clientKey });
   });

@@ -1,6 +1,7 @@
 import { DAY, type Instant } from '@attendance/domain/calendar';
 import { endForgotten, punchTime, shiftLeftOpen } from '@attendance/domain/punches';
 import { isOverlong } from '@attendance/domain/shifts';
+import { LONGEST_BREAK } from '@attendance/domain/workday';
 import {
   insertAll,
   inTransaction,
@@ -18,6 +19,7 @@ import { countOrRefuse } from '../../identity/rate-limits';
 import { assertJob } from '../../terms/jobs';
 import {
   loadBlocks,
+  loadRotaJobs,
   outcomeOfPunch,
   toPunchRow,
   type PunchOutcome,
@@ -64,7 +66,7 @@ export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
   };
 
   await inTransaction(db, (tx) =>
-    withTimecard(tx, member, { now, since: happenedAt }, async (card) => {
+    withTimecard(tx, member, { now, since: happenedAt - LONGEST_BREAK }, async (card) => {
       const known = await outcomeOfPunch(tx, member, id);
       if (known && isTakenCareOf(known)) return;
 
@@ -75,7 +77,12 @@ export const handInKioskPunch: UseCase<'handInKioskPunch'> = async (
       );
       const hadWrongPin = !known && (await outcomeOfPunch(tx, member, wrongTryId(id)));
       if (kind === 'start' && !hadWrongPin) await closeIfForgotten(tx, card, happenedAt);
-      await fileKioskRequest(tx, punch, hadWrongPin ? 'kiosk_wrong_pin' : 'kiosk_punch');
+      const withJob = await loadRotaJobs(tx, [punch]);
+      await fileKioskRequest(
+        tx,
+        withJob(punch, card),
+        hadWrongPin ? 'kiosk_wrong_pin' : 'kiosk_punch',
+      );
       await insertAll(tx, punches, [toPunchRow(punch, 'sent_for_approval')], [punches.verdict]);
     }),
   );

@@ -14,6 +14,7 @@ import {
 } from '#db';
 import type { UseCase } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
+import { loadJobBlocks } from '../../scheduling/schedules';
 import { loadBreakSetting } from '../../terms/pay-rules';
 import { loadJobChoices } from '../../terms/rates';
 import { readKiosk } from './read-kiosk';
@@ -36,7 +37,8 @@ export const listKioskPeople: UseCase<'listKioskPeople'> = async ({ db, clock },
     readActivePeople(db, companyId),
   ]);
   const people = tellNamesakesApart(everyone).filter(({ hasPin }) => hasPin);
-  const today = wallClockOf(company.timeZone).dateAt(clock());
+  const wallClock = wallClockOf(company.timeZone);
+  const today = wallClock.dateAt(clock());
   const [jobsOf, allowsBreaksAt] = await Promise.all([
     loadJobChoices(
       db,
@@ -46,8 +48,23 @@ export const listKioskPeople: UseCase<'listKioskPeople'> = async ({ db, clock },
     ),
     loadBreakSetting(db, company),
   ]);
+  const choosers = [...jobsOf.keys()].map((memberId) => ({ companyId, memberId }));
+  const blocksOf = await loadJobBlocks(db, choosers, [clock()]);
+  function rotaOf(memberId: string): KioskPerson['rota'] {
+    const blocks = blocksOf(memberId, wallClock).filter(({ endAt }) => endAt > clock());
+    if (blocks.length === 0) return undefined;
+    return blocks.map(({ startAt, endAt, jobId }) => ({
+      startAt: toIso(startAt),
+      endAt: toIso(endAt),
+      jobId,
+    }));
+  }
   return {
-    items: people.map((person) => ({ ...person, jobs: jobsOf.get(person.id) })),
+    items: people.map((person) => ({
+      ...person,
+      jobs: jobsOf.get(person.id),
+      rota: rotaOf(person.id),
+    })),
     allowBreaks: allowsBreaksAt(clock()),
   };
 };

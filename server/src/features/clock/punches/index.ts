@@ -10,3 +10,4 @@ export { loadBlocks } from './load-blocks';
 export { outcomeOfPunch, toPunchRow, type PunchOutcome, type ReceivedPunch } from './punch-records';
 export { closeRefusedPunches, isOpenRefusal, loosePunch } from './refused-punches';
 export { submitPunch } from './submit-punch';
+export { loadRotaJobs, readRotaJob } from './rota-jobs';

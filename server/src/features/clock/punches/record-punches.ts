@@ -2,6 +2,7 @@ import { may } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { decidePunch, needsManager, type PunchDecision } from '@attendance/domain/punches';
 import { MAX_OPEN_SHIFT, MAX_PUNCH_AGE } from '@attendance/domain/shifts';
+import { LONGEST_BREAK } from '@attendance/domain/workday';
 import { insertAll, inTransaction, punches, type NewPunchRow, type ShiftRow } from '#db';
 import type { Services } from '../../../services';
 import { fileGapRequest, fileKioskRequest } from '../requests';
@@ -20,6 +21,7 @@ import {
   type PunchOutcome,
   type ReceivedPunch,
 } from './punch-records';
+import { loadRotaJobs } from './rota-jobs';
 import { switchJobOn } from './switch-job';
 
 /**
@@ -34,20 +36,22 @@ export function recordPunches(
   return inTransaction(db, async (tx) => {
     const now = clock();
     const cards = await loadTimecards(tx, batch, { now, since, skipBusy: true });
-    const [known, factsOf] = await Promise.all([
+    const [known, factsOf, withJob] = await Promise.all([
       readFirstOutcomes(tx, batch),
       loadPunchFacts(tx, batch, cards),
+      loadRotaJobs(tx, batch),
     ]);
 
     const rows: NewPunchRow[] = [];
     const forApproval: { punch: ReceivedPunch; cutShort?: ShiftRow }[] = [];
-    const outcomes = batch.map((punch): PunchOutcome | undefined => {
-      const card = cards.find(({ member }) => member.memberId === punch.memberId);
-      const first = known.get(punchKey(punch));
+    const outcomes = batch.map((sent): PunchOutcome | undefined => {
+      const card = cards.find(({ member }) => member.memberId === sent.memberId);
+      const first = known.get(punchKey(sent));
       if (first || !card) return first;
       if (card.member.status !== 'active' || !may(card.member, 'shifts.work'))
         return { refusal: 'forbidden' };
 
+      const punch = withJob(sent, card);
       const decision = decidePunch(punch, factsOf(punch, card));
       const { row, outcome } = enterOn(card, punch, decision);
       rows.push(row);
@@ -64,9 +68,13 @@ export function recordPunches(
   });
 }
 
-/** Someone who says that they are leaving may mean a shift that was cut short hours ago. */
+/**
+ * Someone who says that they are leaving may mean a shift that was cut short hours ago, and someone
+ * who is back from a break goes on with its job.
+ */
 function earliestReachOf({ kind, answered, happenedAt, arrivedAt }: ReceivedPunch): Instant {
-  const lookBack = kind === 'end' && answered !== undefined ? MAX_OPEN_SHIFT : 0;
+  const ofEnd = kind === 'end' && answered !== undefined ? MAX_OPEN_SHIFT : 0;
+  const lookBack = kind === 'start' ? LONGEST_BREAK : ofEnd;
   return Math.max(happenedAt, arrivedAt - MAX_PUNCH_AGE) - lookBack;
 }
 

@@ -9,11 +9,13 @@ import { hasArrivedFor, latestStartOf } from '@attendance/domain/attendance';
 import { MINUTE, type Instant, type Span } from '@attendance/domain/calendar';
 import type { CurrentAttendance } from '../attendance';
 
-const SCHEDULE_KINDS = REMINDER_KINDS.filter((kind) => kind !== 'mealDue');
+export const SCHEDULE_KINDS = REMINDER_KINDS.filter((kind) => kind !== 'mealDue');
 
 export interface DueReminders {
   /** The members whom each kind is about. */
   about: Record<ReminderKind, string[]>;
+  /** Those of them whom the rota has at work through a holiday. */
+  atWorkOnHoliday: Set<string>;
   /** When the next may fall due, as the schedules stand. */
   nextAt: Instant;
 }
@@ -30,6 +32,7 @@ export async function dueReminders(
     mealDue: [],
     notArrivedDigest: [],
   };
+  const atWorkOnHoliday = new Set<string>();
   let nextAt = Infinity;
 
   function hasJustCome(at: Instant): boolean {
@@ -54,10 +57,11 @@ export async function dueReminders(
             ? staysOn(person, block, blocks, now)
             : isMissing(person, block, now);
         if (holds) about[kind].push(person.id);
+        if (holds && block.worksHoliday) atWorkOnHoliday.add(person.id);
       }
     }
   }
-  return { about, nextAt };
+  return { about, atWorkOnHoliday, nextAt };
 }
 
 /** Nobody is named to a manager while they could still arrive on time. */

@@ -14,7 +14,7 @@ import { supervisionOf } from '../../company/teams';
 import { queuePushes, type NewPush } from '../../messaging/pushes';
 import { loadHolidays } from '../../terms/holidays';
 import { readCurrentAttendance } from '../attendance';
-import { dueReminders, type DueReminders } from './due-reminders';
+import { dueReminders, SCHEDULE_KINDS, type DueReminders } from './due-reminders';
 
 type CompanyZone = Pick<CompanyRow, 'id' | 'timeZone'>;
 
@@ -29,23 +29,20 @@ export async function remindCompany(
   now: Instant,
 ): Promise<Instant> {
   const people = readCurrentAttendance(tx, company, now);
-  const { about, nextAt } = await dueReminders(
+  const { about, atWorkOnHoliday, nextAt } = await dueReminders(
     people,
     Math.max(doneThrough, now - SHELF_LIFE),
     now,
   );
   if (Object.values(about).every((ids) => ids.length === 0)) return nextAt;
-  const pushes = await pushesFor(tx, company.id, about);
-  const isDayFree = await isHoliday(tx, company, now);
-  await queuePushes(
-    tx,
-    pushes.filter(({ topic }) => !isDayFree || topic === 'mealDue'),
-    now,
-  );
+  if (await isHoliday(tx, company, now))
+    for (const kind of SCHEDULE_KINDS)
+      about[kind] = about[kind].filter((id) => atWorkOnHoliday.has(id));
+  await queuePushes(tx, await pushesFor(tx, company.id, about), now);
   return nextAt;
 }
 
-/** Nobody is due on a holiday, but a block can end just as one begins. Whoever works is still owed a meal. */
+/** A holiday frees blocks, but one can end just as it begins. Whoever works is still owed a meal. */
 async function isHoliday(tx: Transaction, company: CompanyZone, now: Instant): Promise<boolean> {
   const wallClock = wallClockOf(company.timeZone);
   const today = wallClock.dateAt(now);

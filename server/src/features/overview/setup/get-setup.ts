@@ -1,11 +1,11 @@
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import { employments, rates, schedulePlans } from '#db';
+import { employments, rates, scheduleExceptions, schedulePlans } from '#db';
 import type { UseCase } from '../../../feature';
 import { zonesInUse } from '../../company/zones';
 
 export const getSetup: UseCase<'getSetup'> = async ({ db }, { caller: { companyId } }) => {
   async function hasAny(
-    table: typeof employments | typeof rates | typeof schedulePlans,
+    table: typeof employments | typeof rates | typeof schedulePlans | typeof scheduleExceptions,
     which?: SQL,
   ): Promise<boolean> {
     const rows = await db
@@ -16,11 +16,12 @@ export const getSetup: UseCase<'getSetup'> = async ({ db }, { caller: { companyI
     return rows.length > 0;
   }
 
-  const [zones, hasSchedule, hasEmployees, hasRates] = await Promise.all([
+  const [zones, hasUsualHours, hasRota, hasEmployees, hasRates] = await Promise.all([
     zonesInUse(db, [companyId]),
     hasAny(schedulePlans, ne(schedulePlans.scope, 'pattern')),
+    hasAny(scheduleExceptions, ne(scheduleExceptions.blocks, [])),
     hasAny(employments),
     hasAny(rates),
   ]);
-  return { zones: zones.length, hasSchedule, hasEmployees, hasRates };
+  return { zones: zones.length, hasSchedule: hasUsualHours || hasRota, hasEmployees, hasRates };
 };

@@ -27,7 +27,8 @@ export async function readPlannedDays(
       date,
       absence,
       leaveMinutes: excusedMinutes,
-      blocks: (isInSpells(spells, date) ? blocks : []).map(({ startAt, endAt }) => ({
+      blocks: (isInSpells(spells, date) ? blocks : []).map(({ startAt, endAt, jobId }) => ({
+        jobId,
         startAt: toIso(startAt),
         endAt: toIso(endAt),
       })),

@@ -2,7 +2,7 @@ import { rangeOf, type TimesheetRow } from '@attendance/contract';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { teamsOfMembers } from '../../company/teams';
-import { briefFiguresOf } from '../figures';
+import { briefFiguresOf, readBreaches } from '../figures';
 import { loadDayChecker, summaryOf } from './check-days';
 import { noteDays } from './note-days';
 import { readDecisions } from './read-decisions';
@@ -14,10 +14,11 @@ export const listTimesheets: UseCase<'listTimesheets'> = async (
   const company = await readCompany(db, caller.companyId);
   const range = rangeOf(query);
   const among = caller.reach.memberIds;
-  const [check, decisionsOf, teamOf] = await Promise.all([
+  const [check, decisionsOf, teamOf, breachesOf] = await Promise.all([
     loadDayChecker(db, company, range, clock(), among),
     readDecisions(db, company, range, among),
     teamsOfMembers(db, company.id),
+    readBreaches(db, company, range, clock(), among),
   ]);
 
   const items: TimesheetRow[] = [];
@@ -33,7 +34,7 @@ export const listTimesheets: UseCase<'listTimesheets'> = async (
       ...summaryOf(days),
       worked: figures.days.map((day) => day.workedMinutes),
       overtime: figures.days.map((day) => day.overtimeMinutes),
-      notes: noteDays(company, days, decisionsOf.get(memberId)),
+      notes: noteDays(company, days, decisionsOf.get(memberId), breachesOf.get(memberId)),
     });
   }
   return { ...range, items };

@@ -1,4 +1,5 @@
 import type { DayNote } from '@attendance/contract';
+import type { Breach } from '@attendance/domain/limits';
 import { isInReview, needsSigning, type DayCheck } from '@attendance/domain/timesheets';
 import type { CompanyRow } from '#db';
 import type { CheckedDay } from './check-days';
@@ -9,6 +10,7 @@ export function noteDays(
   { approvals }: CompanyRow,
   days: readonly CheckedDay[],
   decisions: readonly DayDecision[] = [],
+  breaches: readonly Breach[] = [],
 ): DayNote[] {
   const notes: DayNote[] = [];
   for (const { day, stamp, againstRota, approval } of days) {
@@ -21,6 +23,7 @@ export function noteDays(
     if (approval.state === 'changed' && approvals !== 'off') checks.push('changed');
     if (day.missedMeal) checks.push('missed_meal');
     if (againstRota) checks.push(againstRota);
+    if (breaches.some((breach) => breach.date === date)) checks.push('past_limit');
 
     const isOnShift = !stamp && day.shifts.some(({ endAt }) => endAt === null);
     if (checks.length === 0 && !isOnShift && !leave?.minutes) continue;

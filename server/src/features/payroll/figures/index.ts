@@ -9,3 +9,4 @@ export { readAdjustments, readMealWaivers } from './read-adjustments';
 export { storedDayReader, toStoredDay } from './stored/stored-days';
 export { storedDuring } from './locked-days';
 export { plannedFiguresOf, type PlannedFigures } from './planned-figures';
+export { readBreaches } from './read-breaches';

@@ -1,12 +1,13 @@
 import { datesIn, type DateRange } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
-import { and, eq, exists, isNotNull, or } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, ne, notExists, or } from 'drizzle-orm';
 import {
   matching,
   members,
   prepared,
   scheduleExceptions,
   schedulePlans,
+  shifts,
   type Queryable,
   type Slots,
 } from '#db';
@@ -23,7 +24,8 @@ const readCompanyPlan = prepared((db, { companyId }: Slots<'companyId'>) =>
 
 /**
  * False while every hour of some employee, or of the member named, is day-off overtime because
- * nobody has entered hours for them.
+ * nobody has entered hours for them. Where there is a rota, those who are not on it yet count only
+ * once they have worked.
  */
 export async function hasNeededHours(
   db: Queryable,
@@ -65,9 +67,26 @@ async function allHaveOwnHours(
         isNotNull(scheduleExceptions.blocks),
       ),
     );
-  const [asked, withHours] = await Promise.all([
+  const theirShifts = db
+    .select({ id: shifts.id })
+    .from(shifts)
+    .where(matching(shifts, { companyId, memberId: members.id, voided: false }));
+  const hasHours = or(exists(ownPlans), exists(dayChanges));
+  const [asked, withHours, [rota]] = await Promise.all([
     db.$count(members, isAsked),
-    db.$count(members, and(isAsked, or(exists(ownPlans), exists(dayChanges)))),
+    db.$count(members, and(isAsked, hasHours)),
+    db
+      .select({ date: scheduleExceptions.date })
+      .from(scheduleExceptions)
+      .where(matching(scheduleExceptions, { companyId }, ne(scheduleExceptions.blocks, [])))
+      .limit(1),
   ]);
-  return withHours > 0 && withHours === asked;
+  if (withHours > 0 && withHours === asked) return true;
+  if (!rota) return false;
+  return (
+    (await db.$count(
+      members,
+      and(isAsked, notExists(ownPlans), notExists(dayChanges), exists(theirShifts)),
+    )) === 0
+  );
 }

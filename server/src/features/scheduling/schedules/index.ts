@@ -10,3 +10,4 @@ export { loadRota, readDraftRows, withDrafts, type Rota } from './load-rota';
 export { assertDaysSeen, scopeOfDays, type DayChange } from './prepare-days';
 export { publishDays, type Publishing } from './publish-days';
 export { saveDrafts } from './save-drafts';
+export { loadJobBlocks } from './load-job-blocks';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useMembership, useParams, useQuery, useWrite } from '#runtime';
+import { JOB_ON_ROTA } from '../../job-choice';
 import { formStrings } from './strings';
 import { TimesForm } from './times-form';
 import type { GivenTimes } from './times-schema';
@@ -28,7 +29,7 @@ export default function MissingShiftScreen(): ReactNode {
       }
       employee={member.data?.displayName}
       filledIn={filledIn}
-      jobId={null}
+      jobId={JOB_ON_ROTA}
       save={save}
     />
   );

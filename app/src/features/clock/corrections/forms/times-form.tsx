@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { FormScreen, typed, useClient, useFinish, useForm, useToday } from '#runtime';
 import { Card, Choice, Column, DateField, Row, Text, TextField, TimeField } from '#ui';
-import { JobField } from '../../job-choice';
+import { JOB_ON_ROTA, JobField } from '../../job-choice';
 import { FlagNotices } from '../shift/flag-notices';
 import { useShiftStrings } from '../use-shift-strings';
 import { formStrings } from './strings';
@@ -66,7 +66,13 @@ export function TimesForm({
         ? undefined
         : { revision, lines: shift ? [describe.day(shift.startAt), describe.times(shift)] : [] },
     async save(given, seen) {
-      await save({ ...given, jobId: jobId === undefined ? undefined : given.jobId }, seen);
+      await save(
+        {
+          ...given,
+          jobId: jobId === undefined || given.jobId === JOB_ON_ROTA ? undefined : given.jobId,
+        },
+        seen,
+      );
       finish(labels.done);
     },
   });
@@ -116,7 +122,9 @@ export function TimesForm({
           />
         ) : null}
         {stored?.endAt === null && !endAt && <Text variant="caption">{t.stillRunning}</Text>}
-        {jobId !== undefined && <JobField {...form.field('jobId')} />}
+        {jobId !== undefined && (
+          <JobField offersRota={jobId === JOB_ON_ROTA} {...form.field('jobId')} />
+        )}
       </Card>
       <Card>
         <TextField label={t.reason} hint={t.reasonHint} {...form.field('reason')} />

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Pending, useGo, useMembership, useQuery } from '#runtime';
 import { Button, Notice, SidePanel, Text, useIsWide, useToast } from '#ui';
+import { useWarningText } from '../../../scheduling/limits';
 import { ReviewCard, shiftOf } from '../../review';
 import { DayDetails } from '../../timesheets';
 import { strings } from '../strings';
@@ -41,6 +42,7 @@ export function DayPanel({
   const t = useStrings(strings);
   const format = useFormat();
   const go = useGo();
+  const textOf = useWarningText();
   const toast = useToast();
   const isWide = useIsWide();
   const { memberId } = row;
@@ -123,6 +125,12 @@ export function DayPanel({
             <Notice title={t.checks.no_show} body={t.noShowBody} />
           )}
           {needsLook && !item && checks.includes('off_rota') && <OffRotaNotice day={day} />}
+          {day.breaches && (
+            <Notice
+              title={t.checks.past_limit}
+              body={day.breaches.map((breach) => textOf(breach, { withLimit: true })).join('\n')}
+            />
+          )}
           <DayDetails
             day={{ ...day, voidedShifts: [] }}
             memberId={memberId}
