@@ -1,3 +1,4 @@
+import type { Reply } from '@attendance/contract';
 import { DAY } from '@attendance/domain/calendar';
 import { erasedWithCache, type Api } from '#client';
 import type { Device, DevicePermission } from '../../../device/ports';
@@ -29,6 +30,17 @@ export async function connectPushes(
   await api.call('registerPushDevice', { body: address });
   await storage.set(REGISTERED, registration).catch(() => undefined);
   return 'on';
+}
+
+/** It registers the device afresh, which mends one that the server has lost. */
+export async function sendTestPush(
+  device: Device,
+  api: Api,
+  isBrowser: boolean,
+): Promise<Reply<'sendTestPush'>> {
+  await device.storage.remove(REGISTERED);
+  await connectPushes(device, api, isBrowser);
+  return api.call('sendTestPush');
 }
 
 /** Each reply of Today's keeps it fresh. */

@@ -18,3 +18,4 @@ export const pushesFeature: AppFeature = {
 
 export { NotificationsOffer } from './notifications-offer';
 export { usePushHelp } from './use-push-help';
+export { sendTestPush } from './connect-pushes';

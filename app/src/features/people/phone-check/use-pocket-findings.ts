@@ -1,9 +1,10 @@
+import type { Reply } from '@attendance/contract';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import useSWR from 'swr';
 import { useStrings } from '#i18n';
 import { useAction, useClient, useDevice } from '#runtime';
-import type { Reply } from '@attendance/contract';
-import { usePushHelp } from '../../messaging/pushes';
+import { sendTestPush, usePushHelp } from '../../messaging/pushes';
 import type { Finding } from './finding';
 import { strings } from './strings';
 
@@ -28,12 +29,13 @@ export function useBackgroundFindings(): Finding[] {
 
 export function useNotificationFindings(): Finding[] {
   const t = useStrings(strings);
+  const device = useDevice();
   const { api } = useClient();
   const help = usePushHelp();
   const [test, setTest] = useState<Reply<'sendTestPush'>>();
   const send = useAction(async () => {
     setTest(undefined);
-    setTest(await api.call('sendTestPush'));
+    setTest(await sendTestPush(device, api, Platform.OS === 'web'));
   });
 
   if (!help) return [];
