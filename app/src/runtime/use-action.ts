@@ -8,6 +8,9 @@ export interface Action<Args extends unknown[]> {
   busy: boolean;
 }
 
+/** For work to return when it has only queued something, whose sender keeps the screens up to date. */
+export const QUEUED = Symbol('queued');
+
 /**
  * Work that a tap starts. A second tap meanwhile is ignored, a failure is shown (in a toast,
  * unless `onFailure` shows it), and what is in view is refreshed afterwards.
@@ -26,13 +29,14 @@ export function useAction<Args extends unknown[]>(
     if (isRunning.current) return;
     isRunning.current = true;
     setBusy(true);
+    let outcome: unknown;
     try {
-      await work(...args);
+      outcome = await work(...args);
     } catch (error) {
       if (onFailure) onFailure(error);
       else toast(describeFailure(language, error), 'error');
     }
-    void refreshAll();
+    if (outcome !== QUEUED) void refreshAll();
     isRunning.current = false;
     setBusy(false);
   }

@@ -51,7 +51,8 @@ export function useQuery<Name extends RouteName>(
   const cached = entry ?? NOTHING;
   const data = useSyncExternalStore(cached.subscribe, () => cached.get()?.data);
 
-  const source = sourceOf(name, api.cached('getMe').get()?.data) as Name;
+  // Out of view it may fetch nothing, and those in view must not be joined to that.
+  const source = isInView ? (sourceOf(name, api.cached('getMe').get()?.data) as Name) : name;
 
   async function fetchIfNeeded(): Promise<true> {
     // Out of view, a screen fetches only what it would otherwise have to open without.

@@ -5,9 +5,9 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useEffect, useState, type ReactNode } from 'react';
 import { canLocate } from '#client';
 import { useStrings } from '#i18n';
-import { useAction, useClient, useGo, useMembership, useParams, useSignal } from '#runtime';
+import { useClient, useGo, useMembership, useParams, useSignal } from '#runtime';
 import { Button, EmptyState, Screen, Skeleton } from '#ui';
-import { useAnnounce, useEarlyReturnWarning, useWork } from '../../overview/today';
+import { useEarlyReturnWarning, usePunch, useWork } from '../../overview/today';
 import { useLocationHelp } from '../consent';
 import { JobButtons, jobChoiceStrings } from '../job-choice';
 import { looseEndStrings } from '../loose-ends';
@@ -85,12 +85,10 @@ function PunchScanner({
   const { company } = useMembership();
   const hasLocation = canLocate(useSignal(watch.access));
   const help = useLocationHelp();
-  const announce = useAnnounce();
 
-  const scan = useAction(async (payload: string) => {
+  const scan = usePunch(async (payload: string) => {
     try {
-      if (direction === 'end') void announce(await punch.end(payload));
-      else void announce(await punch.start(payload, jobId));
+      return await (direction === 'end' ? punch.end(payload) : punch.start(payload, jobId));
     } finally {
       go.instead('Today');
     }

@@ -20,7 +20,7 @@ export const todayFeature: AppFeature = {
   },
 };
 
-export { useAnnounce } from './use-announce';
+export { usePunch } from './use-punch';
 export { useWork, type WorkInView } from './use-work';
 export { LeftBehindCards } from './left-behind-cards';
 export { useEarlyReturnWarning } from './use-early-return-warning';
