@@ -21,6 +21,11 @@ export class CentSum {
     else this.carried += toCents(amount);
   }
 
+  /** Only for a sum that a number holds, such as one person's month. */
+  total(): Cents | null {
+    return this.lacksRate ? null : Number(this.carried) + this.cents;
+  }
+
   amount(): Amount | null {
     return this.lacksRate ? null : fromCents(this.carried + BigInt(this.cents));
   }

@@ -1,5 +1,5 @@
 import { CentSum, type Amount } from '../money';
-import { byKind, type PayLine } from './pay-line';
+import { byKind, newLine, type PayLine } from './pay-line';
 
 /** Of lines that have something in common. */
 export interface LineSum {
@@ -27,10 +27,37 @@ export class LineSums {
     if (!line.unpriced) sum.cents.add(line.cents);
   }
 
+  /** Lines that add up as all of them did, in the order that their keys first came. */
+  joined(): PayLine[] {
+    return [...this.sums.values()].map(({ first, minutes, workedMinutes, cents }) => {
+      const line = newLine(first.item, minutes, null, first.job);
+      line.workedMinutes = workedMinutes;
+      line.cents = cents.total();
+      return line;
+    });
+  }
+
   /** In the order of their kinds. */
   list(): LineSum[] {
     return [...this.sums.values()]
       .map(({ cents, ...sum }) => ({ ...sum, amount: cents.amount() }))
       .sort((a, b) => byKind(a.first, b.first));
+  }
+}
+
+/** Sums for each code within each job. */
+export class JobSums {
+  private readonly byJob = new Map<string | undefined, LineSums>();
+
+  add(lines: readonly PayLine[]): void {
+    for (const line of lines) {
+      let byCode = this.byJob.get(line.job?.id);
+      if (!byCode) this.byJob.set(line.job?.id, (byCode = new LineSums()));
+      byCode.add(line.item.code, line);
+    }
+  }
+
+  ofEachJob(): LineSums[] {
+    return [...this.byJob.values()];
   }
 }

@@ -1,4 +1,4 @@
-import { CentSum, type Amount } from '../money';
+import { CentSum, type Amount, type Cents } from '../money';
 import type { PayDay } from './pay-day';
 
 export interface Totals {
@@ -12,8 +12,14 @@ export interface Totals {
   shiftsToReview: number;
 }
 
+/** The totals of a day, or of anything else too small to pass what a number holds. */
+export interface CentTotals extends Omit<Totals, 'pay' | 'gross'> {
+  payCents: Cents | null;
+  grossCents: Cents | null;
+}
+
 /** A day, or the totals of some. */
-type Summable = Totals | PayDay<unknown>;
+export type Summable = Totals | CentTotals | PayDay<unknown>;
 
 /** A running sum, for parts too many to keep. */
 export class Tally {
@@ -33,10 +39,18 @@ export class Tally {
         this.gross.add(cents);
         if (item.isOvertime) this.pay.add(cents);
       }
+    } else if ('payCents' in part) {
+      this.pay.add(part.payCents);
+      this.gross.add(part.grossCents);
     } else {
       this.pay.addAmount(part.pay);
       this.gross.addAmount(part.gross);
     }
+  }
+
+  cents(): CentTotals {
+    const { workedMinutes, overtimeMinutes, shiftsToReview, pay, gross } = this;
+    return { workedMinutes, overtimeMinutes, shiftsToReview, payCents: pay.total(), grossCents: gross.total() };
   }
 
   totals(): Totals {

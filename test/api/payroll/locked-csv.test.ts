@@ -137,7 +137,7 @@ it('gives the same bytes from figures that the first release stored', async () =
   ];
   await server.db
     .update(lockedFigures)
-    .set({ displayName: '=Öz, "Ayşe"', days })
+    .set({ displayName: '=Öz, "Ayşe"', days, sums: null })
     .where(eq(lockedFigures.companyId, workplace.company.id));
   expect(await csvOf(workplace)).toBe(fileOf(`"'=Öz, ""Ayşe""",2026-02,16.25,0.33,1234.50,TRY`));
 });

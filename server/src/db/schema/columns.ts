@@ -21,9 +21,11 @@ const varcharIn = (charset: string) =>
 export const ascii = varcharIn('ascii');
 export const unicode = varcharIn('utf8mb4');
 
+export const TEXT_TYPE = 'mediumtext character set utf8mb4 collate utf8mb4_bin';
+
 /** Text, because MariaDB and MySQL hand their own JSON types to the driver differently. */
 export const json = customType<{ data: unknown; driverData: string }>({
-  dataType: () => 'mediumtext character set utf8mb4 collate utf8mb4_bin',
+  dataType: () => TEXT_TYPE,
   toDriver: (value) => JSON.stringify(value),
   fromDriver: (text) => JSON.parse(text),
 });

@@ -30,6 +30,7 @@ export * from './payroll/adjustments';
 export * from './payroll/balances';
 export * from './payroll/lock';
 export * from './payroll/no-shows';
+export { unpackDays } from './payroll/packed-days';
 export * from './payroll/payroll-files';
 export type * from './payroll/stored-day';
 export * from './payroll/sign-offs';

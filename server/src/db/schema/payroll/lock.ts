@@ -1,6 +1,7 @@
 import { index, mysqlTable } from 'drizzle-orm/mysql-core';
 import { id, instant, json, keyedBy, keyword, localDate, unicode } from '../columns';
-import type { StoredDay } from './stored-day';
+import { packedDays } from './packed-days';
+import type { StoredDay, StoredSums } from './stored-day';
 
 /**
  * One person's figures for the part of a month that one lock added. Unlocking leaves the rows for
@@ -16,7 +17,9 @@ export const lockedFigures = mysqlTable(
     to: localDate().notNull(),
     displayName: unicode({ length: 80 }).notNull(),
     payrollId: unicode({ length: 64 }),
-    days: json().$type<StoredDay[]>().notNull(),
+    days: packedDays().notNull(),
+    /** What a report takes from `days`. Without it, the report adds them up. */
+    sums: json().$type<StoredSums>(),
   },
   (table) => [
     keyedBy(table.companyId, table.memberId, table.from),
@@ -51,7 +54,7 @@ export const unlockedFigures = mysqlTable(
     /** Days outside these two no longer count. */
     from: localDate().notNull(),
     to: localDate().notNull(),
-    days: json().$type<StoredDay[]>().notNull(),
+    days: packedDays().notNull(),
   },
   (table) => [keyedBy(table.companyId, table.memberId, table.to)],
 );

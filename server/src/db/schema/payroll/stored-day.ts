@@ -1,4 +1,4 @@
-import type { Amount } from '@attendance/domain/money';
+import type { Amount, Cents } from '@attendance/domain/money';
 import type { PayDay, PayItemFacts, PayLine, PayRule } from '@attendance/domain/pay';
 import type { AbsenceKind } from '@attendance/domain/schedules';
 
@@ -28,4 +28,12 @@ export interface StoredDay extends Partial<Omit<PayDay<string>, 'lines'>> {
   /** Format 1 stored only the lines of overtime, and their sum. */
   lines?: { rule: PayRule; minutes: number; amount: Amount | null }[];
   pay?: Amount | null;
+}
+
+/** A null amount lacks a rate. */
+export interface StoredSums {
+  /** Each of the row's dates, in order. */
+  days: [workedMinutes: number, overtimeMinutes: number, pay: Cents | null, gross: Cents | null][];
+  /** One for each job and code, with no rate or basis. */
+  lines: StoredLine[];
 }

@@ -3,7 +3,7 @@ import { toHours } from '@attendance/domain/money';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { csvHeader, csvRows, figure, type CsvRow } from '../../../files/csv';
-import { briefFiguresOf } from '../figures';
+import { sumsOf } from '../figures';
 import { nameExtent, namePeriod } from './name-period';
 
 const COLUMNS = ['employee', 'month', 'worked_hours', 'overtime_hours', 'pay', 'currency'];
@@ -19,9 +19,7 @@ export const getReportCsv: UseCase<'getReportCsv'> = async (services, { caller, 
 
   let content = csvHeader(COLUMNS);
   const rows: CsvRow[] = [];
-  for await (const { member, totals } of briefFiguresOf(services.db, company, range, {
-    among: caller.reach.memberIds,
-  })) {
+  for await (const { member, totals } of sumsOf(services.db, company, range, caller.reach.memberIds)) {
     const hours = [totals.workedMinutes, totals.overtimeMinutes].map(toHours);
     rows.push([member.displayName, month, ...hours, figure(totals.pay), company.currency]);
     if (rows.length === ROWS_AT_ONCE) content += csvRows(rows.splice(0));

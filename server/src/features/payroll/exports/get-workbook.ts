@@ -24,7 +24,7 @@ export const getWorkbook: UseCase<'getWorkbook'> = async (services, { caller, qu
     (figures) => {
       const rows = dayRowsOf(figures, context);
       people.push(sumRows(figures.member, rows));
-      parts.add(figures);
+      parts.add(figures.member.id, figures.days);
       return rows;
     },
   );

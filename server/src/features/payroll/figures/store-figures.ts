@@ -22,6 +22,7 @@ import { briefFiguresOf } from './figures-of';
 import { storedDuring } from './locked-days';
 import { hasWorkOrPay } from './member-figures';
 import { toStoredDay } from './stored/stored-days';
+import { toStoredSums } from './stored/stored-sums';
 
 const ROWS_AT_ONCE = 50;
 
@@ -65,7 +66,7 @@ export async function storeFigures(
         nightEndsAt: figures.days.at(-1)?.nightEndsAt ?? null,
       });
       if (days.some((day) => day.hasRow))
-        rows.push({ ...part, companyId: company.id, memberId, displayName, payrollId, days });
+        rows.push({ ...part, companyId: company.id, memberId, displayName, payrollId, days, sums: toStoredSums(figures.days) });
       if (rows.length === ROWS_AT_ONCE) await insertAll(tx, lockedFigures, rows.splice(0));
     }
   }
@@ -94,5 +95,5 @@ async function endAtTheLock(
   const dayAfter = addDays(lockedThrough, 1);
   const runsOn = storedDuring(companyId, { from: dayAfter, to: dayAfter }, memberIds);
   for (const isThem of await exactKeysOf(tx, lockedFigures, runsOn))
-    await tx.update(lockedFigures).set({ to: lockedThrough }).where(isThem);
+    await tx.update(lockedFigures).set({ to: lockedThrough, sums: null }).where(isThem);
 }

@@ -4,7 +4,7 @@ import { sumTotals, Tally } from '@attendance/domain/pay';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { teamsOfMembers } from '../../company/teams';
-import { briefFiguresOf, describePeriod } from '../figures';
+import { describePeriod, sumsOf } from '../figures';
 import { GrossParts } from './gross-parts';
 
 export const getReport: UseCase<'getReport'> = async ({ db }, { caller, query }) => {
@@ -14,13 +14,11 @@ export const getReport: UseCase<'getReport'> = async ({ db }, { caller, query })
   const rows: ReportRow[] = [];
   const parts = new GrossParts(await teamsOfMembers(db, company.id));
   const tallies = new Map(datesIn(range).map((date) => [date, new Tally()]));
-  for await (const figures of briefFiguresOf(db, company, range, {
-    among: caller.reach.memberIds,
-  })) {
-    const { member, totals, days } = figures;
+  const everyone = sumsOf(db, company, range, caller.reach.memberIds);
+  for await (const { member, totals, days, paid } of everyone) {
     const { id: memberId, displayName: employee, payrollId } = member;
     rows.push({ memberId, employee, payrollId, ...totals });
-    parts.add(figures);
+    parts.add(memberId, paid);
     for (const day of days) tallies.get(day.date)?.add(day);
   }
 

@@ -1,7 +1,6 @@
 import type { GrossPart, Report } from '@attendance/contract';
 import { sumAmounts } from '@attendance/domain/money';
-import { byKind, LineSums, type LineSum } from '@attendance/domain/pay';
-import type { MemberFigures } from '../figures';
+import { byKind, JobSums, type LineSum, type PayLine } from '@attendance/domain/pay';
 
 type Named = { id: string; name: string } | null;
 
@@ -10,28 +9,22 @@ type Share = LineSum & { team: Named };
 
 /** What gross is made of, added up person by person. */
 export class GrossParts {
-  private readonly sums = new Map<Named, Map<string | undefined, LineSums>>();
+  private readonly sums = new Map<Named, JobSums>();
 
   /** @param teamOf By member. Those of one team share one object. */
   constructor(private readonly teamOf: ReadonlyMap<string, Named>) {}
 
-  add({ member, days }: MemberFigures<unknown>): void {
-    const team = this.teamOf.get(member.id) ?? null;
-    const byJob = this.sums.get(team) ?? new Map<string | undefined, LineSums>();
+  add(memberId: string, parts: readonly { lines: readonly PayLine[] }[]): void {
+    const team = this.teamOf.get(memberId) ?? null;
+    const byJob = this.sums.get(team) ?? new JobSums();
     this.sums.set(team, byJob);
-    for (const { lines } of days) {
-      for (const line of lines) {
-        let byCode = byJob.get(line.job?.id);
-        if (!byCode) byJob.set(line.job?.id, (byCode = new LineSums()));
-        byCode.add(line.item.code, line);
-      }
-    }
+    for (const { lines } of parts) byJob.add(lines);
   }
 
   present(): Pick<Report, 'byCode' | 'byJob' | 'byTeam'> {
     const shares = [...this.sums]
       .flatMap(([team, byJob]) =>
-        [...byJob.values()].flatMap((byCode) => byCode.list().map((sum) => ({ ...sum, team }))),
+        byJob.ofEachJob().flatMap((byCode) => byCode.list().map((sum) => ({ ...sum, team }))),
       )
       .sort((a, b) => byKind(a.first, b.first));
     return {

@@ -6,9 +6,10 @@ import type { DayFigures } from '../member-figures';
 import { fromFirstFormat } from './first-format';
 import { storedLineReader, toStoredLine } from './stored-lines';
 
+const some = <List extends readonly unknown[]>(list: List): List | undefined =>
+  list.length > 0 ? list : undefined;
+
 export function toStoredDay(day: DayFigures<PayShift>, hasRow: boolean): StoredDay {
-  const some = <Item>(list: readonly Item[]): Item[] | undefined =>
-    list.length > 0 ? [...list] : undefined;
   return {
     date: day.date,
     format: 2,

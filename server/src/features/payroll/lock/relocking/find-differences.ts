@@ -5,15 +5,7 @@ import { sumTotals, type PayDay } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { compareLines, sumLines, type LineChange } from '@attendance/domain/timesheets';
 import { gte, lte, max, sql } from 'drizzle-orm';
-import {
-  inList,
-  matching,
-  members,
-  unlockedFigures,
-  type CompanyRow,
-  type Queryable,
-  type StoredDay,
-} from '#db';
+import { inList, matching, members, unlockedFigures, unpackDays, type CompanyRow, type Queryable, type StoredDay } from '#db';
 import { groupByMember } from '../../../../lib/group-by';
 import { briefFiguresOf, storedDayReader, toStoredDay } from '../../figures';
 import { presentChange } from '../closing/present-change';
@@ -65,7 +57,7 @@ export async function findDifferences(
 
     for await (const { member, days } of briefFiguresOf(db, company, part, { memberIds })) {
       const kept = (keptOf.get(member.id) ?? []).flatMap((row) =>
-        (JSON.parse(row.json) as StoredDay[]).filter(({ date }) => includesDate(row, date)),
+        unpackDays(row.json).filter(({ date }) => includesDate(row, date)),
       );
       const different = days.flatMap((day) => {
         const stored = kept.find(({ date }) => date === day.date) ?? { date: day.date, format: 2 };

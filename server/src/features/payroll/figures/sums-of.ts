@@ -1,0 +1,89 @@
+import { datesIn, type DateRange, type LocalDate } from '@attendance/domain/calendar';
+import { sumTotals, type PayLine, type Summable, type Totals } from '@attendance/domain/pay';
+import { sql } from 'drizzle-orm';
+import { lockedFigures, memberRead, type CompanyRow, type Queryable, type StoredSums } from '#db';
+import { groupByMember } from '../../../lib/group-by';
+import { paced } from '../../../pacing/paced';
+import { lockedPartOf } from '../../company/profile';
+import { briefFiguresOf } from './figures-of';
+import { isStoredDuring, storedScopeOf, type StoredSlots } from './locked-days';
+import type { ListedMember } from './member-figures';
+import { readRoster } from './read-roster';
+import { storedLineReader } from './stored/stored-lines';
+
+/** As much of a person's figures as a report adds up. */
+export interface MemberSums {
+  member: ListedMember;
+  totals: Totals;
+  days: readonly (Summable & { date: LocalDate })[];
+  /** Their lines, of which those of one job and code may have been joined. */
+  paid: readonly { lines: readonly PayLine[] }[];
+}
+
+/** The sums of this many person-days are read in a few milliseconds, which a punch may have to wait. */
+const DAYS_AT_ONCE = 10_000;
+
+const readRows = memberRead((db, which: StoredSlots) => {
+  const { companyId, memberId, from, to, sums } = lockedFigures;
+  return db
+    .select({ memberId, from, to, json: sql<string | null>`${sums}` })
+    .from(lockedFigures, { forceIndex: 'PRIMARY' })
+    .where(isStoredDuring(which))
+    .orderBy(companyId, memberId, from);
+});
+
+type Row = Awaited<ReturnType<typeof readRows>>[number];
+
+/** For everyone who has a row, by name. Where the range is made of whole locks, no day is read. */
+export async function* sumsOf(
+  db: Queryable,
+  company: CompanyRow,
+  range: DateRange,
+  among?: readonly string[],
+): AsyncGenerator<MemberSums> {
+  if (lockedPartOf(company, range)?.to !== range.to)
+    return yield* fromFigures(db, company, range, among);
+
+  const roster = await readRoster(db, company, range, among);
+  const batchSize = Math.ceil(DAYS_AT_ONCE / datesIn(range).length);
+  const readLine = storedLineReader();
+  const isUsable = (row: Row): row is Row & { json: string } =>
+    row.json !== null && row.from >= range.from && row.to <= range.to;
+
+  while (roster.length > 0) {
+    const batch = roster.splice(0, batchSize);
+    const memberIds = batch.map(({ id }) => id);
+    const rows = await readRows(db, storedScopeOf(company.id, range, memberIds));
+    if (!rows.every(isUsable)) {
+      const rest = [...memberIds, ...roster.map(({ id }) => id)];
+      return yield* fromFigures(db, company, range, rest);
+    }
+    const rowsOf = groupByMember(rows);
+    for await (const member of paced(batch)) {
+      const days: MemberSums['days'][number][] = [];
+      const paid = rowsOf.get(member.id)?.map((row) => {
+        const sums: StoredSums = JSON.parse(row.json);
+        datesIn(row).forEach((date, index) => days.push(dayOf(date, sums.days[index])));
+        return { lines: sums.lines.map((line) => readLine(line, null)) };
+      });
+      if (paid) yield { member, totals: sumTotals(days), days, paid };
+    }
+  }
+}
+
+function dayOf(
+  date: LocalDate,
+  [workedMinutes, overtimeMinutes, payCents, grossCents]: StoredSums['days'][number] = [0, 0, 0, 0],
+): MemberSums['days'][number] {
+  return { date, workedMinutes, overtimeMinutes, payCents, grossCents, shiftsToReview: 0 };
+}
+
+async function* fromFigures(
+  db: Queryable,
+  company: CompanyRow,
+  range: DateRange,
+  among?: readonly string[],
+): AsyncGenerator<MemberSums> {
+  for await (const { member, totals, days } of briefFiguresOf(db, company, range, { among }))
+    yield { member, totals, days, paid: days };
+}
