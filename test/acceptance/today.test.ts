@@ -55,6 +55,7 @@ it('opens and punches in two requests, with the company, the badge and the pay a
 
   await manager.call('updateCompany', { body: { allowBreaks: true } });
   await manager.call('publishAnnouncement', { body: { title: 'Hello', body: 'Welcome.' } });
+  server.clock.set('2026-03-17T09:00:20+03:00');
   await app.open('/today');
   await app.scan('Scan QR to start', await currentQr());
   await app.see('On shift · Depo', 'Take a break');

@@ -50,7 +50,13 @@ export class Tally {
 
   cents(): CentTotals {
     const { workedMinutes, overtimeMinutes, shiftsToReview, pay, gross } = this;
-    return { workedMinutes, overtimeMinutes, shiftsToReview, payCents: pay.total(), grossCents: gross.total() };
+    return {
+      workedMinutes,
+      overtimeMinutes,
+      shiftsToReview,
+      payCents: pay.total(),
+      grossCents: gross.total(),
+    };
   }
 
   totals(): Totals {

@@ -8,8 +8,8 @@ export function usePunch<Args extends unknown[]>(
 ): Action<Args> {
   const announce = useAnnounce();
   return useAction(async (...args: Args) => {
- const attempt = await make(...args);
- void announce(attempt);
- return 'saved' in attempt && QUEUED;
-});
+    const attempt = await make(...args);
+    void announce(attempt);
+    return 'saved' in attempt && QUEUED;
+  });
 }

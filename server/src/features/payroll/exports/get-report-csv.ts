@@ -19,7 +19,12 @@ export const getReportCsv: UseCase<'getReportCsv'> = async (services, { caller, 
 
   let content = csvHeader(COLUMNS);
   const rows: CsvRow[] = [];
-  for await (const { member, totals } of sumsOf(services.db, company, range, caller.reach.memberIds)) {
+  for await (const { member, totals } of sumsOf(
+    services.db,
+    company,
+    range,
+    caller.reach.memberIds,
+  )) {
     const hours = [totals.workedMinutes, totals.overtimeMinutes].map(toHours);
     rows.push([member.displayName, month, ...hours, figure(totals.pay), company.currency]);
     if (rows.length === ROWS_AT_ONCE) content += csvRows(rows.splice(0));

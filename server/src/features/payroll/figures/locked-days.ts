@@ -1,6 +1,16 @@
 import { monthOf, rangeOfMonth, type DateRange, type LocalDate } from '@attendance/domain/calendar';
 import { and, between, gte, sql, type SQL } from 'drizzle-orm';
-import { lockedFigures, memberRead, ofMembers, unpackDays, type CompanyRow, type MemberSlots, type Queryable, type Slots, type StoredDay } from '#db';
+import {
+  lockedFigures,
+  memberRead,
+  ofMembers,
+  unpackDays,
+  type CompanyRow,
+  type MemberSlots,
+  type Queryable,
+  type Slots,
+  type StoredDay,
+} from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { lockedPartOf } from '../../company/profile';
 
@@ -53,8 +63,6 @@ export async function readStoredDays(
   const rowsOf = groupByMember(await readRows(db, storedScopeOf(company.id, part, memberIds)));
   return (memberId) =>
     (rowsOf.get(memberId) ?? []).flatMap(({ to, json }) =>
-      unpackDays(json).filter(
-        ({ date }) => date >= part.from && date <= part.to && date <= to,
-      ),
+      unpackDays(json).filter(({ date }) => date >= part.from && date <= part.to && date <= to),
     );
 }

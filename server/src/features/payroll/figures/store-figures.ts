@@ -66,7 +66,15 @@ export async function storeFigures(
         nightEndsAt: figures.days.at(-1)?.nightEndsAt ?? null,
       });
       if (days.some((day) => day.hasRow))
-        rows.push({ ...part, companyId: company.id, memberId, displayName, payrollId, days, sums: toStoredSums(figures.days) });
+        rows.push({
+          ...part,
+          companyId: company.id,
+          memberId,
+          displayName,
+          payrollId,
+          days,
+          sums: toStoredSums(figures.days),
+        });
       if (rows.length === ROWS_AT_ONCE) await insertAll(tx, lockedFigures, rows.splice(0));
     }
   }

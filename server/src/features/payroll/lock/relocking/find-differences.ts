@@ -5,7 +5,16 @@ import { sumTotals, type PayDay } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { compareLines, sumLines, type LineChange } from '@attendance/domain/timesheets';
 import { gte, lte, max, sql } from 'drizzle-orm';
-import { inList, matching, members, unlockedFigures, unpackDays, type CompanyRow, type Queryable, type StoredDay } from '#db';
+import {
+  inList,
+  matching,
+  members,
+  unlockedFigures,
+  unpackDays,
+  type CompanyRow,
+  type Queryable,
+  type StoredDay,
+} from '#db';
 import { groupByMember } from '../../../../lib/group-by';
 import { briefFiguresOf, storedDayReader, toStoredDay } from '../../figures';
 import { presentChange } from '../closing/present-change';
