@@ -3,6 +3,7 @@ import { ne } from 'drizzle-orm';
 import { companies } from '../../server/src/db';
 import { foundCompany, UNFINISHED } from '../found-company';
 import { demoCalendar } from './calendar';
+import { draftNextWeek } from './draft-next-week';
 import { makePunch } from './make-punch';
 import { planPaperwork } from './plan-paperwork';
 import { planPunches } from './plan-punches';
@@ -38,6 +39,7 @@ export async function ensureDemoCompany(services: Services, timeZone: string): P
         await event.happen();
       }
       await manager.call('updateCompany', { body: { allowBreaks: true } });
+      await draftNextWeek(cast, calendar);
     },
   );
 }

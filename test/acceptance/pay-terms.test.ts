@@ -121,9 +121,11 @@ it('prices a day off, adds a half day, deletes it, and picks public holidays', a
   await app.tap('Setup');
   await app.tap('Rota');
   await app.tap('Previous week');
+  await app.tap('Tue 10');
   await app.tap(/^Ayşe, Tue 10/);
   await app.tap('Off');
-  await app.see('+₺900.00 for 1 person');
+  await app.tap('Publish 1 change');
+  await app.see('Pay for days up to today will change', /^\+₺900\.00/);
   await app.tap('Close');
   await app.tap('Back');
 

@@ -64,6 +64,7 @@ it("gives a café's part-timer their own week, changes a day and marks leave, as
   const app = await stage.as(manager);
   await app.open('/rota');
   await app.tap('Ayşe');
+  await app.tap('Usual hours');
   await app.tap('Own week');
   await app.tap('Wednesday');
   await app.type('End', '11am');
@@ -74,18 +75,19 @@ it("gives a café's part-timer their own week, changes a day and marks leave, as
   await app.tap('Done');
   await app.expectAccessible();
   await app.tap('Save hours');
-  await app.see('24 h · Own week');
+  await app.see('24 h', 'Own week');
 
-  await app.tap('Ayşe, Sat 21: Day off');
-  await app.tap('Hours');
-  await app.type('End', '14');
-  await app.tap('Save');
-  await app.tap(/^Ayşe, Thu 19/);
-  await app.tap('Leave');
+  await app.tap('Sat 21: Off');
+  await app.type('Hours', '9-14');
+  await app.tap('Set');
+  await app.tap('Publish 1 change');
+  await app.tap('Publish');
+  await app.tap(/^Thu 19/);
+  await app.tap('Leave or sickness');
   await app.type('Last day', '20 Mar 2026');
   await app.expectAccessible();
   await app.tap('Save');
-  await app.see('21 h · Own week');
+  await app.see('21 h');
   await app.expectAccessible();
 
   const phone = await stage.as(employee);

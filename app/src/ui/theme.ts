@@ -16,6 +16,11 @@ export const LIGHT_COLORS = {
   attentionBar: '#F29D38',
   error: '#B3261E',
   errorSoft: '#FBEAE8',
+  /** With `primarySoft`, they tell jobs apart on the rota. */
+  violetSoft: '#F1E9F9',
+  blueSoft: '#E6ECFB',
+  roseSoft: '#FBE9F1',
+  limeSoft: '#EEF4D9',
   scrim: 'rgba(14, 21, 19, 0.55)',
 };
 
@@ -37,6 +42,10 @@ const DARK_COLORS: Colors = {
   attentionBar: '#F29D38',
   error: '#FFB4AB',
   errorSoft: '#421D1A',
+  violetSoft: '#322741',
+  blueSoft: '#202D47',
+  roseSoft: '#3E2430',
+  limeSoft: '#2C3318',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 

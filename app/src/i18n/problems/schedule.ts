@@ -4,6 +4,8 @@ import { translated } from '../translated';
 export const scheduleProblems = translated({
   en: {
     equal_times: "The end can't be the same as the start.",
+    not_hours: 'Type hours such as 9-17, 9a-5p or 9-12 14-18.',
+    ambiguous_hours: 'Morning or afternoon? Type it like 2-9p, 14-21 or 02-09.',
     break_incomplete: 'A break needs a start and an end.',
     break_outside_block: 'The break must lie inside these hours.',
     blocks_overlap: 'These hours overlap other working hours.',
@@ -23,6 +25,8 @@ export const scheduleProblems = translated({
   },
   tr: {
     equal_times: 'Bitiş, başlangıçla aynı olamaz.',
+    not_hours: 'Saatleri 9-17, 9.30-18 ya da 9-12 14-18 gibi yazın.',
+    ambiguous_hours: 'Gece mi, öğleden sonra mı? 14-21 ya da 02-09 gibi yazın.',
     break_incomplete: 'Molanın başlangıcı da bitişi de gerekli.',
     break_outside_block: 'Mola bu saatlerin içinde olmalı.',
     blocks_overlap: 'Bu saatler başka çalışma saatleriyle çakışıyor.',

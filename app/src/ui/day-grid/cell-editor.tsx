@@ -8,6 +8,7 @@ import type { GridRange } from './layout';
 
 interface CellEditorProps {
   firstText: string;
+  hintSide: 'above' | 'below';
   editing: GridEditing;
   range: GridRange;
   /** With the key that ended it, unless the focus has gone elsewhere. */
@@ -15,7 +16,13 @@ interface CellEditorProps {
 }
 
 /** A field over a cell, as in a spreadsheet: Enter, Tab or an arrow enters the text, and Escape drops it. */
-export function CellEditor({ firstText, editing, range, onEnd }: CellEditorProps): ReactNode {
+export function CellEditor({
+  firstText,
+  hintSide,
+  editing,
+  range,
+  onEnd,
+}: CellEditorProps): ReactNode {
   const styles = useStyles();
   const [text, setText] = useState(firstText);
   const hasEnded = useRef(false);
@@ -50,7 +57,7 @@ export function CellEditor({ firstText, editing, range, onEnd }: CellEditorProps
         onBlur={() => end(true)}
         style={styles.input}
       />
-      <View aria-live="polite" style={styles.hint}>
+      <View aria-live="polite" style={[styles.hint, styles[hintSide]]}>
         <Text variant="caption" color={isValid ? 'text' : 'muted'}>
           {words}
         </Text>
@@ -72,12 +79,14 @@ const useStyles = themedStyles(({ card, text, outline }) => ({
     fontWeight: '600',
     outlineWidth: 0,
   },
+  above: { bottom: '100%' },
+  below: { top: '100%' },
   hint: {
     position: 'absolute',
-    top: '100%',
+
     right: -2,
-    width: 190,
-    marginTop: 6,
+    width: 210,
+    marginVertical: 6,
     paddingHorizontal: 10,
     paddingVertical: 6,
     borderWidth: 1,

@@ -91,6 +91,7 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
     ...shape,
     height,
     offset,
+    isTyping: typed !== null,
     onType: setTyped,
   });
   const { drag, pointerProps } = useDrag(shape, editing, reveal);
@@ -98,13 +99,18 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
     if (!editing) return onOpen(place);
     if (typed !== null && opened && samePlace(place, opened)) return;
     const anchor = (extending && (editing.anchor ?? opened)) || place;
-    editing.onPick({ anchor, head: place }, 'pointer');
+    editing.onPick({ anchor, head: place });
   });
 
   const selected = opened && { anchor: editing?.anchor ?? opened, head: opened };
-  const editor = editing && selected && typed !== null && (
+  const editor = editing && opened && selected && typed !== null && (
     <CellEditor
       firstText={typed}
+      hintSide={
+        (boxOf({ anchor: opened, head: opened }, shape)?.top ?? 0) - rowsAbove * row > height / 2
+          ? 'above'
+          : 'below'
+      }
       editing={editing}
       range={selected}
       onEnd={(key) => {

@@ -10,7 +10,7 @@ export interface GridEditing {
   /** The selection is growing, by Shift and an arrow or under the mouse. */
   onSelect: (range: GridRange) => void;
   /** A tap, Enter, or the end of a sweep with the mouse. */
-  onPick: (range: GridRange, by: 'pointer' | 'key') => void;
+  onPick: (range: GridRange) => void;
   /** From any other cell, the mouse sweeps a range. */
   canDrag: (place: GridPlace) => boolean;
   onDrop: (from: GridPlace, to: GridPlace, isCopy: boolean) => void;

@@ -125,7 +125,7 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
           content.marksDay?.(item, index),
         ),
       )}
-      {widths.pinsTotals && scrolls ? (
+      {totals.length > 0 && widths.pinsTotals && scrolls ? (
         <Pinned side="right" widths={widths} style={[styles.pinned, styles.afterDays]}>
           {totals}
         </Pinned>

@@ -11,6 +11,7 @@ interface CursorOptions extends GridShape {
   opened: GridPlace | null;
   onOpen: (place: GridPlace | null) => void;
   editing?: GridEditing;
+  isTyping: boolean;
   /** A character was typed on a day. */
   onType: (text: string) => void;
 }
@@ -57,7 +58,7 @@ export function useCursor(options: CursorOptions): Cursor {
   // The panel narrows the grid as it opens.
   useEffect(() => void revealOpened(), [opened, widths.view]);
   // The control that closed the panel, or moved it on, has gone with the focus.
-  const takeFocus = useEffectEvent(() => moved && scroller.current?.focus());
+  const takeFocus = useEffectEvent(() => moved && !options.isTyping && scroller.current?.focus());
   useEffect(() => void takeFocus(), [opened]);
 
   function step(key: string): void {
@@ -73,7 +74,7 @@ export function useCursor(options: CursorOptions): Cursor {
     if (!next) return onOtherKey(event, place);
     event.preventDefault();
     reveal(next);
-    if (editing && opens) editing.onPick({ anchor: editing.anchor ?? place, head: place }, 'key');
+    if (editing && opens) editing.onPick({ anchor: editing.anchor ?? place, head: place });
     else if (editing && event.shiftKey)
       editing.onSelect({ anchor: editing.anchor ?? place, head: next });
     else if (opens || opened) onOpen(next);

@@ -75,7 +75,7 @@ export function useDrag(
       const drag = current.current;
       end();
       if (!drag?.hasLeft) return;
-      if (!drag.carries) editing.onPick({ anchor: drag.from, head: drag.to }, 'pointer');
+      if (!drag.carries) editing.onPick({ anchor: drag.from, head: drag.to });
       else if (!samePlace(drag.from, drag.to))
         editing.onDrop(drag.from, drag.to, altKey || ctrlKey || metaKey);
     },

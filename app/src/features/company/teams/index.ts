@@ -1,5 +1,6 @@
 import { screenAt, type AppFeature } from '#runtime';
 
+export { sectionsByTeam } from './sections';
 export { selectedMembers } from './selection';
 export { useTeamFilter, useTeams } from './use-team-filter';
 

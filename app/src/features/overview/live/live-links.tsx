@@ -14,7 +14,7 @@ export function LiveLinks(): ReactNode {
   const runsCompany = useMembership().may('company.manage');
 
   return (
-    <Row wrap gap={8} style={{ maxWidth: '100%' }}>
+    <Row wrap gap={6} style={{ maxWidth: '100%' }}>
       <Button
         label={t.rollCall}
         icon={ClipboardCheck}
@@ -22,6 +22,9 @@ export function LiveLinks(): ReactNode {
         compact
         onPress={() => go.to('RollCall')}
       />
+      {runsCompany && !hasSideBar && (
+        <Button label={t.links.Rota} look="soft" compact onPress={() => go.to('Rota')} />
+      )}
       {runsCompany && (
         <Row gap={0}>
           <Button label={t.myDay} look="soft" compact onPress={() => go.to('Today')} />

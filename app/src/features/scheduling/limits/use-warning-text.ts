@@ -29,13 +29,13 @@ const strings = translated<
 /** "9 h 30 min rest", and with `withLimit` "9 h 30 min rest (at least 11 h)". */
 export function useWarningText(): (
   warning: Omit<DayWarning, 'date'>,
-  options?: { withLimit: boolean },
+  options?: { withLimit?: boolean; writeMinutes?: (minutes: number) => string },
 ) => string {
   const t = useStrings(strings);
   const format = useFormat();
   return ({ kind, value = 0, limit }, options) => {
     const write = (amount: number): string =>
-      kind === 'days_in_row' ? String(amount) : format.duration(amount);
+      kind === 'days_in_row' ? String(amount) : (options?.writeMinutes ?? format.duration)(amount);
     const text = t[kind](write(value));
     return options?.withLimit && limit ? t.limit(text, write(limit), kind === 'short_rest') : text;
   };

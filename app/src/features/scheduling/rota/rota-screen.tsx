@@ -1,100 +1,82 @@
-import { field, type Reply } from '@attendance/contract';
-import { addDays, datesIn, weekOf } from '@attendance/domain/calendar';
+import { field } from '@attendance/contract';
+import { addDays, weekOf } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
-import { byName, filterByText } from '@attendance/domain/typed';
-import { useMemo, useState, type ReactNode } from 'react';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { LastUpdated, Pending, useMembership, useParams, useQuery, useToday } from '#runtime';
-import { Column, ListScreen, NothingFound, Stepper, Text, useSearch } from '#ui';
+import { Pending, useParams, useQuery, useToday } from '#runtime';
+import { EmptyState, NothingFound, Stepper, useIsWide, useSearch } from '#ui';
 import { useTeamFilter } from '../../company/teams';
-import { LeaveCalendarButton } from '../leave';
-import { MemberDaySheet } from './member-day-sheet';
-import { RotaHeader } from './rota-header';
-import { RotaRow, type MemberDay, type RotaPlace } from './rota-row';
+import { DeskRota } from './desk/desk-rota';
+import { EditNotices } from './edits/edit-notices';
+import { useBuilder } from './edits/use-builder';
+import { useCopyWeek } from './edits/use-copy-week';
+import { useEditor } from './edits/use-editor';
+import { PhoneRota } from './phone/phone-rota';
+import { usePublishing } from './publish/use-publishing';
 import { strings } from './strings';
+import { useOpenShifts } from './week/use-open-shifts';
+import { useRotaWords } from './week/use-rota-words';
+import { useSections } from './week/use-sections';
+import { useWeek } from './week/use-week';
 
 export default function RotaScreen(): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { may } = useMembership();
+  const isWide = useIsWide();
   const today = useToday();
   const [params, setParams] = useParams<'Rota'>();
-  const [opened, setOpened] = useState<RotaPlace | null>(null);
-
+  const date = field.date.safeParse(params.date).data ?? today;
   const { weekStart } = policyOn(useQuery('listPayRules').data?.items ?? [], today);
-  const week = weekOf(field.date.safeParse(params.date).data ?? today, weekStart);
   const { teamId, field: teamField } = useTeamFilter();
-  const rota = useQuery('getRota', { query: { from: week.from, teamId } });
-  const { members, distinctDays = [] } = rota.data ?? {};
-  const sorted = useMemo(() => (rota.data ? peopleOn(rota.data) : []), [rota.data]);
-  const search = useSearch(sorted.length);
 
-  const day = rota.data && opened && dayAt(rota.data, opened);
+  const week = useWeek(weekOf(date, weekStart), teamId);
+  const words = useRotaWords();
+  const editor = useEditor(week);
+  const open = useOpenShifts(week, editor);
+  const search = useSearch(week.rows.length);
+  const sections = useSections(week, search.sought);
+  const people = useMemo(() => sections.flatMap(({ items }) => items), [sections]);
+  const isOneDay = isWide && params.view === 'day';
+  const dates = useMemo(() => (isOneDay ? [date] : week.dates), [isOneDay, date, week.dates]);
+  const builder = useBuilder({ week, editor, open, people, dates, keepsSelection: isWide });
+  const copy = useCopyWeek(week, editor);
+  const publishing = usePublishing({ week, editor, open, words });
+
+  function renderEmpty(): ReactNode {
+    if (!week.query.data) return <Pending query={week.query} />;
+    if (week.rows.length > 0) return <NothingFound />;
+    return <EmptyState icon={Users} title={t.nobodyTitle} body={t.nobodyBody} />;
+  }
+
+  const stepper = (
+    <Stepper
+      value={isOneDay ? format.longDay(date) : words.week(week)}
+      previousLabel={isOneDay ? t.previousDay : t.previousWeek}
+      nextLabel={isOneDay ? t.nextDay : t.nextWeek}
+      onStep={(step) =>
+        setParams({ date: isOneDay ? addDays(date, step) : addDays(week.from, 7 * step) })
+      }
+    />
+  );
+  const Layout = isWide ? DeskRota : PhoneRota;
 
   return (
     <>
-      <ListScreen
-        title={t.rota}
-        width="full"
-        actions={
+      <Layout
+        tools={{ week, words, editor, builder, open }}
+        {...{ date, dates, sections, stepper, teamField, publishing }}
+        searchField={search.field}
+        copyButton={copy.button}
+        empty={renderEmpty()}
+        notices={
           <>
-            <LeaveCalendarButton />
-            <Stepper
-              value={`${format.dayOfMonth(week.from)} – ${format.dayOfMonth(week.to)}`}
-              previousLabel={t.previousWeek}
-              nextLabel={t.nextWeek}
-              onStep={(step) => setParams({ date: addDays(week.from, 7 * step) })}
-            />
-            {teamField}
-            {search.field && <Column style={{ width: '100%' }}>{search.field}</Column>}
-            <RotaHeader dates={datesIn(week)} today={today} />
+            <EditNotices week={week} editor={editor} words={words} />
+            {copy.notice}
           </>
         }
-        above={<LastUpdated query={rota} />}
-        items={filterByText(
-          sorted,
-          search.sought,
-          ({ displayName, patternName }) => `${displayName} ${patternName ?? ''}`,
-        )}
-        keyOf={({ id }) => id}
-        renderItem={(member) => (
-          <RotaRow
-            member={member}
-            from={week.from}
-            distinctDays={distinctDays}
-            onOpen={setOpened}
-          />
-        )}
-        empty={members ? <NothingFound /> : <Pending query={rota} />}
-        below={members && <Text variant="caption">{may('hours.manage') ? t.hint : t.dayHint}</Text>}
       />
-      {day && <MemberDaySheet day={day} onClose={() => setOpened(null)} />}
+      {publishing.sheet}
     </>
   );
-}
-
-function dayAt(
-  { members, distinctDays, from }: Reply<'getRota'>,
-  { memberId, index }: RotaPlace,
-): MemberDay | undefined {
-  const member = members.find(({ id }) => id === memberId);
-  const day = distinctDays[member?.days[index] ?? 0];
-  return (
-    member &&
-    day && { ...day, member, date: addDays(from, index), revision: member.revisions[index] ?? 0 }
-  );
-}
-
-/** Someone who works no shifts is still shown while they have hours of their own, which bear on their pay. */
-function peopleOn({ members, distinctDays }: Reply<'getRota'>): Reply<'getRota'>['members'] {
-  return members
-    .filter(
-      ({ worksShifts, follows, days }) =>
-        worksShifts ||
-        days.some((place) => {
-          const day = distinctDays[place];
-          return day?.changed || (follows !== 'company' && day?.blocks.length);
-        }),
-    )
-    .sort(byName());
 }

@@ -17,6 +17,8 @@ interface BlockFieldsProps {
   most?: number;
   blocks: FieldBinding<Block[]>;
   bindTime: (name: `blocks.${number}.${keyof BlockTimes}`) => Omit<FieldBinding<string>, 'value'>;
+  /** More fields, under a block's times. */
+  renderRest?: (block: Block, index: number) => ReactNode;
 }
 
 /** The times of one day's blocks and breaks. */
@@ -24,6 +26,7 @@ export function BlockFields({
   most = MAX_BLOCKS_PER_DAY,
   blocks: { value: blocks, onChange },
   bindTime,
+  renderRest,
 }: BlockFieldsProps): ReactNode {
   const t = useStrings(dayStrings);
 
@@ -75,6 +78,7 @@ export function BlockFields({
               )}
             </Row>
           )}
+          {renderRest?.(block, index)}
         </Column>
       ))}
       {blocks.length < most && (

@@ -2,6 +2,7 @@ export { BlockFields } from './block-fields';
 export { DayHours } from './day-hours';
 export { DaysEditor } from './days-editor';
 export {
+  describeBreaks,
   describeEachDay,
   describeHours,
   describeWeeklyHours,

@@ -1,4 +1,4 @@
-import { dayInput } from '@attendance/contract';
+import { dayInput, rotaBlockSchema } from '@attendance/contract';
 import { fromMinuteOfDay, toMinuteOfDay } from '@attendance/domain/calendar';
 import { earliestFirst, minutesInto, type Block } from '@attendance/domain/schedules';
 import * as z from 'zod';
@@ -12,7 +12,18 @@ const typedHours = z.object({ start: typed.time, end: typed.time });
 
 /** A day's blocks as people type them. */
 export const typedBlocks = z
-  .array(typedHours.extend({ breakStart: typed.time.optional(), breakEnd: typed.time.optional() }))
+  .array(
+    rotaBlockSchema.extend({
+      ...typedHours.shape,
+      breakStart: typed.time.optional(),
+      breakEnd: typed.time.optional(),
+      note: z
+        .string()
+        .trim()
+        .transform((note) => note || undefined)
+        .optional(),
+    }),
+  )
   .pipe(dayInput)
   .transform(earliestFirst);
 

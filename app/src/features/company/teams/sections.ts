@@ -1,0 +1,20 @@
+import type { TableSection } from '#ui';
+
+/** People under their teams' names, wherever anyone has a team. */
+export function sectionsByTeam<Person extends { teamId?: string | null }>(
+  people: readonly Person[],
+  teams: readonly { id: string; name: string }[] | undefined,
+  noTeam: string,
+): TableSection<Person>[] {
+  const byTeam = new Map(teams?.map(({ id, name }) => [id, { name, items: [] as Person[] }]));
+  const others = { name: noTeam, items: [] as Person[] };
+  for (const person of people) (byTeam.get(person.teamId ?? '') ?? others).items.push(person);
+  const hasTeams = others.items.length < people.length;
+  return [...byTeam.set('others', others)]
+    .filter(([, { items }]) => items.length > 0)
+    .map(([key, { name, items }]) => ({
+      key,
+      items,
+      title: hasTeams ? `${name} · ${items.length}` : undefined,
+    }));
+}

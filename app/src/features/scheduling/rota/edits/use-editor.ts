@@ -1,0 +1,123 @@
+import { identicalBlocks, sameBlocks, type Block } from '@attendance/domain/schedules';
+import { useState } from 'react';
+import { useStrings } from '#i18n';
+import { useToast } from '#ui';
+import { strings } from '../strings';
+import type { RotaCell } from '../week/rows';
+import type { RotaWeek } from '../week/use-week';
+import type { DayEdit } from './outbox';
+import type { DayChange } from './plan-changes';
+import { useOutbox } from './use-outbox';
+
+export interface RotaEditor {
+  /** Days that cannot be changed are left out, and with `allOrNone` stop the rest. */
+  apply(
+    changes: readonly DayChange[],
+    options?: { allOrNone?: boolean; alsoUndo?: () => void },
+  ): void;
+  /** Lets days that another write has drafted be undone. Each comes as it was, with the blocks that it has now if they are known. */
+  remember(
+    days: readonly { cell: RotaCell; blocks?: readonly Block[] }[],
+    alsoUndo?: () => void,
+  ): void;
+  undo: (() => void) | undefined;
+  redo: (() => void) | undefined;
+}
+
+type Trace = (Pick<DayEdit, 'memberId' | 'date'> & {
+  before: readonly Block[];
+  /** Missing where only the server knew it. */
+  after: readonly Block[] | undefined;
+})[];
+
+interface EditHistory {
+  /** What has an `alsoUndo` reached beyond people's days, and cannot be redone. */
+  done: { trace: Trace; alsoUndo?: () => void }[];
+  undone: Trace[];
+}
+
+const MOST_UNDONE = 100;
+
+function traceOf(
+  { memberId, date, blocks }: RotaCell,
+  after: readonly Block[] | undefined,
+): Trace[number] {
+  return { memberId, date, before: blocks, after };
+}
+
+/** Changes the week's days as drafts. Each week has its own history. */
+export function useEditor(week: RotaWeek): RotaEditor {
+  const t = useStrings(strings);
+  const toast = useToast();
+  const outbox = useOutbox();
+  const [histories, setHistories] = useState<Record<string, EditHistory>>({});
+  const scope = `${week.from} ${week.teamId}`;
+  const { done, undone } = histories[scope] ?? { done: [], undone: [] };
+  const keep = (history: EditHistory): void =>
+    setHistories((all) => ({ ...all, [scope]: history }));
+
+  function record(trace: Trace, alsoUndo?: () => void): void {
+    if (trace.length === 0 && !alsoUndo) return;
+    setHistories((all) => {
+      const earlier = all[scope]?.done.slice(1 - MOST_UNDONE) ?? [];
+      return { ...all, [scope]: { done: [...earlier, { trace, alsoUndo }], undone: [] } };
+    });
+  }
+
+  function send(changes: readonly DayChange[]): Trace {
+    outbox.add(
+      changes.map(({ cell: { memberId, date, revision, published }, blocks, backTo }) => ({
+        memberId,
+        date,
+        revision,
+        blocks,
+        backTo: backTo ?? (identicalBlocks(blocks, published.blocks) ? 'published' : undefined),
+      })),
+    );
+    return changes.map(({ cell, blocks, backTo }) =>
+      traceOf(cell, backTo === 'usual' ? undefined : blocks),
+    );
+  }
+
+  /** A day that someone else has changed since is theirs, and stays. */
+  function reverse(trace: Trace): Trace {
+    const changes = trace.flatMap(({ before, after, ...day }) => {
+      const cell = week.cellAt(day);
+      return cell && !cell.fixed && sameBlocks(cell.blocks, after ?? cell.blocks)
+        ? { cell, blocks: before }
+        : [];
+    });
+    if (changes.length < trace.length)
+      toast(t.notUndone(trace.length - changes.length), 'attention');
+    return send(changes);
+  }
+
+  const [lastDone, lastUndone] = [done.at(-1), undone.at(-1)];
+  return {
+    apply(changes, options) {
+      const real = changes.filter(
+        ({ cell, blocks, backTo }) => backTo || !identicalBlocks(blocks, cell.blocks),
+      );
+      const fixed = real.find(({ cell }) => cell.fixed)?.cell.fixed;
+      if (fixed) toast(t.fixed[fixed], 'attention');
+      if (fixed && options?.allOrNone) return;
+      record(send(real.filter(({ cell }) => !cell.fixed)), options?.alsoUndo);
+    },
+    remember: (days, alsoUndo) =>
+      record(
+        days.map(({ cell, blocks }) => traceOf(cell, blocks)),
+        alsoUndo,
+      ),
+    undo:
+      lastDone &&
+      (() => {
+        const reversed = reverse(lastDone.trace);
+        lastDone.alsoUndo?.();
+        keep({ done: done.slice(0, -1), undone: lastDone.alsoUndo ? [] : [...undone, reversed] });
+      }),
+    redo:
+      lastUndone &&
+      (() =>
+        keep({ done: [...done, { trace: reverse(lastUndone) }], undone: undone.slice(0, -1) })),
+  };
+}

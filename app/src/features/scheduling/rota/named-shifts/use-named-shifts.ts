@@ -1,0 +1,8 @@
+import type { Reply } from '@attendance/contract';
+import { useQuery } from '#runtime';
+
+const NONE = { items: [], proposed: [], revision: 0 };
+
+export function useNamedShifts(): Reply<'listNamedShifts'> {
+  return useQuery('listNamedShifts').data ?? NONE;
+}

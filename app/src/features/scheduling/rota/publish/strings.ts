@@ -1,0 +1,48 @@
+import { plural, translated } from '#i18n';
+
+export const strings = translated({
+  en: {
+    publish: (count: number) => `Publish ${plural(count, 'change', 'changes')}`,
+    published: 'Published',
+    confirm: 'Publish',
+    warnings: 'Warnings',
+    changes: 'Changes',
+    willTell: (count: number) =>
+      `${plural(count, 'person', 'people')} will be told, once, what changed.`,
+    paySoFar: 'Pay for days up to today will change',
+    overtime: (hours: string) => `${hours} of overtime`,
+    detailsChanged: 'break or holiday changed',
+    offered: 'Open shifts to offer',
+    done: 'Published. Everyone whose days moved is being told.',
+    notAllSaved: "Some changes aren't saved yet. Publish once they are.",
+    changedMeanwhile:
+      'Someone changed this week meanwhile, and nothing was published. Check the list, then publish again.',
+    trim: 'Start such a day when the night before it ends',
+    discard: 'Discard the drafts',
+    discardTitle: (count: number) => `Discard ${plural(count, 'draft', 'drafts')}?`,
+    discardBody:
+      'These days go back to what is published, whoever drafted them. Undo brings the drafts back.',
+  },
+  tr: {
+    publish: (count: number) => `${count} değişikliği yayımla`,
+    published: 'Yayımlandı',
+    confirm: 'Yayımla',
+    warnings: 'Uyarılar',
+    changes: 'Değişiklikler',
+    willTell: (count: number) =>
+      `Günleri değişen herkese bir kez haber verilir. ${count} kişinin haftası değişiyor.`,
+    paySoFar: 'Bugüne kadarki günlerin ücreti değişecek',
+    overtime: (hours: string) => `${hours} fazla mesai`,
+    detailsChanged: 'mola ya da tatil değişti',
+    offered: 'Duyurulacak açık vardiyalar',
+    done: 'Yayımlandı. Günleri değişenlere haber veriliyor.',
+    notAllSaved: 'Bazı değişiklikler henüz kaydedilmedi. Kaydedilince yayımlayın.',
+    changedMeanwhile:
+      'Bu arada başkası haftayı değiştirdi; hiçbir şey yayımlanmadı. Listeye bakıp yeniden yayımlayın.',
+    trim: 'Böyle bir günü, önceki gece bitince başlat',
+    discard: 'Taslakları sil',
+    discardTitle: (count: number) => `${count} taslak silinsin mi?`,
+    discardBody:
+      'Kim yazmış olursa olsun, bu günler yayımlanmış hâline döner. Geri al, taslakları geri getirir.',
+  },
+});

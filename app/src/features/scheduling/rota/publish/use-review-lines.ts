@@ -1,0 +1,91 @@
+import type { Block } from '@attendance/domain/schedules';
+import { useFormat, useStrings } from '#i18n';
+import { useQuery } from '#runtime';
+import type { ColorName } from '#ui';
+import { describeBreaks } from '../../schedules';
+import type { RotaTools } from '../layout-props';
+import { byMember, type RotaCell } from '../week/rows';
+import { strings } from './strings';
+
+/** With no details, a heading. */
+export interface ReviewLine {
+  title: string;
+  details?: string[];
+  color?: ColorName;
+}
+
+/** What to read before publishing, the gravest first. */
+export function useReviewLines({
+  week,
+  words,
+  open,
+}: Pick<RotaTools, 'week' | 'words' | 'open'>): ReviewLine[] {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const { from, to, teamId, sums, steps } = week;
+  const enabled = sums.drafts.length > 0 && steps.every(({ refusal }) => refusal);
+  const paySoFar =
+    useQuery('previewPublishing', { query: { from, to, teamId } }, { enabled }).data?.items ?? [];
+
+  const signed = (text: string): string => (text.startsWith('−') ? text : `+${text}`);
+  const hoursGained = (minutes: number): string =>
+    (minutes < 0 ? '−' : '+') + words.hours(Math.abs(minutes));
+  const inFull = (blocks: readonly Block[]): string =>
+    [words.shifts(blocks), ...new Set(blocks.flatMap((block) => [words.place(block), block.note]))]
+      .filter(Boolean)
+      .join(' · ');
+
+  function changeOf({ published, blocks }: RotaCell): string {
+    const [was, now] = [published.blocks, blocks].map(inFull);
+    return was === now
+      ? `${now} · ${describeBreaks(format, blocks) ?? t.detailsChanged}`
+      : `${was} → ${now}`;
+  }
+
+  const eachPerson = (
+    cells: RotaCell[],
+    describe: (cell: RotaCell) => string,
+    color?: ColorName,
+  ): ReviewLine[] =>
+    [...byMember(cells)].map(([id, days]) => ({
+      title: week.rowOf(id)?.name ?? '',
+      details: days.map((cell) => `${format.day(cell.date)}: ${describe(cell)}`),
+      color,
+    }));
+
+  const parts: [string, ReviewLine[]][] = [
+    [
+      t.paySoFar,
+      paySoFar.map(({ displayName, gross, workedMinutes, overtimeMinutes }) => ({
+        title: displayName,
+        color: 'attention',
+        details: [
+          [
+            gross && signed(format.money(gross)),
+            workedMinutes !== 0 && hoursGained(workedMinutes),
+            overtimeMinutes !== 0 && t.overtime(hoursGained(overtimeMinutes)),
+          ]
+            .filter(Boolean)
+            .join(' · '),
+        ],
+      })),
+    ],
+    [
+      t.warnings,
+      eachPerson(
+        sums.warned,
+        ({ warnings }) => warnings.map(words.warning).join(' · '),
+        'attention',
+      ),
+    ],
+    [
+      t.offered,
+      open.drafts.map(({ date, block }) => ({
+        title: format.day(date),
+        details: [inFull([block])],
+      })),
+    ],
+    [t.changes, eachPerson(sums.drafts, changeOf)],
+  ];
+  return parts.flatMap(([title, lines]) => (lines.length > 0 ? [{ title }, ...lines] : []));
+}

@@ -1,0 +1,113 @@
+import { MAX_FORECAST_MEMBER_IDS, type Reply } from '@attendance/contract';
+import type { DateRange } from '@attendance/domain/calendar';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useClient, useQuery } from '#runtime';
+import type { Outbox } from '../edits/outbox';
+import { byMember, type PersonForecast, type Rota } from './rows';
+
+interface Repriced {
+  /** The week and team that it is for. */
+  scope: string;
+  people: ReadonlyMap<string, PersonForecast>;
+  /** Edited since they were last priced. */
+  pending: ReadonlySet<string>;
+}
+
+function byPerson(reply: Reply<'getRotaForecast'> | undefined): Map<string, PersonForecast> {
+  const warnings = byMember(reply?.warnings ?? []);
+  return new Map(
+    reply?.rows.map((row) => [row.memberId, { row, warnings: warnings.get(row.memberId) ?? [] }]),
+  );
+}
+
+/** Each person's cost and warnings. An edit has only its own people priced again, however many the week has. */
+export function useForecast(
+  query: DateRange & { teamId: string | undefined },
+  outbox: Outbox,
+  rota: Rota | undefined,
+): { forecastOf: (id: string) => PersonForecast | undefined; pending: ReadonlySet<string> } {
+  const { api } = useClient();
+  const whole = useQuery('getRotaForecast', { query });
+  const everyone = useMemo(() => byPerson(whole.data), [whole.data]);
+  const scope = JSON.stringify(query);
+  const nobody = useMemo(
+    (): Repriced => ({ scope, people: new Map(), pending: new Set() }),
+    [scope],
+  );
+  const [stored, setStored] = useState(nobody);
+  const repriced = stored.scope === scope ? stored : nobody;
+  const lastAsked = useRef(new Map<string, object>());
+
+  const reprice = useEffectEvent(async (ids: string[], areEdited: boolean) => {
+    const turn = {};
+    for (const id of ids) lastAsked.current.set(id, turn);
+    const update = (
+      change: (people: Map<string, PersonForecast>, pending: Set<string>) => void,
+    ): void =>
+      setStored((earlier) => {
+        const base = earlier.scope === scope ? earlier : nobody;
+        const [people, pending] = [new Map(base.people), new Set(base.pending)];
+        change(people, pending);
+        return { scope, people, pending };
+      });
+    if (areEdited) update((_, pending) => ids.forEach((id) => pending.add(id)));
+
+    const isFew = ids.length <= MAX_FORECAST_MEMBER_IDS;
+    const asked = isFew
+      ? api.call('getRotaForecast', { query: { ...query, memberIds: ids.join() } })
+      : api.refresh('getRotaForecast', { query });
+    // Without an answer they stay pending, and are asked for with the whole week.
+    const fresh = await asked.then(byPerson, () => undefined);
+    const latest = ids.filter((id) => lastAsked.current.get(id) === turn);
+    if (!fresh || latest.length === 0) return;
+    update((people, pending) => {
+      for (const id of latest) {
+        const forecast = isFew && fresh.get(id);
+        pending.delete(id);
+        if (forecast) people.set(id, forecast);
+        else people.delete(id);
+      }
+    });
+  });
+
+  useEffect(() => {
+    const asking = lastAsked.current;
+    let known = outbox.state.get().saved;
+    const stop = outbox.state.subscribe(() => {
+      const { saved } = outbox.state.get();
+      if (saved === known) return;
+      const edited = byMember(
+        [...saved].flatMap(([key, day]) => (known.get(key) === day ? [] : day)),
+      );
+      known = saved;
+      if (edited.size > 0) void reprice([...edited.keys()], true);
+    });
+    return () => {
+      stop();
+      asking.clear();
+    };
+  }, [outbox, scope]);
+
+  // A reply for the whole week may have been worked out before an edit, or after someone else's.
+  const repriceEdited = useEffectEvent(() => {
+    const ids = [...new Set([...repriced.people.keys(), ...repriced.pending])];
+    if (ids.length > 0 && ids.length <= MAX_FORECAST_MEMBER_IDS) void reprice(ids, false);
+    else if (ids.length > 0) setStored(nobody);
+  });
+  useEffect(() => whole.cached.subscribe(() => repriceEdited()), [whole.cached]);
+
+  const seen = useRef(rota);
+  const followRota = useEffectEvent(() => {
+    if (rota && seen.current?.from === rota.from && seen.current !== rota) void whole.reload();
+    seen.current = rota;
+  });
+  useEffect(() => followRota(), [rota]);
+
+  return useMemo(
+    () => ({
+      forecastOf: (id) => repriced.people.get(id) ?? everyone.get(id),
+      pending: repriced.pending,
+    }),
+    [repriced, everyone],
+  );
+}
