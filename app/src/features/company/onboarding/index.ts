@@ -15,5 +15,3 @@ export const onboardingFeature: AppFeature = {
     Join: screenAt('join', 'newcomer', () => import('./join-screen')),
   },
 };
-
-export { InviteCodeField } from './invite-code-field';

@@ -2,8 +2,7 @@ import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { FormScreen, useForm, useGo, useWrite } from '#runtime';
-import { Card } from '#ui';
-import { InviteCodeField } from './invite-code-field';
+import { Card, TextField } from '#ui';
 import { strings } from './strings';
 
 export default function JoinScreen(): ReactNode {
@@ -24,7 +23,14 @@ export default function JoinScreen(): ReactNode {
   return (
     <FormScreen title={t.join} width="narrow" form={form} submitLabel={t.joinNow}>
       <Card>
-        <InviteCodeField {...form.field('code')} />
+        <TextField
+          label={t.inviteCode}
+          hint={t.inviteHint}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoFocus
+          {...form.field('code')}
+        />
       </Card>
     </FormScreen>
   );

@@ -4,7 +4,6 @@ import * as z from 'zod';
 import { useStrings } from '#i18n';
 import { FormProblem, useForm } from '#runtime';
 import { Button, TextField } from '#ui';
-import { InviteCodeField } from '../../company/onboarding';
 import { Step } from './step';
 import { strings } from './strings';
 
@@ -33,7 +32,16 @@ export function NameStep({ email, needsInvite, onSubmit, onStartOver }: NameStep
       body={needsInvite ? t.needsInvite(email) : t.offerAccount(email)}
       links={<Button label={t.otherAddress} look="plain" compact onPress={onStartOver} />}
     >
-      {needsInvite && <InviteCodeField {...form.field('inviteCode')} />}
+      {needsInvite && (
+        <TextField
+          label={t.inviteCode}
+          hint={t.inviteHint}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoFocus
+          {...form.field('inviteCode')}
+        />
+      )}
       <TextField
         label={t.name}
         hint={t.nameHint}

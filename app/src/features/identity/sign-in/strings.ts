@@ -36,6 +36,8 @@ export const strings = translated({
     byInvitation: 'Sign-up is by invitation',
     needsInvite: (email: string) =>
       `Nobody has invited ${email} yet. Type your company's invite code, or ask your manager to add this address and then sign in again.`,
+    inviteCode: 'Invite code',
+    inviteHint: 'Your manager finds it under Team.',
     name: 'Your name',
     nameHint: 'As your manager and payroll know you.',
     createAccount: 'Create account',
@@ -73,6 +75,8 @@ export const strings = translated({
     byInvitation: 'Kayıt yalnızca davetle',
     needsInvite: (email: string) =>
       `${email} henüz davet edilmedi. Şirketinizin davet kodunu yazın ya da yöneticinizden bu adresi eklemesini isteyip yeniden giriş yapın.`,
+    inviteCode: 'Davet kodu',
+    inviteHint: 'Yöneticiniz kodu Ekip bölümünde bulur.',
     name: 'Adınız ve soyadınız',
     nameHint: 'Yöneticinizin ve bordronun sizi tanıdığı adla.',
     createAccount: 'Hesap oluştur',
