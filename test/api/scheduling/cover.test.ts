@@ -121,8 +121,9 @@ describe('an open shift', () => {
     await publish(manager);
     expect(await startsInWeek(manager, ben, FRI)).toMatch(/^06:00\+18:00 /);
 
-    const edited = await open(SUN, hours('9-12'), { offered: true });
+    const edited = await open(SUN, hours('9-12'), { offered: true, needsApproval: false });
     const stale = await selim.call('claimOpenShift', { params: edited });
+    expect(stale.status).toBe('open');
     expect(await selim.refusal('approveClaim', about(stale))).toBe('forbidden');
     await manager.call('updateOpenShift', { params: edited, body: { block: hours('9-18') } });
     expect(await manager.refusal('approveClaim', about(stale))).toBe('request_closed');

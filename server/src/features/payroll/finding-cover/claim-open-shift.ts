@@ -1,3 +1,4 @@
+import { may } from '@attendance/contract';
 import { withoutNotes } from '@attendance/domain/schedules';
 import { coverRequests, lockCompany, matching } from '#db';
 import type { UseCase } from '../../../feature';
@@ -44,8 +45,11 @@ export const claimOpenShift: UseCase<'claimOpenShift'> = async (services, reques
     if (!mayTake(crew, memberId, shift)) throw new Refusal('not_free');
 
     const taking = { crew, moves: [moveTo(memberId, shift, crew)] };
+    // A supervisor could otherwise open a shift that needs no approval, and so set their own hours.
+    const plansOnlyForOthers = may(caller, 'rota.change') && !may(caller, 'rota.change', memberId);
     const waits =
       shift.needsApproval ||
+      plansOnlyForOthers ||
       (await priceMoves(tx, company, taking, { now, withDrafts: false })).some(
         ({ warnings }) => warnings.length > 0,
       );

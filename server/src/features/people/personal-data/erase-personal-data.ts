@@ -5,7 +5,13 @@ import type { MemberKey } from '../../../callers';
 import { isMember } from '../../company/memberships';
 import { eraseLockedName } from '../../payroll/figures';
 import { eraseBlockNotes } from '../../scheduling/schedules';
-import { ACCOUNT_TABLES, isOwnedBy, MEMBER_TABLES, type PersonalTable } from './personal-tables';
+import {
+  ACCOUNT_TABLES,
+  isOwnedBy,
+  MEMBER_TABLES,
+  SHARED_TABLES,
+  type PersonalTable,
+} from './personal-tables';
 
 export async function eraseAccount(tx: Transaction, userId: string): Promise<void> {
   for (const personal of ACCOUNT_TABLES)
@@ -19,7 +25,7 @@ export async function eraseMember(tx: Transaction, member: MemberKey): Promise<v
     .where(isMember(member));
   await eraseLockedName(tx, member);
   await eraseBlockNotes(tx, member);
-  for (const personal of MEMBER_TABLES)
+  for (const personal of [...MEMBER_TABLES, ...SHARED_TABLES])
     await eraseRows(tx, personal, isOwnedBy(personal, [member.memberId], member.companyId));
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
-import { asShared, isOwnedBy, MEMBER_TABLES } from './personal-tables';
+import { isOwnedBy, MEMBER_TABLES, SHARED_TABLES } from './personal-tables';
 
 /** Gives one member's records to another, apart from shifts, employments and locked figures. */
 export async function movePersonalData(
@@ -9,10 +9,7 @@ export async function movePersonalData(
   from: MemberKey,
   to: MemberKey,
 ): Promise<void> {
-  for (const personal of [
-    ...MEMBER_TABLES,
-    ...MEMBER_TABLES.flatMap((one) => asShared(one) ?? []),
-  ]) {
+  for (const personal of [...MEMBER_TABLES, ...SHARED_TABLES]) {
     const { table, owner, link } = personal;
     if (link === 'elsewhere') continue;
     const moving = isOwnedBy(personal, [from.memberId], from.companyId);

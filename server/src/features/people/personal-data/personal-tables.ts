@@ -10,8 +10,8 @@ type TableName = {
 interface Treatment<Column> {
   /** The column that says whose a row is: a member's id in a company's table, else an account's. */
   owner: Column;
-  /** Names a second member, whose download has the row too and whom linking follows. */
-  sharedWith?: Column;
+  /** A second member whom a row names. Their download has it too, and linking follows them. */
+  sharedWith?: { owner: Column; erase: 'nothing' | Column[] };
   /** What deleting the account does: the rows go, they stay, or they stay with these columns emptied. */
   erase: 'rows' | 'nothing' | Column[];
   /** What linking two members does. By default rows move, and where both have one the kept member's wins. */
@@ -54,12 +54,16 @@ const TREATMENTS: {
   leaveRecords: { owner: 'memberId', erase: ['reason', 'note'] },
   openShifts: {
     owner: 'takerId',
-    sharedWith: 'absenteeId',
+    sharedWith: { owner: 'absenteeId', erase: 'nothing' },
     erase: ['takerId'],
     outlivesMember: true,
     secrets: ['absenteeId', 'absentFrom'],
   },
-  coverRequests: { owner: 'memberId', sharedWith: 'withMemberId', erase: ['reason', 'note'] },
+  coverRequests: {
+    owner: 'memberId',
+    sharedWith: { owner: 'withMemberId', erase: ['reason', 'note'] },
+    erase: ['reason', 'note'],
+  },
   unavailability: { owner: 'memberId', erase: 'rows' },
   calendarAddresses: { owner: 'memberId', erase: 'rows', secrets: ['tokenHash'] },
   ownYearlyDays: { owner: 'memberId', erase: 'nothing' },
@@ -137,8 +141,9 @@ export function isOwnedBy(
   return and(table.companyId && eq(table.companyId, companyId), inArray(owner, ids));
 }
 
-/** The same table, as that of the second member whom its rows name. */
-export function asShared(personal: PersonalTable): PersonalTable | undefined {
-  const owner = personal.sharedWith && personal.table[personal.sharedWith];
-  return owner ? { ...personal, owner } : undefined;
-}
+/** A table whose rows name a second member, as theirs. */
+export const SHARED_TABLES = MEMBER_TABLES.flatMap((personal): PersonalTable[] => {
+  const { table, sharedWith } = personal;
+  const owner = sharedWith && table[sharedWith.owner];
+  return owner ? [{ ...personal, ...sharedWith, owner }] : [];
+});

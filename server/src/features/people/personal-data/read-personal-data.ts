@@ -4,7 +4,7 @@ import { MySqlBigInt53, type MySqlTable } from 'drizzle-orm/mysql-core';
 import { matching, presencePings, shifts, type Queryable } from '#db';
 import {
   ACCOUNT_TABLES,
-  asShared,
+  SHARED_TABLES,
   isOwnedBy,
   MEMBER_TABLES,
   type PersonalTable,
@@ -43,7 +43,7 @@ async function readEach(
 ): Promise<RowsByTable> {
   const rowsByTable: RowsByTable = {};
   for (const personal of personalTables) {
-    const shared = asShared(personal);
+    const shared = SHARED_TABLES.find(({ table }) => table === personal.table);
     const theirs = or(
       isOwnedBy(personal, ownerIds, companyId),
       shared && isOwnedBy(shared, ownerIds, companyId),

@@ -1,5 +1,5 @@
 import { MAX_COLLEAGUES_NAMED, MY_SCHEDULE_DAYS, type OwnDay } from '@attendance/contract';
-import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
+import { addDays, datesIn, LATEST_DATE, type LocalDate } from '@attendance/domain/calendar';
 import { blocksOverlap, worksOnHoliday, type Block } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { max } from 'drizzle-orm';
@@ -15,7 +15,7 @@ export const getMySchedule: UseCase<'getMySchedule'> = async ({ db, clock }, { c
   const company = await readCompany(db, companyId);
   const { from = wallClockOf(company.timeZone).dateAt(clock()) } = query;
   const range = { from, to: addDays(from, MY_SCHEDULE_DAYS - 1) };
-  const dates = datesIn(range);
+  const dates = datesIn(range).filter((date) => date <= LATEST_DATE);
   const teamId = await readTeamId(db, caller);
   const [crew, spells, [latest]] = await Promise.all([
     loadCrew(db, company, range, { teamId }),
