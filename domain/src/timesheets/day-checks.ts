@@ -8,7 +8,7 @@ import {
   type WallClock,
 } from '../calendar';
 import type { PayDay } from '../pay';
-import { placeBlock, type Block } from '../schedules';
+import { placeBlock, worksOnHoliday, type Block } from '../schedules';
 
 /** These wait in Review, and a day with one cannot be approved. */
 export const REVIEW_CHECKS = ['flagged', 'request', 'refused_punch'] as const;
@@ -66,7 +66,8 @@ export class RotaCheck {
     person: { hasRota: boolean; wasThereDuring: (span: Span) => boolean },
   ): 'no_show' | 'off_rota' | null {
     const { date, blocks, shifts, leave } = day;
-    const due = blocks[0] && day.dueMinutes > 0 && !leave && this.spanOf(date, blocks[0]);
+    const hasDueTime = day.dueMinutes > 0 || worksOnHoliday(blocks);
+    const due = blocks[0] && hasDueTime && !leave && this.spanOf(date, blocks[0]);
     if (due) {
       const arrival =
         shifts.find((shift) => isDuring(due, shift)) ??

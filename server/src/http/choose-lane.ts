@@ -27,8 +27,8 @@ export async function chooseLane(
   { query, uploadSize = 0 }: { query: unknown; uploadSize?: number },
 ): Promise<LaneName> {
   if (uploadSize > SMALL_UPLOAD) return 'long';
-  const { memberId }: { memberId?: string } = query ?? {};
-  if (memberId || !reachesOthers(caller) || !('companyId' in caller)) return 'small';
+  const { memberId, memberIds }: { memberId?: string; memberIds?: string[] } = query ?? {};
+  if (memberId || memberIds || !reachesOthers(caller) || !('companyId' in caller)) return 'small';
   if (!(await readIsLarge(db, caller.companyId))) return 'small';
   return isLong(route) ? 'long' : 'lists';
 }

@@ -1,5 +1,6 @@
+import { daysBetween } from '@attendance/domain/calendar';
 import * as z from 'zod';
-import { field } from '../../fields';
+import { because, field } from '../../fields';
 import { defineRoutes } from '../../route';
 import { teamPeriodQuery } from '../company/teams';
 import { publishedSpan } from '../scheduling/rota-drafts';
@@ -7,6 +8,7 @@ import { warningSchema } from '../scheduling/rota-settings';
 import { totalsSchema } from './timesheets';
 
 export const MAX_FORECAST_MEMBER_IDS = 100;
+const MAX_FORECAST_DAYS = 93;
 
 const forecastDay = totalsSchema.pick({ workedMinutes: true, overtimeMinutes: true, gross: true });
 
@@ -25,14 +27,19 @@ export const rotaForecastRoutes = defineRoutes({
     summary: 'The hours, pay and warnings of a period if its rest is worked as drafted',
     access: 'rota.read',
     slow: true,
-    query: teamPeriodQuery.safeExtend({
-      memberIds: z
-        .string()
-        .transform((ids) => ids.split(','))
-        .pipe(z.array(field.id).max(MAX_FORECAST_MEMBER_IDS))
-        .optional()
-        .describe('Only these people, with commas between'),
-    }),
+    query: teamPeriodQuery
+      .safeExtend({
+        memberIds: z
+          .string()
+          .transform((ids) => ids.split(','))
+          .pipe(z.array(field.id).max(MAX_FORECAST_MEMBER_IDS))
+          .optional()
+          .describe('Only these people, with commas between'),
+      })
+      .refine(
+        ({ from, to }) => !from || !to || daysBetween(from, to) < MAX_FORECAST_DAYS,
+        because('period_too_long', `A forecast has at most ${MAX_FORECAST_DAYS} days`, ['to']),
+      ),
     reply: z.object({
       rows: z.array(forecastRow),
       /** Of the rows. */
