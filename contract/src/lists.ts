@@ -24,3 +24,17 @@ export function revisedListOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; revision: typeof field.revision }> {
   return z.object({ items: z.array(item), revision: field.revision });
 }
+
+export const MAX_SEARCH_LENGTH = 200;
+
+/** For a list of people that is whole unless `limit` is given. */
+export const peoplePageQuery = {
+  limit: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .max(1_000_000)
+    .optional()
+    .describe('At most this many people, the first by name'),
+  search: z.string().max(MAX_SEARCH_LENGTH).optional(),
+};

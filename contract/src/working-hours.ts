@@ -9,7 +9,7 @@ import { field } from './fields';
 
 export const MAX_BLOCKS_PER_DAY = 8;
 export const MAX_PATTERN_DAYS = 366;
-const MAX_MEMBERS_AT_ONCE = 10_000;
+export const MAX_MEMBERS_AT_ONCE = 10_000;
 
 export const memberIdsInput = z.array(field.id).min(1).max(MAX_MEMBERS_AT_ONCE);
 

@@ -110,7 +110,7 @@ it('keeps a roll call with no network, through a reload, and after someone clock
     params: shifts[2],
     body: { endAt: server.clock.iso(), reason: 'Left' },
   });
-  await app.refetch('/presence');
+  await app.refetch('**/presence?*');
   await app.see('Has clocked out since', '18 not accounted for');
   await app.tap('Finish roll call');
   await app.tap('Clear the ticks');

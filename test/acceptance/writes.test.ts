@@ -94,7 +94,7 @@ describe('End shift on Live, opened at 17:20', () => {
     const { app, end, ends } = await openEndShift();
     await end(march(17, '17:50'));
     server.clock.set(march(17, '17:55'));
-    await app.refetch('**/presence');
+    await app.refetch('**/presence?*');
     await app.tap('End shift');
     await app.see(NOT_SAVED, /Now: 09:00–17:50/);
     await app.dontSee('End shift');
@@ -106,7 +106,7 @@ describe('End shift on Live, opened at 17:20', () => {
     await at(march(17, '17:30'), () => employee.call('takeBreak', punch(server)));
     await start(march(17, '17:45'));
     server.clock.set(march(17, '18:10'));
-    await app.refetch('**/presence');
+    await app.refetch('**/presence?*');
     await app.type('End time', '18:05');
     await app.tap('End shift');
     await app.see(NOT_SAVED, /Now: 09:00–17:30; From 17:45/);

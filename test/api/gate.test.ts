@@ -2,10 +2,11 @@ import { routes, toHttpRequest } from '@attendance/contract';
 import { MINUTE } from '@attendance/domain/calendar';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, it, vi } from 'vitest';
-import { taskParts, tasks } from '../../server/src/db';
+import { matching, pushes, taskParts, tasks } from '../../server/src/db';
+import { remindersJobs } from '../../server/src/features/clock/reminders/send-reminders';
 import { gateOwnerOf } from '../../server/src/http/choose-lane';
 import { gateOf } from '../../server/src/pacing/gate';
-import { addCrowd } from '../support/crowd';
+import { addCrowd, addPhones } from '../support/crowd';
 import { fillGate } from '../support/full-gate';
 import { openPaidWorkplace } from '../support/paid-workplace';
 import { locationStart } from '../support/punches';
@@ -60,6 +61,27 @@ it('holds work behind work of its own size only, and never a punch', async () =>
   await large.employee.call('getTimesheet', FEBRUARY);
   openLong();
   expect((await report).rows.length).toBeGreaterThan(300);
+});
+
+it('reminds a small company while a large one is still waiting', async () => {
+  const [large, small] = [await openPaidWorkplace(server), await openPaidWorkplace(server)];
+  await addCrowd(server.db, large.company.id, 300, server.clock.now());
+  await addPhones(server.db, [small.employee.userId], server.clock.now());
+  server.clock.advance(11 * MINUTE);
+  const isReminded = async ({ company }) =>
+    (await server.db.$count(
+      pushes,
+      matching(pushes, { companyId: company.id, topic: 'notStarted' }),
+    )) > 0;
+
+  const open = fillGate(server, ['lists', 'long']);
+  const turns = Promise.all(remindersJobs.map((job) => job.run(server.services)));
+  await until(() => isReminded(small));
+  expect(await isReminded(large)).toBe(false);
+  open();
+  await turns;
+  expect(await isReminded(large)).toBe(true);
+  await server.db.delete(pushes);
 });
 
 it('answers a lock, a refusal, an import and a file later, through any process', async () => {

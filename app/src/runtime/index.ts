@@ -21,6 +21,7 @@ export * from './use-go';
 export * from './use-leave-guard';
 export * from './use-me';
 export * from './use-now';
+export * from './use-people-pages';
 export * from './use-preview';
 export * from './use-query';
 export * from './use-second';

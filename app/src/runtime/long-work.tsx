@@ -1,4 +1,4 @@
-import { isLong } from '@attendance/contract';
+import { isLong, type Route } from '@attendance/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
@@ -23,11 +23,15 @@ const strings = translated({
   },
 });
 
-/** How a lock, import, report or file is going that the server could not finish at once. Nothing, while there is none. */
+/** Screens fetch their reports by themselves, even out of view, and show their own skeletons. */
+const isAskedFor = (route: Route): boolean =>
+  isLong(route) && (route.method !== 'GET' || Boolean(route.download));
+
+/** How a lock, import or file is going that the server could not finish at once. Nothing, while there is none. */
 export function LongWork({ style }: { style?: ViewStyle }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const tasks = useSignal(useClient().tasks).filter(({ route }) => isLong(route));
+  const tasks = useSignal(useClient().tasks).filter(({ route }) => isAskedFor(route));
   if (tasks.length === 0) return null;
 
   const isRunning = tasks.some(({ state }) => state === 'running');

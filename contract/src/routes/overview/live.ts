@@ -2,6 +2,7 @@ import { OFF_SHIFT_STATES } from '@attendance/domain/attendance';
 import { SHIFT_FLAGS, START_METHODS } from '@attendance/domain/shifts';
 import * as z from 'zod';
 import { field } from '../../fields';
+import { peoplePageQuery } from '../../lists';
 import { defineRoutes } from '../../route';
 import { teamQuery } from '../company/teams';
 
@@ -48,6 +49,49 @@ export type PersonOnShift = z.output<typeof personOnShift>;
 export type PersonDueLater = z.output<typeof personDueLater>;
 export type PersonOffShift = z.output<typeof personOffShift>;
 
+export type LivePerson = PersonOnShift | PersonOffShift | PersonDueLater;
+
+const LIVE_FILTER_NAMES = [
+  'in',
+  'on_break',
+  'late',
+  'not_arrived',
+  'due_later',
+  'away',
+  'off',
+] as const;
+export type LiveFilter = (typeof LIVE_FILTER_NAMES)[number];
+
+const hasState =
+  (...states: PersonOffShift['state'][]) =>
+  (one: LivePerson): boolean =>
+    'state' in one && states.includes(one.state);
+
+export const LIVE_FILTERS: Record<LiveFilter, (one: LivePerson) => boolean> = {
+  in: (one) => 'shiftId' in one,
+  on_break: hasState('on_break'),
+  late: (one) => 'shiftId' in one && one.minutesLate > 0,
+  not_arrived: hasState('not_arrived'),
+  due_later: (one) => 'dueAt' in one,
+  away: hasState('leave', 'sick'),
+  off: (one) => 'state' in one && one.state !== 'not_arrived',
+};
+
+export function headCountsOf(people: readonly LivePerson[]): Record<LiveFilter, number> {
+  const counts = LIVE_FILTER_NAMES.map((name) => [name, people.filter(LIVE_FILTERS[name]).length]);
+  return Object.fromEntries(counts);
+}
+
+const livePage = z.object({
+  /** Of everyone, whatever is searched for or shown. */
+  counts: z.record(z.enum(LIVE_FILTER_NAMES), z.int()),
+  matching: z.int(),
+  /** How many match in each zone, by its id or `no_zone`, in each state, and in `due_later`. */
+  groups: z.record(z.string(), z.int()),
+  /** Those of `on_break` again, by the zone that they were working in. */
+  resting: z.record(z.string(), z.int()),
+});
+
 export const liveRoutes = defineRoutes({
   getPresence: {
     method: 'GET',
@@ -55,6 +99,8 @@ export const liveRoutes = defineRoutes({
     summary: 'Who is on shift in each zone, and who is on a break, has not arrived or is away',
     access: 'live.read',
     query: teamQuery.extend({
+      ...peoplePageQuery,
+      show: z.enum(LIVE_FILTER_NAMES).optional(),
       timelines: z
         .union([z.boolean(), z.stringbool()])
         .optional()
@@ -70,6 +116,8 @@ export const liveRoutes = defineRoutes({
       dueLater: z.array(personDueLater).optional(),
       /** False while missing hours make all of someone's work overtime. */
       hasSchedule: z.boolean(),
+      /** Only where `limit`, `search` or `show` has left someone out. */
+      page: livePage.optional(),
     }),
   },
 });

@@ -1,7 +1,7 @@
 import { LATEST_DATE } from '@attendance/domain/calendar';
 import * as z from 'zod';
 import { because, field, idParams, personName } from '../../fields';
-import { listOf } from '../../lists';
+import { listOf, peoplePageQuery } from '../../lists';
 import { MEMBER_STATUSES, ROLES } from '../../membership';
 import { defineRoutes } from '../../route';
 import { memberIdsInput } from '../../working-hours';
@@ -56,6 +56,31 @@ const memberSchema = z.object({
 
 export type Member = z.output<typeof memberSchema>;
 
+const MEMBER_FILTER_NAMES = ['active', 'removed', 'without_rate'] as const;
+export type MemberFilter = (typeof MEMBER_FILTER_NAMES)[number];
+
+export const MEMBER_FILTERS: Record<MemberFilter, (member: Member) => boolean> = {
+  active: ({ status }) => status === 'active',
+  removed: ({ status }) => status === 'removed',
+  without_rate: ({ hourlyRate, monthlySalary, worksShifts, onPayroll, status }) =>
+    (hourlyRate ?? monthlySalary) === null && worksShifts && onPayroll && status === 'active',
+};
+
+export const searchedTextOf = ({ displayName, email, payrollId }: Member): string =>
+  [displayName, email, payrollId].join(' ');
+
+/** Of the whole list, whatever is searched for or shown. */
+const membersSummary = z.object({
+  active: z.int(),
+  removed: z.int(),
+  /** Null for a caller who may not see wages. */
+  withoutRate: z.int().nullable(),
+  claims: z.int(),
+  firstClaim: z.object({ id: field.id, displayName: z.string() }).nullable(),
+});
+
+export type MembersSummary = z.output<typeof membersSummary>;
+
 const memberDetails = z.object({
   displayName: personName,
   email: field.email.nullish(),
@@ -85,8 +110,17 @@ export const membersRoutes = defineRoutes({
     path: '/members',
     summary: "Everyone in the company or in the caller's teams, removed people too, by name",
     access: 'members.read',
-    query: teamQuery,
-    reply: listOf(memberSchema),
+    query: teamQuery.extend({
+      ...peoplePageQuery,
+      show: z.enum(MEMBER_FILTER_NAMES).optional(),
+      cursor: field.id.optional(),
+    }),
+    reply: listOf(memberSchema).extend({
+      /** These come only with `limit`. Pass `nextCursor` back as `cursor` until it is null. */
+      nextCursor: field.id.nullable().optional(),
+      matching: z.int().optional(),
+      summary: membersSummary.optional(),
+    }),
   },
   getMember: {
     method: 'GET',

@@ -21,7 +21,11 @@ const LOOKS = {
   sick: { icon: Thermometer, tone: 'neutral' },
 } as const;
 
-export function GroupHeading({ group: { kind, zoneName, people } }: { group: Group }): ReactNode {
+export function GroupHeading({
+  group: { kind, zoneName, people, size },
+}: {
+  group: Group;
+}): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const { icon, tone } = LOOKS[kind];
@@ -31,7 +35,7 @@ export function GroupHeading({ group: { kind, zoneName, people } }: { group: Gro
       <Heading style={{ flex: 1 }}>
         {{ zone: zoneName, no_zone: t.noZone, ...t.states }[kind]}
       </Heading>
-      <Pill tone={tone} label={format.decimal(people.length)} />
+      <Pill tone={tone} label={format.decimal(size ?? people.length)} />
     </Row>
   );
 }

@@ -9,38 +9,45 @@ import { SetupChecklist } from '../setup';
 import { GroupHeading } from './group-heading';
 import { LiveLinks } from './live-links';
 import { LiveNotices } from './live-notices';
-import { FILTERS, groupsOf, rowsOf, type LiveFilter, type LiveRow } from './live-rows';
+import { groupsOf, rowsOf, type LiveRow } from './live-rows';
 import type { LiveViewProps } from './live-view';
 import { PersonRow } from './person-row';
 import { strings } from './strings';
+import { everyoneIn, usePresencePages } from './use-presence';
 
 const SEARCHABLE_FROM = 16;
+const FILTERS = { all: undefined, late: 'late', missing: 'not_arrived', away: 'off' } as const;
 
 /** Live on a phone. */
-export function LiveList({ presence, teamId, teamField, onOpen }: LiveViewProps): ReactNode {
+export function LiveList(view: LiveViewProps): ReactNode {
+  const {
+    presence,
+    asked: { teamId },
+    teamField,
+    onOpen,
+  } = view;
   const t = useStrings(strings);
   const format = useFormat();
   const jobName = useJobName();
   const now = useMinute();
-  const [filter, setFilter] = useState<LiveFilter>('all');
+  const [filter, setFilter] = useState<keyof typeof FILTERS>('all');
 
-  const { data } = presence;
   const updatedAt = useUpdatedAt(presence);
+  const search = useSearch(everyoneIn(presence.data).length, SEARCHABLE_FROM);
+  const { data, counts, more, isBehind } = usePresencePages(view, FILTERS[filter], search.sought);
   const groups = useMemo(() => (data ? groupsOf(data) : []), [data]);
-  const people = useMemo(() => groups.flatMap((group) => group.people), [groups]);
-  const search = useSearch(people.length, SEARCHABLE_FROM);
   const rows = useMemo(
-    () => rowsOf(groups, filter, search.sought),
+    () => rowsOf(groups, FILTERS[filter], search.sought),
     [groups, filter, search.sought],
   );
-  const onShift = people.length - (data?.offShift.length ?? 0);
+  const onShift = counts.in;
   const isNarrowed = search.sought !== '' || filter !== 'all';
-  const filters = (Object.keys(FILTERS) as LiveFilter[]).map((value) => ({
+  const filters = (Object.keys(FILTERS) as (keyof typeof FILTERS)[]).map((value) => ({
     value,
     label:
       value === 'all'
         ? t.filters.all
-        : `${t.filters[value]} ${format.decimal(people.filter(FILTERS[value]).length)}`,
+        : `${t.filters[value]} ${format.decimal(counts[FILTERS[value]])}`,
   }));
   const renderRow = useCallback(
     ({ group, person }: LiveRow) =>
@@ -83,14 +90,17 @@ export function LiveList({ presence, teamId, teamField, onOpen }: LiveViewProps)
       keyOf={({ group, person }) => person?.id ?? group.key}
       groupOf={({ group }) => group.key}
       renderItem={renderRow}
-      empty={isNarrowed && <NothingFound />}
+      empty={isNarrowed && !isBehind && <NothingFound />}
       below={
-        onShift > 0 && (
-          <>
-            <NotificationsOffer />
-            <SetupChecklist />
-          </>
-        )
+        <>
+          {more}
+          {onShift > 0 && (
+            <>
+              <NotificationsOffer />
+              <SetupChecklist />
+            </>
+          )}
+        </>
       }
     />
   );

@@ -14,11 +14,11 @@ const groups = groupsOf({
 });
 
 it.each([
-  ['all', '', 'depo, Özge Işık, Zeynep, ofis, on_break, Elif, not_arrived, Can'],
-  ['all', 'ISIK', 'depo, Özge Işık'],
+  [undefined, '', 'depo, Özge Işık, Zeynep, ofis, on_break, Elif, not_arrived, Can'],
+  [undefined, 'ISIK', 'depo, Özge Işık'],
   ['late', '', 'depo, Özge Işık'],
-  ['missing', '', 'not_arrived, Can'],
-  ['away', '', 'on_break, Elif'],
+  ['not_arrived', '', 'not_arrived, Can'],
+  ['off', '', 'on_break, Elif'],
 ])('lists %s, searched for "%s", as %s', (filter, search, expected) => {
   const rows = rowsOf(groups, filter, search);
   expect(rows.map(({ group, person }) => person?.displayName ?? group.key).join(', ')).toBe(

@@ -1,8 +1,14 @@
-import type { PersonDueLater, PersonOffShift, PersonOnShift, Reply } from '@attendance/contract';
+import {
+  LIVE_FILTERS,
+  type LiveFilter,
+  type LivePerson,
+  type PersonOffShift,
+  type Reply,
+} from '@attendance/contract';
 import { OFF_SHIFT_STATES } from '@attendance/domain/attendance';
 import { byName, filterByText } from '@attendance/domain/typed';
 
-export type LivePerson = PersonOnShift | PersonOffShift | PersonDueLater;
+export type { LivePerson };
 
 /** A zone, or everyone who is off shift for the same reason. */
 export interface Group {
@@ -10,6 +16,8 @@ export interface Group {
   kind: 'zone' | 'no_zone' | PersonOffShift['state'];
   zoneName?: string;
   people: readonly LivePerson[];
+  /** How many there are, where the server has left some out. */
+  size?: number;
 }
 
 /** A group's heading has no person. */
@@ -18,28 +26,21 @@ export interface LiveRow {
   person?: LivePerson;
 }
 
-export const FILTERS = {
-  all: (): boolean => true,
-  late: (person: LivePerson): boolean => 'shiftId' in person && person.minutesLate > 0,
-  missing: (person: LivePerson): boolean => 'state' in person && person.state === 'not_arrived',
-  away: (person: LivePerson): boolean => 'state' in person && person.state !== 'not_arrived',
-};
-
-export type LiveFilter = keyof typeof FILTERS;
-
 const nameOf = ({ displayName }: LivePerson): string => displayName;
 
-export function groupsOf({ zones, offShift }: Reply<'getPresence'>): Group[] {
+export function groupsOf({ zones, offShift, page }: Reply<'getPresence'>): Group[] {
   return [
     ...zones.map(({ id, name, members }): Group => ({
       key: id ?? 'no_zone',
       kind: id ? 'zone' : 'no_zone',
       zoneName: name,
+      size: page?.groups[id ?? 'no_zone'],
       people: [...members].sort(byName()),
     })),
     ...OFF_SHIFT_STATES.map((state) => ({
       key: state,
       kind: state,
+      size: page?.groups[state],
       people: offShift.filter((person) => person.state === state).sort(byName()),
     })),
   ];
@@ -51,23 +52,39 @@ export function groupsBySite(presence: Reply<'getPresence'>): Group[] {
     presence.zones.some(({ id }) => id === zoneId);
   const onSite = presence.offShift.filter(isOnSite);
   const offShift = presence.offShift.filter((person) => !isOnSite(person));
+  const restingIn = (zoneId: string | null): number => presence.page?.resting[zoneId ?? ''] ?? 0;
+  const allResting = presence.zones.reduce((sum, { id }) => sum + restingIn(id), 0);
   return groupsOf({ ...presence, offShift }).map((group) => {
     const resting = onSite.filter(({ zoneId }) => zoneId === group.key);
-    return resting.length > 0
-      ? { ...group, people: [...group.people, ...resting].sort(byName()) }
-      : group;
+    const moved = group.kind === 'on_break' ? -allResting : restingIn(group.key);
+    return {
+      ...group,
+      people: resting.length > 0 ? [...group.people, ...resting].sort(byName()) : group.people,
+      size: group.size === undefined ? undefined : group.size + moved,
+    };
   });
 }
 
+export function matchingIn(
+  { people }: Pick<Group, 'people'>,
+  show: LiveFilter | undefined,
+  search: string,
+): readonly LivePerson[] {
+  return filterByText(show ? people.filter(LIVE_FILTERS[show]) : people, search, nameOf);
+}
+
 /** An empty zone keeps its heading while others have people and nothing is being looked for. */
-export function rowsOf(groups: readonly Group[], filter: LiveFilter, search: string): LiveRow[] {
+export function rowsOf(
+  groups: readonly Group[],
+  show: LiveFilter | undefined,
+  search: string,
+): LiveRow[] {
   const showsEmptyZones =
-    filter === 'all' &&
-    !search &&
-    groups.some(({ zoneName, people }) => zoneName && people.length > 0);
+    !show && !search && groups.some(({ zoneName, people }) => zoneName && people.length > 0);
   return groups.flatMap((whole) => {
-    const people = filterByText(whole.people.filter(FILTERS[filter]), search, nameOf);
-    if (people.length === 0 && !(showsEmptyZones && whole.kind === 'zone')) return [];
+    const people = matchingIn(whole, show, search);
+    if (people.length === 0 && !whole.size && !(showsEmptyZones && whole.kind === 'zone'))
+      return [];
     const group = { ...whole, people };
     return [{ group }, ...people.map((person) => ({ group, person }))];
   });

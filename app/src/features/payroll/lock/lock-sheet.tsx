@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { failedWith } from '#client';
 import { commonStrings, describeFailure, describeReason, useFormat, useStrings } from '#i18n';
 import { Loaded, LongWork, useAction, useGo, useQuery, useWrite } from '#runtime';
@@ -35,13 +35,23 @@ export function LockSheet({ move, onClose, onLocked }: LockSheetProps): ReactNod
   const closing = useQuery('getClosing', { query: { ...period } }, { enabled: Boolean(period) });
   const hasShownAll = check.data && relock.data && (closing.data || !period);
 
+  // A long lock goes on when the sheet is closed, and its refusal must still be seen.
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
+  const showFailure = (error: unknown): void =>
+    isOpen.current ? setFailure(error) : toast(describeFailure(language, error), 'error');
+
   const moving = useAction(async () => {
     setFailure(null);
     await write('setLock', { body: { through: move.through }, revision: move.revision });
     toast(t.done[move.kind]);
+    if (!isOpen.current) return;
     onClose();
     if (isLocking) onLocked?.();
-  }, setFailure);
+  }, showFailure);
 
   function seeTo(obstacle?: string): void {
     onClose();
@@ -64,7 +74,7 @@ export function LockSheet({ move, onClose, onLocked }: LockSheetProps): ReactNod
             busy={moving.busy}
             onPress={moving.run}
           />
-          <Button label={cancel} look="plain" onPress={onClose} />
+          {!moving.busy && <Button label={cancel} look="plain" onPress={onClose} />}
         </>
       }
     >

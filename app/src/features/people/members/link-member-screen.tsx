@@ -1,8 +1,8 @@
 import type { Member } from '@attendance/contract';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { failedWith } from '#client';
 import { describeFailure, useFormat, useStrings } from '#i18n';
-import { Pending, useAction, useGo, useQuery, useWrite } from '#runtime';
+import { Pending, useAction, useGo, useWrite } from '#runtime';
 import {
   Avatar,
   ListRow,
@@ -15,7 +15,7 @@ import {
 } from '#ui';
 import { MemberMark, useWageText } from './member-marks';
 import { memberStrings } from './member-strings';
-import { useMatching } from './members';
+import { useFirstMembers, useMatching } from './members';
 import { WithMember } from './with-member';
 
 export default function LinkMemberScreen(): ReactNode {
@@ -30,14 +30,12 @@ function RecordPicker({ listed }: { listed: Member }): ReactNode {
   const confirm = useConfirm();
   const toast = useToast();
   const go = useGo();
-  const query = useQuery('listMembers');
+  const query = useFirstMembers();
   const search = useSearch(query.data?.items.length ?? 0);
 
-  const isLinkable = useCallback(
-    ({ id, account, status }: Member) =>
-      id !== listed.id && (account === 'joined' ? status === 'active' : account !== 'deleted'),
-    [listed.id],
-  );
+  const { items, more, isBehind } = useMatching(query, { search: search.sought });
+  const isLinkable = ({ id, account, status }: Member): boolean =>
+    id !== listed.id && (account === 'joined' ? status === 'active' : account !== 'deleted');
 
   function outcomeWith(other: Member): string {
     const [wage, otherWage] = [listed, other].map(wageTextOf);
@@ -81,9 +79,10 @@ function RecordPicker({ listed }: { listed: Member }): ReactNode {
           {search.field}
         </>
       }
-      items={useMatching(query.data?.items, isLinkable, search.sought)}
+      items={items.filter(isLinkable)}
+      below={more}
       keyOf={({ id }) => id}
-      empty={query.data ? <NothingFound /> : <Pending query={query} />}
+      empty={query.data ? !isBehind && <NothingFound /> : <Pending query={query} />}
       renderItem={(member) => (
         <ListRow
           leading={<Avatar name={member.displayName} />}

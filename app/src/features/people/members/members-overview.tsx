@@ -1,4 +1,4 @@
-import type { Member } from '@attendance/contract';
+import type { MembersSummary } from '@attendance/contract';
 import Coins from 'lucide-react-native/icons/coins';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
@@ -7,28 +7,25 @@ import { useStrings } from '#i18n';
 import { useGo } from '#runtime';
 import { EmptyState, Notice } from '#ui';
 import { InviteCard } from './invite-card';
-import { lacksRate } from './members';
 import { strings } from './strings';
 
 /** The invite code, and whoever a manager should see to. */
 export const MembersOverview = memo(function MembersOverview({
-  everyone,
+  summary,
 }: {
-  everyone: readonly Member[];
+  summary: MembersSummary;
 }): ReactNode {
   const t = useStrings(strings);
   const go = useGo();
-  const [claim, ...laterClaims] = everyone.filter(({ account }) => account === 'claimed');
-  const unrated = everyone.filter(lacksRate).length;
+  const { firstClaim: claim, claims, active, removed } = summary;
+  const unrated = summary.withoutRate ?? 0;
   return (
     <>
       <InviteCard />
       {claim && (
         <Notice
           icon={UserCheck}
-          title={
-            laterClaims.length > 0 ? t.claims(laterClaims.length + 1) : t.claimBy(claim.displayName)
-          }
+          title={claims > 1 ? t.claims(claims) : t.claimBy(claim.displayName)}
           onPress={() => go.to('Member', { memberId: claim.id })}
         />
       )}
@@ -39,7 +36,7 @@ export const MembersOverview = memo(function MembersOverview({
           onPress={() => go.to('MissingRates')}
         />
       )}
-      {everyone.length === 1 && <EmptyState icon={Users} title={t.nobody} body={t.nobodyHint} />}
+      {active + removed === 1 && <EmptyState icon={Users} title={t.nobody} body={t.nobodyHint} />}
     </>
   );
 });

@@ -1,42 +1,44 @@
-import type { Member } from '@attendance/contract';
+import { MAX_MEMBERS_AT_ONCE } from '@attendance/contract';
 import { SECOND } from '@attendance/domain/calendar';
 import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { LastUpdated, Pending, useGo, useQuery } from '#runtime';
+import { LastUpdated, Pending, useGo, useSignal } from '#runtime';
 import { Button, Choice, Column, IconButton, NothingFound, Row, useIsWide, useSearch } from '#ui';
-import { useTeamFilter } from '../../company/teams';
-import { useMatching } from './members';
+import { selectedMembers, useTeamFilter } from '../../company/teams';
+import { useFirstMembers, useMatching } from './members';
 import { MembersOverview } from './members-overview';
 import { MembersTable } from './members-table';
 import { useSelection } from './selection/use-selection';
 import { strings } from './strings';
 
-const FILTERS = {
-  active: ({ status }: Member) => status === 'active',
-  removed: ({ status }: Member) => status === 'removed',
-};
-
-type MemberFilter = keyof typeof FILTERS;
+const FILTERS = ['active', 'removed'] as const;
+const REFRESH_MS = 30 * SECOND;
 
 export default function MembersScreen(): ReactNode {
   const t = useStrings(strings);
   const { teamId, field: teamField } = useTeamFilter();
-  const query = useQuery('listMembers', { query: { teamId } }, { everyMs: 30 * SECOND });
-  const everyone = query.data?.items ?? [];
-  const search = useSearch(everyone.length);
-  const [chosenFilter, setFilter] = useState<MemberFilter>('active');
+  const query = useFirstMembers(teamId, REFRESH_MS);
+  const summary = query.data?.summary;
+  const counts = summary ?? { active: 0, removed: 0 };
+  const { active } = counts;
+  const search = useSearch(active + counts.removed);
+  const [chosenFilter, setFilter] = useState<(typeof FILTERS)[number]>('active');
 
-  const active = everyone.filter(FILTERS.active).length;
-  const counts = { active, removed: everyone.length - active };
   const filter = counts.removed > 0 ? chosenFilter : 'active';
-  const options = (Object.keys(FILTERS) as MemberFilter[]).map((value) => ({
+  const options = FILTERS.map((value) => ({
     value,
     label: `${t.filters[value]} (${counts[value]})`,
   }));
 
-  const items = useMatching(query.data?.items, FILTERS[filter], search.sought);
+  // "All" must mean as many as one change can take.
+  const atLeast = useSignal(selectedMembers) ? MAX_MEMBERS_AT_ONCE : 0;
+  const { items, more, isBehind } = useMatching(
+    query,
+    { teamId, show: filter, search: search.sought },
+    { everyMs: REFRESH_MS, atLeast },
+  );
   const { control, table: selecting } = useSelection(items);
   const maySelect = !selecting && filter === 'active' && active > 2;
 
@@ -60,7 +62,7 @@ export default function MembersScreen(): ReactNode {
       actions={!selecting && <TeamActions />}
       items={items}
       {...selecting}
-      summary={query.data && !teamId && !selecting && <MembersOverview everyone={everyone} />}
+      summary={summary && !teamId && !selecting && <MembersOverview summary={summary} />}
       above={
         <>
           <LastUpdated query={query} />
@@ -68,7 +70,8 @@ export default function MembersScreen(): ReactNode {
           {selecting && control}
         </>
       }
-      empty={query.data ? <NothingFound /> : <Pending query={query} />}
+      below={more}
+      empty={query.data ? !isBehind && <NothingFound /> : <Pending query={query} />}
     />
   );
 }

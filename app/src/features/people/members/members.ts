@@ -1,28 +1,54 @@
-import type { Member } from '@attendance/contract';
+import {
+  MEMBER_FILTERS,
+  searchedTextOf,
+  type Member,
+  type MemberFilter,
+  type Reply,
+} from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import { useMemo } from 'react';
+import {
+  PEOPLE_PAGE,
+  useClient,
+  usePeoplePages,
+  useQuery,
+  type PeoplePages,
+  type Query,
+} from '#runtime';
 
-export function lacksRate({
-  hourlyRate,
-  monthlySalary,
-  worksShifts,
-  onPayroll,
-  status,
-}: Member): boolean {
-  return (hourlyRate ?? monthlySalary) === null && worksShifts && onPayroll && status === 'active';
+type MemberList = Reply<'listMembers'>;
+
+export const lacksRate = MEMBER_FILTERS.without_rate;
+
+/** The first page, which is everyone in all but a large company, and the counts of the whole. */
+export function useFirstMembers(teamId?: string, everyMs?: number): Query<MemberList> {
+  const input = { query: { teamId, limit: PEOPLE_PAGE } };
+  // A list that is cut is kept fresh by `useMatching`, and is too dear to fetch twice.
+  const isCut = Boolean(useClient().api.cached('listMembers', input).get()?.data.nextCursor);
+  return useQuery('listMembers', input, { everyMs: isCut ? undefined : everyMs });
 }
 
-/** Those who pass a test and match a search. */
+/** Those whom a filter and a search leave. */
 export function useMatching(
-  members: Member[] | undefined,
-  passes: (member: Member) => boolean,
-  search: string,
-): readonly Member[] {
-  return useMemo(
+  first: Query<MemberList>,
+  query: { teamId?: string; show?: MemberFilter; search?: string },
+  options: { everyMs?: number; atLeast?: number } = {},
+): PeoplePages<MemberList> & { items: readonly Member[] } {
+  const { show, search = '' } = query;
+  const pages = usePeoplePages('listMembers', query, {
+    ...options,
+    first,
+    matchingIn: ({ matching }) => matching,
+  });
+  const { items: listed } = pages.data ?? {};
+  const items = useMemo(
     () =>
-      filterByText(members?.filter(passes) ?? [], search, ({ displayName, email, payrollId }) =>
-        [displayName, email, payrollId].join(' '),
+      filterByText(
+        (show ? listed?.filter(MEMBER_FILTERS[show]) : listed) ?? [],
+        search,
+        searchedTextOf,
       ),
-    [members, passes, search],
+    [listed, show, search],
   );
+  return { ...pages, items };
 }

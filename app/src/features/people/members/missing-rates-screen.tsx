@@ -3,10 +3,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import * as z from 'zod';
 import { commonStrings, useStrings } from '#i18n';
-import { FormProblem, Pending, useForm, useGo, useMembership, useQuery, useWrite } from '#runtime';
+import { FormProblem, Pending, useForm, useGo, useMembership, useWrite } from '#runtime';
 import { Button, Column, EmptyState, ListRow, ListScreen, Text, TextField, useToast } from '#ui';
 import { memberFields } from './member-fields';
-import { lacksRate } from './members';
+import { useFirstMembers, useMatching } from './members';
 import { strings } from './strings';
 
 const ratesByMember = z.record(z.string(), memberFields.shape.hourlyRate);
@@ -17,8 +17,8 @@ export default function MissingRatesScreen(): ReactNode {
   const { currency } = useMembership().company;
   const go = useGo();
   const toast = useToast();
-  const query = useQuery('listMembers');
-  const unrated = query.data?.items.filter(lacksRate) ?? [];
+  const query = useFirstMembers();
+  const { items: unrated, more, isBehind } = useMatching(query, { show: 'without_rate' });
   const inputs = useRef(new Map<string, TextInput | null>());
   const [progress, setProgress] = useState('');
 
@@ -65,11 +65,12 @@ export default function MissingRatesScreen(): ReactNode {
       footer={unrated.length > 0 && footer}
       empty={
         query.data ? (
-          <EmptyState icon={CircleCheck} title={t.allRated} body={t.allRatedHint} />
+          !isBehind && <EmptyState icon={CircleCheck} title={t.allRated} body={t.allRatedHint} />
         ) : (
           <Pending query={query} />
         )
       }
+      below={more}
       items={unrated}
       keyOf={({ id }) => id}
       renderItem={({ id, displayName, payrollId }) => (

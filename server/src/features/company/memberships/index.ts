@@ -9,6 +9,7 @@ export {
   memberInView,
 } from './member-in-view';
 export { readActiveMembers } from './read-active-members';
+export { readMatching } from './read-matching';
 export { readPeople, type EmployedPerson } from './read-people';
 export { sortByName } from './sort-by-name';
 export {

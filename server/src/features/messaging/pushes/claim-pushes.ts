@@ -33,7 +33,7 @@ export async function claimPushes(
   take: (tx: Transaction, claimed: PushRow[]) => Promise<unknown>,
 ): Promise<PushRow[]> {
   const isOfService = service ? eq(pushes.service, service) : isNull(pushes.service);
-  // This reads one entry of the index for each company. Lots are drawn where they are too many.
+  // MySQL can skip from company to company in the index. Lots are drawn where they are too many.
   const waiting = await db
     .select({ companyId: pushes.companyId, dueAt: min(pushes.dueAt) })
     .from(pushes, { forceIndex: 'by_due' })

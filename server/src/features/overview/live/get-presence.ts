@@ -9,6 +9,7 @@ import { readCurrentAttendance } from '../../clock/attendance';
 import { everyZoneOf } from '../../company/zones';
 import { hasNeededHours } from '../../scheduling/hours';
 import { daySubject, readTermRevisions } from '../../terms/dated-terms';
+import { pageOfPresence } from './page-of-presence';
 import { timelineOf } from './timeline-of';
 
 const NO_ZONE = { id: null, name: 'No zone', archived: true };
@@ -23,8 +24,9 @@ const readPings = prepared((db, { companyId }: Slots<'companyId'>) => {
 
 export const getPresence: UseCase<'getPresence'> = async (
   { db, clock },
-  { caller: { companyId, reach }, query: { timelines } },
+  { caller: { companyId, reach }, query },
 ) => {
+  const { timelines } = query;
   const now = clock();
   const company = await readCompany(db, companyId);
   const wallClock = wallClockOf(company.timeZone);
@@ -91,5 +93,5 @@ export const getPresence: UseCase<'getPresence'> = async (
   }
 
   const shown = places.filter(({ archived, members }) => !archived || members.length > 0);
-  return { zones: shown, offShift, dueLater, hasSchedule };
+  return pageOfPresence({ zones: shown, offShift, dueLater, hasSchedule }, query);
 };

@@ -1,20 +1,71 @@
-import type { Member } from '@attendance/contract';
+import {
+  may,
+  MEMBER_FILTERS,
+  searchedTextOf,
+  type Member,
+  type MemberFilter,
+  type MembersSummary,
+} from '@attendance/contract';
 import { THE_START, type WallClock } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { inList, members, readCompany } from '#db';
+import { byName } from '@attendance/domain/typed';
+import { eq } from 'drizzle-orm';
+import { inList, members, prepared, readCompany, type Slots } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
-import { found } from '../../../refusal';
+import { found, Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
-import { lastDayOf, sortByName } from '../../company/memberships';
+import { lastDayOf, readMatching, sortByName } from '../../company/memberships';
 import { supervisedTeams } from '../../company/teams';
 import { readTermRevisions } from '../../terms/dated-terms';
 import { ratesOn } from '../../terms/rates';
 import { readMembers, type MemberDetails } from './read-members';
 
-export const listMembers: UseCase<'listMembers'> = async (services, { caller }) => ({
-  items: await sortByName(await presentMembers(services, caller.companyId, caller.reach.memberIds)),
-});
+/** Their rows are read in a few milliseconds, which a punch may have to wait. */
+const MEMBERS_AT_ONCE = 500;
+
+const readIds = prepared((db, { companyId }: Slots<'companyId'>) =>
+  db.select({ id: members.id }).from(members).where(eq(members.companyId, companyId)),
+);
+
+export const listMembers: UseCase<'listMembers'> = async (services, { caller, query }) => {
+  const { companyId, reach } = caller;
+  const { limit, cursor, search, show } = query;
+  const seesWages = may(caller, 'pay.manage');
+  if (show === 'without_rate' && !seesWages) throw new Refusal('forbidden');
+
+  const ids = reach.memberIds ?? (await readIds(services.db, { companyId })).map(({ id }) => id);
+  const unsorted: Member[] = [];
+  for (let start = 0; start < ids.length; start += MEMBERS_AT_ONCE)
+    unsorted.push(
+      ...(await presentMembers(services, companyId, ids.slice(start, start + MEMBERS_AT_ONCE))),
+    );
+
+  const shown = show ? unsorted.filter(MEMBER_FILTERS[show]) : unsorted;
+  const matching = await sortByName([...(await readMatching(shown, search, searchedTextOf))]);
+  const last = cursor && found(unsorted.filter(({ id }) => id === cursor));
+  const order = byName();
+  const rest = last
+    ? matching.filter((member) => member !== last && order(member, last) > 0)
+    : matching;
+  if (!limit) return { items: rest };
+
+  const items = rest.slice(0, limit);
+  const nextCursor = (rest.length > limit && items.at(-1)?.id) || null;
+  return { items, nextCursor, matching: matching.length, summary: summarise(unsorted, seesWages) };
+};
+
+function summarise(everyone: Member[], seesWages: boolean): MembersSummary {
+  const count = (filter: MemberFilter): number => everyone.filter(MEMBER_FILTERS[filter]).length;
+  const claims = everyone.filter(({ account }) => account === 'claimed').sort(byName());
+  return {
+    active: count('active'),
+    removed: count('removed'),
+    withoutRate: seesWages ? count('without_rate') : null,
+    claims: claims.length,
+    firstClaim: claims[0] ?? null,
+  };
+}
 
 export const getMember: UseCase<'getMember'> = (services, { caller: { companyId }, params }) =>
   presentMember(services, { companyId, memberId: params.id });
@@ -26,12 +77,12 @@ export async function presentMember(services: Services, member: MemberKey): Prom
 async function presentMembers(
   { db, clock }: Services,
   companyId: string,
-  ids?: string[],
+  ids: string[],
 ): Promise<Member[]> {
   const wallClock = wallClockOf((await readCompany(db, companyId)).timeZone);
   const revisionOf = await readTermRevisions(db, companyId, ['rates'], ids);
   const [rows, rates, teamsOf] = await Promise.all([
-    readMembers(db, companyId, ids && inList(members.id, ids)),
+    readMembers(db, companyId, inList(members.id, ids)),
     ratesOn(db, companyId, wallClock.dateAt(clock()), ids),
     supervisedTeams(db, [companyId]),
   ]);

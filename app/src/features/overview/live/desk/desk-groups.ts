@@ -1,23 +1,11 @@
-import type { PersonOffShift, Reply } from '@attendance/contract';
+import type { Reply } from '@attendance/contract';
 import { byName } from '@attendance/domain/typed';
-import { FILTERS, groupsBySite, type Group, type LivePerson } from '../live-rows';
-
-const hasState =
-  (...states: PersonOffShift['state'][]) =>
-  (person: LivePerson): boolean =>
-    'state' in person && states.includes(person.state);
+import { groupsBySite, type Group } from '../live-rows';
 
 /** The figures over the table, each of which also narrows it. */
-export const HEAD_COUNTS = {
-  in: (person: LivePerson): boolean => 'shiftId' in person,
-  on_break: hasState('on_break'),
-  late: FILTERS.late,
-  not_arrived: hasState('not_arrived'),
-  due_later: (person: LivePerson): boolean => 'dueAt' in person,
-  away: hasState('leave', 'sick'),
-};
+export const HEAD_COUNTS = ['in', 'on_break', 'late', 'not_arrived', 'due_later', 'away'] as const;
 
-export type HeadCount = keyof typeof HEAD_COUNTS;
+export type HeadCount = (typeof HEAD_COUNTS)[number];
 
 export type DeskGroup = Omit<Group, 'kind'> & { kind: Group['kind'] | 'due_later' };
 
@@ -28,6 +16,11 @@ export function deskGroupsOf(presence: Reply<'getPresence'>): DeskGroup[] {
     .sort(byName())
     .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
   const place = groups.findIndex(({ kind }) => kind === 'leave');
-  groups.splice(place, 0, { key: 'due_later', kind: 'due_later', people });
+  groups.splice(place, 0, {
+    key: 'due_later',
+    kind: 'due_later',
+    people,
+    size: presence.page?.groups.due_later,
+  });
   return groups;
 }

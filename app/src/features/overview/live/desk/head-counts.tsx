@@ -1,27 +1,26 @@
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { RADIUS, Row, Text, themedStyles, Touchable, type ColorName } from '#ui';
-import type { LivePerson } from '../live-rows';
 import { HEAD_COUNTS, type HeadCount } from './desk-groups';
 import { deskStrings } from './strings';
 
 const WORRYING: Partial<Record<HeadCount, ColorName>> = { late: 'attention', not_arrived: 'error' };
 
 interface HeadCountsProps {
-  people: readonly LivePerson[];
+  counts: Record<HeadCount, number>;
   chosen: HeadCount | null;
   onChoose: (count: HeadCount | null) => void;
 }
 
-export function HeadCounts({ people, chosen, onChoose }: HeadCountsProps): ReactNode {
+export function HeadCounts({ counts, chosen, onChoose }: HeadCountsProps): ReactNode {
   const t = useStrings(deskStrings);
   const format = useFormat();
   const styles = useStyles();
 
   return (
     <Row gap={8} align="stretch">
-      {(Object.keys(HEAD_COUNTS) as HeadCount[]).map((name) => {
-        const count = people.filter(HEAD_COUNTS[name]).length;
+      {HEAD_COUNTS.map((name) => {
+        const count = counts[name];
         const isChosen = name === chosen;
         return (
           <Touchable

@@ -1,4 +1,3 @@
-import { filterByText } from '@attendance/domain/typed';
 import Radio from 'lucide-react-native/icons/radio';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -18,10 +17,11 @@ import { NotificationsOffer } from '../../../messaging/pushes';
 import { SetupChecklist } from '../../setup';
 import { LiveLinks } from '../live-links';
 import { LiveNotices } from '../live-notices';
-import type { LivePerson } from '../live-rows';
+import { matchingIn, type LivePerson } from '../live-rows';
 import type { LiveViewProps } from '../live-view';
 import { strings } from '../strings';
-import { deskGroupsOf, HEAD_COUNTS, type HeadCount } from './desk-groups';
+import { everyoneIn, usePresencePages } from '../use-presence';
+import { deskGroupsOf, type HeadCount } from './desk-groups';
 import { HeadCounts } from './head-counts';
 import { deskStrings } from './strings';
 import { useLiveColumns } from './use-live-columns';
@@ -29,37 +29,42 @@ import { useLiveColumns } from './use-live-columns';
 const idOf = ({ id }: LivePerson): string => id;
 
 /** Live at a wide screen: a line for each person, with their day against the clock. */
-export function LiveDesk({ presence, teamId, teamField, onOpen }: LiveViewProps): ReactNode {
+export function LiveDesk(view: LiveViewProps): ReactNode {
+  const {
+    presence,
+    asked: { teamId },
+    teamField,
+    onOpen,
+  } = view;
   const t = useStrings(strings);
   const desk = useStrings(deskStrings);
   const format = useFormat();
   const updatedAt = useUpdatedAt(presence);
   const [count, setCount] = useState<HeadCount | null>(null);
 
-  const { data } = presence;
+  const firstPeople = useMemo(() => everyoneIn(presence.data), [presence.data]);
+  const { sought, field: searchField } = useSearch(firstPeople.length);
+  const show = count ?? undefined;
+  const { data, counts, more, isBehind } = usePresencePages(view, show, sought);
   const groups = useMemo(() => (data ? deskGroupsOf(data) : []), [data]);
-  const people = useMemo(() => groups.flatMap((group) => group.people), [groups]);
-  const { sought, field: searchField } = useSearch(people.length);
-  const columns = useLiveColumns(people);
+  const columns = useLiveColumns(useMemo(() => everyoneIn(data), [data]));
 
   const sections = useMemo(
     () =>
-      groups.flatMap(({ key, kind, zoneName, people: all }) => {
-        const items = filterByText(
-          count ? all.filter(HEAD_COUNTS[count]) : all,
-          sought,
-          ({ displayName }) => displayName,
-        );
+      groups.flatMap(({ key, kind, zoneName, size, people }) => {
+        const items = matchingIn({ people }, show, sought);
         const name = {
           zone: zoneName,
           no_zone: t.noZone,
           due_later: desk.counts.due_later,
           ...t.states,
         }[kind];
-        const isShown = items.length > 0 || (kind === 'zone' && !count && !sought);
-        return isShown ? { key, title: `${name} · ${format.decimal(items.length)}`, items } : [];
+        const isShown = (size ?? items.length) > 0 || (kind === 'zone' && !show && !sought);
+        return isShown
+          ? { key, title: `${name} · ${format.decimal(size ?? items.length)}`, items }
+          : [];
       }),
-    [groups, count, sought, t, desk, format],
+    [groups, show, sought, t, desk, format],
   );
 
   const tools = (
@@ -79,18 +84,19 @@ export function LiveDesk({ presence, teamId, teamField, onOpen }: LiveViewProps)
 
   return (
     <ScreenFrame title={t.live} width="desk" tools={tools} actions={<LiveLinks />}>
-      {people.length > 0 ? (
+      {firstPeople.length > 0 ? (
         <Column gap={8} grow style={page}>
           {notices}
-          <HeadCounts people={people} chosen={count} onChoose={setCount} />
+          <HeadCounts counts={counts} chosen={count} onChoose={setCount} />
           <DeskTable
             columns={columns}
             sections={sections}
             keyOf={idOf}
             onOpen={onOpen}
-            empty={<NothingFound />}
+            empty={!isBehind && <NothingFound />}
             below={
               <>
+                {more}
                 <NotificationsOffer />
                 <SetupChecklist />
               </>

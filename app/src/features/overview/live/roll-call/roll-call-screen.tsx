@@ -2,7 +2,7 @@ import { filterByText } from '@attendance/domain/typed';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { LastUpdated, Pending, useQuery, useUpdatedAt, useWhen } from '#runtime';
+import { LastUpdated, Pending, useUpdatedAt, useWhen } from '#runtime';
 import {
   Button,
   Card,
@@ -17,7 +17,7 @@ import {
   useConfirm,
   useSearch,
 } from '#ui';
-import { PRESENCE_REFRESH } from '../live-view';
+import { useWholePresence } from '../use-presence';
 import { strings } from '../strings';
 import { isExpected, type RollEntry } from './roll';
 import { rollCallStrings } from './strings';
@@ -38,7 +38,7 @@ export default function RollCallScreen(): ReactNode {
   const { decimal } = useFormat();
   const when = useWhen();
   const confirm = useConfirm();
-  const presence = useQuery('getPresence', undefined, PRESENCE_REFRESH);
+  const presence = useWholePresence();
   const updatedAt = useUpdatedAt(presence);
   const { startedAt, roll, safeIds, tick, finish } = useRollCall(presence.data);
   const search = useSearch(roll.length, LONG_FROM);

@@ -4,7 +4,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { useAction, useGo, useQuery, useWrite } from '#runtime';
+import { useAction, useGo, useWrite } from '#runtime';
 import { ListCard, ListRow, Sheet, Text, useConfirm, useToast } from '#ui';
 import { selectedMembers } from '../../../company/teams';
 import { TeamSelect } from '../team-select';
@@ -31,10 +31,10 @@ const CHANGES = [
 type Change = (typeof CHANGES)[number];
 
 export function ChangeSheet({
-  ids,
+  people,
   onClose,
 }: {
-  ids: ReadonlySet<string>;
+  people: readonly Member[];
   onClose: () => void;
 }): ReactNode {
   const t = useStrings(selectionStrings);
@@ -42,19 +42,20 @@ export function ChangeSheet({
   const write = useWrite();
   const toast = useToast();
   const confirm = useConfirm();
-  const people = useQuery('listMembers').data?.items.filter(({ id }) => ids.has(id)) ?? [];
 
   const apply = useAction(async (change: Change['body'] | { teamId: string | null }) => {
     const memberIds = people.map(({ id }) => id);
     const revisions = people.map(({ revision }) => revision);
     await write('updateMembers', { body: { ...change, memberIds, revisions } });
-    toast(t.changed(ids.size));
+    toast(t.changed(people.length));
     onClose();
     selectedMembers.set(null);
   });
   async function ask({ name, body }: Change): Promise<void> {
     const words = t.changes[name];
-    if (await confirm({ ...words, title: words.title(ids.size), destructive: name === 'remove' }))
+    if (
+      await confirm({ ...words, title: words.title(people.length), destructive: name === 'remove' })
+    )
       await apply.run(body);
   }
   function openHours(): void {
@@ -64,8 +65,8 @@ export function ChangeSheet({
 
   const names = people.slice(0, NAMES_SHOWN).map(({ displayName }) => displayName);
   return (
-    <Sheet title={t.change(ids.size)} onClose={onClose}>
-      <Text color="muted">{names.concat(ids.size > NAMES_SHOWN ? '…' : []).join(', ')}</Text>
+    <Sheet title={t.change(people.length)} onClose={onClose}>
+      <Text color="muted">{names.concat(people.length > NAMES_SHOWN ? '…' : []).join(', ')}</Text>
       <TeamSelect label={t.moveTo} onChange={(teamId) => apply.run({ teamId })} />
       <ListCard>
         <ListRow icon={Clock} title={t.hours} onPress={openHours} />

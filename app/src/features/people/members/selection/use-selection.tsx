@@ -35,6 +35,9 @@ export function useSelection(listed: readonly Member[]): Selection {
   const [isChanging, setIsChanging] = useState(false);
   const isChecked = useCallback(({ id }: Member) => ids?.has(id) ?? false, [ids]);
   useEffect(() => stop, []);
+  // Someone ticked may since have been searched out of a list that the server cuts.
+  const [seen] = useState(() => new Map<string, Member>());
+  if (ids) for (const member of listed) seen.set(member.id, member);
 
   if (!ids)
     return {
@@ -59,7 +62,12 @@ export function useSelection(listed: readonly Member[]): Selection {
           onPress={() => setIsChanging(true)}
         />
       </Column>
-      {isChanging && <ChangeSheet ids={ids} onClose={() => setIsChanging(false)} />}
+      {isChanging && (
+        <ChangeSheet
+          people={[...seen.values()].filter(isChecked)}
+          onClose={() => setIsChanging(false)}
+        />
+      )}
     </Row>
   );
   return {
