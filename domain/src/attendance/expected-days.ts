@@ -41,6 +41,9 @@ interface Expectations {
   graceMinutesOn: (date: LocalDate) => number;
 }
 
+/** Past this, people have hours of their own, and keeping them only costs time and memory. */
+const MOST_SHARED = 200;
+
 export type ExpectedDaysOf = (memberId: string, employments: readonly OpenSpan[]) => ExpectedDay[];
 
 /** What is expected of anyone on each day of a range. People with the same blocks share the work. */
@@ -54,17 +57,15 @@ export function expectedDaysIn(range: DateRange, expectations: Expectations): Ex
     const freeFrom = holidayStarts.get(date) ?? holidayStarts.get(addDays(date, 1)) ?? Infinity;
     const placed = new Map<readonly Block[], PlacedBlock[]>();
     const place = (blocks: readonly Block[]): PlacedBlock[] => {
-      const result =
-        placed.get(blocks) ??
-        blocks
-          .map((block) => {
-            const whole = placeBlock(wallClock, date, block);
-            return block.worksHoliday
-              ? whole
-              : { ...whole, endAt: Math.min(whole.endAt, freeFrom) };
-          })
-          .filter(({ startAt, endAt }) => startAt < endAt);
-      placed.set(blocks, result);
+      const known = placed.get(blocks);
+      if (known) return known;
+      const result: PlacedBlock[] = [];
+      for (const block of blocks) {
+        const one = placeBlock(wallClock, date, block);
+        one.endAt = Math.min(one.endAt, freeFrom);
+        if (one.startAt < one.endAt) result.push(one);
+      }
+      if (placed.size < MOST_SHARED) placed.set(blocks, result);
       return result;
     };
     const span = wallClock.spanOf({ from: date, to: date });

@@ -22,7 +22,7 @@ import {
   type ScheduleRecords,
 } from './records';
 
-const A_SUNDAY: LocalDate = '2000-01-02';
+const A_SUNDAY = toEpochDay('2000-01-02');
 const DAY_OFF: readonly Block[] = [];
 /** With more different days than this, people have hours of their own, and looking for a match is waste. */
 const MOST_SHARED = 500;
@@ -35,7 +35,6 @@ export class Schedules {
   private readonly plansByOwner = new Map<string, DatedPlan[]>();
   private readonly exceptionsByMember = new Map<string, Map<LocalDate, DayException>>();
   private readonly leaveByMember = new Map<string, LeaveRecord[]>();
-  private readonly epochDays = new Map<LocalDate, number>();
   private readonly sharedByContent = new Map<string, readonly Block[]>();
   private readonly sharedByArray = new Map<readonly Block[], readonly Block[]>();
 
@@ -60,11 +59,15 @@ export class Schedules {
   /** Without one-day changes. */
   usualBlocksOf(memberId: string): BlocksOn {
     const ownPlans = this.plansOf(memberId);
+    let latest: Plan | undefined;
+    let firstDay = A_SUNDAY;
     return (date) => {
       const own = inForceOn(ownPlans, date);
+      if (own !== latest) firstDay = own?.firstDay ? toEpochDay(own.firstDay) : A_SUNDAY;
+      latest = own;
       const cycle = this.cycleUnder(own, date);
       if (!cycle) return DAY_OFF;
-      const daysIn = this.epochDay(date) - this.epochDay(own?.firstDay ?? A_SUNDAY);
+      const daysIn = toEpochDay(date) - firstDay;
       return this.shared(cycle[positionInCycle(cycle.length, daysIn)] ?? DAY_OFF);
     };
   }
@@ -162,10 +165,6 @@ export class Schedules {
 
   private cycleUnder(own: Plan | undefined, date: LocalDate): Cycle | null | undefined {
     return own?.cycle ?? termOn(this.plansOf(own?.patternId ?? WHOLE_COMPANY), date)?.cycle;
-  }
-
-  private epochDay(date: LocalDate): number {
-    return kept(this.epochDays, date, toEpochDay);
   }
 
   private shared(blocks: readonly Block[]): readonly Block[] {

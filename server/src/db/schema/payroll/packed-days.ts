@@ -1,3 +1,4 @@
+import { EARLIEST_DATE, LATEST_DATE, type DateRange, type LocalDate } from '@attendance/domain/calendar';
 import { customType } from 'drizzle-orm/mysql-core';
 import { TEXT_TYPE } from '../columns';
 import type { StoredDay, StoredLine } from './stored-day';
@@ -11,7 +12,12 @@ type Packing = 'number' | 'shared' | 'lines';
 type Cell = number | PackedRecord[];
 type PackedRecord = [presence: number, ...cells: Cell[]];
 
-const DAY_FIELDS = Object.entries({
+type Fields = { name: string; packing: Packing }[];
+
+const fieldsOf = (packings: Record<string, Packing>): Fields =>
+  Object.entries(packings).map(([name, packing]) => ({ name, packing }));
+
+const DAY_FIELDS = fieldsOf({
   date: 'shared',
   format: 'number',
   hasRow: 'shared',
@@ -38,7 +44,7 @@ const DAY_FIELDS = Object.entries({
   pay: 'shared',
 } satisfies Record<keyof StoredDay, Packing>);
 
-const LINE_FIELDS = Object.entries({
+const LINE_FIELDS = fieldsOf({
   kind: 'shared',
   code: 'shared',
   factor: 'shared',
@@ -54,9 +60,9 @@ const LINE_FIELDS = Object.entries({
   basis: 'shared',
 } satisfies Record<keyof StoredLine, Packing>);
 
-type Fields = [name: string, packing: Packing][];
+const ALL_DATES = { from: EARLIEST_DATE, to: LATEST_DATE };
 
-export function packDays(days: readonly StoredDay[]): string {
+function packDays(days: readonly StoredDay[]): string {
   const places = new Map<unknown, number>();
   function placeOf(value: unknown): number {
     let place = places.get(value);
@@ -67,7 +73,7 @@ export function packDays(days: readonly StoredDay[]): string {
   function pack(record: object, fields: Fields): PackedRecord {
     const packed: PackedRecord = [0];
     let bit = 1;
-    for (const [name, packing] of fields) {
+    for (const { name, packing } of fields) {
       const value = (record as Record<string, unknown>)[name];
       if (value !== undefined) {
         packed[0] |= bit;
@@ -84,17 +90,18 @@ export function packDays(days: readonly StoredDay[]): string {
   return JSON.stringify({ shared: [...places.keys()], packed });
 }
 
-/** The first release stored the days as they are. */
-export function unpackDays(text: string): StoredDay[] {
+/** Those inside the range. The first release stored the days as they are. */
+export function unpackDays(text: string, { from, to }: DateRange = ALL_DATES): StoredDay[] {
   const stored: StoredDay[] | { shared: unknown[]; packed: PackedRecord[] } = JSON.parse(text);
-  if (Array.isArray(stored)) return stored;
+  const isWanted = (date: LocalDate): boolean => date >= from && date <= to;
+  if (Array.isArray(stored)) return stored.filter(({ date }) => isWanted(date));
   const { shared } = stored;
 
   function unpack(packed: PackedRecord, fields: Fields): object {
     const record: Record<string, unknown> = {};
     let presence = packed[0];
     let next = 1;
-    for (const [name, packing] of fields) {
+    for (const { name, packing } of fields) {
       if (presence & 1) {
         const cell = packed[next++];
         if (packing === 'lines')
@@ -105,11 +112,11 @@ export function unpackDays(text: string): StoredDay[] {
     }
     return record;
   }
-  return stored.packed.map((day) => unpack(day, DAY_FIELDS) as StoredDay);
+  return stored.packed.filter(([, date]) => isWanted(shared[date as number] as LocalDate)).map((day) => unpack(day, DAY_FIELDS) as StoredDay);
 }
 
 export const packedDays = customType<{ data: StoredDay[]; driverData: string }>({
   dataType: () => TEXT_TYPE,
   toDriver: packDays,
-  fromDriver: unpackDays,
+  fromDriver: (text) => unpackDays(text),
 });

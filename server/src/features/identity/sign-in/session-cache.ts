@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
-import { and, gt, inArray } from 'drizzle-orm';
+import { and, gt, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { sessionRevocations, sessions } from '#db';
+import { inList, prepared, sessionRevocations, sessions, type Slots } from '#db';
 import type { UserCaller } from '../../../callers';
 import { hashToken } from '../../../lib/secrets';
 import { batched } from '../../../pacing/batched';
@@ -13,6 +13,17 @@ export const SESSION_LIFETIME = 90 * DAY;
 const CACHE_LIFETIME = 5 * MINUTE;
 /** How long a session that another process ended can still work in this one. */
 const REVOCATION_DELAY = SECOND;
+
+type Sought = Slots<'hashes' | 'now'>;
+
+const isAlive = ({ hashes, now }: Sought): SQL | undefined =>
+  and(inList(sessions.tokenHash, hashes), gt(sessions.expiresAt, now));
+
+const readAlive = prepared((db, sought: Sought) => db.select().from(sessions).where(isAlive(sought)));
+
+const renew = prepared((db, sought: Sought & Slots<'until'>) =>
+  db.update(sessions).set({ expiresAt: sql`${sought.until}` }).where(isAlive(sought)),
+);
 
 /** Holds which user a session is, and never a role or status. */
 class SessionCache {
@@ -56,11 +67,9 @@ class SessionCache {
     const { db, clock } = this.services;
     const now = clock();
     const sessionExpiresAt = now + SESSION_LIFETIME;
-    const alive = and(inArray(sessions.tokenHash, hashes), gt(sessions.expiresAt, now));
-    const rows = await db.select().from(sessions).where(alive);
-    if (rows.some(({ expiresAt }) => sessionExpiresAt - expiresAt >= CACHE_LIFETIME)) {
-      await db.update(sessions).set({ expiresAt: sessionExpiresAt }).where(alive);
-    }
+    const rows = await readAlive(db, { hashes, now });
+    if (rows.some(({ expiresAt }) => sessionExpiresAt - expiresAt >= CACHE_LIFETIME))
+      await renew(db, { hashes, now, until: sessionExpiresAt });
     return hashes.map((sessionHash) => {
       const row = rows.find(({ tokenHash }) => tokenHash === sessionHash);
       return row && { userId: row.userId, sessionHash, sessionExpiresAt };

@@ -63,6 +63,6 @@ export async function readStoredDays(
   const rowsOf = groupByMember(await readRows(db, storedScopeOf(company.id, part, memberIds)));
   return (memberId) =>
     (rowsOf.get(memberId) ?? []).flatMap(({ to, json }) =>
-      unpackDays(json).filter(({ date }) => date >= part.from && date <= part.to && date <= to),
+      unpackDays(json, { from: part.from, to: to < part.to ? to : part.to }),
     );
 }

@@ -30,9 +30,13 @@ export async function storeDays(
   memberIds?: string[],
 ): Promise<Map<string, LockedPerson>> {
   await discardUnlocked(tx, company, range, memberIds);
-  await storeAttendance(tx, company, range, now, memberIds);
   await storeBalances(tx, company, range, now, memberIds);
-  const outcomes = await storeFigures(tx, company, range, memberIds);
+  // Side by side, so that one calculates while the other waits for the database.
+  const attendance = storeAttendance(tx, company, range, now, memberIds);
+  const figures = storeFigures(tx, company, range, memberIds);
+  // Neither may still be writing when a failure of the other rolls back.
+  await Promise.allSettled([attendance, figures]);
+  const [outcomes] = await Promise.all([figures, attendance]);
 
   const unapproved =
     company.approvals === 'required'

@@ -1,3 +1,4 @@
+import { daysBetween } from '@attendance/domain/calendar';
 import {
   FIRST_POLICY,
   hasThreshold,
@@ -7,7 +8,7 @@ import {
   type DatedPolicy,
 } from '@attendance/domain/pay';
 import Big from 'big.js';
-import { desc, getTableColumns } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import {
   companyRead,
   matching,
@@ -40,18 +41,22 @@ const readRules = companyRead((db, which: CompanySlots) => {
     .select({
       companyId,
       settings,
+      position: payRules.position,
       rule: { kind, mult, afterMinutes, weekdays, dayMinutes, roundUpMinutes },
     })
     .from(payPolicies)
     .leftJoin(payRules, matching(payRules, { companyId, from: settings.from }))
-    .where(ofCompany(which, companyId))
-    .orderBy(desc(settings.from), payRules.position);
+    .where(ofCompany(which, companyId));
 });
 
 /** Latest first. The last holds from the start: Standard, unless a manager has corrected it. */
 export async function loadPayPolicies(db: Queryable, companyId: string): Promise<DatedPolicy[]> {
   const policies: DatedPolicy[] = [];
-  for (const { settings, rule } of await readRules(db, { companyId })) {
+  // To sort a join with text in it, MariaDB would make a table on disk.
+  const rows = [...(await readRules(db, { companyId }))].sort(
+    (a, b) => daysBetween(a.settings.from, b.settings.from) || Number(a.position) - Number(b.position),
+  );
+  for (const { settings, rule } of rows) {
     if (policies.at(-1)?.from !== settings.from)
       policies.push({
         ...settings,

@@ -1,6 +1,5 @@
 import type { LockDifference } from '@attendance/contract';
 import { monthPartsOf, type DateRange } from '@attendance/domain/calendar';
-import { includesDate } from '@attendance/domain/leave';
 import { sumTotals, type PayDay } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { compareLines, sumLines, type LineChange } from '@attendance/domain/timesheets';
@@ -66,7 +65,7 @@ export async function findDifferences(
 
     for await (const { member, days } of briefFiguresOf(db, company, part, { memberIds })) {
       const kept = (keptOf.get(member.id) ?? []).flatMap((row) =>
-        unpackDays(row.json).filter(({ date }) => includesDate(row, date)),
+        unpackDays(row.json, row),
       );
       const different = days.flatMap((day) => {
         const stored = kept.find(({ date }) => date === day.date) ?? { date: day.date, format: 2 };
