@@ -8,7 +8,7 @@ RUN npm ci --ignore-scripts && npm run build \
 
 FROM node:26-slim
 WORKDIR /srv/attendance
-ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000
+ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 MALLOC_ARENA_MAX=1
 COPY --from=build /srv/attendance/node_modules node_modules
 COPY --from=build /srv/attendance/server server
 COPY --from=build /srv/attendance/app/dist/browser app/dist/browser

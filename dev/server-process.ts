@@ -2,6 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { devNull } from 'node:os';
+import { parseEnv } from 'node:util';
 import { scripts } from '../package.json';
 import { ApiCaller } from './api-caller';
 
@@ -15,7 +16,9 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-const NODE_ARGUMENTS = scripts.start.replace('exec node ', '').split(' ');
+const [assignment = '', command = ''] = scripts.start.split(' exec node ');
+const NODE_SETTINGS = parseEnv(assignment);
+const NODE_ARGUMENTS = command.split(' ');
 const OUTPUT_KEPT = 64 * 1024;
 
 export async function freePort(): Promise<number> {
@@ -34,6 +37,7 @@ export async function startServerProcess(
   const child = spawn(process.execPath, nodeArguments, {
     cwd: `${import.meta.dirname}/..`,
     env: {
+      ...NODE_SETTINGS,
       // A developer's own .env may name real services.
       ENV_FILE: devNull,
       APP_SECRET: 'a secret that only the tests ever use',

@@ -1,4 +1,9 @@
-import { EARLIEST_DATE, LATEST_DATE, type DateRange, type LocalDate } from '@attendance/domain/calendar';
+import {
+  EARLIEST_DATE,
+  LATEST_DATE,
+  type DateRange,
+  type LocalDate,
+} from '@attendance/domain/calendar';
 import { customType } from 'drizzle-orm/mysql-core';
 import { TEXT_TYPE } from '../columns';
 import type { StoredDay, StoredLine } from './stored-day';
@@ -112,7 +117,9 @@ export function unpackDays(text: string, { from, to }: DateRange = ALL_DATES): S
     }
     return record;
   }
-  return stored.packed.filter(([, date]) => isWanted(shared[date as number] as LocalDate)).map((day) => unpack(day, DAY_FIELDS) as StoredDay);
+  return stored.packed
+    .filter(([, date]) => isWanted(shared[date as number] as LocalDate))
+    .map((day) => unpack(day, DAY_FIELDS) as StoredDay);
 }
 
 export const packedDays = customType<{ data: StoredDay[]; driverData: string }>({

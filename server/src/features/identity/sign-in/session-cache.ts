@@ -19,10 +19,15 @@ type Sought = Slots<'hashes' | 'now'>;
 const isAlive = ({ hashes, now }: Sought): SQL | undefined =>
   and(inList(sessions.tokenHash, hashes), gt(sessions.expiresAt, now));
 
-const readAlive = prepared((db, sought: Sought) => db.select().from(sessions).where(isAlive(sought)));
+const readAlive = prepared((db, sought: Sought) =>
+  db.select().from(sessions).where(isAlive(sought)),
+);
 
 const renew = prepared((db, sought: Sought & Slots<'until'>) =>
-  db.update(sessions).set({ expiresAt: sql`${sought.until}` }).where(isAlive(sought)),
+  db
+    .update(sessions)
+    .set({ expiresAt: sql`${sought.until}` })
+    .where(isAlive(sought)),
 );
 
 /** Holds which user a session is, and never a role or status. */

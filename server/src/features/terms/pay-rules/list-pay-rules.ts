@@ -54,7 +54,8 @@ export async function loadPayPolicies(db: Queryable, companyId: string): Promise
   const policies: DatedPolicy[] = [];
   // To sort a join with text in it, MariaDB would make a table on disk.
   const rows = [...(await readRules(db, { companyId }))].sort(
-    (a, b) => daysBetween(a.settings.from, b.settings.from) || Number(a.position) - Number(b.position),
+    (a, b) =>
+      daysBetween(a.settings.from, b.settings.from) || Number(a.position) - Number(b.position),
   );
   for (const { settings, rule } of rows) {
     if (policies.at(-1)?.from !== settings.from)

@@ -64,9 +64,7 @@ export async function findDifferences(
       .then(groupByMember);
 
     for await (const { member, days } of briefFiguresOf(db, company, part, { memberIds })) {
-      const kept = (keptOf.get(member.id) ?? []).flatMap((row) =>
-        unpackDays(row.json, row),
-      );
+      const kept = (keptOf.get(member.id) ?? []).flatMap((row) => unpackDays(row.json, row));
       const different = days.flatMap((day) => {
         const stored = kept.find(({ date }) => date === day.date) ?? { date: day.date, format: 2 };
         const before = readDay(stored, new Map(day.shifts.map((shift) => [shift.id, shift])));
