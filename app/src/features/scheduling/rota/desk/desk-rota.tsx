@@ -43,7 +43,7 @@ export function DeskRota(props: RotaLayoutProps): ReactNode {
           <>
             {props.stepper}
             {props.teamField}
-            {props.searchField && <Column style={{ width: 120 }}>{props.searchField}</Column>}
+            {props.searchField && <Column style={{ width: 120, flexGrow: 1, maxWidth: 170 }}>{props.searchField}</Column>}
           </>
         }
         actions={

@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import type { OpenShift } from '@attendance/contract';
+import type { LocalDate } from '@attendance/domain/calendar';
+import { useState, type ReactNode } from 'react';
 import { useIsWide } from '#ui';
 import { OpenShiftPanel } from '../../open-shifts';
 import type { RotaTools } from '../layout-props';
@@ -21,12 +23,11 @@ export function SelectionPanel({ tools }: { tools: RotaTools }): ReactNode {
 
   if (date)
     return (
-      <OpenShiftPanel
-        key={date}
+      <OpenCellPanel
+        key={`${selection?.head.key} ${date}`}
+        tools={tools}
         date={date}
-        teamId={week.teamId}
-        week={{ from: week.from, to: week.to }}
-        shifts={shift ? [shift] : []}
+        shift={shift}
         onClose={close}
       />
     );
@@ -41,4 +42,33 @@ export function SelectionPanel({ tools }: { tools: RotaTools }): ReactNode {
       />
     );
   return isWide && <WeekPanel tools={tools} />;
+}
+
+interface OpenCellPanelProps {
+  tools: RotaTools;
+  date: LocalDate;
+  shift: OpenShift | undefined;
+  onClose: () => void;
+}
+
+/** The cell's open shift, and any that are added to its day while the panel is open. */
+function OpenCellPanel({
+  tools: { week, open },
+  date,
+  shift,
+  onClose,
+}: OpenCellPanelProps): ReactNode {
+  const { from, to, teamId } = week;
+  const ofDay = open.rows.flatMap(({ shifts }) => shifts[week.dates.indexOf(date)] ?? []);
+  const [earlier] = useState(ofDay);
+  const added = ofDay.filter((each) => each !== shift && !earlier.some(({ id }) => id === each.id));
+  return (
+    <OpenShiftPanel
+      date={date}
+      teamId={teamId}
+      week={{ from, to }}
+      shifts={shift ? [shift, ...added] : added}
+      onClose={onClose}
+    />
+  );
 }
