@@ -33,6 +33,7 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
   const role: Role = look === 'titles' ? 'columnheader' : CELL;
   const sizeOf = (width: number): object => ({ width, lineHeight: (height - 1) / widths.scale });
   const scrolls = widths.whole > widths.view + 1;
+  const Box = (onPress ? Pressable : View) as typeof Pressable;
   const daySize = sizeOf(widths.day);
 
   function cell(
@@ -73,10 +74,10 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
         {inside}
       </Text>
     ) : (
-      <Pressable
+      <Box
         key={key}
         {...shared}
-        tabIndex={-1}
+        tabIndex={onPress && -1}
         style={[
           styles.box,
           kind === 'total' && styles.totalBox,
@@ -87,7 +88,7 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
       >
         {inside}
         {hasCursor && editor}
-      </Pressable>
+      </Box>
     );
   }
 

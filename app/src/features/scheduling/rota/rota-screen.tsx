@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Pending, useParams, useQuery, useToday } from '#runtime';
-import { EmptyState, NothingFound, Stepper, useIsWide, useSearch } from '#ui';
+import { EmptyState, NothingFound, Stepper, useIsWide, useSearch, useStableCallback } from '#ui';
 import { useTeamFilter } from '../../company/teams';
 import { DeskRota } from './desk/desk-rota';
 import { EditNotices } from './edits/edit-notices';
@@ -49,15 +49,20 @@ export default function RotaScreen(): ReactNode {
     return <EmptyState icon={Users} title={t.nobodyTitle} body={t.nobodyBody} />;
   }
 
-  const stepper = (
-    <Stepper
-      value={isOneDay ? format.longDay(date) : words.week(week)}
-      previousLabel={isOneDay ? t.previousDay : t.previousWeek}
-      nextLabel={isOneDay ? t.nextDay : t.nextWeek}
-      onStep={(step) =>
-        setParams({ date: isOneDay ? addDays(date, step) : addDays(week.from, 7 * step) })
-      }
-    />
+  const shown = isOneDay ? format.longDay(date) : words.week(week);
+  const onStep = useStableCallback((step: number) =>
+    setParams({ date: isOneDay ? addDays(date, step) : addDays(week.from, 7 * step) }),
+  );
+  const stepper = useMemo(
+    () => (
+      <Stepper
+        value={shown}
+        previousLabel={isOneDay ? t.previousDay : t.previousWeek}
+        nextLabel={isOneDay ? t.nextDay : t.nextWeek}
+        onStep={onStep}
+      />
+    ),
+    [shown, isOneDay, t, onStep],
   );
   const Layout = isWide ? DeskRota : PhoneRota;
 

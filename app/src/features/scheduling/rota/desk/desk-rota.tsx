@@ -2,25 +2,39 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStrings } from '#i18n';
 import { useParams } from '#runtime';
-import { Button, Column, GUTTER, IconButton, Row, ScreenFrame, usePageStyle } from '#ui';
+import {
+  Button,
+  Column,
+  GUTTER,
+  IconButton,
+  Row,
+  ScreenFrame,
+  usePageStyle,
+  useStableCallback,
+} from '#ui';
 import { PlacingNotice } from '../edits/edit-notices';
-import type { RotaLayoutProps } from '../layout-props';
+import type { RotaLayoutProps, RotaTools } from '../layout-props';
 import { PaintBar } from '../named-shifts/paint-bar';
 import { SelectionPanel } from '../panel/selection-panel';
 import { strings } from '../strings';
 import { WeekFigures } from '../week/week-figures';
 import { RotaGrid } from './rota-grid';
 import { screenShortcuts } from './shortcuts';
+import { usePanelTools } from './use-panel-tools';
 
 /** With this much room the panel is always there, so that no cell moves from under the mouse. */
 const STANDING_PANEL_FROM = 1260;
 const ROOMY_FROM = 1400;
-const nothing = (): void => undefined;
-const Panel = memo(SelectionPanel);
+const ToolButton = memo(IconButton);
+const DrawnPanel = memo(SelectionPanel);
+
+function Panel({ tools }: { tools: RotaTools }): ReactNode {
+  return <DrawnPanel tools={usePanelTools(tools)} />;
+}
 
 export function DeskRota(props: RotaLayoutProps): ReactNode {
   const { tools, date, dates, publishing } = props;
@@ -31,8 +45,11 @@ export function DeskRota(props: RotaLayoutProps): ReactNode {
   const { width } = useWindowDimensions();
   const hasRoom = width >= STANDING_PANEL_FROM;
   const isOneDay = dates.length === 1;
-  // The edited cell is painted first, and the panel after it.
-  const panelTools = useDeferredValue(tools);
+  const undo = useStableCallback(() => editor.undo?.());
+  const redo = useStableCallback(() => editor.redo?.());
+  const switchView = useStableCallback(() =>
+    setParams({ view: isOneDay ? undefined : 'day', date: builder.selection?.head.date ?? date }),
+  );
 
   return (
     <Column grow {...screenShortcuts(tools)}>
@@ -43,7 +60,11 @@ export function DeskRota(props: RotaLayoutProps): ReactNode {
           <>
             {props.stepper}
             {props.teamField}
-            {props.searchField && <Column style={{ width: 120, flexGrow: 1, maxWidth: 170 }}>{props.searchField}</Column>}
+            {props.searchField && (
+              <Column style={{ width: 120, flexGrow: 1, maxWidth: 170 }}>
+                {props.searchField}
+              </Column>
+            )}
           </>
         }
         actions={
@@ -64,27 +85,12 @@ export function DeskRota(props: RotaLayoutProps): ReactNode {
             <Column grow>
               <PaintBar brush={builder.brush} onChange={builder.setBrush} words={words} />
             </Column>
-            <IconButton
-              label={t.undo}
-              icon={Undo}
-              disabled={!editor.undo}
-              onPress={editor.undo ?? nothing}
-            />
-            <IconButton
-              label={t.redo}
-              icon={Redo}
-              disabled={!editor.redo}
-              onPress={editor.redo ?? nothing}
-            />
-            <IconButton
+            <ToolButton label={t.undo} icon={Undo} disabled={!editor.undo} onPress={undo} />
+            <ToolButton label={t.redo} icon={Redo} disabled={!editor.redo} onPress={redo} />
+            <ToolButton
               label={isOneDay ? t.seeWeek : t.seeDay}
               icon={isOneDay ? CalendarDays : ChartGantt}
-              onPress={() =>
-                setParams({
-                  view: isOneDay ? undefined : 'day',
-                  date: builder.selection?.head.date ?? date,
-                })
-              }
+              onPress={switchView}
             />
             {/* As wide as the panel, whatever it says, so that the grid never moves down. */}
             <Column style={{ width: 300, marginLeft: 12 }}>
@@ -95,9 +101,7 @@ export function DeskRota(props: RotaLayoutProps): ReactNode {
           <RotaGrid
             {...props}
             onOpenDay={(day) => setParams({ view: 'day', date: day })}
-            panel={
-              (hasRoom || (builder.selection && !builder.brush)) && <Panel tools={panelTools} />
-            }
+            panel={(hasRoom || (builder.selection && !builder.brush)) && <Panel tools={tools} />}
           />
           {/* Under the grid, where they move no cell from under the mouse. */}
           {props.notices}

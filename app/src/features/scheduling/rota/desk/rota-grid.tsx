@@ -1,5 +1,5 @@
 import type { LocalDate } from '@attendance/domain/calendar';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useStrings } from '#i18n';
 import { useToday } from '#runtime';
@@ -154,10 +154,11 @@ export function RotaGrid({
       days: cover
         ? [<HeadCounts key="counts" {...cover} />]
         : week.sums.days.map(({ minutes, cents }, index) => (
-            <Column key={index} gap={0} align="center">
-              <Text variant="label">{words.hours(minutes)}</Text>
-              {showsCost && <Text variant="tiny">{words.cost(cents)}</Text>}
-            </Column>
+            <DaySum
+              key={index}
+              hours={words.hours(minutes)}
+              cost={showsCost && words.cost(cents)}
+            />
           )),
     }),
     [cover, week.sums, showsCost, words, t],
@@ -179,6 +180,21 @@ export function RotaGrid({
     />
   );
 }
+
+const DaySum = memo(function DaySum({
+  hours,
+  cost,
+}: {
+  hours: string;
+  cost: string | false;
+}): ReactNode {
+  return (
+    <Column gap={0} align="center">
+      <Text variant="label">{hours}</Text>
+      {cost && <Text variant="tiny">{cost}</Text>}
+    </Column>
+  );
+});
 
 const styles = StyleSheet.create({
   chip: { flex: 1, alignSelf: 'stretch', margin: 3 },

@@ -9,7 +9,7 @@ import { WeekPanel } from './week-panel';
 
 /** What is selected: an open shift, or people's days. With nothing, a desk shows the week. */
 export function SelectionPanel({ tools }: { tools: RotaTools }): ReactNode {
-  const { week, builder, open } = tools;
+  const { builder, open } = tools;
   const { selection } = builder;
   const isWide = useIsWide();
   const cells = selection ? builder.cellsIn(selection).flat() : [];

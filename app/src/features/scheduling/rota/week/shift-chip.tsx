@@ -1,5 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStrings } from '#i18n';
 import { FONT_FAMILY, Icon, themedStyles, useGrounds } from '#ui';
@@ -18,7 +19,9 @@ export function describeFace({ title, detail, look, isDraft }: ChipFace, draft: 
 }
 
 /** A day's shift, leave or unavailability. A draft has a dashed edge. */
-export function ShiftChip({ face, isLarge, style }: ShiftChipProps): ReactNode {
+export const ShiftChip = memo(Chip, isEqual);
+
+function Chip({ face, isLarge, style }: ShiftChipProps): ReactNode {
   const { title, detail, look, ground, isDraft } = face;
   const t = useStrings(strings);
   const styles = useStyles();
