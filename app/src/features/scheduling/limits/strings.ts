@@ -64,7 +64,7 @@ export const strings = translated({
     },
     usualIn: (place) => `${place} için genel sınırlar`,
     proposed: (place) => `Henüz yok. ${place} için genel sınırlara bakın`,
-    useThese: 'Bunları kullan',
+    useThese: 'Kullan',
     otherPlaces: 'Hazır sınırlarla başlayın',
     caveat:
       'Bunlar yetişkinler için genel kurallardır. Sektörünüz, sözleşmeleriniz ve genç işçiler için başka kurallar olabilir.',
