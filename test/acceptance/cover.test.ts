@@ -14,8 +14,9 @@ it('covers a sick call on a phone in six taps or fewer', async () => {
 
   const phone = await stage.as(manager);
   const taps = vi.spyOn(phone, 'tap');
-  await phone.tap(/Ayşe/);
-  await phone.tap('Sick');
+  await phone.tap('Rota');
+  await phone.tap(/^Ayşe, /);
+  await phone.tap('Off sick');
   await phone.see('Cover for Ayşe', '2 free');
   await phone.tap('Find cover');
   await phone.see('4 h × US$15.00', 'US$60.00', 'US$120.00');

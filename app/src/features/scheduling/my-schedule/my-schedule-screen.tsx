@@ -6,7 +6,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { LastUpdated, Pending, useGo, useQuery } from '#runtime';
-import { Button, Column, EmptyState, Heading, ListCard, Row, Screen } from '#ui';
+import { Button, EmptyState, Heading, IconButton, ListCard, Screen } from '#ui';
 import { CoverRequestRow } from '../swaps';
 import { Fortnight, LaterFortnight } from './fortnight';
 import { OfferedShifts } from './offered-shifts';
@@ -32,20 +32,10 @@ export default function MyScheduleScreen(): ReactNode {
   const hasPlans = later > 0 || days.some(({ blocks, leave }) => blocks.length > 0 || leave);
 
   return (
-    <Screen title={t.mySchedule}>
+    <Screen title={t.mySchedule}
+actions={<IconButton label={t.calendar} icon={CalendarPlus} color="primary" onPress={() => go.to('CalendarAddress')} />}
+footer={<Button label={t.unavailable} icon={CalendarOff} look="soft" compact onPress={() => go.to('Unavailability')} />}>
       <LastUpdated query={schedule} />
-      <Row wrap gap={8}>
-        {(
-          [
-            [t.unavailable, CalendarOff, 'Unavailability'],
-            [t.calendar, CalendarPlus, 'CalendarAddress'],
-          ] as const
-        ).map(([label, icon, screen]) => (
-          <Column key={screen} style={{ flexGrow: 1, maxWidth: '100%' }}>
-            <Button label={label} icon={icon} look="soft" compact onPress={() => go.to(screen)} />
-          </Column>
-        ))}
-      </Row>
       {waiting.length > 0 && (
         <>
           <Heading>{t.waiting}</Heading>
@@ -61,7 +51,8 @@ export default function MyScheduleScreen(): ReactNode {
       {first && !hasPlans && (
         <EmptyState icon={CalendarDays} title={t.noHoursTitle} body={t.noHoursBody} />
       )}
-      {first && hasPlans && <Fortnight days={days} />}
+      {hasPlans && <Heading>{t.yourDays}</Heading>}
+      {hasPlans && <Fortnight days={days} />}
       {first &&
         Array.from({ length: later }, (_, index) => (
           <LaterFortnight key={index} from={addDays(first, (index + 1) * MY_SCHEDULE_DAYS)} />

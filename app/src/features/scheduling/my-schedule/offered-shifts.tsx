@@ -1,8 +1,10 @@
 import type { OpenShift } from '@attendance/contract';
+import { timesOf } from '@attendance/domain/schedules';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useAction, useQuery, useWrite } from '#runtime';
 import { Button, Column, Heading, ListCard, Row, Text, useConfirm, useToast } from '#ui';
+import { usePlaceOf } from '../schedules';
 import { useCoverWords } from '../swaps';
 import { strings } from './strings';
 
@@ -12,6 +14,7 @@ const SHOWN_AT_FIRST = 3;
 export function OfferedShifts(): ReactNode {
   const t = useStrings(strings);
   const words = useCoverWords();
+  const placeOf = usePlaceOf();
   const write = useWrite();
   const confirm = useConfirm();
   const toast = useToast();
@@ -38,8 +41,8 @@ export function OfferedShifts(): ReactNode {
         {shown.map((shift) => (
           <Row key={shift.id} wrap gap={8} style={{ paddingVertical: 10 }}>
             <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 160 }}>
-              <Text variant="strong">{words.shift(shift.date, [shift.block])}</Text>
-              {shift.block.note ? <Text variant="caption">{shift.block.note}</Text> : null}
+              <Text variant="strong">{words.shift(shift.date, [timesOf(shift.block)])}</Text>
+{[placeOf(shift.block), shift.block.note].filter(Boolean).map((line) => (<Text key={line} variant="caption">{line}</Text>))}
             </Column>
             <Button
               label={shift.needsApproval ? t.askFor : t.take}

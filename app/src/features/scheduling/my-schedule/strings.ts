@@ -17,6 +17,7 @@ export const strings = translated({
     noHoursTitle: 'No hours planned',
     noHoursBody: "You'll be told when your manager sets or changes your hours.",
     waiting: 'Waiting',
+    yourDays: 'Your days',
     openShifts: 'Open shifts',
     take: 'Take',
     askFor: 'Ask for it',
@@ -45,6 +46,7 @@ export const strings = translated({
     noHoursBody:
       'Yöneticiniz saatlerinizi belirlediğinde ya da değiştirdiğinde size haber verilir.',
     waiting: 'Bekleyenler',
+    yourDays: 'Günleriniz',
     openShifts: 'Açık vardiyalar',
     take: 'Al',
     askFor: 'İste',

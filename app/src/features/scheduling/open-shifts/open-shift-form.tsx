@@ -28,7 +28,7 @@ interface OpenShiftFormProps {
   /** The one that is edited, or that a new one starts as a copy of. */
   like: OpenShift | undefined;
   isNew: boolean;
-  onSaved: (id: string) => void;
+  onSaved: (shift: OpenShift) => void;
   onClose: () => void;
 }
 
@@ -71,9 +71,12 @@ export function OpenShiftForm({
         note: note ?? undefined,
       };
       const body = { ...terms, date, block: saved };
-      if (!edited) return onSaved((await write('createOpenShift', { body })).id);
+      if (!edited) {
+        const { id } = await write('createOpenShift', { body });
+        return onSaved({ ...body, id, revision: 1, status: 'draft' });
+      }
       await write('updateOpenShift', { params: { id: edited.id }, body, revision });
-      onSaved(edited.id);
+      onSaved(edited);
     },
   });
 

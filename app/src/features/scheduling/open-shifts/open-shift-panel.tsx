@@ -34,8 +34,13 @@ export function OpenShiftPanel({
   const write = useWrite();
   const toast = useToast();
   const [chosenId, setChosenId] = useState<string>();
-  const [form, setForm] = useState<'new' | 'edit'>();
-  const shift = shifts.find(({ id }) => id === chosenId) ?? shifts[0];
+  const [form, setForm] = useState<{ like: OpenShift; isNew: boolean }>();
+  // One that was just added is shown until the grid's selection moves.
+  const [added, setAdded] = useState<{ shift: OpenShift; besideId: string | undefined }>();
+  const shift =
+    (added?.besideId === shifts[0]?.id ? added?.shift : undefined) ??
+    shifts.find(({ id }) => id === chosenId) ??
+    shifts[0];
 
   const filling = useAction(async (days: DateRange) => {
     const { left } = await write('fillOpenShifts', { body: { ...days, teamId } });
@@ -49,10 +54,10 @@ export function OpenShiftPanel({
         Frame={Frame}
         date={shift?.date ?? date}
         teamId={teamId}
-        like={shift}
-        isNew={form !== 'edit'}
-        onSaved={(id) => {
-          setChosenId(id);
+        like={form?.like}
+        isNew={form?.isNew ?? true}
+        onSaved={(saved) => {
+          if (saved.id !== shift?.id) setAdded({ shift: saved, besideId: shifts[0]?.id });
           setForm(undefined);
         }}
         onClose={shift ? () => setForm(undefined) : onClose}
@@ -77,13 +82,13 @@ export function OpenShiftPanel({
       Frame={Frame}
       shift={shift}
       chooser={chooser}
-      onEdit={() => setForm('edit')}
-      onGone={() => shifts.length === 1 && onClose()}
+      onEdit={(like) => setForm({ like, isNew: false })}
+      onGone={() => shifts.length <= 1 && onClose()}
       onClose={onClose}
     >
       {week && (
         <>
-          <Button label={t.addAnother} look="plain" compact onPress={() => setForm('new')} />
+          <Button label={t.addAnother} look="plain" compact onPress={() => setForm({ like: shift, isNew: true })} />
           <Button
             label={t.fillAll}
             look="plain"

@@ -15,7 +15,7 @@ interface OpenShiftViewProps {
   chooser: ReactNode;
   /** Further buttons. */
   children: ReactNode;
-  onEdit: () => void;
+  onEdit: (latest: OpenShift) => void;
   /** It was given or removed. */
   onGone: () => void;
   onClose: () => void;
@@ -113,7 +113,7 @@ export function OpenShiftView({
         <Divider />
         {canChange && (
           <Row wrap gap={0} justify="space-evenly">
-            <Button label={t.edit} look="plain" compact onPress={onEdit} />
+            <Button label={t.edit} look="plain" compact onPress={() => onEdit(shift)} />
             <Button
               label={t.remove}
               look="plain"

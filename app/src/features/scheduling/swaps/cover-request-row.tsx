@@ -40,21 +40,19 @@ export function CoverRequestRow({ request }: { request: CoverRequest }): ReactNo
     <RequestSummary
       request={request}
       title={other ? titleOf(other) : t.openShift}
-      caption={words.moves(request).join('\n')}
+      caption={status === 'open' ? describeWait() : words.kind(request)}
       reason={request.note}
       answer={request.decisionNote}
     >
+      {words.moves(request).map((line) => (<Text key={line}>{line}</Text>))}
       {status === 'lapsed' && <Text variant="caption">{t.lapsed}</Text>}
       {status === 'open' && (
-        <>
-          <Text variant="caption">{describeWait()}</Text>
           <Row wrap gap={8}>
             {!isAsker && !isAccepted && button(t.accept, 'acceptSwap')}
             {isAsker
               ? button(t.withdraw, 'withdrawCoverRequest')
               : button(t.decline, 'declineCoverRequest')}
           </Row>
-        </>
       )}
     </RequestSummary>
   );
