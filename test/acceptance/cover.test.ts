@@ -19,7 +19,7 @@ it('covers a sick call on a phone in six taps or fewer', async () => {
   await phone.tap('Off sick');
   await phone.see('Cover for Ayşe', '2 free');
   await phone.tap('Find cover');
-  await phone.see('4 h × US$15.00', 'US$60.00', 'US$120.00');
+  await phone.see('4 h × $15.00', '$60.00', '$120.00');
   await phone.expectAccessible();
   await phone.tap('Give to Cara');
   await phone.see('Given to Cara');
@@ -31,6 +31,15 @@ it('covers a sick call on a phone in six taps or fewer', async () => {
     absence: 'sick',
     blocks: [hours('12-16')],
   });
+
+  await phone.tap(/^Ben, /);
+  await phone.tap('Off sick');
+  await phone.see('Cover for Ben');
+  await phone.tap('Find cover');
+  await phone.tap('Edit');
+  await phone.type('Start', '12');
+  await phone.tap('Save');
+  await phone.see('1 h × $30.00');
 });
 
 it('lets an employee swap, take a shift, say when they cannot work and add a calendar', async () => {

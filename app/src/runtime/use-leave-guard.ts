@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { RefObject } from 'react';
+import { NavigationContext, usePreventRemove } from '@react-navigation/native';
+import { useContext, type RefObject } from 'react';
 import { commonStrings, useStrings } from '../i18n';
 import { useConfirm } from '../ui';
 
@@ -7,8 +7,11 @@ import { useConfirm } from '../ui';
 export function useLeaveGuard(hasUnsavedText: boolean, isSaving: RefObject<boolean>): void {
   const t = useStrings(commonStrings);
   const confirm = useConfirm();
-  const navigation = useNavigation();
+  const navigation = useContext(NavigationContext);
+  // A companion's form is on no screen, and so has none to guard.
+  if (!navigation) return;
 
+  // oxlint-disable-next-line react-hooks/rules-of-hooks -- a form never moves onto a screen or off one
   usePreventRemove(hasUnsavedText, async ({ data }) => {
     const question = {
       title: t.discardTitle,

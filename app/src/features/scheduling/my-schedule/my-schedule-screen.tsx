@@ -32,9 +32,26 @@ export default function MyScheduleScreen(): ReactNode {
   const hasPlans = later > 0 || days.some(({ blocks, leave }) => blocks.length > 0 || leave);
 
   return (
-    <Screen title={t.mySchedule}
-actions={<IconButton label={t.calendar} icon={CalendarPlus} color="primary" onPress={() => go.to('CalendarAddress')} />}
-footer={<Button label={t.unavailable} icon={CalendarOff} look="soft" compact onPress={() => go.to('Unavailability')} />}>
+    <Screen
+      title={t.mySchedule}
+      actions={
+        <IconButton
+          label={t.calendar}
+          icon={CalendarPlus}
+          color="primary"
+          onPress={() => go.to('CalendarAddress')}
+        />
+      }
+      footer={
+        <Button
+          label={t.unavailable}
+          icon={CalendarOff}
+          look="soft"
+          compact
+          onPress={() => go.to('Unavailability')}
+        />
+      }
+    >
       <LastUpdated query={schedule} />
       {waiting.length > 0 && (
         <>

@@ -42,7 +42,11 @@ export function OfferedShifts(): ReactNode {
           <Row key={shift.id} wrap gap={8} style={{ paddingVertical: 10 }}>
             <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 160 }}>
               <Text variant="strong">{words.shift(shift.date, [timesOf(shift.block)])}</Text>
-{[placeOf(shift.block), shift.block.note].filter(Boolean).map((line) => (<Text key={line} variant="caption">{line}</Text>))}
+              {[placeOf(shift.block), shift.block.note].filter(Boolean).map((line) => (
+                <Text key={line} variant="caption">
+                  {line}
+                </Text>
+              ))}
             </Column>
             <Button
               label={shift.needsApproval ? t.askFor : t.take}

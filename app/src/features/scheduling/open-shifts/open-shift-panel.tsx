@@ -88,7 +88,12 @@ export function OpenShiftPanel({
     >
       {week && (
         <>
-          <Button label={t.addAnother} look="plain" compact onPress={() => setForm({ like: shift, isNew: true })} />
+          <Button
+            label={t.addAnother}
+            look="plain"
+            compact
+            onPress={() => setForm({ like: shift, isNew: true })}
+          />
           <Button
             label={t.fillAll}
             look="plain"

@@ -44,15 +44,17 @@ export function CoverRequestRow({ request }: { request: CoverRequest }): ReactNo
       reason={request.note}
       answer={request.decisionNote}
     >
-      {words.moves(request).map((line) => (<Text key={line}>{line}</Text>))}
+      {words.moves(request).map((line) => (
+        <Text key={line}>{line}</Text>
+      ))}
       {status === 'lapsed' && <Text variant="caption">{t.lapsed}</Text>}
       {status === 'open' && (
-          <Row wrap gap={8}>
-            {!isAsker && !isAccepted && button(t.accept, 'acceptSwap')}
-            {isAsker
-              ? button(t.withdraw, 'withdrawCoverRequest')
-              : button(t.decline, 'declineCoverRequest')}
-          </Row>
+        <Row wrap gap={8}>
+          {!isAsker && !isAccepted && button(t.accept, 'acceptSwap')}
+          {isAsker
+            ? button(t.withdraw, 'withdrawCoverRequest')
+            : button(t.decline, 'declineCoverRequest')}
+        </Row>
       )}
     </RequestSummary>
   );

@@ -10,7 +10,8 @@ export const coverStrings = translated({
     closedMeanwhile: 'It was decided, withdrawn or lapsed meanwhile.',
   },
   tr: {
-    week: (name: string, before: string, after: string) => `${name}: o hafta ${before === after ? `yine ${before}` : `${before} → ${after}`}`,
+    week: (name: string, before: string, after: string) =>
+      `${name}: o hafta ${before === after ? `yine ${before}` : `${before} → ${after}`}`,
     overtime: (hours: string) => `${hours} ek fazla mesai`,
     accepted: (name: string) => `${name} kabul etti`,
     declineBody: 'Çizelge değişmez ve nedeni kendilerine bildirilir.',
