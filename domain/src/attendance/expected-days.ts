@@ -62,7 +62,7 @@ export function expectedDaysIn(range: DateRange, expectations: Expectations): Ex
       const result: PlacedBlock[] = [];
       for (const block of blocks) {
         const one = placeBlock(wallClock, date, block);
-        one.endAt = Math.min(one.endAt, freeFrom);
+        if (!block.worksHoliday) one.endAt = Math.min(one.endAt, freeFrom);
         if (one.startAt < one.endAt) result.push(one);
       }
       if (placed.size < MOST_SHARED) placed.set(blocks, result);
