@@ -10,4 +10,4 @@ export { storedDayReader, toStoredDay } from './stored/stored-days';
 export { storedDuring } from './locked-days';
 export { plannedFiguresOf, type PlannedFigures } from './planned-figures';
 export { readBreaches } from './read-breaches';
-export { sumsOf } from './sums-of';
+export { sumsOf } from './read-sums';

@@ -10,7 +10,7 @@ import {
   findOpenShift,
   hasEnded,
   insertCoverRequest,
-  loadCrewFor,
+  readCrewFor,
   mayTake,
   moveTo,
   readTeamId,
@@ -41,7 +41,7 @@ export const claimOpenShift: UseCase<'claimOpenShift'> = async (services, reques
     assertSeen(shift, request);
     if (shift.claimId) return shift.claimId;
     if (hasEnded(company, shift, now)) throw new Refusal('shift_over');
-    const crew = await loadCrewFor(tx, company, shift, [memberId]);
+    const crew = await readCrewFor(tx, company, shift, [memberId]);
     if (!mayTake(crew, memberId, shift)) throw new Refusal('not_free');
 
     const taking = { crew, moves: [moveTo(memberId, shift, crew)] };

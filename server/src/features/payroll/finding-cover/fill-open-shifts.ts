@@ -8,7 +8,7 @@ import {
   hasEnded,
   isOnDays,
   isPlannedBy,
-  loadCrewFor,
+  readCrewFor,
   readOpenShifts,
 } from '../../scheduling/cover';
 import { bestFirstFor, priceCandidates } from './list-candidates';
@@ -45,7 +45,7 @@ export const fillOpenShifts: UseCase<'fillOpenShifts'> = async (services, reques
 
       const [best] = candidates;
       if (!best || best.warnings.length > 0) continue;
-      const crew = await loadCrewFor(tx, company, shift, [best.memberId]);
+      const crew = await readCrewFor(tx, company, shift, [best.memberId]);
       await draftOpenShift(tx, company, crew, shift, best.memberId);
       takerIds.push(best.memberId);
     }

@@ -14,7 +14,7 @@ import {
   findOpenShift,
   givesAsDraft,
   hasEnded,
-  loadCrew,
+  readCrew,
   mayChangeOpenShift,
   mayTake,
   moveTo,
@@ -57,7 +57,7 @@ export async function priceCandidates(
   { now, asDraft }: { now: Instant; asDraft: boolean },
 ): Promise<CoverEffect[]> {
   const day = { from: shift.date, to: shift.date };
-  const crew = await loadCrew(db, company, day, { memberIds, teamId: shift.teamId ?? undefined });
+  const crew = await readCrew(db, company, day, { memberIds, teamId: shift.teamId ?? undefined });
   const moves = [...crew.people.keys()]
     .filter(
       (id) => mayTake(crew, id, shift, { asDraft: true }) && mayTake(crew, id, shift, { asDraft }),

@@ -10,7 +10,7 @@ import { hashToken } from '../../../lib/secrets';
 import { found } from '../../../refusal';
 import { zoneNamesOf } from '../../company/zones';
 import { loadJobs } from '../../terms/jobs';
-import { loadCrew } from '../cover';
+import { readCrew } from '../cover';
 
 const DAYS_BACK = 31;
 const DAYS_AHEAD = 366;
@@ -36,7 +36,7 @@ export const getCalendar: UseCase<'getCalendar'> = async ({ db, clock }, { param
   const today = wallClockOf(company.timeZone).dateAt(now);
   const range = { from: addDays(today, -DAYS_BACK), to: addDays(today, DAYS_AHEAD) };
   const [crew, siteNames, jobs] = await Promise.all([
-    loadCrew(db, company, range, { memberIds: [owner.memberId] }),
+    readCrew(db, company, range, { memberIds: [owner.memberId] }),
     zoneNamesOf(db, company.id),
     loadJobs(db, company.id),
   ]);

@@ -37,9 +37,9 @@ export const coverFeature: Feature = {
   jobs: [lapseRequestsJob],
 };
 
-export { loadCrew, readTeamId, type Crew } from './load-crew';
+export { readCrew, readTeamId, type Crew } from './read-crew';
 export { mayChangeOpenShift } from './open-shifts/change-open-shifts';
-export { draftOpenShift, loadCrewFor, takeOpenShift } from './open-shifts/give-open-shift';
+export { draftOpenShift, readCrewFor, takeOpenShift } from './open-shifts/give-open-shift';
 export { isPlannedBy } from './open-shifts/list-open-shifts';
 export { mayTake, publishOpenShifts } from './open-shifts/offer-open-shifts';
 export {

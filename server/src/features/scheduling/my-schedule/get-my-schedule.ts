@@ -5,9 +5,8 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { max } from 'drizzle-orm';
 import { matching, readCompany, scheduleExceptions } from '#db';
 import type { UseCase } from '../../../feature';
-import { paced } from '../../../pacing/paced';
-import { readSpells, sortByName } from '../../company/memberships';
-import { loadCrew, readTeamId, type Crew } from '../cover';
+import { readSpells } from '../../company/memberships';
+import { readCrew, readTeamId, type Crew } from '../cover';
 import { rotaDayOf } from '../rota';
 
 export const getMySchedule: UseCase<'getMySchedule'> = async ({ db, clock }, { caller, query }) => {
@@ -18,7 +17,7 @@ export const getMySchedule: UseCase<'getMySchedule'> = async ({ db, clock }, { c
   const dates = datesIn(range).filter((date) => date <= LATEST_DATE);
   const teamId = await readTeamId(db, caller);
   const [crew, spells, [latest]] = await Promise.all([
-    loadCrew(db, company, range, { teamId }),
+    readCrew(db, company, range, { teamId }),
     readSpells(db, caller),
     db
       .select({ date: max(scheduleExceptions.date) })
@@ -52,8 +51,8 @@ async function findColleagues(
   const working = dates
     .map((date) => ({ date, own: crew.shiftsOf(memberId, date), count: 0, names: [] as string[] }))
     .filter(({ own }) => own.length > 0);
-  const others = working.length > 0 ? [...crew.people.values()] : [];
-  for await (const { id, displayName } of paced(await sortByName(others)))
+  if (working.length === 0) return new Map();
+  for await (const { id, displayName } of crew.everyone())
     for (const day of id === memberId ? [] : working) {
       const isTogether = crew
         .shiftsOf(id, day.date)

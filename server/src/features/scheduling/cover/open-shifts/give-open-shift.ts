@@ -5,7 +5,7 @@ import { Refusal } from '../../../../refusal';
 import { assertMembers } from '../../../company/memberships';
 import { writeOnce } from '../../../identity/writes';
 import { saveDrafts, type Publishing } from '../../schedules';
-import { loadCrew, type Crew } from '../load-crew';
+import { readCrew, type Crew } from '../read-crew';
 import { publishMoves } from '../make-moves';
 import { holdOpenShift } from './change-open-shifts';
 import { givesAsDraft, hasEnded, moveTo, saveOpenShift } from './open-shift-rows';
@@ -18,7 +18,7 @@ export const giveOpenShift: UseCase<'giveOpenShift'> = (services, request) =>
     const { memberId, draft: asDraft = givesAsDraft(shift) } = request.body;
     await assertMembers(tx, company.id, [memberId]);
     if (hasEnded(company, shift, now)) throw new Refusal('shift_over');
-    const crew = await loadCrewFor(tx, company, shift, [memberId]);
+    const crew = await readCrewFor(tx, company, shift, [memberId]);
     if (!crew.canMake([moveTo(memberId, shift, crew)], { asDraft })) throw new Refusal('not_free');
 
     if (asDraft) await draftOpenShift(tx, company, crew, shift, memberId);
@@ -29,13 +29,13 @@ export const giveOpenShift: UseCase<'giveOpenShift'> = (services, request) =>
       });
   });
 
-export function loadCrewFor(
+export function readCrewFor(
   db: Queryable,
   company: CompanyRow,
   { date }: OpenShiftRow,
   memberIds: readonly string[] | undefined,
 ): Promise<Crew> {
-  return loadCrew(db, company, { from: date, to: date }, { memberIds });
+  return readCrew(db, company, { from: date, to: date }, { memberIds });
 }
 
 export async function draftOpenShift(

@@ -6,7 +6,7 @@ import { openShifts, readCompany, type CompanyRow, type OpenShiftRow, type Query
 import type { MemberCaller, Reach } from '../../../../callers';
 import type { UseCase } from '../../../../feature';
 import { scopeOfDays } from '../../schedules';
-import { loadCrew, readTeamId } from '../load-crew';
+import { readCrew, readTeamId } from '../read-crew';
 import { hasEnded, isOnDays, moveTo, presentOpenShift, readOpenShifts } from './open-shift-rows';
 
 export const listOpenShifts: UseCase<'listOpenShifts'> = async (
@@ -69,6 +69,6 @@ async function thoseFreeFor(
 ): Promise<OpenShiftRow[]> {
   if (rows.length === 0) return rows;
   const { range, memberIds } = scopeOfDays(rows.map(({ date }) => ({ memberId, date })));
-  const crew = await loadCrew(db, company, range, { memberIds });
+  const crew = await readCrew(db, company, range, { memberIds });
   return rows.filter((row) => crew.canMake([moveTo(memberId, row, crew)]));
 }

@@ -1,10 +1,9 @@
 import type { DateRange, Instant } from '@attendance/domain/calendar';
 import type { CompanyRow, OpenShiftRow, Transaction } from '#db';
 import type { MemberCaller, Reach } from '../../../../callers';
-import { paced } from '../../../../pacing/paced';
 import { raiseAlerts, type NewAlert } from '../../../messaging/alerts';
 import { loadSchedules } from '../../schedules';
-import { loadCrew, type Crew } from '../load-crew';
+import { readCrew, type Crew } from '../read-crew';
 import { isPlannedBy } from './list-open-shifts';
 import {
   hasEnded,
@@ -52,7 +51,7 @@ export async function tellOfOffers(
   const [first, last] = [offers[0], offers.at(-1)];
   if (!first || !last) return;
   const isForOneTeam = offers.every(({ teamId }) => teamId === first.teamId);
-  const crew = await loadCrew(
+  const crew = await readCrew(
     tx,
     company,
     { from: first.date, to: last.date },
@@ -60,7 +59,7 @@ export async function tellOfOffers(
   );
 
   const alerts: NewAlert[] = [];
-  for await (const { id: memberId, userId } of paced(crew.people.values())) {
+  for await (const { id: memberId, userId } of crew.everyone()) {
     if (!userId || memberId === actorId) continue;
     const isTheirs = (shift: OpenShiftRow): boolean => mayTake(crew, memberId, shift);
     const from = offers.find(isTheirs)?.date;

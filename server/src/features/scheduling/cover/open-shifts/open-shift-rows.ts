@@ -24,7 +24,7 @@ import type { Reach } from '../../../../callers';
 import { found, Refusal } from '../../../../refusal';
 import { record, recordRows, type AuditedRow } from '../../../identity/writes';
 import { loadRota, scopeOfDays } from '../../schedules';
-import type { Crew } from '../load-crew';
+import type { Crew } from '../read-crew';
 
 export const isOnDays = ({ from, to }: DateRange): SQL => between(openShifts.date, from, to);
 

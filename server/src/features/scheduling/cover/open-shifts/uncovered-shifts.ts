@@ -12,9 +12,8 @@ import {
   type Queryable,
 } from '#db';
 import type { UseCase } from '../../../../feature';
-import { paced } from '../../../../pacing/paced';
 import { writeOnce } from '../../../identity/writes';
-import { loadCrew, readTeamId } from '../load-crew';
+import { readCrew, readTeamId } from '../read-crew';
 import { newOpenShift } from './change-open-shifts';
 import { mayTake, tellOfOffers } from './offer-open-shifts';
 import {
@@ -43,14 +42,14 @@ export const listUncoveredShifts: UseCase<'listUncoveredShifts'> = async (
   const [first, last] = [shifts[0], shifts.at(-1)];
   if (!first || !last) return { displayName, items: [] };
 
-  const crew = await loadCrew(
+  const crew = await readCrew(
     db,
     company,
     { from: first.date, to: last.date },
     { memberIds: caller.reach.memberIds, teamId: first.teamId ?? undefined },
   );
   const items = shifts.map((shift) => ({ ...shift, freeCount: 0 }));
-  for await (const memberId of paced(crew.people.keys()))
+  for await (const { id: memberId } of crew.everyone())
     for (const item of items) if (mayTake(crew, memberId, item)) item.freeCount++;
   return { displayName, items };
 };
@@ -89,7 +88,7 @@ async function findUncovered(
   const yesterday = addDays(wallClockOf(company.timeZone).dateAt(now), -1);
   const from = asked.from > yesterday ? asked.from : yesterday;
   const range = { from, to: addDays(from, DAYS_OPENED - 1) };
-  const crew = await loadCrew(db, company, range, { memberIds: [memberId] });
+  const crew = await readCrew(db, company, range, { memberIds: [memberId] });
   const opened = await db
     .select()
     .from(openShifts)

@@ -13,7 +13,7 @@ import { sortByName } from '../../../company/memberships';
 import { writeOnce } from '../../../identity/writes';
 import { raiseAlerts } from '../../../messaging/alerts';
 import { scopeOfDays } from '../../schedules';
-import { loadCrew, readTeamId, type Crew } from '../load-crew';
+import { readCrew, readTeamId, type Crew } from '../read-crew';
 import { coverAlert, insertCoverRequest } from './cover-rows';
 import { showCoverRequest } from './list-cover-requests';
 import { findStanding, hasBegun, movesOfSwap, swappableShifts } from './standing-requests';
@@ -30,7 +30,7 @@ export const listSwapOptions: UseCase<'listSwapOptions'> = async (
   const company = await readCompany(db, caller.companyId);
   const days = withMemberId ? DAYS_AROUND : 0;
   const range = { from: addDays(date, -days), to: addDays(date, days) };
-  const crew = await loadCrew(db, company, range, {
+  const crew = await readCrew(db, company, range, {
     teamId: await readTeamId(db, caller),
     memberIds: withMemberId ? [memberId, withMemberId] : undefined,
   });
@@ -82,7 +82,7 @@ export const createSwap: UseCase<'createSwap'> = async (services, request) => {
       { memberId: withMemberId, date: withDate ?? date },
     ]);
     const teamId = await readTeamId(tx, caller);
-    const crew = await loadCrew(tx, company, range, { memberIds, teamId });
+    const crew = await readCrew(tx, company, range, { memberIds, teamId });
     const colleague = crew.people.get(withMemberId);
     if (!colleague || colleague.id === memberId) throw new Refusal('not_found');
 

@@ -16,7 +16,7 @@ import {
   type Queryable,
 } from '#db';
 import { scopeOfDays } from '../../schedules';
-import { loadCrew, type Crew } from '../load-crew';
+import { readCrew, type Crew } from '../read-crew';
 import { mayTake } from '../open-shifts/offer-open-shifts';
 import { hasEnded, moveTo, readOpenShifts } from '../open-shifts/open-shift-rows';
 import { partiesOf } from './cover-rows';
@@ -52,7 +52,7 @@ export async function findStanding(
       ),
     ),
   );
-  const crew = await loadCrew(db, company, range, { memberIds });
+  const crew = await readCrew(db, company, range, { memberIds });
   const shiftIds = open.flatMap(({ openShiftId }) => openShiftId ?? []);
   const shifts = await readOpenShifts(db, company, inList(openShifts.id, shiftIds));
 

@@ -12,8 +12,9 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { eq, isNull } from 'drizzle-orm';
 import { inList, matching, members, type CompanyRow, type MemberRow, type Queryable } from '#db';
 import type { MemberKey } from '../../../callers';
+import { paced } from '../../../pacing/paced';
 import { found } from '../../../refusal';
-import { isMember, readPeople } from '../../company/memberships';
+import { isMember, readPeople, sortByName } from '../../company/memberships';
 import { loadHolidays } from '../../terms/holidays';
 import { loadRota, type Rota } from '../schedules';
 
@@ -22,6 +23,8 @@ export type CrewMember = Pick<MemberRow, 'id' | 'displayName' | 'teamId' | 'user
 /** Some active members, with all that says who is free on a range of days. */
 export interface Crew extends Rota {
   people: Map<string, CrewMember>;
+  /** By name, for a loop over them all. */
+  everyone(): AsyncIterable<CrewMember>;
   wallClock: WallClock;
   holidays: Holiday[];
   /** Whether they are employed that day, and work shifts. */
@@ -37,7 +40,7 @@ interface CrewScope {
   teamId?: string | null;
 }
 
-export async function loadCrew(
+export async function readCrew(
   db: Queryable,
   company: CompanyRow,
   range: DateRange,
@@ -74,6 +77,9 @@ export async function loadCrew(
   return {
     ...rota,
     people: new Map(rows.map((row) => [row.id, row])),
+    async *everyone() {
+      yield* paced(await sortByName(rows));
+    },
     wallClock,
     holidays,
     isOnRota,
