@@ -84,7 +84,8 @@ export function launch(phone) {
   const library = require('@testing-library/react-native/pure');
   library.configure({ asyncUtilTimeout: 60_000 });
   const screen = library.render(require('react').createElement(getRoot()));
-  stops.push(library.cleanup);
+  // Not `cleanup`, which unmounts later, when the next process has replaced the modules.
+  stops.push(screen.unmount);
   // Replies come from a real server in their own time, so updates cannot be wrapped in act().
   global.IS_REACT_ACT_ENVIRONMENT = false;
 

@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { ROLES } from '@attendance/contract';
 import { launch } from './app-process';
 import { visitWorkplace } from './workplace';
 
@@ -13,16 +15,30 @@ const strayTextIn = (root) =>
     })
     .flatMap((node) => node.children.filter((child) => typeof child === 'string'));
 
-it.each(['visitor', 'newcomer', 'employee', 'manager', 'display'])(
-  'opens every screen of a %s by its link',
-  async (audience) => {
-    const { phoneOf, pathParams } = await visitWorkplace('busy');
-    const errors = jest.spyOn(console, 'error');
+it('has no lone space in any markup, even in a part that no test draws', () => {
+  const source = `${__dirname}/../../app/src`;
+  const withOne = readdirSync(source, { recursive: true }).filter(
+    (file) => file.endsWith('.tsx') && readFileSync(`${source}/${file}`, 'utf8').includes("{' '}"),
+  );
+  expect([...withOne]).toEqual([]);
+});
+
+const AUDIENCES = ['visitor', 'newcomer', 'display', ...ROLES];
+
+it("opens every declared screen by its link, and each role's tabs", async () => {
+  const { phoneOf, pathParams } = await visitWorkplace('busy');
+  const errors = jest.spyOn(console, 'error');
+  const opened = new Set();
+  const faults = [];
+
+  for (const audience of AUDIENCES) {
     const app = launch(await phoneOf(audience));
     const { home, stacked } = require('../../app/src/shell/screen-map').screenMapFor(audience);
     await app.screen.findAllByRole('heading');
 
-    for (const { name, path, component } of [...home, ...stacked]) {
+    // Once is enough, except that an employee has their own view of what a manager opens too.
+    const wanted = stacked.filter(({ name }) => audience === 'employee' || !opened.has(name));
+    for (const { name, path, component } of [...home, ...wanted]) {
       app.openLink(home[0].path);
       app.openLink(
         path.replace(/:(\w+)\??/g, (_, param) => {
@@ -31,7 +47,7 @@ it.each(['visitor', 'newcomer', 'employee', 'manager', 'display'])(
         }),
       );
 
-      await app.until(() => {
+      const shown = app.until(() => {
         const hosts = app.views(component).at(-1)?.findAll(isHost) ?? [];
         const has = (prop, value) => hosts.some(({ props }) => props[prop] === value);
         expect({
@@ -41,8 +57,16 @@ it.each(['visitor', 'newcomer', 'employee', 'manager', 'display'])(
           hasFailed: has('children', "Couldn't load this"),
         }).toEqual({ name, hasHeading: true, isLoading: false, hasFailed: false });
       });
-      expect([name, ...strayTextIn(app.screen.UNSAFE_root)]).toEqual([name]);
+      await shown.catch(({ message }) => faults.push(message));
+      faults.push(...strayTextIn(app.screen.UNSAFE_root).map((text) => `${name}: "${text}"`));
+      opened.add(name);
     }
-    expect(errors.mock.calls).toEqual([]);
-  },
-);
+  }
+
+  const declared = Object.values(require('../../app/src/shell/features')).flatMap(({ screens }) =>
+    Object.keys(screens),
+  );
+  expect(faults).toEqual([]);
+  expect(opened).toEqual(new Set(declared));
+  expect(errors.mock.calls).toEqual([]);
+}, 900_000);

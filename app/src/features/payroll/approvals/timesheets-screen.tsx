@@ -90,7 +90,7 @@ export default function TimesheetsScreen(): ReactNode {
             <Row gap={8}>
               <Column grow>{strip}</Column>
               {search.field && <Column style={{ width: 150 }}>{search.field}</Column>}
-            </Row>{' '}
+            </Row>
             <TimesheetGrid
               from={period.from}
               to={period.to}

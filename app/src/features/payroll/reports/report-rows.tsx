@@ -94,7 +94,6 @@ function Name({ row: { employee, shiftsToReview }, lines }: CellProps): ReactNod
   const t = useStrings(strings);
   return (
     <Row wrap={!lines} gap={8} style={{ rowGap: 0, flexShrink: 1 }}>
-      {' '}
       <Text variant="strong" numberOfLines={lines}>
         {employee}
       </Text>

@@ -51,7 +51,6 @@ export function ItemLayout({
     );
   return isWide ? (
     <Row gap={24} style={{ paddingVertical: 10 }}>
-      {' '}
       <Column style={{ width: '26%' }}>{person}</Column>
       <Column grow>{story}</Column>
       <Column grow>{children}</Column>

@@ -61,8 +61,7 @@ export default function ReviewScreen(): ReactNode {
       }
       above={
         <>
-          {' '}
-          {!isWide && teamField}{' '}
+          {!isWide && teamField}
           {review.data ? <LastUpdated query={review} /> : <Pending query={review} />}
           {unlistedWithoutRate > 0 && (
             <Notice
@@ -87,7 +86,7 @@ export default function ReviewScreen(): ReactNode {
               action={{ label: t.openReports, onPress: () => go.to('Reports') }}
             />
           )}
-          {!isWide && search.field}{' '}
+          {!isWide && search.field}
           <AcceptTogether items={shown.flatMap(({ item, outcome }) => (outcome ? [] : item))} />
         </>
       }

@@ -49,7 +49,6 @@ export function Length({ span, stored, confirmed, onConfirm }: LengthProps): Rea
   const isUnlikely = isUnlikelyLength(span, stored);
   return (
     <>
-      {' '}
       <Notice
         tone={isUnlikely ? 'attention' : 'primary'}
         icon={Clock}

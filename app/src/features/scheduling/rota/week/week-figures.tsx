@@ -25,8 +25,8 @@ export function WeekFigures({ week, words, onWarnings }: WeekFiguresProps): Reac
           <Text color="muted" aria-busy={isStale}>
             <Text variant="strong" color={isStale ? 'muted' : 'text'}>
               {words.cost(cents) + (withNoRate > 0 ? '+' : '')}
-            </Text>{' '}
-            {t.withPremiums}
+            </Text>
+            {` ${t.withPremiums}`}
           </Text>
         )}
       </Column>
