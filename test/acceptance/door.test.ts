@@ -59,9 +59,7 @@ it('switches to a static code, replaces it, and prints it as a poster', async ()
   expect(await currentQr()).not.toBe(first);
 
   await app.tap('Print a poster');
-  expect(await app.page.frameLocator('iframe').locator('h1').textContent()).toBe(
-    'Kaya & <Oğulları>',
-  );
+  expect(await app.page.locator('#printout h1').textContent()).toBe('Kaya & <Oğulları>');
   await app.tap('Show QR');
   await expectCode(app, await currentQr());
 });
@@ -138,7 +136,7 @@ it('asks before new PINs are left unprinted', async () => {
 
   const lastPin = await app.read(/^\d{4}$/);
   await app.tap('Print slips');
-  expect(await app.page.frameLocator('iframe').locator('p').last().textContent()).toBe(lastPin);
+  expect(await app.page.locator('#printout p').last().textContent()).toBe(lastPin);
   await app.tap('Back');
   await app.page.waitForURL('/app/setup/displays');
 });

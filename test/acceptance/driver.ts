@@ -4,6 +4,10 @@ import type { TestServer } from '../support/test-server';
 /** A string is the whole text. */
 export type Words = string | RegExp;
 
+/** In a browser. */
+export const TAPPABLE =
+  'button, [role=tab], [role=switch], [role=radio], [role=checkbox], [role=link]';
+
 /** What a person can do with the app. Scenarios use nothing else, so they can drive a phone too. */
 export interface Driver {
   tap(label: Words): Promise<void>;

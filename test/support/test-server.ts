@@ -20,6 +20,7 @@ export interface TestServerOptions {
   clock?: AdjustableClock;
   mailbox?: RecordingMailer;
   services?: Partial<Services>;
+  settings?: Parameters<typeof createServer>[1];
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -50,7 +51,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     }),
     ...options.services,
   };
-  const server = createServer(services);
+  const server = createServer(services, options.settings);
   if (options.appDirectory)
     await serveBrowserApp(server.http, options.appDirectory, services.mapStyleUrl);
   const url = await server.http.listen({ host: '127.0.0.1', port: 0 });

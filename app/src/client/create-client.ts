@@ -7,6 +7,7 @@ import { createPunchClock, type PunchClock } from './punch-clock';
 import { remindToSend } from './queue/remind-to-send';
 import { sendWhileClosed } from './queue/send-while-closed';
 import { createRefusals, type Refusals } from './refusals';
+import { updateWhenRefused, type PostponeUpdate } from './self-update';
 import { createSendingClient } from './sending-client';
 import { userIdOf, type Session } from './session';
 import { createSignOut } from './sign-out';
@@ -24,6 +25,7 @@ export interface Client extends Parts {
   punch: PunchClock;
   refusals: Refusals;
   watch: ZoneWatch;
+  postponeUpdate: PostponeUpdate;
   signOut(): Promise<void>;
   /** Takes effect on this device at once, and reaches the server behind earlier punches. */
   setConsent(granted: boolean): Promise<void>;
@@ -45,6 +47,7 @@ export function createClient(device: Device): Client {
   const ready = restore();
   sendWhileClosed(parts, ready, remindToSend(parts));
   const watch = createZoneWatch(parts, session, ready);
+  const postponeUpdate = updateWhenRefused(connection.state, device.updates);
 
   return {
     ...parts,
@@ -52,9 +55,10 @@ export function createClient(device: Device): Client {
     session,
     connection: connection.state,
     tasks: connection.tasks,
-    punch: createPunchClock(parts),
+    punch: createPunchClock(parts, postponeUpdate),
     refusals: createRefusals(parts),
     watch,
+    postponeUpdate,
     signOut: createSignOut(device, connection, session),
     async setConsent(granted) {
       const userId = userIdOf(session);

@@ -10,6 +10,7 @@ import { canLocate } from './location-access';
 import { enqueue, stampNow, type Parts } from './parts';
 import type { Entry, QueuedPunch, Stamp } from './queue/entries';
 import { forgetTryFromOutside, keepUnsent } from './refusals';
+import type { PostponeUpdate } from './self-update';
 import { zonesToJudge } from './watch/current-zones';
 import { refreshWork, type Work } from './work';
 
@@ -37,7 +38,7 @@ const FIX_TIME_LIMITS = { needed: 15 * SECOND, optional: 4 * SECOND };
  * The server judges every punch. What it is sure to refuse is also turned away here, since with
  * no network the person would otherwise work all day on a start that never counted.
  */
-export function createPunchClock(parts: Parts): PunchClock {
+export function createPunchClock(parts: Parts, postponeUpdate: PostponeUpdate): PunchClock {
   const { device, api, work } = parts;
   const zoneOf = (fix: LocationFix): string | null =>
     zoneAt(work.get()?.today?.zones ?? [], fix)?.id ?? null;
@@ -47,7 +48,7 @@ export function createPunchClock(parts: Parts): PunchClock {
     return current && parts.now() < Date.parse(current.me.sessionExpiresAt) ? current : null;
   }
 
-  async function attempt(
+  async function checkAndMake(
     qrPayload: string | undefined,
     make: (stamp: Stamp, current: Work) => Promise<Attempt>,
   ): Promise<Attempt> {
@@ -64,6 +65,12 @@ export function createPunchClock(parts: Parts): PunchClock {
     }
     return make(stamp, current);
   }
+
+  /** Until it is saved, as while it waits for a fix, a punch is only in memory. */
+  const attempt: typeof checkAndMake = (...punch) => {
+    const allowUpdate = postponeUpdate();
+    return checkAndMake(...punch).finally(allowUpdate);
+  };
 
   async function save({ me }: Work, saved: QueuedPunch, ...following: Entry[]): Promise<Attempt> {
     await enqueue(parts, me.id, saved, ...following);

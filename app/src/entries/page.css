@@ -29,3 +29,22 @@ body {
   outline: 2px solid light-dark(#0b6e5f, #5cd3bc);
   outline-offset: 1px;
 }
+
+#printout {
+  display: none;
+}
+
+@media print {
+  :root:has(#printout) {
+    color-scheme: light;
+    background: none;
+  }
+
+  #printout {
+    display: block;
+  }
+
+  body:has(> #printout) > :not(#printout) {
+    display: none !important;
+  }
+}

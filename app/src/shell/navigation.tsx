@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo, type ReactNode } from 'react';
-import { admits, GoContext, type Audience } from '../runtime';
+import { admits, GoContext, useDevice, type Audience } from '../runtime';
 import { useColors } from '../ui';
 import * as features from './features';
 import { HomeTabs } from './home-tabs';
@@ -9,8 +8,6 @@ import { ScreenBoundary } from './screen-boundary';
 import { HOME, screenMapFor, type ScreenMap } from './screen-map';
 import { BesideSideBar } from './side-bar';
 import { usePlaces } from './use-places';
-
-const Stack = createNativeStackNavigator();
 
 const APP_NAME = 'Shift Attendance';
 
@@ -37,7 +34,7 @@ export const Navigation = memo(function Navigation({
           formatter: (options) => [options?.title, APP_NAME].filter(Boolean).join(' · '),
         }}
       >
-        <ScreenStack screens={screens} />
+        <Screens screens={screens} />
       </NavigationContainer>
       {isReady &&
         admits('member', audience) &&
@@ -48,7 +45,8 @@ export const Navigation = memo(function Navigation({
   );
 });
 
-const ScreenStack = memo(function ScreenStack({ screens }: { screens: ScreenMap }): ReactNode {
+const Screens = memo(function Screens({ screens }: { screens: ScreenMap }): ReactNode {
+  const { Stack } = useDevice();
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}

@@ -2,9 +2,7 @@ import { readFile } from 'node:fs/promises';
 import axe from 'axe-core';
 import type { Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
-import type { Driver, Words } from '../driver';
-
-const TAPPABLE = 'button, [role=tab], [role=switch], [role=radio], [role=checkbox], [role=link]';
+import { TAPPABLE, type Driver, type Words } from '../driver';
 
 export class BrowserDriver implements Driver {
   constructor(

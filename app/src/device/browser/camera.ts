@@ -1,5 +1,5 @@
 import type { Camera, DevicePermission } from '../ports';
-import { closeCamera, openCamera, Scanner } from './scanner';
+import { cameraPermission, closeCamera, isRefusal, openCamera, Scanner } from './scanner';
 
 const ACCESS: Record<PermissionState, DevicePermission> = {
   prompt: 'not_asked',
@@ -12,7 +12,7 @@ export const camera: Camera = {
 
   async access() {
     if (!navigator.mediaDevices) return 'unavailable';
-    return ACCESS[(await navigator.permissions.query({ name: 'camera' })).state];
+    return ACCESS[await cameraPermission.state()];
   },
 
   async requestAccess() {
@@ -20,9 +20,7 @@ export const camera: Camera = {
       closeCamera(await openCamera());
       return 'granted';
     } catch (error) {
-      return error instanceof DOMException && error.name === 'NotAllowedError'
-        ? 'blocked'
-        : 'unavailable';
+      return isRefusal(error) ? 'blocked' : 'unavailable';
     }
   },
 };

@@ -1,5 +1,6 @@
 import { MINUTE } from '@attendance/domain/calendar';
 import type { Files } from '../ports';
+import { print } from './print';
 
 /** A desk has a share sheet too, but there people expect a download or the clipboard. */
 async function offerShareSheet(data: ShareData): Promise<'shared' | 'cancelled' | 'unavailable'> {
@@ -38,9 +39,10 @@ export const files: Files = {
       const input = Object.assign(document.createElement('input'), {
         type: 'file',
         accept: mediaTypes.join(),
+        hidden: true,
       });
-      input.oncancel = () => resolve(null);
-      input.onchange = () => {
+      input.oncancel = input.onchange = () => {
+        input.remove();
         const file = input.files?.[0];
         resolve(
           file
@@ -52,21 +54,10 @@ export const files: Files = {
             : null,
         );
       };
+      // iOS may drop the `change` of an input that is not in the document.
+      document.body.append(input);
       input.click();
     }),
 
-  print: (html) =>
-    new Promise((resolve) => {
-      const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, inert: true });
-      frame.sandbox.add('allow-same-origin', 'allow-modals');
-      frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
-      frame.onload = () => {
-        frame.contentWindow?.addEventListener('afterprint', () =>
-          setTimeout(() => frame.remove(), MINUTE),
-        );
-        frame.contentWindow?.print();
-        resolve();
-      };
-      document.body.append(frame);
-    }),
+  print,
 };

@@ -9,6 +9,8 @@ import { locale } from './locale';
 import { createLocationService } from './location';
 import { notifications } from './notifications';
 import { createSendingDevice } from './sending-device';
+import { Stack } from './stack';
+import { createUpdates } from './updates';
 import { ZoneMap } from './zone-map';
 
 export function createBrowserDevice(): Device {
@@ -30,10 +32,12 @@ export function createBrowserDevice(): Device {
     },
     foreground,
     background,
-    location: createLocationService(),
+    updates: createUpdates(),
+    location: createLocationService(navigator.geolocation),
     camera,
     notifications,
     files,
+    Stack,
     ZoneMap,
     buzz: (result) => navigator.vibrate?.(result === 'success' ? 60 : [80, 60, 80]),
     keepAwake,

@@ -1,5 +1,6 @@
 import { isClearOf, type LocationFix } from '@attendance/domain/zones';
 import type { LocationAccess, LocationService, WatchedZone } from '../ports';
+import { rememberedPermission } from './remembered-permission';
 
 const ACCESS: Record<PermissionState, LocationAccess> = {
   prompt: 'not_asked',
@@ -8,49 +9,56 @@ const ACCESS: Record<PermissionState, LocationAccess> = {
 };
 const FRESH = { enableHighAccuracy: true, maximumAge: 0 };
 
-const permission = (): Promise<PermissionStatus> =>
-  navigator.permissions.query({ name: 'geolocation' });
-
 function toFix({ coords }: GeolocationPosition): LocationFix {
   return { lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy };
 }
 
-function readFix(timeLimitMs: number): Promise<LocationFix | null> {
-  return new Promise((resolve) => {
-    // The browser's own limit does not run while it shows a prompt.
-    setTimeout(() => resolve(null), timeLimitMs);
-    navigator.geolocation.getCurrentPosition(
-      (position) => resolve(toFix(position)),
-      () => resolve(null),
-      { ...FRESH, timeout: timeLimitMs },
-    );
-  });
-}
-
-export function createLocationService(): LocationService {
+export function createLocationService(geolocation: Geolocation): LocationService {
+  const permission = rememberedPermission('geolocation');
   let watched: WatchedZone | undefined;
   let fixesUnderWay = 0;
   let watchId: number | undefined;
   let onExit: (() => Promise<void>) | undefined;
-  // Safari goes on reporting "prompt" after the person has answered.
-  let answer: PermissionState = 'prompt';
+  let onAccessChange: (() => void) | undefined;
 
-  async function access(): Promise<LocationAccess> {
-    const { state } = await permission();
-    return ACCESS[state === 'prompt' ? answer : state];
+  const access = async (): Promise<LocationAccess> => ACCESS[await permission.state()];
+
+  /** The only way in which Safari tells of a refusal. */
+  function noteFailure(error: GeolocationPositionError): void {
+    if (error.code !== error.PERMISSION_DENIED) return;
+    permission.note(false);
+    onAccessChange?.();
+  }
+
+  function readFix(timeLimitMs: number): Promise<LocationFix | null> {
+    return new Promise((resolve) => {
+      // The browser's own limit does not run while it shows a prompt.
+      setTimeout(() => resolve(null), timeLimitMs);
+      geolocation.getCurrentPosition(
+        (position) => {
+          resolve(toFix(position));
+          permission.note(true);
+        },
+        (error) => {
+          resolve(null);
+          noteFailure(error);
+        },
+        { ...FRESH, timeout: timeLimitMs },
+      );
+    });
   }
 
   /** Chromium gives no new fix to someone standing still while a watch runs, so the watch pauses for one. */
   function syncWatch(): void {
-    if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
+    if (watchId !== undefined) geolocation.clearWatch(watchId);
     watchId = undefined;
     if (!watched || fixesUnderWay > 0) return;
     const zones = [watched];
-    watchId = navigator.geolocation.watchPosition(
+    watchId = geolocation.watchPosition(
       (position) => {
         if (isClearOf(zones, toFix(position))) void onExit?.();
       },
-      null,
+      noteFailure,
       FRESH,
     );
   }
@@ -59,15 +67,16 @@ export function createLocationService(): LocationService {
     access,
 
     async requestAccess() {
-      if ((await access()) !== 'not_asked') return access();
+      if ((await permission.state()) === 'granted') return access();
       // Asking for a position is the only way to prompt. With no time to find one, none is read.
-      answer = await new Promise((resolve) => {
-        navigator.geolocation.getCurrentPosition(
-          () => resolve('granted'),
-          (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
+      const isGranted = await new Promise<boolean>((resolve) => {
+        geolocation.getCurrentPosition(
+          () => resolve(true),
+          (error) => resolve(error.code !== error.PERMISSION_DENIED),
           { timeout: 1 },
         );
       });
+      permission.note(isGranted);
       return access();
     },
 
@@ -92,7 +101,10 @@ export function createLocationService(): LocationService {
     },
 
     onAccessChange(listener) {
-      void permission().then((status) => status.addEventListener('change', () => listener()));
+      onAccessChange = listener;
+      void navigator.permissions
+        .query({ name: 'geolocation' })
+        .then((status) => status.addEventListener('change', () => listener()));
     },
 
     onPossibleExit(listener) {

@@ -1,12 +1,27 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { ScannerProps } from '../ports';
+import { rememberedPermission } from './remembered-permission';
 
 const FRAME_INTERVAL_MS = 120;
 /** Enough for a code held at arm's length, and quick to search on a slow phone. */
 const FRAME_WIDTH = 640;
 
-export function openCamera(): Promise<MediaStream> {
-  return navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
+export const cameraPermission = rememberedPermission('camera');
+
+export const isRefusal = (error: unknown): boolean =>
+  error instanceof DOMException && error.name === 'NotAllowedError';
+
+export async function openCamera(): Promise<MediaStream> {
+  try {
+    const stream = await navigator.mediaDevices.getUserMedia({
+      video: { facingMode: 'environment' },
+    });
+    cameraPermission.note(true);
+    return stream;
+  } catch (error) {
+    if (isRefusal(error)) cameraPermission.note(false);
+    throw error;
+  }
 }
 
 export function closeCamera(stream: MediaStream): void {

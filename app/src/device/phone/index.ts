@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -46,6 +47,7 @@ export function createPhoneDevice(): Device {
     camera,
     notifications: createNotifications(storage),
     files,
+    Stack: createNativeStackNavigator(),
     ZoneMap,
     buzz: (result) => void notificationAsync(HAPTICS[result]),
     keepAwake,

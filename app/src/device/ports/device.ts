@@ -7,7 +7,9 @@ import type { LocationService } from './location';
 import type { ZoneMapProps } from './map';
 import type { Notifications } from './notifications';
 import type { Signal, Unsubscribe } from './signal';
+import type { ScreenStack } from './stack';
 import type { DraftStore, DurableStore, KeyValueStore } from './storage';
+import type { Updates } from './updates';
 
 export interface DeviceLocale {
   /** BCP 47 tags, most preferred first. A clock chosen in the settings is in them, as `-u-hc-h23`. */
@@ -38,16 +40,20 @@ export interface Device {
   foreground: Signal<boolean>;
   /** Not in a browser that lacks Background Sync. */
   background?: BackgroundSending;
+  /** Only in a browser. A phone's app is updated by its store. */
+  updates?: Updates;
   /** Only on a phone. */
   batteryLimits?(): Promise<BatteryLimits>;
   location: LocationService;
   camera: Camera;
   notifications: Notifications;
   files: Files;
+  Stack: ScreenStack;
   /** Fills its parent. */
   ZoneMap: ComponentType<ZoneMapProps>;
   buzz(result: 'success' | 'failure'): void;
-  keepAwake(): Unsubscribe;
+  /** The listener hears whether a browser holds that back until the screen is tapped. */
+  keepAwake(onNeedsTap?: (needsTap: boolean) => void): Unsubscribe;
   /** Null in a browser, which lets no page open its settings. */
   openSettings: (() => Promise<void>) | null;
 }

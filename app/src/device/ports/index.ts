@@ -8,4 +8,6 @@ export type * from './map';
 export type * from './notifications';
 export type * from './permission';
 export type * from './signal';
+export type * from './stack';
 export type * from './storage';
+export type * from './updates';

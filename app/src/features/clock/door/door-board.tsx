@@ -1,15 +1,16 @@
 import type { Door } from '@attendance/contract';
 import { MINUTE } from '@attendance/domain/calendar';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Pointer from 'lucide-react-native/icons/pointer';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '#i18n';
 import { useBackButton, useClient, useQuery, useSecond, useSignal } from '#runtime';
-import { Button, Column, EmptyState, GUTTER, useIsWide } from '#ui';
+import { Button, Column, EmptyState, GUTTER, Notice, useIsWide } from '#ui';
 import { QrStage } from '../../company/qr';
-import { KioskPanel } from '../kiosk';
+import { KioskPanel, useIsOnItsSide } from '../kiosk';
 import { codeAt, endOfReserve } from './code-at';
 import { DoorClock } from './door-clock';
 import { DoorNotice } from './door-notice';
@@ -20,9 +21,11 @@ interface DoorBoardProps {
   /** The app lets its clock be some seconds out, which here would show a code before it is good. */
   clockErrorMs: number;
   isOnline: boolean;
+  /** Without one, the browser lets the screen go dark. */
+  needsTap: boolean;
 }
 
-export function DoorBoard({ door, clockErrorMs, isOnline }: DoorBoardProps): ReactNode {
+export function DoorBoard({ door, clockErrorMs, isOnline, needsTap }: DoorBoardProps): ReactNode {
   const t = useStrings(strings);
   const now = useSecond() - clockErrorMs;
   const isDynamic = door.company.qrMode === 'dynamic';
@@ -40,9 +43,10 @@ export function DoorBoard({ door, clockErrorMs, isOnline }: DoorBoardProps): Rea
 
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const margin = useIsWide() ? 2 * GUTTER : GUTTER;
-  const isSideBySide = width > height && width >= 640;
+  const isOnItsSide = useIsOnItsSide();
+  const margin = useIsWide() && !isOnItsSide ? 2 * GUTTER : GUTTER;
   const showsKiosk = door.kiosk && isKioskOpen;
+  const isSideBySide = isOnItsSide ? !showsKiosk : width > height && width >= 640;
   const payload = codeAt(door, reserve, now);
   useBackButton(showsKiosk, () => setIsKioskOpen(false));
 
@@ -89,6 +93,7 @@ export function DoorBoard({ door, clockErrorMs, isOnline }: DoorBoardProps): Rea
             <DoorClock door={door} now={now} />
             {!isSideBySide && code}
             <Column>
+              {needsTap && <Notice icon={Pointer} title={t.tapToStayOn} />}
               <DoorNotice
                 isOnline={isOnline}
                 codesUntil={payload && reserve ? endOfReserve(reserve) : null}

@@ -1,5 +1,5 @@
 import { SECOND } from '@attendance/domain/calendar';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { createFormat, FormatContext, useFormat } from '#i18n';
 import { Pending, useClient, useDevice, useQuery, useSignal, useUpdatedAt } from '#runtime';
 import { Column, GUTTER } from '#ui';
@@ -18,7 +18,8 @@ export default function DoorScreen(): ReactNode {
   const door = query.data;
   const updatedAt = useUpdatedAt(query);
 
-  useEffect(() => device.keepAwake(), [device]);
+  const [needsTap, setNeedsTap] = useState(false);
+  useEffect(() => device.keepAwake(setNeedsTap), [device]);
   // Now, while whoever paired it is there to answer, rather than in the middle of an outage.
   useEffect(() => device.storage.askToPersist?.(), [device]);
 
@@ -39,6 +40,7 @@ export default function DoorScreen(): ReactNode {
         door={door}
         clockErrorMs={updatedAt - Date.parse(door.issuedAt)}
         isOnline={isOnline}
+        needsTap={needsTap}
       />
     </FormatContext>
   );

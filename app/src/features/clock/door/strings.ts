@@ -21,6 +21,7 @@ export const strings = translated({
     openKiosk: 'No phone? Punch here',
     offline: 'This display is offline',
     outdated: 'This display needs an update',
+    tapToStayOn: 'Tap the screen once to keep it on',
     codesUntil: (time: string) => `Scan as usual: it has codes until ${time}.`,
     waiting: (count: number) =>
       `${plural(count, 'punch is', 'punches are')} saved here, not sent yet.`,
@@ -50,6 +51,7 @@ export const strings = translated({
     openKiosk: 'Telefonsuz giriş çıkış',
     offline: 'Bu ekranın bağlantısı yok',
     outdated: 'Bu ekranın güncellenmesi gerekiyor',
+    tapToStayOn: 'Açık kalması için ekrana bir kez dokunun',
     codesUntil: (time) => `Okutmaya devam edin. Yedek kodların biteceği saat: ${time}.`,
     waiting: (count) => `${count} kayıt burada saklı, henüz gönderilmedi.`,
     ranOut: 'Kodlar tükendi',

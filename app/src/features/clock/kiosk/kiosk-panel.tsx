@@ -3,7 +3,7 @@ import { SECOND } from '@attendance/domain/calendar';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { commonStrings, useStrings } from '#i18n';
-import { Pending, type Query } from '#runtime';
+import { Pending, useClient, type Query } from '#runtime';
 import { Button, Card, Heading, IconButton, Row, Text } from '#ui';
 import { NameStep } from './name-step';
 import { PinStep } from './pin-step';
@@ -39,6 +39,9 @@ export function KioskPanel({ people, isOnline, onClose }: KioskPanelProps): Reac
     return () => clearTimeout(timer);
   }, [search, pressed, person, receipt, touches, isSending]);
 
+  const { postponeUpdate } = useClient();
+  useEffect(() => postponeUpdate(), [postponeUpdate]);
+
   function startOver(): void {
     setSearch('');
     setPressed([]);
@@ -47,8 +50,8 @@ export function KioskPanel({ people, isOnline, onClose }: KioskPanelProps): Reac
   }
 
   if (receipt) return <Receipt {...receipt} onNextPerson={startOver} onNobodyNext={onClose} />;
-  return (
-    <Card grow onTouchStart={() => setTouches(touches + 1)}>
+  const heading = (
+    <>
       <Row justify="space-between">
         <Heading variant="figure">{person?.displayName ?? t.findYourName}</Heading>
         {person || pressed.length > 0 ? (
@@ -64,8 +67,14 @@ export function KioskPanel({ people, isOnline, onClose }: KioskPanelProps): Reac
         )}
       </Row>
       {person?.hint && <Text variant="caption">{hintOf(person)}</Text>}
+    </>
+  );
+  return (
+    <Card grow onTouchStart={() => setTouches(touches + 1)}>
+      {!person && heading}
       {person && (
         <PinStep
+          heading={heading}
           asksForPin={isOnline}
           allowsBreaks={people.data?.allowBreaks ?? false}
           onGiveUp={onClose}

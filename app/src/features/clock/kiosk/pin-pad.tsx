@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
   },
   dot: { width: 18, height: 18, borderWidth: 2, borderRadius: RADIUS.round },
-  keys: { flexGrow: 1, minHeight: 48, maxHeight: 96 },
+  keys: { flexGrow: 1, minHeight: 44, maxHeight: 96 },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
 });

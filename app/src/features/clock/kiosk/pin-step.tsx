@@ -12,17 +12,21 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { plannedJobId, soleJobId } from '#client';
 import { useFormat, useStrings } from '#i18n';
 import { useMinute } from '#runtime';
-import { Button, Column, EmptyState, Heading, Notice, Row, Text } from '#ui';
+import { Button, Column, GUTTER, Heading, Notice, Row, Text } from '#ui';
 import { JobButtons, jobChoiceStrings } from '../job-choice';
 import { looseEndStrings } from '../loose-ends';
+import { KioskQuestion } from './kiosk-question';
 import { PinPad } from './pin-pad';
 import { strings } from './strings';
 import type { KioskChoice } from './take-punch';
+import { useIsOnItsSide } from './use-is-on-its-side';
 import { useKioskPunch, type KioskPunchEvents } from './use-kiosk-punch';
 
 const ICONS = { start: LogIn, end: LogOut, break: Coffee, switch: Briefcase };
 
 interface PinStepProps extends KioskPunchEvents {
+  /** Whose PIN it is, and the way back. */
+  heading: ReactNode;
   asksForPin: boolean;
   allowsBreaks: boolean;
   person: KioskPerson;
@@ -31,6 +35,7 @@ interface PinStepProps extends KioskPunchEvents {
 
 /** The person says which they mean: a guess would turn one forgotten end into a day of wrong punches. */
 export function PinStep({
+  heading,
   asksForPin,
   allowsBreaks,
   person,
@@ -49,6 +54,7 @@ export function PinStep({
   const [choice, setChoice] = useState<KioskChoice | null>(null);
   const { jobs = [], rota = [] } = person;
   const now = useMinute();
+  const isOnItsSide = useIsOnItsSide();
 
   /** A start that names no job gets the rota's from the server. */
   const leavesJobToRota = ({ kind }: KioskChoice): boolean =>
@@ -80,6 +86,7 @@ export function PinStep({
   if (choice && mustPickJob(choice))
     return (
       <ScrollView contentContainerStyle={styles.page}>
+        {heading}
         <Heading>{whichJob}</Heading>
         <JobButtons jobs={jobs} onPick={(jobId) => choose({ ...choice, jobId })} />
       </ScrollView>
@@ -87,15 +94,13 @@ export function PinStep({
 
   if (choice && unclear?.mealLeftMs)
     return (
-      <>
-        <ScrollView contentContainerStyle={styles.question}>
-          <EmptyState
-            icon={Utensils}
-            tone="attention"
-            title={t.mealShort(duration(Math.ceil(unclear.mealLeftMs / MINUTE)))}
-            body={t.mealStillOwed}
-          />
-        </ScrollView>
+      <KioskQuestion
+        heading={heading}
+        icon={Utensils}
+        tone="attention"
+        title={t.mealShort(duration(Math.ceil(unclear.mealLeftMs / MINUTE)))}
+        body={t.mealStillOwed}
+      >
         {buttonFor({ ...choice, endsMealEarly: true }, t.startAnyway)}
         <Button
           label={t.stayOnBreak}
@@ -103,21 +108,23 @@ export function PinStep({
           disabled={sending !== null}
           onPress={() => unclear.discard().then(onGiveUp)}
         />
-      </>
+      </KioskQuestion>
     );
 
   if (unclear)
     return (
-      <>
-        <ScrollView contentContainerStyle={styles.question}>
-          <EmptyState icon={ArrowLeftRight} title={asking.whichWay} body={t.stillOpen} />
-        </ScrollView>
+      <KioskQuestion
+        heading={heading}
+        icon={ArrowLeftRight}
+        title={asking.whichWay}
+        body={t.stillOpen}
+      >
         {buttonFor(
           { ...(choice?.kind === 'start' && choice), kind: 'start', answered: true },
           asking.arriving,
         )}
         {buttonFor({ kind: 'end', answered: true }, asking.leaving)}
-      </>
+      </KioskQuestion>
     );
 
   const further = [
@@ -135,26 +142,53 @@ export function PinStep({
   );
   const prompt = sending ? t.checkingPin : t.typePin;
 
-  return (
+  const guidance = problem ? (
+    <Notice tone="error" title={problem} />
+  ) : (
+    <Text>{asksForPin ? prompt : t.pressButton}</Text>
+  );
+  const pad = asksForPin ? (
+    // Keyed, so that after a refusal it takes the keyboard back from the button.
+    <PinPad key={problem} pin={pin} onChange={setPin} />
+  ) : (
+    <Notice icon={WifiOff} {...t.noPinOffline} />
+  );
+  const actions = (
     <>
-      <ScrollView contentContainerStyle={styles.page}>
-        {problem && <Notice tone="error" title={problem} />}
-        {!problem && <Text>{asksForPin ? prompt : t.pressButton}</Text>}
-        {asksForPin ? (
-          // Keyed, so that after a refusal it takes the keyboard back from the button.
-          <PinPad key={problem} pin={pin} onChange={setPin} />
-        ) : (
-          <Notice icon={WifiOff} {...t.noPinOffline} />
-        )}
-      </ScrollView>
       {rowOf(['start', 'end'])}
       {further.length > 0 && rowOf(further)}
+    </>
+  );
+
+  if (isOnItsSide)
+    return (
+      <Row grow gap={GUTTER} align="stretch">
+        <ScrollView style={styles.pad} contentContainerStyle={styles.page}>
+          {pad}
+        </ScrollView>
+        <ScrollView style={styles.besidePad} contentContainerStyle={styles.page}>
+          {heading}
+          <Column style={styles.guidance}>{guidance}</Column>
+          {actions}
+        </ScrollView>
+      </Row>
+    );
+  return (
+    <>
+      {heading}
+      <ScrollView contentContainerStyle={styles.page}>
+        {guidance}
+        {pad}
+      </ScrollView>
+      {actions}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: 12 },
-  question: { flexGrow: 1, justifyContent: 'center' },
+  pad: { flex: 2 },
+  besidePad: { flex: 3 },
+  guidance: { flexGrow: 1 },
   action: { flexGrow: 1, flexBasis: 110 },
 });

@@ -10,6 +10,7 @@ import { Button, Card, Column, Icon, Notice, Text, TONES, useColors } from '#ui'
 import { ForgottenEnd } from './forgotten-end';
 import { strings } from './strings';
 import type { KioskOutcome } from './take-punch';
+import { useIsOnItsSide } from './use-is-on-its-side';
 
 const LOOKS = {
   counted: { ...TONES.primary, glyph: CircleCheck, shownMs: 5 * SECOND },
@@ -44,6 +45,7 @@ export function Receipt({
   const t = useStrings(strings);
   const format = useFormat();
   const colors = useColors();
+  const isOnItsSide = useIsOnItsSide();
   const { ink, ground, glyph, shownMs } = outcome.is === 'counted' ? LOOKS.counted : LOOKS.waiting;
 
   const [forgotten, setForgotten] = useState(
@@ -86,16 +88,18 @@ export function Receipt({
 
   return (
     <Card grow style={{ backgroundColor: colors[ground] }}>
-      <Column role="alert" grow align="center" justify="center">
-        <Icon glyph={glyph} color={ink} size={72} />
-        <Text variant="figure" align="center">
-          {person.displayName}
-        </Text>
-        <Text variant="title" color={ink} align="center">
-          {title}
-        </Text>
-        <Text align="center">{body}</Text>
-      </Column>
+      <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
+        <Column role="alert" align="center" gap={isOnItsSide ? 4 : 12}>
+          <Icon glyph={glyph} color={ink} size={isOnItsSide ? 40 : 72} />
+          <Text variant="figure" align="center">
+            {person.displayName}
+          </Text>
+          <Text variant="title" color={ink} align="center">
+            {title}
+          </Text>
+          <Text align="center">{body}</Text>
+        </Column>
+      </ScrollView>
       <Button label={t.next} onPress={onNextPerson} />
     </Card>
   );

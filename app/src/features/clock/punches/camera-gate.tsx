@@ -22,6 +22,12 @@ export function CameraGate({ onScan }: { onScan: (payload: string) => unknown })
   }, [camera, isInFront]);
 
   const ask = (): Promise<void> => camera.requestAccess().then(setAccess);
+  // Safari may ask again as the camera opens, and be refused.
+  const explainFailure = (): Promise<void> =>
+    camera.access().then(
+      (now) => setAccess(now === 'blocked' ? now : 'unavailable'),
+      () => setAccess('unavailable'),
+    );
   const retry = { label: tryAgain, onPress: ask };
   const obstacle = { icon: CameraOff, tone: 'attention', title: t.cameraNeeded } as const;
 
@@ -29,7 +35,7 @@ export function CameraGate({ onScan }: { onScan: (payload: string) => unknown })
     case undefined:
       return null;
     case 'granted':
-      return <Viewfinder onScan={onScan} onFailure={() => setAccess('unavailable')} />;
+      return <Viewfinder onScan={onScan} onFailure={explainFailure} />;
     case 'not_asked':
     case 'denied':
       return (

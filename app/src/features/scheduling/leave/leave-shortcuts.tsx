@@ -4,9 +4,8 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useStrings } from '#i18n';
-import { useGo } from '#runtime';
+import { useAction, useGo } from '#runtime';
 import { Button, Column, Notice, Row } from '#ui';
-import { SickSheet } from './form/sick-sheet';
 import { strings } from './strings';
 
 /** For Today, whose day may be yesterday for someone on a night shift. */
@@ -20,7 +19,12 @@ export function LeaveShortcuts({
   const { duration } = useFormat();
   const t = useStrings(strings);
   const go = useGo();
-  const [isReporting, setIsReporting] = useState(false);
+  const [sheet, setSheet] = useState<ReactNode>(null);
+  const reportSick = useAction(async (typeId: string) => {
+    // Late, to keep its form off the first page.
+    const { SickSheet } = await import('./form/sick-sheet');
+    setSheet(<SickSheet draft={{ typeId, from: date, to: date }} onClose={() => setSheet(null)} />);
+  });
   const isOff = absence !== null || leaveMinutes > 0;
   return (
     <Row wrap gap={8}>
@@ -45,16 +49,11 @@ export function LeaveShortcuts({
             icon={Thermometer}
             look="soft"
             compact
-            onPress={() => setIsReporting(true)}
+            onPress={() => reportSick.run(sickTypeId)}
           />
         </Column>
       )}
-      {sickTypeId && isReporting && (
-        <SickSheet
-          draft={{ typeId: sickTypeId, from: date, to: date }}
-          onClose={() => setIsReporting(false)}
-        />
-      )}
+      {sheet}
     </Row>
   );
 }
