@@ -17,7 +17,7 @@ const strayTextIn = (root) =>
 
 it('has no lone space in any markup, even in a part that no test draws', () => {
   const source = `${__dirname}/../../app/src`;
-  const withOne = readdirSync(source, { recursive: true }).filter(
+  const withOne = readdirSync(source, { recursive: true, encoding: 'utf8' }).filter(
     (file) => file.endsWith('.tsx') && readFileSync(`${source}/${file}`, 'utf8').includes("{' '}"),
   );
   expect([...withOne]).toEqual([]);
