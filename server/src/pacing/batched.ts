@@ -9,8 +9,6 @@ interface Waiting<Item, Result> {
 const MAX_BATCH = 100;
 /** With this many waiting, a second batch uses the time that the first spends in the database. */
 const CROWD = 12;
-/** In a rush, a batch that is still small waits this long to fill. */
-const FILLING_MS = 1;
 
 /**
  * Turns work on many items into a call for one. Calls made while a batch runs share the next, so
@@ -18,17 +16,21 @@ const FILLING_MS = 1;
  * joins a batch that has begun, so none gets an answer older than itself.
  *
  * @param run Returns a result for each item, in order.
+ * @param fillingMs How long, in a rush, a batch that is still small waits for a crowd.
  */
 export function batched<Item, Result>(
   run: (items: Item[]) => Promise<(Result | undefined)[]>,
+  fillingMs = 1,
 ): (item: Item) => Promise<Result | undefined> {
   const queue: Waiting<Item, Result>[] = [];
   let running = 0;
   let isScheduled = false;
   let isRush = false;
+  let filling: NodeJS.Timeout | undefined;
 
   async function runNextBatch(): Promise<void> {
     isScheduled = false;
+    filling = undefined;
     const batch = queue.splice(0, MAX_BATCH);
     isRush = batch.length > 1;
     try {
@@ -48,13 +50,17 @@ export function batched<Item, Result>(
     if (!isWorthIt || isScheduled) return;
     running++;
     isScheduled = true;
-    if (isRush && queue.length < CROWD) setTimeout(() => void runNextBatch(), FILLING_MS);
+    if (isRush && queue.length < CROWD) filling = setTimeout(() => void runNextBatch(), fillingMs);
     else setImmediate(() => void runNextBatch());
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      schedule();
+      if (filling && queue.length >= CROWD) {
+        clearTimeout(filling);
+        filling = undefined;
+        setImmediate(() => void runNextBatch());
+      } else schedule();
     });
 }

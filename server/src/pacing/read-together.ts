@@ -4,6 +4,9 @@ import { batched } from './batched';
 
 type Reading<Result> = (services: Services) => Promise<Result>;
 
+/** A batch makes two dozen queries however few are in it, so in a rush it is worth waiting for. */
+const FILLING_MS = 10;
+
 const nextBatchOf = oncePerServer((services) =>
   batched<Reading<unknown>, PromiseSettledResult<unknown>>(async (readings) => {
     const now = services.clock();
@@ -13,7 +16,7 @@ const nextBatchOf = oncePerServer((services) =>
     for (const outcome of outcomes)
       if (outcome.status === 'rejected' && isDatabaseAway(outcome.reason)) throw outcome.reason;
     return outcomes;
-  }),
+  }, FILLING_MS),
 );
 
 /**

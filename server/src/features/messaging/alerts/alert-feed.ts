@@ -1,8 +1,9 @@
-import { MAX_UNREAD_COUNT, type Language } from '@attendance/contract';
+import { MAX_UNREAD_COUNT, may, type Language } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
-import { eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import {
   alertReads,
+  alerts,
   matching,
   memberRead,
   members,
@@ -23,13 +24,22 @@ interface Reader {
   language: Language;
   readThrough: string;
   followsAllTeams: boolean;
+  /** That of the latest alert about them. */
+  latestId: string | null;
 }
 
 const readReader = memberRead((db, which: MemberSlots) => {
   const { companyId, id: memberId, followsAllTeams } = members;
   const { throughAlertId } = alertReads;
+  const latest = db
+    .select({ id: alerts.id })
+    .from(alerts, { forceIndex: 'by_member' })
+    .where(matching(alerts, { companyId, memberId }))
+    .orderBy(desc(alerts.companyId), desc(alerts.memberId), desc(alerts.id))
+    .limit(1);
+  const latestId = sql<string | null>`${latest}`;
   return db
-    .select({ memberId, language: users.language, followsAllTeams, throughAlertId })
+    .select({ memberId, language: users.language, followsAllTeams, throughAlertId, latestId })
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
     .leftJoin(alertReads, matching(alertReads, { companyId, memberId }))
@@ -60,6 +70,8 @@ export const listAlerts: UseCase<'listAlerts'> = async ({ db }, { caller, query 
 
 export async function countUnreadAlerts(db: Database, caller: MemberCaller): Promise<number> {
   const reader = await readerOf(db, caller);
+  // So that most who open the app need no query of their own.
+  if (!may(caller, 'shifts.review') && (reader.latestId ?? '') <= reader.readThrough) return 0;
   return (
     await newestAlertIds(
       db,
