@@ -18,7 +18,6 @@ export function JobCard({
 }): ReactNode {
   const t = useStrings(jobChoiceStrings);
   const switchJob = usePunch(useClient().punch.switchJob);
-  const nameOf = useJobName();
   const [isPicking, setIsPicking] = useState(false);
   const jobId = shift?.jobId ?? null;
   if (!shift || jobs.length < 2) return null;
@@ -31,7 +30,7 @@ export function JobCard({
           <Text variant="caption">{t.job}</Text>
           <Text variant="strong">
             {jobId
-              ? (jobs.find(({ id }) => id === jobId)?.name ?? nameOf(jobId) ?? '–')
+              ? (jobs.find(({ id }) => id === jobId)?.name ?? <OtherJobName id={jobId} />)
               : t.usualWork}
           </Text>
         </Column>
@@ -52,4 +51,9 @@ export function JobCard({
       )}
     </Card>
   );
+}
+
+/** That of a job which is not among their choices. Apart, so that Today asks for all jobs only then. */
+function OtherJobName({ id }: { id: string }): ReactNode {
+  return useJobName()(id) ?? '–';
 }
