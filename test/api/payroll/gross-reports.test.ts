@@ -88,3 +88,24 @@ it('divides gross by team and by job, alike in the report, the workbook and the 
     expect(printed).toContain(text);
   expect(printed).not.toContain('Bonus');
 });
+
+it('reports alike from open days, from stored sums and from stored days, however locks cut the month', async () => {
+  const { manager, memberId } = await openPayCase(server, grossCase('us-two-rates'));
+  const body = { memberId, date: '2026-07-20', amount: '-20.40', reason: 'Apron' };
+  await manager.call('addAdjustment', { body });
+  server.clock.set('2026-08-20T12:00Z');
+  const reports = () =>
+    Promise.all(
+      ['2026-07-08', '2026-07-31'].map(async (to) => ({
+        ...(await manager.call('getReport', { query: { from: '2026-07-01', to } })),
+        lockedThrough: null,
+      })),
+    );
+  const open = await reports();
+  expect(open[1].byJob.length).toBeGreaterThan(1);
+
+  for (const through of ['2026-07-08', '2026-07-31', '2026-07-15', '2026-07-31']) {
+    await manager.call('setLock', { body: { through } });
+    expect(await reports()).toEqual(open);
+  }
+});
