@@ -1,5 +1,6 @@
 import { SECOND } from '@attendance/domain/calendar';
 import { expect, it } from 'vitest';
+import { createSendingClient } from '../../app/src/client/sending-client';
 import { takePunch } from '../../app/src/features/clock/kiosk/take-punch';
 import { aysesPhone, pass } from './ayses-phone';
 import { problem } from './in-memory-api';
@@ -121,4 +122,15 @@ it("sends a person's saved start before their end", async () => {
     'handInKioskPunch start',
     'punchAtKiosk end',
   ]);
+});
+
+it('lets no service worker hand in a punch whose person is still being asked about it', async () => {
+  const { tablet, api, punch, sent } = await pairKiosk();
+  api.answers.punchAtKiosk = () => problem('direction_unclear');
+  expect(await punch('hasan', 'start', '2580')).toMatchObject({ is: 'unclear' });
+
+  const worker = createSendingClient(tablet.client.device, { sendsForKiosk: false });
+  await worker.ready;
+  await worker.sender.flush();
+  expect(sent().map(({ name }) => name)).toEqual(['punchAtKiosk']);
 });

@@ -210,7 +210,12 @@ it('reminds of an end scanned offline that evening, and sends it with the app cl
     ['2026-03-17T19:00:00.000Z', expect.stringContaining('before 05:00')],
   ]);
 
-  vi.setSystemTime(Date.now() + HOUR);
+  // A wake that gets nothing through leaves the first, which has been shown by now.
+  vi.setSystemTime(Date.now() + 3 * HOUR);
+  void phone.launch({ inBackground: true });
+  await phone.runBackgroundTask();
+  expect(reminders()).toHaveLength(2);
+
   phone.online.get = () => true;
   void phone.launch({ inBackground: true });
   await phone.runBackgroundTask();
@@ -219,4 +224,35 @@ it('reminds of an end scanned offline that evening, and sends it with the app cl
     body: { at: '2026-03-17T14:00:00.000Z' },
   });
   expect([phone.isWakeRequested, reminders()]).toEqual([false, []]);
+});
+
+it('withdraws the reminders of a punch that is accepted after its owner has signed out', async () => {
+  const { phone, api } = await aysesPhone();
+  phone.fetch = (...request) =>
+    api.fetch(...request).then((reply) => new Promise((end) => setTimeout(end, SECOND, reply)));
+  await phone.client.punch.start();
+  await pass();
+  await phone.client.session.replace(null);
+  expect(phone.scheduled.size).toBe(2);
+  await pass(SECOND);
+  expect(phone.scheduled.size).toBe(0);
+});
+
+it('sends from a background task once a wait that the server asked for is over, though no timer ran', async () => {
+  const { phone, api } = await aysesPhone();
+  phone.fetch = async () => problem('unavailable', { 'retry-after': '5' });
+  await phone.client.punch.start();
+  await pass();
+  phone.fetch = api.fetch;
+  vi.setSystemTime(Date.now() + 15 * MINUTE);
+  await phone.runBackgroundTask();
+  expect(namesOf(api.writes())).toEqual(['startShift']);
+});
+
+it('keeps an entry that only a later version can send', async () => {
+  const { phone } = await aysesPhone();
+  const waiting = [{ id: 'later', at: Date.now(), happenedAt: Date.now(), kind: 'unheard_of' }];
+  await phone.client.queue.change('u_ayse', () => ({ waiting }));
+  await phone.client.sender.flush();
+  expect(phone.client.queue.get().waiting).toMatchObject(waiting);
 });

@@ -32,7 +32,10 @@ export interface Client extends Parts {
 }
 
 export function createClient(device: Device): Client {
-  const sending = createSendingClient(device, device.files.eraseCopies);
+  const sending = createSendingClient(device, {
+    sendsForKiosk: true,
+    eraseCopies: device.files.eraseCopies,
+  });
   const { clock, session, connection, api, queue, sender } = sending;
   const saveLanguage = createLanguageSaver(device.storage, api, connection, session);
   const language = createLanguageSetting(device, api.cached('getMe'), saveLanguage);

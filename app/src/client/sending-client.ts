@@ -24,10 +24,16 @@ export interface SendingClient {
 /** A punch and the zone watch rely on these replies when there is no network. */
 const ALWAYS_KEPT = ['getMe', 'getToday', 'checkInDisplay'] as const;
 
-/** `eraseCopies` removes the files that were handed out, when whoever took them may see them no more. */
+interface SendingOptions {
+  /** Only where its screens run, since they alone know which punch is still with its person. */
+  sendsForKiosk: boolean;
+  /** Removes the files that were handed out, when whoever took them may see them no more. */
+  eraseCopies?: () => Promise<void>;
+}
+
 export function createSendingClient(
   device: SendingDevice,
-  eraseCopies?: () => Promise<void>,
+  { sendsForKiosk, eraseCopies }: SendingOptions,
 ): SendingClient {
   const clock = createServerClock(device);
   const cache = new ReplyCache(
@@ -44,7 +50,7 @@ export function createSendingClient(
   const door = api.cached('checkInDisplay', { body: {} });
   // A kiosk's punches belong to its company, so that pairing it again loses none.
   const queue = createQueue(device.storage, me, () => {
-    const companyId = session.get() && door.get()?.data.company.id;
+    const companyId = sendsForKiosk && session.get() && door.get()?.data.company.id;
     return userIdOf(session) ?? (companyId ? `kiosk:${companyId}` : null);
   });
   const sender = createSender(device, api, queue);

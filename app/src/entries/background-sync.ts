@@ -1,7 +1,7 @@
 import { createSendingClient } from '../client/sending-client';
 import { createSendingDevice } from '../device/browser/sending-device';
 
-const client = createSendingClient(createSendingDevice());
+const client = createSendingClient(createSendingDevice(), { sendsForKiosk: false });
 
 /** Runs in the service worker. It rejects while something still waits, so that the browser tries again. */
 export async function sendWaiting(): Promise<void> {

@@ -83,6 +83,11 @@ export async function deliver(
     }
     case 'gap':
       await api.call('createRequest', { body: { kind: 'gap', punchId: entry.punchId } });
+      return;
+    default:
+      // A service worker can be older than the page that it shares the queue with.
+      entry satisfies never;
+      throw new Error('A later version of the app must send this');
   }
 }
 

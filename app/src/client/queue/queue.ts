@@ -23,8 +23,8 @@ export interface Queue extends Signal<SortedContents & Owned> {
   /** With a refusal, the entry moves to the refused ones, unless the queue was erased meanwhile. */
   remove(ownerId: string, entry: Entry, refusal?: FailureCode | null): Promise<void>;
   erase(ownerId: string): Promise<void>;
-  /** Whose queue was erased last. They have signed out by then, so the signal itself says nothing. */
-  lastErased: Signal<Owned>;
+  /** Who was last left with nothing waiting. If they have signed out, the signal itself says nothing. */
+  lastEmptied: Signal<Owned>;
 }
 
 const LOCK = 'queue';
@@ -37,7 +37,7 @@ export function createQueue(
 ): Queue {
   let latest: QueueContents & Owned = { ...EMPTY, ownerId: null };
   const view = createStore<SortedContents & Owned>({ ...latest, leftBehind: [] });
-  const lastErased = createStore<Owned>({ ownerId: null });
+  const lastEmptied = createStore<Owned>({ ownerId: null });
 
   function accountOf(ownerId: string | null): Me | undefined {
     const account = me.get()?.data;
@@ -76,7 +76,9 @@ export function createQueue(
   const change: Queue['change'] = (ownerId, edit) =>
     storage.exclusively(LOCK, async () => {
       const before = await read(ownerId);
-      await write(ownerId, bindToCompany({ ...before, ...edit(before) }, accountOf(ownerId)));
+      const after = { ...before, ...edit(before) };
+      await write(ownerId, bindToCompany(after, accountOf(ownerId)));
+      if (after.waiting.length === 0) lastEmptied.set({ ownerId });
       await load();
     });
 
@@ -95,7 +97,7 @@ export function createQueue(
           refused: isShown ? [...refused, toRefused(entry, refusal)] : refused,
         };
       }),
-    erase: (ownerId) => change(ownerId, () => EMPTY).then(() => lastErased.set({ ownerId })),
-    lastErased,
+    erase: (ownerId) => change(ownerId, () => EMPTY),
+    lastEmptied,
   };
 }

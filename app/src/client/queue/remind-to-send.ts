@@ -29,10 +29,11 @@ export function remindToSend(parts: Parts): () => Promise<void> {
   const { device, queue, api, language } = parts;
   const scheduled = new Map<string, ScheduledNotification | null>();
 
-  function reminderAfter(delay: number): ScheduledNotification | null {
+  function reminderAfter(delay: number): ScheduledNotification | null | 'already_due' {
     const punches = queue.get().waiting.filter(isPunch);
+    if (punches.length === 0) return null;
     const next = punches.find(({ at }) => at + delay > device.now());
-    if (!next) return null;
+    if (!next) return 'already_due';
     const at = next.at + delay;
     const mostUrgent = punches.find((punch) => punch.at + MAX_PUNCH_AGE > at) ?? next;
     const utcOffsets = api.cached('getMe').get()?.data.company?.utcOffsets ?? [];
@@ -45,7 +46,8 @@ export function remindToSend(parts: Parts): () => Promise<void> {
     const reminders = REMIND_AFTER.map((delay) => planned(delay));
     for (const [index, reminder] of reminders.entries()) {
       const name = `unsent-${index}-${ownerId}`;
-      if (isEqual(scheduled.get(name), reminder)) continue;
+      // One that is due may be unread, or put off by Android, and is still true.
+      if (reminder === 'already_due' || isEqual(scheduled.get(name), reminder)) continue;
       await device.notifications.schedule?.(name, reminder);
       scheduled.set(name, reminder);
     }
@@ -54,9 +56,10 @@ export function remindToSend(parts: Parts): () => Promise<void> {
   const inTurn = (work: () => Promise<void>): Promise<void> =>
     device.storage.exclusively('reminders', work).catch(() => undefined);
 
-  queue.lastErased.subscribe(
-    () => void inTurn(() => update(queue.lastErased.get().ownerId, () => null)),
-  );
+  queue.lastEmptied.subscribe(() => {
+    const { ownerId } = queue.lastEmptied.get();
+    void inTurn(() => update(ownerId, () => null));
+  });
   // Notifications may have been allowed meanwhile.
   device.foreground.subscribe(() => scheduled.clear());
   return () => inTurn(() => update(queue.get().ownerId));

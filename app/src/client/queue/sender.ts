@@ -27,7 +27,8 @@ export function createSender(device: SendingDevice, api: Api, queue: Queue): Sen
   const isHeldUp = createStore(false);
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
-  let isToldToWait = false;
+  /** A time and not a flag, because the timers of an app in the background stand still. */
+  let toldToWaitUntil = 0;
   let isTurnBooked = false;
   let isTodayBehind = false;
   let latestTurn = Promise.resolve();
@@ -65,19 +66,20 @@ export function createSender(device: SendingDevice, api: Api, queue: Queue): Sen
     if (failedWith(error, 'unauthenticated') || failedWith(error, 'update_required')) return;
     const asked = error instanceof ApiError ? error.retryAfterMs : 0;
     const wait = Math.min(FIRST_WAIT * 2 ** failures++, LONGEST_WAIT);
-    isToldToWait = asked > 0;
+    toldToWaitUntil = asked > 0 ? device.now() + asked : 0;
     retry = setTimeout(
       () => {
-        isToldToWait = false;
+        toldToWaitUntil = 0;
         void flush();
       },
       // Spread out, so that a whole crew's phones do not come back in the same second.
-      isToldToWait ? asked : wait * (1 - Math.random() / 4),
+      asked > 0 ? asked : wait * (1 - Math.random() / 4),
     );
   }
 
   async function sendAll(): Promise<void> {
-    if (isToldToWait) return;
+    if (device.now() < toldToWaitUntil) return;
+    toldToWaitUntil = 0;
     clearTimeout(retry);
     try {
       const kept = new Set<string>();
