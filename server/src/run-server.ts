@@ -31,6 +31,15 @@ export async function runServer(pushTransport: Transport): Promise<void> {
   const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_PASSWORD);
   await applyMigrations(db);
   await learnTimeZones(db);
+  const pinSecrets = await openEarlierSecrets(
+    db,
+    settings.APP_SECRET,
+    settings.PREVIOUS_APP_SECRET,
+  );
+  if (pinSecrets.isPinSecretMissing)
+    log.error(
+      'APP_SECRET has changed, so kiosk punches go to managers for approval: set PREVIOUS_APP_SECRET to the old one for one start or, if it is lost, run npm start -- forget-pins and restart',
+    );
 
   const server = createServer(
     {
@@ -38,11 +47,7 @@ export async function runServer(pushTransport: Transport): Promise<void> {
       log,
       clock: Date.now,
       secret: settings.APP_SECRET,
-      earlierSecrets: await openEarlierSecrets(
-        db,
-        settings.APP_SECRET,
-        settings.PREVIOUS_APP_SECRET,
-      ),
+      ...pinSecrets,
       mapStyleUrl: settings.MAP_STYLE_URL,
       reviewer,
       isInviteOnly: settings.SIGN_UP === 'invited',

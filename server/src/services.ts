@@ -16,6 +16,8 @@ export interface Services {
   secret: string;
   /** What `secret` was before. PINs that nobody has typed since are still hashed with these. */
   earlierSecrets?: string[];
+  /** Some PINs are hashed with none of these, so one that does not match is not known to be wrong. */
+  isPinSecretMissing?: boolean;
   /** The MapLibre style that the zone editor draws. */
   mapStyleUrl: string;
   /** The one address that signs in with a fixed code, for an app store's review. */

@@ -3,7 +3,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { inTransaction, kioskPins, matching } from '#db';
 import type { MemberKey } from '../../../callers';
 import { keyedHash, sameSecret } from '../../../lib/secrets';
-import { found } from '../../../refusal';
+import { found, Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
 import { countOrRefuse, uncount, type RateLimit } from '../../identity/rate-limits';
 
@@ -25,12 +25,12 @@ function triesAtPin(salt: string): RateLimit[] {
 }
 
 /** Wrong tries count against the person alone, so that nobody's guesses can stop a kiosk for the rest. */
-export function isRightPin(
-  { db, clock, secret, earlierSecrets = [] }: Services,
+export async function isRightPin(
+  { db, clock, secret, earlierSecrets = [], isPinSecretMissing }: Services,
   member: MemberKey,
   pin: string,
 ): Promise<boolean> {
-  return inTransaction(db, async (tx) => {
+  const isRight = await inTransaction(db, async (tx) => {
     const { salt, pinHash } = found(await tx.select().from(kioskPins).where(isPinOf(member)));
     for (const tries of triesAtPin(salt)) await countOrRefuse(tx, tries, clock());
     const hashedWith = [secret, ...earlierSecrets].find((one) =>
@@ -45,6 +45,10 @@ export function isRightPin(
     for (const tries of triesAtPin(salt)) await uncount(tx, tries);
     return true;
   });
+  // It may well be right. A kiosk hands a punch that could not be checked to a manager.
+  if (!isRight && isPinSecretMissing)
+    throw new Refusal('unavailable', { detail: 'The server lacks the secret of this PIN.' });
+  return isRight;
 }
 
 /** A try with a wrong PIN is kept under this, and not its own id, so that the same punch may be tried again. */
