@@ -52,9 +52,14 @@ it("keeps the day's mail for members, and answers a stranger as it answers them"
 
   for (const email of many('honest')) await nobody.signIn(mailbox, email, 'Honest');
   expect(await mailsTo(...many('stranger'))).toBe(3);
+  // A new employee who kept asking is refused as a member would be, until a manager adds them.
+  const eager = { body: { email: 'hired1@example.com' } };
+  for (let asked = 0; asked < 11; asked++) await nobody.send('requestCode', eager);
+  expect(await nobody.refusal('requestCode', eager)).toBe('rate_limited');
   for (const email of many('hired'))
     await manager.call('addMember', { body: { displayName: email, email } });
-  expect(await mailsTo(...many('hired'))).toBe(1);
+  await nobody.signIn(mailbox, eager.body.email, 'Eager');
+  expect(await mailsTo(...many('hired').slice(1))).toBe(1);
   expect(await mailsTo(employee.email, ...many('honest'))).toBe(7);
   clock.advance(DAY);
   expect(await mailsTo('tomorrow@example.com')).toBe(1);

@@ -34,16 +34,31 @@ async function isExpected(services: Services, db: Queryable, email: string): Pro
  * Anyone can ask for a code to any address, and a mail service takes only so many a day. So all
  * addresses with no account share one allowance, and a code that makes an account is given back.
  */
+async function allowanceOf(
+  services: Services,
+  db: Queryable,
+  email: string,
+): Promise<RateLimit | null> {
+  if (await db.$count(users, eq(users.email, email))) return null;
+  return newcomerCodes(services, (await isExpected(services, db, email)) ? 1 : STRANGERS_SHARE);
+}
+
+export async function canBeMailed(
+  services: Services,
+  db: Queryable,
+  email: string,
+): Promise<boolean> {
+  const limit = await allowanceOf(services, db, email);
+  return !limit || !(await isUsedUp(db, limit, services.clock()));
+}
+
 export async function takeTurnToMail(
   services: Services,
   email: string,
 ): Promise<'has_account' | 'taken' | 'used_up'> {
   const { db, clock } = services;
-  if (await db.$count(users, eq(users.email, email))) return 'has_account';
-  const limit = newcomerCodes(
-    services,
-    (await isExpected(services, db, email)) ? 1 : STRANGERS_SHARE,
-  );
+  const limit = await allowanceOf(services, db, email);
+  if (!limit) return 'has_account';
   // Asked first without a lock, so that a flood does not queue on the one row.
   if (await isUsedUp(db, limit, clock())) return 'used_up';
   const wait = await inTransaction(db, (tx) => countIfAllowed(tx, limit, clock()));

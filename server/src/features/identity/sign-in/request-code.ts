@@ -5,11 +5,13 @@ import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { countIfAllowed, isUsedUp, uncount } from '../rate-limits';
 import { mailCode } from './mail-code';
+import { canBeMailed } from './newcomers';
 import {
   drawCode,
   failuresOf,
   hashAddress,
   hashCode,
+  NEVER_MAILED,
   stillWorks,
   unusedCodesOf,
 } from './sign-in-code';
@@ -34,7 +36,8 @@ export const requestCode: UseCase<'requestCode'> = async (services, { body }) =>
         .select()
         .from(signInCodes)
         .where(eq(signInCodes.addressHash, addressHash));
-      if (last && stillWorks(last, now))
+      const isOwedOne = last?.codeHash === NEVER_MAILED && (await canBeMailed(services, tx, email));
+      if (last && stillWorks(last, now) && !isOwedOne)
         throw new Refusal('rate_limited', {
           retryAfterMs: Math.min(wait, last.expiresAt - now),
           detail: 'The code that was mailed last still works.',

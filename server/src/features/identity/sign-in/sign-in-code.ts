@@ -8,6 +8,9 @@ import type { RateLimit } from '../rate-limits';
 /** As `triesLeft`, it never runs out. */
 const NO_LIMIT = -1;
 
+/** As `codeHash`, it marks a code that was held back. No code has this hash. */
+export const NEVER_MAILED = 'never-mailed';
+
 const SHORT_CODE = { digits: 6, triesLeft: 5 };
 /**
  * A stranger could use up any limit on tries, and so keep the owner out. Here the length does the
