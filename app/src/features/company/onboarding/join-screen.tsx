@@ -2,7 +2,8 @@ import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { FormScreen, useForm, useGo, useWrite } from '#runtime';
-import { Card, TextField } from '#ui';
+import { Card } from '#ui';
+import { InviteCodeField } from '../../identity/sign-in';
 import { strings } from './strings';
 
 export default function JoinScreen(): ReactNode {
@@ -23,14 +24,7 @@ export default function JoinScreen(): ReactNode {
   return (
     <FormScreen title={t.join} width="narrow" form={form} submitLabel={t.joinNow}>
       <Card>
-        <TextField
-          label={t.inviteCode}
-          hint={t.inviteHint}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          autoFocus
-          {...form.field('code')}
-        />
+        <InviteCodeField {...form.field('code')} />
       </Card>
     </FormScreen>
   );

@@ -11,3 +11,5 @@ export const signInFeature: AppFeature = {
     SignIn: screenAt('sign-in', 'visitor', () => import('./sign-in-screen')),
   },
 };
+
+export { InviteCodeField } from './invite-code-field';

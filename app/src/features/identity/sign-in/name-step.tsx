@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { useStrings } from '#i18n';
 import { FormProblem, useForm } from '#runtime';
 import { Button, TextField } from '#ui';
+import { InviteCodeField } from './invite-code-field';
 import { Step } from './step';
 import { strings } from './strings';
 
@@ -32,16 +33,7 @@ export function NameStep({ email, needsInvite, onSubmit, onStartOver }: NameStep
       body={needsInvite ? t.needsInvite(email) : t.offerAccount(email)}
       links={<Button label={t.otherAddress} look="plain" compact onPress={onStartOver} />}
     >
-      {needsInvite && (
-        <TextField
-          label={t.inviteCode}
-          hint={t.inviteHint}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          autoFocus
-          {...form.field('inviteCode')}
-        />
-      )}
+      {needsInvite && <InviteCodeField {...form.field('inviteCode')} />}
       <TextField
         label={t.name}
         hint={t.nameHint}

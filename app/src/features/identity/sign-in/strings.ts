@@ -26,7 +26,8 @@ export const strings = translated({
       body: 'A manager revoked it, or paired another device in its place. Any punches saved here are sent once you pair it again.',
     },
     code: 'Code',
-    codeHint: 'No mail? Look in spam. If you are new, ask your manager to add your address.',
+    codeHint:
+      'No mail? Look in spam. If you are new, ask your manager to add your address, then send a new code.',
     verify: 'Continue',
     resend: 'Send a new code',
     resent: 'A new code is on its way',
@@ -65,7 +66,7 @@ export const strings = translated({
     },
     code: 'Kod',
     codeHint:
-      'E-posta gelmediyse istenmeyenlere bakın. Yeniyseniz yöneticinizden adresinizi eklemesini isteyin.',
+      'E-posta gelmediyse istenmeyenlere bakın. Yeniyseniz yöneticinizden adresinizi eklemesini isteyin, sonra yeni kod gönderin.',
     verify: 'Devam et',
     resend: 'Yeni kod gönder',
     resent: 'Yeni kod gönderildi',
