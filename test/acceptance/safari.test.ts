@@ -33,6 +33,7 @@ it('goes on locating and scanning when each load says "prompt", until the person
 
   await app.denyLocation();
   await app.open('/scan');
+  await app.tap("I'm arriving at work");
   await app.see('Location permission is needed');
 });
 

@@ -75,5 +75,5 @@ it.each(Object.keys(ENGINES))('gets from sign-in to the payroll file in %s', asy
   let managers;
   await csvReport.run({ server, as: async (person) => (managers = await stage.as(person)) });
   await managers.tap('Rota');
-  await managers.see('Ayşe', 'Can Demir');
+  await managers.see('Copy last week', 'Ayşe', 'Can Demir');
 });

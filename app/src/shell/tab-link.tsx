@@ -2,7 +2,7 @@ import { memo, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../i18n';
 import { nextPaint, useGo, type ScreenDefinition } from '../runtime';
-import { Icon, RADIUS, Text, Touchable, TOUCH_SIZE, useColors } from '../ui';
+import { Icon, NARROW_TEXT_SCALE, RADIUS, Text, Touchable, TOUCH_SIZE, useColors } from '../ui';
 import type { NamedScreen } from './screen-map';
 import { strings } from './strings';
 
@@ -82,6 +82,7 @@ const TabLink = memo(function TabLink({
         color={ink}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={isInBar ? NARROW_TEXT_SCALE : undefined}
         style={[isCurrent && styles.current, !isInBar && styles.sideLabel]}
       >
         {name}
@@ -90,7 +91,12 @@ const TabLink = memo(function TabLink({
         <View
           style={[styles.badge, isInBar && styles.overIcon, { backgroundColor: colors.attention }]}
         >
-          <Text variant="tiny" color="onPrimary" maxFontSizeMultiplier={1.3} style={styles.current}>
+          <Text
+            variant="tiny"
+            color="onPrimary"
+            maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+            style={styles.current}
+          >
             {count > 99 ? '99+' : count}
           </Text>
         </View>

@@ -13,7 +13,7 @@ import { useFormat } from '../i18n';
 import { Column, Row } from './layout';
 import { MonthPicker } from './stepper';
 import { Text } from './text';
-import { RADIUS, TOUCH_SIZE, useColors } from './theme';
+import { NARROW_TEXT_SCALE, RADIUS, TOUCH_SIZE, useColors } from './theme';
 import { Touchable } from './touchable';
 
 const MONDAY = 1;
@@ -51,7 +51,9 @@ export function Calendar({
       <Row wrap gap={0} style={styles.grid}>
         {dates.slice(0, 7).map((date) => (
           <View key={weekdayOf(date)} style={styles.cell}>
-            <Text variant="caption">{format.weekday(weekdayOf(date), 'short')}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+              {format.weekday(weekdayOf(date), 'short')}
+            </Text>
           </View>
         ))}
         {dates.map((date) => {
@@ -71,9 +73,16 @@ export function Calendar({
                 isEnd && { backgroundColor: colors.primary },
               ]}
             >
-              <Text color={isEnd ? 'onPrimary' : 'text'}>{Number(date.slice(8))}</Text>
+              <Text color={isEnd ? 'onPrimary' : 'text'} maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+                {Number(date.slice(8))}
+              </Text>
               {mark && (
-                <Text variant="tiny" color={isEnd ? 'onPrimary' : 'attention'} style={styles.mark}>
+                <Text
+                  variant="tiny"
+                  color={isEnd ? 'onPrimary' : 'attention'}
+                  maxFontSizeMultiplier={1}
+                  style={styles.mark}
+                >
                   {mark.sign}
                 </Text>
               )}

@@ -1,10 +1,10 @@
 import { memo, useMemo, useState, type ReactNode } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { ARROW_KEYS, ARROW_STOP } from './arrow-keys';
 import { Column } from './layout';
 import { TableHeader, TableRow, type TableColumn } from './table-rows';
 import { Heading } from './text';
-import { DESK_ROW_HEIGHT, GUTTER, RADIUS, TOUCH_SIZE, useHasMouse } from './theme';
+import { DESK_ROW_HEIGHT, GUTTER, RADIUS, TOUCH_SIZE, useHasMouse, useTextScale } from './theme';
 import { themedStyles } from './themed-styles';
 import { Touchable } from './touchable';
 
@@ -49,7 +49,7 @@ export function DeskTable<Item>({
   below,
 }: DeskTableProps<Item>): ReactNode {
   const styles = useStyles();
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const scale = useTextScale();
   const rowHeight = scale * (useHasMouse() ? DESK_ROW_HEIGHT : TOUCH_SIZE + 1);
   const [sortedBy, setSortedBy] = useState<string | null>(null);
   const sizeOf = columns.find(({ title }) => title === sortedBy)?.sizeOf;

@@ -74,7 +74,11 @@ export function ScreenFrame({
           {hasBack && <IconButton label={t.back} icon={ArrowLeft} onPress={navigation.goBack} />}
           <Column gap={0} style={styles.shrink}>
             {eyebrow ? <Text variant="caption">{eyebrow}</Text> : null}
-            <Text variant={hasBack && !isWide ? 'figure' : 'title'} role="heading">
+            <Text
+              variant={hasBack && !isWide ? 'figure' : 'title'}
+              role="heading"
+              maxFontSizeMultiplier={1.6}
+            >
               {title}
             </Text>
           </Column>

@@ -12,7 +12,12 @@ function hasMouse(): boolean {
 /** Listens to the system once for all, since a listener in each piece of text slows every screen. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const isDark = useColorScheme() === 'dark';
-  const isWide = useWindowDimensions().width >= WIDE_FROM;
-  const theme = useMemo(() => ({ isDark, isWide, hasMouse: hasMouse() }), [isDark, isWide]);
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= WIDE_FROM;
+  const textScale = Math.max(1, fontScale);
+  const theme = useMemo(
+    () => ({ isDark, isWide, textScale, hasMouse: hasMouse() }),
+    [isDark, isWide, textScale],
+  );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -63,8 +63,15 @@ export const TOUCH_SIZE = 48;
 /** A row of a table, where there is a mouse. */
 export const DESK_ROW_HEIGHT = 33;
 export const GUTTER = 16;
+/** How far text may grow where a phone's width is shared by a week's days, or by its tabs. */
+export const NARROW_TEXT_SCALE = 1.3;
 
-export const ThemeContext = createContext({ isDark: false, isWide: false, hasMouse: false });
+export const ThemeContext = createContext({
+  isDark: false,
+  isWide: false,
+  hasMouse: false,
+  textScale: 1,
+});
 
 export function useColors(): Colors {
   return useContext(ThemeContext).isDark ? DARK_COLORS : LIGHT_COLORS;
@@ -73,6 +80,11 @@ export function useColors(): Colors {
 /** Whether there is room for a side bar and tables. */
 export function useIsWide(): boolean {
   return useContext(ThemeContext).isWide;
+}
+
+/** How many times larger a phone's settings make text. A browser enlarges the whole page instead. */
+export function useTextScale(): number {
+  return useContext(ThemeContext).textScale;
 }
 
 /** Whether targets may be smaller than a finger needs. */

@@ -1,9 +1,9 @@
 import type { LocalDate } from '@attendance/domain/calendar';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useFormat } from '../../i18n';
 import type { TableSection } from '../desk-table';
-import { GUTTER, RADIUS, TOUCH_SIZE, DESK_ROW_HEIGHT, useHasMouse } from '../theme';
+import { GUTTER, RADIUS, TOUCH_SIZE, DESK_ROW_HEIGHT, useHasMouse, useTextScale } from '../theme';
 import { themedStyles } from '../themed-styles';
 import { useStableCallback } from '../use-stable-callback';
 import { CellEditor } from './cell-editor';
@@ -68,7 +68,7 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
   const { dates, keyOf } = content;
   const styles = useStyles();
   const { day } = useFormat();
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const scale = useTextScale();
   const edge = scale * (useHasMouse() ? DESK_ROW_HEIGHT : TOUCH_SIZE + 1);
   const row = Math.max(edge, scale * minRowHeight);
   const [view, setView] = useState({ width: 0, height: 0 });

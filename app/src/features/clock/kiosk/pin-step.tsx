@@ -187,8 +187,9 @@ export function PinStep({
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: 12 },
-  pad: { flex: 2 },
-  besidePad: { flex: 3 },
+  // Not `flex`, which a scroll view's own `flexGrow` outranks in a browser.
+  pad: { flexGrow: 2, flexBasis: 0 },
+  besidePad: { flexGrow: 3, flexBasis: 0 },
   guidance: { flexGrow: 1 },
   action: { flexGrow: 1, flexBasis: 110 },
 });

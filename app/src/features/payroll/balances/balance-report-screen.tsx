@@ -95,7 +95,7 @@ export default function BalanceReportScreen(): ReactNode {
       above={
         <>
           <Row wrap align="flex-end">
-            <Column style={{ flexGrow: 1, maxWidth: 400 }}>
+            <Column style={{ flexGrow: 1, flexBasis: 200, maxWidth: 400 }}>
               <DateField label={t.on} today={today} value={typedDate} onChange={changeDate} />
             </Column>
             {teamField}

@@ -5,6 +5,7 @@ import { useFormat } from '#i18n';
 import {
   Column,
   FieldFrame,
+  NARROW_TEXT_SCALE,
   RADIUS,
   Row,
   Text,
@@ -46,7 +47,12 @@ export function DayChips({ days, fixed, value, onChange, label, error }: DayChip
               style={styles.cell}
             >
               <Column justify="center" style={[styles.chip, surface]}>
-                <Text variant="label" align="center" color={isChosen ? 'onPrimary' : 'text'}>
+                <Text
+                  variant="label"
+                  maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+                  align="center"
+                  color={isChosen ? 'onPrimary' : 'text'}
+                >
                   {short}
                 </Text>
               </Column>

@@ -2,7 +2,7 @@ import { weekdayOf, type LocalDate } from '@attendance/domain/calendar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat, useStrings } from '#i18n';
-import { RADIUS, Row, Text, themedStyles, Touchable } from '#ui';
+import { NARROW_TEXT_SCALE, RADIUS, Row, Text, themedStyles, Touchable } from '#ui';
 import { strings } from '../strings';
 import type { RotaWeek } from '../week/use-week';
 
@@ -31,10 +31,19 @@ export function DayStrip({ week, date: chosen, onChange }: DayStripProps): React
             onPress={() => onChange(date)}
             style={[styles.day, isChosen && styles.chosen]}
           >
-            <Text variant="tiny" color={isChosen ? 'onPrimary' : 'muted'} numberOfLines={1}>
+            <Text
+              variant="tiny"
+              maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+              color={isChosen ? 'onPrimary' : 'muted'}
+              numberOfLines={1}
+            >
               {format.weekday(weekdayOf(date), 'short')}
             </Text>
-            <Text variant="strong" color={isChosen ? 'onPrimary' : 'text'}>
+            <Text
+              variant="strong"
+              maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+              color={isChosen ? 'onPrimary' : 'text'}
+            >
               {Number(date.slice(8))}
             </Text>
             <View
