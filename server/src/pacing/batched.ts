@@ -26,7 +26,7 @@ export function batched<Item, Result>(
   let running = 0;
   let isScheduled = false;
   let isRush = false;
-  let filling: NodeJS.Timeout | undefined;
+  let filling: ReturnType<typeof setTimeout> | undefined;
 
   async function runNextBatch(): Promise<void> {
     isScheduled = false;
