@@ -1,5 +1,6 @@
+import { hash } from 'node:crypto';
 import { isOpenToKeys, may, scopeOf, type Access } from '@attendance/contract';
-import type { Callers, MemberCaller } from '../callers';
+import { hasRole, type Callers, type MemberCaller } from '../callers';
 import { findSession } from '../features/identity/sign-in';
 import { findDisplay } from '../features/clock/displays';
 import { reachOf } from '../features/company/teams';
@@ -38,6 +39,28 @@ export async function admitCaller(
   if (!scope) throw new Refusal('forbidden');
   const reach = await reachOf(services.db, membership, scope);
   return Object.assign({ scope, reach }, user, membership);
+}
+
+/** A digest of what a caller's answers depend on: their company, their role and their teams. */
+export function standingOf(caller: Callers[Access]): string {
+  const parts = hasRole(caller) && [
+    caller.companyId,
+    caller.role,
+    caller.reach.teamIds?.toSorted(),
+  ];
+  return hash('sha256', JSON.stringify(parts)).slice(0, 16);
+}
+
+/** For work or an answer that has waited, during which its caller may have been removed or demoted. */
+export async function admitAgain(
+  services: Services,
+  access: Access,
+  authorization: string | undefined,
+  standing: string | undefined,
+): Promise<Callers[Access]> {
+  const caller = await admitCaller(services, access, authorization);
+  if (standingOf(caller) !== standing) throw new Refusal('forbidden');
+  return caller;
 }
 
 async function admitKey(

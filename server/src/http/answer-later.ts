@@ -47,7 +47,12 @@ export class Answerer {
 
   constructor(private readonly services: Services) {}
 
-  async answer(name: RouteName, work: GatedWork, reply: FastifyReply): Promise<Answer> {
+  async answer(
+    name: RouteName,
+    standing: string,
+    work: GatedWork,
+    reply: FastifyReply,
+  ): Promise<Answer> {
     const stop = (): void => {
       work.stop();
       void work.answer.then(discardAnswer);
@@ -58,7 +63,8 @@ export class Answerer {
     const patience = patienceOf(reply.request);
     if (patience === undefined || (await endsWithin(patience, work))) return work.answer;
 
-    const address = randomToken();
+    // The task's key comes from all of its address, so the standing in it cannot be changed.
+    const address = `${randomToken()}.${standing}`;
     const key = taskKeyOf(address, tokenIn(reply.request.headers.authorization));
     try {
       await openTask(this.services.db, key, name);

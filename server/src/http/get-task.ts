@@ -3,10 +3,9 @@ import type { FastifyRequest } from 'fastify';
 import { askAfterTask, taskKeyOf } from '../features/identity/tasks';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { admitCaller, tokenIn } from './admit-caller';
+import { admitAgain, tokenIn } from './admit-caller';
 import type { Answer } from './answer';
 import { progressAnswerOf } from './answer-later';
-import { changesRecords } from './gated-work';
 
 /** How a task is going, and then the answer that its request would have had. */
 export async function getTask(
@@ -16,8 +15,9 @@ export async function getTask(
   const { id: address } = params as { id: string };
   const task = await askAfterTask(services.db, taskKeyOf(address, tokenIn(headers.authorization)));
   if (!task) throw new Refusal('not_found');
-  // A write, such as deleting the company, may itself have ended its caller's right to make it.
   const route: Route = routes[task.route];
-  if (!changesRecords(route)) await admitCaller(services, route.access, headers.authorization);
+  // A write with no reply, such as deleting the company, may itself have ended its caller's rights.
+  if (route.reply ?? route.download)
+    await admitAgain(services, route.access, headers.authorization, address.split('.').at(-1));
   return task.answer ?? progressAnswerOf(address, task.progress);
 }

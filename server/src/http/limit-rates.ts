@@ -51,13 +51,15 @@ function familyOf(address: string): 'ipv4' | 'ipv6' {
 
 /**
  * Malformed requests are counted apart, so that they shut out nobody who asks properly. A private
- * address is as a rule a proxy's, with everyone behind it, so there each mailbox has its own count.
+ * address is as a rule a proxy's, with everyone behind it, so there each mailbox, code or
+ * calendar has its own count.
  */
-function strangerCountedAs({ body: schema }: Route, { ip, body }: FastifyRequest): string {
+function strangerCountedAs({ body: schema }: Route, { ip, body, params }: FastifyRequest): string {
   const input = schema && compiled(schema).safeParse(body);
   if (input?.error) return `${ip} malformed`;
   const { email, code }: { email?: string; code?: string } = input?.data ?? {};
-  return NEARBY.check(ip, familyOf(ip)) ? `${ip} ${email ?? code}` : ip;
+  const { token } = params as { token?: string };
+  return NEARBY.check(ip, familyOf(ip)) ? `${ip} ${email ?? code ?? token}` : ip;
 }
 
 /** Strangers have only an address, and thousands of colleagues may sign up from one at once. */

@@ -12,6 +12,7 @@ import type { AnyUseCase } from '../feature';
 import { unpack } from '../files/spool';
 import type { Services } from '../services';
 import { uploadOf } from './accept-bodies';
+import { admitAgain, standingOf } from './admit-caller';
 import { answerOf, type Answer } from './answer';
 import type { Answerer } from './answer-later';
 import { chooseLane, gateOwnerOf } from './choose-lane';
@@ -39,25 +40,29 @@ export async function runUseCase(
   let ended: Promise<unknown> = Promise.resolve();
   try {
     const input = parseInput(route, request);
-    const work = async (given: Services): Promise<Answer> => {
-      const member = hasRole(admitted)
-        ? await confineCaller(given.db, admitted, route, input)
+    const work = async (given: Services, caller: Callers[Access]): Promise<Answer> => {
+      const member = hasRole(caller)
+        ? await confineCaller(given.db, caller, route, input)
         : undefined;
       const body = route.upload && upload ? await buffer(unpack(upload)) : input.body;
-      const call = { ...input, body, caller: member ?? admitted };
+      const call = { ...input, body, caller: member ?? caller };
       const answer = await answerOf(route, await answerCall(given, call), member);
       if (input.write?.isRepeat) answer.headers[REPEAT_HEADER] = 'true';
       return answer;
     };
 
     const owner = gateOwnerOf(route, admitted);
-    if (!admitted || !owner) return await work(services);
+    if (!admitted || !owner) return await work(services, admitted);
     const size = { query: input.query, uploadSize: upload?.size };
     const lane = await chooseLane(services.db, route, admitted, size);
     const bodyBytes = JSON.stringify(request.body ?? '').length;
-    const gated = startWork({ route, owner, lane, bodyBytes, log, work });
+    const standing = standingOf(admitted);
+    const { authorization } = request.headers;
+    const inTurn = async (given: Services): Promise<Answer> =>
+      work(given, await admitAgain(services, route.access, authorization, standing));
+    const gated = startWork({ route, owner, lane, bodyBytes, log, work: inTurn });
     ended = gated.answer;
-    return await answerer.answer(name, gated, reply);
+    return await answerer.answer(name, standing, gated, reply);
   } finally {
     if (upload) void ended.then(() => upload.packed.destroy());
   }

@@ -43,6 +43,8 @@ export const pushesRoutes = defineRoutes({
     access: 'user',
     audit: { none: "It concerns only the caller's account" },
     slow: true,
+    // It waits on a push service, and must not hold a place at the gate meanwhile.
+    light: true,
     reply: z.object({
       outcome: z.enum(['sent', 'no_device', 'not_configured', 'dead_token', 'retry', 'failed']),
       /** The service's status or the error's name, for whoever runs the server. */

@@ -66,10 +66,13 @@ export function closingOverdueShifts(useCase: AnyUseCase): AnyUseCase {
 }
 
 async function closeOverdueShifts(
-  { db, clock }: Services,
+  services: Services,
   find: (startedBy: Instant) => Promise<MemberKey[]>,
 ): Promise<void> {
-  const now = clock();
+  // The server's own database, or the gate would take this commit for the caller's write, and no
+  // longer stop that when its client leaves.
+  const { db } = services.shared ?? services;
+  const now = services.clock();
   for (;;) {
     const overdue = await find(now - MAX_OPEN_SHIFT);
     if (overdue.length === 0) return;

@@ -80,7 +80,9 @@ export async function askAfterTask(
     return { ...task, answer: { status, headers, body: { ...sizes, packed } } };
   }
   if (row.now - beatAt > LOST_AFTER)
-    throw new Refusal('unavailable', { detail: 'The work was lost. Send the request again.' });
+    throw new Refusal('unavailable', {
+      detail: 'The work or its answer was lost. Send the request again, a write under the same id.',
+    });
   await db.update(tasks).set({ askedAt: NOW }).where(isIt);
   return task;
 }
