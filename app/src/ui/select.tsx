@@ -15,18 +15,29 @@ import { Touchable } from './touchable';
 
 const SEARCHABLE_FROM = 13;
 
+interface SelectProps<Value> extends ChoiceProps<Value> {
+  /** For options that the server searches and cuts. */
+  paging?: { onSearch: (search: string) => void; isBehind: boolean; more: ReactNode };
+}
+
 /** One of a list that opens in a sheet, with a search when it is long. */
 export function Select<Value>({
   options,
   value,
   onChange,
+  paging,
   ...frame
-}: ChoiceProps<Value>): ReactNode {
+}: SelectProps<Value>): ReactNode {
   const t = useStrings(commonStrings);
   const box = useFieldBox(frame.error);
-  const [search, setSearch] = useState<string | null>(null);
+  const [search, setOwnSearch] = useState<string | null>(null);
   const chosen = options.find((option) => option.value === value)?.label ?? t.choose;
-  const isLong = options.length >= SEARCHABLE_FROM;
+  const isLong = Boolean(paging) || options.length >= SEARCHABLE_FROM;
+
+  function setSearch(text: string | null): void {
+    setOwnSearch(text);
+    paging?.onSearch(text ?? '');
+  }
 
   function choose(choice: Value): void {
     setSearch(null);
@@ -57,7 +68,8 @@ export function Select<Value>({
             keyExtractor={(option) => String(option.value)}
             keyboardShouldPersistTaps="handled"
             ItemSeparatorComponent={Divider}
-            ListEmptyComponent={NothingFound}
+            ListEmptyComponent={paging?.isBehind ? null : NothingFound}
+            ListFooterComponent={<>{paging?.more}</>}
             renderItem={({ item }) => (
               <CheckRow
                 role="radio"

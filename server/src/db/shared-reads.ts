@@ -1,6 +1,6 @@
 import { and, eq, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { groupBy } from '../lib/group-by';
-import type { Database, Queryable } from './connection';
+import type { Queryable } from './connection';
 import { inList, prepared, type Builder, type Value } from './prepared';
 
 /** What a shared read is about. `owners` takes the place of the others when several callers share it. */
@@ -30,8 +30,8 @@ const roundsOf = new WeakMap<Queryable, Map<unknown, Map<string, Round[]>>>();
  * For one batch of callers who each read their own records. Through it, a `companyRead` or `memberRead`
  * that several of them make is one query, and is not made twice. So it must not outlast the batch.
  */
-export function readingTogether(db: Database): Database {
-  const together: Database = Object.create(db);
+export function readingTogether<Db extends Queryable>(db: Db): Db {
+  const together: Db = Object.create(db);
   roundsOf.set(together, new Map());
   return together;
 }
@@ -52,7 +52,7 @@ export function companyRead<Given extends CompanySlots, Row extends { companyId:
   };
 }
 
-/** The same for the rows of the members named, or of all, which it finds with `ofMembers`. */
+/** The same for the rows of the members named, which it finds with `ofMembers`. A read of all is not shared. */
 export function memberRead<Given extends MemberSlots, Row extends { memberId: string }>(
   build: (db: Queryable, slots: Given) => Builder<Row[]>,
 ): (db: Queryable, values: ValuesFor<Given, Members>) => Promise<Row[]> {
@@ -63,8 +63,11 @@ export function memberRead<Given extends MemberSlots, Row extends { memberId: st
   }
   return (db, values) => {
     const { companyId, memberIds, ...rest } = values;
-    const id = memberIds?.length === 1 && memberIds[0];
-    return (id && join(db, readFor, { companyId, id }, rest)) || read(db, values);
+    if (!memberIds || !roundsOf.has(db)) return read(db, values);
+    const reads = [...new Set(memberIds)].flatMap(
+      (id) => join(db, readFor, { companyId, id }, rest) ?? [],
+    );
+    return Promise.all(reads).then((rows) => rows.flat());
   };
 }
 

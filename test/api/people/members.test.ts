@@ -1,4 +1,6 @@
 import { expect, it } from 'vitest';
+import { addCrowd } from '../../support/crowd';
+import { openPaidWorkplace } from '../../support/paid-workplace';
 import { locationStart } from '../../support/punches';
 import { serverForFile } from '../../support/server-for-file';
 import { reportRows } from '../../support/staff';
@@ -172,4 +174,26 @@ it('lists Turkish and English names in one alphabet, in the team and in reports,
   server.clock.set('2026-03-02T09:00Z');
   await manager.call('setLock', { body: { through: '2026-02-28' } });
   expect(await inReport()).toEqual(names);
+});
+
+it('gives a large company in pages that add up to the whole list, and counts everyone', async () => {
+  const { manager, company } = await openPaidWorkplace(server);
+  await addCrowd(server.db, company.id, 2100, server.clock.now());
+  const list = (query) => manager.call('listMembers', { query });
+  const first = await list({ limit: 3, search: 'person 209' });
+  const second = await list({ limit: 3, search: 'person 209', cursor: first.nextCursor });
+  const { items: matching } = await list({ search: 'person 209' });
+  expect([...first.items, ...second.items]).toEqual(matching.slice(0, 6));
+  expect(second).toMatchObject({
+    matching: matching.length,
+    summary: { active: 2102, withoutRate: 2100 },
+  });
+
+  const start = await list({ limit: 50, show: 'without_rate' });
+  expect(start.items.map(({ displayName }) => displayName)).toEqual(
+    Array.from({ length: 50 }, (_, index) => `Person ${index}`),
+  );
+  const all = await list({ limit: 2101 });
+  const rest = await list({ limit: 2101, cursor: all.nextCursor });
+  expect(rest).toMatchObject({ items: [{ displayName: 'Person 2099' }], nextCursor: null });
 });

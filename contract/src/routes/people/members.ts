@@ -59,14 +59,26 @@ export type Member = z.output<typeof memberSchema>;
 const MEMBER_FILTER_NAMES = ['active', 'removed', 'without_rate'] as const;
 export type MemberFilter = (typeof MEMBER_FILTER_NAMES)[number];
 
-export const MEMBER_FILTERS: Record<MemberFilter, (member: Member) => boolean> = {
-  active: ({ status }) => status === 'active',
-  removed: ({ status }) => status === 'removed',
-  without_rate: ({ hourlyRate, monthlySalary, worksShifts, onPayroll, status }) =>
-    (hourlyRate ?? monthlySalary) === null && worksShifts && onPayroll && status === 'active',
+type Outlined = 'id' | 'displayName' | 'email' | 'payrollId' | 'status' | 'account';
+
+/** As much of a member as a list is searched, counted and sorted by. */
+export type MemberOutline = Pick<Member, Outlined | 'worksShifts' | 'onPayroll'> & {
+  hasRate: boolean;
 };
 
-export const searchedTextOf = ({ displayName, email, payrollId }: Member): string =>
+type Listed = Member | MemberOutline;
+
+const hasRate = (member: Listed): boolean =>
+  'hasRate' in member ? member.hasRate : (member.hourlyRate ?? member.monthlySalary) !== null;
+
+export const MEMBER_FILTERS: Record<MemberFilter, (member: Listed) => boolean> = {
+  active: ({ status }) => status === 'active',
+  removed: ({ status }) => status === 'removed',
+  without_rate: (member) =>
+    !hasRate(member) && member.worksShifts && member.onPayroll && member.status === 'active',
+};
+
+export const searchedTextOf = ({ displayName, email, payrollId }: Listed): string =>
   [displayName, email, payrollId].join(' ');
 
 /** Of the whole list, whatever is searched for or shown. */

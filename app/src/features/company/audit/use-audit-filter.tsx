@@ -1,7 +1,7 @@
 import { AUDIT_TOPICS, type AuditQuery } from '@attendance/contract';
-import type { ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useMembership, useParams, useQuery } from '#runtime';
+import { useFirstMembers, useMatchingMembers, useMembership, useParams, useQuery } from '#runtime';
 import { Choice, Column, Row, Select, type Option } from '#ui';
 import { PeriodPicker, usePeriod, type ShownPeriod } from '../../payroll/periods';
 import { strings } from './strings';
@@ -15,19 +15,15 @@ export function useAuditFilter(): { filter: AuditQuery; fields: ReactNode } {
   const t = useStrings(strings);
   const [params, setParams] = useParams<'Audit'>();
   const period = usePeriod(params, setParams);
-  const people = usePeople(period);
-  if (!useMembership().may('payroll.read')) return { filter: {}, fields: null };
-
   const { memberId, actorId } = params;
   const person = memberId ?? actorId;
+  const people = usePeople(period, person);
+  if (!useMembership().may('payroll.read')) return { filter: {}, fields: null };
+
   const topic = AUDIT_TOPICS.find((known) => known === params.topic);
   const hasPeriod = Boolean(params.month ?? params.from);
   const showPerson = (id: string | undefined, isActor: boolean): void =>
     setParams({ memberId: isActor ? undefined : id, actorId: isActor ? id : undefined });
-  const unlisted =
-    person && !people.some(({ value }) => value === person)
-      ? [{ value: person, label: t.someone }]
-      : [];
 
   const fields = (
     <>
@@ -36,7 +32,7 @@ export function useAuditFilter(): { filter: AuditQuery; fields: ReactNode } {
           <Select
             label={t.person}
             hideLabel
-            options={[{ value: ALL, label: t.everyone }, ...unlisted, ...people]}
+            {...people}
             value={person ?? ALL}
             onChange={(id) => showPerson(id || undefined, Boolean(actorId))}
           />
@@ -85,15 +81,32 @@ export function useAuditFilter(): { filter: AuditQuery; fields: ReactNode } {
 }
 
 /** An accountant has no list of members, so theirs is that of the period's report. */
-function usePeople({ query }: ShownPeriod): Option<string>[] {
+function usePeople(
+  { query }: ShownPeriod,
+  chosenId: string | undefined,
+): Pick<ComponentProps<typeof Select<string>>, 'options' | 'paging'> {
+  const t = useStrings(strings);
   const { person } = useFormat();
   const { may } = useMembership();
   const hasList = may('members.manage');
-  const members = useQuery('listMembers', undefined, { enabled: hasList }).data?.items;
+  const [search, onSearch] = useState('');
+  const first = useFirstMembers(undefined, { enabled: hasList });
+  const { data, isBehind, more } = useMatchingMembers(first, { search });
   const rows = useQuery('getReport', { query }, { enabled: !hasList && may('payroll.read') }).data
     ?.rows;
-  const people = hasList
-    ? members?.map(({ id, displayName }) => ({ value: id, label: person(displayName) }))
-    : rows?.map(({ memberId, employee }) => ({ value: memberId, label: person(employee) }));
-  return people ?? [];
+  const people: Option<string>[] =
+    data?.items.map(({ id, displayName }) => ({ value: id, label: person(displayName) })) ??
+    rows?.map(({ memberId, employee }) => ({ value: memberId, label: person(employee) })) ??
+    [];
+
+  const isCut = Boolean(first.data?.nextCursor);
+  const isUnlisted = chosenId !== undefined && !people.some(({ value }) => value === chosenId);
+  const params = { id: chosenId ?? ALL };
+  const name = useQuery('getMember', { params }, { enabled: isCut && isUnlisted }).data
+    ?.displayName;
+  const unlisted = isUnlisted ? [{ value: chosenId, label: name ? person(name) : t.someone }] : [];
+  return {
+    options: [{ value: ALL, label: t.everyone }, ...unlisted, ...people],
+    paging: isCut ? { onSearch, isBehind, more } : undefined,
+  };
 }

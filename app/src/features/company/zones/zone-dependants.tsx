@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { LastUpdated, Pending, useMembership, useQuery } from '#runtime';
+import { LastUpdated, Pending, PEOPLE_PAGE, useMembership, useQuery } from '#runtime';
 import { Notice, Text } from '#ui';
 import { strings } from './strings';
 
@@ -10,23 +10,33 @@ const MOST_NAMED = 5;
 export function ZoneDependants({ zoneId, isLast }: { zoneId: string; isLast: boolean }): ReactNode {
   const t = useStrings(strings);
   const { company } = useMembership();
-  const presence = useQuery('getPresence');
+  const presence = useQuery('getPresence', { query: { show: 'in', limit: PEOPLE_PAGE } });
   const displays = useQuery('listDisplays');
   if (!presence.data || !displays.data)
     return <Pending query={presence.data ? displays : presence} />;
 
   const people = presence.data.zones.find(({ id }) => id === zoneId)?.members ?? [];
   const doors = displays.data.items.filter((display) => display.zoneId === zoneId);
-  const list = (names: string[]): string =>
-    names.slice(0, MOST_NAMED).join(', ') +
-    (names.length > MOST_NAMED ? t.andMore(names.length - MOST_NAMED) : '');
+  const onShift = presence.data.page?.groups[zoneId] ?? people.length;
+
+  /** A page may name only some of them, or none. */
+  function list(names: string[], count: number = names.length): string {
+    const named = names.slice(0, MOST_NAMED);
+    if (named.length === 0) return String(count);
+    return named.join(', ') + (count > named.length ? t.andMore(count - named.length) : '');
+  }
 
   return (
     <>
       <LastUpdated query={presence} />
-      {people.length > 0 && (
+      {onShift > 0 && (
         <Notice
-          title={t.onShiftHere(list(people.map(({ displayName }) => displayName)))}
+          title={t.onShiftHere(
+            list(
+              people.map(({ displayName }) => displayName),
+              onShift,
+            ),
+          )}
           body={t.shiftsGoOn}
         />
       )}
@@ -43,7 +53,7 @@ export function ZoneDependants({ zoneId, isLast }: { zoneId: string; isLast: boo
           body={company.allowQrWithoutLocation ? t.onlyQrLeft : t.noStartLeft}
         />
       )}
-      {people.length + doors.length === 0 && <Text color="muted">{t.unused}</Text>}
+      {onShift + doors.length === 0 && <Text color="muted">{t.unused}</Text>}
     </>
   );
 }

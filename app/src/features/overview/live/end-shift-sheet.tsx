@@ -33,7 +33,8 @@ export function EndShiftSheet({
   // Until a save is refused it keeps to the shift as it was opened, whatever Live learns meanwhile.
   const [isStale, setIsStale] = useState(false);
   const shift = useQuery('getShift', { params: { id: opened.shiftId } }, { enabled: isStale }).data;
-  const onShift = useQuery('getPresence', undefined, { enabled: isStale }).data?.zones.flatMap(
+  const query = { show: 'in', search: opened.displayName } as const;
+  const onShift = useQuery('getPresence', { query }, { enabled: isStale }).data?.zones.flatMap(
     ({ members }) => members,
   );
   const person = isStale ? onShift?.find(({ id }) => id === opened.id) : opened;

@@ -2,7 +2,7 @@ import type { Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { failedWith } from '#client';
 import { describeFailure, useFormat, useStrings } from '#i18n';
-import { Pending, useAction, useGo, useWrite } from '#runtime';
+import { Pending, useAction, useFirstMembers, useGo, useMatchingMembers, useWrite } from '#runtime';
 import {
   Avatar,
   ListRow,
@@ -15,7 +15,6 @@ import {
 } from '#ui';
 import { MemberMark, useWageText } from './member-marks';
 import { memberStrings } from './member-strings';
-import { useFirstMembers, useMatching } from './members';
 import { WithMember } from './with-member';
 
 export default function LinkMemberScreen(): ReactNode {
@@ -33,7 +32,7 @@ function RecordPicker({ listed }: { listed: Member }): ReactNode {
   const query = useFirstMembers();
   const search = useSearch(query.data?.items.length ?? 0);
 
-  const { items, more, isBehind } = useMatching(query, { search: search.sought });
+  const { items, more, isBehind } = useMatchingMembers(query, { search: search.sought });
   const isLinkable = ({ id, account, status }: Member): boolean =>
     id !== listed.id && (account === 'joined' ? status === 'active' : account !== 'deleted');
 

@@ -1,9 +1,8 @@
-import type { Member } from '@attendance/contract';
+import { MEMBER_FILTERS, type Member } from '@attendance/contract';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useToday } from '#runtime';
 import { Pill, Text } from '#ui';
-import { lacksRate } from './members';
 import { strings } from './strings';
 
 const TONES = {
@@ -63,7 +62,7 @@ export function MemberRate({ member }: { member: Member }): ReactNode {
   const t = useStrings(strings);
   const wage = useWageText()(member);
   if (!member.onPayroll) return <Text color="muted">{t.offPayroll}</Text>;
-  if (lacksRate(member)) return <Pill label={t.noRate} tone="attention" />;
+  if (MEMBER_FILTERS.without_rate(member)) return <Pill label={t.noRate} tone="attention" />;
   return wage ? (
     <Text variant="strong" align="right">
       {wage}

@@ -4,10 +4,16 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { LastUpdated, Pending, useGo, useSignal } from '#runtime';
+import {
+  LastUpdated,
+  Pending,
+  useFirstMembers,
+  useGo,
+  useMatchingMembers,
+  useSignal,
+} from '#runtime';
 import { Button, Choice, Column, IconButton, NothingFound, Row, useIsWide, useSearch } from '#ui';
 import { selectedMembers, useTeamFilter } from '../../company/teams';
-import { useFirstMembers, useMatching } from './members';
 import { MembersOverview } from './members-overview';
 import { MembersTable } from './members-table';
 import { useSelection } from './selection/use-selection';
@@ -19,7 +25,7 @@ const REFRESH_MS = 30 * SECOND;
 export default function MembersScreen(): ReactNode {
   const t = useStrings(strings);
   const { teamId, field: teamField } = useTeamFilter();
-  const query = useFirstMembers(teamId, REFRESH_MS);
+  const query = useFirstMembers(teamId, { everyMs: REFRESH_MS });
   const summary = query.data?.summary;
   const counts = summary ?? { active: 0, removed: 0 };
   const { active } = counts;
@@ -34,7 +40,7 @@ export default function MembersScreen(): ReactNode {
 
   // "All" must mean as many as one change can take.
   const atLeast = useSignal(selectedMembers) ? MAX_MEMBERS_AT_ONCE : 0;
-  const { items, more, isBehind } = useMatching(
+  const { items, more, isBehind } = useMatchingMembers(
     query,
     { teamId, show: filter, search: search.sought },
     { everyMs: REFRESH_MS, atLeast },

@@ -3,10 +3,18 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import * as z from 'zod';
 import { commonStrings, useStrings } from '#i18n';
-import { FormProblem, Pending, useForm, useGo, useMembership, useWrite } from '#runtime';
+import {
+  FormProblem,
+  Pending,
+  useFirstMembers,
+  useForm,
+  useGo,
+  useMatchingMembers,
+  useMembership,
+  useWrite,
+} from '#runtime';
 import { Button, Column, EmptyState, ListRow, ListScreen, Text, TextField, useToast } from '#ui';
 import { memberFields } from './member-fields';
-import { useFirstMembers, useMatching } from './members';
 import { strings } from './strings';
 
 const ratesByMember = z.record(z.string(), memberFields.shape.hourlyRate);
@@ -18,7 +26,7 @@ export default function MissingRatesScreen(): ReactNode {
   const go = useGo();
   const toast = useToast();
   const query = useFirstMembers();
-  const { items: unrated, more, isBehind } = useMatching(query, { show: 'without_rate' });
+  const { items: unrated, more, isBehind } = useMatchingMembers(query, { show: 'without_rate' });
   const inputs = useRef(new Map<string, TextInput | null>());
   const [progress, setProgress] = useState('');
 

@@ -1,31 +1,18 @@
 import type { Pattern } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
-import { filterByText } from '@attendance/domain/typed';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import * as z from 'zod';
-import { commonStrings, useFormat, useStrings } from '#i18n';
+import { useFormat, useStrings } from '#i18n';
 import {
   FormProblem,
-  Pending,
   typed,
   useForm,
   useParams,
-  useQuery,
+  usePeopleChoice,
   useToday,
   useWrite,
 } from '#runtime';
-import {
-  Button,
-  Card,
-  CheckRow,
-  DateField,
-  ListCard,
-  ListScreen,
-  SearchField,
-  Select,
-  Text,
-  useToast,
-} from '#ui';
+import { Button, Card, DateField, ListScreen, Select, useToast } from '#ui';
 import { CostPreview, useOverlapFixes } from '../../payroll/cost-preview';
 import { crewsOf, keptPlaceOf } from './crews';
 import { daysOn, firstDayFor, placeOn, startingPlacesOf } from './starting-places';
@@ -46,15 +33,24 @@ export default function AssignPatternScreen(): ReactNode {
 
 /** It stays open after a save, since a pattern usually goes to several crews in turn. */
 function AssignForm({ pattern }: { pattern: Pattern }): ReactNode {
-  const t = { ...useStrings(commonStrings), ...useStrings(patternStrings) };
+  const t = useStrings(patternStrings);
   const format = useFormat();
   const write = useWrite();
   const toast = useToast();
   const today = useToday();
   const fixes = useOverlapFixes();
-  const team = useQuery('listMembers');
-  const [search, setSearch] = useState('');
-  const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
+  const crewLabels = useMemo(
+    () =>
+      new Map(
+        crewsOf(format, pattern, today).flatMap(({ label, members }) =>
+          members.map((member) => [member.id, label]),
+        ),
+      ),
+    [format, pattern, today],
+  );
+  const { chosen, clear, controls, list } = usePeopleChoice({
+    hintOf: (member) => crewLabels.get(member.id),
+  });
   const { id, days } = pattern;
   const memberIds = [...chosen];
 
@@ -68,29 +64,12 @@ function AssignForm({ pattern }: { pattern: Pattern }): ReactNode {
       const body = { memberIds, from, firstDay, trimOverlaps: fixes.trimOverlaps };
       // This screen shows nobody's hours, so there is no revision of them to hold it to.
       await write('assignPattern', { params: { id }, body, revision: undefined });
-      setChosen(new Set());
+      clear();
       fixes.setTrimOverlaps(false);
       toast(t.assigned);
     },
   });
 
-  function choose(ids: string[], isChosen: boolean): void {
-    const next = new Set(chosen);
-    for (const memberId of ids) next[isChosen ? 'add' : 'delete'](memberId);
-    setChosen(next);
-  }
-
-  const crewLabels = useMemo(
-    () =>
-      new Map(
-        crewsOf(format, pattern, today).flatMap(({ label, members }) =>
-          members.map((member) => [member.id, label]),
-        ),
-      ),
-    [format, pattern, today],
-  );
-  const active = team.data?.items.filter(({ status }) => status === 'active') ?? [];
-  const listed = filterByText(active, search, ({ displayName }) => displayName);
   const startsOn = typed.date.safeParse(form.values.from).data ?? today;
   const places = startingPlacesOf(format, daysOn(pattern, startsOn));
   const start = chosen.size > 0 ? schema.safeParse(form.values).data : undefined;
@@ -129,34 +108,10 @@ function AssignForm({ pattern }: { pattern: Pattern }): ReactNode {
               />
             )}
           </Card>
-          <SearchField value={search} onChange={setSearch} />
-          {listed.length > 1 && (
-            <ListCard>
-              <CheckRow
-                label={t.everyone}
-                value={listed.every((member) => chosen.has(member.id))}
-                onChange={(isChosen) =>
-                  choose(
-                    listed.map((member) => member.id),
-                    isChosen,
-                  )
-                }
-              />
-            </ListCard>
-          )}
+          {controls}
         </>
       }
-      items={listed}
-      keyOf={(member) => member.id}
-      renderItem={(member) => (
-        <CheckRow
-          label={member.displayName}
-          hint={crewLabels.get(member.id)}
-          value={chosen.has(member.id)}
-          onChange={(isChosen) => choose([member.id], isChosen)}
-        />
-      )}
-      empty={team.data ? <Text color="muted">{t.nothingFound}</Text> : <Pending query={team} />}
+      {...list}
       footer={
         <>
           <CostPreview

@@ -42,7 +42,6 @@ export const patternStrings = translated({
     choosePeople: 'Choose at least one person.',
     from: 'Starting on',
     startsAt: 'They begin with',
-    everyone: 'Everyone listed',
   },
   tr: {
     patterns: 'Vardiya düzenleri',
@@ -88,6 +87,5 @@ export const patternStrings = translated({
     choosePeople: 'En az bir kişi seçin.',
     from: 'İlk gün',
     startsAt: 'Nereden başlanacak',
-    everyone: 'Listedeki herkes',
   },
 });

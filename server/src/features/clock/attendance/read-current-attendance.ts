@@ -30,7 +30,7 @@ export async function* readCurrentAttendance(
   const today = wallClock.dateAt(now);
   const range = { from: addDays(today, -1), to: today };
   const [shiftsOf, active, { daysOf, schedules, policies }] = await Promise.all([
-    readRecentShifts(db, company.id, wallClock.startOf(today), now),
+    readRecentShifts(db, company.id, wallClock.startOf(today), now, memberIds),
     readPeople(db, company, range, { status: 'active', memberIds }),
     loadExpectations(db, company, range, memberIds),
   ]);

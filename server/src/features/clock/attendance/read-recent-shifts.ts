@@ -1,7 +1,15 @@
 import { DAY, type Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
-import { gte, or } from 'drizzle-orm';
-import { matching, prepared, shifts, type Queryable, type ShiftRow, type Slots } from '#db';
+import { and, eq, gte, or } from 'drizzle-orm';
+import {
+  memberRead,
+  ofMembers,
+  shifts,
+  type MemberSlots,
+  type Queryable,
+  type ShiftRow,
+  type Slots,
+} from '#db';
 import { groupByMember } from '../../../lib/group-by';
 
 const { memberId, id, zoneId, startAt, endAt, startMethod, endMethod, revision } = shifts;
@@ -21,14 +29,14 @@ const columns = {
 
 export type RecentShift = Pick<ShiftRow, keyof typeof columns>;
 
-const readRows = prepared((db, which: Slots<'companyId' | 'earliest' | 'dayAgo' | 'midnight'>) =>
+const readRows = memberRead((db, which: MemberSlots & Slots<'earliest' | 'dayAgo' | 'midnight'>) =>
   db
     .select(columns)
-    .from(shifts, { forceIndex: 'by_start' })
+    .from(shifts, { forceIndex: which.memberIds || which.owners ? 'PRIMARY' : 'by_start' })
     .where(
-      matching(
-        shifts,
-        { companyId: which.companyId, voided: false },
+      and(
+        ofMembers(which, shifts),
+        eq(shifts.voided, false),
         gte(startAt, which.earliest),
         or(gte(startAt, which.dayAgo), gte(endAt, which.midnight)),
       ),
@@ -42,8 +50,9 @@ export function readRecentShifts(
   companyId: string,
   midnight: Instant,
   now: Instant,
+  memberIds?: readonly string[],
 ): Promise<Map<string, RecentShift[]>> {
   const dayAgo = now - DAY;
   const earliest = Math.min(dayAgo, midnight - MAX_OPEN_SHIFT);
-  return readRows(db, { companyId, earliest, dayAgo, midnight }).then(groupByMember);
+  return readRows(db, { companyId, memberIds, earliest, dayAgo, midnight }).then(groupByMember);
 }

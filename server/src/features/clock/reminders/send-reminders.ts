@@ -1,49 +1,55 @@
 import { REMINDER_DELAY_MINUTES } from '@attendance/contract';
 import { DAY, MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, eq, exists, gt, isNull, lte, or, type SQL } from 'drizzle-orm';
-import { companies, inTransaction, matching, members, pushDevices, reminderRounds } from '#db';
+import {
+  companies,
+  inList,
+  insertAll,
+  inTransaction,
+  matching,
+  members,
+  pushDevices,
+  reminderRounds,
+  type Database,
+} from '#db';
 import type { Job } from '../../../feature';
+import { groupBy } from '../../../lib/group-by';
 import { gateOf, isLargeCompany, type LaneName } from '../../../pacing/gate';
 import type { Services } from '../../../services';
-import { remindCompany } from './remind-company';
+import { remindCompanies, type RemindedCompany } from './remind-companies';
 
 /** With no longer a rest than the shortest delay, a schedule changed at the last minute is seen in time. */
 const LONGEST_REST = Math.min(...Object.values(REMINDER_DELAY_MINUTES)) * MINUTE;
 /** A turn has an end, so that a server that is stopping does not wait for every company. */
 const COMPANIES_A_TURN = 300;
+/** MariaDB makes a table of a list of 1,000 values, and each member is named by two. */
+const MEMBERS_A_BATCH = 400;
 
 /** Small companies have a job of their own, so that none waits while a large one is gone through. */
 export const remindersJobs: Job[] = [
-  remindersJob('send-reminders', { lane: 'small', atOnce: 3 }),
-  remindersJob('send-reminders-of-large-companies', { lane: 'lists', atOnce: 1 }),
+  remindersJob('send-reminders', 'small'),
+  remindersJob('send-reminders-of-large-companies', 'lists'),
 ];
 
-function remindersJob(name: string, { lane, atOnce }: { lane: LaneName; atOnce: number }): Job {
+function remindersJob(name: string, lane: LaneName): Job {
+  const isLarge = lane !== 'small';
   return {
     name,
     everyMs: 3 * SECOND,
     async run(services) {
-      const waiting = await findWaiting(services, lane !== 'small');
-      const isFull = waiting.length === COMPANIES_A_TURN;
-      async function makeRounds(): Promise<void> {
-        for (let next = waiting.shift(); next; next = waiting.shift()) {
-          const company = next;
-          await gateOf(services)
-            [lane].run({ owner: company.id }, () => makeRound(services, company))
-            .catch((error: unknown) => putOff(services, company.id, error));
-        }
-      }
-      await Promise.all(Array.from({ length: atOnce }, makeRounds));
-      return isFull ? 'more' : undefined;
+      const waiting = await findWaiting(services, isLarge);
+      const batches = isLarge
+        ? waiting.map((company) => [company])
+        : await batchesOf(services.db, waiting);
+      for (const batch of batches)
+        await gateOf(services)[lane].run({ owner: name }, () => remindOrPutOff(services, batch));
+      return waiting.length === COMPANIES_A_TURN ? 'more' : undefined;
     },
   };
 }
 
 /** A company is looked at only when a reminder may be due, and only if someone in it has a device. */
-async function findWaiting(
-  { db, clock }: Services,
-  isLarge: boolean,
-): Promise<{ id: string; timeZone: string }[]> {
+async function findWaiting({ db, clock }: Services, isLarge: boolean): Promise<RemindedCompany[]> {
   const aDevice = db
     .select({ id: members.id })
     .from(members)
@@ -75,37 +81,66 @@ function isDue(now: Instant): SQL | undefined {
   return or(lte(reminderRounds.nextAt, now), gt(reminderRounds.nextAt, now + DAY));
 }
 
-/** The reminders and the note that they were queued share a commit, so each goes out once. */
-function makeRound(
-  { db, clock }: Services,
-  company: { id: string; timeZone: string },
-): Promise<void> {
-  const isOfCompany = eq(reminderRounds.companyId, company.id);
-  return inTransaction(db, async (tx) => {
-    const now = clock();
-    const [round] = await tx
-      .select()
-      .from(reminderRounds)
-      .where(and(isOfCompany, isDue(now)))
-      .for('update', { skipLocked: true });
-    if (!round) return;
-    const nextReminderAt = await remindCompany(tx, company, round.doneThrough, now);
-    await tx
-      .update(reminderRounds)
-      .set({ doneThrough: now, nextAt: Math.min(nextReminderAt, now + LONGEST_REST) })
-      .where(isOfCompany);
-  });
+async function batchesOf(db: Database, small: RemindedCompany[]): Promise<RemindedCompany[][]> {
+  if (small.length === 0) return [];
+  const active = await db
+    .select({ companyId: members.companyId, id: members.id })
+    .from(members)
+    .where(and(inList(members.companyId, idsOf(small)), eq(members.status, 'active')));
+  const membersOf = groupBy(active, ({ companyId }) => companyId);
+
+  const batches: RemindedCompany[][] = [];
+  let room = 0;
+  // Only reads of the same dates and times are shared.
+  for (const company of small.toSorted((a, b) => a.timeZone.localeCompare(b.timeZone))) {
+    const memberIds = idsOf(membersOf.get(company.id) ?? []);
+    if (memberIds.length >= room) {
+      batches.push([]);
+      room = MEMBERS_A_BATCH;
+    }
+    batches.at(-1)?.push({ ...company, memberIds });
+    room -= memberIds.length;
+  }
+  return batches;
 }
 
+const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+
 /** Left as the longest overdue, a company whose round fails would hold up every other for good. */
-async function putOff(
-  { db, clock, log }: Services,
-  companyId: string,
-  error: unknown,
-): Promise<void> {
-  log.error({ error, companyId }, 'A round of reminders failed');
-  await db
-    .update(reminderRounds)
-    .set({ nextAt: clock() + MINUTE })
-    .where(eq(reminderRounds.companyId, companyId));
+async function remindOrPutOff(services: Services, batch: RemindedCompany[]): Promise<void> {
+  const { db, clock, log } = services;
+  try {
+    await makeRounds(services, batch);
+  } catch (error) {
+    if (batch.length > 1) {
+      for (const company of batch) await remindOrPutOff(services, [company]);
+      return;
+    }
+    log.error({ error, companyId: batch[0]?.id }, 'A round of reminders failed');
+    await db
+      .update(reminderRounds)
+      .set({ nextAt: clock() + MINUTE })
+      .where(inList(reminderRounds.companyId, idsOf(batch)));
+  }
+}
+
+/** The reminders and the note that they were queued share a commit, so each goes out once. */
+function makeRounds({ db, clock }: Services, batch: RemindedCompany[]): Promise<void> {
+  return inTransaction(db, async (tx) => {
+    const now = clock();
+    const rounds = await tx
+      .select()
+      .from(reminderRounds, { forceIndex: 'PRIMARY' })
+      .where(and(inList(reminderRounds.companyId, idsOf(batch)), isDue(now)))
+      .for('update', { skipLocked: true });
+    const ours = rounds.flatMap(({ companyId, doneThrough }) =>
+      batch.filter(({ id }) => id === companyId).map((company) => ({ ...company, doneThrough })),
+    );
+    const done = (await remindCompanies(tx, ours, now)).map(({ companyId, nextAt }) => ({
+      companyId,
+      doneThrough: now,
+      nextAt: Math.min(nextAt, now + LONGEST_REST),
+    }));
+    await insertAll(tx, reminderRounds, done, [reminderRounds.doneThrough, reminderRounds.nextAt]);
+  });
 }

@@ -11,7 +11,7 @@ export {
 export { readActiveMembers } from './read-active-members';
 export { readMatching } from './read-matching';
 export { readPeople, type EmployedPerson } from './read-people';
-export { sortByName } from './sort-by-name';
+export { firstByName, sortByName } from './sort-by-name';
 export {
   lastDayOf,
   readSpells,

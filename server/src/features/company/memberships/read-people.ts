@@ -4,12 +4,13 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq, gt, isNull, lt, or } from 'drizzle-orm';
 import {
   employments,
-  inList,
   matching,
+  memberRead,
   members,
-  prepared,
+  ofMembers,
   type CompanyRow,
   type MemberRow,
+  type MemberSlots,
   type Queryable,
   type Slots,
 } from '#db';
@@ -22,12 +23,12 @@ export interface EmployedPerson
   employments: OpenSpan[];
 }
 
-const readRows = prepared((db, which: Slots<'companyId' | keyof Span, 'memberIds' | 'status'>) => {
-  const { companyId, memberIds, status } = which;
-  const { id, displayName, role, worksShifts, joinedAt } = members;
+const readRows = memberRead((db, which: MemberSlots & Slots<keyof Span, 'status'>) => {
+  const { companyId, id, displayName, role, worksShifts, joinedAt } = members;
   const { startAt, endAt } = employments;
   return db
     .select({
+      memberId: id,
       member: { id, displayName, role, worksShifts, joinedAt, ...spellColumns },
       span: { startAt, endAt },
     })
@@ -43,9 +44,8 @@ const readRows = prepared((db, which: Slots<'companyId' | keyof Span, 'memberIds
     )
     .where(
       and(
-        eq(members.companyId, companyId),
-        memberIds && inList(id, memberIds),
-        status && eq(members.status, status),
+        ofMembers(which, { companyId, memberId: id }),
+        which.status && eq(members.status, which.status),
       ),
     );
 });

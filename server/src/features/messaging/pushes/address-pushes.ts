@@ -1,7 +1,7 @@
 import { rolesThatMay } from '@attendance/contract';
 import { SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, eq, gt, inArray, lte, or } from 'drizzle-orm';
-import { insertAll, members, newId, pushes, type PushRow, type Transaction } from '#db';
+import { insertAll, members, newId, ofMembers, pushes, type PushRow, type Transaction } from '#db';
 import type { Job } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
 import { isInAudience } from './audiences';
@@ -74,9 +74,15 @@ async function addressNextPart(tx: Transaction, push: PushRow, now: Instant): Pr
 function findCandidates(tx: Transaction, ready: PushRow[], now: Instant): Promise<Recipient[]> {
   const to = (...audiences: PushRow['audience'][]): PushRow[] =>
     ready.filter(({ audience }) => audiences.includes(audience));
-  const memberIds = to('member').flatMap(({ memberId }) => memberId ?? []);
+  // As two lists, MySQL would look for every member in every company.
+  const named = [...groupBy(to('member'), ({ companyId }) => companyId)].map(([companyId, own]) =>
+    ofMembers(
+      { companyId, memberIds: own.flatMap(({ memberId }) => memberId ?? []) },
+      { companyId: members.companyId, memberId: members.id },
+    ),
+  );
   const isCandidate = or(
-    and(inArray(members.companyId, companyIdsOf(to('member'))), inArray(members.id, memberIds)),
+    ...named,
     and(
       inArray(
         members.companyId,

@@ -35,6 +35,7 @@ export const getPresence: UseCase<'getPresence'> = async (
     db,
     companyId,
     [addDays(today, -1), today].map(daySubject),
+    reach.memberIds,
   );
   const [hasSchedule, pings, zones] = await Promise.all([
     hasNeededHours(db, companyId, { from: today, to: today }),

@@ -7,7 +7,7 @@ import {
   type Routes,
 } from '@attendance/contract';
 import { groupBy } from '../../../lib/group-by';
-import { readMatching, sortByName } from '../../company/memberships';
+import { firstByName, readMatching } from '../../company/memberships';
 
 type Presence = Reply<'getPresence'>;
 
@@ -24,7 +24,7 @@ export async function pageOfPresence(
   const matching = new Set(await readMatching(shown, search, ({ displayName }) => displayName));
   if (Math.min(limit, matching.size) === everyone.length) return presence;
 
-  const kept = new Set((await sortByName([...matching])).slice(0, limit));
+  const kept = new Set(await firstByName(matching, limit));
   const isKept = (person: LivePerson): boolean => kept.has(person);
   const sizesOf = (groups: Iterable<[string | undefined, LivePerson[]]>): Record<string, number> =>
     Object.fromEntries(

@@ -4,29 +4,26 @@ import {
   searchedTextOf,
   type Member,
   type MemberFilter,
+  type MemberOutline,
   type MembersSummary,
 } from '@attendance/contract';
-import { THE_START, type WallClock } from '@attendance/domain/calendar';
+import type { WallClock } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { byName } from '@attendance/domain/typed';
-import { eq } from 'drizzle-orm';
-import { inList, members, prepared, readCompany, type Slots } from '#db';
+import { inList, members, readCompany } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { found, Refusal } from '../../../refusal';
 import type { Services } from '../../../services';
-import { lastDayOf, readMatching, sortByName } from '../../company/memberships';
+import { firstByName, lastDayOf, readMatching } from '../../company/memberships';
 import { supervisedTeams } from '../../company/teams';
 import { readTermRevisions } from '../../terms/dated-terms';
 import { ratesOn } from '../../terms/rates';
-import { readMembers, type MemberDetails } from './read-members';
+import { accountOf, payrollStandingOf, readMembers, type MemberDetails } from './read-members';
+import { readOutlines } from './read-outlines';
 
 /** Their rows are read in a few milliseconds, which a punch may have to wait. */
 const MEMBERS_AT_ONCE = 500;
-
-const readIds = prepared((db, { companyId }: Slots<'companyId'>) =>
-  db.select({ id: members.id }).from(members).where(eq(members.companyId, companyId)),
-);
 
 export const listMembers: UseCase<'listMembers'> = async (services, { caller, query }) => {
   const { companyId, reach } = caller;
@@ -34,28 +31,27 @@ export const listMembers: UseCase<'listMembers'> = async (services, { caller, qu
   const seesWages = may(caller, 'pay.manage');
   if (show === 'without_rate' && !seesWages) throw new Refusal('forbidden');
 
-  const ids = reach.memberIds ?? (await readIds(services.db, { companyId })).map(({ id }) => id);
-  const unsorted: Member[] = [];
-  for (let start = 0; start < ids.length; start += MEMBERS_AT_ONCE)
-    unsorted.push(
-      ...(await presentMembers(services, companyId, ids.slice(start, start + MEMBERS_AT_ONCE))),
-    );
+  const everyone = await readOutlines(services.db, reach);
+  const shown = show ? everyone.filter(MEMBER_FILTERS[show]) : everyone;
+  const matching = await readMatching(shown, search, searchedTextOf);
+  const after = cursor ? found(everyone.filter(({ id }) => id === cursor)) : undefined;
+  const first = await firstByName(matching, (limit ?? Infinity) + 1, after);
+  const ids = first.slice(0, limit).map(({ id }) => id);
 
-  const shown = show ? unsorted.filter(MEMBER_FILTERS[show]) : unsorted;
-  const matching = await sortByName([...(await readMatching(shown, search, searchedTextOf))]);
-  const last = cursor && found(unsorted.filter(({ id }) => id === cursor));
-  const order = byName();
-  const rest = last
-    ? matching.filter((member) => member !== last && order(member, last) > 0)
-    : matching;
-  if (!limit) return { items: rest };
+  const items: Member[] = [];
+  for (let start = 0; start < ids.length; start += MEMBERS_AT_ONCE) {
+    const some = ids.slice(start, start + MEMBERS_AT_ONCE);
+    const presented = await presentMembers(services, companyId, some);
+    const memberOf = new Map(presented.map((member) => [member.id, member]));
+    items.push(...some.flatMap((id) => memberOf.get(id) ?? []));
+  }
+  if (!limit) return { items };
 
-  const items = rest.slice(0, limit);
-  const nextCursor = (rest.length > limit && items.at(-1)?.id) || null;
-  return { items, nextCursor, matching: matching.length, summary: summarise(unsorted, seesWages) };
+  const nextCursor = (first.length > limit && ids.at(-1)) || null;
+  return { items, nextCursor, matching: matching.length, summary: summarise(everyone, seesWages) };
 };
 
-function summarise(everyone: Member[], seesWages: boolean): MembersSummary {
+function summarise(everyone: MemberOutline[], seesWages: boolean): MembersSummary {
   const count = (filter: MemberFilter): number => everyone.filter(MEMBER_FILTERS[filter]).length;
   const claims = everyone.filter(({ account }) => account === 'claimed').sort(byName());
   return {
@@ -112,20 +108,12 @@ type EmploymentField =
   'hiredOn' | 'leftOn' | 'earlierSpells' | `${'worksShifts' | 'onPayroll'}${'' | 'From'}`;
 
 function employmentOf(row: MemberDetails, wallClock: WallClock): Pick<Member, EmploymentField> {
-  const { onPayroll = true, from = THE_START } = row.payrollChanges?.at(-1) ?? {};
   return {
     hiredOn: row.hiredOn,
     leftOn: lastDayOf(row, wallClock),
     earlierSpells: row.earlierSpells ?? [],
     worksShifts: row.worksShifts,
     worksShiftsFrom: row.worksShiftsFrom,
-    onPayroll,
-    onPayrollFrom: from === THE_START ? null : from,
+    ...payrollStandingOf(row),
   };
-}
-
-function accountOf({ isErased, accountEmail, claimedAt }: MemberDetails): Member['account'] {
-  if (isErased) return 'deleted';
-  if (accountEmail) return 'joined';
-  return claimedAt === null ? 'none' : 'claimed';
 }

@@ -1,3 +1,5 @@
+import type { Member } from '@attendance/contract';
+import { THE_START } from '@attendance/domain/calendar';
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/mysql-core';
 import { members, users, type MemberRow, type Queryable } from '#db';
@@ -56,4 +58,19 @@ export async function readMembers(
     .leftJoin(claimants, and(isNotNull(members.claimedAt), eq(claimants.email, members.email)))
     .where(and(eq(members.companyId, companyId), isNull(members.linkedTo), which));
   return paced(rows);
+}
+
+export function accountOf(
+  row: Pick<MemberDetails, 'isErased' | 'accountEmail' | 'claimedAt'>,
+): Member['account'] {
+  if (row.isErased) return 'deleted';
+  if (row.accountEmail) return 'joined';
+  return row.claimedAt === null ? 'none' : 'claimed';
+}
+
+export function payrollStandingOf(
+  row: Pick<MemberDetails, 'payrollChanges'>,
+): Pick<Member, 'onPayroll' | 'onPayrollFrom'> {
+  const { onPayroll = true, from = THE_START } = row.payrollChanges?.at(-1) ?? {};
+  return { onPayroll, onPayrollFrom: from === THE_START ? null : from };
 }

@@ -1,14 +1,13 @@
 import type { LocalDate } from '@attendance/domain/calendar';
-import { inList, matching, prepared, rates, type Queryable, type Slots } from '#db';
+import { and, eq } from 'drizzle-orm';
+import { memberRead, ofMembers, rates, type MemberSlots, type Queryable } from '#db';
 import { ratesOn } from './list-rates';
 
-const readEverExempt = prepared((db, { companyId, memberIds }: Slots<'companyId', 'memberIds'>) =>
+const readEverExempt = memberRead((db, which: MemberSlots) =>
   db
     .selectDistinct({ memberId: rates.memberId })
     .from(rates)
-    .where(
-      matching(rates, { companyId, exempt: true }, memberIds && inList(rates.memberId, memberIds)),
-    ),
+    .where(and(ofMembers(which, rates), eq(rates.exempt, true))),
 );
 
 /** Who, of everyone or of the members named, is owed no overtime and no meal on a date. */

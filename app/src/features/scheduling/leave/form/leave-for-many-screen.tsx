@@ -1,8 +1,7 @@
-import { filterByText } from '@attendance/domain/typed';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { Pending, useMembership, useQuery } from '#runtime';
-import { Button, CheckRow, ListCard, ListScreen, NothingFound, useSearch } from '#ui';
+import { useMembership, usePeopleChoice } from '#runtime';
+import { Button, ListScreen } from '#ui';
 import { useTeamFilter } from '../../../company/teams';
 import { strings } from '../strings';
 import { LeaveForSeveral } from './leave-for-several';
@@ -13,20 +12,11 @@ export default function LeaveForManyScreen(): ReactNode {
   const t = useStrings(strings);
   const { may } = useMembership();
   const { teamId, field: teamField } = useTeamFilter();
-  const members = useQuery('listMembers', { query: { teamId } });
-  const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
+  const { chosen, controls, list } = usePeopleChoice({
+    teamId,
+    isOffered: ({ id }) => may('rota.change', id),
+  });
   const [isChoosing, setIsChoosing] = useState(true);
-  const people =
-    members.data?.items.filter(({ id, status }) => status === 'active' && may('rota.change', id)) ??
-    [];
-  const search = useSearch(people.length);
-  const listed = filterByText(people, search.sought, ({ displayName }) => displayName);
-
-  function choose(some: readonly { id: string }[], isChosen: boolean): void {
-    const next = new Set(chosen);
-    for (const { id } of some) next[isChosen ? 'add' : 'delete'](id);
-    setChosen(next);
-  }
 
   const [first] = chosen;
   if (!isChoosing && first) {
@@ -46,28 +36,10 @@ export default function LeaveForManyScreen(): ReactNode {
       above={
         <>
           {teamField}
-          {search.field}
-          {listed.length > 1 && (
-            <ListCard>
-              <CheckRow
-                label={t.everyone}
-                value={listed.every(({ id }) => chosen.has(id))}
-                onChange={(isChosen) => choose(listed, isChosen)}
-              />
-            </ListCard>
-          )}
+          {controls}
         </>
       }
-      items={listed}
-      keyOf={({ id }) => id}
-      renderItem={(member) => (
-        <CheckRow
-          label={member.displayName}
-          value={chosen.has(member.id)}
-          onChange={(isChosen) => choose([member], isChosen)}
-        />
-      )}
-      empty={members.data ? <NothingFound /> : <Pending query={members} />}
+      {...list}
       footer={
         <Button
           label={first ? t.next(chosen.size) : t.choosePeople}

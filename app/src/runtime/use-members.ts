@@ -7,29 +7,25 @@ import {
 } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import { useMemo } from 'react';
-import {
-  PEOPLE_PAGE,
-  useClient,
-  usePeoplePages,
-  useQuery,
-  type PeoplePages,
-  type Query,
-} from '#runtime';
+import { useClient } from './app-context';
+import { PEOPLE_PAGE, usePeoplePages, type PeoplePages } from './use-people-pages';
+import { useQuery, type Query } from './use-query';
 
 type MemberList = Reply<'listMembers'>;
 
-export const lacksRate = MEMBER_FILTERS.without_rate;
-
 /** The first page, which is everyone in all but a large company, and the counts of the whole. */
-export function useFirstMembers(teamId?: string, everyMs?: number): Query<MemberList> {
+export function useFirstMembers(
+  teamId?: string,
+  { everyMs, enabled }: { everyMs?: number; enabled?: boolean } = {},
+): Query<MemberList> {
   const input = { query: { teamId, limit: PEOPLE_PAGE } };
-  // A list that is cut is kept fresh by `useMatching`, and is too dear to fetch twice.
+  // A list that is cut is kept fresh by `useMatchingMembers`, and is too dear to fetch twice.
   const isCut = Boolean(useClient().api.cached('listMembers', input).get()?.data.nextCursor);
-  return useQuery('listMembers', input, { everyMs: isCut ? undefined : everyMs });
+  return useQuery('listMembers', input, { enabled, everyMs: isCut ? undefined : everyMs });
 }
 
 /** Those whom a filter and a search leave. */
-export function useMatching(
+export function useMatchingMembers(
   first: Query<MemberList>,
   query: { teamId?: string; show?: MemberFilter; search?: string },
   options: { everyMs?: number; atLeast?: number } = {},
