@@ -25,6 +25,14 @@ export function blocksOverlap(block: Block, other: Block, otherDaysLater = 0): b
   return gap < lengthOf(block) && -gap < lengthOf(other);
 }
 
+/** Whether a block of the same date has at least half of a shift's hours, and so stands for it. */
+export function standsFor(held: Block, shift: Block): boolean {
+  const length = minutesInto(shift, shift.end);
+  const start = toMinuteOfDay(held.start) - toMinuteOfDay(shift.start);
+  const shared = Math.min(length, start + minutesInto(held, held.end)) - Math.max(0, start);
+  return 2 * shared >= length && Boolean(held.worksHoliday || !shift.worksHoliday);
+}
+
 /** The blocks that someone is to come in for: not those that a holiday frees from their start. */
 export function shiftsAmong(
   blocks: readonly Block[],

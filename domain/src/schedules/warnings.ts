@@ -24,8 +24,8 @@ interface WarnedDays {
 }
 
 /**
- * Hours that are being put on a day of leave, or that an undecided request would take. Approved leave
- * keeps the hours that its days had, since they say what it counts, so those are no news.
+ * A day of leave whose hours are being changed, or hours that an undecided request would take. Approved
+ * leave keeps the hours that its days had: they say what it counts and pays, so taking them away is news too.
  */
 export function leaveWarningsOf(
   schedules: Schedules,
@@ -35,9 +35,10 @@ export function leaveWarningsOf(
   const blocksOn = schedules.blocksOf(memberId);
   return dates.flatMap((date) => {
     const leave = schedules.leaveOf(memberId, date);
-    if (!leave || blocksOn(date).length === 0) return [];
+    if (!leave) return [];
     const isNews =
-      (!leave.isApproved && date >= today) || unpublished.some((day) => day.date === date);
+      (!leave.isApproved && date >= today && blocksOn(date).length > 0) ||
+      unpublished.some((day) => day.date === date);
     return isNews ? { kind: 'leave', date } : [];
   });
 }

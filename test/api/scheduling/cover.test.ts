@@ -129,6 +129,40 @@ describe('an open shift', () => {
     expect(await manager.refusal('approveClaim', about(stale))).toBe('request_closed');
   });
 
+  it('stays open when its taker holds other hours, and opens a draft that a claim displaces', async () => {
+    const { manager, ayse, ben, cara, roster, open } = await openCounter(server);
+    const atOnce = { offered: true, needsApproval: false };
+    const give = (params, { memberId }) =>
+      manager.call('giveOpenShift', { params, body: { memberId, draft: true } });
+
+    // Two are needed at once, and Ben cannot see that he is drafted for one of them.
+    await give(await open(MON, hours('10-14'), atOnce), ben);
+    await ben.call('claimOpenShift', { params: await open(MON, hours('10-14'), atOnce) });
+
+    await draft(manager, cara, TUE, hours('12-20'));
+    await cara.call('claimOpenShift', { params: await open(TUE, hours('9-13'), atOnce) });
+
+    await give(await open(WED, hours('10-14')), ayse);
+    await draft(manager, ayse, WED, hours('13-21'));
+    await give(await open(THU, hours('10-14')), ayse);
+    await draft(manager, ayse, THU, hours('11-15'));
+
+    await roster(ben, FRI, hours('9-17'));
+    await manager.call('addHoliday', { body: { date: FRI, name: 'Feast' } });
+    await give(await open(FRI, hours('10-14')), ben);
+    const days = [{ memberId: ben.memberId, date: FRI, discard: true }];
+    await manager.call('saveRotaDraft', { body: { days } });
+
+    await publish(manager);
+    const { items } = await manager.call('listOpenShifts');
+    expect(items.map(({ date, block, status }) => [date, block.start, status])).toEqual([
+      [MON, '10:00', 'offered'],
+      [TUE, '12:00', 'offered'],
+      [WED, '10:00', 'offered'],
+      [FRI, '10:00', 'offered'],
+    ]);
+  });
+
   it('covers leave without changing what that counts or pays, and goes if the leave does', async () => {
     const { manager, ayse, ben, roster } = await openCounter(server);
     await roster(ayse, [MON, TUE], hours('9-17', { note: 'After the doctor' }));
@@ -155,6 +189,11 @@ describe('an open shift', () => {
     await manager.call('giveOpenShift', { params, body: { memberId: ben.memberId } });
     expect(await startsInWeek(manager, ben, MON)).toBe('09:00 off off off off off off');
     expect(await worth()).toEqual(before);
+
+    await draft(manager, ayse, TUE);
+    expect((await manager.call('getRotaForecast', { query: WEEK })).warnings).toEqual([
+      { kind: 'leave', memberId: ayse.memberId, date: TUE },
+    ]);
 
     await manager.call('cancelLeave', about(leave));
     expect(await openTo(ben)).toEqual([]);

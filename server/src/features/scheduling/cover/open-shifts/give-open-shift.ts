@@ -45,8 +45,10 @@ export async function draftOpenShift(
   shift: OpenShiftRow,
   takerId: string,
 ): Promise<void> {
-  await saveDrafts(tx, company, daysAfterMoves(crew.drafted, [moveTo(takerId, shift, crew)]));
-  await saveOpenShift(tx, shift, { takerId, claimId: null });
+  const move = moveTo(takerId, shift, crew);
+  await saveDrafts(tx, company, daysAfterMoves(crew.drafted, [move]));
+  // As it was handed over, so that hours which a holiday frees are never taken for it.
+  await saveOpenShift(tx, shift, { block: move.blocks[0] ?? shift.block, takerId, claimId: null });
 }
 
 export async function takeOpenShift(

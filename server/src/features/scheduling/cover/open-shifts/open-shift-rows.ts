@@ -1,8 +1,8 @@
 import { MAX_OPEN_SHIFTS, type OpenShift } from '@attendance/contract';
 import type { DateRange, Instant, LocalDate } from '@attendance/domain/calendar';
 import {
-  blocksOverlap,
   placeBlock,
+  standsFor,
   withHolidayWork,
   withoutNotes,
   type Block,
@@ -69,7 +69,7 @@ export function isFilledIn(schedules: Schedules, { takerId, date, block }: OpenS
     takerId !== null &&
     schedules
       .blocksOf(takerId)(date)
-      .some((held) => blocksOverlap(held, block))
+      .some((held) => standsFor(held, block))
   );
 }
 
