@@ -35,7 +35,9 @@ export const rotaBlockSchema = blockSchema.extend({
 
 export const weekdayBlockSchema = z.object({ weekday: field.weekday, ...blockSchema.shape });
 
-const blocksOfDay = z.array(blockSchema).max(MAX_BLOCKS_PER_DAY, { abort: true });
+export const patternBlockSchema = rotaBlockSchema.omit({ zoneId: true, jobId: true, note: true });
+
+const blocksOfDay = z.array(patternBlockSchema).max(MAX_BLOCKS_PER_DAY, { abort: true });
 
 function refuseFaults(
   context: z.RefinementCtx,

@@ -47,7 +47,7 @@ it("comes in on a holiday, and starts at the rota's job with no question or netw
   const date = wednesday('09:00').slice(0, 10);
   await manager.call('addHoliday', { body: { date, name: 'Feast' } });
   const app = await stage.as(employee);
-  await app.see('You do not need to come in today.');
+  await app.see('You are not expected today. If your team works on holidays, ask your manager.');
 
   const blocks = [
     hours('09:00-12:00', { jobId: kitchen }),

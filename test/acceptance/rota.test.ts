@@ -256,4 +256,45 @@ it('lets a supervisor paint, annotate and move a shift by taps on a phone, and s
   const { drafts } = members.find(({ id }) => id === ids['Dev Patel']);
   expect(distinctDays[drafts[SUN]].blocks).toMatchObject([{ jobId: jobs[1], note: 'Stocktake' }]);
   expect(await app.page.locator('main:visible').innerText()).not.toContain('$');
+
+  // The drafts of her own days wait for a manager.
+  await app.tap(/^Publish/);
+  await app.page.getByRole('dialog').getByLabel('Publish', { exact: true }).click();
+  await app.see(/^Published\. /);
+  expect(await nextWeek()).toMatchObject({ 'Ava Lopez': '.......', 'Dev Patel': '.444.13' });
+});
+
+it("spares a sick day's hours, warns past the week's edge, and has several work a holiday", async () => {
+  const { manager, ids, jobs, nextWeek } = await openCopiedWeek();
+  await manager.call('publishRota', { body: { from: NEXT_MONDAY, to: '2026-03-29' } });
+  const sick = { from: NEXT_MONDAY, to: NEXT_MONDAY, kind: 'sick' };
+  await manager.call('setAbsence', { params: { id: ids['Cara Diaz'] }, body: sick });
+  await manager.call('addHoliday', { body: { date: '2026-03-25', name: 'Feast' } });
+  await manager.call('changeDay', {
+    params: { id: ids['Dev Patel'], date: '2026-03-30' },
+    body: { blocks: [CAFE_SHIFTS[0]] },
+  });
+  const app = await openNextWeek(manager);
+  const user = counting(app);
+
+  await user.drag(['Cara Diaz', MON], ['Dev Patel', MON]);
+  await user.click('Dev Patel', SUN);
+  await user.enter('4');
+  await user.click('Dev Patel', WED);
+  await user.press('Shift+ArrowDown');
+  await app.tap('Comes in on the holiday');
+  await app.tap('Publish 4 changes');
+  await app.see(/Mon 30: 9 h 30 min rest \(at least 11 h\)$/);
+  await app.tap('Publish');
+  await app.see(/^Published\. /);
+  expect(await nextWeek()).toMatchObject({ 'Cara Diaz': '3..4.44', 'Dev Patel': '3444.14' });
+
+  const memberId = ids['Ben Chen'];
+  await app.open(`/missing-shift/2026-03-16?memberId=${memberId}&start=07:00&end=12:00`);
+  await app.see('As scheduled');
+  await app.type('Reason', 'From paper');
+  await app.tap('Add shift');
+  await app.see('Shift added');
+  const { items } = await manager.call('listShifts', { query: { month: '2026-03', memberId } });
+  expect(items).toMatchObject([{ jobId: jobs[0] }]);
 });

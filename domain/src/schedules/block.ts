@@ -8,7 +8,7 @@ export interface BlockTimes {
   breakEnd?: LocalTime;
 }
 
-/** Only a one-day change has more than times, and none of that bears on pay. */
+/** Only a one-day change has a site, a job or a note. Nothing but its times bears on pay. */
 export interface Block extends BlockTimes {
   zoneId?: string;
   jobId?: string;

@@ -1,6 +1,7 @@
 import { addDays, type LocalDate } from '../calendar';
 import { identicalBlocks, type Block } from './block';
 import { runsIntoNextDay } from './faults';
+import { worksOnHoliday } from './holiday-work';
 import type { DayException } from './records';
 import type { Schedules } from './schedules';
 
@@ -55,7 +56,10 @@ export function copyWeek(
     if (reason && blocks.length > 0) skipped.push({ date, reason });
     if (reason) continue;
     const isChange = source.hasDayChange(memberId, sourceDate);
-    const copy = isChange ? blocks.map((block) => copyOf(block, date, copying)) : null;
+    const worksHoliday = !copying.paysHolidayOn(date) || worksOnHoliday(usualOn(date));
+    const copy = isChange
+      ? blocks.map((block) => ({ ...copyOf(block, copying), worksHoliday }))
+      : null;
     const likeShown = copy?.map((block, index) => ({
       ...block,
       worksHoliday: shownOn(date)[index]?.worksHoliday,
@@ -76,12 +80,11 @@ export function copyWeek(
   return { days: [...copies].map(([date, blocks]) => ({ memberId, date, blocks })), skipped };
 }
 
-function copyOf(block: Block, date: LocalDate, { archivedIds, paysHolidayOn }: Copying): Block {
+function copyOf(block: Block, { archivedIds }: Copying): Block {
   const inUse = (id?: string): string | undefined => (id && archivedIds.has(id) ? undefined : id);
   return {
     ...block,
     zoneId: inUse(block.zoneId),
     jobId: inUse(block.jobId),
-    worksHoliday: !paysHolidayOn(date),
   };
 }

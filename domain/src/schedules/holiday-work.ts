@@ -5,7 +5,8 @@ import {
   type LocalDate,
   type LocalTime,
 } from '../calendar';
-import { minutesInto, sameBlocks, type Block } from './block';
+import { minutesInto, sameBlocks, timesOf, type Block } from './block';
+import type { Cycle } from './cycle';
 
 export type Holidays = readonly { date: LocalDate; startsAt: LocalTime | null }[];
 
@@ -24,6 +25,13 @@ export function meetsHoliday(block: Block, date: LocalDate, holidays: Holidays):
   });
 }
 
+/** A pattern's days, with every block worked on a holiday or none. */
+export function throughHolidays(days: Cycle, isWorked: boolean): Cycle {
+  return days.map((blocks) =>
+    blocks.map((block) => ({ ...timesOf(block), ...(isWorked && { worksHoliday: true }) })),
+  );
+}
+
 /**
  * Hours that are put on a holiday are meant to be worked, unless they say otherwise.
  *
@@ -36,8 +44,10 @@ export function withHolidayWork(
   known: readonly Block[],
 ): Block[] {
   return blocks.map(({ worksHoliday: given, ...block }) => {
-    if (!meetsHoliday(block, date, holidays)) return block;
     const earlier = known.find((other) => sameBlocks([other], [block]));
+    // A pattern that works through holidays says so on all its days.
+    if (!meetsHoliday(block, date, holidays))
+      return earlier?.worksHoliday ? { ...block, worksHoliday: true } : block;
     return { ...block, worksHoliday: given ?? (earlier ? earlier.worksHoliday : true) };
   });
 }

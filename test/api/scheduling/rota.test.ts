@@ -295,3 +295,50 @@ it('takes a rota for hours, and says who comes in on a holiday', async () => {
   const { rows } = await forecast(16, { memberIds: employee.memberId });
   expect(rows).toMatchObject([{ workedMinutes: 480, gross: '1600.00' }]);
 });
+
+it('has a crew come in on a holiday once its pattern works through them', async () => {
+  const { manager, employee } = await openFactory(server);
+  const { dayOf, draft, forecast } = rotaOf(manager);
+  await manager.call('addHoliday', { body: { date: '2026-03-20', name: 'Bayram' } });
+  const params = await manager.call('createPattern', { body: { name: 'Oven', days: [[NIGHT]] } });
+  const memberIds = [employee.memberId];
+  await manager.call('assignPattern', { params, body: { memberIds, from: '2026-03-18' } });
+  const planned = async () => {
+    const { rows } = await forecast(19, { memberIds: employee.memberId });
+    const { days } = await employee.call('getToday');
+    return [rows[0].days[1].workedMinutes, days[4].blocks.length];
+  };
+  expect(await planned()).toEqual([0, 0]);
+
+  const days = [[{ ...NIGHT, worksHoliday: true }]];
+  await manager.call('updatePattern', { params, body: { days, from: '2026-03-18' } });
+  expect(await planned()).toEqual([480, 1]);
+  expect((await manager.call('listPatterns')).items[0].days).toEqual(days);
+  const retyped = await draft(dayOf(employee, 20, [NIGHT]), dayOf(employee, 24, [NIGHT]));
+  expect(retyped.days.map(({ isDraft }) => isDraft)).toEqual([false, false]);
+});
+
+it('merges the drafts and open shifts of a person who was listed twice', async () => {
+  const { manager, employee } = await openFactory(server);
+  const { dayOf, draft, draftsOf, publish } = rotaOf(manager);
+  const { id } = await manager.call('addMember', { body: { displayName: 'Ayşe K.' } });
+  const twin = { memberId: id };
+  await draft(dayOf(twin, 23, [LATE]), dayOf(twin, 24, [LATE]));
+  await draft(dayOf(employee, 24, [LATE]), dayOf(employee, 25, []));
+  const params = await manager.call('createOpenShift', {
+    body: { date: '2026-03-28', block: EARLY },
+  });
+  await manager.call('giveOpenShift', { params, body: twin });
+
+  const linked = await manager.call('linkMember', {
+    params: { id },
+    body: { memberId: employee.memberId },
+  });
+  const kept = { memberId: linked.id };
+  expect(await draftsOf(kept, 23)).toEqual({ 23: [LATE], 24: [LATE], 25: [], 28: [EARLY] });
+  await publish(23);
+  expect(await startsInWeek(manager, kept, '2026-03-23')).toBe(
+    '14:00 14:00 off 09:00 09:00 05:00 off',
+  );
+  expect((await manager.call('listOpenShifts')).items).toEqual([]);
+});

@@ -3,9 +3,9 @@ import { field, idParams } from '../../fields';
 import { listOf } from '../../lists';
 import { defineRoutes } from '../../route';
 import {
-  blockSchema,
   cycleInput,
   memberIdsInput,
+  patternBlockSchema,
   trimOverlaps,
   trimOverlapsInQuery,
 } from '../../working-hours';
@@ -20,11 +20,11 @@ const patternSchema = z.object({
   revision: field.revision,
   name: z.string(),
   /** As last edited. */
-  days: z.array(z.array(blockSchema)),
+  days: z.array(z.array(patternBlockSchema)),
   /** When those days take over, if that is still to come. */
   changesOn: field.date.nullable(),
   /** Its days with their dates, latest first. The earliest hold from the start. */
-  history: z.array(z.object({ from: field.date, days: z.array(z.array(blockSchema)) })),
+  history: z.array(z.object({ from: field.date, days: z.array(z.array(patternBlockSchema)) })),
   /** Once someone has been given it, its length is fixed and its edits have dates. */
   everUsed: z.boolean(),
   /** Who follows it now, or will. */

@@ -11,12 +11,14 @@ import { Timeline } from './timeline';
 
 interface DayCardProps {
   day: Workday;
+  /** Whether it would have blocks but for a holiday. */
+  hasHours: boolean;
   zones: Zone[];
   paidMinutes: number;
   now: Instant;
 }
 
-export function DayCard({ day, zones, paidMinutes, now }: DayCardProps): ReactNode {
+export function DayCard({ day, hasHours, zones, paidMinutes, now }: DayCardProps): ReactNode {
   const t = useStrings(strings);
   const { duration } = useFormat();
   const { queue, sender } = useClient();
@@ -29,7 +31,9 @@ export function DayCard({ day, zones, paidMinutes, now }: DayCardProps): ReactNo
   const zone = zones.find(({ id }) => id === shift?.zoneId);
   const dayKind = day.absence ?? (day.blocks.length === 0 && !day.holidayName ? 'day_off' : null);
   const isAskingWhether = day.holidayName && !day.absence && day.shifts.length === 0;
-  const holidayWord = isAskingWhether && (day.blocks.length > 0 ? t.dueOnHoliday : t.freeOnHoliday);
+  // A holiday frees hours unless someone has said otherwise, which they may have forgotten to.
+  const staysHome = hasHours ? t.freedByHoliday : t.freeOnHoliday;
+  const holidayWord = isAskingWhether && (day.blocks.length > 0 ? t.dueOnHoliday : staysHome);
 
   return (
     <Card>

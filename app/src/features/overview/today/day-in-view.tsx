@@ -33,9 +33,16 @@ export function DayInView({ today, shifts, meal, now }: DayInViewProps): ReactNo
   const paidMinutes = paid?.minutes ?? 0;
   const planned = today.days.find(({ date }) => date === day.date);
   const { month, pay } = today.month;
+  const hasHours = today.days.some(({ date, hours }) => date === day.date && hours.length > 0);
   return (
     <>
-      <DayCard day={day} zones={today.zones} paidMinutes={paidMinutes} now={now} />
+      <DayCard
+        day={day}
+        hasHours={hasHours}
+        zones={today.zones}
+        paidMinutes={paidMinutes}
+        now={now}
+      />
       <QueueCards />
       {meal && <MealNotice meal={meal} now={now} />}
       <JobCard jobs={today.jobs} shift={openShiftOf(shifts)} />

@@ -4,7 +4,7 @@ import { translated, useFormat, useStrings } from '#i18n';
 type Texts = Record<WarningKind, (value: string) => string>;
 
 const strings = translated<
-  Texts & { limit: (text: string, limit: string, isLeast: boolean) => string }
+  Texts & { leaveGoesBy: string; limit: (text: string, limit: string, isLeast: boolean) => string }
 >({
   en: {
     short_rest: (time) => `${time} rest`,
@@ -12,6 +12,7 @@ const strings = translated<
     long_week: (time) => `${time} in a week`,
     days_in_row: (days) => `${days} days in a row`,
     leave: () => 'During leave',
+    leaveGoesBy: 'Leave counts and pays by the hours of its day',
     unavailable: () => 'Unavailable',
     limit: (text, limit, isLeast) => `${text} (${isLeast ? 'at least' : 'at most'} ${limit})`,
   },
@@ -21,6 +22,7 @@ const strings = translated<
     long_week: (time) => `Haftada ${time}`,
     days_in_row: (days) => `Art arda ${days} gün`,
     leave: () => 'İzne denk geliyor',
+    leaveGoesBy: 'İzin, o günün saatlerine göre sayılır ve ödenir',
     unavailable: () => 'Müsait değil',
     limit: (text, limit, isLeast) => `${text} (${isLeast ? 'en az' : 'en çok'} ${limit})`,
   },
@@ -37,6 +39,7 @@ export function useWarningText(): (
     const write = (amount: number): string =>
       kind === 'days_in_row' ? String(amount) : (options?.writeMinutes ?? format.duration)(amount);
     const text = t[kind](write(value));
+    if (options?.withLimit && kind === 'leave') return `${text}. ${t.leaveGoesBy}`;
     return options?.withLimit && limit ? t.limit(text, write(limit), kind === 'short_rest') : text;
   };
 }

@@ -30,9 +30,9 @@ export function OwnDayRow({ day }: { day: OwnDay }): ReactNode {
   function describeHoliday(): string | undefined {
     if (!holiday || absence) return holiday?.name;
     if (holiday.comesIn) return t.comeIn(holiday.name);
-    return holiday.startsAt && !isFreed
-      ? t.halfDay(holiday.name, format.timeOfDay(holiday.startsAt))
-      : t.stayHome(holiday.name);
+    if (holiday.startsAt && !isFreed)
+      return t.halfDay(holiday.name, format.timeOfDay(holiday.startsAt));
+    return blocks.length > 0 ? t.freed(holiday.name) : t.stayHome(holiday.name);
   }
   const notes = [describeHoliday(), !absence && about].filter(Boolean);
   const details = shifts.flatMap((block) => {

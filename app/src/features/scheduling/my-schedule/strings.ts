@@ -9,6 +9,8 @@ export const strings = translated({
     holiday: 'Holiday',
     comeIn: (name: string) => `${name}: you work as shown`,
     stayHome: (name: string) => `${name}: you need not come in`,
+    freed: (name: string) =>
+      `${name}: you are not expected. If your team works that day, ask your manager`,
     halfDay: (name: string, time: string) => `${name}: you are off from ${time}`,
     withThem: (names: string, more: number) =>
       `With ${names}${more > 0 ? ` and ${more} more` : ''}`,
@@ -38,6 +40,8 @@ export const strings = translated({
     holiday: 'Tatil',
     comeIn: (name: string) => `${name}: bu saatlerde çalışıyorsunuz`,
     stayHome: (name: string) => `${name}: gelmeniz gerekmiyor`,
+    freed: (name: string) =>
+      `${name}: işe beklenmiyorsunuz. Ekibiniz o gün çalışıyorsa yöneticinize sorun`,
     halfDay: (name: string, time: string) => `${name}: ${time} sonrası tatil`,
     withThem: (names: string, more: number) => `${names}${more > 0 ? ` ve ${more} kişi` : ''} ile`,
     swapOn: (day: string) => `Devret ya da değiş: ${day}`,

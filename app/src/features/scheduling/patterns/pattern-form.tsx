@@ -1,12 +1,12 @@
 import { MAX_PATTERN_DAYS, routes, type Pattern } from '@attendance/contract';
 import { addDays, type LocalDate, type TermDates } from '@attendance/domain/calendar';
-import type { Cycle } from '@attendance/domain/schedules';
+import { throughHolidays, worksOnHoliday, type Cycle } from '@attendance/domain/schedules';
 import isEqual from 'fast-deep-equal';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { useFormat, useStrings } from '#i18n';
 import { FormScreen, typed, useClient, useForm, useGo, useToday, useWrite } from '#runtime';
-import { Card, TextField } from '#ui';
+import { Card, TextField, Toggle } from '#ui';
 import { CostPreview, useOverlapFixes } from '../../payroll/cost-preview';
 import {
   currentTerm,
@@ -32,6 +32,7 @@ const schema = z.object({
   name: routes.createPattern.body.shape.name,
   dayCount: typed.number.pipe(z.int().min(1).max(MAX_PATTERN_DAYS)),
   cycle: z.custom<Cycle>(),
+  worksHolidays: z.boolean(),
   from: typed.date,
 });
 
@@ -68,6 +69,7 @@ export function PatternForm({ pattern, correcting }: PatternFormProps): ReactNod
       name: pattern.name,
       dayCount: String(pattern.days.length),
       cycle: shown.days,
+      worksHolidays: worksOnHoliday(shown.days.flat()),
       from: correcting ? editing.opensOn : addDays(today, 1),
     },
     record:
@@ -82,8 +84,8 @@ export function PatternForm({ pattern, correcting }: PatternFormProps): ReactNod
               ),
             ],
           },
-    async save({ name, dayCount, from, cycle }, seen) {
-      const days = resized(cycle, dayCount);
+    async save({ name, dayCount, from, cycle, worksHolidays }, seen) {
+      const days = throughHolidays(resized(cycle, dayCount), worksHolidays);
       if (id) {
         await write('updatePattern', {
           params: { id },
@@ -102,7 +104,9 @@ export function PatternForm({ pattern, correcting }: PatternFormProps): ReactNod
   const days = form.field('cycle');
   const dayCount = schema.shape.dayCount.safeParse(form.values.dayCount).data ?? days.value.length;
   const from = typed.date.safeParse(form.values.from).data;
-  const edit = everUsed && from ? editOf(days.value, from) : undefined;
+  const holidays = form.field('worksHolidays');
+  const edit =
+    everUsed && from ? editOf(throughHolidays(days.value, holidays.value), from) : undefined;
 
   return (
     <FormScreen
@@ -124,6 +128,12 @@ export function PatternForm({ pattern, correcting }: PatternFormProps): ReactNod
         ) : (
           <TextField label={t.length} inputMode="numeric" {...form.field('dayCount')} />
         )}
+        <Toggle
+          label={t.worksHolidays}
+          hint={holidays.value ? t.dueOnHolidays : t.freeOnHolidays}
+          value={holidays.value}
+          onChange={holidays.onChange}
+        />
       </Card>
       <WeekendNotice days={resized(days.value, dayCount)} from={form.values.from} />
       <NightNotice days={resized(days.value, dayCount)} from={form.values.from} />

@@ -1,4 +1,4 @@
-import type { Cycle } from '@attendance/domain/schedules';
+import { throughHolidays, type Cycle } from '@attendance/domain/schedules';
 
 const on = (days: number, start: string, end: string): Cycle =>
   Array.from({ length: days }, () => [{ start, end }]);
@@ -14,6 +14,6 @@ export const TEMPLATES = [
       ...weekdays('22:00', '06:00'),
     ],
   },
-  { key: 'fourOnFourOff', days: [...on(4, '07:00', '19:00'), ...off(4)] },
+  { key: 'fourOnFourOff', days: throughHolidays([...on(4, '07:00', '19:00'), ...off(4)], true) },
   { key: 'partTime', days: weekdays('09:00', '13:00') },
 ] as const;

@@ -6,7 +6,8 @@ export const strings = translated({
     previousYear: 'Previous year',
     nextYear: 'Next year',
     emptyTitle: (year: number) => `No holidays in ${year}`,
-    emptyBody: "Nobody is due on a holiday. Pick your country's, or add your own.",
+    emptyBody:
+      "Nobody is due on a holiday, unless their pattern or the rota says so. Pick your country's, or add your own.",
     noRule: 'Work on a holiday earns nothing extra',
     noRuleBody: 'Your pay rules have no rule or premium for holidays. You can add one.',
     halfDayFrom: (time: string) => `from ${time}`,
@@ -45,7 +46,8 @@ export const strings = translated({
     previousYear: 'Önceki yıl',
     nextYear: 'Sonraki yıl',
     emptyTitle: (year: number) => `${year} için tatil yok`,
-    emptyBody: 'Tatilde kimse işe beklenmez. Ülkenizin tatillerini seçin veya kendiniz ekleyin.',
+    emptyBody:
+      'Düzeninde ya da çizelgede aksi yazmıyorsa tatilde kimse işe beklenmez. Ülkenizin tatillerini seçin veya kendiniz ekleyin.',
     noRule: 'Tatilde çalışmaya fazladan ödeme yok',
     noRuleBody: 'Ücret kurallarınızda tatil için kural ya da ek ücret yok. Ekleyebilirsiniz.',
     halfDayFrom: (time: string) => `${time} itibarıyla`,

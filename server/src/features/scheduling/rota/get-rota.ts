@@ -31,7 +31,8 @@ export const getRota: UseCase<'getRota'> = async ({ db }, { caller, query }) => 
       patternNames(db, companyId),
       readPeople(db, company, week, { status: 'active', memberIds: reach.memberIds }),
       teamsOfMembers(db, companyId),
-      loadHolidays(db, companyId, week),
+      // The last night may run into one.
+      loadHolidays(db, companyId, { ...week, to: addDays(week.to, 1) }),
       loadPayPolicies(db, companyId),
     ]);
   const draftsOf = groupByMember(drafts);

@@ -76,6 +76,13 @@ export function moved(
   ];
 }
 
+/** Leave counts and pays by its day's hours, so those stay when its shift goes to someone else. */
+export function sparingLeave(change: DayChange): DayChange[] {
+  const { cell, blocks, backTo } = change;
+  if (backTo || blocks.length > 0 || !cell.published.absence) return [change];
+  return cell.isDraft ? [discarded(cell)] : [];
+}
+
 export function discarded(cell: RotaCell): DayChange {
   return { cell, blocks: cell.published.blocks, backTo: 'published' };
 }

@@ -6,11 +6,14 @@ import { strings } from '../strings';
 import type { RotaCell } from '../week/rows';
 import type { RotaWeek } from '../week/use-week';
 import type { DayEdit } from './outbox';
-import type { DayChange } from './plan-changes';
+import { sparingLeave, type DayChange } from './plan-changes';
 import { useOutbox } from './use-outbox';
 
 export interface RotaEditor {
-  /** Days that cannot be changed are left out, and with `allOrNone` stop the rest. */
+  /**
+   * Days that cannot be changed are left out, and with `allOrNone` stop the rest. A day of leave is
+   * emptied only by an edit of nothing else.
+   */
   apply(
     changes: readonly DayChange[],
     options?: { allOrNone?: boolean; alsoUndo?: () => void },
@@ -95,7 +98,8 @@ export function useEditor(week: RotaWeek): RotaEditor {
   const [lastDone, lastUndone] = [done.at(-1), undone.at(-1)];
   return {
     apply(changes, options) {
-      const real = changes.filter(
+      const isAlone = changes.length === 1 && !options?.alsoUndo;
+      const real = (isAlone ? changes : changes.flatMap(sparingLeave)).filter(
         ({ cell, blocks, backTo }) => backTo || !identicalBlocks(blocks, cell.blocks),
       );
       const fixed = real.find(({ cell }) => cell.fixed)?.cell.fixed;

@@ -1,4 +1,5 @@
 import { addDays, type LocalDate } from '@attendance/domain/calendar';
+import { meetsHoliday, worksOnHoliday } from '@attendance/domain/schedules';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Repeat from 'lucide-react-native/icons/repeat';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -67,7 +68,10 @@ export function DaysPanel({ tools, range, cells, onClose }: DaysPanelProps): Rea
   const blocks = cells.flatMap((each) => each.blocks);
   const drafts = cells.filter(({ isDraft }) => isDraft);
   const fixed = cells.every((each) => each.fixed) && cells[0]?.fixed;
-  const isHoliday = week.query.data?.holidays.some(({ date }) => date === cell?.date);
+  const holidays = week.query.data?.holidays ?? [];
+  const onHoliday = cells.filter((each) =>
+    each.blocks.some((block) => meetsHoliday(block, each.date, holidays)),
+  );
 
   /** A phone's sheet covers the rota, so it closes to show the result. */
   const done = (): void => (isWide ? setSheet(undefined) : onClose());
@@ -79,9 +83,9 @@ export function DaysPanel({ tools, range, cells, onClose }: DaysPanelProps): Rea
     if (chosen) builder.paint(range, chosen);
     done();
   }
-  const setOnBlocks = (fields: object): unknown =>
+  const setOnBlocks = (fields: object, days = cells): unknown =>
     editor.apply(
-      cells.map((each) => ({
+      days.map((each) => ({
         cell: each,
         blocks: each.blocks.map((block) => ({ ...block, ...fields })),
       })),
@@ -168,12 +172,14 @@ export function DaysPanel({ tools, range, cells, onClose }: DaysPanelProps): Rea
           )}
           {!isWide && <PaintBar onChange={paint} words={words} />}
           <HoursField onRead={paint} />
-          {blocks.length > 0 && <PlaceFields blocks={blocks} onChange={setOnBlocks} />}
-          {hasShift && isHoliday && (
+          {blocks.length > 0 && (
+            <PlaceFields blocks={blocks} onChange={(fields) => setOnBlocks(fields)} />
+          )}
+          {onHoliday.length > 0 && (
             <Toggle
               label={t.comesIn}
-              value={blocks.some(({ worksHoliday }) => worksHoliday)}
-              onChange={(worksHoliday) => setOnBlocks({ worksHoliday })}
+              value={onHoliday.every((each) => worksOnHoliday(each.blocks))}
+              onChange={(worksHoliday) => setOnBlocks({ worksHoliday }, onHoliday)}
             />
           )}
           {blocks.length > 0 && (

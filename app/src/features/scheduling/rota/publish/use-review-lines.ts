@@ -1,3 +1,4 @@
+import { addDays } from '@attendance/domain/calendar';
 import type { Block } from '@attendance/domain/schedules';
 import { useFormat, useStrings } from '#i18n';
 import { useQuery } from '#runtime';
@@ -26,6 +27,17 @@ export function useReviewLines({
   const enabled = sums.drafts.length > 0 && steps.every(({ refusal }) => refusal);
   const paySoFar =
     useQuery('previewPublishing', { query: { from, to, teamId } }, { enabled }).data?.items ?? [];
+  // A short rest is dated by the shift that follows it, which may be in the next week.
+  const morrow = addDays(to, 1);
+  const atEdge = new Set(sums.drafts.flatMap((day) => (day.date === to ? day.memberId : [])));
+  const pastEdge = useQuery(
+    'getRotaForecast',
+    { query: { from: morrow, to: morrow, teamId } },
+    { enabled: enabled && atEdge.size > 0 },
+  ).data?.warnings.filter(
+    ({ kind, memberId }) => atEdge.has(memberId) && ['short_rest', 'days_in_row'].includes(kind),
+  );
+  const warnings = [...sums.warned.flatMap((cell) => cell.warnings), ...(pastEdge ?? [])];
 
   const signed = (text: string): string => (text.startsWith('−') ? text : `+${text}`);
   const hoursGained = (minutes: number): string =>
@@ -35,16 +47,17 @@ export function useReviewLines({
       .filter(Boolean)
       .join(' · ');
 
-  function changeOf({ published, blocks }: RotaCell): string {
+  function changeOf({ published, blocks, isFreed }: RotaCell): string {
     const [was, now] = [published.blocks, blocks].map(inFull);
+    if (isFreed && !published.absence) return `${now} · ${t.freed}`;
     return was === now
       ? `${now} · ${describeBreaks(format, blocks) ?? t.detailsChanged}`
       : `${was} → ${now}`;
   }
 
-  const eachPerson = (
-    cells: RotaCell[],
-    describe: (cell: RotaCell) => string,
+  const eachPerson = <Day extends Pick<RotaCell, 'memberId' | 'date'>>(
+    cells: Day[],
+    describe: (cell: Day) => string,
     color?: ColorName,
   ): ReviewLine[] =>
     [...byMember(cells)].map(([id, days]) => ({
@@ -70,14 +83,7 @@ export function useReviewLines({
         ],
       })),
     ],
-    [
-      t.warnings,
-      eachPerson(
-        sums.warned,
-        ({ warnings }) => warnings.map(words.warning).join(' · '),
-        'attention',
-      ),
-    ],
+    [t.warnings, eachPerson(warnings, words.warning, 'attention')],
     [
       t.offered,
       open.drafts.map(({ date, block }) => ({

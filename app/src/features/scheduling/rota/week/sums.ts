@@ -10,6 +10,7 @@ export interface WeekSums extends HoursAndCost {
   overtimeMinutes: number;
   /** People whom the cost leaves out. */
   withNoRate: number;
+  /** Without a supervisor's own, which are a manager's to publish. */
   drafts: RotaCell[];
   warned: RotaCell[];
   warningCount: number;
@@ -40,7 +41,7 @@ export function sumsOf(rows: readonly PersonRow[], dayCount: number): WeekSums {
       day.minutes += cell.minutes;
       day.cents += row.cents === null ? 0 : (cell.cents ?? 0);
       sums.warningCount += cell.warnings.length;
-      if (cell.isDraft) sums.drafts.push(cell);
+      if (cell.isDraft && cell.fixed !== 'own') sums.drafts.push(cell);
       if (cell.warnings.length > 0) sums.warned.push(cell);
     });
   }

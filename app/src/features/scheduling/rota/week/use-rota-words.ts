@@ -81,7 +81,7 @@ export function useRotaWords(): RotaWords {
       const leave = published.leave && onDay(published.leave);
       const [first, ...others] = blocks;
       if (cell.fixed === 'not_employed') return face('away', t.notEmployed);
-      if (first && warnings[0])
+      if (warnings[0] && (first || isDraft))
         return face('warned', shifts(blocks), warning(warnings[0], { writeMinutes: hours }));
       if (leave && (published.absence || !first))
         return face('away', leave, isDraft ? shifts(blocks) : '');
