@@ -1,4 +1,5 @@
 export { calculatePay } from './calculate-pay';
+export { daysAsEarned } from './days-as-earned';
 export * from './leave-worth';
 export * from './line-sums';
 export { PayCalendar } from './pay-calendar';

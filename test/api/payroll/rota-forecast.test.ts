@@ -1,4 +1,5 @@
 import { addDays, fromMinuteOfDay } from '@attendance/domain/calendar';
+import { sumAmounts } from '@attendance/domain/money';
 import { PRESETS } from '@attendance/domain/pay';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -94,7 +95,9 @@ it.each(['standard', 'turkiye', 'california', 'germany'].map((name, seed) => [na
         workedMinutes,
       })),
     );
-    expect(paid.days).toMatchObject(planned.days);
+    expect(paid.days).toMatchObject(planned.days.map((day) => ({ ...day, gross: expect.any(String) })));
+    for (const { days, gross } of [...planned.rows, { ...planned.totals, days: planned.days }])
+      expect(sumAmounts(days.map((day) => day.gross))).toBe(gross);
     expect(paid.gross).toBe(planned.totals.gross);
     expect(Number(paid.gross)).toBeGreaterThan(7000);
   },
@@ -115,5 +118,26 @@ it('runs an open shift on to its end, takes an early lunch once, and forgets a m
   const { rows } = await forecast(16);
   expect(rows[0].days.map(({ workedMinutes }) => workedMinutes)).toEqual([
     0, 410, 480, 480, 480, 0, 0,
+  ]);
+});
+
+it("shows a missed meal and a week's rounding on the days that earn them", async () => {
+  server.clock.set(march(17, '10:00'));
+  const { manager, employee } = await openPaidWorkplace(server, { days: null, hourlyRate: '20' });
+  const { dayOf, draft, forecast } = rotaOf(manager);
+  const rules = [{ kind: 'weekly', afterMinutes: 1200, mult: '1.5', roundUpMinutes: 60 }];
+  await manager.call('setPayRules', { body: { ...PRESETS.california, rules, from: '2026-03-01' } });
+  await draft(
+    dayOf(employee, 23, [hours('09:00-17:00')]),
+    dayOf(employee, 24, [hours('09:00-18:00', { breakStart: '12:00', breakEnd: '12:30' })]),
+    dayOf(employee, 25, [hours('09:00-16:30', { breakStart: '15:00', breakEnd: '15:30' })]),
+    dayOf(employee, 29, [hours('09:00-13:00')]),
+  );
+  const { days } = (await forecast(23)).rows.find(({ gross }) => gross !== '0.00');
+  expect(days.map(({ gross }) => Number(gross))).toEqual([180, 170, 202, 0, 0, 0, 128]);
+  const missed = { meal: 1, byMinutes: 300, premium: '20.00' };
+  expect(days.flatMap(({ missedMeal }) => missedMeal ?? [])).toEqual([
+    { ...missed, takenAfterMinutes: null, dutyMinutes: 480 },
+    { ...missed, takenAfterMinutes: 360, dutyMinutes: 420 },
   ]);
 });

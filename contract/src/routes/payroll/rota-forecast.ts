@@ -5,7 +5,7 @@ import { defineRoutes } from '../../route';
 import { teamPeriodQuery } from '../company/teams';
 import { publishedSpan } from '../scheduling/rota-drafts';
 import { warningSchema } from '../scheduling/rota-settings';
-import { totalsSchema } from './timesheets';
+import { missedMealSchema, totalsSchema } from './timesheets';
 
 export const MAX_FORECAST_MEMBER_IDS = 100;
 const MAX_FORECAST_DAYS = 93;
@@ -14,8 +14,13 @@ const forecastDay = totalsSchema.pick({ workedMinutes: true, overtimeMinutes: tr
 
 const forecastRow = totalsSchema.extend({
   memberId: field.id,
-  /** One for each date of the period. */
-  days: z.array(forecastDay),
+  /** One for each date of the period, with its share of what is paid on the week's last day. */
+  days: z.array(
+    forecastDay.extend({
+      /** Where one earns a premium, which is part of `gross`. */
+      missedMeal: missedMealSchema.extend({ premium: field.money.nullable() }).optional(),
+    }),
+  ),
 });
 
 export type RotaForecastRow = z.output<typeof forecastRow>;

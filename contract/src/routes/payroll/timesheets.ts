@@ -38,6 +38,14 @@ const adjustment = z.discriminatedUnion('kind', [
   }),
 ]);
 
+/** The first meal that a day's duty needed and did not begin in time. Minutes are those of the duty. */
+export const missedMealSchema = z.object({
+  meal: z.int(),
+  byMinutes: z.int(),
+  takenAfterMinutes: z.int().nullable(),
+  dutyMinutes: z.int(),
+});
+
 const timesheetDay = totalsSchema.extend({
   date: field.date,
   /** Those of the rota that start on it. */
@@ -66,15 +74,7 @@ const timesheetDay = totalsSchema.extend({
     })
     .nullable(),
   isRestDay: z.boolean(),
-  /** The first meal that its duty needed and did not begin in time. Minutes are those of the duty. */
-  missedMeal: z
-    .object({
-      meal: z.int(),
-      byMinutes: z.int(),
-      takenAfterMinutes: z.int().nullable(),
-      dutyMinutes: z.int(),
-    })
-    .nullable(),
+  missedMeal: missedMealSchema.nullable(),
   breaches: breachesSchema,
   mealWaiver: z.object({ reason: z.string().nullable() }).nullable(),
   locked: z.boolean(),

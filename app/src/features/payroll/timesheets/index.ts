@@ -23,3 +23,4 @@ export const timesheetsFeature: AppFeature = {
 };
 
 export { DayDetails } from './day-details';
+export { useMissedMealText } from './missed-meal';

@@ -1,4 +1,5 @@
 import type { TimesheetDay } from '@attendance/contract';
+import type { MissedMeal } from '@attendance/domain/pay';
 import { useState, type ReactNode } from 'react';
 import { translated, useFormat, useStrings } from '#i18n';
 import { useAction, useMembership, useWrite } from '#runtime';
@@ -34,6 +35,18 @@ const missedMealStrings = translated({
   },
 });
 
+/** "No meal break in 8 h. One was due within 5 h." */
+export function useMissedMealText(): (missedMeal: MissedMeal) => string {
+  const t = useStrings(missedMealStrings);
+  const { duration } = useFormat();
+  return ({ meal, byMinutes, takenAfterMinutes, dutyMinutes }) =>
+    (takenAfterMinutes === null ? t.never : t.late)(
+      t.name(meal),
+      duration(takenAfterMinutes ?? dutyMinutes),
+      duration(byMinutes),
+    );
+}
+
 export function MissedMealPill({ day }: { day: TimesheetDay }): ReactNode {
   const t = useStrings(missedMealStrings);
   return day.missedMeal && !day.mealWaiver && <Pill tone="attention" label={t.missed} />;
@@ -49,7 +62,7 @@ export function MissedMealNote({
   onWaived?: () => void;
 }): ReactNode {
   const t = useStrings(missedMealStrings);
-  const { duration } = useFormat();
+  const describe = useMissedMealText();
   const write = useWrite();
   const { date, missedMeal, mealWaiver } = day;
   // The day's own lock does not decide it, but that of the day that pays for the meal.
@@ -58,8 +71,6 @@ export function MissedMealNote({
   const undo = useAction(() => write('removeMealWaiver', { params: { id: memberId, date } }));
   if (!missedMeal) return null;
 
-  const { meal, byMinutes, takenAfterMinutes, dutyMinutes } = missedMeal;
-  const describe = takenAfterMinutes === null ? t.never : t.late;
   const waived = mealWaiver?.reason ? `${t.waived}: “${mealWaiver.reason}”` : t.waived;
 
   return (
@@ -68,11 +79,7 @@ export function MissedMealNote({
       <Column gap={8} style={{ paddingVertical: 10 }}>
         <Column gap={0}>
           <Text variant="label" color={mealWaiver ? 'text' : 'attention'}>
-            {describe(
-              t.name(meal),
-              duration(takenAfterMinutes ?? dutyMinutes),
-              duration(byMinutes),
-            )}
+            {describe(missedMeal)}
           </Text>
           <Text variant="caption">{mealWaiver ? waived : t.owed}</Text>
         </Column>

@@ -1,6 +1,6 @@
 import { rangeOf, type RotaForecastRow, type RotaWarning } from '@attendance/contract';
 import { datesIn } from '@attendance/domain/calendar';
-import { sumTotals, Tally } from '@attendance/domain/pay';
+import { amountOf, daysAsEarned, sumTotals, Tally, type PayDay } from '@attendance/domain/pay';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { forecastOf } from './forecast-of';
@@ -19,10 +19,20 @@ export const getRotaForecast: UseCase<'getRotaForecast'> = async (
   const scope = { now: clock(), memberIds, withDrafts: true };
   for await (const [forecast] of forecastOf(db, company, range, scope)) {
     if (!forecast?.hasRow) continue;
-    const { member, totals, days } = forecast.figures;
-    rows.push({ ...totals, memberId: member.id, days: days.map((day) => sumTotals([day])) });
+    const { member, totals } = forecast.figures;
+    const days = daysAsEarned(forecast.figures.days);
+    rows.push({ ...totals, memberId: member.id, days: days.map(describeDay) });
     days.forEach((day, index) => tallies[index]?.add(day));
     for (const warning of forecast.warnings) warnings.push({ ...warning, memberId: member.id });
   }
   return { rows, days: tallies.map((tally) => tally.totals()), totals: sumTotals(rows), warnings };
 };
+
+function describeDay(day: PayDay): RotaForecastRow['days'][number] {
+  const { date, lines, missedMeal } = day;
+  const totals = sumTotals([day]);
+  const line = lines.find(({ basis }) => basis?.dates?.includes(date));
+  return missedMeal && line
+    ? { ...totals, missedMeal: { ...missedMeal, premium: amountOf(line) } }
+    : totals;
+}

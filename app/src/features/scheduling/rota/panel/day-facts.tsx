@@ -2,6 +2,7 @@ import { fromCents } from '@attendance/domain/money';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Column, Text } from '#ui';
+import { useMissedMealText } from '../../../payroll/timesheets';
 import { describeBreaks, describeHours } from '../../schedules';
 import type { RotaTools } from '../layout-props';
 import type { RotaCell } from '../week/rows';
@@ -16,7 +17,8 @@ export function DayFacts({
 }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { blocks, minutes, cents, published } = cell;
+  const describeMeal = useMissedMealText();
+  const { blocks, minutes, cents, published, missedMeal } = cell;
   const face = words.faceOf(cell);
   const cost =
     week.showsCost &&
@@ -39,6 +41,11 @@ export function DayFacts({
             {line}
           </Text>
         ) : null,
+      )}
+      {missedMeal && (
+        <Text variant="caption" color="attention">
+          {`${describeMeal(missedMeal)} ${t.mealPremium(missedMeal.premium && format.money(missedMeal.premium))}`}
+        </Text>
       )}
       {cell.warnings.map((warning) => (
         <Text key={warning.kind} variant="label" color="attention">

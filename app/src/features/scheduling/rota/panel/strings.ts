@@ -26,6 +26,10 @@ export const strings = translated({
     move: 'Move',
     copy: 'Copy',
     publishedAs: (hours: string) => `Draft. Published: ${hours}`,
+    mealPremium: (amount: string | null) =>
+      `That adds an hour's pay${amount ? `, ${amount}` : ''}.`,
+    missedMeals: (count: number) =>
+      `${plural(count, 'day earns', 'days earn')} an hour's pay for a missed meal break`,
     discardDraft: 'Discard the draft',
     usual: 'Back to the usual hours',
     makeOpen: 'Make it an open shift',
@@ -65,6 +69,10 @@ export const strings = translated({
     move: 'Taşı',
     copy: 'Kopyala',
     publishedAs: (hours: string) => `Taslak. Yayımlanan: ${hours}`,
+    mealPremium: (amount: string | null) =>
+      `Bunun için bir saatlik ücret${amount ? ` (${amount})` : ''} eklenir.`,
+    missedMeals: (count: number) =>
+      `${count} günde eksik yemek molası için bir saatlik ücret ödenir`,
     discardDraft: 'Taslağı sil',
     usual: 'Olağan saatlere dön',
     makeOpen: 'Açık vardiya yap',

@@ -20,6 +20,8 @@ export function WeekPanel({
   const today = useToday();
   const hasMouse = useHasMouse();
   const { drafts, warned, overtimeMinutes, withNoRate } = week.sums;
+  const missedMeals = week.rows.flatMap(({ cells }) => cells.filter((cell) => cell.missedMeal));
+  const [firstMissed] = missedMeals;
 
   return (
     <SidePanel
@@ -41,6 +43,11 @@ export function WeekPanel({
     >
       {overtimeMinutes > 0 && (
         <Text color="attention">{t.overtime(words.hours(overtimeMinutes))}</Text>
+      )}
+      {firstMissed && (
+        <Touchable onPress={() => builder.select(rangeAt(placeOf(firstMissed)))}>
+          <Text color="attention">{t.missedMeals(missedMeals.length)}</Text>
+        </Touchable>
       )}
       {week.showsCost && withNoRate > 0 && (
         <Text color="attention">{t.withoutRate(withNoRate)}</Text>

@@ -30,6 +30,8 @@ export interface RotaCell {
   minutes: number;
   /** Null with no rate, and missing until it is known. */
   cents?: number | null;
+  /** One that earns a premium, which is part of `cents`. */
+  missedMeal?: RotaForecastRow['days'][number]['missedMeal'];
   warnings: RotaWarning[];
   unavailable: UnavailableTime[];
 }
@@ -118,6 +120,7 @@ function cellOf(sources: RowSources, date: LocalDate, index: number): RotaCell {
     isFreed: blocks.length > 0 && due.length === 0,
     minutes: scheduledMinutesOf(due),
     cents: centsOf(forecast?.row.days[index]),
+    missedMeal: edit ? undefined : forecast?.row.days[index]?.missedMeal,
     warnings: edit ? [] : (forecast?.warnings.filter((warning) => warning.date === date) ?? []),
     unavailable: unavailable.filter((entry) => appliesOn(entry, date)),
   };
