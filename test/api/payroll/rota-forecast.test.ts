@@ -95,7 +95,9 @@ it.each(['standard', 'turkiye', 'california', 'germany'].map((name, seed) => [na
         workedMinutes,
       })),
     );
-    expect(paid.days).toMatchObject(planned.days.map((day) => ({ ...day, gross: expect.any(String) })));
+    expect(paid.days).toMatchObject(
+      planned.days.map((day) => ({ ...day, gross: expect.any(String) })),
+    );
     for (const { days, gross } of [...planned.rows, { ...planned.totals, days: planned.days }])
       expect(sumAmounts(days.map((day) => day.gross))).toBe(gross);
     expect(paid.gross).toBe(planned.totals.gross);

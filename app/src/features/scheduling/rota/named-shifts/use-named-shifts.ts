@@ -3,6 +3,6 @@ import { useQuery } from '#runtime';
 
 const NONE = { items: [], proposed: [], revision: 0 };
 
-export function useNamedShifts(): Reply<'listNamedShifts'> {
-  return useQuery('listNamedShifts').data ?? NONE;
+export function useNamedShifts({ isReadOnEntry = true } = {}): Reply<'listNamedShifts'> {
+  return useQuery('listNamedShifts', undefined, { isReadOnEntry }).data ?? NONE;
 }

@@ -7,7 +7,7 @@ import { strings } from './strings';
 
 export function HoursField({ onRead }: { onRead: (paint: Paint) => void }): ReactNode {
   const t = useStrings(strings);
-  const read = useHoursReader(useNamedShifts().items);
+  const read = useHoursReader(useNamedShifts({ isReadOnEntry: false }).items);
   const [text, setText] = useState('');
   const [wasTried, setWasTried] = useState(false);
   const { paint, words } = read(text);

@@ -14,14 +14,16 @@ interface PlaceFieldsProps {
 }
 
 const [NONE, MIXED] = ['', 'mixed'];
+/** The rota's screen keeps both lists fresh, and this is drawn anew for every cell that the keys pass. */
+const AS_KEPT = { isReadOnEntry: false };
 
 /** The job and site of one block or many, each only where the company has a choice. */
 export function PlaceFields({ blocks, onChange }: PlaceFieldsProps): ReactNode {
   const t = useStrings(strings);
-  const jobs = (useQuery('listJobs').data?.items ?? []).filter(
+  const jobs = (useQuery('listJobs', undefined, AS_KEPT).data?.items ?? []).filter(
     ({ id, archived }) => !archived || blocks.some(({ jobId }) => jobId === id),
   );
-  const zones = useQuery('listZones').data?.items ?? [];
+  const zones = useQuery('listZones', undefined, AS_KEPT).data?.items ?? [];
 
   function select(
     name: keyof JobAndSite,

@@ -1,5 +1,6 @@
-import { MAX_FORECAST_MEMBER_IDS, type Reply } from '@attendance/contract';
+import { MAX_FORECAST_MEMBER_IDS, type Reply, type RotaMember } from '@attendance/contract';
 import type { DateRange } from '@attendance/domain/calendar';
+import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useClient, useQuery } from '#runtime';
 import type { Outbox } from '../edits/outbox';
@@ -17,6 +18,20 @@ function byPerson(reply: Reply<'getRotaForecast'> | undefined): Map<string, Pers
   const warnings = byMember(reply?.warnings ?? []);
   return new Map(
     reply?.rows.map((row) => [row.memberId, { row, warnings: warnings.get(row.memberId) ?? [] }]),
+  );
+}
+
+/** Those whose week differs between two replies. A holiday or a lock bears on everyone. */
+function peopleChanged(earlier: Rota, later: Rota): string[] {
+  const weekOf = (rota: Rota, { days, drafts, ...member }: RotaMember): unknown => [
+    member,
+    [...days, ...(drafts ?? [])].map((place) => rota.distinctDays[place ?? -1]),
+    rota.holidays,
+    rota.lockedThrough,
+  ];
+  const weeks = new Map(earlier.members.map((member) => [member.id, weekOf(earlier, member)]));
+  return later.members.flatMap((member) =>
+    isEqual(weeks.get(member.id), weekOf(later, member)) ? [] : member.id,
   );
 }
 
@@ -59,7 +74,7 @@ export function useForecast(
     // Without an answer they stay pending, and are asked for with the whole week.
     const fresh = await asked.then(byPerson, () => undefined);
     const latest = ids.filter((id) => lastAsked.current.get(id) === turn);
-    if (!fresh || latest.length === 0) return;
+    if (!fresh || latest.length === 0) return fresh !== undefined;
     update((people, pending) => {
       for (const id of latest) {
         const forecast = isFew && fresh.get(id);
@@ -68,6 +83,7 @@ export function useForecast(
         else people.delete(id);
       }
     });
+    return true;
   });
 
   useEffect(() => {
@@ -98,8 +114,13 @@ export function useForecast(
 
   const seen = useRef(rota);
   const followRota = useEffectEvent(() => {
-    if (rota && seen.current?.from === rota.from && seen.current !== rota) void whole.reload();
+    const earlier = seen.current;
     seen.current = rota;
+    if (!rota || earlier?.from !== rota.from || earlier === rota) return;
+    const ids = peopleChanged(earlier, rota);
+    if (ids.length > MAX_FORECAST_MEMBER_IDS) void whole.reload();
+    else if (ids.length > 0)
+      void reprice(ids, false).then((isPriced) => isPriced || whole.reload());
   });
   useEffect(() => followRota(), [rota]);
 

@@ -35,6 +35,19 @@ export interface RotaWeek extends DateRange {
 /** So that two people who edit one week see each other's work. */
 const REFRESH_EVERY = 20 * SECOND;
 
+/** This runs for everyone on each edit, so only the edits themselves are compared by value. */
+function sameSources(one: RowSources, other: RowSources): boolean {
+  return (
+    one.rota === other.rota &&
+    one.dates === other.dates &&
+    one.forecast === other.forecast &&
+    one.isBeingPriced === other.isBeingPriced &&
+    one.unavailable === other.unavailable &&
+    isEqual(one.saved, other.saved) &&
+    isEqual(one.waiting, other.waiting)
+  );
+}
+
 /** The week as published, then as drafted, then as edited on this device, with its forecast. */
 export function useWeek({ from, to }: DateRange, teamId: string | undefined): RotaWeek {
   const outbox = useOutbox();
@@ -70,8 +83,7 @@ export function useWeek({ from, to }: DateRange, teamId: string | undefined): Ro
             unavailable: unavailable.get(id),
           };
           const earlier = made.get(id);
-          if (earlier?.sources.rota === rota && isEqual(earlier.sources, sources))
-            return earlier.row;
+          if (earlier && sameSources(earlier.sources, sources)) return earlier.row;
           const fresh = rowOf(sources);
           const row = earlier && isEqual(earlier.row, fresh) ? earlier.row : fresh;
           made.set(id, { sources, row });
