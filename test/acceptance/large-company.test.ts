@@ -14,11 +14,18 @@ async function scrollTo({ page }, text) {
   while ((await target.count()) === 0) await page.mouse.wheel(0, 100_000);
 }
 
-it('shows that a lock waits for its turn, and then its outcome', async () => {
+it('shows that a file and a lock wait for their turn, and then the outcome', async () => {
   const { manager, addShift, report } = await openPaidWorkplace(server);
   await addShift('02-10T09:00', '02-10T17:00');
   const app = await stage.as(manager);
   await app.open('/reports?month=2026-02');
+  await app.see('Gross pay');
+  const openForFile = fillGate(server);
+  const taking = app.takeFile('Share CSV');
+  await app.see('Waiting for its turn…');
+  openForFile();
+  expect((await taking).bytes.toString()).toContain('Ayşe');
+
   await app.tap('More');
   await app.tap('Lock February');
   const lock = app.page.getByRole('button', { name: 'Lock', exact: true });

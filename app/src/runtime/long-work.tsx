@@ -1,4 +1,4 @@
-import { isLong, type Route } from '@attendance/contract';
+import { isLong, routes, type Route } from '@attendance/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
@@ -23,9 +23,13 @@ const strings = translated({
   },
 });
 
-/** Screens fetch their reports by themselves, even out of view, and show their own skeletons. */
+/**
+ * Screens fetch their reports by themselves, even out of view, and show their own skeletons. The
+ * check of what is unsettled is the first half of a lock or a file, and takes as long.
+ */
 const isAskedFor = (route: Route): boolean =>
-  isLong(route) && (route.method !== 'GET' || Boolean(route.download));
+  route === routes.getUnsettled ||
+  (isLong(route) && (route.method !== 'GET' || Boolean(route.download)));
 
 /** How a lock, import or file is going that the server could not finish at once. Nothing, while there is none. */
 export function LongWork({ style }: { style?: ViewStyle }): ReactNode {
