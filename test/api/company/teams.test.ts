@@ -118,8 +118,14 @@ describe('teamId', async () => {
     });
     await start(march(2, '09:30'), person);
     await end(march(2, '17:00'), person);
+    await start(march(16, '09:00'), person);
+    await end(march(16, '17:00'), person);
     await start(march(17, '08:50'), person);
     await askForSunday(person);
+    await person.call('addUnavailability', { body: { weekdays: [2] } });
+    const block = { start: '10:00', end: '12:00' };
+    await manager.call('saveRotaDraft', { body: { days: [{ memberId, date: '2026-03-16', blocks: [{ ...block, breakStart: '10:15', breakEnd: '11:50' }] }] } });
+    await manager.call('createOpenShift', { body: { date: '2026-03-20', block: { ...block, note: `Help ${person.displayName}` }, teamId: (person === painter ? paint : assembly).id } });
   }
   await manager.call('setRate', { ...paramsOf(painter), body: { hourlyRate: '90' } });
   await manager.call('setLock', { body: { through: '2026-03-08' } });
@@ -149,8 +155,9 @@ describe('teamId', async () => {
   });
 
   it.each(narrowable)('narrows %s to one team', async (name) => {
+    const isOfAWeek = ['getRota', 'previewPublishing'].includes(name);
     const inputFor = ({ id: teamId }) => ({
-      query: name === 'getRota' ? { from: '2026-03-16', teamId } : { ...query, teamId },
+      query: { ...(isOfAWeek ? { from: '2026-03-16', to: '2026-03-22' } : query), teamId },
     });
     const reply = await manager.call(name, inputFor(paint));
     const text =
