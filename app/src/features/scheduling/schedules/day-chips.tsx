@@ -5,7 +5,6 @@ import { useFormat } from '#i18n';
 import {
   Column,
   FieldFrame,
-  NARROW_TEXT_SCALE,
   RADIUS,
   Row,
   Text,
@@ -49,7 +48,7 @@ export function DayChips({ days, fixed, value, onChange, label, error }: DayChip
               <Column justify="center" style={[styles.chip, surface]}>
                 <Text
                   variant="label"
-                  maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+                  maxFontSizeMultiplier={1.15}
                   align="center"
                   color={isChosen ? 'onPrimary' : 'text'}
                 >
