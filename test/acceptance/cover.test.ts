@@ -52,7 +52,7 @@ it('lets an employee swap, take a shift, say when they cannot work and add a cal
 
   const phone = await stage.as(ayse);
   await phone.tap('My schedule');
-  await phone.see('Barista · Depo · Delivery', 'With Selim');
+  await phone.see('Barista · Depo · Delivery', 'With Selim', 'Day off', 'No hours yet');
   await phone.tap('Take');
   await phone.tap('Take');
   await phone.see('The shift is yours', '10:00–14:00');

@@ -43,6 +43,8 @@ it('shows published days with who of the team is in, and nothing of drafts or of
     ['09:00', undefined, false],
     ['10:00', undefined, true],
   ]);
+  const { days: bens } = await ben.call('getMySchedule', { query: { from: MON } });
+  expect(bens.findIndex(({ isUnplanned }) => isUnplanned)).toBe(7);
   const options = await ayse.call('listSwapOptions', {
     query: { date: TUE, withMemberId: ben.memberId },
   });

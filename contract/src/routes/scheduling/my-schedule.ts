@@ -10,6 +10,8 @@ const ownDay = rotaDaySchema.extend({
   date: field.date,
   /** It is changed, and they have usual hours from which it departs. */
   isUnusual: z.boolean().default(false),
+  /** They have no usual hours, and its week is past the last that the rota has set for them. */
+  isUnplanned: z.boolean().default(false),
   holiday: z
     .object({ name: z.string(), startsAt: field.time.nullable(), comesIn: z.boolean() })
     .optional(),

@@ -19,16 +19,16 @@ export function OwnDayRow({ day }: { day: OwnDay }): ReactNode {
   const words = useLeaveWords();
   const placeOf = usePlaceOf();
   const [isSwapping, setIsSwapping] = useState(false);
-  const { date, blocks, absence, leave, isUnusual, holiday, colleagues } = day;
+  const { date, blocks, absence, leave, isUnusual, isUnplanned, holiday, colleagues } = day;
 
   const shifts = absence ? [] : shiftsAmong(blocks, date, holiday ? [{ ...holiday, date }] : []);
   const coming = shifts.filter((block) => placeBlock(format.wallClock, date, block).startAt > now);
-  const isFreed = holiday && !absence && shifts.length === 0;
+  const isFreed = holiday && !absence && !isUnplanned && shifts.length === 0;
   const about = leave && words.onDay(leave);
   const name = `${date === today ? t.today : format.weekday(weekdayOf(date), 'short')}, ${format.dayOfMonth(date)}`;
 
   function describeHoliday(): string | undefined {
-    if (!holiday || absence) return holiday?.name;
+    if (!holiday || absence || isUnplanned) return holiday?.name;
     if (holiday.comesIn) return t.comeIn(holiday.name);
     if (holiday.startsAt && !isFreed)
       return t.halfDay(holiday.name, format.timeOfDay(holiday.startsAt));
@@ -54,6 +54,8 @@ export function OwnDayRow({ day }: { day: OwnDay }): ReactNode {
           instead={
             absence ? (
               <Pill tone="attention" label={about ?? t.kinds[absence]} />
+            ) : isUnplanned ? (
+              <Text color="muted">{t.unplanned}</Text>
             ) : (
               isFreed && <Pill label={t.holiday} />
             )

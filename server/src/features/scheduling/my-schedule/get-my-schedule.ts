@@ -1,11 +1,13 @@
 import { MAX_COLLEAGUES_NAMED, MY_SCHEDULE_DAYS, type OwnDay } from '@attendance/contract';
-import { addDays, datesIn, LATEST_DATE, type LocalDate } from '@attendance/domain/calendar';
+import { addDays, datesIn, LATEST_DATE, weekOf, type LocalDate } from '@attendance/domain/calendar';
+import { policyOn } from '@attendance/domain/pay';
 import { blocksOverlap, worksOnHoliday, type Block } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { max } from 'drizzle-orm';
 import { matching, readCompany, scheduleExceptions } from '#db';
 import type { UseCase } from '../../../feature';
 import { readSpells } from '../../company/memberships';
+import { loadPayPolicies } from '../../terms/pay-rules';
 import { readCrew, readTeamId, type Crew } from '../cover';
 import { rotaDayOf } from '../rota';
 
@@ -16,9 +18,10 @@ export const getMySchedule: UseCase<'getMySchedule'> = async ({ db, clock }, { c
   const range = { from, to: addDays(from, MY_SCHEDULE_DAYS - 1) };
   const dates = datesIn(range).filter((date) => date <= LATEST_DATE);
   const teamId = await readTeamId(db, caller);
-  const [crew, spells, [latest]] = await Promise.all([
+  const [crew, spells, policies, [latest]] = await Promise.all([
     readCrew(db, company, range, { teamId }),
     readSpells(db, caller),
+    loadPayPolicies(db, companyId),
     db
       .select({ date: max(scheduleExceptions.date) })
       .from(scheduleExceptions)
@@ -28,6 +31,7 @@ export const getMySchedule: UseCase<'getMySchedule'> = async ({ db, clock }, { c
   const colleaguesOn = await findColleagues(crew, memberId, dates);
   const usualOn = crew.published.usualBlocksOf(memberId);
   const hasUsualHours = dates.some((date) => usualOn(date).length > 0);
+  const plannedThrough = latest?.date && weekOf(latest.date, policyOn(policies, from).weekStart).to;
   const days = dates.map((date): OwnDay => {
     const day = rotaDayOf(crew.published, memberId, spells, date);
     const holiday = crew.holidays.find((one) => one.date === date);
@@ -35,6 +39,7 @@ export const getMySchedule: UseCase<'getMySchedule'> = async ({ db, clock }, { c
       ...day,
       date,
       isUnusual: day.changed && hasUsualHours,
+      isUnplanned: !hasUsualHours && date > (plannedThrough ?? ''),
       holiday: holiday && { ...holiday, comesIn: !day.absence && worksOnHoliday(day.blocks) },
       colleagues: colleaguesOn.get(date),
     };
