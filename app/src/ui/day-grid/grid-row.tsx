@@ -1,13 +1,14 @@
 import type { LocalDate } from '@attendance/domain/calendar';
-import { memo, type ReactNode } from 'react';
-import { Platform, Pressable, Text, View, type Role, type TextProps } from 'react-native';
+import { memo, type CSSProperties, type ReactNode } from 'react';
+import { Platform, Pressable, Text, View, type Role } from 'react-native';
 import { FONT_FAMILY } from '../text';
 import { themedStyles } from '../themed-styles';
 import type { GridContent, GridPlace, GridWidths } from './layout';
 import { Pinned } from './scroller';
 
+const IN_BROWSER = Platform.OS === 'web';
 /** React Native's own roles lack the one for a grid's cell. */
-const CELL = Platform.OS === 'web' ? ('gridcell' as Role) : 'button';
+const CELL = IN_BROWSER ? ('gridcell' as Role) : 'button';
 
 interface GridRowProps<Item> {
   content: Omit<GridContent<Item>, 'nameTitle'>;
@@ -33,8 +34,11 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
   const role: Role = look === 'titles' ? 'columnheader' : CELL;
   const sizeOf = (width: number): object => ({ width, lineHeight: (height - 1) / widths.scale });
   const scrolls = widths.whole > widths.view + 1;
-  const Box = (onPress ? Pressable : View) as typeof Pressable;
   const daySize = sizeOf(widths.day);
+  const pressOn = (date: LocalDate | null): ((event: object) => void) | undefined =>
+    onPress &&
+    ((event) =>
+      onPress({ key: content.keyOf(item), date }, 'shiftKey' in event && event.shiftKey === true));
 
   function cell(
     key: string,
@@ -48,36 +52,46 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
     const shared = {
       id: hasCursor ? cursor.id : undefined,
       role: kind === 'name' && look !== 'titles' ? 'rowheader' : role,
-      onPress:
-        onPress &&
-        ((event) =>
-          onPress(
-            { key: content.keyOf(item), date },
-            'shiftKey' in event && event.shiftKey === true,
-          )),
-    } satisfies TextProps;
+    };
+    const press = pressOn(date);
     const outline = hasCursor && styles.cursor;
-    return typeof inside === 'string' ? (
-      <Text
-        key={key}
-        {...shared}
-        numberOfLines={1}
-        style={[
-          styles.text,
-          styles[kind],
-          look && styles[look],
-          isMarked && styles.marked,
-          size,
-          outline,
-        ]}
-      >
-        {inside}
-      </Text>
-    ) : (
+
+    // A month has thirty of these to a row. As `Text`, each would be a layer for the browser to clip and paint.
+    if (IN_BROWSER && typeof inside === 'string' && kind === 'day' && !look) {
+      const css = { width: widths.day, ...(isMarked && styles.marked), ...outline };
+      return (
+        <div key={key} {...shared} onClick={press} style={css as CSSProperties}>
+          {inside}
+        </div>
+      );
+    }
+    if (typeof inside === 'string')
+      return (
+        <Text
+          key={key}
+          {...shared}
+          onPress={press}
+          numberOfLines={1}
+          style={[
+            styles.text,
+            styles[kind],
+            look && styles[look],
+            isMarked && styles.marked,
+            size,
+            outline,
+          ]}
+        >
+          {inside}
+        </Text>
+      );
+
+    // In a browser the grid has the focus and the keys, so a cell needs only its click.
+    const Box = (press && !IN_BROWSER ? Pressable : View) as typeof Pressable;
+    return (
       <Box
         key={key}
         {...shared}
-        tabIndex={onPress && -1}
+        {...(IN_BROWSER ? { onClick: press } : { onPress: press })}
         style={[
           styles.box,
           kind === 'total' && styles.totalBox,
@@ -104,6 +118,7 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
         top !== undefined && styles.placed,
         look === 'sums' && styles.last,
         Boolean(editor) && styles.raised,
+        IN_BROWSER && !look && [styles.text, styles.day, styles.inherited, sizeOf(widths.whole)],
         { top, height },
       ]}
     >
@@ -143,7 +158,9 @@ type GridHeadingProps = Pick<GridRowProps<never>, 'widths' | 'height' | 'positio
   title: string;
 };
 
-export function GridHeading({ title, widths, position, top, height }: GridHeadingProps): ReactNode {
+export const GridHeading = memo(Heading);
+
+function Heading({ title, widths, position, top, height }: GridHeadingProps): ReactNode {
   const styles = useStyles();
   return (
     <View
@@ -173,6 +190,8 @@ const useStyles = themedStyles(({ card, line, text, muted, primary, attention, b
   name: { paddingLeft: 14, fontWeight: '600' },
   day: { textAlign: 'center', fontVariant: ['tabular-nums'] },
   total: { textAlign: 'right', fontVariant: ['tabular-nums'], paddingRight: 10 },
+  /** What a browser's plain days take from their row. */
+  inherited: { whiteSpace: 'nowrap', cursor: 'pointer' } as object,
   titles: { color: muted, fontWeight: '400' },
   marked: { color: attention },
   sums: { fontWeight: '600' },
