@@ -36,10 +36,21 @@ export const erasedWithCache = (name: string): string => PREFIX + name;
 const RECENT_KEYS = `${PREFIX}recent`;
 const MAX_STORED = 80;
 
-/** A reply that says nothing new keeps the old object, so nothing made from it is made again. */
+/** A reply or field that says nothing new keeps the old object, so nothing made from it is made again. */
 function update(slot: Slot, { data, fetchedAt }: Cached<unknown>): void {
   const before = slot.get()?.data;
-  slot.set({ data: isEqual(before, data) ? before : data, fetchedAt });
+  slot.set({ data: isEqual(before, data) ? before : withOldFields(before, data), fetchedAt });
+}
+
+function withOldFields(before: unknown, data: unknown): unknown {
+  if (!before || data?.constructor !== Object) return data;
+  const old = new Map(Object.entries(before));
+  return Object.fromEntries(
+    Object.entries(data).map(([name, now]) => [
+      name,
+      isEqual(old.get(name), now) ? old.get(name) : now,
+    ]),
+  );
 }
 
 /** The API's latest replies, kept on the device so that screens open at once and offline. */

@@ -48,6 +48,8 @@ interface DayGridProps<Item> {
 const HEADING_HEIGHT = 27;
 /** So many are drawn past either edge, so that a quick scroll shows no gap. */
 const SPARE_ROWS = 8;
+/** Any change of rows has the browser go over all of them, so they come and go a few at a time. */
+const ROWS_AT_ONCE = 3;
 
 /**
  * People by days, for any number of people. It fills the rest of a `desk` screen, and keeps titles and
@@ -192,9 +194,10 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
                   <GridRow {...atEdge} height={row} item={sums} look="sums" position={rowCount} />
                 )
               }
-              onScroll={(moved) =>
-                setRowsAbove(Math.floor(Object.assign(offset.current, moved).y / row))
-              }
+              onScroll={(moved) => {
+                const { y } = Object.assign(offset.current, moved);
+                setRowsAbove(ROWS_AT_ONCE * Math.round(y / row / ROWS_AT_ONCE));
+              }}
             >
               <View
                 {...pointerProps}

@@ -132,6 +132,12 @@ function fixedBy({ rota, member }: RowSources, date: LocalDate, day: RotaDay): R
   return day.notEmployed ? 'not_employed' : undefined;
 }
 
+/** All of a reply that bears on one person, for telling whether it changed. Places in `distinctDays` shift between replies. */
+export function shareOf(rota: Rota, { days, drafts = [], ...member }: RotaMember): unknown {
+  const week = [...days, ...drafts].map((place) => rota.distinctDays[place ?? -1]);
+  return [member, week, rota.holidays, rota.lockedThrough];
+}
+
 /** Someone who works no shifts is still shown while they have hours of their own, which bear on their pay. */
 export function isOnRota({ worksShifts, follows, days, drafts }: RotaMember, rota: Rota): boolean {
   return (

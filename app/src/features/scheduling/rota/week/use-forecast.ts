@@ -1,10 +1,10 @@
-import { MAX_FORECAST_MEMBER_IDS, type Reply, type RotaMember } from '@attendance/contract';
+import { MAX_FORECAST_MEMBER_IDS, type Reply } from '@attendance/contract';
 import type { DateRange } from '@attendance/domain/calendar';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useClient, useQuery } from '#runtime';
 import type { Outbox } from '../edits/outbox';
-import { byMember, type PersonForecast, type Rota } from './rows';
+import { byMember, shareOf, type PersonForecast, type Rota } from './rows';
 
 interface Repriced {
   /** The week and team that it is for. */
@@ -21,17 +21,10 @@ function byPerson(reply: Reply<'getRotaForecast'> | undefined): Map<string, Pers
   );
 }
 
-/** Those whose week differs between two replies. A holiday or a lock bears on everyone. */
 function peopleChanged(earlier: Rota, later: Rota): string[] {
-  const weekOf = (rota: Rota, { days, drafts, ...member }: RotaMember): unknown => [
-    member,
-    [...days, ...(drafts ?? [])].map((place) => rota.distinctDays[place ?? -1]),
-    rota.holidays,
-    rota.lockedThrough,
-  ];
-  const weeks = new Map(earlier.members.map((member) => [member.id, weekOf(earlier, member)]));
+  const before = new Map(earlier.members.map((member) => [member.id, shareOf(earlier, member)]));
   return later.members.flatMap((member) =>
-    isEqual(weeks.get(member.id), weekOf(later, member)) ? [] : member.id,
+    isEqual(before.get(member.id), shareOf(later, member)) ? [] : member.id,
   );
 }
 

@@ -9,6 +9,7 @@ import {
   byMember,
   isOnRota,
   rowOf,
+  shareOf,
   type PersonRow,
   type Rota,
   type RotaCell,
@@ -35,16 +36,17 @@ export interface RotaWeek extends DateRange {
 /** So that two people who edit one week see each other's work. */
 const REFRESH_EVERY = 20 * SECOND;
 
-/** This runs for everyone on each edit, so only the edits themselves are compared by value. */
+/** This runs for everyone on each edit, so little is compared by value. */
 function sameSources(one: RowSources, other: RowSources): boolean {
   return (
-    one.rota === other.rota &&
     one.dates === other.dates &&
     one.forecast === other.forecast &&
     one.isBeingPriced === other.isBeingPriced &&
     one.unavailable === other.unavailable &&
     isEqual(one.saved, other.saved) &&
-    isEqual(one.waiting, other.waiting)
+    isEqual(one.waiting, other.waiting) &&
+    (one.rota === other.rota ||
+      isEqual(shareOf(one.rota, one.member), shareOf(other.rota, other.member)))
   );
 }
 
@@ -83,8 +85,8 @@ export function useWeek({ from, to }: DateRange, teamId: string | undefined): Ro
             unavailable: unavailable.get(id),
           };
           const earlier = made.get(id);
-          if (earlier && sameSources(earlier.sources, sources)) return earlier.row;
-          const fresh = rowOf(sources);
+          const fresh =
+            earlier && sameSources(earlier.sources, sources) ? earlier.row : rowOf(sources);
           const row = earlier && isEqual(earlier.row, fresh) ? earlier.row : fresh;
           made.set(id, { sources, row });
           return row;
