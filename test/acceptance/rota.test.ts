@@ -88,6 +88,11 @@ it("copies a café's week, makes five changes and publishes, in 20 actions or fe
   await user.drag(['Cara Diaz', TUE], ['Dev Patel', TUE], 'Control');
   await app.see('9.5 h rest', '2 warnings');
   await expect.poll(() => rowOf(app, 'Ben Chen').innerText()).toContain('15 h · $300');
+  await cellOf(app, 'Dev Patel', WED).click();
+  await app.see(
+    '7 h · $160.00',
+    "No meal break in 7 h. One was due within 5 h. That adds an hour's pay, $20.00.",
+  );
   await app.expectAccessible();
 
   await user.tap('Publish 69 changes');
