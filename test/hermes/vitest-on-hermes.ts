@@ -13,7 +13,11 @@ export const vi = {
   spyOn,
   useFakeTimers({ now }) {
     const toFake = ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'];
-    clock = FakeTimers.withGlobal(globalThis).install({ now, toFake, shouldClearNativeTimers: true });
+    clock = FakeTimers.withGlobal(globalThis).install({
+      now,
+      toFake,
+      shouldClearNativeTimers: true,
+    });
   },
   useRealTimers: () => clock.uninstall(),
   setSystemTime: (time) => clock.setSystemTime(new Date(time)),

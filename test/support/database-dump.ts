@@ -5,14 +5,21 @@ async function tablesIn(pool) {
     `select table_name as name, max(column_name = 'company_id') as ofCompany
      from information_schema.columns where table_schema = database() group by table_name order by table_name`,
   );
-  return tables.map(({ name, ofCompany }) => ({ name, key: name === 'companies' ? 'id' : ofCompany && 'company_id' }));
+  return tables.map(({ name, ofCompany }) => ({
+    name,
+    key: name === 'companies' ? 'id' : ofCompany && 'company_id',
+  }));
 }
 
 const companyTables = new WeakMap();
 
 /** Some tests take thousands of these, so it reads only the tables in which the company has rows. */
 async function dumpCompany(pool, companyId) {
-  if (!companyTables.has(pool)) companyTables.set(pool, (await tablesIn(pool)).filter(({ key }) => key));
+  if (!companyTables.has(pool))
+    companyTables.set(
+      pool,
+      (await tablesIn(pool)).filter(({ key }) => key),
+    );
   const tables = companyTables.get(pool);
   const [[hasRows]] = await pool.query(
     `select ${tables.map(() => 'exists (select 1 from ?? where ?? = ?) as ??').join()}`,
@@ -21,7 +28,11 @@ async function dumpCompany(pool, companyId) {
   const dump = {};
   for (const { name, key } of tables)
     [dump[name]] = hasRows[name]
-      ? await pool.query({ sql: 'select * from ?? where ?? = ?', dateStrings: true }, [name, key, companyId])
+      ? await pool.query({ sql: 'select * from ?? where ?? = ?', dateStrings: true }, [
+          name,
+          key,
+          companyId,
+        ])
       : [[]];
   return dump;
 }
@@ -30,7 +41,8 @@ async function dumpCompany(pool, companyId) {
 export async function dumpDatabase({ $client: pool }: Database, companyId?: string) {
   if (companyId) return JSON.stringify(await dumpCompany(pool, companyId), null, 1);
   const dump = {};
-  for (const { name } of await tablesIn(pool)) [dump[name]] = await pool.query('select * from ??', [name]);
+  for (const { name } of await tablesIn(pool))
+    [dump[name]] = await pool.query('select * from ??', [name]);
   return JSON.stringify(dump, null, 1);
 }
 

@@ -131,7 +131,7 @@ export class BrowserDriver implements Driver {
 
   /** Scans what is on screen against WCAG 2.2 AA. */
   async expectAccessible() {
-    await this.page.evaluate(axe.source);
+    if (!(await this.page.evaluate(() => 'axe' in window))) await this.page.evaluate(axe.source);
     const { violations } = await this.page.evaluate(() =>
       window.axe.run({
         runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],

@@ -124,8 +124,24 @@ describe('teamId', async () => {
     await askForSunday(person);
     await person.call('addUnavailability', { body: { weekdays: [2] } });
     const block = { start: '10:00', end: '12:00' };
-    await manager.call('saveRotaDraft', { body: { days: [{ memberId, date: '2026-03-16', blocks: [{ ...block, breakStart: '10:15', breakEnd: '11:50' }] }] } });
-    await manager.call('createOpenShift', { body: { date: '2026-03-20', block: { ...block, note: `Help ${person.displayName}` }, teamId: (person === painter ? paint : assembly).id } });
+    await manager.call('saveRotaDraft', {
+      body: {
+        days: [
+          {
+            memberId,
+            date: '2026-03-16',
+            blocks: [{ ...block, breakStart: '10:15', breakEnd: '11:50' }],
+          },
+        ],
+      },
+    });
+    await manager.call('createOpenShift', {
+      body: {
+        date: '2026-03-20',
+        block: { ...block, note: `Help ${person.displayName}` },
+        teamId: (person === painter ? paint : assembly).id,
+      },
+    });
   }
   await manager.call('setRate', { ...paramsOf(painter), body: { hourlyRate: '90' } });
   await manager.call('setLock', { body: { through: '2026-03-08' } });
