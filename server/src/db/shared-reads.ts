@@ -24,16 +24,15 @@ interface Round {
   rowsById: Promise<Map<string, unknown[]>>;
 }
 
-const roundsOf = new WeakMap<Queryable, Map<unknown, Map<string, Round[]>>>();
+/** Not beside it in a `WeakMap`, whose values outlive the young heap, and with them a batch's rows. */
+type ReadingTogether = Queryable & { roundsByRead?: Map<unknown, Map<string, Round[]>> };
 
 /**
  * For one batch of callers who each read their own records. Through it, a `companyRead` or `memberRead`
  * that several of them make is one query, and is not made twice. So it must not outlast the batch.
  */
 export function readingTogether<Db extends Queryable>(db: Db): Db {
-  const together: Db = Object.create(db);
-  roundsOf.set(together, new Map());
-  return together;
+  return Object.assign(Object.create(db), { roundsByRead: new Map() });
 }
 
 /** A prepared read of one company's rows, which it finds with `ofCompany`. */
@@ -63,7 +62,7 @@ export function memberRead<Given extends MemberSlots, Row extends { memberId: st
   }
   return (db, values) => {
     const { companyId, memberIds, ...rest } = values;
-    if (!memberIds || !roundsOf.has(db)) return read(db, values);
+    if (!memberIds || !('roundsByRead' in db)) return read(db, values);
     const reads = [...new Set(memberIds)].flatMap(
       (id) => join(db, readFor, { companyId, id }, rest) ?? [],
     );
@@ -84,14 +83,24 @@ export function ofMembers(
   return and(eq(columns.companyId, companyId), memberIds && inList(columns.memberId, memberIds));
 }
 
+/** What `ofMembers` needs to find people of any companies. */
+export function memberValuesOf(people: readonly { companyId: string; memberId: string }[]): {
+  [Name in keyof MemberSlots]: Value;
+} {
+  const companyId = people[0]?.companyId ?? '';
+  return people.every((person) => person.companyId === companyId)
+    ? { companyId, memberIds: people.map(({ memberId }) => memberId) }
+    : { owners: people.map((person) => [person.companyId, person.memberId]) };
+}
+
 /** Null unless the database is reading together. */
 function join<Row>(
-  db: Queryable,
+  db: ReadingTogether,
   readFor: (db: Queryable, askers: Asker[], rest: Values) => Promise<Map<string, Row[]>>,
   asker: Asker,
   rest: Values,
 ): Promise<Row[]> | null {
-  const byRead = roundsOf.get(db);
+  const byRead = db.roundsByRead;
   if (!byRead) return null;
   const byValues = byRead.get(readFor) ?? new Map<string, Round[]>();
   const key = JSON.stringify(rest);

@@ -2,7 +2,8 @@ import { createHmac } from 'node:crypto';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { readCompany, users } from '../../../server/src/db';
+import { inTransaction, readCompany, users } from '../../../server/src/db';
+import { loadTimecards } from '../../../server/src/features/clock/shifts';
 import { dumpDatabase } from '../../support/database-dump';
 import { locationStart, punch } from '../../support/punches';
 import { serverForFile, TUESDAY_MORNING } from '../../support/server-for-file';
@@ -219,6 +220,30 @@ describe('exactly once', () => {
     ).toBe('outside_zone');
     expect(await employee.refusal('startShift', { body })).toBe('outside_zone');
     expect((await manager.call('startShift', { body })).memberId).toBe(manager.memberId);
+  });
+
+  it('holds for a batch from several companies, which locks only its own people', async () => {
+    const other = await openWorkplace(server);
+    const people = [employee, other.employee, manager, other.manager];
+    const starts = people.map(() => locationStart(server));
+    const startAll = () =>
+      Promise.all(people.map((person, index) => person.call('startShift', starts[index])));
+    const first = await startAll();
+    expect(await startAll()).toEqual(first);
+
+    const keys = people.map(({ memberId }, index) => ({
+      companyId: index % 2 ? other.company.id : company.id,
+      memberId,
+    }));
+    const scope = { now: clock.now(), since: clock.now(), skipBusy: true };
+    const shiftsFound = async (tx, sought) =>
+      (await loadTimecards(tx, sought, scope)).flatMap((card) => card.shifts.map(({ id }) => id));
+    await inTransaction(server.db, async (holder) => {
+      const held = await shiftsFound(holder, keys.slice(0, 2));
+      const free = await inTransaction(server.db, (tx) => shiftsFound(tx, keys));
+      expect(held.sort()).toEqual([first[0].id, first[1].id].sort());
+      expect(free.sort()).toEqual([first[2].id, first[3].id].sort());
+    });
   });
 
   it('opens one shift of many started at once, and the database itself refuses a second', async () => {

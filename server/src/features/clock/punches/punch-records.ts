@@ -1,8 +1,7 @@
 import { DAY } from '@attendance/domain/calendar';
 import type { Punch, PunchRefusal } from '@attendance/domain/punches';
-import { and } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import {
-  inList,
   matching,
   newId,
   prepared,
@@ -47,7 +46,7 @@ export function toPunchRow(
   };
 }
 
-const readRows = prepared((db, { companyIds, clientIds }: Slots<'companyIds' | 'clientIds'>) => {
+const readRows = prepared((db, { keys }: Slots<'keys'>) => {
   const { companyId, memberId, clientId, verdict, shiftId, shiftRevision } = punches;
   return db
     .select({ memberId, clientId, verdict, zoneId: shifts.zoneId, entry: shiftHistory })
@@ -57,7 +56,7 @@ const readRows = prepared((db, { companyIds, clientIds }: Slots<'companyIds' | '
       shiftHistory,
       matching(shiftHistory, { companyId, memberId, shiftId, revision: shiftRevision }),
     )
-    .where(and(inList(companyId, companyIds), inList(clientId, clientIds)));
+    .where(sql`(${companyId}, ${clientId}) in (${keys})`);
 });
 
 export const punchKey = ({
@@ -70,10 +69,10 @@ export async function readFirstOutcomes(
   db: Queryable,
   sought: readonly (MemberKey & { clientId?: string })[],
 ): Promise<Map<string, PunchOutcome>> {
-  const rows = await readRows(db, {
-    companyIds: sought.map(({ companyId }) => companyId),
-    clientIds: sought.flatMap(({ clientId }) => clientId ?? []),
-  });
+  const keys = sought.flatMap(({ companyId, clientId }) =>
+    clientId ? [[companyId, clientId]] : [],
+  );
+  const rows = keys.length > 0 ? await readRows(db, { keys }) : [];
   return new Map(
     rows.map(({ entry, zoneId, verdict, ...punch }) => {
       const shift = entry && {

@@ -1,9 +1,16 @@
 import { MAX_SHIFT_LENGTH } from '@attendance/domain/shifts';
 import { and, eq, gte, or, sql, type SQL } from 'drizzle-orm';
-import { inList, members, prepared, shifts, users, type Queryable, type Slots } from '#db';
+import {
+  members,
+  ofMembers,
+  prepared,
+  shifts,
+  users,
+  type MemberSlots,
+  type Queryable,
+  type Slots,
+} from '#db';
 import { spellColumns } from '../../company/memberships';
-
-type Holders = Slots<'companyIds' | 'memberIds'>;
 
 const { companyId, id: memberId, userId, role, status, lockedUntil } = members;
 
@@ -11,7 +18,7 @@ const { companyId, id: memberId, userId, role, status, lockedUntil } = members;
 const consentOf = (db: Queryable): SQL<0 | 1 | null> =>
   sql`${db.select({ given: users.locationConsent }).from(users).where(eq(users.id, userId))}`;
 
-const selectHolders = (db: Queryable, { companyIds, memberIds }: Holders) =>
+const selectHolders = (db: Queryable, holders: MemberSlots) =>
   db
     .select({
       companyId,
@@ -25,19 +32,19 @@ const selectHolders = (db: Queryable, { companyIds, memberIds }: Holders) =>
     })
     // A scan, which the optimiser prefers for a small table, would wait on other people's locks.
     .from(members, { forceIndex: 'PRIMARY' })
-    .where(and(inList(companyId, companyIds), inList(memberId, memberIds)));
+    .where(ofMembers(holders, { companyId, memberId }));
 
-export const lockMembers = prepared((db, holders: Holders) =>
+export const lockMembers = prepared((db, holders: MemberSlots) =>
   selectHolders(db, holders).for('update'),
 );
 
-export const lockFreeMembers = prepared((db, holders: Holders) =>
+export const lockFreeMembers = prepared((db, holders: MemberSlots) =>
   selectHolders(db, holders).for('update', { skipLocked: true }),
 );
 
 export const readShiftsSince = prepared(
-  (db, { companyIds, memberIds, since }: Holders & Slots<'since'>) => {
-    const ofMembers = and(inList(shifts.companyId, companyIds), inList(shifts.memberId, memberIds));
+  (db, { since, ...holders }: MemberSlots & Slots<'since'>) => {
+    const isTheirs = ofMembers(holders, shifts);
     const isRecent = and(
       gte(shifts.startAt, sql`${since} - ${MAX_SHIFT_LENGTH}`),
       // One that was voided while open has no end, and may be restored.
@@ -46,12 +53,12 @@ export const readShiftsSince = prepared(
     const closed = db
       .select()
       .from(shifts, { forceIndex: 'PRIMARY' })
-      .where(and(ofMembers, isRecent));
+      .where(and(isTheirs, isRecent));
     // By its own key, since an open shift is of any age if no server ran to close it.
     const open = db
       .select()
       .from(shifts, { forceIndex: 'one_open_shift' })
-      .where(and(ofMembers, eq(shifts.isOpen, 1)));
+      .where(and(isTheirs, eq(shifts.isOpen, 1)));
     return closed.unionAll(open);
   },
 );

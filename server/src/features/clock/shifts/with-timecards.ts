@@ -1,5 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { readCompanies, type Transaction } from '#db';
+import { memberValuesOf, readCompanies, type Transaction } from '#db';
 import type { MemberKey } from '../../../callers';
 import { groupByMember } from '../../../lib/group-by';
 import { found } from '../../../refusal';
@@ -21,13 +21,10 @@ export async function loadTimecards(
   keys: readonly MemberKey[],
   { now, since, skipBusy }: TimecardScope,
 ): Promise<Timecard[]> {
-  const ids = {
-    companyIds: keys.map((key) => key.companyId),
-    memberIds: keys.map((key) => key.memberId),
-  };
+  const ids = memberValuesOf(keys);
   const holders = await (skipBusy ? lockFreeMembers : lockMembers)(tx, ids);
   const [companyRows, shiftsOf] = await Promise.all([
-    readCompanies(tx, ids),
+    readCompanies(tx, { companyIds: keys.map((key) => key.companyId) }),
     readShiftsSince(tx, { ...ids, since }).then(groupByMember),
   ]);
 

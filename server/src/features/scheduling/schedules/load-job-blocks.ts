@@ -1,24 +1,25 @@
 import { addDays, type DateRange, type Instant, type WallClock } from '@attendance/domain/calendar';
 import { placeBlock, type PlacedBlock } from '@attendance/domain/schedules';
 import { and, between } from 'drizzle-orm';
-import { inList, prepared, scheduleExceptions, type Queryable, type Slots } from '#db';
+import {
+  memberValuesOf,
+  ofMembers,
+  prepared,
+  scheduleExceptions,
+  type MemberSlots,
+  type Queryable,
+  type Slots,
+} from '#db';
 import type { MemberKey } from '../../../callers';
 import { groupByMember } from '../../../lib/group-by';
 
-const readDays = prepared(
-  (
-    db,
-    { companyIds, memberIds, from, to }: Slots<'companyIds' | 'memberIds' | keyof DateRange>,
-  ) => {
-    const { companyId, memberId, date, blocks } = scheduleExceptions;
-    return db
-      .select({ memberId, date, blocks })
-      .from(scheduleExceptions, { forceIndex: 'PRIMARY' })
-      .where(
-        and(inList(companyId, companyIds), inList(memberId, memberIds), between(date, from, to)),
-      );
-  },
-);
+const readDays = prepared((db, { from, to, ...which }: MemberSlots & Slots<keyof DateRange>) => {
+  const { memberId, date, blocks } = scheduleExceptions;
+  return db
+    .select({ memberId, date, blocks })
+    .from(scheduleExceptions, { forceIndex: 'PRIMARY' })
+    .where(and(ofMembers(which, scheduleExceptions), between(date, from, to)));
+});
 
 const utcDateOf = (at: Instant): string => new Date(at).toISOString().slice(0, 10);
 
@@ -33,8 +34,7 @@ export async function loadJobBlocks(
 ): Promise<(memberId: string, wallClock: WallClock) => PlacedBlock[]> {
   if (people.length === 0) return () => [];
   const daysOf = await readDays(db, {
-    companyIds: people.map(({ companyId }) => companyId),
-    memberIds: people.map(({ memberId }) => memberId),
+    ...memberValuesOf(people),
     // A day on either side for the time zone, and one before for a night.
     from: addDays(utcDateOf(Math.min(...instants)), -2),
     to: addDays(utcDateOf(Math.max(...instants)), 1),
