@@ -14,7 +14,8 @@ import {
 import { MAX_SHIFT_LENGTH } from '../shifts';
 import { calendarDay, type CalendarDay, type CompanyTerms } from './calendar-day';
 import type { PayJob } from './pay-line';
-import { countsDuties, countsWeeks, policyOn, type PayPolicy } from './rules';
+import { cutIntoPremiumSpans, type PremiumSpan } from './premium-spans';
+import { countsDuties, countsWeeks, policyOn, type PayPolicy, type Premium } from './rules';
 
 const LONGEST_SHIFT_DAYS = MAX_SHIFT_LENGTH / DAY;
 
@@ -33,6 +34,7 @@ export class PayCalendar {
   private readonly days: readonly CalendarDay[];
   private readonly daysByDate: ReadonlyMap<LocalDate, CalendarDay>;
   private readonly jobs: Map<string, PayJob>;
+  private readonly premiumSpans = new Map<readonly Premium[], (PremiumSpan[] | undefined)[]>();
 
   constructor(
     readonly terms: CompanyTerms,
@@ -84,6 +86,13 @@ export class PayCalendar {
     while (instant < day.startAt) day = this.day(day.index - 1);
     while (instant >= day.endAt) day = this.day(day.index + 1);
     return day;
+  }
+
+  /** When each premium pays on a day, worked out once for everyone. */
+  premiumSpansOn(index: number, premiums: readonly Premium[]): PremiumSpan[] {
+    let byDay = this.premiumSpans.get(premiums);
+    if (!byDay) this.premiumSpans.set(premiums, (byDay = this.slots()));
+    return (byDay[index] ??= cutIntoPremiumSpans(this.wallClock, this.day(index), premiums));
   }
 
   jobOf(id: string | null | undefined): PayJob | null {

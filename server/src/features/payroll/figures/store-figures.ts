@@ -11,7 +11,7 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { goesBeyondOvertime } from '@attendance/domain/timesheets';
 import {
   exactKeysOf,
-  insertAll,
+  insertAsMade,
   lockedFigures,
   matching,
   type CompanyRow,
@@ -23,8 +23,6 @@ import { storedDuring } from './locked-days';
 import { hasWorkOrPay } from './member-figures';
 import { toStoredDay } from './stored/stored-days';
 import { toStoredSums } from './stored/stored-sums';
-
-const ROWS_AT_ONCE = 50;
 
 export interface StoredOutcome {
   lacksRate: boolean;
@@ -46,9 +44,8 @@ export async function storeFigures(
   await endAtTheLock(tx, company, memberIds);
   const wallClock = wallClockOf(company.timeZone);
   const outcomes = new Map<string, StoredOutcome>();
-  const rows: (typeof lockedFigures.$inferInsert)[] = [];
 
-  for (const part of monthPartsOf(range)) {
+  async function* rowsOf(part: DateRange): AsyncGenerator<typeof lockedFigures.$inferInsert> {
     const daySpans = datesIn(part).map((date) => wallClock.spanOf({ from: date, to: date }));
     for await (const figures of briefFiguresOf(tx, company, part, { memberIds })) {
       const { id: memberId, displayName, payrollId } = figures.member;
@@ -66,7 +63,7 @@ export async function storeFigures(
         nightEndsAt: figures.days.at(-1)?.nightEndsAt ?? null,
       });
       if (days.some((day) => day.hasRow))
-        rows.push({
+        yield {
           ...part,
           companyId: company.id,
           memberId,
@@ -74,11 +71,10 @@ export async function storeFigures(
           payrollId,
           days,
           sums: toStoredSums(figures.days),
-        });
-      if (rows.length === ROWS_AT_ONCE) await insertAll(tx, lockedFigures, rows.splice(0));
+        };
     }
   }
-  await insertAll(tx, lockedFigures, rows);
+  for (const part of monthPartsOf(range)) await insertAsMade(tx, lockedFigures, rowsOf(part));
   return outcomes;
 }
 
