@@ -13,10 +13,10 @@ export const endShift: UseCase<'endShift'> = async (services, { caller, body }) 
   });
   if (!withMonth) return shift;
 
-  const month = await readTogether(services, async ({ db, clock }) =>
+  const read = await readTogether(services, async ({ db, clock }) =>
     readMonthPay(db, (await readAccount(db, caller)).company, caller.memberId, clock()),
   ).catch((error: unknown) =>
     services.log.error({ error }, 'An end was saved, but its month could not be read'),
   );
-  return { ...shift, month: month ?? undefined };
+  return { ...shift, month: read?.month };
 };

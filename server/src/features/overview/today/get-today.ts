@@ -35,16 +35,21 @@ async function readToday(services: Services, caller: MemberCaller): Promise<Toda
   const today = wallClock.dateAt(clock());
   const range = { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD) };
 
-  const [shifts, days, zones, month, unread, { looseEnds, endRequests, settledIds }, terms] =
-    await Promise.all([
-      shiftsDuring(db, caller, wallClock.spanOf(range)),
-      readPlannedDays(db, membership, wallClock, range),
-      everyZoneOf(db, companyId),
-      readMonthPay(db, company, memberId, clock()),
-      readUnreadCounts(db, caller),
-      readLooseEnds(db, company, caller, clock()),
-      readOwnTerms(db, caller, today, range),
-    ]);
+  const [
+    shifts,
+    zones,
+    { month, schedules },
+    unread,
+    { looseEnds, endRequests, settledIds },
+    terms,
+  ] = await Promise.all([
+    shiftsDuring(db, caller, wallClock.spanOf(range)),
+    everyZoneOf(db, companyId),
+    readMonthPay(db, company, memberId, clock(), range.to),
+    readUnreadCounts(db, caller),
+    readLooseEnds(db, company, caller, clock()),
+    readOwnTerms(db, caller, today, range),
+  ]);
   return {
     memberId,
     shifts: shifts.map(presentShift),
@@ -55,7 +60,7 @@ async function readToday(services: Services, caller: MemberCaller): Promise<Toda
     endRequests: endRequests.filter(
       ({ decidedAt }) => !decidedAt || clock() - Date.parse(decidedAt) < DECISION_SHOWN_FOR,
     ),
-    days,
+    days: await readPlannedDays(db, membership, schedules, wallClock, range),
     zones: zones.filter(({ archived }) => !archived),
     ...terms,
     month,

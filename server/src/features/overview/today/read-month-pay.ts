@@ -1,19 +1,22 @@
 import type { Today } from '@attendance/contract';
-import { monthOf, rangeOfMonth, type Instant } from '@attendance/domain/calendar';
+import { monthOf, rangeOfMonth, type Instant, type LocalDate } from '@attendance/domain/calendar';
+import type { Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
 import { Refusal } from '../../../refusal';
 import { briefFiguresOf } from '../../payroll/figures';
 
+/** With the schedules that it rests on, which then need no second read. */
 export async function readMonthPay(
   db: Queryable,
   company: CompanyRow,
   memberId: string,
   now: Instant,
-): Promise<Today['month']> {
+  schedulesThrough?: LocalDate,
+): Promise<{ month: Today['month']; schedules: Schedules }> {
   const month = monthOf(wallClockOf(company.timeZone).dateAt(now));
-  const scope = { memberIds: [memberId] };
-  for await (const { totals } of briefFiguresOf(db, company, rangeOfMonth(month), scope))
-    return { month, pay: totals.pay };
+  const scope = { memberIds: [memberId], schedulesThrough };
+  for await (const { totals, schedules } of briefFiguresOf(db, company, rangeOfMonth(month), scope))
+    return { month: { month, pay: totals.pay }, schedules };
   throw new Refusal('not_found');
 }

@@ -76,6 +76,7 @@ export function calculatorFor(
         member,
         days,
         terms: records,
+        schedules,
         totals: sumTotals(days),
         wasThereDuring,
         hasBlocksInWeekOf,

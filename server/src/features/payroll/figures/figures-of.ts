@@ -1,4 +1,4 @@
-import type { DateRange } from '@attendance/domain/calendar';
+import type { DateRange, LocalDate } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable, ShiftRow } from '#db';
 import { Refusal } from '../../../refusal';
@@ -16,6 +16,8 @@ interface FiguresScope {
   /** In place of `memberIds`: those of these people who have a row. */
   among?: readonly string[];
   overrides?: TermOverrides;
+  /** For a caller who goes on to read later days from the figures' `schedules`. */
+  schedulesThrough?: LocalDate;
 }
 
 type FiguresReader<Shift> = (
@@ -54,7 +56,7 @@ async function* iterate<Shift extends PayShift>(
   db: Queryable,
   company: CompanyRow,
   range: DateRange,
-  { memberIds, among = memberIds, overrides = {} }: FiguresScope = {},
+  { memberIds, among = memberIds, overrides = {}, schedulesThrough = range.to }: FiguresScope = {},
 ): AsyncGenerator<MemberFigures<Shift>> {
   const [calendar, roster] = await Promise.all([
     loadCalendar(db, company, range, overrides, among),
@@ -71,7 +73,9 @@ async function* iterate<Shift extends PayShift>(
   }
 
   let reading = readAhead();
-  const schedules = await loadSchedules(db, company.id, calendar.reach, among);
+  const { reach } = calendar;
+  const to = schedulesThrough > reach.to ? schedulesThrough : reach.to;
+  const schedules = await loadSchedules(db, company.id, { from: reach.from, to }, among);
   const calculate = calculatorFor(company, calendar, overrides.schedules?.(schedules) ?? schedules);
   while (reading) {
     const batch = await reading;

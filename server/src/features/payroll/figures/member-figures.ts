@@ -1,6 +1,6 @@
 import type { LocalDate, Span } from '@attendance/domain/calendar';
 import type { PayDay, PersonRecords, Totals } from '@attendance/domain/pay';
-import type { AbsenceKind } from '@attendance/domain/schedules';
+import type { AbsenceKind, Schedules } from '@attendance/domain/schedules';
 import type { MemberRow, ShiftRow } from '#db';
 
 /** For a range that is wholly locked, the name and payroll id are as they were at the lock. */
@@ -15,6 +15,8 @@ export interface MemberFigures<Shift = ShiftRow> {
   member: ListedMember;
   totals: Totals;
   terms: Pick<PersonRecords, 'rates' | 'jobRates' | 'employment'>;
+  /** Right for the range, and for the day before it. */
+  schedules: Schedules;
   /** Every date of the range, in order. */
   days: DayFigures<Shift>[];
   /** Whether they were an employee, or on a shift, at some time in a part of the range. */
