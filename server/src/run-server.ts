@@ -17,6 +17,8 @@ import { readSettings, serverSettings } from './process/settings';
 import { watchClock } from './process/watch-clock';
 
 const LONGEST_DRAIN = 25 * SECOND;
+/** A write for each line takes a twentieth of a busy server's time. What waits is written on exit. */
+const LOG_BUFFER = { sync: false, minLength: 8192, periodicFlush: SECOND / 10 };
 
 /** Makes this process a server, set up from its environment, until a signal drains it. */
 export async function runServer(pushTransport: Transport): Promise<void> {
@@ -24,7 +26,7 @@ export async function runServer(pushTransport: Transport): Promise<void> {
   const toldToStop = hearStopSignal();
   const settings = readSettings(serverSettings, process.env);
   const reviewer = readReviewer(process.env);
-  const log = createLog(settings.LOG_LEVEL, destination({ sync: false }));
+  const log = createLog(settings.LOG_LEVEL, destination(LOG_BUFFER));
   const { MIN_APP_VERSION: used } = settings;
   if (used !== (process.env.MIN_APP_VERSION || used))
     log.warn({ used }, "MIN_APP_VERSION is later than this server's own app, so that is used");
