@@ -52,7 +52,7 @@ export async function insertAll<Table extends MySqlTable>(
 
 /**
  * The same for large rows that are made one by one. Each is encoded as it comes: as objects that wait
- * for their statement, they outlive the young heap, and collecting them slows a lock by a quarter.
+ * for their statement, they would outlive the young heap.
  */
 export async function insertAsMade<Table extends MySqlTable>(
   tx: Transaction,
