@@ -60,9 +60,9 @@ export function memberRead<Given extends MemberSlots, Row extends { memberId: st
     const owners = askers.map(({ companyId, id }) => [companyId, id]);
     return groupBy(await read(db, { ...rest, owners }), (row) => row.memberId);
   }
-  return (db, values) => {
+  return (db: ReadingTogether, values) => {
     const { companyId, memberIds, ...rest } = values;
-    if (!memberIds || !('roundsByRead' in db)) return read(db, values);
+    if (!memberIds || !db.roundsByRead) return read(db, values);
     const reads = [...new Set(memberIds)].flatMap(
       (id) => join(db, readFor, { companyId, id }, rest) ?? [],
     );
