@@ -40,6 +40,9 @@ it("keeps an employee's first page under 350 kB, signed out or in", async () => 
   expect(await bytesToShow(await stage.freshInstall(), 'Send code')).toBeLessThan(350_000);
   const app = await stage.as(employee);
   await app.see('Scan QR to start');
+  // A reply is shown before it is stored, which is done under a lock.
+  const locks = () => app.page.evaluate(() => navigator.locks.query());
+  await expect.poll(async () => JSON.stringify(await locks())).not.toContain('cache:');
   expect(await bytesToShow(app, 'Scan QR to start')).toBeLessThan(350_000);
 });
 
