@@ -1,5 +1,5 @@
 import type { Instant } from '@attendance/domain/calendar';
-import { monotonicFactory } from 'ulid';
+import { encodeTime, monotonicFactory } from 'ulid';
 
 // Ids are no secrets, since every query is confined to the caller's company.
 const nextUlid = monotonicFactory(Math.random);
@@ -8,3 +8,6 @@ const nextUlid = monotonicFactory(Math.random);
 export function newId(now: Instant): string {
   return nextUlid(now);
 }
+
+/** Sorts before every id that was made from then on. */
+export const idFloorAt = (at: Instant): string => encodeTime(at);

@@ -9,6 +9,7 @@ import {
 } from '@attendance/domain/workday';
 import { and, eq, gte, isNotNull, ne, notInArray } from 'drizzle-orm';
 import {
+  idFloorAt,
   inList,
   memberRead,
   ofMembers,
@@ -37,14 +38,16 @@ const readUnpunchedEnds = memberRead((db, which: ShiftSlots) =>
     .where(and(isShiftDuring(which), notInArray(shifts.endMethod, ['qr', 'kiosk']))),
 );
 
-const readEndRequests = memberRead((db, which: MemberSlots & Slots<'since'>) => {
+const readEndRequests = memberRead((db, which: MemberSlots & Slots<'since' | 'leastId'>) => {
   const { memberId, id, endAt, status, at } = shiftRequests;
   return db
     .select({ memberId, id })
-    .from(shiftRequests)
+    .from(shiftRequests, { forceIndex: 'by_member' })
     .where(
       and(
         ofMembers(which, shiftRequests),
+        // Nobody asks about a time before it has come, and the index holds ids.
+        gte(id, which.leastId),
         isNotNull(endAt),
         ne(status, 'withdrawn'),
         gte(at, which.since),
@@ -73,7 +76,7 @@ export async function readLooseEnds(
 
   const [stored, asked, confirmedExits] = await Promise.all([
     shiftsDuring(db, member, span),
-    readEndRequests(db, { ...own, since: span.startAt }),
+    readEndRequests(db, { ...own, since: span.startAt, leastId: idFloorAt(span.startAt - DAY) }),
     readConfirmedExits(db, own),
   ]);
   const isAsked = inList(
