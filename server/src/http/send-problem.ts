@@ -36,6 +36,9 @@ function toRefusal(error: unknown): Refusal {
   const { statusCode = 500 } = error as FastifyError;
   if (statusCode === 413) return new Refusal('too_large');
   if (statusCode < 500)
-    return invalidInput({ field: 'body', message: 'Send well-formed JSON as application/json' });
+    return invalidInput({
+      field: 'body',
+      message: 'Send well-formed JSON as application/json, and a file as application/octet-stream',
+    });
   return new Refusal('internal');
 }

@@ -60,7 +60,11 @@ describe('a request', () => {
   it('is not for its subject to cancel where it is an absence, such as a suspension', async () => {
     const workplace = await open();
     const { manager, employee } = workplace;
-    const typeId = await addLeaveType(workplace, { kind: 'absence', pay: 'unpaid', accrual: undefined });
+    const typeId = await addLeaveType(workplace, {
+      kind: 'absence',
+      pay: 'unpaid',
+      accrual: undefined,
+    });
     const suspension = await manager.call('createLeave', {
       body: { memberId: employee.memberId, typeId, from: '2026-03-23', to: '2026-03-24' },
     });
