@@ -7,7 +7,7 @@ import { ensureDemoCompany } from './demo/ensure-demo-company';
 import { DEMO_EMPLOYEE, DEMO_MANAGER, DEPO, type DemoPerson } from './demo/staff';
 
 const PHONE = { width: 375, height: 760 };
-const DESK = { width: 1280, height: 860 };
+const DESK = { width: 1440, height: 860 };
 
 const server = await startTestServer({
   appDirectory: `${import.meta.dirname}/../app/dist/browser`,
@@ -97,7 +97,11 @@ try {
   await save('manager-day', sideBySide(live, review, inbox));
 
   await manager.setViewportSize(DESK);
-  await save('reports', screen(manager, 'reports', DEMO_EMPLOYEE.name));
+  await save('rota', screen(manager, 'rota?date=2026-03-23', DEMO_EMPLOYEE.name));
+  await save(
+    'timesheets',
+    screen(manager, 'timesheets?from=2026-03-09&to=2026-03-15', DEMO_EMPLOYEE.name),
+  );
 } finally {
   await browser.close();
   await server.close();
