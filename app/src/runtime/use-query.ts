@@ -51,7 +51,6 @@ export function useQuery<Name extends RouteName>(
   const cached = entry ?? NOTHING;
   const data = useSyncExternalStore(cached.subscribe, () => cached.get()?.data);
 
-  // Out of view it may fetch nothing, and those in view must not be joined to that.
   const source = isInView ? (sourceOf(name, api.cached('getMe').get()?.data) as Name) : name;
 
   async function fetchIfNeeded(): Promise<true> {
@@ -62,7 +61,9 @@ export function useQuery<Name extends RouteName>(
     return true;
   }
 
-  const key = enabled && (isInView || data === undefined) ? cacheKeyOf(source, input).path : null;
+  // Out of view it may fetch nothing, and those in view must not be joined to that.
+  const key =
+    enabled && (isInView || data === undefined) ? [cacheKeyOf(source, input).path, isInView] : null;
   const { error, mutate } = useSWR(key, fetchIfNeeded, {
     refreshInterval: everyMs,
     revalidateIfStale: isReadOnEntry,
