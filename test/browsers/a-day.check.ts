@@ -56,6 +56,9 @@ it.each(Object.keys(ENGINES))('gets from sign-in to the payroll file in %s', asy
   await app.open('/today');
   await app.tap('Start with location');
   await app.see('On shift · Depo', /^Started 0?9:04/);
+  // The screen says so before the server has the start.
+  const latestShift = async () => (await employee.call('getToday')).shifts.at(-1);
+  await expect.poll(latestShift).toMatchObject({ state: 'open' });
 
   const code = await currentQr();
   app.link.become('down');
