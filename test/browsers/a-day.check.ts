@@ -44,7 +44,7 @@ it.each(Object.keys(ENGINES))('gets from sign-in to the payroll file in %s', asy
   const stage = await openBrowser(engine);
   const { employee, currentQr, addShift } = await openPaidWorkplace(server);
   await addShift('03-16T09:00', '03-16T18:30');
-  server.clock.set('2026-03-17T09:04:00+03:00');
+  server.clock.set('2026-03-17T09:04:20+03:00');
 
   await stage.session.send('window/rect', { width: 500, height: 900 });
   const app = await stage.as(employee);
@@ -66,7 +66,7 @@ it.each(Object.keys(ENGINES))('gets from sign-in to the payroll file in %s', asy
   await app.see(/^End at .* is waiting$/);
   await app.open('/today');
   await app.see(/^End at .* is waiting$/, 'Offline. Scans are saved on this device.');
-  server.clock.set('2026-03-17T09:05:00+03:00');
+  server.clock.set('2026-03-17T09:05:40+03:00');
   app.link.become('up');
   await app.open('/today');
   expect(await untilOffShift(employee)).toMatchObject({ endMethod: 'qr' });
