@@ -57,9 +57,11 @@ export class WallClock {
 
   /** The first instant at which the clock shows this time or has jumped past it. */
   instantOf(date: LocalDate, time: LocalTime): Instant {
+    const reading = readingOf(date, time);
+    const before = this.offsetMinutesAt(reading - DAY);
+    if (before === this.offsetMinutesAt(reading + DAY)) return reading - before * MINUTE;
     const first = this.instantsOf(date, time)[0];
     if (first !== undefined) return first;
-    const reading = readingOf(date, time);
     const jump = this.offsets.find(({ since, minutes }) => since + minutes * MINUTE > reading);
     return jump?.since ?? reading;
   }

@@ -1,9 +1,11 @@
 import {
   addDays,
+  datesIn,
   DAY,
   monthOf,
   rangeOfMonth,
   weekdayOf,
+  type DateRange,
   type Instant,
   type LocalDate,
   type Span,
@@ -59,40 +61,58 @@ export interface CalendarDay extends Span {
   holidayStartsAt: Instant;
 }
 
-export function calendarDay(terms: CompanyTerms, date: LocalDate, index: number): CalendarDay {
+/** A calendar is made for everyone who opens the app, so each day takes what it can from its eve. */
+export function calendarDays(terms: CompanyTerms, range: DateRange): CalendarDay[] {
   const { wallClock, policies, holidays } = terms;
-  const { startAt, endAt } = wallClock.spanOf({ from: date, to: date });
-  const weekday = weekdayOf(date);
-  const policy = policyOn(policies, date);
-  const daysIntoWeek = (weekday - policy.weekStart + 7) % 7;
-  const nextDaysIntoWeek = (weekday + 1 - policyOn(policies, addDays(date, 1)).weekStart + 7) % 7;
-  const holiday = holidays.find((candidate) => candidate.date === date) ?? null;
-  const wholeDayStart = holiday ? -Infinity : Infinity;
-  return {
-    date,
-    index,
-    startAt,
-    endAt,
-    weekday,
-    daysIntoWeek,
-    endsWeek: nextDaysIntoWeek <= daysIntoWeek,
-    countsWeek: countsWeeks(policy),
-    dayOfMonth: Number(date.slice(-2)),
-    daysInMonth: Number(rangeOfMonth(monthOf(date)).to.slice(-2)),
-    isSteady: wallClock.offsetMinutesAt(startAt - 1) === wallClock.offsetMinutesAt(endAt + DAY),
-    policy,
-    rules: policy.rules
-      .filter(({ weekdays }) => weekdays?.includes(weekday) ?? true)
-      .map((rule) => ({
-        rule: conditionOf(rule),
-        item: itemsOfRule(rule).overtime,
-        limit: limitOf(rule, holiday),
-      })),
-    holiday,
-    holidayStartsAt: holiday?.startsAt
-      ? wallClock.instantOf(date, holiday.startsAt)
-      : wholeDayStart,
-  };
+  const days: CalendarDay[] = [];
+  let next = policyOn(policies, range.from);
+  for (const date of datesIn(range)) {
+    const eve = days.at(-1);
+    const morrow = addDays(date, 1);
+    const startAt = eve?.endAt ?? wallClock.startOf(date);
+    const endAt = wallClock.startOf(morrow);
+    const weekday = weekdayOf(date);
+    const policy = next;
+    next = policyOn(policies, morrow);
+    const alike = eve?.policy === policy ? eve : undefined;
+    const daysIntoWeek = (weekday - policy.weekStart + 7) % 7;
+    const dayOfMonth = Number(date.slice(-2));
+    const holiday = holidays.find((candidate) => candidate.date === date) ?? null;
+    const wholeDayStart = holiday ? -Infinity : Infinity;
+    const hasRulesOfEve =
+      alike && !holiday && !alike.holiday && !policy.rules.some(({ weekdays }) => weekdays);
+    days.push({
+      date,
+      index: days.length,
+      startAt,
+      endAt,
+      weekday,
+      daysIntoWeek,
+      endsWeek: (weekday + 1 - next.weekStart + 7) % 7 <= daysIntoWeek,
+      countsWeek: alike?.countsWeek ?? countsWeeks(policy),
+      dayOfMonth,
+      daysInMonth:
+        eve && dayOfMonth > 1 ? eve.daysInMonth : Number(rangeOfMonth(monthOf(date)).to.slice(-2)),
+      isSteady: wallClock.offsetMinutesAt(startAt - 1) === wallClock.offsetMinutesAt(endAt + DAY),
+      policy,
+      rules: hasRulesOfEve ? alike.rules : rulesOn(policy, weekday, holiday),
+      holiday,
+      holidayStartsAt: holiday?.startsAt
+        ? wallClock.instantOf(date, holiday.startsAt)
+        : wholeDayStart,
+    });
+  }
+  return days;
+}
+
+function rulesOn({ rules }: PayPolicy, weekday: number, holiday: Holiday | null): DayRule[] {
+  return rules
+    .filter(({ weekdays }) => weekdays?.includes(weekday) ?? true)
+    .map((rule) => ({
+      rule: conditionOf(rule),
+      item: itemsOfRule(rule).overtime,
+      limit: limitOf(rule, holiday),
+    }));
 }
 
 function limitOf({ kind, dayMinutes = Infinity }: PayRule, holiday: Holiday | null): number {

@@ -2,6 +2,7 @@ import {
   addDays,
   datesIn,
   DAY,
+  daysBetween,
   monthOf,
   rangeOfMonth,
   weekOf,
@@ -12,7 +13,7 @@ import {
   type WallClock,
 } from '../calendar';
 import { MAX_SHIFT_LENGTH } from '../shifts';
-import { calendarDay, type CalendarDay, type CompanyTerms } from './calendar-day';
+import { calendarDays, type CalendarDay, type CompanyTerms } from './calendar-day';
 import type { PayJob } from './pay-line';
 import { cutIntoPremiumSpans, type PremiumSpan } from './premium-spans';
 import { countsDuties, countsWeeks, policyOn, type PayPolicy, type Premium } from './rules';
@@ -32,7 +33,6 @@ export class PayCalendar {
   readonly reach: DateRange;
   readonly policyOn: (date: LocalDate) => PayPolicy;
   private readonly days: readonly CalendarDay[];
-  private readonly daysByDate: ReadonlyMap<LocalDate, CalendarDay>;
   private readonly jobs: Map<string, PayJob>;
   private readonly premiumSpans = new Map<readonly Premium[], (PremiumSpan[] | undefined)[]>();
 
@@ -47,7 +47,7 @@ export class PayCalendar {
     });
     this.wallClock = terms.wallClock;
     this.policyOn = (date) => policyOn(terms.policies, date);
-    const policies = datesIn(widened(7)).map(this.policyOn);
+    const policies = [...new Set(datesIn(widened(7)).map(this.policyOn))];
     this.hasDuties = policies.some(countsDuties);
     const joinsDays = this.hasDuties || policies.some(({ overnight }) => overnight === 'whole');
     // What bears on a minute is within a day of it, or else of the far end of the longest shift.
@@ -56,8 +56,7 @@ export class PayCalendar {
     const marginDays = shiftDays + LONGEST_SHIFT_DAYS + 2;
     this.shiftSpan = this.wallClock.spanOf(widened(shiftDays));
     this.reach = widened(marginDays);
-    this.days = datesIn(this.reach).map((date, index) => calendarDay(terms, date, index));
-    this.daysByDate = new Map(this.days.map((day) => [day.date, day]));
+    this.days = calendarDays(terms, this.reach);
     this.countedDays = this.days.slice(marginDays, -marginDays);
     this.jobs = new Map(terms.jobs?.map(({ id, name }) => [id, { id, name }]));
   }
@@ -78,7 +77,7 @@ export class PayCalendar {
   }
 
   dayOn(date: LocalDate): CalendarDay | undefined {
-    return this.daysByDate.get(date);
+    return this.days[daysBetween(this.reach.from, date)];
   }
 
   dayAt(instant: Instant): CalendarDay {

@@ -121,6 +121,12 @@ export function countsWeeks({ rules, averageRate, meals, restDayMinutes }: PayPo
   );
 }
 
+/** Policies that give the same overtime pay with less work. Only a week's average rate has premiums in it. */
+export function forOvertimeAlone(policies: DatedPolicy[]): DatedPolicy[] {
+  if (policies.some(({ averageRate }) => averageRate)) return policies;
+  return policies.map((policy) => ({ ...policy, premiums: [] }));
+}
+
 /** Whether a shift's pay depends on the other shifts of its duty. */
 export function countsDuties({ minimumBreaks, meals }: PayPolicy): boolean {
   return minimumBreaks.length > 0 || meals.length > 0;

@@ -11,21 +11,27 @@ type Members = { companyId: string; memberIds?: readonly string[] };
 type ValuesFor<Given, Owner> = Owner & { [Name in keyof Omit<Given, keyof MemberSlots>]: Value };
 type Values = Record<string, Value | undefined>;
 
-interface Asker {
-  companyId: string;
-  /** The id that its rows carry: the company's again, or a member's. */
-  id: string;
-}
+/** The company of each company or member that is asked about, by id. */
+type Askers = Map<string, string>;
+type SharedRead<Row> = (
+  db: Queryable,
+  companyOf: Askers,
+  rest: Values,
+) => Promise<Map<string, Row[]>>;
 
 /** One query, which those who ask for it in the same turn join. */
 interface Round {
-  askers: Map<string, Asker>;
+  /** Its values, but for whom it is about. */
+  rest: Values;
+  companyOf: Askers;
   isSent: boolean;
   rowsById: Promise<Map<string, unknown[]>>;
 }
 
 /** Not beside it in a `WeakMap`, whose values outlive the young heap, and with them a batch's rows. */
-type ReadingTogether = Queryable & { roundsByRead?: Map<unknown, Map<string, Round[]>> };
+type ReadingTogether = Queryable & { roundsByRead: Map<unknown, Round[]> };
+
+const isReadingTogether = (db: Queryable): db is ReadingTogether => 'roundsByRead' in db;
 
 /**
  * For one batch of callers who each read their own records. Through it, a `companyRead` or `memberRead`
@@ -40,15 +46,10 @@ export function companyRead<Given extends CompanySlots, Row extends { companyId:
   build: (db: Queryable, slots: Given) => Builder<Row[]>,
 ): (db: Queryable, values: ValuesFor<Given, { companyId: string }>) => Promise<Row[]> {
   const read = prepared(build) as (db: Queryable, values: Values) => Promise<Row[]>;
-  const readFor = async (db: Queryable, askers: Asker[], rest: Values) =>
-    groupBy(
-      await read(db, { ...rest, owners: askers.map(({ id }) => id) }),
-      (row) => row.companyId,
-    );
-  return (db, values) => {
-    const { companyId, ...rest } = values;
-    return join(db, readFor, { companyId, id: companyId }, rest) ?? read(db, values);
-  };
+  const readFor: SharedRead<Row> = async (db, companyOf, rest) =>
+    groupBy(await read(db, { ...rest, owners: [...companyOf.keys()] }), (row) => row.companyId);
+  return (db, values) =>
+    isReadingTogether(db) ? join(db, readFor, values.companyId, values) : read(db, values);
 }
 
 /** The same for the rows of the members named, which it finds with `ofMembers`. A read of all is not shared. */
@@ -56,16 +57,15 @@ export function memberRead<Given extends MemberSlots, Row extends { memberId: st
   build: (db: Queryable, slots: Given) => Builder<Row[]>,
 ): (db: Queryable, values: ValuesFor<Given, Members>) => Promise<Row[]> {
   const read = prepared(build) as (db: Queryable, values: Values) => Promise<Row[]>;
-  async function readFor(db: Queryable, askers: Asker[], rest: Values) {
-    const owners = askers.map(({ companyId, id }) => [companyId, id]);
+  const readFor: SharedRead<Row> = async (db, companyOf, rest) => {
+    const owners = Array.from(companyOf, ([id, companyId]) => [companyId, id]);
     return groupBy(await read(db, { ...rest, owners }), (row) => row.memberId);
-  }
-  return (db: ReadingTogether, values) => {
-    const { companyId, memberIds, ...rest } = values;
-    if (!memberIds || !db.roundsByRead) return read(db, values);
-    const reads = [...new Set(memberIds)].flatMap(
-      (id) => join(db, readFor, { companyId, id }, rest) ?? [],
-    );
+  };
+  return (db, values) => {
+    const { memberIds } = values;
+    if (!memberIds || !isReadingTogether(db)) return read(db, values);
+    if (memberIds.length === 1 && memberIds[0]) return join(db, readFor, memberIds[0], values);
+    const reads = [...new Set(memberIds)].map((id) => join(db, readFor, id, values));
     return Promise.all(reads).then((rows) => rows.flat());
   };
 }
@@ -93,38 +93,43 @@ export function memberValuesOf(people: readonly { companyId: string; memberId: s
     : { owners: people.map((person) => [person.companyId, person.memberId]) };
 }
 
-/** Null unless the database is reading together. */
-function join<Row>(
+/** @param id The one that the caller's rows carry: the company's, or a member's. */
+async function join<Row>(
   db: ReadingTogether,
-  readFor: (db: Queryable, askers: Asker[], rest: Values) => Promise<Map<string, Row[]>>,
-  asker: Asker,
-  rest: Values,
-): Promise<Row[]> | null {
-  const byRead = db.roundsByRead;
-  if (!byRead) return null;
-  const byValues = byRead.get(readFor) ?? new Map<string, Round[]>();
-  const key = JSON.stringify(rest);
-  const rounds = byValues.get(key) ?? [];
-  byRead.set(readFor, byValues.set(key, rounds));
+  readFor: SharedRead<Row>,
+  id: string,
+  values: Values & { companyId: string },
+): Promise<Row[]> {
+  let rounds = db.roundsByRead.get(readFor);
+  if (!rounds) db.roundsByRead.set(readFor, (rounds = []));
 
-  let round = rounds.find(({ askers, isSent }) => {
-    const known = askers.get(asker.id);
+  let round = rounds.find(({ companyOf, isSent, rest }) => {
+    const known = companyOf.get(id);
     // Rows are handed out by id, so one round never holds an id under two companies.
-    return known ? known.companyId === asker.companyId : !isSent;
+    return (known ? known === values.companyId : !isSent) && asksTheSame(rest, values);
   });
   if (!round) {
+    const { companyId: _, memberIds: __, ...rest } = values;
     const opened: Round = (round = {
-      askers: new Map(),
+      rest,
+      companyOf: new Map(),
       isSent: false,
       rowsById: endOfTurn().then(() => {
         opened.isSent = true;
-        return readFor(db, [...opened.askers.values()], rest);
+        return readFor(db, opened.companyOf, rest);
       }),
     });
     rounds.push(round);
   }
-  round.askers.set(asker.id, asker);
-  return round.rowsById.then((rows) => (rows.get(asker.id) ?? []) as Row[]);
+  round.companyOf.set(id, values.companyId);
+  return ((await round.rowsById).get(id)?.slice() ?? []) as Row[];
+}
+
+function asksTheSame(rest: Values, values: Values): boolean {
+  for (const name in rest) if (rest[name] !== values[name]) return false;
+  for (const name in values)
+    if (name !== 'companyId' && name !== 'memberIds' && rest[name] !== values[name]) return false;
+  return true;
 }
 
 /** Once every caller has come as far as it can without waiting. */

@@ -11,11 +11,17 @@ const isComposite = (value: unknown): value is Record<string, unknown> =>
 
 /** It stops counting as soon as it knows. */
 export function isLarge(value: unknown): boolean {
-  let left = VALUES_AT_ONCE;
-  const exceeds = (inner: unknown): boolean =>
-    --left < 0 ||
-    (isComposite(inner) && (Array.isArray(inner) ? inner : Object.values(inner)).some(exceeds));
-  return exceeds(value);
+  return leftAfter(value, VALUES_AT_ONCE) < 0;
+}
+
+function leftAfter(value: unknown, allowed: number): number {
+  let left = allowed - 1;
+  if (Array.isArray(value)) {
+    for (const item of value) if ((left = leftAfter(item, left)) < 0) break;
+  } else if (isComposite(value)) {
+    for (const name in value) if ((left = leftAfter(value[name], left)) < 0) break;
+  }
+  return left;
 }
 
 /** As `schema.parse`, but a long list is taken an item at a time. */

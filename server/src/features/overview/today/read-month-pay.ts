@@ -1,5 +1,6 @@
 import type { Today } from '@attendance/contract';
 import { monthOf, rangeOfMonth, type Instant, type LocalDate } from '@attendance/domain/calendar';
+import { forOvertimeAlone } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, Queryable } from '#db';
@@ -15,7 +16,8 @@ export async function readMonthPay(
   schedulesThrough?: LocalDate,
 ): Promise<{ month: Today['month']; schedules: Schedules }> {
   const month = monthOf(wallClockOf(company.timeZone).dateAt(now));
-  const scope = { memberIds: [memberId], schedulesThrough };
+  const overrides = { policies: forOvertimeAlone };
+  const scope = { memberIds: [memberId], schedulesThrough, overrides };
   for await (const { totals, schedules } of briefFiguresOf(db, company, rangeOfMonth(month), scope))
     return { month: { month, pay: totals.pay }, schedules };
   throw new Refusal('not_found');
