@@ -8,7 +8,7 @@ import { themedStyles } from '../themed-styles';
 import { useStableCallback } from '../use-stable-callback';
 import { CellEditor } from './cell-editor';
 import type { GridEditing } from './editing';
-import { GridHeading, GridRow } from './grid-row';
+import { GridHeading, GridRow, ItemRow } from './grid-row';
 import type { GridKeyEvent } from './keys';
 import {
   boxOf,
@@ -19,6 +19,7 @@ import {
   type GridContent,
   type GridPlace,
   type GridRange,
+  type GridUpdates,
 } from './layout';
 import { Scroller, type Offset } from './scroller';
 import { useCursor } from './use-cursor';
@@ -29,6 +30,7 @@ interface DayGridProps<Item> {
   /** A row is drawn again only when its item or this changes. */
   content: GridContent<Item>;
   sections: readonly TableSection<Item>[];
+  updates?: GridUpdates<Item>;
   /** A last row, which stays in view. */
   sums?: { name: string; days: readonly ReactNode[]; totals: readonly ReactNode[] };
   /** What the panel shows. It is scrolled into view whenever it changes. */
@@ -145,11 +147,12 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
     const shared = { widths, top: line.top, height: line.height, position: index + 2 };
     drawn.push(
       'item' in line ? (
-        <GridRow
+        <ItemRow
           key={line.key}
           {...shared}
           content={content}
           item={line.item}
+          updates={props.updates}
           cursor={hasCursor ? cursor : undefined}
           editor={hasCursor ? editor : undefined}
           onPress={onPress}

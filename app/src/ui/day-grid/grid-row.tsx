@@ -1,9 +1,9 @@
 import type { LocalDate } from '@attendance/domain/calendar';
-import { memo, type CSSProperties, type ReactNode } from 'react';
+import { memo, useSyncExternalStore, type CSSProperties, type ReactNode } from 'react';
 import { Platform, Pressable, Text, View, type Role } from 'react-native';
 import { FONT_FAMILY } from '../text';
 import { themedStyles } from '../themed-styles';
-import type { GridContent, GridPlace, GridWidths } from './layout';
+import type { GridContent, GridPlace, GridUpdates, GridWidths } from './layout';
 import { Pinned } from './scroller';
 
 const IN_BROWSER = Platform.OS === 'web';
@@ -153,6 +153,18 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
 }
 
 export const GridRow = memo(Cells) as typeof Cells;
+
+const NO_UPDATES = { subscribe: () => () => {}, latestOf: <Item,>(item: Item): Item => item };
+
+function LatestCells<Item>({
+  updates = NO_UPDATES,
+  ...row
+}: GridRowProps<Item> & { updates?: GridUpdates<Item> }): ReactNode {
+  const item = useSyncExternalStore(updates.subscribe, () => updates.latestOf(row.item));
+  return <GridRow {...row} item={item} />;
+}
+
+export const ItemRow = memo(LatestCells) as typeof LatestCells;
 
 type GridHeadingProps = Pick<GridRowProps<never>, 'widths' | 'height' | 'position' | 'top'> & {
   title: string;

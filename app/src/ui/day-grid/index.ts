@@ -7,5 +7,6 @@ export {
   type GridPlace,
   type GridRange,
   type GridTotal,
+  type GridUpdates,
 } from './layout';
 export { SidePanel } from './side-panel';

@@ -39,6 +39,13 @@ export interface GridContent<Item> {
   totals: readonly GridTotal<Item>[];
 }
 
+/** Lets a row that is in sight show a change by itself, before its screen is drawn again. */
+export interface GridUpdates<Item> {
+  subscribe: (listener: () => void) => () => void;
+  /** The same object until it changes. */
+  latestOf: (item: Item) => Item;
+}
+
 export type GridLine<Item> = { key: string; top: number; height: number } & (
   { title: string } | { item: Item }
 );

@@ -45,8 +45,8 @@ export function DeskRota(props: RotaLayoutProps): ReactNode {
   const { width } = useWindowDimensions();
   const hasRoom = width >= STANDING_PANEL_FROM;
   const isOneDay = dates.length === 1;
-  const undo = useStableCallback(() => editor.undo?.());
-  const redo = useStableCallback(() => editor.redo?.());
+  const undo = useStableCallback(editor.undo);
+  const redo = useStableCallback(editor.redo);
   const switchView = useStableCallback(() =>
     setParams({ view: isOneDay ? undefined : 'day', date: builder.selection?.head.date ?? date }),
   );
@@ -85,8 +85,8 @@ export function DeskRota(props: RotaLayoutProps): ReactNode {
             <Column grow>
               <PaintBar brush={builder.brush} onChange={builder.setBrush} words={words} />
             </Column>
-            <ToolButton label={t.undo} icon={Undo} disabled={!editor.undo} onPress={undo} />
-            <ToolButton label={t.redo} icon={Redo} disabled={!editor.redo} onPress={redo} />
+            <ToolButton label={t.undo} icon={Undo} disabled={!editor.canUndo} onPress={undo} />
+            <ToolButton label={t.redo} icon={Redo} disabled={!editor.canRedo} onPress={redo} />
             <ToolButton
               label={isOneDay ? t.seeWeek : t.seeDay}
               icon={isOneDay ? CalendarDays : ChartGantt}

@@ -2,7 +2,7 @@ import type { LocalDate } from '@attendance/domain/calendar';
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useStrings } from '#i18n';
-import { useToday } from '#runtime';
+import { useSignal, useToday } from '#runtime';
 import {
   Column,
   DayGrid,
@@ -10,6 +10,7 @@ import {
   Touchable,
   useStableCallback,
   type GridContent,
+  type GridUpdates,
   type TableSection,
 } from '#ui';
 import { rangeAt } from '../edits/use-builder';
@@ -42,11 +43,12 @@ export function RotaGrid({
   ...props
 }: RotaGridProps): ReactNode {
   const { week, words, builder, open } = tools;
-  const { showsCost, dates: weekDates } = week;
+  const { showsCost, dates: weekDates, rowOf, subscribe } = week;
   const t = useStrings(strings);
   const format = useFormat();
   const today = useToday();
-  const editing = useGridEditing(tools, sections, dates);
+  const selection = useSignal(builder.latestSelection);
+  const editing = useGridEditing(tools, sections, dates, selection);
   const onOpenDay = useStableCallback(props.onOpenDay);
 
   const onlyDay = dates.length === 1 ? weekDates.indexOf(dates[0] ?? '') : -1;
@@ -142,6 +144,10 @@ export function RotaGrid({
     onOpenDay,
   ]);
 
+  const updates = useMemo(
+    (): GridUpdates<GridItem> => ({ subscribe, latestOf: (item) => rowOf(item.key) ?? item }),
+    [subscribe, rowOf],
+  );
   const allSections = useMemo(
     (): TableSection<GridItem>[] =>
       sections.length > 0 ? [{ key: 'open', items: open.rows }, ...sections] : [],
@@ -169,8 +175,9 @@ export function RotaGrid({
       label={t.rota}
       content={content}
       sections={allSections}
+      updates={updates}
       sums={sums}
-      opened={builder.selection?.head ?? null}
+      opened={selection?.head ?? null}
       onOpen={(place) => (place ? builder.select(rangeAt(place)) : builder.escape())}
       editing={editing}
       panel={panel}

@@ -14,11 +14,12 @@ export function useGridEditing(
   { builder, open }: RotaTools,
   sections: TableSection<PersonRow>[],
   dates: readonly LocalDate[],
+  selection: GridRange | null,
 ): GridEditing {
   const t = useStrings(strings);
   const toast = useToast();
   const read = useHoursReader(useNamedShifts().items);
-  const { selection, clipboard, brush } = builder;
+  const { clipboard, brush } = builder;
 
   function selectAll(): void {
     const [first, last] = [sections[0]?.items[0], sections.at(-1)?.items.at(-1)];

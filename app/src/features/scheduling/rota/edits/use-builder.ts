@@ -1,9 +1,11 @@
 import type { LocalDate } from '@attendance/domain/calendar';
 import { useState } from 'react';
+import { createStore, type Store } from '#client';
 import { useStrings } from '#i18n';
 import { samePlace, useToast, type GridPlace, type GridRange } from '#ui';
 import { strings } from '../strings';
 import type { PersonRow, RotaCell } from '../week/rows';
+import { useLagging } from '../week/use-lagging';
 import type { OpenShifts } from '../week/use-open-shifts';
 import type { RotaWeek } from '../week/use-week';
 import { clipOf, moved, pasted, withHours } from './plan-changes';
@@ -22,6 +24,8 @@ interface Clipboard {
 /** The selection, the brush and the clipboard, which mouse, keys and taps share. */
 export interface RotaBuilder {
   selection: GridRange | null;
+  /** The same, for the grid, which shows it before the screen is drawn again. */
+  latestSelection: Pick<Store<GridRange | null>, 'get' | 'subscribe'>;
   select(range: GridRange | null): void;
   /** People's days, row by row. */
   cellsIn(range: GridRange): RotaCell[][];
@@ -63,13 +67,16 @@ export function useBuilder({
 }: BuilderOptions): RotaBuilder {
   const t = useStrings(strings);
   const toast = useToast();
-  const [chosen, select] = useState<GridRange | null>(null);
+  const [chosen] = useState(() => createStore<GridRange | null>(null));
+  const select = chosen.set;
   const [brush, setBrush] = useState<Paint | null>(null);
   const [clipboard, setClipboard] = useState<Clipboard | null>(null);
   const rowIndexOf = (key: string): number => people.findIndex((row) => row.key === key);
   const isShown = ({ key, date }: GridPlace): boolean =>
     (!date || dates.includes(date)) && (open.isOpenRow(key) || rowIndexOf(key) >= 0);
-  const selection = chosen && isShown(chosen.head) && isShown(chosen.anchor) ? chosen : null;
+  const ifShown = (range: GridRange | null): GridRange | null =>
+    range && isShown(range.head) && isShown(range.anchor) ? range : null;
+  const selection = ifShown(useLagging(chosen));
 
   function datesIn({ anchor, head }: GridRange): LocalDate[] {
     if (!anchor.date || !head.date) return [...dates];
@@ -87,7 +94,7 @@ export function useBuilder({
     const days = dates.slice(left, left + Math.max(within.length, least.days));
     return people
       .slice(top, Math.max(bottom + 1, top + least.rows))
-      .map(({ cells }) => cells.filter(({ date }) => days.includes(date)));
+      .map(({ key }) => week.rowOf(key)?.cells.filter(({ date }) => days.includes(date)) ?? []);
   }
 
   const isOfOpenShifts = ({ anchor, head }: GridRange): boolean =>
@@ -153,6 +160,7 @@ export function useBuilder({
 
   return {
     selection,
+    latestSelection: { get: () => ifShown(chosen.get()), subscribe: chosen.subscribe },
     select,
     cellsIn,
     brush,

@@ -1,9 +1,11 @@
 import { identicalBlocks, sameBlocks, type Block } from '@attendance/domain/schedules';
 import { useState } from 'react';
+import { createStore } from '#client';
 import { useStrings } from '#i18n';
 import { useToast } from '#ui';
 import { strings } from '../strings';
 import type { RotaCell } from '../week/rows';
+import { useLagging } from '../week/use-lagging';
 import type { RotaWeek } from '../week/use-week';
 import type { DayEdit } from './outbox';
 import { sparingLeave, type DayChange } from './plan-changes';
@@ -23,8 +25,10 @@ export interface RotaEditor {
     days: readonly { cell: RotaCell; blocks?: readonly Block[] }[],
     alsoUndo?: () => void,
   ): void;
-  undo: (() => void) | undefined;
-  redo: (() => void) | undefined;
+  undo: () => void;
+  redo: () => void;
+  canUndo: boolean;
+  canRedo: boolean;
 }
 
 type Trace = (Pick<DayEdit, 'memberId' | 'date'> & {
@@ -40,6 +44,7 @@ interface EditHistory {
 }
 
 const MOST_UNDONE = 100;
+const NO_HISTORY: EditHistory = { done: [], undone: [] };
 
 function traceOf(
   { memberId, date, blocks }: RotaCell,
@@ -53,18 +58,16 @@ export function useEditor(week: RotaWeek): RotaEditor {
   const t = useStrings(strings);
   const toast = useToast();
   const outbox = useOutbox();
-  const [histories, setHistories] = useState<Record<string, EditHistory>>({});
+  const [histories] = useState(() => createStore<Record<string, EditHistory>>({}));
   const scope = `${week.from} ${week.teamId}`;
-  const { done, undone } = histories[scope] ?? { done: [], undone: [] };
+  const shown = useLagging(histories)[scope] ?? NO_HISTORY;
+  const latest = (): EditHistory => histories.get()[scope] ?? NO_HISTORY;
   const keep = (history: EditHistory): void =>
-    setHistories((all) => ({ ...all, [scope]: history }));
+    histories.set({ ...histories.get(), [scope]: history });
 
   function record(trace: Trace, alsoUndo?: () => void): void {
     if (trace.length === 0 && !alsoUndo) return;
-    setHistories((all) => {
-      const earlier = all[scope]?.done.slice(1 - MOST_UNDONE) ?? [];
-      return { ...all, [scope]: { done: [...earlier, { trace, alsoUndo }], undone: [] } };
-    });
+    keep({ done: [...latest().done.slice(1 - MOST_UNDONE), { trace, alsoUndo }], undone: [] });
   }
 
   function send(changes: readonly DayChange[]): Trace {
@@ -95,7 +98,6 @@ export function useEditor(week: RotaWeek): RotaEditor {
     return send(changes);
   }
 
-  const [lastDone, lastUndone] = [done.at(-1), undone.at(-1)];
   return {
     apply(changes, options) {
       const isAlone = changes.length === 1 && !options?.alsoUndo;
@@ -112,16 +114,20 @@ export function useEditor(week: RotaWeek): RotaEditor {
         days.map(({ cell, blocks }) => traceOf(cell, blocks)),
         alsoUndo,
       ),
-    undo:
-      lastDone &&
-      (() => {
-        const reversed = reverse(lastDone.trace);
-        lastDone.alsoUndo?.();
-        keep({ done: done.slice(0, -1), undone: lastDone.alsoUndo ? [] : [...undone, reversed] });
-      }),
-    redo:
-      lastUndone &&
-      (() =>
-        keep({ done: [...done, { trace: reverse(lastUndone) }], undone: undone.slice(0, -1) })),
+    canUndo: shown.done.length > 0,
+    canRedo: shown.undone.length > 0,
+    undo() {
+      const { done, undone } = latest();
+      const last = done.at(-1);
+      if (!last) return;
+      const reversed = reverse(last.trace);
+      last.alsoUndo?.();
+      keep({ done: done.slice(0, -1), undone: last.alsoUndo ? [] : [...undone, reversed] });
+    },
+    redo() {
+      const { done, undone } = latest();
+      const last = undone.at(-1);
+      if (last) keep({ done: [...done, { trace: reverse(last) }], undone: undone.slice(0, -1) });
+    },
   };
 }

@@ -173,7 +173,7 @@ export function PhoneRota(props: RotaLayoutProps): ReactNode {
             {props.notices}
             <PlacingNotice builder={builder} />
             <Row gap={8}>
-              {editor.undo && <IconButton label={t.undo} icon={Undo} onPress={editor.undo} />}
+              {editor.canUndo && <IconButton label={t.undo} icon={Undo} onPress={editor.undo} />}
               <Column grow>
                 <Button {...(hasDrafts ? publishing.button : props.copyButton)} />
               </Column>

@@ -1,18 +1,26 @@
 import { MAX_FORECAST_MEMBER_IDS, type Reply } from '@attendance/contract';
 import type { DateRange } from '@attendance/domain/calendar';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { createStore, type Store } from '#client';
 import { useClient, useQuery } from '#runtime';
 import type { Outbox } from '../edits/outbox';
 import { byMember, shareOf, type PersonForecast, type Rota } from './rows';
 
 interface Repriced {
-  /** The week and team that it is for. */
-  scope: string;
   people: ReadonlyMap<string, PersonForecast>;
   /** Edited since they were last priced. */
   pending: ReadonlySet<string>;
 }
+
+export interface Forecast {
+  /** From the reply for the whole week. */
+  fetched: ReadonlyMap<string, PersonForecast>;
+  /** Those who have been asked for since, on their own. */
+  repriced: Store<Repriced>;
+}
+
+const NOBODY: Repriced = { people: new Map(), pending: new Set() };
 
 function byPerson(reply: Reply<'getRotaForecast'> | undefined): Map<string, PersonForecast> {
   const warnings = byMember(reply?.warnings ?? []);
@@ -33,31 +41,25 @@ export function useForecast(
   query: DateRange & { teamId: string | undefined },
   outbox: Outbox,
   rota: Rota | undefined,
-): { forecastOf: (id: string) => PersonForecast | undefined; pending: ReadonlySet<string> } {
+): Forecast {
   const { api } = useClient();
   const whole = useQuery('getRotaForecast', { query });
-  const everyone = useMemo(() => byPerson(whole.data), [whole.data]);
+  const fetched = useMemo(() => byPerson(whole.data), [whole.data]);
   const scope = JSON.stringify(query);
-  const nobody = useMemo(
-    (): Repriced => ({ scope, people: new Map(), pending: new Set() }),
-    [scope],
-  );
-  const [stored, setStored] = useState(nobody);
-  const repriced = stored.scope === scope ? stored : nobody;
+  // oxlint-disable-next-line react-hooks/exhaustive-deps -- Each week and team has its own.
+  const repriced = useMemo(() => createStore(NOBODY), [scope]);
   const lastAsked = useRef(new Map<string, object>());
 
   const reprice = useEffectEvent(async (ids: string[], areEdited: boolean) => {
     const turn = {};
     for (const id of ids) lastAsked.current.set(id, turn);
-    const update = (
+    function update(
       change: (people: Map<string, PersonForecast>, pending: Set<string>) => void,
-    ): void =>
-      setStored((earlier) => {
-        const base = earlier.scope === scope ? earlier : nobody;
-        const [people, pending] = [new Map(base.people), new Set(base.pending)];
-        change(people, pending);
-        return { scope, people, pending };
-      });
+    ): void {
+      const [people, pending] = [new Map(repriced.get().people), new Set(repriced.get().pending)];
+      change(people, pending);
+      repriced.set({ people, pending });
+    }
     if (areEdited) update((_, pending) => ids.forEach((id) => pending.add(id)));
 
     const isFew = ids.length <= MAX_FORECAST_MEMBER_IDS;
@@ -99,9 +101,10 @@ export function useForecast(
 
   // A reply for the whole week may have been worked out before an edit, or after someone else's.
   const repriceEdited = useEffectEvent(() => {
-    const ids = [...new Set([...repriced.people.keys(), ...repriced.pending])];
+    const { people, pending } = repriced.get();
+    const ids = [...new Set([...people.keys(), ...pending])];
     if (ids.length > 0 && ids.length <= MAX_FORECAST_MEMBER_IDS) void reprice(ids, false);
-    else if (ids.length > 0) setStored(nobody);
+    else if (ids.length > 0) repriced.set(NOBODY);
   });
   useEffect(() => whole.cached.subscribe(() => repriceEdited()), [whole.cached]);
 
@@ -117,11 +120,5 @@ export function useForecast(
   });
   useEffect(() => followRota(), [rota]);
 
-  return useMemo(
-    () => ({
-      forecastOf: (id) => repriced.people.get(id) ?? everyone.get(id),
-      pending: repriced.pending,
-    }),
-    [repriced, everyone],
-  );
+  return useMemo(() => ({ fetched, repriced }), [fetched, repriced]);
 }

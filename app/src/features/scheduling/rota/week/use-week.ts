@@ -1,31 +1,26 @@
 import { datesIn, SECOND, type DateRange, type LocalDate } from '@attendance/domain/calendar';
 import { byName } from '@attendance/domain/typed';
-import isEqual from 'fast-deep-equal';
 import { useMemo, useState } from 'react';
-import { useMembership, useQuery, useSignal, type Query } from '#runtime';
+import { useMembership, useQuery, type Query } from '#runtime';
 import type { EditStep } from '../edits/outbox';
 import { useOutbox } from '../edits/use-outbox';
-import {
-  byMember,
-  isOnRota,
-  rowOf,
-  shareOf,
-  type PersonRow,
-  type Rota,
-  type RotaCell,
-  type RowSources,
-} from './rows';
+import { rowReader, type MadeRows, type RowReader } from './row-reader';
+import { byMember, isOnRota, type PersonRow, type Rota, type RotaCell } from './rows';
 import { sumsOf, type WeekSums } from './sums';
 import { useForecast } from './use-forecast';
+import { useLagging } from './use-lagging';
 
 export interface RotaWeek extends DateRange {
   teamId: string | undefined;
   dates: readonly LocalDate[];
   query: Query<Rota>;
-  /** By name. A row stays the same object for as long as it would be drawn the same. */
+  /** By name, as they were when the screen was drawn. */
   rows: readonly PersonRow[];
-  rowOf(memberId: string): PersonRow | undefined;
+  /** These two have every edit at once, so that the next one builds on it. */
+  rowOf: RowReader;
   cellAt(day: { memberId: string; date: LocalDate }): RotaCell | undefined;
+  /** Tells when they may answer otherwise. */
+  subscribe: (listener: () => void) => () => void;
   sums: WeekSums;
   showsCost: boolean;
   /** This device's edits that the server does not have. */
@@ -36,27 +31,14 @@ export interface RotaWeek extends DateRange {
 /** So that two people who edit one week see each other's work. */
 const REFRESH_EVERY = 20 * SECOND;
 
-/** This runs for everyone on each edit, so little is compared by value. */
-function sameSources(one: RowSources, other: RowSources): boolean {
-  return (
-    one.dates === other.dates &&
-    one.forecast === other.forecast &&
-    one.isBeingPriced === other.isBeingPriced &&
-    one.unavailable === other.unavailable &&
-    isEqual(one.saved, other.saved) &&
-    isEqual(one.waiting, other.waiting) &&
-    (one.rota === other.rota ||
-      isEqual(shareOf(one.rota, one.member), shareOf(other.rota, other.member)))
-  );
-}
-
 /** The week as published, then as drafted, then as edited on this device, with its forecast. */
 export function useWeek({ from, to }: DateRange, teamId: string | undefined): RotaWeek {
   const outbox = useOutbox();
-  const { steps, saved, isStuck } = useSignal(outbox.state);
+  const { steps, saved, isStuck } = useLagging(outbox.state);
   const query = useQuery('getRota', { query: { from, teamId } }, { everyMs: REFRESH_EVERY });
   const rota = query.data;
-  const { forecastOf, pending } = useForecast({ from, to, teamId }, outbox, rota);
+  const forecast = useForecast({ from, to, teamId }, outbox, rota);
+  const repriced = useLagging(forecast.repriced);
   const unavailability = useQuery('listUnavailability', { query: { from, to, teamId } }).data;
   const seesPay = useMembership().may('payroll.read');
 
@@ -65,42 +47,29 @@ export function useWeek({ from, to }: DateRange, teamId: string | undefined): Ro
     () => rota?.members.filter((member) => isOnRota(member, rota)).sort(byName()) ?? [],
     [rota],
   );
-  const savedDays = useMemo(() => byMember(saved.values()), [saved]);
   const unavailable = useMemo(() => byMember(unavailability?.items ?? []), [unavailability]);
-  const [made] = useState(() => new Map<string, { sources: RowSources; row: PersonRow }>());
+  const [made] = useState((): MadeRows => new Map());
+
+  const latest = useMemo((): Pick<RotaWeek, 'rowOf' | 'cellAt' | 'subscribe'> => {
+    const rowOf: RowReader = rota
+      ? rowReader({ rota, members, dates, unavailable, outbox, forecast }, made)
+      : () => undefined;
+    return {
+      rowOf,
+      cellAt: ({ memberId, date }) => rowOf(memberId)?.cells[dates.indexOf(date)],
+      subscribe(listener) {
+        const stops = [outbox.state, forecast.repriced].map((store) => store.subscribe(listener));
+        return () => stops.forEach((stop) => stop());
+      },
+    };
+  }, [rota, members, dates, unavailable, outbox, forecast, made]);
 
   const shown = useMemo(() => {
-    const waiting = byMember(steps.flatMap(({ days, refusal }) => (refusal ? [] : days)));
-    const rows = rota
-      ? members.map((member) => {
-          const { id } = member;
-          const sources: RowSources = {
-            rota,
-            dates,
-            member,
-            saved: savedDays.get(id),
-            waiting: waiting.get(id),
-            forecast: forecastOf(id),
-            isBeingPriced: pending.has(id),
-            unavailable: unavailable.get(id),
-          };
-          const earlier = made.get(id);
-          const fresh =
-            earlier && sameSources(earlier.sources, sources) ? earlier.row : rowOf(sources);
-          const row = earlier && isEqual(earlier.row, fresh) ? earlier.row : fresh;
-          made.set(id, { sources, row });
-          return row;
-        })
-      : [];
-    const byId = new Map(rows.map((row) => [row.key, row]));
-    return {
-      rows,
-      sums: sumsOf(rows, dates.length),
-      rowOf: (memberId) => byId.get(memberId),
-      cellAt: ({ memberId, date }) => byId.get(memberId)?.cells[dates.indexOf(date)],
-    } satisfies Partial<RotaWeek>;
-  }, [rota, members, dates, steps, savedDays, forecastOf, pending, unavailable, made]);
+    const rows = members.flatMap(({ id }) => latest.rowOf(id) ?? []);
+    return { rows, sums: sumsOf(rows, dates.length) };
+    // oxlint-disable-next-line react-hooks/exhaustive-deps -- `rowOf` reads the last three from their stores.
+  }, [members, dates, latest, steps, saved, repriced]);
 
   const showsCost = seesPay && shown.sums.cents > 0;
-  return { ...shown, from, to, teamId, dates, query, showsCost, steps, isStuck };
+  return { ...shown, ...latest, from, to, teamId, dates, query, showsCost, steps, isStuck };
 }
