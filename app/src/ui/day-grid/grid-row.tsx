@@ -33,7 +33,7 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
   const styles = useStyles();
   const role: Role = look === 'titles' ? 'columnheader' : CELL;
   const sizeOf = (width: number): object => ({ width, lineHeight: (height - 1) / widths.scale });
-  const scrolls = widths.whole > widths.view + 1;
+  const { scrolls } = widths;
   const daySize = sizeOf(widths.day);
   const pressOn = (date: LocalDate | null): ((event: object) => void) | undefined =>
     onPress &&

@@ -57,6 +57,7 @@ export interface GridWidths {
   whole: number;
   /** Of all that is in sight. */
   view: number;
+  scrolls: boolean;
   pinsTotals: boolean;
   /** Of the reader's text. */
   scale: number;
@@ -82,7 +83,8 @@ export function widthsOf(
   const room = view - name - totals;
   const day = Math.max(scale * minDayWidth, room / dates.length);
   const whole = name + day * dates.length + totals;
-  return { name, day, totals, whole, view, scale, pinsTotals: room >= FEWEST_DAYS_IN_SIGHT * day };
+  const pinsTotals = room >= FEWEST_DAYS_IN_SIGHT * day;
+  return { name, day, totals, whole, view, scale, scrolls: whole > view + 1, pinsTotals };
 }
 
 export function linesOf<Item>(

@@ -72,8 +72,9 @@ function BrowserScroller(props: ScrollerProps): ReactNode {
   );
 }
 
-function BrowserPinned({ side, style, children }: PinnedProps): ReactNode {
-  return <View style={[css[side], style]}>{children}</View>;
+/** Whatever sticks is a layer of its own, which the browser places again after any change. */
+function BrowserPinned({ side, widths, style, children }: PinnedProps): ReactNode {
+  return <View style={[widths.scrolls && css[side], style]}>{children}</View>;
 }
 
 const SidewaysContext = createContext(new Animated.Value(0));

@@ -83,7 +83,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 8,
     borderWidth: 1,
     borderColor: 'transparent',
-    overflow: 'hidden',
   },
   draft: { borderStyle: 'dashed', borderColor: colors.primary },
   warnedDraft: { borderStyle: 'dashed', borderColor: colors.attention },
