@@ -42,6 +42,37 @@ it('covers a sick call on a phone in six taps or fewer', async () => {
   await phone.see('1 h × $30.00');
 });
 
+it("opens a leaver's shifts, offers one and fills them all, at a desk", async () => {
+  const { manager, ayse, ben, cara, roster } = await openCounter(server);
+  await roster(ayse, [WED, THU], hours('9-17'));
+  const openTo = async (person) =>
+    (await person.call('listOpenShifts')).items.map(({ date }) => date);
+
+  const desk = await stage.as(manager, DESK);
+  await desk.open(`/team/${ayse.memberId}`);
+  await desk.tap('Remove from company');
+  await desk.see('Remove Ayşe?');
+  await desk.tap('Remove from company');
+  await desk.see('Cover for Ayşe', /^Their leaving uncovers 2 shifts/);
+  await desk.tap('Find cover');
+  await desk.see('Not offered yet');
+  expect(await openTo(ben)).toEqual([]);
+
+  await desk.open('/rota');
+  await desk.page
+    .getByRole('img', { name: /^09–17/ })
+    .first()
+    .click();
+  await desk.tap('Offer to the team');
+  await desk.see('Offered to everyone who is free', 'Publish 1 change');
+  expect(await openTo(ben)).toEqual([WED]);
+  await desk.tap('Fill all open shifts');
+  await desk.tap('Publish 2 changes');
+  await desk.tap('Publish');
+  await desk.see(/^Published\. /);
+  expect(await startsInWeek(manager, cara, WED)).toMatch(/^09:00 09:00 off/);
+});
+
 it('lets an employee swap, take a shift, say when they cannot work and add a calendar', async () => {
   const { manager, ayse, ben, selim, zone, roster, open } = await openCounter(server);
   const job = await manager.call('createJob', { body: { name: 'Barista' } });

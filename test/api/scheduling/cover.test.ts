@@ -198,6 +198,32 @@ describe('an open shift', () => {
     await manager.call('cancelLeave', about(leave));
     expect(await openTo(ben)).toEqual([]);
   });
+
+  it("comes from a leaver's shifts, and goes if they stay after all", async () => {
+    const { manager, ayse, ben, roster } = await openCounter(server);
+    await roster(ayse, [MON, TUE, WED], hours('9-17'));
+    const days = { memberId: ayse.memberId, ...WEEK };
+    const change = (body) => manager.call('updateMember', { params: { id: ayse.memberId }, body });
+    const uncovered = () => manager.call('listUncoveredShifts', { query: days });
+    expect(await uncovered()).toMatchObject({ hasLeft: false, items: [] });
+
+    await change({ leftOn: TUE });
+    expect(await uncovered()).toMatchObject({
+      hasLeft: true,
+      items: [{ date: WED, freeCount: 3 }],
+    });
+    await manager.call('openUncoveredShifts', { body: { ...days, offered: true } });
+    await change({ status: 'removed' });
+    expect(await uncovered()).toMatchObject({
+      displayName: 'Ayşe',
+      items: [{ date: MON }, { date: TUE }],
+    });
+    await manager.call('openUncoveredShifts', { body: { ...days, offered: true } });
+    expect(await openTo(ben)).toHaveLength(3);
+
+    await change({ status: 'active' });
+    expect(await openTo(ben)).toEqual([]);
+  });
 });
 
 describe('a swap', () => {

@@ -117,7 +117,8 @@ export const openShiftsRoutes = defineRoutes({
   listUncoveredShifts: {
     method: 'GET',
     path: '/open-shifts/uncovered',
-    summary: "The coming shifts that a member's leave uncovers, and that have not been opened",
+    summary:
+      "The coming shifts that a member's leave or leaving uncovers, and that are not open yet",
     access: 'rota.change',
     query: leaveDays,
     reply: listOf(
@@ -127,7 +128,11 @@ export const openShiftsRoutes = defineRoutes({
         /** How many of their team could take it. */
         freeCount: z.int(),
       }),
-    ).extend({ displayName: z.string() }),
+    ).extend({
+      displayName: z.string(),
+      /** Some are uncovered because their employment ends. */
+      hasLeft: z.boolean().default(false),
+    }),
   },
   openUncoveredShifts: {
     method: 'POST',

@@ -13,6 +13,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useAction, useClient, useGo, useMembership, useToday, useWrite } from '#runtime';
 import { Heading, ListCard, ListRow, useConfirm } from '#ui';
+import { CoverButton, daysAfterLeaving, offerCover } from '../../scheduling/open-shifts';
 import { memberStrings } from './member-strings';
 
 const CHANGES = {
@@ -70,10 +71,12 @@ export function MemberAccess({ member }: { member: Member }): ReactNode {
     if (!(await isSure(change, change === 'remove'))) return;
     if (change === 'handOver') await api.call('handOver', { params: seen.params });
     else await write('updateMember', { ...seen, body: CHANGES[change].body });
+    if (change === 'remove') offerCover(daysAfterLeaving(member.id, today, today));
   });
 
   return (
     <>
+      {member.leftOn && <CoverButton {...daysAfterLeaving(member.id, member.leftOn, today)} />}
       <Heading>{t.access}</Heading>
       <ListCard>
         {member.account !== 'joined' && (

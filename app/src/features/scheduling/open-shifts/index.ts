@@ -5,4 +5,4 @@ export const openShiftsFeature: AppFeature = { screens: {}, Companion: CoverComp
 
 export { OpenShiftPanel } from './open-shift-panel';
 export { CoverButton } from './uncovered/cover-button';
-export { offerCover } from './uncovered/offer-cover';
+export { daysAfterLeaving, offerCover } from './uncovered/offer-cover';

@@ -49,6 +49,8 @@ export const strings = translated({
     coverFor: (name: string) => `Cover for ${name}`,
     uncovered: (count: number) =>
       `This leaves ${plural(count, 'shift', 'shifts')} uncovered. Opening ${count === 1 ? 'it' : 'them'} changes nothing about the leave or its pay.`,
+    leftBehind: (count: number) =>
+      `Their leaving uncovers ${plural(count, 'shift', 'shifts')}. Open ${count === 1 ? 'it' : 'them'}, so that someone else can take ${count === 1 ? 'it' : 'them'}.`,
     free: (count: number) => (count === 0 ? 'Nobody free' : `${count} free`),
     notNow: 'Not now',
   },
@@ -101,6 +103,8 @@ export const strings = translated({
     coverFor: (name: string) => `${name} yerine`,
     uncovered: (count: number) =>
       `${count} vardiya boş kalıyor. Açık vardiya yapmak izni de ücretini de değiştirmez.`,
+    leftBehind: (count: number) =>
+      `Ayrılmasıyla ${count} vardiya boş kalıyor. Başkasının alabilmesi için açık vardiya yapın.`,
     free: (count: number) => (count === 0 ? 'Müsait yok' : `${count} kişi müsait`),
     notNow: 'Şimdi değil',
   },

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { commonStrings, useFormat, useStrings } from '#i18n';
 import { FormScreen, orEmpty, typed, useFinish, useForm, useToday, useWrite } from '#runtime';
 import { Card, DateField, Heading, ListCard, ListRow, Toggle, useConfirm } from '#ui';
+import { daysAfterLeaving, offerCover } from '../../../scheduling/open-shifts';
 import { strings } from '../strings';
 import { WithMember } from '../with-member';
 import { employmentStrings } from './strings';
@@ -53,6 +54,8 @@ function EmploymentForm({ member }: { member: Member }): ReactNode {
       const body = { ...values, ...Object.fromEntries(untouched.map((name) => [name, undefined])) };
       await write('updateMember', { params: { id: member.id }, body, revision });
       finish(t.saved);
+      if (values.leftOn && values.leftOn !== leftOn)
+        offerCover(daysAfterLeaving(member.id, values.leftOn, today));
     },
   });
 

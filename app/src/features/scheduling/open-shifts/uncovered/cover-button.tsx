@@ -6,7 +6,7 @@ import { Button } from '#ui';
 import { strings } from '../strings';
 import { canBeCovered, offerCover, type DaysOff } from './offer-cover';
 
-/** It shows only while the leave on those days uncovers a shift that someone could take. */
+/** It shows only while leave on those days, or leaving, uncovers a shift that someone could take. */
 export function CoverButton({
   memberId,
   from,

@@ -47,7 +47,7 @@ export function CoverSheet({ days, uncovered, onClose }: CoverSheetProps): React
         </>
       }
     >
-      <Text>{t.uncovered(uncovered.items.length)}</Text>
+      <Text>{(uncovered.hasLeft ? t.leftBehind : t.uncovered)(uncovered.items.length)}</Text>
       <Column gap={0}>
         {uncovered.items.map(({ date, block, freeCount }) => (
           <ListRow

@@ -25,6 +25,7 @@ import { found, Refusal } from '../../../../refusal';
 import { record, recordRows, type AuditedRow } from '../../../identity/writes';
 import { loadRota, scopeOfDays } from '../../schedules';
 import type { Crew } from '../read-crew';
+import { hasLeftBy, readAbsentees } from './read-absentees';
 
 export const isOnDays = ({ from, to }: DateRange): SQL => between(openShifts.date, from, to);
 
@@ -44,7 +45,7 @@ export async function readUntakenShifts(
 
 /**
  * The rota decides which are open: not one that its taker's draft still has, nor one whose absentee
- * is no longer off. So nothing that changes drafts or leave has to know of open shifts.
+ * is due again. So nothing that changes drafts, leave or employment has to know of open shifts.
  */
 export async function readOpenShifts(
   db: Queryable,
@@ -58,9 +59,13 @@ export async function readOpenShifts(
   if (days.length === 0) return rows;
   const { range, memberIds } = scopeOfDays(days);
   const { drafted } = await loadRota(db, company, range, memberIds);
+  const notOnLeave = ({ absenteeId, date }: OpenShiftRow): string[] =>
+    absenteeId && !drafted.absenceOf(absenteeId, date) ? [absenteeId] : [];
+  const people = await readAbsentees(db, company.id, [...new Set(rows.flatMap(notOnLeave))]);
+  const hasLeft = (id: string, date: LocalDate): boolean =>
+    people.some((person) => person.id === id && hasLeftBy(person, date));
   return rows.filter(
-    (row) =>
-      !isFilledIn(drafted, row) && (!row.absenteeId || drafted.absenceOf(row.absenteeId, row.date)),
+    (row) => !isFilledIn(drafted, row) && notOnLeave(row).every((id) => hasLeft(id, row.date)),
   );
 }
 

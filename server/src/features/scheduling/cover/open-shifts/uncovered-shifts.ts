@@ -12,7 +12,9 @@ import {
   type Queryable,
 } from '#db';
 import type { UseCase } from '../../../../feature';
+import { found } from '../../../../refusal';
 import { writeOnce } from '../../../identity/writes';
+import { loadSchedules } from '../../schedules';
 import { readCrew, readTeamId } from '../read-crew';
 import { newOpenShift } from './change-open-shifts';
 import { mayTake, tellOfOffers } from './offer-open-shifts';
@@ -23,9 +25,12 @@ import {
   presentOpenShift,
   readOpenShifts,
 } from './open-shift-rows';
+import { hasLeftBy, readAbsentees } from './read-absentees';
 
 /** Of a longer leave, the first so many. The rest can be opened as they draw near. */
 const DAYS_OPENED = 62;
+/** A leaver's usual hours would go on for ever. */
+const USUAL_DAYS_AFTER_LEAVING = 14;
 
 interface UncoveredShift {
   date: LocalDate;
@@ -38,9 +43,9 @@ export const listUncoveredShifts: UseCase<'listUncoveredShifts'> = async (
   { caller, query },
 ) => {
   const company = await readCompany(db, caller.companyId);
-  const { displayName, shifts } = await findUncovered(db, company, query, clock());
+  const { shifts, ...person } = await findUncovered(db, company, query, clock());
   const [first, last] = [shifts[0], shifts.at(-1)];
-  if (!first || !last) return { displayName, items: [] };
+  if (!first || !last) return { ...person, items: [] };
 
   const crew = await readCrew(
     db,
@@ -51,7 +56,7 @@ export const listUncoveredShifts: UseCase<'listUncoveredShifts'> = async (
   const items = shifts.map((shift) => ({ ...shift, freeCount: 0 }));
   for await (const { id: memberId } of crew.everyone())
     for (const item of items) if (mayTake(crew, memberId, item)) item.freeCount++;
-  return { displayName, items };
+  return { ...person, items };
 };
 
 export const openUncoveredShifts: UseCase<'openUncoveredShifts'> = async (services, request) => {
@@ -81,7 +86,7 @@ async function findUncovered(
   company: CompanyRow,
   { memberId, ...period }: Period & { memberId: string },
   now: Instant,
-): Promise<{ displayName: string; shifts: UncoveredShift[] }> {
+): Promise<{ displayName: string; hasLeft: boolean; shifts: UncoveredShift[] }> {
   const companyId = company.id;
   const teamId = await readTeamId(db, { companyId, memberId });
   const asked = rangeOf(period);
@@ -94,14 +99,24 @@ async function findUncovered(
     .from(openShifts)
     .where(matching(openShifts, { companyId, absenteeId: memberId }, isOnDays(range)));
 
-  const blocksOn = crew.published.blocksOf(memberId);
+  const person = found(await readAbsentees(db, companyId, [memberId]));
+  // A crew has nobody who was removed.
+  const published = crew.people.has(memberId)
+    ? crew.published
+    : await loadSchedules(db, companyId, range, [memberId]);
+  const isOnLeave = (date: LocalDate): boolean =>
+    published.absenceOf(memberId, date) !== null && crew.isOnRota(memberId, date);
+  const { leftOn, worksShifts, displayName } = person;
+  const isLeftBehind = (date: LocalDate): boolean =>
+    leftOn !== null &&
+    date >= leftOn &&
+    hasLeftBy(person, date) &&
+    (published.hasDayChange(memberId, date) ||
+      (worksShifts && date <= addDays(leftOn, USUAL_DAYS_AFTER_LEAVING)));
+
+  const blocksOn = published.blocksOf(memberId);
   const shifts = datesIn(range)
-    .filter(
-      (date) =>
-        date <= asked.to &&
-        crew.published.absenceOf(memberId, date) &&
-        crew.isOnRota(memberId, date),
-    )
+    .filter((date) => date <= asked.to && (isOnLeave(date) || isLeftBehind(date)))
     .flatMap((date) =>
       withoutNotes(shiftsAmong(blocksOn(date), date, crew.holidays)).map((block) => ({
         date,
@@ -116,5 +131,5 @@ async function findUncovered(
           ({ date, absentFrom }) => date === shift.date && absentFrom === shift.block.start,
         ),
     );
-  return { displayName: crew.people.get(memberId)?.displayName ?? '', shifts };
+  return { displayName, hasLeft: shifts.some(({ date }) => isLeftBehind(date)), shifts };
 }
