@@ -76,6 +76,8 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
   const edge = scale * (useHasMouse() ? DESK_ROW_HEIGHT : TOUCH_SIZE + 1);
   const row = Math.max(edge, scale * minRowHeight);
   const [view, setView] = useState({ width: 0, height: 0 });
+  const [barWidth, setBarWidth] = useState(0);
+  const hasPanel = Boolean(props.panel);
   const [rowsAbove, setRowsAbove] = useState(0);
   const offset = useRef<Offset>({ x: 0, y: 0 });
 
@@ -84,8 +86,8 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
     [sections, keyOf, row, scale],
   );
   const widths = useMemo(
-    () => widthsOf(content, view.width, minDayWidth, scale),
-    [content, view.width, minDayWidth, scale],
+    () => widthsOf(content, { view: view.width - barWidth, minDayWidth, scale, hasPanel }),
+    [content, view.width, barWidth, minDayWidth, scale, hasPanel],
   );
   const shape = { dates, lines, widths };
   const height = view.height - edge - (sums ? row : 0);
@@ -197,6 +199,7 @@ export function DayGrid<Item>(props: DayGridProps<Item>): ReactNode {
                   <GridRow {...atEdge} height={row} item={sums} look="sums" position={rowCount} />
                 )
               }
+              onBarWidth={setBarWidth}
               onScroll={(moved) => {
                 const { y } = Object.assign(offset.current, moved);
                 setRowsAbove(ROWS_AT_ONCE * Math.round(y / row / ROWS_AT_ONCE));

@@ -106,9 +106,11 @@ function Cells<Item>(props: GridRowProps<Item>): ReactNode {
     );
   }
 
-  const totals = content.totals.map(({ title, width, render }) =>
-    cell(title, null, render(item), 'total', sizeOf(widths.scale * width)),
-  );
+  const totals = content.totals
+    .filter(({ title }) => !widths.leftOut.includes(title))
+    .map(({ title, width, render }) =>
+      cell(title, null, render(item), 'total', sizeOf(widths.scale * width)),
+    );
   return (
     <View
       role="row"

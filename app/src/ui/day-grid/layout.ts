@@ -21,6 +21,8 @@ export interface GridTotal<Item> {
   title: string;
   width: number;
   render: (item: Item) => ReactNode;
+  /** Beside a panel it is left out, if the days then fit. */
+  givesWay?: boolean;
 }
 
 /** A string is drawn as plain text, which is much quicker than an element. Cells hold nothing tappable. */
@@ -54,6 +56,8 @@ export interface GridWidths {
   name: number;
   day: number;
   totals: number;
+  /** The titles of the totals that have given way. */
+  leftOut: readonly string[];
   whole: number;
   /** Of all that is in sight. */
   view: number;
@@ -72,19 +76,45 @@ export interface GridShape {
 const NAME_WIDTH = 140;
 const FEWEST_DAYS_IN_SIGHT = 5;
 
+interface GridRoom {
+  view: number;
+  minDayWidth: number;
+  scale: number;
+  hasPanel: boolean;
+}
+
 export function widthsOf(
   { dates, totals: columns }: Pick<GridContent<never>, 'dates' | 'totals'>,
-  view: number,
-  minDayWidth: number,
-  scale: number,
+  { view, minDayWidth, scale, hasPanel }: GridRoom,
 ): GridWidths {
-  const name = scale * NAME_WIDTH;
-  const totals = scale * columns.reduce((sum, { width }) => sum + width, 0);
-  const room = view - name - totals;
-  const day = Math.max(scale * minDayWidth, room / dates.length);
-  const whole = name + day * dates.length + totals;
-  const pinsTotals = room >= FEWEST_DAYS_IN_SIGHT * day;
-  return { name, day, totals, whole, view, scale, scrolls: whole > view + 1, pinsTotals };
+  function without(leftOut: string[]): GridWidths {
+    const name = scale * NAME_WIDTH;
+    const kept = columns.filter(({ title }) => !leftOut.includes(title));
+    const totals = scale * kept.reduce((sum, { width }) => sum + width, 0);
+    const room = view - name - totals;
+    const day = Math.max(scale * minDayWidth, room / dates.length);
+    const whole = name + day * dates.length + totals;
+    const pinsTotals = room >= FEWEST_DAYS_IN_SIGHT * day;
+    return {
+      name,
+      day,
+      totals,
+      leftOut,
+      whole,
+      view,
+      scale,
+      scrolls: whole > view + 1,
+      pinsTotals,
+    };
+  }
+
+  const spare = columns.flatMap(({ title, givesWay }) => (hasPanel && givesWay ? title : []));
+  // The last gives way first.
+  for (let count = 0; count <= spare.length; count++) {
+    const widths = without(spare.slice(spare.length - count));
+    if (!widths.scrolls) return widths;
+  }
+  return without([]);
 }
 
 export function linesOf<Item>(

@@ -35,6 +35,8 @@ interface ScrollerProps {
   header: ReactNode;
   footer: ReactNode;
   onScroll: (offset: Partial<Offset>) => void;
+  /** Of a scroll bar that takes room from the rows. */
+  onBarWidth: (width: number) => void;
   /** Roles and keys, which only a browser reads. */
   browserProps: object;
   children: ReactNode;
@@ -49,8 +51,12 @@ type ScrollRef = ComponentRef<typeof ScrollView>;
 type ScrollEvent = Parameters<NonNullable<ScrollViewProps['onScroll']>>[0];
 
 function BrowserScroller(props: ScrollerProps): ReactNode {
-  const { ref, widths, header, footer, onScroll, browserProps, children } = props;
+  const { ref, widths, header, footer, onScroll, onBarWidth, browserProps, children } = props;
   const scroller = useRef<ScrollRef>(null);
+  function measureBar(): void {
+    const box = scroller.current as { offsetWidth?: number; clientWidth?: number } | null;
+    if (box?.offsetWidth && box.clientWidth) onBarWidth(box.offsetWidth - box.clientWidth);
+  }
   useImperativeHandle(ref, () => ({
     scrollTo: (offset) => scroller.current?.scrollTo({ ...offset, animated: false }),
     focus: () => (scroller.current as { focus?(): void } | null)?.focus?.(),
@@ -60,8 +66,10 @@ function BrowserScroller(props: ScrollerProps): ReactNode {
       {...browserProps}
       ref={scroller}
       tabIndex={0}
-      style={css.bothWays}
+      style={[css.scroller, widths.scrolls && css.bothWays]}
       contentContainerStyle={{ width: widths.whole }}
+      onLayout={measureBar}
+      onContentSizeChange={measureBar}
       scrollEventThrottle={1}
       onScroll={({ nativeEvent: { contentOffset } }) => onScroll({ ...contentOffset })}
     >
@@ -144,7 +152,8 @@ export const Pinned = IN_BROWSER ? BrowserPinned : NativePinned;
 const stuck = (edge: string, zIndex: number): object => ({ position: 'sticky', [edge]: 0, zIndex });
 
 const css = StyleSheet.create({
-  bothWays: { overflowX: 'auto', overflowAnchor: 'none', outlineStyle: 'none' } as object,
+  scroller: { overflowAnchor: 'none', outlineStyle: 'none' } as object,
+  bothWays: { overflowX: 'auto' } as object,
   top: stuck('top', 2),
   bottom: stuck('bottom', 2),
   left: stuck('left', 1),
