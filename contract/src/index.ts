@@ -11,6 +11,7 @@ export * from './problem';
 export * from './requests';
 export * from './route';
 export * from './tasks';
+export * from './timesheet-sums';
 export * from './wire';
 export * from './working-hours';
 

@@ -1,7 +1,11 @@
+import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
+import { insertAll, inTransaction, newId, shifts } from '../../server/src/db';
 import { addCrowd } from '../support/crowd';
 import { fillGate } from '../support/full-gate';
-import { openPaidWorkplace } from '../support/paid-workplace';
+import { inIstanbul, openPaidWorkplace } from '../support/paid-workplace';
+import { hours, startsInWeek } from '../support/rota';
+import { openWeeklyWorkplace } from '../support/worked-week';
 import { DESK, stageForFile } from './browser/stage-for-file';
 
 const stage = await stageForFile();
@@ -69,4 +73,61 @@ it('counts and finds everyone in Team, Live and the pickers, though it fetches o
   await app.type('Search', 'person 1097');
   await app.tap('Person 1097');
   await app.page.getByRole('button', { name: 'Person: Person 1097' }).waitFor();
+});
+
+it('adds up, approves and publishes for everyone in Reports, Timesheets and the Rota', async () => {
+  const { manager, company, work, setRate, rowOf } = await openWeeklyWorkplace(server);
+  const friday = (await work()).at(-1);
+  const crowd = await addCrowd(server.db, company.id, 1100, Date.parse(inIstanbul('03-13T06:00')));
+  const [late, absent] = crowd.slice(-2).map((memberId) => ({ memberId }));
+  const [row] = await server.db.select().from(shifts).where(eq(shifts.id, friday.id));
+  const { isOpen: _isOpen, ...shift } = row;
+  const worked = crowd
+    .slice(0, -1)
+    .map((memberId) => ({ ...shift, memberId, id: newId(shift.startAt) }));
+  await inTransaction(server.db, (tx) => insertAll(tx, shifts, worked));
+  await setRate({ hourlyRate: '10', from: '2026-03-13' }, absent);
+  await manager.call('changeDay', {
+    params: { id: late.memberId, date: '2026-03-18' },
+    body: { blocks: [hours('10:00-12:00')] },
+  });
+
+  const app = await stage.as(manager, DESK);
+  await app.open('/reports?from=2026-03-09&to=2026-03-15');
+  await app.see('Person 0', /^8,832/, '1099 people have hours but no rate');
+  await app.type('Search', 'person 1099');
+  await app.see('Person 1099', '1 absent', /^8,832/);
+
+  await app.tap('Timesheets');
+  await app.see('Showing 1,000 of 1,101', '8832:00');
+  await app.tap('Check 1 day');
+  await app.page.getByRole('region', { name: 'Person 1099' }).waitFor();
+  const grid = app.page.getByRole('grid');
+  expect(await grid.evaluate((view) => view.scrollWidth - view.clientWidth)).toBeLessThan(2);
+  await app.tap('Approve the 1100 that are ready');
+  await app.see(/^The list leaves out 101 of them/);
+  await app.tap('Approve them all');
+  await app.see('1100 of 1101');
+  expect((await rowOf(late)).approval).toBe('signed');
+
+  await app.open('/rota?date=2026-03-23');
+  await app.see('Showing 1,000 of 1,101', '44,040 h', /4,400\+$/);
+  await app.tap('Copy last week');
+  await app.see('Copied last week: 1 day drafted', 'Publish 1 change', '44,034 h');
+  await app.type('Search', 'person 1099');
+  await grid
+    .getByRole('row', { name: /^Person 1099/ })
+    .getByRole('gridcell')
+    .first()
+    .click();
+  await app.page.keyboard.type('11-17\n');
+  await app.see('Publish 2 changes', '44,032 h', /4,380\+$/);
+  await app.type('Search', '');
+  await app.see('Person 0', 'Publish 2 changes', '44,032 h', /4,380\+$/);
+  await app.tap('Publish 2 changes');
+  await app.see(/^2 people will be told.* not listed here: 2 changes/);
+  await app.tap('Publish');
+  await app.see('Published');
+  expect(await startsInWeek(manager, absent, '2026-03-23')).toMatch(/^11:00 09:00/);
+  expect(await startsInWeek(manager, late, '2026-03-23')).toMatch(/^09:00 09:00 10:00/);
 });

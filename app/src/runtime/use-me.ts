@@ -1,5 +1,5 @@
 import { may, type Company, type Me, type Permission } from '@attendance/contract';
-import { createContext, useContext } from 'react';
+import { createContext, useCallback, useContext } from 'react';
 
 export const MeContext = createContext<Me | null>(null);
 
@@ -23,10 +23,9 @@ export function useMembership(): OwnMembership {
   const { membership, company } = useMe();
   if (!membership || !company) throw new Error('This screen needs a member');
   const { id: memberId, role } = membership;
-  return {
-    memberId,
-    company,
-
-    may: (permission, about) => may({ role, memberId }, permission, about),
-  };
+  const mayThey = useCallback<OwnMembership['may']>(
+    (permission, about) => may({ role, memberId }, permission, about),
+    [role, memberId],
+  );
+  return { memberId, company, may: mayThey };
 }

@@ -25,6 +25,21 @@ export function meetsHoliday(block: Block, date: LocalDate, holidays: Holidays):
   });
 }
 
+/**
+ * Those that a holiday of the whole day leaves to be worked.
+ *
+ * @param unlessSaid Whether a block that says nothing of holidays is worked.
+ */
+export function blocksKeptOn(
+  date: LocalDate,
+  blocks: readonly Block[],
+  holidays: Holidays,
+  unlessSaid = false,
+): readonly Block[] {
+  const isHoliday = holidays.some((holiday) => holiday.date === date && !holiday.startsAt);
+  return isHoliday ? blocks.filter(({ worksHoliday = unlessSaid }) => worksHoliday) : blocks;
+}
+
 /** A pattern's days, with every block worked on a holiday or none. */
 export function throughHolidays(days: Cycle, isWorked: boolean): Cycle {
   return days.map((blocks) =>

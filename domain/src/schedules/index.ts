@@ -3,6 +3,7 @@ export * from './compare';
 export * from './copy-week';
 export * from './cycle';
 export * from './faults';
+export * from './minute-spans';
 export * from './moves';
 export * from './holiday-work';
 export * from './overlaps';

@@ -4,7 +4,7 @@ import { listOf } from '../../lists';
 import { defineRoutes } from '../../route';
 import { teamPeriodQuery, teamQuery } from '../company/teams';
 
-const attendanceRow = z.object({
+export const attendanceRow = z.object({
   memberId: field.id,
   lateArrivals: z.int(),
   earlyLeaves: z.int(),

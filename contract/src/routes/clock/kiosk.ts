@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { because, field, idParams } from '../../fields';
-import { listOf } from '../../lists';
+import { listOf, peoplePageQuery } from '../../lists';
 import { defineRoutes } from '../../route';
 import { jobBlockSchema, jobChoicesSchema } from '../terms/jobs';
 import { ACTUAL_END_REFUSALS, actualEndSchema, answered, punchSchema } from './punches';
@@ -8,6 +8,7 @@ import { looseEndSchema, shiftSchema } from './shifts';
 
 export const PIN_LENGTH = 4;
 export const MAX_PINS_AT_ONCE = 10_000;
+export const PIN_GROUPS = ['missing', 'everyone'] as const;
 
 const pin = z
   .string()
@@ -46,8 +47,15 @@ export const kioskRoutes = defineRoutes({
     path: '/pins',
     summary: 'The active members, and whether each has a kiosk PIN',
     access: 'members.manage',
-    query: z.object({ memberId: field.id.optional() }),
-    reply: listOf(z.object({ memberId: field.id, hasPin: z.boolean() })),
+    query: z.object({
+      memberId: field.id.optional(),
+      limit: peoplePageQuery.limit,
+      show: z.enum(PIN_GROUPS).optional().describe('`missing` is those with no PIN'),
+    }),
+    reply: listOf(z.object({ memberId: field.id, hasPin: z.boolean() })).extend({
+      /** Only with `limit`: the size of each group, whichever is shown. */
+      counts: z.object({ missing: z.int(), everyone: z.int() }).optional(),
+    }),
   },
   drawPins: {
     method: 'POST',

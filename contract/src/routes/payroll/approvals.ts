@@ -2,10 +2,11 @@ import { daysBetween } from '@attendance/domain/calendar';
 import { DAY_CHECKS, SIGN_OFF_STATES } from '@attendance/domain/timesheets';
 import * as z from 'zod';
 import { because, field } from '../../fields';
+import { listOf } from '../../lists';
 import { periodQuery } from '../../period';
 import { defineRoutes } from '../../route';
 import { teamQuery } from '../company/teams';
-import { totalsSchema } from './timesheets';
+import { payrollPageQuery, totalsSchema } from './timesheets';
 
 export const MAX_PAY_PERIOD_DAYS = 31;
 export const MAX_APPROVED_AT_ONCE = 1000;
@@ -43,6 +44,17 @@ const gridRow = totalsSchema.extend({
   digest,
 });
 
+const gridSums = totalsSchema.extend({
+  /** The minutes of each day, in order. */
+  worked: z.array(z.int()),
+  daysToCheck: z.int(),
+  /** People whose days are over and not locked. */
+  due: z.int(),
+  approved: z.int(),
+  /** Those whom the caller could approve now. */
+  ready: z.int(),
+});
+
 const signed = z.object({
   state,
   /** The latest to cover the day, even if the day has changed since. */
@@ -58,6 +70,7 @@ const signOffs = z.object({
 
 export type DayNote = z.output<typeof dayNote>;
 export type TimesheetRow = z.output<typeof gridRow>;
+export type TimesheetSums = z.output<typeof gridSums>;
 export type SignOffs = z.output<typeof signOffs>;
 
 export const approvalsRoutes = defineRoutes({
@@ -67,8 +80,29 @@ export const approvalsRoutes = defineRoutes({
     summary: "Everyone's days, by name, with what needs a look and what is approved",
     access: 'reports.read',
     slow: true,
-    query: shortPeriod.safeExtend(teamQuery.shape),
-    reply: z.object({ from: field.date, to: field.date, items: z.array(gridRow) }),
+    query: shortPeriod.safeExtend({
+      ...teamQuery.shape,
+      ...payrollPageQuery,
+      limit: payrollPageQuery.limit.describe(
+        'At most this many people: those with a day to check, then the first by name',
+      ),
+    }),
+    reply: z.object({
+      from: field.date,
+      to: field.date,
+      items: z.array(gridRow),
+      /** Where `limit` leaves someone out: of all who match. */
+      page: z.object({ matching: z.int(), sums: gridSums }).optional(),
+    }),
+  },
+  listReadyTimesheets: {
+    method: 'GET',
+    path: '/timesheets/ready',
+    summary: 'Everyone whose days wait only for approval, as `POST /timesheets/approve` takes them',
+    access: 'shifts.review',
+    slow: true,
+    query: shortPeriod.safeExtend({ ...teamQuery.shape, search: payrollPageQuery.search }),
+    reply: listOf(gridRow.pick({ memberId: true, digest: true })),
   },
   getSignOffs: {
     method: 'GET',

@@ -1,6 +1,7 @@
 import { daysBetween } from '@attendance/domain/calendar';
 import * as z from 'zod';
 import { because, field } from '../../fields';
+import { peoplePageQuery } from '../../lists';
 import { defineRoutes } from '../../route';
 import { teamPeriodQuery } from '../company/teams';
 import { publishedSpan } from '../scheduling/rota-drafts';
@@ -8,6 +9,7 @@ import { warningSchema } from '../scheduling/rota-settings';
 import { missedMealSchema, totalsSchema } from './timesheets';
 
 export const MAX_FORECAST_MEMBER_IDS = 100;
+export const MAX_WARNINGS_OF_OTHERS = 100;
 const MAX_FORECAST_DAYS = 93;
 
 const forecastDay = totalsSchema.pick({ workedMinutes: true, overtimeMinutes: true, gross: true });
@@ -23,6 +25,20 @@ const forecastRow = totalsSchema.extend({
   ),
 });
 
+/** Those on the rota whom `limit` or `search` leaves out. */
+const forecastOfOthers = z.object({
+  /** This and each day's are of those who have a rate. */
+  gross: field.money.nullable(),
+  days: z.array(forecastDay.pick({ gross: true })),
+  withNoRate: z.int().nullable(),
+  overtimeMinutes: z.int(),
+  missedMeals: z.int(),
+  warningCount: z.int(),
+  /** The first few. */
+  warnings: z.array(warningSchema.extend({ displayName: z.string() })),
+});
+
+export type ForecastOfOthers = z.output<typeof forecastOfOthers>;
 export type RotaForecastRow = z.output<typeof forecastRow>;
 
 export const rotaForecastRoutes = defineRoutes({
@@ -34,6 +50,7 @@ export const rotaForecastRoutes = defineRoutes({
     slow: true,
     query: teamPeriodQuery
       .safeExtend({
+        ...peoplePageQuery,
         memberIds: z
           .string()
           .transform((ids) => ids.split(','))
@@ -47,10 +64,12 @@ export const rotaForecastRoutes = defineRoutes({
       ),
     reply: z.object({
       rows: z.array(forecastRow),
-      /** Of the rows. */
+      /** Of the rows, before any were left out. */
       days: z.array(forecastDay),
       totals: totalsSchema,
       warnings: z.array(warningSchema),
+      /** `limit` and `search` choose the people that they do in `GET /rota` from the first day. */
+      others: forecastOfOthers.optional(),
     }),
   },
   previewPublishing: {

@@ -1,12 +1,15 @@
+import { sumAmounts } from '@attendance/domain/money';
 import { BREAK_CAUSES } from '@attendance/domain/pay';
 import { ABSENCE_KINDS } from '@attendance/domain/schedules';
 import * as z from 'zod';
 import { field } from '../../fields';
+import { peoplePageQuery } from '../../lists';
 import { defineRoutes } from '../../route';
 import { teamPeriodQuery } from '../company/teams';
 import { breachesSchema } from '../scheduling/rota-settings';
 import { holidaySchema } from '../terms/holidays';
 import { payRuleSchema } from '../terms/pay-rules';
+import { attendanceRow } from '../clock/attendance';
 import { memberPeriodQuery, shiftSchema } from '../clock/shifts';
 import { grossParts, payLineSchema, periodLineSchema } from './pay-lines';
 
@@ -101,9 +104,22 @@ const timesheet = periodFigures.extend({
   days: z.array(timesheetDay),
 });
 const reportRow = totalsSchema.extend(person);
+/** The sum of those who have a rate, if any has, and how many have none. */
+const pricedSum = z.object({ amount: field.money.nullable(), missing: z.int() });
+
+/** With `search`, or where `limit` leaves someone out. */
+const reportPage = z.object({
+  matching: z.int(),
+  /** Of all who match. Left out for a reader who sees no pay. */
+  priced: z.object({ pay: pricedSum, gross: pricedSum }).optional(),
+  /** Of the rows, as `GET /attendance` gives it. */
+  attendance: z.array(attendanceRow),
+});
+
 const report = periodFigures.extend({
   ...grossParts,
   rows: z.array(reportRow),
+  page: reportPage.optional(),
   days: z.array(totalsSchema.extend({ date: field.date })),
 });
 
@@ -111,6 +127,26 @@ export type TimesheetDay = z.output<typeof timesheetDay>;
 export type Timesheet = z.output<typeof timesheet>;
 export type ReportRow = z.output<typeof reportRow>;
 export type Report = z.output<typeof report>;
+
+export function pricedSumOf(
+  rows: readonly ReportRow[],
+  figure: 'pay' | 'gross',
+): z.output<typeof pricedSum> {
+  const priced = rows.flatMap((row) => row[figure] ?? []);
+  return {
+    amount: priced.length > 0 ? sumAmounts(priced) : null,
+    missing: rows.length - priced.length,
+  };
+}
+
+/** What a report or the timesheets are searched by. */
+export const payrollTextOf = (name: string, payrollId: string | null): string =>
+  `${name} ${payrollId ?? ''}`;
+
+export const payrollPageQuery = {
+  ...peoplePageQuery,
+  search: peoplePageQuery.search.describe('In names and payroll ids. It narrows the totals too'),
+};
 
 export const timesheetsRoutes = defineRoutes({
   getTimesheet: {
@@ -128,7 +164,7 @@ export const timesheetsRoutes = defineRoutes({
     summary: 'Totals for the company, for each person by name, and for each day',
     access: 'reports.read',
     slow: true,
-    query: teamPeriodQuery,
+    query: teamPeriodQuery.safeExtend(payrollPageQuery),
     reply: report,
   },
 });

@@ -107,8 +107,19 @@ export const rotaDraftsRoutes = defineRoutes({
         .max(10 * MAX_DRAFT_DAYS, { abort: true })
         .optional()
         .describe('Only these drafts, as they were seen'),
+      withUnseen: z.boolean().optional().describe('Check `days`, and publish the other drafts too'),
       trimOverlaps,
     }),
     refusals: ['changed_meanwhile'],
+  },
+  discardRotaDrafts: {
+    method: 'POST',
+    path: '/rota/discard',
+    summary: "Put everyone's drafts of some days back to what is published",
+    access: 'rota.change',
+    audit: { none: 'A draft moves nothing until it is published' },
+    once: 'change',
+    slow: true,
+    body: publishedSpan,
   },
 });

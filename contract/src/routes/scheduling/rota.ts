@@ -1,6 +1,7 @@
 import { ABSENCE_KINDS } from '@attendance/domain/schedules';
 import * as z from 'zod';
 import { field, idParams } from '../../fields';
+import { peoplePageQuery } from '../../lists';
 import { periodQuery } from '../../period';
 import { defineRoutes } from '../../route';
 import { rotaBlockSchema, dayInput, trimOverlaps } from '../../working-hours';
@@ -39,8 +40,47 @@ const rotaMember = z.object({
   revisions: z.array(z.int()),
 });
 
+/** Where `limit` or `search` leaves someone out. It counts only those who are `isOnRota`. */
+const rotaPage = z.object({
+  matching: z.int(),
+  /** Those who are left out, as drafted. */
+  others: z.object({
+    count: z.int(),
+    /** How many of them have drafts that the caller may publish. */
+    withDrafts: z.int(),
+    days: z.array(
+      z.object({
+        /** Planned, less breaks. */
+        minutes: z.int(),
+        drafts: z.int(),
+        /** How many work in the middle of each hour from midnight. A night runs past hour 24. */
+        headCounts: z.array(z.int()),
+      }),
+    ),
+  }),
+});
+
+export type OthersOnRota = z.output<typeof rotaPage>['others'];
 export type RotaDay = z.output<typeof rotaDaySchema>;
 export type RotaMember = z.output<typeof rotaMember>;
+
+/** Someone who works no shifts is still shown while they have hours of their own, which bear on their pay. */
+export function isOnRota(
+  { worksShifts, follows, days, drafts }: RotaMember,
+  distinctDays: readonly RotaDay[],
+): boolean {
+  return (
+    worksShifts ||
+    drafts !== undefined ||
+    days.some((place) => {
+      const day = distinctDays[place];
+      return day?.changed || (follows !== 'company' && day?.blocks.length);
+    })
+  );
+}
+
+export const rotaTextOf = (name: string, patternName: string | null): string =>
+  `${name} ${patternName ?? ''}`;
 
 export const rotaRoutes = defineRoutes({
   getRota: {
@@ -48,7 +88,7 @@ export const rotaRoutes = defineRoutes({
     path: '/rota',
     summary: "Every active member's hours on seven days",
     access: 'rota.read',
-    query: teamQuery.extend({ from: field.date }),
+    query: teamQuery.extend({ from: field.date, ...peoplePageQuery }),
     reply: z.object({
       from: field.date,
       distinctDays: z.array(rotaDaySchema),
@@ -61,6 +101,7 @@ export const rotaRoutes = defineRoutes({
       lockedThrough: field.date.nullable(),
       /** The weekday on which the pay rules' week starts. */
       weekStart: field.weekday,
+      page: rotaPage.optional(),
     }),
   },
   changeDay: {

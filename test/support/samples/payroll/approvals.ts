@@ -8,6 +8,7 @@ async function workedSunday({ manager, employee: { memberId } }) {
 
 export default {
   listTimesheets: () => ({ query: { month: '2026-03' } }),
+  listReadyTimesheets: () => ({ query: { month: '2026-03' } }),
   getSignOffs: ({ employee: { memberId } }) => ({ query: { month: '2026-03', memberId } }),
   approveTimesheets: workedSunday,
   async withdrawApproval(workplace) {

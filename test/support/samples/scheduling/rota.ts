@@ -12,6 +12,10 @@ export default {
     await workplace.manager.call('saveRotaDraft', draft(workplace));
     return { body: NEXT_WEEK };
   },
+  async discardRotaDrafts(workplace) {
+    await workplace.manager.call('saveRotaDraft', draft(workplace));
+    return { body: NEXT_WEEK };
+  },
   previewPublishing: () => ({ query: { from: '2026-03-16', to: '2026-03-22' } }),
   getRotaForecast: () => ({ query: NEXT_WEEK }),
   setWorkLimits: () => ({ body: { minRestMinutes: 660, maxDaysInRow: 6 } }),

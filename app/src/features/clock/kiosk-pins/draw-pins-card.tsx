@@ -1,27 +1,27 @@
-import { MAX_PINS_AT_ONCE, type Reply } from '@attendance/contract';
+import { MAX_PINS_AT_ONCE, PIN_GROUPS, type Reply } from '@attendance/contract';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '#i18n';
+import { useFormat, useStrings } from '#i18n';
 import { useAction, useClient } from '#runtime';
 import { Button, Card, CheckRow, Column, Heading, ListCard, Text, useConfirm } from '#ui';
 import { strings } from './strings';
 
-const GROUPS = ['missing', 'everyone'] as const;
-
 interface DrawPinsCardProps {
-  members: Reply<'listPins'>['items'];
+  counts: NonNullable<Reply<'listPins'>['counts']>;
   onDrawn: (people: Reply<'drawPins'>['items']) => void;
 }
 
-export function DrawPinsCard({ members, onDrawn }: DrawPinsCardProps): ReactNode {
+export function DrawPinsCard({ counts, onDrawn }: DrawPinsCardProps): ReactNode {
   const t = useStrings(strings);
+  const { decimal } = useFormat();
   const { api } = useClient();
   const confirm = useConfirm();
-  const [group, setGroup] = useState<(typeof GROUPS)[number]>('missing');
-  const groups = { missing: members.filter(({ hasPin }) => !hasPin), everyone: members };
-  const chosen = groups[group].slice(0, MAX_PINS_AT_ONCE);
+  const [group, setGroup] = useState<(typeof PIN_GROUPS)[number]>('missing');
 
   const draw = useAction(async () => {
+    const query = { show: group, limit: MAX_PINS_AT_ONCE };
+    const { items: chosen } = await api.call('listPins', { query });
+    if (chosen.length === 0) return;
     const replacesAny = chosen.some(({ hasPin }) => hasPin);
     if (replacesAny && !(await confirm({ ...t.replaceQuestion, destructive: true }))) return;
     const memberIds = chosen.map(({ memberId }) => memberId);
@@ -32,9 +32,7 @@ export function DrawPinsCard({ members, onDrawn }: DrawPinsCardProps): ReactNode
     <>
       <Card>
         <Column gap={0}>
-          <Text variant="hero">
-            {t.count(members.length - groups.missing.length, members.length)}
-          </Text>
+          <Text variant="hero">{t.count(counts.everyone - counts.missing, counts.everyone)}</Text>
           <Text variant="caption">{t.havePin}</Text>
         </Column>
         <Text>{t.explanation}</Text>
@@ -42,22 +40,25 @@ export function DrawPinsCard({ members, onDrawn }: DrawPinsCardProps): ReactNode
       <Column role="radiogroup" aria-label={t.makeFor}>
         <Heading>{t.makeFor}</Heading>
         <ListCard>
-          {GROUPS.map((each) => (
+          {PIN_GROUPS.map((each) => (
             <CheckRow
               key={each}
               role="radio"
-              label={t.groups[each](groups[each].length)}
+              label={t.groups[each](counts[each])}
               value={each === group}
               onChange={() => setGroup(each)}
             />
           ))}
         </ListCard>
+        {counts[group] > MAX_PINS_AT_ONCE && (
+          <Text color="muted">{t.onlyFirst(decimal(MAX_PINS_AT_ONCE))}</Text>
+        )}
       </Column>
       <Button
         label={t.make}
         icon={KeyRound}
         busy={draw.busy}
-        disabled={chosen.length === 0}
+        disabled={counts[group] === 0}
         onPress={draw.run}
       />
     </>

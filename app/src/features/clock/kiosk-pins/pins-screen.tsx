@@ -22,7 +22,7 @@ export default function PinsScreen(): ReactNode {
   const { files } = useDevice();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const pins = useQuery('listPins', { query: {} });
+  const pins = useQuery('listPins', { query: { limit: 1 } });
   const [drawn = [], setDrawn] = useDraft<Reply<'drawPins'>['items']>('pins', KEPT_MS);
   const [isPrinted, setIsPrinted] = useState(false);
   const print = useAction(async () => {
@@ -38,9 +38,11 @@ export default function PinsScreen(): ReactNode {
     return (
       <Screen title={t.pins}>
         <Loaded query={pins}>
-          {({ items }) => (
-            <DrawPinsCard members={items} onDrawn={(people) => setDrawn(people.sort(byName()))} />
-          )}
+          {({ counts }) =>
+            counts && (
+              <DrawPinsCard counts={counts} onDrawn={(people) => setDrawn(people.sort(byName()))} />
+            )
+          }
         </Loaded>
       </Screen>
     );

@@ -25,6 +25,7 @@ export const strings = translated({
       missing: (count: number) => `People with no PIN (${count})`,
       everyone: (count: number) => `Everyone (${count})`,
     },
+    onlyFirst: (count: string) => `Only the first ${count} by name get one at a time.`,
     make: 'Make PINs',
     replaceQuestion: {
       title: 'Replace every PIN?',
@@ -65,6 +66,7 @@ export const strings = translated({
       missing: (count) => `PIN’i olmayanlar (${count})`,
       everyone: (count) => `Herkes (${count})`,
     },
+    onlyFirst: (count) => `Bir seferde, ad sırasıyla yalnızca ilk ${count} kişiye PIN verilir.`,
     make: 'PIN oluştur',
     replaceQuestion: {
       title: 'Tüm PIN’ler değişsin mi?',

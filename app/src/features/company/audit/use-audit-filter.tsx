@@ -1,7 +1,15 @@
 import { AUDIT_TOPICS, type AuditQuery } from '@attendance/contract';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { useFirstMembers, useMatchingMembers, useMembership, useParams, useQuery } from '#runtime';
+import {
+  PEOPLE_PAGE,
+  usePeoplePages,
+  useFirstMembers,
+  useMatchingMembers,
+  useMembership,
+  useParams,
+  useQuery,
+} from '#runtime';
 import { Choice, Column, Row, Select, type Option } from '#ui';
 import { PeriodPicker, usePeriod, type ShownPeriod } from '../../payroll/periods';
 import { strings } from './strings';
@@ -91,19 +99,34 @@ function usePeople(
   const hasList = may('members.manage');
   const [search, onSearch] = useState('');
   const first = useFirstMembers(undefined, { enabled: hasList });
-  const { data, isBehind, more } = useMatchingMembers(first, { search });
-  const rows = useQuery('getReport', { query }, { enabled: !hasList && may('payroll.read') }).data
-    ?.rows;
+  const members = useMatchingMembers(first, { search });
+  const enabled = !hasList && may('payroll.read');
+  const report = useQuery('getReport', { query: { ...query, limit: PEOPLE_PAGE } }, { enabled });
+  const reported = usePeoplePages(
+    'getReport',
+    { ...query, search },
+    { first: report, matchingIn: ({ page }) => page?.matching },
+  );
+  const { isBehind, more } = hasList ? members : reported;
   const people: Option<string>[] =
-    data?.items.map(({ id, displayName }) => ({ value: id, label: person(displayName) })) ??
-    rows?.map(({ memberId, employee }) => ({ value: memberId, label: person(employee) })) ??
+    members.data?.items.map(({ id, displayName }) => ({ value: id, label: person(displayName) })) ??
+    reported.data?.rows.map(({ memberId, employee }) => ({
+      value: memberId,
+      label: person(employee),
+    })) ??
     [];
 
-  const isCut = Boolean(first.data?.nextCursor);
+  const isCut = Boolean(first.data?.nextCursor ?? report.data?.page);
   const isUnlisted = chosenId !== undefined && !people.some(({ value }) => value === chosenId);
   const params = { id: chosenId ?? ALL };
-  const name = useQuery('getMember', { params }, { enabled: isCut && isUnlisted }).data
-    ?.displayName;
+  const needsName = isCut && isUnlisted;
+  const member = useQuery('getMember', { params }, { enabled: hasList && needsName });
+  const timesheet = useQuery(
+    'getTimesheet',
+    { query: { ...query, memberId: chosenId } },
+    { enabled: !hasList && needsName },
+  );
+  const name = member.data?.displayName ?? timesheet.data?.employee;
   const unlisted = isUnlisted ? [{ value: chosenId, label: name ? person(name) : t.someone }] : [];
   return {
     options: [{ value: ALL, label: t.everyone }, ...unlisted, ...people],

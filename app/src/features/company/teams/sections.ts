@@ -1,10 +1,15 @@
 import type { TableSection } from '#ui';
 
-/** People under their teams' names, wherever anyone has a team. */
+/**
+ * People under their teams' names, wherever anyone has a team.
+ *
+ * @param isCut They are only a page, whose counts would not be the teams'.
+ */
 export function sectionsByTeam<Person extends { teamId?: string | null }>(
   people: readonly Person[],
   teams: readonly { id: string; name: string }[] | undefined,
   noTeam: string,
+  isCut = false,
 ): TableSection<Person>[] {
   const byTeam = new Map(teams?.map(({ id, name }) => [id, { name, items: [] as Person[] }]));
   const others = { name: noTeam, items: [] as Person[] };
@@ -15,6 +20,6 @@ export function sectionsByTeam<Person extends { teamId?: string | null }>(
     .map(([key, { name, items }]) => ({
       key,
       items,
-      title: hasTeams ? `${name} · ${items.length}` : undefined,
+      title: hasTeams ? name + (isCut ? '' : ` · ${items.length}`) : undefined,
     }));
 }

@@ -1,8 +1,5 @@
 import type { TimesheetRow } from '@attendance/contract';
-import { needsSigning } from '@attendance/domain/timesheets';
 import type { GridPlace } from '#ui';
-
-export type Standing = 'to_check' | 'ready' | 'approved' | 'locked' | null;
 
 /** "7:05", or a dash for none. */
 export function hoursAndMinutes(minutes: number): string {
@@ -16,13 +13,6 @@ export function dayHours(worked: number, overtime: number): string {
 
 export function daysToCheck({ memberId, notes }: TimesheetRow): GridPlace[] {
   return notes.flatMap(({ date, needsLook }) => (needsLook ? { key: memberId, date } : []));
-}
-
-export function standingOf({ notes, approval }: TimesheetRow): Standing {
-  if (notes.some(({ needsLook }) => needsLook)) return 'to_check';
-  if (needsSigning(approval)) return 'ready';
-  if (approval === 'signed') return 'approved';
-  return approval === 'locked' ? 'locked' : null;
 }
 
 /** In reading order from a place, and round to it again. */

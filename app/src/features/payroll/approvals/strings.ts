@@ -22,6 +22,7 @@ export const strings = translated({
     period: 'Period',
     emptyTitle: 'Nobody worked here in these days',
     emptyBody: 'Choose another period or team.',
+    whileCut: 'Those with a day to check are the last to be left out. Totals cover everyone.',
 
     toCheck: (days: number) => `${days} to check`,
     standings: { ready: 'Ready', approved: 'Approved', locked: 'Locked' },
@@ -46,6 +47,10 @@ export const strings = translated({
         : `Gross ${percent > 0 ? 'up' : 'down'} ${Math.abs(percent)}% on last period`,
     approveReady: (people: number) =>
       `Approve the ${people} that ${people === 1 ? 'is' : 'are'} ready`,
+    approveAll: (people: string) => `Approve all ${people} that are ready?`,
+    notAllShown: (people: string) =>
+      `The list leaves out ${people} of them. None has a day to check.`,
+    approveThem: 'Approve them all',
     approvedPeople: (people: number) => `${plural(people, 'timesheet', 'timesheets')} approved`,
     changedMeanwhile: (people: number) =>
       `Not approved: the hours of ${plural(people, 'person', 'people')} changed meanwhile. Look again.`,
@@ -106,6 +111,7 @@ export const strings = translated({
     period: 'Dönem',
     emptyTitle: 'Bu günlerde çalışan yok',
     emptyBody: 'Başka bir dönem ya da ekip seçin.',
+    whileCut: 'Kontrol edilecek günü olanlara öncelik verilir. Toplamlar herkesi kapsar.',
 
     toCheck: (days: number) => `${days} kontrol`,
     standings: { ready: 'Hazır', approved: 'Onaylı', locked: 'Kilitli' },
@@ -129,6 +135,10 @@ export const strings = translated({
         ? 'Brüt, önceki dönemle aynı düzeyde'
         : `Brüt, önceki dönemden %${Math.abs(percent)} ${percent > 0 ? 'fazla' : 'az'}`,
     approveReady: (people: number) => `Hazır olan ${people} kişiyi onayla`,
+    approveAll: (people: string) => `Hazır olan ${people} kişinin tümü onaylansın mı?`,
+    notAllShown: (people: string) =>
+      `Bunlardan ${people} kişi listede görünmüyor. Hiçbirinin kontrol edilecek günü yok.`,
+    approveThem: 'Tümünü onayla',
     approvedPeople: (people: number) => `${people} puantaj onaylandı`,
     changedMeanwhile: (people: number) =>
       `Onaylanmadı: ${people} kişinin saatleri bu arada değişti. Yeniden bakın.`,

@@ -1,8 +1,8 @@
 import type { TimesheetRow } from '@attendance/contract';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
-import { LastUpdated, Pending, useQuery } from '#runtime';
+import { LastUpdated, Pending } from '#runtime';
 import {
   Button,
   Column,
@@ -14,7 +14,6 @@ import {
   ScreenFrame,
   useIsWide,
   usePageStyle,
-  useSearch,
 } from '#ui';
 import { useTeamFilter } from '../../company/teams';
 import { PeriodPicker } from '../periods';
@@ -26,9 +25,7 @@ import { TimesheetGrid } from './grid/timesheet-grid';
 import { usePanel } from './panel/use-panel';
 import { strings } from './strings';
 import { useGridPeriod } from './use-grid-period';
-import { useSections } from './use-sections';
-
-const NOBODY: TimesheetRow[] = [];
+import { useTimesheets } from './use-timesheets';
 
 export default function TimesheetsScreen(): ReactNode {
   const t = useStrings(strings);
@@ -36,18 +33,10 @@ export default function TimesheetsScreen(): ReactNode {
   const page = usePageStyle('desk');
   const period = useGridPeriod();
   const { teamId, field: teamField } = useTeamFilter();
-  const query = useQuery('listTimesheets', { query: { ...period.query, teamId } });
-  const everyone = query.data?.items ?? NOBODY;
-  const search = useSearch(everyone.length);
-  const sections = useSections(everyone, search.sought);
-  const rows = useMemo(() => sections.flatMap(({ items }) => items), [sections]);
+  const timesheets = useTimesheets(period.query, teamId);
+  const { query, searchField, sections, rows, sums, more } = timesheets;
   const { opened, onOpen, panel } = usePanel(rows, period);
-  const { steps, action, sheet } = useClosing(
-    rows,
-    period,
-    onOpen,
-    Boolean(teamId) || rows.length < everyone.length,
-  );
+  const { steps, action, sheet } = useClosing(timesheets, period, onOpen);
   const renderPerson = useCallback(
     (row: TimesheetRow) => <PersonRow row={row} onOpen={onOpen} />,
     [onOpen],
@@ -55,7 +44,7 @@ export default function TimesheetsScreen(): ReactNode {
 
   function renderEmpty(): ReactNode {
     if (!query.data) return <Pending query={query} />;
-    if (everyone.length > 0) return <NothingFound />;
+    if (query.data.items.length > 0) return !timesheets.isBehind && <NothingFound />;
     return <EmptyState icon={Users} title={t.emptyTitle} body={t.emptyBody} />;
   }
 
@@ -65,7 +54,7 @@ export default function TimesheetsScreen(): ReactNode {
       <LastUpdated query={query} />
       {rows.length > 0 && (
         <ClosingStrip steps={steps}>
-          <GrossTrend period={period} teamId={teamId} rows={everyone} />
+          <GrossTrend period={period} teamId={teamId} gross={timesheets.gross} />
         </ClosingStrip>
       )}
     </>
@@ -89,17 +78,19 @@ export default function TimesheetsScreen(): ReactNode {
           <Column grow style={[page, { paddingBottom: GUTTER }]}>
             <Row gap={8}>
               <Column grow>{strip}</Column>
-              {search.field && <Column style={{ width: 150 }}>{search.field}</Column>}
+              {searchField && <Column style={{ width: 150 }}>{searchField}</Column>}
             </Row>
             <TimesheetGrid
               from={period.from}
               to={period.to}
               sections={sections}
+              sums={sums}
               opened={opened}
               onOpen={onOpen}
               panel={panel}
               empty={renderEmpty()}
             />
+            {more}
           </Column>
         </ScreenFrame>
       ) : (
@@ -111,7 +102,7 @@ export default function TimesheetsScreen(): ReactNode {
               {period.field}
               {teamField}
               {strip}
-              {search.field}
+              {searchField}
             </>
           }
           items={rows}
@@ -119,6 +110,7 @@ export default function TimesheetsScreen(): ReactNode {
           groupOf={(row) => row.teamId}
           renderItem={renderPerson}
           empty={renderEmpty()}
+          below={more}
           footer={button}
         />
       )}

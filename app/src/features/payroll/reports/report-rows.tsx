@@ -12,7 +12,8 @@ export interface ReportLine extends ReportRow {
 
 const COUNTS = ['lateArrivals', 'earlyLeaves', 'absences', 'leaveDays', 'sickDays'] as const;
 
-export function useReportColumns(): TableColumn<ReportLine>[] {
+/** @param isCut The rows are only a page, whose largest need not be the company's. So nothing sorts. */
+export function useReportColumns(isCut: boolean): TableColumn<ReportLine>[] {
   const t = useStrings(strings);
   const { hourCount } = useFormat();
   const seesPay = useMembership().may('payroll.read');
@@ -52,8 +53,9 @@ export function useReportColumns(): TableColumn<ReportLine>[] {
       hours(t.workedHours, (row) => row.workedMinutes),
       hours(t.overtimeHours, (row) => row.overtimeMinutes),
     ];
-    return seesPay ? [...columns, amount(t.overtimePay, 'pay'), amount(t.gross, 'gross')] : columns;
-  }, [t, hourCount, seesPay]);
+    if (seesPay) columns.push(amount(t.overtimePay, 'pay'), amount(t.gross, 'gross'));
+    return isCut ? columns.map((column) => ({ ...column, sizeOf: undefined })) : columns;
+  }, [t, hourCount, seesPay, isCut]);
 }
 
 export function CompactRow({ row }: { row: ReportLine }): ReactNode {

@@ -1,5 +1,4 @@
-import type { Report } from '@attendance/contract';
-import { sumAmounts } from '@attendance/domain/money';
+import { pricedSumOf, type Report } from '@attendance/contract';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactNode } from 'react';
@@ -27,13 +26,16 @@ export const ReportSummary = memo(function ReportSummary({
       { query: { teamId: useTeamFilter().teamId } },
       { enabled: may('shifts.review') },
     ).data ?? {};
-  const unpriced = seesPay ? report.rows.filter(({ gross }) => gross === null).length : 0;
+  const priced = report.page?.priced ?? {
+    pay: pricedSumOf(report.rows, 'pay'),
+    gross: pricedSumOf(report.rows, 'gross'),
+  };
+  const unpriced = seesPay ? priced.gross.missing : 0;
 
   /** Where some have no rate, the sum of the others. */
   function amountStat(label: string, figure: 'pay' | 'gross'): ReactNode {
-    const priced = report.rows.flatMap((row) => row[figure] ?? []);
-    const missing = report.rows.length - priced.length;
-    const amount = report[figure] ?? (priced.length > 0 ? sumAmounts(priced) : null);
+    const { amount: ofOthers, missing } = priced[figure];
+    const amount = report[figure] ?? ofOthers;
     return (
       <Stat
         label={missing > 0 && amount !== null ? t.without(label, missing) : label}

@@ -1,8 +1,18 @@
+import { payrollTextOf } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { LastUpdated, Pending, useGo, useMembership, useParams, useQuery } from '#runtime';
+import {
+  LastUpdated,
+  Pending,
+  PEOPLE_PAGE,
+  useGo,
+  useMembership,
+  useParams,
+  usePeoplePages,
+  useQuery,
+} from '#runtime';
 import {
   Button,
   Column,
@@ -32,22 +42,35 @@ export default function ReportsScreen(): ReactNode {
   const { may } = useMembership();
   const { teamId, field: teamField } = useTeamFilter();
   const asked = { ...period.query, teamId };
-  const query = useQuery('getReport', { query: asked });
+  const query = useQuery('getReport', { query: { ...asked, limit: PEOPLE_PAGE } });
   const report = query.data;
-  const attendance = useQuery('getAttendance', { query: asked }, { enabled: Boolean(report) }).data;
   const sharing = useSharing(asked);
   const search = useSearch(report?.rows.length ?? 0);
+  const {
+    data: listed,
+    isBehind,
+    more,
+  } = usePeoplePages(
+    'getReport',
+    { ...asked, search: search.sought },
+    { first: query, matchingIn: ({ page }) => page?.matching, note: t.whileCut },
+  );
+  const enabled = listed !== undefined && !listed.page;
+  const ofEveryone = useQuery('getAttendance', { query: asked }, { enabled }).data?.items;
+  const attendance = listed?.page?.attendance ?? ofEveryone;
+  const isCut = (listed?.page?.matching ?? 0) > (listed?.rows.length ?? 0);
 
   const everyone = useMemo((): ReportLine[] => {
-    const counts = new Map(attendance?.items.map((row) => [row.memberId, row]));
-    return (report?.rows ?? []).map((row) => ({
+    const counts = new Map(attendance?.map((row) => [row.memberId, row]));
+    return (listed?.rows ?? []).map((row) => ({
       ...row,
       employee: person(row.employee),
       attendance: counts.get(row.memberId),
     }));
-  }, [report, attendance, person]);
+  }, [listed, attendance, person]);
   const rows = useMemo(
-    () => filterByText(everyone, search.sought, (row) => `${row.employee} ${row.payrollId ?? ''}`),
+    () =>
+      filterByText(everyone, search.sought, (row) => payrollTextOf(row.employee, row.payrollId)),
     [everyone, search.sought],
   );
   const { month, from, to } = period.query;
@@ -59,7 +82,7 @@ export default function ReportsScreen(): ReactNode {
 
   function renderEmpty(): ReactNode {
     if (!report) return <Pending query={query} />;
-    if (everyone.length > 0) return <NothingFound />;
+    if (report.rows.length > 0) return !isBehind && <NothingFound />;
     return (
       <EmptyState
         icon={Users}
@@ -107,10 +130,11 @@ export default function ReportsScreen(): ReactNode {
       }
       items={rows}
       keyOf={(row) => row.memberId}
-      columns={useReportColumns()}
+      columns={useReportColumns(isCut)}
       renderCompact={renderCompact}
       onOpen={openTimesheet}
       empty={renderEmpty()}
+      below={more}
       footer={
         isWide ? (
           progress

@@ -2,6 +2,7 @@ import { plural, translated } from '#i18n';
 
 export const strings = translated({
   en: {
+    whileCut: 'Totals and files cover everyone.',
     reports: 'Reports',
     timesheets: 'Timesheets',
     shareCsv: 'Share CSV',
@@ -48,6 +49,7 @@ export const strings = translated({
     openTeam: 'Open Team',
   },
   tr: {
+    whileCut: 'Toplamlar ve dosyalar herkesi kapsar.',
     reports: 'Raporlar',
     timesheets: 'Puantaj',
     shareCsv: 'CSV paylaş',

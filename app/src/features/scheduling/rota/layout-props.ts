@@ -32,4 +32,6 @@ export interface RotaLayoutProps {
   publishing: { button: ButtonProps; review: () => void };
   notices: ReactNode;
   empty: ReactNode;
+  /** For the end of the list. */
+  more: ReactNode;
 }

@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { Pending, useParams, useQuery, useToday } from '#runtime';
-import { EmptyState, NothingFound, Stepper, useIsWide, useSearch, useStableCallback } from '#ui';
+import { EmptyState, NothingFound, Stepper, useIsWide, useStableCallback } from '#ui';
 import { useTeamFilter } from '../../company/teams';
 import { DeskRota } from './desk/desk-rota';
 import { EditNotices } from './edits/edit-notices';
@@ -16,6 +16,7 @@ import { PhoneRota } from './phone/phone-rota';
 import { usePublishing } from './publish/use-publishing';
 import { strings } from './strings';
 import { useOpenShifts } from './week/use-open-shifts';
+import { useRotaPages } from './week/use-rota-pages';
 import { useRotaWords } from './week/use-rota-words';
 import { useSections } from './week/use-sections';
 import { useWeek } from './week/use-week';
@@ -30,12 +31,13 @@ export default function RotaScreen(): ReactNode {
   const { weekStart } = policyOn(useQuery('listPayRules').data?.items ?? [], today);
   const { teamId, field: teamField } = useTeamFilter();
 
-  const week = useWeek(weekOf(date, weekStart), teamId);
+  const range = weekOf(date, weekStart);
+  const pages = useRotaPages(range.from, teamId);
+  const week = useWeek(range, teamId, pages);
   const words = useRotaWords();
   const editor = useEditor(week);
   const open = useOpenShifts(week, editor);
-  const search = useSearch(week.rows.length);
-  const sections = useSections(week, search.sought);
+  const sections = useSections(week, pages.sought);
   const people = useMemo(() => sections.flatMap(({ items }) => items), [sections]);
   const isOneDay = isWide && params.view === 'day';
   const dates = useMemo(() => (isOneDay ? [date] : week.dates), [isOneDay, date, week.dates]);
@@ -45,7 +47,7 @@ export default function RotaScreen(): ReactNode {
 
   function renderEmpty(): ReactNode {
     if (!week.query.data) return <Pending query={week.query} />;
-    if (week.rows.length > 0) return <NothingFound />;
+    if (pages.hasAnyone) return !pages.isBehind && <NothingFound />;
     return <EmptyState icon={Users} title={t.nobodyTitle} body={t.nobodyBody} />;
   }
 
@@ -71,7 +73,8 @@ export default function RotaScreen(): ReactNode {
       <Layout
         tools={{ week, words, editor, builder, open }}
         {...{ date, dates, sections, stepper, teamField, publishing }}
-        searchField={search.field}
+        searchField={pages.searchField}
+        more={pages.more}
         copyButton={copy.button}
         empty={renderEmpty()}
         notices={

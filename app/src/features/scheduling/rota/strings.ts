@@ -29,6 +29,9 @@ export const strings = translated({
       `The cost leaves out ${plural(count, 'person', 'people')} with no rate.`,
     warnings: (count: number) => plural(count, 'warning', 'warnings'),
     overtime: (hours: string) => `${hours} of overtime`,
+    whileCut: 'Totals, copying and publishing cover everyone.',
+    warningsOfOthers: (count: number) =>
+      `${plural(count, 'warning', 'warnings')} about people who aren't shown`,
     nobodyTitle: 'Nobody to plan for yet',
     nobodyBody: 'Add people under Team, and each gets a row here.',
 
@@ -64,6 +67,8 @@ export const strings = translated({
       overlap: 'Skipped, would overlap a night',
     },
     draftsKept: (count: number) => `Kept: ${plural(count, 'day', 'days')} already drafted`,
+    copiedForAll:
+      "For everyone, shown or not. Undo won't take it back, but Publish can discard the drafts.",
     andMore: (count: number) => `and ${count} more`,
 
     unsent: (count: number) => `${plural(count, 'change is', 'changes are')} waiting to be saved`,
@@ -104,6 +109,8 @@ export const strings = translated({
     withoutRate: (count: number) => `Ücreti girilmemiş ${count} kişi maliyete dahil değil.`,
     warnings: (count: number) => `${count} uyarı`,
     overtime: (hours: string) => `${hours} fazla mesai`,
+    whileCut: 'Toplamlar, kopyalama ve yayımlama herkesi kapsar.',
+    warningsOfOthers: (count: number) => `Listede görünmeyenlerle ilgili ${count} uyarı`,
     nobodyTitle: 'Henüz planlanacak kimse yok',
     nobodyBody: 'Ekip ekranından eklediğiniz herkes burada bir satır alır.',
 
@@ -138,6 +145,8 @@ export const strings = translated({
       overlap: 'Gece vardiyasıyla çakışacağı için atlandı',
     },
     draftsKept: (count: number) => `Taslağı olan ${count} gün korundu`,
+    copiedForAll:
+      'Listede görünsün görünmesin, herkes için. Geri al bunu geri almaz; taslaklar Yayımla’dan silinebilir.',
     andMore: (count: number) => `ve ${count} tane daha`,
 
     unsent: (count: number) => `${count} değişiklik kaydedilmeyi bekliyor`,

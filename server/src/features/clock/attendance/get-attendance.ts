@@ -1,10 +1,11 @@
-import { rangeOf } from '@attendance/contract';
+import { rangeOf, type AttendanceRow } from '@attendance/contract';
 import {
   countAttendance,
   sumAttendance,
   type AttendanceCounts,
 } from '@attendance/domain/attendance';
-import { readCompany } from '#db';
+import type { DateRange, Instant } from '@attendance/domain/calendar';
+import { readCompany, type CompanyRow, type Queryable } from '#db';
 import type { UseCase } from '../../../feature';
 import { readPeople } from '../../company/memberships';
 import { lockedPartOf, unlockedPartOf } from '../../company/profile';
@@ -14,7 +15,16 @@ import { employeesDuring } from './read-employees';
 export const getAttendance: UseCase<'getAttendance'> = async ({ db, clock }, { caller, query }) => {
   const company = await readCompany(db, caller.companyId);
   const { memberIds } = caller.reach;
-  const range = rangeOf(query);
+  return { items: await readAttendance(db, company, rangeOf(query), clock(), memberIds) };
+};
+
+export async function readAttendance(
+  db: Queryable,
+  company: CompanyRow,
+  range: DateRange,
+  now: Instant,
+  memberIds?: string[],
+): Promise<AttendanceRow[]> {
   const [locked, unlocked] = [lockedPartOf(company, range), unlockedPartOf(company, range)];
 
   const countsOf = new Map<string, AttendanceCounts>();
@@ -29,7 +39,6 @@ export const getAttendance: UseCase<'getAttendance'> = async ({ db, clock }, { c
       add(row.memberId, [row]);
   }
   if (unlocked) {
-    const now = clock();
     for await (const { memberId, days, shifts } of employeesDuring(
       db,
       company,
@@ -38,5 +47,5 @@ export const getAttendance: UseCase<'getAttendance'> = async ({ db, clock }, { c
     ))
       add(memberId, countAttendance(days, shifts, now));
   }
-  return { items: [...countsOf].map(([memberId, counts]) => ({ memberId, ...counts })) };
-};
+  return [...countsOf].map(([memberId, counts]) => ({ memberId, ...counts }));
+}

@@ -4,6 +4,7 @@ import { getWeeklyForecast } from './get-weekly-forecast';
 
 export const attendanceFeature: Feature = { useCases: { getAttendance, getWeeklyForecast } };
 
+export { readAttendance } from './get-attendance';
 export { storeAttendance } from './locked-attendance';
 export { readCurrentAttendance, type CurrentAttendance } from './read-current-attendance';
 export { readNoShows, type NoShow } from './read-no-shows';

@@ -14,6 +14,7 @@ import {
 } from '#db';
 import type { UseCase } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
+import { firstByName } from '../../company/memberships';
 import { loadJobBlocks } from '../../scheduling/schedules';
 import { loadBreakSetting } from '../../terms/pay-rules';
 import { loadJobChoices } from '../../terms/rates';
@@ -26,8 +27,15 @@ type PinHolder = Pick<MemberRow, 'id' | 'displayName' | 'payrollId' | 'joinedAt'
 const HINT_LENGTH = 4;
 
 export const listPins: UseCase<'listPins'> = async ({ db }, { caller, query }) => {
-  const people = await readActivePeople(db, caller.companyId, query.memberId);
-  return { items: people.map(({ id, hasPin }) => ({ memberId: id, hasPin })) };
+  const { memberId, limit, show } = query;
+  const everyone = await readActivePeople(db, caller.companyId, memberId);
+  const missing = everyone.filter(({ hasPin }) => !hasPin);
+  const shown = show === 'missing' ? missing : everyone;
+  const people = limit ? await firstByName(shown, limit) : shown;
+  return {
+    items: people.map(({ id, hasPin }) => ({ memberId: id, hasPin })),
+    counts: limit ? { missing: missing.length, everyone: everyone.length } : undefined,
+  };
 };
 
 export const listKioskPeople: UseCase<'listKioskPeople'> = async ({ db, clock }, { caller }) => {

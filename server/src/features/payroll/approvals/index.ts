@@ -3,11 +3,18 @@ import { approveTimesheets } from './approve-timesheets';
 import { askForConfirmation } from './ask-for-confirmation';
 import { confirmTimesheet } from './confirm-timesheet';
 import { getSignOffs } from './get-sign-offs';
-import { listTimesheets } from './list-timesheets';
+import { listReadyTimesheets, listTimesheets } from './list-timesheets';
 import { withdrawApproval } from './withdraw-approval';
 
 export const approvalsFeature: Feature = {
-  useCases: { listTimesheets, getSignOffs, approveTimesheets, withdrawApproval, confirmTimesheet },
+  useCases: {
+    listTimesheets,
+    listReadyTimesheets,
+    getSignOffs,
+    approveTimesheets,
+    withdrawApproval,
+    confirmTimesheet,
+  },
   jobs: [askForConfirmation],
 };
 

@@ -4,6 +4,7 @@ import { amountOf, daysAsEarned, sumTotals, Tally, type PayDay } from '@attendan
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { forecastOf } from './forecast-of';
+import { readPageOfForecast } from './read-page-of-forecast';
 
 export const getRotaForecast: UseCase<'getRotaForecast'> = async (
   { db, clock },
@@ -25,7 +26,9 @@ export const getRotaForecast: UseCase<'getRotaForecast'> = async (
     days.forEach((day, index) => tallies[index]?.add(day));
     for (const warning of forecast.warnings) warnings.push({ ...warning, memberId: member.id });
   }
-  return { rows, days: tallies.map((tally) => tally.totals()), totals: sumTotals(rows), warnings };
+  const days = tallies.map((tally) => tally.totals());
+  const whole = { rows, days, totals: sumTotals(rows), warnings };
+  return readPageOfForecast(db, caller, whole, { ...query, from: range.from });
 };
 
 function describeDay(day: PayDay): RotaForecastRow['days'][number] {

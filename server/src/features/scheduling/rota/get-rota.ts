@@ -1,25 +1,34 @@
-import { may, type RotaDay, type RotaMember } from '@attendance/contract';
+import { may, type Reply, type RotaDay, type RotaMember } from '@attendance/contract';
 import { addDays, datesIn, type LocalDate } from '@attendance/domain/calendar';
 import { isInSpells, policyOn, type EmploymentSpell } from '@attendance/domain/pay';
 import type { Plan, Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany } from '#db';
+import { readCompany, type Queryable } from '#db';
+import type { MemberCaller } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { groupByMember } from '../../../lib/group-by';
 import { onceEach } from '../../../lib/once-each';
-import { readPeople, spellsOf } from '../../company/memberships';
+import { readPeople, sortByName, spellsOf } from '../../company/memberships';
 import { teamsOfMembers } from '../../company/teams';
 import { daySubject, readTermRevisions } from '../../terms/dated-terms';
 import { loadHolidays } from '../../terms/holidays';
 import { loadPayPolicies } from '../../terms/pay-rules';
 import { patternNames } from '../patterns';
 import { loadRota } from '../schedules';
+import { readPageOfRota } from './read-page-of-rota';
 
 const NOT_EMPLOYED: RotaDay = { blocks: [], absence: null, changed: false, notEmployed: true };
 
-export const getRota: UseCase<'getRota'> = async ({ db }, { caller, query }) => {
+export const getRota: UseCase<'getRota'> = async ({ db }, { caller, query }) =>
+  readPageOfRota(await readRota(db, caller, query.from), query);
+
+export async function readRota(
+  db: Queryable,
+  caller: MemberCaller,
+  from: LocalDate,
+): Promise<Reply<'getRota'>> {
   const { companyId, reach } = caller;
-  const week = { from: query.from, to: addDays(query.from, 6) };
+  const week = { from, to: addDays(from, 6) };
   const dates = datesIn(week);
   const subjects = dates.map(daySubject);
   const revisionOf = await readTermRevisions(db, companyId, subjects, reach.memberIds);
@@ -75,16 +84,17 @@ export const getRota: UseCase<'getRota'> = async ({ db }, { caller, query }) => 
       revisions: subjects.map((subject) => revisionOf(subject, id)),
     });
   }
+  const inOrder = await sortByName([...teams].map((team) => ({ ...team, displayName: team.name })));
   return {
     from: week.from,
     distinctDays,
     members: rows,
-    teams: [...teams],
+    teams: inOrder.map(({ id, name }) => ({ id, name })),
     holidays,
     lockedThrough: company.lockedThrough,
     weekStart: policyOn(policies, week.from).weekStart,
   };
-};
+}
 
 export function rotaDayOf(
   schedules: Schedules,

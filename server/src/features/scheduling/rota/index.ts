@@ -1,6 +1,7 @@
 import type { Feature } from '../../../feature';
 import { changeDay } from './change-days';
 import { copyRota } from './copy-rota';
+import { discardRotaDrafts } from './discard-rota-drafts';
 import { getRota } from './get-rota';
 import { listNamedShifts, setNamedShifts } from './named-shifts';
 import { publishRota } from './publish-rota';
@@ -13,9 +14,11 @@ export const rotaFeature: Feature = {
     saveRotaDraft,
     copyRota,
     publishRota,
+    discardRotaDrafts,
     listNamedShifts,
     setNamedShifts,
   },
 };
 
-export { rotaDayOf } from './get-rota';
+export { readRota, rotaDayOf } from './get-rota';
+export { splitRota, type PageWanted } from './read-page-of-rota';

@@ -10,13 +10,14 @@ import { assertDaysSeen, loadRota, publishDays } from '../schedules';
 export const publishRota: UseCase<'publishRota'> = (services, request) =>
   writeOnce(services, request, async (tx) => {
     const { caller } = request;
-    const { from, to, teamId, days: seen, trimOverlaps } = request.body;
+    const { from, to, teamId, days: seen, withUnseen, trimOverlaps } = request.body;
     const company = await lockCompany(tx, caller.companyId);
     const reach = teamId ? await narrowedToTeam(tx, caller.reach, teamId) : caller.reach;
     const now = services.clock();
 
     if (seen) await assertDaysSeen(tx, company.id, seen);
-    const named = seen && new Set(seen.map(({ memberId, date }) => memberId + date));
+    const named =
+      seen && !withUnseen ? new Set(seen.map(({ memberId, date }) => memberId + date)) : undefined;
     const { drafts } = await loadRota(tx, company, { from, to }, reach.memberIds);
     const days = drafts.filter(({ memberId, date }) => named?.has(memberId + date) ?? true);
     await publishDays(tx, company, days, { now, actorId: caller.memberId, trimOverlaps });

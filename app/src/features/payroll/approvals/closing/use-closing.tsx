@@ -1,4 +1,4 @@
-import type { TimesheetRow } from '@attendance/contract';
+import { standingOf } from '@attendance/contract';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Flag from 'lucide-react-native/icons/flag';
@@ -8,10 +8,11 @@ import { useGo, useMembership } from '#runtime';
 import type { ButtonProps, GridPlace } from '#ui';
 import { LockSheet, useLockMoves, type LockMove } from '../../lock';
 import { usePayrollProgram } from '../../payroll-files';
-import { daysToCheck, standingOf } from '../rows';
+import { daysToCheck } from '../rows';
 import { strings } from '../strings';
 import { useApprove } from '../use-approve';
 import type { GridPeriod } from '../use-grid-period';
+import type { Timesheets } from '../use-timesheets';
 import type { ClosingStep } from './closing-strip';
 
 interface ClosingSteps {
@@ -23,14 +24,12 @@ interface ClosingSteps {
 
 /**
  * Check, approve, lock, file: those of them that the company uses and the reader has a part in.
- *
- * @param isNarrowed The rows are a team's or a search's, and so do not show that the period is ready to lock.
+ * A team's rows, or a search's, do not show that the period is ready to lock.
  */
 export function useClosing(
-  rows: readonly TimesheetRow[],
+  { rows, sums, isNarrowed, unlisted }: Timesheets,
   period: GridPeriod,
   onOpen: (place: GridPlace) => void,
-  isNarrowed: boolean,
 ): ClosingSteps {
   const t = useStrings(strings);
   const { company, may } = useMembership();
@@ -40,25 +39,25 @@ export function useClosing(
   const program = usePayrollProgram();
   const [locking, setLocking] = useState<LockMove | null>(null);
   const openFile = (): void => go.to('PayrollFile', period.query);
-  const toCheck = useMemo(() => rows.flatMap(daysToCheck), [rows]);
-  const standings = useMemo(() => rows.map(standingOf), [rows]);
+  const [first] = useMemo(() => rows.flatMap(daysToCheck), [rows]);
   const isLocked = period.to <= (company.lockedThrough ?? '');
   const actions: ButtonProps[] = [];
 
-  const [first] = toCheck;
   const check = first && {
-    label: t.checkDays(toCheck.length),
+    label: t.checkDays(sums.daysToCheck),
     onPress: () => onOpen({ ...first }),
   };
   const steps: ClosingStep[] = [{ label: t.checked, ...check, isDone: !check }];
 
   if (company.approvals !== 'off') {
-    const ready = rows.filter(
-      ({ memberId }, index) => standings[index] === 'ready' && may('shifts.review', memberId),
-    );
-    const due = standings.filter((standing) => standing && standing !== 'locked').length;
-    const approved = standings.filter((standing) => standing === 'approved').length;
-    const onPress = ready.length > 0 ? (): unknown => approving.run(ready) : undefined;
+    const { ready, due, approved } = sums;
+    function approveReady(): unknown {
+      const shown = rows.filter(
+        (row) => standingOf(row) === 'ready' && may('shifts.review', row.memberId),
+      );
+      return approving.run(shown, shown.length < ready ? unlisted : undefined);
+    }
+    const onPress = ready > 0 ? approveReady : undefined;
     steps.push({
       label: t.approve,
       detail: due > 0 ? t.ofPeople(approved, due) : undefined,
@@ -67,7 +66,7 @@ export function useClosing(
     });
     if (onPress)
       actions.push({
-        label: t.approveReady(ready.length),
+        label: t.approveReady(ready),
         icon: CheckCheck,
         busy: approving.busy,
         onPress,

@@ -1,11 +1,11 @@
-import type { TimesheetRow } from '@attendance/contract';
+import { standingOf, type TimesheetRow } from '@attendance/contract';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '#i18n';
 import { useMembership } from '#runtime';
 import { Icon, Pill, Row } from '#ui';
-import { daysToCheck, standingOf } from '../rows';
+import { daysToCheck } from '../rows';
 import { strings } from '../strings';
 
 export function StandingPill({ row }: { row: TimesheetRow }): ReactNode {

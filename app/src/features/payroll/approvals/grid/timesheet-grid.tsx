@@ -1,6 +1,6 @@
-import type { TimesheetRow } from '@attendance/contract';
+import type { TimesheetRow, TimesheetSums } from '@attendance/contract';
 import { datesIn, type DateRange } from '@attendance/domain/calendar';
-import { sumTotals, type Totals } from '@attendance/domain/pay';
+import type { Totals } from '@attendance/domain/pay';
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useMembership } from '#runtime';
@@ -14,7 +14,7 @@ export type TimesheetGridProps = DateRange &
   Pick<
     ComponentProps<typeof DayGrid<TimesheetRow>>,
     'sections' | 'opened' | 'onOpen' | 'panel' | 'empty'
-  >;
+  > & { sums: TimesheetSums };
 
 const keyOf = ({ memberId }: TimesheetRow): string => memberId;
 const widthFor = (text: string, least: number): number => Math.max(least, 8 * text.length + 12);
@@ -22,18 +22,15 @@ const widthFor = (text: string, least: number): number => Math.max(least, 8 * te
 const inBrief = (minutes: number): string =>
   minutes < 60_000 ? hoursAndMinutes(minutes) : String(Math.round(minutes / 60));
 
-export function TimesheetGrid({ from, to, ...grid }: TimesheetGridProps): ReactNode {
+export function TimesheetGrid({ from, to, sums: all, ...grid }: TimesheetGridProps): ReactNode {
   const t = useStrings(strings);
   const { money, person } = useFormat();
   const { may, company } = useMembership();
   const seesPay = may('payroll.read');
   const statusWidth = company.asksConfirmation ? 116 : 100;
-  const { sections } = grid;
 
   const { content, sums } = useMemo(() => {
-    const rows = sections.flatMap(({ items }) => items);
     const dates = datesIn({ from, to });
-    const all = sumTotals(rows);
     const grossOf = ({ gross }: Totals): string => (gross === null ? t.noRate : money(gross));
     const marked = (text: string): ReactNode => (
       <Text variant="caption" color="attention">
@@ -45,12 +42,14 @@ export function TimesheetGrid({ from, to, ...grid }: TimesheetGridProps): ReactN
       {
         title: t.hours,
         width: 66,
+        givesWay: true,
         sum: hoursAndMinutes(all.workedMinutes),
         render: (row) => <Text variant="label">{hoursAndMinutes(row.workedMinutes)}</Text>,
       },
       {
         title: t.overtime,
         width: 70,
+        givesWay: true,
         sum: hoursAndMinutes(all.overtimeMinutes),
         render: ({ overtimeMinutes: minutes }) =>
           minutes > 0 ? marked(hoursAndMinutes(minutes)) : hoursAndMinutes(0),
@@ -58,6 +57,7 @@ export function TimesheetGrid({ from, to, ...grid }: TimesheetGridProps): ReactN
       {
         title: t.gross,
         width: 84,
+        givesWay: true,
         sum: grossOf(all),
         render: (row) => (row.gross === null ? marked(t.noRate) : grossOf(row)),
       },
@@ -79,13 +79,11 @@ export function TimesheetGrid({ from, to, ...grid }: TimesheetGridProps): ReactN
       } satisfies GridContent<TimesheetRow>,
       sums: {
         name: t.total,
-        days: dates.map((_, index) =>
-          inBrief(rows.reduce((sum, row) => sum + (row.worked[index] ?? 0), 0)),
-        ),
+        days: dates.map((_, index) => inBrief(all.worked[index] ?? 0)),
         totals: totals.map(({ sum }) => sum),
       },
     };
-  }, [sections, from, to, seesPay, statusWidth, t, money, person]);
+  }, [all, from, to, seesPay, statusWidth, t, money, person]);
 
   return <DayGrid {...grid} label={t.timesheets} content={content} sums={sums} />;
 }

@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStrings } from '#i18n';
 import { useParams } from '#runtime';
@@ -24,7 +24,6 @@ import { strings } from '../strings';
 import { WeekFigures } from '../week/week-figures';
 import { RotaGrid } from './rota-grid';
 import { screenShortcuts } from './shortcuts';
-import { usePanelTools } from './use-panel-tools';
 
 /** With this much room the panel is always there, so that no cell moves from under the mouse. */
 const STANDING_PANEL_FROM = 1260;
@@ -32,8 +31,9 @@ const ROOMY_FROM = 1400;
 const ToolButton = memo(IconButton);
 const DrawnPanel = memo(SelectionPanel);
 
+/** The grid and the totals are painted first. */
 function Panel({ tools }: { tools: RotaTools }): ReactNode {
-  return <DrawnPanel tools={usePanelTools(tools)} />;
+  return <DrawnPanel tools={useDeferredValue(tools)} />;
 }
 
 export function DeskRota(props: RotaLayoutProps): ReactNode {
@@ -104,6 +104,7 @@ export function DeskRota(props: RotaLayoutProps): ReactNode {
             panel={(hasRoom || (builder.selection && !builder.brush)) && <Panel tools={tools} />}
           />
           {/* Under the grid, where they move no cell from under the mouse. */}
+          {props.more}
           {props.notices}
           <PlacingNotice builder={builder} />
         </Column>

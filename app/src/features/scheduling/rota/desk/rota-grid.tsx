@@ -1,4 +1,5 @@
 import type { LocalDate } from '@attendance/domain/calendar';
+import { minuteSpanOf } from '@attendance/domain/schedules';
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useStrings } from '#i18n';
@@ -16,7 +17,7 @@ import {
 import { rangeAt } from '../edits/use-builder';
 import type { RotaLayoutProps } from '../layout-props';
 import { strings } from '../strings';
-import { coverOf, spanOf } from '../week/head-counts';
+import { coverOf } from '../week/head-counts';
 import { HeadCounts, HourAxis, placeOnAxis } from '../week/hour-axis';
 import type { PersonRow } from '../week/rows';
 import { ShiftChip } from '../week/shift-chip';
@@ -43,7 +44,7 @@ export function RotaGrid({
   ...props
 }: RotaGridProps): ReactNode {
   const { week, words, builder, open } = tools;
-  const { showsCost, dates: weekDates, rowOf, subscribe } = week;
+  const { showsCost, dates: weekDates, rows, others, rowOf, subscribe } = week;
   const t = useStrings(strings);
   const format = useFormat();
   const today = useToday();
@@ -53,8 +54,8 @@ export function RotaGrid({
 
   const onlyDay = dates.length === 1 ? weekDates.indexOf(dates[0] ?? '') : -1;
   const cover = useMemo(
-    () => (onlyDay < 0 ? undefined : coverOf(week.rows, onlyDay)),
-    [week.rows, onlyDay],
+    () => (onlyDay < 0 ? undefined : coverOf({ rows, others }, onlyDay)),
+    [rows, others, onlyDay],
   );
   const [firstHour, hourCount] = [cover?.firstHour, cover?.counts.length];
   const holidays = week.query.data?.holidays;
@@ -70,7 +71,7 @@ export function RotaGrid({
           shift && (
             <ShiftChip
               face={words.faceOfOpen(shift)}
-              style={axis ? placeOnAxis(spanOf(shift.block), axis) : styles.chip}
+              style={axis ? placeOnAxis(minuteSpanOf(shift.block), axis) : styles.chip}
             />
           )
         );
@@ -83,7 +84,7 @@ export function RotaGrid({
         <ShiftChip
           key={block.start}
           face={words.faceOf({ ...cell, blocks: [block] }) ?? face}
-          style={placeOnAxis(spanOf(block), axis)}
+          style={placeOnAxis(minuteSpanOf(block), axis)}
         />
       ));
     }

@@ -2,6 +2,7 @@ import type { LocalDate } from '@attendance/domain/calendar';
 import { useState } from 'react';
 import { createStore, type Store } from '#client';
 import { useStrings } from '#i18n';
+import { nextPaint } from '#runtime';
 import { samePlace, useToast, type GridPlace, type GridRange } from '#ui';
 import { strings } from '../strings';
 import type { PersonRow, RotaCell } from '../week/rows';
@@ -76,7 +77,7 @@ export function useBuilder({
     (!date || dates.includes(date)) && (open.isOpenRow(key) || rowIndexOf(key) >= 0);
   const ifShown = (range: GridRange | null): GridRange | null =>
     range && isShown(range.head) && isShown(range.anchor) ? range : null;
-  const selection = ifShown(useLagging(chosen));
+  const selection = ifShown(useLagging(chosen, nextPaint));
 
   function datesIn({ anchor, head }: GridRange): LocalDate[] {
     if (!anchor.date || !head.date) return [...dates];

@@ -13,7 +13,7 @@ import { EditNotice, listSome } from './edit-notices';
 import type { RotaEditor } from './use-editor';
 import { useOutbox } from './use-outbox';
 
-type Copied = Reply<'copyRota'> & { from: string; count: number; kept: number };
+type Copied = Reply<'copyRota'> & { from: string; count: number; kept: number; isCut?: boolean };
 
 /** The button, and a notice of what it left out. Days that are drafted already stay, since they may be someone else's work. */
 export function useCopyWeek(
@@ -29,12 +29,24 @@ export function useCopyWeek(
   const [copied, setCopied] = useState<Copied>();
 
   const copying = useAction(async () => {
-    const { from, teamId, sums } = week;
+    const { from, teamId, page, others, sums } = week;
     await outbox.flush();
     const reply = await write('copyRota', {
       body: { from: addDays(from, -7), to: from, teamId, replaceDrafts: false },
     });
-    const { members, distinctDays } = await api.refresh('getRota', { query: { from, teamId } });
+    const query = { from, teamId, ...page };
+    const { members, distinctDays } = await api.refresh('getRota', { query });
+    const kept = sums.draftCount;
+    // Undo would reach only the people who are shown.
+    if (others)
+      return setCopied({
+        ...reply,
+        from,
+        count: Math.max(0, reply.drafts - kept),
+        kept,
+        isCut: true,
+      });
+
     const days = members.flatMap(({ id, drafts = [] }) =>
       drafts.flatMap((place, index) => {
         const cell = week.rowOf(id)?.cells[index];
@@ -44,12 +56,11 @@ export function useCopyWeek(
       }),
     );
     editor.remember(days);
-    const kept = sums.drafts.length;
     if (reply.skipped.length + kept === 0) toast(t.copied(days.length));
     else setCopied({ ...reply, from, count: days.length, kept });
   });
 
-  function linesOf({ skipped, kept }: Copied): string[] {
+  function linesOf({ skipped, kept, count, isCut }: Copied): string[] {
     const lines = COPY_SKIP_REASONS.flatMap((reason) => {
       const people = [...byMember(skipped.filter((day) => day.reason === reason)).values()].map(
         (days) =>
@@ -59,7 +70,8 @@ export function useCopyWeek(
         ? `${t.skipped[reason]}: ${listSome(people, t.andMore).join(', ')}`
         : [];
     });
-    return kept > 0 ? [...lines, t.draftsKept(kept)] : lines;
+    if (kept > 0) lines.push(t.draftsKept(kept));
+    return isCut && count > 0 ? [t.copiedForAll, ...lines] : lines;
   }
 
   return {
@@ -71,7 +83,7 @@ export function useCopyWeek(
       disabled: !week.query.data,
       onPress: copying.run,
     },
-    notice: copied?.from === week.from && (copied.count === 0 || week.sums.drafts.length > 0) && (
+    notice: copied?.from === week.from && (copied.count === 0 || week.sums.draftCount > 0) && (
       <EditNotice
         tone="primary"
         title={t.copied(copied.count)}

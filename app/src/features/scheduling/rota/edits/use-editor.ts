@@ -5,7 +5,7 @@ import { useStrings } from '#i18n';
 import { useToast } from '#ui';
 import { strings } from '../strings';
 import type { RotaCell } from '../week/rows';
-import { useLagging } from '../week/use-lagging';
+import { untilPriced, useLagging } from '../week/use-lagging';
 import type { RotaWeek } from '../week/use-week';
 import type { DayEdit } from './outbox';
 import { sparingLeave, type DayChange } from './plan-changes';
@@ -53,14 +53,14 @@ function traceOf(
   return { memberId, date, before: blocks, after };
 }
 
-/** Changes the week's days as drafts. Each week has its own history. */
+/** Changes the week's days as drafts. Each week has its own history, as has each search that the server makes. */
 export function useEditor(week: RotaWeek): RotaEditor {
   const t = useStrings(strings);
   const toast = useToast();
   const outbox = useOutbox();
   const [histories] = useState(() => createStore<Record<string, EditHistory>>({}));
-  const scope = `${week.from} ${week.teamId}`;
-  const shown = useLagging(histories)[scope] ?? NO_HISTORY;
+  const scope = `${week.from} ${week.teamId} ${week.page.search}`;
+  const shown = useLagging(histories, untilPriced)[scope] ?? NO_HISTORY;
   const latest = (): EditHistory => histories.get()[scope] ?? NO_HISTORY;
   const keep = (history: EditHistory): void =>
     histories.set({ ...histories.get(), [scope]: history });

@@ -19,14 +19,16 @@ export function WeekPanel({
   const format = useFormat();
   const today = useToday();
   const hasMouse = useHasMouse();
-  const { drafts, warned, overtimeMinutes, withNoRate } = week.sums;
+  const { draftCount, warned, overtimeMinutes, withNoRate } = week.sums;
   const missedMeals = week.rows.flatMap(({ cells }) => cells.filter((cell) => cell.missedMeal));
   const [firstMissed] = missedMeals;
+  const unshown = week.forecastOfOthers;
+  const missedCount = missedMeals.length + (unshown?.missedMeals ?? 0);
 
   return (
     <SidePanel
       title={words.week(week)}
-      subtitle={drafts.length > 0 ? t.drafts(drafts.length) : t.allPublished}
+      subtitle={draftCount > 0 ? t.drafts(draftCount) : t.allPublished}
       footer={
         <>
           {open.rows.length === 0 && (
@@ -44,10 +46,12 @@ export function WeekPanel({
       {overtimeMinutes > 0 && (
         <Text color="attention">{t.overtime(words.hours(overtimeMinutes))}</Text>
       )}
-      {firstMissed && (
+      {firstMissed ? (
         <Touchable onPress={() => builder.select(rangeAt(placeOf(firstMissed)))}>
-          <Text color="attention">{t.missedMeals(missedMeals.length)}</Text>
+          <Text color="attention">{t.missedMeals(missedCount)}</Text>
         </Touchable>
+      ) : (
+        missedCount > 0 && <Text color="attention">{t.missedMeals(missedCount)}</Text>
       )}
       {week.showsCost && withNoRate > 0 && (
         <Text color="attention">{t.withoutRate(withNoRate)}</Text>
@@ -65,6 +69,9 @@ export function WeekPanel({
       ))}
       {warned.length > MOST_WARNED && (
         <Text variant="caption">{t.andMore(warned.length - MOST_WARNED)}</Text>
+      )}
+      {unshown && unshown.warningCount > 0 && (
+        <Text variant="caption">{t.warningsOfOthers(unshown.warningCount)}</Text>
       )}
       {hasMouse && (
         <Column gap={8}>

@@ -17,7 +17,7 @@ export function DayStrip({ week, date: chosen, onChange }: DayStripProps): React
   const t = useStrings(strings);
   const format = useFormat();
   const styles = useStyles();
-  const drafted = new Set(week.sums.drafts.map(({ date }) => date));
+  const drafted = new Set(week.dates.filter((_, index) => week.sums.days[index]?.draftCount));
   return (
     <Row role="radiogroup" aria-label={t.day} gap={3} align="stretch">
       {week.dates.map((date) => {

@@ -86,7 +86,7 @@ export function PhoneRota(props: RotaLayoutProps): ReactNode {
 
   const people = sections.flatMap(({ items }) => items);
   const openLines = people.length > 0 ? open.rows.filter(({ shifts }) => shifts[index]) : [];
-  const cover = coverOf(week.rows, index);
+  const cover = coverOf(week, index);
   const day = week.sums.days[index];
   const holiday = week.query.data?.holidays.find((each) => each.date === date)?.name;
   const hasDrafts = !publishing.button.disabled;
@@ -155,6 +155,7 @@ export function PhoneRota(props: RotaLayoutProps): ReactNode {
             <UsualHoursLink row={person} />
           ) : (
             <>
+              {props.more}
               {hasDrafts && <Button compact {...props.copyButton} />}
               <Row justify="space-between">
                 <Button

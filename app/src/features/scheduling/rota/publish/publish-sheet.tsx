@@ -27,7 +27,7 @@ export interface PublishSheetProps extends Omit<RotaTools, 'builder'> {
   onClose: () => void;
 }
 
-/** Lists the warnings and the changes, and publishes just those that it lists. */
+/** Lists the warnings and the changes, and publishes just those that it lists, or counts as beyond the page. */
 export function PublishSheet({ onClose, ...tools }: PublishSheetProps): ReactNode {
   const { week, editor, open } = tools;
   const t = useStrings(strings);
@@ -39,8 +39,10 @@ export function PublishSheet({ onClose, ...tools }: PublishSheetProps): ReactNod
   const lines = useReviewLines(tools);
   const [problem, setProblem] = useState<string>();
   const [trimOverlaps, setTrimOverlaps] = useState<boolean>();
-  const { drafts } = week.sums;
-  const count = drafts.length + open.drafts.length;
+  const { from, to, teamId, others } = week;
+  const { drafts, draftCount } = week.sums;
+  const count = draftCount + open.drafts.length;
+  const withUnseen = draftCount > drafts.length;
 
   const publishing = useAction(
     async () => {
@@ -52,9 +54,8 @@ export function PublishSheet({ onClose, ...tools }: PublishSheetProps): ReactNod
         date,
         revision: Math.max(revision, saved.get(dayKey({ memberId, date }))?.revision ?? 0),
       }));
-      const { from, to, teamId } = week;
       await write('publishRota', {
-        body: { from, to, teamId, days, trimOverlaps },
+        body: { from, to, teamId, days, withUnseen, trimOverlaps },
       });
       await week.query.reload();
       toast(t.done);
@@ -71,15 +72,25 @@ export function PublishSheet({ onClose, ...tools }: PublishSheetProps): ReactNod
     },
   );
 
+  const discarding = useAction(
+    async () => {
+      await outbox.flush();
+      await write('discardRotaDrafts', { body: { from, to, teamId } });
+      await week.query.reload();
+      onClose();
+    },
+    (error) => setProblem(describeFailure(language, error)),
+  );
   const apply = useStableCallback(editor.apply);
   async function discard(): Promise<void> {
     const question = {
-      title: t.discardTitle(drafts.length),
-      body: t.discardBody,
+      title: t.discardTitle(draftCount),
+      body: withUnseen ? t.discardUnseenBody : t.discardBody,
       action: t.discard,
       destructive: true,
     };
     if (!(await confirm(question))) return;
+    if (withUnseen) return discarding.run();
     apply(drafts.map(discarded));
     onClose();
   }
@@ -97,8 +108,14 @@ export function PublishSheet({ onClose, ...tools }: PublishSheetProps): ReactNod
               <CheckRow label={t.trim} value={trimOverlaps} onChange={setTrimOverlaps} />
             )}
             <Button label={t.confirm} busy={publishing.busy} onPress={publishing.run} />
-            {drafts.length > 0 && (
-              <Button label={t.discard} look="plain" compact onPress={discard} />
+            {draftCount > 0 && (
+              <Button
+                label={t.discard}
+                look="plain"
+                compact
+                busy={discarding.busy}
+                onPress={discard}
+              />
             )}
           </>
         )
@@ -110,7 +127,12 @@ export function PublishSheet({ onClose, ...tools }: PublishSheetProps): ReactNod
         initialNumToRender={24}
         renderItem={renderLine}
         ListHeaderComponent={
-          drafts.length > 0 ? <Text color="muted">{t.willTell(byMember(drafts).size)}</Text> : null
+          draftCount > 0 ? (
+            <Text color="muted">
+              {t.willTell(byMember(drafts).size + (others?.withDrafts ?? 0))}
+              {withUnseen && ` ${t.alsoUnseen(draftCount - drafts.length)}`}
+            </Text>
+          ) : null
         }
       />
     </Sheet>

@@ -9,6 +9,10 @@ export const strings = translated({
     changes: 'Changes',
     willTell: (count: number) =>
       `${plural(count, 'person', 'people')} will be told, once, what changed.`,
+    alsoUnseen: (count: number) =>
+      `Published too, but not listed here: ${plural(count, 'change', 'changes')} for people who aren't on screen.`,
+    moreWarnings: (count: number) => plural(count, 'more warning', 'more warnings'),
+    findWarnings: 'Choose a team, or search, to read them.',
     paySoFar: 'Pay for days up to today will change',
     overtime: (hours: string) => `${hours} of overtime`,
     detailsChanged: 'break or holiday changed',
@@ -23,6 +27,8 @@ export const strings = translated({
     discardTitle: (count: number) => `Discard ${plural(count, 'draft', 'drafts')}?`,
     discardBody:
       'These days go back to what is published, whoever drafted them. Undo brings the drafts back.',
+    discardUnseenBody:
+      "Everyone's days go back to what is published, also those of people who aren't shown. This can't be undone.",
   },
   tr: {
     publish: (count: number) => `${count} değişikliği yayımla`,
@@ -32,6 +38,10 @@ export const strings = translated({
     changes: 'Değişiklikler',
     willTell: (count: number) =>
       `Günleri değişen herkese bir kez haber verilir. ${count} kişinin haftası değişiyor.`,
+    alsoUnseen: (count: number) =>
+      `Ekrandaki listenin dışında kalanların ${count} değişikliği de buna dahil; bunlar burada sıralanmaz.`,
+    moreWarnings: (count: number) => `${count} uyarı daha`,
+    findWarnings: 'Okumak için bir ekip seçin ya da arayın.',
     paySoFar: 'Bugüne kadarki günlerin ücreti değişecek',
     overtime: (hours: string) => `${hours} fazla mesai`,
     detailsChanged: 'mola ya da tatil değişti',
@@ -46,5 +56,7 @@ export const strings = translated({
     discardTitle: (count: number) => `${count} taslak silinsin mi?`,
     discardBody:
       'Kim yazmış olursa olsun, bu günler yayımlanmış hâline döner. Geri al, taslakları geri getirir.',
+    discardUnseenBody:
+      'Listede görünmeyenler dahil, herkesin günleri yayımlanmış hâline döner. Bu işlem geri alınamaz.',
   },
 });

@@ -11,7 +11,7 @@ export function usePublishing(
 ): RotaLayoutProps['publishing'] & { sheet: ReactNode } {
   const t = useStrings(strings);
   const [isOpen, setIsOpen] = useState(false);
-  const count = tools.week.sums.drafts.length + tools.open.drafts.length;
+  const count = tools.week.sums.draftCount + tools.open.drafts.length;
   const review = (): void => setIsOpen(true);
   return {
     review,

@@ -23,8 +23,8 @@ export function useReviewLines({
 }: Pick<RotaTools, 'week' | 'words' | 'open'>): ReviewLine[] {
   const t = useStrings(strings);
   const format = useFormat();
-  const { from, to, teamId, sums, steps } = week;
-  const enabled = sums.drafts.length > 0 && steps.every(({ refusal }) => refusal);
+  const { from, to, teamId, page, sums, steps } = week;
+  const enabled = sums.draftCount > 0 && steps.every(({ refusal }) => refusal);
   const paySoFar =
     useQuery('previewPublishing', { query: { from, to, teamId } }, { enabled }).data?.items ?? [];
   // A short rest is dated by the shift that follows it, which may be in the next week.
@@ -32,12 +32,18 @@ export function useReviewLines({
   const atEdge = new Set(sums.drafts.flatMap((day) => (day.date === to ? day.memberId : [])));
   const pastEdge = useQuery(
     'getRotaForecast',
-    { query: { from: morrow, to: morrow, teamId } },
+    { query: { from: morrow, to: morrow, teamId, ...page } },
     { enabled: enabled && atEdge.size > 0 },
   ).data?.warnings.filter(
     ({ kind, memberId }) => atEdge.has(memberId) && ['short_rest', 'days_in_row'].includes(kind),
   );
-  const warnings = [...sums.warned.flatMap((cell) => cell.warnings), ...(pastEdge ?? [])];
+  const { warnings: ofOthers = [], warningCount = 0 } = week.forecastOfOthers ?? {};
+  const warnings = [
+    ...sums.warned.flatMap((cell) => cell.warnings),
+    ...(pastEdge ?? []),
+    ...ofOthers,
+  ];
+  const unlisted = warningCount - ofOthers.length;
 
   const signed = (text: string): string => (text.startsWith('−') ? text : `+${text}`);
   const hoursGained = (minutes: number): string =>
@@ -61,7 +67,8 @@ export function useReviewLines({
     color?: ColorName,
   ): ReviewLine[] =>
     [...byMember(cells)].map(([id, days]) => ({
-      title: week.rowOf(id)?.name ?? '',
+      title:
+        week.rowOf(id)?.name ?? ofOthers.find(({ memberId }) => memberId === id)?.displayName ?? '',
       details: days.map((cell) => `${format.day(cell.date)}: ${describe(cell)}`),
       color,
     }));
@@ -83,7 +90,13 @@ export function useReviewLines({
         ],
       })),
     ],
-    [t.warnings, eachPerson(warnings, words.warning, 'attention')],
+    [
+      t.warnings,
+      [
+        ...eachPerson(warnings, words.warning, 'attention'),
+        ...(unlisted > 0 ? [{ title: t.moreWarnings(unlisted), details: [t.findWarnings] }] : []),
+      ],
+    ],
     [
       t.offered,
       open.drafts.map(({ date, block }) => ({

@@ -1,12 +1,6 @@
-import { MINUTES_PER_DAY, toMinuteOfDay } from '@attendance/domain/calendar';
-import { minutesInto, type Block } from '@attendance/domain/schedules';
-import type { PersonRow } from './rows';
-
-/** In minutes from the day's midnight. */
-export interface MinuteSpan {
-  from: number;
-  to: number;
-}
+import { MINUTES_PER_DAY } from '@attendance/domain/calendar';
+import { countHead, workedSpansOf, type MinuteSpan } from '@attendance/domain/schedules';
+import type { RotaWeek } from './use-week';
 
 export interface DayCover {
   firstHour: number;
@@ -16,22 +10,11 @@ export interface DayCover {
 
 const USUAL_DAY: MinuteSpan = { from: 8 * 60, to: 18 * 60 };
 
-export function spanOf(block: Block): MinuteSpan {
-  const from = toMinuteOfDay(block.start);
-  return { from, to: from + minutesInto(block, block.end) };
-}
-
-function workedSpansOf(block: Block): MinuteSpan[] {
-  const { from, to } = spanOf(block);
-  if (!block.breakStart || !block.breakEnd) return [{ from, to }];
-  return [
-    { from, to: from + minutesInto(block, block.breakStart) },
-    { from: from + minutesInto(block, block.breakEnd), to },
-  ];
-}
-
 /** The night before counts in the morning, where it is of the same week. */
-export function coverOf(rows: readonly PersonRow[], index: number): DayCover {
+export function coverOf(
+  { rows, others }: Pick<RotaWeek, 'rows' | 'others'>,
+  index: number,
+): DayCover {
   const spansOn = (day: number): MinuteSpan[] =>
     rows
       .flatMap(({ cells }) => (cells[day]?.minutes ? cells[day].blocks : []))
@@ -43,14 +26,20 @@ export function coverOf(rows: readonly PersonRow[], index: number): DayCover {
       to: to - MINUTES_PER_DAY,
     }));
   const spans = [...overnight, ...spansOn(index)];
-  const whole = spans.reduce(
+
+  const counts = [...(others?.days[index]?.headCounts ?? [])];
+  for (const [hour, count] of others?.days[index - 1]?.headCounts.slice(24).entries() ?? [])
+    counts[hour] = (counts[hour] ?? 0) + count;
+  const ofOthers = counts.flatMap((count, hour) =>
+    count > 0 ? { from: 60 * hour, to: 60 * (hour + 1) } : [],
+  );
+  for (const span of spans) countHead(counts, span);
+
+  const whole = [...spans, ...ofOthers].reduce(
     (all, { from, to }) => ({ from: Math.min(all.from, from), to: Math.max(all.to, to) }),
     USUAL_DAY,
   );
   const firstHour = Math.floor(whole.from / 60);
-  const counts = Array.from({ length: Math.ceil(whole.to / 60) - firstHour }, (_, hour) => {
-    const middle = 60 * (firstHour + hour) + 30;
-    return spans.filter(({ from, to }) => from <= middle && middle < to).length;
-  });
-  return { firstHour, counts };
+  const length = Math.ceil(whole.to / 60) - firstHour;
+  return { firstHour, counts: Array.from({ length }, (_, hour) => counts[firstHour + hour] ?? 0) };
 }

@@ -1,10 +1,11 @@
 import { fromMinuteOfDay } from '@attendance/domain/calendar';
+import type { MinuteSpan } from '@attendance/domain/schedules';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useFormat, useStrings } from '#i18n';
 import { Text, themedStyles } from '#ui';
 import { strings } from '../strings';
-import type { DayCover, MinuteSpan } from './head-counts';
+import type { DayCover } from './head-counts';
 
 interface Axis {
   firstHour: number;

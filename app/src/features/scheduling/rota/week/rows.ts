@@ -9,7 +9,12 @@ import type {
 } from '@attendance/contract';
 import type { LocalDate } from '@attendance/domain/calendar';
 import { toCents } from '@attendance/domain/money';
-import { appliesOn, scheduledMinutesOf, type Block } from '@attendance/domain/schedules';
+import {
+  appliesOn,
+  blocksKeptOn,
+  scheduledMinutesOf,
+  type Block,
+} from '@attendance/domain/schedules';
 import type { DayEdit } from '../edits/outbox';
 
 export type Rota = Reply<'getRota'>;
@@ -70,7 +75,7 @@ export interface RowSources {
 
 const DAY_OFF: RotaDay = { blocks: [], absence: null, changed: false };
 
-const centsOf = (figures?: { gross: string | null }): number | null | undefined =>
+export const centsOf = (figures?: { gross: string | null }): number | null | undefined =>
   figures && (figures.gross === null ? null : Number(toCents(figures.gross)));
 
 export function rowOf(sources: RowSources): PersonRow {
@@ -105,9 +110,8 @@ function cellOf(sources: RowSources, date: LocalDate, index: number): RotaCell {
   const { blocks } = edit ?? known;
 
   // The server takes hours that were changed on a holiday to mean that they come in.
-  const comesIn = (block: Block): boolean => block.worksHoliday ?? Boolean(edit && !edit.backTo);
-  const isHoliday = rota.holidays.some((holiday) => holiday.date === date && !holiday.startsAt);
-  const due = published.absence ? [] : blocks.filter((block) => !isHoliday || comesIn(block));
+  const comesIn = Boolean(edit && !edit.backTo);
+  const due = published.absence ? [] : blocksKeptOn(date, blocks, rota.holidays, comesIn);
 
   return {
     memberId: member.id,
@@ -136,18 +140,6 @@ function fixedBy({ rota, member }: RowSources, date: LocalDate, day: RotaDay): R
 export function shareOf(rota: Rota, { days, drafts = [], ...member }: RotaMember): unknown {
   const week = [...days, ...drafts].map((place) => rota.distinctDays[place ?? -1]);
   return [member, week, rota.holidays, rota.lockedThrough];
-}
-
-/** Someone who works no shifts is still shown while they have hours of their own, which bear on their pay. */
-export function isOnRota({ worksShifts, follows, days, drafts }: RotaMember, rota: Rota): boolean {
-  return (
-    worksShifts ||
-    drafts !== undefined ||
-    days.some((place) => {
-      const day = rota.distinctDays[place];
-      return day?.changed || (follows !== 'company' && day?.blocks.length);
-    })
-  );
 }
 
 export function byMember<Item extends { memberId: string }>(

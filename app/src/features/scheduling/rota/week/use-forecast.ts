@@ -1,13 +1,13 @@
-import { MAX_FORECAST_MEMBER_IDS, type Reply } from '@attendance/contract';
+import { MAX_FORECAST_MEMBER_IDS, type ForecastOfOthers, type Reply } from '@attendance/contract';
 import type { DateRange } from '@attendance/domain/calendar';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { createStore, type Store } from '#client';
-import { useClient, useQuery } from '#runtime';
+import { useClient, useQuery, type PeoplePage } from '#runtime';
 import type { Outbox } from '../edits/outbox';
 import { byMember, shareOf, type PersonForecast, type Rota } from './rows';
 
-interface Repriced {
+export interface Repriced {
   people: ReadonlyMap<string, PersonForecast>;
   /** Edited since they were last priced. */
   pending: ReadonlySet<string>;
@@ -18,6 +18,7 @@ export interface Forecast {
   fetched: ReadonlyMap<string, PersonForecast>;
   /** Those who have been asked for since, on their own. */
   repriced: Store<Repriced>;
+  others: ForecastOfOthers | undefined;
 }
 
 const NOBODY: Repriced = { people: new Map(), pending: new Set() };
@@ -38,15 +39,17 @@ function peopleChanged(earlier: Rota, later: Rota): string[] {
 
 /** Each person's cost and warnings. An edit has only its own people priced again, however many the week has. */
 export function useForecast(
-  query: DateRange & { teamId: string | undefined },
+  week: DateRange & { teamId: string | undefined },
+  page: PeoplePage,
   outbox: Outbox,
   rota: Rota | undefined,
 ): Forecast {
   const { api } = useClient();
+  const query = { ...week, ...page };
   const whole = useQuery('getRotaForecast', { query });
   const fetched = useMemo(() => byPerson(whole.data), [whole.data]);
   const scope = JSON.stringify(query);
-  // oxlint-disable-next-line react-hooks/exhaustive-deps -- Each week and team has its own.
+  // oxlint-disable-next-line react-hooks/exhaustive-deps -- Each week, team and page has its own.
   const repriced = useMemo(() => createStore(NOBODY), [scope]);
   const lastAsked = useRef(new Map<string, object>());
 
@@ -64,7 +67,7 @@ export function useForecast(
 
     const isFew = ids.length <= MAX_FORECAST_MEMBER_IDS;
     const asked = isFew
-      ? api.call('getRotaForecast', { query: { ...query, memberIds: ids.join() } })
+      ? api.call('getRotaForecast', { query: { ...week, memberIds: ids.join() } })
       : api.refresh('getRotaForecast', { query });
     // Without an answer they stay pending, and are asked for with the whole week.
     const fresh = await asked.then(byPerson, () => undefined);
@@ -108,17 +111,19 @@ export function useForecast(
   });
   useEffect(() => whole.cached.subscribe(() => repriceEdited()), [whole.cached]);
 
-  const seen = useRef(rota);
+  const seen = useRef({ scope, rota });
   const followRota = useEffectEvent(() => {
-    const earlier = seen.current;
-    seen.current = rota;
-    if (!rota || earlier?.from !== rota.from || earlier === rota) return;
+    const earlier = seen.current.scope === scope ? seen.current.rota : undefined;
+    seen.current = { scope, rota };
+    if (!rota || !earlier || earlier === rota) return;
     const ids = peopleChanged(earlier, rota);
-    if (ids.length > MAX_FORECAST_MEMBER_IDS) void whole.reload();
+    if (ids.length > MAX_FORECAST_MEMBER_IDS || !isEqual(earlier.page, rota.page))
+      void whole.reload();
     else if (ids.length > 0)
       void reprice(ids, false).then((isPriced) => isPriced || whole.reload());
   });
-  useEffect(() => followRota(), [rota]);
+  useEffect(() => followRota(), [rota, scope]);
 
-  return useMemo(() => ({ fetched, repriced }), [fetched, repriced]);
+  const others = whole.data?.others;
+  return useMemo(() => ({ fetched, repriced, others }), [fetched, repriced, others]);
 }

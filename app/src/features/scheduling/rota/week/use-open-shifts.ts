@@ -50,7 +50,7 @@ export function useOpenShifts(week: RotaWeek, editor: RotaEditor): OpenShifts {
   const listed = useQuery('listOpenShifts', { query: { from, to, teamId } });
   const items = listed.data?.items;
   const [addingOn, setAddingOn] = useState<LocalDate>();
-  const leastRows = week.rows.length >= ROW_FROM_PEOPLE ? 1 : 0;
+  const leastRows = week.others || week.rows.length >= ROW_FROM_PEOPLE ? 1 : 0;
 
   const rows = useMemo(() => {
     const byDay = dates.map((date) => items?.filter((shift) => shift.date === date) ?? []);

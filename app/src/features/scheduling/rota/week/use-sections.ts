@@ -1,3 +1,4 @@
+import { rotaTextOf } from '@attendance/contract';
 import { filterByText } from '@attendance/domain/typed';
 import { useMemo } from 'react';
 import { useStrings } from '#i18n';
@@ -10,12 +11,11 @@ import type { RotaWeek } from './use-week';
 export function useSections({ rows, query }: RotaWeek, sought: string): TableSection<PersonRow>[] {
   const { noTeam } = useStrings(strings);
   const teams = query.data?.teams;
+  const isCut = (query.data?.page?.matching ?? 0) > rows.length;
   return useMemo(() => {
-    const found = filterByText(
-      rows,
-      sought,
-      ({ name, patternName }) => `${name} ${patternName ?? ''}`,
+    const found = filterByText(rows, sought, ({ name, patternName }) =>
+      rotaTextOf(name, patternName),
     );
-    return sectionsByTeam(found, teams, noTeam);
-  }, [rows, sought, teams, noTeam]);
+    return sectionsByTeam(found, teams, noTeam, isCut);
+  }, [rows, sought, teams, noTeam, isCut]);
 }
