@@ -12,6 +12,34 @@ async function withDeduction(date = '2026-02-27') {
   return { ...workplace, body, made: await workplace.manager.call('addAdjustment', { body }) };
 }
 
+it('tells before a lock of each pay period in which a deduction is more than was earned', async () => {
+  const { manager, employee, addShift, lock } = await withDeduction();
+  const negativeThrough = async (to) =>
+    (await manager.call('getUnsettled', { query: { to } })).negativeGross;
+  const february = { from: '2026-02-01', to: '2026-02-28', gross: '-40.10' };
+  // What March earns does not make up for it.
+  await addShift('03-02T09:00', '03-02T17:00');
+  expect(await negativeThrough('2026-03-02')).toEqual({
+    count: 1,
+    items: [{ memberId: employee.memberId, employee: 'Ayşe', ...february }],
+  });
+  expect(await negativeThrough('2026-02-26')).toEqual({ count: 0, items: [] });
+
+  await addShift('02-10T09:00', '02-10T09:24');
+  expect((await negativeThrough('2026-02-27')).items).toMatchObject([
+    { to: '2026-02-27', gross: '-0.10' },
+  ]);
+  await addShift('02-11T09:00', '02-11T09:01');
+  expect((await negativeThrough('2026-02-28')).count).toBe(0);
+
+  await manager.call('addAdjustment', {
+    body: { memberId: employee.memberId, date: '2026-02-02', amount: '-5', reason: 'Key' },
+  });
+  expect((await negativeThrough('2026-02-28')).count).toBe(1);
+  await lock('2026-02-28');
+  expect((await negativeThrough('2026-03-02')).count).toBe(0);
+});
+
 it('shows an adjustment and its reason to that employee alone, until it is removed', async () => {
   const { manager, employee, hire, made, report } = await withDeduction();
   const query = { month: '2026-02' };

@@ -47,6 +47,20 @@ const unsettled = z.object({
   overtimeWithoutRate: peopleWithoutRate,
   /** A lock waits for `hoursWithoutRate`, and not only for `overtimeWithoutRate`. */
   needsEveryRate: z.boolean(),
+  /** Pay periods, or their parts that are asked about, in which someone's gross is below zero. */
+  negativeGross: z.object({
+    count: z.int(),
+    /** The first few, by name. */
+    items: z.array(
+      z.object({
+        memberId: field.id,
+        employee: z.string(),
+        from: field.date,
+        to: field.date,
+        gross: field.money,
+      }),
+    ),
+  }),
   /** Counts of people, in a company that has approvals or confirmations. */
   signOffs: z
     .object({

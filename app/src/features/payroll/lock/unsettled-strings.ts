@@ -21,6 +21,9 @@ export const unsettledStrings = translated({
       `The hours of ${plural(count, 'person', 'people')} changed after they were approved.`,
     unconfirmed: (count: number) =>
       `${plural(count, 'person has', 'people have')} not confirmed their hours`,
+    negativeGross: (count: number) =>
+      `${plural(count, 'statement has', 'statements have')} a gross below zero`,
+    whyNegative: 'More is deducted than was earned. Tap a name to check it before you lock.',
     waitsForRate: 'The lock waits for their rates. Tap a name to set one.',
     staysUnpriced: 'Hours that are locked without a rate stay unpriced. Tap a name to set one.',
   },
@@ -35,6 +38,8 @@ export const unsettledStrings = translated({
     unapproved: (count: number) => `${count} puantaj onaylanmadı`,
     changedSince: (count: number) => `${count} kişinin saatleri onaydan sonra değişti.`,
     unconfirmed: (count: number) => `${count} kişi saatlerini teyit etmedi`,
+    negativeGross: (count: number) => `${count} ücret dökümünde brüt tutar sıfırın altında`,
+    whyNegative: 'Kesinti kazançtan fazla. Kilitlemeden önce kontrol etmek için bir ada dokunun.',
     waitsForRate: 'Ücretleri girilmeden kilitlenemez. Ücret girmek için bir ada dokunun.',
     staysUnpriced:
       'Ücret girilmeden kilitlenen saatlerin tutarı boş kalır. Ücret girmek için bir ada dokunun.',

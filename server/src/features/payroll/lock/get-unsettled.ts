@@ -1,7 +1,12 @@
-import { MAX_NAMED_WITHOUT_RATE, type PeopleWithoutRate } from '@attendance/contract';
+import {
+  MAX_NAMED_AT_CLOSING,
+  MAX_NAMED_WITHOUT_RATE,
+  type PeopleWithoutRate,
+  type Unsettled,
+} from '@attendance/contract';
 import { addDays, EARLIEST_DATE } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { goesBeyondOvertime, lacksRate } from '@attendance/domain/timesheets';
+import { goesBeyondOvertime, lacksRate, negativePeriodsOf } from '@attendance/domain/timesheets';
 import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { countOpenRequests } from '../../clock/requests';
@@ -29,6 +34,7 @@ export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { cal
   let shiftsToReview = 0;
   const hoursWithoutRate: PeopleWithoutRate = { count: 0, people: [] };
   const overtimeWithoutRate: PeopleWithoutRate = { count: 0, people: [] };
+  const negativeGross: Unsettled['negativeGross'] = { count: 0, items: [] };
   const among = memberId ? [memberId] : caller.reach.memberIds;
   const everyone = range.from <= range.to ? briefFiguresOf(db, company, range, { among }) : [];
   const signOffs = await tallySignOffs(db, company, range, clock(), among);
@@ -38,6 +44,9 @@ export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { cal
     shiftsToReview += totals.shiftsToReview;
     signOffs?.add(figures);
     isBeyondOvertime ||= goesBeyondOvertime(days);
+    for (const period of negativePeriodsOf(days, company.payCycles ?? []))
+      if (++negativeGross.count <= MAX_NAMED_AT_CLOSING)
+        negativeGross.items.push({ memberId: member.id, employee: member.displayName, ...period });
     if (totals.gross !== null) continue;
     const unrated = days.flatMap(({ lines }) => lines.filter(lacksRate));
     for (const [list, lines] of [
@@ -66,6 +75,7 @@ export const getUnsettled: UseCase<'getUnsettled'> = async ({ db, clock }, { cal
     refusedPunches: await countRefusedPunches(db, company, span, clock(), among),
     hoursWithoutRate,
     overtimeWithoutRate,
+    negativeGross,
     needsEveryRate: await needsEveryRate(db, company.id, isBeyondOvertime),
     signOffs: signOffs?.counts,
   };
