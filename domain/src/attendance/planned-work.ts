@@ -12,6 +12,9 @@ import type { PlacedBlock } from '../schedules';
 import type { ExpectedDay } from './expected-days';
 
 type ClosedShift = PayShift & Span;
+type Piece = Span & { jobId: string | undefined };
+
+const isClosed = (shift: PayShift): shift is ClosedShift => shift.endAt !== null;
 
 /**
  * Someone's shifts if they work the rest of their due blocks as planned, and clock out for their
@@ -25,36 +28,34 @@ export function workAsPlanned(
   now: Instant,
 ): PayShift[] {
   const minute = floorToMinute(now);
-  const work = shifts.map((shift): ClosedShift => ({
-    ...shift,
-    endAt: shift.endAt ?? Math.max(shift.startAt, minute),
-  }));
+  const work = shifts.map((shift) =>
+    isClosed(shift) ? shift : { ...shift, endAt: Math.max(shift.startAt, minute) },
+  );
   const running = work[shifts.findIndex(({ endAt }) => endAt === null)];
   const from = Math.max(minute, work.at(-1)?.endAt ?? minute);
 
   for (const { due, excusedMinutes } of days) {
-    const pieces = due.flatMap((block) => {
-      if (block.endAt <= from) return [];
+    let pieces: Piece[] = [];
+    for (const block of due) {
+      if (block.endAt <= from) continue;
       const rest = { startAt: Math.max(block.startAt, from), endAt: block.endAt };
-      return without(rest, breakStillOwed(block, work)).map((span) => ({
-        ...span,
-        jobId: block.jobId,
-      }));
-    });
-    for (const piece of lessLeave(
-      pieces,
-      excusedMinutes && leaveStillOwed(excusedMinutes, due, work),
-    )) {
-      if (running && piece.startAt <= from) running.endAt = piece.endAt;
-      else work.push({ ...piece, id: `planned-${piece.startAt}`, needsReview: false });
+      for (const { startAt, endAt } of without(rest, breakStillOwed(block, work)))
+        pieces.push({ startAt, endAt, jobId: block.jobId });
+    }
+    if (excusedMinutes) pieces = lessLeave(pieces, leaveStillOwed(excusedMinutes, due, work));
+    for (const { startAt, endAt, jobId } of pieces) {
+      if (running && startAt <= from) running.endAt = endAt;
+      else work.push({ id: `planned-${work.length}`, startAt, endAt, needsReview: false, jobId });
     }
   }
   return work;
 }
 
 /** Time off the clock between a block's shifts has used up as much of its break. */
-function breakStillOwed({ unpaidBreak, ...block }: PlacedBlock, work: readonly Span[]): Span[] {
+function breakStillOwed(block: PlacedBlock, work: readonly Span[]): Span[] {
+  const { unpaidBreak } = block;
   if (!unpaidBreak) return [];
+  if ((work.at(-1)?.endAt ?? 0) <= block.startAt) return [unpaidBreak];
   const own = work.filter((shift) => isDuring(block, shift));
   const [first, last] = [own[0], own.at(-1)];
   const taken = first && last ? last.endAt - first.startAt - minutesIn(own) * MINUTE : 0;
@@ -73,7 +74,7 @@ function leaveStillOwed(
   return Math.max(0, minutes - lateBy / MINUTE);
 }
 
-function lessLeave<Piece extends Span>(pieces: Piece[], minutes: number): Piece[] {
+function lessLeave(pieces: Piece[], minutes: number): Piece[] {
   let left = (minutesIn(pieces) - minutes) * MINUTE;
   return pieces.flatMap((piece) => {
     const length = Math.min(left, piece.endAt - piece.startAt);

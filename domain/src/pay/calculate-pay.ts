@@ -22,12 +22,13 @@ const NONE: readonly never[] = [];
  * the calendar's range that is not locked.
  */
 export function calculatePay<Shift extends PayShift>(
-  calendar: PayCalendar,
+  companyCalendar: PayCalendar,
   records: PersonRecords<Shift>,
   locked?: LockedDays,
 ): PayDay<Shift>[] {
-  const { range } = calendar;
+  const { range } = companyCalendar;
   if (locked && locked.through >= range.to) return [];
+  const calendar = companyCalendar.forWages(records.rates);
   const ledger = new Ledger(calendar, records, locked);
   const salaryMonth = new SalaryMonth();
 

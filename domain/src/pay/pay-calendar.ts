@@ -16,6 +16,7 @@ import { MAX_SHIFT_LENGTH } from '../shifts';
 import { calendarDays, type CalendarDay, type CompanyTerms } from './calendar-day';
 import type { PayJob } from './pay-line';
 import { cutIntoPremiumSpans, type PremiumSpan } from './premium-spans';
+import type { Rate } from './rates';
 import { countsDuties, countsWeeks, policyOn, type PayPolicy, type Premium } from './rules';
 
 const LONGEST_SHIFT_DAYS = MAX_SHIFT_LENGTH / DAY;
@@ -35,6 +36,7 @@ export class PayCalendar {
   private readonly days: readonly CalendarDay[];
   private readonly jobs: Map<string, PayJob>;
   private readonly premiumSpans = new Map<readonly Premium[], (PremiumSpan[] | undefined)[]>();
+  private withoutSalaries?: PayCalendar;
 
   constructor(
     readonly terms: CompanyTerms,
@@ -64,6 +66,14 @@ export class PayCalendar {
   /** The same terms over other days. */
   over(range: DateRange): PayCalendar {
     return new PayCalendar(this.terms, range);
+  }
+
+  /** For someone with these wages. Only a salary builds on all of the month's earlier days. */
+  forWages(rates: readonly Rate[]): PayCalendar {
+    const { terms, range } = this;
+    if (terms.hasNoSalaries || range.from.endsWith('-01')) return this;
+    if (rates.some(({ monthlySalary }) => monthlySalary)) return this;
+    return (this.withoutSalaries ??= new PayCalendar({ ...terms, hasNoSalaries: true }, range));
   }
 
   get hasJobs(): boolean {

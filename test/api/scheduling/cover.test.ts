@@ -1,3 +1,4 @@
+import { datesIn } from '@attendance/domain/calendar';
 import { describe, expect, it } from 'vitest';
 import { lapseRequestsJob } from '../../../server/src/features/scheduling/cover/requests/lapse-requests';
 import { hours, openCounter } from '../../support/cover';
@@ -73,6 +74,35 @@ describe('an open shift', () => {
     ]);
     await roster(ayse, SAT);
     expect(await openTo(manager)).toHaveLength(2);
+  });
+
+  it('is filled, with many others over two weeks, as if each went in turn to its best candidate', async () => {
+    const days = { from: MON, to: '2026-03-31' };
+    async function draftsAfter(fill) {
+      const { manager, ayse, ben, cara, selim, kai, open } = await openCounter(server);
+      const shifts = [];
+      for (const date of datesIn(days))
+        shifts.push(
+          await open(date, hours('6-17')),
+          await open(date, hours('17-22'), { teamId: null }),
+        );
+      await fill(manager, shifts);
+      const { rows } = await manager.call('getRotaForecast', { query: days });
+      return [ayse, ben, cara, selim, kai].map(({ memberId }) =>
+        rows.find((row) => row.memberId === memberId).days.map((day) => day.workedMinutes / 60),
+      );
+    }
+
+    const inTurn = await draftsAfter(async (manager, shifts) => {
+      for (const params of shifts) {
+        const [{ memberId }] = (await manager.call('listCandidates', { params })).items;
+        await manager.call('giveOpenShift', { params, body: { memberId, draft: true } });
+      }
+    });
+    expect(inTurn.filter((worked) => worked.some(Boolean)).length).toBeGreaterThan(2);
+    expect(await draftsAfter((manager) => manager.call('fillOpenShifts', { body: days }))).toEqual(
+      inTurn,
+    );
   });
 
   it('goes to one of several who claim it at once, and waits if it must', async () => {

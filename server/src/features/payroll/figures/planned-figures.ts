@@ -33,7 +33,7 @@ interface Plans {
 }
 
 /**
- * Each person's figures under each of some rotas, on the shifts so far and the rest as planned.
+ * Each person's figures under any of some rotas, on the shifts so far and the rest as planned.
  * Their records are read once.
  */
 export async function* plannedFiguresOf(
@@ -41,7 +41,7 @@ export async function* plannedFiguresOf(
   company: CompanyRow,
   range: DateRange,
   { now, memberIds, loadSchedules }: Plans,
-): AsyncGenerator<PlannedFigures[]> {
+): AsyncGenerator<{ memberId: string; under: (rota: number) => PlannedFigures }> {
   const [calendar, roster, limits] = await Promise.all([
     loadCalendar(db, company, range, {}, memberIds),
     readRoster(db, company, range, memberIds),
@@ -71,12 +71,14 @@ export async function* plannedFiguresOf(
     const batch = await readBatch(db, company, calendar, roster.splice(0, batchSize), readShifts);
     for await (const records of batch) {
       const { member, employments } = records;
-      yield rotas.map(({ schedules, calculate, daysOf }) => {
+      const under = (rota: number): PlannedFigures => {
+        const { schedules, calculate, daysOf } = rotas[rota] as (typeof rotas)[number];
         const shifts = workAsPlanned(records.shifts, daysOf?.(member.id, employments) ?? [], now);
         const work = { shifts, blocksOn: schedules.blocksOf(member.id) };
         const breaches = wider ? breachesIn(range, limits, wider, work) : [];
         return { ...calculate({ ...records, shifts }), breaches };
-      });
+      };
+      yield { memberId: member.id, under };
     }
   }
 }

@@ -1,5 +1,13 @@
 import { MAX_FILLED_SHIFTS, type CoverEffect } from '@attendance/contract';
-import { lockCompany, readCompany, type CompanyRow, type OpenShiftRow, type Queryable } from '#db';
+import {
+  lockCompany,
+  matching,
+  members,
+  readCompany,
+  type CompanyRow,
+  type OpenShiftRow,
+  type Queryable,
+} from '#db';
 import type { UseCase } from '../../../feature';
 import { narrowedToTeam } from '../../company/teams';
 import { writeOnce } from '../../identity/writes';
@@ -12,6 +20,14 @@ import {
   readOpenShifts,
 } from '../../scheduling/cover';
 import { bestFirstFor, priceCandidates } from './list-candidates';
+
+// Everyone's records are read once for several shifts. More at a time would keep punches waiting.
+const MOST_SHIFTS_AT_ONCE = 14;
+const CANDIDATES_AT_ONCE = 7500;
+
+/** Like shifts have the same candidates. */
+const kindOf = ({ date, teamId, block }: OpenShiftRow): string =>
+  JSON.stringify([date, teamId, block]);
 
 export const fillOpenShifts: UseCase<'fillOpenShifts'> = async (services, request) => {
   const { db } = services;
@@ -26,22 +42,38 @@ export const fillOpenShifts: UseCase<'fillOpenShifts'> = async (services, reques
   await writeOnce(services, request, async (tx) => {
     const company = await lockCompany(tx, caller.companyId);
     const unclaimed = (await readOpen(tx, company)).filter(({ claimId }) => !claimId);
-    const price = (shift: OpenShiftRow, memberIds?: string[]): Promise<CoverEffect[]> =>
-      priceCandidates(tx, company, shift, memberIds, { now, asDraft: true });
+    const price = (
+      shifts: OpenShiftRow[],
+      memberIds?: readonly string[],
+    ): Promise<CoverEffect[][]> =>
+      priceCandidates(tx, company, shifts, memberIds, { now, asDraft: true });
 
-    // Like shifts have the same candidates, less what has changed for those who were given one since.
+    // A shift's candidates stay as they were priced, but for those who were given one since.
     const priced = new Map<string, { candidates: CoverEffect[]; takersSoFar: number }>();
     const takerIds: string[] = [];
+    const headCount = await tx.$count(
+      members,
+      matching(members, { companyId: company.id, status: 'active' }),
+    );
+    const shiftsAtOnce = Math.min(MOST_SHIFTS_AT_ONCE, Math.ceil(CANDIDATES_AT_ONCE / headCount));
+    const unpriced = [...new Map(unclaimed.map((shift) => [kindOf(shift), shift])).values()];
     for (const shift of unclaimed) {
       if (takerIds.length >= MAX_FILLED_SHIFTS) break;
-      const key = JSON.stringify([shift.date, shift.teamId, shift.block]);
-      const earlier = priced.get(key);
-      const stale = earlier && takerIds.slice(earlier.takersSoFar);
-      const candidates = [
-        ...(earlier?.candidates.filter(({ memberId }) => !stale?.includes(memberId)) ?? []),
-        ...(await price(shift, stale ?? reach.memberIds)),
-      ].sort(bestFirstFor(caller));
-      priced.set(key, { candidates, takersSoFar: takerIds.length });
+      if (!priced.has(kindOf(shift))) {
+        const next = unpriced.splice(0, shiftsAtOnce);
+        const lists = await price(next, reach.memberIds);
+        next.forEach((one, index) =>
+          priced.set(kindOf(one), { candidates: lists[index] ?? [], takersSoFar: takerIds.length }),
+        );
+      }
+      const { candidates: earlier = [], takersSoFar } = priced.get(kindOf(shift)) ?? {};
+      const stale = takerIds.slice(takersSoFar);
+      const [afresh = []] = stale.length > 0 ? await price([shift], stale) : [];
+      const candidates = earlier
+        .filter(({ memberId }) => !stale.includes(memberId))
+        .concat(afresh)
+        .sort(bestFirstFor(caller));
+      priced.set(kindOf(shift), { candidates, takersSoFar: takerIds.length });
 
       const [best] = candidates;
       if (!best || best.warnings.length > 0) continue;

@@ -20,7 +20,7 @@ import {
   moveTo,
   presentOpenShift,
 } from '../../scheduling/cover';
-import { priceMoves } from './price-moves';
+import { priceAlternatives } from './price-moves';
 
 export const listCandidates: UseCase<'listCandidates'> = async (
   { db, clock },
@@ -35,9 +35,9 @@ export const listCandidates: UseCase<'listCandidates'> = async (
     .from(coverRequests)
     .where(matching(coverRequests, { companyId, id: shift.claimId ?? '' }));
   const asDraft = givesAsDraft(shift);
-  const candidates =
+  const [candidates = []] =
     isOpen && !hasEnded(company, shift, now)
-      ? await priceCandidates(db, company, shift, reach.memberIds, { now, asDraft })
+      ? await priceCandidates(db, company, [shift], reach.memberIds, { now, asDraft })
       : [];
   return {
     items: candidates.sort(bestFirstFor(caller)),
@@ -48,22 +48,31 @@ export const listCandidates: UseCase<'listCandidates'> = async (
   };
 };
 
-/** Those who are free for it, on the rota with its drafts and, unless it is to be one, without them too. */
+/**
+ * For each shift, those who are free for it: on the rota with its drafts and, unless it is to be one,
+ * without them too.
+ *
+ * @param shifts Earliest first.
+ */
 export async function priceCandidates(
   db: Queryable,
   company: CompanyRow,
-  shift: OpenShiftRow,
+  shifts: readonly OpenShiftRow[],
   memberIds: readonly string[] | undefined,
   { now, asDraft }: { now: Instant; asDraft: boolean },
-): Promise<CoverEffect[]> {
-  const day = { from: shift.date, to: shift.date };
-  const crew = await readCrew(db, company, day, { memberIds, teamId: shift.teamId ?? undefined });
-  const moves = [...crew.people.keys()]
-    .filter(
-      (id) => mayTake(crew, id, shift, { asDraft: true }) && mayTake(crew, id, shift, { asDraft }),
-    )
-    .map((id) => moveTo(id, shift, crew));
-  return priceMoves(db, company, { crew, moves }, { now, withDrafts: true });
+): Promise<CoverEffect[][]> {
+  const [first, last] = [shifts[0], shifts.at(-1)];
+  if (!first || !last) return [];
+  const isForOneTeam = shifts.every(({ teamId }) => teamId === first.teamId);
+  const scope = { memberIds, teamId: (isForOneTeam && first.teamId) || undefined };
+  const crew = await readCrew(db, company, { from: first.date, to: last.date }, scope);
+  const isFree = (id: string, shift: OpenShiftRow): boolean =>
+    mayTake(crew, id, shift, { asDraft: true }) && (asDraft || mayTake(crew, id, shift));
+
+  const alternatives = shifts.map((shift) =>
+    [...crew.people.keys()].filter((id) => isFree(id, shift)).map((id) => moveTo(id, shift, crew)),
+  );
+  return priceAlternatives(db, company, crew, alternatives, { now, withDrafts: true });
 }
 
 /** An order by cost would tell whoever may not see pay who earns more. */

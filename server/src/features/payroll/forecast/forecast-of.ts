@@ -22,50 +22,41 @@ export interface ForecastScope {
   now: Instant;
   memberIds?: readonly string[];
   withDrafts: boolean;
-  /** With these, each person has a second forecast, which has them too. */
-  supposed?: readonly DayException[];
+  /** Alternatives, each some days to suppose on top of the rota. */
+  supposed?: readonly (readonly DayException[])[];
 }
 
-interface Variant {
-  schedules: Schedules;
-  /** By member, the days that are not published. */
-  unpublished: Map<string, DayException[]>;
-}
-
-/** Everyone's forecast, by name. */
+/** Everyone's forecast, by name, and then one for each alternative. Null where it has no day of theirs. */
 export async function* forecastOf(
   db: Queryable,
   company: CompanyRow,
   range: DateRange,
-  { now, memberIds, withDrafts, supposed }: ForecastScope,
-): AsyncGenerator<MemberForecast[]> {
-  const variants: Variant[] = [];
+  { now, memberIds, withDrafts, supposed = [] }: ForecastScope,
+): AsyncGenerator<(MemberForecast | null)[]> {
+  let variants: Schedules[] = [];
+  let draftsOf = new Map<string, DayException[]>();
   async function loadSchedules(reach: DateRange): Promise<Schedules[]> {
     const rota = await loadRota(db, company, reach, memberIds);
     const [schedules, drafts] = withDrafts ? [rota.drafted, rota.drafts] : [rota.published, []];
-    variants.push({ schedules, unpublished: groupByMember(drafts) });
-    if (supposed)
-      variants.push({
-        schedules: schedules.withDays(supposed),
-        unpublished: groupByMember([...drafts, ...supposed]),
-      });
-    return variants.map((variant) => variant.schedules);
+    draftsOf = groupByMember(drafts);
+    variants = [schedules, ...supposed.map((days) => schedules.withDays(days))];
+    return variants;
   }
 
   const unavailability = await loadUnavailability(db, company.id, range, memberIds);
   const days = { dates: datesIn(range), today: wallClockOf(company.timeZone).dateAt(now) };
-  for await (const planned of plannedFiguresOf(db, company, range, {
-    now,
-    memberIds,
-    loadSchedules,
-  }))
-    yield planned.map(({ breaches, figures, hasRow }, index) => {
-      const { id } = figures.member;
-      const { schedules, unpublished } = variants[index] as Variant;
+  const supposedOf = supposed.map(groupByMember);
+  const everyone = plannedFiguresOf(db, company, range, { now, memberIds, loadSchedules });
+  for await (const { memberId: id, under } of everyone)
+    yield variants.map((schedules, index) => {
+      const theirs = index === 0 ? [] : supposedOf[index - 1]?.get(id);
+      if (!theirs) return null;
+      const { breaches, figures, hasRow } = under(index);
+      const unpublished = theirs.concat(draftsOf.get(id) ?? []);
       const warnings = [
         ...breaches,
         ...unavailabilityWarningsOf(schedules, id, days, unavailability.get(id)),
-        ...leaveWarningsOf(schedules, id, { ...days, unpublished: unpublished.get(id) ?? [] }),
+        ...leaveWarningsOf(schedules, id, { dates: days.dates, today: days.today, unpublished }),
       ];
       return { figures, hasRow, warnings: warnings.sort((a, b) => a.date.localeCompare(b.date)) };
     });
