@@ -16,9 +16,13 @@ const OPTIONS: Options = {
   record_delimiter: 'windows',
   escape_formulas: true,
   cast: {
-    object: ({ decimal }) => ({ value: String(decimal), escape_formulas: false }),
+    // A cell with options of its own takes many times as long to write.
+    object: ({ decimal }) => {
+      const value = String(decimal);
+      return value.startsWith('-') ? { value, escape_formulas: false } : value;
+    },
     // Where the list separator is a semicolon, as in Türkiye, Excel starts a new cell after each.
-    string: (text) => text.replace(/;(?=[\s"]*[=+\-@])/g, ";'"),
+    string: (text) => (text.includes(';') ? text.replace(/;(?=[\s"]*[=+\-@])/g, ";'") : text),
   },
 };
 
