@@ -10,6 +10,8 @@ const COUNT_OF_KIND = { leave: 'leaveDays', sick: 'sickDays', absence: 'absences
 export type AttendanceCounts = Record<(typeof COUNT_NAMES)[number], number>;
 type DayCounts = AttendanceCounts & { date: LocalDate };
 
+const NO_WORK: readonly OpenSpan[] = [];
+
 const noCounts = (): AttendanceCounts => ({
   lateArrivals: 0,
   earlyLeaves: 0,
@@ -32,23 +34,37 @@ export function countAttendance(
 ): DayCounts[] {
   const stays = staysOf(shifts);
   const counted: DayCounts[] = [];
-  let [oldest, newest] = [0, 0];
+  let oldest = 0;
 
-  for (const [index, day] of days.entries()) {
-    const [before, after, date] = [days[index - 1], days[index + 1], day.blocks[0]?.date];
+  for (let index = 1; index < days.length - 1; index++) {
+    const before = days[index - 1];
+    const day = days[index];
+    const after = days[index + 1];
+    const date = day?.blocks[0]?.date;
     if (!before || !after || !date) continue;
 
     while ((stays[oldest]?.endAt ?? Infinity) <= day.span.startAt) oldest++;
-    while ((stays[newest]?.startAt ?? Infinity) < after.span.endAt) newest++;
-    const worked = stays
-      .slice(oldest, newest)
-      .filter((shift) => belongsTo(day, [before, after], shift));
+    let worked: readonly OpenSpan[] = NO_WORK;
+    for (let next = oldest; next < stays.length; next++) {
+      const stay = stays[next] as EndedSpan;
+      if (stay.startAt >= after.span.endAt) break;
+      if (belongsTo(day, before, after, stay))
+        worked = worked === NO_WORK ? [stay] : [...worked, stay];
+    }
 
-    const counts = noCounts();
+    const counts = {
+      date,
+      lateArrivals: 0,
+      earlyLeaves: 0,
+      absences: 0,
+      leaveDays: 0,
+      sickDays: 0,
+    };
     if (day.leave) counts[COUNT_OF_KIND[day.leave.kind]] += day.leave.days;
     if (worked.length > 0) countPunctuality(counts, day, worked, now);
     else if (!day.leave && (day.due.at(-1)?.endAt ?? Infinity) <= now) counts.absences++;
-    if (COUNT_NAMES.some((name) => counts[name] > 0)) counted.push(Object.assign(counts, { date }));
+    const { lateArrivals, earlyLeaves, absences, leaveDays, sickDays } = counts;
+    if (lateArrivals + earlyLeaves + absences + leaveDays + sickDays > 0) counted.push(counts);
   }
   return counted;
 }
@@ -59,11 +75,20 @@ export function sumAttendance(parts: readonly AttendanceCounts[]): AttendanceCou
   return sums;
 }
 
-function belongsTo(day: ExpectedDay, neighbours: readonly ExpectedDay[], shift: OpenSpan): boolean {
-  const serves = ({ blocks }: ExpectedDay): boolean =>
-    blocks.some((block) => isDuring(block, shift));
+function belongsTo(
+  day: ExpectedDay,
+  before: ExpectedDay,
+  after: ExpectedDay,
+  shift: OpenSpan,
+): boolean {
+  if (serves(shift, day)) return true;
   const startsThatDay = day.span.startAt <= shift.startAt && shift.startAt < day.span.endAt;
-  return serves(day) || (startsThatDay && !neighbours.some(serves));
+  return startsThatDay && !serves(shift, before) && !serves(shift, after);
+}
+
+function serves(shift: OpenSpan, { blocks }: ExpectedDay): boolean {
+  for (const block of blocks) if (isDuring(block, shift)) return true;
+  return false;
 }
 
 function countPunctuality(

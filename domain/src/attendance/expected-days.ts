@@ -41,12 +41,13 @@ interface Expectations {
   graceMinutesOn: (date: LocalDate) => number;
 }
 
-/** Past this, people have hours of their own, and keeping them only costs time and memory. */
-const MOST_SHARED = 200;
+/** Nearly always all of them, which then need no second list. */
+const thoseThat = (blocks: PlacedBlock[], test: (block: PlacedBlock) => boolean): PlacedBlock[] =>
+  blocks.every(test) ? blocks : blocks.filter(test);
 
 export type ExpectedDaysOf = (memberId: string, employments: readonly OpenSpan[]) => ExpectedDay[];
 
-/** What is expected of anyone on each day of a range. People with the same blocks share the work. */
+/** What is expected of anyone on each day of a range. */
 export function expectedDaysIn(range: DateRange, expectations: Expectations): ExpectedDaysOf {
   const { wallClock, schedules, holidays, graceMinutesOn } = expectations;
   const holidayStarts = new Map(
@@ -55,18 +56,10 @@ export function expectedDaysIn(range: DateRange, expectations: Expectations): Ex
 
   const calendar = datesIn(range).map((date) => {
     const freeFrom = holidayStarts.get(date) ?? holidayStarts.get(addDays(date, 1)) ?? Infinity;
-    const placed = new Map<readonly Block[], PlacedBlock[]>();
     const place = (blocks: readonly Block[]): PlacedBlock[] => {
-      const known = placed.get(blocks);
-      if (known) return known;
-      const result: PlacedBlock[] = [];
-      for (const block of blocks) {
-        const one = placeBlock(wallClock, date, block);
-        if (!block.worksHoliday) one.endAt = Math.min(one.endAt, freeFrom);
-        if (one.startAt < one.endAt) result.push(one);
-      }
-      if (placed.size < MOST_SHARED) placed.set(blocks, result);
-      return result;
+      const whole = blocks.map((block) => placeBlock(wallClock, date, block));
+      for (const one of whole) if (!one.worksHoliday) one.endAt = Math.min(one.endAt, freeFrom);
+      return thoseThat(whole, ({ startAt, endAt }) => startAt < endAt);
     };
     const span = wallClock.spanOf({ from: date, to: date });
     return { date, span, graceMinutes: graceMinutesOn(date), place };
@@ -74,6 +67,7 @@ export function expectedDaysIn(range: DateRange, expectations: Expectations): Ex
 
   return (memberId, employments) => {
     const blocksOn = schedules.blocksOf(memberId);
+    const leaveOn = schedules.leaveFinderOf(memberId);
     // Someone who is employed to the end of a day is due for all of its night.
     const isEmployedThrough = (block: Span, day: Span): boolean =>
       employments.some(
@@ -82,7 +76,7 @@ export function expectedDaysIn(range: DateRange, expectations: Expectations): Ex
       );
     return calendar.map(({ date, span, graceMinutes, place }) => {
       const blocks = place(blocksOn(date));
-      const leave = schedules.timeOffOf(memberId, date);
+      const leave = leaveOn(date) && schedules.timeOffOf(memberId, date);
       const absence = leave ? schedules.absenceOf(memberId, date) : null;
       const excusedMinutes = absence ? 0 : (leave?.minutes ?? 0);
       const days = excusedMinutes
@@ -95,7 +89,7 @@ export function expectedDaysIn(range: DateRange, expectations: Expectations): Ex
         leave: leave ? { kind: leave.type.kind, days } : null,
         excusedMinutes,
         blocks,
-        due: absence ? [] : blocks.filter((block) => isEmployedThrough(block, span)),
+        due: absence ? [] : thoseThat(blocks, (block) => isEmployedThrough(block, span)),
       };
     });
   };

@@ -14,10 +14,10 @@ export function minutesLate(
   shifts: readonly OpenSpan[],
   graceMinutes: number,
 ): number {
-  const first = shifts.find((shift) => isDuring(block, shift));
-  return first
-    ? minutesMissed(block, block.startAt, floorToMinute(first.startAt), graceMinutes)
-    : 0;
+  for (const shift of shifts)
+    if (isDuring(block, shift))
+      return minutesMissed(block, block.startAt, floorToMinute(shift.startAt), graceMinutes);
+  return 0;
 }
 
 export function minutesEarly(
@@ -25,7 +25,8 @@ export function minutesEarly(
   shifts: readonly OpenSpan[],
   graceMinutes: number,
 ): number {
-  const leftAt = shifts.findLast((shift) => isDuring(block, shift))?.endAt;
+  let leftAt: Instant | null = null;
+  for (const shift of shifts) if (isDuring(block, shift)) leftAt = shift.endAt;
   return leftAt ? minutesMissed(block, floorToMinute(leftAt), block.endAt, graceMinutes) : 0;
 }
 
@@ -35,6 +36,7 @@ function minutesMissed(
   to: Instant,
   graceMinutes: number,
 ): number {
+  if (to <= from) return 0;
   const unpaid = unpaidBreak ? overlapOf(unpaidBreak, { startAt: from, endAt: to }) : 0;
   const minutes = (to - from - unpaid) / MINUTE;
   return minutes > graceMinutes ? minutes : 0;

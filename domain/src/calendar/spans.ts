@@ -30,12 +30,14 @@ export function without(span: Span, holes: readonly Span[]): Span[] {
   let pieces = [span];
   for (const hole of holes) {
     if (overlapOf(span, hole) === 0) continue;
-    const left: Span[] = [];
-    for (const { startAt, endAt } of pieces) {
-      if (startAt < hole.startAt) left.push({ startAt, endAt: Math.min(endAt, hole.startAt) });
-      if (endAt > hole.endAt) left.push({ startAt: Math.max(startAt, hole.endAt), endAt });
-    }
-    pieces = left;
+    pieces = pieces[0] === span ? cut(span, hole) : pieces.flatMap((piece) => cut(piece, hole));
   }
   return pieces;
+}
+
+function cut({ startAt, endAt }: Span, hole: Span): Span[] {
+  const before = startAt < hole.startAt && { startAt, endAt: Math.min(endAt, hole.startAt) };
+  const after = endAt > hole.endAt && { startAt: Math.max(startAt, hole.endAt), endAt };
+  if (before) return after ? [before, after] : [before];
+  return after ? [after] : [];
 }

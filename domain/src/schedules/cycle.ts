@@ -19,5 +19,5 @@ export function toWeekdayBlocks(week: Cycle): WeekdayBlock[] {
 
 /** Where a cycle stands so many days after its first day, or before it. */
 export function positionInCycle(length: number, daysSinceFirstDay: number): number {
-  return ((daysSinceFirstDay % length) + length) % length;
+  return daysSinceFirstDay - Math.floor(daysSinceFirstDay / length) * length;
 }

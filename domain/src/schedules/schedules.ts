@@ -24,6 +24,7 @@ import {
 
 const A_SUNDAY = toEpochDay('2000-01-02');
 const DAY_OFF: readonly Block[] = [];
+const NO_LEAVE: readonly LeaveRecord[] = [];
 /** With more different days than this, people have hours of their own, and looking for a match is waste. */
 const MOST_SHARED = 500;
 
@@ -35,10 +36,12 @@ export class Schedules {
   private readonly plansByOwner = new Map<string, DatedPlan[]>();
   private readonly exceptionsByMember = new Map<string, Map<LocalDate, DayException>>();
   private readonly leaveByMember = new Map<string, LeaveRecord[]>();
-  private readonly sharedByContent = new Map<string, readonly Block[]>();
-  private readonly sharedByArray = new Map<readonly Block[], readonly Block[]>();
 
-  constructor(private readonly records: ScheduleRecords) {
+  /** @param shared That of the schedules that these differ from in a few days. */
+  constructor(
+    private readonly records: ScheduleRecords,
+    private readonly shared = blockSharer(),
+  ) {
     for (const plan of records.plans) kept(this.plansByOwner, plan.ownerId, () => []).push(plan);
     for (const day of records.exceptions)
       kept(this.exceptionsByMember, day.memberId, () => new Map()).set(day.date, day);
@@ -74,7 +77,13 @@ export class Schedules {
 
   /** Approved or open. */
   leaveOf(memberId: string, date: LocalDate): LeaveRecord | undefined {
-    return this.leaveByMember.get(memberId)?.find((leave) => includesDate(leave, date));
+    return leaveOn(this.leaveByMember.get(memberId), date);
+  }
+
+  /** The same for many dates of one person. */
+  leaveFinderOf(memberId: string): (date: LocalDate) => LeaveRecord | undefined {
+    const records = this.leaveByMember.get(memberId);
+    return (date) => leaveOn(records, date);
   }
 
   /** The leave that keeps someone from work. Whoever reports sick stays away before anyone decides. */
@@ -141,7 +150,10 @@ export class Schedules {
 
   /** As they would be once these days were changed. */
   withDays(days: readonly DayException[]): Schedules {
-    return new Schedules({ ...this.records, exceptions: [...this.records.exceptions, ...days] });
+    return new Schedules(
+      { ...this.records, exceptions: [...this.records.exceptions, ...days] },
+      this.shared,
+    );
   }
 
   /** As they would be once every open request, and any further leave, was approved. */
@@ -166,14 +178,26 @@ export class Schedules {
   private cycleUnder(own: Plan | undefined, date: LocalDate): Cycle | null | undefined {
     return own?.cycle ?? termOn(this.plansOf(own?.patternId ?? WHOLE_COMPANY), date)?.cycle;
   }
+}
 
-  private shared(blocks: readonly Block[]): readonly Block[] {
+/** Gives the first array that it saw with the same blocks. */
+function blockSharer(): (blocks: readonly Block[]) => readonly Block[] {
+  const byContent = new Map<string, readonly Block[]>();
+  const byArray = new Map<readonly Block[], readonly Block[]>();
+  const firstLike = (blocks: readonly Block[]): readonly Block[] =>
+    kept(byContent, JSON.stringify(blocks), () => blocks);
+  return (blocks) => {
     if (blocks.length === 0) return DAY_OFF;
-    if (this.sharedByContent.size >= MOST_SHARED) return blocks;
-    return kept(this.sharedByArray, blocks, () =>
-      kept(this.sharedByContent, JSON.stringify(blocks), () => blocks),
-    );
-  }
+    return byContent.size >= MOST_SHARED ? blocks : kept(byArray, blocks, firstLike);
+  };
+}
+
+function leaveOn(
+  records: readonly LeaveRecord[] = NO_LEAVE,
+  date: LocalDate,
+): LeaveRecord | undefined {
+  for (const leave of records) if (includesDate(leave, date)) return leave;
+  return undefined;
 }
 
 function kept<Key, Value>(

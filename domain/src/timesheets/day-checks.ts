@@ -8,7 +8,7 @@ import {
   type WallClock,
 } from '../calendar';
 import type { PayDay } from '../pay';
-import { placeBlock, worksOnHoliday, type Block } from '../schedules';
+import { placeBlock, worksOnHoliday } from '../schedules';
 
 /** These wait in Review, and a day with one cannot be approved. */
 export const REVIEW_CHECKS = ['flagged', 'request', 'refused_punch'] as const;
@@ -38,11 +38,10 @@ export function minutesOverRota(
   return day.workedMinutes + (day.leave?.minutes ?? 0) - day.scheduledMinutes;
 }
 
-/** Holds days against their rota. One serves everyone, so that each block is placed once. */
+/** Holds days against their rota. One serves everyone. */
 export class RotaCheck {
   private readonly today: LocalDate;
   private readonly yesterday: LocalDate;
-  private readonly days = new Map<LocalDate, { startAt: Instant; spans: Map<string, Span> }>();
 
   constructor(
     private readonly wallClock: WallClock,
@@ -57,7 +56,7 @@ export class RotaCheck {
     if (date > this.today || shifts.some(({ endAt }) => endAt === null)) return false;
     if (date < this.yesterday) return true;
     if (date === this.today && shifts.length === 0) return false;
-    return blocks.every((block) => this.spanOf(date, block).endAt <= this.now);
+    return blocks.every((block) => placeBlock(this.wallClock, date, block).endAt <= this.now);
   }
 
   /** For a day that is over. Someone with no rota at all cannot be far from it. */
@@ -67,31 +66,18 @@ export class RotaCheck {
   ): 'no_show' | 'off_rota' | null {
     const { date, blocks, shifts, leave } = day;
     const hasDueTime = day.dueMinutes > 0 || worksOnHoliday(blocks);
-    const due = blocks[0] && hasDueTime && !leave && this.spanOf(date, blocks[0]);
+    const due = blocks[0] && hasDueTime && !leave && placeBlock(this.wallClock, date, blocks[0]);
     if (due) {
       const arrival =
         shifts.find((shift) => isDuring(due, shift)) ??
-        shifts.find(({ startAt }) => startAt >= this.dayOf(date).startAt);
+        shifts.find(({ startAt }) => startAt >= this.wallClock.startOf(date));
       if (!arrival)
-        return person.wasThereDuring({ ...due, endAt: due.startAt + 1 }) ? 'no_show' : null;
+        return person.wasThereDuring({ startAt: due.startAt, endAt: due.startAt + 1 })
+          ? 'no_show'
+          : null;
       if (Math.abs(arrival.startAt - due.startAt) > OFF_ROTA_MINUTES * MINUTE) return 'off_rota';
     }
     if (!person.hasRota || shifts.length === 0 || (day.holiday && blocks.length > 0)) return null;
     return Math.abs(minutesOverRota(day)) > OFF_ROTA_MINUTES ? 'off_rota' : null;
-  }
-
-  private dayOf(date: LocalDate): { startAt: Instant; spans: Map<string, Span> } {
-    let day = this.days.get(date);
-    if (!day)
-      this.days.set(date, (day = { startAt: this.wallClock.startOf(date), spans: new Map() }));
-    return day;
-  }
-
-  private spanOf(date: LocalDate, block: Block): Span {
-    const { spans } = this.dayOf(date);
-    const key = block.start + block.end;
-    let span = spans.get(key);
-    if (!span) spans.set(key, (span = placeBlock(this.wallClock, date, block)));
-    return span;
   }
 }

@@ -2,6 +2,7 @@ import { MINUTE, MINUTES_PER_DAY, toMinuteOfDay, type WallClock } from '../../ca
 import { placeBlock, type Block, type PlacedBlock } from '../../schedules';
 import type { CalendarDay } from '../calendar-day';
 import type { Holiday } from '../pay-day';
+import { appended } from './appended';
 
 export interface DayBlock extends Omit<PlacedBlock, 'date'> {
   day: CalendarDay;
@@ -28,27 +29,6 @@ export interface BlockReadings {
 
 const DAY_OFF: DayPlan = { blocks: [], placed: [], minutes: 0, minutesNextDay: 0, freedMinutes: 0 };
 
-/** Past this, people have hours of their own, and keeping their plans only costs time and memory. */
-const MAX_SHARED_PLANS_A_DAY = 500;
-
-const sharedPlans = new WeakMap<CalendarDay, Map<readonly Block[], DayPlan>>();
-
-/** Around a change of the clocks, where it is slow, it is worked out once for all with these blocks. */
-export function planOfDay(
-  wallClock: WallClock,
-  day: CalendarDay,
-  blocks: readonly Block[],
-): DayPlan {
-  if (blocks.length === 0) return DAY_OFF;
-  if (day.isSteady) return layOut(wallClock, day, blocks);
-  let plans = sharedPlans.get(day);
-  if (!plans) sharedPlans.set(day, (plans = new Map()));
-  if (plans.size >= MAX_SHARED_PLANS_A_DAY) return layOut(wallClock, day, blocks);
-  let plan = plans.get(blocks);
-  if (!plan) plans.set(blocks, (plan = layOut(wallClock, day, blocks)));
-  return plan;
-}
-
 export function readingsOf(block: Block): BlockReadings {
   const start = toMinuteOfDay(block.start);
   return {
@@ -71,19 +51,30 @@ export function dueMinutesOf(blocks: readonly Block[], holiday: Holiday | null):
   return minutes;
 }
 
-function layOut(wallClock: WallClock, day: CalendarDay, blocks: readonly Block[]): DayPlan {
+export function planOfDay(
+  wallClock: WallClock,
+  day: CalendarDay,
+  blocks: readonly Block[],
+): DayPlan {
+  if (blocks.length === 0) return DAY_OFF;
   const plan = { blocks, placed: DAY_OFF.placed, minutes: 0, minutesNextDay: 0, freedMinutes: 0 };
-  plan.placed = blocks.map((block) => {
+  for (const block of blocks) {
     const readings = readingsOf(block);
     plan.minutes += minutesFrom(0, readings);
     if (day.policy.overnight === 'split')
       plan.minutesNextDay += minutesFrom(MINUTES_PER_DAY, readings);
     if (day.holiday) plan.freedMinutes += minutesFrom(freedFrom(day.holiday), readings);
-    if (day.isSteady) return placeOnSteadyDay(day, readings);
-    const { startAt, endAt, unpaidBreak } = placeBlock(wallClock, day.date, block);
-    return { startAt, endAt, unpaidBreak, day };
-  });
+    const placed = day.isSteady
+      ? placeOnSteadyDay(day, readings)
+      : placeOnAnyDay(wallClock, day, block);
+    plan.placed = appended(plan.placed, placed);
+  }
   return plan;
+}
+
+function placeOnAnyDay(wallClock: WallClock, day: CalendarDay, block: Block): DayBlock {
+  const { startAt, endAt, unpaidBreak } = placeBlock(wallClock, day.date, block);
+  return { startAt, endAt, unpaidBreak, day };
 }
 
 function placeOnSteadyDay(

@@ -1,4 +1,5 @@
 import { overlapOf, type Span } from '../../calendar';
+import { appended } from './appended';
 import type { CountedShift } from './count-shifts';
 import type { Timetable } from './timetable';
 
@@ -37,7 +38,7 @@ function deduct(unpaidBreak: Span, shifts: readonly CountedShift[]): void {
     const length = Math.min(owed, overlapOf(shift, unpaidBreak));
     if (length <= 0) continue;
     const startAt = Math.max(shift.startAt, unpaidBreak.startAt);
-    shift.scheduledBreaks = [...shift.scheduledBreaks, { startAt, endAt: startAt + length }];
+    shift.scheduledBreaks = appended(shift.scheduledBreaks, { startAt, endAt: startAt + length });
     owed -= length;
   }
 }

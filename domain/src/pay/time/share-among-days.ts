@@ -4,6 +4,7 @@ import type { PayCalendar } from '../pay-calendar';
 import type { LockedDays, TimeAdjustment } from '../pay-day';
 import type { PayJob } from '../pay-line';
 import type { PayShift } from '../person-records';
+import { appended } from './appended';
 import type { CountedShift } from './count-shifts';
 import { workedIn } from './minimum-breaks';
 
@@ -54,14 +55,13 @@ function workOfPart<Shift extends PayShift>(
 ): DayWork<Shift> {
   const { startAdjustment, endAdjustment, ownEndAt, scheduledBreaks, minimumBreaks } = counted;
   const isFirst = part.startAt === counted.startAt;
-  const adjustments: TimeAdjustment[] = startAdjustment && isFirst ? [startAdjustment] : [];
+  let adjustments: TimeAdjustment[] = startAdjustment && isFirst ? [startAdjustment] : [];
   let worked = [part];
   if (scheduledBreaks.length + minimumBreaks.length > 0) {
-    const { job } = part;
-    worked = workedIn(counted, part).map(({ startAt, endAt }) => ({ startAt, endAt, job }));
+    worked = onJob(workedIn(counted, part), part.job);
     const minimum = minutesDuring(part, minimumBreaks);
     const scheduled = (part.endAt - part.startAt) / MINUTE - minutesDuring(part, worked) - minimum;
-    if (scheduled > 0) adjustments.push({ kind: 'break', minutes: -scheduled });
+    if (scheduled > 0) adjustments = appended(adjustments, { kind: 'break', minutes: -scheduled });
     if (minimum > 0) adjustments.push({ kind: 'break', minutes: -minimum, cause: 'minimum' });
   }
   if (endAdjustment && ownEndAt <= part.endAt && (isFirst || ownEndAt > part.startAt))
@@ -69,6 +69,10 @@ function workOfPart<Shift extends PayShift>(
   const paid = (part.endAt - Math.max(ownEndAt, part.startAt)) / MINUTE;
   if (paid > 0) adjustments.push({ kind: 'break', minutes: paid, cause: 'paid' });
   return { shifts: [counted.shift], worked, adjustments };
+}
+
+function onJob(spans: readonly Span[], job: PayJob | null): WorkedSpan[] {
+  return spans.map(({ startAt, endAt }) => ({ startAt, endAt, job }));
 }
 
 function minutesDuring(part: Span, spans: readonly Span[]): number {
