@@ -1,13 +1,15 @@
 import { getTableColumns, sql, type Column } from 'drizzle-orm';
 import type { MySqlTable } from 'drizzle-orm/mysql-core';
-import { raw } from 'mysql2';
+import { raw, type ExecuteValues } from 'mysql2';
+import { inBackground } from '../lib/in-background';
 import { onceEach } from '../lib/once-each';
 import type { Transaction } from './connection';
 import { prepared, type Slots } from './prepared';
 
 /** Building a longer statement would keep punches waiting. */
 const ROWS_PER_INSERT = 200;
-const LARGE_ROWS_PER_INSERT = 50;
+/** So many may wait for the connection before no more rows are made. */
+const INSERTS_WAITING = 4;
 const DEFAULT = raw('default');
 
 const insertInto = onceEach((table: MySqlTable) =>
@@ -23,11 +25,14 @@ const insertInto = onceEach((table: MySqlTable) =>
 );
 
 const encoderOf = onceEach((table: MySqlTable) => {
-  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated);
+  const columns = Object.entries(getTableColumns(table))
+    .map(([key, column]) => ({ key, column }))
+    .filter(({ column }) => !column.generated);
   return (row: Record<string, unknown>): unknown[] =>
-    columns.map(([key, column]) => {
-      if (row[key] === undefined) return DEFAULT;
-      return row[key] === null ? null : column.mapToDriverValue(row[key]);
+    columns.map(({ key, column }) => {
+      const value = row[key];
+      if (value === undefined) return DEFAULT;
+      return value === null ? null : column.mapToDriverValue(value);
     });
 });
 
@@ -50,20 +55,60 @@ export async function insertAll<Table extends MySqlTable>(
   }
 }
 
-/**
- * The same for large rows that are made one by one. Each is encoded as it comes: as objects that wait
- * for their statement, they would outlive the young heap.
- */
-export async function insertAsMade<Table extends MySqlTable>(
-  tx: Transaction,
+/** A statement that MySQL has prepared for so many rows. Its values are neither escaped nor parsed. */
+function insertOfExactly(tx: Transaction, table: MySqlTable, rows: unknown[][]): Promise<unknown> {
+  const places = rows.map((cells) => `(${'?,'.repeat(cells.length - 1)}?)`).join();
+  const statement = tx
+    .insert(table)
+    .select(sql`values ${sql.raw(places)}`)
+    .toSQL();
+  return tx.$client.execute(statement.sql, rows.flat() as ExecuteValues);
+}
+
+/** Gives a function that takes a table's rows, each with every column. */
+export type RowsInto = <Table extends MySqlTable>(
   table: Table,
-  rows: AsyncIterable<Table['$inferInsert']>,
+  rowsPerInsert?: number,
+) => (rows: readonly Table['$inferSelect'][]) => Promise<void>;
+
+/**
+ * The same for rows of any tables that take long to make. MySQL stores some while the next are made.
+ * Each is encoded as it comes: as objects that wait for their statement, they would outlive the young heap.
+ */
+export async function insertAsMade(
+  tx: Transaction,
+  make: (into: RowsInto) => Promise<void>,
 ): Promise<void> {
-  const waiting: unknown[][] = [];
-  for await (const row of rows) {
-    waiting.push(encoderOf(table)(row));
-    if (waiting.length === LARGE_ROWS_PER_INSERT)
-      await insertInto(table)(tx, { rows: waiting.splice(0) });
+  const unsent: { table: MySqlTable; rows: unknown[][] }[] = [];
+  const inserts: Promise<unknown>[] = [];
+
+  function send(insert: () => Promise<unknown>): void {
+    // In turn, so that none follows a failure.
+    inserts.push(inBackground(Promise.all(inserts).then(insert)));
   }
-  if (waiting.length > 0) await insertInto(table)(tx, { rows: waiting });
+
+  const into: RowsInto = (table, rowsPerInsert = ROWS_PER_INSERT) => {
+    const encode = encoderOf(table);
+    const waiting: unknown[][] = [];
+    unsent.push({ table, rows: waiting });
+    return async (rows) => {
+      for (const row of rows) {
+        if (waiting.push(encode(row)) < rowsPerInsert) continue;
+        const full = waiting.splice(0);
+        send(() => insertOfExactly(tx, table, full));
+      }
+      while (inserts.length > INSERTS_WAITING) await inserts.shift();
+    };
+  };
+
+  try {
+    await make(into);
+    // MySQL keeps few prepared statements, so none is made for each number of rows that may be left.
+    for (const { table, rows } of unsent)
+      if (rows.length > 0) send(() => insertInto(table)(tx, { rows }));
+    await Promise.all(inserts);
+  } finally {
+    // None may be sent after a rollback.
+    await Promise.allSettled(inserts);
+  }
 }

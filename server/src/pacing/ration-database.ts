@@ -24,9 +24,13 @@ type Query = (...args: unknown[]) => Promise<[unknown, unknown]>;
  * this is also where it is stopped and where its progress is counted, without its knowing.
  */
 export function rationDatabase({ $client: pool }: Database, ration: Ration): Database {
-  async function ask(client: Pool | PoolConnection, args: unknown[]): ReturnType<Query> {
+  async function ask(
+    client: Pool | PoolConnection,
+    args: unknown[],
+    how: 'query' | 'execute' = 'query',
+  ): ReturnType<Query> {
     ration.checkIn();
-    const result = await (client.query as Query)(...args);
+    const result = await (client[how] as Query)(...args);
     const [rows] = result as [{ length?: number; affectedRows?: number }, unknown];
     ration.onRecords(rows.length ?? rows.affectedRows ?? 0);
     return result;
@@ -37,6 +41,7 @@ export function rationDatabase({ $client: pool }: Database, ration: Ration): Dat
     const connection = await pool.getConnection();
     return Object.assign(Object.create(connection), {
       query: (...args: unknown[]) => ask(connection, args),
+      execute: (...args: unknown[]) => ask(connection, args, 'execute'),
       async commit() {
         ration.checkIn();
         await connection.commit();

@@ -1,6 +1,13 @@
 import { PRESETS } from '@attendance/domain/pay';
-import { expect, it, vi } from 'vitest';
-import { inTransaction, newId, readCompany } from '../../../server/src/db';
+import { eq } from 'drizzle-orm';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import {
+  inTransaction,
+  lockedAttendance,
+  lockedFigures,
+  newId,
+  readCompany,
+} from '../../../server/src/db';
 import { firstUnlockedDate } from '../../../server/src/features/payroll/lock/first-unlocked-date';
 import { lockDays } from '../../../server/src/features/payroll/lock/lock-days';
 import { withTimecard } from '../../../server/src/features/clock/shifts/with-timecards';
@@ -39,6 +46,49 @@ it('keeps figures and rows as they were, whatever changes later', async () => {
   await employee.call('updateMe', { body: { displayName: 'Ayşe Kaya' } });
   expect(await february()).toEqual(locked.map((figures) => ({ ...figures, hasSchedule: true })));
   expect((await report('2026-03')).rows[0].employee).toBe('Ayşe Kaya');
+});
+
+async function openCrowdedWorkplace() {
+  const now = server.clock.iso();
+  const workplace = await openPaidWorkplace(server);
+  const { manager, addShift } = workplace;
+  server.clock.set(inIstanbul('02-02T08:00'));
+  const names = Array.from({ length: 260 }, (_, index) => `Şule D'Arcy ${index}`);
+  await manager.call('importMembers', { body: Buffer.from(['Name', ...names].join('\n')) });
+  server.clock.set(now);
+  await addShift('02-10T09:30', '02-10T19:00');
+  async function february() {
+    const query = { month: '2026-02' };
+    const { rows, days, lockedThrough } = await manager.call('getReport', { query });
+    const { items } = await manager.call('getAttendance', { query });
+    return { rows, days, lockedThrough, attendance: items };
+  }
+  return { ...workplace, february };
+}
+
+it('stores the figures and attendance of more people than one statement holds', async () => {
+  const { lock, february } = await openCrowdedWorkplace();
+  const live = await february();
+  expect(live.attendance.filter(({ absences }) => absences > 15)).toHaveLength(261);
+  await lock('2026-02-28');
+  expect(await february()).toEqual({ ...live, lockedThrough: '2026-02-28' });
+});
+
+it('leaves nothing behind when one of its many statements fails', async () => {
+  const { manager, company, report } = await openCrowdedWorkplace();
+  const { rows } = await report('2026-02');
+  const { $client: pool } = server.db;
+  await pool.query('alter table locked_figures add constraint refuses_one check (member_id <> ?)', [
+    rows[130].memberId,
+  ]);
+  onTestFinished(async () => {
+    await pool.query('alter table locked_figures drop constraint refuses_one');
+  });
+
+  expect(await manager.refusal('setLock', { body: { through: '2026-02-28' } })).toBe('internal');
+  for (const table of [lockedFigures, lockedAttendance])
+    expect(await server.db.$count(table, eq(table.companyId, company.id))).toBe(0);
+  expect((await report('2026-02')).lockedThrough).toBeNull();
 });
 
 it('refuses shifts and terms dated into locked days', async () => {

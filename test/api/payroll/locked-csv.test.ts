@@ -1,5 +1,5 @@
 import { PRESETS } from '@attendance/domain/pay';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { lockedFigures } from '../../../server/src/db';
 import { givePin, kioskPunch, pairDisplay } from '../../support/door';
@@ -137,7 +137,7 @@ it('gives the same bytes from figures that the first release stored', async () =
   ];
   await server.db
     .update(lockedFigures)
-    .set({ displayName: '=Öz, "Ayşe"', days, sums: null })
+    .set({ displayName: '=Öz, "Ayşe"', days: sql`${JSON.stringify(days)}`, sums: null })
     .where(eq(lockedFigures.companyId, workplace.company.id));
   expect(await csvOf(workplace)).toBe(fileOf(`"'=Öz, ""Ayşe""",2026-02,16.25,0.33,1234.50,TRY`));
 });

@@ -1,125 +1,137 @@
 import {
   EARLIEST_DATE,
+  fromEpochDay,
   LATEST_DATE,
+  toEpochDay,
   type DateRange,
   type LocalDate,
 } from '@attendance/domain/calendar';
 import { customType } from 'drizzle-orm/mysql-core';
 import { TEXT_TYPE } from '../columns';
+import { unpackEarlier, type EarlierPacking } from './earlier-packing';
 import type { StoredDay, StoredLine } from './stored-day';
+import {
+  areDaysAlike,
+  areLinesAlike,
+  dayInForm,
+  formOfDay,
+  formOfLine,
+  isSame,
+  lineInForm,
+} from './stored-forms';
 
-// Days are packed to a third of their JSON, which a lock would spend most of its time writing. A record
-// is a list: a bit for each field that it has, and then their values. The order of the fields below is
-// therefore stored, and a new one goes last.
+/** Each of its pay lines adds its form, its worked minutes, the further minutes that it pays for, and its cents. */
+type PackedDay = [
+  daysAfterFirst: number,
+  form: number,
+  blocks: number,
+  adjustments: number,
+  shiftCount: number,
+  workedMinutes: number,
+  overtimeMinutes: number,
+  ...lines: (number | null)[],
+];
+const FIRST_LINE_CELL = 7;
+const CELLS_PER_LINE = 4;
 
-/** A `shared` value is written once for the whole row, and the record holds its place among those. */
-type Packing = 'number' | 'shared' | 'lines';
-type Cell = number | PackedRecord[];
-type PackedRecord = [presence: number, ...cells: Cell[]];
+/** Far shorter than the days' own JSON, which a lock would spend most of its time writing. */
+interface PackedDays {
+  first: LocalDate;
+  days: PackedDay[];
+  /** Those of each day in turn, with spaces between. */
+  shiftIds: string;
+  /** What days or lines have in common is written once, and they hold its place here. */
+  values: unknown[];
+}
 
-type Fields = { name: string; packing: Packing }[];
-
-const fieldsOf = (packings: Record<string, Packing>): Fields =>
-  Object.entries(packings).map(([name, packing]) => ({ name, packing }));
-
-const DAY_FIELDS = fieldsOf({
-  date: 'shared',
-  format: 'number',
-  hasRow: 'shared',
-  blocks: 'shared',
-  scheduledMinutes: 'number',
-  workedMinutes: 'number',
-  overtimeMinutes: 'number',
-  hourlyRate: 'shared',
-  payLines: 'lines',
-  adjustments: 'shared',
-  shifts: 'shared',
-  isRestDay: 'shared',
-  settlesWeek: 'shared',
-  dueMinutes: 'number',
-  holiday: 'shared',
-  absence: 'shared',
-  leave: 'shared',
-  nightEndsAt: 'shared',
-  missedMeal: 'shared',
-  onPayroll: 'shared',
-  ordinaryMinutes: 'number',
-  shiftsToReview: 'number',
-  lines: 'shared',
-  pay: 'shared',
-} satisfies Record<keyof StoredDay, Packing>);
-
-const LINE_FIELDS = fieldsOf({
-  kind: 'shared',
-  code: 'shared',
-  factor: 'shared',
-  name: 'shared',
-  rule: 'shared',
-  minutes: 'number',
-  workedMinutes: 'number',
-  cents: 'number',
-  rate: 'shared',
-  rateHours: 'shared',
-  job: 'shared',
-  unpriced: 'shared',
-  basis: 'shared',
-} satisfies Record<keyof StoredLine, Packing>);
-
+const NONE: readonly never[] = [];
 const ALL_DATES = { from: EARLIEST_DATE, to: LATEST_DATE };
 
+/** Gives a value's place among the values, and adds it there unless one like it came before. */
+function placer<Value>(
+  values: unknown[],
+  areAlike: (a: Value, b: Value) => boolean,
+  formOf: (value: Value) => unknown = (value) => value,
+): (value: Value) => number {
+  const known: { value: Value; place: number }[] = [];
+  return (value) => {
+    for (const other of known) if (areAlike(other.value, value)) return other.place;
+    known.push({ value, place: values.length });
+    return values.push(formOf(value)) - 1;
+  };
+}
+
 function packDays(days: readonly StoredDay[]): string {
-  const places = new Map<unknown, number>();
-  function placeOf(value: unknown): number {
-    let place = places.get(value);
-    if (place === undefined) places.set(value, (place = places.size));
-    return place;
-  }
+  const first = days[0]?.date ?? EARLIEST_DATE;
+  const firstDay = toEpochDay(first);
+  const shiftIds: string[] = [];
+  const values: unknown[] = [];
+  const placeDay = placer<StoredDay>(values, areDaysAlike, formOfDay);
+  const placeLine = placer<StoredLine>(values, areLinesAlike, formOfLine);
+  const [placeBlocks, placeAdjustments] = [placer(values, isSame), placer(values, isSame)];
 
-  function pack(record: object, fields: Fields): PackedRecord {
-    const packed: PackedRecord = [0];
-    let bit = 1;
-    for (const { name, packing } of fields) {
-      const value = (record as Record<string, unknown>)[name];
-      if (value !== undefined) {
-        packed[0] |= bit;
-        if (packing === 'lines')
-          packed.push((value as StoredLine[]).map((line) => pack(line, LINE_FIELDS)));
-        else packed.push(packing === 'shared' ? placeOf(value) : (value as number));
-      }
-      bit <<= 1;
+  const packed = days.map((day) => {
+    if (day.format !== 2) throw new Error('Only days of the latest format can be packed');
+    const { shifts = NONE, payLines = NONE } = day;
+    for (const id of shifts) shiftIds.push(id);
+    const cells: PackedDay = [
+      toEpochDay(day.date) - firstDay,
+      placeDay(day),
+      placeBlocks(day.blocks ?? NONE),
+      placeAdjustments(day.adjustments ?? NONE),
+      shifts.length,
+      day.workedMinutes ?? 0,
+      day.overtimeMinutes ?? 0,
+    ];
+    for (const line of payLines) {
+      const { workedMinutes = 0, minutes = workedMinutes, cents = null } = line;
+      cells.push(placeLine(line), workedMinutes, minutes - workedMinutes, cents);
     }
-    return packed;
-  }
-
-  const packed = days.map((day) => pack(day, DAY_FIELDS));
-  return JSON.stringify({ shared: [...places.keys()], packed });
+    return cells;
+  });
+  const stored: PackedDays = { first, days: packed, shiftIds: shiftIds.join(' '), values };
+  return JSON.stringify(stored);
 }
 
 /** Those inside the range. The first release stored the days as they are. */
 export function unpackDays(text: string, { from, to }: DateRange = ALL_DATES): StoredDay[] {
-  const stored: StoredDay[] | { shared: unknown[]; packed: PackedRecord[] } = JSON.parse(text);
+  const stored: PackedDays | EarlierPacking | StoredDay[] = JSON.parse(text);
   const isWanted = (date: LocalDate): boolean => date >= from && date <= to;
   if (Array.isArray(stored)) return stored.filter(({ date }) => isWanted(date));
-  const { shared } = stored;
+  if ('packed' in stored) return unpackEarlier(stored, isWanted);
 
-  function unpack(packed: PackedRecord, fields: Fields): object {
-    const record: Record<string, unknown> = {};
-    let presence = packed[0];
-    let next = 1;
-    for (const { name, packing } of fields) {
-      if (presence & 1) {
-        const cell = packed[next++];
-        if (packing === 'lines')
-          record[name] = (cell as PackedRecord[]).map((line) => unpack(line, LINE_FIELDS));
-        else record[name] = packing === 'shared' ? shared[cell as number] : cell;
-      }
-      if ((presence >>= 1) === 0) break;
+  const valueAt = <Value>(place: number): Value => stored.values[place] as Value;
+  const firstDay = toEpochDay(stored.first);
+  const [firstWanted, lastWanted] = [toEpochDay(from), toEpochDay(to)];
+  const shiftIds = stored.shiftIds.split(' ');
+  const days: StoredDay[] = [];
+  let shiftsSoFar = 0;
+  for (const cells of stored.days) {
+    const epochDay = firstDay + cells[0];
+    const firstShift = shiftsSoFar;
+    shiftsSoFar += cells[4];
+    if (epochDay < firstWanted || epochDay > lastWanted) continue;
+
+    const payLines: StoredLine[] = [];
+    for (let at = FIRST_LINE_CELL; at < cells.length; at += CELLS_PER_LINE) {
+      const workedMinutes = cells[at + 1] as number;
+      const minutes = workedMinutes + (cells[at + 2] as number);
+      const own = { workedMinutes, minutes, cents: cells[at + 3] };
+      payLines.push(lineInForm(valueAt(cells[at] as number), own));
     }
-    return record;
+    days.push(
+      dayInForm(valueAt(cells[1]), {
+        date: fromEpochDay(epochDay),
+        blocks: valueAt(cells[2]),
+        adjustments: valueAt(cells[3]),
+        shifts: shiftIds.slice(firstShift, shiftsSoFar),
+        workedMinutes: cells[5],
+        overtimeMinutes: cells[6],
+        payLines,
+      }),
+    );
   }
-  return stored.packed
-    .filter(([, date]) => isWanted(shared[date as number] as LocalDate))
-    .map((day) => unpack(day, DAY_FIELDS) as StoredDay);
+  return days;
 }
 
 export const packedDays = customType<{ data: StoredDay[]; driverData: string }>({

@@ -5,6 +5,6 @@ import { getWeeklyForecast } from './get-weekly-forecast';
 export const attendanceFeature: Feature = { useCases: { getAttendance, getWeeklyForecast } };
 
 export { readAttendance } from './get-attendance';
-export { storeAttendance } from './locked-attendance';
+export { loadAttendanceRowMaker } from './locked-attendance';
 export { readCurrentAttendance, type CurrentAttendance } from './read-current-attendance';
 export { readNoShows, type NoShow } from './read-no-shows';

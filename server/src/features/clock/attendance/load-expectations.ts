@@ -14,16 +14,29 @@ export async function loadExpectations(
   range: DateRange,
   memberIds?: readonly string[],
 ): Promise<{ schedules: Schedules; policies: DatedPolicy[]; daysOf: ExpectedDaysOf }> {
-  const [schedules, holidays, policies] = await Promise.all([
+  const [schedules, { policies, daysUnder }] = await Promise.all([
     loadSchedules(db, company.id, range, memberIds),
+    loadCompanyExpectations(db, company, range),
+  ]);
+  return { schedules, policies, daysOf: daysUnder(schedules) };
+}
+
+/** For a caller who has the schedules. */
+export async function loadCompanyExpectations(
+  db: Queryable,
+  company: Pick<CompanyRow, 'id' | 'timeZone'>,
+  range: DateRange,
+): Promise<{ policies: DatedPolicy[]; daysUnder: (schedules: Schedules) => ExpectedDaysOf }> {
+  const [holidays, policies] = await Promise.all([
     loadHolidays(db, company.id, { from: range.from, to: addDays(range.to, 1) }),
     loadPayPolicies(db, company.id),
   ]);
-  const daysOf = expectedDaysIn(range, {
-    wallClock: wallClockOf(company.timeZone),
-    schedules,
-    holidays,
-    graceMinutesOn: (date) => policyOn(policies, date).graceMinutes,
-  });
-  return { schedules, policies, daysOf };
+  const daysUnder = (schedules: Schedules): ExpectedDaysOf =>
+    expectedDaysIn(range, {
+      wallClock: wallClockOf(company.timeZone),
+      schedules,
+      holidays,
+      graceMinutesOn: (date) => policyOn(policies, date).graceMinutes,
+    });
+  return { policies, daysUnder };
 }

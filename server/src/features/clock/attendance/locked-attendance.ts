@@ -1,36 +1,45 @@
 import type { AttendanceRow } from '@attendance/contract';
-import { countAttendance } from '@attendance/domain/attendance';
-import type { DateRange, Instant } from '@attendance/domain/calendar';
-import { and, between, eq, sum } from 'drizzle-orm';
+import { countAttendance, type EndedSpan } from '@attendance/domain/attendance';
 import {
-  inList,
-  insertAll,
-  lockedAttendance,
-  type CompanyRow,
-  type Queryable,
-  type Transaction,
-} from '#db';
-import { employeesDuring } from './read-employees';
-
-const ROWS_AT_ONCE = 500;
+  addDays,
+  isDuring,
+  type DateRange,
+  type Instant,
+  type OpenSpan,
+} from '@attendance/domain/calendar';
+import type { Schedules } from '@attendance/domain/schedules';
+import { wallClockOf } from '@attendance/domain/time-zones';
+import { and, between, eq, sum } from 'drizzle-orm';
+import { inList, lockedAttendance, type CompanyRow, type Queryable } from '#db';
+import { onceEach } from '../../../lib/once-each';
+import { loadCompanyExpectations } from './load-expectations';
 
 const { companyId, memberId, date } = lockedAttendance;
 
-/** Stores the counts of days about to be locked. */
-export async function storeAttendance(
-  tx: Transaction,
+/** The shifts and schedules cover the range, and a day on either side. */
+interface Attendee {
+  member: { id: string };
+  employments: readonly OpenSpan[];
+  shifts: readonly EndedSpan[];
+  schedules: Schedules;
+}
+
+/** Makes each person's rows for days about to be locked, from what the lock has read for their pay. */
+export async function loadAttendanceRowMaker(
+  db: Queryable,
   company: CompanyRow,
   range: DateRange,
   now: Instant,
-  memberIds?: readonly string[],
-): Promise<void> {
-  const rows: (typeof lockedAttendance.$inferInsert)[] = [];
-  for await (const employee of employeesDuring(tx, company, range, memberIds)) {
-    for (const day of countAttendance(employee.days, employee.shifts, now))
-      rows.push({ ...day, companyId: company.id, memberId: employee.memberId });
-    if (rows.length >= ROWS_AT_ONCE) await insertAll(tx, lockedAttendance, rows.splice(0));
-  }
-  await insertAll(tx, lockedAttendance, rows);
+): Promise<(person: Attendee) => (typeof lockedAttendance.$inferSelect)[]> {
+  const span = wallClockOf(company.timeZone).spanOf(range);
+  const reach = { from: addDays(range.from, -1), to: addDays(range.to, 1) };
+  const daysUnder = onceEach((await loadCompanyExpectations(db, company, reach)).daysUnder);
+  return ({ member, employments, shifts, schedules }) => {
+    if (!employments.some((time) => isDuring(span, time))) return [];
+    const days = daysUnder(schedules)(member.id, employments);
+    const whose = { companyId: company.id, memberId: member.id };
+    return countAttendance(days, shifts, now).map((counts) => Object.assign(counts, whose));
+  };
 }
 
 /** Each person's sums over a range of locked days. */

@@ -1,4 +1,12 @@
-import { datesIn, isDuring, weekOf, type LocalDate, type Span } from '@attendance/domain/calendar';
+import {
+  addDays,
+  datesIn,
+  type Instant,
+  isDuring,
+  weekOf,
+  type LocalDate,
+  type Span,
+} from '@attendance/domain/calendar';
 import {
   calculatePay,
   payLeaveOn,
@@ -20,6 +28,8 @@ type FiguresCalculator = <Shift extends PayShift>(
   records: MemberRecords<Shift>,
 ) => { figures: MemberFigures<Shift>; hasRow: boolean };
 
+/** No shift that counts for a day starts this many days after it. */
+const BEYOND_ANY_NIGHT = 3;
 const NO_SHIFTS = new Map<string, never>();
 
 /** Joins a person's locked days, as stored, to their other days, as the pay rules work them out. */
@@ -34,20 +44,21 @@ export function calculatorFor(
   const lockedDates = lockedPart ? datesIn(lockedPart) : [];
   const unlockedPart = unlockedPartOf(company, range);
   const unlockedSpan = unlockedPart && wallClock.spanOf(unlockedPart);
-
+  const lockedStartsBefore = through ? wallClock.startOf(addDays(through, BEYOND_ANY_NIGHT)) : 0;
   const readDay = storedDayReader(wallClock);
 
   return (records) => {
     const { member, shifts, employments, storedDays } = records;
-    const lockedDays = lockedDaysOf(records, readDay);
+    const lockedDays = lockedDaysOf(records, readDay, lockedStartsBefore);
     const days = lockedDates.map(
       (date) => lockedDays.get(date) ?? readDay({ date, format: 2 }, NO_SHIFTS),
     );
 
     const locked = through ? { through, days: [...lockedDays.values()] } : undefined;
     const blocksOn = schedules.blocksOf(member.id);
+    const leaveRecordOn = schedules.leaveFinderOf(member.id);
     const approvedOn = (date: LocalDate): LeaveRecord | null => {
-      const leave = schedules.leaveOf(member.id, date);
+      const leave = leaveRecordOn(date);
       return leave?.isApproved ? leave : null;
     };
     const leaveOn = (date: LocalDate): PayLeave | null => {
@@ -77,6 +88,8 @@ export function calculatorFor(
         days,
         terms: records,
         schedules,
+        employments,
+        shifts,
         totals: sumTotals(days),
         wasThereDuring,
         hasBlocksInWeekOf,
@@ -97,8 +110,10 @@ function asUnlocked<Shift>(day: PayDay<Shift>, absence: AbsenceKind | null): Day
 function lockedDaysOf<Shift extends PayShift>(
   { storedDays, shifts }: MemberRecords<Shift>,
   readDay: StoredDayReader,
+  startsBefore: Instant,
 ): Map<string, DayFigures<Shift>> {
   if (storedDays.length === 0) return new Map();
-  const shiftsById = new Map(shifts.map((shift) => [shift.id, shift]));
+  const shiftsById = new Map<string, Shift>();
+  for (const shift of shifts) if (shift.startAt < startsBefore) shiftsById.set(shift.id, shift);
   return new Map(storedDays.map((day) => [day.date, readDay(day, shiftsById)]));
 }

@@ -1,13 +1,20 @@
 import type { DateRange, LocalDate } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable, ShiftRow } from '#db';
+import { inBackground } from '../../../lib/in-background';
 import { Refusal } from '../../../refusal';
 import { loadSchedules } from '../../scheduling/schedules';
 import { calculatorFor } from './calculate-figures';
 import { loadCalendar, type TermOverrides } from './load-calendar';
 import type { MemberFigures } from './member-figures';
+import { readAhead } from './read-ahead';
 import { readBatch, type MemberRecords } from './read-batch';
-import { readPayShifts, readShiftRows, type ShiftsByMember } from './read-pay-shifts';
+import {
+  readPayShifts,
+  readShiftRows,
+  type BriefShift,
+  type ShiftsByMember,
+} from './read-pay-shifts';
 import { readRoster } from './read-roster';
 
 interface FiguresScope {
@@ -29,16 +36,19 @@ type FiguresReader<Shift> = (
 
 /** The rows for this many person-days are read in a few milliseconds, which a punch may have to wait. */
 export const DAYS_AT_ONCE = 2500;
+/** The same where a person's shifts come as one row. */
+const BRIEF_DAYS_AT_ONCE = 7500;
 
 /**
  * Each person's figures for a range, by name: locked days as they were stored, and the rest
  * worked out afresh. Memory stays level however many people and days there are.
  */
-export const figuresOf: FiguresReader<ShiftRow> = (...which) => iterate(readShiftRows, ...which);
+export const figuresOf: FiguresReader<ShiftRow> = (...which) =>
+  iterate(readShiftRows, DAYS_AT_ONCE, ...which);
 
 /** The same with less of each shift, which is much quicker to read. */
-export const briefFiguresOf: FiguresReader<PayShift> = (...which) =>
-  iterate(readPayShifts, ...which);
+export const briefFiguresOf: FiguresReader<BriefShift> = (...which) =>
+  iterate(readPayShifts, BRIEF_DAYS_AT_ONCE, ...which);
 
 export async function figuresOfMember(
   db: Queryable,
@@ -53,33 +63,30 @@ export async function figuresOfMember(
 
 async function* iterate<Shift extends PayShift>(
   readShifts: ShiftsByMember<Shift>,
+  daysAtOnce: number,
   db: Queryable,
   company: CompanyRow,
   range: DateRange,
   { memberIds, among = memberIds, overrides = {}, schedulesThrough = range.to }: FiguresScope = {},
 ): AsyncGenerator<MemberFigures<Shift>> {
+  const loadingCalendar = loadCalendar(db, company, range, overrides, among);
+  const loadingSchedules = inBackground(
+    loadingCalendar.then(({ reach }) => {
+      const to = schedulesThrough > reach.to ? schedulesThrough : reach.to;
+      return loadSchedules(db, company.id, { from: reach.from, to }, among);
+    }),
+  );
   const [calendar, roster] = await Promise.all([
-    loadCalendar(db, company, range, overrides, among),
+    loadingCalendar,
     readRoster(db, company, range, among),
   ]);
-  const batchSize = Math.ceil(DAYS_AT_ONCE / (calendar.countedDays.length + 7));
-
-  function readAhead(): Promise<AsyncIterable<MemberRecords<Shift>>> | null {
-    if (roster.length === 0) return null;
-    const reading = readBatch(db, company, calendar, roster.splice(0, batchSize), readShifts);
-    // Its failure is met when it is awaited, and by nobody if the caller stops early.
-    reading.catch(() => {});
-    return reading;
-  }
-
-  let reading = readAhead();
-  const { reach } = calendar;
-  const to = schedulesThrough > reach.to ? schedulesThrough : reach.to;
-  const schedules = await loadSchedules(db, company.id, { from: reach.from, to }, among);
+  const batchSize = Math.ceil(daysAtOnce / (calendar.countedDays.length + 7));
+  const batches = readAhead(roster, batchSize, (batch) =>
+    readBatch(db, company, calendar, batch, readShifts),
+  );
+  const schedules = await loadingSchedules;
   const calculate = calculatorFor(company, calendar, overrides.schedules?.(schedules) ?? schedules);
-  while (reading) {
-    const batch = await reading;
-    reading = readAhead();
+  for await (const batch of batches) {
     for await (const records of batch) {
       applyOverrides(records, overrides);
       const { figures, hasRow } = calculate(records);

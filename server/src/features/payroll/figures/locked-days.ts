@@ -61,8 +61,10 @@ export async function readStoredDays(
   if (!part) return () => [];
 
   const rowsOf = groupByMember(await readRows(db, storedScopeOf(company.id, part, memberIds)));
-  return (memberId) =>
-    (rowsOf.get(memberId) ?? []).flatMap(({ to, json }) =>
-      unpackDays(json, { from: part.from, to: to < part.to ? to : part.to }),
-    );
+  return (memberId) => {
+    let days: StoredDay[] = [];
+    for (const { to, json } of rowsOf.get(memberId) ?? [])
+      days = days.concat(unpackDays(json, { from: part.from, to: to < part.to ? to : part.to }));
+    return days;
+  };
 }

@@ -1,4 +1,4 @@
-import type { LocalDate, Span } from '@attendance/domain/calendar';
+import type { LocalDate, OpenSpan, Span } from '@attendance/domain/calendar';
 import type { PayDay, PersonRecords, Totals } from '@attendance/domain/pay';
 import type { AbsenceKind, Schedules } from '@attendance/domain/schedules';
 import type { MemberRow, ShiftRow } from '#db';
@@ -19,6 +19,10 @@ export interface MemberFigures<Shift = ShiftRow> {
   schedules: Schedules;
   /** Every date of the range, in order. */
   days: DayFigures<Shift>[];
+  /** When they were employed and worked shifts. */
+  employments: readonly OpenSpan[];
+  /** Oldest first. They cover the range, and at least a day on either side. */
+  shifts: readonly Shift[];
   /** Whether they were an employee, or on a shift, at some time in a part of the range. */
   wasThereDuring: (span: Span) => boolean;
   hasBlocksInWeekOf: (date: LocalDate) => boolean;

@@ -1,5 +1,7 @@
+import type { EndedSpan } from '@attendance/domain/attendance';
 import type { Instant } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
+import type { EndMethod } from '@attendance/domain/shifts';
 import { sql } from 'drizzle-orm';
 import { memberRead, shifts, type ShiftRow } from '#db';
 import { Fault } from '../../../fault';
@@ -16,17 +18,21 @@ export type ShiftsByMember<Shift> = (
   ...which: Parameters<ShiftReader<Shift>>
 ) => Promise<(memberId: string) => Shift[]>;
 
+/** Only what pay and attendance need. */
+export type BriefShift = PayShift & EndedSpan;
+
 type PackedShift = [
   id: string,
   startAt: Instant,
-  endAt: Instant | null,
+  length: number | null,
   needsReview: 0 | 1,
-  jobId: string | null,
+  endMethod: EndMethod | '',
+  jobId: string,
 ];
 
 const readPacked = memberRead((db, which: ShiftSlots) => {
-  const { companyId, memberId, id, startAt, endAt, needsReview, jobId } = shifts;
-  const one = sql`'["', ${id}, '",', ${startAt}, ',', ifnull(${endAt}, 'null'), ',', ${needsReview}, ',', ifnull(concat('"', ${jobId}, '"'), 'null'), ']'`;
+  const { companyId, memberId, id, startAt, endAt, needsReview, endMethod, jobId } = shifts;
+  const one = sql`'["', ${id}, '",', ${startAt}, ',', ifnull(${endAt} - ${startAt}, 'null'), ',', ${needsReview}, ',"', ifnull(${endMethod}, ''), '","', ifnull(${jobId}, ''), '"]'`;
   return db
     .select({ memberId, count: sql<number>`count(*)`, packed: sql<string>`group_concat(${one})` })
     .from(shifts, { forceIndex: 'PRIMARY' })
@@ -35,10 +41,10 @@ const readPacked = memberRead((db, which: ShiftSlots) => {
 });
 
 /**
- * Only what pay needs. A person's shifts come as one text, which is unpacked when their turn comes:
+ * A person's shifts come as one text, which is unpacked when their turn comes:
  * as rows that wait for it, they outlive the young heap, and collecting them slows a report by a third.
  */
-export const readPayShifts: ShiftsByMember<PayShift> = async (db, which) => {
+export const readPayShifts: ShiftsByMember<BriefShift> = async (db, which) => {
   const rows = new Map((await readPacked(db, which)).map((row) => [row.memberId, row]));
   return (memberId) => {
     const { count = 0, packed = '' } = rows.get(memberId) ?? {};
@@ -48,9 +54,10 @@ export const readPayShifts: ShiftsByMember<PayShift> = async (db, which) => {
       .map((shift) => ({
         id: shift[0],
         startAt: shift[1],
-        endAt: shift[2],
+        endAt: shift[2] === null ? null : shift[1] + shift[2],
         needsReview: shift[3] === 1,
-        jobId: shift[4],
+        endMethod: shift[4] || null,
+        jobId: shift[5] || null,
       }))
       .sort((a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : 1));
   };

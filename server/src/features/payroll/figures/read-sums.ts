@@ -8,6 +8,7 @@ import { lockedPartOf } from '../../company/profile';
 import { briefFiguresOf } from './figures-of';
 import { isStoredDuring, storedScopeOf, type StoredSlots } from './locked-days';
 import type { ListedMember } from './member-figures';
+import { readAhead } from './read-ahead';
 import { readRoster } from './read-roster';
 import { storedLineReader } from './stored/stored-lines';
 
@@ -50,14 +51,16 @@ export async function* sumsOf(
   const isUsable = (row: Row): row is Row & { json: string } =>
     row.json !== null && row.from >= range.from && row.to <= range.to;
 
-  while (roster.length > 0) {
-    const batch = roster.splice(0, batchSize);
-    const memberIds = batch.map(({ id }) => id);
-    const rows = await readRows(db, storedScopeOf(company.id, range, memberIds));
-    if (!rows.every(isUsable)) {
-      const rest = [...memberIds, ...roster.map(({ id }) => id)];
-      return yield* fromFigures(db, company, range, rest);
-    }
+  const batches = readAhead(roster, batchSize, async (batch) => ({
+    batch,
+    rows: await readRows(db, storedScopeOf(company.id, range, idsOf(batch))),
+  }));
+
+  let done = 0;
+  for await (const { batch, rows } of batches) {
+    if (!rows.every(isUsable))
+      return yield* fromFigures(db, company, range, idsOf(roster.slice(done)));
+    done += batch.length;
     const rowsOf = groupByMember(rows);
     for await (const member of paced(batch)) {
       const days: MemberSums['days'][number][] = [];
@@ -70,6 +73,8 @@ export async function* sumsOf(
     }
   }
 }
+
+const idsOf = (people: readonly ListedMember[]): string[] => people.map(({ id }) => id);
 
 function dayOf(
   date: LocalDate,

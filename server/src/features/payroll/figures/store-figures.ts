@@ -12,17 +12,22 @@ import { goesBeyondOvertime } from '@attendance/domain/timesheets';
 import {
   exactKeysOf,
   insertAsMade,
+  lockedAttendance,
   lockedFigures,
   matching,
+  type RowsInto,
   type CompanyRow,
   type Transaction,
 } from '#db';
 import type { MemberKey } from '../../../callers';
+import { loadAttendanceRowMaker } from '../../clock/attendance';
 import { briefFiguresOf } from './figures-of';
 import { storedDuring } from './locked-days';
 import { hasWorkOrPay } from './member-figures';
 import { toStoredDay } from './stored/stored-days';
 import { toStoredSums } from './stored/stored-sums';
+
+const FIGURES_PER_INSERT = 25;
 
 export interface StoredOutcome {
   lacksRate: boolean;
@@ -34,18 +39,24 @@ export interface StoredOutcome {
   nightEndsAt: Instant | null;
 }
 
-/** Stores everyone's figures for days about to be locked, or those of the members named. */
+/** Stores everyone's figures and attendance for days about to be locked, or those of the members named. */
 export async function storeFigures(
   tx: Transaction,
   company: CompanyRow,
   range: DateRange,
+  now: Instant,
   memberIds?: readonly string[],
 ): Promise<Map<string, StoredOutcome>> {
   await endAtTheLock(tx, company, memberIds);
   const wallClock = wallClockOf(company.timeZone);
   const outcomes = new Map<string, StoredOutcome>();
 
-  async function* rowsOf(part: DateRange): AsyncGenerator<typeof lockedFigures.$inferInsert> {
+  async function store(part: DateRange, into: RowsInto): Promise<void> {
+    const [addFigures, addAttendance] = [
+      into(lockedFigures, FIGURES_PER_INSERT),
+      into(lockedAttendance),
+    ];
+    const attendanceOf = await loadAttendanceRowMaker(tx, company, part, now);
     const daySpans = datesIn(part).map((date) => wallClock.spanOf({ from: date, to: date }));
     for await (const figures of briefFiguresOf(tx, company, part, { memberIds })) {
       const { id: memberId, displayName, payrollId } = figures.member;
@@ -62,19 +73,16 @@ export async function storeFigures(
           figures.days.findLast(({ lines }) => lines.length > 0)?.date ?? earlier?.lastPaidDate,
         nightEndsAt: figures.days.at(-1)?.nightEndsAt ?? null,
       });
-      if (days.some((day) => day.hasRow))
-        yield {
-          ...part,
-          companyId: company.id,
-          memberId,
-          displayName,
-          payrollId,
-          days,
-          sums: toStoredSums(figures.days),
-        };
+      await addAttendance(attendanceOf(figures));
+      if (!days.some((day) => day.hasRow)) continue;
+      const { from, to } = part;
+      const sums = toStoredSums(figures.days);
+      await addFigures([
+        { companyId: company.id, memberId, from, to, displayName, payrollId, days, sums },
+      ]);
     }
   }
-  for (const part of monthPartsOf(range)) await insertAsMade(tx, lockedFigures, rowsOf(part));
+  for (const part of monthPartsOf(range)) await insertAsMade(tx, (into) => store(part, into));
   return outcomes;
 }
 

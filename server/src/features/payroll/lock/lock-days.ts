@@ -1,4 +1,10 @@
-import { addDays, type DateRange, type Instant, type LocalDate } from '@attendance/domain/calendar';
+import {
+  addDays,
+  type DateRange,
+  type Instant,
+  type LocalDate,
+  type Span,
+} from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, between, eq, sql } from 'drizzle-orm';
 import {
@@ -6,7 +12,9 @@ import {
   insertAll,
   lockDifferences,
   members,
+  prepared,
   shifts,
+  type Slots,
   type CompanyRow,
   type Transaction,
 } from '#db';
@@ -32,7 +40,7 @@ export async function lockDays(
 ): Promise<void> {
   assertEnded(wallClockOf(company.timeZone).startOf(addDays(through, 1)), now);
   const range = { from: await firstUnlockedDate(tx, company), to: through };
-  const before = await fingerprints(tx, company, range, { locking: false });
+  const before = await fingerprints(tx, company, range);
   const stored = await storeDays(tx, company, range, now);
   await announceStatements(tx, company, through, [...stored], now);
 
@@ -60,23 +68,16 @@ function assertEnded(endAt: Instant, now: Instant): void {
   throw invalidInput({ field: 'through', reason: 'day_not_ended', message });
 }
 
-/** For each member, a text that differs once their name, or any shift near the range, has changed. */
-async function fingerprints(
-  tx: Transaction,
-  company: CompanyRow,
-  { from, to }: DateRange,
-  { locking }: { locking: boolean },
-): Promise<Map<string, string>> {
-  const everyone = tx
+const readNames = prepared((db, { companyId, locking }: Slots<'companyId', 'locking'>) => {
+  const everyone = db
     .select({ id: members.id, displayName: members.displayName })
     .from(members, { forceIndex: 'PRIMARY' })
-    .where(eq(members.companyId, company.id));
-  const names = await (locking ? everyone.for('update') : everyone);
+    .where(eq(members.companyId, companyId));
+  return locking ? everyone.for('update') : everyone;
+});
 
-  const memberIds = names.map(({ id }) => id);
-  const nearby = { from: addDays(from, -NEARBY_DAYS), to: addDays(to, NEARBY_DAYS) };
-  const { startAt, endAt } = wallClockOf(company.timeZone).spanOf(nearby);
-  const sums = await tx
+const readShiftSums = prepared((db, which: Slots<'companyId' | 'memberIds' | keyof Span>) =>
+  db
     .select({
       id: shifts.memberId,
       sum: sql<string>`sum(crc32(concat(${shifts.id}, ${shifts.revision})))`,
@@ -84,13 +85,27 @@ async function fingerprints(
     .from(shifts, { forceIndex: 'PRIMARY' })
     .where(
       and(
-        eq(shifts.companyId, company.id),
+        eq(shifts.companyId, which.companyId),
         // With no members named, it would read the company's whole history.
-        inList(shifts.memberId, memberIds),
-        between(shifts.startAt, startAt, endAt),
+        inList(shifts.memberId, which.memberIds),
+        between(shifts.startAt, which.startAt, which.endAt),
       ),
     )
-    .groupBy(shifts.memberId);
+    .groupBy(shifts.memberId),
+);
+
+/** For each member, a text that differs once their name, or any shift near the range, has changed. */
+async function fingerprints(
+  tx: Transaction,
+  { id: companyId, timeZone }: CompanyRow,
+  { from, to }: DateRange,
+  hold: { locking?: true } = {},
+): Promise<Map<string, string>> {
+  const names = await readNames(tx, { companyId, ...hold });
+  const memberIds = names.map(({ id }) => id);
+  const nearby = { from: addDays(from, -NEARBY_DAYS), to: addDays(to, NEARBY_DAYS) };
+  const span = wallClockOf(timeZone).spanOf(nearby);
+  const sums = await readShiftSums(tx, { companyId, memberIds, ...span });
   const sumOf = new Map(sums.map(({ id, sum }) => [id, sum]));
   return new Map(names.map(({ id, displayName }) => [id, `${sumOf.get(id)} ${displayName}`]));
 }

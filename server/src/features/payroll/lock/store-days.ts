@@ -6,7 +6,6 @@ import {
 } from '@attendance/domain/calendar';
 import type { CompanyRow, Transaction } from '#db';
 import { groupBy } from '../../../lib/group-by';
-import { storeAttendance } from '../../clock/attendance';
 import { findUnapproved, tellOfPeriod } from '../approvals';
 import { storeBalances } from '../balances';
 import { storeFigures, type StoredOutcome } from '../figures';
@@ -31,12 +30,7 @@ export async function storeDays(
 ): Promise<Map<string, LockedPerson>> {
   await discardUnlocked(tx, company, range, memberIds);
   await storeBalances(tx, company, range, now, memberIds);
-  // Side by side, so that one calculates while the other waits for the database.
-  const attendance = storeAttendance(tx, company, range, now, memberIds);
-  const figures = storeFigures(tx, company, range, memberIds);
-  // Neither may still be writing when a failure of the other rolls back.
-  await Promise.allSettled([attendance, figures]);
-  const [outcomes] = await Promise.all([figures, attendance]);
+  const outcomes = await storeFigures(tx, company, range, now, memberIds);
 
   const unapproved =
     company.approvals === 'required'
