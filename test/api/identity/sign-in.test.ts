@@ -119,6 +119,16 @@ describe('a session', () => {
     }
   });
 
+  it('is renewed in the background when it is in daily use', async () => {
+    const [used, unused] = [await signUp(server, 'Ayşe'), await signUp(server, 'Can')];
+    clock.advance(DAY);
+    await used.call('getMe');
+    await server.runJobs();
+    clock.advance(89.5 * DAY);
+    expect((await used.send('getMe')).status).toBe(200);
+    expect((await unused.send('getMe')).status).toBe(401);
+  });
+
   it('ends at once on sign-out, and within two seconds on another server', async () => {
     const other = await startTestServer({ databaseUrl: server.databaseUrl, clock });
     onTestFinished(() => other.close());

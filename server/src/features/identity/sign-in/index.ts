@@ -1,5 +1,6 @@
 import { HOUR } from '@attendance/domain/calendar';
 import type { Feature } from '../../../feature';
+import { renewSessionsJob } from './renew-sessions';
 import { requestCode } from './request-code';
 import { signOut } from './sign-out';
 import { sweepExpired } from './sweep-expired';
@@ -7,7 +8,7 @@ import { verifyCode } from './verify-code';
 
 export const signInFeature: Feature = {
   useCases: { requestCode, verifyCode, signOut },
-  jobs: [{ name: 'sweep-expired', everyMs: HOUR, run: sweepExpired }],
+  jobs: [renewSessionsJob, { name: 'sweep-expired', everyMs: HOUR, run: sweepExpired }],
 };
 
 export { assertMayFound } from './newcomers';

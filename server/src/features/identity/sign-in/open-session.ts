@@ -2,7 +2,7 @@ import type { Reply } from '@attendance/contract';
 import { toIso, type Instant } from '@attendance/domain/calendar';
 import { sessions, type Queryable } from '#db';
 import { hashToken, randomToken } from '../../../lib/secrets';
-import { SESSION_LIFETIME } from './session-cache';
+import { SESSION_LIFETIME } from './renew-sessions';
 
 export async function openSession(
   db: Queryable,

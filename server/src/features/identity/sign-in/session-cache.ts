@@ -1,33 +1,22 @@
-import { DAY, MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
-import { and, gt, sql, type SQL } from 'drizzle-orm';
+import { MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
+import { and, gt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { inList, prepared, sessionRevocations, sessions, type Slots } from '#db';
 import type { UserCaller } from '../../../callers';
 import { hashToken } from '../../../lib/secrets';
 import { batched } from '../../../pacing/batched';
 import { oncePerServer, type Services } from '../../../services';
-
-/** Counted from a session's last use. */
-export const SESSION_LIFETIME = 90 * DAY;
+import { renewSessions, SESSION_LIFETIME } from './renew-sessions';
 
 const CACHE_LIFETIME = 5 * MINUTE;
 /** How long a session that another process ended can still work in this one. */
 const REVOCATION_DELAY = SECOND;
 
-type Sought = Slots<'hashes' | 'now'>;
-
-const isAlive = ({ hashes, now }: Sought): SQL | undefined =>
-  and(inList(sessions.tokenHash, hashes), gt(sessions.expiresAt, now));
-
-const readAlive = prepared((db, sought: Sought) =>
-  db.select().from(sessions).where(isAlive(sought)),
-);
-
-const renew = prepared((db, sought: Sought & Slots<'until'>) =>
+const readAlive = prepared((db, { hashes, now }: Slots<'hashes' | 'now'>) =>
   db
-    .update(sessions)
-    .set({ expiresAt: sql`${sought.until}` })
-    .where(isAlive(sought)),
+    .select()
+    .from(sessions)
+    .where(and(inList(sessions.tokenHash, hashes), gt(sessions.expiresAt, now))),
 );
 
 /** Holds which user a session is, and never a role or status. */
@@ -73,8 +62,8 @@ class SessionCache {
     const now = clock();
     const sessionExpiresAt = now + SESSION_LIFETIME;
     const rows = await readAlive(db, { hashes, now });
-    if (rows.some(({ expiresAt }) => sessionExpiresAt - expiresAt >= CACHE_LIFETIME))
-      await renew(db, { hashes, now, until: sessionExpiresAt });
+    const due = rows.filter(({ expiresAt }) => sessionExpiresAt - expiresAt >= CACHE_LIFETIME);
+    await renewSessions(this.services, due, sessionExpiresAt);
     return hashes.map((sessionHash) => {
       const row = rows.find(({ tokenHash }) => tokenHash === sessionHash);
       return row && { userId: row.userId, sessionHash, sessionExpiresAt };
