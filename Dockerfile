@@ -16,4 +16,5 @@ USER node
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then((reply) => process.exit(reply.ok ? 0 : 1))"]
 # Not through npm, so that SIGTERM reaches the server itself.
-CMD ["node", "--max-semi-space-size=8", "--max-old-space-size=512", "server/dist/main.js"]
+CMD ["node", "--max-semi-space-size=8", "--max-old-space-size=512", "--heap-growing-percent=25", \
+  "--no-parallel-scavenge", "--no-allocation-site-pretenuring", "--no-maglev", "server/dist/main.js"]

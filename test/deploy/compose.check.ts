@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { SERVER_TIME_HEADER } from '@attendance/contract';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { freePort, startServerProcess } from '../../dev/server-process';
+import { scripts } from '../../package.json';
 import { createOwnMysql, MYSQL_BIN } from '../support/own-mysql';
 import { adapted, runDuringTest, scratchFolder } from './programs';
 
@@ -24,6 +25,13 @@ async function servicesGiven(envFile) {
   // What it prints is a compose file again, in which a dollar is written twice.
   return JSON.parse(stdout.replaceAll('$$', '$')).services;
 }
+
+it('starts the image as `npm start` starts the server', async () => {
+  const dockerfile = (await readFile('Dockerfile', 'utf8')).replaceAll('\\\n', '');
+  const [setting, command] = scripts.start.split(' exec ');
+  expect(JSON.parse(/^CMD (.+)/m.exec(dockerfile)[1])).toEqual(command.split(' '));
+  expect(dockerfile).toContain(setting);
+});
 
 it('starts no proxy, and trusts none, unless TLS is asked for', async () => {
   const services = await servicesGiven('');
