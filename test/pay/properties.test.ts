@@ -1,5 +1,5 @@
 import { addDays, datesIn, floorToMinute, MINUTE } from '@attendance/domain/calendar';
-import { LINE_KINDS, periodLinesOf, sumTotals } from '@attendance/domain/pay';
+import { forOvertimeAlone, LINE_KINDS, periodLinesOf, sumTotals } from '@attendance/domain/pay';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { inTextOrder, payMinuteByMinute } from './minute-by-minute';
@@ -65,6 +65,13 @@ it('pays the same for a shift and for its two halves', () => {
     expect(figures(payDays({ ...month, shifts: toShifts(halves) }))).toEqual(
       figures(payDays(month)),
     );
+  });
+});
+
+it('gives the same overtime pay without the premiums that it can spare', () => {
+  holds(randomMonth, (month) => {
+    const spare = { ...month, policies: forOvertimeAlone(month.policies) };
+    expect(sumTotals(payDays(spare)).pay).toBe(sumTotals(payDays(month)).pay);
   });
 });
 

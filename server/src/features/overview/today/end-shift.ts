@@ -14,7 +14,7 @@ export const endShift: UseCase<'endShift'> = async (services, { caller, body }) 
   if (!withMonth) return shift;
 
   const read = await readTogether(services, async ({ db, clock }) =>
-    readMonthPay(db, (await readAccount(db, caller)).company, caller.memberId, clock()),
+    readMonthPay(db, await readAccount(db, caller), clock()),
   ).catch((error: unknown) =>
     services.log.error({ error }, 'An end was saved, but its month could not be read'),
   );

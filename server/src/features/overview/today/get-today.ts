@@ -45,7 +45,7 @@ async function readToday(services: Services, caller: MemberCaller): Promise<Toda
   ] = await Promise.all([
     shiftsDuring(db, caller, wallClock.spanOf(range)),
     everyZoneOf(db, companyId),
-    readMonthPay(db, company, memberId, clock(), range.to),
+    readMonthPay(db, account, clock(), range.to),
     readUnreadCounts(db, caller),
     readLooseEnds(db, company, caller, clock()),
     readOwnTerms(db, caller, today, range),

@@ -6,7 +6,7 @@ import { Refusal } from '../../../refusal';
 import { loadSchedules } from '../../scheduling/schedules';
 import { calculatorFor } from './calculate-figures';
 import { loadCalendar, type TermOverrides } from './load-calendar';
-import type { MemberFigures } from './member-figures';
+import type { ListedMember, MemberFigures } from './member-figures';
 import { readAhead } from './read-ahead';
 import { readBatch, type MemberRecords } from './read-batch';
 import {
@@ -22,6 +22,8 @@ interface FiguresScope {
   memberIds?: readonly string[];
   /** In place of `memberIds`: those of these people who have a row. */
   among?: readonly string[];
+  /** The rows of `memberIds`, from a caller who has read them. */
+  roster?: readonly ListedMember[];
   overrides?: TermOverrides;
   /** For a caller who goes on to read later days from the figures' `schedules`. */
   schedulesThrough?: LocalDate;
@@ -67,8 +69,9 @@ async function* iterate<Shift extends PayShift>(
   db: Queryable,
   company: CompanyRow,
   range: DateRange,
-  { memberIds, among = memberIds, overrides = {}, schedulesThrough = range.to }: FiguresScope = {},
+  scope: FiguresScope = {},
 ): AsyncGenerator<MemberFigures<Shift>> {
+  const { memberIds, among = memberIds, overrides = {}, schedulesThrough = range.to } = scope;
   const loadingCalendar = loadCalendar(db, company, range, overrides, among);
   const loadingSchedules = inBackground(
     loadingCalendar.then(({ reach }) => {
@@ -78,7 +81,7 @@ async function* iterate<Shift extends PayShift>(
   );
   const [calendar, roster] = await Promise.all([
     loadingCalendar,
-    readRoster(db, company, range, among),
+    scope.roster ?? readRoster(db, company, range, among),
   ]);
   const batchSize = Math.ceil(daysAtOnce / (calendar.countedDays.length + 7));
   const batches = readAhead(roster, batchSize, (batch) =>
