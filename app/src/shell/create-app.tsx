@@ -3,7 +3,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { createClient, createStore } from '../client';
 import type { Device } from '../device/ports';
 import { AppContext, draftsOn, useSignal } from '../runtime';
-import { ThemeProvider } from '../ui';
+import { ThemeProvider, ToastProvider } from '../ui';
 import { Fetching } from './fetching';
 import { Root } from './root';
 
@@ -26,10 +26,12 @@ export function createApp(device: Device): ComponentType {
       <AppContext value={services}>
         <ThemeProvider>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            {/* Keyed, so that no screen's state outlives the person it was for. */}
-            <Fetching key={token}>
-              <Root />
-            </Fetching>
+            <ToastProvider>
+              {/* Keyed, so that no screen's state outlives the person it was for. */}
+              <Fetching key={token}>
+                <Root />
+              </Fetching>
+            </ToastProvider>
           </SafeAreaProvider>
         </ThemeProvider>
       </AppContext>

@@ -15,7 +15,7 @@ import {
   useSignal,
   type Audience,
 } from '../runtime';
-import { ConfirmProvider, GUTTER, ToastProvider, useColors } from '../ui';
+import { ConfirmProvider, GUTTER, useColors } from '../ui';
 import { ConnectionBanner } from './connection-banner';
 import { Navigation } from './navigation';
 
@@ -40,31 +40,29 @@ export function Root(): ReactNode {
   return (
     <MeContext value={me}>
       <FormatContext value={format}>
-        <ToastProvider>
-          <ConfirmProvider>
-            <StatusBar barStyle={barStyle} />
-            <KeyboardAvoidingView
-              behavior="padding"
-              style={{
-                flex: 1,
-                backgroundColor: background,
-                paddingTop: top,
-                paddingLeft: left,
-                paddingRight: right,
-              }}
-            >
-              {audience !== 'display' && <ConnectionBanner canPunch={Boolean(me?.membership)} />}
-              <LongWork style={{ margin: 8 }} />
-              {audience ? (
-                <Navigation key={me ? membershipKeyOf(me) : audience} audience={audience} />
-              ) : (
-                <View style={{ padding: GUTTER }}>
-                  <Pending query={meQuery} />
-                </View>
-              )}
-            </KeyboardAvoidingView>
-          </ConfirmProvider>
-        </ToastProvider>
+        <ConfirmProvider>
+          <StatusBar barStyle={barStyle} />
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={{
+              flex: 1,
+              backgroundColor: background,
+              paddingTop: top,
+              paddingLeft: left,
+              paddingRight: right,
+            }}
+          >
+            {audience !== 'display' && <ConnectionBanner canPunch={Boolean(me?.membership)} />}
+            <LongWork style={{ margin: 8 }} />
+            {audience ? (
+              <Navigation key={me ? membershipKeyOf(me) : audience} audience={audience} />
+            ) : (
+              <View style={{ padding: GUTTER }}>
+                <Pending query={meQuery} />
+              </View>
+            )}
+          </KeyboardAvoidingView>
+        </ConfirmProvider>
       </FormatContext>
     </MeContext>
   );

@@ -20,7 +20,7 @@ export default {
     await app.see('What is erased');
     await app.tap('Delete account');
     await app.tap('Delete for good');
-    await app.see('Your account has been deleted');
+    await app.see('Send code', 'Your account has been deleted');
     await signIn(app, stage.server, employee.email);
     await app.see('No account has this address');
 
