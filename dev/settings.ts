@@ -1,5 +1,5 @@
 import { readSettings, serverSettings } from '@attendance/server';
-import { configuredDatabaseUrl } from './local-database';
+import { configuredDatabaseUrl } from './database-url';
 
 export interface DevSettings {
   database: string;

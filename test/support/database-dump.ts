@@ -41,8 +41,8 @@ async function dumpCompany(pool, companyId) {
 export async function dumpDatabase({ $client: pool }: Database, companyId?: string) {
   if (companyId) return JSON.stringify(await dumpCompany(pool, companyId), null, 1);
   const dump = {};
-  for (const { name } of await tablesIn(pool))
-    [dump[name]] = await pool.query('select * from ??', [name]);
+  const [tables] = await pool.query({ sql: 'show tables', rowsAsArray: true });
+  for (const [name] of tables) [dump[name]] = await pool.query('select * from ??', [name]);
   return JSON.stringify(dump, null, 1);
 }
 

@@ -7,16 +7,17 @@ import {
   type Services,
 } from '@attendance/server';
 import { ApiCaller } from '../../dev/api-caller';
-import { createThrowAwayDatabase } from '../../dev/local-database';
 import { AdjustableClock } from '../../dev/stand-ins/adjustable-clock';
 import { RecordingMailer } from '../../dev/stand-ins/recording-mailer';
 import { RecordingPushSender } from '../../dev/stand-ins/recording-push-sender';
+import { takeEmptyDatabase } from './empty-database';
 
 export interface TestServerOptions {
   /** Serves this browser build at /app/. */
   appDirectory?: string;
   /** Shares another server's database, as a second process would. */
   databaseUrl?: string;
+  portIfFree?: number;
   clock?: AdjustableClock;
   mailbox?: RecordingMailer;
   services?: Partial<Services>;
@@ -25,12 +26,12 @@ export interface TestServerOptions {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** The real server on a loopback port and a throw-away database. Its jobs run only when asked. */
+/** The real server on a loopback port and an empty database. Its jobs run only when asked. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { clock = new AdjustableClock(), mailbox = new RecordingMailer() } = options;
   const database = options.databaseUrl
-    ? { url: options.databaseUrl, drop: async () => {} }
-    : await createThrowAwayDatabase();
+    ? { url: options.databaseUrl, release: async () => {} }
+    : await takeEmptyDatabase();
   const db = openDatabase(database.url);
   await applyMigrations(db);
 
@@ -54,7 +55,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const server = createServer(services, options.settings);
   if (options.appDirectory)
     await serveBrowserApp(server.http, options.appDirectory, services.mapStyleUrl);
-  const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
+  const listen = (port = 0) => server.http.listen({ host: '127.0.0.1', port });
+  const url = await listen(options.portIfFree).catch(() => listen());
 
   return {
     ...server,
@@ -70,7 +72,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     async close() {
       await server.close();
       await db.$client.end();
-      await database.drop();
+      await database.release();
     },
   };
 }
