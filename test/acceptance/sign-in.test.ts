@@ -1,6 +1,7 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { openWorkplace, signUp } from '../support/workplace';
 import { stageForFile } from './browser/stage-for-file';
+import { signIn } from './driver';
 
 const stage = await stageForFile();
 
@@ -50,7 +51,8 @@ it('asks a stranger for an invite code where sign-up is closed, and joins with i
   stage.server.services.isInviteOnly = true;
   onTestFinished(() => void (stage.server.services.isInviteOnly = false));
 
-  const app = await stage.as({ email: 'ece@example.com' });
+  const app = await stage.freshInstall();
+  await signIn(app, stage.server, 'ece@example.com');
   await app.see('Sign-up is by invitation');
   await app.type('Invite code', 'AAA AAA');
   await app.type('Your name', 'Ece');

@@ -4,6 +4,7 @@ export default defineProject({
   test: {
     name: 'acceptance',
     globalSetup: './browser/build-app.ts',
+    environment: './browser/environment.ts',
     isolate: false,
     testTimeout: 180_000,
     hookTimeout: 60_000,

@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import axe from 'axe-core';
+import { createRequire } from 'node:module';
 import type { Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
 import { TAPPABLE, type Driver, type Words } from '../driver';
+
+const AXE = await readFile(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 export class BrowserDriver implements Driver {
   constructor(
@@ -95,8 +97,10 @@ export class BrowserDriver implements Driver {
     await this.page.evaluate(setHidden, false);
   }
 
+  /** A form that goes back just then, having saved, cancels the first try. */
   async open(path: string) {
-    await this.page.goto(`/app${path}`);
+    const load = () => this.page.goto(`/app${path}`);
+    await load().catch((error) => (/ERR_ABORTED/.test(error) ? load() : Promise.reject(error)));
   }
 
   setOffline(offline: boolean) {
@@ -131,13 +135,14 @@ export class BrowserDriver implements Driver {
 
   /** Scans what is on screen against WCAG 2.2 AA. */
   async expectAccessible() {
-    if (!(await this.page.evaluate(() => 'axe' in window))) await this.page.evaluate(axe.source);
-    const { violations } = await this.page.evaluate(() =>
-      window.axe.run({
+    if (!(await this.page.evaluate(() => 'axe' in window))) await this.page.evaluate(AXE);
+    const violations = await this.page.evaluate(async () => {
+      const results = await window.axe.run({
         runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
         resultTypes: ['violations'],
-      }),
-    );
+      });
+      return results.violations;
+    });
     expect(
       violations.map(
         ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`,

@@ -9,6 +9,8 @@ export default function buildApp(project) {
   execFileSync('npm', ['run', 'build', '-w', 'app', '--', '--outDir', directory], {
     env: { ...process.env, NODE_ENV: 'production' },
     shell: process.platform === 'win32',
+    // Its warnings are about speed on a busy machine. A failure's error holds all that it printed.
+    stdio: 'pipe',
   });
   project.provide('appDirectory', directory);
   return () => rmSync(directory, { recursive: true });
