@@ -5,6 +5,9 @@ import { addListener, nativeEvents } from './stand-ins/native-module';
 /** Inside Jest the global one is Expo's, which needs a phone. */
 export const nodeFetch = runInThisContext('fetch');
 
+// React records a stack for each element that it makes, and Jest asks for 100 frames of each.
+Error.stackTraceLimit = 10;
+
 let stops = [];
 
 /** Nothing of the app runs after this, as when the system kills its process. */
@@ -27,10 +30,14 @@ for (const name of ['setTimeout', 'setInterval']) {
   };
 }
 
+/** They only declare, and take longer to load than all the rest of a process with no screens. */
+const KEPT_LOADED = ['zod', '@attendance/contract'].map((name) => [name, require(name)]);
+
 /** A new JavaScript process on this phone, in which none of the app has loaded yet. */
 function startProcess(phone, appState) {
   terminate();
   jest.resetModules();
+  for (const [name, loaded] of KEPT_LOADED) jest.doMock(name, () => loaded);
   for (const [name, factory] of Object.entries(phone.packages)) jest.doMock(name, factory);
 
   const core = require('expo-modules-core');
@@ -47,7 +54,7 @@ function startProcess(phone, appState) {
         : fromPreset(name);
   }
 
-  const { AppRegistry, AppState, Linking } = require('react-native');
+  const { AppState, Linking } = require('react-native');
   AppState.currentState = appState;
   AppState.addEventListener = Linking.addEventListener = addListener;
   // First, because loading it installs Expo's own fetch.
@@ -56,7 +63,6 @@ function startProcess(phone, appState) {
     phone.isConnected
       ? nodeFetch(...request)
       : Promise.reject(new TypeError('Network request failed'));
-  return jest.spyOn(AppRegistry, 'registerComponent');
 }
 
 export function deviceOn(phone) {
@@ -77,13 +83,16 @@ export function wakeInBackground(phone) {
 
 /** Runs the real entry point, and renders what it registers. */
 export function launch(phone) {
-  const registerComponent = startProcess(phone, 'active');
+  startProcess(phone, 'active');
+  // Not a spy, through which Jest would keep every ended process in memory until the file's end.
+  const roots = {};
+  require('react-native').AppRegistry.registerComponent = (name, getRoot) =>
+    (roots[name] = getRoot);
   require('../../app/src/entries/phone');
-  const [, getRoot] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
 
   const library = require('@testing-library/react-native/pure');
   library.configure({ asyncUtilTimeout: 60_000 });
-  const screen = library.render(require('react').createElement(getRoot()));
+  const screen = library.render(require('react').createElement(roots.main()));
   // Not `cleanup`, which unmounts later, when the next process has replaced the modules.
   stops.push(screen.unmount);
   // Replies come from a real server in their own time, so updates cannot be wrapped in act().

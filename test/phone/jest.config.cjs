@@ -12,11 +12,7 @@ const UNCOMPILED = [
 ];
 
 function project(platform, { watchPlugins: _notForAProject, ...preset }) {
-  const babel = {
-    caller: { name: 'metro', bundler: 'jest', platform },
-    presets: ['babel-preset-expo'],
-    plugins: ['@babel/plugin-transform-dynamic-import'],
-  };
+  const compiler = [`${__dirname}/transform.cjs`, { platform }];
   return {
     ...preset,
     rootDir,
@@ -24,8 +20,8 @@ function project(platform, { watchPlugins: _notForAProject, ...preset }) {
     testMatch: ['**/*.test.ts?(x)'],
     transform: {
       ...preset.transform,
-      '\\.[jt]sx?$': ['babel-jest', babel],
-      '\\.mjs$': ['babel-jest', babel],
+      '\\.[jt]sx?$': compiler,
+      '\\.mjs$': compiler,
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/babel-preset/'],
   };
@@ -35,6 +31,8 @@ module.exports = {
   projects: [project('ios', getIOSPreset()), project('android', getAndroidPreset())],
   globalSetup: './server/start.cjs',
   globalTeardown: './server/stop.cjs',
+  // Each further process would compile the app again.
+  maxWorkers: 1,
   testTimeout: 300_000,
   watchman: false,
 };
