@@ -6,7 +6,8 @@ const bonusFor = ({ employee: { memberId } }) => ({
 
 async function missedMeal({ manager, employee: { memberId } }) {
   await manager.call('setPayRules', { body: { ...PRESETS.california, from: '2026-03-01' } });
-  const times = { startAt: '2026-03-08T09:00+03:00', endAt: '2026-03-08T16:00+03:00' };
+  // Within one day in Istanbul, and in the benchmark's Los Angeles.
+  const times = { startAt: '2026-03-08T12:00Z', endAt: '2026-03-08T19:00Z' };
   await manager.call('addShift', { body: { memberId, ...times, reason: 'From paper' } });
   return { body: { memberId, date: '2026-03-08', reason: 'She chose to work through' } };
 }

@@ -5,28 +5,31 @@ const block = { start: '10:00', end: '14:00' };
 let made = 0;
 
 /** Each is on a day of its own, since some tests take many samples from one workplace. */
-const someDate = () => addDays('2027-01-01', 2 * ++made);
+const someDate = ({ freeFrom = '2027-01-01' }) => addDays(freeFrom, 2 * ++made);
 
 const onTuesdays = ({ employee }) => ({ body: { memberId: employee.memberId, weekdays: [2] } });
 
 /** For the first team, if there is one, since a supervisor changes only their own teams'. */
-async function newShift({ manager }) {
-  const [team] = (await manager.call('listTeams')).items;
-  return { body: { date: someDate(), block, teamId: team?.id, offered: true } };
+async function newShift(workplace) {
+  const [team] = (await workplace.manager.call('listTeams')).items;
+  return { body: { date: someDate(workplace), block, teamId: team?.id, offered: true } };
 }
 
 const aboutAShift = async (workplace) => ({
   params: await workplace.manager.call('createOpenShift', await newShift(workplace)),
 });
 
-async function forEveryone({ manager }) {
-  const body = { date: someDate(), block, offered: true };
-  return { date: body.date, params: await manager.call('createOpenShift', { body }) };
+async function forEveryone(workplace) {
+  const body = { date: someDate(workplace), block, offered: true };
+  return { date: body.date, params: await workplace.manager.call('createOpenShift', { body }) };
 }
 
-async function rostered({ manager }, { memberId }) {
-  const date = someDate();
-  await manager.call('changeDay', { params: { id: memberId, date }, body: { blocks: [block] } });
+async function rostered(workplace, { memberId }) {
+  const date = someDate(workplace);
+  await workplace.manager.call('changeDay', {
+    params: { id: memberId, date },
+    body: { blocks: [block] },
+  });
   return date;
 }
 
