@@ -33,6 +33,8 @@ export class PayCalendar {
   /** Only these dates' blocks and locked figures bear on the range. */
   readonly reach: DateRange;
   readonly policyOn: (date: LocalDate) => PayPolicy;
+  /** Whether any setting makes a day's pay depend on another's figures, a salary aside. */
+  private readonly linksDays: boolean;
   private readonly days: readonly CalendarDay[];
   private readonly jobs: Map<string, PayJob>;
   private readonly premiumSpans = new Map<readonly Premium[], (PremiumSpan[] | undefined)[]>();
@@ -52,6 +54,7 @@ export class PayCalendar {
     const policies = [...new Set(datesIn(widened(7)).map(this.policyOn))];
     this.hasDuties = policies.some(countsDuties);
     const joinsDays = this.hasDuties || policies.some(({ overnight }) => overnight === 'whole');
+    this.linksDays = joinsDays || policies.some(countsWeeks);
     // What bears on a minute is within a day of it, or else of the far end of the longest shift.
     const shiftDays = joinsDays ? LONGEST_SHIFT_DAYS + 2 : 1;
     // Beyond those lie the longest shift, a night block beside it, and the day that both may touch.
@@ -74,6 +77,11 @@ export class PayCalendar {
     if (terms.hasNoSalaries || range.from.endsWith('-01')) return this;
     if (rates.some(({ monthlySalary }) => monthlySalary)) return this;
     return (this.withoutSalaries ??= new PayCalendar({ ...terms, hasNoSalaries: true }, range));
+  }
+
+  /** Whether, of the days locked through a date, it matters only which were rest days. */
+  needsOnlyRestDaysThrough(lockedThrough: LocalDate): boolean {
+    return !this.linksDays && lockedThrough < (this.countedDays[0]?.date ?? lockedThrough);
   }
 
   get hasJobs(): boolean {

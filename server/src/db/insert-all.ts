@@ -9,7 +9,7 @@ import { prepared, type Slots } from './prepared';
 /** Building a longer statement would keep punches waiting. */
 const ROWS_PER_INSERT = 200;
 /** So many may wait for the connection before no more rows are made. */
-const INSERTS_WAITING = 4;
+const INSERTS_WAITING = 12;
 const DEFAULT = raw('default');
 
 const insertInto = onceEach((table: MySqlTable) =>

@@ -211,6 +211,27 @@ it('counts locked days toward the rest of their week', async () => {
   });
 });
 
+it('gives no second rest day to a week whose first is locked, whether its row lists it or not', async () => {
+  const { manager, company, employee, lock } = await openPaidWorkplace(server, {
+    days: weekOfHours(undefined, [0, 2, 3, 4, 5, 6]),
+  });
+  const isSundayRestDay = async () =>
+    (await employee.call('getTimesheet', { query: { month: '2026-03' } })).days[0].isRestDay;
+  await lock('2026-02-28');
+  const sunday = { id: employee.memberId, date: '2026-03-01' };
+  await manager.call('changeDay', { params: sunday, body: { blocks: [] } });
+  expect(await isSundayRestDay()).toBe(false);
+
+  await server.db
+    .update(lockedFigures)
+    .set({ restDays: null })
+    .where(eq(lockedFigures.companyId, company.id));
+  expect(await isSundayRestDay()).toBe(false);
+
+  await lock('2026-02-22');
+  expect(await isSundayRestDay()).toBe(true);
+});
+
 it('locks a night kept whole with its day, though part of it starts after midnight', async () => {
   const workplace = await openPaidWorkplace(server, {
     days: weekOfHours({ start: '22:00', end: '06:00' }),

@@ -2,7 +2,6 @@ import {
   DAY,
   MINUTE,
   minutesIn,
-  overlapOf,
   toEpochDay,
   without,
   type Span,
@@ -21,10 +20,11 @@ export function minutesAwayOn(
   day: CalendarDay,
   onTheClock: readonly Span[],
 ): number {
-  const dayAndNight = { startAt: day.startAt, endAt: day.endAt + 2 * DAY };
-  const shown = onTheClock
-    .filter((span) => overlapOf(span, dayAndNight) > 0)
-    .flatMap((span) => shownDuring(timetable.calendar.wallClock, span));
+  const nightEndsBy = day.endAt + 2 * DAY;
+  const shown: Span[] = [];
+  for (const span of onTheClock)
+    if (span.endAt > day.startAt && span.startAt < nightEndsBy)
+      shown.push(...shownDuring(timetable.calendar.wallClock, span));
 
   const midnight = toEpochDay(day.date) * DAY;
   function awayBetween(from: number, to: number): number {

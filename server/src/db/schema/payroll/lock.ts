@@ -1,3 +1,4 @@
+import type { LocalDate } from '@attendance/domain/calendar';
 import { index, mysqlTable } from 'drizzle-orm/mysql-core';
 import { id, instant, json, keyedBy, keyword, localDate, unicode } from '../columns';
 import { packedDays } from './packed-days';
@@ -20,6 +21,8 @@ export const lockedFigures = mysqlTable(
     days: packedDays().notNull(),
     /** What a report takes from `days`. Without it, the report adds them up. */
     sums: json().$type<StoredSums>(),
+    /** All that later days take from `days`, under most rules. Without it, they read `days`. */
+    restDays: json().$type<LocalDate[]>(),
   },
   (table) => [
     keyedBy(table.companyId, table.memberId, table.from),

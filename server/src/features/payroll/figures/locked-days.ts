@@ -1,5 +1,6 @@
 import { monthOf, rangeOfMonth, type DateRange, type LocalDate } from '@attendance/domain/calendar';
-import { and, between, gte, sql, type SQL } from 'drizzle-orm';
+import type { PayCalendar } from '@attendance/domain/pay';
+import { and, between, gte, isNotNull, sql, type SQL } from 'drizzle-orm';
 import {
   lockedFigures,
   memberRead,
@@ -42,29 +43,48 @@ export function storedDuring(...scope: Parameters<typeof storedScopeOf>): SQL | 
   return isStoredDuring(storedScopeOf(...scope));
 }
 
-const readRows = memberRead((db, which: StoredSlots) => {
-  const { memberId, to, days } = lockedFigures;
+const readRows = memberRead((db, which: StoredSlots & Slots<never, 'onlyRestDays'>) => {
+  const { memberId, to, days, restDays } = lockedFigures;
+  const json = which.onlyRestDays
+    ? sql<string>`ifnull(${restDays}, ${days})`
+    : sql<string>`${days}`;
+  const isRestDays = sql<0 | 1>`${which.onlyRestDays ? isNotNull(restDays) : sql`false`}`;
   return db
-    .select({ memberId, to, json: sql<string>`${days}` })
+    .select({ memberId, to, json, isRestDays })
     .from(lockedFigures, { forceIndex: 'PRIMARY' })
     .where(isStoredDuring(which));
 });
 
-/** A member's stored days in the locked part of the range. They are large, so each is parsed only when wanted. */
+/**
+ * As much of a member's stored days as bears on the calendar's range. They are large, so each is parsed
+ * only when wanted.
+ */
 export async function readStoredDays(
   db: Queryable,
   company: CompanyRow,
-  range: DateRange,
+  calendar: PayCalendar,
   memberIds: readonly string[],
 ): Promise<(memberId: string) => StoredDay[]> {
-  const part = lockedPartOf(company, range);
+  const { range, reach } = calendar;
+  const isWhollyLocked = lockedPartOf(company, range)?.to === range.to;
+  const part = lockedPartOf(company, isWhollyLocked ? range : reach);
   if (!part) return () => [];
 
-  const rowsOf = groupByMember(await readRows(db, storedScopeOf(company.id, part, memberIds)));
+  const scope = storedScopeOf(company.id, part, memberIds);
+  const onlyRestDays = calendar.needsOnlyRestDaysThrough(part.to) || undefined;
+  const rowsOf = groupByMember(await readRows(db, { ...scope, onlyRestDays }));
   return (memberId) => {
     let days: StoredDay[] = [];
-    for (const { to, json } of rowsOf.get(memberId) ?? [])
-      days = days.concat(unpackDays(json, { from: part.from, to: to < part.to ? to : part.to }));
+    for (const { to, json, isRestDays } of rowsOf.get(memberId) ?? []) {
+      const wanted = { from: part.from, to: to < part.to ? to : part.to };
+      days = days.concat(isRestDays ? restDaysIn(json, wanted) : unpackDays(json, wanted));
+    }
     return days;
   };
+}
+
+function restDaysIn(json: string, { from, to }: DateRange): StoredDay[] {
+  return (JSON.parse(json) as LocalDate[])
+    .filter((date) => date >= from && date <= to)
+    .map((date) => ({ date, format: 2, isRestDay: true }));
 }

@@ -2,7 +2,6 @@ import type { PayCalendar, PayShift, PersonRecords } from '@attendance/domain/pa
 import type { CompanyRow, Queryable, StoredDay } from '#db';
 import { groupByMember } from '../../../lib/group-by';
 import { paced } from '../../../pacing/paced';
-import { lockedPartOf } from '../../company/profile';
 import { loadJobRates, loadRates } from '../../terms/rates';
 import { readStoredDays } from './locked-days';
 import type { ListedMember } from './member-figures';
@@ -27,7 +26,6 @@ export async function readBatch<Shift extends PayShift>(
   const { range, reach, shiftSpan, hasJobs, hasDuties } = calendar;
   const memberIds = batch.map((member) => member.id);
   const people = { companyId: company.id, memberIds };
-  const isWhollyLocked = lockedPartOf(company, range)?.to === range.to;
   const [shiftsOf, ratesOf, jobRatesOf, employmentOf, adjustmentsOf, waiversOf, storedDaysOf] =
     await Promise.all([
       readShifts(db, { ...people, ...shiftSpan }),
@@ -36,7 +34,7 @@ export async function readBatch<Shift extends PayShift>(
       readEmployment(db, people, calendar),
       readAdjustments(db, { ...people, ...range }).then(groupByMember),
       hasDuties ? readMealWaivers(db, { ...people, ...reach }).then(groupByMember) : null,
-      readStoredDays(db, company, isWhollyLocked ? range : reach, memberIds),
+      readStoredDays(db, company, calendar, memberIds),
     ]);
   function* records(): Generator<MemberRecords<Shift>> {
     for (const member of batch) {

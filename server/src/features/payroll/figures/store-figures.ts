@@ -77,8 +77,9 @@ export async function storeFigures(
       if (!days.some((day) => day.hasRow)) continue;
       const { from, to } = part;
       const sums = toStoredSums(figures.days);
+      const restDays = days.filter((day) => day.isRestDay).map((day) => day.date);
       await addFigures([
-        { companyId: company.id, memberId, from, to, displayName, payrollId, days, sums },
+        { companyId: company.id, memberId, from, to, displayName, payrollId, days, sums, restDays },
       ]);
     }
   }

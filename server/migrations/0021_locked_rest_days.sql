@@ -1,0 +1,1 @@
+ALTER TABLE `locked_figures` ADD `rest_days` mediumtext character set utf8mb4 collate utf8mb4_bin;
