@@ -10,7 +10,7 @@ export function negativePeriodsOf(
   days: readonly PayDay<unknown>[],
   cycles: readonly DatedPayCycle[],
 ): (DateRange & { gross: Amount })[] {
-  const periods = [];
+  const periods: (DateRange & { gross: Amount })[] = [];
   let judgedThrough = '';
   for (const { date, lines } of days) {
     if (date <= judgedThrough || !lines.some(({ cents }) => cents !== null && cents < 0)) continue;

@@ -171,10 +171,10 @@ describe('teamId', async () => {
   });
 
   it.each(narrowable)('narrows %s to one team', async (name) => {
-    const isOfAWeek = ['getRota', 'previewPublishing'].includes(name);
-    const inputFor = ({ id: teamId }) => ({
-      query: { ...(isOfAWeek ? { from: '2026-03-16', to: '2026-03-22' } : query), teamId },
-    });
+    const week = { from: '2026-03-16', to: '2026-03-22' };
+    const dayInOrder = { from: '2026-03-16', to: '2026-03-16' };
+    const periods = { getRota: week, previewPublishing: week, listReadyTimesheets: dayInOrder };
+    const inputFor = ({ id: teamId }) => ({ query: { ...(periods[name] ?? query), teamId } });
     const reply = await manager.call(name, inputFor(paint));
     const text =
       name === 'getWorkbook'
