@@ -113,6 +113,12 @@ it('adds up, approves and publishes for everyone in Reports, Timesheets and the 
   await app.open('/rota?date=2026-03-23');
   await app.see('Showing 1,000 of 1,101', '44,040 h', /4,400\+$/);
   await app.tap('Copy last week');
+  await app.tap('Publish 1 change');
+  await app.tap('Discard the drafts');
+  await app.see(/^Everyone's days go back/);
+  await app.tap('Discard the drafts');
+  await app.see('Published', '44,040 h');
+  await app.tap('Copy last week');
   await app.see('Copied last week: 1 day drafted', 'Publish 1 change', '44,034 h');
   await app.type('Search', 'person 1099');
   await grid
