@@ -8,7 +8,7 @@ import { rowXml, SHEET_END, sheetStart } from './sheet-xml';
 
 const EXCEL_MAX_ROWS = 1_048_576;
 
-type AddFile = (path: string, xml: AsyncIterable<string> | string) => Promise<void>;
+type AddFile = (path: string, xml: AsyncIterable<Buffer> | string) => Promise<void>;
 
 /**
  * Writes an .xlsx file as its rows come, which the libraries for Node 20 do for one sheet at most,
