@@ -78,6 +78,21 @@ it('shows what a request, a file and a lock would do before each is agreed to', 
   await phone.see('09:00–15:00', 'Approved with other times. Asked for: 09:00–17:00');
 });
 
+it('shows a gross below zero before a lock, and leads to its statement', async () => {
+  const { manager, employee } = await openNineToFive(stage.server);
+  const deduction = { date: '2026-02-27', amount: '-40.10', reason: 'Advance' };
+  await manager.call('addAdjustment', { body: { memberId: employee.memberId, ...deduction } });
+
+  const app = await stage.as(manager);
+  await app.open('/reports?month=2026-02');
+  await app.tap('More');
+  await app.tap('Lock February');
+  await app.see('1 statement has a gross below zero');
+  await app.expectAccessible();
+  await app.tap('Ayşe');
+  await app.see('Advance');
+});
+
 it('takes a lunch that was punched offline out of its shift with one tap', async () => {
   const { manager, employee, start, end, currentQr, totalsOf } = await openNineToFive(stage.server);
   await start(march(13, '09:00'));

@@ -34,6 +34,8 @@ export function useMayShare(): (contents: FileContents) => Promise<boolean> {
     const undecided = UNDECIDED.flatMap((kind) =>
       unsettled[kind] ? say[kind](unsettled[kind]) : [],
     );
+    const { count: negative } = unsettled.negativeGross;
+    if (pricesOrdinaryHours && negative > 0) undecided.push(say.negativeGross(negative));
     const [title, ...others] =
       unpriced.count > 0
         ? [...undecided, say.withoutRate(unpriced.count), namesOf(unpriced)]

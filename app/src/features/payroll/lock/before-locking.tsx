@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
 import { useGo } from '#runtime';
 import { Avatar, Column, ListRow, Notice, Text } from '#ui';
+import { usePeriodLabel } from '../periods';
 import { UNDECIDED, unsettledStrings } from './unsettled-strings';
 
 interface BeforeLockingProps {
@@ -14,8 +15,12 @@ interface BeforeLockingProps {
 export function BeforeLocking({ unsettled, onLeave }: BeforeLockingProps): ReactNode {
   const t = useStrings(unsettledStrings);
   const format = useFormat();
+  const labelOf = usePeriodLabel();
   const go = useGo();
-  const { count, people } = unsettled.hoursWithoutRate;
+  const {
+    hoursWithoutRate: { count, people },
+    negativeGross,
+  } = unsettled;
   const {
     unapproved = 0,
     changed = 0,
@@ -65,6 +70,27 @@ export function BeforeLocking({ unsettled, onLeave }: BeforeLockingProps): React
             />
           ))}
           {count > people.length && <Text color="muted">{t.andMore(count - people.length)}</Text>}
+        </Column>
+      )}
+      {negativeGross.count > 0 && (
+        <Column gap={0}>
+          <Notice title={t.negativeGross(negativeGross.count)} body={t.whyNegative} />
+          {negativeGross.items.map(({ memberId, employee, gross, from, to }) => (
+            <ListRow
+              key={memberId + from}
+              leading={<Avatar name={format.person(employee)} />}
+              title={format.person(employee)}
+              subtitle={labelOf({ from, to })}
+              trailing={gross !== null && <Text variant="strong">{format.money(gross)}</Text>}
+              onPress={() => {
+                onLeave();
+                go.to('Timesheet', { memberId, ...periodOf({ from, to }) });
+              }}
+            />
+          ))}
+          {negativeGross.count > negativeGross.items.length && (
+            <Text color="muted">{t.andMore(negativeGross.count - negativeGross.items.length)}</Text>
+          )}
         </Column>
       )}
     </>
