@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { ensureDemoCompany } from '../../dev/demo/ensure-demo-company';
 import { DEMO_EMPLOYEE, DEMO_MANAGER } from '../../dev/demo/staff';
 import { serverForFile } from '../support/server-for-file';
@@ -7,6 +7,8 @@ const server = await serverForFile();
 
 it('fills every list, even on a Sunday night when the clocks go back', async () => {
   server.clock.set('2026-11-01T03:00:00-05:00');
+  const progress = vi.spyOn(console, 'log').mockReturnValue();
+  onTestFinished(() => progress.mockRestore());
   await ensureDemoCompany(server.services, 'America/New_York');
   const manager = await server.nobody.signIn(server.mailbox, DEMO_MANAGER.email);
   const employee = await server.nobody.signIn(server.mailbox, DEMO_EMPLOYEE.email);
