@@ -3,7 +3,7 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 /** A punch waits for its turn again after each of its dozen queries, so turns must be short. */
 const TURN_MS = 0.7;
 const PAUSE_FOR_URGENT_MS = 4;
-const SORTED_AT_ONCE = 100;
+const SORTED_AT_ONCE = 250;
 
 let urgentCount = 0;
 let lastInLine: Promise<unknown> = Promise.resolve();

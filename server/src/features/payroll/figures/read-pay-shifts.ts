@@ -50,16 +50,19 @@ export const readPayShifts: ShiftsByMember<BriefShift> = async (db, which) => {
     const { count = 0, packed = '' } = rows.get(memberId) ?? {};
     const unpacked: PackedShift[] = JSON.parse(`[${packed}]`);
     if (unpacked.length !== count) throw new Fault("MySQL cut a person's shifts short");
-    return unpacked
-      .map((shift) => ({
-        id: shift[0],
-        startAt: shift[1],
-        endAt: shift[2] === null ? null : shift[1] + shift[2],
-        needsReview: shift[3] === 1,
-        endMethod: shift[4] || null,
-        jobId: shift[5] || null,
-      }))
-      .sort((a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : 1));
+    const own = unpacked.map((shift) => ({
+      id: shift[0],
+      startAt: shift[1],
+      endAt: shift[2] === null ? null : shift[1] + shift[2],
+      needsReview: shift[3] === 1,
+      endMethod: shift[4] || null,
+      jobId: shift[5] || null,
+    }));
+    // They come in the key's order, though MySQL does not promise it. Looking is much quicker than sorting.
+    const isInOrder = own.every(
+      ({ startAt }, index) => index === 0 || startAt > Number(own[index - 1]?.startAt),
+    );
+    return isInOrder ? own : own.sort((a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : 1));
   };
 };
 

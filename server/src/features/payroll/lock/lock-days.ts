@@ -27,6 +27,8 @@ import { announceStatements, storeDays } from './store-days';
 
 /** Further than this from a range, no unlocked shift can change its figures. */
 const NEARBY_DAYS = 4;
+/** MariaDB makes a table of a list of 1,000 values, and then no longer reads along the key. */
+const MEMBERS_AT_ONCE = 500;
 
 /**
  * Stores the figures without locking any member, so that punches go on meanwhile. It then holds
@@ -91,7 +93,7 @@ const readShiftSums = prepared((db, which: Slots<'companyId' | 'memberIds' | key
         between(shifts.startAt, which.startAt, which.endAt),
       ),
     )
-    .groupBy(shifts.memberId),
+    .groupBy(shifts.companyId, shifts.memberId),
 );
 
 /** For each member, a text that differs once their name, or any shift near the range, has changed. */
@@ -102,10 +104,13 @@ async function fingerprints(
   hold: { locking?: true } = {},
 ): Promise<Map<string, string>> {
   const names = await readNames(tx, { companyId, ...hold });
-  const memberIds = names.map(({ id }) => id);
   const nearby = { from: addDays(from, -NEARBY_DAYS), to: addDays(to, NEARBY_DAYS) };
   const span = wallClockOf(timeZone).spanOf(nearby);
-  const sums = await readShiftSums(tx, { companyId, memberIds, ...span });
-  const sumOf = new Map(sums.map(({ id, sum }) => [id, sum]));
+  const sumOf = new Map<string, string>();
+  for (let first = 0; first < names.length; first += MEMBERS_AT_ONCE) {
+    const memberIds = names.slice(first, first + MEMBERS_AT_ONCE).map(({ id }) => id);
+    for (const { id, sum } of await readShiftSums(tx, { companyId, memberIds, ...span }))
+      sumOf.set(id, sum);
+  }
   return new Map(names.map(({ id, displayName }) => [id, `${sumOf.get(id)} ${displayName}`]));
 }
