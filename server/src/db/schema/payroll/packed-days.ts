@@ -8,6 +8,7 @@ import {
 } from '@attendance/domain/calendar';
 import { customType } from 'drizzle-orm/mysql-core';
 import { TEXT_TYPE } from '../columns';
+import { unpackEarlier, type EarlierPacking } from './earlier-packing';
 import type { StoredDay, StoredLine } from './stored-day';
 import {
   areDaysAlike,
@@ -94,8 +95,10 @@ function packDays(days: readonly StoredDay[]): string {
 
 /** Those inside the range. The first release stored the days as they are. */
 export function unpackDays(text: string, { from, to }: DateRange = ALL_DATES): StoredDay[] {
-  const stored: PackedDays | StoredDay[] = JSON.parse(text);
-  if (Array.isArray(stored)) return stored.filter(({ date }) => date >= from && date <= to);
+  const stored: PackedDays | EarlierPacking | StoredDay[] = JSON.parse(text);
+  const isWanted = (date: LocalDate): boolean => date >= from && date <= to;
+  if (Array.isArray(stored)) return stored.filter(({ date }) => isWanted(date));
+  if ('packed' in stored) return unpackEarlier(stored, isWanted);
 
   const valueAt = <Value>(place: number): Value => stored.values[place] as Value;
   const firstDay = toEpochDay(stored.first);
