@@ -254,6 +254,17 @@ describe('an open shift', () => {
     await change({ status: 'active' });
     expect(await openTo(ben)).toEqual([]);
   });
+
+  it('comes from the shifts of someone who is removed, though they are paid for longer', async () => {
+    const { manager, ayse, roster } = await openCounter(server);
+    await roster(ayse, [MON, WED], hours('9-17'));
+    const change = (body) => manager.call('updateMember', { params: { id: ayse.memberId }, body });
+    await change({ status: 'removed' });
+    await change({ leftOn: '2026-03-31' });
+    expect(
+      await manager.call('listUncoveredShifts', { query: { memberId: ayse.memberId, ...WEEK } }),
+    ).toMatchObject({ hasLeft: true, items: [{ date: MON }, { date: WED }] });
+  });
 });
 
 describe('a swap', () => {

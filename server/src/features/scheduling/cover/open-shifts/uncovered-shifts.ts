@@ -25,7 +25,7 @@ import {
   presentOpenShift,
   readOpenShifts,
 } from './open-shift-rows';
-import { hasLeftBy, readAbsentees } from './read-absentees';
+import { readAbsentees } from './read-absentees';
 
 /** Of a longer leave, the first so many. The rest can be opened as they draw near. */
 const DAYS_OPENED = 62;
@@ -106,11 +106,11 @@ async function findUncovered(
     : await loadSchedules(db, companyId, range, [memberId]);
   const isOnLeave = (date: LocalDate): boolean =>
     published.absenceOf(memberId, date) !== null && crew.isOnRota(memberId, date);
-  const { leftOn, worksShifts, displayName } = person;
+  const { status, leftOn, worksShifts, displayName } = person;
+  // Someone who was removed comes no more, though they may be paid until a later last day.
   const isLeftBehind = (date: LocalDate): boolean =>
     leftOn !== null &&
-    date >= leftOn &&
-    hasLeftBy(person, date) &&
+    (status !== 'active' || date > leftOn) &&
     (published.hasDayChange(memberId, date) ||
       (worksShifts && date <= addDays(leftOn, USUAL_DAYS_AFTER_LEAVING)));
 
