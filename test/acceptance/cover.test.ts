@@ -59,6 +59,7 @@ it("opens a leaver's shifts, offers one and fills them all, at a desk", async ()
   expect(await openTo(ben)).toEqual([]);
 
   await desk.open('/rota');
+  await desk.see('2 open shifts are not offered yet');
   await desk.page
     .getByRole('img', { name: /^09–17/ })
     .first()
@@ -71,6 +72,17 @@ it("opens a leaver's shifts, offers one and fills them all, at a desk", async ()
   await desk.tap('Publish');
   await desk.see(/^Published\. /);
   expect(await startsInWeek(manager, cara, WED)).toMatch(/^09:00 09:00 off/);
+});
+
+it('offers cover on the page of someone who deleted their account', async () => {
+  const { manager, ayse, roster } = await openCounter(server);
+  await roster(ayse, [WED, THU], hours('9-17'));
+  await ayse.call('deleteAccount');
+
+  const app = await stage.as(manager);
+  await app.open(`/team/${ayse.memberId}`);
+  await app.tap('Find cover');
+  await app.see('Cover for Former employee', /^Their leaving uncovers 2 shifts/);
 });
 
 it('lets an employee swap, take a shift, say when they cannot work and add a calendar', async () => {

@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useAction, useClient, useGo, useMembership, useToday, useWrite } from '#runtime';
 import { Heading, ListCard, ListRow, useConfirm } from '#ui';
-import { CoverButton, daysAfterLeaving, offerCover } from '../../scheduling/open-shifts';
+import { daysAfterLeaving, offerCover } from '../../scheduling/open-shifts';
 import { memberStrings } from './member-strings';
 
 const CHANGES = {
@@ -76,7 +76,6 @@ export function MemberAccess({ member }: { member: Member }): ReactNode {
 
   return (
     <>
-      {member.leftOn && <CoverButton {...daysAfterLeaving(member.id, member.leftOn, today)} />}
       <Heading>{t.access}</Heading>
       <ListCard>
         {member.account !== 'joined' && (

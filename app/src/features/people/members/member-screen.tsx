@@ -5,12 +5,13 @@ import Coins from 'lucide-react-native/icons/coins';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useFormat, useStrings } from '#i18n';
-import { LastUpdated, useGo } from '#runtime';
+import { LastUpdated, useGo, useToday } from '#runtime';
 import { ListCard, ListRow, Screen, Text } from '#ui';
 import { KioskPinRow } from '../../clock/kiosk-pins';
 import { AdjustmentsRow } from '../../payroll/adjustments';
 import { FinalBalances } from '../../payroll/balances';
 import { LeaveLink } from '../../scheduling/leave';
+import { CoverButton, daysAfterLeaving } from '../../scheduling/open-shifts';
 import { AuditLogRow } from '../../company/audit';
 import { ClaimCard } from './claim-card';
 import { EmploymentRow } from './employment/employment-row';
@@ -30,6 +31,7 @@ export default function MemberScreen(): ReactNode {
         <Screen title={format.person(member.displayName)} actions={<MemberMark member={member} />}>
           <LastUpdated query={query} />
           {member.account === 'claimed' && <ClaimCard member={member} />}
+          <LeaversCover member={member} />
           <MemberRecords member={member} />
           {(member.leftOn !== null || member.status !== 'active') && (
             <FinalBalances memberId={member.id} />
@@ -44,6 +46,12 @@ export default function MemberScreen(): ReactNode {
       )}
     </WithMember>
   );
+}
+
+function LeaversCover({ member }: { member: Member }): ReactNode {
+  const today = useToday();
+  const lastDayAtWork = member.status === 'active' ? member.leftOn : today;
+  return lastDayAtWork && <CoverButton {...daysAfterLeaving(member.id, lastDayAtWork, today)} />;
 }
 
 function MemberRecords({ member }: { member: Member }): ReactNode {

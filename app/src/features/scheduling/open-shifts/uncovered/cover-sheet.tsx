@@ -37,7 +37,7 @@ export function CoverSheet({ days, uncovered, onClose }: CoverSheetProps): React
 
   return (
     <Sheet
-      title={t.coverFor(uncovered.displayName)}
+      title={t.coverFor(format.person(uncovered.displayName))}
       onClose={onClose}
       footer={
         <>

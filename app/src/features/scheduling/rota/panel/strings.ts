@@ -4,6 +4,8 @@ export const strings = translated({
   en: {
     allPublished: 'Everything is published',
     drafts: (count: number) => `${plural(count, 'day is', 'days are')} not published yet`,
+    notOffered: (count: number) =>
+      `${plural(count, 'open shift is', 'open shifts are')} not offered yet`,
     howTo: [
       ['Type', '9-17, 9a-5p, off, or a shift’s number'],
       ['Drag', 'to move; with Ctrl or Alt, to copy'],
@@ -47,6 +49,7 @@ export const strings = translated({
   tr: {
     allPublished: 'Her şey yayımlandı',
     drafts: (count: number) => `${count} gün henüz yayımlanmadı`,
+    notOffered: (count: number) => `${count} açık vardiya henüz duyurulmadı`,
     howTo: [
       ['Yazın', '9-17, boş ya da vardiyanın numarası'],
       ['Sürükleyin', 'taşır; Ctrl ya da Alt ile kopyalar'],

@@ -24,11 +24,12 @@ export function WeekPanel({
   const [firstMissed] = missedMeals;
   const unshown = week.forecastOfOthers;
   const missedCount = missedMeals.length + (unshown?.missedMeals ?? 0);
+  const ofOpenShifts = open.drafts.length > 0 ? t.notOffered(open.drafts.length) : t.allPublished;
 
   return (
     <SidePanel
       title={words.week(week)}
-      subtitle={draftCount > 0 ? t.drafts(draftCount) : t.allPublished}
+      subtitle={draftCount > 0 ? t.drafts(draftCount) : ofOpenShifts}
       footer={
         <>
           {open.rows.length === 0 && (
