@@ -38,7 +38,7 @@ export const PersonRow = memo(function PersonRow({
         <Row grow wrap gap={4}>
           <Column gap={0} style={{ flexGrow: 1, flexShrink: 1 }}>
             <Text variant="strong">{person.displayName}</Text>
-            {status && <Text variant="caption">{status}</Text>}
+            {status ? <Text variant="caption">{status}</Text> : null}
           </Column>
           {concernsOf(format, person, now).map((concern) => (
             <Pill key={concern.label} {...concern} />

@@ -36,12 +36,13 @@ export function HourAxis({ firstHour, hourCount, most = 18 }: Axis & { most?: nu
     hourCycle === 'h23'
       ? timeAt(hour).slice(0, 2)
       : `${hour % 12 || 12}${hour % 24 < 12 ? 'a' : 'p'}`;
+  const hasRoomForName = (step: number): boolean => hourCount - step * every >= every / 2;
   return (
     <View style={styles.axis}>
       {Array.from({ length: Math.ceil(hourCount / every) }, (_, step) => (
         <View key={step} style={[styles.hour, { flex: Math.min(every, hourCount - step * every) }]}>
           <Text variant="tiny" numberOfLines={1}>
-            {nameOf(firstHour + step * every)}
+            {hasRoomForName(step) && nameOf(firstHour + step * every)}
           </Text>
         </View>
       ))}
