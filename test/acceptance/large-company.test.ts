@@ -45,7 +45,7 @@ it('shows that a file and a lock wait for their turn, and then the outcome', asy
 });
 
 it('counts and finds everyone in Team, Live and the pickers, though it fetches only a page', async () => {
-  const { manager, company } = await openPaidWorkplace(server);
+  const { manager, company, employee } = await openPaidWorkplace(server);
   await addCrowd(server.db, company.id, 1100, server.clock.now() - 86_400_000);
   server.clock.advance(3_600_000);
   const app = await stage.as(manager, DESK);
@@ -68,11 +68,17 @@ it('counts and finds everyone in Team, Live and the pickers, though it fetches o
   await app.tap('All 1,102 people');
   await app.see(/^Continue with 1,?102 people/);
 
-  await app.open('/audit');
-  await app.tap('Person: Everyone');
-  await app.type('Search', 'person 1097');
-  await app.tap('Person 1097');
-  await app.page.getByRole('button', { name: 'Person: Person 1097' }).waitFor();
+  const params = { id: employee.memberId };
+  await manager.call('updateMember', { params, body: { role: 'accountant' } });
+  for (const reader of [app, await stage.as(employee, DESK)]) {
+    await reader.open('/audit');
+    await reader.tap('Person: Everyone');
+    await reader.type('Search', 'person 1097');
+    await reader.tap('Person 1097');
+    await reader.page.getByRole('button', { name: 'Person: Person 1097' }).waitFor();
+    await reader.page.reload();
+    await reader.page.getByRole('button', { name: 'Person: Person 1097' }).waitFor();
+  }
 });
 
 it('adds up, approves and publishes for everyone in Reports, Timesheets and the Rota', async () => {
