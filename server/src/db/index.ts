@@ -5,6 +5,7 @@ export * from './exact-keys';
 export * from './failures';
 export * from './ids';
 export * from './insert-all';
+export * from './join-order';
 export * from './matching';
 export * from './prepared';
 export * from './probes';

@@ -4,6 +4,7 @@ import { wallClockOf } from '@attendance/domain/time-zones';
 import { and, eq } from 'drizzle-orm';
 import {
   companyRead,
+  joinedInOrder,
   matching,
   members,
   ofCompany,
@@ -86,7 +87,7 @@ async function isHoliday(
 const readWithDevices = companyRead((db, which: CompanySlots) =>
   db
     .selectDistinct({
-      companyId: members.companyId,
+      companyId: joinedInOrder(members.companyId),
       id: members.id,
       role: members.role,
       followsAllTeams: members.followsAllTeams,

@@ -1,7 +1,7 @@
 import type { Language, Role } from '@attendance/contract';
 import type { Instant } from '@attendance/domain/calendar';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
-import { members, pushDevices, sessions, users, type Queryable } from '#db';
+import { joinedInOrder, members, pushDevices, sessions, users, type Queryable } from '#db';
 import type { MemberKey } from '../../../callers';
 import type { PushToken } from '../../../ports/push-sender';
 import type { PushService } from '../../../ports/push-services';
@@ -23,7 +23,7 @@ export function isLiveSessionOfDevice(now: Instant): SQL | undefined {
   return and(eq(sessions.tokenHash, pushDevices.sessionHash), gt(sessions.expiresAt, now));
 }
 
-/** @param forceIndex The way to the members. Left to choose its own, MariaDB begins by reading every session. */
+/** @param forceIndex The way to the members: their key where `which` names them, and else from their devices. */
 export async function findRecipients(
   db: Queryable,
   forceIndex: 'PRIMARY' | 'one_active_membership',
@@ -32,7 +32,7 @@ export async function findRecipients(
 ): Promise<Recipient[]> {
   const rows = await db
     .select({
-      companyId: members.companyId,
+      companyId: forceIndex === 'PRIMARY' ? joinedInOrder(members.companyId) : members.companyId,
       memberId: members.id,
       role: members.role,
       teamId: members.teamId,
