@@ -21,7 +21,9 @@ it('asks on a phone for what a layout lacks, corrects a name, and remembers the 
   await app.tap('More');
   await app.tap('Payroll file');
   await app.see('This period is not locked');
-  expect((await app.takeFile('Share draft')).name).toBe('draft-payroll-summary-2026-03.csv');
+  await app.tap('Share draft');
+  await app.see('1 statement has a gross below zero');
+  expect((await app.takeFile('Share anyway')).name).toBe('draft-payroll-summary-2026-03.csv');
 
   await lock('2026-03-31');
   await app.tap('Layout: Summary');
