@@ -52,19 +52,11 @@ export function countAttendance(
         worked = worked === NO_WORK ? [stay] : [...worked, stay];
     }
 
-    const counts = {
-      date,
-      lateArrivals: 0,
-      earlyLeaves: 0,
-      absences: 0,
-      leaveDays: 0,
-      sickDays: 0,
-    };
+    const counts = noCounts();
     if (day.leave) counts[COUNT_OF_KIND[day.leave.kind]] += day.leave.days;
     if (worked.length > 0) countPunctuality(counts, day, worked, now);
     else if (!day.leave && (day.due.at(-1)?.endAt ?? Infinity) <= now) counts.absences++;
-    const { lateArrivals, earlyLeaves, absences, leaveDays, sickDays } = counts;
-    if (lateArrivals + earlyLeaves + absences + leaveDays + sickDays > 0) counted.push(counts);
+    if (COUNT_NAMES.some((name) => counts[name] > 0)) counted.push(Object.assign(counts, { date }));
   }
   return counted;
 }
