@@ -17,10 +17,7 @@ export function BeforeLocking({ unsettled, onLeave }: BeforeLockingProps): React
   const format = useFormat();
   const labelOf = usePeriodLabel();
   const go = useGo();
-  const {
-    hoursWithoutRate: { count, people },
-    negativeGross,
-  } = unsettled;
+  const { hoursWithoutRate, negativeGross } = unsettled;
   const {
     unapproved = 0,
     changed = 0,
@@ -51,48 +48,69 @@ export function BeforeLocking({ unsettled, onLeave }: BeforeLockingProps): React
         />
       )}
       {unconfirmed > 0 && <Notice tone="neutral" title={t.unconfirmed(unconfirmed)} />}
-      {count > 0 && (
-        <Column gap={0}>
-          <Notice
-            title={t.withoutRate(count)}
-            body={unsettled.needsEveryRate ? t.waitsForRate : t.staysUnpriced}
-          />
-          {people.map(({ memberId, employee, minutes }) => (
-            <ListRow
-              key={memberId}
-              leading={<Avatar name={format.person(employee)} />}
-              title={format.person(employee)}
-              subtitle={format.duration(minutes)}
-              onPress={() => {
-                onLeave();
-                go.to('Rates', { memberId });
-              }}
-            />
-          ))}
-          {count > people.length && <Text color="muted">{t.andMore(count - people.length)}</Text>}
-        </Column>
-      )}
-      {negativeGross.count > 0 && (
-        <Column gap={0}>
-          <Notice title={t.negativeGross(negativeGross.count)} body={t.whyNegative} />
-          {negativeGross.items.map(({ memberId, employee, gross, from, to }) => (
-            <ListRow
-              key={memberId + from}
-              leading={<Avatar name={format.person(employee)} />}
-              title={format.person(employee)}
-              subtitle={labelOf({ from, to })}
-              trailing={gross !== null && <Text variant="strong">{format.money(gross)}</Text>}
-              onPress={() => {
-                onLeave();
-                go.to('Timesheet', { memberId, ...periodOf({ from, to }) });
-              }}
-            />
-          ))}
-          {negativeGross.count > negativeGross.items.length && (
-            <Text color="muted">{t.andMore(negativeGross.count - negativeGross.items.length)}</Text>
-          )}
-        </Column>
-      )}
+      <PeopleNotice
+        count={hoursWithoutRate.count}
+        title={t.withoutRate(hoursWithoutRate.count)}
+        body={unsettled.needsEveryRate ? t.waitsForRate : t.staysUnpriced}
+        named={hoursWithoutRate.people.map(({ memberId, employee, minutes }) => ({
+          key: memberId,
+          employee,
+          subtitle: format.duration(minutes),
+          onPress: () => {
+            onLeave();
+            go.to('Rates', { memberId });
+          },
+        }))}
+      />
+      <PeopleNotice
+        count={negativeGross.count}
+        title={t.negativeGross(negativeGross.count)}
+        body={t.whyNegative}
+        named={negativeGross.items.map(({ memberId, employee, gross, from, to }) => ({
+          key: memberId + from,
+          employee,
+          subtitle: labelOf({ from, to }),
+          trailing: gross !== null && <Text variant="strong">{format.money(gross)}</Text>,
+          onPress: () => {
+            onLeave();
+            go.to('Timesheet', { memberId, ...periodOf({ from, to }) });
+          },
+        }))}
+      />
     </>
+  );
+}
+
+interface PeopleNoticeProps {
+  count: number;
+  title: string;
+  body: string;
+  /** The first few of them. */
+  named: {
+    key: string;
+    employee: string;
+    subtitle: string;
+    trailing?: ReactNode;
+    onPress: () => void;
+  }[];
+}
+
+function PeopleNotice({ count, title, body, named }: PeopleNoticeProps): ReactNode {
+  const t = useStrings(unsettledStrings);
+  const { person } = useFormat();
+  if (count === 0) return null;
+  return (
+    <Column gap={0}>
+      <Notice title={title} body={body} />
+      {named.map(({ key, employee, ...row }) => (
+        <ListRow
+          key={key}
+          leading={<Avatar name={person(employee)} />}
+          title={person(employee)}
+          {...row}
+        />
+      ))}
+      {count > named.length && <Text color="muted">{t.andMore(count - named.length)}</Text>}
+    </Column>
   );
 }
