@@ -6,6 +6,7 @@ import { Registry } from 'prom-client';
 import { assertWritable } from './db';
 import type { Job } from './feature';
 import { jobs, useCases } from './features';
+import { drainer } from './http/drainer';
 import { observeRequests } from './http/observe-requests';
 import { sendProblem } from './http/send-problem';
 import { serveApi } from './http/serve-api';
@@ -55,6 +56,7 @@ export function createServer(
     return { status: 'ok' };
   });
 
+  const drain = drainer(http);
   let stopJobs: (() => Promise<void>) | undefined;
   return {
     http,
@@ -66,10 +68,7 @@ export function createServer(
       stopJobs = repeatJobs(services, [...jobs, ...own]);
     },
     async close() {
-      // A connection that was busy when closing began would otherwise be kept alive for a minute.
-      const reaper = setInterval(() => http.server.closeIdleConnections(), 100);
-      await Promise.all([http.close(), stopJobs?.()]);
-      clearInterval(reaper);
+      await Promise.all([drain(), stopJobs?.()]);
     },
   };
 }

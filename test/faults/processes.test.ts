@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { connect } from 'node:net';
 import { devNull } from 'node:os';
 import { HOUR } from '@attendance/domain/calendar';
 import { expect, it, onTestFinished } from 'vitest';
@@ -99,6 +100,19 @@ it('takes punches while the mail server hangs, and finishes that request before 
   expect((await signingIn).status).toBe(503);
   expect(await stopping).toBe(0);
   expect(server.output()).not.toMatch(new RegExp(`ayse@|${site.crew[0].token}`));
+});
+
+it('stops although a browser has connected and sent nothing', async () => {
+  const { DATABASE_URL } = await openEmptyDatabase();
+  const metricsPort = await freePort();
+  const server = await startServerProcess({ DATABASE_URL, METRICS_PORT: String(metricsPort) });
+  for (const port of [Number(new URL(server.url).port), metricsPort]) {
+    const silent = connect(port, '127.0.0.1').on('error', () => {});
+    onTestFinished(() => void silent.destroy());
+    await once(silent, 'connect');
+  }
+  await fetch(`${server.url}/health`);
+  expect(await server.stop('SIGTERM')).toBe(0);
 });
 
 it('says in one sentence what to do when it cannot start', async () => {

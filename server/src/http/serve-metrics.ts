@@ -7,7 +7,7 @@ export async function serveMetrics(
   address: { host: string; port: number },
 ): Promise<FastifyInstance> {
   collectDefaultMetrics({ register: metrics });
-  const http = Fastify();
+  const http = Fastify({ forceCloseConnections: true });
   http.get('/metrics', async (_, reply) =>
     reply.type(metrics.contentType).send(await metrics.metrics()),
   );
