@@ -91,6 +91,19 @@ it("replaces a cached zone in its form by a colleague's change, but never over t
   await app.see('No zones yet');
 });
 
+it('keeps the form still when the map fails late', async () => {
+  const { app } = await openZones({ mapLoads: false });
+  const asked = new Promise((resolve) => void app.page.route(MAP_STYLE, resolve));
+  await app.tap('Add zone');
+  const style = await asked;
+  const place = () => app.page.getByLabel('Zone name').boundingBox();
+  const before = await place();
+
+  await style.abort();
+  await app.see("The map couldn't load");
+  expect(await place()).toEqual(before);
+});
+
 it('says who and what depends on a zone before it is deleted', async () => {
   const { manager, employee, zone } = await openWorkplace(stage.server);
   await employee.call('startShift', locationStart(stage.server));

@@ -12,6 +12,7 @@ interface EmptyStateProps {
   body: string;
   tone?: Tone;
   action?: ButtonProps;
+  minHeight?: number;
 }
 
 export function EmptyState({
@@ -20,10 +21,11 @@ export function EmptyState({
   body,
   tone = 'primary',
   action,
+  minHeight,
 }: EmptyStateProps): ReactNode {
   const { ink, ground } = TONES[tone];
   return (
-    <Card align="center" style={{ paddingVertical: 32 }}>
+    <Card align="center" style={{ paddingVertical: 32, minHeight, justifyContent: 'center' }}>
       <Column
         style={{ padding: 14, borderRadius: RADIUS.round, backgroundColor: useColors()[ground] }}
       >

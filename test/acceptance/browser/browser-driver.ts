@@ -116,7 +116,8 @@ export class BrowserDriver implements Driver {
       await this.setOffline(false);
       await Promise.race([answer, this.page.waitForTimeout(1000)]);
     }
-    await answer;
+    // The page moves as its banner goes, and a tap made just then would miss.
+    if ((await answer).ok()) await this.dontSee(/^Offline\./);
   }
 
   /** The next write reaches the server, and its reply never comes back. */

@@ -2,7 +2,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '#i18n';
 import { useDevice } from '#runtime';
-import { Card, LIGHT_COLORS, Notice, useIsWide } from '#ui';
+import { Card, EmptyState, LIGHT_COLORS, useIsWide } from '#ui';
 import type { ZoneMapProps } from '../../../device/ports';
 import { strings } from './strings';
 
@@ -14,7 +14,17 @@ export function MapCard(
   const height = useIsWide() ? 340 : 240;
   const [hasFailed, setHasFailed] = useState(false);
 
-  if (hasFailed) return <Notice icon={MapIcon} title={t.mapFailed} body={t.mapFailedBody} />;
+  // As tall as the map, which can fail at any moment: the form must not move under a finger.
+  if (hasFailed)
+    return (
+      <EmptyState
+        icon={MapIcon}
+        tone="attention"
+        title={t.mapFailed}
+        body={t.mapFailedBody}
+        minHeight={height}
+      />
+    );
   return (
     <Card style={{ height, padding: 0, overflow: 'hidden' }}>
       {/* The map's own ground is light in both themes. */}
