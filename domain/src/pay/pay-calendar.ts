@@ -36,6 +36,7 @@ export class PayCalendar {
   /** Whether any setting makes a day's pay depend on another's figures, a salary aside. */
   private readonly linksDays: boolean;
   private readonly days: readonly CalendarDay[];
+  private readonly startAt: Instant;
   private readonly jobs: Map<string, PayJob>;
   private readonly premiumSpans = new Map<readonly Premium[], (PremiumSpan[] | undefined)[]>();
   private withoutSalaries?: PayCalendar;
@@ -62,6 +63,7 @@ export class PayCalendar {
     this.shiftSpan = this.wallClock.spanOf(widened(shiftDays));
     this.reach = widened(marginDays);
     this.days = calendarDays(terms, this.reach);
+    this.startAt = this.day(0).startAt;
     this.countedDays = this.days.slice(marginDays, -marginDays);
     this.jobs = new Map(terms.jobs?.map(({ id, name }) => [id, { id, name }]));
   }
@@ -99,7 +101,7 @@ export class PayCalendar {
   }
 
   dayAt(instant: Instant): CalendarDay {
-    let day = this.day(Math.floor((instant - this.day(0).startAt) / DAY));
+    let day = this.day(Math.floor((instant - this.startAt) / DAY));
     while (instant < day.startAt) day = this.day(day.index - 1);
     while (instant >= day.endAt) day = this.day(day.index + 1);
     return day;

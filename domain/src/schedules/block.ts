@@ -17,10 +17,7 @@ export interface Block extends BlockTimes {
   worksHoliday?: boolean;
 }
 
-/**
- * One person's blocks on a date, earliest first. People on the same schedule get the very same
- * array, so that work done for it can be shared among them.
- */
+/** One person's blocks on a date, earliest first. */
 export type BlocksOn = (date: LocalDate) => readonly Block[];
 
 /** Wall-clock minutes from the block's start until the clock next shows this time. */

@@ -25,8 +25,6 @@ import {
 const A_SUNDAY = toEpochDay('2000-01-02');
 const DAY_OFF: readonly Block[] = [];
 const NO_LEAVE: readonly LeaveRecord[] = [];
-/** With more different days than this, people have hours of their own, and looking for a match is waste. */
-const MOST_SHARED = 500;
 
 /**
  * The one place that says who works when. A one-day change comes first, then the person's own
@@ -37,11 +35,7 @@ export class Schedules {
   private readonly exceptionsByMember = new Map<string, Map<LocalDate, DayException>>();
   private readonly leaveByMember = new Map<string, LeaveRecord[]>();
 
-  /** @param shared That of the schedules that these differ from in a few days. */
-  constructor(
-    private readonly records: ScheduleRecords,
-    private readonly shared = blockSharer(),
-  ) {
+  constructor(private readonly records: ScheduleRecords) {
     for (const plan of records.plans) kept(this.plansByOwner, plan.ownerId, () => []).push(plan);
     for (const day of records.exceptions)
       kept(this.exceptionsByMember, day.memberId, () => new Map()).set(day.date, day);
@@ -53,10 +47,7 @@ export class Schedules {
     const usual = this.usualBlocksOf(memberId);
     const exceptions = this.exceptionsByMember.get(memberId);
     if (!exceptions) return usual;
-    return (date) => {
-      const blocks = exceptions.get(date)?.blocks;
-      return blocks ? this.shared(blocks) : usual(date);
-    };
+    return (date) => exceptions.get(date)?.blocks ?? usual(date);
   };
 
   /** Without one-day changes. */
@@ -71,7 +62,7 @@ export class Schedules {
       const cycle = this.cycleUnder(own, date);
       if (!cycle) return DAY_OFF;
       const daysIn = toEpochDay(date) - firstDay;
-      return this.shared(cycle[positionInCycle(cycle.length, daysIn)] ?? DAY_OFF);
+      return cycle[positionInCycle(cycle.length, daysIn)] ?? DAY_OFF;
     };
   }
 
@@ -150,10 +141,7 @@ export class Schedules {
 
   /** As they would be once these days were changed. */
   withDays(days: readonly DayException[]): Schedules {
-    return new Schedules(
-      { ...this.records, exceptions: [...this.records.exceptions, ...days] },
-      this.shared,
-    );
+    return new Schedules({ ...this.records, exceptions: [...this.records.exceptions, ...days] });
   }
 
   /** As they would be once every open request, and any further leave, was approved. */
@@ -178,18 +166,6 @@ export class Schedules {
   private cycleUnder(own: Plan | undefined, date: LocalDate): Cycle | null | undefined {
     return own?.cycle ?? termOn(this.plansOf(own?.patternId ?? WHOLE_COMPANY), date)?.cycle;
   }
-}
-
-/** Gives the first array that it saw with the same blocks. */
-function blockSharer(): (blocks: readonly Block[]) => readonly Block[] {
-  const byContent = new Map<string, readonly Block[]>();
-  const byArray = new Map<readonly Block[], readonly Block[]>();
-  const firstLike = (blocks: readonly Block[]): readonly Block[] =>
-    kept(byContent, JSON.stringify(blocks), () => blocks);
-  return (blocks) => {
-    if (blocks.length === 0) return DAY_OFF;
-    return byContent.size >= MOST_SHARED ? blocks : kept(byArray, blocks, firstLike);
-  };
 }
 
 function leaveOn(

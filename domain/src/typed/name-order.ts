@@ -10,6 +10,6 @@ export interface NamedPerson {
 export const ALPHABET = 'tr';
 
 export function byName(alphabet: string = ALPHABET): (a: NamedPerson, b: NamedPerson) => number {
-  const collator = new Intl.Collator(alphabet, { numeric: true });
-  return (a, b) => collator.compare(a.displayName, b.displayName) || (a.id < b.id ? -1 : 1);
+  const { compare } = new Intl.Collator(alphabet, { numeric: true });
+  return (a, b) => compare(a.displayName, b.displayName) || (a.id < b.id ? -1 : 1);
 }

@@ -1,5 +1,13 @@
-import { Column, fillPlaceholders, is, sql, SQL, type Placeholder, type Query } from 'drizzle-orm';
+import {
+  fillPlaceholders,
+  sql,
+  type Column,
+  type Placeholder,
+  type Query,
+  type SQL,
+} from 'drizzle-orm';
 import type { Queryable } from './connection';
+import { readerOf, type RowReader } from './row-reader';
 
 /** The names of what a prepared query is given each time that it runs. */
 export type Slots<Name extends string, Optional extends string = never> = Record<
@@ -15,8 +23,6 @@ export interface Builder<Result> extends PromiseLike<Result> {
   toSQL(): Query;
   _: object | undefined;
 }
-
-type RowReader = (cells: unknown[]) => unknown;
 
 /**
  * The second way to run a query, for one that runs often or has thousands of rows. Its SQL is
@@ -43,25 +49,6 @@ export function prepared<Given, Result>(
       fillPlaceholders(query.params, values),
     );
     return (query.readRow ? (result as unknown[][]).map(query.readRow) : result) as Result;
-  };
-}
-
-/** A group whose cells are all null, as after a left join, is null. An expression comes as the driver reads it. */
-function readerOf(selection: object, next = { cell: 0 }): RowReader {
-  if (is(selection, Column) || is(selection, SQL)) {
-    const cell = next.cell++;
-    if (is(selection, SQL)) return (cells) => cells[cell];
-    return (cells) => (cells[cell] === null ? null : selection.mapFromDriverValue(cells[cell]));
-  }
-  const fields = Object.entries(selection).map(([key, inner]) => ({
-    key,
-    read: readerOf(inner, next),
-  }));
-  return (cells) => {
-    const row: Record<string, unknown> = {};
-    let isEmpty = true;
-    for (const { key, read } of fields) if ((row[key] = read(cells)) !== null) isEmpty = false;
-    return isEmpty ? null : row;
   };
 }
 

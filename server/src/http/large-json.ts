@@ -24,7 +24,23 @@ function leftAfter(value: unknown, allowed: number): number {
   return left;
 }
 
-/** As `schema.parse`, but a long list is taken an item at a time. */
+/** No run is large, unless it is of one item. */
+function* runsOf(items: readonly unknown[]): Generator<unknown[]> {
+  let run: unknown[] = [];
+  let left = VALUES_AT_ONCE;
+  for (const item of items) {
+    left = leftAfter(item, left);
+    if (left < 0 && run.length > 0) {
+      yield run;
+      run = [];
+      left = leftAfter(item, VALUES_AT_ONCE);
+    }
+    run.push(item);
+  }
+  if (run.length > 0) yield run;
+}
+
+/** As `schema.parse`, but a long list is taken in short runs. */
 export async function parsePaced(schema: z.ZodType, value: unknown): Promise<unknown> {
   if (!isLarge(value)) return compiled(schema).parse(value);
   if (
@@ -36,8 +52,12 @@ export async function parsePaced(schema: z.ZodType, value: unknown): Promise<unk
 
   if (schema instanceof z.ZodArray && Array.isArray(value)) {
     const items: unknown[] = [];
-    for await (const item of paced(value))
-      items.push(await parsePaced(schema.element as z.ZodType, item));
+    const element = schema.element as z.ZodType;
+    const whole = compiled(element);
+    for await (const run of paced(runsOf(value))) {
+      if (run.length === 1) items.push(await parsePaced(element, run[0]));
+      else for (const item of run) items.push(whole.parse(item));
+    }
     return items;
   }
   if (schema instanceof z.ZodObject && isComposite(value)) {
@@ -67,7 +87,10 @@ function* piecesOf(value: unknown, before = ''): Generator<string> {
   const comma = (): string => (count++ > 0 ? ',' : '');
   if (Array.isArray(value)) {
     yield `${before}[`;
-    for (const item of value) yield* piecesOf(item, comma());
+    for (const run of runsOf(value)) {
+      if (run.length === 1) yield* piecesOf(run[0], comma());
+      else yield comma() + JSON.stringify(run).slice(1, -1);
+    }
     yield ']';
   } else {
     yield `${before}{`;

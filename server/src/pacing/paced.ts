@@ -8,25 +8,34 @@ const SORTED_AT_ONCE = 250;
 let urgentCount = 0;
 let lastInLine: Promise<unknown> = Promise.resolve();
 
-/** All paced work stands in one line, so a punch waits for one turn however much of it there is. */
-function giveWay(): Promise<unknown> {
-  lastInLine = lastInLine.then(() => (urgentCount > 0 ? sleep(PAUSE_FOR_URGENT_MS) : nextTurn()));
-  return lastInLine;
-}
-
 /** Hands out the items, and lets punches through whenever work on them has had its turn. */
 export function paced<Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncIterable<Item> {
-  return {
-    async *[Symbol.asyncIterator]() {
-      let turnBegan = performance.now();
-      for await (const item of items) {
-        yield item;
-        if (performance.now() - turnBegan < TURN_MS) continue;
-        await giveWay();
-        turnBegan = performance.now();
-      }
-    },
-  };
+  return { [Symbol.asyncIterator]: () => handOut(items) };
+}
+
+// Not inside `paced`: V8 gives each new generator function a hidden class, which slows every caller.
+async function* handOut<Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncGenerator<Item> {
+  const turn = new Turn();
+  for await (const item of items) {
+    yield item;
+    if (turn.isUp) await turn.giveWay();
+  }
+}
+
+/** The same for a loop so busy that a promise for each item would be felt. */
+export class Turn {
+  private began = performance.now();
+
+  get isUp(): boolean {
+    return performance.now() - this.began >= TURN_MS;
+  }
+
+  /** All paced work stands in one line, so a punch waits for one turn however much of it there is. */
+  async giveWay(): Promise<void> {
+    lastInLine = lastInLine.then(() => (urgentCount > 0 ? sleep(PAUSE_FOR_URGENT_MS) : nextTurn()));
+    await lastInLine;
+    this.began = performance.now();
+  }
 }
 
 /** Sorts each half first, since `sort` joins two sorted runs in one pass. */

@@ -2,6 +2,7 @@ import type { DateRange, LocalDate } from '@attendance/domain/calendar';
 import type { PayShift } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable, ShiftRow } from '#db';
 import { inBackground } from '../../../lib/in-background';
+import { Turn } from '../../../pacing/paced';
 import { Refusal } from '../../../refusal';
 import { loadSchedules } from '../../scheduling/schedules';
 import { calculatorFor } from './calculate-figures';
@@ -89,8 +90,11 @@ async function* iterate<Shift extends PayShift>(
   );
   const schedules = await loadingSchedules;
   const calculate = calculatorFor(company, calendar, overrides.schedules?.(schedules) ?? schedules);
-  for await (const batch of batches) {
-    for await (const records of batch) {
+  for await (const [batch, recordsOf] of batches) {
+    const turn = new Turn();
+    for (const member of batch) {
+      if (turn.isUp) await turn.giveWay();
+      const records = recordsOf(member);
       applyOverrides(records, overrides);
       const { figures, hasRow } = calculate(records);
       if (hasRow || memberIds) yield figures;

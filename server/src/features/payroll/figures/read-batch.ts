@@ -1,7 +1,6 @@
 import type { PayCalendar, PayShift, PersonRecords } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable, StoredDay } from '#db';
 import { groupByMember } from '../../../lib/group-by';
-import { paced } from '../../../pacing/paced';
 import { loadJobRates, loadRates } from '../../terms/rates';
 import { readStoredDays } from './locked-days';
 import type { ListedMember } from './member-figures';
@@ -16,13 +15,14 @@ export interface MemberRecords<Shift>
   storedDays: StoredDay[];
 }
 
+/** A person's records are unpacked when they are asked for. */
 export async function readBatch<Shift extends PayShift>(
   db: Queryable,
   company: CompanyRow,
   calendar: PayCalendar,
   batch: readonly ListedMember[],
   readShifts: ShiftsByMember<Shift>,
-): Promise<AsyncIterable<MemberRecords<Shift>>> {
+): Promise<(member: ListedMember) => MemberRecords<Shift>> {
   const { range, reach, shiftSpan, hasJobs, hasDuties } = calendar;
   const memberIds = batch.map((member) => member.id);
   const people = { companyId: company.id, memberIds };
@@ -36,21 +36,18 @@ export async function readBatch<Shift extends PayShift>(
       hasDuties ? readMealWaivers(db, { ...people, ...reach }).then(groupByMember) : null,
       readStoredDays(db, company, calendar, memberIds),
     ]);
-  function* records(): Generator<MemberRecords<Shift>> {
-    for (const member of batch) {
-      const { employment, employments = [] } = employmentOf.get(member.id) ?? {};
-      yield {
-        member,
-        shifts: shiftsOf(member.id),
-        rates: ratesOf.get(member.id) ?? [],
-        jobRates: jobRatesOf?.get(member.id),
-        employment,
-        employments,
-        adjustments: adjustmentsOf.get(member.id),
-        waivedMeals: waiversOf?.get(member.id)?.map(({ date }) => date),
-        storedDays: storedDaysOf(member.id),
-      };
-    }
-  }
-  return paced(records());
+  return (member) => {
+    const { employment, employments = [] } = employmentOf.get(member.id) ?? {};
+    return {
+      member,
+      shifts: shiftsOf(member.id),
+      rates: ratesOf.get(member.id) ?? [],
+      jobRates: jobRatesOf?.get(member.id),
+      employment,
+      employments,
+      adjustments: adjustmentsOf.get(member.id),
+      waivedMeals: waiversOf?.get(member.id)?.map(({ date }) => date),
+      storedDays: storedDaysOf(member.id),
+    };
+  };
 }

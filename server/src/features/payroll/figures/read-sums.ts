@@ -16,9 +16,9 @@ import { storedLineReader } from './stored/stored-lines';
 export interface MemberSums {
   member: ListedMember;
   totals: Totals;
-  days: readonly (Summable & { date: LocalDate })[];
-  /** Their lines, of which those of one job and code may have been joined. */
-  paid: readonly { lines: readonly PayLine[] }[];
+  days: readonly (Summable & { date: LocalDate; lines?: readonly PayLine[] })[];
+  /** Their lines, with those of one job and code joined. Without it, the days have them. */
+  joined?: readonly { lines: readonly PayLine[] }[];
 }
 
 /** The sums of this many person-days are read in a few milliseconds, which a punch may have to wait. */
@@ -36,40 +36,48 @@ const readRows = memberRead((db, which: StoredSlots) => {
 type Row = Awaited<ReturnType<typeof readRows>>[number];
 
 /** For everyone who has a row, by name. Where the range is made of whole locks, no day is read. */
-export async function* sumsOf(
+export function sumsOf(
+  db: Queryable,
+  company: CompanyRow,
+  range: DateRange,
+  among?: readonly string[],
+): AsyncIterable<MemberSums> {
+  const isWhollyLocked = lockedPartOf(company, range)?.to === range.to;
+  return isWhollyLocked
+    ? fromStoredSums(db, company, range, among)
+    : briefFiguresOf(db, company, range, { among });
+}
+
+async function* fromStoredSums(
   db: Queryable,
   company: CompanyRow,
   range: DateRange,
   among?: readonly string[],
 ): AsyncGenerator<MemberSums> {
-  if (lockedPartOf(company, range)?.to !== range.to)
-    return yield* fromFigures(db, company, range, among);
-
   const roster = await readRoster(db, company, range, among);
   const batchSize = Math.ceil(DAYS_AT_ONCE / datesIn(range).length);
   const readLine = storedLineReader();
   const isUsable = (row: Row): row is Row & { json: string } =>
     row.json !== null && row.from >= range.from && row.to <= range.to;
 
-  const batches = readAhead(roster, batchSize, async (batch) => ({
-    batch,
-    rows: await readRows(db, storedScopeOf(company.id, range, idsOf(batch))),
-  }));
+  const batches = readAhead(roster, batchSize, (batch) =>
+    readRows(db, storedScopeOf(company.id, range, idsOf(batch))),
+  );
 
   let done = 0;
-  for await (const { batch, rows } of batches) {
+  for await (const [batch, rows] of batches) {
     if (!rows.every(isUsable))
-      return yield* fromFigures(db, company, range, idsOf(roster.slice(done)));
+      return yield* briefFiguresOf(db, company, range, { among: idsOf(roster.slice(done)) });
     done += batch.length;
     const rowsOf = groupByMember(rows);
     for await (const member of paced(batch)) {
       const days: MemberSums['days'][number][] = [];
-      const paid = rowsOf.get(member.id)?.map((row) => {
+      const joined = rowsOf.get(member.id)?.map((row) => {
         const sums: StoredSums = JSON.parse(row.json);
         datesIn(row).forEach((date, index) => days.push(dayOf(date, sums.days[index])));
         return { lines: sums.lines.map((line) => readLine(line, null)) };
       });
-      if (paid) yield { member, totals: sumTotals(days), days, paid };
+      if (joined) yield { member, totals: sumTotals(days), days, joined };
     }
   }
 }
@@ -81,14 +89,4 @@ function dayOf(
   [workedMinutes, overtimeMinutes, payCents, grossCents]: StoredSums['days'][number] = [0, 0, 0, 0],
 ): MemberSums['days'][number] {
   return { date, workedMinutes, overtimeMinutes, payCents, grossCents, shiftsToReview: 0 };
-}
-
-async function* fromFigures(
-  db: Queryable,
-  company: CompanyRow,
-  range: DateRange,
-  among?: readonly string[],
-): AsyncGenerator<MemberSums> {
-  for await (const { member, totals, days } of briefFiguresOf(db, company, range, { among }))
-    yield { member, totals, days, paid: days };
 }

@@ -17,10 +17,10 @@ export const getReport: UseCase<'getReport'> = async ({ db, clock }, { caller, q
   const parts = new GrossParts(await teamsOfMembers(db, company.id));
   const tallies = new Map(datesIn(range).map((date) => [date, new Tally()]));
   const everyone = sumsOf(db, company, range, among);
-  for await (const { member, totals, days, paid } of everyone) {
+  for await (const { member, totals, days, joined } of everyone) {
     const { id: memberId, displayName: employee, payrollId } = member;
     rows.push({ memberId, employee, payrollId, ...totals });
-    parts.add(memberId, paid);
+    parts.add(memberId, joined ?? days);
     for (const day of days) tallies.get(day.date)?.add(day);
   }
 
@@ -39,7 +39,7 @@ export const getReport: UseCase<'getReport'> = async ({ db, clock }, { caller, q
   const days = [...tallies].map(([date, tally]) => ({ date, ...tally.totals() }));
   return {
     ...(await describePeriod(db, company, range)),
-    ...sumTotals(days),
+    ...sumTotals([...tallies.values()].map((tally) => tally.totals())),
     ...parts.present(),
     rows: shown,
     page: query.search || shown.length < rows.length ? await describePage() : undefined,

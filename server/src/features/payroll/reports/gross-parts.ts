@@ -14,11 +14,11 @@ export class GrossParts {
   /** @param teamOf By member. Those of one team share one object. */
   constructor(private readonly teamOf: ReadonlyMap<string, Named>) {}
 
-  add(memberId: string, parts: readonly { lines: readonly PayLine[] }[]): void {
+  add(memberId: string, parts: readonly { lines?: readonly PayLine[] }[]): void {
     const team = this.teamOf.get(memberId) ?? null;
     const byJob = this.sums.get(team) ?? new JobSums();
     this.sums.set(team, byJob);
-    for (const { lines } of parts) byJob.add(lines);
+    for (const { lines } of parts) if (lines) byJob.add(lines);
   }
 
   present(): Pick<Report, 'byCode' | 'byJob' | 'byTeam'> {
