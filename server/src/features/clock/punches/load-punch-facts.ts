@@ -2,9 +2,8 @@ import type { Instant, Span } from '@attendance/domain/calendar';
 import { needsSchedule, type PunchFacts, type ScanVerdict } from '@attendance/domain/punches';
 import { MAX_OPEN_SHIFT, MAX_PUNCH_AGE } from '@attendance/domain/shifts';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import type { CompanyRow, ShiftRow, Transaction } from '#db';
+import type { CompanyRow, ShiftRow, Transaction, ZoneRow } from '#db';
 import { checkQr } from '../../company/qr';
-import { zonesInUse } from '../../company/zones';
 import { loadBreakSetting } from '../../terms/pay-rules';
 import { isGoodReserveCode, readDisplaysOfCodes } from '../displays';
 import { readUndecidedKioskPunches } from '../requests';
@@ -13,31 +12,24 @@ import { loadBlocks } from './load-blocks';
 import type { ReceivedPunch } from './punch-records';
 import { beganWithSwitch, loadSwitchedShifts } from './switch-job';
 
-/** Reads what a whole batch needs besides its timecards, and nothing that none of its punches does. */
+/** Reads what a whole batch needs besides its timecards and zones, and nothing that none of its punches does. */
 export async function loadPunchFacts(
   tx: Transaction,
   batch: readonly ReceivedPunch[],
   cards: readonly Timecard[],
-): Promise<(punch: ReceivedPunch, card: Timecard) => PunchFacts<ShiftRow>> {
-  const starts = batch.filter(({ kind }) => kind === 'start');
-  const [zones, displays, undecidedAt, blocks, breakSettings, switchedShiftsOf] = await Promise.all(
-    [
-      starts.length > 0
-        ? zonesInUse(
-            tx,
-            starts.map(({ companyId }) => companyId),
-          )
-        : [],
-      readDisplaysOfCodes(tx, batch),
-      readUndecidedKioskPunches(
-        tx,
-        batch.filter(({ method }) => method === 'kiosk'),
-      ),
-      loadNeededBlocks(tx, batch, cards),
-      loadBreakSettings(tx, batch, cards),
-      loadSwitchedShifts(tx, cards),
-    ],
-  );
+): Promise<
+  (punch: ReceivedPunch, card: Timecard, zones: readonly ZoneRow[]) => PunchFacts<ShiftRow>
+> {
+  const [displays, undecidedAt, blocks, breakSettings, switchedShiftsOf] = await Promise.all([
+    readDisplaysOfCodes(tx, batch),
+    readUndecidedKioskPunches(
+      tx,
+      batch.filter(({ method }) => method === 'kiosk'),
+    ),
+    loadNeededBlocks(tx, batch, cards),
+    loadBreakSettings(tx, batch, cards),
+    loadSwitchedShifts(tx, cards),
+  ]);
 
   function checkScan(
     { qrPayload = '', happenedAt }: ReceivedPunch,
@@ -47,7 +39,7 @@ export async function loadPunchFacts(
     return checkQr(company, qrPayload, happenedAt);
   }
 
-  return (punch, { company, member, shifts }) => ({
+  return (punch, { company, member, shifts }, zones) => ({
     shifts,
     zones: zones.filter(({ companyId }) => companyId === company.id),
     lockedUntil: lockedUntilFor(company, member),

@@ -4,7 +4,9 @@ import { decidePunch, needsManager, type PunchDecision } from '@attendance/domai
 import { MAX_OPEN_SHIFT, MAX_PUNCH_AGE } from '@attendance/domain/shifts';
 import { LONGEST_BREAK } from '@attendance/domain/workday';
 import { insertAll, inTransaction, punches, type NewPunchRow, type ShiftRow } from '#db';
+import { inBackground } from '../../../lib/in-background';
 import type { Services } from '../../../services';
+import { zonesInUse } from '../../company/zones';
 import { fileGapRequest, fileKioskRequest } from '../requests';
 import {
   CLOSED_BY_SERVER,
@@ -33,13 +35,27 @@ export function recordPunches(
   batch: ReceivedPunch[],
 ): Promise<(PunchOutcome | undefined)[]> {
   const since = Math.min(...batch.map(earliestReachOf));
+  // No member's lock guards these, so they are read while it is taken. They are asked for first, so
+  // that a transaction never waits for a second connection.
+  const starts = batch.filter(({ kind }) => kind === 'start');
+  const unguarded = inBackground(
+    Promise.all([
+      starts.length > 0
+        ? zonesInUse(
+            db,
+            starts.map(({ companyId }) => companyId),
+          )
+        : [],
+      loadRotaJobs(db, starts),
+    ]),
+  );
   return inTransaction(db, async (tx) => {
     const now = clock();
     const cards = await loadTimecards(tx, batch, { now, since, skipBusy: true });
-    const [known, factsOf, withJob] = await Promise.all([
+    const [known, factsOf, [zones, withJob]] = await Promise.all([
       readFirstOutcomes(tx, batch),
       loadPunchFacts(tx, batch, cards),
-      loadRotaJobs(tx, batch),
+      unguarded,
     ]);
 
     const rows: NewPunchRow[] = [];
@@ -52,7 +68,7 @@ export function recordPunches(
         return { refusal: 'forbidden' };
 
       const punch = withJob(sent, card);
-      const decision = decidePunch(punch, factsOf(punch, card));
+      const decision = decidePunch(punch, factsOf(punch, card, zones));
       const { row, outcome } = enterOn(card, punch, decision);
       rows.push(row);
       if (row.verdict === 'sent_for_approval') forApproval.push({ punch, ...decision });
