@@ -1,4 +1,4 @@
-import { DAY, toIso } from './durations';
+import { DAY } from './durations';
 
 /** `YYYY-MM-DD`. Such strings sort and compare in calendar order. */
 export type LocalDate = string;
@@ -23,7 +23,7 @@ export function toEpochDay(date: LocalDate): number {
 export function fromEpochDay(epochDay: number): LocalDate {
   const known = datesByDay.get(epochDay);
   if (known) return known;
-  const date = toIso(epochDay * DAY).slice(0, 10);
+  const date = new Date(epochDay * DAY).toISOString().slice(0, 10);
   if (Number.isInteger(epochDay) && date >= EARLIEST_DATE && date <= LATEST_DATE) {
     datesByDay.set(epochDay, date);
     daysByDate.set(date, epochDay);

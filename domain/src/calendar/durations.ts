@@ -11,11 +11,3 @@ export const MINUTES_PER_DAY = 24 * 60;
 export function floorToMinute(instant: Instant): Instant {
   return Math.floor(instant / MINUTE) * MINUTE;
 }
-
-export function toIso(instant: Instant): string {
-  return new Date(instant).toISOString();
-}
-
-export function isoOrNull(instant: Instant | null): string | null {
-  return instant === null ? null : toIso(instant);
-}

@@ -1,6 +1,7 @@
 export * from './dated';
 export * from './dates';
 export * from './durations';
+export * from './iso';
 export * from './months';
 export * from './pay-periods';
 export * from './spans';

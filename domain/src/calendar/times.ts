@@ -16,4 +16,4 @@ export function fromMinuteOfDay(minute: number): LocalTime {
   return `${twoDigitsOf(Math.floor(minute / 60) % 24)}:${twoDigitsOf(minute % 60)}`;
 }
 
-const twoDigitsOf = (part: number): string => String(part).padStart(2, '0');
+const twoDigitsOf = (part: number): string => (part < 10 ? `0${part}` : String(part));

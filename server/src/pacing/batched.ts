@@ -7,8 +7,9 @@ interface Waiting<Item, Result> {
 }
 
 const MAX_BATCH = 100;
-/** With this many waiting, a second batch uses the time that the first spends in the database. */
+/** With this many waiting, another batch uses the time that the first spends in the database. */
 const CROWD = 12;
+const MAX_RUNNING = 2;
 
 /**
  * Turns work on many items into a call for one. Calls made while a batch runs share the next, so
@@ -46,7 +47,8 @@ export function batched<Item, Result>(
   }
 
   function schedule(): void {
-    const isWorthIt = running === 0 ? queue.length > 0 : running === 1 && queue.length >= CROWD;
+    const isWorthIt =
+      running === 0 ? queue.length > 0 : running < MAX_RUNNING && queue.length >= CROWD;
     if (!isWorthIt || isScheduled) return;
     running++;
     isScheduled = true;

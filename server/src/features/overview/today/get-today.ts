@@ -9,11 +9,13 @@ import { readLooseEnds } from '../../clock/loose-ends';
 import { closeOverdueShiftsFor, presentShift, shiftsDuring } from '../../clock/shifts';
 import { everyZoneOf } from '../../company/zones';
 import { readUnreadCounts } from '../../messaging/messages';
+import { loadPayTerms } from '../../payroll/figures';
 import { presentMe } from '../../people/account';
+import { loadLeaveTypes } from '../../terms/leave-types';
+import { ownTermsOf } from './own-terms';
+import { plannedDaysOf } from './planned-days';
 import { readAccount } from './read-account';
 import { readMonthPay } from './read-month-pay';
-import { readOwnTerms } from './read-own-terms';
-import { readPlannedDays } from './read-planned-days';
 
 const DAYS_AHEAD = 14;
 /** Long enough to be seen after a long weekend. */
@@ -26,8 +28,11 @@ export const getToday: UseCase<'getToday'> = (services, { caller }) =>
 async function readToday(services: Services, caller: MemberCaller): Promise<Today> {
   const { db, clock } = services;
   const { companyId, memberId } = caller;
-  const [account] = await Promise.all([
+  const [account, terms, zones, leaveTypes] = await Promise.all([
     readAccount(db, caller),
+    loadPayTerms(db, companyId),
+    everyZoneOf(db, companyId),
+    loadLeaveTypes(db, companyId),
     closeOverdueShiftsFor(services, caller),
   ]);
   const { company, membership } = account;
@@ -35,21 +40,14 @@ async function readToday(services: Services, caller: MemberCaller): Promise<Toda
   const today = wallClock.dateAt(clock());
   const range = { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD) };
 
-  const [
-    shifts,
-    zones,
-    { month, schedules },
-    unread,
-    { looseEnds, endRequests, settledIds },
-    terms,
-  ] = await Promise.all([
-    shiftsDuring(db, caller, wallClock.spanOf(range)),
-    everyZoneOf(db, companyId),
-    readMonthPay(db, account, clock(), range.to),
-    readUnreadCounts(db, caller),
-    readLooseEnds(db, company, caller, clock()),
-    readOwnTerms(db, caller, today, range),
-  ]);
+  const [shifts, { month, basis }, unread, { looseEnds, endRequests, settledIds }] =
+    await Promise.all([
+      shiftsDuring(db, caller, wallClock.spanOf(range)),
+      readMonthPay(db, account, terms, clock(), range.to),
+      readUnreadCounts(db, caller),
+      readLooseEnds(db, company, caller, clock()),
+    ]);
+  const plans = { schedules: basis.schedules, holidays: terms.holidays, wallClock };
   return {
     memberId,
     shifts: shifts.map(presentShift),
@@ -60,9 +58,10 @@ async function readToday(services: Services, caller: MemberCaller): Promise<Toda
     endRequests: endRequests.filter(
       ({ decidedAt }) => !decidedAt || clock() - Date.parse(decidedAt) < DECISION_SHOWN_FOR,
     ),
-    days: await readPlannedDays(db, membership, schedules, wallClock, range),
+    days: plannedDaysOf(membership, plans, range),
     zones: zones.filter(({ archived }) => !archived),
-    ...terms,
+    ...ownTermsOf(terms, basis.terms, today, range),
+    sickTypeId: leaveTypes.find(({ kind, archived }) => kind === 'sick' && !archived)?.id ?? null,
     month,
     me: presentMe(account, caller, clock()),
     unread,

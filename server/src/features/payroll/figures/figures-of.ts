@@ -6,7 +6,7 @@ import { Turn } from '../../../pacing/paced';
 import { Refusal } from '../../../refusal';
 import { loadSchedules } from '../../scheduling/schedules';
 import { calculatorFor } from './calculate-figures';
-import { loadCalendar, type TermOverrides } from './load-calendar';
+import { loadCalendar, type PayTerms, type TermOverrides } from './load-calendar';
 import type { ListedMember, MemberFigures } from './member-figures';
 import { readAhead } from './read-ahead';
 import { readBatch, type MemberRecords } from './read-batch';
@@ -25,6 +25,8 @@ interface FiguresScope {
   among?: readonly string[];
   /** The rows of `memberIds`, from a caller who has read them. */
   roster?: readonly ListedMember[];
+  /** From a caller who has read them. */
+  terms?: PayTerms;
   overrides?: TermOverrides;
   /** For a caller who goes on to read later days from the figures' `schedules`. */
   schedulesThrough?: LocalDate;
@@ -73,7 +75,7 @@ async function* iterate<Shift extends PayShift>(
   scope: FiguresScope = {},
 ): AsyncGenerator<MemberFigures<Shift>> {
   const { memberIds, among = memberIds, overrides = {}, schedulesThrough = range.to } = scope;
-  const loadingCalendar = loadCalendar(db, company, range, overrides, among);
+  const loadingCalendar = loadCalendar(db, company, range, overrides, among, scope.terms);
   const loadingSchedules = inBackground(
     loadingCalendar.then(({ reach }) => {
       const to = schedulesThrough > reach.to ? schedulesThrough : reach.to;

@@ -1,6 +1,6 @@
 export { describePeriod } from './describe-period';
 export { briefFiguresOf, figuresOf, figuresOfMember } from './figures-of';
-export type { TermOverrides } from './load-calendar';
+export { loadPayTerms, type PayTerms, type TermOverrides } from './load-calendar';
 export { lockOfPeriod } from './lock-of-period';
 export type { DayFigures, MemberFigures } from './member-figures';
 export { peopleSought } from './people-sought';

@@ -9,7 +9,7 @@ import {
 } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import type { CompanyRow, Queryable } from '#db';
+import type { CompanyRow, JobRow, Queryable } from '#db';
 import { loadHolidays } from '../../terms/holidays';
 import { loadJobs } from '../../terms/jobs';
 import { loadPayPolicies } from '../../terms/pay-rules';
@@ -25,19 +25,34 @@ export interface TermOverrides {
   spells?: readonly EmploymentSpell[];
 }
 
+/** Those of a company that every day's pay rests on. */
+export interface PayTerms {
+  policies: DatedPolicy[];
+  /** All of them, since one before a range takes its minutes out of the week's count. */
+  holidays: Holiday[];
+  jobs: JobRow[];
+}
+
+export async function loadPayTerms(db: Queryable, companyId: string): Promise<PayTerms> {
+  const [policies, holidays, jobs] = await Promise.all([
+    loadPayPolicies(db, companyId),
+    loadHolidays(db, companyId),
+    loadJobs(db, companyId),
+  ]);
+  return { policies, holidays, jobs };
+}
+
 export async function loadCalendar(
   db: Queryable,
   company: CompanyRow,
   range: DateRange,
   overrides: TermOverrides,
   memberIds?: readonly string[],
+  known?: PayTerms,
 ): Promise<PayCalendar> {
   const countsMonthAnyway = range.from.endsWith('-01') || Boolean(overrides.rates);
-  const [policies, holidays, jobs, countsMonth] = await Promise.all([
-    loadPayPolicies(db, company.id),
-    // All of them, since one before the range takes its minutes out of the week's count.
-    loadHolidays(db, company.id),
-    loadJobs(db, company.id),
+  const [{ policies, holidays, jobs }, countsMonth] = await Promise.all([
+    known ?? loadPayTerms(db, company.id),
     countsMonthAnyway || hasAnySalary(db, company.id, memberIds),
   ]);
   const terms = {

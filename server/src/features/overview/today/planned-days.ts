@@ -1,25 +1,27 @@
 import type { Today } from '@attendance/contract';
 import { expectedDaysIn } from '@attendance/domain/attendance';
 import { toIso, type DateRange, type WallClock } from '@attendance/domain/calendar';
-import { isInSpells } from '@attendance/domain/pay';
+import { isInSpells, type Holiday } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
-import type { MemberRow, Queryable } from '#db';
+import type { MemberRow } from '#db';
 import { spellsOf } from '../../company/memberships';
-import { loadHolidays } from '../../terms/holidays';
 
-export async function readPlannedDays(
-  db: Queryable,
+interface Plans {
+  schedules: Schedules;
+  holidays: readonly Holiday[];
+  wallClock: WallClock;
+}
+
+export function plannedDaysOf(
   member: MemberRow,
-  schedules: Schedules,
-  wallClock: WallClock,
+  { schedules, holidays, wallClock }: Plans,
   range: DateRange,
-): Promise<Today['days']> {
-  const { companyId, id: memberId } = member;
+): Today['days'] {
   const spells = spellsOf(member);
-  const holidays = await loadHolidays(db, companyId);
+  const blocksOn = schedules.blocksOf(member.id);
   const daysOf = expectedDaysIn(range, { wallClock, schedules, holidays, graceMinutesOn: () => 0 });
 
-  return daysOf(memberId, []).map(({ span, blocks, absence, excusedMinutes }) => {
+  return daysOf(member.id, []).map(({ span, blocks, absence, excusedMinutes }) => {
     const date = wallClock.dateAt(span.startAt);
     return {
       date,
@@ -30,7 +32,7 @@ export async function readPlannedDays(
         startAt: toIso(startAt),
         endAt: toIso(endAt),
       })),
-      hours: [...schedules.blocksOf(memberId)(date)],
+      hours: [...blocksOn(date)],
       holidayName: holidays.find((holiday) => holiday.date === date)?.name ?? null,
     };
   });

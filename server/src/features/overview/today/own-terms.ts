@@ -1,0 +1,23 @@
+import type { Today } from '@attendance/contract';
+import type { DateRange, LocalDate } from '@attendance/domain/calendar';
+import { jobChoicesOn, policyOn, rateOn } from '@attendance/domain/pay';
+import type { MemberFigures, PayTerms } from '../../payroll/figures';
+
+/** What a phone needs of a person's terms to offer their jobs, and to count their time as pay will. */
+export function ownTermsOf(
+  { policies, jobs }: PayTerms,
+  { rates, jobRates = [] }: MemberFigures['terms'],
+  today: LocalDate,
+  range: DateRange,
+): Pick<Today, 'jobs' | 'payRules' | 'exempt'> {
+  const earliest = policyOn(policies, range.from).from;
+  const inUse = jobs.filter(({ archived }) => !archived);
+  return {
+    jobs: jobChoicesOn(today, inUse, { rates, jobRates }),
+    // Premiums move no minute.
+    payRules: policies
+      .filter(({ from }) => earliest <= from && from <= range.to)
+      .map((policy) => ({ ...policy, premiums: [] })),
+    exempt: rateOn(rates, today).exempt,
+  };
+}
