@@ -21,7 +21,7 @@ const EMAIL = /^[^\s\p{C}@"<>(),;:\\[\]]{1,64}@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+
 const anyInstant = z
   .string()
   // ISO 8601 lets the seconds be left out.
-  .overwrite((value) => value.replace(/T\d\d:\d\d(?!:)/, '$&:00'))
+  .overwrite((value) => (value[16] === ':' ? value : value.replace(/T\d\d:\d\d(?!:)/, '$&:00')))
   .check(
     z.iso.datetime({
       offset: true,

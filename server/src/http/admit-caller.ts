@@ -25,16 +25,17 @@ export async function admitCaller(
   const token = tokenIn(authorization);
   if (isKeyToken(token)) return admitKey(services, access, token);
 
-  const user = await findSession(services, token);
-  if (!user) {
+  const session = await findSession(services, token);
+  if (!session) {
     const display = await findDisplay(services.db, token);
     if (display && access === 'display') return display;
     throw new Refusal(display ? 'forbidden' : 'unauthenticated');
   }
+  const { caller: user } = session;
   if (access === 'user') return user;
   if (access === 'display') throw new Refusal('forbidden');
 
-  const membership = await findCurrentMembership(services, user.userId);
+  const membership = await findCurrentMembership(services, user.userId, session.membership);
   const scope = membership && (access === 'member' ? 'own' : scopeOf(membership.role, access));
   if (!scope) throw new Refusal('forbidden');
   const reach = await reachOf(services.db, membership, scope);

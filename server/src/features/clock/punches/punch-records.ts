@@ -51,11 +51,7 @@ const hasKeyIn = (keys: Placeholder): SQL =>
 
 /** Nearly every punch is new, and MySQL takes longer to plan the joins than to find that out. */
 const readAny = prepared((db, { keys }: Slots<'keys'>) =>
-  db
-    .select({ id: punches.id })
-    .from(punches, { forceIndex: 'once' })
-    .where(hasKeyIn(keys))
-    .limit(1),
+  db.select({ id: punches.id }).from(punches, { forceIndex: 'once' }).where(hasKeyIn(keys)),
 );
 
 const readRows = prepared((db, { keys }: Slots<'keys'>) => {

@@ -11,15 +11,16 @@ export interface Membership extends MemberKey {
   leftOn: LocalDate | null;
 }
 
+export const membershipColumns = {
+  companyId: members.companyId,
+  memberId: members.id,
+  role: members.role,
+  leftOn: members.leftOn,
+};
+
 const readMemberships = prepared((db, { userIds }: Slots<'userIds'>) =>
   db
-    .select({
-      userId: members.userId,
-      companyId: members.companyId,
-      memberId: members.id,
-      role: members.role,
-      leftOn: members.leftOn,
-    })
+    .select({ userId: members.userId, membership: membershipColumns })
     .from(members)
     .where(and(inList(members.userId, userIds), eq(members.isActive, 1))),
 );
@@ -27,7 +28,7 @@ const readMemberships = prepared((db, { userIds }: Slots<'userIds'>) =>
 const lookUp = oncePerServer(({ db }: Services) =>
   batched<string, Membership>(async (userIds) => {
     const rows = await readMemberships(db, { userIds });
-    const byUser = new Map(rows.map(({ userId, ...membership }) => [userId, membership]));
+    const byUser = new Map(rows.map(({ userId, membership }) => [userId, membership]));
     return userIds.map((userId) => byUser.get(userId));
   }),
 );

@@ -1,11 +1,12 @@
 import { MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
-import { and, gt } from 'drizzle-orm';
+import { and, getTableColumns, gt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { inList, prepared, sessionRevocations, sessions, type Slots } from '#db';
+import { inList, matching, members, prepared, sessionRevocations, sessions, type Slots } from '#db';
 import type { UserCaller } from '../../../callers';
 import { hashToken } from '../../../lib/secrets';
 import { batched } from '../../../pacing/batched';
 import { oncePerServer, type Services } from '../../../services';
+import { membershipColumns, type Membership } from '../../company/memberships';
 import { renewSessions, SESSION_LIFETIME } from './renew-sessions';
 
 const CACHE_LIFETIME = 5 * MINUTE;
@@ -14,10 +15,17 @@ const REVOCATION_DELAY = SECOND;
 
 const readAlive = prepared((db, { hashes, now }: Slots<'hashes' | 'now'>) =>
   db
-    .select()
+    .select({ ...getTableColumns(sessions), membership: membershipColumns })
     .from(sessions)
+    .leftJoin(members, matching(members, { userId: sessions.userId, isActive: 1 }))
     .where(and(inList(sessions.tokenHash, hashes), gt(sessions.expiresAt, now))),
 );
+
+export interface Session {
+  caller: UserCaller;
+  /** Only where it was read just now, along with the session. */
+  membership?: Membership | null;
+}
 
 /** Holds which user a session is, and never a role or status. */
 class SessionCache {
@@ -29,19 +37,19 @@ class SessionCache {
 
   constructor(private readonly services: Services) {}
 
-  async find(sessionHash: string): Promise<UserCaller | undefined> {
+  async find(sessionHash: string): Promise<Session | undefined> {
     const now = this.services.clock();
     if (Math.abs(now - this.revocations.checkedAt) >= REVOCATION_DELAY)
       await this.checkRevocations(null);
     const entry = this.cached.get(sessionHash);
-    if (entry && Math.abs(now - entry.loadedAt) < CACHE_LIFETIME) return entry.caller;
+    if (entry && Math.abs(now - entry.loadedAt) < CACHE_LIFETIME) return { caller: entry.caller };
 
     const { timesCleared } = this;
-    const caller = await this.load(sessionHash);
+    const session = await this.load(sessionHash);
     // A session read just before it was ended must not go back in after the cache was cleared.
-    if (caller && timesCleared === this.timesCleared)
-      this.cached.set(sessionHash, { caller, loadedAt: now });
-    return caller;
+    if (session && timesCleared === this.timesCleared)
+      this.cached.set(sessionHash, { caller: session.caller, loadedAt: now });
+    return session;
   }
 
   clear(): void {
@@ -57,7 +65,7 @@ class SessionCache {
     return [];
   });
 
-  private readonly load = batched<string, UserCaller>(async (hashes) => {
+  private readonly load = batched<string, Session>(async (hashes) => {
     const { db, clock } = this.services;
     const now = clock();
     const sessionExpiresAt = now + SESSION_LIFETIME;
@@ -66,14 +74,18 @@ class SessionCache {
     await renewSessions(this.services, due, sessionExpiresAt);
     return hashes.map((sessionHash) => {
       const row = rows.find(({ tokenHash }) => tokenHash === sessionHash);
-      return row && { userId: row.userId, sessionHash, sessionExpiresAt };
+      if (!row) return undefined;
+      return {
+        caller: { userId: row.userId, sessionHash, sessionExpiresAt },
+        membership: row.membership,
+      };
     });
   });
 }
 
 const sessionCache = oncePerServer((services: Services) => new SessionCache(services));
 
-export function findSession(services: Services, token: string): Promise<UserCaller | undefined> {
+export function findSession(services: Services, token: string): Promise<Session | undefined> {
   return sessionCache(services).find(hashToken(token));
 }
 

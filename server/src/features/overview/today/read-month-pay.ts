@@ -6,7 +6,6 @@ import {
   type Instant,
   type LocalDate,
 } from '@attendance/domain/calendar';
-import { forOvertimeAlone } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, MemberRow, Queryable } from '#db';
 import { Refusal } from '../../../refusal';
@@ -30,13 +29,12 @@ export async function readMonthPay(
   const { from, to } = rangeOfMonth(month);
   const reached = addDays(today, DAYS_THAT_WORK_REACHES);
   const range = { from, to: reached < to ? reached : to };
-  const overrides = { policies: forOvertimeAlone };
   const scope = {
     memberIds: [membership.id],
     roster: [membership],
     terms,
     schedulesThrough,
-    overrides,
+    isForOvertimeAlone: true,
   };
   for await (const figures of briefFiguresOf(db, company, range, scope))
     return { month: { month, pay: figures.totals.pay }, basis: figures };

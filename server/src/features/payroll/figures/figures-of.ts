@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate } from '@attendance/domain/calendar';
-import type { PayShift } from '@attendance/domain/pay';
+import { forOvertimeAlone, type PayShift } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable, ShiftRow } from '#db';
 import { inBackground } from '../../../lib/in-background';
 import { Turn } from '../../../pacing/paced';
@@ -28,6 +28,8 @@ interface FiguresScope {
   /** From a caller who has read them. */
   terms?: PayTerms;
   overrides?: TermOverrides;
+  /** Leaves out what no overtime rests on, so that only minutes and `pay` are right. */
+  isForOvertimeAlone?: boolean;
   /** For a caller who goes on to read later days from the figures' `schedules`. */
   schedulesThrough?: LocalDate;
 }
@@ -74,12 +76,21 @@ async function* iterate<Shift extends PayShift>(
   range: DateRange,
   scope: FiguresScope = {},
 ): AsyncGenerator<MemberFigures<Shift>> {
-  const { memberIds, among = memberIds, overrides = {}, schedulesThrough = range.to } = scope;
+  const { memberIds, among = memberIds, schedulesThrough = range.to, isForOvertimeAlone } = scope;
+  const overrides: TermOverrides = isForOvertimeAlone
+    ? { policies: forOvertimeAlone }
+    : (scope.overrides ?? {});
   const loadingCalendar = loadCalendar(db, company, range, overrides, among, scope.terms);
   const loadingSchedules = inBackground(
     loadingCalendar.then(({ reach }) => {
       const to = schedulesThrough > reach.to ? schedulesThrough : reach.to;
-      return loadSchedules(db, company.id, { from: reach.from, to }, among);
+      return loadSchedules(
+        db,
+        company.id,
+        { from: reach.from, to },
+        among,
+        overrides.schedules ? 'all' : 'followed',
+      );
     }),
   );
   const [calendar, roster] = await Promise.all([
@@ -88,7 +99,7 @@ async function* iterate<Shift extends PayShift>(
   ]);
   const batchSize = Math.ceil(daysAtOnce / (calendar.countedDays.length + 7));
   const batches = readAhead(roster, batchSize, (batch) =>
-    readBatch(db, company, calendar, batch, readShifts),
+    readBatch(db, company, calendar, batch, readShifts, isForOvertimeAlone),
   );
   const schedules = await loadingSchedules;
   const calculate = calculatorFor(company, calendar, overrides.schedules?.(schedules) ?? schedules);

@@ -22,6 +22,7 @@ export async function readBatch<Shift extends PayShift>(
   calendar: PayCalendar,
   batch: readonly ListedMember[],
   readShifts: ShiftsByMember<Shift>,
+  skipsAdjustments = false,
 ): Promise<(member: ListedMember) => MemberRecords<Shift>> {
   const { range, reach, shiftSpan, hasJobs, hasDuties } = calendar;
   const memberIds = batch.map((member) => member.id);
@@ -32,7 +33,7 @@ export async function readBatch<Shift extends PayShift>(
       loadRates(db, company.id, memberIds),
       hasJobs ? loadJobRates(db, company.id, memberIds) : null,
       readEmployment(db, people, calendar),
-      readAdjustments(db, { ...people, ...range }).then(groupByMember),
+      skipsAdjustments ? null : readAdjustments(db, { ...people, ...range }).then(groupByMember),
       hasDuties ? readMealWaivers(db, { ...people, ...reach }).then(groupByMember) : null,
       readStoredDays(db, company, calendar, memberIds),
     ]);
@@ -45,7 +46,7 @@ export async function readBatch<Shift extends PayShift>(
       jobRates: jobRatesOf?.get(member.id),
       employment,
       employments,
-      adjustments: adjustmentsOf.get(member.id),
+      adjustments: adjustmentsOf?.get(member.id),
       waivedMeals: waiversOf?.get(member.id)?.map(({ date }) => date),
       storedDays: storedDaysOf(member.id),
     };

@@ -51,8 +51,9 @@ export const endAccessJob: Job = {
 export async function findCurrentMembership(
   services: Services,
   userId: string,
+  justRead?: Membership | null,
 ): Promise<Membership | undefined> {
-  const membership = await findActiveMembership(services, userId);
+  const membership = justRead ?? (await findActiveMembership(services, userId));
   const isPast = membership?.leftOn && (await endAccessIfPast(services, membership));
   return isPast ? findActiveMembership(services, userId) : membership;
 }

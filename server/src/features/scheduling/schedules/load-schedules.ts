@@ -1,7 +1,7 @@
 import { addDays, oldestFirst, type DateRange } from '@attendance/domain/calendar';
 import { rangeAround } from '@attendance/domain/leave';
-import { Schedules, type ScheduleRecords } from '@attendance/domain/schedules';
-import { and, between, eq, gte, inArray, lte } from 'drizzle-orm';
+import { Schedules, type DatedPlan, type ScheduleRecords } from '@attendance/domain/schedules';
+import { and, between, eq, gte, inArray, lte, sql } from 'drizzle-orm';
 import {
   companyRead,
   memberRead,
@@ -18,19 +18,27 @@ import { readLeaveInForce } from './read-leave-in-force';
 
 type ScheduleSlots = MemberSlots & Slots<keyof DateRange>;
 
+/** Patterns are long. Only schedules that are to be edited need those that nobody named follows. */
+type Patterns = 'all' | 'followed';
+
 type SchedulesLoader = (
   db: Queryable,
   companyId: string,
   range: DateRange,
   memberIds?: readonly string[],
+  patterns?: Patterns,
 ) => Promise<Schedules>;
 
 const { scope, ownerId, cycle, patternId, firstDay } = schedulePlans;
-const plan = { scope, ownerId, from: schedulePlans.from, cycle, patternId, firstDay };
+const plan = { scope, ownerId, from: schedulePlans.from, patternId, firstDay };
 
 const readSharedPlans = companyRead((db, which: CompanySlots) =>
   db
-    .select({ companyId: schedulePlans.companyId, plan })
+    .select({
+      companyId: schedulePlans.companyId,
+      plan,
+      cycle: sql<string | null>`${cycle}`,
+    })
     .from(schedulePlans)
     .where(
       and(
@@ -45,7 +53,7 @@ const readMemberPlans = memberRead((db, which: ScheduleSlots) => {
   const isEveryone = !which.memberIds && !which.owners;
   return (
     db
-      .select({ memberId: ownerId, plan })
+      .select({ memberId: ownerId, plan: { cycle, ...plan } })
       // Left to itself, MariaDB reads everyone's whole history by the primary key.
       .from(schedulePlans, { forceIndex: isEveryone ? 'by_end' : 'PRIMARY' })
       .where(
@@ -71,9 +79,18 @@ const readExceptions = memberRead((db, { from, to, ...which }: ScheduleSlots) =>
  * Everyone's hours and leave, or those of the members named. They are right for the range and for
  * one day on either side, since a night reaches into the next day.
  */
-export const loadSchedules: SchedulesLoader = async (db, companyId, range, memberIds) => {
+export const loadSchedules: SchedulesLoader = async (
+  db,
+  companyId,
+  range,
+  memberIds,
+  patterns = 'all',
+) => {
   const which = { companyId, memberIds, ...withNights(range) };
-  const [hours, leave] = await Promise.all([readHours(db, which), readLeaveInForce(db, which)]);
+  const [hours, leave] = await Promise.all([
+    readHours(db, which, patterns),
+    readLeaveInForce(db, which),
+  ]);
   // What leave with its own minutes counts depends on whether any of its dates has a block.
   const longer = leave.filter(
     ({ minutes, from, to }) => minutes && (from < which.from || to > which.to),
@@ -81,11 +98,15 @@ export const loadSchedules: SchedulesLoader = async (db, companyId, range, membe
   if (longer.length === 0) return new Schedules({ ...hours, leave });
 
   const theirIds = new Set(longer.map(({ memberId }) => memberId));
-  const theirs = await readHours(db, {
-    companyId,
-    memberIds: [...theirIds],
-    ...rangeAround(which, longer),
-  });
+  const theirs = await readHours(
+    db,
+    {
+      companyId,
+      memberIds: [...theirIds],
+      ...rangeAround(which, longer),
+    },
+    'all',
+  );
   const otherPlans = hours.plans.filter(
     ({ scope, ownerId }) => scope === 'member' && !theirIds.has(ownerId),
   );
@@ -97,8 +118,13 @@ export const loadSchedules: SchedulesLoader = async (db, companyId, range, membe
 };
 
 /** The same without leave, which a punch has no need to wait for. */
-export const loadHours: SchedulesLoader = async (db, companyId, range, memberIds) =>
-  new Schedules(await readHours(db, { companyId, memberIds, ...withNights(range) }));
+export const loadHours: SchedulesLoader = async (
+  db,
+  companyId,
+  range,
+  memberIds,
+  patterns = 'all',
+) => new Schedules(await readHours(db, { companyId, memberIds, ...withNights(range) }, patterns));
 
 const withNights = ({ from, to }: DateRange): DateRange => ({
   from: addDays(from, -1),
@@ -108,14 +134,17 @@ const withNights = ({ from, to }: DateRange): DateRange => ({
 async function readHours(
   db: Queryable,
   which: DateRange & { companyId: string; memberIds?: readonly string[] },
+  patterns: Patterns,
 ): Promise<ScheduleRecords> {
-  const [sharedPlans, memberPlans, exceptions] = await Promise.all([
+  const [sharedRows, memberRows, exceptions] = await Promise.all([
     readSharedPlans(db, { companyId: which.companyId }),
     readMemberPlans(db, which),
     readExceptions(db, which),
   ]);
-  return {
-    plans: oldestFirst([...sharedPlans, ...memberPlans].map((row) => row.plan)),
-    exceptions,
-  };
+  const plans: DatedPlan[] = memberRows.map((row) => row.plan);
+  const followed = new Set(plans.map(({ patternId }) => patternId));
+  for (const { plan, cycle } of sharedRows)
+    if (patterns === 'all' || plan.scope === 'company' || followed.has(plan.ownerId))
+      plans.push({ cycle: cycle === null ? null : JSON.parse(cycle), ...plan });
+  return { plans: oldestFirst(plans), exceptions };
 }
