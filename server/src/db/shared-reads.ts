@@ -83,6 +83,8 @@ export function ofMembers(
   return and(eq(columns.companyId, companyId), memberIds && inList(columns.memberId, memberIds));
 }
 
+export const isForEveryone = ({ memberIds, owners }: MemberSlots): boolean => !memberIds && !owners;
+
 /** What `ofMembers` needs to find people of any companies. */
 export function memberValuesOf(people: readonly { companyId: string; memberId: string }[]): {
   [Name in keyof MemberSlots]: Value;

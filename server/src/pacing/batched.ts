@@ -7,9 +7,14 @@ interface Waiting<Item, Result> {
 }
 
 const MAX_BATCH = 100;
-/** With this many waiting, another batch uses the time that the first spends in the database. */
-const CROWD = 12;
-const MAX_RUNNING = 2;
+
+interface Batching {
+  /** With this many waiting, another batch uses the time that the first spends in the database. */
+  crowd?: number;
+  atOnce?: number;
+  /** How long, in a rush, a batch that is still small waits for a crowd. */
+  fillingMs?: number;
+}
 
 /**
  * Turns work on many items into a call for one. Calls made while a batch runs share the next, so
@@ -17,11 +22,10 @@ const MAX_RUNNING = 2;
  * joins a batch that has begun, so none gets an answer older than itself.
  *
  * @param run Returns a result for each item, in order.
- * @param fillingMs How long, in a rush, a batch that is still small waits for a crowd.
  */
 export function batched<Item, Result>(
   run: (items: Item[]) => Promise<(Result | undefined)[]>,
-  fillingMs = 1,
+  { crowd = 12, atOnce = 2, fillingMs = 1 }: Batching = {},
 ): (item: Item) => Promise<Result | undefined> {
   const queue: Waiting<Item, Result>[] = [];
   let running = 0;
@@ -47,19 +51,18 @@ export function batched<Item, Result>(
   }
 
   function schedule(): void {
-    const isWorthIt =
-      running === 0 ? queue.length > 0 : running < MAX_RUNNING && queue.length >= CROWD;
+    const isWorthIt = running === 0 ? queue.length > 0 : running < atOnce && queue.length >= crowd;
     if (!isWorthIt || isScheduled) return;
     running++;
     isScheduled = true;
-    if (isRush && queue.length < CROWD) filling = setTimeout(() => void runNextBatch(), fillingMs);
+    if (isRush && queue.length < crowd) filling = setTimeout(() => void runNextBatch(), fillingMs);
     else setImmediate(() => void runNextBatch());
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      if (filling && queue.length >= CROWD) {
+      if (filling && queue.length >= crowd) {
         clearTimeout(filling);
         filling = undefined;
         setImmediate(() => void runNextBatch());

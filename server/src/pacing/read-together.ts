@@ -8,15 +8,18 @@ type Reading<Result> = (services: Services) => Promise<Result>;
 const FILLING_MS = 10;
 
 const nextBatchOf = oncePerServer((services) =>
-  batched<Reading<unknown>, PromiseSettledResult<unknown>>(async (readings) => {
-    const now = services.clock();
-    const db = readingTogether(services.db);
-    const together = { ...services, shared: services, db, clock: () => now };
-    const outcomes = await Promise.allSettled(readings.map((read) => read(together)));
-    for (const outcome of outcomes)
-      if (outcome.status === 'rejected' && isDatabaseAway(outcome.reason)) throw outcome.reason;
-    return outcomes;
-  }, FILLING_MS),
+  batched<Reading<unknown>, PromiseSettledResult<unknown>>(
+    async (readings) => {
+      const now = services.clock();
+      const db = readingTogether(services.db);
+      const together = { ...services, shared: services, db, clock: () => now };
+      const outcomes = await Promise.allSettled(readings.map((read) => read(together)));
+      for (const outcome of outcomes)
+        if (outcome.status === 'rejected' && isDatabaseAway(outcome.reason)) throw outcome.reason;
+      return outcomes;
+    },
+    { fillingMs: FILLING_MS },
+  ),
 );
 
 /**

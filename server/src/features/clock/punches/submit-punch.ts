@@ -26,8 +26,14 @@ interface Submission {
 /** The app gives up on a request after this long. */
 const MAX_TRANSIT = 10 * SECOND;
 
+/** A batch spends most of its time waiting for MySQL, one statement after another. */
+const BATCHING = { crowd: 8, atOnce: 3 };
+
 const recordTogether = oncePerServer((services: Services) =>
-  batched<ReceivedPunch, PunchOutcome>((batch) => urgently(() => recordPunches(services, batch))),
+  batched<ReceivedPunch, PunchOutcome>(
+    (batch) => urgently(() => recordPunches(services, batch)),
+    BATCHING,
+  ),
 );
 
 /** Takes effect exactly once for an id, and answers only after the commit. */

@@ -1,5 +1,6 @@
 import { monthPartsOf, type DateRange } from '@attendance/domain/calendar';
 import {
+  isForEveryone,
   lockedFigures,
   memberRead,
   members,
@@ -24,10 +25,9 @@ const readNames = memberRead((db, which: MemberSlots) => {
 
 const readLockedNames = memberRead((db, which: StoredSlots) => {
   const { memberId, displayName, payrollId } = lockedFigures;
-  const isEveryone = !which.memberIds && !which.owners;
   return db
     .select({ memberId, displayName, payrollId })
-    .from(lockedFigures, { forceIndex: isEveryone ? 'by_date' : 'PRIMARY' })
+    .from(lockedFigures, { forceIndex: isForEveryone(which) ? 'by_date' : 'PRIMARY' })
     .where(isStoredDuring(which))
     .orderBy(lockedFigures.from);
 });

@@ -4,6 +4,7 @@ import { Schedules, type DatedPlan, type ScheduleRecords } from '@attendance/dom
 import { and, between, eq, gte, inArray, lte, sql } from 'drizzle-orm';
 import {
   companyRead,
+  isForEveryone,
   memberRead,
   ofCompany,
   ofMembers,
@@ -50,12 +51,11 @@ const readSharedPlans = companyRead((db, which: CompanySlots) =>
 
 const readMemberPlans = memberRead((db, which: ScheduleSlots) => {
   const { companyId, from, to } = schedulePlans;
-  const isEveryone = !which.memberIds && !which.owners;
   return (
     db
       .select({ memberId: ownerId, plan: { cycle, ...plan } })
       // Left to itself, MariaDB reads everyone's whole history by the primary key.
-      .from(schedulePlans, { forceIndex: isEveryone ? 'by_end' : 'PRIMARY' })
+      .from(schedulePlans, { forceIndex: isForEveryone(which) ? 'by_end' : 'PRIMARY' })
       .where(
         and(
           ofMembers(which, { companyId, memberId: ownerId }),
@@ -71,7 +71,7 @@ const readExceptions = memberRead((db, { from, to, ...which }: ScheduleSlots) =>
   const { memberId, date, blocks } = scheduleExceptions;
   return db
     .select({ memberId, date, blocks })
-    .from(scheduleExceptions)
+    .from(scheduleExceptions, { forceIndex: isForEveryone(which) ? 'by_date' : 'PRIMARY' })
     .where(and(ofMembers(which, scheduleExceptions), between(date, from, to)));
 });
 

@@ -2,6 +2,7 @@ import type { DateRange } from '@attendance/domain/calendar';
 import { isStandardType, STANDARD_LEAVE_TYPES, type LeaveRecord } from '@attendance/domain/leave';
 import { and, getTableColumns, gte, inArray, lte, type SQL } from 'drizzle-orm';
 import {
+  isForEveryone,
   leaveRecords,
   leaveTypes,
   matching,
@@ -38,7 +39,7 @@ const readRows = memberRead((db, which: LeaveSlots) => {
       typeId,
       type: getTableColumns(leaveTypes),
     })
-    .from(leaveRecords, { forceIndex: which.memberIds || which.owners ? 'by_member' : 'by_end' })
+    .from(leaveRecords, { forceIndex: isForEveryone(which) ? 'by_end' : 'by_member' })
     .leftJoin(leaveTypes, matching(leaveTypes, { companyId: leaveRecords.companyId, id: typeId }))
     .where(isLeaveInForce(which));
 });

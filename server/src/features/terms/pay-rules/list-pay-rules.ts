@@ -53,9 +53,10 @@ const readRules = companyRead((db, which: CompanySlots) => {
 export async function loadPayPolicies(db: Queryable, companyId: string): Promise<DatedPolicy[]> {
   const policies: DatedPolicy[] = [];
   // To sort a join with text in it, MariaDB would make a table on disk.
-  const rows = [...(await readRules(db, { companyId }))].sort(
-    (a, b) =>
-      daysBetween(a.settings.from, b.settings.from) || Number(a.position) - Number(b.position),
+  const rows = (await readRules(db, { companyId })).sort((a, b) =>
+    a.settings.from === b.settings.from
+      ? Number(a.position) - Number(b.position)
+      : daysBetween(a.settings.from, b.settings.from),
   );
   for (const { settings, rule } of rows) {
     if (policies.at(-1)?.from !== settings.from)
