@@ -6,6 +6,7 @@ import {
   type Query,
   type SQL,
 } from 'drizzle-orm';
+import { mapPaced } from '../pacing/paced';
 import type { Queryable } from './connection';
 import { readerOf, type RowReader } from './row-reader';
 
@@ -48,7 +49,9 @@ export function prepared<Given, Result>(
       { sql: query.sql, rowsAsArray: true, dateStrings: true },
       fillPlaceholders(query.params, values),
     );
-    return (query.readRow ? (result as unknown[][]).map(query.readRow) : result) as Result;
+    return (
+      query.readRow ? await mapPaced(result as unknown[][], query.readRow) : result
+    ) as Result;
   };
 }
 

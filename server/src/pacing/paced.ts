@@ -3,7 +3,7 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 /** A punch waits for its turn again after each of its dozen queries, so turns must be short. */
 const TURN_MS = 0.7;
 const PAUSE_FOR_URGENT_MS = 4;
-const SORTED_AT_ONCE = 250;
+const AT_ONCE = 250;
 
 let urgentCount = 0;
 let lastInLine: Promise<unknown> = Promise.resolve();
@@ -38,16 +38,40 @@ export class Turn {
   }
 }
 
-/** Sorts each half first, since `sort` joins two sorted runs in one pass. */
+/** As `items.map`, which a short list gets with no wait. */
+export async function mapPaced<Item, Mapped>(
+  items: readonly Item[],
+  map: (item: Item) => Mapped,
+): Promise<Mapped[]> {
+  if (items.length <= AT_ONCE) return items.map(map);
+  const turn = new Turn();
+  const mapped: Mapped[] = [];
+  for (const item of items)
+    if (mapped.push(map(item)) % AT_ONCE === 0 && turn.isUp) await turn.giveWay();
+  return mapped;
+}
+
 export async function sortPaced<Item>(
   items: readonly Item[],
   compare: (a: Item, b: Item) => number,
+  turn = new Turn(),
 ): Promise<Item[]> {
-  if (items.length <= SORTED_AT_ONCE) return [...items].sort(compare);
-  let runs: Item[] = [];
-  for await (const half of paced([items.slice(0, items.length / 2), items.slice(items.length / 2)]))
-    runs = runs.concat(await sortPaced(half, compare));
-  return runs.sort(compare);
+  if (items.length <= AT_ONCE) return [...items].sort(compare);
+  const first = await sortPaced(items.slice(0, items.length / 2), compare, turn);
+  const second = await sortPaced(items.slice(items.length / 2), compare, turn);
+  const merged: Item[] = [];
+  let [one, other] = [0, 0];
+  while (one < first.length && other < second.length) {
+    if (merged.length % AT_ONCE === 0 && turn.isUp) await turn.giveWay();
+    const isSecond = compare(first[one] as Item, second[other] as Item) > 0;
+    merged.push((isSecond ? second[other++] : first[one++]) as Item);
+  }
+  return merged.concat(first.slice(one), second.slice(other));
+}
+
+/** For a stretch of work that cannot be cut into turns. While punches wait, only one such is done at a time. */
+export async function waitForUrgent(): Promise<void> {
+  if (urgentCount > 0) await new Turn().giveWay();
 }
 
 /** While this runs, paced work gets only a small share of the process. */

@@ -2,9 +2,13 @@ import type { Pool, PoolConnection } from 'mysql2/promise';
 import { drizzleOn, type Database } from '../db';
 import { onceEach } from '../lib/once-each';
 import { Lane } from './lane';
+import { waitForUrgent } from './paced';
 
 /** With one for each transaction that the gate lets in, this leaves punches at least 4 of the 16. */
 const QUERIES_AT_ONCE = 4;
+
+/** Taking in so many, or making the next so many, lasts longer than a turn. */
+const MANY_ROWS = 100;
 
 const queriesOf = onceEach(() => new Lane(QUERIES_AT_ONCE));
 
@@ -33,6 +37,9 @@ export function rationDatabase({ $client: pool }: Database, ration: Ration): Dat
     const result = await (client[how] as Query)(...args);
     const [rows] = result as [{ length?: number; affectedRows?: number }, unknown];
     ration.onRecords(rows.length ?? rows.affectedRows ?? 0);
+    // Not after a transaction's reads: a lock makes many while it holds the members who would punch.
+    const handled = client === pool ? rows.length : rows.affectedRows;
+    if (Number(handled) >= MANY_ROWS) await waitForUrgent();
     return result;
   }
 

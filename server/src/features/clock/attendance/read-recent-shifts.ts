@@ -2,6 +2,7 @@ import { DAY, type Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
 import { and, eq, gte, or } from 'drizzle-orm';
 import {
+  isForEveryone,
   memberRead,
   ofMembers,
   shifts,
@@ -32,7 +33,7 @@ export type RecentShift = Pick<ShiftRow, keyof typeof columns>;
 const readRows = memberRead((db, which: MemberSlots & Slots<'earliest' | 'dayAgo' | 'midnight'>) =>
   db
     .select(columns)
-    .from(shifts, { forceIndex: which.memberIds || which.owners ? 'PRIMARY' : 'by_start' })
+    .from(shifts, { forceIndex: isForEveryone(which) ? 'by_start' : 'PRIMARY' })
     .where(
       and(
         ofMembers(which, shifts),

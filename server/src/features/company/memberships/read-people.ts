@@ -14,7 +14,7 @@ import {
   type Queryable,
   type Slots,
 } from '#db';
-import { paced } from '../../../pacing/paced';
+import { paced, Turn } from '../../../pacing/paced';
 import { spellColumns, withinSpells, type SpellDates } from './spells';
 
 export interface EmployedPerson
@@ -59,7 +59,10 @@ export async function readPeople(
   const wallClock = wallClockOf(company.timeZone);
   const asked = wallClock.spanOf(range);
   const people = new Map<string, EmployedPerson>();
-  for (const { member, span } of await readRows(db, { companyId: company.id, ...asked, ...only })) {
+  const rows = await readRows(db, { companyId: company.id, ...asked, ...only });
+  const turn = new Turn();
+  for (const { member, span } of rows) {
+    if (turn.isUp) await turn.giveWay();
     const person: EmployedPerson =
       people.get(member.id) ?? Object.assign(member, { employments: [] });
     for (const part of span ? withinSpells(span, member, wallClock) : [])
