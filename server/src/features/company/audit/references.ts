@@ -10,6 +10,7 @@ import {
   type Transaction,
 } from '#db';
 import type { RecordedChange } from '../../../feature';
+import { mapPaced } from '../../../pacing/paced';
 import type { ReferenceField } from '../../identity/writes';
 
 const TABLES = {
@@ -35,7 +36,7 @@ export async function readReferenceNames(
     if (recordId && typeof before?.name === 'string') names.set(recordId, before.name);
 
   for (const [field, table] of Object.entries(TABLES)) {
-    const ids = changes.flatMap((change) => idsIn(change, field));
+    const ids = (await mapPaced(changes, (change) => idsIn(change, field))).flat();
     if (ids.length === 0) continue;
     const rows = await tx
       .select({ id: table.id, name: table.name })

@@ -25,7 +25,7 @@ interface Act {
 }
 
 /** An import's thousands go in turns, so that punches get through between them. */
-const CHANGES_AT_ONCE = 200;
+const CHANGES_AT_ONCE = 100;
 
 /** The only code that writes to the log. */
 export async function writeEntries(

@@ -1,6 +1,7 @@
 import type { AuditSubject } from '@attendance/contract';
 import type { Transaction } from '#db';
 import type { RecordedChange, WriteRequest } from '../../../feature';
+import { paced } from '../../../pacing/paced';
 import { compareRows, keyOfRow, type AuditedRow, type RowKey } from './compare-rows';
 
 interface Comparison {
@@ -44,7 +45,7 @@ export function record(tx: Transaction, subject: AuditSubject, row: AuditedRow):
 async function changesIn(comparisons: [AuditSubject, Comparison][]): Promise<RecordedChange[]> {
   const changes: RecordedChange[] = [];
   const watched = new Set<string>();
-  for (const [subject, comparison] of comparisons) {
+  for await (const [subject, comparison] of paced(comparisons)) {
     const { key } = comparison;
     let { before, after } = comparison;
     if (typeof after === 'function') {
