@@ -1,9 +1,15 @@
 import type { Permission, Role, Scope } from '@attendance/contract';
-import type { Instant } from '@attendance/domain/calendar';
+import type { Instant, LocalDate } from '@attendance/domain/calendar';
 
 export interface MemberKey {
   companyId: string;
   memberId: string;
+}
+
+/** Someone's place in a company, as far as admitting them goes. */
+export interface Membership extends MemberKey {
+  role: Role;
+  leftOn: LocalDate | null;
 }
 
 export interface UserCaller {

@@ -1,5 +1,12 @@
 import { addDays, datesIn, floorToMinute, MINUTE } from '@attendance/domain/calendar';
-import { forOvertimeAlone, LINE_KINDS, periodLinesOf, sumTotals } from '@attendance/domain/pay';
+import {
+  forOvertimeAlone,
+  lastDayWithOvertime,
+  LINE_KINDS,
+  periodLinesOf,
+  sumTotals,
+} from '@attendance/domain/pay';
+import { wallClockOf } from '@attendance/domain/time-zones';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { inTextOrder, payMinuteByMinute } from './minute-by-minute';
@@ -72,6 +79,16 @@ it('gives the same overtime pay without the premiums that it can spare', () => {
   holds(randomMonth, (month) => {
     const spare = { ...month, policies: forOvertimeAlone(month.policies) };
     expect(sumTotals(payDays(spare)).pay).toBe(sumTotals(payDays(month)).pay);
+  });
+});
+
+it('earns no overtime after the last day that the work so far can reach', () => {
+  holds(randomMonth, fc.nat(29), (month, lastShift) => {
+    const soFar = { ...month, shifts: month.shifts.slice(0, lastShift + 1) };
+    const today = wallClockOf(month.timeZone).dateAt(soFar.shifts.at(-1).endAt);
+    const from = addDays(lastDayWithOvertime(month.policies, today), 1);
+    const later = payDays(soFar, { from, to: addDays(from, 14) });
+    expect(later.flatMap(({ lines }) => lines).filter(({ item }) => item.isOvertime)).toEqual([]);
   });
 });
 

@@ -1,4 +1,11 @@
-import { EARLIEST_DATE, inForceOn, type Dated, type LocalDate, type LocalTime } from '../calendar';
+import {
+  addDays,
+  EARLIEST_DATE,
+  inForceOn,
+  type Dated,
+  type LocalDate,
+  type LocalTime,
+} from '../calendar';
 import type { Amount } from '../money';
 
 /** These look at the day and its schedule. */
@@ -125,6 +132,14 @@ export function countsWeeks({ rules, averageRate, meals, restDayMinutes }: PayPo
 export function forOvertimeAlone(policies: DatedPolicy[]): DatedPolicy[] {
   if (policies.some(({ averageRate }) => averageRate)) return policies;
   return policies.map((policy) => ({ ...policy, premiums: [] }));
+}
+
+/**
+ * No later day can earn overtime from the work done by a date. That work can be rounded into the next
+ * day or count for it, and can earn on the last day of that day's week.
+ */
+export function lastDayWithOvertime(policies: readonly PayPolicy[], date: LocalDate): LocalDate {
+  return addDays(date, policies.some(countsWeeks) ? 8 : 2);
 }
 
 /** Whether a shift's pay depends on the other shifts of its duty. */

@@ -7,6 +7,7 @@ export * from './ids';
 export * from './insert-all';
 export * from './join-order';
 export * from './matching';
+export * from './membership-columns';
 export * from './prepared';
 export * from './probes';
 export * from './schema';

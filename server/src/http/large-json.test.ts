@@ -21,8 +21,10 @@ it('filters and writes a large reply just as a small one', async () => {
   }));
   const reply = {
     zones: [
+      { people: people.slice(0, 2), empty: [] },
       { people, empty: [], secret: 1 },
       { people: [], empty: [] },
+      { people: people.slice(0, 1), empty: [] },
     ],
     later: people,
     byId: Object.fromEntries(people.entries()),

@@ -22,7 +22,19 @@ async function* handOut<Item>(items: Iterable<Item> | AsyncIterable<Item>): Asyn
   }
 }
 
-/** The same for a loop so busy that a promise for each item would be felt. */
+/** The same for what is made of each item once its turn has come. */
+export async function* pacedAs<Item, Made>(
+  items: Iterable<Item>,
+  make: (item: Item) => Made,
+): AsyncGenerator<Made> {
+  const turn = new Turn();
+  for (const item of items) {
+    yield make(item);
+    if (turn.isUp) await turn.giveWay();
+  }
+}
+
+/** For a loop so busy that a promise for each item would be felt. */
 export class Turn {
   private began = performance.now();
 

@@ -43,6 +43,15 @@ it.each([...payCases, ...grossCases])('pays $id exactly', async (payCase) => {
     for (const line of [...dayLines, ...timesheet.payLines].filter(({ amount }) => amount))
       expect(onACalculator(line).round(2).plus(line.rounding).toFixed(2)).toBe(line.amount);
   }
+
+  // Today reads less than a timesheet does, and stops short of the month's end.
+  const { days } = await employee.call('getTimesheet', {
+    query: { month: payCase.expect[0].to.slice(0, 7) },
+  });
+  const lastEnd = days.flatMap(({ shifts }) => shifts).at(-1)?.endAt;
+  if (lastEnd) server.clock.set(lastEnd);
+  const { month, pay } = (await employee.call('getToday')).month;
+  expect(pay).toBe((await employee.call('getTimesheet', { query: { month } })).pay);
 });
 
 it.each(grossCases.filter(({ shifts }) => shifts.length > 2))(

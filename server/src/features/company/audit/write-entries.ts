@@ -12,7 +12,7 @@ import {
 } from '#db';
 import type { RecordedChange } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
-import { namesIn, readReferenceNames } from './references';
+import { namesIn, readReferenceNames } from './read-references';
 import { toStored } from './stored-values';
 
 export type NewAuditEntry = Omit<AuditRow, 'format'>;

@@ -1,22 +1,8 @@
-import type { Role } from '@attendance/contract';
-import type { LocalDate } from '@attendance/domain/calendar';
 import { and, eq } from 'drizzle-orm';
-import { inList, members, prepared, type Slots } from '#db';
-import type { MemberKey } from '../../../callers';
+import { inList, members, membershipColumns, prepared, type Slots } from '#db';
+import type { Membership } from '../../../callers';
 import { batched } from '../../../pacing/batched';
 import { oncePerServer, type Services } from '../../../services';
-
-export interface Membership extends MemberKey {
-  role: Role;
-  leftOn: LocalDate | null;
-}
-
-export const membershipColumns = {
-  companyId: members.companyId,
-  memberId: members.id,
-  role: members.role,
-  leftOn: members.leftOn,
-};
 
 const readMemberships = prepared((db, { userIds }: Slots<'userIds'>) =>
   db

@@ -1,5 +1,5 @@
 export { addMembers, lockUnattachedUser } from './add-members';
-export { findActiveMembership, membershipColumns, type Membership } from './find-active-membership';
+export { findActiveMembership } from './find-active-membership';
 export {
   assertInReach,
   assertMembers,

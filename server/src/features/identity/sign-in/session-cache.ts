@@ -1,12 +1,20 @@
 import { MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, getTableColumns, gt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { inList, matching, members, prepared, sessionRevocations, sessions, type Slots } from '#db';
-import type { UserCaller } from '../../../callers';
+import {
+  inList,
+  matching,
+  members,
+  membershipColumns,
+  prepared,
+  sessionRevocations,
+  sessions,
+  type Slots,
+} from '#db';
+import type { Membership, UserCaller } from '../../../callers';
 import { hashToken } from '../../../lib/secrets';
 import { batched } from '../../../pacing/batched';
 import { oncePerServer, type Services } from '../../../services';
-import { membershipColumns, type Membership } from '../../company/memberships';
 import { renewSessions, SESSION_LIFETIME } from './renew-sessions';
 
 const CACHE_LIFETIME = 5 * MINUTE;

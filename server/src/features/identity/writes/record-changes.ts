@@ -1,15 +1,8 @@
 import type { AuditSubject } from '@attendance/contract';
 import type { Transaction } from '#db';
-import type { RecordedChange, WriteRequest } from '../../../feature';
-import { paced } from '../../../pacing/paced';
-import { compareRows, keyOfRow, type AuditedRow, type RowKey } from './compare-rows';
-
-interface Comparison {
-  key: RowKey;
-  before: readonly AuditedRow[];
-  /** A function is called once the transaction's work is done. */
-  after: readonly AuditedRow[] | (() => Promise<AuditedRow[]>);
-}
+import type { WriteRequest } from '../../../feature';
+import type { AuditedRow } from './compare-rows';
+import { readChanges, type Comparison } from './read-changes';
 
 const comparisonsOf = new WeakMap<Transaction, [AuditSubject, Comparison][]>();
 
@@ -23,7 +16,7 @@ export async function recordingChanges<Result>(
   const comparisons: [AuditSubject, Comparison][] = [];
   comparisonsOf.set(tx, comparisons);
   const result = await work();
-  await audit(tx, await changesIn(comparisons));
+  await audit(tx, await readChanges(comparisons));
   return result;
 }
 
@@ -40,31 +33,4 @@ export function recordRows(tx: Transaction, subject: AuditSubject, comparison: C
 /** For something new, or an act that leaves no row to compare. */
 export function record(tx: Transaction, subject: AuditSubject, row: AuditedRow): void {
   recordRows(tx, subject, { key: [], before: [], after: [row] });
-}
-
-async function changesIn(comparisons: [AuditSubject, Comparison][]): Promise<RecordedChange[]> {
-  const changes: RecordedChange[] = [];
-  const watched = new Set<string>();
-  for await (const [subject, comparison] of paced(comparisons)) {
-    const { key } = comparison;
-    let { before, after } = comparison;
-    if (typeof after === 'function') {
-      // The first watch of a row has seen all that happened to it.
-      const nameOf = (row: AuditedRow): string => subject + keyOfRow(row, key);
-      const isFirst = (row: AuditedRow): boolean => !watched.has(nameOf(row));
-      [before, after] = [before.filter(isFirst), (await after()).filter(isFirst)];
-      for (const row of [...before, ...after]) watched.add(nameOf(row));
-    }
-    for (const { row, ...values } of await compareRows(key, before, after))
-      changes.push({ ...ownersOf(subject, row), subject, recordId: row.id ?? null, ...values });
-  }
-  return changes;
-}
-
-function ownersOf(
-  subject: AuditSubject,
-  { companyId, memberId = null, id }: AuditedRow,
-): Pick<RecordedChange, 'companyId' | 'memberId'> {
-  if (id && subject === 'company') return { companyId: id, memberId };
-  return { companyId, memberId: id && subject === 'member' ? id : memberId };
 }

@@ -1,53 +1,27 @@
-import { MAX_UNREAD_COUNT, may, type Language } from '@attendance/contract';
 import { toIso } from '@attendance/domain/calendar';
-import { desc, eq, sql } from 'drizzle-orm';
-import {
-  alertReads,
-  alerts,
-  matching,
-  memberRead,
-  members,
-  ofMembers,
-  users,
-  type Database,
-  type MemberSlots,
-} from '#db';
-import type { MemberCaller } from '../../../callers';
+import { eq } from 'drizzle-orm';
+import { matching, members, prepared, users, type Slots } from '#db';
+import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { ROWS_FOR_A_PAGE, toPage } from '../../../lib/page';
 import { found } from '../../../refusal';
 import { newestAlertIds } from './newest-alerts';
 import { readAlerts } from './read-alerts';
 import { renderAlert } from './render-alert';
+import { readingColumnsOf } from './unread-alerts';
 
-interface Reader {
-  language: Language;
-  readThrough: string;
-  followsAllTeams: boolean;
-  /** That of the latest alert about them. */
-  latestId: string | null;
-}
-
-const readReader = memberRead((db, which: MemberSlots) => {
-  const { companyId, id: memberId, followsAllTeams } = members;
-  const { throughAlertId } = alertReads;
-  const latest = db
-    .select({ id: alerts.id })
-    .from(alerts, { forceIndex: 'by_member' })
-    .where(matching(alerts, { companyId, memberId }))
-    .orderBy(desc(alerts.companyId), desc(alerts.memberId), desc(alerts.id))
-    .limit(1);
-  const latestId = sql<string | null>`${latest}`;
-  return db
-    .select({ memberId, language: users.language, followsAllTeams, throughAlertId, latestId })
+const readReader = prepared((db, { companyId, memberId }: Slots<keyof MemberKey>) =>
+  db
+    .select({ language: users.language, ...readingColumnsOf(db, members) })
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
-    .leftJoin(alertReads, matching(alertReads, { companyId, memberId }))
-    .where(ofMembers(which, { companyId, memberId }));
-});
+    .where(matching(members, { companyId, id: memberId })),
+);
 
 export const listAlerts: UseCase<'listAlerts'> = async ({ db }, { caller, query }) => {
-  const reader = await readerOf(db, caller);
+  const reader = found(
+    await readReader(db, { companyId: caller.companyId, memberId: caller.memberId }),
+  );
   const ids = await newestAlertIds(
     db,
     { ...caller, ...reader },
@@ -67,23 +41,3 @@ export const listAlerts: UseCase<'listAlerts'> = async ({ db }, { caller, query 
   }));
   return toPage(rows);
 };
-
-export async function countUnreadAlerts(db: Database, caller: MemberCaller): Promise<number> {
-  const reader = await readerOf(db, caller);
-  // So that most who open the app need no query of their own.
-  if (!may(caller, 'shifts.review') && (reader.latestId ?? '') <= reader.readThrough) return 0;
-  return (
-    await newestAlertIds(
-      db,
-      { ...caller, ...reader },
-      { after: reader.readThrough, limit: MAX_UNREAD_COUNT },
-    )
-  ).length;
-}
-
-async function readerOf(db: Database, { companyId, memberId }: MemberCaller): Promise<Reader> {
-  const { throughAlertId, ...reader } = found(
-    await readReader(db, { companyId, memberIds: [memberId] }),
-  );
-  return { ...reader, readThrough: throughAlertId ?? '' };
-}

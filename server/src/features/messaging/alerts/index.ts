@@ -7,7 +7,7 @@ export const alertsFeature: Feature = {
   useCases: { listAlerts, markAlertsRead, getAlertChoices, setAlertChoices },
 };
 
-export { countUnreadAlerts } from './alert-feed';
+export { countUnreadAlerts, readingColumnsOf } from './unread-alerts';
 export { raiseAlerts, type NewAlert } from './raise-alerts';
 export { renderAlertPushes } from './render-alert-pushes';
 export { describeIssueStatus } from './render-alert';

@@ -15,10 +15,11 @@ import {
 } from '#db';
 import type { MemberCaller } from '../../../callers';
 import type { UseCase } from '../../../feature';
-import { countUnreadAlerts } from '../alerts';
+import { found } from '../../../refusal';
+import { countUnreadAlerts, readingColumnsOf } from '../alerts';
 import { isUnreadBy } from './list-announcements';
 
-const countUnreadAnnouncements = memberRead((db, which: MemberSlots) => {
+const readReader = memberRead((db, which: MemberSlots) => {
   const readers = alias(members, 'reader');
   const reader = { companyId: readers.companyId, memberId: readers.id };
   const unread = db
@@ -26,7 +27,11 @@ const countUnreadAnnouncements = memberRead((db, which: MemberSlots) => {
     .from(announcements)
     .where(and(eq(announcements.companyId, reader.companyId), isUnreadBy(db, reader)));
   return db
-    .select({ memberId: reader.memberId, count: sql<number>`${unread}` })
+    .select({
+      memberId: reader.memberId,
+      unreadAnnouncements: sql<number>`${unread}`,
+      ...readingColumnsOf(db, readers),
+    })
     .from(readers)
     .where(ofMembers(which, reader));
 });
@@ -47,13 +52,13 @@ export async function readUnreadCounts(
   caller: MemberCaller,
 ): Promise<Reply<'getUnreadCounts'>> {
   const { companyId, memberId } = caller;
-  const [[unread], alerts, open] = await Promise.all([
-    countUnreadAnnouncements(db, { companyId, memberIds: [memberId] }),
-    countUnreadAlerts(db, caller),
+  const reader = found(await readReader(db, { companyId, memberIds: [memberId] }));
+  const [alerts, open] = await Promise.all([
+    countUnreadAlerts(db, caller, reader),
     may(caller, 'messages.manage') ? readOpenIssues(db, { companyId }) : [],
   ]);
   return {
-    announcements: Math.min(unread?.count ?? 0, MAX_UNREAD_COUNT),
+    announcements: Math.min(reader.unreadAnnouncements, MAX_UNREAD_COUNT),
     alerts,
     issues: open.length,
   };

@@ -1,13 +1,12 @@
-import type { DateRange, LocalDate } from '@attendance/domain/calendar';
-import { forOvertimeAlone, type PayShift } from '@attendance/domain/pay';
+import type { DateRange } from '@attendance/domain/calendar';
+import type { PayShift } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable, ShiftRow } from '#db';
 import { inBackground } from '../../../lib/in-background';
-import { Turn } from '../../../pacing/paced';
 import { Refusal } from '../../../refusal';
 import { loadSchedules } from '../../scheduling/schedules';
 import { calculatorFor } from './calculate-figures';
-import { loadCalendar, type PayTerms, type TermOverrides } from './load-calendar';
-import type { ListedMember, MemberFigures } from './member-figures';
+import { loadCalendar, type TermOverrides } from './load-calendar';
+import type { MemberFigures } from './member-figures';
 import { readAhead } from './read-ahead';
 import { readBatch, type MemberRecords } from './read-batch';
 import {
@@ -23,15 +22,7 @@ interface FiguresScope {
   memberIds?: readonly string[];
   /** In place of `memberIds`: those of these people who have a row. */
   among?: readonly string[];
-  /** The rows of `memberIds`, from a caller who has read them. */
-  roster?: readonly ListedMember[];
-  /** From a caller who has read them. */
-  terms?: PayTerms;
   overrides?: TermOverrides;
-  /** Leaves out what no overtime rests on, so that only minutes and `pay` are right. */
-  isForOvertimeAlone?: boolean;
-  /** For a caller who goes on to read later days from the figures' `schedules`. */
-  schedulesThrough?: LocalDate;
 }
 
 type FiguresReader<Shift> = (
@@ -76,38 +67,24 @@ async function* iterate<Shift extends PayShift>(
   range: DateRange,
   scope: FiguresScope = {},
 ): AsyncGenerator<MemberFigures<Shift>> {
-  const { memberIds, among = memberIds, schedulesThrough = range.to, isForOvertimeAlone } = scope;
-  const overrides: TermOverrides = isForOvertimeAlone
-    ? { policies: forOvertimeAlone }
-    : (scope.overrides ?? {});
-  const loadingCalendar = loadCalendar(db, company, range, overrides, among, scope.terms);
+  const { memberIds, among = memberIds, overrides = {} } = scope;
+  const loadingCalendar = loadCalendar(db, company, range, overrides, among);
+  const patterns = overrides.schedules ? 'all' : 'followed';
   const loadingSchedules = inBackground(
-    loadingCalendar.then(({ reach }) => {
-      const to = schedulesThrough > reach.to ? schedulesThrough : reach.to;
-      return loadSchedules(
-        db,
-        company.id,
-        { from: reach.from, to },
-        among,
-        overrides.schedules ? 'all' : 'followed',
-      );
-    }),
+    loadingCalendar.then(({ reach }) => loadSchedules(db, company.id, reach, among, patterns)),
   );
   const [calendar, roster] = await Promise.all([
     loadingCalendar,
-    scope.roster ?? readRoster(db, company, range, among),
+    readRoster(db, company, range, among),
   ]);
   const batchSize = Math.ceil(daysAtOnce / (calendar.countedDays.length + 7));
   const batches = readAhead(roster, batchSize, (batch) =>
-    readBatch(db, company, calendar, batch, readShifts, isForOvertimeAlone),
+    readBatch(db, company, calendar, batch, readShifts),
   );
   const schedules = await loadingSchedules;
   const calculate = calculatorFor(company, calendar, overrides.schedules?.(schedules) ?? schedules);
-  for await (const [batch, recordsOf] of batches) {
-    const turn = new Turn();
-    for (const member of batch) {
-      if (turn.isUp) await turn.giveWay();
-      const records = recordsOf(member);
+  for await (const [, batch] of batches) {
+    for await (const records of batch) {
       applyOverrides(records, overrides);
       const { figures, hasRow } = calculate(records);
       if (hasRow || memberIds) yield figures;

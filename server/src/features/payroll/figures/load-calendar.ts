@@ -48,11 +48,10 @@ export async function loadCalendar(
   range: DateRange,
   overrides: TermOverrides,
   memberIds?: readonly string[],
-  known?: PayTerms,
 ): Promise<PayCalendar> {
   const countsMonthAnyway = range.from.endsWith('-01') || Boolean(overrides.rates);
   const [{ policies, holidays, jobs }, countsMonth] = await Promise.all([
-    known ?? loadPayTerms(db, company.id),
+    loadPayTerms(db, company.id),
     countsMonthAnyway || hasAnySalary(db, company.id, memberIds),
   ]);
   const terms = {

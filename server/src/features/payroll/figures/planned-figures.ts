@@ -9,7 +9,6 @@ import {
 import type { PayShift } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
 import type { CompanyRow, Queryable } from '#db';
-import { paced } from '../../../pacing/paced';
 import { readWorkLimits } from '../../scheduling/limits';
 import { calculatorFor } from './calculate-figures';
 import { DAYS_AT_ONCE } from './figures-of';
@@ -69,11 +68,9 @@ export async function* plannedFiguresOf(
 
   const batchSize = Math.ceil(DAYS_AT_ONCE / (calendar.countedDays.length + 7));
   while (roster.length > 0) {
-    const batch = roster.splice(0, batchSize);
-    const recordsOf = await readBatch(db, company, calendar, batch, readShifts);
-    for await (const member of paced(batch)) {
-      const records = recordsOf(member);
-      const { employments } = records;
+    const batch = await readBatch(db, company, calendar, roster.splice(0, batchSize), readShifts);
+    for await (const records of batch) {
+      const { member, employments } = records;
       const under = (rota: number): PlannedFigures => {
         const { schedules, calculate, daysOf } = rotas[rota] as (typeof rotas)[number];
         const shifts = workAsPlanned(records.shifts, daysOf?.(member.id, employments) ?? [], now);

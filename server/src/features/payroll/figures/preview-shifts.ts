@@ -1,7 +1,6 @@
 import type { DateRange } from '@attendance/domain/calendar';
 import type { PayShift, Totals } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable } from '#db';
-import { paced } from '../../../pacing/paced';
 import { Refusal } from '../../../refusal';
 import { loadSchedules } from '../../scheduling/schedules';
 import { calculatorFor } from './calculate-figures';
@@ -27,13 +26,13 @@ export async function previewShifts(
     loadCalendar(db, company, range, {}, memberIds),
     readRoster(db, company, range, memberIds),
   ]);
-  const [unpack, schedules] = await Promise.all([
+  const [batch, schedules] = await Promise.all([
     readBatch(db, company, calendar, roster, readPayShifts),
     loadSchedules(db, company.id, calendar.reach, memberIds),
   ]);
   const calculate = calculatorFor(company, calendar, schedules);
   const recordsOf = new Map<string, MemberRecords<PayShift>>();
-  for await (const member of paced(roster)) recordsOf.set(member.id, unpack(member));
+  for await (const records of batch) recordsOf.set(records.member.id, records);
 
   return (memberId, change) => {
     const records = recordsOf.get(memberId);

@@ -1,6 +1,7 @@
 import type { PayCalendar, PayShift, PersonRecords } from '@attendance/domain/pay';
 import type { CompanyRow, Queryable, StoredDay } from '#db';
 import { groupByMember } from '../../../lib/group-by';
+import { pacedAs } from '../../../pacing/paced';
 import { loadJobRates, loadRates } from '../../terms/rates';
 import { readStoredDays } from './locked-days';
 import type { ListedMember } from './member-figures';
@@ -15,15 +16,14 @@ export interface MemberRecords<Shift>
   storedDays: StoredDay[];
 }
 
-/** A person's records are unpacked when they are asked for. */
+/** A person's records are unpacked when their turn comes. */
 export async function readBatch<Shift extends PayShift>(
   db: Queryable,
   company: CompanyRow,
   calendar: PayCalendar,
   batch: readonly ListedMember[],
   readShifts: ShiftsByMember<Shift>,
-  skipsAdjustments = false,
-): Promise<(member: ListedMember) => MemberRecords<Shift>> {
+): Promise<AsyncIterable<MemberRecords<Shift>>> {
   const { range, reach, shiftSpan, hasJobs, hasDuties } = calendar;
   const memberIds = batch.map((member) => member.id);
   const people = { companyId: company.id, memberIds };
@@ -33,11 +33,11 @@ export async function readBatch<Shift extends PayShift>(
       loadRates(db, company.id, memberIds),
       hasJobs ? loadJobRates(db, company.id, memberIds) : null,
       readEmployment(db, people, calendar),
-      skipsAdjustments ? null : readAdjustments(db, { ...people, ...range }).then(groupByMember),
+      readAdjustments(db, { ...people, ...range }).then(groupByMember),
       hasDuties ? readMealWaivers(db, { ...people, ...reach }).then(groupByMember) : null,
       readStoredDays(db, company, calendar, memberIds),
     ]);
-  return (member) => {
+  return pacedAs(batch, (member) => {
     const { employment, employments = [] } = employmentOf.get(member.id) ?? {};
     return {
       member,
@@ -46,9 +46,9 @@ export async function readBatch<Shift extends PayShift>(
       jobRates: jobRatesOf?.get(member.id),
       employment,
       employments,
-      adjustments: adjustmentsOf?.get(member.id),
+      adjustments: adjustmentsOf.get(member.id),
       waivedMeals: waiversOf?.get(member.id)?.map(({ date }) => date),
       storedDays: storedDaysOf(member.id),
     };
-  };
+  });
 }

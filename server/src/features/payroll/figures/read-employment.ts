@@ -1,4 +1,10 @@
-import { monthOf, type Instant, type LocalDate, type OpenSpan } from '@attendance/domain/calendar';
+import {
+  monthOf,
+  type Instant,
+  type LocalDate,
+  type OpenSpan,
+  type WallClock,
+} from '@attendance/domain/calendar';
 import type { Employment, PayCalendar } from '@attendance/domain/pay';
 import { sql } from 'drizzle-orm';
 import {
@@ -8,11 +14,18 @@ import {
   members,
   ofMembers,
   shifts,
+  type MemberRow,
   type MemberSlots,
   type Queryable,
   type Slots,
 } from '#db';
-import { lastDayOf, spellColumns, spellsOf, withinSpells } from '../../company/memberships';
+import {
+  lastDayOf,
+  spellColumns,
+  spellsOf,
+  withinSpells,
+  type SpellDates,
+} from '../../company/memberships';
 import { startsOfUnpunchedSalaries } from '../../terms/rates';
 
 export interface EmploymentRecords {
@@ -40,6 +53,16 @@ const readRows = memberRead((db, { since, ...which }: MemberSlots & Slots<'since
     .where(ofMembers(which, { companyId, memberId }));
 });
 
+export function toEmployment(
+  member: SpellDates & Pick<MemberRow, 'inactiveSince' | 'payrollChanges'>,
+  recordedFrom: LocalDate,
+  wallClock: WallClock,
+): Employment {
+  const { hiredOn, earlierSpells, payrollChanges } = member;
+  const spells = spellsOf({ hiredOn, earlierSpells, leftOn: lastDayOf(member, wallClock) });
+  return { spells, recordedFrom, onPayroll: payrollChanges ?? [] };
+}
+
 export async function readEmployment(
   db: Queryable,
   people: { companyId: string; memberIds: readonly string[] },
@@ -61,9 +84,8 @@ export async function readEmployment(
       recordedSince === null
         ? reach.from
         : (salaryStarts.get(memberId) ?? monthStartAt(recordedSince));
-    const spells = spellsOf({ ...row, leftOn: lastDayOf(row, wallClock) });
     records.set(memberId, {
-      employment: { spells, recordedFrom, onPayroll: row.payrollChanges ?? [] },
+      employment: toEmployment(row, recordedFrom, wallClock),
       employments: (records.get(memberId)?.employments ?? []).concat(
         span ? withinSpells(span, row, wallClock) : [],
       ),

@@ -18,10 +18,11 @@ import {
   type CompanyRow,
   type Transaction,
 } from '#db';
+import type { Membership } from '../../../callers';
 import type { Job } from '../../../feature';
 import type { Services } from '../../../services';
 import { withTimecards, type Timecard } from '../../clock/shifts';
-import { findActiveMembership, type Membership } from '../../company/memberships';
+import { findActiveMembership } from '../../company/memberships';
 import { revised, watch } from '../../identity/writes';
 import { changeAsServer } from '../../company/audit';
 import { revokeKeysOf } from '../../identity/api-keys';

@@ -7,7 +7,6 @@ import { readCompany, type Queryable } from '#db';
 import type { MemberCaller } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { groupByMember } from '../../../lib/group-by';
-import { onceEach } from '../../../lib/once-each';
 import { readPeople, sortByName, spellsOf } from '../../company/memberships';
 import { teamsOfMembers } from '../../company/teams';
 import { daySubject, readTermRevisions } from '../../terms/dated-terms';
@@ -49,10 +48,9 @@ export async function readRota(
 
   // Thousands of people share a handful of different days, so each is sent once.
   const distinctDays: RotaDay[] = [];
-  const placesWith = onceEach(() => new Map<string, number>());
+  const places = new Map<string, number>();
   function placeOf(day: RotaDay): number {
-    const places = placesWith(day.blocks);
-    const key = `${day.absence} ${day.changed} ${day.notEmployed} ${JSON.stringify(day.leave)}`;
+    const key = JSON.stringify(day);
     const place = places.get(key) ?? distinctDays.push(day) - 1;
     places.set(key, place);
     return place;
