@@ -4,7 +4,7 @@ import { withoutNotes } from '@attendance/domain/schedules';
 import type { StoredDay } from '#db';
 import type { DayFigures } from '../member-figures';
 import { fromFirstFormat } from './first-format';
-import { storedLineReader, toStoredLine } from './stored-lines';
+import { minutesUnless, storedLineReader, toStoredLine } from './stored-lines';
 
 const some = <List extends readonly unknown[]>(list: List): List | undefined =>
   list.length > 0 ? list : undefined;
@@ -17,10 +17,10 @@ export function toStoredDay(day: DayFigures<PayShift>, hasRow: boolean): StoredD
     blocks: some(withoutNotes(day.blocks)),
     holiday: day.holiday ?? undefined,
     absence: day.absence ?? undefined,
-    scheduledMinutes: day.scheduledMinutes || undefined,
-    dueMinutes: day.dueMinutes === day.scheduledMinutes ? undefined : day.dueMinutes,
-    workedMinutes: day.workedMinutes || undefined,
-    overtimeMinutes: day.overtimeMinutes || undefined,
+    scheduledMinutes: minutesUnless(0, day.scheduledMinutes),
+    dueMinutes: minutesUnless(day.scheduledMinutes, day.dueMinutes),
+    workedMinutes: minutesUnless(0, day.workedMinutes),
+    overtimeMinutes: minutesUnless(0, day.overtimeMinutes),
     hourlyRate: day.hourlyRate ?? undefined,
     payLines: some(day.lines.map((line) => toStoredLine(line, day.hourlyRate))),
     adjustments: some(day.adjustments),

@@ -2,6 +2,14 @@ import { timeRateOf, type Amount, type TimeRate } from '@attendance/domain/money
 import { payItemOf, type PayItem, type PayLine } from '@attendance/domain/pay';
 import type { StoredLine } from '#db';
 
+/**
+ * Left out where they are the usual. They are whole, but V8 may hold them as floats, and unless they
+ * are rounded it recompiles whatever stores them hundreds of times in one lock.
+ */
+export function minutesUnless(usual: number, minutes: number): number | undefined {
+  return minutes === usual ? undefined : Math.round(minutes);
+}
+
 export function toStoredLine(line: PayLine, hourlyRate: Amount | null): StoredLine {
   const { kind, code, factor, name, rule } = line.item;
   const { amount: rate = null, hours } = line.rate ?? {};
@@ -12,8 +20,8 @@ export function toStoredLine(line: PayLine, hourlyRate: Amount | null): StoredLi
     name: name ?? undefined,
     rule: rule ?? undefined,
     job: line.job ?? undefined,
-    minutes: line.minutes === line.workedMinutes ? undefined : line.minutes,
-    workedMinutes: line.workedMinutes || undefined,
+    minutes: minutesUnless(line.workedMinutes, line.minutes),
+    workedMinutes: minutesUnless(0, line.workedMinutes),
     rate: rate === hourlyRate ? undefined : rate,
     rateHours: hours ?? undefined,
     cents: line.cents ?? undefined,
