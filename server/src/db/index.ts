@@ -1,3 +1,4 @@
+export * from './begin-reading';
 export * from './company-row';
 export * from './connection';
 export * from './delete-in-batches';

@@ -3,8 +3,16 @@ import type { Instant } from '@attendance/domain/calendar';
 import { decidePunch, needsManager, type PunchDecision } from '@attendance/domain/punches';
 import { MAX_OPEN_SHIFT, MAX_PUNCH_AGE } from '@attendance/domain/shifts';
 import { LONGEST_BREAK } from '@attendance/domain/workday';
-import { insertAll, inTransaction, punches, type NewPunchRow, type ShiftRow } from '#db';
-import { inBackground } from '../../../lib/in-background';
+import {
+  beginReading,
+  insertAll,
+  inTransaction,
+  punches,
+  type NewPunchRow,
+  type Queryable,
+  type ShiftRow,
+  type ZoneRow,
+} from '#db';
 import type { Services } from '../../../services';
 import { zonesInUse } from '../../company/zones';
 import { fileGapRequest, fileKioskRequest } from '../requests';
@@ -30,32 +38,22 @@ import { switchJobOn } from './switch-job';
  * Loads, decides each punch in order, and saves, in one transaction. There is no outcome for a
  * member whom another transaction holds.
  */
-export function recordPunches(
+export async function recordPunches(
   { db, clock }: Services,
   batch: ReceivedPunch[],
 ): Promise<(PunchOutcome | undefined)[]> {
   const since = Math.min(...batch.map(earliestReachOf));
-  // No member's lock guards these, so they are read while it is taken. They are asked for first, so
-  // that a transaction never waits for a second connection.
+  // No member's lock guards these, so they are read while it is taken.
   const starts = batch.filter(({ kind }) => kind === 'start');
-  const unguarded = inBackground(
-    Promise.all([
-      starts.length > 0
-        ? zonesInUse(
-            db,
-            starts.map(({ companyId }) => companyId),
-          )
-        : [],
-      loadRotaJobs(db, starts),
-    ]),
-  );
+  const unguarded =
+    starts.length > 0 ? await beginReading(db, (beside) => loadForStarts(beside, starts)) : null;
   return inTransaction(db, async (tx) => {
     const now = clock();
     const cards = await loadTimecards(tx, batch, { now, since, skipBusy: true });
-    const [known, factsOf, [zones, withJob]] = await Promise.all([
+    const [known, factsOf, forStarts] = await Promise.all([
       readFirstOutcomes(tx, batch),
       loadPunchFacts(tx, batch, cards),
-      unguarded,
+      unguarded?.result,
     ]);
 
     const rows: NewPunchRow[] = [];
@@ -67,8 +65,8 @@ export function recordPunches(
       if (card.member.status !== 'active' || !may(card.member, 'shifts.work'))
         return { refusal: 'forbidden' };
 
-      const punch = withJob(sent, card);
-      const decision = decidePunch(punch, factsOf(punch, card, zones));
+      const punch = forStarts?.withJob(sent, card) ?? sent;
+      const decision = decidePunch(punch, factsOf(punch, card, forStarts?.zones ?? []));
       const { row, outcome } = enterOn(card, punch, decision);
       rows.push(row);
       if (row.verdict === 'sent_for_approval') forApproval.push({ punch, ...decision });
@@ -82,6 +80,18 @@ export function recordPunches(
       await (cutShort ? fileGapRequest(tx, punch, cutShort) : fileKioskRequest(tx, punch));
     return outcomes;
   });
+}
+
+async function loadForStarts(
+  db: Queryable,
+  starts: readonly ReceivedPunch[],
+): Promise<{ zones: ZoneRow[]; withJob: Awaited<ReturnType<typeof loadRotaJobs>> }> {
+  const companyIds = starts.map(({ companyId }) => companyId);
+  const [zones, withJob] = await Promise.all([
+    zonesInUse(db, companyIds),
+    loadRotaJobs(db, starts),
+  ]);
+  return { zones, withJob };
 }
 
 /**
