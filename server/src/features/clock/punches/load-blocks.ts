@@ -13,7 +13,7 @@ export async function loadBlocks(
 ): Promise<(memberId: string) => Span[]> {
   const wallClock = wallClockOf(company.timeZone);
   const range = { from: wallClock.dateAt(startAt), to: wallClock.dateAt(endAt) };
-  const schedules = await loadHours(db, company.id, range, memberIds);
+  const schedules = await loadHours(db, company.id, range, memberIds, 'followed');
   // People on one schedule share its arrays, so a whole crew's day is placed once.
   const days = datesIn({ from: addDays(range.from, -1), to: addDays(range.to, 1) }).map((date) => ({
     date,
