@@ -55,14 +55,13 @@ export async function insertAll<Table extends MySqlTable>(
   }
 }
 
-/** A statement that MySQL has prepared for so many rows. Its values are neither escaped nor parsed. */
-function insertOfExactly(tx: Transaction, table: MySqlTable, rows: unknown[][]): Promise<unknown> {
+/** A statement that MySQL prepares for so many rows. Their values are then neither escaped nor parsed. */
+function insertOfExactly(tx: Transaction, table: MySqlTable, rows: unknown[][]): string {
   const places = rows.map((cells) => `(${'?,'.repeat(cells.length - 1)}?)`).join();
-  const statement = tx
+  return tx
     .insert(table)
     .select(sql`values ${sql.raw(places)}`)
-    .toSQL();
-  return tx.$client.execute(statement.sql, rows.flat() as ExecuteValues);
+    .toSQL().sql;
 }
 
 /** Gives a function that takes a table's rows, each with every column. */
@@ -90,12 +89,14 @@ export async function insertAsMade(
   const into: RowsInto = (table, rowsPerInsert = ROWS_PER_INSERT) => {
     const encode = encoderOf(table);
     const waiting: unknown[][] = [];
+    let statement: string | undefined;
     unsent.push({ table, rows: waiting });
     return async (rows) => {
       for (const row of rows) {
         if (waiting.push(encode(row)) < rowsPerInsert) continue;
         const full = waiting.splice(0);
-        send(() => insertOfExactly(tx, table, full));
+        const text = (statement ??= insertOfExactly(tx, table, full));
+        send(() => tx.$client.execute(text, ([] as unknown[]).concat(...full) as ExecuteValues));
       }
       while (inserts.length > INSERTS_WAITING) await inserts.shift();
     };

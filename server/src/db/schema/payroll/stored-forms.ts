@@ -115,10 +115,11 @@ function haveSameContents(a: Record<string, unknown>, b: Record<string, unknown>
     return a.length === b.length;
   }
   let unmatched = 0;
-  for (const key in a) {
+  // Not `for in`, which can make V8 recompile this hundreds of times in one lock.
+  for (const key of Object.keys(a)) {
     if (!isSame(a[key], b[key])) return false;
     if (a[key] !== undefined) unmatched++;
   }
-  for (const key in b) if (b[key] !== undefined) unmatched--;
+  for (const value of Object.values(b)) if (value !== undefined) unmatched--;
   return unmatched === 0;
 }

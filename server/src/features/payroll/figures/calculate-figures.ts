@@ -114,6 +114,7 @@ function lockedDaysOf<Shift extends PayShift>(
 ): Map<string, DayFigures<Shift>> {
   if (storedDays.length === 0) return new Map();
   const shiftsById = new Map<string, Shift>();
-  for (const shift of shifts) if (shift.startAt < startsBefore) shiftsById.set(shift.id, shift);
+  if (storedDays.some((day) => day.shifts))
+    for (const shift of shifts) if (shift.startAt < startsBefore) shiftsById.set(shift.id, shift);
   return new Map(storedDays.map((day) => [day.date, readDay(day, shiftsById)]));
 }
