@@ -4,22 +4,19 @@ import { batched } from './batched';
 
 type Reading<Result> = (services: Services) => Promise<Result>;
 
-/** A batch makes two dozen queries however few are in it, so in a rush it is worth waiting for. */
-const FILLING_MS = 10;
+/** A batch makes twenty queries however few are in it, so in a rush it is worth waiting for. */
+const BATCHING = { crowd: 12, fillingMs: 10 };
 
 const nextBatchOf = oncePerServer((services) =>
-  batched<Reading<unknown>, PromiseSettledResult<unknown>>(
-    async (readings) => {
-      const now = services.clock();
-      const db = readingTogether(services.db);
-      const together = { ...services, shared: services, db, clock: () => now };
-      const outcomes = await Promise.allSettled(readings.map((read) => read(together)));
-      for (const outcome of outcomes)
-        if (outcome.status === 'rejected' && isDatabaseAway(outcome.reason)) throw outcome.reason;
-      return outcomes;
-    },
-    { fillingMs: FILLING_MS },
-  ),
+  batched<Reading<unknown>, PromiseSettledResult<unknown>>(async (readings) => {
+    const now = services.clock();
+    const db = readingTogether(services.db);
+    const together = { ...services, shared: services, db, clock: () => now };
+    const outcomes = await Promise.allSettled(readings.map((read) => read(together)));
+    for (const outcome of outcomes)
+      if (outcome.status === 'rejected' && isDatabaseAway(outcome.reason)) throw outcome.reason;
+    return outcomes;
+  }, BATCHING),
 );
 
 /**

@@ -11,15 +11,12 @@ const readMemberships = prepared((db, { userIds }: Slots<'userIds'>) =>
     .where(and(inList(members.userId, userIds), eq(members.isActive, 1))),
 );
 
-/** Every request waits for this, and the query is cheap. */
-const BATCHING = { crowd: 6 };
-
 const lookUp = oncePerServer(({ db }: Services) =>
   batched<string, Membership>(async (userIds) => {
     const rows = await readMemberships(db, { userIds });
     const byUser = new Map(rows.map(({ userId, membership }) => [userId, membership]));
     return userIds.map((userId) => byUser.get(userId));
-  }, BATCHING),
+  }),
 );
 
 /** Read afresh each time, so that a removal or a demotion bites at once. */
