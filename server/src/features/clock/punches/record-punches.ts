@@ -7,6 +7,7 @@ import {
   beginReading,
   insertAll,
   inTransaction,
+  isDuplicateKey,
   punches,
   type NewPunchRow,
   type Queryable,
@@ -39,22 +40,31 @@ import { switchJobOn } from './switch-job';
  * member whom another transaction holds.
  */
 export async function recordPunches(
+  services: Services,
+  batch: ReceivedPunch[],
+): Promise<(PunchOutcome | undefined)[]> {
+  try {
+    return await attempt(services, batch);
+  } catch (error) {
+    // A copy of one of them was saved after it was looked for. Its key has undone all, and it is now found.
+    if (isDuplicateKey(error)) return attempt(services, batch);
+    throw error;
+  }
+}
+
+async function attempt(
   { db, clock }: Services,
   batch: ReceivedPunch[],
 ): Promise<(PunchOutcome | undefined)[]> {
   const since = Math.min(...batch.map(earliestReachOf));
-  // No member's lock guards these, so they are read while it is taken.
-  const starts = batch.filter(({ kind }) => kind === 'start');
-  const unguarded =
-    starts.length > 0 ? await beginReading(db, (beside) => loadForStarts(beside, starts)) : null;
+  const unguarded = await beginReading(db, (beside) => loadUnguarded(beside, batch));
   return inTransaction(db, async (tx) => {
     const now = clock();
     const cards = await loadTimecards(tx, batch, { now, since, skipBusy: true });
-    const [known, factsOf, forStarts] = await Promise.all([
-      readFirstOutcomes(tx, batch),
-      loadPunchFacts(tx, batch, cards),
-      unguarded?.result,
-    ]);
+    const factsOf = await loadPunchFacts(tx, batch, cards);
+    const [firstOutcomes, zones, withJob] = await unguarded.result;
+    // A copy, since a deadlock runs this again.
+    const known = new Map(firstOutcomes);
 
     const rows: NewPunchRow[] = [];
     const forApproval: { punch: ReceivedPunch; cutShort?: ShiftRow }[] = [];
@@ -65,8 +75,8 @@ export async function recordPunches(
       if (card.member.status !== 'active' || !may(card.member, 'shifts.work'))
         return { refusal: 'forbidden' };
 
-      const punch = forStarts?.withJob(sent, card) ?? sent;
-      const decision = decidePunch(punch, factsOf(punch, card, forStarts?.zones ?? []));
+      const punch = withJob(sent, card);
+      const decision = decidePunch(punch, factsOf(punch, card, zones));
       const { row, outcome } = enterOn(card, punch, decision);
       rows.push(row);
       if (row.verdict === 'sent_for_approval') forApproval.push({ punch, ...decision });
@@ -82,16 +92,18 @@ export async function recordPunches(
   });
 }
 
-async function loadForStarts(
+/** What needs no member's lock, and so is read while the locks are taken. */
+function loadUnguarded(
   db: Queryable,
-  starts: readonly ReceivedPunch[],
-): Promise<{ zones: ZoneRow[]; withJob: Awaited<ReturnType<typeof loadRotaJobs>> }> {
+  batch: readonly ReceivedPunch[],
+): Promise<[Map<string, PunchOutcome>, ZoneRow[], Awaited<ReturnType<typeof loadRotaJobs>>]> {
+  const starts = batch.filter(({ kind }) => kind === 'start');
   const companyIds = starts.map(({ companyId }) => companyId);
-  const [zones, withJob] = await Promise.all([
-    zonesInUse(db, companyIds),
+  return Promise.all([
+    readFirstOutcomes(db, batch),
+    starts.length > 0 ? zonesInUse(db, companyIds) : [],
     loadRotaJobs(db, starts),
   ]);
-  return { zones, withJob };
 }
 
 /**
