@@ -187,13 +187,21 @@ it("keeps edits through a lost reply, a lost network and a reload, and overwrite
     await user.enter(text);
   };
 
-  await app.loseNextReply();
+  // The app tries again as soon as any other request is answered, so every reply is lost for a while.
+  let lost: 'replies' | 'requests' | null = 'replies';
+  await app.page.route('/rota/draft', async (route) => {
+    if (!lost) return route.fallback();
+    if (lost === 'replies') await route.fetch();
+    await route.abort();
+  });
   await enter('Ava Lopez', FRI, 'mid');
   await app.see('1 change is waiting to be saved');
+  lost = null;
   await enter('Ava Lopez', FRI, 'close');
   await app.dontSee(/waiting to be saved$/);
+  await expect.poll(() => nextWeek('drafted')).toMatchObject({ 'Ava Lopez': '11124..' });
 
-  await app.page.route('/rota/draft', (route) => route.abort());
+  lost = 'requests';
   await enter('Ava Lopez', SAT, '3');
   await enter('Ben Chen', WED, '4');
   await app.see('2 changes are waiting to be saved');
@@ -201,7 +209,7 @@ it("keeps edits through a lost reply, a lost network and a reload, and overwrite
   await manager.call('saveRotaDraft', { body: { days: [theirs] } });
   await app.page.reload();
   await app.see('2 changes are waiting to be saved');
-  await app.page.unroute('/rota/draft');
+  lost = null;
   await app.setOffline(true);
   await app.setOffline(false);
 
