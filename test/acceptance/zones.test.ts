@@ -104,6 +104,24 @@ it('keeps the form still when the map fails late', async () => {
   expect(await place()).toEqual(before);
 });
 
+it('stays offline when a reply arrives just after the network has gone', async () => {
+  const { app, zones, manager } = await openZones({ mapLoads: false });
+  await app.see('100 m radius');
+  const [{ id }] = await zones();
+  await manager.call('updateZone', { params: { id }, body: { ...DEPO, radiusM: 250 } });
+  const asked = new Promise((resolve) => void app.page.route('/zones', resolve));
+  await app.page.reload();
+  const route = await asked;
+  const response = await route.fetch();
+  await app.see('Add zone');
+
+  await app.setOffline(true);
+  await app.see(/^Offline\./);
+  await route.fulfill({ response });
+  await app.see('250 m radius');
+  expect(await app.page.getByText(/^Offline\./).count()).toBe(1);
+});
+
 it('says who and what depends on a zone before it is deleted', async () => {
   const { manager, employee, zone } = await openWorkplace(stage.server);
   await employee.call('startShift', locationStart(stage.server));

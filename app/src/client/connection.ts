@@ -115,6 +115,10 @@ export function createConnection(device: SendingDevice, clock: ServerClock): Con
       const { isEdited = false }: { isEdited?: boolean } = input ?? {};
       request.headers.prefer = 'respond-async';
       if (companyId) request.headers[COMPANY_HEADER] = companyId;
+      const hadNetwork = device.online.get();
+      // A reply that was already on its way does not undo the loss of the network.
+      const stateOnReply = (): ConnectionState =>
+        hadNetwork && !device.online.get() ? 'offline' : 'online';
       try {
         const reply = await followTask(
           tasks,
@@ -122,11 +126,11 @@ export function createConnection(device: SendingDevice, clock: ServerClock): Con
           await exchange(route, request, isEdited),
           (path) => exchange(route, { method: 'GET', path, headers: { authorization } }, isEdited),
         );
-        state.set('online');
+        state.set(stateOnReply());
         return reply;
       } catch (error) {
         const failure = error instanceof ApiError ? error : new ApiError('unreachable');
-        state.set(STATE_AFTER[failure.code] ?? 'online');
+        state.set(STATE_AFTER[failure.code] ?? stateOnReply());
         throw failure;
       }
     },
