@@ -97,8 +97,9 @@ export class BrowserDriver implements Driver {
     await this.page.evaluate(setHidden, false);
   }
 
-  /** A form that goes back just then, having saved, cancels the first try. */
+  /** A form that has just saved may not go back any more. One that has begun to cancels the first try. */
   async open(path: string) {
+    await this.page.evaluate(() => void (history.go = history.back = () => {})).catch(() => {});
     const load = () => this.page.goto(`/app${path}`);
     await load().catch((error) => (/ERR_ABORTED/.test(error) ? load() : Promise.reject(error)));
   }
