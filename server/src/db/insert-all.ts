@@ -96,7 +96,7 @@ export async function insertAsMade(
         if (waiting.push(encode(row)) < rowsPerInsert) continue;
         const full = waiting.splice(0);
         const text = (statement ??= insertOfExactly(tx, table, full));
-        send(() => tx.$client.execute(text, ([] as unknown[]).concat(...full) as ExecuteValues));
+        send(() => tx.$client.execute(text, full.flat() as ExecuteValues));
       }
       while (inserts.length > INSERTS_WAITING) await inserts.shift();
     };
