@@ -4,7 +4,7 @@ import { fromMinuteOfDay } from './times';
 
 const [EARLIEST, LATEST] = [Date.parse(EARLIEST_DATE), Date.parse(LATEST_DATE)];
 
-/** A reply has dozens, and `Date` takes five times as long to write each. */
+/** A reply has dozens, and `Date` is slow to write each. */
 export function toIso(instant: Instant): string {
   if (!Number.isInteger(instant) || instant < EARLIEST || instant > LATEST)
     return new Date(instant).toISOString();

@@ -7,8 +7,8 @@ export type RowReader = (cells: unknown[]) => unknown;
  * Turns a row's cells into what a query selects. A group whose cells are all null, as after a left
  * join, is null. An expression comes as the driver reads it.
  *
- * It is written out for each query, from the names in our own source: one loop that filled every
- * query's rows took three times as long.
+ * It is written out for each query, from the names in our own source: V8 cannot optimise one loop
+ * that fills rows of every shape.
  */
 export function readerOf(selection: object): RowReader {
   const fields: (Column | SQL)[] = [];

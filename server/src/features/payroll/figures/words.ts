@@ -3,7 +3,7 @@ import { Fault } from '../../../fault';
 const SPACE = ' '.charCodeAt(0);
 const ZERO = '0'.charCodeAt(0);
 
-/** Reads ASCII words that each end in a space, three times as fast as JSON. An empty one is null. */
+/** Reads ASCII words that each end in a space, with no list made for each record. An empty one is null. */
 export class Words {
   private readonly whole: string;
   private at = 0;
