@@ -55,6 +55,29 @@ it('retraces every step through the side bar, before and after a reload', async 
   await expectAt(app, `/team/${employee.memberId}`, 'Team');
 });
 
+it('follows a Back that is pressed while the app is opening, and loses no step', async () => {
+  const { manager } = await openWorkplace(stage.server);
+  const app = await stage.as(manager, DESK);
+  await app.tap('Team');
+  await expectAt(app, '/team', 'Team');
+  await app.tap('Rota');
+  await expectAt(app, '/rota', 'Rota');
+  await app.page.addInitScript(() => {
+    Object.defineProperty(history, 'state', {
+      configurable: true,
+      get() {
+        delete history.state;
+        history.back();
+        return history.state;
+      },
+    });
+  });
+  await app.page.reload();
+  await expectAt(app, '/team', 'Team');
+  await app.page.goForward();
+  await expectAt(app, '/rota', 'Rota');
+});
+
 it('keeps the month and the week from screen to screen', async () => {
   const { manager, employee, addShift } = await openPaidWorkplace(stage.server);
   await addShift('02-10T09:00', '02-10T17:00');

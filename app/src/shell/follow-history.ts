@@ -6,7 +6,7 @@ import { openSheets } from '../ui';
 import type { Linking, RootParams } from './linking';
 import { placeOf, stateOf, type Place } from './place';
 
-interface Visit {
+export interface Visit {
   place?: Place;
   /** How many of the app's entries lie behind it. */
   depth: number;
@@ -16,7 +16,7 @@ interface Visit {
   isSpare?: boolean;
 }
 
-const entryOf = (history: PageHistory): Visit => ({
+export const entryOf = (history: PageHistory): Visit => ({
   depth: 0,
   ...(history.stored() as object),
 });
@@ -33,14 +33,16 @@ export function placeInHistory(history: PageHistory, linking: Linking): Place {
  * own history mirrors its stack, so it loses entries whenever the side bar closes screens.
  *
  * @param visited The name of the screen that someone has just asked for.
+ * @param openedAt The entry that the screens were first drawn from.
  */
 export function followHistory(
   history: PageHistory,
   navigator: NavigationContainerRef<RootParams>,
   linking: Linking,
   visited: Store<string | undefined>,
+  openedAt: Visit,
 ): Unsubscribe {
-  let current = entryOf(history);
+  let current = openedAt;
   let ownMove: ReturnType<typeof setTimeout> | undefined;
 
   function write(how: 'push' | 'replace', entry: Visit): void {
@@ -105,12 +107,14 @@ export function followHistory(
     if (navigator.getState() === before) stay();
   }
 
-  write('replace', current);
   const stops = [
     navigator.addListener('state', followScreens),
     openSheets.subscribe(followSheets),
     history.onMove(followBrowser),
     () => clearTimeout(ownMove),
   ];
+  // Back may have been pressed while the screens were being drawn.
+  if (entryOf(history).depth === current.depth) write('replace', entryOf(history));
+  else followBrowser();
   return () => stops.forEach((stop) => stop());
 }

@@ -4,7 +4,7 @@ import { createStore } from '../client';
 import { useDevice, type Go } from '../runtime';
 import { carryFilters } from './carry-filters';
 import { createGo } from './create-go';
-import { followHistory, placeInHistory } from './follow-history';
+import { entryOf, followHistory, placeInHistory } from './follow-history';
 import { linkingFor, type RootParams } from './linking';
 import { placeOf, stateOf } from './place';
 import type { ScreenMap } from './screen-map';
@@ -21,7 +21,7 @@ export function usePlaces(screens: ScreenMap): Places {
   const navigator = useNavigationContainerRef<RootParams>();
   const [isReady, setIsReady] = useState(false);
 
-  const { go, linking, filters, visited, initialState } = useMemo(() => {
+  const { go, linking, filters, visited, openedAt, initialState } = useMemo(() => {
     const parts = {
       screens,
       linking: linkingFor(screens, links),
@@ -31,14 +31,15 @@ export function usePlaces(screens: ScreenMap): Places {
     return {
       ...parts,
       go: createGo(navigator, { ...parts, onVisit: parts.visited.set }),
+      openedAt: history && entryOf(history),
       initialState: history && stateOf(placeInHistory(history, parts.linking)),
     };
   }, [navigator, screens, links, history]);
 
-  useEffect(
-    () => (isReady && history ? followHistory(history, navigator, linking, visited) : undefined),
-    [isReady, history, navigator, linking, visited],
-  );
+  useEffect(() => {
+    if (!isReady || !history || !openedAt) return undefined;
+    return followHistory(history, navigator, linking, visited, openedAt);
+  }, [isReady, history, navigator, linking, visited, openedAt]);
 
   const followFilters = (): void => filters.follow(placeOf(navigator.getRootState()));
 
