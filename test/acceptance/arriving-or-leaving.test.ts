@@ -46,6 +46,7 @@ it("starts today's shift offline over a forgotten one, and asks when that ended"
   await app.see('End at 22:30', 'Waiting');
   expect(await requests()).toMatchObject([{ endAt: '2026-03-17T19:30:00.000Z' }]);
 
+  await app.settle();
   await app.tap('Settings');
   await app.tap('Sign out');
   await app.see('You are still on shift');

@@ -96,6 +96,7 @@ it("corrects from the latest times, and keeps what is typed and a colleague's ch
   const app = await stage.as(manager);
   await app.open(`/shifts/${params.id}`);
   await app.see('09:00–17:00');
+  await app.settle();
   await moveEnd('15:00');
   await app.tap('Correct the times');
   await app.see('Lasts 9 h');

@@ -58,8 +58,8 @@ it('switches to a static code, replaces it, and prints it as a poster', async ()
   await app.see('Code replaced. Print a new poster.');
   expect(await currentQr()).not.toBe(first);
 
-  await app.tap('Print a poster');
-  expect(await app.page.locator('#printout h1').textContent()).toBe('Kaya & <Oğulları>');
+  const poster = await app.print('Print a poster');
+  expect(await poster.locator('h1').textContent()).toBe('Kaya & <Oğulları>');
   await app.tap('Show QR');
   await expectCode(app, await currentQr());
 });
@@ -135,8 +135,8 @@ it('asks before new PINs are left unprinted', async () => {
   await app.tap('Cancel');
 
   const lastPin = await app.read(/^\d{4}$/);
-  await app.tap('Print slips');
-  expect(await app.page.locator('#printout p').last().textContent()).toBe(lastPin);
+  const slips = await app.print('Print slips');
+  expect(await slips.locator('p').last().textContent()).toBe(lastPin);
   await app.tap('Back');
   await app.page.waitForURL('/app/setup/displays');
 });

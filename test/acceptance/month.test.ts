@@ -54,8 +54,8 @@ it('explains a day from its punches to its last cent, and prints the month', asy
   await app.open('/month?date=2026-03-07');
   await app.see('Fri 22:00–02:00', '2 h × ₺120.125 × 2 = ₺480.50', /split at midnight.*locked/);
   await app.dontSee('Ask for a correction');
-  await app.tap('Print');
-  expect(await app.page.locator('#printout body').textContent()).toContain('920.96');
+  const printout = await app.print('Print');
+  expect(await printout.locator('body').textContent()).toContain('920.96');
   await app.tap('Previous month');
   await app.see('February 2026', 'No shifts in these days');
 });

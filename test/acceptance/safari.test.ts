@@ -43,10 +43,9 @@ it('prints a timesheet and nothing of the app, and picks a file from an input in
   const app = await stage.as(manager, { colorScheme: 'dark' });
   const { page } = app;
   await app.open(`/timesheet/${employee.memberId}`);
-  await page.evaluate(() => void (window.print = () => (window.printed = document.title)));
-  await app.tap('Print');
-  await expect.poll(() => page.evaluate(() => window.printed)).toMatch(/^Timesheet/);
-  const name = page.locator('#printout h1');
+  const printout = await app.print('Print');
+  expect(await page.evaluate(() => window.printedAs)).toMatch(/^Timesheet/);
+  const name = printout.locator('h1');
   expect(await name.isVisible()).toBe(false);
   await page.emulateMedia({ media: 'print' });
   expect([await name.isVisible(), await page.locator('#root').isVisible()]).toEqual([true, false]);

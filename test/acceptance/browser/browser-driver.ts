@@ -86,6 +86,14 @@ export class BrowserDriver implements Driver {
     await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
   }
 
+  /** Returns what would be printed. A headless Chromium's own `print` now and then throws. */
+  async print(button: Words) {
+    await this.page.evaluate(() => void (window.print = () => (window.printedAs = document.title)));
+    await this.tap(button);
+    await this.explained(this.page.waitForFunction(() => 'printedAs' in window));
+    return this.page.locator('#printout');
+  }
+
   /** A headless page is never hidden, so this tells it that it is. */
   async inBackground(meanwhile) {
     const setHidden = (hidden) => {
@@ -102,6 +110,13 @@ export class BrowserDriver implements Driver {
     await this.page.evaluate(() => void (history.go = history.back = () => {})).catch(() => {});
     const load = () => this.page.goto(`/app${path}`);
     await load().catch((error) => (/ERR_ABORTED/.test(error) ? load() : Promise.reject(error)));
+  }
+
+  /** The app shows a reply before it has stored it, or has taken what it sent off the queue. */
+  async settle() {
+    await expect
+      .poll(() => this.page.evaluate(async () => (await navigator.locks.query()).held))
+      .toEqual([]);
   }
 
   setOffline(offline: boolean) {
