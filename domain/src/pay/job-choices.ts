@@ -15,7 +15,7 @@ export interface JobChoice {
  */
 export function jobChoicesOn(
   date: LocalDate,
-  jobs: readonly PayJob[],
+  jobs: readonly (PayJob & { archived: boolean })[],
   { rates, jobRates }: { rates: readonly Rate[]; jobRates: readonly JobRate[] },
 ): JobChoice[] {
   const rateOf = ({ id }: PayJob): Amount | undefined =>
@@ -23,7 +23,9 @@ export function jobChoicesOn(
       jobRates.filter(({ jobId }) => jobId === id),
       date,
     )?.hourlyRate;
-  const own = jobs.filter(rateOf).map(({ id, name }) => ({ id, name }));
+  const own = jobs
+    .filter((job) => !job.archived && rateOf(job))
+    .map(({ id, name }) => ({ id, name }));
   const baseRate = rateOn(rates, date).hourlyRate;
   const hasOtherWork =
     baseRate !== null && own.length > 0 && !own.some((job) => rateOf(job) === baseRate);

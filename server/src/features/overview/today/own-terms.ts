@@ -11,9 +11,8 @@ export function ownTermsOf(
   range: DateRange,
 ): Pick<Today, 'jobs' | 'payRules' | 'exempt'> {
   const earliest = policyOn(policies, range.from).from;
-  const inUse = jobs.filter(({ archived }) => !archived);
   return {
-    jobs: jobChoicesOn(today, inUse, { rates, jobRates }),
+    jobs: jobChoicesOn(today, jobs, { rates, jobRates }),
     // Premiums move no minute.
     payRules: policies
       .filter(({ from }) => earliest <= from && from <= range.to)

@@ -12,7 +12,7 @@ export async function loadJobChoices(
   memberIds: readonly string[],
   date: LocalDate,
 ): Promise<Map<string, JobChoice[]>> {
-  const jobs = (await loadJobs(db, companyId)).filter(({ archived }) => !archived);
+  const jobs = await loadJobs(db, companyId);
   if (jobs.length === 0 || memberIds.length === 0) return new Map();
 
   const [ratesOf, jobRatesOf] = await Promise.all([
