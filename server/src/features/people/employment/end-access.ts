@@ -54,7 +54,8 @@ export async function findCurrentMembership(
   userId: string,
   justRead?: Membership | null,
 ): Promise<Membership | undefined> {
-  const membership = justRead ?? (await findActiveMembership(services, userId));
+  const membership =
+    justRead === undefined ? await findActiveMembership(services, userId) : (justRead ?? undefined);
   const isPast = membership?.leftOn && (await endAccessIfPast(services, membership));
   return isPast ? findActiveMembership(services, userId) : membership;
 }
