@@ -11,6 +11,7 @@ import {
   shifts,
 } from '../../server/src/db';
 import { grantedCall } from '../support/granted-call';
+import { rowsScannedBy } from '../support/rows-scanned';
 import { serverForFile } from '../support/server-for-file';
 import { openWorkplace } from '../support/workplace';
 
@@ -23,7 +24,6 @@ const {
   manager,
   employee: { memberId },
 } = workplace;
-const pool = server.db.$client;
 
 const past = Array.from({ length: PAST_ROWS }, (_, index) => {
   const at = Date.parse('2026-03-01') - index * 6 * HOUR;
@@ -45,21 +45,9 @@ await inTransaction(server.db, async (tx) => {
 });
 await manager.call('setRate', { params: { id: memberId }, body: { hourlyRate: '100' } });
 await manager.call('setLock', { body: { through: '2026-01-31' } });
-await pool.query('analyze table audit_entries, shifts, alerts, shift_requests, issues');
-
-/** MySQL's own count, over every connection that the server has. */
-async function rowsScanned() {
-  const connections = await Promise.all(
-    Array.from({ length: pool.pool.config.connectionLimit }, () => pool.getConnection()),
-  );
-  let count = 0;
-  for (const connection of connections) {
-    const [counters] = await connection.query("show session status like 'Handler_read%'");
-    for (const { Value } of counters) count += Number(Value);
-    connection.release();
-  }
-  return count;
-}
+await server.db.$client.query(
+  'analyze table audit_entries, shifts, alerts, shift_requests, issues',
+);
 
 const reads = Object.keys(routes).filter(
   (name) => routes[name].method === 'GET' && name !== 'downloadMyData',
@@ -69,9 +57,8 @@ it.each([...reads, 'setLock', 'previewCost', 'endShift'])(
   '%s does not read through years of history',
   async (name) => {
     const { caller, sample } = await grantedCall(name, workplace, server);
-    const [first, before] = [await rowsScanned(), await rowsScanned()];
-    const costOfCounting = before - first;
-    await caller.call(name, sample);
-    expect((await rowsScanned()) - before - costOfCounting).toBeLessThan(PAST_ROWS / 2);
+    expect(await rowsScannedBy(server, () => caller.call(name, sample))).toBeLessThan(
+      PAST_ROWS / 2,
+    );
   },
 );
