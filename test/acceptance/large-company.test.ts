@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { insertAll, inTransaction, newId, shifts } from '../../server/src/db';
 import { addCrowd } from '../support/crowd';
 import { fillGate } from '../support/full-gate';
+import { addLeaveType, yearly } from '../support/leave';
 import { inIstanbul, openPaidWorkplace } from '../support/paid-workplace';
 import { hours, startsInWeek } from '../support/rota';
 import { openWeeklyWorkplace } from '../support/worked-week';
@@ -44,7 +45,7 @@ it('shows that a file and a lock wait for their turn, and then the outcome', asy
   expect((await report('2026-02')).lockedThrough).toBe('2026-02-28');
 });
 
-it('counts and finds everyone in Team, Live and the pickers, though it fetches only a page', async () => {
+it('counts and finds everyone in Team, Live, leave balances and the pickers, though it fetches only a page', async () => {
   const { manager, company, employee } = await openPaidWorkplace(server);
   await addCrowd(server.db, company.id, 1100, server.clock.now() - 86_400_000);
   server.clock.advance(3_600_000);
@@ -62,6 +63,13 @@ it('counts and finds everyone in Team, Live and the pickers, though it fetches o
   await app.see('Showing 1,000 of 1,102');
   await app.tap('Show more');
   await scrollTo(app, 'Person 1099');
+  await app.dontSee('Show more');
+
+  await addLeaveType({ manager }, { name: 'Annual', accrual: yearly() });
+  await app.open('/leave/balances');
+  await app.see('Person 0', 'Showing 1,000 of 1,102');
+  await app.type('Search', 'person 1096');
+  await app.see('Person 1096');
   await app.dontSee('Show more');
 
   await app.open('/leave/enter');

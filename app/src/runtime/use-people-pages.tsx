@@ -23,7 +23,8 @@ const strings = translated({
   },
 });
 
-type ListName = 'listMembers' | 'getPresence' | 'getReport' | 'listTimesheets' | 'getRota';
+type ListName =
+  'listMembers' | 'getPresence' | 'getReport' | 'listTimesheets' | 'getRota' | 'getBalanceReport';
 
 /** What a reply was asked for with. */
 export interface PeoplePage {

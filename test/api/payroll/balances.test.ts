@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { addCrowd } from '../../support/crowd';
 import { csvRecordsOf } from '../../support/exported-files';
 import { addLeaveType, balanceOf, setEmployment, yearly } from '../../support/leave';
 import { inIstanbul, openPaidWorkplace } from '../../support/paid-workplace';
@@ -29,6 +30,28 @@ async function open() {
     balance: (on?) => balanceOf(manager, typeId, { memberId, on }),
   };
 }
+
+it('gives a page of the report, or those whom a search finds, with the same balances', async () => {
+  const { manager, company } = await open();
+  const [memberId] = await addCrowd(server.db, company.id, 4, server.clock.now());
+  await setEmployment({ manager, employee: { memberId } }, { hiredOn: '2026-04-01' });
+  const report = (query) => manager.call('getBalanceReport', { query });
+  const whole = await report({});
+  const { length } = whole.rows;
+  expect(whole.rows[0]).toMatchObject({ employee: 'Ayşe', balances: [20] });
+  expect(whole.matching).toBeUndefined();
+  expect(await report({ limit: length })).toEqual(whole);
+  expect(await report({ limit: 2 })).toEqual({
+    ...whole,
+    rows: whole.rows.slice(0, 2),
+    matching: length,
+  });
+  expect(await report({ limit: 1, search: 'PERSON 3' })).toEqual({
+    ...whole,
+    rows: [whole.rows.at(-1)],
+  });
+  expect((await report({ search: 'Person 0' })).rows).toEqual([]);
+});
 
 it('explains a balance, and takes a setting back', async () => {
   const { manager, employee, params, balance } = await open();

@@ -1,7 +1,7 @@
 import { BALANCE_CAUSES, BALANCE_UNITS } from '@attendance/domain/leave';
 import * as z from 'zod';
 import { field, idParams } from '../../fields';
-import { listOf, revisedListOf } from '../../lists';
+import { listOf, peoplePageQuery, revisedListOf } from '../../lists';
 import { periodQuery } from '../../period';
 import { reasonSchema } from '../../requests';
 import { defineRoutes } from '../../route';
@@ -152,7 +152,7 @@ export const balancesRoutes = defineRoutes({
     summary: 'The balances of everyone who is employed on a date, by name',
     access: 'reports.read',
     slow: true,
-    query: reportQuery,
+    query: reportQuery.extend(peoplePageQuery),
     reply: z.object({
       on: field.date,
       types: z.array(ofType),
@@ -165,6 +165,8 @@ export const balancesRoutes = defineRoutes({
           needsHireDate: z.boolean(),
         }),
       ),
+      /** How many people there are, if `limit` left anyone out. */
+      matching: z.int().optional(),
     }),
   },
   getBalanceCsv: {

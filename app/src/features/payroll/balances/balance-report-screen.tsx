@@ -7,6 +7,7 @@ import { useFormat, useStrings } from '#i18n';
 import {
   LastUpdated,
   Pending,
+  PEOPLE_PAGE,
   typed,
   useAction,
   useClient,
@@ -14,6 +15,7 @@ import {
   useGo,
   useMembership,
   useParams,
+  usePeoplePages,
   useQuery,
   useToday,
 } from '#runtime';
@@ -50,9 +52,14 @@ export default function BalanceReportScreen(): ReactNode {
   const [params, setParams] = useParams<'BalanceReport'>();
   const query = { on: field.date.safeParse(params.on).data ?? today, teamId };
   const [typedDate, setTypedDate] = useState(query.on);
-  const report = useQuery('getBalanceReport', { query });
-  const { types = [], rows = [] } = report.data ?? {};
-  const search = useSearch(rows.length);
+  const report = useQuery('getBalanceReport', { query: { ...query, limit: PEOPLE_PAGE } });
+  const search = useSearch(report.data?.rows.length ?? 0);
+  const { data, isBehind, more } = usePeoplePages(
+    'getBalanceReport',
+    { ...query, search: search.sought },
+    { first: report, matchingIn: ({ matching }) => matching },
+  );
+  const { types = [], rows = [], matching } = data ?? {};
   const sharing = useAction(async () => files.share(await api.call('getBalanceCsv', { query })));
 
   function changeDate(text: string): void {
@@ -64,14 +71,15 @@ export default function BalanceReportScreen(): ReactNode {
   const balanceColumns = types.map(({ typeId, unit }, index) => ({
     title: nameOf(typeId),
     align: 'right' as const,
-    sizeOf: (row: ReportLine) => row.balances[index] ?? 0,
+    // The largest of a page need not be the company's.
+    sizeOf: matching ? undefined : (row: ReportLine) => row.balances[index] ?? 0,
     render: (row: ReportLine) => quantity(row.balances[index] ?? 0, unit),
   }));
   const hireDateMark = (row: ReportLine): ReactNode =>
     row.needsHireDate && <Pill tone="attention" label={t.noHireDate} />;
   const whenLoaded =
     types.length > 0 ? (
-      <NothingFound />
+      !isBehind && <NothingFound />
     ) : (
       <EmptyState icon={Scale} title={t.emptyTitle} body={t.emptyBody} />
     );
@@ -132,6 +140,7 @@ export default function BalanceReportScreen(): ReactNode {
       )}
       onOpen={({ memberId }) => go.to('PersonsLeave', { memberId })}
       empty={report.data ? whenLoaded : <Pending query={report} />}
+      below={more}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { Feature } from '../../../feature';
+import { getBalanceReport } from './balance-report';
 import { listFinalBalances, payOutBalance } from './final-balances';
-import { getBalanceReport, getBalanceStatement, listLeaveBalances } from './list-balances';
+import { getBalanceStatement, listLeaveBalances } from './list-balances';
 import { setLeaveBalance, unsetLeaveBalance } from './set-balance';
 import { getYearlyDays, setYearlyDays } from './yearly-days';
 
@@ -19,7 +20,7 @@ export const balancesFeature: Feature = {
 };
 
 export { needsHireDate } from './accounts';
-export { readBalanceReport } from './list-balances';
+export { readBalanceReport } from './balance-report';
 export type { PersonBalances } from './balance-scope';
 export { readBalances } from './read-balances';
 export { readUsualWork } from './read-usual-work';

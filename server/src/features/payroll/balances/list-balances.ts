@@ -1,5 +1,5 @@
-import { rangeOf, type Reply } from '@attendance/contract';
-import { addDays, type Instant, type LocalDate } from '@attendance/domain/calendar';
+import { rangeOf } from '@attendance/contract';
+import { addDays, type LocalDate } from '@attendance/domain/calendar';
 import {
   balanceChangesOf,
   balanceOn,
@@ -10,22 +10,14 @@ import {
   type BalanceDay,
 } from '@attendance/domain/leave';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { readCompany, type Queryable } from '#db';
-import type { Reach } from '../../../callers';
+import { readCompany } from '#db';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
-import { memberInView, sortByName } from '../../company/memberships';
+import { memberInView } from '../../company/memberships';
 import { readTermRevision } from '../../terms/dated-terms';
 import { hasBalance, loadLeaveTypes, readAccruingType } from '../../terms/leave-types';
 import { needsHireDate, type LeaveAccount } from './accounts';
-import { readBalances, readBalancesOf } from './read-balances';
-
-type BalanceReport = Reply<'getBalanceReport'>;
-type NamedRow = BalanceReport['rows'][number] & {
-  id: string;
-  displayName: string;
-  payrollId: string | null;
-};
+import { readBalancesOf } from './read-balances';
 
 /** At the end of a date, in days or minutes. */
 export function balanceOf(
@@ -102,47 +94,3 @@ export const getBalanceStatement: UseCase<'getBalanceStatement'> = async (
     })),
   };
 };
-
-export const getBalanceReport: UseCase<'getBalanceReport'> = ({ db, clock }, { caller, query }) =>
-  readBalanceReport(db, caller.reach, clock(), query.on);
-
-export async function readBalanceReport(
-  db: Queryable,
-  { companyId, memberIds }: Reach,
-  now: Instant,
-  date?: LocalDate,
-): Promise<{
-  on: LocalDate;
-  types: (BalanceReport['types'][number] & { name: string })[];
-  rows: NamedRow[];
-}> {
-  const company = await readCompany(db, companyId);
-  const types = (await loadLeaveTypes(db, companyId)).filter(hasBalance);
-  const on = date ?? wallClockOf(company.timeZone).dateAt(now);
-  const rows: NamedRow[] = [];
-  for await (const { holder, accounts, days } of readBalances(db, company, {
-    types,
-    memberIds,
-    since: on,
-    through: on,
-    now,
-  })) {
-    const { id, displayName, payrollId, hiredOn, leftOn } = holder;
-    if ((hiredOn ?? on) > on || (leftOn ?? on) < on) continue;
-    const balances = accounts.map((account) => balanceOf(account, days, on));
-    rows.push({
-      id,
-      displayName,
-      payrollId,
-      memberId: id,
-      employee: displayName,
-      balances,
-      needsHireDate: accounts.some(needsHireDate),
-    });
-  }
-  return {
-    on,
-    types: types.map(({ id, name, accrual }) => ({ typeId: id, name, unit: unitOf(accrual) })),
-    rows: await sortByName(rows),
-  };
-}

@@ -5,18 +5,27 @@ import { Refusal } from '../../../refusal';
 import { loadAccounts } from './accounts';
 import { loadBalanceDays } from './balance-days';
 import type { BalanceScope, PersonBalances } from './balance-scope';
-import { readHolders } from './read-holders';
+import { readHolders, type AccountHolder } from './read-holders';
 
 const DAYS_IN_MEMORY = 100_000;
 const FEWEST_DAYS_EACH = 40;
 
-/** The one source of balances. It reads figures only for the months, since the last lock or setting, that can change one. */
 export async function* readBalances(
   db: Queryable,
   company: CompanyRow,
   scope: BalanceScope,
 ): AsyncGenerator<PersonBalances> {
-  const waiting = await readHolders(db, company, scope.memberIds);
+  yield* readBalancesHeldBy(db, company, await readHolders(db, company, scope.memberIds), scope);
+}
+
+/** The one source of balances. It reads figures only for the months, since the last lock or setting, that can change one. */
+export async function* readBalancesHeldBy(
+  db: Queryable,
+  company: CompanyRow,
+  everyone: readonly AccountHolder[],
+  scope: Omit<BalanceScope, 'memberIds'>,
+): AsyncGenerator<PersonBalances> {
+  const waiting = [...everyone];
   const wanted = scope.supposed ?? { from: scope.since, to: scope.through };
   const batchSize = Math.ceil(
     DAYS_IN_MEMORY / (FEWEST_DAYS_EACH + daysBetween(wanted.from, wanted.to)),

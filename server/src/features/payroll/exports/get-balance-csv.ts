@@ -6,7 +6,7 @@ import { withTeam } from './name-period';
 const COLUMNS = ['payroll_id', 'employee', 'date', 'leave_type', 'balance', 'unit', 'member_id'];
 
 export const getBalanceCsv: UseCase<'getBalanceCsv'> = async ({ db, clock }, { caller, query }) => {
-  const { on, types, rows } = await readBalanceReport(db, caller.reach, clock(), query.on);
+  const { on, types, rows } = await readBalanceReport(db, caller.reach, clock(), query);
   const lines = rows.flatMap(({ payrollId, employee, memberId, balances }) =>
     types.map(({ name, unit }, index) => [
       payrollId,
