@@ -85,6 +85,7 @@ it('has Month ready before it is opened, and fetches it again only once it is', 
   const drawnAhead = app.page.getByText('No shifts in these days');
   await drawnAhead.waitFor({ state: 'attached' });
   expect(await drawnAhead.isVisible()).toBe(false);
+  await app.settle();
   await app.setOffline(true);
   await app.tap('Month');
   await app.see('No shifts in these days');
