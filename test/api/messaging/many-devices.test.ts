@@ -21,10 +21,11 @@ const phone = await phoneOf(server, employee);
 const other = await openWorkplace(server);
 
 // Statistics lag behind a table, and MariaDB begins a join with one that it takes for small.
-await db.$client.query('alter table push_devices stats_auto_recalc = 0');
-await db.$client.query('analyze table push_devices');
+const tables = ['push_devices', 'sessions', 'users'];
+for (const table of tables) await db.$client.query('alter table ?? stats_auto_recalc = 0', [table]);
+await db.$client.query('analyze table ??', [tables]);
 await addCrowd(db, other.company.id, OTHERS_DEVICES, clock.now());
-await db.$client.query('flush table push_devices');
+await db.$client.query('flush table ??', [tables]);
 
 it("addresses a push without reading other companies' devices", async () => {
   await manager.call('publishAnnouncement', { body: { title: 'Gloves', body: 'Take a pair.' } });

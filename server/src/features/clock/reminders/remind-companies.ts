@@ -94,7 +94,7 @@ const readWithDevices = companyRead((db, which: CompanySlots) =>
       turnedOff: reminderChoices.kind,
     })
     .from(members)
-    .innerJoin(pushDevices, eq(pushDevices.userId, members.userId))
+    .innerJoin(pushDevices, eq(pushDevices.userId, members.userId), { forceIndex: 'by_user' })
     .leftJoin(reminderChoices, matching(reminderChoices, { userId: members.userId, isOn: false }))
     .where(and(ofCompany(which, members.companyId), eq(members.isActive, 1))),
 );

@@ -67,7 +67,7 @@ async function addressNextPart(tx: Transaction, push: PushRow, now: Instant): Pr
     .limit(1)
     .offset(MEMBERS_AT_ONCE - 1);
   const isInPart = and(isLeft, last && lte(members.id, last.id));
-  const addressed = toDevices(push, await findRecipients(tx, 'PRIMARY', isInPart, now), now);
+  const addressed = toDevices(push, await findRecipients(tx, 'members', isInPart, now), now);
   return last ? [...addressed, { ...push, addressedThrough: last.id }] : addressed;
 }
 
@@ -91,5 +91,5 @@ function findCandidates(tx: Transaction, ready: PushRow[], now: Instant): Promis
       inArray(members.role, rolesThatMay('shifts.review')),
     ),
   );
-  return findRecipients(tx, 'PRIMARY', isCandidate, now);
+  return findRecipients(tx, 'members', isCandidate, now);
 }

@@ -25,7 +25,7 @@ export async function prepareDeliveries(
 ): Promise<Delivery[]> {
   const sessionHashes = claimed.flatMap(({ sessionHash }) => sessionHash ?? []);
   const isAddressed = inArray(pushDevices.sessionHash, sessionHashes);
-  const recipients = await findRecipients(db, 'one_active_membership', isAddressed, now);
+  const recipients = await findRecipients(db, 'devices', isAddressed, now);
 
   const deliveries: Delivery[] = [];
   for (const topic of new Set(claimed.map((push) => push.topic))) {

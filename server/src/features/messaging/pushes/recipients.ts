@@ -23,16 +23,22 @@ export function isLiveSessionOfDevice(now: Instant): SQL | undefined {
   return and(eq(sessions.tokenHash, pushDevices.sessionHash), gt(sessions.expiresAt, now));
 }
 
-/** @param forceIndex The way to the members: their key where `which` names them, and else from their devices. */
+/** Each step has its index, since MySQL reads all of a table that its statistics still take for small. */
+const INDEXES = {
+  members: { members: 'PRIMARY', devices: 'by_user' },
+  devices: { members: 'one_active_membership', devices: 'PRIMARY' },
+};
+
+/** @param start Those whom `which` names. */
 export async function findRecipients(
   db: Queryable,
-  forceIndex: 'PRIMARY' | 'one_active_membership',
+  start: keyof typeof INDEXES,
   which: SQL | undefined,
   now: Instant,
 ): Promise<Recipient[]> {
   const rows = await db
     .select({
-      companyId: forceIndex === 'PRIMARY' ? joinedInOrder(members.companyId) : members.companyId,
+      companyId: start === 'members' ? joinedInOrder(members.companyId) : members.companyId,
       memberId: members.id,
       role: members.role,
       teamId: members.teamId,
@@ -42,10 +48,12 @@ export async function findRecipients(
       service: pushDevices.service,
       token: { platform: pushDevices.platform, value: pushDevices.token },
     })
-    .from(members, { forceIndex })
-    .innerJoin(pushDevices, eq(pushDevices.userId, members.userId))
-    .innerJoin(sessions, isLiveSessionOfDevice(now))
-    .innerJoin(users, eq(users.id, members.userId))
+    .from(members, { forceIndex: INDEXES[start].members })
+    .innerJoin(pushDevices, eq(pushDevices.userId, members.userId), {
+      forceIndex: INDEXES[start].devices,
+    })
+    .innerJoin(sessions, isLiveSessionOfDevice(now), { forceIndex: 'PRIMARY' })
+    .innerJoin(users, eq(users.id, members.userId), { forceIndex: 'PRIMARY' })
     .where(and(eq(members.isActive, 1), which));
   const teamsOf = await supervisedTeams(
     db,
