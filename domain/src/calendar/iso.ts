@@ -11,7 +11,8 @@ export function toIso(instant: Instant): string {
   const [epochDay, minute] = [Math.floor(instant / DAY), Math.floor(instant / MINUTE)];
   const rest = instant - minute * MINUTE;
   const seconds = rest === 0 ? '00.000' : (rest / SECOND).toFixed(3).padStart(6, '0');
-  return `${fromEpochDay(epochDay)}T${fromMinuteOfDay(minute)}:${seconds}Z`;
+  // Joined, since `JSON.stringify` takes a slower way through a reply that has one concatenated string.
+  return [fromEpochDay(epochDay), 'T', fromMinuteOfDay(minute), ':', seconds, 'Z'].join('');
 }
 
 export function isoOrNull(instant: Instant | null): string | null {
