@@ -29,8 +29,17 @@ async function whileTheLogFails(work) {
   return work().finally(() => pool.query('rename table out_of_reach to audit_entries'));
 }
 
+/** What each process keeps for Today, and the stamp that says for how long. */
+function sharedTermsIn(dump) {
+  const rows = JSON.parse(dump);
+  const tables = ['pay_policies', 'pay_rules', 'holidays', 'jobs', 'zones', 'leave_types'];
+  const plans = rows.schedule_plans.filter(({ scope }) => scope !== 'member');
+  const terms = [plans, ...tables.map((table) => rows[table])];
+  return { terms, stamp: rows.companies[0].terms_stamp };
+}
+
 it.each(declared.filter(([, audit]) => !audit.none))(
-  '%s records %s in its own transaction, once',
+  '%s records %s in its own transaction, once, and stamps any shared terms that it changes',
   async (name, action) => {
     const workplace = await openWorkplace(server);
     const { caller, sample } = await grantedCall(name, workplace, server);
@@ -49,6 +58,8 @@ it.each(declared.filter(([, audit]) => !audit.none))(
     expect(await dump()).toBe(stored);
 
     expect([200, 204]).toContain(await send());
+    const [before, after] = [stored, await dump()].map(sharedTermsIn);
+    if (after.stamp === before.stamp) expect(after.terms).toEqual(before.terms);
     const log = await readLog();
     const added = log.slice(earlier.length);
     expect(log.slice(0, earlier.length)).toEqual(earlier);

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { found, Refusal } from '../refusal';
 import type { Queryable, Transaction } from './connection';
@@ -24,4 +25,14 @@ export async function lockCompanyEvenIfDeleted(
   companyId: string,
 ): Promise<CompanyRow> {
   return found(await tx.select().from(companies).where(eq(companies.id, companyId)).for('update'));
+}
+
+/**
+ * Goes with any change of a company's pay rules, holidays, jobs, zones, types of leave, patterns or own
+ * hours, which each process keeps for as long as the stamp stays. It locks the company. The stamp is
+ * random, since a count would repeat after a backup is restored.
+ */
+export async function stampSharedTerms(tx: Transaction, companyId: string): Promise<void> {
+  const termsStamp = randomInt(2 ** 47);
+  await tx.update(companies).set({ termsStamp }).where(eq(companies.id, companyId));
 }

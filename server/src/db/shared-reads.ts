@@ -28,8 +28,14 @@ interface Round {
   rowsById: Promise<Map<string, unknown[]>>;
 }
 
+/** What callers began in one turn, and its end. */
+interface Step {
+  begun: unknown[];
+  done: Promise<unknown>;
+}
+
 /** Not beside it in a `WeakMap`, whose values outlive the young heap, and with them a batch's rows. */
-type ReadingTogether = Queryable & { roundsByRead: Map<unknown, Round[]> };
+type ReadingTogether = Queryable & { roundsByRead: Map<unknown, Round[]>; step?: Step };
 
 const isReadingTogether = (db: Queryable): db is ReadingTogether => 'roundsByRead' in db;
 
@@ -39,6 +45,25 @@ const isReadingTogether = (db: Queryable): db is ReadingTogether => 'roundsByRea
  */
 export function readingTogether<Db extends Queryable>(db: Db): Db {
   return Object.assign(Object.create(db), { roundsByRead: new Map() });
+}
+
+/** Callers who have nothing to read here wait for those who have, so that all share their next reads. */
+export async function inStep<Result>(
+  db: Queryable,
+  own: Result | Promise<Result>,
+): Promise<Result> {
+  if (!isReadingTogether(db)) return own;
+  if (!db.step) {
+    const begun: unknown[] = [];
+    const done = endOfTurn().then(() => {
+      db.step = undefined;
+      return Promise.allSettled(begun);
+    });
+    db.step = { begun, done };
+  }
+  db.step.begun.push(own);
+  await db.step.done;
+  return own;
 }
 
 /** A prepared read of one company's rows, which it finds with `ofCompany`. */

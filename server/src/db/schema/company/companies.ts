@@ -1,6 +1,6 @@
 import type { Company } from '@attendance/contract';
 import type { DatedPayCycle } from '@attendance/domain/calendar';
-import { boolean, mysqlTable, tinyint } from 'drizzle-orm/mysql-core';
+import { bigint, boolean, mysqlTable, tinyint } from 'drizzle-orm/mysql-core';
 import {
   ascii,
   digest,
@@ -40,6 +40,8 @@ export const companies = mysqlTable('companies', {
   asksConfirmation: boolean().notNull().default(false),
   /** The last day of the latest period that employees were asked to confirm. */
   confirmationAskedThrough: localDate(),
+  /** Another after each change of the terms that all its people share. See `stampSharedTerms`. */
+  termsStamp: bigint({ mode: 'number' }).notNull().default(0),
 });
 
 export type CompanyRow = typeof companies.$inferSelect;

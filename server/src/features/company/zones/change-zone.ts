@@ -1,4 +1,4 @@
-import { matching, zones, type ZoneRow } from '#db';
+import { matching, stampSharedTerms, zones, type ZoneRow } from '#db';
 import type { MemberCaller } from '../../../callers';
 import type { UseCase, WriteRequest } from '../../../feature';
 import { found } from '../../../refusal';
@@ -22,6 +22,7 @@ function changeZone(
 ): Promise<void> {
   const isZone = matching(zones, { companyId: request.caller.companyId, id, archived: false });
   return writeOnce(services, request, async (tx) => {
+    await stampSharedTerms(tx, request.caller.companyId);
     const zone = found(await tx.select().from(zones).where(isZone).for('update'));
     await watch(tx, 'zone', zones, matching(zones, { companyId: zone.companyId, id }));
     await tx

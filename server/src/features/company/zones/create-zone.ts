@@ -1,5 +1,5 @@
 import { MAX_ZONES } from '@attendance/contract';
-import { lockCompany, newId, zones } from '#db';
+import { lockCompany, newId, stampSharedTerms, zones } from '#db';
 import type { UseCase } from '../../../feature';
 import { Refusal } from '../../../refusal';
 import { record, writeOnce } from '../../identity/writes';
@@ -13,6 +13,7 @@ export const createZone: UseCase<'createZone'> = async (services, request) => {
     if ((await zonesInUse(tx, [companyId])).length >= MAX_ZONES)
       throw new Refusal('too_many_zones');
     const zone = { ...body, companyId, id: newId(services.clock()) };
+    await stampSharedTerms(tx, companyId);
     await tx.insert(zones).values(zone);
     record(tx, 'zone', zone);
     return zone.id;

@@ -164,6 +164,7 @@ export type UnauditedColumn =
   | 'staticQrToken'
   | 'retentionSetAt'
   | 'confirmationAskedThrough'
+  | 'termsStamp'
   | 'isNamedByManager'
   | 'isErased'
   | 'isActive'

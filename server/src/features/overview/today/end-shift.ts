@@ -1,9 +1,9 @@
 import type { UseCase } from '../../../feature';
 import { readTogether } from '../../../pacing/read-together';
 import { submitPunch } from '../../clock/punches';
-import { loadPayTerms } from '../../payroll/figures';
 import { readAccount } from './read-account';
 import { readMonthPay } from './read-month-pay';
+import { sharedTermsOf } from './shared-terms';
 
 export const endShift: UseCase<'endShift'> = async (services, { caller, body }) => {
   const { insideZone, withMonth } = body;
@@ -14,11 +14,10 @@ export const endShift: UseCase<'endShift'> = async (services, { caller, body }) 
   });
   if (!withMonth) return shift;
 
-  const month = await readTogether(services, async ({ db, clock }) => {
-    const [account, terms] = await Promise.all([
-      readAccount(db, caller),
-      loadPayTerms(db, caller.companyId),
-    ]);
+  const month = await readTogether(services, async (shared) => {
+    const { db, clock } = shared;
+    const account = await readAccount(db, caller);
+    const terms = await sharedTermsOf(shared, account.company);
     return (await readMonthPay(db, account, terms, clock())).month;
   }).catch((error: unknown) =>
     services.log.error({ error }, 'An end was saved, but its month could not be read'),

@@ -7,15 +7,13 @@ import { readTogether } from '../../../pacing/read-together';
 import type { Services } from '../../../services';
 import { readLooseEnds } from '../../clock/loose-ends';
 import { closeOverdueShiftsFor, presentShift, shiftsDuring } from '../../clock/shifts';
-import { everyZoneOf } from '../../company/zones';
 import { readUnreadCounts } from '../../messaging/messages';
-import { loadPayTerms } from '../../payroll/figures';
 import { presentMe } from '../../people/account';
-import { loadLeaveTypes } from '../../terms/leave-types';
 import { ownTermsOf } from './own-terms';
 import { plannedDaysOf } from './planned-days';
 import { readAccount } from './read-account';
 import { readMonthPay } from './read-month-pay';
+import { sharedTermsOf } from './shared-terms';
 
 const DAYS_AHEAD = 14;
 /** Long enough to be seen after a long weekend. */
@@ -27,15 +25,13 @@ export const getToday: UseCase<'getToday'> = (services, { caller }) =>
 /** Each query here is a `companyRead` or a `memberRead`. Any other is made once for every caller. */
 async function readToday(services: Services, caller: MemberCaller): Promise<Today> {
   const { db, clock } = services;
-  const { companyId, memberId } = caller;
-  const [account, terms, zones, leaveTypes] = await Promise.all([
+  const { memberId } = caller;
+  const [account] = await Promise.all([
     readAccount(db, caller),
-    loadPayTerms(db, companyId),
-    everyZoneOf(db, companyId),
-    loadLeaveTypes(db, companyId),
     closeOverdueShiftsFor(services, caller),
   ]);
   const { company, membership } = account;
+  const terms = await sharedTermsOf(services, company);
   const wallClock = wallClockOf(company.timeZone);
   const today = wallClock.dateAt(clock());
   const range = { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD) };
@@ -59,9 +55,9 @@ async function readToday(services: Services, caller: MemberCaller): Promise<Toda
       ({ decidedAt }) => !decidedAt || clock() - Date.parse(decidedAt) < DECISION_SHOWN_FOR,
     ),
     days: plannedDaysOf(membership, plans, range),
-    zones: zones.filter(({ archived }) => !archived),
+    zones: terms.zones,
     ...ownTermsOf(terms, basis.terms, today, range),
-    sickTypeId: leaveTypes.find(({ kind, archived }) => kind === 'sick' && !archived)?.id ?? null,
+    sickTypeId: terms.sickTypeId,
     month,
     me: presentMe(account, caller, clock()),
     unread,

@@ -3,12 +3,12 @@ import { monthOf, rangeOfMonth, type Instant, type LocalDate } from '@attendance
 import { lastDayWithOvertime } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, MemberRow, Queryable } from '#db';
-import { readOvertime, type Overtime, type PayTerms } from '../../payroll/figures';
+import { readOvertime, type Overtime, type OvertimeTerms } from '../../payroll/figures';
 
 export async function readMonthPay(
   db: Queryable,
   account: { company: CompanyRow; membership: MemberRow },
-  terms: PayTerms,
+  terms: OvertimeTerms,
   now: Instant,
   schedulesThrough?: LocalDate,
 ): Promise<{ month: Today['month']; basis: Overtime }> {

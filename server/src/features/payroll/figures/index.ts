@@ -11,5 +11,5 @@ export { storedDayReader, toStoredDay } from './stored/stored-days';
 export { storedDuring } from './locked-days';
 export { plannedFiguresOf, type PlannedFigures } from './planned-figures';
 export { readBreaches } from './read-breaches';
-export { readOvertime, type Overtime } from './read-overtime';
+export { readOvertime, type Overtime, type OvertimeTerms } from './read-overtime';
 export { sumsOf } from './read-sums';

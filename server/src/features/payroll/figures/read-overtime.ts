@@ -2,7 +2,7 @@ import type { DateRange, LocalDate } from '@attendance/domain/calendar';
 import { forOvertimeAlone, PayCalendar, type Totals } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, MemberRow, Queryable } from '#db';
-import { loadSchedules } from '../../scheduling/schedules';
+import { loadSchedules, type SharedPlan } from '../../scheduling/schedules';
 import { loadJobRates, loadRates } from '../../terms/rates';
 import { calculatorFor } from './calculate-figures';
 import type { PayTerms } from './load-calendar';
@@ -10,6 +10,8 @@ import { readStoredDays } from './locked-days';
 import type { MemberFigures } from './member-figures';
 import { toEmployment } from './read-employment';
 import { readPayShifts } from './read-pay-shifts';
+
+export type OvertimeTerms = PayTerms & { plans: SharedPlan[] };
 
 /** With the schedules and wages that it rests on, which then need no second read. */
 export type Overtime = Pick<Totals, 'pay'> & Pick<MemberFigures, 'schedules' | 'terms'>;
@@ -23,7 +25,7 @@ export type Overtime = Pick<Totals, 'pay'> & Pick<MemberFigures, 'schedules' | '
 export async function readOvertime(
   db: Queryable,
   { company, membership: member }: { company: CompanyRow; membership: MemberRow },
-  { policies, holidays, jobs }: PayTerms,
+  { policies, holidays, jobs, plans }: OvertimeTerms,
   range: DateRange,
   schedulesThrough: LocalDate = range.to,
 ): Promise<Overtime> {
@@ -36,7 +38,7 @@ export async function readOvertime(
   const to = schedulesThrough > reach.to ? schedulesThrough : reach.to;
   const [companyId, memberIds] = [company.id, [member.id]];
   const [schedules, shiftsOf, ratesOf, jobRatesOf, storedDaysOf] = await Promise.all([
-    loadSchedules(db, companyId, { from: reach.from, to }, memberIds, 'followed'),
+    loadSchedules(db, companyId, { from: reach.from, to }, memberIds, { followedAmong: plans }),
     readPayShifts(db, { companyId, memberIds, ...shiftSpan }),
     loadRates(db, companyId, memberIds),
     calendar.hasJobs ? loadJobRates(db, companyId, memberIds) : null,

@@ -20,7 +20,15 @@ import { readLeaveInForce } from './read-leave-in-force';
 type ScheduleSlots = MemberSlots & Slots<keyof DateRange>;
 
 /** Patterns are long. Only schedules that are to be edited need those that nobody named follows. */
-type Patterns = 'all' | 'followed';
+type Patterns = 'all' | 'followed' | { followedAmong: SharedPlan[] };
+
+/** An entry of the company's own hours, or of a pattern. */
+export interface SharedPlan {
+  plan: Omit<DatedPlan, 'cycle'>;
+  cycle: string | null;
+  /** Once anyone has needed it. */
+  parsed?: DatedPlan;
+}
 
 type SchedulesLoader = (
   db: Queryable,
@@ -48,6 +56,10 @@ const readSharedPlans = companyRead((db, which: CompanySlots) =>
       ),
     ),
 );
+
+export function loadSharedPlans(db: Queryable, companyId: string): Promise<SharedPlan[]> {
+  return readSharedPlans(db, { companyId });
+}
 
 const readMemberPlans = memberRead((db, which: ScheduleSlots) => {
   const { companyId, from, to } = schedulePlans;
@@ -137,14 +149,16 @@ async function readHours(
   patterns: Patterns,
 ): Promise<ScheduleRecords> {
   const [sharedRows, memberRows, exceptions] = await Promise.all([
-    readSharedPlans(db, { companyId: which.companyId }),
+    typeof patterns === 'object' ? patterns.followedAmong : loadSharedPlans(db, which.companyId),
     readMemberPlans(db, which),
     readExceptions(db, which),
   ]);
   const plans: DatedPlan[] = memberRows.map((row) => row.plan);
   const followed = new Set(plans.map(({ patternId }) => patternId));
-  for (const { plan, cycle } of sharedRows)
+  for (const row of sharedRows) {
+    const { plan, cycle } = row;
     if (patterns === 'all' || plan.scope === 'company' || followed.has(plan.ownerId))
-      plans.push({ cycle: cycle === null ? null : JSON.parse(cycle), ...plan });
+      plans.push((row.parsed ??= { cycle: cycle === null ? null : JSON.parse(cycle), ...plan }));
+  }
   return { plans: oldestFirst(plans), exceptions };
 }

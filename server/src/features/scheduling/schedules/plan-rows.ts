@@ -13,6 +13,7 @@ import {
   insertAll,
   matching,
   schedulePlans,
+  stampSharedTerms,
   type Queryable,
   type SchedulePlanRow,
   type Slots,
@@ -67,6 +68,7 @@ export async function savePlans(
       return { ...plan, companyId, to: next ? addDays(next.from, -1) : LATEST_DATE };
     });
   });
+  if (edit.scope !== 'member') await stampSharedTerms(tx, companyId);
   await deleteExactly(tx, schedulePlans, isReached);
   await insertAll(tx, schedulePlans, rows);
   recordRows(tx, edit.scope === 'pattern' ? 'pattern_days' : 'hours', {

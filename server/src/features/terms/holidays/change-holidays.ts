@@ -1,5 +1,5 @@
 import type { Holiday } from '@attendance/domain/pay';
-import { holidays, insertAll, matching, type TermSubject } from '#db';
+import { holidays, insertAll, matching, stampSharedTerms, type TermSubject } from '#db';
 import type { MemberCaller } from '../../../callers';
 import type { UseCase, WriteRequest } from '../../../feature';
 import type { Services } from '../../../services';
@@ -20,6 +20,7 @@ export const removeHoliday: UseCase<'removeHoliday'> = (services, request) =>
   changeTerms(services, request, { from: request.params.date, subjects }, async (tx, date) => {
     const isIt = matching(holidays, { companyId: request.caller.companyId, date });
     await watch(tx, 'holiday', holidays, isIt);
+    await stampSharedTerms(tx, request.caller.companyId);
     await tx.delete(holidays).where(isIt);
   });
 
@@ -33,6 +34,7 @@ function putHolidays(
   const rows = added.map((holiday) => ({ ...holiday, companyId }));
   return changeTerms(services, request, { from, subjects }, async (tx) => {
     await watch(tx, 'holiday', holidays, matching(holidays, { companyId }));
+    await stampSharedTerms(tx, companyId);
     await insertAll(tx, holidays, rows, [holidays.name, holidays.startsAt]);
   });
 }

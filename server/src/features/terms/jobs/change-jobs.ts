@@ -1,6 +1,6 @@
 import { MAX_JOBS } from '@attendance/contract';
 import { foldText } from '@attendance/domain/typed';
-import { jobs, lockCompany, matching, newId, type JobRow } from '#db';
+import { jobs, lockCompany, matching, newId, stampSharedTerms, type JobRow } from '#db';
 import type { UseCase } from '../../../feature';
 import { found, Refusal } from '../../../refusal';
 import { nextRevision, record, watch, writeOnce } from '../../identity/writes';
@@ -14,6 +14,7 @@ export const createJob: UseCase<'createJob'> = async (services, request) => {
     if (stored.length >= MAX_JOBS) throw new Refusal('too_many_jobs');
     const job = { ...request.body, companyId, id: newId(services.clock()), archived: false };
     assertNameFree(job, stored);
+    await stampSharedTerms(tx, companyId);
     await tx.insert(jobs).values(job);
     record(tx, 'job', job);
     return job.id;
@@ -31,6 +32,7 @@ export const updateJob: UseCase<'updateJob'> = async (services, request) => {
     const changes = { ...request.body, revision: nextRevision(job, request) };
     assertNameFree({ ...job, ...changes }, stored);
     await watch(tx, 'job', jobs, matching(jobs, { companyId, id }));
+    await stampSharedTerms(tx, companyId);
     await tx.update(jobs).set(changes).where(matching(jobs, { companyId, id }));
   });
   return readJob(services.db, companyId, id);

@@ -15,6 +15,7 @@ import {
   lockCompany,
   matching,
   newId,
+  stampSharedTerms,
   type LeaveTypeRow,
   type Transaction,
 } from '#db';
@@ -53,6 +54,7 @@ export const createLeaveType: UseCase<'createLeaveType'> = async (services, requ
       archived: false,
     };
     assertNameFree(type, others);
+    await stampSharedTerms(tx, companyId);
     await tx.insert(leaveTypes).values(type);
     record(tx, 'leave_type', type);
     return type.id;
@@ -78,6 +80,7 @@ export const updateLeaveType: UseCase<'updateLeaveType'> = async (services, requ
     assertNameFree(after, all);
     await assertSameUnit(tx, before, after);
     recordRows(tx, 'leave_type', { key: ['id'], before: [before], after: [after] });
+    await stampSharedTerms(tx, companyId);
     await tx.insert(leaveTypes).values(after).onDuplicateKeyUpdate({ set: after });
   });
   return readLeaveType(services.db, companyId, id);

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@attendance/domain/calendar';
 import { policyOn } from '@attendance/domain/pay';
-import { matching, payPolicies, payRules, type Transaction } from '#db';
+import { matching, payPolicies, payRules, stampSharedTerms, type Transaction } from '#db';
 import type { UseCase } from '../../../feature';
 import { watchThrough } from '../../identity/writes';
 import { assertListed, changeTerms, type TermsChange } from '../dated-terms';
@@ -18,6 +18,7 @@ export const setPayRules: UseCase<'setPayRules'> = async (services, request) => 
       await deletePolicy(tx, companyId, body.replaces);
     }
     await deletePolicy(tx, companyId, from);
+    await stampSharedTerms(tx, companyId);
     await tx.insert(payPolicies).values({ ...body, companyId, from });
     if (rules.length > 0) await tx.insert(payRules).values(rules);
     return from;
@@ -33,6 +34,7 @@ export const removePayRules: UseCase<'removePayRules'> = (services, request) => 
     { ...params, subjects: ['pay_rules'] },
     async (tx, from) => {
       await watchPolicies(tx, caller.companyId);
+      await stampSharedTerms(tx, caller.companyId);
       await deletePolicy(tx, caller.companyId, from);
     },
   );

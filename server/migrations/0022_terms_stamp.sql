@@ -1,0 +1,1 @@
+ALTER TABLE `companies` ADD `terms_stamp` bigint DEFAULT 0 NOT NULL;

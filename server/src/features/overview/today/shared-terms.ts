@@ -1,0 +1,62 @@
+import { LRUCache } from 'lru-cache';
+import { inStep, type CompanyRow, type Queryable, type ZoneRow } from '#db';
+import { oncePerServer, type Services } from '../../../services';
+import { everyZoneOf } from '../../company/zones';
+import { loadPayTerms, type OvertimeTerms } from '../../payroll/figures';
+import { loadSharedPlans } from '../../scheduling/schedules';
+import { loadLeaveTypes } from '../../terms/leave-types';
+
+/** Requests share it, so none may change it. */
+export interface SharedTerms extends OvertimeTerms {
+  stamp: number;
+  zones: ZoneRow[];
+  sickTypeId: string | null;
+}
+
+/** As JSON, over all companies. */
+const CHARACTERS_KEPT = 12_000_000;
+
+const keptBy = oncePerServer(
+  () =>
+    new LRUCache<string, SharedTerms>({
+      maxSize: CHARACTERS_KEPT,
+      sizeCalculation: (terms) => JSON.stringify(terms).length,
+    }),
+);
+
+/**
+ * What Today shows alike to all of a company. It is read again only when the stamp is another, and
+ * after the stamp, so it is never older than the company's row. Payroll reads its terms afresh.
+ */
+export function sharedTermsOf(services: Services, company: CompanyRow): Promise<SharedTerms> {
+  const { db } = services;
+  const kept = keptBy(services);
+  const terms = kept.get(company.id);
+  if (terms?.stamp === company.termsStamp) return inStep(db, terms);
+  return inStep(
+    db,
+    readSharedTerms(db, company).then((read) => {
+      kept.set(company.id, read);
+      return read;
+    }),
+  );
+}
+
+async function readSharedTerms(
+  db: Queryable,
+  { id, termsStamp }: CompanyRow,
+): Promise<SharedTerms> {
+  const [payTerms, plans, zones, leaveTypes] = await Promise.all([
+    loadPayTerms(db, id),
+    loadSharedPlans(db, id),
+    everyZoneOf(db, id),
+    loadLeaveTypes(db, id),
+  ]);
+  return {
+    ...payTerms,
+    stamp: termsStamp,
+    plans,
+    zones: zones.filter(({ archived }) => !archived),
+    sickTypeId: leaveTypes.find(({ kind, archived }) => kind === 'sick' && !archived)?.id ?? null,
+  };
+}
