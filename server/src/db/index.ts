@@ -1,4 +1,3 @@
-export * from './begin-reading';
 export * from './company-row';
 export * from './connection';
 export * from './delete-in-batches';

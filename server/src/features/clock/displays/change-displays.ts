@@ -51,5 +51,5 @@ export const revokeDisplay: UseCase<'revokeDisplay'> = (services, request) => {
 };
 
 async function assertZoneInUse(db: Queryable, companyId: string, zoneId: string): Promise<void> {
-  found((await zonesInUse(db, [companyId])).filter(({ id }) => id === zoneId));
+  found((await zonesInUse(db, companyId)).filter(({ id }) => id === zoneId));
 }

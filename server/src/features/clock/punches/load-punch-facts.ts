@@ -41,7 +41,7 @@ export async function loadPunchFacts(
 
   return (punch, { company, member, shifts }, zones) => ({
     shifts,
-    zones: zones.filter(({ companyId }) => companyId === company.id),
+    zones,
     lockedUntil: lockedUntilFor(company, member),
     locationConsent: Boolean(member.locationConsent),
     allowQrWithoutLocation: company.allowQrWithoutLocation,

@@ -1,6 +1,6 @@
 import { DAY } from '@attendance/domain/calendar';
 import type { Punch, PunchRefusal } from '@attendance/domain/punches';
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import {
   matching,
   newId,
@@ -46,14 +46,6 @@ export function toPunchRow(
   };
 }
 
-const hasKeyIn = (keys: Placeholder): SQL =>
-  sql`(${punches.companyId}, ${punches.clientId}) in (${keys})`;
-
-/** Nearly every punch is new, and MySQL takes longer to plan the joins than to find that out. */
-const readAny = prepared((db, { keys }: Slots<'keys'>) =>
-  db.select({ id: punches.id }).from(punches, { forceIndex: 'once' }).where(hasKeyIn(keys)),
-);
-
 const readRows = prepared((db, { keys }: Slots<'keys'>) => {
   const { companyId, memberId, clientId, verdict, shiftId, shiftRevision } = punches;
   return db
@@ -64,7 +56,7 @@ const readRows = prepared((db, { keys }: Slots<'keys'>) => {
       shiftHistory,
       matching(shiftHistory, { companyId, memberId, shiftId, revision: shiftRevision }),
     )
-    .where(hasKeyIn(keys));
+    .where(sql`(${companyId}, ${clientId}) in (${keys})`);
 });
 
 export const punchKey = ({
@@ -80,8 +72,7 @@ export async function readFirstOutcomes(
   const keys = sought.flatMap(({ companyId, clientId }) =>
     clientId ? [[companyId, clientId]] : [],
   );
-  const isAnyKnown = keys.length > 0 && (await readAny(db, { keys })).length > 0;
-  const rows = isAnyKnown ? await readRows(db, { keys }) : [];
+  const rows = keys.length > 0 ? await readRows(db, { keys }) : [];
   return new Map(
     rows.map(({ entry, zoneId, verdict, ...punch }) => {
       const shift = entry && {

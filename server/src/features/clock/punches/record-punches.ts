@@ -4,18 +4,14 @@ import { decidePunch, needsManager, type PunchDecision } from '@attendance/domai
 import { MAX_OPEN_SHIFT, MAX_PUNCH_AGE } from '@attendance/domain/shifts';
 import { LONGEST_BREAK } from '@attendance/domain/workday';
 import {
-  beginReading,
   insertAll,
   inTransaction,
   isDuplicateKey,
   punches,
   type NewPunchRow,
-  type Queryable,
   type ShiftRow,
-  type ZoneRow,
 } from '#db';
 import type { Services } from '../../../services';
-import { zonesInUse } from '../../company/zones';
 import { fileGapRequest, fileKioskRequest } from '../requests';
 import {
   CLOSED_BY_SERVER,
@@ -25,6 +21,7 @@ import {
   type Timecard,
 } from '../shifts';
 import { loadPunchFacts } from './load-punch-facts';
+import { loadStartTerms } from './load-start-terms';
 import {
   punchKey,
   readFirstOutcomes,
@@ -32,7 +29,6 @@ import {
   type PunchOutcome,
   type ReceivedPunch,
 } from './punch-records';
-import { loadRotaJobs } from './rota-jobs';
 import { switchJobOn } from './switch-job';
 
 /**
@@ -44,39 +40,41 @@ export async function recordPunches(
   batch: ReceivedPunch[],
 ): Promise<(PunchOutcome | undefined)[]> {
   try {
-    return await attempt(services, batch);
+    // Nearly every punch is new, so none is looked for. The row of a repeat breaks a unique key.
+    return await attempt(services, batch, { hasRepeat: false });
   } catch (error) {
-    // A copy of one of them was saved after it was looked for. Its key has undone all, and it is now found.
-    if (isDuplicateKey(error)) return attempt(services, batch);
+    if (isDuplicateKey(error)) return attempt(services, batch, { hasRepeat: true });
     throw error;
   }
 }
 
 async function attempt(
-  { db, clock }: Services,
+  services: Services,
   batch: ReceivedPunch[],
+  { hasRepeat }: { hasRepeat: boolean },
 ): Promise<(PunchOutcome | undefined)[]> {
   const since = Math.min(...batch.map(earliestReachOf));
-  const unguarded = await beginReading(db, (beside) => loadUnguarded(beside, batch));
-  return inTransaction(db, async (tx) => {
-    const now = clock();
+  return inTransaction(services.db, async (tx) => {
+    const now = services.clock();
     const cards = await loadTimecards(tx, batch, { now, since, skipBusy: true });
+    const cardOf = ({ memberId }: ReceivedPunch): Timecard | undefined =>
+      cards.find(({ member }) => member.memberId === memberId);
+    // One who may not punch now gets no row, and so no key would tell of their repeat.
+    const sought = batch.filter((sent) => hasRepeat || !mayPunch(cardOf(sent)));
+    const known = await readFirstOutcomes(tx, sought);
+    const { zonesOf, withJob } = await loadStartTerms(services, tx, batch, cards);
     const factsOf = await loadPunchFacts(tx, batch, cards);
-    const [firstOutcomes, zones, withJob] = await unguarded.result;
-    // A copy, since a deadlock runs this again.
-    const known = new Map(firstOutcomes);
 
     const rows: NewPunchRow[] = [];
     const forApproval: { punch: ReceivedPunch; cutShort?: ShiftRow }[] = [];
     const outcomes = batch.map((sent): PunchOutcome | undefined => {
-      const card = cards.find(({ member }) => member.memberId === sent.memberId);
+      const card = cardOf(sent);
       const first = known.get(punchKey(sent));
       if (first || !card) return first;
-      if (card.member.status !== 'active' || !may(card.member, 'shifts.work'))
-        return { refusal: 'forbidden' };
+      if (!mayPunch(card)) return { refusal: 'forbidden' };
 
       const punch = withJob(sent, card);
-      const decision = decidePunch(punch, factsOf(punch, card, zones));
+      const decision = decidePunch(punch, factsOf(punch, card, zonesOf(card)));
       const { row, outcome } = enterOn(card, punch, decision);
       rows.push(row);
       if (row.verdict === 'sent_for_approval') forApproval.push({ punch, ...decision });
@@ -92,18 +90,8 @@ async function attempt(
   });
 }
 
-/** What needs no member's lock, and so is read while the locks are taken. */
-function loadUnguarded(
-  db: Queryable,
-  batch: readonly ReceivedPunch[],
-): Promise<[Map<string, PunchOutcome>, ZoneRow[], Awaited<ReturnType<typeof loadRotaJobs>>]> {
-  const starts = batch.filter(({ kind }) => kind === 'start');
-  const companyIds = starts.map(({ companyId }) => companyId);
-  return Promise.all([
-    readFirstOutcomes(db, batch),
-    starts.length > 0 ? zonesInUse(db, companyIds) : [],
-    loadRotaJobs(db, starts),
-  ]);
+function mayPunch(card: Timecard | undefined): boolean {
+  return card?.member.status === 'active' && may(card.member, 'shifts.work');
 }
 
 /**

@@ -10,8 +10,7 @@ export const createZone: UseCase<'createZone'> = async (services, request) => {
   const { companyId } = request.caller;
   const id = await writeOnce(services, request, async (tx) => {
     await lockCompany(tx, companyId);
-    if ((await zonesInUse(tx, [companyId])).length >= MAX_ZONES)
-      throw new Refusal('too_many_zones');
+    if ((await zonesInUse(tx, companyId)).length >= MAX_ZONES) throw new Refusal('too_many_zones');
     const zone = { ...body, companyId, id: newId(services.clock()) };
     await stampSharedTerms(tx, companyId);
     await tx.insert(zones).values(zone);

@@ -1,14 +1,10 @@
-import { and, eq } from 'drizzle-orm';
 import {
   companyRead,
-  inList,
   matching,
   ofCompany,
-  prepared,
   zones,
   type CompanySlots,
   type Queryable,
-  type Slots,
   type ZoneRow,
 } from '#db';
 import type { UseCase } from '../../../feature';
@@ -22,21 +18,13 @@ const readZonesOf = companyRead((db, which: CompanySlots) =>
     .orderBy(zones.companyId, zones.id),
 );
 
-const readZones = prepared((db, { companyIds }: Slots<'companyIds'>) =>
-  db
-    .select()
-    .from(zones)
-    .where(and(inList(zones.companyId, companyIds), eq(zones.archived, false)))
-    .orderBy(zones.companyId, zones.id),
-);
-
 export const listZones: UseCase<'listZones'> = async ({ db, mapStyleUrl }, { caller }) => ({
   mapStyleUrl,
-  items: await zonesInUse(db, [caller.companyId]),
+  items: await zonesInUse(db, caller.companyId),
 });
 
-export function zonesInUse(db: Queryable, companyIds: string[]): Promise<ZoneRow[]> {
-  return readZones(db, { companyIds });
+export async function zonesInUse(db: Queryable, companyId: string): Promise<ZoneRow[]> {
+  return (await everyZoneOf(db, companyId)).filter(({ archived }) => !archived);
 }
 
 /** Archived ones too, since past shifts still name them. */

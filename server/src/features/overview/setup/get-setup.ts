@@ -17,7 +17,7 @@ export const getSetup: UseCase<'getSetup'> = async ({ db }, { caller: { companyI
   }
 
   const [zones, hasUsualHours, hasRota, hasEmployees, hasRates] = await Promise.all([
-    zonesInUse(db, [companyId]),
+    zonesInUse(db, companyId),
     hasAny(schedulePlans, ne(schedulePlans.scope, 'pattern')),
     hasAny(scheduleExceptions, ne(scheduleExceptions.blocks, [])),
     hasAny(employments),

@@ -1,9 +1,9 @@
 import type { UseCase } from '../../../feature';
 import { readTogether } from '../../../pacing/read-together';
 import { submitPunch } from '../../clock/punches';
+import { sharedTermsOf } from '../../clock/shared-terms';
 import { readAccount } from './read-account';
 import { readMonthPay } from './read-month-pay';
-import { sharedTermsOf } from './shared-terms';
 
 export const endShift: UseCase<'endShift'> = async (services, { caller, body }) => {
   const { insideZone, withMonth } = body;
@@ -14,10 +14,9 @@ export const endShift: UseCase<'endShift'> = async (services, { caller, body }) 
   });
   if (!withMonth) return shift;
 
-  const month = await readTogether(services, async (shared) => {
-    const { db, clock } = shared;
+  const month = await readTogether(services, async ({ db, clock }) => {
     const account = await readAccount(db, caller);
-    const terms = await sharedTermsOf(shared, account.company);
+    const terms = await sharedTermsOf(services, db, account.company);
     return (await readMonthPay(db, account, terms, clock())).month;
   }).catch((error: unknown) =>
     services.log.error({ error }, 'An end was saved, but its month could not be read'),

@@ -6,6 +6,7 @@ import type { UseCase } from '../../../feature';
 import { readTogether } from '../../../pacing/read-together';
 import type { Services } from '../../../services';
 import { readLooseEnds } from '../../clock/loose-ends';
+import { sharedTermsOf } from '../../clock/shared-terms';
 import { closeOverdueShiftsFor, presentShift, shiftsDuring } from '../../clock/shifts';
 import { readUnreadCounts } from '../../messaging/messages';
 import { presentMe } from '../../people/account';
@@ -13,7 +14,6 @@ import { ownTermsOf } from './own-terms';
 import { plannedDaysOf } from './planned-days';
 import { readAccount } from './read-account';
 import { readMonthPay } from './read-month-pay';
-import { sharedTermsOf } from './shared-terms';
 
 const DAYS_AHEAD = 14;
 /** Long enough to be seen after a long weekend. */
@@ -31,7 +31,7 @@ async function readToday(services: Services, caller: MemberCaller): Promise<Toda
     closeOverdueShiftsFor(services, caller),
   ]);
   const { company, membership } = account;
-  const terms = await sharedTermsOf(services, company);
+  const terms = await sharedTermsOf(services, db, company);
   const wallClock = wallClockOf(company.timeZone);
   const today = wallClock.dateAt(clock());
   const range = { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD) };

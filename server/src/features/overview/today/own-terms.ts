@@ -1,7 +1,8 @@
 import type { Today } from '@attendance/contract';
 import type { DateRange, LocalDate } from '@attendance/domain/calendar';
 import { jobChoicesOn, policyOn, rateOn } from '@attendance/domain/pay';
-import type { MemberFigures, PayTerms } from '../../payroll/figures';
+import type { MemberFigures } from '../../payroll/figures';
+import type { PayTerms } from '../../terms/pay-terms';
 
 /** What a phone needs of a person's terms to offer their jobs, and to count their time as pay will. */
 export function ownTermsOf(

@@ -3,12 +3,13 @@ import { monthOf, rangeOfMonth, type Instant, type LocalDate } from '@attendance
 import { lastDayWithOvertime } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, MemberRow, Queryable } from '#db';
-import { readOvertime, type Overtime, type OvertimeTerms } from '../../payroll/figures';
+import type { SharedTerms } from '../../clock/shared-terms';
+import { readOvertime, type Overtime } from '../../payroll/figures';
 
 export async function readMonthPay(
   db: Queryable,
   account: { company: CompanyRow; membership: MemberRow },
-  terms: OvertimeTerms,
+  terms: SharedTerms,
   now: Instant,
   schedulesThrough?: LocalDate,
 ): Promise<{ month: Today['month']; basis: Overtime }> {

@@ -1,6 +1,6 @@
 export { describePeriod } from './describe-period';
 export { briefFiguresOf, figuresOf, figuresOfMember } from './figures-of';
-export { loadPayTerms, type PayTerms, type TermOverrides } from './load-calendar';
+export type { TermOverrides } from './load-calendar';
 export { lockOfPeriod } from './lock-of-period';
 export type { DayFigures, MemberFigures } from './member-figures';
 export { peopleSought } from './people-sought';
@@ -11,5 +11,5 @@ export { storedDayReader, toStoredDay } from './stored/stored-days';
 export { storedDuring } from './locked-days';
 export { plannedFiguresOf, type PlannedFigures } from './planned-figures';
 export { readBreaches } from './read-breaches';
-export { readOvertime, type Overtime, type OvertimeTerms } from './read-overtime';
+export { readOvertime, type Overtime } from './read-overtime';
 export { sumsOf } from './read-sums';

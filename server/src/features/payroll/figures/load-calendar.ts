@@ -9,10 +9,8 @@ import {
 } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import type { CompanyRow, JobRow, Queryable } from '#db';
-import { loadHolidays } from '../../terms/holidays';
-import { loadJobs } from '../../terms/jobs';
-import { loadPayPolicies } from '../../terms/pay-rules';
+import type { CompanyRow, Queryable } from '#db';
+import { loadPayTerms } from '../../terms/pay-terms';
 import { hasAnySalary } from '../../terms/rates';
 
 /** Turns the stored terms into those to work with, to see what a change would do. */
@@ -23,23 +21,6 @@ export interface TermOverrides {
   rates?: (stored: readonly Rate[]) => Rate[];
   jobRates?: (stored: readonly JobRate[]) => JobRate[];
   spells?: readonly EmploymentSpell[];
-}
-
-/** Those of a company that every day's pay rests on. */
-export interface PayTerms {
-  policies: DatedPolicy[];
-  /** All of them, since one before a range takes its minutes out of the week's count. */
-  holidays: Holiday[];
-  jobs: JobRow[];
-}
-
-export async function loadPayTerms(db: Queryable, companyId: string): Promise<PayTerms> {
-  const [policies, holidays, jobs] = await Promise.all([
-    loadPayPolicies(db, companyId),
-    loadHolidays(db, companyId),
-    loadJobs(db, companyId),
-  ]);
-  return { policies, holidays, jobs };
 }
 
 export async function loadCalendar(

@@ -2,16 +2,14 @@ import type { DateRange, LocalDate } from '@attendance/domain/calendar';
 import { forOvertimeAlone, PayCalendar, type Totals } from '@attendance/domain/pay';
 import { wallClockOf } from '@attendance/domain/time-zones';
 import type { CompanyRow, MemberRow, Queryable } from '#db';
-import { loadSchedules, type SharedPlan } from '../../scheduling/schedules';
+import type { SharedTerms } from '../../clock/shared-terms';
+import { loadSchedules } from '../../scheduling/schedules';
 import { loadJobRates, loadRates } from '../../terms/rates';
 import { calculatorFor } from './calculate-figures';
-import type { PayTerms } from './load-calendar';
 import { readStoredDays } from './locked-days';
 import type { MemberFigures } from './member-figures';
 import { toEmployment } from './read-employment';
 import { readPayShifts } from './read-pay-shifts';
-
-export type OvertimeTerms = PayTerms & { plans: SharedPlan[] };
 
 /** With the schedules and wages that it rests on, which then need no second read. */
 export type Overtime = Pick<Totals, 'pay'> & Pick<MemberFigures, 'schedules' | 'terms'>;
@@ -25,7 +23,7 @@ export type Overtime = Pick<Totals, 'pay'> & Pick<MemberFigures, 'schedules' | '
 export async function readOvertime(
   db: Queryable,
   { company, membership: member }: { company: CompanyRow; membership: MemberRow },
-  { policies, holidays, jobs, plans }: OvertimeTerms,
+  { policies, holidays, jobs, plans }: SharedTerms,
   range: DateRange,
   schedulesThrough: LocalDate = range.to,
 ): Promise<Overtime> {

@@ -1,14 +1,16 @@
 import { LRUCache } from 'lru-cache';
 import { inStep, type CompanyRow, type Queryable, type ZoneRow } from '#db';
 import { oncePerServer, type Services } from '../../../services';
-import { everyZoneOf } from '../../company/zones';
-import { loadPayTerms, type OvertimeTerms } from '../../payroll/figures';
-import { loadSharedPlans } from '../../scheduling/schedules';
+import { zonesInUse } from '../../company/zones';
+import { loadSharedPlans, type SharedPlan } from '../../scheduling/schedules';
 import { loadLeaveTypes } from '../../terms/leave-types';
+import { loadPayTerms, type PayTerms } from '../../terms/pay-terms';
 
 /** Requests share it, so none may change it. */
-export interface SharedTerms extends OvertimeTerms {
+export interface SharedTerms extends PayTerms {
   stamp: number;
+  plans: SharedPlan[];
+  /** Those in use. */
   zones: ZoneRow[];
   sickTypeId: string | null;
 }
@@ -25,11 +27,14 @@ const keptBy = oncePerServer(
 );
 
 /**
- * What Today shows alike to all of a company. It is read again only when the stamp is another, and
- * after the stamp, so it is never older than the company's row. Payroll reads its terms afresh.
+ * What Today and a punch need of a company. It is read again only when the stamp is another, and
+ * after the stamp, so it is never older than the row that is given. Payroll reads its terms afresh.
  */
-export function sharedTermsOf(services: Services, company: CompanyRow): Promise<SharedTerms> {
-  const { db } = services;
+export function sharedTermsOf(
+  services: Services,
+  db: Queryable,
+  company: CompanyRow,
+): Promise<SharedTerms> {
   const kept = keptBy(services);
   const terms = kept.get(company.id);
   if (terms?.stamp === company.termsStamp) return inStep(db, terms);
@@ -49,14 +54,14 @@ async function readSharedTerms(
   const [payTerms, plans, zones, leaveTypes] = await Promise.all([
     loadPayTerms(db, id),
     loadSharedPlans(db, id),
-    everyZoneOf(db, id),
+    zonesInUse(db, id),
     loadLeaveTypes(db, id),
   ]);
   return {
     ...payTerms,
     stamp: termsStamp,
     plans,
-    zones: zones.filter(({ archived }) => !archived),
+    zones,
     sickTypeId: leaveTypes.find(({ kind, archived }) => kind === 'sick' && !archived)?.id ?? null,
   };
 }

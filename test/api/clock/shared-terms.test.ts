@@ -3,18 +3,24 @@ import { ApiCaller } from '../../../dev/api-caller';
 import { getToday } from '../../../server/src/features/overview/today/get-today';
 import { addLeaveType } from '../../support/leave';
 import { openPaidWorkplace } from '../../support/paid-workplace';
+import { locationStart } from '../../support/punches';
 import { serverForFile } from '../../support/server-for-file';
 import { startTestServer } from '../../support/test-server';
 import { weekOfHours } from '../../support/working-hours';
-import { openWorkplace } from '../../support/workplace';
+import { metresFromDepo, openWorkplace } from '../../support/workplace';
 
 const server = await serverForFile();
+
+async function secondProcess() {
+  const other = await startTestServer({ databaseUrl: server.databaseUrl, clock: server.clock });
+  onTestFinished(() => other.close());
+  return other;
+}
 
 it("shows at once each change that another process made to the company's terms", async () => {
   const { manager, employee, zone, addShift } = await openPaidWorkplace(server);
   await addShift('03-16T09:00', '03-16T19:00');
-  const other = await startTestServer({ databaseUrl: server.databaseUrl, clock: server.clock });
-  onTestFinished(() => other.close());
+  const other = await secondProcess();
   const today = () => new ApiCaller(other.url, employee.token).call('getToday');
   expect((await today()).month.pay).toBe('300.00');
 
@@ -38,6 +44,16 @@ it("shows at once each change that another process made to the company's terms",
 
   const sickTypeId = await addLeaveType({ manager }, { name: 'Sick', kind: 'sick' });
   expect(await today()).toMatchObject({ sickTypeId });
+});
+
+it('judges a start by the zone as another process has just left it', async () => {
+  const { manager, employee, zone } = await openWorkplace(server);
+  const other = await secondProcess();
+  const phone = new ApiCaller(other.url, employee.token);
+  const nearby = () => locationStart(server, metresFromDepo(200));
+  expect(await phone.refusal('startShift', nearby())).toBe('outside_zone');
+  await manager.call('updateZone', { params: zone, body: { radiusM: 250 } });
+  expect(await phone.call('startShift', nearby())).toMatchObject({ zoneId: zone.id });
 });
 
 it('reads the terms of only those in a crowd that it has not kept, and all else once', async () => {

@@ -1,0 +1,1 @@
+export { sharedTermsOf, type SharedTerms } from './shared-terms';

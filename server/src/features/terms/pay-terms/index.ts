@@ -1,0 +1,1 @@
+export { loadPayTerms, type PayTerms } from './load-pay-terms';
