@@ -58,7 +58,7 @@ it('gives a repeat its first outcome, though its sender has since been removed',
   const first = await employee.call('startShift', { body });
   await manager.call('updateMember', {
     params: { id: employee.memberId },
-    body: { status: 'inactive' },
+    body: { status: 'removed' },
   });
   const caller = { companyId: company.id, memberId: employee.memberId };
   expect(await startShift(server.services, { caller, body })).toMatchObject({ id: first.id });
