@@ -5,6 +5,8 @@ export class SecondTries implements Reporter {
   onTestRunEnd(modules: readonly TestModule[]) {
     for (const test of modules.flatMap(({ children }) => [...children.allTests('passed')]))
       for (const { stack, message } of test.result().errors ?? [])
-        console.warn(`\nPASSED ONLY ON A SECOND TRY: ${test.fullName}\n${stack ?? message}`);
+        process.stderr.write(
+          `\nPASSED ONLY ON A SECOND TRY: ${test.fullName}\n${stack ?? message}\n`,
+        );
   }
 }

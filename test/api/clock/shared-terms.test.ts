@@ -67,7 +67,12 @@ it('reads the terms of only those in a crowd that it has not kept, and all else 
   await Promise.all(
     [known, unknown].map(({ company, employee }) =>
       getToday(server.services, {
-        caller: { ...employee, companyId: company.id, role: 'employee', sessionExpiresAt: 0 },
+        caller: {
+          memberId: employee.memberId,
+          companyId: company.id,
+          role: 'employee',
+          sessionExpiresAt: 0,
+        },
       }),
     ),
   );
