@@ -74,3 +74,15 @@ it('reads the terms of only those in a crowd that it has not kept, and all else 
   expect(readsOf('pay_policies').map(([, values]) => values)).toEqual([[[unknown.company.id]]]);
   expect(readsOf('rates')).toHaveLength(1);
 });
+
+it('does not write out long patterns to learn their size', async () => {
+  const { manager, employee } = await openWorkplace(server);
+  const days = Array(366).fill([{ start: '09:00', end: '17:00' }]);
+  await manager.call('createPattern', { body: { name: 'A year', days } });
+  const stringify = vi.spyOn(JSON, 'stringify');
+  onTestFinished(() => stringify.mockRestore());
+
+  await employee.call('getToday');
+  const longest = Math.max(...stringify.mock.results.map(({ value }) => value?.length ?? 0));
+  expect(longest).toBeLessThan(JSON.stringify(days).length);
+});

@@ -18,12 +18,15 @@ export interface SharedTerms extends PayTerms {
 /** As JSON, over all companies. */
 const CHARACTERS_KEPT = 12_000_000;
 
+/** Each caller in a batch that misses counts them, so cycles, which run to megabytes, are not written out. */
+function charactersIn({ plans, ...rest }: SharedTerms): number {
+  const ofCycles = plans.reduce((sum, { cycle }) => sum + (cycle?.length ?? 0), 0);
+  return ofCycles + JSON.stringify([rest, plans.map(({ plan }) => plan)]).length;
+}
+
 const keptBy = oncePerServer(
   () =>
-    new LRUCache<string, SharedTerms>({
-      maxSize: CHARACTERS_KEPT,
-      sizeCalculation: (terms) => JSON.stringify(terms).length,
-    }),
+    new LRUCache<string, SharedTerms>({ maxSize: CHARACTERS_KEPT, sizeCalculation: charactersIn }),
 );
 
 /**
