@@ -151,3 +151,23 @@ it('adds up, approves and publishes for everyone in Reports, Timesheets and the 
   expect(await startsInWeek(manager, absent, '2026-03-23')).toMatch(/^11:00 09:00/);
   expect(await startsInWeek(manager, late, '2026-03-23')).toMatch(/^09:00 09:00 10:00/);
 });
+
+it('marks a column as sorted only while the list is whole, and so sorted', async () => {
+  const { manager, company } = await openPaidWorkplace(server);
+  await addCrowd(server.db, company.id, 1000, server.clock.now() - 86_400_000);
+  await addLeaveType({ manager }, { name: 'Annual' });
+  const app = await stage.as(manager, DESK);
+  const title = app.page.getByText('Annual', { exact: true }).filter({ visible: true }).last();
+  const colour = () => title.evaluate((text) => getComputedStyle(text).color);
+  await app.open('/leave/balances');
+  await app.see('Person 0');
+  const unsorted = await colour();
+
+  await app.type('Search', 'person 999');
+  await app.see('Person 999');
+  await app.tap('Annual');
+  await expect.poll(colour).not.toBe(unsorted);
+  await app.type('Search', '');
+  await app.see('Person 0');
+  expect(await colour()).toBe(unsorted);
+});

@@ -58,7 +58,7 @@ export function TableHeader<Item>({
     <Row>
       {columns.map((column) => {
         const { title, align, sizeOf } = column;
-        const isSorted = title === sortedBy;
+        const isSorted = sizeOf !== undefined && title === sortedBy;
         const label = column.header ?? (
           <Text variant="label" color={isSorted ? 'primary' : 'muted'} align={align}>
             {title}
