@@ -88,7 +88,7 @@ export function servePanel(
         const companyId = (await findActiveMembership(services, query.userId))?.companyId;
         return {
           accounts: await listAccounts(),
-          zones: companyId ? await zonesInUse(db, [companyId]) : [],
+          zones: companyId ? await zonesInUse(db, companyId) : [],
           qrPayload: companyId
             ? qrCodeAt(await readCompany(db, companyId), clock.now()).payload
             : null,
