@@ -134,7 +134,7 @@ export default function BalanceReportScreen(): ReactNode {
           title={person(row.employee)}
           subtitle={balanceColumns
             .map(({ title, render }) => `${title}: ${render(row)}`)
-            .join(' · ')}
+            .join('\n')}
           trailing={hireDateMark(row)}
         />
       )}
