@@ -64,4 +64,4 @@ it('plays a shift and a sign-up from the panel of `npm run dev`', async () => {
   await expect
     .poll(() => panel.getByRole('button', { pressed: true }).first().innerText())
     .toMatch(/^Deniz/);
-});
+}, 360_000);

@@ -27,10 +27,16 @@ it('goes on locating and scanning when each load says "prompt", until the person
   await app.open('/today');
   await app.see('On shift · Depo');
   await app.standAt(metresFromDepo(900));
-  const walking = setInterval(() => void app.standAt(metresFromDepo(900 + Math.random())), 500);
+  let step;
+  const walking = setInterval(
+    () => (step = Promise.all([step, app.standAt(metresFromDepo(900 + Math.random()))])),
+    500,
+  );
   const ended = await untilOffShift(employee).finally(() => clearInterval(walking));
   expect(ended).toMatchObject({ endMethod: 'auto_exit' });
 
+  // A step that is still under way would grant the permission again.
+  await step;
   await app.denyLocation();
   await app.open('/scan');
   await app.tap("I'm arriving at work");
