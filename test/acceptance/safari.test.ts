@@ -27,7 +27,7 @@ it('goes on locating and scanning when each load says "prompt", until the person
   await app.open('/today');
   await app.see('On shift · Depo');
   await app.standAt(metresFromDepo(900));
-  let step;
+  let step: Promise<unknown> = Promise.resolve();
   const walking = setInterval(
     () => (step = Promise.all([step, app.standAt(metresFromDepo(900 + Math.random()))])),
     500,
