@@ -76,3 +76,15 @@ it('announces to one team and its supervisors, and to nobody else', async () => 
     (await manager.call('listAnnouncements', { query: { teamId: team.id } })).items;
   expect([await sentTo(assembly), await sentTo(paint)]).toMatchObject([[{ id }], []]);
 });
+
+it("lists another manager's announcement to a team as no news, for one who is in no team", async () => {
+  const { manager, accountant, assembly } = await openFactory(server);
+  await manager.call('updateMember', {
+    params: { id: accountant.memberId },
+    body: { role: 'manager', teamId: null },
+  });
+  await manager.call('publishAnnouncement', {
+    body: { title: 'Gloves', body: 'Take a pair.', teamId: assembly.id },
+  });
+  expect((await accountant.call('listAnnouncements')).items).toMatchObject([{ unread: false }]);
+});

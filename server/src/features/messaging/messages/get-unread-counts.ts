@@ -1,12 +1,10 @@
 import { MAX_UNREAD_COUNT, may, type Reply } from '@attendance/contract';
 import { and, count, eq, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/mysql-core';
 import {
   announcements,
   issues,
   matching,
   memberRead,
-  members,
   ofMembers,
   prepared,
   type Database,
@@ -17,15 +15,14 @@ import type { MemberCaller } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import { countUnreadAlerts, readingColumnsOf } from '../alerts';
-import { isUnreadBy } from './list-announcements';
+import { isUnreadByReader, readers } from './list-announcements';
 
 const readReader = memberRead((db, which: MemberSlots) => {
-  const readers = alias(members, 'reader');
   const reader = { companyId: readers.companyId, memberId: readers.id };
   const unread = db
     .select({ count: count() })
     .from(announcements)
-    .where(and(eq(announcements.companyId, reader.companyId), isUnreadBy(db, reader)));
+    .where(and(eq(announcements.companyId, reader.companyId), isUnreadByReader(db)));
   return db
     .select({
       memberId: reader.memberId,

@@ -12,7 +12,6 @@ import {
   notExists,
   or,
   sql,
-  type Column,
   type SQL,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/mysql-core';
@@ -42,43 +41,33 @@ export const listAnnouncements: UseCase<'listAnnouncements'> = async (
   return toPage(await findAnnouncements(db, caller, which));
 };
 
-type ReaderKey = MemberKey | Record<keyof MemberKey, Column>;
+/** The member whose announcements a query is about. */
+export const readers = alias(members, 'reader');
+
+const reader = { companyId: readers.companyId, memberId: readers.id };
+
+export const isReader = ({ companyId, memberId }: MemberKey): SQL | undefined =>
+  and(eq(reader.companyId, companyId), eq(reader.memberId, memberId));
 
 /** It is to everyone, or to a team that they are in or supervise. */
-function isAddressedTo(db: Queryable, { companyId, memberId }: ReaderKey): SQL | undefined {
+function isAddressedToReader(db: Queryable): SQL | undefined {
   const { teamId } = announcements;
-  return or(
-    isNull(teamId),
-    inArray(
-      teamId,
-      db
-        .select({ id: members.teamId })
-        .from(members)
-        .where(matching(members, { companyId, id: memberId })),
-    ),
-    inArray(
-      teamId,
-      db
-        .select({ id: teamSupervisors.teamId })
-        .from(teamSupervisors)
-        .where(matching(teamSupervisors, { companyId, memberId })),
-    ),
-  );
+  const supervised = db
+    .select({ id: teamSupervisors.teamId })
+    .from(teamSupervisors)
+    .where(matching(teamSupervisors, reader));
+  // With `=`, it would be neither true nor false for a reader who is in no team.
+  return or(isNull(teamId), sql`${teamId} <=> ${readers.teamId}`, inArray(teamId, supervised));
 }
 
-export function isUnreadBy(db: Queryable, reader: ReaderKey): SQL {
-  const { companyId, memberId } = reader;
+export function isUnreadByReader(db: Queryable): SQL {
   const mark = db
     .select({ readAt: announcementReads.readAt })
     .from(announcementReads)
-    .where(matching(announcementReads, { companyId, memberId, announcementId: announcements.id }));
+    .where(matching(announcementReads, { ...reader, announcementId: announcements.id }));
   // What was published before they came is there to read, but is no news.
-  const joiner = alias(members, 'joiner');
-  const since = db
-    .select({ at: sql`coalesce(${joiner.admittedAt}, ${joiner.joinedAt})` })
-    .from(joiner)
-    .where(and(eq(joiner.companyId, companyId), eq(joiner.id, memberId)));
-  return sql`(${gte(announcements.createdAt, since)} and ${ne(announcements.authorId, memberId)} and ${isAddressedTo(db, reader)} and ${notExists(mark)})`;
+  const since = sql`coalesce(${readers.admittedAt}, ${readers.joinedAt})`;
+  return sql`(${gte(announcements.createdAt, since)} and ${ne(announcements.authorId, readers.id)} and ${isAddressedToReader(db)} and ${notExists(mark)})`;
 }
 
 export async function findAnnouncements(
@@ -91,14 +80,15 @@ export async function findAnnouncements(
     .select({
       ...getTableColumns(announcements),
       authorName: members.displayName,
-      unread: isUnreadBy(db, caller).mapWith(Boolean),
+      unread: isUnreadByReader(db).mapWith(Boolean),
     })
     .from(announcements)
+    .innerJoin(readers, isReader(caller))
     .leftJoin(members, isAuthorOf(announcements))
     .where(
       and(
         eq(announcements.companyId, caller.companyId),
-        mayAnnounce ? undefined : isAddressedTo(db, caller),
+        mayAnnounce ? undefined : isAddressedToReader(db),
         which,
       ),
     )

@@ -4,7 +4,7 @@ import type { MemberKey } from '../../../callers';
 import type { UseCase } from '../../../feature';
 import { found } from '../../../refusal';
 import type { Services } from '../../../services';
-import { findAnnouncements, isUnreadBy } from './list-announcements';
+import { findAnnouncements, isReader, isUnreadByReader, readers } from './list-announcements';
 
 export const markAnnouncementRead: UseCase<'markAnnouncementRead'> = async (
   services,
@@ -21,7 +21,8 @@ export const markAllAnnouncementsRead: UseCase<'markAllAnnouncementsRead'> = asy
   const unread = await services.db
     .select({ id: announcements.id })
     .from(announcements)
-    .where(and(eq(announcements.companyId, caller.companyId), isUnreadBy(services.db, caller)));
+    .innerJoin(readers, isReader(caller))
+    .where(and(eq(announcements.companyId, caller.companyId), isUnreadByReader(services.db)));
   const ids = unread.map(({ id }) => id);
   if (ids.length > 0) await markRead(services, caller, ids);
 };
