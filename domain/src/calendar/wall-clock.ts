@@ -74,6 +74,11 @@ export class WallClock {
     return { startAt: this.startOf(from), endAt: this.startOf(addDays(to, 1)) };
   }
 
+  /** From the date of its start to that of its end. */
+  datesOf({ startAt, endAt }: Span): DateRange {
+    return { from: this.dateAt(startAt), to: this.dateAt(endAt) };
+  }
+
   /** The instants inside the span at which the clocks change. */
   changesDuring({ startAt, endAt }: Span): Instant[] {
     const { since: from, until } = this.latest;

@@ -25,12 +25,14 @@ export interface LooseEnd extends Span {
   backAt: Instant | null;
 }
 
+type ShiftTimes = Omit<KnownShift, 'zoneId'>;
+
 /** A check-out or break this near the end of the block, or after this long with none, was going home. */
 const ORDINARY_EXIT = { beforeDue: 30 * MINUTE, afterStart: 7 * HOUR };
 
 /** Oldest first, as `shifts` are. */
 export function looseEndsOf(
-  shifts: readonly KnownShift[],
+  shifts: readonly ShiftTimes[],
   blocks: readonly Span[],
   now: Instant,
 ): LooseEnd[] {
@@ -48,7 +50,7 @@ export function looseEndsOf(
 }
 
 /** @param offUntil The next start, or else now. */
-export function mayBeLooseEnd(shift: KnownShift, offUntil: Instant): boolean {
+export function mayBeLooseEnd(shift: ShiftTimes, offUntil: Instant): boolean {
   const { endAt, endMethod, isSettled } = shift;
   if (isSettled || endAt === null) return false;
   if (endMethod === 'break') return offUntil - endAt >= LONGEST_BREAK;

@@ -1,5 +1,6 @@
-import { expect, it, vi } from 'vitest';
-import { locationStart, workShift } from '../../support/punches';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { getToday } from '../../../server/src/features/overview/today/get-today';
+import { locationStart, punch, workShift } from '../../support/punches';
 import { serverForFile } from '../../support/server-for-file';
 import { weekOfHours } from '../../support/working-hours';
 import { openWorkplace } from '../../support/workplace';
@@ -90,4 +91,42 @@ it('gives a crowd from several companies what each gets alone, in far fewer quer
   expect(alone.map(({ unread }) => unread.announcements).slice(0, 2)).toEqual([1, 0]);
   expect(new Set(alone.map(({ month }) => month.pay)).size).toBe(4);
   queries.mockRestore();
+});
+
+it('judges the check-outs of weeks ago by the hours of their days, in one read for a crowd', async () => {
+  server.clock.set('2026-04-16T08:00+03:00');
+  const { manager, employee, hire, company } = await openWorkplace(server);
+  await manager.call('setSchedule', { body: { days: weekOfHours() } });
+  const people = [employee, await hire('Can'), await hire('Deniz')];
+  const blocks = [{ start: '09:00', end: '12:00' }];
+  await manager.call('changeDay', {
+    params: { id: people[1].memberId, date: '2026-04-21' },
+    body: { blocks },
+  });
+  for (const [index, person] of people.entries()) {
+    server.clock.set(`2026-04-2${index}T09:00+03:00`);
+    await person.call('startShift', locationStart(server));
+    server.clock.set(`2026-04-2${index}T12:00+03:00`);
+    await person.call('exitZone', punch(server));
+  }
+  server.clock.set('2026-06-03T08:00+03:00');
+  const queries = vi.spyOn(server.db.$client, 'query');
+  onTestFinished(() => queries.mockRestore());
+
+  const todays = await Promise.all(
+    people.map(({ memberId }) =>
+      getToday(server.services, {
+        caller: { memberId, companyId: company.id, role: 'employee', sessionExpiresAt: 0 },
+      }),
+    ),
+  );
+  expect(todays.map(({ looseEnds }) => looseEnds)).toMatchObject([
+    [{ kind: 'exit_earlier', dueAt: '2026-04-20T14:00:00.000Z' }],
+    [],
+    [{ kind: 'exit_earlier', dueAt: '2026-04-22T14:00:00.000Z' }],
+  ]);
+  const readsOfDays = queries.mock.calls.filter(([{ sql }]) =>
+    sql?.includes('schedule_exceptions'),
+  );
+  expect(readsOfDays).toHaveLength(1);
 });

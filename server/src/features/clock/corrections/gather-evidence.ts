@@ -28,7 +28,7 @@ export async function gatherEvidence(
   const times = events.map(({ at }) => at);
   const [first, last] = [Math.min(...times), Math.max(...times)];
   const span: Span = { startAt: first - DAY, endAt: last + DAY };
-  const range = { from: wallClock.dateAt(first), to: wallClock.dateAt(last) };
+  const range = wallClock.datesOf({ startAt: first, endAt: last });
 
   const [schedules, shiftsOf, refusalsOf, requestsOf] = await Promise.all([
     loadHours(db, company.id, range, memberIds),

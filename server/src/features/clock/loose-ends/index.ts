@@ -3,5 +3,5 @@ import { giveActualEnd } from './settle-end';
 
 export const looseEndsFeature: Feature = { useCases: { giveActualEnd } };
 
-export { readLooseEnds } from './read-loose-ends';
+export { looseEndsIn, looseEndSpanAt, readLooseEnds } from './read-loose-ends';
 export { settleEnd } from './settle-end';

@@ -1,5 +1,12 @@
 import type { ListedLooseEnd, ShiftRequest } from '@attendance/contract';
-import { DAY, isoOrNull, toIso, type Instant } from '@attendance/domain/calendar';
+import {
+  DAY,
+  isDuring,
+  isoOrNull,
+  toIso,
+  type Instant,
+  type Span,
+} from '@attendance/domain/calendar';
 import { wasNeverEnded } from '@attendance/domain/shifts';
 import {
   looseEndsOf,
@@ -7,7 +14,7 @@ import {
   mayHaveWorkedOn,
   type LooseEnd,
 } from '@attendance/domain/workday';
-import { and, eq, gte, isNotNull, ne, notInArray } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, ne } from 'drizzle-orm';
 import {
   idFloorAt,
   inList,
@@ -15,7 +22,6 @@ import {
   ofMembers,
   punches,
   shiftRequests,
-  shifts,
   type CompanyRow,
   type MemberSlots,
   type Queryable,
@@ -26,17 +32,32 @@ import {
 import type { MemberKey } from '../../../callers';
 import { loadBlocks } from '../punches';
 import { findRequests, presentRequest } from '../requests';
-import { isShiftDuring, lockedUntilFor, shiftsDuring, type ShiftSlots } from '../shifts';
+import { lockedUntilFor, shiftsDuring } from '../shifts';
 
 /** A month and the days that it takes to close it. */
 const ASKED_FOR = 45 * DAY;
 
-const readUnpunchedEnds = memberRead((db, which: ShiftSlots) =>
-  db
-    .selectDistinct({ memberId: shifts.memberId })
-    .from(shifts, { forceIndex: 'PRIMARY' })
-    .where(and(isShiftDuring(which), notInArray(shifts.endMethod, ['qr', 'kiosk']))),
-);
+export const looseEndSpanAt = (now: Instant): Span => ({
+  startAt: now - ASKED_FOR,
+  endAt: now + DAY,
+});
+
+type PastShift = Pick<ShiftRow, 'id' | 'startAt' | 'endAt' | 'endMethod' | 'needsReview'>;
+
+interface Past {
+  /** Oldest first, and at least those of `looseEndSpanAt`. */
+  shifts: readonly PastShift[];
+  blocksDuring(span: Span): Span[] | Promise<Span[]>;
+}
+
+interface LooseEnds {
+  looseEnds: ListedLooseEnd[];
+  endRequests: ShiftRequest[];
+  settledIds: string[];
+}
+
+const isOpenOrPunchedOut = ({ endMethod }: PastShift): boolean =>
+  endMethod === null || endMethod === 'qr' || endMethod === 'kiosk';
 
 const readEndRequests = memberRead((db, which: MemberSlots & Slots<'since' | 'leastId'>) => {
   const { memberId, id, endAt, status, at } = shiftRequests;
@@ -68,14 +89,28 @@ export async function readLooseEnds(
   company: CompanyRow,
   member: MemberKey,
   now: Instant,
-): Promise<{ looseEnds: ListedLooseEnd[]; endRequests: ShiftRequest[]; settledIds: string[] }> {
-  const span = { startAt: now - ASKED_FOR, endAt: now + DAY };
-  const own = { companyId: company.id, memberIds: [member.memberId] };
-  if ((await readUnpunchedEnds(db, { ...own, ...span })).length === 0)
-    return { looseEnds: [], endRequests: [], settledIds: [] };
+): Promise<LooseEnds> {
+  const { memberId } = member;
+  return looseEndsIn(db, company, member, now, {
+    shifts: await shiftsDuring(db, member, looseEndSpanAt(now)),
+    blocksDuring: async (span) => (await loadBlocks(db, company, [memberId], span))(memberId),
+  });
+}
 
-  const [stored, asked, confirmedExits] = await Promise.all([
-    shiftsDuring(db, member, span),
+/** The same for a caller who has read the person's shifts already. */
+export async function looseEndsIn(
+  db: Queryable,
+  company: CompanyRow,
+  member: MemberKey,
+  now: Instant,
+  past: Past,
+): Promise<LooseEnds> {
+  const span = looseEndSpanAt(now);
+  const stored = past.shifts.filter((shift) => isDuring(span, shift));
+  if (stored.every(isOpenOrPunchedOut)) return { looseEnds: [], endRequests: [], settledIds: [] };
+
+  const own = { companyId: company.id, memberIds: [member.memberId] };
+  const [asked, confirmedExits] = await Promise.all([
     readEndRequests(db, { ...own, since: span.startAt, leastId: idFloorAt(span.startAt - DAY) }),
     readConfirmedExits(db, own),
   ]);
@@ -102,19 +137,13 @@ export async function readLooseEnds(
   );
   if (!first) return { looseEnds: [], endRequests, settledIds };
 
-  const blocksOf = await loadBlocks(db, company, [member.memberId], {
-    ...span,
-    startAt: first.startAt,
-  });
-  return {
-    looseEnds: looseEndsOf(judged, blocksOf(member.memberId), now).map(presentLooseEnd),
-    endRequests,
-    settledIds,
-  };
+  const blocks = await past.blocksDuring({ ...span, startAt: first.startAt });
+  const looseEnds = looseEndsOf(judged, blocks, now).map(presentLooseEnd);
+  return { looseEnds, endRequests, settledIds };
 }
 
 /** Asking for the time after a break or a check-out also says how that day ended. */
-function shiftAnsweredBy({ shiftId, at }: RequestRow, shifts: ShiftRow[]): string | undefined {
+function shiftAnsweredBy({ shiftId, at }: RequestRow, shifts: PastShift[]): string | undefined {
   const before = shifts.findLast(({ startAt }) => startAt < at);
   return shiftId ?? (before && mayHaveWorkedOn(before, at) ? before.id : undefined);
 }

@@ -6,7 +6,7 @@ export const punchesFeature: Feature = {
   useCases: { startShift, exitZone, takeBreak, switchJob, pingPresence },
 };
 
-export { loadBlocks } from './load-blocks';
+export { blocksAround, loadBlocks } from './load-blocks';
 export { outcomeOfPunch, toPunchRow, type PunchOutcome, type ReceivedPunch } from './punch-records';
 export { closeRefusedPunches, isOpenRefusal, loosePunch } from './refused-punches';
 export { submitPunch } from './submit-punch';

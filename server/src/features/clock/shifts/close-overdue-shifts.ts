@@ -1,11 +1,11 @@
 import { may } from '@attendance/contract';
 import { MINUTE, type Instant } from '@attendance/domain/calendar';
 import { MAX_OPEN_SHIFT } from '@attendance/domain/shifts';
-import { and, eq, inArray, lte, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import {
   companies,
   inTransaction,
-  memberRead,
+  matching,
   ofMembers,
   prepared,
   shifts,
@@ -36,7 +36,7 @@ const selectOverdue = (db: Queryable, startedBy: Placeholder, whose: SQL | undef
     .where(and(whose, eq(shifts.isOpen, 1), lte(shifts.startAt, startedBy)))
     .limit(BATCH);
 
-const findOverdue = memberRead((db, which: MemberSlots & Slots<'startedBy'>) =>
+const findOverdue = prepared((db, which: MemberSlots & Slots<'startedBy'>) =>
   selectOverdue(db, which.startedBy, ofMembers(which, shifts)),
 );
 
@@ -49,11 +49,32 @@ const findAnyOverdue = prepared((db, { startedBy }: Slots<'startedBy'>) =>
 );
 
 /** Those that the caller could see, so that none waits for the job. */
-export function closeOverdueShiftsFor(services: Services, caller: MemberCaller): Promise<void> {
+function closeOverdueShiftsFor(services: Services, caller: MemberCaller): Promise<void> {
   const { companyId, memberId } = caller;
   const memberIds = may(caller, 'reports.read') ? undefined : [memberId];
   return closeOverdueShifts(services, (startedBy) =>
     findOverdue(services.db, { companyId, memberIds, startedBy }),
+  );
+}
+
+/** When a member's open shift began, for a query that reads the member anyway. */
+export function openSinceOf(
+  db: Queryable,
+  member: Record<keyof MemberKey, Column>,
+): SQL<Instant | null> {
+  return sql`${db
+    .select({ startAt: shifts.startAt })
+    .from(shifts, { forceIndex: 'one_open_shift' })
+    .where(matching(shifts, { ...member, isOpen: 1 }))}`;
+}
+
+export function closeIfOverdue(
+  services: Services,
+  member: MemberKey,
+  openSince: Instant | null,
+): Promise<void> {
+  return closeOverdueShifts(services, (startedBy) =>
+    openSince !== null && openSince <= startedBy ? [member] : [],
   );
 }
 
@@ -67,7 +88,7 @@ export function closingOverdueShifts(useCase: AnyUseCase): AnyUseCase {
 
 async function closeOverdueShifts(
   services: Services,
-  find: (startedBy: Instant) => Promise<MemberKey[]>,
+  find: (startedBy: Instant) => MemberKey[] | Promise<MemberKey[]>,
 ): Promise<void> {
   // The server's own database, or the gate would take this commit for the caller's write, and no
   // longer stop that when its client leaves.

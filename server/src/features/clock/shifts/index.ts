@@ -4,7 +4,7 @@ import { listShifts } from './list-shifts';
 
 export const shiftsFeature: Feature = { useCases: { listShifts }, jobs: [overdueShiftsJob] };
 
-export { closeOverdueShiftsFor, closingOverdueShifts } from './close-overdue-shifts';
+export { closeIfOverdue, closingOverdueShifts, openSinceOf } from './close-overdue-shifts';
 export { lockedUntilFor } from './locked-until';
 export { presentShift } from './present-shift';
 export {

@@ -1,3 +1,4 @@
+import type { Instant } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
 import {
   companies,
@@ -12,11 +13,20 @@ import {
 } from '#db';
 import type { MemberKey } from '../../../callers';
 import { found } from '../../../refusal';
+import { openSinceOf } from '../../clock/shifts';
+
+export interface Account {
+  user: typeof users.$inferSelect;
+  membership: MemberRow;
+  company: CompanyRow;
+  openSince: Instant | null;
+}
 
 const readRows = memberRead((db, which: MemberSlots) => {
   const { companyId, id: memberId } = members;
+  const openSince = openSinceOf(db, { companyId, memberId });
   return db
-    .select({ memberId, user: users, membership: members, company: companies })
+    .select({ memberId, user: users, membership: members, company: companies, openSince })
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
     .innerJoin(companies, eq(companies.id, companyId))
@@ -26,6 +36,6 @@ const readRows = memberRead((db, which: MemberSlots) => {
 export async function readAccount(
   db: Queryable,
   { companyId, memberId }: MemberKey,
-): Promise<{ user: typeof users.$inferSelect; membership: MemberRow; company: CompanyRow }> {
+): Promise<Account> {
   return found(await readRows(db, { companyId, memberIds: [memberId] }));
 }
