@@ -29,6 +29,8 @@ export interface Route {
    * people's records waits its turn at the server's gate.
    */
   light?: true;
+  /** Its reply has a few thousand values at the most, so the server need not count them to pace itself. */
+  short?: true;
   /** It takes an id, and a repeat with that id succeeds and has no effect. */
   once?: 'create' | 'change';
   /** It takes the `revision` that the caller saw of the record named here, and refuses an older one. */

@@ -1,5 +1,6 @@
 import {
   addDays,
+  datedIn,
   datesIn,
   type DateRange,
   type LocalDate,
@@ -51,7 +52,10 @@ export type ExpectedDaysOf = (memberId: string, employments: readonly OpenSpan[]
 export function expectedDaysIn(range: DateRange, expectations: Expectations): ExpectedDaysOf {
   const { wallClock, schedules, holidays, graceMinutesOn } = expectations;
   const holidayStarts = new Map(
-    holidays.map(({ date, startsAt }) => [date, wallClock.instantOf(date, startsAt ?? '00:00')]),
+    datedIn({ ...range, to: addDays(range.to, 1) }, holidays).map(({ date, startsAt }) => [
+      date,
+      wallClock.instantOf(date, startsAt ?? '00:00'),
+    ]),
   );
 
   const calendar = datesIn(range).map((date) => {

@@ -46,6 +46,13 @@ export function datesIn({ from, to }: DateRange): LocalDate[] {
   return dates;
 }
 
+export function datedIn<Item extends { date: LocalDate }>(
+  { from, to }: DateRange,
+  items: readonly Item[],
+): Item[] {
+  return items.filter(({ date }) => from <= date && date <= to);
+}
+
 /** The weekday of the epoch. */
 const THURSDAY = 4;
 

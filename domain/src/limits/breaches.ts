@@ -1,4 +1,4 @@
-import { addDays, MINUTE, type DateRange } from '../calendar';
+import { addDays, datedIn, MINUTE, type DateRange } from '../calendar';
 import { dutySpansOf, type PayCalendar, type PayShift } from '../pay';
 import type { BlocksOn, BreachKind, DayWarning } from '../schedules';
 import type { WorkLimits } from './work-limits';
@@ -50,5 +50,5 @@ export function breachesIn(
     inRow = previous?.day.index === day.index - 1 ? inRow + 1 : 1;
     if (maxDaysInRow && inRow > maxDaysInRow) add('days_in_row', inRow, maxDaysInRow);
   }
-  return breaches.filter(({ date }) => date >= range.from && date <= range.to);
+  return datedIn(range, breaches);
 }

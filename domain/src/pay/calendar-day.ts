@@ -1,5 +1,6 @@
 import {
   addDays,
+  datedIn,
   datesIn,
   DAY,
   monthOf,
@@ -63,7 +64,8 @@ export interface CalendarDay extends Span {
 
 /** A calendar is made for everyone who opens the app, so each day takes what it can from its eve. */
 export function calendarDays(terms: CompanyTerms, range: DateRange): CalendarDay[] {
-  const { wallClock, policies, holidays } = terms;
+  const { wallClock, policies } = terms;
+  const holidays = datedIn(range, terms.holidays);
   const days: CalendarDay[] = [];
   let next = policyOn(policies, range.from);
   for (const date of datesIn(range)) {

@@ -1,4 +1,11 @@
-import { daysBetween, monthOf, monthPartsOf, rangeOfMonth, type DateRange } from '../calendar';
+import {
+  datedIn,
+  daysBetween,
+  monthOf,
+  monthPartsOf,
+  rangeOfMonth,
+  type DateRange,
+} from '../calendar';
 import { factorOf, priceOf, toAmount, toCents, type Amount, type Cents } from '../money';
 import type { PayDay } from '../pay';
 
@@ -19,7 +26,7 @@ export function standingSalaryOf(
   let standing = 0;
   for (const part of monthPartsOf(range)) {
     const month = rangeOfMonth(monthOf(part.from));
-    const earned = shares.filter(({ date }) => date >= part.from && date <= part.to);
+    const earned = datedIn(part, shares);
     const ofDays = earned[0]?.share.ofDays ?? lengthOf(month);
     const due = lengthOf(part) + (part.to === month.to ? ofDays - lengthOf(month) : 0);
     const paid = earned.reduce((sum, { share }) => sum + share.days, 0);

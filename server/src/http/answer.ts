@@ -25,7 +25,7 @@ export async function answerOf(
   if (route.download) return fileAnswerOf(route.download, result as FileReply);
   if (!route.reply) return { status: 204, headers: {} };
 
-  const isLong = isLarge(result);
+  const isLong = !route.short && isLarge(result);
   const listed = isLong
     ? await parsePaced(route.reply, result)
     : compiled(route.reply).parse(result);

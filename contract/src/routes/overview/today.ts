@@ -60,6 +60,7 @@ export const todayRoutes = defineRoutes({
     path: '/today',
     summary: "All that the caller's phone needs to show the day and to punch offline",
     access: 'member',
+    short: true,
     reply: todaySchema,
   },
 });

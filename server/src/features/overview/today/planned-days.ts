@@ -1,6 +1,6 @@
 import type { Today } from '@attendance/contract';
 import { expectedDaysIn } from '@attendance/domain/attendance';
-import { toIso, type DateRange, type WallClock } from '@attendance/domain/calendar';
+import { datedIn, toIso, type DateRange, type WallClock } from '@attendance/domain/calendar';
 import { isInSpells, type Holiday } from '@attendance/domain/pay';
 import type { Schedules } from '@attendance/domain/schedules';
 import type { MemberRow } from '#db';
@@ -18,6 +18,7 @@ export function plannedDaysOf(
   range: DateRange,
 ): Today['days'] {
   const spells = spellsOf(member);
+  const inRange = datedIn(range, holidays);
   const blocksOn = schedules.blocksOf(member.id);
   const daysOf = expectedDaysIn(range, { wallClock, schedules, holidays, graceMinutesOn: () => 0 });
 
@@ -33,7 +34,7 @@ export function plannedDaysOf(
         endAt: toIso(endAt),
       })),
       hours: [...blocksOn(date)],
-      holidayName: holidays.find((holiday) => holiday.date === date)?.name ?? null,
+      holidayName: inRange.find((holiday) => holiday.date === date)?.name ?? null,
     };
   });
 }

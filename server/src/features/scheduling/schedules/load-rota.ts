@@ -1,4 +1,4 @@
-import { addDays, type DateRange } from '@attendance/domain/calendar';
+import { addDays, datedIn, type DateRange } from '@attendance/domain/calendar';
 import { isInSpells } from '@attendance/domain/pay';
 import { identicalBlocks, type DayException, type Schedules } from '@attendance/domain/schedules';
 import { between } from 'drizzle-orm';
@@ -80,5 +80,5 @@ export async function loadRota(
     readDraftRows(db, company, { from: addDays(from, -1), to: addDays(to, 1) }, memberIds),
   ]);
   const rota = withDrafts(published, rows);
-  return { ...rota, drafts: rota.drafts.filter(({ date }) => date >= from && date <= to) };
+  return { ...rota, drafts: datedIn({ from, to }, rota.drafts) };
 }
