@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { aysesPhone, pass } from './ayses-phone';
+import { problem } from './in-memory-api';
 
 it("opens in the account's language on an English phone, and leaves the account alone", async () => {
   const { phone, api } = await aysesPhone({ language: 'tr' });
@@ -20,4 +21,17 @@ it('sends a choice made offline once, and does not undo a later one made elsewhe
   await phone.signIn(me.id, 'again');
   await pass();
   expect([me.language, phone.client.language.get()]).toEqual(['tr', 'en']);
+});
+
+it('sends a choice again after the server has failed', async () => {
+  const { phone, api, me } = await aysesPhone({ language: 'tr' });
+  const { updateMe } = api.answers;
+  api.answers.updateMe = () => problem('internal');
+  await phone.client.language.choose('en');
+  await pass();
+  expect(me.language).toBe('tr');
+
+  api.answers.updateMe = updateMe;
+  await pass(60_000);
+  expect(me.language).toBe('en');
 });

@@ -2,6 +2,7 @@ import type { Language } from '@attendance/contract';
 import type { DurableStore } from '../device/ports';
 import type { Api } from './api';
 import type { Connection } from './connection';
+import { keepTrying } from './keep-trying';
 import { userIdOf, type Session } from './session';
 import { readJson } from './stored-json';
 
@@ -26,9 +27,7 @@ export function createLanguageSaver(
       await storage.remove(STORAGE_KEY);
   }
 
-  const trySending = (): void =>
-    void storage.exclusively(STORAGE_KEY, sendUnsent).catch(() => undefined);
-  connection.state.subscribe(() => connection.state.get() === 'online' && trySending());
+  const trySending = keepTrying(connection, () => storage.exclusively(STORAGE_KEY, sendUnsent));
   api.cached('getMe').subscribe(trySending);
 
   return async (language) => {

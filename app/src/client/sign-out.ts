@@ -1,6 +1,7 @@
 import type { Device } from '../device/ports';
 import { failedWith } from './api-error';
 import type { Connection } from './connection';
+import { keepTrying } from './keep-trying';
 import type { Session } from './session';
 import { readJson } from './stored-json';
 
@@ -29,8 +30,7 @@ export function createSignOut(
     }
   }
 
-  const trySending = (): void => void sendUnsent().catch(() => undefined);
-  connection.state.subscribe(() => connection.state.get() === 'online' && trySending());
+  const trySending = keepTrying(connection, sendUnsent);
   foreground.subscribe(trySending);
   trySending();
 

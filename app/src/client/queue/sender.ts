@@ -1,7 +1,7 @@
-import { MINUTE, SECOND } from '@attendance/domain/calendar';
 import type { SendingDevice, Signal } from '../../device/ports';
 import type { Api } from '../api';
-import { ApiError, failedWith, isAboutThePerson, isRefusal, type FailureCode } from '../api-error';
+import { ApiError, isAboutThePerson, isRefusal, type FailureCode } from '../api-error';
+import { isPastRetrying, waitAfter } from '../keep-trying';
 import { createStore } from '../store';
 import { refreshWork } from '../work';
 import { deliver } from './deliver';
@@ -18,9 +18,6 @@ export interface Sender {
   /** Whether the latest attempt ended with no verdict. */
   isHeldUp: Signal<boolean>;
 }
-
-const FIRST_WAIT = 2 * SECOND;
-const LONGEST_WAIT = MINUTE;
 
 export function createSender(device: SendingDevice, api: Api, queue: Queue): Sender {
   const withheld = new Set<string>();
@@ -63,17 +60,16 @@ export function createSender(device: SendingDevice, api: Api, queue: Queue): Sen
   }
 
   function backOff(error: unknown): void {
-    if (failedWith(error, 'unauthenticated') || failedWith(error, 'update_required')) return;
+    if (isPastRetrying(error)) return;
     const asked = error instanceof ApiError ? error.retryAfterMs : 0;
-    const wait = Math.min(FIRST_WAIT * 2 ** failures++, LONGEST_WAIT);
+    const wait = waitAfter(failures++);
     toldToWaitUntil = asked > 0 ? device.now() + asked : 0;
     retry = setTimeout(
       () => {
         toldToWaitUntil = 0;
         void flush();
       },
-      // Spread out, so that a whole crew's phones do not come back in the same second.
-      asked > 0 ? asked : wait * (1 - Math.random() / 4),
+      asked > 0 ? asked : wait,
     );
   }
 
