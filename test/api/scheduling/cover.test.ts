@@ -1,5 +1,6 @@
 import { datesIn } from '@attendance/domain/calendar';
 import { describe, expect, it } from 'vitest';
+import { dropUnneededShiftsJob } from '../../../server/src/features/scheduling/cover/open-shifts/drop-unneeded-shifts';
 import { lapseRequestsJob } from '../../../server/src/features/scheduling/cover/requests/lapse-requests';
 import { hours, openCounter } from '../../support/cover';
 import { startsInWeek } from '../../support/rota';
@@ -253,6 +254,42 @@ describe('an open shift', () => {
 
     await change({ status: 'active' });
     expect(await openTo(ben)).toEqual([]);
+  });
+
+  it('stays gone once its absentee is due again, so a later absence opens the hours they have then', async () => {
+    const { manager, ayse, ben, cara, roster, open } = await openCounter(server);
+    await roster(ayse, [MON, TUE], hours('9-17'));
+    await roster(cara, WED, hours('9-17'));
+    await open(SAT, hours('9-17'), { offered: true });
+    const type = await manager.call('createLeaveType', { body: { name: 'Annual', pay: 'paid' } });
+    const cover = ({ memberId }) =>
+      manager.call('openUncoveredShifts', { body: { memberId, ...WEEK, offered: true } });
+    const sendOnLeave = ({ memberId }) =>
+      manager.call('createLeave', { body: { memberId, ...WEEK, typeId: type.id } });
+    const change = (body) => manager.call('updateMember', { params: { id: ayse.memberId }, body });
+    async function stillOpen() {
+      await dropUnneededShiftsJob.run(server.services);
+      const { items } = await ben.call('listOpenShifts');
+      return items.map(({ date, block }) => `${date} ${block.start}`);
+    }
+    const others = [`${WED} 09:00`, `${SAT} 09:00`];
+
+    const [leave] = [await sendOnLeave(ayse), await sendOnLeave(cara)];
+    await Promise.all([ayse, cara].map(cover));
+    expect(await stillOpen()).toEqual([`${MON} 09:00`, `${TUE} 09:00`, ...others]);
+    await manager.call('cancelLeave', about(leave));
+    expect(await stillOpen()).toEqual(others);
+
+    await roster(ayse, TUE, hours('13-21'));
+    await change({ status: 'removed' });
+    expect(await stillOpen()).toEqual(others);
+    await cover(ayse);
+    expect(await stillOpen()).toEqual([`${MON} 09:00`, `${TUE} 13:00`, ...others]);
+
+    await change({ status: 'active' });
+    expect(await stillOpen()).toEqual(others);
+    await sendOnLeave(ayse);
+    expect(await stillOpen()).toEqual(others);
   });
 
   it('comes from the shifts of someone who is removed, though they are paid for longer', async () => {

@@ -4,6 +4,7 @@ import {
   removeOpenShift,
   updateOpenShift,
 } from './open-shifts/change-open-shifts';
+import { dropUnneededShiftsJob } from './open-shifts/drop-unneeded-shifts';
 import { giveOpenShift } from './open-shifts/give-open-shift';
 import { listOpenShifts } from './open-shifts/list-open-shifts';
 import { listUncoveredShifts, openUncoveredShifts } from './open-shifts/uncovered-shifts';
@@ -34,7 +35,7 @@ export const coverFeature: Feature = {
     declineCoverRequest,
     withdrawCoverRequest,
   },
-  jobs: [lapseRequestsJob],
+  jobs: [lapseRequestsJob, dropUnneededShiftsJob],
 };
 
 export { readCrew, readTeamId, type Crew } from './read-crew';

@@ -1,23 +1,15 @@
 import type { Instant, LocalDate } from '@attendance/domain/calendar';
 import { identicalBlocks, withoutNotes, type Block } from '@attendance/domain/schedules';
-import {
-  lockCompany,
-  matching,
-  newId,
-  openShifts,
-  type CompanyRow,
-  type OpenShiftRow,
-  type Transaction,
-} from '#db';
+import { lockCompany, newId, type CompanyRow, type OpenShiftRow, type Transaction } from '#db';
 import type { MemberCaller } from '../../../../callers';
 import type { UseCase, WriteRequest } from '../../../../feature';
 import { invalidInput, Refusal } from '../../../../refusal';
 import { assertTeams } from '../../../company/teams';
-import { assertSeen, recordRows, writeOnce } from '../../../identity/writes';
+import { assertSeen, writeOnce } from '../../../identity/writes';
 import { assertPlaces } from '../../schedules';
 import { tellOfOffers } from './offer-open-shifts';
 import {
-  auditedOpenShift,
+  deleteOpenShift,
   findOpenShift,
   hasEnded,
   insertOpenShifts,
@@ -92,10 +84,7 @@ export const updateOpenShift: UseCase<'updateOpenShift'> = (services, request) =
 export const removeOpenShift: UseCase<'removeOpenShift'> = (services, request) =>
   writeOnce(services, request, async (tx) => {
     const { shift } = await holdToChange(tx, request);
-    await tx
-      .delete(openShifts)
-      .where(matching(openShifts, { companyId: shift.companyId, id: shift.id }));
-    recordRows(tx, 'open_shift', { key: ['id'], before: [auditedOpenShift(shift)], after: [] });
+    await deleteOpenShift(tx, shift);
   });
 
 /** Locks the company, and reads one that is still open and as the caller saw it. */

@@ -59,14 +59,23 @@ export async function readOpenShifts(
   if (days.length === 0) return rows;
   const { range, memberIds } = scopeOfDays(days);
   const { drafted } = await loadRota(db, company, range, memberIds);
+  const unneeded = new Set(await thoseNoLongerNeeded(db, company.id, drafted, rows));
+  return rows.filter((row) => !isFilledIn(drafted, row) && !unneeded.has(row));
+}
+
+/** Those whose absentee is due again. */
+export async function thoseNoLongerNeeded(
+  db: Queryable,
+  companyId: string,
+  schedules: Schedules,
+  rows: readonly OpenShiftRow[],
+): Promise<OpenShiftRow[]> {
   const notOnLeave = ({ absenteeId, date }: OpenShiftRow): string[] =>
-    absenteeId && !drafted.absenceOf(absenteeId, date) ? [absenteeId] : [];
-  const people = await readAbsentees(db, company.id, [...new Set(rows.flatMap(notOnLeave))]);
+    absenteeId && !schedules.absenceOf(absenteeId, date) ? [absenteeId] : [];
+  const people = await readAbsentees(db, companyId, [...new Set(rows.flatMap(notOnLeave))]);
   const hasLeft = (id: string, date: LocalDate): boolean =>
     people.some((person) => person.id === id && hasLeftBy(person, date));
-  return rows.filter(
-    (row) => !isFilledIn(drafted, row) && notOnLeave(row).every((id) => hasLeft(id, row.date)),
-  );
+  return rows.filter((row) => notOnLeave(row).some((id) => !hasLeft(id, row.date)));
 }
 
 export function isFilledIn(schedules: Schedules, { takerId, date, block }: OpenShiftRow): boolean {
@@ -154,7 +163,12 @@ export async function saveOpenShift(
   return after;
 }
 
-export function auditedOpenShift(row: OpenShiftRow): AuditedRow {
+export async function deleteOpenShift(tx: Transaction, row: OpenShiftRow): Promise<void> {
+  await tx.delete(openShifts).where(matching(openShifts, { companyId: row.companyId, id: row.id }));
+  recordRows(tx, 'open_shift', { key: ['id'], before: [auditedOpenShift(row)], after: [] });
+}
+
+function auditedOpenShift(row: OpenShiftRow): AuditedRow {
   const { companyId, id, date, block, teamId, needsApproval, status, takerId } = row;
   return {
     companyId,
