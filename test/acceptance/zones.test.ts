@@ -24,6 +24,7 @@ it('places a zone by a tap on the map, and then by where the manager stands', as
   const { app, zones } = await openZones({ mapLoads: true });
   await app.tap('Add zone');
   await app.page.getByLabel('Zoom in').waitFor();
+  await app.see('Tap the map to place the zone');
   await app.page.getByLabel('Map. Tap to place the zone.').click();
   await app.type('Zone name', 'Ofis');
   await app.expectAccessible();
@@ -44,6 +45,7 @@ it('takes typed coordinates when the map fails, and asks before losing text or a
   const { app, zones } = await openZones({ mapLoads: false });
   await app.tap('Add zone');
   await app.see("The map couldn't load");
+  await app.dontSee(/Tap the map/);
   await app.type('Latitude, longitude', '39,9334 32,8597');
   await app.type('Radius in metres', '20');
   await app.tap('Save zone');

@@ -1,8 +1,9 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStrings } from '#i18n';
 import { useDevice } from '#runtime';
-import { Card, EmptyState, LIGHT_COLORS, useIsWide } from '#ui';
+import { Card, EmptyState, LIGHT_COLORS, Pill, Row, useIsWide } from '#ui';
 import type { ZoneMapProps } from '../../../device/ports';
 import { strings } from './strings';
 
@@ -34,6 +35,16 @@ export function MapCard(
         accessibilityLabel={t.map}
         onFailure={() => setHasFailed(true)}
       />
+      {!props.zone && (
+        <Row style={styles.hint}>
+          <Pill label={t.tapMap} />
+        </Row>
+      )}
     </Card>
   );
 }
+
+// It leaves the other corners to the map's own controls and credit.
+const styles = StyleSheet.create({
+  hint: { position: 'absolute', top: 10, left: 10, right: 56, pointerEvents: 'none' },
+});
