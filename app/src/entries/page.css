@@ -25,9 +25,14 @@ body {
     system-ui;
 }
 
-:focus-visible {
+:focus-visible,
+:where([data-field-box]:has(> :first-child:focus-visible)) {
   outline: 2px solid light-dark(#0b6e5f, #5cd3bc);
   outline-offset: 1px;
+}
+
+[data-field-box]:has(:focus-visible) > :first-child {
+  outline: none;
 }
 
 #printout {

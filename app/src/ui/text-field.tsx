@@ -10,6 +10,9 @@ export interface TextFieldProps
   ref?: Ref<TextInput>;
 }
 
+/** A browser draws the focus ring around this, so that it takes in what trails the text. */
+const FIELD_BOX: object = { dataSet: { fieldBox: true } };
+
 export function TextField({
   label,
   hideLabel,
@@ -23,7 +26,7 @@ export function TextField({
   const colors = useColors();
   return (
     <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
-      <View style={useFieldBox(error)}>
+      <View {...FIELD_BOX} style={useFieldBox(error)}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
