@@ -5,13 +5,13 @@ import { DeskTable } from './desk-table';
 import { Column, Row } from './layout';
 import { ScreenFrame, usePageStyle } from './screen-frame';
 import { TableScreen, type TableScreenProps } from './table-screen';
-import { GUTTER } from './theme';
+import { GUTTER, useIsWide } from './theme';
 
 const SIDE_BY_SIDE_FROM = 1240;
 
 interface DeskTableScreenProps<Item> extends TableScreenProps<Item> {
   /** Beside the table where there is room, and otherwise over it. */
-  summary: ReactNode;
+  summary?: ReactNode;
 }
 
 /** A `TableScreen` that fills a desk: dense rows under a header that stays in view, and a summary beside them. */
@@ -19,7 +19,7 @@ export function DeskTableScreen<Item>({
   summary,
   ...screen
 }: DeskTableScreenProps<Item>): ReactNode {
-  const { items, columns, keyOf, onOpen, isChecked, above, below, empty, ...frame } = screen;
+  const { items, columns, keyOf, onOpen, isChecked, isCut, above, below, empty, ...frame } = screen;
   const page = usePageStyle('desk');
   const sections = useMemo(() => [{ key: 'all', items }], [items]);
   const allColumns = useMemo(
@@ -33,7 +33,9 @@ export function DeskTableScreen<Item>({
     [columns, isChecked],
   );
 
-  if (useWindowDimensions().width < SIDE_BY_SIDE_FROM)
+  const isWide = useIsWide();
+  const hasRoomBeside = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+  if (!(summary === undefined ? isWide : hasRoomBeside))
     return (
       <TableScreen
         {...screen}
@@ -58,6 +60,7 @@ export function DeskTableScreen<Item>({
             keyOf={keyOf}
             onOpen={onOpen}
             isChecked={isChecked}
+            isCut={isCut}
             empty={empty}
             below={below}
           />

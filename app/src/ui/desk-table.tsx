@@ -1,8 +1,8 @@
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { ARROW_KEYS, ARROW_STOP } from './arrow-keys';
 import { Column } from './layout';
-import { TableHeader, TableRow, type TableColumn } from './table-rows';
+import { TableHeader, TableRow, useSorting, type TableColumn } from './table-rows';
 import { Heading } from './text';
 import { DESK_ROW_HEIGHT, GUTTER, RADIUS, TOUCH_SIZE, useHasMouse, useTextScale } from './theme';
 import { themedStyles } from './themed-styles';
@@ -23,6 +23,8 @@ interface DeskTableProps<Item> {
   onOpen?: (item: Item) => unknown;
   /** Makes each row a checkbox, which `onOpen` toggles. */
   isChecked?: (item: Item) => boolean;
+  /** The items are only some of the list, so nothing sorts. */
+  isCut?: boolean;
   /** In place of the rows when there are none. */
   empty?: ReactNode;
   /** Scrolls with the rows. */
@@ -45,13 +47,14 @@ export function DeskTable<Item>({
   keyOf,
   onOpen,
   isChecked,
+  isCut,
   empty,
   below,
 }: DeskTableProps<Item>): ReactNode {
   const styles = useStyles();
   const scale = useTextScale();
   const rowHeight = scale * (useHasMouse() ? DESK_ROW_HEIGHT : TOUCH_SIZE + 1);
-  const [sortedBy, setSortedBy] = useState<string | null>(null);
+  const { sortedBy, onSort } = useSorting(isCut);
   const sizeOf = columns.find(({ title }) => title === sortedBy)?.sizeOf;
 
   const lines = useMemo(() => {
@@ -92,18 +95,15 @@ export function DeskTable<Item>({
   return (
     <View style={styles.table} {...ARROW_KEYS}>
       <View style={styles.line}>
-        <TableHeader
-          columns={columns}
-          sortedBy={sortedBy}
-          onSort={setSortedBy}
-          height={rowHeight}
-        />
+        <TableHeader columns={columns} sortedBy={sortedBy} onSort={onSort} height={rowHeight} />
       </View>
       <FlatList
         data={lines}
         renderItem={renderLine}
         getItemLayout={(_, index) => ({ offset: 0, length: 0, ...lines[index], index })}
         initialNumToRender={24}
+        // After a jump, only the first batch is drawn before the browser is idle, so it must fill the view.
+        maxToRenderPerBatch={40}
         windowSize={3}
         ListEmptyComponent={<View style={styles.note}>{empty}</View>}
         ListFooterComponent={below ? <Column style={styles.note}>{below}</Column> : null}

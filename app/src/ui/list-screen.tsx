@@ -69,7 +69,7 @@ export function ListScreen<Item>({
           </Column>
         }
         ListEmptyComponent={empty ? <View style={styles.empty}>{empty}</View> : null}
-        ListFooterComponent={<Column>{below}</Column>}
+        ListFooterComponent={<Column style={Boolean(below) && styles.below}>{below}</Column>}
       />
     </ScreenFrame>
   );
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   scroller: Platform.select<object>({ web: { display: 'block' }, default: {} }),
   content: { marginHorizontal: 'auto', paddingVertical: 4 },
   empty: { marginBottom: 12 },
+  below: { paddingBottom: 12 },
 });
 
 const useRowStyles = themedStyles(({ card, line }) => ({

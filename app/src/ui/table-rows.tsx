@@ -1,11 +1,12 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { translated, useStrings } from '../i18n';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { TOUCH_SIZE } from './theme';
+import { useToast } from './toast';
 import { Touchable } from './touchable';
 
 export interface TableColumn<Item> {
@@ -14,6 +15,8 @@ export interface TableColumn<Item> {
   render: (item: Item) => ReactNode;
   /** Its share of the width; 1 by default. */
   share?: number;
+  /** What its share may not fall below, for figures, which cannot be cut short. */
+  minWidth?: number;
   /** In place of a share. */
   width?: number;
   /** Drawn in place of the title. */
@@ -24,26 +27,53 @@ export interface TableColumn<Item> {
 }
 
 const strings = translated({
-  en: { largestFirst: (column: string) => `${column}: largest first` },
-  tr: { largestFirst: (column: string) => `${column}: büyükten küçüğe` },
+  en: {
+    largestFirst: (column: string) => `${column}: largest first`,
+    cannotSort: 'Only a whole list can be sorted',
+    cannotSortBody:
+      'The largest figure may belong to someone who is not shown. Narrow the list, or sort the shared file.',
+  },
+  tr: {
+    largestFirst: (column: string) => `${column}: büyükten küçüğe`,
+    cannotSort: 'Yalnızca tam liste sıralanabilir',
+    cannotSortBody:
+      'En büyük değer listede görünmeyen birine ait olabilir. Listeyi daraltın veya paylaşılan dosyayı sıralayın.',
+  },
 });
 
+interface Sorting {
+  sortedBy: string | null;
+  onSort: (title: string | null) => void;
+}
+
+/** The largest of a list that is cut need not be the company's, so there a tap on a title only says so. */
+export function useSorting(isCut = false): Sorting {
+  const t = useStrings(strings);
+  const toast = useToast();
+  const [sortedBy, onSort] = useState<string | null>(null);
+  return useMemo(
+    () =>
+      isCut
+        ? { sortedBy: null, onSort: () => toast(t.cannotSort, 'attention', t.cannotSortBody) }
+        : { sortedBy, onSort },
+    [isCut, sortedBy, t, toast],
+  );
+}
+
 function cellOf(
-  { share = 1, width, align }: Pick<TableColumn<never>, 'share' | 'width' | 'align'>,
+  { share = 1, minWidth = 0, width, align }: TableColumn<never>,
   height: number | undefined,
 ): StyleProp<ViewStyle> {
   return [
     styles.cell,
-    width ? { width } : { flex: share },
+    width ? { width } : { flex: share, minWidth },
     align && styles.right,
     height ? { height } : styles.tall,
   ];
 }
 
-interface TableHeaderProps<Item> {
+interface TableHeaderProps<Item> extends Sorting {
   columns: readonly TableColumn<Item>[];
-  sortedBy: string | null;
-  onSort: (title: string | null) => void;
   height?: number;
 }
 
@@ -118,7 +148,7 @@ export function TableRow<Item>({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 4 },
-  cell: { flexDirection: 'row', alignItems: 'center', gap: 8, minWidth: 0 },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   right: { justifyContent: 'flex-end' },
   tall: { minHeight: TOUCH_SIZE },
 });

@@ -1,8 +1,8 @@
-import { useCallback, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import { useCallback, useMemo, type ComponentProps, type ReactNode } from 'react';
 import { CheckMark } from './check-row';
 import { Column, Row } from './layout';
 import { ListScreen } from './list-screen';
-import { TableHeader, TableRow, type TableColumn } from './table-rows';
+import { TableHeader, TableRow, useSorting, type TableColumn } from './table-rows';
 import { useIsWide } from './theme';
 import { Touchable } from './touchable';
 
@@ -20,6 +20,8 @@ export interface TableScreenProps<Item> extends Omit<
   onOpen?: (item: Item) => unknown;
   /** Makes each row a checkbox, which `onOpen` toggles. */
   isChecked?: (item: Item) => boolean;
+  /** The items are only some of the list, so nothing sorts. */
+  isCut?: boolean;
 }
 
 /** A list of any length: columns under a header on a desk, and compact rows on a phone. */
@@ -30,10 +32,11 @@ export function TableScreen<Item>({
   renderCompact,
   onOpen,
   isChecked,
+  isCut,
   ...screen
 }: TableScreenProps<Item>): ReactNode {
   const isWide = useIsWide();
-  const [sortedBy, setSortedBy] = useState<string | null>(null);
+  const { sortedBy, onSort } = useSorting(isCut);
   const sizeOf = columns.find(({ title }) => title === sortedBy)?.sizeOf;
 
   const rows = useMemo((): readonly (Item | typeof HEADER)[] => {
@@ -46,7 +49,7 @@ export function TableScreen<Item>({
       if (item === HEADER)
         return beside(
           isChecked && <></>,
-          <TableHeader columns={columns} sortedBy={sortedBy} onSort={setSortedBy} />,
+          <TableHeader columns={columns} sortedBy={sortedBy} onSort={onSort} />,
         );
       const row = isWide ? <TableRow columns={columns} item={item} /> : renderCompact(item);
       if (!onOpen) return row;
@@ -58,7 +61,7 @@ export function TableScreen<Item>({
         </Touchable>
       );
     },
-    [columns, sortedBy, isWide, renderCompact, onOpen, isChecked],
+    [columns, sortedBy, onSort, isWide, renderCompact, onOpen, isChecked],
   );
 
   return (

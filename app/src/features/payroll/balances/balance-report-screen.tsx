@@ -23,12 +23,12 @@ import {
   Button,
   Column,
   DateField,
+  DeskTableScreen,
   EmptyState,
   ListRow,
   NothingFound,
   Pill,
   Row,
-  TableScreen,
   Text,
   useSearch,
 } from '#ui';
@@ -71,8 +71,7 @@ export default function BalanceReportScreen(): ReactNode {
   const balanceColumns = types.map(({ typeId, unit }, index) => ({
     title: nameOf(typeId),
     align: 'right' as const,
-    // The largest of a page need not be the company's.
-    sizeOf: matching ? undefined : (row: ReportLine) => row.balances[index] ?? 0,
+    sizeOf: (row: ReportLine) => row.balances[index] ?? 0,
     render: (row: ReportLine) => quantity(row.balances[index] ?? 0, unit),
   }));
   const hireDateMark = (row: ReportLine): ReactNode =>
@@ -85,7 +84,7 @@ export default function BalanceReportScreen(): ReactNode {
     );
 
   return (
-    <TableScreen<ReportLine>
+    <DeskTableScreen<ReportLine>
       title={t.report}
       actions={
         may('payroll.read') &&
@@ -107,14 +106,17 @@ export default function BalanceReportScreen(): ReactNode {
               <DateField label={t.on} today={today} value={typedDate} onChange={changeDate} />
             </Column>
             {teamField}
+            {search.field && (
+              <Column style={{ flexGrow: 1, flexBasis: 260 }}>{search.field}</Column>
+            )}
           </Row>
           <LastUpdated query={report} />
-          {search.field}
         </>
       }
       items={
         types.length > 0 ? filterByText(rows, search.sought, (row) => person(row.employee)) : []
       }
+      isCut={(matching ?? 0) > rows.length}
       keyOf={(row) => row.memberId}
       columns={[
         {
@@ -122,7 +124,9 @@ export default function BalanceReportScreen(): ReactNode {
           share: 2,
           render: (row) => (
             <>
-              <Text variant="strong">{person(row.employee)}</Text>
+              <Text variant="strong" numberOfLines={1}>
+                {person(row.employee)}
+              </Text>
               {hireDateMark(row)}
             </>
           ),

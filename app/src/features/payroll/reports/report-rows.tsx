@@ -11,12 +11,16 @@ export interface ReportLine extends ReportRow {
 }
 
 const COUNTS = ['lateArrivals', 'earlyLeaves', 'absences', 'leaveDays', 'sickDays'] as const;
+const CHARACTER_WIDTH = 9;
 
-/** @param isCut The rows are only a page, whose largest need not be the company's. So nothing sorts. */
-export function useReportColumns(isCut: boolean): TableColumn<ReportLine>[] {
+export function useReportColumns(rows: readonly ReportLine[]): TableColumn<ReportLine>[] {
   const t = useStrings(strings);
-  const { hourCount } = useFormat();
+  const { hourCount, money } = useFormat();
   const seesPay = useMembership().may('payroll.read');
+  const minWidth = useMemo(() => {
+    const largest = rows.reduce((most, { gross }) => Math.max(most, Math.abs(Number(gross))), 0);
+    return CHARACTER_WIDTH * money(largest.toFixed(2)).length;
+  }, [rows, money]);
   return useMemo(() => {
     const hours = (
       title: string,
@@ -31,6 +35,7 @@ export function useReportColumns(isCut: boolean): TableColumn<ReportLine>[] {
     const amount = (title: string, figure: 'pay' | 'gross'): TableColumn<ReportLine> => ({
       title,
       share: 1.2,
+      minWidth,
       align: 'right',
       render: (row) => (
         <Money amount={row[figure]} variant={figure === 'gross' ? 'strong' : 'body'} />
@@ -54,8 +59,8 @@ export function useReportColumns(isCut: boolean): TableColumn<ReportLine>[] {
       hours(t.overtimeHours, (row) => row.overtimeMinutes),
     ];
     if (seesPay) columns.push(amount(t.overtimePay, 'pay'), amount(t.gross, 'gross'));
-    return isCut ? columns.map((column) => ({ ...column, sizeOf: undefined })) : columns;
-  }, [t, hourCount, seesPay, isCut]);
+    return columns;
+  }, [t, hourCount, seesPay, minWidth]);
 }
 
 export function CompactRow({ row }: { row: ReportLine }): ReactNode {

@@ -130,7 +130,8 @@ export default function ReportsScreen(): ReactNode {
       }
       items={rows}
       keyOf={(row) => row.memberId}
-      columns={useReportColumns(isCut)}
+      columns={useReportColumns(everyone)}
+      isCut={isCut}
       renderCompact={renderCompact}
       onOpen={openTimesheet}
       empty={renderEmpty()}

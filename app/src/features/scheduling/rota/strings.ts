@@ -68,7 +68,7 @@ export const strings = translated({
     },
     draftsKept: (count: number) => `Kept: ${plural(count, 'day', 'days')} already drafted`,
     copiedForAll:
-      "For everyone, shown or not. Undo won't take it back, but Publish can discard the drafts.",
+      'For everyone, shown or not. Undo reaches only the people shown, so to take this back, discard the drafts under Publish.',
     andMore: (count: number) => `and ${count} more`,
 
     unsent: (count: number) => `${plural(count, 'change is', 'changes are')} waiting to be saved`,
@@ -146,7 +146,7 @@ export const strings = translated({
     },
     draftsKept: (count: number) => `Taslağı olan ${count} gün korundu`,
     copiedForAll:
-      'Listede görünsün görünmesin, herkes için. Geri al bunu geri almaz; taslaklar Yayımla’dan silinebilir.',
+      'Listede görünsün görünmesin, herkes için. Geri al yalnızca görünen kişileri kapsar; vazgeçmek için taslakları Yayımla’dan silin.',
     andMore: (count: number) => `ve ${count} tane daha`,
 
     unsent: (count: number) => `${count} değişiklik kaydedilmeyi bekliyor`,
