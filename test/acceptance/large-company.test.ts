@@ -12,11 +12,14 @@ import { DESK, stageForFile } from './browser/stage-for-file';
 const stage = await stageForFile();
 const { server } = stage;
 
-/** A long list draws its rows only as they come near. */
+/** A long list draws its rows only as they come near, and some only once the browser is idle. */
 async function scrollTo({ page }, text) {
   await page.mouse.move(300, 600);
   const target = page.getByText(text, { exact: true }).filter({ visible: true });
-  while ((await target.count()) === 0) await page.mouse.wheel(0, 100_000);
+  while ((await target.count()) === 0) {
+    await page.mouse.wheel(0, 100_000);
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  }
 }
 
 it('shows that a file and a lock wait for their turn, and then the outcome', async () => {
@@ -68,13 +71,16 @@ it('counts and finds everyone in Team, Live, leave balances and the pickers, tho
   await addLeaveType({ manager }, { name: 'Annual', accrual: yearly() });
   await app.open('/leave/balances');
   await app.see('Person 0', 'Showing 1,000 of 1,102');
+  const { rows } = await manager.call('getBalanceReport', { query: { limit: 1000 } });
+  await app.page.getByText('Show more').filter({ visible: true }).scrollIntoViewIfNeeded();
+  await app.see(rows[999].employee);
   await app.type('Search', 'person 1096');
   await app.see('Person 1096');
   await app.dontSee('Show more');
 
   await app.open('/leave/enter');
   await app.tap('All 1,102 people');
-  await app.see(/^Continue with 1,?102 people/);
+  await app.see(/^Continue with 1,102 people/);
 
   const params = { id: employee.memberId };
   await manager.call('updateMember', { params, body: { role: 'accountant' } });
@@ -108,20 +114,20 @@ it('adds up, approves and publishes for everyone in Reports, Timesheets and the 
 
   const app = await stage.as(manager, DESK);
   await app.open('/reports?from=2026-03-09&to=2026-03-15');
-  await app.see('Person 0', /^8,832/, '1099 people have hours but no rate');
+  await app.see('Person 0', /^8,832/, '1,099 people have hours but no rate');
   await app.type('Search', 'person 1099');
   await app.see('Person 1099', '1 absent', /^8,832/);
 
   await app.tap('Timesheets');
-  await app.see('Showing 1,000 of 1,101', '8832:00');
+  await app.see('Showing 1,000 of 1,101', '8,832:00');
   await app.tap('Check 1 day');
   await app.page.getByRole('region', { name: 'Person 1099' }).waitFor();
   const grid = app.page.getByRole('grid');
   expect(await grid.evaluate((view) => view.scrollWidth - view.clientWidth)).toBeLessThan(2);
-  await app.tap('Approve the 1100 that are ready');
+  await app.tap('Approve the 1,100 that are ready');
   await app.see(/^The list leaves out 101 of them/);
   await app.tap('Approve them all');
-  await app.see('1100 of 1101');
+  await app.see('1,100 of 1,101');
   expect((await rowOf(late)).approval).toBe('signed');
 
   await app.open('/rota?date=2026-03-23');
@@ -152,7 +158,7 @@ it('adds up, approves and publishes for everyone in Reports, Timesheets and the 
   expect(await startsInWeek(manager, late, '2026-03-23')).toMatch(/^09:00 09:00 10:00/);
 });
 
-it('marks a column as sorted only while the list is whole, and so sorted', async () => {
+it('marks a column as sorted only while the list is whole, and otherwise says why', async () => {
   const { manager, company } = await openPaidWorkplace(server);
   await addCrowd(server.db, company.id, 1000, server.clock.now() - 86_400_000);
   await addLeaveType({ manager }, { name: 'Annual' });
@@ -170,4 +176,19 @@ it('marks a column as sorted only while the list is whole, and so sorted', async
   await app.type('Search', '');
   await app.see('Person 0');
   expect(await colour()).toBe(unsorted);
+  await app.tap('Annual');
+  await app.see('Only a whole list can be sorted');
+  expect(await colour()).toBe(unsorted);
+});
+
+it('keeps the titles of leave balances in view, on a narrow desk too', async () => {
+  const { manager, company } = await openPaidWorkplace(server);
+  await addCrowd(server.db, company.id, 80, server.clock.now() - 86_400_000);
+  await addLeaveType({ manager }, { name: 'Annual' });
+  const app = await stage.as(manager, { viewport: { width: 1000, height: 800 } });
+  await app.open('/leave/balances');
+  await app.see('Person 0');
+  await scrollTo(app, 'Person 79');
+  const title = await app.page.getByRole('switch', { name: /^Annual/ }).boundingBox();
+  expect(title?.y).toBeGreaterThan(0);
 });

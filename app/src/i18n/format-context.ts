@@ -9,5 +9,5 @@ export function useFormat(): Format {
 }
 
 export function useStrings<Strings>(strings: Translated<Strings>): Strings {
-  return strings[useFormat().language];
+  return useFormat().strings(strings);
 }

@@ -1,6 +1,7 @@
 import { readDate, readDecimal, readTime } from '@attendance/domain/typed';
 import { expect, it } from 'vitest';
 import { createFormat } from './format';
+import { plural, translated } from './translated';
 
 const company = { currency: 'TRY', utcOffsets: [{ since: 0, minutes: 180 }] };
 const english = createFormat('en', ['en-GB'], company);
@@ -67,4 +68,24 @@ it.each([
     const value = `2026-${String(month).padStart(2, '0')}-05`;
     expect(readDate(format.date(value))).toEqual({ value });
   }
+});
+
+it("marks the thousands of a count in any text as the reader's region does, and leaves a year alone", () => {
+  const strings = translated({
+    en: {
+      title: {
+        left: (count: number, year: string) =>
+          count > 0 ? `${plural(count, 'person', 'people')} in ${year}` : 'Nobody',
+      },
+    },
+    tr: { title: { left: (count, year) => `${year}: ${count} kişi` } },
+  });
+  const readers = [english, turkish, createFormat('en', ['de-DE'], company)];
+  expect(readers.map((format) => format.strings(strings).title.left(5000, '2026'))).toEqual([
+    '5,000 people in 2026',
+    '2026: 5.000 kişi',
+    '5.000 people in 2026',
+  ]);
+  expect(english.strings(strings).title.left(1, '2026')).toBe('1 person in 2026');
+  expect(english.strings(strings)).toBe(english.strings(strings));
 });

@@ -12,6 +12,35 @@ export function translated<Strings>(
   return table;
 }
 
+/**
+ * Any number from 1,000 up that is handed to a text is written with a thousands mark, so that no text
+ * can forget it. A year or a row's number therefore goes in as a string.
+ */
+export function createStringsReader(
+  language: Language,
+  write: (count: number) => string,
+): <Strings>(table: Translated<Strings>) => Strings {
+  const read = new WeakMap<object, unknown>();
+
+  /** It still compares and adds as its number. */
+  const marked = (value: unknown): unknown =>
+    typeof value === 'number' && value >= 1000
+      ? { valueOf: () => value, toString: () => write(value) }
+      : value;
+
+  function withMarks(part: unknown): unknown {
+    if (typeof part === 'function') return (...values: unknown[]) => part(...values.map(marked));
+    if (typeof part !== 'object' || part === null) return part;
+    if (Array.isArray(part)) return part.map(withMarks);
+    return Object.fromEntries(Object.entries(part).map(([key, each]) => [key, withMarks(each)]));
+  }
+
+  return <Strings>(table: Translated<Strings>) => {
+    if (!read.has(table)) read.set(table, withMarks(table[language]));
+    return read.get(table) as Strings;
+  };
+}
+
 /** For English. A Turkish noun stays singular after a number. */
 export function plural(count: number, one: string, many: string): string {
   return `${count} ${count === 1 ? one : many}`;

@@ -3,7 +3,7 @@ import { translated } from '../translated';
 
 export const coverProblems = translated({
   en: {
-    too_many_open_shifts: `A company can have ${MAX_OPEN_SHIFTS} open shifts. Fill or remove some first.`,
+    too_many_open_shifts: `A company can have ${MAX_OPEN_SHIFTS.toLocaleString('en')} open shifts. Fill or remove some first.`,
     already_taken: 'Someone else has just taken this shift.',
     not_free:
       'That no longer fits the schedule: it overlaps other hours, or falls on a day off work.',
@@ -19,7 +19,7 @@ export const coverProblems = translated({
     too_much_unavailability: `You can have ${MAX_UNAVAILABILITY} of these. Remove one first.`,
   },
   tr: {
-    too_many_open_shifts: `En çok ${MAX_OPEN_SHIFTS} açık vardiya olabilir. Önce bazılarını doldurun ya da kaldırın.`,
+    too_many_open_shifts: `En çok ${MAX_OPEN_SHIFTS.toLocaleString('tr')} açık vardiya olabilir. Önce bazılarını doldurun ya da kaldırın.`,
     already_taken: 'Bu vardiyayı az önce başkası aldı.',
     not_free:
       'Artık çizelgeye uymuyor: başka saatlerle çakışıyor ya da çalışılmayan bir güne denk geliyor.',

@@ -17,7 +17,7 @@ export const memberProblems = translated({
     not_linkable: 'One of the two must have no account, and the other no removed or deleted one.',
     has_records:
       'This record has an account, shifts or pay, or is in a locked period. Merge or remove it instead.',
-    too_many_members: `A company can hold ${MAX_MEMBERS} people.`,
+    too_many_members: `A company can hold ${MAX_MEMBERS.toLocaleString('en')} people.`,
     taken: 'Someone else in the team has this.',
     taken_by_removed: 'A removed person has this. Restore them, or change theirs.',
     not_utf8:
@@ -66,7 +66,7 @@ export const memberProblems = translated({
       'Kayıtlardan birinin hesabı olmamalı; diğerinin hesabı çıkarılmış veya silinmiş olmamalı.',
     has_records:
       'Bu kaydın hesabı, vardiyası veya ödemesi var ya da kilitli bir dönemde yer alıyor. Birleştirin veya şirketten çıkarın.',
-    too_many_members: `Bir şirkette en çok ${MAX_MEMBERS} kişi olabilir.`,
+    too_many_members: `Bir şirkette en çok ${MAX_MEMBERS.toLocaleString('tr')} kişi olabilir.`,
     taken: 'Bu, ekipte başka birine ait.',
     taken_by_removed: 'Bu, çıkarılmış birine ait. Onu geri alın veya kaydını değiştirin.',
     not_utf8:

@@ -9,6 +9,7 @@ export function sectionsByTeam<Person extends { teamId?: string | null }>(
   people: readonly Person[],
   teams: readonly { id: string; name: string }[] | undefined,
   noTeam: string,
+  decimal: (count: number) => string,
   isCut = false,
 ): TableSection<Person>[] {
   const byTeam = new Map(teams?.map(({ id, name }) => [id, { name, items: [] as Person[] }]));
@@ -20,6 +21,6 @@ export function sectionsByTeam<Person extends { teamId?: string | null }>(
     .map(([key, { name, items }]) => ({
       key,
       items,
-      title: hasTeams ? name + (isCut ? '' : ` · ${items.length}`) : undefined,
+      title: hasTeams ? name + (isCut ? '' : ` · ${decimal(items.length)}`) : undefined,
     }));
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useStrings } from '#i18n';
+import { useFormat, useStrings } from '#i18n';
 import { LastUpdated, Pending, PEOPLE_PAGE, useMembership, useQuery } from '#runtime';
 import { Notice, Text } from '#ui';
 import { strings } from './strings';
@@ -9,6 +9,7 @@ const MOST_NAMED = 5;
 /** Who and what would be touched if a zone were deleted now. */
 export function ZoneDependants({ zoneId, isLast }: { zoneId: string; isLast: boolean }): ReactNode {
   const t = useStrings(strings);
+  const { decimal } = useFormat();
   const { company } = useMembership();
   const presence = useQuery('getPresence', { query: { show: 'in', limit: PEOPLE_PAGE } });
   const displays = useQuery('listDisplays');
@@ -22,7 +23,7 @@ export function ZoneDependants({ zoneId, isLast }: { zoneId: string; isLast: boo
   /** A page may name only some of them, or none. */
   function list(names: string[], count: number = names.length): string {
     const named = names.slice(0, MOST_NAMED);
-    if (named.length === 0) return String(count);
+    if (named.length === 0) return decimal(count);
     return named.join(', ') + (count > named.length ? t.andMore(count - named.length) : '');
   }
 

@@ -1,6 +1,6 @@
 import { routes } from '@attendance/contract';
 import type { ReactNode } from 'react';
-import { useStrings } from '#i18n';
+import { useFormat, useStrings } from '#i18n';
 import { FormScreen, useForm, useWrite } from '#runtime';
 import { Card, Text, TextField, useToast } from '#ui';
 import { strings } from './strings';
@@ -15,6 +15,7 @@ interface MessageFormProps {
 
 export function MessageForm({ route, labels, audience, onSent }: MessageFormProps): ReactNode {
   const t = useStrings(strings);
+  const { decimal } = useFormat();
   const write = useWrite();
   const toast = useToast();
   const schema = routes[route].body;
@@ -30,7 +31,7 @@ export function MessageForm({ route, labels, audience, onSent }: MessageFormProp
     },
   });
   const lengthOf = (name: 'title' | 'body'): string =>
-    `${form.values[name].length} / ${schema.shape[name].maxLength}`;
+    `${decimal(form.values[name].length)} / ${decimal(schema.shape[name].maxLength ?? 0)}`;
 
   return (
     <FormScreen title={labels.title} form={form} submitLabel={labels.send}>

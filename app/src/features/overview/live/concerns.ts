@@ -13,7 +13,7 @@ export interface Concern {
 /** What a manager may want to see to about someone on shift, the most pressing first. */
 export function concernsOf(format: Format, person: LivePerson, now: Instant): Concern[] {
   if (!('shiftId' in person)) return [];
-  const t = strings[format.language];
+  const t = format.strings(strings);
   const mealDueAt = person.mealDueAt ? Date.parse(person.mealDueAt) : Infinity;
   const concerns: Concern[] = [];
 

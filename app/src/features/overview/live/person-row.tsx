@@ -8,7 +8,7 @@ import { strings } from './strings';
 
 /** "Since 09:24 · QR", or "Due at 09:00". */
 export function describeStatus(format: Format, person: LivePerson): string | undefined {
-  const t = strings[format.language];
+  const t = format.strings(strings);
   if ('shiftId' in person)
     return `${t.since(format.time(person.since))} · ${t.methods[person.method]}`;
   if ('dueAt' in person) return t.dueAt(format.time(person.dueAt));

@@ -37,7 +37,7 @@ const NOBODY: TimesheetRow[] = [];
 
 export function useTimesheets(period: Period, teamId: string | undefined): Timesheets {
   const t = useStrings(strings);
-  const { person } = useFormat();
+  const { person, decimal } = useFormat();
   const { may } = useMembership();
   const teams = useTeams();
   const query = useQuery('listTimesheets', { query: { ...period, teamId, limit: PEOPLE_PAGE } });
@@ -54,7 +54,7 @@ export function useTimesheets(period: Period, teamId: string | undefined): Times
     const found = filterByText(data?.items ?? NOBODY, sought, (row) =>
       payrollTextOf(person(row.employee), row.payrollId),
     );
-    const sections = sectionsByTeam(found, teams, t.noTeam, Boolean(data?.page));
+    const sections = sectionsByTeam(found, teams, t.noTeam, decimal, Boolean(data?.page));
     const tally = new TimesheetTally((memberId) => may('shifts.review', memberId));
     if (!cut) found.forEach((row) => tally.add(row));
     return {
@@ -62,7 +62,7 @@ export function useTimesheets(period: Period, teamId: string | undefined): Times
       rows: sections.flatMap(({ items }) => items),
       sums: cut?.sums ?? tally.sums(),
     };
-  }, [data, cut, sought, teams, t, person, may]);
+  }, [data, cut, sought, teams, t, person, decimal, may]);
   const { gross } = useMemo(() => firstPage?.sums ?? sumTotals(firstRows), [firstPage, firstRows]);
   const matching = cut?.matching ?? shown.rows.length;
 

@@ -15,7 +15,7 @@ export function movesIn(
   format: Format,
   { unlocked, lastMonth }: PreviewedCost,
 ): { unlocked?: Titled; lastMonth?: Titled } {
-  const t = strings[format.language];
+  const t = format.strings(strings);
   const days = ({ from, to }: CostComparison): string =>
     [...new Set([from, to])].map(format.date).join(' – ');
   return {

@@ -15,7 +15,7 @@ interface Explanation {
 
 /** Writes out the server's own figures, and works out none. */
 export function explainLine(format: Format, line: TimesheetLine, showsPay: boolean): Explanation {
-  const t = strings[format.language];
+  const t = format.strings(strings);
   const { duration, money, decimal } = format;
   const { kind, minutes, workedMinutes, amount, unpriced, week, average, salary, dates } = line;
   const terms: Term[] = line.overtime ?? [line];

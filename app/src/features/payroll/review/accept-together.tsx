@@ -2,7 +2,7 @@ import { isHarmless, type ReviewItem } from '@attendance/contract';
 import { SHIFT_FLAGS } from '@attendance/domain/shifts';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
-import { useStrings } from '#i18n';
+import { useFormat, useStrings } from '#i18n';
 import { useAction, useClient } from '#runtime';
 import { Button, Card, Column, Text, useIsWide, useToast } from '#ui';
 import { flagStrings, useAcceptShift } from '../../clock/corrections';
@@ -10,6 +10,7 @@ import { strings } from './strings';
 
 export function AcceptTogether({ items }: { items: readonly ReviewItem[] }): ReactNode {
   const t = useStrings(strings);
+  const { decimal } = useFormat();
   const { api } = useClient();
   const toast = useToast();
   const isWide = useIsWide();
@@ -22,7 +23,7 @@ export function AcceptTogether({ items }: { items: readonly ReviewItem[] }): Rea
   const revisions = Object.fromEntries(shifts.map(({ id, revision }) => [id, revision]));
   const tally = SHIFT_FLAGS.flatMap((flag) => {
     const count = shifts.filter(({ flags }) => flags.includes(flag)).length;
-    return count > 0 ? `${flagLabels[flag].title}: ${count}` : [];
+    return count > 0 ? `${flagLabels[flag].title}: ${decimal(count)}` : [];
   });
 
   const accepting = useAction(async () => {

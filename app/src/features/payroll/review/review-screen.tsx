@@ -24,7 +24,7 @@ const timeOf = ({ item }: ReviewRow): number =>
 
 export default function ReviewScreen(): ReactNode {
   const t = useStrings(strings);
-  const { person } = useFormat();
+  const { person, decimal } = useFormat();
   const go = useGo();
   const isWide = useIsWide();
   const { teamId, field: teamField } = useTeamFilter();
@@ -49,7 +49,9 @@ export default function ReviewScreen(): ReactNode {
   return (
     <ListScreen
       title={t.review}
-      eyebrow={waiting.length > 0 ? t.left(`${waiting.length}${hasMore ? '+' : ''}`) : undefined}
+      eyebrow={
+        waiting.length > 0 ? t.left(`${decimal(waiting.length)}${hasMore ? '+' : ''}`) : undefined
+      }
       width="desk"
       tools={
         isWide && (

@@ -3,7 +3,7 @@ import { SECOND } from '@attendance/domain/calendar';
 import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '#i18n';
+import { useFormat, useStrings } from '#i18n';
 import {
   LastUpdated,
   Pending,
@@ -24,6 +24,7 @@ const REFRESH_MS = 30 * SECOND;
 
 export default function MembersScreen(): ReactNode {
   const t = useStrings(strings);
+  const { decimal } = useFormat();
   const { teamId, field: teamField } = useTeamFilter();
   const query = useFirstMembers(teamId, { everyMs: REFRESH_MS });
   const summary = query.data?.summary;
@@ -35,7 +36,7 @@ export default function MembersScreen(): ReactNode {
   const filter = counts.removed > 0 ? chosenFilter : 'active';
   const options = FILTERS.map((value) => ({
     value,
-    label: `${t.filters[value]} (${counts[value]})`,
+    label: `${t.filters[value]} (${decimal(counts[value])})`,
   }));
 
   // "All" must mean as many as one change can take.

@@ -24,7 +24,7 @@ export const choiceStrings = translated({
     questions: 'Already in the team?',
     questionsHint: (count: number) =>
       `${plural(count, 'row looks', 'rows look')} like someone you have. Say who is who, so that nobody is listed twice.`,
-    row: (row: number) => `Row ${row}`,
+    row: (row: string) => `Row ${row}`,
     withId: (id: string) => `Payroll id ${id}`,
     sameAs: (name: string) => `Same person as ${name}`,
     removed: 'Removed',
@@ -56,7 +56,7 @@ export const choiceStrings = translated({
     questions: 'Zaten ekipte mi?',
     questionsHint: (count: number) =>
       `${count} satır ekipteki birine benziyor. Kimse iki kez eklenmesin diye kim olduklarını belirtin.`,
-    row: (row: number) => `${row}. satır`,
+    row: (row: string) => `${row}. satır`,
     withId: (id: string) => `Sicil no ${id}`,
     sameAs: (name: string) => `${name} ile aynı kişi`,
     removed: 'Çıkarılmış',

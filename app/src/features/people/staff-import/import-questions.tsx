@@ -38,7 +38,7 @@ export function ImportQuestions({ questions, revise }: ImportQuestionsProps): Re
             <ListRow
               title={question.displayName}
               subtitle={joined(
-                t.row(question.row),
+                t.row(String(question.row)),
                 question.payrollId && t.withId(question.payrollId),
                 question.email,
               )}

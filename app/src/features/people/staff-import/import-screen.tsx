@@ -52,7 +52,7 @@ export default function ImportScreen(): ReactNode {
         keyOf={([index]) => String(index)}
         renderItem={([, { row = 0, field, reason, subject }]) => (
           <ListRow
-            title={[t.place(row, field), subject].filter(Boolean).join(' · ')}
+            title={[t.place(String(row), field), subject].filter(Boolean).join(' · ')}
             subtitle={describeReason(language, reason)}
           />
         )}

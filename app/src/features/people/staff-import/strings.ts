@@ -37,7 +37,7 @@ export const strings = translated({
     problems: (count: number) => `${plural(count, 'problem', 'problems')} to fix`,
     problemsHint:
       'Nothing was imported. Fix these in the file and choose it again, or match the columns by hand.',
-    place: (row: number, column: string) => `Row ${row} · ${column}`,
+    place: (row: string, column: string) => `Row ${row} · ${column}`,
     outcomes: { added: 'New', updated: 'Changed', unchanged: 'Same' },
     newTeams: (names: string) => `New teams: ${names}`,
     dateOrder: 'In this file, 03/04/2020 means',
@@ -87,7 +87,7 @@ export const strings = translated({
     problems: (count: number) => `Düzeltilmesi gereken ${count} sorun var`,
     problemsHint:
       'Hiçbir şey aktarılmadı. Bunları dosyada düzeltip dosyayı yeniden seçin veya sütunları elle eşleştirin.',
-    place: (row: number, column: string) => `${row}. satır · ${column}`,
+    place: (row: string, column: string) => `${row}. satır · ${column}`,
     outcomes: { added: 'Yeni', updated: 'Değişen', unchanged: 'Aynı' },
     newTeams: (names: string) => `Yeni ekipler: ${names}`,
     dateOrder: 'Bu dosyada 03/04/2020 hangi gün?',

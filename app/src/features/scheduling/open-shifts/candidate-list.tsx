@@ -94,7 +94,7 @@ export function CandidateList({
 
 /** Why it costs what it does or, where no sum says that to the cent, how much they have already. */
 function explain(format: Format, candidate: CoverEffect): string {
-  const t = strings[format.language];
+  const t = format.strings(strings);
   const { cost, workedMinutes, overtimeMinutes, weekMinutes } = candidate;
   if (overtimeMinutes > 0) return t.ofItOvertime(format.duration(overtimeMinutes));
   const centsAnHour = (Math.round(Number(cost) * 100) * 60) / workedMinutes;

@@ -12,7 +12,7 @@ interface Crew {
 
 /** A pattern's followers, grouped by those who move through it together. */
 export function crewsOf(format: Format, pattern: Pattern, today: LocalDate): Crew[] {
-  const t = patternStrings[format.language];
+  const t = format.strings(patternStrings);
   function labelOf(place: number, date: LocalDate): string {
     const where = startingPlacesOf(format, daysOn(pattern, date))[place]?.label ?? '';
     return date === today ? t.now(where) : t.fromDate(format.dayOfMonth(date), where);

@@ -12,7 +12,7 @@ export function daysOn({ history, days }: Pattern, date: LocalDate): Cycle {
 
 /** Where a crew can join a pattern: at any week if it is made of weeks, and otherwise at any day. */
 export function startingPlacesOf(format: Format, days: Cycle): Option<number>[] {
-  const t = dayStrings[format.language];
+  const t = format.strings(dayStrings);
   const [step, name] = isWholeWeeks(days) ? [7, t.week] : [1, t.day];
   return Array.from({ length: days.length / step }, (_, place) => {
     const worked = days.slice(place * step, (place + 1) * step).find((blocks) => blocks.length > 0);

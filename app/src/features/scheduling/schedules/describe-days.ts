@@ -20,7 +20,7 @@ export function describeBreaks(
 }
 
 export function describeWeeklyHours(format: Format, days: Cycle): string {
-  const t = dayStrings[format.language];
+  const t = format.strings(dayStrings);
   const hours = format.duration(Math.round((scheduledMinutesOf(days.flat()) * 7) / days.length));
   return days.length === 7 ? t.aWeek(hours) : t.onAverage(hours);
 }
@@ -44,7 +44,7 @@ export function nameDay(
   days: Cycle,
   index: number,
 ): { short: string; long: string; full: string } {
-  const t = dayStrings[format.language];
+  const t = format.strings(dayStrings);
   if (!isWholeWeeks(days))
     return { short: String(index + 1), long: t.day(index + 1), full: t.day(index + 1) };
   const weekday = (index + 1) % 7;

@@ -51,7 +51,7 @@ export default function HolidaysScreen(): ReactNode {
       )}
       empty={
         holidays.data ? (
-          <EmptyState icon={CalendarHeart} title={t.emptyTitle(year)} body={t.emptyBody} />
+          <EmptyState icon={CalendarHeart} title={t.emptyTitle(String(year))} body={t.emptyBody} />
         ) : (
           <Pending query={holidays} />
         )

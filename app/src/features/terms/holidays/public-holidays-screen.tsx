@@ -70,7 +70,7 @@ export default function PublicHolidaysScreen(): ReactNode {
     if (!hasPlace)
       return <EmptyState icon={Globe} title={t.chooseCountry} body={t.chooseCountryBody} />;
     if (!added || !proposals.data) return <Pending query={added ? proposals : own} />;
-    return <EmptyState icon={Globe} title={t.emptyTitle(year)} body={t.noneKnown} />;
+    return <EmptyState icon={Globe} title={t.emptyTitle(String(year))} body={t.noneKnown} />;
   }
 
   return (

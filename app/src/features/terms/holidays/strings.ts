@@ -5,7 +5,7 @@ export const strings = translated({
     holidays: 'Holidays',
     previousYear: 'Previous year',
     nextYear: 'Next year',
-    emptyTitle: (year: number) => `No holidays in ${year}`,
+    emptyTitle: (year: string) => `No holidays in ${year}`,
     emptyBody:
       "Nobody is due on a holiday, unless their pattern or the rota says so. Pick your country's, or add your own.",
     noRule: 'Work on a holiday earns nothing extra',
@@ -45,7 +45,7 @@ export const strings = translated({
     notPublic: 'isteğe bağlı',
     previousYear: 'Önceki yıl',
     nextYear: 'Sonraki yıl',
-    emptyTitle: (year: number) => `${year} için tatil yok`,
+    emptyTitle: (year: string) => `${year} için tatil yok`,
     emptyBody:
       'Düzeninde ya da çizelgede aksi yazmıyorsa tatilde kimse işe beklenmez. Ülkenizin tatillerini seçin veya kendiniz ekleyin.',
     noRule: 'Tatilde çalışmaya fazladan ödeme yok',

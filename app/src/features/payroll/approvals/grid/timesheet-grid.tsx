@@ -18,19 +18,21 @@ export type TimesheetGridProps = DateRange &
 
 const keyOf = ({ memberId }: TimesheetRow): string => memberId;
 const widthFor = (text: string, least: number): number => Math.max(least, 8 * text.length + 12);
-/** From a thousand hours on there is no room for the minutes. */
-const inBrief = (minutes: number): string =>
-  minutes < 60_000 ? hoursAndMinutes(minutes) : String(Math.round(minutes / 60));
 
 export function TimesheetGrid({ from, to, sums: all, ...grid }: TimesheetGridProps): ReactNode {
   const t = useStrings(strings);
-  const { money, person } = useFormat();
+  const { decimal, money, person } = useFormat();
   const { may, company } = useMembership();
   const seesPay = may('payroll.read');
   const statusWidth = company.asksConfirmation ? 116 : 100;
 
   const { content, sums } = useMemo(() => {
     const dates = datesIn({ from, to });
+    const inFull = (minutes: number): string =>
+      hoursAndMinutes(minutes).replace(/^\d+/, (hours) => decimal(hours));
+    // From a thousand hours on there is no room for the minutes.
+    const inBrief = (minutes: number): string =>
+      minutes < 60_000 ? hoursAndMinutes(minutes) : decimal(Math.round(minutes / 60));
     const grossOf = ({ gross }: Totals): string => (gross === null ? t.noRate : money(gross));
     const marked = (text: string): ReactNode => (
       <Text variant="caption" color="attention">
@@ -43,14 +45,14 @@ export function TimesheetGrid({ from, to, sums: all, ...grid }: TimesheetGridPro
         title: t.hours,
         width: 66,
         givesWay: true,
-        sum: hoursAndMinutes(all.workedMinutes),
+        sum: inFull(all.workedMinutes),
         render: (row) => <Text variant="label">{hoursAndMinutes(row.workedMinutes)}</Text>,
       },
       {
         title: t.overtime,
         width: 70,
         givesWay: true,
-        sum: hoursAndMinutes(all.overtimeMinutes),
+        sum: inFull(all.overtimeMinutes),
         render: ({ overtimeMinutes: minutes }) =>
           minutes > 0 ? marked(hoursAndMinutes(minutes)) : hoursAndMinutes(0),
       },
@@ -83,7 +85,7 @@ export function TimesheetGrid({ from, to, sums: all, ...grid }: TimesheetGridPro
         totals: totals.map(({ sum }) => sum),
       },
     };
-  }, [all, from, to, seesPay, statusWidth, t, money, person]);
+  }, [all, from, to, seesPay, statusWidth, t, decimal, money, person]);
 
   return <DayGrid {...grid} label={t.timesheets} content={content} sums={sums} />;
 }

@@ -57,7 +57,7 @@ function storyOf(
   { scene, day, earlierMinutes, nextDayMinutes, lines }: WorkedExample,
   { key }: PaySetting,
 ): string {
-  const t = sentenceStrings[format.language];
+  const t = format.strings(sentenceStrings);
   const { duration, money, timeSpan } = format;
   if (scene.startsOnSalary)
     return t.hired(money(EXAMPLE_WAGES.monthlySalary), format.dayOfMonth(day.date));
