@@ -6,6 +6,7 @@ import { StandInPhone } from '../client/stand-in-phone';
 import { addCrowd } from '../support/crowd';
 import { fillGate } from '../support/full-gate';
 import { inIstanbul, openPaidWorkplace } from '../support/paid-workplace';
+import { secondServer } from '../support/second-server';
 import { startTestServer } from '../support/test-server';
 import { startNginx } from './nginx';
 
@@ -60,8 +61,7 @@ describe.runIf(process.env.NGINX)('behind nginx', () => {
 
   it('never commits a lock after its 504, and sees one through for the app', async () => {
     const { server, manager, report } = await openOffice();
-    const second = await startTestServer({ databaseUrl: server.databaseUrl, clock: server.clock });
-    onTestFinished(() => second.close());
+    const second = await secondServer(server);
     const lock = { body: { through: '2026-02-28' } };
     const open = [fillGate(server), fillGate(second)];
 

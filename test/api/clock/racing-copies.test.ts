@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { ApiCaller } from '../../../dev/api-caller';
 import { punches, shifts } from '../../../server/src/db';
 import { startShift } from '../../../server/src/features/clock/punches/phone-punches';
 import { locationStart, punch } from '../../support/punches';
+import { secondServer } from '../../support/second-server';
 import { serverForFile } from '../../support/server-for-file';
-import { startTestServer } from '../../support/test-server';
 import { openWorkplace } from '../../support/workplace';
 
 const server = await serverForFile();
@@ -14,8 +14,7 @@ const errorsLogged = () => server.logLines.filter((line) => line.includes('"leve
 
 it('gives copies that reach two processes at once one outcome, and saves it once', async () => {
   const { company, manager, employee, currentQr } = await openWorkplace(server);
-  const other = await startTestServer({ databaseUrl: server.databaseUrl, clock: server.clock });
-  onTestFinished(() => other.close());
+  const other = await secondServer(server);
   const callers = [employee, new ApiCaller(other.url, employee.token)];
   const sendToBoth = (name, input) => Promise.all(callers.map((each) => each.call(name, input)));
 

@@ -3,8 +3,8 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { companies } from '../../../server/src/db';
 import { locationStart, punch, workShift } from '../../support/punches';
 import { phoneOf } from '../../support/pushes';
+import { secondServer } from '../../support/second-server';
 import { serverForFile } from '../../support/server-for-file';
-import { startTestServer } from '../../support/test-server';
 import { weekOfHours } from '../../support/working-hours';
 import { openWorkplace } from '../../support/workplace';
 
@@ -58,10 +58,8 @@ it('lets a push service keep each kind only for what is left of its lifetime', a
 
 it('sends a reminder once from two processes', async () => {
   const { phone } = await workplaceOn();
-  const { databaseUrl, clock, push } = server;
-  const second = await startTestServer({ databaseUrl, clock, services: { push } });
-  onTestFinished(() => second.close());
-  clock.set(at('09:10'));
+  const second = await secondServer(server);
+  server.clock.set(at('09:10'));
   await Promise.all([server.runJobs(), second.runJobs()]);
   expect(await titlesAfter(phone)).toEqual([NOT_STARTED]);
 });

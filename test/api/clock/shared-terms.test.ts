@@ -4,23 +4,17 @@ import { getToday } from '../../../server/src/features/overview/today/get-today'
 import { addLeaveType } from '../../support/leave';
 import { openPaidWorkplace } from '../../support/paid-workplace';
 import { locationStart } from '../../support/punches';
+import { secondServer } from '../../support/second-server';
 import { serverForFile } from '../../support/server-for-file';
-import { startTestServer } from '../../support/test-server';
 import { weekOfHours } from '../../support/working-hours';
 import { metresFromDepo, openWorkplace } from '../../support/workplace';
 
 const server = await serverForFile();
 
-async function secondProcess() {
-  const other = await startTestServer({ databaseUrl: server.databaseUrl, clock: server.clock });
-  onTestFinished(() => other.close());
-  return other;
-}
-
 it("shows at once each change that another process made to the company's terms", async () => {
   const { manager, employee, zone, addShift } = await openPaidWorkplace(server);
   await addShift('03-16T09:00', '03-16T19:00');
-  const other = await secondProcess();
+  const other = await secondServer(server);
   const today = () => new ApiCaller(other.url, employee.token).call('getToday');
   expect((await today()).month.pay).toBe('300.00');
 
@@ -48,7 +42,7 @@ it("shows at once each change that another process made to the company's terms",
 
 it('judges a start by the zone as another process has just left it', async () => {
   const { manager, employee, zone } = await openWorkplace(server);
-  const other = await secondProcess();
+  const other = await secondServer(server);
   const phone = new ApiCaller(other.url, employee.token);
   const nearby = () => locationStart(server, metresFromDepo(200));
   expect(await phone.refusal('startShift', nearby())).toBe('outside_zone');

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE, SECOND } from '@attendance/domain/calendar';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { ApiCaller } from '../../../dev/api-caller';
 import { dumpDatabase } from '../../support/database-dump';
+import { secondServer } from '../../support/second-server';
 import { serverForFile } from '../../support/server-for-file';
-import { startTestServer } from '../../support/test-server';
 import { signUp } from '../../support/workplace';
 
 const server = await serverForFile();
@@ -130,8 +130,7 @@ describe('a session', () => {
   });
 
   it('ends at once on sign-out, and within two seconds on another server', async () => {
-    const other = await startTestServer({ databaseUrl: server.databaseUrl, clock });
-    onTestFinished(() => other.close());
+    const other = await secondServer(server);
     const here = await signUp(server, 'Ayşe');
     const there = new ApiCaller(other.url, here.token);
     await Promise.all([here.call('getMe'), there.call('getMe')]);

@@ -1,14 +1,14 @@
 import { DAY, MINUTE, SECOND } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
-import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { members, pushes } from '../../../server/src/db';
 import { addressPushesJob } from '../../../server/src/features/messaging/pushes/address-pushes';
 import { addCrowd } from '../../support/crowd';
 import { dumpDatabase } from '../../support/database-dump';
 import { locationStart } from '../../support/punches';
 import { phoneOf } from '../../support/pushes';
+import { secondServer } from '../../support/second-server';
 import { serverForFile } from '../../support/server-for-file';
-import { startTestServer } from '../../support/test-server';
 import { openWorkplace } from '../../support/workplace';
 
 const server = await serverForFile();
@@ -25,13 +25,6 @@ async function withWaitingPush() {
   const phone = await phoneOf(server, workplace.manager);
   await workplace.employee.call('reportIssue', ISSUE);
   return { ...workplace, phone, send: vi.spyOn(server.push, 'send') };
-}
-
-async function secondProcess() {
-  const { databaseUrl, clock, push } = server;
-  const second = await startTestServer({ databaseUrl, clock, services: { push } });
-  onTestFinished(() => second.close());
-  return second;
 }
 
 describe('a push that is waiting for another attempt is dropped when', () => {
@@ -111,7 +104,7 @@ it('refuses a token that no push service would take', async () => {
 
 it('sends each push once from two processes', async () => {
   const { employee, phone } = await withWaitingPush();
-  const second = await secondProcess();
+  const second = await secondServer(server);
   for (let round = 0; round < 10; round++) {
     await employee.call('reportIssue', ISSUE);
     await Promise.all([server.runJobs(), second.runJobs()]);
@@ -125,7 +118,7 @@ it('goes on with punches and other services while one service hangs', async () =
   const iPhone = await phoneOf(server, employee, 'ios');
   let answer;
   send.mockImplementationOnce(() => new Promise((resolve) => (answer = resolve)));
-  (await secondProcess()).startJobs();
+  (await secondServer(server)).startJobs();
   await expect.poll(() => answer, { timeout: 20_000 }).toBeDefined();
 
   await employee.call('startShift', locationStart(server));
