@@ -1,8 +1,11 @@
 import { DAY, MINUTE, SECOND } from '@attendance/domain/calendar';
 import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { members, pushes } from '../../../server/src/db';
+import { inTransaction, members, pushes } from '../../../server/src/db';
+import { reminderRenderers } from '../../../server/src/features/clock/reminders';
 import { addressPushesJob } from '../../../server/src/features/messaging/pushes/address-pushes';
+import { deliverPushesJob } from '../../../server/src/features/messaging/pushes/deliver-pushes';
+import { queuePushes } from '../../../server/src/features/messaging/pushes/queue-pushes';
 import { addCrowd } from '../../support/crowd';
 import { dumpDatabase } from '../../support/database-dump';
 import { locationStart } from '../../support/punches';
@@ -125,6 +128,39 @@ it('goes on with punches and other services while one service hangs', async () =
   await manager.call('publishAnnouncement', ISSUE);
   await expect.poll(() => server.push.sent.at(-1)?.to, { timeout: 20_000 }).toBe(iPhone.token);
   answer({ status: 'sent' });
+});
+
+it('addresses and clears pushes without waiting for one that is still being queued', async () => {
+  const { db, clock, services } = server;
+  const [{ company }, other] = [await openWorkplace(server), await openWorkplace(server)];
+  const memberIds = await addCrowd(db, company.id, 50, clock.now());
+  const reminderOf = (companyId) => (memberId) =>
+    ({
+      companyId,
+      memberId,
+      topic: 'notStarted',
+      audience: 'member',
+      subjectIds: [memberId],
+    }) as const;
+  // They are nearly all of the outbox, which MySQL would then rather read whole.
+  await inTransaction(db, (tx) =>
+    queuePushes(tx, memberIds.map(reminderOf(company.id)), clock.now()),
+  );
+  await db.$client.query('analyze table pushes');
+  const before = server.push.sent.length;
+
+  await inTransaction(db, async (tx) => {
+    await queuePushes(tx, [reminderOf(other.company.id)(other.employee.memberId)], clock.now());
+    await addressPushesJob.run(services);
+    await deliverPushesJob('fcm', reminderRenderers).run(services);
+  });
+  expect(
+    server.push.sent
+      .slice(before)
+      .map(({ to }) => to)
+      .sort(),
+  ).toEqual(memberIds.toSorted());
+  expect(await db.select().from(pushes)).toMatchObject([{ companyId: other.company.id }]);
 });
 
 it("lets a company's push pass another's announcement, which reaches each device once", async () => {

@@ -5,7 +5,7 @@ import { insertAll, members, newId, ofMembers, pushes, type PushRow, type Transa
 import type { Job } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
 import { isInAudience } from './audiences';
-import { claimPushes, companyIdsOf, isOneOf } from './claim-pushes';
+import { claimPushes, companyIdsOf, deletePushes } from './claim-pushes';
 import { groupPushes } from './group-pushes';
 import { findRecipients, type Recipient } from './recipients';
 
@@ -49,7 +49,7 @@ async function address(tx: Transaction, claimed: PushRow[], now: Instant): Promi
   for (const [first, ...later] of forEveryone.values())
     if (first) rows.push(...(await addressNextPart(tx, first, now)), ...later);
 
-  await tx.delete(pushes).where(isOneOf(claimed));
+  await deletePushes(tx, claimed);
   await insertAll(tx, pushes, rows);
 }
 

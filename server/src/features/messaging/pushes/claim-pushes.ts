@@ -19,6 +19,16 @@ export function isOneOf(rows: readonly PushKey[]): SQL {
   return or(...ofEachCompany) ?? sql`false`;
 }
 
+/**
+ * Only this form of `delete` takes a hint. Without one MySQL may read the whole outbox, wait on each
+ * row that another job holds, and so deadlock with it.
+ */
+export async function deletePushes(tx: Transaction, rows: readonly PushKey[]): Promise<void> {
+  await tx.execute(
+    sql`delete ${pushes} from ${pushes} force index (primary) where ${isOneOf(rows)}`,
+  );
+}
+
 const COMPANIES_AT_ONCE = 100;
 
 /**
