@@ -64,6 +64,15 @@ it('sends a reminder once from two processes', async () => {
   expect(await titlesAfter(phone)).toEqual([NOT_STARTED]);
 });
 
+it("notices a company's first device within a minute", async () => {
+  const { managersPhone: elsewhere } = await workplaceOn();
+  const { manager, employee } = await openWorkplace(server);
+  await manager.call('setSchedule', { body: { days: weekOfHours() } });
+  await titlesAfter(elsewhere, at('09:09:30'));
+  const phone = await phoneOf(server, employee);
+  expect(await titlesAfter(phone, at('09:10:30'))).toEqual([NOT_STARTED]);
+});
+
 it('gives a manager one digest of all who have not arrived', async () => {
   const { hire, managersPhone } = await workplaceOn();
   await hire('Can');

@@ -1,11 +1,12 @@
 import { REMINDER_DELAY_MINUTES } from '@attendance/contract';
 import { DAY, MINUTE, SECOND, type Instant } from '@attendance/domain/calendar';
-import { and, eq, exists, gt, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import {
   companies,
   inList,
   insertAll,
   inTransaction,
+  joinedInOrder,
   matching,
   members,
   pushDevices,
@@ -20,6 +21,8 @@ import { remindCompanies, type RemindedCompany } from './remind-companies';
 
 /** With no longer a rest than the shortest delay, a schedule changed at the last minute is seen in time. */
 const LONGEST_REST = Math.min(...Object.values(REMINDER_DELAY_MINUTES)) * MINUTE;
+/** The longest that the first device in a company goes unnoticed. */
+const REST_WITHOUT_DEVICES = MINUTE;
 /** A turn has an end, so that a server that is stopping does not wait for every company. */
 const COMPANIES_A_TURN = 300;
 /** MariaDB makes a table of a list of 1,000 values, and each member is named by two. */
@@ -38,9 +41,10 @@ function remindersJob(name: string, lane: LaneName): Job {
     everyMs: 3 * SECOND,
     async run(services) {
       const waiting = await findWaiting(services, isLarge);
+      const reachable = await keepReachable(services, waiting);
       const batches = isLarge
-        ? waiting.map((company) => [company])
-        : await batchesOf(services.db, waiting);
+        ? reachable.map((company) => [company])
+        : await batchesOf(services.db, reachable);
       for (const batch of batches)
         await gateOf(services)[lane].run({ owner: name }, () => remindOrPutOff(services, batch));
       return waiting.length === COMPANIES_A_TURN ? 'more' : undefined;
@@ -48,23 +52,19 @@ function remindersJob(name: string, lane: LaneName): Job {
   };
 }
 
-/** A company is looked at only when a reminder may be due, and only if someone in it has a device. */
+/** A company is looked at only when a reminder may be due, and none on a server with no devices. */
 async function findWaiting({ db, clock }: Services, isLarge: boolean): Promise<RemindedCompany[]> {
-  const aDevice = db
-    .select({ id: members.id })
-    .from(members)
-    .innerJoin(pushDevices, eq(pushDevices.userId, members.userId))
-    .where(matching(members, { companyId: companies.id, isActive: 1 }));
+  const [anyDevice] = await db.select({ userId: pushDevices.userId }).from(pushDevices).limit(1);
+  if (!anyDevice) return [];
+
+  const isWaiting = or(isNull(reminderRounds.nextAt), isDue(clock()));
   const waiting = await db
     .select({ id: companies.id, timeZone: companies.timeZone, nextAt: reminderRounds.nextAt })
     .from(companies)
     .leftJoin(reminderRounds, eq(reminderRounds.companyId, companies.id))
+    // Joined by `and`, MySQL would count the members of every company before it looked at the round.
     .where(
-      and(
-        or(isNull(reminderRounds.nextAt), isDue(clock())),
-        eq(isLargeCompany(companies.id), Number(isLarge)),
-        exists(aDevice),
-      ),
+      sql`case when ${isWaiting} then ${isLargeCompany(companies.id)} end = ${Number(isLarge)}`,
     )
     .orderBy(reminderRounds.nextAt)
     .limit(COMPANIES_A_TURN);
@@ -74,6 +74,36 @@ async function findWaiting({ db, clock }: Services, isLarge: boolean): Promise<R
     .map(({ id }) => ({ companyId: id, doneThrough: 0, nextAt: 0 }));
   if (firsts.length > 0) await db.insert(reminderRounds).ignore().values(firsts);
   return waiting;
+}
+
+/** Puts off those in which nobody has a device, or all their members would be read at every turn. */
+async function keepReachable(
+  { db, clock }: Services,
+  waiting: RemindedCompany[],
+): Promise<RemindedCompany[]> {
+  if (waiting.length === 0) return [];
+  const aDevice = db
+    .select({ id: joinedInOrder(members.id) })
+    .from(members, { forceIndex: 'PRIMARY' })
+    .innerJoin(pushDevices, eq(pushDevices.userId, members.userId), { forceIndex: 'by_user' })
+    .where(matching(members, { companyId: companies.id, isActive: 1 }))
+    .limit(1);
+  // MariaDB turns `not exists` into a list of every device's company.
+  const without = await db
+    .select({ id: companies.id })
+    .from(companies, { forceIndex: 'PRIMARY' })
+    .where(and(inList(companies.id, idsOf(waiting)), sql`${aDevice} is null`));
+  await putOff(db, without, clock() + REST_WITHOUT_DEVICES);
+  const unreachable = new Set(idsOf(without));
+  return waiting.filter(({ id }) => !unreachable.has(id));
+}
+
+async function putOff(db: Database, batch: { id: string }[], nextAt: Instant): Promise<void> {
+  if (batch.length === 0) return;
+  await db
+    .update(reminderRounds)
+    .set({ nextAt })
+    .where(inList(reminderRounds.companyId, idsOf(batch)));
 }
 
 /** A round that is more than a day off was set by a wrong clock, which has since been put right. */
@@ -117,10 +147,7 @@ async function remindOrPutOff(services: Services, batch: RemindedCompany[]): Pro
       return;
     }
     log.error({ error, companyId: batch[0]?.id }, 'A round of reminders failed');
-    await db
-      .update(reminderRounds)
-      .set({ nextAt: clock() + MINUTE })
-      .where(inList(reminderRounds.companyId, idsOf(batch)));
+    await putOff(db, batch, clock() + MINUTE);
   }
 }
 
