@@ -23,10 +23,10 @@ export function isLiveSessionOfDevice(now: Instant): SQL | undefined {
   return and(eq(sessions.tokenHash, pushDevices.sessionHash), gt(sessions.expiresAt, now));
 }
 
-/** From members each step has its index, since MySQL reads all of a table that its statistics still take for small. */
+/** Each step has its index, since MySQL reads all of a table that its statistics still take for small. */
 const INDEXES = {
-  members: { members: 'PRIMARY', devices: 'by_user', rest: 'PRIMARY' },
-  devices: { members: 'one_active_membership', devices: undefined, rest: undefined },
+  members: { members: 'PRIMARY', devices: 'by_user' },
+  devices: { members: 'one_active_membership', devices: 'PRIMARY' },
 };
 
 /** @param start Those whom `which` names. */
@@ -52,8 +52,8 @@ export async function findRecipients(
     .innerJoin(pushDevices, eq(pushDevices.userId, members.userId), {
       forceIndex: INDEXES[start].devices,
     })
-    .innerJoin(sessions, isLiveSessionOfDevice(now), { forceIndex: INDEXES[start].rest })
-    .innerJoin(users, eq(users.id, members.userId), { forceIndex: INDEXES[start].rest })
+    .innerJoin(sessions, isLiveSessionOfDevice(now), { forceIndex: 'PRIMARY' })
+    .innerJoin(users, eq(users.id, members.userId), { forceIndex: 'PRIMARY' })
     .where(and(eq(members.isActive, 1), which));
   const teamsOf = await supervisedTeams(
     db,
