@@ -36,8 +36,8 @@ function findChromium(): string {
   return path;
 }
 
-export function launchChromium(args: string[] = []): Promise<Browser> {
-  const features = [...UNUSED_FEATURES, ...UNSTEADY_FEATURES].join();
+export function launchChromium(args: string[] = [], featuresOff: string[] = []): Promise<Browser> {
+  const features = [...UNUSED_FEATURES, ...UNSTEADY_FEATURES, ...featuresOff].join();
   return chromium.launch({
     executablePath: findChromium(),
     args: ['--disable-quic', `--disable-features=${features}`, ...args],

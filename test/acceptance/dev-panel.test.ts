@@ -1,9 +1,9 @@
 import { toMinuteOfDay } from '@attendance/domain/calendar';
 import { expect, it, onTestFinished } from 'vitest';
-import { launchChromium } from '../../dev/chromium';
 import { createThrowAwayDatabase } from '../../dev/local-database';
 import { startServerProcess } from '../../dev/server-process';
 import { BrowserDriver } from './browser/browser-driver';
+import { launchThriftyChromium } from './browser/thrifty-chromium';
 
 async function openDevelopmentApp() {
   const database = await createThrowAwayDatabase();
@@ -15,7 +15,7 @@ async function openDevelopmentApp() {
   };
   const server = await startServerProcess(settings, ['--import', 'tsx', 'dev/main.ts']);
   onTestFinished(() => server.stop());
-  const browser = await launchChromium();
+  const browser = await launchThriftyChromium();
   onTestFinished(() => browser.close());
 
   const page = await browser.newPage({ baseURL: server.url, locale: 'en-GB' });

@@ -1,8 +1,8 @@
 import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { launchChromium } from '../../../dev/chromium';
 import { qrVideo } from './qr-video';
+import { launchThriftyChromium } from './thrifty-chromium';
 
 const folder = await mkdtemp(join(tmpdir(), 'attendance-camera-'));
 const video = join(folder, 'view.y4m');
@@ -15,7 +15,7 @@ export async function holdUpCode(payload: string | null) {
 
 await holdUpCode(null);
 
-export const browser = await launchChromium([
+export const browser = await launchThriftyChromium([
   '--use-fake-device-for-media-stream',
   `--use-file-for-fake-video-capture=${video}`,
   // A context's next page then finds the app's code compiled.

@@ -31,6 +31,7 @@ export class WipeableDevice {
   private constructor(
     readonly context: BrowserContext,
     private origin: string,
+    readonly locale: string,
     private idlePage: Page,
   ) {
     this.lastingChanges = [
@@ -43,13 +44,15 @@ export class WipeableDevice {
     ];
   }
 
-  static async take(origin: string) {
-    for (let device; (device = wiped.pop()); await device.context.close())
-      if (device.origin === origin) return device as WipeableDevice;
-    const context = await newContext({ baseURL: origin });
+  static async take(origin: string, locale = USUAL_DEVICE.locale) {
+    const index = wiped.findLastIndex((each) => each.origin === origin && each.locale === locale);
+    if (index >= 0) return wiped.splice(index, 1)[0];
+    if (wiped.some((each) => each.origin !== origin))
+      await Promise.all(wiped.splice(0).map(({ context }) => context.close()));
+    const context = await newContext({ baseURL: origin, locale });
     const idlePage = await context.newPage();
     await idlePage.goto('/app/icon.svg');
-    return new WipeableDevice(context, origin, idlePage);
+    return new WipeableDevice(context, origin, locale, idlePage);
   }
 
   /** Leaves what the app does after a sign-in. */

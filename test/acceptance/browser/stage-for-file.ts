@@ -13,7 +13,7 @@ export const DESK = { viewport: { width: 1280, height: 832 } };
 let lastPort: number | undefined;
 
 const isUsual = (device: BrowserContextOptions) =>
-  Object.keys(device).every((option) => option === 'viewport');
+  Object.keys(device).every((option) => ['viewport', 'locale'].includes(option));
 
 /** The real server with the production browser build, and a Chromium to use it in. */
 export async function stageForFile(options?: TestServerOptions) {
@@ -39,7 +39,7 @@ export async function stageForFile(options?: TestServerOptions) {
   }
 
   async function openOnUsualDevice(device: BrowserContextOptions, credential?: object) {
-    const usual = await WipeableDevice.take(server.url);
+    const usual = await WipeableDevice.take(server.url, device.locale);
     inUse.push(usual);
     if (credential) await usual.storeCredential(credential);
     return openApp(usual.context, device);
