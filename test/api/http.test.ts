@@ -9,7 +9,7 @@ import { locationStart } from '../support/punches';
 import { serverForFile } from '../support/server-for-file';
 import { openWorkplace } from '../support/workplace';
 
-const server = await serverForFile();
+const server = await serverForFile({ signsUpByMail: true });
 const withSettings = (settings) => createServer(server.services, httpSettings.parse(settings)).http;
 
 it.each([

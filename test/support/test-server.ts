@@ -11,12 +11,15 @@ import { AdjustableClock } from '../../dev/stand-ins/adjustable-clock';
 import { RecordingMailer } from '../../dev/stand-ins/recording-mailer';
 import { RecordingPushSender } from '../../dev/stand-ins/recording-push-sender';
 import { takeEmptyDatabase } from './empty-database';
+import { readyAccounts } from './ready-accounts';
 
 export interface TestServerOptions {
   /** Serves this browser build at /app/. */
   appDirectory?: string;
   /** Shares another server's database, as a second process would. */
   databaseUrl?: string;
+  /** Has a workplace's people sign up through the API, for tests of the mail, counts and log that this leaves. */
+  signsUpByMail?: boolean;
   portIfFree?: number;
   clock?: AdjustableClock;
   mailbox?: RecordingMailer;
@@ -69,6 +72,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     push,
     logLines,
     nobody: new ApiCaller(url),
+    accounts: options.signsUpByMail ? undefined : readyAccounts(services),
     async close() {
       await server.close();
       await db.$client.end();

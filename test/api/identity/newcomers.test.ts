@@ -5,7 +5,7 @@ import { serverForFile } from '../../support/server-for-file';
 import { startTestServer } from '../../support/test-server';
 import { openWorkplace } from '../../support/workplace';
 
-const open = await serverForFile();
+const open = await serverForFile({ signsUpByMail: true });
 const { mailbox, clock, databaseUrl } = open;
 const { manager, employee } = await openWorkplace(open);
 

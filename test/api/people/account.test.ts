@@ -9,7 +9,7 @@ import { serverForFile, TUESDAY_MORNING } from '../../support/server-for-file';
 import { addShiftOn, reportRows } from '../../support/staff';
 import { openWorkplace } from '../../support/workplace';
 
-const server = await serverForFile();
+const server = await serverForFile({ signsUpByMail: true });
 
 /** An employee who has used every feature, with one mark in all that was written by or about them. */
 async function busyEmployee() {

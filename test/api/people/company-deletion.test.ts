@@ -7,7 +7,7 @@ import { locationStart } from '../../support/punches';
 import { serverForFile } from '../../support/server-for-file';
 import { openWorkplace, signUp } from '../../support/workplace';
 
-const server = await serverForFile();
+const server = await serverForFile({ signsUpByMail: true });
 const noticesTo = ({ email }) =>
   server.mailbox.sent.filter(({ to, subject }) => to === email && !/\d/.test(subject));
 const operator = (...args) =>
