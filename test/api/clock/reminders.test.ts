@@ -3,8 +3,8 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { companies } from '../../../server/src/db';
 import { locationStart, punch, workShift } from '../../support/punches';
 import { phoneOf } from '../../support/pushes';
+import { secondServer } from '../../support/second-server';
 import { serverForFile } from '../../support/server-for-file';
-import { startTestServer } from '../../support/test-server';
 import { weekOfHours } from '../../support/working-hours';
 import { openWorkplace } from '../../support/workplace';
 
@@ -58,12 +58,19 @@ it('lets a push service keep each kind only for what is left of its lifetime', a
 
 it('sends a reminder once from two processes', async () => {
   const { phone } = await workplaceOn();
-  const { databaseUrl, clock, push } = server;
-  const second = await startTestServer({ databaseUrl, clock, services: { push } });
-  onTestFinished(() => second.close());
-  clock.set(at('09:10'));
+  const second = await secondServer(server);
+  server.clock.set(at('09:10'));
   await Promise.all([server.runJobs(), second.runJobs()]);
   expect(await titlesAfter(phone)).toEqual([NOT_STARTED]);
+});
+
+it("notices a company's first device within a minute", async () => {
+  const { managersPhone: elsewhere } = await workplaceOn();
+  const { manager, employee } = await openWorkplace(server);
+  await manager.call('setSchedule', { body: { days: weekOfHours() } });
+  await titlesAfter(elsewhere, at('09:09:30'));
+  const phone = await phoneOf(server, employee);
+  expect(await titlesAfter(phone, at('09:10:30'))).toEqual([NOT_STARTED]);
 });
 
 it('gives a manager one digest of all who have not arrived', async () => {
