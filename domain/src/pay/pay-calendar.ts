@@ -1,6 +1,5 @@
 import {
   addDays,
-  datesIn,
   DAY,
   daysBetween,
   monthOf,
@@ -17,7 +16,14 @@ import { calendarDays, type CalendarDay, type CompanyTerms } from './calendar-da
 import type { PayJob } from './pay-line';
 import { cutIntoPremiumSpans, type PremiumSpan } from './premium-spans';
 import type { Rate } from './rates';
-import { countsDuties, countsWeeks, policyOn, type PayPolicy, type Premium } from './rules';
+import {
+  countsDuties,
+  countsWeeks,
+  policiesDuring,
+  policyOn,
+  type PayPolicy,
+  type Premium,
+} from './rules';
 
 const LONGEST_SHIFT_DAYS = MAX_SHIFT_LENGTH / DAY;
 
@@ -52,7 +58,7 @@ export class PayCalendar {
     });
     this.wallClock = terms.wallClock;
     this.policyOn = (date) => policyOn(terms.policies, date);
-    const policies = [...new Set(datesIn(widened(7)).map(this.policyOn))];
+    const policies = policiesDuring(terms.policies, widened(7));
     this.hasDuties = policies.some(countsDuties);
     const joinsDays = this.hasDuties || policies.some(({ overnight }) => overnight === 'whole');
     this.linksDays = joinsDays || policies.some(countsWeeks);
@@ -127,7 +133,8 @@ export class PayCalendar {
 /** Where the week's start was changed, one week's first days may lie inside an earlier week. */
 function firstCountedDate(terms: CompanyTerms, { from, to }: DateRange): LocalDate {
   let first = from;
-  for (let date = to; date >= first; date = addDays(date, -1)) {
+  const hasWeeks = policiesDuring(terms.policies, { from, to }).some(countsWeeks);
+  for (let date = to; hasWeeks && date >= first; date = addDays(date, -1)) {
     const policy = policyOn(terms.policies, date);
     if (!countsWeeks(policy)) continue;
     const week = weekOf(date, policy.weekStart);

@@ -3,6 +3,7 @@ import {
   EARLIEST_DATE,
   inForceOn,
   type Dated,
+  type DateRange,
   type LocalDate,
   type LocalTime,
 } from '../calendar';
@@ -112,6 +113,12 @@ export const FIRST_POLICY: DatedPolicy = { ...STANDARD_POLICY, from: EARLIEST_DA
 
 export function policyOn(policies: readonly DatedPolicy[], date: LocalDate): DatedPolicy {
   return inForceOn(policies, date) ?? FIRST_POLICY;
+}
+
+/** Those in force on any of the days. */
+export function policiesDuring(policies: readonly DatedPolicy[], range: DateRange): DatedPolicy[] {
+  const later = policies.filter(({ from }) => range.from < from && from <= range.to);
+  return [...later, policyOn(policies, range.from)];
 }
 
 export function hasThreshold(kind: RuleKind): boolean {

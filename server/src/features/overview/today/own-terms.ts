@@ -1,6 +1,6 @@
 import type { Today } from '@attendance/contract';
 import type { DateRange, LocalDate } from '@attendance/domain/calendar';
-import { jobChoicesOn, policyOn, rateOn } from '@attendance/domain/pay';
+import { jobChoicesOn, policiesDuring, rateOn } from '@attendance/domain/pay';
 import type { MemberFigures } from '../../payroll/figures';
 import type { PayTerms } from '../../terms/pay-terms';
 
@@ -11,13 +11,10 @@ export function ownTermsOf(
   today: LocalDate,
   range: DateRange,
 ): Pick<Today, 'jobs' | 'payRules' | 'exempt'> {
-  const earliest = policyOn(policies, range.from).from;
   return {
     jobs: jobChoicesOn(today, jobs, { rates, jobRates }),
     // Premiums move no minute.
-    payRules: policies
-      .filter(({ from }) => earliest <= from && from <= range.to)
-      .map((policy) => ({ ...policy, premiums: [] })),
+    payRules: policiesDuring(policies, range).map((policy) => ({ ...policy, premiums: [] })),
     exempt: rateOn(rates, today).exempt,
   };
 }
