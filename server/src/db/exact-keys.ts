@@ -55,7 +55,29 @@ export async function deleteExactly(
   table: MySqlTable,
   where: SQL | undefined,
 ): Promise<void> {
-  // Only this form of `delete` takes a hint, without which a small table is read, and locked, whole.
-  for (const isThem of await exactKeysOf(tx, table, where))
-    await tx.execute(sql`delete ${table} from ${table} force index (primary) where ${isThem}`);
+  const key = primaryKeyOf(table);
+  await deleteByKeys(tx, table, await tx.select(key).from(table).where(where));
+}
+
+/**
+ * Looks each row up by its primary key. For a condition, even with a hint, MySQL may read a whole
+ * table, and so wait on or deadlock with whoever holds any row of it.
+ */
+export async function deleteByKeys(
+  tx: Transaction,
+  table: MySqlTable,
+  rows: readonly Record<string, unknown>[],
+): Promise<void> {
+  const key = Object.entries(primaryKeyOf(table));
+  const cells = key.map(([, column], place) =>
+    sql.raw(`cell${place} ${column.getSQLType()} path '$[${place}]'`),
+  );
+  const isIt = and(...key.map(([, column], place) => eq(column, sql.raw(`gone.cell${place}`))));
+  for (let first = 0; first < rows.length; first += KEYS_AT_ONCE) {
+    const part = rows.slice(first, first + KEYS_AT_ONCE);
+    const keys = JSON.stringify(part.map((row) => key.map(([name]) => row[name])));
+    await tx.execute(sql`delete ${table}
+      from json_table(${keys}, '$[*]' columns (${sql.join(cells, sql`, `)})) as gone
+      straight_join ${table} force index (primary) on ${isIt}`);
+  }
 }

@@ -25,7 +25,7 @@ interface Batching {
  */
 export function batched<Item, Result>(
   run: (items: Item[]) => Promise<(Result | undefined)[]>,
-  { crowd = 6, atOnce = 2, fillingMs = 1 }: Batching = {},
+  { crowd = 12, atOnce = 2, fillingMs = 2 }: Batching = {},
 ): (item: Item) => Promise<Result | undefined> {
   const queue: Waiting<Item, Result>[] = [];
   let running = 0;

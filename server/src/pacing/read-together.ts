@@ -4,8 +4,8 @@ import { batched } from './batched';
 
 type Reading<Result> = (services: Services) => Promise<Result>;
 
-/** A batch makes twenty queries however few are in it, so in a rush it is worth waiting for. */
-const BATCHING = { crowd: 12, fillingMs: 10 };
+/** A batch makes ten queries however few are in it, so in a rush it is worth waiting for. */
+const BATCHING = { fillingMs: 10 };
 
 const nextBatchOf = oncePerServer((services) =>
   batched<Reading<unknown>, PromiseSettledResult<unknown>>(async (readings) => {

@@ -1,11 +1,20 @@
 import { rolesThatMay } from '@attendance/contract';
 import { SECOND, type Instant } from '@attendance/domain/calendar';
 import { and, eq, gt, inArray, lte, or } from 'drizzle-orm';
-import { insertAll, members, newId, ofMembers, pushes, type PushRow, type Transaction } from '#db';
+import {
+  deleteByKeys,
+  insertAll,
+  members,
+  newId,
+  ofMembers,
+  pushes,
+  type PushRow,
+  type Transaction,
+} from '#db';
 import type { Job } from '../../../feature';
 import { groupBy } from '../../../lib/group-by';
 import { isInAudience } from './audiences';
-import { claimPushes, companyIdsOf, deletePushes } from './claim-pushes';
+import { claimPushes, companyIdsOf } from './claim-pushes';
 import { groupPushes } from './group-pushes';
 import { findRecipients, type Recipient } from './recipients';
 
@@ -49,7 +58,7 @@ async function address(tx: Transaction, claimed: PushRow[], now: Instant): Promi
   for (const [first, ...later] of forEveryone.values())
     if (first) rows.push(...(await addressNextPart(tx, first, now)), ...later);
 
-  await deletePushes(tx, claimed);
+  await deleteByKeys(tx, pushes, claimed);
   await insertAll(tx, pushes, rows);
 }
 

@@ -19,19 +19,6 @@ export function isOneOf(rows: readonly PushKey[]): SQL {
   return or(...ofEachCompany) ?? sql`false`;
 }
 
-/**
- * Looks each row up by its key. For a condition, even with a hint, MySQL may read the whole outbox,
- * wait on each row that another job holds, and so deadlock with it.
- */
-export async function deletePushes(tx: Transaction, rows: readonly PushKey[]): Promise<void> {
-  const keys = JSON.stringify(rows.map(({ companyId, id }) => [companyId, id]));
-  const idType = sql.raw(pushes.id.getSQLType());
-  await tx.execute(sql`delete ${pushes}
-    from json_table(${keys}, '$[*]' columns (company_id ${idType} path '$[0]', id ${idType} path '$[1]')) as done
-    straight_join ${pushes} force index (primary)
-    on ${pushes.companyId} = done.company_id and ${pushes.id} = done.id`);
-}
-
 const COMPANIES_AT_ONCE = 100;
 
 /**

@@ -1,10 +1,10 @@
 import { HOUR, SECOND } from '@attendance/domain/calendar';
 import { inArray } from 'drizzle-orm';
-import { inTransaction, pushDevices, pushes, type PushRow } from '#db';
+import { deleteByKeys, inTransaction, pushDevices, pushes, type PushRow } from '#db';
 import { hashToken } from '../../../lib/secrets';
 import type { PushOutcome } from '../../../ports/push-sender';
 import type { Services } from '../../../services';
-import { deletePushes, isOneOf } from './claim-pushes';
+import { isOneOf } from './claim-pushes';
 import type { Delivery } from './prepare-deliveries';
 
 const FIRST_WAIT = 10 * SECOND;
@@ -33,7 +33,7 @@ export async function settleDeliveries(
 
   const finished = claimed.filter((push) => !waits.has(push));
   // A transaction is tried again after a deadlock. Whatever stayed would be sent again when its lease ends.
-  await inTransaction(db, (tx) => deletePushes(tx, finished));
+  await inTransaction(db, (tx) => deleteByKeys(tx, pushes, finished));
   if (deadTokenHashes.length > 0)
     await db.delete(pushDevices).where(inArray(pushDevices.tokenHash, deadTokenHashes));
   for (const [push, wait] of waits) {
