@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { ApiCaller } from '../../../dev/api-caller';
 import { punches, shifts } from '../../../server/src/db';
 import { startShift } from '../../../server/src/features/clock/punches/phone-punches';
@@ -10,7 +10,8 @@ import { openWorkplace } from '../../support/workplace';
 
 const server = await serverForFile();
 const countOf = (table, { id }) => server.db.$count(table, eq(table.companyId, id));
-const errorsLogged = () => server.logLines.filter((line) => line.includes('"level":50'));
+const errorsLogged = (lines = server.logLines) =>
+  lines.filter((line) => line.includes('"level":50'));
 
 it('gives copies that reach two processes at once one outcome, and saves it once', async () => {
   const { company, manager, employee, currentQr } = await openWorkplace(server);
@@ -37,9 +38,10 @@ it('saves once the new punches that share a batch with a repeat, which would now
   const { body } = locationStart(server);
   const first = await employee.call('startShift', { body });
 
+  const { services, logLines } = await secondServer(server);
   const outcomes = await Promise.all(
     [employee, ...colleagues].map(({ memberId }, index) =>
-      startShift(server.services, {
+      startShift(services, {
         caller: { companyId: company.id, memberId },
         body: index === 0 ? body : locationStart(server).body,
       }),
@@ -48,7 +50,22 @@ it('saves once the new punches that share a batch with a repeat, which would now
   expect(outcomes[0]).toMatchObject({ id: first.id });
   expect([await countOf(shifts, company), await countOf(punches, company)]).toEqual([3, 3]);
   expect((await manager.call('getUnreadCounts')).alerts).toBe(0);
-  expect(errorsLogged()).toEqual([]);
+  expect(errorsLogged(logLines)).toEqual([]);
+});
+
+it('does a batch twice for the first of many repeats, and not for the rest', async () => {
+  const { employee } = await openWorkplace(server);
+  const start = locationStart(server);
+  const first = await employee.call('startShift', start);
+  const other = await secondServer(server);
+  const connection = await other.db.$client.getConnection();
+  const rollback = vi.spyOn(Object.getPrototypeOf(connection), 'rollback');
+  onTestFinished(() => rollback.mockRestore());
+  connection.release();
+
+  const phone = new ApiCaller(other.url, employee.token);
+  for (let sent = 0; sent < 5; sent++) expect(await phone.call('startShift', start)).toEqual(first);
+  expect(rollback).toHaveBeenCalledTimes(1);
 });
 
 it('gives a repeat its first outcome, though its sender has since been removed', async () => {
@@ -60,5 +77,6 @@ it('gives a repeat its first outcome, though its sender has since been removed',
     body: { status: 'removed' },
   });
   const caller = { companyId: company.id, memberId: employee.memberId };
-  expect(await startShift(server.services, { caller, body })).toMatchObject({ id: first.id });
+  const { services } = await secondServer(server);
+  expect(await startShift(services, { caller, body })).toMatchObject({ id: first.id });
 });

@@ -11,7 +11,7 @@ import {
   type NewPunchRow,
   type ShiftRow,
 } from '#db';
-import type { Services } from '../../../services';
+import { oncePerServer, type Services } from '../../../services';
 import { fileGapRequest, fileKioskRequest } from '../requests';
 import {
   CLOSED_BY_SERVER,
@@ -31,6 +31,11 @@ import {
 } from './punch-records';
 import { switchJobOn } from './switch-job';
 
+/** Repeats come in crowds, as after an outage, when doing each batch twice would bring still more. */
+const BATCHES_CHECKED_AFTER_REPEAT = 50;
+
+const repeatsOf = oncePerServer(() => ({ batchesToCheck: 0 }));
+
 /**
  * Loads, decides each punch in order, and saves, in one transaction. There is no outcome for a
  * member whom another transaction holds.
@@ -39,19 +44,23 @@ export async function recordPunches(
   services: Services,
   batch: ReceivedPunch[],
 ): Promise<(PunchOutcome | undefined)[]> {
+  const repeats = repeatsOf(services);
+  const looksUpIds = repeats.batchesToCheck > 0;
+  if (looksUpIds) repeats.batchesToCheck--;
   try {
-    // Nearly every punch is new, so none is looked for. The row of a repeat breaks a unique key.
-    return await attempt(services, batch, { hasRepeat: false });
+    // Nearly every punch is new, so as a rule none is looked for. The row of a repeat breaks a unique key.
+    return await attempt(services, batch, { looksUpIds });
   } catch (error) {
-    if (isDuplicateKey(error)) return attempt(services, batch, { hasRepeat: true });
-    throw error;
+    if (!isDuplicateKey(error)) throw error;
+    repeats.batchesToCheck = BATCHES_CHECKED_AFTER_REPEAT;
+    return attempt(services, batch, { looksUpIds: true });
   }
 }
 
 async function attempt(
   services: Services,
   batch: ReceivedPunch[],
-  { hasRepeat }: { hasRepeat: boolean },
+  { looksUpIds }: { looksUpIds: boolean },
 ): Promise<(PunchOutcome | undefined)[]> {
   const since = Math.min(...batch.map(earliestReachOf));
   return inTransaction(services.db, async (tx) => {
@@ -60,7 +69,7 @@ async function attempt(
     const cardOf = ({ memberId }: ReceivedPunch): Timecard | undefined =>
       cards.find(({ member }) => member.memberId === memberId);
     // One who may not punch now gets no row, and so no key would tell of their repeat.
-    const sought = batch.filter((sent) => hasRepeat || !mayPunch(cardOf(sent)));
+    const sought = batch.filter((sent) => looksUpIds || !mayPunch(cardOf(sent)));
     const known = await readFirstOutcomes(tx, sought);
     const { zonesOf, withJob } = await loadStartTerms(services, tx, batch, cards);
     const factsOf = await loadPunchFacts(tx, batch, cards);
