@@ -70,7 +70,7 @@ it.each([
   }
 });
 
-it("marks the thousands of a count in any text as the reader's region does, and leaves a year alone", () => {
+it("writes a count in any text as the reader's region does, and leaves a year alone", () => {
   const strings = translated({
     en: {
       title: {
@@ -87,5 +87,6 @@ it("marks the thousands of a count in any text as the reader's region does, and 
     '5.000 people in 2026',
   ]);
   expect(english.strings(strings).title.left(1, '2026')).toBe('1 person in 2026');
+  expect(turkish.strings(strings).title.left(1.5, '2026')).toBe('2026: 1,5 kişi');
   expect(english.strings(strings)).toBe(english.strings(strings));
 });

@@ -13,8 +13,8 @@ export function translated<Strings>(
 }
 
 /**
- * Any number from 1,000 up that is handed to a text is written with a thousands mark, so that no text
- * can forget it. A year or a row's number therefore goes in as a string.
+ * Any number that is handed to a text is written with the reader's thousands and decimal marks, so that
+ * no text can forget them. A year or a row's number therefore goes in as a string.
  */
 export function createStringsReader(
   language: Language,
@@ -22,9 +22,9 @@ export function createStringsReader(
 ): <Strings>(table: Translated<Strings>) => Strings {
   const read = new WeakMap<object, unknown>();
 
-  /** It still compares and adds as its number. */
+  /** It adds and orders as its number, but is never `===` to it, so 0 and 1 must stay as they are. */
   const marked = (value: unknown): unknown =>
-    typeof value === 'number' && value >= 1000
+    typeof value === 'number' && (value >= 1000 || value % 1 > 0)
       ? { valueOf: () => value, toString: () => write(value) }
       : value;
 
