@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@attendance/domain/calendar';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { aysesPhone, pass } from './ayses-phone';
 import { problem } from './in-memory-api';
 
@@ -26,3 +26,16 @@ it.each(Object.entries(FAILURES))(
     expect(api.writes()).toMatchObject([{ name: 'signOut', token: 'Bearer ayse' }]);
   },
 );
+
+it('leaves no retry waiting once the connection has brought a sign-out through', async () => {
+  const { phone, api } = await aysesPhone();
+  api.answers.signOut = () => problem('internal');
+  await phone.client.signOut();
+  await pass(10 * MINUTE);
+
+  api.answers.signOut = () => undefined;
+  phone.online.set(false);
+  phone.online.set(true);
+  await pass();
+  expect(vi.getTimerCount()).toBe(0);
+});

@@ -22,13 +22,13 @@ export function keepTrying({ state }: Connection, send: () => Promise<void>): ()
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function attempt(): Promise<void> {
+    clearTimeout(retry);
     try {
       await send();
       failures = 0;
     } catch (error) {
       if (isPastRetrying(error) || isRefusal(error)) return;
       const asked = error instanceof ApiError ? error.retryAfterMs : 0;
-      clearTimeout(retry);
       retry = setTimeout(start, asked || waitAfter(failures++));
     }
   }
