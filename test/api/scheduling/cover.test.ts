@@ -1,5 +1,7 @@
 import { datesIn } from '@attendance/domain/calendar';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { companies, members } from '../../../server/src/db';
 import { dropUnneededShiftsJob } from '../../../server/src/features/scheduling/cover/open-shifts/drop-unneeded-shifts';
 import { lapseRequestsJob } from '../../../server/src/features/scheduling/cover/requests/lapse-requests';
 import { hours, openCounter } from '../../support/cover';
@@ -290,6 +292,40 @@ describe('an open shift', () => {
     expect(await stillOpen()).toEqual(others);
     await sendOnLeave(ayse);
     expect(await stillOpen()).toEqual(others);
+  });
+
+  it('lets a waiting claim lapse when it goes, even beside a company that is half erased', async () => {
+    async function coverLeaver() {
+      const counter = await openCounter(server);
+      const { manager, ayse, roster } = counter;
+      const setStatus = (status) =>
+        manager.call('updateMember', { params: { id: ayse.memberId }, body: { status } });
+      await roster(ayse, MON, hours('9-17'));
+      await setStatus('removed');
+      const { items } = await manager.call('openUncoveredShifts', {
+        body: { memberId: ayse.memberId, ...WEEK, offered: true },
+      });
+      return { ...counter, setStatus, shift: items[0] };
+    }
+    const { company: erased } = await coverLeaver();
+    await server.db.delete(companies).where(eq(companies.id, erased.id));
+    await server.db.delete(members).where(eq(members.companyId, erased.id));
+
+    const { manager, ben, setStatus, shift } = await coverLeaver();
+    await manager.call('updateOpenShift', {
+      params: { id: shift.id },
+      body: { needsApproval: true },
+    });
+    await ben.call('claimOpenShift', about(shift));
+    await dropUnneededShiftsJob.run(server.services);
+    expect(await statusesOf(ben)).toEqual(['open']);
+
+    await setStatus('active');
+    await dropUnneededShiftsJob.run(server.services);
+    const told = (await alertsOf(ben)).length;
+    await lapseRequestsJob.run(server.services);
+    expect(await statusesOf(ben)).toEqual(['lapsed']);
+    expect(await alertsOf(ben)).toHaveLength(told + 1);
   });
 
   it('comes from the shifts of someone who is removed, though they are paid for longer', async () => {

@@ -1,9 +1,10 @@
 import { addDays, MINUTE, type LocalDate } from '@attendance/domain/calendar';
 import { wallClockOf } from '@attendance/domain/time-zones';
-import { and, gte, isNotNull, max, ne } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, isNull, max, ne } from 'drizzle-orm';
 import {
+  companies,
   inList,
-  lockCompanyEvenIfDeleted,
+  lockCompany,
   openShifts,
   type Database,
   type OpenShiftRow,
@@ -29,7 +30,7 @@ export const dropUnneededShiftsJob: Job = {
     for (const companyId of await companiesWithCover(db, from)) {
       if ((await findUnneeded(db, companyId, from)).length === 0) continue;
       await changeAsServer(db, 'open_shift.removed', clock(), async (tx) => {
-        await lockCompanyEvenIfDeleted(tx, companyId);
+        await lockCompany(tx, companyId);
         for (const row of await findUnneeded(tx, companyId, from)) await deleteOpenShift(tx, row);
       });
     }
@@ -51,6 +52,8 @@ async function companiesWithCover(db: Database, from: LocalDate): Promise<string
   const rows = await db
     .selectDistinct({ companyId })
     .from(openShifts)
+    // A deleted company's row goes before its open shifts do, and then there is none to lock.
+    .innerJoin(companies, and(eq(companies.id, companyId), isNull(companies.deletedAt)))
     .where(and(inList(companyId, ids), isCoverSince(from), ne(status, 'taken')));
   return rows.map((row) => row.companyId);
 }
